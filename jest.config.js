@@ -1,0 +1,19 @@
+const phone = require('./test/phone/jestProject');
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.ts$'],
+      transform: { '\\.m?[jt]s$': '@swc/jest' },
+      // These are published as ES modules only, which Jest cannot require.
+      transformIgnorePatterns: [
+        '/node_modules/(?!fastify-type-provider-zod|@inquirer|@peculiar|fast-xml-builder|content-disposition|cookie)',
+      ],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

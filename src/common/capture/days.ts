@@ -1,0 +1,28 @@
+import { addDays } from 'date-fns/addDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
+
+// A day is a local calendar day, written `2027-01-05`. Days compare correctly as text.
+
+export function dayOf(instant: Date | number): string {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Local noon, which no daylight-saving change can move to another day. */
+export function noonOf(day: string): Date {
+  return parseISO(`${day}T12:00:00`);
+}
+
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(noonOf(text));
+}
+
+export function dayBefore(day: string): string {
+  return dayOf(addDays(noonOf(day), -1));
+}
+
+export function earliestDay(today: string): string {
+  return dayOf(subYears(noonOf(today), 1));
+}

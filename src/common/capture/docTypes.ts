@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+export const DOC_KINDS = ['job_photo', 'cc_receipt', 'ap_receiver', 'ap_invoice'] as const;
+export const FIELD_TYPES = ['text', 'date', 'money', 'number', 'last4'] as const;
+
+export const docKindSchema = z.enum(DOC_KINDS);
+export type DocKind = z.infer<typeof docKindSchema>;
+
+export const fieldDefSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  type: z.enum(FIELD_TYPES),
+  required: z.boolean(),
+  maxLength: z.optional(z.int()),
+  /** The name of a pick list in the profile's `lists`. */
+  list: z.optional(z.string()),
+});
+export type FieldDef = z.infer<typeof fieldDefSchema>;
+
+export const docTypeDefSchema = z.object({
+  kind: docKindSchema,
+  serverTypeId: z.string(),
+  routeQueueId: z.string(),
+  fields: z.array(fieldDefSchema),
+});
+export type DocTypeDef = z.infer<typeof docTypeDefSchema>;
+
+export const listEntrySchema = z.object({ value: z.string(), label: z.optional(z.string()) });
+export type ListEntry = z.infer<typeof listEntrySchema>;
+
+export type FieldValues = Record<string, string>;

@@ -1,0 +1,87 @@
+import { fieldErrors } from '../strings/fields';
+import { earliestDay, isDay } from './days';
+import type { FieldDef, FieldValues } from './docTypes';
+import { MAX_VALUE_LENGTH } from './limits';
+import { formatCents, parseMoney } from './money';
+
+export interface Validated {
+  /** The valid, non-empty values of the given fields, in the form in which they travel. */
+  values: FieldValues;
+  /** A message for each field at fault, by key, in the fields' order. */
+  errors: Record<string, string>;
+}
+
+type Checked = { value: string } | { error: string };
+
+function checkNumber(text: string): Checked {
+  if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: fieldErrors.ambiguousNumber };
+  if (/^-?\d{1,3}(,\d{3})+(\.\d+)?$/.test(text) && !/^-?0/.test(text)) {
+    return { value: text.replace(/,/g, '') };
+  }
+  if (!/^-?(\d+|\d*[.,]\d+)$/.test(text)) return { error: fieldErrors.notNumber };
+  return { value: text.replace(',', '.') };
+}
+
+function checkDay(text: string, today: string | undefined): Checked {
+  if (!isDay(text)) return { error: fieldErrors.notDate };
+  if (today && text > today) return { error: fieldErrors.futureDate };
+  if (today && text < earliestDay(today)) return { error: fieldErrors.oldDate };
+  return { value: text };
+}
+
+function checkType(field: FieldDef, text: string, today: string | undefined): Checked {
+  switch (field.type) {
+    case 'text':
+      return { value: text };
+    case 'date':
+      return checkDay(text, today);
+    case 'number':
+      return checkNumber(text);
+    case 'last4':
+      return /^\d{4}$/.test(text) ? { value: text } : { error: fieldErrors.notLast4 };
+    case 'money': {
+      const money = parseMoney(text);
+      return 'fault' in money
+        ? { error: fieldErrors[money.fault] }
+        : { value: formatCents(money.cents) };
+    }
+  }
+}
+
+function checkField(field: FieldDef, text: string, today: string | undefined): Checked {
+  if (!text) return field.required ? { error: fieldErrors.required(field.label) } : { value: '' };
+  const checked = checkType(field, text, today);
+  const most = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
+  const tooLong = 'value' in checked && checked.value.length > most;
+  return tooLong ? { error: fieldErrors.tooLong(most) } : checked;
+}
+
+function taxExceedsTotal(fields: readonly FieldDef[], typed: FieldValues): boolean {
+  const [tax, total] = ['tax', 'total'].map((key) => {
+    const isMoney = fields.some((field) => field.key === key && field.type === 'money');
+    const money = parseMoney(isMoney ? (typed[key] ?? '') : '');
+    return 'cents' in money ? money.cents : undefined;
+  });
+  return tax !== undefined && total !== undefined && tax > total;
+}
+
+/**
+ * The field rules, for the form and the server alike. Only the phone passes `today`: a document
+ * that waited for a signal must not fall out of the date window on its way.
+ */
+export function validate(
+  fields: readonly FieldDef[],
+  typed: FieldValues,
+  today?: string,
+): Validated {
+  const result: Validated = { values: {}, errors: {} };
+  for (const field of fields) {
+    const checked =
+      field.key === 'tax' && taxExceedsTotal(fields, typed)
+        ? { error: fieldErrors.taxAboveTotal }
+        : checkField(field, typed[field.key]?.trim() ?? '', today);
+    if ('error' in checked) result.errors[field.key] = checked.error;
+    else if (checked.value) result.values[field.key] = checked.value;
+  }
+  return result;
+}
