@@ -1,0 +1,38 @@
+import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
+import { temporaryPicture } from './disk';
+import type { Gallery, Picture } from './types';
+
+const COPIES_FOLDER = '/react-native-image-crop-picker/';
+
+const OUTCOMES: Partial<Record<PickerErrorCode, 'cancelled' | 'denied'>> = {
+  E_PICKER_CANCELLED: 'cancelled',
+  E_NO_LIBRARY_PERMISSION: 'denied',
+};
+
+function pictureOf({ path, filename }: Image): Picture {
+  // Android puts `file://` before the plain path; iOS does not.
+  const { uri, release } = temporaryPicture(path.replace(/^file:\/\//, ''));
+  // Without our patch, Android 9 and older hand over the user's own photo instead of a copy.
+  return {
+    uri,
+    name: filename ?? undefined,
+    release: path.includes(COPIES_FOLDER) ? release : () => {},
+  };
+}
+
+export function createGallery(): Gallery {
+  return {
+    async pick(room) {
+      try {
+        const images = await ImagePicker.openPicker({
+          mediaType: 'photo',
+          multiple: true,
+          maxFiles: room,
+        });
+        return { outcome: 'picked', pictures: images.map(pictureOf) };
+      } catch (error) {
+        return { outcome: OUTCOMES[(error as { code: PickerErrorCode }).code] ?? 'unreadable' };
+      }
+    },
+  };
+}

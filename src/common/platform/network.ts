@@ -1,0 +1,26 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import type { Connection, Network } from './types';
+
+function connectionOf({ isConnected, type }: NetInfoState): Connection {
+  if (isConnected === false) return 'offline';
+  if (type === 'wifi') return 'wifi';
+  return type === 'ethernet' ? 'wired' : 'other';
+}
+
+export function createNetwork(): Network {
+  // Left alone, the library polls a Google address. This must come before the first listener.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    tellsLinksApart: true,
+    watch(listener) {
+      let last: Connection | undefined;
+      // The library also reports signal strength and the like, which change all the time.
+      return NetInfo.addEventListener((state) => {
+        const connection = connectionOf(state);
+        if (connection === last) return;
+        last = connection;
+        listener(connection);
+      });
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraPermission,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import { temporaryPicture } from '../common/platform/disk';
+import type { CameraStatus, CameraViewProps } from './CameraView.types';
+
+type Permission = 'asking' | 'granted' | 'denied';
+type SessionState = 'starting' | 'ready' | 'unavailable';
+
+/** Asks once. Android says `not-determined` after a first refusal, so its status is no guide. */
+function usePermission(active: boolean): Permission {
+  const { hasPermission, requestPermission } = useCameraPermission();
+  const asked = useRef(false);
+  const [answered, setAnswered] = useState(false);
+
+  useEffect(() => {
+    if (!active || hasPermission || asked.current) return;
+    asked.current = true;
+    const answer = (): void => setAnswered(true);
+    requestPermission().then(answer, answer);
+  }, [active, hasPermission, requestPermission]);
+
+  if (hasPermission) return 'granted';
+  return answered ? 'denied' : 'asking';
+}
+
+/** `useCameraDevice` gives nothing both while it looks and when there is no camera. */
+function useDevicesListed(): boolean {
+  const [listed, setListed] = useState(false);
+  useEffect(() => {
+    const finish = (): void => setListed(true);
+    VisionCamera.createDeviceFactory().then(finish, finish);
+  }, []);
+  return listed;
+}
+
+export function CameraView({ ref, active, flash, label, onStatus }: CameraViewProps): ReactElement {
+  const permission = usePermission(active);
+  const devicesListed = useDevicesListed();
+  const device = useCameraDevice('back');
+  const output = usePhotoOutput({ containerFormat: 'jpeg' });
+  const [session, setSession] = useState<SessionState>('starting');
+  const lastShot = useRef<Promise<unknown>>(Promise.resolve());
+  const hasFlash = device?.hasFlash ?? false;
+
+  let state: CameraStatus['state'] = session;
+  if (permission !== 'granted') state = permission === 'denied' ? 'denied' : 'starting';
+  else if (!device) state = devicesListed ? 'unavailable' : 'starting';
+
+  const report = useEffectEvent(onStatus);
+  useEffect(() => report(state === 'ready' ? { state, hasFlash } : { state }), [state, hasFlash]);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      // Asking for a flash that is not there throws.
+      const flashMode = flash && hasFlash ? 'on' : 'off';
+      const shot = lastShot.current.then(() => output.capturePhotoToFile({ flashMode }, {}));
+      lastShot.current = shot.catch(() => {});
+      return temporaryPicture((await shot).filePath);
+    },
+  }));
+
+  return (
+    <View style={StyleSheet.absoluteFill} accessible accessibilityRole="image" aria-label={label}>
+      {permission === 'granted' && device && (
+        <Camera
+          style={StyleSheet.absoluteFill}
+          device={device}
+          outputs={[output]}
+          isActive={active}
+          resizeMode="contain"
+          // A phone held flat over paper cannot tell which way is up; the screen can.
+          orientationSource="interface"
+          enableNativeTapToFocusGesture
+          onStarted={() => setSession('ready')}
+          onStopped={() => setSession((was) => (was === 'ready' ? 'starting' : was))}
+          onError={() => setSession('unavailable')}
+        />
+      )}
+    </View>
+  );
+}

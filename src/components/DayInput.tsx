@@ -1,0 +1,62 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
+import DatePicker from 'react-native-date-picker';
+import { dayOf, isDay, noonOf } from '../common/capture/days';
+import type { DayInputProps } from './DayInput.types';
+
+export function DayInput({ ref, ...props }: DayInputProps): ReactElement {
+  const { label, placeholder, value, earliest, latest, style, onChange, onBlur } = props;
+  const [open, setOpen] = useState(false);
+  const day = isDay(value) ? value : null;
+  const text = day && noonOf(day).toLocaleDateString(undefined, { dateStyle: 'medium' });
+
+  function focus(): void {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  function close(): void {
+    setOpen(false);
+    onBlur();
+  }
+
+  useImperativeHandle(ref, () => ({ focus }));
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={text ?? placeholder}
+        onPress={focus}
+        style={({ pressed }) => pressed && styles.dimmed}
+      >
+        <Text style={[style, styles.text]}>{text ?? placeholder}</Text>
+      </Pressable>
+      {/* Mounted only while open: a picker that unmounts removes every other's listeners. */}
+      {open && (
+        <DatePicker
+          modal
+          open
+          mode="date"
+          title={label}
+          date={noonOf(day && day >= earliest && day <= latest ? day : latest)}
+          minimumDate={startOfDay(noonOf(earliest))}
+          maximumDate={endOfDay(noonOf(latest))}
+          onConfirm={(instant) => {
+            onChange(dayOf(instant));
+            close();
+          }}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { textAlignVertical: 'center' },
+  dimmed: { opacity: 0.6 },
+});
