@@ -1,0 +1,89 @@
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import sharp from 'sharp';
+import { getManifest } from 'workbox-build';
+import { ocrAssets, ocrWorkerEntry } from '../ocrAssets';
+import { browserOptions, outputName, projectRoot } from './browserOptions';
+import { writeCompressedSibling } from './compress';
+
+const ICON_SIZES = [180, 192, 512];
+/** Large, and not needed by everyone, so cached at first use instead of at the first visit. */
+const ON_DEMAND = ['assets/heic-to-*.js'];
+
+const source = (file: string): string => path.join(projectRoot, file);
+
+async function writePage(outdir: string): Promise<void> {
+  const script = source('index.web.tsx');
+  const styles = source('web/styles.css');
+  const { metafile } = await build({
+    ...browserOptions(path.join(outdir, 'assets')),
+    entryPoints: [
+      { in: script, out: 'app' },
+      { in: styles, out: 'styles' },
+    ],
+  });
+  const page = (await readFile(source('web/index.html'), 'utf8'))
+    .replace('{script}', outputName(metafile, script))
+    .replace('{styles}', outputName(metafile, styles));
+  await writeFile(path.join(outdir, 'index.html'), page);
+}
+
+async function writeOcrWorker(outdir: string): Promise<void> {
+  await build({
+    ...browserOptions(outdir),
+    entryPoints: [ocrWorkerEntry],
+    entryNames: '[name]',
+    splitting: false,
+  });
+}
+
+async function writeStaticFiles(outdir: string): Promise<void> {
+  await Promise.all([
+    cp(source('web/manifest.webmanifest'), path.join(outdir, 'manifest.webmanifest')),
+    ...ocrAssets.map(({ from, to }) => cp(from, path.join(outdir, to))),
+    ...ICON_SIZES.map((size) =>
+      sharp(source('assets/icon.png'))
+        .resize(size)
+        .toFile(path.join(outdir, `icon-${size}.png`)),
+    ),
+  ]);
+}
+
+async function writeServiceWorker(outdir: string): Promise<void> {
+  const list = async (globPatterns: string[], globIgnores: string[]): Promise<string> => {
+    const { manifestEntries } = await getManifest({
+      globDirectory: outdir,
+      globPatterns,
+      globIgnores,
+      dontCacheBustURLsMatching: /^assets\//,
+      maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+    });
+    return JSON.stringify(manifestEntries);
+  };
+  const options = browserOptions(outdir);
+  await build({
+    ...options,
+    entryPoints: [source('web/serviceWorker.ts')],
+    entryNames: 'sw',
+    format: 'iife',
+    splitting: false,
+    define: {
+      ...options.define,
+      SHELL_FILES: await list(['*', 'assets/*'], ON_DEMAND),
+      ON_DEMAND_FILES: await list(ON_DEMAND, []),
+    },
+  });
+}
+
+export async function buildWeb(outdir: string): Promise<void> {
+  await Promise.all([writePage(outdir), writeOcrWorker(outdir)]);
+  await writeStaticFiles(outdir);
+  await writeServiceWorker(outdir);
+  const files = await readdir(outdir, { recursive: true });
+  await Promise.all(
+    files
+      .filter((file) => !['', '.png'].includes(path.extname(file)))
+      .map((file) => writeCompressedSibling(path.join(outdir, file))),
+  );
+}

@@ -1,0 +1,75 @@
+import { type DBSchema, type IDBPDatabase, type IDBPObjectStore, openDB } from 'idb';
+import { scopedName } from './appFolder.web';
+
+interface Schema extends DBSchema {
+  records: { key: string; value: string };
+  /** Bytes, since Safari cannot store a Blob in a private window. */
+  files: { key: string; value: ArrayBuffer };
+  secrets: { key: string; value: string };
+  writer: { key: typeof WRITER_KEY; value: string };
+}
+
+type StoreName = 'records' | 'files' | 'secrets';
+type WritableStore<Name extends StoreName> = IDBPObjectStore<
+  Schema,
+  ('writer' | Name)[],
+  Name,
+  'readwrite'
+>;
+
+const WRITER_KEY = 'tab';
+
+// These belong to the tab, not to any one store: the tab is what holds the right to write.
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
+let claim: Promise<string> | undefined;
+
+/** The open database. Safari closes it under a tab in the background, so it reopens. */
+export function database(): Promise<IDBPDatabase<Schema>> {
+  connection ??= openDB<Schema>(scopedName('data'), 1, {
+    upgrade(created) {
+      for (const name of ['records', 'files', 'secrets', 'writer'] as const) {
+        created.createObjectStore(name);
+      }
+    },
+    terminated() {
+      connection = undefined;
+    },
+  }).catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  });
+  return connection;
+}
+
+/** Makes this tab the only writer. A tab gets one turn: once replaced, it must load again. */
+export function claimDatabase(): Promise<string> {
+  claim ??= (async (): Promise<string> => {
+    const tabId = crypto.randomUUID();
+    await (await database()).put('writer', tabId, WRITER_KEY);
+    return tabId;
+  })().catch((error: unknown) => {
+    claim = undefined;
+    throw error;
+  });
+  return claim;
+}
+
+/**
+ * Runs `change` in one transaction and resolves once that is on disk. The writer is checked inside
+ * the transaction, so a tab that was frozen while another took over cannot write when it wakes.
+ */
+export async function write<Name extends StoreName>(
+  name: Name,
+  change: (store: WritableStore<Name>) => Promise<unknown>,
+): Promise<void> {
+  const tabId = await claimDatabase();
+  const stores: ('writer' | Name)[] = ['writer', name];
+  const transaction = (await database()).transaction(stores, 'readwrite', { durability: 'strict' });
+  const changeIfWriter = async (): Promise<void> => {
+    if ((await transaction.objectStore('writer').get(WRITER_KEY)) !== tabId) {
+      throw new Error('Another tab has taken over.');
+    }
+    await change(transaction.objectStore(name));
+  };
+  await Promise.all([changeIfWriter(), transaction.done]);
+}

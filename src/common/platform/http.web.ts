@@ -1,0 +1,34 @@
+import type { AxiosAdapter } from 'axios';
+import { FileBody, TransportError } from '../api/transport';
+import { blobOf } from './pictures.web';
+import type { Files } from './types';
+
+/** A browser hides which redirect it met, and where that leads. */
+const ANY_REDIRECT = 302;
+
+export function createHttp(files: Files): AxiosAdapter {
+  async function read({ name }: FileBody): Promise<Blob> {
+    const picture = await files.open(name);
+    if (!picture) throw new TransportError('missingFile');
+    return blobOf(picture).finally(picture.release);
+  }
+
+  return async (config) => {
+    const data = config.data as FileBody | string | undefined;
+    const response = await fetch(config.url ?? '', {
+      method: config.method?.toUpperCase(),
+      headers: config.headers.toJSON(true) as Record<string, string>,
+      body: data instanceof FileBody ? await read(data) : data,
+      signal: config.signal as AbortSignal | undefined,
+      redirect: 'manual',
+      cache: 'no-store',
+    });
+    return {
+      config,
+      status: response.type === 'opaqueredirect' ? ANY_REDIRECT : response.status,
+      statusText: response.statusText,
+      headers: Object.fromEntries(response.headers),
+      data: await response.text(),
+    };
+  };
+}

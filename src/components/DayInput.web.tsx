@@ -1,0 +1,32 @@
+import type { ChangeEvent, ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { unstable_createElement as createElement } from 'react-native-web';
+import type { DayInputProps } from './DayInput.types';
+
+/** The browser's own date control, which draws its own placeholder. */
+export function DayInput(props: DayInputProps): ReactElement {
+  return createElement('input', {
+    ref: props.ref as ComponentProps<'input'>['ref'],
+    type: 'date',
+    value: props.value,
+    min: props.earliest,
+    max: props.latest,
+    'aria-label': props.label,
+    'aria-invalid': props.invalid,
+    style: [styles.input, props.style],
+    onChange: (event: ChangeEvent<HTMLInputElement>) => props.onChange(event.target.value),
+    onBlur: props.onBlur,
+  });
+}
+
+const styles = StyleSheet.create({
+  // What react-native-web gives a TextInput and a bare input lacks.
+  input: {
+    backgroundColor: 'transparent',
+    borderStyle: 'solid',
+    borderWidth: 0,
+    boxSizing: 'border-box',
+    fontFamily: 'System',
+    minWidth: 0,
+  },
+});

@@ -1,0 +1,47 @@
+/* The page around the app. The screens take their styles from the theme. */
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  background: #f2f2f7;
+  overflow: hidden;
+  /* Dragging a list or a page must not pull the tab into a reload. */
+  overscroll-behavior: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* At the top, clear of the shutter and the main action, and never in the way of a tap. */
+#snackbar {
+  position: fixed;
+  inset: calc(env(safe-area-inset-top) + 72px) 16px auto;
+  z-index: 10000;
+  pointer-events: none;
+}
+
+#snackbar p {
+  max-width: 608px;
+  margin: 0 auto;
+  padding: 16px;
+  border-radius: 12px;
+  background: #3d3d41;
+  color: #fff;
+  font:
+    1.1875rem/1.3 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #000;
+  }
+}
