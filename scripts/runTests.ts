@@ -1,0 +1,73 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { JSONReport } from '@playwright/test/reporter';
+import { ensureChromium, HOW_TO_GET_CHROMIUM } from './chromium';
+
+interface Tally {
+  passed: number;
+  failed: number;
+}
+
+interface JestReport {
+  numPassedTests: number;
+  numFailedTests: number;
+  numRuntimeErrorTestSuites: number;
+}
+
+/** Runs a tool that writes a JSON report. One that crashes or exits badly counts as a failure. */
+function runTool<Report>(
+  cli: string,
+  options: (reportFile: string) => { args: string[]; env?: Record<string, string> },
+  count: (report: Report) => Tally,
+): Tally {
+  const folder = mkdtempSync(path.join(tmpdir(), 'field-capture-report-'));
+  const reportFile = path.join(folder, 'report.json');
+  const { args, env } = options(reportFile);
+  const { status } = spawnSync(process.execPath, [require.resolve(cli), ...args], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: 'inherit',
+  });
+  const { passed, failed } = existsSync(reportFile)
+    ? count(JSON.parse(readFileSync(reportFile, 'utf8')) as Report)
+    : { passed: 0, failed: 1 };
+  rmSync(folder, { recursive: true });
+  return { passed, failed: status === 0 ? failed : Math.max(failed, 1) };
+}
+
+function runJest(): Tally {
+  return runTool<JestReport>(
+    'jest/bin/jest',
+    (reportFile) => ({ args: ['--json', '--outputFile', reportFile] }),
+    (report) => ({
+      passed: report.numPassedTests,
+      failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
+    }),
+  );
+}
+
+function runPlaywright(files: string[]): Tally {
+  return runTool<JSONReport>(
+    '@playwright/test/cli',
+    (reportFile) => ({
+      args: ['test', '--reporter=list,json', ...files],
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
+    }),
+    ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
+  );
+}
+
+const acceptanceOnly = process.argv[2] === 'acceptance';
+const hasChromium = ensureChromium() !== undefined;
+const tallies = acceptanceOnly ? [] : [runJest()];
+if (hasChromium) {
+  tallies.push(runPlaywright(acceptanceOnly ? ['acceptance.spec.ts'] : []));
+} else {
+  console.error(HOW_TO_GET_CHROMIUM);
+  tallies.push({ passed: 0, failed: 1 });
+}
+
+const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
+console.log(`${total('passed')} passed, ${total('failed')} failed`);
+process.exitCode = total('failed') === 0 ? 0 : 1;
