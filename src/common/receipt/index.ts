@@ -1,37 +1,54 @@
-import { hasCardNumber } from '../capture/cardNumbers';
-import { earliestDay, isDay } from '../capture/days';
-import { formatCents, parseMoney } from '../capture/money';
-import { rowsOf } from './rows';
+import { maskCardNumbers } from '../capture/cardNumbers';
+import type { FieldDef } from '../capture/docTypes';
+import { formatCents } from '../capture/money';
+import { validate } from '../capture/validation';
+import { findLast4 } from './card';
+import { findDate } from './date';
+import { entriesOf } from './entries';
+import { findMerchant } from './merchant';
+import { isRefund } from './refund';
+import { type Row, rowsOf } from './rows';
+import { sumsIn } from './sums';
+import { findTax } from './tax';
+import { findTotal } from './total';
 import type { ReceiptContext, RecognizedPage, Suggestions } from './types';
 
+export { showsCardNumber } from './card';
 export { recognizeUpright } from './upright';
 
-function amountAfter(label: RegExp, rows: string[]): number | undefined {
-  const amount = /[\d,]*\.\d\d\b/.exec(rows.find((row) => label.test(row)) ?? '');
-  const money = parseMoney(amount?.[0] ?? '');
-  return 'cents' in money ? money.cents : undefined;
+const FIELDS = (
+  [
+    ['date', 'date'],
+    ['merchant', 'text'],
+    ['total', 'money'],
+    ['tax', 'money'],
+    ['last4', 'last4'],
+  ] as const
+).map(([key, type]): FieldDef => ({ key, label: key, type, required: false }));
+
+function findMoney(rows: readonly Row[]): { total: string; tax: string } {
+  const entries = entriesOf(rows);
+  const sums = sumsIn(entries);
+  const total = findTotal(entries, sums);
+  if (isRefund(rows, entries, total)) return { total: '', tax: '' };
+  const tax = findTax(entries, sums, total);
+  return {
+    total: total === undefined ? '' : formatCents(total),
+    tax: tax === undefined ? '' : formatCents(tax),
+  };
 }
 
+/** Suggests what the pages of one receipt say. A field in doubt is left out. */
 export function readReceipt(
   pages: readonly RecognizedPage[],
-  { today }: ReceiptContext,
+  context: ReceiptContext,
 ): Suggestions {
-  const rows = pages.flatMap(rowsOf).map((row) => row.text);
-  const text = rows.join('\n');
-  const suggestions: Suggestions = {};
-  const date = /(\d\d)\/(\d\d)\/(\d{4})/.exec(text);
-  const day = date ? `${date[3]}-${date[1]}-${date[2]}` : '';
-  if (isDay(day) && day <= today && day >= earliestDay(today)) suggestions.date = day;
-  if (rows[0] && !/\d/.test(rows[0])) suggestions.merchant = rows[0];
-  const total = amountAfter(/^total/i, rows);
-  const tax = amountAfter(/\btax\b/i, rows);
-  if (total !== undefined) suggestions.total = formatCents(total);
-  if (tax !== undefined && tax <= (total ?? tax)) suggestions.tax = formatCents(tax);
-  const last4 = /(?:[x*]{4}|ending in) ?(\d{4})\b/i.exec(text)?.[1];
-  if (last4) suggestions.last4 = last4;
-  return suggestions;
-}
-
-export function showsCardNumber(page: RecognizedPage): boolean {
-  return page.lines.some((line) => hasCardNumber(line.text));
+  const rows = pages.flatMap(rowsOf);
+  const found = {
+    date: findDate(rows, context) ?? '',
+    merchant: maskCardNumbers(findMerchant(rows) ?? ''),
+    ...findMoney(rows),
+    last4: findLast4(rows) ?? '',
+  };
+  return validate(FIELDS, found, context.today).values;
 }

@@ -1,22 +1,72 @@
-import type { RecognizedLine, RecognizedPage } from './types';
+import { best, median, sum } from './evidence';
+import { LONGEST_ROW } from './text';
+import { NEIGHBOURS, type Piece, straighten } from './tilt';
+import type { RecognizedPage } from './types';
 
 export interface Row {
-  /** The row's pieces, left to right, two spaces apart. */
+  /** The recognized lines that share the row, left to right. */
+  cells: string[];
+  /** The cells, two spaces apart. */
   text: string;
+  /** The height of the print, where 1 is usual for the page. */
+  size: number;
 }
 
-export function rowsOf(page: RecognizedPage): Row[] {
-  const middle = ({ box }: RecognizedLine): number => box[1] + box[3] / 2;
-  const rows: RecognizedLine[][] = [];
-  for (const line of [...page.lines].sort((a, b) => middle(a) - middle(b))) {
-    const row = rows[rows.length - 1];
-    if (row?.[0] && middle(line) - middle(row[0]) < line.box[3] / 2) row.push(line);
-    else rows.push([line]);
+interface Link {
+  a: Piece;
+  b: Piece;
+  /** How far the two are from level, in line heights. */
+  offset: number;
+}
+
+const MOST_OFFSET = 0.7;
+
+function overlap(a: Piece, b: Piece): boolean {
+  const shared = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
+  return shared > Math.min(Math.min(a.width, b.width) / 2, Math.max(a.height, b.height));
+}
+
+function slopeAround(pieces: readonly Piece[], at: number): number {
+  const near = pieces.slice(Math.max(0, at - NEIGHBOURS / 2), at + NEIGHBOURS / 2);
+  const weights = near.map((piece) => (piece.slope === undefined ? 0 : piece.width ** 2));
+  return sum(near.map((piece, i) => (piece.slope ?? 0) * (weights[i] ?? 0))) / (sum(weights) || 1);
+}
+
+function linksOf(pieces: readonly Piece[]): Link[] {
+  const links: Link[] = [];
+  pieces.forEach((a, at) => {
+    const slope = slopeAround(pieces, at);
+    for (const b of pieces.slice(at + 1, at + 1 + NEIGHBOURS)) {
+      const offset = Math.abs(b.y - a.y - slope * (b.x - a.x)) / ((a.height + b.height) / 2);
+      if (offset < MOST_OFFSET && !overlap(a, b)) links.push({ a, b, offset });
+    }
+  });
+  return links.sort((one, other) => one.offset - other.offset);
+}
+
+/** Joins the most level pairs first, and never puts one piece above another in a row. */
+function group(pieces: readonly Piece[]): Piece[][] {
+  const rowOf = new Map(pieces.map((piece) => [piece, [piece]]));
+  for (const { a, b } of linksOf(pieces)) {
+    const [one = [], other = []] = [rowOf.get(a), rowOf.get(b)];
+    if (one === other || one.length + other.length > NEIGHBOURS) continue;
+    if (one.some((mine) => other.some((theirs) => overlap(mine, theirs)))) continue;
+    one.push(...other);
+    for (const piece of other) rowOf.set(piece, one);
   }
-  return rows.map((row) => ({
-    text: row
-      .sort((a, b) => a.box[0] - b.box[0])
-      .map((line) => line.text)
-      .join('  '),
-  }));
+  return Array.from(new Set(rowOf.values()));
+}
+
+/** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
+export function rowsOf(page: RecognizedPage): Row[] {
+  const pieces = straighten(page.lines);
+  const usualHeight = median(pieces.map((piece) => piece.height)) || 1;
+  return group(pieces)
+    .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
+    .sort((a, b) => a.y - b.y)
+    .map(({ row }) => {
+      const cells = row.sort((a, b) => a.x - b.x).map((piece) => piece.text);
+      const height = best(row, (piece) => piece.width)?.height ?? 0;
+      return { cells, text: cells.join('  ').slice(0, LONGEST_ROW), size: height / usualHeight };
+    });
 }

@@ -1,0 +1,87 @@
+import { isDay } from '../capture/days';
+
+export type Order = 'monthFirst' | 'dayFirst' | 'yearFirst';
+
+/** One way to read something that looks like a date. */
+export interface Reading {
+  day: string;
+  /** Absent if the print allows no other order. */
+  order?: Order;
+  /** True if it took a guess at a misread or missing character. */
+  repaired: boolean;
+}
+
+export interface PrintedDate {
+  start: number;
+  readings: Reading[];
+}
+
+const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
+const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/L/g, '[L1I]')})[A-Z]{0,6}`;
+const GAP = '[ .,\'"/-]{0,3}';
+const YEAR = '(20\\d\\d|\\d\\d(?![:\\d]))';
+const MONTH_THEN_DAY = new RegExp(`${MONTH}${GAP}(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${YEAR}`, 'g');
+const DAY_THEN_MONTH = new RegExp(`(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${MONTH}${GAP}${YEAR}`, 'g');
+// As a Unix clock prints it: `JUN 24 20:49:53 2018`.
+const TIME_THEN_YEAR = new RegExp(
+  `${MONTH} ?(\\d\\d?) +\\d\\d:[\\d:]+ +(?:[A-Z]{3} )?(20\\d\\d)`,
+  'g',
+);
+const NUMERIC = /(20\d\d|\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(\d{4}(?!:)|\d\d?)/g;
+// A slash read as 7 or 1, or lost: `04/2172012`, `01 16/2015`.
+const BROKEN = /(\d\d?)(?:\/(\d\d)[71 .,-]?|[71 .,-]?(\d\d)\/|[7 ](\d\d)[7 ])(20\d\d|\d\d(?!\d))/g;
+const COMPACT = /\b(20\d\d)(\d\d)(\d\d)\b/g;
+
+function reading(year = '', month = '', date = '', order?: Order): Reading[] {
+  const fullYear = year.length === 2 ? `20${year}` : year;
+  const day = `${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  return isDay(day) ? [{ day, order, repaired: false }] : [];
+}
+
+function monthNumber(name = ''): string {
+  return String(MONTHS.indexOf(name.replace('0', 'O').replace(/[1I]$/, 'L')) + 1);
+}
+
+function inAnyOrder(a = '', b = '', c = ''): Reading[] {
+  if (a.length === 4) return reading(a, b, c.slice(0, 2));
+  // `03/08/1511:42`: a year that runs into the hour.
+  const year = c.length === 4 && !/^(19|20)/.test(c) ? c.slice(0, 2) : c;
+  return [
+    ...reading(year, a, b, 'monthFirst'),
+    ...reading(year, b, a, 'dayFirst'),
+    ...(c.length === 2 ? reading(a, b, c, 'yearFirst') : []),
+  ];
+}
+
+function asRepaired(readings: Reading[]): Reading[] {
+  return readings.map((guess) => ({ ...guess, repaired: true }));
+}
+
+/** A slashed zero reads as 8 or 6. Only digits that are impossible where they stand are changed. */
+function withZerosRestored(a = '', b = '', c = ''): Reading[] {
+  const [first, second] = [a, b].map((part) => part.replace(/^[689](?=\d)/, '0'));
+  const year = c.replace(/^2[689](?=\d\d)/, '20').replace(/^[68](?=\d$)/, '0');
+  return first === a && second === b && year === c
+    ? []
+    : asRepaired(inAnyOrder(first, second, year));
+}
+
+const FORMATS: readonly (readonly [RegExp, (parts: string[]) => Reading[]])[] = [
+  [NUMERIC, ([, a, , b, c]) => [...inAnyOrder(a, b, c), ...withZerosRestored(a, b, c)]],
+  [MONTH_THEN_DAY, ([, month, date, year]) => reading(year, monthNumber(month), date)],
+  [DAY_THEN_MONTH, ([, date, month, year]) => reading(year, monthNumber(month), date)],
+  [TIME_THEN_YEAR, ([, month, date, year]) => reading(year, monthNumber(month), date)],
+  [BROKEN, ([, a, b1, b2, b3, c]) => asRepaired(inAnyOrder(a, b1 ?? b2 ?? b3, c))],
+  [COMPACT, ([, year, month, date]) => asRepaired(reading(year, month, date))],
+];
+
+/** Everything in a row that could be a date. */
+export function datesIn(row: string): PrintedDate[] {
+  const text = row
+    .toUpperCase()
+    .replace(/O(?=\d[/.-]|[/.-]\d|\d\d\b)/g, '0')
+    .replace(/([\d/])[IL](?=[\d/])/g, '$11');
+  return FORMATS.flatMap(([pattern, read]) =>
+    Array.from(text.matchAll(pattern), (match) => ({ start: match.index, readings: read(match) })),
+  ).filter((date) => date.readings.length > 0);
+}
