@@ -80,6 +80,10 @@ export function hasLongDigitRun(text: string): boolean {
   return LONG_RUN.test(text);
 }
 
+export function withoutLongDigitRuns(text: string): string {
+  return text.replace(DIGIT_RUN, (run) => (hasLongDigitRun(run) ? '' : run));
+}
+
 /** What a last-4 field keeps of typed or pasted text. A pasted card number leaves its last four. */
 export function lastFourOf(text: string): string {
   const digits = findCards(text)[0]?.digits ?? text.replace(/\D/g, '');

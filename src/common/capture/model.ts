@@ -1,0 +1,88 @@
+import * as z from 'zod/mini';
+import { docKindSchema } from './docTypes';
+
+/** UTC, as `toISOString` writes it, so that instants compare correctly as text. */
+const instant = z.iso.datetime();
+
+export function instantOf(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+/** A page's capture and order are its place in `Capture.pages`. Its files never change. */
+const pageSchema = z.object({
+  id: z.string(),
+  /** Names in the page files, never paths. */
+  localUri: z.string(),
+  thumbnailUri: z.string(),
+  widthPx: z.number(),
+  heightPx: z.number(),
+  bytes: z.number(),
+  uploadedRef: z.optional(z.string()),
+  /** On receipts: the page is yet to be read, or a full card number was read on it. */
+  cardCheck: z.optional(z.enum(['pending', 'found'])),
+});
+export type Page = z.infer<typeof pageSchema>;
+
+const routingSchema = z.object({
+  serverTypeId: z.string(),
+  routeQueueId: z.string(),
+  setupVersion: z.string(),
+});
+export type Routing = z.infer<typeof routingSchema>;
+
+export const captureSchema = z.object({
+  id: z.string(),
+  serverId: z.string(),
+  userId: z.string(),
+  kind: docKindSchema,
+  state: z.enum(['draft', 'queued', 'sending', 'sent', 'failed']),
+  clientRequestId: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+  pages: z.array(pageSchema),
+  fieldValues: z.record(z.string(), z.string()),
+  suggestedKeys: z.array(z.string()),
+  /** Fields that the user typed in, cleared or confirmed. Recognition leaves them alone. */
+  touchedKeys: z.array(z.string()),
+  /** The setup under which it was last saved. */
+  routing: z.optional(routingSchema),
+  /** The `serverDocId` of the document that this one corrects. */
+  corrects: z.optional(z.string()),
+
+  /** Failed attempts since it was last saved, and how many retries the timer has started. */
+  attemptCount: z.number(),
+  automaticRetries: z.number(),
+  lastError: z.optional(z.string()),
+  /** It failed for a reason that trying again will not mend. */
+  needsUser: z.optional(z.boolean()),
+  retryAt: z.optional(instant),
+  /** A create call began and its outcome is unknown; `edited` if it was reopened since. */
+  doubt: z.optional(z.enum(['unanswered', 'edited'])),
+
+  serverDocId: z.optional(z.string()),
+  sentAt: z.optional(instant),
+  /** The office has an earlier version, not this one. */
+  contentDiffers: z.optional(z.boolean()),
+});
+export type Capture = z.infer<typeof captureSchema>;
+export type CaptureState = Capture['state'];
+
+export type Owner = Pick<Capture, 'serverId' | 'userId'>;
+
+export function belongsTo(item: Owner, owner: Owner | null): boolean {
+  return item.userId === owner?.userId && item.serverId === owner.serverId;
+}
+
+export function fileNamesOf(capture: Capture): string[] {
+  return capture.pages.flatMap((page) => [page.localUri, page.thumbnailUri]);
+}
+
+export function withPage(capture: Capture, pageId: string, change: Partial<Page>): Capture {
+  const pages = capture.pages.map((page) => (page.id === pageId ? { ...page, ...change } : page));
+  return { ...capture, pages };
+}
+
+/** The index of the first page that shows a full card number, or -1. */
+export function pageWithCardNumber(capture: Capture): number {
+  return capture.pages.findIndex((page) => page.cardCheck === 'found');
+}

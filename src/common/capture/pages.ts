@@ -1,0 +1,190 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import type { Observable } from '../observable';
+import type { Picture, Platform, QuarterTurns } from '../platform/types';
+import type { Session } from '../session/session';
+import type { CaptureStore } from '../storage/captureStore';
+import { StorageError } from '../storage/format';
+import type { SettingsStore } from '../storage/settingsStore';
+import { pageProblems } from '../strings/problems';
+import type { DocKind } from './docTypes';
+import { MAX_PAGE_BYTES, MAX_PAGES } from './limits';
+import type { Capture, Page } from './model';
+import { newDraft } from './transitions';
+
+/** On real receipts recognition is as good at 0.6 as at 0.92, for a third of the bytes. */
+const PAGE_SIZE = {
+  standard: { longEdgePx: 2000, quality: 0.6 },
+  high: { longEdgePx: 3000, quality: 0.8 },
+};
+const THUMBNAIL_SIZE = { longEdgePx: 240, quality: 0.7 };
+
+/** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
+export type DraftRef = Pick<Capture, 'id' | 'kind'>;
+
+/**
+ * A draft's pages. Pictures are processed one at a time, in the order given, and always released.
+ * The calls that take pictures resolve with a message for each thing that went wrong.
+ */
+export interface Pages {
+  /** By draft id, the pages that are taken but not yet stored. */
+  pending: Observable<Record<string, number>>;
+  room(id: string): number;
+  /** Holds the page's place before the shot, so that rapid taps keep order and the limit. */
+  shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<string[]>;
+  add(draft: DraftRef, pictures: Picture[]): Promise<string[]>;
+  retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<string[]>;
+  /** A quarter turn clockwise. Like a retake, it puts a new page in the old one's place. */
+  rotate(draft: DraftRef, pageId: string): Promise<string[]>;
+  /** These two reject with a `StorageError`. A draft with nothing left in it goes away. */
+  remove(id: string, pageId: string): Promise<void>;
+  move(id: string, pageId: string, toIndex: number): Promise<void>;
+  /** Resolves once every picture given so far is stored or refused. */
+  settled(): Promise<void>;
+}
+
+interface Intake {
+  draft: DraftRef;
+  /** The picture, or why there is none. */
+  source: Promise<Picture | string>;
+  replaces?: string;
+  turns?: QuarterTurns;
+}
+
+export function createPages(
+  platform: Platform,
+  captures: CaptureStore,
+  session: Session,
+  settings: SettingsStore,
+): Pages {
+  const pending = createStore<Record<string, number>>(() => ({}));
+  const oneAtATime = new Mutex();
+
+  function countPending(id: string, change: number): void {
+    const { [id]: before = 0, ...others } = pending.getState();
+    pending.setState(before + change > 0 ? { ...others, [id]: before + change } : others, true);
+  }
+
+  function room(id: string): number {
+    return MAX_PAGES - (captures.get(id)?.pages.length ?? 0) - (pending.getState()[id] ?? 0);
+  }
+
+  function startDraft(id: string, kind: DocKind): Capture | undefined {
+    const { account } = session.state.getState();
+    const ids = { id, clientRequestId: platform.newId() };
+    return account ? newDraft(ids, kind, account, platform.clock.now()) : undefined;
+  }
+
+  function place(page: Page, { draft, replaces }: Intake, stored?: Capture): Capture | undefined {
+    const capture = stored ?? startDraft(draft.id, draft.kind);
+    if (capture?.state !== 'draft') return undefined;
+    if (!replaces) return { ...capture, pages: [...capture.pages, page] };
+    if (!capture.pages.some(({ id }) => id === replaces)) return undefined;
+    return { ...capture, pages: capture.pages.map((old) => (old.id === replaces ? page : old)) };
+  }
+
+  async function store(picture: Picture, intake: Intake): Promise<string[]> {
+    const size = PAGE_SIZE[settings.state.getState().imageQuality];
+    const encoded = await platform.images
+      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: intake.turns ?? 0 })
+      .catch(() => null);
+    if (!encoded) return [pageProblems.notPicture(picture.name)];
+    try {
+      const { widthPx, heightPx, bytes } = encoded.page;
+      if (bytes > MAX_PAGE_BYTES) return [pageProblems.tooLarge(picture.name)];
+      const id = platform.newId();
+      const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
+      const cardCheck = intake.draft.kind === 'cc_receipt' ? 'pending' : undefined;
+      await captures.writeWithFiles(
+        { [names.localUri]: encoded.page, [names.thumbnailUri]: encoded.thumbnail },
+        (all) =>
+          place(
+            { id, ...names, widthPx, heightPx, bytes, cardCheck },
+            intake,
+            all.get(intake.draft.id),
+          ),
+      );
+      return [];
+    } catch (error) {
+      if (error instanceof StorageError) return [error.message];
+      throw error;
+    } finally {
+      encoded.page.release();
+      encoded.thumbnail.release();
+    }
+  }
+
+  function takeIn(intake: Intake): Promise<string[]> {
+    const added = intake.replaces ? 0 : 1;
+    countPending(intake.draft.id, added);
+    return oneAtATime.runExclusive(async () => {
+      const picture = await intake.source;
+      try {
+        return typeof picture === 'string' ? [picture] : await store(picture, intake);
+      } finally {
+        if (typeof picture !== 'string') picture.release();
+        countPending(intake.draft.id, -added);
+      }
+    });
+  }
+
+  function shot(take: () => Promise<Picture>): Intake['source'] {
+    return take().catch(() => pageProblems.cameraFailed);
+  }
+
+  async function openPage(id: string, pageId: string): Intake['source'] {
+    const page = captures.get(id)?.pages.find((candidate) => candidate.id === pageId);
+    const picture = page && (await platform.files.open(page.localUri).catch(() => null));
+    return picture ?? pageProblems.missing;
+  }
+
+  async function rearrange(id: string, change: (pages: Page[]) => Page[]): Promise<void> {
+    await captures.update(id, (draft) =>
+      draft.state === 'draft' ? { ...draft, pages: change(draft.pages) } : undefined,
+    );
+  }
+
+  return {
+    pending,
+    room,
+    settled: () => oneAtATime.runExclusive(() => undefined),
+
+    shoot: async (draft, take) =>
+      room(draft.id) > 0 ? takeIn({ draft, source: shot(take) }) : [pageProblems.pageLimit],
+
+    async add(draft, pictures) {
+      const problems: string[] = [];
+      const waiting = [...pictures];
+      // A refused picture frees its place for one that did not fit at first.
+      while (waiting.length > 0 && room(draft.id) > 0) {
+        const batch = waiting.splice(0, room(draft.id));
+        const taken = batch.map((picture) => takeIn({ draft, source: Promise.resolve(picture) }));
+        problems.push(...(await Promise.all(taken)).flat());
+      }
+      waiting.forEach((picture) => picture.release());
+      if (waiting.length > 0) problems.push(pageProblems.leftOut(waiting.length));
+      return Array.from(new Set(problems));
+    },
+
+    retake: (draft, replaces, take) => takeIn({ draft, replaces, source: shot(take) }),
+    rotate: (draft, replaces) =>
+      takeIn({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
+
+    async remove(id, pageId) {
+      await rearrange(id, (pages) => pages.filter((page) => page.id !== pageId));
+      await captures.remove((all) => {
+        const draft = all.get(id);
+        const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;
+        return isBlank && draft.state === 'draft' && !draft.routing ? [draft] : [];
+      });
+    },
+
+    move: (id, pageId, toIndex) =>
+      rearrange(id, (pages) => {
+        const others = pages.filter((page) => page.id !== pageId);
+        const moved = pages.filter((page) => page.id === pageId);
+        const at = Math.max(0, toIndex);
+        return [...others.slice(0, at), ...moved, ...others.slice(at)];
+      }),
+  };
+}

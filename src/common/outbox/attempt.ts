@@ -1,0 +1,88 @@
+import type { Api } from '../api/client';
+import { failedWith, isConnectionFailure } from '../api/failure';
+import { instantOf, type Capture } from '../capture/model';
+import { fail, markSent, putBack, startSending } from '../capture/transitions';
+import { StorageError } from '../storage/format';
+import type { ByteWindow } from './byteWindow';
+import type { OutboxContext } from './context';
+import { deliver } from './deliver';
+import { verdictOn } from './verdict';
+
+/** A dying socket often speaks before the system reports that the network is gone. */
+const NETWORK_REPORT_LAG_MS = 1000;
+
+export interface Attempt {
+  /** Resolves, and never rejects, once the outcome is stored. */
+  done: Promise<void>;
+  cancel(): void;
+  /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
+  excuse(): void;
+}
+
+export interface AttemptHooks {
+  onUnderWay(): void;
+  /** This attempt is the one charged for a lost connection. */
+  onLostLink(): void;
+}
+
+/** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
+export function startAttempt(
+  { platform, captures, settings, session, gate }: OutboxContext,
+  { id, kind }: Capture,
+  link: { api: Api; window: ByteWindow },
+  hooks: AttemptHooks,
+): Attempt {
+  const { clock, files } = platform;
+  const controller = new AbortController();
+  let excused = false;
+  let reported = false;
+
+  function reportIfLost(error: unknown): void {
+    if (reported || !isConnectionFailure(error)) return;
+    reported = true;
+    if (!excused) hooks.onLostLink();
+    gate.reportLostLink();
+  }
+
+  async function recordFailure(error: unknown): Promise<void> {
+    reportIfLost(error);
+    if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
+    if (failedWith(error, 'unreachable') && !excused) {
+      await new Promise<void>((resolve) => clock.after(NETWORK_REPORT_LAG_MS, resolve));
+    }
+    const docType = session.state.getState().account?.docTypes.find((type) => type.kind === kind);
+    const verdict =
+      excused && isConnectionFailure(error) ? 'wait' : verdictOn(error, docType?.fields ?? []);
+    await captures.update(id, (capture) =>
+      verdict === 'wait' ? putBack(capture) : fail(capture, verdict, clock.now()),
+    );
+  }
+
+  async function run(): Promise<void> {
+    if (!(await captures.update(id, startSending))) return;
+    try {
+      const receipt = await deliver({
+        id,
+        ...link,
+        captures,
+        files,
+        signal: controller.signal,
+        isPaused: () => gate.state.getState().pause !== null,
+        onUnderWay: hooks.onUnderWay,
+        onPageError: reportIfLost,
+      });
+      await captures.update(id, (capture) => markSent(capture, receipt, clock.now()));
+      await settings.update({ lastSyncAt: instantOf(clock.now()) });
+    } catch (error) {
+      if (error instanceof StorageError) throw error;
+      await recordFailure(error);
+    }
+  }
+
+  return {
+    // An item left in `sending` by a failed write is put back once writes work again.
+    done: run().catch(gate.reportFailedWrite),
+    cancel: () => controller.abort(),
+    excuse: () => (excused = true),
+  };
+}

@@ -1,0 +1,15 @@
+import type { Recognition } from '../capture/recognition';
+import type { Platform } from '../platform/types';
+import type { Session } from '../session/session';
+import type { CaptureStore } from '../storage/captureStore';
+import type { SettingsStore } from '../storage/settingsStore';
+import type { Gate } from './gate';
+
+export interface OutboxContext {
+  platform: Platform;
+  captures: CaptureStore;
+  settings: SettingsStore;
+  session: Session;
+  recognition: Recognition;
+  gate: Gate;
+}

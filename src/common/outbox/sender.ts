@@ -1,0 +1,145 @@
+import { belongsTo, instantOf, type Capture } from '../capture/model';
+import { putBack, retryIfDue } from '../capture/transitions';
+import type { Cancel } from '../platform/types';
+import { startAttempt, type Attempt } from './attempt';
+import { createByteWindow } from './byteWindow';
+import type { OutboxContext } from './context';
+import type { GateState } from './gate';
+import { createReadingHolds } from './readingHolds';
+
+/** Timers stand still while a device sleeps, so a long wait is measured again this often. */
+const LONGEST_TIMER_MS = 60_000;
+
+/** Sends the signed-in user's queued captures, oldest first, whenever the gate is open. */
+export interface Sender {
+  start(): void;
+  stop(): Promise<void>;
+  /** Runs `action` with these captures taken off the wire and kept off it. */
+  holding<T>(ids: string[], action: () => Promise<T>): Promise<T>;
+}
+
+export function createSender(context: OutboxContext): Sender {
+  const { platform, captures, session, gate } = context;
+  const { clock } = platform;
+  const window = createByteWindow();
+  const readings = createReadingHolds(clock, context.recognition, pump);
+  const attempts = new Map<string, Attempt>();
+  const holds = new Set<Set<string>>();
+  let watchers: Cancel[] = [];
+  let cancelTimer: Cancel | undefined;
+  /** The attempt whose pages are waiting for the window. The next one starts behind it. */
+  let liningUp: string | undefined;
+  let requeuing = false;
+
+  function isFree({ id }: Capture): boolean {
+    return !attempts.has(id) && !Array.from(holds).some((held) => held.has(id));
+  }
+
+  function waiting(): Capture[] {
+    const { account } = session.state.getState();
+    return Array.from(captures.state.getState().all.values()).filter(
+      (capture) => capture.state !== 'sent' && belongsTo(capture, account) && isFree(capture),
+    );
+  }
+
+  /** Due retries, and items that a crash or a failed write left in `sending`. */
+  function dueForQueue(candidates: Capture[]): Capture[] {
+    const now = instantOf(clock.now());
+    return candidates.flatMap((capture) => putBack(capture) ?? retryIfDue(capture, now) ?? []);
+  }
+
+  function requeue(): void {
+    requeuing = true;
+    void captures
+      .write(() => dueForQueue(waiting()))
+      .catch(gate.reportFailedWrite)
+      .finally(() => {
+        requeuing = false;
+        pump();
+      });
+  }
+
+  function setRetryTimer(candidates: Capture[]): void {
+    const soonest = candidates.reduce(
+      (least, { retryAt }) => (retryAt ? Math.min(least, Date.parse(retryAt)) : least),
+      Infinity,
+    );
+    if (soonest === Infinity) return;
+    cancelTimer = clock.after(Math.min(soonest - clock.now(), LONGEST_TIMER_MS), pump);
+  }
+
+  function begin(capture: Capture): void {
+    const api = session.api();
+    if (!api) return;
+    const { id } = capture;
+    const onUnderWay = (): void => {
+      if (liningUp === id) liningUp = undefined;
+      pump();
+    };
+    // One dead zone costs one attempt, not one for each document in flight.
+    const onLostLink = (): void => attempts.forEach((other, key) => key !== id && other.excuse());
+    liningUp = id;
+    const attempt = startAttempt(context, capture, { api, window }, { onUnderWay, onLostLink });
+    attempts.set(id, attempt);
+    void attempt.done.then(() => {
+      attempts.delete(id);
+      onUnderWay();
+    });
+  }
+
+  function pump(): void {
+    cancelTimer?.();
+    const { pause, writeFailed } = gate.state.getState();
+    if (watchers.length === 0 || !captures.state.getState().loaded || requeuing || writeFailed) {
+      return;
+    }
+    const candidates = waiting();
+    if (dueForQueue(candidates).length > 0) return requeue();
+    setRetryTimer(candidates);
+    if (pause || liningUp) return;
+    const ready = candidates.filter((item) => item.state === 'queued' && !readings.holds(item));
+    if (ready.length > 0) begin(ready.reduce((a, b) => (b.createdAt < a.createdAt ? b : a)));
+  }
+
+  function onGateChange(now: GateState, before: GateState): void {
+    if (now.connection !== before.connection || now.foreground !== before.foreground) {
+      attempts.forEach((attempt) => attempt.excuse());
+    }
+    if (now.pause === 'offline' || now.pause === 'wifiOnly') {
+      attempts.forEach((attempt) => attempt.cancel());
+    }
+    pump();
+  }
+
+  async function cancel(ids: string[]): Promise<void> {
+    const running = ids.flatMap((id) => attempts.get(id) ?? []);
+    running.forEach((attempt) => attempt.cancel());
+    await Promise.all(running.map((attempt) => attempt.done));
+  }
+
+  return {
+    start() {
+      watchers = [captures.state.subscribe(pump), gate.state.subscribe(onGateChange), gate.start()];
+      pump();
+    },
+
+    async stop() {
+      watchers.splice(0).forEach((unwatch) => unwatch());
+      cancelTimer?.();
+      readings.cancel();
+      await cancel(Array.from(attempts.keys()));
+    },
+
+    async holding(ids, action) {
+      const held = new Set(ids);
+      holds.add(held);
+      try {
+        await cancel(ids);
+        return await action();
+      } finally {
+        holds.delete(held);
+        pump();
+      }
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { dayOf } from '../capture/days';
+import { belongsTo, type Capture, type CaptureState, type Owner } from '../capture/model';
+import type { Captures } from '../storage/captureStore';
+import { HISTORY_KEPT_MS } from './retention';
+
+export interface Counts extends Record<Exclude<CaptureState, 'sent'>, number> {
+  /** All of the above: the Outbox's badge, and what signing out would delete. */
+  unsent: number;
+  /** Sent items that the office has in an earlier version. */
+  differing: number;
+  /** Unsent captures of other users or servers. Nothing else about them is shown. */
+  othersUnsent: number;
+}
+
+export function countCaptures(all: Captures, owner: Owner | null): Counts {
+  const counts = { draft: 0, queued: 0, sending: 0, failed: 0 };
+  const totals = { unsent: 0, differing: 0, othersUnsent: 0 };
+  all.forEach((capture) => {
+    const own = belongsTo(capture, owner);
+    if (capture.state === 'sent') {
+      if (own && capture.contentDiffers) totals.differing++;
+    } else if (own) {
+      counts[capture.state]++;
+      totals.unsent++;
+    } else totals.othersUnsent++;
+  });
+  return { ...counts, ...totals };
+}
+
+export function ownCaptures(all: Captures, owner: Owner | null): Capture[] {
+  return Array.from(all.values()).filter((capture) => belongsTo(capture, owner));
+}
+
+function compare(a = '', b = ''): number {
+  return Number(a > b) - Number(a < b);
+}
+
+const oldestFirst = (a: Capture, b: Capture): number => compare(a.createdAt, b.createdAt);
+const lastSentFirst = (a: Capture, b: Capture): number => compare(b.sentAt, a.sentAt);
+
+const GROUP_ORDER = ['differing', 'failed', 'sending', 'queued', 'draft', 'sent'] as const;
+
+export interface OutboxGroup {
+  name: (typeof GROUP_ORDER)[number];
+  items: Capture[];
+}
+
+/** The groups that have items, most urgent first. The last holds what was sent today. */
+export function outboxGroups(own: Capture[], now: number): OutboxGroup[] {
+  const today = dayOf(now);
+  const isIn = (name: OutboxGroup['name'], item: Capture): boolean =>
+    name === (item.contentDiffers ? 'differing' : item.state) &&
+    (name !== 'sent' || dayOf(Date.parse(item.sentAt ?? item.updatedAt)) === today);
+  return GROUP_ORDER.map((name) => ({
+    name,
+    items: own
+      .filter((item) => isIn(name, item))
+      .sort(name === 'sent' ? lastSentFirst : oldestFirst),
+  })).filter(({ items }) => items.length > 0);
+}
+
+export function history(own: Capture[], now: number): Capture[] {
+  return own
+    .filter(({ sentAt }) => sentAt && Date.parse(sentAt) > now - HISTORY_KEPT_MS)
+    .sort(lastSentFirst);
+}
+
+export function pagesUploaded(capture: Capture): number {
+  return capture.pages.filter((page) => page.uploadedRef).length;
+}

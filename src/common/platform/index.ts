@@ -1,0 +1,34 @@
+import { systemClock } from './clock';
+import { createDevice } from './device';
+import { createFiles } from './files';
+import { createGallery } from './gallery';
+import { createHttp } from './http';
+import { newId } from './ids';
+import { createImages } from './images';
+import { createLifecycle } from './lifecycle';
+import { createNetwork } from './network';
+import { createOcr } from './ocr';
+import { createRecords } from './records';
+import { createSecrets } from './secrets';
+import { createSnackbar } from './snackbar';
+import type { Platform } from './types';
+
+/** The bundler picks each part's twin: `x.ts` for a phone, `x.web.ts` for a browser. */
+export function createPlatform(): Platform {
+  const files = createFiles();
+  return {
+    clock: systemClock,
+    newId,
+    records: createRecords(),
+    files,
+    images: createImages(),
+    ocr: createOcr(),
+    secrets: createSecrets(),
+    network: createNetwork(),
+    lifecycle: createLifecycle(),
+    gallery: createGallery(),
+    device: createDevice(),
+    snackbar: createSnackbar(),
+    http: createHttp(files),
+  };
+}

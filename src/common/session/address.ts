@@ -1,0 +1,37 @@
+import { API_PATH } from '../api/protocol';
+import { connectProblems, type Trouble } from '../strings/problems';
+
+// React Native's URL class is partial and does not validate, so the address is read by hand.
+const SCHEME = /^([a-z][a-z\d+.-]*):\/+|^(https?)(?::|\/\/)/i;
+const ADDRESS =
+  /^([a-z\d_-]+(?:\.[a-z\d_-]+)*\.?|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^?#\\]*)?([?#].*)?$/i;
+/** What comes along when the address is copied from a browser or from the protocol's docs. */
+const COPIED_ENDING = new RegExp(`(/index\\.html|${API_PATH}(/info)?)?/*$`);
+const MAX_LENGTH = 2000;
+
+function originOf(baseUrl: string): string {
+  return baseUrl.split('/', 3).join('/');
+}
+
+/** Turns a typed address into a base URL. In a browser it must share `homeServer`'s origin. */
+export function readAddress(
+  typed: string,
+  homeServer: string | null,
+): { baseUrl: string } | Trouble {
+  const text = typed.replace(/[\s\u200b]/g, '');
+  if (!text) return connectProblems.emptyAddress;
+  const scheme = SCHEME.exec(text);
+  if (scheme && (scheme[1] ?? scheme[2])?.toLowerCase() !== 'https') {
+    return connectProblems.notHttps;
+  }
+
+  const parts = text.length <= MAX_LENGTH && ADDRESS.exec(text.slice(scheme?.[0].length));
+  if (!parts) return connectProblems.notAddress;
+  const [, host = '', typedPort = '443', path = ''] = parts;
+  const port = Number(typedPort);
+  if (port < 1 || port > 65535) return connectProblems.notAddress;
+
+  const origin = `https://${host.toLowerCase()}${port === 443 ? '' : `:${port}`}`;
+  if (homeServer && origin !== originOf(homeServer)) return connectProblems.otherOrigin(homeServer);
+  return { baseUrl: origin + path.replace(COPIED_ENDING, '') };
+}

@@ -1,0 +1,161 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { captureSchema, fileNamesOf, instantOf, type Capture } from '../capture/model';
+import type { Observable } from '../observable';
+import type { Jpeg, Platform } from '../platform/types';
+import { decode, encode, reading, writing } from './format';
+
+const KEY_PREFIX = 'capture/';
+/** Small enough that a tap gets through between two batches. */
+const LOAD_BATCH = 100;
+
+export type Captures = ReadonlyMap<string, Capture>;
+/** Gives the changed capture, or undefined to leave it alone. */
+export type Change = (capture: Capture) => Capture | undefined;
+
+export interface CapturesState {
+  /** Every user's captures, exactly as they are on disk. */
+  all: Captures;
+  loaded: boolean;
+  /** Records that could not be read. They stay on disk, and so do their pages. */
+  unreadable: number;
+}
+
+/** Writes run one at a time on the latest state, and reject with a `StorageError`. */
+export interface CaptureStore {
+  state: Observable<CapturesState>;
+  get(id: string): Capture | undefined;
+  /** Resolves once loading has begun. New captures can be written meanwhile. */
+  open(): Promise<void>;
+  whenLoaded(): Promise<void>;
+  /** Stores the captures that `plan` gives, all or none, and removes the files that they drop. */
+  write(plan: (all: Captures) => (Capture | undefined)[]): Promise<Capture[]>;
+  update(id: string, change: Change): Promise<Capture | undefined>;
+  remove(plan: (all: Captures) => Capture[]): Promise<void>;
+  /** Stores the files, then the capture that names them. They are removed again if it is not stored. */
+  writeWithFiles(
+    jpegs: Record<string, Jpeg>,
+    plan: (all: Captures) => Capture | undefined,
+  ): Promise<Capture | undefined>;
+  /** Removes the files that a crash left behind. */
+  sweep(): Promise<void>;
+  idle(): Promise<void>;
+}
+
+export function createCaptureStore({
+  clock,
+  records,
+  files,
+}: Pick<Platform, 'clock' | 'records' | 'files'>): CaptureStore {
+  const state = createStore<CapturesState>(() => ({
+    all: new Map(),
+    loaded: false,
+    unreadable: 0,
+  }));
+  const mutex = new Mutex();
+  const filesOnTheirWay = new Set<string>();
+  let loading = Promise.resolve();
+
+  function publish(stored: Capture[], removed: Capture[] = []): void {
+    const all = new Map(state.getState().all);
+    stored.forEach((capture) => all.set(capture.id, capture));
+    removed.forEach((capture) => all.delete(capture.id));
+    state.setState({ all });
+  }
+
+  // A file that will not go now harms nothing, and the next sweep tries again.
+  async function removeFiles(names: string[]): Promise<void> {
+    for (const name of names) await files.remove(name).catch(() => undefined);
+  }
+
+  async function read(keys: string[]): Promise<Capture[]> {
+    try {
+      const texts = await records.getMany(keys);
+      return keys.flatMap((key) => decode(captureSchema, texts[key]) ?? []);
+    } catch {
+      // One bad row can fail its whole batch.
+      return keys.length > 1 ? (await Promise.all(keys.map((key) => read([key])))).flat() : [];
+    }
+  }
+
+  async function load(keys: string[]): Promise<void> {
+    const found: Capture[] = [];
+    for (let start = 0; start < keys.length; start += LOAD_BATCH) {
+      found.push(...(await read(keys.slice(start, start + LOAD_BATCH))));
+    }
+    publish(found);
+    state.setState({ loaded: true, unreadable: keys.length - found.length });
+  }
+
+  const write: CaptureStore['write'] = async (plan) => {
+    const { stored, dropped } = await mutex.runExclusive(async () => {
+      const { all } = state.getState();
+      const updatedAt = instantOf(clock.now());
+      const stored = plan(all).flatMap((capture) => (capture ? { ...capture, updatedAt } : []));
+      if (stored.length === 0) return { stored, dropped: [] };
+      const entries = stored.map((capture) => [KEY_PREFIX + capture.id, encode(capture)] as const);
+      await writing(records.setMany(Object.fromEntries(entries)));
+      publish(stored);
+      const kept = new Set(stored.flatMap(fileNamesOf));
+      const before = stored.flatMap(({ id }) => all.get(id) ?? []).flatMap(fileNamesOf);
+      return { stored, dropped: before.filter((name) => !kept.has(name)) };
+    });
+    await removeFiles(dropped);
+    return stored;
+  };
+
+  return {
+    state,
+    write,
+    get: (id) => state.getState().all.get(id),
+    whenLoaded: () => loading,
+    idle: () => mutex.waitForUnlock(),
+
+    async open() {
+      const keys = await reading(records.getAllKeys());
+      loading = load(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+    },
+
+    async update(id, change) {
+      const [stored] = await write((all) => {
+        const capture = all.get(id);
+        return [capture && change(capture)];
+      });
+      return stored;
+    },
+
+    async remove(plan) {
+      const removed = await mutex.runExclusive(async () => {
+        const doomed = plan(state.getState().all);
+        if (doomed.length === 0) return doomed;
+        await writing(records.removeMany(doomed.map(({ id }) => KEY_PREFIX + id)));
+        publish([], doomed);
+        return doomed;
+      });
+      await removeFiles(removed.flatMap(fileNamesOf));
+    },
+
+    async writeWithFiles(jpegs, plan) {
+      const names = Object.keys(jpegs);
+      names.forEach((name) => filesOnTheirWay.add(name));
+      let stored: Capture | undefined;
+      try {
+        for (const [name, jpeg] of Object.entries(jpegs)) await writing(files.keep(jpeg, name));
+        [stored] = await write((all) => [plan(all)]);
+        return stored;
+      } finally {
+        if (!stored) await removeFiles(names);
+        names.forEach((name) => filesOnTheirWay.delete(name));
+      }
+    },
+
+    async sweep() {
+      await loading;
+      // There is no telling which files an unreadable record names.
+      if (state.getState().unreadable > 0) return;
+      const names = await reading(files.list());
+      const named = new Set(Array.from(state.getState().all.values()).flatMap(fileNamesOf));
+      await removeFiles(names.filter((name) => !named.has(name) && !filesOnTheirWay.has(name)));
+    },
+  };
+}
