@@ -77,7 +77,7 @@ export function createRequest(
     } catch (error) {
       if (call.signal?.aborted) fail({ kind: 'cancelled' });
       if (controller.signal.aborted) fail({ kind: 'timeout' });
-      fail({ kind: error instanceof TransportError ? error.fault : 'unreachable' });
+      return fail({ kind: error instanceof TransportError ? error.fault : 'unreachable' });
     } finally {
       endDeadline();
       call.signal?.removeEventListener('abort', abort);
