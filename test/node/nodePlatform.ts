@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { Agent } from 'node:https';
+import { join } from 'node:path';
+import axios, { type AxiosAdapter } from 'axios';
+import Database from 'libsql';
+import sharp from 'sharp';
+import { FileBody, TransportError } from '../../src/common/api/transport';
+import type {
+  Clock,
+  Connection,
+  Files,
+  Images,
+  JpegSize,
+  Platform,
+  Records,
+} from '../../src/common/platform/types';
+
+/** SQLite, as on a phone. */
+function createRecords(file: string): Records & { close(): void } {
+  const db = new Database(file);
+  db.exec('PRAGMA journal_mode = WAL; CREATE TABLE IF NOT EXISTS records (key PRIMARY KEY, text)');
+  const keys = db.prepare('SELECT key FROM records').pluck();
+  const get = db.prepare('SELECT text FROM records WHERE key = ?').pluck();
+  const set = db.prepare('REPLACE INTO records VALUES (?, ?)');
+  const remove = db.prepare('DELETE FROM records WHERE key = ?');
+  return {
+    getAllKeys: async () => keys.all() as string[],
+    getMany: async (wanted) =>
+      Object.fromEntries(wanted.map((key) => [key, (get.all(key)[0] as string) ?? null])),
+    setMany: async (entries) =>
+      db.transaction(() => Object.entries(entries).forEach((entry) => set.run(...entry)))(),
+    removeMany: async (doomed) => db.transaction(() => doomed.forEach((key) => remove.run(key)))(),
+    close: () => void db.close(),
+  };
+}
+
+function createFiles(folder: string): Files {
+  const exists = async (name: string) => existsSync(join(folder, name));
+  return {
+    exists,
+    async keep(jpeg, name) {
+      await copyFile(jpeg.uri, `${jpeg.uri}.kept`);
+      await rename(`${jpeg.uri}.kept`, join(folder, name));
+    },
+    open: async (name) => ((await exists(name)) ? { uri: join(folder, name), release() {} } : null),
+    list: () => readdir(folder),
+    remove: (name) => rm(join(folder, name), { force: true }),
+  };
+}
+
+function createImages(cache: string): Images {
+  async function toJpeg(source: string, { longEdgePx, quality }: JpegSize, turns: number) {
+    mkdirSync(cache, { recursive: true });
+    const uri = join(cache, `${randomUUID()}.jpg`);
+    const { width, height, size } = await sharp(source, { autoOrient: true })
+      .rotate(turns * 90)
+      .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: quality * 100 })
+      .toFile(uri);
+    const release = () => rmSync(uri, { force: true });
+    return { uri, widthPx: width, heightPx: height, bytes: size, release };
+  }
+  return {
+    encode: async ({ uri }, { page, thumbnail, turns }) => ({
+      page: await toJpeg(uri, page, turns),
+      thumbnail: await toJpeg(uri, thumbnail, turns),
+    }),
+  };
+}
+
+function createHttp(pages: string, httpsAgent: Agent): AxiosAdapter {
+  const send = axios.getAdapter('http');
+  const bytesOf = ({ name }: FileBody) =>
+    readFile(join(pages, name)).catch(() => Promise.reject(new TransportError('missingFile')));
+  return async (config) => {
+    const data = config.data instanceof FileBody ? await bytesOf(config.data) : config.data;
+    return send({ ...config, data, httpsAgent, maxRedirects: 0, proxy: false }).catch((error) => {
+      throw /CERT|VERIFY/.test(error.code) ? new TransportError('certificate') : error;
+    });
+  };
+}
+
+/**
+ * A device under Node: real SQLite, files and TLS in `folder`, with handles for what a phone
+ * would report. Open the same folder again to relaunch.
+ */
+export function createNodeDevice(options: { folder: string; ca: string; clock: Clock }) {
+  const { folder, ca, clock } = options;
+  const pagesFolder = join(folder, 'pages');
+  const cacheFolder = join(folder, 'cache');
+  const secretFile = join(folder, 'secret');
+  mkdirSync(pagesFolder, { recursive: true });
+  const records = createRecords(join(folder, 'records.db'));
+  const agent = new Agent({ ca, keepAlive: true });
+  const events = new EventEmitter();
+  let connection: Connection = 'wifi';
+
+  function watch<T>(event: string, listener: (value: T) => void) {
+    events.on(event, listener);
+    return () => void events.off(event, listener);
+  }
+
+  const platform: Platform = {
+    clock,
+    newId: randomUUID,
+    records,
+    files: createFiles(pagesFolder),
+    images: createImages(cacheFolder),
+    http: createHttp(pagesFolder, agent),
+    ocr: { read: async () => ({ lines: [] }) },
+    secrets: {
+      get: async () => (existsSync(secretFile) ? readFile(secretFile, 'utf8') : null),
+      set: (secret) => writeFile(secretFile, secret),
+      clear: () => rm(secretFile, { force: true }),
+    },
+    network: {
+      tellsLinksApart: true,
+      watch(listener) {
+        queueMicrotask(() => listener(connection));
+        return watch('connection', listener);
+      },
+    },
+    lifecycle: { watch: (listener) => watch('foreground', listener) },
+    gallery: { pick: async () => ({ outcome: 'cancelled' }) },
+    snackbar: { show() {} },
+    device: {
+      homeServer: null,
+      locale: () => 'en-US',
+      freeBytes: async () => null,
+      keepData: async () => true,
+      openSettings: async () => false,
+    },
+  };
+
+  return {
+    platform,
+    pagesFolder,
+    cacheFolder,
+    setConnection: (next: Connection) => void events.emit('connection', (connection = next)),
+    setForeground: (foreground: boolean) => void events.emit('foreground', foreground),
+    close() {
+      agent.destroy();
+      records.close();
+    },
+  };
+}
+
+export type NodeDevice = ReturnType<typeof createNodeDevice>;
