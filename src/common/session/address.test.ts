@@ -1,0 +1,38 @@
+import { connectProblems } from '../strings/problems';
+import { readAddress } from './address';
+
+test.each([
+  ['https://docs.example.com', 'https://docs.example.com'],
+  ['  HTTPS://Docs.Example.COM/ ', 'https://docs.example.com'],
+  ['docs. example. com', 'https://docs.example.com'],
+  ['docs.example.com:8443/A/b//', 'https://docs.example.com:8443/A/b'],
+  ['https:docs.example.com:443', 'https://docs.example.com'],
+  ['https//docs.example.com', 'https://docs.example.com'],
+  ['https://docs.example.com/capture/index.html#/outbox', 'https://docs.example.com/capture'],
+  ['https://docs.example.com/api/v1/', 'https://docs.example.com'],
+  ['[::1]:8443', 'https://[::1]:8443'],
+  ['httpd.example.com', 'https://httpd.example.com'],
+])('%s is %s', (typed, baseUrl) => {
+  expect(readAddress(typed, null)).toEqual({ baseUrl });
+});
+
+test.each([
+  'http://a.example',
+  ' HTTP://a.example',
+  'Http:/a.example',
+  'http//a',
+  'ftp://a.example',
+])('%s is refused as not HTTPS', (typed) =>
+  expect(readAddress(typed, null)).toBe(connectProblems.notHttps),
+);
+
+test.each(['https://', 'me:secret@a.example', 'a.example:99999', 'a..example', 'a'.repeat(3000)])(
+  'bad address %# is refused',
+  (typed) => expect(readAddress(typed, null)).toBe(connectProblems.notAddress),
+);
+
+test('a browser keeps to the origin that served it', () => {
+  const home = 'https://docs.example.com/capture';
+  expect(readAddress('DOCS.example.com/capture/', home)).toEqual({ baseUrl: home });
+  expect(readAddress('docs.example.com:8443', home)).toEqual(connectProblems.otherOrigin(home));
+});
