@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { devDependencies } from '../../package.json';
+import { filesIn, PLATFORMS, projectRoot, runTool, type PhonePlatform } from './tools';
+
+interface ExpoModules {
+  modules: { packageName: string }[];
+  configuration?: { buildFromSource?: string[] };
+}
+
+const installed = (...parts: string[]): string => path.join(projectRoot, 'node_modules', ...parts);
+
+async function autolinking<T>(command: string, platform: string): Promise<T> {
+  const args = [command, '--json', '--platform', platform];
+  return JSON.parse(await runTool('expo/bin/autolinking', args)) as T;
+}
+
+/** Expo ships Android modules already compiled, and would link those in place of patched source. */
+async function ignoredPatches({ modules, configuration }: ExpoModules): Promise<string[]> {
+  const patches = await filesIn(path.join(projectRoot, 'patches'));
+  return modules
+    .map(({ packageName }) => packageName)
+    .filter((name) => patches.some((patch) => patch.startsWith(`${name}+`)))
+    .filter((name) => !configuration?.buildFromSource?.includes(name))
+    .map((name) => `${name} is patched: list it in expo.autolinking.android.buildFromSource.`);
+}
+
+async function linkingProblems(platform: PhonePlatform): Promise<string[]> {
+  const expo = await autolinking<ExpoModules>('resolve', platform === 'ios' ? 'apple' : platform);
+  const others = await autolinking<{ dependencies: object }>('react-native-config', platform);
+  const linked = [...expo.modules.map((it) => it.packageName), ...Object.keys(others.dependencies)];
+  const unlinked = Object.keys(devDependencies)
+    .filter((name) => existsSync(installed(name, 'android/build.gradle')) && !linked.includes(name))
+    .map((name) => `${name} has native code that is not linked on ${platform}.`);
+  return platform === 'android' ? [...unlinked, ...(await ignoredPatches(expo))] : unlinked;
+}
+
+export async function checkAutolinking(): Promise<string[]> {
+  return (await Promise.all(PLATFORMS.map(linkingProblems))).flat();
+}
+
+export async function checkCodegen(scratch: string): Promise<string[]> {
+  const script = 'react-native/scripts/generate-codegen-artifacts.js';
+  for (const platform of PLATFORMS) {
+    await runTool(script, ['-p', projectRoot, '-t', platform, '-o', path.join(scratch, platform)]);
+  }
+  const providers = (await filesIn(scratch)).find((file) => file.endsWith('RCTModuleProviders.mm'));
+  if (!providers) return ['Codegen wrote no list of iOS module providers.'];
+  // As published, the date picker names a provider that raises an error at every launch.
+  return (await readFile(path.join(scratch, providers), 'utf8')).includes('RNDatePickerManager')
+    ? ['The libraries are not patched: run "npx patch-package".']
+    : [];
+}
