@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { hermesRules } from './scripts/native/hermesRules.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'server/testing/**'];
 const PLAIN_FOLDERS = '{api,capture,outbox,receipt,session,storage}';
@@ -77,6 +78,8 @@ export default defineConfig(
     files: ['**/*.js', ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+
+  hermesRules,
 
   // Where several of these match a file, the last one holds.
   restrictImports(['App.tsx', 'src/screens/**'], outsideTheApp, nativeLibraries),

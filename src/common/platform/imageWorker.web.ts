@@ -11,6 +11,8 @@ export interface Encoded {
 const HEIF_SIGNATURE = /^ftyp(hei[cx]|hev[cx]|m[is]f1)$/;
 /** A camera frame is encoded again as a page, so this pass should lose next to nothing. */
 const FRAME_QUALITY = 0.95;
+/** Shrinking by more than about half skips pixels, unless the slower filter is used. */
+const LEAST_BILINEAR_SCALE = 0.45;
 
 async function decode(source: Blob): Promise<ImageBitmap> {
   try {
@@ -39,7 +41,7 @@ function draw(
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.translate(canvas.width / 2, canvas.height / 2);
   context.rotate((turns * Math.PI) / 2);
-  context.imageSmoothingQuality = 'medium';
+  context.imageSmoothingQuality = scale < LEAST_BILINEAR_SCALE ? 'medium' : 'low';
   context.drawImage(source, -width / 2, -height / 2, width, height);
   return canvas;
 }
