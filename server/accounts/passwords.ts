@@ -1,0 +1,32 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+
+/** The base-2 logarithm of scrypt's N. With the two values below, it is one of OWASP's settings. */
+export const PASSWORD_COST = 15;
+const BLOCK_SIZE = 8;
+const PARALLELISM = 3;
+const KEY_BYTES = 32;
+
+function derive(password: string, salt: string, cost: number): Promise<Buffer> {
+  const options = { N: 2 ** cost, r: BLOCK_SIZE, p: PARALLELISM, maxmem: 2 ** 27 };
+  return new Promise((resolve, reject) => {
+    // Keyboards differ in how they compose accented letters.
+    scrypt(password.normalize('NFKC'), salt, KEY_BYTES, options, (error, key) =>
+      error ? reject(error) : resolve(key),
+    );
+  });
+}
+
+export async function hashPassword(password: string, cost: number): Promise<string> {
+  const salt = randomBytes(16).toString('hex');
+  return ['scrypt', cost, salt, (await derive(password, salt, cost)).toString('hex')].join('$');
+}
+
+export async function verifyPassword(password: string, hash: string): Promise<boolean> {
+  const [, cost, salt = '', key = ''] = hash.split('$');
+  return timingSafeEqual(await derive(password, salt, Number(cost)), Buffer.from(key, 'hex'));
+}
+
+/** A hash that no password matches, so that an unknown name takes as long to refuse as a known one. */
+export function decoyHash(cost: number): string {
+  return ['scrypt', cost, 'decoy', '00'.repeat(KEY_BYTES)].join('$');
+}

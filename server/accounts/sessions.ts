@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+import type { Credentials, Grant } from '../../src/common/api/protocol';
+import type { CoreParts } from '../coreParts';
+import { digest } from '../digest';
+import { Refusal } from '../errors';
+import { DAY_MS } from '../time';
+import { decoyHash, verifyPassword } from './passwords';
+import { SignInLimits } from './signInLimits';
+import {
+  canonicalName,
+  requireLicence,
+  userOf,
+  type User,
+  type UserRow,
+  type Users,
+} from './users';
+
+export class Sessions {
+  private readonly limits = new SignInLimits();
+
+  constructor(
+    private readonly parts: CoreParts,
+    private readonly users: Users,
+  ) {}
+
+  async signIn({ username, password }: Credentials, address: string): Promise<Grant> {
+    const { db, clock, settings, log, passwordCost } = this.parts;
+    const user = await this.limits.attempt(canonicalName(username), address, async () => {
+      const found = this.users.find(username);
+      const right = await verifyPassword(password, found?.passwordHash ?? decoyHash(passwordCost));
+      return right ? found : undefined;
+    });
+
+    return db.write(() => {
+      // The password may have been changed while it was being checked.
+      if (!user || this.users.find(username)?.passwordHash !== user.passwordHash) {
+        // Not the name: people type their password into that field.
+        log('warn', 'A sign-in failed', { address });
+        throw new Refusal('invalid_credentials', 'The username or password is wrong.');
+      }
+      requireLicence(user);
+      const token = randomBytes(32).toString('base64url');
+      const expiresAt = Math.round(clock.now() + settings.current.config.sessionDays * DAY_MS);
+      db.run('INSERT INTO sessions VALUES (?, ?, ?)', digest(token), user.id, expiresAt);
+      log('info', 'Signed in', { user: user.username, address });
+      return { token, expiresAt: new Date(expiresAt).toISOString(), userId: user.id };
+    });
+  }
+
+  /** The user as they are now, licensed or not. */
+  authenticate(token: string): User {
+    const row = this.parts.db.get<UserRow>(
+      `SELECT users.* FROM sessions JOIN users ON users.id = userId
+       WHERE tokenHash = ? AND expiresAt > ?`,
+      digest(token),
+      this.parts.clock.now(),
+    );
+    if (!row) throw new Refusal('session_expired', 'Sign in again.');
+    return userOf(row);
+  }
+
+  async signOut(token: string): Promise<void> {
+    const { db } = this.parts;
+    await db.write(() => db.run('DELETE FROM sessions WHERE tokenHash = ?', digest(token)));
+  }
+
+  async removeExpired(): Promise<void> {
+    const { db, clock } = this.parts;
+    await db.write(() => db.run('DELETE FROM sessions WHERE expiresAt <= ?', clock.now()));
+  }
+}

@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import path from 'node:path';
+import { Command } from 'commander';
+import { version } from '../package.json';
+import { addDocumentCommands } from './commands/documents';
+import { addServeCommands } from './commands/serve';
+import { addUpkeepCommands } from './commands/upkeep';
+import { addUserCommands } from './commands/user';
+import { AdminError, codeOf, messageOf } from './errors';
+
+const program = new Command('field-capture')
+  .description('The document server for Field Document Capture.')
+  .version(version)
+  .showHelpAfterError('Add --help to see how the command is used.');
+
+// This file is built into dist/server, beside dist/web.
+addServeCommands(program, path.join(__dirname, '../web'));
+addUpkeepCommands(program);
+addUserCommands(program);
+addDocumentCommands(program);
+
+// The reader of a pipe may leave early, as `head` does. That must not take a server down.
+process.stdout.on('error', () => undefined);
+process.stderr.on('error', () => undefined);
+
+program.parseAsync().catch((error: unknown) => {
+  // Errors from the system and from SQLite name their own cause. Anything else is a bug.
+  const understood = error instanceof AdminError || codeOf(error) !== undefined;
+  console.error(understood ? `error: ${messageOf(error)}` : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,96 @@
+import { randomInt } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
+import type { Command } from 'commander';
+import { dataFolderAt, existingDataFolder } from '../dataFolder';
+import { initialize } from '../initialize';
+import { startServer, type RunningServer, type ServerOptions } from '../server';
+import { dataCommand, print, wholeNumber, type DataOption } from './common';
+
+type ServeOptions = DataOption & Pick<ServerOptions, 'host' | 'port'>;
+
+const LOOPBACK = '127.0.0.1';
+const DEMO_USER = 'demo';
+const DEMO_LISTS = {
+  'jobs.csv': `Job Number,Job Name
+01040,Example: depot roof repair
+01041,Example: water main renewal
+02210,Example: school gym lighting
+`,
+  'vendors.csv': `Vendor Name
+Example Concrete
+Example Electrical Supply
+Example Tool Hire
+`,
+};
+
+/** Easy to type on a phone: lower case, with nothing that looks like something else. */
+function generatePassword(): string {
+  const letters = 'abcdefghjkmnpqrstuvwxyz23456789';
+  const group = (): string =>
+    Array.from({ length: 4 }, () => letters[randomInt(letters.length)]).join('');
+  return [group(), group(), group()].join('-');
+}
+
+function addressOf({ host, port }: RunningServer): string {
+  if ([LOOPBACK, '0.0.0.0', '::'].includes(host)) return `https://localhost:${port}`;
+  return `https://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+async function runUntilSignalled(options: ServerOptions): Promise<RunningServer> {
+  const server = await startServer(options);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  return server;
+}
+
+async function serve({ data, host, port }: ServeOptions, webRoot?: string): Promise<void> {
+  const server = await runUntilSignalled({ data: existingDataFolder(data), host, port, webRoot });
+  const reach = server.host === LOOPBACK ? 'this machine only' : `listening on ${server.host}`;
+  print(`Serving at ${addressOf(server)} (${reach})`);
+  if (!webRoot) print('The browser build is missing, so only the phone app can connect.');
+  if (server.core.users.list().length === 0) print('Nobody can sign in yet: run "user add NAME".');
+}
+
+async function demo(options: ServeOptions, webRoot?: string): Promise<void> {
+  const data = dataFolderAt(options.data);
+  await initialize(data, DEMO_LISTS);
+  const server = await runUntilSignalled({ data, host: LOOPBACK, port: options.port, webRoot });
+
+  // Only its hash is stored, so each start has to make a new password to print.
+  const password = generatePassword();
+  const { users } = server.core;
+  if (users.find(DEMO_USER)) await users.setPassword(DEMO_USER, password);
+  else await users.add(DEMO_USER, { password }, server.parts.settings.current.config.seats);
+
+  print(
+    '',
+    'Field Document Capture is running. Press Ctrl+C to stop it.',
+    '',
+    `  Address:    ${addressOf(server)}`,
+    `  Username:   ${DEMO_USER}`,
+    `  Password:   ${password}`,
+    `  Documents:  ${data.queues}`,
+    '',
+    'The password is new at each start; documents and settings are kept.',
+    'The browser will warn about the certificate, because it was made on this machine.',
+    `Choose Advanced and proceed, or have the browser trust ${data.authority}`,
+    '',
+  );
+}
+
+export function addServeCommands(program: Command, webFolder: string): void {
+  const webRoot = existsSync(webFolder) ? webFolder : undefined;
+  const port = [
+    '--port <n>',
+    'the port, in place of the one in config.yaml; 0 takes a free one',
+    wholeNumber(0, 65535),
+  ] as const;
+
+  dataCommand(program, 'serve', 'run the server')
+    .option(...port)
+    .option('--host <address>', 'the address to listen on, in place of the one in config.yaml')
+    .action((options: ServeOptions) => serve(options, webRoot));
+  dataCommand(program, 'demo', 'try it on this machine, with a user and example lists made for you')
+    .option(...port)
+    .action((options: ServeOptions) => demo(options, webRoot));
+}

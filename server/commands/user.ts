@@ -1,0 +1,124 @@
+import { text } from 'node:stream/consumers';
+import type { Command } from 'commander';
+import { DOC_KINDS, type DocKind } from '../../src/common/capture/docTypes';
+import { PASSWORD_COST } from '../accounts/passwords';
+import { Users } from '../accounts/users';
+import { readConfig } from '../config/configFile';
+import { AdminError } from '../errors';
+import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
+
+interface PasswordOptions extends DataOption {
+  passwordStdin?: boolean;
+}
+
+const PASSWORD_STDIN = ['--password-stdin', 'read the password from standard input'] as const;
+const KINDS_HELP = `${DOC_KINDS.join(', ')}, or all, or none`;
+
+async function askPassword(options: PasswordOptions): Promise<string> {
+  if (options.passwordStdin) return (await text(process.stdin)).replace(/\r?\n$/, '');
+  if (!process.stdin.isTTY) {
+    throw new AdminError('There is no terminal to ask for the password on. Use --password-stdin.');
+  }
+  const { default: prompt } = await import('@inquirer/password');
+  const password = await prompt({ message: 'Password:', mask: true });
+  if (password === (await prompt({ message: 'Once more:', mask: true }))) return password;
+  throw new AdminError('The two passwords differ. Nothing was changed.');
+}
+
+function parseKinds(words: string[]): DocKind[] {
+  const named = words.flatMap((word) => word.toLowerCase().split(/[\s,]+/)).filter(Boolean);
+  const known: string[] = [...DOC_KINDS, 'all', 'none'];
+  const unknown = named.find((name) => !known.includes(name));
+  if (unknown) throw new AdminError(`There is no kind "${unknown}". Use ${KINDS_HELP}.`);
+  return DOC_KINDS.filter((kind) => named.includes(kind) || named.includes('all'));
+}
+
+function describeKinds(kinds: DocKind[]): string {
+  return kinds.join(', ') || 'none';
+}
+
+/** The configuration is read only on demand, so that a mistake in it cannot delay a removal. */
+function withUsers(
+  options: DataOption,
+  work: (users: Users, seats: () => Promise<number>) => void | Promise<void>,
+): Promise<void> {
+  return withDatabase(options, (db, data) =>
+    work(new Users(db, PASSWORD_COST), async () => (await readConfig(data.config)).config.seats),
+  );
+}
+
+export function addUserCommands(program: Command): void {
+  const user = program.command('user').description('manage who can sign in');
+
+  dataCommand(user, 'add <name>', 'add a user, with a licence if a seat is free')
+    .option(...PASSWORD_STDIN)
+    .option('--display-name <text>', 'the name shown in the app and in index files')
+    .option('--kinds <list>', `what they may send, with commas between: ${KINDS_HELP}`, 'all')
+    .action((name: string, options: PasswordOptions & { displayName?: string; kinds: string }) =>
+      withUsers(options, async (users, readSeats) => {
+        users.checkNewName(name);
+        const [kinds, seats] = [parseKinds([options.kinds]), await readSeats()];
+        const details = { password: await askPassword(options), displayName: options.displayName };
+        const { username, licensed } = await users.add(name, { ...details, kinds }, seats);
+        print(
+          licensed
+            ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`
+            : `Added ${username}, unlicensed: no seat is free. Free one or raise "seats", then run "user license ${username}".`,
+        );
+      }),
+    );
+
+  dataCommand(user, 'list', 'show the users and the seats').action((options: DataOption) =>
+    withUsers(options, async (users, readSeats) => {
+      const rows = users.list().map(({ username, displayName, licensed, kinds }) => {
+        return [username, displayName, licensed ? 'licensed' : 'unlicensed', describeKinds(kinds)];
+      });
+      printTable(['USER', 'NAME', 'LICENCE', 'KINDS'], rows);
+      print(`${users.seatsTaken()} of ${await readSeats()} seats taken.`);
+    }),
+  );
+
+  dataCommand(user, 'password <name>', "set a new password, and end the user's sessions")
+    .option(...PASSWORD_STDIN)
+    .action((name: string, options: PasswordOptions) =>
+      withUsers(options, async (users) => {
+        const { username } = users.named(name);
+        await users.setPassword(name, await askPassword(options));
+        print(`${username} has a new password, and must sign in again.`);
+      }),
+    );
+
+  dataCommand(user, 'license <name>', 'give the user a seat').action(
+    (name: string, options: DataOption) =>
+      withUsers(options, async (users, readSeats) => {
+        users.license(name, await readSeats());
+        print(`${name} is licensed.`);
+      }),
+  );
+
+  dataCommand(user, 'unlicense <name>', "free the user's seat; their phone stops sending").action(
+    (name: string, options: DataOption) =>
+      withUsers(options, (users) => {
+        users.unlicense(name);
+        print(`${name} is unlicensed. Unsent documents stay on their phone.`);
+      }),
+  );
+
+  dataCommand(user, 'kinds', 'show or set the kinds of document that the user may send')
+    .argument('<name>')
+    .argument('[kinds...]', KINDS_HELP)
+    .action((name: string, kinds: string[], options: DataOption) =>
+      withUsers(options, (users) => {
+        if (kinds.length > 0) users.setKinds(name, parseKinds(kinds));
+        print(`${name} may send: ${describeKinds(users.named(name).kinds)}`);
+      }),
+    );
+
+  dataCommand(user, 'remove <name>', 'remove the user and end their sessions').action(
+    (name: string, options: DataOption) =>
+      withUsers(options, (users) => {
+        users.remove(name);
+        print(`Removed ${name}. Their documents are kept.`);
+      }),
+  );
+}

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+import { isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, type Document } from 'yaml';
+import type * as z from 'zod';
+import { AdminError, messageOf } from '../errors';
+import { configSchema, type Config } from './schema';
+import { decodeText } from './text';
+
+export interface ConfigFile {
+  config: Config;
+  /** Words a mistake with the file, the line and the key at which it was made. */
+  mistake(path: PropertyKey[], message: string): string;
+}
+
+/** The place of a key, or of the nearest key above it that is there. */
+function offsetOf(document: Document, path: PropertyKey[]): number {
+  let node: unknown = document.contents;
+  let offset = 0;
+  for (const step of path) {
+    const pair = isMap(node)
+      ? node.items.find(({ key }) => isScalar(key) && String(key.value) === step)
+      : undefined;
+    const marker = isSeq(node) ? node.items[Number(step)] : pair?.key;
+    if (!isNode(marker)) break;
+    offset = marker.range?.[0] ?? offset;
+    node = pair ? pair.value : marker;
+  }
+  return offset;
+}
+
+function explain(issue: z.core.$ZodIssue): [PropertyKey[], string][] {
+  if (issue.code === 'unrecognized_keys') {
+    return issue.keys.map((key) => [[...issue.path, key], 'There is no such setting here']);
+  }
+  if (issue.code === 'invalid_key') return issue.issues.map(({ message }) => [issue.path, message]);
+  const missing = issue.code === 'invalid_type' && issue.input === undefined;
+  return [[issue.path, missing ? 'This setting is missing' : issue.message]];
+}
+
+export function parseConfig(text: string, file: string): ConfigFile {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, { lineCounter, prettyErrors: false, stringKeys: true });
+  const place = (offset: number): string => `${file}, line ${lineCounter.linePos(offset).line}`;
+  const mistake: ConfigFile['mistake'] = (path, message) =>
+    [place(offsetOf(document, path)), path.join('.'), message].filter(Boolean).join(': ');
+
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    const [offset] = syntaxError.pos;
+    const line = text.split('\n')[lineCounter.linePos(offset).line - 1]?.trim();
+    throw new AdminError(`${place(offset)}: ${syntaxError.message}, at "${line}"`);
+  }
+  const parsed = configSchema.safeParse(document.toJS(), { reportInput: true });
+  if (parsed.success) return { config: parsed.data, mistake };
+  const mistakes = parsed.error.issues.flatMap(explain).map((fault) => mistake(...fault));
+  throw new AdminError(mistakes.join('\n'));
+}
+
+export async function readConfig(file: string): Promise<ConfigFile> {
+  const bytes = await readFile(file).catch((error: unknown) => {
+    throw new AdminError(`Cannot read the configuration: ${messageOf(error)}`);
+  });
+  return parseConfig(decodeText(bytes), file);
+}

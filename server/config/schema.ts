@@ -1,0 +1,91 @@
+import { isIP } from 'node:net';
+import * as z from 'zod';
+import { DOC_KINDS, FIELD_TYPES } from '../../src/common/capture/docTypes';
+import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/capture/limits';
+
+export const INDEX_FORMATS = ['json', 'xml', 'csv'] as const;
+export type IndexFormat = (typeof INDEX_FORMATS)[number];
+
+const text = z.string().trim().min(1).max(200);
+const filePath = z.string().min(1);
+// Importers often number their types and queues, and YAML reads `12` as a number.
+const id = z.preprocess(
+  (value) => (typeof value === 'number' ? String(value) : value),
+  z.string().regex(/^[a-z\d][\w.-]{0,63}$/i, 'Use up to 64 letters, digits, ".", "_" and "-"'),
+);
+const fieldKey = z
+  .string()
+  .regex(/^[a-z]\w{0,63}$/i, 'Use a letter, then up to 63 letters, digits and "_"')
+  .refine((key) => !(key in Object.prototype), 'This name is reserved; choose another');
+const column = z.union([z.int().min(1), text]);
+
+/** YAML reads a key with nothing but comments under it as null. */
+const section = <Schema extends z.ZodType>(schema: Schema): z.ZodPreprocess<Schema> =>
+  z.preprocess((value) => value ?? {}, schema);
+
+const fieldSchema = z.strictObject({
+  key: fieldKey,
+  label: text,
+  type: z.enum(FIELD_TYPES).default('text'),
+  required: z.boolean().default(false),
+  maxLength: z.int().min(1).max(MAX_VALUE_LENGTH).optional(),
+  list: id.optional(),
+});
+
+const listSchema = z.strictObject({
+  file: filePath,
+  value: column.optional(),
+  label: column.optional(),
+  encoding: text.optional(),
+});
+export type ListSource = z.infer<typeof listSchema>;
+
+const shape = z.strictObject({
+  serverName: text,
+  seats: z.int().min(0),
+  sessionDays: z.number().positive().max(3650).default(30),
+  unclaimedPageDays: z.number().positive().max(365).default(7),
+  unclaimedPagesPerUser: z.int().min(MAX_PAGES).default(500),
+  host: text.default('127.0.0.1'),
+  port: z.int().min(0).max(65535).default(8443),
+  trustedProxies: z.array(z.string().refine(isIP, 'Give an IP address')).default([]),
+  tls: z.strictObject({ certificate: filePath, key: filePath }).optional(),
+  queues: z.record(
+    id,
+    section(
+      z.strictObject({ folder: filePath.optional(), index: z.enum(INDEX_FORMATS).default('json') }),
+    ),
+  ),
+  lists: section(z.record(id, listSchema)),
+  documentTypes: z.partialRecord(
+    z.enum(DOC_KINDS),
+    z.strictObject({ id, queue: id, fields: z.array(fieldSchema).max(MAX_FIELDS) }),
+  ),
+});
+export type Config = z.infer<typeof shape>;
+
+function checkReferences(config: Config, context: z.RefinementCtx): void {
+  const typeIds = new Set<string>();
+  for (const [kind, type] of Object.entries(config.documentTypes)) {
+    const fault = (path: PropertyKey[], message: string): void =>
+      context.addIssue({ code: 'custom', path: ['documentTypes', kind, ...path], message });
+    if (typeIds.has(type.id)) fault(['id'], `Another type has the id "${type.id}"`);
+    typeIds.add(type.id);
+    if (!Object.hasOwn(config.queues, type.queue)) {
+      fault(['queue'], `There is no "${type.queue}" under queues`);
+    }
+    type.fields.forEach(({ key, list, type: fieldType }, at) => {
+      if (type.fields.findIndex((field) => field.key === key) < at) {
+        fault(['fields', at, 'key'], `Another field has the key "${key}"`);
+      }
+      if (list === undefined) return;
+      if (!Object.hasOwn(config.lists, list)) {
+        fault(['fields', at, 'list'], `There is no "${list}" under lists`);
+      } else if (fieldType !== 'text') {
+        fault(['fields', at, 'list'], 'Only a text field can have a pick list');
+      }
+    });
+  }
+}
+
+export const configSchema = shape.superRefine(checkReferences);

@@ -1,0 +1,44 @@
+import { API_VERSION, type Info } from '../src/common/api/protocol';
+import { Sessions } from './accounts/sessions';
+import { Users } from './accounts/users';
+import type { CoreParts } from './coreParts';
+import { Documents } from './intake/documents';
+import { Pages } from './intake/pages';
+import { Setups } from './intake/setups';
+
+/** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
+export interface Core {
+  info(): Info;
+  users: Users;
+  sessions: Sessions;
+  setups: Setups;
+  pages: Pages;
+  documents: Documents;
+  /** Deletes the sessions and the unclaimed pages whose time is up. */
+  removeExpired(): Promise<void>;
+}
+
+export function createCore(parts: CoreParts): Core {
+  const server = parts.db.get<{ id: string }>('SELECT id FROM server');
+  if (!server) throw new Error('The database has lost its server id');
+  const users = new Users(parts.db, parts.passwordCost);
+  const sessions = new Sessions(parts, users);
+  const setups = new Setups(parts);
+  const pages = new Pages(parts);
+
+  return {
+    users,
+    sessions,
+    setups,
+    pages,
+    documents: new Documents(parts, setups, pages),
+    info: () => ({
+      serverName: parts.settings.current.config.serverName,
+      apiVersion: API_VERSION,
+      serverId: server.id,
+    }),
+    async removeExpired() {
+      await Promise.all([sessions.removeExpired(), pages.removeExpired()]);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { AdminError } from './errors';
+
+/** Where each thing is kept in a data folder. Every path is absolute. */
+export interface DataFolder {
+  root: string;
+  config: string;
+  database: string;
+  lock: string;
+  lists: string;
+  pages: string;
+  queues: string;
+  tls: string;
+  authority: string;
+  authorityKey: string;
+  certificate: string;
+  certificateKey: string;
+}
+
+export function dataFolderAt(folder: string): DataFolder {
+  const at = (name: string): string => path.resolve(folder, name);
+  return {
+    root: at('.'),
+    config: at('config.yaml'),
+    database: at('server.db'),
+    lock: at('server.lock'),
+    lists: at('lists'),
+    pages: at('pages'),
+    queues: at('queues'),
+    tls: at('tls'),
+    authority: at('tls/ca.pem'),
+    authorityKey: at('tls/ca.key'),
+    certificate: at('tls/server.pem'),
+    certificateKey: at('tls/server.key'),
+  };
+}
+
+/** A mistyped path must not quietly become a new, empty server. */
+export function existingDataFolder(folder: string): DataFolder {
+  const data = dataFolderAt(folder);
+  if (existsSync(data.database)) return data;
+  throw new AdminError(
+    `${data.root} is not a data folder that this account can read. Check --data, or create one with the init command.`,
+  );
+}

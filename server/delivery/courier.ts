@@ -1,0 +1,91 @@
+import { coalesce } from '../coalesce';
+import type { CoreParts } from '../coreParts';
+import type { DataFolder } from '../dataFolder';
+import { messageOf } from '../errors';
+import { indexOf } from './indexFile';
+import { Ledger, type LedgerEntry } from './ledger';
+import { pdfOf } from './pdf';
+import { moveStaged, openQueue, removeStaging, stage, type Queue } from './queueFolder';
+
+/** Takes stored documents to their queues' folders, each exactly once. */
+export class Courier {
+  private readonly ledger: Ledger;
+  /** Each queue has its own round, so that one slow share does not hold up the others. */
+  private readonly rounds = new Map<string, () => Promise<void>>();
+  private stopped = false;
+
+  constructor(
+    private readonly parts: CoreParts,
+    private readonly data: DataFolder,
+  ) {
+    this.ledger = new Ledger(parts.db);
+  }
+
+  /** Settles once every waiting document has been tried. */
+  async deliver(): Promise<void> {
+    await Promise.all(this.ledger.busyQueues().map((queueId) => this.deliverQueue(queueId)));
+  }
+
+  deliverQueue(queueId: string): Promise<void> {
+    const round = this.rounds.get(queueId) ?? coalesce(() => this.makeRound(queueId));
+    this.rounds.set(queueId, round);
+    return round();
+  }
+
+  /** Finishes the documents in hand. The rest wait for the next start. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await Promise.allSettled([...this.rounds.values()].map((round) => round()));
+  }
+
+  private async makeRound(queueId: string): Promise<void> {
+    let after = 0;
+    for (let entry; !this.stopped && (entry = this.ledger.next(queueId, after));) {
+      after = entry.sequence;
+      let queue: Queue | undefined;
+      try {
+        queue = await openQueue(this.data, this.parts.settings.current.config, queueId);
+        await this.carry(entry, queue);
+      } catch (error) {
+        await this.report(queueId, queue && entry, messageOf(error));
+        if (!queue) return;
+      }
+    }
+  }
+
+  /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
+  private async carry(entry: LedgerEntry, queue: Queue): Promise<void> {
+    const { sequence, record, state } = entry;
+    const stagedIn = entry.stagedIn ?? (await this.stageFiles(entry, queue));
+    if (state === 'waiting') await this.ledger.advance(sequence, 'staged', stagedIn);
+    if (state !== 'moved') {
+      await moveStaged(queue, stagedIn);
+      await this.ledger.advance(sequence, 'moved', stagedIn);
+    }
+    await removeStaging(queue, stagedIn);
+    await this.ledger.finish(sequence);
+    this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
+  }
+
+  private stageFiles({ record, pageFiles }: LedgerEntry, queue: Queue): Promise<string> {
+    const type = this.parts.settings.current.docTypes.find(({ kind }) => kind === record.kind);
+    return stage(queue, record.serverDocId, {
+      pdf: pdfOf(record, this.photosIn(pageFiles)),
+      index: indexOf(record, queue.format, type?.fields ?? []),
+    });
+  }
+
+  private async *photosIn(files: string[]): AsyncIterable<Buffer> {
+    for (const file of files) yield await this.parts.pageFiles.read(file);
+  }
+
+  private async report(
+    queueId: string,
+    entry: LedgerEntry | undefined,
+    why: string,
+  ): Promise<void> {
+    if (!(await this.ledger.delay(queueId, entry?.sequence ?? null, why))) return;
+    const subject = entry ? `of ${entry.record.serverDocId}` : `to the queue "${queueId}"`;
+    this.parts.log('warn', `Delivery ${subject} is delayed, and nothing is lost: ${why}`);
+  }
+}

@@ -1,0 +1,58 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { config as configureZod, locales } from 'zod';
+import { API_PATH } from '../../src/common/api/protocol';
+import type { Core } from '../core';
+import type { CoreParts } from '../coreParts';
+import { Refusal } from '../errors';
+import type { Identity } from '../tls/identity';
+import { apiRoutes } from './api';
+import { nothingHere, refusalFor, sendProblem } from './problems';
+import { securityHeaders, webApp } from './webApp';
+
+/** Room for 50 full fields in any script. */
+const MAX_JSON_BYTES = 512 * 1024;
+/** A 5 MB page takes 11 minutes at 64 kbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
+const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
+
+export interface AppOptions extends Pick<CoreParts, 'settings' | 'log'> {
+  core: Core;
+  /** Without it the app cannot listen, and takes only injected requests. */
+  identity?: Identity;
+  /** The folder of the browser build. */
+  webRoot?: string;
+}
+
+export function buildApp({ core, settings, log, identity, webRoot }: AppOptions): FastifyInstance {
+  // The shared schemas use zod/mini, which has no messages of its own.
+  configureZod(locales.en());
+  const app = Fastify({
+    https: identity ? { cert: identity.cert, key: identity.key } : null,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
+    forceCloseConnections: 'idle',
+    trustProxy: (address) =>
+      settings.current.config.trustedProxies.includes(address.replace(/^::ffff:/, '')),
+    frameworkErrors: (_error, _request, reply) =>
+      void sendProblem(reply, new Refusal('bad_request', 'The address is not valid.')),
+  }) as unknown as FastifyInstance;
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setNotFoundHandler((_request, reply) => sendProblem(reply, nothingHere()));
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = refusalFor(error);
+    if (refusal) return sendProblem(reply, refusal);
+    const route = `${request.method} ${request.routeOptions.url}`;
+    log('error', 'A request failed', { route, error: error.message });
+    return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));
+  });
+
+  app.register(helmet, securityHeaders(identity?.generated === false));
+  app.register(apiRoutes, { prefix: API_PATH, core });
+  if (webRoot) app.register(webApp, { root: webRoot });
+  return app;
+}

@@ -1,0 +1,33 @@
+import { STATUS_CODES } from 'node:http';
+import type { FastifyError, FastifyReply } from 'fastify';
+import type { Problem } from '../../src/common/api/protocol';
+import { Refusal } from '../errors';
+
+export const PROBLEM_TYPE = 'application/problem+json';
+
+/** The refusal for an error that is the client's doing, or nothing if it is the server's. */
+export function refusalFor(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status >= 500) return undefined;
+  if (status === 413) return new Refusal('too_large', 'The request is too large.');
+  if (status === 403 || status === 404) return nothingHere();
+  return new Refusal('bad_request', error.message);
+}
+
+export function nothingHere(): Refusal {
+  return new Refusal('not_found', 'There is nothing at this address.');
+}
+
+export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply {
+  const { status, reason, message: detail } = refusal;
+  const { retryAfterSeconds, ...members } = refusal.extra;
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  const problem: Problem = { title: STATUS_CODES[status], status, reason, detail, ...members };
+  return reply
+    .code(status)
+    .type(PROBLEM_TYPE)
+    .header('cache-control', 'no-store')
+    .send(JSON.stringify(problem));
+}

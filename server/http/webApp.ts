@@ -1,0 +1,50 @@
+import path from 'node:path';
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const SELF = "'self'";
+/** The hash of the empty style element that react-native-web fills through the CSSOM. */
+const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
+/** Files in these folders have their version in their path. */
+const IMMUTABLE_FOLDERS = ['assets', 'ocr'];
+
+export function securityHeaders(publiclyTrusted: boolean): FastifyHelmetOptions {
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        workerSrc: [SELF, 'blob:'],
+        styleSrc: [SELF, EMPTY_STYLE],
+        imgSrc: [SELF, 'blob:', 'data:'],
+        connectSrc: [SELF, 'blob:'],
+        manifestSrc: [SELF],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // With the opener policy, which is on by default, this lets text recognition use threads.
+    crossOriginEmbedderPolicy: true,
+    xFrameOptions: { action: 'deny' },
+    // HSTS would take away the browser's way past its notice about a generated certificate.
+    strictTransportSecurity: publiclyTrusted && { includeSubDomains: false },
+  };
+}
+
+/** Serves the browser build. */
+export async function webApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
+  await scope.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    dotfiles: 'ignore',
+    setHeaders(reply, file) {
+      const [folder = ''] = path.relative(root, file).split(path.sep);
+      const immutable = IMMUTABLE_FOLDERS.includes(folder);
+      reply.header('cache-control', immutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+}

@@ -1,0 +1,54 @@
+import type { Submission } from '../../src/common/api/protocol';
+import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/capture/docTypes';
+import { validate } from '../../src/common/capture/validation';
+import type { User } from '../accounts/users';
+import { Refusal } from '../errors';
+
+export function invalidFields(fields: Record<string, string>): Refusal {
+  return new Refusal('invalid_fields', 'Some values are not valid.', { fields });
+}
+
+/** The form that the user filled in, which is never made stricter by a later change. */
+function fieldsToCheck(captured: DocTypeDef, current: DocTypeDef): FieldDef[] {
+  const fieldOf = (type: DocTypeDef, key: string): FieldDef | undefined =>
+    type.fields.find((field) => field.key === key);
+  return [
+    ...captured.fields.map((field) => ({
+      ...field,
+      required: field.required && (fieldOf(current, field.key)?.required ?? false),
+    })),
+    ...current.fields
+      .filter(({ key }) => !fieldOf(captured, key))
+      .map((field) => ({ ...field, required: false })),
+  ];
+}
+
+/**
+ * Applies the rules for kind, queue and fields. The capture may have been made under an older
+ * setup. Returns today's type for it, and its values in their stored form.
+ */
+export function admit(
+  user: User,
+  submission: Submission,
+  setups: { captured: DocTypeDef[]; current: DocTypeDef[] },
+): { type: DocTypeDef; values: FieldValues } {
+  const captured = [...setups.captured, ...setups.current].find(
+    ({ serverTypeId }) => serverTypeId === submission.serverTypeId,
+  );
+  if (!captured) throw invalidFields({ serverTypeId: 'The server has no such document type' });
+  const type = setups.current.find(({ kind }) => kind === captured.kind);
+  if (!type || !user.kinds.includes(type.kind)) {
+    throw new Refusal('kind_disabled', 'This kind of document is not enabled for this user.');
+  }
+  if (![captured.routeQueueId, type.routeQueueId].includes(submission.routeQueueId)) {
+    throw invalidFields({ routeQueueId: 'This type of document does not go to that queue' });
+  }
+
+  const fields = fieldsToCheck(captured, type);
+  const { values, errors } = validate(fields, submission.fieldValues);
+  for (const [key, value] of Object.entries(submission.fieldValues)) {
+    if (value && !fields.some((field) => field.key === key)) errors[key] = 'There is no such field';
+  }
+  if (Object.keys(errors).length > 0) throw invalidFields(errors);
+  return { type, values };
+}

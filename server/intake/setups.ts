@@ -1,0 +1,46 @@
+import type { Profile } from '../../src/common/api/protocol';
+import type { DocTypeDef } from '../../src/common/capture/docTypes';
+import { requireLicence, type User } from '../accounts/users';
+import type { CoreParts } from '../coreParts';
+import { digest } from '../digest';
+
+/** Hands out the document types, and remembers each version that a phone may still be using. */
+export class Setups {
+  private remembered: string | undefined;
+
+  constructor(private readonly parts: CoreParts) {}
+
+  /** `tag` changes whenever the profile does. */
+  profileFor(user: User): { profile: Profile; tag: string } {
+    requireLicence(user);
+    const { docTypes, lists, setupVersion, listsVersion } = this.parts.settings.current;
+    this.remember(setupVersion, docTypes);
+
+    const enabled = docTypes.filter(({ kind }) => user.kinds.includes(kind));
+    const listNames = new Set(enabled.flatMap(({ fields }) => fields.map(({ list }) => list)));
+    const profile = {
+      displayName: user.displayName,
+      enabledKinds: enabled.map(({ kind }) => kind),
+      docTypes,
+      lists: Object.fromEntries([...lists].filter(([name]) => listNames.has(name))),
+      setupVersion,
+    };
+    return { profile, tag: digest(setupVersion, listsVersion, user.displayName, user.kinds) };
+  }
+
+  /** The types as they were at that version. One that was never served gets today's. */
+  docTypesAt(version: string | undefined): DocTypeDef[] {
+    const { docTypes, setupVersion } = this.parts.settings.current;
+    if (version === undefined || version === setupVersion) return docTypes;
+    const sql = 'SELECT docTypes FROM setups WHERE version = ?';
+    const row = this.parts.db.get<{ docTypes: string }>(sql, version);
+    return row ? (JSON.parse(row.docTypes) as DocTypeDef[]) : docTypes;
+  }
+
+  private remember(version: string, docTypes: DocTypeDef[]): void {
+    if (version === this.remembered) return;
+    const sql = 'INSERT OR IGNORE INTO setups VALUES (?, ?)';
+    this.parts.db.run(sql, version, JSON.stringify(docTypes));
+    this.remembered = version;
+  }
+}

@@ -1,0 +1,124 @@
+import Sqlite from 'libsql';
+import { AdminError } from '../errors';
+import { createPrivateFile } from './durable';
+import { MIGRATIONS } from './migrations';
+
+export const IN_MEMORY = ':memory:';
+
+/** How long to wait for the other process, when the server and a command write at once. */
+const BUSY_TIMEOUT_MS = 10_000;
+
+type Value = string | number | null;
+
+interface Write {
+  /** Does the work, and returns what tells the caller of its outcome once that is on disk. */
+  attempt(): () => void;
+  fail(error: unknown): void;
+}
+
+export class Database {
+  private readonly sqlite: Sqlite.Database;
+  private readonly statements = new Map<string, Sqlite.Statement<[Value[]]>>();
+  private group: Write[] = [];
+
+  constructor(file: string, migrations = MIGRATIONS) {
+    // SQLite gives its journal files the mode of the database.
+    if (file !== IN_MEMORY) createPrivateFile(file);
+    this.sqlite = new Sqlite(file);
+    this.sqlite.exec(`
+      PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS};
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA foreign_keys = ON;`);
+    this.transaction(() => this.migrate(migrations));
+  }
+
+  get<Row>(sql: string, ...values: Value[]): Row | undefined {
+    return this.prepare(sql).get(values) as Row | undefined;
+  }
+
+  all<Row>(sql: string, ...values: Value[]): Row[] {
+    return this.prepare(sql).all(values) as Row[];
+  }
+
+  /** Counts the rows of `source`, which is what follows FROM. */
+  count(source: string, ...values: Value[]): number {
+    return this.get<{ n: number }>(`SELECT count(*) AS n FROM ${source}`, ...values)?.n ?? 0;
+  }
+
+  /** Returns how many rows changed. */
+  run(sql: string, ...values: Value[]): number {
+    return this.prepare(sql).run(values).changes;
+  }
+
+  transaction<Result>(work: () => Result): Result {
+    this.sqlite.exec('BEGIN IMMEDIATE');
+    try {
+      const result = work();
+      this.sqlite.exec('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors, a full disk among them, SQLite has rolled back already.
+      if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
+      throw error;
+    }
+  }
+
+  /**
+   * Runs `work` atomically and settles once it is on disk. Writes that arrive in the same turn of
+   * the event loop share one sync, and one that throws does not undo the others.
+   */
+  write<Result>(work: () => Result): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const attempt = (): (() => void) => {
+        this.sqlite.exec('SAVEPOINT one');
+        try {
+          const result = work();
+          this.sqlite.exec('RELEASE one');
+          return () => resolve(result);
+        } catch (error) {
+          if (!this.sqlite.inTransaction) throw error;
+          this.sqlite.exec('ROLLBACK TO one; RELEASE one');
+          return () => reject(error);
+        }
+      };
+      if (this.group.push({ attempt, fail: reject }) === 1) setImmediate(() => this.commitGroup());
+    });
+  }
+
+  close(): void {
+    this.commitGroup();
+    // libsql keeps the connection until its statements are collected, so it would not checkpoint.
+    this.sqlite.exec('PRAGMA wal_checkpoint(PASSIVE)');
+    this.statements.clear();
+    this.sqlite.close();
+  }
+
+  private commitGroup(): void {
+    const writes = this.group;
+    this.group = [];
+    if (writes.length === 0) return;
+    try {
+      const outcomes = this.transaction(() => writes.map((write) => write.attempt()));
+      outcomes.forEach((settle) => settle());
+    } catch (error) {
+      writes.forEach((write) => write.fail(error));
+    }
+  }
+
+  private prepare(sql: string): Sqlite.Statement<[Value[]]> {
+    const statement = this.statements.get(sql) ?? this.sqlite.prepare<[Value[]]>(sql);
+    this.statements.set(sql, statement);
+    return statement;
+  }
+
+  private migrate(migrations: readonly string[]): void {
+    const version = this.get<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
+    if (version > migrations.length) {
+      throw new AdminError('This data folder was written by a newer version. Upgrade the server.');
+    }
+    migrations.slice(version).forEach((migration, at) => {
+      this.sqlite.exec(`${migration}; PRAGMA user_version = ${version + at + 1}`);
+    });
+  }
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
+import { Agent, request } from 'node:https';
+import { buffer } from 'node:stream/consumers';
+import { API_PATH, type Grant, type Submission } from '../../src/common/api/protocol';
+import { TEST_PASSWORD } from './admin';
+
+export interface Reply {
+  status: number;
+  headers: IncomingHttpHeaders;
+  bytes: Buffer;
+  /** Empty unless the reply is uncompressed JSON. */
+  json: Record<string, unknown>;
+}
+
+/** A valid invoice under the default configuration. */
+export function invoice(uploadedRefs: string[], changes: Partial<Submission> = {}): Submission {
+  return {
+    serverTypeId: 'invoice',
+    routeQueueId: 'invoices',
+    fieldValues: { vendor: 'Depot', invoiceNumber: '007', date: '2027-01-05', amount: '42.50' },
+    uploadedRefs,
+    clientRequestId: randomUUID(),
+    ...changes,
+  };
+}
+
+function member(reply: Reply, name: string): string {
+  if (reply.status !== 200) throw new Error(`Got ${reply.status}: ${reply.bytes.toString()}`);
+  return String(reply.json[name]);
+}
+
+/** Speaks the protocol with nothing but Node, so that it sees exactly what is on the wire. */
+export class TestClient {
+  token = '';
+  private readonly agent: Agent;
+
+  constructor(private readonly server: { url: string; ca: string }) {
+    this.agent = new Agent({ ca: server.ca, keepAlive: true });
+  }
+
+  /** A Buffer goes as a JPEG, a string as it is, and anything else as JSON. */
+  call(method: string, path: string, body?: unknown, headers: object = {}): Promise<Reply> {
+    const isBytes = Buffer.isBuffer(body);
+    const type = isBytes ? 'image/jpeg' : 'application/json';
+    const payload = isBytes || typeof body === 'string' ? body : JSON.stringify(body);
+    return this.fetch(method, API_PATH + path, payload, {
+      ...(this.token && { authorization: `Bearer ${this.token}` }),
+      ...(body !== undefined && { 'content-type': type }),
+      ...headers,
+    });
+  }
+
+  fetch(method: string, path: string, body?: Buffer | string, sent = {}): Promise<Reply> {
+    return new Promise((resolve, reject) => {
+      const options = { method, path, headers: sent, agent: this.agent };
+      const outgoing = request(this.server.url, options, (incoming) => {
+        const { headers, statusCode: status = 0 } = incoming;
+        const isJson = headers['content-type']?.includes('json') && !headers['content-encoding'];
+        buffer(incoming)
+          .then((bytes) => {
+            const json = isJson && bytes.length > 0 ? JSON.parse(bytes.toString()) : {};
+            resolve({ status, headers, bytes, json });
+          })
+          .catch(reject);
+      });
+      outgoing.on('error', reject).end(body);
+    });
+  }
+
+  async signIn(username: string, password = TEST_PASSWORD): Promise<Grant> {
+    const reply = await this.call('POST', '/sessions', { username, password });
+    this.token = member(reply, 'token');
+    return reply.json as Grant;
+  }
+
+  /** Returns the page's ref. */
+  async upload(jpeg: Buffer, pageId: string = randomUUID()): Promise<string> {
+    return member(await this.call('PUT', `/pages/${pageId}`, jpeg), 'uploadedRef');
+  }
+
+  /** Returns the document's id. */
+  async create(submission: Submission): Promise<string> {
+    return member(await this.call('POST', '/documents', submission), 'serverDocId');
+  }
+
+  close(): void {
+    this.agent.destroy();
+  }
+}

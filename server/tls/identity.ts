@@ -1,0 +1,49 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createSecureContext } from 'node:tls';
+import { dayOf } from '../../src/common/capture/days';
+import type { Config } from '../config/schema';
+import type { DataFolder } from '../dataFolder';
+import { AdminError, messageOf } from '../errors';
+import { DAY_MS } from '../time';
+
+const WARNING_DAYS = 60;
+
+/** The certificate and key that the server presents. */
+export interface Identity {
+  cert: string;
+  key: string;
+  /** False for the company's own certificate. */
+  generated: boolean;
+  expiresAt: number;
+}
+
+export function identityFiles(data: DataFolder, { tls }: Config): [cert: string, key: string] {
+  if (!tls) return [data.certificate, data.certificateKey];
+  return [path.resolve(data.root, tls.certificate), path.resolve(data.root, tls.key)];
+}
+
+export async function loadIdentity(data: DataFolder, config: Config): Promise<Identity> {
+  const [certFile, keyFile] = identityFiles(data, config);
+  try {
+    const [cert, key] = await Promise.all([readFile(certFile, 'utf8'), readFile(keyFile, 'utf8')]);
+    const certificate = new X509Certificate(cert);
+    if (!certificate.checkPrivateKey(createPrivateKey(key))) {
+      throw new Error('the key does not belong to the certificate');
+    }
+    createSecureContext({ cert, key });
+    return { cert, key, generated: !config.tls, expiresAt: Date.parse(certificate.validTo) };
+  } catch (error) {
+    throw new AdminError(
+      `Cannot use the certificate ${certFile} with the key ${keyFile}: ${messageOf(error)}. Both must be PEM files, and the key must have no passphrase.`,
+    );
+  }
+}
+
+export function expiryWarning({ expiresAt, generated }: Identity, now: number): string | undefined {
+  if (expiresAt - now > WARNING_DAYS * DAY_MS) return undefined;
+  const remedy = generated ? 'Renew it with the cert command' : 'Replace its files';
+  const verb = expiresAt < now ? 'expired' : 'expires';
+  return `The certificate ${verb} on ${dayOf(expiresAt)}. ${remedy}; no restart is needed.`;
+}
