@@ -80,10 +80,10 @@ export async function buildWeb(outdir: string): Promise<void> {
   await Promise.all([writePage(outdir), writeOcrWorker(outdir)]);
   await writeStaticFiles(outdir);
   await writeServiceWorker(outdir);
-  const files = await readdir(outdir, { recursive: true });
+  const files = await readdir(outdir, { recursive: true, withFileTypes: true });
   await Promise.all(
     files
-      .filter((file) => !['', '.png'].includes(path.extname(file)))
-      .map((file) => writeCompressedSibling(path.join(outdir, file))),
+      .filter((file) => file.isFile() && !file.name.endsWith('.png'))
+      .map((file) => writeCompressedSibling(path.join(file.parentPath, file.name))),
   );
 }
