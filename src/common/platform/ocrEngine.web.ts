@@ -1,12 +1,13 @@
+import type * as Ort from 'onnxruntime-web';
 import {
   type Box,
   DetectionService,
   type Image,
   normalizeInputToRgb,
   type OrtModule,
-  RecognitionService,
 } from 'paddleocr';
 import type { RecognizedLine, RecognizedPage } from '../receipt/types';
+import { createLineReader } from './ocrLines.web';
 import type { QuarterTurns } from './types';
 
 export interface Models {
@@ -25,6 +26,14 @@ export interface Pixels {
 
 export type Engine = (pixels: Pixels, turns: QuarterTurns) => Promise<RecognizedPage>;
 
+// Looser than the defaults, which lose faint thermal print and clip the ends of lines.
+const DETECTION = {
+  channelOrder: 'bgr',
+  limitType: 'resize_long',
+  maxSideLength: 960,
+  boxScoreThreshold: 0.45,
+  unclipRatio: 1.8,
+} as const;
 const LEAST_CONFIDENCE = 0.5;
 
 function turned(image: Image, turns: QuarterTurns): Image {
@@ -43,29 +52,21 @@ function toLine(text: string, { x, y, width, height, points }: Box): RecognizedL
 }
 
 /** PP-OCRv4 on ONNX Runtime. It needs no DOM, so the scoring script runs the same code. */
-export async function createEngine(runtime: unknown, models: Models): Promise<Engine> {
-  // paddleocr declares a narrower copy of the runtime's types, which the real ones do not fit.
-  const ort = runtime as OrtModule;
-  const detector = new DetectionService(ort, await ort.InferenceSession.create(models.detection), {
-    channelOrder: 'bgr',
-  });
-  const recognizer = new RecognitionService(
-    ort,
-    await ort.InferenceSession.create(models.recognition),
-    {
-      channelOrder: 'bgr',
-      charactersDictionary: [...models.characters.split('\n'), ' '],
-      imageWidth: 48,
-    },
-  );
+export async function createEngine(ort: typeof Ort, models: Models): Promise<Engine> {
+  // paddleocr declares its own copy of the runtime's types, which the real ones do not fit.
+  const runtime = ort as unknown as OrtModule;
+  const detection = await runtime.InferenceSession.create(models.detection);
+  const detector = new DetectionService(runtime, detection, DETECTION);
+  const readLine = await createLineReader(ort, models.recognition, models.characters);
 
   return async (pixels, turns) => {
     const image = turned(normalizeInputToRgb(pixels), turns);
     const lines: RecognizedLine[] = [];
     for (const box of (await detector.run(image)).filter(runsAcross)) {
-      // One box at a time: given several, paddleocr pads each to the widest.
-      const [read] = await recognizer.run(image, [box]);
-      if (read && read.confidence >= LEAST_CONFIDENCE) lines.push(toLine(read.text, box));
+      const { text, confidence } = await readLine(
+        box.points ? image.cropRotated(box.points) : image.crop(box),
+      );
+      if (confidence >= LEAST_CONFIDENCE) lines.push(toLine(text, box));
     }
     return { lines };
   };

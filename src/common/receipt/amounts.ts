@@ -9,15 +9,15 @@ export interface Amount {
 
 // Engines drop a space on either side of the decimal mark, and read a zero as a letter.
 const NUMBER =
-  /(?:\d{1,3}(?: \d{3})+(?=,)|\d{1,3}(?:[.,'] ?\d{3})+|\d+|[Oo](?=\.))?(?: ?[.,] ?|:)[\dOo]{2}/g;
+  /(?:\d{1,3}(?:[ .]\d{3})+(?=,)|\d{1,3}(?:(?:, ?|')\d{3})+|\d+|[Oo](?=\.))?(?: ?[.,] ?|:)[\dOo]{2}/g;
 const CURRENCY_BEFORE = /(?:[$€£]|RM) {0,2}$/;
-const MINUS_BEFORE = /(?:(?:^|[^-\w])-(?: ?(?:[$€£]|RM) ?)?|(?:[$€£]|RM) ?- ?)$/;
+const MINUS_BEFORE = /(?:(?:^|[^-\w])-(?:(?:[$€£]|RM) ?)?|(?:[$€£]|RM) ?- ?)$/;
 const MINUS_AFTER = /^(?:-(?![-\w])| ?CR\b)/;
 // A longer number, a rate, a unit price, a weight, or part of a date or a time.
 const NOT_MONEY_AFTER = /^(?:\d|[.,:/]\d| ?%| ?\/ ?[a-z]| ?(?:[ap]m|lbs?|kg|oz|gal)\b)/i;
 
 function isMoney(number: string, before: string, after: string): boolean {
-  if (NOT_MONEY_AFTER.test(after) || /\d[.,:/]$/.test(before)) return false;
+  if (NOT_MONEY_AFTER.test(after) || /\d[.,:/]?$/.test(before)) return false;
   if (number.includes(':')) return /^\d/.test(number) && CURRENCY_BEFORE.test(before);
   if (/[Oo]$/.test(number) && /^[a-z]{2}/i.test(after)) return false;
   // With no whole part, only `.35` standing alone: not `NO.35`, `APR 5, 18` or `,35`.

@@ -14,10 +14,15 @@ const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
 const RECENT_DAYS = 45;
 const DAY_MS = 86_400_000;
 
-function usualOrder(locale: string): Order {
+function regionOf(locale: string): string {
   const region = /[-_]([a-z]{2})(?:[-_]|$)/i.exec(locale)?.[1]?.toUpperCase();
-  const isMonthFirst = region ? MONTH_FIRST_REGIONS.test(region) : /^en/i.test(locale);
-  return isMonthFirst && !/^fr/i.test(locale) ? 'monthFirst' : 'dayFirst';
+  return region ?? (/^en/i.test(locale) ? 'US' : '');
+}
+
+function usualOrder(locale: string): Order {
+  return MONTH_FIRST_REGIONS.test(regionOf(locale)) && !/^fr/i.test(locale)
+    ? 'monthFirst'
+    : 'dayFirst';
 }
 
 /** People hand in receipts soon, so only a recent day can vouch for a guess. */
@@ -32,7 +37,8 @@ function chooseReading({ readings }: PrintedDate, context: ReceiptContext): Read
     const usual = (reading.order ?? order) === order;
     if (reading.repaired) return recent && usual ? 3 : -Infinity;
     if (usual) return recent ? 5 : 2;
-    if (recent) return 4;
+    // American tills never print the day first; elsewhere, tills of both kinds are in use.
+    if (recent) return regionOf(context.locale) === 'US' ? 1.5 : 4;
     return reading.order === 'yearFirst' ? -Infinity : 1;
   };
   return best(readings, rank);
@@ -45,7 +51,7 @@ function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
   if (OTHER_EVENT.test(label) && !(TIME.test(text) && /DRIVE THRU/.test(label))) return 0;
   if (TIME.test(text)) return isDated ? 5 : 4;
   if (isDated) return 3;
-  if (OTHER_EVENT.test(wordsOf(above))) return 0;
+  if (OTHER_EVENT.test(wordsOf(above)) && datesIn(above).length === 0) return 0;
   return TIME.test(above) || TIME.test(below) ? 3 : 2;
 }
 

@@ -2,18 +2,20 @@ import { maskCardNumbers } from '../capture/cardNumbers';
 import type { FieldDef } from '../capture/docTypes';
 import { formatCents } from '../capture/money';
 import { validate } from '../capture/validation';
-import { findLast4 } from './card';
+import { billOf } from './bill';
+import { isCharge } from './charge';
 import { findDate } from './date';
-import { entriesOf } from './entries';
+
+import { findLast4 } from './last4';
 import { findMerchant } from './merchant';
-import { isRefund } from './refund';
+
 import { type Row, rowsOf } from './rows';
-import { sumsIn } from './sums';
+
 import { findTax } from './tax';
 import { findTotal } from './total';
 import type { ReceiptContext, RecognizedPage, Suggestions } from './types';
 
-export { showsCardNumber } from './card';
+export { showsCardNumber } from './fullCardNumber';
 export { recognizeUpright } from './upright';
 
 const FIELDS = (
@@ -27,11 +29,10 @@ const FIELDS = (
 ).map(([key, type]): FieldDef => ({ key, label: key, type, required: false }));
 
 function findMoney(rows: readonly Row[]): { total: string; tax: string } {
-  const entries = entriesOf(rows);
-  const sums = sumsIn(entries);
-  const total = findTotal(entries, sums);
-  if (isRefund(rows, entries, total)) return { total: '', tax: '' };
-  const tax = findTax(entries, sums, total);
+  const bill = billOf(rows);
+  const total = findTotal(bill);
+  if (!isCharge(bill, total)) return { total: '', tax: '' };
+  const tax = findTax(bill, total);
   return {
     total: total === undefined ? '' : formatCents(total),
     tax: tax === undefined ? '' : formatCents(tax),

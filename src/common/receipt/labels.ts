@@ -1,97 +1,120 @@
 import { loosely, wordsOf } from './text';
 
 export type Kind =
-  | 'aside'
-  | 'refund'
-  | 'change'
-  | 'rounding'
-  | 'discount'
-  | 'tip'
-  | 'fee'
   | 'subtotal'
-  | 'taxTotal'
+  | 'discount'
+  | 'fee'
   | 'tax'
-  | 'finalTotal'
-  | 'total'
+  | 'taxTotal'
+  | 'tip'
+  | 'rounding'
+  /** The total of one part of the sale, such as fuel or labour. */
   | 'partTotal'
+  | 'total'
+  /** A total that says that nothing more is added to it. */
+  | 'finalTotal'
   | 'due'
   | 'cash'
   | 'payment'
+  | 'change'
+  | 'refund'
+  /** No part of this sale: savings, points, a card's balance, a hold, a suggested tip. */
+  | 'aside'
   | 'other';
 
-function taxWord(pattern: RegExp): RegExp {
-  const names =
-    'TAX(?:ES)?|[TI1] ?A ?X\\b|GST|\\b(?:HST|PST|QST|SST|VAT|TPS|TVQ|TVA|IVA|MWST|BTW|TX)\\d?\\b';
-  return new RegExp(pattern.source.replace(/TAX/g, `(?:${names})`));
+export const TOTALS: readonly Kind[] = ['total', 'finalTotal', 'due'];
+export const ADJUSTMENTS: readonly Kind[] = [
+  'tax',
+  'taxTotal',
+  'tip',
+  'fee',
+  'rounding',
+  'discount',
+];
+
+const TAX_NAMES =
+  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)\d?\b/;
+
+/** Lets `TAX` in a pattern stand for any of its names. */
+function anyTax(pattern: RegExp): RegExp {
+  return new RegExp(pattern.source.replace(/\(TAX\)/g, `(?:${TAX_NAMES.source})`));
 }
 
+export const TAX_WORD = loosely(TAX_NAMES);
+
 export const CARD_NAME = loosely(
-  /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS/,
-  /\b(?:MC|M C|AX|WEX)\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
+  /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
+  /^(?:MC|M C|AX)\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
 );
 
+export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
+
+function rule(kind: Kind, ...patterns: RegExp[]): { kind: Kind; pattern: RegExp } {
+  return { kind, pattern: loosely(...patterns.map(anyTax)) };
+}
+
 /** The first match decides, so the narrower meanings come first. */
-const KINDS: readonly (readonly [Kind, RegExp])[] = [
-  [
+const RULES = [
+  rule(
     'finalTotal',
-    loosely(
-      /TOTAL.*AFTER|AFTER (?:ADJ|ROUND)|ROUNDED|ROUND[A-Z]* TOTAL|TOTAL.*(?:WITH|INCL[A-Z]*) TIP/,
-    ),
-  ],
-  [
+    /TOTAL AFTER|AFTER (?:ADJ|ROUND)|ROUNDED|ROUNDING TOTAL|TOTAL (?:WITH|INCL[A-Z]*) TIP/,
+  ),
+  rule(
     'aside',
-    loosely(
-      /SAVED|SAVING|YOU SAVE|YEAR TO|\bYTD|TO DATE|LIFETIME|POINT|EARNED|SPEND|SPENT|SUGGEST|ELIGIBLE/,
-      /PRE AUTH|\bHOLD\b|REMAIN|\bAVAIL|LIMIT\b|(?:NEW|PREV[A-Z]*|BEGIN[A-Z]*|END[A-Z]*|CARD|ACCOUNT|ACCT|REWARDS) BAL/,
-      /TOTAL (?:QTY|QUANTITY|GALLONS|LITRES|LITERS|WEIGHT|NUMBER|\bFSA)|BALANCE (?:BEFORE|AFTER)|(?:FSA|HEALTH[A-Z]*) TOTAL/,
-    ),
-  ],
-  ['change', loosely(/CHANGE|CASH BACK|\bCHNG|^CG$|RENDU|CAMBIO|CKGELD|BAKI/)],
-  ['refund', loosely(/REFUND|RETURN (?:TOTAL|AMOUNT)|TOTAL (?:RETURN|CREDITED)|CREDITED/)],
-  ['rounding', loosely(/ROUND(?:ING|\b)|\bRND|\bADJ/)],
-  ['discount', loosely(/DISCOUNT|\bDISC\b|COUPON|PROMO|VOUCHER/)],
-  ['tip', loosely(/\bTIPS?\b|GRATUITY|\bGRAT\b|POURBOIRE/)],
-  [
+    /SAVED|SAVING|YOU SAVE|YEAR TO|THIS YEAR|\bYTD|TO DATE|LIFETIME|POINTS|EARNED|SPEND|SPENT/,
+    /SUGGEST|ELIGIBLE|PRE AUTH|\bHOLD\b|REMAIN|\bAVAIL|LIMIT\b|PAST DUE|IF PAID|\b[FH]SA\b/,
+    /(?:NEW|PREV[A-Z]*|PRIOR|BEGIN[A-Z]*|END[A-Z]*|CARD|ACCOUNT|ACCT|REWARDS) BAL/,
+    /BALANCE (?:BEFORE|AFTER|FORWARD)|TOTAL (?:QTY|QUANTITY|GAL|LITRES|LITERS|WEIGHT|NUMBER|REWARD)/,
+  ),
+  rule('change', /(?:^|[^X])CHANGE|CASH BACK|\bCHNG|^CG$|RENDU|CAMBIO|CKGELD|BAKI/),
+  rule('refund', /REFUND|RETURN (?:TOTAL|AMOUNT)|TOTAL RETURN|CREDITED|^TOTAL CREDIT$/),
+  rule('rounding', /\bROUNDING|^ROUND(?: AMT| OFF| UP)?$|\bRND|\bADJ/),
+  rule('subtotal', /(?:BEFORE|AFTER) (?:DISC|TIP)/),
+  rule('discount', /DISCOUNT|\bDISC\b|COUPON|PROMO|VOUCHER/),
+  rule('tip', /(?:^|[^I] )TIPS?(?: \d|$| AM| ADDED)|GRATUITY|\bGRAT\b|POURBOIRE/),
+  rule('tax', /INCLUDES [\d ]*(TAX)|(TAX)[\d ]* INCLUDED IN/),
+  rule(
     'subtotal',
-    loosely(
-      taxWord(
-        /(?:EXCL[A-Z]*|\bEX|BEFORE|PRE|WITHOUT|\bW O|\bNON|\bNO) (?:OF )?\d* TAX|TAXABLE|TAXBL|\bTXBL|TAX EXEMPT/,
-      ),
-    ),
-  ],
-  [
+    /(?:EXCL[A-Z]*|\bEX|BEFORE|PRE|WITHOUT|\bW O|\bNON|\bNO) (?:OF )?\d* (TAX)/,
+    /TAXABLE|TAXBL|\bTXBL|TOTAL (TAX) EXCL/,
+  ),
+  rule('aside', /EXEMPT (?:AM|SALE|TOTAL)|TOTAL EXEMPT/),
+  rule(
     'finalTotal',
-    loosely(taxWord(/(?:TOTAL|AMOUNT|AMT|DUE).*(?:INC[A-Z]*|WITH|AFTER|\bW) (?:OF )?\d* TAX/)),
-  ],
-  [
+    /(?:T[AO]TAL|AMOUNT|AMT|DUE|SUB|SBTL).*(?:INC[A-Z]*|WITH|\bW) (?:OF )?\d* (TAX)/,
+    /TOTAL (TAX) INC/,
+  ),
+  rule(
     'subtotal',
-    loosely(/S[UL] B.?(?:TOTA|TTL|TOT\b|TT)|\bSUB$|SOUS TOTAL|ZWISCHENSUMME|\bNETTO\b|TOTAL HT\b/),
-  ],
-  ['taxTotal', loosely(taxWord(/TOTAL (?:SALES )?TAX|TAX TOTAL/))],
-  ['tax', loosely(taxWord(/TAX(?!I\b)/))],
-  ['fee', loosely(/SERV[A-Z]* CH|\bSVC|\bSRV|SURCHARGE|\bFEES?\b|DELIVERY$|FREIGHT|SHIPPING/)],
-  ['cash', loosely(/CASH(?!IER)|TUNAI|EFECTIVO/)],
-  ['payment', loosely(/TEND|PAID|PAYMENT|RECEIVED|CHARGED/)],
-  ['finalTotal', loosely(/GRAND T|\bG TOTAL|NETT? TOTAL|FINAL TOTAL|TOTAL TTC|PAYABLE/)],
-  [
+    /S ?[UL] B.?(?:TOTA|T[O0]T|TT)|SUBTOTAL|\bSUB$|\bSBTL|^NET$|\bST$|SOUS TOTAL|ZWISCHENSUMME|\bNETTO\b|TOTAL HT\b/,
+  ),
+  rule('taxTotal', /TOTAL (?:SALES )?(TAX)|(TAX) TOTAL/),
+  rule('other', /TAX[I]\b/),
+  rule('tax', /(TAX)/),
+  rule(
+    'fee',
+    /SERV[A-Z]* CH|\bSVC|\bSRV|SURCH|\bFEES?\b|DELIVERY$|FREIGHT|SHIPPING|NON CASH|DEPOSIT|\bCRV\b|DONATION/,
+  ),
+  rule('cash', /CASH(?:\b|TEND|RECE|PA|\d)|TUNAI|EFECTIVO/),
+  rule('payment', /\bTEND\b|TENDER(?:ED)?\b|TOTAL PAYMENTS|RECEIVED/),
+  rule('finalTotal', /GRAND T|\bG TOTAL|NETT? TOTAL|FINAL TOTAL|TOTAL (?:TTC|CHARGED)|PAYABLE/),
+  rule(
     'partTotal',
-    loosely(
-      /(?:FUEL|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOR|LABOUR|GROSS|LINE|SEAT \d*) TOTAL|TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)/,
-    ),
-  ],
-  ['total', loosely(/TOTA|\bOTAL\b|TOTL|\bTTL\b|^TOT$|^TL$|SUMME|GESAMT|JUMLAH/)],
-  [
+    /(?:FUEL|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
+    /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
+  ),
+  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|^TOT$|^TL$|SUMME|GESAMT|JUMLAH/),
+  rule(
     'due',
-    loosely(
-      /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY|^(?:SALE |PURCHASE |NET )?(?:AMOUNT|AMT)(?: USD| RM)?$/,
-    ),
-  ],
-  ['payment', CARD_NAME],
-  ['payment', loosely(/CARD\b|^CHARGE|^SALE$|PURCHASE|ON ACCOUNT|APPROVED|X{4}/)],
+    /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY/,
+    /^(?:SALE |PURCHASE |NET |INVOICE )?(?:AMOUNT|AMT)(?: USD| RM)?$/,
+  ),
+  { kind: 'payment' as const, pattern: CARD_NAME },
+  rule('payment', /PAID|PAYMENT|CARD\b|^CHARGE|^SALE\b|PURCHASE|ON ACCOUNT|APPROVED|X{4}/),
 ];
 
 /** What the words beside an amount say that it is. */
 export function kindOf(label: string): Kind {
   const words = wordsOf(label);
-  return KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'other';
+  return RULES.find(({ pattern }) => pattern.test(words))?.kind ?? 'other';
 }

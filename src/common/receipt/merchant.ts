@@ -1,13 +1,7 @@
 import { amountsIn } from './amounts';
-import { best } from './evidence';
-import {
-  hasLegalForm,
-  isAddress,
-  isGreeting,
-  isOnlyTrade,
-  nameIn,
-  namesTrade,
-} from './merchantNames';
+import { best, sum } from './evidence';
+import { isAddress, isGreeting, nameIn } from './merchantNames';
+import { hasLegalForm, isOnlyTrade, namesPlace, namesTrade } from './merchantWords';
 import type { Row } from './rows';
 import { wordsOf } from './text';
 
@@ -16,96 +10,124 @@ interface Candidate {
   score: number;
 }
 
-const HEADER_ROWS = 12;
+type Clue = readonly [holds: boolean, weight: number];
+
+const HEADER_ROWS = 18;
 const LEAST_SCORE = 1;
+const MOST_MENTIONS = 3;
 const WEB_ADDRESS = /([a-z][a-z0-9-]{2,30}) ?\. ?(?:com|net|ca|co)\b/gi;
+const OTHERS_SITE =
+  /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|TOASTTAB|SQUAREUP|CLOVER|REWARDS|SURVEY|FEEDBACK/;
+const SENTENCE = /^[A-Za-z][a-z]* (?:[a-z]+ )*[a-z]{3,}[.!]?$/;
 
 function keyOf(text: string): string {
   return wordsOf(text).replace(/^THE /, '').replace(/ /g, '');
 }
 
+function weigh(clues: readonly Clue[]): number {
+  return sum(clues.map(([holds, weight]) => (holds ? weight : 0)));
+}
+
 function nameInRow(row: Row | undefined): string | undefined {
-  return row && (nameIn(row.text) ?? row.cells.map(nameIn).find(Boolean));
+  return row?.cells.map(nameIn).find(Boolean);
 }
 
 /** Whether a name runs on from one row into the next. */
 function continues(name: string, next: string, sizeRatio: number): boolean {
-  if (hasLegalForm(name)) return false;
-  if (/(?:&|\b(?:and|of|the))$/i.test(name) || isOnlyTrade(next)) return true;
+  if (hasLegalForm(name) || keyOf(next).includes(keyOf(name))) return false;
+  if (/(?:&|\b(?:and|of|the))$/i.test(name) || /^&/.test(next) || isOnlyTrade(next)) return true;
   const areSingleWords = !name.includes(' ') && !next.includes(' ');
-  return areSingleWords && keyOf(name) !== keyOf(next) && Math.abs(Math.log(sizeRatio)) < 0.2;
+  return areSingleWords && Math.abs(Math.log(sizeRatio)) < 0.2;
 }
 
 function headerCandidates(rows: readonly Row[]): Candidate[] {
-  const firstPrice = rows.findIndex((row) => amountsIn(row.text).length > 0);
-  const header = rows.slice(0, Math.min(HEADER_ROWS, firstPrice > 0 ? firstPrice : HEADER_ROWS));
+  const top = rows.slice(0, HEADER_ROWS);
+  const firstPrice = top.findIndex(
+    (row, at) => amountsIn(row.text).length > 0 && !/\bwin\b|off\b/i.test(row.text),
+  );
+  const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
   const names = header.map(nameInRow);
   const address = header.findIndex((row) => row.cells.some(isAddress));
   const candidates: Candidate[] = [];
-  header.forEach((row, at) => {
-    const first = names[at];
-    if (!first) return;
-    const [next, nextSize = 1] = [names[at + 1], header[at + 1]?.size];
-    const isJoined = next !== undefined && continues(first, next, row.size / nextSize);
-    const name = isJoined ? `${first} ${next}` : first;
-    const above = header[at - 1]?.text ?? '';
-    const clues: [boolean, number][] = [
+  for (let at = 0; at < header.length; at++) {
+    const [start, row] = [at, header[at]];
+    let name = names[at];
+    if (!name || !row) continue;
+    for (let next = names[at + 1]; next && at < start + 2; next = names[at + 1]) {
+      if (!continues(name, next, row.size / (header[at + 1]?.size ?? 1))) break;
+      name = `${name} ${next}`;
+      at++;
+    }
+    const isGreeted =
+      isGreeting(row.text) || (isGreeting(header[start - 1]?.text ?? '') && !names[start - 1]);
+    const score = weigh([
+      [true, 2 - 0.1 * start + Math.min(row.size - 1, 0.5)],
       [candidates.length === 0, 1],
-      [at + (isJoined ? 2 : 1) === address, 1],
-      [address >= 0 && at > address, -2.5],
-      [isGreeting(row.text) || (isGreeting(above) && !names[at - 1]), 1.5],
-      [hasLegalForm(name), 6],
+      [at + 1 === address, 1],
+      [address >= 0 && start > address, -3],
+      [isGreeted, 1.5],
+      [hasLegalForm(name), 7],
       [namesTrade(name), 1],
+      [namesPlace(name), -1.5],
       [isOnlyTrade(name), -3],
       [keyOf(name).length < 4, -1.5],
+      [name.split(' ').length > 6, -2],
       [/^[a-z]/.test(name), -1],
-      [/^[A-Za-z][a-z]* [a-z]+(?: [a-z]+)*[.!]?$/.test(name), -2],
-    ];
-    const score = clues.reduce((points, [holds, weight]) => points + (holds ? weight : 0), 2);
-    candidates.push({ name, score: score + Math.min(row.size, 2) - 1 - 0.25 * at });
+      [SENTENCE.test(name), -3],
+    ]);
+    candidates.push({ name, score });
+  }
+  // A logo gives a piece of the name, and the plain line below it the whole.
+  return candidates.map(({ name, score }, at) => {
+    const fuller = candidates[at + 1];
+    const isPiece =
+      fuller !== undefined && fuller.score > 1.5 && keyOf(fuller.name).includes(keyOf(name));
+    return { name, score: isPiece ? Math.min(score, fuller.score - 1.5) : score };
   });
-  return candidates;
 }
 
 /** Spells a web address's name as the receipt prints it elsewhere: `acmetool` as `Acme Tool`. */
 function spelledOut(site: string, rows: readonly Row[]): string | undefined {
+  const letters = Array.from(site).join("[ '&-]{0,3}");
   const pattern = new RegExp(
-    `(?:^|[^a-z.@])((?:the )?${Array.from(site).join("[ '&-]{0,3}")})(?![a-z]| ?\\. ?(?:com|net|ca|co))`,
+    `(?:^|[^a-z.@])((?:the )?${letters})(?![a-z]| ?\\. ?(?:com|net|ca|co))`,
     'i',
   );
-  for (const row of rows) {
-    const name = pattern.exec(row.text)?.[1];
-    if (name) return name;
-  }
-  return undefined;
+  return rows.map((row) => pattern.exec(row.text)?.[1]).find(Boolean);
 }
 
 /** A logo is often unreadable, but the small print thanks the buyer or gives a web address. */
 function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): Candidate[] {
-  const thanked = rows
-    .filter((row) => isGreeting(row.text))
-    .slice(0, 3)
-    .map(nameInRow);
+  const greeted = rows
+    .flatMap((row, at) => (isGreeting(row.text) ? [at] : []))
+    .slice(0, MOST_MENTIONS);
   return [
-    ...thanked.flatMap((name) => (name ? [{ name, score: 2 }] : [])),
+    ...greeted
+      .map((at) => nameInRow(rows[at]) ?? nameInRow(rows[at + 1]))
+      .flatMap((name) => (name && !SENTENCE.test(name) ? { name, score: 1.2 } : [])),
     ...sites.map((site) => {
       const name = spelledOut(site, rows);
-      return { name: name ?? site, score: name ? 2 : -1 };
+      return name ? { name, score: 0 } : { name: site, score: -1.5 };
     }),
   ];
 }
 
 export function findMerchant(rows: readonly Row[]): string | undefined {
   const addresses = rows.flatMap((row) =>
-    Array.from(row.text.matchAll(WEB_ADDRESS), (match) => match[1] ?? ''),
+    Array.from(row.text.matchAll(WEB_ADDRESS), ([, site = '']) => keyOf(site)),
   );
-  const sites = Array.from(new Set(addresses.map(keyOf))).slice(0, 3);
+  const sites = Array.from(new Set(addresses))
+    .filter((site) => !OTHERS_SITE.test(site))
+    .slice(0, MOST_MENTIONS);
   const keys = rows.map((row) => keyOf(row.text));
   const scored = [...headerCandidates(rows), ...smallPrintCandidates(rows, sites)].map(
     ({ name, score }) => {
       const key = keyOf(name);
-      const isRepeated = key.length > 3 && keys.filter((row) => row.includes(key)).length > 1;
-      return { name, score: score + (isRepeated ? 1 : 0) + (sites.includes(key) ? 2 : 0) };
+      const echoes = weigh([
+        [key.length > 3 && keys.filter((row) => row.includes(key)).length > 1, 0.7],
+        [sites.some((site) => key.startsWith(site)), 1.5],
+      ]);
+      return { name, score: score + echoes };
     },
   );
   const winner = best(scored, (candidate) => candidate.score);

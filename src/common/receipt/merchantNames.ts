@@ -1,74 +1,75 @@
 import { amountsIn } from './amounts';
+import { LEGAL_FORM, namesTrade, respelled } from './merchantWords';
 import { datesIn } from './printedDates';
 import { loosely, wordsOf } from './text';
 
 const GREETING =
-  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel)ing ?(?:at|with)?|visiting|choosing)|(?:owned|operated|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
-const LEGAL_FORM = /\b(?:SDN\.? ?BHD|BHD|S\/B|SB$|PTE\.? ?LTD|PTY\.? ?LTD|PLT|GMBH)\b\.?/i;
+  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:owned|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
+const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
-  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+|#.*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
+  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
+const LONGEST_NAME = 60;
 
-const TRADES =
-  'RESTAURANT|RESTORAN|RISTORANTE|CAFE|COFFEE|GRILLE?|BAR|PUB|TAVERN|DINER|BISTRO|KITCHEN|CUISINE|PIZZA|PIZZERIA|BAKERY|DELI|BBQ|BUFFET|STEAKHOUSE|BREWING|HOUSE|FOODS?|MARKET|MART|SUPERMARKET|GROCERY|PHARMACY|STORES?|SHOP|HARDWARE|LUMBER|SUPPLY|SUPPLIES|TOOLS|RENTALS?|PARTS|PAINTS?|CENTER|CENTRE|WASH|STATION|WHOLESALE|TRADING|ENTERPRISES?|COMPANY|CO|INC|LLC|LTD|CORP';
-const DESCRIPTIONS =
-  'AND|FAMILY|SEAFOOD|FISH|SUSHI|MEXICAN|ITALIAN|CHINESE|JAPANESE|KOREAN|THAI|INDIAN|GREEK|AMERICAN|ASIAN|CAR|AUTO|BUILDING|PLUMBING|ELECTRIC(?:AL)?|GENERAL|HOME|GARDEN|SDN|BHD';
-const TRADE = new RegExp(`\\b(?:${TRADES})\\b`);
-const ONLY_TRADE = new RegExp(`^(?:(?:${TRADES}|${DESCRIPTIONS})(?: |$))+$`);
-
-const STREET =
-  /\d.*\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|BLVD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY|LN|LANE|WAY|PIKE|TPKE|TURNPIKE|BROADWAY|PLAZA|CT|COURT|PL|SQUARE)\b|^\d{3,5} ?[A-Z]|^(?:NO|LOT|UNIT|SUITE|STE|LEVEL|ROUTE|HWY|P ?O BOX) ?[A-Z]? ?\d|\b(?:JALAN|JLN)\b/;
+const STREET = [
+  /\d.*\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|BLVD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY)\b/,
+  /\d.*(?:\b(?:LN|LANE|WAY|PIKE|TPKE|TURNPIKE|BROADWAY|PLAZA|CT|COURT|PL|SQUARE)|AVE|BLVD|STREET)\b/,
+  /^\d{3,5} ?[A-Z]|\b(?:JALAN|JLN)\b|STRA(?:SS| )E \d|^\d+ RUE /,
+  /^(?:NO|LOT|UNIT|SUITE|STE|LEVEL|ROUTE|HWY|P ?O BOX) ?[A-Z]? ?\d/,
+];
 const TOWN = /[A-Z] [A-Z0]{2} ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$/;
-const STATE = /, ?[A-Z]{2}\.?$/;
+const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
 const PHONE = /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|^(?:TEL|PHONE|PH|FAX)\b/i;
-const BOILERPLATE = loosely(
-  /WELCOME|THANK|RECEIPT|INVOICE|\bCOPY\b|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|\bGUESTS?\b|\bORDER\b/,
-  /\b(?:TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|SALE|PUMP|HOST|YOUR?|OUR|US|WE|WWW|COM)\b|TOTAL/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|SURVEY|FEEDBACK|CHANCE|PLEASE|DESCRIPTION|AMOUNT|^STORE$|^SHOPPING$|HOURS|^THE$/,
+const ADDRESSES_BUYER = loosely(
+  /WELCOME|THANK|SURVEY|FEEDBACK|CHANCE|PLEASE/,
+  /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
+);
+const FORM_WORDS = loosely(
+  /RECEIPT|INVOICE|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
+  /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
+  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|HOURS|X{4}/,
+  /^(?:STORE|SHOPPING|THE|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
 export function isAddress(text: string): boolean {
   const words = wordsOf(text);
-  return STREET.test(words) || TOWN.test(words) || STATE.test(text) || PHONE.test(text);
+  return (
+    STREET.some((street) => street.test(words)) ||
+    TOWN.test(words) ||
+    STATE.test(text) ||
+    PHONE.test(text)
+  );
 }
 
+function isBoilerplate(name: string): boolean {
+  const words = wordsOf(name);
+  // `Total Tool Supply` is a name, and `Visit our store` is not.
+  const endsInTrade = namesTrade(words.slice(words.lastIndexOf(' '))) && words.includes(' ');
+  return ADDRESSES_BUYER.test(words) || (FORM_WORDS.test(words) && !endsInTrade);
+}
+
+/** Whether the words are those that a business puts beside its own name. */
 export function isGreeting(text: string): boolean {
-  return GREETING.test(text);
-}
-
-export function hasLegalForm(name: string): boolean {
-  return LEGAL_FORM.test(name);
-}
-
-export function namesTrade(name: string): boolean {
-  return TRADE.test(wordsOf(name));
-}
-
-/** `Family Restaurant`: the second line of a name, not a name. */
-export function isOnlyTrade(name: string): boolean {
-  return ONLY_TRADE.test(wordsOf(name));
-}
-
-/** Digits inside a word are misread letters: `FRISC0`, `Gri11`. */
-function withLettersRestored(word: string): string {
-  if (!/^[A-Za-z]{2}[A-Za-z01']*$|^[A-Za-z][01]+[A-Za-z']{2,}$/.test(word)) return word;
-  const isLower = /[a-z]/.test(word);
-  return word.replace(/0/g, isLower ? 'o' : 'O').replace(/1/g, isLower ? 'l' : 'I');
+  return GREETING.test(text) || RESERVES_RIGHT.test(text);
 }
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
 export function nameIn(text: string): string | undefined {
-  const unwrapped = text.replace(GREETING, '').replace(/^#\d+/, '');
+  const unwrapped = text.replace(GREETING, '').replace(RESERVES_RIGHT, '').replace(/^#\d*/, '');
   const legal = LEGAL_FORM.exec(unwrapped);
   const name = (legal ? unwrapped.slice(0, legal.index + legal[0].length) : unwrapped)
     .replace(BRANCH_NUMBER, '')
-    .replace(/^[^A-Za-z0-9À-ÿ]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
+    .replace(/^[^A-Za-z0-9À-ÿ&]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
     .split(/ +/)
-    .map(withLettersRestored)
+    .map(respelled)
     .join(' ');
   const letters = name.replace(/[^A-Za-zÀ-ÿ]/g, '').length;
-  if (letters < 2 || letters < name.replace(/ /g, '').length * 0.55 || name.length > 60)
+  if (letters < 2 || letters < name.replace(/ /g, '').length * 0.55 || name.length > LONGEST_NAME)
     return undefined;
   if (legal) return name;
-  const isOther = isAddress(name) || BOILERPLATE.test(wordsOf(name)) || /: |:\d/.test(name);
+  const isOther =
+    isAddress(name) ||
+    TOWN.test(wordsOf(text)) ||
+    isBoilerplate(name) ||
+    /: |:\d|:$/.test(unwrapped);
   return isOther || amountsIn(text).length > 0 || datesIn(name).length > 0 ? undefined : name;
 }

@@ -17,17 +17,23 @@ export interface PrintedDate {
 }
 
 const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
-const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/L/g, '[L1I]')})[A-Z]{0,6}`;
-const GAP = '[ .,\'"/-]{0,3}';
-const YEAR = '(20\\d\\d|\\d\\d(?![:\\d]))';
-const MONTH_THEN_DAY = new RegExp(`${MONTH}${GAP}(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${YEAR}`, 'g');
+const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/B/g, '[B8]').replace(/L/g, '[L1I]')})[A-Z]{0,6}`;
+const GAP = '[ .,\'"*/-]{0,3}';
+// Two digits are a year only if they end there or run into a time: `JUL16'1708:15PM`.
+const YEAR = '(20\\d\\d(?!:)|\\d\\d(?=$|[^:\\d]|\\d\\d?:))';
+const MONTH_THEN_DAY = new RegExp(
+  `${MONTH}${GAP}(\\d\\d?)(?:ST|ND|RD|TH|(?!\\d)|(?=20\\d\\d))${GAP}${YEAR}`,
+  'g',
+);
 const DAY_THEN_MONTH = new RegExp(`(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${MONTH}${GAP}${YEAR}`, 'g');
 // As a Unix clock prints it: `JUN 24 20:49:53 2018`.
 const TIME_THEN_YEAR = new RegExp(
   `${MONTH} ?(\\d\\d?) +\\d\\d:[\\d:]+ +(?:[A-Z]{3} )?(20\\d\\d)`,
   'g',
 );
-const NUMERIC = /(20\d\d|\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(\d{4}(?!:)|\d\d?)/g;
+// The year may run into the hour, as in `03/08/2611:42`, but not into more of a part number.
+const NUMERIC =
+  /(20\d\d|\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(\d{4}(?!:)|\d\d?)(?=\d\d?:|$|(?!\2\d+(?![\d:]))\D|\d{4})/g;
 // A slash read as 7 or 1, or lost: `04/2172012`, `01 16/2015`.
 const BROKEN = /(\d\d?)(?:\/(\d\d)[71 .,-]?|[71 .,-]?(\d\d)\/|[7 ](\d\d)[7 ])(20\d\d|\d\d(?!\d))/g;
 const COMPACT = /\b(20\d\d)(\d\d)(\d\d)\b/g;
@@ -39,16 +45,14 @@ function reading(year = '', month = '', date = '', order?: Order): Reading[] {
 }
 
 function monthNumber(name = ''): string {
-  return String(MONTHS.indexOf(name.replace('0', 'O').replace(/[1I]$/, 'L')) + 1);
+  return String(MONTHS.indexOf(name.replace('0', 'O').replace('8', 'B').replace(/[1I]$/, 'L')) + 1);
 }
 
 function inAnyOrder(a = '', b = '', c = ''): Reading[] {
   if (a.length === 4) return reading(a, b, c.slice(0, 2));
-  // `03/08/1511:42`: a year that runs into the hour.
-  const year = c.length === 4 && !/^(19|20)/.test(c) ? c.slice(0, 2) : c;
   return [
-    ...reading(year, a, b, 'monthFirst'),
-    ...reading(year, b, a, 'dayFirst'),
+    ...reading(c, a, b, 'monthFirst'),
+    ...reading(c, b, a, 'dayFirst'),
     ...(c.length === 2 ? reading(a, b, c, 'yearFirst') : []),
   ];
 }

@@ -4,7 +4,7 @@ import { NEIGHBOURS, type Piece, straighten } from './tilt';
 import type { RecognizedPage } from './types';
 
 export interface Row {
-  /** The recognized lines that share the row, left to right. */
+  /** The row's separate phrases, left to right. */
   cells: string[];
   /** The cells, two spaces apart. */
   text: string;
@@ -57,6 +57,22 @@ function group(pieces: readonly Piece[]): Piece[][] {
   return Array.from(new Set(rowOf.values()));
 }
 
+/** Engines split a phrase at a wide space. Pieces that close, in one size of print, are one cell. */
+function cellsOf(row: readonly Piece[]): string[] {
+  const cells: string[] = [];
+  [...row]
+    .sort((a, b) => a.x - b.x)
+    .forEach((piece, at, pieces) => {
+      const left = pieces[at - 1];
+      const gap = left ? piece.x - left.x - (piece.width + left.width) / 2 : Infinity;
+      const [low = 0, high = 0] = [piece.height, left?.height ?? 0].sort((a, b) => a - b);
+      cells.push(
+        gap < 1.2 * high && high < 1.6 * low ? `${cells.pop()} ${piece.text}` : piece.text,
+      );
+    });
+  return cells;
+}
+
 /** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
 export function rowsOf(page: RecognizedPage): Row[] {
   const pieces = straighten(page.lines);
@@ -65,7 +81,7 @@ export function rowsOf(page: RecognizedPage): Row[] {
     .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
     .sort((a, b) => a.y - b.y)
     .map(({ row }) => {
-      const cells = row.sort((a, b) => a.x - b.x).map((piece) => piece.text);
+      const cells = cellsOf(row);
       const height = best(row, (piece) => piece.width)?.height ?? 0;
       return { cells, text: cells.join('  ').slice(0, LONGEST_ROW), size: height / usualHeight };
     });

@@ -1,4 +1,5 @@
-import type { Entry } from './entries';
+import { type Entry, type Label, type Ledger, ofKind } from './entries';
+import { ADJUSTMENTS, TOTALS } from './labels';
 
 /** A run of entries, `base` and then `parts`, that adds up to the amount printed next. */
 export interface Sum {
@@ -8,31 +9,72 @@ export interface Sum {
 }
 
 const MOST_PARTS = 7;
-const RESTATED = ['subtotal', 'total', 'finalTotal', 'partTotal', 'due'];
+/** No sales tax or VAT is a larger share of the total. */
+export const HIGHEST_TAX_SHARE = 0.25;
 
-function signed({ kind, cents, negative }: Entry): number {
-  return negative || kind === 'discount' ? -cents : cents;
+function sumFrom(base: Entry, following: readonly Entry[], blind: boolean): Sum | undefined {
+  const parts: Entry[] = [];
+  let running = base.cents;
+  for (const next of following) {
+    if (next.cents === running) return parts.length > 0 ? { base, parts, result: next } : undefined;
+    const repeatsTaxes = next.kind === 'taxTotal' && ofKind(parts, 'tax').length > 0;
+    if (!blind && (next.kind === 'aside' || repeatsTaxes)) continue;
+    parts.push(next);
+    running += next.negative || (!blind && next.kind === 'discount') ? -next.cents : next.cents;
+  }
+  return undefined;
 }
 
-/** Finds the receipt's own arithmetic. It holds even where labels are misread or a row is off. */
-export function sumsIn(entries: readonly Entry[]): Sum[] {
-  const sums: Sum[] = [];
-  entries.forEach((base, at) => {
-    if (base.cents === 0 || ['aside', 'change', 'cash'].includes(base.kind)) return;
-    const parts: Entry[] = [];
-    let running = base.cents;
-    for (const next of entries.slice(at + 1, at + 2 + MOST_PARTS)) {
-      if (next.kind === 'aside') continue;
-      if (next.cents === running && parts.length > 0) {
-        sums.push({ base, parts, result: next });
-        return;
-      }
-      if (next.cents === running && RESTATED.includes(next.kind)) return;
-      if (next.kind === 'taxTotal' && running - base.cents === next.cents && parts.length > 0)
-        continue;
-      parts.push(next);
-      running += signed(next);
-    }
+/** Finds the receipt's own arithmetic. A `blind` search pays no heed to labels. */
+export function sumsIn(entries: readonly Entry[], blind = false): Sum[] {
+  return entries.flatMap((base, at) => {
+    const isBase = base.cents > 0 && (blind || !['aside', 'change', 'cash'].includes(base.kind));
+    return (isBase && sumFrom(base, entries.slice(at + 1, at + 2 + MOST_PARTS), blind)) || [];
   });
-  return sums;
+}
+
+/** Whether labels from top to bottom read as the end of a bill: anything, tax or tip, total. */
+function closesBill(run: readonly (Entry | Label)[]): boolean {
+  return (
+    ofKind(run.slice(1, -1), ...ADJUSTMENTS).length > 0 &&
+    ofKind(run.slice(-1), ...TOTALS).length > 0
+  );
+}
+
+function fits(labels: readonly Label[], run: readonly Entry[], total: number): boolean {
+  return (
+    labels.length === run.length &&
+    closesBill(labels) &&
+    labels.every(({ kind, row }, at) => {
+      const { row: amountRow = NaN, cents = 0 } = run[at] ?? {};
+      return (
+        Math.abs(row - amountRow) <= 1 && (kind !== 'tax' || cents <= total * HIGHEST_TAX_SHARE)
+      );
+    })
+  );
+}
+
+/**
+ * On curled paper the amounts can sit a whole row off their labels. If the bill adds up only
+ * once they are moved back, this moves them.
+ */
+export function realigned({ entries, labels }: Ledger): Entry[] {
+  const runs = sumsIn(entries, true).map(({ base, parts, result }) => [base, ...parts, result]);
+  if (runs.some(closesBill)) return entries;
+  const labelAt = new Map(labels.map((label, at) => [label.row, at]));
+  for (const run of runs) {
+    const { row = 0, cents = 0 } = run[run.length - 1] ?? {};
+    for (const last of [row - 1, row, row + 1].flatMap((near) => labelAt.get(near) ?? [])) {
+      const moved = labels.slice(Math.max(0, last + 1 - run.length), last + 1);
+      if (!fits(moved, run, cents)) continue;
+      return entries.map((entry) => {
+        const lostLabel = moved.some((label) => label.row === entry.row);
+        return {
+          ...entry,
+          kind: moved[run.indexOf(entry)]?.kind ?? (lostLabel ? 'other' : entry.kind),
+        };
+      });
+    }
+  }
+  return entries;
 }

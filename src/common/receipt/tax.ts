@@ -1,53 +1,107 @@
+import type { Bill } from './bill';
 import { type Entry, ofKind } from './entries';
 import { sum, Tally } from './evidence';
-import type { Sum } from './sums';
+import { TAX_WORD } from './labels';
+import { HIGHEST_TAX_SHARE } from './sums';
+import { oneSlipApart, wordsOf } from './text';
 
-const HIGHEST_SHARE = 0.3;
 const LEAST_SCORE = 2;
+const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
+const TABLE_ROWS = 5;
+const USUAL_HIGHEST_RATE = 0.15;
 
-/** In `TAX ON 12.99 1.07` and `6% 78.30 4.70 83.00` alike, the tax is the smallest amount. */
-function taxIn(entry: Entry): number {
-  const amounts = entry.columns;
-  const last = amounts[amounts.length - 1] ?? 0;
-  return amounts.length === 2 && last < 3 * (amounts[0] ?? 0) ? last : Math.min(...amounts);
+type Weigh = (tally: Tally<number>, bill: Bill, total: number | undefined) => void;
+
+/** In `TAX ON 12.99 1.07` and `6.00 78.30 4.70 83.00` alike, the tax follows what it is a share of. */
+function taxIn({ columns, cents }: Entry): number {
+  const share = columns.find((amount, at) => amount <= (columns[at - 1] ?? -1) * 0.3);
+  const [first = 0] = columns;
+  return share ?? (first <= cents * 0.3 ? first : cents);
 }
 
 /** Tax lines that follow each other add up. A later block repeats them. */
-function blocksOf(entries: readonly Entry[]): Entry[][] {
-  const blocks: Entry[][] = [];
-  for (const line of ofKind(entries, 'tax')) {
-    const block = blocks[blocks.length - 1];
-    if (block && block[block.length - 1]?.row === line.row - 1) block.push(line);
-    else blocks.push([line]);
-  }
-  return blocks;
-}
-
-export function findTax(
-  entries: readonly Entry[],
-  sums: readonly Sum[],
-  total: number | undefined,
-): number | undefined {
-  const tally = new Tally<number>();
+const weighLines: Weigh = (tally, { entries }) => {
   for (const line of ofKind(entries, 'taxTotal')) tally.add(taxIn(line), 'total tax', 3.5);
-  for (const block of blocksOf(entries)) {
-    tally.add(sum(block.map(taxIn)), 'tax lines', 3);
-    for (const line of block) tally.add(taxIn(line), 'tax lines', 1);
-  }
+  let block: number[] = [];
+  entries.forEach((line, at) => {
+    if (line.kind !== 'tax') return;
+    block.push(taxIn(line));
+    tally.add(taxIn(line), 'tax lines', 1);
+    if (entries[at + 1]?.kind === 'tax') return;
+    tally.add(sum(block), 'tax lines', 3);
+    block = [];
+  });
+};
+
+/** Where prices include the tax, only a table of rates at the foot gives it. */
+const weighTable: Weigh = (tally, { rows, entries }, total) => {
+  const isHeading = (words: string): boolean => TAX_WORD.test(words) && TABLE_HEADING.test(words);
+  const headings = rows.map((row) => isHeading(wordsOf(row.text)));
+  const totalRow = entries.find((entry) => entry.cents === total)?.row ?? Infinity;
+  const lines = entries.filter(
+    ({ row, columns }) =>
+      row > totalRow &&
+      columns.length > 1 &&
+      headings.slice(Math.max(0, row - TABLE_ROWS), row).includes(true),
+  );
+  const rates = lines.filter((line) => !/TOTAL/i.test(rows[line.row]?.text ?? ''));
+  if (rates.length > 0) tally.add(sum(rates.map(taxIn)), 'table', 3);
+};
+
+const weighSums: Weigh = (tally, { sums }, total) => {
   for (const { base, parts, result } of sums) {
     const named = ofKind(parts, 'tax', 'taxTotal');
-    const unnamed = ofKind(parts, 'other');
+    // `NY State 4.48`, or a rate with no word beside it.
+    const unnamed = ofKind(parts, 'other').filter((part) => !part.negative);
     if (named.length > 0) tally.add(sum(named.map(taxIn)), 'adds up', 3);
     else if (unnamed.length > 0 && base.kind === 'subtotal' && result.cents === total) {
       tally.add(sum(unnamed.map(taxIn)), 'adds up', 2.5);
     }
   }
-  if (total !== undefined) {
-    const printed = new Set(entries.flatMap((entry) => entry.columns));
-    for (const tax of tally.values()) {
-      if (tax > total * HIGHEST_SHARE) tally.add(tax, 'too much', -Infinity);
-      if (tax > 0 && printed.has(total - tax)) tally.add(tax, 'leaves a printed amount', 2);
-    }
+};
+
+/** A tax line between subtotal and total that is unreadable, or one character off their difference. */
+const weighGap: Weigh = (tally, { entries, labels, rows }, total) => {
+  const at = labels.findIndex(
+    ({ kind }, i) => kind === 'tax' && labels[i - 1]?.kind === 'subtotal',
+  );
+  const [subtotal, tax, next] = [at - 1, at, at + 1].map((i) =>
+    entries.find((entry) => entry.row === labels[i]?.row),
+  );
+  if (
+    !subtotal ||
+    total === undefined ||
+    !['total', 'finalTotal', 'due'].includes(labels[at + 1]?.kind ?? '')
+  )
+    return;
+  const gap = total - subtotal.cents;
+  if ((next?.cents ?? total) !== total || gap < 0 || gap > subtotal.cents * USUAL_HIGHEST_RATE)
+    return;
+  if (!tax) {
+    const hasRemnant = /[\dO]{2}$/.test(rows[labels[at]?.row ?? -1]?.text ?? '');
+    if (gap > 0 || hasRemnant) tally.add(gap, 'repaired', LEAST_SCORE);
+  } else if (oneSlipApart(String(gap), String(tax.cents))) {
+    const isSubtotalSure =
+      sum(entries.slice(0, entries.indexOf(subtotal)).map((item) => item.cents)) === subtotal.cents;
+    const isTotalSure = entries.filter((entry) => entry.cents === total).length > 1;
+    if (tax.cents > total * HIGHEST_TAX_SHARE || (isSubtotalSure && isTotalSure))
+      tally.add(gap, 'repaired', 4);
   }
+};
+
+const weighAgainstTotal: Weigh = (tally, { entries }, total) => {
+  const printed = new Set(entries.flatMap((entry) => entry.columns));
+  const most = total ?? ofKind(entries, 'subtotal')[0]?.cents ?? Infinity;
+  for (const tax of tally.values()) {
+    if (tax > most * HIGHEST_TAX_SHARE) tally.add(tax, 'too much', -Infinity);
+    if (total && tax > 0 && printed.has(total - tax)) tally.add(tax, 'leaves a printed amount', 2);
+  }
+};
+
+/** The sum of the tax lines, in cents. A receipt with no tax line has none, not zero. */
+export function findTax(bill: Bill, total: number | undefined): number | undefined {
+  const tally = new Tally<number>();
+  for (const weigh of [weighLines, weighTable, weighSums, weighGap, weighAgainstTotal])
+    weigh(tally, bill, total);
   return tally.winner(LEAST_SCORE);
 }

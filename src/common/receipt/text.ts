@@ -7,8 +7,9 @@ export function tidy(text: string): string {
     .slice(0, LONGEST_ROW)
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .replace(/[‐-―−]/g, '-')
-    .replace(/[‘’`´]/g, "'")
+    .replace(/[‘’`´′]/g, "'")
     .replace(/。/g, '.')
+    .replace(/\.{5,}/g, ' ')
     .replace(/￥/g, '$')
     .replace(/\s+/g, ' ')
     .trim();

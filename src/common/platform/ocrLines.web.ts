@@ -1,0 +1,59 @@
+// In place of paddleocr's RecognitionService, which pads every line to the widest, drops most
+// spaces and answers with Chinese characters for smudges.
+import type * as Ort from 'onnxruntime-web';
+import type { Image } from 'paddleocr';
+
+export interface LineReading {
+  text: string;
+  /** 0 to 1. */
+  confidence: number;
+}
+
+const HEIGHT = 48;
+const BLANK = 0;
+/** The model was trained mostly on text without spaces, so a faint one is real. */
+const LEAST_SPACE_CHANCE = 0.05;
+const FAR_EASTERN = /[\u2e80-\ufe4f]/;
+
+/** Greedy CTC decoding: the likeliest character at each step, less blanks and repeats. */
+function decode(chances: Float32Array, alphabet: string[], allowed: number[]): LineReading {
+  const space = alphabet.length - 1;
+  let [text, sure, letters, previous] = ['', 0, 0, BLANK];
+  for (let step = 0; step < chances.length; step += alphabet.length) {
+    const chance = (index: number): number => chances[step + index] ?? 0;
+    let pick = allowed.reduce((top, index) => (chance(index) > chance(top) ? index : top), BLANK);
+    if (pick === BLANK && chance(space) > LEAST_SPACE_CHANCE) pick = space;
+    if (pick !== previous) text += alphabet[pick];
+    if (pick !== previous && pick !== BLANK && pick !== space) {
+      sure += chance(pick);
+      letters++;
+    }
+    previous = pick;
+  }
+  return { text: text.replace(/ +/g, ' ').trim(), confidence: letters && sure / letters };
+}
+
+export async function createLineReader(
+  ort: typeof Ort,
+  model: ArrayBuffer,
+  characters: string,
+): Promise<(line: Image) => Promise<LineReading>> {
+  const session = await ort.InferenceSession.create(model);
+  const alphabet = ['', ...characters.split('\n'), ' '];
+  const allowed = alphabet.flatMap((character, index) =>
+    FAR_EASTERN.test(character) ? [] : index,
+  );
+
+  return async (line) => {
+    const width = Math.max(HEIGHT / 2, Math.ceil((HEIGHT * line.width) / line.height));
+    const input = line.resize({ width, height: HEIGHT }).tensor({
+      mean_values: [127.5, 127.5, 127.5],
+      norm_values: [1 / 127.5, 1 / 127.5, 1 / 127.5],
+      channel_order: 'bgr',
+    });
+    const outputs = await session.run({
+      x: new ort.Tensor('float32', input, [1, 3, HEIGHT, width]),
+    });
+    return decode(Object.values(outputs)[0]?.data as Float32Array, alphabet, allowed);
+  };
+}

@@ -1,0 +1,36 @@
+import type { Bill } from './bill';
+import { ofKind } from './entries';
+import { TOTALS } from './labels';
+import { loosely, wordsOf } from './text';
+
+const HEADING = loosely(
+  /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE)?$/,
+  /^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$|^VOID(?:ED)? (?:SALE|TRANSACTION|RECEIPT)$/,
+);
+const CARD_REFUND = loosely(
+  /^(?:CARD|CREDIT|DEBIT|VISA|MASTERCARD|(?:TRANS[A-Z]* )?TYPE) (?:REFUND|RETURN)$|^REFUND APPROVED/,
+);
+const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
+
+function isRefund({ entries }: Bill, words: readonly string[], total: number | undefined): boolean {
+  const [printed] = ofKind(entries, ...TOTALS).filter(({ cents }) => cents === total);
+  if ((printed ?? ofKind(entries, 'subtotal')[0])?.negative) return true;
+  // What a prepaid pump gives back is only change.
+  if (words.some((row) => /PRE ?PA/.test(row))) return false;
+  return (
+    ofKind(entries, 'refund').some(({ cents }) => cents > 0 && cents === (total ?? cents)) ||
+    // Below the total, a lone "refund" is the tail of a returns policy.
+    words.slice(0, printed?.row).some((row) => HEADING.test(row)) ||
+    words.some((row) => CARD_REFUND.test(row))
+  );
+}
+
+/** False for a refund, a voided or declined sale, and a slip that only holds a round amount. */
+export function isCharge(bill: Bill, total: number | undefined): boolean {
+  const words = bill.rows.map((row) => wordsOf(row.text));
+  const says = (pattern: RegExp): boolean => words.some((row) => pattern.test(row));
+  const isDeclined = says(/^(?:TRANSACTION )?DECLINED$/) && !says(/APPROVED|CASH/);
+  const isHold =
+    says(HOLD) && bill.entries.every(({ cents }) => cents === total && cents % 100 === 0);
+  return !isDeclined && !isHold && !isRefund(bill, words, total);
+}

@@ -1,0 +1,298 @@
+import { printedPage } from '../../../test/receipts/printedPage';
+import { TODAY } from '../../../test/receipts/samples';
+import { readReceipt, showsCardNumber } from '.';
+
+/** Rows are parted by `|`. */
+const page = (rows, photo?) => printedPage(rows.replaceAll('|', '\n'), photo);
+const read = (rows, locale = 'en-US', today = TODAY) =>
+  readReceipt([page(rows)], { locale, today });
+
+describe('date', () => {
+  it.each([
+    '12/28/2026',
+    '12-28-26',
+    '2026-12-28T09:15',
+    '28.12.2026',
+    'Dec 28, 2026',
+    'December 28th 2026',
+    '28 DEC 26',
+    '28Dec2026',
+    "Dec28'2609:15AM",
+    'MON DEC 28 09:15:00 2026',
+    '12/28/202609:15',
+    '12/28/2609:15',
+    '12/2872026',
+    'DATE 12/28/2O26',
+    '12 / 28 / 26',
+    'Date 12/28/26|Return by 01/02/27',
+    'Offer expires|01/02/27|12/28/26',
+    'Member since 03/04/26|12/28/26',
+    'Drive Thru 12/28/26 9:15',
+    'Returns accepted through 01/04/27|12/28/26',
+    'Exchanges within 30 days|12/28/26 09:15',
+  ])('is found in %s', (rows) => {
+    expect(read(rows).date).toBe('2026-12-28');
+  });
+
+  it.each([
+    ['en-US', '2026-03-04'],
+    ['es-US', '2026-03-04'],
+    ['en', '2026-03-04'],
+    ['en-GB', '2026-04-03'],
+    ['en_AU', '2026-04-03'],
+    ['fr-CA', '2026-04-03'],
+    ['de', '2026-04-03'],
+    ['zh-Hans-US', '2026-03-04'],
+  ])('follows the order of %s', (locale, day) => {
+    expect(read('03/04/2026', locale).date).toBe(day);
+  });
+
+  it('is not turned round in the US to make it recent', () => {
+    expect(read('01/12/2026 10:00').date).toBe('2026-01-12');
+  });
+
+  it('is read month first abroad if day first would be in the future', () => {
+    expect(read('01/04/2027', 'en-GB').date).toBe('2027-01-04');
+  });
+
+  it.each([
+    '01/06/2027 10:00',
+    '01/04/2026 10:00',
+    '02/30/2026',
+    'Expires 12/31/26',
+    '11/20/2025 10:00|02/18/2026',
+    'Tel 12-28-2655',
+    'SKU 4412-12-26-01',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).date).toBeUndefined();
+  });
+});
+
+describe('total', () => {
+  it.each([
+    'TOTAL  42.50',
+    'T0TAL  $ 42 .50',
+    'Tota1  42,50',
+    'T O T A L  42.5O',
+    'TOTAL  ￥42．50',
+    'Total - $42.50',
+    'TOTAL.......42.50',
+    'Amount: USD 42.50',
+    'TOTAL|$42.50',
+    '42.50  TOTAL',
+    'Total  42.50|Total savings  60.00',
+    'TOTAL ITEMS 3|Balance due  42.50',
+    'Total  42.52|Rounding  -0.02|Cash  42.50',
+    'Total  50.00|Discount  7.50|Total  42.50',
+    'Cash  50.00|Change  7.50|Total  42.50',
+    'Total  42.50|Cash back  20.00|Debit  62.50',
+    'Subtotal  40.00|Tax  2.50|Total  842.50',
+    'Subtotal  40.00|Tax  2.50|Total  42.60|Visa  42.50',
+    'Subtotal  40.00|Tax  2.50|#@!  42.50',
+    'Total  42.50|Visa  -42.50',
+    'Total  42.50|No exchange or|refund',
+    'Total  42.50|Add a tip|15%  6.38  48.88|20%  8.50  51.00',
+    'Total  42.50|Tip  Total|[ ] 18%  7.65  50.15',
+    'Subtotal  34.00|Tax  2.38|18% Gratuity  6.12|Total  42.50',
+    'Total  42.50|Total purchases this year  910.00',
+    'Core return  -10.00|Total  42.50',
+    'TOTAL DEBIT PURCHASE  42.50',
+    'Total  42.50|Cash  50.00|Change  7.50',
+  ])('is found in %s', (rows) => {
+    expect(read(rows).total).toBe('42.50');
+  });
+
+  it.each(['$1,234.50', '1.234,50', '1 234,50 €', "1'234.50", '1234.50', '$1, 234.50'])(
+    'may be printed %s',
+    (amount) => {
+      expect(read(`Total  ${amount}`).total).toBe('1234.50');
+    },
+  );
+
+  it.each([
+    'Hammer  12.99|Nails  4.50',
+    'Subtotal  40.00|Tax  2.50',
+    'Total gallons  12.345',
+    'PRE-AUTH AMOUNT  100.00',
+    'Pre-authorization|Total  100.00',
+    'Cash  50.00',
+    'TOTAL  42.50-',
+    'TOTAL  ($42.50)',
+    'TOTAL  42.50 CR',
+    'TOTAL  $-42.50',
+    '*** REFUND ***|Total  42.50',
+    'Total refund  42.50',
+    'Total  42.50|Trans type: Refund',
+    'CREDIT MEMO 5512|Total  42.50',
+    'Total  42.50|Refunded to Visa  42.50',
+    'Subtotal  -40.00|Tax  -2.50|Visa  -42.50',
+    'Total  42.50|DECLINED',
+    'VOID SALE|Total  42.50',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).total).toBeUndefined();
+  });
+
+  it.each([-1, 1])('is found where the amounts sit %i rows off their labels', (sag) => {
+    const rows =
+      'Soup         10.00|Steak        30.00|Subtotal     40.00|Tax           2.50|Total        42.50|Cash         50.00';
+    expect(readReceipt([page(rows, { sag })], { locale: 'en-US', today: TODAY })).toMatchObject({
+      total: '42.50',
+      tax: '2.50',
+    });
+  });
+
+  it('is the last one where each page carries a running total', () => {
+    const pages = ['Pipe  20.00|Page total  20.00', 'Valve  20.00|Tax  2.50|Total  42.50'].map(
+      (rows) => page(rows),
+    );
+    expect(readReceipt(pages, { locale: 'en-US', today: TODAY }).total).toBe('42.50');
+  });
+});
+
+describe('tax', () => {
+  it.each([
+    'Tax 6.25%  2.50',
+    'T = OH TAX 6.2500 on $40.00  $2.50',
+    'State tax  2.00|County tax  .50',
+    'Tax 1  1.25|Tax 2  1.25',
+    'State tax  2.00|City tax  0.50|Total tax  2.50',
+    'OH 6.25%  2.50',
+    'Taxable  40.00|Tax  2.50',
+    'Sales tax  52.50',
+    'Tax  2.',
+    'Tax  2.50|Tax ID 12.34',
+  ])('is found in %s', (rows) => {
+    expect(read(`Subtotal  40.00|${rows}|Total  42.50`).tax).toBe('2.50');
+  });
+
+  it.each([
+    'Total  42.50|Total includes GST of  2.50',
+    'Total  42.50|Incl. VAT  2.50',
+    'Tax  2.50|Total  42.50|Tax  2.50|Total  42.50',
+  ])('is found in %s', (rows) => {
+    expect(read(rows).tax).toBe('2.50');
+  });
+
+  it.each([
+    'Subtotal  42.50|Total  42.50',
+    'Subtotal  40.00|Tip  2.50|Total  42.50',
+    'Subtotal  40.00|Delivery fee  2.50|Total  42.50',
+    'Subtotal  40.00|Bottle deposit  2.50|Total  42.50',
+    'Tax  50.00|Total  42.50',
+    'Taxi fare  5.00|Total  42.50',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).tax).toBeUndefined();
+  });
+});
+
+describe('last4', () => {
+  it.each([
+    '************4821',
+    'XXXX-XXXX-XXXX-4821',
+    'xxxx xxxxxx x4821',
+    '############4821',
+    'VISA •••• 4821',
+    'Visa ...4821',
+    'VISA *4821',
+    'Visa - 4821',
+    'Card ending in 4821',
+    'Last 4: 4821',
+    'Card #: 4821',
+    '411111******4821',
+    'AMEX ***********14821',
+    'Account: ********48 21 C',
+    'VISA 4821  42.50',
+    'M/C ****4821',
+    'US DEBIT  **** 4821',
+    'Chase Visa (4821)',
+    'Member ******1111|VISA ******4821',
+    'Rewards card|************1111|Total  5.00|Debit|************4821',
+    'VISA ************4821|AUTH CODE 1234',
+    'XXXXXXXXXXXX4821 12/28',
+    'Debit|************4821|Remaining balance 12.00',
+  ])('is found in %s', (rows) => {
+    expect(read(rows).last4).toBe('4821');
+  });
+
+  it.each([
+    'Loyalty card ************4821',
+    'GIFT CARD|XXXXXXXXXXXX4821',
+    'XXXXXXXXXXXX4821|Remaining balance 12.00',
+    'Merchant ID ********4821',
+    'Auth code 4821',
+    'VISA  4821.00',
+    'Order #4821',
+    '**** 4821 ****',
+    'Phone ***-***-4821',
+    'VISA ************482',
+    'STORE CREDIT ************4821',
+    'VISA|Seq ###4821567',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).last4).toBeUndefined();
+  });
+});
+
+describe('merchant', () => {
+  it.each([
+    'Acme Lumber|12 Oak St',
+    '*** Acme Lumber ***',
+    'Welcome to Acme Lumber!',
+    'CUSTOMER COPY|Acme Lumber #204',
+    'Acme|Lumber|12 Oak St',
+    'Acme Lumber Store 204',
+    'Lumber|Acme Lumber|12 Oak St',
+    '12 Oak St|Total  5.00|Thank you for shopping at Acme Lumber',
+    'Acme Lumber|Northgate Mall|12 Oak St',
+    'Acme Lumber  01/04/27',
+  ])('is found in %s', (rows) => {
+    expect(read(rows).merchant).toBe('Acme Lumber');
+  });
+
+  it.each([
+    'Check Point Auto Parts',
+    'Total Tool Supply',
+    '84 Timber',
+    '7-Twelve',
+    'A1 Rentals',
+    'Time Saver Market',
+    'Hours Glass Co',
+  ])('may be called %s', (name) => {
+    expect(read(`${name}|12 Oak St`).merchant).toBe(name);
+  });
+
+  it.each([
+    'SALES RECEIPT|12 Oak St|Dayton, OH 45402',
+    'Total  5.00|facebook.com/acme',
+    'Hammer  12.99|Nails  4.50',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).merchant).toBeUndefined();
+  });
+});
+
+describe('showsCardNumber', () => {
+  it.each([
+    '4111 1111 1111 1111',
+    '4111  1111  1111  1111',
+    'VISA 4111111111111111 12/28',
+    'Acct #|5555555555554444',
+    'Card: 3782 822463 10005',
+    '4111111111111111',
+    '4111-1111-1111-1111',
+  ])('sees %s', (rows) => {
+    expect(showsCardNumber(page(rows))).toBe(true);
+  });
+
+  // The long numbers here pass the check digit, as one in ten does.
+  it.each([
+    'VISA ************1111',
+    '4111 1111 1111 1112',
+    'Trans ID 4111111111111111',
+    'Ref #|378282246310005',
+    '4222222222222  HAMMER  12.99',
+    'Gift card 6011111111111117',
+    'Survey code 4111 1111 1111 1111',
+    'VISA|4222222222222',
+  ])('is not alarmed by %s', (rows) => {
+    expect(showsCardNumber(page(rows))).toBe(false);
+  });
+});

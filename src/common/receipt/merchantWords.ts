@@ -1,0 +1,54 @@
+import { oneSlipApart, wordsOf } from './text';
+
+// Kinds of business, never the names of any.
+const TRADES = `RESTAURANT RESTORAN RISTORANTE CAFE COFFEE GRILL GRILLE BAR PUB TAVERN DINER BISTRO
+  KITCHEN CUISINE PIZZA PIZZERIA BAKERY DELI BBQ BUFFET STEAKHOUSE BREWING BREWERY CANTINA TAQUERIA
+  HOUSE FOOD FOODS MARKET MART SUPERMARKET GROCERY PHARMACY STORE STORES SHOP HARDWARE LUMBER SUPPLY
+  SUPPLIES TOOLS RENTAL RENTALS PARTS PAINT PAINTS EQUIPMENT MATERIALS STATIONERY WASH STATION
+  WHOLESALE TRADING ENTERPRISE ENTERPRISES COMPANY CO INC LLC LTD CORP`.split(/\s+/);
+const DESCRIPTIONS =
+  `AND FAMILY SEAFOOD FISH STEAK SUSHI CHICKEN BURGER BURGERS LOUNGE MEXICAN ITALIAN
+  CHINESE JAPANESE KOREAN THAI INDIAN GREEK AMERICAN ASIAN VIETNAMESE CATERING CAR AUTO DETAIL
+  BUILDING PLUMBING HEATING ELECTRIC ELECTRICAL GENERAL HOME GARDEN CENTER CENTRE SDN BHD`.split(
+    /\s+/,
+  );
+const COMMON_WORDS = [...TRADES, ...DESCRIPTIONS];
+const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPING)\b/;
+
+/** Forms that mark the registered seller, which a tax invoice must name. */
+export const LEGAL_FORM = /\b(?:SDN\.? ?BHD|BHD|S\/B|SB\b|PTE\.? ?LTD|PTY\.? ?LTD|PLT|GMBH)\b\.?/i;
+
+export function hasLegalForm(name: string): boolean {
+  return LEGAL_FORM.test(name);
+}
+
+export function namesTrade(name: string): boolean {
+  return wordsOf(name)
+    .split(' ')
+    .some((word) => TRADES.includes(word));
+}
+
+export function namesPlace(name: string): boolean {
+  return PLACE.test(wordsOf(name));
+}
+
+/** `Family Restaurant`: the second line of a name, not a name. */
+export function isOnlyTrade(name: string): boolean {
+  return wordsOf(name)
+    .split(' ')
+    .every((word) => COMMON_WORDS.includes(word));
+}
+
+/** Mends `FRISC0`, `Gri11` and `RESIAURANT`, and leaves `A1` and `7-Eleven` alone. */
+export function respelled(word: string): string {
+  if (word === 'EI') return 'El';
+  if (!/^[A-Za-z]{2}[A-Za-z01']*$|^[A-Za-z][01]+[A-Za-z']{2,}$/.test(word)) return word;
+  const isLower = /[a-z]/.test(word);
+  const letters = word.replace(/0/g, isLower ? 'o' : 'O').replace(/1/g, isLower ? 'l' : 'I');
+  const upper = letters.toUpperCase();
+  const meant = COMMON_WORDS.find(
+    (known) => known.length >= 7 && known.length === upper.length && oneSlipApart(known, upper),
+  );
+  if (!meant || COMMON_WORDS.includes(upper)) return letters;
+  return isLower ? meant.slice(0, 1) + meant.slice(1).toLowerCase() : meant;
+}

@@ -1,0 +1,43 @@
+import type { Point, RecognizedLine, RecognizedPage } from '../../src/common/receipt/types';
+
+export interface Photo {
+  /** Clockwise. */
+  degrees?: number;
+  /** Whether the engine reports corners as well as level boxes. */
+  corners?: boolean;
+  /** How many rows the right-hand column sags, as on curled paper. */
+  sag?: number;
+}
+
+const CHARACTER_WIDTH = 12;
+const LINE_HEIGHT = 20;
+const ROW_PITCH = 26;
+
+/** What an engine would return for monospaced print. Two spaces end a recognized line. */
+export function printedPage(
+  print: string,
+  { degrees = 0, corners, sag = 0 }: Photo = {},
+): RecognizedPage {
+  const [sin, cos] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
+  const turn = ([x, y]: Point): Point => [2000 + x * cos - y * sin, 2000 + x * sin + y * cos];
+  const lines = print.split('\n').flatMap((row, at) =>
+    Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }): RecognizedLine => {
+      const [left, right] = [index * CHARACTER_WIDTH, (index + text.length) * CHARACTER_WIDTH];
+      const top = (at + (/^\$?[\d.]+$/.test(text) ? sag : 0)) * ROW_PITCH;
+      const bottom = top + LINE_HEIGHT;
+      const quad = (
+        [
+          [left, top],
+          [right, top],
+          [right, bottom],
+          [left, bottom],
+        ] as const
+      ).map(turn);
+      const [xs, ys] = [quad.map(([x]) => x), quad.map(([, y]) => y)];
+      const [x, y] = [Math.min(...xs), Math.min(...ys)];
+      const box = [x, y, Math.max(...xs) - x, Math.max(...ys) - y] as const;
+      return corners ? { text, box, corners: quad } : { text, box };
+    }),
+  );
+  return { lines };
+}
