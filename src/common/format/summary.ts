@@ -1,0 +1,38 @@
+import type { Capture } from '../capture/model';
+import { strings } from '../strings';
+
+export interface Summary {
+  /** The key field: what the user knows the document by. */
+  title: string;
+  amount?: string;
+  /** Its kind, reference and size. */
+  facts: string;
+}
+
+function keyFields({ kind, fieldValues }: Capture): (string | undefined)[] {
+  const { merchant, vendor, jobNumber, poNumber, invoiceNumber } = fieldValues;
+  const job = jobNumber && strings.summary.job(jobNumber);
+  switch (kind) {
+    case 'job_photo':
+      return [job];
+    case 'cc_receipt':
+      return [merchant, job];
+    case 'ap_receiver':
+      return [vendor, poNumber && strings.summary.po(poNumber)];
+    case 'ap_invoice':
+      return [vendor, invoiceNumber && strings.summary.invoice(invoiceNumber)];
+  }
+}
+
+export function summarize(capture: Capture): Summary {
+  const { kind, fieldValues, pages } = capture;
+  const [key, reference] = keyFields(capture).filter((text) => text?.trim());
+  // An administrator may have replaced every default field.
+  const title = key ?? Object.values(fieldValues).find((text) => text.trim());
+  const size = pages.length > 1 && strings.pages.count(pages.length);
+  return {
+    title: title ?? strings.summary.untitled,
+    amount: fieldValues.total || fieldValues.amount || undefined,
+    facts: [strings.kinds[kind], reference, size].filter(Boolean).join(' · '),
+  };
+}

@@ -1,0 +1,20 @@
+import type { FieldDef } from '../capture/docTypes';
+import type { Capture } from '../capture/model';
+
+const MOST_RECENT = 5;
+const REPEATING_KEYS = ['jobNumber', 'vendor'];
+
+/** Jobs, vendors and cards come up again and again. Totals and invoice numbers do not. */
+function repeats({ key, type, list }: FieldDef): boolean {
+  return list !== undefined || type === 'last4' || REPEATING_KEYS.includes(key);
+}
+
+/** What the user last saved in this field, in any kind of document, newest first. */
+export function recentValues(own: readonly Capture[], field: FieldDef): string[] {
+  if (!repeats(field)) return [];
+  const values = own
+    .filter(({ state, fieldValues }) => state !== 'draft' && fieldValues[field.key])
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .flatMap(({ fieldValues }) => fieldValues[field.key] ?? []);
+  return Array.from(new Set(values)).slice(0, MOST_RECENT);
+}

@@ -1,0 +1,48 @@
+import type { DocKind } from '../capture/docTypes';
+import * as account from './account';
+import * as capturing from './capturing';
+import { fieldErrors } from './fields';
+import * as problems from './problems';
+import * as sending from './sending';
+
+/** Every word that the user reads. */
+export const strings = {
+  appName: 'Field Capture',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  ok: 'OK',
+  tryAgain: 'Try again',
+  cannotStart: 'The app could not start',
+  kinds: {
+    job_photo: 'Job photo',
+    cc_receipt: 'Receipt',
+    ap_receiver: 'Receiver ticket',
+    ap_invoice: 'Invoice',
+  } satisfies Record<DocKind, string>,
+  summary: {
+    job: (jobNumber: string): string => `Job ${jobNumber}`,
+    po: (poNumber: string): string => `PO ${poNumber}`,
+    invoice: (invoiceNumber: string): string => `No. ${invoiceNumber}`,
+    untitled: 'No details yet',
+  },
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    todayAt: (time: string): string => `today at ${time}`,
+    yesterdayAt: (time: string): string => `yesterday at ${time}`,
+    dayAt: (day: string, time: string): string => `${day} at ${time}`,
+  },
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'The app works in one tab at a time, so that nothing is sent twice. Your work is safe.',
+    useHere: 'Use here',
+  },
+  ...account,
+  ...capturing,
+  ...sending,
+  ...problems,
+  fieldErrors,
+} as const;

@@ -1,0 +1,106 @@
+import { count } from './count';
+
+export const outbox = {
+  title: 'Outbox',
+  groups: {
+    differing: 'To review',
+    failed: 'Failed',
+    sending: 'Sending',
+    queued: 'Queued',
+    draft: 'Drafts',
+    sent: 'Sent today',
+  },
+  group: (name: string, items: number): string => `${name} (${items})`,
+  emptyTitle: 'Nothing waiting',
+  emptyBody: 'Documents that you save wait here until the office has them.',
+  sendAll: 'Send all',
+  sendsLater: 'They go as soon as sending can go on.',
+  retry: 'Retry',
+  edit: 'Edit',
+  working: 'Checking with the server…',
+  viewPages: 'View pages',
+  deleteTitle: (kind: string): string => `Delete this ${kind.toLowerCase()}?`,
+  deleteBody: 'It has not been sent. Deleting it from this device cannot be undone.',
+  deleteInDoubt:
+    'The server did not confirm the last try, so it may still arrive. Deleting it from this device cannot be undone.',
+  deleteDocument: 'Delete document',
+  sendCorrection: 'Send as correction',
+  dismiss: 'Dismiss',
+  results: {
+    mayStillArrive: 'An earlier try was never confirmed, so it may still arrive.',
+    alreadySent: 'The office already has this document. It is in History.',
+    unavailable: 'It is being sent, so it cannot be changed now.',
+  },
+} as const;
+
+export const status = {
+  draft: 'Draft',
+  draftDetail: 'Not sent until you save it.',
+  queued: 'Queued',
+  waitingForConnection: 'Waiting for connection',
+  waitingForSignIn: 'Waiting for sign-in',
+  waitingForLicense: 'Waiting for a license',
+  waitingForSpace: 'Waiting for free storage',
+  sendingPage: (page: number, all: number): string => `Sending page ${page} of ${all}`,
+  finishing: 'Sending the details',
+  failed: 'Failed',
+  retriesAt: (when: string): string => `Tries again ${when}.`,
+  manualRetry: 'It is safe here. Tap Retry to send it again.',
+  sent: 'Sent',
+  differs: 'Sent without your changes',
+  differsDetail: (serverDocId: string): string =>
+    `The office has an earlier version, as ${serverDocId}.`,
+} as const;
+
+export const history = {
+  title: 'History',
+  emptyTitle: 'Nothing sent yet',
+  emptyBody: 'Documents that reach the office are listed here for 30 days.',
+  sentAt: (time: string): string => `Sent ${time}`,
+  pagesGone: 'Pages are kept on this device for 7 days. The office has them.',
+} as const;
+
+export const notices = {
+  pauses: {
+    offline: {
+      title: 'You are offline',
+      body: 'Your documents are safe, and go as soon as you are back online.',
+    },
+    unreachable: {
+      title: 'The server is not answering',
+      body: 'Your documents are safe. The app keeps checking, and sends them when it answers.',
+    },
+    wifiOnly: {
+      title: 'Waiting for Wi-Fi',
+      body: 'Wi-Fi only upload is on in Settings, and this network is not known to be Wi-Fi.',
+    },
+    signIn: {
+      title: 'Sending is paused',
+      body: 'Your session has ended. Your documents are safe, and go once you sign in.',
+    },
+    unlicensed: {
+      title: 'Your account is no longer licensed',
+      body: 'Your documents are safe, and go once your administrator restores the license.',
+    },
+    storage: {
+      title: 'Storage is full',
+      body: 'Your documents are safe. Free some space, and sending goes on.',
+    },
+  },
+  lowSpace: {
+    title: 'Storage is low',
+    body: 'Less than 200 MB is free, so new pages may not fit. Free some space soon.',
+  },
+  evictable: {
+    title: 'Send these soon',
+    body: 'This browser may clear unsent documents if it runs short of space.',
+  },
+  unreadable: (records: number) => ({
+    title: `${count(records, 'saved item')} could not be read`,
+    body: 'The rest are fine, and nothing was deleted. Tell your administrator.',
+  }),
+  others: (items: number) => ({
+    title: `${count(items, 'unsent item')} from another account`,
+    body: 'Kept on this device, and sent when that account signs in again.',
+  }),
+} as const;

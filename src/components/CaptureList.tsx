@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Capture } from '../common/capture/model';
+import { radius, space } from '../common/theme';
+import { themed } from '../common/theme/themed';
+import { GroupHeading } from './Group';
+import { Column } from './Screen';
+
+export interface Section {
+  title: string;
+  items: readonly Capture[];
+}
+
+type Line = { key: string } & (
+  { title: string } | { item: Capture; first: boolean; last: boolean }
+);
+
+function linesOf({ title, items }: Section): Line[] {
+  const rows = items.map((item, index) => ({
+    key: item.id,
+    item,
+    first: index === 0,
+    last: index === items.length - 1,
+  }));
+  return [{ key: title, title }, ...rows];
+}
+
+const keyOf = (line: Line): string => line.key;
+const typeOf = (line: Line): string => ('item' in line ? line.item.state : 'heading');
+// An item that fails moves to the top, where the user must see it.
+const LET_ITEMS_MOVE = { disabled: true };
+
+interface Props {
+  sections: readonly Section[];
+  header?: ReactElement;
+  renderRow(capture: Capture): ReactNode;
+}
+
+/** Captures in inset groups. Only the rows in view exist, however long the list is. */
+export function CaptureList({ sections, header, renderRow }: Props): ReactNode {
+  const styles = useStyles();
+  const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  const renderLine = useCallback(
+    ({ item: line }: { item: Line }) => (
+      <Column>
+        {'item' in line ? (
+          <View style={[styles.row, line.first && styles.first, line.last && styles.last]}>
+            {renderRow(line.item)}
+          </View>
+        ) : (
+          <View style={styles.heading}>
+            <GroupHeading title={line.title} />
+          </View>
+        )}
+      </Column>
+    ),
+    [renderRow, styles],
+  );
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderLine}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={LET_ITEMS_MOVE}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  heading: { paddingVertical: space.s },
+  row: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.group,
+  },
+  first: {
+    borderTopWidth: 0,
+    borderTopLeftRadius: radius.group,
+    borderTopRightRadius: radius.group,
+  },
+  last: {
+    marginBottom: space.l,
+    borderBottomLeftRadius: radius.group,
+    borderBottomRightRadius: radius.group,
+  },
+}));

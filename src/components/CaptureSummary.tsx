@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Capture } from '../common/capture/model';
+import { summarize } from '../common/format/summary';
+import { space } from '../common/theme';
+import { Icon } from './Icon';
+import { KIND_GLYPHS } from './kindGlyphs';
+import { Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
+import { Text } from './Text';
+
+/** The first page, or the kind's icon once the pages are gone. */
+export function Cover({ capture, open }: { capture: Capture; open: OpenPicture }): ReactNode {
+  const [first] = capture.pages;
+  if (first) return <Thumbnail name={first.thumbnailUri} open={open} />;
+  return (
+    <ThumbnailFrame>
+      <Icon glyph={KIND_GLYPHS[capture.kind]} color="secondary" />
+    </ThumbnailFrame>
+  );
+}
+
+interface Props {
+  capture: Capture;
+  /** Further lines, such as its state. */
+  children: ReactNode;
+}
+
+export function CaptureSummary({ capture, children }: Props): ReactNode {
+  const { title, amount, facts } = summarize(capture);
+  return (
+    <View style={styles.summary}>
+      <View style={styles.headline}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {amount && (
+          <Text variant="strong" numberOfLines={1} style={styles.amount}>
+            {amount}
+          </Text>
+        )}
+      </View>
+      <Text variant="secondary" color="secondary">
+        {facts}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 2 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  title: { flexGrow: 1, flexBasis: '55%' },
+  amount: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayBefore, earliestDay } from '../common/capture/days';
+import { strings } from '../common/strings';
+import { space } from '../common/theme';
+import { Chips } from './Chips';
+import { DayInput } from './DayInput';
+import { Field, useInputStyle, type FieldState } from './Field';
+import { useTextScale } from './useTextScale';
+
+const DAY_WIDTH = 168;
+
+interface Props {
+  field: FieldState;
+  value: string;
+  today: string;
+  onChange(day: string): void;
+  onBlur(): void;
+}
+
+export function DayField({ field, value, today, onChange, onBlur }: Props): ReactNode {
+  const box = useInputStyle(field);
+  const textScale = useTextScale();
+  const shortcuts = [
+    { value: today, title: strings.time.today },
+    { value: dayBefore(today), title: strings.time.yesterday },
+  ];
+  return (
+    <Field {...field}>
+      <View style={styles.line}>
+        <View style={[styles.day, { flexBasis: DAY_WIDTH * textScale }]}>
+          <DayInput
+            label={field.label}
+            placeholder={strings.field.chooseDate}
+            value={value}
+            earliest={earliestDay(today)}
+            latest={today}
+            invalid={Boolean(field.error)}
+            style={box}
+            onChange={onChange}
+            onBlur={onBlur}
+          />
+        </View>
+        <View style={styles.line}>
+          <Chips shortcuts={shortcuts} value={value} onPick={onChange} />
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%' },
+  day: { flexGrow: 1, flexShrink: 1 },
+});

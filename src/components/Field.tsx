@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type TextStyle } from 'react-native';
+import { strings } from '../common/strings';
+import { radius, size, space, typeScale } from '../common/theme';
+import { themed } from '../common/theme/themed';
+import { Icon } from './Icon';
+import { CircleAlert, ScanText } from './icons';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldState {
+  label: string;
+  optional?: boolean;
+  /** The value was recognized on a page, and the user has neither edited nor confirmed it. */
+  suggested?: boolean;
+  error?: string;
+  note?: string;
+}
+
+/** The box of an input, which shows the field's state. */
+export function useInputStyle({ suggested, error }: FieldState): StyleProp<TextStyle> {
+  const styles = useStyles();
+  return [styles.input, suggested && styles.suggested, error ? styles.invalid : null];
+}
+
+/** A control with its label above, and its error or note below. */
+export function Field(props: FieldState & { children: ReactNode }): ReactNode {
+  const { label, optional, suggested, error, note, children } = props;
+  const styles = useStyles();
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <View style={styles.heading}>
+        <Text variant="label">{label}</Text>
+        {suggested && (
+          <View style={styles.mark}>
+            <Icon glyph={ScanText} color="waiting" size={16} />
+            <Text variant="caption" color="waiting">
+              {strings.field.suggested}
+            </Text>
+          </View>
+        )}
+        {optional && !suggested && (
+          <Text variant="secondary" color="secondary">
+            {strings.field.optional}
+          </Text>
+        )}
+      </View>
+      {children}
+      {error ? (
+        <View role="alert" aria-live="polite" style={styles.error}>
+          <Icon glyph={CircleAlert} color="failed" size={20} />
+          <Text variant="label" color="failed">
+            {error}
+          </Text>
+        </View>
+      ) : null}
+      {note ? (
+        <Text variant="secondary" color="secondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  field: { gap: space.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  error: { flexDirection: 'row', gap: space.xs },
+  input: {
+    fontSize: typeScale.body.fontSize,
+    fontVariant: ['tabular-nums'],
+    minWidth: 0,
+    minHeight: size.target + space.xs,
+    padding: space.m,
+    borderWidth: 1,
+    borderRadius: radius.group,
+    borderColor: colors.outline,
+    backgroundColor: colors.group,
+    color: colors.text,
+  },
+  suggested: { borderColor: colors.waiting, backgroundColor: colors.waitingTint },
+  invalid: { padding: space.m - 1, borderWidth: 2, borderColor: colors.failed },
+}));

@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { Picture } from '../common/platform/types';
+import { radius } from '../common/theme';
+import { themed } from '../common/theme/themed';
+import { Icon } from './Icon';
+import { ImageOff } from './icons';
+
+export type OpenPicture = (name: string) => Promise<Picture | null>;
+
+/** The address of a stored picture: undefined while it opens, and null if it is gone. */
+export function usePictureUri(name: string, open: OpenPicture): string | null | undefined {
+  const [opened, setOpened] = useState<{ name: string; uri: string | null }>();
+  useEffect(() => {
+    let wanted = true;
+    const loan = open(name).catch(() => null);
+    void loan.then((picture) => {
+      if (wanted) setOpened({ name, uri: picture?.uri ?? null });
+    });
+    return () => {
+      wanted = false;
+      setOpened(undefined);
+      void loan.then((picture) => picture?.release());
+    };
+  }, [name, open]);
+  // A recycled list row must not show the picture of the item that it held before.
+  return opened?.name === name ? opened.uri : undefined;
+}
+
+export const THUMBNAIL = { width: 56, height: 72 } as const;
+
+/** The box of a thumbnail, which can hold an icon or a spinner instead. */
+export function ThumbnailFrame({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden style={useStyles().frame}>
+      {children}
+    </View>
+  );
+}
+
+export function Thumbnail({ name, open }: { name: string; open: OpenPicture }): ReactNode {
+  const uri = usePictureUri(name, open);
+  return (
+    <ThumbnailFrame>
+      {uri === null && <Icon glyph={ImageOff} color="failed" />}
+      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+    </ThumbnailFrame>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: {
+    ...THUMBNAIL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radius.small,
+    borderColor: colors.separator,
+    backgroundColor: colors.fill,
+  },
+}));

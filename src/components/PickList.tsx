@@ -1,0 +1,71 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import type { ListEntry } from '../common/capture/docTypes';
+import type { ListSearch } from '../common/lists/search';
+import { strings } from '../common/strings';
+import { Group } from './Group';
+import { Plus } from './icons';
+import { Input } from './Input';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+import { Column, Content, Screen } from './Screen';
+
+const MOST_SHOWN = 25;
+
+interface Props {
+  label: string;
+  list: ListSearch;
+  recent: readonly ListEntry[];
+  onPick(value: string): void;
+  onClose(): void;
+}
+
+/** Searches a list by number or name. What was typed can be used even if the list lacks it. */
+export function PickList({ label, list, recent, onPick, onClose }: Props): ReactNode {
+  const words = strings.pickList;
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const { entries, total } = useMemo(() => list.search(query, MOST_SHOWN), [list, query]);
+  const rows = (shown: readonly ListEntry[]): ReactNode =>
+    shown.map(({ value, label: name }, index) => (
+      <Row key={index} title={value} detail={name} onPress={() => onPick(value)} />
+    ));
+
+  return (
+    <Overlay label={label} onClose={onClose}>
+      <Screen title={label} onClose={onClose}>
+        <Column>
+          <Input
+            field={{ label: words.search }}
+            placeholder={words.placeholder}
+            value={typed}
+            autoFocus
+            autoCapitalize="none"
+            enterKeyHint="search"
+            onChangeText={setTyped}
+          />
+        </Column>
+        <Content>
+          {!query && recent.length > 0 && <Group title={words.recent}>{rows(recent)}</Group>}
+          {total > 0 && (
+            <Group
+              title={query ? words.matches(total) : words.all}
+              footnote={total > entries.length ? words.more(total - entries.length) : undefined}
+            >
+              {rows(entries)}
+            </Group>
+          )}
+          {query !== '' && !list.find(query) && (
+            <Group title={total === 0 ? words.noMatch : undefined}>
+              <Row
+                glyph={Plus}
+                color="accent"
+                title={words.use(query)}
+                onPress={() => onPick(query)}
+              />
+            </Group>
+          )}
+        </Content>
+      </Screen>
+    </Overlay>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, size, space, type ColorName } from '../common/theme';
+import { themed } from '../common/theme/themed';
+import { Icon, type Glyph } from './Icon';
+import { Check, ChevronRight } from './icons';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Content {
+  glyph?: Glyph;
+  title: string;
+  detail?: string;
+  color?: ColorName;
+  /** Shown under the title. */
+  children?: ReactNode;
+}
+
+function RowContent({ glyph, title, detail, color, children }: Content): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {glyph && <Icon glyph={glyph} color={color ?? 'secondary'} />}
+      <View style={styles.words}>
+        <Text color={color}>{title}</Text>
+        {detail ? (
+          <Text variant="secondary" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends Content {
+  /** What a screen reader says in place of the row's text. */
+  label?: string;
+  /** Shows that the row opens another screen. */
+  leadsOn?: boolean;
+  onPress?(): void;
+}
+
+export function Row({ label, leadsOn, onPress, ...content }: RowProps): ReactNode {
+  const styles = useStyles();
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.row}>
+      <RowContent {...content} />
+      {leadsOn && <Icon glyph={ChevronRight} color="accent" />}
+    </Tappable>
+  );
+}
+
+interface ChoiceProps extends Content {
+  role: 'switch' | 'radio';
+  checked: boolean;
+  onPress(): void;
+}
+
+/** The whole row is the control, since a glove misses a switch of the system's size. */
+export function ChoiceRow({ role, checked, onPress, ...content }: ChoiceProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable role={role} aria-checked={checked} onPress={onPress} style={styles.row}>
+      <RowContent {...content} />
+      {role === 'switch' ? (
+        <View style={[styles.track, checked && styles.trackOn]}>
+          <View style={[styles.knob, checked && styles.knobOn]} />
+        </View>
+      ) : (
+        <View style={styles.mark}>{checked && <Icon glyph={Check} color="accent" />}</View>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.row,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  words: { flex: 1, gap: 2 },
+  mark: { width: 24 },
+  track: { width: 56, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  knob: { width: 28, height: 28, borderRadius: radius.round, backgroundColor: colors.group },
+  knobOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,106 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { strings } from '../common/strings';
+import { radius, space } from '../common/theme';
+import { themed } from '../common/theme/themed';
+import { THUMBNAIL } from './PagePicture';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export const SLOT_WIDTH = THUMBNAIL.width + space.s;
+const HOLD_MS = 250;
+const SLOP = 8;
+
+interface Props {
+  /** The page's stored place. */
+  index: number;
+  /** Where it is drawn, which differs while any page is dragged. */
+  slot: number;
+  /** In a strip that scrolls, a drag begins with a hold, so that a swipe still scrolls. */
+  holdToDrag: boolean;
+  draggable: boolean;
+  children: ReactNode;
+  onPress(): void;
+  onDrag(slot: number): void;
+  onDrop(slot: number): void;
+}
+
+export function StripPage(props: Props): ReactNode {
+  const { index, slot, holdToDrag, draggable, children, onPress, onDrag, onDrop } = props;
+  const styles = useStyles();
+  const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
+  const [lifted, setLifted] = useState(false);
+  // A browser ends a drag by mouse with a click, which must not open the page.
+  const dragged = useRef(false);
+  const slotAt = (offset: number): number => index + Math.round(offset / SLOT_WIDTH);
+
+  useEffect(() => {
+    if (lifted) return;
+    const toValue = slot * SLOT_WIDTH;
+    const slide = Animated.timing(x, { toValue, duration: 120, useNativeDriver: false });
+    slide.start();
+    return () => slide.stop();
+  }, [lifted, slot, x]);
+
+  const drag = usePanGesture({
+    enabled: draggable,
+    activateAfterLongPress: holdToDrag ? HOLD_MS : 0,
+    activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
+    onActivate: () => {
+      setLifted(true);
+      onDrag(index);
+    },
+    onUpdate: ({ translationX }) => {
+      dragged.current ||= Math.abs(translationX) > SLOP;
+      x.setValue(index * SLOT_WIDTH + translationX);
+      onDrag(slotAt(translationX));
+    },
+    onDeactivate: ({ translationX, canceled }) => {
+      setLifted(false);
+      onDrop(canceled ? index : slotAt(translationX));
+      setTimeout(() => (dragged.current = false));
+    },
+  });
+
+  return (
+    <Animated.View
+      style={[
+        styles.page,
+        lifted && styles.lifted,
+        { transform: [{ translateX: x }, { scale: lifted ? 1.12 : 1 }] },
+      ]}
+    >
+      <GestureDetector gesture={drag} touchAction={holdToDrag ? 'pan-x' : 'pan-y'}>
+        <Tappable
+          aria-label={strings.pages.page(index + 1)}
+          onPress={() => {
+            if (!dragged.current) onPress();
+          }}
+        >
+          {children}
+          <View style={styles.number}>
+            <Text variant="caption" color="ground">
+              {slot + 1}
+            </Text>
+          </View>
+        </Tappable>
+      </GestureDetector>
+    </Animated.View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { position: 'absolute', top: 0, left: 0 },
+  lifted: { zIndex: 1 },
+  number: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderTopRightRadius: radius.small,
+    borderBottomLeftRadius: radius.small,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,113 @@
+import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, type TextInputInstance } from 'react-native';
+import { lastFourOf } from '../common/capture/cardNumbers';
+import type { FieldDef, ListEntry } from '../common/capture/docTypes';
+import type { ListSearch } from '../common/lists/search';
+import { strings } from '../common/strings';
+import { space } from '../common/theme';
+import { Chips } from './Chips';
+import { Field, type FieldState } from './Field';
+import { IconButton } from './IconButton';
+import { Search } from './icons';
+import { Input, type InputProps } from './Input';
+
+const MOST_MATCHES = 4;
+
+function typingFor({ type, key }: FieldDef): Partial<InputProps> {
+  switch (type) {
+    case 'money':
+      // The library's number mask fills the cents first, which turns 42.5 into 4.25. This one
+      // keeps every character, and leaves it to validation to explain a wrong one.
+      return { inputMode: 'decimal', mask: (text = '') => text.split('').map(() => /./) };
+    case 'last4':
+      return { inputMode: 'numeric', mask: (text = '') => lastFourOf(text).split('') };
+    case 'number':
+      // The decimal pad of iOS has no minus sign.
+      return { keyboardType: 'numbers-and-punctuation' };
+    default:
+      if (key === 'note')
+        return {
+          multiline: true,
+          autoCorrect: true,
+          enterKeyHint: 'enter',
+          submitBehavior: 'newline',
+        };
+      return { autoCapitalize: key.endsWith('Number') ? 'characters' : 'words' };
+  }
+}
+
+interface Props {
+  ref: Ref<TextInputInstance>;
+  def: FieldDef;
+  field: FieldState;
+  value: string;
+  list?: ListSearch;
+  recent: readonly ListEntry[];
+  /** The keyboard offers Done on the last field, and Next on the others. */
+  last: boolean;
+  onChange(text: string): void;
+  onPick(value: string): void;
+  onFocus(): void;
+  onBlur(): void;
+  onNext(): void;
+  onSearch(): void;
+}
+
+/** A typed field. Under it are recent values or, while the user types, matches from its list. */
+export function TextField(props: Props): ReactNode {
+  const { ref, def, field, value, list, recent, last, onChange, onSearch } = props;
+  // Matches stay after a blur: a tap on one blurs the input first, and must still find its target.
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed === value ? typed.trim() : '');
+  const matches = useMemo(
+    () => (query && list?.search(query, MOST_MATCHES).entries) || [],
+    [list, query],
+  );
+  const entry = useMemo(() => (value ? list?.find(value.trim()) : undefined), [list, value]);
+
+  const offered = matches.length > 0 ? matches : recent;
+  const shortcuts = offered.map(({ value: text, label }) => ({
+    value: text,
+    title: text,
+    detail: label,
+  }));
+  const unlisted = list && value.trim() && !entry && matches.length === 0;
+  const name = offered.some((other) => other.value === value) ? undefined : entry?.label;
+
+  return (
+    <Field {...field} note={unlisted ? strings.field.unlisted : name}>
+      <Input
+        ref={ref}
+        field={field}
+        value={value}
+        enterKeyHint={last ? 'done' : 'next'}
+        submitBehavior={last ? 'blurAndSubmit' : 'submit'}
+        {...typingFor(def)}
+        accessory={
+          list && (
+            <IconButton glyph={Search} label={strings.field.search(def.label)} onPress={onSearch} />
+          )
+        }
+        onChangeText={(text) => {
+          setTyped(text);
+          onChange(text);
+        }}
+        onFocus={props.onFocus}
+        onBlur={props.onBlur}
+        onSubmitEditing={props.onNext}
+      />
+      {shortcuts.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.shortcuts}
+        >
+          <Chips shortcuts={shortcuts} value={value} onPick={props.onPick} />
+        </ScrollView>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ shortcuts: { gap: space.s, paddingTop: space.xs } });

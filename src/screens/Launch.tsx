@@ -1,0 +1,39 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { strings } from '../common/strings';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { HardDrive } from '../components/icons';
+import { Loading } from '../components/Loading';
+import { Content, Screen } from '../components/Screen';
+import { useServices } from './shared/services';
+
+/** Starts the services, and shows its children once the saved session has been read. */
+export function Launch({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const [phase, setPhase] = useState<'starting' | 'started' | 'failed'>('starting');
+
+  useEffect(() => {
+    if (phase !== 'starting') return;
+    services.start().then(
+      () => setPhase('started'),
+      () => setPhase('failed'),
+    );
+  }, [phase, services]);
+
+  if (phase === 'started') return children;
+  if (phase === 'starting') return <Loading />;
+  return (
+    <Screen
+      title={strings.appName}
+      footer={<Button label={strings.tryAgain} onPress={() => setPhase('starting')} />}
+    >
+      <Content>
+        <EmptyState
+          glyph={HardDrive}
+          title={strings.cannotStart}
+          body={strings.storageProblems.readFailed}
+        />
+      </Content>
+    </Screen>
+  );
+}

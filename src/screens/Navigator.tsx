@@ -1,0 +1,68 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useColors } from '../common/theme/themed';
+import { CaptureScreen } from './capture/CaptureScreen';
+import { DetailsScreen } from './details/DetailsScreen';
+import { HistoryScreen } from './HistoryScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { linking } from './linking';
+import { OutboxScreen } from './outbox/OutboxScreen';
+import type { Routes } from './routes';
+import { ServerSetupScreen } from './ServerSetupScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { useServices } from './shared/services';
+import { SignInScreen } from './SignInScreen';
+import { useSignInPrompt } from './useSignInPrompt';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactNode {
+  const { session } = useServices();
+  const hasServer = useStore(session.state, ({ server }) => server !== null);
+  const userId = useStore(session.state, ({ account }) => account?.userId);
+  const navigator = useNavigationContainerRef<Routes>();
+  useSignInPrompt(navigator);
+  const { ground } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
+  );
+
+  // A new key drops every open screen, and the first one below takes their place.
+  const stage = userId ?? (hasServer ? 'signed out' : 'no server');
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group navigationKey={stage}>
+          {userId !== undefined && (
+            <>
+              <Stack.Screen name="Home" component={HomeScreen} />
+              <Stack.Screen name="Capture" component={CaptureScreen} />
+              <Stack.Screen
+                name="Details"
+                component={DetailsScreen}
+                getId={({ params }) => params.id}
+              />
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="History" component={HistoryScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+            </>
+          )}
+          {hasServer && <Stack.Screen name="SignIn" component={SignInScreen} />}
+          <Stack.Screen name="ServerSetup" component={ServerSetupScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

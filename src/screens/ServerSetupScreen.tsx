@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { strings } from '../common/strings';
+import type { Trouble } from '../common/strings/problems';
+import { Button } from '../components/Button';
+import { Field } from '../components/Field';
+import { Server } from '../components/icons';
+import { Input } from '../components/Input';
+import { Intro } from '../components/Intro';
+import { Content, Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useBusy } from '../components/useBusy';
+import type { ScreenProps } from './routes';
+import { useServices } from './shared/services';
+
+const words = strings.serverSetup;
+
+export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): ReactNode {
+  const { session, platform } = useServices();
+  const [saved] = useState(() => session.state.getState().server);
+  const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
+  const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [busy, during] = useBusy();
+  const field = { label: words.address, error: trouble?.title };
+
+  async function connect(): Promise<void> {
+    if (busy) return;
+    setTrouble(null);
+    const failure = await during(session.connect(address));
+    setTrouble(failure);
+    // After the first setup, the navigator moves on by itself.
+    if (failure || !saved || !navigation.isFocused()) return;
+    if (session.state.getState().access === 'signInNeeded') navigation.popTo('SignIn');
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen
+      {...(saved && { title: words.title, onBack: navigation.goBack })}
+      footer={<Button label={words.connect} busy={busy} onPress={() => void connect()} />}
+    >
+      <Content>
+        {saved ? (
+          <Text color="secondary">{words.changeIntro}</Text>
+        ) : (
+          <Intro glyph={Server} title={words.title} body={words.intro} />
+        )}
+        <Field {...field} note={trouble?.advice}>
+          <Input
+            field={field}
+            value={address}
+            placeholder={words.example}
+            inputMode="url"
+            autoCapitalize="none"
+            enterKeyHint="go"
+            onChangeText={setAddress}
+            onSubmitEditing={() => void connect()}
+          />
+        </Field>
+      </Content>
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
+import { IconButton } from '../../components/IconButton';
+import { Zap, ZapOff } from '../../components/icons';
+import { Loading } from '../../components/Loading';
+import { THUMBNAIL } from '../../components/PagePicture';
+import { Column, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Themed } from '../../components/ThemeRoot';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useDialog } from '../../components/useDialog';
+import type { ScreenProps } from '../routes';
+import { DraftPages, useDraftPages } from '../shared/DraftPages';
+import { useServices } from '../shared/services';
+import { useDraftGate } from '../shared/useDraftGate';
+import { Controls } from './Controls';
+import { useIntake } from './useIntake';
+import { Viewfinder } from './Viewfinder';
+
+const words = strings.capture;
+
+function Tally({ count }: { count: number }): ReactNode {
+  useAnnouncement(strings.pages.count(count));
+  return (
+    <View style={styles.tally}>
+      <Text variant="label" aria-live="polite">
+        {strings.pages.count(count)}
+      </Text>
+      <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
+        {count > 1 ? words.dragHint : words.tapHint}
+      </Text>
+    </View>
+  );
+}
+
+export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
+  const { retake, ...draft } = route.params;
+  const { snackbar } = useServices().platform;
+  const ready = useDraftGate(draft);
+  const focused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const { stored, pending } = useDraftPages(draft.id);
+  const camera = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
+  const [flash, setFlash] = useState(false);
+  const [dialog, ask] = useDialog();
+
+  const count = stored.length + pending;
+  const sideways = width > height;
+  const retakeNumber = stored.findIndex(({ id }) => id === retake) + 1;
+  const retakeId = retakeNumber > 0 ? retake : undefined;
+  const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
+  const intake = useIntake({ draft, camera, retakeId, ask });
+
+  function done(): void {
+    if (count === 0) return snackbar.show(strings.pageProblems.noPages);
+    navigation.navigate('Details', draft, { pop: true });
+  }
+
+  const flashLabel = flash ? words.flashOn : words.flashOff;
+  return (
+    <Themed scheme="dark" statusBar={focused}>
+      <Screen
+        title={retakeId ? words.retakeTitle(retakeNumber) : strings.kinds[draft.kind]}
+        onBack={navigation.goBack}
+        tools={
+          status.state === 'ready' &&
+          status.hasFlash && (
+            <IconButton
+              glyph={flash ? Zap : ZapOff}
+              label={flashLabel}
+              caption={flashLabel}
+              onPress={() => setFlash(!flash)}
+            />
+          )
+        }
+      >
+        {ready ? (
+          <View style={[styles.fill, sideways && styles.sideways]}>
+            <View style={styles.fill}>
+              <Viewfinder
+                ref={camera}
+                active={focused}
+                flash={flash}
+                status={status}
+                onStatus={setStatus}
+                onOpenSettings={() => void intake.openSettings()}
+              />
+              <Column>
+                <View style={[styles.tray, !sideways && styles.trayWithTally]}>
+                  {count === 0 ? (
+                    status.state === 'ready' && (
+                      <Text variant="secondary" color="secondary" centered>
+                        {words.firstHint}
+                      </Text>
+                    )
+                  ) : (
+                    <>
+                      {!sideways && <Tally count={count} />}
+                      <DraftPages draft={draft} onRetake={setRetake} />
+                    </>
+                  )}
+                </View>
+              </Column>
+            </View>
+            <Controls
+              upright={sideways}
+              canShoot={status.state === 'ready'}
+              finish={
+                retakeId
+                  ? { label: strings.cancel, ready: false, onPress: () => setRetake() }
+                  : { label: words.done, ready: count > 0, onPress: done }
+              }
+              onShoot={() => void intake.shoot()}
+              onImport={() => void intake.importPictures()}
+            />
+          </View>
+        ) : (
+          <Loading />
+        )}
+        {dialog}
+      </Screen>
+    </Themed>
+  );
+}
+
+// The tray keeps its height while it is empty, so that the first page does not move the picture.
+const STRIP_HEIGHT = THUMBNAIL.height + space.s;
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideways: { flexDirection: 'row' },
+  tray: { justifyContent: 'center', minHeight: STRIP_HEIGHT },
+  trayWithTally: { minHeight: STRIP_HEIGHT + space.xxl },
+  tally: { flexDirection: 'row', gap: space.m, paddingTop: space.s },
+  hint: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { strings } from '../../common/strings';
+import { radius, size, space } from '../../common/theme';
+import { themed } from '../../common/theme/themed';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Images } from '../../components/icons';
+import { Tappable } from '../../components/Tappable';
+
+const words = strings.capture;
+
+interface Props {
+  /** Down the side, for a phone that is held sideways. */
+  upright: boolean;
+  canShoot: boolean;
+  finish: { label: string; ready: boolean; onPress(): void };
+  onShoot(): void;
+  onImport(): void;
+}
+
+export function Controls({ upright, canShoot, finish, onShoot, onImport }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.controls, upright ? styles.column : styles.row]}>
+      <View style={styles.side}>
+        <IconButton
+          glyph={Images}
+          label={words.importFromGallery}
+          caption={words.gallery}
+          onPress={onImport}
+        />
+      </View>
+      <Tappable
+        aria-label={words.shutter}
+        disabled={!canShoot}
+        onPress={onShoot}
+        style={styles.ring}
+      >
+        <View style={styles.shutter} />
+      </Tappable>
+      <View style={styles.side}>
+        <Button
+          label={finish.label}
+          look={finish.ready ? 'primary' : 'secondary'}
+          onPress={finish.onPress}
+          style={styles.finish}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  controls: { gap: space.m, padding: space.m },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.content,
+  },
+  column: { flexDirection: 'column-reverse', minWidth: 128 },
+  side: { flex: 1, justifyContent: 'center' },
+  finish: { paddingHorizontal: space.xs },
+  ring: {
+    alignSelf: 'center',
+    width: size.shutter,
+    height: size.shutter,
+    padding: space.xs,
+    borderWidth: 4,
+    borderRadius: radius.round,
+    borderColor: colors.text,
+  },
+  shutter: { flex: 1, borderRadius: radius.round, backgroundColor: colors.text },
+}));

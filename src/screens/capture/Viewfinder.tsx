@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { strings } from '../../common/strings';
+import { themed } from '../../common/theme/themed';
+import { Button } from '../../components/Button';
+import { CameraView } from '../../components/CameraView';
+import type { CameraStatus, CameraViewProps } from '../../components/CameraView.types';
+import { EmptyState } from '../../components/EmptyState';
+import { CameraOff } from '../../components/icons';
+import { Loading } from '../../components/Loading';
+import { Content } from '../../components/Screen';
+
+const words = strings.capture;
+
+interface Props extends Omit<CameraViewProps, 'label'> {
+  status: CameraStatus;
+  onOpenSettings(): void;
+}
+
+/** The live picture, or why there is none. The camera stays mounted, to notice a later grant. */
+export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <CameraView {...camera} label={words.camera} />
+      {state !== 'ready' && (
+        <View style={styles.cover}>
+          {state === 'starting' ? (
+            <Loading label={words.starting} />
+          ) : (
+            <Content>
+              {state === 'denied' ? (
+                <EmptyState glyph={CameraOff} title={words.deniedTitle} body={words.deniedBody}>
+                  <Button label={words.openSettings} onPress={onOpenSettings} />
+                </EmptyState>
+              ) : (
+                <EmptyState
+                  glyph={CameraOff}
+                  title={words.unavailableTitle}
+                  body={words.unavailableBody}
+                />
+              )}
+            </Content>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { flex: 1, overflow: 'hidden' },
+  cover: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.group,
+  },
+}));

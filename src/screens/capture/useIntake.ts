@@ -1,0 +1,74 @@
+import type { RefObject } from 'react';
+import type { DraftRef } from '../../common/capture/pages';
+import type { Picture } from '../../common/platform/types';
+import { strings } from '../../common/strings';
+import type { CameraHandle } from '../../components/CameraView.types';
+import type { Question } from '../../components/Dialog';
+import { useServices } from '../shared/services';
+
+const words = strings.capture;
+
+interface Options {
+  draft: DraftRef;
+  camera: RefObject<CameraHandle | null>;
+  /** The page that the next picture replaces. The new page has a new id, which ends the retake. */
+  retakeId: string | undefined;
+  ask(question: Question): void;
+}
+
+interface Intake {
+  shoot(): Promise<void>;
+  importPictures(): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+/** Brings pictures from the camera and the gallery into a draft, and tells what went wrong. */
+export function useIntake({ draft, camera, retakeId, ask }: Options): Intake {
+  const { pages, platform } = useServices();
+  const { gallery, device, snackbar } = platform;
+  const tell = (title: string, body: string): void => ask({ title, body, cancelLabel: strings.ok });
+
+  async function takeIn(take: () => Promise<Picture>): Promise<void> {
+    const [problem] = await (retakeId
+      ? pages.retake(draft, retakeId, take)
+      : pages.shoot(draft, take));
+    if (problem) snackbar.show(problem);
+  }
+
+  async function add(pictures: Picture[]): Promise<void> {
+    const [first, ...others] = pictures;
+    if (retakeId && first) {
+      others.forEach((picture) => picture.release());
+      return takeIn(async () => first);
+    }
+    const problems = await pages.add(draft, pictures);
+    if (problems.length > 0) tell(words.leftOutTitle, problems.join('\n\n'));
+  }
+
+  async function openSettings(): Promise<void> {
+    if (!(await device.openSettings())) tell(words.allowTitle, words.allowSteps);
+  }
+
+  return {
+    openSettings,
+
+    async shoot() {
+      if (camera.current) await takeIn(camera.current.takePicture);
+    },
+
+    async importPictures() {
+      const room = retakeId ? 1 : pages.room(draft.id);
+      if (room < 1) return snackbar.show(strings.pageProblems.pageLimit);
+      const result = await gallery.pick(room);
+      if (result.outcome === 'picked') await add(result.pictures);
+      if (result.outcome === 'unreadable') tell(words.leftOutTitle, words.galleryUnreadable);
+      if (result.outcome === 'denied') {
+        ask({
+          title: words.galleryDeniedTitle,
+          body: words.galleryDeniedBody,
+          actions: [{ label: words.openSettings, onPress: () => void openSettings() }],
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import type { FieldDef } from '../../common/capture/docTypes';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Loading } from '../../components/Loading';
+import { Content, Screen } from '../../components/Screen';
+import { useDialog } from '../../components/useDialog';
+import type { ScreenProps } from '../routes';
+import { useAccount, useGuard, useToday } from '../shared/services';
+import { useDraftGate } from '../shared/useDraftGate';
+import { DuplicateWarning } from './DuplicateWarning';
+import { FormField } from './FormField';
+import { PagesBar } from './PagesBar';
+import { useChoices } from './useChoices';
+import { useDraftForm } from './useDraftForm';
+import { useEndings } from './useEndings';
+import { useFieldFocus } from './useFieldFocus';
+
+const words = strings.details;
+const NO_FIELDS: readonly FieldDef[] = [];
+
+export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
+  const draft = route.params;
+  const ready = useDraftGate(draft);
+  const docType = useAccount()?.docTypes.find(({ kind }) => kind === draft.kind);
+  const fields = docType?.fields ?? NO_FIELDS;
+  const today = useToday();
+  const scroller = useRef<ScrollViewInstance>(null);
+  // In place and not in the snackbar, which the keyboard hides on iOS.
+  const [problem, setProblem] = useState<string>();
+  const guard = useGuard(setProblem);
+  const [dialog, ask] = useDialog();
+  const choices = useChoices(fields);
+  const focus = useFieldFocus(fields, scroller);
+  const form = useDraftForm({ id: draft.id, fields, today, guard, ask });
+  const endings = useEndings({ draft, form, focus, guard, ask, setProblem });
+  const { stored, values, suggestedKeys } = form;
+  const lastTyped = fields.filter(({ type }) => type !== 'date').pop();
+
+  const footer = (
+    <>
+      {problem ? (
+        <Banner tone="failed" title={problem} />
+      ) : (
+        stored && <DuplicateWarning draft={stored} values={values} today={today} />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label={words.discard}
+          look="destructive"
+          busy={endings.discarding}
+          onPress={endings.discard}
+          style={styles.discard}
+        />
+        <Button
+          label={words.save}
+          busy={endings.saving}
+          onPress={endings.save}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={words.title(strings.kinds[draft.kind])}
+      onBack={navigation.goBack}
+      footer={ready && footer}
+    >
+      {ready ? (
+        <Content ref={scroller}>
+          {!docType && <Banner tone="failed" title={words.kindOffTitle} body={words.kindOffBody} />}
+          {stored?.corrects && <Banner tone="neutral" title={words.corrects(stored.corrects)} />}
+          {stored?.doubt && (
+            <Banner tone="waiting" title={words.inDoubtTitle} body={words.inDoubtBody} />
+          )}
+          <View style={styles.fields}>
+            <View style={styles.whole}>
+              <PagesBar draft={draft} hasSuggestions={suggestedKeys.length > 0} />
+            </View>
+            {choices.map((choice) => {
+              const { key } = choice.def;
+              return (
+                <FormField
+                  key={key}
+                  choices={choice}
+                  value={values[key] ?? ''}
+                  suggested={suggestedKeys.includes(key)}
+                  error={form.errorOf(key)}
+                  today={today}
+                  last={choice.def === lastTyped}
+                  focus={focus}
+                  onChange={form.change}
+                  onLeave={form.leave}
+                />
+              );
+            })}
+          </View>
+        </Content>
+      ) : (
+        <Loading />
+      )}
+      {dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  whole: { width: '100%' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 8 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from '../../common/capture/docTypes';
+import type { Capture } from '../../common/capture/model';
+import { formatMoment } from '../../common/format/time';
+import { findDuplicate } from '../../common/lists/duplicates';
+import { strings } from '../../common/strings';
+import { Banner } from '../../components/Banner';
+import { Copy } from '../../components/icons';
+import { useOwnCaptures } from '../shared/services';
+
+const words = strings.details;
+
+interface Props {
+  draft: Capture;
+  values: FieldValues;
+  today: string;
+}
+
+/** It warns and never blocks: two equal fill-ups in a day do happen. */
+export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
+  const twin = findDuplicate(useOwnCaptures(), draft, values);
+  if (!twin) return null;
+  const same = draft.kind === 'cc_receipt' ? words.sameReceipt : words.sameInvoice;
+  return (
+    <Banner
+      tone="waiting"
+      glyph={Copy}
+      title={words.duplicate}
+      body={same(formatMoment(twin.createdAt, today))}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInputInstance, type ViewInstance } from 'react-native';
+import type { FieldDef } from '../../common/capture/docTypes';
+import { DayField } from '../../components/DayField';
+import { PickList } from '../../components/PickList';
+import { TextField } from '../../components/TextField';
+import { useTextScale } from '../../components/useTextScale';
+import { useBackCloses } from '../shared/useBackCloses';
+import type { Choices } from './useChoices';
+import type { FieldFocus } from './useFieldFocus';
+
+/** Two amounts share a line where each can have this much. */
+const AMOUNT_WIDTH = 132;
+
+interface Props {
+  choices: Choices;
+  value: string;
+  suggested: boolean;
+  error: string | undefined;
+  today: string;
+  last: boolean;
+  focus: FieldFocus;
+  onChange(field: FieldDef, text: string): void;
+  onLeave(field: FieldDef): void;
+}
+
+export const FormField = memo(function FormField(props: Props): ReactNode {
+  const { choices, value, suggested, error, today, last, focus, onChange, onLeave } = props;
+  const { def, list, recent } = choices;
+  const field = { label: def.label, optional: !def.required, suggested, error };
+  const view = useRef<ViewInstance>(null);
+  const input = useRef<TextInputInstance>(null);
+  const textScale = useTextScale();
+  const [searching, setSearching] = useState(false);
+  const endSearch = (): void => setSearching(false);
+  useBackCloses(searching, endSearch);
+
+  useEffect(() => {
+    focus.register(def.key, { view: view.current, focus: () => input.current?.focus() });
+    return () => focus.register(def.key, null);
+  }, [def.key, focus]);
+
+  const change = (text: string): void => onChange(def, text);
+  function leave(): void {
+    focus.track(undefined);
+    onLeave(def);
+  }
+  function pick(text: string): void {
+    change(text);
+    onLeave(def);
+    endSearch();
+  }
+
+  const flexBasis = def.type === 'money' ? AMOUNT_WIDTH * textScale : '100%';
+  return (
+    <View ref={view} collapsable={false} style={[styles.field, { flexBasis }]}>
+      {def.type === 'date' ? (
+        <DayField field={field} value={value} today={today} onChange={change} onBlur={leave} />
+      ) : (
+        <TextField
+          ref={input}
+          def={def}
+          field={field}
+          value={value}
+          list={list}
+          recent={recent}
+          last={last}
+          onChange={change}
+          onPick={pick}
+          onFocus={() => focus.track(def.key)}
+          onBlur={leave}
+          onNext={() => focus.next(def.key)}
+          onSearch={() => setSearching(true)}
+        />
+      )}
+      {searching && list && (
+        <PickList label={def.label} list={list} recent={recent} onPick={pick} onClose={endSearch} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { strings } from '../../common/strings';
+import { radius, space } from '../../common/theme';
+import { themed } from '../../common/theme/themed';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Check, Plus } from '../../components/icons';
+import { THUMBNAIL } from '../../components/PagePicture';
+import { Spinner } from '../../components/Spinner';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useTextScale } from '../../components/useTextScale';
+import type { DraftParams, Navigation } from '../routes';
+import { DraftPages, useDraftPages } from '../shared/DraftPages';
+import { useGuard, useServices } from '../shared/services';
+
+const words = strings.details;
+
+interface Props {
+  draft: DraftParams;
+  hasSuggestions: boolean;
+}
+
+/** The pages, with recognition's news beside them, where its coming and going moves no field. */
+export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation<Navigation>();
+  const { drafts, recognition } = useServices();
+  const guard = useGuard();
+  const textScale = useTextScale();
+  const { stored } = useDraftPages(draft.id);
+  const reading = useStore(recognition.running, (ids) => ids.includes(draft.id));
+  const toCamera = (retake?: string): void =>
+    navigation.navigate('Capture', { ...draft, retake }, { pop: true });
+
+  useEffect(() => {
+    void recognition.run(draft.id);
+  }, [draft.id, recognition, stored]);
+
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.pages, { flexBasis: 2 * THUMBNAIL.width * textScale }]}>
+        <DraftPages draft={draft} onRetake={toCamera}>
+          <Tappable aria-label={words.addPage} onPress={() => toCamera()} style={styles.add}>
+            <Icon glyph={Plus} color="accent" />
+          </Tappable>
+        </DraftPages>
+      </View>
+      <View aria-live="polite" style={styles.news}>
+        {reading ? (
+          <>
+            <Spinner />
+            <Text variant="secondary" color="secondary">
+              {words.reading}
+            </Text>
+          </>
+        ) : (
+          hasSuggestions && (
+            <Button
+              label={words.confirmAll}
+              glyph={Check}
+              look="secondary"
+              compact
+              onPress={() => void guard(drafts.confirmSuggestions(draft.id))}
+            />
+          )
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  pages: { flexGrow: 1, flexShrink: 1 },
+  news: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
+  add: {
+    ...THUMBNAIL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { FieldDef, ListEntry } from '../../common/capture/docTypes';
+import { recentValues } from '../../common/lists/recent';
+import { createListSearch, type ListSearch } from '../../common/lists/search';
+import { ownCaptures } from '../../common/outbox/views';
+import type { Lists } from '../../common/storage/sessionRecords';
+import { useAccount, useCapturesLoaded, useGuard, useServices } from '../shared/services';
+
+export interface Choices {
+  def: FieldDef;
+  list?: ListSearch;
+  recent: ListEntry[];
+}
+
+/** Each field with its pick list and recent values. They hold still while the form is open. */
+export function useChoices(fields: readonly FieldDef[]): Choices[] {
+  const { session, captures } = useServices();
+  const account = useAccount();
+  const loaded = useCapturesLoaded();
+  const guard = useGuard();
+  const [lists, setLists] = useState<Lists>();
+
+  useEffect(() => {
+    void guard(session.lists()).then(setLists);
+  }, [account, guard, session]);
+
+  return useMemo(() => {
+    const own = loaded ? ownCaptures(captures.state.getState().all, account) : [];
+    return fields.map((def) => {
+      const entries = def.list === undefined ? undefined : lists?.[def.list];
+      const list = entries?.length ? createListSearch(entries) : undefined;
+      const recent = recentValues(own, def).map((value) => list?.find(value) ?? { value });
+      return { def, list, recent };
+    });
+  }, [account, captures, fields, lists, loaded]);
+}

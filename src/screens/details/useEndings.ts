@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { strings } from '../../common/strings';
+import type { Question } from '../../components/Dialog';
+import { useBusy } from '../../components/useBusy';
+import type { DraftParams, Navigation } from '../routes';
+import { useServices, type Guard } from '../shared/services';
+import type { DraftForm } from './useDraftForm';
+import type { FieldFocus } from './useFieldFocus';
+
+const words = strings.details;
+
+interface Options {
+  draft: DraftParams;
+  form: DraftForm;
+  focus: FieldFocus;
+  guard: Guard;
+  ask(question: Question): void;
+  setProblem(message: string | undefined): void;
+}
+
+interface Endings {
+  saving: boolean;
+  discarding: boolean;
+  save(): void;
+  discard(): void;
+}
+
+/** The two ways out of a draft, and the questions that can stand in their way. */
+export function useEndings({ draft, form, focus, guard, ask, setProblem }: Options): Endings {
+  const navigation = useNavigation<Navigation>();
+  const { captures, drafts, outbox, pages, platform } = useServices();
+  const [saving, whileSaving] = useBusy();
+  const [discarding, whileDiscarding] = useBusy();
+  const { id } = draft;
+
+  function askAboutPage(index: number): void {
+    const pageId = captures.get(id)?.pages[index]?.id;
+    if (!pageId) return;
+    ask({
+      title: words.cardOnPageTitle(index + 1),
+      body: words.cardOnPageBody,
+      actions: [
+        {
+          label: words.retakePage,
+          onPress: () =>
+            navigation.navigate('Capture', { ...draft, retake: pageId }, { pop: true }),
+        },
+        {
+          label: strings.pages.deletePage,
+          look: 'destructive',
+          onPress: () => void guard(pages.remove(id, pageId)),
+        },
+        {
+          label: words.notACard,
+          look: 'secondary',
+          onPress: () => void guard(drafts.acceptPage(id, pageId).then(save)),
+        },
+      ],
+    });
+  }
+
+  async function save(): Promise<void> {
+    setProblem(undefined);
+    const result = await whileSaving(form.save());
+    switch (result?.outcome) {
+      case 'saved':
+        // It is no longer a draft, so the screen has already left for Home.
+        return platform.snackbar.show(words.saved);
+      case 'invalid':
+        return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
+      case 'cardInField':
+        return form.askAboutCard(result.field, () => void save());
+      case 'cardOnPage':
+        return askAboutPage(result.pageIndex);
+      case 'noPages':
+        return setProblem(strings.pageProblems.noPages);
+      case 'kindUnavailable':
+        return setProblem(words.kindOffTitle);
+      case undefined:
+        return undefined;
+    }
+  }
+
+  async function discard(): Promise<void> {
+    // A page that is still on its way would bring the draft back.
+    await pages.settled();
+    const result = await guard(outbox.delete(id));
+    if (!result) return;
+    if (result === 'mayStillArrive' || result === 'alreadySent')
+      platform.snackbar.show(strings.outbox.results[result]);
+    navigation.popTo('Home');
+  }
+
+  return {
+    saving,
+    discarding,
+    save: () => void save(),
+    discard: () =>
+      ask({
+        title: words.discardTitle,
+        body: words.discardBody,
+        actions: [
+          {
+            label: words.discardDraft,
+            look: 'destructive',
+            onPress: () => void whileDiscarding(discard()),
+          },
+        ],
+      }),
+  };
+}

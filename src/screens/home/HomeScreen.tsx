@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { DOC_KINDS, type DocKind } from '../../common/capture/docTypes';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { CameraOff, HardDrive, Settings } from '../../components/icons';
+import { Content, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useDialog } from '../../components/useDialog';
+import type { ScreenProps } from '../routes';
+import { PauseBanner } from '../shared/PauseBanner';
+import { useAccount, useCounts, usePause, useServices } from '../shared/services';
+import { KindTiles } from './KindTiles';
+import { Overview } from './Overview';
+
+const words = strings.home;
+
+/** Only what needs the user. Being offline is an ordinary day, and the Outbox row tells of it. */
+function Notices(): ReactNode {
+  const services = useServices();
+  const { low, evictable } = useStore(services.space.state);
+  const unreadable = useStore(services.captures.state, (state) => state.unreadable);
+  const { unsent, queued, sending } = useCounts();
+  const pause = usePause();
+  const needsUser = pause === 'signIn' || pause === 'unlicensed' || pause === 'storage';
+  // A notice that came and went with every document would only be noise.
+  const staying = pause ? unsent : unsent - queued - sending;
+  return (
+    <>
+      {pause && (needsUser || (pause === 'wifiOnly' && queued > 0)) && (
+        <PauseBanner pause={pause} />
+      )}
+      {unreadable > 0 && <Banner tone="failed" {...strings.notices.unreadable(unreadable)} />}
+      {low && <Banner tone="waiting" glyph={HardDrive} {...strings.notices.lowSpace} />}
+      {evictable && staying > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
+    </>
+  );
+}
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const services = useServices();
+  const serverName = useStore(services.session.state, (state) => state.server?.serverName);
+  const account = useAccount();
+  const [dialog, ask] = useDialog();
+  const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
+
+  async function begin(kind: DocKind): Promise<void> {
+    const open = (): void =>
+      navigation.navigate('Capture', { id: services.platform.newId(), kind, isNew: true });
+    if (!(await services.space.check())) return open();
+    ask({ ...strings.notices.lowSpace, actions: [{ label: words.captureAnyway, onPress: open }] });
+  }
+
+  return (
+    <Screen>
+      <Content>
+        <View style={styles.head}>
+          <View style={styles.names}>
+            <Text heading={1} variant="largeTitle">
+              {strings.appName}
+            </Text>
+            <Text variant="secondary" color="secondary" numberOfLines={2}>
+              {`${account?.displayName} · ${serverName}`}
+            </Text>
+          </View>
+          <IconButton
+            glyph={Settings}
+            label={strings.settings.title}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </View>
+        <Overview />
+        <Notices />
+        {kinds.length > 0 ? (
+          <KindTiles kinds={kinds} onPick={(kind) => void begin(kind)} />
+        ) : (
+          <EmptyState glyph={CameraOff} title={words.noKindsTitle} body={words.noKindsBody} />
+        )}
+      </Content>
+      {dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: space.m },
+  names: { flex: 1, paddingTop: space.xs },
+});

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Capture } from '../../common/capture/model';
+import { WAITING_FOR } from '../../common/format/status';
+import { summarize } from '../../common/format/summary';
+import { formatMoment } from '../../common/format/time';
+import type { Pause } from '../../common/outbox/gate';
+import { ownCaptures, type Counts } from '../../common/outbox/views';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { Badge } from '../../components/Badge';
+import { Group } from '../../components/Group';
+import {
+  CircleAlert,
+  CircleCheck,
+  Clock,
+  FilePenLine,
+  Inbox,
+  TriangleAlert,
+} from '../../components/icons';
+import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { Navigation } from '../routes';
+import {
+  useAccount,
+  useCapturesLoaded,
+  useCounts,
+  usePause,
+  useServices,
+  useToday,
+} from '../shared/services';
+
+const words = strings.home;
+
+function outboxNews({ queued, sending, unsent }: Counts, pause: Pause | null): string | undefined {
+  if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words.keepOpen;
+  return unsent === 0 ? words.allSent : undefined;
+}
+
+function useNewestDraft(): Capture | undefined {
+  const account = useAccount();
+  return useStore(useServices().captures.state, ({ all }) =>
+    ownCaptures(all, account)
+      .filter(({ state }) => state === 'draft')
+      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
+      .pop(),
+  );
+}
+
+/** Where the user's documents stand, at a glance. */
+export function Overview(): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const lastSyncAt = useStore(useServices().settings.state, (state) => state.lastSyncAt);
+  const loaded = useCapturesLoaded();
+  const counts = useCounts();
+  const pause = usePause();
+  const today = useToday();
+  const draft = useNewestDraft();
+  const { unsent, failed, differing } = counts;
+  const news = loaded ? outboxNews(counts, pause) : strings.loading;
+  useAnnouncement(failed > 0 ? words.failed(failed) : news);
+
+  return (
+    <View aria-live="polite">
+      <Group>
+        <Row
+          glyph={Inbox}
+          title={strings.outbox.title}
+          detail={news}
+          leadsOn
+          onPress={() => navigation.navigate('Outbox')}
+        >
+          {unsent + differing > 0 && (
+            <View style={styles.badges}>
+              {unsent > 0 && <Badge tone="waiting" glyph={Clock} label={words.unsent(unsent)} />}
+              {failed > 0 && (
+                <Badge tone="failed" glyph={CircleAlert} label={words.failed(failed)} />
+              )}
+              {differing > 0 && (
+                <Badge tone="waiting" glyph={TriangleAlert} label={words.differing(differing)} />
+              )}
+            </View>
+          )}
+        </Row>
+        <Row
+          glyph={CircleCheck}
+          title={strings.history.title}
+          detail={lastSyncAt ? words.lastSync(formatMoment(lastSyncAt, today)) : words.neverSynced}
+          leadsOn
+          onPress={() => navigation.navigate('History')}
+        />
+        {draft && (
+          <Row
+            glyph={FilePenLine}
+            title={words.continueDraft}
+            detail={summarize(draft).facts}
+            leadsOn
+            onPress={() => navigation.navigate('Details', { id: draft.id, kind: draft.kind })}
+          />
+        )}
+      </Group>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.xs },
+});

@@ -1,0 +1,38 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { docKindSchema } from '../common/capture/docTypes';
+import type { DraftParams, Routes } from './routes';
+
+const PLAIN_SCREENS = ['Outbox', 'History', 'Settings'];
+const DRAFT_SCREENS = ['Capture', 'Details'];
+
+function routeIn(query: URLSearchParams): { name: string; params?: DraftParams } | undefined {
+  const name = query.get('screen') ?? '';
+  if (PLAIN_SCREENS.includes(name)) return { name };
+  const id = query.get('id');
+  const kind = docKindSchema.safeParse(query.get('kind')).data;
+  return DRAFT_SCREENS.includes(name) && id && kind ? { name, params: { id, kind } } : undefined;
+}
+
+/**
+ * Ties the screens to the browser's history, so that Back and a reload work. The screen goes in
+ * the query, because the server has only the one page, under a path that the app cannot know.
+ */
+export const linking: LinkingOptions<Routes> | undefined = {
+  prefixes: [],
+
+  getStateFromPath(path) {
+    const route = routeIn(new URL(path, location.href).searchParams);
+    return { routes: route ? [{ name: 'Home' }, route] : [{ name: 'Home' }] };
+  },
+
+  getPathFromState({ routes }) {
+    const top = routes[routes.length - 1];
+    if (!top || routes.length === 1) return location.pathname;
+    const draft = top.params as DraftParams | undefined;
+    const query = new URLSearchParams({
+      screen: top.name,
+      ...(draft && { id: draft.id, kind: draft.kind }),
+    });
+    return `${location.pathname}?${query.toString()}`;
+  },
+};

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Capture, CaptureState } from '../../common/capture/model';
+import { statusOf } from '../../common/format/status';
+import { summarize } from '../../common/format/summary';
+import type { Pause } from '../../common/outbox/gate';
+import type { ActionResult } from '../../common/outbox/outbox';
+import { pagesUploaded } from '../../common/outbox/views';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { ActionRow, Button, type Action } from '../../components/Button';
+import { CaptureSummary, Cover } from '../../components/CaptureSummary';
+import type { Question } from '../../components/Dialog';
+import type { Glyph } from '../../components/Icon';
+import {
+  CircleAlert,
+  CircleCheck,
+  Clock,
+  CloudUpload,
+  FilePenLine,
+  Pencil,
+  RefreshCw,
+  Trash,
+  TriangleAlert,
+} from '../../components/icons';
+import { ProgressBar } from '../../components/ProgressBar';
+import { StatusLine } from '../../components/StatusLine';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import type { Navigation } from '../routes';
+import { useGuard, useServices } from '../shared/services';
+
+const words = strings.outbox;
+const GLYPHS: Record<CaptureState, Glyph> = {
+  draft: FilePenLine,
+  queued: Clock,
+  sending: CloudUpload,
+  sent: CircleCheck,
+  failed: CircleAlert,
+};
+
+interface Props {
+  capture: Capture;
+  pause: Pause | null;
+  today: string;
+  ask(question: Question): void;
+  onView(id: string): void;
+}
+
+function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean } {
+  const navigation = useNavigation<Navigation>();
+  const { outbox, platform } = useServices();
+  const guard = useGuard();
+  const { id, kind, state, doubt, contentDiffers } = capture;
+  // An id and not a flag, because the list hands this row to another capture as it scrolls.
+  const [busyWith, setBusyWith] = useState<string>();
+
+  async function perform(action: Promise<ActionResult>): Promise<boolean> {
+    setBusyWith(id);
+    const result = await guard(action).finally(() => setBusyWith(undefined));
+    if (result && result !== 'done') platform.snackbar.show(words.results[result]);
+    return result === 'done' || result === 'mayStillArrive';
+  }
+
+  function openDraft(draftId: string | undefined): void {
+    if (draftId && navigation.isFocused()) navigation.navigate('Details', { id: draftId, kind });
+  }
+
+  const retry: Action = {
+    label: words.retry,
+    glyph: RefreshCw,
+    onPress: () => void guard(outbox.retry(id)),
+  };
+  const edit: Action = {
+    label: words.edit,
+    glyph: Pencil,
+    onPress: () => void perform(outbox.edit(id)).then((reopened) => reopened && openDraft(id)),
+  };
+  const remove: Action = {
+    label: strings.delete,
+    glyph: Trash,
+    look: 'destructive',
+    onPress: () =>
+      ask({
+        title: words.deleteTitle(strings.kinds[kind]),
+        body: `${summarize(capture).title}\n\n${doubt ? words.deleteInDoubt : words.deleteBody}`,
+        actions: [
+          {
+            label: words.deleteDocument,
+            look: 'destructive',
+            onPress: () => void perform(outbox.delete(id)),
+          },
+        ],
+      }),
+  };
+  const review: Action[] = [
+    {
+      label: words.sendCorrection,
+      onPress: () => void guard(outbox.draftCorrection(id)).then(openDraft),
+    },
+    { label: words.dismiss, onPress: () => void guard(outbox.dismissDifference(id)) },
+  ];
+  const byState: Record<CaptureState, Action[]> = {
+    draft: [edit, remove],
+    queued: [remove],
+    sending: [remove],
+    failed: [retry, edit, remove],
+    sent: contentDiffers ? review : [],
+  };
+  return { actions: byState[state], busy: busyWith === id && doubt !== undefined };
+}
+
+export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
+  const { capture, pause, today, onView } = props;
+  const { files } = useServices().platform;
+  const { actions, busy } = useActions(props);
+  const { tone, label, detail } = statusOf(capture, pause, today);
+  const name = `${strings.kinds[capture.kind]}, ${summarize(capture).title}`;
+  const glyph = capture.contentDiffers ? TriangleAlert : GLYPHS[capture.state];
+
+  return (
+    <View role="group" aria-label={name} testID="outbox-item" style={styles.row}>
+      <View style={styles.top}>
+        <Tappable
+          aria-label={words.viewPages}
+          disabled={capture.pages.length === 0}
+          onPress={() => onView(capture.id)}
+        >
+          <Cover capture={capture} open={files.open} />
+        </Tappable>
+        <CaptureSummary capture={capture}>
+          <StatusLine tone={tone} glyph={glyph} label={label} />
+          {detail && <Text variant="secondary">{detail}</Text>}
+        </CaptureSummary>
+      </View>
+      {capture.state === 'sending' && (
+        <ProgressBar label={label} done={pagesUploaded(capture)} total={capture.pages.length} />
+      )}
+      {busy ? (
+        <Button label={words.working} look="secondary" compact busy onPress={() => undefined} />
+      ) : (
+        <ActionRow actions={actions} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: space.m, padding: space.m },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+});

@@ -1,0 +1,104 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { noonOf } from '../../common/capture/days';
+import type { Capture } from '../../common/capture/model';
+import { outboxGroups } from '../../common/outbox/views';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CaptureList } from '../../components/CaptureList';
+import { EmptyState } from '../../components/EmptyState';
+import { CloudUpload, Inbox, UserRound } from '../../components/icons';
+import { Loading } from '../../components/Loading';
+import { Column, Content, Screen } from '../../components/Screen';
+import { useDialog } from '../../components/useDialog';
+import type { ScreenProps } from '../routes';
+import { PauseBanner } from '../shared/PauseBanner';
+import {
+  useCapturesLoaded,
+  useCounts,
+  useGuard,
+  useOwnCaptures,
+  usePause,
+  useServices,
+  useToday,
+} from '../shared/services';
+import { usePageViewer } from '../shared/usePageViewer';
+import { OutboxRow } from './OutboxRow';
+
+const words = strings.outbox;
+
+export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
+  const services = useServices();
+  const { outbox, platform } = services;
+  const evictable = useStore(services.space.state, (state) => state.evictable);
+  const loaded = useCapturesLoaded();
+  const own = useOwnCaptures();
+  const { unsent, draft, othersUnsent } = useCounts();
+  const pause = usePause();
+  const today = useToday();
+  const guard = useGuard();
+  const [dialog, ask] = useDialog();
+  const [viewer, view] = usePageViewer();
+  const anySaved = unsent > draft;
+
+  const sections = useMemo(
+    () =>
+      outboxGroups(own, noonOf(today).getTime()).map(({ name, items }) => ({
+        title: words.group(words.groups[name], items.length),
+        items,
+      })),
+    [own, today],
+  );
+  const renderRow = useCallback(
+    (capture: Capture) => (
+      <OutboxRow capture={capture} pause={pause} today={today} ask={ask} onView={view} />
+    ),
+    [pause, today, ask, view],
+  );
+
+  function sendAll(): void {
+    void guard(outbox.sendAll());
+    if (pause === 'signIn') navigation.navigate('SignIn');
+    else if (pause) platform.snackbar.show(words.sendsLater);
+  }
+
+  const notices = (
+    <View style={styles.notices}>
+      {pause && anySaved && <PauseBanner pause={pause} />}
+      {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
+      {othersUnsent > 0 && (
+        <Banner tone="neutral" glyph={UserRound} {...strings.notices.others(othersUnsent)} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={words.title}
+      onBack={navigation.goBack}
+      footer={anySaved && <Button label={words.sendAll} glyph={CloudUpload} onPress={sendAll} />}
+    >
+      {!loaded ? (
+        <Loading />
+      ) : sections.length > 0 ? (
+        <CaptureList
+          sections={sections}
+          header={<Column>{notices}</Column>}
+          renderRow={renderRow}
+        />
+      ) : (
+        <Content>
+          {notices}
+          <EmptyState glyph={Inbox} title={words.emptyTitle} body={words.emptyBody} />
+        </Content>
+      )}
+      {dialog}
+      {viewer}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: space.s, paddingBottom: space.xs } });

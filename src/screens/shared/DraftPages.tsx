@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { Page } from '../../common/capture/model';
+import type { DraftRef } from '../../common/capture/pages';
+import { PagePreview, type PageEdits } from '../../components/PagePreview';
+import { PageStrip } from '../../components/PageStrip';
+import { useGuard, useServices } from './services';
+import { useBackCloses } from './useBackCloses';
+
+const NO_PAGES: readonly Page[] = [];
+
+export function useDraftPages(id: string): { stored: readonly Page[]; pending: number } {
+  const { captures, pages } = useServices();
+  const stored = useStore(captures.state, ({ all }) => all.get(id)?.pages ?? NO_PAGES);
+  const pending = useStore(pages.pending, (counts) => counts[id] ?? 0);
+  return { stored, pending };
+}
+
+interface Props {
+  draft: DraftRef;
+  /** Follows the last page. */
+  children?: ReactNode;
+  onRetake(pageId: string): void;
+}
+
+/** A draft's page strip, with the preview in which its pages are changed. */
+export function DraftPages({ draft, children, onRetake }: Props): ReactNode {
+  const { pages, platform } = useServices();
+  const { stored, pending } = useDraftPages(draft.id);
+  const guard = useGuard();
+  const [previewed, setPreviewed] = useState<number>();
+  const close = (): void => setPreviewed(undefined);
+  useBackCloses(previewed !== undefined, close);
+
+  const edits: PageEdits = {
+    move: (pageId, index) => guard(pages.move(draft.id, pageId, index)),
+    async rotate(pageId) {
+      const [problem] = await pages.rotate(draft, pageId);
+      if (problem) platform.snackbar.show(problem);
+    },
+    remove(pageId) {
+      if (stored.length === 1) close();
+      return guard(pages.remove(draft.id, pageId));
+    },
+    retake(pageId) {
+      close();
+      onRetake(pageId);
+    },
+  };
+
+  return (
+    <>
+      <PageStrip
+        pages={stored}
+        pending={pending}
+        open={platform.files.open}
+        onPress={(pageId) => setPreviewed(stored.findIndex(({ id }) => id === pageId))}
+        onMove={edits.move}
+      >
+        {children}
+      </PageStrip>
+      {previewed !== undefined && (
+        <PagePreview
+          pages={stored}
+          firstShown={previewed}
+          open={platform.files.open}
+          edits={edits}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { dayOf } from '../../common/capture/days';
+import type { Capture } from '../../common/capture/model';
+import type { Pause } from '../../common/outbox/gate';
+import { countCaptures, ownCaptures, type Counts } from '../../common/outbox/views';
+import type { Services } from '../../common/services';
+import { StorageError } from '../../common/storage/format';
+import type { Account } from '../../common/storage/sessionRecords';
+
+const MINUTE_MS = 60_000;
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('A screen was rendered outside ServicesContext');
+  return services;
+}
+
+export function useAccount(): Account | null {
+  return useStore(useServices().session.state, (state) => state.account);
+}
+
+export function usePause(): Pause | null {
+  return useStore(useServices().outbox.state, (state) => state.pause);
+}
+
+export function useCapturesLoaded(): boolean {
+  return useStore(useServices().captures.state, (state) => state.loaded);
+}
+
+export function useOwnCaptures(): Capture[] {
+  const account = useAccount();
+  const all = useStore(useServices().captures.state, (state) => state.all);
+  return useMemo(() => ownCaptures(all, account), [all, account]);
+}
+
+export function useCounts(): Counts {
+  const account = useAccount();
+  return useStore(
+    useServices().captures.state,
+    useShallow(({ all }) => countCaptures(all, account)),
+  );
+}
+
+/** The local day, which moves on while a screen stays open past midnight. */
+export function useToday(): string {
+  const { clock, lifecycle } = useServices().platform;
+  const [today, setToday] = useState(() => dayOf(clock.now()));
+  useEffect(() => {
+    let cancel = clock.after(MINUTE_MS, look);
+    function look(): void {
+      cancel();
+      setToday(dayOf(clock.now()));
+      cancel = clock.after(MINUTE_MS, look);
+    }
+    const unwatch = lifecycle.watch(look);
+    return () => {
+      cancel();
+      unwatch();
+    };
+  }, [clock, lifecycle]);
+  return today;
+}
+
+/** Resolves with what the work gave, or with undefined once a failed write has been shown. */
+export type Guard = <Result>(work: Promise<Result>) => Promise<Result | undefined>;
+
+/** A failed write goes to `show`, or to the snackbar. */
+export function useGuard(show?: (message: string) => void): Guard {
+  const { snackbar } = useServices().platform;
+  return useCallback(
+    (work) =>
+      work.catch((error: unknown) => {
+        if (!(error instanceof StorageError)) throw error;
+        (show ?? snackbar.show)(error.message);
+        return undefined;
+      }),
+    [show, snackbar],
+  );
+}

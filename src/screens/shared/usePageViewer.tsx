@@ -1,0 +1,20 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { PagePreview } from '../../components/PagePreview';
+import { useServices } from './services';
+import { useBackCloses } from './useBackCloses';
+
+/** Returns the read-only preview to render, and the call that opens it on a capture. */
+export function usePageViewer(): [viewer: ReactNode, view: (captureId: string) => void] {
+  const { captures, platform } = useServices();
+  const [id, setId] = useState<string>();
+  const pages = useStore(captures.state, ({ all }) => (id ? all.get(id)?.pages : undefined));
+  const close = (): void => setId(undefined);
+  useBackCloses(Boolean(pages?.length), close);
+  return [
+    pages && (
+      <PagePreview pages={pages} firstShown={0} open={platform.files.open} onClose={close} />
+    ),
+    setId,
+  ];
+}
