@@ -1,0 +1,107 @@
+import { newRig, PAGE, SECOND } from '../../../test/faults/rig';
+
+const RECEIPT = [
+  'HILLTOP HARDWARE',
+  '120 Main Street',
+  'Deck screws 39.35',
+  'SUBTOTAL 39.35',
+  'TAX 3.15',
+  'TOTAL 42.50',
+  'VISA ************4242',
+  'Thank you for shopping with us',
+];
+const WITH_CARD = [...RECEIPT, 'VISA ACCOUNT 4111 1111 1111 1111'];
+
+/** A receipt draft whose recognition has begun, and ends when the test says. */
+async function beingRead() {
+  const rig = await newRig();
+  const engine = {};
+  const result = new Promise((resolve, reject) => Object.assign(engine, { resolve, reject }));
+  rig.device.platform.ocr.read = () => result;
+  const id = await rig.draft('cc_receipt');
+  const run = rig.app.recognition.run(id);
+  const filled = { date: rig.today(), merchant: 'Depot', total: '40.00', jobNumber: '7' };
+  const finish = (texts) => {
+    if (!texts) engine.reject(new Error('no engine'));
+    else
+      engine.resolve({ lines: texts.map((text, row) => ({ text, box: [0, row * 40, 400, 30] })) });
+    return run;
+  };
+  return { rig, id, filled, finish, drafts: rig.app.drafts };
+}
+
+test('recognized values are suggestions until edited, and the rest travel as unconfirmed', async () => {
+  const { rig, id, finish, drafts } = await beingRead();
+  expect(rig.app.recognition.running.getState()).toEqual([id]);
+  await finish(RECEIPT);
+  expect(rig.app.recognition.running.getState()).toEqual([]);
+  expect(rig.item(id).fieldValues).toMatchObject({ total: '42.50', tax: '3.15', last4: '4242' });
+  expect(await rig.storedText()).not.toContain('Deck screws');
+
+  await drafts.save(id, { total: '40.00', date: rig.today(), jobNumber: '7' });
+  await rig.reaches(id, 'sent');
+  expect(await rig.server.documents()).toMatchObject([
+    { fieldValues: { total: '40.00' }, suggestedKeys: ['merchant', 'tax', 'last4'] },
+  ]);
+});
+
+test('a late result leaves typed and cleared fields alone', async () => {
+  const { rig, id, finish, drafts } = await beingRead();
+  await drafts.typeField(id, rig.field('cc_receipt', 'total'), '40');
+  await drafts.typeField(id, rig.field('cc_receipt', 'tax'), '1');
+  await drafts.typeField(id, rig.field('cc_receipt', 'tax'), '');
+  await finish(RECEIPT);
+  expect(rig.item(id)).toMatchObject({
+    fieldValues: { total: '40', tax: '', last4: '4242' },
+    suggestedKeys: ['merchant', 'last4'],
+  });
+});
+
+test('a new page replaces suggestions, but not confirmed ones', async () => {
+  const { rig, id, finish, drafts } = await beingRead();
+  await finish(RECEIPT);
+  await drafts.confirmSuggestions(id);
+  const confirmed = rig.item(id).fieldValues;
+  rig.device.platform.ocr.read = async () => ({ lines: [] });
+  await rig.app.pages.retake(rig.item(id), rig.item(id).pages[0].id, rig.picture);
+  await rig.app.recognition.run(id);
+  expect(rig.item(id)).toMatchObject({ fieldValues: confirmed, suggestedKeys: [] });
+});
+
+test('a failed recognition leaves the fields empty and holds nothing up', async () => {
+  const { rig, id, filled, finish, drafts } = await beingRead();
+  await finish(null);
+  expect(rig.item(id).fieldValues).toEqual({});
+  await drafts.save(id, filled);
+  await rig.reaches(id, 'sent');
+});
+
+test('Save works during recognition; only that upload waits, and takes no late values', async () => {
+  const { rig, id, filled, finish, drafts } = await beingRead();
+  expect(await drafts.save(id, filled)).toEqual({ outcome: 'saved' });
+  await rig.reaches(await rig.save(), 'sent');
+  expect(rig.item(id).state).toBe('queued');
+  await finish(RECEIPT);
+  expect((await rig.reaches(id, 'sent')).fieldValues).toEqual(filled);
+});
+
+test('an upload waits 30 s at most for recognition', async () => {
+  const { rig, id, filled, drafts } = await beingRead();
+  await drafts.save(id, filled);
+  rig.clock.advance(30 * SECOND);
+  expect((await rig.reaches(id, 'sent')).attemptCount).toBe(0);
+});
+
+test('a page that shows a card number is not sent until the user says that it is none', async () => {
+  const { rig, id, filled, finish, drafts } = await beingRead();
+  await drafts.save(id, filled);
+  await finish(WITH_CARD);
+  expect((await rig.reaches(id, 'failed')).lastError).toMatch(/Page 1 .* full card number/);
+  expect(rig.proxy.count(PAGE)).toBe(0);
+
+  await rig.app.outbox.edit(id);
+  expect(await drafts.save(id, {})).toEqual({ outcome: 'cardOnPage', pageIndex: 0 });
+  await drafts.acceptPage(id, rig.item(id).pages[0].id);
+  await drafts.save(id, {});
+  await rig.reaches(id, 'sent');
+});

@@ -1,0 +1,140 @@
+import { ANY, CREATE, DAY, INFO, MINUTE, newRig, PAGE, SECOND } from './rig';
+
+const waitOf = ({ retryAt, updatedAt }) => Date.parse(retryAt) - Date.parse(updatedAt);
+
+test('retries come after 1, 5 and 15 minutes, across restarts, and then only by hand', async () => {
+  const rig = await newRig();
+  const lift = rig.proxy.inject(PAGE, { status: 500 });
+  const id = await rig.save();
+  for (const [failures, minutes] of [1, 5, 15].entries()) {
+    await rig.until(() => expect(rig.item(id).attemptCount).toBe(failures + 1));
+    expect(waitOf(rig.item(id))).toBe(minutes * MINUTE);
+    await rig.relaunch();
+    rig.clock.advance(minutes * MINUTE - 5 * SECOND);
+    expect(rig.item(id).state).toBe('failed');
+    rig.clock.advance(5 * SECOND);
+  }
+  await rig.until(() => expect(rig.item(id).attemptCount).toBe(4));
+  expect(rig.item(id).retryAt).toBeUndefined();
+
+  lift();
+  rig.clock.advance(DAY);
+  expect(rig.proxy.count(PAGE)).toBe(4);
+  await rig.app.outbox.retry(id);
+  await rig.reaches(id, 'sent');
+});
+
+test.each([
+  [429, '600', 10 * MINUTE],
+  [503, '5', MINUTE],
+  [408, 'soon', MINUTE],
+])('a %i with Retry-After %s waits %i ms', async (status, retryAfter, waitMs) => {
+  const rig = await newRig();
+  rig.proxy.inject(PAGE, { status, headers: { 'retry-after': retryAfter } });
+  expect(waitOf(await rig.reaches(await rig.save(), 'failed'))).toBe(waitMs);
+});
+
+test('one dead zone costs one attempt, and the rest wait for the probe', async () => {
+  const rig = await newRig();
+  const ids = [await rig.saveOffline(), await rig.save(), await rig.save(), await rig.save()];
+  const attempts = () => ids.reduce((sum, id) => sum + rig.item(id).attemptCount, 0);
+  const lift = rig.proxy.inject(ANY, 'dropRequest');
+  rig.device.setConnection('other');
+  await rig.until(() => expect([rig.pause(), attempts()]).toEqual(['unreachable', 1]));
+
+  for (let round = 0; round < 4; round++) {
+    const probes = rig.proxy.count(INFO);
+    rig.clock.advance(30 * SECOND);
+    await rig.until(() => expect(rig.proxy.count(INFO)).toBeGreaterThan(probes));
+  }
+  await rig.until(() =>
+    expect(ids.map((id) => rig.item(id).state)).toEqual(ids.map(() => 'queued')),
+  );
+
+  lift();
+  rig.clock.advance(30 * SECOND);
+  for (const id of ids) await rig.reaches(id, 'sent');
+  expect(attempts()).toBe(1);
+});
+
+test('when the server stops reading, our timer cancels and the queue moves on', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(PAGE, 'stall', { times: 1 });
+  const stuck = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
+  await rig.reaches(await rig.save(), 'sent');
+  rig.clock.advance(35 * SECOND);
+  expect((await rig.reaches(stuck, 'failed')).lastError).toMatch(/in time/);
+});
+
+test('a page that needs minutes on a slow link arrives', async () => {
+  const rig = await newRig();
+  const { images } = rig.device.platform;
+  const { encode } = images;
+  images.encode = async (...args) => {
+    const { page, thumbnail } = await encode(...args);
+    return { page: { ...page, bytes: 2_000_000 }, thumbnail };
+  };
+  const finish = rig.proxy.inject(PAGE, 'holdReply');
+  const id = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
+  rig.clock.advance(4 * MINUTE);
+  finish();
+  expect((await rig.reaches(id, 'sent')).attemptCount).toBe(0);
+});
+
+test('a timeout while the app was suspended costs no attempt', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(PAGE, 'stall', { times: 1 });
+  const id = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
+  rig.device.setForeground(false);
+  rig.clock.advance(35 * SECOND);
+  rig.device.setForeground(true);
+  expect((await rig.reaches(id, 'sent')).attemptCount).toBe(0);
+});
+
+test('each kind of error has its own text, which survives a restart', async () => {
+  const rig = await newRig();
+  const problem = (status, reason, more = {}) => ({ status, body: { reason, ...more } });
+  const cases = [
+    [PAGE, 'dropRequest', /connection was lost/, false],
+    [PAGE, { status: 500 }, /error 500/, false],
+    [PAGE, { status: 502 }, /unavailable/, false],
+    [PAGE, { status: 429 }, /busy/, false],
+    [PAGE, { status: 200 }, /login page/, false],
+    [CREATE, { status: 200, body: { ok: true } }, /login page/, false],
+    [CREATE, { status: 302, headers: { location: '/login' } }, /redirected/, false],
+    [PAGE, { status: 413 }, /size limit/, true],
+    [PAGE, problem(415, 'not_jpeg'), /retake/, true],
+    [PAGE, { status: 403 }, /refused this document \(error 403\)/, true],
+    [CREATE, problem(403, 'kind_disabled'), /turned off/, true],
+    [
+      CREATE,
+      problem(422, 'invalid_fields', { fields: { note: 'Too long' } }),
+      /Note: Too long/,
+      true,
+    ],
+  ];
+  const ids = [];
+  for (const [match, fault] of cases) {
+    const lift = rig.proxy.inject(match, fault);
+    ids.push(await rig.save());
+    await rig.reaches(ids.at(-1), 'failed');
+    lift();
+  }
+  await rig.reaches(await rig.save(), 'sent');
+
+  await rig.relaunch();
+  cases.forEach(([, , text, needsUser], at) => {
+    const { lastError, retryAt } = rig.item(ids[at]);
+    expect([lastError, !retryAt]).toEqual([expect.stringMatching(text), needsUser]);
+  });
+  expect(rig.app.session.state.getState().access).toBe('granted');
+  expect(rig.proxy.count(/\/login/)).toBe(0);
+
+  await rig.app.outbox.sendAll();
+  for (const [at, [, , , needsUser]] of cases.entries()) {
+    await rig.reaches(ids[at], needsUser ? 'failed' : 'sent');
+  }
+});

@@ -1,0 +1,173 @@
+import { startTestServer, TEST_PASSWORD } from '../../server/testing';
+import { countCaptures } from '../../src/common/outbox/views';
+import { startFaultProxy } from '../node/faultProxy';
+import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SIGN_IN } from './rig';
+
+const stateOf = (rig) => rig.app.session.state.getState();
+const countsOf = (rig) =>
+  countCaptures(rig.app.captures.state.getState().all, stateOf(rig).account);
+
+test('the whole flow works under a sub-path, from an address typed carelessly', async () => {
+  const rig = await newRig({ prefix: '/a/b', signedIn: false });
+  const typed = ` ${rig.proxy.url.replace('https://localhost', 'LocalHost')}/ `;
+  expect(await rig.app.session.connect(typed)).toBeNull();
+  expect(await rig.signIn(' Driver1 ')).toBeNull();
+  await rig.reaches(await rig.save(), 'sent');
+  expect(stateOf(rig).server.baseUrl).toBe(rig.proxy.url);
+});
+
+test('whatever is not a document server is named, and is not saved', async () => {
+  const rig = await newRig({ signedIn: false });
+  const incompatible = { title: 'Not a compatible document server' };
+  const unreachable = { title: 'Server not reachable' };
+  for (const [fault, trouble] of [
+    [{ status: 200 }, incompatible],
+    [{ status: 404 }, incompatible],
+    [{ status: 401 }, incompatible],
+    [{ status: 200, body: { serverName: 'A', apiVersion: '2.0', serverId: 'a' } }, incompatible],
+    ['dropRequest', unreachable],
+    [
+      { status: 302, headers: { location: '/login' } },
+      { advice: expect.stringMatching(/redirect/) },
+    ],
+  ]) {
+    const lift = rig.proxy.inject(INFO, fault);
+    expect(await rig.app.session.connect(rig.proxy.url)).toMatchObject(trouble);
+    lift();
+  }
+  expect(stateOf(rig).server).toBeNull();
+});
+
+test('an untrusted certificate is named, and gets no request', async () => {
+  const rig = await newRig({ signedIn: false });
+  const stranger = await startTestServer();
+  const impostor = await startFaultProxy({
+    target: stranger.url,
+    ca: stranger.ca,
+    ...stranger.tls,
+  });
+  const trouble = await rig.app.session.connect(impostor.url);
+  await Promise.all([impostor.stop(), stranger.stop()]);
+  expect(trouble).toEqual({
+    title: 'Server not reachable',
+    advice: expect.stringMatching(/certificate/),
+  });
+  expect(impostor.seen).toEqual([]);
+});
+
+test('a wrong password and a missing license each have their message', async () => {
+  const rig = await newRig({ signedIn: false });
+  await rig.server.addUser('visitor1', { licensed: false });
+  await rig.app.session.connect(rig.proxy.url);
+  expect((await rig.app.session.signIn('driver1', 'wrong')).title).toBe('Invalid credentials');
+  expect((await rig.signIn('visitor1')).title).toBe('User not licensed for mobile capture');
+  expect(stateOf(rig).account).toBeNull();
+});
+
+test('a Wi-Fi login page gets no password and signs nobody out', async () => {
+  const rig = await newRig();
+  const before = rig.proxy.count(SIGN_IN);
+  rig.proxy.inject(ANY, { status: 200 });
+  expect(await rig.signIn()).toMatchObject({ canContinueOffline: true });
+  await rig.app.session.refresh();
+  expect(rig.proxy.count(SIGN_IN)).toBe(before);
+  expect(stateOf(rig)).toMatchObject({ access: 'granted', account: { username: 'driver1' } });
+});
+
+test('offline, the last user goes on with the cached setup, and nobody else can', async () => {
+  const rig = await newRig();
+  await rig.server.setList('jobs', 'number,name\n0042,Depot roof\n');
+  await rig.app.session.refresh();
+  rig.proxy.inject(ANY, 'dropRequest');
+  rig.clock.jump(400 * DAY);
+  await rig.relaunch((device) => device.setConnection('offline'));
+
+  expect(await rig.signIn()).toMatchObject({ canContinueOffline: true });
+  expect(await rig.signIn('buyer1')).toMatchObject({ canContinueOffline: false });
+  expect((await rig.app.session.lists()).jobs).toEqual([{ value: '0042', label: 'Depot roof' }]);
+  expect(rig.item(await rig.save()).state).toBe('queued');
+});
+
+test('a long pick list is stored whole, downloaded once, and can shrink', async () => {
+  const rig = await newRig();
+  const jobs = Array.from({ length: 20_000 }, (_, at) => ({
+    value: `J${at}`,
+    label: `Site ${at}`,
+  }));
+  const publish = async (list) => {
+    await rig.server.setList(
+      'jobs',
+      `number,name\n${list.map((j) => `${j.value},${j.label}\n`).join('')}`,
+    );
+    await rig.app.session.refresh();
+    await rig.relaunch();
+    expect((await rig.app.session.lists()).jobs).toEqual(list);
+  };
+  await publish(jobs);
+  await rig.app.session.refresh();
+  expect(rig.proxy.seen.findLast(({ line }) => PROFILE.test(line)).status).toBe(304);
+  await publish(jobs.slice(0, 2));
+});
+
+test('no password is stored, and the token only among the secrets', async () => {
+  const rig = await newRig();
+  const secret = await rig.device.platform.secrets.get();
+  const { token } = JSON.parse(secret).value;
+  expect((await rig.storedText()) + secret).not.toContain(TEST_PASSWORD);
+  expect(await rig.storedText()).not.toContain(token);
+});
+
+test('a token that outlived a reinstall is cleared', async () => {
+  const rig = await newRig();
+  await rig.relaunch(async ({ platform: { records } }) =>
+    records.removeMany(await records.getAllKeys()),
+  );
+  expect(await rig.device.platform.secrets.get()).toBeNull();
+});
+
+test('another user sees only that captures exist, and neither sends nor deletes them', async () => {
+  const rig = await newRig();
+  await rig.server.addUser('buyer1');
+  const id = await rig.saveOffline();
+  await rig.signIn('buyer1');
+  rig.device.setConnection('wifi');
+  expect(countsOf(rig)).toMatchObject({ unsent: 0, othersUnsent: 1 });
+  await rig.reaches(await rig.save(), 'sent');
+  expect(await rig.app.outbox.delete(id)).toBe('unavailable');
+  await rig.app.signOut();
+  expect(rig.item(id).state).toBe('queued');
+
+  rig.server.removeUser('driver1');
+  await rig.server.addUser('driver1');
+  await rig.signIn();
+  await rig.reaches(id, 'sent');
+  expect(await rig.server.documents()).toMatchObject([
+    { username: 'buyer1' },
+    { username: 'driver1' },
+  ]);
+});
+
+test('signing out counts drafts as unsent, deletes them, and ends the session', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(PAGE, { status: 500 });
+  await rig.reaches(await rig.save(), 'failed');
+  await rig.draft();
+  expect(countsOf(rig)).toMatchObject({ unsent: 2, failed: 1, draft: 1 });
+  await rig.app.signOut();
+  await rig.until(() => expect(rig.proxy.seen.at(-1)).toMatchObject({ status: 204 }));
+  await rig.relaunch();
+  expect([stateOf(rig).account, rig.app.captures.state.getState().all.size]).toEqual([null, 0]);
+  expect([await rig.files(), await rig.device.platform.secrets.get()]).toEqual([[], null]);
+});
+
+test('a server that moved keeps its queue, and its new address needs the password', async () => {
+  const rig = await newRig();
+  const id = await rig.saveOffline();
+  expect(await rig.app.session.connect(rig.server.url)).toBeNull();
+  await rig.relaunch();
+  await rig.pauses('signIn');
+  expect(rig.app.session.api()).toBeNull();
+  await rig.signIn();
+  await rig.reaches(id, 'sent');
+  expect(rig.proxy.count(PAGE)).toBe(0);
+});
