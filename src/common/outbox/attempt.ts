@@ -8,8 +8,8 @@ import type { OutboxContext } from './context';
 import { deliver } from './deliver';
 import { verdictOn } from './verdict';
 
-/** A dying socket often speaks before the system reports that the network is gone. */
-const NETWORK_REPORT_LAG_MS = 1000;
+/** A request often fails just before the system reports the lost network or the suspension. */
+const REPORT_LAG_MS = 1000;
 
 export interface Attempt {
   /** Resolves, and never rejects, once the outcome is stored. */
@@ -44,12 +44,23 @@ export function startAttempt(
     gate.reportLostLink();
   }
 
+  async function waitForExcuse(error: unknown): Promise<void> {
+    const mayHaveSlept = failedWith(error, 'timeout') && !gate.state.getState().foreground;
+    const mayBeExcused = mayHaveSlept || failedWith(error, 'unreachable');
+    if (!mayBeExcused || excused || controller.signal.aborted) return;
+    await new Promise<void>((resolve) => {
+      const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
+      controller.signal.addEventListener('abort', () => {
+        cancelTimer();
+        resolve();
+      });
+    });
+  }
+
   async function recordFailure(error: unknown): Promise<void> {
     reportIfLost(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
-    if (failedWith(error, 'unreachable') && !excused) {
-      await new Promise<void>((resolve) => clock.after(NETWORK_REPORT_LAG_MS, resolve));
-    }
+    await waitForExcuse(error);
     const docType = session.state.getState().account?.docTypes.find((type) => type.kind === kind);
     const verdict =
       excused && isConnectionFailure(error) ? 'wait' : verdictOn(error, docType?.fields ?? []);

@@ -1,34 +1,72 @@
 import { ApiError } from '../api/failure';
-import type { Cancel } from '../platform/types';
+import type { Cancel, Clock } from '../platform/types';
 
 /** Enough to keep a link full while replies are on their way, and little to lose if it drops. */
 const WINDOW_BYTES = 600 * 1024;
+/** Browsers open six connections to a host, and the create call needs one. */
+const MOST_PAGES = 5;
+/** Starts are paced a little faster than the link, so that pacing never starves it. */
+const PACE_GAIN = 1.33;
+/** A lead of one round trip is all that a page needs. */
+const LONGEST_LEAD_MS = 1000;
+
+/** Gives a page's room back. */
+export type Leave = (outcome: { uploaded: boolean }) => void;
 
 export interface ByteWindow {
-  /** Waits in line for room, and resolves with the call that gives it back. A larger page goes alone. */
-  enter(bytes: number, signal: AbortSignal): Promise<Cancel>;
+  /** Waits in line for room. A page larger than the window goes alone. */
+  enter(bytes: number, signal: AbortSignal): Promise<Leave>;
 }
 
-export function createByteWindow(): ByteWindow {
-  const line: { bytes: number; admit(): void }[] = [];
-  let inFlight = 0;
+/**
+ * Pages of one size that start together end together, and the link then idles for a round trip.
+ * So each page gets a lead over the next: nearly the time that it needs on the link by itself.
+ */
+export function createByteWindow(clock: Clock): ByteWindow {
+  const line: { bytes: number; admit(leave: Leave): void }[] = [];
+  const inFlight = { pages: 0, bytes: 0 };
+  let msPerByte = 0;
+  let cancelLead: Cancel | undefined;
+
+  function hasRoomFor(bytes: number): boolean {
+    if (inFlight.pages === 0) return true;
+    if (cancelLead || inFlight.pages === MOST_PAGES || bytes > WINDOW_BYTES) return false;
+    // To the nearest page, or pages of just over half the window would go one at a time.
+    return inFlight.bytes + bytes / 2 <= WINDOW_BYTES;
+  }
+
+  function endLead(): void {
+    cancelLead?.();
+    cancelLead = undefined;
+    advance();
+  }
+
+  function takeRoom(bytes: number): Leave {
+    const startedAt = clock.now();
+    const leadMs = Math.min((bytes * msPerByte) / PACE_GAIN, LONGEST_LEAD_MS);
+    if (leadMs >= 1) cancelLead = clock.after(leadMs, endLead);
+    inFlight.pages++;
+    inFlight.bytes += bytes;
+    return ({ uploaded }) => {
+      // About a window's worth crosses the link while one page is in flight.
+      if (uploaded) msPerByte = (clock.now() - startedAt) / Math.max(bytes, WINDOW_BYTES);
+      inFlight.pages--;
+      inFlight.bytes -= bytes;
+      if (inFlight.pages === 0) endLead();
+      else advance();
+    };
+  }
 
   function advance(): void {
-    for (let next = line[0]; next; next = line[0]) {
-      if (inFlight > 0 && inFlight + next.bytes > WINDOW_BYTES) return;
+    for (let next = line[0]; next && hasRoomFor(next.bytes); next = line[0]) {
       line.shift();
-      inFlight += next.bytes;
-      next.admit();
+      next.admit(takeRoom(next.bytes));
     }
   }
 
   return {
     enter: (bytes, signal) =>
       new Promise((resolve, reject) => {
-        const leave = (): void => {
-          inFlight -= bytes;
-          advance();
-        };
         const giveUp = (): void => {
           line.splice(line.indexOf(waiter), 1);
           reject(new ApiError({ kind: 'cancelled' }));
@@ -36,7 +74,7 @@ export function createByteWindow(): ByteWindow {
         };
         const waiter = {
           bytes,
-          admit(): void {
+          admit(leave: Leave): void {
             signal.removeEventListener('abort', giveUp);
             resolve(leave);
           },

@@ -5,7 +5,7 @@ import { pageWithCardNumber, withPage, type Capture, type Page } from '../captur
 import type { Files } from '../platform/types';
 import type { CaptureStore } from '../storage/captureStore';
 import { sendProblems } from '../strings/problems';
-import type { ByteWindow } from './byteWindow';
+import type { ByteWindow, Leave } from './byteWindow';
 import { submissionOf } from './submission';
 import { Unsendable } from './verdict';
 
@@ -46,8 +46,8 @@ async function uploadPages(delivery: Delivery): Promise<void> {
   const { id, api, captures, window, signal } = delivery;
   const errors: unknown[] = [];
 
-  async function upload(page: Page, leaveWindow: () => void): Promise<void> {
-    let uploadedRef: string;
+  async function upload(page: Page, leaveWindow: Leave): Promise<void> {
+    let uploadedRef: string | undefined;
     try {
       proceed(delivery);
       ({ uploadedRef } = await api.uploadPage(page, signal));
@@ -55,7 +55,7 @@ async function uploadPages(delivery: Delivery): Promise<void> {
       delivery.onPageError(error);
       throw error;
     } finally {
-      leaveWindow();
+      leaveWindow({ uploaded: uploadedRef !== undefined });
     }
     await captures.update(id, (capture) => withPage(capture, page.id, { uploadedRef }));
   }
@@ -65,7 +65,7 @@ async function uploadPages(delivery: Delivery): Promise<void> {
   for (const page of await pagesToUpload(delivery)) {
     const leaveWindow = await window.enter(page.bytes, signal).catch(note);
     if (!leaveWindow || errors.length > 0) {
-      leaveWindow?.();
+      if (leaveWindow) leaveWindow({ uploaded: false });
       break;
     }
     uploads.push(upload(page, leaveWindow).catch(note));

@@ -1,7 +1,9 @@
-import { belongsTo, instantOf, type Capture } from '../capture/model';
+import { instantOf, type Capture } from '../capture/model';
 import { putBack, retryIfDue } from '../capture/transitions';
 import type { Cancel } from '../platform/types';
+import type { CapturesState } from '../storage/captureStore';
 import { startAttempt, type Attempt } from './attempt';
+import { createBacklog } from './backlog';
 import { createByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
 import type { GateState } from './gate';
@@ -21,7 +23,8 @@ export interface Sender {
 export function createSender(context: OutboxContext): Sender {
   const { platform, captures, session, gate } = context;
   const { clock } = platform;
-  const window = createByteWindow();
+  const window = createByteWindow(clock);
+  const backlog = createBacklog(captures, session);
   const readings = createReadingHolds(clock, context.recognition, pump);
   const attempts = new Map<string, Attempt>();
   const holds = new Set<Set<string>>();
@@ -35,37 +38,24 @@ export function createSender(context: OutboxContext): Sender {
     return !attempts.has(id) && !Array.from(holds).some((held) => held.has(id));
   }
 
-  function waiting(): Capture[] {
-    const { account } = session.state.getState();
-    return Array.from(captures.state.getState().all.values()).filter(
-      (capture) => capture.state !== 'sent' && belongsTo(capture, account) && isFree(capture),
-    );
-  }
-
-  /** Due retries, and items that a crash or a failed write left in `sending`. */
-  function dueForQueue(candidates: Capture[]): Capture[] {
+  /** Items that a crash or a failed write left in `sending`, and retries that are due. */
+  function dueForQueue(): (Capture | undefined)[] {
     const now = instantOf(clock.now());
-    return candidates.flatMap((capture) => putBack(capture) ?? retryIfDue(capture, now) ?? []);
+    return [
+      ...backlog.filter('sending', isFree).map(putBack),
+      ...backlog.filter('failed', isFree).map((capture) => retryIfDue(capture, now)),
+    ];
   }
 
   function requeue(): void {
     requeuing = true;
     void captures
-      .write(() => dueForQueue(waiting()))
+      .write(dueForQueue)
       .catch(gate.reportFailedWrite)
       .finally(() => {
         requeuing = false;
         pump();
       });
-  }
-
-  function setRetryTimer(candidates: Capture[]): void {
-    const soonest = candidates.reduce(
-      (least, { retryAt }) => (retryAt ? Math.min(least, Date.parse(retryAt)) : least),
-      Infinity,
-    );
-    if (soonest === Infinity) return;
-    cancelTimer = clock.after(Math.min(soonest - clock.now(), LONGEST_TIMER_MS), pump);
   }
 
   function begin(capture: Capture): void {
@@ -93,19 +83,30 @@ export function createSender(context: OutboxContext): Sender {
     if (watchers.length === 0 || !captures.state.getState().loaded || requeuing || writeFailed) {
       return;
     }
-    const candidates = waiting();
-    if (dueForQueue(candidates).length > 0) return requeue();
-    setRetryTimer(candidates);
+    const now = clock.now();
+    const nextRetry = backlog.first('failed', isFree);
+    const retryIsDue = nextRetry && retryIfDue(nextRetry, instantOf(now));
+    if (retryIsDue || backlog.first('sending', isFree)) return requeue();
+    if (nextRetry?.retryAt) {
+      const waitMs = Date.parse(nextRetry.retryAt) - now;
+      cancelTimer = clock.after(Math.min(waitMs, LONGEST_TIMER_MS), pump);
+    }
     if (pause || liningUp) return;
-    const ready = candidates.filter((item) => item.state === 'queued' && !readings.holds(item));
-    if (ready.length > 0) begin(ready.reduce((a, b) => (b.createdAt < a.createdAt ? b : a)));
+    const next = backlog.first('queued', (item) => isFree(item) && !readings.holds(item));
+    if (next) begin(next);
+  }
+
+  function onCapturesChange({ changed }: CapturesState): void {
+    backlog.note(changed);
+    pump();
   }
 
   function onGateChange(now: GateState, before: GateState): void {
     if (now.connection !== before.connection || now.foreground !== before.foreground) {
       attempts.forEach((attempt) => attempt.excuse());
     }
-    if (now.pause === 'offline' || now.pause === 'wifiOnly') {
+    // Under these two pauses, what is already on the wire may yet get through.
+    if (now.pause && now.pause !== 'unreachable' && now.pause !== 'storage') {
       attempts.forEach((attempt) => attempt.cancel());
     }
     pump();
@@ -119,7 +120,11 @@ export function createSender(context: OutboxContext): Sender {
 
   return {
     start() {
-      watchers = [captures.state.subscribe(pump), gate.state.subscribe(onGateChange), gate.start()];
+      watchers = [
+        captures.state.subscribe(onCapturesChange),
+        gate.state.subscribe(onGateChange),
+        gate.start(),
+      ];
       pump();
     },
 

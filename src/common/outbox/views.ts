@@ -31,12 +31,12 @@ export function ownCaptures(all: Captures, owner: Owner | null): Capture[] {
   return Array.from(all.values()).filter((capture) => belongsTo(capture, owner));
 }
 
-function compare(a = '', b = ''): number {
+export function compareInstants(a = '', b = ''): number {
   return Number(a > b) - Number(a < b);
 }
 
-const oldestFirst = (a: Capture, b: Capture): number => compare(a.createdAt, b.createdAt);
-const lastSentFirst = (a: Capture, b: Capture): number => compare(b.sentAt, a.sentAt);
+const oldestFirst = (a: Capture, b: Capture): number => compareInstants(a.createdAt, b.createdAt);
+const lastSentFirst = (a: Capture, b: Capture): number => compareInstants(b.sentAt, a.sentAt);
 
 const GROUP_ORDER = ['differing', 'failed', 'sending', 'queued', 'draft', 'sent'] as const;
 

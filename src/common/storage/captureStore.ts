@@ -9,13 +9,19 @@ const KEY_PREFIX = 'capture/';
 /** Small enough that a tap gets through between two batches. */
 const LOAD_BATCH = 100;
 
-export type Captures = ReadonlyMap<string, Capture>;
+/** A view of the store, not a copy: a new object after each write, to be read and not kept. */
+export type Captures = Pick<
+  ReadonlyMap<string, Capture>,
+  'size' | 'get' | 'has' | 'keys' | 'values' | 'forEach'
+>;
 /** Gives the changed capture, or undefined to leave it alone. */
 export type Change = (capture: Capture) => Capture | undefined;
 
 export interface CapturesState {
   /** Every user's captures, exactly as they are on disk. */
   all: Captures;
+  /** The ids of the captures that the latest change stored or removed. */
+  changed: readonly string[];
   loaded: boolean;
   /** Records that could not be read. They stay on disk, and so do their pages. */
   unreadable: number;
@@ -42,13 +48,26 @@ export interface CaptureStore {
   idle(): Promise<void>;
 }
 
+function viewOf(byId: Map<string, Capture>): Captures {
+  return {
+    size: byId.size,
+    get: (id) => byId.get(id),
+    has: (id) => byId.has(id),
+    keys: () => byId.keys(),
+    values: () => byId.values(),
+    forEach: (visit) => byId.forEach(visit),
+  };
+}
+
 export function createCaptureStore({
   clock,
   records,
   files,
 }: Pick<Platform, 'clock' | 'records' | 'files'>): CaptureStore {
+  const byId = new Map<string, Capture>();
   const state = createStore<CapturesState>(() => ({
-    all: new Map(),
+    all: viewOf(byId),
+    changed: [],
     loaded: false,
     unreadable: 0,
   }));
@@ -57,10 +76,9 @@ export function createCaptureStore({
   let loading = Promise.resolve();
 
   function publish(stored: Capture[], removed: Capture[] = []): void {
-    const all = new Map(state.getState().all);
-    stored.forEach((capture) => all.set(capture.id, capture));
-    removed.forEach((capture) => all.delete(capture.id));
-    state.setState({ all });
+    stored.forEach((capture) => byId.set(capture.id, capture));
+    removed.forEach((capture) => byId.delete(capture.id));
+    state.setState({ all: viewOf(byId), changed: [...stored, ...removed].map(({ id }) => id) });
   }
 
   // A file that will not go now harms nothing, and the next sweep tries again.
@@ -84,7 +102,7 @@ export function createCaptureStore({
       found.push(...(await read(keys.slice(start, start + LOAD_BATCH))));
     }
     publish(found);
-    state.setState({ loaded: true, unreadable: keys.length - found.length });
+    state.setState({ changed: [], loaded: true, unreadable: keys.length - found.length });
   }
 
   const write: CaptureStore['write'] = async (plan) => {
@@ -95,9 +113,9 @@ export function createCaptureStore({
       if (stored.length === 0) return { stored, dropped: [] };
       const entries = stored.map((capture) => [KEY_PREFIX + capture.id, encode(capture)] as const);
       await writing(records.setMany(Object.fromEntries(entries)));
-      publish(stored);
+      const before = stored.flatMap(({ id }) => byId.get(id) ?? []).flatMap(fileNamesOf);
       const kept = new Set(stored.flatMap(fileNamesOf));
-      const before = stored.flatMap(({ id }) => all.get(id) ?? []).flatMap(fileNamesOf);
+      publish(stored);
       return { stored, dropped: before.filter((name) => !kept.has(name)) };
     });
     await removeFiles(dropped);
@@ -107,7 +125,7 @@ export function createCaptureStore({
   return {
     state,
     write,
-    get: (id) => state.getState().all.get(id),
+    get: (id) => byId.get(id),
     whenLoaded: () => loading,
     idle: () => mutex.waitForUnlock(),
 
@@ -154,7 +172,7 @@ export function createCaptureStore({
       // There is no telling which files an unreadable record names.
       if (state.getState().unreadable > 0) return;
       const names = await reading(files.list());
-      const named = new Set(Array.from(state.getState().all.values()).flatMap(fileNamesOf));
+      const named = new Set(Array.from(byId.values()).flatMap(fileNamesOf));
       await removeFiles(names.filter((name) => !named.has(name) && !filesOnTheirWay.has(name)));
     },
   };
