@@ -1,0 +1,28 @@
+import { rename, writeFile } from 'node:fs/promises';
+import type { LaunchOptions } from '@playwright/test';
+import { findChromium, HOW_TO_GET_CHROMIUM } from '../../scripts/chromium';
+
+/** Chromium's own fake capture device, which plays one JPEG for ever. `file` ends in `.mjpeg`. */
+export class Camera {
+  constructor(readonly file: string) {}
+
+  /** Takes effect the next time that the app opens the camera. */
+  async show(jpeg: Buffer) {
+    await writeFile(`${this.file}.next`, jpeg);
+    await rename(`${this.file}.next`, this.file);
+  }
+}
+
+/** Trusts the one certificate with this `spki` hash, so that service workers run under it. */
+export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
+  const executablePath = findChromium();
+  if (!executablePath) throw new Error(HOW_TO_GET_CHROMIUM);
+  return {
+    executablePath,
+    args: [
+      `--ignore-certificate-errors-spki-list=${spki}`,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${camera.file}`,
+    ],
+  };
+}

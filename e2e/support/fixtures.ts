@@ -1,0 +1,91 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer, type TestServer } from '../../server/testing';
+import { type FaultProxy, startFaultProxy } from '../../test/node/faultProxy';
+import { App, USERNAME } from './app';
+import { Camera, chromiumOptions } from './browser';
+import { sheetJpeg } from './pictures';
+
+export const WEB_ROOT = process.env.E2E_WEB_ROOT ?? path.join(__dirname, '../../dist/web');
+
+interface WorkerFixtures {
+  /** A scratch folder, with the certificate that this worker's browser trusts. */
+  workspace: { folder: string; tlsFolder: string; spki: string; camera: Camera };
+}
+
+interface Fixtures {
+  /** Options, for `test.use`. */
+  subPath: string;
+  webRoot: string;
+  /** The real server, new for each test, with one licensed user. */
+  server: TestServer;
+  /** The browser reaches the server through this, and so can be given faults. */
+  faultProxy: FaultProxy;
+  /** Shows a red sheet until told otherwise. */
+  camera: Camera;
+  app: App;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  subPath: ['', { option: true }],
+  webRoot: [WEB_ROOT, { option: true }],
+
+  workspace: [
+    async ({}, use) => {
+      const folder = await mkdtemp(path.join(tmpdir(), 'capture-e2e-'));
+      const first = await startTestServer({ dataDir: path.join(folder, 'first') });
+      await first.stop();
+      const camera = new Camera(path.join(folder, 'camera.mjpeg'));
+      await camera.show(await sheetJpeg('red'));
+      await use({ folder, tlsFolder: path.join(first.data.root, 'tls'), spki: first.spki, camera });
+      await rm(folder, { recursive: true, force: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  launchOptions: [
+    ({ workspace }, use) => use(chromiumOptions(workspace.camera, workspace.spki)),
+    { scope: 'worker' },
+  ],
+
+  async camera({ workspace }, use) {
+    await use(workspace.camera);
+    await workspace.camera.show(await sheetJpeg('red'));
+  },
+
+  async server({ workspace, webRoot }, use) {
+    const dataDir = await mkdtemp(path.join(workspace.folder, 'data-'));
+    await cp(workspace.tlsFolder, path.join(dataDir, 'tls'), { recursive: true });
+    const server = await startTestServer({ dataDir, webRoot });
+    await server.addUser(USERNAME);
+    await use(server);
+    await server.stop();
+  },
+
+  async faultProxy({ server, subPath }, use) {
+    const { url: target, ca, tls } = server;
+    const faultProxy = await startFaultProxy({ target, ca, ...tls, prefix: subPath });
+    await use(faultProxy);
+    await faultProxy.stop();
+  },
+
+  /** Any test also fails on an uncaught error, a CSP violation or a request to another server. */
+  async app({ faultProxy, context, page }, use) {
+    const faults: string[] = [];
+    context.on('weberror', (error) => faults.push(`uncaught: ${error.error().stack}`));
+    context.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) faults.push(message.text());
+    });
+    context.on('request', (request) => {
+      const url = request.url();
+      if (/^http/.test(url) && !url.startsWith(`${faultProxy.url}/`))
+        faults.push(`contacted ${url}`);
+    });
+    await use(new App(page, faultProxy.url));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
