@@ -1,5 +1,20 @@
-module.exports = (platform) => ({
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/{src,test}/**/*.phone.test.ts'],
-});
+module.exports = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/phone/environment.js',
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/{src,test}/**/*.phone.test.ts'],
+    setupFiles: [
+      '<rootDir>/test/phone/withoutNodeExtras.js',
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|zustand)',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+};

@@ -1,4 +1,4 @@
-import { AxiosHeaders, CanceledError, type AxiosAdapter } from 'axios';
+import { CanceledError, type AxiosAdapter } from 'axios';
 import BlobUtil from 'react-native-blob-util';
 import { FileBody, TransportError } from '../api/transport';
 import { pathOf } from './disk';
@@ -33,7 +33,7 @@ export function createHttp(files: Files): AxiosAdapter {
       config.headers.toJSON(true) as Record<string, string>,
       body,
     );
-    const cancel = (): void => void task.cancel(() => {});
+    const cancel = (): void => void task.cancel();
     signal?.addEventListener?.('abort', cancel);
     try {
       const response = await task;
@@ -44,7 +44,7 @@ export function createHttp(files: Files): AxiosAdapter {
       return {
         status,
         statusText: '',
-        headers: new AxiosHeaders(headers).normalize(),
+        headers: headers ?? {},
         data,
         config,
       };

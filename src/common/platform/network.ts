@@ -1,8 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { Connection, Network } from './types';
 
-function connectionOf({ isConnected, type }: NetInfoState): Connection {
-  if (isConnected === false) return 'offline';
+/** `isConnected` is no guide: it is false on a working link of unknown type. */
+function connectionOf({ type }: NetInfoState): Connection {
+  if (type === 'none') return 'offline';
   if (type === 'wifi') return 'wifi';
   return type === 'ethernet' ? 'wired' : 'other';
 }

@@ -1,0 +1,104 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { Platform } from 'react-native';
+import ImagePicker from 'react-native-image-crop-picker';
+import { inspectBytes, phoneRig, sampleBytes } from '../../../test/contract/phoneRig';
+import { encode, until } from '../../../test/contract/rig';
+import { writeToCache } from '../../../test/phone/fakes/cache';
+import { folders, phone, setNetwork } from '../../../test/phone/phone';
+
+// What only the phone's twins must do. What they share with the browser's is in test/contract.
+
+const filesUnder = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+
+test('a page that meets a full disk leaves nothing behind, and can be kept later', async () => {
+  const rig = phoneRig();
+  const { page } = await encode(rig, 'gps.jpg');
+  phone.diskFull = true;
+  await expect(rig.platform.files.keep(page, 'a.jpg')).rejects.toThrow('No space left');
+  expect(filesUnder(folders.DocumentDir)).toEqual([]);
+  phone.diskFull = false;
+  await rig.platform.files.keep(page, 'a.jpg');
+  expect(await rig.platform.files.list()).toEqual(['a.jpg']);
+});
+
+test('iOS marks the pages and the database as not for backup', async () => {
+  await phoneRig().platform.files.list();
+  const marked = [
+    `${folders.DocumentDir}/captures`,
+    `${folders.LibraryDir}/Application Support/async-storage`,
+  ];
+  expect(phone.excludedFromBackup).toEqual(Platform.OS === 'ios' ? marked : []);
+});
+
+test('encoding and reading hold no bitmap or temporary file afterwards, even on failure', async () => {
+  const rig = phoneRig();
+  const { page, thumbnail } = await encode(rig, 'gps.jpg');
+  await expect(encode(rig, 'notes.jpg')).rejects.toThrow();
+  await rig.platform.ocr.read(page, 1);
+  phone.textLines = new Error('Text recognition failed');
+  await expect(rig.platform.ocr.read(page, 0)).rejects.toThrow('Text recognition failed');
+  page.release();
+  thumbnail.release();
+  await until(() => filesUnder(folders.CacheDir).length === 0);
+  expect(phone.imagesInMemory).toBe(0);
+});
+
+test('ML Kit gets the picture turned, and its lines keep their corners', async () => {
+  const rig = phoneRig();
+  const corner = (x, y) => ({ x, y });
+  phone.textLines = [
+    {
+      text: 'TOTAL',
+      frame: { left: 1, top: 2, width: 30, height: 8 },
+      cornerPoints: [corner(1, 2), corner(31, 3), corner(31, 10), corner(1, 9)],
+    },
+    { text: 'no position' },
+  ];
+  const { lines } = await rig.platform.ocr.read(await rig.sample('gps.jpg'), 1);
+  expect(lines).toMatchObject([{ text: 'TOTAL', box: [1, 2, 30, 8] }]);
+  expect(lines[0].corners.flat()).toEqual([1, 2, 31, 3, 31, 10, 1, 9]);
+  expect(await inspectBytes(phone.picturesRead[0])).toMatchObject({ corners: 'BRYG' });
+});
+
+test('the gallery offers all the room there is, and its copies go when released', async () => {
+  const bytes = await sampleBytes('gps.jpg');
+  phone.gallery = Array.from({ length: 9 }, (_, at) => ({ name: `${at}.jpg`, bytes }));
+  const { pictures } = await phoneRig().platform.gallery.pick(8);
+  expect(pictures).toHaveLength(8);
+  for (const picture of pictures) picture.release();
+  await until(() => filesUnder(folders.CacheDir).length === 0);
+});
+
+test("releasing never deletes the user's own photo", async () => {
+  const original = writeToCache('DCIM', await sampleBytes('gps.jpg'));
+  jest.spyOn(ImagePicker, 'openPicker').mockResolvedValueOnce([{ path: `file://${original}` }]);
+  const { pictures } = await phoneRig().platform.gallery.pick(1);
+  pictures[0].release();
+  await new Promise(setImmediate);
+  expect(existsSync(original)).toBe(true);
+});
+
+test.each([
+  ['E_NO_LIBRARY_PERMISSION', 'denied'],
+  ['E_CANNOT_SAVE_IMAGE', 'unreadable'],
+])('the picker failing with %s is %s', async (code, outcome) => {
+  phone.gallery = code;
+  expect(await phoneRig().platform.gallery.pick(1)).toEqual({ outcome });
+});
+
+test('a failed reading of free space is unknown, not low', async () => {
+  phone.freeBytes = null;
+  expect(await phoneRig().platform.device.freeBytes()).toBeNull();
+});
+
+test('watching the network asks nothing of the internet, and reports real changes only', async () => {
+  const ping = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+  const heard = [];
+  const cancel = phoneRig().platform.network.watch((connection) => heard.push(connection));
+  await until(() => heard.length > 0);
+  for (const type of ['wifi', 'ethernet', 'cellular', 'vpn', 'none', 'unknown']) setNetwork(type);
+  cancel();
+  expect(heard).toEqual(['wifi', 'wired', 'other', 'offline', 'other']);
+  expect(ping).not.toHaveBeenCalled();
+});

@@ -1,0 +1,94 @@
+import { isUtf8 } from 'node:buffer';
+import { existsSync, readFileSync } from 'node:fs';
+import type { ClientRequest, IncomingMessage } from 'node:http';
+import { request } from 'node:https';
+import { buffer } from 'node:stream/consumers';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import type { ReactNativeBlobUtilConfig } from 'react-native-blob-util';
+import { changes, phone } from '../phone';
+
+// blob-util's native requests, made over real TLS.
+
+interface Task {
+  options: ReactNativeBlobUtilConfig;
+  method: string;
+  headers: Record<string, string>;
+  body: Buffer;
+  cancelled: boolean;
+  request?: ClientRequest;
+}
+
+const FILE_PREFIX = 'ReactNativeBlobUtil-file://';
+const DEFAULT_TIMEOUT_MS = 60_000;
+const isIos = Platform.OS === 'ios';
+const tasks = new Map<string, Task>();
+
+changes.on('network', () => {
+  if (phone.network !== 'none') return;
+  for (const task of tasks.values()) task.request?.destroy(new Error('Connection lost'));
+});
+
+/** A missing file goes as an empty body. */
+function bytesOf(body = ''): Buffer {
+  if (!body.startsWith(FILE_PREFIX)) return Buffer.from(body);
+  const path = body.slice(FILE_PREFIX.length);
+  return existsSync(path) ? readFileSync(path) : Buffer.alloc(0);
+}
+
+/** The systems' wording, which is all that the library passes on. */
+function messageOf({ code = '', message }: NodeJS.ErrnoException): string {
+  if (!/CERT|SIGNATURE/.test(code)) return message;
+  if (isIos) return 'The certificate for this server is invalid.';
+  if (code === 'ERR_TLS_CERT_ALTNAME_INVALID') return 'Hostname localhost not verified:';
+  if (code === 'CERT_HAS_EXPIRED') return 'Chain validation failed';
+  return 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.';
+}
+
+async function send(task: Task, url: string): Promise<IncomingMessage> {
+  const { method, headers, body, options } = task;
+  await phone.cross(body.length, options.timeout || DEFAULT_TIMEOUT_MS);
+  if (task.cancelled) throw new Error('Canceled');
+  if (phone.network === 'none') throw new Error('The Internet connection appears to be offline.');
+  const response = await new Promise<IncomingMessage>((resolve, reject) => {
+    task.request = request(url, { method, headers, ca: phone.authorities, agent: false }, resolve);
+    task.request.on('error', reject).end(body);
+  });
+  const { location } = response.headers;
+  return location && options.followRedirect !== false ? send(task, location) : response;
+}
+
+export function fetchBlob(
+  options: ReactNativeBlobUtilConfig,
+  taskId: string,
+  method: string,
+  url: string,
+  headers: Record<string, string>,
+  body: string | undefined,
+  callback: (error: string | null, encoding?: string, data?: string, info?: object) => void,
+): void {
+  const task: Task = { options, method, headers, body: bytesOf(body), cancelled: false };
+  tasks.set(taskId, task);
+  send(task, url)
+    // Android's interceptor swallows the first failure and sends everything again.
+    .catch((error: Error) => (isIos ? Promise.reject(error) : send(task, url)))
+    .then(async (response) => {
+      const status = response.statusCode;
+      // Header names keep the server's own spelling.
+      const raw = response.rawHeaders;
+      const pairs = raw.flatMap((name, at) => (at % 2 ? [] : [[name, raw[at + 1]]]));
+      const info = { taskId, status, headers: Object.fromEntries(pairs) };
+      DeviceEventEmitter.emit('ReactNativeBlobUtilState', info);
+      const bytes = await buffer(response);
+      const encoding = isUtf8(bytes) ? 'utf8' : 'base64';
+      callback(null, encoding, bytes.toString(encoding), isIos ? { status } : info);
+    })
+    .catch((error: Error) => callback(messageOf(error)))
+    .finally(() => tasks.delete(taskId));
+}
+
+export function cancelRequest(taskId: string, callback: () => void): void {
+  const task = tasks.get(taskId);
+  if (task) task.cancelled = true;
+  task?.request?.destroy(new Error('Canceled'));
+  callback();
+}

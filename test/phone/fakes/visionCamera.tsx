@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
+import type * as Real from 'react-native-vision-camera';
+import { changes, phone } from '../phone';
+import { photo } from '../pictures';
+import { writeToCache } from './cache';
+
+type Output = Pick<Real.CameraPhotoOutput, 'capturePhotoToFile'>;
+
+const attached = new WeakSet<Output>();
+
+async function requestPermission(): Promise<boolean> {
+  phone.cameraPrompts++;
+  await Promise.resolve();
+  const refused = Platform.OS === 'android' ? 'not-determined' : 'denied';
+  if (phone.cameraPermission === 'not-determined') {
+    phone.cameraPermission = phone.allowsCamera ? 'authorized' : refused;
+  }
+  changes.emit('appState', phone.appState);
+  return phone.cameraPermission === 'authorized';
+}
+
+/** The library looks again after a request, and whenever the app becomes active. */
+function onAppState(listener: () => void): () => void {
+  changes.on('appState', listener);
+  return () => changes.off('appState', listener);
+}
+
+export const useCameraPermission: typeof Real.useCameraPermission = () => {
+  const status = useSyncExternalStore(onAppState, () => phone.cameraPermission);
+  return {
+    status,
+    requestPermission,
+    hasPermission: status === 'authorized',
+    canRequestPermission: status === 'not-determined',
+  };
+};
+
+export const VisionCamera = { createDeviceFactory: async (): Promise<object> => ({}) };
+
+export function useCameraDevice(): Pick<Real.CameraDevice, 'hasFlash'> | undefined {
+  return phone.camera === 'missing' ? undefined : { hasFlash: phone.camera === 'present' };
+}
+
+export function usePhotoOutput(): Output {
+  const [output] = useState<Output>(() => ({
+    async capturePhotoToFile({ flashMode = 'off' }) {
+      if (!attached.has(this)) throw new Error('Photo Output is not yet attached');
+      if (flashMode === 'on' && phone.camera === 'noFlash') throw new Error('No flash');
+      phone.flashModes.push(flashMode);
+      return { filePath: writeToCache('camera', phone.photos.shift() ?? (await photo('grey'))) };
+    },
+  }));
+  return output;
+}
+
+export function Camera({ isActive, outputs, onStarted, onStopped }: Real.CameraViewProps): null {
+  const output = outputs?.[0] as unknown as Output;
+  const tell = useEffectEvent((running: boolean) => (running ? onStarted : onStopped)?.());
+  useEffect(() => {
+    if (!isActive) return;
+    attached.add(output);
+    tell(true);
+    return () => {
+      attached.delete(output);
+      tell(false);
+    };
+  }, [isActive, output]);
+  return null;
+}

@@ -1,0 +1,97 @@
+import { EventEmitter } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import type { NetInfoStateType } from '@react-native-community/netinfo';
+import type { TextLine } from '@react-native-ml-kit/text-recognition';
+import type { PickerErrorCode } from 'react-native-image-crop-picker';
+
+/** What a test sets and reads of the pretend phone. Every test starts with a new one. */
+export interface Phone {
+  /** Change with `setNetwork`. */
+  network: `${NetInfoStateType}`;
+  /** Change with `setAppState`. */
+  appState: 'active' | 'inactive' | 'background';
+  /** PEM authorities that the phone trusts. */
+  authorities: string[];
+  /** Resolves when that many bytes have crossed the link; rejects if `timeoutMs` passes first. */
+  cross(bytes: number, timeoutMs: number): Promise<void>;
+  camera: 'present' | 'noFlash' | 'missing';
+  cameraPermission: 'authorized' | 'not-determined' | 'denied';
+  /** The user's answer to the system's camera prompt. */
+  allowsCamera: boolean;
+  cameraPrompts: number;
+  /** What the camera sees next, in turn. After these, a plain grey picture. */
+  photos: Buffer[];
+  flashModes: string[];
+  gallery: { name: string; bytes: Buffer }[] | PickerErrorCode;
+  textLines: Pick<TextLine, 'text' | 'frame' | 'cornerPoints'>[] | Error;
+  picturesRead: Buffer[];
+  /** Null makes the reading fail. */
+  freeBytes: number | null;
+  diskFull: boolean;
+  records: Map<string, string>;
+  keychain: Map<string, string>;
+  snackbars: string[];
+  excludedFromBackup: string[];
+  /** Native images and contexts that have not been released. */
+  imagesInMemory: number;
+}
+
+const root = mkdtempSync(`${tmpdir()}/phone-`);
+
+export const folders = {
+  DocumentDir: `${root}/Documents`,
+  LibraryDir: `${root}/Library`,
+  CacheDir: `${root}/Library/Caches`,
+};
+
+/** How the fakes hear of changes: `network` and `appState`. */
+export const changes = new EventEmitter().setMaxListeners(0);
+
+function newPhone(): Phone {
+  return {
+    network: 'wifi',
+    appState: 'active',
+    authorities: [],
+    cross: async () => {},
+    camera: 'present',
+    cameraPermission: 'not-determined',
+    allowsCamera: true,
+    cameraPrompts: 0,
+    photos: [],
+    flashModes: [],
+    gallery: 'E_PICKER_CANCELLED',
+    textLines: [],
+    picturesRead: [],
+    freeBytes: 8e9,
+    diskFull: false,
+    records: new Map(),
+    keychain: new Map(),
+    snackbars: [],
+    excludedFromBackup: [],
+    imagesInMemory: 0,
+  };
+}
+
+export const phone = newPhone();
+
+export function setNetwork(network: Phone['network']): void {
+  phone.network = network;
+  changes.emit('network');
+}
+
+export function setAppState(state: Phone['appState']): void {
+  phone.appState = state;
+  changes.emit('appState', state);
+}
+
+export function removePhone(): void {
+  rmSync(root, { recursive: true, force: true, maxRetries: 3 });
+}
+
+export function resetPhone(): void {
+  removePhone();
+  for (const folder of Object.values(folders)) mkdirSync(folder, { recursive: true });
+  Object.assign(phone, newPhone());
+  changes.emit('network');
+}
