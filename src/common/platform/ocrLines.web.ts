@@ -12,8 +12,11 @@ export interface LineReading {
 const HEIGHT = 48;
 const BLANK = 0;
 /** The model was trained mostly on text without spaces, so a faint one is real. */
-const LEAST_SPACE_CHANCE = 0.05;
+const LEAST_SPACE_CHANCE = 0.15;
 const FAR_EASTERN = /[\u2e80-\ufe4f]/;
+
+/** The model often loses the digit that follows a card's mask, and finds it in wider print. */
+const SHORT_OF_A_DIGIT = /[*#x×]{3} ?\d{2,3}(?!\d)/i;
 
 /** Greedy CTC decoding: the likeliest character at each step, less blanks and repeats. */
 function decode(chances: Float32Array, alphabet: string[], allowed: number[]): LineReading {
@@ -44,8 +47,8 @@ export async function createLineReader(
     FAR_EASTERN.test(character) ? [] : index,
   );
 
-  return async (line) => {
-    const width = Math.max(HEIGHT / 2, Math.ceil((HEIGHT * line.width) / line.height));
+  async function read(line: Image, stretch: number): Promise<LineReading> {
+    const width = Math.max(HEIGHT / 2, Math.ceil((stretch * HEIGHT * line.width) / line.height));
     const input = line.resize({ width, height: HEIGHT }).tensor({
       mean_values: [127.5, 127.5, 127.5],
       norm_values: [1 / 127.5, 1 / 127.5, 1 / 127.5],
@@ -55,5 +58,10 @@ export async function createLineReader(
       x: new ort.Tensor('float32', input, [1, 3, HEIGHT, width]),
     });
     return decode(Object.values(outputs)[0]?.data as Float32Array, alphabet, allowed);
+  }
+
+  return async (line) => {
+    const reading = await read(line, 1);
+    return SHORT_OF_A_DIGIT.test(reading.text) ? read(line, 1.5) : reading;
   };
 }

@@ -1,6 +1,8 @@
-import { type Ledger, ledgerOf } from './entries';
+import { type Entry, type Ledger, ledgerOf, ofKind } from './entries';
+import { best } from './evidence';
+import { TOTALS } from './labels';
 import type { Row } from './rows';
-import { realigned, type Sum, sumsIn } from './sums';
+import { HIGHEST_TAX_SHARE, realigned, type Sum, sumsIn } from './sums';
 
 /** What the money fields are read from. */
 export interface Bill extends Ledger {
@@ -8,8 +10,19 @@ export interface Bill extends Ledger {
   sums: Sum[];
 }
 
+function withTotalOrTaxSettled(entries: readonly Entry[]): Entry[] {
+  const largest = best(ofKind(entries, ...TOTALS, 'subtotal'), (entry) => entry.cents)?.cents ?? 0;
+  return entries.map((entry) => {
+    if (entry.kind !== 'totalOrTax') return entry;
+    return {
+      ...entry,
+      kind: entry.cents <= largest * HIGHEST_TAX_SHARE ? 'taxTotal' : 'finalTotal',
+    };
+  });
+}
+
 export function billOf(rows: readonly Row[]): Bill {
   const ledger = ledgerOf(rows);
-  const entries = realigned(ledger);
+  const entries = withTotalOrTaxSettled(realigned(ledger));
   return { rows, labels: ledger.labels, entries, sums: sumsIn(entries) };
 }

@@ -4,11 +4,11 @@ import { TOTALS } from './labels';
 import { loosely, wordsOf } from './text';
 
 const HEADING = loosely(
-  /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE)?$/,
+  /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE| [A-Z]+ COPY)?$/,
   /^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$|^VOID(?:ED)? (?:SALE|TRANSACTION|RECEIPT)$/,
 );
 const CARD_REFUND = loosely(
-  /^(?:CARD|CREDIT|DEBIT|VISA|MASTERCARD|(?:TRANS[A-Z]* )?TYPE) (?:REFUND|RETURN)$|^REFUND APPROVED/,
+  /^(?:CARD|CREDIT|DEBIT|VISA|MASTERCARD|(?:TRANS[A-Z]* )?TYPE) [X\d ]*(?:REFUND|RETURN)$|^REFUND APPROVED/,
 );
 const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
 

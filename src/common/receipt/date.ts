@@ -7,10 +7,11 @@ import type { ReceiptContext } from './types';
 
 const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
 const OTHER_EVENT = loosely(
-  /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER/,
+  /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER|PROMO|COUPON/,
   /WARRANTY|EFFECTIVE|\bDOB\b|BIRTH|\bAS OF\b|NEXT|ORIG|PROMISED|(?:SHIP|DELIVERY|REQUIRED) DATE/,
 );
 const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
+const LONGEST_LABEL = 30;
 const RECENT_DAYS = 45;
 const DAY_MS = 86_400_000;
 
@@ -44,11 +45,26 @@ function chooseReading({ readings }: PrintedDate, context: ReceiptContext): Read
   return best(readings, rank);
 }
 
+/** The words before the date, or else the heading of its column. */
+function labelOf(date: PrintedDate, rows: readonly Row[], at: number): string {
+  const before = rows[at]?.text.slice(0, date.start) ?? '';
+  const headings = rows[at - 1]?.cells ?? [];
+  const isColumn =
+    headings.length > 1 &&
+    headings.length === rows[at]?.cells.length &&
+    /date/i.test(headings.join()) &&
+    !/\d/.test(headings.join());
+  return wordsOf(
+    isColumn ? (headings[before.split('  ').length - 1] ?? '') : before.slice(-LONGEST_LABEL),
+  );
+}
+
 function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
   const [above = '', text = '', below = ''] = [at - 1, at, at + 1].map((row) => rows[row]?.text);
-  const label = wordsOf(text.slice(Math.max(0, date.start - 30), date.start));
+  const label = labelOf(date, rows, at);
   const isDated = /DATE$/.test(label);
   if (OTHER_EVENT.test(label) && !(TIME.test(text) && /DRIVE THRU/.test(label))) return 0;
+  if (/PRINT/.test(label)) return 1;
   if (TIME.test(text)) return isDated ? 5 : 4;
   if (isDated) return 3;
   if (OTHER_EVENT.test(wordsOf(above)) && datesIn(above).length === 0) return 0;

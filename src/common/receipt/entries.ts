@@ -1,7 +1,7 @@
-import { type Amount, amountsIn } from './amounts';
+import { amountsIn } from './amounts';
 import { type Kind, kindOf } from './labels';
 import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
+import { tipOffersIn } from './tipOffers';
 
 /** An amount, and what its label says that it is. */
 export interface Entry {
@@ -28,17 +28,14 @@ export interface Ledger {
 
 const WORD = /[a-z]{3}|\b(?:tx|tl|mc|cg)\b/i;
 const CURRENCY_CODE = /USD|CAD|AUD|EUR|GBP|SGD|MYR/gi;
-const TIP_RATE = /(?:^|[^\d.])(?:1[0258]|2[0258]|30)(?:\.00?)? ?%/;
-const TIP_ADVICE = loosely(
-  /SUGGEST|GUIDE|TIP CALC|CONVENIENCE|ADD (?:A )?TIP|TIP (?:AMOUNT )?TOTAL/,
-);
 const LONGEST_LABEL = 32;
 
 function hasWord(text: string): boolean {
   return WORD.test(text.replace(CURRENCY_CODE, '').replace(/([a-z])[ .](?=[a-z])/gi, '$1'));
 }
 
-function entriesInRow(text: string, amounts: readonly Amount[], row: number): Entry[] {
+function entriesInRow(text: string, row: number): Entry[] {
+  const amounts = amountsIn(text);
   const entries: Entry[] = [];
   amounts.forEach(({ cents, negative, start, end }, at) => {
     const before = text.slice(amounts[at - 1]?.end ?? 0, start);
@@ -50,30 +47,38 @@ function entriesInRow(text: string, amounts: readonly Amount[], row: number): En
       entries.push({ kind: kindOf(label), cents, negative, columns: [cents], row });
     }
   });
+  // `1.07 VAT 20% 6.40` puts the tax before its label, and what it is part of after.
+  const [first, second] = entries;
+  if (
+    first &&
+    second?.kind === 'tax' &&
+    amounts[0]?.start === 0 &&
+    first.cents < second.cents / 4
+  ) {
+    return [{ ...first, kind: 'tax' }];
+  }
   return entries;
 }
 
-/** `18% 7.65 50.15`, or `20%: (Tip $8.50 Total $51.00)`: a tip on offer, which nobody has paid. */
-function isTipOffer(rows: readonly Row[], at: number, followsOffer: boolean): boolean {
-  const [twoUp = '', above = '', text = ''] = [at - 2, at - 1, at].map((row) => rows[row]?.text);
-  if (!TIP_RATE.test(text)) return false;
-  return (
-    followsOffer ||
-    /(?:tip|grat|%.*\d\.\d\d).*total/i.test(text) ||
-    TIP_ADVICE.test(wordsOf(`${twoUp} ${above}`))
-  );
+/** Invoices set subtotal, tax and total side by side, with the amounts in the row below. */
+function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | undefined {
+  const [headings = [], cells = []] = [rows[row - 1]?.cells, rows[row]?.cells];
+  if (headings.length < 2 || headings.length !== cells.length || cells.some(hasWord))
+    return undefined;
+  const entries = headings.flatMap((heading, at) => entriesInRow(`${heading} ${cells[at]}`, row));
+  return entries.length === cells.length && ofKind(entries, 'subtotal').length > 0
+    ? entries
+    : undefined;
 }
 
 /** Every amount and label on the receipt, in reading order. */
 export function ledgerOf(rows: readonly Row[]): Ledger {
   const ledger: Ledger = { entries: [], labels: [] };
-  let isOffer = false;
+  const tipOffers = tipOffersIn(rows);
   rows.forEach(({ text }, row) => {
-    const amounts = amountsIn(text);
-    const entries = entriesInRow(text, amounts, row);
+    const entries = entriesUnderHeadings(rows, row) ?? entriesInRow(text, row);
     const [first] = entries;
-    isOffer = isTipOffer(rows, row, isOffer);
-    if (isOffer) for (const offer of entries) offer.kind = 'aside';
+    if (tipOffers[row]) for (const offer of entries) offer.kind = 'aside';
 
     const above = ledger.labels[ledger.labels.length - 1];
     if (hasWord(text)) {
@@ -86,6 +91,10 @@ export function ledgerOf(rows: readonly Row[]): Ledger {
     ledger.entries.push(...entries);
   });
   return ledger;
+}
+
+export function signed({ cents, negative }: Entry): number {
+  return negative ? -cents : cents;
 }
 
 export function ofKind<T extends { kind: Kind }>(items: readonly T[], ...kinds: Kind[]): T[] {

@@ -13,6 +13,8 @@ export type Kind =
   | 'total'
   /** A total that says that nothing more is added to it. */
   | 'finalTotal'
+  /** `Total includes GST`, which may give either amount. Its size decides. */
+  | 'totalOrTax'
   | 'due'
   | 'cash'
   | 'payment'
@@ -22,7 +24,7 @@ export type Kind =
   | 'aside'
   | 'other';
 
-export const TOTALS: readonly Kind[] = ['total', 'finalTotal', 'due'];
+export const TOTALS: readonly Kind[] = ['total', 'finalTotal', 'totalOrTax', 'due'];
 export const ADJUSTMENTS: readonly Kind[] = [
   'tax',
   'taxTotal',
@@ -44,7 +46,7 @@ export const TAX_WORD = loosely(TAX_NAMES);
 
 export const CARD_NAME = loosely(
   /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
-  /^(?:MC|M C|AX)\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
+  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
 );
 
 export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
@@ -62,7 +64,7 @@ const RULES = [
   rule(
     'aside',
     /SAVED|SAVING|YOU SAVE|YEAR TO|THIS YEAR|\bYTD|TO DATE|LIFETIME|POINTS|EARNED|SPEND|SPENT/,
-    /SUGGEST|ELIGIBLE|PRE AUTH|\bHOLD\b|REMAIN|\bAVAIL|LIMIT\b|PAST DUE|IF PAID|\b[FH]SA\b/,
+    /SUGGEST|ELIGIBLE|PRE AUTH|\bHOLD\b|REMAIN|\bAVAIL|LIMIT\b|PAST DUE|REFUND VALUE|UP TO|REBATE|IF PAID|\b[FH]SA\b/,
     /(?:NEW|PREV[A-Z]*|PRIOR|BEGIN[A-Z]*|END[A-Z]*|CARD|ACCOUNT|ACCT|REWARDS) BAL/,
     /BALANCE (?:BEFORE|AFTER|FORWARD)|TOTAL (?:QTY|QUANTITY|GAL|LITRES|LITERS|WEIGHT|NUMBER|REWARD)/,
   ),
@@ -72,6 +74,7 @@ const RULES = [
   rule('subtotal', /(?:BEFORE|AFTER) (?:DISC|TIP)/),
   rule('discount', /DISCOUNT|\bDISC\b|COUPON|PROMO|VOUCHER/),
   rule('tip', /(?:^|[^I] )TIPS?(?: \d|$| AM| ADDED)|GRATUITY|\bGRAT\b|POURBOIRE/),
+  rule('totalOrTax', /TOTAL INCL[A-Z]* (?:OF )?[\d ]*(TAX)/),
   rule('tax', /INCLUDES [\d ]*(TAX)|(TAX)[\d ]* INCLUDED IN/),
   rule(
     'subtotal',
@@ -103,7 +106,7 @@ const RULES = [
     /(?:FUEL|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
     /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
   ),
-  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|^TOT$|^TL$|SUMME|GESAMT|JUMLAH/),
+  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|^TOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
   rule(
     'due',
     /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY/,

@@ -18,7 +18,12 @@ const MOST_MENTIONS = 3;
 const WEB_ADDRESS = /([a-z][a-z0-9-]{2,30}) ?\. ?(?:com|net|ca|co)\b/gi;
 const OTHERS_SITE =
   /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|TOASTTAB|SQUAREUP|CLOVER|REWARDS|SURVEY|FEEDBACK/;
-const SENTENCE = /^[A-Za-z][a-z]* (?:[a-z]+ )*[a-z]{3,}[.!]?$/;
+// A slogan: lower-case words after the first, or a full stop after a whole word.
+const SENTENCE =
+  /^[A-Za-z][a-z]* (?:[a-z]+ )+[a-z]{3,}$| (?!Corp|Bros|Intl)(?:[A-Z]?[a-z]{4,}|[a-z]{2,}|It)\.(?: |$)/;
+
+const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
+const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
 function keyOf(text: string): string {
   return wordsOf(text).replace(/^THE /, '').replace(/ /g, '');
@@ -35,16 +40,20 @@ function nameInRow(row: Row | undefined): string | undefined {
 /** Whether a name runs on from one row into the next. */
 function continues(name: string, next: string, sizeRatio: number): boolean {
   if (hasLegalForm(name) || keyOf(next).includes(keyOf(name))) return false;
-  if (/(?:&|\b(?:and|of|the))$/i.test(name) || /^&/.test(next) || isOnlyTrade(next)) return true;
+  if (OPEN_END.test(name) || OPEN_START.test(next) || isOnlyTrade(next)) return true;
   const areSingleWords = !name.includes(' ') && !next.includes(' ');
   return areSingleWords && Math.abs(Math.log(sizeRatio)) < 0.2;
 }
 
+/** The items start here. An offer above the name may have a price, too. */
+function isPriced({ text }: Row): boolean {
+  if (/sub ?total/i.test(text)) return true;
+  return amountsIn(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
+}
+
 function headerCandidates(rows: readonly Row[]): Candidate[] {
   const top = rows.slice(0, HEADER_ROWS);
-  const firstPrice = top.findIndex(
-    (row, at) => amountsIn(row.text).length > 0 && !/\bwin\b|off\b/i.test(row.text),
-  );
+  const firstPrice = top.findIndex(isPriced);
   const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
   const names = header.map(nameInRow);
   const address = header.findIndex((row) => row.cells.some(isAddress));
@@ -61,7 +70,7 @@ function headerCandidates(rows: readonly Row[]): Candidate[] {
     const isGreeted =
       isGreeting(row.text) || (isGreeting(header[start - 1]?.text ?? '') && !names[start - 1]);
     const score = weigh([
-      [true, 2 - 0.1 * start + Math.min(row.size - 1, 0.5)],
+      [true, 2 - 0.1 * start + 0.7 * Math.min(row.size - 1, 1)],
       [candidates.length === 0, 1],
       [at + 1 === address, 1],
       [address >= 0 && start > address, -3],
@@ -69,20 +78,21 @@ function headerCandidates(rows: readonly Row[]): Candidate[] {
       [hasLegalForm(name), 7],
       [namesTrade(name), 1],
       [namesPlace(name), -1.5],
-      [isOnlyTrade(name), -3],
+      [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
       [keyOf(name).length < 4, -1.5],
       [name.split(' ').length > 6, -2],
-      [/^[a-z]/.test(name), -1],
+      [/^[a-z]| [a-z]{4,}$/.test(name), -1],
+      [keyOf(name).length < 3, -1],
       [SENTENCE.test(name), -3],
     ]);
     candidates.push({ name, score });
   }
   // A logo gives a piece of the name, and the plain line below it the whole.
   return candidates.map(({ name, score }, at) => {
-    const fuller = candidates[at + 1];
-    const isPiece =
-      fuller !== undefined && fuller.score > 1.5 && keyOf(fuller.name).includes(keyOf(name));
-    return { name, score: isPiece ? Math.min(score, fuller.score - 1.5) : score };
+    const fuller = candidates
+      .slice(at + 1, at + 3)
+      .find((next) => next.score > 2 && keyOf(next.name).includes(keyOf(name)));
+    return { name, score: fuller ? Math.min(score, fuller.score - 1.5) : score };
   });
 }
 

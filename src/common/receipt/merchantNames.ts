@@ -4,15 +4,17 @@ import { datesIn } from './printedDates';
 import { loosely, wordsOf } from './text';
 
 const GREETING =
-  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:owned|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
+  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
 const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
   /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
+const CONTACT_OR_TIME = / (?:(?:phone|tel|ph)\b.*|\(?\d{3}[ ).-]+\d{3}[ .-]\d{4}.*|\d\d?:\d\d.*)$/i;
 const LONGEST_NAME = 60;
 
 const STREET = [
   /\d.*\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|BLVD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY)\b/,
-  /\d.*(?:\b(?:LN|LANE|WAY|PIKE|TPKE|TURNPIKE|BROADWAY|PLAZA|CT|COURT|PL|SQUARE)|AVE|BLVD|STREET)\b/,
+  /\d .*(?:\b(?:LN|LANE|WAY|PIKE|TPKE|TURNPIKE|BROADWAY|PLAZA|CT|COURT|PL|SQUARE)|AVE|BLVD|STREET)\b/,
+  /. (?:STREET|AVE|AVENUE|RD|ROAD|BLVD|DRIVE|HWY|PKWY)$/,
   /^\d{3,5} ?[A-Z]|\b(?:JALAN|JLN)\b|STRA(?:SS| )E \d|^\d+ RUE /,
   /^(?:NO|LOT|UNIT|SUITE|STE|LEVEL|ROUTE|HWY|P ?O BOX) ?[A-Z]? ?\d/,
 ];
@@ -26,8 +28,8 @@ const ADDRESSES_BUYER = loosely(
 const FORM_WORDS = loosely(
   /RECEIPT|INVOICE|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|HOURS|X{4}/,
-  /^(?:STORE|SHOPPING|THE|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
+  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$/,
+  /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
 export function isAddress(text: string): boolean {
@@ -54,11 +56,16 @@ export function isGreeting(text: string): boolean {
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
 export function nameIn(text: string): string | undefined {
-  const unwrapped = text.replace(GREETING, '').replace(RESERVES_RIGHT, '').replace(/^#\d*/, '');
+  const unwrapped = text
+    .replace(GREETING, '')
+    .replace(RESERVES_RIGHT, '')
+    .replace(CONTACT_OR_TIME, '')
+    .replace(/ ?' ?s\b/gi, (end) => end.replace(/ /g, ''))
+    .replace(/^#\d*/, '');
   const legal = LEGAL_FORM.exec(unwrapped);
   const name = (legal ? unwrapped.slice(0, legal.index + legal[0].length) : unwrapped)
     .replace(BRANCH_NUMBER, '')
-    .replace(/^[^A-Za-z0-9À-ÿ&]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
+    .replace(/^[^A-Za-z0-9À-ÿ&(]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
     .split(/ +/)
     .map(respelled)
     .join(' ');

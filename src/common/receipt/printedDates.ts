@@ -13,6 +13,7 @@ export interface Reading {
 
 export interface PrintedDate {
   start: number;
+  end: number;
   readings: Reading[];
 }
 
@@ -85,7 +86,16 @@ export function datesIn(row: string): PrintedDate[] {
     .toUpperCase()
     .replace(/O(?=\d[/.-]|[/.-]\d|\d\d\b)/g, '0')
     .replace(/([\d/])[IL](?=[\d/])/g, '$11');
-  return FORMATS.flatMap(([pattern, read]) =>
-    Array.from(text.matchAll(pattern), (match) => ({ start: match.index, readings: read(match) })),
-  ).filter((date) => date.readings.length > 0);
+  const dates: PrintedDate[] = [];
+  for (const [pattern, read] of FORMATS) {
+    for (const match of text.matchAll(pattern)) {
+      const [start, end] = [match.index, match.index + match[0].length];
+      // The broken format would find another date inside a plain one.
+      if (pattern === BROKEN && dates.some((date) => date.start < end && start < date.end))
+        continue;
+      const readings = read(match);
+      if (readings.length > 0) dates.push({ start, end, readings });
+    }
+  }
+  return dates;
 }

@@ -1,4 +1,4 @@
-import { type Entry, type Label, type Ledger, ofKind } from './entries';
+import { type Entry, type Label, type Ledger, ofKind, signed } from './entries';
 import { ADJUSTMENTS, TOTALS } from './labels';
 
 /** A run of entries, `base` and then `parts`, that adds up to the amount printed next. */
@@ -14,13 +14,13 @@ export const HIGHEST_TAX_SHARE = 0.25;
 
 function sumFrom(base: Entry, following: readonly Entry[], blind: boolean): Sum | undefined {
   const parts: Entry[] = [];
-  let running = base.cents;
+  let running = signed(base);
   for (const next of following) {
     if (next.cents === running) return parts.length > 0 ? { base, parts, result: next } : undefined;
     const repeatsTaxes = next.kind === 'taxTotal' && ofKind(parts, 'tax').length > 0;
     if (!blind && (next.kind === 'aside' || repeatsTaxes)) continue;
     parts.push(next);
-    running += next.negative || (!blind && next.kind === 'discount') ? -next.cents : next.cents;
+    running += !blind && next.kind === 'discount' ? -next.cents : signed(next);
   }
   return undefined;
 }
@@ -33,11 +33,11 @@ export function sumsIn(entries: readonly Entry[], blind = false): Sum[] {
   });
 }
 
-/** Whether labels from top to bottom read as the end of a bill: anything, tax or tip, total. */
+/** Whether labels from top to bottom read as the end of a bill: subtotal, tax or tip, total. */
 function closesBill(run: readonly (Entry | Label)[]): boolean {
   return (
     ofKind(run.slice(1, -1), ...ADJUSTMENTS).length > 0 &&
-    ofKind(run.slice(-1), ...TOTALS).length > 0
+    (run[0]?.kind === 'subtotal' || ofKind(run.slice(-1), ...TOTALS).length > 0)
   );
 }
 
