@@ -1,7 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ListEntry } from '../common/capture/docTypes';
 import type { ListSearch } from '../common/lists/search';
 import { strings } from '../common/strings';
+import { space } from '../common/theme';
 import { Group } from './Group';
 import { Plus } from './icons';
 import { Input } from './Input';
@@ -34,15 +36,17 @@ export function PickList({ label, list, recent, onPick, onClose }: Props): React
     <Overlay label={label} onClose={onClose}>
       <Screen title={label} onClose={onClose}>
         <Column>
-          <Input
-            field={{ label: words.search }}
-            placeholder={words.placeholder}
-            value={typed}
-            autoFocus
-            autoCapitalize="none"
-            enterKeyHint="search"
-            onChangeText={setTyped}
-          />
+          <View style={styles.search}>
+            <Input
+              field={{ label: words.search }}
+              placeholder={words.placeholder}
+              value={typed}
+              autoFocus
+              autoCapitalize="none"
+              enterKeyHint="search"
+              onChangeText={setTyped}
+            />
+          </View>
         </Column>
         <Content>
           {!query && recent.length > 0 && <Group title={words.recent}>{rows(recent)}</Group>}
@@ -69,3 +73,5 @@ export function PickList({ label, list, recent, onPick, onClose }: Props): React
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingTop: space.xs, paddingBottom: space.m } });

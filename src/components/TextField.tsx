@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, type TextInputInstance } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { lastFourOf } from '../common/capture/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/capture/docTypes';
 import type { ListSearch } from '../common/lists/search';
@@ -71,43 +71,58 @@ export function TextField(props: Props): ReactNode {
     title: text,
     detail: label,
   }));
+  const beside = def.type === 'last4';
   const unlisted = list && value.trim() && !entry && matches.length === 0;
   const name = offered.some((other) => other.value === value) ? undefined : entry?.label;
 
   return (
     <Field {...field} note={unlisted ? strings.field.unlisted : name}>
-      <Input
-        ref={ref}
-        field={field}
-        value={value}
-        enterKeyHint={last ? 'done' : 'next'}
-        submitBehavior={last ? 'blurAndSubmit' : 'submit'}
-        {...typingFor(def)}
-        accessory={
-          list && (
-            <IconButton glyph={Search} label={strings.field.search(def.label)} onPress={onSearch} />
-          )
-        }
-        onChangeText={(text) => {
-          setTyped(text);
-          onChange(text);
-        }}
-        onFocus={props.onFocus}
-        onBlur={props.onBlur}
-        onSubmitEditing={props.onNext}
-      />
-      {shortcuts.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.shortcuts}
-        >
-          <Chips shortcuts={shortcuts} value={value} onPick={props.onPick} />
-        </ScrollView>
-      )}
+      <View style={beside ? styles.beside : styles.stacked}>
+        <View style={beside && styles.half}>
+          <Input
+            ref={ref}
+            field={field}
+            value={value}
+            enterKeyHint={last ? 'done' : 'next'}
+            submitBehavior={last ? 'blurAndSubmit' : 'submit'}
+            {...typingFor(def)}
+            accessory={
+              list && (
+                <IconButton
+                  glyph={Search}
+                  label={strings.field.search(def.label)}
+                  onPress={onSearch}
+                />
+              )
+            }
+            onChangeText={(text) => {
+              setTyped(text);
+              onChange(text);
+            }}
+            onFocus={props.onFocus}
+            onBlur={props.onBlur}
+            onSubmitEditing={props.onNext}
+          />
+        </View>
+        {shortcuts.length > 0 && (
+          <ScrollView
+            horizontal
+            style={beside && styles.half}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.shortcuts}
+          >
+            <Chips shortcuts={shortcuts} value={value} onPick={props.onPick} />
+          </ScrollView>
+        )}
+      </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ shortcuts: { gap: space.s, paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  stacked: { gap: space.s },
+  beside: { flexDirection: 'row', gap: space.m },
+  half: { flexGrow: 1, flexBasis: 0 },
+  shortcuts: { gap: space.s },
+});

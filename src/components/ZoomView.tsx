@@ -26,8 +26,18 @@ interface Props {
   onSwipe(step: 1 | -1): void;
 }
 
+interface Motion {
+  transform: [
+    { translateX: Animated.Value },
+    { translateY: Animated.Value },
+    { scale: Animated.Value },
+  ];
+  get(): Zoom;
+  set(zoom: Zoom): void;
+}
+
 /** Follows the fingers through animated values, so that no frame of a gesture renders anew. */
-function createMotion() {
+function createMotion(): Motion {
   const [scale, x, y] = [new Animated.Value(1), new Animated.Value(0), new Animated.Value(0)];
   let zoom = WHOLE;
   return {

@@ -40,7 +40,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <Content>
         <Group title={words.account}>
           {account && (
-            <Row glyph={UserRound} title={account.displayName} detail={account.username} />
+            <Row
+              glyph={UserRound}
+              title={account.displayName}
+              detail={account.username === account.displayName ? undefined : account.username}
+            />
           )}
           {server && <Row glyph={Server} title={server.serverName} detail={server.baseUrl} />}
           <Row

@@ -54,7 +54,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   const otherWays: Action[] = [
     ...(account ? [{ label: words.continueOffline, onPress: navigation.goBack }] : []),
-    { label: words.changeServer, onPress: () => navigation.navigate('ServerSetup') },
+    { label: words.changeServer, look: 'plain', onPress: () => navigation.navigate('ServerSetup') },
   ];
 
   return (

@@ -1,4 +1,5 @@
 import type { Capture } from '../capture/model';
+import { formatCents, parseMoney } from '../capture/money';
 import { strings } from '../strings';
 
 export interface Summary {
@@ -24,6 +25,12 @@ function keyFields({ kind, fieldValues }: Capture): (string | undefined)[] {
   }
 }
 
+/** A draft's amount may be half typed, and is then left out. */
+function amountOf(text: string): string | undefined {
+  const money = parseMoney(text);
+  return 'cents' in money ? formatCents(money.cents).replace(/\B(?=(\d{3})+\.)/g, ',') : undefined;
+}
+
 export function summarize(capture: Capture): Summary {
   const { kind, fieldValues, pages } = capture;
   const [key, reference] = keyFields(capture).filter((text) => text?.trim());
@@ -32,7 +39,7 @@ export function summarize(capture: Capture): Summary {
   const size = pages.length > 1 && strings.pages.count(pages.length);
   return {
     title: title ?? strings.summary.untitled,
-    amount: fieldValues.total || fieldValues.amount || undefined,
+    amount: amountOf(fieldValues.total ?? fieldValues.amount ?? ''),
     facts: [strings.kinds[kind], reference, size].filter(Boolean).join(' · '),
   };
 }

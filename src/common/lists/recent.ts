@@ -18,3 +18,11 @@ export function recentValues(own: readonly Capture[], field: FieldDef): string[]
     .flatMap(({ fieldValues }) => fieldValues[field.key] ?? []);
   return Array.from(new Set(values)).slice(0, MOST_RECENT);
 }
+
+/** The capture for which that instant is latest, among those that have it. */
+export function newest(captures: Capture[], instant: 'sentAt' | 'updatedAt'): Capture | undefined {
+  return captures.reduce<Capture | undefined>(
+    (best, capture) => ((capture[instant] ?? '') > (best?.[instant] ?? '') ? capture : best),
+    undefined,
+  );
+}

@@ -52,13 +52,14 @@ export function Controls({ upright, canShoot, finish, onShoot, onImport }: Props
 }
 
 const useStyles = themed((colors) => ({
-  controls: { gap: space.m, padding: space.m },
+  controls: { rowGap: space.m, padding: space.m },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.content,
+    columnGap: space.xl,
   },
   column: { flexDirection: 'column-reverse', minWidth: 128 },
   side: { flex: 1, justifyContent: 'center' },

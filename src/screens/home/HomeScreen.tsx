@@ -11,6 +11,7 @@ import { CameraOff, HardDrive, Settings } from '../../components/icons';
 import { Content, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useDialog } from '../../components/useDialog';
+import { useLargeText } from '../../components/useLargeText';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCounts, usePause, useServices } from '../shared/services';
@@ -22,13 +23,11 @@ const words = strings.home;
 /** Only what needs the user. Being offline is an ordinary day, and the Outbox row tells of it. */
 function Notices(): ReactNode {
   const services = useServices();
-  const { low, evictable } = useStore(services.space.state);
+  const low = useStore(services.space.state, (state) => state.low);
   const unreadable = useStore(services.captures.state, (state) => state.unreadable);
-  const { unsent, queued, sending } = useCounts();
+  const { queued } = useCounts();
   const pause = usePause();
   const needsUser = pause === 'signIn' || pause === 'unlicensed' || pause === 'storage';
-  // A notice that came and went with every document would only be noise.
-  const staying = pause ? unsent : unsent - queued - sending;
   return (
     <>
       {pause && (needsUser || (pause === 'wifiOnly' && queued > 0)) && (
@@ -36,7 +35,6 @@ function Notices(): ReactNode {
       )}
       {unreadable > 0 && <Banner tone="failed" {...strings.notices.unreadable(unreadable)} />}
       {low && <Banner tone="waiting" glyph={HardDrive} {...strings.notices.lowSpace} />}
-      {evictable && staying > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
     </>
   );
 }
@@ -46,6 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const serverName = useStore(services.session.state, (state) => state.server?.serverName);
   const account = useAccount();
   const [dialog, ask] = useDialog();
+  const largeText = useLargeText();
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
 
   async function begin(kind: DocKind): Promise<void> {
@@ -55,8 +54,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     ask({ ...strings.notices.lowSpace, actions: [{ label: words.captureAnyway, onPress: open }] });
   }
 
+  // The tiles stay under the thumb, in one place, unless large text would make them fill the screen.
+  const tiles = kinds.length > 0 && <KindTiles kinds={kinds} onPick={(kind) => void begin(kind)} />;
   return (
-    <Screen>
+    <Screen footer={!largeText && tiles}>
       <Content>
         <View style={styles.head}>
           <View style={styles.names}>
@@ -64,7 +65,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
               {strings.appName}
             </Text>
             <Text variant="secondary" color="secondary" numberOfLines={2}>
-              {`${account?.displayName} · ${serverName}`}
+              {[account?.displayName, serverName]
+                .filter((name) => name !== strings.appName)
+                .join(' · ')}
             </Text>
           </View>
           <IconButton
@@ -73,11 +76,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
-        <Overview />
         <Notices />
-        {kinds.length > 0 ? (
-          <KindTiles kinds={kinds} onPick={(kind) => void begin(kind)} />
-        ) : (
+        {largeText && tiles}
+        <Overview />
+        {!tiles && (
           <EmptyState glyph={CameraOff} title={words.noKindsTitle} body={words.noKindsBody} />
         )}
       </Content>

@@ -6,11 +6,13 @@ import type { Capture } from '../../common/capture/model';
 import { WAITING_FOR } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
+import { newest } from '../../common/lists/recent';
 import type { Pause } from '../../common/outbox/gate';
 import { ownCaptures, type Counts } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
 import { Group } from '../../components/Group';
 import {
   CircleAlert,
@@ -31,6 +33,7 @@ import {
   useServices,
   useToday,
 } from '../shared/services';
+import { LastSent } from './LastSent';
 
 const words = strings.home;
 
@@ -42,17 +45,19 @@ function outboxNews({ queued, sending, unsent }: Counts, pause: Pause | null): s
 function useNewestDraft(): Capture | undefined {
   const account = useAccount();
   return useStore(useServices().captures.state, ({ all }) =>
-    ownCaptures(all, account)
-      .filter(({ state }) => state === 'draft')
-      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
-      .pop(),
+    newest(
+      ownCaptures(all, account).filter(({ state }) => state === 'draft'),
+      'updatedAt',
+    ),
   );
 }
 
 /** Where the user's documents stand, at a glance. */
 export function Overview(): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const lastSyncAt = useStore(useServices().settings.state, (state) => state.lastSyncAt);
+  const services = useServices();
+  const lastSyncAt = useStore(services.settings.state, (state) => state.lastSyncAt);
+  const evictable = useStore(services.space.state, (state) => state.evictable);
   const loaded = useCapturesLoaded();
   const counts = useCounts();
   const pause = usePause();
@@ -63,7 +68,7 @@ export function Overview(): ReactNode {
   useAnnouncement(failed > 0 ? words.failed(failed) : news);
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" style={styles.overview}>
       <Group>
         <Row
           glyph={Inbox}
@@ -101,10 +106,13 @@ export function Overview(): ReactNode {
           />
         )}
       </Group>
+      {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
+      {loaded && unsent === 0 && <LastSent />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  overview: { gap: space.l },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.xs },
 });

@@ -94,6 +94,8 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
         ],
       }),
   };
+  // An item on its way needs nothing from the user, so its one action must not call for a tap.
+  const quietRemove: Action = { ...remove, look: 'quietDestructive' };
   const review: Action[] = [
     {
       label: words.sendCorrection,
@@ -103,8 +105,8 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
   ];
   const byState: Record<CaptureState, Action[]> = {
     draft: [edit, remove],
-    queued: [remove],
-    sending: [remove],
+    queued: [quietRemove],
+    sending: [quietRemove],
     failed: [retry, edit, remove],
     sent: contentDiffers ? review : [],
   };
@@ -140,7 +142,11 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
       {busy ? (
         <Button label={words.working} look="secondary" compact busy onPress={() => undefined} />
       ) : (
-        <ActionRow actions={actions} />
+        actions.length > 0 && (
+          <View style={actions.length === 1 && styles.lone}>
+            <ActionRow actions={actions} />
+          </View>
+        )
       )}
     </View>
   );
@@ -148,5 +154,6 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: space.m, padding: space.m },
+  lone: { alignSelf: 'flex-end', marginTop: -space.m, marginBottom: -space.s },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
 });

@@ -1,0 +1,161 @@
+import { expect } from '@playwright/test';
+import { TEST_PASSWORD, type TestServer } from '../../server/testing';
+import type { FaultProxy } from '../../test/node/faultProxy';
+import { drawReceipt } from '../../test/receipts/drawReceipt';
+import { today, USERNAME, type App } from '../support/app';
+import type { Camera } from '../support/browser';
+
+export interface Tour {
+  app: App;
+  server: TestServer;
+  faultProxy: FaultProxy;
+  camera: Camera;
+  /** Called at each screen, state and dialog on the way. */
+  stop(name: string): Promise<void>;
+}
+
+const LONG_VENDOR = 'Consolidated Electrical & Mechanical Distributors of the Northwest';
+
+async function stopAt({ app, stop }: Tour, text: string | RegExp, name: string) {
+  await expect(app.text(text).first()).toBeAttached();
+  await stop(name);
+}
+
+/** Everything before the first document. */
+export async function tourOfSetup(tour: Tour) {
+  const { app, server } = tour;
+  await app.open();
+  await stopAt(tour, 'Server setup', 'setup');
+  await app.fill({ 'Server address': 'http://docs.example.com' });
+  await app.tap('Connect');
+  await stopAt(tour, 'The address must start with https://', 'setup refused');
+  await app.fill({ 'Server address': app.url });
+  await app.tap('Connect');
+  await stopAt(tour, 'Username', 'sign-in');
+  await app.signIn(USERNAME, 'wrong');
+  await stopAt(tour, 'Invalid credentials', 'sign-in refused');
+  await app.signIn();
+  await stopAt(tour, 'Nothing waiting to be sent', 'home');
+  for (const place of ['Outbox', 'History', 'Settings'] as const) {
+    await app.goTo(place);
+    await tour.stop(`${place.toLowerCase()} at first`);
+    await app.tap('Back');
+  }
+
+  await app.page.context().clearPermissions();
+  await app.tap('Invoice');
+  await stopAt(tour, 'Camera access is off', 'camera denied');
+  await app.tap('Open settings');
+  await stopAt(tour, 'Allow the camera', 'camera help');
+  await app.tap('OK');
+  await app.import({ 'notes.txt': Buffer.from('no picture') });
+  await stopAt(tour, 'Not everything was added', 'import refused');
+  await app.tap('OK');
+  await app.tap('Back');
+
+  server.setKinds(USERNAME, ['cc_receipt', 'ap_invoice']);
+  server.endSessions();
+  await app.page.reload();
+  await stopAt(tour, 'Sign in again to keep sending', 'sign-in again');
+  await app.tap('Continue offline');
+  await stopAt(tour, 'Sending is paused', 'home paused');
+  await app.tap('Sign in');
+  await app.signIn(USERNAME, TEST_PASSWORD);
+  await expect(app.home.getByRole('button')).toHaveCount(2);
+  await tour.stop('home with two kinds');
+  await app.openInNewTab().then(async (other) => {
+    await stopAt(tour, 'Open in another tab', 'other tab');
+    await other.page.close();
+  });
+}
+
+/** A receipt, from the camera to the outbox. */
+export async function tourOfCapture(tour: Tour) {
+  const { app, server, camera } = tour;
+  const jobs = ['Riverside Clinic', 'Maple Street School gym roof', 'North Yard'];
+  const rows = Array.from({ length: 300 }, (_, at) => `${2400 + at},${jobs[at % 3]}`);
+  await server.setList('jobs', ['value,label', ...rows].join('\n'));
+  await camera.show(await drawReceipt({ day: today() }));
+  await app.start();
+  await app.captureJobPhoto('2401');
+  await app.capture('Receipt', {
+    Date: today(),
+    Merchant: 'Harbor Hardware',
+    Total: '42.50',
+    'Card last 4 digits': '4821',
+    'Job number': '2400',
+  });
+
+  await app.tap('Receipt');
+  await stopAt(tour, /^Fill the frame/, 'capture');
+  await app.shoot(3);
+  await tour.stop('capture with pages');
+  await app.tap('Page 2');
+  await stopAt(tour, 'Page 2 of 3', 'preview');
+  await app.tap('Delete');
+  await stopAt(tour, 'Delete page 2?', 'delete page');
+  await app.tap('Delete page');
+  await app.tap('Close');
+  await app.tap('Done');
+  await stopAt(tour, 'Reading…', 'details reading');
+  await expect(app.button('Confirm all')).toBeVisible({ timeout: 90_000 });
+  await stopAt(tour, 'Possible duplicate', 'details suggested');
+  await app.fill({ Total: '2', Merchant: '' });
+  await app.tap('Save to outbox');
+  await stopAt(tour, 'Tax must not exceed the total', 'details invalid');
+  await app.tap('Search Job number list');
+  await stopAt(tour, 'Recent', 'pick list');
+  await app.fill({ Search: '241 maple' });
+  await stopAt(tour, /matches$/, 'pick list searched');
+  await app.tap('Close');
+  await app.tap('Discard');
+  await stopAt(tour, 'Discard this draft?', 'discard');
+}
+
+/** A bad day: documents sent, failed, waiting and left unfinished. */
+export async function tourOfSending(tour: Tour) {
+  const { app, server, faultProxy, camera } = tour;
+  await camera.show(await drawReceipt({ day: today() }));
+  await app.start();
+  await app.captureJobPhoto('2401');
+  await app.waitUntilAllSent();
+
+  const mend = faultProxy.inject(/^POST .*documents/, { status: 500 });
+  const invoice = { Vendor: LONG_VENDOR, 'Invoice number': 'A-20418', Amount: '12,480.00' };
+  await app.capture('Invoice', { ...invoice, Date: today() });
+  await expect(app.text('1 failed')).toBeVisible();
+  mend();
+  faultProxy.inject(/^PUT/, 'stall', { skip: 1 });
+  const ticket = { Vendor: 'Valley Steel', 'PO number': '7731', 'Received date': today() };
+  await app.capture('Receiver ticket', ticket, 3);
+  await app.tap('Job photo');
+  await app.shoot();
+  await app.tap('Done');
+  await stopAt(tour, 'Job photo details', 'job photo details');
+  await app.tap('Back');
+  await app.tap('Back');
+  await stopAt(tour, 'Sending. Keep the app open.', 'home busy');
+  await app.goTo('Outbox');
+  await stopAt(tour, 'Failed (1)', 'outbox busy');
+  await app.outboxItems.first().getByRole('button', { name: 'Delete' }).click();
+  await stopAt(tour, 'Delete this invoice?', 'delete document');
+  await app.tap('Cancel');
+
+  await app.page.context().setOffline(true);
+  await stopAt(tour, 'You are offline', 'outbox offline');
+  server.unlicense(USERNAME);
+  await app.page.context().setOffline(false);
+  await app.tap('Back');
+  await stopAt(tour, 'Your account is no longer licensed', 'home unlicensed');
+  await app.goTo('History');
+  await tour.stop('history');
+  await app.historyItems.first().click();
+  await stopAt(tour, 'Page 1 of 1', 'read-only preview');
+  await app.tap('Close');
+  await app.tap('Back');
+  await app.goTo('Settings');
+  await app.tap('Sign out');
+  await stopAt(tour, 'Delete 3 unsent items and sign out?', 'sign out');
+}
+
+export const TOURS = { setup: tourOfSetup, capture: tourOfCapture, sending: tourOfSending };
