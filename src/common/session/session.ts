@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
-import { ApiError, isConnectionFailure } from '../api/failure';
+import { ApiError } from '../api/failure';
 import type { Observable } from '../observable';
 import type { Platform } from '../platform/types';
 import { StorageError } from '../storage/format';
@@ -26,17 +26,12 @@ export interface SessionState {
   access: 'granted' | 'signInNeeded' | 'unlicensed';
 }
 
-export interface SignInTrouble extends Trouble {
-  /** The server is out of reach, and the cached account is this user's. */
-  canContinueOffline?: boolean;
-}
-
 export interface Session {
   state: Observable<SessionState>;
   open(): Promise<void>;
   /** Saves the address if a document server answers there. A new address needs a new sign-in. */
   connect(typedAddress: string): Promise<Trouble | null>;
-  signIn(username: string, password: string): Promise<SignInTrouble | null>;
+  signIn(username: string, password: string): Promise<Trouble | null>;
   /** Forgets the account. `Services.signOut` deals with its captures first. */
   end(): Promise<void>;
   /** Fetches the profile if it changed. The cached one stays if that fails. */
@@ -141,11 +136,7 @@ export function createSession(platform: Platform): Session {
         });
         return null;
       } catch (error) {
-        const isLastUser = last?.username.toLowerCase() === username.toLowerCase();
-        return {
-          ...troubleOf(error),
-          canContinueOffline: isLastUser && isConnectionFailure(error),
-        };
+        return troubleOf(error);
       }
     },
 
