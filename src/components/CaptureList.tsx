@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../common/capture/model';
 import { radius, space } from '../common/theme';
@@ -33,12 +33,13 @@ const LET_ITEMS_MOVE = { disabled: true };
 
 interface Props {
   sections: readonly Section[];
-  header?: ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
   renderRow(capture: Capture): ReactNode;
 }
 
 /** Captures in inset groups. Only the rows in view exist, however long the list is. */
-export function CaptureList({ sections, header, renderRow }: Props): ReactNode {
+export function CaptureList({ sections, header, footer, renderRow }: Props): ReactNode {
   const styles = useStyles();
   const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
   const renderLine = useCallback(
@@ -63,7 +64,8 @@ export function CaptureList({ sections, header, renderRow }: Props): ReactNode {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderLine}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<Column>{header}</Column>}
+      ListFooterComponent={<Column>{footer}</Column>}
       maintainVisibleContentPosition={LET_ITEMS_MOVE}
     />
   );

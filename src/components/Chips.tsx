@@ -46,7 +46,7 @@ const useStyles = themed((colors) => ({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: space.m,
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.group,
     backgroundColor: colors.accentTint,

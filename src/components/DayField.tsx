@@ -8,7 +8,7 @@ import { DayInput } from './DayInput';
 import { Field, useInputStyle, type FieldState } from './Field';
 import { useTextScale } from './useTextScale';
 
-const DAY_WIDTH = 168;
+const DAY_WIDTH = 152;
 
 interface Props {
   field: FieldState;
@@ -36,7 +36,7 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
             earliest={earliestDay(today)}
             latest={today}
             invalid={Boolean(field.error)}
-            style={box}
+            style={[box, styles.box]}
             onChange={onChange}
             onBlur={onBlur}
           />
@@ -51,5 +51,6 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%' },
+  box: { paddingRight: space.xs },
   day: { flexGrow: 1, flexShrink: 1 },
 });

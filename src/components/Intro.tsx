@@ -4,6 +4,7 @@ import { radius, size, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 interface Props {
   glyph: Glyph;
@@ -14,12 +15,15 @@ interface Props {
 /** The head of a screen that comes before Home. */
 export function Intro({ glyph, title, body }: Props): ReactNode {
   const styles = useStyles();
+  const { cramped, largeText } = useRoom();
   return (
-    <View style={styles.intro}>
-      <View style={styles.emblem}>
-        <Icon glyph={glyph} color="ground" size={30} />
-      </View>
-      <Text heading={1} variant="largeTitle">
+    <View style={[styles.intro, cramped && styles.tight]}>
+      {!cramped && (
+        <View style={styles.emblem}>
+          <Icon glyph={glyph} color="ground" size={30} />
+        </View>
+      )}
+      <Text heading={1} variant={largeText ? 'title' : 'largeTitle'}>
         {title}
       </Text>
       <Text color="secondary">{body}</Text>
@@ -29,6 +33,7 @@ export function Intro({ glyph, title, body }: Props): ReactNode {
 
 const useStyles = themed((colors) => ({
   intro: { gap: space.s, paddingTop: space.xxl, paddingBottom: space.s },
+  tight: { paddingTop: space.m, paddingBottom: 0 },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -25,6 +25,7 @@ import { Screen } from './Screen';
 import { Themed } from './ThemeRoot';
 import { useBusy } from './useBusy';
 import { useDialog } from './useDialog';
+import { useRoom } from './useRoom';
 import { ZoomView, type ZoomHandle } from './ZoomView';
 
 export interface PageEdits {
@@ -119,6 +120,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const [wanted, setWanted] = useState(firstShown);
   const [zoomedId, setZoomedId] = useState<string>();
   const zoom = useRef<ZoomHandle>(null);
+  const { sideways } = useRoom();
   const index = Math.max(0, Math.min(wanted, pages.length - 1));
   const page = pages[index];
   const uri = usePictureUri(page?.localUri ?? '', open);
@@ -131,24 +133,28 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
     setWanted((index + step + pages.length) % pages.length);
   }
 
+  const paging =
+    pages.length > 1
+      ? [
+          { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1) },
+          { label: words.next, glyph: ChevronRight, onPress: () => turn(1) },
+        ]
+      : [];
   const tools = (
-    <IconButton
-      glyph={zoomed ? ZoomOut : ZoomIn}
-      label={zoomed ? words.zoomOut : words.zoomIn}
-      disabled={!uri}
-      onPress={() => zoom.current?.toggle()}
-    />
-  );
-  const footer = (pages.length > 1 || edits) && (
     <>
-      {pages.length > 1 && (
-        <ActionRow
-          actions={[
-            { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1) },
-            { label: words.next, glyph: ChevronRight, onPress: () => turn(1) },
-          ]}
-        />
-      )}
+      {sideways && paging.map((step) => <IconButton key={step.label} {...step} />)}{' '}
+      <IconButton
+        glyph={zoomed ? ZoomOut : ZoomIn}
+        label={zoomed ? words.zoomOut : words.zoomIn}
+        disabled={!uri}
+        onPress={() => zoom.current?.toggle()}
+      />
+    </>
+  );
+  const pagingBelow = sideways ? [] : paging;
+  const footer = (pagingBelow.length > 0 || edits) && (
+    <>
+      <ActionRow actions={pagingBelow} />
       {edits && (
         <EditTools
           edits={edits}

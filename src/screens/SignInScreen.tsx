@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '../common/strings';
 import type { Trouble } from '../common/strings/problems';
@@ -29,6 +29,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [submitted, setSubmitted] = useState(false);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
   const [busy, during] = useBusy();
+  const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
   const passwordInput = useRef<TextInputInstance>(null);
 
@@ -58,15 +59,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   ];
 
   return (
-    <Screen
-      footer={
-        <>
-          {trouble && <Banner tone="failed" title={trouble.title} body={trouble.advice} />}
-          <Button label={words.submit} busy={busy} onPress={() => void submit()} />
-        </>
-      }
-    >
-      <Content>
+    <Screen footer={<Button label={words.submit} busy={busy} onPress={() => void submit()} />}>
+      <Content ref={scroller}>
         <Intro
           glyph={UserRound}
           title={words.title}
@@ -111,6 +105,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             />
           </Field>
         </View>
+        {trouble && (
+          <View onLayout={() => scroller.current?.scrollToEnd()}>
+            <Banner tone="failed" title={trouble.title} body={trouble.advice} />
+          </View>
+        )}
         <ActionRow actions={otherWays} />
       </Content>
     </Screen>

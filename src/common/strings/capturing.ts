@@ -106,7 +106,7 @@ export const field = {
 
 export const pickList = {
   search: 'Search',
-  placeholder: 'Search by number or name',
+  placeholder: 'Number or name',
   recent: 'Recent',
   all: 'All',
   matches: (total: number): string => count(total, 'match', 'matches'),

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { Themed } from '../../components/ThemeRoot';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDialog } from '../../components/useDialog';
+import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
 import { DraftPages, useDraftPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
@@ -24,15 +25,18 @@ import { Viewfinder } from './Viewfinder';
 const words = strings.capture;
 
 function Tally({ count }: { count: number }): ReactNode {
+  const { largeText } = useRoom();
   useAnnouncement(strings.pages.count(count));
   return (
     <View style={styles.tally}>
       <Text variant="label" aria-live="polite">
         {strings.pages.count(count)}
       </Text>
-      <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
-        {count > 1 ? words.dragHint : words.tapHint}
-      </Text>
+      {!largeText && (
+        <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
+          {count > 1 ? words.dragHint : words.tapHint}
+        </Text>
+      )}
     </View>
   );
 }
@@ -42,7 +46,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const { snackbar } = useServices().platform;
   const ready = useDraftGate(draft);
   const focused = useIsFocused();
-  const { width, height } = useWindowDimensions();
+  const { sideways } = useRoom();
   const { stored, pending } = useDraftPages(draft.id);
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
@@ -50,7 +54,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [dialog, ask] = useDialog();
 
   const count = stored.length + pending;
-  const sideways = width > height;
   const retakeNumber = stored.findIndex(({ id }) => id === retake) + 1;
   const retakeId = retakeNumber > 0 ? retake : undefined;
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
@@ -108,7 +111,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
               </Column>
             </View>
             <Controls
-              upright={sideways}
               canShoot={status.state === 'ready'}
               finish={
                 retakeId

@@ -7,22 +7,24 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Images } from '../../components/icons';
 import { Tappable } from '../../components/Tappable';
+import { useRoom } from '../../components/useRoom';
 
 const words = strings.capture;
 
 interface Props {
-  /** Down the side, for a phone that is held sideways. */
-  upright: boolean;
   canShoot: boolean;
   finish: { label: string; ready: boolean; onPress(): void };
   onShoot(): void;
   onImport(): void;
 }
 
-export function Controls({ upright, canShoot, finish, onShoot, onImport }: Props): ReactNode {
+export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactNode {
   const styles = useStyles();
+  const { sideways, largeText } = useRoom();
   return (
-    <View style={[styles.controls, upright ? styles.column : styles.row]}>
+    <View
+      style={[styles.controls, sideways ? styles.column : styles.row, largeText && styles.close]}
+    >
       <View style={styles.side}>
         <IconButton
           glyph={Images}
@@ -42,6 +44,7 @@ export function Controls({ upright, canShoot, finish, onShoot, onImport }: Props
       <View style={styles.side}>
         <Button
           label={finish.label}
+          compact={largeText}
           look={finish.ready ? 'primary' : 'secondary'}
           onPress={finish.onPress}
           style={styles.finish}
@@ -62,6 +65,7 @@ const useStyles = themed((colors) => ({
     columnGap: space.xl,
   },
   column: { flexDirection: 'column-reverse', minWidth: 128 },
+  close: { columnGap: space.xs, paddingHorizontal: space.xs },
   side: { flex: 1, justifyContent: 'center' },
   finish: { paddingHorizontal: space.xs },
   ring: {

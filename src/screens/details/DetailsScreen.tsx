@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
 import { useDialog } from '../../components/useDialog';
+import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
 import { useAccount, useGuard, useToday } from '../shared/services';
 import { useDraftGate } from '../shared/useDraftGate';
@@ -27,6 +28,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const ready = useDraftGate(draft);
   const docType = useAccount()?.docTypes.find(({ kind }) => kind === draft.kind);
   const fields = docType?.fields ?? NO_FIELDS;
+  const { largeText } = useRoom();
   const today = useToday();
   const scroller = useRef<ScrollViewInstance>(null);
   // In place and not in the snackbar, which the keyboard hides on iOS.
@@ -40,6 +42,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const { stored, values, suggestedKeys } = form;
   const lastTyped = fields.filter(({ type }) => type !== 'date').pop();
 
+  const discard = (
+    <Button
+      label={words.discard}
+      look="destructive"
+      busy={endings.discarding}
+      onPress={endings.discard}
+      style={styles.discard}
+    />
+  );
   const footer = (
     <>
       {problem ? (
@@ -48,13 +59,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
         stored && <DuplicateWarning draft={stored} values={values} today={today} />
       )}
       <View style={styles.buttons}>
-        <Button
-          label={words.discard}
-          look="destructive"
-          busy={endings.discarding}
-          onPress={endings.discard}
-          style={styles.discard}
-        />
+        {!largeText && discard}
         <Button
           label={words.save}
           busy={endings.saving}
@@ -100,6 +105,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
               );
             })}
           </View>
+          {largeText && <View>{discard}</View>}
         </Content>
       ) : (
         <Loading />

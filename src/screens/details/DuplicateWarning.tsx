@@ -6,6 +6,7 @@ import { findDuplicate } from '../../common/lists/duplicates';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';
+import { useRoom } from '../../components/useRoom';
 import { useOwnCaptures } from '../shared/services';
 
 const words = strings.details;
@@ -19,6 +20,7 @@ interface Props {
 /** It warns and never blocks: two equal fill-ups in a day do happen. */
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const twin = findDuplicate(useOwnCaptures(), draft, values);
+  const { cramped } = useRoom();
   if (!twin) return null;
   const same = draft.kind === 'cc_receipt' ? words.sameReceipt : words.sameInvoice;
   return (
@@ -26,7 +28,7 @@ export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
       tone="waiting"
       glyph={Copy}
       title={words.duplicate}
-      body={same(formatMoment(twin.createdAt, today))}
+      body={cramped ? undefined : same(formatMoment(twin.createdAt, today))}
     />
   );
 }

@@ -11,7 +11,7 @@ import { CameraOff, HardDrive, Settings } from '../../components/icons';
 import { Content, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useDialog } from '../../components/useDialog';
-import { useLargeText } from '../../components/useLargeText';
+import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCounts, usePause, useServices } from '../shared/services';
@@ -44,7 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const serverName = useStore(services.session.state, (state) => state.server?.serverName);
   const account = useAccount();
   const [dialog, ask] = useDialog();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
 
   async function begin(kind: DocKind): Promise<void> {
@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       <Content>
         <View style={styles.head}>
           <View style={styles.names}>
-            <Text heading={1} variant="largeTitle">
+            <Text heading={1} variant={largeText ? 'title' : 'largeTitle'}>
               {strings.appName}
             </Text>
             <Text variant="secondary" color="secondary" numberOfLines={2}>

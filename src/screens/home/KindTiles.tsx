@@ -8,10 +8,8 @@ import { Icon } from '../../components/Icon';
 import { KIND_GLYPHS } from '../../components/kindGlyphs';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { useLargeText } from '../../components/useLargeText';
+import { useRoom } from '../../components/useRoom';
 
-/** Under this height, tall tiles would leave no room for what stands above them. */
-const SHORT_WINDOW = 640;
 const MOST_TILE_HEIGHT = 156;
 
 interface Props {
@@ -22,33 +20,38 @@ interface Props {
 export function KindTiles({ kinds, onPick }: Props): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const largeText = useLargeText();
-  const flat = largeText || height < SHORT_WINDOW;
+  const { largeText, cramped: flat, sideways } = useRoom();
+  const flexBasis = largeText ? '100%' : sideways ? '20%' : '40%';
   const shape = flat ? styles.flat : { minHeight: Math.min(height / 6, MOST_TILE_HEIGHT) };
   return (
-    <View role="group" aria-label={strings.home.newDocument} style={styles.grid}>
-      {kinds.map((kind) => (
-        <Tappable
-          key={kind}
-          testID="kind-tile"
-          onPress={() => onPick(kind)}
-          style={[styles.tile, shape, largeText && styles.wide]}
-        >
-          <Icon glyph={KIND_GLYPHS[kind]} color="onAccent" size={flat ? 28 : 40} />
-          <Text variant={flat ? 'strong' : 'title'} color="onAccent">
-            {strings.kinds[kind]}
-          </Text>
-        </Tappable>
-      ))}
+    <View style={styles.section}>
+      <Text heading={2} variant="label" color="secondary">
+        {strings.home.newDocument}
+      </Text>
+      <View role="group" aria-label={strings.home.newDocument} style={styles.grid}>
+        {kinds.map((kind) => (
+          <Tappable
+            key={kind}
+            testID="kind-tile"
+            onPress={() => onPick(kind)}
+            style={[styles.tile, shape, { flexBasis }]}
+          >
+            <Icon glyph={KIND_GLYPHS[kind]} color="onAccent" size={flat ? 28 : 40} />
+            <Text variant={flat ? 'strong' : 'title'} color="onAccent">
+              {strings.kinds[kind]}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
+  section: { gap: space.s },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     justifyContent: 'space-between',
     gap: space.xs,
     padding: space.l,
@@ -65,5 +68,4 @@ const useStyles = themed((colors) => ({
     paddingLeft: space.m,
     paddingRight: space.xs,
   },
-  wide: { flexBasis: '100%' },
 }));

@@ -12,7 +12,7 @@ import { CaptureList } from '../../components/CaptureList';
 import { EmptyState } from '../../components/EmptyState';
 import { CloudUpload, Inbox, UserRound } from '../../components/icons';
 import { Loading } from '../../components/Loading';
-import { Column, Content, Screen } from '../../components/Screen';
+import { Content, Screen } from '../../components/Screen';
 import { useDialog } from '../../components/useDialog';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
@@ -67,7 +67,6 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
 
   const notices = (
     <View style={styles.notices}>
-      {pause && anySaved && <PauseBanner pause={pause} />}
       {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
       {othersUnsent > 0 && (
         <Banner tone="neutral" glyph={UserRound} {...strings.notices.others(othersUnsent)} />
@@ -86,7 +85,15 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
       ) : sections.length > 0 ? (
         <CaptureList
           sections={sections}
-          header={<Column>{notices}</Column>}
+          header={
+            pause &&
+            anySaved && (
+              <View style={styles.notices}>
+                <PauseBanner pause={pause} />
+              </View>
+            )
+          }
+          footer={notices}
           renderRow={renderRow}
         />
       ) : (
@@ -101,4 +108,4 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.s, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ notices: { gap: space.s, paddingBottom: space.s } });

@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support';
+import { TOURS } from './tour';
+
+async function violations(page: Page) {
+  const found = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return found.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Controls that are too small for a glove, and whatever sticks out at the side. */
+function misfits(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      !!element &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const controls = 'button, input, textarea, [role=switch], [role=radio]';
+    return [...document.querySelectorAll(`${controls}, [dir=auto]`)].flatMap((element) => {
+      const { left, right, width, height } = element.getBoundingClientRect();
+      if (width === 0) return [];
+      const name = element.ariaLabel ?? element.textContent;
+      if (element.matches(controls) && Math.min(width, height) < 47.5) return `small: ${name}`;
+      const outside = left < -0.5 || right > innerWidth + 0.5;
+      return outside && !scrollsSideways(element) ? `cut off: ${name}` : [];
+    });
+  });
+}
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`axe finds no violation in either theme: ${name}`, async ({
+    app,
+    server,
+    faultProxy,
+    camera,
+    page,
+  }) => {
+    test.slow();
+    async function stop(state: string) {
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        expect.soft(await violations(page), `${state}, ${colorScheme}`).toEqual([]);
+      }
+    }
+    await tour({ app, server, faultProxy, camera, stop });
+  });
+
+  test(`everything fits 320 points under 200% text: ${name}`, async ({
+    app,
+    server,
+    faultProxy,
+    camera,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.addInitScript(() => {
+      const sheet = new CSSStyleSheet();
+      sheet.replaceSync('html { font-size: 200% }');
+      document.adoptedStyleSheets = [sheet];
+    });
+    const stop = async (state: string) => expect.soft(await misfits(page), state).toEqual([]);
+    await tour({ app, server, faultProxy, camera, stop });
+  });
+}

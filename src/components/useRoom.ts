@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+import { useTextScale } from './useTextScale';
+
+const LARGE_TEXT = 1.3;
+const SHORT_WINDOW = 640;
+
+export interface Room {
+  /** What normally shares a line, or stays in view at the bottom, cannot. */
+  largeText: boolean;
+  /** Little height is left, on a small phone or under large text. */
+  cramped: boolean;
+  sideways: boolean;
+}
+
+export function useRoom(): Room {
+  const { width, height } = useWindowDimensions();
+  const largeText = useTextScale() > LARGE_TEXT;
+  return { largeText, cramped: largeText || height < SHORT_WINDOW, sideways: width > height };
+}
