@@ -1,19 +1,24 @@
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import App from './App';
 import { createPlatform } from './src/common/platform';
 import { createServices } from './src/common/services';
+import { connectProblems } from './src/common/strings/problems';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { runAsActiveTab } from './web/activeTab';
 import { prepareOffline } from './web/offline';
 
 async function launch(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
+  // Over plain HTTP a browser withholds the camera, locks and ids.
+  if (!isSecureContext) return root.render(<p>{connectProblems.notHttps.title}</p>);
   await prepareOffline();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());
     root.render(<App services={services} />);
     await replaced;
-    root.render(<OtherTabNotice onUseHere={() => location.reload()} />);
+    // At once, so that what a closing form still has to store is queued before the stop.
+    flushSync(() => root.render(<OtherTabNotice onUseHere={() => location.reload()} />));
     await services.stop();
   });
 }

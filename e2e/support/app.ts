@@ -150,6 +150,18 @@ export class App {
     await expect(this.text('Nothing waiting to be sent')).toBeVisible({ timeout });
   }
 
+  /** Nothing on screen tells when a keystroke has reached the disk, a few milliseconds later. */
+  async waitUntilStored(text: string) {
+    const readRecords = async () => {
+      const result = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const [database] = await indexedDB.databases();
+      const opened = await result(indexedDB.open(database!.name!));
+      return String(await result(opened.transaction('records').objectStore('records').getAll()));
+    };
+    await expect.poll(() => this.page.evaluate(readRecords)).toContain(text);
+  }
+
   /** Resolves once the service worker has the whole app. */
   async waitUntilInstalled() {
     await this.page.waitForFunction(

@@ -1,5 +1,5 @@
 import { transfer } from 'comlink';
-import { type ImageThread, startImageThread } from './imageThread.web';
+import { onImageThread } from './imageThread.web';
 import { lendBlob } from './pictures.web';
 import type { Picture } from './types';
 
@@ -14,11 +14,7 @@ const REAR_CAMERA = {
   resizeMode: 'none',
 };
 
-// One for the tab, apart from the pages' thread, so that a shot never waits for an import.
-let frameThread: ImageThread | undefined;
-
 export function openRearCamera(): Promise<MediaStream> {
-  frameThread ??= startImageThread();
   return navigator.mediaDevices.getUserMedia({ video: REAR_CAMERA });
 }
 
@@ -34,8 +30,7 @@ export function setTorch(track: MediaStreamTrack, torch: boolean): Promise<void>
 /** Takes the frame that is showing now, however many earlier ones are still being encoded. */
 export async function takeFrame(video: HTMLVideoElement): Promise<Picture> {
   const grabbed = createImageBitmap(video);
-  frameThread ??= startImageThread();
-  const blob = await frameThread(async (worker) => {
+  const blob = await onImageThread(async (worker) => {
     const frame = await grabbed;
     return worker.encodeFrame(transfer(frame, [frame]));
   });

@@ -1,4 +1,4 @@
-import { startImageThread } from './imageThread.web';
+import { onImageThread, startImageThread } from './imageThread.web';
 import type { Encoded } from './imageWorker.web';
 import { blobOf, lendBlob } from './pictures.web';
 import type { Images, Jpeg } from './types';
@@ -8,11 +8,11 @@ function lendJpeg({ blob, widthPx, heightPx }: Encoded): Jpeg {
 }
 
 export function createImages(): Images {
-  const run = startImageThread();
+  startImageThread();
   return {
     async encode(source, options) {
       const blob = await blobOf(source);
-      const { page, thumbnail } = await run((worker) => worker.encodePage(blob, options));
+      const { page, thumbnail } = await onImageThread((worker) => worker.encodePage(blob, options));
       return { page: lendJpeg(page), thumbnail: lendJpeg(thumbnail) };
     },
   };
