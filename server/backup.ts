@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdtemp, readdir, rename, rm, stat, chmod } from 'node:fs/promises';
 import path from 'node:path';
-import { dataFolderAt, type DataFolder } from './dataFolder';
+import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
 import { AdminError } from './errors';
-import { PASS_THROUGH_FOLDER } from './initialize';
 import { Database } from './store/database';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from './store/durable';
 

@@ -1,6 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { AdminError } from './errors';
+import { makeFolder } from './store/durable';
+
+/** The server's group may pass through, to reach a queue's folder, and see nothing else. */
+export const PASS_THROUGH_FOLDER = 0o710;
 
 /** Where each thing is kept in a data folder. Every path is absolute. */
 export interface DataFolder {
@@ -34,6 +38,12 @@ export function dataFolderAt(folder: string): DataFolder {
     certificate: at('tls/server.pem'),
     certificateKey: at('tls/server.key'),
   };
+}
+
+export async function makeDataFolders(data: DataFolder): Promise<void> {
+  await makeFolder(data.root, PASS_THROUGH_FOLDER);
+  await makeFolder(data.queues, PASS_THROUGH_FOLDER);
+  await makeFolder(data.pages);
 }
 
 /** A mistyped path must not quietly become a new, empty server. */

@@ -2,19 +2,10 @@ import { existsSync } from 'node:fs';
 import { chmod, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { DEFAULT_CONFIG, EMPTY_LISTS } from './config/template';
-import type { DataFolder } from './dataFolder';
+import { makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
 import { Database } from './store/database';
 import { makeFolder, replaceFile } from './store/durable';
 import { renewCertificate } from './tls/renew';
-
-/** The server's group may pass through, to reach a queue's folder, and see nothing else. */
-export const PASS_THROUGH_FOLDER = 0o710;
-
-export async function makeDataFolders(data: DataFolder): Promise<void> {
-  await makeFolder(data.root, PASS_THROUGH_FOLDER);
-  await makeFolder(data.queues, PASS_THROUGH_FOLDER);
-  await makeFolder(data.pages);
-}
 
 /** Writes whatever a data folder lacks, and overwrites nothing. `lists` is CSV text by file name. */
 export async function initialize(

@@ -4,7 +4,7 @@ import { isIPv6 } from 'node:net';
 import type { Command } from 'commander';
 import { dataFolderAt, existingDataFolder } from '../dataFolder';
 import { initialize } from '../initialize';
-import { startServer, type RunningServer, type ServerOptions } from '../server';
+import type { RunningServer, ServerOptions } from '../server';
 import { dataCommand, print, wholeNumber, type DataOption } from './common';
 
 type ServeOptions = DataOption & Pick<ServerOptions, 'host' | 'port'>;
@@ -38,6 +38,8 @@ function addressOf({ host, port }: RunningServer): string {
 }
 
 async function runUntilSignalled(options: ServerOptions): Promise<RunningServer> {
+  // Loaded only now, since it would double the time of every other command.
+  const { startServer } = await import('../server');
   const server = await startServer(options);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
   return server;

@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, type Document } from 'yaml';
+import {
+  isMap,
+  isNode,
+  isScalar,
+  isSeq,
+  LineCounter,
+  parseDocument,
+  visit,
+  type Document,
+} from 'yaml';
 import type * as z from 'zod';
 import { AdminError, messageOf } from '../errors';
 import { configSchema, type Config } from './schema';
@@ -10,6 +19,8 @@ export interface ConfigFile {
   /** Words a mistake with the file, the line and the key at which it was made. */
   mistake(path: PropertyKey[], message: string): string;
 }
+
+const NAMING_KEYS = ['id', 'queue', 'list', 'serverName'];
 
 /** The place of a key, or of the nearest key above it that is there. */
 function offsetOf(document: Document, path: PropertyKey[]): number {
@@ -27,13 +38,27 @@ function offsetOf(document: Document, path: PropertyKey[]): number {
   return offset;
 }
 
+/** Importers often number their types and queues, and YAML would read `012` as twelve. */
+function keepNamesAsTyped(document: Document): void {
+  visit(document, {
+    Pair(_, { key, value }) {
+      const isName = isScalar(key) && NAMING_KEYS.includes(String(key.value));
+      if (isName && isScalar(value) && typeof value.value === 'number') value.value = value.source;
+    },
+  });
+}
+
 function explain(issue: z.core.$ZodIssue): [PropertyKey[], string][] {
   if (issue.code === 'unrecognized_keys') {
-    return issue.keys.map((key) => [[...issue.path, key], 'There is no such setting here']);
+    return issue.keys.map((key) => [[...issue.path, key], issue.message]);
   }
   if (issue.code === 'invalid_key') return issue.issues.map(({ message }) => [issue.path, message]);
-  const missing = issue.code === 'invalid_type' && issue.input === undefined;
-  return [[issue.path, missing ? 'This setting is missing' : issue.message]];
+  return [[issue.path, issue.message]];
+}
+
+function wordIssue({ code, input }: z.core.$ZodRawIssue): string | undefined {
+  if (code === 'unrecognized_keys') return 'There is no such setting here';
+  return code === 'invalid_type' && input === undefined ? 'This setting is missing' : undefined;
 }
 
 export function parseConfig(text: string, file: string): ConfigFile {
@@ -49,7 +74,8 @@ export function parseConfig(text: string, file: string): ConfigFile {
     const line = text.split('\n')[lineCounter.linePos(offset).line - 1]?.trim();
     throw new AdminError(`${place(offset)}: ${syntaxError.message}, at "${line}"`);
   }
-  const parsed = configSchema.safeParse(document.toJS(), { reportInput: true });
+  keepNamesAsTyped(document);
+  const parsed = configSchema.safeParse(document.toJS(), { error: wordIssue });
   if (parsed.success) return { config: parsed.data, mistake };
   const mistakes = parsed.error.issues.flatMap(explain).map((fault) => mistake(...fault));
   throw new AdminError(mistakes.join('\n'));

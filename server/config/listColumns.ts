@@ -13,15 +13,18 @@ export interface Columns {
   label?: number;
 }
 
-const SUBJECT = 'job|project|site|vendor|supplier|customer|company|account|item|cost|display|full';
-const IDENTIFIER = 'number|num|nr|no|id|code|key|value|#';
-const DESCRIPTION = 'name|description|desc|label|title';
-const heading = (last: string): RegExp => new RegExp(`^(?:(?:${SUBJECT})s?)*(?:${last})s?$`);
-const [SUBJECT_HEADING, IDENTIFIER_HEADING, DESCRIPTION_HEADING] = [
-  heading(SUBJECT),
-  heading(IDENTIFIER),
-  heading(DESCRIPTION),
+const SUBJECT = '(?:job|project|vendor|supplier)s?';
+const IDENTIFIER = '(?:number|num|nr|no|id|code|ref|key|value|#)';
+const SUBJECT_HEADING = new RegExp(`^${SUBJECT}$`);
+/** The surest first. `Customer ID` and `Account No.` identify something else, so they match none. */
+const VALUE_HEADINGS = [
+  new RegExp(`^${SUBJECT}${IDENTIFIER}$`),
+  new RegExp(`^${IDENTIFIER}$`),
+  SUBJECT_HEADING,
 ];
+const NAME_HEADING = new RegExp(
+  `^(?:${SUBJECT}|company|display|full)?(?:name|description|desc|label|title)$`,
+);
 
 /** `Job No.`, `job_no` and `JobNo` are the same heading. */
 function plain(text: string): string {
@@ -43,16 +46,19 @@ function chosen(cells: string[], column: string | number): number | undefined {
   return at < 0 ? undefined : at;
 }
 
+/** A name is the value only if it comes first: a column before it may well hold the numbers. */
+function valueColumn(cells: string[]): number | undefined {
+  const first = cells.findIndex(Boolean);
+  const startsWithName = NAME_HEADING.test(plain(cells[first] ?? ''));
+  return firstOf(cells, VALUE_HEADINGS) ?? (startsWithName ? first : undefined);
+}
+
 function headedBy(row: Row, source: ListSource): Columns | undefined {
   const { cells } = row;
-  const value =
-    source.value === undefined
-      ? firstOf(cells, [IDENTIFIER_HEADING, SUBJECT_HEADING, DESCRIPTION_HEADING])
-      : chosen(cells, source.value);
+  const value = source.value === undefined ? valueColumn(cells) : chosen(cells, source.value);
   if (value === undefined) return undefined;
   if (source.label === undefined) {
-    const label = firstOf(cells, [DESCRIPTION_HEADING, SUBJECT_HEADING], value);
-    return { headings: row, value, label };
+    return { headings: row, value, label: firstOf(cells, [NAME_HEADING, SUBJECT_HEADING], value) };
   }
   const label = chosen(cells, source.label);
   return label === undefined ? undefined : { headings: row, value, label };

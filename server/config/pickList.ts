@@ -10,6 +10,8 @@ const MAX_TEXT_LENGTH = 200;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down a report's title may push the headings. */
 const TOP_ROWS = 20;
+/** What a report puts among its rows: a blank, a ruled line or the total. */
+const FURNITURE = /^(?:[^\p{L}\p{N}]*|(?:grand |sub)?totals?:?)$/iu;
 
 /** Undoes the two ways of making Excel keep leading zeros: `="007"` and `'007`. */
 function cleanCell(cell: string): string {
@@ -78,6 +80,8 @@ function entryOf(row: Row, columns: Columns): ListEntry {
 /** Reads a CSV export. Every cell stays text, so leading zeros survive. A repeated value counts once. */
 export function parsePickList(text: string, source: ListSource): ListEntry[] {
   if (!text.trim()) throw new AdminError('the file is empty. A list needs at least its headings');
+  if (text.includes('\0'))
+    throw new AdminError('it is not text. If it is a workbook, save it as CSV');
   const layout = findLayout(text, source);
   const { headings } = layout;
   const rows = readRows(text, layout.delimiter, TOP_ROWS + MAX_ENTRIES + 1).filter(
@@ -88,10 +92,10 @@ export function parsePickList(text: string, source: ListSource): ListEntry[] {
   const entries = new Map<string, ListEntry>();
   for (const row of rows) {
     const entry = entryOf(row, layout);
-    const repeatsHeadings = entry.value === headings?.cells[layout.value];
-    if (entry.value && !repeatsHeadings && !entries.has(entry.value)) {
-      entries.set(entry.value, entry);
-    }
+    const isFurniture =
+      entry.value === headings?.cells[layout.value] ||
+      (!entry.label && FURNITURE.test(entry.value));
+    if (!isFurniture && !entries.has(entry.value)) entries.set(entry.value, entry);
   }
   return [...entries.values()];
 }

@@ -8,11 +8,9 @@ export type IndexFormat = (typeof INDEX_FORMATS)[number];
 
 const text = z.string().trim().min(1).max(200);
 const filePath = z.string().min(1);
-// Importers often number their types and queues, and YAML reads `12` as a number.
-const id = z.preprocess(
-  (value) => (typeof value === 'number' ? String(value) : value),
-  z.string().regex(/^[a-z\d][\w.-]{0,63}$/i, 'Use up to 64 letters, digits, ".", "_" and "-"'),
-);
+const id = z
+  .string()
+  .regex(/^[a-z\d][\w.-]{0,63}$/i, 'Use up to 64 letters, digits, ".", "_" and "-"');
 const fieldKey = z
   .string()
   .regex(/^[a-z]\w{0,63}$/i, 'Use a letter, then up to 63 letters, digits and "_"')
@@ -32,12 +30,17 @@ const fieldSchema = z.strictObject({
   list: id.optional(),
 });
 
-const listSchema = z.strictObject({
-  file: filePath,
-  value: column.optional(),
-  label: column.optional(),
-  encoding: text.optional(),
-});
+const listSchema = z
+  .strictObject({
+    file: filePath,
+    value: column.optional(),
+    label: column.optional(),
+    encoding: text.optional(),
+  })
+  .refine(({ value, label }) => typeof value !== 'number' || typeof label !== 'string', {
+    path: ['label'],
+    message: 'Give a column number here too, as for "value"',
+  });
 export type ListSource = z.infer<typeof listSchema>;
 
 const shape = z.strictObject({
@@ -60,6 +63,10 @@ const shape = z.strictObject({
   documentTypes: z.partialRecord(
     z.enum(DOC_KINDS),
     z.strictObject({ id, queue: id, fields: z.array(fieldSchema).max(MAX_FIELDS) }),
+    {
+      error: ({ code }) =>
+        code === 'invalid_type' ? undefined : `The kinds are ${DOC_KINDS.join(', ')}`,
+    },
   ),
 });
 export type Config = z.infer<typeof shape>;

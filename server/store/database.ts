@@ -7,6 +7,7 @@ export const IN_MEMORY = ':memory:';
 
 /** How long to wait for the other process, when the server and a command write at once. */
 const BUSY_TIMEOUT_MS = 10_000;
+const CACHE_KB = 32_000;
 
 type Value = string | number | null;
 
@@ -29,6 +30,7 @@ export class Database {
       PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS};
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
+      PRAGMA cache_size = -${CACHE_KB};
       PRAGMA foreign_keys = ON;`);
     this.transaction(() => this.migrate(migrations));
   }

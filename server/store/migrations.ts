@@ -23,13 +23,14 @@ export const MIGRATIONS: readonly string[] = [
   -- Every set of document types that has been served, for captures that were made under it.
   CREATE TABLE setups (version TEXT PRIMARY KEY, docTypes TEXT NOT NULL) STRICT;
 
+  -- Rows lie in order of arrival, so claiming new pages touches little however many are stored.
   CREATE TABLE pages (
-    ref TEXT PRIMARY KEY,
+    ref TEXT NOT NULL UNIQUE,
     userId TEXT NOT NULL REFERENCES users,
     file TEXT NOT NULL,
     uploadedAt INTEGER NOT NULL,
     claimed INTEGER NOT NULL DEFAULT 0
-  ) STRICT, WITHOUT ROWID;
+  ) STRICT;
   CREATE INDEX unclaimedPages ON pages (userId) WHERE claimed = 0;
 
   CREATE TABLE documents (

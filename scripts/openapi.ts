@@ -1,0 +1,68 @@
+// Writes docs/openapi.json from the server's routes. With --check, fails if it is out of date.
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import swagger, { type SwaggerTransform } from '@fastify/swagger';
+import Fastify from 'fastify';
+import {
+  createJsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { format, resolveConfig } from 'prettier';
+import * as z from 'zod';
+import { apiRoutes } from '../server/http/api';
+import { putPage } from '../server/http/operations';
+import { createMemoryServer } from '../server/testing';
+import { API_PATH, API_VERSION, problemSchema } from '../src/common/api/protocol';
+
+const FILE = path.join(__dirname, '../docs/openapi.json');
+
+const schemaRegistry = z.registry<{ id?: string }>().add(problemSchema, { id: 'Problem' });
+const jsonSchemaTransform = createJsonSchemaTransform({ schemaRegistry });
+
+/** A later version may add members to any reply, so no schema is closed. */
+function leaveOpen(key: string, value: unknown): unknown {
+  return key === 'additionalProperties' && value === false ? undefined : value;
+}
+
+/** A page is streamed, so its route has no body schema to describe it by. */
+const transform: SwaggerTransform = (route) => {
+  const { schema, url } = jsonSchemaTransform(route);
+  if (route.schema.operationId !== putPage.operationId) return { schema, url };
+  const body = { content: { 'image/jpeg': { schema: { type: 'string', format: 'binary' } } } };
+  return { schema: { ...schema, body }, url };
+};
+
+async function generate(): Promise<string> {
+  const app = Fastify()
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler);
+  await app.register(swagger, {
+    transform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Field Document Capture', version: API_VERSION },
+      servers: [{ url: API_PATH, description: 'Below the address of the server' }],
+      components: {
+        schemas: { Problem: z.toJSONSchema(problemSchema) as object },
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+  });
+  await app.register(apiRoutes, { prefix: API_PATH, core: createMemoryServer().core });
+  await app.ready();
+  return format(JSON.stringify(app.swagger(), leaveOpen), {
+    ...(await resolveConfig(FILE)),
+    filepath: FILE,
+  });
+}
+
+async function main(): Promise<void> {
+  const generated = await generate();
+  if (!process.argv.includes('--check')) return writeFile(FILE, generated);
+  if (generated === (await readFile(FILE, 'utf8'))) return;
+  console.error('docs/openapi.json is out of date. Run: npm run openapi');
+  process.exitCode = 1;
+}
+
+void main();

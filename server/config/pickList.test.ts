@@ -1,0 +1,59 @@
+import { parsePickList } from './pickList';
+import { decodeText } from './text';
+
+const read = (csv, source = {}) =>
+  parsePickList(decodeText(Buffer.from(csv), source.encoding), { file: 'jobs.csv', ...source });
+const CLEAN = 'Job Number,Job Name\n007,"Peña’s roof, north"\n0120,Gym\n';
+const JOBS = [
+  { value: '007', label: 'Peña’s roof, north' },
+  { value: '0120', label: 'Gym' },
+];
+
+test.each([
+  ['clean', CLEAN],
+  ['with a byte-order mark and CRLF', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['in UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le')],
+  ['in Windows-1252', Buffer.from(CLEAN.replace('’', '\x92'), 'latin1')],
+  ['with semicolons', 'sep=;\nJob Number;Job Name\n007;Peña’s roof, north\n0120;Gym'],
+  ['with tabs', 'JOB NO.\tDescription\r007\tPeña’s roof, north\r0120\tGym'],
+  [
+    'as a report',
+    `Jobs\nPrinted 5 Jan, 2027\n\n${CLEAN},\nJob Number,Job Name\n007,Again\n---\nTotal,\n`,
+  ],
+  ['with other columns', ',Customer ID,Job Name,Job #\n,C1,"Peña’s roof, north",007\n,C1,Gym,0120'],
+  ['with zeros guarded for Excel', `job_id,name\n="007", "Peña’s roof, north"\n'0120 ,Gym`],
+])('a list saved %s gives the same entries', (_how, csv) => {
+  expect(read(csv)).toEqual(JOBS);
+});
+
+test('one column of names keeps its commas and accents', () => {
+  expect(read(Buffer.from('Vendor Name\r\nPeña Núñez\r\nAcme, Inc.\r\n', 'latin1'))).toEqual([
+    { value: 'Peña Núñez' },
+    { value: 'Acme, Inc.' },
+  ]);
+});
+
+test('columns and the encoding can be named', () => {
+  const rows = '007,x,"Peña’s roof, north"\n0120,y,Gym';
+  expect(
+    read(`WBS,Owner,Title of works\n${rows}`, { value: 'wbs', label: 'Title of works' }),
+  ).toEqual(JOBS);
+  expect(read(rows, { value: 1, label: 3 })).toEqual(JOBS);
+  expect(
+    read(Buffer.from('Vendor\n\xa3\xf3d\x9f', 'latin1'), { encoding: 'windows-1250' }),
+  ).toEqual([{ value: 'Łódź' }]);
+});
+
+test.each([
+  ['no headings', '007,Roof\n0120,Gym', /no headings.*begins "007,Roof".*"value"/],
+  ['an unknown first column', 'WBS,Description\n007,Roof', /no headings/],
+  ['an unquoted comma', 'Job,Name\n1,Gym\n2,Roof, north', /line 3 has more cells/],
+  ['a number that Excel rounded', 'Job,Name\n1.23457E+11,Roof', /line 2 .*Excel has shortened/],
+  ['a label with no value', 'Job,Name\n,Roof', /line 2 .*no value/],
+  ['an open quote', 'Job,Name\n1,"Roof\n2,Gym', /Quote Not Closed/],
+  ['nothing in it', '', /empty/],
+  ['the contents of a workbook', 'PK\x03\x04\x14\x00[Content_Types].xml', /workbook.*CSV/],
+  ['too many rows', `Job\n${'1\n'.repeat(100_001)}`, /more than 100000 rows/],
+])('a file with %s is refused, and the message says why', (_what, csv, message) => {
+  expect(() => read(csv)).toThrow(message);
+});

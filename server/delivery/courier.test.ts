@@ -1,0 +1,143 @@
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { Database } from '../store/database';
+import { invoice, testJpeg } from '../testing';
+import { serverForEachTest } from '../testing/serverForEachTest';
+import { Ledger } from './ledger';
+
+const t = serverForEachTest();
+const share = () => path.join(t.server.data.root, 'share');
+const send = async (jpeg = testJpeg('x'), changes = {}) =>
+  t.phone.create(invoice([await t.phone.upload(jpeg)], changes));
+const useShare = (index = 'json') =>
+  t.server.configure((yaml) => yaml.setIn(['queues', 'invoices'], { folder: share(), index }));
+const inShare = () => t.server.delivered().then(() => readdir(share()));
+const modeOf = async (...parts) => (await stat(path.join(...parts))).mode & 0o777;
+
+async function withLedger(work) {
+  const db = new Database(t.server.data.database);
+  try {
+    return await work(new Ledger(db));
+  } finally {
+    db.close();
+  }
+}
+const problems = () =>
+  withLedger((ledger) => ledger.list({ undelivered: true }).map(({ problem }) => problem));
+
+/** Leaves things as a crash would, once these files have been recorded as staged. */
+async function crashWhileMoving(stillStaged) {
+  await useShare();
+  const id = await send();
+  await t.server.restart(async () => {
+    const staging = path.join(share(), `.staging-${id}`);
+    await mkdir(staging, { recursive: true });
+    for (const kind of stillStaged) await writeFile(path.join(staging, `${id}.${kind}.part`), kind);
+    await withLedger((ledger) => ledger.advance(1, 'staged', path.basename(staging)));
+  });
+  return id;
+}
+
+test('a missing folder delays its queue, says so once, and holds up no other', async () => {
+  await useShare('xml');
+  const id = await send();
+  await send(testJpeg('x'), {
+    serverTypeId: 'job-photo',
+    routeQueueId: 'job-photos',
+    fieldValues: { jobNumber: '1' },
+  });
+  await t.server.delivered();
+  expect(await t.server.delivered()).toHaveLength(1);
+  expect(await problems()).toEqual([expect.stringContaining(`${share()} is missing`)]);
+  expect(t.server.logged.filter((line) => line.includes('is delayed'))).toHaveLength(1);
+
+  await writeFile(share(), 'a file in its place');
+  await t.server.delivered();
+  expect(await problems()).toEqual([expect.stringContaining('cannot be written to')]);
+
+  await rm(share());
+  await mkdir(share());
+  expect(await inShare()).toEqual([`${id}.pdf`, `${id}.xml`]);
+  expect(await problems()).toEqual([]);
+});
+
+test('a document that cannot be written does not hold up the next', async () => {
+  await useShare();
+  await send();
+  const [day] = await readdir(t.server.data.pages);
+  const [file] = await readdir(path.join(t.server.data.pages, day));
+  await rm(path.join(t.server.data.pages, day, file));
+  const next = await send();
+  await mkdir(share());
+  expect((await inShare()).filter((name) => !name.startsWith('.'))).toEqual([
+    `${next}.json`,
+    `${next}.pdf`,
+  ]);
+  expect(await problems()).toEqual([expect.stringContaining('ENOENT')]);
+});
+
+test.each([[['json', 'pdf']], [['json']], [[]]])(
+  'after a crash with %j still staged, only those are moved',
+  async (staged) => {
+    const id = await crashWhileMoving(staged);
+    expect(await inShare()).toEqual(staged.map((kind) => `${id}.${kind}`));
+    expect(await problems()).toEqual([]);
+  },
+);
+
+test('files staged on a share that is then unmounted are not taken for delivered', async () => {
+  await useShare();
+  const id = await send();
+  await t.server.restart(async () => {
+    await mkdir(share());
+    await withLedger((ledger) => ledger.advance(1, 'staged', `.staging-${id}`));
+  });
+  expect(await inShare()).toEqual([]);
+  expect(await problems()).toEqual([expect.stringContaining('Mount its volume again')]);
+
+  await mkdir(path.join(share(), 'mounting'));
+  await writeFile(path.join(share(), 'mounting', `${id}.json.part`), '{}');
+  await rename(path.join(share(), 'mounting'), path.join(share(), `.staging-${id}`));
+  expect(await inShare()).toEqual([`${id}.json`]);
+});
+
+test('what the importer took does not come back, unless it is redelivered', async () => {
+  await mkdir(share());
+  await useShare('csv');
+  const id = await send();
+  for (const name of await inShare()) await rm(path.join(share(), name));
+  await t.server.restart();
+  expect(await inShare()).toEqual([]);
+  await withLedger((ledger) => ledger.redeliver([id.toLowerCase()]));
+  expect(await inShare()).toEqual([`${id}.csv`, `${id}.pdf`]);
+});
+
+test('delivered files are readable by the importer, and the rest is private', async () => {
+  const id = await send();
+  await t.server.delivered();
+  const { data } = t.server;
+  expect(await modeOf(data.queues, 'invoices', `${id}.pdf`)).toBe(0o644);
+  expect(await modeOf(data.queues, 'invoices', `${id}.json`)).toBe(0o644);
+  expect(await modeOf(data.queues, 'invoices')).toBe(0o770);
+  expect([await modeOf(data.root), await modeOf(data.queues)]).toEqual([0o710, 0o710]);
+  const open = [];
+  for (const name of await readdir(data.root, { recursive: true })) {
+    if (!name.startsWith('queues') && (await modeOf(data.root, name)) & 0o077) open.push(name);
+  }
+  expect(open.sort()).toEqual(['tls/ca.pem', 'tls/server.pem']);
+});
+
+test('a PDF page has the shape of its photo, turned as its EXIF says', async () => {
+  const wide = () => sharp({ create: { width: 200, height: 100, channels: 3, background: 'red' } });
+  const photos = [wide().jpeg(), wide().withMetadata({ orientation: 6 }).jpeg()];
+  const refs = await Promise.all(
+    photos.map(async (photo) => t.phone.upload(await photo.toBuffer())),
+  );
+  await t.phone.create(invoice(refs));
+  const [{ pdfPath }] = await t.server.delivered();
+  expect((await readFile(pdfPath, 'latin1')).match(/MediaBox \[.*\]/g)).toEqual([
+    'MediaBox [0 0 792 396]',
+    'MediaBox [0 0 396 792]',
+  ]);
+});

@@ -1,0 +1,59 @@
+import { parse } from 'csv-parse/sync';
+import { indexOf } from './indexFile';
+
+const record = (fieldValues) => ({
+  serverDocId: '20270105-0000000000',
+  displayName: '=driver',
+  corrects: null,
+  suggestedKeys: ['a', 'b'],
+  fieldValues,
+});
+
+test('XML escapes markup, and replaces what XML cannot hold', () => {
+  const xml = indexOf(
+    record({ note: '</note><x a="1">&amp; \u0000\uD800 🧾', zero: '007' }),
+    'xml',
+    [],
+  );
+  expect(xml).toContain(
+    '<note>&lt;/note&gt;&lt;x a=&quot;1&quot;&gt;&amp;amp; \uFFFD\uFFFD 🧾</note>',
+  );
+  expect(xml).toContain('<zero>007</zero>');
+  expect(xml).toMatch(/<suggestedKeys>\s*<key>a<\/key>\s*<key>b<\/key>/);
+});
+
+test('CSV has a column for every field of the type, and no cell is a formula', () => {
+  const values = {
+    a: '=1+1',
+    b: '@x',
+    c: '-2+3',
+    d: '-2.5',
+    e: 'x;=1',
+    f: 'say "a,b"\nnext',
+    removed: '007',
+  };
+  const csv = indexOf(
+    record(values),
+    'csv',
+    [...'abcdefg'].map((key) => ({ key })),
+  );
+  expect(csv).toContain('"x;=1"');
+  expect(parse(csv, { bom: true, columns: true })).toEqual([
+    {
+      indexVersion: '1',
+      file: '20270105-0000000000.pdf',
+      serverDocId: '20270105-0000000000',
+      displayName: "'=driver",
+      corrects: '',
+      suggestedKeys: 'a b',
+      'field.a': "'=1+1",
+      'field.b': "'@x",
+      'field.c': "'-2+3",
+      'field.d': '-2.5',
+      'field.e': 'x;=1',
+      'field.f': 'say "a,b"\nnext',
+      'field.g': '',
+      'field.removed': '007',
+    },
+  ]);
+});

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { invoice, testJpeg } from '../testing';
+import { serverForEachTest } from '../testing/serverForEachTest';
+
+const t = serverForEachTest();
+const FIELDS = ['documentTypes', 'ap_invoice', 'fields'];
+const post = async (body, phone = t.phone) => (await phone.call('POST', '/documents', body)).json;
+const ready = async (changes = {}) => invoice([await t.phone.upload(testJpeg('x'))], changes);
+const withValues = (submission, values) => ({
+  ...submission,
+  fieldValues: { ...submission.fieldValues, ...values },
+});
+const currentVersion = async () => (await t.phone.call('GET', '/profile')).json.setupVersion;
+
+describe('a repeated request', () => {
+  test('makes one document, sent at once or after a restart', async () => {
+    const submission = await ready();
+    const replies = await Promise.all(Array.from({ length: 20 }, () => post(submission)));
+    t.phone.close();
+    await t.server.restart();
+    replies.push(
+      await post({ ...submission, clientRequestId: submission.clientRequestId.toUpperCase() }),
+    );
+    const [{ index }, ...others] = await t.server.delivered();
+    expect(others).toEqual([]);
+    expect(replies).toEqual(Array(21).fill({ serverDocId: index.serverDocId }));
+  });
+
+  test('is answered before every check but the token', async () => {
+    const submission = await ready();
+    const { serverDocId } = await post(submission);
+    t.server.unlicense('driver1');
+    t.server.setKinds('driver1', []);
+    expect(await post(submission)).toEqual({ serverDocId });
+    for (const change of [
+      { uploadedRefs: ['gone'] },
+      { uploadedRefs: [] },
+      { fieldValues: {} },
+      { serverTypeId: 'x' },
+    ]) {
+      expect(await post({ ...submission, ...change })).toEqual({
+        serverDocId,
+        contentDiffers: true,
+      });
+    }
+    const lookup = await t.phone.call('GET', `/documents/by-request/${submission.clientRequestId}`);
+    expect(lookup.json).toEqual({ serverDocId });
+    t.server.endSessions();
+    expect((await post(submission)).reason).toBe('session_expired');
+  });
+
+  test('differs by its values and its page order, and by nothing else', async () => {
+    const refs = await Promise.all(['a', 'b'].map((mark) => t.phone.upload(testJpeg(mark))));
+    const submission = invoice(refs);
+    const { serverDocId } = await post(submission);
+    const same = {
+      ...submission,
+      fieldValues: {
+        poNumber: '',
+        ...Object.fromEntries(Object.entries(submission.fieldValues).reverse()),
+      },
+      routeQueueId: 'moved',
+      setupVersion: 'newer',
+      suggestedKeys: ['amount'],
+    };
+    expect(await post(same)).toEqual({ serverDocId });
+    expect((await post(withValues(submission, { amount: '1.00' }))).contentDiffers).toBe(true);
+    expect((await post({ ...submission, uploadedRefs: [refs[1], refs[0]] })).contentDiffers).toBe(
+      true,
+    );
+    expect((await t.server.documents()).map(({ fieldValues }) => fieldValues)).toEqual([
+      submission.fieldValues,
+    ]);
+  });
+});
+
+test("nobody can use or find another's pages or documents", async () => {
+  const pageId = randomUUID();
+  const submission = invoice([await t.phone.upload(testJpeg('mine'), pageId)]);
+  const { serverDocId } = await post(submission);
+  const other = await t.phoneOf('driver2');
+
+  expect((await post(submission, other)).reason).toBe('unknown_refs');
+  expect(
+    (await other.call('GET', `/documents/by-request/${submission.clientRequestId}`)).status,
+  ).toBe(404);
+  const own = { ...submission, uploadedRefs: [await other.upload(testJpeg('theirs'), pageId)] };
+  expect(await post({ ...own, corrects: serverDocId }, other)).toEqual(
+    await post({ ...own, corrects: 'none' }, other),
+  );
+  expect(await other.create(own)).not.toBe(serverDocId);
+  expect((await t.server.documents()).map(({ pages }) => pages)).toEqual([
+    [testJpeg('mine')],
+    [testJpeg('theirs')],
+  ]);
+});
+
+test('a correction names the document that it corrects', async () => {
+  const first = await t.phone.create(await ready());
+  await t.phone.create(await ready({ corrects: first }));
+  expect((await t.server.documents()).map(({ corrects }) => corrects)).toEqual([null, first]);
+});
+
+test('the field rules hold, except for the date window', async () => {
+  const submission = await ready();
+  const bad = withValues(submission, { vendor: ' ', amount: '-1', date: '2027-02-30', extra: 'x' });
+  expect(await post(bad)).toMatchObject({ status: 422, reason: 'invalid_fields' });
+  expect(Object.keys((await post(bad)).fields)).toEqual(['vendor', 'date', 'amount', 'extra']);
+
+  await t.phone.create(withValues(submission, { date: '2019-01-01', amount: '7,5' }));
+  expect((await t.server.documents())[0].fieldValues).toMatchObject({
+    date: '2019-01-01',
+    amount: '7.50',
+  });
+  expect(t.server.logged.join()).not.toMatch(/Depot|7\.50"/);
+});
+
+test('the licence, the kind, the type, the queue and the limits are enforced', async () => {
+  const submission = await ready();
+  const [ref] = submission.uploadedRefs;
+  expect((await post({ ...submission, routeQueueId: 'receipts' })).fields).toHaveProperty(
+    'routeQueueId',
+  );
+  expect((await post({ ...submission, serverTypeId: 'other' })).fields).toHaveProperty(
+    'serverTypeId',
+  );
+  for (const uploadedRefs of [[], Array(21).fill(ref)]) {
+    expect(await post({ ...submission, uploadedRefs })).toMatchObject({
+      reason: 'bad_request',
+      detail: expect.stringMatching(/^uploadedRefs: Too/),
+    });
+  }
+  for (const body of ['{', 'null', '{"__proto__":{}}', undefined]) {
+    expect((await post(body)).reason).toBe('bad_request');
+  }
+  expect((await post(withValues(submission, { vendor: 'x'.repeat(600_000) }))).reason).toBe(
+    'too_large',
+  );
+  t.server.setKinds('driver1', ['job_photo']);
+  expect((await post(submission)).reason).toBe('kind_disabled');
+  t.server.unlicense('driver1');
+  expect((await post(submission)).reason).toBe('unlicensed');
+  expect(await t.server.documents()).toEqual([]);
+});
+
+test('a capture under an older setup is taken with its values, into the current queue', async () => {
+  const submission = await ready({ setupVersion: await currentVersion() });
+  await t.server.configure((yaml) => {
+    yaml.deleteIn([...FIELDS, 1]);
+    yaml.addIn(FIELDS, { key: 'costCode', label: 'Cost code', required: true });
+    yaml.setIn(['documentTypes', 'ap_invoice', 'queue'], 'receipts');
+    yaml.setIn(['documentTypes', 'ap_invoice', 'id'], 'renamed');
+  });
+  t.phone.close();
+  await t.server.restart();
+
+  expect((await post(withValues(submission, { amount: 'lots' }))).fields).toHaveProperty('amount');
+  await t.phone.create(submission);
+  expect((await t.server.delivered())[0].index).toMatchObject({
+    serverTypeId: 'renamed',
+    routeQueueId: 'receipts',
+    fieldValues: submission.fieldValues,
+  });
+
+  for (const setupVersion of [await currentVersion(), 'never served', undefined]) {
+    const today = await ready({ setupVersion, serverTypeId: 'renamed', routeQueueId: 'receipts' });
+    expect(Object.keys((await post(today)).fields)).toEqual(['costCode', 'invoiceNumber']);
+  }
+});

@@ -1,0 +1,45 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Database } from './database';
+
+const FIRST = 'CREATE TABLE notes (text TEXT UNIQUE)';
+const SECOND = `ALTER TABLE notes ADD COLUMN kind TEXT DEFAULT 'plain'`;
+let file;
+beforeEach(() => (file = path.join(mkdtempSync(path.join(tmpdir(), 'capture-')), 'test.db')));
+afterEach(() => rmSync(path.dirname(file), { recursive: true }));
+
+const add = (db, text) => db.run('INSERT INTO notes (text) VALUES (?)', text);
+
+test('migrations run once each, a failed one changes nothing, and a newer file is refused', () => {
+  add(new Database(file, [FIRST]), 'kept');
+  expect(() => new Database(file, [FIRST, `${SECOND}; NONSENSE`])).toThrow('syntax error');
+  expect(new Database(file, [FIRST, SECOND]).all('SELECT * FROM notes')).toEqual([
+    { text: 'kept', kind: 'plain' },
+  ]);
+  expect(() => new Database(file, [FIRST])).toThrow('newer version');
+});
+
+test('a write settles only once it is committed, and one that throws spares the others', async () => {
+  const [db, reader] = [new Database(file, [FIRST]), new Database(file, [FIRST])];
+  const outcomes = await Promise.allSettled([
+    db.write(() => add(db, 'a')).then(() => reader.count('notes')),
+    db.write(() => [add(db, 'undone'), add(db, 'a')]),
+    db.write(() => add(db, 'b')),
+  ]);
+  expect(outcomes).toMatchObject([{ value: 2 }, { status: 'rejected' }, { status: 'fulfilled' }]);
+  expect(reader.all('SELECT text FROM notes')).toEqual([{ text: 'a' }, { text: 'b' }]);
+});
+
+test('on a full disk, no write is acknowledged that is not kept', async () => {
+  const db = new Database(file, [FIRST]);
+  db.get('PRAGMA max_page_count = 5');
+  const texts = ['before', 'x'.repeat(100_000), 'after'];
+  const outcomes = await Promise.allSettled(texts.map((text) => db.write(() => add(db, text))));
+  expect(outcomes[1].reason.message).toContain('full');
+  const acknowledged = texts.filter((_, at) => outcomes[at].status === 'fulfilled');
+  expect(db.all('SELECT text FROM notes ORDER BY rowid').map(({ text }) => text)).toEqual(
+    acknowledged,
+  );
+  expect(await db.write(() => add(db, 'later'))).toBe(1);
+});

@@ -1,0 +1,40 @@
+import { TestClient } from './client';
+import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
+
+export interface ServerInUse {
+  server: TestServer;
+  /** Signed in as `driver1`. */
+  phone: TestClient;
+  /** A client that is not signed in. */
+  stranger(): TestClient;
+  /** Adds a user, and returns a client that is signed in as them. */
+  phoneOf(username: string): Promise<TestClient>;
+}
+
+/** Gives each Jest test in the file a fresh server. */
+export function serverForEachTest(options: TestServerOptions = {}): ServerInUse {
+  const clients: TestClient[] = [];
+  const inUse = {
+    stranger() {
+      const client = new TestClient(inUse.server);
+      clients.push(client);
+      return client;
+    },
+    async phoneOf(username) {
+      await inUse.server.addUser(username);
+      const phone = inUse.stranger();
+      await phone.signIn(username);
+      return phone;
+    },
+  } as ServerInUse;
+
+  beforeEach(async () => {
+    inUse.server = await startTestServer(options);
+    inUse.phone = await inUse.phoneOf('driver1');
+  });
+  afterEach(async () => {
+    clients.splice(0).forEach((client) => client.close());
+    await inUse.server.stop();
+  });
+  return inUse;
+}
