@@ -47,8 +47,8 @@ test('does not ask again after a refusal, and notices a grant in the settings', 
   await camera.reaches({ state: 'ready', hasFlash: true });
 });
 
-test('says when there is no camera', async () => {
-  phone.camera = 'missing';
+test.each(['missing', 'inUse'])('a camera that is %s is unavailable', async (kind) => {
+  phone.camera = kind;
   await (await show()).reaches({ state: 'unavailable' });
 });
 

@@ -20,6 +20,8 @@ import type { CameraStatus, CameraViewProps } from './CameraView.types';
 type Permission = 'asking' | 'granted' | 'denied';
 type SessionState = 'starting' | 'ready' | 'unavailable';
 
+const IN_BACKGROUND = 'video-device-not-available-in-background';
+
 /** Asks once. Android says `not-determined` after a first refusal, so its status is no guide. */
 function usePermission(active: boolean): Permission {
   const { hasPermission, requestPermission } = useCameraPermission();
@@ -53,10 +55,11 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
   const device = useCameraDevice('back');
   const output = usePhotoOutput({ containerFormat: 'jpeg' });
   const [session, setSession] = useState<SessionState>('starting');
+  const [takenAway, setTakenAway] = useState(false);
   const lastShot = useRef<Promise<unknown>>(Promise.resolve());
   const hasFlash = device?.hasFlash ?? false;
 
-  let state: CameraStatus['state'] = session;
+  let state: CameraStatus['state'] = takenAway ? 'unavailable' : session;
   if (permission !== 'granted') state = permission === 'denied' ? 'denied' : 'starting';
   else if (!device) state = devicesListed ? 'unavailable' : 'starting';
 
@@ -85,8 +88,14 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
           // A phone held flat over paper cannot tell which way is up; the screen can.
           orientationSource="interface"
           enableNativeTapToFocusGesture
-          onStarted={() => setSession('ready')}
+          onStarted={() => {
+            setSession('ready');
+            setTakenAway(false);
+          }}
           onStopped={() => setSession((was) => (was === 'ready' ? 'starting' : was))}
+          // Another app that holds the camera is an interruption, not an error.
+          onInterruptionStarted={(reason) => setTakenAway(reason !== IN_BACKGROUND)}
+          onInterruptionEnded={() => setTakenAway(false)}
           onError={() => setSession('unavailable')}
         />
       )}

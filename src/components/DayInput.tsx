@@ -1,18 +1,20 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import { dayOf, isDay, noonOf } from '../common/capture/days';
 import type { DayInputProps } from './DayInput.types';
 
-export function DayInput({ ref, ...props }: DayInputProps): ReactElement {
-  const { label, placeholder, value, earliest, latest, style, onChange, onBlur } = props;
+const SHOWN = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+
+export function DayInput(props: DayInputProps): ReactElement {
+  const { label, placeholder, value, earliest, latest, invalid, style, onChange, onBlur } = props;
   const [open, setOpen] = useState(false);
   const day = isDay(value) ? value : null;
-  const text = day && noonOf(day).toLocaleDateString(undefined, { dateStyle: 'medium' });
+  const text = day && noonOf(day).toLocaleDateString(undefined, SHOWN);
 
-  function focus(): void {
+  function show(): void {
     Keyboard.dismiss();
     setOpen(true);
   }
@@ -22,15 +24,14 @@ export function DayInput({ ref, ...props }: DayInputProps): ReactElement {
     onBlur();
   }
 
-  useImperativeHandle(ref, () => ({ focus }));
-
   return (
     <>
       <Pressable
         role="button"
         aria-label={label}
+        aria-invalid={invalid}
         aria-valuetext={text ?? placeholder}
-        onPress={focus}
+        onPress={show}
         style={({ pressed }) => pressed && styles.dimmed}
       >
         <Text style={[style, styles.text]}>{text ?? placeholder}</Text>

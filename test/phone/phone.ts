@@ -15,7 +15,7 @@ export interface Phone {
   authorities: string[];
   /** Resolves when that many bytes have crossed the link; rejects if `timeoutMs` passes first. */
   cross(bytes: number, timeoutMs: number): Promise<void>;
-  camera: 'present' | 'noFlash' | 'missing';
+  camera: 'present' | 'noFlash' | 'missing' | 'inUse';
   cameraPermission: 'authorized' | 'not-determined' | 'denied';
   /** The user's answer to the system's camera prompt. */
   allowsCamera: boolean;

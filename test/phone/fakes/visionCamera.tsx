@@ -54,11 +54,14 @@ export function usePhotoOutput(): Output {
   return output;
 }
 
-export function Camera({ isActive, outputs, onStarted, onStopped }: Real.CameraViewProps): null {
+export function Camera(props: Real.CameraViewProps): null {
+  const { isActive, outputs, onStarted, onStopped, onInterruptionStarted } = props;
+  const interrupt = useEffectEvent(() => onInterruptionStarted?.('unknown'));
   const output = outputs?.[0] as unknown as Output;
   const tell = useEffectEvent((running: boolean) => (running ? onStarted : onStopped)?.());
   useEffect(() => {
     if (!isActive) return;
+    if (phone.camera === 'inUse') return interrupt();
     attached.add(output);
     tell(true);
     return () => {
