@@ -6,3 +6,11 @@ export function photo(colour: string, width = 300, height = 400): Promise<Buffer
     .jpeg()
     .toBuffer();
 }
+
+/** Noise, which no JPEG encoder can make small. */
+export function noisyPhoto(width: number, height: number): Promise<Buffer> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 70 } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'grey', noise } })
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}

@@ -28,6 +28,8 @@ changes.on('network', () => {
   for (const task of tasks.values()) task.request?.destroy(new Error('Connection lost'));
 });
 
+export const openRequests = (): number => tasks.size;
+
 /** A missing file goes as an empty body. */
 function bytesOf(body = ''): Buffer {
   if (!body.startsWith(FILE_PREFIX)) return Buffer.from(body);
