@@ -6,6 +6,7 @@ import {
   normalizeInputToRgb,
   type OrtModule,
 } from 'paddleocr';
+import { median } from '../receipt/evidence';
 import type { RecognizedLine, RecognizedPage } from '../receipt/types';
 import { createLineReader } from './ocrLines.web';
 import type { QuarterTurns } from './types';
@@ -30,10 +31,14 @@ export type Engine = (pixels: Pixels, turns: QuarterTurns) => Promise<Recognized
 const DETECTION = {
   channelOrder: 'bgr',
   limitType: 'resize_long',
-  maxSideLength: 960,
+
   boxScoreThreshold: 0.45,
   unclipRatio: 1.8,
 } as const;
+const USUAL_SIDE = 960;
+const FINE_SIDE = 1600;
+/** In the detector's pixels. Below this it merges rows and clips letters. */
+const SMALLEST_LINE = 20;
 const LEAST_CONFIDENCE = 0.5;
 
 function turned(image: Image, turns: QuarterTurns): Image {
@@ -45,6 +50,20 @@ function turned(image: Image, turns: QuarterTurns): Image {
 /** Skipping upright boxes makes a sideways page read as nothing, at the cost of detection alone. */
 function runsAcross(box: Box): boolean {
   return box.height < box.width * 1.5;
+}
+
+function thickness({ height, points }: Box): number {
+  return points ? Math.hypot(points[3].x - points[0].x, points[3].y - points[0].y) : height;
+}
+
+/** Detection costs by the pixel, so only small print, as on a long receipt, gets a finer look. */
+async function detect(detector: DetectionService, image: Image): Promise<Box[]> {
+  const at = async (maxSideLength: number): Promise<Box[]> =>
+    (await detector.run(image, { maxSideLength })).filter(runsAcross);
+  const boxes = await at(USUAL_SIDE);
+  const side = Math.max(image.width, image.height);
+  const lineHeight = ((median(boxes.map(thickness)) ?? Infinity) * USUAL_SIDE) / side;
+  return lineHeight < SMALLEST_LINE && side > USUAL_SIDE ? at(FINE_SIDE) : boxes;
 }
 
 function toLine(text: string, { x, y, width, height, points }: Box): RecognizedLine {
@@ -62,7 +81,7 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
   return async (pixels, turns) => {
     const image = turned(normalizeInputToRgb(pixels), turns);
     const lines: RecognizedLine[] = [];
-    for (const box of (await detector.run(image)).filter(runsAcross)) {
+    for (const box of await detect(detector, image)) {
       const { text, confidence } = await readLine(
         box.points ? image.cropRotated(box.points) : image.crop(box),
       );

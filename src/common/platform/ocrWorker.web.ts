@@ -13,7 +13,8 @@ async function download(cache: Cache, name: string): Promise<Response> {
   const kept = await cache.match(url);
   if (kept) return kept;
   const response = await fetch(url, { redirect: 'error' });
-  if (!response.ok) throw new Error(`${name}: HTTP ${response.status}`);
+  const isWebPage = response.headers.get('Content-Type')?.includes('html');
+  if (!response.ok || isWebPage) throw new Error(`The server did not send ${name}`);
   // A full disk costs another download next time, not this reading.
   await cache.put(url, response.clone()).catch(() => undefined);
   return response;
@@ -37,7 +38,7 @@ async function loadEngine(): Promise<Engine> {
   try {
     return await createEngine(ort, { detection, recognition, characters });
   } catch (error) {
-    // A damaged file, or a login page in its place, would otherwise fail every later load.
+    // A damaged file would otherwise fail every later load.
     await caches.delete(FOLDER);
     throw error;
   }

@@ -27,6 +27,8 @@ const MONTH_THEN_DAY = new RegExp(
   'g',
 );
 const DAY_THEN_MONTH = new RegExp(`(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${MONTH}${GAP}${YEAR}`, 'g');
+// `DEC28'26` less its apostrophe. `DEC2026` is only a month.
+const RUN_TOGETHER = new RegExp(`${MONTH} ?(?!20)(\\d\\d)(\\d\\d)`, 'g');
 // As a Unix clock prints it: `JUN 24 20:49:53 2018`.
 const TIME_THEN_YEAR = new RegExp(
   `${MONTH} ?(\\d\\d?) +\\d\\d:[\\d:]+ +(?:[A-Z]{3} )?(20\\d\\d)`,
@@ -76,6 +78,7 @@ const FORMATS: readonly (readonly [RegExp, (parts: string[]) => Reading[]])[] = 
   [MONTH_THEN_DAY, ([, month, date, year]) => reading(year, monthNumber(month), date)],
   [DAY_THEN_MONTH, ([, date, month, year]) => reading(year, monthNumber(month), date)],
   [TIME_THEN_YEAR, ([, month, date, year]) => reading(year, monthNumber(month), date)],
+  [RUN_TOGETHER, ([, month, date, year]) => asRepaired(reading(year, monthNumber(month), date))],
   [BROKEN, ([, a, b1, b2, b3, c]) => asRepaired(inAnyOrder(a, b1 ?? b2 ?? b3, c))],
   [COMPACT, ([, year, month, date]) => asRepaired(reading(year, month, date))],
 ];
@@ -84,6 +87,7 @@ const FORMATS: readonly (readonly [RegExp, (parts: string[]) => Reading[]])[] = 
 export function datesIn(row: string): PrintedDate[] {
   const text = row
     .toUpperCase()
+    .replace(/(\d\d)[.,](\d\d)[.,](20\d\d)/g, '$1.$2.$3')
     .replace(/O(?=\d[/.-]|[/.-]\d|\d\d\b)/g, '0')
     .replace(/([\d/])[IL](?=[\d/])/g, '$11');
   const dates: PrintedDate[] = [];

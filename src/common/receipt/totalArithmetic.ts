@@ -80,12 +80,14 @@ function weighTip(tally: Tally<number>, { entries }: Bill): void {
 
 /** What is still due after a gift card or a deposit is not the total. */
 function weighPartPayment(tally: Tally<number>, { entries }: Bill): void {
-  entries.forEach((total, at) => {
-    const [paid, rest] = [entries[at + 1], entries[at + 2]];
-    if (!TOTALS.includes(total.kind) || paid?.kind !== 'payment' || !rest?.cents) return;
-    if (paid.cents + rest.cents !== total.cents) return;
-    tally.add(total.cents, 'paid in parts', tally.score(rest.cents));
-  });
+  entries
+    .filter(({ kind }) => kind !== 'aside')
+    .forEach((total, at, sale) => {
+      const [paid, rest] = [sale[at + 1], sale[at + 2]];
+      if (!TOTALS.includes(total.kind) || paid?.kind !== 'payment' || !rest?.cents) return;
+      if (paid.cents + rest.cents !== total.cents) return;
+      tally.add(total.cents, 'paid in parts', tally.score(rest.cents));
+    });
 }
 
 function weighChange(tally: Tally<number>, { entries }: Bill): void {
@@ -95,8 +97,8 @@ function weighChange(tally: Tally<number>, { entries }: Bill): void {
     for (const tendered of entries.slice(Math.max(0, at - 2), at)) {
       const paid = tendered.cents - change.cents;
       const isTender = ['cash', 'payment'].includes(tendered.kind);
-      if (paid <= 0 || !(isTender ? printed.has(paid) : tally.score(paid) > 0)) continue;
-      tally.add(paid, 'tendered less change', 4);
+      if (paid <= 0 || !(isTender || tally.score(paid) > 0)) continue;
+      if (printed.has(paid)) tally.add(paid, 'tendered less change', 4);
       tally.add(tendered.cents, 'more than was owed', -3);
     }
   });

@@ -1,25 +1,33 @@
+import { hasCardNumber } from '../capture/cardNumbers';
 import type { QuarterTurns } from '../platform/types';
+import { tidy } from './text';
 import type { RecognizedPage } from './types';
 
-const TURNS: readonly QuarterTurns[] = [0, 1, 3, 2];
-const ENOUGH_SIGNS = 3;
-// What nearly every receipt prints, and junk from a page the wrong way up does not.
-const SIGNS =
-  /total|tax|cash|change|card|visa|debit|credit|thank|receipt|date|amount|sale|store|order|price|\d[.,]\d\d\b|\d\/\d\d?\/\d\d/gi;
+// Sideways first: a phone held flat over paper often guesses a quarter turn wrong.
+const OTHER_TURNS: readonly QuarterTurns[] = [1, 3, 2];
+const ENOUGH_LEGIBILITY = 7;
+// What nearly every receipt prints. Junk from a page the wrong way up has stray figures, but no words.
+const WORDS =
+  /total|tax|cash|change|card|visa|debit|credit|thank|receipt|date|amount|sale|store|order|price/gi;
+const FIGURES = /\d[.,]\d\d\b|\d\/\d\d?\/\d\d/g;
 
-function legibility(page: RecognizedPage): number {
-  return page.lines.reduce((sum, line) => sum + (line.text.match(SIGNS)?.length ?? 0), 0);
+function legibility({ lines }: RecognizedPage): number {
+  const text = lines.map((line) => tidy(line.text)).join('|');
+  const words = text.match(WORDS)?.length ?? 0;
+  const figures = text.match(FIGURES)?.length ?? 0;
+  // A card number must reach the check for one, however little else the page says.
+  return 2 * words + figures + (hasCardNumber(text) ? 3 : 0);
 }
 
 /** Reads a page, turning it until it reads like a receipt. Failing that, the best reading wins. */
 export async function recognizeUpright(
   read: (turns: QuarterTurns) => Promise<RecognizedPage>,
 ): Promise<RecognizedPage> {
-  let best: RecognizedPage | undefined;
-  for (const turns of TURNS) {
-    const page = await read(turns);
-    if (!best || legibility(page) > legibility(best)) best = page;
-    if (legibility(best) >= ENOUGH_SIGNS) break;
+  let best = await read(0);
+  for (const turns of OTHER_TURNS) {
+    if (legibility(best) >= ENOUGH_LEGIBILITY) break;
+    const page = await read(turns).catch(() => best);
+    if (legibility(page) > legibility(best)) best = page;
   }
-  return best ?? { lines: [] };
+  return best;
 }

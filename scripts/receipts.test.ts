@@ -1,0 +1,67 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { drawReceipt } from '../test/receipts/drawReceipt';
+import { printedPage } from '../test/receipts/printedPage';
+
+const context = { locale: 'en-US', today: '2027-01-05' };
+const folder = mkdtempSync(join(tmpdir(), 'receipts-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function filter(requests: unknown[]) {
+  const input = requests
+    .map((line) => (typeof line === 'string' ? line : JSON.stringify(line)))
+    .join('\r\n');
+  const args = ['--import', 'tsx', join(__dirname, 'receipts.ts')];
+  const { stdout, stderr, status } = spawnSync(process.execPath, args, { input, encoding: 'utf8' });
+  return {
+    answers: stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+    stderr,
+    status,
+  };
+}
+
+it('answers each request, and names a bad one on stderr without stopping', () => {
+  const { answers, stderr, status } = filter([
+    { id: 0, ...context, ...printedPage('Total  5.00') },
+    'not JSON',
+    '',
+    { id: 1, ...context },
+    { id: 2, ...context, lines: [] },
+  ]);
+  expect(answers).toEqual([{ id: 0, total: '5.00' }, { id: 2 }]);
+  expect(stderr).toMatch(/Line 2: .*JSON[^]*Line 4: .*"lines" or "image"/);
+  expect(status).toBe(1);
+});
+
+it('reads a picture that is upside down, and one in small print', async () => {
+  const drawn = await drawReceipt({ day: '2027-01-02' });
+  const [upsideDown, small] = ['upside-down.jpg', 'small.jpg'].map((name) => join(folder, name));
+  await sharp(drawn).rotate(180).toFile(upsideDown);
+  await sharp(drawn)
+    .resize(450)
+    .extend({ bottom: 1400, right: 350, background: '#6b5a48' })
+    .toFile(small);
+
+  const expected = {
+    date: '2027-01-02',
+    merchant: 'Harbor Hardware',
+    total: '42.50',
+    tax: '3.15',
+    last4: '4821',
+  };
+  expect(filter([upsideDown, small].map((image, id) => ({ id, ...context, image })))).toMatchObject(
+    {
+      answers: [
+        { id: 0, ...expected },
+        { id: 1, ...expected },
+      ],
+      status: 0,
+    },
+  );
+}, 90_000);

@@ -1,0 +1,37 @@
+import { printedPage } from '../../../test/receipts/printedPage';
+import { SAMPLES } from '../../../test/receipts/samples';
+import { recognizeUpright } from '.';
+
+const receipt = printedPage(SAMPLES['a tablet register'].print);
+const junk = printedPage("00'11$  7V1O1\nXV1 S3TVS  46.00\nNOA XNVHL\n2202/80/10");
+
+it('reads an upright page once', async () => {
+  const read = jest.fn(async () => receipt);
+  expect(await recognizeUpright(read)).toBe(receipt);
+  expect(read.mock.calls).toEqual([[0]]);
+});
+
+it.each([1, 2, 3])('turns past junk to a page that needs %i quarter turns', async (needed) => {
+  expect(await recognizeUpright(async (turns) => (turns === needed ? receipt : junk))).toBe(
+    receipt,
+  );
+});
+
+it('keeps the best reading of a page with little on it', async () => {
+  const stub = printedPage('Total 5.00');
+  expect(await recognizeUpright(async (turns) => (turns === 3 ? stub : junk))).toBe(stub);
+});
+
+it('keeps the unturned reading if no other is better', async () => {
+  const words = printedPage('4111 1111 1111 1111');
+  expect(await recognizeUpright(async (turns) => (turns === 0 ? words : junk))).toBe(words);
+});
+
+it('keeps what it has read if the engine then fails', async () => {
+  const stub = printedPage('Total 5.00');
+  const failure = new Error('engine');
+  expect(
+    await recognizeUpright(async (turns) => (turns === 0 ? stub : Promise.reject(failure))),
+  ).toBe(stub);
+  await expect(recognizeUpright(() => Promise.reject(failure))).rejects.toBe(failure);
+});
