@@ -19,10 +19,10 @@ body {
   flex-direction: column;
 }
 
-/* At the top, clear of the shutter and the main action, and never in the way of a tap. */
+/* Over the title, where it hides no content and no main action. Taps go through it. */
 #snackbar {
   position: fixed;
-  inset: calc(env(safe-area-inset-top) + 72px) 16px auto;
+  inset: calc(env(safe-area-inset-top) + 4px) 8px auto;
   z-index: 10000;
   pointer-events: none;
 }
@@ -30,7 +30,7 @@ body {
 #snackbar p {
   max-width: 608px;
   margin: 0 auto;
-  padding: 16px;
+  padding: 12px 16px;
   border-radius: 12px;
   background: #3d3d41;
   color: #fff;

@@ -1,4 +1,4 @@
-import type { ChangeEvent, ComponentProps, ReactElement } from 'react';
+import type { ChangeEvent, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import type { DayInputProps } from './DayInput.types';
@@ -6,7 +6,6 @@ import type { DayInputProps } from './DayInput.types';
 /** The browser's own date control, which draws its own placeholder. */
 export function DayInput(props: DayInputProps): ReactElement {
   return createElement('input', {
-    ref: props.ref as ComponentProps<'input'>['ref'],
     type: 'date',
     value: props.value,
     min: props.earliest,
