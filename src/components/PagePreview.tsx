@@ -1,39 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Page } from '../common/capture/model';
 import { strings } from '../common/strings';
-import { space } from '../common/theme';
 import { ActionRow } from './Button';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
-import {
-  ArrowLeft,
-  ArrowRight,
-  Camera,
-  ChevronLeft,
-  ChevronRight,
-  ImageOff,
-  RotateCw,
-  Trash,
-  ZoomIn,
-  ZoomOut,
-} from './icons';
+import { ChevronLeft, ChevronRight, ImageOff, ZoomIn, ZoomOut } from './icons';
 import { Loading } from './Loading';
 import { Overlay } from './Overlay';
 import { usePictureUri, type OpenPicture } from './PagePicture';
+import { PageTools, type PageEdits } from './PageTools';
 import { Screen } from './Screen';
 import { Themed } from './ThemeRoot';
-import { useBusy } from './useBusy';
-import { useDialog } from './useDialog';
 import { useRoom } from './useRoom';
 import { ZoomView, type ZoomHandle } from './ZoomView';
-
-export interface PageEdits {
-  rotate(pageId: string): Promise<void>;
-  move(pageId: string, index: number): Promise<void>;
-  remove(pageId: string): Promise<void>;
-  retake(pageId: string): void;
-}
 
 interface Props {
   pages: readonly Page[];
@@ -45,75 +24,6 @@ interface Props {
 }
 
 const words = strings.pages;
-
-function EditTools(props: {
-  edits: PageEdits;
-  pageId: string;
-  index: number;
-  count: number;
-  onMoved(index: number): void;
-}): ReactNode {
-  const { edits, pageId, index, count, onMoved } = props;
-  const [dialog, ask] = useDialog();
-  const [busy, during] = useBusy();
-  const run = (edit: Promise<void>): void => void during(edit);
-
-  const moveTo = (to: number): void => run(edits.move(pageId, to).then(() => onMoved(to)));
-  const confirmRemoval = (): void =>
-    ask({
-      title: words.deleteTitle(index + 1),
-      body: words.deleteBody,
-      actions: [
-        { label: words.deletePage, look: 'destructive', onPress: () => run(edits.remove(pageId)) },
-      ],
-    });
-
-  return (
-    <View style={styles.tools}>
-      <IconButton
-        glyph={RotateCw}
-        label={words.rotate}
-        caption={words.rotate}
-        disabled={busy}
-        onPress={() => run(edits.rotate(pageId))}
-      />
-      <IconButton
-        glyph={Camera}
-        label={words.retake}
-        caption={words.retake}
-        disabled={busy}
-        onPress={() => edits.retake(pageId)}
-      />
-      {count > 1 && (
-        <>
-          <IconButton
-            glyph={ArrowLeft}
-            label={words.moveEarlier}
-            caption={words.earlier}
-            disabled={busy || index === 0}
-            onPress={() => moveTo(index - 1)}
-          />
-          <IconButton
-            glyph={ArrowRight}
-            label={words.moveLater}
-            caption={words.later}
-            disabled={busy || index === count - 1}
-            onPress={() => moveTo(index + 1)}
-          />
-        </>
-      )}
-      <IconButton
-        glyph={Trash}
-        label={strings.delete}
-        caption={strings.delete}
-        color="failed"
-        disabled={busy}
-        onPress={confirmRemoval}
-      />
-      {dialog}
-    </View>
-  );
-}
 
 /** One page at a time, full screen. It follows a place, since a rotated page gets a new id. */
 export function PagePreview({ pages, firstShown, open, edits, onClose }: Props): ReactNode {
@@ -156,7 +66,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
     <>
       <ActionRow actions={pagingBelow} />
       {edits && (
-        <EditTools
+        <PageTools
           edits={edits}
           pageId={page.id}
           index={index}
@@ -195,12 +105,3 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    paddingTop: space.xs,
-  },
-});

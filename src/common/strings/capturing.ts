@@ -61,7 +61,7 @@ export const pages = {
   later: 'Later',
   deletePage: 'Delete page',
   deleteTitle: (page: number): string => `Delete page ${page}?`,
-  deleteBody: 'This photo is removed from the document. That cannot be undone.',
+  deleteBody: 'That cannot be undone.',
   missingTitle: 'This page is missing',
   missingInDraft: 'Its picture is no longer on this device. Retake it or delete it.',
   missingElsewhere: 'Its picture is no longer on this device.',

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Page } from '../../common/capture/model';
 import type { DraftRef } from '../../common/capture/pages';
-import { PagePreview, type PageEdits } from '../../components/PagePreview';
+import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
+import type { PageEdits } from '../../components/PageTools';
 import { useGuard, useServices } from './services';
 import { useBackCloses } from './useBackCloses';
 
