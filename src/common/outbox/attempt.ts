@@ -14,6 +14,7 @@ const REPORT_LAG_MS = 1000;
 export interface Attempt {
   /** Resolves, and never rejects, once the outcome is stored. */
   done: Promise<void>;
+  /** A lost connection costs a cancelled attempt nothing. */
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
   excuse(): void;
@@ -47,7 +48,7 @@ export function startAttempt(
   async function waitForExcuse(error: unknown): Promise<void> {
     const mayHaveSlept = failedWith(error, 'timeout') && !gate.state.getState().foreground;
     const mayBeExcused = mayHaveSlept || failedWith(error, 'unreachable');
-    if (!mayBeExcused || excused || controller.signal.aborted) return;
+    if (!mayBeExcused || excused) return;
     await new Promise<void>((resolve) => {
       const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
       controller.signal.addEventListener('abort', () => {
@@ -93,7 +94,10 @@ export function startAttempt(
   return {
     // An item left in `sending` by a failed write is put back once writes work again.
     done: run().catch(gate.reportFailedWrite),
-    cancel: () => controller.abort(),
+    cancel() {
+      excused = true;
+      controller.abort();
+    },
     excuse: () => (excused = true),
   };
 }

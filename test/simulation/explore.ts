@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { Office } from './office';
+import { simulate } from './run';
+import { scenarios } from './scenario';
+
+export interface Exploration {
+  runs: number;
+  /** In how many runs each delicate state came about. */
+  reached: Map<string, number>;
+  /** The first violation, shrunk to a small scenario, with its trace. */
+  violation?: string;
+}
+
+/** Plays generated scenarios until one breaks a promise. A seed always gives the same ones. */
+export async function explore(options: { runs: number; seed: number }): Promise<Exploration> {
+  const office = await Office.open();
+  const reached = new Map<string, number>();
+  const property = fc.asyncProperty(fc.noBias(scenarios), async (scenario) => {
+    const time = await simulate(scenario, office);
+    time.reached.forEach((state) => reached.set(state, (reached.get(state) ?? 0) + 1));
+  });
+  const details = await fc.check(property, { numRuns: options.runs, seed: options.seed });
+  office.server.close();
+  const violation = details.failed ? String(details.errorInstance) : undefined;
+  return { runs: details.numRuns, reached, violation };
+}

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { DAY, MINUTE, SECOND } from './timeline';
+
+const one = fc.constantFrom;
+const step = <const Name extends string, Shape extends object>(
+  weight: number,
+  name: Name,
+  shape: { [Key in keyof Shape]: fc.Arbitrary<Shape[Key]> },
+) => ({
+  weight,
+  arbitrary: fc.record<Shape>(shape).map((details) => ({ name, ...details })),
+});
+
+/** Chooses among whatever the step can apply to at the time. */
+const pick = fc.nat(5);
+const lasting = one(300, 5 * SECOND, 45 * SECOND, 3 * MINUTE, 25 * MINUTE);
+/** The size that the outbox is told. The bytes that travel are a small real JPEG. */
+const pageKb = one(60, 200, 200, 400, 900);
+const call = one('page', 'create', 'create', 'find', 'any');
+
+const change = fc.record({ how: one('add', 'rotate', 'retake', 'remove', 'move', 'type'), pick });
+const ending = one('save', 'save', 'save', 'save', 'saveTwice', 'leave');
+const revision = { changes: fc.array(change, { maxLength: 3 }), ending };
+
+const capture = step(12, 'capture', {
+  kind: one('job_photo', 'job_photo', 'cc_receipt'),
+  pagesKb: fc.array(pageKb, { minLength: 1, maxLength: 4 }),
+  ...revision,
+});
+const edit = step(8, 'edit', { pick, ...revision });
+const remove = step(4, 'delete', { pick });
+const settle = step(3, 'settleDifference', { pick, correct: one(true, true, false), ...revision });
+
+const userStep = fc.oneof(
+  capture,
+  edit,
+  remove,
+  settle,
+  step(3, 'retry', { pick, withSendAll: fc.boolean() }),
+  step(2, 'signIn', { user: fc.nat(1) }),
+  step(1, 'signOut', { nextUser: fc.nat(1) }),
+  step(1, 'wifiOnly', { on: fc.boolean() }),
+);
+
+const requestFault = one(
+  'requestLost',
+  'replyLost',
+  'replyLost',
+  'replyNeverComes',
+  'arrivesLate',
+  'arrivesLate',
+  'serverError',
+  'gatewayGivesUp',
+  'busy',
+  'loginPage',
+);
+
+const faultStep = fc.oneof(
+  step(14, 'breakRequests', { call, fault: requestFault, times: one(1, 1, 2, 6, 20) }),
+  step(4, 'killAtWrite', { skip: fc.nat(12), landed: fc.boolean() }),
+  step(3, 'killAtRequest', { call, answered: fc.boolean() }),
+  step(2, 'failWrite', { skip: fc.nat(12) }),
+  step(1, 'fillDisk', { lasting }),
+  step(3, 'changeNetwork', { to: one('offline', 'offline', 'other'), lasting }),
+  step(2, 'deadZone', { silent: fc.boolean(), lasting }),
+  step(2, 'suspend', { lasting }),
+  step(1, 'endSessions', {}),
+  step(1, 'unlicense', { user: fc.nat(1), lasting }),
+  step(1, 'disableKinds', { user: fc.nat(1), lasting }),
+  step(3, 'expirePages', {}),
+  step(2, 'jumpClock', { by: one(-400 * DAY, -10 * MINUTE, 10 * MINUTE, 8 * DAY, 400 * DAY) }),
+);
+
+/** What is waited for after a step: a time, or a moment at which things are delicate. */
+const wait = one(0, 0, 40, 700, 5 * SECOND, 70 * SECOND, 25 * MINUTE, 'page', 'create', 'failure');
+
+const anyStep = fc.oneof(
+  fc.record({ step: userStep, wait }),
+  // A fault that starts later falls in the middle of the next action.
+  fc.record({ step: faultStep, startsIn: one(0, 0, 50, 400, 2 * SECOND), wait }),
+);
+
+const atOnce = <Step>(source: fc.Arbitrary<Step>, then: ValueOf<typeof wait> = 0) =>
+  source.map((step) => ({ step, startsIn: 0, wait: then }));
+const breaking = (name: CallName, fault: fc.Arbitrary<RequestFault>) =>
+  atOnce(step(1, 'breakRequests', { call: one(name), fault, times: one(1) }).arbitrary);
+
+/** Chance alone seldom lines these up: an unanswered create call, then second thoughts. */
+const secondThoughts = fc.tuple(
+  breaking('create', one('replyLost', 'replyNeverComes', 'arrivesLate', 'gatewayGivesUp')),
+  atOnce(capture.arbitrary, 'failure'),
+  fc.oneof(breaking('find', requestFault), anyStep),
+  fc.record({ step: fc.oneof(edit, remove), wait }),
+  anyStep,
+  fc.record({ step: settle.arbitrary, wait }),
+);
+
+const episode = fc.oneof(
+  { weight: 14, arbitrary: fc.tuple(anyStep) },
+  { weight: 1, arbitrary: secondThoughts },
+);
+
+export const scenarios = fc.record({
+  steps: fc.array(episode, { maxLength: 40, size: 'max' }).map((episodes) => episodes.flat()),
+  /** Percentages, from which every delay is drawn in turn. */
+  jitter: fc.array(fc.nat(100), { minLength: 17, maxLength: 17 }),
+});
+
+type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
+export type Scenario = ValueOf<typeof scenarios>;
+export type UserStep = ValueOf<typeof userStep>;
+export type FaultStep = ValueOf<typeof faultStep>;
+export type RequestFault = ValueOf<typeof requestFault>;
+export type Change = ValueOf<typeof change>;
+export type Revision = { changes: Change[]; ending: ValueOf<typeof ending> };
+export type CallName = ValueOf<typeof call>;
+export type Wait = ValueOf<typeof wait>;
