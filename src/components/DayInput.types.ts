@@ -1,9 +1,7 @@
-import type { Ref } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
 /** The control inside a date field. Days are local calendar days, as `2027-01-05`, or empty. */
 export interface DayInputProps {
-  ref?: Ref<{ focus(): void }>;
   label: string;
   placeholder: string;
   value: string;
