@@ -50,7 +50,13 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: space.s,
+    maxWidth: '100%',
+  },
   box: { paddingRight: space.xs },
   day: { flexGrow: 1, flexShrink: 1 },
 });

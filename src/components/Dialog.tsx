@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
@@ -24,6 +24,8 @@ interface Props extends Question {
 export function Dialog({ title, body, actions = [], cancelLabel, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.scrim, { paddingTop: top + space.m, paddingBottom: bottom + space.m }]}>

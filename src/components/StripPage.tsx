@@ -45,6 +45,7 @@ export function StripPage(props: Props): ReactNode {
 
   const drag = usePanGesture({
     enabled: draggable,
+    touchAction: holdToDrag ? 'pan-x' : 'pan-y',
     activateAfterLongPress: holdToDrag ? HOLD_MS : 0,
     activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
     onActivate: () => {
@@ -71,7 +72,7 @@ export function StripPage(props: Props): ReactNode {
         { transform: [{ translateX: x }, { scale: lifted ? 1.12 : 1 }] },
       ]}
     >
-      <GestureDetector gesture={drag} touchAction={holdToDrag ? 'pan-x' : 'pan-y'}>
+      <GestureDetector gesture={drag}>
         <Tappable
           aria-label={strings.pages.page(index + 1)}
           onPress={() => {

@@ -26,8 +26,8 @@ export const capture = {
   importFromGallery: 'Import from gallery',
   done: 'Done',
   firstHint: 'Fill the frame with the page, then take the photo.',
-  tapHint: 'Tap to check it',
-  dragHint: 'Hold and drag to reorder',
+  tapHint: '· tap it to check',
+  dragHint: '· hold and drag to reorder',
   retakeTitle: (page: number): string => `Retake page ${page}`,
   deniedTitle: 'Camera access is off',
   deniedBody:
@@ -71,6 +71,7 @@ export const details = {
   title: (kind: string): string => `${kind} details`,
   addPage: 'Add page',
   reading: 'Reading…',
+  checkRead: 'Check what was read',
   confirmAll: 'Confirm all',
   save: 'Save to outbox',
   saved: 'Saved to outbox',

@@ -11,6 +11,7 @@ export const outbox = {
     sent: 'Sent today',
   },
   group: (name: string, items: number): string => `${name} (${items})`,
+  left: (unsent: number): string => (unsent > 0 ? `${unsent} to go` : 'All sent'),
   emptyTitle: 'Nothing waiting',
   emptyBody: 'Documents that you save wait here until the office has them.',
   sendAll: 'Send all',
@@ -92,8 +93,8 @@ export const notices = {
     body: 'Less than 200 MB is free, so new pages may not fit. Free some space soon.',
   },
   evictable: {
-    title: 'Send these soon',
-    body: 'This browser may clear unsent documents if it runs short of space.',
+    title: 'Kept only in this browser',
+    body: 'It may clear unsent documents if it runs short of space, so send them when you can.',
   },
   unreadable: (records: number) => ({
     title: `${count(records, 'saved item')} could not be read`,

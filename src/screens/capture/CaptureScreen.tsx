@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   tray: { justifyContent: 'center', minHeight: STRIP_HEIGHT },
   trayWithTally: { minHeight: STRIP_HEIGHT + space.xxl },
-  tally: { flexDirection: 'row', gap: space.m, paddingTop: space.s },
-  hint: { flex: 1, textAlign: 'right' },
+  tally: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
+  hint: { flex: 1 },
 });

@@ -59,13 +59,18 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
           </>
         ) : (
           hasSuggestions && (
-            <Button
-              label={words.confirmAll}
-              glyph={Check}
-              look="secondary"
-              compact
-              onPress={() => void guard(drafts.confirmSuggestions(draft.id))}
-            />
+            <View style={styles.confirm}>
+              <Text variant="caption" color="waiting" centered>
+                {words.checkRead}
+              </Text>{' '}
+              <Button
+                label={words.confirmAll}
+                glyph={Check}
+                look="secondary"
+                compact
+                onPress={() => void guard(drafts.confirmSuggestions(draft.id))}
+              />
+            </View>
           )
         )}
       </View>
@@ -77,6 +82,7 @@ const useStyles = themed((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   pages: { flexGrow: 1, flexShrink: 1 },
   news: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
+  confirm: { flexShrink: 1, gap: space.xs },
   add: {
     ...THUMBNAIL,
     alignItems: 'center',

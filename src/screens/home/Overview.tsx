@@ -79,9 +79,12 @@ export function Overview(): ReactNode {
         >
           {unsent + differing > 0 && (
             <View style={styles.badges}>
-              {unsent > 0 && <Badge tone="waiting" glyph={Clock} label={words.unsent(unsent)} />}
-              {failed > 0 && (
-                <Badge tone="failed" glyph={CircleAlert} label={words.failed(failed)} />
+              {unsent > 0 && (
+                <Badge tone="waiting" glyph={Clock} label={words.unsent(unsent)}>
+                  {failed > 0 && (
+                    <Badge tone="failed" glyph={CircleAlert} label={words.failed(failed)} />
+                  )}
+                </Badge>
               )}
               {differing > 0 && (
                 <Badge tone="waiting" glyph={TriangleAlert} label={words.differing(differing)} />

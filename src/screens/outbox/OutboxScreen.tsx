@@ -13,6 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { CloudUpload, Inbox, UserRound } from '../../components/icons';
 import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useDialog } from '../../components/useDialog';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
@@ -78,6 +79,13 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
     <Screen
       title={words.title}
       onBack={navigation.goBack}
+      tools={
+        sections.length > 0 && (
+          <Text variant="label" color="secondary" aria-live="polite" style={styles.left}>
+            {words.left(unsent)}
+          </Text>
+        )
+      }
       footer={anySaved && <Button label={words.sendAll} glyph={CloudUpload} onPress={sendAll} />}
     >
       {!loaded ? (
@@ -108,4 +116,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.s, paddingBottom: space.s } });
+const styles = StyleSheet.create({
+  left: { paddingHorizontal: space.s },
+  notices: { gap: space.s, paddingBottom: space.s },
+});

@@ -1,0 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  arrived,
+  capture,
+  captures,
+  eventually,
+  field,
+  fill,
+  save,
+  saveJobPhoto,
+  see,
+  signIn,
+  tap,
+} from '../../../test/flows/user';
+import { phone } from '../../../test/phone/phone';
+
+beforeEach(signIn);
+
+test('amounts stay as typed, and a pasted card number leaves its last four', async () => {
+  await capture('Receipt');
+  await fill({ Total: '42.5', Tax: '-1', 'Card last 4 digits': '4111 1111 1111 1111 12/29' });
+
+  expect(await field('Total')).toHaveDisplayValue('42.5');
+  expect(await field('Total')).toHaveProp('inputMode', 'decimal');
+  expect(await field('Card last 4 digits')).toHaveDisplayValue('1111');
+  await see('The amount cannot be negative');
+  await eventually(() => expect(captures()[0].fieldValues.last4).toBe('1111'));
+});
+
+test('a recent job is one tap away, and is never filled in unasked', async () => {
+  await saveJobPhoto('2401');
+  await capture('Job photo');
+  expect(await field('Job number')).toHaveDisplayValue('');
+  await tap('2401');
+  await save();
+  expect((await arrived(2))[1].fieldValues).toEqual({ jobNumber: '2401' });
+});
+
+test('a full disk is shown, and what was typed is still there to save', async () => {
+  await capture('Job photo');
+  phone.diskFull = true;
+  await fireEvent.changeText(await field('Job number'), '2401');
+  await tap('Save to outbox');
+  await see(/^Could not save/);
+  await screen.findByRole('button', { name: 'Save to outbox', busy: false });
+
+  phone.diskFull = false;
+  await save();
+  expect((await arrived(1))[0].fieldValues).toEqual({ jobNumber: '2401' });
+});
+
+test('Discard asks first', async () => {
+  await capture('Job photo');
+  await tap('Discard');
+  await tap('Cancel');
+  expect(captures()).toHaveLength(1);
+  await tap('Discard');
+  await tap('Discard draft');
+  await see('New document');
+  expect(captures()).toEqual([]);
+});
