@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
-  testDir: 'e2e',
+  testMatch: ['e2e/**/*.spec.ts', 'test/**/*.spec.ts'],
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,

@@ -34,9 +34,8 @@ body {
   border-radius: 12px;
   background: #3d3d41;
   color: #fff;
-  font:
-    1.1875rem/1.3 system-ui,
-    sans-serif;
+  font-size: 1.1875rem;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: anywhere;
 }
 

@@ -1,6 +1,6 @@
 import type { Snackbar } from './types';
 
-const SHOWN_MS = 5000;
+const SHOWN_MS = 4000;
 
 /** Styled in web/styles.css. */
 export function createSnackbar(): Snackbar {
