@@ -7,6 +7,7 @@ import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { browserOptions } from '../scripts/build/browserOptions';
+import { findChromium } from '../scripts/chromium';
 import { ocrAssets, ocrWorkerEntry } from '../scripts/ocrAssets';
 import { clauses } from '../test/contract/clauses';
 import { createPeer } from '../test/contract/peer';
@@ -25,6 +26,8 @@ const server = createServer(async (request, response) => {
   const body = await readFile(path.join(site, request.url!)).catch(() => null);
   response.writeHead(body ? 200 : 404, { 'Content-Type': TYPES[extension] ?? '' }).end(body);
 });
+
+test.use({ launchOptions: { executablePath: findChromium() } });
 
 test.beforeAll(async () => {
   site = await mkdtemp(path.join(tmpdir(), 'contract-'));
