@@ -7,7 +7,7 @@ export interface Amount {
   end: number;
 }
 
-// Engines drop a space on either side of the decimal mark, and read a zero as a letter.
+// Engines may put a space on either side of the decimal mark, and read a zero as a letter.
 const NUMBER =
   /(?:\d{1,3}(?:[ .]\d{3})+(?=,)|\d{1,3}(?:(?:, ?|')\d{3})+|\d+|[Oo](?=\.))?(?: ?[.,] ?|:)[\dOo]{2}/g;
 const CURRENCY_BEFORE = /(?:[$€£]|RM) {0,2}$/;
@@ -21,10 +21,9 @@ function isMoney(number: string, before: string, after: string): boolean {
   if (number.includes(':')) return /^\d/.test(number) && CURRENCY_BEFORE.test(before);
   if (/[Oo]$/.test(number) && /^[a-z]{2}/i.test(after)) return false;
   // With no whole part, only `.35` standing alone: not `NO.35`, `APR 5, 18` or `,35`.
-  return (
-    /^[\dOo]/.test(number) ||
-    (/^ ?\.\d\d/.test(number) && /(?:^|[\s$€£-])$/.test(before + number.split('.')[0]))
-  );
+  const standsAlone =
+    /^ \.\d/.test(number) || (/^\.\d/.test(number) && /(?:^|[\s$€£-])$/.test(before));
+  return /^[\dOo]/.test(number) || standsAlone;
 }
 
 /** The sums of money in a row, left to right. */

@@ -6,6 +6,12 @@ export function median(numbers: readonly number[]): number | undefined {
   return [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)];
 }
 
+export type Clue = readonly [holds: boolean, weight: number];
+
+export function weigh(clues: readonly Clue[]): number {
+  return sum(clues.map(([holds, weight]) => (holds ? weight : 0)));
+}
+
 /** The item with the highest score. The first wins a tie. */
 export function best<T>(items: Iterable<T>, score: (item: T) => number): T | undefined {
   let winner: T | undefined;

@@ -1,13 +1,14 @@
 import { amountsIn } from './amounts';
-import { LEGAL_FORM, namesTrade, respelled } from './merchantWords';
+import { LEGAL_FORM, endsInTrade, respelled } from './merchantWords';
 import { datesIn } from './printedDates';
+import type { Row } from './rows';
 import { loosely, wordsOf } from './text';
 
 const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
 const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
-  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
+  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
 const CONTACT_OR_TIME = / (?:(?:phone|tel|ph)\b.*|\(?\d{3}[ ).-]+\d{3}[ .-]\d{4}.*|\d\d?:\d\d.*)$/i;
 const LONGEST_NAME = 60;
 
@@ -18,22 +19,36 @@ const STREET = [
   /^\d{3,5} ?[A-Z]|\b(?:JALAN|JLN)\b|STRA(?:SS| )E \d|^\d+ RUE /,
   /^(?:NO|LOT|UNIT|SUITE|STE|LEVEL|ROUTE|HWY|P ?O BOX) ?[A-Z]? ?\d/,
 ];
-const TOWN = /[A-Z] [A-Z0]{2} ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$/;
+const TOWN = /[A-Z] [A-Z][A-Z0] ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$/;
 const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
 const PHONE = /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|^(?:TEL|PHONE|PH|FAX)\b/i;
 const ADDRESSES_BUYER = loosely(
-  /WELCOME|THANK|SURVEY|FEEDBACK|CHANCE|PLEASE/,
+  /WELCOME|THANK|SURVEY|REBATE|FEEDBACK|CHANCE|PLEASE/,
   /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
 );
 const FORM_WORDS = loosely(
   /RECEIPT|INVOICE|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$/,
+  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$/,
   /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
+// A slogan: lower-case words after the first, or a full stop after a whole word.
+const SENTENCE =
+  /^[A-Za-z][a-z]* (?:[a-z]+ )+[a-z]{3,}$| (?!Corp|Bros|Intl)(?:[A-Z]?[a-z]{4,}|[a-z]{2,}|It)\.(?: |$)/;
+
+/** What two printings of one name have in common. */
+export function keyOf(text: string): string {
+  return wordsOf(text).replace(/^THE /, '').replace(/ /g, '');
+}
+
+export function isSlogan(name: string): boolean {
+  return SENTENCE.test(name);
+}
+
 export function isAddress(text: string): boolean {
   const words = wordsOf(text);
+  if (endsInTrade(text) && !/^\d{3}/.test(words) && !STATE.test(text)) return false;
   return (
     STREET.some((street) => street.test(words)) ||
     TOWN.test(words) ||
@@ -45,8 +60,8 @@ export function isAddress(text: string): boolean {
 function isBoilerplate(name: string): boolean {
   const words = wordsOf(name);
   // `Total Tool Supply` is a name, and `Visit our store` is not.
-  const endsInTrade = namesTrade(words.slice(words.lastIndexOf(' '))) && words.includes(' ');
-  return ADDRESSES_BUYER.test(words) || (FORM_WORDS.test(words) && !endsInTrade);
+
+  return ADDRESSES_BUYER.test(words) || (FORM_WORDS.test(words) && !endsInTrade(name));
 }
 
 /** Whether the words are those that a business puts beside its own name. */
@@ -55,7 +70,7 @@ export function isGreeting(text: string): boolean {
 }
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
-export function nameIn(text: string): string | undefined {
+function nameIn(text: string): string | undefined {
   const unwrapped = text
     .replace(GREETING, '')
     .replace(RESERVES_RIGHT, '')
@@ -79,4 +94,8 @@ export function nameIn(text: string): string | undefined {
     isBoilerplate(name) ||
     /: |:\d|:$/.test(unwrapped);
   return isOther || amountsIn(text).length > 0 || datesIn(name).length > 0 ? undefined : name;
+}
+
+export function nameInRow(row: Row | undefined): string | undefined {
+  return row?.cells.map(nameIn).find(Boolean);
 }

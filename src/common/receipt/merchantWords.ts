@@ -10,9 +10,8 @@ const TRADES =
 const DESCRIPTIONS =
   `AND FAMILY SEAFOOD FISH STEAK SUSHI CHICKEN BURGER BURGERS LOUNGE MEXICAN ITALIAN
   CHINESE JAPANESE KOREAN THAI INDIAN GREEK AMERICAN ASIAN VIETNAMESE BRAZILIAN FRENCH MEDITERRANEAN FUSION DINING CATERING CAR AUTO DETAIL
-  BUILDING PLUMBING HEATING ELECTRIC ELECTRICAL GENERAL HOME GARDEN CENTER CENTRE SDN BHD`.split(
-    /\s+/,
-  );
+  BUILDING CONSTRUCTION ROOFING INDUSTRIAL
+  PLUMBING HEATING ELECTRIC ELECTRICAL GENERAL HOME GARDEN CENTER CENTRE SDN BHD`.split(/\s+/);
 const COMMON_WORDS = [...TRADES, ...DESCRIPTIONS];
 const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPING)\b/;
 
@@ -23,10 +22,9 @@ export function hasLegalForm(name: string): boolean {
   return LEGAL_FORM.test(name);
 }
 
-export function namesTrade(name: string): boolean {
-  return wordsOf(name)
-    .split(' ')
-    .some((word) => TRADES.includes(word));
+export function endsInTrade(name: string): boolean {
+  const words = wordsOf(name).split(' ');
+  return words.length > 1 && TRADES.includes(words.pop() ?? '');
 }
 
 export function namesPlace(name: string): boolean {
@@ -48,7 +46,11 @@ export function respelled(word: string): string {
   const letters = word.replace(/0/g, isLower ? 'o' : 'O').replace(/1/g, isLower ? 'l' : 'I');
   const upper = letters.toUpperCase();
   const meant = COMMON_WORDS.find(
-    (known) => known.length >= 7 && known.length === upper.length && oneSlipApart(known, upper),
+    (known) =>
+      known.length >= 7 &&
+      known.length === upper.length &&
+      known.slice(-1) === upper.slice(-1) &&
+      oneSlipApart(known, upper),
   );
   if (!meant || COMMON_WORDS.includes(upper)) return letters;
   return isLower ? meant.slice(0, 1) + meant.slice(1).toLowerCase() : meant;

@@ -1,0 +1,101 @@
+import { amountsIn } from './amounts';
+import { type Clue, weigh } from './evidence';
+import { isAddress, isGreeting, isSlogan, keyOf, nameInRow } from './merchantNames';
+import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from './merchantWords';
+import type { Row } from './rows';
+
+export interface Candidate {
+  name: string;
+  score: number;
+}
+
+/** A name and the header rows that it covers. */
+interface Span {
+  name: string;
+  first: number;
+  last: number;
+}
+
+const HEADER_ROWS = 18;
+const MOST_NAME_ROWS = 3;
+const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
+const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
+
+/** The items start here. An offer above the name may have a price, too. */
+function isPriced({ text }: Row): boolean {
+  if (/sub ?total/i.test(text)) return true;
+  return amountsIn(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
+}
+
+/** Whether a name that starts in print of this size runs on into `row`, which reads `next`. */
+function continues(name: string, size: number, next: string, row: Row): boolean {
+  if (hasLegalForm(name) || keyOf(next).includes(keyOf(name))) return false;
+  if (OPEN_END.test(name) || OPEN_START.test(next) || isOnlyTrade(next)) return true;
+  const isBranch = /\d{3}$/.test(row.text);
+  const areSingleWords = !name.includes(' ') && !next.includes(' ');
+  return areSingleWords && !isBranch && Math.abs(Math.log(size / row.size)) < 0.2;
+}
+
+function spansIn(header: readonly Row[]): Span[] {
+  const spans: Span[] = [];
+  header.forEach((row, at) => {
+    const name = nameInRow(row);
+    if (!name) return;
+    const open = spans[spans.length - 1];
+    const canGrow = open?.last === at - 1 && at - open.first < MOST_NAME_ROWS;
+    if (canGrow && continues(open.name, header[open.first]?.size ?? 1, name, row)) {
+      Object.assign(open, { name: `${open.name} ${name}`, last: at });
+    } else {
+      spans.push({ name, first: at, last: at });
+    }
+  });
+  return spans;
+}
+
+function wordingClues(name: string): Clue[] {
+  return [
+    [hasLegalForm(name), 7],
+    [endsInTrade(name), 1],
+    [namesPlace(name), -1.5],
+    [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
+    [keyOf(name).length < 4, -1.5],
+    [keyOf(name).length < 3, -1],
+    [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
+    [/^[a-z]| [a-z]{4,}$/.test(name), -1],
+    [isSlogan(name), -3],
+  ];
+}
+
+function placeClues({ name, first, last }: Span, header: readonly Row[]): Clue[] {
+  const [above, row, below] = [header[first - 1], header[first], header[last + 1]];
+  const address = header.findIndex(({ cells }) => cells.some(isAddress));
+  const isGreeted =
+    isGreeting(row?.text ?? '') || (isGreeting(above?.text ?? '') && !nameInRow(above));
+  const startsSentence = / [a-z]+$/.test(name) && /^[a-z]+ /.test(below?.text ?? '');
+  return [
+    [last + 1 === address, 0.9],
+    [address >= 0 && first > address, -3],
+    [isGreeted, 1.5],
+    [startsSentence, -2],
+  ];
+}
+
+/** The names above the items. High and large ones start ahead. */
+export function headerCandidates(rows: readonly Row[]): Candidate[] {
+  const top = rows.slice(0, HEADER_ROWS);
+  const firstPrice = top.findIndex(isPriced);
+  const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
+  const candidates = spansIn(header).map((span, order) => {
+    const size = Math.min(header[span.first]?.size ?? 1, 2);
+    const prominence = (order === 0 ? 2.4 : 1.3) - 0.1 * span.first + 0.7 * size;
+    const clues = [...wordingClues(span.name), ...placeClues(span, header)];
+    return { name: span.name, score: prominence + weigh(clues) };
+  });
+  // A logo gives a piece of the name, and the plain line below it the whole.
+  return candidates.map(({ name, score }, at) => {
+    const fuller = candidates
+      .slice(at + 1, at + 3)
+      .find((next) => next.score > 2 && keyOf(next.name).includes(keyOf(name)));
+    return { name, score: fuller ? Math.min(score, fuller.score - 1.5) : score };
+  });
+}
