@@ -22,7 +22,7 @@ async function stopAt({ app, stop }: Tour, text: string | RegExp, name: string) 
 }
 
 /** Everything before the first document. */
-export async function tourOfSetup(tour: Tour) {
+async function tourOfSetup(tour: Tour) {
   const { app, server } = tour;
   await app.open();
   await stopAt(tour, 'Server setup', 'setup');
@@ -70,7 +70,7 @@ export async function tourOfSetup(tour: Tour) {
 }
 
 /** A receipt, from the camera to the outbox. */
-export async function tourOfCapture(tour: Tour) {
+async function tourOfCapture(tour: Tour) {
   const { app, server, camera } = tour;
   const jobs = ['Riverside Clinic', 'Maple Street School gym roof', 'North Yard'];
   const rows = Array.from({ length: 300 }, (_, at) => `${2400 + at},${jobs[at % 3]}`);
@@ -113,7 +113,7 @@ export async function tourOfCapture(tour: Tour) {
 }
 
 /** A bad day: documents sent, failed, waiting and left unfinished. */
-export async function tourOfSending(tour: Tour) {
+async function tourOfSending(tour: Tour) {
   const { app, server, faultProxy, camera } = tour;
   await camera.show(await drawReceipt({ day: today() }));
   await app.start();
@@ -158,4 +158,38 @@ export async function tourOfSending(tour: Tour) {
   await stopAt(tour, 'Delete 3 unsent items and sign out?', 'sign out');
 }
 
-export const TOURS = { setup: tourOfSetup, capture: tourOfCapture, sending: tourOfSending };
+/** A reply is lost, the user edits the document, and the office turns out to have the first version. */
+async function tourOfCorrection(tour: Tour) {
+  const { app, server, faultProxy } = tour;
+  await app.start();
+  const mend = faultProxy.inject(/documents/, 'dropReply');
+  await app.captureJobPhoto('2401');
+  await app.goTo('Outbox');
+  await app.tap('Edit');
+  await stopAt(tour, 'An earlier version may still arrive', 'details in doubt');
+  await app.fill({ 'Job number': '4111 1111 1111 1111' });
+  await app.field('Job number').blur();
+  await stopAt(tour, 'Is that a card number?', 'card number');
+  await app.tap('Change it');
+  await app.fill({ 'Job number': '2402' });
+  mend();
+  await app.save();
+  await stopAt(tour, '1 to review', 'home with a difference');
+  await app.goTo('Outbox');
+  await stopAt(tour, 'Sent without your changes', 'outbox with a difference');
+  await app.tap('Send as correction');
+  await stopAt(tour, /^This goes as a correction/, 'correction');
+  await app.save();
+  await stopAt(tour, /^Reached the office/, 'home after sending');
+
+  server.setKinds(USERNAME, []);
+  await app.page.reload();
+  await stopAt(tour, 'Nothing to capture yet', 'home with no kinds');
+}
+
+export const TOURS = {
+  setup: tourOfSetup,
+  capture: tourOfCapture,
+  sending: tourOfSending,
+  correction: tourOfCorrection,
+};

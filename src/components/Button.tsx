@@ -13,7 +13,6 @@ const LOOKS = {
   destructive: { ink: 'failed', fill: 'failedTint' },
   raised: { ink: 'accent', fill: 'group' },
   alarming: { ink: 'ground', fill: 'failed' },
-  quietDestructive: { ink: 'failed', fill: null },
   plain: { ink: 'accent', fill: null },
 } as const satisfies Record<string, { ink: ColorName; fill: ColorName | null }>;
 

@@ -7,7 +7,7 @@ test('a document is known by its key field, amount and reference', () => {
   expect(of('ap_invoice', values, [{}, {}])).toEqual({
     title: 'Valley Steel',
     amount: '1,234,567.50',
-    facts: 'Invoice · No. A-17 · 2 pages',
+    facts: 'Invoice · No. A-17 · 2\u00a0pages',
   });
 });
 

@@ -2,6 +2,8 @@ import type { Capture } from '../capture/model';
 import { formatCents, parseMoney } from '../capture/money';
 import { strings } from '../strings';
 
+const NO_BREAK = '\u00a0';
+
 export interface Summary {
   /** The key field: what the user knows the document by. */
   title: string;
@@ -36,7 +38,7 @@ export function summarize(capture: Capture): Summary {
   const [key, reference] = keyFields(capture).filter((text) => text?.trim());
   // An administrator may have replaced every default field.
   const title = key ?? Object.values(fieldValues).find((text) => text.trim());
-  const size = pages.length > 1 && strings.pages.count(pages.length);
+  const size = pages.length > 1 && strings.pages.count(pages.length).replace(' ', NO_BREAK);
   return {
     title: title ?? strings.summary.untitled,
     amount: amountOf(fieldValues.total ?? fieldValues.amount ?? ''),

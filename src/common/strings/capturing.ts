@@ -22,7 +22,6 @@ export const capture = {
   shutter: 'Take photo',
   flashOn: 'Flash on',
   flashOff: 'Flash off',
-  gallery: 'Gallery',
   importFromGallery: 'Import from gallery',
   done: 'Done',
   firstHint: 'Fill the frame with the page, then take the photo.',

@@ -93,8 +93,8 @@ export const notices = {
     body: 'Less than 200 MB is free, so new pages may not fit. Free some space soon.',
   },
   evictable: {
-    title: 'Kept only in this browser',
-    body: 'It may clear unsent documents if it runs short of space, so send them when you can.',
+    title: 'Send these when you can',
+    body: 'This browser may clear unsent documents if it runs short of space.',
   },
   unreadable: (records: number) => ({
     title: `${count(records, 'saved item')} could not be read`,

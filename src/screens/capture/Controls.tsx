@@ -29,7 +29,7 @@ export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactN
         <IconButton
           glyph={Images}
           label={words.importFromGallery}
-          caption={words.gallery}
+          caption={largeText ? undefined : words.importFromGallery}
           onPress={onImport}
         />
       </View>

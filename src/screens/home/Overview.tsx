@@ -37,9 +37,10 @@ import { LastSent } from './LastSent';
 
 const words = strings.home;
 
-function outboxNews({ queued, sending, unsent }: Counts, pause: Pause | null): string | undefined {
+function outboxNews(counts: Counts, pause: Pause | null): string | undefined {
+  const { queued, sending, unsent, differing } = counts;
   if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words.keepOpen;
-  return unsent === 0 ? words.allSent : undefined;
+  return unsent + differing === 0 ? words.allSent : undefined;
 }
 
 function useNewestDraft(): Capture | undefined {

@@ -13,6 +13,7 @@ import { ActionRow, Button, type Action } from '../../components/Button';
 import { CaptureSummary, Cover } from '../../components/CaptureSummary';
 import type { Question } from '../../components/Dialog';
 import type { Glyph } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import {
   CircleAlert,
   CircleCheck,
@@ -28,6 +29,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StatusLine } from '../../components/StatusLine';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useRoom } from '../../components/useRoom';
 import type { Navigation } from '../routes';
 import { useGuard, useServices } from '../shared/services';
 
@@ -94,8 +96,6 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
         ],
       }),
   };
-  // An item on its way needs nothing from the user, so its one action must not call for a tap.
-  const quietRemove: Action = { ...remove, look: 'quietDestructive' };
   const review: Action[] = [
     {
       label: words.sendCorrection,
@@ -105,8 +105,8 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
   ];
   const byState: Record<CaptureState, Action[]> = {
     draft: [edit, remove],
-    queued: [quietRemove],
-    sending: [quietRemove],
+    queued: [remove],
+    sending: [remove],
     failed: [retry, edit, remove],
     sent: contentDiffers ? review : [],
   };
@@ -118,6 +118,9 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { files } = useServices().platform;
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, today);
+  const { largeText } = useRoom();
+  // An item on its way needs nothing from the user, so Delete stands aside and takes no line.
+  const aside = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings.kinds[capture.kind]}, ${summarize(capture).title}`;
   const glyph = capture.contentDiffers ? TriangleAlert : GLYPHS[capture.state];
 
@@ -135,6 +138,15 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           <StatusLine tone={tone} glyph={glyph} label={label} />
           {detail && <Text variant="secondary">{detail}</Text>}
         </CaptureSummary>
+        {aside && !busy && (
+          <IconButton
+            glyph={Trash}
+            label={aside.label}
+            caption={largeText ? undefined : aside.label}
+            color="failed"
+            onPress={aside.onPress}
+          />
+        )}
       </View>
       {capture.state === 'sending' && (
         <ProgressBar label={label} done={pagesUploaded(capture)} total={capture.pages.length} />
@@ -142,11 +154,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
       {busy ? (
         <Button label={words.working} look="secondary" compact busy onPress={() => undefined} />
       ) : (
-        actions.length > 0 && (
-          <View style={actions.length === 1 && styles.lone}>
-            <ActionRow actions={actions} />
-          </View>
-        )
+        !aside && <ActionRow actions={actions} />
       )}
     </View>
   );
@@ -154,6 +162,5 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: space.m, padding: space.m },
-  lone: { alignSelf: 'flex-end', marginTop: -space.m, marginBottom: -space.s },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
 });

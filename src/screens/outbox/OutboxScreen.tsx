@@ -37,7 +37,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const evictable = useStore(services.space.state, (state) => state.evictable);
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
-  const { unsent, draft, othersUnsent } = useCounts();
+  const { unsent, draft, differing, othersUnsent } = useCounts();
   const pause = usePause();
   const today = useToday();
   const guard = useGuard();
@@ -82,7 +82,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
       tools={
         sections.length > 0 && (
           <Text variant="label" color="secondary" aria-live="polite" style={styles.left}>
-            {words.left(unsent)}
+            {words.left(unsent + differing)}
           </Text>
         )
       }
