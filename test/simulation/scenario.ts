@@ -71,8 +71,10 @@ const faultStep = fc.oneof(
   step(2, 'jumpClock', { by: one(-400 * DAY, -10 * MINUTE, 10 * MINUTE, 8 * DAY, 400 * DAY) }),
 );
 
+const MOMENTS = ['page', 'create', 'failure'] as const;
+export type Wait = number | (typeof MOMENTS)[number];
 /** What is waited for after a step: a time, or a moment at which things are delicate. */
-const wait = one(0, 0, 40, 700, 5 * SECOND, 70 * SECOND, 25 * MINUTE, 'page', 'create', 'failure');
+const wait = one<Wait[]>(0, 0, 40, 700, 5 * SECOND, 70 * SECOND, 25 * MINUTE, ...MOMENTS);
 
 const anyStep = fc.oneof(
   fc.record({ step: userStep, wait }),
@@ -80,7 +82,7 @@ const anyStep = fc.oneof(
   fc.record({ step: faultStep, startsIn: one(0, 0, 50, 400, 2 * SECOND), wait }),
 );
 
-const atOnce = <Step>(source: fc.Arbitrary<Step>, then: ValueOf<typeof wait> = 0) =>
+const atOnce = <Step>(source: fc.Arbitrary<Step>, then: Wait = 0) =>
   source.map((step) => ({ step, startsIn: 0, wait: then }));
 const breaking = (name: CallName, fault: fc.Arbitrary<RequestFault>) =>
   atOnce(step(1, 'breakRequests', { call: one(name), fault, times: one(1) }).arbitrary);
@@ -114,4 +116,3 @@ export type RequestFault = ValueOf<typeof requestFault>;
 export type Change = ValueOf<typeof change>;
 export type Revision = { changes: Change[]; ending: ValueOf<typeof ending> };
 export type CallName = ValueOf<typeof call>;
-export type Wait = ValueOf<typeof wait>;

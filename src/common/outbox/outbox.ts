@@ -7,7 +7,7 @@ import type { Change } from '../storage/captureStore';
 import type { OutboxContext } from './context';
 import type { GateState } from './gate';
 import { createSender } from './sender';
-import { submissionOf } from './submission';
+import { sameContent, submissionOf } from './submission';
 
 export type ActionResult =
   | 'done'
@@ -78,7 +78,11 @@ export function createOutbox(context: OutboxContext): Outbox {
     if (capture.state === 'sent') return 'alreadySent';
     const receipt = capture.doubt && (await askServer(capture));
     if (receipt) {
-      await captures.update(id, (latest) => markSent(latest, receipt, clock.now()));
+      await captures.update(id, (latest) => {
+        // The answer is about the version that was asked about, and a draft can change meanwhile.
+        const contentDiffers = receipt.contentDiffers || !sameContent(latest, capture) || undefined;
+        return markSent(latest, { ...receipt, contentDiffers }, clock.now());
+      });
       return 'alreadySent';
     }
     if (!(await action())) return 'unavailable';

@@ -16,3 +16,10 @@ export function submissionOf(capture: Capture): Submission | undefined {
     corrects: capture.corrects,
   };
 }
+
+export function sameContent(a: Capture, b: Capture): boolean {
+  const [first, second] = [a, b].map(({ fieldValues, pages }) =>
+    JSON.stringify([fieldValues, pages.map((page) => page.id)]),
+  );
+  return first === second;
+}

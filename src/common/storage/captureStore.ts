@@ -74,6 +74,7 @@ export function createCaptureStore({
   const mutex = new Mutex();
   const filesOnTheirWay = new Set<string>();
   let loading = Promise.resolve();
+  let keysLoading = new Set<string>();
 
   function publish(stored: Capture[], removed: Capture[] = []): void {
     stored.forEach((capture) => byId.set(capture.id, capture));
@@ -101,15 +102,21 @@ export function createCaptureStore({
     for (let start = 0; start < keys.length; start += LOAD_BATCH) {
       found.push(...(await read(keys.slice(start, start + LOAD_BATCH))));
     }
+    keysLoading.clear();
     publish(found);
     state.setState({ changed: [], loaded: true, unreadable: keys.length - found.length });
   }
 
   const write: CaptureStore['write'] = async (plan) => {
     const { stored, dropped } = await mutex.runExclusive(async () => {
-      const { all } = state.getState();
+      let planned = plan(state.getState().all);
+      // A reloaded browser tab can name a draft that is on disk but not yet read.
+      if (planned.some((capture) => capture && keysLoading.has(KEY_PREFIX + capture.id))) {
+        await loading;
+        planned = plan(state.getState().all);
+      }
       const updatedAt = instantOf(clock.now());
-      const stored = plan(all).flatMap((capture) => (capture ? { ...capture, updatedAt } : []));
+      const stored = planned.flatMap((capture) => (capture ? { ...capture, updatedAt } : []));
       if (stored.length === 0) return { stored, dropped: [] };
       const entries = stored.map((capture) => [KEY_PREFIX + capture.id, encode(capture)] as const);
       await writing(records.setMany(Object.fromEntries(entries)));
@@ -131,7 +138,8 @@ export function createCaptureStore({
 
     async open() {
       const keys = await reading(records.getAllKeys());
-      loading = load(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+      keysLoading = new Set(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+      loading = load(Array.from(keysLoading));
     },
 
     async update(id, change) {

@@ -1,0 +1,50 @@
+import { createServices } from '../../src/common/services';
+import { CREATE, eventually, newRig, PAGE } from './rig';
+
+test('a draft that changes while the server is being asked is flagged, not lost', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(CREATE, 'dropReply', { times: 1 });
+  const id = await rig.save();
+  await rig.reaches(id, 'failed');
+  rig.device.setConnection('offline');
+  await rig.app.outbox.edit(id);
+  rig.device.setConnection('wifi');
+
+  const answer = rig.proxy.inject(CREATE, 'holdReply');
+  const deleting = rig.app.outbox.delete(id);
+  await rig.until(() => expect(rig.proxy.count(CREATE)).toBe(2));
+  await rig.app.drafts.typeField(id, rig.field('job_photo', 'note'), 'second thoughts');
+  answer();
+  expect(await deleting).toBe('alreadySent');
+  expect(rig.item(id).contentDiffers).toBe(true);
+});
+
+test('a page added while the records are still loading joins its stored draft', async () => {
+  const rig = await newRig();
+  const id = await rig.draft('job_photo', 2);
+  await rig.app.stop();
+
+  const { platform } = rig.device;
+  let finishLoading;
+  const loading = new Promise((resolve) => (finishLoading = resolve));
+  const getMany = async (keys) => {
+    if (keys.includes(`capture/${id}`)) await loading;
+    return platform.records.getMany(keys);
+  };
+  rig.app = createServices({ ...platform, records: { ...platform.records, getMany } });
+  await rig.app.start();
+  const adding = rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
+  await eventually(async () => expect(await rig.files()).toHaveLength(6));
+  finishLoading();
+  expect(await adding).toEqual([]);
+  expect(rig.item(id).pages).toHaveLength(3);
+});
+
+test('closing the app just after a lost connection neither hangs nor costs an attempt', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(/./, 'dropRequest');
+  const id = await rig.save();
+  await eventually(() => expect([rig.proxy.count(PAGE), rig.pause()]).toEqual([1, 'unreachable']));
+  await rig.app.stop();
+  expect(rig.item(id)).toMatchObject({ state: 'queued', attemptCount: 0 });
+});
