@@ -3,7 +3,7 @@ import { TEST_PASSWORD, world } from './world';
 
 // What a user does and sees. Screens that lie beneath the top one are hidden from these queries.
 
-const QUICKLY = { interval: 10 };
+const QUICKLY = { interval: 25 };
 
 export const eventually = <T>(check: () => T) => waitFor(check, QUICKLY);
 
