@@ -1,10 +1,10 @@
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { backUp } from './backup';
 import { Database } from './store/database';
 import { invoice, startTestServer, TestClient, testJpeg } from './testing';
-import { serverForEachTest } from './testing/serverForEachTest';
+import { serverForEachTest } from '../test/server/serverForEachTest';
 
 const t = serverForEachTest();
 let scratch, db;
@@ -37,6 +37,7 @@ test('a backup taken under load restores whole, and no id is given out again', a
   await load;
   sent.push(await send(t.phone));
 
+  expect((await stat(path.join(copy, 'pages'))).mode & 0o777).toBe(0o700);
   const restored = await startTestServer({ dataDir: copy });
   const phone = new TestClient({ url: restored.url, ca: t.server.ca });
   phone.token = t.phone.token;

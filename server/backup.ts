@@ -20,6 +20,7 @@ async function copyTree(
   to: string,
   skipped: (file: string) => boolean,
 ): Promise<void> {
+  await makeFolder(to);
   for (const name of await readdir(from)) {
     const [source, target] = [path.join(from, name), path.join(to, name)];
     if (skipped(source)) continue;
@@ -58,7 +59,10 @@ async function copyData(db: Database, from: DataFolder, to: DataFolder): Promise
     // Staged files are not copied, so a restored server stages them again.
     snapshot.run(`DELETE FROM deliveries WHERE state = 'moved'`);
     snapshot.run(`UPDATE deliveries SET state = 'waiting', stagedIn = NULL`);
+    await makeFolder(to.pages);
     await copyPages(snapshot, from, to);
+    // Folds the journal in, so that the database is one file.
+    snapshot.get('PRAGMA journal_mode = DELETE');
     return snapshot.count('documents');
   } finally {
     snapshot.close();

@@ -64,6 +64,8 @@ test(
 
     async function keepKilling() {
       for (let kill = 0; kill < KILLS && sending; kill++) {
+        const before = acknowledged.size;
+        while (sending && acknowledged.size === before) await sleep(5);
         await sleep(randomInt(400));
         await server.stop('SIGKILL');
         for (const state in stagesAtKill)

@@ -2,14 +2,12 @@ import type { Server as HttpsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { PASSWORD_COST } from './accounts/passwords';
+import { Chores } from './chores';
 import { liveSettings } from './config/liveSettings';
-import { reloading, type Reloading } from './config/reloading';
-import type { Settings } from './config/settings';
 import { createCore, type Core } from './core';
 import type { CoreParts } from './coreParts';
 import { makeDataFolders, type DataFolder } from './dataFolder';
 import { Courier } from './delivery/courier';
-import { openQueue } from './delivery/queueFolder';
 import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
 import { consoleLog, type Log } from './log';
@@ -17,7 +15,7 @@ import { Database } from './store/database';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
 import { DAY_MS, systemClock, type Clock } from './time';
-import { expiryWarning, identityFiles, loadIdentity, type Identity } from './tls/identity';
+import { expiryWarning, liveIdentity } from './tls/identity';
 
 const RELOAD_EVERY_MS = 500;
 /** New documents go at once. This picks up delayed ones, and those that a command has put back. */
@@ -50,29 +48,6 @@ export interface RunningServer {
 }
 
 type CleanUp = () => unknown;
-
-function liveIdentity(
-  data: DataFolder,
-  settings: Reloading<Settings>,
-  log: Log,
-  present: (identity: Identity) => void,
-): Promise<Reloading<Identity>> {
-  return reloading({
-    async load(uses) {
-      await uses(data.config);
-      await settings.refresh();
-      const { config } = settings.current;
-      for (const file of identityFiles(data, config)) await uses(file);
-      return loadIdentity(data, config);
-    },
-    onChange(identity, previous) {
-      if (identity.cert === previous.cert) return;
-      present(identity);
-      log('info', 'The new certificate is in use.');
-    },
-    onMistake: (message) => log('error', `${message} The last good certificate stays in use.`),
-  });
-}
 
 async function listen(app: FastifyInstance, host: string, port: number): Promise<number> {
   await app.ready();
@@ -113,6 +88,8 @@ async function assemble(
   };
   const core = createCore(parts);
   await core.pages.removeStrays();
+  const chores = new Chores(log);
+  onStop(() => chores.stop());
   const courier = new Courier(parts, data);
   onStop(() => courier.stop());
 
@@ -130,21 +107,16 @@ async function assemble(
   const host = options.host ?? config.host;
   const port = await listen(app, host, options.port ?? config.port);
 
-  const inBackground = (work: Promise<unknown>): void =>
-    void work.catch((error: unknown) => log('error', messageOf(error)));
-  const every = (ms: number, chore: () => Promise<void>): void => {
-    const timer = setInterval(() => inBackground(chore()), ms);
-    onStop(() => clearInterval(timer));
-    inBackground(chore());
-  };
   const reload = (): Promise<void> => settings.refresh().then(identity.refresh);
 
-  for (const queueId of Object.keys(config.queues)) inBackground(openQueue(data, config, queueId));
-  core.documents.onCreated(({ routeQueueId }) => inBackground(courier.deliverQueue(routeQueueId)));
-  every(RELOAD_EVERY_MS, reload);
-  every(DELIVER_EVERY_MS, () => courier.deliver());
-  every(EXPIRE_EVERY_MS, () => core.removeExpired());
-  every(DAY_MS, async () => {
+  chores.once(() => courier.openQueues());
+  core.documents.onCreated(({ routeQueueId }) =>
+    chores.once(() => courier.deliverQueue(routeQueueId)),
+  );
+  chores.every(RELOAD_EVERY_MS, reload);
+  chores.every(DELIVER_EVERY_MS, () => courier.deliver());
+  chores.every(EXPIRE_EVERY_MS, () => core.removeExpired());
+  chores.every(DAY_MS, async () => {
     const warning = expiryWarning(identity.current, clock.now());
     if (warning) log('warn', warning);
   });

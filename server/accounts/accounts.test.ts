@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { TEST_PASSWORD } from '../testing';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { DAY_MS } from '../time';
 
 const t = serverForEachTest();

@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../errors';
 
-/** Hashing takes a thread each, and uploads need the rest of Node's four. */
+/** Each takes a core and 32 MB, and a flood of them must not hold up uploads. */
 const CHECKS_AT_ONCE = 2;
 
 /** One IPv6 subscriber has a whole /64 to send from. */

@@ -34,8 +34,8 @@ async function check(options: DataOption): Promise<void> {
   const data = existingDataFolder(options.data);
   const { config, lists } = await loadSettings(data, await readConfig(data.config));
   for (const [name, entries] of lists) {
-    const first = entries[0] ? `, the first being ${JSON.stringify(entries[0])}` : '';
-    print(`List ${name}: ${entries.length} entries${first}`);
+    const first = entries[0] ? `, beginning with ${JSON.stringify(entries[0])}` : '';
+    print(`List ${name}: ${entries.length} to pick from${first}`);
   }
   for (const queueId of Object.keys(config.queues)) {
     const { folder, format } = await openQueue(data, config, queueId).catch((error: unknown) => {

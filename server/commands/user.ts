@@ -20,8 +20,12 @@ async function askPassword(options: PasswordOptions): Promise<string> {
     throw new AdminError('There is no terminal to ask for the password on. Use --password-stdin.');
   }
   const { default: prompt } = await import('@inquirer/password');
-  const password = await prompt({ message: 'Password:', mask: true });
-  if (password === (await prompt({ message: 'Once more:', mask: true }))) return password;
+  const ask = (message: string): Promise<string> =>
+    prompt({ message, mask: true }).catch(() => {
+      throw new AdminError('Cancelled. Nothing was changed.');
+    });
+  const password = await ask('Password:');
+  if (password === (await ask('Once more:'))) return password;
   throw new AdminError('The two passwords differ. Nothing was changed.');
 }
 

@@ -1,7 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { parseConfig } from './configFile';
 import { DEFAULT_CONFIG } from './template';
 
@@ -18,6 +18,7 @@ test.each([
   ['  ap_invoice:', '  invoice:', 'documentTypes.invoice: .*ap_invoice'],
   ['  receipts:', '  ../receipts:', 'queues.../receipts: Use up to 64 letters'],
   ['    file: lists/jobs.csv', '\tfile: lists/jobs.csv', 'Tabs are not allowed'],
+  ['label: Tax', 'label: *Tax', 'Put quotes around'],
   ['port: 8443', 'seats: 2', 'keys must be unique, at "seats: 2"'],
 ])('changing "%s" to "%s" is reported with its line', (good, bad, message) => {
   const line = DEFAULT_CONFIG.split('\n').findIndex((text) => text.includes(good)) + 1;

@@ -48,6 +48,19 @@ function keepNamesAsTyped(document: Document): void {
   });
 }
 
+/** YAML reads `*Tax` as a reference, and reports a broken one without its place. */
+function danglingAlias(document: Document): { pos: number[]; message: string } | undefined {
+  let found;
+  visit(document, {
+    Alias(_, alias) {
+      if (alias.resolve(document)) return undefined;
+      found = { pos: alias.range, message: 'Put quotes around text that starts with *' };
+      return visit.BREAK;
+    },
+  });
+  return found;
+}
+
 function explain(issue: z.core.$ZodIssue): [PropertyKey[], string][] {
   if (issue.code === 'unrecognized_keys') {
     return issue.keys.map((key) => [[...issue.path, key], issue.message]);
@@ -68,9 +81,9 @@ export function parseConfig(text: string, file: string): ConfigFile {
   const mistake: ConfigFile['mistake'] = (path, message) =>
     [place(offsetOf(document, path)), path.join('.'), message].filter(Boolean).join(': ');
 
-  const [syntaxError] = document.errors;
+  const syntaxError = document.errors[0] ?? danglingAlias(document);
   if (syntaxError) {
-    const [offset] = syntaxError.pos;
+    const [offset = 0] = syntaxError.pos;
     const line = text.split('\n')[lineCounter.linePos(offset).line - 1]?.trim();
     throw new AdminError(`${place(offset)}: ${syntaxError.message}, at "${line}"`);
   }

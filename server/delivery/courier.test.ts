@@ -3,7 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { Ledger } from './ledger';
 
 const t = serverForEachTest();

@@ -1,11 +1,13 @@
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
-import { messageOf } from '../errors';
+import { codeOf, messageOf } from '../errors';
 import { indexOf } from './indexFile';
 import { Ledger, type LedgerEntry } from './ledger';
 import { pdfOf } from './pdf';
 import { moveStaged, openQueue, removeStaging, stage, type Queue } from './queueFolder';
+
+const DISK_FULL = ['ENOSPC', 'EDQUOT'];
 
 /** Takes stored documents to their queues' folders, each exactly once. */
 export class Courier {
@@ -21,6 +23,16 @@ export class Courier {
     this.ledger = new Ledger(parts.db);
   }
 
+  /** Creates the default folders, for importers to watch, and warns of any that cannot be used. */
+  async openQueues(): Promise<void> {
+    const { config } = this.parts.settings.current;
+    for (const queueId of Object.keys(config.queues)) {
+      await openQueue(this.data, config, queueId).catch((error: unknown) =>
+        this.parts.log('warn', `The queue "${queueId}" cannot deliver: ${messageOf(error)}`),
+      );
+    }
+  }
+
   /** Settles once every waiting document has been tried. */
   async deliver(): Promise<void> {
     await Promise.all(this.ledger.busyQueues().map((queueId) => this.deliverQueue(queueId)));
@@ -32,10 +44,9 @@ export class Courier {
     return round();
   }
 
-  /** Finishes the documents in hand. The rest wait for the next start. */
-  async stop(): Promise<void> {
+  /** Each round ends with the document in hand. The rest wait for the next start. */
+  stop(): void {
     this.stopped = true;
-    await Promise.allSettled([...this.rounds.values()].map((round) => round()));
   }
 
   private async makeRound(queueId: string): Promise<void> {
@@ -47,8 +58,9 @@ export class Courier {
         queue = await openQueue(this.data, this.parts.settings.current.config, queueId);
         await this.carry(entry, queue);
       } catch (error) {
-        await this.report(queueId, queue && entry, messageOf(error));
-        if (!queue) return;
+        const wholeQueue = !queue || DISK_FULL.includes(codeOf(error) ?? '');
+        await this.report(queueId, wholeQueue ? undefined : entry, messageOf(error));
+        if (wholeQueue) return;
       }
     }
   }

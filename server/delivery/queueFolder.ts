@@ -16,15 +16,11 @@ export interface Queue {
   format: IndexFormat;
 }
 
-export function queueFolderOf(data: DataFolder, config: Config, queueId: string): string {
-  return path.resolve(data.root, config.queues[queueId]?.folder ?? path.join(data.queues, queueId));
-}
-
 /** A folder that the administrator named is never created: it may be a share that is not mounted. */
 export async function openQueue(data: DataFolder, config: Config, queueId: string): Promise<Queue> {
   const queue = config.queues[queueId];
   if (!queue) throw new Error(`config.yaml no longer has the queue "${queueId}"`);
-  const folder = queueFolderOf(data, config, queueId);
+  const folder = path.resolve(data.root, queue.folder ?? path.join(data.queues, queueId));
   if (queue.folder === undefined) await makeFolder(folder, OWN_QUEUE_FOLDER);
   await access(`${folder}${path.sep}.`, constants.W_OK).catch((error: unknown) => {
     const state = codeOf(error) === 'ENOENT' ? 'is missing' : 'cannot be written to';

@@ -1,12 +1,11 @@
 import type { IncomingMessage } from 'node:http';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { User } from '../accounts/users';
 import type { Core } from '../core';
 import { Refusal } from '../errors';
 import { checkPageSize } from '../intake/pages';
+import { compressedJsonSender } from './compressedJson';
 import * as operations from './operations';
 
 declare module 'fastify' {
@@ -16,24 +15,8 @@ declare module 'fastify' {
   }
 }
 
-const compress = promisify(gzip);
-
 function tokenOf(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-}
-
-async function gzipped(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  body: unknown,
-): Promise<unknown> {
-  reply.header('vary', 'accept-encoding');
-  const accepted = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(
-    request.headers['accept-encoding'] ?? '',
-  );
-  if (!accepted || reply.statusCode !== 200 || typeof body !== 'string') return body;
-  reply.header('content-encoding', 'gzip');
-  return compress(body);
 }
 
 /** A refused upload is read to its end: a client that is cut off never sees why it was refused. */
@@ -71,12 +54,13 @@ function signedInRoutes(scope: FastifyInstance, core: Core): void {
     return reply.code(204).send();
   });
 
-  routes.get('/profile', { schema: operations.getProfile, onSend: gzipped }, (request, reply) => {
+  const sendCompressed = compressedJsonSender();
+  routes.get('/profile', { schema: operations.getProfile }, async (request, reply) => {
     const { profile, tag } = core.setups.profileFor(request.user);
     reply.header('etag', `W/"${tag}"`);
     // Proxies that compress add to the tag or weaken it, so it is looked for within the header.
-    if (request.headers['if-none-match']?.includes(tag)) reply.code(304).send();
-    else reply.send(profile);
+    if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+    return sendCompressed(reply, profile);
   });
 
   routes.register(async (pages) => pageRoute(pages, core));

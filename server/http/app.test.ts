@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { profileSchema } from '../../src/common/api/protocol';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 
 const webRoot = mkdtempSync(path.join(tmpdir(), 'capture-web-'));
 mkdirSync(path.join(webRoot, 'assets'));

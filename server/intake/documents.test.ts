@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { invoice, testJpeg } from '../testing';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 
 const t = serverForEachTest();
 const FIELDS = ['documentTypes', 'ap_invoice', 'fields'];

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_PAGE_BYTES } from '../../src/common/capture/limits';
 import { invoice, testJpeg } from '../testing';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { DAY_MS } from '../time';
 
 const t = serverForEachTest();

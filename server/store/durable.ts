@@ -6,23 +6,19 @@ import { codeOf } from '../errors';
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
 
-/** Windows and some network file systems have no way to sync a folder. */
+/** Some network file systems have no way to sync a folder. */
 const CANNOT_SYNC_FOLDERS = ['EINVAL', 'ENOTSUP', 'EPERM'];
 
 export async function syncFile(file: string): Promise<void> {
-  await syncPath(file, 'r+');
+  const handle = await open(file, 'r');
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Makes the names in a folder survive a power cut. */
 export async function syncFolder(folder: string): Promise<void> {
-  await syncPath(folder, 'r').catch((error: unknown) => {
+  await syncFile(folder).catch((error: unknown) => {
     if (!CANNOT_SYNC_FOLDERS.includes(codeOf(error) ?? '')) throw error;
   });
-}
-
-async function syncPath(target: string, flags: string): Promise<void> {
-  const handle = await open(target, flags);
-  await handle.sync().finally(() => handle.close());
 }
 
 /** Writes and syncs a file. Its mode is the one given, whatever the umask. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { connect } from 'node:tls';
-import { serverForEachTest } from '../testing/serverForEachTest';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { DAY_MS } from '../time';
 import { createAuthority, issueCertificate } from './certificates';
 import { renewCertificate } from './renew';

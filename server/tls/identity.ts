@@ -3,9 +3,12 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { dayOf } from '../../src/common/capture/days';
+import { reloading, type Reloading } from '../config/reloading';
 import type { Config } from '../config/schema';
+import type { Settings } from '../config/settings';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, messageOf } from '../errors';
+import type { Log } from '../log';
 import { DAY_MS } from '../time';
 
 const WARNING_DAYS = 60;
@@ -19,7 +22,7 @@ export interface Identity {
   expiresAt: number;
 }
 
-export function identityFiles(data: DataFolder, { tls }: Config): [cert: string, key: string] {
+function identityFiles(data: DataFolder, { tls }: Config): [cert: string, key: string] {
   if (!tls) return [data.certificate, data.certificateKey];
   return [path.resolve(data.root, tls.certificate), path.resolve(data.root, tls.key)];
 }
@@ -39,6 +42,30 @@ export async function loadIdentity(data: DataFolder, config: Config): Promise<Id
       `Cannot use the certificate ${certFile} with the key ${keyFile}: ${messageOf(error)}. Both must be PEM files, and the key must have no passphrase.`,
     );
   }
+}
+
+/** Calls `present` whenever the certificate's files, or the settings that name them, give a new one. */
+export function liveIdentity(
+  data: DataFolder,
+  settings: Reloading<Settings>,
+  log: Log,
+  present: (identity: Identity) => void,
+): Promise<Reloading<Identity>> {
+  return reloading({
+    async load(uses) {
+      await uses(data.config);
+      await settings.refresh();
+      const { config } = settings.current;
+      for (const file of identityFiles(data, config)) await uses(file);
+      return loadIdentity(data, config);
+    },
+    onChange(identity, previous) {
+      if (identity.cert === previous.cert) return;
+      present(identity);
+      log('info', 'The new certificate is in use.');
+    },
+    onMistake: (message) => log('error', `${message} The last good certificate stays in use.`),
+  });
 }
 
 export function expiryWarning({ expiresAt, generated }: Identity, now: number): string | undefined {

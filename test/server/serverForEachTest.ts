@@ -1,5 +1,9 @@
-import { TestClient } from './client';
-import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
+import { TestClient } from '../../server/testing/client';
+import {
+  startTestServer,
+  type TestServer,
+  type TestServerOptions,
+} from '../../server/testing/testServer';
 
 export interface ServerInUse {
   server: TestServer;

@@ -1,0 +1,56 @@
+// server-1 is a data folder and the files delivered from it, as release 1.0 wrote them. Every later
+// version must open the one and still write the other. Never regenerate it; add a server-2.
+import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Ledger } from '../../server/delivery/ledger';
+import { Database } from '../../server/store/database';
+import { invoice, jpegsIn, startTestServer, TestClient, testJpeg } from '../../server/testing';
+
+const SAMPLE = path.join(__dirname, 'server-1');
+const PAGES = [testJpeg('one'), testJpeg('two')];
+const PAGE_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
+const clientRequestId = '00000000-0000-4000-8000-00000000000a';
+
+let dataDir, server, id;
+beforeEach(async () => {
+  dataDir = await mkdtemp(path.join(tmpdir(), 'capture-'));
+  await cp(path.join(SAMPLE, 'data'), dataDir, { recursive: true });
+  server = await startTestServer({ dataDir });
+  id = path.parse((await readdir(path.join(SAMPLE, 'delivered')))[0]).name;
+});
+afterEach(async () => {
+  await server.stop();
+  await rm(dataDir, { recursive: true });
+});
+
+test('its user signs in, gets its list, and a repeat finds its document unchanged', async () => {
+  const phone = new TestClient(server);
+  await phone.signIn('driver1');
+  const { lists } = (await phone.call('GET', '/profile')).json;
+  const refs = await Promise.all(PAGES.map((page, at) => phone.upload(page, PAGE_IDS[at])));
+  const repeat = await phone.call('POST', '/documents', invoice(refs, { clientRequestId }));
+  phone.close();
+  expect(lists).toEqual({ jobs: [{ value: '01040', label: 'Depot roof repair' }] });
+  expect(repeat.json).toEqual({ serverDocId: id });
+});
+
+test.each([
+  ['json', JSON.parse],
+  ['xml', String],
+  ['csv', String],
+])('its document is delivered with the same %s index and pages', async (format, read) => {
+  await server.configure((yaml) => yaml.setIn(['queues', 'invoices', 'index'], format));
+  const db = new Database(server.data.database);
+  new Ledger(db).redeliver([id]);
+  db.close();
+  await server.delivered();
+
+  const open = async (folder) => ({
+    index: read(await readFile(path.join(folder, `${id}.${format}`), 'utf8')),
+    pages: jpegsIn(await readFile(path.join(folder, `${id}.pdf`))),
+  });
+  const delivered = await open(path.join(server.data.queues, 'invoices'));
+  expect(delivered).toEqual(await open(path.join(SAMPLE, 'delivered')));
+  expect(delivered.pages).toEqual(PAGES);
+});
