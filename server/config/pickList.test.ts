@@ -33,6 +33,15 @@ test('one column of names keeps its commas and accents', () => {
   ]);
 });
 
+test.each(['utf8', 'latin1', 'utf16le'])(
+  'one accent at the end of a long list survives in %s',
+  (encoding) => {
+    const rows = Array.from({ length: 2000 }, (_, at) => `${at},Site ${at}\n`).join('');
+    const entries = read(Buffer.from(`Job,Name\n${rows}77-204,Café`, encoding));
+    expect(entries.at(-1)).toEqual({ value: '77-204', label: 'Café' });
+  },
+);
+
 test('columns and the encoding can be named', () => {
   const rows = '007,x,"Peña’s roof, north"\n0120,y,Gym';
   expect(
