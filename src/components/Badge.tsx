@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones } from '../common/theme';
+import { radius, tones } from '../common/theme';
 import { useColors } from '../common/theme/themed';
 import { StatusLine, type StatusLineProps } from './StatusLine';
 

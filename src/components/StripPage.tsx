@@ -43,9 +43,11 @@ export function StripPage(props: Props): ReactNode {
     return () => slide.stop();
   }, [lifted, slot, x]);
 
+  // As a prop of the detector, where the types want it, this is lost whenever the settings change.
+  const browserScrolling = { touchAction: holdToDrag ? 'pan-x' : 'pan-y' };
   const drag = usePanGesture({
     enabled: draggable,
-    touchAction: holdToDrag ? 'pan-x' : 'pan-y',
+    ...browserScrolling,
     activateAfterLongPress: holdToDrag ? HOLD_MS : 0,
     activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
     onActivate: () => {
