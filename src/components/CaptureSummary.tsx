@@ -7,6 +7,10 @@ import { Icon } from './Icon';
 import { KIND_GLYPHS } from './kindGlyphs';
 import { Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
 import { Text } from './Text';
+import { useTextScale } from './useTextScale';
+
+/** With less room than this, the words wrap to stand under the picture. */
+const LEAST_WIDTH = 112;
 
 /** The first page, or the kind's icon once the pages are gone. */
 export function Cover({ capture, open }: { capture: Capture; open: OpenPicture }): ReactNode {
@@ -26,9 +30,10 @@ interface Props {
 }
 
 export function CaptureSummary({ capture, children }: Props): ReactNode {
+  const textScale = useTextScale();
   const { title, amount, facts } = summarize(capture);
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, { flexBasis: LEAST_WIDTH * textScale }]}>
       <View style={styles.headline}>
         <Text variant="strong" numberOfLines={2} style={styles.title}>
           {title}
@@ -48,7 +53,7 @@ export function CaptureSummary({ capture, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 2 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   title: { flexGrow: 1, flexBasis: '55%' },
   amount: { fontVariant: ['tabular-nums'] },

@@ -30,7 +30,8 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const [wanted, setWanted] = useState(firstShown);
   const [zoomedId, setZoomedId] = useState<string>();
   const zoom = useRef<ZoomHandle>(null);
-  const { sideways } = useRoom();
+  const { sideways, largeText } = useRoom();
+  const pagingAbove = sideways || largeText;
   const index = Math.max(0, Math.min(wanted, pages.length - 1));
   const page = pages[index];
   const uri = usePictureUri(page?.localUri ?? '', open);
@@ -52,7 +53,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
       : [];
   const tools = (
     <>
-      {sideways && paging.map((step) => <IconButton key={step.label} {...step} />)}{' '}
+      {pagingAbove && paging.map((step) => <IconButton key={step.label} {...step} />)}{' '}
       <IconButton
         glyph={zoomed ? ZoomOut : ZoomIn}
         label={zoomed ? words.zoomOut : words.zoomIn}
@@ -61,7 +62,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
       />
     </>
   );
-  const pagingBelow = sideways ? [] : paging;
+  const pagingBelow = pagingAbove ? [] : paging;
   const footer = (pagingBelow.length > 0 || edits) && (
     <>
       <ActionRow actions={pagingBelow} />

@@ -7,6 +7,7 @@ import { themed } from '../common/theme/themed';
 import { IconButton } from './IconButton';
 import { ChevronLeft, X } from './icons';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 interface Props {
   /** Leave out where the content carries its own heading. */
@@ -25,6 +26,7 @@ interface Props {
 export function Screen({ title, onBack, onClose, tools, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { largeText } = useRoom();
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
     <View style={[styles.screen, safe]}>
@@ -33,7 +35,12 @@ export function Screen({ title, onBack, onClose, tools, footer, children }: Prop
           <View style={[styles.column, styles.bar, (onBack ?? onClose) && styles.barWithExit]}>
             {onBack && <IconButton glyph={ChevronLeft} label={strings.back} onPress={onBack} />}
             {onClose && <IconButton glyph={X} label={strings.close} onPress={onClose} />}
-            <Text heading={1} variant="title" numberOfLines={2} style={styles.fill}>
+            <Text
+              heading={1}
+              variant={largeText ? 'label' : 'title'}
+              numberOfLines={2}
+              style={styles.fill}
+            >
               {title}
             </Text>
             {tools}

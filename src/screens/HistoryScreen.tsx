@@ -95,6 +95,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.m, padding: space.m },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, padding: space.m },
   id: { fontVariant: ['tabular-nums'] },
 });

@@ -54,6 +54,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [dialog, ask] = useDialog();
 
   const count = stored.length + pending;
+  const noCamera = status.state === 'denied' || status.state === 'unavailable';
   const retakeNumber = stored.findIndex(({ id }) => id === retake) + 1;
   const retakeId = retakeNumber > 0 ? retake : undefined;
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
@@ -94,7 +95,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 onOpenSettings={() => void intake.openSettings()}
               />
               <Column>
-                <View style={[styles.tray, !sideways && styles.trayWithTally]}>
+                <View style={!noCamera && [styles.tray, !sideways && styles.trayWithTally]}>
                   {count === 0 ? (
                     status.state === 'ready' && (
                       <Text variant="secondary" color="secondary" centered>

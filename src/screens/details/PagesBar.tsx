@@ -62,7 +62,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
             <View style={styles.confirm}>
               <Text variant="caption" color="waiting" centered>
                 {words.checkRead}
-              </Text>{' '}
+              </Text>
               <Button
                 label={words.confirmAll}
                 glyph={Check}

@@ -36,4 +36,6 @@ export function LastSent(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.m, padding: space.m } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, padding: space.m },
+});

@@ -162,5 +162,5 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: space.m, padding: space.m },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.m },
 });
