@@ -5,7 +5,9 @@ import { analyse } from 'chardet';
  * or else the Western code page. Other code pages look too much alike to guess, and must be named.
  */
 export function decodeText(bytes: Buffer, encoding?: string): string {
-  const name = encoding ?? analyse(bytes).find((match) => match.name.startsWith('UTF'))?.name;
+  // The added line end keeps a final é from passing as an unfinished UTF-8 sequence.
+  const sample = Buffer.concat([bytes, Buffer.from('\n')]);
+  const name = encoding ?? analyse(sample).find((match) => match.name.startsWith('UTF'))?.name;
   // Without `stream`, Node 20 takes windows-1252 for Latin-1 and loses ’ and €.
   return new TextDecoder(name ?? 'windows-1252').decode(bytes, { stream: true });
 }
