@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { inLab } from '../bench/screens/lab';
 import type { App } from '../e2e/support/app';
 import { projectRoot } from './build/browserOptions';
@@ -29,7 +29,7 @@ async function framed(screen: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-async function save(picture: sharp.Sharp, name: string): Promise<void> {
+async function save(picture: Sharp, name: string): Promise<void> {
   const file = path.join(FOLDER, `${name}.png`);
   const { size } = await picture.png({ palette: true, dither: 0 }).toFile(file);
   console.log(`${path.relative(projectRoot, file)}  ${Math.round(size / 1000)} kB`);
