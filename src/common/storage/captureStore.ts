@@ -166,7 +166,10 @@ export function createCaptureStore({
       names.forEach((name) => filesOnTheirWay.add(name));
       let stored: Capture | undefined;
       try {
-        for (const [name, jpeg] of Object.entries(jpegs)) await writing(files.keep(jpeg, name));
+        const keeping = Object.entries(jpegs).map(([name, jpeg]) => files.keep(jpeg, name));
+        // If one fails, the others must end before the clean-up below.
+        await Promise.allSettled(keeping);
+        await writing(Promise.all(keeping));
         [stored] = await write((all) => [plan(all)]);
         return stored;
       } finally {
