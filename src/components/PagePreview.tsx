@@ -53,7 +53,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
       : [];
   const tools = (
     <>
-      {pagingAbove && paging.map((step) => <IconButton key={step.label} {...step} />)}{' '}
+      {pagingAbove && paging.map((step) => <IconButton key={step.label} {...step} />)}
       <IconButton
         glyph={zoomed ? ZoomOut : ZoomIn}
         label={zoomed ? words.zoomOut : words.zoomIn}

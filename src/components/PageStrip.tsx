@@ -1,8 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import type { Page } from '../common/capture/model';
 import { space } from '../common/theme';
-import { THUMBNAIL, Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
+import { THUMBNAIL, ThumbnailFrame, type OpenPicture } from './PagePicture';
 import { Spinner } from './Spinner';
 import { SLOT_WIDTH, StripPage } from './StripPage';
 import { useScrollLock } from './useScrollLock';
@@ -15,7 +15,7 @@ interface Props {
   /** Follows the last page. */
   children?: ReactNode;
   onPress(pageId: string): void;
-  /** The page is drawn in its new place until this settles. */
+  /** The page is drawn in its new place until this settles. `index` may lie past either end. */
   onMove(pageId: string, index: number): Promise<void>;
 }
 
@@ -28,12 +28,15 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
   const scrollLock = useScrollLock(drag !== undefined);
 
   const order = pages.map((page) => page.id).filter((id) => id !== drag?.id);
-  if (drag) order.splice(drag.slot, 0, drag.id);
-  const clamp = (slot: number): number => Math.max(0, Math.min(pages.length - 1, slot));
+  if (drag) order.splice(Math.max(0, drag.slot), 0, drag.id);
 
-  function dragTo(id: string, slot: number): void {
+  const dragTo = useCallback((id: string, slot: number) => {
     setDrag((last) => (last?.id === id && last.slot === slot ? last : { id, slot }));
-  }
+  }, []);
+  const drop = useCallback(
+    (id: string, slot: number) => void onMove(id, slot).finally(() => setDrag(undefined)),
+    [onMove],
+  );
 
   return (
     <ScrollView
@@ -54,16 +57,16 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
         {pages.map((page, index) => (
           <StripPage
             key={page.id}
+            page={page}
+            open={open}
             index={index}
             slot={order.indexOf(page.id)}
             draggable={pages.length > 1}
             holdToDrag={contentWidth > width + 1}
-            onPress={() => onPress(page.id)}
-            onDrag={(slot) => dragTo(page.id, clamp(slot))}
-            onDrop={(slot) => void onMove(page.id, clamp(slot)).finally(() => setDrag(undefined))}
-          >
-            <Thumbnail name={page.thumbnailUri} open={open} />
-          </StripPage>
+            onPress={onPress}
+            onDrag={dragTo}
+            onDrop={drop}
+          />
         ))}
       </View>
       {Array.from({ length: pending }, (_, index) => (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListEntry } from '../common/capture/docTypes';
 import type { ListSearch } from '../common/lists/search';
@@ -12,6 +12,7 @@ import { Row } from './Row';
 import { Column, Content, Screen } from './Screen';
 
 const MOST_SHOWN = 25;
+const PREPARE_AFTER_MS = 100;
 
 interface Props {
   label: string;
@@ -27,6 +28,11 @@ export function PickList({ label, list, recent, onPick, onClose }: Props): React
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { entries, total } = useMemo(() => list.search(query, MOST_SHOWN), [list, query]);
+  // The index is built while the keyboard slides in, and not under the first key.
+  useEffect(() => {
+    const timer = setTimeout(list.prepare, PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [list]);
   const rows = (shown: readonly ListEntry[]): ReactNode =>
     shown.map(({ value, label: name }, index) => (
       <Row key={index} title={value} detail={name} onPress={() => onPick(value)} />

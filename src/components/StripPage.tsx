@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import type { Page } from '../common/capture/model';
 import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
-import { THUMBNAIL } from './PagePicture';
+import { THUMBNAIL, Thumbnail, type OpenPicture } from './PagePicture';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ const HOLD_MS = 250;
 const SLOP = 8;
 
 interface Props {
+  page: Page;
+  open: OpenPicture;
   /** The page's stored place. */
   index: number;
   /** Where it is drawn, which differs while any page is dragged. */
@@ -20,14 +23,13 @@ interface Props {
   /** In a strip that scrolls, a drag begins with a hold, so that a swipe still scrolls. */
   holdToDrag: boolean;
   draggable: boolean;
-  children: ReactNode;
-  onPress(): void;
-  onDrag(slot: number): void;
-  onDrop(slot: number): void;
+  onPress(pageId: string): void;
+  onDrag(pageId: string, slot: number): void;
+  onDrop(pageId: string, slot: number): void;
 }
 
-export function StripPage(props: Props): ReactNode {
-  const { index, slot, holdToDrag, draggable, children, onPress, onDrag, onDrop } = props;
+export const StripPage = memo(function StripPage(props: Props): ReactNode {
+  const { page, open, index, slot, holdToDrag, draggable, onPress, onDrag, onDrop } = props;
   const styles = useStyles();
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
   const [lifted, setLifted] = useState(false);
@@ -52,16 +54,16 @@ export function StripPage(props: Props): ReactNode {
     activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
     onActivate: () => {
       setLifted(true);
-      onDrag(index);
+      onDrag(page.id, index);
     },
     onUpdate: ({ translationX }) => {
       dragged.current ||= Math.abs(translationX) > SLOP;
       x.setValue(index * SLOT_WIDTH + translationX);
-      onDrag(slotAt(translationX));
+      onDrag(page.id, slotAt(translationX));
     },
     onDeactivate: ({ translationX, canceled }) => {
       setLifted(false);
-      onDrop(canceled ? index : slotAt(translationX));
+      onDrop(page.id, canceled ? index : slotAt(translationX));
       setTimeout(() => (dragged.current = false));
     },
   });
@@ -78,10 +80,10 @@ export function StripPage(props: Props): ReactNode {
         <Tappable
           aria-label={strings.pages.page(index + 1)}
           onPress={() => {
-            if (!dragged.current) onPress();
+            if (!dragged.current) onPress(page.id);
           }}
         >
-          {children}
+          <Thumbnail name={page.thumbnailUri} open={open} />
           <View style={styles.number}>
             <Text variant="caption" color="ground">
               {slot + 1}
@@ -91,7 +93,7 @@ export function StripPage(props: Props): ReactNode {
       </GestureDetector>
     </Animated.View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   page: { position: 'absolute', top: 0, left: 0 },

@@ -1,5 +1,6 @@
 import type { FieldDef } from '../capture/docTypes';
 import type { Capture } from '../capture/model';
+import { compareInstants } from '../outbox/views';
 
 const MOST_RECENT = 5;
 const REPEATING_KEYS = ['jobNumber', 'vendor'];
@@ -14,7 +15,7 @@ export function recentValues(own: readonly Capture[], field: FieldDef): string[]
   if (!repeats(field)) return [];
   const values = own
     .filter(({ state, fieldValues }) => state !== 'draft' && fieldValues[field.key])
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .sort((a, b) => compareInstants(b.createdAt, a.createdAt))
     .flatMap(({ fieldValues }) => fieldValues[field.key] ?? []);
   return Array.from(new Set(values)).slice(0, MOST_RECENT);
 }

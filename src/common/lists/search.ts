@@ -8,6 +8,8 @@ export interface Matches {
 
 export interface ListSearch {
   find(value: string): ListEntry | undefined;
+  /** Builds the index now, which the first search would otherwise wait for. */
+  prepare(): void;
   search(query: string, most: number): Matches;
 }
 
@@ -23,13 +25,14 @@ export function fold(text: string): string {
 
 /** Searches by number or name: every word of the query must occur, in any order. */
 export function createListSearch(list: readonly ListEntry[]): ListSearch {
-  // Built at the first search, so that opening a form costs nothing.
-  let keys: string[] | undefined;
+  // Built when first needed, so that opening a form costs nothing.
+  let built: string[] | undefined;
+  const keys = (): string[] =>
+    (built ??= list.map(({ value, label = '' }) => ` ${fold(value)}\n ${fold(label)}`));
 
   function search(query: string, most: number): Matches {
     const wanted = fold(query);
     if (!wanted) return { entries: list.slice(0, most), total: list.length };
-    keys ??= list.map(({ value, label = '' }) => ` ${fold(value)}\n ${fold(label)}`);
 
     const words = wanted.split(' ');
     const [whole, start] = [` ${wanted}\n`, ` ${wanted}`];
@@ -37,7 +40,7 @@ export function createListSearch(list: readonly ListEntry[]): ListSearch {
     const atWordStart: ListEntry[] = [];
     const inside: ListEntry[] = [];
     let total = 0;
-    keys.forEach((key, index) => {
+    keys().forEach((key, index) => {
       const entry = list[index];
       if (!entry || !words.every((word) => key.includes(word))) return;
       total++;
@@ -47,5 +50,5 @@ export function createListSearch(list: readonly ListEntry[]): ListSearch {
     return { entries: [...exact, ...atWordStart, ...inside].slice(0, most), total };
   }
 
-  return { search, find: (value) => list.find((entry) => entry.value === value) };
+  return { prepare: keys, search, find: (value) => list.find((entry) => entry.value === value) };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Page } from '../../common/capture/model';
 import type { DraftRef } from '../../common/capture/pages';
@@ -26,15 +26,26 @@ interface Props {
 
 /** A draft's page strip, with the preview in which its pages are changed. */
 export function DraftPages({ draft, children, onRetake }: Props): ReactNode {
-  const { pages, platform } = useServices();
+  const { captures, pages, platform } = useServices();
   const { stored, pending } = useDraftPages(draft.id);
   const guard = useGuard();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
   useBackCloses(previewed !== undefined, close);
 
+  // These two stay the same, so that a new page does not redraw all the others.
+  const preview = useCallback(
+    (pageId: string) =>
+      setPreviewed(captures.get(draft.id)?.pages.findIndex(({ id }) => id === pageId)),
+    [captures, draft.id],
+  );
+  const move = useCallback(
+    (pageId: string, index: number) => guard(pages.move(draft.id, pageId, index)),
+    [draft.id, guard, pages],
+  );
+
   const edits: PageEdits = {
-    move: (pageId, index) => guard(pages.move(draft.id, pageId, index)),
+    move,
     async rotate(pageId) {
       const [problem] = await pages.rotate(draft, pageId);
       if (problem) platform.snackbar.show(problem);
@@ -55,8 +66,8 @@ export function DraftPages({ draft, children, onRetake }: Props): ReactNode {
         pages={stored}
         pending={pending}
         open={platform.files.open}
-        onPress={(pageId) => setPreviewed(stored.findIndex(({ id }) => id === pageId))}
-        onMove={edits.move}
+        onPress={preview}
+        onMove={move}
       >
         {children}
       </PageStrip>
