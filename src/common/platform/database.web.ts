@@ -65,11 +65,10 @@ export async function write<Name extends StoreName>(
   const tabId = await claimDatabase();
   const stores: ('writer' | Name)[] = ['writer', name];
   const transaction = (await database()).transaction(stores, 'readwrite', { durability: 'strict' });
-  const changeIfWriter = async (): Promise<void> => {
-    if ((await transaction.objectStore('writer').get(WRITER_KEY)) !== tabId) {
-      throw new Error('Another tab has taken over.');
-    }
-    await change(transaction.objectStore(name));
+  const undoUnlessWriter = async (): Promise<void> => {
+    if ((await transaction.objectStore('writer').get(WRITER_KEY)) === tabId) return;
+    transaction.abort();
+    throw new Error('Another tab has taken over.');
   };
-  await Promise.all([changeIfWriter(), transaction.done]);
+  await Promise.all([undoUnlessWriter(), change(transaction.objectStore(name)), transaction.done]);
 }

@@ -1,10 +1,22 @@
 import type { Picture } from './types';
 
+// Beside the browser's own table of object URLs, which only a slow `fetch` can read.
+const lent = new Map<string, Blob>();
+
 export function lendBlob(blob: Blob): Picture {
   const uri = URL.createObjectURL(blob);
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+  lent.set(uri, blob);
+  return {
+    uri,
+    release() {
+      lent.delete(uri);
+      URL.revokeObjectURL(uri);
+    },
+  };
 }
 
-export async function blobOf(picture: Picture): Promise<Blob> {
-  return (await fetch(picture.uri)).blob();
+export async function blobOf({ uri }: Picture): Promise<Blob> {
+  const blob = lent.get(uri);
+  if (!blob) throw new Error('The picture was already released.');
+  return blob;
 }
