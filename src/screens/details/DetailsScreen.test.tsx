@@ -59,3 +59,17 @@ test('Discard asks first', async () => {
   await see('New document');
   expect(captures()).toEqual([]);
 });
+
+test('a page that shows a card number is sent only once the user says that it is none', async () => {
+  const frame = { left: 20, top: 40, width: 400, height: 24 };
+  phone.textLines = [{ text: 'VISA 4111 1111 1111 1111', frame }];
+  await capture('Receipt');
+  await eventually(() => expect(captures()[0].pages[0].cardCheck).toBe('found'));
+  await fill({ Merchant: 'Harbor Hardware', Total: '5', 'Job number': '2401' });
+  await tap('Today');
+  await tap('Save to outbox');
+  await see('Page 1 seems to show a full card number');
+  expect(captures()[0].state).toBe('draft');
+  await tap('It is not a card number');
+  await arrived(1);
+});
