@@ -8,6 +8,8 @@ export const IN_MEMORY = ':memory:';
 /** How long to wait for the other process, when the server and a command write at once. */
 const BUSY_TIMEOUT_MS = 10_000;
 const CACHE_KB = 32_000;
+/** In a large database a checkpoint writes all over its indexes, so it pays to have few of them. */
+const CHECKPOINT_PAGES = 10_000;
 
 type Value = string | number | null;
 
@@ -31,6 +33,7 @@ export class Database {
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA cache_size = -${CACHE_KB};
+      PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES};
       PRAGMA foreign_keys = ON;`);
     this.transaction(() => this.migrate(migrations));
   }
