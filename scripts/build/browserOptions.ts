@@ -7,7 +7,10 @@ export const projectRoot = path.resolve(__dirname, '../..');
 const WORKER_URL = /(?<=new Worker\(\s*new URL\(')[^']+\.ts(?=',\s*import\.meta\.url)/;
 
 /** How app code is bundled for a browser, into `outdir`. Callers add their entry points. */
-export function browserOptions(outdir: string): BuildOptions & { metafile: true } {
+export function browserOptions(
+  outdir: string,
+  plugins: Plugin[] = [],
+): BuildOptions & { metafile: true } {
   return {
     absWorkingDir: projectRoot,
     outdir,
@@ -31,7 +34,7 @@ export function browserOptions(outdir: string): BuildOptions & { metafile: true 
     },
     // The OCR libraries name Node's modules in branches that a browser never takes.
     external: ['node:*'],
-    plugins: [bundleWorkers(outdir)],
+    plugins: [...plugins, bundleWorkers(outdir, plugins)],
     logLevel: 'error',
   };
 }
@@ -46,7 +49,7 @@ export function outputName({ outputs }: Metafile, entry: string): string {
 }
 
 /** esbuild does not follow `new Worker(new URL('./x.ts', import.meta.url))` by itself. */
-function bundleWorkers(outdir: string): Plugin {
+function bundleWorkers(outdir: string, plugins: Plugin[]): Plugin {
   return {
     name: 'workers',
     setup({ onLoad }): void {
@@ -55,7 +58,10 @@ function bundleWorkers(outdir: string): Plugin {
         const [relativePath] = WORKER_URL.exec(source) ?? [];
         if (!relativePath) return undefined;
         const entry = path.resolve(path.dirname(file.path), relativePath);
-        const { metafile } = await build({ ...browserOptions(outdir), entryPoints: [entry] });
+        const { metafile } = await build({
+          ...browserOptions(outdir, plugins),
+          entryPoints: [entry],
+        });
         const contents = source.replace(WORKER_URL, `./${outputName(metafile, entry)}`);
         return { contents, loader: 'ts' };
       });

@@ -1,11 +1,12 @@
 import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import sharp from 'sharp';
 import { getManifest } from 'workbox-build';
 import { ocrAssets, ocrWorkerEntry } from '../ocrAssets';
 import { browserOptions, outputName, projectRoot } from './browserOptions';
 import { writeCompressedSibling } from './compress';
+import { collectLicenses } from './licenses';
 
 const ICON_SIZES = [180, 192, 512];
 /** Large, and not needed by everyone, so cached at first use instead of at the first visit. */
@@ -13,11 +14,11 @@ const ON_DEMAND = ['assets/heic-to-*.js'];
 
 const source = (file: string): string => path.join(projectRoot, file);
 
-async function writePage(outdir: string): Promise<void> {
+async function writePage(outdir: string, plugins: Plugin[]): Promise<void> {
   const script = source('index.web.tsx');
   const styles = source('web/styles.css');
   const { metafile } = await build({
-    ...browserOptions(path.join(outdir, 'assets')),
+    ...browserOptions(path.join(outdir, 'assets'), plugins),
     entryPoints: [
       { in: script, out: 'app' },
       { in: styles, out: 'styles' },
@@ -29,9 +30,9 @@ async function writePage(outdir: string): Promise<void> {
   await writeFile(path.join(outdir, 'index.html'), page);
 }
 
-async function writeOcrWorker(outdir: string): Promise<void> {
+async function writeOcrWorker(outdir: string, plugins: Plugin[]): Promise<void> {
   await build({
-    ...browserOptions(outdir),
+    ...browserOptions(outdir, plugins),
     entryPoints: [ocrWorkerEntry],
     entryNames: '[name]',
     splitting: false,
@@ -50,7 +51,7 @@ async function writeStaticFiles(outdir: string): Promise<void> {
   ]);
 }
 
-async function writeServiceWorker(outdir: string): Promise<void> {
+async function writeServiceWorker(outdir: string, plugins: Plugin[]): Promise<void> {
   const list = async (globPatterns: string[], globIgnores: string[]): Promise<string> => {
     const { manifestEntries } = await getManifest({
       globDirectory: outdir,
@@ -61,7 +62,7 @@ async function writeServiceWorker(outdir: string): Promise<void> {
     });
     return JSON.stringify(manifestEntries);
   };
-  const options = browserOptions(outdir);
+  const options = browserOptions(outdir, plugins);
   await build({
     ...options,
     entryPoints: [source('web/serviceWorker.ts')],
@@ -77,9 +78,12 @@ async function writeServiceWorker(outdir: string): Promise<void> {
 }
 
 export async function buildWeb(outdir: string): Promise<void> {
-  await Promise.all([writePage(outdir), writeOcrWorker(outdir)]);
+  const licenses = collectLicenses();
+  const plugins = [licenses.plugin];
+  await Promise.all([writePage(outdir, plugins), writeOcrWorker(outdir, plugins)]);
   await writeStaticFiles(outdir);
-  await writeServiceWorker(outdir);
+  await writeServiceWorker(outdir, plugins);
+  await licenses.write(path.join(outdir, 'licenses.txt'));
   const files = await readdir(outdir, { recursive: true, withFileTypes: true });
   await Promise.all(
     files
