@@ -5,7 +5,11 @@ import { loosely, wordsOf } from './text';
 
 const HEADING = loosely(
   /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE| [A-Z]+ COPY)?$/,
-  /^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$|^VOID(?:ED)? (?:SALE|TRANSACTION|RECEIPT)$/,
+  /^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$/,
+);
+// A lone "void" only strikes out the item beside it.
+const VOIDED = loosely(
+  /^(?:VOID(?:ED)?|CANCEL+ED) (?:SALE|TRANSACTION|RECEIPT)$|^(?:SALE|TRANSACTION) (?:VOID(?:ED)?|CANCEL+ED)$/,
 );
 const CARD_REFUND = loosely(
   /^(?:CARD|CREDIT|DEBIT|VISA|MASTERCARD|(?:TRANS[A-Z]* )?TYPE) [X\d ]*(?:REFUND|RETURN)$|^REFUND APPROVED/,
@@ -32,5 +36,5 @@ export function isCharge(bill: Bill, total: number | undefined): boolean {
   const isDeclined = says(/^(?:TRANSACTION )?DECLINED$/) && !says(/APPROVED|CASH/);
   const isHold =
     says(HOLD) && bill.entries.every(({ cents }) => cents === total && cents % 100 === 0);
-  return !isDeclined && !isHold && !isRefund(bill, words, total);
+  return !isDeclined && !isHold && !says(VOIDED) && !isRefund(bill, words, total);
 }

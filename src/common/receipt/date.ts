@@ -10,6 +10,9 @@ const OTHER_EVENT = loosely(
   /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER|PROMO|COUPON/,
   /WARRANTY|EFFECTIVE|\bDOB\b|BIRTH|\bAS OF\b|NEXT|ORIG|PROMISED|(?:SHIP|DELIVERY|REQUIRED) DATE/,
 );
+// A stay is paid for when it ends.
+const SIDE_EVENT = loosely(/PRINT|ARRIV|CHECK IN\b|ENTERED|ENTRY/);
+const END_OF_STAY = loosely(/DEPART(?!M)|CHECK OUT/);
 const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
 const LONGEST_LABEL = 30;
 const RECENT_DAYS = 45;
@@ -62,9 +65,9 @@ function labelOf(date: PrintedDate, rows: readonly Row[], at: number): string {
 function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
   const [above = '', text = '', below = ''] = [at - 1, at, at + 1].map((row) => rows[row]?.text);
   const label = labelOf(date, rows, at);
-  const isDated = /DATE$/.test(label);
+  const isDated = /DATE$/.test(label) || END_OF_STAY.test(label);
   if (OTHER_EVENT.test(label) && !(TIME.test(text) && /DRIVE THRU/.test(label))) return 0;
-  if (/PRINT/.test(label)) return 1;
+  if (SIDE_EVENT.test(label)) return 1;
   if (TIME.test(text)) return isDated ? 5 : 4;
   if (isDated) return 3;
   if (OTHER_EVENT.test(wordsOf(above)) && datesIn(above).length === 0) return 0;

@@ -1,5 +1,5 @@
 import { amountsIn } from './amounts';
-import { type Kind, kindOf } from './labels';
+import { type Kind, kindOf, TOTALS } from './labels';
 import type { Row } from './rows';
 import { tipOffersIn } from './tipOffers';
 
@@ -26,7 +26,7 @@ export interface Ledger {
   labels: Label[];
 }
 
-const WORD = /[a-z]{3}|\b(?:tx|tl|mc|cg)\b/i;
+const WORD = /[a-z]{3}|\b(?:tx|tl|mc|vs|cg)\b/i;
 const CURRENCY_CODE = /USD|CAD|AUD|EUR|GBP|SGD|MYR/gi;
 const LONGEST_LABEL = 32;
 
@@ -60,15 +60,24 @@ function entriesInRow(text: string, row: number): Entry[] {
   return entries;
 }
 
-/** Invoices set subtotal, tax and total side by side, with the amounts in the row below. */
+/**
+ * Invoices set subtotal, tax and total side by side, with the amounts in the row below. They are
+ * paired from the right, since long headings on the left run together.
+ */
 function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | undefined {
   const [headings = [], cells = []] = [rows[row - 1]?.cells, rows[row]?.cells];
-  if (headings.length < 2 || headings.length !== cells.length || cells.some(hasWord))
+  const count = Math.min(headings.length, cells.length);
+  if (count < 2 || cells.some(hasWord) || amountsIn(headings.join('  ')).length > 0)
     return undefined;
-  const entries = headings.flatMap((heading, at) => entriesInRow(`${heading} ${cells[at]}`, row));
-  return entries.length === cells.length && ofKind(entries, 'subtotal').length > 0
-    ? entries
-    : undefined;
+  const entries = headings
+    .slice(-count)
+    .flatMap((heading, at) =>
+      /%$|rate/i.test(heading) ? [] : entriesInRow(`${heading} ${cells.slice(-count)[at]}`, row),
+    );
+  const endsInTotal = ofKind(entries.slice(-1), ...TOTALS).length > 0;
+  const isPaired =
+    endsInTotal || (headings.length === cells.length && entries.length === cells.length);
+  return isPaired && ofKind(entries, 'subtotal').length > 0 ? entries : undefined;
 }
 
 /** Every amount and label on the receipt, in reading order. */

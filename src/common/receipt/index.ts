@@ -5,12 +5,9 @@ import { validate } from '../capture/validation';
 import { billOf } from './bill';
 import { isCharge } from './charge';
 import { findDate } from './date';
-
 import { findLast4 } from './last4';
 import { findMerchant } from './merchant';
-
 import { type Row, rowsOf } from './rows';
-
 import { findTax } from './tax';
 import { findTotal } from './total';
 import type { ReceiptContext, RecognizedPage, Suggestions } from './types';

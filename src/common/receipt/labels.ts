@@ -35,7 +35,7 @@ export const ADJUSTMENTS: readonly Kind[] = [
 ];
 
 const TAX_NAMES =
-  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)\d?\b/;
+  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d?\b|(?=TOT|INC|AM))/;
 
 /** Lets `TAX` in a pattern stand for any of its names. */
 function anyTax(pattern: RegExp): RegExp {
@@ -46,7 +46,7 @@ export const TAX_WORD = loosely(TAX_NAMES);
 
 export const CARD_NAME = loosely(
   /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
-  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
+  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\b(?:MC|VS|VI|AX) X*\d{4}\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
 );
 
 export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
@@ -106,7 +106,7 @@ const RULES = [
     /(?:FUEL|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
     /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
   ),
-  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|^TOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
+  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
   rule(
     'due',
     /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY/,

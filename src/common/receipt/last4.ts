@@ -12,7 +12,7 @@ const LEFT_ON_CARD = loosely(/REMAIN[A-Z]* BAL|\bBAL \d|CARD BAL|NEW BAL/);
 const LEAST_SCORE = 2;
 const SHORTEST_MASKED_CARD = 12;
 
-const NO_MORE_DIGITS = '(?![\\d/]|[.,:]\\d)';
+const NO_MORE_DIGITS = '(?![\\d/]|[.,:]\\d|-\\d+(?![\\d.,]))';
 // American Express shows five digits, and an engine may put a space among them.
 const MASKED = new RegExp(
   `(?:\\d{4,6} ?)?(?:(?:[X*#•●·×%+] ?-?){3,}|[X*•●]{2}|\\.{3,}|…)[ -]{0,2}\\d??(\\d ?\\d ?\\d ?\\d)${NO_MORE_DIGITS}`,
@@ -24,9 +24,10 @@ const SPELLED_OUT = new RegExp(
 );
 // `Visa 4821 (Contactless)`, `MASTERCARD x4821`.
 const AFTER_NAME = new RegExp(
-  `(?:VISA|CARD|AMEX|EXPRESS|DISCOVER|DEBIT|CREDIT|ACCT|\\bMC)[ .:#*X×•·(-]{0,6}(\\d{4})${NO_MORE_DIGITS}(?! \\d{4})`,
+  `(?:VISA|CARD|AMEX|EXPRESS|DISCOVER|DEBIT|CREDIT|ACCT|\\b(?:MC|VS|VI|AX))[ .:#*X×•·(-]{0,6}(\\d{4})${NO_MORE_DIGITS}(?! \\d{4})`,
   'g',
 );
+const BEFORE_NAME = /[*X](\d{4}) {0,2}(?:VISA|MASTER|AMEX|DISCOVER|DEBIT)/g;
 
 /** What the nearest words say about the card: on its own row, or else just above or below. */
 function contextWeight(rows: readonly Row[], at: number): number {
@@ -41,9 +42,14 @@ function contextWeight(rows: readonly Row[], at: number): number {
   return CARD_WORD.test(words(0)) || CARD_WORD.test(words(-1)) ? 1 : 0;
 }
 
+/** A card that is shown with what is left on it is no bank card, wherever else it is printed. */
+function holdsStoreValue({ text }: Row): boolean {
+  return LEFT_ON_CARD.test(wordsOf(text)) && !CARD_NAME.test(wordsOf(text));
+}
+
 function formatWeight(pattern: RegExp, printed: string): number {
   if (pattern === SPELLED_OUT) return 2;
-  if (pattern === AFTER_NAME) return 0;
+  if (pattern !== MASKED) return 0;
   return printed.replace(/ /g, '').length >= SHORTEST_MASKED_CARD ? 2 : 1;
 }
 
@@ -51,10 +57,11 @@ function formatWeight(pattern: RegExp, printed: string): number {
 export function findLast4(rows: readonly Row[]): string | undefined {
   const tally = new Tally<string>();
   rows.forEach((row, at) => {
-    for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME]) {
+    for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME, BEFORE_NAME]) {
       for (const [printed, digits = ''] of row.text.toUpperCase().matchAll(pattern)) {
-        const weight = formatWeight(pattern, printed) + contextWeight(rows, at);
-        tally.add(digits.replace(/ /g, ''), 'printed', weight);
+        const last4 = digits.replace(/ /g, '');
+        tally.add(last4, 'printed', formatWeight(pattern, printed) + contextWeight(rows, at));
+        if (holdsStoreValue(row)) tally.add(last4, 'store value', -Infinity);
       }
     }
   });

@@ -30,10 +30,11 @@ function isPriced({ text }: Row): boolean {
 /** Whether a name that starts in print of this size runs on into `row`, which reads `next`. */
 function continues(name: string, size: number, next: string, row: Row): boolean {
   if (hasLegalForm(name) || keyOf(next).includes(keyOf(name))) return false;
-  if (OPEN_END.test(name) || OPEN_START.test(next) || isOnlyTrade(next)) return true;
-  const isBranch = /\d{3}$/.test(row.text);
+  if (OPEN_END.test(name) || OPEN_START.test(next)) return true;
+  if (/\d{3}$/.test(row.text)) return false;
   const areSingleWords = !name.includes(' ') && !next.includes(' ');
-  return areSingleWords && !isBranch && Math.abs(Math.log(size / row.size)) < 0.2;
+  const isSamePrint = Math.abs(Math.log(size / row.size)) < 0.2;
+  return isOnlyTrade(next) || (isSamePrint && areSingleWords);
 }
 
 function spansIn(header: readonly Row[]): Span[] {
@@ -58,8 +59,8 @@ function wordingClues(name: string): Clue[] {
     [endsInTrade(name), 1],
     [namesPlace(name), -1.5],
     [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
-    [keyOf(name).length < 4, -1.5],
-    [keyOf(name).length < 3, -1],
+    [keyOf(name).length < 4 && !name.includes('&'), -1.5],
+    [keyOf(name).length < 3 && !name.includes('&'), -1],
     [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
     [/^[a-z]| [a-z]{4,}$/.test(name), -1],
     [isSlogan(name), -3],
@@ -76,6 +77,7 @@ function placeClues({ name, first, last }: Span, header: readonly Row[]): Clue[]
     [last + 1 === address, 0.9],
     [address >= 0 && first > address, -3],
     [isGreeted, 1.5],
+    [/[a-z] ?# ?\d{2,}$/i.test(row?.text ?? '') && endsInTrade(name), 1.5],
     [startsSentence, -2],
   ];
 }

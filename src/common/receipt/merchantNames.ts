@@ -8,7 +8,7 @@ const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
 const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
-  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\s\d{4,}(?:-?[A-Z])?)$/i;
+  /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\d{4,}(?:-?[A-Z])?)$/i;
 const CONTACT_OR_TIME = / (?:(?:phone|tel|ph)\b.*|\(?\d{3}[ ).-]+\d{3}[ .-]\d{4}.*|\d\d?:\d\d.*)$/i;
 const LONGEST_NAME = 60;
 
@@ -19,9 +19,11 @@ const STREET = [
   /^\d{3,5} ?[A-Z]|\b(?:JALAN|JLN)\b|STRA(?:SS| )E \d|^\d+ RUE /,
   /^(?:NO|LOT|UNIT|SUITE|STE|LEVEL|ROUTE|HWY|P ?O BOX) ?[A-Z]? ?\d/,
 ];
-const TOWN = /[A-Z] [A-Z][A-Z0] ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$/;
+// With an American, Canadian or British postcode.
+const TOWN =
+  /[A-Z] [A-Z][A-Z0] ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}$/;
 const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
-const PHONE = /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|^(?:TEL|PHONE|PH|FAX)\b/i;
+const PHONE = /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|\b0\d{2,4} \d{3,4} ?\d{3,4}\b|^(?:TEL|PHONE|PH|FAX)\b/i;
 const ADDRESSES_BUYER = loosely(
   /WELCOME|THANK|SURVEY|REBATE|FEEDBACK|CHANCE|PLEASE/,
   /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
@@ -60,7 +62,6 @@ export function isAddress(text: string): boolean {
 function isBoilerplate(name: string): boolean {
   const words = wordsOf(name);
   // `Total Tool Supply` is a name, and `Visit our store` is not.
-
   return ADDRESSES_BUYER.test(words) || (FORM_WORDS.test(words) && !endsInTrade(name));
 }
 
@@ -81,9 +82,8 @@ function nameIn(text: string): string | undefined {
   const name = (legal ? unwrapped.slice(0, legal.index + legal[0].length) : unwrapped)
     .replace(BRANCH_NUMBER, '')
     .replace(/^[^A-Za-z0-9À-ÿ&(]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
-    .split(/ +/)
-    .map(respelled)
-    .join(' ');
+    .replace(/ +/g, ' ')
+    .replace(/[^ .,-]+/g, respelled);
   const letters = name.replace(/[^A-Za-zÀ-ÿ]/g, '').length;
   if (letters < 2 || letters < name.replace(/ /g, '').length * 0.55 || name.length > LONGEST_NAME)
     return undefined;

@@ -42,8 +42,8 @@ export function isOnlyTrade(name: string): boolean {
 export function respelled(word: string): string {
   if (/^E[I1]$/.test(word)) return 'El';
   if (!/^[A-Za-z]{2}[A-Za-z01']*$|^[A-Za-z][01]+[A-Za-z']{2,}$/.test(word)) return word;
-  const isLower = /[a-z]/.test(word);
-  const letters = word.replace(/0/g, isLower ? 'o' : 'O').replace(/1/g, isLower ? 'l' : 'I');
+  const isLower = /[a-z]/.test(word) && !/^[A-Z]{2,}l[A-Z]+$/.test(word);
+  const letters = word.replace(/0/g, isLower ? 'o' : 'O').replace(/[1l]/g, isLower ? 'l' : 'I');
   const upper = letters.toUpperCase();
   const meant = COMMON_WORDS.find(
     (known) =>

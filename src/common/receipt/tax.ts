@@ -89,8 +89,12 @@ function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?:
 /** A hotel bill taxes each night where it stands, so all the lines count if the bill then adds up. */
 function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number): void {
   const taxes = sum(ofKind(entries, 'tax').map(taxIn));
-  const charges = sum(ofKind(entries, 'other', 'fee').map(signed));
-  if (taxes > 0 && charges + taxes === total) tally.add(taxes, 'whole bill adds up', 4);
+  // The heading may quote the nightly rate, so the charges are counted from the bottom up.
+  let charged = taxes;
+  for (const charge of ofKind(entries, 'other', 'fee').reverse()) {
+    charged += signed(charge);
+    if (taxes > 0 && charged === total) tally.add(taxes, 'whole bill adds up', 4);
+  }
 }
 
 function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: number): void {

@@ -1,18 +1,28 @@
 /** No printed line is this long. The cut bounds the work that any pattern can do on one. */
 export const LONGEST_ROW = 240;
 
+const FIGURE = /(^|[^A-Za-z])([\dOolI][\dOolI.,/]*\d)/g;
+
+/** `$l2.O5`: inside a figure, these letters can only be digits. */
+function withDigitsRestored(text: string): string {
+  return text.replace(FIGURE, (whole, before: string, figure: string) =>
+    /\d.*\d/.test(figure) ? before + figure.replace(/o/gi, '0').replace(/[lI]/g, '1') : whole,
+  );
+}
+
 /** Folds the full-width forms and typographic marks that engines emit into plain ones. */
 export function tidy(text: string): string {
-  return text
+  const plain = text
     .slice(0, LONGEST_ROW)
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .replace(/[‐-―−]/g, '-')
     .replace(/[‘’`´′]/g, "'")
     .replace(/。/g, '.')
-    .replace(/\.{5,}/g, ' ')
+    // Dots that lead to an amount, but not those that mask a card.
+    .replace(/\.{5,}(?!\.|\d{4}(?![\d.,]))/g, ' ')
     .replace(/￥/g, '$')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/\s+/g, ' ');
+  return withDigitsRestored(plain).trim();
 }
 
 /** Upper-case words one space apart: the form that `loosely` patterns are tried on. */
