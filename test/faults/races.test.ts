@@ -19,9 +19,12 @@ test('a draft that changes while the server is being asked is flagged, not lost'
   expect(rig.item(id).contentDiffers).toBe(true);
 });
 
-test('a page added while the records are still loading joins its stored draft', async () => {
+test.each([
+  ['joins its stored draft', 2, 3, []],
+  ['is refused by a full stored draft', 20, 20, ['Maximum 20 pages']],
+])('a page added while the records are still loading %s', async (_, before, after, problems) => {
   const rig = await newRig();
-  const id = await rig.draft('job_photo', 2);
+  const id = await rig.draft('job_photo', before);
   await rig.app.stop();
 
   const { platform } = rig.device;
@@ -33,11 +36,13 @@ test('a page added while the records are still loading joins its stored draft', 
   };
   rig.app = createServices({ ...platform, records: { ...platform.records, getMany } });
   await rig.app.start();
+  // A new capture does not wait for the stored ones.
+  await rig.draft();
   const adding = rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
-  await eventually(async () => expect(await rig.files()).toHaveLength(6));
+  await eventually(async () => expect(await rig.files()).toHaveLength(2 * (before + 2)));
   finishLoading();
-  expect(await adding).toEqual([]);
-  expect(rig.item(id).pages).toHaveLength(3);
+  expect(await adding).toEqual(problems);
+  expect(rig.item(id).pages).toHaveLength(after);
 });
 
 test('closing the app just after a lost connection neither hangs nor costs an attempt', async () => {

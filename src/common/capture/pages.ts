@@ -78,7 +78,11 @@ export function createPages(
   function place(page: Page, { draft, replaces }: Intake, stored?: Capture): Capture | undefined {
     const capture = stored ?? startDraft(draft.id, draft.kind);
     if (capture?.state !== 'draft') return undefined;
-    if (!replaces) return { ...capture, pages: [...capture.pages, page] };
+    if (!replaces) {
+      // `room` cannot count the pages of a draft that is still being loaded.
+      const fits = capture.pages.length < MAX_PAGES;
+      return fits ? { ...capture, pages: [...capture.pages, page] } : undefined;
+    }
     if (!capture.pages.some(({ id }) => id === replaces)) return undefined;
     return { ...capture, pages: capture.pages.map((old) => (old.id === replaces ? page : old)) };
   }
@@ -95,7 +99,7 @@ export function createPages(
       const id = platform.newId();
       const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
       const cardCheck = intake.draft.kind === 'cc_receipt' ? 'pending' : undefined;
-      await captures.writeWithFiles(
+      const stored = await captures.writeWithFiles(
         { [names.localUri]: encoded.page, [names.thumbnailUri]: encoded.thumbnail },
         (all) =>
           place(
@@ -104,7 +108,8 @@ export function createPages(
             all.get(intake.draft.id),
           ),
       );
-      return [];
+      const isFull = captures.get(intake.draft.id)?.pages.length === MAX_PAGES;
+      return !stored && isFull && !intake.replaces ? [pageProblems.pageLimit] : [];
     } catch (error) {
       if (error instanceof StorageError) return [error.message];
       throw error;
