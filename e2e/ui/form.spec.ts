@@ -86,6 +86,8 @@ test('a card number is masked in a note, and asked about in a job number', async
   await app.fill({ Note: `Paid with ${CARD}`, 'Job number': CARD });
   await expect(app.field('Note')).toHaveValue('Paid with ****1111');
   await app.field('Job number').blur();
+  await expect(app.text(/^Looks like a card number/)).toBeVisible();
+  await app.tap('Save to outbox');
   await app.tap('Change it');
   await app.tap('Save to outbox');
   await app.tap('It is not a card number');

@@ -169,6 +169,8 @@ async function tourOfCorrection(tour: Tour) {
   await stopAt(tour, 'An earlier version may still arrive', 'details in doubt');
   await app.fill({ 'Job number': '4111 1111 1111 1111' });
   await app.field('Job number').blur();
+  await expect(app.text(/^Looks like a card number/)).toBeVisible();
+  await app.tap('Save to outbox');
   await stopAt(tour, 'Is that a card number?', 'card number');
   await app.tap('Change it');
   await app.fill({ 'Job number': '2402' });

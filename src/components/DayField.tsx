@@ -24,6 +24,8 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
   const shortcuts = [
     { value: today, title: strings.time.today },
     { value: dayBefore(today), title: strings.time.yesterday },
+    // A phone's picker cannot take a date away again.
+    ...(field.optional ? [{ value: '', title: strings.field.noDate }] : []),
   ];
   return (
     <Field {...field}>

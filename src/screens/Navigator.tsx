@@ -4,9 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useColors } from '../common/theme/themed';
+import { SchemeContext, useColors } from '../common/theme/themed';
 import { CaptureScreen } from './capture/CaptureScreen';
 import { DetailsScreen } from './details/DetailsScreen';
 import { HistoryScreen } from './HistoryScreen';
@@ -34,6 +34,14 @@ export function Navigator(): ReactNode {
     [ground],
   );
 
+  const screenOptions = {
+    headerShown: false,
+    // On iOS the top screen sets the status bar, whatever `StatusBar` asks for.
+    statusBarStyle: useContext(SchemeContext) === 'dark' ? 'light' : 'dark',
+    // From iOS 26 a swipe anywhere goes back, which would compete with dragging a page.
+    fullScreenGestureEnabled: false,
+  } as const;
+
   // A new key drops every open screen, and the first one below takes their place.
   const stage = userId ?? (hasServer ? 'signed out' : 'no server');
   return (
@@ -43,12 +51,16 @@ export function Navigator(): ReactNode {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Group navigationKey={stage}>
           {userId !== undefined && (
             <>
               <Stack.Screen name="Home" component={HomeScreen} />
-              <Stack.Screen name="Capture" component={CaptureScreen} />
+              <Stack.Screen
+                name="Capture"
+                component={CaptureScreen}
+                options={{ statusBarStyle: 'light' }}
+              />
               <Stack.Screen
                 name="Details"
                 component={DetailsScreen}

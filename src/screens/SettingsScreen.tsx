@@ -7,9 +7,9 @@ import { LogOut, Server, UserRound } from '../components/icons';
 import { ChoiceRow, Row } from '../components/Row';
 import { Content, Screen } from '../components/Screen';
 import { useBusy } from '../components/useBusy';
-import { useDialog } from '../components/useDialog';
 import type { ScreenProps } from './routes';
 import { useGuard, useServices } from './shared/services';
+import { useDialog } from './shared/useDialog';
 
 const words = strings.settings;
 const QUALITIES = ['standard', 'high'] as const;

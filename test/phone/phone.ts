@@ -23,12 +23,15 @@ export interface Phone {
   /** What the camera sees next, in turn. After these, a plain grey picture. */
   photos: Buffer[];
   flashModes: string[];
+  /** A shot is taken once this resolves, if the camera is still running by then. */
+  focusing: Promise<void>;
   gallery: { name: string; bytes: Buffer }[] | PickerErrorCode;
   textLines: Pick<TextLine, 'text' | 'frame' | 'cornerPoints'>[] | Error;
   picturesRead: Buffer[];
   /** Null makes the reading fail. */
   freeBytes: number | null;
   diskFull: boolean;
+  recordsUnreadable: boolean;
   records: Map<string, string>;
   keychain: Map<string, string>;
   snackbars: string[];
@@ -60,11 +63,13 @@ function newPhone(): Phone {
     cameraPrompts: 0,
     photos: [],
     flashModes: [],
+    focusing: Promise.resolve(),
     gallery: 'E_PICKER_CANCELLED',
     textLines: [],
     picturesRead: [],
     freeBytes: 8e9,
     diskFull: false,
+    recordsUnreadable: false,
     records: new Map(),
     keychain: new Map(),
     snackbars: [],

@@ -86,6 +86,7 @@ export const details = {
   inDoubtBody: 'If it does, the Outbox tells you, and you can send this one as a correction.',
   kindOffTitle: 'This kind of document is turned off',
   kindOffBody: 'Your draft is kept. Ask your administrator to turn it on for your account.',
+  cardWithheld: 'Looks like a card number, so it is not kept. If it is none, say so when you save.',
   cardInFieldTitle: 'Is that a card number?',
   cardInFieldBody: (label: string): string =>
     `${label} looks like a full card number, and those are never stored.`,
@@ -100,6 +101,7 @@ export const field = {
   suggested: 'suggested',
   optional: 'optional',
   chooseDate: 'Choose a date',
+  noDate: 'No date',
   search: (label: string): string => `Search ${label} list`,
   unlisted: 'Not in the list. It is sent as typed.',
 } as const;

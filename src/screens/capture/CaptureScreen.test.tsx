@@ -1,4 +1,7 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { captures, eventually, see, shoot, signIn, tap } from '../../../test/flows/user';
+import { world } from '../../../test/flows/world';
 import { phone } from '../../../test/phone/phone';
 
 const pageIds = () => captures()[0].pages.map(({ id }) => id);
@@ -32,4 +35,62 @@ test('the flash is off until it is turned on', async () => {
 test('Done with no page says what is missing', async () => {
   await tap('Done');
   expect(phone.snackbars).toEqual(['Add at least 1 page']);
+});
+
+test('Done lets the camera finish a shot that is still focusing', async () => {
+  let focus;
+  phone.focusing = new Promise((resolve) => (focus = resolve));
+  await tap('Take photo');
+  await tap('Done');
+  focus();
+  await see('Invoice details');
+  await world.services.pages.settled();
+  expect(phone.snackbars).toEqual([]);
+  expect(pageIds()).toHaveLength(1);
+});
+
+test('refused photo access is explained, and leads to the settings', async () => {
+  phone.gallery = 'E_NO_LIBRARY_PERMISSION';
+  await tap('Import from gallery');
+  await see('Photo access is off');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('what an import left out waits for the preview to close, or follows the user', async () => {
+  await shoot(1);
+  const { pages } = world.services;
+  async function importSlowly(meanwhile) {
+    let finish;
+    const camera = new Promise((_, fail) => (finish = fail));
+    void pages.shoot(captures()[0], () => camera);
+    phone.gallery = [{ name: 'notes.txt', bytes: Buffer.from('no picture') }];
+    await tap('Import from gallery');
+    await see('3 pages');
+    await meanwhile();
+    finish();
+    await pages.settled();
+  }
+
+  await importSlowly(() => tap('Page 1'));
+  await see('Page 1 of 1');
+  expect(screen.queryByText('Not everything was added')).toBeNull();
+  await tap('Close');
+  await see(/^notes.txt is not a picture/);
+  await tap('OK');
+
+  await importSlowly(() => tap('Done').then(() => see('Invoice details')));
+  await eventually(() => expect(phone.snackbars).toEqual([expect.stringMatching(/^notes.txt/)]));
+});
+
+test('a page whose file is gone says so, and can be retaken', async () => {
+  await shoot(1);
+  const [lost] = captures()[0].pages;
+  await world.services.platform.files.remove(lost.localUri);
+  await tap('Page 1');
+  await see('This page is missing');
+  await tap('Retake');
+  await tap('Take photo');
+  await eventually(() => expect(pageIds()).not.toContain(lost.id));
+  expect(pageIds()).toHaveLength(1);
 });

@@ -12,11 +12,11 @@ import { Column, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Themed } from '../../components/ThemeRoot';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useDialog } from '../../components/useDialog';
 import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
 import { DraftPages, useDraftPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
+import { useDialog } from '../shared/useDialog';
 import { useDraftGate } from '../shared/useDraftGate';
 import { Controls } from './Controls';
 import { useIntake } from './useIntake';
@@ -28,10 +28,8 @@ function Tally({ count }: { count: number }): ReactNode {
   const { largeText } = useRoom();
   useAnnouncement(strings.pages.count(count));
   return (
-    <View style={styles.tally}>
-      <Text variant="label" aria-live="polite">
-        {strings.pages.count(count)}
-      </Text>
+    <View aria-live="polite" style={styles.tally}>
+      <Text variant="label">{strings.pages.count(count)}</Text>
       {!largeText && (
         <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
           {count > 1 ? words.dragHint : words.tapHint}
@@ -51,6 +49,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [flash, setFlash] = useState(false);
+  const [previewing, setPreviewing] = useState(false);
   const [dialog, ask] = useDialog();
 
   const count = stored.length + pending;
@@ -60,9 +59,11 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
   const intake = useIntake({ draft, camera, retakeId, ask });
 
-  function done(): void {
+  async function done(): Promise<void> {
     if (count === 0) return snackbar.show(strings.pageProblems.noPages);
-    navigation.navigate('Details', draft, { pop: true });
+    // Leaving stops the camera, which would abort a shot that is still focusing or flashing.
+    await intake.shotsTaken();
+    if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
   }
 
   const flashLabel = flash ? words.flashOn : words.flashOff;
@@ -105,7 +106,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   ) : (
                     <>
                       {!sideways && <Tally count={count} />}
-                      <DraftPages draft={draft} onRetake={setRetake} />
+                      <DraftPages draft={draft} onRetake={setRetake} onPreview={setPreviewing} />
                     </>
                   )}
                 </View>
@@ -116,7 +117,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
               finish={
                 retakeId
                   ? { label: strings.cancel, ready: false, onPress: () => setRetake() }
-                  : { label: words.done, ready: count > 0, onPress: done }
+                  : { label: words.done, ready: count > 0, onPress: () => void done() }
               }
               onShoot={() => void intake.shoot()}
               onImport={() => void intake.importPictures()}
@@ -125,7 +126,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
         ) : (
           <Loading />
         )}
-        {dialog}
+        {/* iOS shows one modal at a time, so the news of an import waits for the preview to close. */}
+        {!previewing && dialog}
       </Screen>
     </Themed>
   );

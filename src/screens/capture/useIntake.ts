@@ -1,4 +1,5 @@
-import type { RefObject } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type RefObject } from 'react';
 import type { DraftRef } from '../../common/capture/pages';
 import type { Picture } from '../../common/platform/types';
 import { strings } from '../../common/strings';
@@ -18,6 +19,8 @@ interface Options {
 
 interface Intake {
   shoot(): Promise<void>;
+  /** Resolves once the camera has finished every shot. Storing them may take longer. */
+  shotsTaken(): Promise<unknown>;
   importPictures(): Promise<void>;
   openSettings(): Promise<void>;
 }
@@ -26,7 +29,14 @@ interface Intake {
 export function useIntake({ draft, camera, retakeId, ask }: Options): Intake {
   const { pages, platform } = useServices();
   const { gallery, device, snackbar } = platform;
-  const tell = (title: string, body: string): void => ask({ title, body, cancelLabel: strings.ok });
+  const navigation = useNavigation();
+  const lastShot = useRef<Promise<unknown>>(Promise.resolve());
+
+  function tell(title: string, body: string): void {
+    // A long import can end after Done, and a phone shows no dialog for a covered screen.
+    if (navigation.isFocused()) ask({ title, body, cancelLabel: strings.ok });
+    else snackbar.show(body);
+  }
 
   async function takeIn(take: () => Promise<Picture>): Promise<void> {
     const [problem] = await (retakeId
@@ -51,9 +61,16 @@ export function useIntake({ draft, camera, retakeId, ask }: Options): Intake {
 
   return {
     openSettings,
+    shotsTaken: () => lastShot.current,
 
     async shoot() {
-      if (camera.current) await takeIn(camera.current.takePicture);
+      const takePicture = camera.current?.takePicture;
+      if (!takePicture) return;
+      await takeIn(() => {
+        const shot = takePicture();
+        lastShot.current = Promise.allSettled([shot]);
+        return shot;
+      });
     },
 
     async importPictures() {

@@ -73,3 +73,18 @@ test('a page that shows a card number is sent only once the user says that it is
   await tap('It is not a card number');
   await arrived(1);
 });
+
+test('a card-like job number is asked about on Save, which goes on although the field blurs', async () => {
+  const card = '4111 1111 1111 1111';
+  await capture('Job photo');
+  const input = await field('Job number');
+  await fireEvent.changeText(input, card);
+  await tap('Save to outbox');
+  await see('Is that a card number?');
+  // On a phone a tap leaves the focus alone; it is the dialog that takes it.
+  await fireEvent(input, 'blur');
+  await screen.findByText(/^Looks like a card number/, { includeHiddenElements: true });
+  expect(JSON.stringify([...phone.records])).not.toContain(card);
+  await tap('It is not a card number');
+  expect((await arrived(1))[0].fieldValues).toEqual({ jobNumber: card });
+});

@@ -5,7 +5,7 @@ import { DayField } from '../../components/DayField';
 import { PickList } from '../../components/PickList';
 import { TextField } from '../../components/TextField';
 import { useTextScale } from '../../components/useTextScale';
-import { useBackCloses } from '../shared/useBackCloses';
+import { useOverlayExit } from '../shared/useOverlayExit';
 import type { Choices } from './useChoices';
 import type { FieldFocus } from './useFieldFocus';
 
@@ -33,7 +33,7 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
   const textScale = useTextScale();
   const [searching, setSearching] = useState(false);
   const endSearch = (): void => setSearching(false);
-  useBackCloses(searching, endSearch);
+  useOverlayExit(searching, endSearch);
 
   useEffect(() => {
     focus.register(def.key, { view: view.current, focus: () => input.current?.focus() });

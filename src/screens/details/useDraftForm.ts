@@ -6,7 +6,6 @@ import type { SaveResult } from '../../common/capture/drafts';
 import type { Capture } from '../../common/capture/model';
 import { validate } from '../../common/capture/validation';
 import { strings } from '../../common/strings';
-import type { Question } from '../../components/Dialog';
 import { useServices, type Guard } from '../shared/services';
 
 const words = strings.details;
@@ -16,7 +15,6 @@ interface Options {
   fields: readonly FieldDef[];
   today: string;
   guard: Guard;
-  ask(question: Question): void;
 }
 
 export interface DraftForm {
@@ -28,18 +26,21 @@ export interface DraftForm {
   errorOf(key: string): string | undefined;
   change(field: FieldDef, text: string): void;
   leave(field: FieldDef): void;
-  askAboutCard(field: FieldDef, onCleared?: () => void): void;
+  /** Stores the field's text, which the user says is no card number. */
+  vouchFor(field: FieldDef): Promise<unknown>;
   save(): Promise<SaveResult | undefined>;
 }
 
 /** What the user typed lies over the stored draft, so a late suggestion cannot replace it. */
-export function useDraftForm({ id, fields, today, guard, ask }: Options): DraftForm {
+export function useDraftForm({ id, fields, today, guard }: Options): DraftForm {
   const { captures, drafts } = useServices();
   const stored = useStore(captures.state, ({ all }) => all.get(id));
   // A store, so that the callbacks can read the latest text and still stay the same.
   const [typing] = useState(() => createStore<FieldValues>(() => ({})));
   const typed = useStore(typing);
   const [judged, setJudged] = useState<Record<string, boolean>>({});
+  // Told in place, since a blur often comes with a picker, over which iOS shows no dialog.
+  const [withheld, setWithheld] = useState<FieldValues>({});
 
   const values = useMemo(
     () => ({ ...stored?.fieldValues, ...typed }),
@@ -56,21 +57,6 @@ export function useDraftForm({ id, fields, today, guard, ask }: Options): DraftF
     [drafts, guard, id, typing],
   );
 
-  const askAboutCard = useCallback(
-    (field: FieldDef, onCleared?: () => void) => {
-      const text = typing.getState()[field.key] ?? '';
-      const vouch = (): void =>
-        void guard(drafts.settleField(id, field, text, { notACard: true }).then(onCleared));
-      ask({
-        title: words.cardInFieldTitle,
-        body: words.cardInFieldBody(field.label),
-        actions: [{ label: words.notACard, onPress: vouch }],
-        cancelLabel: words.changeIt,
-      });
-    },
-    [ask, drafts, guard, id, typing],
-  );
-
   const leave = useCallback(
     (field: FieldDef) => {
       const text = typing.getState()[field.key];
@@ -78,11 +64,11 @@ export function useDraftForm({ id, fields, today, guard, ask }: Options): DraftF
       setJudged((before) => ({ ...before, [field.key]: true }));
       void guard(drafts.settleField(id, field, text)).then((settled) => {
         if (settled === undefined || typing.getState()[field.key] !== text) return;
-        if (settled === null) askAboutCard(field);
+        if (settled === null) setWithheld((before) => ({ ...before, [field.key]: text }));
         else typing.setState({ [field.key]: settled });
       });
     },
-    [askAboutCard, drafts, guard, id, typing],
+    [drafts, guard, id, typing],
   );
 
   // Back can end the screen with no blur, and a long number is stored only once it is checked.
@@ -93,10 +79,15 @@ export function useDraftForm({ id, fields, today, guard, ask }: Options): DraftF
     stored,
     values,
     suggestedKeys: stored?.suggestedKeys.filter((key) => !(key in typed)) ?? [],
-    errorOf: (key) => (judged[key] ? errors[key] : undefined),
+    errorOf(key) {
+      if (!judged[key]) return undefined;
+      const unstored = values[key] !== stored?.fieldValues[key];
+      return unstored && values[key] === withheld[key] ? words.cardWithheld : errors[key];
+    },
     change,
     leave,
-    askAboutCard,
+    vouchFor: (field) =>
+      drafts.settleField(id, field, typing.getState()[field.key] ?? '', { notACard: true }),
     async save() {
       const result = await guard(drafts.save(id, typing.getState()));
       if (result?.outcome === 'invalid')

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FieldDef } from '../../common/capture/docTypes';
 import { strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
@@ -32,6 +33,17 @@ export function useEndings({ draft, form, focus, guard, ask, setProblem }: Optio
   const [saving, whileSaving] = useBusy();
   const [discarding, whileDiscarding] = useBusy();
   const { id } = draft;
+
+  function askAboutField(field: FieldDef): void {
+    ask({
+      title: words.cardInFieldTitle,
+      body: words.cardInFieldBody(field.label),
+      actions: [
+        { label: words.notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
+      ],
+      cancelLabel: words.changeIt,
+    });
+  }
 
   function askAboutPage(index: number): void {
     const pageId = captures.get(id)?.pages[index]?.id;
@@ -69,7 +81,7 @@ export function useEndings({ draft, form, focus, guard, ask, setProblem }: Optio
       case 'invalid':
         return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
       case 'cardInField':
-        return form.askAboutCard(result.field, () => void save());
+        return askAboutField(result.field);
       case 'cardOnPage':
         return askAboutPage(result.pageIndex);
       case 'noPages':

@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { see, signIn, tap } from '../../../test/flows/user';
-import { phone } from '../../../test/phone/phone';
+import {
+  arrived,
+  capture,
+  eventually,
+  openOutbox,
+  saveJobPhoto,
+  see,
+  signIn,
+  tap,
+} from '../../../test/flows/user';
+import { launch, quit, world } from '../../../test/flows/world';
+import { phone, setAppState } from '../../../test/phone/phone';
 
 test('low storage is warned of before the camera opens', async () => {
   await signIn();
@@ -10,4 +20,55 @@ test('low storage is warned of before the camera opens', async () => {
   expect(screen.queryByLabelText('Take photo')).toBeNull();
   await tap('Capture anyway');
   await see(/^Fill the frame/);
+});
+
+test('storage that cannot be read at launch is explained, and can be tried again', async () => {
+  await signIn();
+  await quit();
+  phone.recordsUnreadable = true;
+  await launch();
+  await see('The app could not start');
+  phone.recordsUnreadable = false;
+  await tap('Try again');
+  await see('New document');
+});
+
+test('a failed item is counted, offers its actions, and after Send all is in History', async () => {
+  await signIn();
+  await see('Last sync: never');
+  world.proxy.inject(/^POST .*documents$/, { status: 500 }, { times: 1 });
+  await saveJobPhoto('2401');
+  await see('1 failed');
+  await see('1 unsent');
+
+  await openOutbox();
+  await see('Failed (1)');
+  await see('Job 2401');
+  await see(/error 500.*Tries again/);
+  for (const name of ['Retry', 'Edit', 'Delete']) screen.getByRole('button', { name });
+  await tap('Send all');
+  const [{ serverDocId }] = await arrived(1);
+  await see('Sent today (1)');
+  expect(screen.queryByRole('button', { name: /Retry|Edit|Delete/ })).toBeNull();
+
+  await tap('Back');
+  await see(/^Last sync today at/);
+  await tap(/^History/);
+  await see(serverDocId);
+  await see(/^Sent \d/);
+});
+
+test('a session that ends closes an open question before it asks for the password', async () => {
+  await signIn();
+  await capture('Job photo');
+  await tap('Back');
+  await tap('Back');
+  await openOutbox();
+  await tap('Delete');
+  await see('Delete this job photo?');
+  world.server.endSessions();
+  setAppState('active');
+  await see('Sign in again to keep sending');
+  const question = () => screen.queryByText(/^Delete this/, { includeHiddenElements: true });
+  await eventually(() => expect(question()).toBeNull());
 });

@@ -10,11 +10,11 @@ import { IconButton } from '../../components/IconButton';
 import { CameraOff, HardDrive, Settings } from '../../components/icons';
 import { Content, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useDialog } from '../../components/useDialog';
 import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCounts, usePause, useServices } from '../shared/services';
+import { useDialog } from '../shared/useDialog';
 import { KindTiles } from './KindTiles';
 import { Overview } from './Overview';
 

@@ -14,7 +14,6 @@ import { CloudUpload, Inbox, UserRound } from '../../components/icons';
 import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useDialog } from '../../components/useDialog';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import {
@@ -26,6 +25,7 @@ import {
   useServices,
   useToday,
 } from '../shared/services';
+import { useDialog } from '../shared/useDialog';
 import { usePageViewer } from '../shared/usePageViewer';
 import { OutboxRow } from './OutboxRow';
 
@@ -81,9 +81,11 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
       onBack={navigation.goBack}
       tools={
         sections.length > 0 && (
-          <Text variant="label" color="secondary" aria-live="polite" style={styles.left}>
-            {words.left(unsent + differing)}
-          </Text>
+          <View aria-live="polite" style={styles.left}>
+            <Text variant="label" color="secondary">
+              {words.left(unsent + differing)}
+            </Text>
+          </View>
         )
       }
       footer={anySaved && <Button label={words.sendAll} glyph={CloudUpload} onPress={sendAll} />}
@@ -117,6 +119,6 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  left: { paddingHorizontal: space.s },
+  left: { flexShrink: 1, paddingHorizontal: space.s },
   notices: { gap: space.s, paddingBottom: space.s },
 });

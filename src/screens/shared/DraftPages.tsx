@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Page } from '../../common/capture/model';
 import type { DraftRef } from '../../common/capture/pages';
@@ -6,7 +6,7 @@ import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';
 import { useGuard, useServices } from './services';
-import { useBackCloses } from './useBackCloses';
+import { useOverlayExit } from './useOverlayExit';
 
 const NO_PAGES: readonly Page[] = [];
 
@@ -22,16 +22,23 @@ interface Props {
   /** Follows the last page. */
   children?: ReactNode;
   onRetake(pageId: string): void;
+  onPreview?(open: boolean): void;
 }
 
 /** A draft's page strip, with the preview in which its pages are changed. */
-export function DraftPages({ draft, children, onRetake }: Props): ReactNode {
+export function DraftPages({ draft, children, onRetake, onPreview }: Props): ReactNode {
   const { captures, pages, platform } = useServices();
   const { stored, pending } = useDraftPages(draft.id);
   const guard = useGuard();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
-  useBackCloses(previewed !== undefined, close);
+  const previewing = previewed !== undefined;
+  useOverlayExit(previewing, close);
+  useEffect(() => {
+    if (!previewing) return undefined;
+    onPreview?.(true);
+    return () => onPreview?.(false);
+  }, [onPreview, previewing]);
 
   // These two stay the same, so that a new page does not redraw all the others.
   const preview = useCallback(
@@ -71,7 +78,7 @@ export function DraftPages({ draft, children, onRetake }: Props): ReactNode {
       >
         {children}
       </PageStrip>
-      {previewed !== undefined && (
+      {previewing && (
         <PagePreview
           pages={stored}
           firstShown={previewed}

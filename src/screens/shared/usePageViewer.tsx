@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { PagePreview } from '../../components/PagePreview';
 import { useServices } from './services';
-import { useBackCloses } from './useBackCloses';
+import { useOverlayExit } from './useOverlayExit';
 
 /** Returns the read-only preview to render, and the call that opens it on a capture. */
 export function usePageViewer(): [viewer: ReactNode, view: (captureId: string) => void] {
@@ -10,7 +10,7 @@ export function usePageViewer(): [viewer: ReactNode, view: (captureId: string) =
   const [id, setId] = useState<string>();
   const pages = useStore(captures.state, ({ all }) => (id ? all.get(id)?.pages : undefined));
   const close = (): void => setId(undefined);
-  useBackCloses(Boolean(pages?.length), close);
+  useOverlayExit(Boolean(pages?.length), close);
   return [
     pages && (
       <PagePreview pages={pages} firstShown={0} open={platform.files.open} onClose={close} />

@@ -7,7 +7,10 @@ type Used = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMan
 export function createAsyncStorage(): Used {
   const { records } = phone;
   return {
-    getAllKeys: async () => [...records.keys()],
+    async getAllKeys() {
+      if (phone.recordsUnreadable) throw new Error('database is locked');
+      return [...records.keys()];
+    },
     getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, records.get(key) ?? null])),
     async setMany(entries) {
       failIfDiskFull();

@@ -47,6 +47,8 @@ export function usePhotoOutput(): Output {
     async capturePhotoToFile({ flashMode = 'off' }) {
       if (!attached.has(this)) throw new Error('Photo Output is not yet attached');
       if (flashMode === 'on' && phone.camera === 'noFlash') throw new Error('No flash');
+      await phone.focusing;
+      if (!attached.has(this)) throw new Error('Camera is closed');
       phone.flashModes.push(flashMode);
       return { filePath: writeToCache('camera', phone.photos.shift() ?? (await photo('grey'))) };
     },
