@@ -3,10 +3,20 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
 import { TOURS } from './tour';
 
-async function violations(page: Page) {
-  const found = await new AxeBuilder({ page })
+/** A theme changes nothing but colours, so the dark one is held to the rules that read them. */
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
+const nextFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+async function violations(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  await nextFrame(page);
+  // Left alone, the builder sends and compiles all of axe for every run.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const runOnly = colorScheme === 'dark' ? COLOUR_RULES : undefined;
+  const found = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly })
     .analyze();
   return found.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
@@ -40,9 +50,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
     test.slow();
     async function stop(state: string) {
       for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-        expect.soft(await violations(page), `${state}, ${colorScheme}`).toEqual([]);
+        expect.soft(await violations(page, colorScheme), `${state}, ${colorScheme}`).toEqual([]);
       }
     }
     await tour({ app, server, faultProxy, camera, stop });
@@ -65,3 +73,9 @@ for (const [name, tour] of Object.entries(TOURS)) {
     await tour({ app, server, faultProxy, camera, stop });
   });
 }
+
+test('everything fits a tablet', async ({ app, server, faultProxy, camera, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  const stop = async (state: string) => expect.soft(await misfits(page), state).toEqual([]);
+  await TOURS.sending({ app, server, faultProxy, camera, stop });
+});
