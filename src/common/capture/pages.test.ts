@@ -35,10 +35,12 @@ test('an import refuses a non-picture by name, fills up to 20, and says what it 
 
 test('the long edge is 2000 px, or 3000 px on high, and never enlarged', async () => {
   const rig = await newRig();
+  const encode = jest.spyOn(rig.device.platform.images, 'encode');
   await rig.app.pages.add(draft, [await rig.picture(4000, 300), await rig.picture(500, 300)]);
   await rig.app.settings.update({ imageQuality: 'high' });
   await rig.app.pages.add(draft, [await rig.picture(4000, 300)]);
   expect(widths(rig)).toEqual([2000, 500, 3000]);
+  expect(encode.mock.calls.map(([, { page }]) => page.quality)).toEqual([0.6, 0.6, 0.8]);
 });
 
 test('a page over 5 MB must be retaken', async () => {

@@ -51,6 +51,13 @@ interface Intake {
   turns?: QuarterTurns;
 }
 
+/** A suggestion may have come from the page that goes, so the others are to be read again. */
+function withoutPage({ pages, suggestedKeys }: Capture, pageId: string): Page[] {
+  const others = pages.filter((page) => page.id !== pageId);
+  if (suggestedKeys.length === 0) return others;
+  return others.map((page) => ({ ...page, cardCheck: page.cardCheck ?? 'pending' }));
+}
+
 export function createPages(
   platform: Platform,
   captures: CaptureStore,
@@ -143,9 +150,9 @@ export function createPages(
     return picture ?? pageProblems.missing;
   }
 
-  async function rearrange(id: string, change: (pages: Page[]) => Page[]): Promise<void> {
+  async function rearrange(id: string, change: (draft: Capture) => Page[]): Promise<void> {
     await captures.update(id, (draft) =>
-      draft.state === 'draft' ? { ...draft, pages: change(draft.pages) } : undefined,
+      draft.state === 'draft' ? { ...draft, pages: change(draft) } : undefined,
     );
   }
 
@@ -176,7 +183,7 @@ export function createPages(
       takeIn({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
 
     async remove(id, pageId) {
-      await rearrange(id, (pages) => pages.filter((page) => page.id !== pageId));
+      await rearrange(id, (draft) => withoutPage(draft, pageId));
       await captures.remove((all) => {
         const draft = all.get(id);
         const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;
@@ -185,7 +192,7 @@ export function createPages(
     },
 
     move: (id, pageId, toIndex) =>
-      rearrange(id, (pages) => {
+      rearrange(id, ({ pages }) => {
         const others = pages.filter((page) => page.id !== pageId);
         const moved = pages.filter((page) => page.id === pageId);
         const at = Math.max(0, toIndex);

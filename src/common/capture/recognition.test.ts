@@ -68,6 +68,18 @@ test('a new page replaces suggestions, but not confirmed ones', async () => {
   expect(rig.item(id)).toMatchObject({ fieldValues: confirmed, suggestedKeys: [] });
 });
 
+test('deleting a page takes away what was suggested from it', async () => {
+  const { rig, id, finish } = await beingRead();
+  await finish(RECEIPT);
+  rig.device.platform.ocr.read = async () => ({ lines: [] });
+  await rig.app.pages.add(rig.item(id), [await rig.picture()]);
+  await rig.app.recognition.run(id);
+  expect(rig.item(id).fieldValues.total).toBe('42.50');
+  await rig.app.pages.remove(id, rig.item(id).pages[0].id);
+  await rig.app.recognition.run(id);
+  expect(rig.item(id).fieldValues).toEqual({});
+});
+
 test('a failed recognition leaves the fields empty and holds nothing up', async () => {
   const { rig, id, filled, finish, drafts } = await beingRead();
   await finish(null);
