@@ -27,18 +27,16 @@ interface Props extends Action {
   compact?: boolean;
   /** Shows progress and ignores taps. */
   busy?: boolean;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, look = 'primary', glyph, compact, busy, disabled, style, onPress } = props;
+  const { label, look = 'primary', glyph, compact, busy, style, onPress } = props;
   const colors = useColors();
   const { ink, fill } = LOOKS[look];
   return (
     <Tappable
       aria-busy={busy}
-      disabled={disabled}
       onPress={() => {
         if (!busy) onPress();
       }}

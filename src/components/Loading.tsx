@@ -5,8 +5,8 @@ import { Spinner } from './Spinner';
 
 export function Loading({ label = strings.loading }: { label?: string }): ReactNode {
   return (
-    <View style={styles.centre}>
-      <Spinner label={label} />
+    <View accessible role="progressbar" aria-label={label} style={styles.centre}>
+      <Spinner />
     </View>
   );
 }

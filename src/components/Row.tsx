@@ -35,14 +35,12 @@ function RowContent({ glyph, title, detail, color, children }: Content): ReactNo
 }
 
 interface RowProps extends Content {
-  /** What a screen reader says in place of the row's text. */
-  label?: string;
   /** Shows that the row opens another screen. */
   leadsOn?: boolean;
   onPress?(): void;
 }
 
-export function Row({ label, leadsOn, onPress, ...content }: RowProps): ReactNode {
+export function Row({ leadsOn, onPress, ...content }: RowProps): ReactNode {
   const styles = useStyles();
   if (!onPress) {
     return (
@@ -52,7 +50,7 @@ export function Row({ label, leadsOn, onPress, ...content }: RowProps): ReactNod
     );
   }
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} style={styles.row}>
       <RowContent {...content} />
       {leadsOn && <Icon glyph={ChevronRight} color="accent" />}
     </Tappable>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ColorName } from '../common/theme';
 import { useColors } from '../common/theme/themed';
 
-interface Props {
-  color?: ColorName;
-  /** Leave out where the words beside the spinner already say what is going on. */
-  label?: string;
-}
-
-export function Spinner({ color = 'secondary', label }: Props): ReactNode {
+/** Decoration only: the words beside it, or `Loading`, say what is going on. */
+export function Spinner({ color = 'secondary' }: { color?: ColorName }): ReactNode {
   const colors = useColors();
-  return <ActivityIndicator color={colors[color]} aria-label={label} aria-hidden={!label} />;
+  // On a phone, the indicator itself ignores `aria-` props.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} />
+    </View>
+  );
 }

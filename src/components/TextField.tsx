@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { lastFourOf } from '../common/capture/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/capture/docTypes';
 import type { ListSearch } from '../common/lists/search';
@@ -22,8 +22,8 @@ function typingFor({ type, key }: FieldDef): Partial<InputProps> {
     case 'last4':
       return { inputMode: 'numeric', mask: (text = '') => lastFourOf(text).split('') };
     case 'number':
-      // The decimal pad of iOS has no minus sign.
-      return { keyboardType: 'numbers-and-punctuation' };
+      // The decimal pad of iOS has no minus sign, and Android has no pad of this name.
+      return { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' };
     default:
       if (key === 'note')
         return {

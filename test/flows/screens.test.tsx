@@ -2,15 +2,17 @@ import { screen } from '@testing-library/react-native';
 import {
   arrived,
   capture,
+  captures,
   eventually,
+  field,
   openOutbox,
   saveJobPhoto,
   see,
   signIn,
   tap,
-} from '../../../test/flows/user';
-import { launch, quit, world } from '../../../test/flows/world';
-import { phone, setAppState } from '../../../test/phone/phone';
+} from './user';
+import { launch, quit, world } from './world';
+import { phone, setAppState } from '../phone/phone';
 
 test('low storage is warned of before the camera opens', async () => {
   await signIn();
@@ -71,4 +73,20 @@ test('a session that ends closes an open question before it asks for the passwor
   await see('Sign in again to keep sending');
   const question = () => screen.queryByText(/^Delete this/, { includeHiddenElements: true });
   await eventually(() => expect(question()).toBeNull());
+});
+
+test('Settings shows the server and user, and signing out deletes only after asking', async () => {
+  await signIn();
+  await capture('Job photo');
+  await tap('Back');
+  await tap('Back');
+  await tap('Settings');
+  await see(world.proxy.url);
+  await see('driver1');
+  await tap('Sign out');
+  await see('Delete 1 unsent item and sign out?');
+  await tap('Delete and sign out');
+  expect(await field('Password')).toHaveProp('secureTextEntry', true);
+  expect(await field('Password')).toHaveProp('autoComplete', 'current-password');
+  expect(captures()).toEqual([]);
 });
