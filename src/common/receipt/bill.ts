@@ -10,6 +10,9 @@ export interface Bill extends Ledger {
   sums: Sum[];
 }
 
+const LEVY = /\b(?:state|county|city|local|district|transit)\b/i;
+const MOST_LEVIES = 4;
+
 function withTotalOrTaxSettled(entries: readonly Entry[]): Entry[] {
   const largest = best(ofKind(entries, ...TOTALS, 'subtotal'), (entry) => entry.cents)?.cents ?? 0;
   return entries.map((entry) => {
@@ -21,8 +24,20 @@ function withTotalOrTaxSettled(entries: readonly Entry[]): Entry[] {
   });
 }
 
+/** Beside a tax line below the subtotal, `County 1.5%` is a tax too. */
+function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry[] {
+  return entries.map((entry, at) => {
+    if (entry.kind !== 'other' || entry.negative || !LEVY.test(rows[entry.row]?.text ?? ''))
+      return entry;
+    const isBelowSubtotal =
+      ofKind(entries.slice(Math.max(0, at - MOST_LEVIES), at), 'subtotal').length > 0;
+    const isBesideTax = [entries[at - 1], entries[at + 1]].some((next) => next?.kind === 'tax');
+    return isBelowSubtotal && isBesideTax ? { ...entry, kind: 'tax' } : entry;
+  });
+}
+
 export function billOf(rows: readonly Row[]): Bill {
   const ledger = ledgerOf(rows);
-  const entries = withTotalOrTaxSettled(realigned(ledger));
+  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(ledger)), rows);
   return { rows, labels: ledger.labels, entries, sums: sumsIn(entries) };
 }

@@ -5,8 +5,8 @@ import { loosely, wordsOf } from './text';
 
 const HEADING = loosely(
   /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE| [A-Z]+ COPY)?$/,
-  /^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$/,
 );
+const CREDIT_NOTE = loosely(/^CREDIT (?:MEMO|NOTE|INVOICE)(?: NO)?[ \d]*$/);
 // A lone "void" only strikes out the item beside it.
 const VOIDED = loosely(
   /^(?:VOID(?:ED)?|CANCEL+ED) (?:SALE|TRANSACTION|RECEIPT)$|^(?:SALE|TRANSACTION) (?:VOID(?:ED)?|CANCEL+ED)$/,
@@ -16,15 +16,27 @@ const CARD_REFUND = loosely(
 );
 const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
 
-function isRefund({ entries }: Bill, words: readonly string[], total: number | undefined): boolean {
+function isRefund(
+  { entries, rows }: Bill,
+  words: readonly string[],
+  total: number | undefined,
+): boolean {
   const [printed] = ofKind(entries, ...TOTALS).filter(({ cents }) => cents === total);
   if ((printed ?? ofKind(entries, 'subtotal')[0])?.negative) return true;
   // What a prepaid pump gives back is only change.
   if (words.some((row) => /PRE ?PA/.test(row))) return false;
+  // Below the total, a lone "refund" is the tail of a returns policy.
+  const above = words.slice(0, printed?.row);
+  const heading = above.findIndex((row) => HEADING.test(row));
+  // An exchange lists what came back, with a minus, and then the sale.
+  const isExchange =
+    above.includes('SALE', heading) && ofKind(entries, 'other').some((item) => item.negative);
   return (
     ofKind(entries, 'refund').some(({ cents }) => cents > 0 && cents === (total ?? cents)) ||
-    // Below the total, a lone "refund" is the tail of a returns policy.
-    words.slice(0, printed?.row).some((row) => HEADING.test(row)) ||
+    (heading >= 0 && !isExchange) ||
+    rows
+      .slice(0, above.length)
+      .some(({ cells }) => cells.some((cell) => CREDIT_NOTE.test(wordsOf(cell)))) ||
     words.some((row) => CARD_REFUND.test(row))
   );
 }

@@ -10,8 +10,10 @@ const OTHER_EVENT = loosely(
   /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER|PROMO|COUPON/,
   /WARRANTY|EFFECTIVE|\bDOB\b|BIRTH|\bAS OF\b|NEXT|ORIG|PROMISED|(?:SHIP|DELIVERY|REQUIRED) DATE/,
 );
-// A stay is paid for when it ends.
-const SIDE_EVENT = loosely(/PRINT|ARRIV|CHECK IN\b|ENTERED|ENTRY/);
+// These count only if nothing else is dated: a stay, a rental or an order is paid for when it ends.
+const SIDE_EVENT = loosely(
+  /PRINT|ARRIV|CHECK IN\b|^IN$|ENTERED|ENTRY|START|RENT(?:AL|ED)? OUT|ORDER DATE/,
+);
 const END_OF_STAY = loosely(/DEPART(?!M)|CHECK OUT/);
 const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
 const LONGEST_LABEL = 30;
@@ -57,9 +59,12 @@ function labelOf(date: PrintedDate, rows: readonly Row[], at: number): string {
     headings.length === rows[at]?.cells.length &&
     /date/i.test(headings.join()) &&
     !/\d/.test(headings.join());
-  return wordsOf(
-    isColumn ? (headings[before.split('  ').length - 1] ?? '') : before.slice(-LONGEST_LABEL),
-  );
+  const cells = before.split('  ');
+  if (isColumn) return wordsOf(headings[cells.length - 1] ?? '');
+  const own = cells.pop() ?? '';
+  // In `Arrival 03/04/26  Departure 03/06/26`, each label has its own value.
+  const isSecondLabel = /[a-z]{4}/i.test(own) && /\d/.test(cells.join());
+  return wordsOf((isSecondLabel ? own : before).slice(-LONGEST_LABEL));
 }
 
 function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {

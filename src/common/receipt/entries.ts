@@ -41,6 +41,8 @@ function entriesInRow(text: string, row: number): Entry[] {
     const before = text.slice(amounts[at - 1]?.end ?? 0, start);
     const previous = entries[entries.length - 1];
     if (previous && !hasWord(before)) {
+      // A folio's last column is the running balance, which the payment clears.
+      if (previous.kind === 'payment' && cents === 0) return;
       Object.assign(previous, { cents, negative, columns: [...previous.columns, cents] });
     } else {
       const label = hasWord(before) || amounts.length > 1 ? before : text.slice(end);
@@ -77,7 +79,7 @@ function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | unde
   const endsInTotal = ofKind(entries.slice(-1), ...TOTALS).length > 0;
   const isPaired =
     endsInTotal || (headings.length === cells.length && entries.length === cells.length);
-  return isPaired && ofKind(entries, 'subtotal').length > 0 ? entries : undefined;
+  return isPaired && ofKind(entries, 'subtotal', 'partTotal').length > 0 ? entries : undefined;
 }
 
 /** Every amount and label on the receipt, in reading order. */

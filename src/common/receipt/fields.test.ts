@@ -35,6 +35,14 @@ describe('date', () => {
     'Drive Thru 12/28/26 9:15',
     'Returns accepted through 01/04/27|12/28/26',
     'Exchanges within 30 days|12/28/26 09:15',
+    'Arrival 12/26/26 17:10|Departure 12/28/26',
+    'Arrival 12/26/26     Departure 12/28/26|12/26/26 Room  90.00',
+    'In: 12/26/26 05:12|Out: 12/28/26 21:40',
+    'Rental out 12/01/26 08:00|Invoice date 12/28/26',
+    'Order date 12/28/26',
+    'l2/28/26',
+    '28 déc. 2026',
+    '28. Dezember 2026',
   ])('is found in %s', (rows) => {
     expect(read(rows).date).toBe('2026-12-28');
   });
@@ -113,11 +121,19 @@ describe('total', () => {
     'Core return  -10.00|Total  42.50',
     'TOTAL DEBIT PURCHASE  42.50',
     'Total  42.50|Cash  50.00|Change  7.50',
+    'Fare  40.00|GR.TOT.  42.50',
+    'Total  42.50|+ 2%: (Tip 0.85 Total 43.35)|+ 3%: (Tip 1.28 Total 43.78)',
+    'Total  42.50|Less deposit  -30.00|Balance  12.50',
+    'RETURN|Valve  10.00-|SALE|Pump  52.50|Total  42.50',
+    'Rope  42.50|Tarp  9.00|VOID|Tarp  -9.00|Total  42.50',
+    'Room  40.00|Tax  2.50|12/28/26 VS *4821  (42.50)|Balance  0.00',
+    'Room  40.00  40.00|Tax  2.50  42.50|Visa  (42.50)  0.00',
+    'Goods total     VAT total     Invoice total|40.00           2.50          42.50',
   ])('is found in %s', (rows) => {
     expect(read(rows).total).toBe('42.50');
   });
 
-  it.each(['$1,234.50', '1.234,50', '1 234,50 €', "1'234.50", '1234.50', '$1, 234.50'])(
+  it.each(['$1,234.50', '1.234,50', '1 234,50 €', "1'234.50", '1234.50', '$1, 234.50', '$l234.50'])(
     'may be printed %s',
     (amount) => {
       expect(read(`Total  ${amount}`).total).toBe('1234.50');
@@ -147,6 +163,9 @@ describe('total', () => {
     'Subtotal  -40.00|Tax  -2.50|Visa  -42.50',
     'Total  42.50|DECLINED',
     'VOID SALE|Total  42.50',
+    'Total  42.50|*** TRANSACTION VOIDED ***',
+    'Acme Lumber       CREDIT MEMO|Total  42.50',
+    'RETURN|SALE|Pump  42.50|Total  42.50',
   ])('is left out of %s', (rows) => {
     expect(read(rows).total).toBeUndefined();
   });
@@ -180,6 +199,10 @@ describe('tax', () => {
     'Sales tax  52.50',
     'Tax  2.',
     'Tax  2.50|Tax ID 12.34',
+    'State tax  2.00|County 1.25%  0.50',
+    'Sales tax  2.00|Excise tax  0.50',
+    'GST  1.00|RST  1.50',
+    'Sales tax 0.60  2.50',
   ])('is found in %s', (rows) => {
     expect(read(`Subtotal  40.00|${rows}|Total  42.50`).tax).toBe('2.50');
   });
@@ -190,6 +213,12 @@ describe('tax', () => {
     'Total  42.50|2.50 VAT 6.25%  42.50',
     'Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
     'Tax  2.50|Total  42.50|Tax  2.50|Total  42.50',
+    'Rate  20.00|Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
+    'Total  42.50|V.A.T.  2.50',
+    'Total  42.50|of whichVAT  2.50',
+    'Total  42.50|VAT20%  2.50',
+    'Total  42.50|HSTTOTAL  2.50',
+    'Merchandise Taxable     Tax %     Tax      Total|40.00       40.00       6.25      2.50     42.50',
   ])('is found in %s', (rows) => {
     expect(read(rows).tax).toBe('2.50');
   });
@@ -231,6 +260,13 @@ describe('last4', () => {
     'VISA ************4821|AUTH CODE 1234',
     'XXXXXXXXXXXX4821 12/28',
     'Debit|************4821|Remaining balance 12.00',
+    '*4821 VISA CHARGE  42.50',
+    'CARD ............4821',
+    'Card #: XXXXXXXXXXXX4821/XXXX',
+    'Paid: Visa/4821',
+    'VS *4821',
+    'FLEET *4821',
+    'VISA ************1111|DECLINED|Try again|DEBIT ************4821',
   ])('is found in %s', (rows) => {
     expect(read(rows).last4).toBe('4821');
   });
@@ -248,6 +284,10 @@ describe('last4', () => {
     'VISA ************482',
     'STORE CREDIT ************4821',
     'VISA|Seq ###4821567',
+    'Account XXXX-4821-7',
+    'Cash  20.00|MYACME ACCT *********4821',
+    'Charged to store account  42.50|ACCT ****4821',
+    'XXXXXXXXXXXX4821|Subtotal  5.00|Tax  0.40|Total  5.40|Acme Card x4821 New balance 18.56',
   ])('is left out of %s', (rows) => {
     expect(read(rows).last4).toBeUndefined();
   });
@@ -271,6 +311,10 @@ describe('merchant', () => {
     '12 Oak St|Total  5.00|Thank you for shopping at Acme Lumber',
     'Acme Lumber|Northgate Mall|12 Oak St',
     'Acme Lumber  01/04/27',
+    'Acme Lumber3120',
+    'Acme Lumber|Store #104|12 Oak St',
+    'See back of receipt|(Diganos en Espanol)|Acme Lumber|12 Oak St',
+    'OrderNumber|47|Acme Lumber|12 Oak St',
   ])('is found in %s', (rows) => {
     expect(read(rows).merchant).toBe('Acme Lumber');
   });
@@ -286,6 +330,17 @@ describe('merchant', () => {
     'Hours Glass Co',
   ])('may be called %s', (name) => {
     expect(read(`${name}|12 Oak St`).merchant).toBe(name);
+  });
+
+  it.each([
+    ['Bay Bridge Toll Plaza|Lane 12|Mon Dec 28 2026 07:14', 'Bay Bridge Toll Plaza'],
+    ['The Bolt Store #4412', 'The Bolt Store'],
+    ['J&K|Mill Causeway 0117 555 0101', 'J&K'],
+    ["General Plumbing Supply|Smith's Corner|12 Oak St", 'General Plumbing Supply'],
+    ['Acme Subs|Restaurant #104412|12 Oak St', 'Acme Subs'],
+    ['ACME BR0S. PAVlNG|12 Oak St', 'ACME BROS. PAVING'],
+  ])('is read from %s as %s', (rows, name) => {
+    expect(read(rows).merchant).toBe(name);
   });
 
   it.each([

@@ -35,7 +35,7 @@ export const ADJUSTMENTS: readonly Kind[] = [
 ];
 
 const TAX_NAMES =
-  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d?\b|(?=TOT|INC|AM))/;
+  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
 
 /** Lets `TAX` in a pattern stand for any of its names. */
 function anyTax(pattern: RegExp): RegExp {
@@ -46,7 +46,7 @@ export const TAX_WORD = loosely(TAX_NAMES);
 
 export const CARD_NAME = loosely(
   /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
-  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\b(?:MC|VS|VI|AX) X*\d{4}\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
+  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\b(?:MC|VS|VIS?|AX) X*\d{4}\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
 );
 
 export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
@@ -78,7 +78,7 @@ const RULES = [
   rule('tax', /INCLUDES [\d ]*(TAX)|(TAX)[\d ]* INCLUDED IN/),
   rule(
     'subtotal',
-    /(?:EXCL[A-Z]*|\bEX|BEFORE|PRE|WITHOUT|\bW O|\bNON|\bNO) (?:OF )?\d* (TAX)/,
+    /(?:EXCL(?!SE)[A-Z]*|\bEX|BEFORE|PRE|WITHOUT|\bW O|\bNON|\bNO) (?:OF )?\d* (TAX)/,
     /TAXABLE|TAXBL|\bTXBL|TOTAL (TAX) EXCL/,
   ),
   rule('aside', /EXEMPT (?:AM|SALE|TOTAL)|TOTAL EXEMPT/),
@@ -94,6 +94,7 @@ const RULES = [
   rule('taxTotal', /TOTAL (?:SALES )?(TAX)|(TAX) TOTAL/),
   rule('other', /TAX[I]\b/),
   rule('tax', /(TAX)/),
+  rule('payment', /LESS DEPOSIT|DEPOSIT (?:PAID|APPLIED|RECEIVED)/),
   rule(
     'fee',
     /SERV[A-Z]* CH|\bSVC|\bSRV|SURCH|\bFEES?\b|DELIVERY$|FREIGHT|SHIPPING|NON CASH|DEPOSIT|\bCRV\b|DONATION/,
@@ -103,7 +104,7 @@ const RULES = [
   rule('finalTotal', /GRAND T|\bG TOTAL|NETT? TOTAL|FINAL TOTAL|TOTAL (?:TTC|CHARGED)|PAYABLE/),
   rule(
     'partTotal',
-    /(?:FUEL|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
+    /(?:FUEL|GOODS|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
     /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
   ),
   rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
@@ -118,6 +119,9 @@ const RULES = [
 
 /** What the words beside an amount say that it is. */
 export function kindOf(label: string): Kind {
-  const words = wordsOf(label);
+  // `G.S.T.` is one word, and `of whichVAT` has lost a space.
+  const words = wordsOf(
+    label.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1').replace(/([a-z]{2})([A-Z]{3})/g, '$1 $2'),
+  );
   return RULES.find(({ pattern }) => pattern.test(words))?.kind ?? 'other';
 }

@@ -9,10 +9,12 @@ const NOT_PAYMENT = loosely(
   /MERCH|TERMINAL|\b(?:MID|TID|AID|TERM|TEL|SSN|VIN)\b|PHONE|DRIVER|VEHICLE|LICEN[CS]E|CUSTOMER (?:ID|NO)/,
 );
 const LEFT_ON_CARD = loosely(/REMAIN[A-Z]* BAL|\bBAL \d|CARD BAL|NEW BAL/);
+const OTHER_TENDER = loosely(/^CASH(?: TEND[A-Z]*)? \d|(?:\bON|STORE|HOUSE) ACCOUNT/);
+const CARD_SLIP = loosely(/APPROV|AUTH|CARD|CHIP|SWIPE/);
 const LEAST_SCORE = 2;
 const SHORTEST_MASKED_CARD = 12;
 
-const NO_MORE_DIGITS = '(?![\\d/]|[.,:]\\d|-\\d+(?![\\d.,]))';
+const NO_MORE_DIGITS = '(?!\\d|[.,:/]\\d|-\\d+(?![\\d.,]))';
 // American Express shows five digits, and an engine may put a space among them.
 const MASKED = new RegExp(
   `(?:\\d{4,6} ?)?(?:(?:[X*#•●·×%+] ?-?){3,}|[X*•●]{2}|\\.{3,}|…)[ -]{0,2}\\d??(\\d ?\\d ?\\d ?\\d)${NO_MORE_DIGITS}`,
@@ -24,7 +26,7 @@ const SPELLED_OUT = new RegExp(
 );
 // `Visa 4821 (Contactless)`, `MASTERCARD x4821`.
 const AFTER_NAME = new RegExp(
-  `(?:VISA|CARD|AMEX|EXPRESS|DISCOVER|DEBIT|CREDIT|ACCT|\\b(?:MC|VS|VI|AX))[ .:#*X×•·(-]{0,6}(\\d{4})${NO_MORE_DIGITS}(?! \\d{4})`,
+  `(?:VISA|CARD|AMEX|EXPRESS|DISCOVER|DEBIT|CREDIT|ACCT|FLEET|\\b(?:MC|VS|VIS?|AX|WEX))[ .:#*X×•·(/-]{0,6}(\\d{4})${NO_MORE_DIGITS}(?! \\d{4})`,
   'g',
 );
 const BEFORE_NAME = /[*X](\d{4}) {0,2}(?:VISA|MASTER|AMEX|DISCOVER|DEBIT)/g;
@@ -47,6 +49,19 @@ function holdsStoreValue({ text }: Row): boolean {
   return LEFT_ON_CARD.test(wordsOf(text)) && !CARD_NAME.test(wordsOf(text));
 }
 
+function wasDeclined(rows: readonly Row[], at: number): boolean {
+  return rows.slice(at, at + 3).some((row) => /DECLINED/i.test(row.text));
+}
+
+/** Then any masked number is a loyalty or trade account's. */
+function isPaidWithoutCard(rows: readonly Row[]): boolean {
+  const words = rows.map((row) => wordsOf(row.text));
+  return (
+    words.some((row) => OTHER_TENDER.test(row)) &&
+    !words.some((row) => CARD_NAME.test(row) || CARD_SLIP.test(row))
+  );
+}
+
 function formatWeight(pattern: RegExp, printed: string): number {
   if (pattern === SPELLED_OUT) return 2;
   if (pattern !== MASKED) return 0;
@@ -55,6 +70,7 @@ function formatWeight(pattern: RegExp, printed: string): number {
 
 /** The last four digits of the card that paid. */
 export function findLast4(rows: readonly Row[]): string | undefined {
+  if (isPaidWithoutCard(rows)) return undefined;
   const tally = new Tally<string>();
   rows.forEach((row, at) => {
     for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME, BEFORE_NAME]) {
@@ -62,6 +78,7 @@ export function findLast4(rows: readonly Row[]): string | undefined {
         const last4 = digits.replace(/ /g, '');
         tally.add(last4, 'printed', formatWeight(pattern, printed) + contextWeight(rows, at));
         if (holdsStoreValue(row)) tally.add(last4, 'store value', -Infinity);
+        if (wasDeclined(rows, at)) tally.add(last4, 'declined', -0.5);
       }
     }
   });

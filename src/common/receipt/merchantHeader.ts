@@ -57,13 +57,12 @@ function wordingClues(name: string): Clue[] {
   return [
     [hasLegalForm(name), 7],
     [endsInTrade(name), 1],
-    [namesPlace(name), -1.5],
     [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
     [keyOf(name).length < 4 && !name.includes('&'), -1.5],
     [keyOf(name).length < 3 && !name.includes('&'), -1],
     [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
     [/^[a-z]| [a-z]{4,}$/.test(name), -1],
-    [isSlogan(name), -3],
+    [isSlogan(name) || /^\(.*\)$/.test(name), -3],
   ];
 }
 
@@ -77,6 +76,10 @@ function placeClues({ name, first, last }: Span, header: readonly Row[]): Clue[]
     [last + 1 === address, 0.9],
     [address >= 0 && first > address, -3],
     [isGreeted, 1.5],
+    [first > 0 && namesPlace(name), -1.5],
+    // `General Plumbing Supply` is a whole name when nothing stands above it.
+    [first === 0 && isOnlyTrade(name) && name.includes(' '), 3],
+    // `Acme Restaurant #12`, below an offer or a survey.
     [/[a-z] ?# ?\d{2,}$/i.test(row?.text ?? '') && endsInTrade(name), 1.5],
     [startsSentence, -2],
   ];

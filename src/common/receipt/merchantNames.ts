@@ -9,6 +9,8 @@ const GREETING =
 const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
   /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\d{4,}(?:-?[A-Z])?)$/i;
+// In `The Bolt Store #12`, the word is part of the name.
+const NAMED_STORE = /^(the \w+ store) ?#? ?\d.*/i;
 const CONTACT_OR_TIME = / (?:(?:phone|tel|ph)\b.*|\(?\d{3}[ ).-]+\d{3}[ .-]\d{4}.*|\d\d?:\d\d.*)$/i;
 const LONGEST_NAME = 60;
 
@@ -29,9 +31,9 @@ const ADDRESSES_BUYER = loosely(
   /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
 );
 const FORM_WORDS = loosely(
-  /RECEIPT|INVOICE|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
+  /RECEIPT|INVOICE|NUMBER$|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$/,
+  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$|^LANE \d/,
   /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
@@ -80,6 +82,7 @@ function nameIn(text: string): string | undefined {
     .replace(/^#\d*/, '');
   const legal = LEGAL_FORM.exec(unwrapped);
   const name = (legal ? unwrapped.slice(0, legal.index + legal[0].length) : unwrapped)
+    .replace(NAMED_STORE, '$1')
     .replace(BRANCH_NUMBER, '')
     .replace(/^[^A-Za-z0-9À-ÿ&(]+|[^A-Za-z0-9À-ÿ.&)]+$/g, '')
     .replace(/ +/g, ' ')
@@ -93,7 +96,7 @@ function nameIn(text: string): string | undefined {
     TOWN.test(wordsOf(text)) ||
     isBoilerplate(name) ||
     /: |:\d|:$/.test(unwrapped);
-  return isOther || amountsIn(text).length > 0 || datesIn(name).length > 0 ? undefined : name;
+  return isOther || amountsIn(text).length > 0 || datesIn(unwrapped).length > 0 ? undefined : name;
 }
 
 export function nameInRow(row: Row | undefined): string | undefined {

@@ -19,6 +19,19 @@ export interface PrintedDate {
 
 const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
 const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/B/g, '[B8]').replace(/L/g, '[L1I]')})[A-Z]{0,6}`;
+// French, German and Spanish months that start otherwise. Each is as long as what replaces it.
+const FOREIGN_MONTHS = Object.entries({
+  JAN: /\bENE/g,
+  FEB: /F[EÉ]V/g,
+  MAR: /MÄR/g,
+  APR: /A[BV]R/g,
+  MAY: /MAI\b/g,
+  JUNE: /JUIN/g,
+  JULY: /JUIL/g,
+  AUG: /AO[UÛ]|\bAGO/g,
+  OCT: /OKT/g,
+  DEC: /DÉC|DEZ|\bDIC/g,
+});
 const GAP = '[ .,\'"*/-]{0,3}';
 // Two digits are a year only if they end there or run into a time: `JUL16'1708:15PM`.
 const YEAR = '(20\\d\\d(?!:)|\\d\\d(?=$|[^:\\d]|\\d\\d?:))';
@@ -85,8 +98,10 @@ const FORMATS: readonly (readonly [RegExp, (parts: string[]) => Reading[]])[] = 
 
 /** Everything in a row that could be a date. */
 export function datesIn(row: string): PrintedDate[] {
-  const text = row
-    .toUpperCase()
+  const text = FOREIGN_MONTHS.reduce(
+    (all, [month, name]) => all.replace(name, month),
+    row.toUpperCase(),
+  )
     .replace(/(\d\d)[.,](\d\d)[.,](20\d\d)/g, '$1.$2.$3')
     .replace(/O(?=\d[/.-]|[/.-]\d|\d\d\b)/g, '0')
     .replace(/([\d/])[IL](?=[\d/])/g, '$11');

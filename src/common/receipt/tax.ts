@@ -52,7 +52,7 @@ function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
     const named = ofKind(parts, 'tax', 'taxTotal');
     // `NY State 4.48`, or a rate with no word beside it.
     const unnamed = ofKind(parts, 'other').filter((part) => !part.negative);
-    if (named.length > 0) tally.add(sum(named.map(taxIn)), 'adds up', 3);
+    if (named.length > 0) tally.add(sum(named.map(signed)), 'adds up', 3);
     else if (unnamed.length > 0 && base.kind === 'subtotal' && result.cents === total) {
       tally.add(sum(unnamed.map(taxIn)), 'adds up', 2.5);
     }

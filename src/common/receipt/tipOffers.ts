@@ -2,7 +2,7 @@ import { amountsIn } from './amounts';
 import type { Row } from './rows';
 import { loosely, wordsOf } from './text';
 
-const RATE = /(?:^|[^\d.])(1[0258]|2[0258]|30)(?:\.00?)? ?%/;
+const RATE = /(?:^|[^\d.])(\d\d?)(?:\.00?)? ?%/;
 const TIP = /\btip|grat/i;
 const TOTAL = /total/i;
 const ADVICE = loosely(
