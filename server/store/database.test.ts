@@ -43,3 +43,11 @@ test('on a full disk, no write is acknowledged that is not kept', async () => {
   );
   expect(await db.write(() => add(db, 'later'))).toBe(1);
 });
+
+test('a statement that failed takes new values the next time', () => {
+  const db = new Database(file, [FIRST]);
+  const insert = (text) => db.get('INSERT INTO notes (text) VALUES (?) RETURNING text', text);
+  insert('a');
+  expect(() => insert('a')).toThrow('UNIQUE');
+  expect(insert('b')).toMatchObject({ text: 'b' });
+});

@@ -12,6 +12,7 @@ const CACHE_KB = 32_000;
 const CHECKPOINT_PAGES = 10_000;
 
 type Value = string | number | null;
+type Statement = Sqlite.Statement<[Value[]]>;
 
 interface Write {
   /** Does the work, and returns what tells the caller of its outcome once that is on disk. */
@@ -21,7 +22,7 @@ interface Write {
 
 export class Database {
   private readonly sqlite: Sqlite.Database;
-  private readonly statements = new Map<string, Sqlite.Statement<[Value[]]>>();
+  private readonly statements = new Map<string, Statement>();
   private group: Write[] = [];
 
   constructor(file: string, migrations = MIGRATIONS) {
@@ -39,11 +40,11 @@ export class Database {
   }
 
   get<Row>(sql: string, ...values: Value[]): Row | undefined {
-    return this.prepare(sql).get(values) as Row | undefined;
+    return this.use(sql, (statement) => statement.get(values)) as Row | undefined;
   }
 
   all<Row>(sql: string, ...values: Value[]): Row[] {
-    return this.prepare(sql).all(values) as Row[];
+    return this.use(sql, (statement) => statement.all(values)) as Row[];
   }
 
   /** Counts the rows of `source`, which is what follows FROM. */
@@ -53,7 +54,7 @@ export class Database {
 
   /** Returns how many rows changed. */
   run(sql: string, ...values: Value[]): number {
-    return this.prepare(sql).run(values).changes;
+    return this.use(sql, (statement) => statement.run(values)).changes;
   }
 
   transaction<Result>(work: () => Result): Result {
@@ -111,10 +112,13 @@ export class Database {
     }
   }
 
-  private prepare(sql: string): Sqlite.Statement<[Value[]]> {
+  /** libsql leaves a statement that failed bound to its old values, so that one is not reused. */
+  private use<Result>(sql: string, execute: (statement: Statement) => Result): Result {
     const statement = this.statements.get(sql) ?? this.sqlite.prepare<[Value[]]>(sql);
+    this.statements.delete(sql);
+    const result = execute(statement);
     this.statements.set(sql, statement);
-    return statement;
+    return result;
   }
 
   private migrate(migrations: readonly string[]): void {
