@@ -31,6 +31,20 @@ export function ownCaptures(all: Captures, owner: Owner | null): Capture[] {
   return Array.from(all.values()).filter((capture) => belongsTo(capture, owner));
 }
 
+type View<Result> = (all: Captures, owner: Owner | null) => Result;
+
+/** For a view that walks every capture: the screens ask for it several times after each write. */
+export function oncePerWrite<Result>(view: View<Result>): View<Result> {
+  const known = new WeakMap<Captures, { owner: Owner | null; result: Result }>();
+  return (all, owner) => {
+    const kept = known.get(all);
+    if (kept?.owner === owner) return kept.result;
+    const result = view(all, owner);
+    known.set(all, { owner, result });
+    return result;
+  };
+}
+
 export function compareInstants(a = '', b = ''): number {
   return Number(a > b) - Number(a < b);
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { dayOf } from '../../common/capture/days';
 import { formatTime } from '../../common/format/time';
 import { newest } from '../../common/lists/recent';
-import { ownCaptures } from '../../common/outbox/views';
+import { oncePerWrite, ownCaptures } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureSummary, Cover } from '../../components/CaptureSummary';
@@ -13,12 +13,14 @@ import { CircleCheck } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
 import { useAccount, useServices, useToday } from '../shared/services';
 
+const lastSent = oncePerWrite((all, owner) => newest(ownCaptures(all, owner), 'sentAt'));
+
 /** Proof that today's last document arrived, with no tap: the cue to pocket the phone. */
 export function LastSent(): ReactNode {
   const { captures, platform } = useServices();
   const account = useAccount();
   const today = useToday();
-  const last = useStore(captures.state, ({ all }) => newest(ownCaptures(all, account), 'sentAt'));
+  const last = useStore(captures.state, ({ all }) => lastSent(all, account));
   if (!last?.sentAt || last.contentDiffers || dayOf(new Date(last.sentAt)) !== today) return null;
   return (
     <Group>

@@ -8,7 +8,7 @@ import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/lists/recent';
 import type { Pause } from '../../common/outbox/gate';
-import { ownCaptures, type Counts } from '../../common/outbox/views';
+import { oncePerWrite, ownCaptures, type Counts } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Badge } from '../../components/Badge';
@@ -43,14 +43,16 @@ function outboxNews(counts: Counts, pause: Pause | null): string | undefined {
   return unsent + differing === 0 ? words.allSent : undefined;
 }
 
+const newestDraft = oncePerWrite((all, owner) =>
+  newest(
+    ownCaptures(all, owner).filter(({ state }) => state === 'draft'),
+    'updatedAt',
+  ),
+);
+
 function useNewestDraft(): Capture | undefined {
   const account = useAccount();
-  return useStore(useServices().captures.state, ({ all }) =>
-    newest(
-      ownCaptures(all, account).filter(({ state }) => state === 'draft'),
-      'updatedAt',
-    ),
-  );
+  return useStore(useServices().captures.state, ({ all }) => newestDraft(all, account));
 }
 
 /** Where the user's documents stand, at a glance. */

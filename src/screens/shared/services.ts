@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { dayOf } from '../../common/capture/days';
 import type { Capture } from '../../common/capture/model';
 import type { Pause } from '../../common/outbox/gate';
-import { countCaptures, ownCaptures, type Counts } from '../../common/outbox/views';
+import { countCaptures, oncePerWrite, ownCaptures, type Counts } from '../../common/outbox/views';
 import type { Services } from '../../common/services';
 import { StorageError } from '../../common/storage/format';
 import type { Account } from '../../common/storage/sessionRecords';
@@ -37,11 +37,13 @@ export function useOwnCaptures(): Capture[] {
   return useMemo(() => ownCaptures(all, account), [all, account]);
 }
 
+const countsOf = oncePerWrite(countCaptures);
+
 export function useCounts(): Counts {
   const account = useAccount();
   return useStore(
     useServices().captures.state,
-    useShallow(({ all }) => countCaptures(all, account)),
+    useShallow(({ all }) => countsOf(all, account)),
   );
 }
 
