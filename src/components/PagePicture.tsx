@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Picture } from '../common/platform/types';
 import { radius } from '../common/theme';
 import { themed } from '../common/theme/themed';
+import { CoverImage } from './CoverImage';
 import { Icon } from './Icon';
 import { ImageOff } from './icons';
 
@@ -43,7 +44,7 @@ export function Thumbnail({ name, open }: { name: string; open: OpenPicture }): 
   return (
     <ThumbnailFrame>
       {uri === null && <Icon glyph={ImageOff} color="failed" />}
-      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      {uri && <CoverImage uri={uri} />}
     </ThumbnailFrame>
   );
 }

@@ -1,16 +1,15 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import type { Page } from '../common/capture/model';
+import { pageIdsOf, type Page } from '../common/capture/model';
 import { space } from '../common/theme';
-import { THUMBNAIL, ThumbnailFrame, type OpenPicture } from './PagePicture';
-import { Spinner } from './Spinner';
+import { THUMBNAIL, type OpenPicture } from './PagePicture';
 import { SLOT_WIDTH, StripPage } from './StripPage';
 import { useScrollLock } from './useScrollLock';
 
 interface Props {
   pages: readonly Page[];
-  /** How many more pages are still being stored. */
-  pending: number;
+  /** The ids of pages that are still being stored. Each has its place ready before it arrives. */
+  pending: readonly string[];
   open: OpenPicture;
   /** Follows the last page. */
   children?: ReactNode;
@@ -27,7 +26,8 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
   const [contentWidth, setContentWidth] = useState(0);
   const scrollLock = useScrollLock(drag !== undefined);
 
-  const order = pages.map((page) => page.id).filter((id) => id !== drag?.id);
+  const ids = pageIdsOf(pages, pending);
+  const order = ids.filter((id) => id !== drag?.id);
   if (drag) order.splice(Math.max(0, drag.slot), 0, drag.id);
 
   const dragTo = useCallback((id: string, slot: number) => {
@@ -47,21 +47,22 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
       {...scrollLock}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onContentSizeChange={(grown) => {
-        if (grown > contentWidth) scroller.current?.scrollToEnd();
+        if (grown > contentWidth) scroller.current?.scrollToEnd({ animated: false });
         setContentWidth(grown);
       }}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      <View style={{ width: pages.length * SLOT_WIDTH, height: THUMBNAIL.height }}>
-        {pages.map((page, index) => (
+      <View style={{ width: ids.length * SLOT_WIDTH, height: THUMBNAIL.height }}>
+        {ids.map((id, index) => (
           <StripPage
-            key={page.id}
-            page={page}
+            key={id}
+            id={id}
+            thumbnail={pages[index]?.thumbnailUri}
             open={open}
             index={index}
-            slot={order.indexOf(page.id)}
-            draggable={pages.length > 1}
+            slot={order.indexOf(id)}
+            draggable={pages.length > 1 && index < pages.length}
             holdToDrag={contentWidth > width + 1}
             onPress={onPress}
             onDrag={dragTo}
@@ -69,13 +70,6 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
           />
         ))}
       </View>
-      {Array.from({ length: pending }, (_, index) => (
-        <View key={index} style={styles.slot}>
-          <ThumbnailFrame>
-            <Spinner />
-          </ThumbnailFrame>
-        </View>
-      ))}
       {children}
     </ScrollView>
   );
@@ -84,5 +78,4 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: { paddingVertical: space.xs },
-  slot: { width: SLOT_WIDTH },
 });

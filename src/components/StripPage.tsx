@@ -1,11 +1,11 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import type { Page } from '../common/capture/model';
 import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
-import { THUMBNAIL, Thumbnail, type OpenPicture } from './PagePicture';
+import { THUMBNAIL, Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
+import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -14,7 +14,9 @@ const HOLD_MS = 250;
 const SLOP = 8;
 
 interface Props {
-  page: Page;
+  id: string;
+  /** Absent while the page is being stored. */
+  thumbnail: string | undefined;
   open: OpenPicture;
   /** The page's stored place. */
   index: number;
@@ -29,7 +31,8 @@ interface Props {
 }
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
-  const { page, open, index, slot, holdToDrag, draggable, onPress, onDrag, onDrop } = props;
+  const { id, thumbnail, open, index, slot, holdToDrag, draggable, onPress, onDrag, onDrop } =
+    props;
   const styles = useStyles();
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
   const [lifted, setLifted] = useState(false);
@@ -54,16 +57,16 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
     onActivate: () => {
       setLifted(true);
-      onDrag(page.id, index);
+      onDrag(id, index);
     },
     onUpdate: ({ translationX }) => {
       dragged.current ||= Math.abs(translationX) > SLOP;
       x.setValue(index * SLOT_WIDTH + translationX);
-      onDrag(page.id, slotAt(translationX));
+      onDrag(id, slotAt(translationX));
     },
     onDeactivate: ({ translationX, canceled }) => {
       setLifted(false);
-      onDrop(page.id, canceled ? index : slotAt(translationX));
+      onDrop(id, canceled ? index : slotAt(translationX));
       setTimeout(() => (dragged.current = false));
     },
   });
@@ -79,11 +82,19 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
       <GestureDetector gesture={drag}>
         <Tappable
           aria-label={strings.pages.page(index + 1)}
+          aria-hidden={!thumbnail}
+          disabled={!thumbnail}
           onPress={() => {
-            if (!dragged.current) onPress(page.id);
+            if (!dragged.current) onPress(id);
           }}
         >
-          <Thumbnail name={page.thumbnailUri} open={open} />
+          {thumbnail ? (
+            <Thumbnail name={thumbnail} open={open} />
+          ) : (
+            <ThumbnailFrame>
+              <Spinner />
+            </ThumbnailFrame>
+          )}
           <View style={styles.number}>
             <Text variant="caption" color="ground">
               {slot + 1}

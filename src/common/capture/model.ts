@@ -77,6 +77,11 @@ export function fileNamesOf(capture: Capture): string[] {
   return capture.pages.flatMap((page) => [page.localUri, page.thumbnailUri]);
 }
 
+/** The stored pages' ids, then those of pages that are yet to be stored. */
+export function pageIdsOf(stored: readonly Page[] = [], pending: readonly string[] = []): string[] {
+  return Array.from(new Set([...stored.map((page) => page.id), ...pending]));
+}
+
 export function withPage(capture: Capture, pageId: string, change: Partial<Page>): Capture {
   const pages = capture.pages.map((page) => (page.id === pageId ? { ...page, ...change } : page));
   return { ...capture, pages };

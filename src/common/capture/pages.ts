@@ -9,7 +9,7 @@ import type { SettingsStore } from '../storage/settingsStore';
 import { pageProblems } from '../strings/problems';
 import type { DocKind } from './docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from './limits';
-import type { Capture, Page } from './model';
+import { pageIdsOf, type Capture, type Page } from './model';
 import { newDraft } from './transitions';
 
 /** On real receipts recognition is as good at 0.6 as at 0.92, for a third of the bytes. */
@@ -27,8 +27,10 @@ export type DraftRef = Pick<Capture, 'id' | 'kind'>;
  * The calls that take pictures resolve with a message for each thing that went wrong.
  */
 export interface Pages {
-  /** By draft id, the pages that are taken but not yet stored. */
-  pending: Observable<Record<string, number>>;
+  /** By draft id, the ids of the pages being taken in. One stays for a moment after it is stored. */
+  pending: Observable<Record<string, readonly string[]>>;
+  /** The draft's pages, stored or pending. */
+  count(id: string): number;
   room(id: string): number;
   /** Holds the page's place before the shot, so that rapid taps keep order and the limit. */
   shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<string[]>;
@@ -64,17 +66,20 @@ export function createPages(
   session: Session,
   settings: SettingsStore,
 ): Pages {
-  const pending = createStore<Record<string, number>>(() => ({}));
+  const pending = createStore<Record<string, readonly string[]>>(() => ({}));
   const oneAtATime = new Mutex();
 
-  function countPending(id: string, change: number): void {
-    const { [id]: before = 0, ...others } = pending.getState();
-    pending.setState(before + change > 0 ? { ...others, [id]: before + change } : others, true);
+  function changePending(id: string, change: (pageIds: readonly string[]) => string[]): void {
+    const { [id]: before = [], ...others } = pending.getState();
+    const after = change(before);
+    pending.setState(after.length > 0 ? { ...others, [id]: after } : others, true);
   }
 
-  function room(id: string): number {
-    return MAX_PAGES - (captures.get(id)?.pages.length ?? 0) - (pending.getState()[id] ?? 0);
+  function count(id: string): number {
+    return pageIdsOf(captures.get(id)?.pages, pending.getState()[id]).length;
   }
+
+  const room = (id: string): number => MAX_PAGES - count(id);
 
   function startDraft(id: string, kind: DocKind): Capture | undefined {
     const { account } = session.state.getState();
@@ -94,7 +99,7 @@ export function createPages(
     return { ...capture, pages: capture.pages.map((old) => (old.id === replaces ? page : old)) };
   }
 
-  async function store(picture: Picture, intake: Intake): Promise<string[]> {
+  async function store(id: string, picture: Picture, intake: Intake): Promise<string[]> {
     const size = PAGE_SIZE[settings.state.getState().imageQuality];
     const encoded = await platform.images
       .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: intake.turns ?? 0 })
@@ -103,7 +108,6 @@ export function createPages(
     try {
       const { widthPx, heightPx, bytes } = encoded.page;
       if (bytes > MAX_PAGE_BYTES) return [pageProblems.tooLarge(picture.name)];
-      const id = platform.newId();
       const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
       const cardCheck = intake.draft.kind === 'cc_receipt' ? 'pending' : undefined;
       const stored = await captures.writeWithFiles(
@@ -127,15 +131,15 @@ export function createPages(
   }
 
   function takeIn(intake: Intake): Promise<string[]> {
-    const added = intake.replaces ? 0 : 1;
-    countPending(intake.draft.id, added);
+    const pageId = platform.newId();
+    if (!intake.replaces) changePending(intake.draft.id, (ids) => [...ids, pageId]);
     return oneAtATime.runExclusive(async () => {
       const picture = await intake.source;
       try {
-        return typeof picture === 'string' ? [picture] : await store(picture, intake);
+        return typeof picture === 'string' ? [picture] : await store(pageId, picture, intake);
       } finally {
         if (typeof picture !== 'string') picture.release();
-        countPending(intake.draft.id, -added);
+        changePending(intake.draft.id, (ids) => ids.filter((id) => id !== pageId));
       }
     });
   }
@@ -158,6 +162,7 @@ export function createPages(
 
   return {
     pending,
+    count,
     room,
     settled: () => oneAtATime.runExclusive(() => undefined),
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
@@ -14,7 +15,7 @@ import { Themed } from '../../components/ThemeRoot';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
-import { DraftPages, useDraftPages } from '../shared/DraftPages';
+import { DraftPages, usePageCount } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { useDraftGate } from '../shared/useDraftGate';
@@ -41,26 +42,28 @@ function Tally({ count }: { count: number }): ReactNode {
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
-  const { snackbar } = useServices().platform;
+  const { captures, pages, platform } = useServices();
   const ready = useDraftGate(draft);
   const focused = useIsFocused();
   const { sideways } = useRoom();
-  const { stored, pending } = useDraftPages(draft.id);
+  const count = usePageCount(draft.id);
+  const retakeNumber = useStore(
+    captures.state,
+    ({ all }) => (all.get(draft.id)?.pages.findIndex(({ id }) => id === retake) ?? -1) + 1,
+  );
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [flash, setFlash] = useState(false);
   const [previewing, setPreviewing] = useState(false);
   const [dialog, ask] = useDialog();
 
-  const count = stored.length + pending;
   const noCamera = status.state === 'denied' || status.state === 'unavailable';
-  const retakeNumber = stored.findIndex(({ id }) => id === retake) + 1;
   const retakeId = retakeNumber > 0 ? retake : undefined;
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
   const intake = useIntake({ draft, camera, retakeId, ask });
 
   async function done(): Promise<void> {
-    if (count === 0) return snackbar.show(strings.pageProblems.noPages);
+    if (pages.count(draft.id) === 0) return platform.snackbar.show(strings.pageProblems.noPages);
     // Leaving stops the camera, which would abort a shot that is still focusing or flashing.
     await intake.shotsTaken();
     if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });

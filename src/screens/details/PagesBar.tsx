@@ -14,7 +14,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useTextScale } from '../../components/useTextScale';
 import type { DraftParams, Navigation } from '../routes';
-import { DraftPages, useDraftPages } from '../shared/DraftPages';
+import { DraftPages, useStoredPages } from '../shared/DraftPages';
 import { useGuard, useServices } from '../shared/services';
 
 const words = strings.details;
@@ -31,7 +31,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const { drafts, recognition } = useServices();
   const guard = useGuard();
   const textScale = useTextScale();
-  const { stored } = useDraftPages(draft.id);
+  const stored = useStoredPages(draft.id);
   const reading = useStore(recognition.running, (ids) => ids.includes(draft.id));
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Capture } from '../../common/capture/model';
 import { WAITING_FOR } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
@@ -50,9 +49,21 @@ const newestDraft = oncePerWrite((all, owner) =>
   ),
 );
 
-function useNewestDraft(): Capture | undefined {
+/** Apart from the rest, since it changes with every shot and keystroke on the screens above. */
+function ContinueDraft(): ReactNode {
+  const navigation = useNavigation<Navigation>();
   const account = useAccount();
-  return useStore(useServices().captures.state, ({ all }) => newestDraft(all, account));
+  const draft = useStore(useServices().captures.state, ({ all }) => newestDraft(all, account));
+  if (!draft) return null;
+  return (
+    <Row
+      glyph={FilePenLine}
+      title={words.continueDraft}
+      detail={summarize(draft).facts}
+      leadsOn
+      onPress={() => navigation.navigate('Details', { id: draft.id, kind: draft.kind })}
+    />
+  );
 }
 
 /** Where the user's documents stand, at a glance. */
@@ -65,7 +76,6 @@ export function Overview(): ReactNode {
   const counts = useCounts();
   const pause = usePause();
   const today = useToday();
-  const draft = useNewestDraft();
   const { unsent, failed, differing } = counts;
   const news = loaded ? outboxNews(counts, pause) : strings.loading;
   useAnnouncement(failed > 0 ? words.failed(failed) : news);
@@ -102,15 +112,7 @@ export function Overview(): ReactNode {
           leadsOn
           onPress={() => navigation.navigate('History')}
         />
-        {draft && (
-          <Row
-            glyph={FilePenLine}
-            title={words.continueDraft}
-            detail={summarize(draft).facts}
-            leadsOn
-            onPress={() => navigation.navigate('Details', { id: draft.id, kind: draft.kind })}
-          />
-        )}
+        {counts.draft > 0 && <ContinueDraft />}
       </Group>
       {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
       {loaded && unsent === 0 && <LastSent />}

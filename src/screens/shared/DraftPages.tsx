@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Page } from '../../common/capture/model';
+import { pageIdsOf, type Page } from '../../common/capture/model';
 import type { DraftRef } from '../../common/capture/pages';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
@@ -8,13 +8,31 @@ import type { PageEdits } from '../../components/PageTools';
 import { useGuard, useServices } from './services';
 import { useOverlayExit } from './useOverlayExit';
 
-const NO_PAGES: readonly Page[] = [];
+const NONE: readonly never[] = [];
 
-export function useDraftPages(id: string): { stored: readonly Page[]; pending: number } {
-  const { captures, pages } = useServices();
-  const stored = useStore(captures.state, ({ all }) => all.get(id)?.pages ?? NO_PAGES);
-  const pending = useStore(pages.pending, (counts) => counts[id] ?? 0);
-  return { stored, pending };
+export function useStoredPages(id: string): readonly Page[] {
+  return useStore(useServices().captures.state, ({ all }) => all.get(id)?.pages ?? NONE);
+}
+
+/** Follows as a transition, so that work on a photo begins before the screen redraws for it. */
+function usePendingPages(id: string): readonly string[] {
+  const { pending } = useServices().pages;
+  const [pageIds, setPageIds] = useState(() => pending.getState()[id] ?? NONE);
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setPageIds(pending.getState()[id] ?? NONE));
+    follow();
+    return pending.subscribe(follow);
+  }, [id, pending]);
+  return pageIds;
+}
+
+/** It counts a page from the shot on, so storing that page redraws nothing. */
+export function usePageCount(id: string): number {
+  const pending = usePendingPages(id);
+  return useStore(
+    useServices().captures.state,
+    ({ all }) => pageIdsOf(all.get(id)?.pages, pending).length,
+  );
 }
 
 interface Props {
@@ -28,7 +46,8 @@ interface Props {
 /** A draft's page strip, with the preview in which its pages are changed. */
 export function DraftPages({ draft, children, onRetake, onPreview }: Props): ReactNode {
   const { captures, pages, platform } = useServices();
-  const { stored, pending } = useDraftPages(draft.id);
+  const stored = useStoredPages(draft.id);
+  const pending = usePendingPages(draft.id);
   const guard = useGuard();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
