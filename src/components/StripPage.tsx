@@ -12,6 +12,7 @@ import { Text } from './Text';
 export const SLOT_WIDTH = THUMBNAIL.width + space.s;
 const HOLD_MS = 250;
 const SLOP = 8;
+const SPINNER_AFTER_MS = 400;
 
 interface Props {
   id: string;
@@ -28,6 +29,16 @@ interface Props {
   onPress(pageId: string): void;
   onDrag(pageId: string, slot: number): void;
   onDrop(pageId: string, slot: number): void;
+}
+
+/** Most pages are stored in a blink, and a spinner for those would only flash. */
+function Arriving(): ReactNode {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <ThumbnailFrame>{slow && <Spinner />}</ThumbnailFrame>;
 }
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
@@ -88,13 +99,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
             if (!dragged.current) onPress(id);
           }}
         >
-          {thumbnail ? (
-            <Thumbnail name={thumbnail} open={open} />
-          ) : (
-            <ThumbnailFrame>
-              <Spinner />
-            </ThumbnailFrame>
-          )}
+          {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <Arriving />}
           <View style={styles.number}>
             <Text variant="caption" color="ground">
               {slot + 1}

@@ -1,30 +1,44 @@
 import { database, write } from './database.web';
 import { blobOf, lendBlob } from './pictures.web';
-import type { Files } from './types';
+import type { Files, Picture } from './types';
 
-/** A page and its thumbnail. */
-const FILES_AT_HAND = 2;
+const MAX_THUMBNAIL_BYTES = 32_000;
 
 export function createFiles(): Files {
-  // What was just stored is shown next, and reading it back would cost a frame or two.
-  let atHand: { name: string; blob: Blob }[] = [];
+  // A new thumbnail is shown as soon as it is stored, so it loads while it is being written.
+  // The element keeps the loaded picture in the browser's memory.
+  let ready: { name: string; picture: Picture; image: HTMLImageElement } | undefined;
+
+  function take(name: string | undefined): Picture | undefined {
+    if (!ready || ready.name !== name) return undefined;
+    const { picture } = ready;
+    ready = undefined;
+    return picture;
+  }
+
+  function preload(name: string, blob: Blob): void {
+    take(ready?.name)?.release();
+    const picture = lendBlob(blob);
+    ready = { name, picture, image: Object.assign(new Image(), { src: picture.uri }) };
+  }
+
   return {
     async keep(jpeg, name) {
       const blob = await blobOf(jpeg);
+      if (blob.size <= MAX_THUMBNAIL_BYTES) preload(name, blob);
       const bytes = await blob.arrayBuffer();
       await write('files', (store) => store.put(bytes, name));
-      atHand = [{ name, blob }, ...atHand].slice(0, FILES_AT_HAND);
     },
     async open(name) {
-      const known = atHand.find((file) => file.name === name);
-      if (known) return lendBlob(known.blob);
+      const preloaded = take(name);
+      if (preloaded) return preloaded;
       const bytes = await (await database()).get('files', name);
       return bytes ? lendBlob(new Blob([bytes], { type: 'image/jpeg' })) : null;
     },
     exists: async (name) => (await (await database()).count('files', name)) > 0,
     list: async () => (await database()).getAllKeys('files'),
     remove(name) {
-      atHand = atHand.filter((file) => file.name !== name);
+      take(name)?.release();
       return write('files', (store) => store.delete(name));
     },
   };

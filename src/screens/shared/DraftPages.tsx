@@ -1,7 +1,7 @@
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { pageIdsOf, type Page } from '../../common/capture/model';
-import type { DraftRef } from '../../common/capture/pages';
+import type { Page } from '../../common/capture/model';
+import type { DraftRef, Pages } from '../../common/capture/pages';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';
@@ -14,25 +14,34 @@ export function useStoredPages(id: string): readonly Page[] {
   return useStore(useServices().captures.state, ({ all }) => all.get(id)?.pages ?? NONE);
 }
 
-/** Follows as a transition, so that work on a photo begins before the screen redraws for it. */
-function usePendingPages(id: string): readonly string[] {
-  const { pending } = useServices().pages;
-  const [pageIds, setPageIds] = useState(() => pending.getState()[id] ?? NONE);
+/**
+ * Follows the pages on their way in, as a transition: work on a photo then begins before the screen
+ * redraws for it.
+ */
+function useFollowing<Value>(id: string, read: (pages: Pages, id: string) => Value): Value {
+  const { captures, pages } = useServices();
+  const [value, setValue] = useState(() => read(pages, id));
   useEffect(() => {
-    const follow = (): void => startTransition(() => setPageIds(pending.getState()[id] ?? NONE));
+    let last: Value | undefined;
+    function follow(): void {
+      const next = read(pages, id);
+      if (next !== last) startTransition(() => setValue(next));
+      last = next;
+    }
     follow();
-    return pending.subscribe(follow);
-  }, [id, pending]);
-  return pageIds;
+    const watchers = [pages.pending.subscribe(follow), captures.state.subscribe(follow)];
+    return () => watchers.forEach((unwatch) => unwatch());
+  }, [captures, id, pages, read]);
+  return value;
 }
+
+const pendingIds = (pages: Pages, id: string): readonly string[] =>
+  pages.pending.getState()[id] ?? NONE;
+const pageCount = (pages: Pages, id: string): number => pages.count(id);
 
 /** It counts a page from the shot on, so storing that page redraws nothing. */
 export function usePageCount(id: string): number {
-  const pending = usePendingPages(id);
-  return useStore(
-    useServices().captures.state,
-    ({ all }) => pageIdsOf(all.get(id)?.pages, pending).length,
-  );
+  return useFollowing(id, pageCount);
 }
 
 interface Props {
@@ -47,7 +56,7 @@ interface Props {
 export function DraftPages({ draft, children, onRetake, onPreview }: Props): ReactNode {
   const { captures, pages, platform } = useServices();
   const stored = useStoredPages(draft.id);
-  const pending = usePendingPages(draft.id);
+  const pending = useFollowing(draft.id, pendingIds);
   const guard = useGuard();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
