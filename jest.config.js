@@ -1,7 +1,10 @@
+const { availableParallelism } = require('node:os');
 const phone = require('./test/phone/jestProject');
 
 module.exports = {
   testTimeout: 30_000,
+  // Jest's default leaves a two-core machine with one worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       displayName: 'node',

@@ -147,5 +147,3 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
     },
   };
 }
-
-export type NodeDevice = ReturnType<typeof createNodeDevice>;
