@@ -19,19 +19,22 @@ body {
   flex-direction: column;
 }
 
-/* Over the title, where it hides no content and no main action. Taps go through it. */
+/* Over the whole title, where it hides no content and no main action. Taps go through it. */
 #snackbar {
   position: fixed;
-  inset: calc(env(safe-area-inset-top) + 4px) 8px auto;
+  inset: env(safe-area-inset-top) 0 auto;
   z-index: 10000;
   pointer-events: none;
 }
 
 #snackbar p {
+  display: flex;
+  align-items: center;
+  min-height: 2.25rem;
   max-width: 608px;
   margin: 0 auto;
   padding: 12px 16px;
-  border-radius: 12px;
+  border-radius: 0 0 12px 12px;
   background: #3d3d41;
   color: #fff;
   font-size: 1.1875rem;
