@@ -1,3 +1,4 @@
+import { docTypeOf } from '../../src/common/capture/docTypes';
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
@@ -80,7 +81,7 @@ export class Courier {
   }
 
   private stageFiles({ record, pageFiles }: LedgerEntry, queue: Queue): Promise<string> {
-    const type = this.parts.settings.current.docTypes.find(({ kind }) => kind === record.kind);
+    const type = docTypeOf(this.parts.settings.current, record.kind);
     return stage(queue, record.serverDocId, {
       pdf: pdfOf(record, this.photosIn(pageFiles)),
       index: indexOf(record, queue.format, type?.fields ?? []),

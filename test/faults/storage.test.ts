@@ -74,7 +74,7 @@ test('pages go 7 days after sending and history after 30; nothing unsent ever go
   const sent = await rig.save();
   await rig.reaches(sent, 'sent');
   const unsent = [await rig.saveOffline(), await rig.draft()].map(rig.item);
-  const groups = () => outboxGroups(allOf(rig), rig.clock.now()).map(({ name }) => name);
+  const groups = () => outboxGroups(allOf(rig), rig.today()).map(({ name }) => name);
   const after = async (days, files) => {
     rig.clock.jump(days * DAY);
     await rig.relaunch(offline);

@@ -17,6 +17,7 @@ import type {
   Platform,
   Records,
 } from '../../src/common/platform/types';
+import { screenlessParts } from './screenlessParts';
 
 /** SQLite, as on a phone. */
 function createRecords(file: string): Records & { close(): void } {
@@ -124,15 +125,7 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
       },
     },
     lifecycle: { watch: (listener) => watch('foreground', listener) },
-    gallery: { pick: async () => ({ outcome: 'cancelled' }) },
-    snackbar: { show() {} },
-    device: {
-      homeServer: null,
-      locale: () => 'en-US',
-      freeBytes: async () => null,
-      keepData: async () => true,
-      openSettings: async () => false,
-    },
+    ...screenlessParts(),
   };
 
   return {

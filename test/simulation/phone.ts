@@ -5,6 +5,7 @@ import { StorageError } from '../../src/common/storage/format';
 import { Disk, type Scheduler } from './disk';
 import { Launch } from './launch';
 import { EPOCH, SECOND, type Timeline } from './timeline';
+import { screenlessParts } from '../node/screenlessParts';
 
 /** A picture's mark ends in its size in kB, and gains a `>` for each turn. */
 export function pictureOf(name: string, kb: number): Picture {
@@ -145,15 +146,7 @@ export class Phone {
         },
       },
       lifecycle: { watch: (listener) => launch.watch('foreground', listener) },
-      gallery: { pick: async () => ({ outcome: 'cancelled' }) },
-      snackbar: { show() {} },
-      device: {
-        homeServer: null,
-        locale: () => 'en-US',
-        freeBytes: async () => null,
-        keepData: async () => true,
-        openSettings: async () => false,
-      },
+      ...screenlessParts(),
     };
   }
 }

@@ -25,6 +25,13 @@ export const docTypeDefSchema = z.object({
 });
 export type DocTypeDef = z.infer<typeof docTypeDefSchema>;
 
+export function docTypeOf(
+  setup: { docTypes: DocTypeDef[] } | null,
+  kind: DocKind,
+): DocTypeDef | undefined {
+  return setup?.docTypes.find((type) => type.kind === kind);
+}
+
 export const listEntrySchema = z.object({ value: z.string(), label: z.optional(z.string()) });
 export type ListEntry = z.infer<typeof listEntrySchema>;
 

@@ -3,7 +3,7 @@ import type { Session } from '../session/session';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { withoutLongDigitRuns } from './cardNumbers';
 import { dayOf } from './days';
-import type { FieldDef, FieldValues } from './docTypes';
+import { docTypeOf, type FieldDef, type FieldValues } from './docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from './model';
 import type { Pages } from './pages';
 import { queue } from './transitions';
@@ -68,7 +68,7 @@ export function createDrafts(
 
   function trySave(stored: Capture, typed: FieldValues): [SaveResult, Capture?] {
     const { account } = session.state.getState();
-    const docType = account?.docTypes.find(({ kind }) => kind === stored.kind);
+    const docType = docTypeOf(account, stored.kind);
     if (!account || !docType || !belongsTo(stored, account))
       return [{ outcome: 'kindUnavailable' }];
 

@@ -7,7 +7,7 @@ import type { RecognizedPage, Suggestions } from '../receipt/types';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { dayOf } from './days';
-import type { FieldDef } from './docTypes';
+import { docTypeOf, type FieldDef } from './docTypes';
 import type { Capture, Page } from './model';
 import { validate } from './validation';
 
@@ -70,7 +70,7 @@ export function createRecognition(
     const today = dayOf(clock.now());
     const texts = pages.flatMap((page) => read.get(page.id) ?? []);
     const found = readReceipt(texts, { locale: device.locale(), today });
-    const docType = session.state.getState().account?.docTypes.find((t) => t.kind === capture.kind);
+    const docType = docTypeOf(session.state.getState().account, capture.kind);
     return suggest({ ...capture, pages }, docType?.fields ?? [], found, today);
   }
 

@@ -1,5 +1,6 @@
 import type { Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
+import { docTypeOf } from '../capture/docTypes';
 import { instantOf, type Capture } from '../capture/model';
 import { fail, markSent, putBack, startSending } from '../capture/transitions';
 import { StorageError } from '../storage/format';
@@ -62,7 +63,7 @@ export function startAttempt(
     reportIfLost(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
     await waitForExcuse(error);
-    const docType = session.state.getState().account?.docTypes.find((type) => type.kind === kind);
+    const docType = docTypeOf(session.state.getState().account, kind);
     const verdict =
       excused && isConnectionFailure(error) ? 'wait' : verdictOn(error, docType?.fields ?? []);
     await captures.update(id, (capture) =>

@@ -8,6 +8,7 @@ import type { OutboxContext } from './context';
 import type { GateState } from './gate';
 import { createSender } from './sender';
 import { sameContent, submissionOf } from './submission';
+import { ownCaptures } from './views';
 
 export type ActionResult =
   | 'done'
@@ -47,8 +48,8 @@ export function createOutbox(context: OutboxContext): Outbox {
   }
 
   function ownUnsent(): Capture[] {
-    const all = Array.from(captures.state.getState().all.values());
-    return all.filter((capture) => capture.state !== 'sent' && isOwn(capture));
+    const own = ownCaptures(captures.state.getState().all, session.state.getState().account);
+    return own.filter(({ state }) => state !== 'sent');
   }
 
   function updateOwn(id: string, change: Change): Promise<Capture | undefined> {

@@ -1,3 +1,4 @@
+import { dayOf } from '../capture/days';
 import { countCaptures, history, outboxGroups } from './views';
 
 const NOW = new Date(2027, 0, 31, 12).getTime();
@@ -19,7 +20,7 @@ const ITEMS = [
 ];
 
 test('the outbox groups by state, oldest first, and ends with what was sent today', () => {
-  expect(outboxGroups(ITEMS, NOW).map(({ name, items }) => [name, idsOf(items)])).toEqual([
+  expect(outboxGroups(ITEMS, dayOf(NOW)).map(({ name, items }) => [name, idsOf(items)])).toEqual([
     ['differing', ['differs']],
     ['failed', ['failed']],
     ['queued', ['first', 'second']],

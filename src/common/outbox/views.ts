@@ -60,8 +60,7 @@ export interface OutboxGroup {
 }
 
 /** The groups that have items, most urgent first. The last holds what was sent today. */
-export function outboxGroups(own: Capture[], now: number): OutboxGroup[] {
-  const today = dayOf(now);
+export function outboxGroups(own: Capture[], today: string): OutboxGroup[] {
   const isIn = (name: OutboxGroup['name'], item: Capture): boolean =>
     name === (item.contentDiffers ? 'differing' : item.state) &&
     (name !== 'sent' || dayOf(Date.parse(item.sentAt ?? item.updatedAt)) === today);

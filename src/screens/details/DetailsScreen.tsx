@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import type { FieldDef } from '../../common/capture/docTypes';
+import { docTypeOf, type FieldDef } from '../../common/capture/docTypes';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -26,7 +26,7 @@ const NO_FIELDS: readonly FieldDef[] = [];
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
   const draft = route.params;
   const ready = useDraftGate(draft);
-  const docType = useAccount()?.docTypes.find(({ kind }) => kind === draft.kind);
+  const docType = docTypeOf(useAccount(), draft.kind);
   const fields = docType?.fields ?? NO_FIELDS;
   const { largeText } = useRoom();
   const today = useToday();

@@ -1,7 +1,6 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { noonOf } from '../../common/capture/days';
 import type { Capture } from '../../common/capture/model';
 import { outboxGroups } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
@@ -47,7 +46,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
 
   const sections = useMemo(
     () =>
-      outboxGroups(own, noonOf(today).getTime()).map(({ name, items }) => ({
+      outboxGroups(own, today).map(({ name, items }) => ({
         title: words.group(words.groups[name], items.length),
         items,
       })),

@@ -1,0 +1,16 @@
+import type { Platform } from '../../src/common/platform/types';
+
+/** The parts of a platform that a device with no screens has little use for. */
+export function screenlessParts(): Pick<Platform, 'gallery' | 'snackbar' | 'device'> {
+  return {
+    gallery: { pick: async () => ({ outcome: 'cancelled' }) },
+    snackbar: { show() {} },
+    device: {
+      homeServer: null,
+      locale: () => 'en-US',
+      freeBytes: async () => null,
+      keepData: async () => true,
+      openSettings: async () => false,
+    },
+  };
+}
