@@ -34,9 +34,10 @@ export const storageClauses: Clause[] = [
       await until(async () => (await rig.inspect(page)) === null);
       (await files.open('a.jpg'))!.release();
       const stored = await rig.inspect((await files.open('a.jpg'))!);
-      return [await files.list(), await files.exists('a.jpg'), stored?.bytes === page.bytes];
+      const whole = [stored?.bytes, await files.size('a.jpg')].map((size) => size === page.bytes);
+      return [await files.list(), await files.exists('a.jpg'), whole];
     },
-    expected: [['a.jpg'], true, true],
+    expected: [['a.jpg'], true, [true, true]],
   },
   {
     title: 'files: a removed page is gone, and removing it again succeeds',
@@ -45,8 +46,9 @@ export const storageClauses: Clause[] = [
       await files.keep((await encode(rig, 'orientation-1.jpg')).page, 'a.jpg');
       await files.remove('a.jpg');
       await files.remove('a.jpg');
-      return [await files.list(), await files.exists('a.jpg'), await files.open('a.jpg')];
+      const left = [await files.open('a.jpg'), await files.size('a.jpg')];
+      return [await files.list(), await files.exists('a.jpg'), left];
     },
-    expected: [[], false, null],
+    expected: [[], false, [null, null]],
   },
 ];

@@ -11,6 +11,7 @@ export function screenlessParts(): Pick<Platform, 'gallery' | 'snackbar' | 'devi
       freeBytes: async () => null,
       keepData: async () => true,
       openSettings: async () => false,
+      shareText: async () => {},
     },
   };
 }

@@ -35,6 +35,8 @@ export interface Phone {
   records: Map<string, string>;
   keychain: Map<string, string>;
   snackbars: string[];
+  /** Texts handed to the system's share sheet. */
+  shared: string[];
   excludedFromBackup: string[];
   /** Native images and contexts that have not been released. */
   imagesInMemory: number;
@@ -73,6 +75,7 @@ function newPhone(): Phone {
     records: new Map(),
     keychain: new Map(),
     snackbars: [],
+    shared: [],
     excludedFromBackup: [],
     imagesInMemory: 0,
   };

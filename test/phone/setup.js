@@ -1,4 +1,4 @@
-const { resetPhone, removePhone } = require('./phone');
+const { phone, resetPhone, removePhone } = require('./phone');
 
 // Only what needs a phone is replaced. blob-util and netinfo keep their own JavaScript.
 jest.mock('react-native-blob-util/utils/nativeModule', () => require('./fakes/blobUtil'));
@@ -23,6 +23,11 @@ jest.mock(
 
 beforeEach(() => {
   resetPhone();
-  require('react-native').Linking.openSettings.mockReset().mockResolvedValue();
+  const { Linking, Share } = require('react-native');
+  Linking.openSettings.mockReset().mockResolvedValue();
+  Share.share = async ({ message }) => {
+    phone.shared.push(message);
+    return { action: 'sharedAction' };
+  };
 });
 afterAll(removePhone);

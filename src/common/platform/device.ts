@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { getFreeDiskStorage } from 'react-native-device-info';
 import type { Device } from './types';
 
@@ -18,5 +18,8 @@ export function createDevice(): Device {
         () => true,
         () => false,
       ),
+    async shareText(message, title) {
+      await Share.share({ message, title }, { subject: title });
+    },
   };
 }

@@ -1,6 +1,19 @@
 import { appFolder } from './appFolder.web';
 import type { Device } from './types';
 
+function download(text: string, fileName: string): void {
+  const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+async function shareText(text: string, fileName: string): Promise<void> {
+  const files = [new File([text], fileName, { type: 'text/plain' })];
+  if (!navigator.canShare?.({ files })) return download(text, fileName);
+  await navigator.share({ files }).catch((error: Error) => {
+    if (error.name !== 'AbortError') download(text, fileName);
+  });
+}
+
 export function createDevice(): Device {
   return {
     homeServer: appFolder().href.slice(0, -1),
@@ -13,5 +26,6 @@ export function createDevice(): Device {
     },
     keepData: () => navigator.storage.persist().catch(() => false),
     openSettings: () => Promise.resolve(false),
+    shareText,
   };
 }

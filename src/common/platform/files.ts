@@ -53,6 +53,7 @@ export function createFiles(): Files {
       return (await exists(name)) ? { uri: uriOf(`${pages}/${name}`), release() {} } : null;
     },
     exists,
+    size: async (name) => ((await exists(name)) ? (await fs.stat(`${pages}/${name}`)).size : null),
     async list() {
       await ready();
       return fs.ls(pages);

@@ -36,6 +36,7 @@ export function createFiles(): Files {
       return bytes ? lendBlob(new Blob([bytes], { type: 'image/jpeg' })) : null;
     },
     exists: async (name) => (await (await database()).count('files', name)) > 0,
+    size: async (name) => (await (await database()).get('files', name))?.byteLength ?? null,
     list: async () => (await database()).getAllKeys('files'),
     remove(name) {
       take(name)?.release();

@@ -38,6 +38,8 @@ export interface Files {
   /** Null if there is no such file. Releasing the picture leaves the file in place. */
   open(name: string): Promise<Picture | null>;
   exists(name: string): Promise<boolean>;
+  /** In bytes, as stored now. Null if there is no such file. */
+  size(name: string): Promise<number | null>;
   list(): Promise<string[]>;
   /** Removing a file that is not there succeeds. */
   remove(name: string): Promise<void>;
@@ -108,6 +110,11 @@ export interface Device {
   keepData(): Promise<boolean>;
   /** Resolves false where there are no settings to open, so that the caller can explain instead. */
   openSettings(): Promise<boolean>;
+  /**
+   * Offers the text to other apps, or downloads it as `fileName` in a browser that cannot. It also
+   * resolves if the user backs out. Call from a tap.
+   */
+  shareText(text: string, fileName: string): Promise<void>;
 }
 
 export interface Snackbar {
