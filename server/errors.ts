@@ -7,7 +7,9 @@ export class Refusal extends Error {
   constructor(
     readonly reason: Reason,
     detail: string,
-    readonly extra: Pick<Problem, 'fields' | 'refs'> & { retryAfterSeconds?: number } = {},
+    readonly extra: Omit<Problem, 'title' | 'status' | 'detail' | 'reason'> & {
+      retryAfterSeconds?: number;
+    } = {},
   ) {
     super(detail);
     this.status = STATUS_OF_REASON[reason];
@@ -24,4 +26,9 @@ export function messageOf(error: unknown): string {
 
 export function codeOf(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException | undefined)?.code;
+}
+
+/** For the log: where a failure came from, as well as what it says. */
+export function stackOf(error: unknown): string {
+  return (error as Partial<Error> | undefined)?.stack ?? String(error);
 }

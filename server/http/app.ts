@@ -5,7 +5,7 @@ import { config as configureZod, locales } from 'zod';
 import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
-import { Refusal } from '../errors';
+import { Refusal, stackOf } from '../errors';
 import type { Identity } from '../tls/identity';
 import { apiRoutes } from './api';
 import { nothingHere, refusalFor, sendProblem } from './problems';
@@ -47,7 +47,7 @@ export function buildApp({ core, settings, log, identity, webRoot }: AppOptions)
     const refusal = refusalFor(error);
     if (refusal) return sendProblem(reply, refusal);
     const route = `${request.method} ${request.routeOptions.url}`;
-    log('error', 'A request failed', { route, error: error.message });
+    log('error', 'A request failed', { route, stack: stackOf(error) });
     return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));
   });
 
