@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './threadPool.cjs';
 import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../package.json';
@@ -7,9 +8,6 @@ import { addServeCommands } from './commands/serve';
 import { addUpkeepCommands } from './commands/upkeep';
 import { addUserCommands } from './commands/user';
 import { AdminError, codeOf, messageOf } from './errors';
-
-// A share that hangs holds a thread for each queue on it, and Node has only four for all files.
-process.env.UV_THREADPOOL_SIZE ??= '16';
 
 const program = new Command('field-capture')
   .description('The document server for Field Document Capture.')
