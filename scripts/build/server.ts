@@ -4,7 +4,10 @@ import { projectRoot } from './browserOptions';
 
 export async function buildServer(outdir: string): Promise<void> {
   await build({
-    entryPoints: [path.join(projectRoot, 'server/cli.ts')],
+    entryPoints: {
+      cli: path.join(projectRoot, 'server/cli.ts'),
+      listWorker: path.join(projectRoot, 'server/config/listWorker.ts'),
+    },
     outdir,
     bundle: true,
     platform: 'node',

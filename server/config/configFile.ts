@@ -87,6 +87,11 @@ export function parseConfig(text: string, file: string): ConfigFile {
     const line = text.split('\n')[lineCounter.linePos(offset).line - 1]?.trim();
     throw new AdminError(`${place(offset)}: ${syntaxError.message}, at "${line}"`);
   }
+  if (document.toJS() === null) {
+    throw new AdminError(
+      `${file} has no settings in it. Put back a copy, or delete it and run "init" for the defaults.`,
+    );
+  }
   keepNamesAsTyped(document);
   const parsed = configSchema.safeParse(document.toJS(), { error: wordIssue });
   if (parsed.success) return { config: parsed.data, mistake };

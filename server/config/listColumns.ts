@@ -1,9 +1,5 @@
 import type { ListSource } from './schema';
-
-export interface Row {
-  line: number;
-  cells: string[];
-}
+import type { Row } from './table';
 
 /** Where a list's entries are in its file. */
 export interface Columns {

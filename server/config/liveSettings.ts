@@ -1,24 +1,50 @@
-import path from 'node:path';
 import type { DataFolder } from '../dataFolder';
 import type { Log } from '../log';
-import { readConfig } from './configFile';
+import { readConfig, type ConfigFile } from './configFile';
+import { LiveLists, type ListState } from './liveLists';
 import { reloading, type Reloading } from './reloading';
-import { loadSettings, type Settings } from './settings';
+import { settingsOf, type Settings } from './settings';
 
-export function liveSettings(data: DataFolder, log: Log): Promise<Reloading<Settings>> {
-  return reloading({
+function logList(log: Log, name: string, { entries, problem }: ListState): void {
+  if (!problem) return log('info', `The list ${name} is in use.`, { entries: entries.length });
+  log('error', problem);
+  const meanwhile = entries.length > 0 ? 'keeps its last good entries' : 'offers nothing to pick';
+  log('error', `Until that is mended, the list ${name} ${meanwhile}.`);
+}
+
+/** The configuration and each pick list are taken up apart, so that none waits for another. */
+export async function liveSettings(data: DataFolder, log: Log): Promise<Reloading<Settings>> {
+  let settings: Settings | undefined;
+  let started = false;
+  const file = await reloading<ConfigFile>({
     async load(uses) {
       await uses(data.config);
-      const file = await readConfig(data.config);
-      for (const list of Object.values(file.config.lists)) {
-        await uses(path.resolve(data.root, list.file));
-      }
-      return loadSettings(data, file);
+      return readConfig(data.config);
     },
-    onChange: () => log('info', 'The new settings are in use.'),
+    onChange() {
+      settings = undefined;
+      log('info', 'The new settings are in use.');
+    },
     onMistake(message) {
       for (const line of message.split('\n')) log('error', line);
       log('error', 'The last good settings stay in use.');
     },
   });
+  const lists = new LiveLists(
+    data,
+    () => file.current,
+    (name, state) => {
+      settings = undefined;
+      if (started || state.problem) logList(log, name, state);
+    },
+  );
+  await lists.refresh();
+  started = true;
+
+  return {
+    get current() {
+      return (settings ??= settingsOf(file.current.config, lists.current));
+    },
+    refresh: () => file.refresh().then(() => lists.refresh()),
+  };
 }

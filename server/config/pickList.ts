@@ -1,73 +1,34 @@
-import { parse, type Info } from 'csv-parse/sync';
 import type { ListEntry } from '../../src/common/capture/docTypes';
-import { AdminError } from '../errors';
-import { findColumns, type Columns, type Row } from './listColumns';
+import { findColumns, type Columns } from './listColumns';
+import { isReportLine } from './reportLines';
 import type { ListSource } from './schema';
+import { cellOf, readTable, requireFit, rowMistake, type Row, type TableShape } from './table';
 
-export const MAX_LIST_BYTES = 20 * 1024 * 1024;
 const MAX_ENTRIES = 100_000;
 const MAX_TEXT_LENGTH = 200;
-const DELIMITERS = [',', ';', '\t', '|'];
-/** How far down a report's title may push the headings. */
-const TOP_ROWS = 20;
-/** What a report puts among its rows: a blank, a ruled line or the total. */
-const FURNITURE = /^(?:[^\p{L}\p{N}]*|(?:grand |sub)?totals?:?)$/iu;
 
-/** Undoes the two ways of making Excel keep leading zeros: `="007"` and `'007`. */
-function cleanCell(cell: string): string {
-  const text = cell.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  return text.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2').normalize();
-}
-
-function readRows(text: string, delimiter: string, most: number): Row[] {
-  const records = parse(text, {
-    delimiter,
-    to: most,
-    info: true,
-    ltrim: delimiter !== '\t',
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    skip_records_with_empty_values: true,
-  }) as unknown as { record: string[]; info: Info }[];
-  return records.map(({ record, info }) => ({ line: info.lines, cells: record.map(cleanCell) }));
-}
-
-function widthOf(row: Row): number {
-  return row.cells.findLastIndex(Boolean) + 1;
-}
-
-/** The delimiter is the one that makes columns of the headings. */
-function findLayout(text: string, source: ListSource): Columns & { delimiter: string } {
-  const layouts = DELIMITERS.flatMap((delimiter) => {
-    const rows = readRows(text, delimiter, TOP_ROWS);
-    const columns = findColumns(rows, source);
-    const width = (columns?.headings ?? rows[0])?.cells.length ?? 0;
-    const rowsThatFit = rows.filter(({ cells }) => cells.length === width).length;
-    return columns ? [{ ...columns, delimiter, width, rowsThatFit }] : [];
-  });
-  const [best] = layouts.sort(
-    (a, b) => Number(b.width > 1) - Number(a.width > 1) || b.rowsThatFit - a.rowsThatFit,
-  );
-  if (best) return best;
+function shapeOf(source: ListSource): TableShape<Columns> {
   const wanted = [source.value, source.label].filter(Boolean).map((name) => `"${name}"`);
-  const [firstLine] = text.trimStart().split(/[\r\n]/, 1);
-  throw new AdminError(
-    `found no headings ${wanted.join(' and ') || 'such as "Job Number"'}; the file begins "${firstLine?.slice(0, 80)}". ` +
+  return {
+    mostRows: MAX_ENTRIES,
+    findColumns: (rows) => findColumns(rows, source),
+    noColumns: (firstLine) =>
+      `found no headings ${wanted.join(' and ') || 'such as "Job Number"'}; the file begins "${firstLine}". ` +
       'Set this list\'s "value" and "label" to the headings of two columns, or to their numbers if it has no headings',
-  );
+  };
 }
 
-function entryOf(row: Row, columns: Columns): ListEntry {
-  const value = row.cells[columns.value] ?? '';
-  const label = columns.label === undefined ? '' : (row.cells[columns.label] ?? '');
+/** Undefined for a row that belongs to the report and not to the list. */
+function entryOf(row: Row, columns: Columns): ListEntry | undefined {
+  const value = cellOf(row, columns.value);
+  const label = cellOf(row, columns.label);
+  if (value === columns.headings?.cells[columns.value]) return undefined;
+  if (value ? isReportLine(value, label) : isReportLine(label, '')) return undefined;
   const fail = (problem: string): never => {
-    throw new AdminError(`line ${row.line} ${problem}`);
+    throw rowMistake(row, problem);
   };
-  if (columns.headings && widthOf(row) > columns.headings.cells.length) {
-    fail('has more cells than there are headings. Put quotes around text that holds a separator');
-  }
-  if (!value && label) fail(`has the label "${label}" but no value. Fill it in or delete the row`);
+  requireFit(row, columns);
+  if (!value) fail(`has the label "${label}" but no value. Fill it in or delete the row`);
   if (/^\d[.,]\d+E\+\d+$/i.test(value)) {
     fail(`has "${value}", a number that Excel has shortened. Format its column as text`);
   }
@@ -77,25 +38,31 @@ function entryOf(row: Row, columns: Columns): ListEntry {
   return label && label !== value ? { value, label } : { value };
 }
 
-/** Reads a CSV export. Every cell stays text, so leading zeros survive. A repeated value counts once. */
+/** Makes a pick list of a CSV export. A repeated value counts once. */
 export function parsePickList(text: string, source: ListSource): ListEntry[] {
-  if (!text.trim()) throw new AdminError('the file is empty. A list needs at least its headings');
-  if (text.includes('\0'))
-    throw new AdminError('it is not text. If it is a workbook, save it as CSV');
-  const layout = findLayout(text, source);
-  const { headings } = layout;
-  const rows = readRows(text, layout.delimiter, TOP_ROWS + MAX_ENTRIES + 1).filter(
-    ({ line }) => line > (headings?.line ?? 0),
-  );
-  if (rows.length > MAX_ENTRIES) throw new AdminError(`it has more than ${MAX_ENTRIES} rows`);
-
   const entries = new Map<string, ListEntry>();
-  for (const row of rows) {
-    const entry = entryOf(row, layout);
-    const isFurniture =
-      entry.value === headings?.cells[layout.value] ||
-      (!entry.label && FURNITURE.test(entry.value));
-    if (!isFurniture && !entries.has(entry.value)) entries.set(entry.value, entry);
+  /** The first of the lines of bare words that end a list of labelled codes. */
+  let footer: { line: number; value: string } | undefined;
+  let onlyCodes = true;
+  let labelled = false;
+
+  readTable(text, shapeOf(source), (row, columns) => {
+    const entry = entryOf(row, columns);
+    if (!entry || entries.has(entry.value)) return;
+    entries.set(entry.value, entry);
+    const isWords = entry.value.includes(' ');
+    if (isWords && !entry.label && labelled) {
+      footer ??= { line: row.line, value: entry.value };
+      return;
+    }
+    onlyCodes &&= !isWords && !footer;
+    labelled ||= entry.label !== undefined;
+  });
+  if (footer && onlyCodes) {
+    throw rowMistake(
+      footer,
+      `has "${footer.value}", which looks like a report's footer. Delete it, or give it a label`,
+    );
   }
   return [...entries.values()];
 }

@@ -17,7 +17,7 @@ interface Source<Value> {
 }
 
 /** Polled rather than watched, since file watchers miss changes on network shares. */
-function stampOf(file: string): Promise<string> {
+export function stampOf(file: string): Promise<string> {
   return stat(file).then(
     ({ ino, size, mtimeMs, ctimeMs }) => [ino, size, mtimeMs, ctimeMs].join(),
     () => 'missing',

@@ -4,7 +4,7 @@ import { analyse } from 'chardet';
  * Reads what Notepad and Excel write: Unicode wherever the bytes allow it, however few its accents,
  * or else the Western code page. Other code pages look too much alike to guess, and must be named.
  */
-export function decodeText(bytes: Buffer, encoding?: string): string {
+export function decodeText(bytes: Uint8Array, encoding?: string): string {
   // The added line end keeps a final é from passing as an unfinished UTF-8 sequence.
   const sample = Buffer.concat([bytes, Buffer.from('\n')]);
   const name = encoding ?? analyse(sample).find((match) => match.name.startsWith('UTF'))?.name;
