@@ -67,6 +67,10 @@ export interface Images {
 export interface Ocr {
   /** Reads the picture as if it had been turned clockwise first. */
   read(picture: Picture, turns: QuarterTurns): Promise<RecognizedPage>;
+  /** Whether `read` can work now, with no download. Absent where it always can. */
+  isReady?(): Promise<boolean>;
+  /** Fetches the engine, where it is not part of the app. */
+  download?(signal: AbortSignal): Promise<void>;
 }
 
 /** One secret, kept on this device only. */

@@ -45,6 +45,13 @@ export function mv(from: string, to: string, callback: Callback): void {
   });
 }
 
+/** It makes no folder. On a full disk iOS does not check its writes, and succeeds. */
+export async function slice(from: string, to: string, start: number, end: number): Promise<string> {
+  fs.writeFileSync(to, fs.readFileSync(from).subarray(start, phone.diskFull ? start : end));
+  if (!isIos) failIfDiskFull();
+  return to;
+}
+
 /** Only Android minds a missing path. */
 export function unlink(path: string, callback: Callback): void {
   answer(callback, () => fs.rmSync(path, { recursive: true, force: isIos }));
