@@ -79,8 +79,9 @@ test('an item that waited past the date window is still accepted', async () => {
   await rig.app.drafts.save(id, typed);
   rig.clock.jump(400 * DAY);
   await rig.server.advanceClock(400 * DAY);
-  await rig.signIn();
   rig.device.setConnection('wifi');
+  await rig.pauses('signIn');
+  await rig.signIn();
   await rig.reaches(id, 'sent');
   expect(await rig.server.documents()).toMatchObject([{ fieldValues: typed }]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, statSync } from 'node:fs';
 import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { Agent } from 'node:https';
 import { join } from 'node:path';
@@ -47,6 +47,7 @@ function createFiles(folder: string): Files {
       await rename(`${jpeg.uri}.kept`, join(folder, name));
     },
     open: async (name) => ((await exists(name)) ? { uri: join(folder, name), release() {} } : null),
+    size: async (name) => statSync(join(folder, name), { throwIfNoEntry: false })?.size ?? null,
     list: () => readdir(folder),
     remove: (name) => rm(join(folder, name), { force: true }),
   };
@@ -72,11 +73,15 @@ function createImages(cache: string): Images {
   };
 }
 
-function createHttp(pages: string, httpsAgent: Agent): AxiosAdapter {
+function createHttp(pages: string, httpsAgent: Agent, hasLink: () => boolean): AxiosAdapter {
   const send = axios.getAdapter('http');
-  const bytesOf = ({ name }: FileBody) =>
-    readFile(join(pages, name)).catch(() => Promise.reject(new TransportError('missingFile')));
+  const bytesOf = ({ name, range }: FileBody) =>
+    readFile(join(pages, name)).then(
+      (bytes) => bytes.subarray(range?.start, range?.end),
+      () => Promise.reject(new TransportError('missingFile')),
+    );
   return async (config) => {
+    if (!hasLink()) throw new Error('The device is offline');
     const data = config.data instanceof FileBody ? await bytesOf(config.data) : config.data;
     return send({ ...config, data, httpsAgent, maxRedirects: 0, proxy: false }).catch((error) => {
       throw /CERT|VERIFY/.test(error.code) ? new TransportError('certificate') : error;
@@ -110,7 +115,7 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
     records,
     files: createFiles(pagesFolder),
     images: createImages(cacheFolder),
-    http: createHttp(pagesFolder, agent),
+    http: createHttp(pagesFolder, agent, () => connection !== 'offline'),
     ocr: { read: async () => ({ lines: [] }) },
     secrets: {
       get: async () => (existsSync(secretFile) ? readFile(secretFile, 'utf8') : null),
@@ -133,6 +138,8 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
     pagesFolder,
     cacheFolder,
     setConnection: (next: Connection) => void events.emit('connection', (connection = next)),
+    /** The link changes, and the system's report of it is lost. */
+    setConnectionUnreported: (next: Connection) => void (connection = next),
     setForeground: (foreground: boolean) => void events.emit('foreground', foreground),
     close() {
       agent.destroy();

@@ -1,6 +1,15 @@
-/** A request body that the HTTP adapter streams from the page files. */
+/** From `start` up to, and not including, `end`. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** A request body that the HTTP adapter streams from the page files: all of one, or a range. */
 export class FileBody {
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    readonly range?: ByteRange,
+  ) {}
 }
 
 export type TransportFault = 'certificate' | 'missingFile';

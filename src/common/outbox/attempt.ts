@@ -1,7 +1,7 @@
 import type { Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
 import { docTypeOf } from '../capture/docTypes';
-import { instantOf, type Capture } from '../capture/model';
+import type { Capture } from '../capture/model';
 import { fail, markSent, putBack, startSending } from '../capture/transitions';
 import { StorageError } from '../storage/format';
 import type { ByteWindow } from './byteWindow';
@@ -11,6 +11,7 @@ import { verdictOn } from './verdict';
 
 /** A request often fails just before the system reports the lost network or the suspension. */
 const REPORT_LAG_MS = 1000;
+const QUIET_MS = 2000;
 
 export interface Attempt {
   /** Resolves, and never rejects, once the outcome is stored. */
@@ -19,6 +20,8 @@ export interface Attempt {
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
   excuse(): void;
+  /** Whether the server has confirmed nothing for long enough that a user would call it stuck. */
+  isQuiet(): boolean;
 }
 
 export interface AttemptHooks {
@@ -29,13 +32,14 @@ export interface AttemptHooks {
 
 /** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
 export function startAttempt(
-  { platform, captures, settings, session, gate }: OutboxContext,
+  { platform, captures, session, gate }: OutboxContext,
   { id, kind }: Capture,
   link: { api: Api; window: ByteWindow },
   hooks: AttemptHooks,
 ): Attempt {
   const { clock, files } = platform;
   const controller = new AbortController();
+  const heardAt = clock.now();
   let excused = false;
   let reported = false;
 
@@ -85,7 +89,6 @@ export function startAttempt(
         onPageError: reportIfLost,
       });
       await captures.update(id, (capture) => markSent(capture, receipt, clock.now()));
-      await settings.update({ lastSyncAt: instantOf(clock.now()) });
     } catch (error) {
       if (error instanceof StorageError) throw error;
       await recordFailure(error);
@@ -100,5 +103,6 @@ export function startAttempt(
       controller.abort();
     },
     excuse: () => (excused = true),
+    isQuiet: () => Math.abs(clock.now() - heardAt) >= QUIET_MS,
   };
 }

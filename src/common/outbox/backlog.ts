@@ -8,6 +8,8 @@ const ORDER = { queued: 'createdAt', sending: 'createdAt', failed: 'retryAt' } a
 type LineName = keyof typeof ORDER;
 type Test = (capture: Capture) => boolean;
 
+const isLineName = (state: string): state is LineName => state in ORDER;
+
 /** The signed-in user's work in order, so that the next step costs the same in any queue. */
 export interface Backlog {
   /** Must hear of every write. */
@@ -25,7 +27,7 @@ export function createBacklog(captures: CaptureStore, session: Session): Backlog
   const isCurrent: Test = (capture) => captures.get(capture.id) === capture;
 
   function add(capture: Capture | undefined): void {
-    if (!capture || capture.state === 'draft' || capture.state === 'sent') return;
+    if (!capture || !isLineName(capture.state)) return;
     if (!belongsTo(capture, owner) || !capture[ORDER[capture.state]]) return;
     lines[capture.state].push(capture);
     unsorted.add(capture.state);

@@ -5,9 +5,22 @@ import type { Session } from '../session/session';
 import type { SettingsStore } from '../storage/settingsStore';
 
 const RECHECK_MS = 30_000;
+/** Most cuts are brief, so the wait between probes starts here and doubles up to `RECHECK_MS`. */
+const FIRST_PROBE_WAIT_MS = 2000;
 
 /** Why nothing is being sent. `offline` and `unreachable` both read "Waiting for connection". */
-export type Pause = 'signIn' | 'unlicensed' | 'offline' | 'wifiOnly' | 'unreachable' | 'storage';
+export type Pause =
+  | 'signIn'
+  | 'unlicensed'
+  | 'upgradeNeeded'
+  | 'offline'
+  | 'wifiOnly'
+  | 'unreachable'
+  | 'serverFull'
+  | 'storage';
+
+/** The pauses whose end nothing announces. */
+const RECHECKED: (Pause | null)[] = ['unlicensed', 'upgradeNeeded', 'unreachable', 'serverFull'];
 
 export interface GateState {
   pause: Pause | null;
@@ -15,6 +28,8 @@ export interface GateState {
   foreground: boolean;
   /** The outbox could not store its progress, and leaves storage alone until the next recheck. */
   writeFailed: boolean;
+  /** An answer that may end the pause is awaited: the first network report, or a probe's. */
+  checking: boolean;
 }
 
 /** Decides whether sending may go on, and watches for the end of each pause. */
@@ -24,7 +39,10 @@ export interface Gate {
   /** Pauses until the server answers a probe. */
   reportLostLink(): void;
   /** Pauses until the next recheck. */
+  reportServerFull(): void;
+  /** Pauses until the next recheck. */
   reportFailedWrite(): void;
+  /** Looks for the end of the pause now. It probes even if the system says "offline". */
   recheck(): void;
 }
 
@@ -38,10 +56,15 @@ export function createGate(
     connection: 'offline',
     foreground: true,
     writeFailed: false,
+    checking: true,
   }));
   let running = false;
+  let networkKnown = false;
   let linkLost = false;
-  let probe: AbortController | undefined;
+  let serverFull = false;
+  let probes = new AbortController();
+  let probeWaitMs = RECHECK_MS;
+  let latestCheck: Promise<unknown> | undefined;
   let cancelRecheck: Cancel | undefined;
 
   function pauseOn({ connection, writeFailed }: GateState): Pause | null {
@@ -51,49 +74,85 @@ export function createGate(
     if (access === 'signInNeeded') return 'signIn';
     if (connection === 'other' && settings.state.getState().wifiOnly) return 'wifiOnly';
     if (writeFailed) return 'storage';
+    if (serverFull) return 'serverFull';
     return linkLost ? 'unreachable' : null;
   }
 
   function update(change: Partial<GateState> = {}): void {
     const next = { ...state.getState(), ...change };
     const pause = pauseOn(next);
-    if (running && (next.writeFailed || pause === 'unlicensed' || pause === 'unreachable')) {
-      cancelRecheck ??= clock.after(RECHECK_MS, recheck);
+    if (running && (next.writeFailed || RECHECKED.includes(pause))) {
+      cancelRecheck ??= clock.after(pause === 'unreachable' ? probeWaitMs : RECHECK_MS, () => {
+        probeWaitMs = Math.min(2 * probeWaitMs, RECHECK_MS);
+        check({ awaited: false });
+      });
     }
-    state.setState({ ...change, pause });
+    state.setState({ ...change, pause, checking: !networkKnown || latestCheck !== undefined });
   }
 
-  function startProbe(): void {
-    probe?.abort();
-    probe = new AbortController();
-    session
+  /** Probes overlap, since a slow link may answer one only after the next is due. */
+  async function probe(): Promise<void> {
+    // The request has logged its failure, and the next recheck is on the clock.
+    const answer = await session
       .api()
-      ?.info(probe.signal)
-      .then(
-        () => {
-          linkLost = false;
-          update();
-        },
-        // The next recheck is already on the clock.
-        () => undefined,
-      );
+      ?.info(probes.signal)
+      .catch(() => undefined);
+    if (!answer) return;
+    linkLost = false;
+    if (state.getState().connection !== 'offline') return update();
+    // The system's report of the new link was missed, so its kind is unknown.
+    update({ connection: 'other' });
+    void session.refresh();
   }
 
-  function recheck(): void {
+  /** Looks for the end of the pause. Nobody awaits the timer's checks, which may go on for ever. */
+  function check({ awaited = true, evenOffline = false } = {}): void {
     cancelRecheck?.();
     cancelRecheck = undefined;
-    if (running && state.getState().connection !== 'offline') {
-      if (linkLost) startProbe();
-      if (session.state.getState().access === 'unlicensed') void session.refresh();
+    serverFull = false;
+    const { access } = session.state.getState();
+    const offline = state.getState().connection === 'offline';
+    const questions: Promise<void>[] = [];
+    if (running && (evenOffline || !offline)) {
+      if (linkLost || offline) questions.push(probe());
+      if (!offline && access === 'unlicensed') questions.push(session.refresh());
     }
+    const own = questions.length > 0 ? Promise.all(questions) : undefined;
+    if (awaited) latestCheck = own;
+    void own?.finally(() => {
+      if (latestCheck === own) latestCheck = undefined;
+      update();
+    });
     update({ writeFailed: false });
   }
 
-  function wake(change: Partial<GateState>): void {
-    update(change);
+  function recheck(): void {
+    check({ evenOffline: networkKnown });
+  }
+
+  function refreshSession(): void {
+    const { access } = session.state.getState();
     const { connection, foreground } = state.getState();
-    if (connection === 'offline' || !foreground) return;
-    if (session.state.getState().access !== 'unlicensed') void session.refresh();
+    // In these two states each check refreshes it.
+    if (access === 'unlicensed') return;
+    if (connection !== 'offline' && foreground) void session.refresh();
+  }
+
+  function onConnection(connection: Connection): void {
+    networkKnown = true;
+    if (connection === state.getState().connection) return update();
+    // An answer that crossed the old link says nothing about this one.
+    probes.abort();
+    probes = new AbortController();
+    update({ connection });
+    refreshSession();
+    check();
+  }
+
+  function onForeground(foreground: boolean): void {
+    update({ foreground });
+    if (!foreground) return;
+    refreshSession();
     recheck();
   }
 
@@ -104,12 +163,10 @@ export function createGate(
     start() {
       running = true;
       const watchers = [
-        network.watch((connection) => {
-          if (connection !== state.getState().connection) wake({ connection });
-        }),
-        lifecycle.watch((foreground) => wake({ foreground })),
+        network.watch(onConnection),
+        lifecycle.watch(onForeground),
         session.state.subscribe(({ access }, before) =>
-          access === 'granted' && before.access !== 'granted' ? recheck() : update(),
+          access === 'granted' && before.access !== 'granted' ? check() : update(),
         ),
         settings.state.subscribe(() => update()),
       ];
@@ -117,14 +174,22 @@ export function createGate(
         running = false;
         watchers.forEach((cancel) => cancel());
         cancelRecheck?.();
-        probe?.abort();
+        probes.abort();
       };
     },
 
     reportLostLink() {
-      if (linkLost) return;
+      if (linkLost || serverFull) return;
       linkLost = true;
-      recheck();
+      probeWaitMs = FIRST_PROBE_WAIT_MS;
+      check();
+    },
+
+    reportServerFull() {
+      serverFull = true;
+      cancelRecheck?.();
+      cancelRecheck = undefined;
+      update();
     },
 
     reportFailedWrite: () => update({ writeFailed: true }),

@@ -6,16 +6,23 @@ import { startAttempt, type Attempt } from './attempt';
 import { createBacklog } from './backlog';
 import { createByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
-import type { GateState } from './gate';
+import type { GateState, Pause } from './gate';
 import { createReadingHolds } from './readingHolds';
 
 /** Timers stand still while a device sleeps, so a long wait is measured again this often. */
 const LONGEST_TIMER_MS = 60_000;
 
+/** Under these pauses, what is already on the wire may yet get through. */
+const LENIENT_PAUSES: Pause[] = ['unreachable', 'serverFull', 'storage'];
+
 /** Sends the signed-in user's queued captures, oldest first, whenever the gate is open. */
 export interface Sender {
   start(): void;
   stop(): Promise<void>;
+  /** Looks for the server now, and starts again whatever has gone quiet on the wire. */
+  retryNow(): void;
+  /** Looks for the server, and resolves once nothing more can be sent now. */
+  whenIdle(): Promise<void>;
   /** Runs `action` with these captures taken off the wire and kept off it. */
   holding<T>(ids: string[], action: () => Promise<T>): Promise<T>;
 }
@@ -28,6 +35,7 @@ export function createSender(context: OutboxContext): Sender {
   const readings = createReadingHolds(clock, context.recognition, pump);
   const attempts = new Map<string, Attempt>();
   const holds = new Set<Set<string>>();
+  const idleWaiters: (() => void)[] = [];
   let watchers: Cancel[] = [];
   let cancelTimer: Cancel | undefined;
   /** The attempt whose pages are waiting for the window. The next one starts behind it. */
@@ -77,7 +85,19 @@ export function createSender(context: OutboxContext): Sender {
     });
   }
 
+  function isIdle(): boolean {
+    const { pause, writeFailed, checking } = gate.state.getState();
+    if (watchers.length === 0) return true;
+    if (!captures.state.getState().loaded || requeuing || attempts.size > 0) return false;
+    return pause || writeFailed ? !checking : !backlog.first('queued', isFree);
+  }
+
   function pump(): void {
+    startNext();
+    if (idleWaiters.length > 0 && isIdle()) idleWaiters.splice(0).forEach((resolve) => resolve());
+  }
+
+  function startNext(): void {
     cancelTimer?.();
     const { pause, writeFailed } = gate.state.getState();
     if (watchers.length === 0 || !captures.state.getState().loaded || requeuing || writeFailed) {
@@ -105,8 +125,7 @@ export function createSender(context: OutboxContext): Sender {
     if (now.connection !== before.connection || now.foreground !== before.foreground) {
       attempts.forEach((attempt) => attempt.excuse());
     }
-    // Under these two pauses, what is already on the wire may yet get through.
-    if (now.pause && now.pause !== 'unreachable' && now.pause !== 'storage') {
+    if (now.pause && !LENIENT_PAUSES.includes(now.pause)) {
       attempts.forEach((attempt) => attempt.cancel());
     }
     pump();
@@ -133,6 +152,20 @@ export function createSender(context: OutboxContext): Sender {
       cancelTimer?.();
       readings.cancel();
       await cancel(Array.from(attempts.keys()));
+      pump();
+    },
+
+    retryNow() {
+      attempts.forEach((attempt) => attempt.isQuiet() && attempt.cancel());
+      gate.recheck();
+    },
+
+    whenIdle() {
+      gate.recheck();
+      return new Promise((resolve) => {
+        idleWaiters.push(resolve);
+        pump();
+      });
     },
 
     async holding(ids, action) {

@@ -1,8 +1,13 @@
-import { CanceledError, type AxiosAdapter } from 'axios';
+import {
+  CanceledError,
+  type AxiosAdapter,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import BlobUtil from 'react-native-blob-util';
 import { FileBody, TransportError } from '../api/transport';
-import { pathOf } from './disk';
-import type { Files } from './types';
+import { fs, makeFolder, pathOf, temporaryPicture } from './disk';
+import type { Files, Picture } from './types';
 
 // React Native's own XMLHttpRequest follows redirects, so JSON calls come this way too.
 
@@ -13,46 +18,68 @@ const NO_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 const CERTIFICATE_MESSAGE =
   /certificate|CertPath|Chain validation failed|Hostname .+ not verified|(SSL|TLS) error/;
 
-async function bodyOf(data: unknown, files: Files): Promise<string | undefined> {
-  if (!(data instanceof FileBody)) return typeof data === 'string' ? data : undefined;
-  const file = await files.open(data.name);
+let slices = 0;
+
+/** The library sends only whole files, so a range is first copied to a file of its own. */
+async function fileToSend({ name, range }: FileBody, files: Files): Promise<Picture> {
+  const file = await files.open(name);
   // The library would send an empty body in its place.
   if (!file) throw new TransportError('missingFile');
-  return BlobUtil.wrap(pathOf(file.uri));
+  if (!range) return file;
+  const folder = `${fs.dirs.CacheDir}/uploads`;
+  const path = `${folder}/${++slices}-${name}`;
+  const slice = temporaryPicture(path);
+  try {
+    await makeFolder(folder);
+    await fs.slice(pathOf(file.uri), path, range.start, range.end);
+    return slice;
+  } catch (error) {
+    slice.release();
+    throw error;
+  } finally {
+    file.release();
+  }
 }
 
 export function createHttp(files: Files): AxiosAdapter {
   return async (config) => {
-    const { method = 'get', url = '', signal } = config;
-    const body = await bodyOf(config.data, files);
-    if (signal?.aborted) throw new CanceledError();
-
-    const task = BlobUtil.config({ followRedirect: false, timeout: NO_TIMEOUT_MS }).fetch(
-      method.toUpperCase() as 'GET' | 'POST' | 'PUT' | 'DELETE',
-      url,
-      config.headers.toJSON(true) as Record<string, string>,
-      body,
-    );
-    const cancel = (): void => void task.cancel();
-    signal?.addEventListener?.('abort', cancel);
-    try {
-      const response = await task;
-      const { status, headers } = response.info();
-      // On Android, a failure that has no message resolves, with no status.
-      if (!status) throw new Error('The connection was lost');
-      const data = await response.text();
-      return {
-        status,
-        statusText: '',
-        headers: headers ?? {},
-        data,
-        config,
-      };
-    } catch (error) {
-      if (signal?.aborted) throw new CanceledError();
-      throw CERTIFICATE_MESSAGE.test(String(error)) ? new TransportError('certificate') : error;
-    } finally {
-      signal?.removeEventListener?.('abort', cancel);
-    }
+    const data: unknown = config.data;
+    if (!(data instanceof FileBody))
+      return send(config, typeof data === 'string' ? data : undefined);
+    const file = await fileToSend(data, files);
+    return send(config, BlobUtil.wrap(pathOf(file.uri))).finally(file.release);
   };
+}
+
+async function send(config: InternalAxiosRequestConfig, body?: string): Promise<AxiosResponse> {
+  const { method = 'get', url = '', signal } = config;
+  if (signal?.aborted) throw new CanceledError();
+
+  const task = BlobUtil.config({ followRedirect: false, timeout: NO_TIMEOUT_MS }).fetch(
+    method.toUpperCase() as Parameters<typeof BlobUtil.fetch>[0],
+    url,
+    config.headers.toJSON(true) as Record<string, string>,
+    body,
+  );
+  const cancel = (): void => void task.cancel();
+  signal?.addEventListener?.('abort', cancel);
+  try {
+    const response = await task;
+    const { status, headers } = response.info();
+    // On Android, a failure that has no message resolves, with no status.
+    if (!status) throw new Error('The connection was lost');
+    const data = await response.text();
+    return {
+      status,
+      statusText: '',
+      headers: headers ?? {},
+      data,
+      config,
+    };
+  } catch (error) {
+    if (signal?.aborted) throw new CanceledError();
+    throw CERTIFICATE_MESSAGE.test(String(error)) ? new TransportError('certificate') : error;
+  } finally {
+    signal?.removeEventListener?.('abort', cancel);
+  }
 }

@@ -7,10 +7,11 @@ import type { Files } from './types';
 const ANY_REDIRECT = 302;
 
 export function createHttp(files: Files): AxiosAdapter {
-  async function read({ name }: FileBody): Promise<Blob> {
+  async function read({ name, range }: FileBody): Promise<Blob> {
     const picture = await files.open(name);
     if (!picture) throw new TransportError('missingFile');
-    return blobOf(picture).finally(picture.release);
+    const blob = await blobOf(picture).finally(picture.release);
+    return range ? blob.slice(range.start, range.end) : blob;
   }
 
   return async (config) => {
