@@ -7,6 +7,10 @@ import { Icon } from './Icon';
 import { CircleAlert, ScanText } from './icons';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useRoom } from './useRoom';
+import { useTextScale } from './useTextScale';
+
+const MESSAGE_LINE_HEIGHT = 18;
 
 export interface FieldState {
   label: string;
@@ -15,6 +19,8 @@ export interface FieldState {
   suggested?: boolean;
   error?: string;
   note?: string;
+  /** Lines kept free for the error or note, so that one which appears moves nothing. */
+  messageLines?: number;
 }
 
 /** The box of an input, which shows the field's state. */
@@ -25,7 +31,10 @@ export function useInputStyle({ suggested, error }: FieldState): StyleProp<TextS
 
 /** A control with its label above, and its error or note below. */
 export function Field(props: FieldState & { children: ReactNode }): ReactNode {
-  const { label, optional, suggested, error, note, children } = props;
+  const { label, optional, suggested, error, note, messageLines = 0, children } = props;
+  const textScale = useTextScale();
+  const { largeText } = useRoom();
+  const lines = messageLines > 0 && largeText ? 2 : messageLines;
   const styles = useStyles();
   useAnnouncement(error);
   return (
@@ -47,19 +56,22 @@ export function Field(props: FieldState & { children: ReactNode }): ReactNode {
         )}
       </View>
       {children}
-      {error ? (
-        <View role="alert" aria-live="polite" style={styles.error}>
-          <Icon glyph={CircleAlert} color="failed" size={20} />
-          <Text variant="label" color="failed">
-            {error}
-          </Text>
+      {Boolean(error || note || lines) && (
+        <View style={[styles.message, { minHeight: lines * MESSAGE_LINE_HEIGHT * textScale }]}>
+          {error ? (
+            <View role="alert" aria-live="polite" style={styles.error}>
+              <Icon glyph={CircleAlert} color="failed" size={16} />
+              <Text variant="caption" color="failed">
+                {error}
+              </Text>
+            </View>
+          ) : (
+            <Text variant="caption" color="secondary" numberOfLines={lines || undefined}>
+              {note}
+            </Text>
+          )}
         </View>
-      ) : null}
-      {note ? (
-        <Text variant="secondary" color="secondary">
-          {note}
-        </Text>
-      ) : null}
+      )}
     </View>
   );
 }
@@ -69,6 +81,7 @@ const useStyles = themed((colors) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   error: { flexDirection: 'row', gap: space.xs },
+  message: { marginBottom: space.xs },
   input: {
     fontSize: typeScale.body.fontSize,
     fontVariant: ['tabular-nums'],

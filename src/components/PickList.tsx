@@ -64,7 +64,7 @@ export function PickList({ label, list, recent, onPick, onClose }: Props): React
               {rows(entries)}
             </Group>
           )}
-          {query !== '' && !list.find(query) && (
+          {query !== '' && !list.resolve(query) && (
             <Group title={total === 0 ? words.noMatch : undefined}>
               <Row
                 glyph={Plus}

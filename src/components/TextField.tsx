@@ -4,7 +4,7 @@ import { lastFourOf } from '../common/capture/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/capture/docTypes';
 import type { ListSearch } from '../common/lists/search';
 import { strings } from '../common/strings';
-import { space } from '../common/theme';
+import { size, space } from '../common/theme';
 import { Chips } from './Chips';
 import { Field, type FieldState } from './Field';
 import { IconButton } from './IconButton';
@@ -36,6 +36,17 @@ function typingFor({ type, key }: FieldDef): Partial<InputProps> {
   }
 }
 
+/** What the office will get for this text. A chip may already show the entry's name. */
+function listNote(
+  text: string,
+  entry: ListEntry | undefined,
+  chips: readonly ListEntry[],
+): string | undefined {
+  if (!entry) return strings.field.unlisted;
+  if (entry.value !== text) return strings.field.sentAs(entry.value);
+  return chips.some(({ value }) => value === text) ? undefined : entry.label;
+}
+
 interface Props {
   ref: Ref<TextInputInstance>;
   def: FieldDef;
@@ -63,7 +74,14 @@ export function TextField(props: Props): ReactNode {
     () => (query && list?.search(query, MOST_MATCHES).entries) || [],
     [list, query],
   );
-  const entry = useMemo(() => (value ? list?.find(value.trim()) : undefined), [list, value]);
+  const shown = useDeferredValue(value).trim();
+  const entry = useMemo(
+    () => (field.suggested ? list?.find(shown) : list?.resolve(shown)),
+    [field.suggested, list, shown],
+  );
+  // A suggestion that arrives under the caret shows as a placeholder, which typing replaces.
+  const [valueAtFocus, setValueAtFocus] = useState<string>();
+  const arrivedLate = field.suggested && valueAtFocus !== undefined && valueAtFocus !== value;
 
   const offered = matches.length > 0 ? matches : recent;
   const shortcuts = offered.map(({ value: text, label }) => ({
@@ -72,17 +90,20 @@ export function TextField(props: Props): ReactNode {
     detail: label,
   }));
   const beside = def.type === 'last4';
-  const unlisted = list && value.trim() && !entry && matches.length === 0;
-  const name = offered.some((other) => other.value === value) ? undefined : entry?.label;
+  // Once it has had chips, their row stays, so that a tap on one moves no field.
+  const [hasChipRow, setHasChipRow] = useState(false);
+  if (shortcuts.length > 0 && !hasChipRow) setHasChipRow(true);
 
   return (
-    <Field {...field} note={unlisted ? strings.field.unlisted : name}>
+    <Field {...field} note={list && shown ? listNote(shown, entry, offered) : undefined}>
       <View style={beside ? styles.beside : styles.stacked}>
         <View style={beside && styles.half}>
           <Input
             ref={ref}
             field={field}
-            value={value}
+            value={arrivedLate ? '' : value}
+            placeholder={arrivedLate ? value : ''}
+            selectTextOnFocus={field.suggested}
             enterKeyHint={last ? 'done' : 'next'}
             submitBehavior={last ? 'blurAndSubmit' : 'submit'}
             {...typingFor(def)}
@@ -99,12 +120,18 @@ export function TextField(props: Props): ReactNode {
               setTyped(text);
               onChange(text);
             }}
-            onFocus={props.onFocus}
-            onBlur={props.onBlur}
+            onFocus={() => {
+              setValueAtFocus(value);
+              props.onFocus();
+            }}
+            onBlur={() => {
+              setValueAtFocus(undefined);
+              props.onBlur();
+            }}
             onSubmitEditing={props.onNext}
           />
         </View>
-        {shortcuts.length > 0 && (
+        {hasChipRow && (
           <ScrollView
             horizontal
             style={beside && styles.half}
@@ -124,5 +151,5 @@ const styles = StyleSheet.create({
   stacked: { gap: space.s },
   beside: { flexDirection: 'row', gap: space.m },
   half: { flexGrow: 1, flexBasis: 0 },
-  shortcuts: { gap: space.s },
+  shortcuts: { gap: space.s, minHeight: size.target },
 });

@@ -1,16 +1,21 @@
+import { withAsciiDigits } from './digits';
+
 const ISSUERS = [
-  /^4(\d{12}|\d{15}|\d{18})$/, // Visa
-  /^(5[1-5]|2[2-7])\d{14}$/, // Mastercard
-  /^3[47]\d{13}$/, // American Express
-  /^3[0689]\d{12}(\d{2})?$/, // Diners Club
-  /^(6011\d{12}|(35|62|64|65)\d{14})\d{0,3}$/, // Discover, JCB, UnionPay
-  /^(690046|707138|7088\d\d)\d{13}$/, // WEX and Voyager fuel cards
+  { prefix: /^4/, lengths: [13, 16, 19] }, // Visa
+  { prefix: /^(5[1-5]|2[2-7])/, lengths: [16] }, // Mastercard
+  { prefix: /^3[47]/, lengths: [15] }, // American Express
+  { prefix: /^3[0689]/, lengths: [14, 16] }, // Diners Club
+  { prefix: /^(6011|35|62|64|65)/, lengths: [16, 17, 18, 19] }, // Discover, JCB, UnionPay
+  { prefix: /^(690046|707138|7088)/, lengths: [19] }, // WEX and Voyager fuel cards
 ];
 const MOST_GROUPS = 5;
-const DIGIT_RUN = /\d+(?:[\s.\-–]{1,3}\d+)*/g;
-const LONG_RUN = /\d(?:[\s.\-–]{0,3}\d){11}/;
+/** Fewer digits than this give no card away. */
+const FEWEST_REVEALING = 12;
+const USUAL_LENGTH = 16;
+const DIGIT_RUN = /\d+(?:[\s.,/\\_|*+·•\-\u00ad\u200b-\u2015\u2212、。،]{1,3}\d+)*/g;
 
-interface Span {
+/** Where a number stands in a text, and its digits as 0 to 9. */
+export interface Span {
   start: number;
   end: number;
   digits: string;
@@ -25,67 +30,83 @@ function passesLuhn(digits: string): boolean {
   return sum % 10 === 0;
 }
 
-function asCard(groups: Span[]): Span | undefined {
-  const digits = groups.map((group) => group.digits).join('');
-  const [first] = groups;
-  const last = groups[groups.length - 1];
-  const plausible = ISSUERS.some((issuer) => issuer.test(digits)) && passesLuhn(digits);
-  return plausible && first && last ? { start: first.start, end: last.end, digits } : undefined;
+function lengthsFor(digits: string): number[] {
+  return ISSUERS.find(({ prefix }) => prefix.test(digits))?.lengths ?? [];
 }
 
-/** Finds a card that runs into other digits, such as its expiry date, if it is grouped as printed. */
-function cardAtStart(groups: Span[]): Span | undefined {
-  for (let count = 1; count <= groups.length; count++) {
-    const card = asCard(groups.slice(0, count));
-    if (card || (groups[count - 1]?.digits.length ?? 0) < 4) return card;
-  }
-  return undefined;
+function isCard({ digits }: Span): boolean {
+  return lengthsFor(digits).includes(digits.length) && passesLuhn(digits);
 }
 
-function findCards(text: string): Span[] {
-  const cards: Span[] = [];
-  for (const run of text.matchAll(DIGIT_RUN)) {
-    const groups = Array.from(run[0].matchAll(/\d+/g), ({ 0: digits, index }) => {
+function canBecomeCard({ digits }: Span): boolean {
+  const { length } = digits;
+  return length >= FEWEST_REVEALING && lengthsFor(digits).some((full) => full > length);
+}
+
+/** Each run of digits in the text, as its groups. */
+function runsIn(text: string): Span[][] {
+  return Array.from(withAsciiDigits(text).matchAll(DIGIT_RUN), (run) =>
+    Array.from(run[0].matchAll(/\d+/g), ({ 0: digits, index }) => {
       const start = run.index + index;
       return { start, end: start + digits.length, digits };
-    });
-    let covered = 0;
-    groups.forEach((group, at) => {
-      if (group.start < covered) return;
-      const card =
-        (at === 0 ? asCard(groups) : undefined) ?? cardAtStart(groups.slice(at, at + MOST_GROUPS));
-      if (!card) return;
-      cards.push(card);
-      covered = card.end;
-    });
+    }),
+  );
+}
+
+function join(first: Span, last: Span): Span {
+  return { start: first.start, end: last.end, digits: first.digits + last.digits };
+}
+
+/** The numbers that a run may mean: all of it, or a part that is grouped as cards are printed. */
+function numbersIn(groups: Span[]): Span[] {
+  const numbers = [groups.reduce(join)];
+  groups.forEach((_, at) => {
+    let number: Span | undefined;
+    for (const group of groups.slice(at, at + MOST_GROUPS)) {
+      number = number ? join(number, group) : group;
+      numbers.push(number);
+      if (group.digits.length < 4) break;
+    }
+  });
+  return numbers;
+}
+
+/** Plausible full card numbers (issuer prefix, length and check digit), in order. */
+export function findCards(text: string): Span[] {
+  const cards: Span[] = [];
+  for (const card of runsIn(text).flatMap(numbersIn).filter(isCard)) {
+    if (card.start >= (cards[cards.length - 1]?.end ?? 0)) cards.push(card);
   }
   return cards;
 }
 
-/** Whether the text holds a plausible full card number: issuer prefix, length and check digit. */
+/** The number at the caret, if a few more digits can make a card number of it. */
+export function findUnfinishedCard(text: string, caret: number): Span | undefined {
+  const typedUpTo = withAsciiDigits(text.slice(0, caret)).replace(/[^\da-z]{1,3}$/i, '').length;
+  return runsIn(text)
+    .flatMap(numbersIn)
+    .find((number) => number.start <= caret && typedUpTo <= number.end && canBecomeCard(number));
+}
+
 export function hasCardNumber(text: string): boolean {
   return findCards(text).length > 0;
 }
 
-export function maskCardNumbers(text: string): string {
-  return findCards(text).reduceRight(
-    (masked, card) =>
-      `${masked.slice(0, card.start)}****${card.digits.slice(-4)}${masked.slice(card.end)}`,
+/** The spans must be in order and apart. */
+export function replaceSpans(text: string, spans: Span[], by: (span: Span) => string): string {
+  return spans.reduceRight(
+    (result, span) => result.slice(0, span.start) + by(span) + result.slice(span.end),
     text,
   );
 }
 
-/** Twelve digits in a run may be a card number that is still being typed. */
-export function hasLongDigitRun(text: string): boolean {
-  return LONG_RUN.test(text);
+export function maskCardNumbers(text: string, cards = findCards(text)): string {
+  return replaceSpans(text, cards, ({ digits }) => `****${digits.slice(-4)}`);
 }
 
-export function withoutLongDigitRuns(text: string): string {
-  return text.replace(DIGIT_RUN, (run) => (hasLongDigitRun(run) ? '' : run));
-}
-
-/** What a last-4 field keeps of typed or pasted text. A pasted card number leaves its last four. */
+/** What a last-4 field keeps of typed or pasted text. A whole card number leaves its last four. */
 export function lastFourOf(text: string): string {
-  const digits = findCards(text)[0]?.digits ?? text.replace(/\D/g, '');
-  return hasLongDigitRun(digits) ? digits.slice(-4) : digits;
+  const card = findCards(text)[0]?.digits;
+  const digits = card ?? withAsciiDigits(text).replace(/\D/g, '');
+  return card || digits.length >= USUAL_LENGTH ? digits.slice(-4) : digits;
 }

@@ -15,29 +15,57 @@ test('a draft saves itself as the user types, and stays a draft while it is inva
   expect(rig.item(id)).toMatchObject({ state: 'draft', fieldValues: { total: '5', tax: '10' } });
 });
 
-test('a card number typed into a note never reaches storage, and is masked', async () => {
+/** Types key by key, as the form does. `after` is the text beyond the caret. */
+async function type(rig, id, field, text, after = '') {
+  for (let end = 1; end <= text.length; end++) {
+    await rig.app.drafts.typeField(id, field, text.slice(0, end) + after, end);
+  }
+}
+
+test('a draft comes back as typed, although no field was left', async () => {
+  const rig = await newRig();
+  const id = await rig.draft();
+  const typed = { jobNumber: '2027-0105-0042', note: 'Pump 440012345678 replaced, 9400111899223' };
+  await type(rig, id, rig.field('job_photo', 'jobNumber'), typed.jobNumber);
+  await type(rig, id, rig.field('job_photo', 'note'), typed.note);
+  await rig.relaunch();
+  expect(rig.item(id).fieldValues).toEqual(typed);
+});
+
+test('a card number never reaches storage as it is typed, and its gap cannot be sent', async () => {
   const rig = await newRig();
   const id = await rig.draft();
   const note = rig.field('job_photo', 'note');
   const writes = jest.spyOn(rig.device.platform.records, 'setMany');
-  const text = `paid by ${CARD}`;
-  for (let end = 1; end <= text.length; end++) {
-    await rig.app.drafts.typeField(id, note, text.slice(0, end));
-  }
-  expect(await rig.app.drafts.settleField(id, note, text)).toBe('paid by ****1111');
-  await rig.app.drafts.save(id, { jobNumber: '7', note: text });
-  await rig.reaches(id, 'sent');
-  expect(JSON.stringify(writes.mock.calls)).not.toContain('4111 1111 1111');
-  expect(await rig.server.documents()).toMatchObject([
-    { fieldValues: { note: 'paid by ****1111' } },
-  ]);
+  await type(rig, id, note, 'or 4111/1111/1111/1111 ');
+  await type(rig, id, note, `job 77 ${CARD}`, ' paid');
+  await rig.app.drafts.settleField(id, note, `job 77 ${CARD} paid`);
+  expect(JSON.stringify(writes.mock.calls)).not.toMatch(/4111.1111.1111/);
+  expect(rig.item(id).fieldValues.note).toBe('job 77 [number not kept] paid');
+  expect(await rig.app.drafts.save(id, { jobNumber: '7' })).toEqual({
+    outcome: 'invalid',
+    errors: { note: 'Type the number again: it was not kept' },
+  });
+});
+
+test('a note is asked about once, and never masked unasked', async () => {
+  const rig = await newRig();
+  const id = await rig.draft();
+  const field = rig.field('job_photo', 'note');
+  const { drafts } = rig.app;
+  const note = 'rooms 4102 4103 4104 4105';
+  expect(await drafts.save(id, { note })).toEqual({ outcome: 'cardInField', field });
+  await drafts.settleField(id, field, note, { notACard: true });
+  await drafts.typeField(id, field, `${note} `);
+  await drafts.save(id, { jobNumber: '7', note: `${note} done` });
+  expect((await rig.reaches(id, 'sent')).fieldValues.note).toBe(`${note} done`);
 });
 
 test('pasted into last 4, a card number leaves its last four', async () => {
   const rig = await newRig();
   const id = await rig.draft('cc_receipt');
   const last4 = rig.field('cc_receipt', 'last4');
-  expect(await rig.app.drafts.settleField(id, last4, '5555 5555 5555 4444')).toBe('4444');
+  await rig.app.drafts.settleField(id, last4, '5555 5555 5555 4444');
   expect(rig.item(id).fieldValues).toEqual({ last4: '4444' });
 });
 
@@ -46,7 +74,7 @@ test('a job number that looks like a card is stored only once the user says that
   const id = await rig.draft();
   const field = rig.field('job_photo', 'jobNumber');
   const { drafts } = rig.app;
-  expect(await drafts.settleField(id, field, CARD)).toBeNull();
+  await drafts.settleField(id, field, CARD);
   expect(await drafts.save(id, { jobNumber: CARD })).toEqual({ outcome: 'cardInField', field });
   expect(await rig.storedText()).not.toContain(CARD);
 

@@ -1,20 +1,20 @@
 import type { Clock } from '../platform/types';
 import type { Session } from '../session/session';
 import type { CaptureStore, Change } from '../storage/captureStore';
-import { withoutLongDigitRuns } from './cardNumbers';
+import { lastFourOf } from './cardNumbers';
 import { dayOf } from './days';
 import { docTypeOf, type FieldDef, type FieldValues } from './docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from './model';
 import type { Pages } from './pages';
 import { queue } from './transitions';
-import { withoutCardNumbers } from './typedText';
+import { cardsToAskAbout, storableText } from './typedText';
 import { validate } from './validation';
 
 export type SaveResult =
   /** Also the answer to a second tap on Save. */
   | { outcome: 'saved' }
   | { outcome: 'invalid'; errors: Record<string, string> }
-  /** Ask the user. If it is no card number, call `settleField` with `notACard`, and save again. */
+  /** Ask the user. Save again with it masked, or after `settleField` with `notACard`. */
   | { outcome: 'cardInField'; field: FieldDef }
   /** The user retakes or removes the page, or says through `acceptPage` that it shows no card. */
   | { outcome: 'cardOnPage'; pageIndex: number }
@@ -24,18 +24,15 @@ export type SaveResult =
 
 /** A draft's fields, and Save. Each call rejects with a `StorageError` if its write fails. */
 export interface Drafts {
-  /** Autosaves a keystroke. Digits that may become a card number wait for `settleField`. */
-  typeField(id: string, field: FieldDef, text: string): Promise<void>;
-  /**
-   * Checks and stores a field when the user leaves it. Resolves with the text to show, in which a
-   * card number is masked, or with null, storing nothing, if the user must be asked.
-   */
+  /** Autosaves a keystroke. Digits at the caret that may become a card number are held back. */
+  typeField(id: string, field: FieldDef, text: string, caret?: number): Promise<void>;
+  /** Stores a field that the user has left. Only a card number is held back, until it is denied. */
   settleField(
     id: string,
     field: FieldDef,
     text: string,
     answer?: { notACard: boolean },
-  ): Promise<string | null>;
+  ): Promise<void>;
   confirmSuggestions(id: string): Promise<void>;
   acceptPage(id: string, pageId: string): Promise<void>;
   /** `typed` holds only the fields that the user changed on screen; the rest come from the draft. */
@@ -51,9 +48,15 @@ function touch(draft: Capture, keys: string[], values: FieldValues = {}): Captur
   };
 }
 
-/** Text that is already stored was checked, or vouched for, when it was stored. */
-function storable(draft: Capture, field: FieldDef, text: string): string | null {
-  return text === draft.fieldValues[field.key] ? text : withoutCardNumbers(field, text);
+/** A card number in a last-4 field needs no question: the field asks for its last four. */
+function entered(field: FieldDef, text: string): string {
+  return field.type === 'last4' ? lastFourOf(text) : text;
+}
+
+function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number): Capture {
+  const { key } = field;
+  const storable = storableText(entered(field, text), draft.fieldValues[key], caret);
+  return touch(draft, [key], { [key]: storable });
 }
 
 export function createDrafts(
@@ -74,11 +77,11 @@ export function createDrafts(
 
     let draft = stored;
     for (const field of docType.fields) {
-      const entered = typed[field.key];
-      if (entered === undefined) continue;
-      const text = storable(stored, field, entered);
-      if (text === null) return [{ outcome: 'cardInField', field }];
-      draft = touch(draft, [field.key], { [field.key]: text });
+      const text = typed[field.key];
+      if (text === undefined) continue;
+      const cards = cardsToAskAbout(entered(field, text), stored.fieldValues[field.key]);
+      if (cards.length > 0) return [{ outcome: 'cardInField', field }];
+      draft = withTyped(draft, field, text);
     }
 
     if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
@@ -93,21 +96,17 @@ export function createDrafts(
   }
 
   return {
-    typeField: (id, { key }, text) =>
-      edit(id, (draft) => {
-        const isNew = text !== draft.fieldValues[key];
-        return touch(draft, [key], isNew ? { [key]: withoutLongDigitRuns(text) } : {});
-      }),
+    typeField: (id, field, text, caret = text.length) =>
+      edit(id, (draft) => withTyped(draft, field, text, caret)),
 
-    async settleField(id, field, entered, answer) {
-      let text: string | null = entered;
-      await edit(id, (draft) => {
-        text = answer?.notACard ? entered : storable(draft, field, entered);
-        if (text === null || text === (draft.fieldValues[field.key] ?? '')) return undefined;
-        return touch(draft, [field.key], { [field.key]: text });
-      });
-      return text;
-    },
+    settleField: (id, field, text, answer) =>
+      edit(id, (draft) => {
+        const { key } = field;
+        if (text === (draft.fieldValues[key] ?? '')) return undefined;
+        return answer?.notACard
+          ? touch(draft, [key], { [key]: text })
+          : withTyped(draft, field, text);
+      }),
 
     confirmSuggestions: (id) => edit(id, (draft) => touch(draft, draft.suggestedKeys)),
     acceptPage: (id, pageId) =>

@@ -18,6 +18,13 @@ test.each([
   ["1'234.50", 123450],
   ['1,234,567', 123456700],
   [' usd 12.00 ', 1200],
+  ['٤٢٫٥٠', 4250],
+  ['\u200f۱٬۲۳۴٫۵', 123450],
+  ['४२.५०', 4250],
+  ['４２．５０', 4250],
+  ['1,18,000.00', 11800000],
+  ['₹ 1,00,00,000', 1000000000],
+  ['Rs. 450', 45000],
 ])('%s is %i cents', (typed, cents) => {
   expect(parseMoney(typed)).toEqual({ cents });
 });
@@ -37,15 +44,27 @@ test.each([
   ['.', 'notMoney'],
   ['5k', 'notMoney'],
   ['1e3', 'notMoney'],
-  ['42 50', 'notMoney'],
-  ['1,23,4.00', 'notMoney'],
-  ['1.234.50', 'notMoney'],
+  ['42 50', 'misgrouped'],
+  ['1,23,4.00', 'misgrouped'],
+  ['1.234.50', 'misgrouped'],
+  ['4²', 'notMoney'],
 ])('%s is refused as %s', (typed, fault) => {
   expect(parseMoney(typed)).toEqual({ fault });
 });
 
 test('an amount means the same as any locale writes it', () => {
-  const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'es-MX');
+  const locales = fc.constantFrom(
+    'en-US',
+    'de-DE',
+    'fr-FR',
+    'de-CH',
+    'es-MX',
+    'en-IN',
+    'ar-EG',
+    'fa-IR',
+    'bn-BD',
+    'my-MM',
+  );
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 2_000_000_000 }), locales, (cents, locale) => {
       const typed = (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });

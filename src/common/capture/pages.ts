@@ -38,6 +38,8 @@ export interface Pages {
   retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<string[]>;
   /** A quarter turn clockwise. Like a retake, it puts a new page in the old one's place. */
   rotate(draft: DraftRef, pageId: string): Promise<string[]>;
+  /** For a form that is filled in while it has no page. A stored draft is left as it is. */
+  startEmptyDraft(draft: DraftRef): Promise<void>;
   /** These two reject with a `StorageError`. A draft with nothing left in it goes away. */
   remove(id: string, pageId: string): Promise<void>;
   move(id: string, pageId: string, toIndex: number): Promise<void>;
@@ -186,6 +188,10 @@ export function createPages(
     retake: (draft, replaces, take) => takeIn({ draft, replaces, source: shot(take) }),
     rotate: (draft, replaces) =>
       takeIn({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
+
+    async startEmptyDraft({ id, kind }) {
+      await captures.write((all) => [all.has(id) ? undefined : startDraft(id, kind)]);
+    },
 
     async remove(id, pageId) {
       await rearrange(id, (draft) => withoutPage(draft, pageId));

@@ -1,14 +1,35 @@
-import { hasCardNumber, lastFourOf, maskCardNumbers } from './cardNumbers';
-import type { FieldDef } from './docTypes';
+import { NUMBER_NOT_KEPT } from '../strings/fields';
+import { findCards, findUnfinishedCard, replaceSpans, type Span } from './cardNumbers';
 
-/** Invoice, PO and job numbers can look like card numbers, and masking would ruin them. */
-function isIdentifier(field: FieldDef): boolean {
-  return field.type === 'number' || (field.type === 'text' && /number$/i.test(field.key));
+// One rule for every field: a card number is stored only once the user says that it is none.
+
+/** The card numbers that the user must be asked about. Those already stored were vouched for. */
+export function cardsToAskAbout(text: string, stored = ''): Span[] {
+  const vouched = findCards(stored).map(({ digits }) => digits);
+  return findCards(text).filter(({ digits }) => !vouched.includes(digits));
 }
 
-/** The text as it may be stored, or null if the user must first say that it is no card number. */
-export function withoutCardNumbers(field: FieldDef, text: string): string | null {
-  if (!hasCardNumber(text)) return text;
-  if (field.type === 'last4') return lastFourOf(text);
-  return isIdentifier(field) ? null : maskCardNumbers(text);
+/** Where typing has just changed the text: the end of the part that differs. */
+export function caretAfter(before: string, text: string): number {
+  let same = 0;
+  const most = Math.min(before.length, text.length);
+  while (same < most && before[before.length - 1 - same] === text[text.length - 1 - same]) same++;
+  return text.length - same;
+}
+
+/**
+ * The text as it may be stored, with a mark in place of each number that is held back. While the
+ * user types at `caret`, that includes one which is a few digits short of a card number.
+ */
+export function storableText(text: string, stored: string | undefined, caret?: number): string {
+  if (text === stored) return text;
+  const held = cardsToAskAbout(text, stored);
+  const unfinished = caret === undefined ? undefined : findUnfinishedCard(text, caret);
+  if (unfinished && !stored?.includes(text.slice(unfinished.start, unfinished.end))) {
+    if (held.every(({ start, end }) => end <= unfinished.start || unfinished.end <= start)) {
+      held.push(unfinished);
+    }
+  }
+  held.sort((a, b) => a.start - b.start);
+  return replaceSpans(text, held, () => NUMBER_NOT_KEPT);
 }

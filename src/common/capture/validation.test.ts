@@ -60,3 +60,15 @@ test('text is held to its field’s length, or to the general limit', () => {
   expect(validate(short, { x: 'abcd' }).errors.x).toBe('Use 3 characters or fewer');
   expect(check('text', 'a'.repeat(2001))).toBe('Use 2000 characters or fewer');
 });
+
+test.each([
+  ['last4', '٤٢٤٢', '4242'],
+  ['last4', '12345', 'That is 5 digits. Enter the last 4 digits'],
+  ['number', '١٢٫٥', '12.5'],
+  ['number', '1,18,000', '118000'],
+  ['money', '42.505', 'Cents take 2 digits: 42.50 or 42505.00?'],
+  ['money', '€1,234', 'Cents take 2 digits: 1,23 or 1234,00?'],
+  ['text', 'شارع ٤٢', 'شارع ٤٢'],
+])('a %s typed as %s gives %s', (type, typed, result) => {
+  expect(check(type, typed)).toBe(result);
+});

@@ -1,8 +1,9 @@
-import { fieldErrors } from '../strings/fields';
+import { fieldErrors, NUMBER_NOT_KEPT } from '../strings/fields';
 import { earliestDay, isDay } from './days';
+import { asAsciiNumber } from './digits';
 import type { FieldDef, FieldValues } from './docTypes';
 import { MAX_VALUE_LENGTH } from './limits';
-import { formatCents, parseMoney } from './money';
+import { formatCents, meaningsOf, parseMoney } from './money';
 
 export interface Validated {
   /** The valid, non-empty values of the given fields, in the form in which they travel. */
@@ -13,13 +14,29 @@ export interface Validated {
 
 type Checked = { value: string } | { error: string };
 
+/** In thousands, or in lakhs and crores. */
+const GROUPED_NUMBER = /^-?[1-9](\d{0,2}([,']\d{3})+|\d?(,\d\d)+,\d{3})(\.\d+)?$/;
+
 function checkNumber(text: string): Checked {
   if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: fieldErrors.ambiguousNumber };
-  if (/^-?\d{1,3}(,\d{3})+(\.\d+)?$/.test(text) && !/^-?0/.test(text)) {
-    return { value: text.replace(/,/g, '') };
+  if (GROUPED_NUMBER.test(text)) {
+    return { value: text.replace(/[,']/g, '') };
   }
   if (!/^-?(\d+|\d*[.,]\d+)$/.test(text)) return { error: fieldErrors.notNumber };
   return { value: text.replace(',', '.') };
+}
+
+function checkLast4(text: string): Checked {
+  if (/^\d{5,}$/.test(text)) return { error: fieldErrors.moreThanLast4(text.length) };
+  return /^\d{4}$/.test(text) ? { value: text } : { error: fieldErrors.notLast4 };
+}
+
+function checkMoney(text: string): Checked {
+  const money = parseMoney(text);
+  if ('cents' in money) return { value: formatCents(money.cents) };
+  return money.fault === 'ambiguousMoney'
+    ? { error: fieldErrors.ambiguousMoney(...meaningsOf(text)) }
+    : { error: fieldErrors[money.fault] };
 }
 
 function checkDay(text: string, today: string | undefined): Checked {
@@ -36,20 +53,17 @@ function checkType(field: FieldDef, text: string, today: string | undefined): Ch
     case 'date':
       return checkDay(text, today);
     case 'number':
-      return checkNumber(text);
+      return checkNumber(asAsciiNumber(text));
     case 'last4':
-      return /^\d{4}$/.test(text) ? { value: text } : { error: fieldErrors.notLast4 };
-    case 'money': {
-      const money = parseMoney(text);
-      return 'fault' in money
-        ? { error: fieldErrors[money.fault] }
-        : { value: formatCents(money.cents) };
-    }
+      return checkLast4(asAsciiNumber(text));
+    case 'money':
+      return checkMoney(text);
   }
 }
 
 function checkField(field: FieldDef, text: string, today: string | undefined): Checked {
   if (!text) return field.required ? { error: fieldErrors.required(field.label) } : { value: '' };
+  if (today && text.includes(NUMBER_NOT_KEPT)) return { error: fieldErrors.numberNotKept };
   const checked = checkType(field, text, today);
   const most = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
   const tooLong = 'value' in checked && checked.value.length > most;

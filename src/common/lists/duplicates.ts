@@ -1,12 +1,12 @@
 import type { DocKind, FieldValues } from '../capture/docTypes';
 import type { Capture } from '../capture/model';
 import { parseMoney } from '../capture/money';
-import { fold } from './search';
+import { searchForm } from './search';
 
 type Identity = (text: string) => string;
 
 // Recognition drops spaces, so "HOMEDEPOT" is "Home Depot".
-const asName: Identity = (text) => fold(text).replace(/ /g, '');
+const asName: Identity = (text) => searchForm(text).replace(/ /g, '');
 const asDay: Identity = (text) => text;
 const asAmount: Identity = (text) => {
   const money = parseMoney(text);

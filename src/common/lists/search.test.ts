@@ -39,3 +39,32 @@ test('the last of 200,000 entries is found', () => {
   const list = Array.from({ length: 200_000 }, (_, at) => ({ value: `J${at}`, label: 'Site' }));
   expect(createListSearch(list).search('j199999', 5).entries).toEqual([list[199_999]]);
 });
+
+describe('typed text', () => {
+  const list = createListSearch([
+    { value: '01040', label: 'Roof repair' },
+    { value: '77-204', label: 'North Yard 19' },
+    { value: '007', label: 'South Yard' },
+    { value: '07' },
+    { value: "O'Hara's" },
+    { value: 'Søndergaard Steel' },
+  ]);
+
+  test.each([
+    ['1040', '01040'],
+    ['١٠٤٠', '01040'],
+    ['roof', '01040'],
+    ['77204', '77-204'],
+    ['07 ', '07'],
+    ['O’Hara’s', "O'Hara's"],
+    ['sondergaard steel', 'Søndergaard Steel'],
+  ])('%j can only mean %s, which the search shows too', (typed, value) => {
+    expect(list.resolve(typed)?.value).toBe(value);
+    expect(list.search(typed, 4).entries).toContain(list.find(value));
+  });
+
+  test.each(['104', '7', 'yard', 'roo', '19', '772-04', 'Søndergaard', '-', ''])(
+    '%j may mean something else',
+    (typed) => expect(list.resolve(typed)).toBeUndefined(),
+  );
+});

@@ -86,10 +86,11 @@ export const details = {
   inDoubtBody: 'If it does, the Outbox tells you, and you can send this one as a correction.',
   kindOffTitle: 'This kind of document is turned off',
   kindOffBody: 'Your draft is kept. Ask your administrator to turn it on for your account.',
-  cardWithheld: 'Looks like a card number, so it is not kept. If it is none, say so when you save.',
+  cardWithheld: 'Looks like a card number. Save will ask.',
   cardInFieldTitle: 'Is that a card number?',
   cardInFieldBody: (label: string): string =>
     `${label} looks like a full card number, and those are never stored.`,
+  keepLastFour: 'Keep only its last 4 digits',
   changeIt: 'Change it',
   notACard: 'It is not a card number',
   cardOnPageTitle: (page: number): string => `Page ${page} seems to show a full card number`,
@@ -103,6 +104,7 @@ export const field = {
   chooseDate: 'Choose a date',
   noDate: 'No date',
   search: (label: string): string => `Search ${label} list`,
+  sentAs: (entry: string): string => `Sent as ${entry}`,
   unlisted: 'Not in the list. It is sent as typed.',
 } as const;
 

@@ -9,6 +9,7 @@ import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
 import { useRoom } from '../../components/useRoom';
 import type { ScreenProps } from '../routes';
+import { usePageCount } from '../shared/DraftPages';
 import { useAccount, useGuard, useToday } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { useDraftGate } from '../shared/useDraftGate';
@@ -37,9 +38,11 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const [dialog, ask] = useDialog();
   const choices = useChoices(fields);
   const focus = useFieldFocus(fields, scroller);
-  const form = useDraftForm({ id: draft.id, fields, today, guard });
+  const form = useDraftForm({ draft, choices, today, guard });
   const endings = useEndings({ draft, form, focus, guard, ask, setProblem });
   const { stored, values, suggestedKeys } = form;
+  const hasPages = usePageCount(draft.id) > 0;
+  if (hasPages && problem === strings.pageProblems.noPages) setProblem(undefined);
   const lastTyped = fields.filter(({ type }) => type !== 'date').pop();
 
   const discard = (
@@ -116,8 +119,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  whole: { width: '100%' },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
+  whole: { width: '100%', marginBottom: space.m },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   discard: { flexGrow: 1 },
   save: { flexGrow: 8 },

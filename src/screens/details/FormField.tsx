@@ -27,7 +27,9 @@ interface Props {
 export const FormField = memo(function FormField(props: Props): ReactNode {
   const { choices, value, suggested, error, today, last, focus, onChange, onLeave } = props;
   const { def, list, recent } = choices;
-  const field = { label: def.label, optional: !def.required, suggested, error };
+  // An amount is half as wide as the others, so its message takes two lines.
+  const messageLines = def.type === 'money' ? 2 : 1;
+  const field = { label: def.label, optional: !def.required, suggested, error, messageLines };
   const view = useRef<ViewInstance>(null);
   const input = useRef<TextInputInstance>(null);
   const textScale = useTextScale();

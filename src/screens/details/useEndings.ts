@@ -40,6 +40,7 @@ export function useEndings({ draft, form, focus, guard, ask, setProblem }: Optio
       body: words.cardInFieldBody(field.label),
       actions: [
         { label: words.notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
+        { label: words.keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
       ],
       cancelLabel: words.changeIt,
     });
