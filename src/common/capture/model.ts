@@ -56,6 +56,8 @@ export const captureSchema = z.object({
   /** It failed for a reason that trying again will not mend. */
   needsUser: z.optional(z.boolean()),
   retryAt: z.optional(instant),
+  /** An attempt has begun, so the server may hold part of a page. */
+  uploadBegun: z.optional(z.boolean()),
   /** A create call began and its outcome is unknown; `edited` if it was reopened since. */
   doubt: z.optional(z.enum(['unanswered', 'edited'])),
 

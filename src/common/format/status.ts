@@ -13,6 +13,8 @@ export const WAITING_FOR: Record<Pause, string> = {
   wifiOnly: words.waitingForConnection,
   signIn: words.waitingForSignIn,
   unlicensed: words.waitingForLicense,
+  serverFull: words.waitingForServer,
+  upgradeNeeded: words.waitingForServer,
   storage: words.waitingForSpace,
 };
 

@@ -24,6 +24,8 @@ export interface Outbox {
   state: Observable<GateState>;
   start(): void;
   stop(): Promise<void>;
+  /** Looks for the server, and resolves once nothing more can be sent now. */
+  whenIdle(): Promise<void>;
   retry(id: string): Promise<void>;
   /** Looks for the server now, and retries every failed item that does not need the user. */
   sendAll(): Promise<void>;
@@ -113,17 +115,18 @@ export function createOutbox(context: OutboxContext): Outbox {
     state: gate.state,
     start: sender.start,
     stop: sender.stop,
+    whenIdle: sender.whenIdle,
 
     async retry(id) {
       await updateOwn(id, retry);
-      gate.recheck();
+      sender.retryNow();
     },
 
     async sendAll() {
       await captures.write(() =>
         ownUnsent().map((item) => (item.needsUser ? undefined : retry(item))),
       );
-      gate.recheck();
+      sender.retryNow();
     },
 
     async edit(id) {

@@ -41,6 +41,7 @@ export const status = {
   waitingForConnection: 'Waiting for connection',
   waitingForSignIn: 'Waiting for sign-in',
   waitingForLicense: 'Waiting for a license',
+  waitingForServer: 'Waiting for the server',
   waitingForSpace: 'Waiting for free storage',
   sendingPage: (page: number, all: number): string => `Sending page ${page} of ${all}`,
   finishing: 'Sending the details',
@@ -82,6 +83,14 @@ export const notices = {
     unlicensed: {
       title: 'Your account is no longer licensed',
       body: 'Your documents are safe, and go once your administrator restores the license.',
+    },
+    serverFull: {
+      title: 'The server cannot store documents',
+      body: 'Your documents are safe, and go once it has room. If this lasts, tell your administrator.',
+    },
+    upgradeNeeded: {
+      title: 'The server needs upgrading',
+      body: 'Your documents are safe, and go once your administrator has upgraded it.',
     },
     storage: {
       title: 'Storage is full',

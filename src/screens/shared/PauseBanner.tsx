@@ -12,6 +12,8 @@ const LOOKS: Record<Pause, Pick<BannerProps, 'tone' | 'glyph'>> = {
   unreachable: { tone: 'waiting', glyph: Server },
   signIn: { tone: 'waiting', glyph: Lock },
   unlicensed: { tone: 'failed', glyph: Lock },
+  serverFull: { tone: 'failed', glyph: Server },
+  upgradeNeeded: { tone: 'failed', glyph: Server },
   storage: { tone: 'failed', glyph: HardDrive },
 };
 
