@@ -4,6 +4,7 @@ import path from 'node:path';
 import { program } from 'commander';
 import { checkBundles } from './native/bundles';
 import { drawIcons } from './native/icons';
+import { checkIosSources } from './native/iosSources';
 import { checkAutolinking, checkCodegen } from './native/linking';
 import { checkDrift, generateProjects } from './native/projects';
 
@@ -11,6 +12,7 @@ import { checkDrift, generateProjects } from './native/projects';
 const CHECKS: Record<string, (scratch: string) => Promise<string[]>> = {
   'android/ and ios/ match their configuration': checkDrift,
   'Every native library is linked': checkAutolinking,
+  'Linked iOS code finds its React headers, and has its purpose strings': checkIosSources,
   'Codegen runs': checkCodegen,
   'Both Hermes bundles compile, with phone code only': checkBundles,
 };
@@ -32,7 +34,7 @@ program
 
 program
   .command('check')
-  .description('check the projects for drift, and run autolinking, codegen and both bundles')
+  .description('check the projects and linked code, and run codegen and both bundles')
   .action(async () => {
     for (const [title, check] of Object.entries(CHECKS)) {
       const problems = await inScratch(check).catch((error: Error) => [error.message]);

@@ -2,14 +2,12 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { devDependencies } from '../../package.json';
-import { filesIn, PLATFORMS, projectRoot, runTool, type PhonePlatform } from './tools';
+import { filesIn, installed, PLATFORMS, projectRoot, runTool, type PhonePlatform } from './tools';
 
 interface ExpoModules {
   modules: { packageName: string }[];
   configuration?: { buildFromSource?: string[] };
 }
-
-const installed = (...parts: string[]): string => path.join(projectRoot, 'node_modules', ...parts);
 
 async function autolinking<T>(command: string, platform: string): Promise<T> {
   const args = [command, '--json', '--platform', platform];
@@ -26,14 +24,24 @@ async function ignoredPatches({ modules, configuration }: ExpoModules): Promise<
     .map((name) => `${name} is patched: list it in expo.autolinking.android.buildFromSource.`);
 }
 
-async function linkingProblems(platform: PhonePlatform): Promise<string[]> {
-  const expo = await autolinking<ExpoModules>('resolve', platform === 'ios' ? 'apple' : platform);
+const expoModules = (platform: PhonePlatform): Promise<ExpoModules> =>
+  autolinking('resolve', platform === 'ios' ? 'apple' : platform);
+
+export async function linkedLibraries(platform: PhonePlatform): Promise<string[]> {
+  const { modules } = await expoModules(platform);
   const others = await autolinking<{ dependencies: object }>('react-native-config', platform);
-  const linked = [...expo.modules.map((it) => it.packageName), ...Object.keys(others.dependencies)];
+  return [
+    ...new Set([...modules.map((it) => it.packageName), ...Object.keys(others.dependencies)]),
+  ];
+}
+
+async function linkingProblems(platform: PhonePlatform): Promise<string[]> {
+  const linked = await linkedLibraries(platform);
   const unlinked = Object.keys(devDependencies)
     .filter((name) => existsSync(installed(name, 'android/build.gradle')) && !linked.includes(name))
     .map((name) => `${name} has native code that is not linked on ${platform}.`);
-  return platform === 'android' ? [...unlinked, ...(await ignoredPatches(expo))] : unlinked;
+  if (platform === 'ios') return unlinked;
+  return [...unlinked, ...(await ignoredPatches(await expoModules(platform)))];
 }
 
 export async function checkAutolinking(): Promise<string[]> {

@@ -7,6 +7,9 @@ export const projectRoot = path.resolve(__dirname, '../..');
 export const PLATFORMS = ['android', 'ios'] as const;
 export type PhonePlatform = (typeof PLATFORMS)[number];
 
+export const installed = (...parts: string[]): string =>
+  path.join(projectRoot, 'node_modules', ...parts);
+
 const env = {
   ...process.env,
   CI: '1',
@@ -18,7 +21,7 @@ const env = {
 
 /** Runs a script from node_modules and resolves with its output. A failure carries its stderr. */
 export async function runTool(script: string, args: string[], cwd = projectRoot): Promise<string> {
-  const command = [path.join(projectRoot, 'node_modules', script), ...args];
+  const command = [installed(script), ...args];
   const { stdout } = await promisify(execFile)(process.execPath, command, {
     cwd,
     env,
