@@ -1,6 +1,7 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { phone, setAppState } from '../../test/phone/phone';
 import { pathOf } from '../common/platform/disk';
 import { CameraView } from './CameraView';
@@ -45,6 +46,24 @@ test('does not ask again after a refusal, and notices a grant in the settings', 
   phone.cameraPermission = 'authorized';
   await act(() => setAppState('active'));
   await camera.reaches({ state: 'ready', hasFlash: true });
+});
+
+test('lets go of the camera in the background, and has it again on return', async () => {
+  const camera = await show();
+  await camera.reaches({ state: 'ready', hasFlash: true });
+  await act(() => setAppState('background'));
+  expect(phone.lensInUse).toBeNull();
+  await act(() => setAppState('active'));
+  await camera.reaches({ state: 'ready', hasFlash: true });
+  await camera.ref.current.takePicture();
+});
+
+test('an iPhone may switch lenses to focus closely, and starts on the main one', async () => {
+  phone.lenses = ['telephoto', 'wide-angle', 'dual-wide'];
+  await (await show()).reaches({ state: 'ready', hasFlash: true });
+  expect(phone.lensInUse).toEqual(
+    Platform.OS === 'ios' ? { type: 'dual-wide', zoom: 2 } : { type: 'wide-angle' },
+  );
 });
 
 test.each(['missing', 'inUse'])('a camera that is %s is unavailable', async (kind) => {

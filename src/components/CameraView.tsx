@@ -6,16 +6,19 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
   useCameraDevice,
+  useCameraDevices,
   useCameraPermission,
   usePhotoOutput,
   VisionCamera,
+  type CameraDevice,
 } from 'react-native-vision-camera';
 import { temporaryPicture } from '../common/platform/disk';
 import type { CameraStatus, CameraViewProps } from './CameraView.types';
+import { useForeground } from './useForeground';
 
 type Permission = 'asking' | 'granted' | 'denied';
 type SessionState = 'starting' | 'ready' | 'unavailable';
@@ -49,10 +52,24 @@ function useDevicesListed(): boolean {
   return listed;
 }
 
+/**
+ * A recent Pro iPhone's main lens cannot focus on a close receipt. Given both wide lenses as one
+ * device, iOS switches to the other when needed. Android's default camera does that by itself.
+ */
+function useRearLens(): { device?: CameraDevice; zoom?: number } {
+  const main = useCameraDevice('back');
+  const both = useCameraDevices().find(
+    (device) => Platform.OS === 'ios' && device.position === 'back' && device.type === 'dual-wide',
+  );
+  // Its zoom of 1 is the ultra-wide view; the main lens takes over at the first switch.
+  return both ? { device: both, zoom: both.zoomLensSwitchFactors[0] } : { device: main };
+}
+
 export function CameraView({ ref, active, flash, label, onStatus }: CameraViewProps): ReactElement {
+  const foreground = useForeground();
   const permission = usePermission(active);
   const devicesListed = useDevicesListed();
-  const device = useCameraDevice('back');
+  const { device, zoom } = useRearLens();
   const output = usePhotoOutput({ containerFormat: 'jpeg' });
   const [session, setSession] = useState<SessionState>('starting');
   const [takenAway, setTakenAway] = useState(false);
@@ -83,7 +100,9 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
           style={StyleSheet.absoluteFill}
           device={device}
           outputs={[output]}
-          isActive={active}
+          zoom={zoom}
+          // Android takes the camera from an app in the background, and does not give it back.
+          isActive={active && foreground}
           resizeMode="contain"
           // A phone held flat over paper cannot tell which way is up; the screen can.
           orientationSource="interface"

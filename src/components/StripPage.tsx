@@ -62,10 +62,11 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
   // As a prop of the detector, where the types want it, this is lost whenever the settings change.
   const browserScrolling = { touchAction: holdToDrag ? 'pan-x' : 'pan-y' };
   const drag = usePanGesture({
+    testID: `drag ${id}`,
     enabled: draggable,
     ...browserScrolling,
-    activateAfterLongPress: holdToDrag ? HOLD_MS : 0,
-    activeOffsetX: holdToDrag ? undefined : [-SLOP, SLOP],
+    // iOS reads a hold of 0 ms as "drag at the first touch"; only an absent one is off.
+    ...(holdToDrag ? { activateAfterLongPress: HOLD_MS } : { activeOffsetX: [-SLOP, SLOP] }),
     onActivate: () => {
       setLifted(true);
       onDrag(id, index);

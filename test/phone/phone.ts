@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import type { NetInfoStateType } from '@react-native-community/netinfo';
 import type { TextLine } from '@react-native-ml-kit/text-recognition';
 import type { PickerErrorCode } from 'react-native-image-crop-picker';
+import type { DeviceType } from 'react-native-vision-camera';
 
 /** What a test sets and reads of the pretend phone. Every test starts with a new one. */
 export interface Phone {
@@ -16,6 +17,9 @@ export interface Phone {
   /** Resolves when that many bytes have crossed the link; rejects if `timeoutMs` passes first. */
   cross(bytes: number, timeoutMs: number): Promise<void>;
   camera: 'present' | 'noFlash' | 'missing' | 'inUse';
+  /** The rear camera's devices, and the one that is running. */
+  lenses: DeviceType[];
+  lensInUse: { type: DeviceType; zoom: unknown } | null;
   cameraPermission: 'authorized' | 'not-determined' | 'denied';
   /** The user's answer to the system's camera prompt. */
   allowsCamera: boolean;
@@ -25,7 +29,8 @@ export interface Phone {
   flashModes: string[];
   /** A shot is taken once this resolves, if the camera is still running by then. */
   focusing: Promise<void>;
-  gallery: { name: string; bytes: Buffer }[] | PickerErrorCode;
+  /** Null bytes are a photo that cannot be fetched, such as one in the cloud while offline. */
+  gallery: { name: string; bytes: Buffer | null }[] | PickerErrorCode;
   textLines: Pick<TextLine, 'text' | 'frame' | 'cornerPoints'>[] | Error;
   picturesRead: Buffer[];
   /** Null makes the reading fail. */
@@ -50,6 +55,9 @@ export const folders = {
   CacheDir: `${root}/Library/Caches`,
 };
 
+/** iOS's temporary folder, which blob-util does not name. */
+export const iosTemporaryFolder = `${root}/tmp`;
+
 /** How the fakes hear of changes: `network` and `appState`. */
 export const changes = new EventEmitter().setMaxListeners(0);
 
@@ -60,6 +68,8 @@ function newPhone(): Phone {
     authorities: [],
     cross: async () => {},
     camera: 'present',
+    lenses: ['wide-angle'],
+    lensInUse: null,
     cameraPermission: 'not-determined',
     allowsCamera: true,
     cameraPrompts: 0,

@@ -1,10 +1,12 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import { inspectBytes, phoneRig, sampleBytes } from '../../../test/contract/phoneRig';
 import { encode, until } from '../../../test/contract/rig';
-import { writeToCache } from '../../../test/phone/fakes/cache';
-import { folders, phone, setNetwork } from '../../../test/phone/phone';
+import { temporaryFolder, writeShot, writeToCache } from '../../../test/phone/fakes/cache';
+import { folders, phone, setAppState, setNetwork } from '../../../test/phone/phone';
+import { removeLeftoverPictures } from './leftovers';
 
 // What only the phone's twins must do. What they share with the browser's is in test/contract.
 
@@ -67,7 +69,38 @@ test('the gallery offers all the room there is, and its copies go when released'
   const { pictures } = await phoneRig().platform.gallery.pick(8);
   expect(pictures).toHaveLength(8);
   for (const picture of pictures) picture.release();
-  await until(() => filesUnder(folders.CacheDir).length === 0);
+  await until(() => filesUnder(temporaryFolder).length === 0);
+});
+
+test('the temporary pictures of a killed app go at the next launch, and nothing else', async () => {
+  const rig = phoneRig();
+  const bytes = await sampleBytes('gps.jpg');
+  phone.gallery = [{ name: 'gps.jpg', bytes }];
+  await rig.platform.gallery.pick(1);
+  writeShot(bytes);
+  await rig.platform.files.keep((await encode(rig, 'gps.jpg')).page, 'a.jpg');
+  const foreign = writeToCache('fonts', bytes);
+
+  await removeLeftoverPictures();
+
+  const left = new Set(
+    [folders.CacheDir, temporaryFolder].flatMap(filesUnder).map(({ name }) => name),
+  );
+  expect([...left]).toEqual([foreign.split('/').pop()]);
+  expect(await rig.platform.files.list()).toEqual(['a.jpg']);
+});
+
+test('a request leaves no listener behind, whether it ends or is cancelled', async () => {
+  setNetwork('none');
+  const request = () => BlobUtil.fetch('GET', 'https://localhost/');
+  await expect(request()).rejects.toThrow('offline');
+  const cancelled = request();
+  cancelled.cancel();
+  const counts = ['Progress', 'Progress-upload', 'State', 'Expire', 'ServerPush'].map((event) =>
+    DeviceEventEmitter.listenerCount(`ReactNativeBlobUtil${event}`),
+  );
+  expect(counts).toEqual([0, 0, 0, 0, 0]);
+  await expect(cancelled).rejects.toThrow('canceled');
 });
 
 test("releasing never deletes the user's own photo", async () => {
@@ -101,4 +134,15 @@ test('watching the network asks nothing of the internet, and reports real change
   cancel();
   expect(heard).toEqual(['wifi', 'wired', 'other', 'offline', 'other']);
   expect(ping).not.toHaveBeenCalled();
+});
+
+test('a change of network that was never reported is noticed on return to the app', async () => {
+  const heard = [];
+  const cancel = phoneRig().platform.network.watch((connection) => heard.push(connection));
+  await until(() => heard.length > 0);
+  phone.network = 'cellular';
+  setAppState('active');
+  await until(() => heard.length > 1);
+  cancel();
+  expect(heard).toEqual(['wifi', 'other']);
 });

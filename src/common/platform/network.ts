@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { createLifecycle } from './lifecycle';
 import type { Connection, Network } from './types';
 
 /** `isConnected` is no guide: it is false on a working link of unknown type. */
@@ -16,12 +17,20 @@ export function createNetwork(): Network {
     watch(listener) {
       let last: Connection | undefined;
       // The library also reports signal strength and the like, which change all the time.
-      return NetInfo.addEventListener((state) => {
+      const unwatchLink = NetInfo.addEventListener((state) => {
         const connection = connectionOf(state);
         if (connection === last) return;
         last = connection;
         listener(connection);
       });
+      // A change that came while the app was suspended may never be reported.
+      const unwatchApp = createLifecycle().watch((foreground) => {
+        if (foreground) void NetInfo.refresh();
+      });
+      return () => {
+        unwatchLink();
+        unwatchApp();
+      };
     },
   };
 }

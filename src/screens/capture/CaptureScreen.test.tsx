@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { captures, eventually, see, shoot, signIn, tap } from '../../../test/flows/user';
 import { world } from '../../../test/flows/world';
-import { phone } from '../../../test/phone/phone';
+import { phone, setAppState } from '../../../test/phone/phone';
+import { photo } from '../../../test/phone/pictures';
 
 const pageIds = () => captures()[0].pages.map(({ id }) => id);
 
@@ -30,6 +31,29 @@ test('the flash is off until it is turned on', async () => {
   await tap('Take photo');
   await see('2 pages');
   await eventually(() => expect(phone.flashModes).toEqual(['off', 'on']));
+});
+
+test('a camera that was taken away can be tried again', async () => {
+  await shoot(1);
+  phone.camera = 'inUse';
+  await act(() => setAppState('background'));
+  await act(() => setAppState('active'));
+  await see('Try again');
+  phone.camera = 'present';
+  await tap('Try again');
+  await eventually(() => expect(phone.lensInUse).not.toBeNull());
+  await tap('Take photo');
+  await see('2 pages');
+});
+
+test('a photo that cannot be fetched is named, and spares the rest of the import', async () => {
+  phone.gallery = [
+    { name: 'cloud.heic', bytes: null },
+    { name: 'here.jpg', bytes: await photo('red') },
+  ];
+  await tap('Import from gallery');
+  await see(/^cloud.heic/);
+  expect(pageIds()).toHaveLength(1);
 });
 
 test('Done with no page says what is missing', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../common/strings';
 import { themed } from '../../common/theme/themed';
@@ -20,9 +20,10 @@ interface Props extends Omit<CameraViewProps, 'label'> {
 /** The live picture, or why there is none. The camera stays mounted, to notice a later grant. */
 export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Props): ReactNode {
   const styles = useStyles();
+  const [attempt, setAttempt] = useState(0);
   return (
     <View style={styles.frame}>
-      <CameraView {...camera} label={words.camera} />
+      <CameraView key={attempt} {...camera} label={words.camera} />
       {state !== 'ready' && (
         <View style={styles.cover}>
           {state === 'starting' ? (
@@ -38,7 +39,9 @@ export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Pro
                   glyph={CameraOff}
                   title={words.unavailableTitle}
                   body={words.unavailableBody}
-                />
+                >
+                  <Button label={strings.tryAgain} onPress={() => setAttempt(attempt + 1)} />
+                </EmptyState>
               )}
             </Content>
           )}

@@ -1,18 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { folders, phone } from '../phone';
+import { dirname } from 'node:path';
+import { Platform } from 'react-native';
+import { folders, iosTemporaryFolder, phone } from '../phone';
 
 export function failIfDiskFull(): void {
   if (phone.diskFull) throw new Error('write failed: ENOSPC (No space left on device)');
 }
 
-/** Writes a library's temporary file and returns its plain path. */
-export function writeToCache(folder: string, bytes: Buffer): string {
+/** Where the camera and the picker write. */
+export const temporaryFolder = Platform.OS === 'ios' ? iosTemporaryFolder : folders.CacheDir;
+
+export function writeFile(path: string, bytes: Buffer): string {
   failIfDiskFull();
-  mkdirSync(`${folders.CacheDir}/${folder}`, { recursive: true });
-  const path = `${folders.CacheDir}/${folder}/${randomUUID()}.jpg`;
+  mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, bytes);
   return path;
+}
+
+/** Writes a library's temporary file and returns its plain path. */
+export function writeToCache(folder: string, bytes: Buffer): string {
+  return writeFile(`${folders.CacheDir}/${folder}/${randomUUID()}.jpg`, bytes);
+}
+
+export function writeShot(bytes: Buffer): string {
+  const id = randomUUID().toUpperCase();
+  const name = Platform.OS === 'ios' ? `${id}.jpeg` : `VisionCamera_${id}.jpg`;
+  return writeFile(`${temporaryFolder}/${name}`, bytes);
 }
 
 /** The picture libraries find nothing at a plain path. */

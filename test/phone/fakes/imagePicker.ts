@@ -1,17 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import type { Image, Options } from 'react-native-image-crop-picker';
 import { phone } from '../phone';
-import { writeToCache } from './cache';
+import { temporaryFolder, writeFile } from './cache';
 
-// As patched: Android, like iOS, copies each picture without looking inside it.
+// As patched: each picture is copied without a look inside, and one that fails has no file.
 export default {
   async openPicker({ maxFiles = 5 }: Options): Promise<Pick<Image, 'path' | 'filename'>[]> {
     const { gallery } = phone;
     if (!Array.isArray(gallery)) throw Object.assign(new Error(gallery), { code: gallery });
     const scheme = Platform.OS === 'android' ? 'file://' : '';
-    return gallery.slice(0, maxFiles).map(({ name, bytes }) => ({
-      path: scheme + writeToCache('react-native-image-crop-picker', bytes),
-      filename: name,
-    }));
+    return gallery.slice(0, maxFiles).map(({ name, bytes }) => {
+      const path = `${temporaryFolder}/react-native-image-crop-picker/${randomUUID()}`;
+      if (bytes) writeFile(path, bytes);
+      return { path: scheme + path, filename: name };
+    });
   },
 };

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import type * as Real from 'react-native-vision-camera';
 import { changes, phone } from '../phone';
 import { photo } from '../pictures';
-import { writeToCache } from './cache';
+import { writeShot } from './cache';
 
 type Output = Pick<Real.CameraPhotoOutput, 'capturePhotoToFile'>;
 
@@ -38,8 +38,21 @@ export const useCameraPermission: typeof Real.useCameraPermission = () => {
 
 export const VisionCamera = { createDeviceFactory: async (): Promise<object> => ({}) };
 
-export function useCameraDevice(): Pick<Real.CameraDevice, 'hasFlash'> | undefined {
-  return phone.camera === 'missing' ? undefined : { hasFlash: phone.camera === 'present' };
+type Device = Pick<Real.CameraDevice, 'type' | 'position' | 'hasFlash' | 'zoomLensSwitchFactors'>;
+
+export function useCameraDevices(): Device[] {
+  if (phone.camera === 'missing') return [];
+  return phone.lenses.map((type) => ({
+    type,
+    position: 'back',
+    hasFlash: phone.camera === 'present',
+    zoomLensSwitchFactors: type === 'dual-wide' ? [2] : [],
+  }));
+}
+
+/** With no filter, the library gives the fixed main lens. */
+export function useCameraDevice(): Device | undefined {
+  return useCameraDevices().find(({ type }) => type === 'wide-angle');
 }
 
 export function usePhotoOutput(): Output {
@@ -50,24 +63,38 @@ export function usePhotoOutput(): Output {
       await phone.focusing;
       if (!attached.has(this)) throw new Error('Camera is closed');
       phone.flashModes.push(flashMode);
-      return { filePath: writeToCache('camera', phone.photos.shift() ?? (await photo('grey'))) };
+      return { filePath: writeShot(phone.photos.shift() ?? (await photo('grey'))) };
     },
   }));
   return output;
 }
 
 export function Camera(props: Real.CameraViewProps): null {
-  const { isActive, outputs, onStarted, onStopped, onInterruptionStarted } = props;
+  const { isActive, outputs, onStarted, onStopped, onError, onInterruptionStarted } = props;
   const interrupt = useEffectEvent(() => onInterruptionStarted?.('unknown'));
   const output = outputs?.[0] as unknown as Output;
   const tell = useEffectEvent((running: boolean) => (running ? onStarted : onStopped)?.());
+  const revoke = useEffectEvent(() => {
+    attached.delete(output);
+    onError?.(new Error('The camera was disabled'));
+  });
+  const start = useEffectEvent(() => {
+    attached.add(output);
+    phone.lensInUse = { type: (props.device as Real.CameraDevice).type, zoom: props.zoom };
+    tell(true);
+  });
   useEffect(() => {
     if (!isActive) return;
     if (phone.camera === 'inUse') return interrupt();
-    attached.add(output);
-    tell(true);
+    start();
+    // Android revokes a camera that runs in the background, and only a new start brings it back.
+    const unwatch = onAppState(() => {
+      if (Platform.OS === 'android' && phone.appState === 'background') revoke();
+    });
     return () => {
+      unwatch();
       attached.delete(output);
+      phone.lensInUse = null;
       tell(false);
     };
   }, [isActive, output]);

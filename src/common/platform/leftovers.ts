@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+import { fs, remove } from './disk';
+
+const PICKER_FOLDER = 'react-native-image-crop-picker';
+const ANY = /./;
+
+/** Each folder in which temporary pictures are written, and which of its names are theirs. */
+function places(): [folder: string, names: RegExp][] {
+  const { CacheDir, DocumentDir } = fs.dirs;
+  const isIos = Platform.OS === 'ios';
+  // blob-util has no name for iOS's temporary folder, which is beside Documents.
+  const temporary = isIos ? DocumentDir.replace(/[^/]+$/, 'tmp') : CacheDir;
+  return [
+    [temporary, isIos ? /^[\dA-F-]{36}\.jpe?g$/ : /^VisionCamera_/],
+    [`${temporary}/${PICKER_FOLDER}`, ANY],
+    [`${CacheDir}/ImageManipulator`, ANY],
+    [`${CacheDir}/uploads`, ANY],
+  ];
+}
+
+async function pathsIn([folder, names]: [string, RegExp]): Promise<string[]> {
+  const found = (await fs.isDir(folder)) ? await fs.ls(folder) : [];
+  return found.filter((name) => names.test(name)).map((name) => `${folder}/${name}`);
+}
+
+/**
+ * Removes the temporary pictures that a killed app left, whose originals can hold a location.
+ * Call at launch, before any screen can make a new one.
+ */
+export async function removeLeftoverPictures(): Promise<void> {
+  const paths = await Promise.all(places().map(pathsIn));
+  await Promise.all(paths.flat().map(remove));
+}
