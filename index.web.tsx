@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import App from './App';
 import { createPlatform } from './src/common/platform';
 import { createServices } from './src/common/services';
-import { connectProblems } from './src/common/strings/problems';
+import { connectProblems } from './src/common/strings/connectProblems';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { runAsActiveTab } from './web/activeTab';
 import { prepareOffline } from './web/offline';

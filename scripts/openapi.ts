@@ -11,7 +11,7 @@ import {
 import { format, resolveConfig } from 'prettier';
 import * as z from 'zod';
 import { apiRoutes } from '../server/http/api';
-import { putPage } from '../server/http/operations';
+import { putPage } from '../server/http/routes/pages';
 import { createMemoryServer } from '../server/testing';
 import { API_PATH, API_VERSION, problemSchema } from '../src/common/api/protocol';
 

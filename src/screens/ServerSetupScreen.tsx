@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { strings } from '../common/strings';
-import type { Trouble } from '../common/strings/problems';
+import type { Trouble } from '../common/strings/connectProblems';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { Server } from '../components/icons';

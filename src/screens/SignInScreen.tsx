@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '../common/strings';
-import type { Trouble } from '../common/strings/problems';
+import type { Trouble } from '../common/strings/connectProblems';
 import { space } from '../common/theme';
 import { Banner } from '../components/Banner';
 import { ActionRow, Button, type Action } from '../components/Button';

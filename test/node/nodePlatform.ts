@@ -8,6 +8,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import Database from 'libsql';
 import sharp from 'sharp';
 import { FileBody, TransportError } from '../../src/common/api/transport';
+import { createLog } from '../../src/common/diagnostics/log';
 import type {
   Clock,
   Connection,
@@ -111,6 +112,7 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
 
   const platform: Platform = {
     clock,
+    log: createLog(clock, records),
     newId: randomUUID,
     records,
     files: createFiles(pagesFolder),

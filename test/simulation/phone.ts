@@ -127,6 +127,7 @@ export class Phone {
     return {
       ...this.disk.mount(scheduler),
       clock: { now: () => this.now(), after: (delayMs, run) => launch.after(delayMs, run) },
+      log: { info: () => undefined, error: () => undefined, read: async () => '' },
       newId: () => this.newId(),
       http: this.httpFor(launch),
       images: {

@@ -1,4 +1,5 @@
 import { Axios, type AxiosResponse } from 'axios';
+import type * as z from 'zod/mini';
 import type { Platform } from '../platform/types';
 import { createDeadlines } from './deadlines';
 import { ApiError, failureOfReply, type ApiFailure } from './failure';
@@ -24,6 +25,10 @@ export interface Call<T> {
 }
 
 export type Request = <T>(call: Call<T>) => Promise<T>;
+
+export function bodyOf<T>(schema: z.ZodMiniType<T>): Call<T>['read'] {
+  return ({ body }) => schema.safeParse(body).data;
+}
 
 function parseJson(text: string): unknown {
   try {

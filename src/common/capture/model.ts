@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 import { docKindSchema } from './docTypes';
+import { pageSchema, type Page } from './page';
+
+export type { Page };
 
 /** UTC, as `toISOString` writes it, so that instants compare correctly as text. */
 const instant = z.iso.datetime();
@@ -7,21 +10,6 @@ const instant = z.iso.datetime();
 export function instantOf(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
-
-/** A page's capture and order are its place in `Capture.pages`. Its files never change. */
-const pageSchema = z.object({
-  id: z.string(),
-  /** Names in the page files, never paths. */
-  localUri: z.string(),
-  thumbnailUri: z.string(),
-  widthPx: z.number(),
-  heightPx: z.number(),
-  bytes: z.number(),
-  uploadedRef: z.optional(z.string()),
-  /** On receipts: the page is yet to be read, or a full card number was read on it. */
-  cardCheck: z.optional(z.enum(['pending', 'found'])),
-});
-export type Page = z.infer<typeof pageSchema>;
 
 const routingSchema = z.object({
   serverTypeId: z.string(),

@@ -6,7 +6,7 @@ import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
-import { pageProblems } from '../strings/problems';
+import { pageProblems } from '../strings/pageProblems';
 import type { DocKind } from './docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from './limits';
 import { pageIdsOf, type Capture, type Page } from './model';

@@ -1,7 +1,7 @@
 import { ApiError } from '../api/failure';
 import type { FieldDef } from '../capture/docTypes';
 import type { Failure } from '../capture/transitions';
-import { sendProblems } from '../strings/problems';
+import { sendProblems } from '../strings/sendProblems';
 
 /** A fault in the capture itself, found on the phone. Its message is written for the user. */
 export class Unsendable extends Error {}

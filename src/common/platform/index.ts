@@ -1,3 +1,4 @@
+import { createLog } from '../diagnostics/log';
 import { systemClock } from './clock';
 import { createDevice } from './device';
 import { createFiles } from './files';
@@ -16,10 +17,12 @@ import type { Platform } from './types';
 /** The bundler picks each part's twin: `x.ts` for a phone, `x.web.ts` for a browser. */
 export function createPlatform(): Platform {
   const files = createFiles();
+  const records = createRecords();
   return {
     clock: systemClock,
+    log: createLog(systemClock, records),
     newId,
-    records: createRecords(),
+    records,
     files,
     images: createImages(),
     ocr: createOcr(),

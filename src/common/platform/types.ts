@@ -125,8 +125,21 @@ export interface Snackbar {
   show(text: string): void;
 }
 
+/** Ids, counts and codes: never a password, a token or anything that a user typed or photographed. */
+export type LogDetails = Record<string, string | number | boolean | undefined>;
+
+/** A short stored record of what went wrong. Adding to it never throws and is not waited for. */
+export interface Log {
+  /** `event` is a fixed phrase, such as "page upload failed". */
+  info(event: string, details?: LogDetails): void;
+  error(event: string, error: unknown, details?: LogDetails): void;
+  /** The latest entries, oldest first. */
+  read(): Promise<string>;
+}
+
 export interface Platform {
   clock: Clock;
+  log: Log;
   /** A random version 4 UUID in lower case. */
   newId(): string;
   records: Records;

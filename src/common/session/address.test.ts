@@ -1,4 +1,4 @@
-import { connectProblems } from '../strings/problems';
+import { connectProblems } from '../strings/connectProblems';
 import { readAddress } from './address';
 
 test.each([

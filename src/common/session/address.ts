@@ -1,5 +1,5 @@
 import { API_PATH } from '../api/protocol';
-import { connectProblems, type Trouble } from '../strings/problems';
+import { connectProblems, type Trouble } from '../strings/connectProblems';
 
 // React Native's URL class is partial and does not validate, so the address is read by hand.
 const SCHEME = /^([a-z][a-z\d+.-]*):\/+|^(https?)(?::|\/\/)/i;

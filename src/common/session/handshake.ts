@@ -1,4 +1,5 @@
-import { createApi, type TaggedProfile } from '../api/client';
+import type { TaggedProfile } from '../api/calls/sessions';
+import { createApi } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials } from '../api/protocol';
 import { belongsTo, instantOf } from '../capture/model';

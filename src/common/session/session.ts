@@ -12,7 +12,7 @@ import {
   type Lists,
   type ServerConfig,
 } from '../storage/sessionRecords';
-import { connectProblems, type Trouble } from '../strings/problems';
+import { connectProblems, type Trouble } from '../strings/connectProblems';
 import { readAddress } from './address';
 import { logIn, probeServer, setupOf, type Setup } from './handshake';
 import { troubleOf } from './trouble';

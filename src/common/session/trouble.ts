@@ -1,6 +1,6 @@
 import { ApiError } from '../api/failure';
 import { StorageError } from '../storage/format';
-import { connectProblems, type Trouble } from '../strings/problems';
+import { connectProblems, type Trouble } from '../strings/connectProblems';
 
 /** Explains why connecting or signing in failed. Anything unforeseen is thrown on. */
 export function troubleOf(error: unknown): Trouble {

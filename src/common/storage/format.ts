@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { storageProblems } from '../strings/problems';
+import { storageProblems } from '../strings/storageProblems';
 
 /** Raise this with any change to a stored shape, and teach `decode` to migrate the older ones. */
 const FORMAT_VERSION = 1;

@@ -2,7 +2,10 @@ import type { DocKind } from '../capture/docTypes';
 import * as account from './account';
 import * as capturing from './capturing';
 import { fieldErrors } from './fields';
-import * as problems from './problems';
+import { connectProblems } from './connectProblems';
+import { pageProblems } from './pageProblems';
+import { sendProblems } from './sendProblems';
+import { storageProblems } from './storageProblems';
 import * as sending from './sending';
 
 /** Every word that the user reads. */
@@ -43,6 +46,9 @@ export const strings = {
   ...account,
   ...capturing,
   ...sending,
-  ...problems,
+  connectProblems,
+  pageProblems,
+  sendProblems,
+  storageProblems,
   fieldErrors,
 } as const;

@@ -1,6 +1,4 @@
-/** The schema's version is the number of these that have run. Add to the end; never edit one. */
-export const MIGRATIONS: readonly string[] = [
-  `
+export const VERSION_1 = `
   CREATE TABLE server (id TEXT NOT NULL) STRICT;
   INSERT INTO server VALUES (lower(hex(randomblob(16))));
 
@@ -54,5 +52,4 @@ export const MIGRATIONS: readonly string[] = [
     problem TEXT
   ) STRICT;
   CREATE INDEX deliveriesByQueue ON deliveries (queueId, sequence);
-  `,
-];
+  `;

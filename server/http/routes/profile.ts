@@ -1,0 +1,29 @@
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod/mini';
+import { profileSchema } from '../../../src/common/api/protocol';
+import { compressedJsonSender } from '../compressedJson';
+import { problems, security, type Routes } from './route';
+
+const getProfile = {
+  operationId: 'getProfile',
+  summary: "Get the user's kinds, the document types and the pick lists",
+  security,
+  headers: z.looseObject({ 'if-none-match': z.optional(z.string()) }),
+  response: {
+    200: profileSchema,
+    304: z.undefined(),
+    ...problems('session_expired', 'unlicensed'),
+  },
+};
+
+export const profileRoutes: Routes = (scope, core) => {
+  const routes = scope.withTypeProvider<ZodTypeProvider>();
+  const sendCompressed = compressedJsonSender();
+  routes.get('/profile', { schema: getProfile }, async (request, reply) => {
+    const { profile, tag } = core.setups.profileFor(request.user);
+    reply.header('etag', `W/"${tag}"`);
+    // Proxies that compress add to the tag or weaken it, so it is looked for within the header.
+    if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+    return sendCompressed(reply, profile);
+  });
+};

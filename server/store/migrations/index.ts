@@ -1,0 +1,4 @@
+import { VERSION_1 } from './version1';
+
+/** The schema's version is the number of these that have run. Never edit a released one. */
+export const MIGRATIONS: readonly string[] = [VERSION_1];

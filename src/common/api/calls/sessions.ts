@@ -1,0 +1,48 @@
+import {
+  grantSchema,
+  infoSchema,
+  profileSchema,
+  type Credentials,
+  type Grant,
+  type Info,
+  type Profile,
+} from '../protocol';
+import { bodyOf, type Request } from '../request';
+
+export interface TaggedProfile {
+  profile: Profile;
+  etag: string | undefined;
+}
+
+export interface SessionCalls {
+  info(signal?: AbortSignal): Promise<Info>;
+  signIn(credentials: Credentials): Promise<Grant>;
+  signOut(): Promise<true>;
+  profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
+}
+
+export function sessionCalls(request: Request): SessionCalls {
+  return {
+    info: (signal) => request({ method: 'get', path: '/info', signal, read: bodyOf(infoSchema) }),
+    signIn: (json) =>
+      request({ method: 'post', path: '/sessions', json, read: bodyOf(grantSchema) }),
+    signOut: () =>
+      request({
+        method: 'delete',
+        path: '/sessions/current',
+        read: ({ status }) => status === 204 || undefined,
+      }),
+    profile: (ifNoneMatch, signal) =>
+      request<TaggedProfile | 'unchanged'>({
+        method: 'get',
+        path: '/profile',
+        ifNoneMatch,
+        signal,
+        read({ status, body, etag }) {
+          if (status === 304) return 'unchanged';
+          const profile = profileSchema.safeParse(body).data;
+          return profile && { profile, etag };
+        },
+      }),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './documents';
+export * from './pages';
+export * from './problems';
+export * from './sessions';

@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+
+export const STATUS_OF_REASON = {
+  bad_request: 400,
+  invalid_credentials: 401,
+  session_expired: 401,
+  unlicensed: 403,
+  kind_disabled: 403,
+  not_found: 404,
+  too_large: 413,
+  not_jpeg: 415,
+  invalid_fields: 422,
+  unknown_refs: 422,
+  rate_limited: 429,
+  server_error: 500,
+} as const;
+export type Reason = keyof typeof STATUS_OF_REASON;
+
+/** An RFC 9457 problem document. `reason` is open, so that a later server may add to the list. */
+export const problemSchema = z.object({
+  title: z.optional(z.string()),
+  status: z.optional(z.int()),
+  detail: z.optional(z.string()),
+  reason: z.string(),
+  /** With `invalid_fields`: what is wrong with each field, by key. */
+  fields: z.optional(z.record(z.string(), z.string())),
+  /** With `unknown_refs`: the refs to upload again. */
+  refs: z.optional(z.array(z.string())),
+});
+export type Problem = z.infer<typeof problemSchema>;

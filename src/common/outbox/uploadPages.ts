@@ -1,0 +1,75 @@
+import type { Api } from '../api/client';
+import { ApiError, failedWith } from '../api/failure';
+import { pageWithCardNumber, withPage, type Capture, type Page } from '../capture/model';
+import type { Files } from '../platform/types';
+import type { CaptureStore } from '../storage/captureStore';
+import { sendProblems } from '../strings/sendProblems';
+import type { ByteWindow, Leave } from './byteWindow';
+import { Unsendable } from './verdict';
+
+export interface Delivery {
+  id: string;
+  api: Api;
+  captures: CaptureStore;
+  files: Files;
+  window: ByteWindow;
+  signal: AbortSignal;
+  isPaused(): boolean;
+  /** All of its pages are on their way, so the next document may line up. */
+  onUnderWay(): void;
+  /** A page failed. This is said at once, while its neighbours are still in flight. */
+  onPageError(error: unknown): void;
+}
+
+/** The latest record, if it may go on. Asked before every request. */
+export function proceed({ id, captures, signal, isPaused }: Delivery): Capture {
+  const capture = captures.get(id);
+  if (!capture || signal.aborted || isPaused()) throw new ApiError({ kind: 'cancelled' });
+  const cardPage = pageWithCardNumber(capture);
+  if (cardPage >= 0) throw new Unsendable(sendProblems.cardNumber(cardPage + 1));
+  return capture;
+}
+
+async function pagesToUpload(delivery: Delivery): Promise<Page[]> {
+  const { pages } = proceed(delivery);
+  const present = await Promise.all(
+    pages.map(async (page) => page.uploadedRef ?? delivery.files.exists(page.localUri)),
+  );
+  const missing = present.indexOf(false);
+  if (missing >= 0) throw new Unsendable(sendProblems.missingPage(missing + 1));
+  return pages.filter((page) => !page.uploadedRef);
+}
+
+export async function uploadPages(delivery: Delivery): Promise<void> {
+  const { id, api, captures, window, signal } = delivery;
+  const errors: unknown[] = [];
+
+  async function upload(page: Page, leaveWindow: Leave): Promise<void> {
+    let uploadedRef: string | undefined;
+    try {
+      proceed(delivery);
+      ({ uploadedRef } = await api.uploadPage(page, signal));
+    } catch (error) {
+      delivery.onPageError(error);
+      throw error;
+    } finally {
+      leaveWindow({ uploaded: uploadedRef !== undefined });
+    }
+    await captures.update(id, (capture) => withPage(capture, page.id, { uploadedRef }));
+  }
+
+  const uploads: Promise<unknown>[] = [];
+  const note = (error: unknown): void => void errors.push(error);
+  for (const page of await pagesToUpload(delivery)) {
+    const leaveWindow = await window.enter(page.bytes, signal).catch(note);
+    if (!leaveWindow || errors.length > 0) {
+      if (leaveWindow) leaveWindow({ uploaded: false });
+      break;
+    }
+    uploads.push(upload(page, leaveWindow).catch(note));
+  }
+  delivery.onUnderWay();
+  // Pages in flight may finish after a neighbour fails, so that their bytes are not wasted.
+  await Promise.all(uploads);
+  if (errors.length > 0) throw errors.find((error) => !failedWith(error, 'cancelled')) ?? errors[0];
+}

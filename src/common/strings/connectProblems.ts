@@ -1,0 +1,48 @@
+export const NOT_REACHABLE = 'Server not reachable';
+export const CERTIFICATE =
+  'Its security certificate is not trusted, has expired or is for another name. Ask your administrator, or finish signing in to this Wi-Fi.';
+export const REDIRECT =
+  'The server redirected to another address, which the app never follows. Finish signing in to this Wi-Fi, or ask your administrator for the exact address.';
+
+/** A headline, and what to do about it. */
+export interface Trouble {
+  title: string;
+  advice: string;
+}
+
+export const connectProblems = {
+  emptyAddress: { title: 'Enter the server address', advice: 'Your administrator has it.' },
+  notHttps: {
+    title: 'The address must start with https://',
+    advice: 'Documents and passwords travel only over a secure connection.',
+  },
+  notAddress: {
+    title: 'That is not a server address',
+    advice: 'It should look like https://docs.example.com.',
+  },
+  otherOrigin: (home: string): Trouble => ({
+    title: NOT_REACHABLE,
+    advice: `In a browser, the app can use only the server that it was opened from: ${home}`,
+  }),
+  unreachable: { title: NOT_REACHABLE, advice: 'Check the address and your connection.' },
+  certificate: { title: NOT_REACHABLE, advice: CERTIFICATE },
+  redirect: { title: NOT_REACHABLE, advice: REDIRECT },
+  incompatible: {
+    title: 'Not a compatible document server',
+    advice: 'Check the address with your administrator, or finish signing in to this Wi-Fi.',
+  },
+  invalidCredentials: {
+    title: 'Invalid credentials',
+    advice: 'Check your username and password.',
+  },
+  unlicensed: {
+    title: 'User not licensed for mobile capture',
+    advice: 'Ask your administrator for a license.',
+  },
+  tooManyTries: { title: 'Too many tries', advice: 'Wait a few minutes, then try again.' },
+  serverError: {
+    title: 'The server had a problem',
+    advice: 'Try again in a moment. If it goes on, tell your administrator.',
+  },
+  storage: { title: 'Could not save on this device', advice: 'Free some space, then try again.' },
+} as const;
