@@ -4,14 +4,20 @@ export type ApiFailure =
   | { kind: 'cancelled' | 'missingFile' }
   | { kind: 'unreachable' | 'timeout' | 'certificate' | 'redirect' | 'notProtocol' }
   | { kind: 'gateway' | 'busy' | 'serverError'; status: number; retryAfterMs: number }
-  | { kind: 'unauthorized' | 'unlicensed' | 'kindDisabled' | 'notFound' | 'tooLarge' | 'notJpeg' }
+  | { kind: 'unauthorized'; reason?: string }
+  | { kind: 'quota'; detail?: string; retryAfterMs: number }
+  | { kind: 'serverFull' | 'wrongOffset' }
+  | { kind: 'unlicensed' | 'kindDisabled' | 'notFound' | 'tooLarge' | 'notJpeg' }
   | { kind: 'invalidFields'; fields: Record<string, string> }
   | { kind: 'unknownRefs'; refs: string[] }
   | { kind: 'refused'; status: number; detail?: string };
 
 export class ApiError extends Error {
-  constructor(readonly failure: ApiFailure) {
-    super(failure.kind);
+  constructor(
+    readonly failure: ApiFailure,
+    options?: { cause: unknown },
+  ) {
+    super('status' in failure ? `${failure.kind} ${failure.status}` : failure.kind, options);
   }
 }
 
@@ -38,38 +44,54 @@ function retryAfterMs(header: string | undefined, now: number): number {
   return (/^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - now) || 0;
 }
 
-function refusalOf(status: number, problem: Problem | undefined): ApiFailure {
-  switch (problem?.reason) {
+type Wait = { status: number; retryAfterMs: number };
+
+function refusalOf(problem: Problem, wait: Wait): ApiFailure {
+  const { status } = wait;
+  const detail = problem.detail?.slice(0, 300);
+  switch (problem.reason) {
     case 'unlicensed':
       return { kind: 'unlicensed' };
     case 'kind_disabled':
       return { kind: 'kindDisabled' };
     case 'not_found':
       return { kind: 'notFound' };
+    case 'not_jpeg':
+      return { kind: 'notJpeg' };
     case 'invalid_fields':
       return { kind: 'invalidFields', fields: problem.fields ?? {} };
     case 'unknown_refs':
       return { kind: 'unknownRefs', refs: problem.refs ?? [] };
-    default:
-      return problem || status === 403 || status === 422
-        ? { kind: 'refused', status, detail: problem?.detail?.slice(0, 300) }
-        : { kind: 'notProtocol' };
+    case 'offset_mismatch':
+      return { kind: 'wrongOffset' };
+    case 'storage_full':
+      return { kind: 'serverFull' };
+    case 'quota_exceeded':
+      return { kind: 'quota', detail, retryAfterMs: wait.retryAfterMs };
   }
+  if (status === 401) return { kind: 'unauthorized', reason: problem.reason };
+  if (status === 408 || status === 429 || status === 503) return { kind: 'busy', ...wait };
+  return status >= 500 ? { kind: 'serverError', ...wait } : { kind: 'refused', status, detail };
 }
 
-/** Names a reply that is not a success. A proxy's own error page has a status but no problem. */
+/** A portal's or proxy's status says nothing about the user or the document. */
+function failureInBetween(wait: Wait): ApiFailure {
+  const { status } = wait;
+  if (status >= 300 && status < 400) return { kind: 'redirect' };
+  // 511 is a portal's call to sign in to the network.
+  const isOutage = status === 408 || status === 429 || (status >= 500 && status !== 511);
+  return isOutage ? { kind: 'gateway', ...wait } : { kind: 'notProtocol' };
+}
+
+/** Names a reply that is not a success. Only our server sends a problem that repeats its status. */
 export function failureOfReply(
   reply: { status: number; body: unknown; retryAfter: string | undefined },
   now: number,
 ): ApiFailure {
   const { status } = reply;
-  const wait = { status, retryAfterMs: retryAfterMs(reply.retryAfter, now) };
-  if (status >= 502 && status <= 504) return { kind: 'gateway', ...wait };
-  if (status >= 500) return { kind: 'serverError', ...wait };
-  if (status === 408 || status === 429) return { kind: 'busy', ...wait };
-  if (status === 401) return { kind: 'unauthorized' };
+  // A size limit stops the document for good, whoever set it.
   if (status === 413) return { kind: 'tooLarge' };
-  if (status === 415) return { kind: 'notJpeg' };
-  if (status >= 400) return refusalOf(status, problemSchema.safeParse(reply.body).data);
-  return { kind: status >= 300 ? 'redirect' : 'notProtocol' };
+  const wait = { status, retryAfterMs: retryAfterMs(reply.retryAfter, now) };
+  const problem = problemSchema.safeParse(reply.body).data;
+  return problem?.status === status ? refusalOf(problem, wait) : failureInBetween(wait);
 }

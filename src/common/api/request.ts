@@ -54,9 +54,9 @@ export function createRequest(
   const axios = new Axios({ adapter: http, responseType: 'text', validateStatus: null });
   const deadlines = createDeadlines(clock);
 
-  function fail(failure: ApiFailure): never {
+  function fail(failure: ApiFailure, cause?: unknown): never {
     endpoint.onFailure?.(failure);
-    throw new ApiError(failure);
+    throw new ApiError(failure, { cause });
   }
 
   async function exchange(call: Call<unknown>): Promise<AxiosResponse<string>> {
@@ -82,7 +82,7 @@ export function createRequest(
     } catch (error) {
       if (call.signal?.aborted) fail({ kind: 'cancelled' });
       if (controller.signal.aborted) fail({ kind: 'timeout' });
-      return fail({ kind: error instanceof TransportError ? error.fault : 'unreachable' });
+      return fail({ kind: error instanceof TransportError ? error.fault : 'unreachable' }, error);
     } finally {
       endDeadline();
       call.signal?.removeEventListener('abort', abort);

@@ -43,7 +43,8 @@ export function startAttempt(
   let excused = false;
   let reported = false;
 
-  function reportIfLost(error: unknown): void {
+  function reportToGate(error: unknown): void {
+    if (failedWith(error, 'serverFull')) gate.reportServerFull();
     if (reported || !isConnectionFailure(error)) return;
     reported = true;
     if (!excused) hooks.onLostLink();
@@ -64,7 +65,7 @@ export function startAttempt(
   }
 
   async function recordFailure(error: unknown): Promise<void> {
-    reportIfLost(error);
+    reportToGate(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
     await waitForExcuse(error);
     const docType = docTypeOf(session.state.getState().account, kind);
@@ -86,7 +87,7 @@ export function startAttempt(
         signal: controller.signal,
         isPaused: () => gate.state.getState().pause !== null,
         onUnderWay: hooks.onUnderWay,
-        onPageError: reportIfLost,
+        onPageError: reportToGate,
       });
       await captures.update(id, (capture) => markSent(capture, receipt, clock.now()));
     } catch (error) {

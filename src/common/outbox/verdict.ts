@@ -29,6 +29,7 @@ export function verdictOn(error: unknown, fields: FieldDef[]): Failure | 'wait' 
     case 'cancelled':
     case 'unauthorized':
     case 'unlicensed':
+    case 'serverFull':
       return 'wait';
     case 'unreachable':
     case 'timeout':
@@ -41,7 +42,10 @@ export function verdictOn(error: unknown, fields: FieldDef[]): Failure | 'wait' 
       return passing(sendProblems[failure.kind](failure.status), failure.retryAfterMs);
     case 'busy':
       return passing(sendProblems.busy, failure.retryAfterMs);
+    case 'quota':
+      return passing(sendProblems.quota(failure.detail), failure.retryAfterMs);
     case 'unknownRefs':
+    case 'wrongOffset':
       return passing(sendProblems.pagesDropped);
     case 'missingFile':
       // The next attempt looks for the files first, and names the page.

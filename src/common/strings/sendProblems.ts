@@ -10,6 +10,8 @@ export const sendProblems = {
     'Something other than the document server answered. If this Wi-Fi has a login page, sign in to it.',
   gateway: (status: number): string => `The server is unavailable (error ${status}).`,
   busy: 'The server is busy.',
+  quota: (detail = 'Ask your administrator.'): string =>
+    `Your upload quota on the server is used up. ${detail}`,
   serverError: (status: number): string => `The server had a problem (error ${status}).`,
   pagesDropped: 'The server lost the pages before the document was complete.',
   tooLarge:
