@@ -110,7 +110,7 @@ export function createDrafts(
 
     confirmSuggestions: (id) => edit(id, (draft) => touch(draft, draft.suggestedKeys)),
     acceptPage: (id, pageId) =>
-      edit(id, (draft) => withPage(draft, pageId, { cardCheck: undefined })),
+      edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
 
     async save(id, typed) {
       await pages.settled();

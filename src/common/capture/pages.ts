@@ -3,13 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../observable';
 import type { Picture, Platform, QuarterTurns } from '../platform/types';
 import type { Session } from '../session/session';
-import type { CaptureStore } from '../storage/captureStore';
+import type { CaptureStore, Change } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
 import { pageProblems } from '../strings/pageProblems';
 import type { DocKind } from './docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from './limits';
 import { pageIdsOf, type Capture, type Page } from './model';
+import { unread } from './page';
+import { afterPageLeft } from './suggestions';
 import { newDraft } from './transitions';
 
 /** On real receipts recognition is as good at 0.6 as at 0.92, for a third of the bytes. */
@@ -55,11 +57,9 @@ interface Intake {
   turns?: QuarterTurns;
 }
 
-/** A suggestion may have come from the page that goes, so the others are to be read again. */
-function withoutPage({ pages, suggestedKeys }: Capture, pageId: string): Page[] {
-  const others = pages.filter((page) => page.id !== pageId);
-  if (suggestedKeys.length === 0) return others;
-  return others.map((page) => ({ ...page, cardCheck: page.cardCheck ?? 'pending' }));
+/** A turned page is the same picture, so what was found on it or vouched for still holds. */
+function turnedFrom({ cardCheck }: Page, page: Page): Page {
+  return cardCheck === 'found' || cardCheck === 'vouched' ? { ...page, cardCheck } : page;
 }
 
 export function createPages(
@@ -89,7 +89,11 @@ export function createPages(
     return account ? newDraft(ids, kind, account, platform.clock.now()) : undefined;
   }
 
-  function place(page: Page, { draft, replaces }: Intake, stored?: Capture): Capture | undefined {
+  function place(
+    page: Page,
+    { draft, replaces, turns }: Intake,
+    stored?: Capture,
+  ): Capture | undefined {
     const capture = stored ?? startDraft(draft.id, draft.kind);
     if (capture?.state !== 'draft') return undefined;
     if (!replaces) {
@@ -97,8 +101,11 @@ export function createPages(
       const fits = capture.pages.length < MAX_PAGES;
       return fits ? { ...capture, pages: [...capture.pages, page] } : undefined;
     }
-    if (!capture.pages.some(({ id }) => id === replaces)) return undefined;
-    return { ...capture, pages: capture.pages.map((old) => (old.id === replaces ? page : old)) };
+    const old = capture.pages.find(({ id }) => id === replaces);
+    if (!old) return undefined;
+    const placed = turns ? turnedFrom(old, page) : page;
+    const pages = capture.pages.map((other) => (other === old ? placed : other));
+    return turns ? { ...capture, pages } : afterPageLeft({ ...capture, pages });
   }
 
   async function store(id: string, picture: Picture, intake: Intake): Promise<string[]> {
@@ -111,12 +118,11 @@ export function createPages(
       const { widthPx, heightPx, bytes } = encoded.page;
       if (bytes > MAX_PAGE_BYTES) return [pageProblems.tooLarge(picture.name)];
       const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
-      const cardCheck = intake.draft.kind === 'cc_receipt' ? 'pending' : undefined;
       const stored = await captures.writeWithFiles(
         { [names.localUri]: encoded.page, [names.thumbnailUri]: encoded.thumbnail },
         (all) =>
           place(
-            { id, ...names, widthPx, heightPx, bytes, cardCheck },
+            { id, ...names, widthPx, heightPx, bytes, ...unread(intake.draft.kind) },
             intake,
             all.get(intake.draft.id),
           ),
@@ -156,10 +162,8 @@ export function createPages(
     return picture ?? pageProblems.missing;
   }
 
-  async function rearrange(id: string, change: (draft: Capture) => Page[]): Promise<void> {
-    await captures.update(id, (draft) =>
-      draft.state === 'draft' ? { ...draft, pages: change(draft) } : undefined,
-    );
+  async function rearrange(id: string, change: Change): Promise<void> {
+    await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
   }
 
   return {
@@ -194,7 +198,9 @@ export function createPages(
     },
 
     async remove(id, pageId) {
-      await rearrange(id, (draft) => withoutPage(draft, pageId));
+      await rearrange(id, (draft) =>
+        afterPageLeft({ ...draft, pages: draft.pages.filter((page) => page.id !== pageId) }),
+      );
       await captures.remove((all) => {
         const draft = all.get(id);
         const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;
@@ -203,11 +209,12 @@ export function createPages(
     },
 
     move: (id, pageId, toIndex) =>
-      rearrange(id, ({ pages }) => {
+      rearrange(id, (draft) => {
+        const { pages } = draft;
         const others = pages.filter((page) => page.id !== pageId);
         const moved = pages.filter((page) => page.id === pageId);
         const at = Math.max(0, toIndex);
-        return [...others.slice(0, at), ...moved, ...others.slice(at)];
+        return { ...draft, pages: [...others.slice(0, at), ...moved, ...others.slice(at)] };
       }),
   };
 }

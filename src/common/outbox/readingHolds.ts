@@ -1,11 +1,12 @@
 import type { Capture } from '../capture/model';
-import { awaitsReading, type Recognition } from '../capture/recognition';
+import { awaitsCardCheck } from '../capture/page';
+import type { Recognition } from '../capture/recognition';
 import type { Cancel, Clock } from '../platform/types';
 
-const LONGEST_HOLD_MS = 30_000;
+const READ_AGAIN_MS = 10_000;
 
 export interface ReadingHolds {
-  /** Whether a receipt must still wait to be checked for a card number. Asking starts the check. */
+  /** Whether a document must still be checked for a card number. Asking starts the check. */
   holds(capture: Capture): boolean;
   cancel(): void;
 }
@@ -15,28 +16,35 @@ export function createReadingHolds(
   recognition: Recognition,
   onRelease: () => void,
 ): ReadingHolds {
-  const timers = new Map<string, Cancel>();
-  /** By page, so that a page added in a later edit is waited for afresh. */
-  const waitedFor = new Set<string>();
+  /** The captures that are being read, or wait to be read again. */
+  const waits = new Map<string, Cancel | undefined>();
+  let cancelled = false;
 
-  function hold({ id, pages }: Capture): void {
-    const release = (): void => {
-      timers.get(id)?.();
-      timers.delete(id);
-      pages.forEach((page) => waitedFor.add(page.id));
+  async function check(id: string): Promise<void> {
+    waits.set(id, undefined);
+    await recognition.run(id);
+    if (cancelled || !waits.has(id)) return;
+    const readAgain = (): void => {
+      waits.delete(id);
       onRelease();
     };
-    timers.set(id, clock.after(LONGEST_HOLD_MS, release));
-    void recognition.run(id).then(release);
+    waits.set(id, clock.after(READ_AGAIN_MS, readAgain));
   }
 
   return {
     holds(capture) {
-      if (!awaitsReading(capture) || capture.pages.every(({ id }) => waitedFor.has(id)))
-        return false;
-      if (!timers.has(capture.id)) hold(capture);
-      return true;
+      const { id } = capture;
+      if (awaitsCardCheck(capture)) {
+        if (!waits.has(id)) void check(id);
+        return true;
+      }
+      waits.get(id)?.();
+      waits.delete(id);
+      return false;
     },
-    cancel: () => timers.forEach((cancel) => cancel()),
+    cancel() {
+      cancelled = true;
+      waits.forEach((cancel) => cancel?.());
+    },
   };
 }

@@ -5,8 +5,8 @@ import { OCR_WORKER } from './ocrFiles.web';
 import type { OcrWorker } from './ocrWorker.web';
 import type { Ocr, Picture, QuarterTurns } from './types';
 
-/** Long enough to download the engine at 1 Mbit/s. A worker that the browser kills says nothing. */
-const GIVE_UP_MS = 5 * 60_000;
+/** A worker that the browser kills says nothing. */
+const GIVE_UP_MS = 2 * 60_000;
 /** The engine holds a few hundred megabytes, which a phone's browser needs for the camera. */
 const IDLE_MS = 2 * 60_000;
 
@@ -20,7 +20,27 @@ function start(): Running {
   return { worker, reader: wrap<OcrWorker>(worker) };
 }
 
+function failureOf(event: ErrorEvent): Error {
+  event.preventDefault();
+  return new Error(event.message ?? 'The text reader did not load');
+}
+
+/** Runs a job in a worker that ends with it, and so never holds the engine's memory. */
+async function inOwnWorker<Result>(
+  job: (reader: Remote<OcrWorker>) => Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  signal.throwIfAborted();
+  const { worker, reader } = start();
+  return new Promise<Result>((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason));
+    worker.onerror = (event) => reject(failureOf(event));
+    job(reader).then(resolve, reject);
+  }).finally(() => worker.terminate());
+}
+
 export function createOcr(): Ocr {
+  let ready = false;
   const oneAtATime = new Mutex();
   let running: Running | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -37,9 +57,8 @@ export function createOcr(): Ocr {
       clearTimeout(timer);
       timer = setTimeout(() => reject(new Error('The text reader did not answer')), GIVE_UP_MS);
       worker.onerror = (event) => {
-        event.preventDefault();
         stop();
-        reject(new Error(event.message ?? 'The text reader did not load'));
+        reject(failureOf(event));
       };
       reader.read(picture, turns).then(resolve, reject);
     });
@@ -56,10 +75,19 @@ export function createOcr(): Ocr {
       } catch (error) {
         // The runtime cannot start twice in one worker, so the next page gets a new one.
         stop();
+        ready = false;
         throw error;
       }
     });
   }
 
-  return { read };
+  return {
+    read,
+    isReady: async () =>
+      (ready ||= await inOwnWorker((reader) => reader.isReady(), AbortSignal.timeout(GIVE_UP_MS))),
+    async download(signal) {
+      await inOwnWorker((reader) => reader.download(), signal);
+      ready = true;
+    },
+  };
 }

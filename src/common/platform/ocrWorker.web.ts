@@ -1,45 +1,27 @@
 import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 import type { RecognizedPage } from '../receipt/types';
+import { engineFilesIn } from './ocrCache.web';
 import { createEngine, type Engine, type Pixels } from './ocrEngine.web';
-import { OCR_FILES, OCR_ROOT, ocrFolder } from './ocrFiles.web';
+import { OCR_FILES, ocrFolder } from './ocrFiles.web';
 import type { QuarterTurns } from './types';
 
-const FOLDER = ocrFolder(ort.env.versions.web);
-
-// The Cache API, because a browser keeps no HTTP cache under a certificate that was clicked through.
-async function download(cache: Cache, name: string): Promise<Response> {
-  const url = new URL(FOLDER + name, location.href);
-  const kept = await cache.match(url);
-  if (kept) return kept;
-  const response = await fetch(url, { redirect: 'error' });
-  const isWebPage = response.headers.get('Content-Type')?.includes('html');
-  if (!response.ok || isWebPage) throw new Error(`The server did not send ${name}`);
-  // A full disk costs another download next time, not this reading.
-  await cache.put(url, response.clone()).catch(() => undefined);
-  return response;
-}
-
-async function dropOtherVersions(): Promise<void> {
-  const stale = (await caches.keys()).filter((key) => key.startsWith(OCR_ROOT) && key !== FOLDER);
-  await Promise.all(stale.map((key) => caches.delete(key)));
-}
+const files = engineFilesIn(ocrFolder(ort.env.versions.web));
 
 async function loadEngine(): Promise<Engine> {
-  await dropOtherVersions();
-  const cache = await caches.open(FOLDER);
+  await files.forgetOtherVersions();
   const [runtime, detection, recognition, characters] = await Promise.all([
-    download(cache, OCR_FILES.runtime).then((file) => file.arrayBuffer()),
-    download(cache, OCR_FILES.detection).then((file) => file.arrayBuffer()),
-    download(cache, OCR_FILES.recognition).then((file) => file.arrayBuffer()),
-    download(cache, OCR_FILES.characters).then((file) => file.text()),
+    files.get(OCR_FILES.runtime).then((file) => file.arrayBuffer()),
+    files.get(OCR_FILES.detection).then((file) => file.arrayBuffer()),
+    files.get(OCR_FILES.recognition).then((file) => file.arrayBuffer()),
+    files.get(OCR_FILES.characters).then((file) => file.text()),
   ]);
   ort.env.wasm.wasmBinary = runtime;
   try {
     return await createEngine(ort, { detection, recognition, characters });
   } catch (error) {
     // A damaged file would otherwise fail every later load.
-    await caches.delete(FOLDER);
+    await files.forget();
     throw error;
   }
 }
@@ -58,6 +40,14 @@ async function decode(picture: Blob): Promise<Pixels> {
 let engine: Promise<Engine> | undefined;
 
 const reader = {
+  isReady: files.areKept,
+
+  /** One file at a time, so that a cut link loses the least. */
+  async download(): Promise<void> {
+    await files.forgetOtherVersions();
+    for (const name of Object.values(OCR_FILES)) await files.get(name);
+  },
+
   async read(picture: Blob, turns: QuarterTurns): Promise<RecognizedPage> {
     const pixels = await decode(picture);
     engine ??= loadEngine();

@@ -27,11 +27,10 @@ it('keeps the unturned reading if no other is better', async () => {
   expect(await recognizeUpright(async (turns) => (turns === 0 ? words : junk))).toBe(words);
 });
 
-it('keeps what it has read if the engine then fails', async () => {
+it('is no reading if any turn fails', async () => {
   const stub = printedPage('Total 5.00');
   const failure = new Error('engine');
-  expect(
-    await recognizeUpright(async (turns) => (turns === 0 ? stub : Promise.reject(failure))),
-  ).toBe(stub);
-  await expect(recognizeUpright(() => Promise.reject(failure))).rejects.toBe(failure);
+  await expect(
+    recognizeUpright(async (turns) => (turns === 0 ? stub : Promise.reject(failure))),
+  ).rejects.toBe(failure);
 });

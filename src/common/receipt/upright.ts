@@ -19,14 +19,17 @@ function legibility({ lines }: RecognizedPage): number {
   return 2 * words + figures + (hasCardNumber(text) ? 3 : 0);
 }
 
-/** Reads a page, turning it until it reads like a receipt. Failing that, the best reading wins. */
+/**
+ * Reads a page, turning it until it reads like a receipt. Failing that, the best reading wins.
+ * It rejects if any turn fails, since a card number may show in that turn alone.
+ */
 export async function recognizeUpright(
   read: (turns: QuarterTurns) => Promise<RecognizedPage>,
 ): Promise<RecognizedPage> {
   let best = await read(0);
   for (const turns of OTHER_TURNS) {
     if (legibility(best) >= ENOUGH_LEGIBILITY) break;
-    const page = await read(turns).catch(() => best);
+    const page = await read(turns);
     if (legibility(page) > legibility(best)) best = page;
   }
   return best;

@@ -31,14 +31,20 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const { drafts, recognition } = useServices();
   const guard = useGuard();
   const textScale = useTextScale();
-  const stored = useStoredPages(draft.id);
-  const reading = useStore(recognition.running, (ids) => ids.includes(draft.id));
+  const pageIds = useStoredPages(draft.id)
+    .map(({ id }) => id)
+    .join();
+  // Other paper is only checked for card numbers, for which nobody need wait here.
+  const reading = useStore(
+    recognition.running,
+    (ids) => draft.kind === 'cc_receipt' && ids.includes(draft.id),
+  );
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });
 
   useEffect(() => {
     void recognition.run(draft.id);
-  }, [draft.id, recognition, stored]);
+  }, [draft.id, pageIds, recognition]);
 
   return (
     <View style={styles.bar}>

@@ -1,0 +1,66 @@
+import { OCR_FILES, OCR_ROOT } from './ocrFiles.web';
+
+/** A slow link may take as long as it needs, but not stand still for longer than this. */
+const STALL_MS = 30_000;
+
+export interface EngineFiles {
+  areKept(): Promise<boolean>;
+  /** From the cache, or else from the server. */
+  get(name: string): Promise<Response>;
+  forget(): Promise<unknown>;
+  forgetOtherVersions(): Promise<unknown>;
+}
+
+async function download(url: URL): Promise<Blob> {
+  const stall = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function wait(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => stall.abort(), STALL_MS);
+  }
+  try {
+    wait();
+    const { ok, headers, body } = await fetch(url, { redirect: 'error', signal: stall.signal });
+    const isWebPage = headers.get('Content-Type')?.includes('html');
+    if (!ok || isWebPage || !body) throw new Error(`The server did not send ${url.pathname}`);
+    const watched = new TransformStream({
+      transform(chunk, next) {
+        wait();
+        next.enqueue(chunk);
+      },
+    });
+    return await new Response(body.pipeThrough(watched)).blob();
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** In the Cache API, because a browser keeps no HTTP cache under a certificate clicked through. */
+export function engineFilesIn(folder: string): EngineFiles {
+  const urlOf = (name: string): URL => new URL(folder + name, location.href);
+  const kept = (name: string): Promise<Response | undefined> =>
+    caches.match(urlOf(name), { cacheName: folder });
+
+  return {
+    areKept: async () => (await Promise.all(Object.values(OCR_FILES).map(kept))).every(Boolean),
+
+    async get(name) {
+      const cached = await kept(name);
+      if (cached) return cached;
+      const file = await download(urlOf(name));
+      const cache = await caches.open(folder);
+      // A full disk costs another download next time, not this reading.
+      await cache.put(urlOf(name), new Response(file)).catch(() => undefined);
+      return new Response(file);
+    },
+
+    forget: () => caches.delete(folder),
+
+    async forgetOtherVersions() {
+      const others = (await caches.keys()).filter(
+        (key) => key.startsWith(OCR_ROOT) && key !== folder,
+      );
+      return Promise.all(others.map((key) => caches.delete(key)));
+    },
+  };
+}
