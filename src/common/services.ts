@@ -33,15 +33,15 @@ export interface Services {
 }
 
 export function createServices(platform: Platform): Services {
-  const { clock, device, lifecycle, records } = platform;
+  const { clock, device, lifecycle, log, records } = platform;
   const settings = createSettingsStore(records);
   const captures = createCaptureStore(platform);
   const space = createSpace(device);
   const session = createSession(platform);
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages);
-  const recognition = createRecognition(platform, captures, session);
   const gate = createGate(platform, session, settings);
+  const recognition = createRecognition(platform, captures, session, gate);
   const outbox = createOutbox({ platform, captures, settings, session, recognition, gate });
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
@@ -53,7 +53,7 @@ export function createServices(platform: Platform): Services {
     tidying = tidying
       .then(() => applyRetention(captures, clock.now()))
       .then(captures.sweep)
-      .catch(() => undefined);
+      .catch((error: unknown) => log.error('clean-up failed', error));
   }
 
   /** Some browsers put this question to the user, so it waits until there is something to keep. */
@@ -72,6 +72,7 @@ export function createServices(platform: Platform): Services {
     await captures.open();
     watchers.push(lifecycle.watch((foreground) => foreground && tidy()));
     outbox.start();
+    watchers.push(recognition.start());
     tidy();
   }
 
@@ -89,6 +90,7 @@ export function createServices(platform: Platform): Services {
     start() {
       starting ??= start().catch((error: unknown) => {
         starting = undefined;
+        log.error('launch failed', error);
         throw error;
       });
       return starting;
