@@ -3,8 +3,11 @@ import { Sessions } from './accounts/sessions';
 import { Users } from './accounts/users';
 import type { CoreParts } from './coreParts';
 import { Documents } from './intake/documents';
+import { PageChecks } from './intake/pageChecks';
 import { Pages } from './intake/pages';
 import { Setups } from './intake/setups';
+import { UnclaimedPages } from './intake/unclaimedPages';
+import { Uploads } from './intake/uploads';
 
 /** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
 export interface Core {
@@ -13,8 +16,10 @@ export interface Core {
   sessions: Sessions;
   setups: Setups;
   pages: Pages;
+  pageChecks: PageChecks;
+  uploads: Uploads;
   documents: Documents;
-  /** Deletes the sessions and the unclaimed pages whose time is up. */
+  /** Deletes the sessions and the partial and unclaimed pages whose time is up. */
   removeExpired(): Promise<void>;
 }
 
@@ -24,21 +29,30 @@ export function createCore(parts: CoreParts): Core {
   const users = new Users(parts.db, parts.passwordCost);
   const sessions = new Sessions(parts, users);
   const setups = new Setups(parts);
-  const pages = new Pages(parts);
+  const pageChecks = new PageChecks(parts);
+  const pages = new Pages(parts, pageChecks);
+  const unclaimed = new UnclaimedPages(parts);
+  const uploads = new Uploads(parts, pages, unclaimed);
 
   return {
     users,
     sessions,
     setups,
     pages,
-    documents: new Documents(parts, setups, pages),
+    pageChecks,
+    uploads,
+    documents: new Documents(parts, { setups, pages, unclaimed, uploads }),
     info: () => ({
       serverName: parts.settings.current.config.serverName,
       apiVersion: API_VERSION,
       serverId: server.id,
     }),
     async removeExpired() {
-      await Promise.all([sessions.removeExpired(), pages.removeExpired()]);
+      await Promise.all([
+        sessions.removeExpired(),
+        uploads.removeExpired(),
+        unclaimed.removeExpired(),
+      ]);
     },
   };
 }

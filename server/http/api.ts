@@ -5,6 +5,7 @@ import { pageRoutes } from './routes/pages';
 import { profileRoutes } from './routes/profile';
 import { tokenOf } from './routes/route';
 import { sessionRoutes, signInRoutes } from './routes/sessions';
+import { uploadRoutes } from './routes/uploads';
 
 function signedInRoutes(scope: FastifyInstance, core: Core): void {
   scope.decorateRequest('user');
@@ -12,7 +13,7 @@ function signedInRoutes(scope: FastifyInstance, core: Core): void {
     request.user = core.sessions.authenticate(tokenOf(request));
   });
   // Each gets a scope of its own, since the page routes replace the body parsers.
-  for (const routes of [sessionRoutes, profileRoutes, pageRoutes, documentRoutes]) {
+  for (const routes of [sessionRoutes, profileRoutes, pageRoutes, uploadRoutes, documentRoutes]) {
     scope.register(async (own) => routes(own, core));
   }
 }

@@ -3,6 +3,7 @@ import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/capture
 import { validate } from '../../src/common/capture/validation';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
+import { plainText } from './plainText';
 
 export function invalidFields(fields: Record<string, string>): Refusal {
   return new Refusal('invalid_fields', 'Some values are not valid.', { fields });
@@ -45,7 +46,11 @@ export function admit(
   }
 
   const fields = fieldsToCheck(captured, type);
-  const { values, errors } = validate(fields, submission.fieldValues);
+  const typed = Object.entries(submission.fieldValues).map(([key, value]) => [
+    key,
+    plainText(value),
+  ]);
+  const { values, errors } = validate(fields, Object.fromEntries(typed));
   for (const [key, value] of Object.entries(submission.fieldValues)) {
     if (value && !fields.some((field) => field.key === key)) errors[key] = 'There is no such field';
   }

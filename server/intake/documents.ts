@@ -1,28 +1,32 @@
-import { randomBytes } from 'node:crypto';
 import * as z from 'zod/mini';
 import {
   submissionSchema,
+  type CancelReceipt,
   type DocumentReceipt,
+  type RequestStatus,
+  type StatusReply,
   type Submission,
 } from '../../src/common/api/protocol';
-import { dayOf } from '../../src/common/capture/days';
 import { requireLicence, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';
-import { Refusal } from '../errors';
+import { messageOf, Refusal } from '../errors';
+import type { JournalEntry, StoredPage } from '../store/journal';
+import { refOfFile } from '../store/pageFiles';
 import { admit, invalidFields } from './admission';
+import { documentIdFor, isDocumentId } from './documentIds';
+import { storeDocument } from './documentRows';
 import type { Pages } from './pages';
 import type { DocumentRecord } from './record';
 import type { Setups } from './setups';
+import type { UnclaimedPages } from './unclaimedPages';
+import type { Uploads } from './uploads';
 
-/** Crockford's base 32, which has no letters that are misheard or misread as digits. */
-const ID_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
-/** Random rather than counted, since a restored backup would wind a counter back. */
-function newDocumentId(now: number): string {
-  const letters = Array.from(randomBytes(10), (byte) => ID_ALPHABET[byte % ID_ALPHABET.length]);
-  return `${dayOf(now).replaceAll('-', '')}-${letters.join('')}`;
+interface Found {
+  receipt: DocumentReceipt;
+  contentHash: string;
 }
 
 function contentHashOf({ serverTypeId, fieldValues, uploadedRefs }: Submission): string {
@@ -38,70 +42,150 @@ function malformed(error: z.core.$ZodError): Refusal {
   return new Refusal('bad_request', faults.join('; '));
 }
 
+function receiptOf(record: DocumentRecord, files: string[]): DocumentReceipt {
+  const { serverDocId, receivedAt, fieldValues, pageCount, corrects } = record;
+  const receipt = { serverDocId, receivedAt, fieldValues, pageCount };
+  return { ...receipt, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
+}
+
+/** Whether the document will wait for its user, who may never send it again. */
+function needsUser(error: unknown): boolean {
+  return error instanceof Refusal && ['invalid_fields', 'kind_disabled'].includes(error.reason);
+}
+
 export class Documents {
   private readonly listeners: ((record: DocumentRecord) => void)[] = [];
 
   constructor(
     private readonly parts: CoreParts,
-    private readonly setups: Setups,
-    private readonly pages: Pages,
+    private readonly intake: {
+      setups: Setups;
+      pages: Pages;
+      unclaimed: UnclaimedPages;
+      uploads: Uploads;
+    },
   ) {}
 
   /** Takes the body unchecked, because a repeat is answered whatever else it holds. */
   async create(user: User, body: unknown): Promise<DocumentReceipt> {
-    const { db, log } = this.parts;
     const requestId = requestIdSchema.safeParse(body).data?.clientRequestId;
     const parsed = submissionSchema.safeParse(body);
+    const refs = parsed.data?.uploadedRefs ?? [];
+    const damagedRefs = await this.intake.pages.damagedAmong(user, refs);
 
-    const outcome = await db.write(() => {
-      const first = requestId && this.find(user, requestId);
-      if (first) return { first };
-      requireLicence(user);
-      if (!parsed.success) throw malformed(parsed.error);
-      return { record: this.insert(user, parsed.data) };
+    const outcome = await this.parts.db
+      .write(() => {
+        const first = requestId && this.find(user, requestId);
+        if (first) return { first };
+        if (requestId && this.isCancelled(user, requestId)) {
+          throw new Refusal('request_cancelled', 'This request was cancelled.');
+        }
+        requireLicence(user);
+        if (!parsed.success) throw malformed(parsed.error);
+        return { entry: this.insert(user, parsed.data, damagedRefs) };
+      })
+      .catch(async (error: unknown) => {
+        if (needsUser(error)) await this.intake.unclaimed.release(user, refs);
+        throw error;
+      });
+
+    if (!outcome.first) return this.acknowledge(outcome.entry);
+    const { receipt, contentHash } = outcome.first;
+    const same = parsed.success && contentHashOf(parsed.data) === contentHash;
+    return same ? receipt : { ...receipt, contentDiffers: true };
+  }
+
+  /** Either the request has made its document already, or it never will. */
+  async cancel(user: User, requestId: string, pageIds: string[] = []): Promise<CancelReceipt> {
+    const { db } = this.parts;
+    const document = await db.write(() => {
+      const found = this.find(user, requestId);
+      const sql = 'INSERT OR IGNORE INTO cancellations VALUES (?, ?)';
+      if (!found) db.run(sql, user.id, requestId.toLowerCase());
+      return found?.receipt;
     });
-
-    if (outcome.first) {
-      const { id: serverDocId, contentHash } = outcome.first;
-      const same = parsed.success && contentHashOf(parsed.data) === contentHash;
-      return same ? { serverDocId } : { serverDocId, contentDiffers: true };
-    }
-    const { serverDocId, kind, pageCount } = outcome.record;
-    log('info', 'Received', { serverDocId, kind, pageCount, user: user.username });
-    this.listeners.forEach((listener) => listener(outcome.record));
-    return { serverDocId };
+    await this.intake.uploads.remove(user, pageIds);
+    return document ? { document } : {};
   }
 
   byRequest(user: User, requestId: string): DocumentReceipt {
     const found = this.find(user, requestId);
     if (!found) throw new Refusal('not_found', 'No document of yours has that request id.');
-    return { serverDocId: found.id };
+    return found.receipt;
+  }
+
+  async statusOf(user: User, requestIds: string[]): Promise<StatusReply> {
+    const documents: RequestStatus[] = [];
+    for (const requestId of requestIds) documents.push(await this.statusOfOne(user, requestId));
+    return { documents };
   }
 
   onCreated(listener: (record: DocumentRecord) => void): void {
     this.listeners.push(listener);
   }
 
-  private find(user: User, requestId: string): { id: string; contentHash: string } | undefined {
-    const sql = 'SELECT id, contentHash FROM documents WHERE userId = ? AND requestId = ?';
-    return this.parts.db.get(sql, user.id, requestId.toLowerCase());
+  private async statusOfOne(user: User, clientRequestId: string): Promise<RequestStatus> {
+    const document = this.find(user, clientRequestId)?.receipt;
+    if (!document) {
+      const state = this.isCancelled(user, clientRequestId) ? 'cancelled' : 'missing';
+      return { clientRequestId, state };
+    }
+    const damagedRefs = await this.intake.pages.damagedAmong(user, document.uploadedRefs);
+    return damagedRefs.length > 0
+      ? { clientRequestId, state: 'damaged', document, damagedRefs }
+      : { clientRequestId, state: 'stored', document };
   }
 
-  private insert(user: User, submission: Submission): DocumentRecord {
+  private find(user: User, requestId: string): Found | undefined {
+    const row = this.parts.db.get<{ record: string; pageFiles: string; contentHash: string }>(
+      'SELECT record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
+      user.id,
+      requestId.toLowerCase(),
+    );
+    if (!row) return undefined;
+    const record = JSON.parse(row.record) as DocumentRecord;
+    const receipt = receiptOf(record, JSON.parse(row.pageFiles) as string[]);
+    return { receipt, contentHash: row.contentHash };
+  }
+
+  private isCancelled(user: User, requestId: string): boolean {
+    const source = 'cancellations WHERE userId = ? AND requestId = ?';
+    return this.parts.db.count(source, user.id, requestId.toLowerCase()) > 0;
+  }
+
+  /** An id that the server does not know may be that of a document that a restore has lost. */
+  private mayCorrect(user: User, id: string): boolean {
+    const source = 'documents WHERE id = ? AND userId <> ?';
+    return isDocumentId(id) && this.parts.db.count(source, id, user.id) === 0;
+  }
+
+  private pagesOf(user: User, refs: string[], damagedRefs: string[]): StoredPage[] {
+    const pages = refs.map((ref) => this.intake.pages.find(user, ref));
+    const unknown = refs.filter((ref, at) => !pages[at] || damagedRefs.includes(ref));
+    if (unknown.length > 0) {
+      throw new Refusal('unknown_refs', 'Upload these pages again.', { refs: unknown });
+    }
+    return pages.filter((page) => page !== undefined);
+  }
+
+  private insert(user: User, submission: Submission, damagedRefs: string[]): JournalEntry {
     const { db, clock, settings } = this.parts;
     const { capturedAt, corrects, suggestedKeys } = submission;
     const { type, values } = admit(user, submission, {
-      captured: this.setups.docTypesAt(submission.setupVersion),
+      captured: this.intake.setups.docTypesAt(submission.setupVersion),
       current: settings.current.docTypes,
     });
-    if (corrects && db.count('documents WHERE id = ? AND userId = ?', corrects, user.id) === 0) {
+    if (corrects && !this.mayCorrect(user, corrects)) {
       throw invalidFields({ corrects: 'No document of yours has that id' });
     }
-    const pageFiles = this.pages.claim(user, submission.uploadedRefs);
+    const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
+    const uncheckedPages = pages
+      .map((_, at) => at + 1)
+      .filter((number) => submission.uncheckedPages?.includes(number));
 
-    const now = clock.now();
+    const receivedAt = new Date(clock.now()).toISOString();
     const record: DocumentRecord = {
-      serverDocId: newDocumentId(now),
+      serverDocId: documentIdFor(db, user, submission, receivedAt),
       clientRequestId: submission.clientRequestId.toLowerCase(),
       kind: type.kind,
       serverTypeId: type.serverTypeId,
@@ -110,25 +194,31 @@ export class Documents {
       username: user.username,
       displayName: user.displayName,
       capturedAt: capturedAt ? new Date(capturedAt).toISOString() : null,
-      receivedAt: new Date(now).toISOString(),
-      pageCount: pageFiles.length,
+      receivedAt,
+      pageCount: pages.length,
       corrects: corrects ?? null,
       suggestedKeys: Object.keys(values).filter((key) => suggestedKeys?.includes(key)),
       fieldValues: values,
+      ...(uncheckedPages.length > 0 && { uncheckedPages }),
     };
-    db.run(
-      `INSERT INTO documents (id, userId, requestId, contentHash, receivedAt, record, pageFiles)
-       VALUES (?, ?, ?, ?, ?, ?, ?)`,
-      record.serverDocId,
-      user.id,
-      record.clientRequestId,
-      contentHashOf(submission),
-      now,
-      JSON.stringify(record),
-      JSON.stringify(pageFiles),
+    const entry = { record, contentHash: contentHashOf(submission), pages };
+    storeDocument(db, entry);
+    return entry;
+  }
+
+  private async acknowledge(entry: JournalEntry): Promise<DocumentReceipt> {
+    const { pageFiles, log } = this.parts;
+    const { record, pages } = entry;
+    const { serverDocId, kind, pageCount, username: user } = record;
+    // The database has the document, so a failure here must not refuse it.
+    await pageFiles.journal.append(entry).catch((error: unknown) => {
+      log('warn', `The journal lacks a document: ${messageOf(error)}`, { serverDocId });
+    });
+    log('info', 'Received', { serverDocId, kind, pageCount, user });
+    this.listeners.forEach((listener) => listener(record));
+    return receiptOf(
+      record,
+      pages.map(({ file }) => file),
     );
-    const sql = 'INSERT INTO deliveries (sequence, queueId) VALUES (last_insert_rowid(), ?)';
-    db.run(sql, type.routeQueueId);
-    return record;
   }
 }

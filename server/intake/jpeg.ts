@@ -2,6 +2,8 @@ import { Refusal } from '../errors';
 
 const START_OF_IMAGE = 0xffd8;
 const START_OF_SCAN = 0xffda;
+/** Any number of 0xff bytes may stand before a marker. */
+const FILL = 0xffff;
 const HUFFMAN_TABLE = 0xffc4;
 const QUANTIZATION_TABLE = 0xffdb;
 const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
@@ -21,7 +23,14 @@ function isUsableFrame(head: Buffer): boolean {
 }
 
 function isMetadataOrTable(marker: number): boolean {
-  return marker === HUFFMAN_TABLE || (marker >= QUANTIZATION_TABLE && marker < 0xffff);
+  return marker === HUFFMAN_TABLE || (marker >= QUANTIZATION_TABLE && marker < FILL);
+}
+
+/** How many fill bytes stand at `start`, before the 0xff that belongs to the marker. */
+function fillBytesAt(bytes: Buffer, start: number): number {
+  let end = start;
+  while (bytes[end + 1] === 0xff) end++;
+  return end - start;
 }
 
 /**
@@ -69,6 +78,7 @@ export class JpegCheck {
       this.stage = 'segments';
       return 2;
     }
+    if (marker === FILL) return fillBytesAt(head, 0);
     const length = head.readUInt16BE(2);
     if (length < 2) throw notJpeg();
     if (FRAMES.includes(marker) && isUsableFrame(head)) this.hasFrame = true;
@@ -76,4 +86,31 @@ export class JpegCheck {
     else if (!isMetadataOrTable(marker)) throw notJpeg();
     return 2 + length;
   }
+}
+
+export function isWholeJpeg(bytes: Buffer): boolean {
+  const check = new JpegCheck();
+  try {
+    check.feed(bytes);
+    check.finish();
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
+}
+
+/** The same picture for pdfkit, which misreads fill bytes. It takes a JPEG that passed the check. */
+export function withoutFillBytes(jpeg: Buffer): Buffer {
+  const kept: Buffer[] = [];
+  let keptTo = 0;
+  for (let at = 2; ; at += 2 + jpeg.readUInt16BE(at + 2)) {
+    const fill = fillBytesAt(jpeg, at);
+    if (fill > 0) {
+      kept.push(jpeg.subarray(keptTo, at));
+      keptTo = at += fill;
+    }
+    if (jpeg.readUInt16BE(at) === START_OF_SCAN) break;
+  }
+  return kept.length > 0 ? Buffer.concat([...kept, jpeg.subarray(keptTo)]) : jpeg;
 }

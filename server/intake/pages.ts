@@ -1,111 +1,90 @@
-import type { PageReceipt } from '../../src/common/api/protocol';
-import { MAX_PAGE_BYTES } from '../../src/common/capture/limits';
-import { requireLicence, type User } from '../accounts/users';
+import type { User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';
 import { Refusal } from '../errors';
-import type { Chunks } from '../store/pageFiles';
-import { DAY_MS } from '../time';
-import { JpegCheck } from './jpeg';
+import type { StoredPage } from '../store/journal';
+import type { PageChecks } from './pageChecks';
+import type { ArrivedPage } from './upload';
 
-export function checkPageSize(bytes: number): void {
-  if (bytes <= MAX_PAGE_BYTES) return;
-  throw new Refusal('too_large', `A page may be at most ${MAX_PAGE_BYTES / 1024 / 1024} MB.`);
+type PageRow = StoredPage & { claimed: number };
+
+/** The ref depends only on the user and the page's id. */
+export function refOf(user: User, pageId: string): string {
+  return digest(user.id, pageId.toLowerCase());
 }
 
-async function* checked(chunks: Chunks): AsyncIterable<Buffer> {
-  const jpeg = new JpegCheck();
-  let bytes = 0;
-  for await (const chunk of chunks) {
-    checkPageSize((bytes += chunk.length));
-    jpeg.feed(chunk);
-    yield chunk;
-  }
-  jpeg.finish();
-}
-
+/** The pages that have arrived whole. */
 export class Pages {
-  /** Uploads under way, by user id. They count towards the user's limit. */
-  private readonly arriving = new Map<string, number>();
+  private readonly repairListeners: (() => void)[] = [];
 
-  constructor(private readonly parts: CoreParts) {}
+  constructor(
+    private readonly parts: CoreParts,
+    private readonly checks: PageChecks,
+  ) {}
 
-  /** The ref depends only on the user and the page's id. A repeat keeps the first bytes. */
-  async put(user: User, pageId: string, chunks: Chunks): Promise<PageReceipt> {
+  find(user: User, ref: string): StoredPage | undefined {
+    const sql = 'SELECT ref, file, sha256, bytes FROM pages WHERE ref = ? AND userId = ?';
+    const row = this.parts.db.get<StoredPage>(sql, ref, user.id);
+    return row && { ref, file: row.file, sha256: row.sha256, bytes: row.bytes };
+  }
+
+  /** Takes over the arrived file. A repeat keeps the first bytes, unless those are damaged. */
+  async store(user: User, ref: string, arrived: ArrivedPage): Promise<void> {
     const { db, pageFiles, clock } = this.parts;
-    const ref = digest(user.id, pageId.toLowerCase());
-    requireLicence(user);
-    this.requireRoom(user, ref);
-
-    this.countArriving(user, 1);
+    let kept: PageRow | undefined;
     try {
-      const file = await pageFiles.write(ref, checked(chunks));
-      const kept = await db.write(() =>
-        db.get<{ file: string }>(
-          `INSERT INTO pages (ref, userId, file, uploadedAt) VALUES (?1, ?2, ?3, ?4)
-           ON CONFLICT (ref) DO UPDATE SET uploadedAt = ?4 RETURNING file`,
+      kept = await db.write(() =>
+        db.get<PageRow>(
+          `INSERT INTO pages (ref, userId, file, uploadedAt, sha256, bytes)
+           VALUES (?1, ?2, ?3, ?4, ?5, ?6)
+           ON CONFLICT (ref) DO UPDATE SET uploadedAt = ?4, released = 0
+           RETURNING ref, file, sha256, bytes, claimed`,
           ref,
           user.id,
-          file,
+          arrived.file,
           clock.now(),
+          arrived.sha256,
+          arrived.bytes,
         ),
       );
-      if (kept?.file !== file) await pageFiles.remove(file);
-      return { uploadedRef: ref };
+      const isRepeat = kept?.file !== arrived.file;
+      if (kept && isRepeat && (await this.checks.faultOf(kept.file)))
+        await this.repair(kept, arrived);
     } finally {
-      this.countArriving(user, -1);
+      if (kept?.file !== arrived.file) await pageFiles.remove(arrived.file);
     }
   }
 
-  /** Keeps the user's pages for good and returns their files. Call it within a write. */
-  claim(user: User, refs: string[]): string[] {
-    const files = refs.map((ref) => this.fileOf(user, ref));
-    const unknown = refs.filter((_, at) => !files[at]);
-    if (unknown.length > 0) {
-      throw new Refusal('unknown_refs', 'Upload these pages again.', { refs: unknown });
-    }
-    for (const ref of refs) this.parts.db.run('UPDATE pages SET claimed = 1 WHERE ref = ?', ref);
-    return files.filter((file) => file !== undefined);
-  }
-
-  async removeExpired(): Promise<void> {
-    const { db, pageFiles, clock, settings } = this.parts;
-    const cutoff = clock.now() - settings.current.config.unclaimedPageDays * DAY_MS;
-    const expired = await db.write(() =>
-      db.all<{ file: string }>(
-        'DELETE FROM pages INDEXED BY unclaimedPages WHERE claimed = 0 AND uploadedAt <= ? RETURNING file',
-        cutoff,
-      ),
+  /** Those of the user's stored pages whose files are lost or damaged. */
+  async damagedAmong(user: User, refs: string[]): Promise<string[]> {
+    const whole = await Promise.all(
+      refs.map((ref) => {
+        const page = this.find(user, ref);
+        return !page || this.checks.seemsWhole(page.file);
+      }),
     );
-    for (const { file } of expired) await pageFiles.remove(file);
+    return refs.filter((_, at) => !whole[at]);
   }
 
-  /** Deletes the files that a crash left without a row. Call it before any upload begins. */
-  async removeStrays(): Promise<void> {
-    const { db, pageFiles, settings } = this.parts;
-    const days = Math.ceil(settings.current.config.unclaimedPageDays) + 2;
-    for await (const { ref, file } of pageFiles.recent(days)) {
-      if (db.count('pages WHERE ref = ? AND file = ?', ref, file) === 0)
-        await pageFiles.remove(file);
+  onRepaired(listener: () => void): void {
+    this.repairListeners.push(listener);
+  }
+
+  /** Deletes the partial pages of an earlier run. Call it before any upload begins. */
+  removeStrays(): Promise<void> {
+    return this.parts.pageFiles.clearPartial();
+  }
+
+  /** The file keeps its name, which documents and the journal hold. */
+  private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
+    const { db, pageFiles, log } = this.parts;
+    if (damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256) {
+      throw new Refusal('page_differs', 'This is not the picture that the document was sent with.');
     }
-  }
-
-  private fileOf(user: User, ref: string): string | undefined {
-    const sql = 'SELECT file FROM pages WHERE ref = ? AND userId = ?';
-    return this.parts.db.get<{ file: string }>(sql, ref, user.id)?.file;
-  }
-
-  private requireRoom(user: User, ref: string): void {
-    const { db, settings } = this.parts;
-    const most = settings.current.config.unclaimedPagesPerUser;
-    const waiting = db.count('pages WHERE userId = ? AND claimed = 0', user.id);
-    if (waiting + (this.arriving.get(user.id) ?? 0) < most || this.fileOf(user, ref)) return;
-    throw new Refusal('rate_limited', `${most} of your pages are waiting for their documents.`, {
-      retryAfterSeconds: 60,
-    });
-  }
-
-  private countArriving(user: User, change: number): void {
-    this.arriving.set(user.id, (this.arriving.get(user.id) ?? 0) + change);
+    await pageFiles.move(arrived.file, damaged.file);
+    const sql = 'UPDATE pages SET sha256 = ?, bytes = ?, damaged = 0 WHERE ref = ?';
+    await db.write(() => db.run(sql, arrived.sha256, arrived.bytes, damaged.ref));
+    log('info', 'Repaired a page', { file: damaged.file });
+    this.repairListeners.forEach((listener) => listener());
   }
 }

@@ -18,4 +18,6 @@ export interface DocumentRecord {
   /** The fields whose value was recognized and not confirmed by the user. */
   suggestedKeys: string[];
   fieldValues: FieldValues;
+  /** The pages, from 1, that the phone could not check for a card number. Absent if there are none. */
+  uncheckedPages?: number[];
 }

@@ -56,3 +56,24 @@ export async function makeFolder(folder: string, mode = PRIVATE_FOLDER): Promise
 export function createPrivateFile(file: string): void {
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: PRIVATE_FILE });
 }
+
+export function isDiskFull(error: unknown): boolean {
+  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(codeOf(error) ?? '');
+}
+
+/** The result of a call on a file, or nothing if the file or its folder is not there. */
+export function unlessMissing<Result>(call: Promise<Result>): Promise<Result | undefined> {
+  return call.catch((error: unknown) => {
+    if (codeOf(error) !== 'ENOENT') throw error;
+    return undefined;
+  });
+}
+
+/** Runs a call that needs `folder`. If that is missing, it is made and the call is run again. */
+export function inFolder<Result>(folder: string, call: () => Promise<Result>): Promise<Result> {
+  return call().catch(async (error: unknown) => {
+    if (codeOf(error) !== 'ENOENT') throw error;
+    await makeFolder(folder);
+    return call();
+  });
+}

@@ -1,87 +1,97 @@
 import { randomBytes } from 'node:crypto';
-import { open, readdir, readFile, rm, type FileHandle } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { dayOf } from '../../src/common/capture/days';
 import { coalesce } from '../coalesce';
 import type { Clock } from '../time';
-import { makeFolder, PRIVATE_FILE, syncFolder } from './durable';
+import { dayFoldersIn } from './dayFolders';
+import { inFolder, syncFolder, unlessMissing } from './durable';
+import { journalIn, type Journal } from './journal';
+import { PartialFile } from './partialFile';
+
+/** Holds the pages that are still arriving. Nothing in it has been acknowledged. */
+export const PARTIAL_FOLDER = 'partial';
 
 export type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
+/** The bytes of a page that is still arriving. */
+export interface PartialPage {
+  add(chunk: Buffer): Promise<void>;
+  /** Frees what it holds while it waits for another request. */
+  suspend(): Promise<void>;
+  /** Returns the new file's name once it is on disk. */
+  keep(): Promise<string>;
+  discard(): Promise<void>;
+}
+
 /** The bytes of pages, under names that are relative to the data folder's `pages`. */
 export interface PageFiles {
-  /** Returns the new file's name once it is on disk. If `chunks` throws, nothing is left. */
-  write(ref: string, chunks: Chunks): Promise<string>;
+  journal: Journal;
+  begin(ref: string): PartialPage;
+  /** Deletes what an earlier run left of its partial pages. */
+  clearPartial(): Promise<void>;
   read(file: string): Promise<Buffer>;
+  /** Nothing if the file is missing. */
+  sizeOf(file: string): Promise<number | undefined>;
+  /** Gives `file` the name `target` in one step, in place of any file of that name. */
+  move(file: string, target: string): Promise<void>;
   remove(file: string): Promise<void>;
   /** The files of the last so many days on which any page arrived. */
   recent(days: number): AsyncIterable<{ ref: string; file: string }>;
 }
 
-/** A usual page goes to disk in one write, and 200 large ones at once still fit in memory. */
-const WRITE_BUFFER_BYTES = 256 * 1024;
-
-async function copyInto(handle: FileHandle, chunks: Chunks): Promise<void> {
-  let held: Buffer[] = [];
-  let heldBytes = 0;
-  const flush = async (): Promise<void> => {
-    const { bytesWritten } = await handle.writev(held);
-    if (bytesWritten < heldBytes) throw new Error('The disk is full');
-    held = [];
-    heldBytes = 0;
-  };
-  for await (const chunk of chunks) {
-    held.push(chunk);
-    heldBytes += chunk.length;
-    if (heldBytes >= WRITE_BUFFER_BYTES) await flush();
-  }
-  if (heldBytes > 0) await flush();
-  await handle.datasync();
+export function refOfFile(file: string): string {
+  return path.posix.basename(file).replace(/\..*/, '');
 }
 
-/** Keeps a folder for each day. A file counts only once the database names it. */
+/** Keeps a folder for each day. */
 export function pageFilesIn(root: string, clock: Clock): PageFiles {
-  let current: { day: string; sync: () => Promise<void> } | undefined;
+  const locate = (...names: string[]): string => path.join(root, ...names);
+  const folderSyncs = new Map<string, () => Promise<void>>();
 
-  async function todaysFolder(): Promise<NonNullable<typeof current>> {
-    const day = dayOf(clock.now());
-    if (current?.day === day) return current;
-    await makeFolder(path.join(root, day));
-    await syncFolder(root);
-    if (current?.day !== day) {
-      current = { day, sync: coalesce(() => syncFolder(path.join(root, day))) };
+  async function move(file: string, target: string): Promise<void> {
+    const folder = path.dirname(locate(target));
+    await inFolder(folder, () => rename(locate(file), locate(target)));
+    // The first sync of a folder also covers its own name, whoever made it.
+    let sync = folderSyncs.get(folder);
+    if (!sync) {
+      await syncFolder(root);
+      sync = folderSyncs.get(folder) ?? coalesce(() => syncFolder(folder));
+      folderSyncs.set(folder, sync);
     }
-    return current;
+    await sync();
   }
 
-  const remove = (file: string): Promise<void> => rm(path.join(root, file), { force: true });
-
   return {
-    remove,
-    read: (file) => readFile(path.join(root, file)),
+    move,
+    journal: journalIn(root, clock),
+    read: (file) => readFile(locate(file)),
+    sizeOf: async (file) => (await unlessMissing(stat(locate(file))))?.size,
+    remove: (file) => rm(locate(file), { force: true }),
+    clearPartial: () => rm(locate(PARTIAL_FOLDER), { recursive: true, force: true }),
 
-    async write(ref, chunks) {
-      const { day, sync } = await todaysFolder();
+    begin(ref) {
       // A repeat gets a file of its own, so that it cannot damage the one already acknowledged.
-      const file = `${day}/${ref}.${randomBytes(6).toString('hex')}.jpg`;
-      const handle = await open(path.join(root, file), 'wx', PRIVATE_FILE);
-      try {
-        await copyInto(handle, chunks);
-        await Promise.all([handle.close(), sync()]);
-        return file;
-      } catch (error) {
-        await handle.close();
-        await remove(file);
-        throw error;
-      }
+      const name = `${ref}.${randomBytes(6).toString('hex')}`;
+      const partialName = `${PARTIAL_FOLDER}/${name}.part`;
+      const partial = new PartialFile(locate(partialName));
+      return {
+        add: (chunk) => partial.add(chunk),
+        suspend: () => partial.close({ sync: false }),
+        discard: () => partial.discard(),
+        async keep() {
+          await partial.close({ sync: true });
+          const file = `${dayOf(clock.now())}/${name}.jpg`;
+          await move(partialName, file);
+          return file;
+        },
+      };
     },
 
     async *recent(days) {
-      const folders = (await readdir(root)).filter((name) => /^\d{4}-\d\d-\d\d$/.test(name));
-      for (const day of folders.sort().slice(-days)) {
-        for (const name of await readdir(path.join(root, day))) {
-          const ref = /^(\w+)\.\w+\.jpg$/.exec(name)?.[1];
-          if (ref) yield { ref, file: `${day}/${name}` };
+      for (const day of (await dayFoldersIn(root)).slice(-days)) {
+        for (const name of await readdir(locate(day))) {
+          if (/^\w+\.\w+\.jpg$/.test(name)) yield { ref: refOfFile(name), file: `${day}/${name}` };
         }
       }
     },

@@ -1,7 +1,16 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
-import { documentReceiptSchema, submissionSchema } from '../../../src/common/api/protocol';
+import {
+  cancellationSchema,
+  cancelReceiptSchema,
+  documentReceiptSchema,
+  statusReplySchema,
+  statusRequestSchema,
+  submissionSchema,
+} from '../../../src/common/api/protocol';
 import { problems, security, type Routes } from './route';
+
+const params = z.object({ clientRequestId: z.guid() });
 
 const createDocument = {
   operationId: 'createDocument',
@@ -11,7 +20,7 @@ const createDocument = {
   response: {
     200: documentReceiptSchema,
     ...problems('bad_request', 'session_expired', 'unlicensed', 'kind_disabled'),
-    ...problems('too_large', 'invalid_fields', 'unknown_refs'),
+    ...problems('request_cancelled', 'too_large', 'invalid_fields', 'unknown_refs', 'storage_full'),
   },
 };
 
@@ -19,11 +28,31 @@ const findDocument = {
   operationId: 'findDocument',
   summary: 'Find out whether a request made a document',
   security,
-  params: z.object({ clientRequestId: z.guid() }),
+  params,
   response: {
     200: documentReceiptSchema,
     ...problems('bad_request', 'session_expired', 'not_found'),
   },
+};
+
+const cancelRequest = {
+  operationId: 'cancelRequest',
+  summary: 'Make sure that a request makes no document, or get the one that it made',
+  security,
+  params,
+  body: cancellationSchema,
+  response: {
+    200: cancelReceiptSchema,
+    ...problems('bad_request', 'session_expired', 'storage_full'),
+  },
+};
+
+const getStatus = {
+  operationId: 'getStatus',
+  summary: 'Find out which documents the server has, lacks, or holds with damaged pages',
+  security,
+  body: statusRequestSchema,
+  response: { 200: statusReplySchema, ...problems('bad_request', 'session_expired') },
 };
 
 export const documentRoutes: Routes = (scope, core) => {
@@ -37,5 +66,16 @@ export const documentRoutes: Routes = (scope, core) => {
 
   routes.get('/documents/by-request/:clientRequestId', { schema: findDocument }, (request) =>
     core.documents.byRequest(request.user, request.params.clientRequestId),
+  );
+
+  routes.post(
+    '/documents/by-request/:clientRequestId/cancel',
+    { schema: cancelRequest },
+    (request) =>
+      core.documents.cancel(request.user, request.params.clientRequestId, request.body.pageIds),
+  );
+
+  routes.post('/documents/status', { schema: getStatus }, (request) =>
+    core.documents.statusOf(request.user, request.body.clientRequestIds),
   );
 };

@@ -12,11 +12,57 @@ export const submissionSchema = z.object({
   suggestedKeys: z.optional(z.array(name).check(z.maxLength(MAX_FIELDS))),
   setupVersion: z.optional(name),
   corrects: z.optional(name),
+  /** The pages, from 1, that could not be checked for a card number. */
+  uncheckedPages: z.optional(
+    z.array(z.int().check(z.gte(1), z.lte(MAX_PAGES))).check(z.maxLength(MAX_PAGES)),
+  ),
+  /** The id that the document had, when it is sent again to a server that has lost it. */
+  serverDocId: z.optional(name),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
+/** The document as the office has it. */
 export const documentReceiptSchema = z.object({
   serverDocId: name,
+  receivedAt: instant,
+  fieldValues: z.record(z.string(), z.string()),
+  pageCount: z.int(),
+  uploadedRefs: z.array(name),
+  corrects: z.optional(name),
   contentDiffers: z.optional(z.boolean()),
 });
 export type DocumentReceipt = z.infer<typeof documentReceiptSchema>;
+
+export const MAX_CANCELLED_PAGES = 100;
+
+export const cancellationSchema = z.object({
+  /** The pages to delete, unless a document has claimed them. */
+  pageIds: z.optional(z.array(z.guid()).check(z.maxLength(MAX_CANCELLED_PAGES))),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+export const cancelReceiptSchema = z.object({
+  /** Given if the request had already made its document. Otherwise it never will. */
+  document: z.optional(documentReceiptSchema),
+});
+export type CancelReceipt = z.infer<typeof cancelReceiptSchema>;
+
+export const MAX_STATUS_IDS = 200;
+
+export const statusRequestSchema = z.object({
+  clientRequestIds: z.array(z.guid()).check(z.minLength(1), z.maxLength(MAX_STATUS_IDS)),
+});
+export type StatusRequest = z.infer<typeof statusRequestSchema>;
+
+const requestStatusSchema = z.object({
+  clientRequestId: z.string(),
+  state: z.enum(['stored', 'damaged', 'missing', 'cancelled']),
+  /** With `stored` and `damaged`. */
+  document: z.optional(documentReceiptSchema),
+  /** With `damaged`: the pages to upload again, under the ids that they had. */
+  damagedRefs: z.optional(z.array(name)),
+});
+export type RequestStatus = z.infer<typeof requestStatusSchema>;
+
+export const statusReplySchema = z.object({ documents: z.array(requestStatusSchema) });
+export type StatusReply = z.infer<typeof statusReplySchema>;

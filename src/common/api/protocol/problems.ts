@@ -7,12 +7,19 @@ export const STATUS_OF_REASON = {
   unlicensed: 403,
   kind_disabled: 403,
   not_found: 404,
+  offset_mismatch: 409,
+  page_differs: 409,
+  request_cancelled: 409,
+  unsupported_version: 412,
   too_large: 413,
   not_jpeg: 415,
   invalid_fields: 422,
   unknown_refs: 422,
   rate_limited: 429,
+  quota_exceeded: 429,
   server_error: 500,
+  busy: 503,
+  storage_full: 507,
 } as const;
 export type Reason = keyof typeof STATUS_OF_REASON;
 

@@ -1,0 +1,115 @@
+import type { FastifyReply } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod/mini';
+import { MAX_PAGE_BYTES } from '../../../src/common/capture/limits';
+import { Refusal } from '../../errors';
+import type { UploadProgress } from '../../intake/resumableUpload';
+import { bodyOf, streamBodies } from '../streamedBody';
+import { problems, security, type Routes } from './route';
+
+const TUS_VERSION = '1.0.0';
+
+const byteCount = z.string().check(z.regex(/^\d{1,15}$/));
+const params = z.object({ pageId: z.guid() });
+const commonProblems = problems('bad_request', 'session_expired', 'unsupported_version');
+const bodyProblems = problems(
+  'unlicensed',
+  'offset_mismatch',
+  'page_differs',
+  'too_large',
+  'not_jpeg',
+  'storage_full',
+);
+
+const describeUploads = {
+  operationId: 'describeUploads',
+  summary: 'Get the version, extensions and size limit of tus',
+  security,
+  response: { 204: z.undefined(), ...problems('session_expired') },
+};
+
+const beginUpload = {
+  operationId: 'beginUpload',
+  summary: 'Begin a page by tus, with none, some or all of its bytes',
+  security,
+  headers: z.looseObject({ 'upload-length': byteCount, 'upload-metadata': z.string() }),
+  response: {
+    201: z.undefined(),
+    ...commonProblems,
+    ...bodyProblems,
+    ...problems('quota_exceeded'),
+  },
+};
+
+const continueUpload = {
+  operationId: 'continueUpload',
+  summary: 'Add bytes to a page by tus',
+  security,
+  params,
+  headers: z.looseObject({ 'upload-offset': byteCount }),
+  response: { 204: z.undefined(), ...commonProblems, ...bodyProblems, ...problems('not_found') },
+};
+
+const findUpload = {
+  operationId: 'findUpload',
+  summary: 'Find out by tus how much of a page has arrived',
+  security,
+  params,
+  response: { 200: z.undefined(), ...commonProblems, ...problems('not_found') },
+};
+
+function pageIdIn(metadata: string): string {
+  const encoded = /(?:^|,) *pageId ([^,]*)/.exec(metadata)?.[1] ?? '';
+  const pageId = params.shape.pageId.safeParse(Buffer.from(encoded, 'base64').toString()).data;
+  if (!pageId) throw new Refusal('bad_request', 'Upload-Metadata needs a pageId that is a UUID.');
+  return pageId;
+}
+
+function sendProgress(reply: FastifyReply, status: number, progress: UploadProgress): FastifyReply {
+  reply.header('upload-offset', progress.offset).header('upload-length', progress.length);
+  if (progress.uploadedRef) reply.header('uploaded-ref', progress.uploadedRef);
+  return reply.code(status).send();
+}
+
+/**
+ * tus 1.0 with its extensions creation and creation-with-upload. @tus/server is not used because it
+ * cannot tell an upload's offset without ending the request that is running.
+ */
+export const uploadRoutes: Routes = (scope, { uploads }) => {
+  const routes = scope.withTypeProvider<ZodTypeProvider>();
+  streamBodies(scope);
+  scope.addHook('onSend', async (_request, reply) => {
+    reply.header('tus-resumable', TUS_VERSION).header('tus-version', TUS_VERSION);
+  });
+  scope.addHook('onRequest', async ({ method, headers }) => {
+    if (method === 'OPTIONS' || headers['tus-resumable'] === TUS_VERSION) return;
+    throw new Refusal('unsupported_version', `Send the header Tus-Resumable: ${TUS_VERSION}.`);
+  });
+
+  routes.options('/uploads', { schema: describeUploads }, (_request, reply) =>
+    reply
+      .header('tus-extension', 'creation,creation-with-upload')
+      .header('tus-max-size', MAX_PAGE_BYTES)
+      .code(204)
+      .send(),
+  );
+
+  routes.post('/uploads', { schema: beginUpload }, async ({ user, headers, raw }, reply) => {
+    const pageId = pageIdIn(headers['upload-metadata']);
+    const length = Number(headers['upload-length']);
+    const progress = await uploads.begin(user, pageId, length, bodyOf(raw));
+    // Relative, since a proxy may serve this under a sub-path.
+    return sendProgress(reply.header('location', `uploads/${pageId}`), 201, progress);
+  });
+
+  routes.patch('/uploads/:pageId', { schema: continueUpload }, async (request, reply) => {
+    const { user, headers, raw } = request;
+    const offset = Number(headers['upload-offset']);
+    const progress = await uploads.append(user, request.params.pageId, offset, bodyOf(raw));
+    return sendProgress(reply, 204, progress);
+  });
+
+  routes.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) =>
+    sendProgress(reply, 200, await uploads.progressOf(request.user, request.params.pageId)),
+  );
+};

@@ -1,0 +1,90 @@
+import { createHash } from 'node:crypto';
+import type { CoreParts } from '../coreParts';
+import { codeOf } from '../errors';
+import { isDiskFull } from '../store/durable';
+import { refOfFile } from '../store/pageFiles';
+import { isWholeJpeg } from './jpeg';
+
+export type PageFault = 'missing' | 'damaged';
+
+const FAULT_OF_CODE: Partial<Record<string, PageFault>> = { ENOENT: 'missing', EIO: 'damaged' };
+
+export class DamagedPage extends Error {
+  constructor(
+    readonly file: string,
+    readonly fault: PageFault,
+  ) {
+    super(`The page file ${file} is ${fault}`);
+  }
+}
+
+interface Known {
+  sha256: string | null;
+  bytes: number | null;
+  damaged: number;
+}
+
+/** Compares page files with what arrived, and notes the damaged ones for phones to send again. */
+export class PageChecks {
+  constructor(private readonly parts: Pick<CoreParts, 'db' | 'pageFiles'>) {}
+
+  /** Throws a DamagedPage unless the bytes are those that arrived. */
+  async read(file: string): Promise<Buffer> {
+    const found = await this.examine(file);
+    if (typeof found === 'string') throw new DamagedPage(file, found);
+    return found;
+  }
+
+  async faultOf(file: string): Promise<PageFault | undefined> {
+    const found = await this.examine(file);
+    return typeof found === 'string' ? found : undefined;
+  }
+
+  /** Goes by the file's size and by what earlier reads found, so it is cheap enough for a request. */
+  async seemsWhole(file: string): Promise<boolean> {
+    const { bytes, damaged } = this.knownOf(file);
+    if (bytes !== null && !damaged && (await this.parts.pageFiles.sizeOf(file)) === bytes) {
+      return true;
+    }
+    return (await this.faultOf(file)) === undefined;
+  }
+
+  private async examine(file: string): Promise<Buffer | PageFault> {
+    const jpeg = await this.parts.pageFiles.read(file).catch((error: unknown) => {
+      const fault = FAULT_OF_CODE[codeOf(error) ?? ''];
+      if (!fault) throw error;
+      return fault;
+    });
+    const known = this.knownOf(file);
+    if (typeof jpeg !== 'string') {
+      const sha256 = createHash('sha256').update(jpeg).digest('hex');
+      // A page that version 1.0 stored has no hash yet, so only its structure can be checked.
+      if (known.sha256 === null ? isWholeJpeg(jpeg) : sha256 === known.sha256) {
+        if (known.damaged || known.sha256 === null) {
+          await this.note(file, { sha256, bytes: jpeg.length, damaged: 0 });
+        }
+        return jpeg;
+      }
+    }
+    if (!known.damaged) await this.note(file, { sha256: null, bytes: null, damaged: 1 });
+    return typeof jpeg === 'string' ? jpeg : 'damaged';
+  }
+
+  private knownOf(file: string): Known {
+    const sql = 'SELECT sha256, bytes, damaged FROM pages WHERE ref = ?';
+    const known = this.parts.db.get<Known>(sql, refOfFile(file));
+    return known ?? { sha256: null, bytes: null, damaged: 0 };
+  }
+
+  private async note(file: string, { sha256, bytes, damaged }: Known): Promise<void> {
+    const { db } = this.parts;
+    const sql = `UPDATE pages SET sha256 = coalesce(sha256, ?), bytes = coalesce(bytes, ?), damaged = ?
+      WHERE ref = ?`;
+    await db
+      .write(() => db.run(sql, sha256, bytes, damaged, refOfFile(file)))
+      .catch((error: unknown) => {
+        // `check` and `backup` must work on a full disk. The next read notes it again.
+        if (!isDiskFull(error)) throw error;
+      });
+  }
+}

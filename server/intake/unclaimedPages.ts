@@ -1,0 +1,78 @@
+import { dayOf } from '../../src/common/capture/days';
+import type { User } from '../accounts/users';
+import type { CoreParts } from '../coreParts';
+import { DAY_MS } from '../time';
+
+const UNCLAIMED = 'pages INDEXED BY unclaimedPages WHERE claimed = 0';
+/** A page that no document has claimed for this long was probably deleted on its phone. */
+const ABANDONED_AFTER_MS = DAY_MS;
+
+/** The pages that wait for their document: how many there are, and every way in which they go. */
+export class UnclaimedPages {
+  private filesToSpare: Promise<Set<string>> | undefined;
+
+  constructor(private readonly parts: CoreParts) {}
+
+  countFor(user: User): number {
+    return this.parts.db.count(`${UNCLAIMED} AND userId = ?`, user.id);
+  }
+
+  /** The pages stay usable, but are the first to go when the user needs room. */
+  async release(user: User, refs: string[]): Promise<void> {
+    const { db } = this.parts;
+    const sql = 'UPDATE pages SET released = 1 WHERE ref = ? AND userId = ? AND claimed = 0';
+    await db.write(() => refs.forEach((ref) => db.run(sql, ref, user.id)));
+  }
+
+  async remove(user: User, refs: string[]): Promise<void> {
+    const among = 'userId = ? AND ref IN (SELECT value FROM json_each(?))';
+    if (refs.length > 0) await this.removeWhere(among, user.id, JSON.stringify(refs));
+  }
+
+  /** Deletes the user's oldest page that is released or abandoned. Says whether there was one. */
+  async makeRoomFor(user: User): Promise<boolean> {
+    const oldest = `rowid = (SELECT rowid FROM ${UNCLAIMED} AND userId = ?
+      AND (released OR uploadedAt <= ?) ORDER BY released DESC, uploadedAt LIMIT 1)`;
+    const abandonedBefore = this.parts.clock.now() - ABANDONED_AFTER_MS;
+    return (await this.removeWhere(oldest, user.id, abandonedBefore)) > 0;
+  }
+
+  async removeExpired(): Promise<void> {
+    const { clock, settings } = this.parts;
+    const cutoff = clock.now() - settings.current.config.unclaimedPageDays * DAY_MS;
+    await this.removeWhere('uploadedAt <= ?', cutoff);
+  }
+
+  private async removeWhere(condition: string, ...values: (string | number)[]): Promise<number> {
+    const { db, pageFiles } = this.parts;
+    const spared = await (this.filesToSpare ??= this.filesOfLostDocuments());
+    const removed = await db.write(() =>
+      db.all<{ file: string }>(
+        `DELETE FROM ${UNCLAIMED} AND ${condition} RETURNING file`,
+        ...values,
+      ),
+    );
+    for (const { file } of removed) if (!spared.has(file)) await pageFiles.remove(file);
+    return removed.length;
+  }
+
+  /** A database that is behind takes the pages of the documents that it has lost for unclaimed. */
+  private async filesOfLostDocuments(): Promise<Set<string>> {
+    const { db, pageFiles } = this.parts;
+    const rows = db.all<{ file: string; uploadedAt: number }>(
+      `SELECT file, uploadedAt FROM ${UNCLAIMED} ORDER BY uploadedAt`,
+    );
+    const unclaimed = new Set(rows.map(({ file }) => file));
+    const lost = new Set<string>();
+    if (!rows[0]) return lost;
+    try {
+      for await (const { pages } of pageFiles.journal.entries(dayOf(rows[0].uploadedAt))) {
+        for (const { file } of pages) if (unclaimed.has(file)) lost.add(file);
+      }
+      return lost;
+    } catch (error) {
+      this.filesToSpare = undefined;
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,151 @@
+import type { PageReceipt } from '../../src/common/api/protocol';
+import { MAX_PAGES } from '../../src/common/capture/limits';
+import { requireLicence, type User } from '../accounts/users';
+import type { CoreParts } from '../coreParts';
+import { Refusal } from '../errors';
+import type { Chunks } from '../store/pageFiles';
+import { DAY_MS } from '../time';
+import { refOf, type Pages } from './pages';
+import { ResumableUpload, type UploadProgress } from './resumableUpload';
+import type { UnclaimedPages } from './unclaimedPages';
+import { checkPageSize, Upload } from './upload';
+
+/** Beyond this many for one user, the one that has waited longest is dropped. */
+export const MAX_PARTIAL_PAGES = 2 * MAX_PAGES;
+export const PARTIAL_PAGE_MS = DAY_MS;
+
+interface UsersUploads {
+  resumable: Map<string, ResumableUpload>;
+  /** How many pages are arriving by PUT. */
+  whole: number;
+}
+
+function noSuchUpload(): Refusal {
+  return new Refusal('not_found', 'No upload of yours has that page id. Begin it again.');
+}
+
+/** The pages that are arriving. They are known only to this process, so a restart begins them again. */
+export class Uploads {
+  private readonly byUser = new Map<string, UsersUploads>();
+
+  constructor(
+    private readonly parts: CoreParts,
+    private readonly pages: Pages,
+    private readonly unclaimed: UnclaimedPages,
+  ) {}
+
+  /** Takes a page in one request. If that is cut, nothing is kept. */
+  async put(user: User, pageId: string, chunks: Chunks): Promise<PageReceipt> {
+    const ref = refOf(user, pageId);
+    const own = this.of(user);
+    requireLicence(user);
+    while (this.isFull(user, ref)) await this.makeRoom(user, 'rate_limited');
+
+    const upload = new Upload(this.parts.pageFiles.begin(ref));
+    own.whole++;
+    try {
+      await upload.receive(chunks);
+      await this.pages.store(user, ref, await upload.finish());
+      return { uploadedRef: ref };
+    } catch (error) {
+      await upload.discard();
+      throw error;
+    } finally {
+      own.whole--;
+    }
+  }
+
+  /** Begins a page of `length` bytes afresh, with as many of them as `chunks` holds. */
+  async begin(user: User, pageId: string, length: number, chunks: Chunks): Promise<UploadProgress> {
+    const { pageFiles, clock } = this.parts;
+    const ref = refOf(user, pageId);
+    const { resumable } = this.of(user);
+    requireLicence(user);
+    checkPageSize(length);
+    while (this.isFull(user, ref)) await this.makeRoom(user, 'quota_exceeded');
+
+    const crowded = resumable.size >= MAX_PARTIAL_PAGES;
+    const replaced = resumable.get(ref) ?? (crowded ? this.longestIdle(user) : undefined);
+    const upload: ResumableUpload = new ResumableUpload(new Upload(pageFiles.begin(ref)), {
+      length,
+      clock,
+      store: (arrived) => this.pages.store(user, ref, arrived).then(() => ref),
+      onEnd: () => resumable.get(ref) === upload && resumable.delete(ref),
+    });
+    resumable.set(ref, upload);
+    const [progress] = await Promise.all([upload.append(0, chunks), replaced?.drop()]);
+    return progress;
+  }
+
+  async append(
+    user: User,
+    pageId: string,
+    offset: number,
+    chunks: Chunks,
+  ): Promise<UploadProgress> {
+    requireLicence(user);
+    const upload = this.of(user).resumable.get(refOf(user, pageId));
+    if (upload) return upload.append(offset, chunks);
+    const stored = await this.progressOf(user, pageId);
+    if (stored.offset === offset) return stored;
+    throw new Refusal('offset_mismatch', 'The server has all of this page.');
+  }
+
+  /** Leaves a running request alone, so a phone may ask while it sends. */
+  async progressOf(user: User, pageId: string): Promise<UploadProgress> {
+    const ref = refOf(user, pageId);
+    const progress = await this.of(user).resumable.get(ref)?.progress();
+    if (progress) return progress;
+    const isDamaged = (await this.pages.damagedAmong(user, [ref])).length > 0;
+    const length = this.pages.find(user, ref)?.bytes;
+    if (isDamaged || !length) throw noSuchUpload();
+    return { offset: length, length, uploadedRef: ref };
+  }
+
+  /** Deletes these pages, partial or whole, unless a document has claimed them. */
+  async remove(user: User, pageIds: string[]): Promise<void> {
+    const refs = pageIds.map((pageId) => refOf(user, pageId));
+    for (const ref of refs) await this.of(user).resumable.get(ref)?.drop();
+    await this.unclaimed.remove(user, refs);
+  }
+
+  async removeExpired(): Promise<void> {
+    const cutoff = this.parts.clock.now() - PARTIAL_PAGE_MS;
+    for (const { resumable } of this.byUser.values()) {
+      for (const upload of resumable.values()) if (upload.activeAt <= cutoff) await upload.drop();
+    }
+  }
+
+  private of(user: User): UsersUploads {
+    const own = this.byUser.get(user.id) ?? { resumable: new Map(), whole: 0 };
+    this.byUser.set(user.id, own);
+    return own;
+  }
+
+  private longestIdle(user: User): ResumableUpload | undefined {
+    const idle = [...this.of(user).resumable.values()].filter(({ isIdle }) => isIdle);
+    return idle.sort((a, b) => a.activeAt - b.activeAt)[0];
+  }
+
+  private get quota(): number {
+    return this.parts.settings.current.config.unclaimedPagesPerUser;
+  }
+
+  private isFull(user: User, ref: string): boolean {
+    const { resumable, whole } = this.of(user);
+    const taken = this.unclaimed.countFor(user) + resumable.size + whole;
+    return taken >= this.quota && !resumable.has(ref) && !this.pages.find(user, ref);
+  }
+
+  /** A client of protocol 1.0, which uploads by PUT, knows the quota as `rate_limited`. */
+  private async makeRoom(user: User, reason: 'quota_exceeded' | 'rate_limited'): Promise<void> {
+    if (await this.unclaimed.makeRoomFor(user)) return;
+    const idle = this.longestIdle(user);
+    if (idle) return idle.drop();
+    throw new Refusal(
+      reason,
+      `The server already holds ${this.quota} of your pages that belong to no finished document, which is its limit.`,
+      { retryAfterSeconds: 60 },
+    );
+  }
+}

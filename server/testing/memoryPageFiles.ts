@@ -1,0 +1,51 @@
+import type { JournalEntry } from '../store/journal';
+import { refOfFile, type PageFiles } from '../store/pageFiles';
+
+/** What the `pages` folder would hold. A test may change it, to damage or restore the server. */
+export interface PagesFolder {
+  files: Map<string, Buffer>;
+  journal: JournalEntry[];
+}
+
+export function pageFilesInMemory(folder: PagesFolder): PageFiles {
+  let written = 0;
+
+  async function read(file: string): Promise<Buffer> {
+    const bytes = folder.files.get(file);
+    if (bytes) return bytes;
+    throw Object.assign(new Error(`There is no page file ${file}`), { code: 'ENOENT' });
+  }
+
+  return {
+    read,
+    journal: {
+      append: async (entry) => void folder.journal.push(entry),
+      async *entries() {
+        yield* folder.journal;
+      },
+    },
+    begin(ref) {
+      const chunks: Buffer[] = [];
+      return {
+        add: async (chunk) => void chunks.push(chunk),
+        suspend: async () => undefined,
+        discard: async () => void chunks.splice(0),
+        async keep() {
+          const file = `${ref}.${++written}.jpg`;
+          folder.files.set(file, Buffer.concat(chunks));
+          return file;
+        },
+      };
+    },
+    clearPartial: async () => undefined,
+    sizeOf: async (file) => folder.files.get(file)?.length,
+    async move(file, target) {
+      folder.files.set(target, await read(file));
+      folder.files.delete(file);
+    },
+    remove: async (file) => void folder.files.delete(file),
+    async *recent() {
+      for (const file of folder.files.keys()) yield { ref: refOfFile(file), file };
+    },
+  };
+}
