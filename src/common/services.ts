@@ -1,6 +1,7 @@
 import { createDrafts, type Drafts } from './capture/drafts';
 import { createPages, type Pages } from './capture/pages';
 import { createRecognition, type Recognition } from './capture/recognition';
+import { diagnosticsReport } from './diagnostics/report';
 import { createGate } from './outbox/gate';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { applyRetention } from './outbox/retention';
@@ -30,6 +31,8 @@ export interface Services {
   stop(): Promise<void>;
   /** Deletes the user's unsent captures, so ask first if there are any. */
   signOut(): Promise<void>;
+  /** Offers the log to the user's other apps. It holds ids and errors, never what was entered. */
+  shareDiagnostics(): Promise<void>;
 }
 
 export function createServices(platform: Platform): Services {
@@ -101,6 +104,18 @@ export function createServices(platform: Platform): Services {
       watchers.forEach((unwatch) => unwatch());
       await Promise.all([outbox.stop(), session.close(), pages.settled(), tidying]);
       await captures.idle();
+    },
+
+    async shareDiagnostics() {
+      const report = diagnosticsReport({
+        server: session.state.getState().server,
+        outbox: outbox.state.getState(),
+        captures: captures.state.getState(),
+        log: await log.read(),
+      });
+      await device
+        .shareText(report, 'field-capture-diagnostics.txt')
+        .catch((error: unknown) => log.error('sharing failed', error));
     },
 
     async signOut() {

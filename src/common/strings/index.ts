@@ -19,6 +19,12 @@ export const strings = {
   ok: 'OK',
   tryAgain: 'Try again',
   cannotStart: 'The app could not start',
+  shareDiagnostics: 'Share diagnostics',
+  crashed: {
+    title: 'Something went wrong',
+    body: 'Your documents and drafts are safe on this device, and sending goes on. If this happens again, share the diagnostics with your administrator.',
+    restart: 'Continue',
+  },
   kinds: {
     job_photo: 'Job photo',
     cc_receipt: 'Receipt',
