@@ -1,5 +1,5 @@
 import { rename, writeFile } from 'node:fs/promises';
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContext, LaunchOptions } from '@playwright/test';
 import { findChromium, HOW_TO_GET_CHROMIUM } from '../../scripts/chromium';
 
 /** Chromium's own fake capture device, which plays one JPEG for ever. `file` ends in `.mjpeg`. */
@@ -25,4 +25,14 @@ export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
       `--use-file-for-fake-video-capture=${camera.file}`,
     ],
   };
+}
+
+/** A person looks before each tap. The page's clock jumps by that pause, so that no script waits. */
+export async function skipPausesBetweenTaps(context: BrowserContext) {
+  await context.addInitScript(`{
+    const now = performance.now.bind(performance);
+    let skipped = 0;
+    performance.now = () => now() + skipped;
+    addEventListener('pointerdown', () => (skipped += 500), { capture: true });
+  }`);
 }

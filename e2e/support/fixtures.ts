@@ -5,7 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { startTestServer, type TestServer } from '../../server/testing';
 import { type FaultProxy, startFaultProxy } from '../../test/node/faultProxy';
 import { App, USERNAME } from './app';
-import { Camera, chromiumOptions } from './browser';
+import { Camera, chromiumOptions, skipPausesBetweenTaps } from './browser';
 import { sheetJpeg } from './pictures';
 
 export const WEB_ROOT = process.env.E2E_WEB_ROOT ?? path.join(__dirname, '../../dist/web');
@@ -19,6 +19,8 @@ interface Fixtures {
   /** Options, for `test.use`. */
   subPath: string;
   webRoot: string;
+  /** Leaves the tap guard's clock alone, for tests of how quickly taps may follow each other. */
+  realTapTiming: boolean;
   /** The real server, new for each test, with one licensed user. */
   server: TestServer;
   /** The browser reaches the server through this, and so can be given faults. */
@@ -30,6 +32,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   subPath: ['', { option: true }],
+  realTapTiming: [false, { option: true }],
   webRoot: [WEB_ROOT, { option: true }],
 
   workspace: [
@@ -72,7 +75,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   },
 
   /** Any test also fails on an uncaught error, a CSP violation or a request to another server. */
-  async app({ faultProxy, context, page }, use) {
+  async app({ faultProxy, context, page, realTapTiming }, use) {
+    if (!realTapTiming) await skipPausesBetweenTaps(context);
     const faults: string[] = [];
     context.on('weberror', (error) => faults.push(`uncaught: ${error.error().stack}`));
     context.on('console', (message) => {

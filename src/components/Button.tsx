@@ -20,6 +20,8 @@ export interface Action {
   label: string;
   look?: keyof typeof LOOKS;
   glyph?: Glyph;
+  /** Quick taps in a row all count. */
+  repeatable?: boolean;
   onPress(): void;
 }
 
@@ -31,12 +33,13 @@ interface Props extends Action {
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, look = 'primary', glyph, compact, busy, style, onPress } = props;
+  const { label, look = 'primary', glyph, compact, busy, repeatable, style, onPress } = props;
   const colors = useColors();
   const { ink, fill } = LOOKS[look];
   return (
     <Tappable
       aria-busy={busy}
+      repeatable={repeatable}
       onPress={() => {
         if (!busy) onPress();
       }}

@@ -1,10 +1,11 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
+import { Keyboard, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import { dayOf, isDay, noonOf } from '../common/capture/days';
 import type { DayInputProps } from './DayInput.types';
+import { Tappable } from './Tappable';
 
 const SHOWN = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
@@ -26,16 +27,14 @@ export function DayInput(props: DayInputProps): ReactElement {
 
   return (
     <>
-      <Pressable
-        role="button"
+      <Tappable
         aria-label={label}
         aria-invalid={invalid}
         aria-valuetext={text ?? placeholder}
         onPress={show}
-        style={({ pressed }) => pressed && styles.dimmed}
       >
         <Text style={[style, styles.text]}>{text ?? placeholder}</Text>
-      </Pressable>
+      </Tappable>
       {/* Mounted only while open: a picker that unmounts removes every other's listeners. */}
       {open && (
         <DatePicker
@@ -59,5 +58,4 @@ export function DayInput(props: DayInputProps): ReactElement {
 
 const styles = StyleSheet.create({
   text: { textAlignVertical: 'center' },
-  dimmed: { opacity: 0.6 },
 });

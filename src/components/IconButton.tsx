@@ -12,13 +12,14 @@ interface Props {
   caption?: string;
   color?: ColorName;
   disabled?: boolean;
+  repeatable?: boolean;
   onPress(): void;
 }
 
 export function IconButton(props: Props): ReactNode {
-  const { glyph, label, caption, color = 'accent', disabled, onPress } = props;
+  const { glyph, label, caption, color = 'accent', ...press } = props;
   return (
-    <Tappable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Tappable aria-label={label} {...press} style={styles.button}>
       <Icon glyph={glyph} color={color} size={26} />
       {caption && (
         <Text variant="caption" color={color} centered>

@@ -47,8 +47,8 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const paging =
     pages.length > 1
       ? [
-          { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1) },
-          { label: words.next, glyph: ChevronRight, onPress: () => turn(1) },
+          { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1), repeatable: true },
+          { label: words.next, glyph: ChevronRight, onPress: () => turn(1), repeatable: true },
         ]
       : [];
   const tools = (

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { palettes, type Scheme } from '../common/theme';
 import { SchemeContext } from '../common/theme/themed';
+import { TapGuard } from './TapGuard';
 
 interface Props {
   scheme: Scheme;
@@ -22,13 +23,15 @@ export function Themed({ scheme, statusBar = true, children }: Props): ReactNode
   );
 }
 
-/** What every view needs around it: the system's scheme, the safe area and gestures. */
+/** What every view needs around it: the system's scheme, the safe area, gestures and the tap guard. */
 export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: palettes[scheme].ground }]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Themed scheme={scheme}>{children}</Themed>
+        <Themed scheme={scheme}>
+          <TapGuard>{children}</TapGuard>
+        </Themed>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
