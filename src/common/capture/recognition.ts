@@ -42,7 +42,7 @@ export function createRecognition(
   platform: Platform,
   captures: CaptureStore,
   session: Session,
-  link: Link = { state: createStore(() => ({ pause: null })), reportLostLink: () => undefined },
+  link: Link,
 ): Recognition {
   const reader = createPageReader(platform, link);
   const running = createStore<readonly string[]>(() => []);

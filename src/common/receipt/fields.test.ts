@@ -361,6 +361,13 @@ describe('showsCardNumber', () => {
     'Card: 3782 822463 10005',
     '4111111111111111',
     '4111-1111-1111-1111',
+    '4111/1111/1111/1111',
+    'STORE COPY FOR MERCHANT USE|6011 1111 1111 1117',
+    'CUSTOMER RECEIPT|4111 1111 1111 1111',
+    'TRANSTYPE:PURCHASE|378282246310005',
+    'PAN 5555555555554444 SEQ 17',
+    'REF 17 CARD 5555555555554444',
+    '411111111111111109/29',
   ])('sees %s', (rows) => {
     expect(showsCardNumber(page(rows))).toBe(true);
   });
@@ -372,6 +379,7 @@ describe('showsCardNumber', () => {
     'Trans ID 4111111111111111',
     'Ref #|378282246310005',
     '4222222222222  HAMMER  12.99',
+    'Merchant No. 4111111111111111',
     'Gift card 6011111111111117',
     'Survey code 4111 1111 1111 1111',
     'VISA|4222222222222',
