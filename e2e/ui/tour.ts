@@ -57,7 +57,7 @@ async function tourOfSetup(tour: Tour) {
   server.endSessions();
   await app.page.reload();
   await stopAt(tour, 'Sign in again to keep sending', 'sign-in again');
-  await app.tap('Continue offline');
+  await app.tap(/^Continue offline/);
   await stopAt(tour, 'Sending is paused', 'home paused');
   await app.tap('Sign in');
   await app.signIn(USERNAME, TEST_PASSWORD);

@@ -6,6 +6,7 @@ import { createGate } from './outbox/gate';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { applyRetention } from './outbox/retention';
 import type { Cancel, Platform } from './platform/types';
+import { createEarlierWork, type EarlierWork } from './session/earlierWork';
 import { createSession, type Session } from './session/session';
 import { createCaptureStore, type CaptureStore } from './storage/captureStore';
 import { createSettingsStore, type SettingsStore } from './storage/settingsStore';
@@ -14,6 +15,7 @@ import { createSpace, type Space } from './storage/space';
 export interface Services {
   platform: Platform;
   session: Session;
+  earlierWork: EarlierWork;
   settings: SettingsStore;
   space: Space;
   /** For reading. Captures change through `pages`, `drafts` and `outbox`. */
@@ -41,6 +43,7 @@ export function createServices(platform: Platform): Services {
   const captures = createCaptureStore(platform);
   const space = createSpace(device);
   const session = createSession(platform);
+  const earlierWork = createEarlierWork(session, captures, log);
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages);
   const gate = createGate(platform, session, settings);
@@ -73,6 +76,7 @@ export function createServices(platform: Platform): Services {
     await Promise.all([session.open(), settings.open()]);
     watchers.push(askToKeepDataWhenNeeded());
     await captures.open();
+    watchers.push(earlierWork.start());
     watchers.push(lifecycle.watch((foreground) => foreground && tidy()));
     outbox.start();
     watchers.push(recognition.start());
@@ -82,6 +86,7 @@ export function createServices(platform: Platform): Services {
   return {
     platform,
     session,
+    earlierWork,
     settings,
     space,
     captures,
