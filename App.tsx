@@ -18,7 +18,7 @@ export default function App({ services }: { services: Services }): ReactNode {
           <Launch>
             <Navigator />
           </Launch>
-        </ErrorBoundary>{' '}
+        </ErrorBoundary>
       </ThemeRoot>
     </ServicesContext>
   );
