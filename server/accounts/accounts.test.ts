@@ -2,7 +2,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { TEST_PASSWORD } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
+import { Database } from '../store/database';
+import { CHEAP_PASSWORD_COST } from '../testing/admin';
 import { DAY_MS } from '../time';
+import { Users } from './users';
 
 const t = serverForEachTest();
 const signIn = (username, password, from?) =>
@@ -114,4 +117,46 @@ test('neither the data folder nor the log holds a password or a token', async ()
   for (const secret of [TEST_PASSWORD, t.phone.token, 'wrong field']) {
     expect(everything.includes(secret)).toBe(false);
   }
+});
+
+test('a name may be typed with any apostrophe, and without its accents if only one fits', async () => {
+  const nameOf = async (typed) => (await signIn(typed, TEST_PASSWORD)).json.username;
+  for (const name of ["o'neil", 'søndergaard', 'josé', 'jose', 'd’arcy', 'علی7', 'राम']) {
+    await t.server.addUser(name);
+  }
+  const typed = ['O’Neil', 'Sondergaard', 'josé', 'JOSE', "d'arcy", '\u200fعلی٧', 'राम', 'josè'];
+  expect(await Promise.all(typed.map(nameOf))).toEqual([
+    ...["o'neil", 'søndergaard', 'josé', 'jose', "d'arcy", 'علی7', 'राम'],
+    undefined,
+  ]);
+  t.server.removeUser('jose');
+  expect(await nameOf('jose')).toBeUndefined();
+});
+
+test("only the same person gets a removed user's id back", async () => {
+  const readd = (user) => {
+    t.server.removeUser('lee');
+    return t.server.addUser('lee', user);
+  };
+  const ann = await t.server.addUser('lee', { displayName: 'Ann Lee' });
+  await expect(readd({ displayName: 'Bo Lee' })).rejects.toThrow(/Ann Lee.*--new-person/);
+  const bo = await t.server.addUser('lee', { displayName: 'Bo Lee', person: 'new' });
+  expect(bo.id).not.toBe(ann.id);
+  expect((await signIn('lee', TEST_PASSWORD)).json.otherUserIds).toEqual([ann.id]);
+  expect((await readd({ displayName: 'ann  lee' })).id).toBe(ann.id);
+  expect((await readd({ displayName: 'Ann Park', person: 'same' })).id).toBe(ann.id);
+  expect(await readd({ person: 'same' })).toMatchObject({ id: ann.id, displayName: 'Ann Park' });
+  expect((await readd({ displayName: 'Ann Park', person: 'new' })).id).not.toBe(ann.id);
+});
+
+test('a password that another process sets ends a lockout, also that of the address', async () => {
+  await t.server.addUser('driver2');
+  for (let guess = 0; guess < 100; guess++) {
+    await signIn(guess < 10 ? 'driver2' : `name${guess}`, 'wrong');
+  }
+  expect((await signIn('driver2', TEST_PASSWORD)).json.detail).toMatch(/in 15 min/);
+  const db = new Database(t.server.data.database);
+  await new Users(db, CHEAP_PASSWORD_COST).setPassword('driver2', 'a new password');
+  db.close();
+  expect((await signIn('driver2', 'a new password')).status).toBe(200);
 });

@@ -1,10 +1,6 @@
-import { Semaphore } from 'async-mutex';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../errors';
-
-/** Each takes a core and 32 MB, and a flood of them must not hold up uploads. */
-const CHECKS_AT_ONCE = 2;
 
 /** One IPv6 subscriber has a whole /64 to send from. */
 function networkOf(address: string): string {
@@ -18,9 +14,23 @@ async function secondsBlocked(limiter: RateLimiterMemory, key: string): Promise<
   return state?.remainingPoints === 0 ? Math.ceil(state.msBeforeNext / 1000) : 0;
 }
 
+function lockout(retryAfterSeconds: number): Refusal {
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const detail = `Too many failed sign-ins. Try again in ${minutes} min.`;
+  return new Refusal('rate_limited', detail, { retryAfterSeconds });
+}
+
+export interface Attempt {
+  name: string;
+  /** The user's present one, if there is such a user. */
+  passwordHash: string | undefined;
+  address: string;
+}
+
 /**
  * Counts failed sign-ins, for names that exist and names that do not alike. The tight limit is on
- * one name from one address, so one person's mistakes do not lock out a crew.
+ * one name from one address, so one person's mistakes do not lock out a crew. A name is counted
+ * together with its password's hash, so a new password, which another process sets, starts afresh.
  */
 export class SignInLimits {
   private readonly byPair = new RateLimiterMemory({ points: 10, duration: 15 * 60 });
@@ -28,37 +38,43 @@ export class SignInLimits {
   private readonly byName = new RateLimiterMemory({ points: 100, duration: 60 * 60 });
   /** Who has signed in from where. Others' failures do not lock them out there. */
   private readonly familiarPairs = new Set<string>();
-  private readonly turns = new Semaphore(CHECKS_AT_ONCE);
+  /** The password hash that each user had when they were last locked out. */
+  private readonly hashesAtLockout = new Map<string, string>();
 
-  /** Runs `check` unless a limit is reached, and counts it as a failure if it finds nobody. */
-  attempt<Found>(
-    name: string,
-    address: string,
-    check: () => Promise<Found | undefined>,
-  ): Promise<Found | undefined> {
+  /** Runs `check` unless a limit is reached, and counts it as a failure if it gives false. */
+  async attempt(
+    { name, passwordHash, address }: Attempt,
+    check: () => Promise<boolean>,
+  ): Promise<boolean> {
     const network = networkOf(address);
-    const pair = JSON.stringify([network, name]);
-    return this.turns.runExclusive(async () => {
-      const own = await secondsBlocked(this.byPair, pair);
-      const shared = Math.max(
-        await secondsBlocked(this.byAddress, network),
-        await secondsBlocked(this.byName, name),
-      );
-      if (own === 0 && (shared === 0 || this.familiarPairs.has(pair))) {
-        const found = await check();
-        if (found) {
-          this.familiarPairs.add(pair);
-          await this.byPair.delete(pair);
-          return found;
-        }
-        await this.byPair.penalty(pair);
-        await this.byAddress.penalty(network);
-        await this.byName.penalty(name);
-        if (shared === 0) return undefined;
-      }
-      throw new Refusal('rate_limited', 'Too many failed sign-ins. Try again later.', {
-        retryAfterSeconds: Math.max(own, shared),
-      });
-    });
+    const place = JSON.stringify([network, name]);
+    const account = JSON.stringify([name, passwordHash]);
+    const pair = network + account;
+    const own = await secondsBlocked(this.byPair, pair);
+    const shared = Math.max(
+      await secondsBlocked(this.byAddress, network),
+      await secondsBlocked(this.byName, account),
+    );
+    const hashAtLockout = this.hashesAtLockout.get(name);
+    const hasNewPassword = passwordHash && hashAtLockout && hashAtLockout !== passwordHash;
+    const exempt = hasNewPassword || this.familiarPairs.has(place);
+    const wait = exempt ? own : Math.max(own, shared);
+    if (wait > 0) {
+      if (passwordHash) this.hashesAtLockout.set(name, passwordHash);
+      throw lockout(wait);
+    }
+
+    if (await check()) {
+      this.familiarPairs.add(place);
+      this.hashesAtLockout.delete(name);
+      await this.byPair.delete(pair);
+      return true;
+    }
+    await this.byPair.penalty(pair);
+    await this.byAddress.penalty(network);
+    await this.byName.penalty(account);
+    // Any other answer would tell a guesser that this name exists.
+    if (shared > 0) throw lockout(shared);
+    return false;
   }
 }

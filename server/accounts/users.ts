@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { credentialsSchema } from '../../src/common/api/protocol';
+import { canonicalName, credentialsSchema, sameDisplayName } from '../../src/common/api/protocol';
 import { DOC_KINDS, type DocKind } from '../../src/common/capture/docTypes';
+import { fold } from '../../src/common/capture/fold';
 import { AdminError, Refusal } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
@@ -26,10 +27,7 @@ export function userOf(row: UserRow): User {
   return { id, username, displayName, passwordHash, licensed: row.licensed === 1, kinds };
 }
 
-/** Phones capitalize the first letter and add a space after a word. */
-export function canonicalName(typed: string): string {
-  return typed.trim().normalize('NFKC').toLowerCase();
-}
+export { canonicalName };
 
 export function requireLicence(user: User): void {
   if (!user.licensed) throw new Refusal('unlicensed', 'This user has no licence.');
@@ -39,6 +37,14 @@ export interface NewUser {
   password: string;
   displayName?: string;
   kinds?: readonly DocKind[];
+  /** Whether this is who had the username before. Without it, the display name must tell. */
+  person?: 'same' | 'new';
+}
+
+type RemovedUser = Pick<User, 'id' | 'displayName'>;
+
+function displayNameOf(name: string, typed = ''): string {
+  return oneLine(typed).trim() || name.trim();
 }
 
 export class Users {
@@ -53,6 +59,33 @@ export class Users {
       canonicalName(name),
     );
     return row && userOf(row);
+  }
+
+  /** Also finds the one user whose name differs only in accents or a keyboard's punctuation. */
+  findAsTyped(typed: string): User | undefined {
+    const exact = this.find(typed);
+    if (exact) return exact;
+    const folded = fold(typed);
+    // Removed users count, so that a removed "jose" is not taken for "josé".
+    const [only, another] = this.db
+      .all<{ username: string }>('SELECT username FROM users')
+      .filter(({ username }) => fold(username) === folded);
+    return only && !another ? this.find(only.username) : undefined;
+  }
+
+  /** The removed people who have had this username, the latest first. */
+  removedNamed(name: string): RemovedUser[] {
+    return this.db.all<RemovedUser>(
+      `SELECT id, displayName FROM users
+       WHERE username IN (?1, ?1 || ' ' || id) AND passwordHash IS NULL
+       ORDER BY username = ?1 DESC, rowid DESC`,
+      canonicalName(name),
+    );
+  }
+
+  /** Who last had this username, if the display name leaves it open whether they are coming back. */
+  predecessorInDoubt(name: string, displayName?: string): RemovedUser | undefined {
+    return this.removedNamesake(name, displayName) ? undefined : this.removedNamed(name)[0];
   }
 
   named(name: string): User {
@@ -76,23 +109,34 @@ export class Users {
     if (this.find(name)) throw new AdminError(`There is already a user "${canonicalName(name)}".`);
   }
 
-  /** The user is licensed if one of the `seats` is free. */
+  /**
+   * The user is licensed if one of the `seats` is free. A person who comes back gets their id back,
+   * and with it their History and outbox.
+   */
   async add(name: string, user: NewUser, seats: number): Promise<User> {
     const passwordHash = await this.hash(user.password);
     return this.db.transaction(() => {
       this.checkNewName(name);
+      const returning = this.returningUser(name, user);
+      const id = returning?.id ?? randomUUID();
+      // The last holder's row gives up the name. No username has a space, so this one is free.
+      this.db.run(
+        `UPDATE users SET username = username || ' ' || id WHERE username = ?`,
+        canonicalName(name),
+      );
       this.db.run(
         `INSERT INTO users (id, username, displayName, passwordHash, licensed, kinds)
          VALUES (?1, ?2, ?3, ?4, ?5, ?6)
-         ON CONFLICT (username) DO UPDATE
-         SET displayName = ?3, passwordHash = ?4, licensed = ?5, kinds = ?6`,
-        randomUUID(),
+         ON CONFLICT (id) DO UPDATE SET username = ?2,
+           displayName = ?3, passwordHash = ?4, licensed = ?5, kinds = ?6`,
+        id,
         canonicalName(name),
-        oneLine(user.displayName ?? '').trim() || name.trim(),
+        displayNameOf(name, user.displayName ?? returning?.displayName),
         passwordHash,
         Number(this.seatsTaken() < seats),
         JSON.stringify(user.kinds ?? DOC_KINDS),
       );
+      this.endSessions(id);
       return this.named(name);
     });
   }
@@ -127,17 +171,30 @@ export class Users {
     this.db.run('UPDATE users SET kinds = ? WHERE id = ?', JSON.stringify(kinds), id);
   }
 
-  /** Their documents stay. */
+  /** Their documents stay. So do their sessions, but only to tell a phone why it is refused. */
   remove(name: string): void {
-    this.db.transaction(() => {
-      const { id } = this.named(name);
-      this.db.run('UPDATE users SET passwordHash = NULL, licensed = 0 WHERE id = ?', id);
-      this.endSessions(id);
-    });
+    const { id } = this.named(name);
+    this.db.run('UPDATE users SET passwordHash = NULL, licensed = 0 WHERE id = ?', id);
   }
 
   seatsTaken(): number {
     return this.db.count('users WHERE licensed = 1');
+  }
+
+  private removedNamesake(name: string, typedDisplayName?: string): RemovedUser | undefined {
+    const displayName = displayNameOf(name, typedDisplayName);
+    return this.removedNamed(name).find((user) => sameDisplayName(user.displayName, displayName));
+  }
+
+  private returningUser(name: string, { displayName, person }: NewUser): RemovedUser | undefined {
+    if (person === 'new') return undefined;
+    const predecessor = this.predecessorInDoubt(name, displayName);
+    if (!predecessor || person === 'same') {
+      return predecessor ?? this.removedNamesake(name, displayName);
+    }
+    throw new AdminError(
+      `The username "${canonicalName(name)}" belonged to ${predecessor.displayName}. Add --same-person to give them their History and unsent documents back, or --new-person.`,
+    );
   }
 
   private endSessions(userId: string): void {

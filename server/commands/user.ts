@@ -1,14 +1,22 @@
+import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { DOC_KINDS, type DocKind } from '../../src/common/capture/docTypes';
 import { PASSWORD_COST } from '../accounts/passwords';
-import { Users } from '../accounts/users';
+import { Users, type NewUser } from '../accounts/users';
 import { readConfig } from '../config/configFile';
 import { AdminError } from '../errors';
 import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
 
 interface PasswordOptions extends DataOption {
   passwordStdin?: boolean;
+}
+
+interface AddOptions extends PasswordOptions {
+  displayName?: string;
+  kinds: string;
+  samePerson?: boolean;
+  newPerson?: boolean;
 }
 
 const PASSWORD_STDIN = ['--password-stdin', 'read the password from standard input'] as const;
@@ -27,6 +35,25 @@ async function askPassword(options: PasswordOptions): Promise<string> {
   const password = await ask('Password:');
   if (password === (await ask('Once more:'))) return password;
   throw new AdminError('The two passwords differ. Nothing was changed.');
+}
+
+/** Without a terminal it stays open, and `Users.add` then says which options settle it. */
+async function askWhichPerson(
+  users: Users,
+  name: string,
+  options: AddOptions,
+): Promise<NewUser['person']> {
+  if (options.samePerson) return 'same';
+  if (options.newPerson) return 'new';
+  const predecessor = users.predecessorInDoubt(name, options.displayName);
+  if (!predecessor || !process.stdin.isTTY) return undefined;
+  const terminal = createInterface({ input: process.stdin, output: process.stdout });
+  const question = `"${name}" belonged to ${predecessor.displayName}. Is this the same person, who gets their History and unsent documents back? (yes/no) `;
+  const answer = await terminal.question(question).catch(() => '');
+  terminal.close();
+  if (/^y(es)?$/i.test(answer.trim())) return 'same';
+  if (/^no?$/i.test(answer.trim())) return 'new';
+  throw new AdminError('That was neither yes nor no. Nothing was changed.');
 }
 
 function parseKinds(words: string[]): DocKind[] {
@@ -58,12 +85,19 @@ export function addUserCommands(program: Command): void {
     .option(...PASSWORD_STDIN)
     .option('--display-name <text>', 'the name shown in the app and in index files')
     .option('--kinds <list>', `what they may send, with commas between: ${KINDS_HELP}`, 'all')
-    .action((name: string, options: PasswordOptions & { displayName?: string; kinds: string }) =>
+    .option('--same-person', 'this is the removed user who had this name, and gets their work back')
+    .addOption(
+      new Option('--new-person', 'this is not the removed user who had this name').conflicts(
+        'samePerson',
+      ),
+    )
+    .action((name: string, options: AddOptions) =>
       withUsers(options, async (users, readSeats) => {
         users.checkNewName(name);
         const [kinds, seats] = [parseKinds([options.kinds]), await readSeats()];
+        const person = await askWhichPerson(users, name, options);
         const details = { password: await askPassword(options), displayName: options.displayName };
-        const { username, licensed } = await users.add(name, { ...details, kinds }, seats);
+        const { username, licensed } = await users.add(name, { ...details, kinds, person }, seats);
         print(
           licensed
             ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`

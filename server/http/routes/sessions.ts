@@ -17,7 +17,7 @@ const signIn = {
   body: credentialsSchema,
   response: {
     200: grantSchema,
-    ...problems('bad_request', 'invalid_credentials', 'unlicensed', 'rate_limited'),
+    ...problems('bad_request', 'invalid_credentials', 'unlicensed', 'rate_limited', 'busy'),
   },
 };
 
@@ -32,7 +32,7 @@ export const signInRoutes: Routes = (scope, core) => {
   const routes = scope.withTypeProvider<ZodTypeProvider>();
   routes.get('/info', { schema: getInfo }, () => core.info());
   routes.post('/sessions', { schema: signIn }, (request) =>
-    core.sessions.signIn(request.body, request.ip),
+    core.sessions.signIn(request.body, request.ip, () => request.socket.destroyed),
   );
 };
 

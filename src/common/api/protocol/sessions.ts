@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../../capture/docTypes';
+import { fold } from '../../capture/fold';
 import { instant, name } from './primitives';
 
 export const API_PATH = '/api/v1';
-/** A client works with any server whose version has the same first number. */
+/** A client needs a server with the same first number, and no lower a second. */
 export const API_VERSION = '1.1';
 
 export const infoSchema = z.object({
@@ -23,6 +24,10 @@ export const grantSchema = z.object({
   token: z.string().check(z.minLength(1)),
   expiresAt: instant,
   userId: name,
+  /** As the server spells it. */
+  username: name,
+  /** The ids of other people who have had this username. Their work is not this user's. */
+  otherUserIds: z.array(name),
 });
 export type Grant = z.infer<typeof grantSchema>;
 
@@ -34,3 +39,13 @@ export const profileSchema = z.object({
   setupVersion: name,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** A username as it is stored. Phones add capitals, a space after a word, and curled apostrophes. */
+export function canonicalName(typed: string): string {
+  return typed.trim().normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'");
+}
+
+/** Under one username, this is what tells a person who comes back from a new one. */
+export function sameDisplayName(a: string, b: string): boolean {
+  return fold(a) === fold(b);
+}
