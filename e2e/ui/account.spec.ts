@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { rebuild } from '../../test/server/rebuild';
 import { expect, test } from '../support';
 
 test.beforeEach(({ app }) => app.start());
@@ -67,4 +69,97 @@ test('another user who answers the prompt sees only that unsent work exists', as
   await app.tap('Done');
   await expect(app.field('Job number')).toBeVisible();
   await expect(app.button('2401')).toHaveCount(0);
+});
+
+test('handing the phone over keeps the work, and never lends the account', async ({
+  app,
+  page,
+  server,
+  faultProxy,
+}) => {
+  const goOn = app.button('Continue offline as driver1');
+  await server.addUser('o’neil');
+  await app.captureJobPhoto();
+  await expect(app.text(/^Last sync.*today/)).toBeVisible();
+  server.endSessions();
+  await app.tap('Job photo');
+  await app.shoot();
+  await app.tap('Done');
+  await app.fill({ 'Job number': '2401' });
+  await app.tap('Save to outbox');
+  await expect(goOn).toBeVisible();
+
+  await test.step('another name, with no signal', async () => {
+    const reconnect = faultProxy.inject(/api/, 'dropRequest');
+    await app.signIn('O’Neil');
+    await expect(app.text('Server not reachable')).toBeVisible();
+    await expect(app.field('Username')).toHaveValue('O’Neil');
+    await expect(goOn).toHaveCount(0);
+    await app.open();
+    await goOn.click();
+    await expect(app.heading('Sign in').or(app.home)).toBeVisible();
+    reconnect();
+  });
+
+  await test.step('Switch user, a slow sign-in and a wrong password', async () => {
+    await app.goTo('Settings');
+    await app.tap(/^Switch user/);
+    await expect(app.text('Unsent items from driver1 are safe')).toBeVisible();
+    const answer = faultProxy.inject(/POST .*sessions/, 'holdReply');
+    await app.signIn('driver1', 'wrong');
+    await expect(goOn).toHaveCount(0);
+    answer();
+    await expect(app.text('Invalid credentials')).toBeVisible();
+    await page.reload();
+    await expect(app.text('driver1 must sign in again to go on')).toBeVisible();
+    await expect(goOn).toHaveCount(0);
+  });
+
+  await test.step('the next user has their own last sync and tiles', async () => {
+    await app.signIn('O’Neil');
+    await expect(app.text('Nothing sent in the last 30 days')).toBeVisible();
+    server.setKinds("o'neil", ['cc_receipt']);
+    await app.goTo('Settings');
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      app.tap('Share diagnostics'),
+    ]);
+    const log = await readFile(await download.path(), 'utf8');
+    expect(log).toContain('sign-in');
+    expect(log).not.toMatch(/driver1|neil|2401"/i);
+    await app.tap('Back');
+    await expect(app.home.getByRole('button')).toHaveCount(1);
+  });
+
+  await test.step('signing out offline', async () => {
+    await app.goTo('Settings');
+    await page.context().setOffline(true);
+    await app.tap('Sign out');
+    await expect(app.text(/^Nobody can sign in or capture/)).toBeVisible();
+    await app.tap('Sign out anyway');
+    await expect(app.heading('Sign in')).toBeVisible();
+    const before = faultProxy.count(/DELETE .*current/);
+    await page.context().setOffline(false);
+    await expect.poll(() => faultProxy.count(/DELETE .*current/)).toBe(before + 1);
+  });
+
+  await app.signIn();
+  await app.waitUntilAllSent();
+  expect(await server.documents()).toMatchObject([
+    { username: 'driver1' },
+    { username: 'driver1' },
+  ]);
+});
+
+test('work for a rebuilt server goes once the user agrees', async ({ app, server, faultProxy }) => {
+  const reconnect = faultProxy.inject(/api/, 'dropRequest');
+  await app.captureJobPhoto();
+  await rebuild(server);
+  await server.addUser('driver1');
+  reconnect();
+  await app.open();
+  await app.signIn();
+  await expect(app.text('You have 1 unsent item for the earlier one.')).toBeVisible();
+  await app.tap('Send to this server');
+  await expect.poll(() => server.documents()).toHaveLength(1);
 });

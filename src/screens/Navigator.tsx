@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useMemo, type ReactNode } from 'react';
+import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SchemeContext, useColors } from '../common/theme/themed';
 import { CaptureScreen } from './capture/CaptureScreen';
@@ -21,6 +21,15 @@ import { SignInScreen } from './SignInScreen';
 import { useSignInPrompt } from './useSignInPrompt';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** Counts the times that an account was entered. Leaving one does not count. */
+function useEntryCount(userId: string | undefined): number {
+  const [seen, setSeen] = useState({ userId, entries: 0 });
+  if (seen.userId === userId) return seen.entries;
+  const entries = seen.entries + (userId === undefined ? 0 : 1);
+  setSeen({ userId, entries });
+  return entries;
+}
 
 export function Navigator(): ReactNode {
   const { session } = useServices();
@@ -43,7 +52,8 @@ export function Navigator(): ReactNode {
   } as const;
 
   // A new key drops every open screen, and the first one below takes their place.
-  const stage = userId ?? (hasServer ? 'signed out' : 'no server');
+  // Leaving an account keeps the key, so that an open Sign-in keeps what was typed.
+  const stage = `${hasServer} ${useEntryCount(userId)}`;
   return (
     <NavigationContainer
       ref={navigator}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { API_VERSION } from '../common/api/protocol';
 import { countCaptures } from '../common/outbox/views';
 import { strings } from '../common/strings';
 import { Group } from '../components/Group';
-import { LogOut, Server, UserRound } from '../components/icons';
+import { FileText, LogOut, Server, UserRound } from '../components/icons';
 import { ChoiceRow, Row } from '../components/Row';
 import { Content, Screen } from '../components/Screen';
 import { useBusy } from '../components/useBusy';
@@ -15,24 +16,50 @@ const words = strings.settings;
 const QUALITIES = ['standard', 'high'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { session, settings, captures, pages, platform, signOut } = useServices();
+  const { session, settings, captures, pages, outbox, platform, signOut } = useServices();
   const { server, account } = useStore(session.state);
   const { wifiOnly, imageQuality } = useStore(settings.state);
   const guard = useGuard();
   const [dialog, ask] = useDialog();
   const [leaving, during] = useBusy();
 
+  const switchUser = (): void => void pages.settled().then(session.switchUser);
+
   async function askToSignOut(): Promise<void> {
     // The count must take in everything that signing out would delete.
     await Promise.all([captures.whenLoaded(), pages.settled()]);
     const { unsent } = countCaptures(captures.state.getState().all, account);
     const leave = (): void => void guard(during(signOut()));
-    if (unsent === 0) return leave();
+    const { connection, pause } = outbox.state.getState();
+    const offline = connection === 'offline' || pause === 'unreachable';
+    if (unsent === 0 && !offline) return leave();
+    const consequences = [
+      ...(unsent > 0 ? [words.unsentBody] : []),
+      ...(offline ? [words.offlineBody] : []),
+    ];
     ask({
-      title: words.unsentTitle(unsent),
-      body: words.unsentBody,
-      actions: [{ label: words.deleteAndSignOut, look: 'destructive', onPress: leave }],
+      title: unsent > 0 ? words.unsentTitle(unsent) : words.offlineTitle,
+      body: consequences.join('\n\n'),
+      actions: [
+        {
+          label: unsent > 0 ? words.deleteAndSignOut : words.signOutOffline,
+          look: 'destructive',
+          onPress: leave,
+        },
+        { label: words.switchUser, look: 'secondary', onPress: switchUser },
+      ],
     });
+  }
+
+  async function shareDiagnostics(): Promise<void> {
+    const { log, device, snackbar } = platform;
+    try {
+      const heading = `${strings.appName}, protocol ${API_VERSION}, server ${server?.apiVersion}`;
+      await device.shareText(`${heading}\n${await log.read()}`, 'field-capture-diagnostics.txt');
+    } catch (error) {
+      log.error('share diagnostics', error);
+      snackbar.show(words.diagnosticsFailed);
+    }
   }
 
   return (
@@ -46,6 +73,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               detail={account.username === account.displayName ? undefined : account.username}
             />
           )}
+          <Row
+            title={words.switchUser}
+            detail={words.switchUserDetail}
+            color="accent"
+            onPress={switchUser}
+          />
           {server && <Row glyph={Server} title={server.serverName} detail={server.baseUrl} />}
           <Row
             title={strings.signIn.changeServer}
@@ -75,6 +108,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               onPress={() => void guard(settings.update({ imageQuality: quality }))}
             />
           ))}
+        </Group>
+        <Group footnote={words.diagnosticsDetail}>
+          <Row
+            glyph={FileText}
+            color="accent"
+            title={words.shareDiagnostics}
+            onPress={() => void shareDiagnostics()}
+          />
         </Group>
         <Group>
           <Row

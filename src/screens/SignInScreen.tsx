@@ -1,6 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { useStore } from 'zustand';
+import { belongsTo } from '../common/capture/model';
+import { countCaptures } from '../common/outbox/views';
+import { isAnotherName, offlineAccount } from '../common/session/sessionState';
 import { strings } from '../common/strings';
 import type { Trouble } from '../common/strings/connectProblems';
 import { space } from '../common/theme';
@@ -8,27 +11,57 @@ import { Banner } from '../components/Banner';
 import { ActionRow, Button, type Action } from '../components/Button';
 import { Field, type FieldState } from '../components/Field';
 import { IconButton } from '../components/IconButton';
-import { Eye, EyeOff, Lock, UserRound } from '../components/icons';
+import { Clock, Eye, EyeOff, Lock, UserRound } from '../components/icons';
 import { Input } from '../components/Input';
 import { Intro } from '../components/Intro';
 import { Content, Screen } from '../components/Screen';
-import { useBusy } from '../components/useBusy';
 import type { ScreenProps } from './routes';
 import { useServices } from './shared/services';
 
 const words = strings.signIn;
 
+/** Why the last user is here. It is settled on arrival, so that the form does not move later. */
+function Reason(): ReactNode {
+  const { session, captures } = useServices();
+  const [{ account, lastAccount }] = useState(session.state.getState);
+  const hasUnsent = useStore(
+    captures.state,
+    ({ all }) => countCaptures(all, lastAccount).unsent > 0,
+  );
+  if (account)
+    return <Banner tone="waiting" glyph={Lock} title={words.again} body={words.queueKept} />;
+  if (lastAccount?.refused) {
+    return (
+      <Banner
+        tone="waiting"
+        glyph={Lock}
+        title={words.refused(lastAccount.displayName)}
+        body={words.queueKept}
+      />
+    );
+  }
+  if (!lastAccount || !hasUnsent) return null;
+  return (
+    <Banner
+      tone="neutral"
+      title={words.workKept(lastAccount.displayName)}
+      body={words.workKeptBody}
+    />
+  );
+}
+
 /** With an account on the device, this is the prompt after a session has ended. */
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { session } = useServices();
-  const server = useStore(session.state, (state) => state.server);
-  const [account] = useState(() => session.state.getState().account);
-  const [username, setUsername] = useState(account?.username ?? '');
+  const state = useStore(session.state);
+  const { server, account, lastAccount, signingIn } = state;
+  const expected = lastAccount?.refused ? lastAccount : account;
+  const [username, setUsername] = useState(expected?.username ?? '');
   const [password, setPassword] = useState('');
   const [revealed, setRevealed] = useState(false);
   const [submitted, setSubmitted] = useState(false);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
-  const [busy, during] = useBusy();
+  const busy = signingIn !== null;
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
   const passwordInput = useRef<TextInputInstance>(null);
@@ -41,20 +74,28 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const passwordField = required(words.password, password);
 
   async function submit(): Promise<void> {
-    if (busy) return;
+    if (session.state.getState().signingIn) return;
     setSubmitted(true);
     setTrouble(null);
     if (!username.trim()) return usernameInput.current?.focus();
     if (!password) return passwordInput.current?.focus();
-    const failure = await during(session.signIn(username, password));
+    const failure = await session.signIn(username, password);
     setTrouble(failure);
     // For a first or a different user, the navigator starts afresh by itself.
-    const sameUser = account && account.userId === session.state.getState().account?.userId;
+    const sameUser = account && belongsTo(account, session.state.getState().account);
     if (!failure && sameUser && navigation.isFocused()) navigation.goBack();
   }
 
+  function typeUsername(typed: string): void {
+    setUsername(typed);
+    // Someone else has the phone, so neither Back nor a restart may lead into this account.
+    if (account && isAnotherName(typed, account)) void session.switchUser();
+  }
+
+  const offered = offlineAccount(state, username);
+  const goOn = (): void => (account ? navigation.goBack() : void session.continueOffline());
   const otherWays: Action[] = [
-    ...(account ? [{ label: words.continueOffline, onPress: navigation.goBack }] : []),
+    ...(offered ? [{ label: words.continueOffline(offered.displayName), onPress: goOn }] : []),
     { label: words.changeServer, look: 'plain', onPress: () => navigation.navigate('ServerSetup') },
   ];
 
@@ -66,9 +107,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           title={words.title}
           body={`${server?.serverName}\n${server?.baseUrl}`}
         />
-        {account && (
-          <Banner tone="waiting" glyph={Lock} title={words.again} body={words.queueKept} />
-        )}
+        <Reason />
         {/* Password managers look for a form. */}
         <View role="form" style={styles.form}>
           <Field {...usernameField}>
@@ -80,7 +119,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               autoCapitalize="none"
               enterKeyHint="next"
               submitBehavior="submit"
-              onChangeText={setUsername}
+              onChangeText={typeUsername}
               onSubmitEditing={() => passwordInput.current?.focus()}
             />
           </Field>
@@ -108,6 +147,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         {trouble && (
           <View onLayout={() => scroller.current?.scrollToEnd()}>
             <Banner tone="failed" title={trouble.title} body={trouble.advice} />
+          </View>
+        )}
+        {signingIn === 'waitingTurn' && (
+          <View onLayout={() => scroller.current?.scrollToEnd()}>
+            <Banner
+              tone="waiting"
+              glyph={Clock}
+              title={words.waitingTurn}
+              body={words.waitingTurnBody}
+            />
           </View>
         )}
         <ActionRow actions={otherWays} />

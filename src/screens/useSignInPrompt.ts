@@ -5,15 +5,22 @@ import { useServices } from './shared/services';
 
 /** Never during Capture or Details: the prompt waits until the document is safe in the outbox. */
 const INTERRUPTIBLE: readonly string[] = ['Home', 'Outbox', 'History'] satisfies (keyof Routes)[];
+const CAPTURING: readonly string[] = ['Capture', 'Details'] satisfies (keyof Routes)[];
 
-/** Brings up Sign-in once for each session that ends. After that, a banner offers it. */
+/**
+ * Brings up Sign-in once for each session that ends. After that, a banner offers it. A user whom
+ * the server has refused is taken there for good.
+ */
 export function useSignInPrompt(navigator: NavigationContainerRefWithCurrent<Routes>): void {
   const { session, outbox } = useServices();
   useEffect(() => {
     let prompted = false;
     function consider(): void {
       const screen = navigator.isReady() ? navigator.getCurrentRoute()?.name : undefined;
-      if (session.state.getState().access !== 'signInNeeded') prompted = false;
+      const { account, access } = session.state.getState();
+      if (account?.refused) {
+        if (screen && !CAPTURING.includes(screen)) void session.switchUser();
+      } else if (access !== 'signInNeeded') prompted = false;
       else if (screen === 'SignIn') prompted = true;
       else if (
         !prompted &&
@@ -26,6 +33,7 @@ export function useSignInPrompt(navigator: NavigationContainerRefWithCurrent<Rou
       }
     }
     const watchers = [
+      session.state.subscribe(consider),
       outbox.state.subscribe(consider),
       navigator.addListener('ready', consider),
       navigator.addListener('state', consider),

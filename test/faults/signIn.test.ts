@@ -1,7 +1,7 @@
 import { startTestServer, TEST_PASSWORD } from '../../server/testing';
 import { countCaptures } from '../../src/common/outbox/views';
 import { startFaultProxy } from '../node/faultProxy';
-import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SIGN_IN } from './rig';
+import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SECOND, SIGN_IN } from './rig';
 
 const stateOf = (rig) => rig.app.session.state.getState();
 const countsOf = (rig) =>
@@ -129,8 +129,9 @@ test('another user sees only that captures exist, and neither sends nor deletes 
   const rig = await newRig();
   await rig.server.addUser('buyer1');
   const id = await rig.saveOffline();
-  await rig.signIn('buyer1');
+  await rig.app.session.switchUser();
   rig.device.setConnection('wifi');
+  await rig.signIn('buyer1');
   expect(countsOf(rig)).toMatchObject({ unsent: 0, othersUnsent: 1 });
   await rig.reaches(await rig.save(), 'sent');
   expect(await rig.app.outbox.delete(id)).toBe('unavailable');
@@ -154,7 +155,11 @@ test('signing out counts drafts as unsent, deletes them, and ends the session', 
   await rig.draft();
   expect(countsOf(rig)).toMatchObject({ unsent: 2, failed: 1, draft: 1 });
   await rig.app.signOut();
-  await rig.until(() => expect(rig.proxy.seen.at(-1)).toMatchObject({ status: 204 }));
+  await rig.until(async () => expect(await rig.device.platform.secrets.get()).toBeNull());
+  expect(rig.proxy.seen.at(-1)).toMatchObject({
+    line: 'DELETE /api/v1/sessions/current',
+    status: 204,
+  });
   await rig.relaunch();
   expect([stateOf(rig).account, rig.app.captures.state.getState().all.size]).toEqual([null, 0]);
   expect([await rig.files(), await rig.device.platform.secrets.get()]).toEqual([[], null]);
@@ -162,12 +167,91 @@ test('signing out counts drafts as unsent, deletes them, and ends the session', 
 
 test('a server that moved keeps its queue, and its new address needs the password', async () => {
   const rig = await newRig();
-  const id = await rig.saveOffline();
+  await rig.app.settings.update({ wifiOnly: true });
+  rig.device.setConnection('other');
+  const id = await rig.save();
   expect(await rig.app.session.connect(rig.server.url)).toBeNull();
-  await rig.relaunch();
+  await rig.relaunch((device) => device.setConnection('wifi'));
   await rig.pauses('signIn');
   expect(rig.app.session.api()).toBeNull();
   await rig.signIn();
   await rig.reaches(id, 'sent');
   expect(rig.proxy.count(PAGE)).toBe(0);
+});
+
+test('a sign-in waits its turn at a busy server, unless the server is changed', async () => {
+  const rig = await newRig();
+  const busy = {
+    status: 503,
+    body: { status: 503, reason: 'busy' },
+    headers: { 'retry-after': '1' },
+  };
+  rig.proxy.inject(SIGN_IN, busy, { times: 3 });
+  const patient = rig.signIn();
+  await rig.until(() => expect(stateOf(rig).signingIn).toBe('waitingTurn'));
+  await rig.until(() => expect(stateOf(rig).signingIn).toBeNull());
+  expect(await patient).toBeNull();
+
+  rig.proxy.inject(SIGN_IN, busy);
+  const overtaken = rig.signIn();
+  await rig.app.session.connect(rig.server.url);
+  expect((await overtaken).title).toBe('Sign-in was stopped');
+  expect(stateOf(rig).server.baseUrl).toBe(rig.server.url);
+});
+
+test('a lockout names its wait', async () => {
+  const rig = await newRig();
+  for (let guess = 0; guess < 10; guess++) await rig.app.session.signIn('driver1', 'wrong');
+  expect((await rig.signIn()).advice).toMatch(/^Try again in 15 minutes/);
+});
+
+test("a proxy's 401 or 403 signs nobody out and blames no password", async () => {
+  const rig = await newRig();
+  for (const status of [401, 403]) {
+    const lift = rig.proxy.inject(/profile|sessions/, { status });
+    await rig.app.session.refresh();
+    expect((await rig.signIn()).title).not.toMatch(/credentials|licensed/);
+    expect(stateOf(rig).access).toBe('granted');
+    lift();
+  }
+});
+
+test('with a 1.0 server the app asks for an upgrade, and goes on by itself after it', async () => {
+  const rig = await newRig();
+  const { serverId, serverName } = stateOf(rig).server;
+  const upgrade = rig.proxy.inject(INFO, {
+    status: 200,
+    body: { serverId, serverName, apiVersion: '1.0' },
+  });
+  expect((await rig.app.session.connect(rig.proxy.url)).title).toBe('The server needs upgrading');
+  expect((await rig.signIn()).title).toBe('The server needs upgrading');
+  // This leaves the stored version as release 1.0 of the app did.
+  await rig.app.session.checkVersion();
+  await rig.relaunch();
+  await rig.pauses('upgradeNeeded');
+  const id = await rig.save();
+  expect(rig.item(id).state).toBe('queued');
+
+  upgrade();
+  rig.clock.advance(30 * SECOND);
+  await rig.reaches(id, 'sent');
+});
+
+test("a later server's new kind is skipped, and its new field type is text", async () => {
+  const rig = await newRig();
+  const { displayName, setupVersion, docTypes } = stateOf(rig).account;
+  const field = { key: 'tag', label: 'Tag', type: 'barcode', required: true };
+  const body = {
+    displayName,
+    setupVersion,
+    lists: {},
+    enabledKinds: ['timesheet', 'job_photo'],
+    docTypes: [{ kind: 'timesheet' }, { ...docTypes[0], fields: [field] }],
+  };
+  rig.proxy.inject(PROFILE, { status: 200, body });
+  await rig.app.session.refresh();
+  expect(stateOf(rig).account).toMatchObject({
+    enabledKinds: ['job_photo'],
+    docTypes: [{ fields: [{ ...field, type: 'text' }] }],
+  });
 });

@@ -11,6 +11,11 @@ test.each([
   ['https://docs.example.com/capture/index.html#/outbox', 'https://docs.example.com/capture'],
   ['https://docs.example.com/api/v1/', 'https://docs.example.com'],
   ['[::1]:8443', 'https://[::1]:8443'],
+  ['Bücher.example', 'https://xn--bcher-kva.example'],
+  ['\u200fДокументы.рф:٨٤٤٣/é', 'https://xn--d1acoigc6ae0f.xn--p1ai:8443/%C3%A9'],
+  ['ｈｔｔｐｓ：／／例え。jp', 'https://xn--r8jz45g.jp'],
+  ['١٠.٠.٠.٧', 'https://10.0.0.7'],
+  ['field–docs.example.com', 'https://field-docs.example.com'],
   ['httpd.example.com', 'https://httpd.example.com'],
 ])('%s is %s', (typed, baseUrl) => {
   expect(readAddress(typed, null)).toEqual({ baseUrl });

@@ -1,4 +1,7 @@
+import { toASCII } from 'punycode/';
 import { API_PATH } from '../api/protocol';
+import { INVISIBLE, withAsciiDigits } from '../capture/digits';
+import { withPlainPunctuation } from '../capture/fold';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
 
 // React Native's URL class is partial and does not validate, so the address is read by hand.
@@ -13,19 +16,30 @@ function originOf(baseUrl: string): string {
   return baseUrl.split('/', 3).join('/');
 }
 
+/** As it travels: the host in punycode, the port in ASCII digits, and the path percent-encoded. */
+function inAscii(address: string): string {
+  const [, host = '', port = '', path = ''] = /^([^/?#:]*)([^/?#]*)(.*)$/.exec(address) ?? [];
+  // In a name, another script's digits are letters of that name.
+  const numeric = withAsciiDigits(host);
+  const name = /^[\d.]+$/.test(numeric)
+    ? numeric
+    : toASCII(withPlainPunctuation(host).toLowerCase());
+  return name + withAsciiDigits(port) + path.replace(/[^!-~\ud800-\udfff]+/g, encodeURIComponent);
+}
+
 /** Turns a typed address into a base URL. In a browser it must share `homeServer`'s origin. */
 export function readAddress(
   typed: string,
   homeServer: string | null,
 ): { baseUrl: string } | Trouble {
-  const text = typed.replace(/[\s\u200b]/g, '');
+  const text = typed.normalize('NFKC').replace(INVISIBLE, '').replace(/\s/g, '');
   if (!text) return connectProblems.emptyAddress;
   const scheme = SCHEME.exec(text);
   if (scheme && (scheme[1] ?? scheme[2])?.toLowerCase() !== 'https') {
     return connectProblems.notHttps;
   }
 
-  const parts = text.length <= MAX_LENGTH && ADDRESS.exec(text.slice(scheme?.[0].length));
+  const parts = text.length <= MAX_LENGTH && ADDRESS.exec(inAscii(text.slice(scheme?.[0].length)));
   if (!parts) return connectProblems.notAddress;
   const [, host = '', typedPort = '443', path = ''] = parts;
   const port = Number(typedPort);

@@ -1,10 +1,14 @@
 import type { TaggedProfile } from '../api/calls/sessions';
-import { createApi } from '../api/client';
+import { createApi, type Api } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
-import { API_VERSION, credentialsSchema, type Credentials } from '../api/protocol';
+import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
 import { belongsTo, instantOf } from '../capture/model';
-import type { Platform } from '../platform/types';
+import type { Clock, Platform } from '../platform/types';
 import type { Account, Credential, Lists, ServerConfig } from '../storage/sessionRecords';
+
+/** How long a sign-in goes on asking a busy server. */
+const LONGEST_TURN_WAIT_MS = 10 * 60_000;
+const LEAST_PAUSE_MS = 1000;
 
 type Link = Pick<Platform, 'clock' | 'http'>;
 type Identity = Pick<Account, 'serverId' | 'userId' | 'username' | 'expiresAt'>;
@@ -15,19 +19,45 @@ export interface Setup {
   lists?: Lists;
 }
 
-function majorOf(version: string): string | undefined {
-  return version.split('.')[0];
+export interface SignInRequest {
+  baseUrl: string;
+  credentials: Credentials;
+  /** The account whose setup is stored. */
+  last: Account | null;
+  signal: AbortSignal;
+  onBusy(): void;
 }
 
-export async function probeServer(link: Link, baseUrl: string): Promise<ServerConfig> {
+export interface SignInResult extends Setup, Pick<Grant, 'otherUserIds'> {
+  server: ServerConfig;
+  credential: Credential;
+}
+
+export class OutdatedServerError extends Error {}
+
+function partsOf(version: string): { major: number; minor: number } {
+  const [major = 0, minor = 0] = version.split('.').map(Number);
+  return { major, minor };
+}
+
+export function isOutdated({ apiVersion }: ServerConfig): boolean {
+  return partsOf(apiVersion).minor < partsOf(API_VERSION).minor;
+}
+
+/** Asks who answers at the address, be it an outdated server. */
+export async function probeServer(
+  link: Link,
+  baseUrl: string,
+  signal: AbortSignal,
+): Promise<ServerConfig> {
   const incompatible = new ApiError({ kind: 'notProtocol' });
   const info = await createApi(link, { baseUrl })
-    .info()
+    .info(signal)
     .catch((error: unknown) => {
-      // The probe needs no sign-in, so a 401 comes from some other kind of server.
-      throw failedWith(error, 'unauthorized') ? incompatible : error;
+      // The probe needs no sign-in, so a refusal comes from some other kind of server.
+      throw failedWith(error, 'unauthorized', 'unlicensed') ? incompatible : error;
     });
-  if (majorOf(info.apiVersion) !== majorOf(API_VERSION)) throw incompatible;
+  if (partsOf(info.apiVersion).major !== partsOf(API_VERSION).major) throw incompatible;
   return { ...info, baseUrl, verifiedAt: instantOf(link.clock.now()) };
 }
 
@@ -36,24 +66,53 @@ export function setupOf(identity: Identity, { profile, etag }: TaggedProfile): S
   return { account: { ...identity, ...setup, profileEtag: etag }, lists };
 }
 
+/** Ends early if `signal` aborts. */
+function pause(clock: Clock, ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const cancel = clock.after(ms, end);
+    function end(): void {
+      cancel();
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+    signal.addEventListener('abort', end);
+  });
+}
+
+async function signInWhenFree(clock: Clock, api: Api, request: SignInRequest): Promise<Grant> {
+  const giveUpAt = clock.now() + LONGEST_TURN_WAIT_MS;
+  for (;;) {
+    try {
+      return await api.signIn(request.credentials, request.signal);
+    } catch (error) {
+      // A 429 is a lockout, which the user is told of instead.
+      if (!(error instanceof ApiError && error.failure.kind === 'busy')) throw error;
+      const wait = Math.max(error.failure.retryAfterMs, LEAST_PAUSE_MS);
+      if (error.failure.status === 429 || clock.now() + wait > giveUpAt) throw error;
+      request.onBusy();
+      await pause(clock, wait, request.signal);
+    }
+  }
+}
+
 /** Signs in and fetches the user's setup, storing nothing. */
-export async function logIn(
-  link: Link,
-  baseUrl: string,
-  credentials: Credentials,
-  last: Account | null,
-): Promise<Setup & { server: ServerConfig; credential: Credential }> {
+export async function logIn(link: Link, request: SignInRequest): Promise<SignInResult> {
+  const { baseUrl, credentials, last, signal } = request;
   if (!credentialsSchema.safeParse(credentials).success) {
     throw new ApiError({ kind: 'unauthorized' });
   }
   // The password goes only to something that has just answered as a document server.
-  const server = await probeServer(link, baseUrl);
-  const { token, userId, expiresAt } = await createApi(link, { baseUrl }).signIn(credentials);
-  const identity = { serverId: server.serverId, userId, username: credentials.username, expiresAt };
+  const server = await probeServer(link, baseUrl, signal);
+  if (isOutdated(server)) throw new OutdatedServerError();
+  const grant = await signInWhenFree(link.clock, createApi(link, { baseUrl }), request);
+  const { token, userId, username, expiresAt, otherUserIds } = grant;
+  const { serverId } = server;
+  const identity = { serverId, userId, username, expiresAt };
   const cached = last && belongsTo(identity, last) ? last : undefined;
-  const fetched = await createApi(link, { baseUrl, token }).profile(cached?.profileEtag);
-  const signedIn = { server, credential: { token, baseUrl, userId } };
+  const fetched = await createApi(link, { baseUrl, token }).profile(cached?.profileEtag, signal);
+  const signedIn = { server, credential: { token, baseUrl, serverId, userId }, otherUserIds };
   if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(identity, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
-  return { ...signedIn, account: { ...cached, ...identity } };
+  const { refused, setAside, ...setup } = cached;
+  return { ...signedIn, account: { ...setup, ...identity } };
 }

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
-import { ApiError } from '../api/failure';
+import { ApiError, failedWith, isConnectionFailure, type ApiFailure } from '../api/failure';
+import { belongsTo } from '../capture/model';
 import type { Observable } from '../observable';
 import type { Platform } from '../platform/types';
 import { StorageError } from '../storage/format';
@@ -14,28 +15,38 @@ import {
 } from '../storage/sessionRecords';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
 import { readAddress } from './address';
-import { logIn, probeServer, setupOf, type Setup } from './handshake';
+import {
+  isOutdated,
+  logIn,
+  OutdatedServerError,
+  probeServer,
+  setupOf,
+  type Setup,
+  type SignInResult,
+} from './handshake';
+import { personOf, withPerson } from './people';
+import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
+import { createTokens, type BeforeRevoking } from './tokens';
 import { troubleOf } from './trouble';
-
-export interface SessionState {
-  /** Null leads to Server setup. */
-  server: ServerConfig | null;
-  /** Null leads to Sign-in. With an account the user can capture, whatever `access` says. */
-  account: Account | null;
-  /** The server judges expiry, since the phone's clock may be wrong. */
-  access: 'granted' | 'signInNeeded' | 'unlicensed';
-}
 
 export interface Session {
   state: Observable<SessionState>;
   open(): Promise<void>;
   /** Saves the address if a document server answers there. A new address needs a new sign-in. */
   connect(typedAddress: string): Promise<Trouble | null>;
+  /** Waits its turn at a busy server. A second call stops the first. */
   signIn(username: string, password: string): Promise<Trouble | null>;
-  /** Forgets the account. `Services.signOut` deals with its captures first. */
+  /** Leads to Sign-in and retires the token. The user's captures stay. */
+  switchUser(): Promise<void>;
+  /** Returns to `lastAccount` without a token, if `offlineAccount` allows it. */
+  continueOffline(): Promise<void>;
+  /** Forgets the account and retires its token. `Services.signOut` deals with its captures first. */
   end(): Promise<void>;
-  /** Fetches the profile if it changed. The cached one stays if that fails. */
+  beforeRevoking(hook: BeforeRevoking): void;
+  /** Fetches the profile if it changed, and revokes retired tokens. A failure changes nothing. */
   refresh(): Promise<void>;
+  /** Asks the server for its version, and updates `serverOutdated`. */
+  checkVersion(): Promise<void>;
   /** Read from storage on first use. The promise stays the same until the lists change. */
   lists(): Promise<Lists>;
   /** Calls as the signed-in user; null without a token. A 401 or a lost license updates `access`. */
@@ -44,51 +55,144 @@ export interface Session {
 }
 
 export function createSession(platform: Platform): Session {
+  const { log } = platform;
   const stored = createSessionRecords(platform);
+  const tokens = createTokens(platform, stored);
   const state = createStore<SessionState>(() => ({
     server: null,
     account: null,
+    lastAccount: null,
     access: 'signInNeeded',
+    serverOutdated: false,
+    signingIn: null,
+    people: [],
   }));
   const writes = new Mutex();
   const closing = new AbortController();
+  /** The stored account, which may be set aside or belong to another server. */
+  let saved: Account | null = null;
   let api: Api | null = null;
   let lists: Promise<Lists> | undefined;
+  let signingIn: AbortController | undefined;
+
+  function publish(change: Partial<SessionState> = {}): void {
+    const server = change.server ?? state.getState().server;
+    const here = saved?.serverId === server?.serverId ? saved : null;
+    const [account, lastAccount] = here?.setAside ? [null, here] : [here, null];
+    state.setState({ ...change, account, lastAccount });
+  }
+
+  /** For work that nobody waits for, and that is tried again. Being offline is no news. */
+  function report(event: string, error: unknown): void {
+    if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
+    if (!isConnectionFailure(error) && !failedWith(error, 'cancelled')) log.error(event, error);
+  }
+
+  /** A mark holds for this launch even if it cannot be stored: a full disk must not undo it. */
+  async function mark(marks: Pick<Account, 'refused' | 'setAside'>): Promise<void> {
+    if (!saved) return;
+    const account = { ...saved, ...marks };
+    await stored
+      .saveAccount(account, state.getState().people)
+      .catch((error: unknown) => report('account mark', error));
+    saved = account;
+    publish();
+  }
+
+  function noteFailure(failure: ApiFailure): void {
+    if (failure.kind === 'unlicensed') state.setState({ access: 'unlicensed' });
+    if (failure.kind !== 'unauthorized') return;
+    state.setState({ access: 'signInNeeded' });
+    if (failure.reason !== 'invalid_credentials') return;
+    // The user was removed, which is more than a session running out.
+    const refusedApi = api;
+    void writes.runExclusive(() => (api === refusedApi ? mark({ refused: true }) : undefined));
+  }
 
   function adopt({ baseUrl, token }: Credential): void {
-    const own = createApi(platform, {
-      baseUrl,
-      token,
-      onFailure({ kind }) {
-        // A late answer to an older token says nothing about this one.
-        if (api !== own) return;
-        if (kind === 'unauthorized') state.setState({ access: 'signInNeeded' });
-        if (kind === 'unlicensed') state.setState({ access: 'unlicensed' });
-      },
-    });
+    // A late answer to an older token says nothing about this one.
+    const onFailure = (failure: ApiFailure): void => void (api === own && noteFailure(failure));
+    const own = createApi(platform, { baseUrl, token, onFailure });
     api = own;
   }
 
-  async function saveSetup(setup: Setup): Promise<void> {
-    await stored.saveAccount(setup.account, setup.lists);
-    if (setup.lists) lists = Promise.resolve(setup.lists);
+  function stopUsingToken(): void {
+    api = null;
+    state.setState({ access: 'signInNeeded' });
   }
 
-  async function moveTo(server: ServerConfig): Promise<void> {
-    const before = state.getState();
+  async function saveSetup(
+    setup: Setup,
+    baseUrl: string,
+    others?: string[],
+  ): Promise<SessionState['people']> {
+    const people = withPerson(state.getState().people, setup.account, baseUrl, others);
+    await stored.saveAccount(setup.account, people, setup.lists);
+    if (setup.lists) lists = Promise.resolve(setup.lists);
+    saved = setup.account;
+    return people;
+  }
+
+  /** Resolves with whether it is another server, or another address. */
+  async function moveTo(server: ServerConfig): Promise<boolean> {
+    const before = state.getState().server;
     await stored.saveServer(server);
-    if (server.baseUrl === before.server?.baseUrl && server.serverId === before.server.serverId) {
-      return state.setState({ server });
+    const moved = server.baseUrl !== before?.baseUrl || server.serverId !== before.serverId;
+    if (moved) stopUsingToken();
+    publish({ server, serverOutdated: isOutdated(server) });
+    if (moved) await tokens.forget();
+    return moved;
+  }
+
+  async function enter(result: SignInResult, signal: AbortSignal): Promise<void> {
+    if (signal.aborted) throw new ApiError({ kind: 'cancelled' });
+    await moveTo(result.server);
+    await tokens.replace(result.credential);
+    const people = await saveSetup(result, result.server.baseUrl, result.otherUserIds);
+    adopt(result.credential);
+    publish({ people, access: 'granted' });
+  }
+
+  async function noteRefusal(typedName: string): Promise<void> {
+    const isLastUser = saved && !isAnotherName(typedName, saved);
+    if (isLastUser && state.getState().access !== 'granted') await mark({ refused: true });
+  }
+
+  async function checkVersion(): Promise<void> {
+    const known = state.getState().server;
+    if (!known) return;
+    try {
+      const server = await probeServer(platform, known.baseUrl, closing.signal);
+      await writes.runExclusive(async () => {
+        if (state.getState().server !== known) return;
+        // Another server at this address is taken up at the next sign-in.
+        const isSame = server.serverId === known.serverId;
+        if (isSame && server.apiVersion !== known.apiVersion) await moveTo(server);
+        else state.setState({ serverOutdated: isOutdated(server) });
+      });
+    } catch (error) {
+      report('version check', error);
     }
-    api = null;
-    const account = before.account?.serverId === server.serverId ? before.account : null;
-    state.setState({ server, account, access: 'signInNeeded' });
-    await stored.removeCredential();
+  }
+
+  async function refreshProfile(): Promise<void> {
+    const asked = api;
+    const { account, server } = state.getState();
+    if (!asked || !account || !server) return;
+    const fetched = await asked.profile(account.profileEtag, closing.signal);
+    await writes.runExclusive(async () => {
+      if (api !== asked || !saved) return;
+      state.setState({ access: 'granted' });
+      if (fetched === 'unchanged') return;
+      publish({ people: await saveSetup(setupOf(saved, fetched), server.baseUrl) });
+    });
   }
 
   return {
     state,
+    checkVersion,
     api: () => api,
+    beforeRevoking: tokens.beforeRevoking,
 
     lists() {
       lists ??= stored.loadLists().catch((error: unknown) => {
@@ -99,81 +203,98 @@ export function createSession(platform: Platform): Session {
     },
 
     async open() {
-      const { server, account, credential } = await stored.load();
-      // The iOS keychain outlives a reinstall.
-      if (!server) return credential && stored.removeCredential();
-      if (account?.serverId !== server.serverId) return state.setState({ server });
-      if (credential?.baseUrl === server.baseUrl && credential.userId === account.userId) {
-        adopt(credential);
+      const { server, account, people, held } = await stored.load();
+      if (!server) return;
+      tokens.open(held);
+      saved = account ? { ...account, setAside: account.setAside || account.refused } : null;
+      const { current } = held;
+      if (current && saved && !saved.setAside && belongsTo(current, saved)) adopt(current);
+      // A kill came between leaving the account and retiring its token.
+      else if (current) await tokens.replace().catch((error: unknown) => report('retire', error));
+      // Release 1.0 kept no list of people.
+      if (account && !people.some((person) => belongsTo(person, account))) {
+        people.push(personOf(account, server.baseUrl));
       }
-      state.setState({ server, account, access: api ? 'granted' : 'signInNeeded' });
+      publish({ server, people, access: api ? 'granted' : 'signInNeeded' });
     },
 
     async connect(typedAddress) {
       const address = readAddress(typedAddress, platform.device.homeServer);
       if (!('baseUrl' in address)) return address;
       try {
-        const server = await probeServer(platform, address.baseUrl);
-        await writes.runExclusive(() => moveTo(server));
+        const server = await probeServer(platform, address.baseUrl, closing.signal);
+        if (isOutdated(server)) throw new OutdatedServerError();
+        await writes.runExclusive(async () => (await moveTo(server)) && signingIn?.abort());
         return null;
       } catch (error) {
+        log.error('connect', error);
         return troubleOf(error);
       }
     },
 
     async signIn(typedName, password) {
-      const { server, account: last } = state.getState();
+      const { server } = state.getState();
       if (!server) return connectProblems.emptyAddress;
-      const username = typedName.trim();
+      signingIn?.abort();
+      const attempt = (signingIn = new AbortController());
+      state.setState({ signingIn: 'running' });
       try {
-        const result = await logIn(platform, server.baseUrl, { username, password }, last);
-        await writes.runExclusive(async () => {
-          await moveTo(result.server);
-          await stored.saveCredential(result.credential);
-          await saveSetup(result);
-          adopt(result.credential);
-          state.setState({ account: result.account, access: 'granted' });
+        const result = await logIn(platform, {
+          baseUrl: server.baseUrl,
+          credentials: { username: typedName.trim(), password },
+          last: saved,
+          signal: attempt.signal,
+          onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
         });
+        await writes.runExclusive(() => enter(result, attempt.signal));
         return null;
       } catch (error) {
+        log.error('sign-in', error);
+        if (failedWith(error, 'unauthorized', 'unlicensed')) {
+          await writes.runExclusive(() => noteRefusal(typedName));
+        }
         return troubleOf(error);
+      } finally {
+        if (signingIn === attempt) state.setState({ signingIn: null });
       }
     },
+
+    switchUser: () =>
+      writes.runExclusive(async () => {
+        if (!state.getState().account) return;
+        stopUsingToken();
+        await mark({ setAside: true });
+        await tokens.replace().catch((error: unknown) => report('retire', error));
+      }),
+
+    continueOffline: () =>
+      writes.runExclusive(async () => {
+        if (offlineAccount(state.getState())?.setAside) await mark({ setAside: undefined });
+      }),
 
     end: () =>
       writes.runExclusive(async () => {
-        await stored.removeCredential();
-        // Signing out must work offline; the token then runs out by itself.
-        api?.signOut().catch(() => undefined);
-        api = null;
-        state.setState({ access: 'signInNeeded' });
+        await tokens.replace();
+        stopUsingToken();
         await stored.removeAccount();
         lists = undefined;
-        state.setState({ account: null });
+        saved = null;
+        publish();
       }),
 
     async refresh() {
-      const { account } = state.getState();
-      const asked = api;
-      if (!asked || !account) return;
-      try {
-        const fetched = await asked.profile(account.profileEtag, closing.signal);
-        await writes.runExclusive(async () => {
-          if (api !== asked) return;
-          state.setState({ access: 'granted' });
-          if (fetched === 'unchanged') return;
-          const setup = setupOf(account, fetched);
-          await saveSetup(setup);
-          state.setState({ account: setup.account });
-        });
-      } catch (error) {
-        if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
-      }
+      tokens.revokeRetired();
+      const { server, serverOutdated } = state.getState();
+      if (server && (serverOutdated || isOutdated(server))) await checkVersion();
+      if (state.getState().serverOutdated) return;
+      await refreshProfile().catch((error: unknown) => report('profile', error));
     },
 
-    close() {
+    async close() {
       closing.abort();
-      return writes.waitForUnlock();
+      signingIn?.abort();
+      await writes.waitForUnlock();
+      await tokens.close();
     },
   };
 }

@@ -1,13 +1,17 @@
 import { ApiError } from '../api/failure';
 import { StorageError } from '../storage/format';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
+import { OutdatedServerError } from './handshake';
 
 /** Explains why connecting or signing in failed. Anything unforeseen is thrown on. */
 export function troubleOf(error: unknown): Trouble {
   if (error instanceof StorageError) return connectProblems.storage;
+  if (error instanceof OutdatedServerError) return connectProblems.outdated;
   if (!(error instanceof ApiError)) throw error;
-  switch (error.failure.kind) {
+  const { failure } = error;
+  switch (failure.kind) {
     case 'cancelled':
+      return connectProblems.stopped;
     case 'unreachable':
     case 'timeout':
     case 'gateway':
@@ -21,18 +25,12 @@ export function troubleOf(error: unknown): Trouble {
     case 'unlicensed':
       return connectProblems.unlicensed;
     case 'busy':
-      return connectProblems.tooManyTries;
+      return failure.status === 429
+        ? connectProblems.tooManyTries(failure.retryAfterMs)
+        : connectProblems.busy;
     case 'serverError':
       return connectProblems.serverError;
-    case 'notProtocol':
-    case 'notFound':
-    case 'refused':
-    case 'tooLarge':
-    case 'notJpeg':
-    case 'kindDisabled':
-    case 'invalidFields':
-    case 'unknownRefs':
-    case 'missingFile':
+    default:
       return connectProblems.incompatible;
   }
 }

@@ -18,7 +18,12 @@ export const signIn = {
   submit: 'Sign in',
   again: 'Sign in again to keep sending',
   queueKept: 'Your session has ended. Everything in your outbox is safe.',
-  continueOffline: 'Continue offline',
+  refused: (name: string): string => `${name} must sign in again to go on`,
+  workKept: (name: string): string => `Unsent items from ${name} are safe`,
+  workKeptBody: 'They stay on this device, and go when that person signs in again.',
+  waitingTurn: 'The server is busy',
+  waitingTurnBody: 'Many people are signing in. Your turn comes by itself.',
+  continueOffline: (name: string): string => `Continue offline as ${name}`,
   changeServer: 'Change server',
 } as const;
 
@@ -35,10 +40,35 @@ export const settings = {
     standard: { title: 'Standard', detail: '2000 px. Quick to send, and fine for receipts.' },
     high: { title: 'High', detail: '3000 px. For fine print and job detail.' },
   },
+  shareDiagnostics: 'Share diagnostics',
+  diagnosticsDetail: 'A log for your administrator. It holds no photos, details or passwords.',
+  diagnosticsFailed: 'Could not share the diagnostics. Try again.',
+  switchUser: 'Switch user',
+  switchUserDetail: 'Your unsent items stay here until you sign in again.',
   signOut: 'Sign out',
   signingOut: 'Signing out…',
   unsentTitle: (unsent: number): string => `Delete ${count(unsent, 'unsent item')} and sign out?`,
   unsentBody:
-    'Drafts and documents that the office does not have are deleted from this device for good. To keep them, cancel and send them first.',
+    'Drafts and documents that the office does not have are deleted from this device for good. To keep them, switch user instead.',
   deleteAndSignOut: 'Delete and sign out',
+  offlineTitle: 'Sign out without a connection?',
+  offlineBody:
+    'Nobody can sign in or capture on this device until it reaches the server again. Your session there ends then.',
+  signOutOffline: 'Sign out anyway',
+} as const;
+
+export const earlierServer = {
+  title: 'The server was set up anew',
+  body: (unsent: number, sent: number): string =>
+    [
+      unsent > 0 && `You have ${count(unsent, 'unsent item')} for the earlier one.`,
+      sent > 0 &&
+        `This one lacks ${count(sent, 'document')} that you sent lately, which the office may then get twice.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+  accept: 'Send to this server',
+  discardTitle: 'Delete what you made for the earlier server?',
+  discardBody: 'Its unsent items and its History are deleted from this device for good.',
+  discard: 'Delete for good',
 } as const;

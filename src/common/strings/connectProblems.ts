@@ -1,3 +1,5 @@
+import { count } from './count';
+
 export const NOT_REACHABLE = 'Server not reachable';
 export const CERTIFICATE =
   'Its security certificate is not trusted, has expired or is for another name. Ask your administrator, or finish signing in to this Wi-Fi.';
@@ -39,7 +41,16 @@ export const connectProblems = {
     title: 'User not licensed for mobile capture',
     advice: 'Ask your administrator for a license.',
   },
-  tooManyTries: { title: 'Too many tries', advice: 'Wait a few minutes, then try again.' },
+  tooManyTries: (waitMs: number): Trouble => ({
+    title: 'Too many tries',
+    advice: `Try again in ${count(Math.max(1, Math.ceil(waitMs / 60_000)), 'minute')}, or ask your administrator for a new password.`,
+  }),
+  busy: { title: 'The server is busy', advice: 'Try again in a moment.' },
+  stopped: { title: 'Sign-in was stopped', advice: 'Sign in again.' },
+  outdated: {
+    title: 'The server needs upgrading',
+    advice: 'It is too old for this app. Tell your administrator. Nothing on this device is lost.',
+  },
   serverError: {
     title: 'The server had a problem',
     advice: 'Try again in a moment. If it goes on, tell your administrator.',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/capture/docTypes';
+import type { Pause } from '../../common/outbox/gate';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -17,8 +18,10 @@ import { useAccount, useCounts, usePause, useServices } from '../shared/services
 import { useDialog } from '../shared/useDialog';
 import { KindTiles } from './KindTiles';
 import { Overview } from './Overview';
+import { useFreshProfile } from './useFreshProfile';
 
 const words = strings.home;
+const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];
 
 /** Only what needs the user. Being offline is an ordinary day, and the Outbox row tells of it. */
 function Notices(): ReactNode {
@@ -27,7 +30,7 @@ function Notices(): ReactNode {
   const unreadable = useStore(services.captures.state, (state) => state.unreadable);
   const { queued } = useCounts();
   const pause = usePause();
-  const needsUser = pause === 'signIn' || pause === 'unlicensed' || pause === 'storage';
+  const needsUser = pause && !ORDINARY_PAUSES.includes(pause);
   return (
     <>
       {pause && (needsUser || (pause === 'wifiOnly' && queued > 0)) && (
@@ -45,6 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const account = useAccount();
   const [dialog, ask] = useDialog();
   const { largeText } = useRoom();
+  useFreshProfile();
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
 
   async function begin(kind: DocKind): Promise<void> {

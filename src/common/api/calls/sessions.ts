@@ -1,3 +1,4 @@
+import { withKnownSetup } from '../knownSetup';
 import {
   grantSchema,
   infoSchema,
@@ -16,20 +17,21 @@ export interface TaggedProfile {
 
 export interface SessionCalls {
   info(signal?: AbortSignal): Promise<Info>;
-  signIn(credentials: Credentials): Promise<Grant>;
-  signOut(): Promise<true>;
+  signIn(credentials: Credentials, signal?: AbortSignal): Promise<Grant>;
+  signOut(signal?: AbortSignal): Promise<true>;
   profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
 }
 
 export function sessionCalls(request: Request): SessionCalls {
   return {
     info: (signal) => request({ method: 'get', path: '/info', signal, read: bodyOf(infoSchema) }),
-    signIn: (json) =>
-      request({ method: 'post', path: '/sessions', json, read: bodyOf(grantSchema) }),
-    signOut: () =>
+    signIn: (json, signal) =>
+      request({ method: 'post', path: '/sessions', json, signal, read: bodyOf(grantSchema) }),
+    signOut: (signal) =>
       request({
         method: 'delete',
         path: '/sessions/current',
+        signal,
         read: ({ status }) => status === 204 || undefined,
       }),
     profile: (ifNoneMatch, signal) =>
@@ -40,7 +42,7 @@ export function sessionCalls(request: Request): SessionCalls {
         signal,
         read({ status, body, etag }) {
           if (status === 304) return 'unchanged';
-          const profile = profileSchema.safeParse(body).data;
+          const profile = profileSchema.safeParse(withKnownSetup(body)).data;
           return profile && { profile, etag };
         },
       }),

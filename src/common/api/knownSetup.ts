@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+import { DOC_KINDS, FIELD_TYPES } from '../capture/docTypes';
+
+const openSetupSchema = z.looseObject({
+  enabledKinds: z.array(z.string()),
+  docTypes: z.array(z.looseObject({ kind: z.string() })),
+});
+const openFieldsSchema = z.array(z.looseObject({ type: z.string() }));
+
+const isKnownKind = (kind: string): boolean => DOC_KINDS.some((known) => known === kind);
+
+function withKnownTypes(fields: unknown): unknown {
+  return openFieldsSchema.safeParse(fields).data?.map((field) => ({
+    ...field,
+    type: FIELD_TYPES.find((known) => known === field.type) ?? 'text',
+  }));
+}
+
+/** A later server's profile, without the kinds that this app lacks and with new field types as text. */
+export function withKnownSetup(body: unknown): unknown {
+  const setup = openSetupSchema.safeParse(body).data;
+  return (
+    setup && {
+      ...setup,
+      enabledKinds: setup.enabledKinds.filter(isKnownKind),
+      docTypes: setup.docTypes
+        .filter(({ kind }) => isKnownKind(kind))
+        .map((type) => ({ ...type, fields: withKnownTypes(type.fields) })),
+    }
+  );
+}

@@ -1,0 +1,90 @@
+import { belongsTo, type Capture, type Owner } from '../capture/model';
+import type { Cancel, Log } from '../platform/types';
+import type { Captures, CaptureStore } from '../storage/captureStore';
+import type { Person } from '../storage/sessionRecords';
+import { isEarlierIdentity } from './people';
+import type { Session } from './session';
+import type { SessionState } from './sessionState';
+
+/**
+ * Captures that the user made under an id which the server has forgotten. After a restore they
+ * become the user's again by themselves. Those for an earlier server at this address wait for the
+ * user's word. A failed write rejects with a `StorageError`.
+ */
+export interface EarlierWork {
+  start(): Cancel;
+  /** Makes the captures for the earlier server the user's, so that they go to this one. */
+  accept(): Promise<void>;
+  /** Deletes the captures for the earlier server. */
+  discard(): Promise<void>;
+}
+
+function earlierCaptures(
+  all: Captures,
+  { account, people }: SessionState,
+  isWanted: (person: Person) => boolean,
+): Capture[] {
+  const owners = people.filter(
+    (one) => account && isWanted(one) && isEarlierIdentity(one, account),
+  );
+  if (owners.length === 0) return [];
+  return Array.from(all.values()).filter((item) => owners.some((one) => belongsTo(item, one)));
+}
+
+function fromBeforeRestore(all: Captures, state: SessionState): Capture[] {
+  return earlierCaptures(all, state, ({ serverId }) => serverId === state.server?.serverId);
+}
+
+function forEarlierServer(all: Captures, state: SessionState): Capture[] {
+  return earlierCaptures(
+    all,
+    state,
+    ({ serverId, baseUrl }) =>
+      serverId !== state.server?.serverId && baseUrl === state.server?.baseUrl,
+  );
+}
+
+/** What could still go to this server: unsent captures, and sent ones that have their pages. */
+export function countForEarlierServer(
+  all: Captures,
+  state: SessionState,
+): { unsent: number; sent: number } {
+  const items = forEarlierServer(all, state).filter(({ pages }) => pages.length > 0);
+  const sent = items.filter((item) => item.state === 'sent').length;
+  return { unsent: items.length - sent, sent };
+}
+
+function movedTo({ serverId, userId }: Owner, capture: Capture): Capture {
+  if (capture.state === 'sent') return { ...capture, serverId, userId };
+  // An uploaded page belongs to the id that sent it.
+  const pages = capture.pages.map((page) => ({ ...page, uploadedRef: undefined }));
+  return { ...capture, serverId, userId, pages };
+}
+
+export function createEarlierWork(session: Session, captures: CaptureStore, log: Log): EarlierWork {
+  async function takeOver(select: typeof forEarlierServer): Promise<void> {
+    await captures.whenLoaded();
+    const moved = await captures.write((all) => {
+      const state = session.state.getState();
+      const { account } = state;
+      return account ? select(all, state).map((capture) => movedTo(account, capture)) : [];
+    });
+    if (moved.length > 0) log.info('earlier work taken over', { captures: moved.length });
+  }
+
+  /** After a failed write, the session's next change tries again. */
+  function takeOverAfterRestore(): void {
+    const { account, people } = session.state.getState();
+    if (!account || !people.some((person) => isEarlierIdentity(person, account))) return;
+    takeOver(fromBeforeRestore).catch((error: unknown) => log.error('earlier work', error));
+  }
+
+  return {
+    start() {
+      takeOverAfterRestore();
+      return session.state.subscribe(takeOverAfterRestore);
+    },
+    accept: () => takeOver(forEarlierServer),
+    discard: () => captures.remove((all) => forEarlierServer(all, session.state.getState())),
+  };
+}

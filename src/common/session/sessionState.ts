@@ -1,0 +1,31 @@
+import { fold } from '../capture/fold';
+import type { Account, Person, ServerConfig } from '../storage/sessionRecords';
+
+export interface SessionState {
+  /** Null leads to Server setup. */
+  server: ServerConfig | null;
+  /** Null leads to Sign-in. With an account the user can capture, whatever `access` says. */
+  account: Account | null;
+  /** While `account` is null: the last user, if they left without signing out. */
+  lastAccount: Account | null;
+  /** The server judges expiry, since the phone's clock may be wrong. */
+  access: 'granted' | 'signInNeeded' | 'unlicensed';
+  /** The server has answered with an older protocol than the app needs. */
+  serverOutdated: boolean;
+  /** `waitingTurn` once the server has said that it is busy with other sign-ins. */
+  signingIn: 'running' | 'waitingTurn' | null;
+  /** Everyone who has signed in on this device. */
+  people: Person[];
+}
+
+export function isAnotherName(typedName: string, account: Account): boolean {
+  const name = fold(typedName);
+  return name !== '' && name !== fold(account.username);
+}
+
+/** The user as whom Sign-in may offer to go on without a password, if any. */
+export function offlineAccount(state: SessionState, typedName = ''): Account | null {
+  const account = state.account ?? state.lastAccount;
+  if (!account || account.refused || state.signingIn) return null;
+  return isAnotherName(typedName, account) ? null : account;
+}

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { Cancel } from '../../common/platform/types';
+import { useServices } from '../shared/services';
+
+const INTERVAL_MS = 30_000;
+
+/** Keeps the tiles in step with the server while Home shows. An unchanged profile costs a 304. */
+export function useFreshProfile(): void {
+  const { session, outbox, platform } = useServices();
+  const focused = useIsFocused();
+  const wasCovered = useRef(false);
+  // A long pick list on a slow link must not be fetched twice at once.
+  const fetching = useRef(false);
+
+  useEffect(() => {
+    if (!focused) return void (wasCovered.current = true);
+    let cancel: Cancel;
+    function look(): void {
+      cancel = platform.clock.after(INTERVAL_MS, look);
+      const { foreground, connection } = outbox.state.getState();
+      if (!foreground || connection === 'offline' || fetching.current) return;
+      fetching.current = true;
+      void session.refresh().finally(() => (fetching.current = false));
+    }
+    // Launch and sign-in have just fetched it.
+    if (wasCovered.current) look();
+    else cancel = platform.clock.after(INTERVAL_MS, look);
+    return () => cancel();
+  }, [focused, outbox, platform, session]);
+}

@@ -1,0 +1,167 @@
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { countForEarlierServer } from '../../src/common/session/earlierWork';
+import { offlineAccount } from '../../src/common/session/sessionState';
+import { rebuild } from '../server/rebuild';
+import { ANY, CREATE, MINUTE, newRig, SIGN_IN } from './rig';
+
+const SIGN_OUT = /^DELETE .*\/sessions\/current$/;
+const stateOf = (rig) => rig.app.session.state.getState();
+const offered = (rig, typed?) => offlineAccount(stateOf(rig), typed)?.username;
+const secretOf = (rig) => rig.device.platform.secrets.get();
+const earlierOf = (rig) =>
+  countForEarlierServer(rig.app.captures.state.getState().all, stateOf(rig));
+
+/** Leaves one unsent item of the signed-in user, and Sign-in showing. */
+async function leaveWork(rig) {
+  const id = await rig.saveOffline();
+  await rig.app.session.switchUser();
+  rig.device.setConnection('wifi');
+  return id;
+}
+
+/** Gives a function that puts the data folder back as it is now. */
+async function backUp({ server, scratch }) {
+  const copy = join(scratch, 'backup');
+  await server.restart(() => cp(server.data.root, copy, { recursive: true }));
+  return () =>
+    server.restart(async () => {
+      await rm(server.data.root, { recursive: true });
+      await cp(copy, server.data.root, { recursive: true });
+    });
+}
+
+test('Switch user keeps the work, outlasts a restart, and lets the user go on offline', async () => {
+  const rig = await newRig();
+  const id = await rig.saveOffline();
+  await rig.app.session.switchUser();
+  await rig.relaunch((device) => device.setConnection('offline'));
+  expect(stateOf(rig).account).toBeNull();
+  expect(await rig.app.outbox.delete(id)).toBe('unavailable');
+  expect([offered(rig), offered(rig, 'Driver1 '), offered(rig, 'buyer1')]).toEqual([
+    'driver1',
+    'driver1',
+    undefined,
+  ]);
+
+  await rig.app.session.continueOffline();
+  const second = await rig.save();
+  rig.device.setConnection('wifi');
+  await rig.pauses('signIn');
+  await rig.signIn();
+  await rig.reaches(id, 'sent');
+  await rig.reaches(second, 'sent');
+});
+
+test('nobody continues offline while a sign-in runs, or after the server has refused them', async () => {
+  const rig = await newRig();
+  await rig.app.session.switchUser();
+  await rig.app.session.signIn('buyer1', 'wrong');
+  expect(offered(rig)).toBe('driver1');
+
+  const release = rig.proxy.inject(SIGN_IN, 'holdReply');
+  const refusal = rig.app.session.signIn('driver1', 'wrong');
+  await rig.app.session.continueOffline();
+  release();
+  await refusal;
+  await rig.relaunch((device) => device.setConnection('offline'));
+  await rig.app.session.continueOffline();
+  expect([stateOf(rig).account, offered(rig)]).toEqual([null, undefined]);
+
+  rig.device.setConnection('wifi');
+  await rig.signIn();
+  await rig.relaunch();
+  expect(offered(rig)).toBe('driver1');
+});
+
+test('a removed user cannot go on, and an expired one can', async () => {
+  const rig = await newRig();
+  rig.server.endSessions();
+  await rig.app.session.refresh();
+  expect([stateOf(rig).access, offered(rig)]).toEqual(['signInNeeded', 'driver1']);
+  await rig.signIn();
+  rig.server.removeUser('driver1');
+  await rig.app.session.refresh();
+  await rig.relaunch((device) => device.setConnection('offline'));
+  expect([stateOf(rig).account, offered(rig)]).toEqual([null, undefined]);
+});
+
+test('after signing out offline, the deleted request is cancelled and then the token revoked', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(CREATE, 'stall');
+  const { clientRequestId } = rig.item(await rig.save());
+  await rig.until(() => expect(rig.proxy.count(CREATE)).toBe(1));
+  const reconnect = rig.proxy.inject(ANY, 'dropRequest');
+  await rig.app.signOut();
+  await rig.relaunch();
+  await rig.until(() => expect(rig.clock.untilNext()).toBeLessThanOrEqual(MINUTE));
+  expect(await secretOf(rig)).not.toBeNull();
+
+  reconnect();
+  await rig.until(async () => {
+    rig.clock.advance(MINUTE / 10);
+    expect(await secretOf(rig)).toBeNull();
+  });
+  expect(rig.proxy.seen.filter(({ status }) => status).slice(-2)).toMatchObject([
+    { line: expect.stringContaining(clientRequestId) },
+    { line: expect.stringMatching(SIGN_OUT), status: 204 },
+  ]);
+});
+
+test.each(['Ann Lee', 'Bo Lee'])(
+  "a new person, %s, does not get Ann Lee's work",
+  async (displayName) => {
+    const rig = await newRig();
+    const ann = await rig.server.addUser('lee', { displayName: 'Ann Lee' });
+    await rig.signIn('lee');
+    const id = await leaveWork(rig);
+    rig.server.removeUser('lee');
+    await rig.server.addUser('lee', { displayName, person: 'new' });
+    await rig.signIn('lee');
+    await rig.reaches(await rig.save(), 'sent');
+    expect(rig.item(id)).toMatchObject({ state: 'queued', userId: ann.id });
+  },
+);
+
+test('after a restore, unsent work goes to the user who is added again and to nobody else', async () => {
+  const rig = await newRig();
+  const restore = await backUp(rig);
+  await rig.server.addUser('lee', { displayName: 'Ann Lee' });
+  await rig.signIn('lee');
+  const id = await leaveWork(rig);
+  await restore();
+
+  await rig.server.addUser('lee', { displayName: 'Bo Lee' });
+  await rig.signIn('lee');
+  await rig.reaches(await rig.save(), 'sent');
+  expect(rig.item(id).state).toBe('queued');
+
+  rig.server.removeUser('lee');
+  await rig.server.addUser('lee', { displayName: 'Ann Lee', person: 'new' });
+  await rig.signIn('lee');
+  await rig.reaches(id, 'sent');
+  expect(await rig.server.documents()).toMatchObject([
+    { displayName: 'Bo Lee' },
+    { displayName: 'Ann Lee' },
+  ]);
+});
+
+test.each(['accept', 'discard'])(
+  'work for a rebuilt server waits for its owner to %s it',
+  async (choice) => {
+    const rig = await newRig();
+    const id = await leaveWork(rig);
+    await rebuild(rig.server);
+    await Promise.all(['driver1', 'buyer1'].map((name) => rig.server.addUser(name)));
+    await rig.signIn('buyer1');
+    await rig.app.earlierWork[choice]();
+    await rig.signIn();
+    await rig.relaunch();
+    await rig.reaches(await rig.save(), 'sent');
+    expect(earlierOf(rig)).toEqual({ unsent: 1, sent: 0 });
+
+    await rig.app.earlierWork[choice]();
+    await rig.reaches(id, choice === 'accept' ? 'sent' : undefined);
+    expect(await rig.server.documents()).toHaveLength(choice === 'accept' ? 2 : 1);
+  },
+);

@@ -1,0 +1,13 @@
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { initialize } from '../../server/initialize';
+import type { TestServer } from '../../server/testing';
+
+/** Starts a new server, with no users, at the same address and under the same certificate. */
+export function rebuild(server: TestServer) {
+  return server.restart(async () => {
+    const names = (await readdir(server.data.root)).filter((name) => name !== 'tls');
+    for (const name of names) await rm(join(server.data.root, name), { recursive: true });
+    await initialize(server.data);
+  });
+}
