@@ -1,9 +1,16 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
+import { startBackgroundSending } from './src/common/outbox/background';
 import { createPlatform } from './src/common/platform';
+import { onBackgroundRun } from './src/common/platform/background';
+import { removeLeftoverPictures } from './src/common/platform/leftovers';
 import { createServices } from './src/common/services';
 
+// The screens and the background runs share these, so there is only ever one outbox.
 const services = createServices(createPlatform());
+
+onBackgroundRun(startBackgroundSending(services).run);
+removeLeftoverPictures().catch(() => undefined);
 
 registerRootComponent(() => createElement(App, { services }));

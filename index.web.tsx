@@ -1,11 +1,13 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import App from './App';
+import { startBackgroundSending } from './src/common/outbox/background';
 import { createPlatform } from './src/common/platform';
+import { workerClaimedLast } from './src/common/platform/database.web';
 import { createServices } from './src/common/services';
 import { connectProblems } from './src/common/strings/connectProblems';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
-import { runAsActiveTab } from './web/activeTab';
+import { answerWorker, runAsActiveTab } from './web/activeTab';
 import { prepareOffline } from './web/offline';
 
 async function launch(): Promise<void> {
@@ -15,11 +17,17 @@ async function launch(): Promise<void> {
   await prepareOffline();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());
+    const sending = startBackgroundSending(services);
+    const answering = answerWorker(sending.renew);
     root.render(<App services={services} />);
     await replaced;
+    answering.close();
+    sending.stop();
     // At once, so that what a closing form still has to store is queued before the stop.
     flushSync(() => root.render(<OtherTabNotice onUseHere={() => location.reload()} />));
     await services.stop();
+    // The service worker sent for this tab while it was frozen, and no other tab is in use.
+    if (await workerClaimedLast()) location.reload();
   });
 }
 

@@ -1,5 +1,6 @@
 import { Workbox } from 'workbox-window';
 import { appFolder } from '../src/common/platform/appFolder.web';
+import { askForTurn } from './activeTab';
 
 /** How long launch waits for a downloaded version to take over before going on with this one. */
 const ACTIVATION_MS = 3000;
@@ -19,12 +20,12 @@ export async function prepareOffline(): Promise<void> {
 
   if (registration?.scope !== appFolder().href || !registration.waiting) return;
   await registered;
-  await new Promise((resolve) => {
-    const giveUp = setTimeout(resolve, ACTIVATION_MS);
-    worker.addEventListener('controlling', () => {
-      clearTimeout(giveUp);
-      location.reload();
-    });
+  // The old worker is not replaced while it is sending.
+  askForTurn().close();
+  const switched = await new Promise((resolve) => {
+    setTimeout(resolve, ACTIVATION_MS, false);
+    worker.addEventListener('controlling', () => resolve(true));
     worker.messageSkipWaiting();
   });
+  if (switched) await new Promise(() => location.reload());
 }

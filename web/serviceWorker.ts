@@ -2,6 +2,7 @@ import { type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
 import { scopedName } from '../src/common/platform/appFolder.web';
+import { sendFromWorker } from './backgroundRun';
 
 // The build fills these in.
 declare const SHELL_FILES: PrecacheEntry[];
@@ -12,7 +13,7 @@ declare const self: {
   skipWaiting(): Promise<void>;
   clients: { claim(): Promise<void> };
   addEventListener(
-    type: 'activate' | 'message',
+    type: 'activate' | 'message' | 'sync',
     listener: (event: {
       data?: { type?: string };
       waitUntil(work: Promise<unknown>): void;
@@ -41,3 +42,4 @@ self.addEventListener('activate', (event) => {
 self.addEventListener('message', (event) => {
   if (event.data?.type === 'SKIP_WAITING') event.waitUntil(self.skipWaiting());
 });
+self.addEventListener('sync', (event) => event.waitUntil(sendFromWorker()));

@@ -1,8 +1,12 @@
 import type { Platform } from '../../src/common/platform/types';
 
 /** The parts of a platform that a device with no screens has little use for. */
-export function screenlessParts(): Pick<Platform, 'gallery' | 'snackbar' | 'device'> {
+export function screenlessParts(): Pick<
+  Platform,
+  'background' | 'gallery' | 'snackbar' | 'device'
+> {
   return {
+    background: { requestRuns: async () => {} },
     gallery: { pick: async () => ({ outcome: 'cancelled' }) },
     snackbar: { show() {} },
     device: {

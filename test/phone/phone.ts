@@ -12,6 +12,8 @@ export interface Phone {
   network: `${NetInfoStateType}`;
   /** Change with `setAppState`. */
   appState: 'active' | 'inactive' | 'background';
+  /** What the app has asked the system to run. */
+  backgroundTask: { name: string; minimumInterval: number } | null;
   /** PEM authorities that the phone trusts. */
   authorities: string[];
   /** Resolves when that many bytes have crossed the link; rejects if `timeoutMs` passes first. */
@@ -65,6 +67,7 @@ function newPhone(): Phone {
   return {
     network: 'wifi',
     appState: 'active',
+    backgroundTask: null,
     authorities: [],
     cross: async () => {},
     camera: 'present',

@@ -7,6 +7,8 @@ jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', 
 );
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
 jest.mock('@react-native-ml-kit/text-recognition', () => require('./fakes/textRecognition'));
+jest.mock('expo-background-task', () => require('./fakes/backgroundTask'));
+jest.mock('expo-task-manager', () => require('./fakes/backgroundTask'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
 jest.mock('react-native-date-picker', () => require('./fakes/datePicker'));

@@ -18,6 +18,7 @@ type WritableStore<Name extends StoreName> = IDBPObjectStore<
 >;
 
 const WRITER_KEY = 'tab';
+const WORKER_PREFIX = 'worker ';
 
 // These belong to the tab, not to any one store: the tab is what holds the right to write.
 let connection: Promise<IDBPDatabase<Schema>> | undefined;
@@ -41,17 +42,30 @@ export function database(): Promise<IDBPDatabase<Schema>> {
   return connection;
 }
 
-/** Makes this tab the only writer. A tab gets one turn: once replaced, it must load again. */
-export function claimDatabase(): Promise<string> {
-  claim ??= (async (): Promise<string> => {
-    const tabId = crypto.randomUUID();
-    await (await database()).put('writer', tabId, WRITER_KEY);
-    return tabId;
+function claimAs(writerId: string): Promise<string> {
+  claim = (async (): Promise<string> => {
+    await (await database()).put('writer', writerId, WRITER_KEY);
+    return writerId;
   })().catch((error: unknown) => {
     claim = undefined;
     throw error;
   });
   return claim;
+}
+
+/** Makes this tab the only writer. A tab gets one turn: once replaced, it must load again. */
+export function claimDatabase(): Promise<string> {
+  return claim ?? claimAs(crypto.randomUUID());
+}
+
+/** The service worker outlives its turns, and claims again for each. */
+export function claimDatabaseForWorker(): Promise<string> {
+  return claimAs(WORKER_PREFIX + crypto.randomUUID());
+}
+
+export async function workerClaimedLast(): Promise<boolean> {
+  const writerId = await (await database()).get('writer', WRITER_KEY);
+  return writerId?.startsWith(WORKER_PREFIX) ?? false;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { createLog } from '../diagnostics/log';
+import { createBackground } from './background';
 import { systemClock } from './clock';
 import { createDevice } from './device';
 import { createFiles } from './files';
@@ -29,6 +30,7 @@ export function createPlatform(): Platform {
     secrets: createSecrets(),
     network: createNetwork(),
     lifecycle: createLifecycle(),
+    background: createBackground(),
     gallery: createGallery(),
     device: createDevice(),
     snackbar: createSnackbar(),

@@ -95,6 +95,14 @@ export interface Lifecycle {
   watch(listener: (foreground: boolean) => void): Cancel;
 }
 
+export interface Background {
+  /**
+   * Asks the system to run the app while it is not in view and there is a connection, or withdraws
+   * that. The system decides when, and whether at all. It may be told the same thing again.
+   */
+  requestRuns(wanted: boolean): Promise<void>;
+}
+
 export type GalleryResult =
   { outcome: 'picked'; pictures: Picture[] } | { outcome: 'cancelled' | 'denied' | 'unreadable' };
 
@@ -149,6 +157,7 @@ export interface Platform {
   secrets: Secrets;
   network: Network;
   lifecycle: Lifecycle;
+  background: Background;
   gallery: Gallery;
   device: Device;
   snackbar: Snackbar;

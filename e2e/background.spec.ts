@@ -1,0 +1,63 @@
+import { App, expect, test } from './support';
+
+const CREATE = /^POST .*\/documents$/;
+
+test('with its tab closed, the browser sends on reconnecting, and yields to a new tab', async ({
+  app,
+  context,
+  faultProxy,
+  server,
+}) => {
+  const jobNumbers = async () =>
+    (await server.documents()).map(({ fieldValues }) => fieldValues.jobNumber);
+  async function saveOfflineAndClose(tab: App, jobNumber: string) {
+    await context.setOffline(true);
+    await tab.captureJobPhoto(jobNumber);
+    await tab.page.waitForFunction(
+      async () => (await (await navigator.serviceWorker.ready).sync.getTags()).length > 0,
+    );
+    await tab.page.close();
+    await context.setOffline(false);
+  }
+  await app.start();
+  await app.waitUntilInstalled();
+
+  await saveOfflineAndClose(app, '1040');
+  await expect.poll(jobNumbers).toEqual(['1040']);
+  expect(context.pages()).toEqual([]);
+
+  const second = await app.openInNewTab();
+  await second.waitUntilAllSent();
+  const release = faultProxy.inject(CREATE, 'holdReply', { times: 1 });
+  await saveOfflineAndClose(second, '1042');
+  await expect.poll(jobNumbers).toEqual(['1040', '1042']);
+
+  // The worker is still waiting for its reply.
+  const third = await app.openInNewTab();
+  await third.waitUntilAllSent();
+  release();
+  await third.goTo('History');
+  await expect(third.historyItems).toHaveCount(2);
+  expect(await jobNumbers()).toEqual(['1040', '1042']);
+});
+
+test('the browser sends for a frozen tab, which goes on when it wakes', async ({
+  app,
+  context,
+  page,
+  server,
+}) => {
+  await app.start();
+  await app.waitUntilInstalled();
+  await context.setOffline(true);
+  await app.captureJobPhoto();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setFocusEmulationEnabled', { enabled: false });
+  await devTools.send('Page.setWebLifecycleState', { state: 'frozen' });
+  await context.setOffline(false);
+  await expect.poll(async () => (await server.documents()).length, { timeout: 40_000 }).toBe(1);
+
+  await devTools.send('Page.setWebLifecycleState', { state: 'active' });
+  await app.waitUntilAllSent();
+  expect(await server.documents()).toHaveLength(1);
+});

@@ -1,0 +1,48 @@
+import { startBackgroundSending } from '../src/common/outbox/background';
+import { systemClock } from '../src/common/platform/clock';
+import { createDevice } from '../src/common/platform/device.web';
+import { createFiles } from '../src/common/platform/files.web';
+import { createHttp } from '../src/common/platform/http.web';
+import { newId } from '../src/common/platform/ids.web';
+import { createNetwork } from '../src/common/platform/network.web';
+import { createRecords } from '../src/common/platform/records.web';
+import { createSecrets } from '../src/common/platform/secrets.web';
+import type { Platform } from '../src/common/platform/types';
+import { createServices } from '../src/common/services';
+import { runUnlessTabRuns } from './workerTurn';
+
+const needsTab = (): Promise<never> => Promise.reject(new Error('Only a tab can do this.'));
+
+/** The tab's storage and network. A service worker has no screen, and can start no worker. */
+function createWorkerPlatform(): Platform {
+  const files = createFiles();
+  return {
+    clock: systemClock,
+    newId,
+    records: createRecords(),
+    files,
+    secrets: createSecrets(),
+    network: createNetwork(),
+    http: createHttp(files),
+    device: { ...createDevice(), keepData: () => navigator.storage.persisted() },
+    lifecycle: { watch: () => () => undefined },
+    background: { requestRuns: () => Promise.resolve() },
+    ocr: { read: needsTab, isReady: () => Promise.resolve(false) },
+    images: { encode: needsTab },
+    gallery: { pick: needsTab },
+    snackbar: { show: () => undefined },
+  };
+}
+
+/** Runs the outbox in the service worker. It rejects while work waits, so the browser tries again. */
+export function sendFromWorker(): Promise<void> {
+  return runUnlessTabRuns(async (replaced) => {
+    const services = createServices(createWorkerPlatform());
+    const sending = startBackgroundSending(services);
+    const stillWaiting = await Promise.race([sending.run(), replaced]).finally(() => {
+      sending.stop();
+      return services.stop();
+    });
+    if (stillWaiting) throw new Error('Some documents are still waiting.');
+  });
+}
