@@ -11,6 +11,8 @@ import { createServices } from './src/common/services';
 const services = createServices(createPlatform());
 
 onBackgroundRun(startBackgroundSending(services).run);
-removeLeftoverPictures().catch(() => undefined);
+removeLeftoverPictures().catch((error: unknown) =>
+  services.platform.log.error('Leftover pictures could not be removed', error),
+);
 
 registerRootComponent(() => createElement(App, { services }));

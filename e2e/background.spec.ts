@@ -2,6 +2,9 @@ import { App, expect, test } from './support';
 
 const CREATE = /^POST .*\/documents$/;
 
+// Browsers allow this unasked, but Playwright refuses whatever is not listed.
+test.use({ permissions: ['camera', 'background-sync'] });
+
 test('with its tab closed, the browser sends on reconnecting, and yields to a new tab', async ({
   app,
   context,

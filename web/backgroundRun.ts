@@ -1,3 +1,4 @@
+import { createLog } from '../src/common/diagnostics/log';
 import { startBackgroundSending } from '../src/common/outbox/background';
 import { systemClock } from '../src/common/platform/clock';
 import { createDevice } from '../src/common/platform/device.web';
@@ -16,10 +17,12 @@ const needsTab = (): Promise<never> => Promise.reject(new Error('Only a tab can 
 /** The tab's storage and network. A service worker has no screen, and can start no worker. */
 function createWorkerPlatform(): Platform {
   const files = createFiles();
+  const records = createRecords();
   return {
     clock: systemClock,
     newId,
-    records: createRecords(),
+    log: createLog(systemClock, records),
+    records,
     files,
     secrets: createSecrets(),
     network: createNetwork(),

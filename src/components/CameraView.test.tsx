@@ -16,6 +16,7 @@ async function show({ active = true, flash = false } = {}) {
       flash={flash}
       label="Camera"
       onStatus={onStatus}
+      onError={() => {}}
       {...props}
     />
   );

@@ -65,7 +65,14 @@ function useRearLens(): { device?: CameraDevice; zoom?: number } {
   return both ? { device: both, zoom: both.zoomLensSwitchFactors[0] } : { device: main };
 }
 
-export function CameraView({ ref, active, flash, label, onStatus }: CameraViewProps): ReactElement {
+export function CameraView({
+  ref,
+  active,
+  flash,
+  label,
+  onStatus,
+  onError,
+}: CameraViewProps): ReactElement {
   const foreground = useForeground();
   const permission = usePermission(active);
   const devicesListed = useDevicesListed();
@@ -115,7 +122,10 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
           // Another app that holds the camera is an interruption, not an error.
           onInterruptionStarted={(reason) => setTakenAway(reason !== IN_BACKGROUND)}
           onInterruptionEnded={() => setTakenAway(false)}
-          onError={() => setSession('unavailable')}
+          onError={(error) => {
+            onError(error);
+            setSession('unavailable');
+          }}
         />
       )}
     </View>

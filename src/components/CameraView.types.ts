@@ -21,4 +21,6 @@ export interface CameraViewProps {
   /** What a screen reader calls the live picture. */
   label: string;
   onStatus(status: CameraStatus): void;
+  /** Why the camera failed, for the log. */
+  onError(error: unknown): void;
 }

@@ -29,11 +29,19 @@ function watchForAnotherChance(retry: () => void, signal: AbortSignal): void {
   );
 }
 
-export function CameraView({ ref, active, flash, label, onStatus }: CameraViewProps): ReactElement {
+export function CameraView({
+  ref,
+  active,
+  flash,
+  label,
+  onStatus,
+  onError,
+}: CameraViewProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const [torchTrack, setTorchTrack] = useState<MediaStreamTrack | null>(null);
   const [attempt, setAttempt] = useState(0);
   const report = useEffectEvent(onStatus);
+  const reportError = useEffectEvent(onError);
 
   useImperativeHandle(ref, () => ({
     takePicture: () =>
@@ -64,6 +72,7 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
     report({ state: 'starting' });
     show().catch((error: Error) => {
       if (signal.aborted) return;
+      reportError(error);
       report({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' });
       watchForAnotherChance(retry, signal);
     });
@@ -72,7 +81,7 @@ export function CameraView({ ref, active, flash, label, onStatus }: CameraViewPr
 
   useEffect(() => {
     // A torch that will not light is plain to see, and the camera works without it.
-    if (torchTrack) setTorch(torchTrack, flash).catch(() => undefined);
+    if (torchTrack) setTorch(torchTrack, flash).catch((error) => reportError(error));
   }, [torchTrack, flash]);
 
   return <video ref={video} aria-label={label} style={videoStyle} muted playsInline />;

@@ -24,7 +24,9 @@ export function startBackgroundSending(services: Services): BackgroundSending {
   function tell(): void {
     const now = wanted;
     if (now === undefined) return;
-    telling = telling.then(() => platform.background.requestRuns(now)).catch(() => undefined);
+    telling = telling
+      .then(() => platform.background.requestRuns(now))
+      .catch((error: unknown) => platform.log.error('Background runs could not be set', error));
   }
 
   function note(ids: readonly string[]): void {
@@ -54,6 +56,10 @@ export function startBackgroundSending(services: Services): BackgroundSending {
     async run() {
       await services.start();
       await outbox.whenIdle();
+      platform.log.info('Background run ended', {
+        waiting: waitingIds.size,
+        pause: outbox.state.getState().pause ?? undefined,
+      });
       tell();
       await telling;
       return wanted === true;

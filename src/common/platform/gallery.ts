@@ -1,6 +1,6 @@
 import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
 import { temporaryPicture } from './disk';
-import type { Gallery, Picture } from './types';
+import type { Gallery, Log, Picture } from './types';
 
 const COPIES_FOLDER = '/react-native-image-crop-picker/';
 
@@ -20,7 +20,7 @@ function pictureOf({ path, filename }: Image): Picture {
   };
 }
 
-export function createGallery(): Gallery {
+export function createGallery(log: Log): Gallery {
   return {
     async pick(room) {
       try {
@@ -31,7 +31,10 @@ export function createGallery(): Gallery {
         });
         return { outcome: 'picked', pictures: images.map(pictureOf) };
       } catch (error) {
-        return { outcome: OUTCOMES[(error as { code: PickerErrorCode }).code] ?? 'unreadable' };
+        const { code } = error as { code: PickerErrorCode };
+        const outcome = OUTCOMES[code];
+        if (!outcome) log.error('The photo picker failed', error, { code });
+        return { outcome: outcome ?? 'unreadable' };
       }
     },
   };

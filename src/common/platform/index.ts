@@ -19,9 +19,10 @@ import type { Platform } from './types';
 export function createPlatform(): Platform {
   const files = createFiles();
   const records = createRecords();
+  const log = createLog(systemClock, records);
   return {
     clock: systemClock,
-    log: createLog(systemClock, records),
+    log,
     newId,
     records,
     files,
@@ -31,7 +32,7 @@ export function createPlatform(): Platform {
     network: createNetwork(),
     lifecycle: createLifecycle(),
     background: createBackground(),
-    gallery: createGallery(),
+    gallery: createGallery(log),
     device: createDevice(),
     snackbar: createSnackbar(),
     http: createHttp(files),

@@ -96,6 +96,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 flash={flash}
                 status={status}
                 onStatus={setStatus}
+                onError={(error) => platform.log.error('The camera failed', error)}
                 onOpenSettings={() => void intake.openSettings()}
               />
               <Column>
