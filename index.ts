@@ -5,14 +5,17 @@ import { startBackgroundSending } from './src/common/outbox/background';
 import { createPlatform } from './src/common/platform';
 import { onBackgroundRun } from './src/common/platform/background';
 import { removeLeftoverPictures } from './src/common/platform/leftovers';
+import { logUncaughtErrors } from './src/common/platform/uncaught';
 import { createServices } from './src/common/services';
 
 // The screens and the background runs share these, so there is only ever one outbox.
 const services = createServices(createPlatform());
+const { log } = services.platform;
 
+logUncaughtErrors(log);
 onBackgroundRun(startBackgroundSending(services).run);
 removeLeftoverPictures().catch((error: unknown) =>
-  services.platform.log.error('Leftover pictures could not be removed', error),
+  log.error('Leftover pictures could not be removed', error),
 );
 
 registerRootComponent(() => createElement(App, { services }));

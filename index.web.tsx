@@ -4,6 +4,7 @@ import App from './App';
 import { startBackgroundSending } from './src/common/outbox/background';
 import { createPlatform } from './src/common/platform';
 import { workerClaimedLast } from './src/common/platform/database.web';
+import { logUncaughtErrors } from './src/common/platform/uncaught';
 import { createServices } from './src/common/services';
 import { connectProblems } from './src/common/strings/connectProblems';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
@@ -17,6 +18,7 @@ async function launch(): Promise<void> {
   await prepareOffline();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());
+    logUncaughtErrors(services.platform.log);
     const sending = startBackgroundSending(services);
     const answering = answerWorker(sending.renew);
     root.render(<App services={services} />);

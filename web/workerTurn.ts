@@ -2,7 +2,7 @@ import { claimDatabaseForWorker } from '../src/common/platform/database.web';
 import { AWAKE, HANDOVER_MS, TURN, type Turn } from './activeTab';
 
 /** How long one run waits for the open tab to close. A tab that still has work asks for another. */
-const WATCH_MS = 20_000;
+const WATCH_MS = 5000;
 /** A tab that has just let go may only be reloading. */
 const RELOAD_MS = 2000;
 

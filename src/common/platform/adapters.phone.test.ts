@@ -7,6 +7,7 @@ import { encode, until } from '../../../test/contract/rig';
 import { temporaryFolder, writeShot, writeToCache } from '../../../test/phone/fakes/cache';
 import { folders, phone, setAppState, setNetwork } from '../../../test/phone/phone';
 import { removeLeftoverPictures } from './leftovers';
+import { logUncaughtErrors } from './uncaught';
 
 // What only the phone's twins must do. What they share with the browser's is in test/contract.
 
@@ -145,4 +146,15 @@ test('a change of network that was never reported is noticed on return to the ap
   await until(() => heard.length > 1);
   cancel();
   expect(heard).toEqual(['wifi', 'other']);
+});
+
+test('a fatal error is stored in the log before it ends the app', async () => {
+  const before = ErrorUtils.getGlobalHandler();
+  const storedAtTheEnd = await new Promise((resolve) => {
+    ErrorUtils.setGlobalHandler(() => resolve(phone.records.get('log')));
+    logUncaughtErrors(phoneRig().platform.log);
+    ErrorUtils.reportFatalError(new TypeError('Broken'));
+  });
+  ErrorUtils.setGlobalHandler(before);
+  expect(storedAtTheEnd).toContain('TypeError: Broken');
 });
