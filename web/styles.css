@@ -19,10 +19,10 @@ body {
   flex-direction: column;
 }
 
-/* Over the whole title, where it hides no content and no main action. Taps go through it. */
+/* Below the title bar, so that it hides neither Back nor the main action. Taps go through it. */
 #snackbar {
   position: fixed;
-  inset: env(safe-area-inset-top) 0 auto;
+  inset: calc(env(safe-area-inset-top) + 4.25rem) 8px auto;
   z-index: 10000;
   pointer-events: none;
 }
@@ -34,7 +34,7 @@ body {
   max-width: 608px;
   margin: 0 auto;
   padding: 12px 16px;
-  border-radius: 0 0 12px 12px;
+  border-radius: 12px;
   background: #3d3d41;
   color: #fff;
   font-size: 1.1875rem;

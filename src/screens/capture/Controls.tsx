@@ -36,6 +36,7 @@ export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactN
       <Tappable
         aria-label={words.shutter}
         disabled={!canShoot}
+        repeatable
         onPress={onShoot}
         style={styles.ring}
       >
