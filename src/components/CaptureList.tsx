@@ -6,6 +6,7 @@ import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { GroupHeading } from './Group';
 import { Column } from './Screen';
+import { Placed } from './TapGuard';
 
 export interface Section {
   title: string;
@@ -43,11 +44,11 @@ export function CaptureList({ sections, header, footer, renderRow }: Props): Rea
   const styles = useStyles();
   const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
   const renderLine = useCallback(
-    ({ item: line }: { item: Line }) => (
+    ({ item: line, index }: { item: Line; index: number }) => (
       <Column>
         {'item' in line ? (
           <View style={[styles.row, line.first && styles.first, line.last && styles.last]}>
-            {renderRow(line.item)}
+            <Placed place={`${index} ${line.key}`}>{renderRow(line.item)}</Placed>
           </View>
         ) : (
           <View style={styles.heading}>

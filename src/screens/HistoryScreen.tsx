@@ -2,21 +2,28 @@ import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dayOf } from '../common/capture/days';
 import type { Capture } from '../common/capture/model';
+import { remarksOn } from '../common/format/status';
 import { formatDay, formatTime } from '../common/format/time';
-import { history } from '../common/outbox/views';
+import { arrivalOf, history } from '../common/outbox/views';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { CaptureList, type Section } from '../components/CaptureList';
 import { CaptureSummary, Cover } from '../components/CaptureSummary';
 import { EmptyState } from '../components/EmptyState';
-import { CircleCheck } from '../components/icons';
+import { CircleCheck, TriangleAlert } from '../components/icons';
 import { Loading } from '../components/Loading';
 import { Content, Screen } from '../components/Screen';
 import { StatusLine } from '../components/StatusLine';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import type { ScreenProps } from './routes';
-import { useCapturesLoaded, useOwnCaptures, useServices, useToday } from './shared/services';
+import {
+  useCapturesLoaded,
+  useLocalTime,
+  useOwnCaptures,
+  useServices,
+  type LocalTime,
+} from './shared/services';
 import { usePageViewer } from './shared/usePageViewer';
 
 const words = strings.history;
@@ -24,7 +31,7 @@ const words = strings.history;
 function byDay(sent: Capture[], today: string): Section[] {
   const days = new Map<string, Capture[]>();
   for (const capture of sent) {
-    const day = dayOf(new Date(capture.sentAt ?? capture.updatedAt));
+    const day = dayOf(new Date(arrivalOf(capture)));
     const items = days.get(day) ?? [];
     items.push(capture);
     days.set(day, items);
@@ -34,12 +41,14 @@ function byDay(sent: Capture[], today: string): Section[] {
 
 interface RowProps {
   capture: Capture;
+  /** Only so that the row is drawn again in a new time zone. */
+  time: LocalTime;
   onView(id: string): void;
 }
 
 const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): ReactNode {
   const { files, snackbar } = useServices().platform;
-  const { id, pages, serverDocId, sentAt, updatedAt, contentDiffers } = capture;
+  const { id, pages, serverDocId, unsentVersion, lost } = capture;
   return (
     <Tappable
       testID="history-item"
@@ -49,14 +58,19 @@ const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): Reac
       <Cover capture={capture} open={files.open} />
       <CaptureSummary capture={capture}>
         <StatusLine
-          glyph={CircleCheck}
-          tone="sent"
-          label={words.sentAt(formatTime(sentAt ?? updatedAt))}
+          glyph={lost ? TriangleAlert : CircleCheck}
+          tone={lost ? 'waiting' : 'sent'}
+          label={words.sentAt(formatTime(arrivalOf(capture)))}
         />
         <Text variant="secondary" style={styles.id}>
           {serverDocId}
         </Text>
-        {contentDiffers && (
+        {remarksOn(capture).map((remark) => (
+          <Text key={remark} variant="secondary">
+            {remark}
+          </Text>
+        ))}
+        {unsentVersion && (
           <Text variant="label" color="waiting">
             {strings.status.differs}
           </Text>
@@ -70,12 +84,12 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const { clock } = useServices().platform;
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
-  const today = useToday();
+  const time = useLocalTime();
   const [viewer, view] = usePageViewer();
-  const sections = useMemo(() => byDay(history(own, clock.now()), today), [own, clock, today]);
+  const sections = useMemo(() => byDay(history(own, clock.now()), time.today), [own, clock, time]);
   const renderRow = useCallback(
-    (capture: Capture) => <HistoryRow capture={capture} onView={view} />,
-    [view],
+    (capture: Capture) => <HistoryRow capture={capture} time={time} onView={view} />,
+    [time, view],
   );
 
   return (

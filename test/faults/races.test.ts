@@ -1,22 +1,19 @@
 import { createServices } from '../../src/common/services';
-import { CREATE, eventually, newRig, PAGE } from './rig';
+import { STATUS, unanswered } from './doubt';
+import { eventually, newRig, PAGE } from './rig';
 
 test('a draft that changes while the server is being asked is flagged, not lost', async () => {
   const rig = await newRig();
-  rig.proxy.inject(CREATE, 'dropReply', { times: 1 });
-  const id = await rig.save();
-  await rig.reaches(id, 'failed');
+  const id = await unanswered(rig);
   rig.device.setConnection('offline');
   await rig.app.outbox.edit(id);
-  rig.device.setConnection('wifi');
 
-  const answer = rig.proxy.inject(CREATE, 'holdReply');
-  const deleting = rig.app.outbox.delete(id);
-  await rig.until(() => expect(rig.proxy.count(CREATE)).toBe(2));
+  const answer = rig.proxy.inject(STATUS, 'holdReply');
+  rig.device.setConnection('wifi');
+  await rig.until(() => expect(rig.proxy.count(STATUS)).toBe(1));
   await rig.app.drafts.typeField(id, rig.field('job_photo', 'note'), 'second thoughts');
   answer();
-  expect(await deleting).toBe('alreadySent');
-  expect(rig.item(id).contentDiffers).toBe(true);
+  expect((await rig.reaches(id, 'sent')).unsentVersion.fieldValues.note).toBe('second thoughts');
 });
 
 test.each([

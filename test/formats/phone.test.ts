@@ -18,7 +18,8 @@ test('what a phone stored in format 1 opens whole', async () => {
   });
 
   const { session, settings, captures } = rig.app;
-  expect(session.state.getState()).toEqual({
+  const { server, account, access } = session.state.getState();
+  expect({ server, account, access }).toEqual({
     server: records.server.value,
     account: records.account.value,
     access: 'granted',
@@ -30,4 +31,20 @@ test('what a phone stored in format 1 opens whole', async () => {
   expect(opened.map(({ state }) => state).sort()).toEqual(['draft', 'failed', 'queued', 'sent']);
   opened.forEach((capture) => expect(capture).toEqual(records[`capture/${capture.id}`].value));
   expect((await rig.files()).sort()).toEqual(opened.flatMap(fileNamesOf).sort());
+});
+
+test('an edit that format 1 flagged is kept, and History learns the values of the office', async () => {
+  const rig = await newRig();
+  const id = await rig.save();
+  const sent = { ...(await rig.reaches(id, 'sent')), receivedAt: undefined };
+  const value = { ...sent, fieldValues: { jobNumber: '2000' }, contentDiffers: true };
+  await rig.relaunch(({ platform }) =>
+    platform.records.setMany({ [`capture/${id}`]: JSON.stringify({ format: 1, value }) }),
+  );
+  await rig.until(() => expect(rig.item(id).fieldValues).toEqual({ jobNumber: '1042' }));
+  expect(rig.item(id)).toMatchObject({
+    receivedAt: expect.any(String),
+    pages: sent.pages,
+    unsentVersion: { fieldValues: { jobNumber: '2000' }, pages: sent.pages },
+  });
 });

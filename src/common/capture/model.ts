@@ -18,20 +18,27 @@ const routingSchema = z.object({
 });
 export type Routing = z.infer<typeof routingSchema>;
 
-export const captureSchema = z.object({
-  id: z.string(),
-  serverId: z.string(),
-  userId: z.string(),
-  kind: docKindSchema,
-  state: z.enum(['draft', 'queued', 'sending', 'sent', 'failed']),
-  clientRequestId: z.string(),
-  createdAt: instant,
-  updatedAt: instant,
+/** What the user can change about a document. */
+const versionSchema = z.object({
   pages: z.array(pageSchema),
   fieldValues: z.record(z.string(), z.string()),
   suggestedKeys: z.array(z.string()),
   /** Fields that the user typed in, cleared or confirmed. Recognition leaves them alone. */
   touchedKeys: z.array(z.string()),
+});
+export type Version = z.infer<typeof versionSchema>;
+
+export const captureSchema = z.object({
+  id: z.string(),
+  serverId: z.string(),
+  userId: z.string(),
+  kind: docKindSchema,
+  /** `deleted` lasts until the server has cancelled the request id. */
+  state: z.enum(['draft', 'queued', 'sending', 'sent', 'failed', 'deleted']),
+  clientRequestId: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+  ...versionSchema.shape,
   /** The setup under which it was last saved. */
   routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
@@ -49,10 +56,20 @@ export const captureSchema = z.object({
   /** A create call began and its outcome is unknown; `edited` if it was reopened since. */
   doubt: z.optional(z.enum(['unanswered', 'edited'])),
 
+  /** The pages that the server is to release. */
+  deletedPageIds: z.optional(z.array(z.string())),
+
+  /** It stays while a document that the server has lost goes again. */
   serverDocId: z.optional(z.string()),
+  /** When the phone learned of the arrival, by its own clock. Retention runs from it. */
   sentAt: z.optional(instant),
-  /** The office has an earlier version, not this one. */
-  contentDiffers: z.optional(z.boolean()),
+  /** When it arrived, by the server's clock. */
+  receivedAt: z.optional(instant),
+  /** Edits that came too late. A sent capture's own values and pages are the office's. */
+  unsentVersion: z.optional(versionSchema),
+  deletedTooLate: z.optional(z.boolean()),
+  /** The server lacks all or part of it, and the phone has no pages to send again. */
+  lost: z.optional(z.boolean()),
 });
 export type Capture = z.infer<typeof captureSchema>;
 export type CaptureState = Capture['state'];
@@ -63,8 +80,15 @@ export function belongsTo(item: Owner, owner: Owner | null): boolean {
   return item.userId === owner?.userId && item.serverId === owner.serverId;
 }
 
-export function fileNamesOf(capture: Capture): string[] {
-  return capture.pages.flatMap((page) => [page.localUri, page.thumbnailUri]);
+export function versionOf({ pages, fieldValues, suggestedKeys, touchedKeys }: Version): Version {
+  return { pages, fieldValues, suggestedKeys, touchedKeys };
+}
+
+export function fileNamesOf({ pages, unsentVersion }: Capture): string[] {
+  return [...pages, ...(unsentVersion?.pages ?? [])].flatMap((page) => [
+    page.localUri,
+    page.thumbnailUri,
+  ]);
 }
 
 /** The stored pages' ids, then those of pages that are yet to be stored. */

@@ -1,11 +1,13 @@
 import {
   fail,
+  markDeleted,
   markSent,
   newDraft,
   putBack,
   queue,
   reopen,
   retry,
+  sendAgain,
   startSending,
 } from './transitions';
 
@@ -16,6 +18,12 @@ const draft = newDraft(
   0,
 );
 const routing = { serverTypeId: 't', routeQueueId: 'q', setupVersion: '1' };
+const office = {
+  serverDocId: 'd',
+  receivedAt: '2027-01-05T10:00:00Z',
+  fieldValues: {},
+  uploadedRefs: [],
+};
 const moves = {
   queue: (capture) => queue(capture, {}, routing),
   startSending,
@@ -23,18 +31,21 @@ const moves = {
   fail: (capture) => fail(capture, { message: 'lost', needsUser: false }, 0),
   retry,
   reopen,
-  markSent: (capture) => markSent(capture, { serverDocId: 'd' }, 0),
+  markSent: (capture) => markSent(capture, office, 0),
+  markDeleted,
+  sendAgain,
 };
 
 test.each([
-  ['draft', { queue: 'queued', reopen: 'draft', markSent: 'sent' }],
-  ['queued', { startSending: 'sending', markSent: 'sent' }],
-  ['sending', { putBack: 'queued', fail: 'failed', markSent: 'sent' }],
-  ['failed', { retry: 'queued', reopen: 'draft', markSent: 'sent' }],
-  ['sent', {}],
+  ['draft', { queue: 'queued', reopen: 'draft', markSent: 'sent', markDeleted: 'deleted' }],
+  ['queued', { startSending: 'sending', markSent: 'sent', markDeleted: 'deleted' }],
+  ['sending', { putBack: 'queued', fail: 'failed', markSent: 'sent', markDeleted: 'deleted' }],
+  ['failed', { retry: 'queued', reopen: 'draft', markSent: 'sent', markDeleted: 'deleted' }],
+  ['sent', { sendAgain: 'queued' }],
+  ['deleted', { markSent: 'sent' }],
 ])('the ways out of %s keep the request id', (state, expected) => {
   const results = Object.entries(moves).flatMap(([name, move]) => {
-    const after = move({ ...draft, state });
+    const after = move({ ...draft, state, pages: [{ id: 'p' }] });
     return after ? [[name, after]] : [];
   });
   expect(Object.fromEntries(results.map(([name, after]) => [name, after.state]))).toEqual(expected);

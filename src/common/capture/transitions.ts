@@ -1,12 +1,22 @@
+import { status } from '../strings/sending';
 import type { DocKind, FieldValues } from './docTypes';
-import { instantOf, type Capture, type CaptureState, type Owner, type Routing } from './model';
+import {
+  instantOf,
+  versionOf,
+  type Capture,
+  type CaptureState,
+  type Owner,
+  type Routing,
+} from './model';
+import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
 
 // Every change of state is made here. Each gives undefined if the capture's state forbids it, and
-// none leads out of `sent`.
+// only `sendAgain` leads out of `sent`.
 
 const BACKOFF_MINUTES = [1, 5, 15];
 const LONGEST_WAIT_MS = 24 * 60 * 60_000;
 
+const UNSENT: CaptureState[] = ['draft', 'queued', 'sending', 'failed'];
 const NO_FAILURE = { lastError: undefined, needsUser: undefined, retryAt: undefined };
 
 function move(
@@ -40,12 +50,28 @@ export function newDraft(
   };
 }
 
+/** A saved capture with a damaged page fails at once, and not only when there is a signal. */
+function failIfDamaged(capture: Capture): Capture {
+  const index = capture.pages.findIndex((page) => page.damaged);
+  if (index < 0 || capture.state === 'draft') return capture;
+  const lastError = status.damagedPage(index + 1);
+  return { ...capture, state: 'failed', lastError, needsUser: true, retryAt: undefined };
+}
+
+export function withDamagedPages(capture: Capture, pageIds: string[]): Capture | undefined {
+  const pages = capture.pages.map((page) =>
+    pageIds.includes(page.id) ? { ...page, damaged: true } : page,
+  );
+  const marked = move(capture, UNSENT, { pages });
+  return marked && failIfDamaged(marked);
+}
+
 export function queue(
   capture: Capture,
   fieldValues: FieldValues,
   routing: Routing,
 ): Capture | undefined {
-  return move(capture, ['draft'], {
+  const queued = move(capture, ['draft'], {
     state: 'queued',
     fieldValues,
     suggestedKeys: capture.suggestedKeys.filter((key) => key in fieldValues),
@@ -53,6 +79,7 @@ export function queue(
     attemptCount: 0,
     automaticRetries: 0,
   });
+  return queued && failIfDamaged(queued);
 }
 
 export function startSending(capture: Capture): Capture | undefined {
@@ -100,17 +127,51 @@ export function reopen(capture: Capture): Capture | undefined {
   });
 }
 
+/** Keeps only what the server needs to cancel the request and release its pages. */
+export function markDeleted(capture: Capture): Capture | undefined {
+  return move(capture, UNSENT, {
+    state: 'deleted',
+    ...NO_FAILURE,
+    deletedPageIds: capture.pages.map((page) => page.id),
+    pages: [],
+    fieldValues: {},
+    suggestedKeys: [],
+    touchedKeys: [],
+    unsentVersion: undefined,
+  });
+}
+
+/** From here on the capture shows what the office has. Edits that came too late are set aside. */
 export function markSent(
   capture: Capture,
-  receipt: Pick<Capture, 'contentDiffers'> & { serverDocId: string },
+  office: OfficeVersion,
   now: number,
 ): Capture | undefined {
-  return move(capture, ['draft', 'queued', 'sending', 'failed'], {
+  const deleted = capture.state === 'deleted';
+  const mayDiffer = !deleted && (office.contentDiffers || capture.doubt === 'edited');
+  const differs = mayDiffer && !isOfficeVersion(capture, office);
+  return move(withOfficeVersion(capture, office), [...UNSENT, 'deleted'], {
     state: 'sent',
     ...NO_FAILURE,
     doubt: undefined,
-    serverDocId: receipt.serverDocId,
-    contentDiffers: receipt.contentDiffers,
     sentAt: instantOf(now),
+    unsentVersion: differs ? versionOf(capture) : capture.unsentVersion,
+    deletedPageIds: undefined,
+    deletedTooLate: deleted || undefined,
+  });
+}
+
+/** Queues a document that the server has lost, or only the pages with `damagedRefs`. */
+export function sendAgain(capture: Capture, damagedRefs?: string[]): Capture | undefined {
+  if (capture.pages.length === 0) return undefined;
+  const isLost = (ref = ''): boolean => damagedRefs?.includes(ref) ?? true;
+  return move(capture, ['sent'], {
+    state: 'queued',
+    sentAt: undefined,
+    attemptCount: 0,
+    automaticRetries: 0,
+    pages: capture.pages.map((page) =>
+      isLost(page.uploadedRef) ? { ...page, uploadedRef: undefined } : page,
+    ),
   });
 }

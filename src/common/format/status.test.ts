@@ -9,7 +9,12 @@ test.each([
   ['wifiOnly', 'Waiting for connection'],
   ['signIn', 'Waiting for sign-in'],
 ])('under the pause %s a queued item reads %j', (pause, label) => {
-  expect(statusOf({ state: 'queued' }, pause, TODAY).label).toBe(label);
+  expect(statusOf({ state: 'queued', pages: [] }, pause, TODAY).label).toBe(label);
+});
+
+test('a queued item says when it waits to be read', () => {
+  const capture = { state: 'queued', pages: [{ cardCheck: 'pending' }] };
+  expect(statusOf(capture, null, TODAY).label).toBe('Checking for card numbers');
 });
 
 test('sending counts pages, and never passes the last', () => {
@@ -29,10 +34,6 @@ test('a failure says why, and what comes next', () => {
 });
 
 test('an item that the office has in an earlier version does not read as plainly sent', () => {
-  const status = statusOf(
-    { state: 'sent', serverDocId: 'DOC-1', contentDiffers: true },
-    null,
-    TODAY,
-  );
+  const status = statusOf({ state: 'sent', serverDocId: 'DOC-1', unsentVersion: {} }, null, TODAY);
   expect(status).toMatchObject({ tone: 'waiting', detail: expect.stringContaining('DOC-1') });
 });

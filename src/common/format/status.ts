@@ -1,4 +1,5 @@
 import type { Capture } from '../capture/model';
+import { awaitsCardCheck } from '../capture/page';
 import type { Pause } from '../outbox/gate';
 import { pagesUploaded } from '../outbox/views';
 import { strings } from '../strings';
@@ -30,29 +31,55 @@ function nextStep({ retryAt, needsUser }: Capture, today: string): string | unde
   return needsUser ? undefined : words.manualRetry;
 }
 
+function queuedLabel(capture: Capture, pause: Pause | null): string {
+  if (pause) return WAITING_FOR[pause];
+  return awaitsCardCheck(capture) ? words.checkingForCards : words.queued;
+}
+
+function draftDetail({ pages, doubt }: Capture): string {
+  const damaged = pages.findIndex((page) => page.damaged);
+  if (damaged >= 0) return words.damagedPage(damaged + 1);
+  return doubt ? words.draftInDoubt : words.draftDetail;
+}
+
+/** What sets a sent document apart from the usual, a sentence each. */
+export function remarksOn({ corrects, deletedTooLate, lost }: Capture): string[] {
+  return [
+    corrects && words.corrects(corrects),
+    deletedTooLate && words.deletedTooLate,
+    lost && words.lost,
+  ].flatMap((remark) => remark || []);
+}
+
 /** Where a capture stands, why it waits or failed, and what happens next. */
 export function statusOf(capture: Capture, pause: Pause | null, today: string): Status {
+  const again = capture.serverDocId && words.goesAgain;
   switch (capture.state) {
     case 'draft':
-      return { tone: 'neutral', label: words.draft, detail: words.draftDetail };
+      return { tone: 'neutral', label: words.draft, detail: draftDetail(capture) };
+    case 'deleted':
+      return { tone: 'neutral', label: words.deleted };
     case 'queued':
-      return { tone: 'waiting', label: pause ? WAITING_FOR[pause] : words.queued };
+      return { tone: 'waiting', label: queuedLabel(capture, pause), detail: again };
     case 'sending': {
       const [done, all] = [pagesUploaded(capture), capture.pages.length];
       return {
         tone: 'neutral',
         label: done < all ? words.sendingPage(done + 1, all) : words.finishing,
+        detail: again,
       };
     }
     case 'failed': {
-      const detail = [capture.lastError, nextStep(capture, today)].filter(Boolean).join(' ');
+      const detail = [again, capture.lastError, nextStep(capture, today)].filter(Boolean).join(' ');
       return { tone: 'failed', label: words.failed, detail };
     }
     case 'sent': {
       const id = capture.serverDocId ?? '';
-      return capture.contentDiffers
-        ? { tone: 'waiting', label: words.differs, detail: words.differsDetail(id) }
-        : { tone: 'sent', label: words.sent, detail: id };
+      if (capture.unsentVersion) {
+        return { tone: 'waiting', label: words.differs, detail: words.differsDetail(id) };
+      }
+      const detail = [id, ...remarksOn(capture)].join('\n');
+      return { tone: capture.lost ? 'waiting' : 'sent', label: words.sent, detail };
     }
   }
 }

@@ -34,7 +34,7 @@ function amountOf(text: string): string | undefined {
 }
 
 export function summarize(capture: Capture): Summary {
-  const { kind, fieldValues, pages } = capture;
+  const { kind, fieldValues, pages, corrects } = capture;
   const [key, reference] = keyFields(capture).filter((text) => text?.trim());
   // An administrator may have replaced every default field.
   const title = key ?? Object.values(fieldValues).find((text) => text.trim());
@@ -42,6 +42,8 @@ export function summarize(capture: Capture): Summary {
   return {
     title: title ?? strings.summary.untitled,
     amount: amountOf(fieldValues.total ?? fieldValues.amount ?? ''),
-    facts: [strings.kinds[kind], reference, size].filter(Boolean).join(' · '),
+    facts: [corrects && strings.status.correction, strings.kinds[kind], reference, size]
+      .filter(Boolean)
+      .join(' · '),
   };
 }

@@ -1,16 +1,17 @@
 import { dayBefore, dayOf, noonOf } from '../capture/days';
 import { strings } from '../strings';
 
-const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const DAY = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-const LONG_DAY = new Intl.DateTimeFormat(undefined, {
-  weekday: 'long',
-  month: 'long',
-  day: 'numeric',
-});
+// No formatter is kept, because each holds on to the time zone in which it was made.
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const DAY = { month: 'short', day: 'numeric' } as const;
+const LONG_DAY = { weekday: 'long', month: 'long', day: 'numeric' } as const;
+
+function format(date: Date, options: Intl.DateTimeFormatOptions): string {
+  return new Intl.DateTimeFormat(undefined, options).format(date);
+}
 
 export function formatTime(instant: string): string {
-  return TIME.format(new Date(instant));
+  return format(new Date(instant), TIME);
 }
 
 /** To stand inside a sentence: "today at 2:41 PM". */
@@ -19,11 +20,11 @@ export function formatMoment(instant: string, today: string): string {
   const time = formatTime(instant);
   if (day === today) return strings.time.todayAt(time);
   if (day === dayBefore(today)) return strings.time.yesterdayAt(time);
-  return strings.time.dayAt(DAY.format(noonOf(day)), time);
+  return strings.time.dayAt(format(noonOf(day), DAY), time);
 }
 
 /** To stand as a heading: "Yesterday". */
 export function formatDay(day: string, today: string): string {
   if (day === today) return strings.time.today;
-  return day === dayBefore(today) ? strings.time.yesterday : LONG_DAY.format(noonOf(day));
+  return day === dayBefore(today) ? strings.time.yesterday : format(noonOf(day), LONG_DAY);
 }

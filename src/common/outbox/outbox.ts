@@ -1,19 +1,20 @@
-import { ApiError } from '../api/failure';
-import type { DocumentReceipt } from '../api/protocol';
-import { belongsTo, type Capture } from '../capture/model';
-import { markSent, newDraft, reopen, retry } from '../capture/transitions';
+import { belongsTo, type Capture, type Version } from '../capture/model';
+import { markDeleted, newDraft, reopen, retry } from '../capture/transitions';
 import type { Observable } from '../observable';
+import type { Cancel } from '../platform/types';
+import type { SessionState } from '../session/sessionState';
 import type { Change } from '../storage/captureStore';
+import { sendProblems } from '../strings/sendProblems';
 import type { OutboxContext } from './context';
+import { markDamagedPages } from './damagedPages';
 import type { GateState } from './gate';
 import { createSender } from './sender';
-import { sameContent, submissionOf } from './submission';
+import { createServerChecks } from './serverChecks';
+import { settleDeletes } from './settleDeletes';
 import { ownCaptures } from './views';
 
 export type ActionResult =
   | 'done'
-  /** It went ahead, but an earlier try went unanswered. Tell the user that it may still arrive. */
-  | 'mayStillArrive'
   /** The server has it, so it is now sent, and was neither reopened nor deleted. */
   | 'alreadySent'
   /** Its state no longer allows this. */
@@ -27,23 +28,33 @@ export interface Outbox {
   /** Looks for the server, and resolves once nothing more can be sent now. */
   whenIdle(): Promise<void>;
   retry(id: string): Promise<void>;
-  /** Looks for the server now, and retries every failed item that does not need the user. */
-  sendAll(): Promise<void>;
-  /** Makes a failed item a draft again. This and `delete` may first wait for the server. */
+  /** Looks for the server now and retries what failed. Resolves with how many need the user first. */
+  sendAll(): Promise<number>;
+  /** Makes a failed item a draft again. One in doubt waits a moment for the server's answer. */
   edit(id: string): Promise<ActionResult>;
-  /** Also a draft's Discard. */
+  /** Stores the wish, and settles it with the server later. Also a draft's Discard. */
   delete(id: string): Promise<ActionResult>;
   deleteAllUnsent(): Promise<void>;
-  /** For a sent item with `contentDiffers`: accepts the version that the office has. */
+  /** Settles deletes and doubts, and queues again what the server has lost. It never rejects. */
+  checkWithServer(): Promise<void>;
+  /** While its form is open, a draft in doubt stays a draft. */
+  keepDraftOpen(id: string): Cancel;
+  /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
   /** Or moves this version to a new draft that corrects the first, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
 }
 
+function failedForItsKind({ lastError }: Capture): boolean {
+  return lastError === sendProblems.kindDisabled;
+}
+
 export function createOutbox(context: OutboxContext): Outbox {
   const { platform, captures, session, gate } = context;
-  const { clock, newId } = platform;
+  const { clock, log, newId } = platform;
   const sender = createSender(context);
+  const checks = createServerChecks(context);
+  let stopWatching: (() => Promise<void>) | undefined;
 
   function isOwn(capture: Capture | undefined): capture is Capture {
     return capture !== undefined && belongsTo(capture, session.state.getState().account);
@@ -58,64 +69,70 @@ export function createOutbox(context: OutboxContext): Outbox {
     return captures.update(id, (capture) => (isOwn(capture) ? change(capture) : undefined));
   }
 
-  async function askServer(capture: Capture): Promise<DocumentReceipt | undefined> {
-    const api = session.api();
-    if (!api || gate.state.getState().connection === 'offline') return undefined;
-    let found: DocumentReceipt | undefined;
-    try {
-      found = await api.findDocument(capture.clientRequestId);
-      if (capture.doubt !== 'edited') return found;
-      // Only a repeat of the create call tells which version arrived.
-      const submission = submissionOf(capture);
-      if (submission) return await api.createDocument(submission);
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-    }
-    return found && { ...found, contentDiffers: true };
-  }
-
-  /** Runs an action that would be wrong for a document that the server already has. */
-  async function unlessArrived(id: string, action: () => Promise<boolean>): Promise<ActionResult> {
-    const capture = captures.get(id);
-    if (!isOwn(capture)) return 'unavailable';
-    if (capture.state === 'sent') return 'alreadySent';
-    const receipt = capture.doubt && (await askServer(capture));
-    if (receipt) {
-      await captures.update(id, (latest) => {
-        // The answer is about the version that was asked about, and a draft can change meanwhile.
-        const contentDiffers = receipt.contentDiffers || !sameContent(latest, capture) || undefined;
-        return markSent(latest, { ...receipt, contentDiffers }, clock.now());
-      });
-      return 'alreadySent';
-    }
-    if (!(await action())) return 'unavailable';
-    return capture.doubt ? 'mayStillArrive' : 'done';
-  }
-
-  async function removeUnsent(ids: string[]): Promise<boolean> {
-    await captures.remove((all) =>
-      ids.flatMap((id) => all.get(id) ?? []).filter(({ state }) => state !== 'sent'),
+  /** Writes first, so that nothing that the server does can delay or lose the wish. */
+  async function deleteUnsent(ids: string[]): Promise<void> {
+    const stored = (): Capture[] => ids.flatMap((id) => captures.get(id) ?? []);
+    // The server cannot have heard of a draft that was never saved.
+    await captures.remove(() =>
+      stored().filter(({ state, routing }) => state === 'draft' && !routing),
     );
-    return true;
+    await captures.write(() => stored().map(markDeleted));
+    await sender.holding(ids, () => Promise.resolve());
+    void checks.check('inDoubt');
   }
 
-  function correctionOf(sent: Capture, id: string): Capture {
+  function correctionOf(sent: Capture, version: Version): Capture {
     return {
-      ...newDraft({ id, clientRequestId: newId() }, sent.kind, sent, clock.now()),
+      ...newDraft({ id: newId(), clientRequestId: newId() }, sent.kind, sent, clock.now()),
+      ...version,
       corrects: sent.serverDocId,
-      fieldValues: sent.fieldValues,
-      suggestedKeys: sent.suggestedKeys,
-      touchedKeys: sent.touchedKeys,
       // The first document has claimed the old page ids.
-      pages: sent.pages.map((page) => ({ ...page, id: newId(), uploadedRef: undefined })),
+      pages: version.pages.map((page) => ({ ...page, id: newId(), uploadedRef: undefined })),
     };
   }
 
+  function retryKindsTurnedOn({ account }: SessionState, before: SessionState): void {
+    if (!account || account === before.account) return;
+    const isBack = (item: Capture): boolean =>
+      failedForItsKind(item) &&
+      account.enabledKinds.includes(item.kind) &&
+      !before.account?.enabledKinds.includes(item.kind);
+    captures
+      .whenLoaded()
+      .then(() => captures.write(() => ownUnsent().filter(isBack).map(retry)))
+      .catch((error: unknown) => log.error('retry of a kind turned on failed', error));
+  }
+
+  session.beforeRevoking(async (owner, api) => void (await settleDeletes(context, owner, api)));
+
   return {
     state: gate.state,
-    start: sender.start,
-    stop: sender.stop,
-    whenIdle: sender.whenIdle,
+    checkWithServer: () => checks.check('all'),
+    keepDraftOpen: checks.keepDraftOpen,
+
+    start() {
+      const stopping = new AbortController();
+      const unwatch = session.state.subscribe(retryKindsTurnedOn);
+      sender.start();
+      checks.start();
+      const marking = markDamagedPages(captures, platform.files, stopping.signal).catch(
+        (error: unknown) => log.error('page files could not be checked', error),
+      );
+      stopWatching = () => {
+        unwatch();
+        stopping.abort();
+        return marking;
+      };
+    },
+
+    async stop() {
+      await Promise.all([sender.stop(), checks.stop(), stopWatching?.()]);
+    },
+
+    async whenIdle() {
+      await checks.check('inDoubt');
+      await sender.whenIdle();
+    },
 
     async retry(id) {
       await updateOwn(id, retry);
@@ -123,41 +140,45 @@ export function createOutbox(context: OutboxContext): Outbox {
     },
 
     async sendAll() {
-      await captures.write(() =>
-        ownUnsent().map((item) => (item.needsUser ? undefined : retry(item))),
-      );
+      // Only the server knows whether a kind is on again.
+      const mayGo = (item: Capture): boolean => !item.needsUser || failedForItsKind(item);
+      await captures.write(() => ownUnsent().filter(mayGo).map(retry));
       sender.retryNow();
+      return ownUnsent().filter(({ needsUser }) => needsUser).length;
     },
 
     async edit(id) {
       const capture = captures.get(id);
-      if (capture?.state === 'queued' || capture?.state === 'sending') return 'unavailable';
-      return sender.holding([id], () =>
-        unlessArrived(id, async () => (await updateOwn(id, reopen)) !== undefined),
-      );
-    },
-
-    delete: (id) => sender.holding([id], () => unlessArrived(id, () => removeUnsent([id]))),
-
-    async deleteAllUnsent() {
-      await captures.whenLoaded();
-      const ids = ownUnsent().map(({ id }) => id);
-      await sender.holding(ids, async () => {
-        // Whatever did arrive belongs in History.
-        await Promise.all(ids.map((id) => unlessArrived(id, async () => true)));
-        await removeUnsent(ids);
+      if (!isOwn(capture) || capture.state === 'queued' || capture.state === 'sending') {
+        return 'unavailable';
+      }
+      return sender.holding([id], async () => {
+        if (capture.doubt) await checks.checkBeforeEdit(capture);
+        if (await updateOwn(id, reopen)) return 'done';
+        return captures.get(id)?.state === 'sent' ? 'alreadySent' : 'unavailable';
       });
     },
 
+    async delete(id) {
+      if (!isOwn(captures.get(id))) return 'unavailable';
+      await deleteUnsent([id]);
+      return captures.get(id)?.state === 'sent' ? 'alreadySent' : 'done';
+    },
+
+    async deleteAllUnsent() {
+      await captures.whenLoaded();
+      await deleteUnsent(ownUnsent().map(({ id }) => id));
+    },
+
     async dismissDifference(id) {
-      await updateOwn(id, (capture) => ({ ...capture, contentDiffers: undefined }));
+      await updateOwn(id, (capture) => ({ ...capture, unsentVersion: undefined }));
     },
 
     async draftCorrection(id) {
       const [correction] = await captures.write((all) => {
         const sent = all.get(id);
-        if (!isOwn(sent) || !sent.contentDiffers) return [];
-        return [correctionOf(sent, newId()), { ...sent, pages: [], contentDiffers: undefined }];
+        if (!isOwn(sent) || !sent.unsentVersion) return [];
+        return [correctionOf(sent, sent.unsentVersion), { ...sent, unsentVersion: undefined }];
       });
       return correction?.id;
     },

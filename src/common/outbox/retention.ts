@@ -8,7 +8,7 @@ export const HISTORY_KEPT_MS = 30 * DAY_MS;
 /** Only what the office provably has, in this version, is ever cleaned up. */
 function sentBefore(all: Captures, limit: number): Capture[] {
   return Array.from(all.values()).filter(
-    ({ sentAt, contentDiffers }) => sentAt && !contentDiffers && Date.parse(sentAt) <= limit,
+    ({ sentAt, unsentVersion }) => sentAt && !unsentVersion && Date.parse(sentAt) <= limit,
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Submission } from '../api/protocol';
 import type { Capture } from '../capture/model';
+import { uncheckedPages } from '../capture/page';
 
 /** The body of a capture's create call, once it has been saved and every page has its ref. */
 export function submissionOf(capture: Capture): Submission | undefined {
@@ -13,13 +14,8 @@ export function submissionOf(capture: Capture): Submission | undefined {
     clientRequestId: capture.clientRequestId,
     capturedAt: capture.createdAt,
     suggestedKeys: capture.suggestedKeys,
+    uncheckedPages: uncheckedPages(capture),
     corrects: capture.corrects,
+    serverDocId: capture.serverDocId,
   };
-}
-
-export function sameContent(a: Capture, b: Capture): boolean {
-  const [first, second] = [a, b].map(({ fieldValues, pages }) =>
-    JSON.stringify([fieldValues, pages.map((page) => page.id)]),
-  );
-  return first === second;
 }

@@ -12,7 +12,7 @@ const ITEMS = [
   sent('today', 0),
   sent('old', 29),
   sent('expired', 31),
-  sent('differs', 3, { contentDiffers: true }),
+  sent('differs', 3, { unsentVersion: {} }),
   item('draft', 'draft'),
   item('second', 'queued'),
   item('first', 'queued', { createdAt: daysAgo(2) }),
@@ -30,8 +30,16 @@ test('the outbox groups by state, oldest first, and ends with what was sent toda
 });
 
 test('the badges count drafts, but neither sent items nor another user’s', () => {
-  const all = [...ITEMS, item('theirs', 'failed', { userId: 'driver2' })];
+  const all = [...ITEMS, item('theirs', 'failed', { userId: 'driver2' }), item('gone', 'deleted')];
   expect(countCaptures(all, OWNER)).toMatchObject({ unsent: 4, failed: 1, othersUnsent: 1 });
+});
+
+test('what arrived yesterday is not among today’s, though the phone heard only today', () => {
+  const items = [
+    sent('late', 0, { receivedAt: daysAgo(1) }),
+    sent('slowClock', 0, { receivedAt: daysAgo(-1) }),
+  ];
+  expect(idsOf(outboxGroups(items, dayOf(NOW))[0].items)).toEqual(['slowClock']);
 });
 
 test('history holds 30 days, latest first', () => {

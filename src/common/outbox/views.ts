@@ -3,7 +3,7 @@ import { belongsTo, type Capture, type CaptureState, type Owner } from '../captu
 import type { Captures } from '../storage/captureStore';
 import { HISTORY_KEPT_MS } from './retention';
 
-export interface Counts extends Record<Exclude<CaptureState, 'sent'>, number> {
+export interface Counts extends Record<Exclude<CaptureState, 'sent' | 'deleted'>, number> {
   /** All of the above: the Outbox's badge, and what signing out would delete. */
   unsent: number;
   /** Sent items that the office has in an earlier version. */
@@ -16,9 +16,10 @@ export function countCaptures(all: Captures, owner: Owner | null): Counts {
   const counts = { draft: 0, queued: 0, sending: 0, failed: 0 };
   const totals = { unsent: 0, differing: 0, othersUnsent: 0 };
   all.forEach((capture) => {
+    if (capture.state === 'deleted') return;
     const own = belongsTo(capture, owner);
     if (capture.state === 'sent') {
-      if (own && capture.contentDiffers) totals.differing++;
+      if (own && capture.unsentVersion) totals.differing++;
     } else if (own) {
       counts[capture.state]++;
       totals.unsent++;
@@ -27,8 +28,11 @@ export function countCaptures(all: Captures, owner: Owner | null): Counts {
   return { ...counts, ...totals };
 }
 
+/** Without the stored deletes, which no screen shows. */
 export function ownCaptures(all: Captures, owner: Owner | null): Capture[] {
-  return Array.from(all.values()).filter((capture) => belongsTo(capture, owner));
+  return Array.from(all.values()).filter(
+    (capture) => capture.state !== 'deleted' && belongsTo(capture, owner),
+  );
 }
 
 type View<Result> = (all: Captures, owner: Owner | null) => Result;
@@ -49,8 +53,43 @@ export function compareInstants(a = '', b = ''): number {
   return Number(a > b) - Number(a < b);
 }
 
+/** By the server's clock. For a record of format 1 that is unknown until the server is next asked. */
+export function arrivalOf({ receivedAt, sentAt, updatedAt }: Capture): string {
+  return receivedAt ?? sentAt ?? updatedAt;
+}
+
 const oldestFirst = (a: Capture, b: Capture): number => compareInstants(a.createdAt, b.createdAt);
-const lastSentFirst = (a: Capture, b: Capture): number => compareInstants(b.sentAt, a.sentAt);
+const lastSentFirst = (a: Capture, b: Capture): number =>
+  compareInstants(arrivalOf(b), arrivalOf(a));
+
+/** The owner's document that reached the server last. */
+export const lastSent = oncePerWrite((all, owner) =>
+  ownCaptures(all, owner)
+    .filter(({ state, lost }) => state === 'sent' && !lost)
+    .reduce<Capture | undefined>(
+      (last, item) => (last && lastSentFirst(last, item) < 0 ? last : item),
+      undefined,
+    ),
+);
+
+/** A phone whose clock is slow can be told of an arrival "tomorrow". */
+export function arrivedToday(capture: Capture, today: string): boolean {
+  const dayOfInstant = (instant: string): string => dayOf(Date.parse(instant));
+  const arrived = dayOfInstant(arrivalOf(capture));
+  return (
+    arrived === today ||
+    (arrived > today && dayOfInstant(capture.sentAt ?? capture.updatedAt) === today)
+  );
+}
+
+export function awaitsReview({ state, unsentVersion }: Capture): boolean {
+  return state === 'sent' && unsentVersion !== undefined;
+}
+
+/** The user reviews their own version, so the Outbox shows that one. */
+export function asInOutbox(capture: Capture): Capture {
+  return awaitsReview(capture) ? { ...capture, ...capture.unsentVersion } : capture;
+}
 
 const GROUP_ORDER = ['differing', 'failed', 'sending', 'queued', 'draft', 'sent'] as const;
 
@@ -62,8 +101,8 @@ export interface OutboxGroup {
 /** The groups that have items, most urgent first. The last holds what was sent today. */
 export function outboxGroups(own: Capture[], today: string): OutboxGroup[] {
   const isIn = (name: OutboxGroup['name'], item: Capture): boolean =>
-    name === (item.contentDiffers ? 'differing' : item.state) &&
-    (name !== 'sent' || dayOf(Date.parse(item.sentAt ?? item.updatedAt)) === today);
+    name === (awaitsReview(item) ? 'differing' : item.state) &&
+    (name !== 'sent' || arrivedToday(item, today));
   return GROUP_ORDER.map((name) => ({
     name,
     items: own

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { captureSchema, fileNamesOf, instantOf, type Capture } from '../capture/model';
 import type { Observable } from '../observable';
 import type { Jpeg, Platform } from '../platform/types';
+import { captureFormat1 } from './captureFormat1';
 import { decode, encode, reading, writing } from './format';
 
 const KEY_PREFIX = 'capture/';
@@ -61,9 +62,10 @@ function viewOf(byId: Map<string, Capture>): Captures {
 
 export function createCaptureStore({
   clock,
+  log,
   records,
   files,
-}: Pick<Platform, 'clock' | 'records' | 'files'>): CaptureStore {
+}: Pick<Platform, 'clock' | 'log' | 'records' | 'files'>): CaptureStore {
   const byId = new Map<string, Capture>();
   const state = createStore<CapturesState>(() => ({
     all: viewOf(byId),
@@ -72,26 +74,48 @@ export function createCaptureStore({
     unreadable: 0,
   }));
   const mutex = new Mutex();
+  /** How many captures name each file. A correction shares its original's. */
+  const fileUses = new Map<string, number>();
   const filesOnTheirWay = new Set<string>();
   let loading = Promise.resolve();
   let keysLoading = new Set<string>();
 
-  function publish(stored: Capture[], removed: Capture[] = []): void {
+  function countUses(names: string[], change: 1 | -1): void {
+    for (const name of names) {
+      const uses = (fileUses.get(name) ?? 0) + change;
+      if (uses > 0) fileUses.set(name, uses);
+      else fileUses.delete(name);
+    }
+  }
+
+  /** Gives the files that no capture names any more. */
+  function publish(stored: Capture[], removed: Capture[] = []): string[] {
+    const before = [...stored, ...removed]
+      .flatMap(({ id }) => byId.get(id) ?? [])
+      .flatMap(fileNamesOf);
+    countUses(stored.flatMap(fileNamesOf), 1);
+    countUses(before, -1);
     stored.forEach((capture) => byId.set(capture.id, capture));
     removed.forEach((capture) => byId.delete(capture.id));
     state.setState({ all: viewOf(byId), changed: [...stored, ...removed].map(({ id }) => id) });
+    return before.filter((name) => !fileUses.has(name));
   }
 
   // A file that will not go now harms nothing, and the next sweep tries again.
   async function removeFiles(names: string[]): Promise<void> {
-    for (const name of names) await files.remove(name).catch(() => undefined);
+    for (const name of names) {
+      await files
+        .remove(name)
+        .catch((error: unknown) => log.error('page file not removed', error, { name }));
+    }
   }
 
   async function read(keys: string[]): Promise<Capture[]> {
     try {
       const texts = await records.getMany(keys);
-      return keys.flatMap((key) => decode(captureSchema, texts[key]) ?? []);
-    } catch {
+      return keys.flatMap((key) => decode(captureSchema, texts[key], captureFormat1) ?? []);
+    } catch (error) {
+      if (keys.length === 1) log.error('capture not read', error, { key: keys[0] });
       // One bad row can fail its whole batch.
       return keys.length > 1 ? (await Promise.all(keys.map((key) => read([key])))).flat() : [];
     }
@@ -103,8 +127,10 @@ export function createCaptureStore({
       found.push(...(await read(keys.slice(start, start + LOAD_BATCH))));
     }
     keysLoading.clear();
+    const unreadable = keys.length - found.length;
+    if (unreadable > 0) log.info('captures are unreadable', { unreadable });
     publish(found);
-    state.setState({ changed: [], loaded: true, unreadable: keys.length - found.length });
+    state.setState({ changed: [], loaded: true, unreadable });
   }
 
   const write: CaptureStore['write'] = async (plan) => {
@@ -120,10 +146,7 @@ export function createCaptureStore({
       if (stored.length === 0) return { stored, dropped: [] };
       const entries = stored.map((capture) => [KEY_PREFIX + capture.id, encode(capture)] as const);
       await writing(records.setMany(Object.fromEntries(entries)));
-      const before = stored.flatMap(({ id }) => byId.get(id) ?? []).flatMap(fileNamesOf);
-      const kept = new Set(stored.flatMap(fileNamesOf));
-      publish(stored);
-      return { stored, dropped: before.filter((name) => !kept.has(name)) };
+      return { stored, dropped: publish(stored) };
     });
     await removeFiles(dropped);
     return stored;
@@ -151,14 +174,13 @@ export function createCaptureStore({
     },
 
     async remove(plan) {
-      const removed = await mutex.runExclusive(async () => {
+      const dropped = await mutex.runExclusive(async () => {
         const doomed = plan(state.getState().all);
-        if (doomed.length === 0) return doomed;
+        if (doomed.length === 0) return [];
         await writing(records.removeMany(doomed.map(({ id }) => KEY_PREFIX + id)));
-        publish([], doomed);
-        return doomed;
+        return publish([], doomed);
       });
-      await removeFiles(removed.flatMap(fileNamesOf));
+      await removeFiles(dropped);
     },
 
     async writeWithFiles(jpegs, plan) {
@@ -183,8 +205,7 @@ export function createCaptureStore({
       // There is no telling which files an unreadable record names.
       if (state.getState().unreadable > 0) return;
       const names = await reading(files.list());
-      const named = new Set(Array.from(byId.values()).flatMap(fileNamesOf));
-      await removeFiles(names.filter((name) => !named.has(name) && !filesOnTheirWay.has(name)));
+      await removeFiles(names.filter((name) => !fileUses.has(name) && !filesOnTheirWay.has(name)));
     },
   };
 }

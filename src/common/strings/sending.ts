@@ -16,6 +16,8 @@ export const outbox = {
   emptyBody: 'Documents that you save wait here until the office has them.',
   sendAll: 'Send all',
   sendsLater: 'They go as soon as sending can go on.',
+  needYou: (items: number): string =>
+    `${count(items, 'document')} cannot go yet. See the reason under Failed.`,
   retry: 'Retry',
   edit: 'Edit',
   working: 'Checking with the server…',
@@ -23,12 +25,15 @@ export const outbox = {
   deleteTitle: (kind: string): string => `Delete this ${kind.toLowerCase()}?`,
   deleteBody: 'It has not been sent. Deleting it from this device cannot be undone.',
   deleteInDoubt:
-    'The server did not confirm the last try, so it may still arrive. Deleting it from this device cannot be undone.',
+    'The server did not confirm the last try. If the office already has it, History will say so. Deleting it cannot be undone.',
+  deleteSentBefore:
+    'It was sent once, but the server needs it again. Deleting it from this device cannot be undone.',
   deleteDocument: 'Delete document',
   sendCorrection: 'Send as correction',
   dismiss: 'Dismiss',
+  deletedTooLate: 'A document that you deleted had already reached the office. It is in History.',
+  editedTooLate: 'The office already has an earlier version. Your changes are in the Outbox.',
   results: {
-    mayStillArrive: 'An earlier try was never confirmed, so it may still arrive.',
     alreadySent: 'The office already has this document. It is in History.',
     unavailable: 'It is being sent, so it cannot be changed now.',
   },
@@ -37,7 +42,13 @@ export const outbox = {
 export const status = {
   draft: 'Draft',
   draftDetail: 'Not sent until you save it.',
+  draftInDoubt: 'The office may already have it. The app keeps checking with the server.',
+  damagedPage: (page: number): string =>
+    `Page ${page} is missing or damaged on this device. Edit this document and retake it.`,
+  deleted: 'Deleted',
+  goesAgain: 'The server lost all or part of this document, so it goes again.',
   queued: 'Queued',
+  checkingForCards: 'Checking for card numbers',
   waitingForConnection: 'Waiting for connection',
   waitingForSignIn: 'Waiting for sign-in',
   waitingForLicense: 'Waiting for a license',
@@ -49,6 +60,10 @@ export const status = {
   retriesAt: (when: string): string => `Tries again ${when}.`,
   manualRetry: 'It is safe here. Tap Retry to send it again.',
   sent: 'Sent',
+  correction: 'Correction',
+  corrects: (serverDocId: string): string => `Corrects ${serverDocId}.`,
+  deletedTooLate: 'It reached the office before it was deleted here.',
+  lost: 'The server has since lost all or part of it, and this device has no copy. Tell your administrator.',
   differs: 'Sent without your changes',
   differsDetail: (serverDocId: string): string =>
     `The office has an earlier version, as ${serverDocId}.`,
@@ -59,7 +74,8 @@ export const history = {
   emptyTitle: 'Nothing sent yet',
   emptyBody: 'Documents that reach the office are listed here for 30 days.',
   sentAt: (time: string): string => `Sent ${time}`,
-  pagesGone: 'Pages are kept on this device for 7 days. The office has them.',
+  pagesGone: 'Its pages are no longer on this device, which keeps them for 7 days at most.',
+  noRecentSync: 'Nothing sent in the last 30 days',
 } as const;
 
 export const notices = {

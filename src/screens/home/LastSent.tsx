@@ -1,27 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { dayOf } from '../../common/capture/days';
 import { formatTime } from '../../common/format/time';
-import { newest } from '../../common/lists/recent';
-import { oncePerWrite, ownCaptures } from '../../common/outbox/views';
+import { arrivalOf, arrivedToday } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureSummary, Cover } from '../../components/CaptureSummary';
 import { Group } from '../../components/Group';
 import { CircleCheck } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
-import { useAccount, useServices, useToday } from '../shared/services';
-
-const lastSent = oncePerWrite((all, owner) => newest(ownCaptures(all, owner), 'sentAt'));
+import { useLastSent, useServices, useToday } from '../shared/services';
 
 /** Proof that today's last document arrived, with no tap: the cue to pocket the phone. */
 export function LastSent(): ReactNode {
-  const { captures, platform } = useServices();
-  const account = useAccount();
+  const { platform } = useServices();
   const today = useToday();
-  const last = useStore(captures.state, ({ all }) => lastSent(all, account));
-  if (!last?.sentAt || last.contentDiffers || dayOf(new Date(last.sentAt)) !== today) return null;
+  const last = useLastSent();
+  if (!last || last.unsentVersion || !arrivedToday(last, today)) return null;
   return (
     <Group>
       <View accessible style={styles.row}>
@@ -30,7 +24,7 @@ export function LastSent(): ReactNode {
           <StatusLine
             tone="sent"
             glyph={CircleCheck}
-            label={strings.home.arrived(formatTime(last.sentAt))}
+            label={strings.home.arrived(formatTime(arrivalOf(last)))}
           />
         </CaptureSummary>
       </View>

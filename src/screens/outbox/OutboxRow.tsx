@@ -6,7 +6,7 @@ import { statusOf } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import type { Pause } from '../../common/outbox/gate';
 import type { ActionResult } from '../../common/outbox/outbox';
-import { pagesUploaded } from '../../common/outbox/views';
+import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';
@@ -31,7 +31,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useRoom } from '../../components/useRoom';
 import type { Navigation } from '../routes';
-import { useGuard, useServices } from '../shared/services';
+import { useGuard, useServices, type LocalTime } from '../shared/services';
 
 const words = strings.outbox;
 const GLYPHS: Record<CaptureState, Glyph> = {
@@ -40,21 +40,27 @@ const GLYPHS: Record<CaptureState, Glyph> = {
   sending: CloudUpload,
   sent: CircleCheck,
   failed: CircleAlert,
+  deleted: Trash,
 };
 
 interface Props {
   capture: Capture;
   pause: Pause | null;
-  today: string;
+  time: LocalTime;
   ask(question: Question): void;
   onView(id: string): void;
+}
+
+function deleteWarning({ doubt, serverDocId }: Capture): string {
+  if (serverDocId) return words.deleteSentBefore;
+  return doubt ? words.deleteInDoubt : words.deleteBody;
 }
 
 function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean } {
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
   const guard = useGuard();
-  const { id, kind, state, doubt, contentDiffers } = capture;
+  const { id, kind, state, doubt, unsentVersion } = capture;
   // An id and not a flag, because the list hands this row to another capture as it scrolls.
   const [busyWith, setBusyWith] = useState<string>();
 
@@ -62,7 +68,7 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
     setBusyWith(id);
     const result = await guard(action).finally(() => setBusyWith(undefined));
     if (result && result !== 'done') platform.snackbar.show(words.results[result]);
-    return result === 'done' || result === 'mayStillArrive';
+    return result === 'done';
   }
 
   function openDraft(draftId: string | undefined): void {
@@ -86,7 +92,7 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
     onPress: () =>
       ask({
         title: words.deleteTitle(strings.kinds[kind]),
-        body: `${summarize(capture).title}\n\n${doubt ? words.deleteInDoubt : words.deleteBody}`,
+        body: `${summarize(capture).title}\n\n${deleteWarning(capture)}`,
         actions: [
           {
             label: words.deleteDocument,
@@ -108,33 +114,35 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
     queued: [remove],
     sending: [remove],
     failed: [retry, edit, remove],
-    sent: contentDiffers ? review : [],
+    sent: unsentVersion ? review : [],
+    deleted: [],
   };
   return { actions: byState[state], busy: busyWith === id && doubt !== undefined };
 }
 
 export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
-  const { capture, pause, today, onView } = props;
+  const { capture, pause, time, onView } = props;
   const { files } = useServices().platform;
   const { actions, busy } = useActions(props);
-  const { tone, label, detail } = statusOf(capture, pause, today);
+  const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useRoom();
   // An item on its way needs nothing from the user, so Delete stands aside and takes no line.
   const aside = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings.kinds[capture.kind]}, ${summarize(capture).title}`;
-  const glyph = capture.contentDiffers ? TriangleAlert : GLYPHS[capture.state];
+  const shown = asInOutbox(capture);
+  const glyph = awaitsReview(capture) || capture.lost ? TriangleAlert : GLYPHS[capture.state];
 
   return (
     <View role="group" aria-label={name} testID="outbox-item" style={styles.row}>
       <View style={styles.top}>
         <Tappable
           aria-label={words.viewPages}
-          disabled={capture.pages.length === 0}
+          disabled={shown.pages.length === 0}
           onPress={() => onView(capture.id)}
         >
-          <Cover capture={capture} open={files.open} />
+          <Cover capture={shown} open={files.open} />
         </Tappable>
-        <CaptureSummary capture={capture}>
+        <CaptureSummary capture={shown}>
           <StatusLine tone={tone} glyph={glyph} label={label} />
           {detail && <Text variant="secondary">{detail}</Text>}
         </CaptureSummary>

@@ -2,7 +2,7 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Capture } from '../../common/capture/model';
-import { outboxGroups } from '../../common/outbox/views';
+import { asInOutbox, outboxGroups } from '../../common/outbox/views';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -19,10 +19,10 @@ import {
   useCapturesLoaded,
   useCounts,
   useGuard,
+  useLocalTime,
   useOwnCaptures,
   usePause,
   useServices,
-  useToday,
 } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { usePageViewer } from '../shared/usePageViewer';
@@ -38,30 +38,32 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const own = useOwnCaptures();
   const { unsent, draft, differing, othersUnsent } = useCounts();
   const pause = usePause();
-  const today = useToday();
+  const time = useLocalTime();
   const guard = useGuard();
   const [dialog, ask] = useDialog();
-  const [viewer, view] = usePageViewer();
+  const [viewer, view] = usePageViewer(asInOutbox);
   const anySaved = unsent > draft;
 
   const sections = useMemo(
     () =>
-      outboxGroups(own, today).map(({ name, items }) => ({
+      outboxGroups(own, time.today).map(({ name, items }) => ({
         title: words.group(words.groups[name], items.length),
         items,
       })),
-    [own, today],
+    [own, time],
   );
   const renderRow = useCallback(
     (capture: Capture) => (
-      <OutboxRow capture={capture} pause={pause} today={today} ask={ask} onView={view} />
+      <OutboxRow capture={capture} pause={pause} time={time} ask={ask} onView={view} />
     ),
-    [pause, today, ask, view],
+    [pause, time, ask, view],
   );
 
-  function sendAll(): void {
-    void guard(outbox.sendAll());
+  async function sendAll(): Promise<void> {
+    const stuck = await guard(outbox.sendAll());
+    if (stuck === undefined) return;
     if (pause === 'signIn') navigation.navigate('SignIn');
+    else if (stuck > 0) platform.snackbar.show(words.needYou(stuck));
     else if (pause) platform.snackbar.show(words.sendsLater);
   }
 
@@ -87,7 +89,11 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
           </View>
         )
       }
-      footer={anySaved && <Button label={words.sendAll} glyph={CloudUpload} onPress={sendAll} />}
+      footer={
+        anySaved && (
+          <Button label={words.sendAll} glyph={CloudUpload} onPress={() => void sendAll()} />
+        )
+      }
     >
       {!loaded ? (
         <Loading />

@@ -4,7 +4,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { dayOf } from '../../common/capture/days';
 import type { Capture } from '../../common/capture/model';
 import type { Pause } from '../../common/outbox/gate';
-import { countCaptures, oncePerWrite, ownCaptures, type Counts } from '../../common/outbox/views';
+import {
+  arrivalOf,
+  countCaptures,
+  lastSent,
+  oncePerWrite,
+  ownCaptures,
+  type Counts,
+} from '../../common/outbox/views';
 import type { Services } from '../../common/services';
 import { StorageError } from '../../common/storage/format';
 import type { Account } from '../../common/storage/sessionRecords';
@@ -47,15 +54,33 @@ export function useCounts(): Counts {
   );
 }
 
-/** The local day, which moves on while a screen stays open past midnight. */
-export function useToday(): string {
+export function useLastSent(): Capture | undefined {
+  const account = useAccount();
+  return useStore(useServices().captures.state, ({ all }) => lastSent(all, account));
+}
+
+/** When a document of this account last reached the server. */
+export function useLastSync(): string | undefined {
+  const last = useLastSent();
+  return last && arrivalOf(last);
+}
+
+export interface LocalTime {
+  today: string;
+  zoneOffset: number;
+}
+
+/** A new object after midnight and in a new time zone, so that the times on screen follow. */
+export function useLocalTime(): LocalTime {
   const { clock, lifecycle } = useServices().platform;
   const [today, setToday] = useState(() => dayOf(clock.now()));
+  const [zoneOffset, setZoneOffset] = useState(() => new Date(clock.now()).getTimezoneOffset());
   useEffect(() => {
     let cancel = clock.after(MINUTE_MS, look);
     function look(): void {
       cancel();
       setToday(dayOf(clock.now()));
+      setZoneOffset(new Date(clock.now()).getTimezoneOffset());
       cancel = clock.after(MINUTE_MS, look);
     }
     const unwatch = lifecycle.watch(look);
@@ -64,7 +89,11 @@ export function useToday(): string {
       unwatch();
     };
   }, [clock, lifecycle]);
-  return today;
+  return useMemo(() => ({ today, zoneOffset }), [today, zoneOffset]);
+}
+
+export function useToday(): string {
+  return useLocalTime().today;
 }
 
 /** Resolves with what the work gave, or with undefined once a failed write has been shown. */

@@ -1,9 +1,23 @@
-import { documentReceiptSchema, type DocumentReceipt, type Submission } from '../protocol';
+import {
+  cancelReceiptSchema,
+  documentReceiptSchema,
+  statusReplySchema,
+  type CancelReceipt,
+  type DocumentReceipt,
+  type StatusReply,
+  type Submission,
+} from '../protocol';
 import { bodyOf, type Request } from '../request';
 
 export interface DocumentCalls {
   createDocument(submission: Submission, signal?: AbortSignal): Promise<DocumentReceipt>;
-  findDocument(clientRequestId: string): Promise<DocumentReceipt>;
+  /** No document is made under this id afterwards. The reply holds the one that came before. */
+  cancelRequest(
+    clientRequestId: string,
+    pageIds: string[],
+    signal?: AbortSignal,
+  ): Promise<CancelReceipt>;
+  documentStatus(clientRequestIds: string[], signal?: AbortSignal): Promise<StatusReply>;
 }
 
 export function documentCalls(request: Request): DocumentCalls {
@@ -16,11 +30,21 @@ export function documentCalls(request: Request): DocumentCalls {
         signal,
         read: bodyOf(documentReceiptSchema),
       }),
-    findDocument: (clientRequestId) =>
+    cancelRequest: (clientRequestId, pageIds, signal) =>
       request({
-        method: 'get',
-        path: `/documents/by-request/${clientRequestId}`,
-        read: bodyOf(documentReceiptSchema),
+        method: 'post',
+        path: `/documents/by-request/${clientRequestId}/cancel`,
+        json: { pageIds },
+        signal,
+        read: bodyOf(cancelReceiptSchema),
+      }),
+    documentStatus: (clientRequestIds, signal) =>
+      request({
+        method: 'post',
+        path: '/documents/status',
+        json: { clientRequestIds },
+        signal,
+        read: bodyOf(statusReplySchema),
       }),
   };
 }

@@ -1,0 +1,63 @@
+import type { Api } from '../api/client';
+import { MAX_STATUS_IDS, type RequestStatus } from '../api/protocol';
+import type { Capture } from '../capture/model';
+import { withOfficeVersion } from '../capture/officeVersion';
+import { markSent, sendAgain } from '../capture/transitions';
+import type { OutboxContext } from './context';
+
+/** Whether the server may have it, while the sender is not about to find out. */
+export function awaitsAnswer({ state, doubt }: Capture): boolean {
+  return doubt !== undefined && (state === 'draft' || state === 'failed');
+}
+
+/** What the server's answer changes about a capture that shows as sent. */
+function sentAfter(sent: Capture, { state, document, damagedRefs }: RequestStatus): Capture {
+  const known = document ? withOfficeVersion(sent, document) : sent;
+  if (state === 'stored') return { ...known, lost: undefined };
+  return (
+    sendAgain(known, state === 'damaged' ? damagedRefs : undefined) ?? { ...known, lost: true }
+  );
+}
+
+interface Options {
+  signal: AbortSignal;
+  /** Asked as the answer is stored. */
+  mayChange(id: string): boolean;
+}
+
+/**
+ * Asks the server about these captures and stores what it says: one in doubt that arrived becomes
+ * sent, and a sent one that the server lacks is queued again. Resolves with the first sort.
+ */
+export async function compareWithServer(
+  { captures, platform }: OutboxContext,
+  api: Api,
+  asked: Capture[],
+  { signal, mayChange }: Options,
+): Promise<Capture[]> {
+  function changed(before: Capture, status: RequestStatus | undefined): Capture | undefined {
+    const latest = captures.get(before.id);
+    if (!latest || !status || !mayChange(latest.id)) return undefined;
+    if (awaitsAnswer(latest)) {
+      return status.document && markSent(latest, status.document, platform.clock.now());
+    }
+    // An answer says nothing about a sending that ended after the question went.
+    if (latest.state !== 'sent' || latest.sentAt !== before.sentAt) return undefined;
+    const after = sentAfter(latest, status);
+    return JSON.stringify(after) === JSON.stringify(latest) ? undefined : after;
+  }
+
+  const inDoubt = new Set(asked.filter(awaitsAnswer).map(({ id }) => id));
+  const arrived: Capture[] = [];
+  for (let start = 0; start < asked.length; start += MAX_STATUS_IDS) {
+    const batch = asked.slice(start, start + MAX_STATUS_IDS);
+    const requestIds = batch.map(({ clientRequestId }) => clientRequestId);
+    const { documents } = await api.documentStatus(requestIds, signal);
+    const statuses = new Map(documents.map((status) => [status.clientRequestId, status]));
+    const stored = await captures.write(() =>
+      batch.map((capture) => changed(capture, statuses.get(capture.clientRequestId))),
+    );
+    arrived.push(...stored.filter(({ id }) => inDoubt.has(id)));
+  }
+  return arrived;
+}

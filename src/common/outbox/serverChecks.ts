@@ -1,0 +1,166 @@
+import { Mutex } from 'async-mutex';
+import { failedWith } from '../api/failure';
+import { belongsTo, type Capture } from '../capture/model';
+import type { Cancel } from '../platform/types';
+import type { CapturesState } from '../storage/captureStore';
+import { outbox as words } from '../strings/sending';
+import { awaitsAnswer, compareWithServer } from './compareWithServer';
+import type { OutboxContext } from './context';
+import type { GateState } from './gate';
+import { settleDeletes } from './settleDeletes';
+import { compareInstants, ownCaptures } from './views';
+
+const TICK_MS = 60_000;
+const TICKS_BETWEEN_HELD_CHECKS = 15;
+/** Edit goes ahead without an answer after this long. */
+const EDIT_WAIT_MS = 3000;
+
+/** Which captures a check asks about. Stored deletes are settled by every check. */
+const SCOPES = {
+  /** In doubt, with no retry on the clock that would find out. */
+  inDoubt: (capture: Capture) => awaitsAnswer(capture) && !capture.retryAt,
+  /** Sent, and able to go again. */
+  held: ({ state, pages }: Capture) => state === 'sent' && pages.length > 0,
+  all: (capture: Capture) => capture.state === 'sent' || awaitsAnswer(capture),
+};
+type Scope = keyof typeof SCOPES;
+
+/** Decides when to ask the server what became of the signed-in user's documents. */
+export interface ServerChecks {
+  start(): void;
+  stop(): Promise<void>;
+  /** Never rejects: a check that fails, or cannot be made now, stays due. */
+  check(scope: Scope): Promise<void>;
+  /** Asks about one capture in doubt, and waits only briefly. */
+  checkBeforeEdit(capture: Capture): Promise<void>;
+  /** No answer closes this draft until the call is cancelled. */
+  keepDraftOpen(id: string): Cancel;
+}
+
+function canAsk({ pause }: GateState): boolean {
+  return pause !== 'offline' && pause !== 'unreachable' && pause !== 'signIn';
+}
+
+export function createServerChecks(context: OutboxContext): ServerChecks {
+  const { platform, captures, session, gate } = context;
+  const { clock, log, snackbar } = platform;
+  const mutex = new Mutex();
+  const due = new Set<Scope>();
+  const openDrafts = new Set<{ id: string }>();
+  let stopping = new AbortController();
+  let watchers: Cancel[] = [];
+  let cancelTick: Cancel | undefined;
+  /** Other accounts' captures, which a sign-in after a restore can hand to this one. */
+  let othersIds = new Set<string>();
+
+  const isClosed = (id: string): boolean => !Array.from(openDrafts).some((open) => open.id === id);
+
+  function note(error: unknown): void {
+    if (!failedWith(error, 'cancelled')) log.error('server check failed', error);
+  }
+
+  function announce(arrived: Capture[], text: string): void {
+    const { account } = session.state.getState();
+    const visible = gate.state.getState().foreground;
+    if (visible && arrived.some((capture) => belongsTo(capture, account))) snackbar.show(text);
+  }
+
+  async function runDue(): Promise<void> {
+    await captures.whenLoaded();
+    const [{ account }, api] = [session.state.getState(), session.api()];
+    if (due.size === 0 || watchers.length === 0) return;
+    if (!account || !api || !canAsk(gate.state.getState())) return;
+    const scopes = Array.from(due);
+    due.clear();
+    const { signal } = stopping;
+    try {
+      announce(await settleDeletes(context, account, api, signal), words.deletedTooLate);
+      const asked = ownCaptures(captures.state.getState().all, account)
+        .filter((item) => isClosed(item.id) && scopes.some((scope) => SCOPES[scope](item)))
+        // Oldest first, so that a lost original is queued no later than its correction.
+        .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
+      const arrived = await compareWithServer(context, api, asked, { signal, mayChange: isClosed });
+      const edited = arrived.some(({ unsentVersion }) => unsentVersion);
+      announce(arrived, edited ? words.editedTooLate : words.results.alreadySent);
+    } catch (error) {
+      scopes.forEach((scope) => due.add(scope));
+      note(error);
+    }
+  }
+
+  function check(scope: Scope): Promise<void> {
+    due.add('inDoubt').add(scope);
+    return mutex.runExclusive(runDue);
+  }
+
+  function tick(count: number): void {
+    cancelTick = clock.after(TICK_MS, () => {
+      tick(count + 1);
+      void check(count % TICKS_BETWEEN_HELD_CHECKS === 0 ? 'held' : 'inDoubt');
+    });
+  }
+
+  function checkAccount(): void {
+    const { account } = session.state.getState();
+    const all = Array.from(captures.state.getState().all.values());
+    othersIds = new Set(all.filter((item) => !belongsTo(item, account)).map(({ id }) => id));
+    void check('all');
+  }
+
+  function onCapturesChange({ loaded, changed }: CapturesState, before: CapturesState): void {
+    const isHandedOver = (id: string): boolean => {
+      const capture = othersIds.has(id) ? captures.get(id) : undefined;
+      return capture !== undefined && belongsTo(capture, session.state.getState().account);
+    };
+    if (loaded !== before.loaded || changed.some(isHandedOver)) checkAccount();
+  }
+
+  function onGateChange(now: GateState, before: GateState): void {
+    const reconnected = before.connection === 'offline' && now.connection !== 'offline';
+    if (reconnected || (now.foreground && !before.foreground)) void check('held');
+    else if (canAsk(now) && !canAsk(before)) void check('inDoubt');
+  }
+
+  return {
+    check,
+
+    start() {
+      stopping = new AbortController();
+      watchers = [
+        captures.state.subscribe(onCapturesChange),
+        gate.state.subscribe(onGateChange),
+        session.state.subscribe(({ account, access }, before) => {
+          const signedIn = access === 'granted' && before.access === 'signInNeeded';
+          if (account && (signedIn || !belongsTo(account, before.account))) checkAccount();
+        }),
+      ];
+      tick(1);
+      checkAccount();
+    },
+
+    stop() {
+      watchers.splice(0).forEach((unwatch) => unwatch());
+      cancelTick?.();
+      stopping.abort();
+      return mutex.waitForUnlock();
+    },
+
+    async checkBeforeEdit(capture) {
+      const api = session.api();
+      if (!api || gate.state.getState().connection === 'offline') return;
+      const waiting = new AbortController();
+      const cancelTimer = clock.after(EDIT_WAIT_MS, () => waiting.abort());
+      const options = { signal: waiting.signal, mayChange: () => true };
+      await compareWithServer(context, api, [capture], options).catch(note).finally(cancelTimer);
+    },
+
+    keepDraftOpen(id) {
+      const open = { id };
+      openDrafts.add(open);
+      return () => {
+        openDrafts.delete(open);
+        if (captures.get(id)?.doubt) void check('inDoubt');
+      };
+    },
+  };
+}
