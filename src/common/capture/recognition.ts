@@ -88,7 +88,7 @@ export function createRecognition(
 
   /** A failure counts only while it alone keeps the document from being sent. */
   async function countFailures(id: string, failures: Map<string, number>): Promise<void> {
-    if (captures.get(id)?.state !== 'queued' || !(await serverAnswers())) return;
+    if (captures.get(id)?.state !== 'queued' || !(await serverAnswers()) || stopped) return;
     const counted = (page: Page): Page => {
       const more = failures.get(page.id);
       return more ? { ...page, failedReadings: (page.failedReadings ?? 0) + more } : page;

@@ -14,7 +14,8 @@ const OTHER_LABEL = new RegExp(`(?:${OTHER_NAME.source})(?: ?(?:${NUMBER_WORD.so
 /** The row above may be a mere heading, such as `CUSTOMER RECEIPT`, unless it ends as a label does. */
 const ENDS_AS_LABEL = /(?:[#:]|(?:number|no|id|code)\.?)$/i;
 // In fours or as 4-6-5, with any of the gaps lost. A product's barcode has 13 digits at most.
-const CARD_SHAPE = /^\d{4}(?:(?:\D{0,3}\d{4}){3}(?: ?\d{3})?|\D{0,3}\d{6}\D{0,3}\d{4,5})$/;
+const CARD_SHAPE =
+  /^\d{4}(?:(?:[ ./-]{0,3}\d{4}){3}(?: ?\d{3})?|[ ./-]{0,3}\d{6}[ ./-]{0,3}\d{4,5})$/;
 /** Engines drop the space between a card number and its expiry date. */
 const JOINED_EXPIRY = /(\d{4})((?:0[1-9]|1[0-2])\/\d\d)(?![\d/])/;
 

@@ -16,7 +16,7 @@ export const fieldErrors = {
   misgrouped: 'Check the commas, points and spaces',
   tooLarge: 'That amount is too large',
   notNumber: 'Enter a number, such as 12 or 12.5',
-  ambiguousNumber: 'No comma for thousands; a point for decimals',
+  ambiguousNumber: 'Type thousands as 1234, decimals as 1.234',
   notDate: 'Choose a date',
   futureDate: 'The date cannot be in the future',
   oldDate: 'The date cannot be more than 1 year back',
