@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { API_VERSION } from '../common/api/protocol';
 import { countCaptures } from '../common/outbox/views';
 import { strings } from '../common/strings';
 import { Group } from '../components/Group';
@@ -16,8 +15,9 @@ const words = strings.settings;
 const QUALITIES = ['standard', 'high'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { session, settings, captures, pages, outbox, platform, signOut } = useServices();
-  const { server, account } = useStore(session.state);
+  const { session, settings, captures, pages, outbox, platform, signOut, shareDiagnostics } =
+    useServices();
+  const { server, account, serverUnreachable } = useStore(session.state);
   const { wifiOnly, imageQuality } = useStore(settings.state);
   const guard = useGuard();
   const [dialog, ask] = useDialog();
@@ -31,7 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     const { unsent } = countCaptures(captures.state.getState().all, account);
     const leave = (): void => void guard(during(signOut()));
     const { connection, pause } = outbox.state.getState();
-    const offline = connection === 'offline' || pause === 'unreachable';
+    const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
     if (unsent === 0 && !offline) return leave();
     const consequences = [
       ...(unsent > 0 ? [words.unsentBody] : []),
@@ -49,17 +49,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         { label: words.switchUser, look: 'secondary', onPress: switchUser },
       ],
     });
-  }
-
-  async function shareDiagnostics(): Promise<void> {
-    const { log, device, snackbar } = platform;
-    try {
-      const heading = `${strings.appName}, protocol ${API_VERSION}, server ${server?.apiVersion}`;
-      await device.shareText(`${heading}\n${await log.read()}`, 'field-capture-diagnostics.txt');
-    } catch (error) {
-      log.error('share diagnostics', error);
-      snackbar.show(words.diagnosticsFailed);
-    }
   }
 
   return (
@@ -113,7 +102,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             glyph={FileText}
             color="accent"
-            title={words.shareDiagnostics}
+            title={strings.shareDiagnostics}
             onPress={() => void shareDiagnostics()}
           />
         </Group>

@@ -1,6 +1,6 @@
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { countForEarlierServer } from '../../src/common/session/earlierWork';
+import { countForEarlierServer, countUnderOtherName } from '../../src/common/session/earlierWork';
 import { offlineAccount } from '../../src/common/session/sessionState';
 import { rebuild } from '../server/rebuild';
 import { ANY, CREATE, MINUTE, newRig, SIGN_IN } from './rig';
@@ -11,6 +11,8 @@ const offered = (rig, typed?) => offlineAccount(stateOf(rig), typed)?.username;
 const secretOf = (rig) => rig.device.platform.secrets.get();
 const earlierOf = (rig) =>
   countForEarlierServer(rig.app.captures.state.getState().all, stateOf(rig));
+const underOtherName = (rig) =>
+  countUnderOtherName(rig.app.captures.state.getState().all, stateOf(rig));
 
 /** Leaves one unsent item of the signed-in user, and Sign-in showing. */
 async function leaveWork(rig) {
@@ -120,6 +122,7 @@ test.each(['Ann Lee', 'Bo Lee'])(
     await rig.signIn('lee');
     await rig.reaches(await rig.save(), 'sent');
     expect(rig.item(id)).toMatchObject({ state: 'queued', userId: ann.id });
+    expect(underOtherName(rig)).toBe(0);
   },
 );
 
@@ -134,7 +137,7 @@ test('after a restore, unsent work goes to the user who is added again and to no
   await rig.server.addUser('lee', { displayName: 'Bo Lee' });
   await rig.signIn('lee');
   await rig.reaches(await rig.save(), 'sent');
-  expect(rig.item(id).state).toBe('queued');
+  expect([rig.item(id).state, underOtherName(rig)]).toEqual(['queued', 1]);
 
   rig.server.removeUser('lee');
   await rig.server.addUser('lee', { displayName: 'Ann Lee', person: 'new' });

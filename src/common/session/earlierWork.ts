@@ -1,8 +1,8 @@
 import { belongsTo, type Capture, type Owner } from '../capture/model';
 import type { Cancel, Log } from '../platform/types';
 import type { Captures, CaptureStore } from '../storage/captureStore';
-import type { Person } from '../storage/sessionRecords';
-import { isEarlierIdentity } from './people';
+import type { Account, Person } from '../storage/sessionRecords';
+import { differsOnlyInDisplayName, isEarlierIdentity } from './people';
 import type { Session } from './session';
 import type { SessionState } from './sessionState';
 
@@ -19,29 +19,41 @@ export interface EarlierWork {
   discard(): Promise<void>;
 }
 
-function earlierCaptures(
+function capturesOf(
   all: Captures,
-  { account, people }: SessionState,
-  isWanted: (person: Person) => boolean,
+  { server, account, people }: SessionState,
+  isWanted: (person: Person, account: Account) => boolean,
 ): Capture[] {
   const owners = people.filter(
-    (one) => account && isWanted(one) && isEarlierIdentity(one, account),
+    (person) => account && person.baseUrl === server?.baseUrl && isWanted(person, account),
   );
   if (owners.length === 0) return [];
   return Array.from(all.values()).filter((item) => owners.some((one) => belongsTo(item, one)));
 }
 
 function fromBeforeRestore(all: Captures, state: SessionState): Capture[] {
-  return earlierCaptures(all, state, ({ serverId }) => serverId === state.server?.serverId);
+  return capturesOf(
+    all,
+    state,
+    (person, account) => person.serverId === account.serverId && isEarlierIdentity(person, account),
+  );
 }
 
 function forEarlierServer(all: Captures, state: SessionState): Capture[] {
-  return earlierCaptures(
+  return capturesOf(
     all,
     state,
-    ({ serverId, baseUrl }) =>
-      serverId !== state.server?.serverId && baseUrl === state.server?.baseUrl,
+    (person, account) => person.serverId !== account.serverId && isEarlierIdentity(person, account),
   );
+}
+
+function countOf(captures: Capture[]): { unsent: number; sent: number } {
+  const inState = (...states: Capture['state'][]): Capture[] =>
+    captures.filter(({ state }) => states.includes(state));
+  return {
+    unsent: inState('draft', 'queued', 'sending', 'failed').length,
+    sent: inState('sent').filter(({ pages }) => pages.length > 0).length,
+  };
 }
 
 /** What could still go to this server: unsent captures, and sent ones that have their pages. */
@@ -49,9 +61,12 @@ export function countForEarlierServer(
   all: Captures,
   state: SessionState,
 ): { unsent: number; sent: number } {
-  const items = forEarlierServer(all, state).filter(({ pages }) => pages.length > 0);
-  const sent = items.filter((item) => item.state === 'sent').length;
-  return { unsent: items.length - sent, sent };
+  return countOf(forEarlierServer(all, state));
+}
+
+/** Unsent captures that would be the user's, had they been added again under the same name. */
+export function countUnderOtherName(all: Captures, state: SessionState): number {
+  return countOf(capturesOf(all, state, differsOnlyInDisplayName)).unsent;
 }
 
 function movedTo({ serverId, userId }: Owner, capture: Capture): Capture {
@@ -76,7 +91,9 @@ export function createEarlierWork(session: Session, captures: CaptureStore, log:
   function takeOverAfterRestore(): void {
     const { account, people } = session.state.getState();
     if (!account || !people.some((person) => isEarlierIdentity(person, account))) return;
-    takeOver(fromBeforeRestore).catch((error: unknown) => log.error('earlier work', error));
+    takeOver(fromBeforeRestore).catch((error: unknown) =>
+      log.error('taking over earlier work failed', error),
+    );
   }
 
   return {

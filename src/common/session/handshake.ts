@@ -11,7 +11,7 @@ const LONGEST_TURN_WAIT_MS = 10 * 60_000;
 const LEAST_PAUSE_MS = 1000;
 
 type Link = Pick<Platform, 'clock' | 'http'>;
-type Identity = Pick<Account, 'serverId' | 'userId' | 'username' | 'expiresAt'>;
+type Identity = Pick<Account, 'serverId' | 'userId' | 'username' | 'expiresAt' | 'otherUserIds'>;
 
 export interface Setup {
   account: Account;
@@ -28,7 +28,7 @@ export interface SignInRequest {
   onBusy(): void;
 }
 
-export interface SignInResult extends Setup, Pick<Grant, 'otherUserIds'> {
+export interface SignInResult extends Setup {
   server: ServerConfig;
   credential: Credential;
 }
@@ -107,10 +107,10 @@ export async function logIn(link: Link, request: SignInRequest): Promise<SignInR
   const grant = await signInWhenFree(link.clock, createApi(link, { baseUrl }), request);
   const { token, userId, username, expiresAt, otherUserIds } = grant;
   const { serverId } = server;
-  const identity = { serverId, userId, username, expiresAt };
+  const identity = { serverId, userId, username, expiresAt, otherUserIds };
   const cached = last && belongsTo(identity, last) ? last : undefined;
   const fetched = await createApi(link, { baseUrl, token }).profile(cached?.profileEtag, signal);
-  const signedIn = { server, credential: { token, baseUrl, serverId, userId }, otherUserIds };
+  const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
   if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(identity, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
   const { refused, setAside, ...setup } = cached;

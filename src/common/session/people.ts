@@ -7,29 +7,39 @@ export function personOf(account: Account, baseUrl: string): Person {
   return { serverId, userId, username, displayName, baseUrl };
 }
 
+function isNamesake(person: Person, account: Account): boolean {
+  return (
+    !belongsTo(person, account) &&
+    canonicalName(person.username) === canonicalName(account.username)
+  );
+}
+
+function isKnownAsAnother(person: Person, account: Account): boolean {
+  return account.otherUserIds?.includes(person.userId) ?? false;
+}
+
 /**
  * Whether `person` is the user of `account` under an earlier id. A restored or rebuilt server has
  * forgotten that id, so the names must tell, by the rule that "user add" applies.
  */
 export function isEarlierIdentity(person: Person, account: Account): boolean {
+  return isNamesake(person, account) && sameDisplayName(person.displayName, account.displayName);
+}
+
+/** Whether only the display name tells `person` from the user of `account`. */
+export function differsOnlyInDisplayName(person: Person, account: Account): boolean {
   return (
-    !belongsTo(person, account) &&
-    canonicalName(person.username) === canonicalName(account.username) &&
-    sameDisplayName(person.displayName, account.displayName)
+    isNamesake(person, account) &&
+    !isEarlierIdentity(person, account) &&
+    !isKnownAsAnother(person, account)
   );
 }
 
-/** Adds or renews the user of `account`, and forgets namesakes that the server knows as others. */
-export function withPerson(
-  people: Person[],
-  account: Account,
-  baseUrl: string,
-  otherUserIds: string[] = [],
-): Person[] {
-  const isNamesake = (person: Person): boolean =>
-    otherUserIds.includes(person.userId) && isEarlierIdentity(person, account);
+/** Adds or renews the user of `account`, and forgets whoever could be mistaken for them. */
+export function withPerson(people: Person[], account: Account, baseUrl: string): Person[] {
   const others = people
-    .filter((person) => !belongsTo(person, account) && !isNamesake(person))
+    .filter((person) => !belongsTo(person, account))
+    .filter((person) => !(isKnownAsAnother(person, account) && isEarlierIdentity(person, account)))
     .map((person) => (person.serverId === account.serverId ? { ...person, baseUrl } : person));
   return [...others, personOf(account, baseUrl)];
 }

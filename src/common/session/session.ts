@@ -11,6 +11,7 @@ import {
   type Account,
   type Credential,
   type Lists,
+  type Person,
   type ServerConfig,
 } from '../storage/sessionRecords';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
@@ -64,6 +65,7 @@ export function createSession(platform: Platform): Session {
     lastAccount: null,
     access: 'signInNeeded',
     serverOutdated: false,
+    serverUnreachable: false,
     signingIn: null,
     people: [],
   }));
@@ -82,10 +84,11 @@ export function createSession(platform: Platform): Session {
     state.setState({ ...change, account, lastAccount });
   }
 
-  /** For work that nobody waits for, and that is tried again. Being offline is no news. */
+  /** For work that nobody waits for, and that is tried again. What the screens show is not logged. */
   function report(event: string, error: unknown): void {
     if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
-    if (!isConnectionFailure(error) && !failedWith(error, 'cancelled')) log.error(event, error);
+    const isShown = isConnectionFailure(error) || failedWith(error, 'unauthorized', 'unlicensed');
+    if (!isShown && !failedWith(error, 'cancelled')) log.error(event, error);
   }
 
   /** A mark holds for this launch even if it cannot be stored: a full disk must not undo it. */
@@ -94,7 +97,7 @@ export function createSession(platform: Platform): Session {
     const account = { ...saved, ...marks };
     await stored
       .saveAccount(account, state.getState().people)
-      .catch((error: unknown) => report('account mark', error));
+      .catch((error: unknown) => report('marking the account failed', error));
     saved = account;
     publish();
   }
@@ -121,12 +124,8 @@ export function createSession(platform: Platform): Session {
     state.setState({ access: 'signInNeeded' });
   }
 
-  async function saveSetup(
-    setup: Setup,
-    baseUrl: string,
-    others?: string[],
-  ): Promise<SessionState['people']> {
-    const people = withPerson(state.getState().people, setup.account, baseUrl, others);
+  async function saveSetup(setup: Setup, baseUrl: string): Promise<Person[]> {
+    const people = withPerson(state.getState().people, setup.account, baseUrl);
     await stored.saveAccount(setup.account, people, setup.lists);
     if (setup.lists) lists = Promise.resolve(setup.lists);
     saved = setup.account;
@@ -148,9 +147,9 @@ export function createSession(platform: Platform): Session {
     if (signal.aborted) throw new ApiError({ kind: 'cancelled' });
     await moveTo(result.server);
     await tokens.replace(result.credential);
-    const people = await saveSetup(result, result.server.baseUrl, result.otherUserIds);
+    const people = await saveSetup(result, result.server.baseUrl);
     adopt(result.credential);
-    publish({ people, access: 'granted' });
+    publish({ people, access: 'granted', serverUnreachable: false });
   }
 
   async function noteRefusal(typedName: string): Promise<void> {
@@ -171,7 +170,7 @@ export function createSession(platform: Platform): Session {
         else state.setState({ serverOutdated: isOutdated(server) });
       });
     } catch (error) {
-      report('version check', error);
+      report('version check failed', error);
     }
   }
 
@@ -182,7 +181,7 @@ export function createSession(platform: Platform): Session {
     const fetched = await asked.profile(account.profileEtag, closing.signal);
     await writes.runExclusive(async () => {
       if (api !== asked || !saved) return;
-      state.setState({ access: 'granted' });
+      state.setState({ access: 'granted', serverUnreachable: false });
       if (fetched === 'unchanged') return;
       publish({ people: await saveSetup(setupOf(saved, fetched), server.baseUrl) });
     });
@@ -210,7 +209,8 @@ export function createSession(platform: Platform): Session {
       const { current } = held;
       if (current && saved && !saved.setAside && belongsTo(current, saved)) adopt(current);
       // A kill came between leaving the account and retiring its token.
-      else if (current) await tokens.replace().catch((error: unknown) => report('retire', error));
+      else if (current)
+        await tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
       // Release 1.0 kept no list of people.
       if (account && !people.some((person) => belongsTo(person, account))) {
         people.push(personOf(account, server.baseUrl));
@@ -227,7 +227,7 @@ export function createSession(platform: Platform): Session {
         await writes.runExclusive(async () => (await moveTo(server)) && signingIn?.abort());
         return null;
       } catch (error) {
-        log.error('connect', error);
+        log.error('connecting failed', error);
         return troubleOf(error);
       }
     },
@@ -249,7 +249,7 @@ export function createSession(platform: Platform): Session {
         await writes.runExclusive(() => enter(result, attempt.signal));
         return null;
       } catch (error) {
-        log.error('sign-in', error);
+        log.error('sign-in failed', error);
         if (failedWith(error, 'unauthorized', 'unlicensed')) {
           await writes.runExclusive(() => noteRefusal(typedName));
         }
@@ -264,7 +264,7 @@ export function createSession(platform: Platform): Session {
         if (!state.getState().account) return;
         stopUsingToken();
         await mark({ setAside: true });
-        await tokens.replace().catch((error: unknown) => report('retire', error));
+        await tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
       }),
 
     continueOffline: () =>
@@ -287,7 +287,10 @@ export function createSession(platform: Platform): Session {
       const { server, serverOutdated } = state.getState();
       if (server && (serverOutdated || isOutdated(server))) await checkVersion();
       if (state.getState().serverOutdated) return;
-      await refreshProfile().catch((error: unknown) => report('profile', error));
+      await refreshProfile().catch((error: unknown) => {
+        state.setState({ serverUnreachable: isConnectionFailure(error) });
+        report('profile refresh failed', error);
+      });
     },
 
     async close() {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createApi, type Api } from '../api/client';
-import { failedWith } from '../api/failure';
+import { failedWith, isConnectionFailure } from '../api/failure';
 import type { Owner } from '../capture/model';
 import type { Cancel, Platform } from '../platform/types';
 import type { Credential, HeldTokens, SessionRecords } from '../storage/sessionRecords';
@@ -61,7 +61,8 @@ export function createTokens(platform: Platform, stored: SessionRecords): Tokens
       if (!next || closing.signal.aborted) return;
       tried.add(next);
       await revoke(next).catch((error: unknown) => {
-        if (!failedWith(error, 'unreachable', 'cancelled')) platform.log.error('revoke', error);
+        if (isConnectionFailure(error) || failedWith(error, 'cancelled')) return;
+        platform.log.error('revoking a token failed', error);
       });
     }
   }

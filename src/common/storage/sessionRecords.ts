@@ -31,6 +31,8 @@ const accountSchema = z.object({
   docTypes: z.array(docTypeDefSchema),
   setupVersion: z.string(),
   profileEtag: z.optional(z.string()),
+  /** Other people who have had this username. */
+  otherUserIds: z.optional(z.array(z.string())),
   /** The user has left for Sign-in, so the app no longer opens as them. */
   setAside: z.optional(z.boolean()),
   /** The server has turned the user away since they last signed in. */
@@ -110,7 +112,7 @@ export function createSessionRecords({
         reading(records.getMany([SERVER, ACCOUNT, PEOPLE])),
         // A locked or reset keychain costs a sign-in, not the launch.
         secrets.get().catch((error: unknown) => {
-          log.error('keychain read', error);
+          log.error('reading the keychain failed', error);
           return null;
         }),
       ]);

@@ -40,9 +40,7 @@ export const settings = {
     standard: { title: 'Standard', detail: '2000 px. Quick to send, and fine for receipts.' },
     high: { title: 'High', detail: '3000 px. For fine print and job detail.' },
   },
-  shareDiagnostics: 'Share diagnostics',
   diagnosticsDetail: 'A log for your administrator. It holds no photos, details or passwords.',
-  diagnosticsFailed: 'Could not share the diagnostics. Try again.',
   switchUser: 'Switch user',
   switchUserDetail: 'Your unsent items stay here until you sign in again.',
   signOut: 'Sign out',
@@ -55,6 +53,11 @@ export const settings = {
   offlineBody:
     'Nobody can sign in or capture on this device until it reaches the server again. Your session there ends then.',
   signOutOffline: 'Sign out anyway',
+} as const;
+
+export const otherDisplayName = {
+  title: (unsent: number): string => `${count(unsent, 'unsent item')} under another name`,
+  body: 'They were made under your username, with another display name. If they are yours, ask your administrator to give you that name again.',
 } as const;
 
 export const earlierServer = {

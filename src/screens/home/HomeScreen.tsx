@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/capture/docTypes';
 import type { Pause } from '../../common/outbox/gate';
+import { countUnderOtherName } from '../../common/session/earlierWork';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCounts, usePause, useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
+import { EarlierServerOffer } from './EarlierServerOffer';
 import { KindTiles } from './KindTiles';
 import { Overview } from './Overview';
 import { useFreshProfile } from './useFreshProfile';
@@ -28,6 +30,10 @@ function Notices(): ReactNode {
   const services = useServices();
   const low = useStore(services.space.state, (state) => state.low);
   const unreadable = useStore(services.captures.state, (state) => state.unreadable);
+  const session = useStore(services.session.state);
+  const underOtherName = useStore(services.captures.state, ({ all }) =>
+    countUnderOtherName(all, session),
+  );
   const { queued } = useCounts();
   const pause = usePause();
   const needsUser = pause && !ORDINARY_PAUSES.includes(pause);
@@ -37,6 +43,13 @@ function Notices(): ReactNode {
         <PauseBanner pause={pause} />
       )}
       {unreadable > 0 && <Banner tone="failed" {...strings.notices.unreadable(unreadable)} />}
+      {underOtherName > 0 && (
+        <Banner
+          tone="neutral"
+          title={strings.otherDisplayName.title(underOtherName)}
+          body={strings.otherDisplayName.body}
+        />
+      )}
       {low && <Banner tone="waiting" glyph={HardDrive} {...strings.notices.lowSpace} />}
     </>
   );
@@ -81,6 +94,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           />
         </View>
         <Notices />
+        <EarlierServerOffer ask={ask} />
         {largeText && tiles}
         <Overview />
         {!tiles && (

@@ -20,6 +20,7 @@ export function useFreshProfile(): void {
       cancel = platform.clock.after(INTERVAL_MS, look);
       const { foreground, connection } = outbox.state.getState();
       if (!foreground || connection === 'offline' || fetching.current) return;
+      if (session.state.getState().access !== 'granted') return;
       fetching.current = true;
       void session.refresh().finally(() => (fetching.current = false));
     }
