@@ -23,15 +23,18 @@ describe('a repeated request', () => {
     );
     const [{ index }, ...others] = await t.server.delivered();
     expect(others).toEqual([]);
-    expect(replies).toEqual(Array(21).fill({ serverDocId: index.serverDocId }));
+    const { serverDocId, receivedAt } = index;
+    const { fieldValues, uploadedRefs } = submission;
+    const receipt = { serverDocId, receivedAt, fieldValues, uploadedRefs, pageCount: 1 };
+    expect(replies).toEqual(Array(21).fill(receipt));
   });
 
   test('is answered before every check but the token', async () => {
     const submission = await ready();
-    const { serverDocId } = await post(submission);
+    const receipt = await post(submission);
     t.server.unlicense('driver1');
     t.server.setKinds('driver1', []);
-    expect(await post(submission)).toEqual({ serverDocId });
+    expect(await post(submission)).toEqual(receipt);
     for (const change of [
       { uploadedRefs: ['gone'] },
       { uploadedRefs: [] },
@@ -39,12 +42,12 @@ describe('a repeated request', () => {
       { serverTypeId: 'x' },
     ]) {
       expect(await post({ ...submission, ...change })).toEqual({
-        serverDocId,
+        ...receipt,
         contentDiffers: true,
       });
     }
     const lookup = await t.phone.call('GET', `/documents/by-request/${submission.clientRequestId}`);
-    expect(lookup.json).toEqual({ serverDocId });
+    expect(lookup.json).toEqual(receipt);
     t.server.endSessions();
     expect((await post(submission)).reason).toBe('session_expired');
   });
@@ -52,7 +55,7 @@ describe('a repeated request', () => {
   test('differs by its values and its page order, and by nothing else', async () => {
     const refs = await Promise.all(['a', 'b'].map((mark) => t.phone.upload(testJpeg(mark))));
     const submission = invoice(refs);
-    const { serverDocId } = await post(submission);
+    const receipt = await post(submission);
     const same = {
       ...submission,
       fieldValues: {
@@ -63,7 +66,7 @@ describe('a repeated request', () => {
       setupVersion: 'newer',
       suggestedKeys: ['amount'],
     };
-    expect(await post(same)).toEqual({ serverDocId });
+    expect(await post(same)).toEqual(receipt);
     expect((await post(withValues(submission, { amount: '1.00' }))).contentDiffers).toBe(true);
     expect((await post({ ...submission, uploadedRefs: [refs[1], refs[0]] })).contentDiffers).toBe(
       true,
@@ -166,4 +169,67 @@ test('a capture under an older setup is taken with its values, into the current 
     const today = await ready({ setupVersion, serverTypeId: 'renamed', routeQueueId: 'receipts' });
     expect(Object.keys((await post(today)).fields)).toEqual(['costCode', 'invoiceNumber']);
   }
+});
+
+test('the reply has the values as the office has them, with no control character or half pair', async () => {
+  const first = await t.phone.create(await ready());
+  const submission = await ready({ corrects: first, uncheckedPages: [1, 1, 2] });
+  const vendor = '\u0000Caf\u00e9 \ud83d\ude9a\u001b[2J\u009b\ud83d';
+  const receipt = await post(withValues(submission, { vendor, amount: '7,5' }));
+
+  expect(receipt).toMatchObject({
+    corrects: first,
+    fieldValues: { vendor: 'Caf\u00e9 \ud83d\ude9a [2J \ufffd', amount: '7.50' },
+  });
+  const [, stored] = await t.server.documents();
+  expect(stored).toMatchObject({ fieldValues: receipt.fieldValues, uncheckedPages: [1] });
+  expect(await post(withValues(submission, { vendor, amount: '7,5' }))).toEqual(receipt);
+});
+
+describe('a cancelled request', () => {
+  const cancel = async ({ clientRequestId }, body = {}, phone = t.phone) =>
+    (await phone.call('POST', `/documents/by-request/${clientRequestId}/cancel`, body)).json;
+
+  test('makes no document later, also after a restart, and loses its pages', async () => {
+    const [whole, partial] = [randomUUID(), randomUUID()];
+    const submission = invoice([await t.phone.upload(testJpeg('x'), whole)]);
+    await t.phone.begin(partial, testJpeg('x').subarray(0, 50), 1000);
+    t.server.unlicense('driver1');
+    expect(await cancel(submission, { pageIds: [whole, partial] })).toEqual({});
+    expect(await cancel(submission)).toEqual({});
+    expect((await t.phone.progressOf(whole)).status).toBe(404);
+    expect((await t.phone.progressOf(partial)).status).toBe(404);
+
+    t.server.license('driver1');
+    t.phone.close();
+    await t.server.restart();
+    const clientRequestId = submission.clientRequestId.toUpperCase();
+    expect((await post(await ready({ clientRequestId }))).reason).toBe('request_cancelled');
+    const status = await t.phone.call('POST', '/documents/status', {
+      clientRequestIds: [clientRequestId],
+    });
+    expect(status.json.documents).toEqual([{ clientRequestId, state: 'cancelled' }]);
+    expect(await t.server.documents()).toEqual([]);
+  });
+
+  test('that had arrived is reported and left whole, and nobody else can cancel it', async () => {
+    const pageId = randomUUID();
+    const submission = invoice([await t.phone.upload(testJpeg('x'), pageId)]);
+    await cancel(submission, { pageIds: [pageId] }, await t.phoneOf('driver2'));
+    const document = await post(submission);
+    expect(await cancel(submission, { pageIds: [pageId] })).toEqual({ document });
+    expect((await t.server.documents())[0].pages).toEqual([testJpeg('x')]);
+  });
+
+  test('and a create that races it agree on the outcome', async () => {
+    const submissions = await Promise.all(Array.from({ length: 10 }, () => ready()));
+    const outcomes = await Promise.all(
+      submissions.map((one) => Promise.all([post(one), cancel(one)])),
+    );
+    for (const [created, cancelled] of outcomes) {
+      expect(cancelled.document?.serverDocId).toBe(created.serverDocId);
+    }
+    const made = outcomes.filter(([created]) => created.reason !== 'request_cancelled');
+    expect(await t.server.documents()).toHaveLength(made.length);
+  });
 });

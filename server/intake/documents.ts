@@ -25,6 +25,7 @@ import type { Uploads } from './uploads';
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
 interface Found {
+  record: DocumentRecord;
   receipt: DocumentReceipt;
   contentHash: string;
 }
@@ -55,6 +56,7 @@ function needsUser(error: unknown): boolean {
 
 export class Documents {
   private readonly listeners: ((record: DocumentRecord) => void)[] = [];
+  private readonly startedAt: number;
 
   constructor(
     private readonly parts: CoreParts,
@@ -64,7 +66,9 @@ export class Documents {
       unclaimed: UnclaimedPages;
       uploads: Uploads;
     },
-  ) {}
+  ) {
+    this.startedAt = parts.clock.now();
+  }
 
   /** Takes the body unchecked, because a repeat is answered whatever else it holds. */
   async create(user: User, body: unknown): Promise<DocumentReceipt> {
@@ -90,7 +94,12 @@ export class Documents {
       });
 
     if (!outcome.first) return this.acknowledge(outcome.entry);
-    const { receipt, contentHash } = outcome.first;
+    const { record, receipt, contentHash } = outcome.first;
+    // A crash that kept the reply from the phone may have kept the line from the journal too.
+    if (Date.parse(record.receivedAt) < this.startedAt) {
+      const pages = receipt.uploadedRefs.flatMap((ref) => this.intake.pages.find(user, ref) ?? []);
+      await this.addToJournal({ record, contentHash, pages });
+    }
     const same = parsed.success && contentHashOf(parsed.data) === contentHash;
     return same ? receipt : { ...receipt, contentDiffers: true };
   }
@@ -145,7 +154,7 @@ export class Documents {
     if (!row) return undefined;
     const record = JSON.parse(row.record) as DocumentRecord;
     const receipt = receiptOf(record, JSON.parse(row.pageFiles) as string[]);
-    return { receipt, contentHash: row.contentHash };
+    return { record, receipt, contentHash: row.contentHash };
   }
 
   private isCancelled(user: User, requestId: string): boolean {
@@ -206,15 +215,20 @@ export class Documents {
     return entry;
   }
 
-  private async acknowledge(entry: JournalEntry): Promise<DocumentReceipt> {
+  /** The database has the document, so a failure here must not refuse it. */
+  private async addToJournal(entry: JournalEntry): Promise<void> {
     const { pageFiles, log } = this.parts;
+    const { serverDocId } = entry.record;
+    await pageFiles.journal.append(entry).catch((error: unknown) => {
+      log('warn', `The journal lacks a document for now: ${messageOf(error)}`, { serverDocId });
+    });
+  }
+
+  private async acknowledge(entry: JournalEntry): Promise<DocumentReceipt> {
     const { record, pages } = entry;
     const { serverDocId, kind, pageCount, username: user } = record;
-    // The database has the document, so a failure here must not refuse it.
-    await pageFiles.journal.append(entry).catch((error: unknown) => {
-      log('warn', `The journal lacks a document: ${messageOf(error)}`, { serverDocId });
-    });
-    log('info', 'Received', { serverDocId, kind, pageCount, user });
+    await this.addToJournal(entry);
+    this.parts.log('info', 'Received', { serverDocId, kind, pageCount, user });
     this.listeners.forEach((listener) => listener(record));
     return receiptOf(
       record,

@@ -59,11 +59,12 @@ export class UnclaimedPages {
   /** A database that is behind takes the pages of the documents that it has lost for unclaimed. */
   private async filesOfLostDocuments(): Promise<Set<string>> {
     const { db, pageFiles } = this.parts;
-    const rows = db.all<{ file: string; uploadedAt: number }>(
-      `SELECT file, uploadedAt FROM ${UNCLAIMED} ORDER BY uploadedAt`,
+    const rows = db.all<{ file: string; uploadedAt: number; sha256: string | null }>(
+      `SELECT file, uploadedAt, sha256 FROM ${UNCLAIMED} ORDER BY uploadedAt`,
     );
     const unclaimed = new Set(rows.map(({ file }) => file));
-    const lost = new Set<string>();
+    // Version 1.0 kept no journal, so any of its pages may belong to such a document.
+    const lost = new Set(rows.filter(({ sha256 }) => sha256 === null).map(({ file }) => file));
     if (!rows[0]) return lost;
     try {
       for await (const { pages } of pageFiles.journal.entries(dayOf(rows[0].uploadedAt))) {

@@ -44,11 +44,14 @@ function entryOf(line: string): JournalEntry | undefined {
 export function journalIn(root: string, clock: Clock): Journal {
   const waiting: string[] = [];
   const flush = coalesce(async () => {
-    const text = waiting.splice(0).join('');
+    const lines = waiting.length;
+    const text = waiting.join('');
     const folder = path.join(root, dayOf(clock.now()));
     await inFolder(folder, () =>
       appendFile(path.join(folder, JOURNAL_FILE), text, { mode: PRIVATE_FILE }),
     );
+    // After a failure the lines stay, and go with the next.
+    waiting.splice(0, lines);
   });
 
   return {

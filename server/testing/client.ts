@@ -25,6 +25,12 @@ export function invoice(uploadedRefs: string[], changes: Partial<Submission> = {
   };
 }
 
+const TUS_HEADERS = { 'tus-resumable': '1.0.0', 'content-type': 'application/offset+octet-stream' };
+
+export function beginHeaders(pageId: string, length: number): Record<string, string | number> {
+  return { ...TUS_HEADERS, 'upload-length': length, 'upload-metadata': `pageId ${btoa(pageId)}` };
+}
+
 function member(reply: Reply, name: string): string {
   if (reply.status !== 200) throw new Error(`Got ${reply.status}: ${reply.bytes.toString()}`);
   return String(reply.json[name]);
@@ -77,6 +83,20 @@ export class TestClient {
   /** Returns the page's ref. */
   async upload(jpeg: Buffer, pageId: string = randomUUID()): Promise<string> {
     return member(await this.call('PUT', `/pages/${pageId}`, jpeg), 'uploadedRef');
+  }
+
+  /** Begins a page by tus, as the app does. `length` is the whole page's. */
+  begin(pageId: string, bytes: Buffer, length = bytes.length): Promise<Reply> {
+    return this.call('POST', '/uploads', bytes, beginHeaders(pageId, length));
+  }
+
+  append(pageId: string, offset: number, bytes: Buffer): Promise<Reply> {
+    const headers = { ...TUS_HEADERS, 'upload-offset': offset };
+    return this.call('PATCH', `/uploads/${pageId}`, bytes, headers);
+  }
+
+  progressOf(pageId: string): Promise<Reply> {
+    return this.call('HEAD', `/uploads/${pageId}`, undefined, TUS_HEADERS);
   }
 
   /** Returns the document's id. */
