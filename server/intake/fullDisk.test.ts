@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { API_PATH } from '../../src/common/api/protocol';
-import { PartialFile } from '../store/partialFile';
 import { invoice, TEST_PASSWORD, testJpeg } from '../testing';
 import { beginHeaders } from '../testing/client';
 import { createMemoryServer } from '../testing/memoryServer';
@@ -24,15 +23,11 @@ afterEach(() => server.close());
 
 const upload = (jpeg) => call('/uploads', jpeg, beginHeaders(randomUUID(), jpeg.length));
 
-// Every write to Linux's /dev/full fails as on a full disk.
-(process.platform === 'linux' ? test : test.skip)('a page that finds no room says so', async () => {
+test('a page that finds no room says so', async () => {
   const { pageFiles } = server.parts;
   const { begin } = pageFiles;
-  const file = new PartialFile('/dev/full');
-  pageFiles.begin = (ref) => ({
-    ...begin(ref),
-    add: (chunk) => file.add(chunk),
-  });
+  const noRoom = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  pageFiles.begin = (ref) => ({ ...begin(ref), add: () => Promise.reject(noRoom) });
   const reply = await upload(testJpeg('x', 600_000));
   expect(reply.json()).toMatchObject(FULL);
   expect(reply.headers).toHaveProperty('retry-after');
