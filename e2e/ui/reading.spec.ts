@@ -37,10 +37,12 @@ test('a suggestion is never joined to what is typed', async ({ app, faultProxy, 
   await app.import({ 'receipt.jpg': await drawReceipt({ day: today() }) });
   await expect(app.thumbnails).toHaveCount(1);
   await app.tap('Done');
+  await app.field('Date').press('1');
   await app.field('Total').click();
   letEngineThrough();
   await expect(app.field('Tax')).toHaveValue('3.15', READ);
   await expect(app.field('Total')).toHaveAttribute('placeholder', '42.50');
+  await expect(app.field('Date')).toHaveValue('');
   await page.keyboard.type('40');
   await expect(app.field('Total')).toHaveValue('40');
 

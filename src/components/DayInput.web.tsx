@@ -1,4 +1,4 @@
-import type { ChangeEvent, ReactElement } from 'react';
+import type { ChangeEvent, KeyboardEvent, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import type { DayInputProps } from './DayInput.types';
@@ -14,6 +14,10 @@ export function DayInput(props: DayInputProps): ReactElement {
     'aria-invalid': props.invalid,
     style: [styles.input, props.style],
     onChange: (event: ChangeEvent<HTMLInputElement>) => props.onChange(event.target.value),
+    // A half-typed date raises no change, and a late suggestion would supply its other half.
+    onKeyDown: ({ key }: KeyboardEvent) => {
+      if (!props.value && /^\d$/.test(key)) props.onChange('');
+    },
     onBlur: props.onBlur,
   });
 }

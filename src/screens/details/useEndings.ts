@@ -99,8 +99,7 @@ export function useEndings({ draft, form, focus, guard, ask, setProblem }: Optio
     await pages.settled();
     const result = await guard(outbox.delete(id));
     if (!result) return;
-    if (result === 'mayStillArrive' || result === 'alreadySent')
-      platform.snackbar.show(strings.outbox.results[result]);
+    if (result === 'alreadySent') platform.snackbar.show(strings.outbox.results[result]);
     navigation.popTo('Home');
   }
 

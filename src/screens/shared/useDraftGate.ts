@@ -14,7 +14,9 @@ export function useDraftGate({ id, isNew }: DraftParams): boolean {
   const focused = useIsFocused();
   const account = useAccount();
   const loaded = useCapturesLoaded();
-  const closed = useStore(useServices().captures.state, ({ all }) => {
+  const { captures, outbox } = useServices();
+  useEffect(() => outbox.keepDraftOpen(id), [id, outbox]);
+  const closed = useStore(captures.state, ({ all }) => {
     const capture = all.get(id);
     return capture !== undefined && (capture.state !== 'draft' || !belongsTo(capture, account));
   });
