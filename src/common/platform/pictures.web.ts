@@ -4,13 +4,14 @@ import type { Picture } from './types';
 const lent = new Map<string, Blob>();
 
 export function lendBlob(blob: Blob): Picture {
-  const uri = URL.createObjectURL(blob);
+  // A service worker has no object URLs, and reads a picture only through `blobOf`.
+  const uri = URL.createObjectURL?.(blob) ?? crypto.randomUUID();
   lent.set(uri, blob);
   return {
     uri,
     release() {
       lent.delete(uri);
-      URL.revokeObjectURL(uri);
+      URL.revokeObjectURL?.(uri);
     },
   };
 }
