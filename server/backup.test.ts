@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, stat, truncate } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { backUp } from './backup';
@@ -7,9 +7,17 @@ import { invoice, startTestServer, TestClient, testJpeg } from './testing';
 import { serverForEachTest } from '../test/server/serverForEachTest';
 
 const t = serverForEachTest();
-let scratch, db;
+let scratch, db, reported;
+const backUpTo = (folder) =>
+  backUp(db, t.server.data, path.resolve(scratch, folder), (text) => reported.push(text));
+const pagesOf = async (root) =>
+  (await readdir(path.join(root, 'pages'), { recursive: true }))
+    .filter((file) => file.endsWith('.jpg'))
+    .map((file) => path.join(root, 'pages', file))
+    .sort();
 beforeEach(async () => {
   scratch = await mkdtemp(path.join(tmpdir(), 'capture-'));
+  reported = [];
   db = new Database(t.server.data.database);
 });
 afterEach(async () => {
@@ -32,7 +40,7 @@ test('a backup taken under load restores whole, and no id is given out again', a
     while (loading) sent.push(await send(t.phone));
   })();
   const copy = path.join(scratch, 'copy');
-  const count = await backUp(db, t.server.data, copy);
+  const { documents: count } = await backUpTo(copy);
   loading = false;
   await load;
   sent.push(await send(t.phone));
@@ -62,14 +70,43 @@ test('a backup taken under load restores whole, and no id is given out again', a
 
 test('a backup never overwrites, and one that fails leaves nothing that looks whole', async () => {
   await mkdir(path.join(scratch, 'used', 'something'), { recursive: true });
-  await expect(backUp(db, t.server.data, path.join(scratch, 'used'))).rejects.toThrow('not empty');
-  await expect(backUp(db, t.server.data, path.join(t.server.data.root, 'copy'))).rejects.toThrow(
-    'inside',
-  );
+  await expect(backUpTo('used')).rejects.toThrow('not empty');
+  await expect(backUpTo(path.join(t.server.data.root, 'copy'))).rejects.toThrow('inside');
 
-  await send(t.phone);
-  await t.server.delivered();
-  await rm(t.server.data.pages, { recursive: true });
-  await expect(backUp(db, t.server.data, path.join(scratch, 'copy'))).rejects.toThrow('ENOENT');
+  db.run('DROP TABLE deliveries');
+  await expect(backUpTo('copy')).rejects.toThrow('deliveries');
   expect(await readdir(scratch)).toEqual(['used']);
+});
+
+test('a backup saves the rest, and names the pages that are missing or damaged', async () => {
+  const ids = [await send(t.phone), await send(t.phone), await send(t.phone)].map(({ id }) => id);
+  await t.server.delivered();
+  const [lost, cut, good] = await pagesOf(t.server.data.root);
+  await Promise.all([rm(lost), truncate(cut, 1000)]);
+  expect(await backUpTo('copy')).toEqual({ documents: 3, copied: 1, shared: 0, leftOut: 2 });
+  const naming = (file, fault) =>
+    expect.stringMatching(`(${ids.join('|')}).*${path.basename(file)}.*${fault}`);
+  expect(reported).toEqual(
+    expect.arrayContaining([naming(lost, 'missing'), naming(cut, 'damaged')]),
+  );
+  expect((await pagesOf(path.join(scratch, 'copy'))).map((file) => path.basename(file))).toEqual([
+    path.basename(good),
+  ]);
+});
+
+test('a repeated backup copies only new pages, stands alone, and keeps a page that has since been lost', async () => {
+  await Promise.all([send(t.phone), send(t.phone)]);
+  await t.server.delivered();
+  await backUpTo('monday');
+  const [first] = await pagesOf(t.server.data.root);
+  await rm(first);
+  await send(t.phone);
+  expect(await backUpTo('tuesday')).toEqual({ documents: 3, copied: 1, shared: 2, leftOut: 0 });
+  expect(reported).toEqual([expect.stringContaining('has a good copy')]);
+
+  const pages = await pagesOf(path.join(scratch, 'tuesday'));
+  const links = await Promise.all(pages.map(async (file) => (await stat(file)).nlink));
+  expect(links.sort()).toEqual([1, 2, 2]);
+  await rm(path.join(scratch, 'monday'), { recursive: true });
+  for (const file of pages) expect((await readFile(file)).equals(testJpeg('x', 30_000))).toBe(true);
 });

@@ -1,32 +1,25 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdtemp, readdir, rename, rm, stat, chmod } from 'node:fs/promises';
+import { access, chmod, constants, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
 import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
-import { AdminError } from './errors';
+import { AdminError, messageOf } from './errors';
+import { DamagedPage, PageChecks } from './intake/pageChecks';
+import { journalDays, refuseIfBehind } from './recovery/lostDocuments';
+import { documentPages, type DocumentPage } from './recovery/documentPages';
 import { Database } from './store/database';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from './store/durable';
+import { JOURNAL_FILE } from './store/journal';
+import { pageFilesIn } from './store/pageFiles';
+import { systemClock } from './time';
 
-const PAGES_AT_ONCE = 16;
-
-async function copySynced(from: string, to: string): Promise<void> {
-  await makeFolder(path.dirname(to));
-  await copyFile(from, to);
-  await syncFile(to);
-}
-
-/** Copies all but `skipped`, following links, so that the copy stands on its own. */
-async function copyTree(
-  from: string,
-  to: string,
-  skipped: (file: string) => boolean,
-): Promise<void> {
-  await makeFolder(to);
-  for (const name of await readdir(from)) {
-    const [source, target] = [path.join(from, name), path.join(to, name)];
-    if (skipped(source)) continue;
-    if ((await stat(source)).isDirectory()) await copyTree(source, target, skipped);
-    else await copySynced(source, target);
-  }
+export interface BackupOutcome {
+  documents: number;
+  /** How many pages were copied, and how many are hard links into an earlier backup. */
+  copied: number;
+  shared: number;
+  /** How many files could not be saved. Each has been reported. */
+  leftOut: number;
 }
 
 async function syncFolders(folder: string): Promise<void> {
@@ -36,67 +29,149 @@ async function syncFolders(folder: string): Promise<void> {
   await syncFolder(folder);
 }
 
-/** A claimed page is never changed or deleted, so those that the snapshot names are all there. */
-async function copyPages(snapshot: Database, from: DataFolder, to: DataFolder): Promise<void> {
-  const sql = `SELECT ref, file FROM pages WHERE ref > ? ORDER BY ref LIMIT ${PAGES_AT_ONCE}`;
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const pages: { ref: string; file: string }[] = snapshot.all(sql, after);
-    await Promise.all(
-      pages.map(({ file }) => copySynced(path.join(from.pages, file), path.join(to.pages, file))),
-    );
-    after = pages.at(-1)?.ref;
-  }
-}
+class Backup {
+  readonly outcome: BackupOutcome = { documents: 0, copied: 0, shared: 0, leftOut: 0 };
+  private readonly checks: PageChecks;
 
-async function copyData(db: Database, from: DataFolder, to: DataFolder): Promise<number> {
-  createPrivateFile(to.database);
-  db.run('VACUUM INTO ?', to.database);
-  await syncFile(to.database);
-  const snapshot = new Database(to.database);
-  try {
-    // Unclaimed pages may expire while we copy, and a phone sends them again when asked.
-    snapshot.run('DELETE FROM pages WHERE claimed = 0');
-    // Staged files are not copied, so a restored server stages them again.
-    snapshot.run(`DELETE FROM deliveries WHERE state = 'moved'`);
-    snapshot.run(`UPDATE deliveries SET state = 'waiting', stagedIn = NULL`);
-    await makeFolder(to.pages);
-    await copyPages(snapshot, from, to);
-    // Folds the journal in, so that the database is one file.
-    snapshot.get('PRAGMA journal_mode = DELETE');
-    return snapshot.count('documents');
-  } finally {
-    snapshot.close();
+  constructor(
+    private readonly db: Database,
+    private readonly data: DataFolder,
+    private readonly files: BackupFiles,
+    private readonly report: (problem: string) => void,
+  ) {
+    this.checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages, systemClock) });
+  }
+
+  async write(copy: DataFolder): Promise<void> {
+    await makeFolder(copy.pages);
+    // Before the database, which must not look older than the journals beside it.
+    await this.saveJournals();
+    await this.saveDocuments(copy);
+    await this.saveTree(this.data.root);
+  }
+
+  private async saveJournals(): Promise<void> {
+    const days = await journalDays(this.data);
+    for (const day of days) {
+      // A restored server appends to the newest, so that one is never shared.
+      await this.save(path.join(this.data.pages, day, JOURNAL_FILE), day !== days.at(-1));
+    }
+  }
+
+  private async saveDocuments(copy: DataFolder): Promise<void> {
+    createPrivateFile(copy.database);
+    this.db.run('VACUUM INTO ?', copy.database);
+    await syncFile(copy.database);
+    const snapshot = new Database(copy.database);
+    try {
+      // Unclaimed pages may expire while we copy, and a phone sends them again when asked.
+      snapshot.run('DELETE FROM pages WHERE claimed = 0');
+      // Staged files are not copied, so a restored server stages them again.
+      snapshot.run(`DELETE FROM deliveries WHERE state = 'moved'`);
+      snapshot.run(`UPDATE deliveries SET state = 'waiting', stagedIn = NULL`);
+      for (const pages of documentPages(snapshot)) {
+        const distinct = new Map(pages.map((page) => [page.file, page]));
+        // All must have ended before a failure removes the folder that they write to.
+        const saved = await Promise.allSettled(
+          [...distinct.values()].map((page) => this.savePage(page)),
+        );
+        for (const result of saved) if (result.status === 'rejected') throw result.reason;
+      }
+      // Folds the journal in, so that the database is one file.
+      snapshot.get('PRAGMA journal_mode = DELETE');
+      this.outcome.documents = snapshot.count('documents');
+    } finally {
+      snapshot.close();
+    }
+  }
+
+  private async savePage({ file, bytes, name }: DocumentPage): Promise<void> {
+    const source = path.join(this.data.pages, file);
+    if (this.files.has(source)) return;
+    if (await this.files.share(source, bytes)) {
+      this.outcome.shared += 1;
+      if (await this.checks.seemsWhole(file).catch(() => false)) return;
+      return this.report(
+        `${name} is missing or damaged. The backup has a good copy, from an earlier one.`,
+      );
+    }
+    let jpeg: Buffer;
+    try {
+      jpeg = await this.checks.read(file);
+    } catch (error) {
+      return this.leaveOut(
+        name,
+        error instanceof DamagedPage ? `it is ${error.fault}` : messageOf(error),
+      );
+    }
+    await this.files.write(source, jpeg);
+    this.outcome.copied += 1;
+  }
+
+  /** Follows links, so that the copy stands on its own. */
+  private async saveTree(folder: string): Promise<void> {
+    const { database, pages, queues, lock, setAside } = this.data;
+    for (const name of await readdir(folder)) {
+      const source = path.join(folder, name);
+      if (source.startsWith(database) || [pages, queues, lock].includes(source)) continue;
+      const isFolder = (await stat(source).catch(() => undefined))?.isDirectory();
+      if (isFolder) await this.saveTree(source);
+      else await this.save(source, source.startsWith(setAside));
+    }
+  }
+
+  /** `mayShare` is for a file that never changes unless its size does. */
+  private async save(source: string, mayShare: boolean): Promise<void> {
+    if (mayShare && (await this.files.share(source, null))) return;
+    try {
+      await access(source, constants.R_OK);
+    } catch (error) {
+      return this.leaveOut(source, messageOf(error));
+    }
+    await this.files.copy(source);
+  }
+
+  private leaveOut(name: string, why: string): void {
+    this.outcome.leftOut += 1;
+    this.report(`${name} is not in the backup: ${why}.`);
   }
 }
 
 /**
- * Writes a copy that is itself a data folder, and returns how many documents it holds. The server
- * may be running. The copy gets its name only once it is whole.
+ * Writes a copy that is itself a data folder. The server may be running. The copy gets its name
+ * only once it is finished. A file that is missing or damaged is reported, and the rest are saved.
  */
-export async function backUp(db: Database, data: DataFolder, target: string): Promise<number> {
+export async function backUp(
+  db: Database,
+  data: DataFolder,
+  target: string,
+  report: (problem: string) => void,
+): Promise<BackupOutcome> {
   const destination = path.resolve(target);
   if (`${destination}${path.sep}`.startsWith(`${data.root}${path.sep}`)) {
     throw new AdminError('A backup cannot be inside the data folder.');
   }
   if (existsSync(destination) && (await readdir(destination)).length > 0) {
-    throw new AdminError(`${destination} is not empty. Give each backup a folder of its own.`);
+    throw new AdminError(
+      `${destination} is not empty. Give each backup a folder of its own; beside an earlier one, it costs only what is new.`,
+    );
   }
   if (!existsSync(path.dirname(destination))) {
     throw new AdminError(`The folder ${path.dirname(destination)} does not exist.`);
   }
+  await refuseIfBehind({ db, pageFiles: pageFilesIn(data.pages, systemClock) }, data);
 
+  const earlier = await newestBackupIn(path.dirname(destination), db, data);
   const copy = dataFolderAt(await mkdtemp(`${destination}.unfinished-`));
   try {
-    const documents = await copyData(db, data, copy);
-    const separate = [data.pages, data.queues, data.lock];
-    await copyTree(data.root, copy.root, (file) => {
-      return file.startsWith(data.database) || separate.includes(file);
-    });
+    const backup = new Backup(db, data, new BackupFiles(data.root, copy.root, earlier), report);
+    await backup.write(copy);
+    await markAsBackup(copy.root, db);
     await chmod(copy.root, PASS_THROUGH_FOLDER);
     await syncFolders(copy.root);
     await rename(copy.root, destination);
     await syncFolder(path.dirname(destination));
-    return documents;
+    return backup.outcome;
   } catch (error) {
     await rm(copy.root, { recursive: true, force: true });
     throw error;

@@ -3,11 +3,12 @@ import './threadPool.cjs';
 import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { endEvenIfHung, printable } from './commands/common';
 import { addDocumentCommands } from './commands/documents';
 import { addServeCommands } from './commands/serve';
 import { addUpkeepCommands } from './commands/upkeep';
 import { addUserCommands } from './commands/user';
-import { AdminError, codeOf, messageOf } from './errors';
+import { AdminError, codeOf, messageOf, stackOf } from './errors';
 
 const program = new Command('field-capture')
   .description('The document server for Field Document Capture.')
@@ -27,6 +28,7 @@ process.stderr.on('error', () => undefined);
 program.parseAsync().catch((error: unknown) => {
   // Errors from the system and from SQLite name their own cause. Anything else is a bug.
   const understood = error instanceof AdminError || codeOf(error) !== undefined;
-  console.error(understood ? `error: ${messageOf(error)}` : error);
+  process.stderr.write(printable(understood ? `error: ${messageOf(error)}` : stackOf(error)));
   process.exitCode = 1;
+  endEvenIfHung();
 });

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { AdminError } from './errors';
 import { makeFolder } from './store/durable';
@@ -14,6 +14,10 @@ export interface DataFolder {
   lock: string;
   lists: string;
   pages: string;
+  /** Page files that the database does not know. */
+  setAside: string;
+  /** The ids of the documents that have been delivered. */
+  delivered: string;
   queues: string;
   tls: string;
   authority: string;
@@ -31,6 +35,8 @@ export function dataFolderAt(folder: string): DataFolder {
     lock: at('server.lock'),
     lists: at('lists'),
     pages: at('pages'),
+    setAside: at('set-aside'),
+    delivered: at('delivered'),
     queues: at('queues'),
     tls: at('tls'),
     authority: at('tls/ca.pem'),
@@ -46,10 +52,15 @@ export async function makeDataFolders(data: DataFolder): Promise<void> {
   await makeFolder(data.pages);
 }
 
+/** SQLite would take an empty file for a new database, and delete the journal beside it. */
+export function hasDatabase(data: DataFolder): boolean {
+  return existsSync(data.database) && statSync(data.database).size > 0;
+}
+
 /** A mistyped path must not quietly become a new, empty server. */
 export function existingDataFolder(folder: string): DataFolder {
   const data = dataFolderAt(folder);
-  if (existsSync(data.database)) return data;
+  if (existsSync(data.database) || existsSync(data.pages)) return data;
   throw new AdminError(
     `${data.root} is not a data folder that this account can read. Check --data, or create one with the init command.`,
   );

@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { chmod, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { DEFAULT_CONFIG, EMPTY_LISTS } from './config/template';
-import { makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
+import { hasDatabase, makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
+import { lostDatabase } from './recovery/openDatabase';
 import { Database } from './store/database';
+import { dayFoldersIn } from './store/dayFolders';
 import { makeFolder, replaceFile } from './store/durable';
 import { renewCertificate } from './tls/renew';
 
@@ -12,6 +14,8 @@ export async function initialize(
   data: DataFolder,
   lists: Record<string, string> = EMPTY_LISTS,
 ): Promise<void> {
+  // A new database would know nothing of the pages that are here.
+  if (!hasDatabase(data) && (await dayFoldersIn(data.pages)).length > 0) throw lostDatabase(data);
   const isEmpty = existsSync(data.root) && (await readdir(data.root)).length === 0;
   if (isEmpty) await chmod(data.root, PASS_THROUGH_FOLDER);
   await makeDataFolders(data);
@@ -26,5 +30,5 @@ export async function initialize(
   }
   if (!existsSync(data.certificate)) await renewCertificate(data, [], Date.now());
   // Last, since the database is what marks a folder as ready.
-  new Database(data.database).close();
+  if (!hasDatabase(data)) new Database(data.database).close();
 }

@@ -7,7 +7,7 @@ export type Log = (
 
 /** Replaces what would start a new line or drive a terminal. */
 export function oneLine(text: string): string {
-  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
+  return text.replace(/[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
 }
 
 export const consoleLog: Log = (level, message, details) => {

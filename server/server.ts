@@ -1,5 +1,5 @@
 import type { Server as HttpsServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { PASSWORD_COST } from './accounts/passwords';
 import { Chores } from './chores';
@@ -11,7 +11,9 @@ import { Courier } from './delivery/courier';
 import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
 import { consoleLog, type Log } from './log';
-import { Database } from './store/database';
+import { refuseIfBehind } from './recovery/lostDocuments';
+import { openDatabase } from './recovery/openDatabase';
+import { sortPagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
 import { DAY_MS, systemClock, type Clock } from './time';
@@ -41,7 +43,7 @@ export interface RunningServer {
   port: number;
   core: Core;
   parts: CoreParts;
-  /** Each of these two does now what otherwise happens within seconds. */
+  /** Each of these two does now what otherwise happens by itself. */
   reload(): Promise<void>;
   deliver(): Promise<void>;
   stop(): Promise<void>;
@@ -60,10 +62,18 @@ async function listen(app: FastifyInstance, host: string, port: number): Promise
   return (app.server.address() as AddressInfo).port;
 }
 
-async function close(app: FastifyInstance): Promise<void> {
-  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-  await app.close();
-  clearTimeout(deadline);
+/** Node's `closeAllConnections` misses a connection that has not finished its TLS handshake. */
+function closerOf(app: FastifyInstance): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket: Socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return async () => {
+    const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), GRACE_MS);
+    await app.close();
+    clearTimeout(deadline);
+  };
 }
 
 async function assemble(
@@ -75,7 +85,7 @@ async function assemble(
   await makeDataFolders(data);
   const settings = await liveSettings(data, log);
   const { config } = settings.current;
-  const db = new Database(data.database);
+  const db = openDatabase(data);
   onStop(() => db.close());
 
   const parts = {
@@ -87,10 +97,12 @@ async function assemble(
     pageFiles: pageFilesIn(data.pages, clock),
   };
   const core = createCore(parts);
-  await core.pages.removeStrays();
+  await refuseIfBehind(parts, data);
+  await sortPagesAtStart(parts, data);
+  await parts.pageFiles.clearPartial();
   const chores = new Chores(log);
   onStop(() => chores.stop());
-  const courier = new Courier(parts, data);
+  const courier = new Courier(parts, data, chores);
   onStop(() => courier.stop());
 
   const identity = await liveIdentity(data, settings, log, ({ cert, key }) =>
@@ -103,25 +115,39 @@ async function assemble(
     identity: identity.current,
     webRoot: options.webRoot,
   });
-  onStop(() => close(app));
+  onStop(closerOf(app));
   const host = options.host ?? config.host;
   const port = await listen(app, host, options.port ?? config.port);
 
-  const reload = (): Promise<void> => settings.refresh().then(identity.refresh);
+  const tryQueuesAfresh = (): Promise<void> => courier.endWaits().then(() => courier.openQueues());
+  let configInUse = config;
+  const reloadSettings = async (): Promise<void> => {
+    await settings.refresh();
+    if (configInUse === settings.current.config) return;
+    configInUse = settings.current.config;
+    chores.once(tryQueuesAfresh);
+  };
 
-  chores.once(() => courier.openQueues());
-  core.documents.onCreated(({ routeQueueId }) =>
-    chores.once(() => courier.deliverQueue(routeQueueId)),
-  );
-  chores.every(RELOAD_EVERY_MS, reload);
-  chores.every(DELIVER_EVERY_MS, () => courier.deliver());
+  chores.once(tryQueuesAfresh);
+  core.documents.onCreated(({ routeQueueId }) => courier.startRound(routeQueueId));
+  core.pages.onRepaired(() => chores.once(() => courier.endWaits()));
+  chores.every(RELOAD_EVERY_MS, reloadSettings);
+  chores.every(RELOAD_EVERY_MS, identity.refresh);
+  chores.every(DELIVER_EVERY_MS, () => courier.startRounds());
   chores.every(EXPIRE_EVERY_MS, () => core.removeExpired());
   chores.every(DAY_MS, async () => {
     const warning = expiryWarning(identity.current, clock.now());
     if (warning) log('warn', warning);
   });
 
-  return { host, port, core, parts, reload, deliver: () => courier.deliver() };
+  return {
+    host,
+    port,
+    core,
+    parts,
+    reload: () => reloadSettings().then(identity.refresh),
+    deliver: () => courier.endWaits().then(() => courier.deliver()),
+  };
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

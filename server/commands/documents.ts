@@ -3,9 +3,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { isDay, noonOf } from '../../src/common/capture/days';
 import { canonicalName } from '../accounts/users';
+import { plainRecord } from '../delivery/indexFile';
 import { Ledger, type DocumentFilter, type LedgerEntry } from '../delivery/ledger';
 import { AdminError } from '../errors';
-import { dataCommand, print, printTable, wholeNumber, withDatabase } from './common';
+import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
 
 type ListOptions = DataOption & DocumentFilter & { limit: number; user?: string; json?: boolean };
@@ -20,15 +21,59 @@ function deliveryOf({ state, problem }: LedgerEntry): string {
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function printDocuments(entries: LedgerEntry[]): void {
-  const rows = entries.map((entry) => {
-    const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } =
-      entry.record;
-    const received = lightFormat(new Date(receivedAt), 'yyyy-MM-dd HH:mm');
-    const pages = String(pageCount);
-    return [serverDocId, received, username, serverTypeId, pages, routeQueueId, deliveryOf(entry)];
-  });
-  printTable(['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY'], rows);
+function rowOf(entry: LedgerEntry): string[] {
+  const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
+  const received = lightFormat(new Date(receivedAt), 'yyyy-MM-dd HH:mm');
+  const pages = String(pageCount);
+  return [serverDocId, received, username, serverTypeId, pages, routeQueueId, deliveryOf(entry)];
+}
+
+function* asTable(batches: Iterable<LedgerEntry[]>): Iterable<string> {
+  const layOut = tableLayout();
+  let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY']];
+  for (const entries of batches) {
+    yield layOut([...headings, ...entries.map(rowOf)]);
+    headings = [];
+  }
+  if (headings.length > 0) yield layOut(headings);
+}
+
+/** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
+function jsonOf(entry: LedgerEntry): string {
+  const document = { ...plainRecord(entry.record), delivery: deliveryOf(entry) };
+  return JSON.stringify(document, null, 2)
+    .replace(
+      /[\p{Zl}\p{Zp}\p{Bidi_Control}]/gu,
+      (mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
+    )
+    .replace(/^/gm, '  ');
+}
+
+function* asJson(batches: Iterable<LedgerEntry[]>): Iterable<string> {
+  yield '[';
+  let held: string | undefined;
+  for (const entries of batches) {
+    if (held) yield `${held},`;
+    held = entries.map(jsonOf).join(',\n');
+  }
+  yield held ? `${held}\n]` : ']';
+}
+
+async function list(ledger: Ledger, options: ListOptions): Promise<void> {
+  const username = options.user && canonicalName(options.user);
+  let count = 0;
+  function* counted(): Iterable<LedgerEntry[]> {
+    for (const entries of ledger.batches({ ...options, username })) {
+      count += entries.length;
+      yield entries;
+    }
+  }
+  for (const text of (options.json ? asJson : asTable)(counted())) {
+    if (!(await printAndWait(text))) return;
+  }
+  if (count === options.limit) {
+    process.stderr.write(`These are the newest ${options.limit}. Raise --limit for more.\n`);
+  }
 }
 
 export function addDocumentCommands(program: Command): void {
@@ -39,39 +84,22 @@ export function addDocumentCommands(program: Command): void {
     .option(...since)
     .option('--user <name>', 'those from this user')
     .option('--undelivered', 'those not yet in their folder')
-    .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000), 1000)
+    .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000_000), 1000)
     .option('--json', 'print JSON, with the fields')
-    .action((options: ListOptions) =>
-      withDatabase(options, (db) => {
-        const username = options.user && canonicalName(options.user);
-        const entries = new Ledger(db).list({ ...options, username });
-        if (options.json) {
-          const records = entries.map((entry) => ({
-            ...entry.record,
-            delivery: deliveryOf(entry),
-          }));
-          print(JSON.stringify(records, null, 2));
-        } else {
-          printDocuments(entries);
-        }
-        if (entries.length === options.limit) {
-          process.stderr.write(`These are the newest ${options.limit}. Raise --limit for more.\n`);
-        }
-      }),
-    );
+    .action((options: ListOptions) => withDatabase(options, (db) => list(new Ledger(db), options)));
 
   dataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
     .option(...since)
     .action((named: string[], options: DataOption & { since?: number }) =>
-      withDatabase(options, (db) => {
+      withDatabase(options, async (db) => {
         if (named.length > 0 === (options.since !== undefined)) {
           throw new AdminError('Give either document ids or --since.');
         }
         const ledger = new Ledger(db);
-        const ids =
-          named.length > 0 ? named : ledger.list(options).map(({ record }) => record.serverDocId);
-        ledger.redeliver(ids);
-        print(`${ids.length} to deliver again. A running server does so within seconds.`);
+        let count = named.length;
+        if (options.since === undefined) ledger.redeliver(named);
+        else count = await ledger.redeliverSince(options.since);
+        print(`${count} to deliver again. A running server begins within seconds.`);
       }),
     );
 }

@@ -5,7 +5,7 @@ import type { Command } from 'commander';
 import { dataFolderAt, existingDataFolder } from '../dataFolder';
 import { initialize } from '../initialize';
 import type { RunningServer, ServerOptions } from '../server';
-import { dataCommand, print, wholeNumber, type DataOption } from './common';
+import { dataCommand, endEvenIfHung, print, wholeNumber, type DataOption } from './common';
 
 type ServeOptions = DataOption & Pick<ServerOptions, 'host' | 'port'>;
 
@@ -41,7 +41,16 @@ async function runUntilSignalled(options: ServerOptions): Promise<RunningServer>
   // Loaded only now, since it would double the time of every other command.
   const { startServer } = await import('../server');
   const server = await startServer(options);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    process.once(
+      signal,
+      () =>
+        void server
+          .stop()
+          .then(() => print('Stopped.'))
+          .finally(() => endEvenIfHung(signal)),
+    );
+  }
   return server;
 }
 

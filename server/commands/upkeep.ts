@@ -2,19 +2,18 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
 import { backUp } from '../backup';
+import { checkServer } from '../check';
 import { readConfig } from '../config/configFile';
-import { loadSettings } from '../config/settings';
-import { dataFolderAt, existingDataFolder } from '../dataFolder';
-import { openQueue } from '../delivery/queueFolder';
-import { AdminError, messageOf } from '../errors';
+import { dataFolderAt, existingDataFolder, hasDatabase } from '../dataFolder';
+import { AdminError } from '../errors';
 import { initialize } from '../initialize';
-import { expiryWarning, loadIdentity } from '../tls/identity';
+import { recover } from '../recovery/recover';
 import { renewCertificate } from '../tls/renew';
-import { dataCommand, print, withDatabase, type DataOption } from './common';
+import { dataCommand, print, printable, withDatabase, type DataOption } from './common';
 
 async function init(options: DataOption): Promise<void> {
   const data = dataFolderAt(options.data);
-  if (existsSync(data.database) && existsSync(data.config)) {
+  if (hasDatabase(data) && existsSync(data.config)) {
     throw new AdminError(`${data.root} is already a data folder. Nothing was changed.`);
   }
   await initialize(data);
@@ -30,20 +29,49 @@ async function init(options: DataOption): Promise<void> {
   );
 }
 
-async function check(options: DataOption): Promise<void> {
-  const data = existingDataFolder(options.data);
-  const { config, lists } = await loadSettings(data, await readConfig(data.config));
-  for (const [name, entries] of lists) {
-    const first = entries[0] ? `, beginning with ${JSON.stringify(entries[0])}` : '';
-    print(`List ${name}: ${entries.length} to pick from${first}`);
+async function check(options: DataOption & { quick?: boolean }): Promise<void> {
+  let faults = 0;
+  await checkServer(existingDataFolder(options.data), !options.quick, {
+    fact: print,
+    fault(text) {
+      faults += 1;
+      process.stderr.write(printable(text));
+    },
+  });
+  if (faults > 0) throw new AdminError(`The check failed (faults: ${faults}).`);
+  print('The settings are good, and so is what is stored.');
+}
+
+async function backup(folder: string, options: DataOption): Promise<void> {
+  await withDatabase(options, async (db, data) => {
+    const { documents, copied, shared, leftOut } = await backUp(db, data, folder, (text) =>
+      process.stderr.write(printable(text)),
+    );
+    print(
+      `Backed up to ${path.resolve(folder)} (documents: ${documents}).`,
+      `Pages copied: ${copied}. Pages shared with an earlier backup: ${shared}.`,
+    );
+    if (leftOut > 0) {
+      throw new AdminError(`The backup holds all but the files named above (${leftOut}).`);
+    }
+  });
+}
+
+async function recoverFolder(options: DataOption): Promise<void> {
+  const found = await recover(existingDataFolder(options.data));
+  if (found.oldDatabaseIn)
+    print(`The database that could not be used is kept in ${found.oldDatabaseIn}.`);
+  if (found.newDatabase) {
+    print('Made a new database. Phones will see a new server, and ask before they send to it.');
   }
-  for (const queueId of Object.keys(config.queues)) {
-    const { folder, format } = await openQueue(data, config, queueId).catch((error: unknown) => {
-      throw new AdminError(`Queue ${queueId}: ${messageOf(error)}`);
-    });
-    print(`Queue ${queueId}: PDF and ${format.toUpperCase()} to ${folder}`);
+  print(
+    `Documents put back: ${found.documents}, of which to be delivered: ${found.undelivered}.`,
+    `Page files set aside: ${found.setAside}. Taken back from there: ${found.takenBack}.`,
+  );
+  for (const { username, displayName } of found.users) {
+    print(`Add this user again: ${username} (display name: ${displayName})`);
   }
-  print(expiryWarning(await loadIdentity(data, config), Date.now()) ?? 'The settings are good.');
+  print('Next: repeat any changes to users that the database lacks, then "check" and "serve".');
 }
 
 async function cert(options: DataOption & { host?: string[] }): Promise<void> {
@@ -62,7 +90,13 @@ async function cert(options: DataOption & { host?: string[] }): Promise<void> {
 
 export function addUpkeepCommands(program: Command): void {
   dataCommand(program, 'init', 'create a data folder with default settings').action(init);
-  dataCommand(program, 'check', 'try the settings, lists, queues and certificate').action(check);
+  dataCommand(
+    program,
+    'check',
+    'try the settings, lists, queues, certificate, disk and stored data',
+  )
+    .option('--quick', 'see that each page file is there, without reading it')
+    .action(check);
   dataCommand(program, 'cert', 'renew the generated certificate, or make one for other names')
     .option('--host <names...>', 'every name or IP address by which phones reach the server')
     .action(cert);
@@ -70,10 +104,10 @@ export function addUpkeepCommands(program: Command): void {
     program,
     'backup <folder>',
     'copy everything to a new folder, even while serving',
-  ).action((folder: string, options: DataOption) =>
-    withDatabase(options, async (db, data) => {
-      const documents = await backUp(db, data, folder);
-      print(`Backed up to ${path.resolve(folder)} (documents: ${documents}).`);
-    }),
-  );
+  ).action(backup);
+  dataCommand(
+    program,
+    'recover',
+    'put back the documents that a lost, damaged or older server.db lacks',
+  ).action(recoverFolder);
 }

@@ -1,12 +1,16 @@
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { truncate, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { Database } from '../store/database';
-import { invoice, testJpeg } from '../testing';
+import { invoice, jpegsIn, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { Ledger } from './ledger';
 
-const t = serverForEachTest();
+// The clock stands still, so that no wait ends unless a test moves it.
+const startedAt = Date.now();
+const t = serverForEachTest({ clock: { now: () => startedAt } });
 const share = () => path.join(t.server.data.root, 'share');
 const send = async (jpeg = testJpeg('x'), changes = {}) =>
   t.phone.create(invoice([await t.phone.upload(jpeg)], changes));
@@ -74,7 +78,86 @@ test('a document that cannot be written does not hold up the next', async () => 
     `${next}.json`,
     `${next}.pdf`,
   ]);
-  expect(await problems()).toEqual([expect.stringContaining('ENOENT')]);
+  expect(await problems()).toEqual([expect.stringContaining('is missing')]);
+});
+
+test('a page that is cut short is never delivered, is tried less and less often, and goes once repaired', async () => {
+  await useShare();
+  const [pageId, jpeg] = [randomUUID(), testJpeg('x', 30_000)];
+  const id = await t.phone.create(invoice([await t.phone.upload(jpeg, pageId)]));
+  const [{ pageFiles }] = await withLedger((ledger) => ledger.list());
+  await truncate(path.join(t.server.data.pages, pageFiles[0]), 15_000);
+  await mkdir(share());
+  expect(await inShare()).toEqual([]);
+  expect(await problems()).toEqual([expect.stringContaining('is damaged')]);
+
+  // Each new document starts a round, which also tries whatever else is due.
+  let now = startedAt;
+  const failuresAfter = async (ms) => {
+    now += ms;
+    await t.server.advanceClock(ms);
+    await send();
+    const tried = () => withLedger((ledger) => ledger.nextDue('invoices', now) === undefined);
+    while (!(await tried())) await sleep(10);
+    return withLedger((ledger) => ledger.list()[0].failures);
+  };
+  const counts = [];
+  for (let step = 0; step < 7; step++) counts.push(await failuresAfter(2000));
+  expect(counts).toEqual([2, 2, 3, 3, 3, 3, 4]);
+  expect(t.server.logged.filter((line) => line.includes(`${id} is delayed`))).toHaveLength(1);
+
+  await t.phone.upload(jpeg, pageId);
+  while ((await problems()).length > 0) await sleep(20);
+  await t.server.delivered();
+  expect(jpegsIn(await readFile(path.join(share(), `${id}.pdf`)))[0].equals(jpeg)).toBe(true);
+});
+
+test('documents that wait for a renamed queue go to the present queue of their type', async () => {
+  await useShare();
+  const id = await send();
+  await t.server.configure((yaml) => {
+    yaml.deleteIn(['queues', 'invoices']);
+    yaml.setIn(['queues', 'payables'], { index: 'json' });
+    yaml.setIn(['documentTypes', 'ap_invoice', 'queue'], 'payables');
+  });
+  const [{ index, pdfPath }] = await t.server.delivered();
+  expect(index).toMatchObject({ serverDocId: id, routeQueueId: 'payables' });
+  expect(path.dirname(pdfPath)).toBe(path.join(t.server.data.queues, 'payables'));
+});
+
+test('files that were staged before their queue got another folder are still delivered', async () => {
+  await useShare();
+  const id = await send();
+  const staging = path.join(t.server.data.root, 'former', `.staging-${id}`);
+  await t.server.restart(async () => {
+    await mkdir(staging, { recursive: true });
+    await writeFile(path.join(staging, `${id}.json.part`), '{}');
+    await withLedger((ledger) => ledger.advance(1, 'staged', staging));
+    await mkdir(share());
+  });
+  expect(await inShare()).toEqual([]);
+  expect(await readdir(path.dirname(staging))).toEqual([`${id}.json`]);
+});
+
+test('a document that is sent again after a restore leaves the files that its folder still holds', async () => {
+  const restore = await t.server.backUp();
+  const [pageId, clientRequestId] = [randomUUID(), randomUUID()];
+  const capturedAt = new Date(startedAt).toISOString();
+  const sendIt = async () =>
+    t.phone.create(
+      invoice([await t.phone.upload(testJpeg('x'), pageId)], { clientRequestId, capturedAt }),
+    );
+  const id = await sendIt();
+  const [first] = await t.server.delivered();
+  const { ino } = await stat(first.pdfPath);
+
+  await restore();
+  await t.server.advanceClock(1000);
+  t.phone.close();
+  expect(await sendIt()).toBe(id);
+  expect(await t.server.delivered()).toEqual([first]);
+  expect((await stat(first.pdfPath)).ino).toBe(ino);
+  expect(await problems()).toEqual([]);
 });
 
 test.each([[['json', 'pdf']], [['json']], [[]]])(

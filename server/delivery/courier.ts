@@ -1,104 +1,219 @@
 import { docTypeOf } from '../../src/common/capture/docTypes';
+import type { Chores } from '../chores';
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
-import { codeOf, messageOf } from '../errors';
+import { messageOf } from '../errors';
+import { PageChecks } from '../intake/pageChecks';
+import { isDiskFull } from '../store/durable';
+import { DeliveredLog } from './deliveredLog';
+import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
 import { Ledger, type LedgerEntry } from './ledger';
 import { pdfOf } from './pdf';
-import { moveStaged, openQueue, removeStaging, stage, type Queue } from './queueFolder';
+import { findStaging, moveStaged, openQueue, queueOf, removeStaging, stage } from './queueFolder';
+import type { Queue } from './queueFolder';
 
-const DISK_FULL = ['ENOSPC', 'EDQUOT'];
+const FIRST_WAIT_MS = 2000;
+const LONGEST_DOCUMENT_WAIT_MS = 15 * 60_000;
+/** Short, since every document of the queue waits this long after room is made. */
+const LONGEST_FULL_FOLDER_WAIT_MS = 60_000;
+
+function backOff(failures: number, longest: number): number {
+  return Math.min(FIRST_WAIT_MS * 2 ** failures, longest);
+}
 
 /** Takes stored documents to their queues' folders, each exactly once. */
 export class Courier {
   private readonly ledger: Ledger;
+  private readonly pageChecks: PageChecks;
+  private readonly deliveredLog: DeliveredLog;
+  private readonly calls = new FolderCalls();
   /** Each queue has its own round, so that one slow share does not hold up the others. */
   private readonly rounds = new Map<string, () => Promise<void>>();
+  /** The round that each queue has yet to begin. */
+  private readonly nextRounds = new Map<string, Promise<void>>();
+  private readonly fullFolders = new Map<string, { failures: number; dueAt: number }>();
   private stopped = false;
 
   constructor(
     private readonly parts: CoreParts,
     private readonly data: DataFolder,
+    private readonly chores: Chores,
   ) {
     this.ledger = new Ledger(parts.db);
+    this.pageChecks = new PageChecks(parts);
+    this.deliveredLog = new DeliveredLog(data);
   }
 
   /** Creates the default folders, for importers to watch, and warns of any that cannot be used. */
   async openQueues(): Promise<void> {
-    const { config } = this.parts.settings.current;
-    for (const queueId of Object.keys(config.queues)) {
-      await openQueue(this.data, config, queueId).catch((error: unknown) =>
-        this.parts.log('warn', `The queue "${queueId}" cannot deliver: ${messageOf(error)}`),
-      );
-    }
+    const opened = Object.keys(this.parts.settings.current.config.queues).map(async (queueId) => {
+      const queue = this.queue(queueId);
+      const warn = (why: string): void =>
+        this.parts.log('warn', `The queue "${queueId}" cannot deliver: ${why}`);
+      try {
+        if (queue) await this.inFolder(queue, () => openQueue(queue), warn);
+      } catch (error) {
+        if (!(error instanceof CallAbandoned)) warn(messageOf(error));
+      }
+    });
+    await Promise.all(opened);
   }
 
-  /** Settles once every waiting document has been tried. */
+  /** Settles once every document that is due has been tried. */
   async deliver(): Promise<void> {
+    const { queues } = this.parts.settings.current.config;
+    // The queues that have left the settings go first, since they hand documents to the others.
+    const left = this.ledger.busyQueues().filter((queueId) => !queues[queueId]);
+    await Promise.all(left.map((queueId) => this.deliverQueue(queueId)));
     await Promise.all(this.ledger.busyQueues().map((queueId) => this.deliverQueue(queueId)));
   }
 
-  deliverQueue(queueId: string): Promise<void> {
+  /** For when the cause of a failure may have gone: ends every wait. */
+  async endWaits(): Promise<void> {
+    this.fullFolders.clear();
+    await this.ledger.makeAllDue();
+  }
+
+  /** Starts a round for each queue that has documents, and waits for none. */
+  startRounds(): void {
+    this.ledger.busyQueues().forEach((queueId) => this.startRound(queueId));
+  }
+
+  /** Asking again and again costs nothing, however long a queue's present round takes. */
+  startRound(queueId: string): void {
+    const round = this.deliverQueue(queueId);
+    if (this.nextRounds.get(queueId) === round) return;
+    this.nextRounds.set(queueId, round);
+    this.chores.once(() => round);
+  }
+
+  /** Each round ends with the document in hand, or leaves it if that takes long. */
+  stop(): void {
+    this.stopped = true;
+  }
+
+  private deliverQueue(queueId: string): Promise<void> {
     const round = this.rounds.get(queueId) ?? coalesce(() => this.makeRound(queueId));
     this.rounds.set(queueId, round);
     return round();
   }
 
-  /** Each round ends with the document in hand. The rest wait for the next start. */
-  stop(): void {
-    this.stopped = true;
+  private queue(queueId: string): Queue | undefined {
+    return queueOf(this.data, this.parts.settings.current.config, queueId);
   }
 
   private async makeRound(queueId: string): Promise<void> {
-    let after = 0;
-    for (let entry; !this.stopped && (entry = this.ledger.next(queueId, after));) {
-      after = entry.sequence;
-      let queue: Queue | undefined;
-      try {
-        queue = await openQueue(this.data, this.parts.settings.current.config, queueId);
-        await this.carry(entry, queue);
-      } catch (error) {
-        const wholeQueue = !queue || DISK_FULL.includes(codeOf(error) ?? '');
-        await this.report(queueId, wholeQueue ? undefined : entry, messageOf(error));
-        if (wholeQueue) return;
-      }
+    const { clock } = this.parts;
+    if ((this.fullFolders.get(queueId)?.dueAt ?? 0) > clock.now()) return;
+    for (let entry; !this.stopped && (entry = this.ledger.nextDue(queueId, clock.now()));) {
+      const queue = this.queue(queueId);
+      if (!queue) await this.reroute(entry, queueId);
+      else if (!(await this.attempt(entry, queue))) break;
     }
+  }
+
+  /** A queue that has left the settings hands each document to the queue that its type has now. */
+  private async reroute(entry: LedgerEntry, from: string): Promise<void> {
+    const { kind, serverDocId } = entry.record;
+    const to = docTypeOf(this.parts.settings.current, kind)?.routeQueueId;
+    if (!to) {
+      await this.ledger.noteQueue(from, null);
+      return this.delay(entry, `config.yaml has neither its queue "${from}" nor its type ${kind}`);
+    }
+    await this.ledger.reroute(entry.sequence, to);
+    this.startRound(to);
+    this.parts.log('info', 'Moved to the present queue of its type', { serverDocId, from, to });
+  }
+
+  /** Says whether the queue's next document is worth trying. */
+  private async attempt(entry: LedgerEntry, queue: Queue): Promise<boolean> {
+    let opened = false;
+    try {
+      await this.inFolder(queue, () => openQueue(queue));
+      opened = true;
+      await this.carry(entry, queue);
+      this.fullFolders.delete(queue.id);
+    } catch (error) {
+      if (error instanceof CallAbandoned) return false;
+      if (isDiskFull(error)) {
+        const failures = this.fullFolders.get(queue.id)?.failures ?? 0;
+        const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_FULL_FOLDER_WAIT_MS);
+        this.fullFolders.set(queue.id, { failures: failures + 1, dueAt });
+      }
+      if (!opened || isDiskFull(error)) {
+        await this.delayQueue(queue.id, messageOf(error));
+        return false;
+      }
+      await this.delay(entry, messageOf(error));
+    }
+    await this.ledger.noteQueue(queue.id, null);
+    return true;
   }
 
   /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
   private async carry(entry: LedgerEntry, queue: Queue): Promise<void> {
-    const { sequence, record, state } = entry;
-    const stagedIn = entry.stagedIn ?? (await this.stageFiles(entry, queue));
-    if (state === 'waiting') await this.ledger.advance(sequence, 'staged', stagedIn);
+    const { sequence, record, state, stagedIn } = entry;
+    const staging = await this.inFolder(queue, () =>
+      stagedIn ? findStaging(queue, stagedIn) : this.stageFiles(entry, queue),
+    );
+    if (state === 'waiting') await this.ledger.advance(sequence, 'staged', staging);
     if (state !== 'moved') {
-      await moveStaged(queue, stagedIn);
-      await this.ledger.advance(sequence, 'moved', stagedIn);
+      await this.inFolder(queue, () => moveStaged(staging));
+      await this.ledger.advance(sequence, 'moved', staging);
     }
-    await removeStaging(queue, stagedIn);
+    await Promise.all([
+      this.inFolder(queue, () => removeStaging(staging)),
+      this.deliveredLog.add(record),
+    ]);
     await this.ledger.finish(sequence);
     this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
   }
 
-  private stageFiles({ record, pageFiles }: LedgerEntry, queue: Queue): Promise<string> {
+  private stageFiles(
+    { record, pageFiles, redelivery }: LedgerEntry,
+    queue: Queue,
+  ): Promise<string> {
     const type = docTypeOf(this.parts.settings.current, record.kind);
     return stage(queue, record.serverDocId, {
       pdf: pdfOf(record, this.photosIn(pageFiles)),
       index: indexOf(record, queue.format, type?.fields ?? []),
+      evenIfPresent: redelivery,
     });
   }
 
   private async *photosIn(files: string[]): AsyncIterable<Buffer> {
-    for (const file of files) yield await this.parts.pageFiles.read(file);
+    for (const file of files) yield await this.pageChecks.read(file);
   }
 
-  private async report(
-    queueId: string,
-    entry: LedgerEntry | undefined,
+  /** Waits for a call to the queue's folder, until the server stops or the queue has another. */
+  private inFolder<Result>(
+    { id, folder }: Queue,
+    call: () => Promise<Result>,
+    onSilence = (why: string): void => this.chores.once(() => this.delayQueue(id, why)),
+  ): Promise<Result> {
+    return this.calls.run(folder, call, {
+      onSilence: () => onSilence(silenceOf(folder)),
+      shouldAbandon: () => this.stopped || this.queue(id)?.folder !== folder,
+    });
+  }
+
+  private async delay(
+    { sequence, record, failures, problem }: LedgerEntry,
     why: string,
   ): Promise<void> {
-    if (!(await this.ledger.delay(queueId, entry?.sequence ?? null, why))) return;
-    const subject = entry ? `of ${entry.record.serverDocId}` : `to the queue "${queueId}"`;
-    this.parts.log('warn', `Delivery ${subject} is delayed, and nothing is lost: ${why}`);
+    const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_DOCUMENT_WAIT_MS);
+    await this.ledger.delay(sequence, why, dueAt);
+    if (why !== problem)
+      this.parts.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`);
+  }
+
+  private async delayQueue(queueId: string, why: string): Promise<void> {
+    if (!(await this.ledger.noteQueue(queueId, why))) return;
+    this.parts.log(
+      'warn',
+      `Delivery to the queue "${queueId}" is delayed, and nothing is lost: ${why}`,
+    );
   }
 }

@@ -2,6 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import XMLBuilder from 'fast-xml-builder';
 import type { FieldDef } from '../../src/common/capture/docTypes';
 import type { IndexFormat } from '../config/schema';
+import { plainText } from '../intake/plainText';
 import type { DocumentRecord } from '../intake/record';
 
 const INDEX_VERSION = 1;
@@ -16,26 +17,43 @@ const xmlBuilder = new XMLBuilder({
   suppressBooleanAttributes: false,
 });
 
-function asXml({ suggestedKeys, fieldValues, ...facts }: Index): string {
+/** Release 1.0 stored text as it came, with control characters and halves of characters. */
+export function plainRecord(record: DocumentRecord): DocumentRecord {
+  const values = Object.entries(record.fieldValues).map(([key, text]) => [key, plainText(text)]);
+  const fieldValues = Object.fromEntries(values) as DocumentRecord['fieldValues'];
+  return { ...record, displayName: plainText(record.displayName), fieldValues };
+}
+
+function asXml({ suggestedKeys, uncheckedPages, fieldValues, ...facts }: Index): string {
   const xml = xmlBuilder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-    document: { ...facts, suggestedKeys: { key: suggestedKeys }, fieldValues },
+    document: {
+      ...facts,
+      suggestedKeys: { key: suggestedKeys },
+      fieldValues,
+      ...(uncheckedPages && { uncheckedPages: { page: uncheckedPages } }),
+    },
   });
   return xml.replace(BARRED_FROM_XML, '\uFFFD');
 }
 
 /** Importers map columns by position, so every field of the type has one, filled or not. */
-function asCsv({ suggestedKeys, fieldValues, ...facts }: Index, fields: FieldDef[]): string {
+function asCsv(
+  { suggestedKeys, uncheckedPages, fieldValues, ...facts }: Index,
+  fields: FieldDef[],
+): string {
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   const headings = [
     ...Object.keys(facts),
     'suggestedKeys',
     ...[...keys].map((key) => `field.${key}`),
+    ...(uncheckedPages ? ['uncheckedPages'] : []),
   ];
   const cells = [
     ...Object.values(facts),
     suggestedKeys.join(' '),
     ...[...keys].map((key) => fieldValues[key]),
+    ...(uncheckedPages ? [uncheckedPages.join(' ')] : []),
   ];
   return stringify([headings, cells], {
     bom: true,
@@ -49,7 +67,11 @@ function asCsv({ suggestedKeys, fieldValues, ...facts }: Index, fields: FieldDef
 
 /** `fields` are those that the document's type has today. */
 export function indexOf(record: DocumentRecord, format: IndexFormat, fields: FieldDef[]): string {
-  const index = { indexVersion: INDEX_VERSION, file: `${record.serverDocId}.pdf`, ...record };
+  const index = {
+    indexVersion: INDEX_VERSION,
+    file: `${record.serverDocId}.pdf`,
+    ...plainRecord(record),
+  };
   switch (format) {
     case 'json':
       return `${JSON.stringify(index, null, 2)}\n`;

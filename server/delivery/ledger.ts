@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AdminError } from '../errors';
 import type { DocumentRecord } from '../intake/record';
 import type { Database } from '../store/database';
@@ -11,11 +12,21 @@ export interface LedgerEntry {
    * or have left it. `moved`: both have left it, and only the empty folder remains.
    */
   state: 'waiting' | 'staged' | 'moved' | 'delivered';
+  /** The staging folder: its path or, where release 1.0 made it, its name in the queue's folder. */
   stagedIn: string | null;
+  /** Why its queue waits or, failing that, why it does itself. */
   problem: string | null;
+  /** How many times in a row its delivery has failed. */
+  failures: number;
+  /** The administrator asked for it to be written again. */
+  redelivery: boolean;
 }
 
-type Row = Omit<LedgerEntry, 'record' | 'pageFiles'> & { record: string; pageFiles: string };
+type Row = Omit<LedgerEntry, 'record' | 'pageFiles' | 'redelivery'> & {
+  record: string;
+  pageFiles: string;
+  redelivery: number | null;
+};
 
 export interface DocumentFilter {
   /** Milliseconds since 1970. */
@@ -26,16 +37,28 @@ export interface DocumentFilter {
   limit?: number;
 }
 
-const ENTRY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') AS state, stagedIn, problem`;
+const BATCH = 1000;
+/** New documents are due at 0, so with this a million redeliveries do not hold them up. */
+const DUE_AFTER_NEW_DOCUMENTS = 1;
 
-function entryOf({ sequence, record, pageFiles, state, stagedIn, problem }: Row): LedgerEntry {
+const ENTRY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') AS state, stagedIn,
+  coalesce((SELECT problem FROM queueProblems WHERE queue = queueId), problem) AS problem,
+  coalesce(failures, 0) AS failures, redelivery`;
+
+const REDELIVER = `INSERT OR REPLACE INTO deliveries (sequence, queueId, dueAt, redelivery)
+  SELECT sequence, record ->> 'routeQueueId', ${DUE_AFTER_NEW_DOCUMENTS}, 1 FROM documents`;
+
+function entryOf(row: Row): LedgerEntry {
+  const { sequence, state, stagedIn, problem, failures } = row;
   return {
     sequence,
-    record: JSON.parse(record) as DocumentRecord,
-    pageFiles: JSON.parse(pageFiles) as string[],
+    record: JSON.parse(row.record) as DocumentRecord,
+    pageFiles: JSON.parse(row.pageFiles) as string[],
     state,
     stagedIn,
     problem,
+    failures,
+    redelivery: row.redelivery === 1,
   };
 }
 
@@ -43,33 +66,50 @@ function entryOf({ sequence, record, pageFiles, state, stagedIn, problem }: Row)
 export class Ledger {
   constructor(private readonly db: Database) {}
 
-  /** Oldest first. */
+  /** Oldest first, all in memory. */
   list(filter: DocumentFilter = {}): LedgerEntry[] {
-    const rows = this.db.all<Row>(
-      `${ENTRY} FROM documents LEFT JOIN deliveries USING (sequence)
-       WHERE receivedAt >= ?1
-         AND (?2 IS NULL OR userId = (SELECT id FROM users WHERE username = ?2))
-         AND (NOT ?3 OR queueId IS NOT NULL)
-       ORDER BY sequence DESC LIMIT ?4`,
-      filter.since ?? 0,
-      filter.username ?? null,
-      Number(filter.undelivered ?? false),
-      filter.limit ?? -1,
-    );
-    return rows.reverse().map(entryOf);
+    return [...this.batches(filter)].flat();
   }
 
+  /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
+  *batches(filter: DocumentFilter = {}): Iterable<LedgerEntry[]> {
+    const tables = filter.undelivered
+      ? 'deliveries CROSS JOIN documents'
+      : 'documents LEFT JOIN deliveries';
+    const matching = `FROM ${tables} USING (sequence) WHERE receivedAt >= ?1 AND sequence <= ?3
+      AND (?2 IS NULL OR userId = (SELECT id FROM users WHERE username = ?2))`;
+    const values = [filter.since ?? 0, filter.username ?? null, this.lastSequence()];
+    const newestLeftOut =
+      filter.limit === undefined
+        ? undefined
+        : this.db.get<{ sequence: number }>(
+            `SELECT sequence ${matching} ORDER BY sequence DESC LIMIT 1 OFFSET ?4`,
+            ...values,
+            filter.limit,
+          );
+    const sql = `${ENTRY} ${matching} AND sequence > ?4 ORDER BY sequence LIMIT ${BATCH}`;
+    let rows = this.db.all<Row>(sql, ...values, newestLeftOut?.sequence ?? 0);
+    for (let last; (last = rows.at(-1)); rows = this.db.all<Row>(sql, ...values, last.sequence)) {
+      yield rows.map(entryOf);
+    }
+  }
+
+  /** Steps through the index from queue to queue, so the number of waiting documents costs nothing. */
   busyQueues(): string[] {
-    const rows = this.db.all<{ queueId: string }>('SELECT DISTINCT queueId FROM deliveries');
-    return rows.map(({ queueId }) => queueId);
+    const sql = 'SELECT queueId FROM deliveries WHERE queueId > ? ORDER BY queueId LIMIT 1';
+    const queues: string[] = [];
+    for (let row; (row = this.db.get<{ queueId: string }>(sql, queues.at(-1) ?? ''));) {
+      queues.push(row.queueId);
+    }
+    return queues;
   }
 
-  next(queueId: string, after: number): LedgerEntry | undefined {
+  nextDue(queueId: string, now: number): LedgerEntry | undefined {
     const row = this.db.get<Row>(
-      `${ENTRY} FROM deliveries JOIN documents USING (sequence)
-       WHERE queueId = ? AND sequence > ? ORDER BY sequence LIMIT 1`,
+      `${ENTRY} FROM deliveries CROSS JOIN documents USING (sequence)
+       WHERE queueId = ? AND dueAt <= ? ORDER BY dueAt, sequence LIMIT 1`,
       queueId,
-      after,
+      now,
     );
     return row && entryOf(row);
   }
@@ -84,24 +124,66 @@ export class Ledger {
     await this.db.write(() => this.db.run(sql, sequence));
   }
 
-  /** Notes why a document, or with no `sequence` its whole queue, waits. Says whether that is news. */
-  async delay(queueId: string, sequence: number | null, problem: string): Promise<boolean> {
-    const sql = `UPDATE deliveries SET problem = ?3
-      WHERE queueId = ?1 AND (?2 IS NULL OR sequence = ?2) AND problem IS NOT ?3`;
-    return (await this.db.write(() => this.db.run(sql, queueId, sequence, problem))) > 0;
+  /** Notes why a document waits, and when to try it again. */
+  async delay(sequence: number, problem: string, dueAt: number): Promise<void> {
+    const sql = `UPDATE deliveries SET problem = ?, dueAt = ?, failures = failures + 1 WHERE sequence = ?`;
+    await this.db.write(() => this.db.run(sql, problem, dueAt, sequence));
+  }
+
+  /** Notes why a whole queue waits or, with null, that it no longer does. Says whether that is news. */
+  async noteQueue(queueId: string, problem: string | null): Promise<boolean> {
+    const sql = 'SELECT problem FROM queueProblems WHERE queue = ?';
+    if ((this.db.get<{ problem: string }>(sql, queueId)?.problem ?? null) === problem) return false;
+    await this.db.write(() =>
+      problem === null
+        ? this.db.run('DELETE FROM queueProblems WHERE queue = ?', queueId)
+        : this.db.run('INSERT OR REPLACE INTO queueProblems VALUES (?, ?)', queueId, problem),
+    );
+    return true;
+  }
+
+  /** Ends the wait of every document whose delivery has failed. */
+  async makeAllDue(): Promise<void> {
+    const sql = `UPDATE deliveries SET dueAt = ${DUE_AFTER_NEW_DOCUMENTS}, failures = 0 WHERE failures > 0`;
+    await this.db.write(() => this.db.run(sql));
+  }
+
+  /** Moves a document to another queue, which its index will then name. */
+  async reroute(sequence: number, queueId: string): Promise<void> {
+    await this.db.write(() => {
+      this.db.run('UPDATE deliveries SET queueId = ? WHERE sequence = ?', queueId, sequence);
+      const sql = `UPDATE documents SET record = json_set(record, '$.routeQueueId', ?) WHERE sequence = ?`;
+      this.db.run(sql, queueId, sequence);
+    });
   }
 
   /** Has these documents delivered again: all of them or, if an id is unknown, none. */
   redeliver(ids: string[]): void {
     this.db.transaction(() => {
       for (const id of ids) {
-        const changed = this.db.run(
-          `INSERT OR REPLACE INTO deliveries (sequence, queueId)
-           SELECT sequence, record ->> 'routeQueueId' FROM documents WHERE id = ?`,
-          id.trim().toUpperCase(),
-        );
+        const changed = this.db.run(`${REDELIVER} WHERE id = ?`, id.trim().toUpperCase());
         if (changed === 0) throw new AdminError(`There is no document "${id}".`);
       }
     });
+  }
+
+  /** Returns how many. A running server's writes wait for ours, so ours are short and far apart. */
+  async redeliverSince(since: number): Promise<number> {
+    const last = this.lastSequence();
+    const window = 'WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3';
+    let count = 0;
+    for (let after = 0; after < last; after += BATCH) {
+      const values = [after, Math.min(after + BATCH, last), since];
+      if (this.db.count(`documents ${window}`, ...values) === 0) continue;
+      const began = performance.now();
+      count += this.db.run(`${REDELIVER} ${window}`, ...values);
+      await sleep(3 * (performance.now() - began));
+    }
+    return count;
+  }
+
+  private lastSequence(): number {
+    const sql = 'SELECT max(sequence) AS last FROM documents';
+    return this.db.get<{ last: number | null }>(sql)?.last ?? 0;
   }
 }

@@ -1,4 +1,5 @@
 import PDFDocument from 'pdfkit';
+import { withoutFillBytes } from '../intake/jpeg';
 import type { DocumentRecord } from '../intake/record';
 
 /** Eleven inches, in points: a page prints at about the size of the paper that was photographed. */
@@ -39,7 +40,9 @@ export async function* pdfOf(
       CreationDate: new Date(record.receivedAt),
     },
   });
-  for await (const jpeg of photos) {
+  for await (const photo of photos) {
+    // pdfkit cannot read past them, and they are no part of the picture.
+    const jpeg = withoutFillBytes(photo);
     const size = pageSizeFor(pdf.openImage(jpeg));
     pdf.addPage({ size, margin: 0 }).image(jpeg, 0, 0, { width: size[0], height: size[1] });
     yield pdf.read(pdf.readableLength) as Buffer;

@@ -6,6 +6,7 @@ import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
 import { Refusal, stackOf } from '../errors';
+import { isDiskFull } from '../store/durable';
 import type { Identity } from '../tls/identity';
 import { apiRoutes } from './api';
 import { nothingHere, refusalFor, sendProblem } from './problems';
@@ -46,6 +47,11 @@ export function buildApp({ core, settings, log, identity, webRoot }: AppOptions)
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = refusalFor(error);
     if (refusal) return sendProblem(reply, refusal);
+    if (isDiskFull(error) || error.code === 'EROFS') {
+      log('error', 'The data folder is full or read-only, so phones wait', { code: error.code });
+      const detail = 'The server has no room to store this.';
+      return sendProblem(reply, new Refusal('storage_full', detail, { retryAfterSeconds: 60 }));
+    }
     const route = `${request.method} ${request.routeOptions.url}`;
     log('error', 'A request failed', { route, stack: stackOf(error) });
     return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));

@@ -1,8 +1,9 @@
 import { createHash, X509Certificate } from 'node:crypto';
-import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseDocument, type Document } from 'yaml';
+import { backUp } from '../backup';
 import { dataFolderAt, type DataFolder } from '../dataFolder';
 import { initialize } from '../initialize';
 import type { DocumentRecord } from '../intake/record';
@@ -51,6 +52,11 @@ export interface TestServer extends TestAdmin {
   delivered(): Promise<DeliveredDocument[]>;
   /** Stops the server, runs `meanwhile`, and starts it again on the same port and data. */
   restart(meanwhile?: () => Promise<unknown>): Promise<void>;
+  /**
+   * Takes a backup, and returns what restarts the server from it. The queues' folders keep what
+   * they hold, as a share would.
+   */
+  backUp(): Promise<() => Promise<void>>;
   stop(): Promise<void>;
 }
 
@@ -97,6 +103,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const { port } = server;
   const cert = await readFile(data.certificate, 'utf8');
   const publicKey = new X509Certificate(cert).publicKey.export({ type: 'spki', format: 'der' });
+  const backups: string[] = [];
+  const restart: TestServer['restart'] = async (meanwhile) => {
+    await server.stop();
+    await meanwhile?.();
+    server = await start(port);
+  };
 
   return {
     ...testAdmin(() => server),
@@ -126,13 +138,24 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await server.deliver();
       return readDelivered(data.queues);
     },
-    async restart(meanwhile) {
-      await server.stop();
-      await meanwhile?.();
-      server = await start(port);
+    restart,
+    async backUp() {
+      const folder = await mkdtemp(path.join(tmpdir(), 'capture-backup-'));
+      backups.push(folder);
+      const copy = path.join(folder, 'copy');
+      await backUp(server.parts.db, data, copy, (problem) => logged.push(problem));
+      return () =>
+        restart(async () => {
+          for (const name of await readdir(data.root)) {
+            const file = path.join(data.root, name);
+            if (file !== data.queues) await rm(file, { recursive: true });
+          }
+          await cp(copy, data.root, { recursive: true });
+        });
     },
     async stop() {
       await server.stop();
+      for (const folder of backups) await rm(folder, { recursive: true, force: true });
       if (!options.dataDir) await rm(data.root, { recursive: true, force: true });
     },
   };

@@ -1,0 +1,83 @@
+import { existsSync } from 'node:fs';
+import { copyFile, link, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { dataFolderAt, type DataFolder } from './dataFolder';
+import type { Database } from './store/database';
+import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from './store/durable';
+
+/** Holds the server's id. It is written last, so its time is the backup's. */
+const MARK_FILE = 'backup-of.txt';
+
+function serverIdOf(db: Database): string {
+  return db.get<{ id: string }>('SELECT id FROM server')?.id ?? '';
+}
+
+export function markAsBackup(root: string, db: Database): Promise<void> {
+  return replaceFile(path.join(root, MARK_FILE), serverIdOf(db));
+}
+
+/** A backup that has been served from is a live folder, whose pages a backup must not depend on. */
+export async function newestBackupIn(
+  parent: string,
+  db: Database,
+  data: DataFolder,
+): Promise<string | undefined> {
+  let newest: { root: string; takenAt: number } | undefined;
+  for (const name of await readdir(parent)) {
+    const { root, lock } = dataFolderAt(path.join(parent, name));
+    const mark = path.join(root, MARK_FILE);
+    if (root === data.root || existsSync(lock) || !existsSync(mark)) continue;
+    if ((await readFile(mark, 'utf8').catch(() => undefined)) !== serverIdOf(db)) continue;
+    const takenAt = (await stat(mark)).mtimeMs;
+    if (takenAt > (newest?.takenAt ?? 0)) newest = { root, takenAt };
+  }
+  return newest?.root;
+}
+
+/** Puts files of the data folder at the same place in a backup. Each is named by its own path. */
+export class BackupFiles {
+  constructor(
+    private readonly from: string,
+    private readonly to: string,
+    private readonly earlier: string | undefined,
+  ) {}
+
+  /**
+   * Links to the earlier backup's file if it has this size or, given none, that of the source.
+   * Says whether it did: the file may be new, and some file systems have no hard links.
+   */
+  async share(source: string, bytes: number | null): Promise<boolean> {
+    if (!this.earlier) return false;
+    const [kept, target] = [this.placeIn(this.earlier, source), this.placeIn(this.to, source)];
+    try {
+      if ((await stat(kept)).size !== (bytes ?? (await stat(source)).size)) return false;
+      await inFolder(path.dirname(target), () => link(kept, target));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  has(source: string): boolean {
+    return existsSync(this.placeIn(this.to, source));
+  }
+
+  copy(source: string): Promise<void> {
+    return this.create(source, (target) => copyFile(source, target));
+  }
+
+  write(source: string, bytes: Buffer): Promise<void> {
+    return this.create(source, (target) => writeFile(target, bytes, { mode: PRIVATE_FILE }));
+  }
+
+  private async create(source: string, fill: (target: string) => Promise<void>): Promise<void> {
+    const target = this.placeIn(this.to, source);
+    await makeFolder(path.dirname(target));
+    await fill(target);
+    await syncFile(target);
+  }
+
+  private placeIn(root: string, source: string): string {
+    return path.join(root, path.relative(this.from, source));
+  }
+}

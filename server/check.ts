@@ -1,0 +1,190 @@
+import { existsSync } from 'node:fs';
+import { statfs } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MAX_PAGE_BYTES, MAX_PAGES } from '../src/common/capture/limits';
+import { readConfig, type ConfigFile } from './config/configFile';
+import { readLists } from './config/liveLists';
+import type { Config } from './config/schema';
+import type { DataFolder } from './dataFolder';
+import { SILENCE_MS, silenceOf } from './delivery/folderCalls';
+import { Ledger } from './delivery/ledger';
+import { openQueue, queueOf } from './delivery/queueFolder';
+import { AdminError, messageOf } from './errors';
+import { PageChecks } from './intake/pageChecks';
+import { documentPages } from './recovery/documentPages';
+import { refuseIfAnyLost } from './recovery/lostDocuments';
+import { openSoundDatabase } from './recovery/openDatabase';
+import { strayPages } from './recovery/strayPages';
+import type { Database } from './store/database';
+import { dayFoldersIn } from './store/dayFolders';
+import { pageFilesIn } from './store/pageFiles';
+import { systemClock } from './time';
+import { expiryWarning, loadIdentity } from './tls/identity';
+import { within } from './within';
+
+export interface Findings {
+  fact(text: string): void;
+  fault(text: string): void;
+}
+
+const MB = 1024 * 1024;
+/** The largest document: 20 pages of 5 MB. */
+const LEAST_FREE_BYTES = MAX_PAGES * MAX_PAGE_BYTES;
+/** On a running server, a page's file is there a moment before its row. */
+const ROW_WAIT_MS = 1000;
+
+/** A part that fails is one fault, and the other parts are still checked. */
+async function part<Result>(
+  found: Findings,
+  subject: string,
+  check: () => Result | Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await check();
+  } catch (error) {
+    found.fault(subject + messageOf(error));
+    return undefined;
+  }
+}
+
+/** Returns the megabytes that are free. */
+async function requireRoom(folder: string): Promise<number> {
+  const { bavail, bsize, files, ffree } = await statfs(folder);
+  const free = Math.floor((bavail * bsize) / MB);
+  if (bavail * bsize < LEAST_FREE_BYTES) {
+    throw new AdminError(`the disk of ${folder} is full, or nearly (${free} MB free)`);
+  }
+  if (files > 0 && ffree === 0)
+    throw new AdminError(`the disk of ${folder} can hold no more files`);
+  return free;
+}
+
+async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): Promise<void> {
+  for (const [name, { entries, problem }] of await readLists(data, file)) {
+    const first = entries[0] ? `, beginning with ${JSON.stringify(entries[0])}` : '';
+    if (problem) found.fault(problem);
+    else found.fact(`List ${name}: ${entries.length} to pick from${first}`);
+  }
+}
+
+async function checkQueues(data: DataFolder, config: Config, found: Findings): Promise<void> {
+  for (const queue of Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? [])) {
+    const { id, folder, format } = queue;
+    await part(found, `Queue ${id}: `, async () => {
+      await within(
+        SILENCE_MS,
+        openQueue(queue).then(() => requireRoom(folder)),
+        () => {
+          throw new AdminError(silenceOf(folder));
+        },
+      );
+      found.fact(`Queue ${id}: PDF and ${format.toUpperCase()} to ${folder}`);
+    });
+  }
+}
+
+async function checkCertificate(data: DataFolder, config: Config, found: Findings): Promise<void> {
+  const identity = await loadIdentity(data, config);
+  const warning = expiryWarning(identity, Date.now());
+  if (warning) found[identity.expiresAt < Date.now() ? 'fault' : 'fact'](warning);
+}
+
+async function checkPages(
+  db: Database,
+  data: DataFolder,
+  readAll: boolean,
+  found: Findings,
+): Promise<void> {
+  const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages, systemClock) });
+  let [count, bad] = [0, 0];
+  for (const pages of documentPages(db)) {
+    for (const { file, name } of pages) {
+      count += 1;
+      await part(found, `${name}: `, async () => {
+        const fault =
+          !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.faultOf(file);
+        if (!fault) return;
+        bad += 1;
+        found.fault(`${name} is ${fault}.`);
+      });
+    }
+  }
+  found.fact(`Pages: ${count} ${readAll ? 'read' : 'looked for'}, ${bad} missing or damaged`);
+  if (bad > 0)
+    found.fact(
+      'Copy those files from a backup. A phone that still has one sends it again by itself.',
+    );
+}
+
+async function checkStrays(db: Database, data: DataFolder, found: Findings): Promise<void> {
+  const unknown = new Set<string>();
+  for await (const file of strayPages(db, data)) unknown.add(file);
+  let strays = 0;
+  if (unknown.size > 0) {
+    await sleep(ROW_WAIT_MS);
+    for await (const file of strayPages(db, data)) strays += Number(unknown.has(file));
+  }
+  if (strays > 0) {
+    found.fault(
+      `server.db does not know some page files (${strays}). It may be older than they are: put the newer one back. Otherwise the recover command sets them aside.`,
+    );
+  }
+  if ((await dayFoldersIn(data.setAside)).length > 0) {
+    found.fact(`Page files that server.db did not know are kept in ${data.setAside}`);
+  }
+}
+
+function checkDeliveries(db: Database, config: Config, found: Findings): void {
+  const waiting = new Map<string, { count: number; isFault: boolean }>();
+  for (const entries of new Ledger(db).batches({ undelivered: true })) {
+    for (const { record, problem } of entries) {
+      const { kind, routeQueueId } = record;
+      const present = config.documentTypes[kind]?.queue;
+      const gone = `for the queue "${routeQueueId}", which config.yaml no longer has`;
+      let why = problem ? `after a failure: ${problem}` : 'for their turn';
+      if (!config.queues[routeQueueId]) {
+        why = present
+          ? `${gone}; the server sends them to "${present}"`
+          : `${gone}, nor their type ${kind}`;
+      }
+      const isFault = config.queues[routeQueueId] ? problem !== null : !present;
+      waiting.set(why, { count: (waiting.get(why)?.count ?? 0) + 1, isFault });
+    }
+  }
+  for (const [why, { count, isFault }] of waiting) {
+    found[isFault ? 'fault' : 'fact'](`Documents (${count}) wait ${why}`);
+  }
+}
+
+/** Looks at everything that the server needs, and goes on after a fault. The server may be running. */
+export async function checkServer(
+  data: DataFolder,
+  readAllPages: boolean,
+  found: Findings,
+): Promise<void> {
+  const file = await part(found, '', () => readConfig(data.config));
+  if (file) {
+    await checkLists(data, file, found);
+    await checkQueues(data, file.config, found);
+    await part(found, '', () => checkCertificate(data, file.config, found));
+  }
+  await part(found, 'Disk: ', async () => {
+    // The pages may be on a volume of their own.
+    const free = await Promise.all([data.root, data.pages].filter(existsSync).map(requireRoom));
+    found.fact(`Disk: ${Math.min(...free)} MB free`);
+  });
+
+  const db = await part(found, '', () => openSoundDatabase(data));
+  if (!db) return;
+  try {
+    const pageFiles = pageFilesIn(data.pages, systemClock);
+    const isCurrent = await part(found, '', () =>
+      refuseIfAnyLost({ db, pageFiles }, data).then(() => true),
+    );
+    if (isCurrent) await checkStrays(db, data, found);
+    await checkPages(db, data, readAllPages, found);
+    if (file) checkDeliveries(db, file.config, found);
+  } finally {
+    db.close();
+  }
+}

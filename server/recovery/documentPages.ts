@@ -1,0 +1,33 @@
+import type { Database } from '../store/database';
+import { refOfFile } from '../store/pageFiles';
+
+export interface DocumentPage {
+  file: string;
+  /** Null for a page that release 1.0 stored, until it is first checked. */
+  bytes: number | null;
+  /** For messages: the page's number, its document and its file. */
+  name: string;
+}
+
+/** Few, since each of their pages may be in memory at once. */
+const DOCUMENTS_AT_ONCE = 4;
+
+/** The pages of every stored document, a few documents at a time. Two may have a page in common. */
+export function* documentPages(db: Database): Iterable<DocumentPage[]> {
+  type Row = { sequence: number; id: string; pageFiles: string };
+  const sql = `SELECT sequence, id, pageFiles FROM documents
+    WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
+  const bytesOf = (file: string): number | null =>
+    db.get<Pick<DocumentPage, 'bytes'>>('SELECT bytes FROM pages WHERE ref = ?', refOfFile(file))
+      ?.bytes ?? null;
+  let rows = db.all<Row>(sql, 0);
+  for (let last; (last = rows.at(-1)); rows = db.all<Row>(sql, last.sequence)) {
+    yield rows.flatMap(({ id, pageFiles }) =>
+      (JSON.parse(pageFiles) as string[]).map((file, at) => ({
+        file,
+        bytes: bytesOf(file),
+        name: `Page ${at + 1} of ${id} (pages/${file})`,
+      })),
+    );
+  }
+}

@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { hasDatabase, type DataFolder } from '../dataFolder';
+import { AdminError, codeOf, messageOf } from '../errors';
+import { Database } from '../store/database';
+
+export const WAYS_TO_RECOVER =
+  'No page was deleted. Put the newest good server.db in its place, from a backup if need be, then run the recover command. With no such file, recover makes a new one.';
+
+/** The database is missing, empty or damaged. */
+export class UnusableDatabase extends AdminError {}
+
+export function lostDatabase(data: DataFolder): UnusableDatabase {
+  const state = existsSync(data.database) ? 'is empty' : 'is missing';
+  return new UnusableDatabase(`The database ${data.database} ${state}. ${WAYS_TO_RECOVER}`);
+}
+
+function damagedDatabase(data: DataFolder, why: string): UnusableDatabase {
+  return new UnusableDatabase(
+    `The database ${data.database} is damaged (${why}). ${WAYS_TO_RECOVER}`,
+  );
+}
+
+function explained(data: DataFolder, error: unknown): unknown {
+  const isDamage = /^SQLITE_(CORRUPT|NOTADB)/.test(codeOf(error) ?? '');
+  return isDamage ? damagedDatabase(data, messageOf(error)) : error;
+}
+
+/** Opens the database of a folder that has had one, and never makes a new one in its place. */
+export function openDatabase(data: DataFolder): Database {
+  if (!hasDatabase(data)) throw lostDatabase(data);
+  try {
+    return new Database(data.database);
+  } catch (error) {
+    throw explained(data, error);
+  }
+}
+
+/** Reads the whole database, which takes too long for every start. */
+export function openSoundDatabase(data: DataFolder): Database {
+  const db = openDatabase(data);
+  try {
+    const verdict = db.get<{ quick_check: string }>('PRAGMA quick_check(1)')?.quick_check;
+    if (verdict !== 'ok') throw damagedDatabase(data, String(verdict).replaceAll('\n', ' '));
+    return db;
+  } catch (error) {
+    db.close();
+    throw explained(data, error);
+  }
+}

@@ -1,0 +1,85 @@
+import { existsSync } from 'node:fs';
+import { readdir, rename } from 'node:fs/promises';
+import path from 'node:path';
+import type { CoreParts } from '../coreParts';
+import type { DataFolder } from '../dataFolder';
+import type { Database } from '../store/database';
+import { dayFoldersIn } from '../store/dayFolders';
+import { makeFolder, unlessMissing } from '../store/durable';
+import { refOfFile } from '../store/pageFiles';
+
+/** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
+const DAYS_AT_START = 3;
+
+/** Each is named as the database would name it. */
+async function* pageFilesUnder(root: string, lastDays = Infinity): AsyncIterable<string> {
+  for (const day of (await dayFoldersIn(root)).slice(-lastDays)) {
+    for (const name of await readdir(path.join(root, day))) {
+      if (/^\w+\.\w+\.jpg$/.test(name)) yield `${day}/${name}`;
+    }
+  }
+}
+
+function isKnown(db: Database, file: string): boolean {
+  return db.count('pages WHERE ref = ? AND file = ?', refOfFile(file), file) > 0;
+}
+
+async function move(file: string, from: string, to: string): Promise<void> {
+  await makeFolder(to);
+  await makeFolder(path.dirname(path.join(to, file)));
+  await unlessMissing(rename(path.join(from, file), path.join(to, file)));
+}
+
+/** The page files that the database does not know. A crash leaves some, and an older database many. */
+export async function* strayPages(
+  db: Database,
+  data: DataFolder,
+  lastDays?: number,
+): AsyncIterable<string> {
+  for await (const file of pageFilesUnder(data.pages, lastDays)) {
+    if (!isKnown(db, file)) yield file;
+  }
+}
+
+/** Moves strays to `set-aside`, and returns how many. No upload may be under way. */
+export async function setStraysAside(
+  db: Database,
+  data: DataFolder,
+  lastDays?: number,
+): Promise<number> {
+  let count = 0;
+  for await (const file of strayPages(db, data, lastDays)) {
+    await move(file, data.pages, data.setAside);
+    count += 1;
+  }
+  if (count === 0) return 0;
+  // An older database may take a document's page for unclaimed, and would let it expire. The
+  // journal prevents that, but release 1.0, whose pages have no hash, kept none.
+  const sql = 'DELETE FROM pages WHERE claimed = 0 AND sha256 IS NULL RETURNING file';
+  const unclaimed = db.all<{ file: string }>(sql);
+  for (const { file } of unclaimed) await move(file, data.pages, data.setAside);
+  return count + unclaimed.length;
+}
+
+/** Once the right database is back, so are the pages that were set aside. Returns how many. */
+export async function takeKnownPagesBack(db: Database, data: DataFolder): Promise<number> {
+  let count = 0;
+  for await (const file of pageFilesUnder(data.setAside)) {
+    if (!isKnown(db, file) || existsSync(path.join(data.pages, file))) continue;
+    await move(file, data.setAside, data.pages);
+    count += 1;
+  }
+  return count;
+}
+
+export async function sortPagesAtStart({ db, log }: CoreParts, data: DataFolder): Promise<void> {
+  const takenBack = await takeKnownPagesBack(db, data);
+  if (takenBack > 0) log('info', `Page files were taken back from ${data.setAside}`, { takenBack });
+  const files = await setStraysAside(db, data, DAYS_AT_START);
+  if (files === 0) return;
+  log(
+    'warn',
+    `Page files that server.db does not know were moved to ${data.setAside}. After a crash they are unfinished uploads. If server.db was replaced by an older one, put the newer one back, and they return at the next start.`,
+    { files },
+  );
+}
