@@ -96,7 +96,7 @@ test('check 6: reject tax above total', async ({ app, faultProxy }) => {
   await app.open();
   await app.goTo('Outbox');
   await expect(app.outboxItems).toHaveText([/Draft/]);
-  expect(faultProxy.count(/\/pages\/|\/documents/)).toBe(0);
+  expect(faultProxy.count(/\/uploads|\/documents/)).toBe(0);
 });
 
 test('check 7: queue and send after an offline capture', async ({ app, context, server }) => {

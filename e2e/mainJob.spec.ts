@@ -101,7 +101,7 @@ test('a reload at any step loses nothing', async ({ app, faultProxy, page, serve
   await page.reload();
   await expect(app.field('Amount')).toHaveValue(/1,?234\.50/);
 
-  const upload = /^PUT .*\/pages\//;
+  const upload = /^(POST|PATCH) .*\/uploads/;
   const letUploadsThrough = faultProxy.inject(upload, 'stall');
   await app.save();
   await expect.poll(() => faultProxy.count(upload)).toBeGreaterThan(0);

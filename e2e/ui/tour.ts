@@ -125,7 +125,7 @@ async function tourOfSending(tour: Tour) {
   await app.capture('Invoice', { ...invoice, Date: today() });
   await expect(app.text('1 failed')).toBeVisible();
   mend();
-  faultProxy.inject(/^PUT/, 'stall', { skip: 1 });
+  faultProxy.inject(/^POST .*uploads/, 'stall', { skip: 1 });
   const ticket = { Vendor: 'Valley Steel', 'PO number': '7731', 'Received date': today() };
   await app.capture('Receiver ticket', ticket, 3);
   await app.tap('Job photo');

@@ -1,5 +1,5 @@
 import { Axios, type AxiosRequestConfig } from 'axios';
-import { FileBody } from '../../src/common/api/transport';
+import { FileBody, type ByteRange } from '../../src/common/api/transport';
 import { encode, outcomeOf, until, type Clause, type Rig } from './rig';
 
 function call({ platform, peer }: Rig, path: string, config: AxiosRequestConfig = {}) {
@@ -8,11 +8,11 @@ function call({ platform, peer }: Rig, path: string, config: AxiosRequestConfig 
 
 const logOf = async (rig: Rig): Promise<string[]> => JSON.parse((await call(rig, '/log')).data);
 
-const upload = (rig: Rig, name: string) =>
+const upload = (rig: Rig, name: string, range?: ByteRange) =>
   call(rig, '/echo', {
-    method: 'put',
-    headers: { 'Content-Type': 'image/jpeg' },
-    data: new FileBody(name),
+    method: 'patch',
+    headers: { 'Content-Type': 'application/offset+octet-stream' },
+    data: new FileBody(name, range),
   });
 
 export const httpClauses: Clause[] = [
@@ -39,7 +39,32 @@ export const httpClauses: Clause[] = [
       const { method, type, bytes } = JSON.parse((await upload(rig, 'a.jpg')).data);
       return [method, type, bytes - page.bytes];
     },
-    expected: ['PUT', 'image/jpeg', 0],
+    expected: ['PATCH', 'application/offset+octet-stream', 0],
+  },
+  {
+    title: 'http: sends a range of a page file',
+    async observe(rig) {
+      const { page } = await encode(rig, 'orientation-1.jpg');
+      await rig.platform.files.keep(page, 'a.jpg');
+      const sent = async (start: number, end: number) => {
+        const { bytes, firstBytes } = JSON.parse((await upload(rig, 'a.jpg', { start, end })).data);
+        return [bytes, firstBytes];
+      };
+      return [await sent(0, 100), await sent(page.bytes - 2, page.bytes)];
+    },
+    // A JPEG's first and last markers.
+    expected: [
+      [100, 'ffd8'],
+      [2, 'ffd9'],
+    ],
+  },
+  {
+    title: 'http: answers HEAD with its headers and no body',
+    async observe(rig) {
+      const { status, headers, data } = await call(rig, '/busy', { method: 'head' });
+      return [status, Object.keys(headers).some((name) => /^retry-after$/i.test(name)), data];
+    },
+    expected: [429, true, ''],
   },
   {
     title: 'http: names a missing page file, and sends nothing',

@@ -14,6 +14,7 @@ export function createPeer(): RequestListener {
       type,
       authorization,
       text,
+      firstBytes: text ? undefined : body.toString('hex', 0, 2),
       bytes: body.length,
     });
   }

@@ -17,7 +17,8 @@ export const DAY = 24 * 60 * MINUTE;
 export const INFO = /^GET .*\/info$/;
 export const SIGN_IN = /^POST .*\/sessions$/;
 export const PROFILE = /^GET .*\/profile$/;
-export const PAGE = /^PUT .*\/pages\//;
+export const PAGE = /^(POST|PATCH) .*\/uploads/;
+export const OFFSET = /^HEAD .*\/uploads/;
 export const CREATE = /^POST .*\/documents$/;
 export const ANY = /./;
 

@@ -106,7 +106,7 @@ test('check 6: tax above the total is refused', async () => {
   await tap('Back');
   await user.openOutbox();
   await see('Drafts (1)');
-  expect(world.proxy.count(/pages/)).toBe(0);
+  expect(world.proxy.count(/uploads/)).toBe(0);
 });
 
 test('check 7: a capture made offline waits, then goes by itself', async () => {

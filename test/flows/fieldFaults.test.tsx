@@ -11,7 +11,7 @@ import * as user from './user';
 import { eventually, see, tap } from './user';
 import { launch, quit, world } from './world';
 
-const UPLOAD = /^PUT .*\/pages\//;
+const UPLOAD = /^(POST|PATCH) .*\/uploads/;
 const DAY_MS = 86_400_000;
 
 async function toggleWifiOnly() {
@@ -72,17 +72,28 @@ describe('a weak link', () => {
   test.each([
     ['three pages of 200 kB', 3, 600, 200_000],
     ['a page of 2 MB', 1, 1920, 2_000_000],
-  ])('at 128 kbit/s, the first try delivers %s', async (_, count, side, leastBytes) => {
+  ])('at 64 kbit/s, the first try delivers %s', async (_, count, side, leastBytes) => {
     phone.photos = Array(count).fill(await noisyPhoto(side, side));
     await user.signIn();
     await world.services.settings.update({ imageQuality: 'high' });
-    const runUntil = slowLink(128_000);
+    const runUntil = slowLink(64_000);
     await user.saveJobPhoto('J-100', count);
     const seconds = await runUntil(() => /sent|failed/.test(user.captures()[0].state));
     const [{ pages }] = await user.arrived(1);
     expect(pages[0].length).toBeGreaterThan(leastBytes);
-    expect(seconds).toBeGreaterThan((count * leastBytes * 8) / 128_000);
+    expect(seconds).toBeGreaterThan((count * leastBytes * 8) / 64_000);
     expect(world.proxy.count(UPLOAD)).toBe(count);
+  });
+
+  test('a page goes on from where each cut left it', async () => {
+    phone.photos = [await noisyPhoto(900, 900)];
+    await user.signIn();
+    world.proxy.bodies.cutEvery(100_000);
+    await user.saveJobPhoto('J-100');
+    const [{ pages }] = await user.arrived(1);
+    expect(world.proxy.count(/^PATCH/)).toBeGreaterThan(1);
+    expect(world.proxy.bodies.carried()).toBeLessThan(1.1 * pages[0].length);
+    await eventually(() => expect(readdirSync(`${folders.CacheDir}/uploads`)).toEqual([]));
   });
 
   test('when the server stops reading, our own timer cancels and the next item goes', async () => {

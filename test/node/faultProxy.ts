@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from 'node:http';
 import { createServer, request } from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { createBodyMeter } from './bodyMeter';
 
 export type Fault =
   /** Answers in the server's place. An object body is sent as JSON, a string as HTML. */
@@ -15,6 +16,13 @@ export type Fault =
   /** Lets the server act, and keeps its reply until the rule is lifted. */
   | 'holdReply';
 
+/** A refusal as the document server itself would word it. */
+export function problem(status: number, reason: string, more = {}): Fault {
+  return { status, body: { status, reason, ...more } };
+}
+
+export const SERVER_ERROR = problem(500, 'server_error');
+
 interface Rule {
   match: RegExp;
   fault: Fault;
@@ -24,7 +32,7 @@ interface Rule {
 }
 
 export interface SeenRequest {
-  /** Method and path, as `PUT /api/v1/pages/…`. Rules match against this. */
+  /** Method and path, as `POST /api/v1/uploads`. Rules match against this. */
   line: string;
   headers: IncomingHttpHeaders;
   /** The server's status, once it has answered. */
@@ -46,6 +54,7 @@ export interface FaultProxyOptions {
 export async function startFaultProxy({ target, ca, cert, key, prefix = '' }: FaultProxyOptions) {
   const rules = new Set<Rule>();
   const seen: SeenRequest[] = [];
+  const bodies = createBodyMeter();
 
   function ruleFor(line: string) {
     const rule = [...rules].find(({ match, times }) => times > 0 && match.test(line));
@@ -66,8 +75,8 @@ export async function startFaultProxy({ target, ca, cert, key, prefix = '' }: Fa
       } else reply.pipe(to.writeHead(reply.statusCode!, reply.headers));
     });
     upstream.on('error', () => to.destroy());
-    from.on('error', () => upstream.destroy());
-    from.pipe(upstream);
+    to.on('close', () => upstream.writableEnded || upstream.destroy());
+    void bodies.carry(from, upstream);
   }
 
   const server = createServer({ cert, key }, (from, to) => {
@@ -92,6 +101,7 @@ export async function startFaultProxy({ target, ca, cert, key, prefix = '' }: Fa
   return {
     url: `https://localhost:${(server.address() as AddressInfo).port}${prefix}`,
     seen,
+    bodies,
     count: (match: RegExp) => seen.filter(({ line }) => match.test(line)).length,
 
     /** Applies the fault to matching requests, after `skip` of them. The result lifts it. */

@@ -1,33 +1,27 @@
 import { createManualClock } from '../../../test/node/manualClock';
 import { createDeadlines } from './deadlines';
 
-function secondsAllowed(...requestBytes) {
+function threeRequests() {
   const clock = createManualClock(0);
   const deadlines = createDeadlines(clock);
-  const expiredAt = [];
-  requestBytes.forEach((bytes, at) => deadlines.start(bytes, () => (expiredAt[at] = clock.now())));
-  clock.advance(3_600_000);
-  return expiredAt.map((ms) => ms / 1000);
+  const seconds = [];
+  const requests = [0, 1, 2].map((at) => deadlines.start(() => (seconds[at] = clock.now() / 1000)));
+  return { clock, requests, seconds };
 }
 
-test('a call with nothing beside it has 30 s', () => {
-  expect(secondsAllowed(0)).toEqual([30]);
-});
-
-test('a page has one more second for each 8 kB', () => {
-  expect(secondsAllowed(2_000_000)).toEqual([280]);
-});
-
-test('requests that share the link each allow for all of its bytes', () => {
-  expect(secondsAllowed(0, 200_000, 200_000, 200_000)).toEqual([105, 105, 105, 105]);
-});
-
-test('a request that has ended neither expires nor counts', () => {
-  const clock = createManualClock(0);
-  const deadlines = createDeadlines(clock);
-  const expired = [];
-  deadlines.start(800_000, () => expired.push('page'))();
-  deadlines.start(0, () => expired.push(clock.now()));
+test('confirmed progress gives 30 s more to a request and those behind it, not to older ones', () => {
+  const { clock, requests, seconds } = threeRequests();
+  clock.advance(20_000);
+  requests[1].extend();
   clock.advance(3_600_000);
-  expect(expired).toEqual([30_000]);
+  expect(seconds).toEqual([30, 50, 50]);
+});
+
+test('a request that has ended neither expires nor extends another', () => {
+  const { clock, requests, seconds } = threeRequests();
+  clock.advance(20_000);
+  requests[0].end();
+  requests[0].extend();
+  clock.advance(3_600_000);
+  expect(seconds).toEqual([undefined, 30, 30]);
 });

@@ -1,42 +1,42 @@
 import type { Cancel, Clock } from '../platform/types';
 
 export const TIMEOUT_MS = 30_000;
-/** 64 kbit/s, the slowest link on which a page must still arrive. */
-const SLOWEST_BYTES_PER_MS = 8;
+
+export interface Deadline {
+  /** The server has confirmed more of this request's bytes. */
+  extend(): void;
+  end(): void;
+}
 
 export interface Deadlines {
-  /** Times one request that sends `bytes`. Call the result when the request ends. */
-  start(bytes: number, expire: () => void): Cancel;
+  start(expire: () => void): Deadline;
 }
 
 /**
- * A request's 30 s begin once the most bytes that were in flight beside it have had time to cross
- * the slowest link. Progress events cannot serve: they run ahead of the wire by a socket buffer.
+ * A request has 30 s from the last progress that the server confirmed: its own, or that of an older
+ * request, whose bytes may be ahead of it in the link's buffer. Progress events cannot serve, since
+ * they run ahead of the wire by a socket buffer.
  */
 export function createDeadlines(clock: Clock): Deadlines {
-  const running = new Set<{ peakBytes: number }>();
-  let bytesInFlight = 0;
+  /** Oldest first. */
+  const running: { expire(): void; cancelTimer: Cancel }[] = [];
 
   return {
-    start(bytes, expire) {
-      const request = { peakBytes: 0 };
-      running.add(request);
-      bytesInFlight += bytes;
-      running.forEach((other) => (other.peakBytes = Math.max(other.peakBytes, bytesInFlight)));
-
-      let allowedBytes = 0;
-      const allowForTraffic = (): void => {
-        const moreBytes = request.peakBytes - allowedBytes;
-        allowedBytes = request.peakBytes;
-        if (moreBytes === 0) expire();
-        else cancelTimer = clock.after(moreBytes / SLOWEST_BYTES_PER_MS, allowForTraffic);
-      };
-      let cancelTimer = clock.after(TIMEOUT_MS, allowForTraffic);
-
-      return () => {
-        cancelTimer();
-        running.delete(request);
-        bytesInFlight -= bytes;
+    start(expire) {
+      const request = { expire, cancelTimer: clock.after(TIMEOUT_MS, expire) };
+      running.push(request);
+      return {
+        extend() {
+          if (!running.includes(request)) return;
+          for (const waiting of running.slice(running.indexOf(request))) {
+            waiting.cancelTimer();
+            waiting.cancelTimer = clock.after(TIMEOUT_MS, waiting.expire);
+          }
+        },
+        end() {
+          request.cancelTimer();
+          running.splice(running.indexOf(request), 1);
+        },
       };
     },
   };

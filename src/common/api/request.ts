@@ -1,10 +1,10 @@
 import { Axios, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
-import type { Platform } from '../platform/types';
+import type { Cancel, Platform } from '../platform/types';
 import { createDeadlines } from './deadlines';
 import { ApiError, failureOfReply, type ApiFailure } from './failure';
 import { API_PATH } from './protocol';
-import { FileBody, TransportError } from './transport';
+import { TransportError, type FileBody } from './transport';
 
 export interface Endpoint {
   baseUrl: string;
@@ -13,15 +13,26 @@ export interface Endpoint {
   onFailure?(failure: ApiFailure): void;
 }
 
+interface Reply {
+  status: number;
+  body: unknown;
+  etag: string | undefined;
+  /** `name` is in lower case. */
+  header(name: string): string | undefined;
+}
+
 export interface Call<T> {
-  method: 'get' | 'post' | 'put' | 'delete';
+  method: 'get' | 'head' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
+  headers?: Record<string, string>;
   json?: object;
-  jpeg?: { fileName: string; bytes: number };
+  file?: FileBody;
+  /** Runs while the request is open, and reports each advance that the server confirms. */
+  watchProgress?(onProgress: () => void): Cancel;
   ifNoneMatch?: string;
   signal?: AbortSignal;
   /** The value of a good reply, or undefined if the reply is not what the protocol promises. */
-  read(reply: { status: number; body: unknown; etag: string | undefined }): T | undefined;
+  read(reply: Reply): T | undefined;
 }
 
 export type Request = <T>(call: Call<T>) => Promise<T>;
@@ -63,28 +74,32 @@ export function createRequest(
     if (call.signal?.aborted) fail({ kind: 'cancelled' });
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const endDeadline = deadlines.start(call.jpeg?.bytes ?? 0, abort);
+    const deadline = deadlines.start(abort);
+    const stopWatching = call.watchProgress?.(deadline.extend);
     call.signal?.addEventListener('abort', abort);
     try {
-      return await axios.request<string>({
+      const response = await axios.request<string>({
         method: call.method,
         url: endpoint.baseUrl + API_PATH + call.path,
-        data: call.jpeg ? new FileBody(call.jpeg.fileName) : JSON.stringify(call.json),
+        data: call.file ?? JSON.stringify(call.json),
         headers: {
           Accept: 'application/json, application/problem+json',
           ...(call.json && { 'Content-Type': 'application/json' }),
-          ...(call.jpeg && { 'Content-Type': 'image/jpeg' }),
+          ...call.headers,
           ...(endpoint.token && { Authorization: `Bearer ${endpoint.token}` }),
           ...(call.ifNoneMatch && { 'If-None-Match': call.ifNoneMatch }),
         },
         signal: controller.signal,
       });
+      if (call.file) deadline.extend();
+      return response;
     } catch (error) {
       if (call.signal?.aborted) fail({ kind: 'cancelled' });
       if (controller.signal.aborted) fail({ kind: 'timeout' });
       return fail({ kind: error instanceof TransportError ? error.fault : 'unreachable' }, error);
     } finally {
-      endDeadline();
+      deadline.end();
+      stopWatching?.();
       call.signal?.removeEventListener('abort', abort);
     }
   }
@@ -93,11 +108,11 @@ export function createRequest(
     const response = await exchange(call);
     const { status } = response;
     const body = parseJson(response.data);
-    if (status < 300 || (status === 304 && call.ifNoneMatch)) {
-      const etag = headerOf(response, 'etag');
-      return call.read({ status, body, etag }) ?? fail({ kind: 'notProtocol' });
-    }
-    const retryAfter = headerOf(response, 'retry-after');
-    return fail(failureOfReply({ status, body, retryAfter }, clock.now()));
+    const header = (name: string): string | undefined => headerOf(response, name);
+    const mayBeGood =
+      status < 300 || (status === 304 && call.ifNoneMatch) || call.method === 'head';
+    const value = mayBeGood ? call.read({ status, body, etag: header('etag'), header }) : undefined;
+    const retryAfter = header('retry-after');
+    return value ?? fail(failureOfReply({ status, body, retryAfter }, clock.now()));
   };
 }

@@ -1,5 +1,5 @@
 import type { Api } from '../api/client';
-import { failedWith, isConnectionFailure } from '../api/failure';
+import { ApiError, failedWith, isConnectionFailure } from '../api/failure';
 import { docTypeOf } from '../capture/docTypes';
 import type { Capture } from '../capture/model';
 import { fail, markSent, putBack, startSending } from '../capture/transitions';
@@ -7,6 +7,7 @@ import { StorageError } from '../storage/format';
 import type { ByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
 import { deliver } from './deliver';
+import type { Progress } from './progress';
 import { verdictOn } from './verdict';
 
 /** A request often fails just before the system reports the lost network or the suspension. */
@@ -26,20 +27,22 @@ export interface Attempt {
 
 export interface AttemptHooks {
   onUnderWay(): void;
-  /** This attempt is the one charged for a lost connection. */
+  /** This attempt met a lost connection first, so no other is charged for it. */
   onLostLink(): void;
 }
 
 /** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
 export function startAttempt(
   { platform, captures, session, gate }: OutboxContext,
-  { id, kind }: Capture,
-  link: { api: Api; window: ByteWindow },
+  { id, kind, pages, uploadBegun = false }: Capture,
+  { api, window, progress }: { api: Api; window: ByteWindow; progress: Progress },
   hooks: AttemptHooks,
 ): Attempt {
-  const { clock, files } = platform;
+  const { clock, files, log } = platform;
   const controller = new AbortController();
-  const heardAt = clock.now();
+  const advancesAtStart = progress.advances();
+  let heardAt = clock.now();
+  let advanced = false;
   let excused = false;
   let reported = false;
 
@@ -51,10 +54,28 @@ export function startAttempt(
     gate.reportLostLink();
   }
 
+  function onConfirmed(pageId: string, offset: number): void {
+    if (!progress.note(pageId, offset)) return;
+    advanced = true;
+    heardAt = clock.now();
+  }
+
+  /** A link that carries bytes between its cuts gets there in the end, so its cuts are free. */
+  function isFreeOfCharge(error: unknown): boolean {
+    if (!isConnectionFailure(error)) return false;
+    if (excused) return true;
+    if (failedWith(error, 'unreachable', 'timeout')) return progress.advances() > advancesAtStart;
+    const isAskedToWait =
+      error instanceof ApiError &&
+      'retryAfterMs' in error.failure &&
+      error.failure.retryAfterMs > 0;
+    return advanced && !isAskedToWait;
+  }
+
   async function waitForExcuse(error: unknown): Promise<void> {
     const mayHaveSlept = failedWith(error, 'timeout') && !gate.state.getState().foreground;
     const mayBeExcused = mayHaveSlept || failedWith(error, 'unreachable');
-    if (!mayBeExcused || excused) return;
+    if (!mayBeExcused || isFreeOfCharge(error)) return;
     await new Promise<void>((resolve) => {
       const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
       controller.signal.addEventListener('abort', () => {
@@ -64,24 +85,44 @@ export function startAttempt(
     });
   }
 
+  function forgetProgress(): void {
+    pages.forEach((page) => progress.forget(page.id));
+  }
+
   async function recordFailure(error: unknown): Promise<void> {
     reportToGate(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
+    // A 1.0 server knows no resumable uploads.
+    if (failedWith(error, 'notFound')) await session.checkVersion();
     await waitForExcuse(error);
     const docType = docTypeOf(session.state.getState().account, kind);
-    const verdict =
-      excused && isConnectionFailure(error) ? 'wait' : verdictOn(error, docType?.fields ?? []);
+    const waits = isFreeOfCharge(error) || session.state.getState().serverOutdated;
+    const verdict = waits ? 'wait' : verdictOn(error, docType?.fields ?? []);
+    if (verdict !== 'wait') forgetProgress();
+    if (!failedWith(error, 'cancelled')) {
+      log.error('sending failed', error, { id, charged: verdict !== 'wait' });
+    }
     await captures.update(id, (capture) =>
       verdict === 'wait' ? putBack(capture) : fail(capture, verdict, clock.now()),
     );
   }
 
   async function run(): Promise<void> {
-    if (!(await captures.update(id, startSending))) return;
+    const begin = (capture: Capture): Capture | undefined =>
+      startSending({ ...capture, uploadBegun: true });
+    if (!(await captures.update(id, begin))) return;
     try {
       const receipt = await deliver({
         id,
-        ...link,
+        api,
+        window,
+        clock,
+        mayResume: uploadBegun,
+        onConfirmed,
+        onOverload() {
+          hooks.onLostLink();
+          excused = true;
+        },
         captures,
         files,
         signal: controller.signal,
@@ -89,6 +130,7 @@ export function startAttempt(
         onUnderWay: hooks.onUnderWay,
         onPageError: reportToGate,
       });
+      forgetProgress();
       await captures.update(id, (capture) => markSent(capture, receipt, clock.now()));
     } catch (error) {
       if (error instanceof StorageError) throw error;

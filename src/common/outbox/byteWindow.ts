@@ -1,8 +1,16 @@
+import { TIMEOUT_MS } from '../api/deadlines';
 import { ApiError } from '../api/failure';
 import type { Cancel, Clock } from '../platform/types';
 
-/** Enough to keep a link full while replies are on their way, and little to lose if it drops. */
-const WINDOW_BYTES = 600 * 1024;
+/** Enough to keep a link full while replies are on their way. */
+const FULL_BYTES = 600 * 1024;
+/** Eight seconds of the slowest link. */
+const LEAST_BYTES = 64 * 1024;
+/** 64 kbit/s, the slowest link on which a page must still arrive. */
+const SLOWEST_BYTES_PER_MS = 8;
+/** A narrowed window widens by this much with each piece that arrives within `QUICK_MS`. */
+const GROWTH_BYTES = 32 * 1024;
+const QUICK_MS = 5000;
 /** Browsers open six connections to a host, and the create call needs one. */
 const MOST_PAGES = 5;
 /** Starts are paced a little faster than the link, so that pacing never starves it. */
@@ -13,9 +21,24 @@ const LONGEST_LEAD_MS = 1000;
 /** Gives a page's room back. */
 export type Leave = (outcome: { uploaded: boolean }) => void;
 
+/** The part of a page that one request carries. */
+export interface Piece {
+  bytes: number;
+  /** The slowest link may not carry it and its neighbours in time, so a timeout proves no stall. */
+  mayBeTooLarge(): boolean;
+  arrived(): void;
+  /** Halves the window, once for all the pieces that one cut ends. */
+  wasCut(): void;
+  /** Narrows the window as far as it goes. */
+  wasStuck(): void;
+}
+
+/** Limits the bytes in flight: enough to fill the link, and few enough to survive its next cut. */
 export interface ByteWindow {
   /** Waits in line for room. A page larger than the window goes alone. */
   enter(bytes: number, signal: AbortSignal): Promise<Leave>;
+  /** For a page that has room: all that is left of it, or its share of a narrowed window. */
+  startPiece(bytesLeft: number): Piece;
 }
 
 /**
@@ -25,14 +48,15 @@ export interface ByteWindow {
 export function createByteWindow(clock: Clock): ByteWindow {
   const line: { bytes: number; admit(leave: Leave): void }[] = [];
   const inFlight = { pages: 0, bytes: 0 };
+  let limit = FULL_BYTES;
   let msPerByte = 0;
   let cancelLead: Cancel | undefined;
 
   function hasRoomFor(bytes: number): boolean {
     if (inFlight.pages === 0) return true;
-    if (cancelLead || inFlight.pages === MOST_PAGES || bytes > WINDOW_BYTES) return false;
+    if (cancelLead || inFlight.pages === MOST_PAGES || bytes > limit) return false;
     // To the nearest page, or pages of just over half the window would go one at a time.
-    return inFlight.bytes + bytes / 2 <= WINDOW_BYTES;
+    return inFlight.bytes + bytes / 2 <= limit;
   }
 
   function endLead(): void {
@@ -49,7 +73,7 @@ export function createByteWindow(clock: Clock): ByteWindow {
     inFlight.bytes += bytes;
     return ({ uploaded }) => {
       // About a window's worth crosses the link while one page is in flight.
-      if (uploaded) msPerByte = (clock.now() - startedAt) / Math.max(bytes, WINDOW_BYTES);
+      if (uploaded) msPerByte = (clock.now() - startedAt) / Math.max(bytes, limit);
       inFlight.pages--;
       inFlight.bytes -= bytes;
       if (inFlight.pages === 0) endLead();
@@ -84,5 +108,21 @@ export function createByteWindow(clock: Clock): ByteWindow {
         signal.addEventListener('abort', giveUp);
         advance();
       }),
+
+    startPiece(bytesLeft) {
+      const [startedAt, limitAtStart] = [clock.now(), limit];
+      const isFull = limit === FULL_BYTES;
+      return {
+        bytes: isFull ? bytesLeft : Math.min(bytesLeft, Math.ceil(limit / inFlight.pages)),
+        mayBeTooLarge: () =>
+          Math.min(limitAtStart, inFlight.bytes) > TIMEOUT_MS * SLOWEST_BYTES_PER_MS,
+        arrived() {
+          if (clock.now() - startedAt < QUICK_MS)
+            limit = Math.min(FULL_BYTES, limit + GROWTH_BYTES);
+        },
+        wasCut: () => void (limit = Math.max(LEAST_BYTES, Math.min(limit, limitAtStart / 2))),
+        wasStuck: () => void (limit = LEAST_BYTES),
+      };
+    },
   };
 }

@@ -41,13 +41,13 @@ export interface Gate {
   /** Pauses until the next recheck. */
   reportServerFull(): void;
   /** Pauses until the next recheck. */
-  reportFailedWrite(): void;
+  reportFailedWrite(error?: unknown): void;
   /** Looks for the end of the pause now. It probes even if the system says "offline". */
   recheck(): void;
 }
 
 export function createGate(
-  { clock, network, lifecycle }: Platform,
+  { clock, log, network, lifecycle }: Platform,
   session: Session,
   settings: SettingsStore,
 ): Gate {
@@ -68,10 +68,11 @@ export function createGate(
   let cancelRecheck: Cancel | undefined;
 
   function pauseOn({ connection, writeFailed }: GateState): Pause | null {
-    const { access } = session.state.getState();
+    const { access, serverOutdated } = session.state.getState();
     if (access === 'unlicensed') return 'unlicensed';
     if (connection === 'offline') return 'offline';
     if (access === 'signInNeeded') return 'signIn';
+    if (serverOutdated) return 'upgradeNeeded';
     if (connection === 'other' && settings.state.getState().wifiOnly) return 'wifiOnly';
     if (writeFailed) return 'storage';
     if (serverFull) return 'serverFull';
@@ -87,12 +88,14 @@ export function createGate(
         check({ awaited: false });
       });
     }
+    if (pause !== next.pause)
+      log.info(pause ? 'sending paused' : 'sending resumed', { pause: pause ?? undefined });
     state.setState({ ...change, pause, checking: !networkKnown || latestCheck !== undefined });
   }
 
   /** Probes overlap, since a slow link may answer one only after the next is due. */
   async function probe(): Promise<void> {
-    // The request has logged its failure, and the next recheck is on the clock.
+    // The pause is in the log already, and the next recheck is on the clock.
     const answer = await session
       .api()
       ?.info(probes.signal)
@@ -110,12 +113,13 @@ export function createGate(
     cancelRecheck?.();
     cancelRecheck = undefined;
     serverFull = false;
-    const { access } = session.state.getState();
+    const { access, serverOutdated } = session.state.getState();
     const offline = state.getState().connection === 'offline';
     const questions: Promise<void>[] = [];
     if (running && (evenOffline || !offline)) {
       if (linkLost || offline) questions.push(probe());
-      if (!offline && access === 'unlicensed') questions.push(session.refresh());
+      if (!offline && (access === 'unlicensed' || serverOutdated))
+        questions.push(session.refresh());
     }
     const own = questions.length > 0 ? Promise.all(questions) : undefined;
     if (awaited) latestCheck = own;
@@ -131,10 +135,10 @@ export function createGate(
   }
 
   function refreshSession(): void {
-    const { access } = session.state.getState();
+    const { access, serverOutdated } = session.state.getState();
     const { connection, foreground } = state.getState();
     // In these two states each check refreshes it.
-    if (access === 'unlicensed') return;
+    if (access === 'unlicensed' || serverOutdated) return;
     if (connection !== 'offline' && foreground) void session.refresh();
   }
 
@@ -192,6 +196,9 @@ export function createGate(
       update();
     },
 
-    reportFailedWrite: () => update({ writeFailed: true }),
+    reportFailedWrite(error) {
+      log.error('the outbox could not store its progress', error);
+      update({ writeFailed: true });
+    },
   };
 }

@@ -7,6 +7,7 @@ import { createBacklog } from './backlog';
 import { createByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
 import type { GateState, Pause } from './gate';
+import { createProgress } from './progress';
 import { createReadingHolds } from './readingHolds';
 
 /** Timers stand still while a device sleeps, so a long wait is measured again this often. */
@@ -31,6 +32,7 @@ export function createSender(context: OutboxContext): Sender {
   const { platform, captures, session, gate } = context;
   const { clock } = platform;
   const window = createByteWindow(clock);
+  const progress = createProgress();
   const backlog = createBacklog(captures, session);
   const readings = createReadingHolds(clock, context.recognition, pump);
   const attempts = new Map<string, Attempt>();
@@ -77,7 +79,12 @@ export function createSender(context: OutboxContext): Sender {
     // One dead zone costs one attempt, not one for each document in flight.
     const onLostLink = (): void => attempts.forEach((other, key) => key !== id && other.excuse());
     liningUp = id;
-    const attempt = startAttempt(context, capture, { api, window }, { onUnderWay, onLostLink });
+    const attempt = startAttempt(
+      context,
+      capture,
+      { api, window, progress },
+      { onUnderWay, onLostLink },
+    );
     attempts.set(id, attempt);
     void attempt.done.then(() => {
       attempts.delete(id);

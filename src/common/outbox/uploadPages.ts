@@ -4,16 +4,15 @@ import { pageWithCardNumber, withPage, type Capture, type Page } from '../captur
 import type { Files } from '../platform/types';
 import type { CaptureStore } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
-import type { ByteWindow, Leave } from './byteWindow';
+import type { Leave } from './byteWindow';
+import { uploadPage, type PageLink } from './uploadPage';
 import { Unsendable } from './verdict';
 
-export interface Delivery {
+export interface Delivery extends PageLink {
   id: string;
   api: Api;
   captures: CaptureStore;
   files: Files;
-  window: ByteWindow;
-  signal: AbortSignal;
   isPaused(): boolean;
   /** All of its pages are on their way, so the next document may line up. */
   onUnderWay(): void;
@@ -41,14 +40,13 @@ async function pagesToUpload(delivery: Delivery): Promise<Page[]> {
 }
 
 export async function uploadPages(delivery: Delivery): Promise<void> {
-  const { id, api, captures, window, signal } = delivery;
+  const { id, captures, window, signal } = delivery;
   const errors: unknown[] = [];
 
   async function upload(page: Page, leaveWindow: Leave): Promise<void> {
     let uploadedRef: string | undefined;
     try {
-      proceed(delivery);
-      ({ uploadedRef } = await api.uploadPage(page, signal));
+      uploadedRef = await uploadPage(delivery, page, () => proceed(delivery));
     } catch (error) {
       delivery.onPageError(error);
       throw error;

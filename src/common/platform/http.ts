@@ -32,6 +32,9 @@ async function fileToSend({ name, range }: FileBody, files: Files): Promise<Pict
   try {
     await makeFolder(folder);
     await fs.slice(pathOf(file.uri), path, range.start, range.end);
+    // On a full disk iOS writes a short file and reports success. Less is fine, but nothing is not.
+    if (Number((await fs.stat(path)).size) === 0)
+      throw new Error('A part of a page could not be copied');
     return slice;
   } catch (error) {
     slice.release();
