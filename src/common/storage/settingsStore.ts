@@ -10,8 +10,6 @@ const KEY = 'settings';
 const settingsSchema = z.object({
   wifiOnly: z.boolean(),
   imageQuality: z.enum(['standard', 'high']),
-  /** When a document last reached the server. */
-  lastSyncAt: z.optional(z.iso.datetime()),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -28,9 +28,10 @@ import {
   useAccount,
   useCapturesLoaded,
   useCounts,
+  useLastSync,
+  useLocalTime,
   usePause,
   useServices,
-  useToday,
 } from '../shared/services';
 import { LastSent } from './LastSent';
 
@@ -70,14 +71,17 @@ function ContinueDraft(): ReactNode {
 export function Overview(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const services = useServices();
-  const lastSyncAt = useStore(services.settings.state, (state) => state.lastSyncAt);
+  const lastSyncAt = useLastSync();
   const evictable = useStore(services.space.state, (state) => state.evictable);
   const loaded = useCapturesLoaded();
   const counts = useCounts();
   const pause = usePause();
-  const today = useToday();
+  const { today } = useLocalTime();
   const { unsent, failed, differing } = counts;
   const news = loaded ? outboxNews(counts, pause) : strings.loading;
+  const lastSync = lastSyncAt
+    ? words.lastSync(formatMoment(lastSyncAt, today))
+    : strings.history.noRecentSync;
   useAnnouncement(failed > 0 ? words.failed(failed) : news);
 
   return (
@@ -108,7 +112,7 @@ export function Overview(): ReactNode {
         <Row
           glyph={CircleCheck}
           title={strings.history.title}
-          detail={lastSyncAt ? words.lastSync(formatMoment(lastSyncAt, today)) : words.neverSynced}
+          detail={loaded ? lastSync : strings.loading}
           leadsOn
           onPress={() => navigation.navigate('History')}
         />
