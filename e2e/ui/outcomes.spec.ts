@@ -8,7 +8,6 @@ test('after lost replies, the Outbox and History say what the office has', async
   app,
   context,
   faultProxy,
-  page,
   server,
 }) => {
   const row = (vendor: string) => app.outboxItems.filter({ hasText: vendor });
@@ -41,7 +40,6 @@ test('after lost replies, the Outbox and History say what the office has', async
   await app.goTo('Outbox');
   await expect(app.heading('Sent today (2)')).toBeVisible();
   await expect(row('Corrected')).toContainText('900.00');
-  await page.screenshot({ path: test.info().outputPath('outbox.png') });
   await tapIn('Corrected', 'Send as correction');
   await app.save();
   await app.waitUntilAllSent();
@@ -53,7 +51,6 @@ test('after lost replies, the Outbox and History say what the office has', async
   await expect(sentAs('Reopened')).toContainText('100.00');
   await expect(sentAs('Corrected')).toContainText([/900\.00.*Correction/, /100\.00/]);
   await expect(sentAs('Corrected').first()).toContainText(`Corrects ${original.serverDocId}`);
-  await page.screenshot({ path: test.info().outputPath('history.png') });
 
   const timeIn = (timeZone: string) =>
     new Date(original.receivedAt).toLocaleTimeString('en-US', { timeZone, timeStyle: 'short' });

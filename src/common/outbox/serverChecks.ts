@@ -81,7 +81,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
         .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
       const arrived = await compareWithServer(context, api, asked, { signal, mayChange: isClosed });
       const edited = arrived.some(({ unsentVersion }) => unsentVersion);
-      announce(arrived, edited ? words.editedTooLate : words.results.alreadySent);
+      announce(arrived, edited ? words.editedTooLate : words.arrivedAfterAll);
     } catch (error) {
       scopes.forEach((scope) => due.add(scope));
       note(error);

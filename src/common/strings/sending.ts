@@ -32,6 +32,7 @@ export const outbox = {
   sendCorrection: 'Send as correction',
   dismiss: 'Dismiss',
   deletedTooLate: 'A document that you deleted had already reached the office. It is in History.',
+  arrivedAfterAll: 'A document that was not confirmed did reach the office. It is in History.',
   editedTooLate: 'The office already has an earlier version. Your changes are in the Outbox.',
   results: {
     alreadySent: 'The office already has this document. It is in History.',
