@@ -1,10 +1,6 @@
 import { DOC_KINDS, type DocTypeDef, type ListEntry } from '../../src/common/capture/docTypes';
-import type { DataFolder } from '../dataFolder';
 import { digest } from '../digest';
-import { AdminError } from '../errors';
-import type { ConfigFile } from './configFile';
 import type { PickList } from './listFile';
-import { readLists } from './liveLists';
 import type { Config } from './schema';
 
 /** The configuration with its pick lists, and what the protocol makes of them. */
@@ -39,12 +35,4 @@ export function settingsOf(config: Config, lists = new Map<string, PickList>()):
     setupVersion: digest(docTypes),
     listsVersion: digest([...lists].map(([name, { version }]) => [name, version])),
   };
-}
-
-/** Reads the lists that a configuration names, and throws if any has a problem. */
-export async function loadSettings(data: DataFolder, file: ConfigFile): Promise<Settings> {
-  const lists = await readLists(data, file);
-  const problems = [...lists.values()].flatMap(({ problem }) => problem ?? []);
-  if (problems.length > 0) throw new AdminError(problems.join('\n'));
-  return settingsOf(file.config, lists);
 }
