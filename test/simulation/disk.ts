@@ -1,6 +1,7 @@
 import type { Capture } from '../../src/common/capture/model';
 import type { Platform } from '../../src/common/platform/types';
 import type { Settings } from '../../src/common/storage/settingsStore';
+import { sizeOf } from './pictures';
 
 /** Runs an operation when the device gets round to it, which may be never. */
 export interface Scheduler {
@@ -26,7 +27,12 @@ export class Disk {
     return this.valueAt<Settings>('settings')?.wifiOnly ?? false;
   }
 
-  contentOf({ fieldValues, pages }: Capture): Content {
+  /** The token in use, and then those that wait to be revoked. */
+  get tokens(): string[] {
+    return Array.from(this.secret?.matchAll(/"token":"([^"]+)"/g) ?? [], ([, token = '']) => token);
+  }
+
+  contentOf({ fieldValues, pages }: Pick<Capture, 'fieldValues' | 'pages'>): Content {
     const marks = pages.map(({ localUri }) => this.files.get(localUri) ?? 'missing');
     return { values: fieldValues, pages: marks };
   }
@@ -44,6 +50,11 @@ export class Disk {
       files: {
         keep: ({ uri }, name) => grow(() => this.files.set(name, uri)),
         exists: (name) => read(() => this.files.has(name)),
+        size: (name) =>
+          read(() => {
+            const mark = this.files.get(name);
+            return mark ? sizeOf(mark) : null;
+          }),
         list: () => read(() => [...this.files.keys()]),
         remove: (name) => write(() => this.files.delete(name)),
         open: (name) =>

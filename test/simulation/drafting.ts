@@ -2,7 +2,7 @@ import { dayOf } from '../../src/common/capture/days';
 import type { DocKind } from '../../src/common/capture/docTypes';
 import type { Services } from '../../src/common/services';
 import type { Intention, Look } from './intentions';
-import { pictureOf } from './phone';
+import { pictureOf } from './pictures';
 import type { Change, Revision } from './scenario';
 import type { User } from './user';
 
@@ -39,13 +39,13 @@ async function apply(user: User, intention: Intention, { how, pick }: Change): P
 
   switch (how) {
     case 'add':
-      return addPage(user, intention, draft.kind, 200);
+      return addPage(user, intention, draft.kind, 20);
     case 'rotate':
       return void (await change({ pages: look.pages.with(at, `${mark}>`) }, (app) =>
         app.pages.rotate(draft, pageId),
       ));
     case 'retake': {
-      const picture = pictureOf(fresh(user, intention), 200);
+      const picture = pictureOf(fresh(user, intention), 20);
       return void (await change({ pages: look.pages.with(at, picture.uri) }, (app) =>
         app.pages.retake(draft, pageId, async () => picture),
       ));
@@ -98,6 +98,8 @@ async function save(user: User, intention: Intention, taps: number): Promise<voi
 }
 
 export async function revise(user: User, intention: Intention, { changes, ending }: Revision) {
+  const closeForm = (await user.app()).outbox.keepDraftOpen(intention.id);
   for (const change of changes) await apply(user, intention, change);
   if (ending !== 'leave') await save(user, intention, ending === 'saveTwice' ? 2 : 1);
+  closeForm();
 }

@@ -1,7 +1,8 @@
 import { DOC_KINDS } from '../../src/common/capture/docTypes';
-import type { Network } from './network';
+import { foreignReply, type Network } from './network';
 import { USERS, type Office } from './office';
 import type { Phone } from './phone';
+import { putAway } from './pocket';
 import type { FaultStep } from './scenario';
 import type { Timeline } from './timeline';
 
@@ -19,7 +20,8 @@ export function faultSteps(time: Timeline, phone: Phone, network: Network, offic
     killAtWrite: ({ skip, landed }) =>
       phone.traps.push({ skip, effect: landed ? 'killAfter' : 'killBefore' }),
     failWrite: ({ skip }) => phone.traps.push({ skip, effect: 'fail' }),
-    suspend: ({ lasting }) => phone.suspend(lasting),
+    suspend: ({ lasting }) => putAway(time, phone, lasting),
+    pocket: ({ lasting, ...habits }) => putAway(time, phone, lasting, habits),
     endSessions: () => server.endSessions(),
     expirePages: () => office.expirePages(),
     jumpClock({ by }) {
@@ -34,9 +36,19 @@ export function faultSteps(time: Timeline, phone: Phone, network: Network, offic
       phone.setConnection(to);
       time.after(lasting, () => phone.setConnection('wifi'));
     },
-    deadZone({ silent, lasting }) {
-      network.deadZone ??= { silent, causes: new Map() };
-      time.after(lasting, () => (network.deadZone = undefined));
+    deadZone: ({ silent, lasting }) =>
+      network.block('a dead zone', silent ? 'silence' : 'reset', lasting),
+    portal: ({ status, body, lasting }) =>
+      network.block('a portal', foreignReply(status, body), lasting),
+    cutPages: ({ fault, times }) => network.faults.push({ call: 'page', fault, times }),
+    restartServer({ lasting }) {
+      office.restart();
+      network.block('a stopped server', 'reset', lasting);
+    },
+    backUp: () => office.backUp(),
+    restore({ which, lasting }) {
+      network.block('a stopped server', 'reset', lasting);
+      return office.restore(which);
     },
     unlicense({ user, lasting }) {
       server.unlicense(nameOf(user));

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Content } from './disk';
-import type { Office, Received } from './office';
+import type { Received } from './office';
 
 /** A capture as its user sees it. */
 export interface Look extends Content {
@@ -15,11 +15,14 @@ export interface Intention {
   username: string;
   /** Undefined before its first page, and once it is deleted. */
   look?: Look;
-  /** The saved versions that the user has reason to think may reach the office. */
+  /** Every version that was saved. */
   mayArrive: Content[];
-  /** Whether it was ever reopened with a version still unaccounted for. */
-  reopenedInDoubt?: boolean;
+  /** Whether it was ever reopened after a Save. */
+  reopened?: boolean;
+  /** The phone shows it as sent, or did until its history was cleaned up. */
   sent?: boolean;
+  /** The version that the user had made when an earlier one turned out to have arrived. */
+  unsent?: Content;
   corrects?: string;
 }
 
@@ -27,6 +30,6 @@ export function sameContent(a: Content | undefined, b: Content | undefined): boo
   return isDeepStrictEqual([a?.pages, { ...a?.values }], [b?.pages, { ...b?.values }]);
 }
 
-export function documentsOf({ label }: Intention, office: Office): Received[] {
-  return office.received.filter(({ values }) => values.jobNumber === label);
+export function documentsOf({ label }: Intention, documents: Received[]): Received[] {
+  return documents.filter(({ values }) => values.jobNumber === label);
 }

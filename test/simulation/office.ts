@@ -1,7 +1,9 @@
 import type { InternalAxiosRequestConfig } from 'axios';
-import { createMemoryServer, testJpeg } from '../../server/testing';
+import { createMemoryServer } from '../../server/testing';
 import { DOC_KINDS } from '../../src/common/capture/docTypes';
+import { backUp } from './backup';
 import type { Content } from './disk';
+import { Jpegs } from './pictures';
 import { DAY, EPOCH, type Timeline } from './timeline';
 
 export const USERS = ['driver1', 'driver2'] as const;
@@ -14,44 +16,83 @@ export interface Reply {
 
 export interface Received extends Content {
   serverDocId: string;
+  receivedAt: string;
   username: string;
   corrects: string | null;
 }
 
 /** The real server behind its real routes. It is slow to build, so runs share it and wipe it. */
 export class Office {
+  /** What the server holds now. */
   received: Received[] = [];
+  /** Also what a restore has taken from it. */
+  everReceived: Received[] = [];
+  /** Tokens that their users have given up. A restore may bring them back, so it clears these. */
+  toRevoke: string[] = [];
+  jpegs = new Jpegs();
+  /** Goes up at each restart, which ends the requests on their way. */
+  restarts = 0;
+  restores = 0;
   private time?: Timeline;
   private ahead = 0;
-  private readonly marks = new Map<string, string>();
   readonly server = createMemoryServer({
     clock: { now: () => EPOCH + (this.time?.now ?? 0) + this.ahead },
   });
+  /** The first is from before the second user was added. */
+  private backups!: Record<'first' | 'clean' | 'latest', () => void>;
 
   static async open(): Promise<Office> {
     const office = new Office();
-    for (const user of USERS) await office.server.addUser(user);
+    await office.server.addUser(USERS[0]);
+    const first = backUp(office.server);
+    await office.server.addUser(USERS[1]);
+    const clean = backUp(office.server);
+    office.backups = { first, clean, latest: clean };
     return office;
   }
 
-  async reset(time: Timeline): Promise<void> {
-    const { db, pageFiles } = this.server.parts;
-    for (const table of ['deliveries', 'documents', 'pages', 'sessions']) {
-      db.run(`DELETE FROM ${table}`);
-    }
-    for await (const { file } of pageFiles.recent(Infinity)) await pageFiles.remove(file);
-    this.restoreUsers();
-    this.marks.clear();
+  reset(time: Timeline): void {
+    this.backups.latest = this.backups.clean;
+    this.backups.clean();
+    this.server.restart();
+    this.jpegs = new Jpegs();
     this.received = [];
+    this.everReceived = [];
+    this.toRevoke = [];
     this.time = time;
-    this.ahead = 0;
+    this.ahead = this.restarts = this.restores = 0;
   }
 
-  restoreUsers(): void {
+  accepts(token: string): boolean {
+    try {
+      return Boolean(this.server.core.sessions.authenticate(token));
+    } catch {
+      return false;
+    }
+  }
+
+  restart(): void {
+    this.restarts++;
+    this.server.restart();
+  }
+
+  backUp(): void {
+    this.backups.latest = backUp(this.server);
+  }
+
+  /** The administrator then adds whoever is missing, and gives everybody their rights back. */
+  async restore(which: 'first' | 'latest'): Promise<void> {
+    this.backups[which]();
+    this.restores++;
+    this.toRevoke = [];
+    this.restart();
     for (const user of USERS) {
+      if (!this.server.core.users.find(user)) await this.server.addUser(user);
       this.server.license(user);
       this.server.setKinds(user, [...DOC_KINDS]);
     }
+    this.backUp();
+    await this.readDocuments();
   }
 
   expirePages(): Promise<void> {
@@ -59,28 +100,24 @@ export class Office {
     return this.server.removeExpired();
   }
 
-  async handle(request: InternalAxiosRequestConfig, pageMark?: string): Promise<Reply> {
+  async handle(request: InternalAxiosRequestConfig, bytes?: Buffer): Promise<Reply> {
     const { statusCode, body, headers } = await this.server.app().inject({
       method: request.method?.toUpperCase() as 'GET',
       url: request.url,
       headers: request.headers.toJSON() as Record<string, string>,
-      payload: pageMark ? this.jpegOf(pageMark) : request.data,
+      payload: bytes ?? request.data,
     });
-    if (request.url?.endsWith('/documents')) await this.readDocuments();
+    if (request.url?.endsWith('/documents') && statusCode < 300) await this.readDocuments();
     return { status: statusCode, data: body, headers };
   }
 
-  private jpegOf(mark: string): Buffer {
-    const jpeg = testJpeg(mark);
-    this.marks.set(jpeg.toString('latin1'), mark);
-    return jpeg;
-  }
-
   private async readDocuments(): Promise<void> {
+    const before = new Set(this.received.map(({ serverDocId }) => serverDocId));
     this.received = (await this.server.documents()).map((document) => ({
       ...document,
       values: document.fieldValues,
-      pages: document.pages.map((jpeg) => this.marks.get(jpeg.toString('latin1')) ?? 'damaged'),
+      pages: document.pages.map((jpeg) => this.jpegs.markOf(jpeg)),
     }));
+    this.everReceived.push(...this.received.filter(({ serverDocId }) => !before.has(serverDocId)));
   }
 }

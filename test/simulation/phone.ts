@@ -1,16 +1,13 @@
 import type { AxiosAdapter } from 'axios';
-import type { Connection, Picture, Platform } from '../../src/common/platform/types';
+import { startBackgroundSending } from '../../src/common/outbox/background';
+import type { Connection, Platform } from '../../src/common/platform/types';
 import { createServices, type Services } from '../../src/common/services';
 import { StorageError } from '../../src/common/storage/format';
 import { Disk, type Scheduler } from './disk';
 import { Launch } from './launch';
+import { sizeOf } from './pictures';
 import { EPOCH, SECOND, type Timeline } from './timeline';
 import { screenlessParts } from '../node/screenlessParts';
-
-/** A picture's mark ends in its size in kB, and gains a `>` for each turn. */
-export function pictureOf(name: string, kb: number): Picture {
-  return { uri: `${name}@${kb}`, release() {} };
-}
 
 /** The real services on a simulated device, started again whenever they are killed. */
 export class Phone {
@@ -21,6 +18,11 @@ export class Phone {
   clockOffset = 0;
   clockJumpedBack = false;
   diskFull = false;
+  /** The user is signing in or out, or switching. */
+  changingUser = false;
+  /** Goes up whenever the app leaves the foreground. */
+  suspensions = 0;
+  onLaunch = (_app: Services): void => undefined;
   connection: Connection = 'wifi';
   /** The system's reports lag behind the network. */
   reportedConnection: Connection = 'wifi';
@@ -28,7 +30,10 @@ export class Phone {
   socketGeneration = 0;
   /** Each is spent on the write that comes after `skip` others. */
   traps: { skip: number; effect: 'fail' | 'killBefore' | 'killAfter' }[] = [];
-  private suspended = false;
+  inBackground = false;
+  /** Whether the app has asked the system for background runs. */
+  runsWanted = false;
+  runInBackground!: () => Promise<Services>;
   private ids = 0;
 
   constructor(
@@ -37,7 +42,7 @@ export class Phone {
   ) {}
 
   get inUse(): boolean {
-    return this.app !== undefined && !this.suspended;
+    return this.app !== undefined && !this.inBackground;
   }
 
   now(): number {
@@ -51,6 +56,9 @@ export class Phone {
   start(): void {
     const launch = (this.launch = new Launch(this.time));
     const app = createServices(this.platformFor(launch));
+    const sending = startBackgroundSending(app);
+    this.runInBackground = () => sending.run().then(() => app);
+    this.onLaunch(app);
     app.start().then(
       async () => {
         await app.captures.whenLoaded();
@@ -70,8 +78,7 @@ export class Phone {
     this.time.reach('killed while sending', states.includes('sending'));
     this.launch.alive = false;
     this.app = undefined;
-    this.suspended = false;
-    this.time.after(this.time.upTo(2 * SECOND), () => this.start());
+    if (!this.inBackground) this.time.after(this.time.upTo(2 * SECOND), () => this.start());
   }
 
   setConnection(connection: Connection): void {
@@ -82,23 +89,26 @@ export class Phone {
     this.report(this.launch, connection, 0.8 * SECOND);
   }
 
-  /** The app runs on for a moment in the background, and hears late that it is back. */
-  suspend(forMs: number): void {
-    if (!this.inUse) return;
-    const { launch, time } = this;
-    const graceMs = time.upTo(3 * SECOND);
-    this.suspended = true;
-    launch.tell('foreground', false);
-    launch.after(graceMs, () => {
-      this.socketGeneration++;
-      launch.freeze();
-    });
-    time.after(graceMs + forMs, () => {
-      launch.thaw();
-      launch.after(time.upTo(300), () => {
-        this.suspended = false;
-        launch.tell('foreground', true);
-      });
+  leave(): void {
+    this.time.log('out of view');
+    this.inBackground = true;
+    this.suspensions++;
+    this.launch.tell('foreground', false);
+  }
+
+  /** Lets the app run again, in a new process if the last one was ended. */
+  resume(): void {
+    if (this.launch.alive) this.launch.thaw();
+    else this.start();
+  }
+
+  comeBack(): void {
+    this.resume();
+    this.time.after(this.time.upTo(300), () => {
+      this.time.log('in view');
+      this.inBackground = false;
+      if (this.launch.alive) this.launch.tell('foreground', true);
+      else this.start();
     });
   }
 
@@ -132,7 +142,7 @@ export class Phone {
       http: this.httpFor(launch),
       images: {
         encode: ({ uri }, { turns }) => {
-          const bytes = parseInt(uri.split('@')[1] ?? '') * 1000;
+          const bytes = sizeOf(uri);
           const jpeg = { uri: uri + '>'.repeat(turns), widthPx: 1, heightPx: 1, release() {} };
           const encoded = { page: { ...jpeg, bytes }, thumbnail: { ...jpeg, bytes: 1 } };
           return launch.later(time.upTo(200), () => encoded);
@@ -148,6 +158,7 @@ export class Phone {
       },
       lifecycle: { watch: (listener) => launch.watch('foreground', listener) },
       ...screenlessParts(),
+      background: { requestRuns: async (wanted) => void (this.runsWanted = wanted) },
     };
   }
 }

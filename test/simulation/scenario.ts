@@ -14,9 +14,9 @@ const step = <const Name extends string, Shape extends object>(
 /** Chooses among whatever the step can apply to at the time. */
 const pick = fc.nat(5);
 const lasting = one(300, 5 * SECOND, 45 * SECOND, 3 * MINUTE, 25 * MINUTE);
-/** The size that the outbox is told. The bytes that travel are a small real JPEG. */
-const pageKb = one(60, 200, 200, 400, 900);
-const call = one('page', 'create', 'create', 'find', 'any');
+/** Mostly small, since the bytes really travel and are hashed. */
+const pageKb = one(5, 5, 5, 20, 20, 60, 200, 600);
+const call = one('page', 'page', 'offset', 'create', 'create', 'create', 'status', 'cancel', 'any');
 
 const change = fc.record({ how: one('add', 'rotate', 'retake', 'remove', 'move', 'type'), pick });
 const ending = one('save', 'save', 'save', 'save', 'saveTwice', 'leave');
@@ -38,6 +38,7 @@ const userStep = fc.oneof(
   settle,
   step(3, 'retry', { pick, withSendAll: fc.boolean() }),
   step(2, 'signIn', { user: fc.nat(1) }),
+  step(2, 'switchUser', { nextUser: fc.nat(2) }),
   step(1, 'signOut', { nextUser: fc.nat(1) }),
   step(1, 'wifiOnly', { on: fc.boolean() }),
 );
@@ -49,13 +50,44 @@ const requestFault = one(
   'replyNeverComes',
   'arrivesLate',
   'arrivesLate',
+  'cutInside',
+  'stallInside',
   'serverError',
+  'serverFull',
   'gatewayGivesUp',
   'busy',
   'loginPage',
 );
 
+const cutPages = step(4, 'cutPages', {
+  fault: one('cutInside', 'cutInside', 'stallInside'),
+  times: one(1, 2, 6, 20),
+});
+const portal = step(3, 'portal', {
+  status: fc.oneof(
+    one(200, 201, 204, 302, 401, 403, 404, 409, 426, 429, 507, 511),
+    // A 413 is a proxy's limit on uploads, which by design waits for the user.
+    fc.integer({ min: 200, max: 599 }).filter((status) => status !== 413),
+  ),
+  body: one('html', 'html', 'json', 'none'),
+  lasting,
+});
+const restore = step(2, 'restore', { which: one('latest', 'latest', 'first'), lasting });
+
+const pocket = step(3, 'pocket', {
+  lasting: one(5 * SECOND, 45 * SECOND, 3 * MINUTE, 25 * MINUTE),
+  evicts: fc.boolean(),
+  runsEvery: one(2 * SECOND, 40 * SECOND, 10 * MINUTE),
+  runBudget: one(2 * SECOND, 30 * SECOND, 10 * MINUTE),
+});
+
 const faultStep = fc.oneof(
+  pocket,
+  cutPages,
+  portal,
+  restore,
+  step(2, 'backUp', {}),
+  step(2, 'restartServer', { lasting }),
   step(14, 'breakRequests', { call, fault: requestFault, times: one(1, 1, 2, 6, 20) }),
   step(4, 'killAtWrite', { skip: fc.nat(12), landed: fc.boolean() }),
   step(3, 'killAtRequest', { call, answered: fc.boolean() }),
@@ -91,15 +123,27 @@ const breaking = (name: CallName, fault: fc.Arbitrary<RequestFault>) =>
 const secondThoughts = fc.tuple(
   breaking('create', one('replyLost', 'replyNeverComes', 'arrivesLate', 'gatewayGivesUp')),
   atOnce(capture.arbitrary, 'failure'),
-  fc.oneof(breaking('find', requestFault), anyStep),
+  fc.oneof(breaking('status', requestFault), breaking('cancel', requestFault), anyStep),
   fc.record({ step: fc.oneof(edit, remove), wait }),
   anyStep,
   fc.record({ step: settle.arbitrary, wait }),
 );
 
+/** Nor these: a page that is half at the server, or a document just sent, as things go wrong. */
+const badMoment = fc.tuple(
+  fc.oneof(atOnce(cutPages.arbitrary), breaking('create', one('replyLost')), anyStep),
+  fc.record({ step: capture.arbitrary, wait: one<Wait[]>('page', 'create', 5 * SECOND) }),
+  fc.record({
+    step: fc.oneof(restore, portal, pocket, step(2, 'restartServer', { lasting: one(300) })),
+    startsIn: one(0, 400, 2 * SECOND),
+    wait,
+  }),
+);
+
 const episode = fc.oneof(
   { weight: 14, arbitrary: fc.tuple(anyStep) },
   { weight: 1, arbitrary: secondThoughts },
+  { weight: 1, arbitrary: badMoment },
 );
 
 export const scenarios = fc.record({

@@ -78,7 +78,8 @@ export class User {
   lookOf(id: string): Look | undefined {
     const { disk } = this.phone;
     const capture = disk.captures.get(id);
-    return capture && { ...disk.contentOf(capture), saved: capture.state !== 'draft' };
+    if (!capture || capture.state === 'deleted') return undefined;
+    return { ...disk.contentOf(capture), saved: capture.state !== 'draft' };
   }
 
   /** One of the signed-in user's captures, from the first test that any of them meets. */
@@ -95,9 +96,18 @@ export class User {
     return choices[pick % choices.length];
   }
 
+  async changeUser<T>(what: string, action: (app: Services) => Promise<T>): Promise<Outcome<T>> {
+    this.phone.changingUser = true;
+    const outcome = await this.act(what, action);
+    this.phone.changingUser = false;
+    return outcome;
+  }
+
   async signIn(username: string): Promise<void> {
     const before = await this.username();
-    await this.act(`sign in as ${username}`, (app) => app.session.signIn(username, TEST_PASSWORD));
+    await this.changeUser(`sign in as ${username}`, (app) =>
+      app.session.signIn(username, TEST_PASSWORD),
+    );
     const leftBehind = [...this.intentions.values()].some(
       (it) => it.username === before && it.look?.saved && !it.sent,
     );

@@ -1,0 +1,26 @@
+import type { MemoryServer } from '../../server/testing/memoryServer';
+
+type Row = Record<string, string | number | null>;
+
+/** Copies all that the server has stored. The function that it returns puts the copy back. */
+export function backUp({ parts: { db }, pagesFolder }: MemoryServer): () => void {
+  const tables = db
+    .all<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'")
+    .map(({ name }) => ({ name, rows: db.all<Row>(`SELECT * FROM ${name}`) }));
+  const files = [...pagesFolder.files];
+  const journal = [...pagesFolder.journal];
+
+  return () => {
+    db.transaction(() => {
+      db.run('PRAGMA defer_foreign_keys = ON');
+      for (const { name } of tables) db.run(`DELETE FROM ${name}`);
+      for (const { name, rows } of tables) {
+        for (const values of rows.map(Object.values)) {
+          db.run(`INSERT INTO ${name} VALUES (${values.map(() => '?').join()})`, ...values);
+        }
+      }
+    });
+    pagesFolder.files = new Map(files);
+    pagesFolder.journal = [...journal];
+  };
+}

@@ -1,0 +1,85 @@
+import type { Capture } from '../../src/common/capture/model';
+import { documentsOf, sameContent, type Intention } from './intentions';
+import type { Office } from './office';
+import type { Phone } from './phone';
+import { DAY, type Timeline } from './timeline';
+
+/** Holds what the phone says has reached the office to what has. */
+export class History {
+  constructor(
+    private readonly time: Timeline,
+    private readonly phone: Phone,
+    private readonly office: Office,
+  ) {}
+
+  onWrite(intention: Intention, before?: Capture, after?: Capture): void {
+    if (before?.state === 'sent') {
+      if (!after) this.checkCleanUp(before);
+      else if (after.state === 'sent') this.checkStaysSent(intention, before, after);
+      else this.checkSentAgain(intention, before, after);
+    } else if (before && after?.state === 'sent') this.checkArrival(intention, before, after);
+  }
+
+  /** The clock may have been set back while the write was on its way to the disk. */
+  private isOlderThan(days: number, { sentAt = '' }: Capture): boolean {
+    return this.phone.clockJumpedBack || this.phone.now() - Date.parse(sentAt) >= days * DAY;
+  }
+
+  /** A restore can fall between the server's answer and the write, so any earlier arrival counts. */
+  private checkShown(intention: Intention, capture: Capture): void {
+    const { values, pages } = this.phone.disk.contentOf(capture);
+    const isTrue = documentsOf(intention, this.office.everReceived).some(
+      (document) =>
+        document.serverDocId === capture.serverDocId &&
+        document.receivedAt === capture.receivedAt &&
+        sameContent(document, { values, pages: pages.length > 0 ? pages : document.pages }),
+    );
+    this.time.require(isTrue, `${intention.label} shows the office's id, time, values and pages`);
+  }
+
+  private checkArrival(intention: Intention, before: Capture, after: Capture): void {
+    const { time, phone } = this;
+    this.checkShown(intention, after);
+    intention.sent = true;
+    time.reach('correction sent', after.corrects);
+    time.reach('a draft learned that it had arrived', before.state === 'draft');
+    if (before.state === 'deleted') {
+      time.reach('deleted too late', true);
+      return time.require(after.deletedTooLate, 'a delete that came too late says so');
+    }
+    const own = phone.disk.contentOf(before);
+    const kept = phone.disk.contentOf(after.unsentVersion ?? after);
+    time.require(
+      sameContent(own, kept),
+      "the user's version is the office's, or is kept beside it",
+    );
+    if (!after.unsentVersion || before.unsentVersion) return;
+    time.reach('flagged as differing', true);
+    time.require(intention.reopened, 'only an edited item is flagged');
+    intention.unsent = own;
+  }
+
+  private checkStaysSent(intention: Intention, before: Capture, after: Capture): void {
+    this.checkShown(intention, after);
+    this.time.reach('lost, with no pages left to send', after.lost);
+    const keepsPages = after.pages.length >= before.pages.length || this.isOlderThan(7, before);
+    this.time.require(keepsPages, 'a sent item keeps its pages for 7 days');
+  }
+
+  private checkSentAgain(intention: Intention, before: Capture, after: Capture): void {
+    const { time, phone, office } = this;
+    const content = phone.disk.contentOf(after);
+    time.require(office.restores > 0, 'only a restore takes an item out of `sent`');
+    const isSame = sameContent(content, phone.disk.contentOf(before));
+    time.require(isSame && after.state === 'queued', 'a lost document goes again as it was');
+    time.reach('sent again after a restore', true);
+    intention.sent = false;
+    intention.look = { ...content, saved: true };
+  }
+
+  private checkCleanUp(before: Capture): void {
+    this.time.reach('history cleaned up', true);
+    const isDue = this.isOlderThan(30, before) && !before.unsentVersion;
+    this.time.require(isDue, 'only old, settled history is removed');
+  }
+}

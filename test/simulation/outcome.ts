@@ -1,0 +1,41 @@
+import { fileNamesOf } from '../../src/common/capture/model';
+import { documentsOf, sameContent, type Intention } from './intentions';
+import type { Office } from './office';
+import type { User } from './user';
+
+function checkDocument(user: User, office: Office, intention: Intention): void {
+  const { time, phone } = user;
+  const { id, label, look, sent, mayArrive } = intention;
+  const capture = phone.disk.captures.get(id);
+  const [document, second] = documentsOf(intention, office.received);
+  user.checkKept(intention);
+  time.require(!second, `${label} arrives only once`);
+  time.require(!look?.saved || sent, `${label} arrives, and shows as sent`);
+  time.require(!document || sent, `${label} leaves a trace on the phone if it arrives`);
+  time.require(capture?.state !== 'deleted', `the delete of ${label} is settled`);
+  if (capture?.state === 'sent') {
+    time.require(document || capture.pages.length === 0, `${label} is held, so is not left lost`);
+    time.require(!document === Boolean(capture.lost), `${label} shows as lost only if it is`);
+  }
+  for (const arrival of documentsOf(intention, office.everReceived)) {
+    const wasSaved = mayArrive.some((version) => sameContent(version, arrival));
+    time.require(wasSaved, `${label} arrives as it was saved, with its pages in order`);
+    time.require(arrival.username === intention.username, `${label} arrives under its owner`);
+    const corrects = arrival.corrects ?? undefined;
+    time.require(corrects === intention.corrects, `${label} names what it corrects`);
+  }
+}
+
+/** The promises that hold once the faults are over and every user has had their turn. */
+export function checkOutcome(user: User, office: Office): void {
+  const { time, phone } = user;
+  const intentions = [...user.intentions.values()];
+  for (const intention of intentions) checkDocument(user, office, intention);
+  const accountedFor = intentions.flatMap((it) => documentsOf(it, office.everReceived));
+  time.require(accountedFor.length === office.everReceived.length, 'nothing else arrives');
+  const isRevoked = office.toRevoke.every((token) => !office.accepts(token));
+  time.require(isRevoked, 'a token that was given up is revoked');
+  const named = [...new Set([...phone.disk.captures.values()].flatMap(fileNamesOf))].sort();
+  const stored = [...phone.disk.files.keys()].sort();
+  time.require(String(named) === String(stored), 'no file is orphaned or missing');
+}
