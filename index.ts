@@ -13,7 +13,7 @@ const services = createServices(createPlatform());
 const { log } = services.platform;
 
 logUncaughtErrors(log);
-onBackgroundRun(startBackgroundSending(services).run);
+onBackgroundRun(startBackgroundSending(services, { readsPages: true }).run);
 removeLeftoverPictures().catch((error: unknown) =>
   log.error('Leftover pictures could not be removed', error),
 );

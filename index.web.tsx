@@ -19,7 +19,7 @@ async function launch(): Promise<void> {
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());
     logUncaughtErrors(services.platform.log);
-    const sending = startBackgroundSending(services);
+    const sending = startBackgroundSending(services, { readsPages: false });
     const answering = answerWorker(sending.renew);
     root.render(<App services={services} />);
     await replaced;

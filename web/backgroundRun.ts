@@ -41,7 +41,7 @@ function createWorkerPlatform(): Platform {
 export function sendFromWorker(): Promise<void> {
   return runUnlessTabRuns(async (replaced) => {
     const services = createServices(createWorkerPlatform());
-    const sending = startBackgroundSending(services);
+    const sending = startBackgroundSending(services, { readsPages: false });
     const stillWaiting = await Promise.race([sending.run(), replaced]).finally(() => {
       sending.stop();
       return services.stop();

@@ -16,7 +16,7 @@ const requested = () => eventually(() => expect(phone.backgroundTask).not.toBeNu
 let sending;
 
 beforeEach(async () => {
-  sending = startBackgroundSending(world.services);
+  sending = startBackgroundSending(world.services, { readsPages: true });
   onBackgroundRun(sending.run);
   await signIn();
 });

@@ -1,4 +1,5 @@
 import { belongsTo, type Capture } from '../capture/model';
+import { awaitsCardCheck } from '../capture/page';
 import type { Services } from '../services';
 
 /** Keeps the outbox going while the app is not in view, as far as the system allows. */
@@ -14,11 +15,18 @@ function goesByItself({ state, retryAt }: Capture): boolean {
   return state === 'queued' || state === 'sending' || (state === 'failed' && Boolean(retryAt));
 }
 
-/** Asks for runs for as long as the signed-in user has work that can go without them. */
-export function startBackgroundSending(services: Services): BackgroundSending {
+/**
+ * Asks for runs for as long as the signed-in user has work that can go without them. Where a run
+ * cannot read pages, a document that is yet to be checked for a card number waits for the app.
+ */
+export function startBackgroundSending(
+  services: Services,
+  { readsPages }: { readsPages: boolean },
+): BackgroundSending {
   const { platform, captures, session, outbox } = services;
   const waitingIds = new Set<string>();
   let wanted: boolean | undefined;
+  let onNothingWaiting: (() => void) | undefined;
   let telling = Promise.resolve();
 
   function tell(): void {
@@ -29,17 +37,25 @@ export function startBackgroundSending(services: Services): BackgroundSending {
       .catch((error: unknown) => platform.log.error('Background runs could not be set', error));
   }
 
+  function canGo(capture: Capture | undefined): boolean {
+    if (!capture || !belongsTo(capture, session.state.getState().account)) return false;
+    return goesByItself(capture) && (readsPages || !awaitsCardCheck(capture));
+  }
+
   function note(ids: readonly string[]): void {
-    const { account, access } = session.state.getState();
     for (const id of ids) {
-      const capture = captures.get(id);
-      if (capture && belongsTo(capture, account) && goesByItself(capture)) waitingIds.add(id);
+      if (canGo(captures.get(id))) waitingIds.add(id);
       else waitingIds.delete(id);
     }
-    const now = waitingIds.size > 0 && access === 'granted';
+    const now = waitingIds.size > 0 && session.state.getState().access === 'granted';
     if (now === wanted || !captures.state.getState().loaded) return;
     wanted = now;
+    if (!wanted) onNothingWaiting?.();
     tell();
+  }
+
+  function whenNothingWaits(): Promise<void> {
+    return new Promise((resolve) => (wanted === false ? resolve() : (onNothingWaiting = resolve)));
   }
 
   const noteAll = (): void => note(Array.from(captures.state.getState().all.keys()));
@@ -55,7 +71,8 @@ export function startBackgroundSending(services: Services): BackgroundSending {
   return {
     async run() {
       await services.start();
-      await outbox.whenIdle();
+      // The outbox is never idle beside a document that it cannot read.
+      await Promise.race([outbox.whenIdle(), ...(readsPages ? [] : [whenNothingWaits()])]);
       platform.log.info('Background run ended', {
         waiting: waitingIds.size,
         pause: outbox.state.getState().pause ?? undefined,

@@ -1,0 +1,46 @@
+import { startBackgroundSending } from '../../src/common/outbox/background';
+import { ANY, newRig } from './rig';
+
+function start(rig, readsPages = true) {
+  const requests = [];
+  rig.device.platform.background.requestRuns = async (wanted) => void requests.push(wanted);
+  return { requests, sending: startBackgroundSending(rig.app, { readsPages }) };
+}
+
+test('runs are wanted only while saved work waits, and one in a dead zone ends', async () => {
+  const rig = await newRig();
+  const { requests, sending } = start(rig);
+  await rig.draft();
+  expect(requests).toEqual([false]);
+  const reconnect = rig.proxy.inject(ANY, 'dropRequest');
+  const id = await rig.saveOffline();
+  expect(await sending.run()).toBe(true);
+  expect(requests.at(-1)).toBe(true);
+
+  reconnect();
+  rig.device.setConnection('wifi');
+  expect(await sending.run()).toBe(false);
+  expect(rig.item(id).state).toBe('sent');
+  expect(requests.at(-1)).toBe(false);
+  expect(await rig.server.documents()).toHaveLength(1);
+});
+
+test('a run that cannot read pages leaves an unchecked document, and sends the rest', async () => {
+  const rig = await newRig();
+  await rig.relaunch(({ platform }) => {
+    platform.ocr = { isReady: async () => false, read: () => Promise.reject(new Error('No tab')) };
+  });
+  rig.device.setConnection('offline');
+  const invoice = await rig.draft('invoice');
+  const values = { vendor: 'Example Concrete', invoiceNumber: '7', date: rig.today(), amount: '1' };
+  expect(await rig.app.drafts.save(invoice, values)).toEqual({ outcome: 'saved' });
+  const photo = await rig.save();
+  const { sending } = start(rig, false);
+
+  rig.device.setConnection('wifi');
+  expect(await sending.run()).toBe(false);
+
+  expect(rig.item(photo).state).toBe('sent');
+  expect(rig.item(invoice)).toMatchObject({ state: 'queued', attemptCount: 0 });
+  expect(rig.item(invoice).pages[0].failedReadings).toBeUndefined();
+});
