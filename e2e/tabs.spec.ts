@@ -1,6 +1,6 @@
 import { App, expect, test } from './support';
 
-const UPLOAD = /^PUT .*\/pages\//;
+const UPLOAD = /^(POST|PATCH) .*\/uploads/;
 
 test('a second tab takes the draft over, and the first can take it back', async ({
   app,

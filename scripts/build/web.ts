@@ -12,6 +12,9 @@ const ICON_SIZES = [180, 192, 512];
 /** Large, and not needed by everyone, so cached at first use instead of at the first visit. */
 const ON_DEMAND = ['assets/heic-to-*.js'];
 
+/** The app runs without these, so the first visit does not fetch them. */
+const NEVER_CACHED = ['licenses.txt', 'icon-180.png', 'icon-512.png'];
+
 const source = (file: string): string => path.join(projectRoot, file);
 
 async function writePage(outdir: string, plugins: Plugin[]): Promise<void> {
@@ -46,6 +49,7 @@ async function writeStaticFiles(outdir: string): Promise<void> {
     ...ICON_SIZES.map((size) =>
       sharp(source('assets/icon.png'))
         .resize(size)
+        .png({ palette: true })
         .toFile(path.join(outdir, `icon-${size}.png`)),
     ),
   ]);
@@ -71,7 +75,7 @@ async function writeServiceWorker(outdir: string, plugins: Plugin[]): Promise<vo
     splitting: false,
     define: {
       ...options.define,
-      SHELL_FILES: await list(['*', 'assets/*'], ON_DEMAND),
+      SHELL_FILES: await list(['*', 'assets/*'], [...ON_DEMAND, ...NEVER_CACHED]),
       ON_DEMAND_FILES: await list(ON_DEMAND, []),
     },
   });

@@ -31,7 +31,7 @@ test('a run that cannot read pages leaves an unchecked document, and sends the r
     platform.ocr = { isReady: async () => false, read: () => Promise.reject(new Error('No tab')) };
   });
   rig.device.setConnection('offline');
-  const invoice = await rig.draft('invoice');
+  const invoice = await rig.draft('ap_invoice');
   const values = { vendor: 'Example Concrete', invoiceNumber: '7', date: rig.today(), amount: '1' };
   expect(await rig.app.drafts.save(invoice, values)).toEqual({ outcome: 'saved' });
   const photo = await rig.save();

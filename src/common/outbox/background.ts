@@ -12,7 +12,9 @@ export interface BackgroundSending {
 }
 
 function goesByItself({ state, retryAt }: Capture): boolean {
-  return state === 'queued' || state === 'sending' || (state === 'failed' && Boolean(retryAt));
+  if (state === 'failed') return Boolean(retryAt);
+  // A delete is not over until the server has cancelled the request.
+  return state === 'queued' || state === 'sending' || state === 'deleted';
 }
 
 /**
