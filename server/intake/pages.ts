@@ -70,11 +70,6 @@ export class Pages {
     this.repairListeners.push(listener);
   }
 
-  /** Deletes the partial pages of an earlier run. Call it before any upload begins. */
-  removeStrays(): Promise<void> {
-    return this.parts.pageFiles.clearPartial();
-  }
-
   /** The file keeps its name, which documents and the journal hold. */
   private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
     const { db, pageFiles, log } = this.parts;
