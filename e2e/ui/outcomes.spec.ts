@@ -1,6 +1,7 @@
 import { expect, invoiceFields, test } from '../support';
 
 const CREATE = /^POST .*\/documents$/;
+const CANCEL = /\/cancel$/;
 
 test.use({ timezoneId: 'UTC', locale: 'en-US' });
 
@@ -55,6 +56,30 @@ test('after lost replies, the Outbox and History say what the office has', async
   const timeIn = (timeZone: string) =>
     new Date(original.receivedAt).toLocaleTimeString('en-US', { timeZone, timeStyle: 'short' });
   await expect(sentAs('Corrected').last()).toContainText(timeIn('UTC'));
+});
+
+test('Delete does not wait for a server that hangs, and holds after the app is closed', async ({
+  app,
+  faultProxy,
+  server,
+}) => {
+  await app.start();
+  const answer = faultProxy.inject(/^POST .*\/documents/, 'stall');
+  await app.captureJobPhoto();
+  await app.goTo('Outbox');
+  await expect(app.text('Sending the details')).toBeVisible();
+  await app.tap('Delete');
+  await app.tap('Delete document');
+  await expect(app.text('Nothing waiting')).toBeVisible();
+  await expect.poll(() => faultProxy.count(CANCEL)).toBe(1);
+
+  answer();
+  await app.open();
+  await expect
+    .poll(() => faultProxy.seen.filter(({ line }) => CANCEL.test(line)).pop()?.status)
+    .toBe(200);
+  await app.waitUntilAllSent();
+  expect([faultProxy.count(CREATE), await server.documents()]).toEqual([1, []]);
 });
 
 test.describe('in a new time zone', () => {
