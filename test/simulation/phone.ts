@@ -56,7 +56,7 @@ export class Phone {
   start(): void {
     const launch = (this.launch = new Launch(this.time));
     const app = createServices(this.platformFor(launch));
-    const sending = startBackgroundSending(app);
+    const sending = startBackgroundSending(app, { readsPages: true });
     this.runInBackground = () => sending.run().then(() => app);
     this.onLaunch(app);
     app.start().then(

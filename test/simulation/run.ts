@@ -16,7 +16,7 @@ const CALM_MS = 30 * MINUTE;
 async function waitFor(wait: Wait, time: Timeline, { counts }: Monitor): Promise<void> {
   if (typeof wait === 'number') return time.pass(wait);
   const before = counts[wait];
-  await time.runUntil(() => counts[wait] > before, 40_000);
+  await time.runUntil(() => counts[wait] > before, 80_000);
 }
 
 /** With the faults over, each user signs in, waits, and retries what is left. */

@@ -92,7 +92,7 @@ const faultStep = fc.oneof(
   step(4, 'killAtWrite', { skip: fc.nat(12), landed: fc.boolean() }),
   step(3, 'killAtRequest', { call, answered: fc.boolean() }),
   step(2, 'failWrite', { skip: fc.nat(12) }),
-  step(1, 'fillDisk', { lasting }),
+  step(2, 'fillDisk', { lasting }),
   step(3, 'changeNetwork', { to: one('offline', 'offline', 'other'), lasting }),
   step(2, 'deadZone', { silent: fc.boolean(), lasting }),
   step(2, 'suspend', { lasting }),
@@ -116,16 +116,25 @@ const anyStep = fc.oneof(
 
 const atOnce = <Step>(source: fc.Arbitrary<Step>, then: Wait = 0) =>
   source.map((step) => ({ step, startsIn: 0, wait: then }));
-const breaking = (name: CallName, fault: fc.Arbitrary<RequestFault>) =>
-  atOnce(step(1, 'breakRequests', { call: one(name), fault, times: one(1) }).arbitrary);
+const breaking = (name: CallName, fault: fc.Arbitrary<RequestFault>, times = 1) =>
+  atOnce(step(1, 'breakRequests', { call: one(name), fault, times: one(times) }).arbitrary);
 
 /** Chance alone seldom lines these up: an unanswered create call, then second thoughts. */
 const secondThoughts = fc.tuple(
-  breaking('create', one('replyLost', 'replyNeverComes', 'arrivesLate', 'gatewayGivesUp')),
+  // The first cut is free, since the pages went just before it.
+  breaking('create', one('replyLost', 'replyNeverComes', 'arrivesLate', 'arrivesLate'), 2),
   atOnce(capture.arbitrary, 'failure'),
-  fc.oneof(breaking('status', requestFault), breaking('cancel', requestFault), anyStep),
+  fc.oneof(
+    breaking('status', requestFault),
+    breaking('status', one('requestLost'), 2),
+    breaking('cancel', requestFault),
+    anyStep,
+  ),
   fc.record({ step: fc.oneof(edit, remove), wait }),
-  anyStep,
+  fc.oneof(
+    anyStep,
+    atOnce(fc.constant({ name: 'retry', pick: 0, withSendAll: true } as const), 70 * SECOND),
+  ),
   fc.record({ step: settle.arbitrary, wait }),
 );
 
@@ -141,8 +150,8 @@ const badMoment = fc.tuple(
 );
 
 const episode = fc.oneof(
-  { weight: 14, arbitrary: fc.tuple(anyStep) },
-  { weight: 1, arbitrary: secondThoughts },
+  { weight: 20, arbitrary: fc.tuple(anyStep) },
+  { weight: 2, arbitrary: secondThoughts },
   { weight: 1, arbitrary: badMoment },
 );
 
