@@ -73,6 +73,19 @@ test.each([[[200_000, 200_000, 200_000]], [[5_000_000]]])(
   20_000,
 );
 
+test('a cut is free even if the link stays down before the server can confirm anything', async () => {
+  const rig = await newRig();
+  const id = await saveSized(rig, [500_000]);
+  const lift = rig.proxy.inject(/^(HEAD|GET)/, 'dropRequest');
+  rig.proxy.bodies.cutEvery(300_000);
+  rig.device.setConnection('wifi');
+  await rig.app.outbox.whenIdle();
+  expect([rig.item(id).state, rig.pause()]).toEqual(['queued', 'unreachable']);
+  lift();
+  rig.clock.advance(2 * SECOND);
+  await expectArrivedFree(rig, id);
+});
+
 test('a page that the app was closed in the middle of goes on from there', async () => {
   const rig = await newRig();
   const { id, carried } = await stallMidPage(rig);

@@ -85,12 +85,12 @@ function failureInBetween(wait: Wait): ApiFailure {
 
 /** Names a reply that is not a success. Only our server sends a problem that repeats its status. */
 export function failureOfReply(
-  reply: { status: number; body: unknown; retryAfter: string | undefined },
+  reply: { status: number; body: unknown; retryAfter: string | undefined; sentBody: boolean },
   now: number,
 ): ApiFailure {
   const { status } = reply;
   // A size limit stops the document for good, whoever set it.
-  if (status === 413) return { kind: 'tooLarge' };
+  if (status === 413 && reply.sentBody) return { kind: 'tooLarge' };
   const wait = { status, retryAfterMs: retryAfterMs(reply.retryAfter, now) };
   const problem = problemSchema.safeParse(reply.body).data;
   return problem?.status === status ? refusalOf(problem, wait) : failureInBetween(wait);

@@ -113,6 +113,7 @@ export function createRequest(
       status < 300 || (status === 304 && call.ifNoneMatch) || call.method === 'head';
     const value = mayBeGood ? call.read({ status, body, etag: header('etag'), header }) : undefined;
     const retryAfter = header('retry-after');
-    return value ?? fail(failureOfReply({ status, body, retryAfter }, clock.now()));
+    const sentBody = Boolean(call.file ?? call.json);
+    return value ?? fail(failureOfReply({ status, body, retryAfter, sentBody }, clock.now()));
   };
 }

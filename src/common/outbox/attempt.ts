@@ -25,6 +25,14 @@ export interface Attempt {
   isQuiet(): boolean;
 }
 
+export interface AttemptLink {
+  api: Api;
+  window: ByteWindow;
+  progress: Progress;
+  /** No other attempt is running. */
+  isFirst: boolean;
+}
+
 export interface AttemptHooks {
   onUnderWay(): void;
   /** This attempt met a lost connection first, so no other is charged for it. */
@@ -35,7 +43,7 @@ export interface AttemptHooks {
 export function startAttempt(
   { platform, captures, session, gate }: OutboxContext,
   { id, kind, pages, uploadBegun = false }: Capture,
-  { api, window, progress }: { api: Api; window: ByteWindow; progress: Progress },
+  { api, window, progress, isFirst }: AttemptLink,
   hooks: AttemptHooks,
 ): Attempt {
   const { clock, files, log } = platform;
@@ -117,9 +125,10 @@ export function startAttempt(
         api,
         window,
         clock,
+        isFirst,
         mayResume: uploadBegun,
         onConfirmed,
-        onOverload() {
+        onUnprovenFailure() {
           hooks.onLostLink();
           excused = true;
         },

@@ -82,7 +82,7 @@ export function createSender(context: OutboxContext): Sender {
     const attempt = startAttempt(
       context,
       capture,
-      { api, window, progress },
+      { api, window, progress, isFirst: attempts.size === 0 },
       { onUnderWay, onLostLink },
     );
     attempts.set(id, attempt);

@@ -2,12 +2,13 @@ import type { PageCalls, UploadStatus } from '../api/calls/pages';
 import { failedWith } from '../api/failure';
 import type { Page } from '../capture/model';
 import type { Cancel, Clock } from '../platform/types';
-import type { ByteWindow } from './byteWindow';
+import type { ByteWindow, Piece } from './byteWindow';
 
 /** A piece that takes longer than this is asked after, as often. */
-const ASK_EVERY_MS = 5000;
+const ASK_EVERY_MS = 4000;
 /** A question can go down a dead connection, so the next does not wait for its answer. */
 const MOST_OPEN_QUESTIONS = 3;
+const UNTIL_FIRST_ANSWER_MS = 1500;
 /** How often the server may turn out to hold less than it had confirmed. */
 const MOST_SETBACKS = 2;
 
@@ -19,8 +20,8 @@ export interface PageLink {
   /** An earlier attempt may have left part of a page on the server. */
   mayResume: boolean;
   onConfirmed(pageId: string, offset: number): void;
-  /** A timeout is coming that a link which is merely slow would explain. */
-  onOverload(): void;
+  /** The coming failure may hide progress. The window has narrowed, so this cannot go on for ever. */
+  onUnprovenFailure(): void;
 }
 
 /** Asks how far a page has got while a piece is on its way, and says when that is further. */
@@ -32,14 +33,16 @@ function watchProgress(
 ): Cancel {
   let furthest = from;
   let openQuestions = 0;
+  let isAnswered = false;
 
   async function ask(): Promise<void> {
-    cancelTimer = clock.after(ASK_EVERY_MS, () => void ask());
+    cancelTimer = clock.after(isAnswered ? ASK_EVERY_MS : UNTIL_FIRST_ANSWER_MS, () => void ask());
     if (openQuestions === MOST_OPEN_QUESTIONS) return;
     openQuestions++;
     // No answer is no progress, and the piece's own deadline deals with that.
     const status = await api.uploadStatus(pageId, signal).catch(() => undefined);
     openQuestions--;
+    isAnswered = true;
     if (!status || status.offset <= furthest) return;
     furthest = status.offset;
     onConfirmed(pageId, furthest);
@@ -53,24 +56,35 @@ function watchProgress(
   };
 }
 
-async function sendPiece(link: PageLink, page: Page, start: number): Promise<UploadStatus> {
-  const piece = link.window.startPiece(page.bytes - start);
+async function sendPiece(
+  link: PageLink,
+  page: Page,
+  start: number,
+  piece: Piece,
+): Promise<UploadStatus> {
+  let hasMoved = false;
   try {
     const status = await link.api.sendPiece(
       page,
       { start, end: start + piece.bytes },
       {
         signal: link.signal,
-        watchProgress: (onProgress) => watchProgress(link, page.id, start, onProgress),
+        watchProgress: (onProgress) =>
+          watchProgress(link, page.id, start, () => {
+            hasMoved = true;
+            onProgress();
+          }),
       },
     );
     piece.arrived();
     return status;
   } catch (error) {
-    if (failedWith(error, 'timeout') && piece.mayBeTooLarge()) link.onOverload();
-    if (failedWith(error, 'unreachable')) piece.wasCut();
-    // While the server is full, each new try then wastes one small piece.
-    if (failedWith(error, 'timeout', 'serverFull')) piece.wasStuck();
+    // A proxy that buffers requests hides their progress, and then only small pieces show any.
+    const mayBeHidden = failedWith(error, 'timeout') && !hasMoved;
+    if (mayBeHidden && piece.mayOutlastTimeout()) link.onUnprovenFailure();
+    // While the server is full, each new try then wastes only one small piece.
+    if (mayBeHidden || failedWith(error, 'serverFull')) piece.wasStuck();
+    else if (failedWith(error, 'unreachable', 'timeout')) piece.wasCut();
     throw error;
   }
 }
@@ -84,10 +98,13 @@ export async function uploadPage(
   const askStatus = (): Promise<UploadStatus> => link.api.uploadStatus(page.id, link.signal);
   let setbacks = 0;
 
-  async function recover(error: unknown, start: number): Promise<UploadStatus> {
+  async function recover(error: unknown, start: number, piece: Piece): Promise<UploadStatus> {
     const isOutOfStep = start > 0 && failedWith(error, 'wrongOffset', 'notFound');
     if (!isOutOfStep && !failedWith(error, 'unreachable')) throw error;
-    const status = await askStatus();
+    const status = await askStatus().catch((unanswered: unknown) => {
+      if (!isOutOfStep && piece.canShrink) link.onUnprovenFailure();
+      throw unanswered;
+    });
     if (status.offset > start || (isOutOfStep && ++setbacks <= MOST_SETBACKS)) return status;
     throw error;
   }
@@ -99,6 +116,9 @@ export async function uploadPage(
     link.onConfirmed(page.id, offset);
     if (uploadedRef) return uploadedRef;
     checkMayGoOn();
-    status = await sendPiece(link, page, offset).catch((error: unknown) => recover(error, offset));
+    const piece = link.window.startPiece(page.bytes - offset);
+    status = await sendPiece(link, page, offset, piece).catch((error: unknown) =>
+      recover(error, offset, piece),
+    );
   }
 }

@@ -4,7 +4,7 @@ import { pageWithCardNumber, withPage, type Capture, type Page } from '../captur
 import type { Files } from '../platform/types';
 import type { CaptureStore } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
-import type { Leave } from './byteWindow';
+import { FULL_BYTES, type Leave } from './byteWindow';
 import { uploadPage, type PageLink } from './uploadPage';
 import { Unsendable } from './verdict';
 
@@ -13,6 +13,8 @@ export interface Delivery extends PageLink {
   api: Api;
   captures: CaptureStore;
   files: Files;
+  /** No other document was on its way when this one began. */
+  isFirst: boolean;
   isPaused(): boolean;
   /** All of its pages are on their way, so the next document may line up. */
   onUnderWay(): void;
@@ -23,7 +25,8 @@ export interface Delivery extends PageLink {
 /** The latest record, if it may go on. Asked before every request. */
 export function proceed({ id, captures, signal, isPaused }: Delivery): Capture {
   const capture = captures.get(id);
-  if (!capture || signal.aborted || isPaused()) throw new ApiError({ kind: 'cancelled' });
+  if (capture?.state !== 'sending' || signal.aborted || isPaused())
+    throw new ApiError({ kind: 'cancelled' });
   const cardPage = pageWithCardNumber(capture);
   if (cardPage >= 0) throw new Unsendable(sendProblems.cardNumber(cardPage + 1));
   return capture;
@@ -51,21 +54,25 @@ export async function uploadPages(delivery: Delivery): Promise<void> {
       delivery.onPageError(error);
       throw error;
     } finally {
-      leaveWindow({ uploaded: uploadedRef !== undefined });
+      leaveWindow();
     }
     await captures.update(id, (capture) => withPage(capture, page.id, { uploadedRef }));
   }
 
   const uploads: Promise<unknown>[] = [];
   const note = (error: unknown): void => void errors.push(error);
-  for (const page of await pagesToUpload(delivery)) {
+  const pages = await pagesToUpload(delivery);
+  for (const page of pages) {
     const leaveWindow = await window.enter(page.bytes, signal).catch(note);
     if (!leaveWindow || errors.length > 0) {
-      if (leaveWindow) leaveWindow({ uploaded: false });
+      if (leaveWindow) leaveWindow();
       break;
     }
     uploads.push(upload(page, leaveWindow).catch(note));
   }
+  // The first document has the link to itself if it can fill it, so that it is confirmed soonest.
+  const bytes = pages.reduce((sum, page) => sum + page.bytes, 0);
+  if (delivery.isFirst && bytes >= FULL_BYTES / 2) await Promise.all(uploads);
   delivery.onUnderWay();
   // Pages in flight may finish after a neighbour fails, so that their bytes are not wasted.
   await Promise.all(uploads);
