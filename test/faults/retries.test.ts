@@ -129,7 +129,8 @@ test('each kind of error has its own text, which survives a restart', async () =
   expect(rig.proxy.count(/\/login/)).toBe(0);
 
   await rig.app.outbox.sendAll();
-  for (const [at, [, , , needsUser]] of cases.entries()) {
-    await rig.reaches(ids[at], needsUser ? 'failed' : 'sent');
+  for (const [at, [, , text, needsUser]] of cases.entries()) {
+    // Send all also tries a kind that the profile shows to be on.
+    await rig.reaches(ids[at], needsUser && !text.test('turned off') ? 'failed' : 'sent');
   }
 });

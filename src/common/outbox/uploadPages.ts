@@ -32,16 +32,6 @@ export function proceed({ id, captures, signal, isPaused }: Delivery): Capture {
   return capture;
 }
 
-async function pagesToUpload(delivery: Delivery): Promise<Page[]> {
-  const { pages } = proceed(delivery);
-  const present = await Promise.all(
-    pages.map(async (page) => page.uploadedRef ?? delivery.files.exists(page.localUri)),
-  );
-  const missing = present.indexOf(false);
-  if (missing >= 0) throw new Unsendable(sendProblems.missingPage(missing + 1));
-  return pages.filter((page) => !page.uploadedRef);
-}
-
 export async function uploadPages(delivery: Delivery): Promise<void> {
   const { id, captures, window, signal } = delivery;
   const errors: unknown[] = [];
@@ -61,7 +51,7 @@ export async function uploadPages(delivery: Delivery): Promise<void> {
 
   const uploads: Promise<unknown>[] = [];
   const note = (error: unknown): void => void errors.push(error);
-  const pages = await pagesToUpload(delivery);
+  const pages = proceed(delivery).pages.filter((page) => !page.uploadedRef);
   for (const page of pages) {
     const leaveWindow = await window.enter(page.bytes, signal).catch(note);
     if (!leaveWindow || errors.length > 0) {

@@ -23,8 +23,6 @@ export const sendProblems = {
     `The server did not accept the details. ${faults} Edit this document and save it again.`,
   refused: (status: number, detail?: string): string =>
     `The server refused this document (error ${status}). ${detail ?? 'Ask your administrator.'}`,
-  missingPage: (page: number): string =>
-    `Page ${page} is missing from this device. Edit this document and retake it.`,
   cardNumber: (page: number): string =>
     `Page ${page} seems to show a full card number. Edit this document to retake or remove it.`,
   unexpected: 'Something went wrong while sending.',
