@@ -84,7 +84,11 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
 }
 
 async function checkCertificate(data: DataFolder, config: Config, found: Findings): Promise<void> {
-  const identity = await loadIdentity(data, config);
+  const identity = await within(SILENCE_MS, loadIdentity(data, config), () => {
+    throw new AdminError(
+      'The files of the certificate do not answer. If they are on a share, check that.',
+    );
+  });
   const warning = expiryWarning(identity, Date.now());
   if (warning) found[identity.expiresAt < Date.now() ? 'fault' : 'fact'](warning);
 }

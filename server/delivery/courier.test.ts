@@ -1,5 +1,16 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { truncate, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  open,
+  truncate,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
@@ -110,6 +121,24 @@ test('a page that is cut short is never delivered, is tried less and less often,
   while ((await problems()).length > 0) await sleep(20);
   await t.server.delivered();
   expect(jpegsIn(await readFile(path.join(share(), `${id}.pdf`)))[0].equals(jpeg)).toBe(true);
+});
+
+test('a stop does not wait for a folder that hangs, and the document goes after it', async () => {
+  await useShare();
+  const id = await send();
+  // Reading a pipe that nobody writes to blocks in the kernel, as a call to a hung share does.
+  await mkdir(`${share()}.new`);
+  execFileSync('mkfifo', [path.join(`${share()}.new`, `${id}.json`)]);
+  await rename(`${share()}.new`, share());
+  await t.server.restart();
+  const pipe = await open(path.join(share(), `${id}.json`), 'w');
+
+  await t.server.restart(async () => {
+    await rename(share(), `${share()}.hung`);
+    await mkdir(share());
+  });
+  const delivered = await inShare().finally(() => pipe.close());
+  expect(delivered).toEqual([`${id}.json`, `${id}.pdf`]);
 });
 
 test('documents that wait for a renamed queue go to the present queue of their type', async () => {

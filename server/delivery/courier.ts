@@ -3,8 +3,8 @@ import type { Chores } from '../chores';
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
-import { messageOf } from '../errors';
-import { PageChecks } from '../intake/pageChecks';
+import { AdminError, codeOf, messageOf, stackOf } from '../errors';
+import { DamagedPage, PageChecks } from '../intake/pageChecks';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
@@ -146,7 +146,13 @@ export class Courier {
         await this.delayQueue(queue.id, messageOf(error));
         return false;
       }
-      await this.delay(entry, messageOf(error));
+      const namesItsCause =
+        error instanceof DamagedPage || error instanceof AdminError || codeOf(error);
+      await this.delay(
+        entry,
+        messageOf(error),
+        namesItsCause ? undefined : { stack: stackOf(error) },
+      );
     }
     await this.ledger.noteQueue(queue.id, null);
     return true;
@@ -202,11 +208,12 @@ export class Courier {
   private async delay(
     { sequence, record, failures, problem }: LedgerEntry,
     why: string,
+    details?: { stack: string },
   ): Promise<void> {
     const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_DOCUMENT_WAIT_MS);
     await this.ledger.delay(sequence, why, dueAt);
     if (why !== problem)
-      this.parts.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`);
+      this.parts.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`, details);
   }
 
   private async delayQueue(queueId: string, why: string): Promise<void> {

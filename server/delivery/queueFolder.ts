@@ -2,7 +2,7 @@ import { access, constants, mkdir, readdir, readFile, rename, rm, stat } from 'n
 import path from 'node:path';
 import type { Config, IndexFormat } from '../config/schema';
 import type { DataFolder } from '../dataFolder';
-import { codeOf } from '../errors';
+import { AdminError, codeOf } from '../errors';
 import {
   makeFolder,
   PRIVATE_FOLDER,
@@ -104,7 +104,7 @@ export async function moveStaged(staging: string): Promise<void> {
   const folder = path.dirname(staging);
   const found = await unlessMissing(readdir(staging));
   if (!found) {
-    throw new Error(
+    throw new AdminError(
       `${staging} is missing. Mount its volume again or, if the importer does not have the document, redeliver it`,
     );
   }
