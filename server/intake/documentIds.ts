@@ -5,24 +5,34 @@ import type { Database } from '../store/database';
 
 /** Crockford's base 32, which has no letters that are misheard or misread as digits. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const LETTERS = 10;
-const DOCUMENT_ID = new RegExp(`^\\d{8}-[${ALPHABET}]{${LETTERS}}$`);
+const DOCUMENT_ID = new RegExp(`^\\d{8}-[${ALPHABET}]{10}$`);
+/** Of an id's ten letters, these come from its request. The rest mark it as derived. */
+const REQUEST_LETTERS = 7;
 
 export function isDocumentId(text: string): boolean {
   return DOCUMENT_ID.test(text);
 }
 
-/** The username is used because a user who is added again after a restore has a new user id. */
-function lettersFor(user: User, requestId: string, attempt: number): string {
-  const seed = JSON.stringify([user.username, requestId.toLowerCase(), attempt]);
-  const bytes = createHash('sha256').update(seed).digest().subarray(0, LETTERS);
+function hashLetters(seed: string, count: number): string {
+  const bytes = createHash('sha256').update(seed).digest().subarray(0, count);
   return Array.from(bytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
-/** A derived id proves whose it is. A random one is believed only for the days that had such ids. */
-function mayHaveHad(db: Database, id: string, ownLetters: string): boolean {
-  if (!isDocumentId(id)) return false;
-  return id.endsWith(ownLetters) || db.count('randomIds WHERE lastDay >= ?', id.slice(0, 8)) > 0;
+function withCheckLetters(letters: string): string {
+  return letters + hashLetters(letters, 10 - REQUEST_LETTERS);
+}
+
+/** The username is used because a user who is added again after a restore has a new user id. */
+function lettersFor(user: User, requestId: string, attempt: number): string {
+  const seed = JSON.stringify([user.username, requestId.toLowerCase(), attempt]);
+  return withCheckLetters(hashLetters(seed, REQUEST_LETTERS));
+}
+
+/** A derived id proves whose it is. For a random one, from version 1.0, knowing it has to do. */
+function mayHaveHad(id: string, ownLetters: string): boolean {
+  const letters = id.slice(-10);
+  const isDerived = letters === withCheckLetters(letters.slice(0, REQUEST_LETTERS));
+  return isDocumentId(id) && (!isDerived || letters === ownLetters);
 }
 
 /**
@@ -36,9 +46,9 @@ export function documentIdFor(
   receivedAt: string,
 ): string {
   const isFree = (id: string): boolean => db.count('documents WHERE id = ?', id) === 0;
-  if (formerId && mayHaveHad(db, formerId, lettersFor(user, clientRequestId, 0))) {
-    if (isFree(formerId)) return formerId;
-  }
+  const ownLetters = lettersFor(user, clientRequestId, 0);
+  if (formerId && mayHaveHad(formerId, ownLetters) && isFree(formerId)) return formerId;
+
   // The day is taken as written, so that it does not depend on the server's time zone.
   const day = (capturedAt ?? receivedAt).slice(0, 10).replaceAll('-', '');
   for (let attempt = 0; ; attempt++) {

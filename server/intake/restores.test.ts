@@ -40,12 +40,14 @@ test('a lost document gets its id again, days later, whether or not the phone he
 
 test("another user gets no lost document's id, by naming it or by using its request id", async () => {
   const lost = { clientRequestId: randomUUID(), capturedAt: undefined };
-  const first = await freshServer(3);
+  const first = await freshServer();
   const serverDocId = await first.send(first.owner, lost);
 
-  const { owner, other, send } = await freshServer(5);
-  expect(await send(other, { ...lost, serverDocId })).not.toBe(serverDocId);
-  expect(await send(owner, { ...lost, serverDocId })).toBe(serverDocId);
+  for (const daysLater of [0, 2]) {
+    const { owner, other, send } = await freshServer(daysLater);
+    expect(await send(other, { ...lost, serverDocId })).not.toBe(serverDocId);
+    expect(await send(owner, { ...lost, serverDocId })).toBe(serverDocId);
+  }
 });
 
 test('a random id of version 1.0 is given back, unless it is taken or is no id', async () => {

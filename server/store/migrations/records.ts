@@ -12,8 +12,4 @@ export const RECORDS = `
     requestId TEXT NOT NULL,
     PRIMARY KEY (userId, requestId)
   ) STRICT, WITHOUT ROWID;
-
-  -- Version 1 gave out random document ids. None can be dated later than this, in any time zone.
-  CREATE TABLE randomIds (lastDay TEXT NOT NULL) STRICT;
-  INSERT INTO randomIds VALUES (strftime('%Y%m%d', 'now', '+14 hours'));
 `;
