@@ -156,7 +156,7 @@ test('signing out counts drafts as unsent, deletes them, and ends the session', 
   expect(countsOf(rig)).toMatchObject({ unsent: 2, failed: 1, draft: 1 });
   await rig.app.signOut();
   await rig.until(async () => expect(await rig.device.platform.secrets.get()).toBeNull());
-  expect(rig.proxy.seen.at(-1)).toMatchObject({
+  expect(rig.proxy.seen.at(-2)).toMatchObject({
     line: 'DELETE /api/v1/sessions/current',
     status: 204,
   });

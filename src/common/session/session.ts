@@ -8,10 +8,8 @@ import type { Platform } from '../platform/types';
 import { StorageError } from '../storage/format';
 import {
   createSessionRecords,
-  type Account,
   type Credential,
   type Lists,
-  type Person,
   type ServerConfig,
 } from '../storage/sessionRecords';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
@@ -22,10 +20,9 @@ import {
   OutdatedServerError,
   probeServer,
   setupOf,
-  type Setup,
   type SignInResult,
 } from './handshake';
-import { personOf, withPerson } from './people';
+import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
 import { troubleOf } from './trouble';
@@ -71,35 +68,15 @@ export function createSession(platform: Platform): Session {
   }));
   const writes = new Mutex();
   const closing = new AbortController();
-  /** The stored account, which may be set aside or belong to another server. */
-  let saved: Account | null = null;
+  const saved = createSavedAccount(stored, state, log);
   let api: Api | null = null;
-  let lists: Promise<Lists> | undefined;
   let signingIn: AbortController | undefined;
-
-  function publish(change: Partial<SessionState> = {}): void {
-    const server = change.server ?? state.getState().server;
-    const here = saved?.serverId === server?.serverId ? saved : null;
-    const [account, lastAccount] = here?.setAside ? [null, here] : [here, null];
-    state.setState({ ...change, account, lastAccount });
-  }
 
   /** For work that nobody waits for, and that is tried again. What the screens show is not logged. */
   function report(event: string, error: unknown): void {
     if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
     const isShown = isConnectionFailure(error) || failedWith(error, 'unauthorized', 'unlicensed');
     if (!isShown && !failedWith(error, 'cancelled')) log.error(event, error);
-  }
-
-  /** A mark holds for this launch even if it cannot be stored: a full disk must not undo it. */
-  async function mark(marks: Pick<Account, 'refused' | 'setAside'>): Promise<void> {
-    if (!saved) return;
-    const account = { ...saved, ...marks };
-    await stored
-      .saveAccount(account, state.getState().people)
-      .catch((error: unknown) => report('marking the account failed', error));
-    saved = account;
-    publish();
   }
 
   function noteFailure(failure: ApiFailure): void {
@@ -109,7 +86,9 @@ export function createSession(platform: Platform): Session {
     if (failure.reason !== 'invalid_credentials') return;
     // The user was removed, which is more than a session running out.
     const refusedApi = api;
-    void writes.runExclusive(() => (api === refusedApi ? mark({ refused: true }) : undefined));
+    void writes.runExclusive(() =>
+      api === refusedApi ? saved.mark({ refused: true }) : undefined,
+    );
   }
 
   function adopt({ baseUrl, token }: Credential): void {
@@ -124,12 +103,8 @@ export function createSession(platform: Platform): Session {
     state.setState({ access: 'signInNeeded' });
   }
 
-  async function saveSetup(setup: Setup, baseUrl: string): Promise<Person[]> {
-    const people = withPerson(state.getState().people, setup.account, baseUrl);
-    await stored.saveAccount(setup.account, people, setup.lists);
-    if (setup.lists) lists = Promise.resolve(setup.lists);
-    saved = setup.account;
-    return people;
+  function retireToken(): Promise<void> {
+    return tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
   }
 
   /** Resolves with whether it is another server, or another address. */
@@ -138,7 +113,7 @@ export function createSession(platform: Platform): Session {
     await stored.saveServer(server);
     const moved = server.baseUrl !== before?.baseUrl || server.serverId !== before.serverId;
     if (moved) stopUsingToken();
-    publish({ server, serverOutdated: isOutdated(server) });
+    saved.publish({ server, serverOutdated: isOutdated(server) });
     if (moved) await tokens.forget();
     return moved;
   }
@@ -147,14 +122,15 @@ export function createSession(platform: Platform): Session {
     if (signal.aborted) throw new ApiError({ kind: 'cancelled' });
     await moveTo(result.server);
     await tokens.replace(result.credential);
-    const people = await saveSetup(result, result.server.baseUrl);
+    await saved.save(result, result.server.baseUrl);
     adopt(result.credential);
-    publish({ people, access: 'granted', serverUnreachable: false });
+    saved.publish({ access: 'granted', serverUnreachable: false });
   }
 
   async function noteRefusal(typedName: string): Promise<void> {
-    const isLastUser = saved && !isAnotherName(typedName, saved);
-    if (isLastUser && state.getState().access !== 'granted') await mark({ refused: true });
+    const last = saved.get();
+    const isLastUser = last && !isAnotherName(typedName, last);
+    if (isLastUser && state.getState().access !== 'granted') await saved.mark({ refused: true });
   }
 
   async function checkVersion(): Promise<void> {
@@ -180,10 +156,12 @@ export function createSession(platform: Platform): Session {
     if (!asked || !account || !server) return;
     const fetched = await asked.profile(account.profileEtag, closing.signal);
     await writes.runExclusive(async () => {
-      if (api !== asked || !saved) return;
+      const latest = saved.get();
+      if (api !== asked || !latest) return;
       state.setState({ access: 'granted', serverUnreachable: false });
       if (fetched === 'unchanged') return;
-      publish({ people: await saveSetup(setupOf(saved, fetched), server.baseUrl) });
+      await saved.save(setupOf(latest, fetched), server.baseUrl);
+      saved.publish();
     });
   }
 
@@ -192,30 +170,18 @@ export function createSession(platform: Platform): Session {
     checkVersion,
     api: () => api,
     beforeRevoking: tokens.beforeRevoking,
-
-    lists() {
-      lists ??= stored.loadLists().catch((error: unknown) => {
-        lists = undefined;
-        throw error;
-      });
-      return lists;
-    },
+    lists: saved.lists,
 
     async open() {
       const { server, account, people, held } = await stored.load();
       if (!server) return;
       tokens.open(held);
-      saved = account ? { ...account, setAside: account.setAside || account.refused } : null;
+      saved.open(server, account, people);
       const { current } = held;
-      if (current && saved && !saved.setAside && belongsTo(current, saved)) adopt(current);
+      if (current && !saved.get()?.setAside && belongsTo(current, saved.get())) adopt(current);
       // A kill came between leaving the account and retiring its token.
-      else if (current)
-        await tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
-      // Release 1.0 kept no list of people.
-      if (account && !people.some((person) => belongsTo(person, account))) {
-        people.push(personOf(account, server.baseUrl));
-      }
-      publish({ server, people, access: api ? 'granted' : 'signInNeeded' });
+      else if (current) await retireToken();
+      saved.publish({ server, access: api ? 'granted' : 'signInNeeded' });
     },
 
     async connect(typedAddress) {
@@ -242,7 +208,7 @@ export function createSession(platform: Platform): Session {
         const result = await logIn(platform, {
           baseUrl: server.baseUrl,
           credentials: { username: typedName.trim(), password },
-          last: saved,
+          last: saved.get(),
           signal: attempt.signal,
           onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
         });
@@ -263,23 +229,20 @@ export function createSession(platform: Platform): Session {
       writes.runExclusive(async () => {
         if (!state.getState().account) return;
         stopUsingToken();
-        await mark({ setAside: true });
-        await tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
+        await saved.mark({ setAside: true });
+        await retireToken();
       }),
 
     continueOffline: () =>
       writes.runExclusive(async () => {
-        if (offlineAccount(state.getState())?.setAside) await mark({ setAside: undefined });
+        if (offlineAccount(state.getState())?.setAside) await saved.mark({ setAside: undefined });
       }),
 
     end: () =>
       writes.runExclusive(async () => {
         await tokens.replace();
         stopUsingToken();
-        await stored.removeAccount();
-        lists = undefined;
-        saved = null;
-        publish();
+        await saved.remove();
       }),
 
     async refresh() {

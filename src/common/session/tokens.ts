@@ -47,6 +47,9 @@ export function createTokens(platform: Platform, stored: SessionRecords): Tokens
         if (!failedWith(error, 'unlicensed')) throw error;
       });
       await api.signOut(closing.signal);
+      // A Wi-Fi login page can answer 204 too. Only our server's 401 to a repeat proves the end.
+      await api.signOut(closing.signal);
+      return;
     } catch (error) {
       if (!failedWith(error, 'unauthorized')) throw error;
     }

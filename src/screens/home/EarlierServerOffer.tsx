@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { countForEarlierServer } from '../../common/session/earlierWork';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import type { Question } from '../../components/Dialog';
 import { Server } from '../../components/icons';
 import { useGuard, useServices } from '../shared/services';
+import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
 const words = strings.earlierServer;
 
 /** Asks whether work that was made for an earlier server at this address goes to this one. */
 export function EarlierServerOffer({ ask }: { ask(question: Question): void }): ReactNode {
-  const { session, captures, earlierWork } = useServices();
+  const { earlierWork } = useServices();
   const guard = useGuard();
-  const state = useStore(session.state);
-  const { unsent, sent } = useStore(
-    captures.state,
-    useShallow(({ all }) => countForEarlierServer(all, state)),
-  );
+  const { unsent, sent } = useWorkForEarlierServer();
   if (unsent + sent === 0) return null;
 
   const askToDiscard = (): void =>

@@ -34,13 +34,18 @@ import {
   useServices,
 } from '../shared/services';
 import { LastSent } from './LastSent';
+import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
 const words = strings.home;
 
-function outboxNews(counts: Counts, pause: Pause | null): string | undefined {
+function outboxNews(
+  counts: Counts,
+  pause: Pause | null,
+  forEarlierServer: number,
+): string | undefined {
   const { queued, sending, unsent, differing } = counts;
   if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words.keepOpen;
-  return unsent + differing === 0 ? words.allSent : undefined;
+  return unsent + differing + forEarlierServer === 0 ? words.allSent : undefined;
 }
 
 const newestDraft = oncePerWrite((all, owner) =>
@@ -75,10 +80,11 @@ export function Overview(): ReactNode {
   const evictable = useStore(services.space.state, (state) => state.evictable);
   const loaded = useCapturesLoaded();
   const counts = useCounts();
+  const earlier = useWorkForEarlierServer();
   const pause = usePause();
   const { today } = useLocalTime();
   const { unsent, failed, differing } = counts;
-  const news = loaded ? outboxNews(counts, pause) : strings.loading;
+  const news = loaded ? outboxNews(counts, pause, earlier.unsent) : strings.loading;
   const lastSync = lastSyncAt
     ? words.lastSync(formatMoment(lastSyncAt, today))
     : strings.history.noRecentSync;
