@@ -1,6 +1,7 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { drawReceipt } from '../test/receipts/drawReceipt';
+import { skipPausesBetweenTaps } from './support/browser';
 import { App, expect, test, today, WEB_ROOT } from './support';
 
 test.describe('under a sub-path', () => {
@@ -102,6 +103,7 @@ test('it works under a certificate that was only clicked through', async ({
   const browser = await playwright.chromium.launch({ ...launchOptions, args });
   try {
     const app = new App(await browser.newPage(), server.url);
+    await skipPausesBetweenTaps(app.page.context());
     await app.open().catch(() => undefined);
     await app.page.locator('#details-button').click();
     await app.page.locator('#proceed-link').click();

@@ -22,10 +22,16 @@ export async function prepareOffline(): Promise<void> {
   await registered;
   // The old worker is not replaced while it is sending.
   askForTurn().close();
-  const switched = await new Promise((resolve) => {
-    setTimeout(resolve, ACTIVATION_MS, false);
-    worker.addEventListener('controlling', () => resolve(true));
+  let inUse = false;
+  for (const input of ['pointerdown', 'keydown']) {
+    addEventListener(input, () => (inUse = true), { once: true, capture: true });
+  }
+  await new Promise((resolve) => {
+    const giveUp = setTimeout(resolve, ACTIVATION_MS);
+    worker.addEventListener('controlling', () => {
+      clearTimeout(giveUp);
+      if (!inUse) location.reload();
+    });
     worker.messageSkipWaiting();
   });
-  if (switched) await new Promise(() => location.reload());
 }
