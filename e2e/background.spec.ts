@@ -1,4 +1,4 @@
-import { App, expect, test } from './support';
+import { type App, expect, test } from './support';
 
 const CREATE = /^POST .*\/documents$/;
 
