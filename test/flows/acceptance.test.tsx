@@ -123,9 +123,12 @@ test('check 7: a capture made offline waits, then goes by itself', async () => {
 
 test('check 8: a retry after a timeout makes no second document', async () => {
   await user.signIn();
-  const answerLate = world.proxy.inject(CREATE, 'holdReply', { times: 1 });
+  const answerLate = world.proxy.inject(CREATE, 'holdReply');
   await user.saveJobPhoto('J-100');
   await eventually(async () => expect(await world.server.documents()).toHaveLength(1));
+  // The attempt that uploaded the page is free, and the next one begins by itself.
+  world.clock.advance(TIMEOUT_MS);
+  await eventually(() => expect(world.proxy.count(CREATE)).toBe(2));
   world.clock.advance(TIMEOUT_MS);
   await user.openOutbox();
   await see(/The server did not answer in time/);
@@ -133,7 +136,7 @@ test('check 8: a retry after a timeout makes no second document', async () => {
   await tap('Retry');
   await see('Sent today (1)');
   expect(screen.getAllByTestId('outbox-item')).toHaveLength(1);
-  expect(world.proxy.count(CREATE)).toBe(2);
+  expect(world.proxy.count(CREATE)).toBe(3);
   await user.arrived(1);
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { SERVER_ERROR } from '../node/faultProxy';
 import {
   arrived,
   capture,
@@ -37,8 +38,8 @@ test('storage that cannot be read at launch is explained, and can be tried again
 
 test('a failed item is counted, offers its actions, and after Send all is in History', async () => {
   await signIn();
-  await see('Last sync: never');
-  world.proxy.inject(/^POST .*documents$/, { status: 500 }, { times: 1 });
+  await see('Nothing sent in the last 30 days');
+  world.proxy.inject(/^POST .*documents$/, SERVER_ERROR, { times: 1 });
   await saveJobPhoto('2401');
   await see('1 failed');
   await see('1 unsent');

@@ -15,6 +15,8 @@ const QUICK_MS = 5000;
 const MOST_PAGES = 5;
 /** On a link that has not failed, of any size: with fewer, it idles while replies come back. */
 const FEWEST_PAGES = 3;
+/** Where one page alone moves at this rate, the most pages go, since none delays another much. */
+const FAST_BYTES_PER_MS = 200;
 
 /** Gives a page's room back. */
 export type Leave = () => void;
@@ -45,9 +47,11 @@ export function createByteWindow(clock: Clock): ByteWindow {
   const line: { bytes: number; admit(leave: Leave): void }[] = [];
   const inFlight = { pages: 0, bytes: 0 };
   let limit = FULL_BYTES;
+  let isFast = false;
 
   function hasRoomFor(bytes: number): boolean {
-    if (inFlight.pages < (limit === FULL_BYTES ? FEWEST_PAGES : 1)) return true;
+    if (inFlight.pages === 0) return true;
+    if (limit === FULL_BYTES && inFlight.pages < (isFast ? MOST_PAGES : FEWEST_PAGES)) return true;
     // To the nearest page, or pages of just over half the window would go one at a time.
     return inFlight.pages < MOST_PAGES && inFlight.bytes + bytes / 2 <= limit;
   }
@@ -100,8 +104,9 @@ export function createByteWindow(clock: Clock): ByteWindow {
         mayOutlastTimeout: () =>
           Math.min(limitAtStart, inFlight.bytes) > TIMEOUT_MS * SLOWEST_BYTES_PER_MS,
         arrived() {
-          if (clock.now() - startedAt < QUICK_MS)
-            limit = Math.min(FULL_BYTES, limit + GROWTH_BYTES);
+          const tookMs = clock.now() - startedAt;
+          isFast = bytes >= tookMs * FAST_BYTES_PER_MS;
+          if (tookMs < QUICK_MS) limit = Math.min(FULL_BYTES, limit + GROWTH_BYTES);
         },
         wasCut: () => void (limit = Math.max(LEAST_BYTES, Math.min(limit, limitAtStart / 2))),
         wasStuck: () => void (limit = LEAST_BYTES),
