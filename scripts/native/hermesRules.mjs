@@ -7,6 +7,7 @@ import globals from 'globals';
 /** What Hermes, React Native and Expo put on the global object, of the names that others have too. */
 const PROVIDED = [
   ...['AbortController', 'AbortSignal', 'URL', 'URLSearchParams', 'TextEncoder', 'console'],
+  ...['atob', 'btoa'],
   ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask'],
   ...['requestAnimationFrame', 'cancelAnimationFrame', 'performance', 'structuredClone'],
 ];
