@@ -19,7 +19,7 @@ export interface FieldState {
   suggested?: boolean;
   error?: string;
   note?: string;
-  /** Lines kept free for the error or note, so that one which appears moves nothing. */
+  /** Lines kept free for the error, or else the note, so that neither moves anything. */
   messageLines?: number;
 }
 
@@ -65,11 +65,16 @@ export function Field(props: FieldState & { children: ReactNode }): ReactNode {
                 {error}
               </Text>
             </View>
-          ) : (
-            <Text variant="caption" color="secondary" numberOfLines={lines || undefined}>
+          ) : null}
+          {note && !(error && lines > 0) ? (
+            <Text
+              variant={lines > 0 ? 'caption' : 'secondary'}
+              color="secondary"
+              numberOfLines={lines || undefined}
+            >
               {note}
             </Text>
-          )}
+          ) : null}
         </View>
       )}
     </View>
@@ -81,7 +86,7 @@ const useStyles = themed((colors) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   error: { flexDirection: 'row', gap: space.xs },
-  message: { marginBottom: space.xs },
+  message: { gap: space.xs, marginBottom: space.xs },
   input: {
     fontSize: typeScale.body.fontSize,
     fontVariant: ['tabular-nums'],

@@ -10,7 +10,6 @@ export const home = {
   keepOpen: 'Sending. Keep the app open.',
   lastSync: (when: string): string => `Last sync ${when}`,
   arrived: (time: string): string => `Reached the office ${time}`,
-  neverSynced: 'Last sync: never',
   noKindsTitle: 'Nothing to capture yet',
   noKindsBody: 'Ask your administrator to turn on a kind of document for your account.',
   captureAnyway: 'Capture anyway',
