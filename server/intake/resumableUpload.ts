@@ -60,7 +60,6 @@ export class ResumableUpload {
         .catch((error: unknown) => {
           if (!(error instanceof BrokenOff)) throw error;
         });
-      if (this.stored) return await this.stored;
       requireNewest();
       if (upload.offset === terms.length) return await this.store();
       const progress = { offset: upload.offset, length: terms.length };

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { dayOf } from '../../src/common/capture/days';
 import { coalesce } from '../coalesce';
 import type { Clock } from '../time';
-import { dayFoldersIn } from './dayFolders';
 import { inFolder, syncFolder, unlessMissing } from './durable';
 import { journalIn, type Journal } from './journal';
 import { PartialFile } from './partialFile';
@@ -36,8 +35,6 @@ export interface PageFiles {
   /** Gives `file` the name `target` in one step, in place of any file of that name. */
   move(file: string, target: string): Promise<void>;
   remove(file: string): Promise<void>;
-  /** The files of the last so many days on which any page arrived. */
-  recent(days: number): AsyncIterable<{ ref: string; file: string }>;
 }
 
 export function refOfFile(file: string): string {
@@ -86,14 +83,6 @@ export function pageFilesIn(root: string, clock: Clock): PageFiles {
           return file;
         },
       };
-    },
-
-    async *recent(days) {
-      for (const day of (await dayFoldersIn(root)).slice(-days)) {
-        for (const name of await readdir(locate(day))) {
-          if (/^\w+\.\w+\.jpg$/.test(name)) yield { ref: refOfFile(name), file: `${day}/${name}` };
-        }
-      }
     },
   };
 }

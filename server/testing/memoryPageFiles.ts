@@ -1,5 +1,5 @@
 import type { JournalEntry } from '../store/journal';
-import { refOfFile, type PageFiles } from '../store/pageFiles';
+import type { PageFiles } from '../store/pageFiles';
 
 /** What the `pages` folder would hold. A test may change it, to damage or restore the server. */
 export interface PagesFolder {
@@ -44,8 +44,5 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
       folder.files.delete(file);
     },
     remove: async (file) => void folder.files.delete(file),
-    async *recent() {
-      for (const file of folder.files.keys()) yield { ref: refOfFile(file), file };
-    },
   };
 }
