@@ -1,7 +1,11 @@
+import { setMaxListeners } from 'node:events';
 import fc from 'fast-check';
 import { Office } from './office';
 import { simulate } from './run';
 import { scenarios } from './scenario';
+
+// The requests of one attempt share its signal, and more than ten of them can be open.
+setMaxListeners(50);
 
 export interface Exploration {
   runs: number;

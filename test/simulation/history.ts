@@ -48,11 +48,11 @@ export class History {
       return time.require(after.deletedTooLate, 'a delete that came too late says so');
     }
     const own = phone.disk.contentOf(before);
-    const kept = phone.disk.contentOf(after.unsentVersion ?? after);
-    time.require(
-      sameContent(own, kept),
-      "the user's version is the office's, or is kept beside it",
+    const isKept = [after, after.unsentVersion].some(
+      (version) => version && sameContent(own, phone.disk.contentOf(version)),
     );
+    time.require(isKept, "the user's version is the office's, or is kept beside it");
+    time.require(after.unsentVersion || !before.unsentVersion, 'a flag outlasts a second sending');
     if (!after.unsentVersion || before.unsentVersion) return;
     time.reach('flagged as differing', true);
     time.require(intention.reopened, 'only an edited item is flagged');

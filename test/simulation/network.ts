@@ -148,7 +148,9 @@ export class Network {
     }
     const isLost = effect?.arrives === 'nothing' || (effect?.arrives === 'part' && !bytes);
     // A cut that leaves bytes at the server is progress, and so costs nothing.
-    if (effect && !effect.free && (isLost || effect.arrives === 'whole')) observer.blame();
+    // That is, if the phone may ask how many they are.
+    const isFree = effect?.free && call !== 'offset';
+    if (effect && !isFree && (isLost || effect.arrives === 'whole')) observer.blame();
     if (fault === 'killedInFlight') phone.kill();
     if (effect && (isLost || fault === 'arrivesLate')) answer(effect.ending);
     if (isLost) return;

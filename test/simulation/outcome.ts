@@ -14,7 +14,6 @@ function checkDocument(user: User, office: Office, intention: Intention): void {
   time.require(!document || sent, `${label} leaves a trace on the phone if it arrives`);
   time.require(capture?.state !== 'deleted', `the delete of ${label} is settled`);
   if (capture?.state === 'sent') {
-    time.require(document || capture.pages.length === 0, `${label} is held, so is not left lost`);
     time.require(!document === Boolean(capture.lost), `${label} shows as lost only if it is`);
   }
   for (const arrival of documentsOf(intention, office.everReceived)) {
@@ -23,6 +22,16 @@ function checkDocument(user: User, office: Office, intention: Intention): void {
     time.require(arrival.username === intention.username, `${label} arrives under its owner`);
     const corrects = arrival.corrects ?? undefined;
     time.require(corrects === intention.corrects, `${label} names what it corrects`);
+  }
+}
+
+/** Holds once a user has been signed in for a while, with no help from a new launch. */
+export function checkNothingHeldIsLost(user: User, office: Office, username: string): void {
+  for (const intention of user.intentions.values()) {
+    const capture = user.phone.disk.captures.get(intention.id);
+    if (intention.username !== username || capture?.state !== 'sent') continue;
+    const isSafe = capture.pages.length === 0 || documentsOf(intention, office.received).length > 0;
+    user.time.require(isSafe, `${intention.label} is held by the phone, so does not stay lost`);
   }
 }
 

@@ -3,7 +3,7 @@ import type { Intention } from './intentions';
 import { Monitor } from './monitor';
 import { Network } from './network';
 import { USERS, type Office } from './office';
-import { checkOutcome } from './outcome';
+import { checkNothingHeldIsLost, checkOutcome } from './outcome';
 import { Phone } from './phone';
 import type { Scenario, Wait } from './scenario';
 import { MINUTE, SECOND, Timeline } from './timeline';
@@ -20,7 +20,7 @@ async function waitFor(wait: Wait, time: Timeline, { counts }: Monitor): Promise
 }
 
 /** With the faults over, each user signs in, waits, and retries what is left. */
-async function finishSending(user: User): Promise<void> {
+async function finishSending(user: User, office: Office): Promise<void> {
   const { time } = user;
   for (const username of USERS) {
     await user.signIn(username);
@@ -36,6 +36,10 @@ async function finishSending(user: User): Promise<void> {
       await user.act(`retry ${intention.label}`, (app) => app.outbox.retry(id));
     }
     await time.pass(CALM_MS);
+    checkNothingHeldIsLost(user, office, username);
+    // A launch sweeps the files that a kill left behind, and asks after the older history too.
+    user.phone.kill();
+    await time.pass(MINUTE);
   }
 }
 
@@ -71,10 +75,7 @@ export async function simulate({ steps, jitter }: Scenario, office: Office): Pro
   network.faults = [];
   phone.traps = [];
   await time.pass(CALM_MS);
-  await finishSending(user);
-  // Files that a kill left behind are swept at the next launch.
-  phone.kill();
-  await time.pass(MINUTE);
+  await finishSending(user, office);
   checkOutcome(user, office);
   await time.pass(0);
   return time;
