@@ -21,7 +21,7 @@ test('an invoice waits for a late engine, which finds its card number', async ({
   await app.goTo('Outbox');
   letEngineThrough();
   await expect(app.text(/Page 1 .* full card number/)).toBeVisible(READ);
-  expect(faultProxy.count(/^(PUT|PATCH) /)).toBe(0);
+  expect(faultProxy.count(/\/uploads/)).toBe(0);
 
   await app.tap('Edit');
   await app.tap('Save to outbox');
