@@ -118,7 +118,9 @@ test('with no journal, as after release 1.0, unknown pages are set aside until t
     expect(await faults()).toEqual([expect.stringContaining('does not know some page files (1)')]);
   });
   await t.server.advanceClock(30 * 24 * 3600_000);
-  expect(await jpegsUnder(data.setAside)).toEqual(files);
+  const setAside = await jpegsUnder(data.setAside);
+  expect(setAside).toHaveLength(1);
+  expect([...setAside, ...(await jpegsUnder(data.pages))].sort()).toEqual(files);
   expect(t.server.logged.join()).toContain('put the newer one back');
 
   await t.server.restart(() => putInPlace(newer));

@@ -5,7 +5,7 @@ import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
-import { makeFolder, unlessMissing } from '../store/durable';
+import { makeFolder } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
 
 /** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
@@ -27,7 +27,7 @@ function isKnown(db: Database, file: string): boolean {
 async function move(file: string, from: string, to: string): Promise<void> {
   await makeFolder(to);
   await makeFolder(path.dirname(path.join(to, file)));
-  await unlessMissing(rename(path.join(from, file), path.join(to, file)));
+  await rename(path.join(from, file), path.join(to, file));
 }
 
 /** The page files that the database does not know. A crash leaves some, and an older database many. */
@@ -52,13 +52,7 @@ export async function setStraysAside(
     await move(file, data.pages, data.setAside);
     count += 1;
   }
-  if (count === 0) return 0;
-  // An older database may take a document's page for unclaimed, and would let it expire. The
-  // journal prevents that, but release 1.0, whose pages have no hash, kept none.
-  const sql = 'DELETE FROM pages WHERE claimed = 0 AND sha256 IS NULL RETURNING file';
-  const unclaimed = db.all<{ file: string }>(sql);
-  for (const { file } of unclaimed) await move(file, data.pages, data.setAside);
-  return count + unclaimed.length;
+  return count;
 }
 
 /** Once the right database is back, so are the pages that were set aside. Returns how many. */
