@@ -7,8 +7,8 @@ import type { Office, Reply } from './office';
 import type { Phone } from './phone';
 import type { Timeline } from './timeline';
 
-/** The server's answers that may cost an attempt, since the pages that it held are gone. */
-const PAGES_GONE = ['unknown_refs', 'offset_mismatch', 'not_found'];
+/** The server's answers that may cost an attempt, since its pages have expired or a late request has moved one. */
+const SETBACKS = ['unknown_refs', 'offset_mismatch'];
 
 function pageIdOf({ config }: Request): string {
   const metadata = String(config.headers.get('upload-metadata') ?? '').split(' ')[1];
@@ -132,7 +132,7 @@ export class Monitor {
     const { reason, refs = [] } = JSON.parse(reply.data || '{}');
     time.reach(`refused: ${reason}`, reason);
     if (reason === 'kind_disabled') this.refused.add(id);
-    if (reason === 'kind_disabled' || PAGES_GONE.includes(reason)) blame();
+    if (reason === 'kind_disabled' || SETBACKS.includes(reason)) blame();
     for (const [pageId, ref] of this.storedRefs) {
       if (refs.includes(ref)) this.storedRefs.delete(pageId);
     }
