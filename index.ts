@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
-import { startBackgroundSending } from './src/common/outbox/background';
+import { startBackgroundSending } from './src/common/services/backgroundSending';
 import { createPlatform } from './src/common/platform';
-import { onBackgroundRun } from './src/common/platform/background';
-import { removeLeftoverPictures } from './src/common/platform/leftovers';
-import { logUncaughtErrors } from './src/common/platform/uncaught';
-import { createServices } from './src/common/services';
+import { onBackgroundRun } from './src/common/platform/system/background';
+import { removeLeftoverPictures } from './src/common/platform/storage/leftovers';
+import { logUncaughtErrors } from './src/common/platform/system/uncaught';
+import { createServices } from './src/common/services/index';
 
 // The screens and the background runs share these, so there is only ever one outbox.
 const services = createServices(createPlatform());

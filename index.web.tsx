@@ -1,11 +1,11 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import App from './App';
-import { startBackgroundSending } from './src/common/outbox/background';
+import { startBackgroundSending } from './src/common/services/backgroundSending';
 import { createPlatform } from './src/common/platform';
-import { workerClaimedLast } from './src/common/platform/database.web';
-import { logUncaughtErrors } from './src/common/platform/uncaught';
-import { createServices } from './src/common/services';
+import { workerClaimedLast } from './src/common/platform/storage/database.web';
+import { logUncaughtErrors } from './src/common/platform/system/uncaught';
+import { createServices } from './src/common/services/index';
 import { connectProblems } from './src/common/strings/connectProblems';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { answerWorker, runAsActiveTab } from './web/activeTab';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { OCR_FILES, OCR_WORKER, ocrFolder } from '../src/common/platform/ocrFiles.web';
+import { OCR_FILES, OCR_WORKER, ocrFolder } from '../src/common/platform/ocr/ocrFiles.web';
 
 const ROOT = join(__dirname, '..');
 const RUNTIME = join(ROOT, 'node_modules/onnxruntime-web');
@@ -22,6 +22,6 @@ export const ocrAssets = Object.values(OCR_FILES).map((name) => ({
 
 /** An esbuild entry point, to be bundled whole as an ES module beside the page. */
 export const ocrWorkerEntry = {
-  in: join(ROOT, 'src/common/platform/ocrWorker.web.ts'),
+  in: join(ROOT, 'src/common/platform/ocr/ocrWorker.web.ts'),
   out: OCR_WORKER,
 };

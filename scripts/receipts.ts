@@ -1,7 +1,7 @@
 // A filter for scoring the receipt reader: one JSON object a line in, one out. See docs/receipts.md.
 import { createInterface } from 'node:readline';
 import * as z from 'zod';
-import { readReceipt } from '../src/common/receipt';
+import { readReceipt } from '../src/common/reading';
 import type { PictureReader } from './receiptsOcr';
 
 const lineSchema = z.object({

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import * as ort from 'onnxruntime-web';
 import sharp from 'sharp';
-import { createEngine } from '../src/common/platform/ocrEngine.web';
-import { OCR_FILES } from '../src/common/platform/ocrFiles.web';
-import { recognizeUpright } from '../src/common/receipt';
-import type { RecognizedPage } from '../src/common/receipt/types';
+import { createEngine } from '../src/common/platform/ocr/ocrEngine.web';
+import { OCR_FILES } from '../src/common/platform/ocr/ocrFiles.web';
+import { recognizeUpright } from '../src/common/reading';
+import type { RecognizedPage } from '../src/common/interfaces/recognizedText';
 import { installedOcrFile } from './ocrAssets';
 
 export type PictureReader = (picture: string | Buffer) => Promise<RecognizedPage>;

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { statfs } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_PAGE_BYTES, MAX_PAGES } from '../src/common/capture/limits';
+import { MAX_PAGE_BYTES, MAX_PAGES } from '../src/common/model/limits';
 import { readConfig, type ConfigFile } from './config/configFile';
 import { readLists } from './config/liveLists';
 import type { Config } from './config/schema';

@@ -1,5 +1,5 @@
-import { scopedName } from '../src/common/platform/appFolder.web';
-import { claimDatabase } from '../src/common/platform/database.web';
+import { scopedName } from '../src/common/platform/storage/appFolder.web';
+import { claimDatabase } from '../src/common/platform/storage/database.web';
 
 /** How long another tab gets to finish its writes, or to answer. A frozen one never does. */
 export const HANDOVER_MS = 3000;

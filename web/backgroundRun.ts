@@ -1,15 +1,15 @@
-import { createLog } from '../src/common/diagnostics/log';
-import { startBackgroundSending } from '../src/common/outbox/background';
-import { systemClock } from '../src/common/platform/clock';
-import { createDevice } from '../src/common/platform/device.web';
-import { createFiles } from '../src/common/platform/files.web';
-import { createHttp } from '../src/common/platform/http.web';
-import { newId } from '../src/common/platform/ids.web';
-import { createNetwork } from '../src/common/platform/network.web';
-import { createRecords } from '../src/common/platform/records.web';
-import { createSecrets } from '../src/common/platform/secrets.web';
-import type { Platform } from '../src/common/platform/types';
-import { createServices } from '../src/common/services';
+import { createLog } from '../src/common/storage/log';
+import { startBackgroundSending } from '../src/common/services/backgroundSending';
+import { systemClock } from '../src/common/platform/system/clock';
+import { createDevice } from '../src/common/platform/system/device.web';
+import { createFiles } from '../src/common/platform/storage/files.web';
+import { createHttp } from '../src/common/platform/network/http.web';
+import { newId } from '../src/common/platform/system/ids.web';
+import { createNetwork } from '../src/common/platform/network/network.web';
+import { createRecords } from '../src/common/platform/storage/records.web';
+import { createSecrets } from '../src/common/platform/storage/secrets.web';
+import type { Platform } from '../src/common/interfaces/platform';
+import { createServices } from '../src/common/services/index';
 import { runUnlessTabRuns } from './workerTurn';
 
 const needsTab = (): Promise<never> => Promise.reject(new Error('Only a tab can do this.'));

@@ -1,5 +1,5 @@
 import { Workbox } from 'workbox-window';
-import { appFolder } from '../src/common/platform/appFolder.web';
+import { appFolder } from '../src/common/platform/storage/appFolder.web';
 import { askForTurn } from './activeTab';
 
 /** How long launch waits for a downloaded version to take over before going on with this one. */

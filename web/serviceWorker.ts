@@ -1,7 +1,7 @@
 import { type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
-import { scopedName } from '../src/common/platform/appFolder.web';
+import { scopedName } from '../src/common/platform/storage/appFolder.web';
 import { sendFromWorker } from './backgroundRun';
 
 // The build fills these in.

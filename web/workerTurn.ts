@@ -1,4 +1,4 @@
-import { claimDatabaseForWorker } from '../src/common/platform/database.web';
+import { claimDatabaseForWorker } from '../src/common/platform/storage/database.web';
 import { AWAKE, HANDOVER_MS, TURN, type Turn } from './activeTab';
 
 /** How long one run waits for the open tab to close. A tab that still has work asks for another. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../server/testing';
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 
 export const USERNAME = 'driver1';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Credentials, Grant } from '../../src/common/api/protocol';
-import { fold } from '../../src/common/capture/fold';
+import { fold } from '../../src/common/utils/fold';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';
 import { Refusal } from '../errors';

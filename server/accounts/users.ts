@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { canonicalName, credentialsSchema, sameDisplayName } from '../../src/common/api/protocol';
-import { DOC_KINDS, type DocKind } from '../../src/common/capture/docTypes';
-import { fold } from '../../src/common/capture/fold';
+import { DOC_KINDS, type DocKind } from '../../src/common/model/docTypes';
+import { fold } from '../../src/common/utils/fold';
 import { AdminError, Refusal } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';

@@ -1,7 +1,7 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
-import { isDay, noonOf } from '../../src/common/capture/days';
+import { isDay, noonOf } from '../../src/common/utils/days';
 import { canonicalName } from '../accounts/users';
 import { plainRecord } from '../delivery/indexFile';
 import { Ledger, type DocumentFilter, type LedgerEntry } from '../delivery/ledger';

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
 import { Option, type Command } from 'commander';
-import { DOC_KINDS, type DocKind } from '../../src/common/capture/docTypes';
+import { DOC_KINDS, type DocKind } from '../../src/common/model/docTypes';
 import { PASSWORD_COST } from '../accounts/passwords';
 import { Users, type NewUser } from '../accounts/users';
 import { readConfig } from '../config/configFile';

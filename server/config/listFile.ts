@@ -3,7 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
-import type { ListEntry } from '../../src/common/capture/docTypes';
+import type { ListEntry } from '../../src/common/model/docTypes';
 import { digest } from '../digest';
 import { AdminError } from '../errors';
 import { parsePickList } from './pickList';

@@ -1,4 +1,4 @@
-import type { ListEntry } from '../../src/common/capture/docTypes';
+import type { ListEntry } from '../../src/common/model/docTypes';
 import { findColumns, type Columns } from './listColumns';
 import { isReportLine } from './reportLines';
 import type { ListSource } from './schema';

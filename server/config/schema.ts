@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import * as z from 'zod';
-import { DOC_KINDS, FIELD_TYPES } from '../../src/common/capture/docTypes';
-import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/capture/limits';
+import { DOC_KINDS, FIELD_TYPES } from '../../src/common/model/docTypes';
+import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/model/limits';
 
 export const INDEX_FORMATS = ['json', 'xml', 'csv'] as const;
 export type IndexFormat = (typeof INDEX_FORMATS)[number];

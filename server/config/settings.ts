@@ -1,4 +1,4 @@
-import { DOC_KINDS, type DocTypeDef, type ListEntry } from '../../src/common/capture/docTypes';
+import { DOC_KINDS, type DocTypeDef, type ListEntry } from '../../src/common/model/docTypes';
 import { digest } from '../digest';
 import type { PickList } from './listFile';
 import type { Config } from './schema';

@@ -1,4 +1,4 @@
-import { docTypeOf } from '../../src/common/capture/docTypes';
+import { docTypeOf } from '../../src/common/model/docTypes';
 import type { Chores } from '../chores';
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import XMLBuilder from 'fast-xml-builder';
-import type { FieldDef } from '../../src/common/capture/docTypes';
+import type { FieldDef } from '../../src/common/model/docTypes';
 import type { IndexFormat } from '../config/schema';
 import { plainText } from '../intake/plainText';
 import type { DocumentRecord } from '../intake/record';

@@ -1,6 +1,6 @@
 import type { Submission } from '../../src/common/api/protocol';
-import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/capture/docTypes';
-import { validate } from '../../src/common/capture/validation';
+import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/docTypes';
+import { validate } from '../../src/common/model/validation';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
 import { plainText } from './plainText';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_PAGE_BYTES } from '../../src/common/capture/limits';
+import { MAX_PAGE_BYTES } from '../../src/common/model/limits';
 import { invoice, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { DAY_MS } from '../time';

@@ -1,4 +1,4 @@
-import type { DocKind, FieldValues } from '../../src/common/capture/docTypes';
+import type { DocKind, FieldValues } from '../../src/common/model/docTypes';
 
 /** What is kept about a document, and what its index file says. Times are ISO 8601 in UTC. */
 export interface DocumentRecord {

@@ -1,5 +1,5 @@
 import type { Profile } from '../../src/common/api/protocol';
-import type { DocTypeDef } from '../../src/common/capture/docTypes';
+import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { requireLicence, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';

@@ -1,4 +1,4 @@
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 import type { User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { DAY_MS } from '../time';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { MAX_PAGE_BYTES } from '../../src/common/capture/limits';
+import { MAX_PAGE_BYTES } from '../../src/common/model/limits';
 import { Refusal } from '../errors';
 import type { Chunks, PartialPage } from '../store/pageFiles';
 import { JpegCheck } from './jpeg';

@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { request } from 'node:https';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_PAGE_BYTES } from '../../src/common/capture/limits';
+import { MAX_PAGE_BYTES } from '../../src/common/model/limits';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { PARTIAL_FOLDER } from '../store/pageFiles';
 import { invoice, testJpeg } from '../testing';

@@ -1,5 +1,5 @@
 import type { PageReceipt } from '../../src/common/api/protocol';
-import { MAX_PAGES } from '../../src/common/capture/limits';
+import { MAX_PAGES } from '../../src/common/model/limits';
 import { requireLicence, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { Refusal } from '../errors';

@@ -1,7 +1,7 @@
 import { appendFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 import { JOURNAL_FILE, journalIn } from './journal';
 
 test('neither a line that was cut short nor a failed write costs another entry', async () => {

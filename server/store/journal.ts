@@ -1,6 +1,6 @@
 import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 import { coalesce } from '../coalesce';
 import type { DocumentRecord } from '../intake/record';
 import type { Clock } from '../time';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 import { coalesce } from '../coalesce';
 import type { Clock } from '../time';
 import { inFolder, syncFolder, unlessMissing } from './durable';

@@ -1,4 +1,4 @@
-import type { DocKind } from '../../src/common/capture/docTypes';
+import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/users';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { phone, setAppState } from '../../test/phone/phone';
-import { pathOf } from '../common/platform/disk';
+import { pathOf } from '../common/platform/storage/disk';
 import { CameraView } from './CameraView';
 
 async function show({ active = true, flash = false } = {}) {

@@ -16,7 +16,7 @@ import {
   VisionCamera,
   type CameraDevice,
 } from 'react-native-vision-camera';
-import { temporaryPicture } from '../common/platform/disk';
+import { temporaryPicture } from '../common/platform/storage/disk';
 import type { CameraStatus, CameraViewProps } from './CameraView.types';
 import { useForeground } from './useForeground';
 

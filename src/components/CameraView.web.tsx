@@ -7,7 +7,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { hasTorch, openRearCamera, setTorch, takeFrame } from '../common/platform/camera.web';
+import {
+  hasTorch,
+  openRearCamera,
+  setTorch,
+  takeFrame,
+} from '../common/platform/pictures/camera.web';
 import type { CameraViewProps } from './CameraView.types';
 
 // `contain`, so that the user frames exactly what will be stored.

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { newDraft } from '../common/capture/transitions';
+import { newDraft } from '../common/model/transitions';
 import { CaptureList } from './CaptureList';
 import { Text } from './Text';
 import { ThemeRoot } from './ThemeRoot';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Capture } from '../common/capture/model';
+import type { Capture } from '../common/model/capture';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { GroupHeading } from './Group';

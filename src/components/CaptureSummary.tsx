@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Capture } from '../common/capture/model';
+import type { Capture } from '../common/model/capture';
 import { summarize } from '../common/format/summary';
 import { space } from '../common/theme';
 import { Icon } from './Icon';

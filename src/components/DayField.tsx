@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayBefore, earliestDay } from '../common/capture/days';
+import { dayBefore, earliestDay } from '../common/utils/days';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Chips } from './Chips';

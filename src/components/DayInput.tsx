@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
-import { dayOf, isDay, noonOf } from '../common/capture/days';
+import { dayOf, isDay, noonOf } from '../common/utils/days';
 import type { DayInputProps } from './DayInput.types';
 import { Tappable } from './Tappable';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Picture } from '../common/platform/types';
+import type { Picture } from '../common/interfaces/platform';
 import { radius } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { CoverImage } from './CoverImage';

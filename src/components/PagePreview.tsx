@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import type { Page } from '../common/capture/model';
+import type { Page } from '../common/model/capture';
 import { strings } from '../common/strings';
 import { ActionRow } from './Button';
 import { EmptyState } from './EmptyState';

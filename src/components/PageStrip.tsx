@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { pageIdsOf, type Page } from '../common/capture/model';
+import { pageIdsOf, type Page } from '../common/model/capture';
 import { space } from '../common/theme';
 import { THUMBNAIL, type OpenPicture } from './PagePicture';
 import { SLOT_WIDTH, StripPage } from './StripPage';

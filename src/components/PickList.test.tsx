@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { createListSearch } from '../common/lists/search';
+import { createListSearch } from '../common/model/pickListSearch';
 import { PickList } from './PickList';
 import { ThemeRoot } from './ThemeRoot';
 

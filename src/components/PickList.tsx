@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ListEntry } from '../common/capture/docTypes';
-import type { ListSearch } from '../common/lists/search';
+import type { ListEntry } from '../common/model/docTypes';
+import type { ListSearch } from '../common/model/pickListSearch';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Group } from './Group';

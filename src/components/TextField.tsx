@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
-import { lastFourOf } from '../common/capture/cardNumbers';
-import type { FieldDef, ListEntry } from '../common/capture/docTypes';
-import type { ListSearch } from '../common/lists/search';
+import { lastFourOf } from '../common/model/cardNumbers';
+import type { FieldDef, ListEntry } from '../common/model/docTypes';
+import type { ListSearch } from '../common/model/pickListSearch';
 import { strings } from '../common/strings';
 import { size, space } from '../common/theme';
 import { Chips } from './Chips';

@@ -7,7 +7,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { confine, WHOLE, zoomAbout, type Size, type Zoom } from '../common/format/zoom';
+import { confine, WHOLE, zoomAbout, type Size, type Zoom } from './zoomGeometry';
 
 const CLOSE_UP = 2.5;
 const SWIPE = 60;

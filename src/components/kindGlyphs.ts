@@ -1,4 +1,4 @@
-import type { DocKind } from '../common/capture/docTypes';
+import type { DocKind } from '../common/model/docTypes';
 import type { Glyph } from './Icon';
 import { FileText, HardHat, Receipt, Truck } from './icons';
 

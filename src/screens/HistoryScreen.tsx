@@ -1,10 +1,10 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dayOf } from '../common/capture/days';
-import type { Capture } from '../common/capture/model';
+import { dayOf } from '../common/utils/days';
+import type { Capture } from '../common/model/capture';
 import { remarksOn } from '../common/format/status';
 import { formatDay, formatTime } from '../common/format/time';
-import { arrivalOf, history } from '../common/outbox/views';
+import { arrivalOf, history } from '../common/queries/captures';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { CaptureList, type Section } from '../components/CaptureList';

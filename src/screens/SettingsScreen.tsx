@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { countCaptures } from '../common/outbox/views';
+import { countCaptures } from '../common/queries/captures';
 import { strings } from '../common/strings';
 import { Group } from '../components/Group';
 import { FileText, LogOut, Server, UserRound } from '../components/icons';

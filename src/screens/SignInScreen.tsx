@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { useStore } from 'zustand';
-import { belongsTo } from '../common/capture/model';
-import { countCaptures } from '../common/outbox/views';
+import { belongsTo } from '../common/model/capture';
+import { countCaptures } from '../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../common/session/sessionState';
 import { strings } from '../common/strings';
 import type { Trouble } from '../common/strings/connectProblems';

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { docKindSchema } from '../common/capture/docTypes';
+import { docKindSchema } from '../common/model/docTypes';
 import type { DraftParams, Routes } from './routes';
 
 const PLAIN_SCREENS = ['Outbox', 'History', 'Settings'];

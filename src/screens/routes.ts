@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DraftRef } from '../common/capture/pages';
+import type { DraftRef } from '../common/drafts/pages';
 
 export interface DraftParams extends DraftRef {
   /** The id was made just now, so there is no stored draft to wait for. */

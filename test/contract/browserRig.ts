@@ -1,5 +1,5 @@
 import { createPlatform } from '../../src/common/platform';
-import { blobOf, lendBlob } from '../../src/common/platform/pictures.web';
+import { blobOf, lendBlob } from '../../src/common/platform/pictures/pictures.web';
 import { clauses } from './clauses';
 import type { Rig } from './rig';
 import type { Inspection, SampleName } from './samples';

@@ -1,5 +1,5 @@
 import { Axios, type AxiosRequestConfig } from 'axios';
-import { FileBody, type ByteRange } from '../../src/common/api/transport';
+import { FileBody, type ByteRange } from '../../src/common/interfaces/transport';
 import { encode, outcomeOf, until, type Clause, type Rig } from './rig';
 
 function call({ platform, peer }: Rig, path: string, config: AxiosRequestConfig = {}) {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createPlatform } from '../../src/common/platform';
-import { pathOf, temporaryPicture } from '../../src/common/platform/disk';
+import { pathOf, temporaryPicture } from '../../src/common/platform/storage/disk';
 import { writeToCache } from '../phone/fakes/cache';
 import { onHost } from '../phone/host';
 import { phone, setAppState, setNetwork } from '../phone/phone';

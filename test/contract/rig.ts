@@ -1,4 +1,4 @@
-import type { Picture, Platform } from '../../src/common/platform/types';
+import type { Picture, Platform } from '../../src/common/interfaces/platform';
 import type { Inspection, SampleName } from './samples';
 
 /** One set of twins, and the means to act on the world around them. */

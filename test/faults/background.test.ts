@@ -1,4 +1,4 @@
-import { startBackgroundSending } from '../../src/common/outbox/background';
+import { startBackgroundSending } from '../../src/common/services/backgroundSending';
 import { ANY, newRig } from './rig';
 
 function start(rig, readsPages = true) {

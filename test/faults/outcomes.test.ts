@@ -1,6 +1,6 @@
 import { readdir, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
-import { lastSent } from '../../src/common/outbox/views';
+import { lastSent } from '../../src/common/queries/captures';
 import { CANCEL, editedTooLate, STATUS, unanswered } from './doubt';
 import { ANY, CREATE, DAY, MINUTE, newRig } from './rig';
 

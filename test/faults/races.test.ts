@@ -1,4 +1,4 @@
-import { createServices } from '../../src/common/services';
+import { createServices } from '../../src/common/services/index';
 import { STATUS, unanswered } from './doubt';
 import { eventually, newRig, PAGE } from './rig';
 

@@ -1,5 +1,5 @@
 import { startTestServer, TEST_PASSWORD } from '../../server/testing';
-import { countCaptures } from '../../src/common/outbox/views';
+import { countCaptures } from '../../src/common/queries/captures';
 import { startFaultProxy } from '../node/faultProxy';
 import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SECOND, SIGN_IN } from './rig';
 

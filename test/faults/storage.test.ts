@@ -1,6 +1,6 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { history, outboxGroups } from '../../src/common/outbox/views';
+import { history, outboxGroups } from '../../src/common/queries/captures';
 import { DAY, newRig, SECOND } from './rig';
 
 const offline = (device) => device.setConnection('offline');

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { TIMEOUT_MS } from '../../src/common/api/deadlines';
-import { dayOf } from '../../src/common/capture/days';
+import { dayOf } from '../../src/common/utils/days';
 import { inspectBytes } from '../contract/phoneRig';
 import { phone, setNetwork } from '../phone/phone';
 import { photo } from '../phone/pictures';

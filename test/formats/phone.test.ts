@@ -1,7 +1,7 @@
 import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileNamesOf } from '../../src/common/capture/model';
-import { lastSent } from '../../src/common/outbox/views';
+import { fileNamesOf } from '../../src/common/model/capture';
+import { lastSent } from '../../src/common/queries/captures';
 import { newRig } from '../faults/rig';
 
 // A sample is never edited. A new format adds a folder, and every older one must still open.

@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import axios, { type AxiosAdapter } from 'axios';
 import Database from 'libsql';
 import sharp from 'sharp';
-import { FileBody, TransportError } from '../../src/common/api/transport';
-import { createLog } from '../../src/common/diagnostics/log';
+import { FileBody, TransportError } from '../../src/common/interfaces/transport';
+import { createLog } from '../../src/common/storage/log';
 import type {
   Clock,
   Connection,
@@ -17,7 +17,7 @@ import type {
   JpegSize,
   Platform,
   Records,
-} from '../../src/common/platform/types';
+} from '../../src/common/interfaces/platform';
 import { screenlessParts } from './screenlessParts';
 
 /** SQLite, as on a phone. */

@@ -1,4 +1,4 @@
-import type { Platform } from '../../src/common/platform/types';
+import type { Platform } from '../../src/common/interfaces/platform';
 
 /** The parts of a platform that a device with no screens has little use for. */
 export function screenlessParts(): Pick<

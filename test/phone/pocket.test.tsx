@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { act, render } from '@testing-library/react-native';
 import { existsSync } from 'node:fs';
-import { onBackgroundRun } from '../../src/common/platform/background';
-import { startBackgroundSending } from '../../src/common/outbox/background';
+import { onBackgroundRun } from '../../src/common/platform/system/background';
+import { startBackgroundSending } from '../../src/common/services/backgroundSending';
 import { arrived, captures, eventually, saveJobPhoto, see, signIn } from '../flows/user';
 import { quit, world } from '../flows/world';
 import { runBackgroundTask } from './fakes/backgroundTask';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { formatCents } from '../../src/common/capture/money';
+import { formatCents } from '../../src/common/model/money';
 
 export interface DrawnReceipt {
   /** As `2027-01-05`. It is printed month first. */

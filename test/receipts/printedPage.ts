@@ -1,4 +1,8 @@
-import type { Point, RecognizedLine, RecognizedPage } from '../../src/common/receipt/types';
+import type {
+  Point,
+  RecognizedLine,
+  RecognizedPage,
+} from '../../src/common/interfaces/recognizedText';
 
 export interface Photo {
   /** Clockwise. */

@@ -1,4 +1,4 @@
-import type { Suggestions } from '../../src/common/receipt/types';
+import type { Suggestions } from '../../src/common/reading/types';
 
 export interface Sample {
   print: string;

@@ -1,5 +1,5 @@
-import type { Capture } from '../../src/common/capture/model';
-import type { Platform } from '../../src/common/platform/types';
+import type { Capture } from '../../src/common/model/capture';
+import type { Platform } from '../../src/common/interfaces/platform';
 import type { Settings } from '../../src/common/storage/settingsStore';
 import { sizeOf } from './pictures';
 

@@ -1,6 +1,6 @@
-import { dayOf } from '../../src/common/capture/days';
-import type { DocKind } from '../../src/common/capture/docTypes';
-import type { Services } from '../../src/common/services';
+import { dayOf } from '../../src/common/utils/days';
+import type { DocKind } from '../../src/common/model/docTypes';
+import type { Services } from '../../src/common/services/index';
 import type { Intention, Look } from './intentions';
 import { pictureOf } from './pictures';
 import type { Change, Revision } from './scenario';

@@ -1,4 +1,4 @@
-import { DOC_KINDS } from '../../src/common/capture/docTypes';
+import { DOC_KINDS } from '../../src/common/model/docTypes';
 import { foreignReply, type Network } from './network';
 import { USERS, type Office } from './office';
 import type { Phone } from './phone';

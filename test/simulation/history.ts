@@ -1,4 +1,4 @@
-import type { Capture } from '../../src/common/capture/model';
+import type { Capture } from '../../src/common/model/capture';
 import { documentsOf, sameContent, type Intention } from './intentions';
 import type { Office } from './office';
 import type { Phone } from './phone';

@@ -1,6 +1,6 @@
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { STATUS_OF_REASON, type Reason } from '../../src/common/api/protocol';
-import { FileBody } from '../../src/common/api/transport';
+import { FileBody } from '../../src/common/interfaces/transport';
 import type { Launch } from './launch';
 import type { Office, Reply } from './office';
 import type { Phone } from './phone';

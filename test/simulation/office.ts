@@ -1,6 +1,6 @@
 import type { InternalAxiosRequestConfig } from 'axios';
 import { createMemoryServer } from '../../server/testing';
-import { DOC_KINDS } from '../../src/common/capture/docTypes';
+import { DOC_KINDS } from '../../src/common/model/docTypes';
 import { backUp } from './backup';
 import type { Content } from './disk';
 import { Jpegs } from './pictures';

@@ -1,4 +1,4 @@
-import { fileNamesOf } from '../../src/common/capture/model';
+import { fileNamesOf } from '../../src/common/model/capture';
 import { documentsOf, sameContent, type Intention } from './intentions';
 import type { Office } from './office';
 import type { User } from './user';

@@ -1,5 +1,5 @@
-import { belongsTo } from '../../src/common/capture/model';
-import type { Services } from '../../src/common/services';
+import { belongsTo } from '../../src/common/model/capture';
+import type { Services } from '../../src/common/services/index';
 import type { Phone } from './phone';
 import { SECOND, type Timeline } from './timeline';
 

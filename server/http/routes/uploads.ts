@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
-import { MAX_PAGE_BYTES } from '../../../src/common/capture/limits';
+import { MAX_PAGE_BYTES } from '../../../src/common/model/limits';
 import { Refusal } from '../../errors';
 import type { UploadProgress } from '../../intake/resumableUpload';
 import { bodyOf, streamBodies } from '../streamedBody';

@@ -1,4 +1,4 @@
-import type { Platform } from '../platform/types';
+import type { Platform } from '../interfaces/platform';
 import { documentCalls, type DocumentCalls } from './calls/documents';
 import { pageCalls, type PageCalls } from './calls/pages';
 import { sessionCalls, type SessionCalls } from './calls/sessions';

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '../platform/types';
+import type { Cancel, Clock } from '../interfaces/platform';
 
 export const TIMEOUT_MS = 30_000;
 

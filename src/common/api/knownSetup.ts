@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { DOC_KINDS, FIELD_TYPES } from '../capture/docTypes';
+import { DOC_KINDS, FIELD_TYPES } from '../model/docTypes';
 
 const openSetupSchema = z.looseObject({
   enabledKinds: z.array(z.string()),

@@ -1,10 +1,10 @@
 import { Axios, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
-import type { Cancel, Platform } from '../platform/types';
+import type { Cancel, Platform } from '../interfaces/platform';
 import { createDeadlines } from './deadlines';
 import { ApiError, failureOfReply, type ApiFailure } from './failure';
 import { API_PATH } from './protocol';
-import { TransportError, type FileBody } from './transport';
+import { TransportError, type FileBody } from '../interfaces/transport';
 
 export interface Endpoint {
   baseUrl: string;

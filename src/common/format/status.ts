@@ -1,7 +1,7 @@
-import type { Capture } from '../capture/model';
-import { awaitsCardCheck } from '../capture/page';
+import type { Capture } from '../model/capture';
+import { awaitsCardCheck } from '../model/page';
 import type { Pause } from '../outbox/gate';
-import { pagesUploaded } from '../outbox/views';
+import { pagesUploaded } from '../queries/captures';
 import { strings } from '../strings';
 import type { Tone } from '../theme';
 import { formatMoment } from './time';

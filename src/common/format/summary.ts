@@ -1,5 +1,5 @@
-import type { Capture } from '../capture/model';
-import { formatCents, parseMoney } from '../capture/money';
+import type { Capture } from '../model/capture';
+import { formatCents, parseMoney } from '../model/money';
 import { strings } from '../strings';
 
 const NO_BREAK = '\u00a0';

@@ -1,4 +1,4 @@
-import { dayBefore, dayOf, noonOf } from '../capture/days';
+import { dayBefore, dayOf, noonOf } from '../utils/days';
 import { strings } from '../strings';
 
 // No formatter is kept, because each holds on to the time zone in which it was made.

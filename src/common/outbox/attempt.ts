@@ -1,8 +1,8 @@
 import type { Api } from '../api/client';
 import { ApiError, failedWith, isConnectionFailure } from '../api/failure';
-import { docTypeOf } from '../capture/docTypes';
-import type { Capture } from '../capture/model';
-import { fail, markSent, putBack, startSending } from '../capture/transitions';
+import { docTypeOf } from '../model/docTypes';
+import type { Capture } from '../model/capture';
+import { fail, markSent, putBack, startSending } from '../model/transitions';
 import { StorageError } from '../storage/format';
 import type { ByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';

@@ -1,7 +1,7 @@
-import { belongsTo, type Capture, type Owner } from '../capture/model';
+import { belongsTo, type Capture, type Owner } from '../model/capture';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { compareInstants } from './views';
+import { compareInstants } from '../queries/captures';
 
 /** The states in which a capture waits for the sender, and what orders each line. */
 const ORDER = { queued: 'createdAt', sending: 'createdAt', failed: 'retryAt' } as const;

@@ -1,6 +1,6 @@
 import { TIMEOUT_MS } from '../api/deadlines';
 import { ApiError } from '../api/failure';
-import type { Clock } from '../platform/types';
+import type { Clock } from '../interfaces/platform';
 
 /** Enough to keep a link full while replies are on their way. */
 export const FULL_BYTES = 600 * 1024;

@@ -1,8 +1,8 @@
 import type { Api } from '../api/client';
 import { MAX_STATUS_IDS, type RequestStatus } from '../api/protocol';
-import type { Capture } from '../capture/model';
-import { withOfficeVersion } from '../capture/officeVersion';
-import { markSent, sendAgain } from '../capture/transitions';
+import type { Capture } from '../model/capture';
+import { withOfficeVersion } from '../model/officeVersion';
+import { markSent, sendAgain } from '../model/transitions';
 import type { OutboxContext } from './context';
 
 /** Whether the server may have it, while the sender is not about to find out. */

@@ -1,5 +1,5 @@
-import type { Recognition } from '../capture/recognition';
-import type { Platform } from '../platform/types';
+import type { Recognition } from '../drafts/recognition';
+import type { Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import type { SettingsStore } from '../storage/settingsStore';

@@ -1,6 +1,6 @@
-import type { Capture } from '../capture/model';
-import { withDamagedPages } from '../capture/transitions';
-import type { Files } from '../platform/types';
+import type { Capture } from '../model/capture';
+import { withDamagedPages } from '../model/transitions';
+import type { Files } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 
 /** The pages yet to go whose files are missing or cut short, as a power loss can leave them. */

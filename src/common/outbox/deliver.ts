@@ -1,6 +1,6 @@
 import { ApiError, failedWith } from '../api/failure';
 import type { DocumentReceipt } from '../api/protocol';
-import type { Page } from '../capture/model';
+import type { Page } from '../model/capture';
 import { sendProblems } from '../strings/sendProblems';
 import { status } from '../strings/sending';
 import { damagedPageIds } from './damagedPages';

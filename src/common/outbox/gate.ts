@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { Observable } from '../observable';
-import type { Cancel, Connection, Platform } from '../platform/types';
+import type { Observable } from '../utils/observable';
+import type { Cancel, Connection, Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { SettingsStore } from '../storage/settingsStore';
 

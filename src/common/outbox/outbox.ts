@@ -1,7 +1,7 @@
-import { belongsTo, type Capture, type Version } from '../capture/model';
-import { markDeleted, newDraft, reopen, retry } from '../capture/transitions';
-import type { Observable } from '../observable';
-import type { Cancel } from '../platform/types';
+import { belongsTo, type Capture, type Version } from '../model/capture';
+import { markDeleted, newDraft, reopen, retry } from '../model/transitions';
+import type { Observable } from '../utils/observable';
+import type { Cancel } from '../interfaces/platform';
 import type { SessionState } from '../session/sessionState';
 import type { Change } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
@@ -11,7 +11,7 @@ import type { GateState } from './gate';
 import { createSender } from './sender';
 import { createServerChecks } from './serverChecks';
 import { settleDeletes } from './settleDeletes';
-import { ownCaptures } from './views';
+import { ownCaptures } from '../queries/captures';
 
 export type ActionResult =
   | 'done'

@@ -1,7 +1,7 @@
-import type { Capture } from '../capture/model';
-import { awaitsCardCheck } from '../capture/page';
-import type { Recognition } from '../capture/recognition';
-import type { Cancel, Clock } from '../platform/types';
+import type { Capture } from '../model/capture';
+import { awaitsCardCheck } from '../model/page';
+import type { Recognition } from '../drafts/recognition';
+import type { Cancel, Clock } from '../interfaces/platform';
 
 const READ_AGAIN_MS = 10_000;
 

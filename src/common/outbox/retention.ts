@@ -1,9 +1,10 @@
-import type { Capture } from '../capture/model';
-import type { Captures, CaptureStore } from '../storage/captureStore';
+import { HISTORY_KEPT_MS } from '../model/limits';
+import type { Capture } from '../model/capture';
+import type { Captures } from '../model/capture';
+import type { CaptureStore } from '../storage/captureStore';
 
 const DAY_MS = 24 * 60 * 60_000;
 const PAGES_KEPT_MS = 7 * DAY_MS;
-export const HISTORY_KEPT_MS = 30 * DAY_MS;
 
 /** Only what the office provably has, in this version, is ever cleaned up. */
 function sentBefore(all: Captures, limit: number): Capture[] {

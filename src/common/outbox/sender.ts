@@ -1,6 +1,6 @@
-import { instantOf, type Capture } from '../capture/model';
-import { putBack, retryIfDue } from '../capture/transitions';
-import type { Cancel } from '../platform/types';
+import { instantOf, type Capture } from '../model/capture';
+import { putBack, retryIfDue } from '../model/transitions';
+import type { Cancel } from '../interfaces/platform';
 import type { CapturesState } from '../storage/captureStore';
 import { startAttempt, type Attempt } from './attempt';
 import { createBacklog } from './backlog';

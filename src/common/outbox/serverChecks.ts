@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { failedWith } from '../api/failure';
-import { belongsTo, type Capture } from '../capture/model';
-import type { Cancel } from '../platform/types';
+import { belongsTo, type Capture } from '../model/capture';
+import type { Cancel } from '../interfaces/platform';
 import type { CapturesState } from '../storage/captureStore';
 import { outbox as words } from '../strings/sending';
 import { awaitsAnswer, compareWithServer } from './compareWithServer';
 import type { OutboxContext } from './context';
 import type { GateState } from './gate';
 import { settleDeletes } from './settleDeletes';
-import { compareInstants, ownCaptures } from './views';
+import { compareInstants, ownCaptures } from '../queries/captures';
 
 const TICK_MS = 60_000;
 const TICKS_BETWEEN_HELD_CHECKS = 15;

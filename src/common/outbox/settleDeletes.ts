@@ -1,6 +1,6 @@
 import type { Api } from '../api/client';
-import { belongsTo, type Capture, type Owner } from '../capture/model';
-import { markSent } from '../capture/transitions';
+import { belongsTo, type Capture, type Owner } from '../model/capture';
+import { markSent } from '../model/transitions';
 import type { OutboxContext } from './context';
 
 /**

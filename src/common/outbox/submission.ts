@@ -1,6 +1,6 @@
 import type { Submission } from '../api/protocol';
-import type { Capture } from '../capture/model';
-import { uncheckedPages } from '../capture/page';
+import type { Capture } from '../model/capture';
+import { uncheckedPages } from '../model/page';
 
 /** The body of a capture's create call, once it has been saved and every page has its ref. */
 export function submissionOf(capture: Capture): Submission | undefined {

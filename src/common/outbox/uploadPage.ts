@@ -1,7 +1,7 @@
 import type { PageCalls, UploadStatus } from '../api/calls/pages';
 import { failedWith } from '../api/failure';
-import type { Page } from '../capture/model';
-import type { Cancel, Clock } from '../platform/types';
+import type { Page } from '../model/capture';
+import type { Cancel, Clock } from '../interfaces/platform';
 import type { ByteWindow, Piece } from './byteWindow';
 
 /** A piece that takes longer than this is asked after, as often. */

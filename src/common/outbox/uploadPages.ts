@@ -1,7 +1,7 @@
 import type { Api } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
-import { pageWithCardNumber, withPage, type Capture, type Page } from '../capture/model';
-import type { Files } from '../platform/types';
+import { pageWithCardNumber, withPage, type Capture, type Page } from '../model/capture';
+import type { Files } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
 import { FULL_BYTES, type Leave } from './byteWindow';

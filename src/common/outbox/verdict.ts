@@ -1,6 +1,6 @@
 import { ApiError } from '../api/failure';
-import type { FieldDef } from '../capture/docTypes';
-import type { Failure } from '../capture/transitions';
+import type { FieldDef } from '../model/docTypes';
+import type { Failure } from '../model/transitions';
 import { sendProblems } from '../strings/sendProblems';
 
 /** A fault in the capture itself, found on the phone. Its message is written for the user. */

@@ -6,8 +6,8 @@ import { inspectBytes, phoneRig, sampleBytes } from '../../../test/contract/phon
 import { encode, until } from '../../../test/contract/rig';
 import { temporaryFolder, writeShot, writeToCache } from '../../../test/phone/fakes/cache';
 import { folders, phone, setAppState, setNetwork } from '../../../test/phone/phone';
-import { removeLeftoverPictures } from './leftovers';
-import { logUncaughtErrors } from './uncaught';
+import { removeLeftoverPictures } from './storage/leftovers';
+import { logUncaughtErrors } from './system/uncaught';
 
 // What only the phone's twins must do. What they share with the browser's is in test/contract.
 

@@ -1,19 +1,19 @@
-import { createLog } from '../diagnostics/log';
-import { createBackground } from './background';
-import { systemClock } from './clock';
-import { createDevice } from './device';
-import { createFiles } from './files';
-import { createGallery } from './gallery';
-import { createHttp } from './http';
-import { newId } from './ids';
-import { createImages } from './images';
-import { createLifecycle } from './lifecycle';
-import { createNetwork } from './network';
-import { createOcr } from './ocr';
-import { createRecords } from './records';
-import { createSecrets } from './secrets';
-import { createSnackbar } from './snackbar';
-import type { Platform } from './types';
+import { createLog } from '../storage/log';
+import { createBackground } from './system/background';
+import { systemClock } from './system/clock';
+import { createDevice } from './system/device';
+import { createFiles } from './storage/files';
+import { createGallery } from './pictures/gallery';
+import { createHttp } from './network/http';
+import { newId } from './system/ids';
+import { createImages } from './pictures/images';
+import { createLifecycle } from './system/lifecycle';
+import { createNetwork } from './network/network';
+import { createOcr } from './ocr/ocr';
+import { createRecords } from './storage/records';
+import { createSecrets } from './storage/secrets';
+import { createSnackbar } from './system/snackbar';
+import type { Platform } from '../interfaces/platform';
 
 /** The bundler picks each part's twin: `x.ts` for a phone, `x.web.ts` for a browser. */
 export function createPlatform(): Platform {

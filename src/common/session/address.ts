@@ -1,7 +1,7 @@
 import { toASCII } from 'punycode/';
 import { API_PATH } from '../api/protocol';
-import { INVISIBLE, withAsciiDigits } from '../capture/digits';
-import { withPlainPunctuation } from '../capture/fold';
+import { INVISIBLE, withAsciiDigits } from '../utils/digits';
+import { withPlainPunctuation } from '../utils/fold';
 import { connectProblems, type Trouble } from '../strings/connectProblems';
 
 // React Native's URL class is partial and does not validate, so the address is read by hand.

@@ -1,6 +1,7 @@
-import { belongsTo, type Capture, type Owner } from '../capture/model';
-import type { Cancel, Log } from '../platform/types';
-import type { Captures, CaptureStore } from '../storage/captureStore';
+import { belongsTo, type Capture, type Owner } from '../model/capture';
+import type { Cancel, Log } from '../interfaces/platform';
+import type { Captures } from '../model/capture';
+import type { CaptureStore } from '../storage/captureStore';
 import type { Account, Person } from '../storage/sessionRecords';
 import { differsOnlyInDisplayName, isEarlierIdentity } from './people';
 import type { Session } from './session';

@@ -2,8 +2,8 @@ import type { TaggedProfile } from '../api/calls/sessions';
 import { createApi, type Api } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
-import { belongsTo, instantOf } from '../capture/model';
-import type { Clock, Platform } from '../platform/types';
+import { belongsTo, instantOf } from '../model/capture';
+import type { Clock, Platform } from '../interfaces/platform';
 import type { Account, Credential, Lists, ServerConfig } from '../storage/sessionRecords';
 
 /** How long a sign-in goes on asking a busy server. */

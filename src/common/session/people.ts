@@ -1,5 +1,5 @@
 import { canonicalName, sameDisplayName } from '../api/protocol';
-import { belongsTo } from '../capture/model';
+import { belongsTo } from '../model/capture';
 import type { Account, Person } from '../storage/sessionRecords';
 
 export function personOf(account: Account, baseUrl: string): Person {

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { belongsTo } from '../capture/model';
-import type { Log } from '../platform/types';
+import { belongsTo } from '../model/capture';
+import type { Log } from '../interfaces/platform';
 import type {
   Account,
   Lists,

@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
 import { ApiError, failedWith, isConnectionFailure, type ApiFailure } from '../api/failure';
-import { belongsTo } from '../capture/model';
-import type { Observable } from '../observable';
-import type { Platform } from '../platform/types';
+import { belongsTo } from '../model/capture';
+import type { Observable } from '../utils/observable';
+import type { Platform } from '../interfaces/platform';
 import { StorageError } from '../storage/format';
 import {
   createSessionRecords,

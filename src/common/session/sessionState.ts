@@ -1,4 +1,4 @@
-import { fold } from '../capture/fold';
+import { fold } from '../utils/fold';
 import type { Account, Person, ServerConfig } from '../storage/sessionRecords';
 
 export interface SessionState {

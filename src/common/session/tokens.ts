@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createApi, type Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
-import type { Owner } from '../capture/model';
-import type { Cancel, Platform } from '../platform/types';
+import type { Owner } from '../model/capture';
+import type { Cancel, Platform } from '../interfaces/platform';
 import type { Credential, HeldTokens, SessionRecords } from '../storage/sessionRecords';
 
 const RETRY_MS = 60_000;

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { captureSchema, versionOf, type Capture } from '../capture/model';
+import { captureSchema, versionOf, type Capture } from '../model/capture';
 
 /**
  * Format 1 flagged an edit that came too late, and did not keep the office's values. The next

@@ -1,8 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { captureSchema, fileNamesOf, instantOf, type Capture } from '../capture/model';
-import type { Observable } from '../observable';
-import type { Jpeg, Platform } from '../platform/types';
+import {
+  captureSchema,
+  fileNamesOf,
+  instantOf,
+  type Capture,
+  type Captures,
+} from '../model/capture';
+import type { Observable } from '../utils/observable';
+import type { Jpeg, Platform } from '../interfaces/platform';
 import { captureFormat1 } from './captureFormat1';
 import { decode, encode, reading, writing } from './format';
 
@@ -10,11 +16,6 @@ const KEY_PREFIX = 'capture/';
 /** Small enough that a tap gets through between two batches. */
 const LOAD_BATCH = 100;
 
-/** A view of the store, not a copy: a new object after each write, to be read and not kept. */
-export type Captures = Pick<
-  ReadonlyMap<string, Capture>,
-  'size' | 'get' | 'has' | 'keys' | 'values' | 'forEach'
->;
 /** Gives the changed capture, or undefined to leave it alone. */
 export type Change = (capture: Capture) => Capture | undefined;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Profile } from '../api/protocol';
-import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../capture/docTypes';
-import type { Platform } from '../platform/types';
+import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../model/docTypes';
+import type { Platform } from '../interfaces/platform';
 import { decode, encode, reading, writing } from './format';
 
 const SERVER = 'server';

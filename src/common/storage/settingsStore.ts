@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
-import type { Observable } from '../observable';
-import type { Records } from '../platform/types';
+import type { Observable } from '../utils/observable';
+import type { Records } from '../interfaces/platform';
 import { decode, encode, reading, writing } from './format';
 
 const KEY = 'settings';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { Observable } from '../observable';
-import type { Device } from '../platform/types';
+import type { Observable } from '../utils/observable';
+import type { Device } from '../interfaces/platform';
 
 const LOW_SPACE_BYTES = 200 * 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import type { DocKind } from '../capture/docTypes';
+import type { DocKind } from '../model/docTypes';
 import * as account from './account';
 import * as capturing from './capturing';
 import { fieldErrors } from './fields';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type RefObject } from 'react';
-import type { DraftRef } from '../../common/capture/pages';
-import type { Picture } from '../../common/platform/types';
+import type { DraftRef } from '../../common/drafts/pages';
+import type { Picture } from '../../common/interfaces/platform';
 import { strings } from '../../common/strings';
 import type { CameraHandle } from '../../components/CameraView.types';
 import type { Question } from '../../components/Dialog';

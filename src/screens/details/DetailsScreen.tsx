@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { docTypeOf, type FieldDef } from '../../common/capture/docTypes';
+import { docTypeOf, type FieldDef } from '../../common/model/docTypes';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';

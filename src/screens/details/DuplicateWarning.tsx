@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from '../../common/capture/docTypes';
-import type { Capture } from '../../common/capture/model';
+import type { FieldValues } from '../../common/model/docTypes';
+import type { Capture } from '../../common/model/capture';
 import { formatMoment } from '../../common/format/time';
-import { findDuplicate } from '../../common/lists/duplicates';
+import { findDuplicate } from '../../common/queries/duplicates';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';

@@ -1,6 +1,6 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInputInstance, type ViewInstance } from 'react-native';
-import type { FieldDef } from '../../common/capture/docTypes';
+import type { FieldDef } from '../../common/model/docTypes';
 import { DayField } from '../../components/DayField';
 import { PickList } from '../../components/PickList';
 import { TextField } from '../../components/TextField';

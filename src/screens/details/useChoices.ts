@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { FieldDef, ListEntry } from '../../common/capture/docTypes';
-import { recentValues } from '../../common/lists/recent';
-import { createListSearch, type ListSearch } from '../../common/lists/search';
-import { ownCaptures } from '../../common/outbox/views';
+import type { FieldDef, ListEntry } from '../../common/model/docTypes';
+import { recentValues } from '../../common/queries/recent';
+import { createListSearch, type ListSearch } from '../../common/model/pickListSearch';
+import { ownCaptures } from '../../common/queries/captures';
 import type { Lists } from '../../common/storage/sessionRecords';
 import { useAccount, useCapturesLoaded, useGuard, useServices } from '../shared/services';
 

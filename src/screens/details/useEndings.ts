@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FieldDef } from '../../common/capture/docTypes';
+import type { FieldDef } from '../../common/model/docTypes';
 import { strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';

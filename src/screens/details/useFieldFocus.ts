@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type RefObject } from 'react';
 import { Keyboard, type ScrollViewInstance, type ViewInstance } from 'react-native';
-import type { FieldDef } from '../../common/capture/docTypes';
+import type { FieldDef } from '../../common/model/docTypes';
 import { space } from '../../common/theme';
 
 export interface FieldHandle {

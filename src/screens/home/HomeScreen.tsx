@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DOC_KINDS, type DocKind } from '../../common/capture/docTypes';
+import { DOC_KINDS, type DocKind } from '../../common/model/docTypes';
 import type { Pause } from '../../common/outbox/gate';
 import { countUnderOtherName } from '../../common/session/earlierWork';
 import { strings } from '../../common/strings';

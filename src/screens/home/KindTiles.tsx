@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { DocKind } from '../../common/capture/docTypes';
+import type { DocKind } from '../../common/model/docTypes';
 import { strings } from '../../common/strings';
 import { radius, size, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';

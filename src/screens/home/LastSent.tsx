@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../common/format/time';
-import { arrivalOf, arrivedToday } from '../../common/outbox/views';
+import { arrivalOf, arrivedToday } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureSummary, Cover } from '../../components/CaptureSummary';

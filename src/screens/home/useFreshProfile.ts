@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import type { Cancel } from '../../common/platform/types';
+import type { Cancel } from '../../common/interfaces/platform';
 import { useServices } from '../shared/services';
 
 const INTERVAL_MS = 30_000;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Capture, CaptureState } from '../../common/capture/model';
+import type { Capture, CaptureState } from '../../common/model/capture';
 import { statusOf } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import type { Pause } from '../../common/outbox/gate';
 import type { ActionResult } from '../../common/outbox/outbox';
-import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/outbox/views';
+import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Capture } from '../../common/capture/model';
-import { asInOutbox, outboxGroups } from '../../common/outbox/views';
+import type { Capture } from '../../common/model/capture';
+import { asInOutbox, outboxGroups } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';

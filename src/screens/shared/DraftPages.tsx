@@ -1,7 +1,7 @@
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Page } from '../../common/capture/model';
-import type { DraftRef, Pages } from '../../common/capture/pages';
+import type { Page } from '../../common/model/capture';
+import type { DraftRef, Pages } from '../../common/drafts/pages';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';

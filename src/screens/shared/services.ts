@@ -1,8 +1,8 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { dayOf } from '../../common/capture/days';
-import type { Capture } from '../../common/capture/model';
+import { dayOf } from '../../common/utils/days';
+import type { Capture } from '../../common/model/capture';
 import type { Pause } from '../../common/outbox/gate';
 import {
   arrivalOf,
@@ -11,8 +11,8 @@ import {
   oncePerWrite,
   ownCaptures,
   type Counts,
-} from '../../common/outbox/views';
-import type { Services } from '../../common/services';
+} from '../../common/queries/captures';
+import type { Services } from '../../common/services/index';
 import { StorageError } from '../../common/storage/format';
 import type { Account } from '../../common/storage/sessionRecords';
 

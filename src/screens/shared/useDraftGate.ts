@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { belongsTo } from '../../common/capture/model';
+import { belongsTo } from '../../common/model/capture';
 import type { DraftParams, Navigation } from '../routes';
 import { useAccount, useCapturesLoaded, useServices } from './services';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Capture, Version } from '../../common/capture/model';
+import type { Capture, Version } from '../../common/model/capture';
 import { PagePreview } from '../../components/PagePreview';
 import { useServices } from './services';
 import { useOverlayExit } from './useOverlayExit';

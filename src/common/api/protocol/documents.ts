@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../capture/limits';
+import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../model/limits';
 import { instant, name } from './primitives';
 
 export const submissionSchema = z.object({

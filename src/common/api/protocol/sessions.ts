@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../../capture/docTypes';
-import { fold } from '../../capture/fold';
+import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../../model/docTypes';
+import { fold } from '../../utils/fold';
 import { instant, name } from './primitives';
 
 export const API_PATH = '/api/v1';

@@ -1,0 +1,79 @@
+import type { Lab } from '../support/lab';
+import { App, today } from '../support/app';
+import { startFaultProxy, type FaultProxy } from '../../test/node/faultProxy';
+import { drawReceipt } from '../../test/receipts/drawReceipt';
+import { drawForm, drawWall } from './drawings';
+
+export type Shot = 'home' | 'capture' | 'details' | 'outbox' | 'offline' | 'arrived';
+type Snap = (name: Shot, app: App) => Promise<void>;
+
+const FOREMAN = 'foreman1';
+const JOBS = 'value,label\n2417,Fernhollow School\n2398,North Yard\n';
+
+/** As a phone has. Without it, a browser's own notice about storage would be in the pictures. */
+async function grantLastingStorage({ page, url }: App): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  const permission = { name: 'persistent-storage' };
+  await devTools.send('Browser.setPermission', { origin: url, permission, setting: 'granted' });
+}
+
+async function earlierWork({ camera }: Lab, app: App): Promise<void> {
+  await camera.show(await drawWall());
+  await app.captureJobPhoto('2398');
+  await app.captureJobPhoto('2417');
+  await app.waitUntilAllSent();
+}
+
+async function aReceipt({ camera }: Lab, app: App, snap: Snap): Promise<void> {
+  await camera.show(await drawReceipt({ day: today(), merchant: 'Tinderwick Hardware' }));
+  await app.tap('Receipt');
+  await app.shoot();
+  await snap('capture', app);
+  await app.tap('Done');
+  await app.button('Confirm all').waitFor();
+  await app.tap(/^2417/);
+  await snap('details', app);
+  await app.save();
+  await app.waitUntilAllSent();
+  await snap('arrived', app);
+}
+
+async function badSignal(lab: Lab, link: FaultProxy, app: App, snap: Snap): Promise<void> {
+  link.inject(/^POST .*documents/, { status: 500 }, { times: 1 });
+  await lab.camera.show(await drawForm('INVOICE', '#ffffff'));
+  await app.capture('Invoice', {
+    Vendor: 'Quillbrook Steel',
+    'Invoice number': 'A-20418',
+    Date: today(),
+    Amount: '1,248.00',
+  });
+  await app.text('1 failed').waitFor();
+  await lab.context.setOffline(true);
+  await lab.camera.show(await drawForm('TICKET', '#fbf0b4'));
+  const ticket = { Vendor: 'Dunmarrow Gravel', 'PO number': '7731', 'Received date': today() };
+  await app.capture('Receiver ticket', ticket);
+  await snap('offline', app);
+  await app.goTo('Outbox');
+  await snap('outbox', app);
+}
+
+/** Takes a foreman through a morning, and calls `snap` at each screen that the docs show. */
+export async function workday(lab: Lab, snap: Snap): Promise<void> {
+  const { server, context } = lab;
+  await server.configure((yaml) => yaml.set('serverName', 'Example Builders'));
+  await server.setList('jobs', JOBS);
+  await server.addUser(FOREMAN, { displayName: 'Foreman 1' });
+  await context.clock.setSystemTime(`${today()}T10:45:00`);
+  const link = await startFaultProxy({ target: server.url, ca: server.ca, ...server.tls });
+  try {
+    const app = new App(await context.newPage(), link.url);
+    await grantLastingStorage(app);
+    await app.start(FOREMAN);
+    await earlierWork(lab, app);
+    await snap('home', app);
+    await aReceipt(lab, app, snap);
+    await badSignal(lab, link, app, snap);
+  } finally {
+    await link.stop();
+  }
+}

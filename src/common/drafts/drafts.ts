@@ -1,0 +1,126 @@
+import type { Clock } from '../interfaces/platform';
+import type { Session } from '../session/session';
+import type { CaptureStore, Change } from '../storage/captureStore';
+import { lastFourOf } from '../model/cardNumbers';
+import { dayOf } from '../utils/days';
+import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
+import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
+import type { Pages } from './pages';
+import { queue } from '../model/transitions';
+import { cardsToAskAbout, storableText } from '../model/typedText';
+import { validate } from '../model/validation';
+
+export type SaveResult =
+  /** Also the answer to a second tap on Save. */
+  | { outcome: 'saved' }
+  | { outcome: 'invalid'; errors: Record<string, string> }
+  /** Ask the user. Save again with it masked, or after `settleField` with `notACard`. */
+  | { outcome: 'cardInField'; field: FieldDef }
+  /** The user retakes or removes the page, or says through `acceptPage` that it shows no card. */
+  | { outcome: 'cardOnPage'; pageIndex: number }
+  | { outcome: 'noPages' }
+  /** The server no longer offers this kind to this user. The draft is kept. */
+  | { outcome: 'kindUnavailable' };
+
+/** A draft's fields, and Save. Each call rejects with a `StorageError` if its write fails. */
+export interface Drafts {
+  /** Autosaves a keystroke. Digits at the caret that may become a card number are held back. */
+  typeField(id: string, field: FieldDef, text: string, caret?: number): Promise<void>;
+  /** Stores a field that the user has left. Only a card number is held back, until it is denied. */
+  settleField(
+    id: string,
+    field: FieldDef,
+    text: string,
+    answer?: { notACard: boolean },
+  ): Promise<void>;
+  confirmSuggestions(id: string): Promise<void>;
+  acceptPage(id: string, pageId: string): Promise<void>;
+  /** `typed` holds only the fields that the user changed on screen; the rest come from the draft. */
+  save(id: string, typed: FieldValues): Promise<SaveResult>;
+}
+
+function touch(draft: Capture, keys: string[], values: FieldValues = {}): Capture {
+  return {
+    ...draft,
+    fieldValues: { ...draft.fieldValues, ...values },
+    suggestedKeys: draft.suggestedKeys.filter((key) => !keys.includes(key)),
+    touchedKeys: Array.from(new Set([...draft.touchedKeys, ...keys])),
+  };
+}
+
+/** A card number in a last-4 field needs no question: the field asks for its last four. */
+function entered(field: FieldDef, text: string): string {
+  return field.type === 'last4' ? lastFourOf(text) : text;
+}
+
+function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number): Capture {
+  const { key } = field;
+  const storable = storableText(entered(field, text), draft.fieldValues[key], caret);
+  return touch(draft, [key], { [key]: storable });
+}
+
+export function createDrafts(
+  clock: Clock,
+  captures: CaptureStore,
+  session: Session,
+  pages: Pages,
+): Drafts {
+  async function edit(id: string, change: Change): Promise<void> {
+    await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
+  }
+
+  function trySave(stored: Capture, typed: FieldValues): [SaveResult, Capture?] {
+    const { account } = session.state.getState();
+    const docType = docTypeOf(account, stored.kind);
+    if (!account || !docType || !belongsTo(stored, account))
+      return [{ outcome: 'kindUnavailable' }];
+
+    let draft = stored;
+    for (const field of docType.fields) {
+      const text = typed[field.key];
+      if (text === undefined) continue;
+      const cards = cardsToAskAbout(entered(field, text), stored.fieldValues[field.key]);
+      if (cards.length > 0) return [{ outcome: 'cardInField', field }];
+      draft = withTyped(draft, field, text);
+    }
+
+    if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
+    const pageIndex = pageWithCardNumber(draft);
+    if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
+    const { values, errors } = validate(docType.fields, draft.fieldValues, dayOf(clock.now()));
+    if (Object.keys(errors).length > 0) return [{ outcome: 'invalid', errors }, draft];
+
+    const { serverTypeId, routeQueueId } = docType;
+    const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
+    return [{ outcome: 'saved' }, queue(draft, values, routing)];
+  }
+
+  return {
+    typeField: (id, field, text, caret = text.length) =>
+      edit(id, (draft) => withTyped(draft, field, text, caret)),
+
+    settleField: (id, field, text, answer) =>
+      edit(id, (draft) => {
+        const { key } = field;
+        if (text === (draft.fieldValues[key] ?? '')) return undefined;
+        return answer?.notACard
+          ? touch(draft, [key], { [key]: text })
+          : withTyped(draft, field, text);
+      }),
+
+    confirmSuggestions: (id) => edit(id, (draft) => touch(draft, draft.suggestedKeys)),
+    acceptPage: (id, pageId) =>
+      edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
+
+    async save(id, typed) {
+      await pages.settled();
+      let result: SaveResult = { outcome: captures.get(id) ? 'saved' : 'noPages' };
+      await edit(id, (draft) => {
+        const [outcome, changed] = trySave(draft, typed);
+        result = outcome;
+        return changed;
+      });
+      return result;
+    },
+  };
+}

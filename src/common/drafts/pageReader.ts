@@ -1,0 +1,87 @@
+import { Mutex } from 'async-mutex';
+import type { Observable } from '../utils/observable';
+import type { Cancel, Platform } from '../interfaces/platform';
+import { recognizeUpright } from '../reading';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import type { Page } from '../model/page';
+
+const LONGEST_READING_MS = 2 * 60_000;
+
+/** The outbox's gate. While it is paused, the engine is not downloaded either. */
+export interface Link {
+  state: Observable<{ pause: string | null }>;
+  reportLostLink(): void;
+}
+
+export type Reading =
+  | RecognizedPage
+  /** There is no engine yet, or none in this run, and that is no fault. */
+  | 'notNow'
+  | 'engineFailed'
+  | 'pageFailed'
+  | 'pageMissing';
+
+/** The text engine: fetched when the link allows, and given one page at a time. */
+export interface PageReader {
+  /** Resolves with what stands in the way of reading, if anything. */
+  prepare(): Promise<'notNow' | 'engineFailed' | undefined>;
+  /** A page that the user waits for goes before those that only an upload waits for. */
+  read(page: Page, options: { userWaits: boolean }): Promise<Reading>;
+  cancelDownload: Cancel;
+}
+
+export function createPageReader({ clock, files, log, ocr }: Platform, link: Link): PageReader {
+  const oneAtATime = new Mutex();
+  let download: AbortController | undefined;
+  let preparing: ReturnType<PageReader['prepare']> | undefined;
+
+  async function fetchEngine(): ReturnType<PageReader['prepare']> {
+    const { signal } = (download = new AbortController());
+    try {
+      if (!ocr.isReady || (await ocr.isReady())) return undefined;
+      if (!ocr.download || link.state.getState().pause) return 'notNow';
+      await ocr.download(signal);
+      return undefined;
+    } catch (error) {
+      if (signal.aborted) return 'notNow';
+      log.error('ocr.download', error);
+      return 'engineFailed';
+    }
+  }
+
+  const prepare: PageReader['prepare'] = () =>
+    (preparing ??= fetchEngine().finally(() => (preparing = undefined)));
+
+  async function recognize(page: Page): Promise<Reading> {
+    const picture = await files.open(page.localUri);
+    if (!picture) return 'pageMissing';
+    try {
+      return await recognizeUpright((turns) => ocr.read(picture, turns));
+    } finally {
+      picture.release();
+    }
+  }
+
+  function recognizeInTime(page: Page): Promise<Reading> {
+    return new Promise((resolve) => {
+      const cancel = clock.after(LONGEST_READING_MS, () => {
+        log.info('ocr.timeout', { pageId: page.id });
+        resolve('engineFailed');
+      });
+      void recognize(page)
+        .catch((error: unknown): Reading => {
+          log.error('ocr.read', error, { pageId: page.id });
+          return 'pageFailed';
+        })
+        .then(resolve)
+        .finally(cancel);
+    });
+  }
+
+  return {
+    prepare,
+    cancelDownload: () => download?.abort(),
+    read: async (page, { userWaits }) =>
+      (await prepare()) ?? oneAtATime.runExclusive(() => recognizeInTime(page), userWaits ? 1 : 0),
+  };
+}

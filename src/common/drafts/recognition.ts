@@ -1,0 +1,185 @@
+import { createStore } from 'zustand/vanilla';
+import type { Observable } from '../utils/observable';
+import type { Cancel, Platform } from '../interfaces/platform';
+import { readReceipt, showsCardNumber } from '../reading';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import type { Session } from '../session/session';
+import type { CaptureStore } from '../storage/captureStore';
+import { dayOf } from '../utils/days';
+import { docTypeOf, isPaper } from '../model/docTypes';
+import { withPage, type Capture } from '../model/capture';
+import { isUnchecked, MOST_FAILED_READINGS, pagesAwaitingCheck, type Page } from '../model/page';
+import { createPageReader, type Link } from './pageReader';
+import { withSuggestions } from './suggestions';
+
+export interface Recognition {
+  /** The ids of the captures that are being read. */
+  running: Observable<readonly string[]>;
+  /** Fetches the engine whenever a user of paper kinds has a link that allows it. */
+  start(): Cancel;
+  /**
+   * Checks a paper document's new pages for a card number and, on a receipt that is still a draft,
+   * fills in suggestions. A page that cannot be read stays unchecked. It never rejects.
+   */
+  run(id: string): Promise<void>;
+}
+
+type Texts = Map<string, RecognizedPage>;
+
+function wantsSuggestions({ kind, state, pages }: Capture): boolean {
+  const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
+  return kind === 'cc_receipt' && state === 'draft' && pages.some(isNew);
+}
+
+function pagesToRead(capture: Capture | undefined): Page[] {
+  if (capture?.state === 'queued') return pagesAwaitingCheck(capture);
+  if (capture?.state !== 'draft') return [];
+  const all = wantsSuggestions(capture);
+  return capture.pages.filter((page) => all || isUnchecked(capture.kind, page));
+}
+
+export function createRecognition(
+  platform: Platform,
+  captures: CaptureStore,
+  session: Session,
+  link: Link,
+): Recognition {
+  const reader = createPageReader(platform, link);
+  const running = createStore<readonly string[]>(() => []);
+  const runs = new Map<string, Promise<void>>();
+  /** Drafts with a page that could not be read. They are read again once the engine is there. */
+  const postponed = new Set<string>();
+  /** One draft's text, so that one new page does not cost reading them all. It has no card number. */
+  let kept: { id: string; texts: Texts } | undefined;
+  let stopped = false;
+
+  async function storeFinding(id: string, pageId: string, showsCard: boolean): Promise<void> {
+    await captures.update(id, (capture) => {
+      const page = capture.pages.find((other) => other.id === pageId);
+      if (!page || !isUnchecked(capture.kind, page) || capture.state === 'sent') return undefined;
+      return withPage(capture, pageId, {
+        cardCheck: showsCard ? 'found' : 'clear',
+        awaitsSuggestions: wantsSuggestions(capture) || undefined,
+        failedReadings: undefined,
+      });
+    });
+  }
+
+  function suggest(draft: Capture, texts: Texts): Capture | undefined {
+    const read = draft.pages.flatMap((page) => texts.get(page.id) ?? []);
+    if (!wantsSuggestions(draft) || read.length === 0) return undefined;
+    const today = dayOf(platform.clock.now());
+    const found = readReceipt(read, { locale: platform.device.locale(), today });
+    const fields = docTypeOf(session.state.getState().account, draft.kind)?.fields ?? [];
+    const pages = draft.pages.map((page) =>
+      texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
+    );
+    return withSuggestions({ ...draft, pages }, fields, found, today);
+  }
+
+  /** In a dead zone the engine cannot be fetched, and the document could not have gone either. */
+  async function serverAnswers(): Promise<boolean> {
+    const api = session.api();
+    if (!api || link.state.getState().pause) return false;
+    const answers = await api.info().then(Boolean, () => false);
+    if (!answers) link.reportLostLink();
+    return answers;
+  }
+
+  /** A failure counts only while it alone keeps the document from being sent. */
+  async function countFailures(id: string, failures: Map<string, number>): Promise<void> {
+    if (captures.get(id)?.state !== 'queued' || !(await serverAnswers()) || stopped) return;
+    const counted = (page: Page): Page => {
+      const more = failures.get(page.id);
+      return more ? { ...page, failedReadings: (page.failedReadings ?? 0) + more } : page;
+    };
+    await captures.update(id, (capture) => ({ ...capture, pages: capture.pages.map(counted) }));
+  }
+
+  async function readAll(id: string): Promise<void> {
+    const texts: Texts = new Map(kept?.id === id ? kept.texts : []);
+    const failures = new Map<string, number>();
+    const tried = new Set<string>();
+    const untried = (): Page[] =>
+      stopped ? [] : pagesToRead(captures.get(id)).filter((page) => !tried.has(page.id));
+
+    for (let [page] = untried(); page; [page] = untried()) {
+      const userWaits = captures.get(id)?.state === 'draft';
+      const reading = texts.get(page.id) ?? (await reader.read(page, { userWaits }));
+      if (stopped) return;
+      if (typeof reading === 'string') {
+        const spoilt = reading === 'notNow' || reading === 'engineFailed' ? untried() : [page];
+        const cost = {
+          notNow: 0,
+          engineFailed: 1,
+          pageFailed: 1,
+          pageMissing: MOST_FAILED_READINGS,
+        };
+        spoilt.forEach(({ id: pageId }) => tried.add(pageId));
+        if (cost[reading]) spoilt.forEach(({ id: pageId }) => failures.set(pageId, cost[reading]));
+        if (userWaits) postponed.add(id);
+      } else {
+        tried.add(page.id);
+        texts.set(page.id, reading);
+        await storeFinding(id, page.id, showsCardNumber(reading));
+      }
+      if (untried().length === 0) await captures.update(id, (draft) => suggest(draft, texts));
+    }
+    keep(id, texts);
+    if (failures.size > 0) await countFailures(id, failures);
+  }
+
+  /** Text lasts no longer than its page, nor than the draft. */
+  function keep(id: string, texts: Texts): void {
+    const draft = captures.get(id);
+    if (draft?.state === 'draft' && draft.kind === 'cc_receipt') {
+      const isHarmless = ([pageId]: [string, unknown]): boolean =>
+        draft.pages.some((page) => page.id === pageId && page.cardCheck === 'clear');
+      kept = { id, texts: new Map(Array.from(texts).filter(isHarmless)) };
+    } else if (kept?.id === id) kept = undefined;
+  }
+
+  async function run(id: string): Promise<void> {
+    if (!runs.has(id) && pagesToRead(captures.get(id)).length > 0) {
+      postponed.delete(id);
+      const reading = readAll(id)
+        .catch((error: unknown) => platform.log.error('recognition', error, { captureId: id }))
+        .finally(() => {
+          runs.delete(id);
+          running.setState(Array.from(runs.keys()), true);
+        });
+      runs.set(id, reading);
+      running.setState(Array.from(runs.keys()), true);
+    }
+    await runs.get(id);
+  }
+
+  async function prepare(): Promise<void> {
+    const kinds = session.state.getState().account?.docTypes.map(({ kind }) => kind) ?? [];
+    if (link.state.getState().pause || !kinds.some(isPaper) || (await reader.prepare())) return;
+    for (const id of Array.from(postponed)) void run(id);
+  }
+
+  return {
+    running,
+    run,
+    start() {
+      const watchers = [
+        link.state.subscribe(({ pause }, before) => {
+          if (pause === 'wifiOnly' || pause === 'offline') reader.cancelDownload();
+          else if (before.pause) void prepare();
+        }),
+        session.state.subscribe(({ account }, before) => {
+          if (account !== before.account) void prepare();
+        }),
+        captures.state.subscribe(() => kept && keep(kept.id, kept.texts)),
+      ];
+      void prepare();
+      return () => {
+        stopped = true;
+        watchers.forEach((unwatch) => unwatch());
+        reader.cancelDownload();
+      };
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export type Point = readonly [x: number, y: number];
+
+export interface RecognizedLine {
+  text: string;
+  box: readonly [left: number, top: number, width: number, height: number];
+  /** Clockwise from the text's top left, where the engine gives them. They show a photo's tilt. */
+  corners?: readonly Point[];
+}
+
+export interface RecognizedPage {
+  lines: readonly RecognizedLine[];
+}

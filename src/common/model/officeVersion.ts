@@ -1,0 +1,40 @@
+import type { Capture } from './capture';
+
+/** What the server says that it holds for a request id. */
+export interface OfficeVersion {
+  serverDocId: string;
+  receivedAt: string;
+  fieldValues: Capture['fieldValues'];
+  uploadedRefs: string[];
+  contentDiffers?: boolean;
+}
+
+function filled(values: Capture['fieldValues']): [string, string][] {
+  return Object.entries(values)
+    .filter(([, value]) => value !== '')
+    .sort(([a], [b]) => (a < b ? -1 : 1));
+}
+
+function sameValues(capture: Capture, office: OfficeVersion): boolean {
+  return JSON.stringify(filled(capture.fieldValues)) === JSON.stringify(filled(office.fieldValues));
+}
+
+export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolean {
+  const refs = capture.pages.map((page) => page.uploadedRef);
+  return sameValues(capture, office) && refs.join() === office.uploadedRefs.join();
+}
+
+/** The capture with the office's values, time and pages. It has no pages unless it holds them all. */
+export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capture {
+  const held = [...capture.pages, ...(capture.unsentVersion?.pages ?? [])];
+  const pages = office.uploadedRefs.flatMap(
+    (ref) => held.find((page) => page.uploadedRef === ref) ?? [],
+  );
+  return {
+    ...capture,
+    serverDocId: office.serverDocId,
+    receivedAt: new Date(office.receivedAt).toISOString(),
+    fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,
+    pages: pages.length === office.uploadedRefs.length ? pages : [],
+  };
+}

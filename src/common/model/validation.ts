@@ -1,0 +1,101 @@
+import { fieldErrors, NUMBER_NOT_KEPT } from '../strings/fields';
+import { earliestDay, isDay } from '../utils/days';
+import { asAsciiNumber } from '../utils/digits';
+import type { FieldDef, FieldValues } from './docTypes';
+import { MAX_VALUE_LENGTH } from './limits';
+import { formatCents, meaningsOf, parseMoney } from './money';
+
+export interface Validated {
+  /** The valid, non-empty values of the given fields, in the form in which they travel. */
+  values: FieldValues;
+  /** A message for each field at fault, by key, in the fields' order. */
+  errors: Record<string, string>;
+}
+
+type Checked = { value: string } | { error: string };
+
+/** In thousands, or in lakhs and crores. */
+const GROUPED_NUMBER = /^-?[1-9](\d{0,2}([,']\d{3})+|\d?(,\d\d)+,\d{3})(\.\d+)?$/;
+
+function checkNumber(text: string): Checked {
+  if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: fieldErrors.ambiguousNumber };
+  if (GROUPED_NUMBER.test(text)) {
+    return { value: text.replace(/[,']/g, '') };
+  }
+  if (!/^-?(\d+|\d*[.,]\d+)$/.test(text)) return { error: fieldErrors.notNumber };
+  return { value: text.replace(',', '.') };
+}
+
+function checkLast4(text: string): Checked {
+  if (/^\d{5,}$/.test(text)) return { error: fieldErrors.moreThanLast4(text.length) };
+  return /^\d{4}$/.test(text) ? { value: text } : { error: fieldErrors.notLast4 };
+}
+
+function checkMoney(text: string): Checked {
+  const money = parseMoney(text);
+  if ('cents' in money) return { value: formatCents(money.cents) };
+  return money.fault === 'ambiguousMoney'
+    ? { error: fieldErrors.ambiguousMoney(...meaningsOf(text)) }
+    : { error: fieldErrors[money.fault] };
+}
+
+function checkDay(text: string, today: string | undefined): Checked {
+  if (!isDay(text)) return { error: fieldErrors.notDate };
+  if (today && text > today) return { error: fieldErrors.futureDate };
+  if (today && text < earliestDay(today)) return { error: fieldErrors.oldDate };
+  return { value: text };
+}
+
+function checkType(field: FieldDef, text: string, today: string | undefined): Checked {
+  switch (field.type) {
+    case 'text':
+      return { value: text };
+    case 'date':
+      return checkDay(text, today);
+    case 'number':
+      return checkNumber(asAsciiNumber(text));
+    case 'last4':
+      return checkLast4(asAsciiNumber(text));
+    case 'money':
+      return checkMoney(text);
+  }
+}
+
+function checkField(field: FieldDef, text: string, today: string | undefined): Checked {
+  if (!text) return field.required ? { error: fieldErrors.required(field.label) } : { value: '' };
+  if (today && text.includes(NUMBER_NOT_KEPT)) return { error: fieldErrors.numberNotKept };
+  const checked = checkType(field, text, today);
+  const most = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
+  const tooLong = 'value' in checked && checked.value.length > most;
+  return tooLong ? { error: fieldErrors.tooLong(most) } : checked;
+}
+
+function taxExceedsTotal(fields: readonly FieldDef[], typed: FieldValues): boolean {
+  const [tax, total] = ['tax', 'total'].map((key) => {
+    const isMoney = fields.some((field) => field.key === key && field.type === 'money');
+    const money = parseMoney(isMoney ? (typed[key] ?? '') : '');
+    return 'cents' in money ? money.cents : undefined;
+  });
+  return tax !== undefined && total !== undefined && tax > total;
+}
+
+/**
+ * The field rules, for the form and the server alike. Only the phone passes `today`: a document
+ * that waited for a signal must not fall out of the date window on its way.
+ */
+export function validate(
+  fields: readonly FieldDef[],
+  typed: FieldValues,
+  today?: string,
+): Validated {
+  const result: Validated = { values: {}, errors: {} };
+  for (const field of fields) {
+    const checked =
+      field.key === 'tax' && taxExceedsTotal(fields, typed)
+        ? { error: fieldErrors.taxAboveTotal }
+        : checkField(field, typed[field.key]?.trim() ?? '', today);
+    if ('error' in checked) result.errors[field.key] = checked.error;
+    else if (checked.value) result.values[field.key] = checked.value;
+  }
+  return result;
+}

@@ -1,0 +1,58 @@
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { fs, pathOf, temporaryPicture } from '../storage/disk';
+import type { Images, Jpeg, JpegSize, QuarterTurns } from '../../interfaces/platform';
+
+/** Bounds given here shrink while decoding and apply EXIF rotation; `resize()` would enlarge. */
+async function decode(
+  source: string | ImageRef,
+  { longEdgePx }: JpegSize,
+  turns: QuarterTurns,
+): Promise<ImageRef> {
+  const bounds = { maxWidth: longEdgePx, maxHeight: longEdgePx };
+  const context = ImageManipulator.manipulate(source, bounds);
+  try {
+    if (turns > 0) context.rotate(turns * 90);
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/** Only pixels are written, so the source's EXIF and GPS stay behind. */
+async function save(image: ImageRef, { quality }: JpegSize): Promise<Jpeg> {
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  const path = pathOf(saved.uri);
+  const { size } = await fs.stat(path);
+  return { ...temporaryPicture(path), widthPx: saved.width, heightPx: saved.height, bytes: size };
+}
+
+export async function toJpeg(
+  source: string | ImageRef,
+  size: JpegSize,
+  turns: QuarterTurns,
+): Promise<Jpeg> {
+  const image = await decode(source, size, turns);
+  try {
+    return await save(image, size);
+  } finally {
+    image.release();
+  }
+}
+
+export function createImages(): Images {
+  return {
+    async encode(source, options) {
+      const image = await decode(source.uri, options.page, options.turns);
+      let page: Jpeg | undefined;
+      try {
+        page = await save(image, options.page);
+        return { page, thumbnail: await toJpeg(image, options.thumbnail, 0) };
+      } catch (error) {
+        page?.release();
+        throw error;
+      } finally {
+        image.release();
+      }
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Picture } from '../../interfaces/platform';
+
+// Beside the browser's own table of object URLs, which only a slow `fetch` can read.
+const lent = new Map<string, Blob>();
+
+export function lendBlob(blob: Blob): Picture {
+  // A service worker has no object URLs, and reads a picture only through `blobOf`.
+  const uri = URL.createObjectURL?.(blob) ?? crypto.randomUUID();
+  lent.set(uri, blob);
+  return {
+    uri,
+    release() {
+      lent.delete(uri);
+      URL.revokeObjectURL?.(uri);
+    },
+  };
+}
+
+export async function blobOf({ uri }: Picture): Promise<Blob> {
+  const blob = lent.get(uri);
+  if (!blob) throw new Error('The picture was already released.');
+  return blob;
+}

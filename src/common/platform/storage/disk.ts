@@ -1,0 +1,40 @@
+import BlobUtil from 'react-native-blob-util';
+import type { Picture } from '../../interfaces/platform';
+
+// The phone's file system. blob-util takes plain paths; the picture libraries take `file://` URIs.
+
+export const { fs } = BlobUtil;
+
+export function uriOf(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+export function pathOf(uri: string): string {
+  return decodeURI(uri.replace(/^file:\/\//, ''));
+}
+
+/** A picture in a cache folder, which releasing deletes. */
+export function temporaryPicture(path: string): Picture {
+  return {
+    uri: uriOf(path),
+    // The system clears out whatever this fails to.
+    release: () => void fs.unlink(path).catch(() => {}),
+  };
+}
+
+export async function remove(path: string): Promise<void> {
+  try {
+    await fs.unlink(path);
+  } catch (error) {
+    // Android fails on a path that is already gone.
+    if (await fs.exists(path)) throw error;
+  }
+}
+
+export async function makeFolder(path: string): Promise<void> {
+  try {
+    await fs.mkdir(path);
+  } catch (error) {
+    if (!(await fs.isDir(path))) throw error;
+  }
+}

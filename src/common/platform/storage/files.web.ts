@@ -1,0 +1,46 @@
+import { database, write } from './database.web';
+import { blobOf, lendBlob } from '../pictures/pictures.web';
+import type { Files, Picture } from '../../interfaces/platform';
+
+const MAX_THUMBNAIL_BYTES = 32_000;
+
+export function createFiles(): Files {
+  // A new thumbnail is shown as soon as it is stored, so it loads while it is being written.
+  // The element keeps the loaded picture in the browser's memory.
+  let ready: { name: string; picture: Picture; image: HTMLImageElement } | undefined;
+
+  function take(name: string | undefined): Picture | undefined {
+    if (!ready || ready.name !== name) return undefined;
+    const { picture } = ready;
+    ready = undefined;
+    return picture;
+  }
+
+  function preload(name: string, blob: Blob): void {
+    take(ready?.name)?.release();
+    const picture = lendBlob(blob);
+    ready = { name, picture, image: Object.assign(new Image(), { src: picture.uri }) };
+  }
+
+  return {
+    async keep(jpeg, name) {
+      const blob = await blobOf(jpeg);
+      if (blob.size <= MAX_THUMBNAIL_BYTES) preload(name, blob);
+      const bytes = await blob.arrayBuffer();
+      await write('files', (store) => store.put(bytes, name));
+    },
+    async open(name) {
+      const preloaded = take(name);
+      if (preloaded) return preloaded;
+      const bytes = await (await database()).get('files', name);
+      return bytes ? lendBlob(new Blob([bytes], { type: 'image/jpeg' })) : null;
+    },
+    exists: async (name) => (await (await database()).count('files', name)) > 0,
+    size: async (name) => (await (await database()).get('files', name))?.byteLength ?? null,
+    list: async () => (await database()).getAllKeys('files'),
+    remove(name) {
+      take(name)?.release();
+      return write('files', (store) => store.delete(name));
+    },
+  };
+}

@@ -1,6 +1,0 @@
-import type { Log } from './types';
-
-export function logUncaughtErrors(log: Log): void {
-  addEventListener('error', ({ error }) => log.error('Uncaught error', error));
-  addEventListener('unhandledrejection', ({ reason }) => log.error('Unhandled rejection', reason));
-}

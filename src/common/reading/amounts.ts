@@ -1,0 +1,44 @@
+import { parseMoney } from '../model/money';
+
+export interface Amount {
+  cents: number;
+  negative: boolean;
+  start: number;
+  end: number;
+}
+
+// Engines may put a space on either side of the decimal mark, and read a zero as a letter.
+const NUMBER =
+  /(?:\d{1,3}(?:[ .]\d{3})+(?=,)|\d{1,3}(?:(?:, ?|')\d{3})+|\d+|[Oo](?=\.))?(?: ?[.,] ?|:)[\dOo]{2}/g;
+const CURRENCY_BEFORE = /(?:[$€£]|RM) {0,2}$/;
+const MINUS_BEFORE = /(?:(?:^|[^-\w])-(?:(?:[$€£]|RM) ?)?|(?:[$€£]|RM) ?- ?)$/;
+const MINUS_AFTER = /^(?:-(?![-\w])| ?CR\b)/;
+// A longer number, a rate, a unit price, a weight, or part of a date or a time.
+const NOT_MONEY_AFTER = /^(?:\d|[.,:/]\d| ?%| ?\/ ?[a-z]| ?(?:[ap]m|lbs?|kg|oz|gal)\b)/i;
+
+function isMoney(number: string, before: string, after: string): boolean {
+  if (NOT_MONEY_AFTER.test(after) || /\d[.,:/]?$/.test(before)) return false;
+  if (number.includes(':')) return /^\d/.test(number) && CURRENCY_BEFORE.test(before);
+  if (/[Oo]$/.test(number) && /^[a-z]{2}/i.test(after)) return false;
+  // With no whole part, only `.35` standing alone: not `NO.35`, `APR 5, 18` or `,35`.
+  const standsAlone =
+    /^ \.\d/.test(number) || (/^\.\d/.test(number) && /(?:^|[\s$€£-])$/.test(before));
+  return /^[\dOo]/.test(number) || standsAlone;
+}
+
+/** The sums of money in a row, left to right. */
+export function amountsIn(text: string): Amount[] {
+  const amounts: Amount[] = [];
+  for (const { 0: number, index: start } of text.matchAll(NUMBER)) {
+    const end = start + number.length;
+    const [before, after] = [text.slice(Math.max(0, start - 8), start), text.slice(end, end + 8)];
+    if (!isMoney(number, before, after)) continue;
+    const digits = number.replace(/[Oo]/g, '0').replace(/\D/g, '');
+    const money = parseMoney(`${digits.slice(0, -2)}.${digits.slice(-2)}`);
+    if ('fault' in money) continue;
+    const bracketed = /\([$€£]? ?$/.test(before) && /^ ?\)/.test(after);
+    const negative = bracketed || MINUS_BEFORE.test(before) || MINUS_AFTER.test(after);
+    amounts.push({ cents: money.cents, negative, start, end });
+  }
+  return amounts;
+}

@@ -1,0 +1,96 @@
+import { earliestDay, noonOf } from '../utils/days';
+import { best, Tally } from './evidence';
+import { datesIn, type Order, type PrintedDate, type Reading } from './printedDates';
+import type { Row } from './rows';
+import { loosely, wordsOf } from './text';
+import type { ReceiptContext } from './types';
+
+const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
+const OTHER_EVENT = loosely(
+  /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER|PROMO|COUPON/,
+  /WARRANTY|EFFECTIVE|\bDOB\b|BIRTH|\bAS OF\b|NEXT|ORIG|PROMISED|(?:SHIP|DELIVERY|REQUIRED) DATE/,
+);
+// These count only if nothing else is dated: a stay, a rental or an order is paid for when it ends.
+const SIDE_EVENT = loosely(
+  /PRINT|ARRIV|CHECK IN\b|^IN$|ENTERED|ENTRY|START|RENT(?:AL|ED)? OUT|ORDER DATE/,
+);
+const END_OF_STAY = loosely(/DEPART(?!M)|CHECK OUT/);
+const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
+const LONGEST_LABEL = 30;
+const RECENT_DAYS = 45;
+const DAY_MS = 86_400_000;
+
+function regionOf(locale: string): string {
+  const region = /[-_]([a-z]{2})(?:[-_]|$)/i.exec(locale)?.[1]?.toUpperCase();
+  return region ?? (/^en/i.test(locale) ? 'US' : '');
+}
+
+function usualOrder(locale: string): Order {
+  return MONTH_FIRST_REGIONS.test(regionOf(locale)) && !/^fr/i.test(locale)
+    ? 'monthFirst'
+    : 'dayFirst';
+}
+
+/** People hand in receipts soon, so only a recent day can vouch for a guess. */
+function isRecent(day: string, today: string): boolean {
+  return day <= today && noonOf(today).getTime() - noonOf(day).getTime() <= RECENT_DAYS * DAY_MS;
+}
+
+function chooseReading({ readings }: PrintedDate, context: ReceiptContext): Reading | undefined {
+  const order = usualOrder(context.locale);
+  const rank = (reading: Reading): number => {
+    const recent = isRecent(reading.day, context.today);
+    const usual = (reading.order ?? order) === order;
+    if (reading.repaired) return recent && usual ? 3 : -Infinity;
+    if (usual) return recent ? 5 : 2;
+    // American tills never print the day first; elsewhere, tills of both kinds are in use.
+    if (recent) return regionOf(context.locale) === 'US' ? 1.5 : 4;
+    return reading.order === 'yearFirst' ? -Infinity : 1;
+  };
+  return best(readings, rank);
+}
+
+/** The words before the date, or else the heading of its column. */
+function labelOf(date: PrintedDate, rows: readonly Row[], at: number): string {
+  const before = rows[at]?.text.slice(0, date.start) ?? '';
+  const headings = rows[at - 1]?.cells ?? [];
+  const isColumn =
+    headings.length > 1 &&
+    headings.length === rows[at]?.cells.length &&
+    /date/i.test(headings.join()) &&
+    !/\d/.test(headings.join());
+  const cells = before.split('  ');
+  if (isColumn) return wordsOf(headings[cells.length - 1] ?? '');
+  const own = cells.pop() ?? '';
+  // In `Arrival 03/04/26  Departure 03/06/26`, each label has its own value.
+  const isSecondLabel = /[a-z]{4}/i.test(own) && /\d/.test(cells.join());
+  return wordsOf((isSecondLabel ? own : before).slice(-LONGEST_LABEL));
+}
+
+function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
+  const [above = '', text = '', below = ''] = [at - 1, at, at + 1].map((row) => rows[row]?.text);
+  const label = labelOf(date, rows, at);
+  const isDated = /DATE$/.test(label) || END_OF_STAY.test(label);
+  if (OTHER_EVENT.test(label) && !(TIME.test(text) && /DRIVE THRU/.test(label))) return 0;
+  if (SIDE_EVENT.test(label)) return 1;
+  if (TIME.test(text)) return isDated ? 5 : 4;
+  if (isDated) return 3;
+  if (OTHER_EVENT.test(wordsOf(above)) && datesIn(above).length === 0) return 0;
+  return TIME.test(above) || TIME.test(below) ? 3 : 2;
+}
+
+/** The day of the purchase. If that is out of the allowed window, no other date stands in for it. */
+export function findDate(rows: readonly Row[], context: ReceiptContext): string | undefined {
+  const tally = new Tally<string>();
+  rows.forEach((row, at) => {
+    for (const date of datesIn(row.text)) {
+      const reading = chooseReading(date, context);
+      const weight = reading ? weightOf(date, rows, at) : 0;
+      if (!reading || weight === 0 || reading.day > context.today) continue;
+      tally.add(reading.day, 'printed', weight - (reading.repaired ? 1 : 0));
+      if (isRecent(reading.day, context.today)) tally.add(reading.day, 'recent', 2.5);
+    }
+  });
+  const day = tally.winner(1);
+  return day && day >= earliestDay(context.today) ? day : undefined;
+}

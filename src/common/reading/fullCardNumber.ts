@@ -1,0 +1,42 @@
+import { findCards, type Span } from '../model/cardNumbers';
+import { CARD_NAME, CARD_WORD } from './labels';
+import { rowsOf } from './rows';
+import { loosely, wordsOf } from './text';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+
+const OTHER_NAME = loosely(
+  /TRANSACTION|TRANS|\b(?:REF|TRN|TXN|SEQ|RRN|ID|TC|UPC|SKU|MID|TID|SN|S N|IMEI)|REFERENCE|INVOICE|RECEIPT|ORDER/,
+  /SERIAL|TRACKING|SURVEY|CODE|MERCHANT|TERMINAL|GIFT|LOYALTY|MEMBERSHIP|MEMBER|REWARDS|REWARD/,
+);
+const NUMBER_WORD = loosely(/NUMBER|NUM|NBR|NO|NR|ID|CODE|CARD/);
+/** A label counts only if the number follows it at once: `MERCHANT ID`, but not `MERCHANT COPY`. */
+const OTHER_LABEL = new RegExp(`(?:${OTHER_NAME.source})(?: ?(?:${NUMBER_WORD.source}))*$`);
+/** The row above may be a mere heading, such as `CUSTOMER RECEIPT`, unless it ends as a label does. */
+const ENDS_AS_LABEL = /(?:[#:]|(?:number|no|id|code)\.?)$/i;
+// In fours or as 4-6-5, with any of the gaps lost. A product's barcode has 13 digits at most.
+const CARD_SHAPE =
+  /^\d{4}(?:(?:[ ./-]{0,3}\d{4}){3}(?: ?\d{3})?|[ ./-]{0,3}\d{6}[ ./-]{0,3}\d{4,5})$/;
+/** Engines drop the space between a card number and its expiry date. */
+const JOINED_EXPIRY = /(\d{4})((?:0[1-9]|1[0-2])\/\d\d)(?![\d/])/;
+
+function isCard(row: string, { start, end }: Span, above: string): boolean {
+  if (CARD_NAME.test(wordsOf(row))) return true;
+  const before = row.slice(0, start);
+  const labelAbove = ENDS_AS_LABEL.test(above) ? above : '';
+  const label = wordsOf(/[a-z]{2}/i.test(before) ? before : labelAbove);
+  if (OTHER_LABEL.test(label)) return false;
+  return CARD_WORD.test(label) || CARD_SHAPE.test(row.slice(start, end));
+}
+
+/**
+ * Whether a full card number is printed on the page. One long number in ten passes the check
+ * digit, so it must also be labelled as a card, or be shaped like one and labelled as nothing else.
+ */
+export function showsCardNumber(page: RecognizedPage): boolean {
+  const rows = rowsOf(page).map(({ text }) => text);
+  return rows.some((printed, at) =>
+    [printed, printed.replace(JOINED_EXPIRY, '$1 $2')].some((row) =>
+      findCards(row).some((card) => isCard(row, card, rows[at - 1] ?? '')),
+    ),
+  );
+}

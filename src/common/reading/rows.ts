@@ -1,0 +1,89 @@
+import { median, sum } from '../utils/statistics';
+import { best } from './evidence';
+import { LONGEST_ROW } from './text';
+import { NEIGHBOURS, type Piece, straighten } from './tilt';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+
+export interface Row {
+  /** The row's separate phrases, left to right. */
+  cells: string[];
+  /** The cells, two spaces apart. */
+  text: string;
+  /** The height of the print, where 1 is usual for the page. */
+  size: number;
+}
+
+interface Link {
+  a: Piece;
+  b: Piece;
+  /** How far the two are from level, in line heights. */
+  offset: number;
+}
+
+const MOST_OFFSET = 0.7;
+
+function overlap(a: Piece, b: Piece): boolean {
+  const shared = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
+  return shared > Math.min(Math.min(a.width, b.width) / 2, Math.max(a.height, b.height));
+}
+
+function slopeAround(pieces: readonly Piece[], at: number): number {
+  const near = pieces.slice(Math.max(0, at - NEIGHBOURS / 2), at + NEIGHBOURS / 2);
+  const weights = near.map((piece) => (piece.slope === undefined ? 0 : piece.width ** 2));
+  return sum(near.map((piece, i) => (piece.slope ?? 0) * (weights[i] ?? 0))) / (sum(weights) || 1);
+}
+
+function linksOf(pieces: readonly Piece[]): Link[] {
+  const links: Link[] = [];
+  pieces.forEach((a, at) => {
+    const slope = slopeAround(pieces, at);
+    for (const b of pieces.slice(at + 1, at + 1 + NEIGHBOURS)) {
+      const offset = Math.abs(b.y - a.y - slope * (b.x - a.x)) / ((a.height + b.height) / 2);
+      if (offset < MOST_OFFSET && !overlap(a, b)) links.push({ a, b, offset });
+    }
+  });
+  return links.sort((one, other) => one.offset - other.offset);
+}
+
+/** Joins the most level pairs first, and never puts one piece above another in a row. */
+function group(pieces: readonly Piece[]): Piece[][] {
+  const rowOf = new Map(pieces.map((piece) => [piece, [piece]]));
+  for (const { a, b } of linksOf(pieces)) {
+    const [one = [], other = []] = [rowOf.get(a), rowOf.get(b)];
+    if (one === other || one.length + other.length > NEIGHBOURS) continue;
+    if (one.some((mine) => other.some((theirs) => overlap(mine, theirs)))) continue;
+    one.push(...other);
+    for (const piece of other) rowOf.set(piece, one);
+  }
+  return Array.from(new Set(rowOf.values()));
+}
+
+/** Engines split a phrase at a wide space. Pieces that close, in one size of print, are one cell. */
+function cellsOf(row: readonly Piece[]): string[] {
+  const cells: string[] = [];
+  [...row]
+    .sort((a, b) => a.x - b.x)
+    .forEach((piece, at, pieces) => {
+      const left = pieces[at - 1];
+      const gap = left ? piece.x - left.x - (piece.width + left.width) / 2 : Infinity;
+      const [low = 0, high = 0] = [piece.height, left?.height ?? 0].sort((a, b) => a - b);
+      cells.push(
+        gap < 1.2 * high && high < 1.6 * low ? `${cells.pop()} ${piece.text}` : piece.text,
+      );
+    });
+  return cells;
+}
+
+/** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
+export function rowsOf(page: RecognizedPage): Row[] {
+  const pieces = straighten(page.lines);
+  const usualHeight = median(pieces.map((piece) => piece.height)) || 1;
+  return group(pieces)
+    .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
+    .sort((a, b) => a.y - b.y)
+    .map(({ row }) => {
+      const cells = cellsOf(row);
+      const height = best(row, (piece) => piece.width)?.height ?? 0;
+      return { cells, text: cells.join('  ').slice(0, LONGEST_ROW), size: height / usualHeight };
+    });
+}

@@ -1,0 +1,123 @@
+import type { Bill } from './bill';
+import { type Entry, ofKind, signed } from './entries';
+import { sum } from '../utils/statistics';
+import { Tally } from './evidence';
+import { TAX_WORD, TOTALS } from './labels';
+import { HIGHEST_TAX_SHARE } from './sums';
+import { oneSlipApart, wordsOf } from './text';
+
+const LEAST_SCORE = 2;
+const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
+const TABLE_ROWS = 5;
+const USUAL_HIGHEST_RATE = 0.15;
+
+/** In `TAX ON 12.99 1.07` and `6.00 78.30 4.70 83.00` alike, the tax follows what it is a share of. */
+function taxIn({ columns, cents, negative }: Entry): number {
+  if (negative) return -cents;
+  const share = columns.find((amount, at) => amount <= (columns[at - 1] ?? -1) * 0.3);
+  const [first = 0] = columns;
+  return share ?? (first <= cents * 0.3 ? first : cents);
+}
+
+/** Tax lines that follow each other add up. A later block repeats them. */
+function weighLines(tally: Tally<number>, { entries }: Bill): void {
+  for (const line of ofKind(entries, 'taxTotal')) tally.add(taxIn(line), 'total tax', 3.5);
+  let block: number[] = [];
+  entries.forEach((line, at) => {
+    if (line.kind !== 'tax') return;
+    block.push(taxIn(line));
+    tally.add(taxIn(line), 'tax lines', 1);
+    if (entries[at + 1]?.kind === 'tax') return;
+    tally.add(sum(block), 'tax lines', 3);
+    block = [];
+  });
+}
+
+/** Where prices include the tax, only a table of rates at the foot gives it. */
+function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: number): void {
+  const isHeading = (words: string): boolean => TAX_WORD.test(words) && TABLE_HEADING.test(words);
+  const headings = rows.map((row) => isHeading(wordsOf(row.text)));
+  const totalRow = entries.find((entry) => entry.cents === total)?.row ?? Infinity;
+  const lines = entries.filter(
+    ({ row, columns }) =>
+      row > totalRow &&
+      columns.length > 1 &&
+      headings.slice(Math.max(0, row - TABLE_ROWS), row).includes(true),
+  );
+  const rates = lines.filter((line) => !/TOTAL/i.test(rows[line.row]?.text ?? ''));
+  if (rates.length > 0) tally.add(sum(rates.map(taxIn)), 'table', 3);
+}
+
+function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
+  for (const { base, parts, result } of sums) {
+    const named = ofKind(parts, 'tax', 'taxTotal');
+    // `NY State 4.48`, or a rate with no word beside it.
+    const unnamed = ofKind(parts, 'other').filter((part) => !part.negative);
+    if (named.length > 0) tally.add(sum(named.map(signed)), 'adds up', 3);
+    else if (unnamed.length > 0 && base.kind === 'subtotal' && result.cents === total) {
+      tally.add(sum(unnamed.map(taxIn)), 'adds up', 2.5);
+    }
+  }
+}
+
+/** A tax line between subtotal and total that is unreadable, or one slip off their difference. */
+function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?: number): void {
+  const at = labels.findIndex(
+    ({ kind }, i) =>
+      kind === 'tax' &&
+      labels[i - 1]?.kind === 'subtotal' &&
+      TOTALS.includes(labels[i + 1]?.kind ?? 'other'),
+  );
+  const [subtotal, tax, next] = [at - 1, at, at + 1].map((i) =>
+    entries.find((entry) => entry.row === labels[i]?.row),
+  );
+  if (at < 0 || !subtotal || total === undefined || (next && next.cents !== total)) return;
+  const gap = total - subtotal.cents;
+  if (gap < 0 || gap > subtotal.cents * USUAL_HIGHEST_RATE) return;
+  if (!tax) {
+    // `TAX EXEMPT` is no tax line, but `TAX 00` is one that lost its point.
+    const hasDigits = /[\dO]{2}$/.test(rows[labels[at]?.row ?? -1]?.text ?? '');
+    if (gap > 0 || hasDigits) tally.add(gap, 'repaired', LEAST_SCORE);
+    return;
+  }
+  const items = entries.slice(0, entries.indexOf(subtotal));
+  const isSubtotalSure = sum(items.map(signed)) === subtotal.cents;
+  const isTotalSure = entries.filter((entry) => entry.cents === total).length > 1;
+  const isTaxMisread = tax.cents > total * HIGHEST_TAX_SHARE || (isSubtotalSure && isTotalSure);
+  if (isTaxMisread && oneSlipApart(String(gap), String(tax.cents))) tally.add(gap, 'repaired', 4);
+}
+
+/** A hotel bill taxes each night where it stands, so all the lines count if the bill then adds up. */
+function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number): void {
+  const taxes = sum(ofKind(entries, 'tax').map(taxIn));
+  // The heading may quote the nightly rate, so the charges are counted from the bottom up.
+  let charged = taxes;
+  for (const charge of ofKind(entries, 'other', 'fee').reverse()) {
+    charged += signed(charge);
+    if (taxes > 0 && charged === total) tally.add(taxes, 'whole bill adds up', 4);
+  }
+}
+
+function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: number): void {
+  const printed = new Set(entries.flatMap((entry) => entry.columns));
+  const most = total ?? ofKind(entries, 'subtotal')[0]?.cents ?? Infinity;
+  for (const tax of tally.values()) {
+    if (tax < 0 || tax > most * HIGHEST_TAX_SHARE) tally.add(tax, 'impossible', -Infinity);
+    if (total && tax > 0 && printed.has(total - tax)) tally.add(tax, 'leaves a printed amount', 2);
+  }
+}
+
+/** The sum of the tax lines, in cents. A receipt with no tax line has none, not zero. */
+export function findTax(bill: Bill, total: number | undefined): number | undefined {
+  const tally = new Tally<number>();
+  for (const weigh of [
+    weighLines,
+    weighTable,
+    weighSums,
+    weighGap,
+    weighScattered,
+    weighAgainstTotal,
+  ])
+    weigh(tally, bill, total);
+  return tally.winner(LEAST_SCORE);
+}
