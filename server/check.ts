@@ -7,7 +7,7 @@ import { readLists } from './config/liveLists';
 import type { Config } from './config/schema';
 import type { DataFolder } from './dataFolder';
 import { SILENCE_MS, silenceOf } from './delivery/folderCalls';
-import { Ledger } from './delivery/ledger';
+import { PendingDeliveries } from './delivery/pendingDeliveries';
 import { openQueue, queueOf } from './delivery/queueFolder';
 import { AdminError, messageOf } from './errors';
 import { PageChecks } from './intake/pageChecks';
@@ -19,7 +19,7 @@ import type { Database } from './store/database';
 import { dayFoldersIn } from './store/dayFolders';
 import { pageFilesIn } from './store/pageFiles';
 import { systemClock } from './time';
-import { expiryWarning, loadIdentity } from './tls/identity';
+import { expiryWarning, loadCertificate } from './tls/serverCertificate';
 import { within } from './within';
 
 export interface Findings {
@@ -84,13 +84,13 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
 }
 
 async function checkCertificate(data: DataFolder, config: Config, found: Findings): Promise<void> {
-  const identity = await within(SILENCE_MS, loadIdentity(data, config), () => {
+  const certificate = await within(SILENCE_MS, loadCertificate(data, config), () => {
     throw new AdminError(
       'The files of the certificate do not answer. If they are on a share, check that.',
     );
   });
-  const warning = expiryWarning(identity, Date.now());
-  if (warning) found[identity.expiresAt < Date.now() ? 'fault' : 'fact'](warning);
+  const warning = expiryWarning(certificate, Date.now());
+  if (warning) found[certificate.expiresAt < Date.now() ? 'fault' : 'fact'](warning);
 }
 
 async function checkPages(
@@ -140,7 +140,7 @@ async function checkStrays(db: Database, data: DataFolder, found: Findings): Pro
 
 function checkDeliveries(db: Database, config: Config, found: Findings): void {
   const waiting = new Map<string, { count: number; isFault: boolean }>();
-  for (const entries of new Ledger(db).batches({ undelivered: true })) {
+  for (const entries of new PendingDeliveries(db).batches({ undelivered: true })) {
     for (const { record, problem } of entries) {
       const { kind, routeQueueId } = record;
       const present = config.documentTypes[kind]?.queue;

@@ -6,7 +6,7 @@ import { version } from '../package.json';
 import { endEvenIfHung, printable } from './commands/common';
 import { addDocumentCommands } from './commands/documents';
 import { addServeCommands } from './commands/serve';
-import { addUpkeepCommands } from './commands/upkeep';
+import { addMaintenanceCommands } from './commands/maintenance';
 import { addUserCommands } from './commands/user';
 import { AdminError, codeOf, messageOf, stackOf } from './errors';
 
@@ -17,7 +17,7 @@ const program = new Command('field-capture')
 
 // This file is built into dist/server, beside dist/web.
 addServeCommands(program, path.join(__dirname, '../web'));
-addUpkeepCommands(program);
+addMaintenanceCommands(program);
 addUserCommands(program);
 addDocumentCommands(program);
 

@@ -2,12 +2,12 @@ import type { Server as HttpsServer } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { PASSWORD_COST } from './accounts/passwords';
-import { Chores } from './chores';
+import { BackgroundTasks } from './backgroundTasks';
 import { liveSettings } from './config/liveSettings';
 import { createCore, type Core } from './core';
 import type { CoreParts } from './coreParts';
 import { makeDataFolders, type DataFolder } from './dataFolder';
-import { Courier } from './delivery/courier';
+import { DeliveryWorker } from './delivery/deliveryWorker';
 import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
 import { consoleLog, type Log } from './log';
@@ -17,7 +17,7 @@ import { sortPagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
 import { DAY_MS, systemClock, type Clock } from './time';
-import { expiryWarning, liveIdentity } from './tls/identity';
+import { expiryWarning, liveCertificate } from './tls/serverCertificate';
 
 const RELOAD_EVERY_MS = 500;
 /** New documents go at once. This picks up delayed ones, and those that a command has put back. */
@@ -100,43 +100,44 @@ async function assemble(
   await refuseIfBehind(parts, data);
   await sortPagesAtStart(parts, data);
   await parts.pageFiles.clearPartial();
-  const chores = new Chores(log);
-  onStop(() => chores.stop());
-  const courier = new Courier(parts, data, chores);
-  onStop(() => courier.stop());
+  const tasks = new BackgroundTasks(log);
+  onStop(() => tasks.stop());
+  const deliveryWorker = new DeliveryWorker(parts, data, tasks);
+  onStop(() => deliveryWorker.stop());
 
-  const identity = await liveIdentity(data, settings, log, ({ cert, key }) =>
+  const certificate = await liveCertificate(data, settings, log, ({ cert, key }) =>
     (app.server as HttpsServer).setSecureContext({ cert, key }),
   );
   const app = buildApp({
     core,
     settings,
     log,
-    identity: identity.current,
+    certificate: certificate.current,
     webRoot: options.webRoot,
   });
   onStop(closerOf(app));
   const host = options.host ?? config.host;
   const port = await listen(app, host, options.port ?? config.port);
 
-  const tryQueuesAfresh = (): Promise<void> => courier.endWaits().then(() => courier.openQueues());
+  const tryQueuesAfresh = (): Promise<void> =>
+    deliveryWorker.endWaits().then(() => deliveryWorker.openQueues());
   let configInUse = config;
   const reloadSettings = async (): Promise<void> => {
     await settings.refresh();
     if (configInUse === settings.current.config) return;
     configInUse = settings.current.config;
-    chores.once(tryQueuesAfresh);
+    tasks.once(tryQueuesAfresh);
   };
 
-  chores.once(tryQueuesAfresh);
-  core.documents.onCreated(({ routeQueueId }) => courier.startRound(routeQueueId));
-  core.pages.onRepaired(() => chores.once(() => courier.endWaits()));
-  chores.every(RELOAD_EVERY_MS, reloadSettings);
-  chores.every(RELOAD_EVERY_MS, identity.refresh);
-  chores.every(DELIVER_EVERY_MS, () => courier.startRounds());
-  chores.every(EXPIRE_EVERY_MS, () => core.removeExpired());
-  chores.every(DAY_MS, async () => {
-    const warning = expiryWarning(identity.current, clock.now());
+  tasks.once(tryQueuesAfresh);
+  core.documents.onCreated(({ routeQueueId }) => deliveryWorker.startRound(routeQueueId));
+  core.pages.onRepaired(() => tasks.once(() => deliveryWorker.endWaits()));
+  tasks.every(RELOAD_EVERY_MS, reloadSettings);
+  tasks.every(RELOAD_EVERY_MS, certificate.refresh);
+  tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
+  tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
+  tasks.every(DAY_MS, async () => {
+    const warning = expiryWarning(certificate.current, clock.now());
     if (warning) log('warn', warning);
   });
 
@@ -145,8 +146,8 @@ async function assemble(
     port,
     core,
     parts,
-    reload: () => reloadSettings().then(identity.refresh),
-    deliver: () => courier.endWaits().then(() => courier.deliver()),
+    reload: () => reloadSettings().then(certificate.refresh),
+    deliver: () => deliveryWorker.endWaits().then(() => deliveryWorker.deliver()),
   };
 }
 

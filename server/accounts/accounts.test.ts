@@ -48,7 +48,7 @@ test('a session ends at its time, at sign-out, with a new password and on remova
   expect((await t.phone.call('GET', '/profile')).json.reason).toBe('session_expired');
 });
 
-test('a removed licence blocks a session without ending it', async () => {
+test('a removed license blocks a session without ending it', async () => {
   t.server.unlicense('driver1');
   expect((await t.phone.call('GET', '/profile')).json.reason).toBe('unlicensed');
   t.server.license('driver1');
@@ -64,7 +64,7 @@ test('a name that is removed and added again gets its id back, but not its sessi
   expect(await profileStatus()).toBe(401);
 });
 
-test('licences are limited to the seats', async () => {
+test('licenses are limited to the seats', async () => {
   await t.server.configure((yaml) => yaml.set('seats', 1));
   expect((await t.server.addUser('driver2')).licensed).toBe(false);
   expect(() => t.server.license('driver2')).toThrow('No seat is free');

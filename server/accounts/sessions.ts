@@ -8,7 +8,7 @@ import { DAY_MS } from '../time';
 import { decoyHash, verifyPassword } from './passwords';
 import { SignInLimits } from './signInLimits';
 import { SignInQueue } from './signInQueue';
-import { requireLicence, userOf, type User, type UserRow, type Users } from './users';
+import { requireLicense, userOf, type User, type UserRow, type Users } from './users';
 
 export class Sessions {
   private readonly limits = new SignInLimits();
@@ -34,7 +34,7 @@ export class Sessions {
         log('warn', 'A sign-in failed', { address });
         throw new Refusal('invalid_credentials', 'The username or password is wrong.');
       }
-      requireLicence(user);
+      requireLicense(user);
       const token = randomBytes(32).toString('base64url');
       const expiresAt = Math.round(clock.now() + settings.current.config.sessionDays * DAY_MS);
       db.run('INSERT INTO sessions VALUES (?, ?, ?)', digest(token), user.id, expiresAt);

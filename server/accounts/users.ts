@@ -29,8 +29,8 @@ export function userOf(row: UserRow): User {
 
 export { canonicalName };
 
-export function requireLicence(user: User): void {
-  if (!user.licensed) throw new Refusal('unlicensed', 'This user has no licence.');
+export function requireLicense(user: User): void {
+  if (!user.licensed) throw new Refusal('unlicensed', 'This user has no license.');
 }
 
 export interface NewUser {

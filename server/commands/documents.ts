@@ -4,7 +4,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import { canonicalName } from '../accounts/users';
 import { plainRecord } from '../delivery/indexFile';
-import { Ledger, type DocumentFilter, type LedgerEntry } from '../delivery/ledger';
+import {
+  PendingDeliveries,
+  type DocumentFilter,
+  type PendingDelivery,
+} from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
 import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
@@ -16,19 +20,19 @@ function startOf(day: string): number {
   return startOfDay(noonOf(day)).getTime();
 }
 
-function deliveryOf({ state, problem }: LedgerEntry): string {
+function deliveryOf({ state, problem }: PendingDelivery): string {
   if (state === 'delivered') return state;
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function rowOf(entry: LedgerEntry): string[] {
+function rowOf(entry: PendingDelivery): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
   const received = lightFormat(new Date(receivedAt), 'yyyy-MM-dd HH:mm');
   const pages = String(pageCount);
   return [serverDocId, received, username, serverTypeId, pages, routeQueueId, deliveryOf(entry)];
 }
 
-function* asTable(batches: Iterable<LedgerEntry[]>): Iterable<string> {
+function* asTable(batches: Iterable<PendingDelivery[]>): Iterable<string> {
   const layOut = tableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY']];
   for (const entries of batches) {
@@ -39,7 +43,7 @@ function* asTable(batches: Iterable<LedgerEntry[]>): Iterable<string> {
 }
 
 /** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function jsonOf(entry: LedgerEntry): string {
+function jsonOf(entry: PendingDelivery): string {
   const document = { ...plainRecord(entry.record), delivery: deliveryOf(entry) };
   return JSON.stringify(document, null, 2)
     .replace(
@@ -49,7 +53,7 @@ function jsonOf(entry: LedgerEntry): string {
     .replace(/^/gm, '  ');
 }
 
-function* asJson(batches: Iterable<LedgerEntry[]>): Iterable<string> {
+function* asJson(batches: Iterable<PendingDelivery[]>): Iterable<string> {
   yield '[';
   let held: string | undefined;
   for (const entries of batches) {
@@ -59,11 +63,11 @@ function* asJson(batches: Iterable<LedgerEntry[]>): Iterable<string> {
   yield held ? `${held}\n]` : ']';
 }
 
-async function list(ledger: Ledger, options: ListOptions): Promise<void> {
+async function list(pendingDeliveries: PendingDeliveries, options: ListOptions): Promise<void> {
   const username = options.user && canonicalName(options.user);
   let count = 0;
-  function* counted(): Iterable<LedgerEntry[]> {
-    for (const entries of ledger.batches({ ...options, username })) {
+  function* counted(): Iterable<PendingDelivery[]> {
+    for (const entries of pendingDeliveries.batches({ ...options, username })) {
       count += entries.length;
       yield entries;
     }
@@ -86,7 +90,9 @@ export function addDocumentCommands(program: Command): void {
     .option('--undelivered', 'those not yet in their folder')
     .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000_000), 1000)
     .option('--json', 'print JSON, with the fields')
-    .action((options: ListOptions) => withDatabase(options, (db) => list(new Ledger(db), options)));
+    .action((options: ListOptions) =>
+      withDatabase(options, (db) => list(new PendingDeliveries(db), options)),
+    );
 
   dataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
     .option(...since)
@@ -95,10 +101,10 @@ export function addDocumentCommands(program: Command): void {
         if (named.length > 0 === (options.since !== undefined)) {
           throw new AdminError('Give either document ids or --since.');
         }
-        const ledger = new Ledger(db);
+        const pendingDeliveries = new PendingDeliveries(db);
         let count = named.length;
-        if (options.since === undefined) ledger.redeliver(named);
-        else count = await ledger.redeliverSince(options.since);
+        if (options.since === undefined) pendingDeliveries.redeliver(named);
+        else count = await pendingDeliveries.redeliverSince(options.since);
         print(`${count} to deliver again. A running server begins within seconds.`);
       }),
     );

@@ -81,7 +81,7 @@ function withUsers(
 export function addUserCommands(program: Command): void {
   const user = program.command('user').description('manage who can sign in');
 
-  dataCommand(user, 'add <name>', 'add a user, with a licence if a seat is free')
+  dataCommand(user, 'add <name>', 'add a user, with a license if a seat is free')
     .option(...PASSWORD_STDIN)
     .option('--display-name <text>', 'the name shown in the app and in index files')
     .option('--kinds <list>', `what they may send, with commas between: ${KINDS_HELP}`, 'all')
@@ -111,7 +111,7 @@ export function addUserCommands(program: Command): void {
       const rows = users.list().map(({ username, displayName, licensed, kinds }) => {
         return [username, displayName, licensed ? 'licensed' : 'unlicensed', describeKinds(kinds)];
       });
-      printTable(['USER', 'NAME', 'LICENCE', 'KINDS'], rows);
+      printTable(['USER', 'NAME', 'LICENSE', 'KINDS'], rows);
       print(`${users.seatsTaken()} of ${await readSeats()} seats taken.`);
     }),
   );

@@ -7,7 +7,7 @@ export const DEFAULT_CONFIG = `# Field Document Capture server.
 # Shown on the phone's sign-in screen.
 serverName: Field Capture
 
-# How many users may hold a licence.
+# How many users may hold a license.
 seats: 250
 
 # How long a sign-in lasts.

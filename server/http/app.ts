@@ -7,7 +7,7 @@ import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
 import { Refusal, stackOf } from '../errors';
 import { isDiskFull } from '../store/durable';
-import type { Identity } from '../tls/identity';
+import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
 import { nothingHere, refusalFor, sendProblem } from './problems';
 import { securityHeaders, webApp } from './webApp';
@@ -21,16 +21,22 @@ const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
 export interface AppOptions extends Pick<CoreParts, 'settings' | 'log'> {
   core: Core;
   /** Without it the app cannot listen, and takes only injected requests. */
-  identity?: Identity;
+  certificate?: ServerCertificate;
   /** The folder of the browser build. */
   webRoot?: string;
 }
 
-export function buildApp({ core, settings, log, identity, webRoot }: AppOptions): FastifyInstance {
+export function buildApp({
+  core,
+  settings,
+  log,
+  certificate,
+  webRoot,
+}: AppOptions): FastifyInstance {
   // The shared schemas use zod/mini, which has no messages of its own.
   configureZod(locales.en());
   const app = Fastify({
-    https: identity ? { cert: identity.cert, key: identity.key } : null,
+    https: certificate ? { cert: certificate.cert, key: certificate.key } : null,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SILENCE_TIMEOUT_MS,
@@ -57,7 +63,7 @@ export function buildApp({ core, settings, log, identity, webRoot }: AppOptions)
     return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));
   });
 
-  app.register(helmet, securityHeaders(identity?.generated === false));
+  app.register(helmet, securityHeaders(certificate?.generated === false));
   app.register(apiRoutes, { prefix: API_PATH, core });
   if (webRoot) app.register(webApp, { root: webRoot });
   return app;

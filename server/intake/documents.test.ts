@@ -118,7 +118,7 @@ test('the field rules hold, except for the date window', async () => {
   expect(t.server.logged.join()).not.toMatch(/Depot|7\.50"/);
 });
 
-test('the licence, the kind, the type, the queue and the limits are enforced', async () => {
+test('the license, the kind, the type, the queue and the limits are enforced', async () => {
   const submission = await ready();
   const [ref] = submission.uploadedRefs;
   expect((await post({ ...submission, routeQueueId: 'receipts' })).fields).toHaveProperty(

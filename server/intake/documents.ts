@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 import {
   submissionSchema,
-  type CancelReceipt,
-  type DocumentReceipt,
+  type CancelReply,
+  type DocumentReply,
   type RequestStatus,
   type StatusReply,
   type Submission,
 } from '../../src/common/api/protocol';
-import { requireLicence, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';
 import { messageOf, Refusal } from '../errors';
@@ -26,7 +26,7 @@ const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
 interface Found {
   record: DocumentRecord;
-  receipt: DocumentReceipt;
+  receipt: DocumentReply;
   contentHash: string;
 }
 
@@ -43,7 +43,7 @@ function malformed(error: z.core.$ZodError): Refusal {
   return new Refusal('bad_request', faults.join('; '));
 }
 
-function receiptOf(record: DocumentRecord, files: string[]): DocumentReceipt {
+function replyOf(record: DocumentRecord, files: string[]): DocumentReply {
   const { serverDocId, receivedAt, fieldValues, pageCount, corrects } = record;
   const receipt = { serverDocId, receivedAt, fieldValues, pageCount };
   return { ...receipt, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
@@ -71,7 +71,7 @@ export class Documents {
   }
 
   /** Takes the body unchecked, because a repeat is answered whatever else it holds. */
-  async create(user: User, body: unknown): Promise<DocumentReceipt> {
+  async create(user: User, body: unknown): Promise<DocumentReply> {
     const requestId = requestIdSchema.safeParse(body).data?.clientRequestId;
     const parsed = submissionSchema.safeParse(body);
     const refs = parsed.data?.uploadedRefs ?? [];
@@ -84,7 +84,7 @@ export class Documents {
         if (requestId && this.isCancelled(user, requestId)) {
           throw new Refusal('request_cancelled', 'This request was cancelled.');
         }
-        requireLicence(user);
+        requireLicense(user);
         if (!parsed.success) throw malformed(parsed.error);
         return { entry: this.insert(user, parsed.data, damagedRefs) };
       })
@@ -105,7 +105,7 @@ export class Documents {
   }
 
   /** Either the request has made its document already, or it never will. */
-  async cancel(user: User, requestId: string, pageIds: string[] = []): Promise<CancelReceipt> {
+  async cancel(user: User, requestId: string, pageIds: string[] = []): Promise<CancelReply> {
     const { db } = this.parts;
     const document = await db.write(() => {
       const found = this.find(user, requestId);
@@ -117,7 +117,7 @@ export class Documents {
     return document ? { document } : {};
   }
 
-  byRequest(user: User, requestId: string): DocumentReceipt {
+  byRequest(user: User, requestId: string): DocumentReply {
     const found = this.find(user, requestId);
     if (!found) throw new Refusal('not_found', 'No document of yours has that request id.');
     return found.receipt;
@@ -153,7 +153,7 @@ export class Documents {
     );
     if (!row) return undefined;
     const record = JSON.parse(row.record) as DocumentRecord;
-    const receipt = receiptOf(record, JSON.parse(row.pageFiles) as string[]);
+    const receipt = replyOf(record, JSON.parse(row.pageFiles) as string[]);
     return { record, receipt, contentHash: row.contentHash };
   }
 
@@ -224,13 +224,13 @@ export class Documents {
     });
   }
 
-  private async acknowledge(entry: JournalEntry): Promise<DocumentReceipt> {
+  private async acknowledge(entry: JournalEntry): Promise<DocumentReply> {
     const { record, pages } = entry;
     const { serverDocId, kind, pageCount, username: user } = record;
     await this.addToJournal(entry);
     this.parts.log('info', 'Received', { serverDocId, kind, pageCount, user });
     this.listeners.forEach((listener) => listener(record));
-    return receiptOf(
+    return replyOf(
       record,
       pages.map(({ file }) => file),
     );

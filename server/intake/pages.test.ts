@@ -61,7 +61,7 @@ test.each([
   expect(await storedFiles()).toEqual([]);
 });
 
-test('a page needs a UUID, a token and a licence', async () => {
+test('a page needs a UUID, a token and a license', async () => {
   const jpeg = testJpeg('x', 2_000_000);
   expect((await t.phone.call('PUT', '/pages/..%2Fconfig.yaml', jpeg)).json.reason).toBe(
     'bad_request',

@@ -1,6 +1,6 @@
 import type { Profile } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
-import { requireLicence, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../digest';
 
@@ -12,7 +12,7 @@ export class Setups {
 
   /** `tag` changes whenever the profile does. */
   profileFor(user: User): { profile: Profile; tag: string } {
-    requireLicence(user);
+    requireLicense(user);
     const { docTypes, lists, setupVersion, listsVersion } = this.parts.settings.current;
     this.remember(setupVersion, docTypes);
 

@@ -1,6 +1,6 @@
-import type { PageReceipt } from '../../src/common/api/protocol';
+import type { PageReply } from '../../src/common/api/protocol';
 import { MAX_PAGES } from '../../src/common/model/limits';
-import { requireLicence, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';
@@ -35,10 +35,10 @@ export class Uploads {
   ) {}
 
   /** Takes a page in one request. If that is cut, nothing is kept. */
-  async put(user: User, pageId: string, chunks: Chunks): Promise<PageReceipt> {
+  async put(user: User, pageId: string, chunks: Chunks): Promise<PageReply> {
     const ref = refOf(user, pageId);
     const own = this.of(user);
-    requireLicence(user);
+    requireLicense(user);
     while (this.isFull(user, ref)) await this.makeRoom(user, 'rate_limited');
 
     const upload = new Upload(this.parts.pageFiles.begin(ref));
@@ -60,7 +60,7 @@ export class Uploads {
     const { pageFiles, clock } = this.parts;
     const ref = refOf(user, pageId);
     const { resumable } = this.of(user);
-    requireLicence(user);
+    requireLicense(user);
     checkPageSize(length);
     while (this.isFull(user, ref)) await this.makeRoom(user, 'quota_exceeded');
 
@@ -83,7 +83,7 @@ export class Uploads {
     offset: number,
     chunks: Chunks,
   ): Promise<UploadProgress> {
-    requireLicence(user);
+    requireLicense(user);
     const upload = this.of(user).resumable.get(refOf(user, pageId));
     if (upload) return upload.append(offset, chunks);
     const stored = await this.progressOf(user, pageId);

@@ -39,8 +39,8 @@ export function openDatabase(data: DataFolder): Database {
 export function openSoundDatabase(data: DataFolder): Database {
   const db = openDatabase(data);
   try {
-    const verdict = db.get<{ quick_check: string }>('PRAGMA quick_check(1)')?.quick_check;
-    if (verdict !== 'ok') throw damagedDatabase(data, String(verdict).replaceAll('\n', ' '));
+    const outcome = db.get<{ quick_check: string }>('PRAGMA quick_check(1)')?.quick_check;
+    if (outcome !== 'ok') throw damagedDatabase(data, String(outcome).replaceAll('\n', ' '));
     return db;
   } catch (error) {
     db.close();

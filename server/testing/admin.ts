@@ -2,7 +2,7 @@ import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/users';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
-import { Ledger } from '../delivery/ledger';
+import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import type { DocumentRecord } from '../intake/record';
 
 /** What `addUser` gives a user unless told otherwise. */
@@ -52,7 +52,7 @@ export function testAdmin(server: () => { core: Core; parts: CoreParts }): TestA
     removeExpired: () => server().core.removeExpired(),
     documents() {
       const { db, pageFiles } = server().parts;
-      const stored = new Ledger(db).list().map(async ({ record, pageFiles: files }) => {
+      const stored = new PendingDeliveries(db).list().map(async ({ record, pageFiles: files }) => {
         return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };
       });
       return Promise.all(stored);

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { CircleAlert, ScanText } from './icons';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useRoom } from './useRoom';
+import { useBreakpoints } from './useBreakpoints';
 import { useTextScale } from './useTextScale';
 
 const MESSAGE_LINE_HEIGHT = 18;
@@ -33,7 +33,7 @@ export function useInputStyle({ suggested, error }: FieldState): StyleProp<TextS
 export function Field(props: FieldState & { children: ReactNode }): ReactNode {
   const { label, optional, suggested, error, note, messageLines = 0, children } = props;
   const textScale = useTextScale();
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   const lines = messageLines > 0 && largeText ? 2 : messageLines;
   const styles = useStyles();
   useAnnouncement(error);

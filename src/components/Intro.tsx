@@ -4,7 +4,7 @@ import { radius, size, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
+import { useBreakpoints } from './useBreakpoints';
 
 interface Props {
   glyph: Glyph;
@@ -15,7 +15,7 @@ interface Props {
 /** The head of a screen that comes before Home. */
 export function Intro({ glyph, title, body }: Props): ReactNode {
   const styles = useStyles();
-  const { cramped, largeText } = useRoom();
+  const { cramped, largeText } = useBreakpoints();
   return (
     <View style={[styles.intro, cramped && styles.tight]}>
       {!cramped && (

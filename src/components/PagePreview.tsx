@@ -11,7 +11,7 @@ import { usePictureUri, type OpenPicture } from './PagePicture';
 import { PageTools, type PageEdits } from './PageTools';
 import { Screen } from './Screen';
 import { Themed } from './ThemeRoot';
-import { useRoom } from './useRoom';
+import { useBreakpoints } from './useBreakpoints';
 import { ZoomView, type ZoomHandle } from './ZoomView';
 
 interface Props {
@@ -30,7 +30,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const [wanted, setWanted] = useState(firstShown);
   const [zoomedId, setZoomedId] = useState<string>();
   const zoom = useRef<ZoomHandle>(null);
-  const { sideways, largeText } = useRoom();
+  const { sideways, largeText } = useBreakpoints();
   const pagingAbove = sideways || largeText;
   const index = Math.max(0, Math.min(wanted, pages.length - 1));
   const page = pages[index];

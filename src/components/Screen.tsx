@@ -7,7 +7,7 @@ import { themed } from '../common/theme/themed';
 import { IconButton } from './IconButton';
 import { ChevronLeft, X } from './icons';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
+import { useBreakpoints } from './useBreakpoints';
 
 interface Props {
   /** Leave out where the content carries its own heading. */
@@ -26,7 +26,7 @@ interface Props {
 export function Screen({ title, onBack, onClose, tools, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
     <View style={[styles.screen, safe]}>

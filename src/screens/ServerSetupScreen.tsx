@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { strings } from '../common/strings';
-import type { Trouble } from '../common/strings/connectProblems';
+import type { ConnectProblem } from '../common/strings/connectProblems';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { Server } from '../components/icons';
@@ -18,15 +18,15 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
   const { session, platform } = useServices();
   const [saved] = useState(() => session.state.getState().server);
   const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
-  const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const [busy, during] = useBusy();
-  const field = { label: words.address, error: trouble?.title };
+  const field = { label: words.address, error: connectProblem?.title };
 
   async function connect(): Promise<void> {
     if (busy) return;
-    setTrouble(null);
+    setConnectProblem(null);
     const failure = await during(session.connect(address));
-    setTrouble(failure);
+    setConnectProblem(failure);
     // After the first setup, the navigator moves on by itself.
     if (failure || !saved || !navigation.isFocused()) return;
     if (session.state.getState().access === 'signInNeeded') navigation.popTo('SignIn');
@@ -44,7 +44,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
         ) : (
           <Intro glyph={Server} title={words.title} body={words.intro} />
         )}
-        <Field {...field} note={trouble?.advice}>
+        <Field {...field} note={connectProblem?.advice}>
           <Input
             field={field}
             value={address}

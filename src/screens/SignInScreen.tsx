@@ -5,7 +5,7 @@ import { belongsTo } from '../common/model/capture';
 import { countCaptures } from '../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../common/session/sessionState';
 import { strings } from '../common/strings';
-import type { Trouble } from '../common/strings/connectProblems';
+import type { ConnectProblem } from '../common/strings/connectProblems';
 import { space } from '../common/theme';
 import { Banner } from '../components/Banner';
 import { ActionRow, Button, type Action } from '../components/Button';
@@ -60,7 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [password, setPassword] = useState('');
   const [revealed, setRevealed] = useState(false);
   const [submitted, setSubmitted] = useState(false);
-  const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const busy = signingIn !== null;
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
@@ -76,11 +76,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   async function submit(): Promise<void> {
     if (session.state.getState().signingIn) return;
     setSubmitted(true);
-    setTrouble(null);
+    setConnectProblem(null);
     if (!username.trim()) return usernameInput.current?.focus();
     if (!password) return passwordInput.current?.focus();
     const failure = await session.signIn(username, password);
-    setTrouble(failure);
+    setConnectProblem(failure);
     // For a first or a different user, the navigator starts afresh by itself.
     const sameUser = account && belongsTo(account, session.state.getState().account);
     if (!failure && sameUser && navigation.isFocused()) navigation.goBack();
@@ -144,9 +144,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             />
           </Field>
         </View>
-        {trouble && (
+        {connectProblem && (
           <View onLayout={() => scroller.current?.scrollToEnd()}>
-            <Banner tone="failed" title={trouble.title} body={trouble.advice} />
+            <Banner tone="failed" title={connectProblem.title} body={connectProblem.advice} />
           </View>
         )}
         {signingIn === 'waitingTurn' && (

@@ -20,7 +20,7 @@ test('whatever is not a document server is named, and is not saved', async () =>
   const rig = await newRig({ signedIn: false });
   const incompatible = { title: 'Not a compatible document server' };
   const unreachable = { title: 'Server not reachable' };
-  for (const [fault, trouble] of [
+  for (const [fault, connectProblem] of [
     [{ status: 200 }, incompatible],
     [{ status: 404 }, incompatible],
     [{ status: 401 }, incompatible],
@@ -32,7 +32,7 @@ test('whatever is not a document server is named, and is not saved', async () =>
     ],
   ]) {
     const lift = rig.proxy.inject(INFO, fault);
-    expect(await rig.app.session.connect(rig.proxy.url)).toMatchObject(trouble);
+    expect(await rig.app.session.connect(rig.proxy.url)).toMatchObject(connectProblem);
     lift();
   }
   expect(stateOf(rig).server).toBeNull();
@@ -46,9 +46,9 @@ test('an untrusted certificate is named, and gets no request', async () => {
     ca: stranger.ca,
     ...stranger.tls,
   });
-  const trouble = await rig.app.session.connect(impostor.url);
+  const connectProblem = await rig.app.session.connect(impostor.url);
   await Promise.all([impostor.stop(), stranger.stop()]);
-  expect(trouble).toEqual({
+  expect(connectProblem).toEqual({
     title: 'Server not reachable',
     advice: expect.stringMatching(/certificate/),
   });

@@ -3,7 +3,7 @@ import { readdirSync, rmSync } from 'node:fs';
 import { inspectBytes, sampleBytes } from '../contract/phoneRig';
 import { startFaultProxy } from '../node/faultProxy';
 import { openRequests } from '../phone/fakes/blobUtilRequests';
-import { trustedIdentity } from '../phone/identity';
+import { trustedCertificate } from '../phone/trustedCertificate';
 import { folders, phone, setNetwork } from '../phone/phone';
 import { noisyPhoto } from '../phone/pictures';
 import { slowLink } from './slowLink';
@@ -113,12 +113,12 @@ describe('a weak link', () => {
 
 describe('reaching the server', () => {
   test.each([
-    ['untrusted', () => trustedIdentity().finally(() => phone.authorities.pop())],
-    ['expired', () => trustedIdentity(['localhost'], Date.now() - 900 * DAY_MS)],
-    ['misnamed', () => trustedIdentity(['docs.example.com'])],
-  ])('a certificate that is %s is named as the cause', async (_, identity) => {
+    ['untrusted', () => trustedCertificate().finally(() => phone.authorities.pop())],
+    ['expired', () => trustedCertificate(['localhost'], Date.now() - 900 * DAY_MS)],
+    ['misnamed', () => trustedCertificate(['docs.example.com'])],
+  ])('a certificate that is %s is named as the cause', async (_, certificate) => {
     const { url: target, ca } = world.server;
-    const front = await startFaultProxy({ target, ca, ...(await identity()) });
+    const front = await startFaultProxy({ target, ca, ...(await certificate()) });
     try {
       await user.connect(front.url);
       await see('Server not reachable');

@@ -4,7 +4,7 @@ import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkServer } from '../../server/check';
-import { Ledger } from '../../server/delivery/ledger';
+import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
 import { Database } from '../../server/store/database';
 import { invoice, jpegsIn, startTestServer, TestClient, testJpeg } from '../../server/testing';
 
@@ -53,7 +53,7 @@ test.each([
 ])('its document is delivered with the same %s index and pages', async (format, read) => {
   await server.configure((yaml) => yaml.setIn(['queues', 'invoices', 'index'], format));
   const db = new Database(server.data.database);
-  new Ledger(db).redeliver([id]);
+  new PendingDeliveries(db).redeliver([id]);
   db.close();
   await server.delivered();
 

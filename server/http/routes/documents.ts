@@ -2,8 +2,8 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import {
   cancellationSchema,
-  cancelReceiptSchema,
-  documentReceiptSchema,
+  cancelReplySchema,
+  documentReplySchema,
   statusReplySchema,
   statusRequestSchema,
   submissionSchema,
@@ -18,7 +18,7 @@ const createDocument = {
   security,
   body: submissionSchema,
   response: {
-    200: documentReceiptSchema,
+    200: documentReplySchema,
     ...problems('bad_request', 'session_expired', 'unlicensed', 'kind_disabled'),
     ...problems('request_cancelled', 'too_large', 'invalid_fields', 'unknown_refs', 'storage_full'),
   },
@@ -30,7 +30,7 @@ const findDocument = {
   security,
   params,
   response: {
-    200: documentReceiptSchema,
+    200: documentReplySchema,
     ...problems('bad_request', 'session_expired', 'not_found'),
   },
 };
@@ -42,7 +42,7 @@ const cancelRequest = {
   params,
   body: cancellationSchema,
   response: {
-    200: cancelReceiptSchema,
+    200: cancelReplySchema,
     ...problems('bad_request', 'session_expired', 'storage_full'),
   },
 };

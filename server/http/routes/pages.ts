@@ -1,6 +1,6 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
-import { pageReceiptSchema } from '../../../src/common/api/protocol';
+import { pageReplySchema } from '../../../src/common/api/protocol';
 import { checkPageSize } from '../../intake/upload';
 import { bodyOf, streamBodies } from '../streamedBody';
 import { problems, security, type Routes } from './route';
@@ -11,7 +11,7 @@ export const putPage = {
   security,
   params: z.object({ pageId: z.guid() }),
   response: {
-    200: pageReceiptSchema,
+    200: pageReplySchema,
     ...problems('bad_request', 'session_expired', 'unlicensed'),
     ...problems('page_differs', 'too_large', 'not_jpeg', 'rate_limited', 'storage_full'),
   },

@@ -33,7 +33,7 @@ export interface Pages {
   pending: Observable<Record<string, readonly string[]>>;
   /** The draft's pages, stored or pending. */
   count(id: string): number;
-  room(id: string): number;
+  pagesLeft(id: string): number;
   /** Holds the page's place before the shot, so that rapid taps keep order and the limit. */
   shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<string[]>;
   add(draft: DraftRef, pictures: Picture[]): Promise<string[]>;
@@ -81,7 +81,7 @@ export function createPages(
     return pageIdsOf(captures.get(id)?.pages, pending.getState()[id]).length;
   }
 
-  const room = (id: string): number => MAX_PAGES - count(id);
+  const pagesLeft = (id: string): number => MAX_PAGES - count(id);
 
   function startDraft(id: string, kind: DocKind): Capture | undefined {
     const { account } = session.state.getState();
@@ -169,18 +169,18 @@ export function createPages(
   return {
     pending,
     count,
-    room,
+    pagesLeft,
     settled: () => oneAtATime.runExclusive(() => undefined),
 
     shoot: async (draft, take) =>
-      room(draft.id) > 0 ? takeIn({ draft, source: shot(take) }) : [pageProblems.pageLimit],
+      pagesLeft(draft.id) > 0 ? takeIn({ draft, source: shot(take) }) : [pageProblems.pageLimit],
 
     async add(draft, pictures) {
       const problems: string[] = [];
       const waiting = [...pictures];
       // A refused picture frees its place for one that did not fit at first.
-      while (waiting.length > 0 && room(draft.id) > 0) {
-        const batch = waiting.splice(0, room(draft.id));
+      while (waiting.length > 0 && pagesLeft(draft.id) > 0) {
+        const batch = waiting.splice(0, pagesLeft(draft.id));
         const taken = batch.map((picture) => takeIn({ draft, source: Promise.resolve(picture) }));
         problems.push(...(await Promise.all(taken)).flat());
       }

@@ -1,6 +1,6 @@
 import type { Capture } from '../model/capture';
 import { awaitsCardCheck } from '../model/page';
-import type { Pause } from '../outbox/gate';
+import type { Pause } from '../outbox/pauseMonitor';
 import { pagesUploaded } from '../queries/captures';
 import { strings } from '../strings';
 import type { Tone } from '../theme';

@@ -108,7 +108,7 @@ export type GalleryResult =
 
 export interface Gallery {
   /** `room` (1 or more) is a hint: not every picker can enforce it. Call from a tap. */
-  pick(room: number): Promise<GalleryResult>;
+  pick(maxCount: number): Promise<GalleryResult>;
 }
 
 export interface Device {

@@ -6,9 +6,9 @@ import { fail, markSent, putBack, startSending } from '../model/transitions';
 import { StorageError } from '../storage/format';
 import type { ByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
-import { deliver } from './deliver';
+import { sendCapture } from './sendCapture';
 import type { Progress } from './progress';
-import { verdictOn } from './verdict';
+import { sendFailureOf } from './sendFailure';
 
 /** A request often fails just before the system reports the lost network or the suspension. */
 const REPORT_LAG_MS = 1000;
@@ -20,7 +20,7 @@ export interface Attempt {
   /** A lost connection costs a cancelled attempt nothing. */
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
-  excuse(): void;
+  markInterrupted(): void;
   /** Whether the server has confirmed nothing for long enough that a user would call it stuck. */
   isQuiet(): boolean;
 }
@@ -41,7 +41,7 @@ export interface AttemptHooks {
 
 /** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
 export function startAttempt(
-  { platform, captures, session, gate }: OutboxContext,
+  { platform, captures, session, pauseMonitor }: OutboxContext,
   { id, kind, pages, uploadBegun = false }: Capture,
   { api, window, progress, isFirst }: AttemptLink,
   hooks: AttemptHooks,
@@ -51,15 +51,15 @@ export function startAttempt(
   const advancesAtStart = progress.advances();
   let heardAt = clock.now();
   let advanced = false;
-  let excused = false;
+  let interrupted = false;
   let reported = false;
 
-  function reportToGate(error: unknown): void {
-    if (failedWith(error, 'serverFull')) gate.reportServerFull();
+  function reportToPauseMonitor(error: unknown): void {
+    if (failedWith(error, 'serverFull')) pauseMonitor.reportServerFull();
     if (reported || !isConnectionFailure(error)) return;
     reported = true;
-    if (!excused) hooks.onLostLink();
-    gate.reportLostLink();
+    if (!interrupted) hooks.onLostLink();
+    pauseMonitor.reportLostLink();
   }
 
   function onConfirmed(pageId: string, offset: number): void {
@@ -71,7 +71,7 @@ export function startAttempt(
   /** A link that carries bytes between its cuts gets there in the end, so its cuts are free. */
   function isFreeOfCharge(error: unknown): boolean {
     if (!isConnectionFailure(error)) return false;
-    if (excused) return true;
+    if (interrupted) return true;
     if (failedWith(error, 'unreachable', 'timeout')) return progress.advances() > advancesAtStart;
     const isAskedToWait =
       error instanceof ApiError &&
@@ -80,10 +80,10 @@ export function startAttempt(
     return advanced && !isAskedToWait;
   }
 
-  async function waitForExcuse(error: unknown): Promise<void> {
-    const mayHaveSlept = failedWith(error, 'timeout') && !gate.state.getState().foreground;
-    const mayBeExcused = mayHaveSlept || failedWith(error, 'unreachable');
-    if (!mayBeExcused || isFreeOfCharge(error)) return;
+  async function waitForInterruptionReport(error: unknown): Promise<void> {
+    const mayHaveSlept = failedWith(error, 'timeout') && !pauseMonitor.state.getState().foreground;
+    const mayBeInterrupted = mayHaveSlept || failedWith(error, 'unreachable');
+    if (!mayBeInterrupted || isFreeOfCharge(error)) return;
     await new Promise<void>((resolve) => {
       const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
       controller.signal.addEventListener('abort', () => {
@@ -98,20 +98,20 @@ export function startAttempt(
   }
 
   async function recordFailure(error: unknown): Promise<void> {
-    reportToGate(error);
+    reportToPauseMonitor(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
     // A 1.0 server knows no resumable uploads.
     if (failedWith(error, 'notFound')) await session.checkVersion();
-    await waitForExcuse(error);
+    await waitForInterruptionReport(error);
     const docType = docTypeOf(session.state.getState().account, kind);
     const waits = isFreeOfCharge(error) || session.state.getState().serverOutdated;
-    const verdict = waits ? 'wait' : verdictOn(error, docType?.fields ?? []);
-    if (verdict !== 'wait') forgetProgress();
+    const outcome = waits ? 'wait' : sendFailureOf(error, docType?.fields ?? []);
+    if (outcome !== 'wait') forgetProgress();
     if (!failedWith(error, 'cancelled')) {
-      log.error('sending failed', error, { id, charged: verdict !== 'wait' });
+      log.error('sending failed', error, { id, charged: outcome !== 'wait' });
     }
     await captures.update(id, (capture) =>
-      verdict === 'wait' ? putBack(capture) : fail(capture, verdict, clock.now()),
+      outcome === 'wait' ? putBack(capture) : fail(capture, outcome, clock.now()),
     );
   }
 
@@ -120,7 +120,7 @@ export function startAttempt(
       startSending({ ...capture, uploadBegun: true });
     if (!(await captures.update(id, begin))) return;
     try {
-      const receipt = await deliver({
+      const reply = await sendCapture({
         id,
         api,
         window,
@@ -130,17 +130,17 @@ export function startAttempt(
         onConfirmed,
         onUnprovenFailure() {
           hooks.onLostLink();
-          excused = true;
+          interrupted = true;
         },
         captures,
         files,
         signal: controller.signal,
-        isPaused: () => gate.state.getState().pause !== null,
+        isPaused: () => pauseMonitor.state.getState().pause !== null,
         onUnderWay: hooks.onUnderWay,
-        onPageError: reportToGate,
+        onPageError: reportToPauseMonitor,
       });
       forgetProgress();
-      await captures.update(id, (capture) => markSent(capture, receipt, clock.now()));
+      await captures.update(id, (capture) => markSent(capture, reply, clock.now()));
     } catch (error) {
       if (error instanceof StorageError) throw error;
       await recordFailure(error);
@@ -149,12 +149,12 @@ export function startAttempt(
 
   return {
     // An item left in `sending` by a failed write is put back once writes work again.
-    done: run().catch(gate.reportFailedWrite),
+    done: run().catch(pauseMonitor.reportFailedWrite),
     cancel() {
-      excused = true;
+      interrupted = true;
       controller.abort();
     },
-    excuse: () => (excused = true),
+    markInterrupted: () => (interrupted = true),
     isQuiet: () => Math.abs(clock.now() - heardAt) >= QUIET_MS,
   };
 }

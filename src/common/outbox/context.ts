@@ -3,7 +3,7 @@ import type { Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import type { SettingsStore } from '../storage/settingsStore';
-import type { Gate } from './gate';
+import type { PauseMonitor } from './pauseMonitor';
 
 export interface OutboxContext {
   platform: Platform;
@@ -11,5 +11,5 @@ export interface OutboxContext {
   settings: SettingsStore;
   session: Session;
   recognition: Recognition;
-  gate: Gate;
+  pauseMonitor: PauseMonitor;
 }

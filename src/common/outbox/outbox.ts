@@ -7,7 +7,7 @@ import type { Change } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
 import type { OutboxContext } from './context';
 import { markDamagedPages } from './damagedPages';
-import type { GateState } from './gate';
+import type { PauseState } from './pauseMonitor';
 import { createSender } from './sender';
 import { createServerChecks } from './serverChecks';
 import { settleDeletes } from './settleDeletes';
@@ -22,7 +22,7 @@ export type ActionResult =
 
 /** What the user can do with their captures. A failed write rejects with a `StorageError`. */
 export interface Outbox {
-  state: Observable<GateState>;
+  state: Observable<PauseState>;
   start(): void;
   stop(): Promise<void>;
   /** Looks for the server, and resolves once nothing more can be sent now. */
@@ -50,7 +50,7 @@ function failedForItsKind({ lastError }: Capture): boolean {
 }
 
 export function createOutbox(context: OutboxContext): Outbox {
-  const { platform, captures, session, gate } = context;
+  const { platform, captures, session, pauseMonitor } = context;
   const { clock, log, newId } = platform;
   const sender = createSender(context);
   const checks = createServerChecks(context);
@@ -106,7 +106,7 @@ export function createOutbox(context: OutboxContext): Outbox {
   session.beforeRevoking(async (owner, api) => void (await settleDeletes(context, owner, api)));
 
   return {
-    state: gate.state,
+    state: pauseMonitor.state,
     checkWithServer: () => checks.check('all'),
     keepDraftOpen: checks.keepDraftOpen,
 

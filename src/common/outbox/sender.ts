@@ -6,9 +6,9 @@ import { startAttempt, type Attempt } from './attempt';
 import { createBacklog } from './backlog';
 import { createByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
-import type { GateState, Pause } from './gate';
+import type { PauseState, Pause } from './pauseMonitor';
 import { createProgress } from './progress';
-import { createReadingHolds } from './readingHolds';
+import { createCardCheckWaits } from './cardCheckWaits';
 
 /** Timers stand still while a device sleeps, so a long wait is measured again this often. */
 const LONGEST_TIMER_MS = 60_000;
@@ -29,19 +29,19 @@ export interface Sender {
 }
 
 export function createSender(context: OutboxContext): Sender {
-  const { platform, captures, session, gate } = context;
+  const { platform, captures, session, pauseMonitor } = context;
   const { clock } = platform;
   const window = createByteWindow(clock);
   const progress = createProgress();
   const backlog = createBacklog(captures, session);
-  const readings = createReadingHolds(clock, context.recognition, pump);
+  const readings = createCardCheckWaits(clock, context.recognition, sendNext);
   const attempts = new Map<string, Attempt>();
   const holds = new Set<Set<string>>();
   const idleWaiters: (() => void)[] = [];
   let watchers: Cancel[] = [];
   let cancelTimer: Cancel | undefined;
   /** The attempt whose pages are waiting for the window. The next one starts behind it. */
-  let liningUp: string | undefined;
+  let waitingForWindowId: string | undefined;
   let requeuing = false;
 
   function isFree({ id }: Capture): boolean {
@@ -61,10 +61,10 @@ export function createSender(context: OutboxContext): Sender {
     requeuing = true;
     void captures
       .write(dueForQueue)
-      .catch(gate.reportFailedWrite)
+      .catch(pauseMonitor.reportFailedWrite)
       .finally(() => {
         requeuing = false;
-        pump();
+        sendNext();
       });
   }
 
@@ -73,12 +73,13 @@ export function createSender(context: OutboxContext): Sender {
     if (!api) return;
     const { id } = capture;
     const onUnderWay = (): void => {
-      if (liningUp === id) liningUp = undefined;
-      pump();
+      if (waitingForWindowId === id) waitingForWindowId = undefined;
+      sendNext();
     };
     // One dead zone costs one attempt, not one for each document in flight.
-    const onLostLink = (): void => attempts.forEach((other, key) => key !== id && other.excuse());
-    liningUp = id;
+    const onLostLink = (): void =>
+      attempts.forEach((other, key) => key !== id && other.markInterrupted());
+    waitingForWindowId = id;
     const attempt = startAttempt(
       context,
       capture,
@@ -93,20 +94,20 @@ export function createSender(context: OutboxContext): Sender {
   }
 
   function isIdle(): boolean {
-    const { pause, writeFailed, checking } = gate.state.getState();
+    const { pause, writeFailed, checking } = pauseMonitor.state.getState();
     if (watchers.length === 0) return true;
     if (!captures.state.getState().loaded || requeuing || attempts.size > 0) return false;
     return pause || writeFailed ? !checking : !backlog.first('queued', isFree);
   }
 
-  function pump(): void {
+  function sendNext(): void {
     startNext();
     if (idleWaiters.length > 0 && isIdle()) idleWaiters.splice(0).forEach((resolve) => resolve());
   }
 
   function startNext(): void {
     cancelTimer?.();
-    const { pause, writeFailed } = gate.state.getState();
+    const { pause, writeFailed } = pauseMonitor.state.getState();
     if (watchers.length === 0 || !captures.state.getState().loaded || requeuing || writeFailed) {
       return;
     }
@@ -116,26 +117,26 @@ export function createSender(context: OutboxContext): Sender {
     if (retryIsDue || backlog.first('sending', isFree)) return requeue();
     if (nextRetry?.retryAt) {
       const waitMs = Date.parse(nextRetry.retryAt) - now;
-      cancelTimer = clock.after(Math.min(waitMs, LONGEST_TIMER_MS), pump);
+      cancelTimer = clock.after(Math.min(waitMs, LONGEST_TIMER_MS), sendNext);
     }
-    if (pause || liningUp) return;
+    if (pause || waitingForWindowId) return;
     const next = backlog.first('queued', (item) => isFree(item) && !readings.holds(item));
     if (next) begin(next);
   }
 
   function onCapturesChange({ changed }: CapturesState): void {
     backlog.note(changed);
-    pump();
+    sendNext();
   }
 
-  function onGateChange(now: GateState, before: GateState): void {
+  function onPauseChange(now: PauseState, before: PauseState): void {
     if (now.connection !== before.connection || now.foreground !== before.foreground) {
-      attempts.forEach((attempt) => attempt.excuse());
+      attempts.forEach((attempt) => attempt.markInterrupted());
     }
     if (now.pause && !LENIENT_PAUSES.includes(now.pause)) {
       attempts.forEach((attempt) => attempt.cancel());
     }
-    pump();
+    sendNext();
   }
 
   async function cancel(ids: string[]): Promise<void> {
@@ -148,10 +149,10 @@ export function createSender(context: OutboxContext): Sender {
     start() {
       watchers = [
         captures.state.subscribe(onCapturesChange),
-        gate.state.subscribe(onGateChange),
-        gate.start(),
+        pauseMonitor.state.subscribe(onPauseChange),
+        pauseMonitor.start(),
       ];
-      pump();
+      sendNext();
     },
 
     async stop() {
@@ -159,19 +160,19 @@ export function createSender(context: OutboxContext): Sender {
       cancelTimer?.();
       readings.cancel();
       await cancel(Array.from(attempts.keys()));
-      pump();
+      sendNext();
     },
 
     retryNow() {
       attempts.forEach((attempt) => attempt.isQuiet() && attempt.cancel());
-      gate.recheck();
+      pauseMonitor.recheck();
     },
 
     whenIdle() {
-      gate.recheck();
+      pauseMonitor.recheck();
       return new Promise((resolve) => {
         idleWaiters.push(resolve);
-        pump();
+        sendNext();
       });
     },
 
@@ -183,7 +184,7 @@ export function createSender(context: OutboxContext): Sender {
         return await action();
       } finally {
         holds.delete(held);
-        pump();
+        sendNext();
       }
     },
   };

@@ -6,7 +6,7 @@ import type { CapturesState } from '../storage/captureStore';
 import { outbox as words } from '../strings/sending';
 import { awaitsAnswer, compareWithServer } from './compareWithServer';
 import type { OutboxContext } from './context';
-import type { GateState } from './gate';
+import type { PauseState } from './pauseMonitor';
 import { settleDeletes } from './settleDeletes';
 import { compareInstants, ownCaptures } from '../queries/captures';
 
@@ -37,12 +37,12 @@ export interface ServerChecks {
   keepDraftOpen(id: string): Cancel;
 }
 
-function canAsk({ pause }: GateState): boolean {
+function canAsk({ pause }: PauseState): boolean {
   return pause !== 'offline' && pause !== 'unreachable' && pause !== 'signIn';
 }
 
 export function createServerChecks(context: OutboxContext): ServerChecks {
-  const { platform, captures, session, gate } = context;
+  const { platform, captures, session, pauseMonitor } = context;
   const { clock, log, snackbar } = platform;
   const mutex = new Mutex();
   const due = new Set<Scope>();
@@ -61,7 +61,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
 
   function announce(arrived: Capture[], text: string): void {
     const { account } = session.state.getState();
-    const visible = gate.state.getState().foreground;
+    const visible = pauseMonitor.state.getState().foreground;
     if (visible && arrived.some((capture) => belongsTo(capture, account))) snackbar.show(text);
   }
 
@@ -69,7 +69,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
     await captures.whenLoaded();
     const [{ account }, api] = [session.state.getState(), session.api()];
     if (due.size === 0 || watchers.length === 0) return;
-    if (!account || !api || !canAsk(gate.state.getState())) return;
+    if (!account || !api || !canAsk(pauseMonitor.state.getState())) return;
     const scopes = Array.from(due);
     due.clear();
     const { signal } = stopping;
@@ -115,7 +115,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
     if (loaded !== before.loaded || changed.some(isHandedOver)) checkAccount();
   }
 
-  function onGateChange(now: GateState, before: GateState): void {
+  function onPauseChange(now: PauseState, before: PauseState): void {
     const reconnected = before.connection === 'offline' && now.connection !== 'offline';
     if (reconnected || (now.foreground && !before.foreground)) void check('held');
     else if (canAsk(now) && !canAsk(before)) void check('inDoubt');
@@ -128,7 +128,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
       stopping = new AbortController();
       watchers = [
         captures.state.subscribe(onCapturesChange),
-        gate.state.subscribe(onGateChange),
+        pauseMonitor.state.subscribe(onPauseChange),
         session.state.subscribe(({ account, access }, before) => {
           const signedIn = access === 'granted' && before.access === 'signInNeeded';
           if (account && (signedIn || !belongsTo(account, before.account))) checkAccount();
@@ -147,7 +147,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
 
     async checkBeforeEdit(capture) {
       const api = session.api();
-      if (!api || gate.state.getState().connection === 'offline') return;
+      if (!api || pauseMonitor.state.getState().connection === 'offline') return;
       const waiting = new AbortController();
       const cancelTimer = clock.after(EDIT_WAIT_MS, () => waiting.abort());
       const options = { signal: waiting.signal, mayChange: () => true };

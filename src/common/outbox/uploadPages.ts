@@ -6,9 +6,9 @@ import type { CaptureStore } from '../storage/captureStore';
 import { sendProblems } from '../strings/sendProblems';
 import { FULL_BYTES, type Leave } from './byteWindow';
 import { uploadPage, type PageLink } from './uploadPage';
-import { Unsendable } from './verdict';
+import { Unsendable } from './sendFailure';
 
-export interface Delivery extends PageLink {
+export interface Sending extends PageLink {
   id: string;
   api: Api;
   captures: CaptureStore;
@@ -23,7 +23,7 @@ export interface Delivery extends PageLink {
 }
 
 /** The latest record, if it may go on. Asked before every request. */
-export function proceed({ id, captures, signal, isPaused }: Delivery): Capture {
+export function proceed({ id, captures, signal, isPaused }: Sending): Capture {
   const capture = captures.get(id);
   if (capture?.state !== 'sending' || signal.aborted || isPaused())
     throw new ApiError({ kind: 'cancelled' });
@@ -32,16 +32,16 @@ export function proceed({ id, captures, signal, isPaused }: Delivery): Capture {
   return capture;
 }
 
-export async function uploadPages(delivery: Delivery): Promise<void> {
-  const { id, captures, window, signal } = delivery;
+export async function uploadPages(sending: Sending): Promise<void> {
+  const { id, captures, window, signal } = sending;
   const errors: unknown[] = [];
 
   async function upload(page: Page, leaveWindow: Leave): Promise<void> {
     let uploadedRef: string | undefined;
     try {
-      uploadedRef = await uploadPage(delivery, page, () => proceed(delivery));
+      uploadedRef = await uploadPage(sending, page, () => proceed(sending));
     } catch (error) {
-      delivery.onPageError(error);
+      sending.onPageError(error);
       throw error;
     } finally {
       leaveWindow();
@@ -51,7 +51,7 @@ export async function uploadPages(delivery: Delivery): Promise<void> {
 
   const uploads: Promise<unknown>[] = [];
   const note = (error: unknown): void => void errors.push(error);
-  const pages = proceed(delivery).pages.filter((page) => !page.uploadedRef);
+  const pages = proceed(sending).pages.filter((page) => !page.uploadedRef);
   for (const page of pages) {
     const leaveWindow = await window.enter(page.bytes, signal).catch(note);
     if (!leaveWindow || errors.length > 0) {
@@ -62,8 +62,8 @@ export async function uploadPages(delivery: Delivery): Promise<void> {
   }
   // The first document has the link to itself if it can fill it, so that it is confirmed soonest.
   const bytes = pages.reduce((sum, page) => sum + page.bytes, 0);
-  if (delivery.isFirst && bytes >= FULL_BYTES / 2) await Promise.all(uploads);
-  delivery.onUnderWay();
+  if (sending.isFirst && bytes >= FULL_BYTES / 2) await Promise.all(uploads);
+  sending.onUnderWay();
   // Pages in flight may finish after a neighbour fails, so that their bytes are not wasted.
   await Promise.all(uploads);
   if (errors.length > 0) throw errors.find((error) => !failedWith(error, 'cancelled')) ?? errors[0];

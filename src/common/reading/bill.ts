@@ -1,11 +1,11 @@
-import { type Entry, type Ledger, ledgerOf, ofKind } from './entries';
+import { type Entry, type PendingDeliveries, pendingDeliveriesOf, ofKind } from './entries';
 import { best } from './evidence';
 import { TOTALS } from './labels';
 import type { Row } from './rows';
 import { HIGHEST_TAX_SHARE, realigned, type Sum, sumsIn } from './sums';
 
 /** What the money fields are read from. */
-export interface Bill extends Ledger {
+export interface Bill extends PendingDeliveries {
   rows: readonly Row[];
   sums: Sum[];
 }
@@ -37,7 +37,7 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
 }
 
 export function billOf(rows: readonly Row[]): Bill {
-  const ledger = ledgerOf(rows);
-  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(ledger)), rows);
-  return { rows, labels: ledger.labels, entries, sums: sumsIn(entries) };
+  const pendingDeliveries = pendingDeliveriesOf(rows);
+  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(pendingDeliveries)), rows);
+  return { rows, labels: pendingDeliveries.labels, entries, sums: sumsIn(entries) };
 }

@@ -21,7 +21,7 @@ export interface Label {
   hasAmount: boolean;
 }
 
-export interface Ledger {
+export interface PendingDeliveries {
   entries: Entry[];
   labels: Label[];
 }
@@ -83,25 +83,25 @@ function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | unde
 }
 
 /** Every amount and label on the receipt, in reading order. */
-export function ledgerOf(rows: readonly Row[]): Ledger {
-  const ledger: Ledger = { entries: [], labels: [] };
+export function pendingDeliveriesOf(rows: readonly Row[]): PendingDeliveries {
+  const pendingDeliveries: PendingDeliveries = { entries: [], labels: [] };
   const tipOffers = tipOffersIn(rows);
   rows.forEach(({ text }, row) => {
     const entries = entriesUnderHeadings(rows, row) ?? entriesInRow(text, row);
     const [first] = entries;
     if (tipOffers[row]) for (const offer of entries) offer.kind = 'aside';
 
-    const above = ledger.labels[ledger.labels.length - 1];
+    const above = pendingDeliveries.labels[pendingDeliveries.labels.length - 1];
     if (hasWord(text)) {
       const kind = first?.kind ?? (text.length > LONGEST_LABEL ? 'other' : kindOf(text));
-      ledger.labels.push({ kind, row, hasAmount: first !== undefined });
+      pendingDeliveries.labels.push({ kind, row, hasAmount: first !== undefined });
     } else if (first?.kind === 'other' && above?.row === row - 1 && !above.hasAmount) {
       // Fuel pumps and card slips print a label above its amount.
       first.kind = above.kind;
     }
-    ledger.entries.push(...entries);
+    pendingDeliveries.entries.push(...entries);
   });
-  return ledger;
+  return pendingDeliveries;
 }
 
 export function signed({ cents, negative }: Entry): number {

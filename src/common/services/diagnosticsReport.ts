@@ -1,4 +1,4 @@
-import type { GateState } from '../outbox/gate';
+import type { PauseState } from '../outbox/pauseMonitor';
 import type { CapturesState } from '../storage/captureStore';
 import type { ServerConfig } from '../storage/sessionRecords';
 
@@ -6,7 +6,7 @@ const MAX_LISTED = 50;
 
 interface Sources {
   server: ServerConfig | null;
-  outbox: GateState;
+  outbox: PauseState;
   captures: CapturesState;
   log: string;
 }

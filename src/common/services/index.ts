@@ -2,7 +2,7 @@ import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPages, type Pages } from '../drafts/pages';
 import { createRecognition, type Recognition } from '../drafts/recognition';
 import { diagnosticsReport } from './diagnosticsReport';
-import { createGate } from '../outbox/gate';
+import { createPauseMonitor } from '../outbox/pauseMonitor';
 import { createOutbox, type Outbox } from '../outbox/outbox';
 import { applyRetention } from '../outbox/retention';
 import type { Cancel, Platform } from '../interfaces/platform';
@@ -46,17 +46,17 @@ export function createServices(platform: Platform): Services {
   const earlierWork = createEarlierWork(session, captures, log);
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages);
-  const gate = createGate(platform, session, settings);
-  const recognition = createRecognition(platform, captures, session, gate);
-  const outbox = createOutbox({ platform, captures, settings, session, recognition, gate });
+  const pauseMonitor = createPauseMonitor(platform, session, settings);
+  const recognition = createRecognition(platform, captures, session, pauseMonitor);
+  const outbox = createOutbox({ platform, captures, settings, session, recognition, pauseMonitor });
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
-  let tidying = Promise.resolve();
+  let cleaningUp = Promise.resolve();
 
   /** What fails here loses nothing, and is tried again on the next return to the app. */
-  function tidy(): void {
+  function cleanUp(): void {
     void space.check();
-    tidying = tidying
+    cleaningUp = cleaningUp
       .then(() => applyRetention(captures, clock.now()))
       .then(captures.sweep)
       .catch((error: unknown) => log.error('clean-up failed', error));
@@ -77,10 +77,10 @@ export function createServices(platform: Platform): Services {
     watchers.push(askToKeepDataWhenNeeded());
     await captures.open();
     watchers.push(earlierWork.start());
-    watchers.push(lifecycle.watch((foreground) => foreground && tidy()));
+    watchers.push(lifecycle.watch((foreground) => foreground && cleanUp()));
     outbox.start();
     watchers.push(recognition.start());
-    tidy();
+    cleanUp();
   }
 
   return {
@@ -107,7 +107,7 @@ export function createServices(platform: Platform): Services {
     async stop() {
       await starting?.catch(() => undefined);
       watchers.forEach((unwatch) => unwatch());
-      await Promise.all([outbox.stop(), session.close(), pages.settled(), tidying]);
+      await Promise.all([outbox.stop(), session.close(), pages.settled(), cleaningUp]);
       await captures.idle();
     },
 

@@ -2,7 +2,7 @@ import { toASCII } from 'punycode/';
 import { API_PATH } from '../api/protocol';
 import { INVISIBLE, withAsciiDigits } from '../utils/digits';
 import { withPlainPunctuation } from '../utils/fold';
-import { connectProblems, type Trouble } from '../strings/connectProblems';
+import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
 
 // React Native's URL class is partial and does not validate, so the address is read by hand.
 const SCHEME = /^([a-z][a-z\d+.-]*):\/+|^(https?)(?::|\/\/)/i;
@@ -31,7 +31,7 @@ function inAscii(address: string): string {
 export function readAddress(
   typed: string,
   homeServer: string | null,
-): { baseUrl: string } | Trouble {
+): { baseUrl: string } | ConnectProblem {
   const text = typed.normalize('NFKC').replace(INVISIBLE, '').replace(/\s/g, '');
   if (!text) return connectProblems.emptyAddress;
   const scheme = SCHEME.exec(text);

@@ -3,7 +3,7 @@ import type { Cancel, Log } from '../interfaces/platform';
 import type { Captures } from '../model/capture';
 import type { CaptureStore } from '../storage/captureStore';
 import type { Account, Person } from '../storage/sessionRecords';
-import { differsOnlyInDisplayName, isEarlierIdentity } from './people';
+import { differsOnlyInDisplayName, isEarlierAccount } from './people';
 import type { Session } from './session';
 import type { SessionState } from './sessionState';
 
@@ -36,7 +36,7 @@ function fromBeforeRestore(all: Captures, state: SessionState): Capture[] {
   return capturesOf(
     all,
     state,
-    (person, account) => person.serverId === account.serverId && isEarlierIdentity(person, account),
+    (person, account) => person.serverId === account.serverId && isEarlierAccount(person, account),
   );
 }
 
@@ -44,7 +44,7 @@ function forEarlierServer(all: Captures, state: SessionState): Capture[] {
   return capturesOf(
     all,
     state,
-    (person, account) => person.serverId !== account.serverId && isEarlierIdentity(person, account),
+    (person, account) => person.serverId !== account.serverId && isEarlierAccount(person, account),
   );
 }
 
@@ -91,7 +91,7 @@ export function createEarlierWork(session: Session, captures: CaptureStore, log:
   /** After a failed write, the session's next change tries again. */
   function takeOverAfterRestore(): void {
     const { account, people } = session.state.getState();
-    if (!account || !people.some((person) => isEarlierIdentity(person, account))) return;
+    if (!account || !people.some((person) => isEarlierAccount(person, account))) return;
     takeOver(fromBeforeRestore).catch((error: unknown) =>
       log.error('taking over earlier work failed', error),
     );

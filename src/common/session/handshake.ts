@@ -11,7 +11,10 @@ const LONGEST_TURN_WAIT_MS = 10 * 60_000;
 const LEAST_PAUSE_MS = 1000;
 
 type Link = Pick<Platform, 'clock' | 'http'>;
-type Identity = Pick<Account, 'serverId' | 'userId' | 'username' | 'expiresAt' | 'otherUserIds'>;
+type SignedInUser = Pick<
+  Account,
+  'serverId' | 'userId' | 'username' | 'expiresAt' | 'otherUserIds'
+>;
 
 export interface Setup {
   account: Account;
@@ -61,9 +64,9 @@ export async function probeServer(
   return { ...info, baseUrl, verifiedAt: instantOf(link.clock.now()) };
 }
 
-export function setupOf(identity: Identity, { profile, etag }: TaggedProfile): Setup {
+export function setupOf(user: SignedInUser, { profile, etag }: TaggedProfile): Setup {
   const { lists, ...setup } = profile;
-  return { account: { ...identity, ...setup, profileEtag: etag }, lists };
+  return { account: { ...user, ...setup, profileEtag: etag }, lists };
 }
 
 /** Ends early if `signal` aborts. */
@@ -107,12 +110,12 @@ export async function logIn(link: Link, request: SignInRequest): Promise<SignInR
   const grant = await signInWhenFree(link.clock, createApi(link, { baseUrl }), request);
   const { token, userId, username, expiresAt, otherUserIds } = grant;
   const { serverId } = server;
-  const identity = { serverId, userId, username, expiresAt, otherUserIds };
-  const cached = last && belongsTo(identity, last) ? last : undefined;
+  const user = { serverId, userId, username, expiresAt, otherUserIds };
+  const cached = last && belongsTo(user, last) ? last : undefined;
   const fetched = await createApi(link, { baseUrl, token }).profile(cached?.profileEtag, signal);
   const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
-  if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(identity, fetched) };
+  if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(user, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
   const { refused, setAside, ...setup } = cached;
-  return { ...signedIn, account: { ...setup, ...identity } };
+  return { ...signedIn, account: { ...setup, ...user } };
 }

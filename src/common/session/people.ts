@@ -22,7 +22,7 @@ function isKnownAsAnother(person: Person, account: Account): boolean {
  * Whether `person` is the user of `account` under an earlier id. A restored or rebuilt server has
  * forgotten that id, so the names must tell, by the rule that "user add" applies.
  */
-export function isEarlierIdentity(person: Person, account: Account): boolean {
+export function isEarlierAccount(person: Person, account: Account): boolean {
   return isNamesake(person, account) && sameDisplayName(person.displayName, account.displayName);
 }
 
@@ -30,7 +30,7 @@ export function isEarlierIdentity(person: Person, account: Account): boolean {
 export function differsOnlyInDisplayName(person: Person, account: Account): boolean {
   return (
     isNamesake(person, account) &&
-    !isEarlierIdentity(person, account) &&
+    !isEarlierAccount(person, account) &&
     !isKnownAsAnother(person, account)
   );
 }
@@ -39,7 +39,7 @@ export function differsOnlyInDisplayName(person: Person, account: Account): bool
 export function withPerson(people: Person[], account: Account, baseUrl: string): Person[] {
   const others = people
     .filter((person) => !belongsTo(person, account))
-    .filter((person) => !(isKnownAsAnother(person, account) && isEarlierIdentity(person, account)))
+    .filter((person) => !(isKnownAsAnother(person, account) && isEarlierAccount(person, account)))
     .map((person) => (person.serverId === account.serverId ? { ...person, baseUrl } : person));
   return [...others, personOf(account, baseUrl)];
 }

@@ -12,7 +12,7 @@ import {
   type Lists,
   type ServerConfig,
 } from '../storage/sessionRecords';
-import { connectProblems, type Trouble } from '../strings/connectProblems';
+import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
 import { readAddress } from './address';
 import {
   isOutdated,
@@ -25,15 +25,15 @@ import {
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
-import { troubleOf } from './trouble';
+import { connectProblemOf } from './connectProblem';
 
 export interface Session {
   state: Observable<SessionState>;
   open(): Promise<void>;
   /** Saves the address if a document server answers there. A new address needs a new sign-in. */
-  connect(typedAddress: string): Promise<Trouble | null>;
+  connect(typedAddress: string): Promise<ConnectProblem | null>;
   /** Waits its turn at a busy server. A second call stops the first. */
-  signIn(username: string, password: string): Promise<Trouble | null>;
+  signIn(username: string, password: string): Promise<ConnectProblem | null>;
   /** Leads to Sign-in and retires the token. The user's captures stay. */
   switchUser(): Promise<void>;
   /** Returns to `lastAccount` without a token, if `offlineAccount` allows it. */
@@ -194,7 +194,7 @@ export function createSession(platform: Platform): Session {
         return null;
       } catch (error) {
         log.error('connecting failed', error);
-        return troubleOf(error);
+        return connectProblemOf(error);
       }
     },
 
@@ -219,7 +219,7 @@ export function createSession(platform: Platform): Session {
         if (failedWith(error, 'unauthorized', 'unlicensed')) {
           await writes.runExclusive(() => noteRefusal(typedName));
         }
-        return troubleOf(error);
+        return connectProblemOf(error);
       } finally {
         if (signingIn === attempt) state.setState({ signingIn: null });
       }

@@ -13,20 +13,20 @@ import { Column, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Themed } from '../../components/ThemeRoot';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { DraftPages, usePageCount } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
-import { useDraftGate } from '../shared/useDraftGate';
+import { useOpenDraft } from '../shared/useOpenDraft';
 import { Controls } from './Controls';
-import { useIntake } from './useIntake';
+import { useAddPages } from './useAddPages';
 import { Viewfinder } from './Viewfinder';
 
 const words = strings.capture;
 
 function Tally({ count }: { count: number }): ReactNode {
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   useAnnouncement(strings.pages.count(count));
   return (
     <View aria-live="polite" style={styles.tally}>
@@ -43,9 +43,9 @@ function Tally({ count }: { count: number }): ReactNode {
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
   const { captures, pages, platform } = useServices();
-  const ready = useDraftGate(draft);
+  const ready = useOpenDraft(draft);
   const focused = useIsFocused();
-  const { sideways } = useRoom();
+  const { sideways } = useBreakpoints();
   const count = usePageCount(draft.id);
   const retakeNumber = useStore(
     captures.state,
@@ -60,12 +60,12 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const noCamera = status.state === 'denied' || status.state === 'unavailable';
   const retakeId = retakeNumber > 0 ? retake : undefined;
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
-  const intake = useIntake({ draft, camera, retakeId, ask });
+  const addPages = useAddPages({ draft, camera, retakeId, ask });
 
   async function done(): Promise<void> {
     if (pages.count(draft.id) === 0) return platform.snackbar.show(strings.pageProblems.noPages);
     // Leaving stops the camera, which would abort a shot that is still focusing or flashing.
-    await intake.shotsTaken();
+    await addPages.shotsTaken();
     if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
   }
 
@@ -97,7 +97,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 status={status}
                 onStatus={setStatus}
                 onError={(error) => platform.log.error('The camera failed', error)}
-                onOpenSettings={() => void intake.openSettings()}
+                onOpenSettings={() => void addPages.openSettings()}
               />
               <Column>
                 <View style={!noCamera && [styles.tray, !sideways && styles.trayWithTally]}>
@@ -123,8 +123,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   ? { label: strings.cancel, ready: false, onPress: () => setRetake() }
                   : { label: words.done, ready: count > 0, onPress: () => void done() }
               }
-              onShoot={() => void intake.shoot()}
-              onImport={() => void intake.importPictures()}
+              onShoot={() => void addPages.shoot()}
+              onImport={() => void addPages.importPictures()}
             />
           </View>
         ) : (

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Images } from '../../components/icons';
 import { Tappable } from '../../components/Tappable';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 
 const words = strings.capture;
 
@@ -20,7 +20,7 @@ interface Props {
 
 export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactNode {
   const styles = useStyles();
-  const { sideways, largeText } = useRoom();
+  const { sideways, largeText } = useBreakpoints();
   return (
     <View
       style={[styles.controls, sideways ? styles.column : styles.row, largeText && styles.close]}

@@ -7,18 +7,18 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { usePageCount } from '../shared/DraftPages';
 import { useAccount, useGuard, useToday } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
-import { useDraftGate } from '../shared/useDraftGate';
+import { useOpenDraft } from '../shared/useOpenDraft';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FormField } from './FormField';
 import { PagesBar } from './PagesBar';
 import { useChoices } from './useChoices';
 import { useDraftForm } from './useDraftForm';
-import { useEndings } from './useEndings';
+import { useSaveOrDiscard } from './useSaveOrDiscard';
 import { useFieldFocus } from './useFieldFocus';
 
 const words = strings.details;
@@ -26,10 +26,10 @@ const NO_FIELDS: readonly FieldDef[] = [];
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
   const draft = route.params;
-  const ready = useDraftGate(draft);
+  const ready = useOpenDraft(draft);
   const docType = docTypeOf(useAccount(), draft.kind);
   const fields = docType?.fields ?? NO_FIELDS;
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   const today = useToday();
   const scroller = useRef<ScrollViewInstance>(null);
   // In place and not in the snackbar, which the keyboard hides on iOS.
@@ -39,7 +39,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const choices = useChoices(fields);
   const focus = useFieldFocus(fields, scroller);
   const form = useDraftForm({ draft, choices, today, guard });
-  const endings = useEndings({ draft, form, focus, guard, ask, setProblem });
+  const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, guard, ask, setProblem });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
   if (hasPages && problem === strings.pageProblems.noPages) setProblem(undefined);
@@ -49,8 +49,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
     <Button
       label={words.discard}
       look="destructive"
-      busy={endings.discarding}
-      onPress={endings.discard}
+      busy={saveOrDiscard.discarding}
+      onPress={saveOrDiscard.discard}
       style={styles.discard}
     />
   );
@@ -65,8 +65,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
         {!largeText && discard}
         <Button
           label={words.save}
-          busy={endings.saving}
-          onPress={endings.save}
+          busy={saveOrDiscard.saving}
+          onPress={saveOrDiscard.save}
           style={styles.save}
         />
       </View>

@@ -6,7 +6,7 @@ import { findDuplicate } from '../../common/queries/duplicates';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useOwnCaptures } from '../shared/services';
 
 const words = strings.details;
@@ -20,7 +20,7 @@ interface Props {
 /** It warns and never blocks: two equal fill-ups in a day do happen. */
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const twin = findDuplicate(useOwnCaptures(), draft, values);
-  const { cramped } = useRoom();
+  const { cramped } = useBreakpoints();
   if (!twin) return null;
   const same = draft.kind === 'cc_receipt' ? words.sameReceipt : words.sameInvoice;
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/model/docTypes';
-import type { Pause } from '../../common/outbox/gate';
+import type { Pause } from '../../common/outbox/pauseMonitor';
 import { countUnderOtherName } from '../../common/session/earlierWork';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { CameraOff, HardDrive, Settings } from '../../components/icons';
 import { Content, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCounts, usePause, useServices } from '../shared/services';
@@ -60,7 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const serverName = useStore(services.session.state, (state) => state.server?.serverName);
   const account = useAccount();
   const [dialog, ask] = useDialog();
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   useFreshProfile();
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
 

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { KIND_GLYPHS } from '../../components/kindGlyphs';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 
 const MOST_TILE_HEIGHT = 156;
 
@@ -20,7 +20,7 @@ interface Props {
 export function KindTiles({ kinds, onPick }: Props): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { largeText, cramped: flat, sideways } = useRoom();
+  const { largeText, cramped: flat, sideways } = useBreakpoints();
   const flexBasis = largeText ? '100%' : sideways ? '20%' : '40%';
   const shape = flat ? styles.flat : { minHeight: Math.min(height / 6, MOST_TILE_HEIGHT) };
   return (

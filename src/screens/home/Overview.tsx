@@ -6,7 +6,7 @@ import { WAITING_FOR } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/queries/recent';
-import type { Pause } from '../../common/outbox/gate';
+import type { Pause } from '../../common/outbox/pauseMonitor';
 import { oncePerWrite, ownCaptures, type Counts } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';

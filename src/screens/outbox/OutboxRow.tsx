@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Capture, CaptureState } from '../../common/model/capture';
 import { statusOf } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
-import type { Pause } from '../../common/outbox/gate';
+import type { Pause } from '../../common/outbox/pauseMonitor';
 import type { ActionResult } from '../../common/outbox/outbox';
 import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
@@ -29,7 +29,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StatusLine } from '../../components/StatusLine';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { useRoom } from '../../components/useRoom';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Navigation } from '../routes';
 import { useGuard, useServices, type LocalTime } from '../shared/services';
 
@@ -125,7 +125,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { files } = useServices().platform;
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, time.today);
-  const { largeText } = useRoom();
+  const { largeText } = useBreakpoints();
   // An item on its way needs nothing from the user, so Delete stands aside and takes no line.
   const aside = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings.kinds[capture.kind]}, ${summarize(capture).title}`;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { Pause } from '../../common/outbox/gate';
+import type { Pause } from '../../common/outbox/pauseMonitor';
 import { strings } from '../../common/strings';
 import { Banner, type BannerProps } from '../../components/Banner';
 import { HardDrive, Lock, Server, WifiOff } from '../../components/icons';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { dayOf } from '../../common/utils/days';
 import type { Capture } from '../../common/model/capture';
-import type { Pause } from '../../common/outbox/gate';
+import type { Pause } from '../../common/outbox/pauseMonitor';
 import {
   arrivalOf,
   countCaptures,

@@ -1,22 +1,22 @@
 import {
-  cancelReceiptSchema,
-  documentReceiptSchema,
+  cancelReplySchema,
+  documentReplySchema,
   statusReplySchema,
-  type CancelReceipt,
-  type DocumentReceipt,
+  type CancelReply,
+  type DocumentReply,
   type StatusReply,
   type Submission,
 } from '../protocol';
 import { bodyOf, type Request } from '../request';
 
 export interface DocumentCalls {
-  createDocument(submission: Submission, signal?: AbortSignal): Promise<DocumentReceipt>;
+  createDocument(submission: Submission, signal?: AbortSignal): Promise<DocumentReply>;
   /** No document is made under this id afterwards. The reply holds the one that came before. */
   cancelRequest(
     clientRequestId: string,
     pageIds: string[],
     signal?: AbortSignal,
-  ): Promise<CancelReceipt>;
+  ): Promise<CancelReply>;
   documentStatus(clientRequestIds: string[], signal?: AbortSignal): Promise<StatusReply>;
 }
 
@@ -28,7 +28,7 @@ export function documentCalls(request: Request): DocumentCalls {
         path: '/documents',
         json,
         signal,
-        read: bodyOf(documentReceiptSchema),
+        read: bodyOf(documentReplySchema),
       }),
     cancelRequest: (clientRequestId, pageIds, signal) =>
       request({
@@ -36,7 +36,7 @@ export function documentCalls(request: Request): DocumentCalls {
         path: `/documents/by-request/${clientRequestId}/cancel`,
         json: { pageIds },
         signal,
-        read: bodyOf(cancelReceiptSchema),
+        read: bodyOf(cancelReplySchema),
       }),
     documentStatus: (clientRequestIds, signal) =>
       request({

@@ -22,7 +22,7 @@ export const submissionSchema = z.object({
 export type Submission = z.infer<typeof submissionSchema>;
 
 /** The document as the office has it. */
-export const documentReceiptSchema = z.object({
+export const documentReplySchema = z.object({
   serverDocId: name,
   receivedAt: instant,
   fieldValues: z.record(z.string(), z.string()),
@@ -31,7 +31,7 @@ export const documentReceiptSchema = z.object({
   corrects: z.optional(name),
   contentDiffers: z.optional(z.boolean()),
 });
-export type DocumentReceipt = z.infer<typeof documentReceiptSchema>;
+export type DocumentReply = z.infer<typeof documentReplySchema>;
 
 export const MAX_CANCELLED_PAGES = 100;
 
@@ -41,11 +41,11 @@ export const cancellationSchema = z.object({
 });
 export type Cancellation = z.infer<typeof cancellationSchema>;
 
-export const cancelReceiptSchema = z.object({
+export const cancelReplySchema = z.object({
   /** Given if the request had already made its document. Otherwise it never will. */
-  document: z.optional(documentReceiptSchema),
+  document: z.optional(documentReplySchema),
 });
-export type CancelReceipt = z.infer<typeof cancelReceiptSchema>;
+export type CancelReply = z.infer<typeof cancelReplySchema>;
 
 export const MAX_STATUS_IDS = 200;
 
@@ -58,7 +58,7 @@ const requestStatusSchema = z.object({
   clientRequestId: z.string(),
   state: z.enum(['stored', 'damaged', 'missing', 'cancelled']),
   /** With `stored` and `damaged`. */
-  document: z.optional(documentReceiptSchema),
+  document: z.optional(documentReplySchema),
   /** With `damaged`: the pages to upload again, under the ids that they had. */
   damagedRefs: z.optional(z.array(name)),
 });

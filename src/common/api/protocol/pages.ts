@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
 import { name } from './primitives';
 
-export const pageReceiptSchema = z.object({ uploadedRef: name });
-export type PageReceipt = z.infer<typeof pageReceiptSchema>;
+export const pageReplySchema = z.object({ uploadedRef: name });
+export type PageReply = z.infer<typeof pageReplySchema>;

@@ -22,12 +22,12 @@ function pictureOf({ path, filename }: Image): Picture {
 
 export function createGallery(log: Log): Gallery {
   return {
-    async pick(room) {
+    async pick(maxCount) {
       try {
         const images = await ImagePicker.openPicker({
           mediaType: 'photo',
           multiple: true,
-          maxFiles: room,
+          maxFiles: maxCount,
         });
         return { outcome: 'picked', pictures: images.map(pictureOf) };
       } catch (error) {

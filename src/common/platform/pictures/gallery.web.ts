@@ -3,13 +3,13 @@ import type { Gallery, GalleryResult } from '../../interfaces/platform';
 
 export function createGallery(): Gallery {
   return {
-    pick: (room) =>
+    pick: (maxCount) =>
       new Promise((resolve) => {
         const chooser = Object.assign(document.createElement('input'), {
           type: 'file',
           // Windows and Linux do not count HEIC among `image/*`.
           accept: 'image/*,.heic,.heif',
-          multiple: room > 1,
+          multiple: maxCount > 1,
           hidden: true,
         });
         const finish = (result: GalleryResult): void => {

@@ -6,7 +6,7 @@
 # Shown on the phone's sign-in screen.
 serverName: Field Capture
 
-# How many users may hold a licence.
+# How many users may hold a license.
 seats: 250
 
 # How long a sign-in lasts.

@@ -9,7 +9,7 @@ import { useAccount, useCapturesLoaded, useServices } from './services';
  * Whether the draft can be shown yet. It leads Home from a capture that is no longer the user's
  * draft, to which the browser's history can still point.
  */
-export function useDraftGate({ id, isNew }: DraftParams): boolean {
+export function useOpenDraft({ id, isNew }: DraftParams): boolean {
   const navigation = useNavigation<Navigation>();
   const focused = useIsFocused();
   const account = useAccount();

@@ -3,7 +3,7 @@ import { AdminError } from '../errors';
 import type { DocumentRecord } from '../intake/record';
 import type { Database } from '../store/database';
 
-export interface LedgerEntry {
+export interface PendingDelivery {
   sequence: number;
   record: DocumentRecord;
   pageFiles: string[];
@@ -22,7 +22,7 @@ export interface LedgerEntry {
   redelivery: boolean;
 }
 
-type Row = Omit<LedgerEntry, 'record' | 'pageFiles' | 'redelivery'> & {
+type Row = Omit<PendingDelivery, 'record' | 'pageFiles' | 'redelivery'> & {
   record: string;
   pageFiles: string;
   redelivery: number | null;
@@ -48,7 +48,7 @@ const ENTRY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') 
 const REDELIVER = `INSERT OR REPLACE INTO deliveries (sequence, queueId, dueAt, redelivery)
   SELECT sequence, record ->> 'routeQueueId', ${DUE_AFTER_NEW_DOCUMENTS}, 1 FROM documents`;
 
-function entryOf(row: Row): LedgerEntry {
+function entryOf(row: Row): PendingDelivery {
   const { sequence, state, stagedIn, problem, failures } = row;
   return {
     sequence,
@@ -63,16 +63,16 @@ function entryOf(row: Row): LedgerEntry {
 }
 
 /** The stored documents, and how far the delivery of each has come. */
-export class Ledger {
+export class PendingDeliveries {
   constructor(private readonly db: Database) {}
 
   /** Oldest first, all in memory. */
-  list(filter: DocumentFilter = {}): LedgerEntry[] {
+  list(filter: DocumentFilter = {}): PendingDelivery[] {
     return [...this.batches(filter)].flat();
   }
 
   /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
-  *batches(filter: DocumentFilter = {}): Iterable<LedgerEntry[]> {
+  *batches(filter: DocumentFilter = {}): Iterable<PendingDelivery[]> {
     const tables = filter.undelivered
       ? 'deliveries CROSS JOIN documents'
       : 'documents LEFT JOIN deliveries';
@@ -104,7 +104,7 @@ export class Ledger {
     return queues;
   }
 
-  nextDue(queueId: string, now: number): LedgerEntry | undefined {
+  nextDue(queueId: string, now: number): PendingDelivery | undefined {
     const row = this.db.get<Row>(
       `${ENTRY} FROM deliveries CROSS JOIN documents USING (sequence)
        WHERE queueId = ? AND dueAt <= ? ORDER BY dueAt, sequence LIMIT 1`,

@@ -17,7 +17,7 @@ import sharp from 'sharp';
 import { Database } from '../store/database';
 import { invoice, jpegsIn, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { Ledger } from './ledger';
+import { PendingDeliveries } from './pendingDeliveries';
 
 // The clock stands still, so that no wait ends unless a test moves it.
 const startedAt = Date.now();
@@ -30,16 +30,18 @@ const useShare = (index = 'json') =>
 const inShare = () => t.server.delivered().then(() => readdir(share()));
 const modeOf = async (...parts) => (await stat(path.join(...parts))).mode & 0o777;
 
-async function withLedger(work) {
+async function withPendingDeliveries(work) {
   const db = new Database(t.server.data.database);
   try {
-    return await work(new Ledger(db));
+    return await work(new PendingDeliveries(db));
   } finally {
     db.close();
   }
 }
 const problems = () =>
-  withLedger((ledger) => ledger.list({ undelivered: true }).map(({ problem }) => problem));
+  withPendingDeliveries((pendingDeliveries) =>
+    pendingDeliveries.list({ undelivered: true }).map(({ problem }) => problem),
+  );
 
 /** Leaves things as a crash would, once these files have been recorded as staged. */
 async function crashWhileMoving(stillStaged) {
@@ -49,7 +51,9 @@ async function crashWhileMoving(stillStaged) {
     const staging = path.join(share(), `.staging-${id}`);
     await mkdir(staging, { recursive: true });
     for (const kind of stillStaged) await writeFile(path.join(staging, `${id}.${kind}.part`), kind);
-    await withLedger((ledger) => ledger.advance(1, 'staged', path.basename(staging)));
+    await withPendingDeliveries((pendingDeliveries) =>
+      pendingDeliveries.advance(1, 'staged', path.basename(staging)),
+    );
   });
   return id;
 }
@@ -96,7 +100,9 @@ test('a page that is cut short is never delivered, is tried less and less often,
   await useShare();
   const [pageId, jpeg] = [randomUUID(), testJpeg('x', 30_000)];
   const id = await t.phone.create(invoice([await t.phone.upload(jpeg, pageId)]));
-  const [{ pageFiles }] = await withLedger((ledger) => ledger.list());
+  const [{ pageFiles }] = await withPendingDeliveries((pendingDeliveries) =>
+    pendingDeliveries.list(),
+  );
   await truncate(path.join(t.server.data.pages, pageFiles[0]), 15_000);
   await mkdir(share());
   expect(await inShare()).toEqual([]);
@@ -108,9 +114,12 @@ test('a page that is cut short is never delivered, is tried less and less often,
     now += ms;
     await t.server.advanceClock(ms);
     await send();
-    const tried = () => withLedger((ledger) => ledger.nextDue('invoices', now) === undefined);
+    const tried = () =>
+      withPendingDeliveries(
+        (pendingDeliveries) => pendingDeliveries.nextDue('invoices', now) === undefined,
+      );
     while (!(await tried())) await sleep(10);
-    return withLedger((ledger) => ledger.list()[0].failures);
+    return withPendingDeliveries((pendingDeliveries) => pendingDeliveries.list()[0].failures);
   };
   const counts = [];
   for (let step = 0; step < 7; step++) counts.push(await failuresAfter(2000));
@@ -161,7 +170,9 @@ test('files that were staged before their queue got another folder are still del
   await t.server.restart(async () => {
     await mkdir(staging, { recursive: true });
     await writeFile(path.join(staging, `${id}.json.part`), '{}');
-    await withLedger((ledger) => ledger.advance(1, 'staged', staging));
+    await withPendingDeliveries((pendingDeliveries) =>
+      pendingDeliveries.advance(1, 'staged', staging),
+    );
     await mkdir(share());
   });
   expect(await inShare()).toEqual([]);
@@ -203,7 +214,9 @@ test('files staged on a share that is then unmounted are not taken for delivered
   const id = await send();
   await t.server.restart(async () => {
     await mkdir(share());
-    await withLedger((ledger) => ledger.advance(1, 'staged', `.staging-${id}`));
+    await withPendingDeliveries((pendingDeliveries) =>
+      pendingDeliveries.advance(1, 'staged', `.staging-${id}`),
+    );
   });
   expect(await inShare()).toEqual([]);
   expect(await problems()).toEqual([expect.stringContaining('Mount its volume again')]);
@@ -221,7 +234,9 @@ test('what the importer took does not come back, unless it is redelivered', asyn
   for (const name of await inShare()) await rm(path.join(share(), name));
   await t.server.restart();
   expect(await inShare()).toEqual([]);
-  await withLedger((ledger) => ledger.redeliver([id.toLowerCase()]));
+  await withPendingDeliveries((pendingDeliveries) =>
+    pendingDeliveries.redeliver([id.toLowerCase()]),
+  );
   expect(await inShare()).toEqual([`${id}.csv`, `${id}.pdf`]);
 });
 

@@ -88,7 +88,7 @@ async function cert(options: DataOption & { host?: string[] }): Promise<void> {
   );
 }
 
-export function addUpkeepCommands(program: Command): void {
+export function addMaintenanceCommands(program: Command): void {
   dataCommand(program, 'init', 'create a data folder with default settings').action(init);
   dataCommand(
     program,

@@ -6,27 +6,27 @@ import { within } from './within';
 const STOP_WAIT_MS = 1500;
 
 /** Work that no request waits for. A failure is logged, and the server goes on. */
-export class Chores {
+export class BackgroundTasks {
   private readonly running = new Set<Promise<void>>();
   private readonly timers: NodeJS.Timeout[] = [];
 
   constructor(private readonly log: Log) {}
 
-  once(chore: () => void | Promise<void>): void {
-    const run = (async () => chore())()
+  once(task: () => void | Promise<void>): void {
+    const run = (async () => task())()
       .catch((error: unknown) => this.log('error', 'A task failed', { stack: stackOf(error) }))
       .finally(() => this.running.delete(run));
     this.running.add(run);
   }
 
   /** Runs it now, too. A turn is skipped while the last is under way, so a hung one holds one thread. */
-  every(ms: number, chore: () => void | Promise<void>): void {
+  every(ms: number, task: () => void | Promise<void>): void {
     let busy = false;
     const turn = async (): Promise<void> => {
       if (busy) return;
       busy = true;
       try {
-        await chore();
+        await task();
       } finally {
         busy = false;
       }

@@ -4,7 +4,7 @@ import { useTextScale } from './useTextScale';
 const LARGE_TEXT = 1.3;
 const SHORT_WINDOW = 640;
 
-export interface Room {
+export interface Breakpoints {
   /** What normally shares a line, or stays in view at the bottom, cannot. */
   largeText: boolean;
   /** Little height is left, on a small phone or under large text. */
@@ -12,7 +12,7 @@ export interface Room {
   sideways: boolean;
 }
 
-export function useRoom(): Room {
+export function useBreakpoints(): Breakpoints {
   const { width, height } = useWindowDimensions();
   const largeText = useTextScale() > LARGE_TEXT;
   return { largeText, cramped: largeText || height < SHORT_WINDOW, sideways: width > height };

@@ -1,5 +1,5 @@
 import { docTypeOf } from '../../src/common/model/docTypes';
-import type { Chores } from '../chores';
+import type { BackgroundTasks } from '../backgroundTasks';
 import { coalesce } from '../coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
@@ -9,7 +9,7 @@ import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
-import { Ledger, type LedgerEntry } from './ledger';
+import { PendingDeliveries, type PendingDelivery } from './pendingDeliveries';
 import { pdfOf } from './pdf';
 import { findStaging, moveStaged, openQueue, queueOf, removeStaging, stage } from './queueFolder';
 import type { Queue } from './queueFolder';
@@ -24,8 +24,8 @@ function backOff(failures: number, longest: number): number {
 }
 
 /** Takes stored documents to their queues' folders, each exactly once. */
-export class Courier {
-  private readonly ledger: Ledger;
+export class DeliveryWorker {
+  private readonly pendingDeliveries: PendingDeliveries;
   private readonly pageChecks: PageChecks;
   private readonly deliveredLog: DeliveredLog;
   private readonly calls = new FolderCalls();
@@ -39,9 +39,9 @@ export class Courier {
   constructor(
     private readonly parts: CoreParts,
     private readonly data: DataFolder,
-    private readonly chores: Chores,
+    private readonly tasks: BackgroundTasks,
   ) {
-    this.ledger = new Ledger(parts.db);
+    this.pendingDeliveries = new PendingDeliveries(parts.db);
     this.pageChecks = new PageChecks(parts);
     this.deliveredLog = new DeliveredLog(data);
   }
@@ -65,20 +65,22 @@ export class Courier {
   async deliver(): Promise<void> {
     const { queues } = this.parts.settings.current.config;
     // The queues that have left the settings go first, since they hand documents to the others.
-    const left = this.ledger.busyQueues().filter((queueId) => !queues[queueId]);
+    const left = this.pendingDeliveries.busyQueues().filter((queueId) => !queues[queueId]);
     await Promise.all(left.map((queueId) => this.deliverQueue(queueId)));
-    await Promise.all(this.ledger.busyQueues().map((queueId) => this.deliverQueue(queueId)));
+    await Promise.all(
+      this.pendingDeliveries.busyQueues().map((queueId) => this.deliverQueue(queueId)),
+    );
   }
 
   /** For when the cause of a failure may have gone: ends every wait. */
   async endWaits(): Promise<void> {
     this.fullFolders.clear();
-    await this.ledger.makeAllDue();
+    await this.pendingDeliveries.makeAllDue();
   }
 
   /** Starts a round for each queue that has documents, and waits for none. */
   startRounds(): void {
-    this.ledger.busyQueues().forEach((queueId) => this.startRound(queueId));
+    this.pendingDeliveries.busyQueues().forEach((queueId) => this.startRound(queueId));
   }
 
   /** Asking again and again costs nothing, however long a queue's present round takes. */
@@ -86,7 +88,7 @@ export class Courier {
     const round = this.deliverQueue(queueId);
     if (this.nextRounds.get(queueId) === round) return;
     this.nextRounds.set(queueId, round);
-    this.chores.once(() => round);
+    this.tasks.once(() => round);
   }
 
   /** Each round ends with the document in hand, or leaves it if that takes long. */
@@ -107,7 +109,10 @@ export class Courier {
   private async makeRound(queueId: string): Promise<void> {
     const { clock } = this.parts;
     if ((this.fullFolders.get(queueId)?.dueAt ?? 0) > clock.now()) return;
-    for (let entry; !this.stopped && (entry = this.ledger.nextDue(queueId, clock.now()));) {
+    for (
+      let entry;
+      !this.stopped && (entry = this.pendingDeliveries.nextDue(queueId, clock.now()));
+    ) {
       const queue = this.queue(queueId);
       if (!queue) await this.reroute(entry, queueId);
       else if (!(await this.attempt(entry, queue))) break;
@@ -115,20 +120,20 @@ export class Courier {
   }
 
   /** A queue that has left the settings hands each document to the queue that its type has now. */
-  private async reroute(entry: LedgerEntry, from: string): Promise<void> {
+  private async reroute(entry: PendingDelivery, from: string): Promise<void> {
     const { kind, serverDocId } = entry.record;
     const to = docTypeOf(this.parts.settings.current, kind)?.routeQueueId;
     if (!to) {
-      await this.ledger.noteQueue(from, null);
+      await this.pendingDeliveries.noteQueue(from, null);
       return this.delay(entry, `config.yaml has neither its queue "${from}" nor its type ${kind}`);
     }
-    await this.ledger.reroute(entry.sequence, to);
+    await this.pendingDeliveries.reroute(entry.sequence, to);
     this.startRound(to);
     this.parts.log('info', 'Moved to the present queue of its type', { serverDocId, from, to });
   }
 
   /** Says whether the queue's next document is worth trying. */
-  private async attempt(entry: LedgerEntry, queue: Queue): Promise<boolean> {
+  private async attempt(entry: PendingDelivery, queue: Queue): Promise<boolean> {
     let opened = false;
     try {
       await this.inFolder(queue, () => openQueue(queue));
@@ -154,31 +159,31 @@ export class Courier {
         namesItsCause ? undefined : { stack: stackOf(error) },
       );
     }
-    await this.ledger.noteQueue(queue.id, null);
+    await this.pendingDeliveries.noteQueue(queue.id, null);
     return true;
   }
 
   /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
-  private async carry(entry: LedgerEntry, queue: Queue): Promise<void> {
+  private async carry(entry: PendingDelivery, queue: Queue): Promise<void> {
     const { sequence, record, state, stagedIn } = entry;
     const staging = await this.inFolder(queue, () =>
       stagedIn ? findStaging(queue, stagedIn) : this.stageFiles(entry, queue),
     );
-    if (state === 'waiting') await this.ledger.advance(sequence, 'staged', staging);
+    if (state === 'waiting') await this.pendingDeliveries.advance(sequence, 'staged', staging);
     if (state !== 'moved') {
       await this.inFolder(queue, () => moveStaged(staging));
-      await this.ledger.advance(sequence, 'moved', staging);
+      await this.pendingDeliveries.advance(sequence, 'moved', staging);
     }
     await Promise.all([
       this.inFolder(queue, () => removeStaging(staging)),
       this.deliveredLog.add(record),
     ]);
-    await this.ledger.finish(sequence);
+    await this.pendingDeliveries.finish(sequence);
     this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
   }
 
   private stageFiles(
-    { record, pageFiles, redelivery }: LedgerEntry,
+    { record, pageFiles, redelivery }: PendingDelivery,
     queue: Queue,
   ): Promise<string> {
     const type = docTypeOf(this.parts.settings.current, record.kind);
@@ -197,7 +202,7 @@ export class Courier {
   private inFolder<Result>(
     { id, folder }: Queue,
     call: () => Promise<Result>,
-    onSilence = (why: string): void => this.chores.once(() => this.delayQueue(id, why)),
+    onSilence = (why: string): void => this.tasks.once(() => this.delayQueue(id, why)),
   ): Promise<Result> {
     return this.calls.run(folder, call, {
       onSilence: () => onSilence(silenceOf(folder)),
@@ -206,18 +211,18 @@ export class Courier {
   }
 
   private async delay(
-    { sequence, record, failures, problem }: LedgerEntry,
+    { sequence, record, failures, problem }: PendingDelivery,
     why: string,
     details?: { stack: string },
   ): Promise<void> {
     const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_DOCUMENT_WAIT_MS);
-    await this.ledger.delay(sequence, why, dueAt);
+    await this.pendingDeliveries.delay(sequence, why, dueAt);
     if (why !== problem)
       this.parts.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`, details);
   }
 
   private async delayQueue(queueId: string, why: string): Promise<void> {
-    if (!(await this.ledger.noteQueue(queueId, why))) return;
+    if (!(await this.pendingDeliveries.noteQueue(queueId, why))) return;
     this.parts.log(
       'warn',
       `Delivery to the queue "${queueId}" is delayed, and nothing is lost: ${why}`,

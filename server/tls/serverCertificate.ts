@@ -14,7 +14,7 @@ import { DAY_MS } from '../time';
 const WARNING_DAYS = 60;
 
 /** The certificate and key that the server presents. */
-export interface Identity {
+export interface ServerCertificate {
   cert: string;
   key: string;
   /** False for the company's own certificate. */
@@ -22,13 +22,16 @@ export interface Identity {
   expiresAt: number;
 }
 
-function identityFiles(data: DataFolder, { tls }: Config): [cert: string, key: string] {
+function certificateFiles(data: DataFolder, { tls }: Config): [cert: string, key: string] {
   if (!tls) return [data.certificate, data.certificateKey];
   return [path.resolve(data.root, tls.certificate), path.resolve(data.root, tls.key)];
 }
 
-export async function loadIdentity(data: DataFolder, config: Config): Promise<Identity> {
-  const [certFile, keyFile] = identityFiles(data, config);
+export async function loadCertificate(
+  data: DataFolder,
+  config: Config,
+): Promise<ServerCertificate> {
+  const [certFile, keyFile] = certificateFiles(data, config);
   try {
     const [cert, key] = await Promise.all([readFile(certFile, 'utf8'), readFile(keyFile, 'utf8')]);
     const certificate = new X509Certificate(cert);
@@ -45,30 +48,33 @@ export async function loadIdentity(data: DataFolder, config: Config): Promise<Id
 }
 
 /** Calls `present` whenever the certificate's files, or the settings that name them, give a new one. */
-export function liveIdentity(
+export function liveCertificate(
   data: DataFolder,
   settings: Reloading<Settings>,
   log: Log,
-  present: (identity: Identity) => void,
-): Promise<Reloading<Identity>> {
+  present: (certificate: ServerCertificate) => void,
+): Promise<Reloading<ServerCertificate>> {
   return reloading({
     async load(uses) {
       await uses(data.config);
       await settings.refresh();
       const { config } = settings.current;
-      for (const file of identityFiles(data, config)) await uses(file);
-      return loadIdentity(data, config);
+      for (const file of certificateFiles(data, config)) await uses(file);
+      return loadCertificate(data, config);
     },
-    onChange(identity, previous) {
-      if (identity.cert === previous.cert) return;
-      present(identity);
+    onChange(certificate, previous) {
+      if (certificate.cert === previous.cert) return;
+      present(certificate);
       log('info', 'The new certificate is in use.');
     },
     onMistake: (message) => log('error', `${message} The last good certificate stays in use.`),
   });
 }
 
-export function expiryWarning({ expiresAt, generated }: Identity, now: number): string | undefined {
+export function expiryWarning(
+  { expiresAt, generated }: ServerCertificate,
+  now: number,
+): string | undefined {
   if (expiresAt - now > WARNING_DAYS * DAY_MS) return undefined;
   const remedy = generated ? 'Renew it with the cert command' : 'Replace its files';
   const verb = expiresAt < now ? 'expired' : 'expires';

@@ -6,7 +6,7 @@ const { createAuthority, issueCertificate } = onHost<
 >('../../server/tls/certificates.ts');
 
 /** A server certificate from a new company authority, which the phone has installed. */
-export async function trustedIdentity(hosts = ['localhost'], issuedAt = Date.now()) {
+export async function trustedCertificate(hosts = ['localhost'], issuedAt = Date.now()) {
   const authority = await createAuthority(hosts, issuedAt);
   phone.authorities.push(authority.cert);
   return issueCertificate(authority, hosts, issuedAt);

@@ -1,24 +1,24 @@
 import { ApiError, failedWith } from '../api/failure';
-import type { DocumentReceipt } from '../api/protocol';
+import type { DocumentReply } from '../api/protocol';
 import type { Page } from '../model/capture';
 import { sendProblems } from '../strings/sendProblems';
 import { status } from '../strings/sending';
 import { damagedPageIds } from './damagedPages';
 import { submissionOf } from './submission';
-import { proceed, uploadPages, type Delivery } from './uploadPages';
-import { Unsendable } from './verdict';
+import { proceed, uploadPages, type Sending } from './uploadPages';
+import { Unsendable } from './sendFailure';
 
-async function requireWholePages(delivery: Delivery): Promise<void> {
-  const capture = proceed(delivery);
-  const damaged = await damagedPageIds(delivery.files, capture);
+async function requireWholePages(sending: Sending): Promise<void> {
+  const capture = proceed(sending);
+  const damaged = await damagedPageIds(sending.files, capture);
   const index = capture.pages.findIndex(({ id }) => damaged.includes(id));
   if (index >= 0) throw new Unsendable(status.damagedPage(index + 1));
 }
 
 /** After a restore both may be on their way again, and the original must arrive first. */
-async function waitForOriginal(delivery: Delivery): Promise<void> {
-  const { captures, signal } = delivery;
-  const { corrects } = proceed(delivery);
+async function waitForOriginal(sending: Sending): Promise<void> {
+  const { captures, signal } = sending;
+  const { corrects } = proceed(sending);
   if (!corrects) return;
   const all = Array.from(captures.state.getState().all.values());
   const originalId = all.find(({ serverDocId }) => serverDocId === corrects)?.id ?? '';
@@ -32,13 +32,13 @@ async function waitForOriginal(delivery: Delivery): Promise<void> {
         resolve();
       }
     });
-    proceed(delivery);
+    proceed(sending);
   }
 }
 
-async function createDocument(delivery: Delivery): Promise<DocumentReceipt> {
-  const { id, api, captures, signal } = delivery;
-  const before = proceed(delivery);
+async function createDocument(sending: Sending): Promise<DocumentReply> {
+  const { id, api, captures, signal } = sending;
+  const before = proceed(sending);
   const submission = submissionOf(before);
   if (!submission) throw new Unsendable(sendProblems.unexpected);
   const begun = await captures.update(id, (capture) =>
@@ -65,12 +65,12 @@ async function createDocument(delivery: Delivery): Promise<DocumentReceipt> {
 }
 
 /** Uploads the pages that have no ref, then creates the document. */
-export async function deliver(delivery: Delivery): Promise<DocumentReceipt> {
-  const once = async (): Promise<DocumentReceipt> => {
-    await requireWholePages(delivery);
-    await uploadPages(delivery);
-    await waitForOriginal(delivery);
-    return createDocument(delivery);
+export async function sendCapture(sending: Sending): Promise<DocumentReply> {
+  const once = async (): Promise<DocumentReply> => {
+    await requireWholePages(sending);
+    await uploadPages(sending);
+    await waitForOriginal(sending);
+    return createDocument(sending);
   };
   // Pages expire on the server while an item waits, which is no fault of this attempt.
   return once().catch((error: unknown) => {

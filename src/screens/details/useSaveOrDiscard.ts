@@ -19,7 +19,7 @@ interface Options {
   setProblem(message: string | undefined): void;
 }
 
-interface Endings {
+interface SaveOrDiscard {
   saving: boolean;
   discarding: boolean;
   save(): void;
@@ -27,7 +27,14 @@ interface Endings {
 }
 
 /** The two ways out of a draft, and the questions that can stand in their way. */
-export function useEndings({ draft, form, focus, guard, ask, setProblem }: Options): Endings {
+export function useSaveOrDiscard({
+  draft,
+  form,
+  focus,
+  guard,
+  ask,
+  setProblem,
+}: Options): SaveOrDiscard {
   const navigation = useNavigation<Navigation>();
   const { captures, drafts, outbox, pages, platform } = useServices();
   const [saving, whileSaving] = useBusy();

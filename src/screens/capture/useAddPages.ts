@@ -17,7 +17,7 @@ interface Options {
   ask(question: Question): void;
 }
 
-interface Intake {
+interface AddPages {
   shoot(): Promise<void>;
   /** Resolves once the camera has finished every shot. Storing them may take longer. */
   shotsTaken(): Promise<unknown>;
@@ -26,7 +26,7 @@ interface Intake {
 }
 
 /** Brings pictures from the camera and the gallery into a draft, and tells what went wrong. */
-export function useIntake({ draft, camera, retakeId, ask }: Options): Intake {
+export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages {
   const { pages, platform } = useServices();
   const { gallery, device, snackbar } = platform;
   const navigation = useNavigation();
@@ -74,9 +74,9 @@ export function useIntake({ draft, camera, retakeId, ask }: Options): Intake {
     },
 
     async importPictures() {
-      const room = retakeId ? 1 : pages.room(draft.id);
-      if (room < 1) return snackbar.show(strings.pageProblems.pageLimit);
-      const result = await gallery.pick(room);
+      const pagesLeft = retakeId ? 1 : pages.pagesLeft(draft.id);
+      if (pagesLeft < 1) return snackbar.show(strings.pageProblems.pageLimit);
+      const result = await gallery.pick(pagesLeft);
       if (result.outcome === 'picked') await add(result.pictures);
       if (result.outcome === 'unreadable') tell(words.leftOutTitle, words.galleryUnreadable);
       if (result.outcome === 'denied') {

@@ -22,7 +22,7 @@ export type Pause =
 /** The pauses whose end nothing announces. */
 const RECHECKED: (Pause | null)[] = ['unlicensed', 'upgradeNeeded', 'unreachable', 'serverFull'];
 
-export interface GateState {
+export interface PauseState {
   pause: Pause | null;
   connection: Connection;
   foreground: boolean;
@@ -33,8 +33,8 @@ export interface GateState {
 }
 
 /** Decides whether sending may go on, and watches for the end of each pause. */
-export interface Gate {
-  state: Observable<GateState>;
+export interface PauseMonitor {
+  state: Observable<PauseState>;
   start(): Cancel;
   /** Pauses until the server answers a probe. */
   reportLostLink(): void;
@@ -46,12 +46,12 @@ export interface Gate {
   recheck(): void;
 }
 
-export function createGate(
+export function createPauseMonitor(
   { clock, log, network, lifecycle }: Platform,
   session: Session,
   settings: SettingsStore,
-): Gate {
-  const state = createStore<GateState>(() => ({
+): PauseMonitor {
+  const state = createStore<PauseState>(() => ({
     pause: 'offline',
     connection: 'offline',
     foreground: true,
@@ -67,7 +67,7 @@ export function createGate(
   let latestCheck: Promise<unknown> | undefined;
   let cancelRecheck: Cancel | undefined;
 
-  function pauseOn({ connection, writeFailed }: GateState): Pause | null {
+  function pauseOn({ connection, writeFailed }: PauseState): Pause | null {
     const { access, serverOutdated } = session.state.getState();
     if (access === 'unlicensed') return 'unlicensed';
     if (connection === 'offline') return 'offline';
@@ -79,7 +79,7 @@ export function createGate(
     return linkLost ? 'unreachable' : null;
   }
 
-  function update(change: Partial<GateState> = {}): void {
+  function update(change: Partial<PauseState> = {}): void {
     const next = { ...state.getState(), ...change };
     const pause = pauseOn(next);
     if (running && (next.writeFailed || RECHECKED.includes(pause))) {

@@ -5,17 +5,17 @@ import type { Cancel, Clock } from '../interfaces/platform';
 
 const READ_AGAIN_MS = 10_000;
 
-export interface ReadingHolds {
+export interface CardCheckWaits {
   /** Whether a document must still be checked for a card number. Asking starts the check. */
   holds(capture: Capture): boolean;
   cancel(): void;
 }
 
-export function createReadingHolds(
+export function createCardCheckWaits(
   clock: Clock,
   recognition: Recognition,
   onRelease: () => void,
-): ReadingHolds {
+): CardCheckWaits {
   /** The captures that are being read, or wait to be read again. */
   const waits = new Map<string, Cancel | undefined>();
   let cancelled = false;

@@ -1,10 +1,10 @@
 import { ApiError } from '../api/failure';
 import { StorageError } from '../storage/format';
-import { connectProblems, type Trouble } from '../strings/connectProblems';
+import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
 import { OutdatedServerError } from './handshake';
 
 /** Explains why connecting or signing in failed. Anything unforeseen is thrown on. */
-export function troubleOf(error: unknown): Trouble {
+export function connectProblemOf(error: unknown): ConnectProblem {
   if (error instanceof StorageError) return connectProblems.storage;
   if (error instanceof OutdatedServerError) return connectProblems.outdated;
   if (!(error instanceof ApiError)) throw error;

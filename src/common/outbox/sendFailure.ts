@@ -21,7 +21,7 @@ function listFaults(faults: Record<string, string>, fields: FieldDef[]): string 
 }
 
 /** What an attempt's error costs the item: a failure, or only a wait. */
-export function verdictOn(error: unknown, fields: FieldDef[]): Failure | 'wait' {
+export function sendFailureOf(error: unknown, fields: FieldDef[]): Failure | 'wait' {
   if (error instanceof Unsendable) return lasting(error.message);
   if (!(error instanceof ApiError)) return passing(sendProblems.unexpected);
   const { failure } = error;
