@@ -22,10 +22,10 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
   const box = useInputStyle(field);
   const textScale = useTextScale();
   const shortcuts = [
-    { value: today, title: strings.time.today },
-    { value: dayBefore(today), title: strings.time.yesterday },
+    { value: today, title: strings().time.today },
+    { value: dayBefore(today), title: strings().time.yesterday },
     // A phone's picker cannot take a date away again.
-    ...(field.optional ? [{ value: '', title: strings.field.noDate }] : []),
+    ...(field.optional ? [{ value: '', title: strings().field.noDate }] : []),
   ];
   return (
     <Field {...field}>
@@ -33,7 +33,7 @@ export function DayField({ field, value, today, onChange, onBlur }: Props): Reac
         <View style={[styles.day, { flexBasis: DAY_WIDTH * textScale }]}>
           <DayInput
             label={field.label}
-            placeholder={strings.field.chooseDate}
+            placeholder={strings().field.chooseDate}
             value={value}
             earliest={earliestDay(today)}
             latest={today}

@@ -46,7 +46,7 @@ export function Dialog({ title, body, actions = [], cancelLabel, onClose }: Prop
               }}
             />
           ))}
-          <Button label={cancelLabel ?? strings.cancel} look="secondary" onPress={onClose} />
+          <Button label={cancelLabel ?? strings().cancel} look="secondary" onPress={onClose} />
         </ScrollView>
       </View>
     </Overlay>

@@ -45,13 +45,13 @@ export function Field(props: FieldState & { children: ReactNode }): ReactNode {
           <View style={styles.mark}>
             <Icon glyph={ScanText} color="waiting" size={16} />
             <Text variant="caption" color="waiting">
-              {strings.field.suggested}
+              {strings().field.suggested}
             </Text>
           </View>
         )}
         {optional && !suggested && (
           <Text variant="secondary" color="secondary">
-            {strings.field.optional}
+            {strings().field.optional}
           </Text>
         )}
       </View>

@@ -8,10 +8,10 @@ import { ThemeRoot } from './ThemeRoot';
 
 /** Shown in place of the app, so it brings its own root. */
 export function OtherTabNotice({ onUseHere }: { onUseHere(): void }): ReactNode {
-  const { title, body, useHere } = strings.otherTab;
+  const { title, body, useHere } = strings().otherTab;
   return (
     <ThemeRoot>
-      <Screen title={strings.appName} footer={<Button label={useHere} onPress={onUseHere} />}>
+      <Screen title={strings().appName} footer={<Button label={useHere} onPress={onUseHere} />}>
         <Content>
           <EmptyState glyph={AppWindow} title={title} body={body} />
         </Content>

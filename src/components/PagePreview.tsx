@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { Page } from '../common/model/capture';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import { ActionRow } from './Button';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
@@ -23,7 +23,7 @@ interface Props {
   onClose(): void;
 }
 
-const words = strings.pages;
+const words = (): Strings['pages'] => strings().pages;
 
 /** One page at a time, full screen. It follows a place, since a rotated page gets a new id. */
 export function PagePreview({ pages, firstShown, open, edits, onClose }: Props): ReactNode {
@@ -37,7 +37,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const uri = usePictureUri(page?.localUri ?? '', open);
   if (!page) return null;
 
-  const title = words.pageOf(index + 1, pages.length);
+  const title = words().pageOf(index + 1, pages.length);
   const zoomed = zoomedId === page.id;
   function turn(step: number): void {
     setZoomedId(undefined);
@@ -47,8 +47,13 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const paging =
     pages.length > 1
       ? [
-          { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1), repeatable: true },
-          { label: words.next, glyph: ChevronRight, onPress: () => turn(1), repeatable: true },
+          {
+            label: words().previous,
+            glyph: ChevronLeft,
+            onPress: () => turn(-1),
+            repeatable: true,
+          },
+          { label: words().next, glyph: ChevronRight, onPress: () => turn(1), repeatable: true },
         ]
       : [];
   const tools = (
@@ -56,7 +61,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
       {pagingAbove && paging.map((step) => <IconButton key={step.label} {...step} />)}
       <IconButton
         glyph={zoomed ? ZoomOut : ZoomIn}
-        label={zoomed ? words.zoomOut : words.zoomIn}
+        label={zoomed ? words().zoomOut : words().zoomIn}
         disabled={!uri}
         onPress={() => zoom.current?.toggle()}
       />
@@ -79,7 +84,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   );
 
   return (
-    <Overlay label={words.preview} onClose={onClose}>
+    <Overlay label={words().preview} onClose={onClose}>
       <Themed scheme="dark">
         <Screen title={title} onClose={onClose} tools={tools} footer={footer}>
           {uri ? (
@@ -95,8 +100,8 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
           ) : uri === null ? (
             <EmptyState
               glyph={ImageOff}
-              title={words.missingTitle}
-              body={edits ? words.missingInDraft : words.missingElsewhere}
+              title={words().missingTitle}
+              body={edits ? words().missingInDraft : words().missingElsewhere}
             />
           ) : (
             <Loading />

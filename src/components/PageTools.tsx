@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { ArrowLeft, ArrowRight, Camera, RotateCw, Trash } from './icons';
 import { useBusy } from './useBusy';
 
-const words = strings.pages;
+const words = (): Strings['pages'] => strings().pages;
 
 export interface PageEdits {
   rotate(pageId: string): Promise<void>;
@@ -35,16 +35,16 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
       <Banner
         tone="failed"
         glyph={Trash}
-        title={words.deleteTitle(index + 1)}
-        body={words.deleteBody}
+        title={words().deleteTitle(index + 1)}
+        body={words().deleteBody}
         // Cancel takes the place of Delete, where a hasty second tap lands.
         actions={[
           {
-            label: words.deletePage,
+            label: words().deletePage,
             look: 'alarming',
             onPress: () => void during(edits.remove(pageId)),
           },
-          { label: strings.cancel, onPress: () => setDoomedId(undefined) },
+          { label: strings().cancel, onPress: () => setDoomedId(undefined) },
         ]}
       />
     );
@@ -53,15 +53,15 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
     <View style={styles.tools}>
       <IconButton
         glyph={RotateCw}
-        label={words.rotate}
-        caption={words.rotate}
+        label={words().rotate}
+        caption={words().rotate}
         disabled={busy}
         onPress={() => void during(edits.rotate(pageId))}
       />
       <IconButton
         glyph={Camera}
-        label={words.retake}
-        caption={words.retake}
+        label={words().retake}
+        caption={words().retake}
         disabled={busy}
         onPress={() => edits.retake(pageId)}
       />
@@ -69,15 +69,15 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
         <>
           <IconButton
             glyph={ArrowLeft}
-            label={words.moveEarlier}
-            caption={words.earlier}
+            label={words().moveEarlier}
+            caption={words().earlier}
             disabled={busy || index === 0}
             onPress={() => moveTo(index - 1)}
           />
           <IconButton
             glyph={ArrowRight}
-            label={words.moveLater}
-            caption={words.later}
+            label={words().moveLater}
+            caption={words().later}
             disabled={busy || index === count - 1}
             onPress={() => moveTo(index + 1)}
           />
@@ -85,8 +85,8 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
       )}
       <IconButton
         glyph={Trash}
-        label={strings.delete}
-        caption={strings.delete}
+        label={strings().delete}
+        caption={strings().delete}
         color="failed"
         disabled={busy}
         onPress={() => setDoomedId(pageId)}

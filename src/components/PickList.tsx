@@ -24,7 +24,7 @@ interface Props {
 
 /** Searches a list by number or name. What was typed can be used even if the list lacks it. */
 export function PickList({ label, list, recent, onPick, onClose }: Props): ReactNode {
-  const words = strings.pickList;
+  const words = strings().pickList;
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { entries, total } = useMemo(() => list.search(query, MOST_SHOWN), [list, query]);

@@ -33,8 +33,8 @@ export function Screen({ title, onBack, onClose, tools, footer, children }: Prop
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
           <View style={[styles.column, styles.bar, (onBack ?? onClose) && styles.barWithExit]}>
-            {onBack && <IconButton glyph={ChevronLeft} label={strings.back} onPress={onBack} />}
-            {onClose && <IconButton glyph={X} label={strings.close} onPress={onClose} />}
+            {onBack && <IconButton glyph={ChevronLeft} label={strings().back} onPress={onBack} />}
+            {onClose && <IconButton glyph={X} label={strings().close} onPress={onClose} />}
             <Text
               heading={1}
               variant={largeText ? 'label' : 'title'}

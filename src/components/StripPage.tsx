@@ -93,7 +93,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     >
       <GestureDetector gesture={drag}>
         <Tappable
-          aria-label={strings.pages.page(index + 1)}
+          aria-label={strings().pages.page(index + 1)}
           aria-hidden={!thumbnail}
           disabled={!thumbnail}
           onPress={() => {

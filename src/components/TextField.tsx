@@ -42,8 +42,8 @@ function listNote(
   entry: ListEntry | undefined,
   chips: readonly ListEntry[],
 ): string | undefined {
-  if (!entry) return strings.field.unlisted;
-  if (entry.value !== text) return strings.field.sentAs(entry.value);
+  if (!entry) return strings().field.unlisted;
+  if (entry.value !== text) return strings().field.sentAs(entry.value);
   return chips.some(({ value }) => value === text) ? undefined : entry.label;
 }
 
@@ -111,7 +111,7 @@ export function TextField(props: Props): ReactNode {
               list && (
                 <IconButton
                   glyph={Search}
-                  label={strings.field.search(def.label)}
+                  label={strings().field.search(def.label)}
                   onPress={onSearch}
                 />
               )

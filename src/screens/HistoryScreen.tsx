@@ -5,7 +5,7 @@ import type { Capture } from '../common/model/capture';
 import { remarksOn } from '../common/format/status';
 import { formatDay, formatTime } from '../common/format/time';
 import { arrivalOf, history } from '../common/queries/captures';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { CaptureList, type Section } from '../components/CaptureList';
 import { CaptureSummary, Cover } from '../components/CaptureSummary';
@@ -26,7 +26,7 @@ import {
 } from './shared/services';
 import { usePageViewer } from './shared/usePageViewer';
 
-const words = strings.history;
+const words = (): Strings['history'] => strings().history;
 
 function byDay(sent: Capture[], today: string): Section[] {
   const days = new Map<string, Capture[]>();
@@ -52,7 +52,7 @@ const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): Reac
   return (
     <Tappable
       testID="history-item"
-      onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(words.pagesGone))}
+      onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(words().pagesGone))}
       style={styles.row}
     >
       <Cover capture={capture} open={files.open} />
@@ -60,7 +60,7 @@ const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): Reac
         <StatusLine
           glyph={lost ? TriangleAlert : CircleCheck}
           tone={lost ? 'waiting' : 'sent'}
-          label={words.sentAt(formatTime(arrivalOf(capture)))}
+          label={words().sentAt(formatTime(arrivalOf(capture)))}
         />
         <Text variant="secondary" style={styles.id}>
           {serverDocId}
@@ -72,7 +72,7 @@ const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): Reac
         ))}
         {unsentVersion && (
           <Text variant="label" color="waiting">
-            {strings.status.differs}
+            {strings().status.differs}
           </Text>
         )}
       </CaptureSummary>
@@ -93,14 +93,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   );
 
   return (
-    <Screen title={words.title} onBack={navigation.goBack}>
+    <Screen title={words().title} onBack={navigation.goBack}>
       {!loaded ? (
         <Loading />
       ) : sections.length > 0 ? (
         <CaptureList sections={sections} renderRow={renderRow} />
       ) : (
         <Content>
-          <EmptyState glyph={CircleCheck} title={words.emptyTitle} body={words.emptyBody} />
+          <EmptyState glyph={CircleCheck} title={words().emptyTitle} body={words().emptyBody} />
         </Content>
       )}
       {viewer}

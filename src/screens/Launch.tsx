@@ -24,14 +24,14 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
   if (phase === 'starting') return <Loading />;
   return (
     <Screen
-      title={strings.appName}
-      footer={<Button label={strings.tryAgain} onPress={() => setPhase('starting')} />}
+      title={strings().appName}
+      footer={<Button label={strings().tryAgain} onPress={() => setPhase('starting')} />}
     >
       <Content>
         <EmptyState
           glyph={HardDrive}
-          title={strings.cannotStart}
-          body={strings.storageProblems.readFailed}
+          title={strings().cannotStart}
+          body={strings().storageProblems.readFailed}
         />
       </Content>
     </Screen>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import type { ConnectProblem } from '../common/strings/connectProblems';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
@@ -12,7 +12,7 @@ import { useBusy } from '../components/useBusy';
 import type { ScreenProps } from './routes';
 import { useServices } from './shared/services';
 
-const words = strings.serverSetup;
+const words = (): Strings['serverSetup'] => strings().serverSetup;
 
 export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): ReactNode {
   const { session, platform } = useServices();
@@ -20,7 +20,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
   const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const [busy, during] = useBusy();
-  const field = { label: words.address, error: connectProblem?.title };
+  const field = { label: words().address, error: connectProblem?.title };
 
   async function connect(): Promise<void> {
     if (busy) return;
@@ -35,20 +35,20 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
 
   return (
     <Screen
-      {...(saved && { title: words.title, onBack: navigation.goBack })}
-      footer={<Button label={words.connect} busy={busy} onPress={() => void connect()} />}
+      {...(saved && { title: words().title, onBack: navigation.goBack })}
+      footer={<Button label={words().connect} busy={busy} onPress={() => void connect()} />}
     >
       <Content>
         {saved ? (
-          <Text color="secondary">{words.changeIntro}</Text>
+          <Text color="secondary">{words().changeIntro}</Text>
         ) : (
-          <Intro glyph={Server} title={words.title} body={words.intro} />
+          <Intro glyph={Server} title={words().title} body={words().intro} />
         )}
         <Field {...field} note={connectProblem?.advice}>
           <Input
             field={field}
             value={address}
-            placeholder={words.example}
+            placeholder={words().example}
             inputMode="url"
             autoCapitalize="none"
             enterKeyHint="go"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { countCaptures } from '../common/queries/captures';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import { Group } from '../components/Group';
 import { FileText, LogOut, Server, UserRound } from '../components/icons';
 import { ChoiceRow, Row } from '../components/Row';
@@ -11,7 +11,7 @@ import type { ScreenProps } from './routes';
 import { useGuard, useServices } from './shared/services';
 import { useDialog } from './shared/useDialog';
 
-const words = strings.settings;
+const words = (): Strings['settings'] => strings().settings;
 const QUALITIES = ['standard', 'high'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -34,27 +34,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
     if (unsent === 0 && !offline) return leave();
     const consequences = [
-      ...(unsent > 0 ? [words.unsentBody] : []),
-      ...(offline ? [words.offlineBody] : []),
+      ...(unsent > 0 ? [words().unsentBody] : []),
+      ...(offline ? [words().offlineBody] : []),
     ];
     ask({
-      title: unsent > 0 ? words.unsentTitle(unsent) : words.offlineTitle,
+      title: unsent > 0 ? words().unsentTitle(unsent) : words().offlineTitle,
       body: consequences.join('\n\n'),
       actions: [
         {
-          label: unsent > 0 ? words.deleteAndSignOut : words.signOutOffline,
+          label: unsent > 0 ? words().deleteAndSignOut : words().signOutOffline,
           look: 'destructive',
           onPress: leave,
         },
-        { label: words.switchUser, look: 'secondary', onPress: switchUser },
+        { label: words().switchUser, look: 'secondary', onPress: switchUser },
       ],
     });
   }
 
   return (
-    <Screen title={words.title} onBack={navigation.goBack}>
+    <Screen title={words().title} onBack={navigation.goBack}>
       <Content>
-        <Group title={words.account}>
+        <Group title={words().account}>
           {account && (
             <Row
               glyph={UserRound}
@@ -63,31 +63,31 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             />
           )}
           <Row
-            title={words.switchUser}
-            detail={words.switchUserDetail}
+            title={words().switchUser}
+            detail={words().switchUserDetail}
             color="accent"
             onPress={switchUser}
           />
           {server && <Row glyph={Server} title={server.serverName} detail={server.baseUrl} />}
           <Row
-            title={strings.signIn.changeServer}
+            title={strings().signIn.changeServer}
             color="accent"
             leadsOn
             onPress={() => navigation.navigate('ServerSetup')}
           />
         </Group>
         <Group
-          title={words.uploads}
-          footnote={platform.network.tellsLinksApart ? words.wifiOnlyDetail : words.wifiUnknown}
+          title={words().uploads}
+          footnote={platform.network.tellsLinksApart ? words().wifiOnlyDetail : words().wifiUnknown}
         >
           <ChoiceRow
             role="switch"
-            title={words.wifiOnly}
+            title={words().wifiOnly}
             checked={wifiOnly}
             onPress={() => void guard(settings.update({ wifiOnly: !wifiOnly }))}
           />
         </Group>
-        <Group title={words.imageQuality} role="radiogroup">
+        <Group title={words().imageQuality} role="radiogroup">
           {QUALITIES.map((quality) => (
             <ChoiceRow
               key={quality}
@@ -98,11 +98,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             />
           ))}
         </Group>
-        <Group footnote={words.diagnosticsDetail}>
+        <Group footnote={words().diagnosticsDetail}>
           <Row
             glyph={FileText}
             color="accent"
-            title={strings.shareDiagnostics}
+            title={strings().shareDiagnostics}
             onPress={() => void shareDiagnostics()}
           />
         </Group>
@@ -110,7 +110,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             glyph={LogOut}
             color="failed"
-            title={leaving ? words.signingOut : words.signOut}
+            title={leaving ? words().signingOut : words().signOut}
             onPress={leaving ? undefined : () => void askToSignOut()}
           />
         </Group>

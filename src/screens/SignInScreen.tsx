@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { belongsTo } from '../common/model/capture';
 import { countCaptures } from '../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../common/session/sessionState';
-import { strings } from '../common/strings';
+import { strings, type Strings } from '../common/strings';
 import type { ConnectProblem } from '../common/strings/connectProblems';
 import { space } from '../common/theme';
 import { Banner } from '../components/Banner';
@@ -18,7 +18,7 @@ import { Content, Screen } from '../components/Screen';
 import type { ScreenProps } from './routes';
 import { useServices } from './shared/services';
 
-const words = strings.signIn;
+const words = (): Strings['signIn'] => strings().signIn;
 
 /** Why the last user is here. It is settled on arrival, so that the form does not move later. */
 function Reason(): ReactNode {
@@ -29,14 +29,14 @@ function Reason(): ReactNode {
     ({ all }) => countCaptures(all, lastAccount).unsent > 0,
   );
   if (account)
-    return <Banner tone="waiting" glyph={Lock} title={words.again} body={words.queueKept} />;
+    return <Banner tone="waiting" glyph={Lock} title={words().again} body={words().queueKept} />;
   if (lastAccount?.refused) {
     return (
       <Banner
         tone="waiting"
         glyph={Lock}
-        title={words.refused(lastAccount.displayName)}
-        body={words.queueKept}
+        title={words().refused(lastAccount.displayName)}
+        body={words().queueKept}
       />
     );
   }
@@ -44,8 +44,8 @@ function Reason(): ReactNode {
   return (
     <Banner
       tone="neutral"
-      title={words.workKept(lastAccount.displayName)}
-      body={words.workKeptBody}
+      title={words().workKept(lastAccount.displayName)}
+      body={words().workKeptBody}
     />
   );
 }
@@ -68,10 +68,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   const required = (label: string, text: string): FieldState => ({
     label,
-    error: submitted && !text ? strings.fieldErrors.required(label) : undefined,
+    error: submitted && !text ? strings().fieldErrors.required(label) : undefined,
   });
-  const usernameField = required(words.username, username.trim());
-  const passwordField = required(words.password, password);
+  const usernameField = required(words().username, username.trim());
+  const passwordField = required(words().password, password);
 
   async function submit(): Promise<void> {
     if (session.state.getState().signingIn) return;
@@ -95,16 +95,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const offered = offlineAccount(state, username);
   const goOn = (): void => (account ? navigation.goBack() : void session.continueOffline());
   const otherWays: Action[] = [
-    ...(offered ? [{ label: words.continueOffline(offered.displayName), onPress: goOn }] : []),
-    { label: words.changeServer, look: 'plain', onPress: () => navigation.navigate('ServerSetup') },
+    ...(offered ? [{ label: words().continueOffline(offered.displayName), onPress: goOn }] : []),
+    {
+      label: words().changeServer,
+      look: 'plain',
+      onPress: () => navigation.navigate('ServerSetup'),
+    },
   ];
 
   return (
-    <Screen footer={<Button label={words.submit} busy={busy} onPress={() => void submit()} />}>
+    <Screen footer={<Button label={words().submit} busy={busy} onPress={() => void submit()} />}>
       <Content ref={scroller}>
         <Intro
           glyph={UserRound}
-          title={words.title}
+          title={words().title}
           body={`${server?.serverName}\n${server?.baseUrl}`}
         />
         <Reason />
@@ -135,7 +139,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               accessory={
                 <IconButton
                   glyph={revealed ? EyeOff : Eye}
-                  label={revealed ? words.hide : words.show}
+                  label={revealed ? words().hide : words().show}
                   onPress={() => setRevealed(!revealed)}
                 />
               }
@@ -154,8 +158,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             <Banner
               tone="waiting"
               glyph={Clock}
-              title={words.waitingTurn}
-              body={words.waitingTurnBody}
+              title={words().waitingTurn}
+              body={words().waitingTurnBody}
             />
           </View>
         )}

@@ -2,21 +2,21 @@ import type { Capture } from '../model/capture';
 import { awaitsCardCheck } from '../model/page';
 import type { Pause } from '../outbox/pauseMonitor';
 import { pagesUploaded } from '../queries/captures';
-import { strings } from '../strings';
+import { strings, type Strings } from '../strings';
 import type { Tone } from '../theme';
 import { formatMoment } from './time';
 
-const words = strings.status;
+const words = (): Strings['status'] => strings().status;
 
 export const WAITING_FOR: Record<Pause, string> = {
-  offline: words.waitingForConnection,
-  unreachable: words.waitingForConnection,
-  wifiOnly: words.waitingForConnection,
-  signIn: words.waitingForSignIn,
-  unlicensed: words.waitingForLicense,
-  serverFull: words.waitingForServer,
-  upgradeNeeded: words.waitingForServer,
-  storage: words.waitingForSpace,
+  offline: words().waitingForConnection,
+  unreachable: words().waitingForConnection,
+  wifiOnly: words().waitingForConnection,
+  signIn: words().waitingForSignIn,
+  unlicensed: words().waitingForLicense,
+  serverFull: words().waitingForServer,
+  upgradeNeeded: words().waitingForServer,
+  storage: words().waitingForSpace,
 };
 
 export interface Status {
@@ -26,60 +26,60 @@ export interface Status {
 }
 
 function nextStep({ retryAt, needsUser }: Capture, today: string): string | undefined {
-  if (retryAt) return words.retriesAt(formatMoment(retryAt, today));
+  if (retryAt) return words().retriesAt(formatMoment(retryAt, today));
   // The error of an item that needs the user already says what to do.
-  return needsUser ? undefined : words.manualRetry;
+  return needsUser ? undefined : words().manualRetry;
 }
 
 function queuedLabel(capture: Capture, pause: Pause | null): string {
   if (pause) return WAITING_FOR[pause];
-  return awaitsCardCheck(capture) ? words.checkingForCards : words.queued;
+  return awaitsCardCheck(capture) ? words().checkingForCards : words().queued;
 }
 
 function draftDetail({ pages, doubt }: Capture): string {
   const damaged = pages.findIndex((page) => page.damaged);
-  if (damaged >= 0) return words.damagedPage(damaged + 1);
-  return doubt ? words.draftInDoubt : words.draftDetail;
+  if (damaged >= 0) return words().damagedPage(damaged + 1);
+  return doubt ? words().draftInDoubt : words().draftDetail;
 }
 
 /** What sets a sent document apart from the usual, a sentence each. */
 export function remarksOn({ corrects, deletedTooLate, lost }: Capture): string[] {
   return [
-    corrects && words.corrects(corrects),
-    deletedTooLate && words.deletedTooLate,
-    lost && words.lost,
+    corrects && words().corrects(corrects),
+    deletedTooLate && words().deletedTooLate,
+    lost && words().lost,
   ].flatMap((remark) => remark || []);
 }
 
 /** Where a capture stands, why it waits or failed, and what happens next. */
 export function statusOf(capture: Capture, pause: Pause | null, today: string): Status {
-  const again = capture.serverDocId && words.goesAgain;
+  const again = capture.serverDocId && words().goesAgain;
   switch (capture.state) {
     case 'draft':
-      return { tone: 'neutral', label: words.draft, detail: draftDetail(capture) };
+      return { tone: 'neutral', label: words().draft, detail: draftDetail(capture) };
     case 'deleted':
-      return { tone: 'neutral', label: words.deleted };
+      return { tone: 'neutral', label: words().deleted };
     case 'queued':
       return { tone: 'waiting', label: queuedLabel(capture, pause), detail: again };
     case 'sending': {
       const [done, all] = [pagesUploaded(capture), capture.pages.length];
       return {
         tone: 'neutral',
-        label: done < all ? words.sendingPage(done + 1, all) : words.finishing,
+        label: done < all ? words().sendingPage(done + 1, all) : words().finishing,
         detail: again,
       };
     }
     case 'failed': {
       const detail = [again, capture.lastError, nextStep(capture, today)].filter(Boolean).join(' ');
-      return { tone: 'failed', label: words.failed, detail };
+      return { tone: 'failed', label: words().failed, detail };
     }
     case 'sent': {
       const id = capture.serverDocId ?? '';
       if (capture.unsentVersion) {
-        return { tone: 'waiting', label: words.differs, detail: words.differsDetail(id) };
+        return { tone: 'waiting', label: words().differs, detail: words().differsDetail(id) };
       }
       const detail = [id, ...remarksOn(capture)].join('\n');
-      return { tone: capture.lost ? 'waiting' : 'sent', label: words.sent, detail };
+      return { tone: capture.lost ? 'waiting' : 'sent', label: words().sent, detail };
     }
   }
 }

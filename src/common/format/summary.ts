@@ -14,16 +14,16 @@ export interface Summary {
 
 function keyFields({ kind, fieldValues }: Capture): (string | undefined)[] {
   const { merchant, vendor, jobNumber, poNumber, invoiceNumber } = fieldValues;
-  const job = jobNumber && strings.summary.job(jobNumber);
+  const job = jobNumber && strings().summary.job(jobNumber);
   switch (kind) {
     case 'job_photo':
       return [job];
     case 'cc_receipt':
       return [merchant, job];
     case 'ap_receiver':
-      return [vendor, poNumber && strings.summary.po(poNumber)];
+      return [vendor, poNumber && strings().summary.po(poNumber)];
     case 'ap_invoice':
-      return [vendor, invoiceNumber && strings.summary.invoice(invoiceNumber)];
+      return [vendor, invoiceNumber && strings().summary.invoice(invoiceNumber)];
   }
 }
 
@@ -38,11 +38,11 @@ export function summarize(capture: Capture): Summary {
   const [key, reference] = keyFields(capture).filter((text) => text?.trim());
   // An administrator may have replaced every default field.
   const title = key ?? Object.values(fieldValues).find((text) => text.trim());
-  const size = pages.length > 1 && strings.pages.count(pages.length).replace(' ', NO_BREAK);
+  const size = pages.length > 1 && strings().pages.count(pages.length).replace(' ', NO_BREAK);
   return {
-    title: title ?? strings.summary.untitled,
+    title: title ?? strings().summary.untitled,
     amount: amountOf(fieldValues.total ?? fieldValues.amount ?? ''),
-    facts: [corrects && strings.status.correction, strings.kinds[kind], reference, size]
+    facts: [corrects && strings().status.correction, strings().kinds[kind], reference, size]
       .filter(Boolean)
       .join(' · '),
   };

@@ -18,13 +18,13 @@ export function formatTime(instant: string): string {
 export function formatMoment(instant: string, today: string): string {
   const day = dayOf(new Date(instant));
   const time = formatTime(instant);
-  if (day === today) return strings.time.todayAt(time);
-  if (day === dayBefore(today)) return strings.time.yesterdayAt(time);
-  return strings.time.dayAt(format(noonOf(day), DAY), time);
+  if (day === today) return strings().time.todayAt(time);
+  if (day === dayBefore(today)) return strings().time.yesterdayAt(time);
+  return strings().time.dayAt(format(noonOf(day), DAY), time);
 }
 
 /** To stand as a heading: "Yesterday". */
 export function formatDay(day: string, today: string): string {
-  if (day === today) return strings.time.today;
-  return day === dayBefore(today) ? strings.time.yesterday : format(noonOf(day), LONG_DAY);
+  if (day === today) return strings().time.today;
+  return day === dayBefore(today) ? strings().time.yesterday : format(noonOf(day), LONG_DAY);
 }

@@ -8,8 +8,7 @@ import { sendProblems } from './sendProblems';
 import { storageProblems } from './storageProblems';
 import * as sending from './sending';
 
-/** Every word that the user reads. */
-export const strings = {
+const english = {
   appName: 'Field Capture',
   back: 'Back',
   cancel: 'Cancel',
@@ -58,3 +57,10 @@ export const strings = {
   storageProblems,
   fieldErrors,
 } as const;
+
+export type Strings = typeof english;
+
+/** Every word that the user reads. Call it where the text is shown, never while a module loads. */
+export function strings(): Strings {
+  return english;
+}

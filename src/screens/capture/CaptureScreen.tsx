@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
 import { IconButton } from '../../components/IconButton';
@@ -23,17 +23,17 @@ import { Controls } from './Controls';
 import { useAddPages } from './useAddPages';
 import { Viewfinder } from './Viewfinder';
 
-const words = strings.capture;
+const words = (): Strings['capture'] => strings().capture;
 
 function Tally({ count }: { count: number }): ReactNode {
   const { largeText } = useBreakpoints();
-  useAnnouncement(strings.pages.count(count));
+  useAnnouncement(strings().pages.count(count));
   return (
     <View aria-live="polite" style={styles.tally}>
-      <Text variant="label">{strings.pages.count(count)}</Text>
+      <Text variant="label">{strings().pages.count(count)}</Text>
       {!largeText && (
         <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
-          {count > 1 ? words.dragHint : words.tapHint}
+          {count > 1 ? words().dragHint : words().tapHint}
         </Text>
       )}
     </View>
@@ -63,17 +63,17 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const addPages = useAddPages({ draft, camera, retakeId, ask });
 
   async function done(): Promise<void> {
-    if (pages.count(draft.id) === 0) return platform.snackbar.show(strings.pageProblems.noPages);
+    if (pages.count(draft.id) === 0) return platform.snackbar.show(strings().pageProblems.noPages);
     // Leaving stops the camera, which would abort a shot that is still focusing or flashing.
     await addPages.shotsTaken();
     if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
   }
 
-  const flashLabel = flash ? words.flashOn : words.flashOff;
+  const flashLabel = flash ? words().flashOn : words().flashOff;
   return (
     <Themed scheme="dark" statusBar={focused}>
       <Screen
-        title={retakeId ? words.retakeTitle(retakeNumber) : strings.kinds[draft.kind]}
+        title={retakeId ? words().retakeTitle(retakeNumber) : strings().kinds[draft.kind]}
         onBack={navigation.goBack}
         tools={
           status.state === 'ready' &&
@@ -104,7 +104,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   {count === 0 ? (
                     status.state === 'ready' && (
                       <Text variant="secondary" color="secondary" centered>
-                        {words.firstHint}
+                        {words().firstHint}
                       </Text>
                     )
                   ) : (
@@ -120,8 +120,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
               canShoot={status.state === 'ready'}
               finish={
                 retakeId
-                  ? { label: strings.cancel, ready: false, onPress: () => setRetake() }
-                  : { label: words.done, ready: count > 0, onPress: () => void done() }
+                  ? { label: strings().cancel, ready: false, onPress: () => setRetake() }
+                  : { label: words().done, ready: count > 0, onPress: () => void done() }
               }
               onShoot={() => void addPages.shoot()}
               onImport={() => void addPages.importPictures()}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { radius, size, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Images } from '../../components/icons';
 import { Tappable } from '../../components/Tappable';
 import { useBreakpoints } from '../../components/useBreakpoints';
 
-const words = strings.capture;
+const words = (): Strings['capture'] => strings().capture;
 
 interface Props {
   canShoot: boolean;
@@ -28,13 +28,13 @@ export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactN
       <View style={styles.side}>
         <IconButton
           glyph={Images}
-          label={words.importFromGallery}
-          caption={largeText ? undefined : words.importFromGallery}
+          label={words().importFromGallery}
+          caption={largeText ? undefined : words().importFromGallery}
           onPress={onImport}
         />
       </View>
       <Tappable
-        aria-label={words.shutter}
+        aria-label={words().shutter}
         disabled={!canShoot}
         repeatable
         onPress={onShoot}

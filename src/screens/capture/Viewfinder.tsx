@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
 import { CameraView } from '../../components/CameraView';
@@ -10,7 +10,7 @@ import { CameraOff } from '../../components/icons';
 import { Loading } from '../../components/Loading';
 import { Content } from '../../components/Screen';
 
-const words = strings.capture;
+const words = (): Strings['capture'] => strings().capture;
 
 interface Props extends Omit<CameraViewProps, 'label'> {
   status: CameraStatus;
@@ -23,24 +23,24 @@ export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Pro
   const [attempt, setAttempt] = useState(0);
   return (
     <View style={styles.frame}>
-      <CameraView key={attempt} {...camera} label={words.camera} />
+      <CameraView key={attempt} {...camera} label={words().camera} />
       {state !== 'ready' && (
         <View style={styles.cover}>
           {state === 'starting' ? (
-            <Loading label={words.starting} />
+            <Loading label={words().starting} />
           ) : (
             <Content>
               {state === 'denied' ? (
-                <EmptyState glyph={CameraOff} title={words.deniedTitle} body={words.deniedBody}>
-                  <Button label={words.openSettings} onPress={onOpenSettings} />
+                <EmptyState glyph={CameraOff} title={words().deniedTitle} body={words().deniedBody}>
+                  <Button label={words().openSettings} onPress={onOpenSettings} />
                 </EmptyState>
               ) : (
                 <EmptyState
                   glyph={CameraOff}
-                  title={words.unavailableTitle}
-                  body={words.unavailableBody}
+                  title={words().unavailableTitle}
+                  body={words().unavailableBody}
                 >
-                  <Button label={strings.tryAgain} onPress={() => setAttempt(attempt + 1)} />
+                  <Button label={strings().tryAgain} onPress={() => setAttempt(attempt + 1)} />
                 </EmptyState>
               )}
             </Content>

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type RefObject } from 'react';
 import type { DraftRef } from '../../common/drafts/pages';
 import type { Picture } from '../../common/interfaces/platform';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import type { CameraHandle } from '../../components/CameraView.types';
 import type { Question } from '../../components/Dialog';
 import { useServices } from '../shared/services';
 
-const words = strings.capture;
+const words = (): Strings['capture'] => strings().capture;
 
 interface Options {
   draft: DraftRef;
@@ -34,7 +34,7 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
 
   function tell(title: string, body: string): void {
     // A long import can end after Done, and a phone shows no dialog for a covered screen.
-    if (navigation.isFocused()) ask({ title, body, cancelLabel: strings.ok });
+    if (navigation.isFocused()) ask({ title, body, cancelLabel: strings().ok });
     else snackbar.show(body);
   }
 
@@ -52,11 +52,11 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
       return takeIn(async () => first);
     }
     const problems = await pages.add(draft, pictures);
-    if (problems.length > 0) tell(words.leftOutTitle, problems.join('\n\n'));
+    if (problems.length > 0) tell(words().leftOutTitle, problems.join('\n\n'));
   }
 
   async function openSettings(): Promise<void> {
-    if (!(await device.openSettings())) tell(words.allowTitle, words.allowSteps);
+    if (!(await device.openSettings())) tell(words().allowTitle, words().allowSteps);
   }
 
   return {
@@ -75,15 +75,15 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
 
     async importPictures() {
       const pagesLeft = retakeId ? 1 : pages.pagesLeft(draft.id);
-      if (pagesLeft < 1) return snackbar.show(strings.pageProblems.pageLimit);
+      if (pagesLeft < 1) return snackbar.show(strings().pageProblems.pageLimit);
       const result = await gallery.pick(pagesLeft);
       if (result.outcome === 'picked') await add(result.pictures);
-      if (result.outcome === 'unreadable') tell(words.leftOutTitle, words.galleryUnreadable);
+      if (result.outcome === 'unreadable') tell(words().leftOutTitle, words().galleryUnreadable);
       if (result.outcome === 'denied') {
         ask({
-          title: words.galleryDeniedTitle,
-          body: words.galleryDeniedBody,
-          actions: [{ label: words.openSettings, onPress: () => void openSettings() }],
+          title: words().galleryDeniedTitle,
+          body: words().galleryDeniedBody,
+          actions: [{ label: words().openSettings, onPress: () => void openSettings() }],
         });
       }
     },

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, type FieldDef } from '../../common/model/docTypes';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -21,7 +21,7 @@ import { useDraftForm } from './useDraftForm';
 import { useSaveOrDiscard } from './useSaveOrDiscard';
 import { useFieldFocus } from './useFieldFocus';
 
-const words = strings.details;
+const words = (): Strings['details'] => strings().details;
 const NO_FIELDS: readonly FieldDef[] = [];
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
@@ -42,12 +42,12 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, guard, ask, setProblem });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
-  if (hasPages && problem === strings.pageProblems.noPages) setProblem(undefined);
+  if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
   const lastTyped = fields.filter(({ type }) => type !== 'date').pop();
 
   const discard = (
     <Button
-      label={words.discard}
+      label={words().discard}
       look="destructive"
       busy={saveOrDiscard.discarding}
       onPress={saveOrDiscard.discard}
@@ -64,7 +64,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
       <View style={styles.buttons}>
         {!largeText && discard}
         <Button
-          label={words.save}
+          label={words().save}
           busy={saveOrDiscard.saving}
           onPress={saveOrDiscard.save}
           style={styles.save}
@@ -75,16 +75,18 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 
   return (
     <Screen
-      title={words.title(strings.kinds[draft.kind])}
+      title={words().title(strings().kinds[draft.kind])}
       onBack={navigation.goBack}
       footer={ready && footer}
     >
       {ready ? (
         <Content ref={scroller}>
-          {!docType && <Banner tone="failed" title={words.kindOffTitle} body={words.kindOffBody} />}
-          {stored?.corrects && <Banner tone="neutral" title={words.corrects(stored.corrects)} />}
+          {!docType && (
+            <Banner tone="failed" title={words().kindOffTitle} body={words().kindOffBody} />
+          )}
+          {stored?.corrects && <Banner tone="neutral" title={words().corrects(stored.corrects)} />}
           {stored?.doubt && (
-            <Banner tone="waiting" title={words.inDoubtTitle} body={words.inDoubtBody} />
+            <Banner tone="waiting" title={words().inDoubtTitle} body={words().inDoubtBody} />
           )}
           <View style={styles.fields}>
             <View style={styles.whole}>

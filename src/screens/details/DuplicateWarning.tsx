@@ -3,13 +3,13 @@ import type { FieldValues } from '../../common/model/docTypes';
 import type { Capture } from '../../common/model/capture';
 import { formatMoment } from '../../common/format/time';
 import { findDuplicate } from '../../common/queries/duplicates';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { useOwnCaptures } from '../shared/services';
 
-const words = strings.details;
+const words = (): Strings['details'] => strings().details;
 
 interface Props {
   draft: Capture;
@@ -22,12 +22,12 @@ export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const twin = findDuplicate(useOwnCaptures(), draft, values);
   const { cramped } = useBreakpoints();
   if (!twin) return null;
-  const same = draft.kind === 'cc_receipt' ? words.sameReceipt : words.sameInvoice;
+  const same = draft.kind === 'cc_receipt' ? words().sameReceipt : words().sameInvoice;
   return (
     <Banner
       tone="waiting"
       glyph={Copy}
-      title={words.duplicate}
+      title={words().duplicate}
       body={cramped ? undefined : same(formatMoment(twin.createdAt, today))}
     />
   );

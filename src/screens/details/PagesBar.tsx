@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { radius, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import type { DraftParams, Navigation } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
 import { useGuard, useServices } from '../shared/services';
 
-const words = strings.details;
+const words = (): Strings['details'] => strings().details;
 
 interface Props {
   draft: DraftParams;
@@ -50,7 +50,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
     <View style={styles.bar}>
       <View style={[styles.pages, { flexBasis: 2 * THUMBNAIL.width * textScale }]}>
         <DraftPages draft={draft} onRetake={toCamera}>
-          <Tappable aria-label={words.addPage} onPress={() => toCamera()} style={styles.add}>
+          <Tappable aria-label={words().addPage} onPress={() => toCamera()} style={styles.add}>
             <Icon glyph={Plus} color="accent" />
           </Tappable>
         </DraftPages>
@@ -60,17 +60,17 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
           <>
             <Spinner />
             <Text variant="secondary" color="secondary">
-              {words.reading}
+              {words().reading}
             </Text>
           </>
         ) : (
           hasSuggestions && (
             <View style={styles.confirm}>
               <Text variant="caption" color="waiting" centered>
-                {words.checkRead}
+                {words().checkRead}
               </Text>
               <Button
-                label={words.confirmAll}
+                label={words().confirmAll}
                 glyph={Check}
                 look="secondary"
                 compact

@@ -117,7 +117,7 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
       const cameBackCut = !(key in typed) && values[key]?.includes(NUMBER_NOT_KEPT);
       if (!judged[key] && !cameBackCut) return undefined;
       // Told in place, since a blur often comes with a picker, over which iOS shows no dialog.
-      return cardsIn(key).length > 0 ? strings.details.cardWithheld : errors[key];
+      return cardsIn(key).length > 0 ? strings().details.cardWithheld : errors[key];
     },
     change,
     leave,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldDef } from '../../common/model/docTypes';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
@@ -8,7 +8,7 @@ import { useServices, type Guard } from '../shared/services';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
 
-const words = strings.details;
+const words = (): Strings['details'] => strings().details;
 
 interface Options {
   draft: DraftParams;
@@ -43,13 +43,13 @@ export function useSaveOrDiscard({
 
   function askAboutField(field: FieldDef): void {
     ask({
-      title: words.cardInFieldTitle,
-      body: words.cardInFieldBody(field.label),
+      title: words().cardInFieldTitle,
+      body: words().cardInFieldBody(field.label),
       actions: [
-        { label: words.notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
-        { label: words.keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
+        { label: words().notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
+        { label: words().keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
       ],
-      cancelLabel: words.changeIt,
+      cancelLabel: words().changeIt,
     });
   }
 
@@ -57,21 +57,21 @@ export function useSaveOrDiscard({
     const pageId = captures.get(id)?.pages[index]?.id;
     if (!pageId) return;
     ask({
-      title: words.cardOnPageTitle(index + 1),
-      body: words.cardOnPageBody,
+      title: words().cardOnPageTitle(index + 1),
+      body: words().cardOnPageBody,
       actions: [
         {
-          label: words.retakePage,
+          label: words().retakePage,
           onPress: () =>
             navigation.navigate('Capture', { ...draft, retake: pageId }, { pop: true }),
         },
         {
-          label: strings.pages.deletePage,
+          label: strings().pages.deletePage,
           look: 'destructive',
           onPress: () => void guard(pages.remove(id, pageId)),
         },
         {
-          label: words.notACard,
+          label: words().notACard,
           look: 'secondary',
           onPress: () => void guard(drafts.acceptPage(id, pageId).then(save)),
         },
@@ -85,7 +85,7 @@ export function useSaveOrDiscard({
     switch (result?.outcome) {
       case 'saved':
         // It is no longer a draft, so the screen has already left for Home.
-        return platform.snackbar.show(words.saved);
+        return platform.snackbar.show(words().saved);
       case 'invalid':
         return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
       case 'cardInField':
@@ -93,9 +93,9 @@ export function useSaveOrDiscard({
       case 'cardOnPage':
         return askAboutPage(result.pageIndex);
       case 'noPages':
-        return setProblem(strings.pageProblems.noPages);
+        return setProblem(strings().pageProblems.noPages);
       case 'kindUnavailable':
-        return setProblem(words.kindOffTitle);
+        return setProblem(words().kindOffTitle);
       case undefined:
         return undefined;
     }
@@ -106,7 +106,7 @@ export function useSaveOrDiscard({
     await pages.settled();
     const result = await guard(outbox.delete(id));
     if (!result) return;
-    if (result === 'alreadySent') platform.snackbar.show(strings.outbox.results[result]);
+    if (result === 'alreadySent') platform.snackbar.show(strings().outbox.results[result]);
     navigation.popTo('Home');
   }
 
@@ -116,11 +116,11 @@ export function useSaveOrDiscard({
     save: () => void save(),
     discard: () =>
       ask({
-        title: words.discardTitle,
-        body: words.discardBody,
+        title: words().discardTitle,
+        body: words().discardBody,
         actions: [
           {
-            label: words.discardDraft,
+            label: words().discardDraft,
             look: 'destructive',
             onPress: () => void whileDiscarding(discard()),
           },

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import type { Question } from '../../components/Dialog';
 import { Server } from '../../components/icons';
 import { useGuard, useServices } from '../shared/services';
 import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
-const words = strings.earlierServer;
+const words = (): Strings['earlierServer'] => strings().earlierServer;
 
 /** Asks whether work that was made for an earlier server at this address goes to this one. */
 export function EarlierServerOffer({ ask }: { ask(question: Question): void }): ReactNode {
@@ -17,11 +17,11 @@ export function EarlierServerOffer({ ask }: { ask(question: Question): void }): 
 
   const askToDiscard = (): void =>
     ask({
-      title: words.discardTitle,
-      body: words.discardBody,
+      title: words().discardTitle,
+      body: words().discardBody,
       actions: [
         {
-          label: words.discard,
+          label: words().discard,
           look: 'destructive',
           onPress: () => void guard(earlierWork.discard()),
         },
@@ -31,11 +31,11 @@ export function EarlierServerOffer({ ask }: { ask(question: Question): void }): 
     <Banner
       tone="waiting"
       glyph={Server}
-      title={words.title}
-      body={words.body(unsent, sent)}
+      title={words().title}
+      body={words().body(unsent, sent)}
       actions={[
-        { label: words.accept, onPress: () => void guard(earlierWork.accept()) },
-        { label: strings.delete, onPress: askToDiscard },
+        { label: words().accept, onPress: () => void guard(earlierWork.accept()) },
+        { label: strings().delete, onPress: askToDiscard },
       ]}
     />
   );

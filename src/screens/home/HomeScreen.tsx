@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/model/docTypes';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import { countUnderOtherName } from '../../common/session/earlierWork';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,7 +22,7 @@ import { KindTiles } from './KindTiles';
 import { Overview } from './Overview';
 import { useFreshProfile } from './useFreshProfile';
 
-const words = strings.home;
+const words = (): Strings['home'] => strings().home;
 const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];
 
 /** Only what needs the user. Being offline is an ordinary day, and the Outbox row tells of it. */
@@ -42,15 +42,15 @@ function Notices(): ReactNode {
       {pause && (needsUser || (pause === 'wifiOnly' && queued > 0)) && (
         <PauseBanner pause={pause} />
       )}
-      {unreadable > 0 && <Banner tone="failed" {...strings.notices.unreadable(unreadable)} />}
+      {unreadable > 0 && <Banner tone="failed" {...strings().notices.unreadable(unreadable)} />}
       {underOtherName > 0 && (
         <Banner
           tone="neutral"
-          title={strings.otherDisplayName.title(underOtherName)}
-          body={strings.otherDisplayName.body}
+          title={strings().otherDisplayName.title(underOtherName)}
+          body={strings().otherDisplayName.body}
         />
       )}
-      {low && <Banner tone="waiting" glyph={HardDrive} {...strings.notices.lowSpace} />}
+      {low && <Banner tone="waiting" glyph={HardDrive} {...strings().notices.lowSpace} />}
     </>
   );
 }
@@ -68,7 +68,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     const open = (): void =>
       navigation.navigate('Capture', { id: services.platform.newId(), kind, isNew: true });
     if (!(await services.space.check())) return open();
-    ask({ ...strings.notices.lowSpace, actions: [{ label: words.captureAnyway, onPress: open }] });
+    ask({
+      ...strings().notices.lowSpace,
+      actions: [{ label: words().captureAnyway, onPress: open }],
+    });
   }
 
   // The tiles stay under the thumb, in one place, unless large text would make them fill the screen.
@@ -79,17 +82,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <View style={styles.head}>
           <View style={styles.names}>
             <Text heading={1} variant={largeText ? 'title' : 'largeTitle'}>
-              {strings.appName}
+              {strings().appName}
             </Text>
             <Text variant="secondary" color="secondary" numberOfLines={2}>
               {[account?.displayName, serverName]
-                .filter((name) => name !== strings.appName)
+                .filter((name) => name !== strings().appName)
                 .join(' · ')}
             </Text>
           </View>
           <IconButton
             glyph={Settings}
-            label={strings.settings.title}
+            label={strings().settings.title}
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
@@ -98,7 +101,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         {largeText && tiles}
         <Overview />
         {!tiles && (
-          <EmptyState glyph={CameraOff} title={words.noKindsTitle} body={words.noKindsBody} />
+          <EmptyState glyph={CameraOff} title={words().noKindsTitle} body={words().noKindsBody} />
         )}
       </Content>
       {dialog}

@@ -26,9 +26,9 @@ export function KindTiles({ kinds, onPick }: Props): ReactNode {
   return (
     <View style={styles.section}>
       <Text heading={2} variant="label" color="secondary">
-        {strings.home.newDocument}
+        {strings().home.newDocument}
       </Text>
-      <View role="group" aria-label={strings.home.newDocument} style={styles.grid}>
+      <View role="group" aria-label={strings().home.newDocument} style={styles.grid}>
         {kinds.map((kind) => (
           <Tappable
             key={kind}
@@ -38,7 +38,7 @@ export function KindTiles({ kinds, onPick }: Props): ReactNode {
           >
             <Icon glyph={KIND_GLYPHS[kind]} color="onAccent" size={flat ? 28 : 40} />
             <Text variant={flat ? 'strong' : 'title'} color="onAccent">
-              {strings.kinds[kind]}
+              {strings().kinds[kind]}
             </Text>
           </Tappable>
         ))}

@@ -24,7 +24,7 @@ export function LastSent(): ReactNode {
           <StatusLine
             tone="sent"
             glyph={CircleCheck}
-            label={strings.home.arrived(formatTime(arrivalOf(last)))}
+            label={strings().home.arrived(formatTime(arrivalOf(last)))}
           />
         </CaptureSummary>
       </View>

@@ -8,7 +8,7 @@ import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/queries/recent';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import { oncePerWrite, ownCaptures, type Counts } from '../../common/queries/captures';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
@@ -36,7 +36,7 @@ import {
 import { LastSent } from './LastSent';
 import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
-const words = strings.home;
+const words = (): Strings['home'] => strings().home;
 
 function outboxNews(
   counts: Counts,
@@ -44,8 +44,8 @@ function outboxNews(
   forEarlierServer: number,
 ): string | undefined {
   const { queued, sending, unsent, differing } = counts;
-  if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words.keepOpen;
-  return unsent + differing + forEarlierServer === 0 ? words.allSent : undefined;
+  if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words().keepOpen;
+  return unsent + differing + forEarlierServer === 0 ? words().allSent : undefined;
 }
 
 const newestDraft = oncePerWrite((all, owner) =>
@@ -64,7 +64,7 @@ function ContinueDraft(): ReactNode {
   return (
     <Row
       glyph={FilePenLine}
-      title={words.continueDraft}
+      title={words().continueDraft}
       detail={summarize(draft).facts}
       leadsOn
       onPress={() => navigation.navigate('Details', { id: draft.id, kind: draft.kind })}
@@ -84,18 +84,18 @@ export function Overview(): ReactNode {
   const pause = usePause();
   const { today } = useLocalTime();
   const { unsent, failed, differing } = counts;
-  const news = loaded ? outboxNews(counts, pause, earlier.unsent) : strings.loading;
+  const news = loaded ? outboxNews(counts, pause, earlier.unsent) : strings().loading;
   const lastSync = lastSyncAt
-    ? words.lastSync(formatMoment(lastSyncAt, today))
-    : strings.history.noRecentSync;
-  useAnnouncement(failed > 0 ? words.failed(failed) : news);
+    ? words().lastSync(formatMoment(lastSyncAt, today))
+    : strings().history.noRecentSync;
+  useAnnouncement(failed > 0 ? words().failed(failed) : news);
 
   return (
     <View aria-live="polite" style={styles.overview}>
       <Group>
         <Row
           glyph={Inbox}
-          title={strings.outbox.title}
+          title={strings().outbox.title}
           detail={news}
           leadsOn
           onPress={() => navigation.navigate('Outbox')}
@@ -103,28 +103,28 @@ export function Overview(): ReactNode {
           {unsent + differing > 0 && (
             <View style={styles.badges}>
               {unsent > 0 && (
-                <Badge tone="waiting" glyph={Clock} label={words.unsent(unsent)}>
+                <Badge tone="waiting" glyph={Clock} label={words().unsent(unsent)}>
                   {failed > 0 && (
-                    <Badge tone="failed" glyph={CircleAlert} label={words.failed(failed)} />
+                    <Badge tone="failed" glyph={CircleAlert} label={words().failed(failed)} />
                   )}
                 </Badge>
               )}
               {differing > 0 && (
-                <Badge tone="waiting" glyph={TriangleAlert} label={words.differing(differing)} />
+                <Badge tone="waiting" glyph={TriangleAlert} label={words().differing(differing)} />
               )}
             </View>
           )}
         </Row>
         <Row
           glyph={CircleCheck}
-          title={strings.history.title}
-          detail={loaded ? lastSync : strings.loading}
+          title={strings().history.title}
+          detail={loaded ? lastSync : strings().loading}
           leadsOn
           onPress={() => navigation.navigate('History')}
         />
         {counts.draft > 0 && <ContinueDraft />}
       </Group>
-      {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
+      {evictable && unsent > 0 && <Banner tone="neutral" {...strings().notices.evictable} />}
       {loaded && unsent === 0 && <LastSent />}
     </View>
   );

@@ -7,7 +7,7 @@ import { summarize } from '../../common/format/summary';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import type { ActionResult } from '../../common/outbox/outbox';
 import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/captures';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';
 import { CaptureSummary, Cover } from '../../components/CaptureSummary';
@@ -33,7 +33,7 @@ import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Navigation } from '../routes';
 import { useGuard, useServices, type LocalTime } from '../shared/services';
 
-const words = strings.outbox;
+const words = (): Strings['outbox'] => strings().outbox;
 const GLYPHS: Record<CaptureState, Glyph> = {
   draft: FilePenLine,
   queued: Clock,
@@ -52,8 +52,8 @@ interface Props {
 }
 
 function deleteWarning({ doubt, serverDocId }: Capture): string {
-  if (serverDocId) return words.deleteSentBefore;
-  return doubt ? words.deleteInDoubt : words.deleteBody;
+  if (serverDocId) return words().deleteSentBefore;
+  return doubt ? words().deleteInDoubt : words().deleteBody;
 }
 
 function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean } {
@@ -67,7 +67,7 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
   async function perform(action: Promise<ActionResult>): Promise<boolean> {
     setBusyWith(id);
     const result = await guard(action).finally(() => setBusyWith(undefined));
-    if (result && result !== 'done') platform.snackbar.show(words.results[result]);
+    if (result && result !== 'done') platform.snackbar.show(words().results[result]);
     return result === 'done';
   }
 
@@ -76,26 +76,26 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
   }
 
   const retry: Action = {
-    label: words.retry,
+    label: words().retry,
     glyph: RefreshCw,
     onPress: () => void guard(outbox.retry(id)),
   };
   const edit: Action = {
-    label: words.edit,
+    label: words().edit,
     glyph: Pencil,
     onPress: () => void perform(outbox.edit(id)).then((reopened) => reopened && openDraft(id)),
   };
   const remove: Action = {
-    label: strings.delete,
+    label: strings().delete,
     glyph: Trash,
     look: 'destructive',
     onPress: () =>
       ask({
-        title: words.deleteTitle(strings.kinds[kind]),
+        title: words().deleteTitle(strings().kinds[kind]),
         body: `${summarize(capture).title}\n\n${deleteWarning(capture)}`,
         actions: [
           {
-            label: words.deleteDocument,
+            label: words().deleteDocument,
             look: 'destructive',
             onPress: () => void perform(outbox.delete(id)),
           },
@@ -104,10 +104,10 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
   };
   const review: Action[] = [
     {
-      label: words.sendCorrection,
+      label: words().sendCorrection,
       onPress: () => void guard(outbox.draftCorrection(id)).then(openDraft),
     },
-    { label: words.dismiss, onPress: () => void guard(outbox.dismissDifference(id)) },
+    { label: words().dismiss, onPress: () => void guard(outbox.dismissDifference(id)) },
   ];
   const byState: Record<CaptureState, Action[]> = {
     draft: [edit, remove],
@@ -128,7 +128,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { largeText } = useBreakpoints();
   // An item on its way needs nothing from the user, so Delete stands aside and takes no line.
   const aside = actions.length === 1 ? actions[0] : undefined;
-  const name = `${strings.kinds[capture.kind]}, ${summarize(capture).title}`;
+  const name = `${strings().kinds[capture.kind]}, ${summarize(capture).title}`;
   const shown = asInOutbox(capture);
   const glyph = awaitsReview(capture) || capture.lost ? TriangleAlert : GLYPHS[capture.state];
 
@@ -136,7 +136,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
     <View role="group" aria-label={name} testID="outbox-item" style={styles.row}>
       <View style={styles.top}>
         <Tappable
-          aria-label={words.viewPages}
+          aria-label={words().viewPages}
           disabled={shown.pages.length === 0}
           onPress={() => onView(capture.id)}
         >
@@ -160,7 +160,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
         <ProgressBar label={label} done={pagesUploaded(capture)} total={capture.pages.length} />
       )}
       {busy ? (
-        <Button label={words.working} look="secondary" compact busy onPress={() => undefined} />
+        <Button label={words().working} look="secondary" compact busy onPress={() => undefined} />
       ) : (
         !aside && <ActionRow actions={actions} />
       )}

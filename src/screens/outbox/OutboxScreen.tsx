@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Capture } from '../../common/model/capture';
 import { asInOutbox, outboxGroups } from '../../common/queries/captures';
-import { strings } from '../../common/strings';
+import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -28,7 +28,7 @@ import { useDialog } from '../shared/useDialog';
 import { usePageViewer } from '../shared/usePageViewer';
 import { OutboxRow } from './OutboxRow';
 
-const words = strings.outbox;
+const words = (): Strings['outbox'] => strings().outbox;
 
 export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const services = useServices();
@@ -47,7 +47,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const sections = useMemo(
     () =>
       outboxGroups(own, time.today).map(({ name, items }) => ({
-        title: words.group(words.groups[name], items.length),
+        title: words().group(words().groups[name], items.length),
         items,
       })),
     [own, time],
@@ -63,35 +63,35 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
     const stuck = await guard(outbox.sendAll());
     if (stuck === undefined) return;
     if (pause === 'signIn') navigation.navigate('SignIn');
-    else if (stuck > 0) platform.snackbar.show(words.needYou(stuck));
-    else if (pause) platform.snackbar.show(words.sendsLater);
+    else if (stuck > 0) platform.snackbar.show(words().needYou(stuck));
+    else if (pause) platform.snackbar.show(words().sendsLater);
   }
 
   const notices = (
     <View style={styles.notices}>
-      {evictable && unsent > 0 && <Banner tone="neutral" {...strings.notices.evictable} />}
+      {evictable && unsent > 0 && <Banner tone="neutral" {...strings().notices.evictable} />}
       {othersUnsent > 0 && (
-        <Banner tone="neutral" glyph={UserRound} {...strings.notices.others(othersUnsent)} />
+        <Banner tone="neutral" glyph={UserRound} {...strings().notices.others(othersUnsent)} />
       )}
     </View>
   );
 
   return (
     <Screen
-      title={words.title}
+      title={words().title}
       onBack={navigation.goBack}
       tools={
         sections.length > 0 && (
           <View aria-live="polite" style={styles.left}>
             <Text variant="label" color="secondary">
-              {words.left(unsent + differing)}
+              {words().left(unsent + differing)}
             </Text>
           </View>
         )
       }
       footer={
         anySaved && (
-          <Button label={words.sendAll} glyph={CloudUpload} onPress={() => void sendAll()} />
+          <Button label={words().sendAll} glyph={CloudUpload} onPress={() => void sendAll()} />
         )
       }
     >
@@ -114,7 +114,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
       ) : (
         <Content>
           {notices}
-          <EmptyState glyph={Inbox} title={words.emptyTitle} body={words.emptyBody} />
+          <EmptyState glyph={Inbox} title={words().emptyTitle} body={words().emptyBody} />
         </Content>
       )}
       {dialog}

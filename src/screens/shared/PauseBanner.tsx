@@ -20,11 +20,11 @@ const LOOKS: Record<Pause, Pick<BannerProps, 'tone' | 'glyph'>> = {
 /** Why nothing is being sent. */
 export function PauseBanner({ pause }: { pause: Pause }): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const signIn = { label: strings.signIn.submit, onPress: () => navigation.navigate('SignIn') };
+  const signIn = { label: strings().signIn.submit, onPress: () => navigation.navigate('SignIn') };
   return (
     <Banner
       {...LOOKS[pause]}
-      {...strings.notices.pauses[pause]}
+      {...strings().notices.pauses[pause]}
       actions={pause === 'signIn' ? [signIn] : []}
     />
   );
