@@ -1,4 +1,4 @@
-import { createLog } from '../src/common/storage/log';
+import { createLog } from '../src/common/platform/system/log';
 import { startBackgroundSending } from '../src/common/services/backgroundSending';
 import { systemClock } from '../src/common/platform/system/clock';
 import { createDevice } from '../src/common/platform/system/device.web';

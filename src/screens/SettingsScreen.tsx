@@ -92,7 +92,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <ChoiceRow
               key={quality}
               role="radio"
-              {...words.qualities[quality]}
+              {...words().qualities[quality]}
               checked={quality === imageQuality}
               onPress={() => void guard(settings.update({ imageQuality: quality }))}
             />

@@ -8,7 +8,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import Database from 'libsql';
 import sharp from 'sharp';
 import { FileBody, TransportError } from '../../src/common/interfaces/transport';
-import { createLog } from '../../src/common/storage/log';
+import { createLog } from '../../src/common/platform/system/log';
 import type {
   Clock,
   Connection,

@@ -1,4 +1,4 @@
-import { createLog } from '../storage/log';
+import { createLog } from './system/log';
 import { createBackground } from './system/background';
 import { systemClock } from './system/clock';
 import { createDevice } from './system/device';

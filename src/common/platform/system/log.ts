@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { Clock, Log, LogDetails, Records } from '../interfaces/platform';
+import type { Clock, Log, LogDetails, Records } from '../../interfaces/platform';
 
 const KEY = 'log';
 const MAX_LINES = 500;
