@@ -3,10 +3,10 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { importOrder } from './scripts/importOrder.mjs';
 import { hermesRules } from './scripts/native/hermesRules.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'server/testing/**'];
-const PLAIN_FOLDERS = '{api,capture,outbox,receipt,session,storage}';
 
 /** @type {(message: string, regex: string) => { message: string, regex: string }} */
 const ban = (message, regex) => ({ message, regex });
@@ -19,15 +19,15 @@ const outsideTheApp = ban(
 );
 const reactNative = ban(
   'This folder is plain TypeScript, given its platform as an argument.',
-  '^(react|expo|@react-|@shopify/|lucide-)|/platform($|/(?!types$))',
+  '^(react|expo|@react-|@shopify/|lucide-)',
 );
 const nativeLibraries = ban(
   'A native library is imported only in src/common/platform, or by the component that wraps it.',
   '^(expo($|-)|@react-native-|react-native-(blob-util|date-picker|device-info|image-crop-picker|keychain|nitro-|snackbar|vision-camera))',
 );
 const restOfTheApp = ban(
-  'The server shares only common/capture and common/api/protocol with the app.',
-  '/src/(?!common/(capture/|api/protocol$))',
+  'The server shares only the utilities, the model, the protocol and the wording with the app.',
+  '/src/(?!common/(utils/|model/|api/protocol$|strings|format/fieldErrors$|theme$))',
 );
 
 /** @type {(files: string[], ...patterns: object[]) => import('eslint').Linter.Config} */
@@ -80,19 +80,32 @@ export default defineConfig(
   },
 
   hermesRules,
+  {
+    files: ['{src,scripts,e2e,bench}/**/*.{ts,tsx,mjs}'],
+    ignores: ['src/**/*.test.{ts,tsx}'],
+    plugins: { project: { rules: { 'import-order': importOrder } } },
+    rules: { 'project/import-order': 'error' },
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name=/^(strings|words)$/]:not(:function *)',
+          message: 'Look text up when it is shown, not while the module loads.',
+        },
+      ],
+    },
+  },
 
   // Where several of these match a file, the last one holds.
   restrictImports(['App.tsx', 'src/screens/**'], outsideTheApp, nativeLibraries),
   restrictImports(['src/components/**'], outsideTheApp, screens, nativeLibraries),
   restrictImports(['src/components/{CameraView,DayInput}.tsx'], outsideTheApp, screens),
-  restrictImports(['src/common/**'], outsideTheApp, screens, components, nativeLibraries),
+  restrictImports(['src/common/**'], outsideTheApp, screens, components, reactNative),
+  restrictImports(['src/common/theme/**'], outsideTheApp, screens, components, nativeLibraries),
   restrictImports(['src/common/platform/**'], outsideTheApp, screens, components),
-  restrictImports(
-    [`src/common/${PLAIN_FOLDERS}/**`],
-    outsideTheApp,
-    screens,
-    components,
-    reactNative,
-  ),
   restrictImports(['server/**'], restOfTheApp),
 );
