@@ -7,10 +7,19 @@ import { Loading } from '../components/Loading';
 import { Content, Screen } from '../components/Screen';
 import { useServices } from './shared/services';
 
-/** Starts the services, and shows its children once the saved session has been read. */
+/** Starts the services, announces late arrivals, and shows its children once the session is read. */
 export function Launch({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [phase, setPhase] = useState<'starting' | 'started' | 'failed'>('starting');
+
+  // Before the start below, whose first check with the server may find one.
+  useEffect(
+    () =>
+      services.outbox.onLateArrival((arrival) =>
+        services.platform.snackbar.show(strings().outbox[arrival]),
+      ),
+    [services],
+  );
 
   useEffect(() => {
     if (phase !== 'starting') return;

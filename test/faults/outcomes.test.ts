@@ -1,5 +1,6 @@
 import { readdir, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sendProblemText } from '../../src/common/format/sendProblem';
 import { lastSent } from '../../src/common/queries/captures';
 import { CANCEL, editedTooLate, STATUS, unanswered } from './doubt';
 import { ANY, CREATE, DAY, MINUTE, newRig } from './rig';
@@ -171,14 +172,18 @@ test('a page cut short by a power loss is reported at launch, with no signal, an
     setConnection('offline');
     for (const page of cut) await truncate(join(pagesFolder, page.localUri), 100);
   });
-  expect((await rig.reaches(saved, 'failed')).lastError).toMatch(/^Page 2 is missing or damaged/);
+  expect(sendProblemText((await rig.reaches(saved, 'failed')).lastError)).toMatch(
+    /^Page 2 is missing or damaged/,
+  );
   await rig.until(() => expect(rig.item(draft).pages[0].damaged).toBe(true));
   await rig.app.drafts.save(draft, { jobNumber: '7' });
   expect(rig.item(draft).state).toBe('failed');
 
   rig.device.setConnection('wifi');
   await rig.app.outbox.retry(saved);
-  expect((await rig.reaches(saved, 'failed')).lastError).toMatch(/^Page 2 is missing or damaged/);
+  expect(sendProblemText((await rig.reaches(saved, 'failed')).lastError)).toMatch(
+    /^Page 2 is missing or damaged/,
+  );
   expect(await serverPageFiles(rig)).toEqual([]);
   expect(await rig.app.outbox.sendAll()).toBe(2);
 });

@@ -1,3 +1,4 @@
+import { sendProblemText } from '../../src/common/format/sendProblem';
 import { CREATE, DAY, newRig, PAGE, SECOND } from './rig';
 
 test('offline, an item waits, and goes by itself on reconnect', async () => {
@@ -65,7 +66,9 @@ test('a removed license blocks sending, deletes nothing, and its return is notic
 test('a kind that was turned off is explained, and leaves the profile', async () => {
   const rig = await newRig();
   rig.server.setKinds('driver1', ['cc_receipt']);
-  expect((await rig.reaches(await rig.save(), 'failed')).lastError).toMatch(/turned off/);
+  expect(sendProblemText((await rig.reaches(await rig.save(), 'failed')).lastError)).toMatch(
+    /turned off/,
+  );
   await rig.until(() =>
     expect(rig.app.session.state.getState().account.enabledKinds).toEqual(['cc_receipt']),
   );

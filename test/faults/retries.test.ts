@@ -1,3 +1,4 @@
+import { sendProblemText } from '../../src/common/format/sendProblem';
 import { problem } from '../node/faultProxy';
 import { ANY, CREATE, DAY, INFO, MINUTE, newRig, PAGE, SECOND } from './rig';
 
@@ -74,7 +75,7 @@ test('a request that gets nowhere in 30 s costs an attempt', async () => {
   const id = await rig.save();
   await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
   rig.clock.advance(30 * SECOND);
-  expect((await rig.reaches(id, 'failed')).lastError).toMatch(/in time/);
+  expect(sendProblemText((await rig.reaches(id, 'failed')).lastError)).toMatch(/in time/);
 });
 
 test('a timeout while the app was suspended costs no attempt', async () => {
@@ -123,7 +124,10 @@ test('each kind of error has its own text, which survives a restart', async () =
   await rig.relaunch();
   cases.forEach(([, , text, needsUser], at) => {
     const { lastError, retryAt } = rig.item(ids[at]);
-    expect([lastError, !retryAt]).toEqual([expect.stringMatching(text), needsUser]);
+    expect([sendProblemText(lastError), !retryAt]).toEqual([
+      expect.stringMatching(text),
+      needsUser,
+    ]);
   });
   expect(rig.app.session.state.getState().access).toBe('granted');
   expect(rig.proxy.count(/\/login/)).toBe(0);

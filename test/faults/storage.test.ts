@@ -1,5 +1,7 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sendProblemText } from '../../src/common/format/sendProblem';
+import { strings } from '../../src/common/strings';
 import { history, outboxGroups } from '../../src/common/queries/captures';
 import { DAY, newRig, SECOND } from './rig';
 
@@ -65,7 +67,9 @@ test('a page file that is gone is a visible failure, and no document', async () 
   const id = await rig.saveOffline(2);
   await rm(join(rig.device.pagesFolder, rig.item(id).pages[1].localUri));
   rig.device.setConnection('wifi');
-  expect((await rig.reaches(id, 'failed')).lastError).toMatch(/^Page 2 is missing/);
+  expect(sendProblemText((await rig.reaches(id, 'failed')).lastError)).toMatch(
+    /^Page 2 is missing/,
+  );
   expect(await rig.server.documents()).toEqual([]);
 });
 
@@ -134,7 +138,10 @@ test('a full disk is explained, damages nothing, and sending resumes after it', 
 
   const problems = await rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
   expect(problems).toEqual([expect.stringMatching(/storage may be full/)]);
-  await expect(rig.app.drafts.save(id, { jobNumber: '7' })).rejects.toThrow(/storage may be full/);
+  const refusal = rig.app.drafts.save(id, { jobNumber: '7' });
+  await expect(refusal.catch(({ code }) => strings().storageProblems[code])).resolves.toMatch(
+    /storage may be full/,
+  );
   rig.device.setConnection('wifi');
   await rig.pauses('storage');
   expect([rig.item(id), await rig.files()]).toEqual(before);

@@ -1,7 +1,9 @@
 import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sendProblemText } from '../../src/common/format/sendProblem';
 import { fileNamesOf } from '../../src/common/model/capture';
 import { lastSent } from '../../src/common/queries/captures';
+import { captureFormat1 } from '../../src/common/storage/captureFormat1';
 import { newRig } from '../faults/rig';
 
 // A sample is never edited. A new format adds a folder, and every older one must still open.
@@ -32,8 +34,19 @@ test('what a phone stored in format 1 opens whole', async () => {
 
   const opened = [...captures.state.getState().all.values()];
   expect(opened.map(({ state }) => state).sort()).toEqual(['draft', 'failed', 'queued', 'sent']);
-  opened.forEach((capture) => expect(capture).toEqual(records[`capture/${capture.id}`].value));
+  for (const { lastError, ...capture } of opened) {
+    const shown = { ...capture, lastError: lastError && sendProblemText(lastError) };
+    expect(shown).toEqual(records[`capture/${capture.id}`].value);
+  }
   expect((await rig.files()).sort()).toEqual(opened.flatMap(fileNamesOf).sort());
+});
+
+test('the message of format 1 for a kind that is turned off becomes its code', async () => {
+  const { records } = JSON.parse(await readFile(join(__dirname, 'phone-1/stored.json'), 'utf8'));
+  const { value } = Object.values(records).find((record) => record.value.state === 'failed');
+  const lastError =
+    'This kind of document is turned off for your account. Ask your administrator, then retry.';
+  expect(captureFormat1.parse({ ...value, lastError }).lastError).toEqual({ code: 'kindDisabled' });
 });
 
 test('an edit that format 1 flagged is kept, and History learns the values of the office', async () => {

@@ -6,7 +6,7 @@ import { sizeOf } from './pictures';
 /** Runs an operation when the device gets round to it, which may be never. */
 export interface Scheduler {
   read<T>(operation: () => T): Promise<T>;
-  write(operation: () => void, options?: { needsRoom: boolean }): Promise<void>;
+  write(operation: () => void, options?: { needsSpace: boolean }): Promise<void>;
 }
 
 export interface Content {
@@ -38,7 +38,7 @@ export class Disk {
   }
 
   mount({ read, write }: Scheduler): Pick<Platform, 'records' | 'files' | 'secrets'> {
-    const grow = (operation: () => void) => write(operation, { needsRoom: true });
+    const grow = (operation: () => void) => write(operation, { needsSpace: true });
     const textsAt = (keys: string[]) => keys.map((key) => [key, this.records.get(key) ?? null]);
     return {
       records: {

@@ -4,7 +4,7 @@ import type { Office } from './office';
 import type { Phone } from './phone';
 import { DAY, type Timeline } from './timeline';
 
-/** Holds what the phone says has reached the office to what has. */
+/** Checks what the phone shows as sent against what the office has. */
 export class History {
   constructor(
     private readonly time: Timeline,

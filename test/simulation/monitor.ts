@@ -17,7 +17,7 @@ function pageIdOf({ config }: Request): string {
     : (config.url?.split('/').pop() ?? '');
 }
 
-/** Holds every write and every request to the outbox's promises, as it happens. */
+/** Checks every write and every request against the outbox's promises, as it happens. */
 export class Monitor {
   readonly counts = { page: 0, create: 0, failure: 0 };
   private readonly history: History;
@@ -58,7 +58,7 @@ export class Monitor {
     const { time, phone } = this;
     const intention = this.intentions.get((after ?? before)?.id ?? '');
     if (before?.state !== after?.state) {
-      time.log(`${intention?.label} is ${after?.state ?? 'gone'} ${after?.lastError ?? ''}`);
+      time.log(`${intention?.label} is ${after?.state ?? 'gone'} ${after?.lastError?.code ?? ''}`);
     }
     if (intention) this.history.onWrite(intention, before, after);
     if (!after) return time.reach('a stored delete was settled', before?.state === 'deleted');

@@ -25,7 +25,7 @@ function checkDocument(user: User, office: Office, intention: Intention): void {
   }
 }
 
-/** Holds once a user has been signed in for a while, with no help from a new launch. */
+/** What must be true once a user has been signed in for a while, with no help from a new launch. */
 export function checkNothingHeldIsLost(user: User, office: Office, username: string): void {
   for (const intention of user.intentions.values()) {
     const capture = user.phone.disk.captures.get(intention.id);

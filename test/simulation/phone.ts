@@ -116,10 +116,10 @@ export class Phone {
     launch.after(lagMs, () => launch.tell('connection', (this.reportedConnection = connection)));
   }
 
-  private write(operation: () => void, needsRoom: boolean): void {
+  private write(operation: () => void, needsSpace: boolean): void {
     const effect = this.traps.find((trap) => trap.skip === 0)?.effect;
     this.traps = this.traps.filter((trap) => trap.skip-- > 0);
-    if (effect === 'fail' || (this.diskFull && needsRoom)) {
+    if (effect === 'fail' || (this.diskFull && needsSpace)) {
       this.time.log('write fails');
       throw new Error('ENOSPC');
     }
@@ -132,7 +132,7 @@ export class Phone {
     const scheduler: Scheduler = {
       read: (operation) => launch.later(time.upTo(20), operation),
       write: (operation, options) =>
-        launch.later(time.upTo(60), () => this.write(operation, options?.needsRoom ?? false)),
+        launch.later(time.upTo(60), () => this.write(operation, options?.needsSpace ?? false)),
     };
     return {
       ...this.disk.mount(scheduler),

@@ -25,7 +25,11 @@ test('sending counts pages, and never passes the last', () => {
 
 test('a failure says why, and what comes next', () => {
   const detail = (more) =>
-    statusOf({ state: 'failed', lastError: 'Busy.', ...more }, null, TODAY).detail;
+    statusOf(
+      { state: 'failed', lastError: { code: 'storedText', text: 'Busy.' }, ...more },
+      null,
+      TODAY,
+    ).detail;
   const at = (day) => new Date(2027, 0, day, 0, 5).toISOString();
   expect(detail({ retryAt: at(5) })).toMatch(/^Busy\. Tries again today at \d+.05/);
   expect(detail({ retryAt: at(6) })).not.toMatch(/today|yesterday/);

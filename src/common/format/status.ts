@@ -4,20 +4,29 @@ import type { Pause } from '../outbox/pauseMonitor';
 import { pagesUploaded } from '../queries/captures';
 import { strings, type Strings } from '../strings';
 import type { Tone } from '../theme';
+import { sendProblemText } from './sendProblem';
 import { formatMoment } from './time';
 
 const words = (): Strings['status'] => strings().status;
 
-export const WAITING_FOR: Record<Pause, string> = {
-  offline: words().waitingForConnection,
-  unreachable: words().waitingForConnection,
-  wifiOnly: words().waitingForConnection,
-  signIn: words().waitingForSignIn,
-  unlicensed: words().waitingForLicense,
-  serverFull: words().waitingForServer,
-  upgradeNeeded: words().waitingForServer,
-  storage: words().waitingForSpace,
-};
+const WAITING_LABELS = {
+  offline: 'waitingForConnection',
+  unreachable: 'waitingForConnection',
+  wifiOnly: 'waitingForConnection',
+  signIn: 'waitingForSignIn',
+  unlicensed: 'waitingForLicense',
+  serverFull: 'waitingForServer',
+  upgradeNeeded: 'waitingForServer',
+  storage: 'waitingForSpace',
+} as const satisfies Record<Pause, keyof Strings['status']>;
+
+export function waitingLabel(pause: Pause): string {
+  return words()[WAITING_LABELS[pause]];
+}
+
+export const WAITING_FOR = Object.fromEntries(
+  Object.keys(WAITING_LABELS).map((pause) => [pause, waitingLabel(pause as Pause)]),
+);
 
 export interface Status {
   tone: Tone;
@@ -32,7 +41,7 @@ function nextStep({ retryAt, needsUser }: Capture, today: string): string | unde
 }
 
 function queuedLabel(capture: Capture, pause: Pause | null): string {
-  if (pause) return WAITING_FOR[pause];
+  if (pause) return waitingLabel(pause);
   return awaitsCardCheck(capture) ? words().checkingForCards : words().queued;
 }
 
@@ -70,7 +79,8 @@ export function statusOf(capture: Capture, pause: Pause | null, today: string): 
       };
     }
     case 'failed': {
-      const detail = [again, capture.lastError, nextStep(capture, today)].filter(Boolean).join(' ');
+      const why = capture.lastError && sendProblemText(capture.lastError);
+      const detail = [again, why, nextStep(capture, today)].filter(Boolean).join(' ');
       return { tone: 'failed', label: words().failed, detail };
     }
     case 'sent': {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { docKindSchema } from './docTypes';
 import { pageSchema, type Page } from './page';
+import { sendProblemSchema } from './sendProblem';
 
 export type { Page };
 
@@ -47,7 +48,7 @@ export const captureSchema = z.object({
   /** Failed attempts since it was last saved, and how many retries the timer has started. */
   attemptCount: z.number(),
   automaticRetries: z.number(),
-  lastError: z.optional(z.string()),
+  lastError: z.optional(sendProblemSchema),
   /** It failed for a reason that trying again will not mend. */
   needsUser: z.optional(z.boolean()),
   retryAt: z.optional(instant),

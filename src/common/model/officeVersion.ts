@@ -26,9 +26,9 @@ export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolea
 
 /** The capture with the office's values, time and pages. It has no pages unless it holds them all. */
 export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capture {
-  const held = [...capture.pages, ...(capture.unsentVersion?.pages ?? [])];
+  const onPhone = [...capture.pages, ...(capture.unsentVersion?.pages ?? [])];
   const pages = office.uploadedRefs.flatMap(
-    (ref) => held.find((page) => page.uploadedRef === ref) ?? [],
+    (ref) => onPhone.find((page) => page.uploadedRef === ref) ?? [],
   );
   return {
     ...capture,

@@ -28,7 +28,7 @@ const moves = {
   queue: (capture) => queue(capture, {}, routing),
   startSending,
   putBack,
-  fail: (capture) => fail(capture, { message: 'lost', needsUser: false }, 0),
+  fail: (capture) => fail(capture, { problem: { code: 'unreachable' }, needsUser: false }, 0),
   retry,
   reopen,
   markSent: (capture) => markSent(capture, office, 0),

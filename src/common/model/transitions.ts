@@ -1,4 +1,3 @@
-import { status } from '../strings/sending';
 import type { DocKind, FieldValues } from './docTypes';
 import {
   instantOf,
@@ -9,6 +8,7 @@ import {
   type Routing,
 } from './capture';
 import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
+import type { SendProblem } from './sendProblem';
 
 // Every change of state is made here. Each gives undefined if the capture's state forbids it, and
 // only `sendAgain` leads out of `sent`.
@@ -54,7 +54,7 @@ export function newDraft(
 function failIfDamaged(capture: Capture): Capture {
   const index = capture.pages.findIndex((page) => page.damaged);
   if (index < 0 || capture.state === 'draft') return capture;
-  const lastError = status.damagedPage(index + 1);
+  const lastError: SendProblem = { code: 'damagedPage', page: index + 1 };
   return { ...capture, state: 'failed', lastError, needsUser: true, retryAt: undefined };
 }
 
@@ -92,7 +92,7 @@ export function putBack(capture: Capture): Capture | undefined {
 }
 
 export interface Failure {
-  message: string;
+  problem: SendProblem;
   needsUser: boolean;
   retryAfterMs?: number;
 }
@@ -103,7 +103,7 @@ export function fail(capture: Capture, failure: Failure, now: number): Capture |
   return move(capture, ['sending'], {
     state: 'failed',
     attemptCount: capture.attemptCount + 1,
-    lastError: failure.message,
+    lastError: failure.problem,
     needsUser: failure.needsUser,
     retryAt: minutes ? instantOf(now + Math.max(minutes * 60_000, askedMs)) : undefined,
   });

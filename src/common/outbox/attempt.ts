@@ -12,17 +12,17 @@ import { sendFailureOf } from './sendFailure';
 
 /** A request often fails just before the system reports the lost network or the suspension. */
 const REPORT_LAG_MS = 1000;
-const QUIET_MS = 2000;
+const STALLED_MS = 2000;
 
 export interface Attempt {
   /** Resolves, and never rejects, once the outcome is stored. */
   done: Promise<void>;
-  /** A lost connection costs a cancelled attempt nothing. */
+  /** Aborts its requests. A connection lost meanwhile does not count as a failed attempt. */
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
   markInterrupted(): void;
   /** Whether the server has confirmed nothing for long enough that a user would call it stuck. */
-  isQuiet(): boolean;
+  isStalled(): boolean;
 }
 
 export interface AttemptLink {
@@ -49,7 +49,7 @@ export function startAttempt(
   const { clock, files, log } = platform;
   const controller = new AbortController();
   const advancesAtStart = progress.advances();
-  let heardAt = clock.now();
+  let lastProgressAt = clock.now();
   let advanced = false;
   let interrupted = false;
   let reported = false;
@@ -63,13 +63,13 @@ export function startAttempt(
   }
 
   function onConfirmed(pageId: string, offset: number): void {
-    if (!progress.note(pageId, offset)) return;
+    if (!progress.record(pageId, offset)) return;
     advanced = true;
-    heardAt = clock.now();
+    lastProgressAt = clock.now();
   }
 
-  /** A link that carries bytes between its cuts gets there in the end, so its cuts are free. */
-  function isFreeOfCharge(error: unknown): boolean {
+  /** A lost connection is not counted while uploads advance, since they will finish in the end. */
+  function costsNoAttempt(error: unknown): boolean {
     if (!isConnectionFailure(error)) return false;
     if (interrupted) return true;
     if (failedWith(error, 'unreachable', 'timeout')) return progress.advances() > advancesAtStart;
@@ -83,7 +83,7 @@ export function startAttempt(
   async function waitForInterruptionReport(error: unknown): Promise<void> {
     const mayHaveSlept = failedWith(error, 'timeout') && !pauseMonitor.state.getState().foreground;
     const mayBeInterrupted = mayHaveSlept || failedWith(error, 'unreachable');
-    if (!mayBeInterrupted || isFreeOfCharge(error)) return;
+    if (!mayBeInterrupted || costsNoAttempt(error)) return;
     await new Promise<void>((resolve) => {
       const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
       controller.signal.addEventListener('abort', () => {
@@ -104,7 +104,7 @@ export function startAttempt(
     if (failedWith(error, 'notFound')) await session.checkVersion();
     await waitForInterruptionReport(error);
     const docType = docTypeOf(session.state.getState().account, kind);
-    const waits = isFreeOfCharge(error) || session.state.getState().serverOutdated;
+    const waits = costsNoAttempt(error) || session.state.getState().serverOutdated;
     const outcome = waits ? 'wait' : sendFailureOf(error, docType?.fields ?? []);
     if (outcome !== 'wait') forgetProgress();
     if (!failedWith(error, 'cancelled')) {
@@ -155,6 +155,6 @@ export function startAttempt(
       controller.abort();
     },
     markInterrupted: () => (interrupted = true),
-    isQuiet: () => Math.abs(clock.now() - heardAt) >= QUIET_MS,
+    isStalled: () => Math.abs(clock.now() - lastProgressAt) >= STALLED_MS,
   };
 }

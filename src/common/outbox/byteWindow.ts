@@ -13,12 +13,12 @@ const GROWTH_BYTES = 32 * 1024;
 const QUICK_MS = 5000;
 /** Browsers open six connections to a host, and the create call needs one. */
 const MOST_PAGES = 5;
-/** On a link that has not failed, of any size: with fewer, it idles while replies come back. */
+/** Pages of any size that go at once on a link that has not failed. With fewer, the link idles. */
 const FEWEST_PAGES = 3;
-/** Where one page alone moves at this rate, the most pages go, since none delays another much. */
+/** Once a piece moves at this rate, `MOST_PAGES` go at once, since none delays another much. */
 const FAST_BYTES_PER_MS = 200;
 
-/** Gives a page's room back. */
+/** Takes a page out of the window, so that the next can enter. */
 export type Leave = () => void;
 
 /** The part of a page that one request carries. */
@@ -37,39 +37,39 @@ export interface Piece {
 
 /** Limits the bytes in flight: enough to fill the link, and few enough to survive its next cut. */
 export interface ByteWindow {
-  /** Waits in line for room. */
+  /** Resolves, in the order of the calls, once the page fits in the window. */
   enter(bytes: number, signal: AbortSignal): Promise<Leave>;
-  /** For a page that has room: all that is left of it, or its share of a narrowed window. */
+  /** For a page in the window: all that is left of it, or its share of a narrowed window. */
   startPiece(bytesLeft: number): Piece;
 }
 
 export function createByteWindow(clock: Clock): ByteWindow {
-  const line: { bytes: number; admit(leave: Leave): void }[] = [];
+  const waiting: { bytes: number; admit(leave: Leave): void }[] = [];
   const inFlight = { pages: 0, bytes: 0 };
   let limit = FULL_BYTES;
   let isFast = false;
 
-  function hasRoomFor(bytes: number): boolean {
+  function fits(bytes: number): boolean {
     if (inFlight.pages === 0) return true;
     if (limit === FULL_BYTES && inFlight.pages < (isFast ? MOST_PAGES : FEWEST_PAGES)) return true;
-    // To the nearest page, or pages of just over half the window would go one at a time.
+    // Rounded to the nearest page, or pages of just over half the window would go one at a time.
     return inFlight.pages < MOST_PAGES && inFlight.bytes + bytes / 2 <= limit;
   }
 
-  function takeRoom(bytes: number): Leave {
+  function occupy(bytes: number): Leave {
     inFlight.pages++;
     inFlight.bytes += bytes;
     return () => {
       inFlight.pages--;
       inFlight.bytes -= bytes;
-      advance();
+      admitWaiting();
     };
   }
 
-  function advance(): void {
-    for (let next = line[0]; next && hasRoomFor(next.bytes); next = line[0]) {
-      line.shift();
-      next.admit(takeRoom(next.bytes));
+  function admitWaiting(): void {
+    for (let next = waiting[0]; next && fits(next.bytes); next = waiting[0]) {
+      waiting.shift();
+      next.admit(occupy(next.bytes));
     }
   }
 
@@ -77,9 +77,9 @@ export function createByteWindow(clock: Clock): ByteWindow {
     enter: (bytes, signal) =>
       new Promise((resolve, reject) => {
         const giveUp = (): void => {
-          line.splice(line.indexOf(waiter), 1);
+          waiting.splice(waiting.indexOf(waiter), 1);
           reject(new ApiError({ kind: 'cancelled' }));
-          advance();
+          admitWaiting();
         };
         const waiter = {
           bytes,
@@ -88,10 +88,10 @@ export function createByteWindow(clock: Clock): ByteWindow {
             resolve(leave);
           },
         };
-        line.push(waiter);
+        waiting.push(waiter);
         if (signal.aborted) return giveUp();
         signal.addEventListener('abort', giveUp);
-        advance();
+        admitWaiting();
       }),
 
     startPiece(bytesLeft) {

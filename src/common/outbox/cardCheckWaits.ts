@@ -7,7 +7,7 @@ const READ_AGAIN_MS = 10_000;
 
 export interface CardCheckWaits {
   /** Whether a document must still be checked for a card number. Asking starts the check. */
-  holds(capture: Capture): boolean;
+  mustWait(capture: Capture): boolean;
   cancel(): void;
 }
 
@@ -32,7 +32,7 @@ export function createCardCheckWaits(
   }
 
   return {
-    holds(capture) {
+    mustWait(capture) {
       const { id } = capture;
       if (awaitsCardCheck(capture)) {
         if (!waits.has(id)) void check(id);

@@ -21,13 +21,13 @@ function sentAfter(sent: Capture, { state, document, damagedRefs }: RequestStatu
 
 interface Options {
   signal: AbortSignal;
-  /** Asked as the answer is stored. */
+  /** Whether the answer may change this capture, asked at the moment of the write. */
   mayChange(id: string): boolean;
 }
 
 /**
  * Asks the server about these captures and stores what it says: one in doubt that arrived becomes
- * sent, and a sent one that the server lacks is queued again. Resolves with the first sort.
+ * sent, and a sent one that the server lacks is queued again. Resolves with those that arrived.
  */
 export async function compareWithServer(
   { captures, platform }: OutboxContext,
@@ -41,7 +41,7 @@ export async function compareWithServer(
     if (awaitsAnswer(latest)) {
       return status.document && markSent(latest, status.document, platform.clock.now());
     }
-    // An answer says nothing about a sending that ended after the question went.
+    // The answer is out of date if the capture was sent again after the request left.
     if (latest.state !== 'sent' || latest.sentAt !== before.sentAt) return undefined;
     const after = sentAfter(latest, status);
     return JSON.stringify(after) === JSON.stringify(latest) ? undefined : after;

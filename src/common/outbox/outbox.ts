@@ -4,12 +4,11 @@ import type { Observable } from '../utils/observable';
 import type { Cancel } from '../interfaces/platform';
 import type { SessionState } from '../session/sessionState';
 import type { Change } from '../storage/captureStore';
-import { sendProblems } from '../strings/sendProblems';
 import type { OutboxContext } from './context';
 import { markDamagedPages } from './damagedPages';
 import type { PauseState } from './pauseMonitor';
 import { createSender } from './sender';
-import { createServerChecks } from './serverChecks';
+import { createServerChecks, type ServerChecks } from './serverChecks';
 import { settleDeletes } from './settleDeletes';
 import { ownCaptures } from '../queries/captures';
 
@@ -32,21 +31,22 @@ export interface Outbox {
   sendAll(): Promise<number>;
   /** Makes a failed item a draft again. One in doubt waits a moment for the server's answer. */
   edit(id: string): Promise<ActionResult>;
-  /** Stores the wish, and settles it with the server later. Also a draft's Discard. */
+  /** Marks it deleted, and cancels it at the server later. Also a draft's Discard. */
   delete(id: string): Promise<ActionResult>;
   deleteAllUnsent(): Promise<void>;
   /** Settles deletes and doubts, and queues again what the server has lost. It never rejects. */
   checkWithServer(): Promise<void>;
+  onLateArrival: ServerChecks['onLateArrival'];
   /** While its form is open, a draft in doubt stays a draft. */
   keepDraftOpen(id: string): Cancel;
   /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
-  /** Or moves this version to a new draft that corrects the first, and resolves with its id. */
+  /** For the same: moves the unsent version to a new draft that corrects the first, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
 }
 
-function failedForItsKind({ lastError }: Capture): boolean {
-  return lastError === sendProblems.kindDisabled;
+function failedAsKindDisabled({ lastError }: Capture): boolean {
+  return lastError?.code === 'kindDisabled';
 }
 
 export function createOutbox(context: OutboxContext): Outbox {
@@ -69,7 +69,7 @@ export function createOutbox(context: OutboxContext): Outbox {
     return captures.update(id, (capture) => (isOwn(capture) ? change(capture) : undefined));
   }
 
-  /** Writes first, so that nothing that the server does can delay or lose the wish. */
+  /** Writes first, so that nothing that the server does can delay or lose the delete. */
   async function deleteUnsent(ids: string[]): Promise<void> {
     const stored = (): Capture[] => ids.flatMap((id) => captures.get(id) ?? []);
     // The server cannot have heard of a draft that was never saved.
@@ -77,7 +77,7 @@ export function createOutbox(context: OutboxContext): Outbox {
       stored().filter(({ state, routing }) => state === 'draft' && !routing),
     );
     await captures.write(() => stored().map(markDeleted));
-    await sender.holding(ids, () => Promise.resolve());
+    await sender.withSendingStopped(ids, () => Promise.resolve());
     void checks.check('inDoubt');
   }
 
@@ -93,13 +93,13 @@ export function createOutbox(context: OutboxContext): Outbox {
 
   function retryKindsTurnedOn({ account }: SessionState, before: SessionState): void {
     if (!account || account === before.account) return;
-    const isBack = (item: Capture): boolean =>
-      failedForItsKind(item) &&
+    const isTurnedOnAgain = (item: Capture): boolean =>
+      failedAsKindDisabled(item) &&
       account.enabledKinds.includes(item.kind) &&
       !before.account?.enabledKinds.includes(item.kind);
     captures
       .whenLoaded()
-      .then(() => captures.write(() => ownUnsent().filter(isBack).map(retry)))
+      .then(() => captures.write(() => ownUnsent().filter(isTurnedOnAgain).map(retry)))
       .catch((error: unknown) => log.error('retry of a kind turned on failed', error));
   }
 
@@ -108,6 +108,7 @@ export function createOutbox(context: OutboxContext): Outbox {
   return {
     state: pauseMonitor.state,
     checkWithServer: () => checks.check('all'),
+    onLateArrival: checks.onLateArrival,
     keepDraftOpen: checks.keepDraftOpen,
 
     start() {
@@ -141,7 +142,7 @@ export function createOutbox(context: OutboxContext): Outbox {
 
     async sendAll() {
       // Only the server knows whether a kind is on again.
-      const mayGo = (item: Capture): boolean => !item.needsUser || failedForItsKind(item);
+      const mayGo = (item: Capture): boolean => !item.needsUser || failedAsKindDisabled(item);
       await captures.write(() => ownUnsent().filter(mayGo).map(retry));
       sender.retryNow();
       return ownUnsent().filter(({ needsUser }) => needsUser).length;
@@ -152,7 +153,7 @@ export function createOutbox(context: OutboxContext): Outbox {
       if (!isOwn(capture) || capture.state === 'queued' || capture.state === 'sending') {
         return 'unavailable';
       }
-      return sender.holding([id], async () => {
+      return sender.withSendingStopped([id], async () => {
         if (capture.doubt) await checks.checkBeforeEdit(capture);
         if (await updateOwn(id, reopen)) return 'done';
         return captures.get(id)?.state === 'sent' ? 'alreadySent' : 'unavailable';

@@ -19,7 +19,7 @@ export type Pause =
   | 'serverFull'
   | 'storage';
 
-/** The pauses whose end nothing announces. */
+/** No event reports the end of these pauses, so a timer checks for it. */
 const RECHECKED: (Pause | null)[] = ['unlicensed', 'upgradeNeeded', 'unreachable', 'serverFull'];
 
 export interface PauseState {
@@ -95,7 +95,7 @@ export function createPauseMonitor(
 
   /** Probes overlap, since a slow link may answer one only after the next is due. */
   async function probe(): Promise<void> {
-    // The pause is in the log already, and the next recheck is on the clock.
+    // The pause is in the log already, and the next recheck is scheduled.
     const answer = await session
       .api()
       ?.info(probes.signal)
@@ -115,16 +115,15 @@ export function createPauseMonitor(
     serverFull = false;
     const { access, serverOutdated } = session.state.getState();
     const offline = state.getState().connection === 'offline';
-    const questions: Promise<void>[] = [];
+    const requests: Promise<void>[] = [];
     if (running && (evenOffline || !offline)) {
-      if (linkLost || offline) questions.push(probe());
-      if (!offline && (access === 'unlicensed' || serverOutdated))
-        questions.push(session.refresh());
+      if (linkLost || offline) requests.push(probe());
+      if (!offline && (access === 'unlicensed' || serverOutdated)) requests.push(session.refresh());
     }
-    const own = questions.length > 0 ? Promise.all(questions) : undefined;
-    if (awaited) latestCheck = own;
-    void own?.finally(() => {
-      if (latestCheck === own) latestCheck = undefined;
+    const thisCheck = requests.length > 0 ? Promise.all(requests) : undefined;
+    if (awaited) latestCheck = thisCheck;
+    void thisCheck?.finally(() => {
+      if (latestCheck === thisCheck) latestCheck = undefined;
       update();
     });
     update({ writeFailed: false });

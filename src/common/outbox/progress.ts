@@ -1,7 +1,7 @@
 /** What the server has confirmed of the pages on their way. Bytes that go twice count once. */
 export interface Progress {
   /** Returns whether the offset is further than any before. */
-  note(pageId: string, offset: number): boolean;
+  record(pageId: string, offset: number): boolean;
   forget(pageId: string): void;
   /** Grows with each advance of any page. */
   advances(): number;
@@ -11,7 +11,7 @@ export function createProgress(): Progress {
   const furthest = new Map<string, number>();
   let advances = 0;
   return {
-    note(pageId, offset) {
+    record(pageId, offset) {
       if (offset <= (furthest.get(pageId) ?? 0)) return false;
       furthest.set(pageId, offset);
       advances++;

@@ -1,24 +1,22 @@
 import { ApiError, failedWith } from '../api/failure';
 import type { DocumentReply } from '../api/protocol';
 import type { Page } from '../model/capture';
-import { sendProblems } from '../strings/sendProblems';
-import { status } from '../strings/sending';
 import { damagedPageIds } from './damagedPages';
 import { submissionOf } from './submission';
-import { proceed, uploadPages, type Sending } from './uploadPages';
-import { Unsendable } from './sendFailure';
+import { requireStillSending, uploadPages, type Sending } from './uploadPages';
+import { UnsendableError } from './sendFailure';
 
 async function requireWholePages(sending: Sending): Promise<void> {
-  const capture = proceed(sending);
+  const capture = requireStillSending(sending);
   const damaged = await damagedPageIds(sending.files, capture);
   const index = capture.pages.findIndex(({ id }) => damaged.includes(id));
-  if (index >= 0) throw new Unsendable(status.damagedPage(index + 1));
+  if (index >= 0) throw new UnsendableError({ code: 'damagedPage', page: index + 1 });
 }
 
 /** After a restore both may be on their way again, and the original must arrive first. */
 async function waitForOriginal(sending: Sending): Promise<void> {
   const { captures, signal } = sending;
-  const { corrects } = proceed(sending);
+  const { corrects } = requireStillSending(sending);
   if (!corrects) return;
   const all = Array.from(captures.state.getState().all.values());
   const originalId = all.find(({ serverDocId }) => serverDocId === corrects)?.id ?? '';
@@ -32,15 +30,15 @@ async function waitForOriginal(sending: Sending): Promise<void> {
         resolve();
       }
     });
-    proceed(sending);
+    requireStillSending(sending);
   }
 }
 
 async function createDocument(sending: Sending): Promise<DocumentReply> {
   const { id, api, captures, signal } = sending;
-  const before = proceed(sending);
+  const before = requireStillSending(sending);
   const submission = submissionOf(before);
-  if (!submission) throw new Unsendable(sendProblems.unexpected);
+  if (!submission) throw new UnsendableError({ code: 'unexpected' });
   const begun = await captures.update(id, (capture) =>
     capture.state === 'sending' ? { ...capture, doubt: before.doubt ?? 'unanswered' } : undefined,
   );

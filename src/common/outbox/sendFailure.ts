@@ -1,29 +1,27 @@
 import { ApiError } from '../api/failure';
 import type { FieldDef } from '../model/docTypes';
+import type { SendProblem } from '../model/sendProblem';
 import type { Failure } from '../model/transitions';
-import { sendProblems } from '../strings/sendProblems';
 
-/** A fault in the capture itself, found on the phone. Its message is written for the user. */
-export class Unsendable extends Error {}
-
-function passing(message: string, retryAfterMs?: number): Failure {
-  return { message, needsUser: false, retryAfterMs };
+/** A fault in the capture itself, found on the phone. */
+export class UnsendableError extends Error {
+  constructor(readonly problem: SendProblem) {
+    super(problem.code);
+  }
 }
 
-function lasting(message: string): Failure {
-  return { message, needsUser: true };
+function retryable(problem: SendProblem, retryAfterMs?: number): Failure {
+  return { problem, needsUser: false, retryAfterMs };
 }
 
-function listFaults(faults: Record<string, string>, fields: FieldDef[]): string {
-  return Object.entries(faults)
-    .map(([key, fault]) => `${fields.find((field) => field.key === key)?.label ?? key}: ${fault}.`)
-    .join(' ');
+function needingUser(problem: SendProblem): Failure {
+  return { problem, needsUser: true };
 }
 
-/** What an attempt's error costs the item: a failure, or only a wait. */
+/** The failure to store for an attempt's error, or `wait` if the capture just stays queued. */
 export function sendFailureOf(error: unknown, fields: FieldDef[]): Failure | 'wait' {
-  if (error instanceof Unsendable) return lasting(error.message);
-  if (!(error instanceof ApiError)) return passing(sendProblems.unexpected);
+  if (error instanceof UnsendableError) return needingUser(error.problem);
+  if (!(error instanceof ApiError)) return retryable({ code: 'unexpected' });
   const { failure } = error;
   switch (failure.kind) {
     case 'cancelled':
@@ -36,29 +34,34 @@ export function sendFailureOf(error: unknown, fields: FieldDef[]): Failure | 'wa
     case 'certificate':
     case 'redirect':
     case 'notProtocol':
-      return passing(sendProblems[failure.kind]);
+      return retryable({ code: failure.kind });
     case 'gateway':
     case 'serverError':
-      return passing(sendProblems[failure.kind](failure.status), failure.retryAfterMs);
+      return retryable({ code: failure.kind, status: failure.status }, failure.retryAfterMs);
     case 'busy':
-      return passing(sendProblems.busy, failure.retryAfterMs);
+      return retryable({ code: 'busy' }, failure.retryAfterMs);
     case 'quota':
-      return passing(sendProblems.quota(failure.detail), failure.retryAfterMs);
+      return retryable({ code: 'quota', detail: failure.detail }, failure.retryAfterMs);
     case 'unknownRefs':
     case 'wrongOffset':
-      return passing(sendProblems.pagesDropped);
+      return retryable({ code: 'pagesDropped' });
     case 'missingFile':
       // The next attempt looks for the files first, and names the page.
-      return passing(sendProblems.unexpected);
+      return retryable({ code: 'unexpected' });
     case 'tooLarge':
     case 'notJpeg':
     case 'kindDisabled':
-      return lasting(sendProblems[failure.kind]);
-    case 'invalidFields':
-      return lasting(sendProblems.invalidFields(listFaults(failure.fields, fields)));
+      return needingUser({ code: failure.kind });
+    case 'invalidFields': {
+      const faults = Object.entries(failure.fields).map(([key, fault]) => ({
+        label: fields.find((field) => field.key === key)?.label ?? key,
+        fault,
+      }));
+      return needingUser({ code: 'invalidFields', faults });
+    }
     case 'notFound':
-      return lasting(sendProblems.refused(404));
+      return needingUser({ code: 'refused', status: 404 });
     case 'refused':
-      return lasting(sendProblems.refused(failure.status, failure.detail));
+      return needingUser({ code: 'refused', status: failure.status, detail: failure.detail });
   }
 }

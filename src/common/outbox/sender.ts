@@ -13,19 +13,19 @@ import { createCardCheckWaits } from './cardCheckWaits';
 /** Timers stand still while a device sleeps, so a long wait is measured again this often. */
 const LONGEST_TIMER_MS = 60_000;
 
-/** Under these pauses, what is already on the wire may yet get through. */
-const LENIENT_PAUSES: Pause[] = ['unreachable', 'serverFull', 'storage'];
+/** Under these pauses, requests in flight are left to finish. */
+const PAUSES_WITHOUT_CANCEL: Pause[] = ['unreachable', 'serverFull', 'storage'];
 
-/** Sends the signed-in user's queued captures, oldest first, whenever the gate is open. */
+/** Sends the signed-in user's queued captures, oldest first, unless sending is paused. */
 export interface Sender {
   start(): void;
   stop(): Promise<void>;
-  /** Looks for the server now, and starts again whatever has gone quiet on the wire. */
+  /** Looks for the server now, and restarts the attempts that have stalled. */
   retryNow(): void;
   /** Looks for the server, and resolves once nothing more can be sent now. */
   whenIdle(): Promise<void>;
-  /** Runs `action` with these captures taken off the wire and kept off it. */
-  holding<T>(ids: string[], action: () => Promise<T>): Promise<T>;
+  /** Runs `action` after cancelling these captures' attempts, and starts none for them meanwhile. */
+  withSendingStopped<T>(ids: string[], action: () => Promise<T>): Promise<T>;
 }
 
 export function createSender(context: OutboxContext): Sender {
@@ -34,9 +34,9 @@ export function createSender(context: OutboxContext): Sender {
   const window = createByteWindow(clock);
   const progress = createProgress();
   const backlog = createBacklog(captures, session);
-  const readings = createCardCheckWaits(clock, context.recognition, sendNext);
+  const cardChecks = createCardCheckWaits(clock, context.recognition, sendNext);
   const attempts = new Map<string, Attempt>();
-  const holds = new Set<Set<string>>();
+  const stoppedIdSets = new Set<Set<string>>();
   const idleWaiters: (() => void)[] = [];
   let watchers: Cancel[] = [];
   let cancelTimer: Cancel | undefined;
@@ -44,16 +44,16 @@ export function createSender(context: OutboxContext): Sender {
   let waitingForWindowId: string | undefined;
   let requeuing = false;
 
-  function isFree({ id }: Capture): boolean {
-    return !attempts.has(id) && !Array.from(holds).some((held) => held.has(id));
+  function isAvailable({ id }: Capture): boolean {
+    return !attempts.has(id) && !Array.from(stoppedIdSets).some((stoppedIds) => stoppedIds.has(id));
   }
 
   /** Items that a crash or a failed write left in `sending`, and retries that are due. */
   function dueForQueue(): (Capture | undefined)[] {
     const now = instantOf(clock.now());
     return [
-      ...backlog.filter('sending', isFree).map(putBack),
-      ...backlog.filter('failed', isFree).map((capture) => retryIfDue(capture, now)),
+      ...backlog.filter('sending', isAvailable).map(putBack),
+      ...backlog.filter('failed', isAvailable).map((capture) => retryIfDue(capture, now)),
     ];
   }
 
@@ -97,7 +97,7 @@ export function createSender(context: OutboxContext): Sender {
     const { pause, writeFailed, checking } = pauseMonitor.state.getState();
     if (watchers.length === 0) return true;
     if (!captures.state.getState().loaded || requeuing || attempts.size > 0) return false;
-    return pause || writeFailed ? !checking : !backlog.first('queued', isFree);
+    return pause || writeFailed ? !checking : !backlog.first('queued', isAvailable);
   }
 
   function sendNext(): void {
@@ -112,20 +112,20 @@ export function createSender(context: OutboxContext): Sender {
       return;
     }
     const now = clock.now();
-    const nextRetry = backlog.first('failed', isFree);
+    const nextRetry = backlog.first('failed', isAvailable);
     const retryIsDue = nextRetry && retryIfDue(nextRetry, instantOf(now));
-    if (retryIsDue || backlog.first('sending', isFree)) return requeue();
+    if (retryIsDue || backlog.first('sending', isAvailable)) return requeue();
     if (nextRetry?.retryAt) {
       const waitMs = Date.parse(nextRetry.retryAt) - now;
       cancelTimer = clock.after(Math.min(waitMs, LONGEST_TIMER_MS), sendNext);
     }
     if (pause || waitingForWindowId) return;
-    const next = backlog.first('queued', (item) => isFree(item) && !readings.holds(item));
+    const next = backlog.first('queued', (item) => isAvailable(item) && !cardChecks.mustWait(item));
     if (next) begin(next);
   }
 
   function onCapturesChange({ changed }: CapturesState): void {
-    backlog.note(changed);
+    backlog.update(changed);
     sendNext();
   }
 
@@ -133,7 +133,7 @@ export function createSender(context: OutboxContext): Sender {
     if (now.connection !== before.connection || now.foreground !== before.foreground) {
       attempts.forEach((attempt) => attempt.markInterrupted());
     }
-    if (now.pause && !LENIENT_PAUSES.includes(now.pause)) {
+    if (now.pause && !PAUSES_WITHOUT_CANCEL.includes(now.pause)) {
       attempts.forEach((attempt) => attempt.cancel());
     }
     sendNext();
@@ -158,13 +158,13 @@ export function createSender(context: OutboxContext): Sender {
     async stop() {
       watchers.splice(0).forEach((unwatch) => unwatch());
       cancelTimer?.();
-      readings.cancel();
+      cardChecks.cancel();
       await cancel(Array.from(attempts.keys()));
       sendNext();
     },
 
     retryNow() {
-      attempts.forEach((attempt) => attempt.isQuiet() && attempt.cancel());
+      attempts.forEach((attempt) => attempt.isStalled() && attempt.cancel());
       pauseMonitor.recheck();
     },
 
@@ -176,14 +176,14 @@ export function createSender(context: OutboxContext): Sender {
       });
     },
 
-    async holding(ids, action) {
-      const held = new Set(ids);
-      holds.add(held);
+    async withSendingStopped(ids, action) {
+      const stoppedIds = new Set(ids);
+      stoppedIdSets.add(stoppedIds);
       try {
         await cancel(ids);
         return await action();
       } finally {
-        holds.delete(held);
+        stoppedIdSets.delete(stoppedIds);
         sendNext();
       }
     },

@@ -3,7 +3,6 @@ import { failedWith } from '../api/failure';
 import { belongsTo, type Capture } from '../model/capture';
 import type { Cancel } from '../interfaces/platform';
 import type { CapturesState } from '../storage/captureStore';
-import { outbox as words } from '../strings/sending';
 import { awaitsAnswer, compareWithServer } from './compareWithServer';
 import type { OutboxContext } from './context';
 import type { PauseState } from './pauseMonitor';
@@ -11,19 +10,22 @@ import { settleDeletes } from './settleDeletes';
 import { compareInstants, ownCaptures } from '../queries/captures';
 
 const TICK_MS = 60_000;
-const TICKS_BETWEEN_HELD_CHECKS = 15;
+const TICKS_BETWEEN_RESENDABLE_CHECKS = 15;
 /** Edit goes ahead without an answer after this long. */
 const EDIT_WAIT_MS = 3000;
 
 /** Which captures a check asks about. Stored deletes are settled by every check. */
 const SCOPES = {
-  /** In doubt, with no retry on the clock that would find out. */
+  /** In doubt, with no scheduled retry that would find out. */
   inDoubt: (capture: Capture) => awaitsAnswer(capture) && !capture.retryAt,
-  /** Sent, and able to go again. */
-  held: ({ state, pages }: Capture) => state === 'sent' && pages.length > 0,
+  /** Sent, with its pages still on the phone. */
+  resendable: ({ state, pages }: Capture) => state === 'sent' && pages.length > 0,
   all: (capture: Capture) => capture.state === 'sent' || awaitsAnswer(capture),
 };
 type Scope = keyof typeof SCOPES;
+
+/** A document that the user took for unsent had reached the office: as it is, or before a change. */
+export type LateArrival = 'arrivedAfterAll' | 'editedTooLate' | 'deletedTooLate';
 
 /** Decides when to ask the server what became of the signed-in user's documents. */
 export interface ServerChecks {
@@ -33,8 +35,10 @@ export interface ServerChecks {
   check(scope: Scope): Promise<void>;
   /** Asks about one capture in doubt, and waits only briefly. */
   checkBeforeEdit(capture: Capture): Promise<void>;
-  /** No answer closes this draft until the call is cancelled. */
+  /** Until this is cancelled, checks leave the draft alone, even if the server has it. */
   keepDraftOpen(id: string): Cancel;
+  /** Reports the signed-in user's late arrivals, while the app is in view. */
+  onLateArrival(listener: (arrival: LateArrival) => void): Cancel;
 }
 
 function canAsk({ pause }: PauseState): boolean {
@@ -43,10 +47,11 @@ function canAsk({ pause }: PauseState): boolean {
 
 export function createServerChecks(context: OutboxContext): ServerChecks {
   const { platform, captures, session, pauseMonitor } = context;
-  const { clock, log, snackbar } = platform;
+  const { clock, log } = platform;
   const mutex = new Mutex();
   const due = new Set<Scope>();
   const openDrafts = new Set<{ id: string }>();
+  const listeners = new Set<(arrival: LateArrival) => void>();
   let stopping = new AbortController();
   let watchers: Cancel[] = [];
   let cancelTick: Cancel | undefined;
@@ -55,14 +60,16 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
 
   const isClosed = (id: string): boolean => !Array.from(openDrafts).some((open) => open.id === id);
 
-  function note(error: unknown): void {
+  function logFailure(error: unknown): void {
     if (!failedWith(error, 'cancelled')) log.error('server check failed', error);
   }
 
-  function announce(arrived: Capture[], text: string): void {
+  function announce(arrived: Capture[], arrival: LateArrival): void {
     const { account } = session.state.getState();
     const visible = pauseMonitor.state.getState().foreground;
-    if (visible && arrived.some((capture) => belongsTo(capture, account))) snackbar.show(text);
+    if (visible && arrived.some((capture) => belongsTo(capture, account))) {
+      listeners.forEach((listener) => listener(arrival));
+    }
   }
 
   async function runDue(): Promise<void> {
@@ -74,17 +81,17 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
     due.clear();
     const { signal } = stopping;
     try {
-      announce(await settleDeletes(context, account, api, signal), words.deletedTooLate);
+      announce(await settleDeletes(context, account, api, signal), 'deletedTooLate');
       const asked = ownCaptures(captures.state.getState().all, account)
         .filter((item) => isClosed(item.id) && scopes.some((scope) => SCOPES[scope](item)))
         // Oldest first, so that a lost original is queued no later than its correction.
         .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
       const arrived = await compareWithServer(context, api, asked, { signal, mayChange: isClosed });
       const edited = arrived.some(({ unsentVersion }) => unsentVersion);
-      announce(arrived, edited ? words.editedTooLate : words.arrivedAfterAll);
+      announce(arrived, edited ? 'editedTooLate' : 'arrivedAfterAll');
     } catch (error) {
       scopes.forEach((scope) => due.add(scope));
-      note(error);
+      logFailure(error);
     }
   }
 
@@ -96,7 +103,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
   function tick(count: number): void {
     cancelTick = clock.after(TICK_MS, () => {
       tick(count + 1);
-      void check(count % TICKS_BETWEEN_HELD_CHECKS === 0 ? 'held' : 'inDoubt');
+      void check(count % TICKS_BETWEEN_RESENDABLE_CHECKS === 0 ? 'resendable' : 'inDoubt');
     });
   }
 
@@ -117,12 +124,17 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
 
   function onPauseChange(now: PauseState, before: PauseState): void {
     const reconnected = before.connection === 'offline' && now.connection !== 'offline';
-    if (reconnected || (now.foreground && !before.foreground)) void check('held');
+    if (reconnected || (now.foreground && !before.foreground)) void check('resendable');
     else if (canAsk(now) && !canAsk(before)) void check('inDoubt');
   }
 
   return {
     check,
+
+    onLateArrival(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
 
     start() {
       stopping = new AbortController();
@@ -151,7 +163,9 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
       const waiting = new AbortController();
       const cancelTimer = clock.after(EDIT_WAIT_MS, () => waiting.abort());
       const options = { signal: waiting.signal, mayChange: () => true };
-      await compareWithServer(context, api, [capture], options).catch(note).finally(cancelTimer);
+      await compareWithServer(context, api, [capture], options)
+        .catch(logFailure)
+        .finally(cancelTimer);
     },
 
     keepDraftOpen(id) {

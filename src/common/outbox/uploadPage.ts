@@ -4,10 +4,10 @@ import type { Page } from '../model/capture';
 import type { Cancel, Clock } from '../interfaces/platform';
 import type { ByteWindow, Piece } from './byteWindow';
 
-/** A piece that takes longer than this is asked after, as often. */
+/** While a piece is in flight, the server is asked this often how much of it has arrived. */
 const ASK_EVERY_MS = 4000;
-/** A question can go down a dead connection, so the next does not wait for its answer. */
-const MOST_OPEN_QUESTIONS = 3;
+/** A status request can hang on a dead connection, so the next does not wait for its answer. */
+const MOST_STATUS_REQUESTS = 3;
 const UNTIL_FIRST_ANSWER_MS = 1500;
 /** How often the server may turn out to hold less than it had confirmed. */
 const MOST_SETBACKS = 2;
@@ -20,7 +20,7 @@ export interface PageLink {
   /** An earlier attempt may have left part of a page on the server. */
   mayResume: boolean;
   onConfirmed(pageId: string, offset: number): void;
-  /** The coming failure may hide progress. The window has narrowed, so this cannot go on for ever. */
+  /** The next failure costs no attempt, as bytes may have arrived. The window narrows, so this ends. */
   onUnprovenFailure(): void;
 }
 
@@ -32,16 +32,16 @@ function watchProgress(
   onProgress: () => void,
 ): Cancel {
   let furthest = from;
-  let openQuestions = 0;
+  let statusRequests = 0;
   let isAnswered = false;
 
   async function ask(): Promise<void> {
     cancelTimer = clock.after(isAnswered ? ASK_EVERY_MS : UNTIL_FIRST_ANSWER_MS, () => void ask());
-    if (openQuestions === MOST_OPEN_QUESTIONS) return;
-    openQuestions++;
+    if (statusRequests === MOST_STATUS_REQUESTS) return;
+    statusRequests++;
     // No answer is no progress, and the piece's own deadline deals with that.
     const status = await api.uploadStatus(pageId, signal).catch(() => undefined);
-    openQuestions--;
+    statusRequests--;
     isAnswered = true;
     if (!status || status.offset <= furthest) return;
     furthest = status.offset;

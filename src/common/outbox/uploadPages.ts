@@ -3,10 +3,9 @@ import { ApiError, failedWith } from '../api/failure';
 import { pageWithCardNumber, withPage, type Capture, type Page } from '../model/capture';
 import type { Files } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
-import { sendProblems } from '../strings/sendProblems';
 import { FULL_BYTES, type Leave } from './byteWindow';
 import { uploadPage, type PageLink } from './uploadPage';
-import { Unsendable } from './sendFailure';
+import { UnsendableError } from './sendFailure';
 
 export interface Sending extends PageLink {
   id: string;
@@ -16,19 +15,19 @@ export interface Sending extends PageLink {
   /** No other document was on its way when this one began. */
   isFirst: boolean;
   isPaused(): boolean;
-  /** All of its pages are on their way, so the next document may line up. */
+  /** All of its pages are on their way, so the next document may start. */
   onUnderWay(): void;
-  /** A page failed. This is said at once, while its neighbours are still in flight. */
+  /** A page failed. Called at once, while the other pages are still in flight. */
   onPageError(error: unknown): void;
 }
 
-/** The latest record, if it may go on. Asked before every request. */
-export function proceed({ id, captures, signal, isPaused }: Sending): Capture {
+/** Gives the latest record, or throws if sending must stop. Called before every request. */
+export function requireStillSending({ id, captures, signal, isPaused }: Sending): Capture {
   const capture = captures.get(id);
   if (capture?.state !== 'sending' || signal.aborted || isPaused())
     throw new ApiError({ kind: 'cancelled' });
   const cardPage = pageWithCardNumber(capture);
-  if (cardPage >= 0) throw new Unsendable(sendProblems.cardNumber(cardPage + 1));
+  if (cardPage >= 0) throw new UnsendableError({ code: 'cardNumber', page: cardPage + 1 });
   return capture;
 }
 
@@ -39,7 +38,7 @@ export async function uploadPages(sending: Sending): Promise<void> {
   async function upload(page: Page, leaveWindow: Leave): Promise<void> {
     let uploadedRef: string | undefined;
     try {
-      uploadedRef = await uploadPage(sending, page, () => proceed(sending));
+      uploadedRef = await uploadPage(sending, page, () => requireStillSending(sending));
     } catch (error) {
       sending.onPageError(error);
       throw error;
@@ -50,15 +49,15 @@ export async function uploadPages(sending: Sending): Promise<void> {
   }
 
   const uploads: Promise<unknown>[] = [];
-  const note = (error: unknown): void => void errors.push(error);
-  const pages = proceed(sending).pages.filter((page) => !page.uploadedRef);
+  const keepError = (error: unknown): void => void errors.push(error);
+  const pages = requireStillSending(sending).pages.filter((page) => !page.uploadedRef);
   for (const page of pages) {
-    const leaveWindow = await window.enter(page.bytes, signal).catch(note);
+    const leaveWindow = await window.enter(page.bytes, signal).catch(keepError);
     if (!leaveWindow || errors.length > 0) {
       if (leaveWindow) leaveWindow();
       break;
     }
-    uploads.push(upload(page, leaveWindow).catch(note));
+    uploads.push(upload(page, leaveWindow).catch(keepError));
   }
   // The first document has the link to itself if it can fill it, so that it is confirmed soonest.
   const bytes = pages.reduce((sum, page) => sum + page.bytes, 0);

@@ -11,7 +11,7 @@ export interface BackgroundSending {
   stop(): void;
 }
 
-function goesByItself({ state, retryAt }: Capture): boolean {
+function sendsWithoutUser({ state, retryAt }: Capture): boolean {
   if (state === 'failed') return Boolean(retryAt);
   // A delete is not over until the server has cancelled the request.
   return state === 'queued' || state === 'sending' || state === 'deleted';
@@ -29,22 +29,22 @@ export function startBackgroundSending(
   const waitingIds = new Set<string>();
   let wanted: boolean | undefined;
   let onNothingWaiting: (() => void) | undefined;
-  let telling = Promise.resolve();
+  let requesting = Promise.resolve();
 
-  function tell(): void {
+  function requestRuns(): void {
     const now = wanted;
     if (now === undefined) return;
-    telling = telling
+    requesting = requesting
       .then(() => platform.background.requestRuns(now))
       .catch((error: unknown) => platform.log.error('Background runs could not be set', error));
   }
 
   function canGo(capture: Capture | undefined): boolean {
     if (!capture || !belongsTo(capture, session.state.getState().account)) return false;
-    return goesByItself(capture) && (readsPages || !awaitsCardCheck(capture));
+    return sendsWithoutUser(capture) && (readsPages || !awaitsCardCheck(capture));
   }
 
-  function note(ids: readonly string[]): void {
+  function updateWaiting(ids: readonly string[]): void {
     for (const id of ids) {
       if (canGo(captures.get(id))) waitingIds.add(id);
       else waitingIds.delete(id);
@@ -53,22 +53,22 @@ export function startBackgroundSending(
     if (now === wanted || !captures.state.getState().loaded) return;
     wanted = now;
     if (!wanted) onNothingWaiting?.();
-    tell();
+    requestRuns();
   }
 
   function whenNothingWaits(): Promise<void> {
     return new Promise((resolve) => (wanted === false ? resolve() : (onNothingWaiting = resolve)));
   }
 
-  const noteAll = (): void => note(Array.from(captures.state.getState().all.keys()));
+  const updateAll = (): void => updateWaiting(Array.from(captures.state.getState().all.keys()));
   const watchers = [
     captures.state.subscribe(({ changed, loaded }, before) =>
-      loaded === before.loaded ? note(changed) : noteAll(),
+      loaded === before.loaded ? updateWaiting(changed) : updateAll(),
     ),
-    session.state.subscribe(noteAll),
-    platform.lifecycle.watch(tell),
+    session.state.subscribe(updateAll),
+    platform.lifecycle.watch(requestRuns),
   ];
-  noteAll();
+  updateAll();
 
   return {
     async run() {
@@ -79,11 +79,11 @@ export function startBackgroundSending(
         waiting: waitingIds.size,
         pause: outbox.state.getState().pause ?? undefined,
       });
-      tell();
-      await telling;
+      requestRuns();
+      await requesting;
       return wanted === true;
     },
-    renew: tell,
+    renew: requestRuns,
     stop() {
       watchers.forEach((unwatch) => unwatch());
       wanted = undefined;

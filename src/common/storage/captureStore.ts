@@ -77,7 +77,7 @@ export function createCaptureStore({
   const mutex = new Mutex();
   /** How many captures name each file. A correction shares its original's. */
   const fileUses = new Map<string, number>();
-  const filesOnTheirWay = new Set<string>();
+  const filesBeingWritten = new Set<string>();
   let loading = Promise.resolve();
   let keysLoading = new Set<string>();
 
@@ -176,17 +176,17 @@ export function createCaptureStore({
 
     async remove(plan) {
       const dropped = await mutex.runExclusive(async () => {
-        const doomed = plan(state.getState().all);
-        if (doomed.length === 0) return [];
-        await writing(records.removeMany(doomed.map(({ id }) => KEY_PREFIX + id)));
-        return publish([], doomed);
+        const toRemove = plan(state.getState().all);
+        if (toRemove.length === 0) return [];
+        await writing(records.removeMany(toRemove.map(({ id }) => KEY_PREFIX + id)));
+        return publish([], toRemove);
       });
       await removeFiles(dropped);
     },
 
     async writeWithFiles(jpegs, plan) {
       const names = Object.keys(jpegs);
-      names.forEach((name) => filesOnTheirWay.add(name));
+      names.forEach((name) => filesBeingWritten.add(name));
       let stored: Capture | undefined;
       try {
         const keeping = Object.entries(jpegs).map(([name, jpeg]) => files.keep(jpeg, name));
@@ -197,7 +197,7 @@ export function createCaptureStore({
         return stored;
       } finally {
         if (!stored) await removeFiles(names);
-        names.forEach((name) => filesOnTheirWay.delete(name));
+        names.forEach((name) => filesBeingWritten.delete(name));
       }
     },
 
@@ -206,7 +206,9 @@ export function createCaptureStore({
       // There is no telling which files an unreadable record names.
       if (state.getState().unreadable > 0) return;
       const names = await reading(files.list());
-      await removeFiles(names.filter((name) => !fileUses.has(name) && !filesOnTheirWay.has(name)));
+      await removeFiles(
+        names.filter((name) => !fileUses.has(name) && !filesBeingWritten.has(name)),
+      );
     },
   };
 }

@@ -1,13 +1,18 @@
 import * as z from 'zod/mini';
-import { storageProblems } from '../strings/storageProblems';
 
-/** Raise this with any change to a stored shape, and give `decode` the way up from the older ones. */
+/** Raise this with any change to a stored shape, and give `decode` a migration from the older ones. */
 const FORMAT_VERSION = 2;
 
 const envelopeSchema = z.object({ format: z.literal([1, FORMAT_VERSION]), value: z.unknown() });
 
-/** Its message is written for the user. */
-export class StorageError extends Error {}
+export class StorageError extends Error {
+  constructor(
+    readonly code: 'writeFailed' | 'readFailed',
+    options?: { cause: unknown },
+  ) {
+    super(code, options);
+  }
+}
 
 export function encode(value: unknown): string {
   return JSON.stringify({ format: FORMAT_VERSION, value });
@@ -32,12 +37,12 @@ export function decode<T>(
 
 export function writing<T>(write: Promise<T>): Promise<T> {
   return write.catch((cause: unknown) => {
-    throw new StorageError(storageProblems.writeFailed, { cause });
+    throw new StorageError('writeFailed', { cause });
   });
 }
 
 export function reading<T>(read: Promise<T>): Promise<T> {
   return read.catch((cause: unknown) => {
-    throw new StorageError(storageProblems.readFailed, { cause });
+    throw new StorageError('readFailed', { cause });
   });
 }

@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-import type { Profile } from '../api/protocol';
 import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../model/docTypes';
 import type { Platform } from '../interfaces/platform';
 import { decode, encode, reading, writing } from './format';
@@ -47,7 +46,7 @@ const personSchema = z.extend(
 );
 export type Person = z.infer<typeof personSchema>;
 
-/** A token names whose it is, so that a crash between two writes cannot lend it to anyone else. */
+/** A token names whose it is, so that a crash between two writes cannot give it to another user. */
 const credentialSchema = z.object({ token: z.string(), baseUrl: z.string(), userId: z.string() });
 export type Credential = z.infer<typeof credentialSchema> & Pick<Account, 'serverId'>;
 
@@ -62,7 +61,7 @@ export interface HeldTokens {
 }
 
 const listPartSchema = z.object({ name: z.string(), entries: z.array(listEntrySchema) });
-export type Lists = Profile['lists'];
+export type Lists = Record<string, z.infer<typeof listEntrySchema>[]>;
 
 export interface SessionRecords {
   load(): Promise<{ server?: ServerConfig; account?: Account; people: Person[]; held: HeldTokens }>;

@@ -1,6 +1,6 @@
 import { CERTIFICATE, NOT_REACHABLE, REDIRECT } from './connectProblems';
 
-/** Why an item failed. The text is stored with the item. */
+/** Why an item failed, by the code that is stored with it. */
 export const sendProblems = {
   unreachable: 'The connection was lost.',
   timeout: 'The server did not answer in time.',
@@ -19,8 +19,8 @@ export const sendProblems = {
   notJpeg: 'The server could not read a page as a photo. Edit this document and retake it.',
   kindDisabled:
     'This kind of document is turned off for your account. Ask your administrator, then retry.',
-  invalidFields: (faults: string): string =>
-    `The server did not accept the details. ${faults} Edit this document and save it again.`,
+  invalidFields: (faults: { label: string; fault: string }[]): string =>
+    `The server did not accept the details. ${faults.map(({ label, fault }) => `${label}: ${fault}.`).join(' ')} Edit this document and save it again.`,
   refused: (status: number, detail?: string): string =>
     `The server refused this document (error ${status}). ${detail ?? 'Ask your administrator.'}`,
   cardNumber: (page: number): string =>

@@ -15,6 +15,7 @@ import {
 import type { Services } from '../../common/services/index';
 import { StorageError } from '../../common/storage/format';
 import type { Account } from '../../common/storage/sessionRecords';
+import { strings } from '../../common/strings';
 
 const MINUTE_MS = 60_000;
 
@@ -76,14 +77,14 @@ export function useLocalTime(): LocalTime {
   const [today, setToday] = useState(() => dayOf(clock.now()));
   const [zoneOffset, setZoneOffset] = useState(() => new Date(clock.now()).getTimezoneOffset());
   useEffect(() => {
-    let cancel = clock.after(MINUTE_MS, look);
-    function look(): void {
+    let cancel = clock.after(MINUTE_MS, readClock);
+    function readClock(): void {
       cancel();
       setToday(dayOf(clock.now()));
       setZoneOffset(new Date(clock.now()).getTimezoneOffset());
-      cancel = clock.after(MINUTE_MS, look);
+      cancel = clock.after(MINUTE_MS, readClock);
     }
-    const unwatch = lifecycle.watch(look);
+    const unwatch = lifecycle.watch(readClock);
     return () => {
       cancel();
       unwatch();
@@ -106,7 +107,7 @@ export function useGuard(show?: (message: string) => void): Guard {
     (work) =>
       work.catch((error: unknown) => {
         if (!(error instanceof StorageError)) throw error;
-        (show ?? snackbar.show)(error.message);
+        (show ?? snackbar.show)(strings().storageProblems[error.code]);
         return undefined;
       }),
     [show, snackbar],

@@ -1,0 +1,25 @@
+import type { SendProblem } from '../model/sendProblem';
+import { strings } from '../strings';
+
+export function sendProblemText(problem: SendProblem): string {
+  const words = strings().sendProblems;
+  switch (problem.code) {
+    case 'gateway':
+    case 'serverError':
+      return words[problem.code](problem.status);
+    case 'damagedPage':
+      return strings().status.damagedPage(problem.page);
+    case 'cardNumber':
+      return words.cardNumber(problem.page);
+    case 'quota':
+      return words.quota(problem.detail);
+    case 'refused':
+      return words.refused(problem.status, problem.detail);
+    case 'invalidFields':
+      return words.invalidFields(problem.faults);
+    case 'storedText':
+      return problem.text;
+    default:
+      return words[problem.code];
+  }
+}

@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+
+/** Why sending a capture failed. It is stored with the capture, and worded when it is shown. */
+export const sendProblemSchema = z.discriminatedUnion('code', [
+  z.object({
+    code: z.enum([
+      'unreachable',
+      'timeout',
+      'certificate',
+      'redirect',
+      'notProtocol',
+      'busy',
+      'pagesDropped',
+      'tooLarge',
+      'notJpeg',
+      'kindDisabled',
+      'unexpected',
+    ]),
+  }),
+  z.object({ code: z.enum(['gateway', 'serverError']), status: z.number() }),
+  // `page` counts from 1.
+  z.object({ code: z.enum(['damagedPage', 'cardNumber']), page: z.number() }),
+  // `detail`, `label` and `fault` are the server's own words.
+  z.object({ code: z.literal('quota'), detail: z.optional(z.string()) }),
+  z.object({ code: z.literal('refused'), status: z.number(), detail: z.optional(z.string()) }),
+  z.object({
+    code: z.literal('invalidFields'),
+    faults: z.array(z.object({ label: z.string(), fault: z.string() })),
+  }),
+  // Storage format 1 kept the finished message.
+  z.object({ code: z.literal('storedText'), text: z.string() }),
+]);
+export type SendProblem = z.infer<typeof sendProblemSchema>;
