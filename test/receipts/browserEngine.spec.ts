@@ -31,7 +31,7 @@ const HEADERS = {
 };
 const RIG = `
   import { createOcr } from './src/common/platform/ocr.web';
-  import { readReceipt, recognizeUpright } from './src/common/receipt';
+  import { readReceipt, recognizeUpright } from './src/common/reading';
   const ocr = createOcr();
   globalThis.suggest = async (base64) => {
     const uri = URL.createObjectURL(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]));

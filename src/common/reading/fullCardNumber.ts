@@ -1,5 +1,5 @@
 import { findCards, type Span } from '../model/cardNumbers';
-import { CARD_NAME, CARD_WORD } from './labels';
+import { CARD_NAME, CARD_WORD } from './cardWords';
 import { rowsOf } from './rows';
 import { loosely, wordsOf } from './text';
 import type { RecognizedPage } from '../interfaces/recognizedText';

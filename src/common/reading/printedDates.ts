@@ -3,7 +3,7 @@ import { isDay } from '../utils/days';
 export type Order = 'monthFirst' | 'dayFirst' | 'yearFirst';
 
 /** One way to read something that looks like a date. */
-export interface Reading {
+export interface DateReading {
   day: string;
   /** Absent if the print allows no other order. */
   order?: Order;
@@ -14,7 +14,7 @@ export interface Reading {
 export interface PrintedDate {
   start: number;
   end: number;
-  readings: Reading[];
+  readings: DateReading[];
 }
 
 const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
@@ -54,7 +54,7 @@ const NUMERIC =
 const BROKEN = /(\d\d?)(?:\/(\d\d)[71 .,-]?|[71 .,-]?(\d\d)\/|[7 ](\d\d)[7 ])(20\d\d|\d\d(?!\d))/g;
 const COMPACT = /\b(20\d\d)(\d\d)(\d\d)\b/g;
 
-function reading(year = '', month = '', date = '', order?: Order): Reading[] {
+function reading(year = '', month = '', date = '', order?: Order): DateReading[] {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const day = `${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
   return isDay(day) ? [{ day, order, repaired: false }] : [];
@@ -64,7 +64,7 @@ function monthNumber(name = ''): string {
   return String(MONTHS.indexOf(name.replace('0', 'O').replace('8', 'B').replace(/[1I]$/, 'L')) + 1);
 }
 
-function inAnyOrder(a = '', b = '', c = ''): Reading[] {
+function inAnyOrder(a = '', b = '', c = ''): DateReading[] {
   if (a.length === 4) return reading(a, b, c.slice(0, 2));
   return [
     ...reading(c, a, b, 'monthFirst'),
@@ -73,12 +73,12 @@ function inAnyOrder(a = '', b = '', c = ''): Reading[] {
   ];
 }
 
-function asRepaired(readings: Reading[]): Reading[] {
+function asRepaired(readings: DateReading[]): DateReading[] {
   return readings.map((guess) => ({ ...guess, repaired: true }));
 }
 
 /** A slashed zero reads as 8 or 6. Only digits that are impossible where they stand are changed. */
-function withZerosRestored(a = '', b = '', c = ''): Reading[] {
+function withZerosRestored(a = '', b = '', c = ''): DateReading[] {
   const [first, second] = [a, b].map((part) => part.replace(/^[689](?=\d)/, '0'));
   const year = c.replace(/^2[689](?=\d\d)/, '20').replace(/^[68](?=\d$)/, '0');
   return first === a && second === b && year === c
@@ -86,7 +86,7 @@ function withZerosRestored(a = '', b = '', c = ''): Reading[] {
     : asRepaired(inAnyOrder(first, second, year));
 }
 
-const FORMATS: readonly (readonly [RegExp, (parts: string[]) => Reading[]])[] = [
+const FORMATS: readonly (readonly [RegExp, (parts: string[]) => DateReading[]])[] = [
   [NUMERIC, ([, a, , b, c]) => [...inAnyOrder(a, b, c), ...withZerosRestored(a, b, c)]],
   [MONTH_THEN_DAY, ([, month, date, year]) => reading(year, monthNumber(month), date)],
   [DAY_THEN_MONTH, ([, date, month, year]) => reading(year, monthNumber(month), date)],

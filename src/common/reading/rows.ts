@@ -13,7 +13,7 @@ export interface Row {
   size: number;
 }
 
-interface Link {
+interface Pair {
   a: Piece;
   b: Piece;
   /** How far the two are from level, in line heights. */
@@ -33,22 +33,22 @@ function slopeAround(pieces: readonly Piece[], at: number): number {
   return sum(near.map((piece, i) => (piece.slope ?? 0) * (weights[i] ?? 0))) / (sum(weights) || 1);
 }
 
-function linksOf(pieces: readonly Piece[]): Link[] {
-  const links: Link[] = [];
+function levelPairsOf(pieces: readonly Piece[]): Pair[] {
+  const pairs: Pair[] = [];
   pieces.forEach((a, at) => {
     const slope = slopeAround(pieces, at);
     for (const b of pieces.slice(at + 1, at + 1 + NEIGHBOURS)) {
       const offset = Math.abs(b.y - a.y - slope * (b.x - a.x)) / ((a.height + b.height) / 2);
-      if (offset < MOST_OFFSET && !overlap(a, b)) links.push({ a, b, offset });
+      if (offset < MOST_OFFSET && !overlap(a, b)) pairs.push({ a, b, offset });
     }
   });
-  return links.sort((one, other) => one.offset - other.offset);
+  return pairs.sort((one, other) => one.offset - other.offset);
 }
 
 /** Joins the most level pairs first, and never puts one piece above another in a row. */
 function group(pieces: readonly Piece[]): Piece[][] {
   const rowOf = new Map(pieces.map((piece) => [piece, [piece]]));
-  for (const { a, b } of linksOf(pieces)) {
+  for (const { a, b } of levelPairsOf(pieces)) {
     const [one = [], other = []] = [rowOf.get(a), rowOf.get(b)];
     if (one === other || one.length + other.length > NEIGHBOURS) continue;
     if (one.some((mine) => other.some((theirs) => overlap(mine, theirs)))) continue;

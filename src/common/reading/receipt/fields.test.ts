@@ -1,6 +1,6 @@
-import { printedPage } from '../../../test/receipts/printedPage';
-import { TODAY } from '../../../test/receipts/samples';
-import { readReceipt, showsCardNumber } from '.';
+import { printedPage } from '../../../../test/receipts/printedPage';
+import { TODAY } from '../../../../test/receipts/samples';
+import { readReceipt, showsCardNumber } from '..';
 
 /** Rows are parted by `|`. */
 const page = (rows, photo?) => printedPage(rows.replaceAll('|', '\n'), photo);

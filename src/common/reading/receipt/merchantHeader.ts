@@ -1,8 +1,8 @@
-import { amountsIn } from './amounts';
-import { type Clue, weigh } from './evidence';
+import { amountsIn } from '../amounts';
+import { type Clue, weigh } from '../evidence';
 import { isAddress, isGreeting, isSlogan, keyOf, nameInRow } from './merchantNames';
 import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from './merchantWords';
-import type { Row } from './rows';
+import type { Row } from '../rows';
 
 export interface Candidate {
   name: string;

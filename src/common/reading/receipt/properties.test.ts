@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { printedPage } from '../../../test/receipts/printedPage';
-import { SAMPLES, TODAY } from '../../../test/receipts/samples';
-import { hasCardNumber } from '../model/cardNumbers';
-import { earliestDay, isDay } from '../utils/days';
-import { formatCents } from '../model/money';
-import { readReceipt, showsCardNumber } from '.';
+import { printedPage } from '../../../../test/receipts/printedPage';
+import { SAMPLES, TODAY } from '../../../../test/receipts/samples';
+import { hasCardNumber } from '../../model/cardNumbers';
+import { earliestDay, isDay } from '../../utils/days';
+import { formatCents } from '../../model/money';
+import { readReceipt, showsCardNumber } from '..';
 
 const options = { seed: 20270105, numRuns: 300 };
 const context = { locale: 'en-US', today: TODAY };

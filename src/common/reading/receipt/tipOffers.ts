@@ -1,6 +1,6 @@
-import { amountsIn } from './amounts';
-import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
+import { amountsIn } from '../amounts';
+import type { Row } from '../rows';
+import { loosely, wordsOf } from '../text';
 
 const RATE = /(?:^|[^\d.])(\d\d?)(?:\.00?)? ?%/;
 const TIP = /\btip|grat/i;

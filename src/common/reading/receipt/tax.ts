@@ -1,10 +1,10 @@
 import type { Bill } from './bill';
 import { type Entry, ofKind, signed } from './entries';
-import { sum } from '../utils/statistics';
-import { Tally } from './evidence';
+import { sum } from '../../utils/statistics';
+import { Tally } from '../evidence';
 import { TAX_WORD, TOTALS } from './labels';
 import { HIGHEST_TAX_SHARE } from './sums';
-import { oneSlipApart, wordsOf } from './text';
+import { oneSlipApart, wordsOf } from '../text';
 
 const LEAST_SCORE = 2;
 const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;

@@ -1,8 +1,8 @@
-import { amountsIn } from './amounts';
+import { amountsIn } from '../amounts';
 import { LEGAL_FORM, endsInTrade, respelled } from './merchantWords';
-import { datesIn } from './printedDates';
-import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
+import { datesIn } from '../printedDates';
+import type { Row } from '../rows';
+import { loosely, wordsOf } from '../text';
 
 const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;

@@ -1,7 +1,7 @@
 import type { Bill } from './bill';
 import { ofKind } from './entries';
 import { TOTALS } from './labels';
-import { loosely, wordsOf } from './text';
+import { loosely, wordsOf } from '../text';
 
 const HEADING = loosely(
   /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE| [A-Z]+ COPY)?$/,

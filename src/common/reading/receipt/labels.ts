@@ -1,6 +1,7 @@
-import { loosely, wordsOf } from './text';
+import { CARD_NAME } from '../cardWords';
+import { loosely, wordsOf } from '../text';
 
-export type Kind =
+export type LabelKind =
   | 'subtotal'
   | 'discount'
   | 'fee'
@@ -24,8 +25,8 @@ export type Kind =
   | 'aside'
   | 'other';
 
-export const TOTALS: readonly Kind[] = ['total', 'finalTotal', 'totalOrTax', 'due'];
-export const ADJUSTMENTS: readonly Kind[] = [
+export const TOTALS: readonly LabelKind[] = ['total', 'finalTotal', 'totalOrTax', 'due'];
+export const ADJUSTMENTS: readonly LabelKind[] = [
   'tax',
   'taxTotal',
   'tip',
@@ -44,14 +45,7 @@ function anyTax(pattern: RegExp): RegExp {
 
 export const TAX_WORD = loosely(TAX_NAMES);
 
-export const CARD_NAME = loosely(
-  /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
-  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\b(?:MC|VS|VIS?|AX) X*\d{4}\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
-);
-
-export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
-
-function rule(kind: Kind, ...patterns: RegExp[]): { kind: Kind; pattern: RegExp } {
+function rule(kind: LabelKind, ...patterns: RegExp[]): { kind: LabelKind; pattern: RegExp } {
   return { kind, pattern: loosely(...patterns.map(anyTax)) };
 }
 
@@ -118,7 +112,7 @@ const RULES = [
 ];
 
 /** What the words beside an amount say that it is. */
-export function kindOf(label: string): Kind {
+export function kindOf(label: string): LabelKind {
   // `G.S.T.` is one word, and `of whichVAT` has lost a space.
   const words = wordsOf(
     label.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1').replace(/([a-z]{2})([A-Z]{3})/g, '$1 $2'),

@@ -1,9 +1,9 @@
-import { earliestDay, noonOf } from '../utils/days';
-import { best, Tally } from './evidence';
-import { datesIn, type Order, type PrintedDate, type Reading } from './printedDates';
-import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
-import type { ReceiptContext } from './types';
+import { earliestDay, noonOf } from '../../utils/days';
+import { best, Tally } from '../evidence';
+import { datesIn, type Order, type PrintedDate, type DateReading } from '../printedDates';
+import type { Row } from '../rows';
+import { loosely, wordsOf } from '../text';
+import type { ReceiptContext } from '../types';
 
 const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
 const OTHER_EVENT = loosely(
@@ -36,9 +36,12 @@ function isRecent(day: string, today: string): boolean {
   return day <= today && noonOf(today).getTime() - noonOf(day).getTime() <= RECENT_DAYS * DAY_MS;
 }
 
-function chooseReading({ readings }: PrintedDate, context: ReceiptContext): Reading | undefined {
+function chooseReading(
+  { readings }: PrintedDate,
+  context: ReceiptContext,
+): DateReading | undefined {
   const order = usualOrder(context.locale);
-  const rank = (reading: Reading): number => {
+  const rank = (reading: DateReading): number => {
     const recent = isRecent(reading.day, context.today);
     const usual = (reading.order ?? order) === order;
     if (reading.repaired) return recent && usual ? 3 : -Infinity;

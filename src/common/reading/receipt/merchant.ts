@@ -1,7 +1,7 @@
-import { best, weigh } from './evidence';
+import { best, weigh } from '../evidence';
 import { type Candidate, headerCandidates } from './merchantHeader';
 import { isGreeting, isSlogan, keyOf, nameInRow } from './merchantNames';
-import type { Row } from './rows';
+import type { Row } from '../rows';
 
 const LEAST_SCORE = 1;
 const MOST_MENTIONS = 3;

@@ -1,4 +1,4 @@
-import { oneSlipApart, wordsOf } from './text';
+import { oneSlipApart, wordsOf } from '../text';
 
 // Kinds of business, never the names of any.
 const TRADES =

@@ -1,11 +1,11 @@
-import { amountsIn } from './amounts';
-import { type Kind, kindOf, TOTALS } from './labels';
-import type { Row } from './rows';
+import { amountsIn } from '../amounts';
+import { type LabelKind, kindOf, TOTALS } from './labels';
+import type { Row } from '../rows';
 import { tipOffersIn } from './tipOffers';
 
 /** An amount, and what its label says that it is. */
 export interface Entry {
-  kind: Kind;
+  kind: LabelKind;
   /** The last amount after the label, without its sign. */
   cents: number;
   negative: boolean;
@@ -16,12 +16,12 @@ export interface Entry {
 
 /** The words that open a row, whether or not an amount follows them. */
 export interface Label {
-  kind: Kind;
+  kind: LabelKind;
   row: number;
   hasAmount: boolean;
 }
 
-export interface PendingDeliveries {
+export interface LabelledAmounts {
   entries: Entry[];
   labels: Label[];
 }
@@ -83,31 +83,34 @@ function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | unde
 }
 
 /** Every amount and label on the receipt, in reading order. */
-export function pendingDeliveriesOf(rows: readonly Row[]): PendingDeliveries {
-  const pendingDeliveries: PendingDeliveries = { entries: [], labels: [] };
+export function labelledAmountsOf(rows: readonly Row[]): LabelledAmounts {
+  const labelled: LabelledAmounts = { entries: [], labels: [] };
   const tipOffers = tipOffersIn(rows);
   rows.forEach(({ text }, row) => {
     const entries = entriesUnderHeadings(rows, row) ?? entriesInRow(text, row);
     const [first] = entries;
     if (tipOffers[row]) for (const offer of entries) offer.kind = 'aside';
 
-    const above = pendingDeliveries.labels[pendingDeliveries.labels.length - 1];
+    const above = labelled.labels[labelled.labels.length - 1];
     if (hasWord(text)) {
       const kind = first?.kind ?? (text.length > LONGEST_LABEL ? 'other' : kindOf(text));
-      pendingDeliveries.labels.push({ kind, row, hasAmount: first !== undefined });
+      labelled.labels.push({ kind, row, hasAmount: first !== undefined });
     } else if (first?.kind === 'other' && above?.row === row - 1 && !above.hasAmount) {
       // Fuel pumps and card slips print a label above its amount.
       first.kind = above.kind;
     }
-    pendingDeliveries.entries.push(...entries);
+    labelled.entries.push(...entries);
   });
-  return pendingDeliveries;
+  return labelled;
 }
 
 export function signed({ cents, negative }: Entry): number {
   return negative ? -cents : cents;
 }
 
-export function ofKind<T extends { kind: Kind }>(items: readonly T[], ...kinds: Kind[]): T[] {
+export function ofKind<T extends { kind: LabelKind }>(
+  items: readonly T[],
+  ...kinds: LabelKind[]
+): T[] {
   return items.filter((item) => kinds.includes(item.kind));
 }

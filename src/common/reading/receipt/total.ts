@@ -1,10 +1,10 @@
 import type { Bill } from './bill';
 import { ofKind } from './entries';
-import { Tally } from './evidence';
-import { type Kind, TOTALS } from './labels';
+import { Tally } from '../evidence';
+import { type LabelKind, TOTALS } from './labels';
 import { weighArithmetic } from './totalArithmetic';
 
-const LABEL_WEIGHTS: Partial<Record<Kind, number>> = {
+const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = {
   finalTotal: 5,
   total: 4,
   due: 3,

@@ -1,7 +1,7 @@
-import { Tally } from './evidence';
-import { CARD_NAME, CARD_WORD } from './labels';
-import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
+import { Tally } from '../evidence';
+import { CARD_NAME, CARD_WORD } from '../cardWords';
+import type { Row } from '../rows';
+import { loosely, wordsOf } from '../text';
 
 const STORE_VALUE = loosely(/GIFT|\bGC\b|(?:STORE|MERCH[A-Z]*) CREDIT|\bEBT\b/);
 const NOT_PAYMENT = loosely(

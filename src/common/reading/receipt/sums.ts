@@ -1,4 +1,4 @@
-import { type Entry, type Label, type PendingDeliveries, ofKind, signed } from './entries';
+import { type Entry, type Label, type LabelledAmounts, ofKind, signed } from './entries';
 import { ADJUSTMENTS, TOTALS } from './labels';
 
 /** A run of entries, `base` and then `parts`, that adds up to the amount printed next. */
@@ -58,7 +58,7 @@ function fits(labels: readonly Label[], run: readonly Entry[], total: number): b
  * On curled paper the amounts can sit a whole row off their labels. If the bill adds up only
  * once they are moved back, this moves them.
  */
-export function realigned({ entries, labels }: PendingDeliveries): Entry[] {
+export function realigned({ entries, labels }: LabelledAmounts): Entry[] {
   const runs = sumsIn(entries, true).map(({ base, parts, result }) => [base, ...parts, result]);
   if (runs.some(closesBill)) return entries;
   const labelAt = new Map(labels.map((label, at) => [label.row, at]));

@@ -1,11 +1,11 @@
-import { type Entry, type PendingDeliveries, pendingDeliveriesOf, ofKind } from './entries';
-import { best } from './evidence';
+import { type Entry, type LabelledAmounts, labelledAmountsOf, ofKind } from './entries';
+import { best } from '../evidence';
 import { TOTALS } from './labels';
-import type { Row } from './rows';
+import type { Row } from '../rows';
 import { HIGHEST_TAX_SHARE, realigned, type Sum, sumsIn } from './sums';
 
 /** What the money fields are read from. */
-export interface Bill extends PendingDeliveries {
+export interface Bill extends LabelledAmounts {
   rows: readonly Row[];
   sums: Sum[];
 }
@@ -37,7 +37,7 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
 }
 
 export function billOf(rows: readonly Row[]): Bill {
-  const pendingDeliveries = pendingDeliveriesOf(rows);
-  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(pendingDeliveries)), rows);
-  return { rows, labels: pendingDeliveries.labels, entries, sums: sumsIn(entries) };
+  const labelled = labelledAmountsOf(rows);
+  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(labelled)), rows);
+  return { rows, labels: labelled.labels, entries, sums: sumsIn(entries) };
 }

@@ -1,0 +1,8 @@
+import { loosely } from './text';
+
+export const CARD_NAME = loosely(
+  /VISA|MASTER|AMEX|AMERICAN EXP|DISCOVER|DEBIT|CREDIT|INTERAC|EFTPOS|MAESTRO|DINERS|GIROCARD/,
+  /^(?:MC|M C|AX)(?:$| [X\d]| CARD| TEND)|\b(?:MC|VS|VIS?|AX) X*\d{4}\b|\bWEX\b|VOYAGER|FLEET|(?:APPLE|GOOGLE|SAMSUNG) PAY|CONTACTLESS/,
+);
+
+export const CARD_WORD = loosely(/CARD|ACCOUNT|ACCT|\bPAN\b/);
