@@ -7,13 +7,13 @@ import type { Page } from '../model/page';
 
 const LONGEST_READING_MS = 2 * 60_000;
 
-/** The outbox's gate. While it is paused, the engine is not downloaded either. */
-export interface Link {
+/** The outbox's pause monitor. While sending is paused, the engine is not downloaded either. */
+export interface SendingPause {
   state: Observable<{ pause: string | null }>;
   reportLostLink(): void;
 }
 
-export type Reading =
+export type ReadResult =
   | RecognizedPage
   /** There is no engine yet, or none in this run, and that is no fault. */
   | 'notNow'
@@ -23,15 +23,18 @@ export type Reading =
 
 /** The text engine: fetched when the link allows, and given one page at a time. */
 export interface PageReader {
-  /** Resolves with what stands in the way of reading, if anything. */
+  /** Resolves with the reason why no page can be read, if there is one. */
   prepare(): Promise<'notNow' | 'engineFailed' | undefined>;
   /** A page that the user waits for goes before those that only an upload waits for. */
-  read(page: Page, options: { userWaits: boolean }): Promise<Reading>;
+  read(page: Page, options: { userWaits: boolean }): Promise<ReadResult>;
   cancelDownload: Cancel;
 }
 
-export function createPageReader({ clock, files, log, ocr }: Platform, link: Link): PageReader {
-  const oneAtATime = new Mutex();
+export function createPageReader(
+  { clock, files, log, ocr }: Platform,
+  sending: SendingPause,
+): PageReader {
+  const engineLock = new Mutex();
   let download: AbortController | undefined;
   let preparing: ReturnType<PageReader['prepare']> | undefined;
 
@@ -39,7 +42,7 @@ export function createPageReader({ clock, files, log, ocr }: Platform, link: Lin
     const { signal } = (download = new AbortController());
     try {
       if (!ocr.isReady || (await ocr.isReady())) return undefined;
-      if (!ocr.download || link.state.getState().pause) return 'notNow';
+      if (!ocr.download || sending.state.getState().pause) return 'notNow';
       await ocr.download(signal);
       return undefined;
     } catch (error) {
@@ -52,7 +55,7 @@ export function createPageReader({ clock, files, log, ocr }: Platform, link: Lin
   const prepare: PageReader['prepare'] = () =>
     (preparing ??= fetchEngine().finally(() => (preparing = undefined)));
 
-  async function recognize(page: Page): Promise<Reading> {
+  async function recognize(page: Page): Promise<ReadResult> {
     const picture = await files.open(page.localUri);
     if (!picture) return 'pageMissing';
     try {
@@ -62,14 +65,14 @@ export function createPageReader({ clock, files, log, ocr }: Platform, link: Lin
     }
   }
 
-  function recognizeInTime(page: Page): Promise<Reading> {
+  function recognizeInTime(page: Page): Promise<ReadResult> {
     return new Promise((resolve) => {
       const cancel = clock.after(LONGEST_READING_MS, () => {
         log.info('ocr.timeout', { pageId: page.id });
         resolve('engineFailed');
       });
       void recognize(page)
-        .catch((error: unknown): Reading => {
+        .catch((error: unknown): ReadResult => {
           log.error('ocr.read', error, { pageId: page.id });
           return 'pageFailed';
         })
@@ -82,6 +85,6 @@ export function createPageReader({ clock, files, log, ocr }: Platform, link: Lin
     prepare,
     cancelDownload: () => download?.abort(),
     read: async (page, { userWaits }) =>
-      (await prepare()) ?? oneAtATime.runExclusive(() => recognizeInTime(page), userWaits ? 1 : 0),
+      (await prepare()) ?? engineLock.runExclusive(() => recognizeInTime(page), userWaits ? 1 : 0),
   };
 }

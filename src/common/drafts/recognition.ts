@@ -6,10 +6,11 @@ import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { dayOf } from '../utils/days';
-import { docTypeOf, isPaper } from '../model/docTypes';
+import { docTypeOf } from '../model/docTypes';
+import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
 import { isUnchecked, MOST_FAILED_READINGS, pagesAwaitingCheck, type Page } from '../model/page';
-import { createPageReader, type Link } from './pageReader';
+import { createPageReader, type SendingPause } from './pageReader';
 import { withSuggestions } from './suggestions';
 
 export interface Recognition {
@@ -28,7 +29,7 @@ type Texts = Map<string, RecognizedPage>;
 
 function wantsSuggestions({ kind, state, pages }: Capture): boolean {
   const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
-  return kind === 'cc_receipt' && state === 'draft' && pages.some(isNew);
+  return KINDS[kind].reads !== null && state === 'draft' && pages.some(isNew);
 }
 
 function pagesToRead(capture: Capture | undefined): Page[] {
@@ -42,15 +43,15 @@ export function createRecognition(
   platform: Platform,
   captures: CaptureStore,
   session: Session,
-  link: Link,
+  sending: SendingPause,
 ): Recognition {
-  const reader = createPageReader(platform, link);
+  const reader = createPageReader(platform, sending);
   const running = createStore<readonly string[]>(() => []);
   const runs = new Map<string, Promise<void>>();
   /** Drafts with a page that could not be read. They are read again once the engine is there. */
   const postponed = new Set<string>();
   /** One draft's text, so that one new page does not cost reading them all. It has no card number. */
-  let kept: { id: string; texts: Texts } | undefined;
+  let cache: { id: string; texts: Texts } | undefined;
   let stopped = false;
 
   async function storeFinding(id: string, pageId: string, showsCard: boolean): Promise<void> {
@@ -77,16 +78,16 @@ export function createRecognition(
     return withSuggestions({ ...draft, pages }, fields, found, today);
   }
 
-  /** In a dead zone the engine cannot be fetched, and the document could not have gone either. */
+  /** Tells a failure of the engine from a dead zone, where the document could not be sent anyway. */
   async function serverAnswers(): Promise<boolean> {
     const api = session.api();
-    if (!api || link.state.getState().pause) return false;
+    if (!api || sending.state.getState().pause) return false;
     const answers = await api.info().then(Boolean, () => false);
-    if (!answers) link.reportLostLink();
+    if (!answers) sending.reportLostLink();
     return answers;
   }
 
-  /** A failure counts only while it alone keeps the document from being sent. */
+  /** A failed reading counts only if the document could otherwise have been sent. */
   async function countFailures(id: string, failures: Map<string, number>): Promise<void> {
     if (captures.get(id)?.state !== 'queued' || !(await serverAnswers()) || stopped) return;
     const counted = (page: Page): Page => {
@@ -97,7 +98,7 @@ export function createRecognition(
   }
 
   async function readAll(id: string): Promise<void> {
-    const texts: Texts = new Map(kept?.id === id ? kept.texts : []);
+    const texts: Texts = new Map(cache?.id === id ? cache.texts : []);
     const failures = new Map<string, number>();
     const tried = new Set<string>();
     const untried = (): Page[] =>
@@ -108,15 +109,16 @@ export function createRecognition(
       const reading = texts.get(page.id) ?? (await reader.read(page, { userWaits }));
       if (stopped) return;
       if (typeof reading === 'string') {
-        const spoilt = reading === 'notNow' || reading === 'engineFailed' ? untried() : [page];
-        const cost = {
+        const unreadPages = reading === 'notNow' || reading === 'engineFailed' ? untried() : [page];
+        const failuresAdded = {
           notNow: 0,
           engineFailed: 1,
           pageFailed: 1,
           pageMissing: MOST_FAILED_READINGS,
         };
-        spoilt.forEach(({ id: pageId }) => tried.add(pageId));
-        if (cost[reading]) spoilt.forEach(({ id: pageId }) => failures.set(pageId, cost[reading]));
+        unreadPages.forEach(({ id: pageId }) => tried.add(pageId));
+        if (failuresAdded[reading])
+          unreadPages.forEach(({ id: pageId }) => failures.set(pageId, failuresAdded[reading]));
         if (userWaits) postponed.add(id);
       } else {
         tried.add(page.id);
@@ -125,18 +127,18 @@ export function createRecognition(
       }
       if (untried().length === 0) await captures.update(id, (draft) => suggest(draft, texts));
     }
-    keep(id, texts);
+    cacheTexts(id, texts);
     if (failures.size > 0) await countFailures(id, failures);
   }
 
-  /** Text lasts no longer than its page, nor than the draft. */
-  function keep(id: string, texts: Texts): void {
+  /** Caches a draft's text, and drops that of removed pages and of a draft that is saved or gone. */
+  function cacheTexts(id: string, texts: Texts): void {
     const draft = captures.get(id);
-    if (draft?.state === 'draft' && draft.kind === 'cc_receipt') {
-      const isHarmless = ([pageId]: [string, unknown]): boolean =>
+    if (draft?.state === 'draft' && KINDS[draft.kind].reads) {
+      const hasNoCardNumber = ([pageId]: [string, unknown]): boolean =>
         draft.pages.some((page) => page.id === pageId && page.cardCheck === 'clear');
-      kept = { id, texts: new Map(Array.from(texts).filter(isHarmless)) };
-    } else if (kept?.id === id) kept = undefined;
+      cache = { id, texts: new Map(Array.from(texts).filter(hasNoCardNumber)) };
+    } else if (cache?.id === id) cache = undefined;
   }
 
   async function run(id: string): Promise<void> {
@@ -156,7 +158,8 @@ export function createRecognition(
 
   async function prepare(): Promise<void> {
     const kinds = session.state.getState().account?.docTypes.map(({ kind }) => kind) ?? [];
-    if (link.state.getState().pause || !kinds.some(isPaper) || (await reader.prepare())) return;
+    const hasPaper = kinds.some((kind) => KINDS[kind].paper);
+    if (sending.state.getState().pause || !hasPaper || (await reader.prepare())) return;
     for (const id of Array.from(postponed)) void run(id);
   }
 
@@ -165,14 +168,14 @@ export function createRecognition(
     run,
     start() {
       const watchers = [
-        link.state.subscribe(({ pause }, before) => {
+        sending.state.subscribe(({ pause }, before) => {
           if (pause === 'wifiOnly' || pause === 'offline') reader.cancelDownload();
           else if (before.pause) void prepare();
         }),
         session.state.subscribe(({ account }, before) => {
           if (account !== before.account) void prepare();
         }),
-        captures.state.subscribe(() => kept && keep(kept.id, kept.texts)),
+        captures.state.subscribe(() => cache && cacheTexts(cache.id, cache.texts)),
       ];
       void prepare();
       return () => {

@@ -23,7 +23,7 @@ export function withSuggestions(
   return { ...draft, fieldValues, suggestedKeys: Object.keys(values) };
 }
 
-/** Any suggestion may have come from the page that went, so all go, until the rest are read again. */
+/** Drops every suggestion, since any may stem from the removed page. The other pages are read again. */
 export function afterPageLeft(draft: Capture): Capture {
   if (draft.suggestedKeys.length === 0) return draft;
   const pages = draft.pages.map((page) => ({ ...page, awaitsSuggestions: true }));

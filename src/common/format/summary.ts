@@ -1,4 +1,5 @@
 import type { Capture } from '../model/capture';
+import { KINDS } from '../model/kinds';
 import { formatCents, parseMoney } from '../model/money';
 import { strings } from '../strings';
 
@@ -13,18 +14,10 @@ export interface Summary {
 }
 
 function keyFields({ kind, fieldValues }: Capture): (string | undefined)[] {
-  const { merchant, vendor, jobNumber, poNumber, invoiceNumber } = fieldValues;
-  const job = jobNumber && strings().summary.job(jobNumber);
-  switch (kind) {
-    case 'job_photo':
-      return [job];
-    case 'cc_receipt':
-      return [merchant, job];
-    case 'ap_receiver':
-      return [vendor, poNumber && strings().summary.po(poNumber)];
-    case 'ap_invoice':
-      return [vendor, invoiceNumber && strings().summary.invoice(invoiceNumber)];
-  }
+  return KINDS[kind].summary.map(({ key, wording }) => {
+    const value = fieldValues[key];
+    return value && wording ? strings().summary[wording](value) : value;
+  });
 }
 
 /** A draft's amount may be half typed, and is then left out. */

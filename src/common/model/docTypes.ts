@@ -6,11 +6,6 @@ export const FIELD_TYPES = ['text', 'date', 'money', 'number', 'last4'] as const
 export const docKindSchema = z.enum(DOC_KINDS);
 export type DocKind = z.infer<typeof docKindSchema>;
 
-/** Paper is read and checked for card numbers. A job photo is sent as taken. */
-export function isPaper(kind: DocKind): boolean {
-  return kind !== 'job_photo';
-}
-
 export const fieldDefSchema = z.object({
   key: z.string(),
   label: z.string(),

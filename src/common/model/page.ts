@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { isPaper, type DocKind } from './docTypes';
+import type { DocKind } from './docTypes';
+import { KINDS } from './kinds';
 
 /** A page's capture and order are its place in `Capture.pages`. Its files never change. */
 export const pageSchema = z.object({
@@ -17,7 +18,7 @@ export const pageSchema = z.object({
   cardCheck: z.optional(z.enum(['pending', 'clear', 'found', 'vouched'])),
   /** How often it could not be read while nothing else kept its document from being sent. */
   failedReadings: z.optional(z.number()),
-  /** On receipts: its text is not yet in the draft's suggestions. */
+  /** On a kind that is read for suggestions: its text is not yet in the draft's suggestions. */
   awaitsSuggestions: z.optional(z.boolean()),
 });
 export type Page = z.infer<typeof pageSchema>;
@@ -32,12 +33,12 @@ interface Document {
 
 /** What a new page of this kind starts with. */
 export function unread(kind: DocKind): Pick<Page, 'cardCheck'> {
-  return isPaper(kind) ? { cardCheck: 'pending' } : {};
+  return KINDS[kind].paper ? { cardCheck: 'pending' } : {};
 }
 
 export function isUnchecked(kind: DocKind, { cardCheck }: Page): boolean {
   // Storage format 1 left no mark on a receipt that was read, and never read other paper.
-  return cardCheck ? cardCheck === 'pending' : isPaper(kind) && kind !== 'cc_receipt';
+  return cardCheck ? cardCheck === 'pending' : KINDS[kind].paper && !KINDS[kind].checkedInFormat1;
 }
 
 /** The pages for whose reading the upload waits. */

@@ -1,13 +1,14 @@
 import type { FieldDef } from '../model/docTypes';
 import type { Capture } from '../model/capture';
+import { KINDS } from '../model/kinds';
 import { compareInstants } from './captures';
 
 const MOST_RECENT = 5;
-const REPEATING_KEYS = ['jobNumber', 'vendor'];
+const RECENT_FIELDS = Object.values(KINDS).flatMap(({ recentFields }) => recentFields);
 
 /** Jobs, vendors and cards come up again and again. Totals and invoice numbers do not. */
 function repeats({ key, type, list }: FieldDef): boolean {
-  return list !== undefined || type === 'last4' || REPEATING_KEYS.includes(key);
+  return list !== undefined || type === 'last4' || RECENT_FIELDS.includes(key);
 }
 
 /** What the user last saved in this field, in any kind of document, newest first. */
