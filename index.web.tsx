@@ -6,7 +6,7 @@ import { createPlatform } from './src/common/platform';
 import { workerClaimedLast } from './src/common/platform/storage/database.web';
 import { logUncaughtErrors } from './src/common/platform/system/uncaught';
 import { createServices } from './src/common/services/index';
-import { connectProblems } from './src/common/strings/connectProblems';
+import { strings } from './src/common/strings';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { answerWorker, runAsActiveTab } from './web/activeTab';
 import { prepareOffline } from './web/offline';
@@ -14,7 +14,7 @@ import { prepareOffline } from './web/offline';
 async function launch(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
   // Over plain HTTP a browser withholds the camera, locks and ids.
-  if (!isSecureContext) return root.render(<p>{connectProblems.notHttps.title}</p>);
+  if (!isSecureContext) return root.render(<p>{strings().connectProblems.notHttps.title}</p>);
   await prepareOffline();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());

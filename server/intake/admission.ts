@@ -1,6 +1,8 @@
 import type { Submission } from '../../src/common/api/protocol';
 import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/docTypes';
+import { fieldErrorText } from '../../src/common/format/fieldError';
 import { validate } from '../../src/common/model/validation';
+import { fieldErrors as english } from '../../src/common/strings/fields';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
 import { plainText } from './plainText';
@@ -51,9 +53,13 @@ export function admit(
     plainText(value),
   ]);
   const { values, errors } = validate(fields, Object.fromEntries(typed));
+  const messages = Object.fromEntries(
+    Object.entries(errors).map(([key, error]) => [key, fieldErrorText(error, english)]),
+  );
   for (const [key, value] of Object.entries(submission.fieldValues)) {
-    if (value && !fields.some((field) => field.key === key)) errors[key] = 'There is no such field';
+    if (value && !fields.some((field) => field.key === key))
+      messages[key] = 'There is no such field';
   }
-  if (Object.keys(errors).length > 0) throw invalidFields(errors);
+  if (Object.keys(messages).length > 0) throw invalidFields(messages);
   return { type, values };
 }

@@ -9,7 +9,7 @@ import { Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
 import { Text } from './Text';
 import { useTextScale } from './useTextScale';
 
-/** With less room than this, the words wrap to stand under the picture. */
+/** With less width than this, the text wraps to below the picture. */
 const LEAST_WIDTH = 112;
 
 /** The first page, or the kind's icon once the pages are gone. */

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { connectProblemText } from '../common/format/connectProblem';
+import type { ConnectProblem } from '../common/session/connectProblem';
 import { strings, type Strings } from '../common/strings';
-import type { ConnectProblem } from '../common/strings/connectProblems';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { Server } from '../components/icons';
@@ -19,8 +20,9 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
   const [saved] = useState(() => session.state.getState().server);
   const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
+  const problemText = connectProblem && connectProblemText(connectProblem);
   const [busy, during] = useBusy();
-  const field = { label: words().address, error: connectProblem?.title };
+  const field = { label: words().address, error: problemText?.title };
 
   async function connect(): Promise<void> {
     if (busy) return;
@@ -44,7 +46,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
         ) : (
           <Intro glyph={Server} title={words().title} body={words().intro} />
         )}
-        <Field {...field} note={connectProblem?.advice}>
+        <Field {...field} note={problemText?.advice}>
           <Input
             field={field}
             value={address}

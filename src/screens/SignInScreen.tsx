@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 import { belongsTo } from '../common/model/capture';
 import { countCaptures } from '../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../common/session/sessionState';
+import { connectProblemText } from '../common/format/connectProblem';
+import type { ConnectProblem } from '../common/session/connectProblem';
 import { strings, type Strings } from '../common/strings';
-import type { ConnectProblem } from '../common/strings/connectProblems';
 import { space } from '../common/theme';
 import { Banner } from '../components/Banner';
 import { ActionRow, Button, type Action } from '../components/Button';
@@ -20,8 +21,8 @@ import { useServices } from './shared/services';
 
 const words = (): Strings['signIn'] => strings().signIn;
 
-/** Why the last user is here. It is settled on arrival, so that the form does not move later. */
-function Reason(): ReactNode {
+/** Tells why the last user must sign in. The account is read once, so that the form does not move later. */
+function LastUserBanner(): ReactNode {
   const { session, captures } = useServices();
   const [{ account, lastAccount }] = useState(session.state.getState);
   const hasUnsent = useStore(
@@ -61,6 +62,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [revealed, setRevealed] = useState(false);
   const [submitted, setSubmitted] = useState(false);
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
+  const problemText = connectProblem && connectProblemText(connectProblem);
   const busy = signingIn !== null;
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
@@ -93,9 +95,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   }
 
   const offered = offlineAccount(state, username);
-  const goOn = (): void => (account ? navigation.goBack() : void session.continueOffline());
-  const otherWays: Action[] = [
-    ...(offered ? [{ label: words().continueOffline(offered.displayName), onPress: goOn }] : []),
+  const continueOffline = (): void =>
+    account ? navigation.goBack() : void session.continueOffline();
+  const otherActions: Action[] = [
+    ...(offered
+      ? [{ label: words().continueOffline(offered.displayName), onPress: continueOffline }]
+      : []),
     {
       label: words().changeServer,
       look: 'plain',
@@ -111,7 +116,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           title={words().title}
           body={`${server?.serverName}\n${server?.baseUrl}`}
         />
-        <Reason />
+        <LastUserBanner />
         {/* Password managers look for a form. */}
         <View role="form" style={styles.form}>
           <Field {...usernameField}>
@@ -148,9 +153,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             />
           </Field>
         </View>
-        {connectProblem && (
+        {problemText && (
           <View onLayout={() => scroller.current?.scrollToEnd()}>
-            <Banner tone="failed" title={connectProblem.title} body={connectProblem.advice} />
+            <Banner tone="failed" title={problemText.title} body={problemText.advice} />
           </View>
         )}
         {signingIn === 'waitingTurn' && (
@@ -163,7 +168,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             />
           </View>
         )}
-        <ActionRow actions={otherWays} />
+        <ActionRow actions={otherActions} />
       </Content>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { startTestServer, TEST_PASSWORD } from '../../server/testing';
+import { connectProblemText } from '../../src/common/format/connectProblem';
 import { countCaptures } from '../../src/common/queries/captures';
 import { startFaultProxy } from '../node/faultProxy';
 import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SECOND, SIGN_IN } from './rig';
@@ -32,7 +33,9 @@ test('whatever is not a document server is named, and is not saved', async () =>
     ],
   ]) {
     const lift = rig.proxy.inject(INFO, fault);
-    expect(await rig.app.session.connect(rig.proxy.url)).toMatchObject(connectProblem);
+    expect(connectProblemText(await rig.app.session.connect(rig.proxy.url))).toMatchObject(
+      connectProblem,
+    );
     lift();
   }
   expect(stateOf(rig).server).toBeNull();
@@ -48,7 +51,7 @@ test('an untrusted certificate is named, and gets no request', async () => {
   });
   const connectProblem = await rig.app.session.connect(impostor.url);
   await Promise.all([impostor.stop(), stranger.stop()]);
-  expect(connectProblem).toEqual({
+  expect(connectProblemText(connectProblem)).toEqual({
     title: 'Server not reachable',
     advice: expect.stringMatching(/certificate/),
   });
@@ -59,8 +62,12 @@ test('a wrong password and a missing license each have their message', async () 
   const rig = await newRig({ signedIn: false });
   await rig.server.addUser('visitor1', { licensed: false });
   await rig.app.session.connect(rig.proxy.url);
-  expect((await rig.app.session.signIn('driver1', 'wrong')).title).toBe('Invalid credentials');
-  expect((await rig.signIn('visitor1')).title).toBe('User not licensed for mobile capture');
+  expect(connectProblemText(await rig.app.session.signIn('driver1', 'wrong')).title).toBe(
+    'Invalid credentials',
+  );
+  expect(connectProblemText(await rig.signIn('visitor1')).title).toBe(
+    'User not licensed for mobile capture',
+  );
   expect(stateOf(rig).account).toBeNull();
 });
 
@@ -68,7 +75,7 @@ test('a Wi-Fi login page gets no password and signs nobody out', async () => {
   const rig = await newRig();
   const before = rig.proxy.count(SIGN_IN);
   rig.proxy.inject(ANY, { status: 200 });
-  expect((await rig.signIn()).advice).toMatch(/signing in to this Wi-Fi/);
+  expect(connectProblemText(await rig.signIn()).advice).toMatch(/signing in to this Wi-Fi/);
   await rig.app.session.refresh();
   expect(rig.proxy.count(SIGN_IN)).toBe(before);
   expect(stateOf(rig)).toMatchObject({ access: 'granted', account: { username: 'driver1' } });
@@ -82,7 +89,7 @@ test('offline, the last user goes on with the cached setup, and nobody else can'
   rig.clock.jump(400 * DAY);
   await rig.relaunch((device) => device.setConnection('offline'));
 
-  expect((await rig.signIn('buyer1')).title).toBe('Server not reachable');
+  expect(connectProblemText(await rig.signIn('buyer1')).title).toBe('Server not reachable');
   expect(stateOf(rig).account.username).toBe('driver1');
   expect((await rig.app.session.lists()).jobs).toEqual([{ value: '0042', label: 'Depot roof' }]);
   expect(rig.item(await rig.save()).state).toBe('queued');
@@ -195,14 +202,14 @@ test('a sign-in waits its turn at a busy server, unless the server is changed', 
   rig.proxy.inject(SIGN_IN, busy);
   const overtaken = rig.signIn();
   await rig.app.session.connect(rig.server.url);
-  expect((await overtaken).title).toBe('Sign-in was stopped');
+  expect(connectProblemText(await overtaken).title).toBe('Sign-in was stopped');
   expect(stateOf(rig).server.baseUrl).toBe(rig.server.url);
 });
 
 test('a lockout names its wait', async () => {
   const rig = await newRig();
   for (let guess = 0; guess < 10; guess++) await rig.app.session.signIn('driver1', 'wrong');
-  expect((await rig.signIn()).advice).toMatch(/^Try again in 15 minutes/);
+  expect(connectProblemText(await rig.signIn()).advice).toMatch(/^Try again in 15 minutes/);
 });
 
 test("a proxy's 401 or 403 signs nobody out and blames no password", async () => {
@@ -210,7 +217,7 @@ test("a proxy's 401 or 403 signs nobody out and blames no password", async () =>
   for (const status of [401, 403]) {
     const lift = rig.proxy.inject(/profile|sessions/, { status });
     await rig.app.session.refresh();
-    expect((await rig.signIn()).title).not.toMatch(/credentials|licensed/);
+    expect(connectProblemText(await rig.signIn()).title).not.toMatch(/credentials|licensed/);
     expect(stateOf(rig).access).toBe('granted');
     lift();
   }
@@ -223,8 +230,10 @@ test('with a 1.0 server the app asks for an upgrade, and goes on by itself after
     status: 200,
     body: { serverId, serverName, apiVersion: '1.0' },
   });
-  expect((await rig.app.session.connect(rig.proxy.url)).title).toBe('The server needs upgrading');
-  expect((await rig.signIn()).title).toBe('The server needs upgrading');
+  expect(connectProblemText(await rig.app.session.connect(rig.proxy.url)).title).toBe(
+    'The server needs upgrading',
+  );
+  expect(connectProblemText(await rig.signIn()).title).toBe('The server needs upgrading');
   // This leaves the stored version as release 1.0 of the app did.
   await rig.app.session.checkVersion();
   await rig.relaunch();

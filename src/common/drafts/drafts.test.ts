@@ -1,4 +1,5 @@
 import { newRig } from '../../../test/faults/rig';
+import { fieldErrorText } from '../format/fieldError';
 
 const CARD = '4111 1111 1111 1111';
 
@@ -42,10 +43,9 @@ test('a card number never reaches storage as it is typed, and its gap cannot be 
   await rig.app.drafts.settleField(id, note, `job 77 ${CARD} paid`);
   expect(JSON.stringify(writes.mock.calls)).not.toMatch(/4111.1111.1111/);
   expect(rig.item(id).fieldValues.note).toBe('job 77 [number not kept] paid');
-  expect(await rig.app.drafts.save(id, { jobNumber: '7' })).toEqual({
-    outcome: 'invalid',
-    errors: { note: 'Type the number again: it was not kept' },
-  });
+  const result = await rig.app.drafts.save(id, { jobNumber: '7' });
+  expect(result).toEqual({ outcome: 'invalid', errors: { note: { code: 'numberNotKept' } } });
+  expect(fieldErrorText(result.errors.note)).toBe('Type the number again: it was not kept');
 });
 
 test('a note is asked about once, and never masked unasked', async () => {

@@ -8,12 +8,12 @@ import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/
 import type { Pages } from './pages';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
-import { validate } from '../model/validation';
+import { validate, type FieldError } from '../model/validation';
 
 export type SaveResult =
   /** Also the answer to a second tap on Save. */
   | { outcome: 'saved' }
-  | { outcome: 'invalid'; errors: Record<string, string> }
+  | { outcome: 'invalid'; errors: Record<string, FieldError> }
   /** Ask the user. Save again with it masked, or after `settleField` with `notACard`. */
   | { outcome: 'cardInField'; field: FieldDef }
   /** The user retakes or removes the page, or says through `acceptPage` that it shows no card. */
@@ -39,7 +39,7 @@ export interface Drafts {
   save(id: string, typed: FieldValues): Promise<SaveResult>;
 }
 
-function touch(draft: Capture, keys: string[], values: FieldValues = {}): Capture {
+function markTouched(draft: Capture, keys: string[], values: FieldValues = {}): Capture {
   return {
     ...draft,
     fieldValues: { ...draft.fieldValues, ...values },
@@ -49,14 +49,14 @@ function touch(draft: Capture, keys: string[], values: FieldValues = {}): Captur
 }
 
 /** A card number in a last-4 field needs no question: the field asks for its last four. */
-function entered(field: FieldDef, text: string): string {
+function cutToLast4(field: FieldDef, text: string): string {
   return field.type === 'last4' ? lastFourOf(text) : text;
 }
 
 function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number): Capture {
   const { key } = field;
-  const storable = storableText(entered(field, text), draft.fieldValues[key], caret);
-  return touch(draft, [key], { [key]: storable });
+  const storable = storableText(cutToLast4(field, text), draft.fieldValues[key], caret);
+  return markTouched(draft, [key], { [key]: storable });
 }
 
 export function createDrafts(
@@ -79,7 +79,7 @@ export function createDrafts(
     for (const field of docType.fields) {
       const text = typed[field.key];
       if (text === undefined) continue;
-      const cards = cardsToAskAbout(entered(field, text), stored.fieldValues[field.key]);
+      const cards = cardsToAskAbout(cutToLast4(field, text), stored.fieldValues[field.key]);
       if (cards.length > 0) return [{ outcome: 'cardInField', field }];
       draft = withTyped(draft, field, text);
     }
@@ -104,11 +104,11 @@ export function createDrafts(
         const { key } = field;
         if (text === (draft.fieldValues[key] ?? '')) return undefined;
         return answer?.notACard
-          ? touch(draft, [key], { [key]: text })
+          ? markTouched(draft, [key], { [key]: text })
           : withTyped(draft, field, text);
       }),
 
-    confirmSuggestions: (id) => edit(id, (draft) => touch(draft, draft.suggestedKeys)),
+    confirmSuggestions: (id) => edit(id, (draft) => markTouched(draft, draft.suggestedKeys)),
     acceptPage: (id, pageId) =>
       edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
 

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { newRig } from '../../../test/faults/rig';
+import { pageProblemText } from '../format/pageProblem';
 
 const draft = { id: 'draft-1', kind: 'job_photo' };
 const widths = (rig) => rig.item(draft.id).pages.map((page) => page.widthPx);
@@ -15,7 +16,10 @@ test('rapid shots keep their order and stop at 20, whichever the camera finishes
     rig.app.pages.shoot(draft, () => new Promise((done) => finish.unshift(() => done(picture)))),
   );
   finish.forEach((done) => done());
-  expect((await Promise.all(results)).flat()).toEqual(['Maximum 20 pages', 'Maximum 20 pages']);
+  expect((await Promise.all(results)).flat().map(pageProblemText)).toEqual([
+    'Maximum 20 pages',
+    'Maximum 20 pages',
+  ]);
   expect(widths(rig)).toEqual(Array.from({ length: 20 }, (_, at) => 10 + at));
   expect(rig.app.pages.pending.getState()).toEqual({});
 });
@@ -25,7 +29,7 @@ test('an import refuses a non-picture by name, fills up to 20, and says what it 
   const notes = { uri: join(rig.scratch, 'notes.jpg'), name: 'notes.jpg', release: jest.fn() };
   await writeFile(notes.uri, 'not a picture');
   const pictures = [notes, ...(await picturesOf(rig, 23))];
-  expect(await rig.app.pages.add(draft, pictures)).toEqual([
+  expect((await rig.app.pages.add(draft, pictures)).map(pageProblemText)).toEqual([
     'notes.jpg is not a picture that can be opened.',
     'Maximum 20 pages. 3 pictures were left out.',
   ]);
@@ -47,7 +51,8 @@ test('a page over 5 MB must be retaken', async () => {
   const rig = await newRig();
   const huge = { uri: '', widthPx: 1, heightPx: 1, bytes: 5 * 1024 * 1024 + 1, release() {} };
   rig.device.platform.images.encode = async () => ({ page: huge, thumbnail: huge });
-  expect(await rig.app.pages.shoot(draft, rig.picture)).toEqual([expect.stringMatching(/retake/)]);
+  const problems = await rig.app.pages.shoot(draft, rig.picture);
+  expect(problems.map(pageProblemText)).toEqual([expect.stringMatching(/retake/)]);
   expect(rig.item(draft.id)).toBeUndefined();
 });
 
@@ -69,7 +74,10 @@ test('a failed retake keeps the old page', async () => {
   const problems = await rig.app.pages.retake(draft, pages[0].id, () =>
     Promise.reject(new Error()),
   );
-  expect([problems, rig.item(draft.id).pages]).toEqual([[expect.stringMatching(/camera/)], pages]);
+  expect([problems.map(pageProblemText), rig.item(draft.id).pages]).toEqual([
+    [expect.stringMatching(/camera/)],
+    pages,
+  ]);
 });
 
 test('without its last page a draft goes away, unless something was typed in it', async () => {

@@ -6,7 +6,6 @@ import type { Session } from '../session/session';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
-import { pageProblems } from '../strings/pageProblems';
 import type { DocKind } from '../model/docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
 import { pageIdsOf, type Capture, type Page } from '../model/capture';
@@ -24,23 +23,29 @@ const THUMBNAIL_SIZE = { longEdgePx: 240, quality: 0.7 };
 /** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
 export type DraftRef = Pick<Capture, 'id' | 'kind'>;
 
+/** Why a picture did not become a page. `pageProblemText` puts it into words. */
+export type PageProblem =
+  | { code: 'pageLimit' | 'cameraFailed' | 'missing' | 'writeFailed' }
+  | { code: 'tooLarge' | 'notPicture'; fileName: string | undefined }
+  | { code: 'leftOut'; count: number };
+
 /**
  * A draft's pages. Pictures are processed one at a time, in the order given, and always released.
- * The calls that take pictures resolve with a message for each thing that went wrong.
+ * The calls that take pictures resolve with each thing that went wrong.
  */
 export interface Pages {
-  /** By draft id, the ids of the pages being taken in. One stays for a moment after it is stored. */
+  /** By draft id, the ids of the pages being added. An id stays briefly after its page is stored. */
   pending: Observable<Record<string, readonly string[]>>;
   /** The draft's pages, stored or pending. */
   count(id: string): number;
   pagesLeft(id: string): number;
   /** Holds the page's place before the shot, so that rapid taps keep order and the limit. */
-  shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<string[]>;
-  add(draft: DraftRef, pictures: Picture[]): Promise<string[]>;
-  retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<string[]>;
+  shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<PageProblem[]>;
+  add(draft: DraftRef, pictures: Picture[]): Promise<PageProblem[]>;
+  retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<PageProblem[]>;
   /** A quarter turn clockwise. Like a retake, it puts a new page in the old one's place. */
-  rotate(draft: DraftRef, pageId: string): Promise<string[]>;
-  /** For a form that is filled in while it has no page. A stored draft is left as it is. */
+  rotate(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
+  /** Stores a draft for a form that is filled in while it has no page, unless one is stored. */
   startEmptyDraft(draft: DraftRef): Promise<void>;
   /** These two reject with a `StorageError`. A draft with nothing left in it goes away. */
   remove(id: string, pageId: string): Promise<void>;
@@ -49,10 +54,10 @@ export interface Pages {
   settled(): Promise<void>;
 }
 
-interface Intake {
+interface IncomingPage {
   draft: DraftRef;
   /** The picture, or why there is none. */
-  source: Promise<Picture | string>;
+  source: Promise<Picture | PageProblem>;
   replaces?: string;
   turns?: QuarterTurns;
 }
@@ -91,13 +96,13 @@ export function createPages(
 
   function place(
     page: Page,
-    { draft, replaces, turns }: Intake,
+    { draft, replaces, turns }: IncomingPage,
     stored?: Capture,
   ): Capture | undefined {
     const capture = stored ?? startDraft(draft.id, draft.kind);
     if (capture?.state !== 'draft') return undefined;
     if (!replaces) {
-      // `room` cannot count the pages of a draft that is still being loaded.
+      // `pagesLeft` cannot count the pages of a draft that is still being loaded.
       const fits = capture.pages.length < MAX_PAGES;
       return fits ? { ...capture, pages: [...capture.pages, page] } : undefined;
     }
@@ -108,29 +113,33 @@ export function createPages(
     return turns ? { ...capture, pages } : afterPageLeft({ ...capture, pages });
   }
 
-  async function store(id: string, picture: Picture, intake: Intake): Promise<string[]> {
+  async function store(
+    id: string,
+    picture: Picture,
+    incoming: IncomingPage,
+  ): Promise<PageProblem[]> {
     const size = PAGE_SIZE[settings.state.getState().imageQuality];
     const encoded = await platform.images
-      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: intake.turns ?? 0 })
+      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: incoming.turns ?? 0 })
       .catch(() => null);
-    if (!encoded) return [pageProblems.notPicture(picture.name)];
+    if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
     try {
       const { widthPx, heightPx, bytes } = encoded.page;
-      if (bytes > MAX_PAGE_BYTES) return [pageProblems.tooLarge(picture.name)];
+      if (bytes > MAX_PAGE_BYTES) return [{ code: 'tooLarge', fileName: picture.name }];
       const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
       const stored = await captures.writeWithFiles(
         { [names.localUri]: encoded.page, [names.thumbnailUri]: encoded.thumbnail },
         (all) =>
           place(
-            { id, ...names, widthPx, heightPx, bytes, ...unread(intake.draft.kind) },
-            intake,
-            all.get(intake.draft.id),
+            { id, ...names, widthPx, heightPx, bytes, ...unread(incoming.draft.kind) },
+            incoming,
+            all.get(incoming.draft.id),
           ),
       );
-      const isFull = captures.get(intake.draft.id)?.pages.length === MAX_PAGES;
-      return !stored && isFull && !intake.replaces ? [pageProblems.pageLimit] : [];
+      const isFull = captures.get(incoming.draft.id)?.pages.length === MAX_PAGES;
+      return !stored && isFull && !incoming.replaces ? [{ code: 'pageLimit' }] : [];
     } catch (error) {
-      if (error instanceof StorageError) return [error.message];
+      if (error instanceof StorageError) return [{ code: 'writeFailed' }];
       throw error;
     } finally {
       encoded.page.release();
@@ -138,28 +147,28 @@ export function createPages(
     }
   }
 
-  function takeIn(intake: Intake): Promise<string[]> {
+  function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
     const pageId = platform.newId();
-    if (!intake.replaces) changePending(intake.draft.id, (ids) => [...ids, pageId]);
+    if (!incoming.replaces) changePending(incoming.draft.id, (ids) => [...ids, pageId]);
     return oneAtATime.runExclusive(async () => {
-      const picture = await intake.source;
+      const picture = await incoming.source;
       try {
-        return typeof picture === 'string' ? [picture] : await store(pageId, picture, intake);
+        return 'code' in picture ? [picture] : await store(pageId, picture, incoming);
       } finally {
-        if (typeof picture !== 'string') picture.release();
-        changePending(intake.draft.id, (ids) => ids.filter((id) => id !== pageId));
+        if (!('code' in picture)) picture.release();
+        changePending(incoming.draft.id, (ids) => ids.filter((id) => id !== pageId));
       }
     });
   }
 
-  function shot(take: () => Promise<Picture>): Intake['source'] {
-    return take().catch(() => pageProblems.cameraFailed);
+  function fromCamera(take: () => Promise<Picture>): IncomingPage['source'] {
+    return take().catch(() => ({ code: 'cameraFailed' }));
   }
 
-  async function openPage(id: string, pageId: string): Intake['source'] {
+  async function openPage(id: string, pageId: string): IncomingPage['source'] {
     const page = captures.get(id)?.pages.find((candidate) => candidate.id === pageId);
     const picture = page && (await platform.files.open(page.localUri).catch(() => null));
-    return picture ?? pageProblems.missing;
+    return picture ?? { code: 'missing' };
   }
 
   async function rearrange(id: string, change: Change): Promise<void> {
@@ -173,25 +182,30 @@ export function createPages(
     settled: () => oneAtATime.runExclusive(() => undefined),
 
     shoot: async (draft, take) =>
-      pagesLeft(draft.id) > 0 ? takeIn({ draft, source: shot(take) }) : [pageProblems.pageLimit],
+      pagesLeft(draft.id) > 0
+        ? addIncoming({ draft, source: fromCamera(take) })
+        : [{ code: 'pageLimit' }],
 
     async add(draft, pictures) {
-      const problems: string[] = [];
+      const problems: PageProblem[] = [];
       const waiting = [...pictures];
       // A refused picture frees its place for one that did not fit at first.
       while (waiting.length > 0 && pagesLeft(draft.id) > 0) {
         const batch = waiting.splice(0, pagesLeft(draft.id));
-        const taken = batch.map((picture) => takeIn({ draft, source: Promise.resolve(picture) }));
+        const taken = batch.map((picture) =>
+          addIncoming({ draft, source: Promise.resolve(picture) }),
+        );
         problems.push(...(await Promise.all(taken)).flat());
       }
       waiting.forEach((picture) => picture.release());
-      if (waiting.length > 0) problems.push(pageProblems.leftOut(waiting.length));
-      return Array.from(new Set(problems));
+      if (waiting.length > 0) problems.push({ code: 'leftOut', count: waiting.length });
+      const distinct = new Map(problems.map((problem) => [JSON.stringify(problem), problem]));
+      return Array.from(distinct.values());
     },
 
-    retake: (draft, replaces, take) => takeIn({ draft, replaces, source: shot(take) }),
+    retake: (draft, replaces, take) => addIncoming({ draft, replaces, source: fromCamera(take) }),
     rotate: (draft, replaces) =>
-      takeIn({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
+      addIncoming({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
 
     async startEmptyDraft({ id, kind }) {
       await captures.write((all) => [all.has(id) ? undefined : startDraft(id, kind)]);

@@ -1,7 +1,12 @@
-import { NUMBER_NOT_KEPT } from '../strings/fields';
 import { findCards, findUnfinishedCard, replaceSpans, type Span } from './cardNumbers';
 
 // One rule for every field: a card number is stored only once the user says that it is none.
+
+/**
+ * Stands in a stored draft for a number that may be a card's. Drafts are searched for this exact
+ * text, so it is part of the storage format and is the same in every language.
+ */
+export const NUMBER_NOT_KEPT = '[number not kept]';
 
 /** The card numbers that the user must be asked about. Those already stored were vouched for. */
 export function cardsToAskAbout(text: string, stored = ''): Span[] {

@@ -1,8 +1,14 @@
+import { fieldErrorText } from '../format/fieldError';
 import { validate } from './validation';
 
 const field = (key, type, more = {}) => ({ key, label: key, type, required: false, ...more });
+const validateInWords = (...given) => {
+  const { values, errors } = validate(...given);
+  const texts = Object.entries(errors).map(([key, error]) => [key, fieldErrorText(error)]);
+  return { values, errors: Object.fromEntries(texts) };
+};
 const check = (type, text, today = undefined) => {
-  const { values, errors } = validate([field('x', type)], { x: text }, today);
+  const { values, errors } = validateInWords([field('x', type)], { x: text }, today);
   return errors.x ?? values.x;
 };
 
@@ -11,7 +17,7 @@ test('a required field must hold more than spaces', () => {
     field('vendor', 'text', { label: 'Vendor', required: true }),
     field('po', 'text'),
   ];
-  expect(validate(fields, { vendor: '  ' })).toEqual({
+  expect(validateInWords(fields, { vendor: '  ' })).toEqual({
     values: {},
     errors: { vendor: 'Vendor is required' },
   });
@@ -20,16 +26,16 @@ test('a required field must hold more than spaces', () => {
 test('values travel trimmed and in one form, without empty or unknown fields', () => {
   const fields = [field('job', 'text'), field('total', 'money'), field('note', 'text')];
   const typed = { job: ' 0042 ', total: '$42,5', note: '', gone: 'x' };
-  expect(validate(fields, typed).values).toEqual({ job: '0042', total: '42.50' });
+  expect(validateInWords(fields, typed).values).toEqual({ job: '0042', total: '42.50' });
 });
 
 test('tax may equal the total but not exceed it, compared as amounts', () => {
   const fields = [field('total', 'money'), field('tax', 'money')];
-  expect(validate(fields, { total: '5', tax: '10' }).errors).toEqual({
+  expect(validateInWords(fields, { total: '5', tax: '10' }).errors).toEqual({
     tax: 'Tax must not exceed the total',
   });
-  expect(validate(fields, { total: '5', tax: '5,00' }).errors).toEqual({});
-  expect(validate(fields, { total: '10', tax: '9' }).errors).toEqual({});
+  expect(validateInWords(fields, { total: '5', tax: '5,00' }).errors).toEqual({});
+  expect(validateInWords(fields, { total: '10', tax: '9' }).errors).toEqual({});
 });
 
 test('the date window runs from a year back to today, and only where today is given', () => {
@@ -57,7 +63,7 @@ test('a number takes either decimal separator, and is never guessed at', () => {
 
 test('text is held to its field’s length, or to the general limit', () => {
   const short = [field('x', 'text', { maxLength: 3 })];
-  expect(validate(short, { x: 'abcd' }).errors.x).toBe('Use 3 characters or fewer');
+  expect(validateInWords(short, { x: 'abcd' }).errors.x).toBe('Use 3 characters or fewer');
   expect(check('text', 'a'.repeat(2001))).toBe('Use 2000 characters or fewer');
 });
 

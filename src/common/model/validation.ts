@@ -1,48 +1,58 @@
-import { fieldErrors, NUMBER_NOT_KEPT } from '../strings/fields';
 import { earliestDay, isDay } from '../utils/days';
 import { asAsciiNumber } from '../utils/digits';
 import type { FieldDef, FieldValues } from './docTypes';
 import { MAX_VALUE_LENGTH } from './limits';
-import { formatCents, meaningsOf, parseMoney } from './money';
+import { formatCents, meaningsOf, parseMoney, type MoneyFault } from './money';
+import { NUMBER_NOT_KEPT } from './typedText';
+
+/** What is wrong with a typed value. `fieldErrorText` puts it into words. */
+export type FieldError =
+  | { code: 'required'; label: string }
+  | { code: 'tooLong'; maxLength: number }
+  | { code: 'ambiguousMoney'; asCents: string; asThousands: string }
+  | { code: 'moreThanLast4'; digitCount: number }
+  | { code: Exclude<MoneyFault, 'ambiguousMoney'> | 'taxAboveTotal' }
+  | { code: 'notNumber' | 'ambiguousNumber' | 'notLast4' | 'numberNotKept' }
+  | { code: 'notDate' | 'futureDate' | 'oldDate' };
 
 export interface Validated {
   /** The valid, non-empty values of the given fields, in the form in which they travel. */
   values: FieldValues;
-  /** A message for each field at fault, by key, in the fields' order. */
-  errors: Record<string, string>;
+  /** The error of each field at fault, by key, in the fields' order. */
+  errors: Record<string, FieldError>;
 }
 
-type Checked = { value: string } | { error: string };
+type Checked = { value: string } | { error: FieldError };
 
 /** In thousands, or in lakhs and crores. */
 const GROUPED_NUMBER = /^-?[1-9](\d{0,2}([,']\d{3})+|\d?(,\d\d)+,\d{3})(\.\d+)?$/;
 
 function checkNumber(text: string): Checked {
-  if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: fieldErrors.ambiguousNumber };
+  if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: { code: 'ambiguousNumber' } };
   if (GROUPED_NUMBER.test(text)) {
     return { value: text.replace(/[,']/g, '') };
   }
-  if (!/^-?(\d+|\d*[.,]\d+)$/.test(text)) return { error: fieldErrors.notNumber };
+  if (!/^-?(\d+|\d*[.,]\d+)$/.test(text)) return { error: { code: 'notNumber' } };
   return { value: text.replace(',', '.') };
 }
 
 function checkLast4(text: string): Checked {
-  if (/^\d{5,}$/.test(text)) return { error: fieldErrors.moreThanLast4(text.length) };
-  return /^\d{4}$/.test(text) ? { value: text } : { error: fieldErrors.notLast4 };
+  if (/^\d{5,}$/.test(text)) return { error: { code: 'moreThanLast4', digitCount: text.length } };
+  return /^\d{4}$/.test(text) ? { value: text } : { error: { code: 'notLast4' } };
 }
 
 function checkMoney(text: string): Checked {
   const money = parseMoney(text);
   if ('cents' in money) return { value: formatCents(money.cents) };
-  return money.fault === 'ambiguousMoney'
-    ? { error: fieldErrors.ambiguousMoney(...meaningsOf(text)) }
-    : { error: fieldErrors[money.fault] };
+  if (money.fault !== 'ambiguousMoney') return { error: { code: money.fault } };
+  const [asCents, asThousands] = meaningsOf(text);
+  return { error: { code: 'ambiguousMoney', asCents, asThousands } };
 }
 
 function checkDay(text: string, today: string | undefined): Checked {
-  if (!isDay(text)) return { error: fieldErrors.notDate };
-  if (today && text > today) return { error: fieldErrors.futureDate };
-  if (today && text < earliestDay(today)) return { error: fieldErrors.oldDate };
+  if (!isDay(text)) return { error: { code: 'notDate' } };
+  if (today && text > today) return { error: { code: 'futureDate' } };
+  if (today && text < earliestDay(today)) return { error: { code: 'oldDate' } };
   return { value: text };
 }
 
@@ -62,12 +72,13 @@ function checkType(field: FieldDef, text: string, today: string | undefined): Ch
 }
 
 function checkField(field: FieldDef, text: string, today: string | undefined): Checked {
-  if (!text) return field.required ? { error: fieldErrors.required(field.label) } : { value: '' };
-  if (today && text.includes(NUMBER_NOT_KEPT)) return { error: fieldErrors.numberNotKept };
+  if (!text)
+    return field.required ? { error: { code: 'required', label: field.label } } : { value: '' };
+  if (today && text.includes(NUMBER_NOT_KEPT)) return { error: { code: 'numberNotKept' } };
   const checked = checkType(field, text, today);
-  const most = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
-  const tooLong = 'value' in checked && checked.value.length > most;
-  return tooLong ? { error: fieldErrors.tooLong(most) } : checked;
+  const maxLength = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
+  const tooLong = 'value' in checked && checked.value.length > maxLength;
+  return tooLong ? { error: { code: 'tooLong', maxLength } } : checked;
 }
 
 function taxExceedsTotal(fields: readonly FieldDef[], typed: FieldValues): boolean {
@@ -90,9 +101,9 @@ export function validate(
 ): Validated {
   const result: Validated = { values: {}, errors: {} };
   for (const field of fields) {
-    const checked =
+    const checked: Checked =
       field.key === 'tax' && taxExceedsTotal(fields, typed)
-        ? { error: fieldErrors.taxAboveTotal }
+        ? { error: { code: 'taxAboveTotal' } }
         : checkField(field, typed[field.key]?.trim() ?? '', today);
     if ('error' in checked) result.errors[field.key] = checked.error;
     else if (checked.value) result.values[field.key] = checked.value;

@@ -1,3 +1,4 @@
+import { connectProblemText } from '../format/connectProblem';
 import { connectProblems } from '../strings/connectProblems';
 import { readAddress } from './address';
 
@@ -28,16 +29,18 @@ test.each([
   'http//a',
   'ftp://a.example',
 ])('%s is refused as not HTTPS', (typed) =>
-  expect(readAddress(typed, null)).toBe(connectProblems.notHttps),
+  expect(connectProblemText(readAddress(typed, null))).toBe(connectProblems.notHttps),
 );
 
 test.each(['https://', 'me:secret@a.example', 'a.example:99999', 'a..example', 'a'.repeat(3000)])(
   'bad address %# is refused',
-  (typed) => expect(readAddress(typed, null)).toBe(connectProblems.notAddress),
+  (typed) => expect(connectProblemText(readAddress(typed, null))).toBe(connectProblems.notAddress),
 );
 
 test('a browser keeps to the origin that served it', () => {
   const home = 'https://docs.example.com/capture';
   expect(readAddress('DOCS.example.com/capture/', home)).toEqual({ baseUrl: home });
-  expect(readAddress('docs.example.com:8443', home)).toEqual(connectProblems.otherOrigin(home));
+  expect(connectProblemText(readAddress('docs.example.com:8443', home))).toEqual(
+    connectProblems.otherOrigin(home),
+  );
 });

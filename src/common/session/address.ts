@@ -2,14 +2,14 @@ import { toASCII } from 'punycode/';
 import { API_PATH } from '../api/protocol';
 import { INVISIBLE, withAsciiDigits } from '../utils/digits';
 import { withPlainPunctuation } from '../utils/fold';
-import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
+import type { ConnectProblem } from './connectProblem';
 
 // React Native's URL class is partial and does not validate, so the address is read by hand.
 const SCHEME = /^([a-z][a-z\d+.-]*):\/+|^(https?)(?::|\/\/)/i;
 const ADDRESS =
   /^([a-z\d_-]+(?:\.[a-z\d_-]+)*\.?|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^?#\\]*)?([?#].*)?$/i;
 /** What comes along when the address is copied from a browser or from the protocol's docs. */
-const COPIED_ENDING = new RegExp(`(/index\\.html|${API_PATH}(/info)?)?/*$`);
+const COPIED_SUFFIX = new RegExp(`(/index\\.html|${API_PATH}(/info)?)?/*$`);
 const MAX_LENGTH = 2000;
 
 function originOf(baseUrl: string): string {
@@ -33,19 +33,19 @@ export function readAddress(
   homeServer: string | null,
 ): { baseUrl: string } | ConnectProblem {
   const text = typed.normalize('NFKC').replace(INVISIBLE, '').replace(/\s/g, '');
-  if (!text) return connectProblems.emptyAddress;
+  if (!text) return { code: 'emptyAddress' };
   const scheme = SCHEME.exec(text);
   if (scheme && (scheme[1] ?? scheme[2])?.toLowerCase() !== 'https') {
-    return connectProblems.notHttps;
+    return { code: 'notHttps' };
   }
 
   const parts = text.length <= MAX_LENGTH && ADDRESS.exec(inAscii(text.slice(scheme?.[0].length)));
-  if (!parts) return connectProblems.notAddress;
+  if (!parts) return { code: 'notAddress' };
   const [, host = '', typedPort = '443', path = ''] = parts;
   const port = Number(typedPort);
-  if (port < 1 || port > 65535) return connectProblems.notAddress;
+  if (port < 1 || port > 65535) return { code: 'notAddress' };
 
   const origin = `https://${host.toLowerCase()}${port === 443 ? '' : `:${port}`}`;
-  if (homeServer && origin !== originOf(homeServer)) return connectProblems.otherOrigin(homeServer);
-  return { baseUrl: origin + path.replace(COPIED_ENDING, '') };
+  if (homeServer && origin !== originOf(homeServer)) return { code: 'otherOrigin', homeServer };
+  return { baseUrl: origin + path.replace(COPIED_SUFFIX, '') };
 }

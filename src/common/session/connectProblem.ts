@@ -1,36 +1,44 @@
 import { ApiError } from '../api/failure';
 import { StorageError } from '../storage/format';
-import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
 import { OutdatedServerError } from './handshake';
 
-/** Explains why connecting or signing in failed. Anything unforeseen is thrown on. */
+/** Why connecting or signing in failed. `connectProblemText` puts it into words. */
+export type ConnectProblem =
+  | { code: 'emptyAddress' | 'notHttps' | 'notAddress' }
+  | { code: 'otherOrigin'; homeServer: string }
+  | { code: 'unreachable' | 'certificate' | 'redirect' | 'incompatible' | 'outdated' }
+  | { code: 'invalidCredentials' | 'unlicensed' }
+  | { code: 'tooManyTries'; waitMs: number }
+  | { code: 'busy' | 'serverError' | 'stopped' | 'storage' };
+
+/** An error that is not the server's, the link's or storage's is thrown again. */
 export function connectProblemOf(error: unknown): ConnectProblem {
-  if (error instanceof StorageError) return connectProblems.storage;
-  if (error instanceof OutdatedServerError) return connectProblems.outdated;
+  if (error instanceof StorageError) return { code: 'storage' };
+  if (error instanceof OutdatedServerError) return { code: 'outdated' };
   if (!(error instanceof ApiError)) throw error;
   const { failure } = error;
   switch (failure.kind) {
     case 'cancelled':
-      return connectProblems.stopped;
+      return { code: 'stopped' };
     case 'unreachable':
     case 'timeout':
     case 'gateway':
-      return connectProblems.unreachable;
+      return { code: 'unreachable' };
     case 'certificate':
-      return connectProblems.certificate;
+      return { code: 'certificate' };
     case 'redirect':
-      return connectProblems.redirect;
+      return { code: 'redirect' };
     case 'unauthorized':
-      return connectProblems.invalidCredentials;
+      return { code: 'invalidCredentials' };
     case 'unlicensed':
-      return connectProblems.unlicensed;
+      return { code: 'unlicensed' };
     case 'busy':
       return failure.status === 429
-        ? connectProblems.tooManyTries(failure.retryAfterMs)
-        : connectProblems.busy;
+        ? { code: 'tooManyTries', waitMs: failure.retryAfterMs }
+        : { code: 'busy' };
     case 'serverError':
-      return connectProblems.serverError;
+      return { code: 'serverError' };
     default:
-      return connectProblems.incompatible;
+      return { code: 'incompatible' };
   }
 }

@@ -12,7 +12,6 @@ import {
   type Lists,
   type ServerConfig,
 } from '../storage/sessionRecords';
-import { connectProblems, type ConnectProblem } from '../strings/connectProblems';
 import { readAddress } from './address';
 import {
   isOutdated,
@@ -25,7 +24,7 @@ import {
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
-import { connectProblemOf } from './connectProblem';
+import { connectProblemOf, type ConnectProblem } from './connectProblem';
 
 export interface Session {
   state: Observable<SessionState>;
@@ -73,7 +72,7 @@ export function createSession(platform: Platform): Session {
   let signingIn: AbortController | undefined;
 
   /** For work that nobody waits for, and that is tried again. What the screens show is not logged. */
-  function report(event: string, error: unknown): void {
+  function logUnlessShown(event: string, error: unknown): void {
     if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
     const isShown = isConnectionFailure(error) || failedWith(error, 'unauthorized', 'unlicensed');
     if (!isShown && !failedWith(error, 'cancelled')) log.error(event, error);
@@ -91,7 +90,7 @@ export function createSession(platform: Platform): Session {
     );
   }
 
-  function adopt({ baseUrl, token }: Credential): void {
+  function startUsingToken({ baseUrl, token }: Credential): void {
     // A late answer to an older token says nothing about this one.
     const onFailure = (failure: ApiFailure): void => void (api === own && noteFailure(failure));
     const own = createApi(platform, { baseUrl, token, onFailure });
@@ -104,11 +103,13 @@ export function createSession(platform: Platform): Session {
   }
 
   function retireToken(): Promise<void> {
-    return tokens.replace().catch((error: unknown) => report('retiring a token failed', error));
+    return tokens
+      .replace()
+      .catch((error: unknown) => logUnlessShown('retiring a token failed', error));
   }
 
-  /** Resolves with whether it is another server, or another address. */
-  async function moveTo(server: ServerConfig): Promise<boolean> {
+  /** Resolves with whether the server or its address differs from the one saved before. */
+  async function storeServer(server: ServerConfig): Promise<boolean> {
     const before = state.getState().server;
     await stored.saveServer(server);
     const moved = server.baseUrl !== before?.baseUrl || server.serverId !== before.serverId;
@@ -118,12 +119,12 @@ export function createSession(platform: Platform): Session {
     return moved;
   }
 
-  async function enter(result: SignInResult, signal: AbortSignal): Promise<void> {
+  async function storeSignIn(result: SignInResult, signal: AbortSignal): Promise<void> {
     if (signal.aborted) throw new ApiError({ kind: 'cancelled' });
-    await moveTo(result.server);
+    await storeServer(result.server);
     await tokens.replace(result.credential);
     await saved.save(result, result.server.baseUrl);
-    adopt(result.credential);
+    startUsingToken(result.credential);
     saved.publish({ access: 'granted', serverUnreachable: false });
   }
 
@@ -142,11 +143,11 @@ export function createSession(platform: Platform): Session {
         if (state.getState().server !== known) return;
         // Another server at this address is taken up at the next sign-in.
         const isSame = server.serverId === known.serverId;
-        if (isSame && server.apiVersion !== known.apiVersion) await moveTo(server);
+        if (isSame && server.apiVersion !== known.apiVersion) await storeServer(server);
         else state.setState({ serverOutdated: isOutdated(server) });
       });
     } catch (error) {
-      report('version check failed', error);
+      logUnlessShown('version check failed', error);
     }
   }
 
@@ -178,7 +179,8 @@ export function createSession(platform: Platform): Session {
       tokens.open(held);
       saved.open(server, account, people);
       const { current } = held;
-      if (current && !saved.get()?.setAside && belongsTo(current, saved.get())) adopt(current);
+      if (current && !saved.get()?.setAside && belongsTo(current, saved.get()))
+        startUsingToken(current);
       // A kill came between leaving the account and retiring its token.
       else if (current) await retireToken();
       saved.publish({ server, access: api ? 'granted' : 'signInNeeded' });
@@ -190,7 +192,7 @@ export function createSession(platform: Platform): Session {
       try {
         const server = await probeServer(platform, address.baseUrl, closing.signal);
         if (isOutdated(server)) throw new OutdatedServerError();
-        await writes.runExclusive(async () => (await moveTo(server)) && signingIn?.abort());
+        await writes.runExclusive(async () => (await storeServer(server)) && signingIn?.abort());
         return null;
       } catch (error) {
         log.error('connecting failed', error);
@@ -200,7 +202,7 @@ export function createSession(platform: Platform): Session {
 
     async signIn(typedName, password) {
       const { server } = state.getState();
-      if (!server) return connectProblems.emptyAddress;
+      if (!server) return { code: 'emptyAddress' };
       signingIn?.abort();
       const attempt = (signingIn = new AbortController());
       state.setState({ signingIn: 'running' });
@@ -212,7 +214,7 @@ export function createSession(platform: Platform): Session {
           signal: attempt.signal,
           onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
         });
-        await writes.runExclusive(() => enter(result, attempt.signal));
+        await writes.runExclusive(() => storeSignIn(result, attempt.signal));
         return null;
       } catch (error) {
         log.error('sign-in failed', error);
@@ -252,7 +254,7 @@ export function createSession(platform: Platform): Session {
       if (state.getState().serverOutdated) return;
       await refreshProfile().catch((error: unknown) => {
         state.setState({ serverUnreachable: isConnectionFailure(error) });
-        report('profile refresh failed', error);
+        logUnlessShown('profile refresh failed', error);
       });
     },
 

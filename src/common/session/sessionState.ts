@@ -12,7 +12,7 @@ export interface SessionState {
   access: 'granted' | 'signInNeeded' | 'unlicensed';
   /** The server has answered with an older protocol than the app needs. */
   serverOutdated: boolean;
-  /** The last look for the profile did not get through. */
+  /** The last request for the profile did not get through. */
   serverUnreachable: boolean;
   /** `waitingTurn` once the server has said that it is busy with other sign-ins. */
   signingIn: 'running' | 'waitingTurn' | null;

@@ -6,8 +6,7 @@ export const CERTIFICATE =
 export const REDIRECT =
   'The server redirected to another address, which the app never follows. Finish signing in to this Wi-Fi, or ask your administrator for the exact address.';
 
-/** A headline, and what to do about it. */
-export interface ConnectProblem {
+export interface TitleAndAdvice {
   title: string;
   advice: string;
 }
@@ -22,7 +21,7 @@ export const connectProblems = {
     title: 'That is not a server address',
     advice: 'It should look like https://docs.example.com.',
   },
-  otherOrigin: (home: string): ConnectProblem => ({
+  otherOrigin: (home: string): TitleAndAdvice => ({
     title: NOT_REACHABLE,
     advice: `In a browser, the app can use only the server that it was opened from: ${home}`,
   }),
@@ -41,7 +40,7 @@ export const connectProblems = {
     title: 'User not licensed for mobile capture',
     advice: 'Ask your administrator for a license.',
   },
-  tooManyTries: (waitMs: number): ConnectProblem => ({
+  tooManyTries: (waitMs: number): TitleAndAdvice => ({
     title: 'Too many tries',
     advice: `Try again in ${count(Math.max(1, Math.ceil(waitMs / 60_000)), 'minute')}, or ask your administrator for a new password.`,
   }),

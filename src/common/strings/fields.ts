@@ -1,6 +1,3 @@
-/** Stands in a stored draft for a number that may be a card's. */
-export const NUMBER_NOT_KEPT = '[number not kept]';
-
 /**
  * What is wrong with a typed value. The server answers with the same words. Each fits the one line
  * that the form keeps free for it.

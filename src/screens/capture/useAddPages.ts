@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type RefObject } from 'react';
 import type { DraftRef } from '../../common/drafts/pages';
+import { pageProblemText } from '../../common/format/pageProblem';
 import type { Picture } from '../../common/interfaces/platform';
 import { strings, type Strings } from '../../common/strings';
 import type { CameraHandle } from '../../components/CameraView.types';
@@ -32,31 +33,32 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
   const navigation = useNavigation();
   const lastShot = useRef<Promise<unknown>>(Promise.resolve());
 
-  function tell(title: string, body: string): void {
+  function showMessage(title: string, body: string): void {
     // A long import can end after Done, and a phone shows no dialog for a covered screen.
     if (navigation.isFocused()) ask({ title, body, cancelLabel: strings().ok });
     else snackbar.show(body);
   }
 
-  async function takeIn(take: () => Promise<Picture>): Promise<void> {
+  async function shootOrRetake(take: () => Promise<Picture>): Promise<void> {
     const [problem] = await (retakeId
       ? pages.retake(draft, retakeId, take)
       : pages.shoot(draft, take));
-    if (problem) snackbar.show(problem);
+    if (problem) snackbar.show(pageProblemText(problem));
   }
 
   async function add(pictures: Picture[]): Promise<void> {
     const [first, ...others] = pictures;
     if (retakeId && first) {
       others.forEach((picture) => picture.release());
-      return takeIn(async () => first);
+      return shootOrRetake(async () => first);
     }
     const problems = await pages.add(draft, pictures);
-    if (problems.length > 0) tell(words().leftOutTitle, problems.join('\n\n'));
+    if (problems.length > 0)
+      showMessage(words().leftOutTitle, problems.map(pageProblemText).join('\n\n'));
   }
 
   async function openSettings(): Promise<void> {
-    if (!(await device.openSettings())) tell(words().allowTitle, words().allowSteps);
+    if (!(await device.openSettings())) showMessage(words().allowTitle, words().allowSteps);
   }
 
   return {
@@ -66,7 +68,7 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
     async shoot() {
       const takePicture = camera.current?.takePicture;
       if (!takePicture) return;
-      await takeIn(() => {
+      await shootOrRetake(() => {
         const shot = takePicture();
         lastShot.current = Promise.allSettled([shot]);
         return shot;
@@ -78,7 +80,8 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
       if (pagesLeft < 1) return snackbar.show(strings().pageProblems.pageLimit);
       const result = await gallery.pick(pagesLeft);
       if (result.outcome === 'picked') await add(result.pictures);
-      if (result.outcome === 'unreadable') tell(words().leftOutTitle, words().galleryUnreadable);
+      if (result.outcome === 'unreadable')
+        showMessage(words().leftOutTitle, words().galleryUnreadable);
       if (result.outcome === 'denied') {
         ask({
           title: words().galleryDeniedTitle,

@@ -32,7 +32,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const { largeText } = useBreakpoints();
   const today = useToday();
   const scroller = useRef<ScrollViewInstance>(null);
-  // In place and not in the snackbar, which the keyboard hides on iOS.
+  // A problem shows in the footer and not in the snackbar, which the keyboard hides on iOS.
   const [problem, setProblem] = useState<string>();
   const guard = useGuard(setProblem);
   const [dialog, ask] = useDialog();

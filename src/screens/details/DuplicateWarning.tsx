@@ -17,7 +17,7 @@ interface Props {
   today: string;
 }
 
-/** It warns and never blocks: two equal fill-ups in a day do happen. */
+/** A likely duplicate never blocks Save: two equal fill-ups in a day do happen. */
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const twin = findDuplicate(useOwnCaptures(), draft, values);
   const { cramped } = useBreakpoints();

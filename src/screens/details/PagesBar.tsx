@@ -24,7 +24,7 @@ interface Props {
   hasSuggestions: boolean;
 }
 
-/** The pages, with recognition's news beside them, where its coming and going moves no field. */
+/** The page strip, with recognition's status beside it, where a change of status moves no field. */
 export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();

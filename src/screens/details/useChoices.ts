@@ -12,7 +12,7 @@ export interface Choices {
   recent: ListEntry[];
 }
 
-/** Each field with its pick list and recent values. They hold still while the form is open. */
+/** Each field with its pick list and recent values. Neither changes while the form is open. */
 export function useChoices(fields: readonly FieldDef[]): Choices[] {
   const { session, captures } = useServices();
   const account = useAccount();

@@ -6,10 +6,10 @@ import type { FieldDef, FieldValues } from '../../common/model/docTypes';
 import type { SaveResult } from '../../common/drafts/drafts';
 import type { Capture } from '../../common/model/capture';
 import type { DraftRef } from '../../common/drafts/pages';
-import { cardsToAskAbout, caretAfter } from '../../common/model/typedText';
+import { cardsToAskAbout, caretAfter, NUMBER_NOT_KEPT } from '../../common/model/typedText';
 import { validate } from '../../common/model/validation';
+import { fieldErrorText } from '../../common/format/fieldError';
 import { strings } from '../../common/strings';
-import { NUMBER_NOT_KEPT } from '../../common/strings/fields';
 import { useServices, type Guard } from '../shared/services';
 import type { Choices } from './useChoices';
 
@@ -35,16 +35,16 @@ export interface DraftForm {
   save(): Promise<SaveResult | undefined>;
 }
 
-/** What the user typed lies over the stored draft, so a late suggestion cannot replace it. */
+/** The form's values. Typed text overrides the stored draft's, so a late suggestion cannot replace it. */
 export function useDraftForm({ draft, choices, today, guard }: Options): DraftForm {
   const { captures, drafts, pages, platform } = useServices();
   const { id } = draft;
   const fields = choices.map(({ def }) => def);
   const stored = useStore(captures.state, ({ all }) => all.get(id));
-  // A store, so that the callbacks can read the latest text and still stay the same.
-  const [typing] = useState(() => createStore<FieldValues>(() => ({})));
-  const typed = useStore(typing);
-  const [judged, setJudged] = useState<Record<string, boolean>>({});
+  // Typed text is in a store, not in state, so that the memoized callbacks read its latest value.
+  const [typedStore] = useState(() => createStore<FieldValues>(() => ({})));
+  const typed = useStore(typedStore);
+  const [showsError, setShowsError] = useState<Record<string, boolean>>({});
 
   const values = useMemo(
     () => ({ ...stored?.fieldValues, ...typed }),
@@ -53,50 +53,52 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
   const { errors } = validate(fields, values, today);
 
   const textOf = useCallback(
-    (key: string) => typing.getState()[key] ?? captures.get(id)?.fieldValues[key] ?? '',
-    [captures, id, typing],
+    (key: string) => typedStore.getState()[key] ?? captures.get(id)?.fieldValues[key] ?? '',
+    [captures, id, typedStore],
   );
 
   const change = useCallback(
     (field: FieldDef, text: string) => {
       const caret = caretAfter(textOf(field.key), text);
-      typing.setState({ [field.key]: text });
-      setJudged((before) => ({ ...before, [field.key]: false }));
+      typedStore.setState({ [field.key]: text });
+      setShowsError((before) => ({ ...before, [field.key]: false }));
       if (!captures.get(id)) void guard(pages.startEmptyDraft(draft));
       void guard(drafts.typeField(id, field, text, caret));
     },
-    [captures, draft, drafts, guard, id, pages, textOf, typing],
+    [captures, draft, drafts, guard, id, pages, textOf, typedStore],
   );
 
   /** Text that can mean only one entry of the field's list becomes that entry's value. */
   const takeListValue = useCallback(
     ({ key }: FieldDef) => {
       const isSuggestion = captures.get(id)?.suggestedKeys.includes(key);
-      if (isSuggestion && !(key in typing.getState())) return;
+      if (isSuggestion && !(key in typedStore.getState())) return;
       const entry = choices.find(({ def }) => def.key === key)?.list?.resolve(textOf(key));
-      if (entry && entry.value !== textOf(key)) typing.setState({ [key]: entry.value });
+      if (entry && entry.value !== textOf(key)) typedStore.setState({ [key]: entry.value });
     },
-    [captures, choices, id, textOf, typing],
+    [captures, choices, id, textOf, typedStore],
   );
 
   const settle = useCallback(
     (field: FieldDef) => {
-      const text = typing.getState()[field.key];
+      const text = typedStore.getState()[field.key];
       if (text !== undefined) void guard(drafts.settleField(id, field, text));
     },
-    [drafts, guard, id, typing],
+    [drafts, guard, id, typedStore],
   );
 
   const leave = useCallback(
     (field: FieldDef) => {
       takeListValue(field);
-      if (field.key in typing.getState()) setJudged((before) => ({ ...before, [field.key]: true }));
+      if (field.key in typedStore.getState())
+        setShowsError((before) => ({ ...before, [field.key]: true }));
       settle(field);
     },
-    [settle, takeListValue, typing],
+    [settle, takeListValue, typedStore],
   );
 
-  // Back, or a switch to another app, comes with no blur, and a long number may still be held back.
+  // Back and a switch to another app fire no blur. Every field is settled then, to store a long
+  // number that autosave withheld as a possible card number.
   const settleAll = useEffectEvent(() => fields.forEach(settle));
   useEffect(() => {
     const unwatch = platform.lifecycle.watch((foreground) => foreground || settleAll());
@@ -114,10 +116,12 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     values,
     suggestedKeys: stored?.suggestedKeys.filter((key) => !(key in typed)) ?? [],
     errorOf(key) {
-      const cameBackCut = !(key in typed) && values[key]?.includes(NUMBER_NOT_KEPT);
-      if (!judged[key] && !cameBackCut) return undefined;
-      // Told in place, since a blur often comes with a picker, over which iOS shows no dialog.
-      return cardsIn(key).length > 0 ? strings().details.cardWithheld : errors[key];
+      const lacksWithheldNumber = !(key in typed) && values[key]?.includes(NUMBER_NOT_KEPT);
+      if (!showsError[key] && !lacksWithheldNumber) return undefined;
+      // A card number is reported under its field and not in a dialog: a blur often opens a picker,
+      // over which iOS shows no dialog.
+      if (cardsIn(key).length > 0) return strings().details.cardWithheld;
+      return errors[key] && fieldErrorText(errors[key]);
     },
     change,
     leave,
@@ -125,9 +129,9 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     maskCards: (field) => change(field, maskCardNumbers(textOf(field.key), cardsIn(field.key))),
     async save() {
       fields.forEach(takeListValue);
-      const result = await guard(drafts.save(id, typing.getState()));
+      const result = await guard(drafts.save(id, typedStore.getState()));
       if (result?.outcome === 'invalid')
-        setJudged(Object.fromEntries(fields.map(({ key }) => [key, true])));
+        setShowsError(Object.fromEntries(fields.map(({ key }) => [key, true])));
       return result;
     },
   };

@@ -26,7 +26,7 @@ interface SaveOrDiscard {
   discard(): void;
 }
 
-/** The two ways out of a draft, and the questions that can stand in their way. */
+/** Save and Discard, with the dialogs that ask about card numbers and confirm a discard. */
 export function useSaveOrDiscard({
   draft,
   form,
@@ -84,7 +84,7 @@ export function useSaveOrDiscard({
     const result = await whileSaving(form.save());
     switch (result?.outcome) {
       case 'saved':
-        // It is no longer a draft, so the screen has already left for Home.
+        // `useOpenDraft` has already gone Home, since the capture is no longer a draft.
         return platform.snackbar.show(words().saved);
       case 'invalid':
         return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
@@ -102,7 +102,7 @@ export function useSaveOrDiscard({
   }
 
   async function discard(): Promise<void> {
-    // A page that is still on its way would bring the draft back.
+    // A pending page would store the draft again after its deletion.
     await pages.settled();
     const result = await guard(outbox.delete(id));
     if (!result) return;

@@ -25,7 +25,7 @@ import { useFreshProfile } from './useFreshProfile';
 const words = (): Strings['home'] => strings().home;
 const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];
 
-/** Only what needs the user. Being offline is an ordinary day, and the Outbox row tells of it. */
+/** Banners for what the user must act on. Being offline is normal, and shows in the Outbox row. */
 function Notices(): ReactNode {
   const services = useServices();
   const low = useStore(services.space.state, (state) => state.low);

@@ -10,7 +10,7 @@ import { CircleCheck } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
 import { useLastSent, useServices, useToday } from '../shared/services';
 
-/** Proof that today's last document arrived, with no tap: the cue to pocket the phone. */
+/** Shows that today's last document arrived, so that the user can put the phone away. */
 export function LastSent(): ReactNode {
   const { platform } = useServices();
   const today = useToday();

@@ -55,7 +55,7 @@ const newestDraft = oncePerWrite((all, owner) =>
   ),
 );
 
-/** Apart from the rest, since it changes with every shot and keystroke on the screens above. */
+/** A component of its own, so that a shot or keystroke in a draft redraws only this row of Home. */
 function ContinueDraft(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const account = useAccount();

@@ -2,6 +2,7 @@ import { startTransition, useCallback, useEffect, useState, type ReactNode } fro
 import { useStore } from 'zustand';
 import type { Page } from '../../common/model/capture';
 import type { DraftRef, Pages } from '../../common/drafts/pages';
+import { pageProblemText } from '../../common/format/pageProblem';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';
@@ -15,21 +16,21 @@ export function useStoredPages(id: string): readonly Page[] {
 }
 
 /**
- * Follows the pages on their way in, as a transition: work on a photo then begins before the screen
- * redraws for it.
+ * What `read` gives for a draft's stored and pending pages. Updates are React transitions, so that
+ * encoding a new photo starts before the screen redraws.
  */
-function useFollowing<Value>(id: string, read: (pages: Pages, id: string) => Value): Value {
+function useDeferredPages<Value>(id: string, read: (pages: Pages, id: string) => Value): Value {
   const { captures, pages } = useServices();
   const [value, setValue] = useState(() => read(pages, id));
   useEffect(() => {
     let last: Value | undefined;
-    function follow(): void {
+    function update(): void {
       const next = read(pages, id);
       if (next !== last) startTransition(() => setValue(next));
       last = next;
     }
-    follow();
-    const watchers = [pages.pending.subscribe(follow), captures.state.subscribe(follow)];
+    update();
+    const watchers = [pages.pending.subscribe(update), captures.state.subscribe(update)];
     return () => watchers.forEach((unwatch) => unwatch());
   }, [captures, id, pages, read]);
   return value;
@@ -39,14 +40,14 @@ const pendingIds = (pages: Pages, id: string): readonly string[] =>
   pages.pending.getState()[id] ?? NONE;
 const pageCount = (pages: Pages, id: string): number => pages.count(id);
 
-/** It counts a page from the shot on, so storing that page redraws nothing. */
+/** The count includes pending pages, so it changes at the shot and not again when it is stored. */
 export function usePageCount(id: string): number {
-  return useFollowing(id, pageCount);
+  return useDeferredPages(id, pageCount);
 }
 
 interface Props {
   draft: DraftRef;
-  /** Follows the last page. */
+  /** Shown in the strip after the last page. */
   children?: ReactNode;
   onRetake(pageId: string): void;
   onPreview?(open: boolean): void;
@@ -56,7 +57,7 @@ interface Props {
 export function DraftPages({ draft, children, onRetake, onPreview }: Props): ReactNode {
   const { captures, pages, platform } = useServices();
   const stored = useStoredPages(draft.id);
-  const pending = useFollowing(draft.id, pendingIds);
+  const pending = useDeferredPages(draft.id, pendingIds);
   const guard = useGuard();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
@@ -68,7 +69,7 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     return () => onPreview?.(false);
   }, [onPreview, previewing]);
 
-  // These two stay the same, so that a new page does not redraw all the others.
+  // `preview` and `move` are memoized, so that a new page does not redraw the strip's other pages.
   const preview = useCallback(
     (pageId: string) =>
       setPreviewed(captures.get(draft.id)?.pages.findIndex(({ id }) => id === pageId)),
@@ -83,7 +84,7 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     move,
     async rotate(pageId) {
       const [problem] = await pages.rotate(draft, pageId);
-      if (problem) platform.snackbar.show(problem);
+      if (problem) platform.snackbar.show(pageProblemText(problem));
     },
     remove(pageId) {
       if (stored.length === 1) close();

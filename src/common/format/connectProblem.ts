@@ -1,0 +1,15 @@
+import type { ConnectProblem } from '../session/connectProblem';
+import { strings } from '../strings';
+import type { TitleAndAdvice } from '../strings/connectProblems';
+
+export function connectProblemText(problem: ConnectProblem): TitleAndAdvice {
+  const words = strings().connectProblems;
+  switch (problem.code) {
+    case 'otherOrigin':
+      return words.otherOrigin(problem.homeServer);
+    case 'tooManyTries':
+      return words.tooManyTries(problem.waitMs);
+    default:
+      return words[problem.code];
+  }
+}
