@@ -12,6 +12,7 @@ import { format, resolveConfig } from 'prettier';
 import * as z from 'zod';
 import { apiRoutes } from '../server/http/api';
 import { putPage } from '../server/http/routes/pages';
+import { beginUpload, continueUpload } from '../server/http/routes/uploads';
 import { createMemoryServer } from '../server/testing';
 import { API_PATH, API_VERSION, problemSchema } from '../src/common/api/protocol';
 
@@ -25,11 +26,20 @@ function leaveOpen(key: string, value: unknown): unknown {
   return key === 'additionalProperties' && value === false ? undefined : value;
 }
 
-/** A page is streamed, so its route has no body schema to describe it by. */
+const TUS_BODY_TYPE = 'application/offset+octet-stream';
+
+/** Media types by operation. A streamed body has no schema in its route to describe it by. */
+const STREAMED_BODIES: Record<string, string | undefined> = {
+  [putPage.operationId]: 'image/jpeg',
+  [beginUpload.operationId]: TUS_BODY_TYPE,
+  [continueUpload.operationId]: TUS_BODY_TYPE,
+};
+
 const transform: SwaggerTransform = (route) => {
   const { schema, url } = jsonSchemaTransform(route);
-  if (route.schema.operationId !== putPage.operationId) return { schema, url };
-  const body = { content: { 'image/jpeg': { schema: { type: 'string', format: 'binary' } } } };
+  const mediaType = STREAMED_BODIES[route.schema.operationId ?? ''];
+  if (!mediaType) return { schema, url };
+  const body = { content: { [mediaType]: { schema: { type: 'string', format: 'binary' } } } };
   return { schema: { ...schema, body }, url };
 };
 
@@ -51,7 +61,11 @@ async function generate(): Promise<string> {
   });
   await app.register(apiRoutes, { prefix: API_PATH, core: createMemoryServer().core });
   await app.ready();
-  return format(JSON.stringify(app.swagger(), leaveOpen), {
+  const document = app.swagger();
+  // The generator marks every body as required, but an upload may begin with no bytes.
+  const { requestBody } = document.paths?.['/uploads']?.post as { requestBody: object };
+  Object.assign(requestBody, { required: false });
+  return format(JSON.stringify(document, leaveOpen), {
     ...(await resolveConfig(FILE)),
     filepath: FILE,
   });

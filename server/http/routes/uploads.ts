@@ -28,7 +28,7 @@ const describeUploads = {
   response: { 204: z.undefined(), ...problems('session_expired') },
 };
 
-const beginUpload = {
+export const beginUpload = {
   operationId: 'beginUpload',
   summary: 'Begin a page by tus, with none, some or all of its bytes',
   security,
@@ -41,7 +41,7 @@ const beginUpload = {
   },
 };
 
-const continueUpload = {
+export const continueUpload = {
   operationId: 'continueUpload',
   summary: 'Add bytes to a page by tus',
   security,
