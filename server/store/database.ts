@@ -94,7 +94,8 @@ export class Database {
 
   close(): void {
     this.commitGroup();
-    // libsql keeps the connection until its statements are collected, so it would not checkpoint.
+    // libsql keeps the connection until its statements are garbage-collected, and only then would
+    // checkpoint. So the -wal and -shm files outlast this call, and vanish at some later moment.
     this.sqlite.exec('PRAGMA wal_checkpoint(PASSIVE)');
     this.statements.clear();
     this.sqlite.close();

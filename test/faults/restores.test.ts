@@ -1,18 +1,7 @@
-import { cp, readdir, rm, truncate } from 'node:fs/promises';
+import { readdir, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { editedTooLate, unanswered } from './doubt';
 import { DAY, MINUTE, newRig } from './rig';
-
-/** Copies the server's data folder, and gives the call that puts the copy back. */
-async function backUp({ server, scratch }) {
-  const copy = join(scratch, 'backup');
-  await server.restart(() => cp(server.data.root, copy, { recursive: true }));
-  return () =>
-    server.restart(async () => {
-      await rm(server.data.root, { recursive: true });
-      await cp(copy, server.data.root, { recursive: true });
-    });
-}
 
 const contentOf = ({ serverDocId, corrects, fieldValues, pages }) => ({
   serverDocId,
@@ -31,7 +20,7 @@ test.each([
 ])('a document that a restore lost goes again under its id, %s', async (_, trigger) => {
   const rig = await newRig();
   await rig.reaches(await rig.save(), 'sent');
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   const id = await rig.save(2);
   await rig.reaches(id, 'sent');
   const before = await held(rig);
@@ -45,7 +34,7 @@ test.each([
 
 test('one in doubt gets the id that it had before the restore', async () => {
   const rig = await newRig();
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   const id = await unanswered(rig);
   const before = await held(rig);
   await restore();
@@ -55,7 +44,7 @@ test('one in doubt gets the id that it had before the restore', async () => {
 
 test('a lost original goes again as the office had it, before its correction', async () => {
   const rig = await newRig();
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   const correction = await rig.app.outbox.draftCorrection(await editedTooLate(rig));
   await rig.app.drafts.save(correction, {});
   await rig.reaches(correction, 'sent');
@@ -68,7 +57,7 @@ test('a lost original goes again as the office had it, before its correction', a
 
 test('edits that await review outlast the second sending', async () => {
   const rig = await newRig();
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   const id = await editedTooLate(rig);
   const before = await held(rig);
   await restore();
@@ -97,7 +86,7 @@ test('a page that is cut short on the server is replaced by the phone’s copy',
 
 test('a lost document whose pages have left the phone is shown as lost', async () => {
   const rig = await newRig();
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   const id = await rig.save();
   await rig.reaches(id, 'sent');
   rig.clock.jump(8 * DAY);
