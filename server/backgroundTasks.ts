@@ -1,8 +1,8 @@
 import { stackOf } from './errors';
 import type { Log } from './log';
-import { within } from './within';
+import { withTimeout } from './utils/withTimeout';
 
-/** A chore that takes longer at a stop is waiting for a share that hangs. */
+/** How long a stop waits for tasks. One that takes longer is stuck on a network share. */
 const STOP_WAIT_MS = 1500;
 
 /** Work that no request waits for. A failure is logged, and the server goes on. */
@@ -19,10 +19,10 @@ export class BackgroundTasks {
     this.running.add(run);
   }
 
-  /** Runs it now, too. A turn is skipped while the last is under way, so a hung one holds one thread. */
+  /** Also runs the task now. Runs never overlap, so a hung task holds only one thread. */
   every(ms: number, task: () => void | Promise<void>): void {
     let busy = false;
-    const turn = async (): Promise<void> => {
+    const runUnlessBusy = async (): Promise<void> => {
       if (busy) return;
       busy = true;
       try {
@@ -31,13 +31,13 @@ export class BackgroundTasks {
         busy = false;
       }
     };
-    this.timers.push(setInterval(() => this.once(turn), ms));
-    this.once(turn);
+    this.timers.push(setInterval(() => this.once(runUnlessBusy), ms));
+    this.once(runUnlessBusy);
   }
 
   async stop(): Promise<void> {
     this.timers.forEach(clearInterval);
-    await within(STOP_WAIT_MS, Promise.all(this.running), () =>
+    await withTimeout(STOP_WAIT_MS, Promise.all(this.running), () =>
       this.log('warn', 'Stopping without a task that does not end. A share may be hanging.'),
     );
   }

@@ -11,16 +11,16 @@ import { DeliveryWorker } from './delivery/deliveryWorker';
 import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
 import { consoleLog, type Log } from './log';
-import { refuseIfBehind } from './recovery/lostDocuments';
+import { refuseIfDatabaseBehind } from './recovery/lostDocuments';
 import { openDatabase } from './recovery/openDatabase';
-import { sortPagesAtStart } from './recovery/strayPages';
+import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
-import { DAY_MS, systemClock, type Clock } from './time';
+import { DAY_MS, systemClock, type Clock } from './utils/time';
 import { expiryWarning, liveCertificate } from './tls/serverCertificate';
 
 const RELOAD_EVERY_MS = 500;
-/** New documents go at once. This picks up delayed ones, and those that a command has put back. */
+/** New documents are delivered at once. This timer picks up delayed ones, and those that a command has put back. */
 const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
 /** How long uploads get to finish at a stop. A phone sends the rest again. */
@@ -28,7 +28,7 @@ const GRACE_MS = 3000;
 
 export interface ServerOptions {
   data: DataFolder;
-  /** These two override the configuration. Port 0 takes any free port. */
+  /** `host` and `port` override the configuration. Port 0 takes any free port. */
   host?: string;
   port?: number;
   /** The folder of the browser build. */
@@ -43,7 +43,7 @@ export interface RunningServer {
   port: number;
   core: Core;
   parts: CoreParts;
-  /** Each of these two does now what otherwise happens by itself. */
+  /** `reload` and `deliver` do at once what timers otherwise do. */
   reload(): Promise<void>;
   deliver(): Promise<void>;
   stop(): Promise<void>;
@@ -63,7 +63,7 @@ async function listen(app: FastifyInstance, host: string, port: number): Promise
 }
 
 /** Node's `closeAllConnections` misses a connection that has not finished its TLS handshake. */
-function closerOf(app: FastifyInstance): () => Promise<void> {
+function gracefulCloseOf(app: FastifyInstance): () => Promise<void> {
   const sockets = new Set<Socket>();
   app.server.on('connection', (socket: Socket) => {
     sockets.add(socket);
@@ -97,8 +97,8 @@ async function assemble(
     pageFiles: pageFilesIn(data.pages, clock),
   };
   const core = createCore(parts);
-  await refuseIfBehind(parts, data);
-  await sortPagesAtStart(parts, data);
+  await refuseIfDatabaseBehind(parts, data);
+  await reconcilePagesAtStart(parts, data);
   await parts.pageFiles.clearPartial();
   const tasks = new BackgroundTasks(log);
   onStop(() => tasks.stop());
@@ -115,23 +115,23 @@ async function assemble(
     certificate: certificate.current,
     webRoot: options.webRoot,
   });
-  onStop(closerOf(app));
+  onStop(gracefulCloseOf(app));
   const host = options.host ?? config.host;
   const port = await listen(app, host, options.port ?? config.port);
 
-  const tryQueuesAfresh = (): Promise<void> =>
-    deliveryWorker.endWaits().then(() => deliveryWorker.openQueues());
+  const retryAllQueues = (): Promise<void> =>
+    deliveryWorker.clearRetryDelays().then(() => deliveryWorker.openQueues());
   let configInUse = config;
   const reloadSettings = async (): Promise<void> => {
     await settings.refresh();
     if (configInUse === settings.current.config) return;
     configInUse = settings.current.config;
-    tasks.once(tryQueuesAfresh);
+    tasks.once(retryAllQueues);
   };
 
-  tasks.once(tryQueuesAfresh);
+  tasks.once(retryAllQueues);
   core.documents.onCreated(({ routeQueueId }) => deliveryWorker.startRound(routeQueueId));
-  core.pages.onRepaired(() => tasks.once(() => deliveryWorker.endWaits()));
+  core.pages.onRepaired(() => tasks.once(() => deliveryWorker.clearRetryDelays()));
   tasks.every(RELOAD_EVERY_MS, reloadSettings);
   tasks.every(RELOAD_EVERY_MS, certificate.refresh);
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
@@ -147,7 +147,7 @@ async function assemble(
     core,
     parts,
     reload: () => reloadSettings().then(certificate.refresh),
-    deliver: () => deliveryWorker.endWaits().then(() => deliveryWorker.deliver()),
+    deliver: () => deliveryWorker.clearRetryDelays().then(() => deliveryWorker.deliver()),
   };
 }
 

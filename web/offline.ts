@@ -1,6 +1,6 @@
 import { Workbox } from 'workbox-window';
 import { appFolder } from '../src/common/platform/storage/appFolder.web';
-import { askForTurn } from './activeTab';
+import { askForLock } from './activeTab';
 
 /** How long launch waits for a downloaded version to take over before going on with this one. */
 const ACTIVATION_MS = 3000;
@@ -21,7 +21,7 @@ export async function prepareOffline(): Promise<void> {
   if (registration?.scope !== appFolder().href || !registration.waiting) return;
   await registered;
   // The old worker is not replaced while it is sending.
-  askForTurn().close();
+  askForLock().close();
   let inUse = false;
   for (const input of ['pointerdown', 'keydown']) {
     addEventListener(input, () => (inUse = true), { once: true, capture: true });

@@ -4,7 +4,7 @@ import { TEST_PASSWORD } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { Database } from '../store/database';
 import { CHEAP_PASSWORD_COST } from '../testing/admin';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 import { Users } from './users';
 
 const t = serverForEachTest();

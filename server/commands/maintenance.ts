@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
-import { backUp } from '../backup';
-import { checkServer } from '../check';
+import { backUp } from '../maintenance/backup';
+import { checkServer } from '../maintenance/check';
 import { readConfig } from '../config/configFile';
 import { dataFolderAt, existingDataFolder, hasDatabase } from '../dataFolder';
 import { AdminError } from '../errors';
-import { initialize } from '../initialize';
+import { initialize } from '../maintenance/initialize';
 import { recover } from '../recovery/recover';
 import { renewCertificate } from '../tls/renew';
 import { dataCommand, print, printable, withDatabase, type DataOption } from './common';

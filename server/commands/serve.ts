@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import type { Command } from 'commander';
 import { dataFolderAt, existingDataFolder } from '../dataFolder';
-import { initialize } from '../initialize';
+import { initialize } from '../maintenance/initialize';
 import type { RunningServer, ServerOptions } from '../server';
 import { dataCommand, endEvenIfHung, print, wholeNumber, type DataOption } from './common';
 

@@ -37,7 +37,7 @@ async function askPassword(options: PasswordOptions): Promise<string> {
   throw new AdminError('The two passwords differ. Nothing was changed.');
 }
 
-/** Without a terminal it stays open, and `Users.add` then says which options settle it. */
+/** Without a terminal nobody is asked, and `Users.add` then names the options that answer. */
 async function askWhichPerson(
   users: Users,
   name: string,

@@ -12,7 +12,7 @@ export interface Columns {
 const SUBJECT = '(?:job|project|vendor|supplier)s?';
 const IDENTIFIER = '(?:number|num|nr|no|id|code|ref|key|value|#)';
 const SUBJECT_HEADING = new RegExp(`^${SUBJECT}$`);
-/** The surest first. `Customer ID` and `Account No.` identify something else, so they match none. */
+/** The most certain heading first. `Customer ID` and `Account No.` mean something else. */
 const VALUE_HEADINGS = [
   new RegExp(`^${SUBJECT}${IDENTIFIER}$`),
   new RegExp(`^${IDENTIFIER}$`),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import type { ListEntry } from '../../src/common/model/docTypes';
-import { digest } from '../digest';
+import { digest } from '../utils/digest';
 import { AdminError } from '../errors';
 import { parsePickList } from './pickList';
 import type { ListSource } from './schema';
@@ -40,12 +40,12 @@ export function pickListOf({ bytes, source }: ListContents): PickList {
 }
 
 /** Large lists take turns, so that memory has to hold only one of them. */
-const workerTurn = new Mutex();
+const workerMutex = new Mutex();
 
 /** As `pickListOf`, without holding up requests. */
 export async function pickListInBackground(contents: ListContents): Promise<PickList> {
   if (contents.bytes.length < WORKER_FROM_BYTES) return pickListOf(contents);
-  return workerTurn.runExclusive(async () => {
+  return workerMutex.runExclusive(async () => {
     // The worker is beside this file, both in the source and in the build.
     const extension = path.extname(__filename);
     const worker = new Worker(path.join(__dirname, `listWorker${extension}`), {

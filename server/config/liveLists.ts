@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { coalesce } from '../coalesce';
+import { coalesce } from '../utils/coalesce';
 import type { DataFolder } from '../dataFolder';
 import { messageOf } from '../errors';
 import type { ConfigFile } from './configFile';
@@ -66,7 +66,7 @@ class ListWatch {
   }
 }
 
-/** The pick lists that a configuration names. Trouble with one costs only that one. */
+/** The pick lists that a configuration names. A list that fails does not affect the others. */
 export class LiveLists {
   private readonly lists = new Map<string, { watch: ListWatch; state: ListState }>();
 

@@ -1,5 +1,5 @@
 import { stat } from 'node:fs/promises';
-import { coalesce } from '../coalesce';
+import { coalesce } from '../utils/coalesce';
 import { messageOf } from '../errors';
 
 /** A value that is read from files, and again when they change. */

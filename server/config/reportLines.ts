@@ -3,7 +3,7 @@ const COUNT = '\\d[\\d., ]*';
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const DATE = `(?:[a-z]+day,? )?(?:\\d+[-/.]\\d+[-/.]\\d|\\d+[ -]${MONTH}|${MONTH} \\d)`;
 
-/** Each is narrow enough to leave alone a vendor such as Total Tools or Printed Matter. */
+/** Each pattern is narrow enough to leave alone a vendor such as Total Tools or Printed Matter. */
 const FOOTER = new RegExp(
   [
     `(?:grand |sub)?totals?(?: (?:number of )?${THINGS})?:? ${COUNT}(?:${THINGS})?$`,

@@ -1,5 +1,5 @@
 import { DOC_KINDS, type DocTypeDef, type ListEntry } from '../../src/common/model/docTypes';
-import { digest } from '../digest';
+import { digest } from '../utils/digest';
 import type { PickList } from './listFile';
 import type { Config } from './schema';
 

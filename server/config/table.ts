@@ -23,7 +23,7 @@ interface Headed {
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down a report's title may push the headings. */
 const TOP_ROWS = 20;
-/** The same, with room for blank rows. */
+/** How far down the headings may be when blank rows are counted too. */
 const TOP_LINES = 200;
 /** What shows in place of a letter that was saved in another encoding than the rest of its file. */
 const GARBLED = /\uFFFD|â€|[ÂÃ][\u00A1-\u00BF€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘“•–—˜™š›œžŸ]/;

@@ -1,6 +1,6 @@
 import { docTypeOf } from '../../src/common/model/docTypes';
 import type { BackgroundTasks } from '../backgroundTasks';
-import { coalesce } from '../coalesce';
+import { coalesce } from '../utils/coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, codeOf, messageOf, stackOf } from '../errors';
@@ -16,7 +16,7 @@ import type { Queue } from './queueFolder';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_DOCUMENT_WAIT_MS = 15 * 60_000;
-/** Short, since every document of the queue waits this long after room is made. */
+/** Kept short, since the whole queue may wait this long after disk space is freed. */
 const LONGEST_FULL_FOLDER_WAIT_MS = 60_000;
 
 function backOff(failures: number, longest: number): number {
@@ -72,8 +72,8 @@ export class DeliveryWorker {
     );
   }
 
-  /** For when the cause of a failure may have gone: ends every wait. */
-  async endWaits(): Promise<void> {
+  /** Makes every failed delivery due now. Call it when the cause may have gone. */
+  async clearRetryDelays(): Promise<void> {
     this.fullFolders.clear();
     await this.pendingDeliveries.makeAllDue();
   }
@@ -83,7 +83,7 @@ export class DeliveryWorker {
     this.pendingDeliveries.busyQueues().forEach((queueId) => this.startRound(queueId));
   }
 
-  /** Asking again and again costs nothing, however long a queue's present round takes. */
+  /** Calls made during a queue's round add only one more round, however many they are. */
   startRound(queueId: string): void {
     const round = this.deliverQueue(queueId);
     if (this.nextRounds.get(queueId) === round) return;
@@ -91,7 +91,7 @@ export class DeliveryWorker {
     this.tasks.once(() => round);
   }
 
-  /** Each round ends with the document in hand, or leaves it if that takes long. */
+  /** Lets each round finish its current document, or abandons the document if that takes long. */
   stop(): void {
     this.stopped = true;
   }

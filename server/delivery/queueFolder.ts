@@ -11,7 +11,7 @@ import {
   writeSynced,
 } from '../store/durable';
 
-/** Whoever may enter the queue's folder can read what is in it, so the folder is the gate. */
+/** Delivered files are readable by all, so the queue folder's permissions control access. */
 const DELIVERED_FILE = 0o644;
 /** The importer joins the server's group, to read files and to take them away. */
 const OWN_QUEUE_FOLDER = 0o770;

@@ -12,7 +12,7 @@ function signedInRoutes(scope: FastifyInstance, core: Core): void {
   scope.addHook('onRequest', async (request) => {
     request.user = core.sessions.authenticate(tokenOf(request));
   });
-  // Each gets a scope of its own, since the page routes replace the body parsers.
+  // Each group of routes gets a scope of its own, since the page routes replace the body parsers.
   for (const routes of [sessionRoutes, profileRoutes, pageRoutes, uploadRoutes, documentRoutes]) {
     scope.register(async (own) => routes(own, core));
   }

@@ -9,10 +9,10 @@ import { Refusal, stackOf } from '../errors';
 import { isDiskFull } from '../store/durable';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
-import { nothingHere, refusalFor, sendProblem } from './problems';
+import { notFoundRefusal, refusalFor, sendProblem } from './problems';
 import { securityHeaders, webApp } from './webApp';
 
-/** Room for 50 full fields in any script. */
+/** Enough for 50 full fields in any script. */
 const MAX_JSON_BYTES = 512 * 1024;
 /** A 5 MB page takes 11 minutes at 64 kbit/s. */
 const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
@@ -20,7 +20,7 @@ const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
 
 export interface AppOptions extends Pick<CoreParts, 'settings' | 'log'> {
   core: Core;
-  /** Without it the app cannot listen, and takes only injected requests. */
+  /** Without a certificate the app cannot listen, and takes only injected requests. */
   certificate?: ServerCertificate;
   /** The folder of the browser build. */
   webRoot?: string;
@@ -49,7 +49,7 @@ export function buildApp({
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setNotFoundHandler((_request, reply) => sendProblem(reply, nothingHere()));
+  app.setNotFoundHandler((_request, reply) => sendProblem(reply, notFoundRefusal()));
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = refusalFor(error);
     if (refusal) return sendProblem(reply, refusal);

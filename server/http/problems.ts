@@ -11,11 +11,11 @@ export function refusalFor(error: FastifyError): Refusal | undefined {
   const status = error.statusCode ?? 500;
   if (status >= 500) return undefined;
   if (status === 413) return new Refusal('too_large', 'The request is too large.');
-  if (status === 403 || status === 404) return nothingHere();
+  if (status === 403 || status === 404) return notFoundRefusal();
   return new Refusal('bad_request', error.message);
 }
 
-export function nothingHere(): Refusal {
+export function notFoundRefusal(): Refusal {
   return new Refusal('not_found', 'There is nothing at this address.');
 }
 

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import type { FastifyInstance } from 'fastify';
-import { BrokenOff } from '../intake/upload';
+import { UploadInterrupted } from '../intake/upload';
 
 /** Leaves the bodies of the scope's routes as streams, whatever their Content-Type. */
 export function streamBodies(scope: FastifyInstance): void {
@@ -15,7 +15,7 @@ export async function* bodyOf(message: IncomingMessage): AsyncIterable<Buffer> {
   } catch {
     // The iterator leaves out what had arrived but was unread when the connection ended.
     for (let unread; (unread = message.read() as Buffer | null);) yield unread;
-    throw new BrokenOff();
+    throw new UploadInterrupted();
   } finally {
     message.resume();
   }

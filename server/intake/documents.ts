@@ -9,7 +9,7 @@ import {
 } from '../../src/common/api/protocol';
 import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
-import { digest } from '../digest';
+import { digest } from '../utils/digest';
 import { messageOf, Refusal } from '../errors';
 import type { JournalEntry, StoredPage } from '../store/journal';
 import { refOfFile } from '../store/pageFiles';
@@ -26,7 +26,7 @@ const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
 interface Found {
   record: DocumentRecord;
-  receipt: DocumentReply;
+  reply: DocumentReply;
   contentHash: string;
 }
 
@@ -45,8 +45,8 @@ function malformed(error: z.core.$ZodError): Refusal {
 
 function replyOf(record: DocumentRecord, files: string[]): DocumentReply {
   const { serverDocId, receivedAt, fieldValues, pageCount, corrects } = record;
-  const receipt = { serverDocId, receivedAt, fieldValues, pageCount };
-  return { ...receipt, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
+  const reply = { serverDocId, receivedAt, fieldValues, pageCount };
+  return { ...reply, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
 }
 
 /** Whether the document will wait for its user, who may never send it again. */
@@ -94,14 +94,14 @@ export class Documents {
       });
 
     if (!outcome.first) return this.acknowledge(outcome.entry);
-    const { record, receipt, contentHash } = outcome.first;
+    const { record, reply, contentHash } = outcome.first;
     // A crash that kept the reply from the phone may have kept the line from the journal too.
     if (Date.parse(record.receivedAt) < this.startedAt) {
-      const pages = receipt.uploadedRefs.flatMap((ref) => this.intake.pages.find(user, ref) ?? []);
+      const pages = reply.uploadedRefs.flatMap((ref) => this.intake.pages.find(user, ref) ?? []);
       await this.addToJournal({ record, contentHash, pages });
     }
     const same = parsed.success && contentHashOf(parsed.data) === contentHash;
-    return same ? receipt : { ...receipt, contentDiffers: true };
+    return same ? reply : { ...reply, contentDiffers: true };
   }
 
   /** Either the request has made its document already, or it never will. */
@@ -111,7 +111,7 @@ export class Documents {
       const found = this.find(user, requestId);
       const sql = 'INSERT OR IGNORE INTO cancellations VALUES (?, ?)';
       if (!found) db.run(sql, user.id, requestId.toLowerCase());
-      return found?.receipt;
+      return found?.reply;
     });
     await this.intake.uploads.remove(user, pageIds);
     return document ? { document } : {};
@@ -120,7 +120,7 @@ export class Documents {
   byRequest(user: User, requestId: string): DocumentReply {
     const found = this.find(user, requestId);
     if (!found) throw new Refusal('not_found', 'No document of yours has that request id.');
-    return found.receipt;
+    return found.reply;
   }
 
   async statusOf(user: User, requestIds: string[]): Promise<StatusReply> {
@@ -134,7 +134,7 @@ export class Documents {
   }
 
   private async statusOfOne(user: User, clientRequestId: string): Promise<RequestStatus> {
-    const document = this.find(user, clientRequestId)?.receipt;
+    const document = this.find(user, clientRequestId)?.reply;
     if (!document) {
       const state = this.isCancelled(user, clientRequestId) ? 'cancelled' : 'missing';
       return { clientRequestId, state };
@@ -153,8 +153,8 @@ export class Documents {
     );
     if (!row) return undefined;
     const record = JSON.parse(row.record) as DocumentRecord;
-    const receipt = replyOf(record, JSON.parse(row.pageFiles) as string[]);
-    return { record, receipt, contentHash: row.contentHash };
+    const reply = replyOf(record, JSON.parse(row.pageFiles) as string[]);
+    return { record, reply, contentHash: row.contentHash };
   }
 
   private isCancelled(user: User, requestId: string): boolean {

@@ -23,17 +23,17 @@ afterEach(() => server.close());
 
 const upload = (jpeg) => call('/uploads', jpeg, beginHeaders(randomUUID(), jpeg.length));
 
-test('a page that finds no room says so', async () => {
+test('a page is refused with the reason when the disk is full', async () => {
   const { pageFiles } = server.parts;
   const { begin } = pageFiles;
-  const noRoom = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-  pageFiles.begin = (ref) => ({ ...begin(ref), add: () => Promise.reject(noRoom) });
+  const diskFull = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  pageFiles.begin = (ref) => ({ ...begin(ref), add: () => Promise.reject(diskFull) });
   const reply = await upload(testJpeg('x', 600_000));
   expect(reply.json()).toMatchObject(FULL);
   expect(reply.headers).toHaveProperty('retry-after');
 });
 
-test('a database that cannot grow says so, and the same request works once there is room', async () => {
+test('a database that cannot grow says so, and the same request works once there is space', async () => {
   const { db } = server.parts;
   const ref = (await upload(testJpeg('x'))).headers['uploaded-ref'];
   db.get('PRAGMA max_page_count = 1');

@@ -5,7 +5,7 @@ import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { Database } from '../store/database';
 import { pageFilesIn } from '../store/pageFiles';
 import { invoice, testJpeg } from '../testing';
-import { systemClock } from '../time';
+import { systemClock } from '../utils/time';
 import { PageChecks } from './pageChecks';
 
 const t = serverForEachTest();

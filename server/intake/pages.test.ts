@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_PAGE_BYTES } from '../../src/common/model/limits';
 import { invoice, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 
 const t = serverForEachTest();
 const put = (body, headers?) => t.phone.call('PUT', `/pages/${randomUUID()}`, body, headers);
@@ -114,7 +114,7 @@ test('the quota names itself, and refused, deleted or abandoned pages make way',
   expect(await statusesOfTwo()).toEqual([201, 429]);
   await t.phone.call('POST', `/documents/by-request/${randomUUID()}/cancel`, { pageIds: [ids[1]] });
   expect(await statusesOfTwo()).toEqual([201, 429]);
-  // A released page is still good while nothing has needed its room.
+  // A released page is still good while the quota has not forced it out.
   await refuse(refs[2]);
   await t.phone.create(invoice([refs[2]]));
   expect(await statusesOfTwo()).toEqual([201, 429]);

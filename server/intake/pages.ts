@@ -1,6 +1,6 @@
 import type { User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
-import { digest } from '../digest';
+import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
 import type { StoredPage } from '../store/journal';
 import type { PageChecks } from './pageChecks';

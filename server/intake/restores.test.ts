@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { invoice, testJpeg } from '../testing';
 import { createMemoryServer } from '../testing/memoryServer';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 
 const capturedAt = '2027-01-05T23:30:00.000Z';
 const servers = [];

@@ -1,7 +1,7 @@
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';
-import type { Clock } from '../time';
-import { BrokenOff, type ArrivedPage, type Upload } from './upload';
+import type { Clock } from '../utils/time';
+import { UploadInterrupted, type ArrivedPage, type Upload } from './upload';
 
 export interface UploadProgress {
   offset: number;
@@ -58,7 +58,7 @@ export class ResumableUpload {
         })
         // The bytes of a request that was cut count.
         .catch((error: unknown) => {
-          if (!(error instanceof BrokenOff)) throw error;
+          if (!(error instanceof UploadInterrupted)) throw error;
         });
       requireNewest();
       if (upload.offset === terms.length) return await this.store();

@@ -2,7 +2,7 @@ import type { Profile } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
-import { digest } from '../digest';
+import { digest } from '../utils/digest';
 
 /** Hands out the document types, and remembers each version that a phone may still be using. */
 export class Setups {

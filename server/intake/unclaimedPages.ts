@@ -1,7 +1,7 @@
 import { dayOf } from '../../src/common/utils/days';
 import type { User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 
 const UNCLAIMED = 'pages INDEXED BY unclaimedPages WHERE claimed = 0';
 /** A page that no document has claimed for this long was probably deleted on its phone. */
@@ -17,7 +17,7 @@ export class UnclaimedPages {
     return this.parts.db.count(`${UNCLAIMED} AND userId = ?`, user.id);
   }
 
-  /** The pages stay usable, but are the first to go when the user needs room. */
+  /** The pages stay usable, but are deleted first when the user's quota is full. */
   async release(user: User, refs: string[]): Promise<void> {
     const { db } = this.parts;
     const sql = 'UPDATE pages SET released = 1 WHERE ref = ? AND userId = ? AND claimed = 0';
@@ -30,7 +30,7 @@ export class UnclaimedPages {
   }
 
   /** Deletes the user's oldest page that is released or abandoned. Says whether there was one. */
-  async makeRoomFor(user: User): Promise<boolean> {
+  async evictOldestPage(user: User): Promise<boolean> {
     const oldest = `rowid = (SELECT rowid FROM ${UNCLAIMED} AND userId = ?
       AND (released OR uploadedAt <= ?) ORDER BY released DESC, uploadedAt LIMIT 1)`;
     const abandonedBefore = this.parts.clock.now() - ABANDONED_AFTER_MS;

@@ -10,7 +10,7 @@ export function checkPageSize(bytes: number): void {
 }
 
 /** The connection ended before the request's body did. */
-export class BrokenOff extends Refusal {
+export class UploadInterrupted extends Refusal {
   constructor() {
     super('bad_request', 'The upload was broken off.');
   }

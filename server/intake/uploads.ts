@@ -4,7 +4,7 @@ import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 import { refOf, type Pages } from './pages';
 import { ResumableUpload, type UploadProgress } from './resumableUpload';
 import type { UnclaimedPages } from './unclaimedPages';
@@ -39,7 +39,7 @@ export class Uploads {
     const ref = refOf(user, pageId);
     const own = this.of(user);
     requireLicense(user);
-    while (this.isFull(user, ref)) await this.makeRoom(user, 'rate_limited');
+    while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'rate_limited');
 
     const upload = new Upload(this.parts.pageFiles.begin(ref));
     own.whole++;
@@ -62,7 +62,7 @@ export class Uploads {
     const { resumable } = this.of(user);
     requireLicense(user);
     checkPageSize(length);
-    while (this.isFull(user, ref)) await this.makeRoom(user, 'quota_exceeded');
+    while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'quota_exceeded');
 
     const crowded = resumable.size >= MAX_PARTIAL_PAGES;
     const replaced = resumable.get(ref) ?? (crowded ? this.longestIdle(user) : undefined);
@@ -138,8 +138,11 @@ export class Uploads {
   }
 
   /** A client of protocol 1.0, which uploads by PUT, knows the quota as `rate_limited`. */
-  private async makeRoom(user: User, reason: 'quota_exceeded' | 'rate_limited'): Promise<void> {
-    if (await this.unclaimed.makeRoomFor(user)) return;
+  private async evictOrRefuse(
+    user: User,
+    reason: 'quota_exceeded' | 'rate_limited',
+  ): Promise<void> {
+    if (await this.unclaimed.evictOldestPage(user)) return;
     const idle = this.longestIdle(user);
     if (idle) return idle.drop();
     throw new Refusal(

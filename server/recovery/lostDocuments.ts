@@ -37,8 +37,8 @@ export async function refuseIfAnyLost(store: Store, data: DataFolder): Promise<v
   );
 }
 
-/** The same, but quick: an older database lacks the newest documents. */
-export async function refuseIfBehind(store: Store, data: DataFolder): Promise<void> {
+/** A quick `refuseIfAnyLost`: it reads only the newest journals, which an older database lacks. */
+export async function refuseIfDatabaseBehind(store: Store, data: DataFolder): Promise<void> {
   // Two days, since a crash may have left the newest journal with no whole line.
   const [fromDay] = (await journalDays(data)).slice(-2);
   if ((await countLost(store, fromDay)) > 0) await refuseIfAnyLost(store, data);

@@ -11,7 +11,7 @@ import { makeFolder } from '../store/durable';
 import type { JournalEntry } from '../store/journal';
 import { lockForServing } from '../store/lock';
 import { pageFilesIn } from '../store/pageFiles';
-import { systemClock } from '../time';
+import { systemClock } from '../utils/time';
 import { hasDocument } from './lostDocuments';
 import { openSoundDatabase, UnusableDatabase } from './openDatabase';
 import { setStraysAside, takeKnownPagesBack } from './strayPages';
@@ -50,7 +50,7 @@ function addAsRemoved(db: Database, { userId, username, displayName }: DocumentR
     `INSERT INTO users (id, username, displayName, licensed, kinds)
      VALUES (?, ?, ?, 0, '[]')`,
     userId,
-    // As Users keeps the earlier holder of a name.
+    // The same form in which `Users` stores the earlier holder of a username.
     isTaken ? `${username} ${userId}` : username,
     displayName,
   );

@@ -1,8 +1,8 @@
 import { copyFile, mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { checkServer } from '../check';
-import { initialize } from '../initialize';
+import { checkServer } from '../maintenance/check';
+import { initialize } from '../maintenance/initialize';
 import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
 import { recover } from './recover';

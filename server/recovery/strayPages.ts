@@ -66,7 +66,10 @@ export async function takeKnownPagesBack(db: Database, data: DataFolder): Promis
   return count;
 }
 
-export async function sortPagesAtStart({ db, log }: CoreParts, data: DataFolder): Promise<void> {
+export async function reconcilePagesAtStart(
+  { db, log }: CoreParts,
+  data: DataFolder,
+): Promise<void> {
   const takenBack = await takeKnownPagesBack(db, data);
   if (takenBack > 0) log('info', `Page files were taken back from ${data.setAside}`, { takenBack });
   const files = await setStraysAside(db, data, DAYS_AT_START);

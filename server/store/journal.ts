@@ -1,9 +1,9 @@
 import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
 import { dayOf } from '../../src/common/utils/days';
-import { coalesce } from '../coalesce';
+import { coalesce } from '../utils/coalesce';
 import type { DocumentRecord } from '../intake/record';
-import type { Clock } from '../time';
+import type { Clock } from '../utils/time';
 import { dayFoldersIn } from './dayFolders';
 import { inFolder, PRIVATE_FILE, unlessMissing } from './durable';
 

@@ -7,7 +7,7 @@ import { createCore, type Core } from '../core';
 import type { CoreParts } from '../coreParts';
 import { buildApp } from '../http/app';
 import { Database, IN_MEMORY } from '../store/database';
-import { systemClock, type Clock } from '../time';
+import { systemClock, type Clock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
 import { pageFilesInMemory, type PagesFolder } from './memoryPageFiles';
 

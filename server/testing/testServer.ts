@@ -3,12 +3,12 @@ import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseDocument, type Document } from 'yaml';
-import { backUp } from '../backup';
+import { backUp } from '../maintenance/backup';
 import { dataFolderAt, type DataFolder } from '../dataFolder';
-import { initialize } from '../initialize';
+import { initialize } from '../maintenance/initialize';
 import type { DocumentRecord } from '../intake/record';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
-import { systemClock } from '../time';
+import { systemClock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
 import { jpegsIn } from './jpegs';
 

@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { connect } from 'node:tls';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 import { createAuthority, issueCertificate } from './certificates';
 import { renewCertificate } from './renew';
 

@@ -4,7 +4,7 @@ import { AsnConvert } from '@peculiar/asn1-schema';
 import * as asn1 from '@peculiar/asn1-x509';
 import * as x509 from '@peculiar/x509';
 import { isIP, isIPv4 } from 'node:net';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 
 export interface KeyPairPem {
   cert: string;

@@ -9,7 +9,7 @@ import type { Settings } from '../config/settings';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, messageOf } from '../errors';
 import type { Log } from '../log';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../utils/time';
 
 const WARNING_DAYS = 60;
 

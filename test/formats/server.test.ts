@@ -3,7 +3,7 @@
 import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { checkServer } from '../../server/check';
+import { checkServer } from '../../server/maintenance/check';
 import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
 import { Database } from '../../server/store/database';
 import { invoice, jpegsIn, startTestServer, TestClient, testJpeg } from '../../server/testing';

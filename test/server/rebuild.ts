@@ -1,6 +1,6 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { initialize } from '../../server/initialize';
+import { initialize } from '../../server/maintenance/initialize';
 import type { TestServer } from '../../server/testing';
 
 /** Starts a new server, with no users, at the same address and under the same certificate. */

@@ -43,7 +43,7 @@ export const VERSION_1 = `
     UNIQUE (userId, requestId)
   ) STRICT;
 
-  -- The delivery ledger. A row lasts until its document is in the queue's folder.
+  -- The pending deliveries. A row lasts until its document is in the queue's folder.
   CREATE TABLE deliveries (
     sequence INTEGER PRIMARY KEY REFERENCES documents,
     queueId TEXT NOT NULL,

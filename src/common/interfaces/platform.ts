@@ -17,7 +17,7 @@ export interface Records {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** A picture on loan. Its holder calls `release`, which never throws, when done with it. */
+/** A temporary handle on a picture. Its holder calls `release`, which never throws, when done with it. */
 export interface Picture {
   uri: string;
   /** The name that the user knows it by, if it came from the gallery. */
@@ -107,7 +107,7 @@ export type GalleryResult =
   { outcome: 'picked'; pictures: Picture[] } | { outcome: 'cancelled' | 'denied' | 'unreadable' };
 
 export interface Gallery {
-  /** `room` (1 or more) is a hint: not every picker can enforce it. Call from a tap. */
+  /** `maxCount` (1 or more) is a hint: not every picker can enforce it. Call from a tap. */
   pick(maxCount: number): Promise<GalleryResult>;
 }
 

@@ -64,7 +64,7 @@ test('ML Kit gets the picture turned, and its lines keep their corners', async (
   expect(await inspectBytes(phone.picturesRead[0])).toMatchObject({ corners: 'BRYG' });
 });
 
-test('the gallery offers all the room there is, and its copies go when released', async () => {
+test('the gallery allows as many pictures as were asked for, and its copies go when released', async () => {
   const bytes = await sampleBytes('gps.jpg');
   phone.gallery = Array.from({ length: 9 }, (_, at) => ({ name: `${at}.jpg`, bytes }));
   const { pictures } = await phoneRig().platform.gallery.pick(8);

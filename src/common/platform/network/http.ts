@@ -23,7 +23,7 @@ let slices = 0;
 /** The library sends only whole files, so a range is first copied to a file of its own. */
 async function fileToSend({ name, range }: FileBody, files: Files): Promise<Picture> {
   const file = await files.open(name);
-  // The library would send an empty body in its place.
+  // The library would send a missing file as an empty body.
   if (!file) throw new TransportError('missingFile');
   if (!range) return file;
   const folder = `${fs.dirs.CacheDir}/uploads`;
@@ -32,7 +32,7 @@ async function fileToSend({ name, range }: FileBody, files: Files): Promise<Pict
   try {
     await makeFolder(folder);
     await fs.slice(pathOf(file.uri), path, range.start, range.end);
-    // On a full disk iOS writes a short file and reports success. Less is fine, but nothing is not.
+    // On a full disk iOS writes a short file and reports success. Only an empty one is an error.
     if (Number((await fs.stat(path)).size) === 0)
       throw new Error('A part of a page could not be copied');
     return slice;

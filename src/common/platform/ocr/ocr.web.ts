@@ -5,7 +5,7 @@ import { OCR_WORKER } from './ocrFiles.web';
 import type { OcrWorker } from './ocrWorker.web';
 import type { Ocr, Picture, QuarterTurns } from '../../interfaces/platform';
 
-/** A worker that the browser kills says nothing. */
+/** A deadline is needed, since a worker that the browser kills sends no error. */
 const GIVE_UP_MS = 2 * 60_000;
 /** The engine holds a few hundred megabytes, which a phone's browser needs for the camera. */
 const IDLE_MS = 2 * 60_000;

@@ -1,6 +1,6 @@
 import type { Picture } from '../../interfaces/platform';
 
-// Beside the browser's own table of object URLs, which only a slow `fetch` can read.
+// The blob behind each object URL. The browser gives it back only through a slow `fetch`.
 const lent = new Map<string, Blob>();
 
 export function lendBlob(blob: Blob): Picture {

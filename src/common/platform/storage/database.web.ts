@@ -53,12 +53,12 @@ function claimAs(writerId: string): Promise<string> {
   return claim;
 }
 
-/** Makes this tab the only writer. A tab gets one turn: once replaced, it must load again. */
+/** Makes this tab the only writer. Once another has replaced it, it must load again to write. */
 export function claimDatabase(): Promise<string> {
   return claim ?? claimAs(crypto.randomUUID());
 }
 
-/** The service worker outlives its turns, and claims again for each. */
+/** Unlike a tab, the service worker claims the database afresh for each run. */
 export function claimDatabaseForWorker(): Promise<string> {
   return claimAs(WORKER_PREFIX + crypto.randomUUID());
 }

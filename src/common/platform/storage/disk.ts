@@ -17,7 +17,7 @@ export function pathOf(uri: string): string {
 export function temporaryPicture(path: string): Picture {
   return {
     uri: uriOf(path),
-    // The system clears out whatever this fails to.
+    // A file that cannot be deleted is left for the system to clear from the cache.
     release: () => void fs.unlink(path).catch(() => {}),
   };
 }

@@ -9,7 +9,7 @@ export function createSnackbar(): Snackbar {
         text,
         duration: NativeSnackbar.LENGTH_LONG,
         numberOfLines: 5,
-        // It is drawn at the window's bottom edge, behind an open keyboard.
+        // The snackbar is drawn at the window's bottom edge, behind an open keyboard.
         marginBottom: Keyboard.metrics()?.height ?? 0,
       }),
   };

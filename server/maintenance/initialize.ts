@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { chmod, readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { DEFAULT_CONFIG, EMPTY_LISTS } from './config/template';
-import { hasDatabase, makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
-import { lostDatabase } from './recovery/openDatabase';
-import { Database } from './store/database';
-import { dayFoldersIn } from './store/dayFolders';
-import { makeFolder, replaceFile } from './store/durable';
-import { renewCertificate } from './tls/renew';
+import { DEFAULT_CONFIG, EMPTY_LISTS } from '../config/template';
+import { hasDatabase, makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
+import { lostDatabase } from '../recovery/openDatabase';
+import { Database } from '../store/database';
+import { dayFoldersIn } from '../store/dayFolders';
+import { makeFolder, replaceFile } from '../store/durable';
+import { renewCertificate } from '../tls/renew';
 
 /** Writes whatever a data folder lacks, and overwrites nothing. `lists` is CSV text by file name. */
 export async function initialize(

@@ -2,9 +2,9 @@ import { mkdir, mkdtemp, readdir, readFile, rm, stat, truncate } from 'node:fs/p
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { backUp } from './backup';
-import { Database } from './store/database';
-import { invoice, startTestServer, TestClient, testJpeg } from './testing';
-import { serverForEachTest } from '../test/server/serverForEachTest';
+import { Database } from '../store/database';
+import { invoice, startTestServer, TestClient, testJpeg } from '../testing';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
 
 const t = serverForEachTest();
 let scratch, db, reported;

@@ -1,26 +1,26 @@
 import { existsSync } from 'node:fs';
 import { statfs } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_PAGE_BYTES, MAX_PAGES } from '../src/common/model/limits';
-import { readConfig, type ConfigFile } from './config/configFile';
-import { readLists } from './config/liveLists';
-import type { Config } from './config/schema';
-import type { DataFolder } from './dataFolder';
-import { SILENCE_MS, silenceOf } from './delivery/folderCalls';
-import { PendingDeliveries } from './delivery/pendingDeliveries';
-import { openQueue, queueOf } from './delivery/queueFolder';
-import { AdminError, messageOf } from './errors';
-import { PageChecks } from './intake/pageChecks';
-import { documentPages } from './recovery/documentPages';
-import { refuseIfAnyLost } from './recovery/lostDocuments';
-import { openSoundDatabase } from './recovery/openDatabase';
-import { strayPages } from './recovery/strayPages';
-import type { Database } from './store/database';
-import { dayFoldersIn } from './store/dayFolders';
-import { pageFilesIn } from './store/pageFiles';
-import { systemClock } from './time';
-import { expiryWarning, loadCertificate } from './tls/serverCertificate';
-import { within } from './within';
+import { MAX_PAGE_BYTES, MAX_PAGES } from '../../src/common/model/limits';
+import { readConfig, type ConfigFile } from '../config/configFile';
+import { readLists } from '../config/liveLists';
+import type { Config } from '../config/schema';
+import type { DataFolder } from '../dataFolder';
+import { SILENCE_MS, silenceOf } from '../delivery/folderCalls';
+import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { openQueue, queueOf } from '../delivery/queueFolder';
+import { AdminError, messageOf } from '../errors';
+import { PageChecks } from '../intake/pageChecks';
+import { documentPages } from '../recovery/documentPages';
+import { refuseIfAnyLost } from '../recovery/lostDocuments';
+import { openSoundDatabase } from '../recovery/openDatabase';
+import { strayPages } from '../recovery/strayPages';
+import type { Database } from '../store/database';
+import { dayFoldersIn } from '../store/dayFolders';
+import { pageFilesIn } from '../store/pageFiles';
+import { systemClock } from '../utils/time';
+import { expiryWarning, loadCertificate } from '../tls/serverCertificate';
+import { withTimeout } from '../utils/withTimeout';
 
 export interface Findings {
   fact(text: string): void;
@@ -48,7 +48,7 @@ async function part<Result>(
 }
 
 /** Returns the megabytes that are free. */
-async function requireRoom(folder: string): Promise<number> {
+async function requireFreeSpace(folder: string): Promise<number> {
   const { bavail, bsize, files, ffree } = await statfs(folder);
   const free = Math.floor((bavail * bsize) / MB);
   if (bavail * bsize < LEAST_FREE_BYTES) {
@@ -71,9 +71,9 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
   for (const queue of Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? [])) {
     const { id, folder, format } = queue;
     await part(found, `Queue ${id}: `, async () => {
-      await within(
+      await withTimeout(
         SILENCE_MS,
-        openQueue(queue).then(() => requireRoom(folder)),
+        openQueue(queue).then(() => requireFreeSpace(folder)),
         () => {
           throw new AdminError(silenceOf(folder));
         },
@@ -84,7 +84,7 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
 }
 
 async function checkCertificate(data: DataFolder, config: Config, found: Findings): Promise<void> {
-  const certificate = await within(SILENCE_MS, loadCertificate(data, config), () => {
+  const certificate = await withTimeout(SILENCE_MS, loadCertificate(data, config), () => {
     throw new AdminError(
       'The files of the certificate do not answer. If they are on a share, check that.',
     );
@@ -174,7 +174,9 @@ export async function checkServer(
   }
   await part(found, 'Disk: ', async () => {
     // The pages may be on a volume of their own.
-    const free = await Promise.all([data.root, data.pages].filter(existsSync).map(requireRoom));
+    const free = await Promise.all(
+      [data.root, data.pages].filter(existsSync).map(requireFreeSpace),
+    );
     found.fact(`Disk: ${Math.min(...free)} MB free`);
   });
 

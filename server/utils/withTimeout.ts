@@ -1,5 +1,5 @@
 /** Gives what `work` does or, if that takes longer than `ms`, what `late` does. */
-export async function within<Result, Late>(
+export async function withTimeout<Result, Late>(
   ms: number,
   work: Promise<Result>,
   late: () => Late,

@@ -2,16 +2,16 @@ import { existsSync } from 'node:fs';
 import { access, chmod, constants, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
-import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from './dataFolder';
-import { AdminError, messageOf } from './errors';
-import { DamagedPage, PageChecks } from './intake/pageChecks';
-import { journalDays, refuseIfBehind } from './recovery/lostDocuments';
-import { documentPages, type DocumentPage } from './recovery/documentPages';
-import { Database } from './store/database';
-import { createPrivateFile, makeFolder, syncFile, syncFolder } from './store/durable';
-import { JOURNAL_FILE } from './store/journal';
-import { pageFilesIn } from './store/pageFiles';
-import { systemClock } from './time';
+import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
+import { AdminError, messageOf } from '../errors';
+import { DamagedPage, PageChecks } from '../intake/pageChecks';
+import { journalDays, refuseIfDatabaseBehind } from '../recovery/lostDocuments';
+import { documentPages, type DocumentPage } from '../recovery/documentPages';
+import { Database } from '../store/database';
+import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
+import { JOURNAL_FILE } from '../store/journal';
+import { pageFilesIn } from '../store/pageFiles';
+import { systemClock } from '../utils/time';
 
 export interface BackupOutcome {
   documents: number;
@@ -53,7 +53,7 @@ class Backup {
   private async saveJournals(): Promise<void> {
     const days = await journalDays(this.data);
     for (const day of days) {
-      // A restored server appends to the newest, so that one is never shared.
+      // A restored server appends to the newest journal, so that file is never hard-linked.
       await this.save(path.join(this.data.pages, day, JOURNAL_FILE), day !== days.at(-1));
     }
   }
@@ -159,7 +159,7 @@ export async function backUp(
   if (!existsSync(path.dirname(destination))) {
     throw new AdminError(`The folder ${path.dirname(destination)} does not exist.`);
   }
-  await refuseIfBehind({ db, pageFiles: pageFilesIn(data.pages, systemClock) }, data);
+  await refuseIfDatabaseBehind({ db, pageFiles: pageFilesIn(data.pages, systemClock) }, data);
 
   const earlier = await newestBackupIn(path.dirname(destination), db, data);
   const copy = dataFolderAt(await mkdtemp(`${destination}.unfinished-`));

@@ -1,9 +1,9 @@
 import { claimDatabaseForWorker } from '../src/common/platform/storage/database.web';
-import { AWAKE, HANDOVER_MS, TURN, type Turn } from './activeTab';
+import { AWAKE_CHANNEL, HANDOVER_MS, RUN_LOCK, type LockedRun } from './activeTab';
 
 /** How long one run waits for the open tab to close. A tab that still has work asks for another. */
 const WATCH_MS = 5000;
-/** A tab that has just let go may only be reloading. */
+/** How long to wait after a tab has released the lock, since it may only be reloading. */
 const RELOAD_MS = 2000;
 
 declare const self: {
@@ -12,9 +12,9 @@ declare const self: {
 
 const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** A phone's browser freezes a hidden tab, which keeps its turn and sends nothing. */
+/** A phone's browser freezes a hidden tab, which keeps the lock and sends nothing. */
 async function tabIsFrozen(): Promise<boolean> {
-  const channel = new BroadcastChannel(AWAKE);
+  const channel = new BroadcastChannel(AWAKE_CHANNEL);
   const answer = new Promise((resolve) => (channel.onmessage = resolve));
   channel.postMessage('awake?');
   const answered = await Promise.race([answer, sleep(HANDOVER_MS)]);
@@ -23,10 +23,10 @@ async function tabIsFrozen(): Promise<boolean> {
   return !answered && tabs.every((tab) => tab.visibilityState !== 'visible');
 }
 
-/** Gives the service worker a turn, unless a tab is running the app. It yields to any new tab. */
-export async function runUnlessTabRuns(run: Turn): Promise<void> {
+/** Gives the service worker the lock, unless a tab is running the app. It yields to any new tab. */
+export async function runUnlessTabRuns(run: LockedRun): Promise<void> {
   const waiting = new AbortController();
-  const channel = new BroadcastChannel(TURN);
+  const channel = new BroadcastChannel(RUN_LOCK);
   let gaveWay = false;
   let giveWay = (): void => undefined;
   const replaced = new Promise<void>((resolve) => {
@@ -44,19 +44,20 @@ export async function runUnlessTabRuns(run: Turn): Promise<void> {
     await Promise.race([replaced, sleep(RELOAD_MS)]);
     if (!gaveWay) await run(replaced);
   }
-  let turn: Promise<void> | undefined;
-  const takeTurn = (): Promise<void> | undefined => (gaveWay ? undefined : (turn = claimAndRun()));
+  let running: Promise<void> | undefined;
+  const runWithLock = (): Promise<void> | undefined =>
+    gaveWay ? undefined : (running = claimAndRun());
 
   async function takeFromFrozenTab(): Promise<void> {
     if (gaveWay || !(await tabIsFrozen()) || gaveWay) return;
-    await navigator.locks.request(TURN, { steal: true }, takeTurn);
+    await navigator.locks.request(RUN_LOCK, { steal: true }, runWithLock);
   }
 
   // A request rejects when it is aborted, and when its lock is stolen.
   await navigator.locks
-    .request(TURN, { signal: waiting.signal }, takeTurn)
-    .catch(() => (turn ? giveWay() : takeFromFrozenTab()))
+    .request(RUN_LOCK, { signal: waiting.signal }, runWithLock)
+    .catch(() => (running ? giveWay() : takeFromFrozenTab()))
     .catch(giveWay);
   channel.close();
-  await turn;
+  await running;
 }

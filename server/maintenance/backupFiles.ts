@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { copyFile, link, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { dataFolderAt, type DataFolder } from './dataFolder';
-import type { Database } from './store/database';
-import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from './store/durable';
+import { dataFolderAt, type DataFolder } from '../dataFolder';
+import type { Database } from '../store/database';
+import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from '../store/durable';
 
 /** Holds the server's id. It is written last, so its time is the backup's. */
 const MARK_FILE = 'backup-of.txt';
