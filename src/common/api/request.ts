@@ -9,7 +9,7 @@ import { TransportError, type FileBody } from '../interfaces/transport';
 export interface Endpoint {
   baseUrl: string;
   token?: string;
-  /** Hears of each failure before the caller does. */
+  /** Called with each failure before the call rejects. */
   onFailure?(failure: ApiFailure): void;
 }
 

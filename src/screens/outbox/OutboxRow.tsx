@@ -126,7 +126,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useBreakpoints();
-  // An item on its way needs nothing from the user, so Delete stands aside and takes no line.
+  // A queued or sending item needs no action, so Delete sits beside the text, not on its own line.
   const aside = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings().kinds[capture.kind]}, ${summarize(capture).title}`;
   const shown = asInOutbox(capture);

@@ -11,7 +11,7 @@ import { bodyOf, type Request } from '../request';
 
 export interface DocumentCalls {
   createDocument(submission: Submission, signal?: AbortSignal): Promise<DocumentReply>;
-  /** No document is made under this id afterwards. The reply holds the one that came before. */
+  /** No document is made under this id afterwards. The reply has the document, if one was made. */
   cancelRequest(
     clientRequestId: string,
     pageIds: string[],

@@ -4,7 +4,7 @@ import { fold } from '../../utils/fold';
 import { instant, name } from './primitives';
 
 export const API_PATH = '/api/v1';
-/** A client needs a server with the same first number, and no lower a second. */
+/** A client needs a server with the same major version, and at least its own minor version. */
 export const API_VERSION = '1.1';
 
 export const infoSchema = z.object({
@@ -45,7 +45,7 @@ export function canonicalName(typed: string): string {
   return typed.trim().normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'");
 }
 
-/** Under one username, this is what tells a person who comes back from a new one. */
+/** Tells a returning person from a new one who was given the same username. */
 export function sameDisplayName(a: string, b: string): boolean {
   return fold(a) === fold(b);
 }
