@@ -1,5 +1,6 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pageProblemText } from '../../src/common/format/pageProblem';
 import { sendProblemText } from '../../src/common/format/sendProblem';
 import { strings } from '../../src/common/strings';
 import { history, outboxGroups } from '../../src/common/queries/captures';
@@ -137,7 +138,7 @@ test('a full disk is explained, damages nothing, and sending resumes after it', 
     .mockRejectedValue(new Error('ENOSPC'));
 
   const problems = await rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
-  expect(problems).toEqual([expect.stringMatching(/storage may be full/)]);
+  expect(problems.map(pageProblemText)).toEqual([expect.stringMatching(/storage may be full/)]);
   const refusal = rig.app.drafts.save(id, { jobNumber: '7' });
   await expect(refusal.catch(({ code }) => strings().storageProblems[code])).resolves.toMatch(
     /storage may be full/,

@@ -1,4 +1,5 @@
 import { dayOf } from '../../src/common/utils/days';
+import type { PageProblem } from '../../src/common/drafts/pages';
 import type { DocKind } from '../../src/common/model/docTypes';
 import type { Services } from '../../src/common/services/index';
 import type { Intention, Look } from './intentions';
@@ -7,7 +8,7 @@ import type { Change, Revision } from './scenario';
 import type { User } from './user';
 
 const BLANK: Look = { values: {}, pages: [], saved: false };
-const noProblems = (problems: string[]) => problems.length === 0;
+const noProblems = (problems: PageProblem[]) => problems.length === 0;
 
 function textKeyOf(kind: DocKind): string {
   return kind === 'cc_receipt' ? 'merchant' : 'note';
@@ -34,7 +35,10 @@ async function apply(user: User, intention: Intention, { how, pick }: Change): P
   const pageId = draft.pages[at]?.id ?? '';
   const mark = look.pages[at] ?? '';
   const others = look.pages.toSpliced(at, 1);
-  const change = (wanted: Partial<Look>, action: (app: Services) => Promise<string[] | void>) =>
+  const change = (
+    wanted: Partial<Look>,
+    action: (app: Services) => Promise<PageProblem[] | void>,
+  ) =>
     user.change(intention, { ...look, ...wanted }, how, action, (said) => noProblems(said ?? []));
 
   switch (how) {
