@@ -20,7 +20,7 @@ function isMoney(number: string, before: string, after: string): boolean {
   if (NOT_MONEY_AFTER.test(after) || /\d[.,:/]?$/.test(before)) return false;
   if (number.includes(':')) return /^\d/.test(number) && CURRENCY_BEFORE.test(before);
   if (/[Oo]$/.test(number) && /^[a-z]{2}/i.test(after)) return false;
-  // With no whole part, only `.35` standing alone: not `NO.35`, `APR 5, 18` or `,35`.
+  // With no whole part, only `.45` standing alone: not `REF.45`, `MAR 3, 26` or `,45`.
   const standsAlone =
     /^ \.\d/.test(number) || (/^\.\d/.test(number) && /(?:^|[\s$€£-])$/.test(before));
   return /^[\dOo]/.test(number) || standsAlone;

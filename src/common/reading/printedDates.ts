@@ -33,7 +33,7 @@ const FOREIGN_MONTHS = Object.entries({
   DEC: /DÉC|DEZ|\bDIC/g,
 });
 const GAP = '[ .,\'"*/-]{0,3}';
-// Two digits are a year only if they end there or run into a time: `JUL16'1708:15PM`.
+// Two digits are a year only if they end there or run into a time: `MAR12'2609:15AM`.
 const YEAR = '(20\\d\\d(?!:)|\\d\\d(?=$|[^:\\d]|\\d\\d?:))';
 const MONTH_THEN_DAY = new RegExp(
   `${MONTH}${GAP}(\\d\\d?)(?:ST|ND|RD|TH|(?!\\d)|(?=20\\d\\d))${GAP}${YEAR}`,
@@ -42,7 +42,7 @@ const MONTH_THEN_DAY = new RegExp(
 const DAY_THEN_MONTH = new RegExp(`(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${MONTH}${GAP}${YEAR}`, 'g');
 // `DEC28'26` less its apostrophe. `DEC2026` is only a month.
 const RUN_TOGETHER = new RegExp(`${MONTH} ?(?!20)(\\d\\d)(\\d\\d)`, 'g');
-// As a Unix clock prints it: `JUN 24 20:49:53 2018`.
+// As a Unix clock prints it: `MAR 12 09:15:30 2026`.
 const TIME_THEN_YEAR = new RegExp(
   `${MONTH} ?(\\d\\d?) +\\d\\d:[\\d:]+ +(?:[A-Z]{3} )?(20\\d\\d)`,
   'g',
@@ -50,7 +50,7 @@ const TIME_THEN_YEAR = new RegExp(
 // The year may run into the hour, as in `03/08/2611:42`, but not into more of a part number.
 const NUMERIC =
   /(20\d\d|\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(\d{4}(?!:)|\d\d?)(?=\d\d?:|$|(?!\2\d+(?![\d:]))\D|\d{4})/g;
-// A slash read as 7 or 1, or lost: `04/2172012`, `01 16/2015`.
+// A slash read as 7 or 1, or lost: `05/1472026`, `05 14/2026`.
 const BROKEN = /(\d\d?)(?:\/(\d\d)[71 .,-]?|[71 .,-]?(\d\d)\/|[7 ](\d\d)[7 ])(20\d\d|\d\d(?!\d))/g;
 const COMPACT = /\b(20\d\d)(\d\d)(\d\d)\b/g;
 

@@ -26,7 +26,7 @@ export interface LabelledAmounts {
   labels: Label[];
 }
 
-const WORD = /[a-z]{3}|\b(?:tx|tl|mc|vs|cg)\b/i;
+const WORD = /[a-z]{3}|\b(?:tx|tl|mc|vs)\b/i;
 const CURRENCY_CODE = /USD|CAD|AUD|EUR|GBP|SGD|MYR/gi;
 const LONGEST_LABEL = 32;
 

@@ -36,7 +36,7 @@ export const ADJUSTMENTS: readonly LabelKind[] = [
 ];
 
 const TAX_NAMES =
-  /T ?A ?X|\b[IL17]AX\b|\bTA ?[KY]\b|SALES TA\b|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
+  /T ?A ?X|\b[IL17]AX\b|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
 
 /** Lets `TAX` in a pattern stand for any of its names. */
 function anyTax(pattern: RegExp): RegExp {
@@ -62,7 +62,7 @@ const RULES = [
     /(?:NEW|PREV[A-Z]*|PRIOR|BEGIN[A-Z]*|END[A-Z]*|CARD|ACCOUNT|ACCT|REWARDS) BAL/,
     /BALANCE (?:BEFORE|AFTER|FORWARD)|TOTAL (?:QTY|QUANTITY|GAL|LITRES|LITERS|WEIGHT|NUMBER|REWARD)/,
   ),
-  rule('change', /(?:^|[^X])CHANGE|CASH BACK|\bCHNG|^CG$|RENDU|CAMBIO|CKGELD|BAKI/),
+  rule('change', /(?:^|[^X])CHANGE|CASH BACK|\bCHNG|RENDU|CAMBIO|CKGELD|BAKI/),
   rule('refund', /REFUND|RETURN (?:TOTAL|AMOUNT)|TOTAL RETURN|CREDITED|^TOTAL CREDIT$/),
   rule('rounding', /\bROUNDING|^ROUND(?: AMT| OFF| UP)?$|\bRND|\bADJ/),
   rule('subtotal', /(?:BEFORE|AFTER) (?:DISC|TIP)/),

@@ -6,7 +6,6 @@ import { loosely, wordsOf } from '../text';
 
 const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
-const RESERVES_RIGHT = / ?reserves ?t[a-z]e ?right.*/i;
 const BRANCH_NUMBER =
   /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\d{4,}(?:-?[A-Z])?)$/i;
 // In `The Bolt Store #12`, the word is part of the name.
@@ -33,13 +32,13 @@ const ADDRESSES_BUYER = loosely(
 const FORM_WORDS = loosely(
   /RECEIPT|INVOICE|NUMBER$|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bPUMP$|\bGIFT$|^LANE \d/,
+  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bGIFT$|^LANE \d/,
   /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
 // A slogan: lower-case words after the first, or a full stop after a whole word.
 const SENTENCE =
-  /^[A-Za-z][a-z]* (?:[a-z]+ )+[a-z]{3,}$| (?!Corp|Bros|Intl)(?:[A-Z]?[a-z]{4,}|[a-z]{2,}|It)\.(?: |$)/;
+  /^[A-Za-z][a-z]* (?:[a-z]+ )+[a-z]{3,}$| (?!Corp|Bros|Intl)(?:[A-Z]?[a-z]{4,}|[a-z]{2,})\.(?: |$)/;
 
 /** What two printings of one name have in common. */
 export function keyOf(text: string): string {
@@ -69,14 +68,13 @@ function isBoilerplate(name: string): boolean {
 
 /** Whether the words are those that a business puts beside its own name. */
 export function isGreeting(text: string): boolean {
-  return GREETING.test(text) || RESERVES_RIGHT.test(text);
+  return GREETING.test(text);
 }
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
 function nameIn(text: string): string | undefined {
   const unwrapped = text
     .replace(GREETING, '')
-    .replace(RESERVES_RIGHT, '')
     .replace(CONTACT_OR_TIME, '')
     .replace(/ ?' ?s\b/gi, (end) => end.replace(/ /g, ''))
     .replace(/^#\d*/, '');

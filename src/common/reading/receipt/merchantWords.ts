@@ -31,14 +31,14 @@ export function namesPlace(name: string): boolean {
   return PLACE.test(wordsOf(name));
 }
 
-/** `Family Restaurant`: the second line of a name, not a name. */
+/** `Roofing Supply`: the second line of a name, not a name. */
 export function isOnlyTrade(name: string): boolean {
   return wordsOf(name)
     .split(' ')
     .every((word) => COMMON_WORDS.includes(word));
 }
 
-/** Mends `FRISC0`, `Gri11` and `RESIAURANT`, and leaves `A1` and `7-Eleven` alone. */
+/** Mends `HARB0R`, `Mi11` and `EQUIPNENT`, and leaves `A1` and `7-Eleven` alone. */
 export function respelled(word: string): string {
   if (/^E[I1]$/.test(word)) return 'El';
   if (!/^[A-Za-z]{2}[A-Za-z01']*$|^[A-Za-z][01]+[A-Za-z']{2,}$/.test(word)) return word;

@@ -11,7 +11,7 @@ const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
 const TABLE_ROWS = 5;
 const USUAL_HIGHEST_RATE = 0.15;
 
-/** In `TAX ON 12.99 1.07` and `6.00 78.30 4.70 83.00` alike, the tax follows what it is a share of. */
+/** In `TAX ON 12.99 1.07` and `5.00 40.00 2.00 42.00` alike, the tax follows what it is a share of. */
 function taxIn({ columns, cents, negative }: Entry): number {
   if (negative) return -cents;
   const share = columns.find((amount, at) => amount <= (columns[at - 1] ?? -1) * 0.3);
@@ -51,7 +51,7 @@ function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: numbe
 function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
   for (const { base, parts, result } of sums) {
     const named = ofKind(parts, 'tax', 'taxTotal');
-    // `NY State 4.48`, or a rate with no word beside it.
+    // `Harbor County 1.25`, or a rate with no word beside it.
     const unnamed = ofKind(parts, 'other').filter((part) => !part.negative);
     if (named.length > 0) tally.add(sum(named.map(signed)), 'adds up', 3);
     else if (unnamed.length > 0 && base.kind === 'subtotal' && result.cents === total) {
