@@ -30,7 +30,7 @@ const HEADERS = {
   'Cache-Control': 'no-store',
 };
 const RIG = `
-  import { createOcr } from './src/common/platform/ocr.web';
+  import { createOcr } from './src/common/platform/ocr/ocr.web';
   import { readReceipt, recognizeUpright } from './src/common/reading';
   const ocr = createOcr();
   globalThis.suggest = async (base64) => {

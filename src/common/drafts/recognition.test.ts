@@ -1,3 +1,4 @@
+import { sendProblemText } from '../format/sendProblem';
 import { ANY, eventually, newRig, PAGE, SECOND } from '../../../test/faults/rig';
 
 const RECEIPT = [
@@ -97,7 +98,7 @@ test('a failed recognition leaves the fields empty, and the page is read again l
   expect(rig.item(id).fieldValues).toEqual({});
   rig.device.platform.ocr.read = async () => pageOf(WITH_CARD);
   await drafts.save(id, filled);
-  expect((await rig.reaches(id, 'failed')).lastError).toMatch(/full card number/);
+  expect(sendProblemText((await rig.reaches(id, 'failed')).lastError)).toMatch(/full card number/);
 });
 
 test('a page that cannot be read goes after three tries, flagged for the office', async () => {
@@ -136,7 +137,9 @@ test('a page that shows a card number is not sent until the user says that it is
   const { rig, id, filled, finish, drafts } = await beingRead();
   await drafts.save(id, filled);
   await finish(WITH_CARD);
-  expect((await rig.reaches(id, 'failed')).lastError).toMatch(/Page 1 .* full card number/);
+  expect(sendProblemText((await rig.reaches(id, 'failed')).lastError)).toMatch(
+    /Page 1 .* full card number/,
+  );
   expect(rig.proxy.count(PAGE)).toBe(0);
 
   await rig.app.outbox.edit(id);
@@ -203,7 +206,7 @@ describe('an engine that must be downloaded', () => {
     download.mockResolvedValue(undefined);
     mend();
     await eventually(
-      () => expect(rig.item(id).lastError).toMatch(/full card number/),
+      () => expect(sendProblemText(rig.item(id).lastError)).toMatch(/full card number/),
       () => rig.clock.advance(SECOND),
     );
     expect(rig.proxy.count(PAGE)).toBe(0);
