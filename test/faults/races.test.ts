@@ -1,3 +1,4 @@
+import { pageProblemText } from '../../src/common/format/pageProblem';
 import { createServices } from '../../src/common/services/index';
 import { STATUS, unanswered } from './doubt';
 import { eventually, newRig, PAGE } from './rig';
@@ -38,7 +39,7 @@ test.each([
   const adding = rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
   await eventually(async () => expect(await rig.files()).toHaveLength(2 * (before + 2)));
   finishLoading();
-  expect(await adding).toEqual(problems);
+  expect((await adding).map(pageProblemText)).toEqual(problems);
   expect(rig.item(id).pages).toHaveLength(after);
 });
 

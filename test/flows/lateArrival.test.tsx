@@ -1,13 +1,13 @@
 import { phone } from '../phone/phone';
 import * as user from './user';
-import { eventually, see } from './user';
+import { eventually } from './user';
 import { world } from './world';
 
 test('the user is told when a document that they deleted had already arrived', async () => {
   await user.signIn();
-  world.proxy.inject(/^POST .*\/documents$/, 'dropReply');
+  world.proxy.inject(/^POST .*\/documents$/, 'holdReply');
   await user.saveJobPhoto('J-100');
-  await see('1 failed');
+  await eventually(async () => expect(await world.server.documents()).toHaveLength(1));
   await world.services.outbox.delete(user.captures()[0].id);
   await eventually(() =>
     expect(phone.snackbars).toContain(
