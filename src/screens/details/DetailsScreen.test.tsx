@@ -12,6 +12,7 @@ import {
   signIn,
   tap,
 } from '../../../test/flows/user';
+import { world } from '../../../test/flows/world';
 import { phone } from '../../../test/phone/phone';
 
 beforeEach(signIn);
@@ -47,6 +48,27 @@ test('a full disk is shown, and what was typed is still there to save', async ()
   phone.diskFull = false;
   await save();
   expect((await arrived(1))[0].fieldValues).toEqual({ jobNumber: '2401' });
+});
+
+test('text typed while the emptied draft is being removed is stored', async () => {
+  await capture('Job photo');
+  const { records } = world.services.platform;
+  const { removeMany } = records;
+  let finishRemoval;
+  jest.spyOn(records, 'removeMany').mockImplementationOnce(async (keys) => {
+    await new Promise((resolve) => (finishRemoval = resolve));
+    await removeMany(keys);
+  });
+  await tap('Page 1');
+  await tap('Delete');
+  await tap('Delete page');
+  await eventually(() => expect(finishRemoval).toBeDefined());
+
+  await fireEvent.changeText(await field('Job number'), '2401');
+  finishRemoval();
+  await eventually(() =>
+    expect(captures()).toMatchObject([{ pages: [], fieldValues: { jobNumber: '2401' } }]),
+  );
 });
 
 test('Discard asks first', async () => {

@@ -62,10 +62,11 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
       const caret = caretAfter(textOf(field.key), text);
       typedStore.setState({ [field.key]: text });
       setShowsError((before) => ({ ...before, [field.key]: false }));
-      if (!captures.get(id)) void guard(pages.startEmptyDraft(draft));
+      // Even if the draft is stored now: deleting its last page may be about to remove it.
+      void guard(pages.startEmptyDraft(draft));
       void guard(drafts.typeField(id, field, text, caret));
     },
-    [captures, draft, drafts, guard, id, pages, textOf, typedStore],
+    [draft, drafts, guard, id, pages, textOf, typedStore],
   );
 
   /** Text that can mean only one entry of the field's list becomes that entry's value. */
