@@ -25,7 +25,7 @@ interface Props {
 
 const words = (): Strings['pages'] => strings().pages;
 
-/** One page at a time, full screen. It follows a place, since a rotated page gets a new id. */
+/** One page at a time, full screen. It tracks the page by index, since a rotated page gets a new id. */
 export function PagePreview({ pages, firstShown, open, edits, onClose }: Props): ReactNode {
   const [wanted, setWanted] = useState(firstShown);
   const [zoomedId, setZoomedId] = useState<string>();

@@ -11,7 +11,7 @@ interface Props {
   /** The ids of pages that are still being stored. Each has its place ready before it arrives. */
   pending: readonly string[];
   open: OpenPicture;
-  /** Follows the last page. */
+  /** Shown after the last page. */
   children?: ReactNode;
   onPress(pageId: string): void;
   /** The page is drawn in its new place until this settles. `index` may lie past either end. */

@@ -59,7 +59,8 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     return () => slide.stop();
   }, [lifted, slot, x]);
 
-  // As a prop of the detector, where the types want it, this is lost whenever the settings change.
+  // `touchAction` goes in the gesture's settings. As a prop of the detector, where the types want
+  // it, it is lost whenever the settings change.
   const browserScrolling = { touchAction: holdToDrag ? 'pan-x' : 'pan-y' };
   const drag = usePanGesture({
     testID: `drag ${id}`,

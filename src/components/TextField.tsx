@@ -90,7 +90,7 @@ export function TextField(props: Props): ReactNode {
     detail: label,
   }));
   const beside = def.type === 'last4';
-  // Once it has had chips, their row stays, so that a tap on one moves no field.
+  // Once the field has shown chips, their row stays, so that a tap on one moves no field.
   const [hasChipRow, setHasChipRow] = useState(false);
   if (shortcuts.length > 0 && !hasChipRow) setHasChipRow(true);
 

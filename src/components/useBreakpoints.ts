@@ -5,7 +5,7 @@ const LARGE_TEXT = 1.3;
 const SHORT_WINDOW = 640;
 
 export interface Breakpoints {
-  /** What normally shares a line, or stays in view at the bottom, cannot. */
+  /** Text is too large for controls to share a line or to stay fixed at the bottom. */
   largeText: boolean;
   /** Little height is left, on a small phone or under large text. */
   cramped: boolean;

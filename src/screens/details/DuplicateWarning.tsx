@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from '../../common/model/docTypes';
 import type { Capture } from '../../common/model/capture';
+import { KINDS } from '../../common/model/kinds';
 import { formatMoment } from '../../common/format/time';
 import { findDuplicate } from '../../common/queries/duplicates';
 import { strings, type Strings } from '../../common/strings';
@@ -19,16 +20,17 @@ interface Props {
 
 /** A likely duplicate never blocks Save: two equal fill-ups in a day do happen. */
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
-  const twin = findDuplicate(useOwnCaptures(), draft, values);
+  const duplicate = findDuplicate(useOwnCaptures(), draft, values);
   const { cramped } = useBreakpoints();
-  if (!twin) return null;
-  const same = draft.kind === 'cc_receipt' ? words().sameReceipt : words().sameInvoice;
+  const rule = KINDS[draft.kind].duplicate;
+  if (!duplicate || !rule) return null;
+  const same = words()[rule.warning];
   return (
     <Banner
       tone="waiting"
       glyph={Copy}
       title={words().duplicate}
-      body={cramped ? undefined : same(formatMoment(twin.createdAt, today))}
+      body={cramped ? undefined : same(formatMoment(duplicate.createdAt, today))}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { KINDS } from '../../common/model/kinds';
 import { strings, type Strings } from '../../common/strings';
 import { radius, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';
@@ -37,7 +38,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   // Other paper is only checked for card numbers, for which nobody need wait here.
   const reading = useStore(
     recognition.running,
-    (ids) => draft.kind === 'cc_receipt' && ids.includes(draft.id),
+    (ids) => KINDS[draft.kind].reads !== null && ids.includes(draft.id),
   );
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });

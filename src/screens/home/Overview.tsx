@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { WAITING_FOR } from '../../common/format/status';
+import { waitingLabel } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/queries/recent';
@@ -44,7 +44,7 @@ function outboxNews(
   forEarlierServer: number,
 ): string | undefined {
   const { queued, sending, unsent, differing } = counts;
-  if (queued + sending > 0) return pause ? WAITING_FOR[pause] : words().keepOpen;
+  if (queued + sending > 0) return pause ? waitingLabel(pause) : words().keepOpen;
   return unsent + differing + forEarlierServer === 0 ? words().allSent : undefined;
 }
 
