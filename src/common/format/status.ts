@@ -24,10 +24,6 @@ export function waitingLabel(pause: Pause): string {
   return words()[WAITING_LABELS[pause]];
 }
 
-export const WAITING_FOR = Object.fromEntries(
-  Object.keys(WAITING_LABELS).map((pause) => [pause, waitingLabel(pause as Pause)]),
-);
-
 export interface Status {
   tone: Tone;
   label: string;
