@@ -1,7 +1,7 @@
 import type { Submission } from '../../src/common/api/protocol';
 import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/docTypes';
-import { fieldErrorText } from '../../src/common/format/fieldError';
 import { validate } from '../../src/common/model/validation';
+import { fieldErrorIn } from '../../src/common/strings/fieldErrorIn';
 import { fieldErrors as english } from '../../src/common/strings/fields';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
@@ -54,7 +54,7 @@ export function admit(
   ]);
   const { values, errors } = validate(fields, Object.fromEntries(typed));
   const messages = Object.fromEntries(
-    Object.entries(errors).map(([key, error]) => [key, fieldErrorText(error, english)]),
+    Object.entries(errors).map(([key, error]) => [key, fieldErrorIn(english, error)]),
   );
   for (const [key, value] of Object.entries(submission.fieldValues)) {
     if (value && !fields.some((field) => field.key === key))
