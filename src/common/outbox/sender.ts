@@ -169,6 +169,8 @@ export function createSender(context: OutboxContext): Sender {
     },
 
     whenIdle() {
+      // A background run wakes an app that the system may have frozen in mid-request.
+      attempts.forEach((attempt) => attempt.markInterrupted());
       pauseMonitor.recheck();
       return new Promise((resolve) => {
         idleWaiters.push(resolve);
