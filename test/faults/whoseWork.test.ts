@@ -1,5 +1,3 @@
-import { cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { countForEarlierServer, countUnderOtherName } from '../../src/common/session/earlierWork';
 import { offlineAccount } from '../../src/common/session/sessionState';
 import { rebuild } from '../server/rebuild';
@@ -20,17 +18,6 @@ async function leaveWork(rig) {
   await rig.app.session.switchUser();
   rig.device.setConnection('wifi');
   return id;
-}
-
-/** Gives a function that puts the data folder back as it is now. */
-async function backUp({ server, scratch }) {
-  const copy = join(scratch, 'backup');
-  await server.restart(() => cp(server.data.root, copy, { recursive: true }));
-  return () =>
-    server.restart(async () => {
-      await rm(server.data.root, { recursive: true });
-      await cp(copy, server.data.root, { recursive: true });
-    });
 }
 
 test('Switch user keeps the work, outlasts a restart, and lets the user go on offline', async () => {
@@ -142,7 +129,7 @@ test.each(['Ann Lee', 'Bo Lee'])(
 
 test('after a restore, unsent work goes to the user who is added again and to nobody else', async () => {
   const rig = await newRig();
-  const restore = await backUp(rig);
+  const restore = await rig.server.backUp();
   await rig.server.addUser('lee', { displayName: 'Ann Lee' });
   await rig.signIn('lee');
   const id = await leaveWork(rig);
