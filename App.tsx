@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Services } from './src/common/services/index';
+import type { Services } from './src/common/services';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ThemeRoot } from './src/components/ThemeRoot';
 import { CrashNotice } from './src/screens/CrashNotice';

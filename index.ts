@@ -6,7 +6,7 @@ import { createPlatform } from './src/common/platform';
 import { onBackgroundRun } from './src/common/platform/system/background';
 import { removeLeftoverPictures } from './src/common/platform/storage/leftovers';
 import { logUncaughtErrors } from './src/common/platform/system/uncaught';
-import { createServices } from './src/common/services/index';
+import { createServices } from './src/common/services';
 
 // The screens and the background runs share these, so there is only ever one outbox.
 const services = createServices(createPlatform());

@@ -5,23 +5,25 @@ import { startBackgroundSending } from './src/common/services/backgroundSending'
 import { createPlatform } from './src/common/platform';
 import { workerClaimedLast } from './src/common/platform/storage/database.web';
 import { logUncaughtErrors } from './src/common/platform/system/uncaught';
-import { createServices } from './src/common/services/index';
+import { createServices } from './src/common/services';
 import { strings } from './src/common/strings';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { answerWorker, runAsActiveTab } from './web/activeTab';
-import { prepareOffline } from './web/offline';
+import { installOfflineCopy, switchToDownloadedVersion } from './web/offline';
 
 async function launch(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
   // Over plain HTTP a browser withholds the camera, locks and ids.
   if (!isSecureContext) return root.render(<p>{strings().connectProblems.notHttps.title}</p>);
-  await prepareOffline();
+  await switchToDownloadedVersion();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());
     logUncaughtErrors(services.platform.log);
     const sending = startBackgroundSending(services, { readsPages: false });
     const answering = answerWorker(sending.renew);
     root.render(<App services={services} />);
+    // Launch shows the first screen, or why it cannot, when this has settled.
+    void Promise.allSettled([services.start()]).then(() => setTimeout(installOfflineCopy, 200));
     await replaced;
     answering.close();
     sending.stop();

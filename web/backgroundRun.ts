@@ -9,7 +9,7 @@ import { createNetwork } from '../src/common/platform/network/network.web';
 import { createRecords } from '../src/common/platform/storage/records.web';
 import { createSecrets } from '../src/common/platform/storage/secrets.web';
 import type { Platform } from '../src/common/interfaces/platform';
-import { createServices } from '../src/common/services/index';
+import { createServices } from '../src/common/services';
 import { runUnlessTabRuns } from './workerLock';
 
 const needsTab = (): Promise<never> => Promise.reject(new Error('Only a tab can do this.'));

@@ -5,21 +5,30 @@ import { askForLock } from './activeTab';
 /** How long launch waits for a downloaded version to take over before going on with this one. */
 const ACTIVATION_MS = 3000;
 
-/**
- * Keeps the app available offline, where the browser allows. A new version downloads in the
- * background and is switched to here, at the next launch, so it never interrupts anyone's work.
- * Call before anything is shown: it may reload the page, and then never resolves.
- */
-export async function prepareOffline(): Promise<void> {
-  if (!('serviceWorker' in navigator)) return;
+/** Refused under a certificate that the user only clicked through. The app then works online. */
+async function register(): Promise<Workbox> {
   const worker = new Workbox(new URL('sw.js', appFolder()).href);
+  await worker.register().catch(() => undefined);
+  return worker;
+}
+
+/**
+ * Keeps the app available offline, where the browser allows, and downloads any new version. Call
+ * once the first screen shows, so that on a slow link nothing competes with it.
+ */
+export function installOfflineCopy(): void {
+  if ('serviceWorker' in navigator) void register();
+}
+
+/**
+ * Switches to a version that was downloaded earlier. Doing so only at launch interrupts nobody's
+ * work. Call before anything is shown: it may reload the page, and then never resolves.
+ */
+export async function switchToDownloadedVersion(): Promise<void> {
+  if (!('serviceWorker' in navigator)) return;
   const registration = await navigator.serviceWorker.getRegistration().catch(() => undefined);
-
-  // Refused under a certificate that the user only clicked through. The app then works online.
-  const registered = worker.register().catch(() => undefined);
-
   if (registration?.scope !== appFolder().href || !registration.waiting) return;
-  await registered;
+  const worker = await register();
   // The old worker is not replaced while it is sending.
   askForLock().close();
   let inUse = false;

@@ -15,6 +15,16 @@ const ON_DEMAND = ['assets/heic-to-*.js'];
 /** The app runs without these, so the first visit does not fetch them. */
 const NEVER_CACHED = ['licenses.txt', 'icon-180.png', 'icon-512.png'];
 
+/** A service worker only sends. What the app loads on demand, such as the readers, stays out of it. */
+const withoutDynamicImports: Plugin = {
+  name: 'without dynamic imports',
+  setup({ onResolve }): void {
+    onResolve({ filter: /./ }, ({ kind }) =>
+      kind === 'dynamic-import' ? { external: true } : null,
+    );
+  },
+};
+
 const source = (file: string): string => path.join(projectRoot, file);
 
 async function writePage(outdir: string, plugins: Plugin[]): Promise<void> {
@@ -66,7 +76,7 @@ async function writeServiceWorker(outdir: string, plugins: Plugin[]): Promise<vo
     });
     return JSON.stringify(manifestEntries);
   };
-  const options = browserOptions(outdir, plugins);
+  const options = browserOptions(outdir, [...plugins, withoutDynamicImports]);
   await build({
     ...options,
     entryPoints: [source('web/serviceWorker.ts')],

@@ -1,7 +1,7 @@
 import { cleanup, configure, render } from '@testing-library/react-native';
 import App from '../../App';
 import { createPlatform } from '../../src/common/platform';
-import { createServices, type Services } from '../../src/common/services/index';
+import { createServices, type Services } from '../../src/common/services';
 import type { TestServer } from '../../server/testing';
 import { startFaultProxy, type FaultProxy } from '../node/faultProxy';
 import { createManualClock, type ManualClock } from '../node/manualClock';

@@ -1,7 +1,7 @@
 import { dayOf } from '../../src/common/utils/days';
 import type { PageProblem } from '../../src/common/drafts/pages';
 import type { DocKind } from '../../src/common/model/docTypes';
-import type { Services } from '../../src/common/services/index';
+import type { Services } from '../../src/common/services';
 import type { Intention, Look } from './intentions';
 import { pictureOf } from './pictures';
 import type { Change, Revision } from './scenario';

@@ -1,5 +1,5 @@
 import { fileNamesOf, type Capture } from '../../src/common/model/capture';
-import type { Services } from '../../src/common/services/index';
+import type { Services } from '../../src/common/services';
 import { History } from './history';
 import { documentsOf, type Intention } from './intentions';
 import type { Observer, Request } from './network';

@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { startBackgroundSending } from '../../src/common/services/backgroundSending';
 import type { Connection, Platform } from '../../src/common/interfaces/platform';
-import { createServices, type Services } from '../../src/common/services/index';
+import { createServices, type Services } from '../../src/common/services';
 import { StorageError } from '../../src/common/storage/format';
 import { Disk, type Scheduler } from './disk';
 import { Launch } from './launch';

@@ -1,5 +1,5 @@
 import { belongsTo } from '../../src/common/model/capture';
-import type { Services } from '../../src/common/services/index';
+import type { Services } from '../../src/common/services';
 import type { Phone } from './phone';
 import { SECOND, type Timeline } from './timeline';
 

@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from '../../server/testing';
 import type { Capture } from '../../src/common/model/capture';
-import type { Services } from '../../src/common/services/index';
+import type { Services } from '../../src/common/services';
 import { StorageError } from '../../src/common/storage/format';
 import { sameContent, type Intention, type Look } from './intentions';
 import type { Phone } from './phone';

@@ -1,6 +1,6 @@
 import type { Capture } from '../../src/common/model/capture';
 import type { ActionResult } from '../../src/common/outbox/outbox';
-import type { Services } from '../../src/common/services/index';
+import type { Services } from '../../src/common/services';
 import { addPage, revise } from './drafting';
 import { documentsOf, sameContent, type Intention } from './intentions';
 import { USERS, type Office } from './office';
