@@ -2,6 +2,22 @@ import * as z from 'zod/mini';
 import type { DocKind } from './docTypes';
 import { KINDS } from './kinds';
 
+/** Left, top, width and height, as fractions of the stored page. */
+const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+export type PageBox = z.infer<typeof boxSchema>;
+
+/** The whole photo that a page was cut from. The parts of split paper share one. */
+const originalSchema = z.object({
+  localUri: z.string(),
+  widthPx: z.number(),
+  heightPx: z.number(),
+  /** What the pages show of it, clockwise from the top left, as fractions of the photo. */
+  corners: z.array(z.tuple([z.number(), z.number()])),
+  /** The page is the whole photo, in the light that it was taken in. */
+  asTaken: z.optional(z.boolean()),
+});
+export type Original = z.infer<typeof originalSchema>;
+
 /** A page's capture and order are its place in `Capture.pages`. Its files never change. */
 export const pageSchema = z.object({
   id: z.string(),
@@ -20,6 +36,20 @@ export const pageSchema = z.object({
   failedReadings: z.optional(z.number()),
   /** On a kind that is read for suggestions: its text is not yet in the draft's suggestions. */
   awaitsSuggestions: z.optional(z.boolean()),
+  /** What was recognized on it, with card numbers masked. */
+  text: z.optional(z.object({ lines: z.array(z.object({ text: z.string(), box: boxSchema })) })),
+  /** Where a card number was recognized, so that it can be blacked out. */
+  cardBoxes: z.optional(z.array(boxSchema)),
+  /** Why nobody could read it. */
+  unreadable: z.optional(z.enum(['blurred', 'dark'])),
+  /** The user was told that it is unreadable, and chose to keep it. */
+  keptAnyway: z.optional(z.boolean()),
+  /** On the second and later parts of split long paper: the id of the part above. */
+  continues: z.optional(z.string()),
+  /** Kept only until Save. */
+  original: z.optional(originalSchema),
+  /** `localUri` is an imported PDF, which is its capture's only page. */
+  pdf: z.optional(z.object({ name: z.string(), pageCount: z.number() })),
 });
 export type Page = z.infer<typeof pageSchema>;
 
@@ -55,4 +85,30 @@ export function awaitsCardCheck(document: Document): boolean {
 /** The numbers, from 1, of the pages that nobody has checked for a card number. */
 export function uncheckedPages({ kind, pages }: Document): number[] {
   return pages.flatMap((page, at) => (isUnchecked(kind, page) ? at + 1 : []));
+}
+
+/** The numbers, from 1, of the pages that could not be read when they were taken. */
+export function unreadablePages(pages: readonly Page[]): number[] {
+  return pages.flatMap((page, at) => (page.unreadable ? at + 1 : []));
+}
+
+/** The index of the first unreadable page that the user has not chosen to keep, or -1. */
+export function pageToAskAbout(pages: readonly Page[]): number {
+  return pages.findIndex((page) => page.unreadable && !page.keptAnyway);
+}
+
+/** The numbers, from 1, of the parts of split paper that still follow the part above them. */
+export function continuedPages(pages: readonly Page[]): number[] {
+  return pages.flatMap(({ continues }, at) =>
+    continues && continues === pages[at - 1]?.id ? at + 1 : [],
+  );
+}
+
+export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): string[] {
+  return original ? [localUri, thumbnailUri, original.localUri] : [localUri, thumbnailUri];
+}
+
+/** For Save. Storing these pages removes the originals' files. */
+export function withoutOriginals(pages: readonly Page[]): Page[] {
+  return pages.map(({ original: _original, ...page }) => page);
 }
