@@ -18,6 +18,7 @@ import type {
   Platform,
   Records,
 } from '../../src/common/interfaces/platform';
+import { saveJpeg } from './nodePixels';
 import { screenlessParts } from './screenlessParts';
 
 /** SQLite, as on a phone. */
@@ -55,17 +56,8 @@ function createFiles(folder: string): Files {
 }
 
 function createImages(cache: string): Images {
-  async function toJpeg(source: string, { longEdgePx, quality }: JpegSize, turns: number) {
-    mkdirSync(cache, { recursive: true });
-    const uri = join(cache, `${randomUUID()}.jpg`);
-    const { width, height, size } = await sharp(source, { autoOrient: true })
-      .rotate(turns * 90)
-      .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: quality * 100 })
-      .toFile(uri);
-    const release = () => rmSync(uri, { force: true });
-    return { uri, widthPx: width, heightPx: height, bytes: size, release };
-  }
+  const toJpeg = (source: string, size: JpegSize, turns: number) =>
+    saveJpeg(sharp(source, { autoOrient: true }).rotate(turns * 90), size, cache);
   return {
     encode: async ({ uri }, { page, thumbnail, turns }) => ({
       page: await toJpeg(uri, page, turns),

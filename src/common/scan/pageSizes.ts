@@ -1,0 +1,6 @@
+/** On real receipts recognition is as good at 0.6 as at 0.92, for a third of the bytes. */
+export const PAGE_SIZE = {
+  standard: { longEdgePx: 2000, quality: 0.6 },
+  high: { longEdgePx: 3000, quality: 0.8 },
+};
+export const THUMBNAIL_SIZE = { longEdgePx: 240, quality: 0.7 };
