@@ -5,7 +5,7 @@ const LAYERS = [
   ['utils'],
   ['model'],
   ['interfaces'],
-  ['api', 'queries', 'reading', 'storage'],
+  ['api', 'queries', 'reading', 'scan', 'storage'],
   ['session'],
   ['drafts'],
   ['outbox'],

@@ -4,6 +4,7 @@ import * as capturing from './capturing';
 import { fieldErrors } from './fields';
 import { connectProblems } from './connectProblems';
 import { pageProblems } from './pageProblems';
+import { scanning } from './scanning';
 import { sendProblems } from './sendProblems';
 import { storageProblems } from './storageProblems';
 import * as sending from './sending';
@@ -55,6 +56,7 @@ const english = {
   pageProblems,
   sendProblems,
   storageProblems,
+  scanning,
   fieldErrors,
 } as const;
 
