@@ -2,7 +2,8 @@ import type { Database } from '../store/database';
 import type { JournalEntry } from '../store/journal';
 
 /** Stores a document, claims its pages for good and has it delivered. Call it within a write. */
-export function storeDocument(db: Database, { record, contentHash, pages }: JournalEntry): void {
+export function storeDocument(db: Database, entry: JournalEntry): void {
+  const { record, contentHash, pages, pageTexts } = entry;
   const receivedAt = Date.parse(record.receivedAt);
   for (const { ref, file, sha256, bytes } of pages) {
     db.run(
@@ -17,9 +18,9 @@ export function storeDocument(db: Database, { record, contentHash, pages }: Jour
       bytes,
     );
   }
-  db.run(
+  const [{ sequence }] = db.all<{ sequence: number }>(
     `INSERT INTO documents (id, userId, requestId, contentHash, receivedAt, record, pageFiles)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+     VALUES (?, ?, ?, ?, ?, ?, ?) RETURNING sequence`,
     record.serverDocId,
     record.userId,
     record.clientRequestId,
@@ -27,7 +28,7 @@ export function storeDocument(db: Database, { record, contentHash, pages }: Jour
     receivedAt,
     JSON.stringify(record),
     JSON.stringify(pages.map(({ file }) => file)),
-  );
-  const sql = 'INSERT INTO deliveries (sequence, queueId) VALUES (last_insert_rowid(), ?)';
-  db.run(sql, record.routeQueueId);
+  ) as [{ sequence: number }];
+  db.run('INSERT INTO deliveries (sequence, queueId) VALUES (?, ?)', sequence, record.routeQueueId);
+  if (pageTexts) db.run('INSERT INTO pageTexts VALUES (?, ?)', sequence, JSON.stringify(pageTexts));
 }

@@ -16,7 +16,10 @@ import { refOfFile } from '../store/pageFiles';
 import { admit, invalidFields } from './admission';
 import { documentIdFor, isDocumentId } from './documentIds';
 import { storeDocument } from './documentRows';
+import { listLabelsOf } from './listLabels';
+import { pageMarksOf } from './markedPages';
 import type { Pages } from './pages';
+import { storablePageTexts } from './recognizedWords';
 import type { DocumentRecord } from './record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
@@ -30,10 +33,10 @@ interface Found {
   contentHash: string;
 }
 
-function contentHashOf({ serverTypeId, fieldValues, uploadedRefs }: Submission): string {
+function contentHashOf({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
   const filled = Object.entries(fieldValues).filter(([, value]) => value !== '');
   filled.sort(([a], [b]) => (a < b ? -1 : 1));
-  return digest(serverTypeId, filled, uploadedRefs);
+  return digest(serverTypeId, filled, uploadedRefs, ...(refund ? ['refund'] : []));
 }
 
 function malformed(error: z.core.$ZodError): Refusal {
@@ -44,8 +47,8 @@ function malformed(error: z.core.$ZodError): Refusal {
 }
 
 function replyOf(record: DocumentRecord, files: string[]): DocumentReply {
-  const { serverDocId, receivedAt, fieldValues, pageCount, corrects } = record;
-  const reply = { serverDocId, receivedAt, fieldValues, pageCount };
+  const { serverDocId, receivedAt, fieldValues, pageCount, corrects, refund } = record;
+  const reply = { serverDocId, receivedAt, fieldValues, pageCount, ...(refund && { refund }) };
   return { ...reply, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
 }
 
@@ -188,9 +191,8 @@ export class Documents {
       throw invalidFields({ corrects: 'No document of yours has that id' });
     }
     const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
-    const uncheckedPages = pages
-      .map((_, at) => at + 1)
-      .filter((number) => submission.uncheckedPages?.includes(number));
+    const pageCount = pages.length;
+    const listLabels = listLabelsOf(type.fields, values, settings.current.lists);
 
     const receivedAt = new Date(clock.now()).toISOString();
     const record: DocumentRecord = {
@@ -204,13 +206,16 @@ export class Documents {
       displayName: user.displayName,
       capturedAt: capturedAt ? new Date(capturedAt).toISOString() : null,
       receivedAt,
-      pageCount: pages.length,
+      pageCount,
       corrects: corrects ?? null,
       suggestedKeys: Object.keys(values).filter((key) => suggestedKeys?.includes(key)),
       fieldValues: values,
-      ...(uncheckedPages.length > 0 && { uncheckedPages }),
+      ...pageMarksOf(submission, pageCount),
+      ...(submission.refund && { refund: true }),
+      ...(listLabels && { listLabels }),
     };
-    const entry = { record, contentHash: contentHashOf(submission), pages };
+    const pageTexts = storablePageTexts(submission.pageTexts, pageCount);
+    const entry = { record, contentHash: contentHashOf(submission), pages, pageTexts };
     storeDocument(db, entry);
     return entry;
   }

@@ -20,4 +20,12 @@ export interface DocumentRecord {
   fieldValues: FieldValues;
   /** The pages, from 1, that the phone could not check for a card number. Absent if there are none. */
   uncheckedPages?: number[];
+  /** The amounts are money coming back. This and the members below are absent unless they apply. */
+  refund?: true;
+  /** The pages, from 1, that the phone judged unreadable. */
+  unreadablePages?: number[];
+  /** The pages, from 1, that continue the one before: pieces of long paper. */
+  continuedPages?: number[];
+  /** By field key, the label that the value had in its pick list when the document arrived. */
+  listLabels?: Record<string, string>;
 }

@@ -1,5 +1,6 @@
 import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
+import type { PageText } from '../../src/common/api/protocol';
 import { dayOf } from '../../src/common/utils/days';
 import { coalesce } from '../utils/coalesce';
 import type { DocumentRecord } from '../intake/record';
@@ -22,6 +23,7 @@ export interface JournalEntry {
   record: DocumentRecord;
   contentHash: string;
   pages: StoredPage[];
+  pageTexts?: PageText[];
 }
 
 /** A second record of every document, kept beside the pages. */

@@ -2,6 +2,22 @@ import * as z from 'zod/mini';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../model/limits';
 import { instant, name } from './primitives';
 
+const pageNumbers = z
+  .array(z.int().check(z.gte(1), z.lte(MAX_PAGES)))
+  .check(z.maxLength(MAX_PAGES));
+
+const pageTextSchema = z.object({
+  lines: z.array(
+    z.object({
+      text: z.string(),
+      /** Left, top, width and height, as fractions of the page. */
+      box: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+    }),
+  ),
+});
+/** The words that the phone read on a page, with card numbers masked. */
+export type PageText = z.infer<typeof pageTextSchema>;
+
 export const submissionSchema = z.object({
   serverTypeId: name,
   routeQueueId: name,
@@ -13,9 +29,15 @@ export const submissionSchema = z.object({
   setupVersion: z.optional(name),
   corrects: z.optional(name),
   /** The pages, from 1, that could not be checked for a card number. */
-  uncheckedPages: z.optional(
-    z.array(z.int().check(z.gte(1), z.lte(MAX_PAGES))).check(z.maxLength(MAX_PAGES)),
-  ),
+  uncheckedPages: z.optional(pageNumbers),
+  /** The amounts are money coming back: a refund or a credit memo. */
+  refund: z.optional(z.boolean()),
+  /** The pages, from 1, that the phone judged unreadable and the user kept. */
+  unreadablePages: z.optional(pageNumbers),
+  /** The pages, from 1, that continue the one before: pieces of long paper. */
+  continuedPages: z.optional(pageNumbers),
+  /** One for each page. */
+  pageTexts: z.optional(z.array(pageTextSchema).check(z.maxLength(MAX_PAGES))),
   /** The id that the document had, when it is sent again to a server that has lost it. */
   serverDocId: z.optional(name),
 });
@@ -29,6 +51,7 @@ export const documentReplySchema = z.object({
   pageCount: z.int(),
   uploadedRefs: z.array(name),
   corrects: z.optional(name),
+  refund: z.optional(z.boolean()),
   contentDiffers: z.optional(z.boolean()),
 });
 export type DocumentReply = z.infer<typeof documentReplySchema>;

@@ -1,0 +1,22 @@
+import type { PageText } from '../../src/common/api/protocol';
+import type { Database } from '../store/database';
+import { plainText } from './plainText';
+
+/** Undefined if no page has a word. */
+export function storablePageTexts(
+  sent: PageText[] | undefined,
+  pageCount: number,
+): PageText[] | undefined {
+  const texts = sent?.slice(0, pageCount).map(({ lines }) => ({
+    lines: lines
+      .map(({ text, box }) => ({ text: plainText(text).replace(/\s+/g, ' ').trim(), box }))
+      .filter(({ text }) => text !== ''),
+  }));
+  return texts?.some(({ lines }) => lines.length > 0) ? texts : undefined;
+}
+
+/** The words that the phone read on each page of a document. Empty if it sent none. */
+export function pageTextsOf(db: Database, sequence: number): PageText[] {
+  const row = db.get<{ texts: string }>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
+  return row ? (JSON.parse(row.texts) as PageText[]) : [];
+}
