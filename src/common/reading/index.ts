@@ -1,3 +1,4 @@
-export { showsCardNumber } from './fullCardNumber';
-export { readReceipt } from './receipt';
+export { cardNumberBoxes, maskedLines, showsCardNumber } from './fullCardNumber';
+export { readPaper, readReceipt } from './readPaper';
+export type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 export { recognizeUpright } from './upright';

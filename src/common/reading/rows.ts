@@ -11,6 +11,8 @@ export interface Row {
   text: string;
   /** The height of the print, where 1 is usual for the page. */
   size: number;
+  /** The recognized lines that make up the row, left to right. */
+  pieces: Piece[];
 }
 
 interface Pair {
@@ -61,16 +63,12 @@ function group(pieces: readonly Piece[]): Piece[][] {
 /** Engines split a phrase at a wide space. Pieces that close, in one size of print, are one cell. */
 function cellsOf(row: readonly Piece[]): string[] {
   const cells: string[] = [];
-  [...row]
-    .sort((a, b) => a.x - b.x)
-    .forEach((piece, at, pieces) => {
-      const left = pieces[at - 1];
-      const gap = left ? piece.x - left.x - (piece.width + left.width) / 2 : Infinity;
-      const [low = 0, high = 0] = [piece.height, left?.height ?? 0].sort((a, b) => a - b);
-      cells.push(
-        gap < 1.2 * high && high < 1.6 * low ? `${cells.pop()} ${piece.text}` : piece.text,
-      );
-    });
+  row.forEach((piece, at, pieces) => {
+    const left = pieces[at - 1];
+    const gap = left ? piece.x - left.x - (piece.width + left.width) / 2 : Infinity;
+    const [low = 0, high = 0] = [piece.height, left?.height ?? 0].sort((a, b) => a - b);
+    cells.push(gap < 1.2 * high && high < 1.6 * low ? `${cells.pop()} ${piece.text}` : piece.text);
+  });
   return cells;
 }
 
@@ -82,8 +80,13 @@ export function rowsOf(page: RecognizedPage): Row[] {
     .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
     .sort((a, b) => a.y - b.y)
     .map(({ row }) => {
-      const cells = cellsOf(row);
+      const cells = cellsOf(row.sort((a, b) => a.x - b.x));
       const height = best(row, (piece) => piece.width)?.height ?? 0;
-      return { cells, text: cells.join('  ').slice(0, LONGEST_ROW), size: height / usualHeight };
+      return {
+        cells,
+        text: cells.join('  ').slice(0, LONGEST_ROW),
+        size: height / usualHeight,
+        pieces: row,
+      };
     });
 }

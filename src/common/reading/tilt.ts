@@ -5,6 +5,7 @@ import type { Point, RecognizedLine } from '../interfaces/recognizedText';
 
 /** A recognized line on the straightened page. `x` and `y` are its centre. */
 export interface Piece {
+  line: RecognizedLine;
   text: string;
   x: number;
   y: number;
@@ -32,8 +33,9 @@ function rotated(piece: Piece, angle: number): Piece {
   return { ...piece, x: piece.x * cos + piece.y * sin, y: piece.y * cos - piece.x * sin };
 }
 
-function boxed({ text, box: [left, top, width, height] }: RecognizedLine): Piece {
-  return { text: tidy(text), x: left + width / 2, y: top + height / 2, width, height };
+function boxed(line: RecognizedLine): Piece {
+  const [left, top, width, height] = line.box;
+  return { line, text: tidy(line.text), x: left + width / 2, y: top + height / 2, width, height };
 }
 
 function straightenByCorners(lines: readonly RecognizedLine[]): Piece[] {

@@ -16,11 +16,8 @@ const CARD_REFUND = loosely(
 );
 const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
 
-function isRefund(
-  { entries, rows }: Bill,
-  words: readonly string[],
-  total: number | undefined,
-): boolean {
+export function isRefund({ entries, rows }: Bill, total: number | undefined): boolean {
+  const words = rows.map((row) => wordsOf(row.text));
   const [printed] = ofKind(entries, ...TOTALS).filter(({ cents }) => cents === total);
   if ((printed ?? ofKind(entries, 'subtotal')[0])?.negative) return true;
   // What a prepaid pump gives back is only change.
@@ -41,12 +38,12 @@ function isRefund(
   );
 }
 
-/** False for a refund, a voided or declined sale, and a slip that only holds a round amount. */
-export function isCharge(bill: Bill, total: number | undefined): boolean {
+/** False for a voided or declined sale, and a slip that only holds a round amount. */
+export function movesMoney(bill: Bill, total: number | undefined): boolean {
   const words = bill.rows.map((row) => wordsOf(row.text));
   const says = (pattern: RegExp): boolean => words.some((row) => pattern.test(row));
   const isDeclined = says(/^(?:TRANSACTION )?DECLINED$/) && !says(/APPROVED|CASH/);
   const isHold =
     says(HOLD) && bill.entries.every(({ cents }) => cents === total && cents % 100 === 0);
-  return !isDeclined && !isHold && !says(VOIDED) && !isRefund(bill, words, total);
+  return !isDeclined && !isHold && !says(VOIDED);
 }

@@ -3,7 +3,7 @@ import { best, Tally } from '../evidence';
 import { datesIn, type Order, type PrintedDate, type DateReading } from '../printedDates';
 import type { Row } from '../rows';
 import { loosely, wordsOf } from '../text';
-import type { ReceiptContext } from '../types';
+import type { ReadingContext } from '../types';
 
 const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
 const OTHER_EVENT = loosely(
@@ -38,7 +38,7 @@ function isRecent(day: string, today: string): boolean {
 
 function chooseReading(
   { readings }: PrintedDate,
-  context: ReceiptContext,
+  context: ReadingContext,
 ): DateReading | undefined {
   const order = usualOrder(context.locale);
   const rank = (reading: DateReading): number => {
@@ -83,7 +83,7 @@ function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
 }
 
 /** The day of the purchase. If that is out of the allowed window, no other date stands in for it. */
-export function findDate(rows: readonly Row[], context: ReceiptContext): string | undefined {
+export function findDate(rows: readonly Row[], context: ReadingContext): string | undefined {
   const tally = new Tally<string>();
   rows.forEach((row, at) => {
     for (const date of datesIn(row.text)) {

@@ -1,0 +1,39 @@
+import type { Row } from './rows';
+import { wordsOf } from './text';
+
+const PHONE =
+  /(?:^|[^\d-])(?:1[ .-])?\(?([2-9]\d\d)(?:\) ?-?|[ ./-]{1,2})(\d{3})[ .-]{1,2}(\d{4})(?![\d-])/g;
+const WEB_ADDRESS = /([a-z][a-z0-9-]{2,30}) ?\. ?(?:com|net|ca|co)\b/gi;
+const OTHERS_SITE =
+  /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|OUTLOOK|ICLOUD|^AOL$|COMCAST|TOASTTAB|SQUAREUP|CLOVER|INTUIT|PAYPAL|STRIPE|BILLTRUST|^BILL$|REWARDS|SURVEY|FEEDBACK/;
+const TAX_ID =
+  /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
+const MOST_OF_A_KIND = 3;
+
+function distinct(rows: readonly Row[], found: (text: string) => string[]): string[] {
+  return Array.from(new Set(rows.flatMap((row) => found(row.text)))).slice(0, MOST_OF_A_KIND);
+}
+
+/** The names in the business's own web and mail addresses, in capitals. */
+export function sitesIn(rows: readonly Row[]): string[] {
+  return distinct(rows, (text) =>
+    Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
+      wordsOf(site).replace(/^WWW| /g, ''),
+    ).filter((site) => !OTHERS_SITE.test(site)),
+  );
+}
+
+/** What tells the business whose rows these are from any other. */
+export function marksIn(rows: readonly Row[]): string[] {
+  const taxIds = distinct(rows, (text) =>
+    Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
+  );
+  const phones = distinct(rows, (text) =>
+    Array.from(text.matchAll(PHONE), (parts) => parts.slice(1).join('')),
+  );
+  return [
+    ...taxIds.map((id) => `tax:${id}`),
+    ...phones.map((phone) => `phone:${phone}`),
+    ...sitesIn(rows).map((site) => `site:${site.toLowerCase()}`),
+  ];
+}
