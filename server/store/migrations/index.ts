@@ -1,5 +1,10 @@
+import { DOCUMENT_CONTENTS } from './documentContents';
+import { OFFICE } from './office';
 import { VERSION_1 } from './version1';
 import { VERSION_2 } from './version2';
 
 /** The schema's version is the number of these that have run. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];
+export const MIGRATIONS: readonly string[] = [
+  VERSION_1,
+  [VERSION_2, DOCUMENT_CONTENTS, OFFICE].join(''),
+];
