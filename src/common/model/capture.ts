@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { docKindSchema } from './docTypes';
+import { docKindSchema, listEntrySchema } from './docTypes';
 import { pageSchema, type Page } from './page';
 import { sendProblemSchema } from './sendProblem';
 
@@ -19,6 +19,15 @@ const routingSchema = z.object({
 });
 export type Routing = z.infer<typeof routingSchema>;
 
+/** What tells one business's paper from another's, in the form in which it is compared. */
+export const letterheadSchema = z.object({
+  /** The name that was read, which may be wrong or empty. */
+  name: z.string(),
+  phone: z.string(),
+  words: z.array(z.string()),
+});
+export type Letterhead = z.infer<typeof letterheadSchema>;
+
 /** What the user can change about a document. */
 const versionSchema = z.object({
   pages: z.array(pageSchema),
@@ -26,6 +35,14 @@ const versionSchema = z.object({
   suggestedKeys: z.array(z.string()),
   /** Fields that the user typed in, cleared or confirmed. Recognition leaves them alone. */
   touchedKeys: z.array(z.string()),
+  /** A refund or credit memo. The amounts stay at or above zero. */
+  refund: z.optional(z.boolean()),
+  /** `refund` comes from the paper, and the user has neither changed nor confirmed it. */
+  refundSuggested: z.optional(z.boolean()),
+  /** By field, the labelled list entry that its value was at Save. */
+  listEntries: z.optional(z.record(z.string(), listEntrySchema)),
+  /** What was read from the pages, whatever the user made of it. Duplicates are found by it. */
+  readValues: z.optional(z.record(z.string(), z.string())),
 });
 export type Version = z.infer<typeof versionSchema>;
 
@@ -44,6 +61,10 @@ export const captureSchema = z.object({
   routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
+  /** Kept from reading until Save, which learns a corrected name by it. */
+  letterhead: z.optional(letterheadSchema),
+  /** That of its first page at Save. It outlasts the page. */
+  fingerprint: z.optional(z.string()),
 
   /** Failed attempts since it was last saved, and how many retries the timer has started. */
   attemptCount: z.number(),
@@ -81,8 +102,11 @@ export function belongsTo(item: Owner, owner: Owner | null): boolean {
   return item.userId === owner?.userId && item.serverId === owner.serverId;
 }
 
-export function versionOf({ pages, fieldValues, suggestedKeys, touchedKeys }: Version): Version {
-  return { pages, fieldValues, suggestedKeys, touchedKeys };
+export function versionOf(version: Version): Version {
+  const { pages, fieldValues, suggestedKeys, touchedKeys } = version;
+  const { refund, refundSuggested, listEntries, readValues } = version;
+  const further = { refund, refundSuggested, listEntries, readValues };
+  return { pages, fieldValues, suggestedKeys, touchedKeys, ...further };
 }
 
 export function fileNamesOf({ pages, unsentVersion }: Capture): string[] {

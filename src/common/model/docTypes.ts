@@ -14,6 +14,10 @@ export const fieldDefSchema = z.object({
   maxLength: z.optional(z.int()),
   /** The name of a pick list in the profile's `lists`. */
   list: z.optional(z.string()),
+  /** The value must be an entry of `list`. */
+  listOnly: z.optional(z.boolean()),
+  /** The only values of a text field, which the form shows as buttons. */
+  choices: z.optional(z.array(z.string())),
 });
 export type FieldDef = z.infer<typeof fieldDefSchema>;
 

@@ -1,5 +1,11 @@
-import { belongsTo, type Capture, type Version } from '../model/capture';
-import { markDeleted, newDraft, reopen, retry } from '../model/transitions';
+import { belongsTo, type Capture } from '../model/capture';
+import {
+  correctionOf,
+  latestVersion,
+  versionWithoutPages,
+  type Original,
+} from '../model/correction';
+import { markDeleted, reopen, retry } from '../model/transitions';
 import type { Observable } from '../utils/observable';
 import type { Cancel } from '../interfaces/platform';
 import type { SessionState } from '../session/sessionState';
@@ -43,6 +49,11 @@ export interface Outbox {
   dismissDifference(id: string): Promise<void>;
   /** For the same: moves the unsent version to a new draft that corrects the first, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
+  /**
+   * Starts a draft that corrects a sent document, with its values and the pages still kept. If a
+   * correction is unsent already it resolves with that one, which may no longer be a draft.
+   */
+  startCorrection(original: Original): Promise<Capture | undefined>;
 }
 
 function failedAsKindDisabled({ lastError }: Capture): boolean {
@@ -79,16 +90,6 @@ export function createOutbox(context: OutboxContext): Outbox {
     await captures.write(() => stored().map(markDeleted));
     await sender.withSendingStopped(ids, () => Promise.resolve());
     void checks.check('inDoubt');
-  }
-
-  function correctionOf(sent: Capture, version: Version): Capture {
-    return {
-      ...newDraft({ id: newId(), clientRequestId: newId() }, sent.kind, sent, clock.now()),
-      ...version,
-      corrects: sent.serverDocId,
-      // The first document has claimed the old page ids.
-      pages: version.pages.map((page) => ({ ...page, id: newId(), uploadedRef: undefined })),
-    };
   }
 
   function retryKindsTurnedOn({ account }: SessionState, before: SessionState): void {
@@ -179,9 +180,26 @@ export function createOutbox(context: OutboxContext): Outbox {
       const [correction] = await captures.write((all) => {
         const sent = all.get(id);
         if (!isOwn(sent) || !sent.unsentVersion) return [];
-        return [correctionOf(sent, sent.unsentVersion), { ...sent, unsentVersion: undefined }];
+        return [
+          correctionOf(sent, sent.unsentVersion, newId, clock.now()),
+          { ...sent, unsentVersion: undefined },
+        ];
       });
       return correction?.id;
+    },
+
+    async startCorrection(original) {
+      await captures.whenLoaded();
+      let unsent: Capture | undefined;
+      const [correction] = await captures.write((all) => {
+        const { account } = session.state.getState();
+        const latest = latestVersion(ownCaptures(all, account), original.serverDocId);
+        if (latest && !latest.serverDocId) unsent = latest;
+        if (!account || unsent) return [];
+        const version = latest ?? versionWithoutPages(original);
+        return [correctionOf(latest ?? { ...account, ...original }, version, newId, clock.now())];
+      });
+      return correction ?? unsent;
     },
   };
 }

@@ -117,3 +117,5 @@ export const pickList = {
   noMatch: 'Nothing in the list matches',
   use: (typed: string): string => `Use “${typed}”`,
 } as const;
+
+export * from './form';

@@ -1,0 +1,47 @@
+import { versionOf, type Capture, type Owner, type Version } from './capture';
+import type { DocKind, FieldValues } from './docTypes';
+import { newDraft } from './transitions';
+
+/** A document that the office has. Its values count only once the phone has no record of it. */
+export interface Original {
+  serverDocId: string;
+  kind: DocKind;
+  fieldValues?: FieldValues;
+  refund?: boolean;
+}
+
+export function versionWithoutPages({ fieldValues = {}, refund }: Original): Version {
+  return { pages: [], fieldValues, refund, suggestedKeys: [], touchedKeys: [] };
+}
+
+/** A new draft that starts as `version`. Reading a new page replaces only unconfirmed values. */
+export function correctionOf(
+  original: Owner & Pick<Capture, 'kind' | 'serverDocId'>,
+  version: Version,
+  newId: () => string,
+  now: number,
+): Capture {
+  const { fieldValues, suggestedKeys, touchedKeys, pages } = version;
+  const own = Object.keys(fieldValues).filter((key) => !suggestedKeys.includes(key));
+  return {
+    ...newDraft({ id: newId(), clientRequestId: newId() }, original.kind, original, now),
+    ...versionOf(version),
+    touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
+    corrects: original.serverDocId,
+    // The first document has claimed the old page ids.
+    pages: pages.map((page) => ({
+      ...page,
+      id: newId(),
+      uploadedRef: undefined,
+      awaitsSuggestions: false,
+    })),
+  };
+}
+
+/** The document with this id, or the last of the corrections that followed it, sent or not. */
+export function latestVersion(own: readonly Capture[], serverDocId: string): Capture | undefined {
+  const correction = own.find(({ corrects }) => corrects === serverDocId);
+  if (!correction) return own.find((capture) => capture.serverDocId === serverDocId);
+  const others = own.filter((capture) => capture !== correction);
+  return (correction.serverDocId && latestVersion(others, correction.serverDocId)) || correction;
+}

@@ -1,0 +1,29 @@
+export const refund = {
+  label: 'Refund',
+  suggested: 'The paper looks like a refund or credit memo.',
+  hint: 'Money coming back. Amounts stay positive.',
+  offerTitle: 'Is this a refund?',
+  offerBody: 'Amounts are entered without a minus.',
+  accept: 'Mark as refund',
+  amount: (amount: string): string => `−${amount}`,
+} as const;
+
+export const correction = {
+  send: 'Send a correction',
+  underWay: 'A correction of this document is already in the Outbox.',
+  replaced: 'Replaced by a correction.',
+  needsPages: 'Its pages are no longer on this device. Add them again.',
+} as const;
+
+export const duplicates = {
+  samePicture: (when: string): string => `Same picture as one from ${when}.`,
+  sameReading: (when: string): string => `The paper reads the same as one from ${when}.`,
+} as const;
+
+export const historySearch = {
+  label: 'Search History',
+  placeholder: 'Name, job, amount or id',
+  clear: 'Clear search',
+  noMatchTitle: 'Nothing matches',
+  noMatchBody: 'Try fewer words. History holds the last 30 days.',
+} as const;
