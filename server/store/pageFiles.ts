@@ -18,8 +18,10 @@ export interface PartialPage {
   add(chunk: Buffer): Promise<void>;
   /** Frees what it holds while it waits for another request. */
   suspend(): Promise<void>;
-  /** Returns the new file's name once it is on disk. */
-  keep(): Promise<string>;
+  /** All that was added. */
+  read(): Promise<Buffer>;
+  /** Returns the new file's name once it is on disk. Only a PDF has a page count. */
+  keep(pdfPageCount?: number): Promise<string>;
   discard(): Promise<void>;
 }
 
@@ -39,6 +41,20 @@ export interface PageFiles {
 
 export function refOfFile(file: string): string {
   return path.posix.basename(file).replace(/\..*/, '');
+}
+
+/** A PDF's page count is in its name, so that it survives wherever the file does. */
+export function fileEndingOf(pdfPageCount: number | undefined): string {
+  return pdfPageCount ? `${pdfPageCount}.pdf` : 'jpg';
+}
+
+/** Nothing if the file is a photo. */
+export function pdfPageCountOf(file: string): number | undefined {
+  return Number(/\.(\d+)\.pdf$/.exec(file)?.[1]) || undefined;
+}
+
+export function isPageFileName(name: string): boolean {
+  return /^\w+\.\w+\.(jpg|\d+\.pdf)$/.test(name);
 }
 
 /** Keeps a folder for each day. */
@@ -76,9 +92,10 @@ export function pageFilesIn(root: string, clock: Clock): PageFiles {
         add: (chunk) => partial.add(chunk),
         suspend: () => partial.close({ sync: false }),
         discard: () => partial.discard(),
-        async keep() {
+        read: () => partial.close({ sync: false }).then(() => readFile(partial.location)),
+        async keep(pdfPageCount) {
           await partial.close({ sync: true });
-          const file = `${dayOf(clock.now())}/${name}.jpg`;
+          const file = `${dayOf(clock.now())}/${name}.${fileEndingOf(pdfPageCount)}`;
           await move(partialName, file);
           return file;
         },

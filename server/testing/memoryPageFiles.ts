@@ -1,5 +1,5 @@
 import type { JournalEntry } from '../store/journal';
-import type { PageFiles } from '../store/pageFiles';
+import { fileEndingOf, type PageFiles } from '../store/pageFiles';
 
 /** What the `pages` folder would hold. A test may change it, to damage or restore the server. */
 export interface PagesFolder {
@@ -30,8 +30,9 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
         add: async (chunk) => void chunks.push(chunk),
         suspend: async () => undefined,
         discard: async () => void chunks.splice(0),
-        async keep() {
-          const file = `${ref}.${++written}.jpg`;
+        read: async () => Buffer.concat(chunks),
+        async keep(pdfPageCount) {
+          const file = `${ref}.${++written}.${fileEndingOf(pdfPageCount)}`;
           folder.files.set(file, Buffer.concat(chunks));
           return file;
         },

@@ -38,11 +38,11 @@ export function createFiles(): Files {
   const exists = (name: string): Promise<boolean> => fs.exists(`${pages}/${name}`);
 
   return {
-    async keep(jpeg, name) {
+    async keep(file, name) {
       await ready();
       // A copy can be cut short; a move within one volume cannot.
       try {
-        await fs.cp(pathOf(jpeg.uri), `${partial}/${name}`);
+        await fs.cp(pathOf(file.uri), `${partial}/${name}`);
         await fs.mv(`${partial}/${name}`, `${pages}/${name}`);
       } catch (error) {
         await remove(`${partial}/${name}`);

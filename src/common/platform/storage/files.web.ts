@@ -23,8 +23,8 @@ export function createFiles(): Files {
   }
 
   return {
-    async keep(jpeg, name) {
-      const blob = await blobOf(jpeg);
+    async keep(file, name) {
+      const blob = await blobOf(file);
       if (blob.size <= MAX_THUMBNAIL_BYTES) preload(name, blob);
       const bytes = await blob.arrayBuffer();
       await write('files', (store) => store.put(bytes, name));

@@ -1,0 +1,33 @@
+import type { PdfFault } from '../model/pdf';
+import type { Jpeg, JpegSize, Picture } from './platform';
+import type { RecognizedPage } from './recognizedText';
+
+export interface PickedPdf extends Picture {
+  name: string;
+  bytes: number;
+}
+
+/** The count is absent where the file could not be opened, and only its two ends were checked. */
+export type PdfFinding = { fault: PdfFault } | { pageCount?: number };
+
+export interface PdfPageContent extends RecognizedPage {
+  /** Much of the page is a picture, whose text only recognition can read. */
+  hasLargePicture: boolean;
+}
+
+/** Pages count from 1. Its holder calls `close` when done with it. */
+export interface OpenPdf {
+  pageCount: number;
+  draw(page: number, size: JpegSize): Promise<Jpeg>;
+  content(page: number): Promise<PdfPageContent>;
+  close(): void;
+}
+
+export interface Pdfs {
+  /** Null if the user backs out. Call from a tap. */
+  pick(): Promise<PickedPdf | null>;
+  /** The caller releases the thumbnail, which only a viewer can draw. */
+  inspect(file: Picture, thumbnail: JpegSize): Promise<PdfFinding & { thumbnail?: Jpeg }>;
+  /** Absent on a phone. Resolves null if the viewer could not be fetched. */
+  open?(file: Picture): Promise<OpenPdf | null>;
+}

@@ -1,0 +1,29 @@
+export const pdfs = {
+  import: 'Import PDF',
+  replace: 'Replace PDF',
+  opening: 'Opening the PDF',
+  refusedTitle: 'The PDF was not added',
+  problems: {
+    notPdf: (name: string): string => `${name} is not a PDF.`,
+    damaged: (name: string): string =>
+      `${name} is damaged or incomplete. Download it again, or ask the sender for another copy.`,
+    locked: (name: string): string =>
+      `${name} is locked with a password. Open it, print it to a new PDF, and import that.`,
+    tooLarge: (name: string): string => `${name} is over 20 MB. Import a smaller copy.`,
+    tooManyPages: (name: string): string =>
+      `${name} has more than 20 pages. Split it, and import each part as its own document.`,
+    hasPhotos: (name: string): string =>
+      `${name} cannot be added to photographed pages. Start a new document for it.`,
+  },
+  notPicked: 'That file could not be opened. If it is stored online, download it first.',
+  alone: 'A PDF is sent by itself. Remove it to add photos.',
+  notShownOnPhone: 'This PDF is stored, but the phone app cannot show its pages.',
+  notShownYet: 'This PDF is stored, but cannot be shown now. The first PDF needs a connection.',
+  missingTitle: 'This PDF is missing',
+  missingInDraft: 'Remove it, and import it again.',
+  remove: 'Remove PDF',
+  removeTitle: 'Remove this PDF?',
+  removeBody: 'It leaves this document. Your own copy of the file stays where it is.',
+  cardTitle: 'This PDF seems to show a full card number',
+  cardBody: 'Card numbers must not be sent. Remove the PDF, unless the number is something else.',
+} as const;
