@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+import { docKindSchema } from '../../model/docTypes';
+import { instant, name } from './primitives';
+
+/** The office's request for a document again. A document that `corrects` it closes the request. */
+const retakeSchema = z.object({
+  serverDocId: name,
+  kind: docKindSchema,
+  fieldValues: z.record(z.string(), z.string()),
+  refund: z.optional(z.boolean()),
+  note: z.string(),
+  askedBy: z.string(),
+  askedAt: instant,
+});
+export type Retake = z.infer<typeof retakeSchema>;
+
+export const retakesReplySchema = z.object({ retakes: z.array(retakeSchema) });
+export type RetakesReply = z.infer<typeof retakesReplySchema>;
