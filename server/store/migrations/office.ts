@@ -39,12 +39,4 @@ export const OFFICE = `
     askedAt INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX retakesByUser ON retakes (userId);
-
-  -- A session holds only while its user's password is the one that it was opened with.
-  CREATE TABLE officeSessions (
-    tokenHash TEXT PRIMARY KEY,
-    userId TEXT NOT NULL REFERENCES users,
-    passwordHash TEXT NOT NULL,
-    expiresAt INTEGER NOT NULL
-  ) STRICT, WITHOUT ROWID;
 `;
