@@ -73,6 +73,7 @@ export default defineConfig(
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['server/office/assets/*.js'], languageOptions: { globals: globals.browser } },
   {
     // Tools load these as CommonJS, and Jest's mock factories cannot import.
     files: ['**/*.js', ...TESTS],

@@ -24,7 +24,13 @@ export function browserOptions(
     chunkNames: '[name]-[hash]',
     alias: { 'react-native': 'react-native-web' },
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.mjs', '.json'],
-    loader: { '.js': 'jsx', '.png': 'dataurl' },
+    loader: {
+      '.js': 'jsx',
+      '.png': 'dataurl',
+      '.pfb': 'binary',
+      '.ttf': 'binary',
+      '.wasm': 'binary',
+    },
     jsx: 'automatic',
     define: {
       __DEV__: 'false',

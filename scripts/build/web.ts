@@ -10,7 +10,7 @@ import { collectLicenses } from './licenses';
 
 const ICON_SIZES = [180, 192, 512];
 /** Large, and not needed by everyone, so cached at first use instead of at the first visit. */
-const ON_DEMAND = ['assets/heic-to-*.js'];
+const ON_DEMAND = ['assets/heic-to-*.js', 'assets/pdfWorker*.js'];
 
 /** The app runs without these, so the first visit does not fetch them. */
 const NEVER_CACHED = ['licenses.txt', 'icon-180.png', 'icon-512.png'];

@@ -18,6 +18,7 @@ export { default as Eye } from 'lucide-react-native/icons/eye';
 export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
 export { default as FilePenLine } from 'lucide-react-native/icons/file-pen-line';
 export { default as FileText } from 'lucide-react-native/icons/file-text';
+export { default as FileUp } from 'lucide-react-native/icons/file-up';
 export { default as HardDrive } from 'lucide-react-native/icons/hard-drive';
 export { default as HardHat } from 'lucide-react-native/icons/hard-hat';
 export { default as ImageOff } from 'lucide-react-native/icons/image-off';

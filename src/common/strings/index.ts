@@ -5,6 +5,8 @@ import { fieldErrors } from './fields';
 import { connectProblems } from './connectProblems';
 import { pageProblems } from './pageProblems';
 import { scanning } from './scanning';
+import { pdfs } from './pdfs';
+import { retakes } from './retakes';
 import { sendProblems } from './sendProblems';
 import { storageProblems } from './storageProblems';
 import * as sending from './sending';
@@ -57,6 +59,8 @@ const english = {
   sendProblems,
   storageProblems,
   scanning,
+  pdfs,
+  retakes,
   fieldErrors,
 } as const;
 

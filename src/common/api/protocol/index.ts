@@ -2,3 +2,4 @@ export * from './documents';
 export * from './pages';
 export * from './problems';
 export * from './sessions';
+export * from './retakes';
