@@ -9,4 +9,9 @@ export interface RecognizedLine {
 
 export interface RecognizedPage {
   lines: readonly RecognizedLine[];
+  /** The size of the picture that was read, in the units of the boxes. */
+  width?: number;
+  height?: number;
+  /** How many quarter turns clockwise the picture was given before it was read. */
+  turns?: 0 | 1 | 2 | 3;
 }

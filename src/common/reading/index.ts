@@ -1,4 +1,4 @@
 export { cardNumberBoxes, maskedLines, showsCardNumber } from './fullCardNumber';
 export { readPaper, readReceipt } from './readPaper';
 export type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
-export { recognizeUpright } from './upright';
+export { onPage, recognizeUpright } from './upright';

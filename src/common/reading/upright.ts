@@ -1,14 +1,14 @@
 import { hasCardNumber } from '../model/cardNumbers';
 import type { QuarterTurns } from '../interfaces/platform';
 import { tidy } from './text';
-import type { RecognizedPage } from '../interfaces/recognizedText';
+import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 
 // Sideways first: a phone held flat over paper often guesses a quarter turn wrong.
 const OTHER_TURNS: readonly QuarterTurns[] = [1, 3, 2];
 const ENOUGH_LEGIBILITY = 7;
-// What nearly every receipt prints. Junk from a page the wrong way up has stray figures, but no words.
+// What nearly every paper prints. Junk from a page the wrong way up has stray figures, but no words.
 const WORDS =
-  /total|tax|cash|change|card|visa|debit|credit|thank|receipt|date|amount|sale|store|order|price/gi;
+  /total|tax|cash|change|card|visa|debit|credit|thank|receipt|date|amount|sale|store|order|price|invoice|ticket|ship|deliver|customer|description|quantity|qty|terms|page|payment/gi;
 const FIGURES = /\d[.,]\d\d\b|\d\/\d\d?\/\d\d/g;
 
 function legibility({ lines }: RecognizedPage): number {
@@ -20,7 +20,7 @@ function legibility({ lines }: RecognizedPage): number {
 }
 
 /**
- * Reads a page, turning it until it reads like a receipt. Failing that, the best reading wins.
+ * Reads a page, turning it until it reads like a paper. Failing that, the best reading wins.
  * It rejects if any turn fails, since a card number may show in that turn alone.
  */
 export async function recognizeUpright(
@@ -30,7 +30,24 @@ export async function recognizeUpright(
   for (const turns of OTHER_TURNS) {
     if (legibility(best) >= ENOUGH_LEGIBILITY) break;
     const page = await read(turns);
-    if (legibility(page) > legibility(best)) best = page;
+    if (legibility(page) > legibility(best)) best = { ...page, turns };
   }
   return best;
+}
+
+/** Where a box lies on the unturned picture, in fractions of its width and height. */
+export function onPage(
+  box: RecognizedLine['box'],
+  page: RecognizedPage,
+): [number, number, number, number] {
+  const extent = (axis: 0 | 1): number =>
+    page.lines.reduce((most, line) => Math.max(most, line.box[axis] + line.box[axis ? 3 : 2]), 1);
+  const [across, down] = [page.width ?? extent(0), page.height ?? extent(1)];
+  const within = (share: number): number => Math.min(1, Math.max(0, share));
+  let [left, top] = [within(box[0] / across), within(box[1] / down)];
+  let [right, bottom] = [within((box[0] + box[2]) / across), within((box[1] + box[3]) / down)];
+  for (let turn = 0; turn < (page.turns ?? 0); turn++) {
+    [left, top, right, bottom] = [top, 1 - right, bottom, 1 - left];
+  }
+  return [left, top, right - left, bottom - top];
 }

@@ -19,7 +19,8 @@ export function createOcr(): Ocr {
       const copy = await toJpeg(picture.uri, READING_SIZE, turns);
       try {
         const { blocks } = await TextRecognition.recognize(copy.uri);
-        return { lines: blocks.flatMap((block) => block.lines).flatMap(placedLine) };
+        const lines = blocks.flatMap((block) => block.lines).flatMap(placedLine);
+        return { lines, width: copy.widthPx, height: copy.heightPx };
       } finally {
         copy.release();
       }

@@ -87,6 +87,6 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
       );
       if (confidence >= LEAST_CONFIDENCE) lines.push(toLine(text, box));
     }
-    return { lines };
+    return { lines, width: image.width, height: image.height };
   };
 }
