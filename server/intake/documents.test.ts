@@ -195,8 +195,10 @@ describe('a cancelled request', () => {
     const submission = invoice([await t.phone.upload(testJpeg('x'), whole)]);
     await t.phone.begin(partial, testJpeg('x').subarray(0, 50), 1000);
     t.server.unlicense('driver1');
-    expect(await cancel(submission, { pageIds: [whole, partial] })).toEqual({});
-    expect(await cancel(submission)).toEqual({});
+    expect(await cancel(submission, { pageIds: [whole, partial] })).toEqual({
+      clientRequestId: submission.clientRequestId,
+    });
+    expect(await cancel(submission)).toEqual({ clientRequestId: submission.clientRequestId });
     expect((await t.phone.progressOf(whole)).status).toBe(404);
     expect((await t.phone.progressOf(partial)).status).toBe(404);
 
@@ -217,7 +219,10 @@ describe('a cancelled request', () => {
     const submission = invoice([await t.phone.upload(testJpeg('x'), pageId)]);
     await cancel(submission, { pageIds: [pageId] }, await t.phoneOf('driver2'));
     const document = await post(submission);
-    expect(await cancel(submission, { pageIds: [pageId] })).toEqual({ document });
+    expect(await cancel(submission, { pageIds: [pageId] })).toEqual({
+      clientRequestId: submission.clientRequestId,
+      document,
+    });
     expect((await t.server.documents())[0].pages).toEqual([testJpeg('x')]);
   });
 

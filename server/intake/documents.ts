@@ -117,7 +117,7 @@ export class Documents {
       return found?.reply;
     });
     await this.intake.uploads.remove(user, pageIds);
-    return document ? { document } : {};
+    return { clientRequestId: requestId, ...(document && { document }) };
   }
 
   byRequest(user: User, requestId: string): DocumentReply {

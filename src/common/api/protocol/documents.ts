@@ -65,6 +65,8 @@ export const cancellationSchema = z.object({
 export type Cancellation = z.infer<typeof cancellationSchema>;
 
 export const cancelReplySchema = z.object({
+  /** Required, so that a portal's `{}` is not taken for a cancellation. */
+  clientRequestId: z.string(),
   /** Given if the request had already made its document. Otherwise it never will. */
   document: z.optional(documentReplySchema),
 });
