@@ -50,24 +50,24 @@ export class PageChecks {
   }
 
   private async examine(file: string): Promise<Buffer | PageFault> {
-    const jpeg = await this.parts.pageFiles.read(file).catch((error: unknown) => {
+    const contents = await this.parts.pageFiles.read(file).catch((error: unknown) => {
       const fault = FAULT_OF_CODE[codeOf(error) ?? ''];
       if (!fault) throw error;
       return fault;
     });
     const known = this.knownOf(file);
-    if (typeof jpeg !== 'string') {
-      const sha256 = createHash('sha256').update(jpeg).digest('hex');
+    if (typeof contents !== 'string') {
+      const sha256 = createHash('sha256').update(contents).digest('hex');
       // A page that version 1.0 stored has no hash yet, so only its structure can be checked.
-      if (known.sha256 === null ? isWholeJpeg(jpeg) : sha256 === known.sha256) {
+      if (known.sha256 === null ? isWholeJpeg(contents) : sha256 === known.sha256) {
         if (known.damaged || known.sha256 === null) {
-          await this.note(file, { sha256, bytes: jpeg.length, damaged: 0 });
+          await this.note(file, { sha256, bytes: contents.length, damaged: 0 });
         }
-        return jpeg;
+        return contents;
       }
     }
     if (!known.damaged) await this.note(file, { sha256: null, bytes: null, damaged: 1 });
-    return typeof jpeg === 'string' ? jpeg : 'damaged';
+    return typeof contents === 'string' ? contents : 'damaged';
   }
 
   private knownOf(file: string): Known {

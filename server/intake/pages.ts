@@ -3,6 +3,7 @@ import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
 import type { StoredPage } from '../store/journal';
+import { pdfPageCountOf } from '../store/pageFiles';
 import type { PageChecks } from './pageChecks';
 import type { ArrivedPage } from './upload';
 
@@ -73,7 +74,8 @@ export class Pages {
   /** The file keeps its name, which documents and the journal hold. */
   private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
     const { db, pageFiles, log } = this.parts;
-    if (damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256) {
+    const differs = damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256;
+    if (differs || pdfPageCountOf(damaged.file) !== pdfPageCountOf(arrived.file)) {
       throw new Refusal('page_differs', 'This is not the picture that the document was sent with.');
     }
     await pageFiles.move(arrived.file, damaged.file);

@@ -8,7 +8,7 @@ import { DAY_MS } from '../utils/time';
 import { refOf, type Pages } from './pages';
 import { ResumableUpload, type UploadProgress } from './resumableUpload';
 import type { UnclaimedPages } from './unclaimedPages';
-import { checkPageSize, Upload } from './upload';
+import { checkFileSize, Upload } from './upload';
 
 /** Beyond this many for one user, the one that has waited longest is dropped. */
 export const MAX_PARTIAL_PAGES = 2 * MAX_PAGES;
@@ -35,13 +35,13 @@ export class Uploads {
   ) {}
 
   /** Takes a page in one request. If that is cut, nothing is kept. */
-  async put(user: User, pageId: string, chunks: Chunks): Promise<PageReply> {
+  async put(user: User, pageId: string, chunks: Chunks, length = 0): Promise<PageReply> {
     const ref = refOf(user, pageId);
     const own = this.of(user);
     requireLicense(user);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'rate_limited');
 
-    const upload = new Upload(this.parts.pageFiles.begin(ref));
+    const upload = new Upload(this.parts.pageFiles.begin(ref), length);
     own.whole++;
     try {
       await upload.receive(chunks);
@@ -61,12 +61,12 @@ export class Uploads {
     const ref = refOf(user, pageId);
     const { resumable } = this.of(user);
     requireLicense(user);
-    checkPageSize(length);
+    checkFileSize(length);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'quota_exceeded');
 
     const crowded = resumable.size >= MAX_PARTIAL_PAGES;
     const replaced = resumable.get(ref) ?? (crowded ? this.longestIdle(user) : undefined);
-    const upload: ResumableUpload = new ResumableUpload(new Upload(pageFiles.begin(ref)), {
+    const upload: ResumableUpload = new ResumableUpload(new Upload(pageFiles.begin(ref), length), {
       length,
       clock,
       store: (arrived) => this.pages.store(user, ref, arrived).then(() => ref),

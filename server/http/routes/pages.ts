@@ -1,19 +1,20 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { pageReplySchema } from '../../../src/common/api/protocol';
-import { checkPageSize } from '../../intake/upload';
+import { checkFileSize } from '../../intake/upload';
 import { bodyOf, streamBodies } from '../streamedBody';
 import { problems, security, type Routes } from './route';
 
 export const putPage = {
   operationId: 'putPage',
-  summary: 'Upload one page as a JPEG; a repeat gives the same ref',
+  summary: 'Upload one page as a JPEG, or a whole document as a PDF; a repeat gives the same ref',
   security,
   params: z.object({ pageId: z.guid() }),
   response: {
     200: pageReplySchema,
     ...problems('bad_request', 'session_expired', 'unlicensed'),
     ...problems('page_differs', 'too_large', 'not_jpeg', 'rate_limited', 'storage_full'),
+    ...problems('pdf_damaged', 'pdf_locked', 'pdf_too_long'),
   },
 };
 
@@ -22,7 +23,8 @@ export const pageRoutes: Routes = (scope, core) => {
   scope
     .withTypeProvider<ZodTypeProvider>()
     .put('/pages/:pageId', { schema: putPage }, (request) => {
-      checkPageSize(Number(request.headers['content-length'] ?? 0));
-      return core.uploads.put(request.user, request.params.pageId, bodyOf(request.raw));
+      const length = Number(request.headers['content-length'] ?? 0);
+      checkFileSize(length);
+      return core.uploads.put(request.user, request.params.pageId, bodyOf(request.raw), length);
     });
 };

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
-import { MAX_PAGE_BYTES } from '../../../src/common/model/limits';
+import { MAX_PDF_BYTES } from '../../../src/common/model/limits';
 import { Refusal } from '../../errors';
 import type { UploadProgress } from '../../intake/resumableUpload';
 import { bodyOf, streamBodies } from '../streamedBody';
@@ -18,6 +18,9 @@ const bodyProblems = problems(
   'page_differs',
   'too_large',
   'not_jpeg',
+  'pdf_damaged',
+  'pdf_locked',
+  'pdf_too_long',
   'storage_full',
 );
 
@@ -89,7 +92,7 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
   routes.options('/uploads', { schema: describeUploads }, (_request, reply) =>
     reply
       .header('tus-extension', 'creation,creation-with-upload')
-      .header('tus-max-size', MAX_PAGE_BYTES)
+      .header('tus-max-size', MAX_PDF_BYTES)
       .code(204)
       .send(),
   );

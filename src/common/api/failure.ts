@@ -8,6 +8,7 @@ export type ApiFailure =
   | { kind: 'quota'; detail?: string; retryAfterMs: number }
   | { kind: 'serverFull' | 'wrongOffset' }
   | { kind: 'unlicensed' | 'kindDisabled' | 'notFound' | 'tooLarge' | 'notJpeg' }
+  | { kind: 'pdfRefused'; fault: 'damaged' | 'locked' | 'tooManyPages' }
   | { kind: 'invalidFields'; fields: Record<string, string> }
   | { kind: 'unknownRefs'; refs: string[] }
   | { kind: 'refused'; status: number; detail?: string };
@@ -58,6 +59,12 @@ function refusalOf(problem: Problem, wait: Wait): ApiFailure {
       return { kind: 'notFound' };
     case 'not_jpeg':
       return { kind: 'notJpeg' };
+    case 'pdf_damaged':
+      return { kind: 'pdfRefused', fault: 'damaged' };
+    case 'pdf_locked':
+      return { kind: 'pdfRefused', fault: 'locked' };
+    case 'pdf_too_long':
+      return { kind: 'pdfRefused', fault: 'tooManyPages' };
     case 'invalid_fields':
       return { kind: 'invalidFields', fields: problem.fields ?? {} };
     case 'unknown_refs':

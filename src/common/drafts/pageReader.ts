@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { Observable } from '../utils/observable';
-import type { Cancel, Platform } from '../interfaces/platform';
+import type { Cancel, Picture, Platform } from '../interfaces/platform';
 import { recognizeUpright } from '../reading';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Page } from '../model/page';
+import { readPdf, type ReadFailure, type ReadPicture } from './readPdf';
 
 const LONGEST_READING_MS = 2 * 60_000;
 
@@ -13,13 +14,10 @@ export interface SendingPause {
   reportLostLink(): void;
 }
 
-export type ReadResult =
-  | RecognizedPage
-  /** There is no engine yet, or none in this run, and that is no fault. */
-  | 'notNow'
-  | 'engineFailed'
-  | 'pageFailed'
-  | 'pageMissing';
+type PictureResult = RecognizedPage | ReadFailure;
+
+/** A PDF gives an array, with each of its pages. */
+export type ReadResult = PictureResult | RecognizedPage[];
 
 /** The text engine: fetched when the link allows, and given one page at a time. */
 export interface PageReader {
@@ -31,7 +29,7 @@ export interface PageReader {
 }
 
 export function createPageReader(
-  { clock, files, log, ocr }: Platform,
+  { clock, files, log, ocr, pdfs }: Platform,
   sending: SendingPause,
 ): PageReader {
   const engineLock = new Mutex();
@@ -55,8 +53,8 @@ export function createPageReader(
   const prepare: PageReader['prepare'] = () =>
     (preparing ??= fetchEngine().finally(() => (preparing = undefined)));
 
-  async function recognize(page: Page): Promise<ReadResult> {
-    const picture = await files.open(page.localUri);
+  async function recognize(open: () => Promise<Picture | null>): Promise<PictureResult> {
+    const picture = await open();
     if (!picture) return 'pageMissing';
     try {
       return await recognizeUpright((turns) => ocr.read(picture, turns));
@@ -65,14 +63,17 @@ export function createPageReader(
     }
   }
 
-  function recognizeInTime(page: Page): Promise<ReadResult> {
+  function recognizeInTime(
+    page: Page,
+    open: () => Promise<Picture | null>,
+  ): Promise<PictureResult> {
     return new Promise((resolve) => {
       const cancel = clock.after(LONGEST_READING_MS, () => {
         log.info('ocr.timeout', { pageId: page.id });
         resolve('engineFailed');
       });
-      void recognize(page)
-        .catch((error: unknown): ReadResult => {
+      void recognize(open)
+        .catch((error: unknown): PictureResult => {
           log.error('ocr.read', error, { pageId: page.id });
           return 'pageFailed';
         })
@@ -84,7 +85,15 @@ export function createPageReader(
   return {
     prepare,
     cancelDownload: () => download?.abort(),
-    read: async (page, { userWaits }) =>
-      (await prepare()) ?? engineLock.runExclusive(() => recognizeInTime(page), userWaits ? 1 : 0),
+    async read(page, { userWaits }) {
+      const readPicture: ReadPicture = async (open) =>
+        (await prepare()) ??
+        engineLock.runExclusive(() => recognizeInTime(page, open), userWaits ? 1 : 0);
+      if (!page.pdf) return readPicture(() => files.open(page.localUri));
+      return readPdf({ files, pdfs }, page, readPicture).catch((error: unknown): ReadResult => {
+        log.error('pdf.read', error, { pageId: page.id });
+        return 'pageFailed';
+      });
+    },
   };
 }

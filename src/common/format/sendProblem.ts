@@ -11,6 +11,8 @@ export function sendProblemText(problem: SendProblem): string {
       return strings().status.damagedPage(problem.page);
     case 'cardNumber':
       return words.cardNumber(problem.page);
+    case 'pdfRefused':
+      return strings().pdfs.problems[problem.fault](problem.name);
     case 'quota':
       return words.quota(problem.detail);
     case 'refused':

@@ -1,4 +1,4 @@
-import type { PdfFault } from '../model/pdf';
+import type { PdfFault } from '../utils/pdfFile';
 import type { Jpeg, JpegSize, Picture } from './platform';
 import type { RecognizedPage } from './recognizedText';
 

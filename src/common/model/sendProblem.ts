@@ -20,6 +20,11 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['gateway', 'serverError']), status: z.number() }),
   // `page` counts from 1.
   z.object({ code: z.enum(['damagedPage', 'cardNumber']), page: z.number() }),
+  z.object({
+    code: z.literal('pdfRefused'),
+    fault: z.enum(['damaged', 'locked', 'tooManyPages', 'overServerLimit', 'unsupported']),
+    name: z.string(),
+  }),
   // `detail`, `label` and `fault` are the server's own words.
   z.object({ code: z.literal('quota'), detail: z.optional(z.string()) }),
   z.object({ code: z.literal('refused'), status: z.number(), detail: z.optional(z.string()) }),

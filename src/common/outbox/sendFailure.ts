@@ -19,7 +19,11 @@ function needingUser(problem: SendProblem): Failure {
 }
 
 /** The failure to store for an attempt's error, or `wait` if the capture just stays queued. */
-export function sendFailureOf(error: unknown, fields: FieldDef[]): Failure | 'wait' {
+export function sendFailureOf(
+  error: unknown,
+  fields: FieldDef[],
+  pdfName?: string,
+): Failure | 'wait' {
   if (error instanceof UnsendableError) return needingUser(error.problem);
   if (!(error instanceof ApiError)) return retryable({ code: 'unexpected' });
   const { failure } = error;
@@ -48,8 +52,14 @@ export function sendFailureOf(error: unknown, fields: FieldDef[]): Failure | 'wa
     case 'missingFile':
       // The next attempt looks for the files first, and names the page.
       return retryable({ code: 'unexpected' });
+    case 'pdfRefused':
+      return needingUser({ code: 'pdfRefused', fault: failure.fault, name: pdfName ?? 'PDF' });
     case 'tooLarge':
-    case 'notJpeg':
+    case 'notJpeg': {
+      if (pdfName === undefined) return needingUser({ code: failure.kind });
+      const fault = failure.kind === 'tooLarge' ? 'overServerLimit' : 'unsupported';
+      return needingUser({ code: 'pdfRefused', fault, name: pdfName });
+    }
     case 'kindDisabled':
       return needingUser({ code: failure.kind });
     case 'invalidFields': {

@@ -8,7 +8,7 @@ import {
   type Captures,
 } from '../model/capture';
 import type { Observable } from '../utils/observable';
-import type { Jpeg, Platform } from '../interfaces/platform';
+import type { Picture, Platform } from '../interfaces/platform';
 import { captureFormat1 } from './captureFormat1';
 import { decode, encode, reading, writing } from './format';
 
@@ -42,7 +42,7 @@ export interface CaptureStore {
   remove(plan: (all: Captures) => Capture[]): Promise<void>;
   /** Stores the files, then the capture that names them. They are removed again if it is not stored. */
   writeWithFiles(
-    jpegs: Record<string, Jpeg>,
+    contents: Record<string, Picture>,
     plan: (all: Captures) => Capture | undefined,
   ): Promise<Capture | undefined>;
   /** Removes the files that a crash left behind. */
@@ -184,12 +184,12 @@ export function createCaptureStore({
       await removeFiles(dropped);
     },
 
-    async writeWithFiles(jpegs, plan) {
-      const names = Object.keys(jpegs);
+    async writeWithFiles(contents, plan) {
+      const names = Object.keys(contents);
       names.forEach((name) => filesBeingWritten.add(name));
       let stored: Capture | undefined;
       try {
-        const keeping = Object.entries(jpegs).map(([name, jpeg]) => files.keep(jpeg, name));
+        const keeping = Object.entries(contents).map(([name, file]) => files.keep(file, name));
         // If one fails, the others must end before the clean-up below.
         await Promise.allSettled(keeping);
         await writing(Promise.all(keeping));

@@ -1,7 +1,6 @@
 export const pdfs = {
   import: 'Import PDF',
   replace: 'Replace PDF',
-  opening: 'Opening the PDF',
   refusedTitle: 'The PDF was not added',
   problems: {
     notPdf: (name: string): string => `${name} is not a PDF.`,
@@ -12,15 +11,22 @@ export const pdfs = {
     tooLarge: (name: string): string => `${name} is over 20 MB. Import a smaller copy.`,
     tooManyPages: (name: string): string =>
       `${name} has more than 20 pages. Split it, and import each part as its own document.`,
+    overServerLimit: (name: string): string =>
+      `${name} is over the size limit of the server or its proxy. Ask your administrator to allow uploads of 20 MB, then retry.`,
+    unsupported: (name: string): string =>
+      `The server did not take ${name}. Ask your administrator to update it for PDFs, then retry.`,
     hasPhotos: (name: string): string =>
       `${name} cannot be added to photographed pages. Start a new document for it.`,
   },
   notPicked: 'That file could not be opened. If it is stored online, download it first.',
   alone: 'A PDF is sent by itself. Remove it to add photos.',
-  notShownOnPhone: 'This PDF is stored, but the phone app cannot show its pages.',
-  notShownYet: 'This PDF is stored, but cannot be shown now. The first PDF needs a connection.',
-  missingTitle: 'This PDF is missing',
-  missingInDraft: 'Remove it, and import it again.',
+  notShown: {
+    onPhone: 'This PDF is stored, but the phone app cannot show its pages.',
+    noViewerYet: 'This PDF is stored. Showing a PDF for the first time needs a connection.',
+    missing: 'This PDF is missing from this device. Import it again.',
+    unreadable: 'This PDF cannot be shown. It may be locked or damaged.',
+  },
+  damagedHere: 'Damaged on this device. Remove it, and import it again.',
   remove: 'Remove PDF',
   removeTitle: 'Remove this PDF?',
   removeBody: 'It leaves this document. Your own copy of the file stays where it is.',

@@ -14,6 +14,7 @@ function places(): [folder: string, names: RegExp][] {
     [temporary, isIos ? /^[\dA-F-]{36}\.jpe?g$/ : /^VisionCamera_/],
     [`${temporary}/${PICKER_FOLDER}`, ANY],
     [`${CacheDir}/ImageManipulator`, ANY],
+    [`${CacheDir}/DocumentPicker`, ANY],
     [`${CacheDir}/uploads`, ANY],
   ];
 }

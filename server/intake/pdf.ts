@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { Mutex } from 'async-mutex';
+import { MAX_PDF_BYTES } from '../../src/common/model/limits';
+import { MAX_PDF_PAGES, type PdfCount, type PdfFault } from '../../src/common/utils/pdfFile';
+import { codeOf, Refusal } from '../errors';
+
+const LONGEST_CHECK_MS = 20_000;
+const MOST_HEAP_MB = 256;
+
+const DETAILS: Record<PdfFault, string> = {
+  notPdf: 'The file is not a PDF.',
+  damaged: 'The PDF is damaged or incomplete.',
+  locked: 'The PDF is locked with a password.',
+  tooLarge: `A PDF may be at most ${MAX_PDF_BYTES / 1024 / 1024} MB.`,
+  tooManyPages: `A PDF may have at most ${MAX_PDF_PAGES} pages.`,
+};
+
+export function pdfRefusal(fault: PdfFault): Refusal {
+  if (fault === 'tooLarge') return new Refusal('too_large', DETAILS[fault]);
+  if (fault === 'tooManyPages') return new Refusal('pdf_too_long', DETAILS[fault]);
+  return new Refusal(fault === 'locked' ? 'pdf_locked' : 'pdf_damaged', DETAILS[fault]);
+}
+
+/** PDFs take turns, so that memory has to hold only one of them. */
+const workerMutex = new Mutex();
+
+async function countInWorker(bytes: Buffer): Promise<PdfCount> {
+  // The worker is beside this file, both in the source and in the build.
+  const extension = path.extname(__filename);
+  const worker = new Worker(path.join(__dirname, `pdfWorker${extension}`), {
+    workerData: bytes,
+    execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
+    resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
+  });
+  try {
+    const signal = AbortSignal.timeout(LONGEST_CHECK_MS);
+    return ((await once(worker, 'message', { signal })) as [PdfCount])[0];
+  } catch (error) {
+    const isTooHeavy = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'].includes(codeOf(error) ?? '');
+    if (isTooHeavy) return { fault: 'damaged' };
+    throw error;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** Gives the page count or throws a Refusal, without holding up requests. */
+export async function checkPdf(read: () => Promise<Buffer>): Promise<number> {
+  const count = await workerMutex.runExclusive(async () => countInWorker(await read()));
+  if ('fault' in count) throw pdfRefusal(count.fault);
+  return count.pageCount;
+}

@@ -1,0 +1,71 @@
+import { expose } from 'comlink';
+// The legacy build runs in older browsers. With its parser loaded here, it starts no other worker.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import {
+  getDocument,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PdfPageContent } from '../../interfaces/pdfs';
+import type { JpegSize } from '../../interfaces/platform';
+import { MAX_PDF_PAGES, type PdfCount } from '../../utils/pdfFile';
+import { contentOf } from './pdfContent.web';
+import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
+
+interface Drawn {
+  blob: Blob;
+  widthPx: number;
+  heightPx: number;
+}
+
+let pdf: PDFDocumentProxy;
+
+async function withPage<Result>(
+  number: number,
+  use: (page: PDFPageProxy) => Promise<Result>,
+): Promise<Result> {
+  const page = await pdf.getPage(number);
+  return use(page).finally(() => page.cleanup());
+}
+
+// A PDF's scripts run only in pdf.js's sandbox, which is not part of the app.
+const viewer = {
+  isLoaded: (): boolean => true,
+
+  async open(file: Blob): Promise<PdfCount> {
+    try {
+      pdf = await getDocument({
+        data: await file.arrayBuffer(),
+        isEvalSupported: false,
+        disableFontFace: true,
+        useWorkerFetch: false,
+        verbosity: VerbosityLevel.ERRORS,
+        BinaryDataFactory,
+        CanvasFactory,
+        FilterFactory,
+      }).promise;
+      if (pdf.numPages > MAX_PDF_PAGES) return { fault: 'tooManyPages' };
+      await pdf.getPage(1);
+      for (let number = 2; number <= pdf.numPages; number++) await pdf.getPage(number);
+      return { pageCount: pdf.numPages };
+    } catch (error) {
+      return { fault: (error as Error).name === 'PasswordException' ? 'locked' : 'damaged' };
+    }
+  },
+
+  content: (number: number): Promise<PdfPageContent> => withPage(number, contentOf),
+
+  draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<Drawn> =>
+    withPage(number, async (page) => {
+      const { width, height } = page.getViewport({ scale: 1 });
+      const viewport = page.getViewport({ scale: longEdgePx / Math.max(width, height) });
+      const canvas = new OffscreenCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
+      await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
+      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      return { blob, widthPx: canvas.width, heightPx: canvas.height };
+    }),
+};
+export type PdfWorker = typeof viewer;
+
+expose(viewer);

@@ -1,0 +1,92 @@
+import { wrap } from 'comlink';
+import { faultAtEnds, type PdfCount, type PdfFault } from '../../utils/pdfFile';
+import { chooseFiles } from '../pictures/chooseFiles.web';
+import { blobOf, lendBlob } from '../pictures/pictures.web';
+import type { PdfWorker } from './pdfWorker.web';
+import type { OpenPdf, Pdfs } from '../../interfaces/pdfs';
+
+/** On a slow link an import goes on without the viewer, which is fetched meanwhile. */
+const IMPORT_WAITS_MS = 6000;
+const DOWNLOAD_MS = 3 * 60_000;
+/** A deadline is needed, since a file can keep the worker busy for good. */
+const JOB_MS = 60_000;
+
+function within<Result>(limitMs: number, job: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The PDF viewer did not answer')), limitMs);
+    void job.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Null if its script could not be fetched in time. Each file gets its own, which ends with it. */
+async function startWorker(waitMs: number): Promise<Worker | null> {
+  const worker = new Worker(new URL('./pdfWorker.web.ts', import.meta.url), { type: 'module' });
+  const loading = new Promise((resolve, reject) => {
+    worker.onerror = (event) => {
+      event.preventDefault();
+      reject(new Error('The PDF viewer did not load'));
+    };
+    void wrap<PdfWorker>(worker).isLoaded().then(resolve);
+  });
+  return within(waitMs, loading).then(
+    () => worker,
+    () => {
+      const end = (): void => worker.terminate();
+      void within(DOWNLOAD_MS, loading).then(end, end);
+      return null;
+    },
+  );
+}
+
+async function openIn(worker: Worker, file: Blob): Promise<OpenPdf | { fault: PdfFault }> {
+  const viewer = wrap<PdfWorker>(worker);
+  const close = (): void => worker.terminate();
+  const opened = await within<PdfCount>(JOB_MS, viewer.open(file)).catch(
+    () => ({ fault: 'damaged' }) as const,
+  );
+  if ('fault' in opened) {
+    close();
+    return opened;
+  }
+  return {
+    pageCount: opened.pageCount,
+    close,
+    content: (page) => within(JOB_MS, viewer.content(page)),
+    async draw(page, size) {
+      const { blob, ...drawn } = await within(JOB_MS, viewer.draw(page, size));
+      return { ...lendBlob(blob), ...drawn, bytes: blob.size };
+    },
+  };
+}
+
+export function createPdfs(): Pdfs {
+  return {
+    async pick() {
+      const [file] = await chooseFiles({ accept: 'application/pdf,.pdf', multiple: false });
+      return file ? { ...lendBlob(file), name: file.name, bytes: file.size } : null;
+    },
+
+    async inspect(file, thumbnailSize) {
+      const blob = await blobOf(file);
+      const fault = faultAtEnds(new Uint8Array(await blob.arrayBuffer()));
+      if (fault) return { fault };
+      const worker = await startWorker(IMPORT_WAITS_MS);
+      if (!worker) return {};
+      const pdf = await openIn(worker, blob);
+      if ('fault' in pdf) return pdf;
+      const thumbnail = await within(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
+        .catch(() => undefined)
+        .finally(pdf.close);
+      return { pageCount: pdf.pageCount, thumbnail };
+    },
+
+    async open(file) {
+      const blob = await blobOf(file);
+      const worker = await startWorker(DOWNLOAD_MS);
+      if (!worker) return null;
+      const pdf = await openIn(worker, blob);
+      if ('fault' in pdf) throw new Error(`The PDF does not open: ${pdf.fault}`);
+      return pdf;
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DraftRef } from '../../common/drafts/pages';
+import { KINDS } from '../../common/model/kinds';
+import { strings, type Strings } from '../../common/strings';
+import { Button } from '../../components/Button';
+import type { Question } from '../../components/Dialog';
+import { FileUp } from '../../components/icons';
+import type { Navigation } from '../routes';
+import { usePageCount, useStoredPages } from '../shared/DraftPages';
+import { useServices } from '../shared/services';
+
+const words = (): Strings['pdfs'] => strings().pdfs;
+
+interface Props {
+  draft: DraftRef;
+  ask(question: Question): void;
+}
+
+/** A PDF is a whole document, so the form opens as soon as it is stored. */
+export function ImportPdfButton({ draft, ask }: Props): ReactNode {
+  const { pdfImport, platform } = useServices();
+  const navigation = useNavigation<Navigation>();
+  const count = usePageCount(draft.id);
+  const hasPdf = Boolean(useStoredPages(draft.id)[0]?.pdf);
+  const [busy, setBusy] = useState(false);
+  if (!KINDS[draft.kind].paper || (count > 0 && !hasPdf)) return null;
+
+  function refuse(body: string): void {
+    // A phone shows no dialog for a screen that the user has left.
+    if (!navigation.isFocused()) return platform.snackbar.show(body);
+    ask({ title: words().refusedTitle, body, cancelLabel: strings().ok });
+  }
+
+  async function importPdf(): Promise<void> {
+    const file = await platform.pdfs?.pick();
+    if (!file) return;
+    setBusy(true);
+    const outcome = await pdfImport.add(draft, file).finally(() => setBusy(false));
+    if (outcome === 'added') {
+      if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
+    } else if (outcome === 'writeFailed') refuse(strings().storageProblems.writeFailed);
+    else if (outcome !== 'draftGone') refuse(words().problems[outcome](file.name));
+  }
+
+  function failed(error: unknown): void {
+    platform.log.error('PDF import failed', error);
+    refuse(words().notPicked);
+  }
+
+  return (
+    <Button
+      label={hasPdf ? words().replace : words().import}
+      glyph={FileUp}
+      look="secondary"
+      compact
+      busy={busy}
+      onPress={() => void importPdf().catch(failed)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'center' } });
