@@ -105,7 +105,9 @@ export function startAttempt(
     await waitForInterruptionReport(error);
     const docType = docTypeOf(session.state.getState().account, kind);
     const waits = costsNoAttempt(error) || session.state.getState().serverOutdated;
-    const outcome = waits ? 'wait' : sendFailureOf(error, docType?.fields ?? []);
+    const outcome = waits
+      ? 'wait'
+      : sendFailureOf(error, docType?.fields ?? [], pages[0]?.pdf?.name);
     if (outcome !== 'wait') forgetProgress();
     if (!failedWith(error, 'cancelled')) {
       log.error('sending failed', error, { id, charged: outcome !== 'wait' });
