@@ -1,4 +1,23 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import {
+  MIN_PASSWORD_LENGTH,
+  newPasswordProblem,
+  type PasswordProblem,
+} from '../../src/common/api/protocol';
+
+/** Stands for the hash until a user chooses a password. Null is taken: it marks a removed user. */
+export const NO_PASSWORD = 'none';
+
+const PROBLEM_TEXTS: Record<PasswordProblem, string> = {
+  tooShort: `A password needs at least ${MIN_PASSWORD_LENGTH} characters.`,
+  tooLong: 'That password is too long to sign in with.',
+  notOneLine: 'A password is one line of text.',
+};
+
+export function newPasswordProblemText(password: string): string | undefined {
+  const problem = newPasswordProblem(password);
+  return problem && PROBLEM_TEXTS[problem];
+}
 
 /** The base-2 logarithm of scrypt's N. With the two values below, it is one of OWASP's settings. */
 export const PASSWORD_COST = 15;

@@ -1,43 +1,50 @@
 import { randomBytes } from 'node:crypto';
-import type { Credentials, Grant } from '../../src/common/api/protocol';
-import { fold } from '../../src/common/utils/fold';
+import type { Credentials, Grant, PasswordChange } from '../../src/common/api/protocol';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
-import { Refusal } from '../errors';
+import { messageOf, Refusal } from '../errors';
 import { DAY_MS } from '../utils/time';
-import { decoyHash, verifyPassword } from './passwords';
-import { SignInLimits } from './signInLimits';
-import { SignInQueue } from './signInQueue';
+import { PasswordChecks, type Caller } from './passwordChecks';
 import { requireLicense, userOf, type User, type UserRow, type Users } from './users';
 
+const OFFICE_SESSION_MS = DAY_MS / 2;
+/** Last contact is stored no more often than this, so that it adds no write to each upload. */
+const CONTACT_INTERVAL_MS = 60_000;
+const stays = (): boolean => false;
+
+type SessionTable = 'sessions' | 'officeSessions';
+
+export interface StartedSession {
+  token: string;
+  expiresAt: number;
+}
+
 export class Sessions {
-  private readonly limits = new SignInLimits();
-  private readonly queue = new SignInQueue();
+  private readonly checks: PasswordChecks;
 
   constructor(
     private readonly parts: CoreParts,
     private readonly users: Users,
-  ) {}
+  ) {
+    this.checks = new PasswordChecks(parts, users);
+  }
 
-  async signIn(
-    credentials: Credentials,
-    address: string,
-    isAbandoned = (): boolean => false,
-  ): Promise<Grant> {
-    const { db, clock, settings, log } = this.parts;
-    const user = await this.queue.run(() => this.identify(credentials, address), isAbandoned);
+  /**
+   * With an invitation, the password becomes the user's first. A used one leaves an ordinary
+   * sign-in, so the same request can be repeated after a lost reply.
+   */
+  async signIn(credentials: Credentials, address: string, isAbandoned = stays): Promise<Grant> {
+    const { db, settings, log } = this.parts;
+    const caller = { address, isAbandoned };
+    await this.checks.acceptInvitation(credentials, caller);
+    const checked = await this.checks.identify(credentials, caller);
 
     return db.write(() => {
-      // The password may have been changed while it was being checked.
-      if (!user || this.users.find(user.username)?.passwordHash !== user.passwordHash) {
-        // Not the name: people type their password into that field.
-        log('warn', 'A sign-in failed', { address });
-        throw new Refusal('invalid_credentials', 'The username or password is wrong.');
-      }
+      const user = this.stillCurrent(checked) ?? this.refuse(address);
       requireLicense(user);
-      const token = randomBytes(32).toString('base64url');
-      const expiresAt = Math.round(clock.now() + settings.current.config.sessionDays * DAY_MS);
-      db.run('INSERT INTO sessions VALUES (?, ?, ?)', digest(token), user.id, expiresAt);
+      const lasts = settings.current.config.sessionDays * DAY_MS;
+      const { token, expiresAt } = this.start('sessions', user, lasts);
+      this.storeContact(user);
       log('info', 'Signed in', { user: user.username, address });
       return {
         token,
@@ -49,38 +56,111 @@ export class Sessions {
     });
   }
 
-  /** The user as they are now, licensed or not. */
-  authenticate(token: string): User {
-    const row = this.parts.db.get<UserRow>(
-      `SELECT users.* FROM sessions JOIN users ON users.id = userId
-       WHERE tokenHash = ? AND expiresAt > ?`,
-      digest(token),
-      this.parts.clock.now(),
-    );
-    if (!row) throw new Refusal('session_expired', 'Sign in again.');
-    if (!row.passwordHash) throw new Refusal('invalid_credentials', 'This user was removed.');
-    return userOf(row);
+  /** Needs office access, and no seat. */
+  async signInToOffice(
+    credentials: Credentials,
+    address: string,
+    isAbandoned = stays,
+  ): Promise<StartedSession> {
+    const checked = await this.checks.identify(credentials, { address, isAbandoned });
+    return this.parts.db.write(() => {
+      const user = this.stillCurrent(checked);
+      if (!user?.office) return this.refuse(address);
+      this.parts.log('info', 'Signed in to the office pages', { user: user.username, address });
+      return this.start('officeSessions', user, OFFICE_SESSION_MS);
+    });
   }
 
-  async signOut(token: string): Promise<void> {
+  /** The user as they are now, licensed or not. */
+  authenticate(token: string): User {
+    const { db, clock, log } = this.parts;
+    const row = this.holderOf('sessions', token);
+    if (!row) throw new Refusal('session_expired', 'Sign in again.');
+    if (!row.passwordHash) throw new Refusal('invalid_credentials', 'This user was removed.');
+    const user = userOf(row);
+    if (Math.abs(clock.now() - (user.lastContactAt ?? 0)) >= CONTACT_INTERVAL_MS) {
+      db.write(() => this.storeContact(user)).catch((error: unknown) =>
+        log('warn', 'Last contact was not stored', { problem: messageOf(error) }),
+      );
+    }
+    return user;
+  }
+
+  officeUser(token: string): User | undefined {
+    const row = this.holderOf('officeSessions', token);
+    return row?.office && row.passwordHash ? userOf(row) : undefined;
+  }
+
+  /** Ends the user's other sessions. */
+  async changePassword(token: string, change: PasswordChange, caller: Caller): Promise<void> {
+    const { db, log } = this.parts;
+    const passwordHash = await this.checks.hashChanged(this.authenticate(token), change, caller);
+    await db.write(() => {
+      // The session may have been ended while the password was being checked.
+      const { id, username } = this.authenticate(token);
+      this.users.storePassword(id, passwordHash, digest(token));
+      log('info', 'Changed their password', { user: username, address: caller.address });
+    });
+  }
+
+  async reportUnsent(user: User, unsent: number): Promise<void> {
     const { db } = this.parts;
-    await db.write(() => db.run('DELETE FROM sessions WHERE tokenHash = ?', digest(token)));
+    if (unsent === user.unsent) return;
+    await db.write(() => db.run('UPDATE users SET unsent = ? WHERE id = ?', unsent, user.id));
+  }
+
+  signOut(token: string): Promise<void> {
+    return this.end('sessions', token);
+  }
+
+  signOutOfOffice(token: string): Promise<void> {
+    return this.end('officeSessions', token);
   }
 
   async removeExpired(): Promise<void> {
     const { db, clock } = this.parts;
-    await db.write(() => db.run('DELETE FROM sessions WHERE expiresAt <= ?', clock.now()));
+    await db.write(() => {
+      for (const table of ['sessions', 'officeSessions', 'invitations']) {
+        db.run(`DELETE FROM ${table} WHERE expiresAt <= ?`, clock.now());
+      }
+    });
   }
 
-  private async identify(
-    { username, password }: Credentials,
-    address: string,
-  ): Promise<User | undefined> {
-    const user = this.users.findAsTyped(username);
-    const passwordHash = user?.passwordHash;
-    const right = await this.limits.attempt({ name: fold(username), passwordHash, address }, () =>
-      verifyPassword(password, passwordHash ?? decoyHash(this.parts.passwordCost)),
+  /** The password may have been changed while it was being checked. */
+  private stillCurrent(checked: User | undefined): User | undefined {
+    const user = checked && this.users.find(checked.username);
+    return user?.passwordHash === checked?.passwordHash ? user : undefined;
+  }
+
+  private refuse(address: string): never {
+    // Not the name: people type their password into that field.
+    this.parts.log('warn', 'A sign-in failed', { address });
+    throw new Refusal('invalid_credentials', 'The username or password is wrong.');
+  }
+
+  private start(table: SessionTable, user: User, lastsMs: number): StartedSession {
+    const token = randomBytes(32).toString('base64url');
+    const expiresAt = Math.round(this.parts.clock.now() + lastsMs);
+    this.parts.db.run(`INSERT INTO ${table} VALUES (?, ?, ?)`, digest(token), user.id, expiresAt);
+    return { token, expiresAt };
+  }
+
+  private holderOf(table: SessionTable, token: string): UserRow | undefined {
+    return this.parts.db.get<UserRow>(
+      `SELECT users.* FROM ${table} JOIN users ON users.id = userId
+       WHERE tokenHash = ? AND expiresAt > ?`,
+      digest(token),
+      this.parts.clock.now(),
     );
-    return right ? user : undefined;
+  }
+
+  private async end(table: SessionTable, token: string): Promise<void> {
+    const { db } = this.parts;
+    await db.write(() => db.run(`DELETE FROM ${table} WHERE tokenHash = ?`, digest(token)));
+  }
+
+  private storeContact({ id }: User): void {
+    const { db, clock } = this.parts;
+    db.run('UPDATE users SET lastContactAt = ? WHERE id = ?', Math.round(clock.now()), id);
   }
 }

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { canonicalName, credentialsSchema, sameDisplayName } from '../../src/common/api/protocol';
+import { canonicalName, sameDisplayName } from '../../src/common/api/protocol';
 import { DOC_KINDS, type DocKind } from '../../src/common/model/docTypes';
 import { fold } from '../../src/common/utils/fold';
 import { AdminError, Refusal } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
-import { hashPassword } from './passwords';
+import { hashPassword, newPasswordProblemText, NO_PASSWORD } from './passwords';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@+'-]{0,99}$/u;
-const MIN_PASSWORD_LENGTH = 8;
 
 export interface User {
   id: string;
@@ -17,14 +16,39 @@ export interface User {
   passwordHash: string;
   licensed: boolean;
   kinds: DocKind[];
+  /** May use the office pages, with or without a seat. */
+  office: boolean;
+  lastContactAt: number | null;
+  /** What the user's phone last reported. */
+  unsent: number | null;
 }
 
-export type UserRow = Omit<User, 'licensed' | 'kinds'> & { licensed: number; kinds: string };
+export type UserRow = Omit<User, 'licensed' | 'kinds' | 'office'> & {
+  licensed: number;
+  kinds: string;
+  office: number;
+};
 
 export function userOf(row: UserRow): User {
-  const { id, username, displayName, passwordHash } = row;
+  const { id, username, displayName, passwordHash, lastContactAt, unsent } = row;
   const kinds = JSON.parse(row.kinds) as DocKind[];
-  return { id, username, displayName, passwordHash, licensed: row.licensed === 1, kinds };
+  const access = { licensed: row.licensed === 1, office: row.office === 1, kinds };
+  return { id, username, displayName, passwordHash, lastContactAt, unsent, ...access };
+}
+
+export function hasPassword(user: User): boolean {
+  return user.passwordHash !== NO_PASSWORD;
+}
+
+/** Someone who only looks documents up leaves the seats to those who send them. */
+export function needsSeat({
+  kinds,
+  office,
+}: {
+  kinds: readonly DocKind[];
+  office: boolean;
+}): boolean {
+  return !office || kinds.length > 0;
 }
 
 export { canonicalName };
@@ -33,12 +57,16 @@ export function requireLicense(user: User): void {
   if (!user.licensed) throw new Refusal('unlicensed', 'This user has no license.');
 }
 
-export interface NewUser {
-  password: string;
+export interface UserDetails {
+  office?: boolean;
   displayName?: string;
   kinds?: readonly DocKind[];
   /** Whether this is who had the username before. Without it, the display name must tell. */
   person?: 'same' | 'new';
+}
+
+export interface NewUser extends UserDetails {
+  password: string;
 }
 
 type RemovedUser = Pick<User, 'id' | 'displayName'>;
@@ -115,39 +143,63 @@ export class Users {
    */
   async add(name: string, user: NewUser, seats: number): Promise<User> {
     const passwordHash = await this.hash(user.password);
-    return this.db.transaction(() => {
-      this.checkNewName(name);
-      const returning = this.returningUser(name, user);
-      const id = returning?.id ?? randomUUID();
-      // The last holder's row gives up the name. No username has a space, so this one is free.
-      this.db.run(
-        `UPDATE users SET username = username || ' ' || id WHERE username = ?`,
-        canonicalName(name),
-      );
-      this.db.run(
-        `INSERT INTO users (id, username, displayName, passwordHash, licensed, kinds)
-         VALUES (?1, ?2, ?3, ?4, ?5, ?6)
-         ON CONFLICT (id) DO UPDATE SET username = ?2,
-           displayName = ?3, passwordHash = ?4, licensed = ?5, kinds = ?6`,
-        id,
-        canonicalName(name),
-        displayNameOf(name, user.displayName ?? returning?.displayName),
-        passwordHash,
-        Number(this.seatsTaken() < seats),
-        JSON.stringify(user.kinds ?? DOC_KINDS),
-      );
-      this.endSessions(id);
-      return this.named(name);
-    });
+    return this.db.transaction(() => this.insert(name, user, seats, passwordHash));
+  }
+
+  /** As `add`, within the caller's transaction. */
+  insert(name: string, user: UserDetails, seats: number, passwordHash = NO_PASSWORD): User {
+    this.checkNewName(name);
+    const returning = this.returningUser(name, user);
+    const id = returning?.id ?? randomUUID();
+    const { kinds = DOC_KINDS, office = false } = user;
+    // The last holder's row gives up the name. No username has a space, so this one is free.
+    this.db.run(
+      `UPDATE users SET username = username || ' ' || id WHERE username = ?`,
+      canonicalName(name),
+    );
+    this.db.run(
+      `INSERT INTO users (id, username, displayName, passwordHash, licensed, kinds, office)
+       VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7)
+       ON CONFLICT (id) DO UPDATE SET username = ?2,
+         displayName = ?3, passwordHash = ?4, licensed = ?5, kinds = ?6, office = ?7`,
+      id,
+      canonicalName(name),
+      displayNameOf(name, user.displayName ?? returning?.displayName),
+      passwordHash,
+      Number(needsSeat({ kinds, office }) && this.seatsTaken() < seats),
+      JSON.stringify(kinds),
+      Number(office),
+    );
+    this.endSessions(id);
+    return this.named(name);
   }
 
   async setPassword(name: string, password: string): Promise<void> {
     const passwordHash = await this.hash(password);
-    this.db.transaction(() => {
-      const { id } = this.named(name);
-      this.db.run('UPDATE users SET passwordHash = ? WHERE id = ?', passwordHash, id);
-      this.endSessions(id);
-    });
+    this.db.transaction(() => this.storePassword(this.named(name).id, passwordHash));
+  }
+
+  /** Within the caller's transaction. Ends every session but that of `keptTokenHash`. */
+  storePassword(userId: string, passwordHash: string, keptTokenHash?: string): void {
+    this.db.run('UPDATE users SET passwordHash = ? WHERE id = ?', passwordHash, userId);
+    this.endSessions(userId, keptTokenHash);
+  }
+
+  /** Ends the user's sessions, in the app and the office pages, and their invitations. */
+  signOut(name: string): void {
+    this.db.transaction(() => this.endSessions(this.named(name).id));
+  }
+
+  setOffice(name: string, office: boolean): void {
+    const { id } = this.named(name);
+    this.db.run('UPDATE users SET office = ? WHERE id = ?', Number(office), id);
+    if (!office) this.db.run('DELETE FROM officeSessions WHERE userId = ?', id);
+  }
+
+  setDisplayName(name: string, displayName: string): void {
+    const { id } = this.named(name);
+    const shown = displayNameOf(name, displayName);
+    this.db.run('UPDATE users SET displayName = ? WHERE id = ?', shown, id);
   }
 
   license(name: string, seats: number): void {
@@ -174,7 +226,7 @@ export class Users {
   /** Their documents stay. So do their sessions, but only to tell a phone why it is refused. */
   remove(name: string): void {
     const { id } = this.named(name);
-    this.db.run('UPDATE users SET passwordHash = NULL, licensed = 0 WHERE id = ?', id);
+    this.db.run('UPDATE users SET passwordHash = NULL, licensed = 0, office = 0 WHERE id = ?', id);
   }
 
   seatsTaken(): number {
@@ -186,7 +238,10 @@ export class Users {
     return this.removedNamed(name).find((user) => sameDisplayName(user.displayName, displayName));
   }
 
-  private returningUser(name: string, { displayName, person }: NewUser): RemovedUser | undefined {
+  private returningUser(
+    name: string,
+    { displayName, person }: UserDetails,
+  ): RemovedUser | undefined {
     if (person === 'new') return undefined;
     const predecessor = this.predecessorInDoubt(name, displayName);
     if (!predecessor || person === 'same') {
@@ -197,18 +252,15 @@ export class Users {
     );
   }
 
-  private endSessions(userId: string): void {
-    this.db.run('DELETE FROM sessions WHERE userId = ?', userId);
+  private endSessions(userId: string, keptTokenHash = ''): void {
+    this.db.run('DELETE FROM sessions WHERE userId = ? AND tokenHash != ?', userId, keptTokenHash);
+    this.db.run('DELETE FROM officeSessions WHERE userId = ?', userId);
+    this.db.run('DELETE FROM invitations WHERE userId = ?', userId);
   }
 
   private hash(password: string): Promise<string> {
-    if (password.length < MIN_PASSWORD_LENGTH) {
-      throw new AdminError(`A password needs at least ${MIN_PASSWORD_LENGTH} characters.`);
-    }
-    if (!credentialsSchema.shape.password.safeParse(password).success) {
-      throw new AdminError('That password is too long to sign in with.');
-    }
-    if (/\p{Cc}/u.test(password)) throw new AdminError('A password is one line of text.');
+    const problem = newPasswordProblemText(password);
+    if (problem) throw new AdminError(problem);
     return hashPassword(password, this.passwordCost);
   }
 }

@@ -1,9 +1,9 @@
 import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
 import { Option, type Command } from 'commander';
-import { DOC_KINDS, type DocKind } from '../../src/common/model/docTypes';
+import { describeKinds, KINDS_HELP, parseKinds } from '../accounts/kinds';
 import { PASSWORD_COST } from '../accounts/passwords';
-import { Users, type NewUser } from '../accounts/users';
+import { hasPassword, needsSeat, Users, type NewUser, type User } from '../accounts/users';
 import { readConfig } from '../config/configFile';
 import { AdminError } from '../errors';
 import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
@@ -15,12 +15,12 @@ interface PasswordOptions extends DataOption {
 interface AddOptions extends PasswordOptions {
   displayName?: string;
   kinds: string;
+  office?: boolean;
   samePerson?: boolean;
   newPerson?: boolean;
 }
 
 const PASSWORD_STDIN = ['--password-stdin', 'read the password from standard input'] as const;
-const KINDS_HELP = `${DOC_KINDS.join(', ')}, or all, or none`;
 
 async function askPassword(options: PasswordOptions): Promise<string> {
   if (options.passwordStdin) return (await text(process.stdin)).replace(/\r?\n$/, '');
@@ -56,16 +56,26 @@ async function askWhichPerson(
   throw new AdminError('That was neither yes nor no. Nothing was changed.');
 }
 
-function parseKinds(words: string[]): DocKind[] {
-  const named = words.flatMap((word) => word.toLowerCase().split(/[\s,]+/)).filter(Boolean);
-  const known: string[] = [...DOC_KINDS, 'all', 'none'];
-  const unknown = named.find((name) => !known.includes(name));
-  if (unknown) throw new AdminError(`There is no kind "${unknown}". Use ${KINDS_HELP}.`);
-  return DOC_KINDS.filter((kind) => named.includes(kind) || named.includes('all'));
+function describeContact(user: User): string {
+  // Swedish writes local time as 2027-01-05 07:30.
+  if (user.lastContactAt !== null)
+    return new Date(user.lastContactAt).toLocaleString('sv', {
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+  return hasPassword(user) ? '-' : 'no password yet';
 }
 
-function describeKinds(kinds: DocKind[]): string {
-  return kinds.join(', ') || 'none';
+function listRow(user: User): string[] {
+  return [
+    user.username,
+    user.displayName,
+    user.licensed ? 'licensed' : 'unlicensed',
+    describeKinds(user.kinds),
+    user.office ? 'yes' : 'no',
+    describeContact(user),
+    String(user.unsent ?? '-'),
+  ];
 }
 
 /** The configuration is read only on demand, so that a mistake in it cannot delay a removal. */
@@ -85,6 +95,7 @@ export function addUserCommands(program: Command): void {
     .option(...PASSWORD_STDIN)
     .option('--display-name <text>', 'the name shown in the app and in index files')
     .option('--kinds <list>', `what they may send, with commas between: ${KINDS_HELP}`, 'all')
+    .option('--office', 'let them use the office pages; with "--kinds none" they take no seat')
     .option('--same-person', 'this is the removed user who had this name, and gets their work back')
     .addOption(
       new Option('--new-person', 'this is not the removed user who had this name').conflicts(
@@ -97,7 +108,13 @@ export function addUserCommands(program: Command): void {
         const [kinds, seats] = [parseKinds([options.kinds]), await readSeats()];
         const person = await askWhichPerson(users, name, options);
         const details = { password: await askPassword(options), displayName: options.displayName };
-        const { username, licensed } = await users.add(name, { ...details, kinds, person }, seats);
+        const added = await users.add(
+          name,
+          { ...details, kinds, person, office: options.office },
+          seats,
+        );
+        const { username, licensed } = added;
+        if (!needsSeat(added)) return print(`Added ${username}, for the office pages only.`);
         print(
           licensed
             ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`
@@ -108,10 +125,8 @@ export function addUserCommands(program: Command): void {
 
   dataCommand(user, 'list', 'show the users and the seats').action((options: DataOption) =>
     withUsers(options, async (users, readSeats) => {
-      const rows = users.list().map(({ username, displayName, licensed, kinds }) => {
-        return [username, displayName, licensed ? 'licensed' : 'unlicensed', describeKinds(kinds)];
-      });
-      printTable(['USER', 'NAME', 'LICENSE', 'KINDS'], rows);
+      const headings = ['USER', 'NAME', 'LICENSE', 'KINDS', 'OFFICE', 'LAST CONTACT', 'UNSENT'];
+      printTable(headings, users.list().map(listRow));
       print(`${users.seatsTaken()} of ${await readSeats()} seats taken.`);
     }),
   );
@@ -152,11 +167,34 @@ export function addUserCommands(program: Command): void {
       }),
     );
 
+  dataCommand(user, 'office <name>', 'let the user use the office pages, which takes no seat')
+    .option('--remove', 'take that access back')
+    .action((name: string, options: DataOption & { remove?: boolean }) =>
+      withUsers(options, (users) => {
+        users.setOffice(name, !options.remove);
+        print(`${name} ${options.remove ? 'may not' : 'may'} use the office pages.`);
+      }),
+    );
+
+  dataCommand(
+    user,
+    'sign-out <name>',
+    "end the user's sessions and invitations, as for a lost phone",
+  ).action((name: string, options: DataOption) =>
+    withUsers(options, (users) => {
+      users.signOut(name);
+      print(`${name} is signed out everywhere. Their password is unchanged.`);
+    }),
+  );
+
   dataCommand(user, 'remove <name>', 'remove the user and end their sessions').action(
     (name: string, options: DataOption) =>
       withUsers(options, (users) => {
+        const { unsent } = users.named(name);
         users.remove(name);
         print(`Removed ${name}. Their documents are kept.`);
+        if (unsent)
+          print(`Their phone last reported ${unsent} unsent, which it can no longer send.`);
       }),
   );
 }

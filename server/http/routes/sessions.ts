@@ -1,6 +1,12 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
-import { credentialsSchema, grantSchema, infoSchema } from '../../../src/common/api/protocol';
+import {
+  credentialsSchema,
+  grantSchema,
+  infoSchema,
+  outboxReportSchema,
+  passwordChangeSchema,
+} from '../../../src/common/api/protocol';
 import { problems, security, tokenOf, type Routes } from './route';
 
 const getInfo = {
@@ -17,7 +23,14 @@ const signIn = {
   body: credentialsSchema,
   response: {
     200: grantSchema,
-    ...problems('bad_request', 'invalid_credentials', 'unlicensed', 'rate_limited', 'busy'),
+    ...problems(
+      'bad_request',
+      'invalid_credentials',
+      'invalid_fields',
+      'unlicensed',
+      'rate_limited',
+      'busy',
+    ),
   },
 };
 
@@ -26,6 +39,25 @@ const signOut = {
   summary: 'End this session',
   security,
   response: { 204: z.undefined(), ...problems('session_expired') },
+};
+
+const changePassword = {
+  operationId: 'changePassword',
+  summary: "Change the user's password, and end their other sessions",
+  security,
+  body: passwordChangeSchema,
+  response: {
+    204: z.undefined(),
+    ...problems('bad_request', 'session_expired', 'invalid_fields', 'rate_limited', 'busy'),
+  },
+};
+
+const reportOutbox = {
+  operationId: 'reportOutbox',
+  summary: "Say how many of the user's documents are unsent on this device",
+  security,
+  body: outboxReportSchema,
+  response: { 204: z.undefined(), ...problems('bad_request', 'session_expired') },
 };
 
 export const signInRoutes: Routes = (scope, core) => {
@@ -40,6 +72,15 @@ export const sessionRoutes: Routes = (scope, core) => {
   const routes = scope.withTypeProvider<ZodTypeProvider>();
   routes.delete('/sessions/current', { schema: signOut }, async (request, reply) => {
     await core.sessions.signOut(tokenOf(request));
+    return reply.code(204).send();
+  });
+  routes.put('/password', { schema: changePassword }, async (request, reply) => {
+    const caller = { address: request.ip, isAbandoned: () => request.socket.destroyed };
+    await core.sessions.changePassword(tokenOf(request), request.body, caller);
+    return reply.code(204).send();
+  });
+  routes.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {
+    await core.sessions.reportUnsent(request.user, request.body.unsent);
     return reply.code(204).send();
   });
 };

@@ -6,6 +6,8 @@ import {
   type Credentials,
   type Grant,
   type Info,
+  type OutboxReport,
+  type PasswordChange,
   type Profile,
 } from '../protocol';
 import { bodyOf, type Request } from '../request';
@@ -19,8 +21,12 @@ export interface SessionCalls {
   info(signal?: AbortSignal): Promise<Info>;
   signIn(credentials: Credentials, signal?: AbortSignal): Promise<Grant>;
   signOut(signal?: AbortSignal): Promise<true>;
+  changePassword(change: PasswordChange, signal?: AbortSignal): Promise<true>;
+  reportOutbox(report: OutboxReport, signal?: AbortSignal): Promise<true>;
   profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
 }
+
+const noContent = ({ status }: { status: number }): true | undefined => status === 204 || undefined;
 
 export function sessionCalls(request: Request): SessionCalls {
   return {
@@ -32,8 +38,12 @@ export function sessionCalls(request: Request): SessionCalls {
         method: 'delete',
         path: '/sessions/current',
         signal,
-        read: ({ status }) => status === 204 || undefined,
+        read: noContent,
       }),
+    changePassword: (json, signal) =>
+      request({ method: 'put', path: '/password', json, signal, read: noContent }),
+    reportOutbox: (json, signal) =>
+      request({ method: 'put', path: '/outbox-report', json, signal, read: noContent }),
     profile: (ifNoneMatch, signal) =>
       request<TaggedProfile | 'unchanged'>({
         method: 'get',

@@ -14,9 +14,30 @@ export const infoSchema = z.object({
 });
 export type Info = z.infer<typeof infoSchema>;
 
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 1000;
+const password = z.string().check(z.minLength(1), z.maxLength(MAX_PASSWORD_LENGTH));
+
+export type PasswordProblem = 'tooShort' | 'tooLong' | 'notOneLine';
+
+/** Why a password cannot be chosen, if it cannot. */
+export function newPasswordProblem(chosen: string): PasswordProblem | undefined {
+  if (chosen.length < MIN_PASSWORD_LENGTH) return 'tooShort';
+  if (chosen.length > MAX_PASSWORD_LENGTH) return 'tooLong';
+  return /\p{Cc}/u.test(chosen) ? 'notOneLine' : undefined;
+}
+
+export const passwordChangeSchema = z.object({ currentPassword: password, newPassword: password });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const outboxReportSchema = z.object({ unsent: z.int().check(z.gte(0)) });
+export type OutboxReport = z.infer<typeof outboxReportSchema>;
+
 export const credentialsSchema = z.object({
   username: name,
-  password: z.string().check(z.minLength(1), z.maxLength(1000)),
+  password,
+  /** The code of an invitation, which makes `password` the user's new one. */
+  invitation: z.optional(name),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

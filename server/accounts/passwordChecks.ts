@@ -1,0 +1,91 @@
+import type { Credentials, PasswordChange } from '../../src/common/api/protocol';
+import { fold } from '../../src/common/utils/fold';
+import type { CoreParts } from '../coreParts';
+import { Refusal } from '../errors';
+import { Invitations } from './invitations';
+import { decoyHash, hashPassword, newPasswordProblemText, verifyPassword } from './passwords';
+import { SignInLimits } from './signInLimits';
+import { SignInQueue } from './signInQueue';
+import { hasPassword, type User, type Users } from './users';
+
+export interface Caller {
+  address: string;
+  isAbandoned: () => boolean;
+}
+
+function fieldRefusal(field: string, problem: string): Refusal {
+  return new Refusal('invalid_fields', problem, { fields: { [field]: problem } });
+}
+
+/** Every check of a password or an invitation's code, under one set of limits and in one queue. */
+export class PasswordChecks {
+  private readonly limits = new SignInLimits();
+  private readonly queue = new SignInQueue();
+  private readonly invitations: Invitations;
+
+  constructor(
+    private readonly parts: CoreParts,
+    private readonly users: Users,
+  ) {
+    this.invitations = new Invitations(parts.db);
+  }
+
+  /** The user, if the password is theirs. */
+  identify({ username, password }: Credentials, caller: Caller): Promise<User | undefined> {
+    return this.queue.run(async () => {
+      const user = this.users.findAsTyped(username);
+      const attempt = { name: fold(username), passwordHash: user?.passwordHash, ...caller };
+      const right = await this.limits.attempt(attempt, () => this.matches(password, user));
+      return right ? user : undefined;
+    }, caller.isAbandoned);
+  }
+
+  /** Makes the password the user's if the invitation is valid, and otherwise changes nothing. */
+  async acceptInvitation(credentials: Credentials, caller: Caller): Promise<void> {
+    const { db, clock, log } = this.parts;
+    const { username, password, invitation: code } = credentials;
+    if (code === undefined) return;
+    const invitee = (): User | undefined => {
+      const user = this.users.find(username);
+      return user && this.invitations.isValid(code, user, clock.now()) ? user : undefined;
+    };
+    // Counted apart from passwords, since who has forgotten theirs is often locked out already.
+    const attempt = { name: `${fold(username)}\ninvitation`, passwordHash: undefined, ...caller };
+    if (!(await this.limits.attempt(attempt, async () => invitee() !== undefined))) return;
+    const passwordHash = await this.hashNew('password', password, caller);
+    await db.write(() => {
+      // Another request may have used the code meanwhile.
+      const user = invitee();
+      if (!user) return;
+      this.users.storePassword(user.id, passwordHash);
+      log('info', 'Accepted an invitation', { user: user.username, address: caller.address });
+    });
+  }
+
+  /** The new password's hash. A repeat after a lost reply passes, since the new one is then right. */
+  async hashChanged(user: User, change: PasswordChange, caller: Caller): Promise<string> {
+    const { currentPassword, newPassword } = change;
+    const attempt = { name: fold(user.username), passwordHash: user.passwordHash, ...caller };
+    const check = async (): Promise<boolean> =>
+      (await this.matches(currentPassword, user)) || this.matches(newPassword, user);
+    if (!(await this.queue.run(() => this.limits.attempt(attempt, check), caller.isAbandoned))) {
+      // A 401 would tell the app that the session has ended.
+      throw fieldRefusal('currentPassword', 'The current password is wrong.');
+    }
+    return this.hashNew('newPassword', newPassword, caller);
+  }
+
+  private matches(password: string, user: User | undefined): Promise<boolean> {
+    const hash = user && hasPassword(user) ? user.passwordHash : decoyHash(this.parts.passwordCost);
+    return verifyPassword(password, hash);
+  }
+
+  private hashNew(field: string, password: string, caller: Caller): Promise<string> {
+    const problem = newPasswordProblemText(password);
+    if (problem) throw fieldRefusal(field, problem);
+    return this.queue.run(
+      () => hashPassword(password, this.parts.passwordCost),
+      caller.isAbandoned,
+    );
+  }
+}
