@@ -3,16 +3,18 @@ import type { Database } from '../store/database';
 import { digest } from '../utils/digest';
 import type { User } from './users';
 
+/** Hexadecimal, since messaging apps leave a final "-" or "_" out of a link. */
+export function newInvitationCode(): string {
+  return randomBytes(16).toString('hex');
+}
+
 /** Codes that let a user choose a password. Choosing one ends all of that user's codes. */
 export class Invitations {
   constructor(private readonly db: Database) {}
 
-  /** Returns the code, of which only the hash is kept. */
-  create(user: User, expiresAt: number): string {
-    // Hexadecimal, since messaging apps leave a final "-" or "_" out of a link.
-    const code = randomBytes(16).toString('hex');
+  /** Only the code's hash is kept. */
+  add(code: string, user: User, expiresAt: number): void {
     this.db.run('INSERT INTO invitations VALUES (?, ?, ?)', digest(code), user.id, expiresAt);
-    return code;
   }
 
   cancelAll(user: User): void {

@@ -66,7 +66,8 @@ export interface UserDetails {
 }
 
 export interface NewUser extends UserDetails {
-  password: string;
+  /** Without one, the user needs an invitation. */
+  password?: string;
 }
 
 type RemovedUser = Pick<User, 'id' | 'displayName'>;
@@ -142,7 +143,7 @@ export class Users {
    * and with it their History and outbox.
    */
   async add(name: string, user: NewUser, seats: number): Promise<User> {
-    const passwordHash = await this.hash(user.password);
+    const passwordHash = user.password === undefined ? NO_PASSWORD : await this.hash(user.password);
     return this.db.transaction(() => this.insert(name, user, seats, passwordHash));
   }
 

@@ -7,6 +7,7 @@ import { hasPassword, needsSeat, Users, type NewUser, type User } from '../accou
 import { readConfig } from '../config/configFile';
 import { AdminError } from '../errors';
 import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
+import { addUserSetupCommands } from './userSetup';
 
 interface PasswordOptions extends DataOption {
   passwordStdin?: boolean;
@@ -16,6 +17,8 @@ interface AddOptions extends PasswordOptions {
   displayName?: string;
   kinds: string;
   office?: boolean;
+  /** False with --no-password. */
+  password: boolean;
   samePerson?: boolean;
   newPerson?: boolean;
 }
@@ -93,6 +96,9 @@ export function addUserCommands(program: Command): void {
 
   dataCommand(user, 'add <name>', 'add a user, with a license if a seat is free')
     .option(...PASSWORD_STDIN)
+    .addOption(
+      new Option('--no-password', 'leave the password to "user invite"').conflicts('passwordStdin'),
+    )
     .option('--display-name <text>', 'the name shown in the app and in index files')
     .option('--kinds <list>', `what they may send, with commas between: ${KINDS_HELP}`, 'all')
     .option('--office', 'let them use the office pages; with "--kinds none" they take no seat')
@@ -107,7 +113,8 @@ export function addUserCommands(program: Command): void {
         users.checkNewName(name);
         const [kinds, seats] = [parseKinds([options.kinds]), await readSeats()];
         const person = await askWhichPerson(users, name, options);
-        const details = { password: await askPassword(options), displayName: options.displayName };
+        const password = options.password ? await askPassword(options) : undefined;
+        const details = { password, displayName: options.displayName };
         const added = await users.add(
           name,
           { ...details, kinds, person, office: options.office },
@@ -122,6 +129,8 @@ export function addUserCommands(program: Command): void {
         );
       }),
     );
+
+  addUserSetupCommands(user);
 
   dataCommand(user, 'list', 'show the users and the seats').action((options: DataOption) =>
     withUsers(options, async (users, readSeats) => {
@@ -141,11 +150,14 @@ export function addUserCommands(program: Command): void {
       }),
     );
 
-  dataCommand(user, 'license <name>', 'give the user a seat').action(
-    (name: string, options: DataOption) =>
+  dataCommand(user, 'license <names...>', 'give each user a seat').action(
+    (names: string[], options: DataOption) =>
       withUsers(options, async (users, readSeats) => {
-        users.license(name, await readSeats());
-        print(`${name} is licensed.`);
+        const seats = await readSeats();
+        for (const name of names) {
+          users.license(name, seats);
+          print(`${name} is licensed.`);
+        }
       }),
   );
 

@@ -1,0 +1,127 @@
+import type { DocKind } from '../../src/common/model/docTypes';
+import { fold } from '../../src/common/utils/fold';
+import { isReportLine } from '../config/reportLines';
+import {
+  cellOf,
+  readTable,
+  requireFit,
+  rowMistake,
+  type Row,
+  type TableShape,
+} from '../config/table';
+import { AdminError } from '../errors';
+import { parseKinds } from './kinds';
+import { findStaffColumns, type StaffColumns } from './staffColumns';
+import { canonicalName } from './users';
+
+const MAX_NAME_LENGTH = 200;
+const YES = /^(y|yes|true|1|x|si|verdadero|wahr|vrai|✓|✔)$/;
+const NO = /^(n|no|false|0|-|falso|falsch|faux)$/;
+const HEAD_COUNT =
+  /^(totals?:? )?\d+ (employees|users|people|staff)$|^total (employees|users|people|staff)\b/i;
+
+/** What a row leaves blank is undefined. */
+export interface StaffMember {
+  line: number;
+  username: string;
+  displayName?: string;
+  kinds?: DocKind[];
+  office?: boolean;
+}
+
+export interface StaffList {
+  members: StaffMember[];
+  /** One for each bad row, each beginning with its line. */
+  mistakes: string[];
+  unusedHeadings: string[];
+}
+
+const SHAPE: TableShape<StaffColumns> = {
+  mostRows: 10_000,
+  findColumns: findStaffColumns,
+  noColumns: (firstLine) =>
+    `found no heading "Username"; the file begins "${firstLine}". Give that heading to the column of usernames`,
+};
+
+function officeOf(row: Row, cell: string): boolean | undefined {
+  if (!cell) return undefined;
+  if (YES.test(fold(cell))) return true;
+  if (NO.test(fold(cell))) return false;
+  throw rowMistake(
+    row,
+    `has "${cell}" for office access. Write yes or no, or rename that column if it means something else`,
+  );
+}
+
+function kindsOf(row: Row, cell: string): DocKind[] | undefined {
+  try {
+    return cell ? parseKinds([cell]) : undefined;
+  } catch (error) {
+    throw error instanceof AdminError ? rowMistake(row, `has "${cell}". ${error.message}`) : error;
+  }
+}
+
+/** A report's footer is in its first cell, whichever column holds the usernames. */
+function belongsToReport({ cells }: Row, columns: StaffColumns): boolean {
+  const [first = '', ...rest] = cells.filter(Boolean);
+  if (cells[columns.username] === columns.headings.cells[columns.username]) return true;
+  return HEAD_COUNT.test(first) || isReportLine(first, rest.join(''));
+}
+
+function memberOf(row: Row, columns: StaffColumns): StaffMember {
+  requireFit(row, columns);
+  const cell = (column: number | undefined): string => cellOf(row, column);
+  const username = canonicalName(cell(columns.username));
+  if (!username) throw rowMistake(row, 'has no username. Fill it in or delete the row');
+  if (/^\d[.,]\d+e\+\d+$/.test(username)) {
+    throw rowMistake(
+      row,
+      `has "${username}", a number that Excel has shortened. Format its column as text`,
+    );
+  }
+  const displayName =
+    cell(columns.displayName) || `${cell(columns.firstName)} ${cell(columns.lastName)}`.trim();
+  if (displayName.length > MAX_NAME_LENGTH) {
+    throw rowMistake(row, `has a name of more than ${MAX_NAME_LENGTH} characters`);
+  }
+  return {
+    line: row.line,
+    username,
+    displayName: displayName || undefined,
+    kinds: kindsOf(row, cell(columns.kinds)),
+    office: officeOf(row, cell(columns.office)),
+  };
+}
+
+function isSameRow(a: StaffMember, b: StaffMember): boolean {
+  return JSON.stringify({ ...a, line: 0 }) === JSON.stringify({ ...b, line: 0 });
+}
+
+/** Reads a CSV export of staff. A row that is repeated exactly counts once. */
+export function parseStaffList(text: string): StaffList {
+  const members = new Map<string, StaffMember>();
+  const mistakes: string[] = [];
+  let found: StaffColumns | undefined;
+  readTable(text, SHAPE, (row, columns) => {
+    found = columns;
+    if (belongsToReport(row, columns)) return;
+    try {
+      const member = memberOf(row, columns);
+      const earlier = members.get(member.username);
+      if (!earlier) members.set(member.username, member);
+      else if (!isSameRow(earlier, member)) {
+        throw rowMistake(
+          row,
+          `has "${member.username}" again, with other details than line ${earlier.line}`,
+        );
+      }
+    } catch (error) {
+      if (!(error instanceof AdminError)) throw error;
+      mistakes.push(error.message);
+    }
+  });
+  if (!found) throw new AdminError('it has nobody below its headings');
+  const used: unknown[] = Object.values(found);
+  const unusedHeadings = found.headings.cells.filter((cell, at) => cell && !used.includes(at));
+  return { members: [...members.values()], mistakes, unusedHeadings };
+}
