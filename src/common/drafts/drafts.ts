@@ -5,10 +5,12 @@ import { lastFourOf } from '../model/cardNumbers';
 import { dayOf } from '../utils/days';
 import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
+import { pageToAskAbout, withoutOriginals } from '../model/page';
+import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
-import { validate, type FieldError } from '../model/validation';
+import { validate, type FieldError, type Lists } from '../model/validation';
 
 export type SaveResult =
   /** Also the answer to a second tap on Save. */
@@ -18,6 +20,8 @@ export type SaveResult =
   | { outcome: 'cardInField'; field: FieldDef }
   /** The user retakes or removes the page, or says through `acceptPage` that it shows no card. */
   | { outcome: 'cardOnPage'; pageIndex: number }
+  /** The user retakes the page, or keeps it anyway. */
+  | { outcome: 'unreadablePage'; pageIndex: number }
   | { outcome: 'noPages' }
   /** The server no longer offers this kind to this user. The draft is kept. */
   | { outcome: 'kindUnavailable' };
@@ -33,6 +37,7 @@ export interface Drafts {
     text: string,
     answer?: { notACard: boolean },
   ): Promise<void>;
+  setRefund(id: string, refund: boolean): Promise<void>;
   confirmSuggestions(id: string): Promise<void>;
   acceptPage(id: string, pageId: string): Promise<void>;
   /** `typed` holds only the fields that the user changed on screen; the rest come from the draft. */
@@ -59,17 +64,27 @@ function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number
   return markTouched(draft, [key], { [key]: storable });
 }
 
+/** So that lists can name a value without loading its pick list. */
+function labelledEntries(fields: FieldDef[], values: FieldValues, lists: Lists): Capture['listEntries'] {
+  const entries = fields.flatMap(({ key, list = '' }) => {
+    const entry = lists[list]?.find(({ value }) => value === values[key]);
+    return entry?.label ? [[key, entry] as const] : [];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 export function createDrafts(
   clock: Clock,
   captures: CaptureStore,
   session: Session,
   pages: Pages,
+  storage?: LearningStorage,
 ): Drafts {
   async function edit(id: string, change: Change): Promise<void> {
     await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
   }
 
-  function trySave(stored: Capture, typed: FieldValues): [SaveResult, Capture?] {
+  function trySave(stored: Capture, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
     const { account } = session.state.getState();
     const docType = docTypeOf(account, stored.kind);
     if (!account || !docType || !belongsTo(stored, account))
@@ -87,12 +102,19 @@ export function createDrafts(
     if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
     const pageIndex = pageWithCardNumber(draft);
     if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
-    const { values, errors } = validate(docType.fields, draft.fieldValues, dayOf(clock.now()));
+    const unreadable = pageToAskAbout(draft.pages);
+    if (unreadable >= 0) return [{ outcome: 'unreadablePage', pageIndex: unreadable }, draft];
+    const { values, errors } = validate(docType.fields, draft.fieldValues, dayOf(clock.now()), lists);
     if (Object.keys(errors).length > 0) return [{ outcome: 'invalid', errors }, draft];
 
     const { serverTypeId, routeQueueId } = docType;
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
-    return [{ outcome: 'saved' }, queue(draft, values, routing)];
+    const finished = {
+      ...draft,
+      pages: withoutOriginals(draft.pages),
+      listEntries: labelledEntries(docType.fields, values, lists),
+    };
+    return [{ outcome: 'saved' }, queue(finished, values, routing)];
   }
 
   return {
@@ -108,18 +130,24 @@ export function createDrafts(
           : withTyped(draft, field, text);
       }),
 
-    confirmSuggestions: (id) => edit(id, (draft) => markTouched(draft, draft.suggestedKeys)),
+    setRefund: (id, refund) => edit(id, (draft) => ({ ...draft, refund, refundSuggested: undefined })),
+    confirmSuggestions: (id) =>
+      edit(id, (draft) => ({ ...markTouched(draft, draft.suggestedKeys), refundSuggested: undefined })),
     acceptPage: (id, pageId) =>
       edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
 
     async save(id, typed) {
       await pages.settled();
+      // Lists that cannot be loaded must not keep a document from the office.
+      const lists = await session.lists().catch(() => ({}));
       let result: SaveResult = { outcome: captures.get(id) ? 'saved' : 'noPages' };
-      await edit(id, (draft) => {
-        const [outcome, changed] = trySave(draft, typed);
+      const stored = await captures.update(id, (draft) => {
+        if (draft.state !== 'draft') return undefined;
+        const [outcome, changed] = trySave(draft, typed, lists);
         result = outcome;
         return changed;
       });
+      if (storage && stored && stored.state !== 'draft') await learnFrom(storage, stored);
       return result;
     },
   };

@@ -1,16 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
 import type { Cancel, Platform } from '../interfaces/platform';
-import { readReceipt, showsCardNumber } from '../reading';
+import type { PaperPage } from '../reading/types';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
+import { removePageText, writePageText } from '../storage/pageTexts';
 import { dayOf } from '../utils/days';
 import { docTypeOf } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
-import { isUnchecked, MOST_FAILED_READINGS, pagesAwaitingCheck, type Page } from '../model/page';
+import { continuedPages, isUnchecked, MOST_FAILED_READINGS, pagesAwaitingCheck, type Page } from '../model/page';
+import type { Lists } from '../model/validation';
+import { learnedNames } from './learning';
+import { loadReaders } from './loadReaders';
 import { createPageReader, type SendingPause } from './pageReader';
+import { cardBoxesOn, wordsOn } from './pageWords';
 import { withSuggestions } from './suggestions';
 
 export interface Recognition {
@@ -19,8 +24,8 @@ export interface Recognition {
   /** Fetches the engine whenever a user of paper kinds has a link that allows it. */
   start(): Cancel;
   /**
-   * Checks a paper document's new pages for a card number and, on a receipt that is still a draft,
-   * fills in suggestions. A page that cannot be read stays unchecked. It never rejects.
+   * Checks a paper document's new pages for a card number and stores their words. On a draft it
+   * also fills in suggestions. A page that cannot be read stays unchecked. It never rejects.
    */
   run(id: string): Promise<void>;
 }
@@ -39,6 +44,14 @@ function pagesToRead(capture: Capture | undefined): Page[] {
   return capture.pages.filter((page) => all || isUnchecked(capture.kind, page));
 }
 
+function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
+  const continued = continuedPages(pages);
+  return pages.flatMap((page, at) => {
+    const reading = texts.get(page.id);
+    return (reading ? [reading] : []).map(({ lines }) => ({ lines, continues: continued.includes(at + 1) }));
+  });
+}
+
 export function createRecognition(
   platform: Platform,
   captures: CaptureStore,
@@ -54,28 +67,58 @@ export function createRecognition(
   let cache: { id: string; texts: Texts } | undefined;
   let stopped = false;
 
-  async function storeFinding(id: string, pageId: string, showsCard: boolean): Promise<void> {
+  /** A page goes without its words rather than not at all. */
+  async function storeWords(id: string, page: Page, reading: RecognizedPage): Promise<void> {
+    const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
+    if (reading.lines.length === 0 || !isKept()) return;
+    try {
+      await writePageText(platform.records, page, wordsOn(page, reading));
+      if (!isKept()) await removePageText(platform.records, page);
+    } catch (error) {
+      platform.log.error('page text not stored', error, { pageId: page.id });
+    }
+  }
+
+  async function storeFinding(id: string, page: Page, reading: RecognizedPage): Promise<void> {
+    const cardBoxes = cardBoxesOn(page, reading);
+    const showsCard = cardBoxes.length > 0;
     await captures.update(id, (capture) => {
-      const page = capture.pages.find((other) => other.id === pageId);
-      if (!page || !isUnchecked(capture.kind, page) || capture.state === 'sent') return undefined;
-      return withPage(capture, pageId, {
+      const stored = capture.pages.find((other) => other.id === page.id);
+      if (!stored || !isUnchecked(capture.kind, stored) || capture.state === 'sent') return undefined;
+      return withPage(capture, page.id, {
         cardCheck: showsCard ? 'found' : 'clear',
+        cardBoxes: showsCard && !page.pdf ? cardBoxes : undefined,
         awaitsSuggestions: wantsSuggestions(capture) || undefined,
         failedReadings: undefined,
       });
     });
   }
 
-  function suggest(draft: Capture, texts: Texts): Capture | undefined {
-    const read = draft.pages.flatMap((page) => texts.get(page.id) ?? []);
-    if (!wantsSuggestions(draft) || read.length === 0) return undefined;
+  /** The readers run outside the write, so that keystrokes are stored meanwhile. */
+  async function suggest(id: string, texts: Texts): Promise<void> {
+    const owner = captures.get(id);
+    if (!owner || !wantsSuggestions(owner) || texts.size === 0) return;
+    const [{ readPaper }, lists, learned] = await Promise.all([
+      loadReaders(),
+      session.lists().catch((): Lists => ({})),
+      learnedNames(platform, owner),
+    ]);
+    const { kind, pages } = captures.get(id) ?? owner;
+    const read = paperPages(pages, texts);
+    if (stopped || read.length === 0) return;
     const today = dayOf(platform.clock.now());
-    const found = readReceipt(read, { locale: platform.device.locale(), today });
-    const fields = docTypeOf(session.state.getState().account, draft.kind)?.fields ?? [];
-    const pages = draft.pages.map((page) =>
-      texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
-    );
-    return withSuggestions({ ...draft, pages }, fields, found, today);
+    const fields = docTypeOf(session.state.getState().account, kind)?.fields ?? [];
+    const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
+    const vendors = list === undefined ? undefined : lists[list];
+    const reading = readPaper(kind, read, { locale: platform.device.locale(), today, vendors });
+    await captures.update(id, (draft) => {
+      const pageLeft = pages.some((page) => !draft.pages.some((other) => other.id === page.id));
+      if (!wantsSuggestions(draft) || pageLeft) return undefined;
+      const taken = draft.pages.map((page) =>
+        texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
+      );
+      return withSuggestions({ ...draft, pages: taken }, reading, { fields, lists, learned, today });
+    });
   }
 
   /** Tells a failure of the engine from a dead zone, where the document could not be sent anyway. */
@@ -122,10 +165,11 @@ export function createRecognition(
         if (userWaits) postponed.add(id);
       } else {
         tried.add(page.id);
+        if (!texts.has(page.id)) await storeWords(id, page, reading);
         texts.set(page.id, reading);
-        await storeFinding(id, page.id, showsCardNumber(reading));
+        await storeFinding(id, page, reading);
       }
-      if (untried().length === 0) await captures.update(id, (draft) => suggest(draft, texts));
+      if (untried().length === 0) await suggest(id, texts);
     }
     cacheTexts(id, texts);
     if (failures.size > 0) await countFailures(id, failures);

@@ -1,31 +1,60 @@
-import type { Suggestions } from '../reading/types';
-import type { FieldDef } from '../model/docTypes';
+import type { PaperReading } from '../reading/types';
+import type { FieldDef, FieldValues } from '../model/docTypes';
 import type { Capture } from '../model/capture';
-import { validate } from '../model/validation';
+import { KINDS } from '../model/kinds';
+import { learnedValue, type LearnedName } from '../model/learnedNames';
+import { validate, type Lists } from '../model/validation';
+
+export interface FormSetup {
+  fields: readonly FieldDef[];
+  lists: Lists;
+  learned: readonly LearnedName[];
+  today: string;
+}
 
 function withoutSuggestions(draft: Capture): Capture {
   const own = Object.entries(draft.fieldValues).filter(
     ([key]) => !draft.suggestedKeys.includes(key),
   );
-  return { ...draft, fieldValues: Object.fromEntries(own), suggestedKeys: [] };
+  return {
+    ...draft,
+    fieldValues: Object.fromEntries(own),
+    suggestedKeys: [],
+    refund: draft.refundSuggested ? undefined : draft.refund,
+    refundSuggested: undefined,
+    readValues: undefined,
+    letterhead: undefined,
+  };
 }
 
 /** Replaces earlier suggestions, and nothing that the user typed, cleared or confirmed. */
 export function withSuggestions(
-  draft: Capture,
-  fields: FieldDef[],
-  found: Suggestions,
-  today: string,
+  before: Capture,
+  { suggestions, credit, marks }: PaperReading,
+  { fields, lists, learned, today }: FormSetup,
 ): Capture {
-  const free = fields.filter(({ key }) => !draft.touchedKeys.includes(key));
-  const { values } = validate(free, found, today);
-  const fieldValues = { ...withoutSuggestions(draft).fieldValues, ...values };
-  return { ...draft, fieldValues, suggestedKeys: Object.keys(values) };
+  const draft = withoutSuggestions(before);
+  const { business, refundable, startsAsToday } = KINDS[draft.kind];
+  const readValues: FieldValues = { ...suggestions };
+  const letterhead = { name: (business && readValues[business]) ?? '', marks };
+  const name = business && learnedValue(learned, business, letterhead);
+  const found = business && name ? { ...readValues, [business]: name } : readValues;
+  const free = fields.filter(({ key }) => key !== startsAsToday && !draft.touchedKeys.includes(key));
+  const { values } = validate(free, found, today, lists);
+  const suggestsRefund = refundable && credit && draft.refund === undefined;
+  return {
+    ...draft,
+    fieldValues: { ...draft.fieldValues, ...values },
+    suggestedKeys: Object.keys(values),
+    ...(suggestsRefund && { refund: true, refundSuggested: true }),
+    readValues,
+    letterhead,
+  };
 }
 
 /** Drops every suggestion, since any may stem from the removed page. The other pages are read again. */
 export function afterPageLeft(draft: Capture): Capture {
-  if (draft.suggestedKeys.length === 0) return draft;
+  if (draft.suggestedKeys.length === 0 && !draft.readValues) return draft;
   const pages = draft.pages.map((page) => ({ ...page, awaitsSuggestions: true }));
   return { ...withoutSuggestions(draft), pages };
 }

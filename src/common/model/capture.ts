@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { docKindSchema, listEntrySchema } from './docTypes';
-import { pageSchema, type Page } from './page';
+import { letterheadSchema } from './learnedNames';
+import { fileNamesOfPage, pageSchema, type Page } from './page';
 import { sendProblemSchema } from './sendProblem';
 
 export type { Page };
@@ -18,15 +19,6 @@ const routingSchema = z.object({
   setupVersion: z.string(),
 });
 export type Routing = z.infer<typeof routingSchema>;
-
-/** What tells one business's paper from another's, in the form in which it is compared. */
-export const letterheadSchema = z.object({
-  /** The name that was read, which may be wrong or empty. */
-  name: z.string(),
-  phone: z.string(),
-  words: z.array(z.string()),
-});
-export type Letterhead = z.infer<typeof letterheadSchema>;
 
 /** What the user can change about a document. */
 const versionSchema = z.object({
@@ -61,7 +53,7 @@ export const captureSchema = z.object({
   routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
-  /** Kept from reading until Save, which learns a corrected name by it. */
+  /** As it was read. Save learns a corrected name by it. */
   letterhead: z.optional(letterheadSchema),
   /** That of its first page at Save. It outlasts the page. */
   fingerprint: z.optional(z.string()),
@@ -110,10 +102,7 @@ export function versionOf(version: Version): Version {
 }
 
 export function fileNamesOf({ pages, unsentVersion }: Capture): string[] {
-  return [...pages, ...(unsentVersion?.pages ?? [])].flatMap((page) => [
-    page.localUri,
-    page.thumbnailUri,
-  ]);
+  return [...pages, ...(unsentVersion?.pages ?? [])].flatMap(fileNamesOfPage);
 }
 
 /** The stored pages' ids, then those of pages that are yet to be stored. */

@@ -3,35 +3,40 @@ import type { DocKind, FieldValues } from './docTypes';
 import { newDraft } from './transitions';
 
 /** A document that the office has. Its values count only once the phone has no record of it. */
-export interface Original {
+export interface SentDocument {
   serverDocId: string;
   kind: DocKind;
   fieldValues?: FieldValues;
   refund?: boolean;
+  /** For a retake, which has no use for the old pages. */
+  withoutPages?: boolean;
 }
 
-export function versionWithoutPages({ fieldValues = {}, refund }: Original): Version {
+export function versionWithoutPages({ fieldValues = {}, refund }: SentDocument): Version {
   return { pages: [], fieldValues, refund, suggestedKeys: [], touchedKeys: [] };
 }
 
 /** A new draft that starts as `version`. Reading a new page replaces only unconfirmed values. */
 export function correctionOf(
-  original: Owner & Pick<Capture, 'kind' | 'serverDocId'>,
+  original: Owner & Pick<Capture, 'kind' | 'serverDocId' | 'letterhead'>,
   version: Version,
   newId: () => string,
   now: number,
 ): Capture {
   const { fieldValues, suggestedKeys, touchedKeys, pages } = version;
   const own = Object.keys(fieldValues).filter((key) => !suggestedKeys.includes(key));
+  // The first document has claimed the old page ids.
+  const ids = new Map(pages.map(({ id }) => [id, newId()]));
   return {
     ...newDraft({ id: newId(), clientRequestId: newId() }, original.kind, original, now),
     ...versionOf(version),
     touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
     corrects: original.serverDocId,
-    // The first document has claimed the old page ids.
+    letterhead: original.letterhead,
     pages: pages.map((page) => ({
       ...page,
-      id: newId(),
+      id: ids.get(page.id) ?? page.id,
+      continues: page.continues && ids.get(page.continues),
       uploadedRef: undefined,
       awaitsSuggestions: false,
     })),

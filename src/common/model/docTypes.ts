@@ -9,6 +9,8 @@ export type DocKind = z.infer<typeof docKindSchema>;
 export const fieldDefSchema = z.object({
   key: z.string(),
   label: z.string(),
+  /** The administrator's translations of `label`, by language: `es`. */
+  labels: z.optional(z.record(z.string(), z.string())),
   type: z.enum(FIELD_TYPES),
   required: z.boolean(),
   maxLength: z.optional(z.int()),

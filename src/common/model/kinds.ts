@@ -12,8 +12,14 @@ export type Comparison = 'day' | 'amount' | 'name';
 export interface KindRules {
   /** Paper is checked for card numbers. Anything else is sent as taken. */
   paper: boolean;
-  /** The parser that suggests field values from the pages, if any. */
-  reads: 'receipt' | null;
+  /** What its pages are read as, to suggest field values. */
+  reads: 'receipt' | 'ticket' | 'invoice' | null;
+  /** The field that names the business. A correction of it is learned. */
+  business?: string;
+  /** It may be marked as a refund or credit memo. */
+  refundable?: true;
+  /** A date field that a new draft starts with. */
+  startsAsToday?: string;
   /** The first of these that has a value is the title, and the next is the reference. */
   summary: readonly SummaryField[];
   /** When a draft seems to repeat another document of its kind. */
@@ -43,6 +49,8 @@ export const KINDS: Readonly<Record<DocKind, KindRules>> = {
   cc_receipt: {
     paper: true,
     reads: 'receipt',
+    business: 'merchant',
+    refundable: true,
     summary: [{ key: 'merchant' }, JOB],
     duplicate: {
       fields: { date: 'day', total: 'amount', merchant: 'name' },
@@ -53,14 +61,18 @@ export const KINDS: Readonly<Record<DocKind, KindRules>> = {
   },
   ap_receiver: {
     paper: true,
-    reads: null,
+    reads: 'ticket',
+    business: 'vendor',
+    startsAsToday: 'receivedDate',
     summary: [{ key: 'vendor' }, { key: 'poNumber', wording: 'po' }],
     duplicate: null,
     recentFields: ['vendor'],
   },
   ap_invoice: {
     paper: true,
-    reads: null,
+    reads: 'invoice',
+    business: 'vendor',
+    refundable: true,
     summary: [{ key: 'vendor' }, { key: 'invoiceNumber', wording: 'invoice' }],
     duplicate: { fields: { invoiceNumber: 'name', vendor: 'name' }, warning: 'sameInvoice' },
     recentFields: ['vendor'],

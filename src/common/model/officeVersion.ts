@@ -5,6 +5,7 @@ export interface OfficeVersion {
   serverDocId: string;
   receivedAt: string;
   fieldValues: Capture['fieldValues'];
+  refund?: boolean;
   uploadedRefs: string[];
   contentDiffers?: boolean;
 }
@@ -21,7 +22,8 @@ function sameValues(capture: Capture, office: OfficeVersion): boolean {
 
 export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolean {
   const refs = capture.pages.map((page) => page.uploadedRef);
-  return sameValues(capture, office) && refs.join() === office.uploadedRefs.join();
+  const sameSign = Boolean(capture.refund) === Boolean(office.refund);
+  return sameValues(capture, office) && sameSign && refs.join() === office.uploadedRefs.join();
 }
 
 /** The capture with the office's values, time and pages. It has no pages unless it holds them all. */
@@ -35,6 +37,7 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
     serverDocId: office.serverDocId,
     receivedAt: new Date(office.receivedAt).toISOString(),
     fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,
+    refund: office.refund,
     pages: pages.length === office.uploadedRefs.length ? pages : [],
   };
 }

@@ -24,6 +24,11 @@ export function searchForm(text: string): string {
     .trim();
 }
 
+/** Recognition drops spaces, so "ACMETOOL" is "Acme Tool". */
+export function nameForm(text: string): string {
+  return searchForm(text).replace(/ /g, '');
+}
+
 /** With no spaces and no leading zeros: `J 0042` is `j42`. */
 function compact(form: string): string {
   return form.replace(/ /g, '').replace(/(^|\D)0+(?=\d)/g, '$1');

@@ -1,3 +1,4 @@
+import { dayOf } from '../utils/days';
 import type { DocKind, FieldValues } from './docTypes';
 import {
   instantOf,
@@ -7,6 +8,7 @@ import {
   type Owner,
   type Routing,
 } from './capture';
+import { KINDS } from './kinds';
 import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
 import type { SendProblem } from './sendProblem';
 
@@ -33,6 +35,7 @@ export function newDraft(
   { serverId, userId }: Owner,
   now: number,
 ): Capture {
+  const { startsAsToday } = KINDS[kind];
   return {
     ...ids,
     serverId,
@@ -42,7 +45,7 @@ export function newDraft(
     createdAt: instantOf(now),
     updatedAt: instantOf(now),
     pages: [],
-    fieldValues: {},
+    fieldValues: startsAsToday ? { [startsAsToday]: dayOf(now) } : {},
     suggestedKeys: [],
     touchedKeys: [],
     attemptCount: 0,
@@ -137,6 +140,9 @@ export function markDeleted(capture: Capture): Capture | undefined {
     fieldValues: {},
     suggestedKeys: [],
     touchedKeys: [],
+    listEntries: undefined,
+    readValues: undefined,
+    letterhead: undefined,
     unsentVersion: undefined,
   });
 }

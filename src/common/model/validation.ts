@@ -1,6 +1,6 @@
 import { earliestDay, isDay } from '../utils/days';
 import { asAsciiNumber } from '../utils/digits';
-import type { FieldDef, FieldValues } from './docTypes';
+import type { FieldDef, FieldValues, ListEntry } from './docTypes';
 import { MAX_VALUE_LENGTH } from './limits';
 import { formatCents, meaningsOf, parseMoney, type MoneyFault } from './money';
 import { NUMBER_NOT_KEPT } from './typedText';
@@ -13,6 +13,7 @@ export type FieldError =
   | { code: 'moreThanLast4'; digitCount: number }
   | { code: Exclude<MoneyFault, 'ambiguousMoney'> | 'taxAboveTotal' }
   | { code: 'notNumber' | 'ambiguousNumber' | 'notLast4' | 'numberNotKept' }
+  | { code: 'notChoice' | 'notListed' }
   | { code: 'notDate' | 'futureDate' | 'oldDate' };
 
 export interface Validated {
@@ -21,6 +22,9 @@ export interface Validated {
   /** The error of each field at fault, by key, in the fields' order. */
   errors: Record<string, FieldError>;
 }
+
+/** The pick lists, by name. */
+export type Lists = Readonly<Record<string, readonly ListEntry[] | undefined>>;
 
 type Checked = { value: string } | { error: FieldError };
 
@@ -71,10 +75,18 @@ function checkType(field: FieldDef, text: string, today: string | undefined): Ch
   }
 }
 
-function checkField(field: FieldDef, text: string, today: string | undefined): Checked {
+/** An empty list allows anything, or nobody could save. */
+function isOutsideList({ list, listOnly }: FieldDef, text: string, lists: Lists): boolean {
+  const entries = (listOnly && list !== undefined && lists[list]) || [];
+  return entries.length > 0 && !entries.some(({ value }) => value === text);
+}
+
+function checkField(field: FieldDef, text: string, today: string | undefined, lists: Lists): Checked {
   if (!text)
     return field.required ? { error: { code: 'required', label: field.label } } : { value: '' };
   if (today && text.includes(NUMBER_NOT_KEPT)) return { error: { code: 'numberNotKept' } };
+  if (today && field.choices && !field.choices.includes(text)) return { error: { code: 'notChoice' } };
+  if (isOutsideList(field, text, lists)) return { error: { code: 'notListed' } };
   const checked = checkType(field, text, today);
   const maxLength = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);
   const tooLong = 'value' in checked && checked.value.length > maxLength;
@@ -91,20 +103,22 @@ function taxExceedsTotal(fields: readonly FieldDef[], typed: FieldValues): boole
 }
 
 /**
- * The field rules, for the form and the server alike. Only the phone passes `today`: a document
- * that waited for a signal must not fall out of the date window on its way.
+ * The field rules, for the form and the server alike. Only the phone passes `today` and
+ * `lists`, and so judges the date window, lists and choices. A document that waited for a signal
+ * must not fall out of them on its way, and release 1.0's form does not know of choices.
  */
 export function validate(
   fields: readonly FieldDef[],
   typed: FieldValues,
   today?: string,
+  lists: Lists = {},
 ): Validated {
   const result: Validated = { values: {}, errors: {} };
   for (const field of fields) {
     const checked: Checked =
       field.key === 'tax' && taxExceedsTotal(fields, typed)
         ? { error: { code: 'taxAboveTotal' } }
-        : checkField(field, typed[field.key]?.trim() ?? '', today);
+        : checkField(field, typed[field.key]?.trim() ?? '', today, lists);
     if ('error' in checked) result.errors[field.key] = checked.error;
     else if (checked.value) result.values[field.key] = checked.value;
   }

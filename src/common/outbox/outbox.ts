@@ -3,7 +3,7 @@ import {
   correctionOf,
   latestVersion,
   versionWithoutPages,
-  type Original,
+  type SentDocument,
 } from '../model/correction';
 import { markDeleted, reopen, retry } from '../model/transitions';
 import type { Observable } from '../utils/observable';
@@ -53,7 +53,7 @@ export interface Outbox {
    * Starts a draft that corrects a sent document, with its values and the pages still kept. If a
    * correction is unsent already it resolves with that one, which may no longer be a draft.
    */
-  startCorrection(original: Original): Promise<Capture | undefined>;
+  startCorrection(original: SentDocument): Promise<Capture | undefined>;
 }
 
 function failedAsKindDisabled({ lastError }: Capture): boolean {
@@ -196,7 +196,8 @@ export function createOutbox(context: OutboxContext): Outbox {
         const latest = latestVersion(ownCaptures(all, account), original.serverDocId);
         if (latest && !latest.serverDocId) unsent = latest;
         if (!account || unsent) return [];
-        const version = latest ?? versionWithoutPages(original);
+        const kept = latest ?? versionWithoutPages(original);
+        const version = original.withoutPages ? { ...kept, pages: [] } : kept;
         return [correctionOf(latest ?? { ...account, ...original }, version, newId, clock.now())];
       });
       return correction ?? unsent;

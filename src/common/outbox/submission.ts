@@ -1,9 +1,40 @@
-import type { Submission } from '../api/protocol';
+import type { PageText, Submission } from '../api/protocol';
 import type { Capture } from '../model/capture';
-import { uncheckedPages } from '../model/page';
+import { continuedPages, uncheckedPages, unreadablePages } from '../model/page';
+
+/** Half of what the server takes in one call. The field values may need the rest. */
+const MOST_TEXT_BYTES = 240_000;
+/** A line's box and punctuation, as JSON. */
+const BYTES_A_LINE = 50;
+
+/** At least as many as it takes in JSON as UTF-8. */
+function bytesOf(text: string): number {
+  return JSON.stringify(text).replace(/[^ -~]/g, '...').length;
+}
+
+/** Each page keeps its first lines. What a short page leaves of its share goes to the later ones. */
+function withinLimit(texts: readonly PageText[]): PageText[] {
+  let left = MOST_TEXT_BYTES;
+  return texts.map(({ lines }, at) => {
+    let share = left / (texts.length - at);
+    const fits = ({ text }: PageText['lines'][number]): boolean => {
+      const bytes = BYTES_A_LINE + bytesOf(text);
+      share -= bytes;
+      if (share >= 0) left -= bytes;
+      return share >= 0;
+    };
+    return { lines: lines.filter(fits) };
+  });
+}
+
+const unlessEmpty = (numbers: number[]): number[] | undefined =>
+  numbers.length > 0 ? numbers : undefined;
 
 /** The body of a capture's create call, once it has been saved and every page has its ref. */
-export function submissionOf(capture: Capture): Submission | undefined {
+export function submissionOf(
+  capture: Capture,
+  pageTexts: readonly PageText[] = [],
+): Submission | undefined {
   const uploadedRefs = capture.pages.flatMap((page) => page.uploadedRef ?? []);
   const complete = uploadedRefs.length > 0 && uploadedRefs.length === capture.pages.length;
   if (!capture.routing || !complete) return undefined;
@@ -14,7 +45,11 @@ export function submissionOf(capture: Capture): Submission | undefined {
     clientRequestId: capture.clientRequestId,
     capturedAt: capture.createdAt,
     suggestedKeys: capture.suggestedKeys,
+    refund: capture.refund || undefined,
     uncheckedPages: uncheckedPages(capture),
+    unreadablePages: unlessEmpty(unreadablePages(capture.pages)),
+    continuedPages: unlessEmpty(continuedPages(capture.pages)),
+    pageTexts: pageTexts.some(({ lines }) => lines.length > 0) ? withinLimit(pageTexts) : undefined,
     corrects: capture.corrects,
     serverDocId: capture.serverDocId,
   };

@@ -14,6 +14,8 @@ export const fieldErrors = {
   tooLarge: 'That amount is too large',
   notNumber: 'Enter a number, such as 12 or 12.5',
   ambiguousNumber: 'Type thousands as 1234, decimals as 1.234',
+  notChoice: 'Choose one of these',
+  notListed: 'Choose an entry from the list',
   notDate: 'Choose a date',
   futureDate: 'The date cannot be in the future',
   oldDate: 'The date cannot be more than 1 year back',

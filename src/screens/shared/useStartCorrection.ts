@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { Original } from '../../common/model/correction';
+import type { SentDocument } from '../../common/model/correction';
 import { strings } from '../../common/strings';
 import type { Navigation } from '../routes';
 import { useGuard, useServices } from './services';
 
 /** Opens the draft that corrects a sent document: at its form, or at the camera for a retake. */
-export function useStartCorrection(): (original: Original, at?: 'Details' | 'Capture') => void {
+export function useStartCorrection(): (original: SentDocument, at?: 'Details' | 'Capture') => void {
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
   const guard = useGuard();

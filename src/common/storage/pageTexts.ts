@@ -1,0 +1,38 @@
+import * as z from 'zod/mini';
+import type { Records } from '../interfaces/platform';
+import type { Page } from '../model/page';
+import { decode, encode, writing } from './format';
+
+// A page's words have a record of their own, so that launch does not load them. It is named after
+// the page's file, and removed with it.
+
+const storedTextSchema = z.object({
+  lines: z.array(
+    z.object({ text: z.string(), box: z.tuple([z.number(), z.number(), z.number(), z.number()]) }),
+  ),
+});
+export type StoredText = z.infer<typeof storedTextSchema>;
+
+export function pageTextKey(fileName: string): string {
+  return `text/${fileName}`;
+}
+
+export function writePageText(records: Records, page: Page, text: StoredText): Promise<void> {
+  return writing(records.setMany({ [pageTextKey(page.localUri)]: encode(text) }));
+}
+
+export function removePageText(records: Records, page: Page): Promise<void> {
+  return writing(records.removeMany([pageTextKey(page.localUri)]));
+}
+
+/** One for each page. Words that cannot be loaded are left out: they must not hold a document back. */
+export async function readPageTexts(
+  records: Records,
+  pages: readonly Page[],
+): Promise<StoredText[]> {
+  const keys = pages.flatMap(({ cardCheck, localUri }) => (cardCheck ? pageTextKey(localUri) : []));
+  const stored = keys.length > 0 ? await records.getMany(keys).catch(() => undefined) : undefined;
+  return pages.map(
+    ({ localUri }) => decode(storedTextSchema, stored?.[pageTextKey(localUri)]) ?? { lines: [] },
+  );
+}
