@@ -14,11 +14,13 @@ interface Props {
   shortcuts: readonly Shortcut[];
   /** The field's present value, whose chip is drawn as chosen. */
   value: string;
+  /** They are the field's only values, and not shortcuts to typing. */
+  radio?: boolean;
   onPick(value: string): void;
 }
 
 /** Values one tap away. The parent lays them out. */
-export function Chips({ shortcuts, value, onPick }: Props): ReactNode {
+export function Chips({ shortcuts, value, radio, onPick }: Props): ReactNode {
   const styles = useStyles();
   return shortcuts.map((shortcut) => {
     const chosen = shortcut.value === value;
@@ -26,10 +28,11 @@ export function Chips({ shortcuts, value, onPick }: Props): ReactNode {
     return (
       <Tappable
         key={shortcut.value}
+        {...(radio && { role: 'radio', 'aria-checked': chosen })}
         onPress={() => onPick(shortcut.value)}
         style={[styles.chip, chosen && styles.chosen]}
       >
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <Text variant="label" color={ink} numberOfLines={radio ? undefined : 1}>
           {shortcut.title}
         </Text>
         {shortcut.detail ? (

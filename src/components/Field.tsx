@@ -29,6 +29,18 @@ export function useInputStyle({ suggested, error }: FieldState): StyleProp<TextS
   return [styles.input, suggested && styles.suggested, error ? styles.invalid : null];
 }
 
+export function SuggestedMark(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.mark}>
+      <Icon glyph={ScanText} color="waiting" size={16} />
+      <Text variant="caption" color="waiting">
+        {strings().field.suggested}
+      </Text>
+    </View>
+  );
+}
+
 /** A control with its label above, and its error or note below. */
 export function Field(props: FieldState & { children: ReactNode }): ReactNode {
   const { label, optional, suggested, error, note, messageLines = 0, children } = props;
@@ -41,14 +53,7 @@ export function Field(props: FieldState & { children: ReactNode }): ReactNode {
     <View style={styles.field}>
       <View style={styles.heading}>
         <Text variant="label">{label}</Text>
-        {suggested && (
-          <View style={styles.mark}>
-            <Icon glyph={ScanText} color="waiting" size={16} />
-            <Text variant="caption" color="waiting">
-              {strings().field.suggested}
-            </Text>
-          </View>
-        )}
+        {suggested && <SuggestedMark />}
         {optional && !suggested && (
           <Text variant="secondary" color="secondary">
             {strings().field.optional}

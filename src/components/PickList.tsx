@@ -4,7 +4,7 @@ import type { ListEntry } from '../common/model/docTypes';
 import type { ListSearch } from '../common/model/pickListSearch';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
-import { Group } from './Group';
+import { Group, GroupHeading } from './Group';
 import { Plus } from './icons';
 import { Input } from './Input';
 import { Overlay } from './Overlay';
@@ -18,12 +18,14 @@ interface Props {
   label: string;
   list: ListSearch;
   recent: readonly ListEntry[];
+  /** Offers nothing that the list lacks. */
+  listOnly?: boolean;
   onPick(value: string): void;
   onClose(): void;
 }
 
-/** Searches a list by number or name. What was typed can be used even if the list lacks it. */
-export function PickList({ label, list, recent, onPick, onClose }: Props): ReactNode {
+/** Searches a list by number or name. Unless `listOnly`, text that it lacks can be used too. */
+export function PickList({ label, list, recent, listOnly, onPick, onClose }: Props): ReactNode {
   const words = strings().pickList;
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -64,7 +66,8 @@ export function PickList({ label, list, recent, onPick, onClose }: Props): React
               {rows(entries)}
             </Group>
           )}
-          {query !== '' && !list.resolve(query) && (
+          {listOnly && total === 0 && <GroupHeading title={words.noMatch} />}
+          {!listOnly && query !== '' && !list.resolve(query) && (
             <Group title={total === 0 ? words.noMatch : undefined}>
               <Row
                 glyph={Plus}

@@ -36,15 +36,10 @@ function typingFor({ type, key }: FieldDef): Partial<InputProps> {
   }
 }
 
-/** What the office will get for this text. A chip may already show the entry's name. */
-function listNote(
-  text: string,
-  entry: ListEntry | undefined,
-  chips: readonly ListEntry[],
-): string | undefined {
-  if (!entry) return strings().field.unlisted;
-  if (entry.value !== text) return strings().field.sentAs(entry.value);
-  return chips.some(({ value }) => value === text) ? undefined : entry.label;
+/** What the office will get for this text. */
+function listNote(def: FieldDef, text: string, entry: ListEntry | undefined): string | undefined {
+  if (!entry) return def.listOnly ? strings().field.mustBeListed : strings().field.unlisted;
+  return entry.value === text ? entry.label : strings().field.sentAs(entry.value);
 }
 
 interface Props {
@@ -95,7 +90,7 @@ export function TextField(props: Props): ReactNode {
   if (shortcuts.length > 0 && !hasChipRow) setHasChipRow(true);
 
   return (
-    <Field {...field} note={list && shown ? listNote(shown, entry, offered) : undefined}>
+    <Field {...field} note={list && shown ? listNote(def, shown, entry) : undefined}>
       <View style={beside ? styles.beside : styles.stacked}>
         <View style={beside && styles.half}>
           <Input

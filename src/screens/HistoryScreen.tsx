@@ -1,30 +1,26 @@
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../common/utils/days';
 import type { Capture } from '../common/model/capture';
-import { remarksOn } from '../common/format/status';
-import { formatDay, formatTime } from '../common/format/time';
+import { matchesSearch, searchTextOf } from '../common/format/historySearch';
+import { summaryText } from '../common/format/summary';
+import { formatDay } from '../common/format/time';
 import { arrivalOf, history } from '../common/queries/captures';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { CaptureList, type Section } from '../components/CaptureList';
-import { CaptureSummary, Cover } from '../components/CaptureSummary';
 import { EmptyState } from '../components/EmptyState';
-import { CircleCheck, TriangleAlert } from '../components/icons';
+import { IconButton } from '../components/IconButton';
+import { CircleCheck, Search, X } from '../components/icons';
+import { Input } from '../components/Input';
 import { Loading } from '../components/Loading';
-import { Content, Screen } from '../components/Screen';
-import { StatusLine } from '../components/StatusLine';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
+import { Column, Content, Screen } from '../components/Screen';
+import { HistoryRow } from './history/HistoryRow';
 import type { ScreenProps } from './routes';
-import {
-  useCapturesLoaded,
-  useLocalTime,
-  useOwnCaptures,
-  useServices,
-  type LocalTime,
-} from './shared/services';
+import { useCapturesLoaded, useLocalTime, useOwnCaptures, useServices } from './shared/services';
+import { useDialog } from './shared/useDialog';
 import { usePageViewer } from './shared/usePageViewer';
+import { useStartCorrection } from './shared/useStartCorrection';
 
 const words = (): Strings['history'] => strings().history;
 
@@ -39,46 +35,15 @@ function byDay(sent: Capture[], today: string): Section[] {
   return Array.from(days, ([day, items]) => ({ title: formatDay(day, today), items }));
 }
 
-interface RowProps {
-  capture: Capture;
-  /** Only so that the row is drawn again in a new time zone. */
-  time: LocalTime;
-  onView(id: string): void;
+/** The texts to search are made at the first key, and not again for the next. */
+function useMatches(sent: Capture[], query: string): Capture[] {
+  const searching = query !== '';
+  const texts = useMemo(() => (searching ? sent.map(searchTextOf) : undefined), [searching, sent]);
+  return useMemo(() => {
+    const matches = matchesSearch(query);
+    return texts ? sent.filter((_, at) => matches(texts[at] ?? '')) : sent;
+  }, [query, sent, texts]);
 }
-
-const HistoryRow = memo(function HistoryRow({ capture, onView }: RowProps): ReactNode {
-  const { files, snackbar } = useServices().platform;
-  const { id, pages, serverDocId, unsentVersion, lost } = capture;
-  return (
-    <Tappable
-      testID="history-item"
-      onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(words().pagesGone))}
-      style={styles.row}
-    >
-      <Cover capture={capture} open={files.open} />
-      <CaptureSummary capture={capture}>
-        <StatusLine
-          glyph={lost ? TriangleAlert : CircleCheck}
-          tone={lost ? 'waiting' : 'sent'}
-          label={words().sentAt(formatTime(arrivalOf(capture)))}
-        />
-        <Text variant="secondary" style={styles.id}>
-          {serverDocId}
-        </Text>
-        {remarksOn(capture).map((remark) => (
-          <Text key={remark} variant="secondary">
-            {remark}
-          </Text>
-        ))}
-        {unsentVersion && (
-          <Text variant="label" color="waiting">
-            {strings().status.differs}
-          </Text>
-        )}
-      </CaptureSummary>
-    </Tappable>
-  );
-});
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
   const { clock } = useServices().platform;
@@ -86,29 +51,84 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const own = useOwnCaptures();
   const time = useLocalTime();
   const [viewer, view] = usePageViewer();
-  const sections = useMemo(() => byDay(history(own, clock.now()), time.today), [own, clock, time]);
-  const renderRow = useCallback(
-    (capture: Capture) => <HistoryRow capture={capture} time={time} onView={view} />,
-    [time, view],
+  const [dialog, ask] = useDialog();
+  const startCorrection = useStartCorrection();
+  const [typed, setTyped] = useState('');
+  const sent = useMemo(() => history(own, clock.now()), [own, clock]);
+  const found = useMatches(sent, useDeferredValue(typed.trim()));
+  const sections = useMemo(() => byDay(found, time.today), [found, time]);
+  const replacedIds = useMemo(
+    () => new Set(sent.flatMap(({ corrects }) => corrects ?? [])),
+    [sent],
   );
 
+  const askToCorrect = useCallback(
+    (capture: Capture) => {
+      const { correction } = strings();
+      const { serverDocId, kind, pages } = capture;
+      if (!serverDocId) return;
+      ask({
+        title: correction.askTitle,
+        body: `${summaryText(capture)}\n\n${pages.length > 0 ? correction.askBody : correction.askBodyWithoutPages}`,
+        actions: [
+          { label: correction.start, onPress: () => startCorrection({ serverDocId, kind }) },
+        ],
+      });
+    },
+    [ask, startCorrection],
+  );
+  const renderRow = useCallback(
+    (capture: Capture) => (
+      <HistoryRow
+        capture={capture}
+        replaced={replacedIds.has(capture.serverDocId ?? '')}
+        time={time}
+        onView={view}
+        onCorrect={askToCorrect}
+      />
+    ),
+    [askToCorrect, replacedIds, time, view],
+  );
+
+  const search = strings().historySearch;
   return (
     <Screen title={words().title} onBack={navigation.goBack}>
+      {sent.length > 0 && (
+        <Column>
+          <View style={styles.search}>
+            <Input
+              field={{ label: search.label }}
+              placeholder={search.placeholder}
+              value={typed}
+              autoCapitalize="none"
+              enterKeyHint="search"
+              onChangeText={setTyped}
+              accessory={
+                typed !== '' && (
+                  <IconButton glyph={X} label={search.clear} onPress={() => setTyped('')} />
+                )
+              }
+            />
+          </View>
+        </Column>
+      )}
       {!loaded ? (
         <Loading />
       ) : sections.length > 0 ? (
         <CaptureList sections={sections} renderRow={renderRow} />
       ) : (
         <Content>
-          <EmptyState glyph={CircleCheck} title={words().emptyTitle} body={words().emptyBody} />
+          {sent.length > 0 ? (
+            <EmptyState glyph={Search} title={search.noMatchTitle} body={search.noMatchBody} />
+          ) : (
+            <EmptyState glyph={CircleCheck} title={words().emptyTitle} body={words().emptyBody} />
+          )}
         </Content>
       )}
+      {dialog}
       {viewer}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, padding: space.m },
-  id: { fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create({ search: { paddingVertical: space.xs } });

@@ -65,7 +65,11 @@ function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number
 }
 
 /** So that lists can name a value without loading its pick list. */
-function labelledEntries(fields: FieldDef[], values: FieldValues, lists: Lists): Capture['listEntries'] {
+function labelledEntries(
+  fields: FieldDef[],
+  values: FieldValues,
+  lists: Lists,
+): Capture['listEntries'] {
   const entries = fields.flatMap(({ key, list = '' }) => {
     const entry = lists[list]?.find(({ value }) => value === values[key]);
     return entry?.label ? [[key, entry] as const] : [];
@@ -104,7 +108,12 @@ export function createDrafts(
     if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
     const unreadable = pageToAskAbout(draft.pages);
     if (unreadable >= 0) return [{ outcome: 'unreadablePage', pageIndex: unreadable }, draft];
-    const { values, errors } = validate(docType.fields, draft.fieldValues, dayOf(clock.now()), lists);
+    const { values, errors } = validate(
+      docType.fields,
+      draft.fieldValues,
+      dayOf(clock.now()),
+      lists,
+    );
     if (Object.keys(errors).length > 0) return [{ outcome: 'invalid', errors }, draft];
 
     const { serverTypeId, routeQueueId } = docType;
@@ -112,6 +121,7 @@ export function createDrafts(
     const finished = {
       ...draft,
       pages: withoutOriginals(draft.pages),
+      fingerprint: draft.pages[0]?.fingerprint,
       listEntries: labelledEntries(docType.fields, values, lists),
     };
     return [{ outcome: 'saved' }, queue(finished, values, routing)];
@@ -130,9 +140,13 @@ export function createDrafts(
           : withTyped(draft, field, text);
       }),
 
-    setRefund: (id, refund) => edit(id, (draft) => ({ ...draft, refund, refundSuggested: undefined })),
+    setRefund: (id, refund) =>
+      edit(id, (draft) => ({ ...draft, refund, refundSuggested: undefined })),
     confirmSuggestions: (id) =>
-      edit(id, (draft) => ({ ...markTouched(draft, draft.suggestedKeys), refundSuggested: undefined })),
+      edit(id, (draft) => ({
+        ...markTouched(draft, draft.suggestedKeys),
+        refundSuggested: undefined,
+      })),
     acceptPage: (id, pageId) =>
       edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
 

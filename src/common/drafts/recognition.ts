@@ -10,7 +10,13 @@ import { dayOf } from '../utils/days';
 import { docTypeOf } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
-import { continuedPages, isUnchecked, MOST_FAILED_READINGS, pagesAwaitingCheck, type Page } from '../model/page';
+import {
+  continuedPages,
+  isUnchecked,
+  MOST_FAILED_READINGS,
+  pagesAwaitingCheck,
+  type Page,
+} from '../model/page';
 import type { Lists } from '../model/validation';
 import { learnedNames } from './learning';
 import { loadReaders } from './loadReaders';
@@ -48,7 +54,10 @@ function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
   const continued = continuedPages(pages);
   return pages.flatMap((page, at) => {
     const reading = texts.get(page.id);
-    return (reading ? [reading] : []).map(({ lines }) => ({ lines, continues: continued.includes(at + 1) }));
+    return (reading ? [reading] : []).map(({ lines }) => ({
+      lines,
+      continues: continued.includes(at + 1),
+    }));
   });
 }
 
@@ -84,7 +93,8 @@ export function createRecognition(
     const showsCard = cardBoxes.length > 0;
     await captures.update(id, (capture) => {
       const stored = capture.pages.find((other) => other.id === page.id);
-      if (!stored || !isUnchecked(capture.kind, stored) || capture.state === 'sent') return undefined;
+      if (!stored || !isUnchecked(capture.kind, stored) || capture.state === 'sent')
+        return undefined;
       return withPage(capture, page.id, {
         cardCheck: showsCard ? 'found' : 'clear',
         cardBoxes: showsCard && !page.pdf ? cardBoxes : undefined,
@@ -111,14 +121,22 @@ export function createRecognition(
     const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
     const vendors = list === undefined ? undefined : lists[list];
     const reading = readPaper(kind, read, { locale: platform.device.locale(), today, vendors });
-    await captures.update(id, (draft) => {
-      const pageLeft = pages.some((page) => !draft.pages.some((other) => other.id === page.id));
-      if (!wantsSuggestions(draft) || pageLeft) return undefined;
+    const lacksPage = (draft: Capture): boolean =>
+      pages.some((page) => !draft.pages.some((other) => other.id === page.id));
+    const stored = await captures.update(id, (draft) => {
+      if (!wantsSuggestions(draft) || lacksPage(draft)) return undefined;
       const taken = draft.pages.map((page) =>
         texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
       );
-      return withSuggestions({ ...draft, pages: taken }, reading, { fields, lists, learned, today });
+      return withSuggestions({ ...draft, pages: taken }, reading, {
+        fields,
+        lists,
+        learned,
+        today,
+      });
     });
+    const latest = captures.get(id);
+    if (!stored && latest && lacksPage(latest)) await suggest(id, texts);
   }
 
   /** Tells a failure of the engine from a dead zone, where the document could not be sent anyway. */

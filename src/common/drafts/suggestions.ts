@@ -39,7 +39,9 @@ export function withSuggestions(
   const letterhead = { name: (business && readValues[business]) ?? '', marks };
   const name = business && learnedValue(learned, business, letterhead);
   const found = business && name ? { ...readValues, [business]: name } : readValues;
-  const free = fields.filter(({ key }) => key !== startsAsToday && !draft.touchedKeys.includes(key));
+  const free = fields.filter(
+    ({ key }) => key !== startsAsToday && !draft.touchedKeys.includes(key),
+  );
   const { values } = validate(free, found, today, lists);
   const suggestsRefund = refundable && credit && draft.refund === undefined;
   return {

@@ -2,41 +2,72 @@ import type { Capture } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { formatCents, parseMoney } from '../model/money';
 import { strings } from '../strings';
+import { isDay } from '../utils/days';
+import { formatShortDay } from './time';
 
 const NO_BREAK = '\u00a0';
+const LONGEST_NOTE = 40;
 
 export interface Summary {
   /** The key field: what the user knows the document by. */
   title: string;
   amount?: string;
-  /** Its kind, reference and size. */
+  /** Its kind, reference, date, size and note: what tells it from another with that title. */
   facts: string;
 }
 
-function keyFields({ kind, fieldValues }: Capture): (string | undefined)[] {
-  return KINDS[kind].summary.map(({ key, wording }) => {
-    const value = fieldValues[key];
+/** A field's value, with its label if it is an entry of a list. */
+export function labelledValue({ fieldValues, listEntries }: Capture, key: string): string {
+  const [value = '', entry] = [fieldValues[key], listEntries?.[key]];
+  return entry?.label && entry.value === value ? `${value} ${entry.label}` : value;
+}
+
+function keyFields(capture: Capture): string[] {
+  return KINDS[capture.kind].summary.map(({ key, wording }) => {
+    const value = labelledValue(capture, key);
     return value && wording ? strings().summary[wording](value) : value;
   });
 }
 
 /** A draft's amount may be half typed, and is then left out. */
-function amountOf(text: string): string | undefined {
-  const money = parseMoney(text);
-  return 'cents' in money ? formatCents(money.cents).replace(/\B(?=(\d{3})+\.)/g, ',') : undefined;
+function amountOf({ fieldValues, refund }: Capture): string | undefined {
+  const money = parseMoney(fieldValues.total ?? fieldValues.amount ?? '');
+  if (!('cents' in money)) return undefined;
+  const amount = formatCents(money.cents).replace(/\B(?=(\d{3})+\.)/g, ',');
+  return refund ? strings().refund.amount(amount) : amount;
+}
+
+function startOf(note = ''): string {
+  const letters = Array.from(note.trim().replace(/\s+/g, ' '));
+  return letters.slice(0, LONGEST_NOTE).join('') + (letters.length > LONGEST_NOTE ? '…' : '');
 }
 
 export function summarize(capture: Capture): Summary {
-  const { kind, fieldValues, pages, corrects } = capture;
-  const [key, reference] = keyFields(capture).filter((text) => text?.trim());
+  const { kind, fieldValues, pages, corrects, refund } = capture;
+  const [key, reference] = keyFields(capture).filter((text) => text.trim());
+  const pdf = pages[0]?.pdf;
   // An administrator may have replaced every default field.
-  const title = key ?? Object.values(fieldValues).find((text) => text.trim());
-  const size = pages.length > 1 && strings().pages.count(pages.length).replace(' ', NO_BREAK);
+  const title = key ?? Object.values(fieldValues).find((text) => text.trim() && !isDay(text));
+  const pageCount = pdf?.pageCount ?? pages.length;
+  const day = fieldValues.date ?? fieldValues.receivedDate ?? '';
+  const facts = [
+    corrects && strings().status.correction,
+    refund && strings().refund.label,
+    strings().kinds[kind],
+    reference,
+    isDay(day) && formatShortDay(day).replace(' ', NO_BREAK),
+    pageCount > 1 && strings().pages.count(pageCount).replace(' ', NO_BREAK),
+    key && startOf(fieldValues.note),
+  ];
   return {
-    title: title ?? strings().summary.untitled,
-    amount: amountOf(fieldValues.total ?? fieldValues.amount ?? ''),
-    facts: [corrects && strings().status.correction, strings().kinds[kind], reference, size]
-      .filter(Boolean)
-      .join(' · '),
+    title: title ?? pdf?.name ?? strings().summary.untitled,
+    amount: amountOf(capture),
+    facts: facts.filter(Boolean).join(' · '),
   };
+}
+
+/** For a question about one document. */
+export function summaryText(capture: Capture): string {
+  const { title, amount, facts } = summarize(capture);
+  return `${amount ? `${title} · ${amount}` : title}\n${facts}`;
 }

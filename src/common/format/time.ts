@@ -14,13 +14,17 @@ export function formatTime(instant: string): string {
   return format(new Date(instant), TIME);
 }
 
+export function formatShortDay(day: string): string {
+  return format(noonOf(day), DAY);
+}
+
 /** To stand inside a sentence: "today at 2:41 PM". */
 export function formatMoment(instant: string, today: string): string {
   const day = dayOf(new Date(instant));
   const time = formatTime(instant);
   if (day === today) return strings().time.todayAt(time);
   if (day === dayBefore(today)) return strings().time.yesterdayAt(time);
-  return strings().time.dayAt(format(noonOf(day), DAY), time);
+  return strings().time.dayAt(formatShortDay(day), time);
 }
 
 /** To stand as a heading: "Yesterday". */

@@ -23,6 +23,11 @@ export const fieldDefSchema = z.object({
 });
 export type FieldDef = z.infer<typeof fieldDefSchema>;
 
+/** Dates and fixed choices are picked, with no keyboard. */
+export function isTyped({ type, choices }: FieldDef): boolean {
+  return type !== 'date' && !choices;
+}
+
 export const docTypeDefSchema = z.object({
   kind: docKindSchema,
   serverTypeId: z.string(),

@@ -36,6 +36,11 @@ export function parseMoney(typed: string): ParsedMoney {
   return { cents: Number(whole + decimals.padEnd(2, '0')) };
 }
 
+/** A negative amount as it was typed, without its minus or brackets. */
+export function withoutMinus(typed: string): string {
+  return figureOf(figureOf(typed).replace(/^[-–(]+|[-–)]+$/g, ''));
+}
+
 /** What an ambiguous amount may have meant: `42.505` is `42.50` or `42505.00`. */
 export function meaningsOf(ambiguous: string): [asCents: string, asThousands: string] {
   const text = figureOf(ambiguous);

@@ -81,11 +81,17 @@ function isOutsideList({ list, listOnly }: FieldDef, text: string, lists: Lists)
   return entries.length > 0 && !entries.some(({ value }) => value === text);
 }
 
-function checkField(field: FieldDef, text: string, today: string | undefined, lists: Lists): Checked {
+function checkField(
+  field: FieldDef,
+  text: string,
+  today: string | undefined,
+  lists: Lists,
+): Checked {
   if (!text)
     return field.required ? { error: { code: 'required', label: field.label } } : { value: '' };
   if (today && text.includes(NUMBER_NOT_KEPT)) return { error: { code: 'numberNotKept' } };
-  if (today && field.choices && !field.choices.includes(text)) return { error: { code: 'notChoice' } };
+  if (today && field.choices && !field.choices.includes(text))
+    return { error: { code: 'notChoice' } };
   if (isOutsideList(field, text, lists)) return { error: { code: 'notListed' } };
   const checked = checkType(field, text, today);
   const maxLength = Math.min(field.maxLength ?? MAX_VALUE_LENGTH, MAX_VALUE_LENGTH);

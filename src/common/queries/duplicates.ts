@@ -2,7 +2,12 @@ import type { FieldValues } from '../model/docTypes';
 import type { Capture } from '../model/capture';
 import { KINDS, type Comparison } from '../model/kinds';
 import { parseMoney } from '../model/money';
-import { searchForm } from '../model/pickListSearch';
+import { nameForm } from '../model/pickListSearch';
+
+export interface Duplicate {
+  of: Capture;
+  by: 'values' | 'reading' | 'picture';
+}
 
 /** Each gives the same text for two values that mean the same. */
 const NORMALIZERS: Record<Comparison, (text: string) => string> = {
@@ -11,28 +16,84 @@ const NORMALIZERS: Record<Comparison, (text: string) => string> = {
     const money = parseMoney(text);
     return 'cents' in money ? String(money.cents) : '';
   },
-  // Recognition drops spaces, so "ACMETOOL" is "Acme Tool".
-  name: (text) => searchForm(text).replace(/ /g, ''),
+  name: nameForm,
 };
+/** The share of a fingerprint's bits that saving a picture again, or resizing it, may change. */
+const MOST_CHANGED_BITS = 0.06;
 
-/** Another of the user's documents that these values seem to repeat. */
+function sameFingerprint(one = '', other = ''): boolean {
+  if (!one || one.length !== other.length) return false;
+  let allowed = one.length * 4 * MOST_CHANGED_BITS;
+  for (let at = 0; at < one.length && allowed >= 0; at++) {
+    let bits = parseInt(one.charAt(at), 16) ^ parseInt(other.charAt(at), 16);
+    for (; bits > 0; bits >>= 1) allowed -= bits & 1;
+  }
+  return allowed >= 0;
+}
+
+const fingerprintOf = ({ pages, fingerprint }: Capture): string | undefined =>
+  pages[0]?.fingerprint ?? fingerprint;
+
+/** Two of one vendor's forms look alike when small, so a number that reads differently decides. */
+function samePicture(draft: Capture, other: Capture): boolean {
+  if (!sameFingerprint(fingerprintOf(draft), fingerprintOf(other))) return false;
+  const [mine, theirs] = [draft.readValues, other.readValues];
+  if (!mine || !theirs) return fingerprintOf(draft) === fingerprintOf(other);
+  const { business, startsAsToday } = KINDS[draft.kind];
+  return Object.entries(mine).every(
+    ([key, value]) => key === business || key === startsAsToday || value === (theirs[key] ?? value),
+  );
+}
+
+/** A correction repeats its original on purpose, and so every version before that. */
+function withoutEarlierVersions(
+  own: readonly Capture[],
+  { corrects }: Capture,
+): readonly Capture[] {
+  const original = corrects ? own.find(({ serverDocId }) => serverDocId === corrects) : undefined;
+  if (!original) return own;
+  return withoutEarlierVersions(
+    own.filter((capture) => capture !== original),
+    original,
+  );
+}
+
+/** Another of the user's documents that the draft, with these values, seems to repeat. */
 export function findDuplicate(
   own: readonly Capture[],
-  draft: Pick<Capture, 'id' | 'kind' | 'corrects'>,
+  draft: Capture,
   values: FieldValues,
-): Capture | undefined {
-  const fields = KINDS[draft.kind].duplicate?.fields ?? {};
-  const rules = Object.entries(fields).map(([key, comparison]) => {
-    const normalize = NORMALIZERS[comparison];
-    return { key, normalize, wanted: normalize(values[key] ?? '') };
-  });
-  if (rules.length === 0 || rules.some(({ wanted }) => !wanted)) return undefined;
-  return own.find(
-    ({ id, kind, serverDocId, fieldValues }) =>
-      id !== draft.id &&
-      kind === draft.kind &&
-      // A correction repeats its original on purpose.
-      !(draft.corrects && serverDocId === draft.corrects) &&
-      rules.every(({ key, normalize, wanted }) => normalize(fieldValues[key] ?? '') === wanted),
+): Duplicate | undefined {
+  if (!KINDS[draft.kind].paper) return undefined;
+  const rules = Object.entries(KINDS[draft.kind].duplicate?.fields ?? {}).map(
+    ([key, comparison]) => {
+      const normalize = NORMALIZERS[comparison];
+      const [entered, read] = [values, draft.readValues].map((from) =>
+        normalize(from?.[key] ?? ''),
+      );
+      return { key, normalize, entered, read };
+    },
   );
+  const sameValues = ({ fieldValues }: Capture): boolean =>
+    rules.every(
+      ({ key, normalize, entered }) => entered && normalize(fieldValues[key] ?? '') === entered,
+    );
+  // Any field may have been corrected in either, so each is compared as read and as entered.
+  const sameReading = ({ fieldValues, readValues }: Capture): boolean =>
+    rules.every(({ key, normalize, entered, read }) =>
+      [fieldValues[key], readValues?.[key]].some((text = '') => {
+        const theirs = text && normalize(text);
+        return theirs !== '' && (theirs === entered || theirs === read);
+      }),
+    );
+
+  for (const other of withoutEarlierVersions(own, draft)) {
+    if (other.id === draft.id || other.kind !== draft.kind) continue;
+    // A refund often has the merchant, day and total of its charge.
+    if (rules.length > 0 && !other.refund === !draft.refund && sameReading(other)) {
+      return { of: other, by: sameValues(other) ? 'values' : 'reading' };
+    }
+    if (samePicture(draft, other)) return { of: other, by: 'picture' };
+  }
+  return undefined;
 }

@@ -102,8 +102,10 @@ export const field = {
   optional: 'optional',
   chooseDate: 'Choose a date',
   noDate: 'No date',
+  noChoice: 'None',
   search: (label: string): string => `Search ${label} list`,
   sentAs: (entry: string): string => `Sent as ${entry}`,
+  mustBeListed: 'Not in the list. Choose one of its entries.',
   unlisted: 'Not in the list. It is sent as typed.',
 } as const;
 

@@ -1,6 +1,6 @@
 export const refund = {
   label: 'Refund',
-  suggested: 'The paper looks like a refund or credit memo.',
+  suggested: 'Read as a refund. Check the Refund switch.',
   hint: 'Money coming back. Amounts stay positive.',
   offerTitle: 'Is this a refund?',
   offerBody: 'Amounts are entered without a minus.',
@@ -12,7 +12,12 @@ export const correction = {
   send: 'Send a correction',
   underWay: 'A correction of this document is already in the Outbox.',
   replaced: 'Replaced by a correction.',
-  needsPages: 'Its pages are no longer on this device. Add them again.',
+  caption: 'Correct',
+  askTitle: 'Send a correction?',
+  askBody: 'A new draft starts with its details and pages. The office keeps both versions.',
+  askBodyWithoutPages:
+    'A new draft starts with its details. Its pages are no longer on this device, so add them again.',
+  start: 'Start correction',
 } as const;
 
 export const duplicates = {
@@ -22,7 +27,7 @@ export const duplicates = {
 
 export const historySearch = {
   label: 'Search History',
-  placeholder: 'Name, job, amount or id',
+  placeholder: 'Search by name, job, amount or id',
   clear: 'Clear search',
   noMatchTitle: 'Nothing matches',
   noMatchBody: 'Try fewer words. History holds the last 30 days.',

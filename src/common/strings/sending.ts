@@ -21,6 +21,7 @@ export const outbox = {
   retry: 'Retry',
   edit: 'Edit',
   working: 'Checking with the server…',
+  started: (when: string): string => `Started ${when}`,
   viewPages: 'View pages',
   deleteTitle: (kind: string): string => `Delete this ${kind.toLowerCase()}?`,
   deleteBody: 'It has not been sent. Deleting it from this device cannot be undone.',

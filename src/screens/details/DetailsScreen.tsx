@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { docTypeOf, type FieldDef } from '../../common/model/docTypes';
+import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
+import { KINDS } from '../../common/model/kinds';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -16,6 +17,7 @@ import { useOpenDraft } from '../shared/useOpenDraft';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FormField } from './FormField';
 import { PagesBar } from './PagesBar';
+import { RefundNotice, RefundOffer, RefundSwitch } from './Refund';
 import { useChoices } from './useChoices';
 import { useDraftForm } from './useDraftForm';
 import { useSaveOrDiscard } from './useSaveOrDiscard';
@@ -43,7 +45,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
-  const lastTyped = fields.filter(({ type }) => type !== 'date').pop();
+  const lastTyped = fields.filter(isTyped).pop();
+  const { refundable } = KINDS[draft.kind];
 
   const discard = (
     <Button
@@ -58,8 +61,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
     <>
       {problem ? (
         <Banner tone="failed" title={problem} />
+      ) : refundable && form.acceptRefund ? (
+        <RefundOffer onAccept={form.acceptRefund} />
       ) : (
-        stored && <DuplicateWarning draft={stored} values={values} today={today} />
+        stored && (
+          <>
+            {stored.refundSuggested && !largeText && <RefundNotice />}
+            <DuplicateWarning draft={stored} values={values} today={today} />
+          </>
+        )
       )}
       <View style={styles.buttons}>
         {!largeText && discard}
@@ -90,7 +100,10 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
           )}
           <View style={styles.fields}>
             <View style={styles.whole}>
-              <PagesBar draft={draft} hasSuggestions={suggestedKeys.length > 0} />
+              <PagesBar
+                draft={draft}
+                hasSuggestions={suggestedKeys.length > 0 || stored?.refundSuggested === true}
+              />
             </View>
             {choices.map((choice) => {
               const { key } = choice.def;
@@ -109,6 +122,11 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
                 />
               );
             })}
+            {refundable && (
+              <View style={styles.whole}>
+                <RefundSwitch draft={stored} onChange={form.setRefund} />
+              </View>
+            )}
           </View>
           {largeText && <View>{discard}</View>}
         </Content>

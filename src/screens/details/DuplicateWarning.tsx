@@ -4,13 +4,11 @@ import type { Capture } from '../../common/model/capture';
 import { KINDS } from '../../common/model/kinds';
 import { formatMoment } from '../../common/format/time';
 import { findDuplicate } from '../../common/queries/duplicates';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { useOwnCaptures } from '../shared/services';
-
-const words = (): Strings['details'] => strings().details;
 
 interface Props {
   draft: Capture;
@@ -22,15 +20,20 @@ interface Props {
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const duplicate = findDuplicate(useOwnCaptures(), draft, values);
   const { cramped } = useBreakpoints();
+  if (!duplicate) return null;
+  const { details, duplicates } = strings();
   const rule = KINDS[draft.kind].duplicate;
-  if (!duplicate || !rule) return null;
-  const same = words()[rule.warning];
+  const same = {
+    values: rule && details[rule.warning],
+    reading: duplicates.sameReading,
+    picture: duplicates.samePicture,
+  }[duplicate.by];
   return (
     <Banner
       tone="waiting"
       glyph={Copy}
-      title={words().duplicate}
-      body={cramped ? undefined : same(formatMoment(duplicate.createdAt, today))}
+      title={details.duplicate}
+      body={cramped ? undefined : same?.(formatMoment(duplicate.of.createdAt, today))}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInputInstance, type ViewInstance } from 'react-native';
 import type { FieldDef } from '../../common/model/docTypes';
+import { ChoiceField } from '../../components/ChoiceField';
 import { DayField } from '../../components/DayField';
 import { PickList } from '../../components/PickList';
 import { TextField } from '../../components/TextField';
@@ -58,6 +59,8 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
     <View ref={view} collapsable={false} style={[styles.field, { flexBasis }]}>
       {def.type === 'date' ? (
         <DayField field={field} value={value} today={today} onChange={change} onBlur={leave} />
+      ) : def.choices ? (
+        <ChoiceField field={field} choices={def.choices} value={value} onPick={pick} />
       ) : (
         <TextField
           ref={input}
@@ -76,7 +79,14 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
         />
       )}
       {searching && list && (
-        <PickList label={def.label} list={list} recent={recent} onPick={pick} onClose={endSearch} />
+        <PickList
+          label={def.label}
+          list={list}
+          recent={recent}
+          listOnly={def.listOnly}
+          onPick={pick}
+          onClose={endSearch}
+        />
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { useAccount, useCapturesLoaded, useGuard, useServices } from '../shared/
 
 export interface Choices {
   def: FieldDef;
+  entries?: readonly ListEntry[];
   list?: ListSearch;
   recent: ListEntry[];
 }
@@ -29,8 +30,10 @@ export function useChoices(fields: readonly FieldDef[]): Choices[] {
     return fields.map((def) => {
       const entries = def.list === undefined ? undefined : lists?.[def.list];
       const list = entries?.length ? createListSearch(entries) : undefined;
-      const recent = recentValues(own, def).map((value) => list?.find(value) ?? { value });
-      return { def, list, recent };
+      const recent = recentValues(own, def).flatMap(
+        (value) => list?.find(value) ?? (list && def.listOnly ? [] : { value }),
+      );
+      return { def, entries, list, recent };
     });
   }, [account, captures, fields, lists, loaded]);
 }

@@ -7,6 +7,7 @@ import type { SaveResult } from '../../common/drafts/drafts';
 import type { Capture } from '../../common/model/capture';
 import type { DraftRef } from '../../common/drafts/pages';
 import { cardsToAskAbout, caretAfter, NUMBER_NOT_KEPT } from '../../common/model/typedText';
+import { parseMoney, withoutMinus } from '../../common/model/money';
 import { validate } from '../../common/model/validation';
 import { fieldErrorText } from '../../common/format/fieldError';
 import { strings } from '../../common/strings';
@@ -32,6 +33,9 @@ export interface DraftForm {
   /** The two answers about a card-like number: store it as typed, or keep its last four digits. */
   vouchFor(field: FieldDef): Promise<void>;
   maskCards(field: FieldDef): void;
+  setRefund(refund: boolean): void;
+  /** Set while an amount has a minus. It takes the minus away, and marks the draft as a refund. */
+  acceptRefund?(): void;
   save(): Promise<SaveResult | undefined>;
 }
 
@@ -50,7 +54,10 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     () => ({ ...stored?.fieldValues, ...typed }),
     [stored?.fieldValues, typed],
   );
-  const { errors } = validate(fields, values, today);
+  const lists = Object.fromEntries(
+    choices.flatMap(({ def, entries }) => (def.list ? [[def.list, entries]] : [])),
+  );
+  const { errors } = validate(fields, values, today, lists);
 
   const textOf = useCallback(
     (key: string) => typedStore.getState()[key] ?? captures.get(id)?.fieldValues[key] ?? '',
@@ -112,6 +119,20 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
   const cardsIn = (key: string): ReturnType<typeof cardsToAskAbout> =>
     cardsToAskAbout(textOf(key), captures.get(id)?.fieldValues[key]);
 
+  function setRefund(refund: boolean): void {
+    void guard(pages.startEmptyDraft(draft));
+    void guard(drafts.setRefund(id, refund));
+  }
+
+  const negative = fields.filter(({ key, type }) => {
+    const money = parseMoney(type === 'money' ? (values[key] ?? '') : '');
+    return 'fault' in money && money.fault === 'negative';
+  });
+  function acceptRefund(): void {
+    negative.forEach((field) => change(field, withoutMinus(textOf(field.key))));
+    setRefund(true);
+  }
+
   return {
     stored,
     values,
@@ -128,6 +149,8 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     leave,
     vouchFor: (field) => drafts.settleField(id, field, textOf(field.key), { notACard: true }),
     maskCards: (field) => change(field, maskCardNumbers(textOf(field.key), cardsIn(field.key))),
+    setRefund,
+    acceptRefund: negative.length > 0 ? acceptRefund : undefined,
     async save() {
       fields.forEach(takeListValue);
       const result = await guard(drafts.save(id, typedStore.getState()));

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type RefObject } from 'react';
 import { Keyboard, type ScrollViewInstance, type ViewInstance } from 'react-native';
-import type { FieldDef } from '../../common/model/docTypes';
+import { isTyped, type FieldDef } from '../../common/model/docTypes';
 import { space } from '../../common/theme';
 
 export interface FieldHandle {
@@ -13,7 +13,7 @@ export interface FieldFocus {
   /** Notes which field has the keyboard, or that none has. */
   track(key: string | undefined): void;
   jumpTo(key: string): void;
-  /** The keyboard's Next key. It passes over dates, which have no keyboard. */
+  /** The keyboard's Next key. It passes over fields that have no keyboard. */
   next(after: string): void;
   showFocused(): void;
 }
@@ -42,13 +42,13 @@ function createFieldFocus(
     },
     jumpTo(key) {
       // Focus would open a date's picker over the error that the user has yet to read.
-      if (fields.find((field) => field.key === key)?.type === 'date') Keyboard.dismiss();
+      if (fields.some((field) => field.key === key && !isTyped(field))) Keyboard.dismiss();
       else handles.get(key)?.focus();
       show(key);
     },
     next(after) {
       const later = fields.slice(fields.findIndex(({ key }) => key === after) + 1);
-      const typed = later.find(({ type }) => type !== 'date');
+      const typed = later.find(isTyped);
       if (typed) handles.get(typed.key)?.focus();
     },
   };

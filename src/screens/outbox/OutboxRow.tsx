@@ -3,7 +3,8 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture, CaptureState } from '../../common/model/capture';
 import { statusOf } from '../../common/format/status';
-import { summarize } from '../../common/format/summary';
+import { summarize, summaryText } from '../../common/format/summary';
+import { formatMoment } from '../../common/format/time';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import type { ActionResult } from '../../common/outbox/outbox';
 import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/captures';
@@ -56,7 +57,11 @@ function deleteWarning({ doubt, serverDocId }: Capture): string {
   return doubt ? words().deleteInDoubt : words().deleteBody;
 }
 
-function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean } {
+const startOf = ({ capture, time }: Props): string =>
+  words().started(formatMoment(capture.createdAt, time.today));
+
+function useActions(props: Props): { actions: Action[]; busy: boolean } {
+  const { capture, ask } = props;
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
   const guard = useGuard();
@@ -92,7 +97,7 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
     onPress: () =>
       ask({
         title: words().deleteTitle(strings().kinds[kind]),
-        body: `${summarize(capture).title}\n\n${deleteWarning(capture)}`,
+        body: `${summaryText(capture)}\n${startOf(props)}\n\n${deleteWarning(capture)}`,
         actions: [
           {
             label: words().deleteDocument,
@@ -143,6 +148,9 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           <Cover capture={shown} open={files.open} />
         </Tappable>
         <CaptureSummary capture={shown}>
+          <Text variant="secondary" color="secondary">
+            {startOf(props)}
+          </Text>
           <StatusLine tone={tone} glyph={glyph} label={label} />
           {detail && <Text variant="secondary">{detail}</Text>}
         </CaptureSummary>

@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Capture } from '../../common/model/capture';
+import { remarksOn } from '../../common/format/status';
+import { summarize } from '../../common/format/summary';
+import { formatTime } from '../../common/format/time';
+import { arrivalOf } from '../../common/queries/captures';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { CaptureSummary, Cover } from '../../components/CaptureSummary';
+import { IconButton } from '../../components/IconButton';
+import { CircleCheck, Pencil, TriangleAlert } from '../../components/icons';
+import { StatusLine } from '../../components/StatusLine';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useBreakpoints } from '../../components/useBreakpoints';
+import { useServices, type LocalTime } from '../shared/services';
+
+interface Props {
+  capture: Capture;
+  /** The office has a correction of it, which is the one to correct further. */
+  replaced: boolean;
+  /** Only so that the row is drawn again in a new time zone. */
+  time: LocalTime;
+  onView(id: string): void;
+  onCorrect(capture: Capture): void;
+}
+
+export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
+  const { capture, replaced, onView, onCorrect } = props;
+  const { files, snackbar } = useServices().platform;
+  const { largeText } = useBreakpoints();
+  const { id, pages, serverDocId, unsentVersion, lost } = capture;
+  const { history, correction, status } = strings();
+  return (
+    <View role="group" aria-label={summarize(capture).title} style={styles.row}>
+      <Tappable
+        testID="history-item"
+        onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(history.pagesGone))}
+        style={styles.document}
+      >
+        <Cover capture={capture} open={files.open} />
+        <CaptureSummary capture={capture}>
+          <StatusLine
+            glyph={lost ? TriangleAlert : CircleCheck}
+            tone={lost ? 'waiting' : 'sent'}
+            label={history.sentAt(formatTime(arrivalOf(capture)))}
+          />
+          <Text variant="caption" color="secondary" style={styles.id}>
+            {serverDocId}
+          </Text>
+          {[...remarksOn(capture), ...(replaced ? [correction.replaced] : [])].map((remark) => (
+            <Text
+              key={remark}
+              variant="caption"
+              color={lost ? 'text' : 'secondary'}
+              style={styles.id}
+            >
+              {remark}
+            </Text>
+          ))}
+          {unsentVersion && (
+            <Text variant="label" color="waiting">
+              {status.differs}
+            </Text>
+          )}
+        </CaptureSummary>
+      </Tappable>
+      {!replaced && (
+        <IconButton
+          glyph={Pencil}
+          label={correction.send}
+          caption={largeText ? undefined : correction.caption}
+          onPress={() => onCorrect(capture)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  document: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.m,
+    padding: space.m,
+    paddingRight: space.xs,
+  },
+  id: { fontWeight: '400', fontVariant: ['tabular-nums'] },
+});
