@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../common/utils/days';
 import type { Capture } from '../common/model/capture';
 import { matchesSearch, searchTextOf } from '../common/format/historySearch';
-import { summaryText } from '../common/format/summary';
 import { formatDay } from '../common/format/time';
 import { arrivalOf, history } from '../common/queries/captures';
 import { strings, type Strings } from '../common/strings';
@@ -18,7 +17,6 @@ import { Column, Content, Screen } from '../components/Screen';
 import { HistoryRow } from './history/HistoryRow';
 import type { ScreenProps } from './routes';
 import { useCapturesLoaded, useLocalTime, useOwnCaptures, useServices } from './shared/services';
-import { useDialog } from './shared/useDialog';
 import { usePageViewer } from './shared/usePageViewer';
 import { useStartCorrection } from './shared/useStartCorrection';
 
@@ -51,7 +49,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const own = useOwnCaptures();
   const time = useLocalTime();
   const [viewer, view] = usePageViewer();
-  const [dialog, ask] = useDialog();
   const startCorrection = useStartCorrection();
   const [typed, setTyped] = useState('');
   const sent = useMemo(() => history(own, clock.now()), [own, clock]);
@@ -62,21 +59,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
     [sent],
   );
 
-  const askToCorrect = useCallback(
-    (capture: Capture) => {
-      const { correction } = strings();
-      const { serverDocId, kind, pages } = capture;
-      if (!serverDocId) return;
-      ask({
-        title: correction.askTitle,
-        body: `${summaryText(capture)}\n\n${pages.length > 0 ? correction.askBody : correction.askBodyWithoutPages}`,
-        actions: [
-          { label: correction.start, onPress: () => startCorrection({ serverDocId, kind }) },
-        ],
-      });
-    },
-    [ask, startCorrection],
-  );
   const renderRow = useCallback(
     (capture: Capture) => (
       <HistoryRow
@@ -84,10 +66,10 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         replaced={replacedIds.has(capture.serverDocId ?? '')}
         time={time}
         onView={view}
-        onCorrect={askToCorrect}
+        onCorrect={startCorrection}
       />
     ),
-    [askToCorrect, replacedIds, time, view],
+    [startCorrection, replacedIds, time, view],
   );
 
   const search = strings().historySearch;
@@ -125,7 +107,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
           )}
         </Content>
       )}
-      {dialog}
       {viewer}
     </Screen>
   );

@@ -1,29 +1,30 @@
 import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 import type { Page, PageBox } from '../model/page';
 import { cardNumberBoxes, maskedLines } from '../reading/fullCardNumber';
+import { onPage } from '../reading/upright';
 import type { StoredText } from '../storage/pageTexts';
 
-const rounded = (fraction: number): number =>
-  Math.round(Math.min(1, Math.max(0, fraction)) * 10_000) / 10_000;
+const rounded = (fraction: number): number => Math.round(fraction * 10_000) / 10_000;
 
-/** As fractions of the stored page, however that was turned to be read. */
-function boxOnPage(box: RecognizedLine['box'], page: Page, { turns = 0 }: RecognizedPage): PageBox {
+function boxOn(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): PageBox {
   // A PDF reaches the office unchanged, so its words serve only to find it.
   if (page.pdf) return [0, 0, 0, 0];
-  const [across, down] = turns % 2 ? [page.heightPx, page.widthPx] : [page.widthPx, page.heightPx];
-  let [left, top, width, height] = [box[0] / across, box[1] / down, box[2] / across, box[3] / down];
-  for (let turn = 0; turn < turns; turn++) {
-    [left, top, width, height] = [top, 1 - left - width, height, width];
-  }
+  const [left, top, width, height] = onPage(box, {
+    width: page.widthPx,
+    height: page.heightPx,
+    ...sheet,
+  });
   return [rounded(left), rounded(top), rounded(width), rounded(height)];
 }
 
-/** What was read on a page, as it may be stored and sent. */
-export function wordsOn(page: Page, reading: RecognizedPage): StoredText {
-  const lines = maskedLines(reading);
-  return { lines: lines.map(({ text, box }) => ({ text, box: boxOnPage(box, page, reading) })) };
+/** What was read on a page, as it may be stored and sent. A photo is one sheet, a PDF several. */
+export function wordsOn(page: Page, sheets: readonly RecognizedPage[]): StoredText {
+  const lines = sheets.flatMap((sheet) =>
+    maskedLines(sheet).map(({ text, box }) => ({ text, box: boxOn(page, sheet, box) })),
+  );
+  return { lines };
 }
 
-export function cardBoxesOn(page: Page, reading: RecognizedPage): PageBox[] {
-  return cardNumberBoxes(reading).map((box) => boxOnPage(box, page, reading));
+export function cardBoxesOn(page: Page, sheets: readonly RecognizedPage[]): PageBox[] {
+  return sheets.flatMap((sheet) => cardNumberBoxes(sheet).map((box) => boxOn(page, sheet, box)));
 }

@@ -36,7 +36,8 @@ export interface Recognition {
   run(id: string): Promise<void>;
 }
 
-type Texts = Map<string, RecognizedPage>;
+/** By page id. A photo is one sheet, and a PDF has one for each of its pages. */
+type Texts = Map<string, RecognizedPage[]>;
 
 function wantsSuggestions({ kind, state, pages }: Capture): boolean {
   const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
@@ -52,13 +53,12 @@ function pagesToRead(capture: Capture | undefined): Page[] {
 
 function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
   const continued = continuedPages(pages);
-  return pages.flatMap((page, at) => {
-    const reading = texts.get(page.id);
-    return (reading ? [reading] : []).map(({ lines }) => ({
-      lines,
+  return pages.flatMap((page, at) =>
+    (texts.get(page.id) ?? []).map((sheet) => ({
+      ...sheet,
       continues: continued.includes(at + 1),
-    }));
-  });
+    })),
+  );
 }
 
 export function createRecognition(
@@ -77,19 +77,19 @@ export function createRecognition(
   let stopped = false;
 
   /** A page goes without its words rather than not at all. */
-  async function storeWords(id: string, page: Page, reading: RecognizedPage): Promise<void> {
+  async function storeWords(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
     const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
-    if (reading.lines.length === 0 || !isKept()) return;
+    if (sheets.every(({ lines }) => lines.length === 0) || !isKept()) return;
     try {
-      await writePageText(platform.records, page, wordsOn(page, reading));
+      await writePageText(platform.records, page, wordsOn(page, sheets));
       if (!isKept()) await removePageText(platform.records, page);
     } catch (error) {
       platform.log.error('page text not stored', error, { pageId: page.id });
     }
   }
 
-  async function storeFinding(id: string, page: Page, reading: RecognizedPage): Promise<void> {
-    const cardBoxes = cardBoxesOn(page, reading);
+  async function storeFinding(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
+    const cardBoxes = cardBoxesOn(page, sheets);
     const showsCard = cardBoxes.length > 0;
     await captures.update(id, (capture) => {
       const stored = capture.pages.find((other) => other.id === page.id);
@@ -183,9 +183,10 @@ export function createRecognition(
         if (userWaits) postponed.add(id);
       } else {
         tried.add(page.id);
-        if (!texts.has(page.id)) await storeWords(id, page, reading);
-        texts.set(page.id, reading);
-        await storeFinding(id, page, reading);
+        const sheets = [reading].flat();
+        if (!texts.has(page.id)) await storeWords(id, page, sheets);
+        texts.set(page.id, sheets);
+        await storeFinding(id, page, sheets);
       }
       if (untried().length === 0) await suggest(id, texts);
     }

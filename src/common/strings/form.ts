@@ -13,11 +13,7 @@ export const correction = {
   underWay: 'A correction of this document is already in the Outbox.',
   replaced: 'Replaced by a correction.',
   caption: 'Correct',
-  askTitle: 'Send a correction?',
-  askBody: 'A new draft starts with its details and pages. The office keeps both versions.',
-  askBodyWithoutPages:
-    'A new draft starts with its details. Its pages are no longer on this device, so add them again.',
-  start: 'Start correction',
+  needsPages: 'It has no pages yet. Add them with the plus below.',
 } as const;
 
 export const duplicates = {

@@ -94,7 +94,13 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
           {!docType && (
             <Banner tone="failed" title={words().kindOffTitle} body={words().kindOffBody} />
           )}
-          {stored?.corrects && <Banner tone="neutral" title={words().corrects(stored.corrects)} />}
+          {stored?.corrects && (
+            <Banner
+              tone="neutral"
+              title={words().corrects(stored.corrects)}
+              body={hasPages ? undefined : strings().correction.needsPages}
+            />
+          )}
           {stored?.doubt && (
             <Banner tone="waiting" title={words().inDoubtTitle} body={words().inDoubtBody} />
           )}

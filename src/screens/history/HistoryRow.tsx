@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../../common/model/capture';
+import type { SentDocument } from '../../common/model/correction';
 import { remarksOn } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatTime } from '../../common/format/time';
@@ -23,14 +24,14 @@ interface Props {
   /** Only so that the row is drawn again in a new time zone. */
   time: LocalTime;
   onView(id: string): void;
-  onCorrect(capture: Capture): void;
+  onCorrect(original: SentDocument): void;
 }
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { capture, replaced, onView, onCorrect } = props;
   const { files, snackbar } = useServices().platform;
   const { largeText } = useBreakpoints();
-  const { id, pages, serverDocId, unsentVersion, lost } = capture;
+  const { id, kind, pages, serverDocId, unsentVersion, lost } = capture;
   const { history, correction, status } = strings();
   return (
     <View role="group" aria-label={summarize(capture).title} style={styles.row}>
@@ -66,12 +67,12 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
           )}
         </CaptureSummary>
       </Tappable>
-      {!replaced && (
+      {serverDocId && !replaced && (
         <IconButton
           glyph={Pencil}
           label={correction.send}
           caption={largeText ? undefined : correction.caption}
-          onPress={() => onCorrect(capture)}
+          onPress={() => onCorrect({ serverDocId, kind })}
         />
       )}
     </View>
