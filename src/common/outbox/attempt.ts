@@ -46,7 +46,7 @@ export function startAttempt(
   { api, window, progress, isFirst }: AttemptLink,
   hooks: AttemptHooks,
 ): Attempt {
-  const { clock, files, log } = platform;
+  const { clock, files, log, records } = platform;
   const controller = new AbortController();
   const advancesAtStart = progress.advances();
   let lastProgressAt = clock.now();
@@ -136,6 +136,7 @@ export function startAttempt(
         },
         captures,
         files,
+        records,
         signal: controller.signal,
         isPaused: () => pauseMonitor.state.getState().pause !== null,
         onUnderWay: hooks.onUnderWay,

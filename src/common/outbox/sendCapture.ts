@@ -2,6 +2,7 @@ import { ApiError, failedWith } from '../api/failure';
 import type { DocumentReply } from '../api/protocol';
 import type { Page } from '../model/capture';
 import { damagedPageIds } from './damagedPages';
+import { readPageTexts } from '../storage/pageTexts';
 import { submissionOf } from './submission';
 import { requireStillSending, uploadPages, type Sending } from './uploadPages';
 import { UnsendableError } from './sendFailure';
@@ -35,9 +36,9 @@ async function waitForOriginal(sending: Sending): Promise<void> {
 }
 
 async function createDocument(sending: Sending): Promise<DocumentReply> {
-  const { id, api, captures, signal } = sending;
+  const { id, api, captures, records, signal } = sending;
   const before = requireStillSending(sending);
-  const submission = submissionOf(before);
+  const submission = submissionOf(before, await readPageTexts(records, before.pages));
   if (!submission) throw new UnsendableError({ code: 'unexpected' });
   const begun = await captures.update(id, (capture) =>
     capture.state === 'sending' ? { ...capture, doubt: before.doubt ?? 'unanswered' } : undefined,

@@ -1,7 +1,7 @@
 import type { Api } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
 import { pageWithCardNumber, withPage, type Capture, type Page } from '../model/capture';
-import type { Files } from '../interfaces/platform';
+import type { Files, Records } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { FULL_BYTES, type Leave } from './byteWindow';
 import { uploadPage, type PageLink } from './uploadPage';
@@ -12,6 +12,7 @@ export interface Sending extends PageLink {
   api: Api;
   captures: CaptureStore;
   files: Files;
+  records: Records;
   /** No other document was on its way when this one began. */
   isFirst: boolean;
   isPaused(): boolean;

@@ -47,7 +47,7 @@ export function createServices(platform: Platform): Services {
   const session = createSession(platform);
   const earlierWork = createEarlierWork(session, captures, log);
   const pages = createPages(platform, captures, session, settings);
-  const drafts = createDrafts(clock, captures, session, pages);
+  const drafts = createDrafts(clock, captures, session, pages, platform);
   const pauseMonitor = createPauseMonitor(platform, session, settings);
   const recognition = createRecognition(platform, captures, session, pauseMonitor);
   const outbox = createOutbox({ platform, captures, settings, session, recognition, pauseMonitor });
