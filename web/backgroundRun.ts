@@ -32,6 +32,7 @@ function createWorkerPlatform(): Platform {
     background: { requestRuns: () => Promise.resolve() },
     ocr: { read: needsTab, isReady: () => Promise.resolve(false) },
     images: { encode: needsTab },
+    pixels: { open: needsTab },
     gallery: { pick: needsTab },
     snackbar: { show: () => undefined },
   };

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import type { Picture } from '../common/interfaces/platform';
 import { radius } from '../common/theme';
 import { themed } from '../common/theme/themed';
+import { isPdfFile } from '../common/utils/pdfFile';
 import { CoverImage } from './CoverImage';
 import { Icon } from './Icon';
-import { ImageOff } from './icons';
+import { FileText, ImageOff } from './icons';
 
 export type OpenPicture = (name: string) => Promise<Picture | null>;
 
@@ -39,7 +40,21 @@ export function ThumbnailFrame({ children }: { children: ReactNode }): ReactNode
   );
 }
 
-export function Thumbnail({ name, open }: { name: string; open: OpenPicture }): ReactNode {
+interface ThumbnailProps {
+  name: string;
+  open: OpenPicture;
+}
+
+export function Thumbnail({ name, open }: ThumbnailProps): ReactNode {
+  if (!isPdfFile(name)) return <PictureThumbnail name={name} open={open} />;
+  return (
+    <ThumbnailFrame>
+      <Icon glyph={FileText} color="secondary" />
+    </ThumbnailFrame>
+  );
+}
+
+function PictureThumbnail({ name, open }: ThumbnailProps): ReactNode {
   const uri = usePictureUri(name, open);
   return (
     <ThumbnailFrame>

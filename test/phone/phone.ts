@@ -38,6 +38,7 @@ export interface Phone {
   /** Null makes the reading fail. */
   freeBytes: number | null;
   diskFull: boolean;
+  graphicsFail: boolean;
   recordsUnreadable: boolean;
   records: Map<string, string>;
   keychain: Map<string, string>;
@@ -84,6 +85,7 @@ function newPhone(): Phone {
     picturesRead: [],
     freeBytes: 8e9,
     diskFull: false,
+    graphicsFail: false,
     recordsUnreadable: false,
     records: new Map(),
     keychain: new Map(),

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
-import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
+import type { Picture, Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
@@ -9,28 +9,32 @@ import type { SettingsStore } from '../storage/settingsStore';
 import type { DocKind } from '../model/docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
 import { pageIdsOf, type Capture, type Page } from '../model/capture';
-import { unread } from '../model/page';
+import { KINDS } from '../model/kinds';
+import { holdsPdf, partsOf, unread } from '../model/page';
+import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
+import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
+import { createPageScanner } from './pageScanner';
+import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
 import { afterPageLeft } from './suggestions';
 import { newDraft } from '../model/transitions';
 
-/** On real receipts recognition is as good at 0.6 as at 0.92, for a third of the bytes. */
-const PAGE_SIZE = {
-  standard: { longEdgePx: 2000, quality: 0.6 },
-  high: { longEdgePx: 3000, quality: 0.8 },
-};
-const THUMBNAIL_SIZE = { longEdgePx: 240, quality: 0.7 };
+/** The queue takes the higher first, so that no shot's thumbnail waits behind earlier scans. */
+const PRIORITY = { store: 2, scan: 1, original: 0 };
+/** Paper this much taller than wide is illegible as one plain page, so it is scanned at once. */
+const LONG_PAPER = 3;
 
 /** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
 export type DraftRef = Pick<Capture, 'id' | 'kind'>;
 
 /** Why a picture did not become a page. `pageProblemText` puts it into words. */
 export type PageProblem =
-  | { code: 'pageLimit' | 'cameraFailed' | 'missing' | 'writeFailed' }
+  | { code: 'pageLimit' | 'cameraFailed' | 'missing' | 'writeFailed' | 'editFailed' | 'holdsPdf' }
   | { code: 'tooLarge' | 'notPicture'; fileName: string | undefined }
   | { code: 'leftOut'; count: number };
 
 /**
  * A draft's pages. Pictures are processed one at a time, in the order given, and always released.
+ * Each is stored as a plain page first and scanned afterwards, so a kill or a failure loses nothing.
  * The calls that take pictures resolve with each thing that went wrong.
  */
 export interface Pages {
@@ -45,12 +49,19 @@ export interface Pages {
   retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<PageProblem[]>;
   /** A quarter turn clockwise. Like a retake, it puts a new page in the old one's place. */
   rotate(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
+  /** Makes paper's page anew from its original, as taken or within these corners. */
+  crop(draft: DraftRef, pageId: string, crop: Crop): Promise<PageProblem[]>;
+  /** Covers the card numbers that were recognized, and removes every earlier copy of the page. */
+  blackOut(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
+  /** Scans the pages that a kill left unfinished. */
+  resume(draft: DraftRef): Promise<void>;
   /** Stores a draft for a form that is filled in while it has no page, unless one is stored. */
   startEmptyDraft(draft: DraftRef): Promise<void>;
-  /** These two reject with a `StorageError`. A draft with nothing left in it goes away. */
+  /** These three reject with a `StorageError`. A draft with nothing left in it goes away. */
   remove(id: string, pageId: string): Promise<void>;
   move(id: string, pageId: string, toIndex: number): Promise<void>;
-  /** Resolves once every picture given so far is stored or refused. */
+  keepAnyway(id: string, pageId: string): Promise<void>;
+  /** Resolves once every picture given so far is refused, or stored and scanned. */
   settled(): Promise<void>;
 }
 
@@ -59,12 +70,14 @@ interface IncomingPage {
   /** The picture, or why there is none. */
   source: Promise<Picture | PageProblem>;
   replaces?: string;
-  turns?: QuarterTurns;
 }
 
-/** A turned page is the same picture, so what was found on it or vouched for still holds. */
-function turnedFrom({ cardCheck }: Page, page: Page): Page {
-  return cardCheck === 'found' || cardCheck === 'vouched' ? { ...page, cardCheck } : page;
+/** A picture that is stored, or why it is not. */
+type Stored = { plain: Page; scanned: boolean } | PageProblem[];
+
+function storageProblem(error: unknown): PageProblem[] {
+  if (error instanceof StorageError) return [{ code: 'writeFailed' }];
+  throw error;
 }
 
 export function createPages(
@@ -75,6 +88,10 @@ export function createPages(
 ): Pages {
   const pending = createStore<Record<string, readonly string[]>>(() => ({}));
   const oneAtATime = new Mutex();
+  const inTurn = <T>(step: keyof typeof PRIORITY, work: () => Promise<T> | T): Promise<T> =>
+    oneAtATime.runExclusive(work, PRIORITY[step]);
+  const scanner = createPageScanner(platform, captures, settings);
+  const edits = createPageEdits(platform, captures, scanner);
 
   function changePending(id: string, change: (pageIds: readonly string[]) => string[]): void {
     const { [id]: before = [], ...others } = pending.getState();
@@ -95,80 +112,115 @@ export function createPages(
   }
 
   function place(
-    page: Page,
-    { draft, replaces, turns }: IncomingPage,
+    pages: Page[],
+    { draft, replaces }: IncomingPage,
     stored?: Capture,
   ): Capture | undefined {
     const capture = stored ?? startDraft(draft.id, draft.kind);
-    if (capture?.state !== 'draft') return undefined;
+    if (capture?.state !== 'draft' || holdsPdf(capture.pages)) return undefined;
     if (!replaces) {
       // `pagesLeft` cannot count the pages of a draft that is still being loaded.
-      const fits = capture.pages.length < MAX_PAGES;
-      return fits ? { ...capture, pages: [...capture.pages, page] } : undefined;
+      const all = [...capture.pages, ...pages];
+      return all.length <= MAX_PAGES ? { ...capture, pages: all } : undefined;
     }
     const old = capture.pages.find(({ id }) => id === replaces);
     if (!old) return undefined;
-    const placed = turns ? turnedFrom(old, page) : page;
-    const pages = capture.pages.map((other) => (other === old ? placed : other));
-    return turns ? { ...capture, pages } : afterPageLeft({ ...capture, pages });
+    // The parts of one unreadable photo are retaken together.
+    const retaken = replacing(capture, old.unreadable ? partsOf(old, capture.pages) : [old], pages);
+    return retaken && afterPageLeft(retaken);
   }
 
-  async function store(
-    id: string,
-    picture: Picture,
-    incoming: IncomingPage,
-  ): Promise<PageProblem[]> {
+  async function write(made: NewPages, incoming: IncomingPage): Promise<PageProblem[] | undefined> {
+    const { id } = incoming.draft;
+    const stored = await captures
+      .writeWithFiles(made.files, (all) => place(made.pages, incoming, all.get(id)))
+      .finally(() => releaseFiles(made));
+    if (stored) return undefined;
+    const pages = captures.get(id)?.pages;
+    if (holdsPdf(pages)) return [{ code: 'holdsPdf' }];
+    const isFull = (pages?.length ?? 0) + made.pages.length > MAX_PAGES;
+    return isFull && !incoming.replaces ? [{ code: 'pageLimit' }] : [];
+  }
+
+  async function store(id: string, picture: Picture, incoming: IncomingPage): Promise<Stored> {
+    const { draft } = incoming;
     const size = PAGE_SIZE[settings.state.getState().imageQuality];
     const encoded = await platform.images
-      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: incoming.turns ?? 0 })
+      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: 0 })
       .catch(() => null);
     if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
-    try {
-      const { widthPx, heightPx, bytes } = encoded.page;
-      if (bytes > MAX_PAGE_BYTES) return [{ code: 'tooLarge', fileName: picture.name }];
-      const names = { localUri: `${id}.jpg`, thumbnailUri: `${id}.thumb.jpg` };
-      const stored = await captures.writeWithFiles(
-        { [names.localUri]: encoded.page, [names.thumbnailUri]: encoded.thumbnail },
-        (all) =>
-          place(
-            { id, ...names, widthPx, heightPx, bytes, ...unread(incoming.draft.kind) },
-            incoming,
-            all.get(incoming.draft.id),
-          ),
-      );
-      const isFull = captures.get(incoming.draft.id)?.pages.length === MAX_PAGES;
-      return !stored && isFull && !incoming.replaces ? [{ code: 'pageLimit' }] : [];
-    } catch (error) {
-      if (error instanceof StorageError) return [{ code: 'writeFailed' }];
-      throw error;
-    } finally {
-      encoded.page.release();
-      encoded.thumbnail.release();
+    const { paper } = KINDS[draft.kind];
+    const isLong = paper && encoded.page.heightPx > LONG_PAPER * encoded.page.widthPx;
+    const unfinished = paper && !isLong && { unfinished: true };
+    const made = newPages([encoded], () => id, { ...unread(draft.kind), ...unfinished });
+    const plain = made.pages[0]!;
+    if (plain.bytes > MAX_PAGE_BYTES) {
+      releaseFiles(made);
+      return [{ code: 'tooLarge', fileName: picture.name }];
     }
+    const scan = isLong && (await scanner.scan(picture, { maxPages: pagesLeft(draft.id) + 1 }));
+    if (!scan) return (await write(made, incoming)) ?? { plain, scanned: isLong };
+    const parts = scanner.pagesOf(draft, scan, plain);
+    encoded.thumbnail.release();
+    if (scan.changed) parts.files[plain.localUri] = encoded.page;
+    else encoded.page.release();
+    return (await write(parts, incoming)) ?? { plain, scanned: true };
   }
 
-  function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
+  async function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
+    const { draft, source } = incoming;
     const pageId = platform.newId();
-    if (!incoming.replaces) changePending(incoming.draft.id, (ids) => [...ids, pageId]);
-    return oneAtATime.runExclusive(async () => {
-      const picture = await incoming.source;
+    if (!incoming.replaces) changePending(draft.id, (ids) => [...ids, pageId]);
+    const storing = inTurn('store', async (): Promise<Stored> => {
       try {
-        return 'code' in picture ? [picture] : await store(pageId, picture, incoming);
+        const picture = await source;
+        if ('code' in picture) return [picture];
+        return await store(pageId, picture, incoming).catch(storageProblem);
       } finally {
-        if (!('code' in picture)) picture.release();
-        changePending(incoming.draft.id, (ids) => ids.filter((id) => id !== pageId));
+        changePending(draft.id, (ids) => ids.filter((id) => id !== pageId));
       }
     });
+    try {
+      // Queued now, so that `settled` and the user's edits come after it.
+      const [stored, picture] = await inTurn('scan', async () => {
+        const both = await Promise.all([storing, source]);
+        const [done, taken] = both;
+        if ('plain' in done && !done.scanned && !('code' in taken))
+          await scanner.finish(draft, done.plain, taken, pagesLeft(draft.id) + 1);
+        return both;
+      });
+      if (!('plain' in stored)) return stored;
+      if (!('code' in picture) && KINDS[draft.kind].paper)
+        await inTurn('original', () => scanner.sharpenOriginal(draft, stored.plain, picture));
+      return [];
+    } finally {
+      const picture = await source;
+      if (!('code' in picture)) picture.release();
+    }
   }
 
   function fromCamera(take: () => Promise<Picture>): IncomingPage['source'] {
     return take().catch(() => ({ code: 'cameraFailed' }));
   }
 
-  async function openPage(id: string, pageId: string): IncomingPage['source'] {
-    const page = captures.get(id)?.pages.find((candidate) => candidate.id === pageId);
-    const picture = page && (await platform.files.open(page.localUri).catch(() => null));
-    return picture ?? { code: 'missing' };
+  function edit(id: string, pageId: string, change: PageEdits['rotate']): Promise<PageProblem[]> {
+    return inTurn('scan', async (): Promise<PageProblem[]> => {
+      const draft = captures.get(id);
+      const page = draft?.pages.find((candidate) => candidate.id === pageId);
+      if (page?.pdf) return [{ code: 'holdsPdf' }];
+      const outcome = draft && page ? await change(draft, page) : 'missing';
+      return outcome === 'done' ? [] : [{ code: outcome }];
+    }).catch(storageProblem);
+  }
+
+  async function resume(draft: DraftRef): Promise<void> {
+    for (const page of captures.get(draft.id)?.pages.filter((it) => it.unfinished) ?? []) {
+      const picture = await platform.files.open(page.localUri).catch(() => null);
+      // A missing file fails like any other scan, which ends the page's wait.
+      const source = picture ?? { uri: page.localUri, release: (): void => undefined };
+      await scanner.finish(draft, page, source, pagesLeft(draft.id) + 1);
+      source.release();
+    }
   }
 
   async function rearrange(id: string, change: Change): Promise<void> {
@@ -179,7 +231,7 @@ export function createPages(
     pending,
     count,
     pagesLeft,
-    settled: () => oneAtATime.runExclusive(() => undefined),
+    settled: () => inTurn('scan', () => undefined),
 
     shoot: async (draft, take) =>
       pagesLeft(draft.id) > 0
@@ -204,8 +256,21 @@ export function createPages(
     },
 
     retake: (draft, replaces, take) => addIncoming({ draft, replaces, source: fromCamera(take) }),
-    rotate: (draft, replaces) =>
-      addIncoming({ draft, replaces, turns: 1, source: openPage(draft.id, replaces) }),
+    rotate: ({ id }, pageId) => edit(id, pageId, edits.rotate),
+    blackOut: ({ id }, pageId) => edit(id, pageId, edits.blackOut),
+    crop: ({ id }, pageId, crop) =>
+      edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
+    resume: (draft) => inTurn('scan', () => resume(draft)),
+
+    keepAnyway: (id, pageId) =>
+      rearrange(id, (draft) => {
+        const page = draft.pages.find((candidate) => candidate.id === pageId);
+        const kept = page ? partsOf(page, draft.pages) : [];
+        const pages = draft.pages.map((it) =>
+          kept.includes(it) ? { ...it, keptAnyway: true } : it,
+        );
+        return { ...draft, pages };
+      }),
 
     async startEmptyDraft({ id, kind }) {
       await captures.write((all) => [all.has(id) ? undefined : startDraft(id, kind)]);

@@ -11,6 +11,8 @@ export function pageProblemText(problem: PageProblem): string {
       return words[problem.code](problem.fileName);
     case 'writeFailed':
       return strings().storageProblems.writeFailed;
+    case 'holdsPdf':
+      return strings().pdfs.alone;
     default:
       return words[problem.code];
   }

@@ -1,4 +1,6 @@
 import type { AxiosAdapter } from 'axios';
+import type { Pdfs } from './pdfs';
+import type { Pixels } from './pixels';
 import type { RecognizedPage } from './recognizedText';
 
 export type Cancel = () => void;
@@ -34,7 +36,7 @@ export interface Jpeg extends Picture {
 /** Durable page files, under names that stay valid when the app's folder moves. */
 export interface Files {
   /** Stores the picture under `name`, whole or not at all. The caller still releases it. */
-  keep(jpeg: Jpeg, name: string): Promise<void>;
+  keep(file: Picture, name: string): Promise<void>;
   /** Null if there is no such file. Releasing the picture leaves the file in place. */
   open(name: string): Promise<Picture | null>;
   exists(name: string): Promise<boolean>;
@@ -153,6 +155,9 @@ export interface Platform {
   records: Records;
   files: Files;
   images: Images;
+  pixels: Pixels;
+  /** Absent where there is no screen. */
+  pdfs?: Pdfs;
   ocr: Ocr;
   secrets: Secrets;
   network: Network;

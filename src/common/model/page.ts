@@ -6,19 +6,23 @@ import { KINDS } from './kinds';
 const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 export type PageBox = z.infer<typeof boxSchema>;
 
+const point = z.readonly(z.tuple([z.number(), z.number()]));
+
 /** The whole photo that a page was cut from. The parts of split paper share one. */
 const originalSchema = z.object({
   localUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
   /** What the pages show of it, clockwise from the top left, as fractions of the photo. */
-  corners: z.array(z.tuple([z.number(), z.number()])),
+  corners: z.readonly(z.tuple([point, point, point, point])),
   /** The page is the whole photo, in the light that it was taken in. */
   asTaken: z.optional(z.boolean()),
+  /** How often the user has turned the page since. */
+  turns: z.optional(z.literal([0, 1, 2, 3])),
 });
 export type Original = z.infer<typeof originalSchema>;
 
-/** A page's capture and order are its place in `Capture.pages`. Its files never change. */
+/** A page's capture and order are its place in `Capture.pages`. Once finished, its files never change. */
 export const pageSchema = z.object({
   id: z.string(),
   /** Names in the page files, never paths. */
@@ -36,20 +40,22 @@ export const pageSchema = z.object({
   failedReadings: z.optional(z.number()),
   /** On a kind that is read for suggestions: its text is not yet in the draft's suggestions. */
   awaitsSuggestions: z.optional(z.boolean()),
-  /** What was recognized on it, with card numbers masked. */
-  text: z.optional(z.object({ lines: z.array(z.object({ text: z.string(), box: boxSchema })) })),
   /** Where a card number was recognized, so that it can be blacked out. */
   cardBoxes: z.optional(z.array(boxSchema)),
   /** Why nobody could read it. */
-  unreadable: z.optional(z.enum(['blurred', 'dark'])),
+  unreadable: z.optional(z.enum(['blurred', 'shaken', 'dark'])),
   /** The user was told that it is unreadable, and chose to keep it. */
   keptAnyway: z.optional(z.boolean()),
-  /** On the second and later parts of split long paper: the id of the part above. */
-  continues: z.optional(z.string()),
+  /** On the parts of split long paper: an id that they share, and the place from the top. */
+  part: z.optional(z.object({ of: z.string(), index: z.number() })),
+  /** Paper that is stored as taken while the scanner works on it. Its files are about to change. */
+  unfinished: z.optional(z.boolean()),
+  /** On scanned paper: a difference hash in hex, by which a repeated picture is noticed. */
+  fingerprint: z.optional(z.string()),
   /** Kept only until Save. */
   original: z.optional(originalSchema),
-  /** `localUri` is an imported PDF, which is its capture's only page. */
-  pdf: z.optional(z.object({ name: z.string(), pageCount: z.number() })),
+  /** `localUri` is an imported PDF, which is its capture's only page. It has no count if locked. */
+  pdf: z.optional(z.object({ name: z.string(), pageCount: z.optional(z.number()) })),
 });
 export type Page = z.infer<typeof pageSchema>;
 
@@ -99,9 +105,19 @@ export function pageToAskAbout(pages: readonly Page[]): number {
 
 /** The numbers, from 1, of the parts of split paper that still follow the part above them. */
 export function continuedPages(pages: readonly Page[]): number[] {
-  return pages.flatMap(({ continues }, at) =>
-    continues && continues === pages[at - 1]?.id ? at + 1 : [],
-  );
+  return pages.flatMap(({ part }, at) => {
+    const above = pages[at - 1]?.part;
+    return part && above?.of === part.of && above.index === part.index - 1 ? at + 1 : [];
+  });
+}
+
+/** The page, with the other parts if it was split from long paper. */
+export function partsOf(page: Page, pages: readonly Page[]): Page[] {
+  return page.part ? pages.filter(({ part }) => part?.of === page.part?.of) : [page];
+}
+
+export function holdsPdf(pages: readonly Page[] = []): boolean {
+  return pages.some((page) => page.pdf);
 }
 
 export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): string[] {
@@ -110,5 +126,5 @@ export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): str
 
 /** For Save. Storing these pages removes the originals' files. */
 export function withoutOriginals(pages: readonly Page[]): Page[] {
-  return pages.map(({ original: _original, ...page }) => page);
+  return pages.map(({ original: _original, unfinished: _unfinished, ...page }) => page);
 }

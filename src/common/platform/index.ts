@@ -10,6 +10,8 @@ import { createImages } from './pictures/images';
 import { createLifecycle } from './system/lifecycle';
 import { createNetwork } from './network/network';
 import { createOcr } from './ocr/ocr';
+import { createPdfs } from './pdf/pdfs';
+import { createPixels } from './pictures/pixels';
 import { createRecords } from './storage/records';
 import { createSecrets } from './storage/secrets';
 import { createSnackbar } from './system/snackbar';
@@ -27,6 +29,8 @@ export function createPlatform(): Platform {
     records,
     files,
     images: createImages(),
+    pixels: createPixels(),
+    pdfs: createPdfs(),
     ocr: createOcr(),
     secrets: createSecrets(),
     network: createNetwork(),

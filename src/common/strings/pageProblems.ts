@@ -6,5 +6,6 @@ export const pageProblems = {
   tooLarge: (name = 'That photo'): string => `${name} is over 5 MB. Please retake it.`,
   notPicture: (name = 'That file'): string => `${name} is not a picture that can be opened.`,
   cameraFailed: 'The camera could not take that photo. Try again.',
+  editFailed: 'That page could not be changed. It is kept as it was.',
   missing: 'That page is missing from this device. Retake it.',
 } as const;

@@ -1,14 +1,17 @@
 export const scanning = {
   unreadable: {
     blurred: (page: number): string => `Page ${page} is too blurred to read`,
+    shaken: (page: number): string => `Page ${page} is too shaken to read`,
     dark: (page: number): string => `Page ${page} is too dark to read`,
   },
   unclearPhoto: {
     blurred: (page: number): string => `Photo ${page} is very blurred`,
+    shaken: (page: number): string => `Photo ${page} is very shaken`,
     dark: (page: number): string => `Photo ${page} is very dark`,
   },
   advice: {
-    blurred: 'Hold the phone still and take it again.',
+    blurred: 'Move back a little and let the camera focus.',
+    shaken: 'Hold the phone still and take it again.',
     dark: 'Use the flash or find more light.',
   },
   unreadablePage: (page: number): string => `Page ${page}, cannot be read`,

@@ -20,6 +20,7 @@ import { useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { useOpenDraft } from '../shared/useOpenDraft';
 import { Controls } from './Controls';
+import { ImportPdfButton } from './ImportPdfButton';
 import { useAddPages } from './useAddPages';
 import { Viewfinder } from './Viewfinder';
 
@@ -113,6 +114,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                       <DraftPages draft={draft} onRetake={setRetake} onPreview={setPreviewing} />
                     </>
                   )}
+                  <ImportPdfButton draft={draft} ask={ask} />
                 </View>
               </Column>
             </View>
@@ -142,7 +144,7 @@ const STRIP_HEIGHT = THUMBNAIL.height + space.s;
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideways: { flexDirection: 'row' },
-  tray: { justifyContent: 'center', minHeight: STRIP_HEIGHT },
+  tray: { justifyContent: 'center', gap: space.xs, minHeight: STRIP_HEIGHT },
   trayWithTally: { minHeight: STRIP_HEIGHT + space.xxl },
   tally: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
   hint: { flex: 1 },

@@ -32,8 +32,9 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const { drafts, recognition } = useServices();
   const guard = useGuard();
   const textScale = useTextScale();
-  const pageIds = useStoredPages(draft.id)
-    .map(({ id }) => id)
+  // A page's file changes when the scanner finishes it, and only then can it be read.
+  const pageFiles = useStoredPages(draft.id)
+    .map(({ localUri, unfinished }) => (unfinished ? '' : localUri))
     .join();
   // Other paper is only checked for card numbers, for which nobody need wait here.
   const reading = useStore(
@@ -45,7 +46,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
 
   useEffect(() => {
     void recognition.run(draft.id);
-  }, [draft.id, pageIds, recognition]);
+  }, [draft.id, pageFiles, recognition]);
 
   return (
     <View style={styles.bar}>

@@ -6,6 +6,7 @@ import { pageProblemText } from '../../common/format/pageProblem';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';
+import { DraftPdf } from './DraftPdf';
 import { useGuard, useServices } from './services';
 import { useOverlayExit } from './useOverlayExit';
 
@@ -69,6 +70,12 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     return () => onPreview?.(false);
   }, [onPreview, previewing]);
 
+  const { id, kind } = draft;
+  const loaded = useStore(captures.state, (state) => state.loaded);
+  useEffect(() => {
+    if (loaded) void pages.resume({ id, kind });
+  }, [id, kind, loaded, pages]);
+
   // `preview` and `move` are memoized, so that a new page does not redraw the strip's other pages.
   const preview = useCallback(
     (pageId: string) =>
@@ -79,6 +86,8 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     (pageId: string, index: number) => guard(pages.move(draft.id, pageId, index)),
     [draft.id, guard, pages],
   );
+
+  if (stored[0]?.pdf) return <DraftPdf draft={draft} page={stored[0]} onPreview={onPreview} />;
 
   const edits: PageEdits = {
     move,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Capture, Version } from '../../common/model/capture';
 import { PagePreview } from '../../components/PagePreview';
+import { PdfPreview } from '../../components/PdfPreview';
 import { useServices } from './services';
 import { useOverlayExit } from './useOverlayExit';
 
@@ -18,8 +19,12 @@ export function usePageViewer(
   const close = (): void => setId(undefined);
   useOverlayExit(Boolean(pages?.length), close);
   return [
-    pages && (
-      <PagePreview pages={pages} firstShown={0} open={platform.files.open} onClose={close} />
+    pages?.[0]?.pdf ? (
+      <PdfPreview page={pages[0]} platform={platform} onClose={close} />
+    ) : (
+      pages && (
+        <PagePreview pages={pages} firstShown={0} open={platform.files.open} onClose={close} />
+      )
     ),
     setId,
   ];

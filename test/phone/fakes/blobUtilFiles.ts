@@ -29,6 +29,10 @@ export function stat(path: string, callback: Callback): void {
   answer(callback, () => ({ size: String(fs.statSync(path).size) }));
 }
 
+export async function readFile(path: string, encoding: 'base64' | 'utf8'): Promise<string> {
+  return fs.readFileSync(path, encoding);
+}
+
 /** A full disk leaves part of the copy behind. */
 export function cp(from: string, to: string, callback: Callback): void {
   answer(callback, () => {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type {
+  ActionCrop,
   ImageLoadOptions,
   ImageManipulatorContext,
   ImageRef,
@@ -10,6 +11,18 @@ import type { OutputInfo, Sharp } from 'sharp';
 import { sharp } from '../host';
 import { phone } from '../phone';
 import { pathOfFileUri, writeToCache } from './cache';
+
+function pixelsOf({ data, info }: { data: Buffer; info: OutputInfo }): Sharp {
+  const { width, height, channels } = info;
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+const saved: { jpeg: Buffer; width: number; height: number; data: Uint8Array }[] = [];
+
+/** The pixels of a file that was just saved. expo-gl decodes at once, which sharp cannot. */
+export function pixelsSaved(jpeg: Buffer) {
+  return saved.find((file) => file.jpeg.equals(jpeg));
+}
 
 class NativeObject {
   private released = false;
@@ -36,8 +49,15 @@ class Image extends NativeObject implements Pick<ImageRef, 'saveAsync'> {
 
   pixels(): Sharp {
     this.assertHeld();
-    const { width, height, channels } = this.bitmap.info;
-    return sharp(this.bitmap.data, { raw: { width, height, channels } });
+    return pixelsOf(this.bitmap);
+  }
+
+  get width(): number {
+    return this.bitmap.info.width;
+  }
+
+  get height(): number {
+    return this.bitmap.info.height;
   }
 
   /** On white, as iOS does and as Android does once patched. */
@@ -46,13 +66,16 @@ class Image extends NativeObject implements Pick<ImageRef, 'saveAsync'> {
       .flatten({ background: 'white' })
       .jpeg({ quality: Math.round(compress * 100) })
       .toBuffer({ resolveWithObject: true });
+    const pixels = await sharp(data).toColourspace('srgb').ensureAlpha().raw().toBuffer();
+    saved.unshift({ jpeg: data, width: info.width, height: info.height, data: pixels });
+    saved.splice(4);
     const uri = `file://${encodeURI(writeToCache('ImageManipulator', data))}`;
     return { uri, width: info.width, height: info.height };
   }
 }
 
 class Context extends NativeObject implements Pick<ImageManipulatorContext, 'release'> {
-  private degrees = 0;
+  private readonly steps: ((pixels: Sharp) => Sharp)[] = [];
 
   constructor(
     private readonly source: string | Image,
@@ -62,7 +85,18 @@ class Context extends NativeObject implements Pick<ImageManipulatorContext, 'rel
   }
 
   rotate(degrees: number): this {
-    this.degrees += degrees;
+    this.steps.push((pixels) => pixels.rotate(degrees));
+    return this;
+  }
+
+  /** As on a phone, a rectangle that leaves the picture is an error. */
+  crop({ originX, originY, width, height }: ActionCrop['crop']): this {
+    this.steps.push((pixels) => pixels.extract({ left: originX, top: originY, width, height }));
+    return this;
+  }
+
+  resize({ width, height }: { width: number; height: number }): this {
+    this.steps.push((pixels) => pixels.resize(width, height, { fit: 'fill', kernel: 'linear' }));
     return this;
   }
 
@@ -72,13 +106,15 @@ class Context extends NativeObject implements Pick<ImageManipulatorContext, 'rel
       typeof source === 'string'
         ? sharp(await readFile(pathOfFileUri(source))).autoOrient()
         : source.pixels();
-    const { data, info } = await decoded
-      .resize(bounds.maxWidth, bounds.maxHeight, { fit: 'inside', withoutEnlargement: true })
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const { width, height, channels } = info;
-    const turned = sharp(data, { raw: { width, height, channels } }).rotate(this.degrees);
-    return new Image(await turned.raw().toBuffer({ resolveWithObject: true }));
+    const toBitmap = (pixels: Sharp) => pixels.raw().toBuffer({ resolveWithObject: true });
+    let bitmap = await toBitmap(
+      decoded.resize(bounds.maxWidth, bounds.maxHeight, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      }),
+    );
+    for (const step of this.steps) bitmap = await toBitmap(step(pixelsOf(bitmap)));
+    return new Image(bitmap);
   }
 }
 

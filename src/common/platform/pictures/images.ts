@@ -19,7 +19,7 @@ async function decode(
 }
 
 /** Only pixels are written, so the source's EXIF and GPS stay behind. */
-async function save(image: ImageRef, { quality }: JpegSize): Promise<Jpeg> {
+export async function save(image: ImageRef, { quality }: Pick<JpegSize, 'quality'>): Promise<Jpeg> {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   const path = pathOf(saved.uri);
   const { size } = await fs.stat(path);

@@ -1,0 +1,23 @@
+import type { Pixels } from '../interfaces/pixels';
+import type { Picture } from '../interfaces/platform';
+
+const SIDE = 16;
+
+/** A 256-bit difference hash in hex: whether each cell of a grid is brighter than the next. */
+export async function fingerprintOf(pixels: Pixels, picture: Picture): Promise<string | undefined> {
+  const photo = await pixels.open(picture);
+  try {
+    const { widthPx, heightPx } = photo;
+    if (widthPx <= SIDE || heightPx < SIDE) return undefined;
+    const { data } = await photo.sample([0, 0, widthPx, heightPx], SIDE + 1, SIDE);
+    const light = (cell: number): number =>
+      data[cell * 4]! + data[cell * 4 + 1]! + data[cell * 4 + 2]!;
+    const bits = Array.from({ length: SIDE * SIDE }, (_, at) => {
+      const cell = at + Math.floor(at / SIDE);
+      return Number(light(cell) > light(cell + 1));
+    });
+    return bits.join('').replace(/.{4}/g, (four) => parseInt(four, 2).toString(16));
+  } finally {
+    photo.close();
+  }
+}

@@ -1,0 +1,160 @@
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
+import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
+import { AppState, Platform } from 'react-native';
+import { fs, pathOf, temporaryPicture } from '../storage/disk';
+import { save, toJpeg } from './images';
+import { createPageShader, type Drawing } from './pageShader';
+import type { Box, Photo, Pixels, Render } from '../../interfaces/pixels';
+import type { Jpeg } from '../../interfaces/platform';
+
+/** A 48-megapixel photo would take 190 MB, and no page needs that many. */
+const PHOTO_BOUNDS = { maxWidth: 4096, maxHeight: 4096 };
+/** A scrolling screenshot keeps its width. */
+const LONG_BOUNDS = { maxWidth: 1440, maxHeight: 32_000 };
+/** The copy that the shader reads is compressed again as a page. */
+const TEXTURE_QUALITY = 0.95;
+const UNCHANGED = { toPhoto: [1, 0, 0, 0, 1, 0, 0, 0, 1], lighting: null, blackBoxes: [] };
+
+type Steps = ReturnType<typeof ImageManipulator.manipulate>;
+
+async function finish(steps: Steps): Promise<ImageRef> {
+  try {
+    return await steps.renderAsync();
+  } finally {
+    steps.release();
+  }
+}
+
+async function decodeUpright(uri: string): Promise<ImageRef> {
+  const within = (bounds: ImageLoadOptions): Promise<ImageRef> =>
+    finish(ImageManipulator.manipulate(uri, bounds));
+  const image = await within(PHOTO_BOUNDS);
+  const wasNarrowed = image.height >= PHOTO_BOUNDS.maxHeight - 1;
+  if (!wasNarrowed || image.width >= LONG_BOUNDS.maxWidth) return image;
+  image.release();
+  return within(LONG_BOUNDS);
+}
+
+/** expo-gl decodes a texture on the JavaScript thread, so it gets only the pixels that it needs. */
+async function cutOut(image: ImageRef, part: Box, width: number, height: number): Promise<Jpeg> {
+  const [originX, originY, partWidth, partHeight] = part;
+  const steps = ImageManipulator.manipulate(image);
+  steps.crop({ originX, originY, width: partWidth, height: partHeight });
+  // Android's resizing skips pixels when it shrinks by more than half.
+  for (let times = 2 ** Math.ceil(Math.log2(partWidth / width) - 1); times > 1; times /= 2) {
+    steps.resize({ width: width * times, height: height * times });
+  }
+  const cut = await finish(steps.resize({ width, height }));
+  return save(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
+}
+
+/** The pixels of the photo that a page shows. */
+function partShown({ toPhoto }: Render, { width, height }: ImageRef): Box {
+  const span = (row: number, length: number): [number, number] => {
+    const places = [0, 1, 2, 3].map((corner) => {
+      const at = (first: number): number =>
+        toPhoto[first]! * (corner % 2) + toPhoto[first + 1]! * (corner >> 1) + toPhoto[first + 2]!;
+      return (at(row) / at(6)) * length;
+    });
+    const start = Math.min(length - 1, Math.max(0, Math.floor(Math.min(...places))));
+    return [start, Math.max(1, Math.min(length, Math.ceil(Math.max(...places))) - start)];
+  };
+  const [[left, across], [top, down]] = [span(0, width), span(3, height)];
+  return [left, top, across, down];
+}
+
+/** iOS ends an app that draws in the background, and expo-gl blocks JavaScript while it is inactive. */
+function whenAllowedToDraw(): Promise<void> {
+  return new Promise((resolve) => {
+    if (Platform.OS !== 'ios' || AppState.currentState === 'active') return resolve();
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      watch.remove();
+      resolve();
+    });
+  });
+}
+
+function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
+  const shader = createPageShader(gl);
+
+  async function draw(cut: Jpeg, part: Box, drawing: Drawing): Promise<WebGLFramebuffer> {
+    try {
+      await whenAllowedToDraw();
+      // expo-gl takes a file where a browser takes an element.
+      return shader.draw({ localUri: cut.uri } as unknown as TexImageSource, part, drawing);
+    } finally {
+      cut.release();
+    }
+  }
+
+  return {
+    widthPx: image.width,
+    heightPx: image.height,
+
+    async sample(part, widthPx, heightPx) {
+      const cut = await cutOut(image, part, widthPx, heightPx);
+      await draw(cut, [0, 0, 1, 1], { ...UNCHANGED, widthPx, heightPx });
+      return shader.read(widthPx, heightPx);
+    },
+
+    async render(render, thumbnailSize) {
+      const { widthPx, heightPx, photoScale, quality } = render;
+      const part = partShown(render, image);
+      const [left, top, width, height] = part;
+      const shrunk = (length: number): number => Math.max(1, Math.round(length * photoScale));
+      const framebuffer = await draw(
+        await cutOut(image, part, shrunk(width), shrunk(height)),
+        [left / image.width, top / image.height, width / image.width, height / image.height],
+        render,
+      );
+      // iOS picks the wrong framebuffer unless it is named. `flip` means that the top row is first.
+      const { localUri } = await GLView.takeSnapshotAsync(gl, {
+        framebuffer,
+        rect: { x: 0, y: 0, width: widthPx, height: heightPx },
+        flip: true,
+        format: 'jpeg',
+        compress: quality,
+      });
+      const path = pathOf(localUri);
+      const picture = temporaryPicture(path);
+      try {
+        // iOS reports a snapshot that it could not write as done, so the file itself is read.
+        const { size } = await fs.stat(path);
+        const thumbnail = await toJpeg(picture.uri, thumbnailSize, 0);
+        return { page: { ...picture, widthPx, heightPx, bytes: size }, thumbnail };
+      } catch (error) {
+        picture.release();
+        throw error;
+      }
+    },
+
+    close: () => release(image, gl),
+  };
+}
+
+function release(image: ImageRef, gl: ExpoWebGLRenderingContext | undefined): void {
+  image.release();
+  // A context that will not go is freed with the app.
+  if (gl)
+    void whenAllowedToDraw()
+      .then(() => GLView.destroyContextAsync(gl))
+      .catch(() => undefined);
+}
+
+export function createPixels(): Pixels {
+  return {
+    async open({ uri }) {
+      const image = await decodeUpright(uri);
+      let gl: ExpoWebGLRenderingContext | undefined;
+      try {
+        await whenAllowedToDraw();
+        gl = await GLView.createContextAsync();
+        return photoOf(image, gl);
+      } catch (error) {
+        release(image, gl);
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { pageProblemText } from '../../common/format/pageProblem';
+import { unreadableWarning } from '../../common/format/unreadable';
+import type { Page } from '../../common/model/capture';
+import { strings } from '../../common/strings';
+import type { Action } from '../../components/Button';
+import type { Question } from '../../components/Dialog';
+import type { DraftParams, Navigation } from '../routes';
+import { useGuard, useServices } from './services';
+
+interface Options {
+  draft: DraftParams;
+  ask(question: Question): void;
+  /** Tries again, once the user has settled the matter. */
+  save(): unknown;
+}
+
+/** What Save asks about a page, which is given by its index. */
+export function usePageQuestions({
+  draft,
+  ask,
+  save,
+}: Options): Record<'cardNumber' | 'unreadable', (index: number) => void> {
+  const navigation = useNavigation<Navigation>();
+  const { captures, drafts, pages, platform } = useServices();
+  const guard = useGuard();
+  const { id } = draft;
+
+  const retake = (page: Page): Action => ({
+    label: strings().details.retakePage,
+    onPress: () => navigation.navigate('Capture', { ...draft, retake: page.id }, { pop: true }),
+  });
+
+  async function blackOut(page: Page): Promise<void> {
+    const [problem] = await pages.blackOut(draft, page.id);
+    if (problem) platform.snackbar.show(pageProblemText(problem));
+    else save();
+  }
+
+  return {
+    cardNumber(index) {
+      const page = captures.get(id)?.pages[index];
+      if (!page) return;
+      const { details, pdfs, scanning } = strings();
+      const located = !page.pdf && Boolean(page.cardBoxes?.length);
+      const mends: Action[] = located
+        ? [
+            { label: scanning.blackOut, onPress: () => void blackOut(page) },
+            { ...retake(page), look: 'secondary' },
+          ]
+        : page.pdf
+          ? []
+          : [retake(page)];
+      ask({
+        title: page.pdf ? pdfs.cardTitle : details.cardOnPageTitle(index + 1),
+        body: page.pdf ? pdfs.cardBody : located ? scanning.blackOutBody : details.cardOnPageBody,
+        actions: [
+          ...mends,
+          {
+            label: page.pdf ? pdfs.remove : strings().pages.deletePage,
+            look: 'destructive',
+            onPress: () => void guard(pages.remove(id, page.id)),
+          },
+          {
+            label: details.notACard,
+            look: 'secondary',
+            onPress: () => void guard(drafts.acceptPage(id, page.id).then(save)),
+          },
+        ],
+      });
+    },
+
+    unreadable(index) {
+      const page = captures.get(id)?.pages[index];
+      if (!page?.unreadable) return;
+      ask({
+        ...unreadableWarning(draft.kind, page.unreadable, index + 1),
+        actions: [
+          retake(page),
+          {
+            label: strings().scanning.keepAnyway,
+            look: 'secondary',
+            onPress: () => void guard(pages.keepAnyway(id, page.id).then(save)),
+          },
+        ],
+      });
+    },
+  };
+}
