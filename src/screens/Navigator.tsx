@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SchemeContext, useColors } from '../common/theme/themed';
+import { useInvitationLinks } from './account/useInvitationLinks';
 import { CaptureScreen } from './capture/CaptureScreen';
 import { DetailsScreen } from './details/DetailsScreen';
 import { HistoryScreen } from './HistoryScreen';
@@ -33,10 +34,13 @@ function useEntryCount(userId: string | undefined): number {
 
 export function Navigator(): ReactNode {
   const { session } = useServices();
-  const hasServer = useStore(session.state, ({ server }) => server !== null);
+  const hasServer = useStore(session.state, ({ server, invitation }) =>
+    Boolean(server ?? invitation),
+  );
   const userId = useStore(session.state, ({ account }) => account?.userId);
   const navigator = useNavigationContainerRef<Routes>();
   useSignInPrompt(navigator);
+  useInvitationLinks(navigator);
   const { ground } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { countCaptures } from '../common/queries/captures';
 import { strings, type Strings } from '../common/strings';
@@ -7,6 +7,7 @@ import { FileText, LogOut, Server, UserRound } from '../components/icons';
 import { ChoiceRow, Row } from '../components/Row';
 import { Content, Screen } from '../components/Screen';
 import { useBusy } from '../components/useBusy';
+import { ChangePassword } from './account/ChangePassword';
 import type { ScreenProps } from './routes';
 import { useGuard, useServices } from './shared/services';
 import { useDialog } from './shared/useDialog';
@@ -22,6 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const guard = useGuard();
   const [dialog, ask] = useDialog();
   const [leaving, during] = useBusy();
+  const [changingPassword, setChangingPassword] = useState(false);
 
   const switchUser = (): void => void pages.settled().then(session.switchUser);
 
@@ -62,6 +64,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               detail={account.username === account.displayName ? undefined : account.username}
             />
           )}
+          <Row
+            title={strings().changePassword.title}
+            color="accent"
+            leadsOn
+            onPress={() => setChangingPassword(true)}
+          />
           <Row
             title={words().switchUser}
             detail={words().switchUserDetail}
@@ -116,6 +124,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </Group>
       </Content>
       {dialog}
+      {changingPassword && <ChangePassword onClose={() => setChangingPassword(false)} />}
     </Screen>
   );
 }

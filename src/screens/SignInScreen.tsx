@@ -4,20 +4,22 @@ import { useStore } from 'zustand';
 import { belongsTo } from '../common/model/capture';
 import { countCaptures } from '../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../common/session/sessionState';
-import { connectProblemText } from '../common/format/connectProblem';
 import type { ConnectProblem } from '../common/session/connectProblem';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Banner } from '../components/Banner';
 import { ActionRow, Button, type Action } from '../components/Button';
 import { Field, type FieldState } from '../components/Field';
-import { IconButton } from '../components/IconButton';
-import { Clock, Eye, EyeOff, Lock, UserRound } from '../components/icons';
+import { Lock, UserRound } from '../components/icons';
 import { Input } from '../components/Input';
 import { Intro } from '../components/Intro';
+import { PasswordField } from '../components/PasswordField';
 import { Content, Screen } from '../components/Screen';
+import { InvitationForm } from './account/InvitationForm';
+import { SignInOutcome } from './account/SignInOutcome';
 import type { ScreenProps } from './routes';
 import { useServices } from './shared/services';
+import { useDialog } from './shared/useDialog';
 
 const words = (): Strings['signIn'] => strings().signIn;
 
@@ -52,17 +54,16 @@ function LastUserBanner(): ReactNode {
 }
 
 /** With an account on the device, this is the prompt after a session has ended. */
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>): ReactNode {
   const { session } = useServices();
   const state = useStore(session.state);
   const { server, account, lastAccount, signingIn } = state;
   const expected = lastAccount?.refused ? lastAccount : account;
   const [username, setUsername] = useState(expected?.username ?? '');
   const [password, setPassword] = useState('');
-  const [revealed, setRevealed] = useState(false);
+  const [dialog, ask] = useDialog();
   const [submitted, setSubmitted] = useState(false);
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
-  const problemText = connectProblem && connectProblemText(connectProblem);
   const busy = signingIn !== null;
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
@@ -102,6 +103,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       ? [{ label: words().continueOffline(offered.displayName), onPress: continueOffline }]
       : []),
     {
+      label: words().forgot,
+      look: 'plain',
+      onPress: () =>
+        ask({ title: words().forgotTitle, body: words().forgotBody, cancelLabel: strings().ok }),
+    },
+    {
       label: words().changeServer,
       look: 'plain',
       onPress: () => navigation.navigate('ServerSetup'),
@@ -132,46 +139,26 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               onSubmitEditing={() => passwordInput.current?.focus()}
             />
           </Field>
-          <Field {...passwordField}>
-            <Input
-              ref={passwordInput}
-              field={passwordField}
-              value={password}
-              secureTextEntry={!revealed}
-              autoComplete="current-password"
-              autoCapitalize="none"
-              enterKeyHint="go"
-              accessory={
-                <IconButton
-                  glyph={revealed ? EyeOff : Eye}
-                  label={revealed ? words().hide : words().show}
-                  onPress={() => setRevealed(!revealed)}
-                />
-              }
-              onChangeText={setPassword}
-              onSubmitEditing={() => void submit()}
-            />
-          </Field>
+          <PasswordField
+            ref={passwordInput}
+            field={passwordField}
+            value={password}
+            onChangeText={setPassword}
+            onSubmitEditing={() => void submit()}
+          />
         </View>
-        {problemText && (
-          <View onLayout={() => scroller.current?.scrollToEnd()}>
-            <Banner tone="failed" title={problemText.title} body={problemText.advice} />
-          </View>
-        )}
-        {signingIn === 'waitingTurn' && (
-          <View onLayout={() => scroller.current?.scrollToEnd()}>
-            <Banner
-              tone="waiting"
-              glyph={Clock}
-              title={words().waitingTurn}
-              body={words().waitingTurnBody}
-            />
-          </View>
-        )}
+        <SignInOutcome problem={connectProblem} scroller={scroller} />
         <ActionRow actions={otherActions} />
       </Content>
+      {dialog}
     </Screen>
   );
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const invitation = useStore(useServices().session.state, (state) => state.invitation);
+  if (!invitation) return <PasswordForm navigation={navigation} />;
+  return <InvitationForm key={invitation.code} invitation={invitation} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({ form: { gap: space.l } });

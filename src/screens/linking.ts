@@ -1,5 +1,25 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import type { Cancel } from '../common/interfaces/platform';
+import type { Invitation } from '../common/session/invitationLink';
 import type { Routes } from './routes';
 
-/** Nothing links into the phone app. */
+/** No link names a screen of the phone app. */
 export const linking: LinkingOptions<Routes> | undefined = undefined;
+
+/** This is the installed app. */
+export const openInInstalledApp: ((invitation: Invitation) => void) | undefined = undefined;
+
+let firstLinkTaken = false;
+
+/** Gives the link that started the app, once, and every later one. */
+export function watchLinks(onLink: (link: string) => void): Cancel {
+  async function takeFirstLink(): Promise<void> {
+    firstLinkTaken = true;
+    const link = await Linking.getInitialURL();
+    if (link) onLink(link);
+  }
+  if (!firstLinkTaken) void takeFirstLink();
+  const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
+  return () => subscription.remove();
+}

@@ -1,5 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import type { Cancel } from '../common/interfaces/platform';
 import { docKindSchema } from '../common/model/docTypes';
+import { appLinkOf, type Invitation } from '../common/session/invitationLink';
 import type { DraftParams, Routes } from './routes';
 
 const PLAIN_SCREENS = ['Outbox', 'History', 'Settings'];
@@ -36,3 +38,19 @@ export const linking: LinkingOptions<Routes> | undefined = {
     return `${location.pathname}?${query.toString()}`;
   },
 };
+
+export const openInInstalledApp: ((invitation: Invitation) => void) | undefined = (invitation) =>
+  location.assign(appLinkOf(invitation));
+
+/** Gives each address that has a fragment, and takes the fragment out of the address bar. */
+export function watchLinks(onLink: (link: string) => void): Cancel {
+  function take(link: string): void {
+    if (!link.includes('#')) return;
+    history.replaceState(history.state, '', location.pathname + location.search);
+    onLink(link);
+  }
+  const onHashChange = ({ newURL }: HashChangeEvent): void => take(newURL);
+  take(location.href);
+  addEventListener('hashchange', onHashChange);
+  return () => removeEventListener('hashchange', onHashChange);
+}

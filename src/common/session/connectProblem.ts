@@ -8,6 +8,7 @@ export type ConnectProblem =
   | { code: 'otherOrigin'; homeServer: string }
   | { code: 'unreachable' | 'certificate' | 'redirect' | 'incompatible' | 'outdated' }
   | { code: 'invalidCredentials' | 'unlicensed' }
+  | { code: 'invitationInvalid' | 'invitedUnlicensed' | 'sessionEnded' | 'changeUnconfirmed' }
   | { code: 'tooManyTries'; waitMs: number }
   | { code: 'busy' | 'serverError' | 'stopped' | 'storage' };
 

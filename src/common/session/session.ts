@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
 import { ApiError, failedWith, isConnectionFailure, type ApiFailure } from '../api/failure';
+import type { Credentials } from '../api/protocol';
 import { belongsTo } from '../model/capture';
 import type { Observable } from '../utils/observable';
 import type { Platform } from '../interfaces/platform';
@@ -21,6 +22,7 @@ import {
   setupOf,
   type SignInResult,
 } from './handshake';
+import type { Invitation } from './invitationLink';
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
@@ -33,6 +35,10 @@ export interface Session {
   connect(typedAddress: string): Promise<ConnectProblem | null>;
   /** Waits its turn at a busy server. A second call stops the first. */
   signIn(username: string, password: string): Promise<ConnectProblem | null>;
+  /** Leads to Sign-in, and changes nothing else. Null puts the invitation away. */
+  showInvitation(invitation: Invitation | null): void;
+  /** Sets the password and signs in. The server and the user change only if that succeeds. */
+  acceptInvitation(invitation: Invitation, password: string): Promise<ConnectProblem | null>;
   /** Leads to Sign-in and retires the token. The user's captures stay. */
   switchUser(): Promise<void>;
   /** Returns to `lastAccount` without a token, if `offlineAccount` allows it. */
@@ -64,6 +70,7 @@ export function createSession(platform: Platform): Session {
     serverUnreachable: false,
     signingIn: null,
     people: [],
+    invitation: null,
   }));
   const writes = new Mutex();
   const closing = new AbortController();
@@ -125,13 +132,42 @@ export function createSession(platform: Platform): Session {
     await tokens.replace(result.credential);
     await saved.save(result, result.server.baseUrl);
     startUsingToken(result.credential);
-    saved.publish({ access: 'granted', serverUnreachable: false });
+    saved.publish({ access: 'granted', serverUnreachable: false, invitation: null });
   }
 
   async function noteRefusal(typedName: string): Promise<void> {
     const last = saved.get();
     const isLastUser = last && !isAnotherName(typedName, last);
     if (isLastUser && state.getState().access !== 'granted') await saved.mark({ refused: true });
+  }
+
+  async function signInAt(
+    baseUrl: string,
+    credentials: Credentials,
+  ): Promise<ConnectProblem | null> {
+    signingIn?.abort();
+    const attempt = (signingIn = new AbortController());
+    state.setState({ signingIn: 'running' });
+    try {
+      const result = await logIn(platform, {
+        baseUrl,
+        credentials,
+        last: saved.get(),
+        signal: attempt.signal,
+        onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
+      });
+      await writes.runExclusive(() => storeSignIn(result, attempt.signal));
+      return null;
+    } catch (error) {
+      log.error('sign-in failed', error);
+      // A stale link, or one for another server, says nothing about the user of this device.
+      if (!credentials.invitation && failedWith(error, 'unauthorized', 'unlicensed')) {
+        await writes.runExclusive(() => noteRefusal(credentials.username));
+      }
+      return connectProblemOf(error);
+    } finally {
+      if (signingIn === attempt) state.setState({ signingIn: null });
+    }
   }
 
   async function checkVersion(): Promise<void> {
@@ -203,28 +239,18 @@ export function createSession(platform: Platform): Session {
     async signIn(typedName, password) {
       const { server } = state.getState();
       if (!server) return { code: 'emptyAddress' };
-      signingIn?.abort();
-      const attempt = (signingIn = new AbortController());
-      state.setState({ signingIn: 'running' });
-      try {
-        const result = await logIn(platform, {
-          baseUrl: server.baseUrl,
-          credentials: { username: typedName.trim(), password },
-          last: saved.get(),
-          signal: attempt.signal,
-          onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
-        });
-        await writes.runExclusive(() => storeSignIn(result, attempt.signal));
-        return null;
-      } catch (error) {
-        log.error('sign-in failed', error);
-        if (failedWith(error, 'unauthorized', 'unlicensed')) {
-          await writes.runExclusive(() => noteRefusal(typedName));
-        }
-        return connectProblemOf(error);
-      } finally {
-        if (signingIn === attempt) state.setState({ signingIn: null });
-      }
+      return signInAt(server.baseUrl, { username: typedName.trim(), password });
+    },
+
+    showInvitation(invitation) {
+      if (state.getState().invitation) signingIn?.abort();
+      state.setState({ invitation });
+    },
+
+    async acceptInvitation({ baseUrl, username, code }, password) {
+      const problem = await signInAt(baseUrl, { username, password, invitation: code });
+      if (problem?.code === 'invalidCredentials') return { code: 'invitationInvalid' };
+      return problem?.code === 'unlicensed' ? { code: 'invitedUnlicensed' } : problem;
     },
 
     switchUser: () =>

@@ -1,5 +1,7 @@
+import { canonicalName } from '../api/protocol';
 import { fold } from '../utils/fold';
 import type { Account, Person, ServerConfig } from '../storage/sessionRecords';
+import type { Invitation } from './invitationLink';
 
 export interface SessionState {
   /** Null leads to Server setup. */
@@ -18,6 +20,18 @@ export interface SessionState {
   signingIn: 'running' | 'waitingTurn' | null;
   /** Everyone who has signed in on this device. */
   people: Person[];
+  /** The link that Sign-in is showing. It is never stored. */
+  invitation: Invitation | null;
+}
+
+/** What accepting the invitation would replace on this device. */
+export function changeMadeBy(
+  invitation: Invitation,
+  state: SessionState,
+): 'server' | 'user' | null {
+  if (state.server && state.server.baseUrl !== invitation.baseUrl) return 'server';
+  const last = state.account ?? state.lastAccount;
+  return last && last.username !== canonicalName(invitation.username) ? 'user' : null;
 }
 
 export function isAnotherName(typedName: string, account: Account): boolean {

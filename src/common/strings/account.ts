@@ -25,6 +25,10 @@ export const signIn = {
   waitingTurnBody: 'Many people are signing in. Your turn comes by itself.',
   continueOffline: (name: string): string => `Continue offline as ${name}`,
   changeServer: 'Change server',
+  forgot: 'Forgot password?',
+  forgotTitle: 'Ask for a new invitation',
+  forgotBody:
+    'Your administrator can give you a link or a slip to scan, with which you choose a new password. Everything on this device is kept.',
 } as const;
 
 export const settings = {
@@ -74,4 +78,46 @@ export const earlierServer = {
   discardTitle: 'Delete what you made for the earlier server?',
   discardBody: 'Its unsent items and its History are deleted from this device for good.',
   discard: 'Delete for good',
+} as const;
+
+export const newPassword = {
+  label: 'New password',
+  repeat: 'Repeat new password',
+  rule: (least: number): string => `At least ${least} characters.`,
+  tooShort: (least: number): string => `Use at least ${least} characters`,
+  tooLong: 'That password is too long',
+  notOneLine: 'A password is one line of text',
+  differs: 'The two passwords differ',
+} as const;
+
+export const changePassword = {
+  title: 'Change password',
+  intro: 'You stay signed in here. Your other devices ask for the new password.',
+  current: 'Current password',
+  wrong: 'That is not your current password',
+  submit: 'Save password',
+  changed: 'Password changed',
+} as const;
+
+interface SwitchQuestion {
+  title: string;
+  body: string;
+  confirm: string;
+}
+
+export const invitation = {
+  title: 'Choose a password',
+  intro: 'Go on only if this is your username and your company’s server.',
+  submit: 'Save password and sign in',
+  openApp: 'Open in the installed app',
+  otherUser: (unsent: number, present: string, invited: string): SwitchQuestion => ({
+    title: `Switch to ${invited}?`,
+    body: `${present} has ${count(unsent, 'unsent item')} on this device. Nothing is deleted, but nothing of theirs is sent until they sign in again.`,
+    confirm: 'Switch user',
+  }),
+  otherServer: (unsent: number, present: string, invited: string): SwitchQuestion => ({
+    title: 'Change to another server?',
+    body: `This device has ${count(unsent, 'unsent item')} for ${present}. The link leads to ${invited}. Nothing is deleted, but go on only if your administrator gave you this link.`,
+    confirm: 'Change server',
+  }),
 } as const;

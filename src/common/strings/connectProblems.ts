@@ -40,6 +40,24 @@ export const connectProblems = {
     title: 'User not licensed for mobile capture',
     advice: 'Ask your administrator for a license.',
   },
+  invitationInvalid: {
+    title: 'This link no longer works',
+    advice:
+      'It has been used, replaced or has expired. If you chose a password already, enter that one. Otherwise ask your administrator for a new link.',
+  },
+  invitedUnlicensed: {
+    title: 'Your password is saved',
+    advice:
+      'You have no license to send documents. Ask your administrator for one. Office staff can sign in to the office pages without it.',
+  },
+  sessionEnded: {
+    title: 'Your session has ended',
+    advice: 'Sign in again from Home, then change your password.',
+  },
+  changeUnconfirmed: {
+    title: NOT_REACHABLE,
+    advice: 'The change may not have arrived. Check your connection, and save again.',
+  },
   tooManyTries: (waitMs: number): TitleAndAdvice => ({
     title: 'Too many tries',
     advice: `Try again in ${count(Math.max(1, Math.ceil(waitMs / 60_000)), 'minute')}, or ask your administrator for a new password.`,

@@ -1,0 +1,118 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useStore } from 'zustand';
+import { belongsTo } from '../../common/model/capture';
+import { countCaptures } from '../../common/queries/captures';
+import type { ConnectProblem } from '../../common/session/connectProblem';
+import type { Invitation } from '../../common/session/invitationLink';
+import { changeMadeBy } from '../../common/session/sessionState';
+import { strings } from '../../common/strings';
+import { space } from '../../common/theme';
+import { ActionRow, Button, type Action } from '../../components/Button';
+import { Group } from '../../components/Group';
+import { Lock, Server, UserRound } from '../../components/icons';
+import { Intro } from '../../components/Intro';
+import { Row } from '../../components/Row';
+import { Content, Screen } from '../../components/Screen';
+import { openInInstalledApp } from '../linking';
+import type { ScreenProps } from '../routes';
+import { useServices } from '../shared/services';
+import { useDialog } from '../shared/useDialog';
+import { SignInOutcome } from './SignInOutcome';
+import { useNewPassword } from './useNewPassword';
+
+interface Props extends Pick<ScreenProps<'SignIn'>, 'navigation'> {
+  invitation: Invitation;
+}
+
+/** Sign-in for someone who came by a link. Nothing changes, and nothing is sent, until they submit. */
+export function InvitationForm({ invitation, navigation }: Props): ReactNode {
+  const { session, captures, pages } = useServices();
+  const words = strings().invitation;
+  const { baseUrl, username } = invitation;
+  const { server, signingIn } = useStore(session.state);
+  const [problem, setProblem] = useState<ConnectProblem | null>(null);
+  const [dialog, ask] = useDialog();
+  const scroller = useRef<ScrollViewInstance>(null);
+  const newPassword = useNewPassword(() => void submit());
+
+  // Back leaves the link behind, unless it only closes the question.
+  useEffect(
+    () =>
+      dialog
+        ? undefined
+        : navigation.addListener('beforeRemove', () => session.showInvitation(null)),
+    [dialog, navigation, session],
+  );
+
+  async function accept(password: string): Promise<void> {
+    const { account, signingIn: running } = session.state.getState();
+    if (running) return;
+    setProblem(null);
+    const failure = await session.acceptInvitation(invitation, password);
+    setProblem(failure);
+    // For a first or a different user, the navigator starts afresh by itself.
+    const sameUser = account && belongsTo(account, session.state.getState().account);
+    if (!failure && sameUser && navigation.isFocused()) navigation.goBack();
+  }
+
+  async function submit(): Promise<void> {
+    const password = newPassword.validate();
+    if (password === undefined) return;
+    await Promise.all([captures.whenLoaded(), pages.settled()]);
+    const state = session.state.getState();
+    const change = changeMadeBy(invitation, state);
+    const last = state.account ?? state.lastAccount;
+    const counts = countCaptures(captures.state.getState().all, last);
+    const unsent = counts.unsent + (change === 'server' ? counts.othersUnsent : 0);
+    if (!change || unsent === 0) return accept(password);
+    const question =
+      change === 'server'
+        ? words.otherServer(unsent, state.server?.baseUrl ?? '', baseUrl)
+        : words.otherUser(unsent, last?.displayName ?? '', username);
+    ask({
+      ...question,
+      actions: [{ label: question.confirm, onPress: () => void accept(password) }],
+    });
+  }
+
+  function close(): void {
+    if (session.state.getState().account) navigation.goBack();
+    else session.showInvitation(null);
+  }
+
+  const openApp = openInInstalledApp;
+  const otherActions: Action[] = [
+    ...(openApp ? [{ label: words.openApp, onPress: () => openApp(invitation) }] : []),
+    { label: strings().cancel, look: 'plain', onPress: close },
+  ];
+
+  return (
+    <Screen
+      footer={
+        <Button label={words.submit} busy={signingIn !== null} onPress={() => void submit()} />
+      }
+    >
+      <Content ref={scroller}>
+        <Intro glyph={Lock} title={words.title} body={words.intro} />
+        <Group>
+          <Row glyph={UserRound} title={username} />
+          <Row
+            glyph={Server}
+            {...(server?.baseUrl === baseUrl
+              ? { title: server.serverName, detail: baseUrl }
+              : { title: baseUrl })}
+          />
+        </Group>
+        <View role="form" style={styles.form}>
+          {newPassword.fields}
+        </View>
+        <SignInOutcome problem={problem} scroller={scroller} />
+        <ActionRow actions={otherActions} />
+      </Content>
+      {dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.l } });

@@ -1,0 +1,61 @@
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInputInstance } from 'react-native';
+import { MIN_PASSWORD_LENGTH, newPasswordProblem } from '../../common/api/protocol';
+import { strings } from '../../common/strings';
+import { PasswordField } from '../../components/PasswordField';
+
+interface NewPassword {
+  fields: ReactNode;
+  focus(): void;
+  /** The password, or undefined once what is wrong with it is shown. */
+  validate(): string | undefined;
+}
+
+/** The two fields in which a password is chosen. */
+export function useNewPassword(onSubmit: () => void): NewPassword {
+  const words = strings().newPassword;
+  const [password, setPassword] = useState('');
+  const [repeated, setRepeated] = useState('');
+  const [submitted, setSubmitted] = useState(false);
+  const first = useRef<TextInputInstance>(null);
+  const second = useRef<TextInputInstance>(null);
+  const problem = newPasswordProblem(password);
+  const differs = !problem && repeated !== password;
+  const error =
+    problem === 'tooShort' ? words.tooShort(MIN_PASSWORD_LENGTH) : problem && words[problem];
+
+  const fields = (
+    <>
+      <PasswordField
+        ref={first}
+        field={{ label: words.label, error: submitted ? error : undefined }}
+        note={submitted && error ? undefined : words.rule(MIN_PASSWORD_LENGTH)}
+        value={password}
+        autoComplete="new-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={setPassword}
+        onSubmitEditing={() => second.current?.focus()}
+      />
+      <PasswordField
+        ref={second}
+        field={{ label: words.repeat, error: submitted && differs ? words.differs : undefined }}
+        value={repeated}
+        autoComplete="new-password"
+        onChangeText={setRepeated}
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+
+  return {
+    fields,
+    focus: () => first.current?.focus(),
+    validate() {
+      setSubmitted(true);
+      if (!problem && !differs) return password;
+      (problem ? first : second).current?.focus();
+      return undefined;
+    },
+  };
+}
