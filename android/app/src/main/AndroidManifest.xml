@@ -29,6 +29,12 @@
         <action android:name="android.intent.action.MAIN"/>
         <category android:name="android.intent.category.LAUNCHER"/>
       </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <category android:name="android.intent.category.BROWSABLE"/>
+        <data android:scheme="fieldcapture"/>
+      </intent-filter>
     </activity>
     <provider android:name="com.ReactNativeBlobUtil.Utils.FileProvider" tools:node="remove"/>
     <provider android:name="com.reactnative.ivpusic.imagepicker.IvpusicImagePickerFileProvider" tools:node="remove"/>
