@@ -8,6 +8,7 @@ import { createOutbox, type Outbox } from '../outbox/outbox';
 import { applyRetention } from '../outbox/retention';
 import type { Cancel, Platform } from '../interfaces/platform';
 import { createEarlierWork, type EarlierWork } from '../session/earlierWork';
+import { startOutboxReports } from '../session/outboxReports';
 import { createSession, type Session } from '../session/session';
 import { createCaptureStore, type CaptureStore } from '../storage/captureStore';
 import { createSettingsStore, type SettingsStore } from '../storage/settingsStore';
@@ -81,6 +82,7 @@ export function createServices(platform: Platform): Services {
     watchers.push(earlierWork.start());
     watchers.push(lifecycle.watch((foreground) => foreground && cleanUp()));
     outbox.start();
+    watchers.push(startOutboxReports(platform, session, captures));
     watchers.push(recognition.start());
     cleanUp();
   }
