@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { expect, test } from '../support';
 import { today } from '../support/app';
+import { drawTradePaper } from './drawTradePaper';
 
 /** Counts what the page itself receives from now on. */
 async function countEffort(page: Page) {
@@ -18,6 +19,10 @@ async function countEffort(page: Page) {
 
 test.beforeEach(async ({ app, server }) => {
   await server.setList('jobs', 'Job Number,Job Name\n2401,Riverside Clinic\n2402,North Yard\n');
+  await server.setList(
+    'vendors',
+    'Vendor ID,Vendor Name\nVAL01,Valley Pipe Supply Inc\nFERG01,Ferguson\n',
+  );
   await app.start();
   await app.captureJobPhoto('2401');
   await app.waitUntilAllSent();
@@ -69,4 +74,28 @@ test('so does a job photo', async ({ app, page, server }) => {
   await expect.poll(() => server.documents()).toHaveLength(2);
   expect(await effort()).toEqual({ taps: 5, keystrokes: 0, scrolls: 0 });
   expect((await server.documents())[1]?.fieldValues).toEqual({ jobNumber: '2401' });
+});
+
+test('a clear ticket and a clear invoice take four', async ({ app, page, server, camera }) => {
+  const effort = await countEffort(page);
+  for (const [tile, kind] of [
+    ['Receiver ticket', 'ticket'],
+    ['Invoice', 'invoice'],
+  ] as const) {
+    await camera.show(await drawTradePaper(kind, today()));
+    for (const name of [tile, 'Take photo', 'Done']) await app.button(name).tap();
+    await expect(app.field('Vendor')).toHaveValue('VAL01', { timeout: 90_000 });
+    await expect(app.fieldBox('PO number')).toContainText('suggested');
+    await app.button('Save to outbox').tap();
+    await expect(app.home).toBeVisible();
+  }
+
+  await expect.poll(() => server.documents()).toHaveLength(3);
+  await expect(app.text('VAL01 Valley Pipe Supply Inc')).toBeVisible();
+  expect(await effort()).toEqual({ taps: 8, keystrokes: 0, scrolls: 0 });
+  const both = { vendor: 'VAL01', poNumber: '26-0417' };
+  expect((await server.documents()).slice(1).map(({ fieldValues }) => fieldValues)).toEqual([
+    { ...both, receivedDate: today() },
+    { ...both, invoiceNumber: '58213', date: today(), amount: '1284.00' },
+  ]);
 });

@@ -40,7 +40,7 @@ test('recognized values are suggestions until edited, and the rest travel as unc
   await finish(RECEIPT);
   expect(rig.app.recognition.running.getState()).toEqual([]);
   expect(rig.item(id).fieldValues).toMatchObject({ total: '42.50', tax: '3.15', last4: '4242' });
-  expect(await rig.storedText()).not.toContain('Deck screws');
+  expect(JSON.stringify(rig.item(id))).not.toContain('Deck screws');
 
   await drafts.save(id, { total: '40.00', date: rig.today(), jobNumber: '7' });
   await rig.reaches(id, 'sent');

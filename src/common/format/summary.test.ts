@@ -22,3 +22,19 @@ test('a half-filled draft shows what it has', () => {
 test('a kind whose fields were replaced shows its first value', () => {
   expect(of('ap_receiver', { carrier: 'North Freight' }).title).toBe('North Freight');
 });
+
+test('a refund, a list label, a date and a note tell documents apart', () => {
+  const listEntries = { jobNumber: { value: '2401', label: 'Riverside' } };
+  const fieldValues = { merchant: 'Depot', jobNumber: '2401', total: '5', date: '2027-01-04' };
+  const common = { pages: [], listEntries };
+  expect(summarize({ ...common, kind: 'cc_receipt', fieldValues, refund: true })).toEqual({
+    title: 'Depot',
+    amount: '−5.00',
+    facts: 'Refund · Receipt · Job 2401 Riverside · Jan\u00a04',
+  });
+  const changed = { jobNumber: '2402', note: 'East wall' };
+  expect(summarize({ ...common, kind: 'job_photo', fieldValues: changed })).toEqual({
+    title: 'Job 2402',
+    facts: 'Job photo · East wall',
+  });
+});

@@ -78,3 +78,20 @@ test.each([
 ])('a %s typed as %s gives %s', (type, typed, result) => {
   expect(check(type, typed)).toBe(result);
 });
+
+test('the phone holds a value to its list or choices, and the server takes what waited', () => {
+  const text = { label: '', type: 'text', required: true };
+  const fields = [
+    { ...text, key: 'job', list: 'jobs', listOnly: true },
+    { ...text, key: 'use', choices: ['Fuel', 'Tools'] },
+  ];
+  const errors = (typed, jobs) => validate(fields, typed, '2027-01-05', { jobs }).errors;
+  const other = { job: '9', use: 'Lunch' };
+  expect(errors({ job: '7', use: 'Fuel' }, [{ value: '7' }])).toEqual({});
+  expect(errors(other, [{ value: '7' }])).toEqual({
+    job: { code: 'notListed' },
+    use: { code: 'notChoice' },
+  });
+  expect(errors({ job: '9', use: 'Fuel' }, [])).toEqual({});
+  expect(validate(fields, other).values).toEqual(other);
+});

@@ -1,20 +1,17 @@
 import { findDuplicate } from './duplicates';
 
+const capture = (id, kind, rest = {}) => ({ id, kind, pages: [], fieldValues: {}, ...rest });
 const fill = { merchant: 'Harbor Hardware', date: '2027-01-05', total: '42.50' };
-const receipt = { id: 'r', kind: 'cc_receipt', serverDocId: 'DOC-1', fieldValues: fill };
-const invoice = {
-  id: 'i',
-  kind: 'ap_invoice',
+const receipt = capture('r', 'cc_receipt', { serverDocId: 'DOC-1', fieldValues: fill });
+const invoice = capture('i', 'ap_invoice', {
   fieldValues: { vendor: 'Valley Steel', invoiceNumber: 'A-17', amount: '9.00' },
-};
-const blank = { id: 'b', kind: 'cc_receipt', fieldValues: {} };
-const own = [blank, receipt, invoice];
-const draft = { id: 'new', kind: 'cc_receipt' };
+});
+const own = [capture('b', 'cc_receipt'), receipt, invoice];
+const draft = capture('new', 'cc_receipt');
 
 test('a receipt repeats another however its name and amount are typed', () => {
-  expect(findDuplicate(own, draft, { ...fill, merchant: 'HARBORHARDWARE ', total: '$42,5' })).toBe(
-    receipt,
-  );
+  const typed = { ...fill, merchant: 'HARBORHARDWARE ', total: '$42,5' };
+  expect(findDuplicate(own, draft, typed)).toEqual({ of: receipt, by: 'values' });
 });
 
 test.each([{ merchant: 'Harbor Fuel' }, { date: '2027-01-04' }, { total: '425.0' }])(
@@ -26,13 +23,38 @@ test.each([{ merchant: 'Harbor Fuel' }, { date: '2027-01-04' }, { total: '425.0'
 
 test('an invoice repeats another by vendor and number, whatever the amount', () => {
   const typed = { vendor: 'valley steel', invoiceNumber: 'a17', amount: '1.00' };
-  const newInvoice = { id: 'new', kind: 'ap_invoice' };
-  expect(findDuplicate(own, newInvoice, typed)).toBe(invoice);
+  const newInvoice = capture('new', 'ap_invoice');
+  expect(findDuplicate(own, newInvoice, typed).of).toBe(invoice);
   expect(findDuplicate(own, newInvoice, { ...typed, vendor: 'Other' })).toBeUndefined();
 });
 
-test('a document repeats neither itself, nor what it corrects, nor another blank one', () => {
+test('a document repeats neither itself, its earlier versions, its charge, nor a blank one', () => {
+  const second = { ...receipt, id: 's', serverDocId: 'DOC-2', corrects: 'DOC-1' };
   expect(findDuplicate(own, receipt, fill)).toBeUndefined();
-  expect(findDuplicate(own, { ...draft, corrects: 'DOC-1' }, fill)).toBeUndefined();
+  expect(findDuplicate([...own, second], { ...draft, corrects: 'DOC-2' }, fill)).toBeUndefined();
+  expect(findDuplicate(own, { ...draft, refund: true }, fill)).toBeUndefined();
   expect(findDuplicate(own, draft, {})).toBeUndefined();
+});
+
+test('a corrected merchant does not hide that the paper reads the same', () => {
+  const readValues = { ...fill, merchant: 'WELCOME' };
+  const corrected = { ...receipt, readValues };
+  expect(findDuplicate([corrected], { ...draft, readValues }, readValues).by).toBe('reading');
+});
+
+test('a picture repeats one whose page is gone, unless a number on it reads differently', () => {
+  const readValues = { vendor: 'Depot', poNumber: '7' };
+  const sent = capture('t', 'ap_receiver', { fingerprint: 'a5'.repeat(32), readValues });
+  const find = (fingerprint, read) =>
+    findDuplicate(
+      [sent],
+      capture('new', 'ap_receiver', { pages: [{ fingerprint }], readValues: read }),
+      {},
+    );
+  const alike = `${'a5'.repeat(31)}a6`;
+  expect(find(alike, { vendor: 'Dep0t', poNumber: '7' })).toEqual({ of: sent, by: 'picture' });
+  expect(find(sent.fingerprint, undefined).by).toBe('picture');
+  expect(find(alike, { ...readValues, poNumber: '8' })).toBeUndefined();
+  expect(find(alike, undefined)).toBeUndefined();
+  expect(find('a6'.repeat(32), readValues)).toBeUndefined();
 });

@@ -1,0 +1,112 @@
+import { DAY, newRig } from '../../../test/faults/rig';
+
+const SALE = ['Deck screws 39.35', 'SUBTOTAL 39.35', 'TAX 3.15', 'TOTAL 42.50'];
+const HILLTOP = ['HILLT0P HDWE', '120 Main Street', '(614) 555-0141', ...SALE];
+
+async function readDraft(rig, texts) {
+  rig.device.platform.ocr.read = async () => ({
+    lines: texts.map((text, row) => ({ text, box: [0, row * 40, 400, 30] })),
+    width: 800,
+    height: 1000,
+  });
+  const id = await rig.draft('cc_receipt');
+  await rig.app.recognition.run(id);
+  return id;
+}
+
+async function send(rig, id, typed = {}) {
+  const all = { date: rig.today(), jobNumber: '7', ...typed };
+  expect(await rig.app.drafts.save(id, all)).toEqual({ outcome: 'saved' });
+  return rig.reaches(id, 'sent');
+}
+
+async function daysLater(rig, days, id) {
+  await rig.quit();
+  rig.clock.advance(days * DAY);
+  await rig.launch();
+  await rig.until(() => expect(rig.item(id)?.pages ?? []).toEqual([]));
+}
+
+test('a corrected merchant is suggested to that user alone, after History has forgotten it', async () => {
+  const rig = await newRig();
+  const first = await readDraft(rig, HILLTOP);
+  await send(rig, first, { merchant: 'Hilltop Hardware' });
+  await daysLater(rig, 31, first);
+  expect(rig.item(first)).toBeUndefined();
+
+  const again = rig.item(await readDraft(rig, ['WELCOME FRIEND', ...HILLTOP.slice(1)]));
+  expect(again.fieldValues.merchant).toBe('Hilltop Hardware');
+  expect(again.suggestedKeys).toContain('merchant');
+  const other = await readDraft(rig, ['CORNER DELI', '(614) 555-0199', ...SALE]);
+  expect(rig.item(other).fieldValues.merchant).toMatch(/corner deli/i);
+
+  await rig.server.addUser('driver2');
+  await rig.app.signOut();
+  await rig.signIn('driver2');
+  expect(rig.item(await readDraft(rig, HILLTOP)).fieldValues.merchant).not.toBe('Hilltop Hardware');
+});
+
+test('a page’s words reach the office with no card number, and leave the phone with the page', async () => {
+  const rig = await newRig();
+  const id = await readDraft(rig, [...HILLTOP, 'VISA ACCOUNT 4111 1111 1111 1111']);
+  expect(rig.item(id).pages[0].cardBoxes).toEqual([[0, 0.28, 0.5, 0.03]]);
+  await rig.app.drafts.acceptPage(id, rig.item(id).pages[0].id);
+  expect(await rig.storedText()).not.toContain('4111');
+  const created = jest.spyOn(rig.app.session.api(), 'createDocument');
+  await send(rig, id);
+
+  const { lines } = created.mock.calls[0][0].pageTexts[0];
+  expect(lines).toContainEqual({ text: 'Deck screws 39.35', box: [0, 0.12, 0.5, 0.03] });
+  expect(JSON.stringify(lines)).not.toContain('4111');
+  await daysLater(rig, 8, id);
+  await rig.until(async () => expect(await rig.storedText()).not.toContain('Deck screws'));
+});
+
+test('a refund is suggested, and the user’s own answer outlasts another reading', async () => {
+  const rig = await newRig();
+  const returned = ['HILLTOP HARDWARE', 'REFUND', 'SUBTOTAL -39.35', 'TAX -3.15', 'TOTAL -42.50'];
+  const id = await readDraft(rig, returned);
+  expect(rig.item(id)).toMatchObject({
+    refund: true,
+    refundSuggested: true,
+    fieldValues: { total: '42.50' },
+  });
+  await rig.app.drafts.setRefund(id, false);
+  await rig.app.pages.retake(rig.item(id), rig.item(id).pages[0].id, rig.picture);
+  await rig.app.recognition.run(id);
+  expect(rig.item(id)).toMatchObject({ refund: false, fieldValues: { total: '42.50' } });
+});
+
+test('a correction starts once, from the latest version, with whatever the phone still has', async () => {
+  const rig = await newRig();
+  const id = await readDraft(rig, HILLTOP);
+  await rig.app.drafts.setRefund(id, true);
+  const { serverDocId, fieldValues } = await send(rig, id);
+  const original = { serverDocId, kind: 'cc_receipt' };
+  const start = (more = {}) => rig.app.outbox.startCorrection({ ...original, ...more });
+
+  const [draft, secondTap] = await Promise.all([start(), start()]);
+  expect(secondTap.id).toBe(draft.id);
+  expect(draft).toMatchObject({ fieldValues, refund: true, corrects: serverDocId, pages: [{}] });
+  const corrected = await send(rig, draft.id, { total: '40' });
+  expect(await rig.server.documents()).toMatchObject([
+    { refund: true, fieldValues },
+    { refund: true, corrects: serverDocId, fieldValues: { total: '40.00' } },
+  ]);
+
+  const retake = await start({ withoutPages: true });
+  expect(retake).toMatchObject({
+    corrects: corrected.serverDocId,
+    fieldValues: { total: '40.00' },
+    pages: [],
+  });
+  await rig.app.outbox.delete(retake.id);
+  expect(await rig.pageBytes(id)).toHaveLength(1);
+
+  await daysLater(rig, 31, id);
+  expect(await start({ fieldValues })).toMatchObject({
+    corrects: serverDocId,
+    fieldValues,
+    pages: [],
+  });
+});
