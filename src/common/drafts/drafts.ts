@@ -82,7 +82,7 @@ export function createDrafts(
   captures: CaptureStore,
   session: Session,
   pages: Pages,
-  storage?: LearningStorage,
+  storage: LearningStorage,
 ): Drafts {
   async function edit(id: string, change: Change): Promise<void> {
     await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
@@ -161,7 +161,7 @@ export function createDrafts(
         result = outcome;
         return changed;
       });
-      if (storage && stored && stored.state !== 'draft') await learnFrom(storage, stored);
+      if (stored && stored.state !== 'draft') await learnFrom(storage, stored);
       return result;
     },
   };

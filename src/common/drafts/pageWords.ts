@@ -4,7 +4,7 @@ import { cardNumberBoxes, maskedLines } from '../reading/fullCardNumber';
 import { onPage } from '../reading/upright';
 import type { StoredText } from '../storage/pageTexts';
 
-const rounded = (fraction: number): number => Math.round(fraction * 10_000) / 10_000;
+const rounded = (fraction: number): number => Math.round(fraction * 1000) / 1000;
 
 function boxOn(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): PageBox {
   // A PDF reaches the office unchanged, so its words serve only to find it.

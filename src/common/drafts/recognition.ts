@@ -48,7 +48,10 @@ function pagesToRead(capture: Capture | undefined): Page[] {
   if (capture?.state === 'queued') return pagesAwaitingCheck(capture);
   if (capture?.state !== 'draft') return [];
   const all = wantsSuggestions(capture);
-  return capture.pages.filter((page) => all || isUnchecked(capture.kind, page));
+  // An unfinished page is about to get other files under the same id.
+  return capture.pages.filter(
+    (page) => !page.unfinished && (all || isUnchecked(capture.kind, page)),
+  );
 }
 
 function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {

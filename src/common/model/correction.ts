@@ -25,18 +25,16 @@ export function correctionOf(
 ): Capture {
   const { fieldValues, suggestedKeys, touchedKeys, pages } = version;
   const own = Object.keys(fieldValues).filter((key) => !suggestedKeys.includes(key));
-  // The first document has claimed the old page ids.
-  const ids = new Map(pages.map(({ id }) => [id, newId()]));
   return {
     ...newDraft({ id: newId(), clientRequestId: newId() }, original.kind, original, now),
     ...versionOf(version),
     touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
     corrects: original.serverDocId,
     letterhead: original.letterhead,
+    // The first document has claimed the old page ids.
     pages: pages.map((page) => ({
       ...page,
-      id: ids.get(page.id) ?? page.id,
-      continues: page.continues && ids.get(page.continues),
+      id: newId(),
       uploadedRef: undefined,
       awaitsSuggestions: false,
     })),

@@ -2,10 +2,10 @@ import type { PageText, Submission } from '../api/protocol';
 import type { Capture } from '../model/capture';
 import { continuedPages, uncheckedPages, unreadablePages } from '../model/page';
 
-/** Half of what the server takes in one call. The field values may need the rest. */
-const MOST_TEXT_BYTES = 240_000;
+/** The create call cannot resume, and must get through a 64 kbit/s link well within its timeout. */
+const MOST_TEXT_BYTES = 80_000;
 /** A line's box and punctuation, as JSON. */
-const BYTES_A_LINE = 50;
+const BYTES_A_LINE = 44;
 
 /** At least as many as it takes in JSON as UTF-8. */
 function bytesOf(text: string): number {

@@ -5,6 +5,7 @@ import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
 import { useServices, type Guard } from '../shared/services';
+import { usePageQuestions } from '../shared/usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
 
@@ -36,9 +37,10 @@ export function useSaveOrDiscard({
   setProblem,
 }: Options): SaveOrDiscard {
   const navigation = useNavigation<Navigation>();
-  const { captures, drafts, outbox, pages, platform } = useServices();
+  const { outbox, pages, platform } = useServices();
   const [saving, whileSaving] = useBusy();
   const [discarding, whileDiscarding] = useBusy();
+  const askAbout = usePageQuestions({ draft, ask, save });
   const { id } = draft;
 
   function askAboutField(field: FieldDef): void {
@@ -50,32 +52,6 @@ export function useSaveOrDiscard({
         { label: words().keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
       ],
       cancelLabel: words().changeIt,
-    });
-  }
-
-  function askAboutPage(index: number): void {
-    const pageId = captures.get(id)?.pages[index]?.id;
-    if (!pageId) return;
-    ask({
-      title: words().cardOnPageTitle(index + 1),
-      body: words().cardOnPageBody,
-      actions: [
-        {
-          label: words().retakePage,
-          onPress: () =>
-            navigation.navigate('Capture', { ...draft, retake: pageId }, { pop: true }),
-        },
-        {
-          label: strings().pages.deletePage,
-          look: 'destructive',
-          onPress: () => void guard(pages.remove(id, pageId)),
-        },
-        {
-          label: words().notACard,
-          look: 'secondary',
-          onPress: () => void guard(drafts.acceptPage(id, pageId).then(save)),
-        },
-      ],
     });
   }
 
@@ -91,7 +67,9 @@ export function useSaveOrDiscard({
       case 'cardInField':
         return askAboutField(result.field);
       case 'cardOnPage':
-        return askAboutPage(result.pageIndex);
+        return askAbout.cardNumber(result.pageIndex);
+      case 'unreadablePage':
+        return askAbout.unreadable(result.pageIndex);
       case 'noPages':
         return setProblem(strings().pageProblems.noPages);
       case 'kindUnavailable':
