@@ -1,8 +1,28 @@
 import type { Photo, Render } from '../interfaces/pixels';
 import type { JpegSize, QuarterTurns } from '../interfaces/platform';
-import { homographyOnto, scaled, sizeOf, turned, WHOLE, type Corners } from './geometry';
+import { isCleanPicture } from './cleanPicture';
+import { findPaper, type Paper } from './findPaper';
+import { isConvex, scaled, sizeOf, turned, WHOLE, type Corners } from './geometry';
+import { layOutPages, type Layout } from './layOutPages';
+import { flawOfPrint, flawOfScene, isDark, isOneTone, type Flaw } from './legibility';
+import { evenLighting } from './lighting';
+import { outlineOf } from './outline';
+import { takePatches } from './patches';
+import { brightnessOf } from './planes';
+import { printHeight } from './printHeight';
+import { findRows } from './printRows';
+import { survey, takeSample, type Survey } from './survey';
 
-export type Flaw = 'blurred' | 'shaken' | 'dark';
+export type { Flaw };
+
+/** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
+const QUALITY_SAVED = 0.28;
+/** Of the long edge, the letter height beyond which nothing more is read: 22 px of 2000. */
+const LETTER_SHARE = 0.011;
+/** Of the long edge, the least width that large print may shrink a page to. */
+const LEAST_WIDTH_SHARE = 0.3;
+/** In pixels of the sample. A narrower picture has no room for print. */
+const LEAST_SIDE = 24;
 
 export interface ScanRequest {
   /** False for a job photo, which is never cropped or relit. */
@@ -27,20 +47,55 @@ export interface ScanPlan {
   renders: Render[];
 }
 
+function usefulScale(
+  photo: Photo,
+  found: Survey,
+  paper: Paper,
+  corners: Corners,
+  size: JpegSize,
+): number {
+  const letterPx = (printHeight(found, paper) * photo.heightPx) / found.sample.height;
+  const widthPx = Math.min(...sizeOf(scaled(corners, photo.widthPx, photo.heightPx)));
+  const share = Math.max(LETTER_SHARE / letterPx, LEAST_WIDTH_SHARE / widthPx);
+  return Math.min(1, share * size.longEdgePx);
+}
+
+/** Decides what becomes of a photo, from a small copy and a few patches of it. */
 export async function planScan(photo: Photo, request: ScanRequest): Promise<ScanPlan> {
-  const { crop = 'original', turns = 0, size } = request;
-  const corners = crop === 'original' ? WHOLE : crop;
-  const outline = turned(corners, turns);
-  const [width, height] = sizeOf(scaled(outline, photo.widthPx, photo.heightPx));
-  const photoScale = Math.min(1, size.longEdgePx / Math.max(width, height));
-  const render: Render = {
-    widthPx: Math.max(1, Math.round(width * photoScale)),
-    heightPx: Math.max(1, Math.round(height * photoScale)),
-    toPhoto: homographyOnto(outline),
-    photoScale,
-    lighting: null,
-    blackBoxes: [],
-    quality: size.quality,
-  };
-  return { corners, changed: crop !== 'original', flaw: null, renders: [render] };
+  const { crop, turns = 0, size, maxPages } = request;
+  const sample = await takeSample(photo);
+  const brightness = brightnessOf(sample);
+  // Corners that cross or enclose nothing cannot be straightened.
+  const dragged = typeof crop === 'object' && isConvex(crop) ? crop : null;
+
+  function plan(flaw: Flaw | null, corners: Corners, finish: Partial<Layout> = {}): ScanPlan {
+    const plain = { ...size, maxPages, usefulScale: 1, lighting: null };
+    const layout = { ...plain, ...finish, outline: turned(corners, turns) };
+    const changed = corners !== WHOLE || layout.lighting !== null;
+    const { renders, isSqueezed } = layOutPages(photo, brightness, layout);
+    // Paper shrunk that far looks blurred, and the remedy is the same: to take it again.
+    const squeezed = isSqueezed && request.paper ? 'blurred' : null;
+    return { corners, changed, flaw: flaw ?? squeezed, renders };
+  }
+
+  const asTaken = dragged ?? WHOLE;
+  if (isDark(brightness)) return plan('dark', asTaken);
+  const isTiny = Math.min(sample.width, sample.height) < LEAST_SIDE;
+  if (isTiny || isOneTone(brightness)) return plan(null, asTaken);
+  const isClean = isCleanPicture(brightness);
+  if (!request.paper) {
+    return isClean ? plan(null, asTaken) : plan(flawOfScene(brightness), asTaken, { maxPages: 1 });
+  }
+
+  const found = survey(sample, brightness);
+  const paper = findPaper(found);
+  const flaw = flawOfPrint(await takePatches(photo, found, paper));
+  // Where print cannot be made out, neither can the place where it ends.
+  if (!paper || flaw || isClean || (crop && !dragged)) return plan(flaw, asTaken);
+  const corners = dragged ?? outlineOf(paper, findRows(found, paper));
+  return plan(null, corners, {
+    usefulScale: usefulScale(photo, found, paper, corners, size),
+    lighting: evenLighting(found, paper),
+    quality: size.quality - QUALITY_SAVED,
+  });
 }

@@ -1,0 +1,228 @@
+import { newPlane, percentile, type Plane } from './planes';
+import type { Survey } from './survey';
+
+/** Changes in the logarithm of a channel across two cells: any steep one, or a sudden slight one. */
+const STEEP_EDGE = 0.16;
+const SUDDEN_EDGE = 0.045;
+/** Of the main print's strength, what other marks need to count as print. */
+const PRINT_SHARE = 0.5;
+const FAINT_SHARE = 0.25;
+/** Of a region's cells, how many hold print if it is paper and not a speckled table. */
+const LEAST_PRINTED = 0.03;
+/** How far a shadow can darken paper, and change the logarithm of its tint. */
+const DEEPEST_SHADOW = 0.3;
+const TINT_CHANGE = 0.25;
+/** In cells: the widest fold, band or shadow's edge that the paper is followed across. */
+const WIDEST_GAP = 6;
+/** How bright a cell on a region's edge is, beside the region, if it is mostly paper. */
+const RIM_SHARE = 0.6;
+
+/** Marked cells among the 5 × 3 round one, for it to be writing. */
+const LEAST_CLUSTER = 4;
+
+/** The share of the photo above which a darker region is a shadow or a table, and no logo. */
+const WIDE_REGION = 0.02;
+
+const LOG = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + 12));
+
+export interface Paper {
+  /** By cell, 1 on the paper. */
+  mask: Plane;
+  /** By cell, 1 where the paper holds anything that may be writing, however faint. */
+  writing: Plane;
+  /** By cell, 1 on wide ground that may be paper in shadow. */
+  plain: Uint8Array;
+  /** The strength of typical print, in 255ths of the paper's light. */
+  inkStrength: number;
+  /** How bright the ground is under most of the print. */
+  level: number;
+}
+
+/** A stretch of ground with no edge in it. */
+interface Region {
+  cells: number[];
+  /** Its cells that hold ink and lie away from its edge, where a paper's own shadow looks alike. */
+  inked: number[];
+}
+
+function findEdges({ ground }: Survey): Uint8Array {
+  const { width, height } = ground[0];
+  const edges = new Uint8Array(width * height);
+  for (const { data } of ground) {
+    for (let row = 0, at = 0; row < height; row++) {
+      const up = row > 0 ? width : 0;
+      const down = row < height - 1 ? width : 0;
+      for (let column = 0; column < width; column++, at++) {
+        if (edges[at]) continue;
+        const twice = 2 * LOG[data[at]!]!;
+        const left = LOG[data[column > 0 ? at - 1 : at]!]!;
+        const right = LOG[data[column < width - 1 ? at + 1 : at]!]!;
+        const above = LOG[data[at - up]!]!;
+        const below = LOG[data[at + down]!]!;
+        const steep = (right - left) ** 2 + (below - above) ** 2;
+        const sudden = (left + right - twice) ** 2 + (above + below - twice) ** 2;
+        if (steep > STEEP_EDGE * STEEP_EDGE || sudden > SUDDEN_EDGE * SUDDEN_EDGE) edges[at] = 1;
+      }
+    }
+  }
+  return edges;
+}
+
+/** Visits the cells beside those in `cells`, and beside each that `enter` accepts and adds. */
+export function flood(
+  { width, height }: Plane,
+  cells: number[],
+  enter: (cell: number, from: number) => boolean,
+): void {
+  const lastRow = width * (height - 1);
+  for (let next = 0; next < cells.length; next++) {
+    const at = cells[next]!;
+    const column = at % width;
+    if (column > 0 && enter(at - 1, at)) cells.push(at - 1);
+    if (column < width - 1 && enter(at + 1, at)) cells.push(at + 1);
+    if (at >= width && enter(at - width, at)) cells.push(at - width);
+    if (at < lastRow && enter(at + width, at)) cells.push(at + width);
+  }
+}
+
+function findRegions({ marks }: Survey, edges: Uint8Array): Region[] {
+  const taken = edges.slice();
+  const take = (cell: number): boolean => !taken[cell] && Boolean((taken[cell] = 1));
+  const { width, data } = marks;
+  const isInked = (at: number): boolean =>
+    data[at]! > 0 && !(edges[at - 1] || edges[at + 1] || edges[at - width] || edges[at + width]);
+  const regions: Region[] = [];
+  for (let first = taken.indexOf(0); first >= 0; first = taken.indexOf(0, first)) {
+    const cells = [first];
+    take(first);
+    flood(marks, cells, take);
+    regions.push({ cells, inked: cells.filter(isInked) });
+  }
+  return regions;
+}
+
+/** Strong marks on a bright ground count for most. */
+function printWeight({ inked }: Region, { marks, groundBrightness }: Survey): number {
+  return inked.reduce(
+    (total, at) => total + (marks.data[at]! * groundBrightness.data[at]!) ** 2,
+    0,
+  );
+}
+
+/** Tells whether a cell's ground could be the main region's paper under other light. */
+function paperTest(main: Region, { ground, groundBrightness }: Survey): (at: number) => boolean {
+  const [{ data: red }, { data: green }, { data: blue }] = ground;
+  const mean = (data: Uint8Array): number =>
+    Math.round(main.inked.reduce((total, at) => total + data[at]!, 0) / main.inked.length);
+  const redTint = LOG[mean(red)]! - LOG[mean(green)]!;
+  const blueTint = LOG[mean(blue)]! - LOG[mean(green)]!;
+  const level = mean(groundBrightness.data);
+  return (at) => {
+    const share = groundBrightness.data[at]! / level;
+    const middle = LOG[green[at]!]!;
+    const change =
+      Math.abs(LOG[red[at]!]! - middle - redTint) + Math.abs(LOG[blue[at]!]! - middle - blueTint);
+    // A second slip of another colour is about as bright as the first; a table rarely is.
+    return share >= DEEPEST_SHADOW && change < TINT_CHANGE * (share > 0.8 ? 3 : 1);
+  };
+}
+
+/** The cells that pass the test and are not alone in it, as a speck of dirt is. */
+function clustered({ width, height }: Plane, test: (at: number) => boolean): Uint8Array {
+  const passed = new Uint8Array(width * height);
+  const cells: number[] = [];
+  for (let at = 0; at < passed.length; at++) if (test(at)) passed[cells[cells.push(at) - 1]!] = 1;
+  const kept = new Uint8Array(passed.length);
+  for (const at of cells) {
+    const column = at % width;
+    const first = Math.max(-2, -column);
+    const last = Math.min(2, width - 1 - column);
+    let count = 0;
+    for (let step = first; step <= last && count < LEAST_CLUSTER; step++) {
+      count +=
+        (passed[at + step - width] ?? 0) + passed[at + step]! + (passed[at + step + width] ?? 0);
+    }
+    if (count >= LEAST_CLUSTER) kept[at] = 1;
+  }
+  return kept;
+}
+
+/**
+ * Finds the region with the most print, and adds every other that could be paper and holds print.
+ * It needs no corners, and an edge that it misses only makes it keep more. Null if there is no ink.
+ */
+export function findPaper(found: Survey): Paper | null {
+  const { ink, marks } = found;
+  const edges = findEdges(found);
+  const regions = findRegions(found, edges).filter(({ inked }) => inked.length > 0);
+  const weights = regions.map((region) => printWeight(region, found));
+  const main = regions[weights.indexOf(Math.max(...weights))];
+  if (!main) return null;
+
+  const typical = ({ data }: Plane): number => {
+    const counts = new Uint32Array(256);
+    for (const at of main.inked) counts[data[at]!]! += marks.data[at]!;
+    return percentile(counts, 0.5);
+  };
+  const inkStrength = typical(ink);
+  const markStrength = typical(marks);
+  const couldBePaper = paperTest(main, found);
+  const print = clustered(
+    ink,
+    (at) =>
+      marks.data[at]! >= PRINT_SHARE * markStrength &&
+      ink.data[at]! >= PRINT_SHARE * inkStrength &&
+      couldBePaper(at),
+  );
+
+  const mask = newPlane(ink.width, ink.height);
+  const plain = new Uint8Array(mask.data.length);
+  const kept: number[] = [];
+  for (const region of regions) {
+    const printed = region.inked.filter((at) => print[at]).length;
+    const isPaper = region === main || printed >= Math.max(3, LEAST_PRINTED * region.cells.length);
+    const isWide = region.cells.length > WIDE_REGION * mask.data.length;
+    if (isWide && couldBePaper(region.cells[region.cells.length >> 1]!)) {
+      for (const at of region.cells) plain[at] = 1;
+    }
+    // A few words alone in a shadow are kept, though the rest of their region is in doubt.
+    for (const at of isPaper
+      ? region.cells
+      : printed >= 8
+        ? region.inked.filter((at) => print[at])
+        : []) {
+      mask.data[at] = 1;
+      kept.push(at);
+    }
+  }
+
+  // Creases and the edges of shadows belong to no region, and may carry print.
+  const levels = found.groundBrightness.data;
+  const steps = mask.data.slice();
+  flood(mask, kept, (at, from) => {
+    if (steps[at] || steps[from]! > WIDEST_GAP || !couldBePaper(at)) return false;
+    steps[at] = print[at] ? 2 : steps[from]! + 1;
+    const isRim = steps[from] === 1 && levels[at]! > RIM_SHARE * levels[from]!;
+    if (print[at] || isRim) mask.data[at] = 1;
+    return true;
+  });
+  const leastMark = Math.min(9, FAINT_SHARE * markStrength);
+  const leastInk = Math.min(30, FAINT_SHARE * inkStrength);
+  const { width, data: onPaper } = mask;
+  const isInside = (at: number): boolean =>
+    Boolean(
+      onPaper[at - 2] && onPaper[at + 2] && onPaper[at - 2 * width] && onPaper[at + 2 * width],
+    );
+  const writing = clustered(mask, (at) => {
+    if (!onPaper[at] || ink.data[at]! < leastInk) return false;
+    // A logo, a bar code or a pen's stroke is strong, and too plain to be a mark.
+    return marks.data[at]! >= leastMark || (ink.data[at]! >= 0.75 * inkStrength && isInside(at));
+  });
+  return {
+    mask,
+    writing: { ...mask, data: writing },
+    plain,
+    inkStrength,
+    level: typical(found.groundBrightness),
+  };
+}

@@ -1,0 +1,59 @@
+import type { Lighting, Photo, Render } from '../interfaces/pixels';
+import { bandOf, homographyOnto, scaled, sizeOf, type Corners } from './geometry';
+import { longestPaper, pagesNeeded, splitBetweenRows, type Band } from './longPaper';
+import type { Plane } from './planes';
+
+/** Length over width. A phone's screen, at 2.3, stays one page. */
+const LONG_SHAPE = 2.8;
+/** Paper that would lose less of its width than this on one page is not split. */
+const LEAST_GAIN = 1.25;
+/** A page of long paper is no wider than a sheet of the same height. */
+const WIDEST_SHAPE = 0.75;
+/** Long paper that has too few pages left becomes narrower than this, and cannot be read. */
+const NARROWEST_PX = 280;
+
+export interface Layout {
+  /** As fractions of the photo, starting at the corner that becomes the top left. */
+  outline: Corners;
+  longEdgePx: number;
+  maxPages: number;
+  /** At most 1: the scale beyond which more pixels would show nothing more. */
+  usefulScale: number;
+  lighting: Lighting | null;
+  quality: number;
+}
+
+/** Sizes the pages that show an outline: one, or several for long paper. None is enlarged. */
+export function layOutPages(
+  photo: Photo,
+  brightness: Plane,
+  layout: Layout,
+): { renders: Render[]; isSqueezed: boolean } {
+  const { outline, longEdgePx, maxPages, usefulScale, lighting, quality } = layout;
+  const [width, length] = sizeOf(scaled(outline, photo.widthPx, photo.heightPx));
+  const onePage = Math.min(usefulScale, longEdgePx / Math.max(width, length));
+  const split = Math.min(
+    usefulScale,
+    (WIDEST_SHAPE * longEdgePx) / width,
+    (longestPaper(maxPages) * longEdgePx) / length,
+  );
+  const isSplit = maxPages > 1 && length > LONG_SHAPE * width && split > LEAST_GAIN * onePage;
+  const photoScale = isSplit ? split : onePage;
+  const count = Math.min(maxPages, pagesNeeded((length * split) / longEdgePx));
+  const bands: Band[] = isSplit
+    ? splitBetweenRows(brightness, outline, { count, shape: width / length })
+    : [[0, 1]];
+  const inPixels = (side: number): number =>
+    Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale)));
+  const renders = bands.map(([top, bottom]) => ({
+    widthPx: inPixels(width),
+    heightPx: inPixels(length * (bottom - top)),
+    toPhoto: homographyOnto(bandOf(outline, top, bottom)),
+    photoScale,
+    lighting,
+    blackBoxes: [],
+    quality,
+  }));
+  const isSqueezed = width * photoScale < Math.min(NARROWEST_PX, 0.6 * width * usefulScale);
+  return { renders, isSqueezed };
+}

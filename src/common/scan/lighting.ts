@@ -1,0 +1,41 @@
+import type { Lighting } from '../interfaces/pixels';
+import { flood, type Paper } from './findPaper';
+import type { Survey } from './survey';
+
+/** Shares of the paper's light. Pencil and faded print are darker than `WHITE`, and grain is not. */
+const WHITE = 0.93;
+const BLACK = 0;
+/** Off the paper, ground this much darker than the paper beside it is a logo or the table. */
+const SHADOW_SHARE = 0.75;
+const OBJECT_SHARE = 0.55;
+/** The least light that is divided by, so that noise is not raised without bound. */
+const LEAST_LIGHT = 24;
+
+/** Divides each place by the colour that blank paper has there. */
+export function evenLighting({ ground }: Survey, { mask, plain }: Paper): Lighting {
+  const { width, height } = mask;
+  const nearest = new Int32Array(width * height).fill(-1);
+  const cells: number[] = [];
+  for (let at = 0; at < nearest.length; at++)
+    if (mask.data[at] || plain[at]) cells.push((nearest[at] = at));
+  flood(mask, cells, (at, from) => nearest[at]! < 0 && (nearest[at] = nearest[from]!) >= 0);
+
+  const [{ data: red }, { data: green }, { data: blue }] = ground;
+  const data = new Uint8ClampedArray(width * height * 4).fill(255);
+  for (let at = 0; at < nearest.length; at++) {
+    const paper = nearest[at]!;
+    let pull = 0;
+    if (paper !== at) {
+      const share = Math.min(
+        red[at]! / (red[paper]! + 1),
+        green[at]! / (green[paper]! + 1),
+        blue[at]! / (blue[paper]! + 1),
+      );
+      pull = Math.min(1, Math.max(0, (SHADOW_SHARE - share) / (SHADOW_SHARE - OBJECT_SHARE)));
+    }
+    data[at * 4] = Math.max(LEAST_LIGHT, red[at]! + pull * (red[paper]! - red[at]!));
+    data[at * 4 + 1] = Math.max(LEAST_LIGHT, green[at]! + pull * (green[paper]! - green[at]!));
+    data[at * 4 + 2] = Math.max(LEAST_LIGHT, blue[at]! + pull * (blue[paper]! - blue[at]!));
+  }
+  return { paper: { width, height, data }, black: BLACK, white: WHITE };
+}

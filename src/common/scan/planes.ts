@@ -1,0 +1,69 @@
+import type { Bitmap } from '../interfaces/pixels';
+
+/** One byte a pixel, row by row. */
+export interface Plane {
+  width: number;
+  height: number;
+  data: Uint8Array;
+}
+
+export type Channels = readonly [Plane, Plane, Plane];
+
+export function newPlane(width: number, height: number): Plane {
+  return { width, height, data: new Uint8Array(width * height) };
+}
+
+export function brightnessOf({ width, height, data }: Bitmap): Plane {
+  const plane = newPlane(width, height);
+  const out = plane.data;
+  for (let at = 0, from = 0, end = out.length; at < end; at++, from += 4) {
+    out[at] = (data[from]! * 5 + data[from + 1]! * 9 + data[from + 2]! * 2) >> 4;
+  }
+  return plane;
+}
+
+/** The brightest value within `reach` along each row, inverted and transposed for the next pass. */
+function spreadRows({ width, height, data }: Plane, reach: number, invert: number): Plane {
+  const plane = newPlane(height, width);
+  const out = plane.data;
+  for (let row = 0; row < height; row++) {
+    const start = row * width;
+    const last = start + width - 1;
+    let best = -1;
+    let bestAt = -Infinity;
+    for (let at = start, to = row; at <= last; at++, to += height) {
+      const end = at + reach < last ? at + reach : last;
+      let next = end;
+      if (bestAt < at - reach) {
+        best = -1;
+        next = at - reach > start ? at - reach : start;
+      }
+      for (; next <= end; next++) {
+        if (data[next]! >= best) best = data[(bestAt = next)]!;
+      }
+      out[to] = best ^ invert;
+    }
+  }
+  return plane;
+}
+
+/** A morphological closing: it removes whatever is dark and at most twice `reach` across. */
+export function closed(plane: Plane, reach: number): Plane {
+  const spread = (from: Plane): Plane => spreadRows(spreadRows(from, reach, 0), reach, 255);
+  return spread(spread(plane));
+}
+
+/** The lowest value that `share` of those counted do not exceed. `counts` is indexed by value. */
+export function percentile(counts: Uint32Array, share: number): number {
+  let left = share * counts.reduce((total, count) => total + count, 0);
+  return Math.max(
+    0,
+    counts.findIndex((count) => (left -= count) <= 0),
+  );
+}
+
+export function countValues(values: Uint8Array, step = 1): Uint32Array {
+  const counts = new Uint32Array(256);
+  for (let at = 0, end = values.length; at < end; at += step) counts[values[at]!]!++;
+  return counts;
+}

@@ -1,0 +1,96 @@
+import type { Bitmap, Photo } from '../interfaces/pixels';
+import { closed, newPlane, type Channels, type Plane } from './planes';
+
+/** About 480 × 360. A fixed area keeps the time fixed, and leaves a long picture some width. */
+const SAMPLE_AREA = 172_800;
+/** The side of a cell, in pixels of the sample. */
+export const CELL = 3;
+/** In cells. Print is thinner than twice this, and shadows are wider. */
+const STROKE_REACH = 3;
+/** Ink below this, in 255ths, is the grain of the paper or the sensor. */
+const FAINTEST_INK = 20;
+
+/** What is measured once on the small copy, for every decision to use. */
+export interface Survey {
+  sample: Bitmap;
+  brightness: Plane;
+  /** By cell, the colour with the print taken away. */
+  ground: Channels;
+  groundBrightness: Plane;
+  /** By cell, how much of the ground's light its darkest pixel lacks, in 255ths. */
+  ink: Plane;
+  /** By cell, how much it looks like print: its contrast in its plainest direction, in 255ths. */
+  marks: Plane;
+}
+
+export function takeSample(photo: Photo): Promise<Bitmap> {
+  const { widthPx, heightPx } = photo;
+  const scale = Math.min(1, Math.sqrt(SAMPLE_AREA / widthPx / heightPx));
+  const side = (length: number): number =>
+    Math.min(length, Math.max(1, Math.floor((length * scale) / CELL)) * CELL);
+  return photo.sample([0, 0, widthPx, heightPx], side(widthPx), side(heightPx));
+}
+
+/**
+ * The lesser axis of the gradients in a cell. Letters vary in every direction, while the paper's
+ * edge, a crease or the grain of wood is constant along one.
+ */
+function leastVariation({ width, height, data }: Plane, column: number, row: number): number {
+  const left = Math.min(Math.max(column * CELL, 1), width - CELL - 1);
+  const top = Math.min(Math.max(row * CELL, 1), height - CELL - 1);
+  let xx = 0;
+  let yy = 0;
+  let xy = 0;
+  for (let first = top * width + left, end = first + CELL * width; first < end; first += width) {
+    for (let at = first; at < first + CELL; at++) {
+      const across = data[at + 1]! - data[at - 1]!;
+      const down = data[at + width]! - data[at - width]!;
+      xx += across * across;
+      yy += down * down;
+      xy += across * down;
+    }
+  }
+  const spread = Math.sqrt((xx - yy) ** 2 + 4 * xy * xy);
+  // A slanted line of single pixels varies a little along itself, in step with its contrast.
+  return Math.sqrt(Math.max(0, xx + yy - 1.15 * spread) / (2 * CELL * CELL));
+}
+
+export function survey(sample: Bitmap, brightness: Plane): Survey {
+  const width = Math.floor(sample.width / CELL);
+  const height = Math.floor(sample.height / CELL);
+  const blank = (): Plane => newPlane(width, height);
+  const [red, green, blue, ink, groundBrightness] = [blank(), blank(), blank(), blank(), blank()];
+  const { data: colours, width: stride } = sample;
+  const { data: levels } = brightness;
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, cell++) {
+      const first = (row * stride + column) * CELL;
+      let darkest = 255;
+      for (let at = first, end = first + CELL * stride; at < end; at += stride) {
+        darkest = Math.min(darkest, levels[at]!, levels[at + 1]!, levels[at + 2]!);
+      }
+      ink.data[cell] = darkest;
+      // The cell's diagonal stands for its colour, at a third of the work.
+      const a = first * 4;
+      const b = a + (stride + 1) * 4;
+      const c = b + (stride + 1) * 4;
+      red.data[cell] = (colours[a]! + colours[b]! + colours[c]!) / 3;
+      green.data[cell] = (colours[a + 1]! + colours[b + 1]! + colours[c + 1]!) / 3;
+      blue.data[cell] = (colours[a + 2]! + colours[b + 2]! + colours[c + 2]!) / 3;
+    }
+  }
+  const withoutPrint = (plane: Plane): Plane => closed(plane, STROKE_REACH);
+  const ground: Channels = [withoutPrint(red), withoutPrint(green), withoutPrint(blue)];
+  const [{ data: reds }, { data: greens }, { data: blues }] = ground;
+  const marks = blank();
+  for (let cell = 0; cell < width * height; cell++) {
+    const level = (reds[cell]! * 5 + greens[cell]! * 9 + blues[cell]! * 2) >> 4;
+    groundBrightness.data[cell] = level;
+    // The added 8 keeps the noise of a black background from counting as ink.
+    ink.data[cell] = Math.max(0, (255 * (level - ink.data[cell]!)) / (level + 8));
+    if (ink.data[cell]! < FAINTEST_INK) continue;
+    const variation = leastVariation(brightness, cell % width, Math.floor(cell / width));
+    marks.data[cell] = Math.min(255, (255 * variation) / (level + 8));
+  }
+  return { sample, brightness, ground, groundBrightness, ink, marks };
+}
