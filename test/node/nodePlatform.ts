@@ -18,7 +18,7 @@ import type {
   Platform,
   Records,
 } from '../../src/common/interfaces/platform';
-import { saveJpeg } from './nodePixels';
+import { createNodePixels, saveJpeg } from './nodePixels';
 import { screenlessParts } from './screenlessParts';
 
 /** SQLite, as on a phone. */
@@ -125,6 +125,7 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
     },
     lifecycle: { watch: (listener) => watch('foreground', listener) },
     ...screenlessParts(),
+    pixels: createNodePixels(cacheFolder),
   };
 
   return {
