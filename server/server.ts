@@ -10,12 +10,16 @@ import { makeDataFolders, type DataFolder } from './dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
 import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
+import { addHealthRoute } from './http/routes/health';
 import { consoleLog, type Log } from './log';
+import { healthCheck } from './maintenance/health';
+import { Retention } from './maintenance/retention';
 import { refuseIfDatabaseBehind } from './recovery/lostDocuments';
 import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
+import { coalesce } from './utils/coalesce';
 import { DAY_MS, systemClock, type Clock } from './utils/time';
 import { expiryWarning, liveCertificate } from './tls/serverCertificate';
 
@@ -23,6 +27,7 @@ const RELOAD_EVERY_MS = 500;
 /** New documents are delivered at once. This timer picks up delayed ones, and those that a command has put back. */
 const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
+const REMOVE_OLD_PAGES_EVERY_MS = DAY_MS / 4;
 /** How long uploads get to finish at a stop. A phone sends the rest again. */
 const GRACE_MS = 3000;
 
@@ -43,9 +48,10 @@ export interface RunningServer {
   port: number;
   core: Core;
   parts: CoreParts;
-  /** `reload` and `deliver` do at once what timers otherwise do. */
+  /** `reload`, `deliver` and `removeOldPages` do at once what timers otherwise do. */
   reload(): Promise<void>;
   deliver(): Promise<void>;
+  removeOldPages(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -104,6 +110,9 @@ async function assemble(
   onStop(() => tasks.stop());
   const deliveryWorker = new DeliveryWorker(parts, data, tasks);
   onStop(() => deliveryWorker.stop());
+  const retention = new Retention(parts, data);
+  onStop(() => retention.stop());
+  const removeOldPages = coalesce(() => retention.run());
 
   const certificate = await liveCertificate(data, settings, log, ({ cert, key }) =>
     (app.server as HttpsServer).setSecureContext({ cert, key }),
@@ -115,6 +124,7 @@ async function assemble(
     certificate: certificate.current,
     webRoot: options.webRoot,
   });
+  addHealthRoute(app, healthCheck(parts, data));
   onStop(gracefulCloseOf(app));
   const host = options.host ?? config.host;
   const port = await listen(app, host, options.port ?? config.port);
@@ -136,6 +146,7 @@ async function assemble(
   tasks.every(RELOAD_EVERY_MS, certificate.refresh);
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
   tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
+  tasks.every(REMOVE_OLD_PAGES_EVERY_MS, removeOldPages);
   tasks.every(DAY_MS, async () => {
     const warning = expiryWarning(certificate.current, clock.now());
     if (warning) log('warn', warning);
@@ -146,6 +157,7 @@ async function assemble(
     port,
     core,
     parts,
+    removeOldPages,
     reload: () => reloadSettings().then(certificate.refresh),
     deliver: () => deliveryWorker.clearRetryDelays().then(() => deliveryWorker.deliver()),
   };

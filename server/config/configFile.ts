@@ -38,12 +38,15 @@ function offsetOf(document: Document, path: PropertyKey[]): number {
   return offset;
 }
 
-/** Importers often number their types and queues, and YAML would read `012` as twelve. */
+/** Importers often number their types, queues and choices, and YAML would read `012` as twelve. */
 function keepNamesAsTyped(document: Document): void {
   visit(document, {
     Pair(_, { key, value }) {
       const isName = isScalar(key) && NAMING_KEYS.includes(String(key.value));
       if (isName && isScalar(value) && typeof value.value === 'number') value.value = value.source;
+      if (!isScalar(key) || key.value !== 'choices' || !isSeq(value)) return;
+      for (const choice of value.items)
+        if (isScalar(choice)) choice.value = choice.source ?? choice.value;
     },
   });
 }

@@ -2,9 +2,13 @@ import { isIP } from 'node:net';
 import * as z from 'zod';
 import { DOC_KINDS, FIELD_TYPES } from '../../src/common/model/docTypes';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/model/limits';
+import { fileNameMistake } from '../delivery/fileNames';
 
 export const INDEX_FORMATS = ['json', 'xml', 'csv'] as const;
 export type IndexFormat = (typeof INDEX_FORMATS)[number];
+const PAPER_SIZES = ['letter', 'a4'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+const MAX_CHOICES = 20;
 
 const text = z.string().trim().min(1).max(200);
 const filePath = z.string().min(1);
@@ -28,6 +32,15 @@ const fieldSchema = z.strictObject({
   required: z.boolean().default(false),
   maxLength: z.int().min(1).max(MAX_VALUE_LENGTH).optional(),
   list: id.optional(),
+  listOnly: z.boolean().optional(),
+  choices: z
+    .array(text)
+    .min(1)
+    .max(MAX_CHOICES, `Use a pick list for more than ${MAX_CHOICES} choices`)
+    .optional(),
+  labels: z
+    .record(z.string().regex(/^[a-z]{2}$/, 'Use a language code such as "es"'), text)
+    .optional(),
 });
 
 const listSchema = z
@@ -49,6 +62,8 @@ const shape = z.strictObject({
   sessionDays: z.number().positive().max(3650).default(30),
   unclaimedPageDays: z.number().positive().max(365).default(7),
   unclaimedPagesPerUser: z.int().min(MAX_PAGES).default(500),
+  keepPagesDays: z.number().min(1).optional(),
+  paperSize: z.string().toLowerCase().pipe(z.enum(PAPER_SIZES)).default('letter'),
   host: text.default('127.0.0.1'),
   port: z.int().min(0).max(65535).default(8443),
   trustedProxies: z.array(z.string().refine(isIP, 'Give an IP address')).default([]),
@@ -56,7 +71,11 @@ const shape = z.strictObject({
   queues: z.record(
     id,
     section(
-      z.strictObject({ folder: filePath.optional(), index: z.enum(INDEX_FORMATS).default('json') }),
+      z.strictObject({
+        folder: filePath.optional(),
+        index: z.enum([...INDEX_FORMATS, 'none']).default('json'),
+        fileName: z.string('Put the name in quotes, as in "{date} {id}"').trim().min(1).optional(),
+      }),
     ),
   ),
   lists: section(z.record(id, listSchema)),
@@ -71,6 +90,30 @@ const shape = z.strictObject({
 });
 export type Config = z.infer<typeof shape>;
 
+function pickingMistake(
+  { type, list, listOnly, choices, maxLength = Infinity }: z.infer<typeof fieldSchema>,
+  config: Config,
+): { setting: string; message: string } | undefined {
+  if (list !== undefined && !Object.hasOwn(config.lists, list)) {
+    return { setting: 'list', message: `There is no "${list}" under lists` };
+  }
+  if (list && type !== 'text')
+    return { setting: 'list', message: 'Only a text field can have a pick list' };
+  if (listOnly && !list) return { setting: 'listOnly', message: 'Name the field\'s "list" too' };
+  if (!choices) return undefined;
+  if (list || type !== 'text') {
+    return { setting: 'choices', message: 'Only a text field without a list can have choices' };
+  }
+  const unusable = choices.find(
+    (choice, at) => choice.length > maxLength || choices.indexOf(choice) < at,
+  );
+  if (unusable === undefined) return undefined;
+  return {
+    setting: 'choices',
+    message: `"${unusable}" is given twice, or is longer than maxLength`,
+  };
+}
+
 function checkReferences(config: Config, context: z.RefinementCtx): void {
   const typeIds = new Set<string>();
   for (const [kind, type] of Object.entries(config.documentTypes)) {
@@ -81,18 +124,24 @@ function checkReferences(config: Config, context: z.RefinementCtx): void {
     if (!Object.hasOwn(config.queues, type.queue)) {
       fault(['queue'], `There is no "${type.queue}" under queues`);
     }
-    type.fields.forEach(({ key, list, type: fieldType }, at) => {
-      if (type.fields.findIndex((field) => field.key === key) < at) {
-        fault(['fields', at, 'key'], `Another field has the key "${key}"`);
+    type.fields.forEach((field, at) => {
+      if (type.fields.findIndex(({ key }) => key === field.key) < at) {
+        fault(['fields', at, 'key'], `Another field has the key "${field.key}"`);
       }
-      if (list === undefined) return;
-      if (!Object.hasOwn(config.lists, list)) {
-        fault(['fields', at, 'list'], `There is no "${list}" under lists`);
-      } else if (fieldType !== 'text') {
-        fault(['fields', at, 'list'], 'Only a text field can have a pick list');
-      }
+      const mistake = pickingMistake(field, config);
+      if (mistake) fault(['fields', at, mistake.setting], mistake.message);
     });
   }
 }
 
-export const configSchema = shape.superRefine(checkReferences);
+function checkFileNames(config: Config, context: z.RefinementCtx): void {
+  const keys = Object.values(config.documentTypes).flatMap(({ fields }) =>
+    fields.map(({ key }) => key),
+  );
+  for (const [queue, { fileName }] of Object.entries(config.queues)) {
+    const message = fileName && fileNameMistake(fileName, keys);
+    if (message) context.addIssue({ code: 'custom', path: ['queues', queue, 'fileName'], message });
+  }
+}
+
+export const configSchema = shape.superRefine(checkReferences).superRefine(checkFileNames);

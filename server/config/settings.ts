@@ -23,8 +23,10 @@ export function settingsOf(config: Config, lists = new Map<string, PickList>()):
     const type = config.documentTypes[kind];
     if (!type) return [];
     // A field whose list is still empty is an ordinary text field.
-    const fields = type.fields.map(({ list, ...field }) =>
-      list && lists.get(list)?.entries.length ? { ...field, list } : field,
+    const fields = type.fields.map(({ list, listOnly, ...field }) =>
+      list && lists.get(list)?.entries.length
+        ? { ...field, list, ...(listOnly && { listOnly }) }
+        : field,
     );
     return [{ kind, serverTypeId: type.id, routeQueueId: type.queue, fields }];
   });

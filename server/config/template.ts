@@ -18,6 +18,13 @@ sessionDays: 30
 unclaimedPageDays: 7
 unclaimedPagesPerUser: 500
 
+# Pages are kept for good. With this, those of delivered documents are removed so many days after
+# they arrived, and then exist only where they were delivered.
+# keepPagesDays: 365
+
+# The sheets of the PDFs: letter or a4.
+paperSize: letter
+
 # 127.0.0.1 serves this machine only. For phones, use 0.0.0.0 and run "cert --host NAME".
 host: 127.0.0.1
 port: 8443
@@ -30,13 +37,14 @@ trustedProxies: []
 #   certificate: /etc/ssl/company/fullchain.pem
 #   key: /etc/ssl/company/private.key
 
-# Each document is delivered to its queue as a PDF and an index file: json, xml or csv.
+# Each document is delivered to its queue as a PDF and an index file: json, xml, csv or none.
 # Without a folder, a queue delivers to queues/<its name>. A folder that you name must exist.
 queues:
   job-photos:
     index: json
   receipts:
     index: json
+    # fileName: '{jobNumber}/{date} {merchant} {total} {id}'
   receiver-tickets:
     index: json
   invoices:
@@ -56,6 +64,8 @@ lists:
 
 # The four kinds of document; leave one out to turn it off. "id" is the type's name in the index.
 # A field's type is text, date, money, number or last4. It may have a maxLength, and a list if text.
+# "listOnly: true" allows only the list's values, "choices: [Fuel, Tools]" only those, and
+# "labels: { es: Partida }" translates a label.
 documentTypes:
   job_photo:
     id: job-photo

@@ -4,30 +4,49 @@ import type { DataFolder } from '../dataFolder';
 import type { DocumentRecord } from '../intake/record';
 import { inFolder, PRIVATE_FILE, unlessMissing } from '../store/durable';
 
+const PAGES_REMOVED = ' pages removed';
+
 /**
  * The ids of delivered documents, in a file for each day of receipt. It is outside the database so
  * that, once that is lost, `recover` does not give the importer everything a second time. It is not
  * synced: a line lost in a power cut costs one repeat at most.
  */
 export class DeliveredLog {
-  private lastRead: { file: string; ids: Set<string> } | undefined;
+  private lastRead: { file: string; lines: Set<string> } | undefined;
 
   constructor(private readonly data: DataFolder) {}
 
-  async add(record: DocumentRecord): Promise<void> {
-    await inFolder(this.data.delivered, () =>
-      appendFile(this.fileOf(record), `${record.serverDocId}\n`, { mode: PRIVATE_FILE }),
-    );
+  add(record: DocumentRecord): Promise<void> {
+    return this.append(record, record.serverDocId);
+  }
+
+  addPagesRemoved(record: DocumentRecord): Promise<void> {
+    return this.append(record, record.serverDocId + PAGES_REMOVED);
   }
 
   /** For use while nothing is added. It is quick when asked in order of receipt. */
-  async has(record: DocumentRecord): Promise<boolean> {
+  has(record: DocumentRecord): Promise<boolean> {
+    return this.hasLine(record, record.serverDocId);
+  }
+
+  /** As `has`, for the documents whose pages the retention setting has removed. */
+  hasPagesRemoved(record: DocumentRecord): Promise<boolean> {
+    return this.hasLine(record, record.serverDocId + PAGES_REMOVED);
+  }
+
+  private async append(record: DocumentRecord, line: string): Promise<void> {
+    await inFolder(this.data.delivered, () =>
+      appendFile(this.fileOf(record), `${line}\n`, { mode: PRIVATE_FILE }),
+    );
+  }
+
+  private async hasLine(record: DocumentRecord, line: string): Promise<boolean> {
     const file = this.fileOf(record);
     if (this.lastRead?.file !== file) {
       const text = await unlessMissing(readFile(file, 'utf8'));
-      this.lastRead = { file, ids: new Set(text?.split('\n')) };
+      this.lastRead = { file, lines: new Set(text?.split('\n')) };
     }
-    return this.lastRead.ids.has(record.serverDocId);
+    return this.lastRead.lines.has(line);
   }
 
   private fileOf({ receivedAt }: DocumentRecord): string {

@@ -4,13 +4,14 @@ import { coalesce } from '../utils/coalesce';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, codeOf, messageOf, stackOf } from '../errors';
-import { DamagedPage, PageChecks } from '../intake/pageChecks';
+import { DamagedPage } from '../intake/pageChecks';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
+import { documentPdf } from './documentPdf';
+import { deliveryNameOf } from './fileNames';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
 import { PendingDeliveries, type PendingDelivery } from './pendingDeliveries';
-import { pdfOf } from './pdf';
 import { findStaging, moveStaged, openQueue, queueOf, removeStaging, stage } from './queueFolder';
 import type { Queue } from './queueFolder';
 
@@ -26,7 +27,6 @@ function backOff(failures: number, longest: number): number {
 /** Takes stored documents to their queues' folders, each exactly once. */
 export class DeliveryWorker {
   private readonly pendingDeliveries: PendingDeliveries;
-  private readonly pageChecks: PageChecks;
   private readonly deliveredLog: DeliveredLog;
   private readonly calls = new FolderCalls();
   /** Each queue has its own round, so that one slow share does not hold up the others. */
@@ -42,7 +42,6 @@ export class DeliveryWorker {
     private readonly tasks: BackgroundTasks,
   ) {
     this.pendingDeliveries = new PendingDeliveries(parts.db);
-    this.pageChecks = new PageChecks(parts);
     this.deliveredLog = new DeliveredLog(data);
   }
 
@@ -182,20 +181,16 @@ export class DeliveryWorker {
     this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
   }
 
-  private stageFiles(
-    { record, pageFiles, redelivery }: PendingDelivery,
-    queue: Queue,
-  ): Promise<string> {
-    const type = docTypeOf(this.parts.settings.current, record.kind);
+  private stageFiles(entry: PendingDelivery, queue: Queue): Promise<string> {
+    const { record, redelivery } = entry;
+    const fields = docTypeOf(this.parts.settings.current, record.kind)?.fields ?? [];
+    const name = deliveryNameOf(record, queue.fileName);
     return stage(queue, record.serverDocId, {
-      pdf: pdfOf(record, this.photosIn(pageFiles)),
-      index: indexOf(record, queue.format, type?.fields ?? []),
+      name,
+      pdf: documentPdf(this.parts, entry),
+      index: queue.format === 'none' ? undefined : indexOf(record, queue.format, fields, name.stem),
       evenIfPresent: redelivery,
     });
-  }
-
-  private async *photosIn(files: string[]): AsyncIterable<Buffer> {
-    for (const file of files) yield await this.pageChecks.read(file);
   }
 
   /** Waits for a call to the queue's folder, until the server stops or the queue has another. */

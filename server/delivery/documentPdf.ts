@@ -1,7 +1,10 @@
+import { docTypeOf } from '../../src/common/model/docTypes';
 import type { CoreParts } from '../coreParts';
 import { PageChecks } from '../intake/pageChecks';
+import { pageTextsOf } from '../intake/recognizedWords';
 import type { DocumentRecord } from '../intake/record';
-import { pdfOf } from './pdf';
+import { captionOf } from './pdf/caption';
+import { pdfInBackground } from './pdfInBackground';
 
 export interface StoredDocument {
   sequence: number;
@@ -11,11 +14,24 @@ export interface StoredDocument {
 
 export type PdfParts = Pick<CoreParts, 'db' | 'pageFiles' | 'settings'>;
 
-/** The document's PDF, a page at a time. Throws DamagedPage if a page is missing or damaged. */
+/**
+ * The document's PDF, a page at a time. An imported one comes back byte for byte, which keeps its
+ * signatures valid. Throws DamagedPage if a page is missing or damaged.
+ */
 export function documentPdf(parts: PdfParts, document: StoredDocument): AsyncIterable<Buffer> {
+  const { sequence, record, pageFiles } = document;
   const checks = new PageChecks(parts);
-  async function* photos(): AsyncIterable<Buffer> {
-    for (const file of document.pageFiles) yield await checks.read(file);
+  async function* storedFiles(): AsyncIterable<Buffer> {
+    for (const file of pageFiles) yield await checks.read(file);
   }
-  return pdfOf(document.record, photos());
+  if (pageFiles[0]?.endsWith('.pdf')) return storedFiles();
+
+  const settings = parts.settings.current;
+  const contents = {
+    caption: captionOf(record, docTypeOf(settings, record.kind)?.fields ?? []),
+    paperSize: settings.config.paperSize,
+    pageTexts: pageTextsOf(parts.db, sequence),
+    continuedPages: record.continuedPages ?? [],
+  };
+  return pdfInBackground(contents, storedFiles());
 }

@@ -24,37 +24,47 @@ export function plainRecord(record: DocumentRecord): DocumentRecord {
   return { ...record, displayName: plainText(record.displayName), fieldValues };
 }
 
-function asXml({ suggestedKeys, uncheckedPages, fieldValues, ...facts }: Index): string {
+function asXml(index: Index): string {
+  const { suggestedKeys, fieldValues, listLabels, refund, ...others } = index;
+  const { uncheckedPages, unreadablePages, continuedPages, ...facts } = others;
   const xml = xmlBuilder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     document: {
       ...facts,
       suggestedKeys: { key: suggestedKeys },
       fieldValues,
-      ...(uncheckedPages && { uncheckedPages: { page: uncheckedPages } }),
+      listLabels,
+      refund,
+      uncheckedPages: uncheckedPages && { page: uncheckedPages },
+      unreadablePages: unreadablePages && { page: unreadablePages },
+      continuedPages: continuedPages && { page: continuedPages },
     },
   });
   return xml.replace(BARRED_FROM_XML, '\uFFFD');
 }
 
-/** Importers map columns by position, so every field of the type has one, filled or not. */
-function asCsv(
-  { suggestedKeys, uncheckedPages, fieldValues, ...facts }: Index,
-  fields: FieldDef[],
-): string {
+/**
+ * Importers map columns by position. So each column is there whether filled or not, and those that
+ * release 1.0 lacked come after the fields.
+ */
+function asCsv(index: Index, fields: FieldDef[]): string {
+  const { suggestedKeys, fieldValues, listLabels, refund, ...others } = index;
+  const { uncheckedPages, unreadablePages, continuedPages, ...facts } = others;
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
-  const headings = [
-    ...Object.keys(facts),
-    'suggestedKeys',
-    ...[...keys].map((key) => `field.${key}`),
-    ...(uncheckedPages ? ['uncheckedPages'] : []),
+  const columns = [
+    ...Object.entries(facts),
+    ['suggestedKeys', suggestedKeys.join(' ')],
+    ...[...keys].map((key) => [`field.${key}`, fieldValues[key]]),
+    ['refund', refund && 'true'],
+    ['uncheckedPages', uncheckedPages?.join(' ')],
+    ['unreadablePages', unreadablePages?.join(' ')],
+    ['continuedPages', continuedPages?.join(' ')],
+    // Every text field has one, since a field has its list only while that has entries.
+    ...fields
+      .filter(({ type }) => type === 'text')
+      .map(({ key }) => [`label.${key}`, listLabels?.[key]]),
   ];
-  const cells = [
-    ...Object.values(facts),
-    suggestedKeys.join(' '),
-    ...[...keys].map((key) => fieldValues[key]),
-    ...(uncheckedPages ? [uncheckedPages.join(' ')] : []),
-  ];
+  const [headings, cells] = [columns.map(([heading]) => heading), columns.map(([, cell]) => cell)];
   return stringify([headings, cells], {
     bom: true,
     record_delimiter: 'windows',
@@ -66,10 +76,15 @@ function asCsv(
 }
 
 /** `fields` are those that the document's type has today. */
-export function indexOf(record: DocumentRecord, format: IndexFormat, fields: FieldDef[]): string {
+export function indexOf(
+  record: DocumentRecord,
+  format: IndexFormat,
+  fields: FieldDef[],
+  fileStem = record.serverDocId,
+): string {
   const index = {
     indexVersion: INDEX_VERSION,
-    file: `${record.serverDocId}.pdf`,
+    file: `${fileStem}.pdf`,
     ...plainRecord(record),
   };
   switch (format) {

@@ -47,6 +47,7 @@ const ENTRY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') 
 
 const REDELIVER = `INSERT OR REPLACE INTO deliveries (sequence, queueId, dueAt, redelivery)
   SELECT sequence, record ->> 'routeQueueId', ${DUE_AFTER_NEW_DOCUMENTS}, 1 FROM documents`;
+const HAS_PAGES = 'sequence NOT IN (SELECT sequence FROM removedPages)';
 
 function entryOf(row: Row): PendingDelivery {
   const { sequence, state, stagedIn, problem, failures } = row;
@@ -161,8 +162,13 @@ export class PendingDeliveries {
   redeliver(ids: string[]): void {
     this.db.transaction(() => {
       for (const id of ids) {
-        const changed = this.db.run(`${REDELIVER} WHERE id = ?`, id.trim().toUpperCase());
-        if (changed === 0) throw new AdminError(`There is no document "${id}".`);
+        const stored = id.trim().toUpperCase();
+        if (this.db.run(`${REDELIVER} WHERE id = ? AND ${HAS_PAGES}`, stored) > 0) continue;
+        throw new AdminError(
+          this.db.count('documents WHERE id = ?', stored) > 0
+            ? `The pages of "${id}" were removed after keepPagesDays, so it cannot be delivered again.`
+            : `There is no document "${id}".`,
+        );
       }
     });
   }
@@ -170,7 +176,7 @@ export class PendingDeliveries {
   /** Returns how many. A running server's writes wait for ours, so ours are short and far apart. */
   async redeliverSince(since: number): Promise<number> {
     const last = this.lastSequence();
-    const window = 'WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3';
+    const window = `WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3 AND ${HAS_PAGES}`;
     let count = 0;
     for (let after = 0; after < last; after += BATCH) {
       const values = [after, Math.min(after + BATCH, last), since];

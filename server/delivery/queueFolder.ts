@@ -1,4 +1,14 @@
-import { access, constants, mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import {
+  access,
+  chmod,
+  constants,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import path from 'node:path';
 import type { Config, IndexFormat } from '../config/schema';
 import type { DataFolder } from '../dataFolder';
@@ -10,12 +20,15 @@ import {
   unlessMissing,
   writeSynced,
 } from '../store/durable';
+import type { DeliveryName } from './fileNames';
 
 /** Delivered files are readable by all, so the queue folder's permissions control access. */
 const DELIVERED_FILE = 0o644;
 /** The importer joins the server's group, to read files and to take them away. */
 const OWN_QUEUE_FOLDER = 0o770;
 const STAGED_SUFFIX = '.part';
+/** Staged beside the files, so that they go where they were meant to if the settings change. */
+const SUBFOLDERS_FILE = 'subfolders';
 const TIMES = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
 export interface Queue {
@@ -23,12 +36,16 @@ export interface Queue {
   folder: string;
   /** The folder is the default one, in the data folder. */
   isOwn: boolean;
-  format: IndexFormat;
+  format: IndexFormat | 'none';
+  /** The pattern for names and subfolders. Without one, a file is named by its document's id. */
+  fileName?: string;
 }
 
 interface DocumentFiles {
+  name: DeliveryName;
   pdf: AsyncIterable<Buffer>;
-  index: string;
+  /** Undefined if the queue has no index. */
+  index: string | undefined;
   /** Delivers them even to a folder that still holds them. */
   evenIfPresent: boolean;
 }
@@ -37,7 +54,13 @@ export function queueOf(data: DataFolder, config: Config, id: string): Queue | u
   const queue = config.queues[id];
   if (!queue) return undefined;
   const folder = path.resolve(data.root, queue.folder ?? path.join(data.queues, id));
-  return { id, folder, isOwn: queue.folder === undefined, format: queue.index };
+  return {
+    id,
+    folder,
+    isOwn: queue.folder === undefined,
+    format: queue.index,
+    fileName: queue.fileName,
+  };
 }
 
 /** A folder that the administrator named is never created: it may be a share that is not mounted. */
@@ -52,13 +75,13 @@ export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
 /** A document that is sent again after a restore differs from the first only in its times. */
 async function isPresent(
   queue: Queue,
-  id: string,
-  index: string,
+  { name, index }: DocumentFiles,
   stagedPdf: string,
 ): Promise<boolean> {
-  const present = (extension: string): string => path.join(queue.folder, `${id}.${extension}`);
+  const present = (extension: string): string =>
+    path.join(queue.folder, ...name.subfolders, `${name.stem}.${extension}`);
   const presentIndex = await unlessMissing(readFile(present(queue.format), 'utf8'));
-  if (presentIndex?.replace(TIMES, '') !== index.replace(TIMES, '')) return false;
+  if (presentIndex?.replace(TIMES, '') !== index?.replace(TIMES, '')) return false;
   return (await unlessMissing(stat(present('pdf'))))?.size === (await stat(stagedPdf)).size;
 }
 
@@ -69,16 +92,19 @@ async function isPresent(
 export async function stage(queue: Queue, id: string, files: DocumentFiles): Promise<string> {
   const staging = path.join(queue.folder, `.staging-${id}`);
   const staged = (extension: string): string =>
-    path.join(staging, `${id}.${extension}${STAGED_SUFFIX}`);
+    path.join(staging, `${files.name.stem}.${extension}${STAGED_SUFFIX}`);
   await removeStaging(staging);
   await mkdir(staging, { mode: PRIVATE_FOLDER });
   try {
     await writeSynced(staged('pdf'), files.pdf, DELIVERED_FILE);
-    if (!files.evenIfPresent && (await isPresent(queue, id, files.index, staged('pdf')))) {
+    if (!files.evenIfPresent && (await isPresent(queue, files, staged('pdf')))) {
       await rm(staged('pdf'));
-    } else {
+    } else if (files.index !== undefined) {
       await writeSynced(staged(queue.format), files.index, DELIVERED_FILE);
     }
+    const subfolders = files.name.subfolders.join('/');
+    if (subfolders)
+      await writeSynced(path.join(staging, SUBFOLDERS_FILE), subfolders, DELIVERED_FILE);
     await Promise.all([syncFolder(staging), syncFolder(queue.folder)]);
     return staging;
   } catch (error) {
@@ -96,12 +122,25 @@ export async function findStaging(queue: Queue, stagedIn: string): Promise<strin
   return (await unlessMissing(stat(here))) ? here : path.resolve(queue.folder, stagedIn);
 }
 
+/** Each gets the permissions of the folder above it, so that the importer can take files from it. */
+async function makeSubfolders(staging: string): Promise<string> {
+  let folder = path.dirname(staging);
+  for (const name of (await readFile(path.join(staging, SUBFOLDERS_FILE), 'utf8')).split('/')) {
+    const parent = folder;
+    folder = path.join(parent, name);
+    if ((await mkdir(folder, { recursive: true })) === undefined) continue;
+    // A share that is mounted with fixed permissions may refuse; its own then apply.
+    await chmod(folder, (await stat(parent)).mode).catch(() => undefined);
+    await syncFolder(parent);
+  }
+  return folder;
+}
+
 /**
  * Renames whatever is still staged, the index last. A file that is gone was renamed before a
  * crash. If their folder is gone too, this is not the volume on which they were staged.
  */
 export async function moveStaged(staging: string): Promise<void> {
-  const folder = path.dirname(staging);
   const found = await unlessMissing(readdir(staging));
   if (!found) {
     throw new AdminError(
@@ -110,6 +149,8 @@ export async function moveStaged(staging: string): Promise<void> {
   }
   const isPdf = (file: string): number => Number(file.endsWith(`.pdf${STAGED_SUFFIX}`));
   const staged = found.filter((file) => file.endsWith(STAGED_SUFFIX));
+  const hasSubfolders = staged.length > 0 && found.includes(SUBFOLDERS_FILE);
+  const folder = hasSubfolders ? await makeSubfolders(staging) : path.dirname(staging);
   for (const file of staged.sort((a, b) => isPdf(b) - isPdf(a))) {
     await rename(path.join(staging, file), path.join(folder, path.basename(file, STAGED_SUFFIX)));
     await Promise.all([syncFolder(folder), syncFolder(staging)]);

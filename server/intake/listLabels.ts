@@ -1,9 +1,10 @@
 import type { FieldDef, FieldValues, ListEntry } from '../../src/common/model/docTypes';
+import { plainText } from './plainText';
 
 /** A list may have 100,000 entries, so each version of it is indexed once. */
 const indexes = new WeakMap<ListEntry[], Map<string, ListEntry>>();
 
-export function listEntryOf(entries: ListEntry[], value: string): ListEntry | undefined {
+function listEntryOf(entries: ListEntry[], value: string): ListEntry | undefined {
   const index = indexes.get(entries) ?? new Map(entries.map((entry) => [entry.value, entry]));
   indexes.set(entries, index);
   return index.get(value);
@@ -18,7 +19,7 @@ export function listLabelsOf(
   const labels = fields.flatMap(({ key, list }): [string, string][] => {
     const entries = list === undefined ? undefined : lists.get(list);
     const label = entries && listEntryOf(entries, values[key] ?? '')?.label;
-    return label ? [[key, label]] : [];
+    return label ? [[key, plainText(label)]] : [];
   });
   return labels.length > 0 ? Object.fromEntries(labels) : undefined;
 }

@@ -9,7 +9,9 @@ export function pageMarksOf(submission: Submission, pageCount: number): PageMark
   const numbers = Array.from({ length: pageCount }, (_, at) => at + 1);
   const marks: PageMarks = {};
   for (const mark of MARKS) {
-    const marked = numbers.filter((number) => submission[mark]?.includes(number));
+    const marked = numbers.filter(
+      (number) => submission[mark]?.includes(number) && (number > 1 || mark !== 'continuedPages'),
+    );
     if (marked.length > 0) marks[mark] = marked;
   }
   return marks;

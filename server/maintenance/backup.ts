@@ -10,7 +10,7 @@ import { documentPages, type DocumentPage } from '../recovery/documentPages';
 import { Database } from '../store/database';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
 import { JOURNAL_FILE } from '../store/journal';
-import { pageFilesIn } from '../store/pageFiles';
+import { pageFilesIn, refOfFile } from '../store/pageFiles';
 import { systemClock } from '../utils/time';
 
 export interface BackupOutcome {
@@ -99,6 +99,8 @@ class Backup {
     try {
       jpeg = await this.checks.read(file);
     } catch (error) {
+      // The retention setting has removed it since the database was copied.
+      if (this.db.count('pages WHERE ref = ?', refOfFile(file)) === 0) return;
       return this.leaveOut(
         name,
         error instanceof DamagedPage ? `it is ${error.fault}` : messageOf(error),

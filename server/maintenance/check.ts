@@ -1,7 +1,5 @@
 import { existsSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_PAGE_BYTES, MAX_PAGES } from '../../src/common/model/limits';
 import { readConfig, type ConfigFile } from '../config/configFile';
 import { readLists } from '../config/liveLists';
 import type { Config } from '../config/schema';
@@ -21,15 +19,13 @@ import { pageFilesIn } from '../store/pageFiles';
 import { systemClock } from '../utils/time';
 import { expiryWarning, loadCertificate } from '../tls/serverCertificate';
 import { withTimeout } from '../utils/withTimeout';
+import { requireFreeSpace } from './freeSpace';
 
 export interface Findings {
   fact(text: string): void;
   fault(text: string): void;
 }
 
-const MB = 1024 * 1024;
-/** The largest document: 20 pages of 5 MB. */
-const LEAST_FREE_BYTES = MAX_PAGES * MAX_PAGE_BYTES;
 /** On a running server, a page's file is there a moment before its row. */
 const ROW_WAIT_MS = 1000;
 
@@ -47,18 +43,6 @@ async function part<Result>(
   }
 }
 
-/** Returns the megabytes that are free. */
-async function requireFreeSpace(folder: string): Promise<number> {
-  const { bavail, bsize, files, ffree } = await statfs(folder);
-  const free = Math.floor((bavail * bsize) / MB);
-  if (bavail * bsize < LEAST_FREE_BYTES) {
-    throw new AdminError(`the disk of ${folder} is full, or nearly (${free} MB free)`);
-  }
-  if (files > 0 && ffree === 0)
-    throw new AdminError(`the disk of ${folder} can hold no more files`);
-  return free;
-}
-
 async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): Promise<void> {
   for (const [name, { entries, problem }] of await readLists(data, file)) {
     const first = entries[0] ? `, beginning with ${JSON.stringify(entries[0])}` : '';
@@ -69,7 +53,7 @@ async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): 
 
 async function checkQueues(data: DataFolder, config: Config, found: Findings): Promise<void> {
   for (const queue of Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? [])) {
-    const { id, folder, format } = queue;
+    const { id, folder, format, fileName } = queue;
     await part(found, `Queue ${id}: `, async () => {
       await withTimeout(
         SILENCE_MS,
@@ -78,7 +62,8 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
           throw new AdminError(silenceOf(folder));
         },
       );
-      found.fact(`Queue ${id}: PDF and ${format.toUpperCase()} to ${folder}`);
+      const files = format === 'none' ? 'PDF' : `PDF and ${format.toUpperCase()}`;
+      found.fact(`Queue ${id}: ${files} to ${folder}${fileName ? `, named ${fileName}` : ''}`);
     });
   }
 }

@@ -12,11 +12,12 @@ export interface DocumentPage {
 /** Few, since each of their pages may be in memory at once. */
 const DOCUMENTS_AT_ONCE = 4;
 
-/** The pages of every stored document, a few documents at a time. Two may have a page in common. */
+/** The pages of every document that still has them, a few documents at a time. Two may have a page in common. */
 export function* documentPages(db: Database): Iterable<DocumentPage[]> {
   type Row = { sequence: number; id: string; pageFiles: string };
   const sql = `SELECT sequence, id, pageFiles FROM documents
-    WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
+    WHERE sequence > ? AND sequence NOT IN (SELECT sequence FROM removedPages)
+    ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
   const bytesOf = (file: string): number | null =>
     db.get<Pick<DocumentPage, 'bytes'>>('SELECT bytes FROM pages WHERE ref = ?', refOfFile(file))
       ?.bytes ?? null;

@@ -10,7 +10,7 @@ import { Database } from '../store/database';
 import { makeFolder } from '../store/durable';
 import type { JournalEntry } from '../store/journal';
 import { lockForServing } from '../store/lock';
-import { pageFilesIn } from '../store/pageFiles';
+import { pageFilesIn, refOfFile } from '../store/pageFiles';
 import { systemClock } from '../utils/time';
 import { hasDocument } from './lostDocuments';
 import { openSoundDatabase, UnusableDatabase } from './openDatabase';
@@ -94,6 +94,24 @@ async function dropFinishedDeliveries(db: Database, data: DataFolder): Promise<v
   }
 }
 
+/** Pages that the retention setting removed while the lost database was in use are not missing. */
+async function markRemovedPages(db: Database, data: DataFolder): Promise<void> {
+  const log = new DeliveredLog(data);
+  for (const entries of new PendingDeliveries(db).batches()) {
+    const removed: typeof entries = [];
+    for (const entry of entries) if (await log.hasPagesRemoved(entry.record)) removed.push(entry);
+    db.transaction(() => {
+      for (const { sequence, pageFiles } of removed) {
+        db.run('INSERT OR IGNORE INTO removedPages (sequence) VALUES (?)', sequence);
+        db.run('DELETE FROM deliveries WHERE sequence = ?', sequence);
+        for (const file of pageFiles.filter((name) => !existsSync(path.join(data.pages, name)))) {
+          db.run('DELETE FROM pages WHERE ref = ? AND file = ?', refOfFile(file), file);
+        }
+      }
+    });
+  }
+}
+
 /**
  * Brings the database up to the journal beside the pages, making a new one if it cannot be used.
  * It deletes no file, and can be run again after an interruption.
@@ -114,6 +132,7 @@ export async function recover(data: DataFolder): Promise<Recovery> {
     db ??= new Database(data.database);
     const found = await putDocumentsBack(db, data);
     await dropFinishedDeliveries(db, data);
+    await markRemovedPages(db, data);
     return {
       ...found,
       newDatabase,

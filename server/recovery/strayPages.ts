@@ -15,7 +15,7 @@ const DAYS_AT_START = 3;
 async function* pageFilesUnder(root: string, lastDays = Infinity): AsyncIterable<string> {
   for (const day of (await dayFoldersIn(root)).slice(-lastDays)) {
     for (const name of await readdir(path.join(root, day))) {
-      if (/^\w+\.\w+\.jpg$/.test(name)) yield `${day}/${name}`;
+      if (/^\w+\.\w+\.(jpg|pdf)$/.test(name)) yield `${day}/${name}`;
     }
   }
 }

@@ -120,9 +120,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     data,
     logged,
     reload: () => server.reload(),
-    advanceClock(ms) {
+    async advanceClock(ms) {
       ahead += ms;
-      return server.core.removeExpired();
+      await server.core.removeExpired();
+      await server.removeOldPages();
     },
     async configure(edit) {
       const yaml = parseDocument(await readFile(data.config, 'utf8'));

@@ -1,0 +1,71 @@
+import { format } from 'date-fns/format';
+import type { FieldDef } from '../../../src/common/model/docTypes';
+import { strings } from '../../../src/common/strings';
+import { plainText } from '../../intake/plainText';
+import type { DocumentRecord } from '../../intake/record';
+
+/** Leaves room for the other fields beside a long note. The index has every value whole. */
+const LONGEST_VALUE = 400;
+const LONGEST_TITLE_VALUE = 60;
+const VALUES_IN_TITLE = 3;
+
+interface Item {
+  label?: string;
+  value: string;
+}
+
+/** What a PDF says about its document. */
+export interface Caption {
+  title: string;
+  author: string;
+  keywords: string;
+  createdAt: string;
+  heading: Item[];
+  fields: Item[];
+  /** One for each page. */
+  pageNotes: string[];
+}
+
+function oneLine(text: string, longest = LONGEST_VALUE): string {
+  const letters = [...plainText(text).normalize().replace(/\s+/g, ' ').trim()];
+  return letters.slice(0, longest).join('') + (letters.length > longest ? '…' : '');
+}
+
+function pageNoteOf(record: DocumentRecord, number: number): string {
+  return [
+    `Page ${number} of ${record.pageCount}`,
+    record.continuedPages?.includes(number) && `continued from page ${number - 1}`,
+    record.continuedPages?.includes(number + 1) && `continues on page ${number + 1}`,
+    record.unreadablePages?.includes(number) && 'the phone judged it unreadable',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** `definitions` are the fields that the document's type has today. */
+export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Caption {
+  const { serverDocId, corrects } = record;
+  const kind = strings().kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
+  const author = oneLine(record.displayName);
+  const fields = Object.entries(record.fieldValues).map(([key, value]) => ({
+    label: oneLine(definitions.find((field) => field.key === key)?.label ?? key, 60),
+    value: oneLine(`${value} ${record.listLabels?.[key] ?? ''}`),
+  }));
+  const values = fields.map(({ value }) => value);
+  const named = values.slice(0, VALUES_IN_TITLE).map((text) => oneLine(text, LONGEST_TITLE_VALUE));
+  const time = format(record.capturedAt ?? record.receivedAt, "yyyy-MM-dd HH:mm 'UTC'xxx");
+  return {
+    title: [kind, ...named, serverDocId].join(', '),
+    author,
+    keywords: [kind, ...values, author, serverDocId].join(', '),
+    createdAt: record.receivedAt,
+    heading: [
+      { value: `${kind} ${serverDocId}` },
+      ...(corrects ? [{ label: 'Corrects', value: corrects }] : []),
+      { label: record.capturedAt ? 'Captured' : 'Received', value: time },
+      { label: 'Sent by', value: author },
+    ],
+    fields,
+    pageNotes: Array.from({ length: record.pageCount }, (_, at) => pageNoteOf(record, at + 1)),
+  };
+}

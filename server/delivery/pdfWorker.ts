@@ -1,0 +1,32 @@
+import { parentPort, type MessagePort } from 'node:worker_threads';
+import { stackOf } from '../errors';
+import { PdfWriter, type PdfContents } from './pdf/pdfWriter';
+
+/** Each photo sent to `port` is answered with the next bytes of the PDF, and null with the last. */
+export interface PdfJob {
+  contents: PdfContents;
+  port: MessagePort;
+}
+
+export type PdfReply = { bytes: Uint8Array } | { failure: string };
+
+const IDLE_MS = 15_000;
+
+// The main thread ends an idle worker, since only it knows that no job is on its way.
+const idleTimer = setInterval(() => parentPort?.postMessage('idle'), IDLE_MS);
+
+parentPort?.on('message', ({ contents, port }: PdfJob) => {
+  idleTimer.refresh();
+  let writer: PdfWriter | undefined;
+  const answer = async (photo: Uint8Array | null): Promise<PdfReply> => {
+    try {
+      writer ??= new PdfWriter(contents);
+      return { bytes: photo ? writer.addPage(Buffer.from(photo)) : await writer.end() };
+    } catch (error) {
+      return { failure: stackOf(error) };
+    }
+  };
+  port.on('message', (photo: Uint8Array | null) => {
+    void answer(photo).then((reply) => port.postMessage(reply));
+  });
+});
