@@ -3,6 +3,7 @@ import type { CoreParts } from '../coreParts';
 import { PageChecks } from '../intake/pageChecks';
 import { pageTextsOf } from '../intake/recognizedWords';
 import type { DocumentRecord } from '../intake/record';
+import { pdfPageCountOf } from '../store/pageFiles';
 import { captionOf } from './pdf/caption';
 import { pdfInBackground } from './pdfInBackground';
 
@@ -24,7 +25,7 @@ export function documentPdf(parts: PdfParts, document: StoredDocument): AsyncIte
   async function* storedFiles(): AsyncIterable<Buffer> {
     for (const file of pageFiles) yield await checks.read(file);
   }
-  if (pageFiles[0]?.endsWith('.pdf')) return storedFiles();
+  if (pageFiles.some(pdfPageCountOf)) return storedFiles();
 
   const settings = parts.settings.current;
   const contents = {

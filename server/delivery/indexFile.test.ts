@@ -52,6 +52,10 @@ test('CSV has a column for every field of the type, and no cell is a formula', (
       'field.f': 'say "a,b"\nnext',
       'field.g': '',
       'field.removed': '007',
+      refund: '',
+      uncheckedPages: '',
+      unreadablePages: '',
+      continuedPages: '',
     },
   ]);
 });
@@ -69,16 +73,40 @@ test.each(['json', 'xml', 'csv'])(
   },
 );
 
-test('unchecked pages are named in each format, and move no CSV column', () => {
-  const [checked, unchecked] = [
-    record({ a: '1' }),
-    { ...record({ a: '1' }), uncheckedPages: [2, 3] },
+test('refunds, corrections, page marks and labels are in each format, and move no CSV column', () => {
+  const fields = [
+    { key: 'job', type: 'text' },
+    { key: 'total', type: 'money' },
   ];
-  expect(JSON.parse(indexOf(unchecked, 'json', [])).uncheckedPages).toEqual([2, 3]);
-  expect(indexOf(unchecked, 'xml', [])).toMatch(/<uncheckedPages>\s*<page>2<\/page>\s*<page>3</);
-  const [headings, cells] = parse(indexOf(checked, 'csv', []));
-  expect(parse(indexOf(unchecked, 'csv', []))).toEqual([
-    [...headings, 'uncheckedPages'],
-    [...cells, '2 3'],
+  const plain = record({ job: '01040', total: '5.00' });
+  const marks = {
+    corrects: '20270104-0000000000',
+    uncheckedPages: [2, 3],
+    unreadablePages: [1],
+    continuedPages: [3],
+    refund: true,
+    listLabels: { job: 'Roof & gutter' },
+  };
+  const marked = { ...plain, ...marks };
+  expect(JSON.parse(indexOf(marked, 'json', fields))).toMatchObject(marks);
+  expect(indexOf(marked, 'xml', fields).replace(/\n */g, '')).toContain(
+    '<corrects>20270104-0000000000</corrects><suggestedKeys><key>a</key><key>b</key></suggestedKeys>' +
+      '<fieldValues><job>01040</job><total>5.00</total></fieldValues>' +
+      '<listLabels><job>Roof &amp; gutter</job></listLabels><refund>true</refund>' +
+      '<uncheckedPages><page>2</page><page>3</page></uncheckedPages>' +
+      '<unreadablePages><page>1</page></unreadablePages><continuedPages><page>3</page></continuedPages>',
+  );
+  const [headings, cells] = parse(indexOf(marked, 'csv', fields));
+  expect(headings).toEqual(parse(indexOf(plain, 'csv', fields))[0]);
+  expect(headings.map((heading, at) => `${heading}=${cells[at]}`).slice(4)).toEqual([
+    'corrects=20270104-0000000000',
+    'suggestedKeys=a b',
+    'field.job=01040',
+    'field.total=5.00',
+    'refund=true',
+    'uncheckedPages=2 3',
+    'unreadablePages=1',
+    'continuedPages=3',
+    'label.job=Roof & gutter',
   ]);
 });

@@ -14,12 +14,11 @@ import { messageOf, Refusal } from '../errors';
 import type { JournalEntry, StoredPage } from '../store/journal';
 import { refOfFile } from '../store/pageFiles';
 import { admit, invalidFields } from './admission';
+import { describePages } from './describePages';
 import { documentIdFor, isDocumentId } from './documentIds';
 import { storeDocument } from './documentRows';
 import { listLabelsOf } from './listLabels';
-import { pageMarksOf } from './markedPages';
 import type { Pages } from './pages';
-import { storablePageTexts } from './recognizedWords';
 import type { DocumentRecord } from './record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
@@ -191,7 +190,8 @@ export class Documents {
       throw invalidFields({ corrects: 'No document of yours has that id' });
     }
     const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
-    const pageCount = pages.length;
+    const files = pages.map(({ file }) => file);
+    const { pageCount, marks, pageTexts } = describePages(submission, type.kind, files);
     const listLabels = listLabelsOf(type.fields, values, settings.current.lists);
 
     const receivedAt = new Date(clock.now()).toISOString();
@@ -210,11 +210,10 @@ export class Documents {
       corrects: corrects ?? null,
       suggestedKeys: Object.keys(values).filter((key) => suggestedKeys?.includes(key)),
       fieldValues: values,
-      ...pageMarksOf(submission, pageCount),
+      ...marks,
       ...(submission.refund && { refund: true }),
       ...(listLabels && { listLabels }),
     };
-    const pageTexts = storablePageTexts(submission.pageTexts, pageCount);
     const entry = { record, contentHash: contentHashOf(submission), pages, pageTexts };
     storeDocument(db, entry);
     return entry;

@@ -6,7 +6,7 @@ import type { DataFolder } from '../dataFolder';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { makeFolder } from '../store/durable';
-import { refOfFile } from '../store/pageFiles';
+import { isPageFileName, refOfFile } from '../store/pageFiles';
 
 /** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
 const DAYS_AT_START = 3;
@@ -15,7 +15,7 @@ const DAYS_AT_START = 3;
 async function* pageFilesUnder(root: string, lastDays = Infinity): AsyncIterable<string> {
   for (const day of (await dayFoldersIn(root)).slice(-lastDays)) {
     for (const name of await readdir(path.join(root, day))) {
-      if (/^\w+\.\w+\.(jpg|pdf)$/.test(name)) yield `${day}/${name}`;
+      if (isPageFileName(name)) yield `${day}/${name}`;
     }
   }
 }

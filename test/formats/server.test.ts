@@ -3,6 +3,7 @@
 import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { parse } from 'csv-parse/sync';
 import { checkServer } from '../../server/maintenance/check';
 import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
 import { Database } from '../../server/store/database';
@@ -12,6 +13,8 @@ const SAMPLE = path.join(__dirname, 'server-1');
 const PAGES = [testJpeg('one'), testJpeg('two')];
 const PAGE_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
 const clientRequestId = '00000000-0000-4000-8000-00000000000a';
+
+const COLUMNS_OF_RELEASE_1 = 20;
 
 let dataDir, server, id;
 beforeEach(async () => {
@@ -49,7 +52,8 @@ test('it passes check, and its pages are in a backup', async () => {
 test.each([
   ['json', JSON.parse],
   ['xml', String],
-  ['csv', String],
+  // Columns are only ever added at the end of a row.
+  ['csv', (text) => parse(text).map((row) => row.slice(0, COLUMNS_OF_RELEASE_1))],
 ])('its document is delivered with the same %s index and pages', async (format, read) => {
   await server.configure((yaml) => yaml.setIn(['queues', 'invoices', 'index'], format));
   const db = new Database(server.data.database);

@@ -1,4 +1,5 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 
 /** In order of preference. Unifont is coarse, but has Chinese, Japanese, Korean and most else. */
 const FONT_FILES = [
@@ -6,13 +7,14 @@ const FONT_FILES = [
   '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff',
   '@fontsource/noto-sans-bengali/files/noto-sans-bengali-bengali-400-normal.woff',
   '@fontsource/noto-sans-thai/files/noto-sans-thai-thai-400-normal.woff',
-  '@fontsource/unifont/files/unifont-latin-400-normal.woff2',
+  // The woff2 file of this font gives blank glyphs in a PDF.
+  '@fontsource/unifont/files/unifont-latin-400-normal.woff',
 ];
 
 const opened = new Map<string, Font>();
 
 function fontIn(file: string): Font {
-  const font = opened.get(file) ?? (openSync(require.resolve(file)) as Font);
+  const font = opened.get(file) ?? (create(readFileSync(require.resolve(file))) as Font);
   opened.set(file, font);
   return font;
 }

@@ -30,10 +30,10 @@ export function graphemesOf(text: string): string[] {
 
 function inShapingOrder({ text, level }: Run): string {
   const isRightToLeft = level % 2 === 1;
-  if (isRightToLeft === REVERSED_BY_FONTKIT.test(text)) return text;
-  const mirrored = (letter: string): string =>
-    (isRightToLeft && bidi.getMirroredCharacter(letter)) || letter;
-  return graphemesOf(text).reverse().map(mirrored).join('');
+  const letters = graphemesOf(text).map(
+    (letter) => (isRightToLeft && bidi.getMirroredCharacter(letter)) || letter,
+  );
+  return (isRightToLeft === REVERSED_BY_FONTKIT.test(text) ? letters : letters.reverse()).join('');
 }
 
 /** From left to right. */

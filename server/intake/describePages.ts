@@ -1,0 +1,56 @@
+import type { PageText, Submission } from '../../src/common/api/protocol';
+import type { DocKind } from '../../src/common/model/docTypes';
+import { KINDS } from '../../src/common/model/kinds';
+import { pdfPageCountOf } from '../store/pageFiles';
+import { invalidFields } from './admission';
+import { storablePageTexts } from './recognizedWords';
+import type { DocumentRecord } from './record';
+
+const MARKS = ['uncheckedPages', 'unreadablePages', 'continuedPages'] as const;
+type PageMarks = Pick<DocumentRecord, (typeof MARKS)[number]>;
+
+interface PagesDescription {
+  pageCount: number;
+  /** Each list is in order and names only pages that exist. Empty ones are left out. */
+  marks: PageMarks;
+  pageTexts?: PageText[];
+}
+
+function numbersUpTo(count: number): number[] {
+  return Array.from({ length: count }, (_, at) => at + 1);
+}
+
+function describePhotos(submission: Submission, pageCount: number): PagesDescription {
+  const marks: PageMarks = {};
+  for (const mark of MARKS) {
+    const first = mark === 'continuedPages' ? 2 : 1;
+    const marked = numbersUpTo(pageCount).filter(
+      (number) => number >= first && submission[mark]?.includes(number),
+    );
+    if (marked.length > 0) marks[mark] = marked;
+  }
+  return { pageCount, marks, pageTexts: storablePageTexts(submission.pageTexts, pageCount) };
+}
+
+/** What the record says of a document's files, which are photos or one imported PDF. */
+export function describePages(
+  submission: Submission,
+  kind: DocKind,
+  files: string[],
+): PagesDescription {
+  const pageCount = files.map(pdfPageCountOf).find(Boolean);
+  if (pageCount === undefined) return describePhotos(submission, files.length);
+  if (files.length > 1) {
+    throw invalidFields({ uploadedRefs: 'A PDF must be the only file of its document' });
+  }
+  if (!KINDS[kind].paper) {
+    throw invalidFields({ uploadedRefs: 'This kind of document takes only photos' });
+  }
+  return {
+    pageCount,
+    // The phone takes a PDF for one page, so what it says of that one holds for all.
+    marks: submission.uncheckedPages?.length ? { uncheckedPages: numbersUpTo(pageCount) } : {},
+    // The words are not drawn into an imported PDF, but the office's search finds them.
+    pageTexts: storablePageTexts(submission.pageTexts, pageCount),
+  };
+}
