@@ -255,7 +255,7 @@ test('delivered files are readable by the importer, and the rest is private', as
   expect(open.sort()).toEqual(['tls/ca.pem', 'tls/server.pem']);
 });
 
-test('a PDF page has the shape of its photo, turned as its EXIF says', async () => {
+test('a sheet lies the way that its photo does, turned as its EXIF says', async () => {
   const wide = () => sharp({ create: { width: 200, height: 100, channels: 3, background: 'red' } });
   const photos = [wide().jpeg(), wide().withMetadata({ orientation: 6 }).jpeg()];
   const refs = await Promise.all(
@@ -264,7 +264,7 @@ test('a PDF page has the shape of its photo, turned as its EXIF says', async () 
   await t.phone.create(invoice(refs));
   const [{ pdfPath }] = await t.server.delivered();
   expect((await readFile(pdfPath, 'latin1')).match(/MediaBox \[.*\]/g)).toEqual([
-    'MediaBox [0 0 792 396]',
-    'MediaBox [0 0 396 792]',
+    'MediaBox [0 0 792 612]',
+    'MediaBox [0 0 612 792]',
   ]);
 });
