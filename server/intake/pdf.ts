@@ -7,7 +7,7 @@ import { MAX_PDF_PAGES, type PdfCount, type PdfFault } from '../../src/common/ut
 import { codeOf, Refusal } from '../errors';
 
 const LONGEST_CHECK_MS = 20_000;
-const MOST_HEAP_MB = 256;
+const MOST_HEAP_MB = 192;
 
 const DETAILS: Record<PdfFault, string> = {
   notPdf: 'The file is not a PDF.',

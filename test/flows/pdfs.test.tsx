@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { HISTORY_KEPT_MS } from '../../src/common/model/limits';
+import { documentPicker } from '../phone/fakes/documentPicker';
+import { onHost } from '../phone/host';
+import { arrived, captures, eventually, fill, pickToday, save, see, signIn, tap } from './user';
+import { launch, quit, world } from './world';
+
+const { numberedPages, testPdf } = onHost<typeof import('../../server/testing/pdfs')>(
+  '../../server/testing/pdfs.ts',
+);
+
+test('a phone refuses a locked PDF by name, sends another as unchecked, and later drops it', async () => {
+  await signIn();
+  await tap('Invoice');
+  documentPicker.file = { name: 'bank.pdf', bytes: await testPdf([['x']], { userPassword: 'x' }) };
+  await tap('Import PDF');
+  await see(/^bank.pdf is locked with a password/);
+  await tap('OK');
+  expect(captures()).toEqual([]);
+
+  const bytes = await testPdf(numberedPages(2), { ownerPassword: 'x' });
+  documentPicker.file = { name: 'June 5%.pdf', bytes };
+  await tap('Import PDF');
+  await see('Invoice details');
+  await tap(/June 5%.pdf/);
+  await see(/the phone app cannot show its pages/);
+  await tap('Close');
+  await fill({ Vendor: 'Depot', 'Invoice number': '7', Amount: '1.00' });
+  await pickToday('Date');
+  await save();
+  await arrived(1);
+  const [{ index, pdfPath }] = await world.server.delivered();
+  expect(index).toMatchObject({ pageCount: 2, uncheckedPages: [1, 2] });
+  expect(readFileSync(pdfPath).equals(bytes)).toBe(true);
+
+  await quit();
+  await world.clock.advance(HISTORY_KEPT_MS + 1);
+  await launch();
+  await eventually(async () => expect(await world.services.platform.files.list()).toEqual([]));
+});
