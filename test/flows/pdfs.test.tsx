@@ -34,7 +34,7 @@ test('a phone refuses a locked PDF by name, sends another as unchecked, and late
   expect(readFileSync(pdfPath).equals(bytes)).toBe(true);
 
   await quit();
-  await world.clock.advance(HISTORY_KEPT_MS + 1);
+  world.clock.jump(HISTORY_KEPT_MS + 1);
   await launch();
   await eventually(async () => expect(await world.services.platform.files.list()).toEqual([]));
 });

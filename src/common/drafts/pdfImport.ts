@@ -8,10 +8,9 @@ import { MAX_PDF_BYTES } from '../model/limits';
 import { MOST_FAILED_READINGS, unread, type Page } from '../model/page';
 import type { PdfFault } from '../utils/pdfFile';
 import { newDraft } from '../model/transitions';
+import { THUMBNAIL_SIZE } from '../scan/pageSizes';
 import type { DraftRef } from './pages';
 import { afterPageLeft } from './suggestions';
-
-const THUMBNAIL_SIZE = { longEdgePx: 240, quality: 0.7 };
 
 export type PdfOutcome = 'added' | 'draftGone' | 'hasPhotos' | 'writeFailed' | PdfFault;
 

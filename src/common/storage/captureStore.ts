@@ -11,6 +11,7 @@ import type { Observable } from '../utils/observable';
 import type { Picture, Platform } from '../interfaces/platform';
 import { captureFormat1 } from './captureFormat1';
 import { decode, encode, reading, writing } from './format';
+import { pageTextKey } from './pageTexts';
 
 const KEY_PREFIX = 'capture/';
 /** Small enough that a tap gets through between two batches. */
@@ -105,8 +106,10 @@ export function createCaptureStore({
   // A file that will not go now harms nothing, and the next sweep tries again.
   async function removeFiles(names: string[]): Promise<void> {
     for (const name of names) {
-      await files
-        .remove(name)
+      // The text goes first, since only the file lets a sweep find it.
+      await records
+        .removeMany([pageTextKey(name)])
+        .then(() => files.remove(name))
         .catch((error: unknown) => log.error('page file not removed', error, { name }));
     }
   }

@@ -15,6 +15,7 @@ function places(): [folder: string, names: RegExp][] {
     [`${temporary}/${PICKER_FOLDER}`, ANY],
     [`${CacheDir}/ImageManipulator`, ANY],
     [`${CacheDir}/DocumentPicker`, ANY],
+    [`${CacheDir}/GLView`, ANY],
     [`${CacheDir}/uploads`, ANY],
   ];
 }
