@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { pdfOf } from '../delivery/pdf';
+import { barePdfOf } from '../testing/barePdf';
 import { jpegsIn, testJpeg } from '../testing';
 import { JpegCheck, withoutFillBytes } from './jpeg';
 
@@ -50,7 +49,7 @@ test('fill bytes may stand before any marker, and the PDF gets the same picture'
         sound.subarray(at),
       ]);
       for (const size of [1, 7, jpeg.length]) expect(accepts(jpeg, size)).toBe(true);
-      expect(jpegsIn(await buffer(pdfOf(record, [jpeg])))).toEqual([sound]);
+      expect(jpegsIn(await barePdfOf(jpeg))).toEqual([sound]);
     }
   }
 });
@@ -70,7 +69,7 @@ test('whatever passes can be put in a PDF, so no accepted document is stuck', as
       const jpeg = Buffer.from(sound);
       for (const [at, byte] of changes) jpeg[at] = byte;
       fc.pre(accepts(jpeg));
-      const [embedded] = jpegsIn(await buffer(pdfOf(record, [jpeg])));
+      const [embedded] = jpegsIn(await barePdfOf(jpeg));
       return embedded.equals(withoutFillBytes(jpeg));
     }),
     { seed: 1, numRuns: 300 },

@@ -1,4 +1,4 @@
-import { wrap } from 'comlink';
+import { type Remote, wrap } from 'comlink';
 import { faultAtEnds, type PdfCount, type PdfFault } from '../../utils/pdfFile';
 import { chooseFiles } from '../pictures/chooseFiles.web';
 import { blobOf, lendBlob } from '../pictures/pictures.web';
@@ -11,6 +11,12 @@ const DOWNLOAD_MS = 3 * 60_000;
 /** A deadline is needed, since a file can keep the worker busy for good. */
 const JOB_MS = 60_000;
 
+interface Running {
+  /** Wrapped once: the worker stops answering when its last wrapper is garbage collected. */
+  viewer: Remote<PdfWorker>;
+  close(): void;
+}
+
 function within<Result>(limitMs: number, job: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The PDF viewer did not answer')), limitMs);
@@ -19,28 +25,30 @@ function within<Result>(limitMs: number, job: Promise<Result>): Promise<Result> 
 }
 
 /** Null if its script could not be fetched in time. Each file gets its own, which ends with it. */
-async function startWorker(waitMs: number): Promise<Worker | null> {
+async function startWorker(waitMs: number): Promise<Running | null> {
   const worker = new Worker(new URL('./pdfWorker.web.ts', import.meta.url), { type: 'module' });
+  const viewer = wrap<PdfWorker>(worker);
+  const close = (): void => worker.terminate();
   const loading = new Promise((resolve, reject) => {
     worker.onerror = (event) => {
       event.preventDefault();
       reject(new Error('The PDF viewer did not load'));
     };
-    void wrap<PdfWorker>(worker).isLoaded().then(resolve);
+    void viewer.isLoaded().then(resolve);
   });
   return within(waitMs, loading).then(
-    () => worker,
+    () => ({ viewer, close }),
     () => {
-      const end = (): void => worker.terminate();
-      void within(DOWNLOAD_MS, loading).then(end, end);
+      void within(DOWNLOAD_MS, loading).then(close, close);
       return null;
     },
   );
 }
 
-async function openIn(worker: Worker, file: Blob): Promise<OpenPdf | { fault: PdfFault }> {
-  const viewer = wrap<PdfWorker>(worker);
-  const close = (): void => worker.terminate();
+async function openIn(
+  { viewer, close }: Running,
+  file: Blob,
+): Promise<OpenPdf | { fault: PdfFault }> {
   const opened = await within<PdfCount>(JOB_MS, viewer.open(file)).catch(
     () => ({ fault: 'damaged' }) as const,
   );
