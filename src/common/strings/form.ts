@@ -1,5 +1,6 @@
 export const refund = {
   label: 'Refund',
+  title: 'Refund details',
   suggested: 'Read as a refund. Check the Refund switch.',
   hint: 'Money coming back. Amounts stay positive.',
   offerTitle: 'Is this a refund?',

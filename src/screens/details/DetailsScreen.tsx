@@ -85,7 +85,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 
   return (
     <Screen
-      title={words().title(strings().kinds[draft.kind])}
+      title={stored?.refund ? strings().refund.title : words().title(strings().kinds[draft.kind])}
       onBack={navigation.goBack}
       footer={ready && footer}
     >
