@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import type { PdfContents } from './pdf/pdfWriter';
-import type { PdfJob, PdfReply } from './pdfWorker';
+import type { PdfJob, PdfReply } from './pdfWriterWorker';
 
 let worker: Worker | undefined;
 let openJobs = 0;
@@ -10,7 +10,7 @@ let openJobs = 0;
 function startWorker(): Worker {
   // The worker is beside this file, both in the source and in the build.
   const extension = path.extname(__filename);
-  const started = new Worker(path.join(__dirname, `pdfWorker${extension}`), {
+  const started = new Worker(path.join(__dirname, `pdfWriterWorker${extension}`), {
     execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
   });
   const forget = (): void => {

@@ -1,0 +1,81 @@
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { serverForEachTest } from '../../test/server/serverForEachTest';
+import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { recover } from '../recovery/recover';
+import { Database } from '../store/database';
+import { invoice, testJpeg } from '../testing';
+import { DAY_MS } from '../utils/time';
+import { checkServer } from './check';
+
+const t = serverForEachTest();
+const share = () => path.join(t.server.data.root, 'share');
+const keepFor = (days) => t.server.configure((yaml) => yaml.set('keepPagesDays', days));
+const useMissingShare = () =>
+  t.server.configure((yaml) => yaml.setIn(['queues', 'invoices', 'folder'], share()));
+const pageCount = async () =>
+  (await readdir(t.server.data.pages, { recursive: true })).filter((name) => name.endsWith('.jpg'))
+    .length;
+async function send(refs) {
+  const submission = invoice(refs ?? [await t.phone.upload(testJpeg('x'))]);
+  const id = await t.phone.create(submission);
+  await t.server.delivered();
+  return { id, submission };
+}
+async function faults() {
+  const found = [];
+  await checkServer(t.server.data, true, { fact() {}, fault: (text) => found.push(text) });
+  return found;
+}
+
+test('pages stay unless asked, and while any document that uses them is young or undelivered', async () => {
+  const { submission } = await send();
+  await send();
+  await t.server.advanceClock(10 * DAY_MS);
+  expect(await pageCount()).toBe(2);
+
+  await useMissingShare();
+  await send(submission.uploadedRefs);
+  await keepFor(5);
+  await t.server.advanceClock(0);
+  expect(await pageCount()).toBe(1);
+  await t.server.advanceClock(10 * DAY_MS);
+  expect(await pageCount()).toBe(1);
+
+  await mkdir(share());
+  await t.server.delivered();
+  await t.server.advanceClock(0);
+  expect(await pageCount()).toBe(0);
+});
+
+test('removed pages are no fault to phones, check, redeliver, backup or recover', async () => {
+  const { id, submission } = await send();
+  await keepFor(5);
+  await t.server.advanceClock(6 * DAY_MS);
+  const isSettled = async () => {
+    const clientRequestIds = [submission.clientRequestId];
+    const status = await t.phone.call('POST', '/documents/status', { clientRequestIds });
+    expect(status.json.documents).toMatchObject([{ state: 'stored' }]);
+    expect(await t.phone.create(submission)).toBe(id);
+    expect(await faults()).toEqual([]);
+    expect(await pageCount()).toBe(0);
+  };
+  await isSettled();
+
+  const db = new Database(t.server.data.database);
+  expect(() => new PendingDeliveries(db).redeliver([id])).toThrow('were removed');
+  expect(await new PendingDeliveries(db).redeliverSince(0)).toBe(0);
+  db.close();
+
+  const restore = await t.server.backUp();
+  expect(t.server.logged.join()).not.toContain('not in the backup');
+  await restore();
+  await isSettled();
+
+  await t.server.restart(async () => {
+    for (const suffix of ['', '-wal', '-shm'])
+      await rm(t.server.data.database + suffix, { force: true });
+    expect(await recover(t.server.data)).toMatchObject({ documents: 1, undelivered: 0 });
+    expect(await faults()).toEqual([]);
+  });
+});
