@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { ChevronLeft, ChevronRight, ImageOff, ZoomIn, ZoomOut } from './icons';
 import { Loading } from './Loading';
 import { Overlay } from './Overlay';
+import { PageCropper } from './PageCropper';
 import { usePictureUri, type OpenPicture } from './PagePicture';
 import { PageTools, type PageEdits } from './PageTools';
 import { Screen } from './Screen';
@@ -29,6 +30,7 @@ const words = (): Strings['pages'] => strings().pages;
 export function PagePreview({ pages, firstShown, open, edits, onClose }: Props): ReactNode {
   const [wanted, setWanted] = useState(firstShown);
   const [zoomedId, setZoomedId] = useState<string>();
+  const [cropping, setCropping] = useState(false);
   const zoom = useRef<ZoomHandle>(null);
   const { sideways, largeText } = useBreakpoints();
   const pagingAbove = sideways || largeText;
@@ -36,6 +38,24 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const page = pages[index];
   const uri = usePictureUri(page?.localUri ?? '', open);
   if (!page) return null;
+
+  if (cropping && edits) {
+    const back = (): void => setCropping(false);
+    return (
+      <Overlay label={words().preview} onClose={back}>
+        <Themed scheme="dark">
+          <PageCropper
+            // The scanner may finish the page while it is open.
+            key={page.localUri}
+            page={page}
+            open={open}
+            onCrop={(corners) => edits.crop(page.id, corners)}
+            onClose={back}
+          />
+        </Themed>
+      </Overlay>
+    );
+  }
 
   const title = words().pageOf(index + 1, pages.length);
   const zoomed = zoomedId === page.id;
@@ -74,10 +94,11 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
       {edits && (
         <PageTools
           edits={edits}
-          pageId={page.id}
+          page={page}
           index={index}
           count={pages.length}
           onMoved={setWanted}
+          onCrop={() => setCropping(true)}
         />
       )}
     </>

@@ -1,9 +1,10 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { pageIdsOf, type Page } from '../common/model/capture';
 import { space } from '../common/theme';
 import { THUMBNAIL, type OpenPicture } from './PagePicture';
 import { SLOT_WIDTH, StripPage } from './StripPage';
+import { useEdgeScroll } from './useEdgeScroll';
 import { useScrollLock } from './useScrollLock';
 
 interface Props {
@@ -25,6 +26,11 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const scrollLock = useScrollLock(drag !== undefined);
+  const edgeScroll = useEdgeScroll();
+  useEffect(() => {
+    const scrollTo = (x: number): void => scroller.current?.scrollTo({ x, animated: false });
+    edgeScroll.update({ width, contentWidth, scrollTo });
+  }, [contentWidth, edgeScroll, width]);
 
   const ids = pageIdsOf(pages, pending);
   const order = ids.filter((id) => id !== drag?.id);
@@ -45,6 +51,8 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       {...scrollLock}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => edgeScroll.update({ offset: nativeEvent.contentOffset.x })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onContentSizeChange={(grown) => {
         if (grown > contentWidth) scroller.current?.scrollToEnd({ animated: false });
@@ -59,7 +67,9 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
             key={id}
             id={id}
             thumbnail={pages[index]?.thumbnailUri}
+            unreadable={Boolean(pages[index]?.unreadable)}
             open={open}
+            edgeScroll={edgeScroll}
             index={index}
             slot={order.indexOf(id)}
             draggable={pages.length > 1 && index < pages.length}

@@ -1,15 +1,35 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Crop } from '../common/drafts/pageEdits';
+import type { Page } from '../common/model/capture';
+import type { DocKind } from '../common/model/docTypes';
+import { KINDS } from '../common/model/kinds';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Banner } from './Banner';
+import { ActionRow } from './Button';
 import { IconButton } from './IconButton';
-import { ArrowLeft, ArrowRight, Camera, RotateCw, Trash } from './icons';
+import {
+  ArrowLeft,
+  ArrowRight,
+  Camera,
+  CreditCard,
+  Crop as CropGlyph,
+  RotateCw,
+  Trash,
+  Undo2,
+} from './icons';
+import { UnreadableBanner } from './UnreadableBanner';
+import { useBreakpoints } from './useBreakpoints';
 import { useBusy } from './useBusy';
 
 const words = (): Strings['pages'] => strings().pages;
 
 export interface PageEdits {
+  kind: DocKind;
+  crop(pageId: string, crop: Crop): Promise<void>;
+  blackOut(pageId: string): Promise<void>;
+  keepAnyway(pageId: string): Promise<void>;
   rotate(pageId: string): Promise<void>;
   move(pageId: string, index: number): Promise<void>;
   remove(pageId: string): Promise<void>;
@@ -18,14 +38,17 @@ export interface PageEdits {
 
 interface Props {
   edits: PageEdits;
-  pageId: string;
+  page: Page;
   index: number;
   count: number;
   onMoved(index: number): void;
+  onCrop(): void;
 }
 
 /** What can be done to a draft's page. Delete asks in place, with the page still in view. */
-export function PageTools({ edits, pageId, index, count, onMoved }: Props): ReactNode {
+export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props): ReactNode {
+  const pageId = page.id;
+  const { sideways } = useBreakpoints();
   const [busy, during] = useBusy();
   const [doomedId, setDoomedId] = useState<string>();
   const moveTo = (to: number): void => void during(edits.move(pageId, to).then(() => onMoved(to)));
@@ -49,8 +72,48 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
       />
     );
   }
-  return (
+
+  const { scanning, details } = strings();
+  const once = (edit: () => Promise<void>) => (): void => void (busy || during(edit()));
+  const original = {
+    label: scanning.useOriginal,
+    glyph: Undo2,
+    onPress: once(() => edits.crop(pageId, 'original')),
+  };
+  const crop = { label: scanning.crop, glyph: CropGlyph, onPress: () => void (busy || onCrop()) };
+  const wasChanged = page.original && !page.original.asTaken;
+  const cropping = KINDS[edits.kind].paper ? (wasChanged ? [original, crop] : [crop]) : [];
+  const warning =
+    page.cardCheck === 'found' && page.cardBoxes?.length ? (
+      <Banner
+        tone="failed"
+        glyph={CreditCard}
+        title={details.cardOnPageTitle(index + 1)}
+        actions={[
+          {
+            label: scanning.blackOut,
+            look: 'primary',
+            onPress: once(() => edits.blackOut(pageId)),
+          },
+        ]}
+      />
+    ) : (
+      page.unreadable &&
+      !page.keptAnyway && (
+        <UnreadableBanner
+          kind={edits.kind}
+          flaw={page.unreadable}
+          pageNumber={index + 1}
+          onRetake={() => edits.retake(pageId)}
+          onKeep={once(() => edits.keepAnyway(pageId))}
+        />
+      )
+    );
+
+  const tools = (
     <View style={styles.tools}>
+      {sideways &&
+        cropping.map((tool) => <IconButton key={tool.label} {...tool} caption={tool.label} />)}
       <IconButton
         glyph={RotateCw}
         label={words().rotate}
@@ -92,6 +155,13 @@ export function PageTools({ edits, pageId, index, count, onMoved }: Props): Reac
         onPress={() => setDoomedId(pageId)}
       />
     </View>
+  );
+  return (
+    <>
+      {warning}
+      {!sideways && <ActionRow actions={cropping} />}
+      {tools}
+    </>
   );
 }
 

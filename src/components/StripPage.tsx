@@ -4,10 +4,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
+import { Icon } from './Icon';
+import { TriangleAlert } from './icons';
 import { THUMBNAIL, Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import type { EdgeScroll } from './useEdgeScroll';
 
 export const SLOT_WIDTH = THUMBNAIL.width + space.s;
 const HOLD_MS = 250;
@@ -18,7 +21,9 @@ interface Props {
   id: string;
   /** Absent while the page is being stored. */
   thumbnail: string | undefined;
+  unreadable: boolean;
   open: OpenPicture;
+  edgeScroll: EdgeScroll;
   /** The page's stored place. */
   index: number;
   /** Where it is drawn, which differs while any page is dragged. */
@@ -42,8 +47,8 @@ function Arriving(): ReactNode {
 }
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
-  const { id, thumbnail, open, index, slot, holdToDrag, draggable, onPress, onDrag, onDrop } =
-    props;
+  const { id, thumbnail, unreadable, open, index, slot, holdToDrag, draggable } = props;
+  const { edgeScroll, onPress, onDrag, onDrop } = props;
   const styles = useStyles();
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
   const [lifted, setLifted] = useState(false);
@@ -71,15 +76,20 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     onActivate: () => {
       setLifted(true);
       onDrag(id, index);
+      edgeScroll.start({ left: index * SLOT_WIDTH, width: THUMBNAIL.width }, (distance) => {
+        x.setValue(index * SLOT_WIDTH + distance);
+        onDrag(id, slotAt(distance));
+      });
     },
     onUpdate: ({ translationX }) => {
       dragged.current ||= Math.abs(translationX) > SLOP;
-      x.setValue(index * SLOT_WIDTH + translationX);
-      onDrag(id, slotAt(translationX));
+      edgeScroll.move(translationX);
     },
     onDeactivate: ({ translationX, canceled }) => {
+      edgeScroll.move(translationX);
+      const distance = edgeScroll.stop();
       setLifted(false);
-      onDrop(id, canceled ? index : slotAt(translationX));
+      onDrop(id, canceled ? index : slotAt(distance));
       setTimeout(() => (dragged.current = false));
     },
   });
@@ -94,7 +104,9 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     >
       <GestureDetector gesture={drag}>
         <Tappable
-          aria-label={strings().pages.page(index + 1)}
+          aria-label={(unreadable ? strings().scanning.unreadablePage : strings().pages.page)(
+            index + 1,
+          )}
           aria-hidden={!thumbnail}
           disabled={!thumbnail}
           onPress={() => {
@@ -102,6 +114,13 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
           }}
         >
           {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <Arriving />}
+          {unreadable && (
+            <View style={styles.warning}>
+              <View style={styles.sign}>
+                <Icon glyph={TriangleAlert} color="ground" size={18} />
+              </View>
+            </View>
+          )}
           <View style={styles.number}>
             <Text variant="caption" color="ground">
               {slot + 1}
@@ -116,6 +135,15 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
 const useStyles = themed((colors) => ({
   page: { position: 'absolute', top: 0, left: 0 },
   lifted: { zIndex: 1 },
+  warning: {
+    ...THUMBNAIL,
+    position: 'absolute',
+    alignItems: 'flex-end',
+    borderWidth: 3,
+    borderRadius: radius.small,
+    borderColor: colors.waiting,
+  },
+  sign: { padding: 2, borderBottomLeftRadius: radius.small, backgroundColor: colors.waiting },
   number: {
     position: 'absolute',
     bottom: 0,

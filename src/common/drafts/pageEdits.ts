@@ -102,7 +102,8 @@ export function createPageEdits(
         if (!scan) return 'editFailed';
         const original = {
           ...(page.original ?? originalFrom(page, scan)),
-          corners: scan.corners,
+          // The last corners are kept, as the way back from the original.
+          ...(crop !== 'original' && { corners: scan.corners }),
           asTaken: crop === 'original',
           turns,
         };

@@ -13,7 +13,7 @@ const originalSchema = z.object({
   localUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
-  /** What the pages show of it, clockwise from the top left, as fractions of the photo. */
+  /** Where it was last cropped, clockwise from the top left, as fractions of the photo. */
   corners: z.readonly(z.tuple([point, point, point, point])),
   /** The page is the whole photo, in the light that it was taken in. */
   asTaken: z.optional(z.boolean()),

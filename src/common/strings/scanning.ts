@@ -24,5 +24,4 @@ export const scanning = {
   moveCorner: { left: 'Move left', right: 'Move right', up: 'Move up', down: 'Move down' },
   blackOut: 'Black out the number',
   blackOutBody: 'Black it out, or cover it and retake the page.',
-  blackedOut: 'The card number is blacked out',
 } as const;

@@ -21,6 +21,7 @@ import { useDialog } from '../shared/useDialog';
 import { useOpenDraft } from '../shared/useOpenDraft';
 import { Controls } from './Controls';
 import { ImportPdfButton } from './ImportPdfButton';
+import { UnreadableNotice } from './UnreadableNotice';
 import { useAddPages } from './useAddPages';
 import { Viewfinder } from './Viewfinder';
 
@@ -91,15 +92,20 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
         {ready ? (
           <View style={[styles.fill, sideways && styles.sideways]}>
             <View style={styles.fill}>
-              <Viewfinder
-                ref={camera}
-                active={focused}
-                flash={flash}
-                status={status}
-                onStatus={setStatus}
-                onError={(error) => platform.log.error('The camera failed', error)}
-                onOpenSettings={() => void addPages.openSettings()}
-              />
+              <View style={styles.fill}>
+                <Viewfinder
+                  ref={camera}
+                  active={focused}
+                  flash={flash}
+                  status={status}
+                  onStatus={setStatus}
+                  onError={(error) => platform.log.error('The camera failed', error)}
+                  onOpenSettings={() => void addPages.openSettings()}
+                />
+                {!retakeId && !previewing && (
+                  <UnreadableNotice draft={draft} onRetake={setRetake} />
+                )}
+              </View>
               <Column>
                 <View style={!noCamera && [styles.tray, !sideways && styles.trayWithTally]}>
                   {count === 0 ? (

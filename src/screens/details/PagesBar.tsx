@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { unreadableWarning } from '../../common/format/unreadable';
+import { pageToAskAbout } from '../../common/model/page';
 import { KINDS } from '../../common/model/kinds';
 import { strings, type Strings } from '../../common/strings';
 import { radius, space } from '../../common/theme';
@@ -32,10 +34,11 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const { drafts, recognition } = useServices();
   const guard = useGuard();
   const textScale = useTextScale();
+  const stored = useStoredPages(draft.id);
+  const doubted = pageToAskAbout(stored);
+  const flaw = stored[doubted]?.unreadable;
   // A page's file changes when the scanner finishes it, and only then can it be read.
-  const pageFiles = useStoredPages(draft.id)
-    .map(({ localUri, unfinished }) => (unfinished ? '' : localUri))
-    .join();
+  const pageFiles = stored.map(({ localUri, unfinished }) => (unfinished ? '' : localUri)).join();
   // Other paper is only checked for card numbers, for which nobody need wait here.
   const reading = useStore(
     recognition.running,
@@ -58,7 +61,15 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
         </DraftPages>
       </View>
       <View aria-live="polite" style={styles.news}>
-        {reading ? (
+        {flaw && !hasSuggestions ? (
+          <Text
+            variant="caption"
+            color="waiting"
+            style={{ maxWidth: 2.5 * THUMBNAIL.width * textScale }}
+          >
+            {unreadableWarning(draft.kind, flaw, doubted + 1).title}
+          </Text>
+        ) : reading ? (
           <>
             <Spinner />
             <Text variant="secondary" color="secondary">

@@ -1,7 +1,7 @@
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Page } from '../../common/model/capture';
-import type { DraftRef, Pages } from '../../common/drafts/pages';
+import type { DraftRef, PageProblem, Pages } from '../../common/drafts/pages';
 import { pageProblemText } from '../../common/format/pageProblem';
 import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
@@ -89,12 +89,17 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
 
   if (stored[0]?.pdf) return <DraftPdf draft={draft} page={stored[0]} onPreview={onPreview} />;
 
+  function report([problem]: PageProblem[]): void {
+    if (problem) platform.snackbar.show(pageProblemText(problem));
+  }
+
   const edits: PageEdits = {
+    kind,
     move,
-    async rotate(pageId) {
-      const [problem] = await pages.rotate(draft, pageId);
-      if (problem) platform.snackbar.show(pageProblemText(problem));
-    },
+    rotate: (pageId) => pages.rotate(draft, pageId).then(report),
+    crop: (pageId, crop) => pages.crop(draft, pageId, crop).then(report),
+    blackOut: (pageId) => pages.blackOut(draft, pageId).then(report),
+    keepAnyway: (pageId) => guard(pages.keepAnyway(id, pageId)),
     remove(pageId) {
       if (stored.length === 1) close();
       return guard(pages.remove(draft.id, pageId));

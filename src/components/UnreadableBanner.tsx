@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { unreadableWarning } from '../common/format/unreadable';
+import type { DocKind } from '../common/model/docTypes';
+import type { Page } from '../common/model/page';
+import { strings } from '../common/strings';
+import { Banner } from './Banner';
+import { useBreakpoints } from './useBreakpoints';
+
+interface Props {
+  kind: DocKind;
+  flaw: NonNullable<Page['unreadable']>;
+  pageNumber: number;
+  onRetake(): void;
+  onKeep(): void;
+}
+
+export function UnreadableBanner({ kind, flaw, pageNumber, onRetake, onKeep }: Props): ReactNode {
+  const { title, body } = unreadableWarning(kind, flaw, pageNumber);
+  const { cramped } = useBreakpoints();
+  return (
+    <Banner
+      tone="waiting"
+      title={title}
+      body={cramped ? undefined : body}
+      actions={[
+        { label: strings().pages.retake, look: 'primary', onPress: onRetake },
+        { label: strings().scanning.keepAnyway, onPress: onKeep },
+      ]}
+    />
+  );
+}
