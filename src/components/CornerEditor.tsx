@@ -102,7 +102,11 @@ export function CornerEditor({ uri, picture, corners, onChange }: Props): ReactN
   }
 
   return (
-    <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.frame}>
+    <View
+      testID="corner-editor"
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      style={styles.frame}
+    >
       {scale > 0 && (
         // Android gives no touch to what lies outside its parent, so the handles get a margin.
         <View style={{ width: width + HANDLE, height: height + HANDLE, padding: HANDLE / 2 }}>

@@ -44,7 +44,8 @@ function turnedMarks({ cardCheck, cardBoxes, original, part }: Page): Partial<Pa
   const turns = (((original?.turns ?? 0) + 1) % 4) as QuarterTurns;
   const marks = { part, original: original && { ...original, turns } };
   if (cardCheck !== 'found' && cardCheck !== 'vouched') return marks;
-  return { ...marks, cardCheck, cardBoxes: cardBoxes?.map(turnedBox) };
+  // Its words are stored under its file's name, so the new file is read for them again.
+  return { ...marks, awaitsSuggestions: true, cardCheck, cardBoxes: cardBoxes?.map(turnedBox) };
 }
 
 export function createPageEdits(
