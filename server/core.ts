@@ -8,6 +8,7 @@ import { Pages } from './intake/pages';
 import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
+import { createOffice, type Office } from './office/office';
 
 /** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
 export interface Core {
@@ -19,6 +20,7 @@ export interface Core {
   pageChecks: PageChecks;
   uploads: Uploads;
   documents: Documents;
+  office: Office;
   /** Deletes the sessions and the partial and unclaimed pages whose time is up. */
   removeExpired(): Promise<void>;
 }
@@ -42,6 +44,7 @@ export function createCore(parts: CoreParts): Core {
     pageChecks,
     uploads,
     documents: new Documents(parts, { setups, pages, unclaimed, uploads }),
+    office: createOffice(parts),
     info: () => ({
       serverName: parts.settings.current.config.serverName,
       apiVersion: API_VERSION,

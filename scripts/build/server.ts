@@ -1,3 +1,4 @@
+import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { projectRoot } from './browserOptions';
@@ -7,6 +8,7 @@ export async function buildServer(outdir: string): Promise<void> {
     entryPoints: {
       cli: path.join(projectRoot, 'server/cli.ts'),
       listWorker: path.join(projectRoot, 'server/config/listWorker.ts'),
+      pdfWorker: path.join(projectRoot, 'server/intake/pdfWorker.ts'),
     },
     outdir,
     bundle: true,
@@ -16,4 +18,8 @@ export async function buildServer(outdir: string): Promise<void> {
     packages: 'external',
     logLevel: 'error',
   });
+  for (const folder of ['views', 'assets']) {
+    const source = path.join(projectRoot, 'server/office', folder);
+    await cp(source, path.join(outdir, folder), { recursive: true });
+  }
 }

@@ -3,38 +3,51 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import { canonicalName } from '../accounts/users';
+import type { DataFolder } from '../dataFolder';
 import { plainRecord } from '../delivery/indexFile';
-import {
-  PendingDeliveries,
-  type DocumentFilter,
-  type PendingDelivery,
-} from '../delivery/pendingDeliveries';
+import { PendingDeliveries, type DocumentFilter } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
+import { documentDay, netCents } from '../office/catalog/facts';
+import { keyFieldsOf } from '../office/documentView';
+import type { Database } from '../store/database';
 import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
+import { docTypesIn, printCsv, searchDocuments, type ListEntry } from './documentSearch';
 
-type ListOptions = DataOption & DocumentFilter & { limit: number; user?: string; json?: boolean };
+type ListOptions = DataOption &
+  DocumentFilter & { limit: number; user?: string; search?: string; json?: boolean };
 
-function startOf(day: string): number {
+function checkedDay(day: string): string {
   if (!isDay(day)) throw new InvalidArgumentError('Give a day such as 2027-01-31.');
-  return startOfDay(noonOf(day)).getTime();
+  return day;
 }
 
-function deliveryOf({ state, problem }: PendingDelivery): string {
+function startOf(day: string): number {
+  return startOfDay(noonOf(checkedDay(day))).getTime();
+}
+
+function deliveryOf({ state, problem }: ListEntry): string {
   if (state === 'delivered') return state;
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function rowOf(entry: PendingDelivery): string[] {
+function detailsOf({ record }: ListEntry): string {
+  const cents = netCents(record, []);
+  const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
+  return [...keyFieldsOf(record), ...amount, documentDay(record, [])].join(', ');
+}
+
+function rowOf(entry: ListEntry): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
   const received = lightFormat(new Date(receivedAt), 'yyyy-MM-dd HH:mm');
   const pages = String(pageCount);
-  return [serverDocId, received, username, serverTypeId, pages, routeQueueId, deliveryOf(entry)];
+  const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
+  return [...facts, deliveryOf(entry), detailsOf(entry)];
 }
 
-function* asTable(batches: Iterable<PendingDelivery[]>): Iterable<string> {
+function* asTable(batches: Iterable<ListEntry[]>): Iterable<string> {
   const layOut = tableLayout();
-  let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY']];
+  let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
   for (const entries of batches) {
     yield layOut([...headings, ...entries.map(rowOf)]);
     headings = [];
@@ -43,7 +56,7 @@ function* asTable(batches: Iterable<PendingDelivery[]>): Iterable<string> {
 }
 
 /** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function jsonOf(entry: PendingDelivery): string {
+function jsonOf(entry: ListEntry): string {
   const document = { ...plainRecord(entry.record), delivery: deliveryOf(entry) };
   return JSON.stringify(document, null, 2)
     .replace(
@@ -53,7 +66,7 @@ function jsonOf(entry: PendingDelivery): string {
     .replace(/^/gm, '  ');
 }
 
-function* asJson(batches: Iterable<PendingDelivery[]>): Iterable<string> {
+function* asJson(batches: Iterable<ListEntry[]>): Iterable<string> {
   yield '[';
   let held: string | undefined;
   for (const entries of batches) {
@@ -63,11 +76,16 @@ function* asJson(batches: Iterable<PendingDelivery[]>): Iterable<string> {
   yield held ? `${held}\n]` : ']';
 }
 
-async function list(pendingDeliveries: PendingDeliveries, options: ListOptions): Promise<void> {
+async function list(db: Database, data: DataFolder, options: ListOptions): Promise<void> {
   const username = options.user && canonicalName(options.user);
+  const filter = { ...options, username };
+  const batches =
+    options.search === undefined
+      ? new PendingDeliveries(db).batches(filter)
+      : await searchDocuments(db, await docTypesIn(data), filter);
   let count = 0;
-  function* counted(): Iterable<PendingDelivery[]> {
-    for (const entries of pendingDeliveries.batches({ ...options, username })) {
+  function* counted(): Iterable<ListEntry[]> {
+    for (const entries of batches) {
       count += entries.length;
       yield entries;
     }
@@ -81,17 +99,25 @@ async function list(pendingDeliveries: PendingDeliveries, options: ListOptions):
 }
 
 export function addDocumentCommands(program: Command): void {
-  const documents = program.command('documents').description('see and redeliver what has arrived');
+  const documents = program
+    .command('documents')
+    .description('find, export and redeliver what has arrived');
   const since = ['--since <day>', 'those received on this day or later', startOf] as const;
 
   dataCommand(documents, 'list', 'show documents and their delivery, newest last')
     .option(...since)
+    .option('--search <text>', 'those with all of these words in their fields, sender or pages')
     .option('--user <name>', 'those from this user')
     .option('--undelivered', 'those not yet in their folder')
     .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000_000), 1000)
     .option('--json', 'print JSON, with the fields')
-    .action((options: ListOptions) =>
-      withDatabase(options, (db) => list(new PendingDeliveries(db), options)),
+    .action((options: ListOptions) => withDatabase(options, (db, data) => list(db, data, options)));
+
+  dataCommand(documents, 'export', 'print a CSV of documents, corrected ones left out')
+    .option('--from <day>', 'those dated this day or later', checkedDay)
+    .option('--to <day>', 'those dated this day or earlier', checkedDay)
+    .action((options: DataOption & { from?: string; to?: string }) =>
+      withDatabase(options, async (db, data) => printCsv(db, await docTypesIn(data), options)),
     );
 
   dataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")

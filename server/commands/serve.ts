@@ -58,6 +58,7 @@ async function serve({ data, host, port }: ServeOptions, webRoot?: string): Prom
   const server = await runUntilSignalled({ data: existingDataFolder(data), host, port, webRoot });
   const reach = server.host === LOOPBACK ? 'this machine only' : `listening on ${server.host}`;
   print(`Serving at ${addressOf(server)} (${reach})`);
+  print(`The office pages are at ${addressOf(server)}/office/`);
   if (!webRoot) print('The browser build is missing, so only the phone app can connect.');
   if (server.core.users.list().length === 0) print('Nobody can sign in yet: run "user add NAME".');
 }
@@ -72,12 +73,14 @@ async function demo(options: ServeOptions, webRoot?: string): Promise<void> {
   const { users } = server.core;
   if (users.find(DEMO_USER)) await users.setPassword(DEMO_USER, password);
   else await users.add(DEMO_USER, { password }, server.parts.settings.current.config.seats);
+  users.setOffice(DEMO_USER, true);
 
   print(
     '',
     'Field Document Capture is running. Press Ctrl+C to stop it.',
     '',
     `  Address:    ${addressOf(server)}`,
+    `  Office:     ${addressOf(server)}/office/`,
     `  Username:   ${DEMO_USER}`,
     `  Password:   ${password}`,
     `  Documents:  ${data.queues}`,

@@ -3,6 +3,7 @@ import type { Core } from '../core';
 import { documentRoutes } from './routes/documents';
 import { pageRoutes } from './routes/pages';
 import { profileRoutes } from './routes/profile';
+import { retakeRoutes } from './routes/retakes';
 import { tokenOf } from './routes/route';
 import { sessionRoutes, signInRoutes } from './routes/sessions';
 import { uploadRoutes } from './routes/uploads';
@@ -13,7 +14,14 @@ function signedInRoutes(scope: FastifyInstance, core: Core): void {
     request.user = core.sessions.authenticate(tokenOf(request));
   });
   // Each group of routes gets a scope of its own, since the page routes replace the body parsers.
-  for (const routes of [sessionRoutes, profileRoutes, pageRoutes, uploadRoutes, documentRoutes]) {
+  for (const routes of [
+    sessionRoutes,
+    profileRoutes,
+    pageRoutes,
+    uploadRoutes,
+    documentRoutes,
+    retakeRoutes,
+  ]) {
     scope.register(async (own) => routes(own, core));
   }
 }

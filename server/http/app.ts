@@ -6,6 +6,8 @@ import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
 import { Refusal, stackOf } from '../errors';
+import { OFFICE_PATH } from '../office/render';
+import { officeRoutes } from '../office/routes';
 import { isDiskFull } from '../store/durable';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
@@ -65,6 +67,7 @@ export function buildApp({
 
   app.register(helmet, securityHeaders(certificate?.generated === false));
   app.register(apiRoutes, { prefix: API_PATH, core });
+  app.register(officeRoutes, { prefix: OFFICE_PATH, core });
   if (webRoot) app.register(webApp, { root: webRoot });
   return app;
 }

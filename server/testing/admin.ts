@@ -19,6 +19,7 @@ export interface TestUser {
   displayName?: string;
   kinds?: DocKind[];
   licensed?: boolean;
+  office?: boolean;
 }
 
 /** What a test does as the administrator. Each takes effect at once. */

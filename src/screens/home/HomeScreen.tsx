@@ -20,6 +20,7 @@ import { useDialog } from '../shared/useDialog';
 import { EarlierServerOffer } from './EarlierServerOffer';
 import { KindTiles } from './KindTiles';
 import { Overview } from './Overview';
+import { RetakeNotice } from './RetakeNotice';
 import { useFreshProfile } from './useFreshProfile';
 
 const words = (): Strings['home'] => strings().home;
@@ -97,6 +98,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           />
         </View>
         <Notices />
+        <RetakeNotice />
         <EarlierServerOffer ask={ask} />
         {largeText && tiles}
         <Overview />

@@ -1,0 +1,78 @@
+import { pipeline } from 'node:stream/promises';
+import { readConfig } from '../config/configFile';
+import { settingsOf } from '../config/settings';
+import type { DataFolder } from '../dataFolder';
+import {
+  PendingDeliveries,
+  type DocumentFilter,
+  type PendingDelivery,
+} from '../delivery/pendingDeliveries';
+import { AdminError, codeOf } from '../errors';
+import { Catalog } from '../office/catalog/catalog';
+import type { Filters } from '../office/catalog/search';
+import { csvOf } from '../office/export/csv';
+import type { Database } from '../store/database';
+import type { DocTypeDef } from '../../src/common/model/docTypes';
+
+const BATCH = 1000;
+
+export type ListEntry = Pick<PendingDelivery, 'record' | 'state' | 'problem'>;
+
+export async function docTypesIn(data: DataFolder): Promise<DocTypeDef[]> {
+  return settingsOf((await readConfig(data.config)).config).docTypes;
+}
+
+async function caughtUpCatalog(db: Database, docTypes: DocTypeDef[]): Promise<Catalog> {
+  const catalog = new Catalog(db, () => docTypes);
+  await catalog.catchUp();
+  return catalog;
+}
+
+/** The documents that the office's search finds, oldest first, a batch at a time. */
+export async function searchDocuments(
+  db: Database,
+  docTypes: DocTypeDef[],
+  { search: text, since = 0, username, undelivered, limit = Infinity }: DocumentFilter & Filters,
+): Promise<Iterable<ListEntry[]>> {
+  const catalog = await caughtUpCatalog(db, docTypes);
+  const user = db.get<{ id: string }>('SELECT id FROM users WHERE username = ?', username ?? null);
+  if (username && !user) return [];
+  const look = undelivered ? 'undelivered' : undefined;
+  const search = catalog.search({ search: text, person: user?.id, look });
+  const found: number[] = [];
+  for (let batch: number[] = []; found.length < limit;) {
+    batch = search.before(batch.at(-1), BATCH);
+    if (batch.length === 0) break;
+    const recent = catalog.at(batch).filter(({ record }) => Date.parse(record.receivedAt) >= since);
+    found.push(...recent.map(({ sequence }) => sequence).reverse());
+  }
+  const sequences = found.slice(0, limit).reverse();
+
+  const problems = new Map<number, string | null>();
+  for (const entries of new PendingDeliveries(db).batches({ undelivered: true })) {
+    for (const { sequence, problem } of entries) problems.set(sequence, problem);
+  }
+  return (function* (): Iterable<ListEntry[]> {
+    for (let at = 0; at < sequences.length; at += BATCH) {
+      yield catalog.at(sequences.slice(at, at + BATCH)).map(({ sequence, record }) => ({
+        record,
+        state: problems.has(sequence) ? 'waiting' : 'delivered',
+        problem: problems.get(sequence) ?? null,
+      }));
+    }
+  })();
+}
+
+export async function printCsv(
+  db: Database,
+  docTypes: DocTypeDef[],
+  { from, to }: Pick<Filters, 'from' | 'to'>,
+): Promise<void> {
+  if (from && to && from > to) throw new AdminError('--from is later than --to.');
+  const catalog = await caughtUpCatalog(db, docTypes);
+  const csv = csvOf(catalog.matching({ from, to }), docTypes);
+  await pipeline(csv, process.stdout, { end: false }).catch((error: unknown) => {
+    // The reader of a pipe may leave early, as `head` does.
+    if (codeOf(error) !== 'EPIPE') throw error;
+  });
+}

@@ -1,0 +1,380 @@
+/* The colour variables come from the app's theme. */
+* {
+  box-sizing: border-box;
+}
+body {
+  margin: 0;
+  background: var(--ground);
+  color: var(--text);
+  font:
+    1rem/1.35 system-ui,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: anywhere;
+}
+h1,
+h2,
+p,
+dl,
+dd,
+ul,
+figure {
+  margin: 0;
+}
+h1 {
+  font-size: 2.125rem;
+  line-height: 1.2;
+}
+h2 {
+  font-size: 1.1875rem;
+}
+a {
+  color: var(--accent);
+}
+:focus-visible {
+  outline: 3px solid var(--accent);
+  outline-offset: 2px;
+}
+.secondary,
+dt,
+th,
+::placeholder {
+  color: var(--secondary);
+}
+.figure {
+  text-align: right;
+}
+.figure,
+.day,
+th {
+  white-space: nowrap;
+}
+.typed {
+  white-space: pre-line;
+}
+
+/* Layout */
+.bar,
+.bar form,
+.head,
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.bar,
+.head {
+  justify-content: space-between;
+}
+.bar {
+  min-height: 56px;
+  padding: 0 max(24px, 50% - 616px);
+  background: var(--group);
+  border-bottom: 1px solid var(--separator);
+}
+.brand {
+  color: var(--text);
+  font-size: 1.1875rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+.brand span {
+  color: var(--secondary);
+  font-weight: 400;
+}
+main,
+.stack,
+.details,
+.pages {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+main {
+  max-width: 1280px;
+  margin: auto;
+  padding: 24px 24px 48px;
+}
+main.narrow {
+  max-width: 440px;
+  padding-top: 10vh;
+}
+.group {
+  background: var(--group);
+  border-radius: 12px;
+}
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  padding: 64px 24px;
+  text-align: center;
+}
+
+/* Controls */
+button,
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  min-height: 48px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--accentTint);
+  color: var(--accent);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.primary {
+  padding: 0 24px;
+  background: var(--accent);
+  color: var(--onAccent);
+}
+.plain {
+  background: none;
+}
+.back {
+  padding-left: 0;
+}
+button:active,
+.button:active {
+  opacity: 0.6;
+}
+button:disabled {
+  background: var(--fill);
+  color: var(--outline);
+  cursor: default;
+}
+kbd {
+  font: inherit;
+}
+.field {
+  display: grid;
+  gap: 4px;
+  min-width: 0;
+}
+label {
+  font-weight: 600;
+}
+input,
+select,
+textarea {
+  width: 100%;
+  min-width: 0;
+  min-height: 48px;
+  padding: 8px 12px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  background: var(--group);
+  color: inherit;
+  font: inherit;
+}
+.field :focus-visible {
+  outline-offset: -1px;
+}
+textarea {
+  resize: vertical;
+}
+
+/* States */
+.badge {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  margin: 2px 4px 2px 0;
+  padding: 2px 8px;
+  border-radius: 999px;
+  font-size: 0.875rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.badge svg {
+  width: 16px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+}
+.banner {
+  display: grid;
+  gap: 4px;
+  padding: 12px 16px;
+  border-radius: 12px;
+}
+.neutral {
+  background: var(--fill);
+  color: var(--secondary);
+}
+.waiting {
+  background: var(--waitingTint);
+  color: var(--waiting);
+}
+.failed {
+  background: var(--failedTint);
+  color: var(--failed);
+}
+
+/* The list */
+.filters {
+  display: grid;
+  grid-template-columns: repeat(5, minmax(0, 1fr));
+  align-items: end;
+  gap: 12px;
+  padding-bottom: 8px;
+}
+.search {
+  grid-column: span 2;
+}
+.filters .primary {
+  flex: 1;
+}
+.totals {
+  font-size: 1.375rem;
+}
+.list {
+  width: 100%;
+  border-collapse: collapse;
+}
+.list th,
+.list td {
+  padding: 8px 16px;
+}
+.list th {
+  padding-block: 12px;
+  font-size: 0.875rem;
+}
+.list th:not(.figure) {
+  text-align: left;
+}
+.list tbody tr {
+  position: relative;
+  border-top: 1px solid var(--separator);
+}
+.list tbody tr:hover,
+.list tbody tr:focus-within {
+  background: var(--accentTint);
+}
+.list a {
+  font-size: 1.0625rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+/* The whole row is the link. */
+.list a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+.named {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.thumbnail {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 48px;
+  height: 64px;
+  border: 1px solid var(--separator);
+  border-radius: 8px;
+  background: var(--fill);
+  color: var(--secondary);
+  font-size: 0.875rem;
+  text-align: center;
+  object-fit: cover;
+}
+.paging {
+  justify-content: center;
+}
+
+/* A document */
+.document {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 420px;
+  align-items: start;
+  gap: 32px;
+}
+.details {
+  order: 2;
+  gap: 12px;
+}
+.details > div:empty {
+  display: none;
+}
+.details h1,
+.amount {
+  font-size: 1.375rem;
+}
+.details h2 {
+  margin-top: 12px;
+}
+dl > div,
+.related li {
+  display: flex;
+  justify-content: space-between;
+  gap: 4px 16px;
+  margin-left: 16px;
+  padding: 10px 16px 10px 0;
+}
+dl > div + div,
+.related li + li {
+  border-top: 1px solid var(--separator);
+}
+dt {
+  flex: none;
+  max-width: 50%;
+}
+dd {
+  text-align: right;
+}
+.related {
+  padding: 0;
+}
+.related li {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: center;
+}
+figure {
+  display: grid;
+  gap: 8px;
+  padding: 16px;
+  border-radius: 12px;
+  background: var(--fill);
+  text-align: center;
+}
+figure img {
+  display: block;
+  max-width: min(100%, 640px);
+  margin: auto;
+}
+
+@media (max-width: 900px) {
+  .filters {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  .document {
+    grid-template-columns: minmax(0, 1fr);
+  }
+  .details {
+    order: 0;
+  }
+  .wide {
+    display: none;
+  }
+  .list th,
+  .list td {
+    padding-inline: 8px;
+  }
+  main,
+  .bar {
+    padding-inline: 12px;
+  }
+}

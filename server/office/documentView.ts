@@ -1,0 +1,88 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { DocTypeDef } from '../../src/common/model/docTypes';
+import { KINDS } from '../../src/common/model/kinds';
+import { strings } from '../../src/common/strings';
+import type { Tone } from '../../src/common/theme';
+import type { DocumentRecord } from '../intake/record';
+import { pdfPageCountOf } from '../store/pageFiles';
+import type { ListedDocument } from './catalog/catalog';
+import { documentDay, fieldsOf, netCents } from './catalog/facts';
+
+const AMOUNT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+
+/** A document as the pages show it. */
+export interface DocumentView {
+  id: string;
+  title: string;
+  facts: string;
+  day: string;
+  amount: string;
+  sender: string;
+  received: string;
+  badges: { tone: Tone; label: string }[];
+  /** What stands where the pages would, if they are not photos. */
+  shows: 'photos' | 'pdf' | 'removed';
+  fields: { label: string; value: string; listLabel?: string; suggested: boolean }[];
+}
+
+export function amountOf(cents: number | undefined): string {
+  return cents === undefined ? '' : AMOUNT.format(cents / 100).replace('-', '−');
+}
+
+/** In the server's time zone. */
+export function momentOf(instant: string | number): string {
+  return lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm');
+}
+
+/** What people know a document by, such as its merchant and then its job. */
+export function keyFieldsOf({ kind, fieldValues }: DocumentRecord): string[] {
+  const keyFields = KINDS[kind].summary.flatMap(({ key, wording }) => {
+    const value = fieldValues[key];
+    return value ? [wording ? strings().summary[wording](value) : value] : [];
+  });
+  // An administrator may have replaced every default field.
+  return keyFields.length > 0 ? keyFields : Object.values(fieldValues).filter(Boolean).slice(0, 1);
+}
+
+function badgesOf(document: ListedDocument): DocumentView['badges'] {
+  const { record } = document;
+  const badges: [applies: unknown, Tone, string][] = [
+    [document.replaced, 'neutral', 'Replaced'],
+    [record.corrects, 'neutral', 'Correction'],
+    [record.refund, 'neutral', 'Refund'],
+    [document.retakeAsked, 'waiting', 'Retake asked'],
+    [record.unreadablePages?.length, 'failed', 'Unreadable page'],
+    [record.suggestedKeys.length, 'waiting', 'Unconfirmed'],
+    [document.duplicate, 'waiting', 'Likely duplicate'],
+    [document.undelivered, 'waiting', 'Not yet delivered'],
+  ];
+  return badges.filter(([applies]) => applies).map(([, tone, label]) => ({ tone, label }));
+}
+
+export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): DocumentView {
+  const { record, pageFiles, pagesRemoved } = document;
+  const { fieldValues, pageCount } = record;
+  const fields = fieldsOf(record, docTypes);
+  const kind = strings().kinds[record.kind];
+  const [title = kind, reference] = keyFieldsOf(record);
+  const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
+  return {
+    id: record.serverDocId,
+    title,
+    facts: [kind, reference, pageCount > 1 && `${pageCount} pages`].filter(Boolean).join(' · '),
+    day: documentDay(record, fields),
+    amount: amountOf(netCents(record, fields)),
+    sender: record.displayName,
+    received: momentOf(record.receivedAt),
+    badges: badgesOf(document),
+    shows: pagesRemoved ? 'removed' : pageFiles.some(pdfPageCountOf) ? 'pdf' : 'photos',
+    fields: [...keys]
+      .filter((key) => fieldValues[key])
+      .map((key) => ({
+        label: fields.find((field) => field.key === key)?.label ?? key,
+        value: fieldValues[key] ?? '',
+        listLabel: record.listLabels?.[key],
+        suggested: record.suggestedKeys.includes(key),
+      })),
+  };
+}

@@ -1,0 +1,92 @@
+import { stringify } from 'csv-stringify/sync';
+import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
+import { strings } from '../../../src/common/strings';
+import type { DocumentRecord } from '../../intake/record';
+import type { ListedDocument } from '../catalog/catalog';
+import { documentDay, fieldsOf, netCents, signedCents } from '../catalog/facts';
+import { momentOf } from '../documentView';
+
+/** These fields have a column for every kind. */
+const COMMON_KEYS = ['date', 'total', 'amount'];
+const NEGATIVE_NUMBER = /^-\d*\.?\d+$/;
+/** Text that Excel would alter: leading zeros, long numbers, and what looks like a date or 1E5. */
+const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/:]\d+){1,2}|\d+\.\d*0|\d+e\d+)$/i;
+
+/** Text that a person typed, as opposed to a date or an amount. */
+type Cell = string | number | undefined | { typed: string };
+
+function linesOf(rows: Cell[][], bom = false): string {
+  return stringify(rows, {
+    bom,
+    record_delimiter: 'windows',
+    // Quoted so that no spreadsheet splits a cell and finds a formula in the second half.
+    quoted_match: /[\r\n\t;]/,
+    escape_formulas: true,
+    cast: {
+      string: (value) => ({ value, escape_formulas: !NEGATIVE_NUMBER.test(value) }),
+      object: ({ typed }) => {
+        const value = String(typed);
+        return ALTERED_BY_EXCEL.test(value)
+          ? { value: `="${value}"`, escape_formulas: false }
+          : value;
+      },
+    },
+  });
+}
+
+function amountCell(cents: number | undefined): Cell {
+  return cents === undefined ? undefined : (cents / 100).toFixed(2);
+}
+
+function fieldCell(record: DocumentRecord, { key, type }: FieldDef): Cell {
+  const value = record.fieldValues[key];
+  if (!value || type === 'date' || type === 'number') return value;
+  return (type === 'money' && amountCell(signedCents(record, value))) || { typed: value };
+}
+
+/** One column for each key, however many kinds have it. */
+function columnsOf(docTypes: DocTypeDef[]): FieldDef[] {
+  const fields = docTypes.flatMap((type) => type.fields);
+  return fields.filter(
+    ({ key }, at) => !COMMON_KEYS.includes(key) && fields.findIndex((f) => f.key === key) === at,
+  );
+}
+
+function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef[]): Cell[] {
+  const fields = fieldsOf(record, docTypes);
+  const others = Object.entries(record.fieldValues).filter(
+    ([key, value]) => value && !COMMON_KEYS.includes(key) && !columns.some((f) => f.key === key),
+  );
+  return [
+    record.serverDocId,
+    documentDay(record, fields),
+    strings().kinds[record.kind],
+    amountCell(netCents(record, fields)),
+    record.refund && 'yes',
+    ...columns.map((field) => fieldCell(record, field)),
+    { typed: Object.values(record.listLabels ?? {}).join(', ') },
+    others.map(([key, value]) => `${key}: ${value}`).join(', '),
+    { typed: record.displayName },
+    { typed: record.username },
+    momentOf(record.receivedAt),
+    record.pageCount,
+    record.suggestedKeys.join(' '),
+    record.corrects ?? undefined,
+  ];
+}
+
+/** A CSV for Excel, a batch at a time. */
+export async function* csvOf(
+  batches: AsyncIterable<ListedDocument[]>,
+  docTypes: DocTypeDef[],
+): AsyncIterable<string> {
+  const columns = columnsOf(docTypes);
+  // Excel takes a file that begins with "ID" for another format.
+  const first = ['Document', 'Date', 'Kind', 'Amount', 'Refund'];
+  const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', 'Corrects'];
+  const labels = columns.map(({ label }) => label);
+  yield linesOf([[...first, ...labels, 'List names', 'Other fields', ...last]], true);
+  for await (const documents of batches) {
+    yield linesOf(documents.map(({ record }) => rowOf(record, docTypes, columns)));
+  }
+}

@@ -1,0 +1,64 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+import type { CoreParts } from '../../coreParts';
+import { documentPdf } from '../../delivery/documentPdf';
+import { PageChecks } from '../../intake/pageChecks';
+import type { ListedDocument } from '../catalog/catalog';
+import type { Office } from '../office';
+import { csvOf } from './csv';
+
+/** A zip's table of contents is in memory until its end, so this is what bounds the memory. */
+export const MAX_ZIPPED = 10_000;
+
+/** Why no PDF can be made, if so. Once a download has begun, it is too late to say. */
+export async function whyNoPdf(
+  parts: CoreParts,
+  { pagesRemoved, pageFiles }: ListedDocument,
+): Promise<string | undefined> {
+  if (pagesRemoved) return 'Its pages were removed after delivery, by the retention setting.';
+  const checks = new PageChecks(parts);
+  for (const [at, file] of pageFiles.entries()) {
+    const fault = await checks.faultOf(file);
+    if (fault) return `Page ${at + 1} is ${fault} on the server.`;
+  }
+  return undefined;
+}
+
+/** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
+export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  let current: Readable | undefined;
+  output.once('close', () => current?.destroy());
+  zip.on('error', (error: Error) => output.destroy(error));
+
+  async function add(name: string, content: AsyncIterable<Buffer | string>): Promise<void> {
+    if (output.destroyed) throw new Error('The download was given up');
+    current = Readable.from(content, { objectMode: false });
+    zip.addReadStream(current, name, { compress: false });
+    await finished(current);
+  }
+
+  async function* documents(): AsyncIterable<ListedDocument[]> {
+    for (const batch of batches) yield catalog.at(batch);
+  }
+
+  async function fill(): Promise<void> {
+    const leftOut: string[] = [];
+    for await (const batch of documents()) {
+      for (const document of batch) {
+        const id = document.record.serverDocId;
+        const problem = await whyNoPdf(parts, document);
+        if (problem) leftOut.push(`${id}: ${problem}\r\n`);
+        else await add(`${id}.pdf`, documentPdf(parts, document));
+      }
+    }
+    await add('documents.csv', csvOf(documents(), parts.settings.current.docTypes));
+    if (leftOut.length > 0) zip.addBuffer(Buffer.from(leftOut.join('')), 'missing PDFs.txt');
+    zip.end();
+  }
+
+  fill().catch((error: Error) => output.destroy(error));
+  return output;
+}

@@ -1,0 +1,48 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Eta } from 'eta';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { palettes, type Colors } from '../../src/common/theme';
+
+export const OFFICE_PATH = '/office';
+
+// The build copies `views` and `assets` beside the server's bundle.
+const eta = new Eta({ views: path.join(__dirname, 'views'), cache: true });
+
+export function readAsset(name: string): Promise<string> {
+  return readFile(path.join(__dirname, 'assets', name), 'utf8');
+}
+
+/** The app's colours, as CSS variables. */
+export function colorVariables(): string {
+  const block = (colors: Colors): string =>
+    `:root { ${Object.entries(colors)
+      .map(([name, color]) => `--${name}: ${color};`)
+      .join(' ')} }`;
+  return `${block(palettes.light)}\n@media (prefers-color-scheme: dark) { ${block(palettes.dark)} }\n`;
+}
+
+/** The way back to the list. Addresses are relative, since a proxy may add a sub-path unseen. */
+export function rootFrom({ url }: FastifyRequest): string {
+  const depth = url.replace(/\?.*/s, '').split('/').length - 3;
+  return depth > 0 ? '../'.repeat(depth) : './';
+}
+
+/** Every template also gets `root`, `serverName` and, when signed in, `clerk`. */
+export function sendView(reply: FastifyReply, view: string, data: object): FastifyReply {
+  const { request } = reply;
+  const common = { root: rootFrom(request), serverName: request.serverName, clerk: request.clerk };
+  return reply.type('text/html; charset=utf-8').send(eta.render(view, { ...common, ...data }));
+}
+
+export function sendDownload(
+  reply: FastifyReply,
+  file: { name: string; type: string; content: NodeJS.ReadableStream },
+): FastifyReply {
+  // An imported PDF is a stranger's file, so no download is ever opened as a page of this origin.
+  return reply
+    .type(file.type)
+    .header('content-disposition', `attachment; filename="${file.name}"`)
+    .header('content-security-policy', "default-src 'none'; sandbox")
+    .send(file.content);
+}

@@ -1,0 +1,67 @@
+import type { Retake } from '../../src/common/api/protocol';
+import type { User } from '../accounts/users';
+import type { CoreParts } from '../coreParts';
+import type { Catalog, ListedDocument } from './catalog/catalog';
+
+export const MAX_NOTE_LENGTH = 500;
+/** The rest follow as these are dealt with. */
+const MAX_SENT_AT_ONCE = 50;
+const CATCH_UP_MS = 20;
+
+export interface RetakeRequest {
+  note: string;
+  /** The display name of who asked. */
+  askedBy: string;
+  askedAt: number;
+}
+
+/** The office's open requests for a document to be sent again. A correction closes one. */
+export class Retakes {
+  constructor(
+    private readonly parts: Pick<CoreParts, 'db' | 'clock'>,
+    private readonly catalog: Catalog,
+  ) {}
+
+  /** Asking again changes the note. A document that has been replaced gets no request. */
+  async ask({ sequence, record }: ListedDocument, note: string, asker: User): Promise<void> {
+    const { db, clock } = this.parts;
+    const sql = `INSERT OR REPLACE INTO retakes
+      SELECT sequence, ?, ?, ?, ? FROM catalog WHERE sequence = ? AND replaced = 0`;
+    const values = [record.userId, note, asker.displayName, Math.round(clock.now()), sequence];
+    await db.write(() => db.run(sql, ...values));
+  }
+
+  async withdraw({ sequence }: ListedDocument): Promise<void> {
+    const { db } = this.parts;
+    await db.write(() => db.run('DELETE FROM retakes WHERE sequence = ?', sequence));
+  }
+
+  of({ sequence }: Pick<ListedDocument, 'sequence'>): RetakeRequest | undefined {
+    const sql = 'SELECT note, askedBy, askedAt FROM retakes WHERE sequence = ?';
+    return this.parts.db.get<RetakeRequest>(sql, sequence);
+  }
+
+  count(): number {
+    return this.parts.db.count('retakes');
+  }
+
+  /** Those for the user's own documents, oldest first. */
+  async openFor(user: User): Promise<Retake[]> {
+    const { db } = this.parts;
+    if (db.count('retakes WHERE userId = ?', user.id) === 0) return [];
+    await this.catalog.catchUp(CATCH_UP_MS);
+    const sql = `SELECT * FROM retakes WHERE userId = ? ORDER BY askedAt LIMIT ${MAX_SENT_AT_ONCE}`;
+    const requests = db.all<RetakeRequest & { sequence: number }>(sql, user.id);
+    return requests.flatMap(({ sequence, note, askedBy, askedAt }) =>
+      this.catalog.at([sequence]).map(({ record: { serverDocId, kind, fieldValues, refund } }) => ({
+        serverDocId,
+        kind,
+        fieldValues,
+        refund,
+        note,
+        askedBy,
+        askedAt: new Date(askedAt).toISOString(),
+      })),
+    );
+  }
+}

@@ -1,0 +1,99 @@
+import { Readable } from 'node:stream';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { documentPdf } from '../../delivery/documentPdf';
+import { Refusal } from '../../errors';
+import type { Routes } from '../../http/routes/route';
+import { PageChecks } from '../../intake/pageChecks';
+import { plainText } from '../../intake/plainText';
+import type { ListedDocument } from '../catalog/catalog';
+import { momentOf, viewOf, type DocumentView } from '../documentView';
+import { whyNoPdf } from '../export/zip';
+import { filtersIn, queryOf } from '../filters';
+import type { Office } from '../office';
+import { sendDownload, sendView } from '../render';
+import { MAX_NOTE_LENGTH } from '../retakes';
+import { formField } from './access';
+import { catchUpBriefly } from './list';
+
+/** The document that a route's `:id` names. */
+export async function documentIn(office: Office, request: FastifyRequest): Promise<ListedDocument> {
+  await catchUpBriefly(office);
+  const document = office.catalog.withId((request.params as { id: string }).id);
+  if (!document) throw new Refusal('not_found', 'There is no document with that id.');
+  return document;
+}
+
+export const documentRoutes: Routes = (scope, { office }) => {
+  const { catalog, retakes, parts } = office;
+  const checks = new PageChecks(parts);
+  const view = (document: ListedDocument): DocumentView =>
+    viewOf(document, parts.settings.current.docTypes);
+
+  async function show(reply: FastifyReply, document: ListedDocument, more = {}): Promise<unknown> {
+    const { sequence, record, pageFiles, pagesRemoved } = document;
+    const filters = filtersIn(reply.request.query);
+    const search = catalog.search(filters);
+    const idAt = (sequences: number[]): string | undefined =>
+      catalog.at(sequences)[0]?.record.serverDocId;
+    const pages = (pagesRemoved ? [] : pageFiles).map(async (file, at) => ({
+      number: at + 1,
+      whole: await checks.seemsWhole(file),
+      unreadable: record.unreadablePages?.includes(at + 1),
+    }));
+    const versions = catalog.versionsOf(document);
+    const retake = retakes.of(document);
+    return sendView(reply, 'document', {
+      document: view(document),
+      record,
+      pages: await Promise.all(pages),
+      captured: record.capturedAt && momentOf(record.capturedAt),
+      query: queryOf(filters),
+      previous: idAt(search.after(sequence, 1)),
+      next: idAt(search.before(sequence, 1)),
+      versions: versions.length > 1 ? versions.map(view) : [],
+      replacedBy:
+        document.replaced && versions.find(({ replaced }) => !replaced)?.record.serverDocId,
+      duplicates: catalog.duplicatesOf(document).map(view),
+      retake: retake && { ...retake, askedAt: momentOf(retake.askedAt) },
+      maxNoteLength: MAX_NOTE_LENGTH,
+      ...more,
+    });
+  }
+
+  function backTo(reply: FastifyReply, { record }: ListedDocument): FastifyReply {
+    const query = queryOf(filtersIn(reply.request.query));
+    return reply.redirect(`../${record.serverDocId}${query}#retake`, 303);
+  }
+
+  scope.get('/documents/:id', async (request, reply) =>
+    show(reply, await documentIn(office, request)),
+  );
+
+  scope.get('/documents/:id/pdf', async (request, reply) => {
+    const document = await documentIn(office, request);
+    const problem = await whyNoPdf(parts, document);
+    if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
+    return sendDownload(reply, {
+      name: `${document.record.serverDocId}.pdf`,
+      type: 'application/pdf',
+      content: Readable.from(documentPdf(parts, document), { objectMode: false }),
+    });
+  });
+
+  scope.post('/documents/:id/retake', async (request, reply) => {
+    const document = await documentIn(office, request);
+    const note = plainText(formField(request, 'note')).replace(/\s+/g, ' ').trim();
+    if (!note || note.length > MAX_NOTE_LENGTH) {
+      const noteProblem = `Say what is wrong, in at most ${MAX_NOTE_LENGTH} characters.`;
+      return show(reply.code(400), document, { note, noteProblem });
+    }
+    await retakes.ask(document, note, request.clerk.user);
+    return backTo(reply, document);
+  });
+
+  scope.post('/documents/:id/withdraw', async (request, reply) => {
+    const document = await documentIn(office, request);
+    await retakes.withdraw(document);
+    return backTo(reply, document);
+  });
+};

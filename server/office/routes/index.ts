@@ -1,0 +1,64 @@
+import cookie from '@fastify/cookie';
+import formBody from '@fastify/formbody';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import type { Core } from '../../core';
+import { stackOf } from '../../errors';
+import { notFoundRefusal, refusalFor } from '../../http/problems';
+import { colorVariables, readAsset, sendView } from '../render';
+import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
+import { documentRoutes } from './document';
+import { exportRoutes } from './exports';
+import { listRoutes } from './list';
+import { pictureRoutes } from './pictures';
+
+const MAX_FORM_BYTES = 16 * 1024;
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy':
+    "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+  // Under "no-referrer", a browser hides the origin of our own forms.
+  'referrer-policy': 'same-origin',
+};
+
+/** The office pages. Register it with OFFICE_PATH as its prefix. */
+export async function officeRoutes(
+  scope: FastifyInstance,
+  { core }: { core: Core },
+): Promise<void> {
+  const { settings, log } = core.office.parts;
+  scope.removeAllContentTypeParsers();
+  await scope.register(formBody, { bodyLimit: MAX_FORM_BYTES });
+  await scope.register(cookie);
+  scope.decorateRequest('clerk');
+  scope.decorateRequest('serverName', { getter: () => settings.current.config.serverName });
+  scope.addHook('onRequest', async (_request, reply) => void reply.headers(HEADERS));
+  scope.addHook('onRequest', refuseOtherSites);
+
+  scope.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = refusalFor(error);
+    const route = `${request.method} ${request.routeOptions.url}`;
+    if (!refusal) log('error', 'A request failed', { route, stack: stackOf(error) });
+    reply.removeHeader('content-disposition').headers(HEADERS);
+    const message = refusal?.message ?? 'The server failed. Its log says why.';
+    return sendView(reply.code(refusal?.status ?? 500), 'problem', { message });
+  });
+
+  scope.get('/', { prefixTrailingSlash: 'no-slash' }, (_request, reply) =>
+    reply.redirect('office/'),
+  );
+  scope.get('/office.css', async (_request, reply) =>
+    reply.type('text/css').send(colorVariables() + (await readAsset('office.css'))),
+  );
+  scope.get('/office.js', async (_request, reply) =>
+    reply.type('text/javascript').send(await readAsset('office.js')),
+  );
+  signInRoutes(scope, core);
+
+  scope.register(async (signedIn) => {
+    requireClerk(signedIn, core);
+    for (const routes of [signOutRoutes, listRoutes, documentRoutes, pictureRoutes, exportRoutes]) {
+      routes(signedIn, core);
+    }
+    signedIn.get('/*', () => Promise.reject(notFoundRefusal()));
+  });
+}

@@ -1,0 +1,75 @@
+import { strings } from '../../../src/common/strings';
+import type { Routes } from '../../http/routes/route';
+import { isDiskFull } from '../../store/durable';
+import type { Look } from '../catalog/search';
+import { amountOf, viewOf } from '../documentView';
+import { MAX_ZIPPED } from '../export/zip';
+import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from '../filters';
+import type { Office } from '../office';
+import { sendView } from '../render';
+
+const PAGE_SIZE = 50;
+const CATCH_UP_MS = 1000;
+const LOOK_LABELS: Record<Look, string> = {
+  suggested: 'Unconfirmed suggestions',
+  unreadable: 'Unreadable pages',
+  duplicate: 'Likely duplicates',
+  undelivered: 'Not yet delivered',
+  retake: 'Retake asked',
+};
+
+/** Takes in what has just arrived. On a full disk, what is in the catalog can still be read. */
+export function catchUpBriefly({ catalog }: Office): Promise<void> {
+  return catalog.catchUp(CATCH_UP_MS).catch((error: unknown) => {
+    if (!isDiskFull(error)) throw error;
+  });
+}
+
+/** Removed users too, since their documents stay. */
+function peopleIn({ parts }: Office): [id: string, name: string][] {
+  const sql = 'SELECT id, displayName, username FROM users ORDER BY displayName COLLATE NOCASE';
+  const users = parts.db.all<{ id: string; displayName: string; username: string }>(sql);
+  return users.map(({ id, displayName, username }, at) => {
+    const hasNamesake = [users[at - 1], users[at + 1]].some((u) => u?.displayName === displayName);
+    return [id, hasNamesake ? `${displayName} (${username.split(' ')[0]})` : displayName];
+  });
+}
+
+export const listRoutes: Routes = (scope, { office }) => {
+  const { catalog, retakes, parts } = office;
+  const options = { prefixTrailingSlash: 'slash' } as const;
+
+  scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
+    const filters = filtersIn(request.query);
+    await catchUpBriefly(office);
+    const search = catalog.search(filters);
+    const before = Number(request.query.before) || undefined;
+    const found = search.before(before, PAGE_SIZE + 1);
+    const shown = found.slice(0, PAGE_SIZE);
+    const newer = before ? search.after(before - 1, PAGE_SIZE + 1) : [];
+    const { count, cents } = await search.totals();
+    const { docTypes } = parts.settings.current;
+    const pageBefore = (sequence?: number): string =>
+      `./${queryOf(sequence ? { ...filters, before: sequence } : filters)}`;
+
+    return sendView(reply, 'list', {
+      filters,
+      query: queryOf(filters),
+      documents: catalog
+        .at(shown)
+        .reverse()
+        .map((document) => viewOf(document, docTypes)),
+      count,
+      sum: amountOf(cents),
+      newer: newer.length > 0 && pageBefore(newer[PAGE_SIZE]),
+      older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
+      behindBy: catalog.behindBy(),
+      openRetakes: retakes.count(),
+      kinds: Object.entries(strings().kinds),
+      people: peopleIn(office),
+      looks: Object.entries(LOOK_LABELS),
+      maxZipped: MAX_ZIPPED,
+      maxLength: MAX_SEARCH_LENGTH,
+    });
+  });
+};

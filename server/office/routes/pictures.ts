@@ -1,0 +1,50 @@
+import { Semaphore } from 'async-mutex';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { notFoundRefusal } from '../../http/problems';
+import type { Routes } from '../../http/routes/route';
+import { unlessMissing } from '../../store/durable';
+import { pdfPageCountOf } from '../../store/pageFiles';
+import { digest } from '../../utils/digest';
+import { documentIn } from './document';
+
+/** Twice the size at which the list shows it. */
+const THUMBNAIL = { width: 96, height: 128, position: 'top' };
+/** A list asks for fifty at once, and they must leave threads and memory for uploads. */
+const THUMBNAILS_AT_ONCE = 2;
+
+async function thumbnailOf(jpeg: Buffer): Promise<Buffer> {
+  // Loaded on first use, since a server whose office pages nobody opens need not hold it.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  return sharp(jpeg, { failOn: 'none' }).autoOrient().resize(THUMBNAIL).jpeg().toBuffer();
+}
+
+export const pictureRoutes: Routes = (scope, { office }) => {
+  const turns = new Semaphore(THUMBNAILS_AT_ONCE);
+
+  async function read(file: string): Promise<Buffer> {
+    const jpeg = await unlessMissing(office.parts.pageFiles.read(file));
+    if (!jpeg) throw notFoundRefusal();
+    return jpeg;
+  }
+
+  /** The browser may keep a picture, but asks each time, so that signing out ends its use. */
+  async function sendPage(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    pictureOf: (file: string) => Promise<Buffer>,
+  ): Promise<FastifyReply> {
+    const { pageFiles, pagesRemoved } = await documentIn(office, request);
+    const file = pageFiles[Number((request.params as { number?: string }).number ?? 1) - 1];
+    if (!file || pagesRemoved || pdfPageCountOf(file)) throw notFoundRefusal();
+    const tag = digest(file, await office.parts.pageFiles.sizeOf(file));
+    reply.header('cache-control', 'private, no-cache').header('etag', `"${tag}"`);
+    if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+    return reply.type('image/jpeg').send(await pictureOf(file));
+  }
+
+  scope.get('/documents/:id/pages/:number', (request, reply) => sendPage(request, reply, read));
+  scope.get('/documents/:id/thumbnail', (request, reply) =>
+    sendPage(request, reply, (file) => turns.runExclusive(() => read(file).then(thumbnailOf))),
+  );
+};

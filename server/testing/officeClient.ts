@@ -1,0 +1,56 @@
+import type { Submission } from '../../src/common/api/protocol';
+import { TEST_PASSWORD } from './admin';
+import { invoice, TestClient, type Reply } from './client';
+
+/** A valid receipt under the default configuration. */
+export function receipt(
+  uploadedRefs: string[],
+  values: Record<string, string> = {},
+  changes: Partial<Submission> = {},
+): Submission {
+  const defaults = { date: '2027-01-05', merchant: 'Depot', total: '42.50', jobNumber: '01040' };
+  return invoice(uploadedRefs, {
+    serverTypeId: 'card-receipt',
+    routeQueueId: 'receipts',
+    fieldValues: { ...defaults, ...values },
+    ...changes,
+  });
+}
+
+/** Uses the office pages as a browser would. Addresses are relative to `/office/`. */
+export class OfficeClient extends TestClient {
+  private cookie = '';
+  private formToken = '';
+
+  get(address: string, headers = {}): Promise<Reply> {
+    return this.fetch('GET', `/office/${address}`, undefined, { cookie: this.cookie, ...headers });
+  }
+
+  post(address: string, fields: Record<string, string>, headers = {}): Promise<Reply> {
+    const form = new URLSearchParams({ formToken: this.formToken, ...fields });
+    return this.fetch('POST', `/office/${address}`, form.toString(), {
+      cookie: this.cookie,
+      'content-type': 'application/x-www-form-urlencoded',
+      ...headers,
+    });
+  }
+
+  /** Signs in to the office pages. */
+  async enter(username: string, query = ''): Promise<Reply> {
+    const reply = await this.post(`sign-in${query}`, { username, password: TEST_PASSWORD });
+    this.cookie = reply.headers['set-cookie']?.[0]?.split(';')[0] ?? '';
+    const page = (await this.get('')).bytes.toString();
+    this.formToken = /name="formToken" value="(\w+)"/.exec(page)?.[1] ?? '';
+    return reply;
+  }
+
+  /** What the first page of the list shows. */
+  async list(filters = {}): Promise<{ ids: string[]; count: number; sum?: string }> {
+    const { status, bytes } = await this.get(`?${new URLSearchParams(filters).toString()}`);
+    const page = bytes.toString();
+    if (status !== 200) throw new Error(`Got ${status}: ${page}`);
+    const [, count = '0', sum] = /([\d,]+) documents? · Sum ([^<]+)/.exec(page) ?? [];
+    const ids = [...page.matchAll(/href="documents\/([\w-]+)/g)].map(([, id = '']) => id);
+    return { ids, count: Number(count.replaceAll(',', '')), sum };
+  }
+}
