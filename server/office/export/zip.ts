@@ -33,7 +33,10 @@ export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable
   output.once('close', () => current?.destroy());
   zip.on('error', (error: Error) => output.destroy(error));
 
-  async function add(name: string, content: AsyncIterable<Buffer | string>): Promise<void> {
+  async function add(
+    name: string,
+    content: AsyncIterable<Buffer | string> | string[],
+  ): Promise<void> {
     if (output.destroyed) throw new Error('The download was given up');
     current = Readable.from(content, { objectMode: false });
     zip.addReadStream(current, name, { compress: false });
@@ -55,7 +58,7 @@ export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable
       }
     }
     await add('documents.csv', csvOf(documents(), parts.settings.current.docTypes));
-    if (leftOut.length > 0) zip.addBuffer(Buffer.from(leftOut.join('')), 'missing PDFs.txt');
+    if (leftOut.length > 0) await add('missing PDFs.txt', leftOut);
     zip.end();
   }
 

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Retake } from '../../common/api/protocol';
 import { summarize } from '../../common/format/summary';
+import { versionWithoutPages } from '../../common/model/correction';
+import { newDraft } from '../../common/model/transitions';
 import { oncePerWrite, ownCaptures } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
@@ -28,9 +30,12 @@ function OldestRequest({ retakes }: { retakes: Retake[] }): ReactNode {
   const [retake, ...others] = retakes.filter(
     ({ serverDocId }) => (states.get(serverDocId) ?? 'draft') === 'draft',
   );
-  if (!retake) return null;
+  if (!retake || !account) return null;
   const words = strings().retakes;
-  const { title, amount } = summarize({ ...retake, pages: [] });
+  const { title, amount } = summarize({
+    ...newDraft({ id: '', clientRequestId: '' }, retake.kind, account, 0),
+    ...versionWithoutPages(retake),
+  });
   const note = words.note(retake.askedBy, retake.note);
   return (
     <Banner
