@@ -9,6 +9,7 @@ export async function buildServer(outdir: string): Promise<void> {
       cli: path.join(projectRoot, 'server/cli.ts'),
       listWorker: path.join(projectRoot, 'server/config/listWorker.ts'),
       pdfWorker: path.join(projectRoot, 'server/intake/pdfWorker.ts'),
+      pdfWriterWorker: path.join(projectRoot, 'server/delivery/pdfWriterWorker.ts'),
     },
     outdir,
     bundle: true,
