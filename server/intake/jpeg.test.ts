@@ -40,7 +40,6 @@ test.each([
 test('fill bytes may stand before any marker, and the PDF gets the same picture', async () => {
   const sound = testJpeg('x');
   const markers = ['fffe', 'ffdb', 'ffc0', 'ffc4', 'ffda'];
-  const record = { serverDocId: 'id', receivedAt: '2027-01-05T00:00:00Z' };
   for (const at of markers.map((marker) => sound.indexOf(marker, 0, 'hex'))) {
     for (const fill of [1, 2, 25]) {
       const jpeg = Buffer.concat([
@@ -62,7 +61,6 @@ test('other pictures, and junk between the right markers, do not pass', async ()
 
 test('whatever passes can be put in a PDF, so no accepted document is stuck', async () => {
   const sound = testJpeg('x');
-  const record = { serverDocId: 'id', receivedAt: '2027-01-05T00:00:00Z' };
   const damage = fc.array(fc.tuple(fc.nat(sound.length - 1), fc.nat(255)), { maxLength: 3 });
   await fc.assert(
     fc.asyncProperty(damage, async (changes) => {

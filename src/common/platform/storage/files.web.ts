@@ -1,5 +1,6 @@
 import { database, write } from './database.web';
 import { blobOf, lendBlob } from '../pictures/pictures.web';
+import { isPdfFile } from '../../utils/pdfFile';
 import type { Files, Picture } from '../../interfaces/platform';
 
 const MAX_THUMBNAIL_BYTES = 32_000;
@@ -25,7 +26,7 @@ export function createFiles(): Files {
   return {
     async keep(file, name) {
       const blob = await blobOf(file);
-      if (blob.size <= MAX_THUMBNAIL_BYTES) preload(name, blob);
+      if (blob.size <= MAX_THUMBNAIL_BYTES && !isPdfFile(name)) preload(name, blob);
       const bytes = await blob.arrayBuffer();
       await write('files', (store) => store.put(bytes, name));
     },
@@ -33,7 +34,8 @@ export function createFiles(): Files {
       const preloaded = take(name);
       if (preloaded) return preloaded;
       const bytes = await (await database()).get('files', name);
-      return bytes ? lendBlob(new Blob([bytes], { type: 'image/jpeg' })) : null;
+      const type = isPdfFile(name) ? 'application/pdf' : 'image/jpeg';
+      return bytes ? lendBlob(new Blob([bytes], { type })) : null;
     },
     exists: async (name) => (await (await database()).count('files', name)) > 0,
     size: async (name) => (await (await database()).get('files', name))?.byteLength ?? null,
