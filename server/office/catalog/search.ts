@@ -32,7 +32,7 @@ const TABLE_OF_LOOK: Partial<Record<Look, string>> = {
   undelivered: 'deliveries',
   retake: 'retakes',
 };
-const ROWS_PER_TURN = 10_000;
+const ROWS_PER_TURN = 2000;
 const BATCH = 100;
 
 /** A document needs one of these terms, and never has two. One that ends in * is a word's start. */
