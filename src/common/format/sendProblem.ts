@@ -1,8 +1,11 @@
 import type { SendProblem } from '../model/sendProblem';
 import { strings } from '../strings';
 
-export function sendProblemText(problem: SendProblem): string {
+/** `pdfName` is given for a document that is an imported PDF, which has no page to retake. */
+export function sendProblemText(problem: SendProblem, pdfName?: string): string {
   const words = strings().sendProblems;
+  if (pdfName && (problem.code === 'damagedPage' || problem.code === 'cardNumber'))
+    return strings().pdfs.problems[problem.code](pdfName);
   switch (problem.code) {
     case 'gateway':
     case 'serverError':

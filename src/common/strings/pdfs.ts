@@ -15,6 +15,10 @@ export const pdfs = {
       `${name} is over the size limit of the server or its proxy. Ask your administrator to allow uploads of 20 MB, then retry.`,
     unsupported: (name: string): string =>
       `The server did not take ${name}. Ask your administrator to update it for PDFs, then retry.`,
+    damagedPage: (name: string): string =>
+      `${name} is missing or damaged on this device. Edit this document and import it again.`,
+    cardNumber: (name: string): string =>
+      `${name} seems to show a full card number. Edit this document to check it.`,
     hasPhotos: (name: string): string =>
       `${name} cannot be added to photographed pages. Start a new document for it.`,
   },
