@@ -1,6 +1,6 @@
 // A filter for scoring the receipt reader. See docs/reading.md.
 import * as z from 'zod';
-import { readPaper } from '../src/common/reading';
+import { readPaper } from '../src/common/reading/readPaper';
 import { contextSchema, linesSchema, pagesOfPhotos, runFilter } from './readingFilter';
 
 const requestSchema = contextSchema

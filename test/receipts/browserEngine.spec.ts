@@ -31,7 +31,8 @@ const HEADERS = {
 };
 const RIG = `
   import { createOcr } from './src/common/platform/ocr/ocr.web';
-  import { readReceipt, recognizeUpright } from './src/common/reading';
+  import { recognizeUpright } from './src/common/reading';
+  import { readReceipt } from './test/receipts/readReceipt';
   const ocr = createOcr();
   globalThis.suggest = async (base64) => {
     const uri = URL.createObjectURL(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]));

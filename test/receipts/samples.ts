@@ -3,7 +3,7 @@ import type { Suggestions } from '../../src/common/reading/types';
 export interface Sample {
   print: string;
   locale?: string;
-  expected: Suggestions;
+  expected: Suggestions & { credit?: boolean };
 }
 
 export const TODAY = '2027-01-05';
@@ -413,6 +413,13 @@ SUBTOTAL                -17.98
 SALES TAX                -0.99
 TOTAL                  -$18.97
 XXXXXXXXXXXX0412 VISA   -18.97`,
-    expected: { date: '2027-01-04', merchant: 'Pellam Hardware', last4: '0412' },
+    expected: {
+      date: '2027-01-04',
+      merchant: 'Pellam Hardware',
+      total: '18.97',
+      tax: '0.99',
+      last4: '0412',
+      credit: true,
+    },
   },
 } satisfies Record<string, Sample>;

@@ -34,8 +34,11 @@ export class Tally<T> {
     return Array.from(this.weights.keys());
   }
 
-  winner(leastScore: number): T | undefined {
+  /** The best value, if it has enough and is at least `leastLead` ahead of every other. */
+  winner(leastScore: number, leastLead = 0): T | undefined {
     const top = best(this.values(), (value) => this.score(value));
-    return top !== undefined && this.score(top) >= leastScore ? top : undefined;
+    if (top === undefined || this.score(top) < leastScore) return undefined;
+    const isClose = (value: T): boolean => this.score(top) - this.score(value) < leastLead;
+    return this.values().some((value) => value !== top && isClose(value)) ? undefined : top;
   }
 }

@@ -1,4 +1,3 @@
 export { cardNumberBoxes, maskedLines, showsCardNumber } from './fullCardNumber';
-export { readPaper, readReceipt } from './readPaper';
 export type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 export { onPage, recognizeUpright } from './upright';

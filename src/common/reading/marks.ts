@@ -1,5 +1,6 @@
-import type { Row } from './rows';
 import { wordsOf } from './text';
+
+type Texts = readonly { text: string }[];
 
 const PHONE =
   /(?:^|[^\d-])(?:1[ .-])?\(?([2-9]\d\d)(?:\) ?-?|[ ./-]{1,2})(\d{3})[ .-]{1,2}(\d{4})(?![\d-])/g;
@@ -10,12 +11,12 @@ const TAX_ID =
   /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
 const MOST_OF_A_KIND = 3;
 
-function distinct(rows: readonly Row[], found: (text: string) => string[]): string[] {
+function distinct(rows: Texts, found: (text: string) => string[]): string[] {
   return Array.from(new Set(rows.flatMap((row) => found(row.text)))).slice(0, MOST_OF_A_KIND);
 }
 
 /** The names in the business's own web and mail addresses, in capitals. */
-export function sitesIn(rows: readonly Row[]): string[] {
+export function sitesIn(rows: Texts): string[] {
   return distinct(rows, (text) =>
     Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
       wordsOf(site).replace(/^WWW| /g, ''),
@@ -24,7 +25,7 @@ export function sitesIn(rows: readonly Row[]): string[] {
 }
 
 /** What tells the business whose rows these are from any other. */
-export function marksIn(rows: readonly Row[]): string[] {
+export function marksIn(rows: Texts): string[] {
   const taxIds = distinct(rows, (text) =>
     Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
   );

@@ -1,11 +1,17 @@
 import { maskCardNumbers } from '../model/cardNumbers';
 import type { DocKind, FieldDef } from '../model/docTypes';
 import { validate } from '../model/validation';
-import { marksIn } from './marks';
-import { readReceiptRows } from './receipt';
-import { rowsOf } from './rows';
+import { readTillReceipt } from './receipt';
+import { readInvoice, readTicket } from './trade';
 import type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 
+type Reader = (pages: readonly PaperPage[], context: ReadingContext) => PaperReading;
+
+const READERS: Partial<Record<DocKind, Reader>> = {
+  cc_receipt: readTillReceipt,
+  ap_invoice: readInvoice,
+  ap_receiver: readTicket,
+};
 const TYPES: Record<keyof Suggestions, FieldDef['type']> = {
   vendor: 'text',
   invoiceNumber: 'text',
@@ -36,14 +42,6 @@ export function readPaper(
   pages: readonly PaperPage[],
   context: ReadingContext,
 ): PaperReading {
-  if (kind !== 'cc_receipt') return { suggestions: {}, credit: false, marks: [] };
-  const rows = pages.flatMap(rowsOf);
-  const { suggestions, credit } = readReceiptRows(rows, context);
-  return { suggestions: accepted(suggestions, context.today), credit, marks: marksIn(rows) };
-}
-
-/** A receipt's suggestions as a charge: a refund gets no amounts. */
-export function readReceipt(pages: readonly PaperPage[], context: ReadingContext): Suggestions {
-  const { suggestions, credit } = readPaper('cc_receipt', pages, context);
-  return credit ? accepted({ ...suggestions, total: '', tax: '' }, context.today) : suggestions;
+  const reading = READERS[kind]?.(pages, context) ?? { suggestions: {}, credit: false, marks: [] };
+  return { ...reading, suggestions: accepted(reading.suggestions, context.today) };
 }

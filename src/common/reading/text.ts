@@ -17,6 +17,7 @@ export function tidy(text: string): string {
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .replace(/[‐-―−]/g, '-')
     .replace(/[‘’`´′]/g, "'")
+    .replace(/[\u200b-\u200d\ufeff]/g, '')
     .replace(/。/g, '.')
     // Dots that lead to an amount, but not those that mask a card.
     .replace(/\.{5,}(?!\.|\d{4}(?![\d.,]))/g, ' ')

@@ -1,13 +1,14 @@
-import { type Entry, type LabelledAmounts, labelledAmountsOf, ofKind } from './entries';
+import { type Entry, type LabelledAmounts, labelledAmountsOf } from './entries';
 import { best } from '../evidence';
-import { TOTALS } from './labels';
+import { TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
-import { HIGHEST_TAX_SHARE, realigned, type Sum, sumsIn } from './sums';
+import { HIGHEST_TAX_SHARE, ofKind, type Sum, sumsIn } from '../sums';
+import { realigned } from './realigned';
 
 /** What the money fields are read from. */
 export interface Bill extends LabelledAmounts {
   rows: readonly Row[];
-  sums: Sum[];
+  sums: Sum<Entry>[];
 }
 
 const LEVY = /\b(?:state|county|city|local|district|transit)\b/i;
@@ -40,4 +41,10 @@ export function billOf(rows: readonly Row[]): Bill {
   const labelled = labelledAmountsOf(rows);
   const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(labelled)), rows);
   return { rows, labels: labelled.labels, entries, sums: sumsIn(entries) };
+}
+
+/** A refund prints every amount with a minus. Without them it adds up as a sale does. */
+export function unsigned(bill: Bill): Bill {
+  const entries = bill.entries.map((entry) => ({ ...entry, negative: false }));
+  return { ...bill, entries, sums: sumsIn(entries) };
 }

@@ -1,6 +1,6 @@
 import type { Bill } from './bill';
-import { ofKind } from './entries';
-import { TOTALS } from './labels';
+import { ofKind } from '../sums';
+import { TOTALS } from '../amountLabels';
 import { loosely, wordsOf } from '../text';
 
 const HEADING = loosely(

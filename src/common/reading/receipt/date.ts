@@ -1,11 +1,11 @@
-import { earliestDay, noonOf } from '../../utils/days';
-import { best, Tally } from '../evidence';
-import { datesIn, type Order, type PrintedDate, type DateReading } from '../printedDates';
+import { earliestDay } from '../../utils/days';
+import { chooseReading, isRecent } from '../dateChoice';
+import { Tally } from '../evidence';
+import { datesIn, type PrintedDate } from '../printedDates';
 import type { Row } from '../rows';
 import { loosely, wordsOf } from '../text';
 import type { ReadingContext } from '../types';
 
-const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
 const OTHER_EVENT = loosely(
   /EXPIR|\bEXP\b|VALID\b|UNTIL|THRU|THROUGH|BEFORE|\bBY$|\bDUE\b|\bENDS?\b|SINCE|RETURN|REDEEM|OFFER|PROMO|COUPON/,
   /WARRANTY|EFFECTIVE|\bDOB\b|BIRTH|\bAS OF\b|NEXT|ORIG|PROMISED|(?:SHIP|DELIVERY|REQUIRED) DATE/,
@@ -17,41 +17,6 @@ const SIDE_EVENT = loosely(
 const END_OF_STAY = loosely(/DEPART(?!M)|CHECK OUT/);
 const TIME = /\d ?: ?[0-5]\d|\d ?[AP]M\b/i;
 const LONGEST_LABEL = 30;
-const RECENT_DAYS = 45;
-const DAY_MS = 86_400_000;
-
-function regionOf(locale: string): string {
-  const region = /[-_]([a-z]{2})(?:[-_]|$)/i.exec(locale)?.[1]?.toUpperCase();
-  return region ?? (/^en/i.test(locale) ? 'US' : '');
-}
-
-function usualOrder(locale: string): Order {
-  return MONTH_FIRST_REGIONS.test(regionOf(locale)) && !/^fr/i.test(locale)
-    ? 'monthFirst'
-    : 'dayFirst';
-}
-
-/** People hand in receipts soon, so only a recent day can vouch for a guess. */
-function isRecent(day: string, today: string): boolean {
-  return day <= today && noonOf(today).getTime() - noonOf(day).getTime() <= RECENT_DAYS * DAY_MS;
-}
-
-function chooseReading(
-  { readings }: PrintedDate,
-  context: ReadingContext,
-): DateReading | undefined {
-  const order = usualOrder(context.locale);
-  const rank = (reading: DateReading): number => {
-    const recent = isRecent(reading.day, context.today);
-    const usual = (reading.order ?? order) === order;
-    if (reading.repaired) return recent && usual ? 3 : -Infinity;
-    if (usual) return recent ? 5 : 2;
-    // American tills never print the day first; elsewhere, tills of both kinds are in use.
-    if (recent) return regionOf(context.locale) === 'US' ? 1.5 : 4;
-    return reading.order === 'yearFirst' ? -Infinity : 1;
-  };
-  return best(readings, rank);
-}
 
 /** The words before the date, or else the heading of its column. */
 function labelOf(date: PrintedDate, rows: readonly Row[], at: number): string {

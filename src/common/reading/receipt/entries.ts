@@ -1,14 +1,11 @@
 import { amountsIn } from '../amounts';
-import { type LabelKind, kindOf, TOTALS } from './labels';
+import { type LabelKind, kindOf, TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
+import { ofKind, type Term } from '../sums';
 import { tipOffersIn } from './tipOffers';
 
-/** An amount, and what its label says that it is. */
-export interface Entry {
-  kind: LabelKind;
-  /** The last amount after the label, without its sign. */
-  cents: number;
-  negative: boolean;
+/** The last amount after a label. */
+export interface Entry extends Term {
   /** Every amount after the label: `TAX ON 12.99 1.07` has two. */
   columns: number[];
   row: number;
@@ -102,15 +99,4 @@ export function labelledAmountsOf(rows: readonly Row[]): LabelledAmounts {
     labelled.entries.push(...entries);
   });
   return labelled;
-}
-
-export function signed({ cents, negative }: Entry): number {
-  return negative ? -cents : cents;
-}
-
-export function ofKind<T extends { kind: LabelKind }>(
-  items: readonly T[],
-  ...kinds: LabelKind[]
-): T[] {
-  return items.filter((item) => kinds.includes(item.kind));
 }

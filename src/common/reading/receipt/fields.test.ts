@@ -1,6 +1,7 @@
 import { printedPage } from '../../../../test/receipts/printedPage';
 import { TODAY } from '../../../../test/receipts/samples';
-import { readReceipt, showsCardNumber } from '..';
+import { readReceipt } from '../../../../test/receipts/readReceipt';
+import { showsCardNumber } from '..';
 
 /** Rows are parted by `|`. */
 const page = (rows, photo?) => printedPage(rows.replaceAll('|', '\n'), photo);
@@ -147,10 +148,18 @@ describe('total', () => {
     'Amount  40.00|Tax  2.50',
     'Tendered  50.00|Change  7.50',
     'Subtotal  40.00|Total  2.50',
-    'REFUND - CUSTOMER COPY|Total  42.50',
     'PRE-AUTH AMOUNT  100.00',
     'Pre-authorization|Total  100.00',
     'Cash  50.00',
+    'Total  42.50|DECLINED',
+    'VOID SALE|Total  42.50',
+    'Total  42.50|*** TRANSACTION VOIDED ***',
+  ])('is left out of %s', (rows) => {
+    expect(read(rows).total).toBeUndefined();
+  });
+
+  it.each([
+    'REFUND - CUSTOMER COPY|Total  42.50',
     'TOTAL  42.50-',
     'TOTAL  ($42.50)',
     'TOTAL  42.50 CR',
@@ -161,13 +170,10 @@ describe('total', () => {
     'CREDIT MEMO 5512|Total  42.50',
     'Total  42.50|Refunded to Visa  42.50',
     'Subtotal  -40.00|Tax  -2.50|Visa  -42.50',
-    'Total  42.50|DECLINED',
-    'VOID SALE|Total  42.50',
-    'Total  42.50|*** TRANSACTION VOIDED ***',
     'Acme Lumber       CREDIT MEMO|Total  42.50',
     'RETURN|SALE|Pump  42.50|Total  42.50',
-  ])('is left out of %s', (rows) => {
-    expect(read(rows).total).toBeUndefined();
+  ])('is a refund in %s', (rows) => {
+    expect(read(rows)).toMatchObject({ total: '42.50', credit: true });
   });
 
   it.each([-1, 1])('is found where the amounts sit %i rows off their labels', (sag) => {

@@ -1,27 +1,33 @@
 import { formatCents } from '../../model/money';
-import { billOf } from './bill';
+import { billOf, unsigned } from './bill';
 import { isRefund, movesMoney } from './charge';
 import { findDate } from './date';
 import { findLast4 } from './last4';
 import { findMerchant } from './merchant';
-import type { Row } from '../rows';
+import { marksIn } from '../marks';
+import { type Row, rowsOf } from '../rows';
 import { findTax } from './tax';
 import { findTotal } from './total';
-import type { Findings, ReadingContext } from '../types';
+import type { Findings, PaperPage, PaperReading, ReadingContext } from '../types';
 
 function findMoney(rows: readonly Row[]): Findings {
   const bill = billOf(rows);
   const total = findTotal(bill);
   if (!movesMoney(bill, total)) return { suggestions: {}, credit: false };
-  const tax = findTax(bill, total);
+  const credit = isRefund(bill, total);
+  const tax = findTax(credit ? unsigned(bill) : bill, total);
   const suggestions = {
     total: total === undefined ? undefined : formatCents(total),
     tax: tax === undefined ? undefined : formatCents(tax),
   };
-  return { suggestions, credit: isRefund(bill, total) };
+  return { suggestions, credit };
 }
 
-export function readReceiptRows(rows: readonly Row[], context: ReadingContext): Findings {
+export function readTillReceipt(
+  pages: readonly PaperPage[],
+  context: ReadingContext,
+): PaperReading {
+  const rows = pages.flatMap(rowsOf);
   const { suggestions, credit } = findMoney(rows);
   return {
     suggestions: {
@@ -31,5 +37,6 @@ export function readReceiptRows(rows: readonly Row[], context: ReadingContext): 
       last4: findLast4(rows),
     },
     credit,
+    marks: marksIn(rows),
   };
 }

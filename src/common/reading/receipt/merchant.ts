@@ -1,13 +1,11 @@
 import { best, weigh } from '../evidence';
 import { type Candidate, headerCandidates } from './merchantHeader';
-import { isGreeting, isSlogan, keyOf, nameInRow } from './merchantNames';
+import { isGreeting, isSlogan, keyOf, nameInRow } from '../businessNames';
+import { sitesIn } from '../marks';
 import type { Row } from '../rows';
 
 const LEAST_SCORE = 1;
 const MOST_MENTIONS = 3;
-const WEB_ADDRESS = /([a-z][a-z0-9-]{2,30}) ?\. ?(?:com|net|ca|co)\b/gi;
-const OTHERS_SITE =
-  /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|TOASTTAB|SQUAREUP|CLOVER|REWARDS|SURVEY|FEEDBACK/;
 
 /** Spells a web address's name as the receipt prints it elsewhere: `acmetool` as `Acme Tool`. */
 function spelledOut(site: string, rows: readonly Row[]): string | undefined {
@@ -36,12 +34,7 @@ function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): C
 }
 
 export function findMerchant(rows: readonly Row[]): string | undefined {
-  const addresses = rows.flatMap((row) =>
-    Array.from(row.text.matchAll(WEB_ADDRESS), ([, site = '']) => keyOf(site)),
-  );
-  const sites = Array.from(new Set(addresses))
-    .filter((site) => !OTHERS_SITE.test(site))
-    .slice(0, MOST_MENTIONS);
+  const sites = sitesIn(rows);
   const keys = rows.map((row) => keyOf(row.text));
   const scored = [...headerCandidates(rows), ...smallPrintCandidates(rows, sites)].map(
     ({ name, score }) => {

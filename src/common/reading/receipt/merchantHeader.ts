@@ -1,7 +1,7 @@
 import { amountsIn } from '../amounts';
 import { type Clue, weigh } from '../evidence';
-import { isAddress, isGreeting, isSlogan, keyOf, nameInRow } from './merchantNames';
-import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from './merchantWords';
+import { isAddress, isGreeting, isSlogan, keyOf, nameInRow } from '../businessNames';
+import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from '../businessWords';
 import type { Row } from '../rows';
 
 export interface Candidate {

@@ -4,7 +4,8 @@ import { SAMPLES, TODAY } from '../../../../test/receipts/samples';
 import { hasCardNumber } from '../../model/cardNumbers';
 import { earliestDay, isDay } from '../../utils/days';
 import { formatCents } from '../../model/money';
-import { readReceipt, showsCardNumber } from '..';
+import { readReceipt } from '../../../../test/receipts/readReceipt';
+import { showsCardNumber } from '..';
 
 const options = { seed: 20270105, numRuns: 300 };
 const context = { locale: 'en-US', today: TODAY };

@@ -1,6 +1,6 @@
 import { printedPage } from '../../../../test/receipts/printedPage';
 import { type Sample, SAMPLES, TODAY } from '../../../../test/receipts/samples';
-import { readReceipt } from '..';
+import { readReceipt } from '../../../../test/receipts/readReceipt';
 
 const samples = Object.entries<Sample>(SAMPLES);
 

@@ -1,9 +1,9 @@
 import type { Bill } from './bill';
-import { type Entry, ofKind, signed } from './entries';
+import type { Entry } from './entries';
 import { sum } from '../../utils/statistics';
 import { Tally } from '../evidence';
-import { TAX_WORD, TOTALS } from './labels';
-import { HIGHEST_TAX_SHARE } from './sums';
+import { TAX_WORD, TOTALS } from '../amountLabels';
+import { HIGHEST_TAX_SHARE, ofKind, signed } from '../sums';
 import { oneSlipApart, wordsOf } from '../text';
 
 const LEAST_SCORE = 2;

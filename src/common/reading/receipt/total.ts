@@ -1,7 +1,7 @@
 import type { Bill } from './bill';
-import { ofKind } from './entries';
+import { ofKind } from '../sums';
 import { Tally } from '../evidence';
-import { type LabelKind, TOTALS } from './labels';
+import { type LabelKind, TOTALS } from '../amountLabels';
 import { weighArithmetic } from './totalArithmetic';
 
 const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = {
@@ -10,6 +10,7 @@ const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = {
   due: 3,
   partTotal: 2.5,
   payment: 2.5,
+  refund: 2.5,
   subtotal: 1.5,
   cash: 1,
 };

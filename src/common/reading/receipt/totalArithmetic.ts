@@ -1,9 +1,8 @@
 import type { Bill } from './bill';
-import { ofKind } from './entries';
 import { sum } from '../../utils/statistics';
 import { type Tally } from '../evidence';
-import { ADJUSTMENTS, TOTALS } from './labels';
-import { HIGHEST_TAX_SHARE } from './sums';
+import { ADJUSTMENTS, TOTALS } from '../amountLabels';
+import { HIGHEST_TAX_SHARE, ofKind } from '../sums';
 import { oneSlipApart } from '../text';
 
 const THREE_DECIMALS = /\b\d{1,3}[.,]\d{3}(?![\d%]|[.,]\d)/g;

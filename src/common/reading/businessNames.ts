@@ -1,8 +1,8 @@
-import { amountsIn } from '../amounts';
-import { LEGAL_FORM, endsInTrade, respelled } from './merchantWords';
-import { datesIn } from '../printedDates';
-import type { Row } from '../rows';
-import { loosely, wordsOf } from '../text';
+import { amountsIn } from './amounts';
+import { LEGAL_FORM, endsInTrade, respelled } from './businessWords';
+import { datesIn } from './printedDates';
+import type { Row } from './rows';
+import { loosely, wordsOf } from './text';
 
 const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
@@ -23,8 +23,10 @@ const STREET = [
 // With an American, Canadian or British postcode.
 const TOWN =
   /[A-Z] [A-Z][A-Z0] ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}$/;
+const STATE_AND_ZIP = /, ?[A-Z][a-z]+(?: [A-Z][a-z]+)?,? \d{5}(?:-\d{4})?$/;
 const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
-const PHONE = /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|\b0\d{2,4} \d{3,4} ?\d{3,4}\b|^(?:TEL|PHONE|PH|FAX)\b/i;
+export const PHONE =
+  /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|\b0\d{2,4} \d{3,4} ?\d{3,4}\b|^(?:TEL|PHONE|PH|FAX)\b/i;
 const ADDRESSES_BUYER = loosely(
   /WELCOME|THANK|SURVEY|REBATE|FEEDBACK|CHANCE|PLEASE/,
   /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
@@ -56,6 +58,7 @@ export function isAddress(text: string): boolean {
     STREET.some((street) => street.test(words)) ||
     TOWN.test(words) ||
     STATE.test(text) ||
+    STATE_AND_ZIP.test(text) ||
     PHONE.test(text)
   );
 }
@@ -72,7 +75,7 @@ export function isGreeting(text: string): boolean {
 }
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
-function nameIn(text: string): string | undefined {
+export function nameIn(text: string): string | undefined {
   const unwrapped = text
     .replace(GREETING, '')
     .replace(CONTACT_OR_TIME, '')
@@ -92,6 +95,7 @@ function nameIn(text: string): string | undefined {
   const isOther =
     isAddress(name) ||
     TOWN.test(wordsOf(text)) ||
+    STATE_AND_ZIP.test(text) ||
     isBoilerplate(name) ||
     /: |:\d|:$/.test(unwrapped);
   return isOther || amountsIn(text).length > 0 || datesIn(unwrapped).length > 0 ? undefined : name;

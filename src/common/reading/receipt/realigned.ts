@@ -1,37 +1,6 @@
-import { type Entry, type Label, type LabelledAmounts, ofKind, signed } from './entries';
-import { ADJUSTMENTS, TOTALS } from './labels';
-
-/** A run of entries, `base` and then `parts`, that adds up to the amount printed next. */
-export interface Sum {
-  base: Entry;
-  parts: Entry[];
-  result: Entry;
-}
-
-const MOST_PARTS = 7;
-/** No sales tax or VAT is a larger share of the total. */
-export const HIGHEST_TAX_SHARE = 0.25;
-
-function sumFrom(base: Entry, following: readonly Entry[], blind: boolean): Sum | undefined {
-  const parts: Entry[] = [];
-  let running = signed(base);
-  for (const next of following) {
-    if (next.cents === running) return parts.length > 0 ? { base, parts, result: next } : undefined;
-    const repeatsTaxes = next.kind === 'taxTotal' && ofKind(parts, 'tax').length > 0;
-    if (!blind && (next.kind === 'aside' || repeatsTaxes)) continue;
-    parts.push(next);
-    running += !blind && next.kind === 'discount' ? -next.cents : signed(next);
-  }
-  return undefined;
-}
-
-/** Finds the receipt's own arithmetic. A `blind` search pays no heed to labels. */
-export function sumsIn(entries: readonly Entry[], blind = false): Sum[] {
-  return entries.flatMap((base, at) => {
-    const isBase = base.cents > 0 && (blind || !['aside', 'change', 'cash'].includes(base.kind));
-    return (isBase && sumFrom(base, entries.slice(at + 1, at + 2 + MOST_PARTS), blind)) || [];
-  });
-}
+import { ADJUSTMENTS, TOTALS } from '../amountLabels';
+import { HIGHEST_TAX_SHARE, ofKind, sumsIn } from '../sums';
+import type { Entry, Label, LabelledAmounts } from './entries';
 
 /** Whether labels from top to bottom read as the end of a bill: subtotal, tax or tip, total. */
 function closesBill(run: readonly (Entry | Label)[]): boolean {

@@ -1,5 +1,5 @@
-import { CARD_NAME } from '../cardWords';
-import { loosely, wordsOf } from '../text';
+import { CARD_NAME } from './cardWords';
+import { loosely, wordsOf } from './text';
 
 export type LabelKind =
   | 'subtotal'

@@ -1,0 +1,122 @@
+import { type LabelKind, TOTALS } from '../amountLabels';
+import { Tally } from '../evidence';
+import { ofKind, signed, type Sum, sumsIn } from '../sums';
+import { oneSlipApart } from '../text';
+import { sum } from '../../utils/statistics';
+import type { Charge, Role } from './charges';
+
+const LEAST_SCORE = 3;
+const LEAST_LEAD = 0.2;
+const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = { finalTotal: 5, due: 5, total: 4 };
+const MOST_OF_A_ROLE = 6;
+
+function withRole(charges: readonly Charge[], role: Role): number[] {
+  const amounts = charges.flatMap((charge) =>
+    charge.role === role && charge.cents > 0 ? charge.cents : [],
+  );
+  return Array.from(new Set(amounts)).slice(0, MOST_OF_A_ROLE);
+}
+
+function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
+  const totals = ofKind(charges, ...TOTALS).filter(
+    ({ cents, role }) => cents > 0 && role !== 'accountTotal',
+  );
+  for (const { kind, role, cents } of totals) {
+    tally.add(cents, role ?? kind, role === 'ownTotal' ? 6 : (LABEL_WEIGHTS[kind] ?? 0));
+  }
+  const last = totals[totals.length - 1];
+  if (last) tally.add(last.cents, 'the last word', 0.5);
+}
+
+function weighSums(tally: Tally<number>, sums: readonly Sum<Charge>[]): void {
+  for (const { base, parts, result } of sums) {
+    const counted = parts.filter(({ cents }) => cents > 0);
+    if (result.cents === 0 || !TOTALS.includes(result.kind) || result.role === 'accountTotal')
+      continue;
+    if (
+      [base, ...counted].some(({ role }) => role === 'earlierBalance' || role === 'earlyDiscount')
+    )
+      continue;
+    tally.add(result.cents, 'adds up', 3);
+    // A total that tax is added to, or retainage or a deposit taken from, is not the last.
+    const isStep = base.kind !== 'other' && counted.some(({ kind }) => !TOTALS.includes(kind));
+    if (isStep && base.cents !== result.cents) tally.add(base.cents, 'superseded', -Infinity);
+  }
+}
+
+/** Wherever they are printed, two amounts that differ by one of these show which is payable. */
+function weighDifferences(tally: Tally<number>, charges: readonly Charge[]): void {
+  const printed = new Set(charges.filter(({ kind }) => kind !== 'aside').map(({ cents }) => cents));
+  const paid = sum(
+    ofKind(charges, 'payment')
+      .slice(0, MOST_OF_A_ROLE)
+      .map(({ cents }) => cents),
+  );
+  const balances = withRole(charges, 'earlierBalance');
+  const owed = [...balances, ...balances.map((balance) => balance - paid)].filter(
+    (cents) => cents !== 0,
+  );
+  const isSettled = balances.includes(paid);
+  for (const total of new Set(ofKind(charges, ...TOTALS).map(({ cents }) => cents))) {
+    const own = owed
+      .map((balance) => total - balance)
+      .find((cents) => cents > 0 && printed.has(cents) && cents !== paid);
+    if (own !== undefined && !isSettled) {
+      tally.add(total, 'includes an earlier balance', -Infinity);
+      tally.add(own, 'without the earlier balance', 3);
+    }
+    for (const held of withRole(charges, 'retainage')) {
+      if (tally.score(total - held) > 0) tally.add(total, 'includes retainage', -Infinity);
+    }
+    for (const discount of withRole(charges, 'earlyDiscount')) {
+      if (tally.score(total + discount) > 0) tally.add(total, 'only if paid early', -Infinity);
+    }
+  }
+}
+
+/** What is due after an earlier balance may include it, even where no printed amount shows that. */
+function weighUnexplainedBalance(
+  tally: Tally<number>,
+  charges: readonly Charge[],
+  sums: readonly Sum<Charge>[],
+): void {
+  for (const { base, parts, result } of sums) {
+    const terms = [base, ...parts];
+    const earlier = terms.filter(({ role }) => role === 'earlierBalance');
+    const owed = sum([...earlier, ...ofKind(terms, 'payment')].map(signed));
+    if (earlier.some(({ cents }) => cents > 0) && owed !== 0)
+      tally.add(result.cents, 'includes an earlier balance', -Infinity);
+  }
+  if (withRole(charges, 'earlierBalance').length === 0) return;
+  for (const { cents } of ofKind(charges, 'due'))
+    tally.add(cents, 'may include an earlier balance', -2);
+}
+
+/** A total that is printed once, and is one digit off what its parts come to, may be misread. */
+function isMisread(
+  total: number,
+  charges: readonly Charge[],
+  sums: readonly Sum<Charge>[],
+): boolean {
+  const [printed, again] = charges.filter(({ cents }) => cents === total);
+  if (!printed || again || sums.some(({ result }) => result === printed)) return false;
+  const before = charges.slice(0, charges.indexOf(printed));
+  const run = before.slice(before.map(({ kind }) => kind).lastIndexOf('subtotal'));
+  return (
+    run[0]?.kind === 'subtotal' &&
+    run.length > 1 &&
+    oneSlipApart(String(sum(run.map(signed))), String(total))
+  );
+}
+
+/** The invoice's own total payable: after retainage, without an earlier balance or early discount. */
+export function findAmount(charges: readonly Charge[]): number | undefined {
+  const tally = new Tally<number>();
+  const sums = sumsIn(charges);
+  weighLabels(tally, charges);
+  weighSums(tally, sums);
+  weighDifferences(tally, charges);
+  weighUnexplainedBalance(tally, charges, sums);
+  const total = tally.winner(LEAST_SCORE, LEAST_LEAD);
+  return total === undefined || isMisread(total, charges, sums) ? undefined : total;
+}

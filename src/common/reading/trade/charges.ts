@@ -1,0 +1,141 @@
+import { kindOf, type LabelKind } from '../amountLabels';
+import { amountsIn } from '../amounts';
+import type { Term } from '../sums';
+import { loosely, wordsOf } from '../text';
+import { above, type Cell, leftOf } from './cells';
+import { headsItems } from './labels';
+
+/** What an invoice's labels mean beyond a receipt's. */
+export type Role =
+  'ownTotal' | 'earlierBalance' | 'accountTotal' | 'retainage' | 'earlyDiscount' | 'earlierBilling';
+
+/** A labelled amount of an invoice. */
+export interface Charge extends Term {
+  role?: Role;
+  /** As printed. `negative` says instead whether the amount is taken off. */
+  hasMinus: boolean;
+}
+
+type Meaning = Pick<Charge, 'kind' | 'role'>;
+
+function rule(
+  kind: LabelKind,
+  role: Role | undefined,
+  ...patterns: RegExp[]
+): Meaning & { pattern: RegExp } {
+  return { kind, role, pattern: loosely(...patterns) };
+}
+
+/** The first match decides. */
+const RULES = [
+  rule(
+    'aside',
+    undefined,
+    /DISCOUNTED|(?:WITH|AFTER|NET OF) (?:CASH |EARLY |PROMPT )[A-Z ]*DISC|(?:PAID|RECEIVED|DUE|PAY) AFTER|LATE AMOUNT/,
+  ),
+  rule(
+    'discount',
+    'earlyDiscount',
+    /IF PAID|DEDUCT\b|(?:CASH|PROMPT|EARLY|TERMS|SETTLEMENT)(?: PAY[A-Z]*)? DISC|DISC[A-Z]* (?:AVAIL|ALLOWED|IF|OF\b)/,
+  ),
+  rule(
+    'finalTotal',
+    'ownTotal',
+    /CURRENT (?:PAYMENT|AMOUNT) DUE|(?:DUE|PAYABLE|NET|NET AMOUNT) (?:FOR |ON )?THIS (?:INVOICE|PERIOD|APPLICATION|BILL|REQUEST|DRAW)/,
+    /(?:DUE|INVOICE|NET|AMOUNT) (?:AFTER|LESS|NET OF) RET(?:AINAGE|ENTION)/,
+  ),
+  rule(
+    'aside',
+    undefined,
+    /TO DATE|TO FINISH|CONTRACT (?:SUM|AMOUNT|TOTAL|VALUE|PRICE)|TOTAL CONTRACT|CHANGE ORDER|TOTAL EARNED|TOTAL COMPLETED|CREDIT LIMIT|\d+ DAYS|^CURRENT$|ESTIMATE|QUOTE|ORIG[A-Z]* INVOICE|WEIGHT|TONS|HOURS$/,
+  ),
+  rule('discount', 'retainage', /RETAINAGE|RETENTION|RETAINED|HOLDBACK/),
+  rule(
+    'discount',
+    'earlierBilling',
+    /PREV[A-Z]* (?:BILL|CERT|APPL|INVOICED|PAY)|LESS PR(?:EV|IOR)/,
+  ),
+  rule(
+    'fee',
+    'earlierBalance',
+    /(?:PREV[A-Z]*|PRIOR|OPENING|BEGINNING|LAST|UNPAID) (?:ACCOUNT |STATEMENT )?(?:BAL|AMOUNT|INVOICE|CHARGES)|BAL[A-Z]* (?:BROUGHT )?(?:FORWARD|FWD)|PAST DUE|OVERDUE/,
+  ),
+  rule(
+    'due',
+    'accountTotal',
+    /(?:ACCOUNT|ACCT|CUSTOMER|STATEMENT)(?: TOTAL)? (?:BAL|TOTAL|DUE)|NEW BAL|(?:DUE|BALANCE) ON ACCOUNT|TOTAL OUTSTANDING/,
+  ),
+  rule('aside', undefined, /CONTINUED|CARRIED|BROUGHT|PAGE (?:SUB)?TOTAL|THIS PAGE/),
+  rule(
+    'subtotal',
+    undefined,
+    /SUB TOTAL|^SUB$|GROSS|SALES? (?:TOTAL|AMOUNT)|TOTAL SALES?$|MERCHANDISE|(?:MATERIALS?|TICKET|PRODUCT|RENTAL) TOTAL|TOTAL MATERIAL/,
+  ),
+  rule(
+    'finalTotal',
+    'ownTotal',
+    /INVOICE (?:TOTAL|AMOUNT|AMT)|\bINV (?:TOTAL|AMOUNT|AMT)|TOTAL INVOICE|THIS (?:INVOICE|BILL)|(?:CURRENT|NEW) (?:CHARGES|INVOICE)|TOTAL CURRENT/,
+    /TOTAL CREDIT(?!S)|CREDIT (?:MEMO |NOTE )?(?:TOTAL|AMOUNT|DUE)|(?:AMOUNT|TOTAL) CREDITED|NET CREDIT/,
+  ),
+  rule(
+    'payment',
+    undefined,
+    /PAYMENTS|CREDITS|DEPOSIT|PREPAID|AMOUNT PAID|TOTAL PAID|PAYMENT (?:RECEIVED|APPLIED|MADE)/,
+  ),
+  rule(
+    'due',
+    undefined,
+    /(?:AMOUNT|AMT|BALANCE|TOTAL|NET|PAYMENT) (?:NOW )?(?:DUE|OWED|OWING|PAYABLE)|PAY THIS|PLEASE (?:PAY|REMIT)|AMOUNT TO PAY/,
+  ),
+  rule('fee', undefined, /HANDLING|FREIGHT|SHIPPING|^S H\b|TRANSPORT|TOTAL (?:FEES|OTHER|MISC)/),
+];
+const LONGEST_LABEL = 60;
+const TAKEN_OFF: readonly LabelKind[] = ['discount', 'payment'];
+
+function meaningOf(text: string): Meaning {
+  const words = wordsOf(text.slice(-LONGEST_LABEL));
+  const known = RULES.find(({ pattern }) => pattern.test(words));
+  if (known) return { kind: known.kind, role: known.role };
+  // `Amount` alone heads a column, and a sentence or a product may contain any word.
+  const kind = /^(?:AMOUNT|AMT)$/.test(words) || words.length > 32 ? 'other' : kindOf(text);
+  return { kind: kind === 'totalOrTax' ? 'finalTotal' : kind };
+}
+
+function hasWords(text: string): boolean {
+  return /[a-z]{3}|S ?& ?H/i.test(text.replace(/USD|CAD/g, ''));
+}
+
+/** By the words before the amount, the cell on its left, or else the heading above it. */
+function meaningAt(cell: Cell, before: string): Meaning {
+  if (hasWords(before)) return meaningOf(before);
+  let left = leftOf(cell);
+  if (left && !hasWords(left.text) && amountsIn(left.text).length === 0) left = leftOf(left);
+  const isLabel =
+    left && hasWords(left.text) && amountsIn(left.text.replace(/^.*(?=.{6})/, '')).length === 0;
+  const beside = meaningOf(left && isLabel ? left.text : '');
+  const heading = beside.kind === 'other' ? above(cell) : undefined;
+  if (!heading || amountsIn(heading.text).length > 0 || headsItems(heading)) return beside;
+  const first = above(heading);
+  const isSecondLine =
+    first &&
+    !heading.text.includes(' ') &&
+    !/\d/.test(first.text) &&
+    heading.y - first.y < 1.4 * heading.height;
+  return meaningOf(isSecondLine ? `${first.text} ${heading.text}` : heading.text);
+}
+
+export function chargesIn(cells: readonly Cell[]): Charge[] {
+  return cells.flatMap((cell) =>
+    amountsIn(cell.text).map(({ cents, negative, start, end }, at, amounts) => {
+      const meaning = meaningAt(cell, cell.text.slice(amounts[at - 1]?.end ?? 0, start));
+      const isConditional = /^\W*if (?:paid|received)/i.test(cell.text.slice(end));
+      const isTakenOff = TAKEN_OFF.includes(meaning.kind) || (negative && meaning.kind === 'other');
+      return {
+        ...(isConditional ? { kind: 'aside' as const } : meaning),
+        cents,
+        negative: isTakenOff,
+        hasMinus: negative,
+      };
+    }),
+  );
+}

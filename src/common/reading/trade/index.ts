@@ -1,0 +1,50 @@
+import { formatCents } from '../../model/money';
+import { median } from '../../utils/statistics';
+import { TOTALS } from '../amountLabels';
+import { ofKind } from '../sums';
+import type { PaperPage, PaperReading, ReadingContext } from '../types';
+import { findAmount } from './amount';
+import { cellsOf } from './cells';
+import { chargesIn } from './charges';
+import { findInvoiceDate } from './date';
+import { findInvoiceNumber, findPoNumber } from './numbers';
+import { isTitledCredit } from './title';
+import { findVendor } from './vendor';
+
+export function readInvoice(
+  recognized: readonly PaperPage[],
+  context: ReadingContext,
+): PaperReading {
+  const pages = recognized.map(cellsOf);
+  const [cells, first = []] = [pages.flat(), pages[0]];
+  const charges = chargesIn(cells);
+  const amount = findAmount(charges);
+  const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
+  const credit =
+    isTitledCredit(first, median(first.map(({ height }) => height)) ?? 0) ||
+    (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
+  const { name, marks } = findVendor(pages, context.vendors);
+  const suggestions = {
+    vendor: name,
+    invoiceNumber: findInvoiceNumber(cells, credit),
+    date: findInvoiceDate(cells, context),
+    amount: amount === undefined ? undefined : formatCents(amount),
+    poNumber: findPoNumber(cells),
+  };
+  return { suggestions, credit, marks };
+}
+
+/** A ticket is photographed when the goods arrive, so it counts as received today. */
+export function readTicket(
+  recognized: readonly PaperPage[],
+  context: ReadingContext,
+): PaperReading {
+  const pages = recognized.map(cellsOf);
+  const { name, marks } = findVendor(pages, context.vendors);
+  const suggestions = {
+    vendor: name,
+    poNumber: findPoNumber(pages.flat()),
+    receivedDate: context.today,
+  };
+  return { suggestions, credit: false, marks };
+}

@@ -1,0 +1,126 @@
+import type { ListEntry } from '../../model/docTypes';
+import { median } from '../../utils/statistics';
+import { isAddress, isGreeting, PHONE } from '../businessNames';
+import { endsInTrade, isOnlyTrade } from '../businessWords';
+import { best, weigh } from '../evidence';
+import { marksIn, sitesIn } from '../marks';
+import { oneSlipApart } from '../text';
+import { type Cell, leftOf, linesBelow, rightOf } from './cells';
+import { hasLegalEnding, type Mention, mentionsIn } from './parties';
+import { listedValue } from './vendorList';
+
+export interface Vendor {
+  /** The list entry's value, or else the name as printed. */
+  name?: string;
+  marks: string[];
+}
+
+const LEAST_SCORE = 3.5;
+const LEAST_LEAD = 0.5;
+const MOST_MENTIONS = 80;
+const MOST_FINALISTS = 5;
+const BLOCK_LINES = 5;
+const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax)\b/i;
+
+/** Whether two keys are one company's: the same, one the start of the other, or a misread apart. */
+function isSameCompany(a: string, b: string): boolean {
+  const shorter = Math.min(a.length, b.length);
+  return (
+    a === b ||
+    (shorter >= 5 && (a.startsWith(b) || b.startsWith(a))) ||
+    (shorter >= 8 && oneSlipApart(a, b))
+  );
+}
+
+/** The name and the lines that are set close under it. */
+function blockOf({ cell, end }: Mention): Cell[] {
+  const lines = [end, ...linesBelow(end, BLOCK_LINES)];
+  const gap = lines.findIndex((line, at) => {
+    const previous = lines[at - 1];
+    return (
+      previous && line.y - previous.y > (at === 1 ? 1.6 : 1.1) * (line.height + previous.height)
+    );
+  });
+  return [cell, ...lines.slice(1, gap < 0 ? undefined : gap)];
+}
+
+function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): number {
+  const { name, cell, party } = mention;
+  const [own = '', ...lines] = blockOf(mention).map(({ text }) => text);
+  const depth = (cell.y - (cell.page[0]?.y ?? 0)) / usualHeight;
+  const isPostal = (text: string): boolean =>
+    isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
+  return weigh([
+    [party === 'seller', 6],
+    [party === 'payee', 2.5],
+    [isGreeting(own), 3],
+    [isFirst, 1.5],
+    [depth < 6 && !party, 1.5],
+    [!party, 1.5 * Math.min(1, Math.max(-0.3, cell.height / usualHeight - 1))],
+    [party !== 'payee' && [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal), 1.2],
+    [
+      party !== 'payee' &&
+        [own, ...lines, rightOf(cell)?.text.match(/^(?:phone|tel|www).*/i)?.[0] ?? ''].some(
+          (text) => PHONE.test(text) || CONTACT.test(text),
+        ),
+      1.5,
+    ],
+    [endsInTrade(name) || hasLegalEnding(name), 1.3],
+    [isOnlyTrade(name), -1.5],
+    [mention.key.length < 4 || /^[a-z]/.test(name), -2],
+    [/^[^:]*$/.test(own) && !party && /:$/.test(leftOf(cell)?.text ?? ''), -2],
+  ]);
+}
+
+/** Of one company's printings, the fullest name that is not a lockbox's or a branch's. */
+function fullestName(top: Mention, same: readonly Mention[]): string {
+  const isFuller = ({ name, key }: Mention): boolean =>
+    key.startsWith(top.key) && key !== top.key && endsInTrade(name);
+  const fuller = endsInTrade(top.name) ? undefined : same.find(isFuller);
+  const spellings = same.filter(({ key }) => key === (fuller ?? top).key);
+  const spaces = ({ name }: Mention): number => name.split(' ').length;
+  return best([fuller ?? top, ...spellings], spaces)?.name ?? top.name;
+}
+
+/** The seller. It is named on the first page, or in the small print that ends the last. */
+export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry[] = []): Vendor {
+  const [first = [], ...later] = pages;
+  const ends = [first, ...later.slice(-1)];
+  const usualHeight = median(first.map(({ height }) => height)) || 1;
+  const all = ends.flatMap(mentionsIn);
+  const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
+  const others = mentions.filter(({ party }) => party === 'other');
+  const possible = mentions.filter(
+    ({ key, party }) =>
+      party === 'seller' ||
+      !others.some(
+        (other) => isSameCompany(key, other.key) && other.key.length >= 0.7 * key.length,
+      ),
+  );
+  const sites = sitesIn(ends.flat());
+  const finalists = possible
+    .map((mention) => {
+      const { key, cell } = mention;
+      const same = possible.filter((other) => isSameCompany(key, other.key));
+      const echoes = weigh([
+        [same.some((other) => other !== mention && other.cell.page === cell.page), 1],
+        [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
+        [sites.some((site) => isSameCompany(site, key)), 2],
+      ]);
+      const isFirst = mention === possible[0] && cell.index < 12;
+      return { mention, same, score: ownScore(mention, usualHeight, isFirst) + echoes };
+    })
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MOST_FINALISTS)
+    .map(({ mention, same, score }) => {
+      const name = fullestName(mention, same);
+      const listed = listedValue(name, vendors);
+      return { mention, same, name: listed ?? name, score: score + (listed ? 2 : 0) };
+    });
+  const top = best(finalists, ({ score }) => score);
+  const rival = finalists.find(({ mention }) => !top?.same.includes(mention));
+  const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= LEAST_LEAD;
+  // A payee may be a lender that collects for many sellers.
+  const blocks = isSure ? top.same.filter(({ party }) => party !== 'payee').flatMap(blockOf) : [];
+  return { name: isSure ? top.name : undefined, marks: marksIn(blocks) };
+}

@@ -1,0 +1,49 @@
+import type { ListEntry } from '../../model/docTypes';
+import { fold } from '../../utils/fold';
+import { isOnlyTrade } from '../businessWords';
+import { oneSlipApart } from '../text';
+import { companyKey } from './parties';
+
+const SHORTEST_PART = 5;
+const SHORTEST_WITH_SLIP = 9;
+
+interface Listed {
+  value: string;
+  key: string;
+}
+
+const keyed = new WeakMap<readonly ListEntry[], Listed[]>();
+
+function listedIn(vendors: readonly ListEntry[]): Listed[] {
+  const listed =
+    keyed.get(vendors) ??
+    vendors.map(({ value, label }) => ({ value, key: companyKey(fold(label ?? value)) }));
+  keyed.set(vendors, listed);
+  return listed;
+}
+
+/** The value of the one entry that is this name, or the name less the words for its trade. */
+export function listedValue(name: string, vendors: readonly ListEntry[]): string | undefined {
+  const key = companyKey(fold(name));
+  const words = fold(name).split(' ');
+  const shortForms = words.flatMap((_, at) =>
+    at > 0 && isOnlyTrade(words.slice(at).join(' '))
+      ? companyKey(words.slice(0, at).join(' '))
+      : [],
+  );
+  const fits: ((listed: string) => boolean)[] = [
+    (listed) => listed === key,
+    (listed) =>
+      key.length >= SHORTEST_WITH_SLIP && listed.length === key.length && oneSlipApart(listed, key),
+    (listed) => shortForms.includes(listed),
+    (listed) =>
+      key.length >= SHORTEST_PART &&
+      listed.startsWith(key) &&
+      isOnlyTrade(listed.slice(key.length)),
+  ];
+  for (const fit of fits) {
+    const [first, second] = listedIn(vendors).filter((entry) => entry.key && fit(entry.key));
+    if (first) return second ? undefined : first.value;
+  }
+  return undefined;
+}
