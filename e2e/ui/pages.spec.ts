@@ -61,6 +61,20 @@ test('in a long strip a swipe scrolls, and a hold drags', async ({ app, server }
   ]);
 });
 
+test('a page held at the end of a long strip scrolls it', async ({ app, page, server }) => {
+  await importSheets(app, [...Array(9).fill('white'), 'blue']);
+  await expect(app.button('Page 10')).toBeInViewport({ ratio: 1 });
+  await app.button('Page 10').hover();
+  const { y } = (await app.button('Page 10').boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(600);
+  await page.mouse.move(20, y + 30, { steps: 5 });
+  await expect(app.button('Page 1')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Page 10')).toHaveText('1');
+  await page.mouse.up();
+  expect((await sentColours(app, server))[0]).toBe('blue');
+});
+
 test('the preview reorders without dragging, and deletes after asking', async ({ app, server }) => {
   await importSheets(app, ['red', 'green', 'blue', 'yellow']);
   await app.tap('Page 4');

@@ -68,6 +68,7 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
             id={id}
             thumbnail={pages[index]?.thumbnailUri}
             unreadable={Boolean(pages[index]?.unreadable)}
+            unfinished={Boolean(pages[index]?.unfinished)}
             open={open}
             edgeScroll={edgeScroll}
             index={index}

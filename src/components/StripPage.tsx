@@ -22,6 +22,7 @@ interface Props {
   /** Absent while the page is being stored. */
   thumbnail: string | undefined;
   unreadable: boolean;
+  unfinished: boolean;
   open: OpenPicture;
   edgeScroll: EdgeScroll;
   /** The page's stored place. */
@@ -48,7 +49,7 @@ function Arriving(): ReactNode {
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
   const { id, thumbnail, unreadable, open, index, slot, holdToDrag, draggable } = props;
-  const { edgeScroll, onPress, onDrag, onDrop } = props;
+  const { unfinished, edgeScroll, onPress, onDrag, onDrop } = props;
   const styles = useStyles();
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
   const [lifted, setLifted] = useState(false);
@@ -108,6 +109,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
             index + 1,
           )}
           aria-hidden={!thumbnail}
+          aria-busy={unfinished}
           disabled={!thumbnail}
           onPress={() => {
             if (!dragged.current) onPress(id);

@@ -72,8 +72,11 @@ interface IncomingPage {
   replaces?: string;
 }
 
-/** A picture that is stored, or why it is not. */
-type Stored = { plain: Page; scanned: boolean } | PageProblem[];
+interface StoredPicture {
+  plain: Page;
+  scanned: boolean;
+}
+type Stored = StoredPicture | PageProblem[];
 
 function storageProblem(error: unknown): PageProblem[] {
   if (error instanceof StorageError) return [{ code: 'writeFailed' }];
@@ -180,23 +183,29 @@ export function createPages(
         changePending(draft.id, (ids) => ids.filter((id) => id !== pageId));
       }
     });
-    try {
-      // Queued now, so that `settled` and the user's edits come after it.
-      const [stored, picture] = await inTurn('scan', async () => {
-        const both = await Promise.all([storing, source]);
-        const [done, taken] = both;
-        if ('plain' in done && !done.scanned && !('code' in taken))
-          await scanner.finish(draft, done.plain, taken, pagesLeft(draft.id) + 1);
-        return both;
+    // Both are queued now, so that `settled` and the user's edits come after them.
+    const afterStoring = (
+      step: keyof typeof PRIORITY,
+      work: (stored: StoredPicture, picture: Picture) => Promise<void> | false,
+    ): Promise<unknown> =>
+      inTurn(step, async () => {
+        const [stored, picture] = await Promise.all([storing, source]);
+        if ('plain' in stored && !('code' in picture)) await work(stored, picture);
       });
-      if (!('plain' in stored)) return stored;
-      if (!('code' in picture) && KINDS[draft.kind].paper)
-        await inTurn('original', () => scanner.sharpenOriginal(draft, stored.plain, picture));
-      return [];
-    } finally {
-      const picture = await source;
-      if (!('code' in picture)) picture.release();
-    }
+    await Promise.allSettled([
+      afterStoring(
+        'scan',
+        ({ plain, scanned }, picture) =>
+          !scanned && scanner.finish(draft, plain, picture, pagesLeft(draft.id) + 1),
+      ),
+      afterStoring('original', ({ plain }, picture) =>
+        scanner.sharpenOriginal(draft, plain, picture),
+      ),
+    ]);
+    const picture = await source;
+    if (!('code' in picture)) picture.release();
+    const stored = await storing;
+    return 'plain' in stored ? [] : stored;
   }
 
   function fromCamera(take: () => Promise<Picture>): IncomingPage['source'] {
@@ -231,7 +240,7 @@ export function createPages(
     pending,
     count,
     pagesLeft,
-    settled: () => inTurn('scan', () => undefined),
+    settled: () => inTurn('original', () => undefined),
 
     shoot: async (draft, take) =>
       pagesLeft(draft.id) > 0

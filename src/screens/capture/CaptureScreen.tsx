@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { holdsPdf } from '../../common/model/page';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
@@ -53,6 +54,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     captures.state,
     ({ all }) => (all.get(draft.id)?.pages.findIndex(({ id }) => id === retake) ?? -1) + 1,
   );
+  const hasPdf = useStore(captures.state, ({ all }) => holdsPdf(all.get(draft.id)?.pages));
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [flash, setFlash] = useState(false);
@@ -116,7 +118,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                     )
                   ) : (
                     <>
-                      {!sideways && <Tally count={count} />}
+                      {!sideways && !hasPdf && <Tally count={count} />}
                       <DraftPages draft={draft} onRetake={setRetake} onPreview={setPreviewing} />
                     </>
                   )}

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
 import { AppState, Platform } from 'react-native';
@@ -88,10 +89,7 @@ function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
     }
   }
 
-  return {
-    widthPx: image.width,
-    heightPx: image.height,
-
+  const steps: Pick<Photo, 'sample' | 'render'> = {
     async sample(part, widthPx, heightPx) {
       const cut = await cutOut(image, part, widthPx, heightPx);
       await draw(cut, [0, 0, 1, 1], { ...UNCHANGED, widthPx, heightPx });
@@ -128,8 +126,16 @@ function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
         throw error;
       }
     },
+  };
 
-    close: () => release(image, gl),
+  // Every step draws into the one framebuffer.
+  const oneAtATime = new Mutex();
+  return {
+    widthPx: image.width,
+    heightPx: image.height,
+    sample: (...wanted) => oneAtATime.runExclusive(() => steps.sample(...wanted)),
+    render: (...wanted) => oneAtATime.runExclusive(() => steps.render(...wanted)),
+    close: () => void oneAtATime.runExclusive(() => release(image, gl)),
   };
 }
 
