@@ -21,7 +21,7 @@ const TEMPLATE = `<!doctype html>
 <title>Invitations to <%= it.serverName %></title>
 <style>
   @page { margin: 12mm }
-  body { max-width: 186mm; margin: 0 auto; font: 10.5pt/1.3 system-ui, sans-serif; color: #000; background: #fff }
+  body { max-width: 186mm; margin: 0 auto; font: 10pt/1.25 system-ui, sans-serif; color: #000; background: #fff }
   article { display: flex; align-items: center; gap: 4mm; box-sizing: border-box; min-height: 60mm; padding: 3mm 0; border-bottom: 1px dashed #666; break-inside: avoid; overflow-wrap: anywhere }
   svg { flex: none; width: 50mm; height: 50mm }
   article > div { flex: 1 }
@@ -49,7 +49,7 @@ const TEMPLATE = `<!doctype html>
         <li>Sirve una vez, antes del <%= it.es %>. No lo comparta.</li>
       </ol>
     </div>
-    <p class="server">Field Capture · <%= it.serverName %> · <%= it.baseUrl %></p>
+    <p class="server"><%= it.serverName %> · <%= it.baseUrl %></p>
   </div>
 </article>
 <% } %>

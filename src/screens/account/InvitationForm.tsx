@@ -8,7 +8,7 @@ import type { Invitation } from '../../common/session/invitationLink';
 import { changeMadeBy } from '../../common/session/sessionState';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
-import { ActionRow, Button, type Action } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Lock, Server, UserRound } from '../../components/icons';
 import { Intro } from '../../components/Intro';
@@ -81,12 +81,6 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     else session.showInvitation(null);
   }
 
-  const openApp = openInInstalledApp;
-  const otherActions: Action[] = [
-    ...(openApp ? [{ label: words.openApp, onPress: () => openApp(invitation) }] : []),
-    { label: strings().cancel, look: 'plain', onPress: close },
-  ];
-
   return (
     <Screen
       footer={
@@ -104,11 +98,19 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
               : { title: baseUrl })}
           />
         </Group>
+        {openInInstalledApp && (
+          <Button
+            compact
+            look="secondary"
+            label={words.openApp}
+            onPress={() => openInInstalledApp?.(invitation)}
+          />
+        )}
         <View role="form" style={styles.form}>
           {newPassword.fields}
         </View>
         <SignInOutcome problem={problem} scroller={scroller} />
-        <ActionRow actions={otherActions} />
+        <Button compact look="plain" label={strings().cancel} onPress={close} />
       </Content>
       {dialog}
     </Screen>
