@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { Option, type Command } from 'commander';
-import { readAddress } from '../../src/common/session/address';
-import { browserLinkOf } from '../../src/common/session/invitationLink';
+import { browserLinkOf } from '../../src/common/api/protocol/invitations';
 import { Invitations, newInvitationCode } from '../accounts/invitations';
 import { describeKinds } from '../accounts/kinds';
 import { PASSWORD_COST } from '../accounts/passwords';
@@ -79,8 +78,10 @@ function inviteesOf(users: Users, names: string[], all = false): User[] {
 }
 
 function baseUrlOf(typed: string): string {
-  const address = readAddress(typed, null);
-  if ('baseUrl' in address) return address.baseUrl;
+  const address = typed.includes('//') ? typed : `https://${typed.trim()}`;
+  const url = URL.canParse(address) ? new URL(address) : undefined;
+  if (url?.protocol === 'https:')
+    return url.origin + url.pathname.replace(/(\/index\.html|\/+)$/, '');
   throw new AdminError(
     '--address is where phones reach the server, such as https://docs.example.com.',
   );

@@ -1,7 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { Cancel } from '../common/interfaces/platform';
 import { docKindSchema } from '../common/model/docTypes';
-import { appLinkOf, type Invitation } from '../common/session/invitationLink';
+import type { Invitation } from '../common/api/protocol/invitations';
+import { appLinkOf } from '../common/session/invitationLink';
 import type { DraftParams, Routes } from './routes';
 
 const PLAIN_SCREENS = ['Outbox', 'History', 'Settings'];

@@ -5,8 +5,12 @@ import { onHost } from '../phone/host';
 import * as user from './user';
 import { launch, quit, world } from './world';
 
-const { Database } = onHost<any>('../../server/store/database.ts');
-const { Invitations, newInvitationCode } = onHost<any>('../../server/accounts/invitations.ts');
+const { Database } = onHost<typeof import('../../server/store/database')>(
+  '../../server/store/database.ts',
+);
+const { Invitations, newInvitationCode } = onHost<
+  typeof import('../../server/accounts/invitations')
+>('../../server/accounts/invitations.ts');
 
 async function linkFor(username, baseUrl) {
   const invitee = await world.server.addUser(username);
@@ -25,9 +29,10 @@ async function choosePassword() {
 test('a link sets up a new phone, and one to another address asks while there is unsent work', async () => {
   const listen = jest.spyOn(Linking, 'addEventListener');
   await quit();
+  listen.mockClear();
   await launch();
   await user.see('Server setup');
-  const open = (url) => act(() => listen.mock.lastCall![1]({ url }));
+  const open = (url) => act(() => listen.mock.calls.forEach(([, listener]) => listener({ url })));
   const place = () => {
     const { server, account } = world.services.session.state.getState();
     return [server?.baseUrl, account?.username];

@@ -1,4 +1,5 @@
-import { appLinkOf, browserLinkOf, invitationIn } from './invitationLink';
+import { browserLinkOf } from '../api/protocol/invitations';
+import { appLinkOf, invitationIn } from './invitationLink';
 
 const invitation = {
   baseUrl: 'https://docs.example.com:8443/a%20b',

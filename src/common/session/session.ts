@@ -22,7 +22,7 @@ import {
   setupOf,
   type SignInResult,
 } from './handshake';
-import type { Invitation } from './invitationLink';
+import type { Invitation } from '../api/protocol/invitations';
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
