@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { Option, type Command } from 'commander';
-import { browserLinkOf } from '../../src/common/api/protocol/invitations';
+import { browserLinkOf } from '../../src/common/api/protocol';
 import { Invitations, newInvitationCode } from '../accounts/invitations';
 import { describeKinds } from '../accounts/kinds';
 import { PASSWORD_COST } from '../accounts/passwords';

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import type { Cancel } from '../common/interfaces/platform';
-import type { Invitation } from '../common/api/protocol/invitations';
+import type { Invitation } from '../common/api/protocol';
 import type { Routes } from './routes';
 
 /** No link names a screen of the phone app. */

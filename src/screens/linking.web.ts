@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { Cancel } from '../common/interfaces/platform';
 import { docKindSchema } from '../common/model/docTypes';
-import type { Invitation } from '../common/api/protocol/invitations';
+import type { Invitation } from '../common/api/protocol';
 import { appLinkOf } from '../common/session/invitationLink';
 import type { DraftParams, Routes } from './routes';
 

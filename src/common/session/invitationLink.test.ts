@@ -1,4 +1,4 @@
-import { browserLinkOf } from '../api/protocol/invitations';
+import { browserLinkOf } from '../api/protocol';
 import { appLinkOf, invitationIn } from './invitationLink';
 
 const invitation = {

@@ -1,4 +1,4 @@
-import { fragmentOf, type Invitation } from '../api/protocol/invitations';
+import { fragmentOf, type Invitation } from '../api/protocol';
 import { readAddress } from './address';
 
 /** Also in app.json. */

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
 import { ApiError, failedWith, isConnectionFailure, type ApiFailure } from '../api/failure';
-import type { Credentials } from '../api/protocol';
+import type { Credentials, Invitation } from '../api/protocol';
 import { belongsTo } from '../model/capture';
 import type { Observable } from '../utils/observable';
 import type { Platform } from '../interfaces/platform';
@@ -22,7 +22,6 @@ import {
   setupOf,
   type SignInResult,
 } from './handshake';
-import type { Invitation } from '../api/protocol/invitations';
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';

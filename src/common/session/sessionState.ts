@@ -1,7 +1,6 @@
-import { canonicalName } from '../api/protocol';
+import { canonicalName, type Invitation } from '../api/protocol';
 import { fold } from '../utils/fold';
 import type { Account, Person, ServerConfig } from '../storage/sessionRecords';
-import type { Invitation } from '../api/protocol/invitations';
 
 export interface SessionState {
   /** Null leads to Server setup. */

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { belongsTo } from '../../common/model/capture';
 import { countCaptures } from '../../common/queries/captures';
 import type { ConnectProblem } from '../../common/session/connectProblem';
-import type { Invitation } from '../../common/api/protocol/invitations';
+import type { Invitation } from '../../common/api/protocol';
 import { changeMadeBy } from '../../common/session/sessionState';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
