@@ -11,8 +11,7 @@ const NOT_DRAWN = /[\p{Bidi_Control}\p{Variation_Selector}]/gu;
 /** fontkit reverses any text that has one of these scripts, its digits included. */
 const REVERSED_BY_FONTKIT =
   /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}\p{Script=Nko}]/u;
-/** Given a list of features, pdfkit shapes a run as a whole and not word by word. */
-const WHOLE_RUN = { features: [], lineBreak: false, baseline: 'alphabetic' as const };
+const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
 
 /** Text in one font and one direction. */
 interface Run {
@@ -57,9 +56,14 @@ function runsOf(line: string): Run[] {
     .sort((a, b) => placeOf(a) - placeOf(b));
 }
 
+/** pdfkit shapes word by word, from a cache, unless it is given features. That would misorder words. */
+function optionsFor(text: string): PDFKit.Mixins.TextOptions {
+  return REVERSED_BY_FONTKIT.test(text) ? { ...ON_BASELINE, features: [] } : ON_BASELINE;
+}
+
 function widthOfRun(pdf: Pdf, { font, text }: Run, size: number): number {
   // pdfkit takes an opened font, which its typings lack.
-  return pdf.font(font as unknown as Buffer, size).widthOfString(text, WHOLE_RUN);
+  return pdf.font(font as unknown as Buffer, size).widthOfString(text, optionsFor(text));
 }
 
 export function widthOfLine(pdf: Pdf, line: string, size: number): number {
@@ -80,7 +84,7 @@ export function drawLine(
   let x = 0;
   for (const run of runs) {
     const width = widthOfRun(pdf, run, size);
-    pdf.text(run.text, x, 0, WHOLE_RUN);
+    pdf.text(run.text, x, 0, optionsFor(run.text));
     x += width;
   }
   pdf.restore();
