@@ -27,6 +27,8 @@ const RELOAD_EVERY_MS = 500;
 /** New documents are delivered at once. This timer picks up delayed ones, and those that a command has put back. */
 const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
+const CATALOG_EVERY_MS = 2000;
+const CATALOG_AT_MOST_MS = 1000;
 const REMOVE_OLD_PAGES_EVERY_MS = DAY_MS / 4;
 /** How long uploads get to finish at a stop. A phone sends the rest again. */
 const GRACE_MS = 3000;
@@ -146,6 +148,7 @@ async function assemble(
   tasks.every(RELOAD_EVERY_MS, certificate.refresh);
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
   tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
+  tasks.every(CATALOG_EVERY_MS, () => core.office.catalog.catchUp(CATALOG_AT_MOST_MS));
   tasks.every(REMOVE_OLD_PAGES_EVERY_MS, removeOldPages);
   tasks.every(DAY_MS, async () => {
     const warning = expiryWarning(certificate.current, clock.now());
