@@ -9,7 +9,7 @@ const { numberedPages, testPdf } = onHost<typeof import('../../server/testing/pd
   '../../server/testing/pdfs.ts',
 );
 
-test('a phone refuses a locked PDF by name, sends another as unchecked, and later drops it', async () => {
+test('a phone refuses a locked PDF by name, sends and corrects another, and later drops it', async () => {
   await signIn();
   await tap('Invoice');
   documentPicker.file = { name: 'bank.pdf', bytes: await testPdf([['x']], { userPassword: 'x' }) };
@@ -32,6 +32,16 @@ test('a phone refuses a locked PDF by name, sends another as unchecked, and late
   const [{ index, pdfPath }] = await world.server.delivered();
   expect(index).toMatchObject({ pageCount: 2, uncheckedPages: [1, 2] });
   expect(readFileSync(pdfPath).equals(bytes)).toBe(true);
+
+  await tap(/^History/);
+  await tap(/^Send a correction/);
+  await see('June 5%.pdf');
+  await fill({ Amount: '2.00' });
+  await tap('Save to outbox');
+  await arrived(2);
+  const [, correction] = await world.server.delivered();
+  expect(correction.index).toMatchObject({ corrects: index.serverDocId, pageCount: 2 });
+  expect(readFileSync(correction.pdfPath).equals(bytes)).toBe(true);
 
   await quit();
   world.clock.jump(HISTORY_KEPT_MS + 1);

@@ -23,10 +23,10 @@ let pdf: PDFDocumentProxy;
 
 async function withPage<Result>(
   number: number,
-  use: (page: PDFPageProxy) => Promise<Result>,
+  job: (page: PDFPageProxy) => Promise<Result>,
 ): Promise<Result> {
   const page = await pdf.getPage(number);
-  return use(page).finally(() => page.cleanup());
+  return job(page).finally(() => page.cleanup());
 }
 
 // A PDF's scripts run only in pdf.js's sandbox, which is not part of the app.

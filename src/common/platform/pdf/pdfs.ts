@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
 import type { Pdfs } from '../../interfaces/pdfs';
 
+type Parser = typeof import('../../utils/countPdfPages');
+
 export function createPdfs(): Pdfs {
   return {
     async pick() {
@@ -16,9 +18,8 @@ export function createPdfs(): Pdfs {
 
     async inspect(file) {
       // Loaded here, so that the parser adds nothing to the time that a launch takes.
-      // eslint-disable-next-line @typescript-eslint/no-require-imports
-      const parser =
-        require('../../utils/countPdfPages') as typeof import('../../utils/countPdfPages');
+      // eslint-disable-next-line @typescript-eslint/no-require-imports, no-restricted-globals
+      const parser = require('../../utils/countPdfPages') as Parser;
       return parser.countPdfPages((await fs.readFile(pathOf(file.uri), 'base64')) as string);
     },
   };
