@@ -6,7 +6,7 @@ import { labelledValue, summarize } from './summary';
 export function searchTextOf(capture: Capture): string {
   const { title, facts } = summarize(capture);
   const values = Object.keys(capture.fieldValues).map((key) => labelledValue(capture, key));
-  return searchForm([title, facts, ...values, capture.serverDocId].join(' '));
+  return searchForm([title, facts, ...values, capture.serverDocId, capture.corrects].join(' '));
 }
 
 /** Every word typed must occur, whatever its case, accents and punctuation. */

@@ -43,6 +43,8 @@ function queuedLabel(capture: Capture, pause: Pause | null): string {
 
 function draftDetail({ pages, doubt }: Capture): string {
   const damaged = pages.findIndex((page) => page.damaged);
+  const pdfName = pages[0]?.pdf?.name;
+  if (damaged >= 0 && pdfName) return sendProblemText({ code: 'damagedPage', page: 1 }, pdfName);
   if (damaged >= 0) return words().damagedPage(damaged + 1);
   return doubt ? words().draftInDoubt : words().draftDetail;
 }
@@ -75,7 +77,8 @@ export function statusOf(capture: Capture, pause: Pause | null, today: string): 
       };
     }
     case 'failed': {
-      const why = capture.lastError && sendProblemText(capture.lastError);
+      const why =
+        capture.lastError && sendProblemText(capture.lastError, capture.pages[0]?.pdf?.name);
       const detail = [again, why, nextStep(capture, today)].filter(Boolean).join(' ');
       return { tone: 'failed', label: words().failed, detail };
     }

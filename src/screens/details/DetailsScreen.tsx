@@ -129,7 +129,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
               );
             })}
             {refundable && (
-              <View style={styles.whole}>
+              <View style={[styles.whole, styles.refund]}>
                 <RefundSwitch draft={stored} onChange={form.setRefund} />
               </View>
             )}
@@ -147,6 +147,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
   whole: { width: '100%', marginBottom: space.m },
+  refund: { marginTop: space.s },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   discard: { flexGrow: 1 },
   save: { flexGrow: 8 },

@@ -32,6 +32,8 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { files, snackbar } = useServices().platform;
   const { largeText } = useBreakpoints();
   const { id, kind, pages, serverDocId, unsentVersion, lost } = capture;
+  // The summary says that it is a correction, and a second id would only crowd the row.
+  const remarks = remarksOn({ ...capture, corrects: undefined });
   const { history, correction, status } = strings();
   return (
     <View role="group" aria-label={summarize(capture).title} style={styles.row}>
@@ -50,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
           <Text variant="caption" color="secondary" style={styles.id}>
             {serverDocId}
           </Text>
-          {[...remarksOn(capture), ...(replaced ? [correction.replaced] : [])].map((remark) => (
+          {[...remarks, ...(replaced ? [correction.replaced] : [])].map((remark) => (
             <Text
               key={remark}
               variant="caption"
@@ -80,7 +82,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
   document: {
     flex: 1,
     flexDirection: 'row',
