@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { invoice, testJpeg } from '../testing';
+import { barePdfOf } from '../testing/barePdf';
 
 const t = serverForEachTest();
 
@@ -57,4 +60,16 @@ test('a PDF has its caption, the words on each page and its photos, and the inde
   expect(second.text).toMatch(/Page 2 of 2, continued from page 1.*Gasket/);
   expect(pdf.info.Title).toContain('Invoice (REFUND), FERG01 Ferguson');
   expect(pdf.info.Keywords).toContain('42.50');
+});
+
+test('an imported PDF is delivered byte for byte, and only by itself', async () => {
+  const imported = await barePdfOf(testJpeg('scan'));
+  const pageId = randomUUID();
+  const ref = (await t.phone.begin(pageId, imported)).headers['uploaded-ref'];
+  const mixed = invoice([ref, await t.phone.upload(testJpeg('photo'))]);
+  expect((await t.phone.call('POST', '/documents', mixed)).status).toBe(422);
+
+  await t.phone.create(invoice([ref]));
+  const [{ pdfPath }] = await t.server.delivered();
+  expect(await readFile(pdfPath)).toEqual(imported);
 });
