@@ -1,14 +1,19 @@
+import { clustered, findWriting } from './findWriting';
 import { newPlane, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
+
+// Looked up once, since a global is slow to reach from a loop over pixels.
+const { abs, log, max, round } = Math;
 
 /** Changes in the logarithm of a channel across two cells: any steep one, or a sudden slight one. */
 const STEEP_EDGE = 0.16;
 const SUDDEN_EDGE = 0.045;
 /** Of the main print's strength, what other marks need to count as print. */
 const PRINT_SHARE = 0.5;
-const FAINT_SHARE = 0.25;
 /** Of a region's cells, how many hold print if it is paper and not a speckled table. */
 const LEAST_PRINTED = 0.03;
+/** In cells, about a word. */
+const LEAST_LONE_PRINT = 8;
 /** How far a shadow can darken paper, and change the logarithm of its tint. */
 const DEEPEST_SHADOW = 0.3;
 const TINT_CHANGE = 0.25;
@@ -17,13 +22,10 @@ const WIDEST_GAP = 6;
 /** How bright a cell on a region's edge is, beside the region, if it is mostly paper. */
 const RIM_SHARE = 0.6;
 
-/** Marked cells among the 5 × 3 round one, for it to be writing. */
-const LEAST_CLUSTER = 4;
-
 /** The share of the photo above which a darker region is a shadow or a table, and no logo. */
 const WIDE_REGION = 0.02;
 
-const LOG = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + 12));
+const LOG = Float32Array.from({ length: 256 }, (_, level) => log(level + 12));
 
 export interface Paper {
   /** By cell, 1 on the paper. */
@@ -113,7 +115,7 @@ function printWeight({ inked }: Region, { marks, groundBrightness }: Survey): nu
 function paperTest(main: Region, { ground, groundBrightness }: Survey): (at: number) => boolean {
   const [{ data: red }, { data: green }, { data: blue }] = ground;
   const mean = (data: Uint8Array): number =>
-    Math.round(main.inked.reduce((total, at) => total + data[at]!, 0) / main.inked.length);
+    round(main.inked.reduce((total, at) => total + data[at]!, 0) / main.inked.length);
   const redTint = LOG[mean(red)]! - LOG[mean(green)]!;
   const blueTint = LOG[mean(blue)]! - LOG[mean(green)]!;
   const level = mean(groundBrightness.data);
@@ -121,30 +123,10 @@ function paperTest(main: Region, { ground, groundBrightness }: Survey): (at: num
     const share = groundBrightness.data[at]! / level;
     const middle = LOG[green[at]!]!;
     const change =
-      Math.abs(LOG[red[at]!]! - middle - redTint) + Math.abs(LOG[blue[at]!]! - middle - blueTint);
+      abs(LOG[red[at]!]! - middle - redTint) + abs(LOG[blue[at]!]! - middle - blueTint);
     // A second slip of another colour is about as bright as the first; a table rarely is.
     return share >= DEEPEST_SHADOW && change < TINT_CHANGE * (share > 0.8 ? 3 : 1);
   };
-}
-
-/** The cells that pass the test and are not alone in it, as a speck of dirt is. */
-function clustered({ width, height }: Plane, test: (at: number) => boolean): Uint8Array {
-  const passed = new Uint8Array(width * height);
-  const cells: number[] = [];
-  for (let at = 0; at < passed.length; at++) if (test(at)) passed[cells[cells.push(at) - 1]!] = 1;
-  const kept = new Uint8Array(passed.length);
-  for (const at of cells) {
-    const column = at % width;
-    const first = Math.max(-2, -column);
-    const last = Math.min(2, width - 1 - column);
-    let count = 0;
-    for (let step = first; step <= last && count < LEAST_CLUSTER; step++) {
-      count +=
-        (passed[at + step - width] ?? 0) + passed[at + step]! + (passed[at + step + width] ?? 0);
-    }
-    if (count >= LEAST_CLUSTER) kept[at] = 1;
-  }
-  return kept;
 }
 
 /**
@@ -156,7 +138,7 @@ export function findPaper(found: Survey): Paper | null {
   const edges = findEdges(found);
   const regions = findRegions(found, edges).filter(({ inked }) => inked.length > 0);
   const weights = regions.map((region) => printWeight(region, found));
-  const main = regions[weights.indexOf(Math.max(...weights))];
+  const main = regions[weights.indexOf(max(...weights))];
   if (!main) return null;
 
   const typical = ({ data }: Plane): number => {
@@ -179,18 +161,16 @@ export function findPaper(found: Survey): Paper | null {
   const plain = new Uint8Array(mask.data.length);
   const kept: number[] = [];
   for (const region of regions) {
-    const printed = region.inked.filter((at) => print[at]).length;
-    const isPaper = region === main || printed >= Math.max(3, LEAST_PRINTED * region.cells.length);
+    const printed = region.inked.filter((at) => print[at]);
+    const isPaper =
+      region === main || printed.length >= max(3, LEAST_PRINTED * region.cells.length);
     const isWide = region.cells.length > WIDE_REGION * mask.data.length;
     if (isWide && couldBePaper(region.cells[region.cells.length >> 1]!)) {
       for (const at of region.cells) plain[at] = 1;
     }
     // A few words alone in a shadow are kept, though the rest of their region is in doubt.
-    for (const at of isPaper
-      ? region.cells
-      : printed >= 8
-        ? region.inked.filter((at) => print[at])
-        : []) {
+    const words = printed.length >= LEAST_LONE_PRINT ? printed : [];
+    for (const at of isPaper ? region.cells : words) {
       mask.data[at] = 1;
       kept.push(at);
     }
@@ -200,29 +180,12 @@ export function findPaper(found: Survey): Paper | null {
   const levels = found.groundBrightness.data;
   const steps = mask.data.slice();
   flood(mask, kept, (at, from) => {
-    if (steps[at] || steps[from]! > WIDEST_GAP || !couldBePaper(at)) return false;
+    if (steps[at] || steps[from]! > WIDEST_GAP) return false;
     steps[at] = print[at] ? 2 : steps[from]! + 1;
     const isRim = steps[from] === 1 && levels[at]! > RIM_SHARE * levels[from]!;
-    if (print[at] || isRim) mask.data[at] = 1;
+    if (print[at] || (isRim && couldBePaper(at))) mask.data[at] = 1;
     return true;
   });
-  const leastMark = Math.min(9, FAINT_SHARE * markStrength);
-  const leastInk = Math.min(30, FAINT_SHARE * inkStrength);
-  const { width, data: onPaper } = mask;
-  const isInside = (at: number): boolean =>
-    Boolean(
-      onPaper[at - 2] && onPaper[at + 2] && onPaper[at - 2 * width] && onPaper[at + 2 * width],
-    );
-  const writing = clustered(mask, (at) => {
-    if (!onPaper[at] || ink.data[at]! < leastInk) return false;
-    // A logo, a bar code or a pen's stroke is strong, and too plain to be a mark.
-    return marks.data[at]! >= leastMark || (ink.data[at]! >= 0.75 * inkStrength && isInside(at));
-  });
-  return {
-    mask,
-    writing: { ...mask, data: writing },
-    plain,
-    inkStrength,
-    level: typical(found.groundBrightness),
-  };
+  const writing = findWriting(found, mask, { print, inkStrength, markStrength });
+  return { mask, writing, plain, inkStrength, level: typical(found.groundBrightness) };
 }

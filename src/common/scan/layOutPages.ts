@@ -11,6 +11,11 @@ const LEAST_GAIN = 1.25;
 const WIDEST_SHAPE = 0.75;
 /** Long paper that has too few pages left becomes narrower than this, and cannot be read. */
 const NARROWEST_PX = 280;
+/** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
+const QUALITY_SAVED = 0.21;
+/** A small page has few pixels to a letter and few bytes to save, so a full one gives up more. */
+const MORE_SAVED_WHEN_FULL = 0.11;
+const FULL_PAGE_PIXELS = 2_000_000;
 
 export interface Layout {
   /** As fractions of the photo, starting at the corner that becomes the top left. */
@@ -45,6 +50,8 @@ export function layOutPages(
     : [[0, 1]];
   const inPixels = (side: number): number =>
     Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale)));
+  const fullness = Math.min(1, (width * length * photoScale ** 2) / FULL_PAGE_PIXELS);
+  const saved = lighting ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
   const renders = bands.map(([top, bottom]) => ({
     widthPx: inPixels(width),
     heightPx: inPixels(length * (bottom - top)),
@@ -52,7 +59,7 @@ export function layOutPages(
     photoScale,
     lighting,
     blackBoxes: [],
-    quality,
+    quality: quality - saved,
   }));
   const isSqueezed = width * photoScale < Math.min(NARROWEST_PX, 0.6 * width * usefulScale);
   return { renders, isSqueezed };

@@ -1,3 +1,4 @@
+import { tonesOf } from './patches';
 import { countValues, percentile, type Plane } from './planes';
 
 export type Flaw = 'blurred' | 'shaken' | 'dark';
@@ -6,19 +7,29 @@ export type Flaw = 'blurred' | 'shaken' | 'dark';
 const DARKEST = 28;
 /** Readable photos measured 0.22 and more, and spoilt ones 0.19 and less. */
 const LEAST_CRISPNESS = 0.19;
+/** Against its own contrast alone, print needs edges steeper by the inverse of this. */
+const FADED_WEIGHT = 0.66;
+/** Of 255, what a sensor adds to any contrast. */
+const NOISE = 4;
 /** Shaking leaves the edges along its path sharp, so one direction is this much weaker. */
 const SHAKEN_SHARE = 0.55;
-/** Of a scene's contrast, how much its sharpest edges cross in two pixels of the small copy. */
-const HOPELESS_SHARE = 0.11;
-/** With less contrast a scene is a plain wall or the sky, which has no edges to judge. */
-const LEAST_SCENE_CONTRAST = 40;
+/** In pixels of the small copy, half of a span that even a blurred edge fits in. */
+const EDGE_REACH = 6;
+/** Of an edge's whole rise, how much a scene's sharpest edges make in two pixels, if hopeless. */
+const HOPELESS_SHARE = 0.42;
+/** With less of a rise, a scene is a plain wall or the sky, which has no edges to judge. */
+const LEAST_RISE = 24;
 
-/** For each of four directions, the change over two pixels that `share` of places stay within. */
-function steepness({ width, data }: Plane, share: number, step: number): number[] {
-  return [1, width, width + 1, width - 1].map((offset, direction) => {
+/**
+ * For each of four directions, the change between the pixels `reach` before and after a place that
+ * `share` of places stay within. Every `step`th row is looked at.
+ */
+function steepness({ width, data }: Plane, share: number, step: number, reach: number): number[] {
+  return [1, width, width + 1, width - 1].map((neighbour, direction) => {
     const counts = new Uint32Array(256);
-    for (let first = width; first < data.length - width; first += width * step) {
-      for (let at = first + 1, end = first + width - 1; at < end; at++) {
+    const offset = neighbour * reach;
+    for (let row = width * reach; row < data.length - width * reach; row += width * step) {
+      for (let at = row + reach, end = row + width - reach; at < end; at++) {
         const change = data[at + offset]! - data[at - offset]!;
         counts[change < 0 ? -change : change]!++;
       }
@@ -33,14 +44,16 @@ function steepness({ width, data }: Plane, share: number, step: number): number[
  * passes, and so does black print that is a little soft.
  */
 function judgePatch(patch: Plane): { crispness: number; evenness: number } {
-  const counts = countValues(patch.data);
-  const darkest = percentile(counts, 0.02);
-  const light = Math.max(percentile(counts, 0.9), 1);
-  const edges = steepness(patch, 0.98, 1);
-  const contrast = light - darkest + 4;
+  const { darkest, light } = tonesOf(patch);
+  const edges = steepness(patch, 0.98, 1, 1);
+  const weakest = Math.min(...edges);
+  const contrast = light - darkest + NOISE;
   return {
-    crispness: Math.min(...edges) / Math.sqrt(light * contrast),
-    evenness: Math.min(...edges) / Math.max(...edges, 1),
+    crispness: Math.max(
+      weakest / Math.sqrt(light * contrast),
+      (FADED_WEIGHT * (weakest - NOISE / 2)) / contrast,
+    ),
+    evenness: weakest / Math.max(...edges, 1),
   };
 }
 
@@ -63,10 +76,7 @@ export function flawOfPrint(patches: Plane[]): Flaw | null {
 
 /** A job photo is questioned only if nothing in it is even roughly in focus. */
 export function flawOfScene(brightness: Plane): Flaw | null {
-  const counts = countValues(brightness.data, 7);
-  const contrast = percentile(counts, 0.99) - percentile(counts, 0.01);
-  const sharpest = Math.max(...steepness(brightness, 0.999, 3));
-  return contrast >= LEAST_SCENE_CONTRAST && sharpest < HOPELESS_SHARE * contrast
-    ? 'blurred'
-    : null;
+  const sharpest = Math.max(...steepness(brightness, 0.999, 3, 1));
+  const rise = Math.max(...steepness(brightness, 0.999, 3, EDGE_REACH));
+  return rise >= LEAST_RISE && sharpest < HOPELESS_SHARE * rise ? 'blurred' : null;
 }

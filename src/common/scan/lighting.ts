@@ -1,10 +1,16 @@
 import type { Lighting } from '../interfaces/pixels';
 import { flood, type Paper } from './findPaper';
+import { tonesOf } from './patches';
+import type { Plane } from './planes';
 import type { Survey } from './survey';
+
+// Looked up once, since a global is slow to reach from a loop over pixels.
+const { max, min } = Math;
 
 /** Shares of the paper's light. Pencil and faded print are darker than `WHITE`, and grain is not. */
 const WHITE = 0.93;
-const BLACK = 0;
+/** Print paler than this is darkened, since compression would wear it away. */
+const PALE = 0.45;
 /** Off the paper, ground this much darker than the paper beside it is a logo or the table. */
 const SHADOW_SHARE = 0.75;
 const OBJECT_SHARE = 0.55;
@@ -12,7 +18,11 @@ const OBJECT_SHARE = 0.55;
 const LEAST_LIGHT = 24;
 
 /** Divides each place by the colour that blank paper has there. */
-export function evenLighting({ ground }: Survey, { mask, plain }: Paper): Lighting {
+export function evenLighting(
+  { ground }: Survey,
+  { mask, plain }: Paper,
+  patches: Plane[],
+): Lighting {
   const { width, height } = mask;
   const nearest = new Int32Array(width * height).fill(-1);
   const cells: number[] = [];
@@ -26,16 +36,21 @@ export function evenLighting({ ground }: Survey, { mask, plain }: Paper): Lighti
     const paper = nearest[at]!;
     let pull = 0;
     if (paper !== at) {
-      const share = Math.min(
+      const share = min(
         red[at]! / (red[paper]! + 1),
         green[at]! / (green[paper]! + 1),
         blue[at]! / (blue[paper]! + 1),
       );
-      pull = Math.min(1, Math.max(0, (SHADOW_SHARE - share) / (SHADOW_SHARE - OBJECT_SHARE)));
+      pull = min(1, max(0, (SHADOW_SHARE - share) / (SHADOW_SHARE - OBJECT_SHARE)));
     }
-    data[at * 4] = Math.max(LEAST_LIGHT, red[at]! + pull * (red[paper]! - red[at]!));
-    data[at * 4 + 1] = Math.max(LEAST_LIGHT, green[at]! + pull * (green[paper]! - green[at]!));
-    data[at * 4 + 2] = Math.max(LEAST_LIGHT, blue[at]! + pull * (blue[paper]! - blue[at]!));
+    data[at * 4] = max(LEAST_LIGHT, red[at]! + pull * (red[paper]! - red[at]!));
+    data[at * 4 + 1] = max(LEAST_LIGHT, green[at]! + pull * (green[paper]! - green[at]!));
+    data[at * 4 + 2] = max(LEAST_LIGHT, blue[at]! + pull * (blue[paper]! - blue[at]!));
   }
-  return { paper: { width, height, data }, black: BLACK, white: WHITE };
+  const ink = min(...patches.map(tonesOf).map(({ darkest, light }) => darkest / light));
+  return {
+    paper: { width, height, data },
+    black: max(0, 1.4 * (min(ink, 0.85) - PALE)),
+    white: WHITE,
+  };
 }

@@ -60,13 +60,33 @@ function crossing(a: Line, b: Line): Point {
   ];
 }
 
+/** Rows on wavy paper run several ways. Two long, parallel sides are then the better guide. */
+function squaredToSides(rows: Rows, hull: Point[]): Rows {
+  const heights = hull.map(([, y]) => y);
+  const length = Math.max(...heights) - Math.min(...heights);
+  const leanOf = (way: number): number => {
+    const at = hull.findIndex(
+      ([, y], from) => way * (hull[(from + 1) % hull.length]![1] - y) > 0.4 * length,
+    );
+    const [from, to] = [hull[at], hull[(at + 1) % hull.length]!];
+    return from ? (to[0] - from[0]) / (to[1] - from[1]) : NaN;
+  };
+  const [left, right] = [leanOf(-1), leanOf(1)];
+  const slope = -(left + right) / 2;
+  // Sides that are exactly upright may be the frame's own.
+  const areGuide = Math.abs(left - right) < MOST_LEAN / 4 && left !== 0 && right !== 0;
+  const isOff = Math.abs(slope - rows.slope) > MOST_LEAN && Math.abs(slope) < 0.5;
+  return areGuide && isOff ? { ...rows, slope, fan: 0 } : rows;
+}
+
 /**
  * Four corners round all of the paper, as fractions of the photo. The top and bottom follow the
  * rows of print, which a torn edge does not. A side follows the paper unless it runs off the frame.
  */
-export function outlineOf({ mask, writing }: Paper, rows: Rows): Corners {
+export function outlineOf({ mask, writing }: Paper, print: Rows): Corners {
   const [width, height] = [mask.width * CELL, mask.height * CELL];
   const hull = convexHull(rowEnds(mask));
+  const rows = squaredToSides(print, hull);
   const [centreX, centreY] = rows.centre;
   const levels = hull.map(([x, y]) => y - centreY - rows.slope * (x - centreX));
   const [highest, lowest] = [Math.min(...levels), Math.max(...levels)];

@@ -1,12 +1,18 @@
 import type { Photo } from '../interfaces/pixels';
 import type { Paper } from './findPaper';
-import { brightnessOf, type Plane } from './planes';
+import { brightnessOf, countValues, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
 
 /** Patches are cut from the photo as if it had this many pixels, whatever the camera. */
 const PHOTO_AREA = 1_200_000;
 const PATCH_SIDE = 120;
 const PATCH_COUNT = 4;
+
+/** The brightness of a patch's ink and of its paper. */
+export function tonesOf({ data }: Plane): { darkest: number; light: number } {
+  const counts = countValues(data, 3);
+  return { darkest: percentile(counts, 0.02), light: Math.max(percentile(counts, 0.9), 1) };
+}
 
 /** Close views of the places with the most print, since the small copy is too coarse for focus. */
 export function takePatches(photo: Photo, found: Survey, paper: Paper | null): Promise<Plane[]> {

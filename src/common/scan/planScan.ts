@@ -15,8 +15,6 @@ import { survey, takeSample, type Survey } from './survey';
 
 export type { Flaw };
 
-/** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
-const QUALITY_SAVED = 0.28;
 /** Of the long edge, the letter height beyond which nothing more is read: 22 px of 2000. */
 const LETTER_SHARE = 0.011;
 /** Of the long edge, the least width that large print may shrink a page to. */
@@ -89,13 +87,13 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
 
   const found = survey(sample, brightness);
   const paper = findPaper(found);
-  const flaw = flawOfPrint(await takePatches(photo, found, paper));
+  const patches = await takePatches(photo, found, paper);
+  const flaw = flawOfPrint(patches);
   // Where print cannot be made out, neither can the place where it ends.
   if (!paper || flaw || isClean || (crop && !dragged)) return plan(flaw, asTaken);
   const corners = dragged ?? outlineOf(paper, findRows(found, paper));
   return plan(null, corners, {
     usefulScale: usefulScale(photo, found, paper, corners, size),
-    lighting: evenLighting(found, paper),
-    quality: size.quality - QUALITY_SAVED,
+    lighting: evenLighting(found, paper, patches),
   });
 }

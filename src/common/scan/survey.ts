@@ -1,6 +1,9 @@
 import type { Bitmap, Photo } from '../interfaces/pixels';
 import { closed, newPlane, type Channels, type Plane } from './planes';
 
+// Looked up once, since a global is slow to reach from a loop over pixels.
+const { floor, max, min, sqrt } = Math;
+
 /** About 480 × 360. A fixed area keeps the time fixed, and leaves a long picture some width. */
 const SAMPLE_AREA = 172_800;
 /** The side of a cell, in pixels of the sample. */
@@ -25,9 +28,9 @@ export interface Survey {
 
 export function takeSample(photo: Photo): Promise<Bitmap> {
   const { widthPx, heightPx } = photo;
-  const scale = Math.min(1, Math.sqrt(SAMPLE_AREA / widthPx / heightPx));
+  const scale = min(1, sqrt(SAMPLE_AREA / widthPx / heightPx));
   const side = (length: number): number =>
-    Math.min(length, Math.max(1, Math.floor((length * scale) / CELL)) * CELL);
+    min(length, max(1, floor((length * scale) / CELL)) * CELL);
   return photo.sample([0, 0, widthPx, heightPx], side(widthPx), side(heightPx));
 }
 
@@ -36,8 +39,8 @@ export function takeSample(photo: Photo): Promise<Bitmap> {
  * edge, a crease or the grain of wood is constant along one.
  */
 function leastVariation({ width, height, data }: Plane, column: number, row: number): number {
-  const left = Math.min(Math.max(column * CELL, 1), width - CELL - 1);
-  const top = Math.min(Math.max(row * CELL, 1), height - CELL - 1);
+  const left = min(max(column * CELL, 1), width - CELL - 1);
+  const top = min(max(row * CELL, 1), height - CELL - 1);
   let xx = 0;
   let yy = 0;
   let xy = 0;
@@ -50,14 +53,14 @@ function leastVariation({ width, height, data }: Plane, column: number, row: num
       xy += across * down;
     }
   }
-  const spread = Math.sqrt((xx - yy) ** 2 + 4 * xy * xy);
+  const spread = sqrt((xx - yy) ** 2 + 4 * xy * xy);
   // A slanted line of single pixels varies a little along itself, in step with its contrast.
-  return Math.sqrt(Math.max(0, xx + yy - 1.15 * spread) / (2 * CELL * CELL));
+  return sqrt(max(0, xx + yy - 1.15 * spread) / (2 * CELL * CELL));
 }
 
 export function survey(sample: Bitmap, brightness: Plane): Survey {
-  const width = Math.floor(sample.width / CELL);
-  const height = Math.floor(sample.height / CELL);
+  const width = floor(sample.width / CELL);
+  const height = floor(sample.height / CELL);
   const blank = (): Plane => newPlane(width, height);
   const [red, green, blue, ink, groundBrightness] = [blank(), blank(), blank(), blank(), blank()];
   const { data: colours, width: stride } = sample;
@@ -67,7 +70,7 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
       const first = (row * stride + column) * CELL;
       let darkest = 255;
       for (let at = first, end = first + CELL * stride; at < end; at += stride) {
-        darkest = Math.min(darkest, levels[at]!, levels[at + 1]!, levels[at + 2]!);
+        darkest = min(darkest, levels[at]!, levels[at + 1]!, levels[at + 2]!);
       }
       ink.data[cell] = darkest;
       // The cell's diagonal stands for its colour, at a third of the work.
@@ -87,10 +90,10 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
     const level = (reds[cell]! * 5 + greens[cell]! * 9 + blues[cell]! * 2) >> 4;
     groundBrightness.data[cell] = level;
     // The added 8 keeps the noise of a black background from counting as ink.
-    ink.data[cell] = Math.max(0, (255 * (level - ink.data[cell]!)) / (level + 8));
+    ink.data[cell] = max(0, (255 * (level - ink.data[cell]!)) / (level + 8));
     if (ink.data[cell]! < FAINTEST_INK) continue;
-    const variation = leastVariation(brightness, cell % width, Math.floor(cell / width));
-    marks.data[cell] = Math.min(255, (255 * variation) / (level + 8));
+    const variation = leastVariation(brightness, cell % width, floor(cell / width));
+    marks.data[cell] = min(255, (255 * variation) / (level + 8));
   }
   return { sample, brightness, ground, groundBrightness, ink, marks };
 }

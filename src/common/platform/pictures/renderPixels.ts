@@ -1,5 +1,8 @@
 import type { Bitmap, Render } from '../../interfaces/pixels';
 
+// Looked up once, since a global is slow to reach from a loop over pixels.
+const { ceil, floor, imul, max, min, round } = Math;
+
 /** The perspective and the light change slowly, so they are worked out once for this many pixels. */
 const SPAN = 16;
 /** Places in the photo are whole numbers of this many parts of a pixel. */
@@ -17,7 +20,7 @@ function wordsOf({ data, width, height }: Bitmap): Int32Array {
 /** Mixes two pixels, taking `share` 256ths of the second. Red and blue share one multiplication. */
 function mix(first: number, second: number, share: number): number {
   const rest = 256 - share;
-  const outer = Math.imul(first & 0xff00ff, rest) + Math.imul(second & 0xff00ff, share) + 0x800080;
+  const outer = imul(first & 0xff00ff, rest) + imul(second & 0xff00ff, share) + 0x800080;
   const green = (first & 0xff00) * rest + (second & 0xff00) * share + 0x8000;
   return ((outer >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00);
 }
@@ -50,8 +53,7 @@ function placeFinder(
   const paper = lighting?.paper ?? { width: 1, height: 1, data: new Uint8Array(4).fill(255) };
   const light = wordsOf(paper);
   const gain = (255 * PARTS) / (lighting ? lighting.white - lighting.black : 1);
-  const inParts = (share: number, side: number): number =>
-    Math.round((share * side - 0.5) * PARTS) | 0;
+  const inParts = (share: number, side: number): number => round((share * side - 0.5) * PARTS) | 0;
   return (u, v, into) => {
     const w = g * u + h * v + i;
     const x = (a * u + b * v + c) / w;
@@ -94,9 +96,9 @@ function drawSpan(
   for (let at = first, end = first + count; at < end; at++) {
     if (x >= least && x <= mostX && y >= least && y <= mostY) {
       const colour = readBilinear(words, width, height, x, y);
-      const red = toByte((Math.imul(colour & 255, redGain) >> 14) - offset);
-      const green = toByte((Math.imul((colour >> 8) & 255, greenGain) >> 14) - offset);
-      const blue = toByte((Math.imul(colour >> 16, blueGain) >> 14) - offset);
+      const red = toByte((imul(colour & 255, redGain) >> 14) - offset);
+      const green = toByte((imul((colour >> 8) & 255, greenGain) >> 14) - offset);
+      const blue = toByte((imul(colour >> 16, blueGain) >> 14) - offset);
       page[at] = OPAQUE | (blue << 16) | (green << 8) | red;
     }
     x += xStep;
@@ -109,10 +111,10 @@ function drawSpan(
 
 function paintBoxes(page: Int32Array, { widthPx, heightPx, blackBoxes }: Render): void {
   for (const [left, top, width, height] of blackBoxes) {
-    const first = Math.max(0, Math.floor(left * widthPx));
-    const end = Math.max(0, Math.min(widthPx, Math.ceil((left + width) * widthPx)));
-    const bottom = Math.min(heightPx, Math.ceil((top + height) * heightPx));
-    for (let row = Math.max(0, Math.floor(top * heightPx)); row < bottom; row++) {
+    const first = max(0, floor(left * widthPx));
+    const end = max(0, min(widthPx, ceil((left + width) * widthPx)));
+    const bottom = min(heightPx, ceil((top + height) * heightPx));
+    for (let row = max(0, floor(top * heightPx)); row < bottom; row++) {
       page.fill(OPAQUE, row * widthPx + first, row * widthPx + end);
     }
   }
@@ -122,9 +124,7 @@ function paintBoxes(page: Int32Array, { widthPx, heightPx, blackBoxes }: Render)
 export function renderPixels(photo: Bitmap, render: Render): Uint8ClampedArray<ArrayBuffer> {
   const { widthPx, heightPx, lighting } = render;
   const page = new Int32Array(widthPx * heightPx).fill(-1);
-  const offset = lighting
-    ? Math.round((255 * lighting.black) / (lighting.white - lighting.black))
-    : 0;
+  const offset = lighting ? round((255 * lighting.black) / (lighting.white - lighting.black)) : 0;
   const find = placeFinder(photo, render);
   const words = wordsOf(photo);
   const [from, to] = [new Int32Array(5), new Int32Array(5)];
@@ -134,7 +134,7 @@ export function renderPixels(photo: Bitmap, render: Render): Uint8ClampedArray<A
     for (let column = 0; column < widthPx; column += SPAN) {
       for (let at = 0; at < 5; at++) from[at] = to[at]!;
       find((column + SPAN + 0.5) / widthPx, v, to);
-      const count = Math.min(SPAN, widthPx - column);
+      const count = min(SPAN, widthPx - column);
       drawSpan(page, row * widthPx + column, count, words, photo, from, to, offset);
     }
   }
