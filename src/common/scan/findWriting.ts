@@ -4,8 +4,8 @@ import type { Survey } from './survey';
 /** Of the print's strength, what the faintest writing has. */
 const FAINT_SHARE = 0.25;
 /** In 255ths. Marks this strong are writing however black the print is, so pencil counts. */
-const PENCIL_MARK = 9;
-const PENCIL_INK = 30;
+const PENCIL_MARK = 12;
+const PENCIL_INK = 28;
 /** A logo, a bar code or a pen's stroke is too plain to be a mark, and has this much strength. */
 const STROKE_SHARE = 0.75;
 /** Marked cells among the 5 × 3 round one, for it to be writing. */
@@ -53,10 +53,16 @@ export function findWriting(
       onPaper[at - EDGE * width]! +
       onPaper[at + EDGE * width]! ===
       4;
+  const isFaint = (at: number): boolean => onPaper[at] === 1 && ink.data[at]! >= leastInk;
   const data = clustered(mask, (at) => {
-    if (!onPaper[at] || ink.data[at]! < leastInk) return false;
+    if (!isFaint(at)) return false;
     const isMarked = marks.data[at]! >= leastMark || ink.data[at]! >= STROKE_SHARE * inkStrength;
     return print[at] === 1 || (isMarked && isInside(at));
   });
+  // Handwriting is mostly plain strokes. It differs from a crease in turning sharply now and then.
+  const strokes = clustered(mask, (at) => isFaint(at) && isInside(at));
+  for (let at = strokes.indexOf(1); at >= 0; at = strokes.indexOf(1, at + 1)) {
+    if (marks.data[at]! >= PENCIL_MARK) data[at] = 1;
+  }
   return { width, height, data };
 }
