@@ -58,3 +58,13 @@ test('a picture repeats one whose page is gone, unless a number on it reads diff
   expect(find(alike, undefined)).toBeUndefined();
   expect(find('a6'.repeat(32), readValues)).toBeUndefined();
 });
+
+test('a picture that is less alike counts only beside the same total', () => {
+  const by = (kind, readValues) => {
+    const earlier = capture('e', kind, { fingerprint: '00'.repeat(32), readValues });
+    const pages = [{ fingerprint: '01'.repeat(32) }];
+    return findDuplicate([earlier], capture('new', kind, { pages, readValues }), {})?.by;
+  };
+  expect(by('cc_receipt', { total: '42.50' })).toBe('picture');
+  expect(by('ap_receiver', { poNumber: '7' })).toBeUndefined();
+});

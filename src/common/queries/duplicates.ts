@@ -18,30 +18,36 @@ const NORMALIZERS: Record<Comparison, (text: string) => string> = {
   },
   name: nameForm,
 };
-/** The share of a fingerprint's bits that saving a picture again, or resizing it, may change. */
-const MOST_CHANGED_BITS = 0.06;
+/** Of a fingerprint's 256. Pictures of different papers differed in 67 bits or more. */
+const MOST_CHANGED_BITS = { alone: 15, withSameFigure: 45 };
+/** Unlike a PO number or a date, these are seldom the same on two of one vendor's papers. */
+const TELLING_FIELDS = ['total', 'amount', 'invoiceNumber'];
 
-function sameFingerprint(one = '', other = ''): boolean {
-  if (!one || one.length !== other.length) return false;
-  let allowed = one.length * 4 * MOST_CHANGED_BITS;
-  for (let at = 0; at < one.length && allowed >= 0; at++) {
-    let bits = parseInt(one.charAt(at), 16) ^ parseInt(other.charAt(at), 16);
-    for (; bits > 0; bits >>= 1) allowed -= bits & 1;
+const fingerprintOf = ({ pages, fingerprint }: Capture): string =>
+  pages[0]?.fingerprint ?? fingerprint ?? '';
+
+function changedBits(one: string, other: string): number {
+  if (!one || one.length !== other.length) return Infinity;
+  let changed = 0;
+  for (let at = 0; at < one.length; at += 4) {
+    let bits = parseInt(one.slice(at, at + 4), 16) ^ parseInt(other.slice(at, at + 4), 16);
+    for (; bits > 0; bits >>= 1) changed += bits & 1;
   }
-  return allowed >= 0;
+  return changed;
 }
 
-const fingerprintOf = ({ pages, fingerprint }: Capture): string | undefined =>
-  pages[0]?.fingerprint ?? fingerprint;
-
-/** Two of one vendor's forms look alike when small, so a number that reads differently decides. */
+/** Two of one vendor's forms look alike when small, so what was read from them decides. */
 function samePicture(draft: Capture, other: Capture): boolean {
-  if (!sameFingerprint(fingerprintOf(draft), fingerprintOf(other))) return false;
+  const changed = changedBits(fingerprintOf(draft), fingerprintOf(other));
   const [mine, theirs] = [draft.readValues, other.readValues];
-  if (!mine || !theirs) return fingerprintOf(draft) === fingerprintOf(other);
+  if (!mine || !theirs || changed > MOST_CHANGED_BITS.withSameFigure) return changed === 0;
   const { business, startsAsToday } = KINDS[draft.kind];
-  return Object.entries(mine).every(
-    ([key, value]) => key === business || key === startsAsToday || value === (theirs[key] ?? value),
+  const onBoth = Object.keys(mine).filter(
+    (key) => key in theirs && key !== business && key !== startsAsToday,
+  );
+  return (
+    onBoth.every((key) => mine[key] === theirs[key]) &&
+    (changed <= MOST_CHANGED_BITS.alone || onBoth.some((key) => TELLING_FIELDS.includes(key)))
   );
 }
 
