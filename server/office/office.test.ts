@@ -5,8 +5,9 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import type { Submission } from '../../src/common/api/protocol';
 import { recover } from '../recovery/recover';
-import { startTestServer, TestClient, testJpeg, type TestServer } from '../testing';
+import { invoice, startTestServer, TestClient, testJpeg, type TestServer } from '../testing';
 import { OfficeClient, receipt } from '../testing/officeClient';
+import { numberedPages, testPdf } from '../testing/pdfs';
 
 let server: TestServer;
 let ana: TestClient, bo: TestClient, clerk: OfficeClient;
@@ -137,7 +138,9 @@ test('a field user, a forged form and an ended session get nothing', async () =>
   const outsider = new OfficeClient(server);
   expect((await outsider.enter('bo')).status).toBe(401);
   const asBo = { authorization: `Bearer ${bo.token}`, cookie: `__Secure-office=${bo.token}` };
-  const ofDocument = ['', '/pdf', '/thumbnail', '/pages/1'].map((end) => `documents/${id}${end}`);
+  const ofDocument = ['', '/pdf', '/thumbnail', '/pages/1', '/imported'].map(
+    (end) => `documents/${id}${end}`,
+  );
   for (const address of ['', 'export.csv', 'export.zip', ...ofDocument]) {
     const { status, bytes } = await outsider.get(address, asBo);
     expect([address, status, bytes.length]).toEqual([address, 303, 0]);
@@ -155,6 +158,19 @@ test('a field user, a forged form and an ended session get nothing', async () =>
 
   await clerk.post('sign-out', {});
   expect((await clerk.get('')).status).toBe(303);
+});
+
+test('an imported PDF is shown unchanged, and only in a sandbox', async () => {
+  const pdf = await testPdf(numberedPages(2));
+  const ref = (await ana.begin(randomUUID(), pdf)).headers['uploaded-ref'];
+  const id = await ana.create(invoice([String(ref)]));
+  for (const end of ['imported', 'pdf']) {
+    const { bytes, headers } = await clerk.get(`documents/${id}/${end}`);
+    expect(bytes.equals(pdf)).toBe(true);
+    expect(headers['content-security-policy']).toMatch(/; sandbox(;|$)/);
+    expect(headers['x-content-type-options']).toBe('nosniff');
+  }
+  expect((await clerk.get(`documents/${id}/pages/1`)).status).toBe(404);
 });
 
 test('documents are found after a recovery', async () => {

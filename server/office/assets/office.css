@@ -318,6 +318,7 @@ textarea {
 dl > div,
 .related li {
   display: flex;
+  align-items: center;
   justify-content: space-between;
   gap: 4px 16px;
   margin-left: 16px;
@@ -354,6 +355,28 @@ figure img {
   display: block;
   max-width: min(100%, 640px);
   margin: auto;
+}
+
+iframe {
+  width: 100%;
+  height: 80vh;
+  border: 0;
+  border-radius: 12px;
+  background: var(--fill);
+}
+
+/* The fields stay beside whichever page is in view. */
+@media (min-width: 901px) {
+  .details {
+    position: sticky;
+    top: 8px;
+    max-height: calc(100vh - 16px);
+    padding: 6px;
+    overflow-y: auto;
+  }
+  .details > * {
+    flex: none;
+  }
 }
 
 @media (max-width: 900px) {

@@ -23,9 +23,9 @@ export const pictureRoutes: Routes = (scope, { office }) => {
   const turns = new Semaphore(THUMBNAILS_AT_ONCE);
 
   async function read(file: string): Promise<Buffer> {
-    const jpeg = await unlessMissing(office.parts.pageFiles.read(file));
-    if (!jpeg) throw notFoundRefusal();
-    return jpeg;
+    const bytes = await unlessMissing(office.parts.pageFiles.read(file));
+    if (!bytes) throw notFoundRefusal();
+    return bytes;
   }
 
   /** The browser may keep a picture, but asks each time, so that signing out ends its use. */
@@ -43,6 +43,18 @@ export const pictureRoutes: Routes = (scope, { office }) => {
     return reply.type('image/jpeg').send(await pictureOf(file));
   }
 
+  // The browser's own viewer shows it. The sandbox keeps a stranger's file out of our origin.
+  scope.get('/documents/:id/imported', async (request, reply) => {
+    const { pageFiles, pagesRemoved } = await documentIn(office, request);
+    const file = pageFiles.find(pdfPageCountOf);
+    if (!file || pagesRemoved) throw notFoundRefusal();
+    const pdf = await read(file);
+    return reply
+      .type('application/pdf')
+      .header('content-security-policy', "default-src 'none'; sandbox; frame-ancestors 'self'")
+      .header('x-frame-options', 'SAMEORIGIN')
+      .send(pdf);
+  });
   scope.get('/documents/:id/pages/:number', (request, reply) => sendPage(request, reply, read));
   scope.get('/documents/:id/thumbnail', (request, reply) =>
     sendPage(request, reply, (file) => turns.runExclusive(() => read(file).then(thumbnailOf))),
