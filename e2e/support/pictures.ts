@@ -11,11 +11,18 @@ const COLOURS = {
 
 export type Colour = keyof typeof COLOURS;
 
-/** A white sheet with its top left quarter coloured, which tells both which it is and which way up. */
+/**
+ * A white sheet with its top left quarter coloured, which tells both which it is and which way up.
+ * The grid at its bottom right is sharp in every direction, as print is, but holds no text.
+ */
 export function sheet(colour: Colour, { width = 600, height = 800 } = {}) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="white"/>
     <rect width="50%" height="50%" fill="rgb(${COLOURS[colour].join()})"/>
+    <pattern id="grid" width="24" height="24" patternUnits="userSpaceOnUse">
+      <path d="M0 0H24V3H3V24H0Z"/>
+    </pattern>
+    <rect x="50%" y="50%" width="45%" height="45%" fill="url(#grid)"/>
   </svg>`;
   return sharp(Buffer.from(svg));
 }

@@ -9,6 +9,7 @@ import { ImageOff } from './icons';
 import { Loading } from './Loading';
 import { usePictureUri, type OpenPicture } from './PagePicture';
 import { Screen } from './Screen';
+import { useBreakpoints } from './useBreakpoints';
 import { useBusy } from './useBusy';
 
 interface Props {
@@ -26,11 +27,16 @@ export function PageCropper({ page, open, onCrop, onClose }: Props): ReactNode {
   const [busy, during] = useBusy();
   const { scanning, pages } = strings();
   const apply = (): void => void during(onCrop(corners)).then(onClose);
+  const { sideways } = useBreakpoints();
+  const button = uri !== null && (
+    <Button label={scanning.applyCrop} compact={sideways} busy={busy} onPress={apply} />
+  );
   return (
     <Screen
       title={scanning.cropTitle}
       onClose={onClose}
-      footer={uri !== null && <Button label={scanning.applyCrop} busy={busy} onPress={apply} />}
+      tools={sideways && button}
+      footer={!sideways && button}
     >
       {uri ? (
         <CornerEditor

@@ -74,7 +74,7 @@ async function startRig({ prefix = '', signedIn = true }) {
     /** A photo unlike any other that this rig has made. */
     async picture(width = 90, height = 120) {
       const uri = join(scratch, `${++shots}.png`);
-      const background = { r: (shots * 40) % 256, g: (shots * 7) % 256, b: 90 };
+      const background = { r: (shots * 40) % 256, g: 128 + ((shots * 7) % 128), b: 90 };
       await sharp({ create: { width, height, channels: 3, background } }).toFile(uri);
       return { uri, release: jest.fn() };
     },

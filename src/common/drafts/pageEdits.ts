@@ -99,7 +99,12 @@ export function createPageEdits(
       withFile((page.original ?? page).localUri, async (picture) => {
         const old = page.original ? partsOf(page, draft.pages) : [page];
         const turns = old.length === 1 ? page.original?.turns : 0;
-        const scan = await scanner.scan(picture, { crop, turns, maxPages: pagesLeft + old.length });
+        const scan = await scanner.scan(picture, {
+          paper: true,
+          crop,
+          turns,
+          maxPages: pagesLeft + old.length,
+        });
         if (!scan) return 'editFailed';
         const original = {
           ...(page.original ?? originalFrom(page, scan)),

@@ -20,7 +20,7 @@ const ORIGINAL_SIZE = { longEdgePx: 4096, quality: 0.85 };
 /** None of these rejects: where scanning fails, the plain page stays. */
 export interface PageScanner {
   /** Null if the pixel work failed. */
-  scan(picture: Picture, request: Omit<ScanRequest, 'paper' | 'size'>): Promise<Scan | null>;
+  scan(picture: Picture, request: Omit<ScanRequest, 'size'>): Promise<Scan | null>;
   /** A scan's pages. If it changed the picture, they name the plain page as their original. */
   pagesOf(draft: Draft, scan: Scan, plain: Page): NewPages;
   /** Replaces a stored plain page by the scanned one, or marks a hopeless job photo. */
@@ -46,7 +46,7 @@ export function createPageScanner(
   }
 
   const scan: PageScanner['scan'] = async (picture, request) => {
-    const whole = { ...request, paper: true, size: size(), thumbnail: THUMBNAIL_SIZE };
+    const whole = { ...request, size: size(), thumbnail: THUMBNAIL_SIZE };
     const made = await scanPage(pixels, picture, whole).catch(failed);
     if (!made?.pages[0]) return null;
     if (made.pages.every(({ page }) => page.bytes <= MAX_PAGE_BYTES)) {
@@ -83,7 +83,7 @@ export function createPageScanner(
   async function finishPaper(
     ...[draft, plain, picture, maxPages]: Parameters<PageScanner['finish']>
   ): Promise<void> {
-    const made = await scan(picture, { maxPages });
+    const made = await scan(picture, { paper: true, maxPages });
     const finished = made && pagesOf(draft, made, plain);
     const stored =
       finished &&

@@ -20,8 +20,8 @@ import { newDraft } from '../model/transitions';
 
 /** The queue takes the higher first, so that no shot's thumbnail waits behind earlier scans. */
 const PRIORITY = { store: 2, scan: 1, original: 0 };
-/** Paper this much taller than wide is illegible as one plain page, so it is scanned at once. */
-const LONG_PAPER = 3;
+/** A picture this much taller than wide is illegible as one plain page, so it is scanned at once. */
+const LONG_PICTURE = 3;
 
 /** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
 export type DraftRef = Pick<Capture, 'id' | 'kind'>;
@@ -153,7 +153,7 @@ export function createPages(
       .catch(() => null);
     if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
     const { paper } = KINDS[draft.kind];
-    const isLong = paper && encoded.page.heightPx > LONG_PAPER * encoded.page.widthPx;
+    const isLong = encoded.page.heightPx > LONG_PICTURE * encoded.page.widthPx;
     const unfinished = paper && !isLong && { unfinished: true };
     const made = newPages([encoded], () => id, { ...unread(draft.kind), ...unfinished });
     const plain = made.pages[0]!;
@@ -161,7 +161,8 @@ export function createPages(
       releaseFiles(made);
       return [{ code: 'tooLarge', fileName: picture.name }];
     }
-    const scan = isLong && (await scanner.scan(picture, { maxPages: pagesLeft(draft.id) + 1 }));
+    const scan =
+      isLong && (await scanner.scan(picture, { paper, maxPages: pagesLeft(draft.id) + 1 }));
     if (!scan) return (await write(made, incoming)) ?? { plain, scanned: isLong };
     const parts = scanner.pagesOf(draft, scan, plain);
     encoded.thumbnail.release();
