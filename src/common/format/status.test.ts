@@ -26,7 +26,7 @@ test('sending counts pages, and never passes the last', () => {
 test('a failure says why, and what comes next', () => {
   const detail = (more) =>
     statusOf(
-      { state: 'failed', lastError: { code: 'storedText', text: 'Busy.' }, ...more },
+      { state: 'failed', pages: [], lastError: { code: 'storedText', text: 'Busy.' }, ...more },
       null,
       TODAY,
     ).detail;

@@ -68,3 +68,10 @@ test('a picture that is less alike counts only beside the same total', () => {
   expect(by('cc_receipt', { total: '42.50' })).toBe('picture');
   expect(by('ap_receiver', { poNumber: '7' })).toBeUndefined();
 });
+
+test('a PDF repeats one of the same name and size', () => {
+  const pdf = (id, bytes) =>
+    capture(id, 'ap_receiver', { pages: [{ bytes, pdf: { name: 'a.pdf' } }] });
+  expect(findDuplicate([pdf('old', 900)], pdf('new', 900), {}).by).toBe('file');
+  expect(findDuplicate([pdf('old', 900)], pdf('new', 901), {})).toBeUndefined();
+});

@@ -6,7 +6,7 @@ import { nameForm } from '../model/pickListSearch';
 
 export interface Duplicate {
   of: Capture;
-  by: 'values' | 'reading' | 'picture';
+  by: 'values' | 'reading' | 'picture' | 'file';
 }
 
 /** Each gives the same text for two values that mean the same. */
@@ -49,6 +49,10 @@ function samePicture(draft: Capture, other: Capture): boolean {
     onBoth.every((key) => mine[key] === theirs[key]) &&
     (changed <= MOST_CHANGED_BITS.alone || onBoth.some((key) => TELLING_FIELDS.includes(key)))
   );
+}
+
+function samePdf({ pages: [one] }: Capture, { pages: [other] }: Capture): boolean {
+  return one?.pdf !== undefined && one.pdf.name === other?.pdf?.name && one.bytes === other.bytes;
 }
 
 /** A correction repeats its original on purpose, and so every version before that. */
@@ -99,6 +103,7 @@ export function findDuplicate(
     if (rules.length > 0 && !other.refund === !draft.refund && sameReading(other)) {
       return { of: other, by: sameValues(other) ? 'values' : 'reading' };
     }
+    if (samePdf(draft, other)) return { of: other, by: 'file' };
     if (samePicture(draft, other)) return { of: other, by: 'picture' };
   }
   return undefined;

@@ -19,6 +19,7 @@ export const correction = {
 
 export const duplicates = {
   samePicture: (when: string): string => `Same picture as one from ${when}.`,
+  sameFile: (when: string): string => `Same PDF as one from ${when}.`,
   sameReading: (when: string): string => `The paper reads the same as one from ${when}.`,
 } as const;
 

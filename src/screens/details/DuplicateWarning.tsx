@@ -26,6 +26,7 @@ export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const same = {
     values: rule && details[rule.warning],
     reading: duplicates.sameReading,
+    file: duplicates.sameFile,
     picture: duplicates.samePicture,
   }[duplicate.by];
   return (
