@@ -8,7 +8,8 @@ import { scanFile } from '../test/node/scanFile';
 
 const jobSchema = z.object({
   id: z.unknown(),
-  kind: z.enum(DOC_KINDS),
+  // Labelled sets also give a receipt's trade here, such as "fuel".
+  kind: z.enum(DOC_KINDS).catch('cc_receipt'),
   image: z.string(),
   out: z.string(),
 });
