@@ -1,10 +1,11 @@
+import type { Bitmap } from '../interfaces/pixels';
 import { tonesOf } from './patches';
 import { countValues, percentile, type Plane } from './planes';
 
 export type Flaw = 'blurred' | 'shaken' | 'dark';
 
-/** A picture whose brightest hundredth is below this, of 255, holds little but noise. */
-const DARKEST = 28;
+/** A picture whose brightest parts are below this, of 255, holds little but noise. */
+const DARKEST = 32;
 /** Readable photos measured 0.22 and more, and spoilt ones 0.19 and less. */
 const LEAST_CRISPNESS = 0.19;
 /** Against its own contrast alone, print needs edges steeper by the inverse of this. */
@@ -57,8 +58,13 @@ function judgePatch(patch: Plane): { crispness: number; evenness: number } {
   };
 }
 
-export function isDark(brightness: Plane): boolean {
-  return percentile(countValues(brightness.data, 7), 0.99) < DARKEST;
+/** Goes by each pixel's strongest channel, since a deep blue tarpaulin is not darkness. */
+export function isDark({ data }: Bitmap): boolean {
+  const counts = new Uint32Array(256);
+  for (let at = 0; at < data.length; at += 4 * 17) {
+    counts[Math.max(data[at]!, data[at + 1]!, data[at + 2]!)]!++;
+  }
+  return percentile(counts, 0.995) < DARKEST;
 }
 
 /** One tone throughout, as only a drawn picture has. It has no focus to judge. */
@@ -67,9 +73,13 @@ export function isOneTone(brightness: Plane): boolean {
   return percentile(counts, 0.9999) - percentile(counts, 0.0001) <= 2;
 }
 
-/** Goes by the second best patch, since one may show a sharp thing that is no print. */
+/** Goes by the second best patch that is not blank, since one may show a sharp edge and no print. */
 export function flawOfPrint(patches: Plane[]): Flaw | null {
-  const [best, second = best] = patches.map(judgePatch).sort((a, b) => b.crispness - a.crispness);
+  const marked = patches.filter(
+    (patch) => tonesOf(patch).light - tonesOf(patch).darkest > 2 * NOISE,
+  );
+  const judged = (marked.length > 0 ? marked : patches).map(judgePatch);
+  const [best, second = best] = judged.sort((a, b) => b.crispness - a.crispness);
   if (!second || second.crispness >= LEAST_CRISPNESS) return null;
   return second.evenness < SHAKEN_SHARE ? 'shaken' : 'blurred';
 }

@@ -77,13 +77,11 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   }
 
   const asTaken = dragged ?? WHOLE;
-  if (isDark(brightness)) return plan('dark', asTaken);
+  if (isDark(sample)) return plan('dark', asTaken);
   const isTiny = Math.min(sample.width, sample.height) < LEAST_SIDE;
   if (isTiny || isOneTone(brightness)) return plan(null, asTaken);
   const isClean = isCleanPicture(brightness);
-  if (!request.paper) {
-    return isClean ? plan(null, asTaken) : plan(flawOfScene(brightness), asTaken, { maxPages: 1 });
-  }
+  if (!request.paper) return plan(isClean ? null : flawOfScene(brightness), asTaken);
 
   const found = survey(sample, brightness);
   const paper = findPaper(found);
