@@ -5,9 +5,12 @@ import type { RecognizedLine } from '../../interfaces/recognizedText';
 
 /** A logo covers less of a page than this, and a pasted receipt more. */
 const LARGE_PICTURE_SHARE = 0.1;
-/** Pieces of text that are closer than these, in letter heights, are one word and one line. */
-const WORD_GAP = 0.15;
-const LINE_GAP = 0.9;
+/** Pieces of text that are closer than these, in line heights, are one word and one line. */
+const WORD_GAP = 0.13;
+const LINE_GAP = 0.8;
+/** In font sizes. A box includes descenders, as those from recognition do. */
+const ASCENT = 0.92;
+const LINE_HEIGHT = 1.16;
 const PICTURE_OPS = [OPS.paintImageXObject, OPS.paintInlineImageXObject, OPS.paintImageMaskXObject];
 
 type Matrix = [number, number, number, number, number, number];
@@ -58,8 +61,8 @@ async function linesOf(page: PDFPageProxy): Promise<RecognizedLine[]> {
 
   const printed = items.map(({ str, transform, width }): RecognizedLine => {
     const [, , c, d, left, baseline] = Util.transform(viewport.transform, transform) as Matrix;
-    const height = Math.hypot(c, d);
-    return { text: str, box: [left, baseline - height, width, height] };
+    const size = Math.hypot(c, d);
+    return { text: str, box: [left, baseline - ASCENT * size, width, LINE_HEIGHT * size] };
   });
   const fields = (await page.getAnnotations()) as FormField[];
   const filledIn = fields.flatMap(({ fieldValue, rect }): RecognizedLine[] => {
