@@ -6,12 +6,13 @@ import { createPlatform } from './src/common/platform';
 import { workerClaimedLast } from './src/common/platform/storage/database.web';
 import { logUncaughtErrors } from './src/common/platform/system/uncaught';
 import { createServices } from './src/common/services';
-import { strings } from './src/common/strings';
+import { setLanguage, strings } from './src/common/strings';
 import { OtherTabNotice } from './src/components/OtherTabNotice';
 import { answerWorker, runAsActiveTab } from './web/activeTab';
 import { installOfflineCopy, switchToDownloadedVersion } from './web/offline';
 
 async function launch(): Promise<void> {
+  setLanguage('device', navigator.language);
   const root = createRoot(document.getElementById('root') as HTMLElement);
   // Over plain HTTP a browser withholds the camera, locks and ids.
   if (!isSecureContext) return root.render(<p>{strings().connectProblems.notHttps.title}</p>);
