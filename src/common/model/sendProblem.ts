@@ -30,7 +30,13 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('refused'), status: z.number(), detail: z.optional(z.string()) }),
   z.object({
     code: z.literal('invalidFields'),
-    faults: z.array(z.object({ label: z.string(), fault: z.string() })),
+    faults: z.array(
+      z.object({
+        label: z.string(),
+        labels: z.optional(z.record(z.string(), z.string())),
+        fault: z.string(),
+      }),
+    ),
   }),
   // Storage format 1 kept the finished message.
   z.object({ code: z.literal('storedText'), text: z.string() }),

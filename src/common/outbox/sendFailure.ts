@@ -63,10 +63,10 @@ export function sendFailureOf(
     case 'kindDisabled':
       return needingUser({ code: failure.kind });
     case 'invalidFields': {
-      const faults = Object.entries(failure.fields).map(([key, fault]) => ({
-        label: fields.find((field) => field.key === key)?.label ?? key,
-        fault,
-      }));
+      const faults = Object.entries(failure.fields).map(([key, fault]) => {
+        const field = fields.find((other) => other.key === key);
+        return { label: field?.label ?? key, labels: field?.labels, fault };
+      });
       return needingUser({ code: 'invalidFields', faults });
     }
     case 'notFound':
