@@ -1,6 +1,5 @@
 import type { SendProblem } from '../model/sendProblem';
 import { strings } from '../strings';
-import { translatedFailure, translatedFault } from './translate';
 
 /** `pdfName` is given for a document that is an imported PDF, which has no page to retake. */
 export function sendProblemText(problem: SendProblem, pdfName?: string): string {
@@ -22,9 +21,9 @@ export function sendProblemText(problem: SendProblem, pdfName?: string): string 
     case 'refused':
       return words.refused(problem.status, problem.detail);
     case 'invalidFields':
-      return words.invalidFields(problem.faults.map(translatedFault));
+      return words.invalidFields(problem.faults);
     case 'storedText':
-      return translatedFailure(problem.text);
+      return problem.text;
     default:
       return words[problem.code];
   }
