@@ -4,9 +4,10 @@ import { longScreenshot, paperOnTable } from '../../../test/contract/paperDrawin
 import { newRig } from '../../../test/faults/rig';
 import { withPage } from '../model/capture';
 import { continuedPages, fileNamesOfPage } from '../model/page';
+import { dayOf } from '../utils/days';
 
 const draft = { id: 'draft-1', kind: 'ap_receiver' };
-const fields = { vendor: 'Example Concrete', poNumber: '7', receivedDate: '2020-01-05' };
+const fields = { vendor: 'Example Concrete', poNumber: '7', receivedDate: dayOf(Date.now()) };
 const pagesOf = (rig) => rig.item(draft.id).pages;
 const sizeOf = ({ widthPx, heightPx }) => [widthPx, heightPx];
 const pathOf = (rig, name) => join(rig.device.pagesFolder, name);
