@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
+import { LANGUAGE_CHOICES } from '../model/language';
 import type { Records } from '../interfaces/platform';
 import { decode, encode, reading, writing } from './format';
 
@@ -10,6 +11,8 @@ const KEY = 'settings';
 const settingsSchema = z.object({
   wifiOnly: z.boolean(),
   imageQuality: z.enum(['standard', 'high']),
+  // Release 1.0 stored none.
+  language: z._default(z.enum(LANGUAGE_CHOICES), 'device'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -21,7 +24,11 @@ export interface SettingsStore {
 }
 
 export function createSettingsStore(records: Records): SettingsStore {
-  const state = createStore<Settings>(() => ({ wifiOnly: false, imageQuality: 'standard' }));
+  const state = createStore<Settings>(() => ({
+    wifiOnly: false,
+    imageQuality: 'standard',
+    language: 'device',
+  }));
   const mutex = new Mutex();
   return {
     state,

@@ -44,6 +44,9 @@ export const settings = {
     standard: { title: 'Standard', detail: '2000 px. Quick to send, and fine for receipts.' },
     high: { title: 'High', detail: '3000 px. For fine print and job detail.' },
   },
+  language: 'Language',
+  // Each language under its own name, for someone who cannot read the present one.
+  languages: { device: 'Same as the device', en: 'English', es: 'Español' },
   diagnosticsDetail: 'A log for your administrator. It holds no photos, details or passwords.',
   switchUser: 'Switch user',
   switchUserDetail: 'Your unsent items stay here until you sign in again.',

@@ -1,72 +1,31 @@
-import type { DocKind } from '../model/docTypes';
-import * as account from './account';
-import * as capturing from './capturing';
-import { fieldErrors } from './fields';
-import { connectProblems } from './connectProblems';
-import { pageProblems } from './pageProblems';
-import { scanning } from './scanning';
-import { pdfs } from './pdfs';
-import { retakes } from './retakes';
-import { sendProblems } from './sendProblems';
-import { storageProblems } from './storageProblems';
-import * as sending from './sending';
+import { createStore } from 'zustand/vanilla';
+import {
+  languageFor,
+  type Language,
+  type LanguageChoice,
+  type LanguageInUse,
+} from '../model/language';
+import type { Observable } from '../utils/observable';
+import { english, type Strings } from './english';
 
-const english = {
-  appName: 'Field Capture',
-  back: 'Back',
-  cancel: 'Cancel',
-  close: 'Close',
-  delete: 'Delete',
-  loading: 'Loading',
-  ok: 'OK',
-  tryAgain: 'Try again',
-  cannotStart: 'The app could not start',
-  shareDiagnostics: 'Share diagnostics',
-  crashed: {
-    title: 'Something went wrong',
-    body: 'Your documents and drafts are safe on this device, and sending goes on. If this happens again, share the diagnostics with your administrator.',
-    restart: 'Continue',
-  },
-  kinds: {
-    job_photo: 'Job photo',
-    cc_receipt: 'Receipt',
-    ap_receiver: 'Receiver ticket',
-    ap_invoice: 'Invoice',
-  } satisfies Record<DocKind, string>,
-  summary: {
-    job: (jobNumber: string): string => `Job ${jobNumber}`,
-    po: (poNumber: string): string => `PO ${poNumber}`,
-    invoice: (invoiceNumber: string): string => `No. ${invoiceNumber}`,
-    untitled: 'No details yet',
-  },
-  time: {
-    today: 'Today',
-    yesterday: 'Yesterday',
-    todayAt: (time: string): string => `today at ${time}`,
-    yesterdayAt: (time: string): string => `yesterday at ${time}`,
-    dayAt: (day: string, time: string): string => `${day} at ${time}`,
-  },
-  otherTab: {
-    title: 'Open in another tab',
-    body: 'The app works in one tab at a time, so that nothing is sent twice. Your work is safe.',
-    useHere: 'Use here',
-  },
-  ...account,
-  ...capturing,
-  ...sending,
-  connectProblems,
-  pageProblems,
-  sendProblems,
-  storageProblems,
-  scanning,
-  pdfs,
-  retakes,
-  fieldErrors,
-} as const;
+export type { Strings };
 
-export type Strings = typeof english;
+const CATALOGUES: Record<Language, Strings> = { en: english, es: english };
+
+const inUse = createStore<LanguageInUse>(() => ({ language: 'en' }));
+
+/** English until `setLanguage` is called, which the server never does. */
+export const languageInUse: Observable<LanguageInUse> = inUse;
+
+export function setLanguage(choice: LanguageChoice, deviceLocale: string): void {
+  inUse.setState(languageFor(choice, deviceLocale));
+}
 
 /** Every word that the user reads. Call it where the text is shown, never while a module loads. */
 export function strings(): Strings {
-  return english;
+  return CATALOGUES[inUse.getState().language];
+}
+
+export function dateLocale(): string | undefined {
+  return inUse.getState().dateLocale;
 }
