@@ -1,5 +1,6 @@
 import { expect, test, type App } from '../support';
 import { invoiceFields, today } from '../support/app';
+import { sheet } from '../support/pictures';
 
 async function openForm(app: App, kind: string) {
   await app.tap(kind);
@@ -38,9 +39,14 @@ test('a list of 20,000 jobs is searched offline, by number or name', async ({
   expect((await server.documents())[0]?.fieldValues).toEqual({ jobNumber: 'NEW-1' });
 });
 
-test('a repeated invoice is warned about, and can still be saved', async ({ app, server }) => {
+test('a repeated invoice is warned about, and can still be saved', async ({
+  app,
+  server,
+  camera,
+}) => {
   await app.start();
   await app.capture('Invoice', invoiceFields());
+  await camera.show(await sheet('blue').rotate(180).jpeg().toBuffer());
   await openForm(app, 'Invoice');
   await app.tap('Example Concrete');
   await app.tap('Today');

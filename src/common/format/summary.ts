@@ -4,6 +4,7 @@ import { formatCents, parseMoney } from '../model/money';
 import { strings } from '../strings';
 import { isDay } from '../utils/days';
 import { formatShortDay } from './time';
+import { textToShow } from './translate';
 
 const NO_BREAK = '\u00a0';
 const LONGEST_NOTE = 40;
@@ -24,7 +25,7 @@ export function labelledValue({ fieldValues, listEntries }: Capture, key: string
 
 function keyFields(capture: Capture): string[] {
   return KINDS[capture.kind].summary.map(({ key, wording }) => {
-    const value = labelledValue(capture, key);
+    const value = textToShow(labelledValue(capture, key));
     return value && wording ? strings().summary[wording](value) : value;
   });
 }
@@ -37,7 +38,7 @@ function amountOf({ fieldValues, refund }: Capture): string | undefined {
   return refund ? strings().refund.amount(amount) : amount;
 }
 
-function startOf(note = ''): string {
+function startOf(note: string): string {
   const letters = Array.from(note.trim().replace(/\s+/g, ' '));
   return letters.slice(0, LONGEST_NOTE).join('') + (letters.length > LONGEST_NOTE ? '…' : '');
 }
@@ -57,10 +58,10 @@ export function summarize(capture: Capture): Summary {
     reference,
     isDay(day) && formatShortDay(day).replace(' ', NO_BREAK),
     pageCount > 1 && strings().pages.count(pageCount).replace(' ', NO_BREAK),
-    key && startOf(fieldValues.note),
+    key && startOf(textToShow(fieldValues.note ?? '')),
   ];
   return {
-    title: title ?? pdf?.name ?? strings().summary.untitled,
+    title: textToShow(title ?? pdf?.name ?? strings().summary.untitled),
     amount: amountOf(capture),
     facts: facts.filter(Boolean).join(' · '),
   };

@@ -23,4 +23,4 @@ export const fieldErrors = {
   moreThanLast4: (typed: number): string => `That is ${typed} digits. Enter the last 4 digits`,
   taxAboveTotal: 'Tax must not exceed the total',
   numberNotKept: 'Type the number again: it was not kept',
-} as const;
+};

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
+import { withTranslatedLabel } from '../../common/format/translate';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
@@ -30,7 +31,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const draft = route.params;
   const ready = useOpenDraft(draft);
   const docType = docTypeOf(useAccount(), draft.kind);
-  const fields = docType?.fields ?? NO_FIELDS;
+  const fields = useMemo(() => docType?.fields.map(withTranslatedLabel) ?? NO_FIELDS, [docType]);
   const { largeText } = useBreakpoints();
   const today = useToday();
   const scroller = useRef<ScrollViewInstance>(null);

@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInputInstance, type ViewInstance } from 'react-native';
 import type { FieldDef } from '../../common/model/docTypes';
+import { textToShow, textToStore } from '../../common/format/translate';
 import { ChoiceField } from '../../components/ChoiceField';
 import { DayField } from '../../components/DayField';
 import { PickList } from '../../components/PickList';
@@ -43,7 +44,7 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
     return () => focus.register(def.key, null);
   }, [def.key, focus]);
 
-  const change = (text: string): void => onChange(def, text);
+  const change = (text: string): void => onChange(def, textToStore(text));
   function leave(): void {
     focus.track(undefined);
     onLeave(def);
@@ -66,7 +67,7 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
           ref={input}
           def={def}
           field={field}
-          value={value}
+          value={textToShow(value)}
           list={list}
           recent={recent}
           last={last}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldDef } from '../../common/model/docTypes';
+import { fieldLabel } from '../../common/format/translate';
 import { strings, type Strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
@@ -46,7 +47,7 @@ export function useSaveOrDiscard({
   function askAboutField(field: FieldDef): void {
     ask({
       title: words().cardInFieldTitle,
-      body: words().cardInFieldBody(field.label),
+      body: words().cardInFieldBody(fieldLabel(field)),
       actions: [
         { label: words().notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
         { label: words().keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
