@@ -18,6 +18,11 @@
   </head>
   <body>
     <main id="root"></main>
-    <noscript>Field Capture needs JavaScript. Allow it for this site, then reload.</noscript>
+    <noscript
+      >Field Capture needs JavaScript. Allow it for this site, then reload.
+      <span lang="es"
+        >Field Capture necesita JavaScript. Permítalo en este sitio y recargue.</span
+      ></noscript
+    >
   </body>
 </html>

@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
+import { dateLocale, strings } from '../common/strings';
 import { dayOf, isDay, noonOf } from '../common/utils/days';
 import type { DayInputProps } from './DayInput.types';
 import { Tappable } from './Tappable';
@@ -13,7 +14,7 @@ export function DayInput(props: DayInputProps): ReactElement {
   const { label, placeholder, value, earliest, latest, invalid, style, onChange, onBlur } = props;
   const [open, setOpen] = useState(false);
   const day = isDay(value) ? value : null;
-  const text = day && noonOf(day).toLocaleDateString(undefined, SHOWN);
+  const text = day && noonOf(day).toLocaleDateString(dateLocale(), SHOWN);
 
   function show(): void {
     Keyboard.dismiss();
@@ -42,6 +43,9 @@ export function DayInput(props: DayInputProps): ReactElement {
           open
           mode="date"
           title={label}
+          locale={dateLocale()}
+          confirmText={strings().confirm}
+          cancelText={strings().cancel}
           date={noonOf(day && day >= earliest && day <= latest ? day : latest)}
           minimumDate={startOfDay(noonOf(earliest))}
           maximumDate={endOfDay(noonOf(latest))}

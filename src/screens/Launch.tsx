@@ -6,11 +6,13 @@ import { HardDrive } from '../components/icons';
 import { Loading } from '../components/Loading';
 import { Content, Screen } from '../components/Screen';
 import { useServices } from './shared/services';
+import { useLanguageSetting } from './shared/useLanguageSetting';
 
 /** Starts the services, announces late arrivals, and shows its children once the session is read. */
 export function Launch({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [phase, setPhase] = useState<'starting' | 'started' | 'failed'>('starting');
+  useLanguageSetting();
 
   // Before the start below, whose first check with the server may find one.
   useEffect(

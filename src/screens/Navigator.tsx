@@ -4,8 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { languageInUse } from '../common/strings';
 import { SchemeContext, useColors } from '../common/theme/themed';
 import { useInvitationLinks } from './account/useInvitationLinks';
 import { CaptureScreen } from './capture/CaptureScreen';
@@ -38,6 +39,7 @@ export function Navigator(): ReactNode {
     Boolean(server ?? invitation),
   );
   const userId = useStore(session.state, ({ account }) => account?.userId);
+  const language = useStore(languageInUse, (state) => state.language);
   const navigator = useNavigationContainerRef<Routes>();
   useSignInPrompt(navigator);
   useInvitationLinks(navigator);
@@ -65,7 +67,13 @@ export function Navigator(): ReactNode {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        // Home, under Settings, is drawn anew in another language. Settings follows by itself, and keeps its scroll position.
+        screenLayout={({ route, children }) => (
+          <Fragment key={route.name === 'Settings' ? undefined : language}>{children}</Fragment>
+        )}
+      >
         <Stack.Group navigationKey={stage}>
           {userId !== undefined && (
             <>

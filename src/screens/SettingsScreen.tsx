@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { LANGUAGE_CHOICES } from '../common/model/language';
 import { countCaptures } from '../common/queries/captures';
-import { strings, type Strings } from '../common/strings';
+import { languageInUse, strings, type Strings } from '../common/strings';
 import { Group } from '../components/Group';
 import { FileText, LogOut, Server, UserRound } from '../components/icons';
 import { ChoiceRow, Row } from '../components/Row';
@@ -19,7 +20,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { session, settings, captures, pages, outbox, platform, signOut, shareDiagnostics } =
     useServices();
   const { server, account, serverUnreachable } = useStore(session.state);
-  const { wifiOnly, imageQuality } = useStore(settings.state);
+  const { wifiOnly, imageQuality, language } = useStore(settings.state);
+  useStore(languageInUse);
   const guard = useGuard();
   const [dialog, ask] = useDialog();
   const [leaving, during] = useBusy();
@@ -83,6 +85,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             leadsOn
             onPress={() => navigation.navigate('ServerSetup')}
           />
+        </Group>
+        <Group title={words().language} role="radiogroup">
+          {LANGUAGE_CHOICES.map((choice) => (
+            <ChoiceRow
+              key={choice}
+              role="radio"
+              title={words().languages[choice]}
+              checked={choice === language}
+              onPress={() => void guard(settings.update({ language: choice }))}
+            />
+          ))}
         </Group>
         <Group
           title={words().uploads}

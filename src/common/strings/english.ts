@@ -17,6 +17,7 @@ export const english = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  confirm: 'Confirm',
   delete: 'Delete',
   loading: 'Loading',
   ok: 'OK',

@@ -7,10 +7,11 @@ import {
 } from '../model/language';
 import type { Observable } from '../utils/observable';
 import { english, type Strings } from './english';
+import { spanish } from './es';
 
 export type { Strings };
 
-const CATALOGUES: Record<Language, Strings> = { en: english, es: english };
+const CATALOGUES: Record<Language, Strings> = { en: english, es: spanish };
 
 const inUse = createStore<LanguageInUse>(() => ({ language: 'en' }));
 

@@ -1,0 +1,120 @@
+import type { Strings } from '../english';
+import { count, unsentItems } from './grammar';
+
+export const serverSetup: Strings['serverSetup'] = {
+  title: 'Servidor',
+  intro: 'Conéctese al servidor de documentos de su empresa. Su administrador tiene la dirección.',
+  changeIntro: 'Una dirección nueva vuelve a pedir su contraseña. No se borra nada de este equipo.',
+  address: 'Dirección del servidor',
+  example: 'https://docs.example.com',
+  connect: 'Conectar',
+};
+
+export const signIn: Strings['signIn'] = {
+  title: 'Iniciar sesión',
+  username: 'Usuario',
+  password: 'Contraseña',
+  show: 'Mostrar caracteres',
+  hide: 'Ocultar caracteres',
+  submit: 'Iniciar sesión',
+  again: 'Inicie sesión para seguir enviando',
+  queueKept: 'Su sesión terminó. Todo lo de su bandeja está a salvo.',
+  refused: (name) => `${name} debe iniciar sesión de nuevo`,
+  workKept: (name) => `Los pendientes de ${name} están a salvo`,
+  workKeptBody: 'Quedan en este equipo y se envían cuando esa persona inicie sesión.',
+  waitingTurn: 'El servidor está ocupado',
+  waitingTurnBody: 'Muchas personas están entrando. Espere su turno aquí.',
+  continueOffline: (name) => `Seguir sin conexión como ${name}`,
+  changeServer: 'Cambiar de servidor',
+  forgot: '¿Olvidó su contraseña?',
+  forgotTitle: 'Pida otra invitación',
+  forgotBody:
+    'Su administrador puede darle un enlace o un código para escanear y elegir otra contraseña. Se conserva todo lo de este equipo.',
+};
+
+export const settings: Strings['settings'] = {
+  title: 'Ajustes',
+  account: 'Cuenta',
+  uploads: 'Envíos',
+  wifiOnly: 'Enviar solo con Wi-Fi',
+  wifiOnlyDetail: 'Con datos móviles, los documentos esperan en la bandeja.',
+  wifiUnknown:
+    'Este navegador no distingue Wi-Fi de datos móviles, así que no envía nada mientras esto esté activado.',
+  imageQuality: 'Calidad de imagen',
+  qualities: {
+    standard: { title: 'Normal', detail: '2000 px. Se envía rápido y basta para recibos.' },
+    high: { title: 'Alta', detail: '3000 px. Para letra chica y detalles de obra.' },
+  },
+  language: 'Idioma',
+  languages: { device: 'Igual que el equipo', en: 'English', es: 'Español' },
+  diagnosticsDetail: 'Un registro para su administrador. No lleva fotos, datos ni contraseñas.',
+  switchUser: 'Cambiar de usuario',
+  switchUserDetail: 'Sus pendientes quedan aquí hasta que vuelva a iniciar sesión.',
+  signOut: 'Cerrar sesión',
+  signingOut: 'Cerrando sesión…',
+  unsentTitle: (unsent) => `¿Borrar ${unsentItems(unsent)} y cerrar sesión?`,
+  unsentBody:
+    'Los borradores y documentos que la oficina no tiene se borran de este equipo para siempre. Para conservarlos, mejor cambie de usuario.',
+  deleteAndSignOut: 'Borrar y cerrar sesión',
+  offlineTitle: '¿Cerrar sesión sin conexión?',
+  offlineBody:
+    'Nadie podrá iniciar sesión ni capturar en este equipo hasta que se conecte al servidor. Su sesión allí termina entonces.',
+  signOutOffline: 'Sí, cerrar sesión',
+};
+
+export const otherDisplayName: Strings['otherDisplayName'] = {
+  title: (unsent) => `${unsentItems(unsent)} con otro nombre`,
+  body: 'Se hicieron con su usuario, pero con otro nombre. Si son suyos, pida a su administrador que le devuelva ese nombre.',
+};
+
+export const earlierServer: Strings['earlierServer'] = {
+  title: 'El servidor se instaló de nuevo',
+  body: (unsent, sent) =>
+    [
+      unsent > 0 && `Tiene ${unsentItems(unsent)} para el anterior.`,
+      sent > 0 &&
+        `Este no tiene ${count(sent, 'documento')} que usted envió hace poco, y la oficina podría recibir duplicados.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+  accept: 'Enviar a este servidor',
+  discardTitle: '¿Borrar lo que hizo para el servidor anterior?',
+  discardBody: 'Sus pendientes y su historial se borran de este equipo para siempre.',
+  discard: 'Borrar para siempre',
+};
+
+export const newPassword: Strings['newPassword'] = {
+  label: 'Contraseña nueva',
+  repeat: 'Repita la contraseña',
+  rule: (least) => `Mínimo ${least} caracteres.`,
+  tooShort: (least) => `Use al menos ${least} caracteres`,
+  tooLong: 'La contraseña es muy larga',
+  notOneLine: 'La contraseña va en una sola línea',
+  differs: 'Las contraseñas no coinciden',
+};
+
+export const changePassword: Strings['changePassword'] = {
+  title: 'Cambiar contraseña',
+  intro: 'Aquí su sesión sigue abierta. Sus otros equipos pedirán la contraseña nueva.',
+  current: 'Contraseña actual',
+  wrong: 'Esa no es su contraseña actual',
+  submit: 'Guardar contraseña',
+  changed: 'Contraseña cambiada',
+};
+
+export const invitation: Strings['invitation'] = {
+  title: 'Elija una contraseña',
+  intro: 'Siga solo si este es su usuario y el servidor de su empresa.',
+  submit: 'Guardar y entrar',
+  openApp: 'Abrir en la app instalada',
+  otherUser: (unsent, present, invited) => ({
+    title: `¿Cambiar a ${invited}?`,
+    body: `${present} tiene ${unsentItems(unsent)} en este equipo. No se borra nada, pero lo suyo no se envía hasta que vuelva a iniciar sesión.`,
+    confirm: 'Cambiar de usuario',
+  }),
+  otherServer: (unsent, present, invited) => ({
+    title: '¿Cambiar a otro servidor?',
+    body: `Este equipo tiene ${unsentItems(unsent)} para ${present}. El enlace lleva a ${invited}. No se borra nada, pero siga solo si su administrador le dio este enlace.`,
+    confirm: 'Cambiar de servidor',
+  }),
+};

@@ -1,0 +1,152 @@
+import type { Strings } from '../english';
+import { at, count } from './grammar';
+
+export const home: Strings['home'] = {
+  newDocument: 'Documento nuevo',
+  continueDraft: 'Seguir borrador',
+  unsent: (amount) => `${amount} sin enviar`,
+  failed: (amount) => `${amount} con error`,
+  differing: (amount) => `${amount} por revisar`,
+  allSent: 'No hay nada por enviar',
+  keepOpen: 'Enviando. Deje la app abierta.',
+  lastSync: (when) => `Último envío ${when}`,
+  arrived: (time) => `Llegó a la oficina ${at(time)}`,
+  noKindsTitle: 'Aún no hay qué capturar',
+  noKindsBody: 'Pida a su administrador que active un tipo de documento en su cuenta.',
+  captureAnyway: 'Capturar igual',
+};
+
+export const retakes: Strings['retakes'] = {
+  title: (document) => `La oficina pide otra foto: ${document}`,
+  note: (askedBy, note) => `${askedBy}: “${note}”`,
+  start: 'Repetir',
+  resume: 'Seguir con la foto',
+  more: (more) => `Hay ${count(more, 'solicitud', 'solicitudes')} más.`,
+};
+
+export const capture: Strings['capture'] = {
+  camera: 'Vista de la cámara',
+  starting: 'Abriendo la cámara',
+  shutter: 'Tomar foto',
+  flashOn: 'Con flash',
+  flashOff: 'Sin flash',
+  importFromGallery: 'Importar de la galería',
+  done: 'Listo',
+  firstHint: 'Llene el cuadro con la hoja y tome la foto.',
+  tapHint: '· tóquela para verla',
+  dragHint: '· mantenga y arrastre para ordenar',
+  retakeTitle: (page) => `Repetir página ${page}`,
+  deniedTitle: 'Sin acceso a la cámara',
+  deniedBody:
+    'La cámara hace falta para tomar sus documentos. Permítala en los ajustes, o importe fotos de la galería.',
+  openSettings: 'Abrir ajustes',
+  allowTitle: 'Permita la cámara',
+  allowSteps:
+    '1. Toque el ícono junto a la dirección, en el borde del navegador.\n2. Abra Permisos o Configuración del sitio.\n3. En Cámara elija Permitir y recargue esta página.\n\nSus páginas se conservan.',
+  unavailableTitle: 'No se encontró cámara',
+  unavailableBody: 'Cierre cualquier otra app que la use, o importe fotos de la galería.',
+  leftOutTitle: 'No se agregó todo',
+  galleryDeniedTitle: 'Sin acceso a las fotos',
+  galleryDeniedBody: 'Permita el acceso a sus fotos en los ajustes para importarlas.',
+  galleryUnreadable: 'No se pudo leer una de esas fotos. Elíjalas una por una.',
+};
+
+export const pages: Strings['pages'] = {
+  page: (page) => `Página ${page}`,
+  pageOf: (page, all) => `Página ${page} de ${all}`,
+  count: (all) => count(all, 'página'),
+  preview: 'Vista de la página',
+  previous: 'Anterior',
+  next: 'Siguiente',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  rotate: 'Girar',
+  retake: 'Repetir',
+  moveEarlier: 'Mover antes',
+  earlier: 'Antes',
+  moveLater: 'Mover después',
+  later: 'Después',
+  deletePage: 'Borrar página',
+  deleteTitle: (page) => `¿Borrar la página ${page}?`,
+  deleteBody: 'No se puede deshacer.',
+  missingTitle: 'Falta esta página',
+  missingInDraft: 'Su foto ya no está en este equipo. Repítala o bórrela.',
+  missingElsewhere: 'Su foto ya no está en este equipo.',
+};
+
+export const scanning: Strings['scanning'] = {
+  unreadable: {
+    blurred: (page) => `La página ${page} salió borrosa y no se lee`,
+    shaken: (page) => `La página ${page} salió movida y no se lee`,
+    dark: (page) => `La página ${page} salió oscura y no se lee`,
+  },
+  unclearPhoto: {
+    blurred: (page) => `La foto ${page} salió muy borrosa`,
+    shaken: (page) => `La foto ${page} salió muy movida`,
+    dark: (page) => `La foto ${page} salió muy oscura`,
+  },
+  advice: {
+    blurred: 'Aléjese un poco y deje que la cámara enfoque.',
+    shaken: 'No mueva el teléfono y tómela otra vez.',
+    dark: 'Use el flash o busque más luz.',
+  },
+  unreadablePage: (page) => `Página ${page}, no se lee`,
+  keepAnyway: 'Dejarla así',
+  crop: 'Recortar',
+  cropTitle: 'Mueva las esquinas',
+  applyCrop: 'Recortar así',
+  useOriginal: 'Usar la original',
+  corners: [
+    'Esquina superior izquierda',
+    'Esquina superior derecha',
+    'Esquina inferior derecha',
+    'Esquina inferior izquierda',
+  ],
+  moveCorner: {
+    left: 'Mover a la izquierda',
+    right: 'Mover a la derecha',
+    up: 'Subir',
+    down: 'Bajar',
+  },
+  blackOut: 'Tachar el número',
+  blackOutBody: 'Táchelo, o tápelo y repita la foto.',
+};
+
+export const pdfs: Strings['pdfs'] = {
+  import: 'Importar PDF',
+  replace: 'Cambiar PDF',
+  refusedTitle: 'No se agregó el PDF',
+  problems: {
+    notPdf: (name) => `${name} no es un PDF.`,
+    damaged: (name) => `${name} está dañado o incompleto. Descárguelo de nuevo o pida otra copia.`,
+    locked: (name) =>
+      `${name} tiene contraseña. Ábralo, imprímalo como un PDF nuevo e importe ese.`,
+    tooLarge: (name) => `${name} pesa más de 20 MB. Importe una copia más chica.`,
+    tooManyPages: (name) =>
+      `${name} tiene más de 20 páginas. Divídalo e importe cada parte como un documento.`,
+    overServerLimit: (name) =>
+      `${name} pasa el límite de tamaño del servidor o su proxy. Pida a su administrador que permita archivos de 20 MB y reintente.`,
+    unsupported: (name) =>
+      `El servidor no aceptó ${name}. Pida a su administrador que lo actualice para PDF y reintente.`,
+    damagedPage: (name) =>
+      `${name} falta o está dañado en este equipo. Edite este documento e impórtelo de nuevo.`,
+    cardNumber: (name) =>
+      `${name} parece mostrar un número de tarjeta completo. Edite este documento para revisarlo.`,
+    hasPhotos: (name) => `${name} no se puede juntar con fotos. Empiece otro documento para él.`,
+  },
+  notPicked: 'No se pudo abrir ese archivo. Si está en la nube, descárguelo primero.',
+  alone: 'Un PDF se envía solo. Quítelo para agregar fotos.',
+  notShown: {
+    onPhone: 'Este PDF está guardado, pero la app del teléfono no puede mostrar sus páginas.',
+    noViewerYet: 'Este PDF está guardado. Para ver un PDF por primera vez hace falta conexión.',
+    missing: 'Este PDF falta en este equipo. Impórtelo de nuevo.',
+    unreadable: 'No se puede mostrar este PDF. Puede tener contraseña o estar dañado.',
+  },
+  damagedHere: 'Dañado en este equipo. Quítelo e impórtelo de nuevo.',
+  remove: 'Quitar PDF',
+  removeTitle: '¿Quitar este PDF?',
+  removeBody: 'Sale de este documento. Su copia del archivo queda donde está.',
+  cardTitle: 'Este PDF parece mostrar un número de tarjeta completo',
+  cardBody:
+    'No se deben enviar números de tarjeta. Quite el PDF, salvo que el número sea otra cosa.',
+};

@@ -1,0 +1,101 @@
+import type { Strings } from '../english';
+import { count, from, withFullStop } from './grammar';
+
+const asOneFrom =
+  (sameness: string) =>
+  (when: string): string =>
+    withFullStop(`${sameness} que un documento ${from(when)}`);
+
+export const details: Strings['details'] = {
+  title: (kind) => `Datos de ${kind.toLowerCase()}`,
+  addPage: 'Agregar página',
+  reading: 'Leyendo…',
+  checkRead: 'Revise lo leído',
+  confirmAll: 'Confirmar todo',
+  save: 'Guardar y enviar',
+  saved: 'Guardado en la bandeja',
+  discard: 'Descartar',
+  discardTitle: '¿Descartar este borrador?',
+  discardBody: 'Sus páginas y datos se borran de este equipo. No se puede deshacer.',
+  discardDraft: 'Descartar borrador',
+  duplicate: 'Posible duplicado',
+  sameReceipt: asOneFrom('Mismo comercio, fecha y total'),
+  sameInvoice: asOneFrom('Mismo proveedor y número de factura'),
+  corrects: (serverDocId) => `Va como corrección de ${serverDocId}`,
+  inDoubtTitle: 'Aún puede llegar una versión anterior',
+  inDoubtBody: 'Si llega, la Bandeja se lo dice y puede enviar esta como corrección.',
+  kindOffTitle: 'Este tipo de documento está desactivado',
+  kindOffBody: 'Su borrador se conserva. Pida a su administrador que lo active en su cuenta.',
+  cardWithheld: 'Parece una tarjeta. Se revisa al guardar.',
+  cardInFieldTitle: '¿Es un número de tarjeta?',
+  cardInFieldBody: (label) =>
+    `${label} parece un número de tarjeta completo, y esos nunca se guardan.`,
+  keepLastFour: 'Dejar solo los últimos 4',
+  changeIt: 'Cambiarlo',
+  notACard: 'No es de una tarjeta',
+  cardOnPageTitle: (page) => `La página ${page} parece mostrar un número de tarjeta completo`,
+  cardOnPageBody: 'Tape el número y repita la foto, o borre la página.',
+  retakePage: 'Repetir página',
+};
+
+export const field: Strings['field'] = {
+  suggested: 'sugerido',
+  optional: 'opcional',
+  chooseDate: 'Elija una fecha',
+  noDate: 'Sin fecha',
+  noChoice: 'Ninguno',
+  search: (label) => `Buscar en la lista: ${label}`,
+  sentAs: (entry) => `Se envía como ${entry}`,
+  mustBeListed: 'No está en la lista. Elija de la lista.',
+  unlisted: 'No está en la lista. Se envía tal cual.',
+};
+
+export const fieldErrors: Strings['fieldErrors'] = {
+  required: (label) => `Falta ${label}`,
+  tooLong: (most) => `Use ${most} caracteres o menos`,
+  notMoney: 'Escriba un monto, como 42.50',
+  negative: 'El monto no puede ser negativo',
+  tooManyDecimals: 'Use 2 decimales o menos',
+  ambiguousMoney: (asCents, asThousands) => `¿Es ${asCents} o ${asThousands}? Use 2 decimales`,
+  misgrouped: 'Revise comas, puntos y espacios',
+  tooLarge: 'El monto es muy grande',
+  notNumber: 'Escriba un número, como 12 o 12.5',
+  ambiguousNumber: 'Miles como 1234, decimales como 1.234',
+  notChoice: 'Elija una opción',
+  notListed: 'Elija una opción de la lista',
+  notDate: 'Elija una fecha',
+  futureDate: 'La fecha no puede ser futura',
+  oldDate: 'La fecha no puede tener más de 1 año',
+  notLast4: 'Escriba exactamente 4 dígitos',
+  moreThanLast4: (typed) => `Son ${typed} dígitos. Escriba los últimos 4`,
+  taxAboveTotal: 'El impuesto no puede pasar del total',
+  numberNotKept: 'Repita el número: no se guardó',
+};
+
+export const pickList: Strings['pickList'] = {
+  search: 'Buscar',
+  placeholder: 'Número o nombre',
+  recent: 'Recientes',
+  all: 'Todos',
+  matches: (total) => count(total, 'resultado'),
+  more: (hidden) => `${count(hidden, 'más', 'más')}. Escriba para acortar la lista.`,
+  noMatch: 'Nada coincide en la lista',
+  use: (typed) => `Usar “${typed}”`,
+};
+
+export const refund: Strings['refund'] = {
+  label: 'Reembolso',
+  title: 'Datos de reembolso',
+  suggested: 'Parece un reembolso. Revise la opción Reembolso.',
+  hint: 'Dinero que regresa. Los montos van en positivo.',
+  offerTitle: '¿Es un reembolso?',
+  offerBody: 'Los montos van sin signo de menos.',
+  accept: 'Sí, es reembolso',
+  amount: (amount) => `−${amount}`,
+};
+
+export const duplicates: Strings['duplicates'] = {
+  samePicture: asOneFrom('Misma foto'),
+  sameFile: asOneFrom('Mismo PDF'),
+  sameReading: asOneFrom('El papel dice lo mismo'),
+};
