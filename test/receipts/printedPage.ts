@@ -11,18 +11,27 @@ export interface Photo {
   corners?: boolean;
   /** How many rows the right-hand column sags, as on curled paper. */
   sag?: number;
+  /** How many rows the paper's right edge bends down, all along it or in waves. */
+  curl?: number;
+  wave?: number;
 }
 
 const CHARACTER_WIDTH = 12;
 const LINE_HEIGHT = 20;
 const ROW_PITCH = 26;
+const WAVE_LENGTH = 30 * ROW_PITCH;
 
 /** What an engine would return for monospaced print. Two spaces end a recognized line. */
 export function printedPage(
   print: string,
-  { degrees = 0, corners, sag = 0 }: Photo = {},
+  { degrees = 0, corners, sag = 0, curl = 0, wave = 0 }: Photo = {},
 ): RecognizedPage {
   const [sin, cos] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
+  const width = Math.max(...print.split('\n').map((row) => row.length)) * CHARACTER_WIDTH;
+  const bend = ([x, y]: Point): Point => [
+    x,
+    y + (x / width) ** 2 * ROW_PITCH * (curl + wave * Math.sin((2 * Math.PI * y) / WAVE_LENGTH)),
+  ];
   const turn = ([x, y]: Point): Point => [2000 + x * cos - y * sin, 2000 + x * sin + y * cos];
   const lines = print.split('\n').flatMap((row, at) =>
     Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }): RecognizedLine => {
@@ -36,7 +45,9 @@ export function printedPage(
           [right, bottom],
           [left, bottom],
         ] as const
-      ).map(turn);
+      )
+        .map(bend)
+        .map(turn);
       const [xs, ys] = [quad.map(([x]) => x), quad.map(([, y]) => y)];
       const [x, y] = [Math.min(...xs), Math.min(...ys)];
       const box = [x, y, Math.max(...xs) - x, Math.max(...ys) - y] as const;

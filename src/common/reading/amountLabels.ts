@@ -51,9 +51,14 @@ function rule(kind: LabelKind, ...patterns: RegExp[]): { kind: LabelKind; patter
 
 /** The first match decides, so the narrower meanings come first. */
 const RULES = [
+  // Goods and services that are named with a label's word.
+  rule(
+    'other',
+    /(?:OIL|QUICK|FILTER|TIRE) CHANGE|MASTER (?:LOCK|CYL|LINK)|\bADJ(?:USTABLE)? (?:WRENCH|PLIER)|(?:FLAP|SANDING|GRINDING|CUT[A-Z]*) DISC\b/,
+  ),
   rule(
     'finalTotal',
-    /TOTAL AFTER|AFTER (?:ADJ|ROUND)|ROUNDED|ROUNDING TOTAL|TOTAL (?:WITH|INCL[A-Z]*) TIP/,
+    /TOTAL AFTER|AFTER (?:ADJ|ROUND)|\bROUNDED|ROUNDING TOTAL|TOTAL (?:WITH|INCL[A-Z]*) TIP/,
   ),
   rule(
     'aside',
@@ -111,11 +116,39 @@ const RULES = [
   rule('payment', /PAID|PAYMENT|CARD\b|^CHARGE|^SALE\b|PURCHASE|ON ACCOUNT|APPROVED|X{4}/),
 ];
 
+// Engines drop spaces, so a label may run into these words. The rules also leave off these endings.
+const NEIGHBOURS =
+  'TOTAL|TOT|SUB|SALES?|TAX|AMOUNT|AMT|DUE|CARD|CASH|TEND|PAID|PAY|CHARGE|CREDIT|DEBIT|VISA|BAL|ITEMS?|NET|YOUR?|INCL?|EXCL?|RM|USD|GST|VAT|RATE|ADJ|ROUND|PURCHASE|ORDER|CHECK|GRAND|TODAY|SUMMARY|GIFT|X{2}';
+const BEFORE_LABEL = loosely(
+  new RegExp(
+    `(?:${NEIGHBOURS}|STATE|CITY|COUNTY|LOCAL|FOOD|MEALS?|LIQUOR|ROOM|SERVICE|FUEL|STORE|OUT|IVE|OF|ADD|^CA|^US|^N[YJ]|^TX)$`,
+  ),
+);
+const AFTER_LABEL = loosely(
+  new RegExp(
+    `^(?:${NEIGHBOURS}|(?:U?ST)?MENT|UST|[AE]NCE|L?UD|L?US|ED|ING|ARGE|OUNT|O?TAL|RESS|TION|ORI|ABLE|ER$|ES$|ON$|OF|IN$|FOR|HANDISE|TRES|LONS|OR$|UR$)`,
+  ),
+);
+
+/** Whether a label is more than a piece of some other word, as `GST` is of `TUNGSTEN`. */
+function isWholeWords(match: RegExpExecArray | null): boolean {
+  if (!match) return false;
+  const [label, words] = [match[0], match.input];
+  const before = /^[A-Z]/.test(label) ? /[A-Z]*$/.exec(words.slice(0, match.index))?.[0] : '';
+  const after = /[A-Z]$/.test(label)
+    ? /^[A-Z]*/.exec(words.slice(match.index + label.length))?.[0]
+    : '';
+  const isStray = (letters = ''): boolean => letters.length <= 1;
+  // No word but a label ends in `TOTAL`.
+  const opens = isStray(before) || BEFORE_LABEL.test(before ?? '') || /^TOTA/.test(label);
+  return opens && (isStray(after) || AFTER_LABEL.test(after ?? ''));
+}
+
 /** What the words beside an amount say that it is. */
 export function kindOf(label: string): LabelKind {
   // `G.S.T.` is one word, and `of whichVAT` has lost a space.
   const words = wordsOf(
     label.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1').replace(/([a-z]{2})([A-Z]{3})/g, '$1 $2'),
   );
-  return RULES.find(({ pattern }) => pattern.test(words))?.kind ?? 'other';
+  return RULES.find(({ pattern }) => isWholeWords(pattern.exec(words)))?.kind ?? 'other';
 }

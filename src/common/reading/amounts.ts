@@ -42,3 +42,11 @@ export function amountsIn(text: string): Amount[] {
   }
   return amounts;
 }
+
+/** `1 380.00` as `1380.00`. */
+export function withThousandsJoined(text: string): string {
+  return text.replace(
+    /(^|[^\w.,/#-]|[^\w]-)([1-9]\d{0,2}(?: \d{3})+)(?=\.\d\d(?!\d))/g,
+    (_, before: string, groups: string) => before + groups.replace(/ /g, ''),
+  );
+}

@@ -1,5 +1,5 @@
 import { amountsIn } from './amounts';
-import { LEGAL_FORM, endsInTrade, respelled } from './businessWords';
+import { LEGAL_FORM, endsInTrade, isOnlyTrade, respelled } from './businessWords';
 import { datesIn } from './printedDates';
 import type { Row } from './rows';
 import { loosely, wordsOf } from './text';
@@ -34,7 +34,7 @@ const ADDRESSES_BUYER = loosely(
 const FORM_WORDS = loosely(
   /RECEIPT|INVOICE|NUMBER$|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
-  /DINE IN|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bGIFT$|^LANE \d/,
+  /DINE IN|^DINING|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bGIFT$|^LANE \d/,
   /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,
 );
 
@@ -102,5 +102,9 @@ export function nameIn(text: string): string | undefined {
 }
 
 export function nameInRow(row: Row | undefined): string | undefined {
-  return row?.cells.map(nameIn).find(Boolean);
+  const [first, ...rest] = row?.cells.map(nameIn).flatMap((name) => name ?? []) ?? [];
+  // Wide print leaves a gap before the name's last word.
+  return first && rest[0] && !first.includes(' ') && isOnlyTrade(rest[0])
+    ? `${first} ${rest[0]}`
+    : first;
 }

@@ -23,7 +23,8 @@ const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPIN
 export const LEGAL_FORM = /\b(?:SDN\.? ?BHD|BHD|S\/B|SB\b|PTE\.? ?LTD|PTY\.? ?LTD|PLT|GMBH)\b\.?/i;
 
 export function hasLegalForm(name: string): boolean {
-  return LEGAL_FORM.test(name);
+  // After a count, `PLT` is a pallet.
+  return LEGAL_FORM.test(name) && !/\d ?(?:PLT|SB)\b/i.test(name);
 }
 
 export function endsInTrade(name: string): boolean {

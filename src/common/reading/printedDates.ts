@@ -18,12 +18,13 @@ export interface PrintedDate {
 }
 
 const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
-const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/B/g, '[B8]').replace(/L/g, '[L1I]')})[A-Z]{0,6}`;
+const MONTH = `(${MONTHS.join('|').replace(/O/g, '[O0]').replace(/B/g, '[B8]').replace(/L/g, '[L1I]')})[A-Z]{0,7}`;
 // French, German and Spanish months that start otherwise. Each is as long as what replaces it.
 const FOREIGN_MONTHS = Object.entries({
-  JAN: /\bENE/g,
+  JAN: /\bENE|JÄN/g,
   FEB: /F[EÉ]V/g,
-  MAR: /MÄR/g,
+  MAR: /MÄR|MRZ|MAE(?=RZ)/g,
+  SEP: /SET(?=IEMBRE)/g,
   APR: /A[BV]R/g,
   MAY: /MAI\b/g,
   JUNE: /JUIN/g,
@@ -36,10 +37,14 @@ const GAP = '[ .,\'"*/-]{0,3}';
 // Two digits are a year only if they end there or run into a time: `MAR12'2609:15AM`.
 const YEAR = '(20\\d\\d(?!:)|\\d\\d(?=$|[^:\\d]|\\d\\d?:))';
 const MONTH_THEN_DAY = new RegExp(
-  `${MONTH}${GAP}(\\d\\d?)(?:ST|ND|RD|TH|(?!\\d)|(?=20\\d\\d))${GAP}${YEAR}`,
+  `${MONTH}${GAP}(?:THE )?(\\d\\d?)(?: ?(?:ST|ND|RD|TH)|(?!\\d)|(?=20\\d\\d))${GAP}(?:DEL? |OF )?${YEAR}`,
   'g',
 );
-const DAY_THEN_MONTH = new RegExp(`(\\d\\d?)(?:ST|ND|RD|TH)?${GAP}${MONTH}${GAP}${YEAR}`, 'g');
+// `3RD OF MAY`, `1ER MAI`, `3 DE MAYO DE 2026`.
+const DAY_THEN_MONTH = new RegExp(
+  `(\\d\\d?)(?: ?(?:ST|ND|RD|TH|ER|RO|TEN|[ÈE]ME|[º°EO]))?${GAP}(?:(?:DAY ?)?OF ?|DE ?)?${MONTH}${GAP}(?:DEL? ?|OF ?)?${YEAR}`,
+  'g',
+);
 // `DEC28'26` less its apostrophe. `DEC2026` is only a month.
 const RUN_TOGETHER = new RegExp(`${MONTH} ?(?!20)(\\d\\d)(\\d\\d)`, 'g');
 // As a Unix clock prints it: `MAR 12 09:15:30 2026`.

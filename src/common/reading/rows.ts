@@ -3,6 +3,7 @@ import { best } from './evidence';
 import { LONGEST_ROW } from './text';
 import { NEIGHBOURS, type Piece, straighten } from './tilt';
 import type { RecognizedPage } from '../interfaces/recognizedText';
+import type { PaperPage } from './types';
 
 export interface Row {
   /** The row's separate phrases, left to right. */
@@ -23,6 +24,7 @@ interface Pair {
 }
 
 const MOST_OFFSET = 0.7;
+const MOST_REPEATED = 6;
 
 function overlap(a: Piece, b: Piece): boolean {
   const shared = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
@@ -89,4 +91,14 @@ export function rowsOf(page: RecognizedPage): Row[] {
         pieces: row,
       };
     });
+}
+
+/** The rows of all pages in turn. Pieces of one long paper overlap, and a row counts once. */
+export function rowsOfAll(pages: readonly PaperPage[]): Row[] {
+  const keyOf = (row: Row): string => row.text.replace(/\W/g, '');
+  return pages.map(rowsOf).flatMap((rows, at, all) => {
+    if (!pages[at]?.continues) return rows;
+    const seen = new Set(all[at - 1]?.slice(-MOST_REPEATED).map(keyOf));
+    return rows.filter((row, place) => place >= MOST_REPEATED || !seen.has(keyOf(row)));
+  });
 }

@@ -17,6 +17,8 @@ export interface Piece {
 
 /** How many pieces further down to look for one in the same row. It keeps the work linear. */
 export const NEIGHBOURS = 12;
+/** Margins show their angle only over many rows. */
+const FAR = 20;
 const STEEPEST = 0.3;
 const SLOPE_STEP = 0.01;
 
@@ -63,9 +65,13 @@ interface Sighting {
   weight: number;
 }
 
+function isInColumn(a: Piece, b: Piece): boolean {
+  return Math.abs(b.x - a.x) <= (a.width + b.width) / 2;
+}
+
 function sightings(a: Piece, b: Piece, lineHeight: number): Sighting[] {
   const [across, down] = [b.x - a.x, b.y - a.y];
-  if (Math.abs(across) > (a.width + b.width) / 2) {
+  if (!isInColumn(a, b)) {
     return [{ slope: down / across, spread: (0.35 * lineHeight) / Math.abs(across), weight: 1 }];
   }
   if (down < lineHeight) return [];
@@ -83,7 +89,9 @@ function straightenByAlignment(lines: readonly RecognizedLine[]): Piece[] {
   const most = Math.round(STEEPEST / SLOPE_STEP);
   const votes = new Array<number>(2 * most + 1).fill(0);
   pieces.forEach((a, at) => {
-    for (const b of pieces.slice(at + 1, at + 1 + NEIGHBOURS)) {
+    const near = pieces.slice(at + 1, at + 1 + NEIGHBOURS);
+    const far = pieces.slice(at + FAR, at + FAR + NEIGHBOURS / 2);
+    for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
       for (const { slope, spread, weight } of sightings(a, b, lineHeight)) {
         const last = Math.min(most, (slope + spread) / SLOPE_STEP);
         for (

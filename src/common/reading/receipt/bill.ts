@@ -3,6 +3,7 @@ import { best } from '../evidence';
 import { TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
 import { HIGHEST_TAX_SHARE, ofKind, type Sum, sumsIn } from '../sums';
+import { withDollarSignsDropped } from './dollarSigns';
 import { realigned } from './realigned';
 
 /** What the money fields are read from. */
@@ -39,7 +40,9 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
 
 export function billOf(rows: readonly Row[]): Bill {
   const labelled = labelledAmountsOf(rows);
-  const entries = withLeviesNamed(withTotalOrTaxSettled(realigned(labelled)), rows);
+  const entries = withDollarSignsDropped(
+    withLeviesNamed(withTotalOrTaxSettled(realigned(labelled)), rows),
+  );
   return { rows, labels: labelled.labels, entries, sums: sumsIn(entries) };
 }
 

@@ -394,3 +394,53 @@ describe('showsCardNumber', () => {
     expect(showsCardNumber(page(rows))).toBe(false);
   });
 });
+
+describe('faults that engines and printers make', () => {
+  it.each([
+    ['Subtotal  1 200.00|VAT 15%  180.00|Total  1 380.00', '1380.00'],
+    ['Total  $12 480.50', '12480.50'],
+    ['Saw  380.00|Total 1 380.00|Cash  400.00|Change  20.00', '380.00'],
+    ['Subtotal  $40.00|Tax  $2.50|Total  542.50|Visa  542.50', '42.50'],
+    ['Subtotal  540.00|Tax  52.50|Total  542.50', '42.50'],
+    ['Total  542.50|Visa  $42.50', '42.50'],
+    ['Subtotal  540.00|Tax  2.50|Total  542.50', '542.50'],
+    ['Saw  $30.00|Blade  $10.00|Total  542.50', undefined],
+    ['Subtotal  40.00|Tax  2.50|Total  47.50', undefined],
+    ['Saw  30.00|Blade  10.00|Subtotal|Total  801.36', undefined],
+  ])('takes the total of %s as %s', (rows, total) => {
+    expect(read(rows).total).toBe(total);
+  });
+
+  it.each(['TUNGSTEN', 'KINGSTON', 'SYNTAX', 'SUSPENDERS', 'GROUNDED PLUG', 'OIL CHANGE'])(
+    'finds no label inside %s',
+    (item) => {
+      expect(read(`Saw  88.00|${item}  12.00|Total  100.00`)).toEqual({ total: '100.00' });
+    },
+  );
+
+  it('takes no pallet for a company', () => {
+    expect(read('ACME SUPPLY INC|CONCRETE MIX 1 PLT|Total  5.00').merchant).toBe('ACME SUPPLY INC');
+  });
+
+  it.each([
+    ['en-GB', '1st of December, 2026'],
+    ['en-US', 'December the 1st, 2026'],
+    ['fr-FR', 'le 1er décembre 2026'],
+    ['de-DE', 'den 1. Dezember 2026'],
+    ['es-MX', '1 de diciembre de 2026'],
+    ['es-ES', '1º de diciembre del 2026'],
+  ])('reads a long date in %s: %s', (locale, date) => {
+    expect(read(date, locale).date).toBe('2026-12-01');
+  });
+
+  it('counts a row once where the pieces of a long receipt overlap', () => {
+    const pieces = [
+      page('Subtotal  40.00|Tax  2.50'),
+      { ...page('Tax  2.50|Total  42.50'), continues: true },
+    ];
+    expect(readReceipt(pieces, { locale: 'en-US', today: TODAY })).toEqual({
+      total: '42.50',
+      tax: '2.50',
+    });
+  });
+});

@@ -1,33 +1,16 @@
-import { formatCents } from '../../model/money';
-import { billOf, unsigned } from './bill';
-import { isRefund, movesMoney } from './charge';
+import { marksIn } from '../marks';
+import { rowsOfAll } from '../rows';
+import type { PaperPage, PaperReading, ReadingContext } from '../types';
 import { findDate } from './date';
 import { findLast4 } from './last4';
 import { findMerchant } from './merchant';
-import { marksIn } from '../marks';
-import { type Row, rowsOf } from '../rows';
-import { findTax } from './tax';
-import { findTotal } from './total';
-import type { Findings, PaperPage, PaperReading, ReadingContext } from '../types';
-
-function findMoney(rows: readonly Row[]): Findings {
-  const bill = billOf(rows);
-  const total = findTotal(bill);
-  if (!movesMoney(bill, total)) return { suggestions: {}, credit: false };
-  const credit = isRefund(bill, total);
-  const tax = findTax(credit ? unsigned(bill) : bill, total);
-  const suggestions = {
-    total: total === undefined ? undefined : formatCents(total),
-    tax: tax === undefined ? undefined : formatCents(tax),
-  };
-  return { suggestions, credit };
-}
+import { findMoney } from './money';
 
 export function readTillReceipt(
   pages: readonly PaperPage[],
   context: ReadingContext,
 ): PaperReading {
-  const rows = pages.flatMap(rowsOf);
+  const rows = rowsOfAll(pages);
   const { suggestions, credit } = findMoney(rows);
   return {
     suggestions: {

@@ -18,6 +18,8 @@ interface Span {
 
 const HEADER_ROWS = 18;
 const MOST_NAME_ROWS = 3;
+const QUANTITY = /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\//i;
+const STREET_TYPE = /^(?:PKWY|BLVD|AVE|HWY|ST|RD)\.?$/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
@@ -55,7 +57,10 @@ function spansIn(header: readonly Row[]): Span[] {
 
 function wordingClues(name: string): Clue[] {
   return [
-    [hasLegalForm(name), 7],
+    // `PLT` is also a unit, so it only tips the balance.
+    [hasLegalForm(name), /\bPLT\b/i.test(name) ? 2 : 7],
+    [QUANTITY.test(name), -4],
+    [STREET_TYPE.test(name), -4],
     [endsInTrade(name), 1],
     [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
     [keyOf(name).length < 4 && !name.includes('&'), -1.5],

@@ -20,7 +20,8 @@ function taxIn({ columns, cents, negative }: Entry): number {
 }
 
 /** Tax lines that follow each other add up. A later block repeats them. */
-function weighLines(tally: Tally<number>, { entries }: Bill): void {
+function weighLines(tally: Tally<number>, { entries, labels }: Bill): void {
+  const labelled = new Set(labels.map(({ row }) => row));
   for (const line of ofKind(entries, 'taxTotal')) tally.add(taxIn(line), 'total tax', 3.5);
   let block: number[] = [];
   entries.forEach((line, at) => {
@@ -29,6 +30,11 @@ function weighLines(tally: Tally<number>, { entries }: Bill): void {
     tally.add(taxIn(line), 'tax lines', 1);
     if (entries[at + 1]?.kind === 'tax') return;
     tally.add(sum(block), 'tax lines', 3);
+    // An amount with no label just below shows that the column has slipped.
+    const isSlipped = entries
+      .slice(at + 1, at + 3)
+      .some(({ kind, row }) => kind === 'other' && row <= line.row + 2 && !labelled.has(row));
+    if (isSlipped) tally.add(sum(block), 'may be another row', -1.5);
     block = [];
   });
 }
@@ -100,9 +106,12 @@ function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number)
 
 function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: number): void {
   const printed = new Set(entries.flatMap((entry) => entry.columns));
+  const subtotals = ofKind(entries, 'subtotal').filter(({ cents }) => cents > 0);
   const most = total ?? ofKind(entries, 'subtotal')[0]?.cents ?? Infinity;
   for (const tax of tally.values()) {
     if (tax < 0 || tax > most * HIGHEST_TAX_SHARE) tally.add(tax, 'impossible', -Infinity);
+    if (subtotals.some(({ cents }) => cents < tax) && !printed.has((total ?? 0) - tax))
+      tally.add(tax, 'impossible', -Infinity);
     if (total && tax > 0 && printed.has(total - tax)) tally.add(tax, 'leaves a printed amount', 2);
   }
 }

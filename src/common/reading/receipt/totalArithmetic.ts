@@ -9,15 +9,22 @@ const THREE_DECIMALS = /\b\d{1,3}[.,]\d{3}(?![\d%]|[.,]\d)/g;
 const MOST_FUEL_FIGURES = 6;
 
 /** Gallons times the price of one. */
-function weighFuel(tally: Tally<number>, { rows, entries }: Bill): void {
+export function fuelCosts({ rows }: Bill): number[] {
   const figures = rows
     .flatMap((row) => row.text.match(THREE_DECIMALS) ?? [])
     .slice(0, MOST_FUEL_FIGURES)
     .map((figure) => Number(figure.replace(',', '.')));
-  const costs = figures.flatMap((a, at) => figures.slice(at + 1).map((b) => 100 * a * b));
-  for (const { cents } of entries) {
-    const isCost = cents > 0 && costs.some((cost) => Math.abs(cost - cents) < 1);
-    if (isCost) tally.add(cents, 'adds up', 2.5);
+  return figures.flatMap((a, at) => figures.slice(at + 1).map((b) => 100 * a * b));
+}
+
+export function isFuelCost(cents: number, costs: readonly number[]): boolean {
+  return cents > 0 && costs.some((cost) => Math.abs(cost - cents) < 1);
+}
+
+function weighFuel(tally: Tally<number>, bill: Bill): void {
+  const costs = fuelCosts(bill);
+  for (const { cents } of bill.entries) {
+    if (isFuelCost(cents, costs)) tally.add(cents, 'adds up', 2.5);
   }
 }
 
@@ -90,6 +97,18 @@ function weighPartPayment(tally: Tally<number>, { entries }: Bill): void {
     });
 }
 
+/** Nor is it when the total itself is unreadable. */
+function weighRestAfterPayment(tally: Tally<number>, { entries, labels }: Bill): void {
+  const at = labels.findIndex(
+    ({ kind, hasAmount }, i) => kind === 'total' && !hasAmount && labels[i + 1]?.kind === 'payment',
+  );
+  const paidRow =
+    at < 0 || ofKind(entries, 'total').length > 0 ? Infinity : (labels[at + 1]?.row ?? Infinity);
+  for (const { cents, row } of ofKind(entries, 'due')) {
+    if (row > paidRow && row <= paidRow + 2) tally.add(cents, 'only the rest', -Infinity);
+  }
+}
+
 function weighChange(tally: Tally<number>, { entries }: Bill): void {
   const printed = new Set(entries.flatMap(({ kind, cents }) => (kind === 'change' ? [] : cents)));
   entries.forEach((change, at) => {
@@ -113,6 +132,7 @@ export function weighArithmetic(tally: Tally<number>, bill: Bill): void {
     weighSums,
     weighTip,
     weighPartPayment,
+    weighRestAfterPayment,
     weighChange,
   ];
   for (const weigh of steps) weigh(tally, bill);

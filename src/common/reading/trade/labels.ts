@@ -29,7 +29,7 @@ const NUMBER_WORDS = '(?:(?:NUMBER|NUM|NBR|N[O0]|NR|ID)#?|#)';
 const LABEL_END = loosely(/(?:NUMBER|\bNO|DATE|TERMS|VIA|\bID|\bBY|PAGE|\bREP|SALESPERSON)$/);
 const LABEL_WORDS = loosely(
   /\b(?:INVOICE|CUSTOMER|ACCOUNT|DATE|TERMS|SALES(?:PERSON|MAN| REP| ORDER)|ORDER(?:ED)?\b|TICKET|SHIP(?:PED|PING|MENT| VIA| TO|\b)|DELIVER|PROJECT|RELEASE|CONTRACT\b)/,
-  /\b(?:DESCRIPTION|QUANTITY|AMOUNT|TOTAL|NUMBER|REFERENCE|WRITER|BUYER|CARRIER|DRIVER|TRUCK|WAREHOUSE|REQUISITION|PAYMENT|LOCATION|TRACKING|PRODUCT|MATERIAL\b)/,
+  /\b(?:DESCRIPTION|QUANTITY|AMOUNT|TOTAL|NUMBER|REFERENCE|WRITER|BUYER|CARRIER|HAULER|BRANCH|STATION|CASHIER|DRIVER|TRUCK|WAREHOUSE|REQUISITION|PAYMENT|LOCATION|TRACKING|PRODUCT|MATERIAL\b)/,
   /\b(?:CUST|ACCT|JOB|DUE|PAGE|QTY|ITEM|REP|REF|VIA|F O B|TIME|UNIT|PRICE|CLERK|PHONE|(?:BILL|SOLD) TO|P O|NO)\b/,
 );
 const ITEM_HEADING = loosely(/DESCRIPTION|QUANTITY|\bQTY|PRICE|\bRATE\b|HOURS/);
@@ -91,6 +91,10 @@ function textUnder(heading: Cell, sharesCell: boolean): string | undefined {
     .join(' ');
 }
 
+function isLabelOfList(cell: Cell | undefined): boolean {
+  return !!cell && /^:/.test(rightOf(cell)?.text ?? '');
+}
+
 function valueOf<T>(
   cell: Cell,
   start: number,
@@ -111,7 +115,8 @@ function valueOf<T>(
   const [next] = rest ? [] : [rightOf(cell)];
   const beside = next && /^[:#]$/.test(next.text) ? rightOf(next) : next;
   const sharesCell = isHeadingRow || LABEL_END.test(wordsOf(cell.text.slice(0, start)));
-  const under = read(textUnder(sharesCell ? partOf(cell, start, end) : cell, sharesCell), 'below');
+  const textBelow = textUnder(sharesCell ? partOf(cell, start, end) : cell, sharesCell);
+  const under = read(textBelow, 'below');
   const isFar = beside && -sharedWidth(cell, beside) > 12 * cell.height;
   // What has a heading of its own is not this label's value.
   const heading = beside && above(beside);
@@ -122,8 +127,15 @@ function valueOf<T>(
     !/\d/.test(heading.text) &&
     heading.height < 1.3 * cell.height;
   const level = read(beside?.text, 'beside');
-  const isWordy = !/\d/.test(beside?.text ?? '');
-  return under && (isFar || isTaken || isWordy) ? under : (level ?? under);
+  // In a list of labels, the next label stands below, and words beside it are a value.
+  const isWordy = !/\d/.test(beside?.text ?? '') && /\d/.test(textBelow ?? '');
+  if (under && (isWordy || (/\d/.test(textBelow ?? '') && (isFar || isTaken)))) return under;
+  const isListed = beside !== next || /:$/.test(cell.text) || isLabelOfList(cellUnder(cell));
+  return level && !(isFar && under)
+    ? level
+    : isListed && !/\d/.test(textBelow ?? '')
+      ? undefined
+      : under;
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */

@@ -2,7 +2,7 @@ import { isAddress, PHONE } from '../businessNames';
 import { Tally } from '../evidence';
 import { datesIn } from '../printedDates';
 import { loosely, wordsOf } from '../text';
-import { around, type Cell } from './cells';
+import { around, type Cell, isLevel } from './cells';
 import { headsItems, label, type Labelled, labelledIn, labelWordAt, type Place } from './labels';
 import { TITLE } from './title';
 
@@ -12,7 +12,7 @@ const LONGEST = 26;
 const NOT_A_NUMBER =
   /^(?:\d+ ?of ?\d+$|net ?\d|\d+(?:\.\d+)? ?%|\$|[\d,]+\.\d\d$|\d\d?:\d\d|b[o0]x|drawer)/i;
 const NO_ORDER =
-  /^(?:N ?A|NONE|VERBAL|TBD|PENDING|REQUIRED|NOT|SEE|SAME|YES|COD|CASH|NET|OUR|WILL CALL)\b/;
+  /^(?:N ?A|NONE|TBD|PENDING|REQUIRED|NOT|SEE|SAME|YES|COD|CASH|NET|OUR|WILL CALL)\b/;
 
 const INVOICE_LABELS = [
   label(5, /INVOICE(NO)|[I1L]NV(NO)|INVOICEREF(?:ERENCE)?/),
@@ -164,8 +164,12 @@ export function findPoNumber(cells: readonly Cell[]): string | undefined {
       /\bP[. /]{0,2}[O0]\.?(?:[ :#)/]|$|N[Oou]|(?=\d{2,}-))|purchase|order|ref|subcontract|(?:cust|your)/i.test(
         cell.text,
       );
+    const isAlone =
+      place === 'below' &&
+      !around(cell).some((other) => isLevel(cell, other) && labelWordAt(other.text) >= 0);
     if (
       !isSetOff ||
+      (!hasDigit && isAlone) ||
       (!hasDigit && (weight < 3.5 || (place === 'inline' && !/[:#]/.test(cell.text))))
     )
       return [];

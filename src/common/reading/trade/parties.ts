@@ -31,15 +31,17 @@ const PARTY_LABELS: readonly (readonly [Party, RegExp])[] = [
     'other',
     /^(?:(?:b[il1]{3}(?:ed)?|s[o0][l1i]d|sh[il1]p(?:ped)?|deliver(?:ed)?|invoiced?|charge|rented|mail|issued|credit) ?t[o0]|(?:bill|ship|invoice|deliver|site|job|service)[a-z]* ?(?:address|location))/i,
   ],
+  // Stacked `SOLD` and `TO` leave the first word beside the name.
+  ['other', /^(?:SOLD|SHIP|BILL)(?= [A-Z]+ [A-Z])/],
   [
     'other',
-    /^(?:to(?: ?\(?(?:owner|contractor)\)?)?|for|attn|attention|customer|client|buyer|purchaser|consignee|owner|(?:general ?)?contractor|lessee|renter|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|advertiser|agency|account|destination|ordered ?by|sold|ship|bill)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)/i,
+    /^(?:to(?: ?\(?(?:owner|contractor)\)?)?|for|attn|attention|customer|client|buyer|purchaser|consignee|owner|(?:general ?)?contractor|lessee|renter|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|advertiser|agency|account|destination|ordered ?by|sold|ship|bill|name|address|salesperson|sales ?rep|prepared ?for|submitted ?to|in ?account ?with)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)/i,
   ],
 ];
 const LEGAL_ENDING =
   /(?:[ ,]+(?:INC|LLC|L\.L\.C|LTD|LLP|LP|CO|CORP|COMPANY|CORPORATION|INCORPORATED|LIMITED)\.?)+$/i;
 const NOT_A_NAME = loosely(
-  /^(?:AN? )?(?:DIVISION|SUBSIDIARY|MEMBER|PART) OF|^AN?\b.* COMPANY$|SINCE \d|SERVING|LICEN[CS]E|ACCOUNTS (?:PAYABLE|RECEIVABLE)|^BRANCH|^PLANT|^C O\b/,
+  /^(?:AN? )?(?:DIVISION|SUBSIDIARY|MEMBER|PART) OF|^AN?\b.* COMPANY$|SINCE \d|SERVING|LICEN[CS]E|ACCOUNTS (?:PAYABLE|RECEIVABLE)|^BRANCH|^PLANT \d|^C O\b/,
   /^(?:ORIGINAL|LOGO|PAID|PAST DUE|REMIT[A-Z ]*|NOTES?|COMMENTS?|CAUTION|WARNING|SIGNATURE|USA|UNITED STATES|DELIVERY|BILL|CREDIT|DO NOT PAY)$|INSTRUCTIONS|RECEIVED BY|BILLING$/,
 );
 const BUYERS_DESK = /^(?:attn|attention)(?!.*receivable)|accounts ?payable|^A\/P\b/i;

@@ -15,7 +15,8 @@ export interface Vendor {
   marks: string[];
 }
 
-const LEAST_SCORE = 3.5;
+const LEAST_SCORE = 2.2;
+const SURE_SCORE = 3.5;
 const LEAST_LEAD = 0.5;
 const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
@@ -119,7 +120,9 @@ export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry
     });
   const top = best(finalists, ({ score }) => score);
   const rival = finalists.find(({ mention }) => !top?.same.includes(mention));
-  const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= LEAST_LEAD;
+  // A name with little to show for it must be far ahead of any other.
+  const lead = LEAST_LEAD + Math.max(0, SURE_SCORE - (top?.score ?? 0));
+  const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= lead;
   // A payee may be a lender that collects for many sellers.
   const blocks = isSure ? top.same.filter(({ party }) => party !== 'payee').flatMap(blockOf) : [];
   return { name: isSure ? top.name : undefined, marks: marksIn(blocks) };

@@ -1,0 +1,57 @@
+import { formatCents } from '../../model/money';
+import { withThousandsJoined } from '../amounts';
+import type { Row } from '../rows';
+import type { Findings } from '../types';
+import { type Bill, unsigned } from './bill';
+import { isRefund, movesMoney } from './charge';
+import { likelyBills } from './pairing';
+import { isSupported } from './support';
+import { findTax } from './tax';
+import { findTotal } from './total';
+
+interface Money {
+  total?: number;
+  tax?: number;
+  credit: boolean;
+}
+
+function moneyOn(bill: Bill): Money {
+  const total = findTotal(bill);
+  if (!movesMoney(bill, total)) return { credit: false };
+  const credit = isRefund(bill, total);
+  const sale = credit ? unsigned(bill) : bill;
+  return {
+    total: total && isSupported(total, sale) ? total : undefined,
+    tax: findTax(sale, total),
+    credit,
+  };
+}
+
+/** What all the likely pairings of labels and amounts agree on. */
+function moneyIn(rows: readonly Row[]): Money {
+  const [bill, ...rivals] = likelyBills(rows);
+  const money = moneyOn(bill);
+  const others = rivals.map(moneyOn);
+  const isAgreed = others.every(({ total = money.total }) => total === money.total);
+  return {
+    total: isAgreed ? money.total : undefined,
+    tax:
+      isAgreed && others.every(({ tax = money.tax }) => tax === money.tax) ? money.tax : undefined,
+    credit: money.credit,
+  };
+}
+
+/** In `1 380.00` the space may part thousands, or a count from its price. Thousands are tried first. */
+export function findMoney(rows: readonly Row[]): Findings {
+  const joined = rows.map((row) => ({
+    ...row,
+    text: withThousandsJoined(row.text),
+    cells: row.cells.map(withThousandsJoined),
+  }));
+  const isAmbiguous = joined.some(({ text }, at) => text !== rows[at]?.text);
+  const first = moneyIn(joined);
+  const { total, tax, credit } = isAmbiguous && first.total === undefined ? moneyIn(rows) : first;
+  const shown = (cents: number | undefined): string | undefined =>
+    cents === undefined ? undefined : formatCents(cents);
+  return { suggestions: { total: shown(total), tax: shown(tax) }, credit };
+}

@@ -1,0 +1,84 @@
+import { ADJUSTMENTS, TOTALS } from '../amountLabels';
+import { amountsIn } from '../amounts';
+import type { Row } from '../rows';
+import { HIGHEST_TAX_SHARE, ofKind } from '../sums';
+import { type Bill, billOf } from './bill';
+
+const SHIFTS = [-1, 1];
+const BARE_AMOUNT = /^[^a-z]*(?:[a-z][^a-z]*){0,2}$/i;
+
+/** A row's cells without its last line, and that line, if it is an amount on its own. */
+function split({ cells, pieces }: Row): [string[], string[]] {
+  const last = pieces[pieces.length - 1]?.text ?? '';
+  const text = cells.join('  ');
+  const amount = [cells[cells.length - 1] ?? '', last].find(
+    (end) => text.endsWith(end) && BARE_AMOUNT.test(end) && amountsIn(end).length > 0,
+  );
+  return amount
+    ? [text.slice(0, -amount.length).trim().split('  ').filter(Boolean), [amount]]
+    : [cells, []];
+}
+
+/** The rows with the column of amounts moved down, or up for a negative count. */
+function shifted(rows: readonly Row[], count: number): Row[] {
+  const parts = rows.map(split);
+  return rows.flatMap((row, at) => {
+    const cells = [...(parts[at]?.[0] ?? []), ...(parts[at - count]?.[1] ?? [])];
+    return cells.length > 0 ? { ...row, cells, text: cells.join('  ') } : [];
+  });
+}
+
+/** Whether labels and arithmetic agree that amounts lead up to a total. */
+function addsUp({ sums }: Bill): boolean {
+  return sums.some(
+    ({ base, parts, result }) =>
+      TOTALS.includes(result.kind) &&
+      result.cents > base.cents &&
+      ofKind(parts, ...ADJUSTMENTS).length > 0 &&
+      ofKind(parts, 'subtotal', 'cash', 'change').length === 0 &&
+      ofKind(parts, 'tax').every(({ cents }) => cents <= result.cents * HIGHEST_TAX_SHARE),
+  );
+}
+
+/** Whether what was paid, less any change, is what a total says. */
+function isPaid({ entries }: Bill): boolean {
+  const change = ofKind(entries, 'change')[0]?.cents ?? 0;
+  const paid = new Set(ofKind(entries, 'payment', 'cash').map(({ cents }) => cents - change));
+  return ofKind(entries, ...TOTALS).some(({ cents }) => cents > 0 && paid.has(cents));
+}
+
+function proofOf(bill: Bill): number {
+  return addsUp(bill) ? 2 : Number(isPaid(bill));
+}
+
+/** Counts what a column that is a row off leaves: labels with no amount, and amounts with no label. */
+function looseEnds({ labels, entries }: Bill): number {
+  const paired = new Set(entries.flatMap(({ kind, row }) => (kind === 'other' ? [] : row)));
+  // A street's `St` reads as a subtotal, but no bill starts above its first amount.
+  const named = labels.filter(
+    ({ kind, row }) => kind !== 'other' && row >= (entries[0]?.row ?? 0) - 1,
+  );
+  const total = ofKind(named, ...TOTALS, 'partTotal', 'subtotal')[0]?.row ?? Infinity;
+  const bare = named.filter(({ hasAmount, row }) => !hasAmount && row >= total - 1);
+  return (
+    bare.length +
+    ofKind(entries, 'other').filter(({ row }) => row > total && paired.has(row - 1)).length
+  );
+}
+
+/**
+ * On tilted or curled paper the amounts can sit a whole row off their labels. This gives the bill
+ * that adds up or, if none does, the bill as it lies and every rival that leaves fewer loose ends.
+ */
+export function likelyBills(rows: readonly Row[]): [Bill, ...Bill[]] {
+  const bill = billOf(rows);
+  const [proof, loose] = [proofOf(bill), looseEnds(bill)];
+  if (proof > 0 && loose === 0) return [bill];
+  const rivals = SHIFTS.map((count) => billOf(shifted(rows, count)));
+  const neater = rivals.filter((rival) => looseEnds(rival) < loose);
+  const proven =
+    neater.find((rival) => addsUp(rival) && (proof === 0 || looseEnds(rival) === 0)) ??
+    rivals.find((rival) => proof === 0 && addsUp(rival) && looseEnds(rival) === loose);
+  if (proven) return [proven];
+  return [bill, ...neater.filter((rival) => proof === 0 || addsUp(rival))];
+}
