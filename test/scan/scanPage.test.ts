@@ -53,6 +53,10 @@ describe('the crop', () => {
     ['running off two edges', { paper: [560, 1900], degrees: -4 }],
     ['steeply turned', { degrees: -25, paper: [500, 1000] }],
     ['in a deep shadow', { shadow: 0.6 }],
+    [
+      'half in the hard, blue shade of sunlight',
+      { shadow: 0, extra: '<path d="M0 650L560 800V1200H0Z" fill="#001030" opacity="0.72"/>' },
+    ],
     ['faded', { ink: '#b0aca4' }],
     ['folded', { extra: '<rect y="700" width="560" height="500" opacity="0.3"/>' }],
     ['with a black band', { extra: '<rect y="200" width="560" height="150"/>' }],

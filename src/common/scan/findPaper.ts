@@ -1,24 +1,33 @@
-import { clustered, findWriting } from './findWriting';
+import { clustered, findWriting, hasBlankNear } from './findWriting';
 import { newPlane, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
-const { abs, log, max, round } = Math;
+const { abs, log, max, min, round } = Math;
 
 /** Changes in the logarithm of a channel across two cells: any steep one, or a sudden slight one. */
 const STEEP_EDGE = 0.16;
 const SUDDEN_EDGE = 0.045;
 /** Of the main print's strength, what other marks need to count as print. */
-const PRINT_SHARE = 0.5;
+const PRINT_SHARE = 0.4;
 /** Of a region's cells, how many hold print if it is paper and not a speckled table. */
 const LEAST_PRINTED = 0.03;
 /** In cells, about a word. */
-const LEAST_LONE_PRINT = 8;
-/** How far a shadow can darken paper, and change the logarithm of its tint. */
-const DEEPEST_SHADOW = 0.3;
+const LEAST_LONE_PRINT = 5;
+/** The share of its light that paper keeps in a shadow indoors, and in one cast by the sun. */
+const USUAL_SHADOW = 0.3;
+const DEEPEST_SHADOW = 0.14;
+/** How far a shadow changes the logarithm of the paper's tint: at all, and from warm to blue. */
 const TINT_CHANGE = 0.25;
+const SKYLIGHT_CHANGE = 0.6;
+/** Ground with this share of the main paper's light is not in shadow. */
+const BRIGHT_SHARE = 0.8;
+/** Of the print's strength, the ink that a blank cell stays under. */
+const BLANK_SHARE = 0.2;
 /** In cells: the widest fold, band or shadow's edge that the paper is followed across. */
 const WIDEST_GAP = 6;
+/** In cells, the paper kept round print that lies outside the kept regions. */
+const STRAY_MARGIN = 3;
 /** How bright a cell on a region's edge is, beside the region, if it is mostly paper. */
 const RIM_SHARE = 0.6;
 
@@ -122,10 +131,12 @@ function paperTest(main: Region, { ground, groundBrightness }: Survey): (at: num
   return (at) => {
     const share = groundBrightness.data[at]! / level;
     const middle = LOG[green[at]!]!;
-    const change =
-      abs(LOG[red[at]!]! - middle - redTint) + abs(LOG[blue[at]!]! - middle - blueTint);
+    const redder = LOG[red[at]!]! - middle - redTint;
+    const bluer = LOG[blue[at]!]! - middle - blueTint;
+    const skylight = min(SKYLIGHT_CHANGE, max(0, -redder) + max(0, bluer));
+    const change = abs(redder) + abs(bluer) - skylight;
     // A second slip of another colour is about as bright as the first; a table rarely is.
-    return share >= DEEPEST_SHADOW && change < TINT_CHANGE * (share > 0.8 ? 3 : 1);
+    return share >= DEEPEST_SHADOW && change < TINT_CHANGE * (share > BRIGHT_SHARE ? 3 : 1);
   };
 }
 
@@ -148,24 +159,29 @@ export function findPaper(found: Survey): Paper | null {
   };
   const inkStrength = typical(ink);
   const markStrength = typical(marks);
+  const levels = found.groundBrightness.data;
+  const level = typical(found.groundBrightness);
   const couldBePaper = paperTest(main, found);
   const print = clustered(
     ink,
     (at) =>
       marks.data[at]! >= PRINT_SHARE * markStrength &&
       ink.data[at]! >= PRINT_SHARE * inkStrength &&
-      couldBePaper(at),
+      couldBePaper(at) &&
+      (levels[at]! > BRIGHT_SHARE * level || hasBlankNear(found, at, BLANK_SHARE * inkStrength)),
   );
 
   const mask = newPlane(ink.width, ink.height);
   const plain = new Uint8Array(mask.data.length);
   const kept: number[] = [];
+  const stray: number[] = [];
   for (const region of regions) {
     const printed = region.inked.filter((at) => print[at]);
     const isPaper =
       region === main || printed.length >= max(3, LEAST_PRINTED * region.cells.length);
     const isWide = region.cells.length > WIDE_REGION * mask.data.length;
-    if (isWide && couldBePaper(region.cells[region.cells.length >> 1]!)) {
+    const middle = region.cells[region.cells.length >> 1]!;
+    if (isWide && levels[middle]! > USUAL_SHADOW * level && couldBePaper(middle)) {
       for (const at of region.cells) plain[at] = 1;
     }
     // A few words alone in a shadow are kept, though the rest of their region is in doubt.
@@ -173,19 +189,29 @@ export function findPaper(found: Survey): Paper | null {
     for (const at of isPaper ? region.cells : words) {
       mask.data[at] = 1;
       kept.push(at);
+      if (!isPaper) stray.push(at);
     }
   }
 
   // Creases and the edges of shadows belong to no region, and may carry print.
-  const levels = found.groundBrightness.data;
   const steps = mask.data.slice();
+  const isRim = (at: number, from: number): boolean =>
+    levels[at]! > RIM_SHARE * levels[from]! && couldBePaper(at);
   flood(mask, kept, (at, from) => {
     if (steps[at] || steps[from]! > WIDEST_GAP) return false;
     steps[at] = print[at] ? 2 : steps[from]! + 1;
-    const isRim = steps[from] === 1 && levels[at]! > RIM_SHARE * levels[from]!;
-    if (print[at] || (isRim && couldBePaper(at))) mask.data[at] = 1;
+    if (print[at]) stray.push(at);
+    if (print[at] || (steps[from] === 1 && isRim(at, from))) mask.data[at] = 1;
+    return true;
+  });
+  // Only the strongest parts of a word count as print, so stray print keeps some paper round it.
+  steps.fill(0);
+  flood(mask, stray, (at, from) => {
+    if (steps[at] || steps[from]! >= STRAY_MARGIN || !isRim(at, from)) return false;
+    steps[at] = steps[from]! + 1;
+    mask.data[at] = 1;
     return true;
   });
   const writing = findWriting(found, mask, { print, inkStrength, markStrength });
-  return { mask, writing, plain, inkStrength, level: typical(found.groundBrightness) };
+  return { mask, writing, plain, inkStrength, level };
 }

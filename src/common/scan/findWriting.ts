@@ -12,6 +12,9 @@ const STROKE_SHARE = 0.75;
 const LEAST_CLUSTER = 4;
 /** In cells, how far the paper's own torn or shaded edge reaches in. */
 const EDGE = 2;
+/** Print has this many blank cells within this many above, below and beside it. */
+const LEAST_BLANKS = 2;
+const BLANK_REACH = 4;
 
 /** The cells that pass the test and are not alone in it, as a speck of dirt is. */
 export function clustered({ width, height }: Plane, test: (at: number) => boolean): Uint8Array {
@@ -33,6 +36,23 @@ export function clustered({ width, height }: Plane, test: (at: number) => boolea
     if (count >= LEAST_CLUSTER) kept[at] = 1;
   }
   return kept;
+}
+
+/** Whether the same ground is blank nearby, as it is between words and not on leather or carpet. */
+export function hasBlankNear(
+  { ink, groundBrightness }: Survey,
+  at: number,
+  blank: number,
+): boolean {
+  const level = groundBrightness.data[at]!;
+  let count = 0;
+  for (let away = -BLANK_REACH; away <= BLANK_REACH && count < LEAST_BLANKS; away++) {
+    for (let near = at + away, side = 0; side < 2; side++, near = at + away * ink.width) {
+      const share = groundBrightness.data[near]! / level;
+      if (ink.data[near]! < blank && share > 0.8 && share < 1.25) count++;
+    }
+  }
+  return count >= LEAST_BLANKS;
 }
 
 /** By cell, 1 where the paper holds anything that may be writing, however faint. */

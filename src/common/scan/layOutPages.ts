@@ -14,7 +14,7 @@ const NARROWEST_PX = 280;
 /** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
 const QUALITY_SAVED = 0.21;
 /** A small page has few pixels to a letter and few bytes to save, so a full one gives up more. */
-const MORE_SAVED_WHEN_FULL = 0.11;
+const MORE_SAVED_WHEN_FULL = 0.12;
 const FULL_PAGE_PIXELS = 2_000_000;
 
 export interface Layout {
