@@ -1,5 +1,5 @@
 import { dayBefore, dayOf, noonOf } from '../utils/days';
-import { strings } from '../strings';
+import { dateLocale, strings } from '../strings';
 
 // No formatter is kept, because each holds on to the time zone in which it was made.
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
@@ -7,7 +7,7 @@ const DAY = { month: 'short', day: 'numeric' } as const;
 const LONG_DAY = { weekday: 'long', month: 'long', day: 'numeric' } as const;
 
 function format(date: Date, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(undefined, options).format(date);
+  return new Intl.DateTimeFormat(dateLocale(), options).format(date);
 }
 
 export function formatTime(instant: string): string {
