@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { english } from '../../src/common/strings/english';
 import { expect, test } from '../support';
+import { misfits, useLargestText } from './fit';
 import { TOURS } from './tour';
 
 /** A theme changes nothing but colours, so the dark one is held to the rules that read them. */
@@ -21,24 +23,6 @@ async function violations(page: Page, colorScheme: 'dark' | 'light') {
   return found.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-/** Controls that are too small for a glove, and whatever sticks out at the side. */
-function misfits(page: Page) {
-  return page.evaluate(() => {
-    const scrollsSideways = (element: Element | null): boolean =>
-      !!element &&
-      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-    const controls = 'button, input, textarea, [role=switch], [role=radio]';
-    return [...document.querySelectorAll(`${controls}, [dir=auto]`)].flatMap((element) => {
-      const { left, right, width, height } = element.getBoundingClientRect();
-      if (width === 0) return [];
-      const name = element.ariaLabel ?? element.textContent;
-      if (element.matches(controls) && Math.min(width, height) < 47.5) return `small: ${name}`;
-      const outside = left < -0.5 || right > innerWidth + 0.5;
-      return outside && !scrollsSideways(element) ? `cut off: ${name}` : [];
-    });
-  });
-}
-
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`axe finds no violation in either theme: ${name}`, async ({
     app,
@@ -53,7 +37,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
         expect.soft(await violations(page, colorScheme), `${state}, ${colorScheme}`).toEqual([]);
       }
     }
-    await tour({ app, server, faultProxy, camera, stop });
+    await tour({ app, words: english, server, faultProxy, camera, stop });
   });
 
   test(`everything fits 320 points under 200% text: ${name}`, async ({
@@ -63,19 +47,14 @@ for (const [name, tour] of Object.entries(TOURS)) {
     camera,
     page,
   }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await page.addInitScript(() => {
-      const sheet = new CSSStyleSheet();
-      sheet.replaceSync('html { font-size: 200% }');
-      document.adoptedStyleSheets = [sheet];
-    });
+    await useLargestText(page);
     const stop = async (state: string) => expect.soft(await misfits(page), state).toEqual([]);
-    await tour({ app, server, faultProxy, camera, stop });
+    await tour({ app, words: english, server, faultProxy, camera, stop });
   });
 }
 
 test('everything fits a tablet', async ({ app, server, faultProxy, camera, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   const stop = async (state: string) => expect.soft(await misfits(page), state).toEqual([]);
-  await TOURS.sending({ app, server, faultProxy, camera, stop });
+  await TOURS.sending({ app, words: english, server, faultProxy, camera, stop });
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_PASSWORD, type TestServer } from '../../server/testing';
+import type { Strings } from '../../src/common/strings';
 import type { FaultProxy } from '../../test/node/faultProxy';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { today, USERNAME, type App } from '../support/app';
@@ -7,6 +8,8 @@ import type { Camera } from '../support/browser';
 
 export interface Tour {
   app: App;
+  /** The catalogue on screen, for the sentences that have a value in them. */
+  words: Strings;
   server: TestServer;
   faultProxy: FaultProxy;
   camera: Camera;
@@ -16,14 +19,16 @@ export interface Tour {
 
 const LONG_VENDOR = 'Consolidated Electrical & Mechanical Distributors of the Northwest';
 
-async function stopAt({ app, stop }: Tour, text: string | RegExp, name: string) {
+const startOf = (sentence: string) => new RegExp(`^${sentence.trim()}`);
+
+export async function stopAt({ app, stop }: Tour, text: string | RegExp, name: string) {
   await expect(app.text(text).first()).toBeAttached();
   await stop(name);
 }
 
 /** Everything before the first document. */
 async function tourOfSetup(tour: Tour) {
-  const { app, server } = tour;
+  const { app, words, server } = tour;
   await app.open();
   await stopAt(tour, 'Server setup', 'setup');
   await app.fill({ 'Server address': 'http://docs.example.com' });
@@ -57,7 +62,7 @@ async function tourOfSetup(tour: Tour) {
   server.endSessions();
   await app.page.reload();
   await stopAt(tour, 'Sign in again to keep sending', 'sign-in again');
-  await app.tap(/^Continue offline/);
+  await app.tap(startOf(words.signIn.continueOffline('')));
   await stopAt(tour, 'Sending is paused', 'home paused');
   await app.tap('Sign in');
   await app.signIn(USERNAME, TEST_PASSWORD);
@@ -71,7 +76,7 @@ async function tourOfSetup(tour: Tour) {
 
 /** A receipt, from the camera to the outbox. */
 async function tourOfCapture(tour: Tour) {
-  const { app, server, camera } = tour;
+  const { app, words, server, camera } = tour;
   const jobs = ['Riverside Clinic', 'Maple Street School gym roof', 'North Yard'];
   const rows = Array.from({ length: 300 }, (_, at) => `${2400 + at},${jobs[at % 3]}`);
   await server.setList('jobs', ['value,label', ...rows].join('\n'));
@@ -87,13 +92,13 @@ async function tourOfCapture(tour: Tour) {
   });
 
   await app.tap('Receipt');
-  await stopAt(tour, /^Fill the frame/, 'capture');
+  await stopAt(tour, words.capture.firstHint, 'capture');
   await app.shoot(3);
   await tour.stop('capture with pages');
-  await app.tap('Page 2');
-  await stopAt(tour, 'Page 2 of 3', 'preview');
+  await app.tap(words.pages.page(2));
+  await stopAt(tour, words.pages.pageOf(2, 3), 'preview');
   await app.tap('Delete');
-  await stopAt(tour, 'Delete page 2?', 'delete page');
+  await stopAt(tour, words.pages.deleteTitle(2), 'delete page');
   await app.tap('Delete page');
   await app.tap('Close');
   await app.tap('Done');
@@ -103,10 +108,10 @@ async function tourOfCapture(tour: Tour) {
   await app.fill({ Total: '2', Merchant: '' });
   await app.tap('Save to outbox');
   await stopAt(tour, 'Tax must not exceed the total', 'details invalid');
-  await app.tap('Search Job number list');
+  await app.tap(words.field.search(words.defaultLabels['Job number']));
   await stopAt(tour, 'Recent', 'pick list');
   await app.fill({ Search: '241 maple' });
-  await stopAt(tour, /matches$/, 'pick list searched');
+  await stopAt(tour, /^\d+ (matches|resultados)$/, 'pick list searched');
   await app.tap('Close');
   await app.tap('Discard');
   await stopAt(tour, 'Discard this draft?', 'discard');
@@ -114,7 +119,7 @@ async function tourOfCapture(tour: Tour) {
 
 /** A bad day: documents sent, failed, waiting and left unfinished. */
 async function tourOfSending(tour: Tour) {
-  const { app, server, faultProxy, camera } = tour;
+  const { app, words, server, faultProxy, camera } = tour;
   await camera.show(await drawReceipt({ day: today() }));
   await app.start();
   await app.captureJobPhoto('2401');
@@ -123,7 +128,7 @@ async function tourOfSending(tour: Tour) {
   const mend = faultProxy.inject(/^POST .*documents/, { status: 500 });
   const invoice = { Vendor: LONG_VENDOR, 'Invoice number': 'A-20418', Amount: '12,480.00' };
   await app.capture('Invoice', { ...invoice, Date: today() });
-  await expect(app.text('1 failed')).toBeVisible();
+  await expect(app.text(words.home.failed(1))).toBeVisible();
   mend();
   faultProxy.inject(/^POST .*uploads/, 'stall', { skip: 1 });
   const ticket = { Vendor: 'Valley Steel', 'PO number': '7731', 'Received date': today() };
@@ -131,14 +136,14 @@ async function tourOfSending(tour: Tour) {
   await app.tap('Job photo');
   await app.shoot();
   await app.tap('Done');
-  await stopAt(tour, 'Job photo details', 'job photo details');
+  await stopAt(tour, words.details.title(words.kinds.job_photo), 'job photo details');
   await app.tap('Back');
   await app.tap('Back');
   await stopAt(tour, 'Sending. Keep the app open.', 'home busy');
   await app.goTo('Outbox');
-  await stopAt(tour, 'Failed (1)', 'outbox busy');
-  await app.outboxItems.first().getByRole('button', { name: 'Delete' }).click();
-  await stopAt(tour, 'Delete this invoice?', 'delete document');
+  await stopAt(tour, words.outbox.group(words.outbox.groups.failed, 1), 'outbox busy');
+  await app.outboxItems.first().getByRole('button', { name: words.delete }).click();
+  await stopAt(tour, words.outbox.deleteTitle(words.kinds.ap_invoice), 'delete document');
   await app.tap('Cancel');
 
   await app.page.context().setOffline(true);
@@ -150,17 +155,17 @@ async function tourOfSending(tour: Tour) {
   await app.goTo('History');
   await tour.stop('history');
   await app.historyItems.first().click();
-  await stopAt(tour, 'Page 1 of 1', 'read-only preview');
+  await stopAt(tour, words.pages.pageOf(1, 1), 'read-only preview');
   await app.tap('Close');
   await app.tap('Back');
   await app.goTo('Settings');
   await app.tap('Sign out');
-  await stopAt(tour, 'Delete 3 unsent items and sign out?', 'sign out');
+  await stopAt(tour, words.settings.unsentTitle(3), 'sign out');
 }
 
 /** A reply is lost, the user edits the document, and the office turns out to have the first version. */
 async function tourOfCorrection(tour: Tour) {
-  const { app, server, faultProxy } = tour;
+  const { app, words, server, faultProxy } = tour;
   await app.start();
   const mend = faultProxy.inject(/documents/, 'dropReply');
   await app.captureJobPhoto('2401');
@@ -169,20 +174,20 @@ async function tourOfCorrection(tour: Tour) {
   await stopAt(tour, 'An earlier version may still arrive', 'details in doubt');
   await app.fill({ 'Job number': '4111 1111 1111 1111' });
   await app.field('Job number').blur();
-  await expect(app.text(/^Looks like a card number/)).toBeVisible();
+  await expect(app.text(words.details.cardWithheld)).toBeVisible();
   await app.tap('Save to outbox');
   await stopAt(tour, 'Is that a card number?', 'card number');
   await app.tap('Change it');
   await app.fill({ 'Job number': '2402' });
   mend();
   await app.save();
-  await stopAt(tour, '1 to review', 'home with a difference');
+  await stopAt(tour, words.home.differing(1), 'home with a difference');
   await app.goTo('Outbox');
   await stopAt(tour, 'Sent without your changes', 'outbox with a difference');
   await app.tap('Send as correction');
-  await stopAt(tour, /^This goes as a correction/, 'correction');
+  await stopAt(tour, startOf(words.details.corrects('')), 'correction');
   await app.save();
-  await stopAt(tour, /^Reached the office/, 'home after sending');
+  await stopAt(tour, /^(Reached the office|Llegó a la oficina)/, 'home after sending');
 
   server.setKinds(USERNAME, []);
   await app.page.reload();

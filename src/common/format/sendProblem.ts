@@ -1,5 +1,6 @@
 import type { SendProblem } from '../model/sendProblem';
 import { strings } from '../strings';
+import { translatedFailure, translatedFault } from './translate';
 
 /** `pdfName` is given for a document that is an imported PDF, which has no page to retake. */
 export function sendProblemText(problem: SendProblem, pdfName?: string): string {
@@ -21,9 +22,9 @@ export function sendProblemText(problem: SendProblem, pdfName?: string): string 
     case 'refused':
       return words.refused(problem.status, problem.detail);
     case 'invalidFields':
-      return words.invalidFields(problem.faults);
+      return words.invalidFields(problem.faults.map(translatedFault));
     case 'storedText':
-      return problem.text;
+      return translatedFailure(problem.text);
     default:
       return words[problem.code];
   }

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+/** The smallest phone, under 200% text. */
+export async function useLargestText(page: Page) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(() => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync('html { font-size: 200% }');
+    document.adoptedStyleSheets = [sheet];
+  });
+}
+
+/** Controls that are too small for a glove, and whatever sticks out at the side. */
+export function misfits(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      !!element &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const controls = 'button, input, textarea, [role=switch], [role=radio]';
+    return [...document.querySelectorAll(`${controls}, [dir=auto]`)].flatMap((element) => {
+      const { left, right, width, height } = element.getBoundingClientRect();
+      if (width === 0) return [];
+      const name = element.ariaLabel ?? element.textContent;
+      if (element.matches(controls) && Math.min(width, height) < 47.5) return `small: ${name}`;
+      const outside = left < -0.5 || right > innerWidth + 0.5;
+      return outside && !scrollsSideways(element) ? `cut off: ${name}` : [];
+    });
+  });
+}
