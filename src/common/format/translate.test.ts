@@ -22,8 +22,10 @@ test.each([
 
 test('every label of release 1.0’s config.yaml has a translation', () => {
   const file = path.join(__dirname, '../../../test/formats/server-1/data/config.yaml');
-  const {  } = parse(readFileSync(file, 'utf8'));
-  const labels = Object.values().flatMap(({ fields }) => fields.map(({ label }) => label));
+  const { documentTypes } = parse(readFileSync(file, 'utf8'));
+  const labels = Object.values(documentTypes).flatMap(({ fields }) =>
+    fields.map(({ label }) => label),
+  );
   expect(labels.filter((label) => fieldLabel({ label }) === label)).toEqual(['Total']);
 });
 

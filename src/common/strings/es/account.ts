@@ -3,7 +3,7 @@ import { count, unsentItems } from './grammar';
 
 export const serverSetup: Strings['serverSetup'] = {
   title: 'Servidor',
-  intro: 'Conéctese al servidor de documentos de su empresa. Su administrador tiene la dirección.',
+  intro: 'Conéctese al servidor de su empresa. Su administrador tiene la dirección.',
   changeIntro: 'Una dirección nueva vuelve a pedir su contraseña. No se borra nada de este equipo.',
   address: 'Dirección del servidor',
   example: 'https://docs.example.com',
@@ -98,14 +98,14 @@ export const changePassword: Strings['changePassword'] = {
   intro: 'Aquí su sesión sigue abierta. Sus otros equipos pedirán la contraseña nueva.',
   current: 'Contraseña actual',
   wrong: 'Esa no es su contraseña actual',
-  submit: 'Guardar contraseña',
+  submit: 'Guardar',
   changed: 'Contraseña cambiada',
 };
 
 export const invitation: Strings['invitation'] = {
   title: 'Elija una contraseña',
   intro: 'Siga solo si este es su usuario y el servidor de su empresa.',
-  submit: 'Guardar y entrar',
+  submit: 'Entrar',
   openApp: 'Abrir en la app instalada',
   otherUser: (unsent, present, invited) => ({
     title: `¿Cambiar a ${invited}?`,

@@ -32,7 +32,7 @@ export const capture: Strings['capture'] = {
   flashOff: 'Sin flash',
   importFromGallery: 'Importar de la galería',
   done: 'Listo',
-  firstHint: 'Llene el cuadro con la hoja y tome la foto.',
+  firstHint: 'Encuadre la hoja y tome la foto.',
   tapHint: '· tóquela para verla',
   dragHint: '· mantenga y arrastre para ordenar',
   retakeTitle: (page) => `Repetir página ${page}`,
@@ -76,14 +76,14 @@ export const pages: Strings['pages'] = {
 
 export const scanning: Strings['scanning'] = {
   unreadable: {
-    blurred: (page) => `La página ${page} salió borrosa y no se lee`,
-    shaken: (page) => `La página ${page} salió movida y no se lee`,
-    dark: (page) => `La página ${page} salió oscura y no se lee`,
+    blurred: (page) => `Página ${page} muy borrosa`,
+    shaken: (page) => `Página ${page} muy movida`,
+    dark: (page) => `Página ${page} muy oscura`,
   },
   unclearPhoto: {
-    blurred: (page) => `La foto ${page} salió muy borrosa`,
-    shaken: (page) => `La foto ${page} salió muy movida`,
-    dark: (page) => `La foto ${page} salió muy oscura`,
+    blurred: (page) => `Foto ${page} muy borrosa`,
+    shaken: (page) => `Foto ${page} muy movida`,
+    dark: (page) => `Foto ${page} muy oscura`,
   },
   advice: {
     blurred: 'Aléjese un poco y deje que la cámara enfoque.',
@@ -93,7 +93,7 @@ export const scanning: Strings['scanning'] = {
   unreadablePage: (page) => `Página ${page}, no se lee`,
   keepAnyway: 'Dejarla así',
   crop: 'Recortar',
-  cropTitle: 'Mueva las esquinas',
+  cropTitle: 'Ajuste esquinas',
   applyCrop: 'Recortar así',
   useOriginal: 'Usar la original',
   corners: [

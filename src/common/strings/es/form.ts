@@ -12,8 +12,8 @@ export const details: Strings['details'] = {
   reading: 'Leyendo…',
   checkRead: 'Revise lo leído',
   confirmAll: 'Confirmar todo',
-  save: 'Guardar y enviar',
-  saved: 'Guardado en la bandeja',
+  save: 'Guardar',
+  saved: 'En la bandeja',
   discard: 'Descartar',
   discardTitle: '¿Descartar este borrador?',
   discardBody: 'Sus páginas y datos se borran de este equipo. No se puede deshacer.',
@@ -29,7 +29,7 @@ export const details: Strings['details'] = {
   cardWithheld: 'Parece una tarjeta. Se revisa al guardar.',
   cardInFieldTitle: '¿Es un número de tarjeta?',
   cardInFieldBody: (label) =>
-    `${label} parece un número de tarjeta completo, y esos nunca se guardan.`,
+    `Lo escrito en “${label}” parece un número de tarjeta completo, y esos nunca se guardan.`,
   keepLastFour: 'Dejar solo los últimos 4',
   changeIt: 'Cambiarlo',
   notACard: 'No es de una tarjeta',
@@ -74,7 +74,7 @@ export const fieldErrors: Strings['fieldErrors'] = {
 
 export const pickList: Strings['pickList'] = {
   search: 'Buscar',
-  placeholder: 'Número o nombre',
+  placeholder: 'Núm. o nombre',
   recent: 'Recientes',
   all: 'Todos',
   matches: (total) => count(total, 'resultado'),

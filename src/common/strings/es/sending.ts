@@ -12,7 +12,7 @@ export const outbox: Strings['outbox'] = {
     sent: 'Enviados hoy',
   },
   group: (name, items) => `${name} (${items})`,
-  left: (unsent) => (unsent > 0 ? `${unsent} por enviar` : 'Todo enviado'),
+  left: (unsent) => (unsent > 0 ? `${unsent === 1 ? 'Falta' : 'Faltan'} ${unsent}` : 'Al día'),
   emptyTitle: 'Nada por enviar',
   emptyBody: 'Los documentos que guarda esperan aquí hasta que la oficina los tiene.',
   sendAll: 'Enviar todo',
@@ -82,7 +82,7 @@ export const history: Strings['history'] = {
 
 export const historySearch: Strings['historySearch'] = {
   label: 'Buscar en el historial',
-  placeholder: 'Nombre, obra, monto o ID',
+  placeholder: 'Nombre, obra…',
   clear: 'Borrar búsqueda',
   noMatchTitle: 'Nada coincide',
   noMatchBody: 'Pruebe con menos palabras. El historial guarda los últimos 30 días.',
