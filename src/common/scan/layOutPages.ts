@@ -12,9 +12,9 @@ const WIDEST_SHAPE = 0.75;
 /** Long paper that has too few pages left becomes narrower than this, and cannot be read. */
 const NARROWEST_PX = 280;
 /** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
-const QUALITY_SAVED = 0.21;
+const QUALITY_SAVED = 0.19;
 /** A small page has few pixels to a letter and few bytes to save, so a full one gives up more. */
-const MORE_SAVED_WHEN_FULL = 0.12;
+const MORE_SAVED_WHEN_FULL = 0.14;
 const FULL_PAGE_PIXELS = 2_000_000;
 
 export interface Layout {

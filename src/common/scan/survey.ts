@@ -12,6 +12,8 @@ export const CELL = 3;
 const STROKE_REACH = 3;
 /** Ink below this, in 255ths, is the grain of the paper or the sensor. */
 const FAINTEST_INK = 20;
+/** Of 255, the variation that is the sensor's. On a dark table it would make a seam look like print. */
+const NOISE = 1;
 
 /** What is measured once on the small copy, for every decision to use. */
 export interface Survey {
@@ -93,7 +95,7 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
     ink.data[cell] = max(0, (255 * (level - ink.data[cell]!)) / (level + 8));
     if (ink.data[cell]! < FAINTEST_INK) continue;
     const variation = leastVariation(brightness, cell % width, floor(cell / width));
-    marks.data[cell] = min(255, (255 * variation) / (level + 8));
+    marks.data[cell] = min(255, (255 * max(0, variation - NOISE)) / (level + 8));
   }
   return { sample, brightness, ground, groundBrightness, ink, marks };
 }
