@@ -36,7 +36,7 @@ export const ADJUSTMENTS: readonly LabelKind[] = [
 ];
 
 const TAX_NAMES =
-  /T ?A ?X|\b[IL17]AX\b|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
+  /T ?A ?X|\b[FIL17]AX\b(?! ?\d{3})|\b(?:TEX|TAK)\b(?! MEX)|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
 
 /** Lets `TAX` in a pattern stand for any of its names. */
 function anyTax(pattern: RegExp): RegExp {
@@ -88,7 +88,7 @@ const RULES = [
   ),
   rule(
     'subtotal',
-    /S ?[UL] [BO].?(?:TOTA|T[O0]T|TT)|SUBTOTAL|\bSUB$|\bSBTL|^NET$|\bST$|SOUS TOTAL|ZWISCHENSUMME|\bNETTO\b|TOTAL HT\b/,
+    /S ?[UL] [BO68].?(?:TOTA|T[O0]T|TT)|SUBTOTAL|\bSUB$|\bSBTL|^NET$|\bST$|SOUS TOTAL|ZWISCHENSUMME|\bNETTO\b|TOTAL HT\b/,
   ),
   rule('taxTotal', /TOTAL (?:SALES )?(TAX)|(TAX) TOTAL/),
   rule('other', /TAX[I]\b/),
@@ -106,7 +106,10 @@ const RULES = [
     /(?:FUEL|GOODS|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
     /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
   ),
-  rule('total', /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
+  rule(
+    'total',
+    /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTOTEL\b|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/,
+  ),
   rule(
     'due',
     /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY/,

@@ -5,7 +5,7 @@ import type { Row } from './rows';
 import { loosely, wordsOf } from './text';
 
 const GREETING =
-  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
+  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|come back to|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
 const BRANCH_NUMBER =
   /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\d{4,}(?:-?[A-Z])?)$/i;
 // In `The Bolt Store #12`, the word is part of the name.
@@ -28,11 +28,11 @@ const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
 export const PHONE =
   /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|\b0\d{2,4} \d{3,4} ?\d{3,4}\b|^(?:TEL|PHONE|PH|FAX)\b/i;
 const ADDRESSES_BUYER = loosely(
-  /WELCOME|THANK|SURVEY|REBATE|FEEDBACK|CHANCE|PLEASE/,
+  /WELCOME|THANK|SURVEY(?!ING|OR)|REBATE|FEEDBACK|CHANCE|PLEASE/,
   /\b(?:YOUR?|OUR|WE|WWW|COM|WIN|BUY ONE|TELL US|VISIT|WITHIN|EXPIRES|VALID)\b/,
 );
 const FORM_WORDS = loosely(
-  /RECEIPT|INVOICE|NUMBER$|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
+  /RECEIPT|SALES RECE|INVOICE|NUMBER$|REPRINT|DUPLICATE|CUSTOMER|CASHIER|SERVER|MANAGER|TOTAL|REFUND|\bCOPY\b|\bCODE\b/,
   /^(?:GUESTS?|ORDER|TABLE|CHECK|CHK|TBL|TICKET|DATE|TIME|REG|GST|TAX|QTY|PAID|PUMP|HOST|AUTH|TERM)\b/,
   /DINE IN|^DINING|TAKE OUT|CARRY OUT|^TO GO|DESCRIPTION|AMOUNT|ACCOUNT|HOURS|X{4}|\bGIFT$|^LANE \d/,
   /^(?:STORE|SHOPPING|PURCHASE|APPROVED|CASH|TAXABLE|RETURNED ITEMS?|US|US TODAY|SALE|RETURN|CASH SALE|CREDIT CARD|CREDIT MEMO|VISA|DEBIT|OPERATED BY)$/,

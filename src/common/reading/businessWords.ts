@@ -8,7 +8,7 @@ const TRADES =
   SUPPLIES TOOLS RENTAL RENTALS PARTS PAINT PAINTS EQUIPMENT MATERIALS STATIONERY WASH STATION
   WHOLESALE TRADING ENTERPRISE ENTERPRISES COMPANY CO INC LLC LTD CORP CORPORATION INCORPORATED LIMITED LLP LP
   CONCRETE GRAVEL STONE AGGREGATES QUARRY ASPHALT STEEL GLASS WATERWORKS FASTENERS INDUSTRIES PRODUCTS
-  DISTRIBUTORS DISTRIBUTING DISTRIBUTION MANUFACTURING MFG SERVICES SYSTEMS SOLUTIONS GROUP SONS`.split(
+  DISTRIBUTORS DISTRIBUTING DISTRIBUTION MANUFACTURING MFG SERVICES SYSTEMS REPAIR HAULING TRUCKING DISPOSAL SOLUTIONS GROUP SONS`.split(
     /\s+/,
   );
 const DESCRIPTIONS =
@@ -59,4 +59,13 @@ export function respelled(word: string): string {
   );
   if (!meant || COMMON_WORDS.includes(upper)) return letters;
   return isLower ? meant.slice(0, 1) + meant.slice(1).toLowerCase() : meant;
+}
+
+const RUN_ON_TRADE = new RegExp(
+  `([A-Z]{3})(${TRADES.filter((word) => word.length > 4).join('|')})((?:CO|CORP|INC|LLC)\\.?)$`,
+);
+
+/** `ACMESTEELCO` as `ACME STEEL CO`. Engines drop the spaces between capitals. */
+export function withTradeApart(name: string): string {
+  return name.replace(RUN_ON_TRADE, '$1 $2 $3');
 }

@@ -4,7 +4,7 @@ type Texts = readonly { text: string }[];
 
 const PHONE =
   /(?:^|[^\d-])(?:1[ .-])?\(?([2-9]\d\d)(?:\) ?-?|[ ./-]{1,2})(\d{3})[ .-]{1,2}(\d{4})(?![\d-])/g;
-const WEB_ADDRESS = /([a-z][a-z0-9-]{2,30}) ?\. ?(?:com|net|ca|co)\b/gi;
+const WEB_ADDRESS = /([A-Za-z][A-Za-z0-9-]{2,30}) ?\. ?(?:[Cc][Oo][Mm]|net|NET|ca|co)\b/g;
 const OTHERS_SITE =
   /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|OUTLOOK|ICLOUD|^AOL$|COMCAST|TOASTTAB|SQUAREUP|CLOVER|INTUIT|PAYPAL|STRIPE|BILLTRUST|^BILL$|REWARDS|SURVEY|FEEDBACK/;
 const TAX_ID =

@@ -22,7 +22,9 @@ export function tidy(text: string): string {
     // Dots that lead to an amount, but not those that mask a card.
     .replace(/\.{5,}(?!\.|\d{4}(?![\d.,]))/g, ' ')
     .replace(/￥/g, '$')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    // A faint decimal point is read as a space.
+    .replace(/(\$ ?\d{1,4}) (\d\d)$/, '$1.$2');
   return withDigitsRestored(plain).trim();
 }
 

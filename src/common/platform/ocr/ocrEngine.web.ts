@@ -82,10 +82,10 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
     const image = turned(normalizeInputToRgb(pixels), turns);
     const lines: RecognizedLine[] = [];
     for (const box of await detect(detector, image)) {
-      const { text, confidence } = await readLine(
+      const { text, confidence, leastConfidence } = await readLine(
         box.points ? image.cropRotated(box.points) : image.crop(box),
       );
-      if (confidence >= LEAST_CONFIDENCE) lines.push(toLine(text, box));
+      if (confidence >= LEAST_CONFIDENCE) lines.push({ ...toLine(text, box), leastConfidence });
     }
     return { lines, width: image.width, height: image.height };
   };

@@ -5,14 +5,17 @@ import type { Image } from 'paddleocr';
 
 export interface LineReading {
   text: string;
-  /** 0 to 1. */
+  /** 0 to 1, on average and for the most doubtful character. */
   confidence: number;
+  leastConfidence: number;
 }
 
 const HEIGHT = 48;
 const BLANK = 0;
 /** The model was trained mostly on text without spaces, so a faint one is real. */
 const LEAST_SPACE_CHANCE = 0.15;
+/** A line with a character below this is read again in wider print. */
+const DOUBTFUL = 0.55;
 const FAR_EASTERN = /[\u2e80-\ufe4f]/;
 
 /** The model often loses the digit that follows a card's mask, and finds it in wider print. */
@@ -22,6 +25,7 @@ const SHORT_OF_A_DIGIT = /[*#x×]{3} ?\d{2,3}(?!\d)/i;
 function decode(chances: Float32Array, alphabet: string[], allowed: number[]): LineReading {
   const space = alphabet.length - 1;
   let [text, sure, letters, previous] = ['', 0, 0, BLANK];
+  let leastConfidence = 1;
   for (let step = 0; step < chances.length; step += alphabet.length) {
     const chance = (index: number): number => chances[step + index] ?? 0;
     let pick = allowed.reduce((top, index) => (chance(index) > chance(top) ? index : top), BLANK);
@@ -29,11 +33,16 @@ function decode(chances: Float32Array, alphabet: string[], allowed: number[]): L
     if (pick !== previous) text += alphabet[pick];
     if (pick !== previous && pick !== BLANK && pick !== space) {
       sure += chance(pick);
+      leastConfidence = Math.min(leastConfidence, chance(pick));
       letters++;
     }
     previous = pick;
   }
-  return { text: text.replace(/ +/g, ' ').trim(), confidence: letters && sure / letters };
+  return {
+    text: text.replace(/ +/g, ' ').trim(),
+    confidence: letters && sure / letters,
+    leastConfidence,
+  };
 }
 
 export async function createLineReader(
@@ -62,6 +71,9 @@ export async function createLineReader(
 
   return async (line) => {
     const reading = await read(line, 1);
-    return SHORT_OF_A_DIGIT.test(reading.text) ? read(line, 1.5) : reading;
+    const isShort = SHORT_OF_A_DIGIT.test(reading.text);
+    if (!isShort && reading.leastConfidence >= DOUBTFUL) return reading;
+    const wider = await read(line, 1.5);
+    return isShort || wider.confidence > reading.confidence ? wider : reading;
   };
 }

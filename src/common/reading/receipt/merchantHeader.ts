@@ -16,9 +16,10 @@ interface Span {
   last: number;
 }
 
-const HEADER_ROWS = 18;
+export const HEADER_ROWS = 18;
 const MOST_NAME_ROWS = 3;
-const QUANTITY = /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\//i;
+const QUANTITY =
+  /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\/|[$%]/i;
 const STREET_TYPE = /^(?:PKWY|BLVD|AVE|HWY|ST|RD)\.?$/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
@@ -67,6 +68,7 @@ function wordingClues(name: string): Clue[] {
     [keyOf(name).length < 3 && !name.includes('&'), -1],
     [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
     [/^[a-z]| [a-z]{4,}$/.test(name), -1],
+    [/ (?!and |del |the )[a-z]{3,} [a-z]+ /.test(name) && !endsInTrade(name), -2],
     [isSlogan(name) || /^\(.*\)$/.test(name), -3],
   ];
 }

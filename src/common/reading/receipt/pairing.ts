@@ -1,9 +1,11 @@
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
 import { amountsIn } from '../amounts';
 import type { Row } from '../rows';
-import { HIGHEST_TAX_SHARE, ofKind } from '../sums';
+import { ofKind } from '../sums';
 import { type Bill, billOf } from './bill';
 
+/** The last item of a bill can pass for its tax, but seldom for one as small as this. */
+const USUAL_TAX_SHARE = 0.18;
 const SHIFTS = [-1, 1];
 const BARE_AMOUNT = /^[^a-z]*(?:[a-z][^a-z]*){0,2}$/i;
 
@@ -36,7 +38,7 @@ function addsUp({ sums }: Bill): boolean {
       result.cents > base.cents &&
       ofKind(parts, ...ADJUSTMENTS).length > 0 &&
       ofKind(parts, 'subtotal', 'cash', 'change').length === 0 &&
-      ofKind(parts, 'tax').every(({ cents }) => cents <= result.cents * HIGHEST_TAX_SHARE),
+      ofKind(parts, 'tax').every(({ cents }) => cents <= result.cents * USUAL_TAX_SHARE),
   );
 }
 
@@ -47,8 +49,16 @@ function isPaid({ entries }: Bill): boolean {
   return ofKind(entries, ...TOTALS).some(({ cents }) => cents > 0 && paid.has(cents));
 }
 
+function isSumOfItems({ sums, labels }: Bill): boolean {
+  const isUntaxed = ofKind(labels, 'subtotal', ...ADJUSTMENTS).length === 0;
+  return (
+    isUntaxed &&
+    sums.some(({ base, result }) => base.kind === 'other' && TOTALS.includes(result.kind))
+  );
+}
+
 function proofOf(bill: Bill): number {
-  return addsUp(bill) ? 2 : Number(isPaid(bill));
+  return addsUp(bill) ? 2 : Number(isPaid(bill) || isSumOfItems(bill));
 }
 
 /** Counts what a column that is a row off leaves: labels with no amount, and amounts with no label. */

@@ -51,7 +51,17 @@ function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: numbe
       headings.slice(Math.max(0, row - TABLE_ROWS), row).includes(true),
   );
   const rates = lines.filter((line) => !/TOTAL/i.test(rows[line.row]?.text ?? ''));
-  if (rates.length > 0) tally.add(sum(rates.map(taxIn)), 'table', 3);
+  // A row of the table that lacks a column has slipped, and its tax with it.
+  const isEven =
+    rates.every(({ columns }) => columns.length === rates[0]?.columns.length) &&
+    !entries.some(
+      ({ row, columns }) =>
+        columns.length === 1 &&
+        row > totalRow &&
+        rates.some((rate) => Math.abs(rate.row - row) === 1) &&
+        !/[a-z]{3}/i.test(rows[row]?.text.replace(/RATE|NET|VAT|TAX|GST/gi, '') ?? ''),
+    );
+  if (rates.length > 0 && isEven) tally.add(sum(rates.map(taxIn)), 'table', 3);
 }
 
 function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
@@ -106,7 +116,9 @@ function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number)
 
 function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: number): void {
   const printed = new Set(entries.flatMap((entry) => entry.columns));
-  const subtotals = ofKind(entries, 'subtotal').filter(({ cents }) => cents > 0);
+  const subtotals = entries.filter(
+    ({ kind, cents }, at) => kind === 'subtotal' && cents > 0 && entries[at + 1]?.kind === 'tax',
+  );
   const most = total ?? ofKind(entries, 'subtotal')[0]?.cents ?? Infinity;
   for (const tax of tally.values()) {
     if (tax < 0 || tax > most * HIGHEST_TAX_SHARE) tally.add(tax, 'impossible', -Infinity);

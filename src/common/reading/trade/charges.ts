@@ -2,7 +2,7 @@ import { kindOf, type LabelKind } from '../amountLabels';
 import { amountsIn } from '../amounts';
 import type { Term } from '../sums';
 import { loosely, wordsOf } from '../text';
-import { above, type Cell, leftOf } from './cells';
+import { above, type Cell, leftOf, rightOf } from './cells';
 import { headsItems } from './labels';
 
 /** What an invoice's labels mean beyond a receipt's. */
@@ -87,8 +87,11 @@ const RULES = [
     undefined,
     /(?:AMOUNT|AMT|BALANCE|TOTAL|NET|PAYMENT) (?:NOW )?(?:DUE|OWED|OWING|PAYABLE)|PAY THIS|PLEASE (?:PAY|REMIT)|AMOUNT TO PAY/,
   ),
+  rule('finalTotal', undefined, /FINAL AMOUNT|NET (?:TOTAL|AMOUNT DUE)|TOTAL BILL/),
+  rule('due', undefined, /^CHARGE(?:D)?(?: TO ACC[A-Z]*)?$|^ON ACCOUNT$/),
   rule('fee', undefined, /HANDLING|FREIGHT|SHIPPING|^S H\b|TRANSPORT|TOTAL (?:FEES|OTHER|MISC)/),
 ];
+const MOST_COLUMNS = 6;
 const LONGEST_LABEL = 60;
 const TAKEN_OFF: readonly LabelKind[] = ['discount', 'payment'];
 
@@ -105,14 +108,30 @@ function hasWords(text: string): boolean {
   return /[a-z]{3}|S ?& ?H/i.test(text.replace(/USD|CAD/g, ''));
 }
 
+/** In a row of column totals, the label belongs to the last figure. */
+function isLastFigure(cell: Cell): boolean {
+  const next = rightOf(cell);
+  return !next || hasWords(next.text) || amountsIn(next.text).length === 0;
+}
+
+function labelLeftOf(cell: Cell, columns: number): string {
+  const left = columns > 0 ? leftOf(cell) : undefined;
+  if (!left) return '';
+  if (hasWords(left.text))
+    return amountsIn(left.text).some(({ end }) => end === left.text.length) &&
+      columns === MOST_COLUMNS &&
+      !/tax/i.test(left.text)
+      ? ''
+      : left.text;
+  const label = labelLeftOf(left, columns - 1);
+  // Beside several figures, a bare `Total` is that of one group of items.
+  return amountsIn(left.text).length > 0 && !/invoice|grand|tax|due/i.test(label) ? '' : label;
+}
+
 /** By the words before the amount, the cell on its left, or else the heading above it. */
 function meaningAt(cell: Cell, before: string): Meaning {
   if (hasWords(before)) return meaningOf(before);
-  let left = leftOf(cell);
-  if (left && !hasWords(left.text) && amountsIn(left.text).length === 0) left = leftOf(left);
-  const isLabel =
-    left && hasWords(left.text) && amountsIn(left.text.replace(/^.*(?=.{6})/, '')).length === 0;
-  const beside = meaningOf(left && isLabel ? left.text : '');
+  const beside = meaningOf(isLastFigure(cell) ? labelLeftOf(cell, MOST_COLUMNS) : '');
   const heading = beside.kind === 'other' ? above(cell) : undefined;
   if (!heading || amountsIn(heading.text).length > 0 || headsItems(heading)) return beside;
   const first = above(heading);

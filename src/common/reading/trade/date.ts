@@ -15,7 +15,7 @@ const HEADER_CELLS = 30;
 const LABELS = [
   label(
     6,
-    /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:DATED?|DT)|DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/,
+    /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:(NO))?(?:DATED?|DT)|DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/,
   ),
   label(
     5,
@@ -26,7 +26,7 @@ const LABELS = [
   label(3.5, /DATE(?:TIME|D)?/),
 ];
 const OTHER_EVENT = loosely(
-  /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT)$/,
+  /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT)(?: NO| NUMBER)?$/,
 );
 
 function dateAtStart(text: string): PrintedDate | undefined {
@@ -70,6 +70,7 @@ function standsAlone(cell: Cell): boolean {
 export function findInvoiceDate(
   cells: readonly Cell[],
   context: ReadingContext,
+  credit: boolean,
 ): string | undefined {
   const order = provenOrder(cells);
   const tally = new Tally<string>();
@@ -85,7 +86,8 @@ export function findInvoiceDate(
     const over = place === 'below' && /^date$/i.test(cell.text) ? above(cell) : undefined;
     const isSecondLine = over && !over.text.includes(' ') && OTHER_EVENT.test(wordsOf(over.text));
     if (isSecondLine || (place === 'below' && weight < 4 && headsItems(cell))) continue;
-    add(value, 'label', weight);
+    // On a credit memo, `Invoice date` may be that of the invoice that is credited.
+    add(value, 'label', credit && /inv/i.test(cell.text) ? 2.5 : weight);
     if (cell.index < HEADER_CELLS) add(value, 'in the header', 0.5);
   }
   for (const cell of cells.slice(0, HEADER_CELLS)) {

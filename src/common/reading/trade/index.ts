@@ -8,7 +8,7 @@ import { cellsOf } from './cells';
 import { chargesIn } from './charges';
 import { findInvoiceDate } from './date';
 import { findInvoiceNumber, findPoNumber } from './numbers';
-import { isTitledCredit } from './title';
+import { isTitledCredit, ownPart } from './title';
 import { findVendor } from './vendor';
 
 export function readInvoice(
@@ -16,7 +16,7 @@ export function readInvoice(
   context: ReadingContext,
 ): PaperReading {
   const pages = recognized.map(cellsOf);
-  const [cells, first = []] = [pages.flat(), pages[0]];
+  const [cells, first = []] = [pages.flatMap(ownPart), pages[0]];
   const charges = chargesIn(cells);
   const amount = findAmount(charges);
   const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
@@ -27,7 +27,7 @@ export function readInvoice(
   const suggestions = {
     vendor: name,
     invoiceNumber: findInvoiceNumber(cells, credit),
-    date: findInvoiceDate(cells, context),
+    date: findInvoiceDate(cells, context, credit),
     amount: amount === undefined ? undefined : formatCents(amount),
     poNumber: findPoNumber(cells),
   };

@@ -91,6 +91,11 @@ function textUnder(heading: Cell, sharesCell: boolean): string | undefined {
     .join(' ');
 }
 
+/** `ORDER NO. DATE` is two headings, where `Order No./Date` is one. */
+function isHeadingOfItsOwn(before: string): boolean {
+  return /(?:no\.?|number|#) +$/i.test(before);
+}
+
 function isLabelOfList(cell: Cell | undefined): boolean {
   return !!cell && /^:/.test(rightOf(cell)?.text ?? '');
 }
@@ -153,7 +158,11 @@ export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Lab
           (kept[index + match.length - 1]?.index ?? 0) + 1,
         ];
         const before = cell.text.slice(0, start);
-        if (rules.notAfter.test(wordsOf(before.replace(/^.*[\d·•|]/, '')))) return [];
+        if (
+          rules.notAfter.test(wordsOf(before.replace(/^.*[\d·•|]/, ''))) &&
+          !isHeadingOfItsOwn(before)
+        )
+          return [];
         const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(wordsOf(before));
         const [value, place] = valueOf(cell, start, end, rules) ?? [];
         if (

@@ -2,7 +2,7 @@ import { isAddress, PHONE } from '../businessNames';
 import { Tally } from '../evidence';
 import { datesIn } from '../printedDates';
 import { loosely, wordsOf } from '../text';
-import { around, type Cell, isLevel } from './cells';
+import { above, around, type Cell, isLevel } from './cells';
 import { headsItems, label, type Labelled, labelledIn, labelWordAt, type Place } from './labels';
 import { TITLE } from './title';
 
@@ -15,9 +15,9 @@ const NO_ORDER =
   /^(?:N ?A|NONE|TBD|PENDING|REQUIRED|NOT|SEE|SAME|YES|COD|CASH|NET|OUR|WILL CALL)\b/;
 
 const INVOICE_LABELS = [
-  label(5, /INVOICE(NO)|[I1L]NV(NO)|INVOICEREF(?:ERENCE)?/),
+  label(5, /(?:SALES|TAX)?INVOICE(NO)|[I1L]NV(NO)|INVOICEREF(?:ERENCE)?/),
   label(3, /(?:DOCUMENT|DOC|BILL|BILLING|BILLINGDOCUMENT|STATEMENT)(NO)/),
-  label(3, /INVOICE/),
+  label(3, /(?:SALES|TAX|SERVICE|RENTAL|CHARGE|COMMERCIAL|PROGRESS|BILLING|FINAL)?INVOICE/),
 ];
 const CREDIT_LABELS = [
   label(7, /(?:CREDIT(?:MEMO|NOTE|INVOICE)?|MEMO|^CM)(NO)/),
@@ -26,7 +26,7 @@ const CREDIT_LABELS = [
 /** These name the paper's own number only near its title. */
 const BARE_LABELS = [label(2.5, /^(?:REF(?:ERENCE)?)?(NO)/)];
 const OTHER_INVOICE = loosely(
-  /(?:ORIG[A-Z]*|PREV[A-Z]*|PRIOR|LAST|AGAINST|APPL[A-Z]* TO|\bREF|REFERENCE|RELATED|REPLACES|\bRE|\bFOR|\bON|FROM|YOUR|CREDITED|OPEN|DUE)$/,
+  /(?:ORIG[A-Z]*|PREV[A-Z]*|PRIOR|LAST|AGAINST|APPL[A-Z]* TO|\bREF|REFERENCE|RELATED|REPLACES|\bFOR|\bON|FROM|YOUR|CREDITED|OPEN|DUE)$/,
 );
 const PO_LABELS = [
   label(
@@ -59,6 +59,7 @@ function firstPhrase(text: string): string {
 
 function numberIn(text: string): string | undefined {
   const phrase = firstPhrase(text)
+    .replace(/^No\. ?/i, '')
     .replace(/^P0(?=-)/, 'PO')
     .replace(/^[1l]NV/, 'INV')
     .replace(/ ?- ?/g, '-');
@@ -130,9 +131,12 @@ function prefixed(
   prefix: RegExp,
   weight: number,
 ): { value: string; weight: number }[] {
-  return cells.flatMap(({ text }) => {
-    const value = prefix.test(text) && numberIn(text);
-    return value ? [{ value, weight }] : [];
+  return cells.flatMap((cell) => {
+    const value = prefix.test(cell.text) && numberIn(cell.text);
+    const heading = above(cell);
+    return value && !(heading && /item|part|sku|code|orig/i.test(heading.text))
+      ? [{ value, weight }]
+      : [];
   });
 }
 
@@ -168,6 +172,7 @@ export function findPoNumber(cells: readonly Cell[]): string | undefined {
       place === 'below' &&
       !around(cell).some((other) => isLevel(cell, other) && labelWordAt(other.text) >= 0);
     if (
+      /^P[O0]-/.test(cell.text) ||
       !isSetOff ||
       (!hasDigit && isAlone) ||
       (!hasDigit && (weight < 3.5 || (place === 'inline' && !/[:#]/.test(cell.text))))

@@ -1,5 +1,5 @@
 import { isAddress, isSlogan, keyOf, nameIn } from '../businessNames';
-import { endsInTrade, isOnlyTrade } from '../businessWords';
+import { endsInTrade, isOnlyTrade, withTradeApart } from '../businessWords';
 import { loosely, wordsOf } from '../text';
 import { below, type Cell, rightOf, sharedWidth } from './cells';
 import { labelWordAt } from './labels';
@@ -25,24 +25,24 @@ const PARTY_LABELS: readonly (readonly [Party, RegExp])[] = [
   ],
   [
     'seller',
-    /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice)? ?from(?: ?\(?(?:sub)?contractor\)?)?|(?:sold|issued|supplied) ?by|vendor|supplier|seller|shipper|subcontractor|producer)(?: ?name)?(?= ?:|$)/i,
+    /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice|received|purchased)?[ -]?from(?: ?\(?(?:sub)?contractor\)?)?|(?:sold|issued|supplied) ?by|vendor|supplier|seller|shipper|subcontractor|producer)(?: ?name)?(?= ?:|$)/i,
   ],
   [
     'other',
-    /^(?:(?:b[il1]{3}(?:ed)?|s[o0][l1i]d|sh[il1]p(?:ped)?|deliver(?:ed)?|invoiced?|charge|rented|mail|issued|credit) ?t[o0]|(?:bill|ship|invoice|deliver|site|job|service)[a-z]* ?(?:address|location))/i,
+    /^(?:(?:b[il1]{3}(?:ed)?|s[o0][l1i]d|sh[il1]p(?:ped)?|deliver(?:ed)?|invoiced?|charge|rented|mail|issued|credit)[ -]?t[o0]|(?:bill|ship|invoice|deliver|site|job|service)[a-z]* ?(?:address|location))/i,
   ],
   // Stacked `SOLD` and `TO` leave the first word beside the name.
   ['other', /^(?:SOLD|SHIP|BILL)(?= [A-Z]+ [A-Z])/],
   [
     'other',
-    /^(?:to(?: ?\(?(?:owner|contractor)\)?)?|for|attn|attention|customer|client|buyer|purchaser|consignee|owner|(?:general ?)?contractor|lessee|renter|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|advertiser|agency|account|destination|ordered ?by|sold|ship|bill|name|address|salesperson|sales ?rep|prepared ?for|submitted ?to|in ?account ?with)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)/i,
+    /^(?:to(?: ?\(?(?:owner|contractor)\)?)?|for|attn|attention|customer|client|buyer|purchaser|consignee|owner|(?:general ?)?contractor|lessee|renter|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|advertiser|agency|account|destination|(?:ordered|delivered|hauled|received|signed) ?by|sold|ship|bill|name|address|department|dept|salesperson|sales ?rep|prepared ?for|submitted ?to|in ?account ?with)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)/i,
   ],
 ];
 const LEGAL_ENDING =
   /(?:[ ,]+(?:INC|LLC|L\.L\.C|LTD|LLP|LP|CO|CORP|COMPANY|CORPORATION|INCORPORATED|LIMITED)\.?)+$/i;
 const NOT_A_NAME = loosely(
   /^(?:AN? )?(?:DIVISION|SUBSIDIARY|MEMBER|PART) OF|^AN?\b.* COMPANY$|SINCE \d|SERVING|LICEN[CS]E|ACCOUNTS (?:PAYABLE|RECEIVABLE)|^BRANCH|^PLANT \d|^C O\b/,
-  /^(?:ORIGINAL|LOGO|PAID|PAST DUE|REMIT[A-Z ]*|NOTES?|COMMENTS?|CAUTION|WARNING|SIGNATURE|USA|UNITED STATES|DELIVERY|BILL|CREDIT|DO NOT PAY)$|INSTRUCTIONS|RECEIVED BY|BILLING$/,
+  /^(?:INV|SALES|TAX|SERVICE|RENTAL|PAGE.?|ORIGINAL|LOGO|PAID|PAST DUE|REMIT[A-Z ]*|NOTES?|COMMENTS?|CAUTION|WARNING|SIGNATURE|USA|UNITED STATES|DELIVERY|BILL|CREDIT|DO NOT PAY)$|INSTRUCTIONS|RECEIVED BY|BILLING$/,
 );
 const BUYERS_DESK = /^(?:attn|attention)(?!.*receivable)|accounts ?payable|^A\/P\b/i;
 const TITLE_AT_EDGE =
@@ -62,17 +62,33 @@ export function hasLegalEnding(name: string): boolean {
   return LEGAL_ENDING.test(name) || /[a-z]{4}(?:inc|llc)\.?$/i.test(name);
 }
 
+/** Restores a lost space before `Inc` or `LLC`, and drops what follows it. */
+function withLegalFormApart(text: string): string {
+  return text
+    .replace(/([a-z])(Inc|LLC|Co|Corp)\b|([A-Z]{3})(INC|LLC|CO\.)$/, '$1$3 $2$4')
+    .replace(/\b((?:Inc|LLC)\.?)[ ,].*/, '$1');
+}
+
 function companyIn(text: string): string | undefined {
   const [first = ''] = text
     .replace(/^[\s:]+|^(?:©|\(c\)) ?(?:\d{4} )?|^.* d\/?b\/?a /i, '')
     .split(/[·•|]|,? (?=\d{2,} ?[A-Za-z]|P\.? ?O\.? ?Box)| (?:and|at) (?=[a-z])/);
+  const isStreet =
+    /^P\.? ?O\.? ?B[Oo]|^\d+ ?[A-Za-z].*(?:St|Rd|Dr|Ln|Ave|Way|Ct|Blvd|Pkwy|Hwy)\.?$|^\d{2,} ?[A-Z]{2}.*(?:ST|RD|DR|LN|AVE|WAY|CT)$/.test(
+      first,
+    );
   const isTown = /^[^,]*,[^,]*\d{5}(?:-\d{4})?$/.test(text) && !endsInTrade(first);
   const name =
-    !isTown && nameIn(first.replace(TITLE_AT_EDGE, '').replace(/\b((?:Inc|LLC)\.?)[ ,].*/, '$1'));
-  if (!name || /@|www|\.com/i.test(name)) return undefined;
+    !isTown &&
+    !isStreet &&
+    nameIn(withLegalFormApart(withTradeApart(first.replace(TITLE_AT_EDGE, ''))));
+  // A size, a rate or a part number is no company.
+  const isItem = /%|\d[/x-]\d|\d.* .*\d/i.test(name || '') || /^\S*\d{2}\S*$/.test(first);
+  if (!name || isItem || /@|www|\.com/i.test(name)) return undefined;
   const words = wordsOf(name);
-  const isFormText =
-    TITLE.test(words) || NOT_A_NAME.test(words) || (labelWordAt(name) >= 0 && !endsInTrade(name));
+  // A label starts or ends with its word, where a name may have one in the middle.
+  const isLabel = labelWordAt(name) === 0 || labelWordAt(words.replace(/.* /, '')) === 0;
+  const isFormText = TITLE.test(words) || NOT_A_NAME.test(words) || (isLabel && !endsInTrade(name));
   return isFormText || (isSlogan(name) && !hasLegalEnding(name)) ? undefined : name;
 }
 
@@ -93,7 +109,13 @@ function namedBy(label: Cell, isLabel: (cell: Cell) => boolean): Cell | undefine
 function secondLine({ cell, name }: Mention): Cell | undefined {
   const next = below(cell);
   const rest = next && !isAddress(next.text) && companyIn(next.text);
-  if (!next || !rest || rest !== next.text.replace(/,$/, '') || hasLegalEnding(name))
+  if (
+    !next ||
+    !rest ||
+    rest !== next.text.replace(/,$/, '') ||
+    hasLegalEnding(name) ||
+    /^\d/.test(rest)
+  )
     return undefined;
   if (next.y - cell.y > 0.95 * (cell.height + next.height) || keyOf(rest).includes(keyOf(name)))
     return undefined;
@@ -121,6 +143,16 @@ export function mentionsIn(page: readonly Cell[]): Mention[] {
   for (const [cell, { party, rest }] of labels) {
     parties.set(rest ? cell : namedBy(cell, (other) => labels.has(other)), party);
   }
+  // A job's name often follows the buyer's.
+  for (const [cell, party] of Array.from(parties)) {
+    const next = cell && party === 'other' ? below(cell) : undefined;
+    const isInBlock =
+      cell &&
+      next &&
+      next.y - cell.y < cell.height + next.height &&
+      Math.abs(next.left - cell.left) < cell.height;
+    if (isInBlock && !labels.has(next) && !parties.has(next)) parties.set(next, 'other');
+  }
   const joined = new Set<Cell>();
   return page.flatMap((cell) => {
     const name = joined.has(cell) ? undefined : companyIn(labels.get(cell)?.rest ?? cell.text);
@@ -133,7 +165,8 @@ export function mentionsIn(page: readonly Cell[]): Mention[] {
       party: parties.get(cell) ?? (BUYERS_DESK.test(below(cell)?.text ?? '') ? 'other' : undefined),
     };
     const end = secondLine(mention);
-    if (!end || parties.has(end) || labels.has(end)) return [mention];
+    if (!end || (parties.get(end) ?? mention.party) !== mention.party || labels.has(end))
+      return [mention];
     joined.add(end);
     const whole = `${name} ${end.text}`;
     return [{ ...mention, name: whole, key: companyKey(whole), end }];

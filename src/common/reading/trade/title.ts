@@ -22,3 +22,18 @@ export function isTitledCredit(firstPage: readonly Cell[], usualHeight: number):
     );
   });
 }
+
+const OTHER_INVOICES = loosely(
+  /^(?:OUTSTANDING|OPEN|UNPAID|PREVIOUS|PRIOR|PAST DUE) (?:INVOICES|ITEMS)|^(?:ACCOUNT )?AGING/,
+);
+
+function headsOtherInvoices({ text }: Cell): boolean {
+  return text.length < 32 && OTHER_INVOICES.test(wordsOf(text));
+}
+
+/** The page down to any list of the account's other invoices, with their numbers, dates and total. */
+export function ownPart(page: readonly Cell[]): readonly Cell[] {
+  const list = page.findIndex(headsOtherInvoices);
+  const isAfterTotal = page.slice(0, Math.max(0, list)).some(({ text }) => /total|due/i.test(text));
+  return isAfterTotal ? page.slice(0, list) : page;
+}

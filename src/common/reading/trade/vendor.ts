@@ -21,6 +21,7 @@ const LEAST_LEAD = 0.5;
 const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
 const BLOCK_LINES = 5;
+const MOST_PHRASES = 4;
 const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax)\b/i;
 
 /** Whether two keys are one company's: the same, one the start of the other, or a misread apart. */
@@ -45,29 +46,44 @@ function blockOf({ cell, end }: Mention): Cell[] {
   return [cell, ...lines.slice(1, gap < 0 ? undefined : gap)];
 }
 
+/** A footer gives the name, address and phone in one line. */
+function runOn(cell: Cell, most: number): string {
+  const next = most > 0 ? rightOf(cell) : undefined;
+  return next && next.left - cell.right < 3 * cell.height
+    ? `${cell.text} ${runOn(next, most - 1)}`
+    : cell.text;
+}
+
 function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): number {
   const { name, cell, party } = mention;
-  const [own = '', ...lines] = blockOf(mention).map(({ text }) => text);
+  const [, ...lines] = blockOf(mention).map(({ text }) => text);
+  const own = runOn(cell, MOST_PHRASES);
   const depth = (cell.y - (cell.page[0]?.y ?? 0)) / usualHeight;
   const isPostal = (text: string): boolean =>
     isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
   return weigh([
     [party === 'seller', 6],
     [party === 'payee', 2.5],
-    [isGreeting(own), 3],
+    [isGreeting(own), 3.5],
     [isFirst, 1.5],
     [depth < 6 && !party, 1.5],
     [!party, 1.5 * Math.min(1, Math.max(-0.3, cell.height / usualHeight - 1))],
     [party !== 'payee' && [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal), 1.2],
     [
       party !== 'payee' &&
-        [own, ...lines, rightOf(cell)?.text.match(/^(?:phone|tel|www).*/i)?.[0] ?? ''].some(
-          (text) => PHONE.test(text) || CONTACT.test(text),
-        ),
+        [
+          own,
+          ...lines,
+          rightOf(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '',
+        ].some((text) => PHONE.test(text) || CONTACT.test(text)),
       1.5,
     ],
     [endsInTrade(name) || hasLegalEnding(name), 1.3],
     [isOnlyTrade(name), -1.5],
+    [
+      [own, ...lines].every((text) => !/\d/.test(text)) && depth >= 6 && !party && !isGreeting(own),
+      -1,
+    ],
     [mention.key.length < 4 || /^[a-z]/.test(name), -2],
     [/^[^:]*$/.test(own) && !party && /:$/.test(leftOf(cell)?.text ?? ''), -2],
   ]);

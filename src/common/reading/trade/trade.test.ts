@@ -1,0 +1,83 @@
+import { type Photo, printedPage } from '../../../../test/receipts/printedPage';
+import { TODAY } from '../../../../test/receipts/samples';
+import { TRADE_PAPERS, type TradePaper } from '../../../../test/receipts/tradePapers';
+import { readPaper } from '../readPaper';
+
+const context = { locale: 'en-US', today: TODAY };
+const pagesOf = (print: string, photo?: Photo) =>
+  print.split('\n=\n').map((page) => printedPage(page, photo));
+const withoutSpaces = (values: object) => JSON.parse(JSON.stringify(values).replace(/ /g, ''));
+
+describe.each(Object.entries<TradePaper>(TRADE_PAPERS))(
+  '%s',
+  (_name, { print, kind, expected, credit = false }) => {
+    const read = (pages) => readPaper(kind ?? 'ap_invoice', pages, context);
+
+    it('is read', () => {
+      const reading = read(pagesOf(print));
+      expect({ ...reading.suggestions, credit: reading.credit }).toEqual({ ...expected, credit });
+    });
+
+    it('is read on a tilt, from lines in any order', () => {
+      for (const photo of [{ degrees: -9, corners: true }, { degrees: 2 }, { degrees: -3 }]) {
+        const pages = pagesOf(print, photo).map(({ lines }) => ({ lines: [...lines].reverse() }));
+        expect(read(pages).suggestions).toEqual(expected);
+      }
+    });
+
+    it('gives no other value when the engine drops the spaces between words', () => {
+      const pages = pagesOf(print).map(({ lines }) => ({
+        lines: lines.map((line) => ({
+          ...line,
+          text: line.text.replace(/([A-Z.:#]) (?=[A-Z#])/g, '$1'),
+        })),
+      }));
+      expect(withoutSpaces(expected)).toMatchObject(withoutSpaces(read(pages).suggestions));
+    });
+  },
+);
+
+describe('the vendor list', () => {
+  const vendorOf = (name: string, labels: string[]) => {
+    const vendors = labels.map((label, at) => ({ value: `V${at}`, label }));
+    const pages = pagesOf(`${name}\n12 Mill Rd\nToledo, OH 43604`);
+    return readPaper('ap_receiver', pages, { ...context, vendors }).suggestions.vendor;
+  };
+
+  it.each([
+    ['BRINDLE ELECTRIC SUPPLY, INC.', ['Brindle Paint', 'Brindle Electric Supply'], 'V1'],
+    ['Brindle Electric Supply', ['Gannet', 'Brindle'], 'V1'],
+    ['Brindle Electric', ['Brindle Electric Supply Co'], 'V0'],
+    ['Brimdle Electric Supply', ['Brindle Electric Supply'], 'V0'],
+    ['Pena & Sons', ['Peña and Sons'], 'V0'],
+    ['Brindle Electric Supply', ['Brindle Paint'], 'Brindle Electric Supply'],
+    ['Brindle Supply', ['Brindle Supply', 'Brindle Supply Inc'], 'Brindle Supply'],
+  ])('takes %s among %j as %s', (name, labels, value) => {
+    expect(vendorOf(name, labels)).toBe(value);
+  });
+});
+
+it("marks a paper with the seller's phone, and not the buyer's", () => {
+  const print = `
+Gannet Pipe Supply
+61 Flange Ave
+419-555-0101
+
+
+Bill To
+Northgate Contracting
+419-555-0199`;
+  expect(readPaper('ap_invoice', pagesOf(print), context).marks).toEqual(['phone:4195550101']);
+});
+
+// A pattern that backtracks badly would outlast the test's time limit on these.
+it.each(['1 ', '1-', 'PO ', 'INVOICE NO ', 'A ', 'Aa, ', 'TOTAL 1.11 ', 'a.com '])(
+  'gets through long runs of "%s"',
+  (unit) => {
+    const lines = Array.from({ length: 40 }, (_, at) => ({
+      text: `${unit.repeat(2000)}!`,
+      box: [0, at * 30, 400, 20] as const,
+    }));
+    expect(readPaper('ap_invoice', [{ lines }], context).credit).toBe(false);
+  },
+);
