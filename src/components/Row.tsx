@@ -6,6 +6,7 @@ import { Icon, type Glyph } from './Icon';
 import { Check, ChevronRight } from './icons';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useBreakpoints } from './useBreakpoints';
 
 interface Content {
   glyph?: Glyph;
@@ -16,12 +17,19 @@ interface Content {
   children?: ReactNode;
 }
 
-function RowContent({ glyph, title, detail, color, children }: Content): ReactNode {
+function RowContent({
+  glyph,
+  title,
+  detail,
+  color,
+  children,
+  wide,
+}: Content & { wide?: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <>
       {glyph && <Icon glyph={glyph} color={color ?? 'secondary'} />}
-      <View style={styles.words}>
+      <View style={[styles.words, wide && styles.wide]}>
         <Text color={color}>{title}</Text>
         {detail ? (
           <Text variant="secondary" color="secondary">
@@ -66,9 +74,16 @@ interface ChoiceProps extends Content {
 /** The whole row is the control, since a glove misses a switch of the system's size. */
 export function ChoiceRow({ role, checked, onPress, ...content }: ChoiceProps): ReactNode {
   const styles = useStyles();
+  // Beside a switch, large text has no room for one long word.
+  const stacked = useBreakpoints().largeText && role === 'switch';
   return (
-    <Tappable role={role} aria-checked={checked} onPress={onPress} style={styles.row}>
-      <RowContent {...content} />
+    <Tappable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.row, stacked && styles.stacked]}
+    >
+      <RowContent {...content} wide={stacked} />
       {role === 'switch' ? (
         <View style={[styles.track, checked && styles.trackOn]}>
           <View style={[styles.knob, checked && styles.knobOn]} />
@@ -90,6 +105,8 @@ const useStyles = themed((colors) => ({
     paddingVertical: space.m,
   },
   words: { flex: 1, gap: 2 },
+  stacked: { flexWrap: 'wrap' },
+  wide: { minWidth: '100%' },
   mark: { width: 24 },
   track: { width: 56, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },

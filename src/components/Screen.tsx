@@ -22,6 +22,19 @@ interface Props {
   children: ReactNode;
 }
 
+/** Under large text it may outgrow the screen, and then scrolls. */
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { largeText } = useBreakpoints();
+  const buttons = <View style={[styles.column, styles.buttons]}>{children}</View>;
+  if (!largeText) return <View style={styles.footer}>{buttons}</View>;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.footer, styles.limited]}>
+      {buttons}
+    </ScrollView>
+  );
+}
+
 /** The frame of every screen. It keeps clear of the notch, the home bar and the keyboard. */
 export function Screen({ title, onBack, onClose, tools, footer, children }: Props): ReactNode {
   const styles = useStyles();
@@ -47,11 +60,7 @@ export function Screen({ title, onBack, onClose, tools, footer, children }: Prop
           </View>
         )}
         <View style={styles.fill}>{children}</View>
-        {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.buttons]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -97,5 +106,6 @@ const useStyles = themed((colors) => ({
   barWithExit: { paddingLeft: 0 },
   content: { flexGrow: 1, gap: space.l, padding: space.l, paddingTop: space.xs },
   footer: { borderTopWidth: 1, borderColor: colors.fill },
+  limited: { flexGrow: 0, maxHeight: '70%' },
   buttons: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
 }));

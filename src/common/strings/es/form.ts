@@ -90,7 +90,7 @@ export const refund: Strings['refund'] = {
   hint: 'Dinero que regresa. Los montos van en positivo.',
   offerTitle: '¿Es un reembolso?',
   offerBody: 'Los montos van sin signo de menos.',
-  accept: 'Sí, es reembolso',
+  accept: 'Sí, lo es',
   amount: (amount) => `−${amount}`,
 };
 
