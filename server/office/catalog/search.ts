@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import type { DocKind } from '../../../src/common/model/docTypes';
 import { noonOf } from '../../../src/common/utils/days';
@@ -33,7 +33,9 @@ const TABLE_OF_LOOK: Partial<Record<Look, string>> = {
   retake: 'retakes',
 };
 const ROWS_PER_TURN = 2000;
-const BATCH = 100;
+const BATCH = 25;
+/** An upload takes many turns of the event loop, so one turn between batches is too little. */
+const PAUSE_MS = 2;
 
 /** A document needs one of these terms, and never has two. One that ends in * is a word's start. */
 type Condition = string[];
@@ -120,10 +122,10 @@ export class Search {
     return this.sequences(this.select('>'), sequence, limit);
   }
 
-  /** Oldest first, leaving the server a turn between batches. Later arrivals are left out. */
+  /** Oldest first, pausing between batches. Later arrivals are left out. */
   async *batches(): AsyncIterable<number[]> {
     const [newest = 0] = this.before(undefined, 1);
-    for (let last = 0; last < newest; await nextTurn()) {
+    for (let last = 0; last < newest; await sleep(PAUSE_MS)) {
       const batch = this.after(last, BATCH).filter((sequence) => sequence <= newest);
       if (batch.length > 0) yield batch;
       last = batch.at(-1) ?? newest;
