@@ -10,11 +10,11 @@ const context = { locale: 'en-US', today: '2027-01-05' };
 const folder = mkdtempSync(join(tmpdir(), 'receipts-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-function filter(requests: unknown[]) {
+function filter(requests: unknown[], script = 'receipts.ts') {
   const input = requests
     .map((line) => (typeof line === 'string' ? line : JSON.stringify(line)))
     .join('\r\n');
-  const args = ['--import', 'tsx', join(__dirname, 'receipts.ts')];
+  const args = ['--import', 'tsx', join(__dirname, script)];
   const { stdout, stderr, status } = spawnSync(process.execPath, args, { input, encoding: 'utf8' });
   return {
     answers: stdout
@@ -65,3 +65,20 @@ it('reads a picture that is upside down, and one in small print', async () => {
     },
   );
 }, 90_000);
+
+it('answers invoices and tickets, and marks a refund as a credit', () => {
+  const print =
+    'Acme Supply     Invoice # 4410\n12 Mill Rd      PO # 26-17\n                Total  $5.00';
+  const pages = [printedPage(print)];
+  const { answers } = filter(
+    ['ap_invoice', 'ap_receiver'].map((kind, id) => ({ id, kind, ...context, pages })),
+    'papers.ts',
+  );
+  const common = { vendor: 'Acme Supply', poNumber: '26-17' };
+  expect(answers).toEqual([
+    { id: 0, ...common, invoiceNumber: '4410', amount: '5.00', credit: false },
+    { id: 1, ...common },
+  ]);
+  const refund = { id: 2, ...context, ...printedPage('Total  -5.00') };
+  expect(filter([refund]).answers).toEqual([{ id: 2, credit: true }]);
+});

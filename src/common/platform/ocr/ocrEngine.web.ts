@@ -40,6 +40,7 @@ const FINE_SIDE = 1600;
 /** In the detector's pixels. Below this it merges rows and clips letters. */
 const SMALLEST_LINE = 20;
 const LEAST_CONFIDENCE = 0.5;
+const HEADING_LINES = 6;
 
 function turned(image: Image, turns: QuarterTurns): Image {
   if (turns === 1) return image.rotateClockwise();
@@ -81,9 +82,11 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
   return async (pixels, turns) => {
     const image = turned(normalizeInputToRgb(pixels), turns);
     const lines: RecognizedLine[] = [];
-    for (const box of await detect(detector, image)) {
+    const boxes = (await detect(detector, image)).sort((a, b) => a.y - b.y);
+    for (const [at, box] of boxes.entries()) {
       const { text, confidence, leastConfidence } = await readLine(
         box.points ? image.cropRotated(box.points) : image.crop(box),
+        at < HEADING_LINES,
       );
       if (confidence >= LEAST_CONFIDENCE) lines.push({ ...toLine(text, box), leastConfidence });
     }

@@ -14,7 +14,7 @@ const HEIGHT = 48;
 const BLANK = 0;
 /** The model was trained mostly on text without spaces, so a faint one is real. */
 const LEAST_SPACE_CHANCE = 0.15;
-/** A line with a character below this is read again in wider print. */
+/** A heading with a character below this is read again in wider print, which suits logos. */
 const DOUBTFUL = 0.55;
 const FAR_EASTERN = /[\u2e80-\ufe4f]/;
 
@@ -49,7 +49,7 @@ export async function createLineReader(
   ort: typeof Ort,
   model: ArrayBuffer,
   characters: string,
-): Promise<(line: Image) => Promise<LineReading>> {
+): Promise<(line: Image, isAtTop: boolean) => Promise<LineReading>> {
   const session = await ort.InferenceSession.create(model);
   const alphabet = ['', ...characters.split('\n'), ' '];
   const allowed = alphabet.flatMap((character, index) =>
@@ -69,10 +69,10 @@ export async function createLineReader(
     return decode(Object.values(outputs)[0]?.data as Float32Array, alphabet, allowed);
   }
 
-  return async (line) => {
+  return async (line, isAtTop) => {
     const reading = await read(line, 1);
     const isShort = SHORT_OF_A_DIGIT.test(reading.text);
-    if (!isShort && reading.leastConfidence >= DOUBTFUL) return reading;
+    if (!isShort && !(isAtTop && reading.leastConfidence < DOUBTFUL)) return reading;
     const wider = await read(line, 1.5);
     return isShort || wider.confidence > reading.confidence ? wider : reading;
   };

@@ -444,3 +444,25 @@ describe('faults that engines and printers make', () => {
     });
   });
 });
+
+describe('a merchant that the engine is unsure of', () => {
+  const merchantOf = (rows: string) => {
+    const lines = page(rows).lines.map((line, at) => ({
+      ...line,
+      leastConfidence: at ? 0.95 : 0.3,
+    }));
+    return readReceipt([{ lines }], { locale: 'en-US', today: TODAY }).merchant;
+  };
+
+  it.each([
+    ['Pel1arn Hxrdware|12 Mill Rd|Total  5.00', undefined],
+    ['Pellam Hardware|12 Mill Rd|Total  5.00|www.pellamhardware.com', 'Pellam Hardware'],
+    ['Pellan Hardware|12 Mill Rd|Total  5.00|PELLAM HARDWARE CLUB', 'Pellam Hardware'],
+    [
+      'Pxlarn|12 Mill Rd|Total  5.00|Pellam Hardware reserves the right to limit returns',
+      'Pellam Hardware',
+    ],
+  ])('in %s is %s', (rows, merchant) => {
+    expect(merchantOf(rows)).toBe(merchant);
+  });
+});

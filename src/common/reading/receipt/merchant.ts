@@ -10,6 +10,8 @@ const LEAST_SCORE = 1;
 const LEAST_CONFIDENCE = 0.45;
 const SHORTEST_MENDED = 6;
 const MOST_MENTIONS = 3;
+const POLICY_OF =
+  /^(?!management|(?:the )?(?:store|company|seller))(.{4,30}?) ?(?:reserves ?the|is not responsible)/i;
 
 /** Spells a web address's name as the receipt prints it elsewhere: `acmetool` as `Acme Tool`. */
 function spelledOut(site: string, rows: readonly Row[]): string | undefined {
@@ -30,6 +32,10 @@ function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): C
     ...greeted
       .map((at) => nameInRow(rows[at]) ?? nameInRow(rows[at + 1]))
       .flatMap((name) => (name && !isSlogan(name) ? { name, score: 1.2 } : [])),
+    ...rows
+      .flatMap(({ text }) => nameIn(POLICY_OF.exec(text)?.[1] ?? '') ?? [])
+      .slice(0, MOST_MENTIONS)
+      .map((name) => ({ name, score: LEAST_SCORE })),
     ...sites.map((site) => {
       const name = spelledOut(site, rows);
       return name ? { name, score: 0 } : { name: site, score: -0.5 };
@@ -37,11 +43,11 @@ function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): C
   ];
 }
 
-/** A logo's letter is misread more often than a web address's, so the address corrects one slip. */
-function mendedBy(site: string, name: string): string | undefined {
+/** A logo is misread more often than plain print, so another spelling corrects one slip in it. */
+function mendedBy(spelling: string, name: string): string | undefined {
   const letters = Array.from(name.matchAll(/[a-z0-9]/gi));
   const key = letters.join('').toUpperCase();
-  const meant = site.slice(0, key.length);
+  const meant = spelling.slice(0, key.length);
   if (key.length < SHORTEST_MENDED || meant.length < key.length || !oneSlipApart(key, meant))
     return undefined;
   const at = Array.from(key).findIndex((letter, place) => letter !== meant[place]);
@@ -54,8 +60,8 @@ function mendedBy(site: string, name: string): string | undefined {
   );
 }
 
-/** False if the engine was only guessing at a line that the name comes from. */
-function isLegible(name: string, rows: readonly Row[]): boolean {
+/** How sure the engine was of the line that the name comes from. */
+function confidenceIn(name: string, rows: readonly Row[]): number {
   const key = keyOf(name);
   const isSource = ({ text }: Piece): boolean => {
     const part = keyOf(nameIn(text) ?? '');
@@ -65,24 +71,38 @@ function isLegible(name: string, rows: readonly Row[]): boolean {
     .slice(0, HEADER_ROWS)
     .flatMap(({ pieces }) => pieces)
     .find(isSource);
-  return (source?.line.leastConfidence ?? 1) >= LEAST_CONFIDENCE;
+  return source?.line.leastConfidence ?? 1;
 }
 
 export function findMerchant(rows: readonly Row[]): string | undefined {
   const sites = sitesIn(rows);
   const keys = rows.map((row) => keyOf(row.text));
-  const scored = [...headerCandidates(rows), ...smallPrintCandidates(rows, sites)].map(
-    ({ name, score }) => {
-      const key = keyOf(name);
-      const echoes = weigh([
-        [key.length > 3 && keys.filter((row) => row.includes(key)).length > 1, 0.7],
-        [sites.some((site) => key.startsWith(site)), 1.5],
-      ]);
-      return { name, score: score + echoes, isEchoed: echoes > 0 };
-    },
+  const withEchoes = ({ name, score }: Candidate): Candidate & { isEchoed: boolean } => {
+    const key = keyOf(name);
+    const echoes = weigh([
+      [key.length > 3 && keys.filter((row) => row.includes(key)).length > 1, 0.7],
+      [sites.some((site) => key.startsWith(site)), 1.5],
+    ]);
+    return { name, score: score + echoes, isEchoed: echoes > 0 };
+  };
+  const likeliest = (candidates: Candidate[]): ReturnType<typeof withEchoes> | undefined =>
+    best(
+      candidates.map(withEchoes).filter(({ score }) => score >= LEAST_SCORE),
+      ({ score }) => score,
+    );
+
+  const smallPrint = smallPrintCandidates(rows, sites);
+  const winner = likeliest([...headerCandidates(rows), ...smallPrint]);
+  if (!winner) return undefined;
+  const confidence = confidenceIn(winner.name, rows);
+  const surer = keys.filter(
+    (_, at) =>
+      !winner.isEchoed &&
+      rows[at]?.pieces.every(({ line }) => (line.leastConfidence ?? 0) > confidence),
   );
-  const winner = best(scored, (candidate) => candidate.score);
-  if (!winner || winner.score < LEAST_SCORE) return undefined;
-  const mended = sites.map((site) => mendedBy(site, winner.name)).find(Boolean);
-  return mended ?? (winner.isEchoed || isLegible(winner.name, rows) ? winner.name : undefined);
+  const mended = [...sites, ...surer]
+    .map((spelling) => mendedBy(spelling, winner.name))
+    .find(Boolean);
+  if (mended || winner.isEchoed || confidence >= LEAST_CONFIDENCE) return mended ?? winner.name;
+  return likeliest(smallPrint.filter(({ name }) => name !== winner.name))?.name;
 }

@@ -4,9 +4,11 @@ import { isAddress, isGreeting, PHONE } from '../businessNames';
 import { endsInTrade, isOnlyTrade } from '../businessWords';
 import { best, weigh } from '../evidence';
 import { marksIn, sitesIn } from '../marks';
-import { oneSlipApart } from '../text';
+import { oneSlipApart, wordsOf } from '../text';
 import { type Cell, leftOf, linesBelow, rightOf } from './cells';
 import { hasLegalEnding, type Mention, mentionsIn } from './parties';
+import { labelWordAt } from './labels';
+import { TITLE } from './title';
 import { listedValue } from './vendorList';
 
 export interface Vendor {
@@ -54,6 +56,12 @@ function runOn(cell: Cell, most: number): string {
     : cell.text;
 }
 
+/** A name that follows some other label is that label's value. */
+function isLabel(cell: Cell | undefined): boolean {
+  if (!cell || /\d/.test(cell.text) || TITLE.test(wordsOf(cell.text))) return false;
+  return cell.text.endsWith(':') || labelWordAt(cell.text) === 0;
+}
+
 function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): number {
   const { name, cell, party } = mention;
   const [, ...lines] = blockOf(mention).map(({ text }) => text);
@@ -85,7 +93,7 @@ function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): numb
       -1,
     ],
     [mention.key.length < 4 || /^[a-z]/.test(name), -2],
-    [/^[^:]*$/.test(own) && !party && /:$/.test(leftOf(cell)?.text ?? ''), -2],
+    [!party && !endsInTrade(name) && isLabel(leftOf(cell)), -2],
   ]);
 }
 
