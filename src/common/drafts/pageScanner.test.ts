@@ -29,7 +29,7 @@ async function expectOnlyNamedFiles(rig) {
   expect(new Set(await rig.files())).toEqual(named);
 }
 
-test('paper is cropped, and its original has every pixel, no metadata, and lasts until Save', async () => {
+test('paper is cropped, and its original is sharper than a page, has no metadata, and lasts until Save', async () => {
   const rig = await withPaper(paperOnTable(1800), (it) => it.withExif({ IFD0: { Artist: 'me' } }));
   const [page] = pagesOf(rig);
   expect(page.widthPx / page.heightPx).toBeLessThan(0.68);

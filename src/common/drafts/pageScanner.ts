@@ -14,8 +14,8 @@ import { newPages, replacing, withFirstId, writeDraft, type NewPages } from './p
 type Scan = RenderedScan & Pick<Page, 'fingerprint'>;
 type Draft = Pick<Capture, 'id' | 'kind'>;
 
-/** Sharp enough that a crop by hand loses nothing against the scanner's own. */
-const ORIGINAL_SIZE = { longEdgePx: 4096, quality: 0.85 };
+/** Larger would keep a crop by hand sharper, but the next shot's thumbnail can wait behind it. */
+const ORIGINAL_SIZE = { longEdgePx: 3000, quality: 0.85 };
 
 /** None of these rejects: where scanning fails, the plain page stays. */
 export interface PageScanner {
@@ -25,7 +25,7 @@ export interface PageScanner {
   pagesOf(draft: Draft, scan: Scan, plain: Page): NewPages;
   /** Replaces a stored plain page by the scanned one, or marks a hopeless job photo. */
   finish(draft: Draft, plain: Page, picture: Picture, maxPages: number): Promise<void>;
-  /** Replaces an original that is only the plain page by one with all of the photo's pixels. */
+  /** Replaces an original that is only the plain page by a sharper copy of the photo. */
   sharpenOriginal(draft: Draft, plain: Page, picture: Picture): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
+import { renderPixels } from '../../../src/common/platform/pictures/renderPixels';
 import { sharp } from '../host';
 import { phone } from '../phone';
 import { pathOfFileUri, writeToCache } from './cache';
@@ -89,6 +90,20 @@ function createContext() {
       const dot = (row: ArrayLike<number>, u: number, v: number) =>
         row[0]! * u + row[1]! * v + row[2]!;
       const { width, height } = target;
+      if (paper.width === 1 && black === 0 && white === 1) {
+        // With no lighting, the browser's quicker loop can draw from the part alone.
+        const within = (row: ArrayLike<number>, start: number, length: number) =>
+          Array.from(row, (value, at) => (value - start * toW![at]!) / length);
+        const toPhoto = [
+          ...within(toX!, left, wide),
+          ...within(toY!, top, high),
+          ...Array.from(toW!),
+        ];
+        const plain = { photoScale: 1, lighting: null, blackBoxes: [], quality: 1 };
+        return target.data.set(
+          renderPixels(photo, { ...plain, widthPx: width, heightPx: height, toPhoto }),
+        );
+      }
       const page = new Uint8ClampedArray(target.data.buffer).fill(255);
       for (let at = 0; at < width * height; at++) {
         const u = ((at % width) + 0.5) / width;
