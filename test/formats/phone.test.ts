@@ -29,7 +29,7 @@ test('what a phone stored in format 1 opens whole', async () => {
   });
   expect(await session.lists()).toEqual({ jobs: [{ value: '0042', label: 'Depot roof' }] });
   const { lastSyncAt, ...preferences } = records.settings.value;
-  expect(settings.state.getState()).toEqual(preferences);
+  expect(settings.state.getState()).toEqual({ ...preferences, language: 'device' });
   expect(lastSent(captures.state.getState().all, account).sentAt).toBe(lastSyncAt);
 
   const opened = [...captures.state.getState().all.values()];

@@ -82,7 +82,7 @@ export const history: Strings['history'] = {
 
 export const historySearch: Strings['historySearch'] = {
   label: 'Buscar en el historial',
-  placeholder: 'Nombre, obra…',
+  placeholder: 'Nombre u obra',
   clear: 'Borrar búsqueda',
   noMatchTitle: 'Nada coincide',
   noMatchBody: 'Pruebe con menos palabras. El historial guarda los últimos 30 días.',
