@@ -56,6 +56,10 @@ function weighDifferences(tally: Tally<number>, charges: readonly Charge[]): voi
   const owed = [...balances, ...balances.map((balance) => balance - paid)].filter(
     (cents) => cents !== 0,
   );
+  const [retained, discounts] = [
+    withRole(charges, 'retainage'),
+    withRole(charges, 'earlyDiscount'),
+  ];
   const isSettled = balances.includes(paid);
   for (const total of new Set(ofKind(charges, ...TOTALS).map(({ cents }) => cents))) {
     const own = owed
@@ -65,10 +69,10 @@ function weighDifferences(tally: Tally<number>, charges: readonly Charge[]): voi
       tally.add(total, 'includes an earlier balance', -Infinity);
       tally.add(own, 'without the earlier balance', 3);
     }
-    for (const held of withRole(charges, 'retainage')) {
+    for (const held of retained) {
       if (tally.score(total - held) > 0) tally.add(total, 'includes retainage', -Infinity);
     }
-    for (const discount of withRole(charges, 'earlyDiscount')) {
+    for (const discount of discounts) {
       if (tally.score(total + discount) > 0) tally.add(total, 'only if paid early', -Infinity);
     }
   }
