@@ -1,5 +1,5 @@
 import { until } from '../contract/rig';
-import { openRequests } from '../phone/fakes/blobUtilRequests';
+import { allRequestsCrossing } from '../phone/fakes/blobUtilRequests';
 import { phone } from '../phone/phone';
 import { world } from './world';
 
@@ -10,16 +10,13 @@ import { world } from './world';
  */
 export function slowLink(bitsPerSecond: number) {
   const { clock } = world;
-  let crossing = 0;
   let freeAt = 0;
 
   phone.cross = (bytes, timeoutMs) =>
     new Promise((resolve, reject) => {
       freeAt = Math.max(freeAt, clock.now()) + (bytes * 8000) / bitsPerSecond;
       const waitMs = freeAt - clock.now();
-      crossing++;
       clock.after(Math.min(waitMs, timeoutMs), () => {
-        crossing--;
         if (waitMs > timeoutMs) reject(new Error('The request timed out.'));
         else resolve();
       });
@@ -29,7 +26,7 @@ export function slowLink(bitsPerSecond: number) {
     const start = clock.now();
     for (;;) {
       // Time stands still while the real server is at work.
-      await until(() => done() || (crossing > 0 && crossing === openRequests()));
+      await until(() => done() || allRequestsCrossing());
       if (done()) return (clock.now() - start) / 1000;
       clock.advance(clock.untilNext());
     }

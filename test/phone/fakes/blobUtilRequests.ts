@@ -15,6 +15,7 @@ interface Task {
   headers: Record<string, string>;
   body: Buffer;
   cancelled: boolean;
+  crossing?: boolean;
   request?: ClientRequest;
 }
 
@@ -30,6 +31,11 @@ changes.on('network', () => {
 });
 
 export const openRequests = (): number => tasks.size;
+
+/** Whether there are open requests, and all wait for the link rather than for the server. */
+export function allRequestsCrossing(): boolean {
+  return tasks.size > 0 && [...tasks.values()].every(({ crossing }) => crossing);
+}
 
 /** A missing file goes as an empty body. */
 function bytesOf(body = ''): Buffer {
@@ -48,8 +54,11 @@ function messageOf({ code = '', message }: NodeJS.ErrnoException): string {
 }
 
 /** The library hears nothing while a body crosses, so its timeout is for the whole of it. */
-async function cross({ body, options }: Task, bytes: number): Promise<void> {
+async function cross(task: Task, bytes: number): Promise<void> {
+  const { body, options } = task;
+  task.crossing = true;
   await phone.cross(bytes, (options.timeout || DEFAULT_TIMEOUT_MS) * (bytes / body.length || 1));
+  task.crossing = false;
 }
 
 async function send(task: Task, url: string): Promise<IncomingMessage> {
