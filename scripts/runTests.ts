@@ -39,7 +39,11 @@ function runTool<Report>(
 function runJest(): Tally {
   return runTool<JestReport>(
     'jest/bin/jest',
-    (reportFile) => ({ args: ['--json', '--outputFile', reportFile] }),
+    (reportFile) => ({
+      // The phone tests take their language from the machine, and expect English.
+      env: { LC_ALL: 'en_US.UTF-8' },
+      args: ['--json', '--outputFile', reportFile],
+    }),
     (report) => ({
       passed: report.numPassedTests,
       failed: report.numFailedTests + report.numRuntimeErrorTestSuites,

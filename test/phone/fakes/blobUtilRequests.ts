@@ -115,6 +115,7 @@ export function fetchBlob(
 export function cancelRequest(taskId: string, callback: () => void): void {
   const task = tasks.get(taskId);
   if (task) task.cancelled = true;
-  task?.request?.destroy(new Error('Canceled'));
+  if (task?.request) task.request.destroy(new Error('Canceled'));
+  else tasks.delete(taskId);
   callback();
 }
