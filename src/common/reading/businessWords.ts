@@ -65,7 +65,10 @@ const RUN_ON_TRADE = new RegExp(
   `([A-Z]{3})(${TRADES.filter((word) => word.length > 4).join('|')})((?:CO|CORP|INC|LLC)\\.?)$`,
 );
 
-/** `ACMESTEELCO` as `ACME STEEL CO`. Engines drop the spaces between capitals. */
+/** `ACMESTEELCO` and `AcmeSteelSupply` in three words. Engines drop spaces. */
 export function withTradeApart(name: string): string {
-  return name.replace(RUN_ON_TRADE, '$1 $2 $3');
+  const parted = name.replace(/([a-z]{3})(?=[A-Z])/g, '$1 ');
+  return !name.includes(' ') && endsInTrade(parted)
+    ? parted
+    : name.replace(RUN_ON_TRADE, '$1 $2 $3');
 }

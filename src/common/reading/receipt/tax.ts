@@ -105,7 +105,9 @@ function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?:
 
 /** A hotel bill taxes each night where it stands, so all the lines count if the bill then adds up. */
 function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number): void {
-  const taxes = sum(ofKind(entries, 'tax').map(taxIn));
+  const lines = ofKind(entries, 'tax');
+  if (lines.length < 2) return;
+  const taxes = sum(lines.map(taxIn));
   // The heading may quote the nightly rate, so the charges are counted from the bottom up.
   let charged = taxes;
   for (const charge of ofKind(entries, 'other', 'fee').reverse()) {

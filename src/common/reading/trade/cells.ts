@@ -24,9 +24,11 @@ const WIDEST_SPACE = 0.55;
 const MOST_OFFSET = 0.72;
 const WIDEST_LEADING = 3.2;
 
-function continuesPhrase(cell: Cell, { x, y, width, height }: Piece): boolean {
+function continuesPhrase(cell: Cell, { text, x, y, width, height }: Piece): boolean {
   const [low, high] = [Math.min(height, cell.height), Math.max(height, cell.height)];
-  const isClose = x - width / 2 - cell.right < WIDEST_SPACE * low;
+  const isClose =
+    x - width / 2 - cell.right <
+    Math.max(WIDEST_SPACE * low, Math.min(low, (1.3 * width) / text.length));
   return isClose && high < 1.5 * low && Math.abs(y - cell.y) < 0.4 * low;
 }
 
