@@ -84,7 +84,7 @@ describe('the crop', () => {
     const dragged = await scan(photo, { crop, turns: 1 });
     expect(dragged).toMatchObject({
       corners: crop,
-      pages: [{ page: { widthPx: 400, heightPx: 600 } }],
+      pages: [{ page: { widthPx: 600, heightPx: 900 } }],
     });
     const crossed = await scan(photo, { crop: [crop[1], crop[0], crop[2], crop[3]] });
     expect(crossed.corners).toEqual(WHOLE);

@@ -16,6 +16,8 @@ const QUALITY_SAVED = 0.19;
 /** A small page has few pixels to a letter and few bytes to save, so a full one gives up more. */
 const MORE_SAVED_WHEN_FULL = 0.14;
 const FULL_PAGE_PIXELS = 2_000_000;
+const SMALL_PAGE_PX = 900;
+const MOST_GROWTH = 2;
 
 export interface Layout {
   /** As fractions of the photo, starting at the corner that becomes the top left. */
@@ -28,7 +30,12 @@ export interface Layout {
   quality: number;
 }
 
-/** Sizes the pages that show an outline: one, or several for long paper. None is enlarged. */
+/** Turning a very small picture smears its thin strokes, unless it is drawn on a finer grid. */
+function growthOf(longEdgePx: number, photoScale: number): number {
+  return photoScale < 1 ? 1 : Math.min(MOST_GROWTH, Math.max(1, SMALL_PAGE_PX / longEdgePx));
+}
+
+/** Sizes the pages that show an outline: one, or several for long paper. */
 export function layOutPages(
   photo: Photo,
   brightness: Plane,
@@ -48,8 +55,9 @@ export function layOutPages(
   const bands: Band[] = isSplit
     ? splitBetweenRows(brightness, outline, { count, shape: width / length })
     : [[0, 1]];
+  const growth = lighting && !isSplit ? growthOf(Math.max(width, length), photoScale) : 1;
   const inPixels = (side: number): number =>
-    Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale)));
+    Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale * growth)));
   const fullness = Math.min(1, (width * length * photoScale ** 2) / FULL_PAGE_PIXELS);
   const saved = lighting ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
   const renders = bands.map(([top, bottom]) => ({
