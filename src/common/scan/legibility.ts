@@ -6,7 +6,7 @@ export type Flaw = 'blurred' | 'shaken' | 'dark';
 
 /** A picture whose brightest parts are below this, of 255, holds little but noise. */
 const DARKEST = 32;
-/** Readable photos measured 0.22 and more, and spoilt ones 0.19 and less. */
+/** It lies between what readable photos and blurred or shaken copies of them measure. */
 const LEAST_CRISPNESS = 0.19;
 /** Against its own contrast alone, print needs edges steeper by the inverse of this. */
 const FADED_WEIGHT = 0.66;
