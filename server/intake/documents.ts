@@ -193,6 +193,7 @@ export class Documents {
     const files = pages.map(({ file }) => file);
     const { pageCount, marks, pageTexts } = describePages(submission, type.kind, files);
     const listLabels = listLabelsOf(type.fields, values, settings.current.lists);
+    const suggestible = new Set([...Object.keys(values), ...(submission.refund ? ['refund'] : [])]);
 
     const receivedAt = new Date(clock.now()).toISOString();
     const record: DocumentRecord = {
@@ -208,7 +209,7 @@ export class Documents {
       receivedAt,
       pageCount,
       corrects: corrects ?? null,
-      suggestedKeys: Object.keys(values).filter((key) => suggestedKeys?.includes(key)),
+      suggestedKeys: [...suggestible].filter((key) => suggestedKeys?.includes(key)),
       fieldValues: values,
       ...marks,
       ...(submission.refund && { refund: true }),

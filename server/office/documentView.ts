@@ -49,7 +49,11 @@ function badgesOf(document: ListedDocument): DocumentView['badges'] {
   const badges: [applies: unknown, Tone, string][] = [
     [document.replaced, 'neutral', 'Replaced'],
     [record.corrects, 'neutral', 'Correction'],
-    [record.refund, 'neutral', 'Refund'],
+    [
+      record.refund,
+      'neutral',
+      record.suggestedKeys.includes('refund') ? 'Refund, unconfirmed' : 'Refund',
+    ],
     [document.retakeAsked, 'waiting', 'Retake asked'],
     [record.unreadablePages?.length, 'failed', 'Unreadable page'],
     [record.suggestedKeys.length, 'waiting', 'Unconfirmed'],
