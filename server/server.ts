@@ -1,6 +1,4 @@
 import type { Server as HttpsServer } from 'node:https';
-import type { AddressInfo, Socket } from 'node:net';
-import type { FastifyInstance } from 'fastify';
 import { PASSWORD_COST } from './accounts/passwords';
 import { BackgroundTasks } from './backgroundTasks';
 import { liveSettings } from './config/liveSettings';
@@ -8,8 +6,8 @@ import { createCore, type Core } from './core';
 import type { CoreParts } from './coreParts';
 import { makeDataFolders, type DataFolder } from './dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
-import { AdminError, codeOf, messageOf } from './errors';
 import { buildApp } from './http/app';
+import { Listener } from './http/listener';
 import { addHealthRoute } from './http/routes/health';
 import { consoleLog, type Log } from './log';
 import { healthCheck } from './maintenance/health';
@@ -30,8 +28,6 @@ const EXPIRE_EVERY_MS = 60_000;
 const CATALOG_EVERY_MS = 2000;
 const CATALOG_AT_MOST_MS = 1000;
 const REMOVE_OLD_PAGES_EVERY_MS = DAY_MS / 4;
-/** How long uploads get to finish at a stop. A phone sends the rest again. */
-const GRACE_MS = 3000;
 
 export interface ServerOptions {
   data: DataFolder;
@@ -58,31 +54,6 @@ export interface RunningServer {
 }
 
 type CleanUp = () => unknown;
-
-async function listen(app: FastifyInstance, host: string, port: number): Promise<number> {
-  await app.ready();
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
-    const why = codeOf(error) === 'EADDRINUSE' ? 'the port is in use' : messageOf(error);
-    throw new AdminError(`Cannot listen on ${host}, port ${port}: ${why}. Try another --port.`);
-  }
-  return (app.server.address() as AddressInfo).port;
-}
-
-/** Node's `closeAllConnections` misses a connection that has not finished its TLS handshake. */
-function gracefulCloseOf(app: FastifyInstance): () => Promise<void> {
-  const sockets = new Set<Socket>();
-  app.server.on('connection', (socket: Socket) => {
-    sockets.add(socket);
-    socket.once('close', () => sockets.delete(socket));
-  });
-  return async () => {
-    const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), GRACE_MS);
-    await app.close();
-    clearTimeout(deadline);
-  };
-}
 
 async function assemble(
   options: ServerOptions,
@@ -127,9 +98,10 @@ async function assemble(
     webRoot: options.webRoot,
   });
   addHealthRoute(app, healthCheck(parts, data));
-  onStop(gracefulCloseOf(app));
+  const listener = new Listener(app);
+  onStop(() => listener.close());
   const host = options.host ?? config.host;
-  const port = await listen(app, host, options.port ?? config.port);
+  const port = await listener.listen(host, options.port ?? config.port);
 
   const retryAllQueues = (): Promise<void> =>
     deliveryWorker.clearRetryDelays().then(() => deliveryWorker.openQueues());
