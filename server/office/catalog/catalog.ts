@@ -4,6 +4,7 @@ import type { StoredDocument } from '../../delivery/documentPdf';
 import { plainRecord } from '../../delivery/indexFile';
 import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
+import { Blocks } from './blocks';
 import { indexNext, UNINDEXED } from './indexing';
 import { Search, type Filters } from './search';
 
@@ -46,10 +47,14 @@ function listedOf(row: Row): ListedDocument {
  * costs a phone no time, and takes in alike what a migration or a recovery brings.
  */
 export class Catalog {
+  private readonly blocks: Blocks;
+
   constructor(
     private readonly db: Database,
     private readonly docTypes: () => DocTypeDef[],
-  ) {}
+  ) {
+    this.blocks = new Blocks(db);
+  }
 
   /** Takes in new documents until there are none or the time is up. */
   async catchUp(withinMs = Infinity): Promise<void> {
@@ -68,7 +73,7 @@ export class Catalog {
   }
 
   search(filters: Filters): Search {
-    return new Search(this.db, filters);
+    return new Search(this.db, this.blocks, filters);
   }
 
   /** Oldest first, a batch at a time. */

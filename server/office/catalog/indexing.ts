@@ -2,6 +2,7 @@ import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import { pageTextsOf } from '../../intake/recognizedWords';
 import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
+import { addFullBlocks, removeFromBlock } from './blocks';
 import { duplicateKeyOf, fieldsOf, netCents, termsOf } from './facts';
 import { TermChanges, type CatalogRow } from './termChanges';
 
@@ -41,11 +42,15 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
   return family;
 }
 
-/** Only one version counts: the newest that nothing corrects. */
+/**
+ * Only one version counts: the newest that nothing corrects. That goes by when they were captured,
+ * since after a restore an older correction may arrive again after a newer one.
+ */
 function replaceOlderVersions(db: Database, changes: TermChanges, family: string): void {
   const versions = db.all<Version>(
     `SELECT sequence, kind, cents, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
-     FROM catalog JOIN documents USING (sequence) WHERE family = ? ORDER BY sequence DESC`,
+     FROM catalog JOIN documents USING (sequence) WHERE family = ?
+     ORDER BY coalesce(record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );
   const corrected = new Set(versions.map(({ corrects }) => corrects));
@@ -58,6 +63,7 @@ function replaceOlderVersions(db: Database, changes: TermChanges, family: string
     );
     db.run('DELETE FROM retakes WHERE sequence = ?', version.sequence);
     changes.remove(version);
+    removeFromBlock(db, version.sequence);
     markDuplicates(db, version.duplicateKey);
   }
 }
@@ -86,4 +92,5 @@ export function indexNext(db: Database, docTypes: DocTypeDef[], limit: number): 
     if (family) replaceOlderVersions(db, changes, family);
   }
   changes.save();
+  addFullBlocks(db);
 }

@@ -3,6 +3,7 @@ import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import type { DocKind } from '../../../src/common/model/docTypes';
 import { noonOf } from '../../../src/common/utils/days';
 import type { Database } from '../../store/database';
+import type { Blocks, Condition, Range, Totals } from './blocks';
 import { filterTerm, idTerm, typedTerms } from './terms';
 
 export const LOOKS = ['suggested', 'unreadable', 'duplicate', 'undelivered', 'retake'] as const;
@@ -21,11 +22,6 @@ export interface Filters {
   look?: Look;
 }
 
-export interface Totals {
-  count: number;
-  cents: number;
-}
-
 /** The looks that come and go, and so are rows of a table and not terms. */
 const TABLE_OF_LOOK: Partial<Record<Look, string>> = {
   duplicate: '(SELECT sequence FROM catalog WHERE duplicate = 1)',
@@ -36,9 +32,6 @@ const ROWS_PER_TURN = 2000;
 const BATCH = 25;
 /** An upload takes many turns of the event loop, so one turn between batches is too little. */
 const PAUSE_MS = 2;
-
-/** A document needs one of these terms, and never has two. One that ends in * is a word's start. */
-type Condition = string[];
 
 function isKnown(db: Database, term: string): boolean {
   return db.count('catalogTotals WHERE term = ? AND count > 0', term) > 0;
@@ -96,19 +89,19 @@ function expressionOf(conditions: Condition[]): string {
 /** The documents that pass some filters, by their sequence. Replaced ones are left out. */
 export class Search {
   private readonly conditions: Condition[];
+  private readonly withKind: Condition[];
   private readonly expression: string;
   private readonly table: string | undefined;
 
   constructor(
     private readonly db: Database,
+    private readonly blocks: Blocks,
     private readonly filters: Filters,
   ) {
     const { kind, look } = filters;
     this.conditions = conditionsOf(db, filters);
-    this.expression = expressionOf([
-      ...this.conditions,
-      ...(kind ? [[filterTerm('kind', kind)]] : []),
-    ]);
+    this.withKind = [...this.conditions, ...(kind ? [[filterTerm('kind', kind)]] : [])];
+    this.expression = expressionOf(this.withKind);
     this.table = look && TABLE_OF_LOOK[look];
   }
 
@@ -122,20 +115,22 @@ export class Search {
     return this.sequences(this.select('>'), sequence, limit);
   }
 
-  /** Oldest first, pausing between batches. Later arrivals are left out. */
+  /** Oldest first, pausing between batches. They are the matches of one moment, whatever arrives. */
   async *batches(): AsyncIterable<number[]> {
-    const [newest = 0] = this.before(undefined, 1);
-    for (let last = 0; last < newest; await sleep(PAUSE_MS)) {
-      const batch = this.after(last, BATCH).filter((sequence) => sequence <= newest);
-      if (batch.length > 0) yield batch;
-      last = batch.at(-1) ?? newest;
+    for (const part of await this.unlessReplacedMeanwhile(() => this.allMatches())) {
+      for (let at = 0; at < part.length; at += BATCH) {
+        yield [...part.subarray(at, at + BATCH)];
+        await sleep(PAUSE_MS);
+      }
     }
   }
 
   /** With one condition, the totals are kept ready. With more, the matches are added up. */
   async totals(): Promise<Totals> {
     const [terms = [], another] = this.conditions;
-    if (another || this.table || terms[0]?.endsWith('*')) return this.addUpMatches();
+    if (another || this.table || terms[0]?.endsWith('*')) {
+      return this.unlessReplacedMeanwhile(() => this.addUpMatches());
+    }
     const [{ count, cents }] = this.db.all<Totals>(
       `SELECT total(count) AS count, total(cents) AS cents FROM catalogTotals
        WHERE term IN (SELECT value FROM json_each(?1)) AND (?2 IS NULL OR kind = ?2)`,
@@ -145,32 +140,62 @@ export class Search {
     return { count, cents };
   }
 
-  private async addUpMatches(): Promise<Totals> {
-    const sql = `SELECT count(*) AS count, total(cents) AS cents, max(sequence) AS last
-      FROM (${this.select('>')}) CROSS JOIN catalog USING (sequence)`;
-    const totals = { count: 0, cents: 0 };
-    for (let last = 0; ; await nextTurn()) {
-      const part = this.db.get<Totals & { last: number }>(
-        sql,
-        this.expression,
-        last,
-        ROWS_PER_TURN,
-      );
-      totals.count += part?.count ?? 0;
-      totals.cents += part?.cents ?? 0;
-      if (part?.count !== ROWS_PER_TURN) return totals;
-      last = part.last;
+  /** Reads again after a correction, since the first reading may have both versions or neither. */
+  private async unlessReplacedMeanwhile<Result>(read: () => Promise<Result>): Promise<Result> {
+    const sql = `SELECT (SELECT max(sequence) FROM catalog) - total(count) AS unlisted
+      FROM catalogTotals WHERE term = ?`;
+    const unlisted = (): unknown =>
+      this.db.get<{ unlisted: number }>(sql, filterTerm('all'))?.unlisted;
+    for (;;) {
+      const before = unlisted();
+      const result = await read();
+      if (unlisted() === before) return result;
     }
   }
 
+  /** Four bytes for each. */
+  private async allMatches(): Promise<Uint32Array[]> {
+    const sql = `SELECT json_group_array(sequence) AS sequences FROM (${this.select('>')})`;
+    const parts: Uint32Array[] = [];
+    for (let last = 0; ; await nextTurn()) {
+      const row = this.db.get<{ sequences: string }>(sql, this.expression, last, ROWS_PER_TURN);
+      const part = Uint32Array.from(JSON.parse(row?.sequences ?? '[]') as number[]).sort();
+      parts.push(part);
+      if (part.length < ROWS_PER_TURN) return parts;
+      last = part.at(-1) ?? last;
+    }
+  }
+
+  private async addUpMatches(): Promise<Totals> {
+    const everything: Range = [1, Number.MAX_SAFE_INTEGER];
+    const { totals, left } = this.table
+      ? { totals: { count: 0, cents: 0 }, left: [everything] }
+      : this.blocks.addUp(this.withKind);
+    const sql = `SELECT count(*) AS count, total(cents) AS cents, max(sequence) AS reached
+      FROM (${this.select('>', '?4')}) CROSS JOIN catalog USING (sequence)`;
+    for (const [first, last] of left) {
+      for (let after = first - 1; ; await nextTurn()) {
+        const values = [this.expression, after, ROWS_PER_TURN, last];
+        const part = this.db.get<Totals & { reached: number }>(sql, ...values);
+        totals.count += part?.count ?? 0;
+        totals.cents += part?.cents ?? 0;
+        if (part?.count !== ROWS_PER_TURN) break;
+        after = part.reached;
+      }
+    }
+    return totals;
+  }
+
   /** FTS5 seeks to a bound only if it is an integer, and libsql binds every number as a real. */
-  private select(side: '<' | '>'): string {
+  private select(side: '<' | '>', upTo?: string): string {
     const matching = 'FROM catalogTerms WHERE catalogTerms MATCH ?1';
-    const rest = `${side} CAST(?2 AS INTEGER) ORDER BY 1 ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?3`;
+    const column = this.table ? 'sequence' : 'rowid';
+    const rest = `${upTo ? `AND ${column} <= CAST(${upTo} AS INTEGER)` : ''}
+      AND ${column} ${side} CAST(?2 AS INTEGER) ORDER BY 1 ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?3`;
     return this.table
       ? `SELECT sequence FROM ${this.table} AS marked
-         WHERE EXISTS (SELECT 1 ${matching} AND rowid = marked.sequence) AND sequence ${rest}`
-      : `SELECT rowid AS sequence ${matching} AND rowid ${rest}`;
+         WHERE EXISTS (SELECT 1 ${matching} AND rowid = marked.sequence) ${rest}`
+      : `SELECT rowid AS sequence ${matching} ${rest}`;
   }
 
   private sequences(sql: string, from: number, limit: number): number[] {

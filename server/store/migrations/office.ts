@@ -30,6 +30,16 @@ export const OFFICE = `
     PRIMARY KEY (term, kind)
   ) STRICT, WITHOUT ROWID;
 
+  -- For each full block of documents, in base 64: their cents as 64-bit floats, and a bitmap for
+  -- each common term. Only the bitmap of "all" leaves out a document that was replaced later.
+  CREATE TABLE catalogBlocks (block INTEGER PRIMARY KEY, cents TEXT NOT NULL) STRICT;
+  CREATE TABLE catalogBitmaps (
+    term TEXT NOT NULL,
+    block INTEGER NOT NULL,
+    bits TEXT NOT NULL,
+    PRIMARY KEY (term, block)
+  ) STRICT;
+
   -- The open requests for a retake. A row lasts until a correction replaces its document.
   CREATE TABLE retakes (
     sequence INTEGER PRIMARY KEY,
