@@ -1,5 +1,4 @@
 import { InvalidArgumentError, type Command } from 'commander';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import { canonicalName } from '../accounts/users';
@@ -8,7 +7,7 @@ import { plainRecord } from '../delivery/indexFile';
 import { PendingDeliveries, type DocumentFilter } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
 import { documentDay, netCents } from '../office/catalog/facts';
-import { keyFieldsOf } from '../office/documentView';
+import { keyFieldsOf, momentOf } from '../office/documentView';
 import type { Database } from '../store/database';
 import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
@@ -39,7 +38,7 @@ function detailsOf({ record }: ListEntry): string {
 
 function rowOf(entry: ListEntry): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
-  const received = lightFormat(new Date(receivedAt), 'yyyy-MM-dd HH:mm');
+  const received = momentOf(receivedAt);
   const pages = String(pageCount);
   const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
   return [...facts, deliveryOf(entry), detailsOf(entry)];

@@ -1,13 +1,12 @@
-import { stringify } from 'csv-stringify/sync';
 import XMLBuilder from 'fast-xml-builder';
 import type { FieldDef } from '../../src/common/model/docTypes';
 import type { IndexFormat } from '../config/schema';
 import { plainText } from '../intake/plainText';
 import type { DocumentRecord } from '../intake/record';
+import { spreadsheetCsv } from '../utils/spreadsheetCsv';
 
 const INDEX_VERSION = 1;
 const BARRED_FROM_XML = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-const NEGATIVE_NUMBER = /^-\d*\.?\d+$/;
 
 type Index = DocumentRecord & { indexVersion: number; file: string };
 
@@ -65,14 +64,7 @@ function asCsv(index: Index, fields: FieldDef[]): string {
       .map(({ key }) => [`label.${key}`, listLabels?.[key]]),
   ];
   const [headings, cells] = [columns.map(([heading]) => heading), columns.map(([, cell]) => cell)];
-  return stringify([headings, cells], {
-    bom: true,
-    record_delimiter: 'windows',
-    // Quoted so that no spreadsheet splits a cell and finds a formula in the second half.
-    quoted_match: /[\r\n\t;]/,
-    escape_formulas: true,
-    cast: { string: (value) => ({ value, escape_formulas: !NEGATIVE_NUMBER.test(value) }) },
-  });
+  return spreadsheetCsv([headings, cells], { bom: true });
 }
 
 /** `fields` are those that the document's type has today. */

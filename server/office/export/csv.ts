@@ -1,38 +1,16 @@
-import { stringify } from 'csv-stringify/sync';
 import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
 import { strings } from '../../../src/common/strings';
 import type { DocumentRecord } from '../../intake/record';
+import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
 import type { ListedDocument } from '../catalog/catalog';
 import { documentDay, fieldsOf, netCents, signedCents } from '../catalog/facts';
 import { momentOf } from '../documentView';
 
 /** These fields have a column for every kind. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
-const NEGATIVE_NUMBER = /^-\d*\.?\d+$/;
-/** Text that Excel would alter: leading zeros, long numbers, and what looks like a date or 1E5. */
-const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/:]\d+){1,2}|\d+\.\d*0|\d+e\d+)$/i;
 
 /** Text that a person typed, as opposed to a date or an amount. */
 type Cell = string | number | undefined | { typed: string };
-
-function linesOf(rows: Cell[][], bom = false): string {
-  return stringify(rows, {
-    bom,
-    record_delimiter: 'windows',
-    // Quoted so that no spreadsheet splits a cell and finds a formula in the second half.
-    quoted_match: /[\r\n\t;]/,
-    escape_formulas: true,
-    cast: {
-      string: (value) => ({ value, escape_formulas: !NEGATIVE_NUMBER.test(value) }),
-      object: ({ typed }) => {
-        const value = String(typed);
-        return ALTERED_BY_EXCEL.test(value)
-          ? { value: `="${value}"`, escape_formulas: false }
-          : value;
-      },
-    },
-  });
-}
 
 function amountCell(cents: number | undefined): Cell {
   return cents === undefined ? undefined : (cents / 100).toFixed(2);
@@ -85,8 +63,10 @@ export async function* csvOf(
   const first = ['Document', 'Date', 'Kind', 'Amount', 'Refund'];
   const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', 'Corrects'];
   const labels = columns.map(({ label }) => label);
-  yield linesOf([[...first, ...labels, 'List names', 'Other fields', ...last]], true);
+  yield spreadsheetCsv([[...first, ...labels, 'List names', 'Other fields', ...last]], {
+    bom: true,
+  });
   for await (const documents of batches) {
-    yield linesOf(documents.map(({ record }) => rowOf(record, docTypes, columns)));
+    yield spreadsheetCsv(documents.map(({ record }) => rowOf(record, docTypes, columns)));
   }
 }
