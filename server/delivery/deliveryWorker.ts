@@ -187,6 +187,7 @@ export class DeliveryWorker {
     const name = deliveryNameOf(record, queue.fileName);
     return stage(queue, record.serverDocId, {
       name,
+      requestId: record.clientRequestId,
       pdf: documentPdf(this.parts, entry),
       index: queue.format === 'none' ? undefined : indexOf(record, queue.format, fields, name.stem),
       evenIfPresent: redelivery,

@@ -43,6 +43,8 @@ export interface Queue {
 
 interface DocumentFiles {
   name: DeliveryName;
+  /** Every index holds it, so it tells this document's files from another's. */
+  requestId: string;
   pdf: AsyncIterable<Buffer>;
   /** Undefined if the queue has no index. */
   index: string | undefined;
@@ -72,15 +74,23 @@ export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
   });
 }
 
-/** A document that is sent again after a restore differs from the first only in its times. */
+/**
+ * A document that is sent again after a restore differs from the first only in its times. Throws if
+ * the files are another document's, whose lost id of release 1.0 this one has named.
+ */
 async function isPresent(
   queue: Queue,
-  { name, index }: DocumentFiles,
+  { name, index, requestId }: DocumentFiles,
   stagedPdf: string,
 ): Promise<boolean> {
   const present = (extension: string): string =>
     path.join(queue.folder, ...name.subfolders, `${name.stem}.${extension}`);
   const presentIndex = await unlessMissing(readFile(present(queue.format), 'utf8'));
+  if (presentIndex && !presentIndex.toLowerCase().includes(requestId)) {
+    throw new AdminError(
+      `${present(queue.format)} belongs to another document with this id. Move it and its PDF out of the folder`,
+    );
+  }
   if (presentIndex?.replace(TIMES, '') !== index?.replace(TIMES, '')) return false;
   return (await unlessMissing(stat(present('pdf'))))?.size === (await stat(stagedPdf)).size;
 }
