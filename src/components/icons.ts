@@ -30,7 +30,6 @@ export { default as LogOut } from 'lucide-react-native/icons/log-out';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Plus } from 'lucide-react-native/icons/plus';
 export { default as Receipt } from 'lucide-react-native/icons/receipt';
-export { default as RectangleHorizontal } from 'lucide-react-native/icons/rectangle-horizontal';
 export { default as RefreshCw } from 'lucide-react-native/icons/refresh-cw';
 export { default as RotateCw } from 'lucide-react-native/icons/rotate-cw';
 export { default as ScanText } from 'lucide-react-native/icons/scan-text';

@@ -1,3 +1,3 @@
-export { cardNumberBoxes, maskedLines, showsCardNumber } from './fullCardNumber';
-export type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
+export { showsCardNumber } from './fullCardNumber';
+export type { PaperPage, ReadingContext, Suggestions } from './types';
 export { onPage, recognizeUpright } from './upright';

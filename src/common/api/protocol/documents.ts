@@ -62,7 +62,6 @@ export const cancellationSchema = z.object({
   /** The pages to delete, unless a document has claimed them. */
   pageIds: z.optional(z.array(z.guid()).check(z.maxLength(MAX_CANCELLED_PAGES))),
 });
-export type Cancellation = z.infer<typeof cancellationSchema>;
 
 export const cancelReplySchema = z.object({
   /** Required, so that a portal's `{}` is not taken for a cancellation. */
@@ -77,7 +76,6 @@ export const MAX_STATUS_IDS = 200;
 export const statusRequestSchema = z.object({
   clientRequestIds: z.array(z.guid()).check(z.minLength(1), z.maxLength(MAX_STATUS_IDS)),
 });
-export type StatusRequest = z.infer<typeof statusRequestSchema>;
 
 const requestStatusSchema = z.object({
   clientRequestId: z.string(),
