@@ -12,13 +12,24 @@ const { Invitations, newInvitationCode } = onHost<
   typeof import('../../server/accounts/invitations')
 >('../../server/accounts/invitations.ts');
 
-async function linkFor(username, baseUrl) {
-  const invitee = await world.server.addUser(username);
+function linkTo(invitee, baseUrl) {
   const db = new Database(world.server.data.database);
   const code = newInvitationCode();
   new Invitations(db).add(code, invitee, Date.now() + 600_000);
   db.close();
-  return appLinkOf({ baseUrl, username, code });
+  return appLinkOf({ baseUrl, username: invitee.username, code });
+}
+
+const linkFor = async (username, baseUrl) => linkTo(await world.server.addUser(username), baseUrl);
+
+/** Starts the app afresh, and resolves with a way to open a link in it. */
+async function launchForLinks() {
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  await quit();
+  listen.mockClear();
+  await launch();
+  await user.see('Server setup');
+  return (url) => act(() => listen.mock.calls.forEach(([, listener]) => listener({ url })));
 }
 
 async function choosePassword() {
@@ -27,12 +38,7 @@ async function choosePassword() {
 }
 
 test('a link sets up a new phone, and one to another address asks while there is unsent work', async () => {
-  const listen = jest.spyOn(Linking, 'addEventListener');
-  await quit();
-  listen.mockClear();
-  await launch();
-  await user.see('Server setup');
-  const open = (url) => act(() => listen.mock.calls.forEach(([, listener]) => listener({ url })));
+  const open = await launchForLinks();
   const place = () => {
     const { server, account } = world.services.session.state.getState();
     return [server?.baseUrl, account?.username];
@@ -57,4 +63,28 @@ test('a link sets up a new phone, and one to another address asks while there is
   await user.see('New document');
   expect(place()).toEqual([world.server.url, 'kim']);
   expect(user.captures()).toMatchObject([{ state: 'draft' }]);
+});
+
+test('a link for the same username asks about unsent work only if it is for a new person', async () => {
+  const open = await launchForLinks();
+  const signedIn = () => world.services.session.state.getState().account.displayName;
+  const ann = await world.server.addUser('lee', { displayName: 'Ann Lee' });
+  await open(linkTo(ann, world.proxy.url));
+  await choosePassword();
+  await user.capture('Job photo');
+  await user.fill({ 'Job number': 'J-100' });
+
+  await open(linkTo(ann, world.proxy.url));
+  await choosePassword();
+  expect(await user.field('Job number')).toHaveDisplayValue('J-100');
+
+  world.server.removeUser('lee');
+  const bo = await world.server.addUser('lee', { displayName: 'Bo Lee', person: 'new' });
+  await open(linkTo(bo, world.proxy.url));
+  await choosePassword();
+  await user.see('Switch to Bo Lee?');
+  expect(signedIn()).toBe('Ann Lee');
+  await user.tap('Switch user');
+  await user.see('New document');
+  expect(signedIn()).toBe('Bo Lee');
 });

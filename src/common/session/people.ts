@@ -26,6 +26,14 @@ export function isEarlierAccount(person: Person, account: Account): boolean {
   return isNamesake(person, account) && sameDisplayName(person.displayName, account.displayName);
 }
 
+/** Whether the user of `account` can still send what `person` has captured. */
+export function isSamePerson(person: Person, account: Account): boolean {
+  return (
+    belongsTo(person, account) ||
+    (isEarlierAccount(person, account) && !isKnownAsAnother(person, account))
+  );
+}
+
 /** Whether only the display name tells `person` from the user of `account`. */
 export function differsOnlyInDisplayName(person: Person, account: Account): boolean {
   return (

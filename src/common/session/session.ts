@@ -9,6 +9,7 @@ import type { Platform } from '../interfaces/platform';
 import { StorageError } from '../storage/format';
 import {
   createSessionRecords,
+  type Account,
   type Credential,
   type Lists,
   type ServerConfig,
@@ -22,10 +23,17 @@ import {
   setupOf,
   type SignInResult,
 } from './handshake';
+import { isSamePerson, personOf } from './people';
 import { createSavedAccount } from './savedAccount';
 import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
 import { createTokens, type BeforeRevoking } from './tokens';
 import { connectProblemOf, type ConnectProblem } from './connectProblem';
+
+/** The link was for another person. Their password is set, and nothing on the device changed. */
+export interface OtherPerson {
+  code: 'otherPerson';
+  displayName: string;
+}
 
 export interface Session {
   state: Observable<SessionState>;
@@ -36,8 +44,15 @@ export interface Session {
   signIn(username: string, password: string): Promise<ConnectProblem | null>;
   /** Leads to Sign-in, and changes nothing else. Null puts the invitation away. */
   showInvitation(invitation: Invitation | null): void;
-  /** Sets the password and signs in. The server and the user change only if that succeeds. */
-  acceptInvitation(invitation: Invitation, password: string): Promise<ConnectProblem | null>;
+  /**
+   * Sets the password and signs in. The server and the user change only if that succeeds, and with
+   * `onlyAs` only if the link is for that person. It can be repeated with the same password.
+   */
+  acceptInvitation(
+    invitation: Invitation,
+    password: string,
+    onlyAs?: Account,
+  ): Promise<ConnectProblem | OtherPerson | null>;
   /** Leads to Sign-in and retires the token. The user's captures stay. */
   switchUser(): Promise<void>;
   /** Returns to `lastAccount` without a token, if `offlineAccount` allows it. */
@@ -143,6 +158,7 @@ export function createSession(platform: Platform): Session {
   async function signInAt(
     baseUrl: string,
     credentials: Credentials,
+    mayStore = (_account: Account): boolean => true,
   ): Promise<ConnectProblem | null> {
     signingIn?.abort();
     const attempt = (signingIn = new AbortController());
@@ -155,7 +171,8 @@ export function createSession(platform: Platform): Session {
         signal: attempt.signal,
         onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
       });
-      await writes.runExclusive(() => storeSignIn(result, attempt.signal));
+      if (mayStore(result.account))
+        await writes.runExclusive(() => storeSignIn(result, attempt.signal));
       return null;
     } catch (error) {
       log.error('sign-in failed', error);
@@ -246,8 +263,18 @@ export function createSession(platform: Platform): Session {
       state.setState({ invitation });
     },
 
-    async acceptInvitation({ baseUrl, username, code }, password) {
-      const problem = await signInAt(baseUrl, { username, password, invitation: code });
+    async acceptInvitation({ baseUrl, username, code }, password, onlyAs) {
+      let other: OtherPerson | undefined;
+      const problem = await signInAt(
+        baseUrl,
+        { username, password, invitation: code },
+        (account) => {
+          if (!onlyAs || isSamePerson(personOf(onlyAs, baseUrl), account)) return true;
+          other = { code: 'otherPerson', displayName: account.displayName };
+          return false;
+        },
+      );
+      if (other) return other;
       if (problem?.code === 'invalidCredentials') return { code: 'invitationInvalid' };
       return problem?.code === 'unlicensed' ? { code: 'invitedUnlicensed' } : problem;
     },

@@ -6,6 +6,7 @@ import { countCaptures } from '../../common/queries/captures';
 import type { ConnectProblem } from '../../common/session/connectProblem';
 import type { Invitation } from '../../common/api/protocol';
 import { changeMadeBy } from '../../common/session/sessionState';
+import type { Account } from '../../common/storage/sessionRecords';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Button } from '../../components/Button';
@@ -45,15 +46,18 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     [dialog, navigation, session],
   );
 
-  async function accept(password: string): Promise<void> {
+  /** Resolves with the invited person's name, if they are not `onlyAs`. */
+  async function accept(password: string, onlyAs?: Account): Promise<string | undefined> {
     const { account, signingIn: running } = session.state.getState();
-    if (running) return;
+    if (running) return undefined;
     setProblem(null);
-    const failure = await session.acceptInvitation(invitation, password);
+    const failure = await session.acceptInvitation(invitation, password, onlyAs);
+    if (failure?.code === 'otherPerson') return failure.displayName;
     setProblem(failure);
     // For a first or a different user, the navigator starts afresh by itself.
     const sameUser = account && belongsTo(account, session.state.getState().account);
     if (!failure && sameUser && navigation.isFocused()) navigation.goBack();
+    return undefined;
   }
 
   async function submit(): Promise<void> {
@@ -65,11 +69,14 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     const last = state.account ?? state.lastAccount;
     const counts = countCaptures(captures.state.getState().all, last);
     const unsent = counts.unsent + (change === 'server' ? counts.othersUnsent : 0);
-    if (!change || unsent === 0) return accept(password);
+    if (unsent === 0) return void (await accept(password));
+    // Only the server knows whether the same username now belongs to another person.
+    const invited = change ? username : await accept(password, last ?? undefined);
+    if (invited === undefined) return;
     const question =
       change === 'server'
         ? words.otherServer(unsent, state.server?.baseUrl ?? '', baseUrl)
-        : words.otherUser(unsent, last?.displayName ?? '', username);
+        : words.otherUser(unsent, last?.displayName ?? '', invited);
     ask({
       ...question,
       actions: [{ label: question.confirm, onPress: () => void accept(password) }],
