@@ -44,7 +44,7 @@ export function submissionOf(
     uploadedRefs,
     clientRequestId: capture.clientRequestId,
     capturedAt: capture.createdAt,
-    suggestedKeys: capture.suggestedKeys,
+    suggestedKeys: [...capture.suggestedKeys, ...(capture.refundSuggested ? ['refund'] : [])],
     refund: capture.refund || undefined,
     uncheckedPages: uncheckedPages(capture),
     unreadablePages: unlessEmpty(unreadablePages(capture.pages)),
