@@ -1,7 +1,9 @@
+import { editedTooLate, unanswered } from '../../../test/faults/doubt';
 import { DAY, newRig } from '../../../test/faults/rig';
 
 const SALE = ['Deck screws 39.35', 'SUBTOTAL 39.35', 'TAX 3.15', 'TOTAL 42.50'];
 const HILLTOP = ['HILLT0P HDWE', '120 Main Street', '(614) 555-0141', ...SALE];
+const RETURNED = ['HILLTOP HARDWARE', 'REFUND', 'SUBTOTAL -39.35', 'TAX -3.15', 'TOTAL -42.50'];
 
 async function readDraft(rig, texts) {
   rig.device.platform.ocr.read = async () => ({
@@ -64,8 +66,7 @@ test('a page’s words reach the office with no card number, and leave the phone
 
 test('a refund is suggested, and the user’s own answer outlasts another reading', async () => {
   const rig = await newRig();
-  const returned = ['HILLTOP HARDWARE', 'REFUND', 'SUBTOTAL -39.35', 'TAX -3.15', 'TOTAL -42.50'];
-  const id = await readDraft(rig, returned);
+  const id = await readDraft(rig, RETURNED);
   expect(rig.item(id)).toMatchObject({
     refund: true,
     refundSuggested: true,
@@ -109,4 +110,65 @@ test('a correction starts once, from the latest version, with whatever the phone
     fieldValues,
     pages: [],
   });
+});
+
+test('a refund that the user turned off stays off in a retake', async () => {
+  const rig = await newRig();
+  const id = await readDraft(rig, RETURNED);
+  await rig.app.drafts.setRefund(id, false);
+  const { serverDocId, kind } = await send(rig, id);
+  const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
+  await rig.app.pages.add(retake, [await rig.picture()]);
+  await rig.app.recognition.run(retake.id);
+  expect(rig.item(retake.id)).toMatchObject({ refund: false, fieldValues: { total: '42.50' } });
+});
+
+test('a draft that is being read at Switch user gets its suggestions when its owner is back', async () => {
+  const rig = await newRig();
+  const { ocr } = rig.device.platform;
+  await readDraft(rig, HILLTOP);
+  const { read } = ocr;
+  ocr.read = () => rig.app.session.switchUser().then(read);
+  const id = await rig.draft('cc_receipt');
+  await rig.app.recognition.run(id);
+  ocr.read = read;
+  await rig.signIn();
+  await rig.app.recognition.run(id);
+  expect(rig.item(id).fieldValues.total).toBe('42.50');
+});
+
+test('late edits make one correction, whether it starts in History or in the Outbox', async () => {
+  const rig = await newRig();
+  const id = await editedTooLate(rig);
+  const { serverDocId, kind } = rig.item(id);
+  const correction = await rig.app.outbox.startCorrection({ serverDocId, kind });
+  await rig.app.outbox.draftCorrection(id);
+  const all = Array.from(rig.app.captures.state.getState().all.values());
+  expect(all.filter(({ corrects }) => corrects)).toEqual([correction]);
+  expect(correction).toMatchObject({ fieldValues: { jobNumber: '2000' }, pages: [{}, {}] });
+  expect(rig.item(id).unsentVersion).toBeUndefined();
+});
+
+test('a retake keeps the pages that were added too late', async () => {
+  const rig = await newRig();
+  const id = await unanswered(rig);
+  rig.device.setConnection('offline');
+  await rig.app.outbox.edit(id);
+  await rig.app.pages.add(rig.item(id), [await rig.picture()]);
+  const { localUri } = rig.item(id).pages[2];
+  await rig.app.drafts.save(id, {});
+  rig.device.setConnection('wifi');
+  const { serverDocId, kind } = await rig.reaches(id, 'sent');
+  const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
+  expect(retake.pages).toMatchObject([{ localUri }]);
+});
+
+test('a card number in the name of a PDF is not stored', async () => {
+  const rig = await newRig();
+  await rig.relaunch(({ platform }) => {
+    platform.pdfs = { inspect: async () => ({ pageCount: 1 }) };
+  });
+  const file = { ...(await rig.picture()), name: 'Visa 4111111111111111.pdf', bytes: 100 };
+  expect(await rig.app.pdfImport.add({ id: 'pdf', kind: 'ap_invoice' }, file)).toBe('added');
+  expect(rig.item('pdf').pages[0].pdf.name).toBe('Visa ****1111.pdf');
 });

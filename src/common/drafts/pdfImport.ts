@@ -4,6 +4,7 @@ import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import { belongsTo, type Capture } from '../model/capture';
+import { maskCardNumbers } from '../model/cardNumbers';
 import { MAX_PDF_BYTES } from '../model/limits';
 import { MOST_FAILED_READINGS, unread, type Page } from '../model/page';
 import type { PdfFault } from '../utils/pdfFile';
@@ -36,7 +37,7 @@ export function createPdfImport(
       widthPx: thumbnail?.widthPx ?? 0,
       heightPx: thumbnail?.heightPx ?? 0,
       bytes: file.bytes,
-      pdf: { name: file.name, pageCount },
+      pdf: { name: maskCardNumbers(file.name), pageCount },
       ...unread(draft.kind),
       // A phone cannot read a PDF, so sending does not wait for a reading.
       ...(!pdfs?.open && { failedReadings: MOST_FAILED_READINGS }),

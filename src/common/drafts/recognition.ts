@@ -9,7 +9,7 @@ import { removePageText, writePageText } from '../storage/pageTexts';
 import { dayOf } from '../utils/days';
 import { docTypeOf } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
-import { withPage, type Capture } from '../model/capture';
+import { belongsTo, withPage, type Capture } from '../model/capture';
 import {
   continuedPages,
   isUnchecked,
@@ -118,9 +118,11 @@ export function createRecognition(
     ]);
     const { kind, pages } = captures.get(id) ?? owner;
     const read = paperPages(pages, texts);
-    if (stopped || read.length === 0) return;
+    const { account } = session.state.getState();
+    // After Switch user the form and lists are another's, so the draft waits for its owner.
+    if (stopped || read.length === 0 || !belongsTo(owner, account)) return;
     const today = dayOf(platform.clock.now());
-    const fields = docTypeOf(session.state.getState().account, kind)?.fields ?? [];
+    const fields = docTypeOf(account, kind)?.fields ?? [];
     const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
     const vendors = list === undefined ? undefined : lists[list];
     const reading = readPaper(kind, read, { locale: platform.device.locale(), today, vendors });

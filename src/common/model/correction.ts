@@ -1,4 +1,4 @@
-import { versionOf, type Capture, type Owner, type Version } from './capture';
+import { versionOf, type Capture, type Owner, type Page, type Version } from './capture';
 import type { DocKind, FieldValues } from './docTypes';
 import { newDraft } from './transitions';
 
@@ -14,6 +14,15 @@ export interface SentDocument {
 
 export function versionWithoutPages({ fieldValues = {}, refund }: SentDocument): Version {
   return { pages: [], fieldValues, refund, suggestedKeys: [], touchedKeys: [] };
+}
+
+/** What a correction starts as: any edits that came too late, or else what the office has. */
+export function versionToCorrect(original: SentDocument, sent: Capture | undefined): Version {
+  if (!sent) return versionWithoutPages(original);
+  const version = sent.unsentVersion ?? sent;
+  if (!original.withoutPages) return version;
+  const isLate = ({ id }: Page): boolean => !sent.pages.some((page) => page.id === id);
+  return { ...version, pages: version.pages.filter(isLate) };
 }
 
 /** A new draft that starts as `version`. Reading a new page replaces only unconfirmed values. */

@@ -20,10 +20,17 @@ function sameValues(capture: Capture, office: OfficeVersion): boolean {
   return JSON.stringify(filled(capture.fieldValues)) === JSON.stringify(filled(office.fieldValues));
 }
 
+function sameSign(capture: Capture, office: OfficeVersion): boolean {
+  return Boolean(capture.refund) === Boolean(office.refund);
+}
+
 export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolean {
   const refs = capture.pages.map((page) => page.uploadedRef);
-  const sameSign = Boolean(capture.refund) === Boolean(office.refund);
-  return sameValues(capture, office) && sameSign && refs.join() === office.uploadedRefs.join();
+  return (
+    sameValues(capture, office) &&
+    sameSign(capture, office) &&
+    refs.join() === office.uploadedRefs.join()
+  );
 }
 
 /** The capture with the office's values, time and pages. It has no pages unless it holds them all. */
@@ -37,7 +44,8 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
     serverDocId: office.serverDocId,
     receivedAt: new Date(office.receivedAt).toISOString(),
     fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,
-    refund: office.refund,
+    // The office does not know whether the user turned Refund off, or never touched it.
+    ...(!sameSign(capture, office) && { refund: office.refund, refundSuggested: undefined }),
     pages: pages.length === office.uploadedRefs.length ? pages : [],
   };
 }

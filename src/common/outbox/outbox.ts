@@ -2,7 +2,7 @@ import { belongsTo, type Capture } from '../model/capture';
 import {
   correctionOf,
   latestVersion,
-  versionWithoutPages,
+  versionToCorrect,
   type SentDocument,
 } from '../model/correction';
 import { markDeleted, reopen, retry } from '../model/transitions';
@@ -50,8 +50,9 @@ export interface Outbox {
   /** For the same: moves the unsent version to a new draft that corrects the first, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
   /**
-   * Starts a draft that corrects a sent document, with its values and the pages still kept. If a
-   * correction is unsent already it resolves with that one, which may no longer be a draft.
+   * Starts a draft that corrects a sent document, with its values and the pages still kept, or with
+   * its `unsentVersion`. If a correction is unsent already it resolves with that one, which may no
+   * longer be a draft.
    */
   startCorrection(original: SentDocument): Promise<Capture | undefined>;
 }
@@ -92,6 +93,23 @@ export function createOutbox(context: OutboxContext): Outbox {
     void checks.check('inDoubt');
   }
 
+  async function startCorrection(original: SentDocument): Promise<Capture | undefined> {
+    await captures.whenLoaded();
+    let unsent: Capture | undefined;
+    const [correction] = await captures.write((all) => {
+      const { account } = session.state.getState();
+      const latest = latestVersion(ownCaptures(all, account), original.serverDocId);
+      if (latest && !latest.serverDocId) unsent = latest;
+      if (!account || unsent) return [];
+      const version = versionToCorrect(original, latest);
+      return [
+        correctionOf(latest ?? { ...account, ...original }, version, newId, clock.now()),
+        latest?.unsentVersion && { ...latest, unsentVersion: undefined },
+      ];
+    });
+    return correction ?? unsent;
+  }
+
   function retryKindsTurnedOn({ account }: SessionState, before: SessionState): void {
     if (!account || account === before.account) return;
     const isTurnedOnAgain = (item: Capture): boolean =>
@@ -111,6 +129,7 @@ export function createOutbox(context: OutboxContext): Outbox {
     checkWithServer: () => checks.check('all'),
     onLateArrival: checks.onLateArrival,
     keepDraftOpen: checks.keepDraftOpen,
+    startCorrection,
 
     start() {
       const stopping = new AbortController();
@@ -177,30 +196,9 @@ export function createOutbox(context: OutboxContext): Outbox {
     },
 
     async draftCorrection(id) {
-      const [correction] = await captures.write((all) => {
-        const sent = all.get(id);
-        if (!isOwn(sent) || !sent.unsentVersion) return [];
-        return [
-          correctionOf(sent, sent.unsentVersion, newId, clock.now()),
-          { ...sent, unsentVersion: undefined },
-        ];
-      });
-      return correction?.id;
-    },
-
-    async startCorrection(original) {
-      await captures.whenLoaded();
-      let unsent: Capture | undefined;
-      const [correction] = await captures.write((all) => {
-        const { account } = session.state.getState();
-        const latest = latestVersion(ownCaptures(all, account), original.serverDocId);
-        if (latest && !latest.serverDocId) unsent = latest;
-        if (!account || unsent) return [];
-        const kept = latest ?? versionWithoutPages(original);
-        const version = original.withoutPages ? { ...kept, pages: [] } : kept;
-        return [correctionOf(latest ?? { ...account, ...original }, version, newId, clock.now())];
-      });
-      return correction ?? unsent;
+      const sent = captures.get(id);
+      if (!isOwn(sent) || !sent.unsentVersion || !sent.serverDocId) return undefined;
+      return (await startCorrection({ serverDocId: sent.serverDocId, kind: sent.kind }))?.id;
     },
   };
 }
