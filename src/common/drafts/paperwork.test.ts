@@ -112,6 +112,16 @@ test('a correction starts once, from the latest version, with whatever the phone
   });
 });
 
+test('the office is told of a refund that nobody confirmed', async () => {
+  const rig = await newRig();
+  await send(rig, await readDraft(rig, RETURNED));
+  const confirmed = await readDraft(rig, RETURNED);
+  await rig.app.drafts.setRefund(confirmed, true);
+  await send(rig, confirmed);
+  const marks = (await rig.server.documents()).map((it) => it.suggestedKeys.includes('refund'));
+  expect(marks).toEqual([true, false]);
+});
+
 test('a refund that the user turned off stays off in a retake', async () => {
   const rig = await newRig();
   const id = await readDraft(rig, RETURNED);
