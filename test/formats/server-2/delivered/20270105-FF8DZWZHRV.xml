@@ -1,0 +1,34 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<document>
+  <indexVersion>1</indexVersion>
+  <file>20270105-FF8DZWZHRV.pdf</file>
+  <serverDocId>20270105-FF8DZWZHRV</serverDocId>
+  <clientRequestId>00000000-0000-4000-8000-00000000000b</clientRequestId>
+  <kind>cc_receipt</kind>
+  <serverTypeId>card-receipt</serverTypeId>
+  <routeQueueId>receipts</routeQueueId>
+  <userId>97a9aa81-f554-4b7b-b2fb-bafb039447cd</userId>
+  <username>driver1</username>
+  <displayName>driver1</displayName>
+  <capturedAt/>
+  <receivedAt>2027-01-05T08:21:42.042Z</receivedAt>
+  <pageCount>2</pageCount>
+  <corrects>20270105-A8ACPX6NQP</corrects>
+  <suggestedKeys></suggestedKeys>
+  <fieldValues>
+    <date>2027-01-05</date>
+    <merchant>Depot</merchant>
+    <total>40.00</total>
+    <jobNumber>01040</jobNumber>
+  </fieldValues>
+  <listLabels>
+    <jobNumber>Depot roof repair</jobNumber>
+  </listLabels>
+  <refund>true</refund>
+  <unreadablePages>
+    <page>2</page>
+  </unreadablePages>
+  <continuedPages>
+    <page>2</page>
+  </continuedPages>
+</document>

@@ -1,0 +1,24 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<document>
+  <indexVersion>1</indexVersion>
+  <file>20270105-PCD11PGZJZ.pdf</file>
+  <serverDocId>20270105-PCD11PGZJZ</serverDocId>
+  <clientRequestId>00000000-0000-4000-8000-00000000000c</clientRequestId>
+  <kind>ap_invoice</kind>
+  <serverTypeId>invoice</serverTypeId>
+  <routeQueueId>invoices</routeQueueId>
+  <userId>97a9aa81-f554-4b7b-b2fb-bafb039447cd</userId>
+  <username>driver1</username>
+  <displayName>driver1</displayName>
+  <capturedAt/>
+  <receivedAt>2027-01-05T08:21:43.601Z</receivedAt>
+  <pageCount>2</pageCount>
+  <corrects/>
+  <suggestedKeys></suggestedKeys>
+  <fieldValues>
+    <vendor>Depot</vendor>
+    <invoiceNumber>007</invoiceNumber>
+    <date>2027-01-05</date>
+    <amount>42.50</amount>
+  </fieldValues>
+</document>
