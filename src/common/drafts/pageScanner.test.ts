@@ -102,6 +102,29 @@ test('where scanning fails, the plain page is stored and can be turned', async (
   expect(sizeOf(pagesOf(rig)[0])).toEqual([800, 600]);
 });
 
+test('a shot taken during a scan is stored before that scan ends, and both are finished', async () => {
+  const rig = await newRig();
+  const [first, second] = [
+    await pictureOf(rig, paperOnTable()),
+    await pictureOf(rig, paperOnTable()),
+  ];
+  const { pixels } = rig.device.platform;
+  const { open } = pixels;
+  pixels.open = (picture) => {
+    pixels.open = open;
+    void rig.app.pages.shoot(draft, async () => second);
+    return open(picture);
+  };
+  const states = new Set();
+  rig.app.captures.state.subscribe(() =>
+    states.add(String(pagesOf(rig).map((page) => (page.unfinished ? 'plain' : 'scanned')))),
+  );
+  await rig.app.pages.add(draft, [first]);
+  await rig.app.pages.settled();
+  expect([...states]).toEqual(['plain', 'plain,plain', 'scanned,plain', 'scanned,scanned']);
+  await expectOnlyNamedFiles(rig);
+});
+
 test('a page that was being scanned at a kill is finished afterwards', async () => {
   const rig = await newRig();
   const picture = await pictureOf(rig, paperOnTable());

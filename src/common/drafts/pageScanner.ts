@@ -14,7 +14,7 @@ import { newPages, replacing, withFirstId, writeDraft, type NewPages } from './p
 type Scan = RenderedScan & Pick<Page, 'fingerprint'>;
 type Draft = Pick<Capture, 'id' | 'kind'>;
 
-/** Larger would keep a crop by hand sharper, but the next shot's thumbnail can wait behind it. */
+/** Larger would keep a crop by hand sharper, but the next shot's thumbnail can wait for its encoding. */
 const ORIGINAL_SIZE = { longEdgePx: 3000, quality: 0.85 };
 
 /** None of these rejects: where scanning fails, the plain page stays. */
@@ -118,7 +118,9 @@ export function createPageScanner(
     scan,
     pagesOf,
     async finish(draft, plain, picture, maxPages) {
-      if (!captures.get(draft.id)?.pages.some(({ id }) => id === plain.id)) return;
+      // A finished page has the same id, and other files.
+      if (!captures.get(draft.id)?.pages.some(({ localUri }) => localUri === plain.localUri))
+        return;
       const work = KINDS[draft.kind].paper ? finishPaper : judgePhoto;
       await work(draft, plain, picture, maxPages).catch(failed);
     },

@@ -15,11 +15,12 @@ import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
 import { createPageScanner } from './pageScanner';
 import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
+import { pausingPixels } from './pausingPixels';
 import { afterPageLeft } from './suggestions';
 import { newDraft } from '../model/transitions';
 
-/** The queue takes the higher first, so that no shot's thumbnail waits behind earlier scans. */
-const PRIORITY = { store: 2, scan: 1, original: 0 };
+/** The higher goes first, so that no finished page waits behind the originals of earlier ones. */
+const PRIORITY = { scan: 1, original: 0 };
 /** A picture this much taller than wide is illegible as one plain page, so it is scanned at once. */
 const LONG_PICTURE = 3;
 
@@ -33,7 +34,7 @@ export type PageProblem =
   | { code: 'leftOut'; count: number };
 
 /**
- * A draft's pages. Pictures are processed one at a time, in the order given, and always released.
+ * A draft's pages. Pictures are stored one at a time, in the order given, and always released.
  * Each is stored as a plain page first and scanned afterwards, so a kill or a failure loses nothing.
  * The calls that take pictures resolve with each thing that went wrong.
  */
@@ -90,10 +91,14 @@ export function createPages(
   settings: SettingsStore,
 ): Pages {
   const pending = createStore<Record<string, readonly string[]>>(() => ({}));
-  const oneAtATime = new Mutex();
+  const storeQueue = new Mutex();
+  const finishQueue = new Mutex();
   const inTurn = <T>(step: keyof typeof PRIORITY, work: () => Promise<T> | T): Promise<T> =>
-    oneAtATime.runExclusive(work, PRIORITY[step]);
+    finishQueue.runExclusive(work, PRIORITY[step]);
   const scanner = createPageScanner(platform, captures, settings);
+  // A scan pauses for each new picture, whose thumbnail the user is waiting for.
+  const pixels = pausingPixels(platform.pixels, () => storeQueue.waitForUnlock());
+  const pausingScanner = createPageScanner({ ...platform, pixels }, captures, settings);
   const edits = createPageEdits(platform, captures, scanner);
 
   function changePending(id: string, change: (pageIds: readonly string[]) => string[]): void {
@@ -175,7 +180,7 @@ export function createPages(
     const { draft, source } = incoming;
     const pageId = platform.newId();
     if (!incoming.replaces) changePending(draft.id, (ids) => [...ids, pageId]);
-    const storing = inTurn('store', async (): Promise<Stored> => {
+    const storing = storeQueue.runExclusive(async (): Promise<Stored> => {
       try {
         const picture = await source;
         if ('code' in picture) return [picture];
@@ -197,7 +202,7 @@ export function createPages(
       afterStoring(
         'scan',
         ({ plain, scanned }, picture) =>
-          !scanned && scanner.finish(draft, plain, picture, pagesLeft(draft.id) + 1),
+          !scanned && pausingScanner.finish(draft, plain, picture, pagesLeft(draft.id) + 1),
       ),
       afterStoring('original', ({ plain }, picture) =>
         scanner.sharpenOriginal(draft, plain, picture),
@@ -224,13 +229,19 @@ export function createPages(
   }
 
   async function resume(draft: DraftRef): Promise<void> {
-    for (const page of captures.get(draft.id)?.pages.filter((it) => it.unfinished) ?? []) {
-      const picture = await platform.files.open(page.localUri).catch(() => null);
-      // A missing file fails like any other scan, which ends the page's wait.
-      const source = picture ?? { uri: page.localUri, release: (): void => undefined };
-      await scanner.finish(draft, page, source, pagesLeft(draft.id) + 1);
-      source.release();
-    }
+    const unfinished = (): Page[] =>
+      captures.get(draft.id)?.pages.filter((page) => page.unfinished) ?? [];
+    // Listed at once: a page that is stored later has its own scan, from the sharper photo.
+    const left = new Set(unfinished().map(({ id }) => id));
+    await inTurn('scan', async () => {
+      for (const page of unfinished().filter(({ id }) => left.has(id))) {
+        const picture = await platform.files.open(page.localUri).catch(() => null);
+        // A missing file fails like any other scan, which ends the page's wait.
+        const source = picture ?? { uri: page.localUri, release: (): void => undefined };
+        await pausingScanner.finish(draft, page, source, pagesLeft(draft.id) + 1);
+        source.release();
+      }
+    });
   }
 
   async function rearrange(id: string, change: Change): Promise<void> {
@@ -270,7 +281,7 @@ export function createPages(
     blackOut: ({ id }, pageId) => edit(id, pageId, edits.blackOut),
     crop: ({ id }, pageId, crop) =>
       edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
-    resume: (draft) => inTurn('scan', () => resume(draft)),
+    resume,
 
     keepAnyway: (id, pageId) =>
       rearrange(id, (draft) => {

@@ -8,8 +8,16 @@ export interface Source {
 const HEIF_SIGNATURE = /^ftyp(hei[cx]|hev[cx]|m[is]f1)$/;
 /** Long enough for the next step of a scan, after which the memory is worth more. */
 const KEEP_MS = 1000;
+/** A thumbnail is no larger. It is kept apart, so that reading one does not displace its photo. */
+const SMALL_BYTES = 32_000;
+/** A scan that pauses for a new shot keeps its photo, unless that takes more than 52 MB. */
+const MOST_EARLIER_PIXELS = 13_000_000;
 
-let latest: { key: string; bitmap: ImageBitmap } | undefined;
+/** By key, with the most recently used last. */
+type Kept = Map<string, ImageBitmap>;
+
+const photos: Kept = new Map();
+const thumbnails: Kept = new Map();
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
 async function decode(source: Blob): Promise<ImageBitmap> {
@@ -23,18 +31,26 @@ async function decode(source: Blob): Promise<ImageBitmap> {
   }
 }
 
-function forget(): void {
-  latest?.bitmap.close();
-  latest = undefined;
+function forget(kept: Kept, { spareLatest = false } = {}): void {
+  for (const [key, bitmap] of kept) {
+    const isSpared = spareLatest && kept.size === 1;
+    if (isSpared && bitmap.width * bitmap.height <= MOST_EARLIER_PIXELS) return;
+    bitmap.close();
+    kept.delete(key);
+  }
 }
 
 /** Draw the bitmap before awaiting anything else: it is closed soon after. */
 export async function decoded({ key, blob }: Source): Promise<ImageBitmap> {
   clearTimeout(expiry);
-  if (latest?.key !== key) {
-    forget();
-    latest = { key, bitmap: await decode(blob) };
+  const kept = blob.size <= SMALL_BYTES ? thumbnails : photos;
+  try {
+    if (!kept.has(key)) forget(kept, { spareLatest: kept === photos });
+    const bitmap = kept.get(key) ?? (await decode(blob));
+    kept.delete(key);
+    kept.set(key, bitmap);
+    return bitmap;
+  } finally {
+    expiry = setTimeout(() => [photos, thumbnails].forEach((all) => forget(all)), KEEP_MS);
   }
-  expiry = setTimeout(forget, KEEP_MS);
-  return latest.bitmap;
 }
