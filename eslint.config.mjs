@@ -27,7 +27,7 @@ const nativeLibraries = ban(
 );
 const restOfTheApp = ban(
   'The server shares only the utilities, the model, the protocol and the wording with the app.',
-  '/src/(?!common/(utils/|model/|api/protocol$|strings|format/fieldErrors$|theme$))',
+  '/src/(?!common/(utils/|model/|api/protocol$|strings/|theme$))',
 );
 
 /** @type {(files: string[], ...patterns: object[]) => import('eslint').Linter.Config} */
