@@ -8,6 +8,7 @@ import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/
 import { pageToAskAbout, withoutOriginals } from '../model/page';
 import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
+import { updateDraft } from './updateDraft';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
 import { validate, type FieldError, type Lists } from '../model/validation';
@@ -84,9 +85,7 @@ export function createDrafts(
   pages: Pages,
   storage: LearningStorage,
 ): Drafts {
-  async function edit(id: string, change: Change): Promise<void> {
-    await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
-  }
+  const edit = (id: string, change: Change): Promise<void> => updateDraft(captures, id, change);
 
   function trySave(stored: Capture, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
     const { account } = session.state.getState();

@@ -182,3 +182,25 @@ test('a card number in the name of a PDF is not stored', async () => {
   expect(await rig.app.pdfImport.add({ id: 'pdf', kind: 'ap_invoice' }, file)).toBe('added');
   expect(rig.item('pdf').pages[0].pdf.name).toBe('Visa ****1111.pdf');
 });
+
+test('a shot that is taken while the camera screen opens is scanned once', async () => {
+  const rig = await newRig();
+  const draft = { id: 'ticket', kind: 'ap_receiver' };
+  const [first, second] = [await rig.picture(), await rig.picture()];
+  const { pages } = rig.app;
+  const { pixels } = rig.device.platform;
+  const { open } = pixels;
+  let later;
+  pixels.open = (picture) => {
+    later ??= Promise.all([pages.resume(draft), pages.add(draft, [second])]);
+    return open(picture);
+  };
+  const names = new Set();
+  rig.app.captures.state.subscribe(() => {
+    const page = rig.item(draft.id)?.pages[1];
+    if (page && !page.unfinished) names.add(page.localUri);
+  });
+  await pages.add(draft, [first]);
+  await later;
+  expect(names.size).toBe(1);
+});
