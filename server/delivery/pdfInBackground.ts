@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import { MessageChannel, Worker } from 'node:worker_threads';
+import { asBuffer } from '../utils/asBuffer';
 import type { PdfContents } from './pdf/pdfWriter';
 import type { PdfJob, PdfReply } from './pdfWriterWorker';
 
@@ -12,6 +13,8 @@ function startWorker(): Worker {
   const extension = path.extname(__filename);
   const started = new Worker(path.join(__dirname, `pdfWriterWorker${extension}`), {
     execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
+    // Photos lie outside the heap, and are freed only as often as this fills.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
   const forget = (): void => {
     if (worker === started) worker = undefined;
@@ -41,7 +44,7 @@ export async function* pdfInBackground(
       throw crash.signal.reason;
     })) as [PdfReply];
     if ('failure' in reply) throw new Error(`The PDF could not be made: ${reply.failure}`);
-    return Buffer.from(reply.bytes);
+    return asBuffer(reply.bytes);
   };
   openJobs += 1;
   thread.on('error', onCrash);
