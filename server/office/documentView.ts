@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { KINDS } from '../../src/common/model/kinds';
-import { strings } from '../../src/common/strings';
+import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
 import type { DocumentRecord } from '../intake/record';
 import { pdfPageCountOf } from '../store/pageFiles';
@@ -38,7 +38,7 @@ export function momentOf(instant: string | number): string {
 export function keyFieldsOf({ kind, fieldValues }: DocumentRecord): string[] {
   const keyFields = KINDS[kind].summary.flatMap(({ key, wording }) => {
     const value = fieldValues[key];
-    return value ? [wording ? strings().summary[wording](value) : value] : [];
+    return value ? [wording ? english.summary[wording](value) : value] : [];
   });
   // An administrator may have replaced every default field.
   return keyFields.length > 0 ? keyFields : Object.values(fieldValues).filter(Boolean).slice(0, 1);
@@ -67,7 +67,7 @@ export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): Docume
   const { record, pageFiles, pagesRemoved } = document;
   const { fieldValues, pageCount } = record;
   const fields = fieldsOf(record, docTypes);
-  const kind = strings().kinds[record.kind];
+  const kind = english.kinds[record.kind];
   const [title = kind, reference] = keyFieldsOf(record);
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   return {

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { FieldDef } from '../../../src/common/model/docTypes';
-import { strings } from '../../../src/common/strings';
+import { english } from '../../../src/common/strings/english';
 import { plainText } from '../../intake/plainText';
 import type { DocumentRecord } from '../../intake/record';
 
@@ -45,7 +45,7 @@ function pageNoteOf(record: DocumentRecord, number: number): string {
 /** `definitions` are the fields that the document's type has today. */
 export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Caption {
   const { serverDocId, corrects } = record;
-  const kind = strings().kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
+  const kind = english.kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
   const author = oneLine(record.displayName);
   const fields = Object.entries(record.fieldValues).map(([key, value]) => ({
     label: oneLine(definitions.find((field) => field.key === key)?.label ?? key, 60),

@@ -1,5 +1,5 @@
 import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
-import { strings } from '../../../src/common/strings';
+import { english } from '../../../src/common/strings/english';
 import type { DocumentRecord } from '../../intake/record';
 import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
 import type { ListedDocument } from '../catalog/catalog';
@@ -38,7 +38,7 @@ function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef
   return [
     record.serverDocId,
     documentDay(record, fields),
-    strings().kinds[record.kind],
+    english.kinds[record.kind],
     amountCell(netCents(record, fields)),
     record.refund && 'yes',
     ...columns.map((field) => fieldCell(record, field)),

@@ -1,4 +1,4 @@
-import { strings } from '../../../src/common/strings';
+import { english } from '../../../src/common/strings/english';
 import type { Routes } from '../../http/routes/route';
 import { isDiskFull } from '../../store/durable';
 import type { Look } from '../catalog/search';
@@ -65,7 +65,7 @@ export const listRoutes: Routes = (scope, { office }) => {
       older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
       behindBy: catalog.behindBy(),
       openRetakes: retakes.count(),
-      kinds: Object.entries(strings().kinds),
+      kinds: Object.entries(english.kinds),
       people: peopleIn(office),
       looks: Object.entries(LOOK_LABELS),
       maxZipped: MAX_ZIPPED,
