@@ -1,3 +1,4 @@
+import { partShown } from './partShown';
 import { renderPixels } from './renderPixels';
 import type { Box, Render } from '../../interfaces/pixels';
 
@@ -5,6 +6,8 @@ import type { Box, Render } from '../../interfaces/pixels';
 
 /** Shrinking by more than about half skips pixels, unless the slower filter is used. */
 const LEAST_BILINEAR_SCALE = 0.45;
+/** A page's edge is mixed from the pixels on both sides of it. */
+const MARGIN_PX = 4;
 
 export function smoothingFor(scale: number): ImageSmoothingQuality {
   return scale < LEAST_BILINEAR_SCALE ? 'medium' : 'low';
@@ -30,6 +33,19 @@ export function drawPart(photo: ImageBitmap, part: Box, width: number, height: n
   return context.getImageData(0, 0, width, height);
 }
 
+/** Shrinks only the part of the photo that the page shows, which for long paper is a small one. */
+function warp(photo: ImageBitmap, render: Render): ImageData {
+  const shrunk = (length: number): number => Math.max(1, Math.round(length * render.photoScale));
+  const whole = { width: shrunk(photo.width), height: shrunk(photo.height) };
+  const [left, top, width, height] = partShown(render, whole, MARGIN_PX);
+  const context = blankCanvas(width, height, { willReadFrequently: true });
+  context.imageSmoothingQuality = smoothingFor(whole.width / photo.width);
+  context.drawImage(photo, -left, -top, whole.width, whole.height);
+  const part = context.getImageData(0, 0, width, height);
+  const page = renderPixels(part, render, { ...whole, left, top });
+  return new ImageData(page, render.widthPx, render.heightPx);
+}
+
 export function drawPage(photo: ImageBitmap, render: Render): OffscreenCanvas {
   const { widthPx, heightPx, photoScale } = render;
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0] = render.toPhoto;
@@ -41,10 +57,7 @@ export function drawPage(photo: ImageBitmap, render: Render): OffscreenCanvas {
     context.imageSmoothingQuality = smoothingFor(photoScale);
     context.drawImage(photo, 0, 0, 1, 1);
   } else {
-    const shrunk = (length: number): number => Math.max(1, Math.round(length * photoScale));
-    const whole: Box = [0, 0, photo.width, photo.height];
-    const source = drawPart(photo, whole, shrunk(photo.width), shrunk(photo.height));
-    context.putImageData(new ImageData(renderPixels(source, render), widthPx, heightPx), 0, 0);
+    context.putImageData(warp(photo, render), 0, 0);
   }
   return context.canvas;
 }

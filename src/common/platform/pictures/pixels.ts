@@ -5,7 +5,8 @@ import { AppState, Platform } from 'react-native';
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
 import { save, toJpeg } from './images';
 import { createPageShader, type Drawing } from './pageShader';
-import type { Box, Photo, Pixels, Render } from '../../interfaces/pixels';
+import { partShown } from './partShown';
+import type { Box, Photo, Pixels } from '../../interfaces/pixels';
 import type { Jpeg } from '../../interfaces/platform';
 
 /** A 48-megapixel photo would take 190 MB, and no page needs that many. */
@@ -47,21 +48,6 @@ async function cutOut(image: ImageRef, part: Box, width: number, height: number)
   }
   const cut = await finish(steps.resize({ width, height }));
   return save(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
-}
-
-/** The pixels of the photo that a page shows. */
-function partShown({ toPhoto }: Render, { width, height }: ImageRef): Box {
-  const span = (row: number, length: number): [number, number] => {
-    const places = [0, 1, 2, 3].map((corner) => {
-      const at = (first: number): number =>
-        toPhoto[first]! * (corner % 2) + toPhoto[first + 1]! * (corner >> 1) + toPhoto[first + 2]!;
-      return (at(row) / at(6)) * length;
-    });
-    const start = Math.min(length - 1, Math.max(0, Math.floor(Math.min(...places))));
-    return [start, Math.max(1, Math.min(length, Math.ceil(Math.max(...places))) - start)];
-  };
-  const [[left, across], [top, down]] = [span(0, width), span(3, height)];
-  return [left, top, across, down];
 }
 
 /** iOS ends an app that draws in the background, and expo-gl blocks JavaScript while it is inactive. */

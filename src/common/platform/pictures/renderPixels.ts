@@ -9,6 +9,14 @@ const SPAN = 16;
 const PARTS = 1 << 14;
 const OPAQUE = 0xff000000 | 0;
 
+/** The size of the whole photo, and the place in it of the part that is given. */
+interface Whole {
+  width: number;
+  height: number;
+  left: number;
+  top: number;
+}
+
 function toByte(level: number): number {
   return level > 255 ? 255 : level < 0 ? 0 : level;
 }
@@ -46,7 +54,7 @@ function readBilinear(
 
 /** Returns a function that writes x, y and three gains for a place on the page into `into`. */
 function placeFinder(
-  photo: Bitmap,
+  whole: Whole,
   { toPhoto, lighting }: Render,
 ): (u: number, v: number, into: Int32Array) => void {
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1] = toPhoto;
@@ -60,8 +68,8 @@ function placeFinder(
     const y = (d * u + e * v + f) / w;
     const { width, height } = paper;
     const colour = readBilinear(light, width, height, inParts(x, width), inParts(y, height));
-    into[0] = inParts(x, photo.width);
-    into[1] = inParts(y, photo.height);
+    into[0] = inParts(x, whole.width) - whole.left * PARTS;
+    into[1] = inParts(y, whole.height) - whole.top * PARTS;
     into[2] = gain / (colour & 255);
     into[3] = gain / ((colour >> 8) & 255);
     into[4] = gain / (colour >> 16);
@@ -121,11 +129,15 @@ function paintBoxes(page: Int32Array, { widthPx, heightPx, blackBoxes }: Render)
 }
 
 /** What the shader does, without a graphics processor. `photo` is already shrunk by `photoScale`. */
-export function renderPixels(photo: Bitmap, render: Render): Uint8ClampedArray<ArrayBuffer> {
+export function renderPixels(
+  photo: Bitmap,
+  render: Render,
+  whole: Whole = { width: photo.width, height: photo.height, left: 0, top: 0 },
+): Uint8ClampedArray<ArrayBuffer> {
   const { widthPx, heightPx, lighting } = render;
   const page = new Int32Array(widthPx * heightPx).fill(-1);
   const offset = lighting ? round((255 * lighting.black) / (lighting.white - lighting.black)) : 0;
-  const find = placeFinder(photo, render);
+  const find = placeFinder(whole, render);
   const words = wordsOf(photo);
   const [from, to] = [new Int32Array(5), new Int32Array(5)];
   for (let row = 0; row < heightPx; row++) {
