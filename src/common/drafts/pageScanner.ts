@@ -10,6 +10,7 @@ import type { CaptureStore } from '../storage/captureStore';
 import type { SettingsStore } from '../storage/settingsStore';
 import { fingerprintOf } from './fingerprint';
 import { newPages, replacing, withFirstId, writeDraft, type NewPages } from './pageWriter';
+import { updateDraft } from './updateDraft';
 
 type Scan = RenderedScan & Pick<Page, 'fingerprint'>;
 type Draft = Pick<Capture, 'id' | 'kind'>;
@@ -67,11 +68,8 @@ export function createPageScanner(
     return withFirstId(newPages(made.pages, newId, marks), plain.id);
   };
 
-  async function mark(id: string, pageId: string, marks: Partial<Page>): Promise<void> {
-    await captures.update(id, (draft) =>
-      draft.state === 'draft' ? withPage(draft, pageId, marks) : undefined,
-    );
-  }
+  const mark = (id: string, pageId: string, marks: Partial<Page>): Promise<void> =>
+    updateDraft(captures, id, (draft) => withPage(draft, pageId, marks));
 
   async function judgePhoto({ id }: Draft, plain: Page, picture: Picture): Promise<void> {
     const photo = await pixels.open(picture);

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
 import type { Picture, Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
-import type { CaptureStore, Change } from '../storage/captureStore';
+import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
 import type { DocKind } from '../model/docTypes';
@@ -17,6 +17,7 @@ import { createPageScanner } from './pageScanner';
 import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
 import { pausingPixels } from './pausingPixels';
 import { afterPageLeft } from './suggestions';
+import { updateDraft } from './updateDraft';
 import { newDraft } from '../model/transitions';
 
 /** The higher goes first, so that no finished page waits behind the originals of earlier ones. */
@@ -244,10 +245,6 @@ export function createPages(
     });
   }
 
-  async function rearrange(id: string, change: Change): Promise<void> {
-    await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
-  }
-
   return {
     pending,
     count,
@@ -284,7 +281,7 @@ export function createPages(
     resume,
 
     keepAnyway: (id, pageId) =>
-      rearrange(id, (draft) => {
+      updateDraft(captures, id, (draft) => {
         const page = draft.pages.find((candidate) => candidate.id === pageId);
         const kept = page ? partsOf(page, draft.pages) : [];
         const pages = draft.pages.map((it) =>
@@ -298,7 +295,7 @@ export function createPages(
     },
 
     async remove(id, pageId) {
-      await rearrange(id, (draft) =>
+      await updateDraft(captures, id, (draft) =>
         afterPageLeft({ ...draft, pages: draft.pages.filter((page) => page.id !== pageId) }),
       );
       await captures.remove((all) => {
@@ -309,7 +306,7 @@ export function createPages(
     },
 
     move: (id, pageId, toIndex) =>
-      rearrange(id, (draft) => {
+      updateDraft(captures, id, (draft) => {
         const { pages } = draft;
         const others = pages.filter((page) => page.id !== pageId);
         const moved = pages.filter((page) => page.id === pageId);
