@@ -130,6 +130,7 @@ export function startAttempt(
         isFirst,
         mayResume: uploadBegun,
         onConfirmed,
+        forgetProgress,
         onUnprovenFailure() {
           hooks.onLostLink();
           interrupted = true;

@@ -73,7 +73,8 @@ export async function sendCapture(sending: Sending): Promise<DocumentReply> {
   };
   // Pages expire on the server while an item waits, which is no fault of this attempt.
   return once().catch((error: unknown) => {
-    if (failedWith(error, 'unknownRefs')) return once();
-    throw error;
+    if (!failedWith(error, 'unknownRefs')) throw error;
+    sending.forgetProgress();
+    return once();
   });
 }

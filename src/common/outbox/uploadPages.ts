@@ -16,6 +16,8 @@ export interface Sending extends PageLink {
   /** No other document was on its way when this one began. */
   isFirst: boolean;
   isPaused(): boolean;
+  /** The server has dropped pages, so their bytes count as progress again. */
+  forgetProgress(): void;
   /** All of its pages are on their way, so the next document may start. */
   onUnderWay(): void;
   /** A page failed. Called at once, while the other pages are still in flight. */
