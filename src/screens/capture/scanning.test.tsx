@@ -36,18 +36,20 @@ beforeEach(async () => {
 });
 
 test('a blurred page is retaken, cropped by itself and by hand, and sent', async () => {
-  phone.photos = [await paper().blur(7).jpeg().toBuffer(), await paper().jpeg().toBuffer()];
+  // Twice the size, since the scanner enlarges a very small page.
+  const photo = () => paper().resize(1200);
+  phone.photos = [await photo().blur(14).jpeg().toBuffer(), await photo().jpeg().toBuffer()];
   await tap('Take photo');
   await see(/^Page 1 is too .* to read$/);
   await field('Page 1, cannot be read');
   await tap('Retake');
   await shoot(1);
   await scanned();
-  expect(page().widthPx).toBeLessThan(450);
+  expect(page().widthPx).toBeLessThan(900);
 
   await tap('Page 1');
   await tap('Use the original');
-  await eventually(() => expect(page().widthPx).toBe(600));
+  await eventually(() => expect(page().widthPx).toBe(1200));
   await scanned();
   await tap('Crop');
   const layout = { width: 372, height: 472 };
@@ -60,7 +62,7 @@ test('a blurred page is retaken, cropped by itself and by hand, and sent', async
   await tap('Crop to these corners');
   await see('Use the original');
   await tap('Close');
-  expect((await send()).width).toBeLessThan(450);
+  expect((await send()).width).toBeLessThan(900);
   expect(phone.imagesInMemory).toBe(0);
 });
 
