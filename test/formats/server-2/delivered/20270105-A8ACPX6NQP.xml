@@ -7,11 +7,11 @@
   <kind>cc_receipt</kind>
   <serverTypeId>card-receipt</serverTypeId>
   <routeQueueId>receipts</routeQueueId>
-  <userId>97a9aa81-f554-4b7b-b2fb-bafb039447cd</userId>
+  <userId>8878b51d-4b0d-4f0c-b227-883e5a2e2090</userId>
   <username>driver1</username>
   <displayName>driver1</displayName>
   <capturedAt/>
-  <receivedAt>2027-01-05T08:21:42.015Z</receivedAt>
+  <receivedAt>2027-01-05T08:31:35.137Z</receivedAt>
   <pageCount>2</pageCount>
   <corrects/>
   <suggestedKeys></suggestedKeys>
