@@ -103,6 +103,7 @@ export function ZoomView({ ref, uri, label, picture, onZoomed, onSwipe }: Props)
         <Animated.Image
           source={{ uri }}
           accessible
+          role="img"
           aria-label={label}
           resizeMode="contain"
           resizeMethod="none"
