@@ -182,10 +182,11 @@ export function createPauseMonitor(
     },
 
     reportLostLink() {
-      if (linkLost || serverFull) return;
+      if (linkLost) return;
       linkLost = true;
       probeWaitMs = FIRST_PROBE_WAIT_MS;
-      check();
+      // A check would end a full server's pause early. The one on its timer will probe.
+      if (!serverFull) check();
     },
 
     reportServerFull() {
