@@ -84,9 +84,13 @@ test('a missing folder delays its queue, says so once, and holds up no other', a
 test('a document that cannot be written does not hold up the next', async () => {
   await useShare();
   await send();
-  const [day] = await readdir(t.server.data.pages);
-  const [file] = await readdir(path.join(t.server.data.pages, day));
-  await rm(path.join(t.server.data.pages, day, file));
+  const stored = await readdir(t.server.data.pages, { recursive: true });
+  await rm(
+    path.join(
+      t.server.data.pages,
+      stored.find((name) => name.endsWith('.jpg')),
+    ),
+  );
   const next = await send();
   await mkdir(share());
   expect((await inShare()).filter((name) => !name.startsWith('.'))).toEqual([
