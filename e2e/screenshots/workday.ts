@@ -1,6 +1,6 @@
 import type { Lab } from '../support/lab';
 import { App, today } from '../support/app';
-import { startFaultProxy, type FaultProxy } from '../../test/node/faultProxy';
+import { problem, startFaultProxy, type FaultProxy } from '../../test/node/faultProxy';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { drawForm, drawWall } from './drawings';
 
@@ -39,7 +39,7 @@ async function aReceipt({ camera }: Lab, app: App, snap: Snap): Promise<void> {
 }
 
 async function badSignal(lab: Lab, link: FaultProxy, app: App, snap: Snap): Promise<void> {
-  link.inject(/^POST .*documents/, { status: 500 }, { times: 1 });
+  link.inject(/^POST .*documents$/, problem(500, 'server_error'), { times: 1 });
   await lab.camera.show(await drawForm('INVOICE', '#ffffff'));
   await app.capture('Invoice', {
     Vendor: 'Quillbrook Steel',
