@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Image, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -100,15 +100,20 @@ export function ZoomView({ ref, uri, label, picture, onZoomed, onSwipe }: Props)
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         style={styles.frame}
       >
-        <Animated.Image
-          source={{ uri }}
+        <Animated.View
           accessible
           role="img"
           aria-label={label}
-          resizeMode="contain"
-          resizeMethod="none"
           style={[StyleSheet.absoluteFill, { transform: motion.transform }]}
-        />
+        >
+          <Image
+            source={{ uri }}
+            aria-hidden
+            resizeMode="contain"
+            resizeMethod="none"
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
