@@ -157,7 +157,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     async stop() {
       await server.stop();
       for (const folder of backups) await rm(folder, { recursive: true, force: true });
-      if (!options.dataDir) await rm(data.root, { recursive: true, force: true });
+      // A stop does not wait long for a delivery, which on a busy machine may still be writing.
+      if (!options.dataDir) await rm(data.root, { recursive: true, force: true, maxRetries: 8 });
     },
   };
 }
