@@ -149,7 +149,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         restart(async () => {
           for (const name of await readdir(data.root)) {
             const file = path.join(data.root, name);
-            if (file !== data.queues) await rm(file, { recursive: true });
+            // SQLite removes its side files by itself, whenever the closed connection is collected.
+            if (file !== data.queues) await rm(file, { recursive: true, force: true });
           }
           await cp(copy, data.root, { recursive: true });
         });
