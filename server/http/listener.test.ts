@@ -45,6 +45,6 @@ testOnLinux('a renewed certificate is presented on every address of localhost', 
     }
   } finally {
     await server.stop();
-    await rm(data.root, { recursive: true });
+    await rm(data.root, { recursive: true, force: true });
   }
 });

@@ -7,7 +7,8 @@ import type { TestServer } from '../../server/testing';
 export function rebuild(server: TestServer) {
   return server.restart(async () => {
     const names = (await readdir(server.data.root)).filter((name) => name !== 'tls');
-    for (const name of names) await rm(join(server.data.root, name), { recursive: true });
+    for (const name of names)
+      await rm(join(server.data.root, name), { recursive: true, force: true });
     await initialize(server.data);
   });
 }
