@@ -22,6 +22,8 @@ async function saveSized(rig, sizes) {
 /** Starts a page of 1 MB, of which the first 300 kB get through. */
 async function stallMidPage(rig) {
   const id = await saveSized(rig, [1_000_000]);
+  // The outbox's report has a body too, which would take from the page's exact allowance.
+  rig.proxy.inject(/outbox-report$/, { status: 204, body: '' });
   const before = rig.proxy.bodies.carried();
   rig.proxy.bodies.allow(300_000);
   rig.device.setConnection('wifi');
