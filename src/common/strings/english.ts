@@ -3,6 +3,7 @@ import { NUMBER_NOT_KEPT } from '../model/typedText';
 import * as account from './account';
 import * as capturing from './capturing';
 import { fieldErrors } from './fields';
+import * as form from './form';
 import { connectProblems } from './connectProblems';
 import { pageProblems } from './pageProblems';
 import { scanning } from './scanning';
@@ -73,6 +74,7 @@ export const english = {
   storedFailure: (text: string): string => text,
   ...account,
   ...capturing,
+  ...form,
   ...sending,
   connectProblems,
   pageProblems,

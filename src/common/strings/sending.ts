@@ -80,6 +80,22 @@ export const history = {
   noRecentSync: 'Nothing sent in the last 30 days',
 } as const;
 
+export const historySearch = {
+  label: 'Search History',
+  placeholder: 'Search by name, job, amount or id',
+  clear: 'Clear search',
+  noMatchTitle: 'Nothing matches',
+  noMatchBody: 'Try fewer words. History holds the last 30 days.',
+} as const;
+
+export const correction = {
+  send: 'Send a correction',
+  underWay: 'A correction of this document is already in the Outbox.',
+  replaced: 'Replaced by a correction.',
+  caption: 'Correct',
+  needsPages: 'It has no pages yet. Add them with the plus below.',
+} as const;
+
 export const notices = {
   pauses: {
     offline: {
