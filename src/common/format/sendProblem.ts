@@ -1,6 +1,6 @@
 import type { SendProblem } from '../model/sendProblem';
 import { strings } from '../strings';
-import { translatedFailure, translatedFault } from './translate';
+import { translatedFailure, translatedFault, translatedRefusal } from './translate';
 
 /** `pdfName` is given for a document that is an imported PDF, which has no page to retake. */
 export function sendProblemText(problem: SendProblem, pdfName?: string): string {
@@ -19,10 +19,12 @@ export function sendProblemText(problem: SendProblem, pdfName?: string): string 
       return strings().pdfs.problems[problem.fault](problem.name);
     case 'quota':
       return words.quota(problem.detail);
-    case 'refused':
-      return words.refused(problem.status, problem.detail);
+    case 'refused': {
+      const refused = words.refused(problem.status);
+      return problem.detail ? `${refused} ${translatedRefusal(problem.detail)}` : refused;
+    }
     case 'invalidFields':
-      return words.invalidFields(problem.faults.map(translatedFault));
+      return words.invalidFields(problem.faults.map(translatedFault).join(' '));
     case 'storedText':
       return translatedFailure(problem.text);
     default:

@@ -4,6 +4,7 @@ import { parse } from 'yaml';
 import { languageFor } from '../model/language';
 import { NUMBER_NOT_KEPT } from '../model/typedText';
 import { setLanguage, strings } from '../strings';
+import { refusals } from '../strings/refusals';
 import { sendProblemText } from './sendProblem';
 import { formatDay, formatMoment } from './time';
 import { fieldLabel, textToShow, textToStore } from './translate';
@@ -59,6 +60,20 @@ test('a stored failure reads in Spanish', () => {
   expect(sendProblemText({ code: 'refused', status: 400, detail: 'Bad id' })).toMatch(
     /Consulte a su administrador.*Bad id/,
   );
+});
+
+test('the refusals of our own server leave no English', () => {
+  const faults = [
+    { label: 'routeQueueId', fault: refusals.wrongQueue },
+    { label: 'truck', fault: refusals.unknownField },
+  ];
+  expect(sendProblemText({ code: 'invalidFields', faults })).toContain(
+    'datos. Este tipo de documento ya no va a ese destino. truck: Ese campo ya no existe. Edite',
+  );
+  expect(sendProblemText({ code: 'refused', status: 409, detail: refusals.cancelled })).toMatch(
+    /administrador\. Este envío se canceló\.$/,
+  );
+  expect(sendProblemText({ code: 'quota', detail: 'Of 500.' })).not.toContain('Of 500');
 });
 
 test('dates and times stand in Spanish sentences', () => {

@@ -41,19 +41,28 @@ export function textToStore(shown: string): string {
   return shown.split(strings().numberNotKept).join(NUMBER_NOT_KEPT);
 }
 
-/** The server words a field's fault from the English catalogue. Any other fault stays as it came. */
-export function translatedFault(field: Labelled & { fault: string }): {
-  label: string;
-  fault: string;
-} {
-  const { fault } = field;
-  const label = fieldLabel(field);
+function translatedFieldError(field: Labelled, fault: string): string | undefined {
   const [sent, words] = [english.fieldErrors, strings().fieldErrors];
   const number = Number(/\d+/.exec(fault)?.[0]);
-  if (fault === sent.required(field.label)) return { label, fault: words.required(label) };
-  if (fault === sent.tooLong(number)) return { label, fault: words.tooLong(number) };
-  if (fault === sent.moreThanLast4(number)) return { label, fault: words.moreThanLast4(number) };
-  return { label, fault: counterpart(fault, sent, words) ?? fault };
+  if (fault === sent.required(field.label)) return words.required(fieldLabel(field));
+  if (fault === sent.tooLong(number)) return words.tooLong(number);
+  if (fault === sent.moreThanLast4(number)) return words.moreThanLast4(number);
+  return counterpart(fault, sent, words);
+}
+
+export function translatedRefusal(detail: string): string {
+  return (
+    counterpart(detail, english.refusals, strings().refusals) ?? strings().serverDetail(detail)
+  );
+}
+
+/** Faults of these come under a name of the protocol, which means nothing to the user. */
+const NOT_FIELDS = ['serverTypeId', 'routeQueueId', 'corrects'];
+
+/** One of the server's faults as a sentence. The server words them from the English catalogue. */
+export function translatedFault({ fault, ...field }: Labelled & { fault: string }): string {
+  const text = translatedFieldError(field, fault) ?? translatedRefusal(fault);
+  return NOT_FIELDS.includes(field.label) ? `${text}.` : `${fieldLabel(field)}: ${text}.`;
 }
 
 /** A failure that storage format 1 kept as a finished message. */

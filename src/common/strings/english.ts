@@ -8,6 +8,7 @@ import { connectProblems } from './connectProblems';
 import { pageProblems } from './pageProblems';
 import { scanning } from './scanning';
 import { pdfs } from './pdfs';
+import { refusals } from './refusals';
 import { retakes } from './retakes';
 import { sendProblems } from './sendProblems';
 import { storageProblems } from './storageProblems';
@@ -72,6 +73,8 @@ export const english = {
   numberNotKept: NUMBER_NOT_KEPT,
   /** Frames a failure that storage format 1 kept as a finished English message. */
   storedFailure: (text: string): string => text,
+  /** Frames a reason of the server's that the catalogue does not have. */
+  serverDetail: (detail: string): string => detail,
   ...account,
   ...capturing,
   ...form,
@@ -79,6 +82,7 @@ export const english = {
   connectProblems,
   pageProblems,
   sendProblems,
+  refusals,
   storageProblems,
   scanning,
   pdfs,

@@ -19,10 +19,10 @@ export const sendProblems = {
   notJpeg: 'The server could not read a page as a photo. Edit this document and retake it.',
   kindDisabled:
     'This kind of document is turned off for your account. Ask your administrator, then retry.',
-  invalidFields: (faults: { label: string; fault: string }[]): string =>
-    `The server did not accept the details. ${faults.map(({ label, fault }) => `${label}: ${fault}.`).join(' ')} Edit this document and save it again.`,
-  refused: (status: number, detail?: string): string =>
-    `The server refused this document (error ${status}). ${detail ?? 'Ask your administrator.'}`,
+  invalidFields: (faults: string): string =>
+    `The server did not accept the details. ${faults} Edit this document and save it again.`,
+  refused: (status: number): string =>
+    `The server refused this document (error ${status}). Ask your administrator.`,
   cardNumber: (page: number): string =>
     `Page ${page} seems to show a full card number. Edit this document to retake or remove it.`,
   unexpected: 'Something went wrong while sending.',

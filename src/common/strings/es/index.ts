@@ -64,6 +64,7 @@ export const spanish: Strings = {
   },
   numberNotKept: '[número no guardado]',
   storedFailure: (text) => `No se pudo enviar. Mensaje en inglés: “${text}”`,
+  serverDetail: (detail) => `Mensaje del servidor, en inglés: “${detail}”`,
   ...account,
   ...capturing,
   ...form,

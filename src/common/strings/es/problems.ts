@@ -7,11 +7,6 @@ const CERTIFICATE =
 const REDIRECT =
   'El servidor mandó a otra dirección, y la app nunca las sigue. Termine de iniciar sesión en este Wi-Fi, o pida a su administrador la dirección exacta.';
 
-/** The server's own words are English, so they follow the advice and never replace it. */
-function askAdministrator(detail: string | undefined): string {
-  return `Consulte a su administrador.${detail ? ` Mensaje del servidor: “${detail}”` : ''}`;
-}
-
 export const connectProblems: Strings['connectProblems'] = {
   emptyAddress: {
     title: 'Escriba la dirección del servidor',
@@ -98,7 +93,7 @@ export const sendProblems: Strings['sendProblems'] = {
     'Respondió algo que no es el servidor de documentos. Si este Wi-Fi pide iniciar sesión, hágalo.',
   gateway: (status) => `El servidor no está disponible (error ${status}).`,
   busy: 'El servidor está ocupado.',
-  quota: (detail) => `Se agotó su cupo de envíos en el servidor. ${askAdministrator(detail)}`,
+  quota: () => 'El servidor ya tiene demasiadas páginas suyas de documentos sin terminar.',
   serverError: (status) => `El servidor tuvo un problema (error ${status}).`,
   pagesDropped: 'El servidor perdió las páginas antes de completar el documento.',
   tooLarge:
@@ -107,12 +102,21 @@ export const sendProblems: Strings['sendProblems'] = {
   kindDisabled:
     'Este tipo de documento está desactivado en su cuenta. Consulte a su administrador y reintente.',
   invalidFields: (faults) =>
-    `El servidor no aceptó los datos. ${faults.map(({ label, fault }) => `${label}: ${fault}.`).join(' ')} Edite este documento y guárdelo de nuevo.`,
-  refused: (status, detail) =>
-    `El servidor rechazó este documento (error ${status}). ${askAdministrator(detail)}`,
+    `El servidor no aceptó los datos. ${faults} Edite este documento y guárdelo de nuevo.`,
+  refused: (status) =>
+    `El servidor rechazó este documento (error ${status}). Consulte a su administrador.`,
   cardNumber: (page) =>
     `La página ${page} parece mostrar un número de tarjeta completo. Edite este documento para repetirla o quitarla.`,
   unexpected: 'Algo salió mal al enviar.',
+};
+
+export const refusals: Strings['refusals'] = {
+  unknownType: 'El servidor no tiene ese tipo de documento',
+  wrongQueue: 'Este tipo de documento ya no va a ese destino',
+  unknownField: 'Ese campo ya no existe',
+  unknownOriginal: 'El documento que corrige no es suyo',
+  cancelled: 'Este envío se canceló.',
+  pageDiffers: 'Una página ya no es la que se envió con el documento.',
 };
 
 export const storageProblems: Strings['storageProblems'] = {
