@@ -1,12 +1,12 @@
 export const scanning = {
   unreadable: {
     blurred: (page: number): string => `Page ${page} is too blurred to read`,
-    shaken: (page: number): string => `Page ${page} is too shaken to read`,
+    shaken: (page: number): string => `Page ${page} is too shaky to read`,
     dark: (page: number): string => `Page ${page} is too dark to read`,
   },
   unclearPhoto: {
     blurred: (page: number): string => `Photo ${page} is very blurred`,
-    shaken: (page: number): string => `Photo ${page} is very shaken`,
+    shaken: (page: number): string => `Photo ${page} is very shaky`,
     dark: (page: number): string => `Photo ${page} is very dark`,
   },
   advice: {

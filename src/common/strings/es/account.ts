@@ -4,7 +4,8 @@ import { count, unsentItems } from './grammar';
 export const serverSetup: Strings['serverSetup'] = {
   title: 'Servidor',
   intro: 'Conéctese al servidor de su empresa. Su administrador tiene la dirección.',
-  changeIntro: 'Una dirección nueva vuelve a pedir su contraseña. No se borra nada de este equipo.',
+  changeIntro:
+    'Una dirección nueva vuelve a pedir su contraseña. No se borra nada de este dispositivo.',
   address: 'Dirección del servidor',
   example: 'https://docs.example.com',
   connect: 'Conectar',
@@ -21,7 +22,7 @@ export const signIn: Strings['signIn'] = {
   queueKept: 'Su sesión terminó. Todo lo de su bandeja está a salvo.',
   refused: (name) => `${name} debe iniciar sesión de nuevo`,
   workKept: (name) => `Los pendientes de ${name} están a salvo`,
-  workKeptBody: 'Quedan en este equipo y se envían cuando esa persona inicie sesión.',
+  workKeptBody: 'Quedan en este dispositivo y se envían cuando esa persona inicie sesión.',
   waitingTurn: 'El servidor está ocupado',
   waitingTurnBody: 'Muchas personas están entrando. Espere su turno aquí.',
   continueOffline: (name) => `Seguir sin conexión como ${name}`,
@@ -29,7 +30,7 @@ export const signIn: Strings['signIn'] = {
   forgot: '¿Olvidó su contraseña?',
   forgotTitle: 'Pida otra invitación',
   forgotBody:
-    'Su administrador puede darle un enlace o un código para escanear y elegir otra contraseña. Se conserva todo lo de este equipo.',
+    'Su administrador puede darle un enlace o un código para escanear y elegir otra contraseña. Se conserva todo lo de este dispositivo.',
 };
 
 export const settings: Strings['settings'] = {
@@ -46,7 +47,7 @@ export const settings: Strings['settings'] = {
     high: { title: 'Alta', detail: '3000 px. Para letra chica y detalles de obra.' },
   },
   language: 'Idioma',
-  languages: { device: 'Igual que el equipo', en: 'English', es: 'Español' },
+  languages: { device: 'Igual que el dispositivo', en: 'English', es: 'Español' },
   diagnosticsDetail: 'Un registro para su administrador. No lleva fotos, datos ni contraseñas.',
   switchUser: 'Cambiar de usuario',
   switchUserDetail: 'Sus pendientes quedan aquí hasta que vuelva a iniciar sesión.',
@@ -54,11 +55,11 @@ export const settings: Strings['settings'] = {
   signingOut: 'Cerrando sesión…',
   unsentTitle: (unsent) => `¿Borrar ${unsentItems(unsent)} y cerrar sesión?`,
   unsentBody:
-    'Los borradores y documentos que la oficina no tiene se borran de este equipo para siempre. Para conservarlos, mejor cambie de usuario.',
+    'Los borradores y documentos que la oficina no tiene se borran de este dispositivo para siempre. Para conservarlos, mejor cambie de usuario.',
   deleteAndSignOut: 'Borrar y cerrar sesión',
   offlineTitle: '¿Cerrar sesión sin conexión?',
   offlineBody:
-    'Nadie podrá iniciar sesión ni capturar en este equipo hasta que se conecte al servidor. Su sesión allí termina entonces.',
+    'Nadie podrá iniciar sesión ni capturar en este dispositivo hasta que se conecte al servidor. Su sesión allí termina entonces.',
   signOutOffline: 'Sí, cerrar sesión',
 };
 
@@ -79,7 +80,7 @@ export const earlierServer: Strings['earlierServer'] = {
       .join(' '),
   accept: 'Enviar a este servidor',
   discardTitle: '¿Borrar lo que hizo para el servidor anterior?',
-  discardBody: 'Sus pendientes y su historial se borran de este equipo para siempre.',
+  discardBody: 'Sus pendientes y su historial se borran de este dispositivo para siempre.',
   discard: 'Borrar para siempre',
 };
 
@@ -95,7 +96,7 @@ export const newPassword: Strings['newPassword'] = {
 
 export const changePassword: Strings['changePassword'] = {
   title: 'Cambiar contraseña',
-  intro: 'Aquí su sesión sigue abierta. Sus otros equipos pedirán la contraseña nueva.',
+  intro: 'Aquí su sesión sigue abierta. Sus otros dispositivos pedirán la contraseña nueva.',
   current: 'Contraseña actual',
   wrong: 'Esa no es su contraseña actual',
   submit: 'Guardar',
@@ -109,12 +110,12 @@ export const invitation: Strings['invitation'] = {
   openApp: 'Abrir en la app instalada',
   otherUser: (unsent, present, invited) => ({
     title: `¿Cambiar a ${invited}?`,
-    body: `${present} tiene ${unsentItems(unsent)} en este equipo. No se borra nada, pero lo suyo no se envía hasta que vuelva a iniciar sesión.`,
+    body: `${present} tiene ${unsentItems(unsent)} en este dispositivo. No se borra nada, pero lo suyo no se envía hasta que vuelva a iniciar sesión.`,
     confirm: 'Cambiar de usuario',
   }),
   otherServer: (unsent, present, invited) => ({
     title: '¿Cambiar a otro servidor?',
-    body: `Este equipo tiene ${unsentItems(unsent)} para ${present}. El enlace lleva a ${invited}. No se borra nada, pero siga solo si su administrador le dio este enlace.`,
+    body: `Este dispositivo tiene ${unsentItems(unsent)} para ${present}. El enlace lleva a ${invited}. No se borra nada, pero siga solo si su administrador le dio este enlace.`,
     confirm: 'Cambiar de servidor',
   }),
 };

@@ -3,7 +3,7 @@ import { at, count } from './grammar';
 
 export const home: Strings['home'] = {
   newDocument: 'Documento nuevo',
-  continueDraft: 'Seguir borrador',
+  continueDraft: 'Continuar borrador',
   unsent: (amount) => `${amount} sin enviar`,
   failed: (amount) => `${amount} con error`,
   differing: (amount) => `${amount} por revisar`,
@@ -11,9 +11,9 @@ export const home: Strings['home'] = {
   keepOpen: 'Enviando. Deje la app abierta.',
   lastSync: (when) => `Último envío ${when}`,
   arrived: (time) => `Llegó a la oficina ${at(time)}`,
-  noKindsTitle: 'Aún no hay qué capturar',
+  noKindsTitle: 'Aún no hay nada que capturar',
   noKindsBody: 'Pida a su administrador que active un tipo de documento en su cuenta.',
-  captureAnyway: 'Capturar igual',
+  captureAnyway: 'Capturar de todos modos',
 };
 
 export const retakes: Strings['retakes'] = {
@@ -34,16 +34,16 @@ export const capture: Strings['capture'] = {
   done: 'Listo',
   firstHint: 'Encuadre la hoja y tome la foto.',
   tapHint: '· tóquela para verla',
-  dragHint: '· mantenga y arrastre para ordenar',
+  dragHint: '· arrastre para ordenar',
   retakeTitle: (page) => `Repetir página ${page}`,
   deniedTitle: 'Sin acceso a la cámara',
   deniedBody:
-    'La cámara hace falta para tomar sus documentos. Permítala en los ajustes, o importe fotos de la galería.',
+    'La cámara hace falta para fotografiar sus documentos. Dé el permiso en los ajustes, o importe fotos de la galería.',
   openSettings: 'Abrir ajustes',
   allowTitle: 'Permita la cámara',
   allowSteps:
     '1. Toque el ícono junto a la dirección, en el borde del navegador.\n2. Abra Permisos o Configuración del sitio.\n3. En Cámara elija Permitir y recargue esta página.\n\nSus páginas se conservan.',
-  unavailableTitle: 'No se encontró cámara',
+  unavailableTitle: 'No se encontró la cámara',
   unavailableBody: 'Cierre cualquier otra app que la use, o importe fotos de la galería.',
   leftOutTitle: 'No se agregó todo',
   galleryDeniedTitle: 'Sin acceso a las fotos',
@@ -70,8 +70,8 @@ export const pages: Strings['pages'] = {
   deleteTitle: (page) => `¿Borrar la página ${page}?`,
   deleteBody: 'No se puede deshacer.',
   missingTitle: 'Falta esta página',
-  missingInDraft: 'Su foto ya no está en este equipo. Repítala o bórrela.',
-  missingElsewhere: 'Su foto ya no está en este equipo.',
+  missingInDraft: 'Su foto ya no está en este dispositivo. Repítala o bórrela.',
+  missingElsewhere: 'Su foto ya no está en este dispositivo.',
 };
 
 export const scanning: Strings['scanning'] = {
@@ -93,7 +93,7 @@ export const scanning: Strings['scanning'] = {
   unreadablePage: (page) => `Página ${page}, no se lee`,
   keepAnyway: 'Dejarla así',
   crop: 'Recortar',
-  cropTitle: 'Ajuste esquinas',
+  cropTitle: 'Ajuste las esquinas',
   applyCrop: 'Recortar así',
   useOriginal: 'Usar la original',
   corners: [
@@ -129,23 +129,23 @@ export const pdfs: Strings['pdfs'] = {
     unsupported: (name) =>
       `El servidor no aceptó ${name}. Pida a su administrador que lo actualice para PDF y reintente.`,
     damagedPage: (name) =>
-      `${name} falta o está dañado en este equipo. Edite este documento e impórtelo de nuevo.`,
+      `${name} falta o está dañado en este dispositivo. Edite este documento e impórtelo de nuevo.`,
     cardNumber: (name) =>
       `${name} parece mostrar un número de tarjeta completo. Edite este documento para revisarlo.`,
-    hasPhotos: (name) => `${name} no se puede juntar con fotos. Empiece otro documento para él.`,
+    hasPhotos: (name) => `${name} no se puede juntar con fotos. Impórtelo en un documento nuevo.`,
   },
   notPicked: 'No se pudo abrir ese archivo. Si está en la nube, descárguelo primero.',
   alone: 'Un PDF se envía solo. Quítelo para agregar fotos.',
   notShown: {
     onPhone: 'Este PDF está guardado, pero la app del teléfono no puede mostrar sus páginas.',
     noViewerYet: 'Este PDF está guardado. Para ver un PDF por primera vez hace falta conexión.',
-    missing: 'Este PDF falta en este equipo. Impórtelo de nuevo.',
+    missing: 'Este PDF falta en este dispositivo. Impórtelo de nuevo.',
     unreadable: 'No se puede mostrar este PDF. Puede tener contraseña o estar dañado.',
   },
-  damagedHere: 'Dañado en este equipo. Quítelo e impórtelo de nuevo.',
+  damagedHere: 'Dañado en este dispositivo. Quítelo e impórtelo de nuevo.',
   remove: 'Quitar PDF',
   removeTitle: '¿Quitar este PDF?',
-  removeBody: 'Sale de este documento. Su copia del archivo queda donde está.',
+  removeBody: 'Se quita de este documento. Su copia del archivo queda donde está.',
   cardTitle: 'Este PDF parece mostrar un número de tarjeta completo',
   cardBody:
     'No se deben enviar números de tarjeta. Quite el PDF, salvo que el número sea otra cosa.',

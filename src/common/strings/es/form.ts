@@ -13,10 +13,10 @@ export const details: Strings['details'] = {
   checkRead: 'Revise lo leído',
   confirmAll: 'Confirmar todo',
   save: 'Guardar',
-  saved: 'En la bandeja',
+  saved: 'Guardado en la bandeja',
   discard: 'Descartar',
   discardTitle: '¿Descartar este borrador?',
-  discardBody: 'Sus páginas y datos se borran de este equipo. No se puede deshacer.',
+  discardBody: 'Sus páginas y datos se borran de este dispositivo. No se puede deshacer.',
   discardDraft: 'Descartar borrador',
   duplicate: 'Posible duplicado',
   sameReceipt: asOneFrom('Mismo comercio, fecha y total'),
@@ -46,7 +46,7 @@ export const field: Strings['field'] = {
   noChoice: 'Ninguno',
   search: (label) => `Buscar en la lista: ${label}`,
   sentAs: (entry) => `Se envía como ${entry}`,
-  mustBeListed: 'No está en la lista. Elija de la lista.',
+  mustBeListed: 'No está en la lista. Elija una opción.',
   unlisted: 'No está en la lista. Se envía tal cual.',
 };
 
@@ -68,7 +68,7 @@ export const fieldErrors: Strings['fieldErrors'] = {
   oldDate: 'La fecha no puede tener más de 1 año',
   notLast4: 'Escriba exactamente 4 dígitos',
   moreThanLast4: (typed) => `Son ${typed} dígitos. Escriba los últimos 4`,
-  taxAboveTotal: 'El impuesto no puede pasar del total',
+  taxAboveTotal: 'El impuesto no puede superar el total',
   numberNotKept: 'Repita el número: no se guardó',
 };
 
@@ -87,7 +87,7 @@ export const refund: Strings['refund'] = {
   label: 'Reembolso',
   title: 'Datos de reembolso',
   suggested: 'Parece un reembolso. Revise la opción Reembolso.',
-  hint: 'Dinero que regresa. Los montos van en positivo.',
+  hint: 'Dinero que le devuelven. Los montos van en positivo.',
   offerTitle: '¿Es un reembolso?',
   offerBody: 'Los montos van sin signo de menos.',
   accept: 'Sí, lo es',

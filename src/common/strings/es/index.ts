@@ -21,7 +21,7 @@ export const spanish: Strings = {
   shareDiagnostics: 'Compartir diagnóstico',
   crashed: {
     title: 'Algo salió mal',
-    body: 'Sus documentos y borradores siguen en este equipo, y el envío continúa. Si vuelve a pasar, comparta el diagnóstico con su administrador.',
+    body: 'Sus documentos y borradores siguen en este dispositivo, y el envío continúa. Si vuelve a pasar, comparta el diagnóstico con su administrador.',
     restart: 'Continuar',
   },
   kinds: {
@@ -58,7 +58,7 @@ export const spanish: Strings = {
     'Card last 4 digits': 'Últimos 4 de la tarjeta',
     Vendor: 'Proveedor',
     'PO number': 'Orden de compra',
-    'Received date': 'Fecha de entrega',
+    'Received date': 'Fecha de recepción',
     'Invoice number': 'Número de factura',
     Amount: 'Monto',
   },

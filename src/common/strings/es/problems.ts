@@ -1,11 +1,11 @@
 import type { Strings } from '../english';
 import { count } from './grammar';
 
-const NOT_REACHABLE = 'No se llega al servidor';
+const NOT_REACHABLE = 'No hay conexión con el servidor';
 const CERTIFICATE =
   'Su certificado de seguridad no es de confianza, venció o es de otro nombre. Consulte a su administrador, o termine de iniciar sesión en este Wi-Fi.';
 const REDIRECT =
-  'El servidor mandó a otra dirección, y la app nunca las sigue. Termine de iniciar sesión en este Wi-Fi, o pida a su administrador la dirección exacta.';
+  'El servidor redirigió a otra dirección, y la app nunca sigue redirecciones. Termine de iniciar sesión en este Wi-Fi, o pida a su administrador la dirección exacta.';
 
 export const connectProblems: Strings['connectProblems'] = {
   emptyAddress: {
@@ -31,7 +31,10 @@ export const connectProblems: Strings['connectProblems'] = {
     title: 'No es un servidor de documentos compatible',
     advice: 'Revise la dirección con su administrador, o termine de iniciar sesión en este Wi-Fi.',
   },
-  invalidCredentials: { title: 'Datos incorrectos', advice: 'Revise su usuario y su contraseña.' },
+  invalidCredentials: {
+    title: 'Credenciales incorrectas',
+    advice: 'Revise su usuario y su contraseña.',
+  },
   unlicensed: {
     title: 'Usuario sin licencia para captura móvil',
     advice: 'Pida una licencia a su administrador.',
@@ -48,7 +51,7 @@ export const connectProblems: Strings['connectProblems'] = {
   },
   sessionEnded: {
     title: 'Su sesión terminó',
-    advice: 'Inicie sesión desde la pantalla de inicio y luego cambie su contraseña.',
+    advice: 'Vuelva a entrar desde la pantalla de inicio y luego cambie su contraseña.',
   },
   changeUnconfirmed: {
     title: NOT_REACHABLE,
@@ -63,13 +66,16 @@ export const connectProblems: Strings['connectProblems'] = {
   outdated: {
     title: 'Hay que actualizar el servidor',
     advice:
-      'Es muy viejo para esta app. Avise a su administrador. No se pierde nada de este equipo.',
+      'Es demasiado antiguo para esta app. Avise a su administrador. No se pierde nada de este dispositivo.',
   },
   serverError: {
     title: 'El servidor tuvo un problema',
     advice: 'Intente en un momento. Si sigue así, avise a su administrador.',
   },
-  storage: { title: 'No se pudo guardar en este equipo', advice: 'Libere espacio y reintente.' },
+  storage: {
+    title: 'No se pudo guardar en este dispositivo',
+    advice: 'Libere espacio y reintente.',
+  },
 };
 
 export const pageProblems: Strings['pageProblems'] = {
@@ -81,7 +87,7 @@ export const pageProblems: Strings['pageProblems'] = {
   notPicture: (name = 'Ese archivo') => `${name} no es una imagen que se pueda abrir.`,
   cameraFailed: 'La cámara no pudo tomar esa foto. Reintente.',
   editFailed: 'No se pudo cambiar esa página. Queda como estaba.',
-  missing: 'Esa página falta en este equipo. Repítala.',
+  missing: 'Esa página falta en este dispositivo. Repítala.',
 };
 
 export const sendProblems: Strings['sendProblems'] = {
@@ -98,7 +104,7 @@ export const sendProblems: Strings['sendProblems'] = {
   pagesDropped: 'El servidor perdió las páginas antes de completar el documento.',
   tooLarge:
     'Una página pasa el límite de tamaño del servidor o su proxy. Pida a su administrador que permita archivos de 5 MB y reintente.',
-  notJpeg: 'El servidor no pudo leer una página como foto. Edite este documento y repítala.',
+  notJpeg: 'El servidor no pudo leer una página como foto. Edite este documento y repita la foto.',
   kindDisabled:
     'Este tipo de documento está desactivado en su cuenta. Consulte a su administrador y reintente.',
   invalidFields: (faults) =>
@@ -122,5 +128,5 @@ export const refusals: Strings['refusals'] = {
 export const storageProblems: Strings['storageProblems'] = {
   writeFailed:
     'No se pudo guardar: quizá no queda espacio. Lo que guardó antes está a salvo. Libere espacio y reintente.',
-  readFailed: 'No se pudo leer la memoria de este equipo. Cierre la app y ábrala de nuevo.',
+  readFailed: 'No se pudo leer la memoria de este dispositivo. Cierre la app y ábrala de nuevo.',
 };

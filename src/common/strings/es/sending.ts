@@ -1,5 +1,5 @@
 import type { Strings } from '../english';
-import { count, unsentItems, withFullStop } from './grammar';
+import { at, count, unsentItems, withFullStop } from './grammar';
 
 export const outbox: Strings['outbox'] = {
   title: 'Bandeja',
@@ -14,7 +14,7 @@ export const outbox: Strings['outbox'] = {
   group: (name, items) => `${name} (${items})`,
   left: (unsent) => (unsent > 0 ? `${unsent === 1 ? 'Falta' : 'Faltan'} ${unsent}` : 'Al día'),
   emptyTitle: 'Nada por enviar',
-  emptyBody: 'Los documentos que guarda esperan aquí hasta que la oficina los tiene.',
+  emptyBody: 'Los documentos que guarda esperan aquí hasta que la oficina los reciba.',
   sendAll: 'Enviar todo',
   sendsLater: 'Se envían en cuanto se pueda.',
   needYou: (items) =>
@@ -22,14 +22,14 @@ export const outbox: Strings['outbox'] = {
   retry: 'Reintentar',
   edit: 'Editar',
   working: 'Consultando al servidor…',
-  started: (when) => `Se empezó ${when}`,
+  started: (when) => `Creado ${when}`,
   viewPages: 'Ver páginas',
   deleteTitle: (kind) => `¿Borrar ${kind.toLowerCase()}?`,
-  deleteBody: 'No se ha enviado. Borrar de este equipo no se puede deshacer.',
+  deleteBody: 'No se ha enviado. Si lo borra de este dispositivo, no podrá recuperarlo.',
   deleteInDoubt:
-    'El servidor no confirmó el último intento. Si la oficina ya tiene el documento, el Historial lo dirá. Borrarlo no se puede deshacer.',
+    'El servidor no confirmó el último intento. Si la oficina ya tiene el documento, el Historial lo dirá. Si lo borra, no podrá recuperarlo.',
   deleteSentBefore:
-    'Ya se envió una vez, pero el servidor lo necesita de nuevo. Borrarlo de este equipo no se puede deshacer.',
+    'Ya se envió una vez, pero el servidor lo necesita de nuevo. Si lo borra de este dispositivo, no podrá recuperarlo.',
   deleteDocument: 'Borrar documento',
   sendCorrection: 'Enviar como corrección',
   dismiss: 'Ignorar',
@@ -47,7 +47,7 @@ export const status: Strings['status'] = {
   draftDetail: 'No se envía hasta que lo guarde.',
   draftInDoubt: 'Quizá la oficina ya lo tiene. La app sigue consultando al servidor.',
   damagedPage: (page) =>
-    `La página ${page} falta o está dañada en este equipo. Edite este documento y repítala.`,
+    `La página ${page} falta o está dañada en este dispositivo. Edite este documento y repita la foto.`,
   deleted: 'Borrado',
   goesAgain: 'El servidor perdió todo o parte de este documento, así que se envía otra vez.',
   queued: 'En espera',
@@ -61,12 +61,12 @@ export const status: Strings['status'] = {
   finishing: 'Enviando los datos',
   failed: 'Con error',
   retriesAt: (when) => withFullStop(`Se reintenta ${when}`),
-  manualRetry: 'Aquí está a salvo. Toque Reintentar para enviarlo.',
+  manualRetry: 'No se perdió. Toque Reintentar para enviarlo.',
   sent: 'Enviado',
   correction: 'Corrección',
   corrects: (serverDocId) => `Corrige ${serverDocId}.`,
   deletedTooLate: 'Llegó a la oficina antes de borrarse aquí.',
-  lost: 'El servidor lo perdió todo o en parte, y este equipo no tiene copia. Avise a su administrador.',
+  lost: 'El servidor perdió todo o parte de este documento, y este dispositivo no tiene copia. Avise a su administrador.',
   differs: 'Enviado sin sus cambios',
   differsDetail: (serverDocId) => `La oficina tiene una versión anterior, como ${serverDocId}.`,
 };
@@ -75,8 +75,8 @@ export const history: Strings['history'] = {
   title: 'Historial',
   emptyTitle: 'Aún no hay envíos',
   emptyBody: 'Los documentos que llegan a la oficina se ven aquí por 30 días.',
-  sentAt: (time) => `Enviado ${time}`,
-  pagesGone: 'Sus páginas ya no están en este equipo, que las guarda 7 días como máximo.',
+  sentAt: (time) => `Enviado ${at(time)}`,
+  pagesGone: 'Sus páginas ya no están en este dispositivo, que las guarda 7 días como máximo.',
   noRecentSync: 'Sin envíos en los últimos 30 días',
 };
 
@@ -108,7 +108,7 @@ export const notices: Strings['notices'] = {
     },
     wifiOnly: {
       title: 'Esperando Wi-Fi',
-      body: 'En Ajustes está activado Enviar solo con Wi-Fi, y no consta que esta red sea Wi-Fi.',
+      body: 'En Ajustes está activado Enviar solo con Wi-Fi, y no se sabe si esta red es Wi-Fi.',
     },
     signIn: {
       title: 'Envío en pausa',
@@ -145,6 +145,6 @@ export const notices: Strings['notices'] = {
   }),
   others: (items) => ({
     title: `${unsentItems(items)} de otra cuenta`,
-    body: 'Todo queda en este equipo y se envía cuando esa cuenta inicie sesión.',
+    body: 'Todo queda en este dispositivo y se envía cuando esa cuenta inicie sesión.',
   }),
 };
