@@ -35,11 +35,11 @@ export function CaptureSummary({ capture, children }: Props): ReactNode {
   return (
     <View style={[styles.summary, { flexBasis: LEAST_WIDTH * textScale }]}>
       <View style={styles.headline}>
-        <Text variant="strong" numberOfLines={2} style={styles.title}>
+        <Text variant="strong" style={styles.title}>
           {title}
         </Text>
         {amount && (
-          <Text variant="strong" numberOfLines={1} style={styles.amount}>
+          <Text variant="strong" style={styles.amount}>
             {amount}
           </Text>
         )}

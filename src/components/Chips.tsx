@@ -16,11 +16,13 @@ interface Props {
   value: string;
   /** They are the field's only values, and not shortcuts to typing. */
   radio?: boolean;
+  /** In a row that scrolls sideways, the width at which a chip's text wraps. */
+  maxWidth?: number;
   onPick(value: string): void;
 }
 
 /** Values one tap away. The parent lays them out. */
-export function Chips({ shortcuts, value, radio, onPick }: Props): ReactNode {
+export function Chips({ shortcuts, value, radio, maxWidth, onPick }: Props): ReactNode {
   const styles = useStyles();
   return shortcuts.map((shortcut) => {
     const chosen = shortcut.value === value;
@@ -30,13 +32,13 @@ export function Chips({ shortcuts, value, radio, onPick }: Props): ReactNode {
         key={shortcut.value}
         {...(radio && { role: 'radio', 'aria-checked': chosen })}
         onPress={() => onPick(shortcut.value)}
-        style={[styles.chip, chosen && styles.chosen]}
+        style={[styles.chip, chosen && styles.chosen, { maxWidth: maxWidth ?? '100%' }]}
       >
-        <Text variant="label" color={ink} numberOfLines={radio ? undefined : 1}>
+        <Text variant="label" color={ink}>
           {shortcut.title}
         </Text>
         {shortcut.detail ? (
-          <Text variant="caption" color={ink} numberOfLines={1} style={styles.detail}>
+          <Text variant="caption" color={ink} style={styles.detail}>
             {shortcut.detail}
           </Text>
         ) : null}
@@ -48,12 +50,11 @@ export function Chips({ shortcuts, value, radio, onPick }: Props): ReactNode {
 const useStyles = themed((colors) => ({
   chip: {
     justifyContent: 'center',
-    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.group,
     backgroundColor: colors.accentTint,
   },
   chosen: { backgroundColor: colors.accent },
-  detail: { fontWeight: '400', maxWidth: 148 },
+  detail: { fontWeight: '400' },
 }));

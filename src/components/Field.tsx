@@ -75,7 +75,8 @@ export function Field(props: FieldState & { children: ReactNode }): ReactNode {
             <Text
               variant={lines > 0 ? 'caption' : 'secondary'}
               color="secondary"
-              numberOfLines={lines || undefined}
+              // Under large text too little of a cut note would be left.
+              numberOfLines={largeText ? undefined : lines || undefined}
             >
               {note}
             </Text>

@@ -53,7 +53,7 @@ export function PdfPreview({ page, platform, children, onClose }: Props): ReactN
   const footer = (pageCount > 0 || children) && (
     <>
       {pageCount > 0 && (
-        <Text variant="secondary" color="secondary" numberOfLines={1} centered>
+        <Text variant="secondary" color="secondary" centered>
           {name}
         </Text>
       )}

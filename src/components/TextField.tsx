@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
+import { Platform, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { lastFourOf } from '../common/model/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/model/docTypes';
 import type { ListSearch } from '../common/model/pickListSearch';
 import { strings } from '../common/strings';
-import { size, space } from '../common/theme';
-import { Chips } from './Chips';
+import { space } from '../common/theme';
+import { ChipRow } from './ChipRow';
 import { Field, type FieldState } from './Field';
 import { IconButton } from './IconButton';
 import { Search } from './icons';
@@ -85,9 +85,6 @@ export function TextField(props: Props): ReactNode {
     detail: label,
   }));
   const beside = def.type === 'last4';
-  // Once the field has shown chips, their row stays, so that a tap on one moves no field.
-  const [hasChipRow, setHasChipRow] = useState(false);
-  if (shortcuts.length > 0 && !hasChipRow) setHasChipRow(true);
 
   return (
     <Field {...field} note={list && shown ? listNote(def, shown, entry) : undefined}>
@@ -126,17 +123,12 @@ export function TextField(props: Props): ReactNode {
             onSubmitEditing={props.onNext}
           />
         </View>
-        {hasChipRow && (
-          <ScrollView
-            horizontal
-            style={beside && styles.half}
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.shortcuts}
-          >
-            <Chips shortcuts={shortcuts} value={value} onPick={props.onPick} />
-          </ScrollView>
-        )}
+        <ChipRow
+          shortcuts={shortcuts}
+          value={value}
+          onPick={props.onPick}
+          style={beside && styles.half}
+        />
       </View>
     </Field>
   );
@@ -146,5 +138,4 @@ const styles = StyleSheet.create({
   stacked: { gap: space.s },
   beside: { flexDirection: 'row', gap: space.m },
   half: { flexGrow: 1, flexBasis: 0 },
-  shortcuts: { gap: space.s, minHeight: size.target },
 });

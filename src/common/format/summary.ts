@@ -48,7 +48,7 @@ export function summarize(capture: Capture): Summary {
   const [key, reference] = keyFields(capture).filter((text) => text.trim());
   const pdf = pages[0]?.pdf;
   // An administrator may have replaced every default field.
-  const title = key ?? Object.values(fieldValues).find((text) => text.trim() && !isDay(text));
+  const other = Object.values(fieldValues).find((text) => text.trim() && !isDay(text));
   const pageCount = pdf?.pageCount ?? pages.length;
   const day = fieldValues.date ?? fieldValues.receivedDate ?? '';
   const facts = [
@@ -61,7 +61,7 @@ export function summarize(capture: Capture): Summary {
     key && startOf(textToShow(fieldValues.note ?? '')),
   ];
   return {
-    title: textToShow(title ?? pdf?.name ?? strings().summary.untitled),
+    title: key ?? (other ? startOf(textToShow(other)) : (pdf?.name ?? strings().summary.untitled)),
     amount: amountOf(capture),
     facts: facts.filter(Boolean).join(' · '),
   };

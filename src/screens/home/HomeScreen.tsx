@@ -85,7 +85,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             <Text heading={1} variant={largeText ? 'title' : 'largeTitle'}>
               {strings().appName}
             </Text>
-            <Text variant="secondary" color="secondary" numberOfLines={2}>
+            <Text variant="secondary" color="secondary">
               {[account?.displayName, serverName]
                 .filter((name) => name !== strings().appName)
                 .join(' · ')}
