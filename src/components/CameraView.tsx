@@ -65,14 +65,8 @@ function useRearLens(): { device?: CameraDevice; zoom?: number } {
   return both ? { device: both, zoom: both.zoomLensSwitchFactors[0] } : { device: main };
 }
 
-export function CameraView({
-  ref,
-  active,
-  flash,
-  label,
-  onStatus,
-  onError,
-}: CameraViewProps): ReactElement {
+export function CameraView(props: CameraViewProps): ReactElement {
+  const { ref, active, flash, label, onStatus, onError } = props;
   const foreground = useForeground();
   const permission = usePermission(active);
   const devicesListed = useDevicesListed();

@@ -24,7 +24,7 @@ const videoStyle: CSSProperties = {
 };
 
 /** Calls back when a camera that was refused or lost may have become usable. */
-function watchForAnotherChance(retry: () => void, signal: AbortSignal): void {
+function whenCameraMayBeUsable(retry: () => void, signal: AbortSignal): void {
   navigator.mediaDevices.addEventListener('devicechange', retry, { signal });
   document.addEventListener('visibilitychange', () => !document.hidden && retry(), { signal });
   navigator.permissions.query({ name: 'camera' }).then(
@@ -34,14 +34,8 @@ function watchForAnotherChance(retry: () => void, signal: AbortSignal): void {
   );
 }
 
-export function CameraView({
-  ref,
-  active,
-  flash,
-  label,
-  onStatus,
-  onError,
-}: CameraViewProps): ReactElement {
+export function CameraView(props: CameraViewProps): ReactElement {
+  const { ref, active, flash, label, onStatus, onError } = props;
   const video = useRef<HTMLVideoElement>(null);
   const [torchTrack, setTorchTrack] = useState<MediaStreamTrack | null>(null);
   const [attempt, setAttempt] = useState(0);
@@ -79,7 +73,7 @@ export function CameraView({
       if (signal.aborted) return;
       reportError(error);
       report({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' });
-      watchForAnotherChance(retry, signal);
+      whenCameraMayBeUsable(retry, signal);
     });
     return () => closing.abort();
   }, [active, attempt]);
