@@ -10,6 +10,9 @@ export const linking: LinkingOptions<Routes> | undefined = undefined;
 /** This is the installed app. */
 export const openInInstalledApp: ((invitation: Invitation) => void) | undefined = undefined;
 
+/** A phone's navigator always starts at Home. */
+export function forgetOpenScreen(): void {}
+
 let firstLinkTaken = false;
 
 /** Gives the link that started the app, once, and every later one. */

@@ -43,6 +43,11 @@ export const linking: LinkingOptions<Routes> | undefined = {
 export const openInInstalledApp: ((invitation: Invitation) => void) | undefined = (invitation) =>
   location.assign(appLinkOf(invitation));
 
+/** Makes the next navigator start at Home, and not at the screen that the address names. */
+export function forgetOpenScreen(): void {
+  history.replaceState(null, '', location.pathname);
+}
+
 /** Gives each address that has a fragment, and takes the fragment out of the address bar. */
 export function watchLinks(onLink: (link: string) => void): Cancel {
   function take(link: string): void {
