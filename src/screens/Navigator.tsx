@@ -11,16 +11,16 @@ import { SchemeContext, useColors } from '../common/theme/themed';
 import { useInvitationLinks } from './account/useInvitationLinks';
 import { CaptureScreen } from './capture/CaptureScreen';
 import { DetailsScreen } from './details/DetailsScreen';
-import { HistoryScreen } from './HistoryScreen';
+import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { linking } from './linking';
 import { OutboxScreen } from './outbox/OutboxScreen';
 import type { Routes } from './routes';
-import { ServerSetupScreen } from './ServerSetupScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { ServerSetupScreen } from './account/ServerSetupScreen';
+import { SettingsScreen } from './account/SettingsScreen';
 import { useServices } from './shared/services';
-import { SignInScreen } from './SignInScreen';
-import { useSignInPrompt } from './useSignInPrompt';
+import { SignInScreen } from './account/SignInScreen';
+import { useSignInPrompt } from './account/useSignInPrompt';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DraftRef } from '../../common/drafts/pages';
 import { KINDS } from '../../common/model/kinds';
@@ -7,6 +7,7 @@ import { strings, type Strings } from '../../common/strings';
 import { Button } from '../../components/Button';
 import type { Question } from '../../components/Dialog';
 import { FileUp } from '../../components/icons';
+import { useBusy } from '../../components/useBusy';
 import type { Navigation } from '../routes';
 import { usePageCount, useStoredPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
@@ -24,7 +25,7 @@ export function ImportPdfButton({ draft, ask }: Props): ReactNode {
   const navigation = useNavigation<Navigation>();
   const count = usePageCount(draft.id);
   const hasPdf = Boolean(useStoredPages(draft.id)[0]?.pdf);
-  const [busy, setBusy] = useState(false);
+  const [busy, during] = useBusy();
   if (!KINDS[draft.kind].paper || (count > 0 && !hasPdf)) return null;
 
   function refuse(body: string): void {
@@ -36,8 +37,7 @@ export function ImportPdfButton({ draft, ask }: Props): ReactNode {
   async function importPdf(): Promise<void> {
     const file = await platform.pdfs?.pick();
     if (!file) return;
-    setBusy(true);
-    const outcome = await pdfImport.add(draft, file).finally(() => setBusy(false));
+    const outcome = await during(pdfImport.add(draft, file));
     if (outcome === 'added') {
       if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
     } else if (outcome === 'writeFailed') refuse(strings().storageProblems.writeFailed);

@@ -19,7 +19,7 @@ import { DuplicateWarning } from './DuplicateWarning';
 import { FormField } from './FormField';
 import { PagesBar } from './PagesBar';
 import { RefundNotice, RefundOffer, RefundSwitch } from './Refund';
-import { useChoices } from './useChoices';
+import { useFormFields } from './useFormFields';
 import { useDraftForm } from './useDraftForm';
 import { useSaveOrDiscard } from './useSaveOrDiscard';
 import { useFieldFocus } from './useFieldFocus';
@@ -39,9 +39,9 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const [problem, setProblem] = useState<string>();
   const guard = useGuard(setProblem);
   const [dialog, ask] = useDialog();
-  const choices = useChoices(fields);
+  const formFields = useFormFields(fields);
   const focus = useFieldFocus(fields, scroller);
-  const form = useDraftForm({ draft, choices, today, guard });
+  const form = useDraftForm({ draft, formFields, today, guard });
   const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, guard, ask, setProblem });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
@@ -112,17 +112,17 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
                 hasSuggestions={suggestedKeys.length > 0 || stored?.refundSuggested === true}
               />
             </View>
-            {choices.map((choice) => {
-              const { key } = choice.def;
+            {formFields.map((formField) => {
+              const { key } = formField.def;
               return (
                 <FormField
                   key={key}
-                  choices={choice}
+                  formField={formField}
                   value={values[key] ?? ''}
                   suggested={suggestedKeys.includes(key)}
                   error={form.errorOf(key)}
                   today={today}
-                  last={choice.def === lastTyped}
+                  last={formField.def === lastTyped}
                   focus={focus}
                   onChange={form.change}
                   onLeave={form.leave}

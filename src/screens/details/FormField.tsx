@@ -8,14 +8,14 @@ import { PickList } from '../../components/PickList';
 import { TextField } from '../../components/TextField';
 import { useTextScale } from '../../components/useTextScale';
 import { useOverlayExit } from '../shared/useOverlayExit';
-import type { Choices } from './useChoices';
+import type { FieldWithLists } from './useFormFields';
 import type { FieldFocus } from './useFieldFocus';
 
 /** Two amounts share a line where each can have this much. */
 const AMOUNT_WIDTH = 132;
 
 interface Props {
-  choices: Choices;
+  formField: FieldWithLists;
   value: string;
   suggested: boolean;
   error: string | undefined;
@@ -27,8 +27,8 @@ interface Props {
 }
 
 export const FormField = memo(function FormField(props: Props): ReactNode {
-  const { choices, value, suggested, error, today, last, focus, onChange, onLeave } = props;
-  const { def, list, recent } = choices;
+  const { formField, value, suggested, error, today, last, focus, onChange, onLeave } = props;
+  const { def, list, recent } = formField;
   // An amount is half as wide as the others, so its message takes two lines.
   const messageLines = def.type === 'money' ? 2 : 1;
   const field = { label: def.label, optional: !def.required, suggested, error, messageLines };

@@ -12,11 +12,11 @@ import { validate } from '../../common/model/validation';
 import { fieldErrorText } from '../../common/format/fieldError';
 import { strings } from '../../common/strings';
 import { useServices, type Guard } from '../shared/services';
-import type { Choices } from './useChoices';
+import type { FieldWithLists } from './useFormFields';
 
 interface Options {
   draft: DraftRef;
-  choices: readonly Choices[];
+  formFields: readonly FieldWithLists[];
   today: string;
   guard: Guard;
 }
@@ -40,10 +40,10 @@ export interface DraftForm {
 }
 
 /** The form's values. Typed text overrides the stored draft's, so a late suggestion cannot replace it. */
-export function useDraftForm({ draft, choices, today, guard }: Options): DraftForm {
+export function useDraftForm({ draft, formFields, today, guard }: Options): DraftForm {
   const { captures, drafts, pages, platform } = useServices();
   const { id } = draft;
-  const fields = choices.map(({ def }) => def);
+  const fields = formFields.map(({ def }) => def);
   const stored = useStore(captures.state, ({ all }) => all.get(id));
   // Typed text is in a store, not in state, so that the memoized callbacks read its latest value.
   const [typedStore] = useState(() => createStore<FieldValues>(() => ({})));
@@ -55,7 +55,7 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     [stored?.fieldValues, typed],
   );
   const lists = Object.fromEntries(
-    choices.flatMap(({ def, entries }) => (def.list ? [[def.list, entries]] : [])),
+    formFields.flatMap(({ def, entries }) => (def.list ? [[def.list, entries]] : [])),
   );
   const { errors } = validate(fields, values, today, lists);
 
@@ -81,10 +81,10 @@ export function useDraftForm({ draft, choices, today, guard }: Options): DraftFo
     ({ key }: FieldDef) => {
       const isSuggestion = captures.get(id)?.suggestedKeys.includes(key);
       if (isSuggestion && !(key in typedStore.getState())) return;
-      const entry = choices.find(({ def }) => def.key === key)?.list?.resolve(textOf(key));
+      const entry = formFields.find(({ def }) => def.key === key)?.list?.resolve(textOf(key));
       if (entry && entry.value !== textOf(key)) typedStore.setState({ [key]: entry.value });
     },
-    [captures, choices, id, textOf, typedStore],
+    [captures, formFields, id, textOf, typedStore],
   );
 
   const settle = useCallback(

@@ -6,7 +6,7 @@ import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
 import { useServices, type Guard } from '../shared/services';
-import { usePageQuestions } from '../shared/usePageQuestions';
+import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
 

@@ -6,7 +6,7 @@ import { strings } from '../../common/strings';
 import type { Action } from '../../components/Button';
 import type { Question } from '../../components/Dialog';
 import type { DraftParams, Navigation } from '../routes';
-import { useGuard, useServices } from './services';
+import { useGuard, useServices } from '../shared/services';
 
 interface Options {
   draft: DraftParams;

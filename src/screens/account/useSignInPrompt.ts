@@ -1,7 +1,7 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Routes } from './routes';
-import { useServices } from './shared/services';
+import type { Routes } from '../routes';
+import { useServices } from '../shared/services';
 
 /** Never during Capture or Details: the prompt waits until the document is safe in the outbox. */
 const INTERRUPTIBLE: readonly string[] = ['Home', 'Outbox', 'History'] satisfies (keyof Routes)[];

@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { connectProblemText } from '../common/format/connectProblem';
-import type { ConnectProblem } from '../common/session/connectProblem';
-import { strings, type Strings } from '../common/strings';
-import { Button } from '../components/Button';
-import { Field } from '../components/Field';
-import { Server } from '../components/icons';
-import { Input } from '../components/Input';
-import { Intro } from '../components/Intro';
-import { Content, Screen } from '../components/Screen';
-import { Text } from '../components/Text';
-import { useBusy } from '../components/useBusy';
-import type { ScreenProps } from './routes';
-import { useServices } from './shared/services';
+import { connectProblemText } from '../../common/format/connectProblem';
+import type { ConnectProblem } from '../../common/session/connectProblem';
+import { strings, type Strings } from '../../common/strings';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Server } from '../../components/icons';
+import { Input } from '../../components/Input';
+import { Intro } from '../../components/Intro';
+import { Content, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useBusy } from '../../components/useBusy';
+import type { ScreenProps } from '../routes';
+import { useServices } from '../shared/services';
 
 const words = (): Strings['serverSetup'] => strings().serverSetup;
 

@@ -6,7 +6,7 @@ import { ownCaptures } from '../../common/queries/captures';
 import type { Lists } from '../../common/storage/sessionRecords';
 import { useAccount, useCapturesLoaded, useGuard, useServices } from '../shared/services';
 
-export interface Choices {
+export interface FieldWithLists {
   def: FieldDef;
   entries?: readonly ListEntry[];
   list?: ListSearch;
@@ -14,7 +14,7 @@ export interface Choices {
 }
 
 /** Each field with its pick list and recent values. Neither changes while the form is open. */
-export function useChoices(fields: readonly FieldDef[]): Choices[] {
+export function useFormFields(fields: readonly FieldDef[]): FieldWithLists[] {
   const { session, captures } = useServices();
   const account = useAccount();
   const loaded = useCapturesLoaded();
