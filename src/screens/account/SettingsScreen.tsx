@@ -10,7 +10,8 @@ import { Content, Screen } from '../../components/Screen';
 import { useBusy } from '../../components/useBusy';
 import { ChangePassword } from './ChangePassword';
 import type { ScreenProps } from '../routes';
-import { useGuard, useServices } from '../shared/services';
+import { useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
 
 const words = (): Strings['settings'] => strings().settings;
@@ -22,7 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { server, account, serverUnreachable } = useStore(session.state);
   const { wifiOnly, imageQuality, language } = useStore(settings.state);
   useStore(languageInUse);
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const [dialog, ask] = useDialog();
   const [leaving, during] = useBusy();
   const [changingPassword, setChangingPassword] = useState(false);
@@ -33,7 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     // The count must take in everything that signing out would delete.
     await Promise.all([captures.whenLoaded(), pages.settled()]);
     const { unsent } = countCaptures(captures.state.getState().all, account);
-    const leave = (): void => void guard(during(signOut()));
+    const leave = (): void => void alertIfFails(during(signOut()));
     const { connection, pause } = outbox.state.getState();
     const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
     if (unsent === 0 && !offline) return leave();
@@ -93,7 +94,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               role="radio"
               title={words().languages[choice]}
               checked={choice === language}
-              onPress={() => void guard(settings.update({ language: choice }))}
+              onPress={() => void alertIfFails(settings.update({ language: choice }))}
             />
           ))}
         </Group>
@@ -105,7 +106,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             role="switch"
             title={words().wifiOnly}
             checked={wifiOnly}
-            onPress={() => void guard(settings.update({ wifiOnly: !wifiOnly }))}
+            onPress={() => void alertIfFails(settings.update({ wifiOnly: !wifiOnly }))}
           />
         </Group>
         <Group title={words().imageQuality} role="radiogroup">
@@ -115,7 +116,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               role="radio"
               {...words().qualities[quality]}
               checked={quality === imageQuality}
-              onPress={() => void guard(settings.update({ imageQuality: quality }))}
+              onPress={() => void alertIfFails(settings.update({ imageQuality: quality }))}
             />
           ))}
         </Group>

@@ -6,7 +6,8 @@ import { space } from '../../common/theme';
 import { Column } from '../../components/Screen';
 import { UnreadableBanner } from '../../components/UnreadableBanner';
 import { useStoredPages } from '../shared/DraftPages';
-import { useGuard, useServices } from '../shared/services';
+import { useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 
 interface Props {
   draft: DraftRef;
@@ -16,7 +17,7 @@ interface Props {
 /** Lies over the foot of the live picture, so that it moves neither that nor the shutter. */
 export function UnreadableNotice({ draft, onRetake }: Props): ReactNode {
   const { pages } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const stored = useStoredPages(draft.id);
   const index = pageToAskAbout(stored);
   const page = stored[index];
@@ -30,7 +31,7 @@ export function UnreadableNotice({ draft, onRetake }: Props): ReactNode {
           flaw={page.unreadable}
           pageNumber={index + 1}
           onRetake={() => onRetake(page.id)}
-          onKeep={() => void guard(pages.keepAnyway(draft.id, page.id))}
+          onKeep={() => void alertIfFails(pages.keepAnyway(draft.id, page.id))}
         />
       </Column>
     </View>

@@ -18,7 +18,8 @@ import { Text } from '../../components/Text';
 import { useTextScale } from '../../components/useTextScale';
 import type { DraftParams, Navigation } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
-import { useGuard, useServices } from '../shared/services';
+import { useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 
 const words = (): Strings['details'] => strings().details;
 
@@ -32,7 +33,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
   const { drafts, recognition } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const textScale = useTextScale();
   const stored = useStoredPages(draft.id);
   const doubted = pageToAskAbout(stored);
@@ -87,7 +88,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
                 glyph={Check}
                 look="secondary"
                 compact
-                onPress={() => void guard(drafts.confirmSuggestions(draft.id))}
+                onPress={() => void alertIfFails(drafts.confirmSuggestions(draft.id))}
               />
             </View>
           )

@@ -11,14 +11,15 @@ import { parseMoney, withoutMinus } from '../../common/model/money';
 import { validate } from '../../common/model/validation';
 import { fieldErrorText } from '../../common/format/fieldError';
 import { strings } from '../../common/strings';
-import { useServices, type Guard } from '../shared/services';
+import { useServices } from '../shared/services';
+import type { StorageAlert } from '../shared/useStorageAlert';
 import type { FieldWithLists } from './useFormFields';
 
 interface Options {
   draft: DraftRef;
   formFields: readonly FieldWithLists[];
   today: string;
-  guard: Guard;
+  alertIfFails: StorageAlert;
 }
 
 export interface DraftForm {
@@ -40,7 +41,7 @@ export interface DraftForm {
 }
 
 /** The form's values. Typed text overrides the stored draft's, so a late suggestion cannot replace it. */
-export function useDraftForm({ draft, formFields, today, guard }: Options): DraftForm {
+export function useDraftForm({ draft, formFields, today, alertIfFails }: Options): DraftForm {
   const { captures, drafts, pages, platform } = useServices();
   const { id } = draft;
   const fields = formFields.map(({ def }) => def);
@@ -70,10 +71,10 @@ export function useDraftForm({ draft, formFields, today, guard }: Options): Draf
       typedStore.setState({ [field.key]: text });
       setShowsError((before) => ({ ...before, [field.key]: false }));
       // Even if the draft is stored now: deleting its last page may be about to remove it.
-      void guard(pages.startEmptyDraft(draft));
-      void guard(drafts.typeField(id, field, text, caret));
+      void alertIfFails(pages.startEmptyDraft(draft));
+      void alertIfFails(drafts.typeField(id, field, text, caret));
     },
-    [draft, drafts, guard, id, pages, textOf, typedStore],
+    [draft, drafts, alertIfFails, id, pages, textOf, typedStore],
   );
 
   /** Text that can mean only one entry of the field's list becomes that entry's value. */
@@ -90,9 +91,9 @@ export function useDraftForm({ draft, formFields, today, guard }: Options): Draf
   const settle = useCallback(
     (field: FieldDef) => {
       const text = typedStore.getState()[field.key];
-      if (text !== undefined) void guard(drafts.settleField(id, field, text));
+      if (text !== undefined) void alertIfFails(drafts.settleField(id, field, text));
     },
-    [drafts, guard, id, typedStore],
+    [drafts, alertIfFails, id, typedStore],
   );
 
   const leave = useCallback(
@@ -120,8 +121,8 @@ export function useDraftForm({ draft, formFields, today, guard }: Options): Draf
     cardsToAskAbout(textOf(key), captures.get(id)?.fieldValues[key]);
 
   function setRefund(refund: boolean): void {
-    void guard(pages.startEmptyDraft(draft));
-    void guard(drafts.setRefund(id, refund));
+    void alertIfFails(pages.startEmptyDraft(draft));
+    void alertIfFails(drafts.setRefund(id, refund));
   }
 
   const negative = fields.filter(({ key, type }) => {
@@ -153,7 +154,7 @@ export function useDraftForm({ draft, formFields, today, guard }: Options): Draf
     acceptRefund: negative.length > 0 ? acceptRefund : undefined,
     async save() {
       fields.forEach(takeListValue);
-      const result = await guard(drafts.save(id, typedStore.getState()));
+      const result = await alertIfFails(drafts.save(id, typedStore.getState()));
       if (result?.outcome === 'invalid')
         setShowsError(Object.fromEntries(fields.map(({ key }) => [key, true])));
       return result;

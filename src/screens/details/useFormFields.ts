@@ -4,7 +4,8 @@ import { recentValues } from '../../common/queries/recent';
 import { createListSearch, type ListSearch } from '../../common/model/pickListSearch';
 import { ownCaptures } from '../../common/queries/captures';
 import type { Lists } from '../../common/storage/sessionRecords';
-import { useAccount, useCapturesLoaded, useGuard, useServices } from '../shared/services';
+import { useAccount, useCapturesLoaded, useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 
 export interface FieldWithLists {
   def: FieldDef;
@@ -18,12 +19,12 @@ export function useFormFields(fields: readonly FieldDef[]): FieldWithLists[] {
   const { session, captures } = useServices();
   const account = useAccount();
   const loaded = useCapturesLoaded();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const [lists, setLists] = useState<Lists>();
 
   useEffect(() => {
-    void guard(session.lists()).then(setLists);
-  }, [account, guard, session]);
+    void alertIfFails(session.lists()).then(setLists);
+  }, [account, alertIfFails, session]);
 
   return useMemo(() => {
     const own = loaded ? ownCaptures(captures.state.getState().all, account) : [];

@@ -6,7 +6,8 @@ import { strings } from '../../common/strings';
 import type { Action } from '../../components/Button';
 import type { Question } from '../../components/Dialog';
 import type { DraftParams, Navigation } from '../routes';
-import { useGuard, useServices } from '../shared/services';
+import { useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 
 interface Options {
   draft: DraftParams;
@@ -23,7 +24,7 @@ export function usePageQuestions({
 }: Options): Record<'cardNumber' | 'unreadable', (index: number) => void> {
   const navigation = useNavigation<Navigation>();
   const { captures, drafts, pages, platform } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const { id } = draft;
 
   const retake = (page: Page): Action => ({
@@ -59,12 +60,12 @@ export function usePageQuestions({
           {
             label: page.pdf ? pdfs.remove : strings().pages.deletePage,
             look: 'destructive',
-            onPress: () => void guard(pages.remove(id, page.id)),
+            onPress: () => void alertIfFails(pages.remove(id, page.id)),
           },
           {
             label: details.notACard,
             look: 'secondary',
-            onPress: () => void guard(drafts.acceptPage(id, page.id).then(save)),
+            onPress: () => void alertIfFails(drafts.acceptPage(id, page.id).then(save)),
           },
         ],
       });
@@ -80,7 +81,7 @@ export function usePageQuestions({
           {
             label: strings().scanning.keepAnyway,
             look: 'secondary',
-            onPress: () => void guard(pages.keepAnyway(id, page.id).then(save)),
+            onPress: () => void alertIfFails(pages.keepAnyway(id, page.id).then(save)),
           },
         ],
       });

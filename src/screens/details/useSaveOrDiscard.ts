@@ -5,7 +5,8 @@ import { strings, type Strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
-import { useServices, type Guard } from '../shared/services';
+import { useServices } from '../shared/services';
+import type { StorageAlert } from '../shared/useStorageAlert';
 import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
@@ -16,7 +17,7 @@ interface Options {
   draft: DraftParams;
   form: DraftForm;
   focus: FieldFocus;
-  guard: Guard;
+  alertIfFails: StorageAlert;
   ask(question: Question): void;
   setProblem(message: string | undefined): void;
 }
@@ -33,7 +34,7 @@ export function useSaveOrDiscard({
   draft,
   form,
   focus,
-  guard,
+  alertIfFails,
   ask,
   setProblem,
 }: Options): SaveOrDiscard {
@@ -49,7 +50,10 @@ export function useSaveOrDiscard({
       title: words().cardInFieldTitle,
       body: words().cardInFieldBody(fieldLabel(field)),
       actions: [
-        { label: words().notACard, onPress: () => void guard(form.vouchFor(field).then(save)) },
+        {
+          label: words().notACard,
+          onPress: () => void alertIfFails(form.vouchFor(field).then(save)),
+        },
         { label: words().keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
       ],
       cancelLabel: words().changeIt,
@@ -83,7 +87,7 @@ export function useSaveOrDiscard({
   async function discard(): Promise<void> {
     // A pending page would store the draft again after its deletion.
     await pages.settled();
-    const result = await guard(outbox.delete(id));
+    const result = await alertIfFails(outbox.delete(id));
     if (!result) return;
     if (result === 'alreadySent') platform.snackbar.show(strings().outbox.results[result]);
     navigation.popTo('Home');

@@ -15,7 +15,8 @@ import { StatusLine } from '../../components/StatusLine';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import { useServices, type LocalTime } from '../shared/services';
+import { useServices } from '../shared/services';
+import type { LocalTime } from '../shared/useLocalTime';
 
 interface Props {
   capture: Capture;

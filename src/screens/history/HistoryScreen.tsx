@@ -16,7 +16,8 @@ import { Loading } from '../../components/Loading';
 import { Column, Content, Screen } from '../../components/Screen';
 import { HistoryRow } from './HistoryRow';
 import type { ScreenProps } from '../routes';
-import { useCapturesLoaded, useLocalTime, useOwnCaptures, useServices } from '../shared/services';
+import { useCapturesLoaded, useOwnCaptures, useServices } from '../shared/services';
+import { useLocalTime } from '../shared/useLocalTime';
 import { usePageViewer } from '../shared/usePageViewer';
 import { useStartCorrection } from '../shared/useStartCorrection';
 

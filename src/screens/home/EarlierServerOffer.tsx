@@ -3,7 +3,8 @@ import { strings, type Strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import type { Question } from '../../components/Dialog';
 import { Server } from '../../components/icons';
-import { useGuard, useServices } from '../shared/services';
+import { useServices } from '../shared/services';
+import { useStorageAlert } from '../shared/useStorageAlert';
 import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
 const words = (): Strings['earlierServer'] => strings().earlierServer;
@@ -11,7 +12,7 @@ const words = (): Strings['earlierServer'] => strings().earlierServer;
 /** Asks whether work that was made for an earlier server at this address goes to this one. */
 export function EarlierServerOffer({ ask }: { ask(question: Question): void }): ReactNode {
   const { earlierWork } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const { unsent, sent } = useWorkForEarlierServer();
   if (unsent + sent === 0) return null;
 
@@ -23,7 +24,7 @@ export function EarlierServerOffer({ ask }: { ask(question: Question): void }): 
         {
           label: words().discard,
           look: 'destructive',
-          onPress: () => void guard(earlierWork.discard()),
+          onPress: () => void alertIfFails(earlierWork.discard()),
         },
       ],
     });
@@ -34,7 +35,7 @@ export function EarlierServerOffer({ ask }: { ask(question: Question): void }): 
       title={words().title}
       body={words().body(unsent, sent)}
       actions={[
-        { label: words().accept, onPress: () => void guard(earlierWork.accept()) },
+        { label: words().accept, onPress: () => void alertIfFails(earlierWork.accept()) },
         { label: strings().delete, onPress: askToDiscard },
       ]}
     />

@@ -8,12 +8,13 @@ import { CaptureSummary, Cover } from '../../components/CaptureSummary';
 import { Group } from '../../components/Group';
 import { CircleCheck } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
-import { useLastSent, useServices, useToday } from '../shared/services';
+import { useLastSent, useServices } from '../shared/services';
+import { useLocalTime } from '../shared/useLocalTime';
 
 /** Shows that today's last document arrived, so that the user can put the phone away. */
 export function LastSent(): ReactNode {
   const { platform } = useServices();
-  const today = useToday();
+  const { today } = useLocalTime();
   const last = useLastSent();
   if (!last || last.unsentVersion || !arrivedToday(last, today)) return null;
   return (

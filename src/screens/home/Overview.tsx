@@ -29,10 +29,10 @@ import {
   useCapturesLoaded,
   useCounts,
   useLastSync,
-  useLocalTime,
   usePause,
   useServices,
 } from '../shared/services';
+import { useLocalTime } from '../shared/useLocalTime';
 import { LastSent } from './LastSent';
 import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 

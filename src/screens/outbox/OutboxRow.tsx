@@ -32,7 +32,9 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Navigation } from '../routes';
-import { useGuard, useServices, type LocalTime } from '../shared/services';
+import { useServices } from '../shared/services';
+import type { LocalTime } from '../shared/useLocalTime';
+import { useStorageAlert } from '../shared/useStorageAlert';
 
 const words = (): Strings['outbox'] => strings().outbox;
 const GLYPHS: Record<CaptureState, Glyph> = {
@@ -64,14 +66,14 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
   const { capture, ask } = props;
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const { id, kind, state, doubt, unsentVersion } = capture;
   // An id and not a flag, because the list hands this row to another capture as it scrolls.
   const [busyWith, setBusyWith] = useState<string>();
 
   async function perform(action: Promise<ActionResult>): Promise<boolean> {
     setBusyWith(id);
-    const result = await guard(action).finally(() => setBusyWith(undefined));
+    const result = await alertIfFails(action).finally(() => setBusyWith(undefined));
     if (result && result !== 'done') platform.snackbar.show(words().results[result]);
     return result === 'done';
   }
@@ -83,7 +85,7 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
   const retry: Action = {
     label: words().retry,
     glyph: RefreshCw,
-    onPress: () => void guard(outbox.retry(id)),
+    onPress: () => void alertIfFails(outbox.retry(id)),
   };
   const edit: Action = {
     label: words().edit,
@@ -110,9 +112,9 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
   const review: Action[] = [
     {
       label: words().sendCorrection,
-      onPress: () => void guard(outbox.draftCorrection(id)).then(openDraft),
+      onPress: () => void alertIfFails(outbox.draftCorrection(id)).then(openDraft),
     },
-    { label: words().dismiss, onPress: () => void guard(outbox.dismissDifference(id)) },
+    { label: words().dismiss, onPress: () => void alertIfFails(outbox.dismissDifference(id)) },
   ];
   const byState: Record<CaptureState, Action[]> = {
     draft: [edit, remove],

@@ -18,12 +18,12 @@ import { PauseBanner } from '../shared/PauseBanner';
 import {
   useCapturesLoaded,
   useCounts,
-  useGuard,
-  useLocalTime,
   useOwnCaptures,
   usePause,
   useServices,
 } from '../shared/services';
+import { useLocalTime } from '../shared/useLocalTime';
+import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
 import { usePageViewer } from '../shared/usePageViewer';
 import { OutboxRow } from './OutboxRow';
@@ -39,7 +39,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const { unsent, draft, differing, othersUnsent } = useCounts();
   const pause = usePause();
   const time = useLocalTime();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const [dialog, ask] = useDialog();
   const [viewer, view] = usePageViewer(asInOutbox);
   const anySaved = unsent > draft;
@@ -60,7 +60,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   );
 
   async function sendAll(): Promise<void> {
-    const stuck = await guard(outbox.sendAll());
+    const stuck = await alertIfFails(outbox.sendAll());
     if (stuck === undefined) return;
     if (pause === 'signIn') navigation.navigate('SignIn');
     else if (stuck > 0) platform.snackbar.show(words().needYou(stuck));

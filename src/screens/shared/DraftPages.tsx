@@ -7,7 +7,8 @@ import { PagePreview } from '../../components/PagePreview';
 import { PageStrip } from '../../components/PageStrip';
 import type { PageEdits } from '../../components/PageTools';
 import { DraftPdf } from './DraftPdf';
-import { useGuard, useServices } from './services';
+import { useServices } from './services';
+import { useStorageAlert } from './useStorageAlert';
 import { useOverlayExit } from './useOverlayExit';
 
 const NONE: readonly never[] = [];
@@ -59,7 +60,7 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
   const { captures, pages, platform } = useServices();
   const stored = useStoredPages(draft.id);
   const pending = useDeferredPages(draft.id, pendingIds);
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
   const previewing = previewed !== undefined;
@@ -83,8 +84,8 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     [captures, draft.id],
   );
   const move = useCallback(
-    (pageId: string, index: number) => guard(pages.move(draft.id, pageId, index)),
-    [draft.id, guard, pages],
+    (pageId: string, index: number) => alertIfFails(pages.move(draft.id, pageId, index)),
+    [draft.id, alertIfFails, pages],
   );
 
   if (stored[0]?.pdf) return <DraftPdf draft={draft} page={stored[0]} onPreview={onPreview} />;
@@ -99,10 +100,10 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
     rotate: (pageId) => pages.rotate(draft, pageId).then(report),
     crop: (pageId, crop) => pages.crop(draft, pageId, crop).then(report),
     blackOut: (pageId) => pages.blackOut(draft, pageId).then(report),
-    keepAnyway: (pageId) => guard(pages.keepAnyway(id, pageId)),
+    keepAnyway: (pageId) => alertIfFails(pages.keepAnyway(id, pageId)),
     remove(pageId) {
       if (stored.length === 1) close();
-      return guard(pages.remove(draft.id, pageId));
+      return alertIfFails(pages.remove(draft.id, pageId));
     },
     retake(pageId) {
       close();

@@ -11,7 +11,8 @@ import { Thumbnail } from '../../components/PagePicture';
 import { PdfPreview } from '../../components/PdfPreview';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { useGuard, useServices } from './services';
+import { useServices } from './services';
+import { useStorageAlert } from './useStorageAlert';
 import { useOverlayExit } from './useOverlayExit';
 
 const words = (): Strings['pdfs'] => strings().pdfs;
@@ -52,7 +53,7 @@ interface Props {
 /** Stands in for the page strip of a draft that holds a PDF. */
 export function DraftPdf({ draft, page, onPreview }: Props): ReactNode {
   const { pages, platform } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   const [previewing, setPreviewing] = useState(false);
   const close = (): void => setPreviewing(false);
   useOverlayExit(previewing, close);
@@ -85,7 +86,7 @@ export function DraftPdf({ draft, page, onPreview }: Props): ReactNode {
       </Tappable>
       {previewing && (
         <PdfPreview page={page} platform={platform} onClose={close}>
-          <RemoveTool onRemove={() => void guard(pages.remove(draft.id, page.id))} />
+          <RemoveTool onRemove={() => void alertIfFails(pages.remove(draft.id, page.id))} />
         </PdfPreview>
       )}
     </>

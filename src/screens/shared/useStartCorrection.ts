@@ -3,21 +3,22 @@ import { useCallback } from 'react';
 import type { SentDocument } from '../../common/model/correction';
 import { strings } from '../../common/strings';
 import type { Navigation } from '../routes';
-import { useGuard, useServices } from './services';
+import { useServices } from './services';
+import { useStorageAlert } from './useStorageAlert';
 
 /** Opens the draft that corrects a sent document: at its form, or at the camera for a retake. */
 export function useStartCorrection(): (original: SentDocument, at?: 'Details' | 'Capture') => void {
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
-  const guard = useGuard();
+  const alertIfFails = useStorageAlert();
   return useCallback(
     (original, at = 'Details') =>
-      void guard(outbox.startCorrection(original)).then((correction) => {
+      void alertIfFails(outbox.startCorrection(original)).then((correction) => {
         if (!correction || !navigation.isFocused()) return;
         const { id, kind, state } = correction;
         if (state === 'draft') navigation.navigate(at, { id, kind });
         else platform.snackbar.show(strings().correction.underWay);
       }),
-    [guard, navigation, outbox, platform],
+    [alertIfFails, navigation, outbox, platform],
   );
 }
