@@ -13,7 +13,13 @@ import { useTextScale } from './useTextScale';
 const LEAST_WIDTH = 112;
 
 /** The first page, or the kind's icon once the pages are gone. */
-export function Cover({ capture, open }: { capture: Capture; open: OpenPicture }): ReactNode {
+export function CaptureThumbnail({
+  capture,
+  open,
+}: {
+  capture: Capture;
+  open: OpenPicture;
+}): ReactNode {
   const [first] = capture.pages;
   if (first) return <Thumbnail name={first.thumbnailUri} open={open} />;
   return (

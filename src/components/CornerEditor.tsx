@@ -11,7 +11,7 @@ import type { Size } from './zoomGeometry';
 /** Wider than a gloved fingertip. The ring is hollow, so that the corner can be seen in it. */
 const HANDLE = 72;
 const RING = 40;
-/** Keeps the corners from shutting on nothing. As a share of the photo. */
+/** The shortest side of a crop, as a share of the photo. */
 const LEAST_SIDE = 0.05;
 const KEY_STEP = 8;
 const STEPS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;

@@ -15,14 +15,14 @@ export function usePictureUri(name: string, open: OpenPicture): string | null | 
   const [opened, setOpened] = useState<{ name: string; uri: string | null }>();
   useEffect(() => {
     let wanted = true;
-    const loan = open(name).catch(() => null);
-    void loan.then((picture) => {
+    const opening = open(name).catch(() => null);
+    void opening.then((picture) => {
       if (wanted) setOpened({ name, uri: picture?.uri ?? null });
     });
     return () => {
       wanted = false;
       setOpened(undefined);
-      void loan.then((picture) => picture?.release());
+      void opening.then((picture) => picture?.release());
     };
   }, [name, open]);
   // A recycled list row must not show the picture of the item that it held before.

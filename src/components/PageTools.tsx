@@ -50,10 +50,10 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
   const pageId = page.id;
   const { sideways } = useBreakpoints();
   const [busy, during] = useBusy();
-  const [doomedId, setDoomedId] = useState<string>();
+  const [idToDelete, setIdToDelete] = useState<string>();
   const moveTo = (to: number): void => void during(edits.move(pageId, to).then(() => onMoved(to)));
 
-  if (doomedId === pageId) {
+  if (idToDelete === pageId) {
     return (
       <Banner
         tone="failed"
@@ -67,7 +67,7 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
             look: 'alarming',
             onPress: () => void during(edits.remove(pageId)),
           },
-          { label: strings().cancel, onPress: () => setDoomedId(undefined) },
+          { label: strings().cancel, onPress: () => setIdToDelete(undefined) },
         ]}
       />
     );
@@ -152,7 +152,7 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
         caption={strings().delete}
         color="failed"
         disabled={busy}
-        onPress={() => setDoomedId(pageId)}
+        onPress={() => setIdToDelete(pageId)}
       />
     </View>
   );

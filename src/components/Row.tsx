@@ -8,7 +8,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useBreakpoints } from './useBreakpoints';
 
-interface Content {
+interface ContentProps {
   glyph?: Glyph;
   title: string;
   detail?: string;
@@ -24,7 +24,7 @@ function RowContent({
   color,
   children,
   wide,
-}: Content & { wide?: boolean }): ReactNode {
+}: ContentProps & { wide?: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <>
@@ -42,13 +42,13 @@ function RowContent({
   );
 }
 
-interface RowProps extends Content {
+interface RowProps extends ContentProps {
   /** Shows that the row opens another screen. */
-  leadsOn?: boolean;
+  opensScreen?: boolean;
   onPress?(): void;
 }
 
-export function Row({ leadsOn, onPress, ...content }: RowProps): ReactNode {
+export function Row({ opensScreen, onPress, ...content }: RowProps): ReactNode {
   const styles = useStyles();
   if (!onPress) {
     return (
@@ -60,12 +60,12 @@ export function Row({ leadsOn, onPress, ...content }: RowProps): ReactNode {
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <RowContent {...content} />
-      {leadsOn && <Icon glyph={ChevronRight} color="accent" />}
+      {opensScreen && <Icon glyph={ChevronRight} color="accent" />}
     </Tappable>
   );
 }
 
-interface ChoiceProps extends Content {
+interface ChoiceProps extends ContentProps {
   role: 'switch' | 'radio';
   checked: boolean;
   onPress(): void;

@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** Most pages are stored in a blink, and a spinner for those would only flash. */
-function Arriving(): ReactNode {
+function PendingThumbnail(): ReactNode {
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
@@ -52,18 +52,18 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
   const { unfinished, edgeScroll, onPress, onDrag, onDrop } = props;
   const styles = useStyles();
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
-  const [lifted, setLifted] = useState(false);
+  const [dragging, setDragging] = useState(false);
   // A browser ends a drag by mouse with a click, which must not open the page.
   const dragged = useRef(false);
   const slotAt = (offset: number): number => index + Math.round(offset / SLOT_WIDTH);
 
   useEffect(() => {
-    if (lifted) return;
+    if (dragging) return;
     const toValue = slot * SLOT_WIDTH;
     const slide = Animated.timing(x, { toValue, duration: 120, useNativeDriver: false });
     slide.start();
     return () => slide.stop();
-  }, [lifted, slot, x]);
+  }, [dragging, slot, x]);
 
   // `touchAction` goes in the gesture's settings. As a prop of the detector, where the types want
   // it, it is lost whenever the settings change.
@@ -75,7 +75,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     // iOS reads a hold of 0 ms as "drag at the first touch"; only an absent one is off.
     ...(holdToDrag ? { activateAfterLongPress: HOLD_MS } : { activeOffsetX: [-SLOP, SLOP] }),
     onActivate: () => {
-      setLifted(true);
+      setDragging(true);
       onDrag(id, index);
       edgeScroll.start({ left: index * SLOT_WIDTH, width: THUMBNAIL.width }, (distance) => {
         x.setValue(index * SLOT_WIDTH + distance);
@@ -89,7 +89,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     onDeactivate: ({ translationX, canceled }) => {
       edgeScroll.move(translationX);
       const distance = edgeScroll.stop();
-      setLifted(false);
+      setDragging(false);
       onDrop(id, canceled ? index : slotAt(distance));
       setTimeout(() => (dragged.current = false));
     },
@@ -99,8 +99,8 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     <Animated.View
       style={[
         styles.page,
-        lifted && styles.lifted,
-        { transform: [{ translateX: x }, { scale: lifted ? 1.12 : 1 }] },
+        dragging && styles.dragging,
+        { transform: [{ translateX: x }, { scale: dragging ? 1.12 : 1 }] },
       ]}
     >
       <GestureDetector gesture={drag}>
@@ -115,7 +115,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
             if (!dragged.current) onPress(id);
           }}
         >
-          {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <Arriving />}
+          {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <PendingThumbnail />}
           {unreadable && (
             <View style={styles.warning}>
               <View style={styles.sign}>
@@ -136,7 +136,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
 
 const useStyles = themed((colors) => ({
   page: { position: 'absolute', top: 0, left: 0 },
-  lifted: { zIndex: 1 },
+  dragging: { zIndex: 1 },
   warning: {
     ...THUMBNAIL,
     position: 'absolute',

@@ -7,7 +7,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { confine, WHOLE, zoomAbout, type Size, type Zoom } from './zoomGeometry';
+import { confine, FITTED, zoomAbout, type Size, type Zoom } from './zoomGeometry';
 
 const CLOSE_UP = 2.5;
 const SWIPE = 60;
@@ -39,7 +39,7 @@ interface Motion {
 /** Follows the fingers through animated values, so that no frame of a gesture renders anew. */
 function createMotion(): Motion {
   const [scale, x, y] = [new Animated.Value(1), new Animated.Value(0), new Animated.Value(0)];
-  let zoom = WHOLE;
+  let zoom = FITTED;
   return {
     transform: [{ translateX: x }, { translateY: y }, { scale }],
     get: (): Zoom => zoom,
@@ -67,7 +67,7 @@ export function ZoomView({ ref, uri, label, picture, onZoomed, onSwipe }: Props)
   }
 
   function toggle(x = frame.width / 2, y = frame.height / 2): void {
-    if (motion.get().scale > 1) show(WHOLE);
+    if (motion.get().scale > 1) show(FITTED);
     else zoomAt(CLOSE_UP, x, y);
   }
 

@@ -1,12 +1,12 @@
-import { confine, WHOLE, zoomAbout } from './zoomGeometry';
+import { confine, FITTED, zoomAbout } from './zoomGeometry';
 
 test('the point under the fingers stays there', () => {
-  expect(zoomAbout(WHOLE, 2, 100, -50)).toEqual({ scale: 2, x: -100, y: 50 });
+  expect(zoomAbout(FITTED, 2, 100, -50)).toEqual({ scale: 2, x: -100, y: 50 });
 });
 
 test('zoom stays between the whole picture and six times', () => {
-  expect(zoomAbout(WHOLE, 0.2, 100, 100)).toEqual(WHOLE);
-  expect(zoomAbout(WHOLE, 50, 0, 0).scale).toBe(6);
+  expect(zoomAbout(FITTED, 0.2, 100, 100)).toEqual(FITTED);
+  expect(zoomAbout(FITTED, 50, 0, 0).scale).toBe(6);
 });
 
 test('a long receipt pans along its length, and stays centred across it', () => {

@@ -10,7 +10,7 @@ export interface Zoom {
   y: number;
 }
 
-export const WHOLE: Zoom = { scale: 1, x: 0, y: 0 };
+export const FITTED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
 
 function clamp(value: number, least: number, most: number): number {

@@ -69,7 +69,7 @@ export function Navigator(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={screenOptions}
-        // Home, under Settings, is drawn anew in another language. Settings follows by itself, and keeps its scroll position.
+        // A change of language mounts the screens anew. Settings only redraws, to keep its scroll position.
         screenLayout={({ route, children }) => (
           <Fragment key={route.name === 'Settings' ? undefined : language}>{children}</Fragment>
         )}

@@ -70,7 +70,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             title={strings().changePassword.title}
             color="accent"
-            leadsOn
+            opensScreen
             onPress={() => setChangingPassword(true)}
           />
           <Row
@@ -83,7 +83,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             title={strings().signIn.changeServer}
             color="accent"
-            leadsOn
+            opensScreen
             onPress={() => navigation.navigate('ServerSetup')}
           />
         </Group>

@@ -28,11 +28,11 @@ import { Viewfinder } from './Viewfinder';
 
 const words = (): Strings['capture'] => strings().capture;
 
-function Tally({ count }: { count: number }): ReactNode {
+function PageCount({ count }: { count: number }): ReactNode {
   const { largeText } = useBreakpoints();
   useAnnouncement(strings().pages.count(count));
   return (
-    <View aria-live="polite" style={styles.tally}>
+    <View aria-live="polite" style={styles.count}>
       <Text variant="label">{strings().pages.count(count)}</Text>
       {!largeText && (
         <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.hint}>
@@ -109,7 +109,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 )}
               </View>
               <Column>
-                <View style={!noCamera && [styles.tray, !sideways && styles.trayWithTally]}>
+                <View style={!noCamera && [styles.tray, !sideways && styles.trayWithCount]}>
                   {count === 0 ? (
                     status.state === 'ready' && (
                       <Text variant="secondary" color="secondary" centered>
@@ -118,7 +118,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                     )
                   ) : (
                     <>
-                      {!sideways && !hasPdf && <Tally count={count} />}
+                      {!sideways && !hasPdf && <PageCount count={count} />}
                       <DraftPages draft={draft} onRetake={setRetake} onPreview={setPreviewing} />
                     </>
                   )}
@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideways: { flexDirection: 'row' },
   tray: { justifyContent: 'center', gap: space.xs, minHeight: STRIP_HEIGHT },
-  trayWithTally: { minHeight: STRIP_HEIGHT + space.xxl },
-  tally: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
+  trayWithCount: { minHeight: STRIP_HEIGHT + space.xxl },
+  count: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
   hint: { flex: 1 },
 });

@@ -36,8 +36,8 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const alertIfFails = useStorageAlert();
   const textScale = useTextScale();
   const stored = useStoredPages(draft.id);
-  const doubted = pageToAskAbout(stored);
-  const flaw = stored[doubted]?.unreadable;
+  const unreadableIndex = pageToAskAbout(stored);
+  const flaw = stored[unreadableIndex]?.unreadable;
   // A page's file changes when the scanner finishes it, and only then can it be read.
   const pageFiles = stored.map(({ localUri, unfinished }) => (unfinished ? '' : localUri)).join();
   // Other paper is only checked for card numbers, for which nobody need wait here.
@@ -61,14 +61,14 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
           </Tappable>
         </DraftPages>
       </View>
-      <View aria-live="polite" style={styles.news}>
+      <View aria-live="polite" style={styles.status}>
         {flaw && !hasSuggestions ? (
           <Text
             variant="caption"
             color="waiting"
             style={{ maxWidth: 2.5 * THUMBNAIL.width * textScale }}
           >
-            {unreadableWarning(draft.kind, flaw, doubted + 1).title}
+            {unreadableWarning(draft.kind, flaw, unreadableIndex + 1).title}
           </Text>
         ) : reading ? (
           <>
@@ -101,7 +101,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
 const useStyles = themed((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   pages: { flexGrow: 1, flexShrink: 1 },
-  news: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
   confirm: { flexShrink: 1, gap: space.xs },
   add: {
     ...THUMBNAIL,

@@ -12,7 +12,7 @@ import { useStorageAlert } from '../shared/useStorageAlert';
 interface Options {
   draft: DraftParams;
   ask(question: Question): void;
-  /** Tries again, once the user has settled the matter. */
+  /** Tries again, once the user has answered. */
   save(): unknown;
 }
 
@@ -44,7 +44,7 @@ export function usePageQuestions({
       if (!page) return;
       const { details, pdfs, scanning } = strings();
       const located = !page.pdf && Boolean(page.cardBoxes?.length);
-      const mends: Action[] = located
+      const remedies: Action[] = located
         ? [
             { label: scanning.blackOut, onPress: () => void blackOut(page) },
             { ...retake(page), look: 'secondary' },
@@ -56,7 +56,7 @@ export function usePageQuestions({
         title: page.pdf ? pdfs.cardTitle : details.cardOnPageTitle(index + 1),
         body: page.pdf ? pdfs.cardBody : located ? scanning.blackOutBody : details.cardOnPageBody,
         actions: [
-          ...mends,
+          ...remedies,
           {
             label: page.pdf ? pdfs.remove : strings().pages.deletePage,
             look: 'destructive',

@@ -8,7 +8,7 @@ import { formatTime } from '../../common/format/time';
 import { arrivalOf } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
-import { CaptureSummary, Cover } from '../../components/CaptureSummary';
+import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import { IconButton } from '../../components/IconButton';
 import { CircleCheck, Pencil, TriangleAlert } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
@@ -43,7 +43,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
         onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(history.pagesGone))}
         style={styles.document}
       >
-        <Cover capture={capture} open={files.open} />
+        <CaptureThumbnail capture={capture} open={files.open} />
         <CaptureSummary capture={capture}>
           <StatusLine
             glyph={lost ? TriangleAlert : CircleCheck}

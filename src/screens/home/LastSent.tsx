@@ -4,7 +4,7 @@ import { formatTime } from '../../common/format/time';
 import { arrivalOf, arrivedToday } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
-import { CaptureSummary, Cover } from '../../components/CaptureSummary';
+import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import { Group } from '../../components/Group';
 import { CircleCheck } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
@@ -20,7 +20,7 @@ export function LastSent(): ReactNode {
   return (
     <Group>
       <View accessible style={styles.row}>
-        <Cover capture={last} open={platform.files.open} />
+        <CaptureThumbnail capture={last} open={platform.files.open} />
         <CaptureSummary capture={last}>
           <StatusLine
             tone="sent"

@@ -38,7 +38,7 @@ import { useWorkForEarlierServer } from './useWorkForEarlierServer';
 
 const words = (): Strings['home'] => strings().home;
 
-function outboxNews(
+function outboxStatus(
   counts: Counts,
   pause: Pause | null,
   forEarlierServer: number,
@@ -66,7 +66,7 @@ function ContinueDraft(): ReactNode {
       glyph={FilePenLine}
       title={words().continueDraft}
       detail={summarize(draft).facts}
-      leadsOn
+      opensScreen
       onPress={() => navigation.navigate('Details', { id: draft.id, kind: draft.kind })}
     />
   );
@@ -84,11 +84,11 @@ export function Overview(): ReactNode {
   const pause = usePause();
   const { today } = useLocalTime();
   const { unsent, failed, differing } = counts;
-  const news = loaded ? outboxNews(counts, pause, earlier.unsent) : strings().loading;
+  const status = loaded ? outboxStatus(counts, pause, earlier.unsent) : strings().loading;
   const lastSync = lastSyncAt
     ? words().lastSync(formatMoment(lastSyncAt, today))
     : strings().history.noRecentSync;
-  useAnnouncement(failed > 0 ? words().failed(failed) : news);
+  useAnnouncement(failed > 0 ? words().failed(failed) : status);
 
   return (
     <View aria-live="polite" style={styles.overview}>
@@ -96,8 +96,8 @@ export function Overview(): ReactNode {
         <Row
           glyph={Inbox}
           title={strings().outbox.title}
-          detail={news}
-          leadsOn
+          detail={status}
+          opensScreen
           onPress={() => navigation.navigate('Outbox')}
         >
           {unsent + differing > 0 && (
@@ -119,7 +119,7 @@ export function Overview(): ReactNode {
           glyph={CircleCheck}
           title={strings().history.title}
           detail={loaded ? lastSync : strings().loading}
-          leadsOn
+          opensScreen
           onPress={() => navigation.navigate('History')}
         />
         {counts.draft > 0 && <ContinueDraft />}

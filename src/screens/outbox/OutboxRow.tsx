@@ -11,7 +11,7 @@ import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/ca
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';
-import { CaptureSummary, Cover } from '../../components/CaptureSummary';
+import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import type { Question } from '../../components/Dialog';
 import type { Glyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -59,7 +59,7 @@ function deleteWarning({ doubt, serverDocId }: Capture): string {
   return doubt ? words().deleteInDoubt : words().deleteBody;
 }
 
-const startOf = ({ capture, time }: Props): string =>
+const startedText = ({ capture, time }: Props): string =>
   words().started(formatMoment(capture.createdAt, time.today));
 
 function useActions(props: Props): { actions: Action[]; busy: boolean } {
@@ -99,7 +99,7 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
     onPress: () =>
       ask({
         title: words().deleteTitle(strings().kinds[kind]),
-        body: `${summaryText(capture)}\n${startOf(props)}\n\n${deleteWarning(capture)}`,
+        body: `${summaryText(capture)}\n${startedText(props)}\n\n${deleteWarning(capture)}`,
         actions: [
           {
             label: words().deleteDocument,
@@ -134,7 +134,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useBreakpoints();
   // A queued or sending item needs no action, so Delete sits beside the text, not on its own line.
-  const aside = actions.length === 1 ? actions[0] : undefined;
+  const onlyAction = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings().kinds[capture.kind]}, ${summarize(capture).title}`;
   const shown = asInOutbox(capture);
   const glyph = awaitsReview(capture) || capture.lost ? TriangleAlert : GLYPHS[capture.state];
@@ -147,22 +147,22 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           disabled={shown.pages.length === 0}
           onPress={() => onView(capture.id)}
         >
-          <Cover capture={shown} open={files.open} />
+          <CaptureThumbnail capture={shown} open={files.open} />
         </Tappable>
         <CaptureSummary capture={shown}>
           <Text variant="secondary" color="secondary">
-            {startOf(props)}
+            {startedText(props)}
           </Text>
           <StatusLine tone={tone} glyph={glyph} label={label} />
           {detail && <Text variant="secondary">{detail}</Text>}
         </CaptureSummary>
-        {aside && !busy && (
+        {onlyAction && !busy && (
           <IconButton
             glyph={Trash}
-            label={aside.label}
-            caption={largeText ? undefined : aside.label}
+            label={onlyAction.label}
+            caption={largeText ? undefined : onlyAction.label}
             color="failed"
-            onPress={aside.onPress}
+            onPress={onlyAction.onPress}
           />
         )}
       </View>
@@ -172,7 +172,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
       {busy ? (
         <Button label={words().working} look="secondary" compact busy onPress={() => undefined} />
       ) : (
-        !aside && <ActionRow actions={actions} />
+        !onlyAction && <ActionRow actions={actions} />
       )}
     </View>
   );

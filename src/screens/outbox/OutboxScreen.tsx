@@ -60,10 +60,10 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   );
 
   async function sendAll(): Promise<void> {
-    const stuck = await alertIfFails(outbox.sendAll());
-    if (stuck === undefined) return;
+    const needingUser = await alertIfFails(outbox.sendAll());
+    if (needingUser === undefined) return;
     if (pause === 'signIn') navigation.navigate('SignIn');
-    else if (stuck > 0) platform.snackbar.show(words().needYou(stuck));
+    else if (needingUser > 0) platform.snackbar.show(words().needYou(needingUser));
     else if (pause) platform.snackbar.show(words().sendsLater);
   }
 
