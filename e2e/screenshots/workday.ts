@@ -63,7 +63,9 @@ export async function workday(lab: Lab, snap: Snap): Promise<void> {
   await server.configure((yaml) => yaml.set('serverName', 'Example Builders'));
   await server.setList('jobs', JOBS);
   await server.addUser(FOREMAN, { displayName: 'Foreman 1' });
-  await context.clock.setSystemTime(`${today()}T10:45:00`);
+  const morning = new Date(`${today()}T10:45:00`);
+  await server.advanceClock(morning.getTime() - Date.now());
+  await context.clock.setSystemTime(morning);
   const link = await startFaultProxy({ target: server.url, ca: server.ca, ...server.tls });
   try {
     const app = new App(await context.newPage(), link.url);

@@ -16,8 +16,8 @@ export function useFreshProfile(): void {
   useEffect(() => {
     if (!focused) return void (wasCovered.current = true);
     let cancel: Cancel;
-    function look(): void {
-      cancel = platform.clock.after(INTERVAL_MS, look);
+    function refresh(): void {
+      cancel = platform.clock.after(INTERVAL_MS, refresh);
       const { foreground, connection } = outbox.state.getState();
       if (!foreground || connection === 'offline' || fetching.current) return;
       if (session.state.getState().access !== 'granted') return;
@@ -25,8 +25,8 @@ export function useFreshProfile(): void {
       void session.refresh().finally(() => (fetching.current = false));
     }
     // Launch and sign-in have just fetched it.
-    if (wasCovered.current) look();
-    else cancel = platform.clock.after(INTERVAL_MS, look);
+    if (wasCovered.current) refresh();
+    else cancel = platform.clock.after(INTERVAL_MS, refresh);
     return () => cancel();
   }, [focused, outbox, platform, session]);
 }

@@ -8,21 +8,21 @@ import { useAccount, useServices } from '../shared/services';
 
 const INTERVAL_MS = 30_000;
 
-/** The office's open requests. It asks whenever Home comes into view with a link, and while it stays. */
+/** The office's open requests. It asks whenever Home comes into view online, and while it stays. */
 export function useRetakes(): Retake[] {
   const { session, outbox, platform } = useServices();
   const focused = useIsFocused();
   const account = useAccount();
   const owner = account && `${account.serverId} ${account.userId}`;
   const granted = useStore(session.state, ({ access }) => access === 'granted');
-  const inTouch = useStore(
+  const online = useStore(
     outbox.state,
     ({ foreground, connection }) => foreground && connection !== 'offline',
   );
   const [known, setKnown] = useState<{ owner: string; retakes: Retake[] }>();
 
   useEffect(() => {
-    if (!focused || !granted || !inTouch || !owner) return;
+    if (!focused || !granted || !online || !owner) return;
     const leaving = new AbortController();
     let cancel: Cancel | undefined;
     async function ask(owner: string): Promise<void> {
@@ -41,7 +41,7 @@ export function useRetakes(): Retake[] {
       leaving.abort();
       cancel?.();
     };
-  }, [focused, granted, inTouch, owner, platform, session]);
+  }, [focused, granted, online, owner, platform, session]);
 
   return known && known.owner === owner ? known.retakes : [];
 }
