@@ -16,12 +16,17 @@ export function useOpenDraft({ id, isNew }: DraftParams): boolean {
   const loaded = useCapturesLoaded();
   const { captures, outbox } = useServices();
   useEffect(() => outbox.keepDraftOpen(id), [id, outbox]);
-  const closed = useStore(captures.state, ({ all }) => {
+  const isOwn = useStore(captures.state, ({ all }) => {
     const capture = all.get(id);
-    return capture !== undefined && (capture.state !== 'draft' || !belongsTo(capture, account));
+    return !capture || belongsTo(capture, account);
   });
+  const isDraft = useStore(
+    captures.state,
+    ({ all }) => (all.get(id)?.state ?? 'draft') === 'draft',
+  );
+  const closed = !isOwn || !isDraft;
   useEffect(() => {
     if (closed && focused) navigation.popTo('Home');
   }, [closed, focused, navigation]);
-  return loaded || isNew === true;
+  return isOwn && (loaded || isNew === true);
 }
