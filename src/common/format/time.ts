@@ -14,8 +14,14 @@ export function formatTime(instant: string): string {
   return format(new Date(instant), TIME);
 }
 
+/** A search of History asks for the day of every document, and a formatter is slow to make. */
+const shortDays = new Map<string, string>();
+
 export function formatShortDay(day: string): string {
-  return format(noonOf(day), DAY);
+  const key = `${dateLocale()} ${day}`;
+  const text = shortDays.get(key) ?? format(noonOf(day), DAY);
+  shortDays.set(key, text);
+  return text;
 }
 
 /** To stand inside a sentence: "today at 2:41 PM". */
