@@ -2,7 +2,8 @@ import type { RenderedPage } from '../interfaces/pixels';
 import type { Jpeg } from '../interfaces/platform';
 import type { Capture, Page } from '../model/capture';
 import { MAX_PAGES } from '../model/limits';
-import type { CaptureStore } from '../storage/captureStore';
+import type { CaptureStore, Change } from '../storage/captureStore';
+import { ifDraft } from './updateDraft';
 
 /** Pages that are yet to be stored, and their files by name. */
 export interface NewPages {
@@ -55,12 +56,9 @@ export function writeDraft(
   captures: CaptureStore,
   id: string,
   { files }: Pick<NewPages, 'files'>,
-  change: (draft: Capture) => Capture | undefined,
+  change: Change,
 ): Promise<Capture | undefined> {
   return captures
-    .writeWithFiles(files, (all) => {
-      const draft = all.get(id);
-      return draft?.state === 'draft' ? change(draft) : undefined;
-    })
+    .writeWithFiles(files, (all) => ifDraft(all.get(id), change))
     .finally(() => releaseFiles({ files }));
 }

@@ -1,10 +1,15 @@
+import type { Capture } from '../model/capture';
 import type { CaptureStore, Change } from '../storage/captureStore';
 
-/** Changes the capture only if it is still a draft when the write has its turn. */
+/** Applies the change only if the capture is still a draft when the write has its turn. */
+export function ifDraft(capture: Capture | undefined, change: Change): Capture | undefined {
+  return capture?.state === 'draft' ? change(capture) : undefined;
+}
+
 export async function updateDraft(
   captures: CaptureStore,
   id: string,
   change: Change,
 ): Promise<void> {
-  await captures.update(id, (draft) => (draft.state === 'draft' ? change(draft) : undefined));
+  await captures.update(id, (capture) => ifDraft(capture, change));
 }
