@@ -128,6 +128,15 @@ test('a file that a crash left behind is swept at launch', async () => {
   await rig.until(async () => expect(await rig.files()).toEqual(kept));
 });
 
+test('words that a crash left without their page are swept at launch', async () => {
+  const rig = await newRig();
+  const kept = `text/${rig.item(await rig.draft()).pages[0].localUri}`;
+  await rig.device.platform.records.setMany({ [kept]: 'kept', 'text/removed.jpg': 'orphan' });
+  await rig.relaunch();
+  await rig.until(async () => expect(await rig.storedText()).not.toContain('orphan'));
+  expect(await rig.storedText()).toContain(kept);
+});
+
 test('a full disk is explained, damages nothing, and sending resumes after it', async () => {
   const rig = await newRig();
   const queued = await rig.saveOffline();

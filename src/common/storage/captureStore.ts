@@ -11,7 +11,7 @@ import type { Observable } from '../utils/observable';
 import type { Picture, Platform } from '../interfaces/platform';
 import { captureFormat1 } from './captureFormat1';
 import { decode, encode, reading, writing } from './format';
-import { pageTextKey } from './pageTexts';
+import { namesWithText, pageTextKey } from './pageTexts';
 
 const KEY_PREFIX = 'capture/';
 /** Small enough that a tap gets through between two batches. */
@@ -46,7 +46,7 @@ export interface CaptureStore {
     contents: Record<string, Picture>,
     plan: (all: Captures) => Capture | undefined,
   ): Promise<Capture | undefined>;
-  /** Removes the files that a crash left behind. */
+  /** Removes the files and page texts that a crash left behind. */
   sweep(): Promise<void>;
   idle(): Promise<void>;
 }
@@ -106,7 +106,6 @@ export function createCaptureStore({
   // A file that will not go now harms nothing, and the next sweep tries again.
   async function removeFiles(names: string[]): Promise<void> {
     for (const name of names) {
-      // The text goes first, since only the file lets a sweep find it.
       await records
         .removeMany([pageTextKey(name)])
         .then(() => files.remove(name))
@@ -208,9 +207,9 @@ export function createCaptureStore({
       await loading;
       // There is no telling which files an unreadable record names.
       if (state.getState().unreadable > 0) return;
-      const names = await reading(files.list());
+      const names = new Set([...(await reading(files.list())), ...(await namesWithText(records))]);
       await removeFiles(
-        names.filter((name) => !fileUses.has(name) && !filesBeingWritten.has(name)),
+        Array.from(names).filter((name) => !fileUses.has(name) && !filesBeingWritten.has(name)),
       );
     },
   };

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Records } from '../interfaces/platform';
 import type { Page } from '../model/page';
-import { decode, encode, writing } from './format';
+import { decode, encode, reading, writing } from './format';
 
 // A page's words have a record of their own, so that launch does not load them. It is named after
 // the page's file, and removed with it.
@@ -13,8 +13,18 @@ const storedTextSchema = z.object({
 });
 export type StoredText = z.infer<typeof storedTextSchema>;
 
+const KEY_PREFIX = 'text/';
+
 export function pageTextKey(fileName: string): string {
-  return `text/${fileName}`;
+  return KEY_PREFIX + fileName;
+}
+
+/** The names of the page files whose words are stored, whether or not the files still exist. */
+export async function namesWithText(records: Records): Promise<string[]> {
+  const keys = await reading(records.getAllKeys());
+  return keys
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length));
 }
 
 export function writePageText(records: Records, page: Page, text: StoredText): Promise<void> {
