@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { startBackgroundSending } from '../../src/common/services/backgroundSending';
-import { ANY, newRig } from './rig';
+import { ANY, newRig, PAGE, SECOND } from './rig';
 
 function start(rig, readsPages = true) {
   const requests = [];
@@ -23,6 +24,21 @@ test('runs are wanted only while saved work waits, and one in a dead zone ends',
   expect(rig.item(id).state).toBe('sent');
   expect(requests.at(-1)).toBe(false);
   expect(await rig.server.documents()).toHaveLength(1);
+});
+
+test('a request that a run finds frozen times out at no cost', async () => {
+  const rig = await newRig();
+  rig.device.setForeground(false);
+  rig.proxy.inject(PAGE, 'stall', { times: 1 });
+  const id = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
+
+  const running = start(rig).sending.run();
+  await setImmediate();
+  rig.clock.advance(30 * SECOND);
+  await rig.until(() => expect(rig.item(id).state).toMatch(/sent|failed/));
+  await running;
+  expect(rig.item(id)).toMatchObject({ state: 'sent', attemptCount: 0 });
 });
 
 test('a run that cannot read pages leaves an unchecked document, and sends the rest', async () => {

@@ -67,15 +67,19 @@ describe('a delete', () => {
     expect(sent).toMatchObject({ deletedTooLate: true, serverDocId, receivedAt, fieldValues });
   });
 
-  test('whose cancel call fails is tried again a minute later', async () => {
+  test.each([
+    ['an error', { status: 500 }],
+    ["a portal's empty object", { status: 200, body: {} }],
+  ])('whose cancel call gets %s is tried again a minute later', async (_, reply) => {
     const rig = await newRig();
     const id = await withDelayedCreate(rig);
-    rig.proxy.inject(CANCEL, { status: 500 }, { times: 1 });
+    rig.proxy.inject(CANCEL, reply, { times: 1 });
     await rig.app.outbox.delete(id);
     await rig.until(() => expect(rig.proxy.count(CANCEL)).toBe(1));
     expect(rig.item(id).state).toBe('deleted');
     rig.clock.advance(MINUTE);
     await settled(rig, id);
+    expect(await serverPageFiles(rig)).toEqual([]);
   });
 });
 

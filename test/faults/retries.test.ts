@@ -89,6 +89,43 @@ test('a timeout while the app was suspended costs no attempt', async () => {
   expect((await rig.reaches(id, 'sent')).attemptCount).toBe(0);
 });
 
+test('a timeout costs no attempt after pages that had expired went again', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(CREATE, 'stall', { times: 1 });
+  const id = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(CREATE)).toBe(1));
+  await rig.app.session.switchUser();
+  await rig.reaches(id, 'queued');
+  await rig.server.advanceClock(100 * DAY);
+
+  rig.proxy.inject(CREATE, 'stall', { skip: 1, times: 1 });
+  await rig.signIn();
+  await rig.until(() => expect([rig.proxy.count(PAGE), rig.proxy.count(CREATE)]).toEqual([2, 3]));
+  rig.clock.advance(30 * SECOND);
+  await rig.until(() => expect(rig.item(id).state).toMatch(/sent|failed/));
+  expect(rig.item(id)).toMatchObject({ state: 'sent', attemptCount: 0 });
+});
+
+test('a link that is lost while the server is full costs one attempt, not two', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(PAGE, 'stall', { times: 1 });
+  const stalled = await rig.save();
+  await rig.until(() => expect(rig.proxy.count(PAGE)).toBe(1));
+  rig.clock.advance(20 * SECOND);
+  rig.proxy.inject(PAGE, problem(507, 'storage_full'), { times: 1 });
+  const waiting = await rig.save();
+  await rig.pauses('serverFull');
+  await rig.reaches(waiting, 'queued');
+
+  rig.proxy.inject(ANY, { status: 502 });
+  rig.clock.advance(10 * SECOND);
+  await rig.reaches(stalled, 'failed');
+  rig.clock.advance(30 * SECOND);
+  await rig.pauses('unreachable');
+  await rig.until(() => expect(rig.item(waiting).state).not.toBe('sending'));
+  expect(rig.item(waiting)).toMatchObject({ state: 'queued', attemptCount: 0 });
+});
+
 test('each kind of error has its own text, which survives a restart', async () => {
   const rig = await newRig();
   const cases = [
