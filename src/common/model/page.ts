@@ -124,7 +124,7 @@ export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): str
   return original ? [localUri, thumbnailUri, original.localUri] : [localUri, thumbnailUri];
 }
 
-/** For Save. Storing these pages removes the originals' files. */
+/** For pages that leave their draft. Storing these pages removes the originals' files. */
 export function withoutOriginals(pages: readonly Page[]): Page[] {
   return pages.map(({ original: _original, unfinished: _unfinished, ...page }) => page);
 }

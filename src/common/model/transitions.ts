@@ -10,6 +10,7 @@ import {
 } from './capture';
 import { KINDS } from './kinds';
 import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
+import { withoutOriginals } from './page';
 import type { SendProblem } from './sendProblem';
 
 // Every change of state is made here. Each gives undefined if the capture's state forbids it, and
@@ -156,12 +157,14 @@ export function markSent(
   const deleted = capture.state === 'deleted';
   const mayDiffer = !deleted && (office.contentDiffers || capture.doubt === 'edited');
   const differs = mayDiffer && !isOfficeVersion(capture, office);
+  // An original is kept only while its page is in a draft.
+  const lateEdits = { ...versionOf(capture), pages: withoutOriginals(capture.pages) };
   return move(withOfficeVersion(capture, office), [...UNSENT, 'deleted'], {
     state: 'sent',
     ...NO_FAILURE,
     doubt: undefined,
     sentAt: instantOf(now),
-    unsentVersion: differs ? versionOf(capture) : capture.unsentVersion,
+    unsentVersion: differs ? lateEdits : capture.unsentVersion,
     deletedPageIds: undefined,
     deletedTooLate: deleted || undefined,
   });
