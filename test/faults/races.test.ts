@@ -43,6 +43,16 @@ test.each([
   expect(rig.item(id).pages).toHaveLength(after);
 });
 
+test('a draft that is deleted while its pictures are being imported does not come back', async () => {
+  const rig = await newRig();
+  const id = await rig.draft();
+  const { images } = rig.device.platform;
+  const { encode } = images;
+  images.encode = (...given) => rig.app.outbox.delete(id).then(() => encode(...given));
+  await rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
+  expect([rig.item(id), await rig.files()]).toEqual([undefined, []]);
+});
+
 test('closing the app just after a lost connection neither hangs nor costs an attempt', async () => {
   const rig = await newRig();
   rig.proxy.inject(/./, 'dropRequest');

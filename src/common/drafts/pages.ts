@@ -63,6 +63,8 @@ export interface Pages {
   remove(id: string, pageId: string): Promise<void>;
   move(id: string, pageId: string, toIndex: number): Promise<void>;
   keepAnyway(id: string, pageId: string): Promise<void>;
+  /** For a draft that is being deleted, so that a pending page does not store it again. */
+  abandon(id: string): void;
   /** Resolves once every picture given so far is refused, or stored and scanned. */
   settled(): Promise<void>;
 }
@@ -92,6 +94,7 @@ export function createPages(
   settings: SettingsStore,
 ): Pages {
   const pending = createStore<Record<string, readonly string[]>>(() => ({}));
+  const abandonedIds = new Set<string>();
   const storeQueue = new Mutex();
   const finishQueue = new Mutex();
   const inTurn = <T>(step: keyof typeof PRIORITY, work: () => Promise<T> | T): Promise<T> =>
@@ -116,8 +119,8 @@ export function createPages(
 
   function startDraft(id: string, kind: DocKind): Capture | undefined {
     const { account } = session.state.getState();
-    const ids = { id, clientRequestId: platform.newId() };
-    return account ? newDraft(ids, kind, account, platform.clock.now()) : undefined;
+    if (!account || abandonedIds.has(id)) return undefined;
+    return newDraft({ id, clientRequestId: platform.newId() }, kind, account, platform.clock.now());
   }
 
   function place(
@@ -249,6 +252,7 @@ export function createPages(
     pending,
     count,
     pagesLeft,
+    abandon: (id) => void abandonedIds.add(id),
     settled: () => inTurn('original', () => undefined),
 
     shoot: async (draft, take) =>

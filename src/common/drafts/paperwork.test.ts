@@ -1,5 +1,6 @@
 import { editedTooLate, unanswered } from '../../../test/faults/doubt';
-import { DAY, newRig } from '../../../test/faults/rig';
+import { CREATE, DAY, newRig } from '../../../test/faults/rig';
+import { rebuild } from '../../../test/server/rebuild';
 
 const SALE = ['Deck screws 39.35', 'SUBTOTAL 39.35', 'TAX 3.15', 'TOTAL 42.50'];
 const HILLTOP = ['HILLT0P HDWE', '120 Main Street', '(614) 555-0141', ...SALE];
@@ -46,6 +47,27 @@ test('a corrected merchant is suggested to that user alone, after History has fo
   await rig.app.signOut();
   await rig.signIn('driver2');
   expect(rig.item(await readDraft(rig, HILLTOP)).fieldValues.merchant).not.toBe('Hilltop Hardware');
+});
+
+test.each([
+  ['restored', (rig) => rig.server.backUp()],
+  ['rebuilt', (rig) => () => rebuild(rig.server)],
+])('a corrected merchant follows its user to a new id on a %s server', async (_, prepare) => {
+  const rig = await newRig();
+  const forgetUser = await prepare(rig);
+  const addAndSignIn = async () => {
+    await rig.server.addUser('lee');
+    await rig.signIn('lee');
+  };
+  await addAndSignIn();
+  const first = await send(rig, await readDraft(rig, HILLTOP), { merchant: 'Hilltop Hardware' });
+  await forgetUser();
+  await addAndSignIn();
+  await rig.app.earlierWork.accept();
+  await rig.until(() => expect(rig.item(first.id).userId).not.toBe(first.userId));
+
+  expect(rig.item(await readDraft(rig, HILLTOP)).fieldValues.merchant).toBe('Hilltop Hardware');
+  expect((await rig.storedText()).match(/"learned\//g)).toHaveLength(1);
 });
 
 test('a page’s words reach the office with no card number, and leave the phone with the page', async () => {
@@ -171,6 +193,25 @@ test('a retake keeps the pages that were added too late', async () => {
   const { serverDocId, kind } = await rig.reaches(id, 'sent');
   const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
   expect(retake.pages).toMatchObject([{ localUri }]);
+});
+
+test('a page that was added too late does not keep the whole photo that it was cut from', async () => {
+  const rig = await newRig();
+  const lift = rig.proxy.inject(CREATE, 'dropReply');
+  const id = await readDraft(rig, HILLTOP);
+  await rig.app.drafts.save(id, { date: rig.today(), jobNumber: '7' });
+  await rig.reaches(id, 'failed');
+  lift();
+  rig.device.setConnection('offline');
+  await rig.app.outbox.edit(id);
+  await rig.app.pages.add(rig.item(id), [await rig.picture()]);
+  await rig.app.pages.crop(rig.item(id), rig.item(id).pages[1].id, 'original');
+  const { localUri, original } = rig.item(id).pages[1];
+
+  rig.device.setConnection('wifi');
+  expect((await rig.reaches(id, 'sent')).unsentVersion.pages).toMatchObject([{}, { localUri }]);
+  await rig.until(async () => expect(await rig.files()).not.toContain(original.localUri));
+  expect(await rig.files()).toContain(localUri);
 });
 
 test('a card number in the name of a PDF is not stored', async () => {

@@ -62,7 +62,7 @@ function failedAsKindDisabled({ lastError }: Capture): boolean {
 }
 
 export function createOutbox(context: OutboxContext): Outbox {
-  const { platform, captures, session, pauseMonitor } = context;
+  const { platform, captures, pages, session, pauseMonitor } = context;
   const { clock, log, newId } = platform;
   const sender = createSender(context);
   const checks = createServerChecks(context);
@@ -84,6 +84,7 @@ export function createOutbox(context: OutboxContext): Outbox {
   /** Writes first, so that nothing that the server does can delay or lose the delete. */
   async function deleteUnsent(ids: string[]): Promise<void> {
     const stored = (): Capture[] => ids.flatMap((id) => captures.get(id) ?? []);
+    ids.forEach(pages.abandon);
     // The server cannot have heard of a draft that was never saved.
     await captures.remove(() =>
       stored().filter(({ state, routing }) => state === 'draft' && !routing),

@@ -46,12 +46,12 @@ export function createServices(platform: Platform): Services {
   const captures = createCaptureStore(platform);
   const space = createSpace(device);
   const session = createSession(platform);
-  const earlierWork = createEarlierWork(session, captures, log);
+  const earlierWork = createEarlierWork(platform, session, captures);
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages, platform);
   const pauseMonitor = createPauseMonitor(platform, session, settings);
   const recognition = createRecognition(platform, captures, session, pauseMonitor);
-  const outbox = createOutbox({ platform, captures, settings, session, recognition, pauseMonitor });
+  const outbox = createOutbox({ platform, captures, pages, session, recognition, pauseMonitor });
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
   let cleaningUp = Promise.resolve();

@@ -1,7 +1,7 @@
-import { belongsTo, type Capture, type Owner } from '../model/capture';
-import type { Cancel, Log } from '../interfaces/platform';
-import type { Captures } from '../model/capture';
+import { belongsTo, type Capture, type Captures, type Owner } from '../model/capture';
+import type { Cancel, Platform } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
+import { moveLearnedNames } from '../storage/learnedNames';
 import type { Account, Person } from '../storage/sessionRecords';
 import { differsOnlyInDisplayName, isEarlierAccount } from './people';
 import type { Session } from './session';
@@ -10,7 +10,7 @@ import type { SessionState } from './sessionState';
 /**
  * Captures that the user made under an id which the server has forgotten. After a restore they
  * become the user's again by themselves. Those for an earlier server at this address wait for the
- * user's word. A failed write rejects with a `StorageError`.
+ * user's word. Learned names go with them. A failed write rejects with a `StorageError`.
  */
 export interface EarlierWork {
   start(): Cancel;
@@ -20,32 +20,25 @@ export interface EarlierWork {
   discard(): Promise<void>;
 }
 
-function capturesOf(
-  all: Captures,
-  { server, account, people }: SessionState,
-  isWanted: (person: Person, account: Account) => boolean,
-): Capture[] {
-  const owners = people.filter(
-    (person) => account && person.baseUrl === server?.baseUrl && isWanted(person, account),
+/** Whether someone who has signed in at this address is meant, given who is signed in now. */
+type OwnerTest = (person: Person, account: Account) => boolean;
+
+const isFromBeforeRestore: OwnerTest = (person, account) =>
+  person.serverId === account.serverId && isEarlierAccount(person, account);
+
+const isOfEarlierServer: OwnerTest = (person, account) =>
+  person.serverId !== account.serverId && isEarlierAccount(person, account);
+
+function ownersOf({ server, account, people }: SessionState, test: OwnerTest): Person[] {
+  return people.filter(
+    (person) => account && person.baseUrl === server?.baseUrl && test(person, account),
   );
+}
+
+function capturesOf(all: Captures, state: SessionState, test: OwnerTest): Capture[] {
+  const owners = ownersOf(state, test);
   if (owners.length === 0) return [];
   return Array.from(all.values()).filter((item) => owners.some((one) => belongsTo(item, one)));
-}
-
-function fromBeforeRestore(all: Captures, state: SessionState): Capture[] {
-  return capturesOf(
-    all,
-    state,
-    (person, account) => person.serverId === account.serverId && isEarlierAccount(person, account),
-  );
-}
-
-function forEarlierServer(all: Captures, state: SessionState): Capture[] {
-  return capturesOf(
-    all,
-    state,
-    (person, account) => person.serverId !== account.serverId && isEarlierAccount(person, account),
-  );
 }
 
 function countOf(captures: Capture[]): { unsent: number; sent: number } {
@@ -62,7 +55,7 @@ export function countForEarlierServer(
   all: Captures,
   state: SessionState,
 ): { unsent: number; sent: number } {
-  return countOf(forEarlierServer(all, state));
+  return countOf(capturesOf(all, state, isOfEarlierServer));
 }
 
 /** Unsent captures that would be the user's, had they been added again under the same name. */
@@ -77,22 +70,40 @@ function movedTo({ serverId, userId }: Owner, capture: Capture): Capture {
   return { ...capture, serverId, userId, pages };
 }
 
-export function createEarlierWork(session: Session, captures: CaptureStore, log: Log): EarlierWork {
-  async function takeOver(select: typeof forEarlierServer): Promise<void> {
+export function createEarlierWork(
+  { log, records }: Pick<Platform, 'log' | 'records'>,
+  session: Session,
+  captures: CaptureStore,
+): EarlierWork {
+  /** A failure costs only suggestions, so it does not hold the captures back. */
+  async function takeOverNames(test: OwnerTest): Promise<void> {
+    const state = session.state.getState();
+    if (!state.account) return;
+    for (const earlier of ownersOf(state, test)) {
+      await moveLearnedNames(records, earlier, state.account).catch((error: unknown) =>
+        log.error('learned names not taken over', error),
+      );
+    }
+  }
+
+  async function takeOver(test: OwnerTest): Promise<void> {
     await captures.whenLoaded();
+    // The names go first, since the user is asked again only while there are captures to move.
+    await takeOverNames(test);
     const moved = await captures.write((all) => {
       const state = session.state.getState();
       const { account } = state;
-      return account ? select(all, state).map((capture) => movedTo(account, capture)) : [];
+      return account
+        ? capturesOf(all, state, test).map((capture) => movedTo(account, capture))
+        : [];
     });
     if (moved.length > 0) log.info('earlier work taken over', { captures: moved.length });
   }
 
   /** After a failed write, the session's next change tries again. */
   function takeOverAfterRestore(): void {
-    const { account, people } = session.state.getState();
-    if (!account || !people.some((person) => isEarlierAccount(person, account))) return;
-    takeOver(fromBeforeRestore).catch((error: unknown) =>
+    if (ownersOf(session.state.getState(), isFromBeforeRestore).length === 0) return;
+    takeOver(isFromBeforeRestore).catch((error: unknown) =>
       log.error('taking over earlier work failed', error),
     );
   }
@@ -102,7 +113,8 @@ export function createEarlierWork(session: Session, captures: CaptureStore, log:
       takeOverAfterRestore();
       return session.state.subscribe(takeOverAfterRestore);
     },
-    accept: () => takeOver(forEarlierServer),
-    discard: () => captures.remove((all) => forEarlierServer(all, session.state.getState())),
+    accept: () => takeOver(isOfEarlierServer),
+    discard: () =>
+      captures.remove((all) => capturesOf(all, session.state.getState(), isOfEarlierServer)),
   };
 }
