@@ -1,6 +1,6 @@
-import { readPaper } from '../reading/readPaper';
+import * as readers from '../reading/readPaper';
 
 /** A phone's bundle is one file, so only the browser's twin has anything to fetch. */
-export function loadReaders(): Promise<{ readPaper: typeof readPaper }> {
-  return Promise.resolve({ readPaper });
+export function loadReaders(): Promise<typeof readers> {
+  return Promise.resolve(readers);
 }
