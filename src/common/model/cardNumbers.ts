@@ -44,7 +44,7 @@ function canBecomeCard({ digits }: Span): boolean {
 }
 
 /** Each run of digits in the text, as its groups. */
-function runsIn(text: string): Span[][] {
+export function digitRunsIn(text: string): Span[][] {
   return Array.from(withAsciiDigits(text).matchAll(DIGIT_RUN), (run) =>
     Array.from(run[0].matchAll(/\d+/g), ({ 0: digits, index }) => {
       const start = run.index + index;
@@ -53,17 +53,17 @@ function runsIn(text: string): Span[][] {
   );
 }
 
-function join(first: Span, last: Span): Span {
+export function joinSpans(first: Span, last: Span): Span {
   return { start: first.start, end: last.end, digits: first.digits + last.digits };
 }
 
 /** The numbers that a run may mean: all of it, or a part that is grouped as cards are printed. */
 function numbersIn(groups: Span[]): Span[] {
-  const numbers = [groups.reduce(join)];
+  const numbers = [groups.reduce(joinSpans)];
   groups.forEach((_, at) => {
     let number: Span | undefined;
     for (const group of groups.slice(at, at + MOST_GROUPS)) {
-      number = number ? join(number, group) : group;
+      number = number ? joinSpans(number, group) : group;
       numbers.push(number);
       if (group.digits.length < 4) break;
     }
@@ -74,7 +74,7 @@ function numbersIn(groups: Span[]): Span[] {
 /** Plausible full card numbers (issuer prefix, length and check digit), in order. */
 export function findCards(text: string): Span[] {
   const cards: Span[] = [];
-  for (const card of runsIn(text).flatMap(numbersIn).filter(isCard)) {
+  for (const card of digitRunsIn(text).flatMap(numbersIn).filter(isCard)) {
     if (card.start >= (cards[cards.length - 1]?.end ?? 0)) cards.push(card);
   }
   return cards;
@@ -83,7 +83,7 @@ export function findCards(text: string): Span[] {
 /** The number at the caret, if a few more digits can make a card number of it. */
 export function findUnfinishedCard(text: string, caret: number): Span | undefined {
   const typedUpTo = withAsciiDigits(text.slice(0, caret)).replace(/[^\da-z]{1,3}$/i, '').length;
-  return runsIn(text)
+  return digitRunsIn(text)
     .flatMap(numbersIn)
     .find((number) => number.start <= caret && typedUpTo <= number.end && canBecomeCard(number));
 }
