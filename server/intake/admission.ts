@@ -3,6 +3,7 @@ import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/d
 import { validate } from '../../src/common/model/validation';
 import { fieldErrorIn } from '../../src/common/strings/fieldErrorIn';
 import { fieldErrors as english } from '../../src/common/strings/fields';
+import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
 import { plainText } from './plainText';
@@ -38,13 +39,13 @@ export function admit(
   const captured = [...setups.captured, ...setups.current].find(
     ({ serverTypeId }) => serverTypeId === submission.serverTypeId,
   );
-  if (!captured) throw invalidFields({ serverTypeId: 'The server has no such document type' });
+  if (!captured) throw invalidFields({ serverTypeId: refusals.unknownType });
   const type = setups.current.find(({ kind }) => kind === captured.kind);
   if (!type || !user.kinds.includes(type.kind)) {
     throw new Refusal('kind_disabled', 'This kind of document is not enabled for this user.');
   }
   if (![captured.routeQueueId, type.routeQueueId].includes(submission.routeQueueId)) {
-    throw invalidFields({ routeQueueId: 'This type of document does not go to that queue' });
+    throw invalidFields({ routeQueueId: refusals.wrongQueue });
   }
 
   const fields = fieldsToCheck(captured, type);
@@ -57,8 +58,7 @@ export function admit(
     Object.entries(errors).map(([key, error]) => [key, fieldErrorIn(english, error)]),
   );
   for (const [key, value] of Object.entries(submission.fieldValues)) {
-    if (value && !fields.some((field) => field.key === key))
-      messages[key] = 'There is no such field';
+    if (value && !fields.some((field) => field.key === key)) messages[key] = refusals.unknownField;
   }
   if (Object.keys(messages).length > 0) throw invalidFields(messages);
   return { type, values };

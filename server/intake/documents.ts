@@ -7,6 +7,7 @@ import {
   type StatusReply,
   type Submission,
 } from '../../src/common/api/protocol';
+import { refusals } from '../../src/common/strings/refusals';
 import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
@@ -84,7 +85,7 @@ export class Documents {
         const first = requestId && this.find(user, requestId);
         if (first) return { first };
         if (requestId && this.isCancelled(user, requestId)) {
-          throw new Refusal('request_cancelled', 'This request was cancelled.');
+          throw new Refusal('request_cancelled', refusals.cancelled);
         }
         requireLicense(user);
         if (!parsed.success) throw malformed(parsed.error);
@@ -187,7 +188,7 @@ export class Documents {
       current: settings.current.docTypes,
     });
     if (corrects && !this.mayCorrect(user, corrects)) {
-      throw invalidFields({ corrects: 'No document of yours has that id' });
+      throw invalidFields({ corrects: refusals.unknownOriginal });
     }
     const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
     const files = pages.map(({ file }) => file);

@@ -1,3 +1,4 @@
+import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
@@ -76,7 +77,7 @@ export class Pages {
     const { db, pageFiles, log } = this.parts;
     const differs = damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256;
     if (differs || pdfPageCountOf(damaged.file) !== pdfPageCountOf(arrived.file)) {
-      throw new Refusal('page_differs', 'This is not the picture that the document was sent with.');
+      throw new Refusal('page_differs', refusals.pageDiffers);
     }
     await pageFiles.move(arrived.file, damaged.file);
     const sql = 'UPDATE pages SET sha256 = ?, bytes = ?, damaged = 0 WHERE ref = ?';
