@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import type { ListEntry } from '../../src/common/model/docTypes';
 import { digest } from '../utils/digest';
+import { workerIn } from '../utils/workerIn';
 import { AdminError } from '../errors';
 import { parsePickList } from './pickList';
 import type { ListSource } from './schema';
@@ -46,12 +45,7 @@ const workerMutex = new Mutex();
 export async function pickListInBackground(contents: ListContents): Promise<PickList> {
   if (contents.bytes.length < WORKER_FROM_BYTES) return pickListOf(contents);
   return workerMutex.runExclusive(async () => {
-    // The worker is beside this file, both in the source and in the build.
-    const extension = path.extname(__filename);
-    const worker = new Worker(path.join(__dirname, `listWorker${extension}`), {
-      workerData: contents,
-      execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
-    });
+    const worker = workerIn(__dirname, 'listWorker', { workerData: contents });
     const [list] = await once(worker, 'message');
     return list as PickList;
   });

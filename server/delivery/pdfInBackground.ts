@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import path from 'node:path';
-import { MessageChannel, Worker } from 'node:worker_threads';
+import { MessageChannel, type Worker } from 'node:worker_threads';
 import { asBuffer } from '../utils/asBuffer';
+import { workerIn } from '../utils/workerIn';
 import type { PdfContents } from './pdf/pdfWriter';
 import type { PdfJob, PdfReply } from './pdfWriterWorker';
 
@@ -9,10 +9,7 @@ let worker: Worker | undefined;
 let openJobs = 0;
 
 function startWorker(): Worker {
-  // The worker is beside this file, both in the source and in the build.
-  const extension = path.extname(__filename);
-  const started = new Worker(path.join(__dirname, `pdfWriterWorker${extension}`), {
-    execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
+  const started = workerIn(__dirname, 'pdfWriterWorker', {
     // Photos lie outside the heap, and are freed only as often as this fills.
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import { MAX_PDF_BYTES } from '../../src/common/model/limits';
 import { MAX_PDF_PAGES, type PdfCount, type PdfFault } from '../../src/common/utils/pdfFile';
 import { codeOf, Refusal } from '../errors';
+import { workerIn } from '../utils/workerIn';
 
 const LONGEST_CHECK_MS = 20_000;
 const MOST_HEAP_MB = 192;
@@ -27,11 +26,8 @@ export function pdfRefusal(fault: PdfFault): Refusal {
 const workerMutex = new Mutex();
 
 async function countInWorker(bytes: Buffer): Promise<PdfCount> {
-  // The worker is beside this file, both in the source and in the build.
-  const extension = path.extname(__filename);
-  const worker = new Worker(path.join(__dirname, `pdfWorker${extension}`), {
+  const worker = workerIn(__dirname, 'pdfWorker', {
     workerData: bytes,
-    execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
     resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
   });
   try {
