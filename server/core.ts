@@ -9,6 +9,7 @@ import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
 import { createOffice, type Office } from './office/office';
+import { serverIdOf } from './store/serverId';
 
 /** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
 export interface Core {
@@ -26,8 +27,7 @@ export interface Core {
 }
 
 export function createCore(parts: CoreParts): Core {
-  const server = parts.db.get<{ id: string }>('SELECT id FROM server');
-  if (!server) throw new Error('The database has lost its server id');
+  const serverId = serverIdOf(parts.db);
   const users = new Users(parts.db, parts.passwordCost);
   const sessions = new Sessions(parts, users);
   const setups = new Setups(parts);
@@ -48,7 +48,7 @@ export function createCore(parts: CoreParts): Core {
     info: () => ({
       serverName: parts.settings.current.config.serverName,
       apiVersion: API_VERSION,
-      serverId: server.id,
+      serverId,
     }),
     async removeExpired() {
       await Promise.all([

@@ -1,3 +1,4 @@
+import { canonicalName } from '../../src/common/api/protocol';
 import type { DocKind } from '../../src/common/model/docTypes';
 import { fold } from '../../src/common/utils/fold';
 import { isReportLine } from '../config/reportLines';
@@ -5,6 +6,7 @@ import {
   cellOf,
   readTable,
   requireFit,
+  requireUnshortened,
   rowMistake,
   type Row,
   type TableShape,
@@ -12,7 +14,6 @@ import {
 import { AdminError } from '../errors';
 import { parseKinds } from './kinds';
 import { findStaffColumns, type StaffColumns } from './staffColumns';
-import { canonicalName } from './users';
 
 const MAX_NAME_LENGTH = 200;
 const YES = /^(y|yes|true|1|x|si|verdadero|wahr|vrai|✓|✔)$/;
@@ -73,12 +74,7 @@ function memberOf(row: Row, columns: StaffColumns): StaffMember {
   const cell = (column: number | undefined): string => cellOf(row, column);
   const username = canonicalName(cell(columns.username));
   if (!username) throw rowMistake(row, 'has no username. Fill it in or delete the row');
-  if (/^\d[.,]\d+e\+\d+$/.test(username)) {
-    throw rowMistake(
-      row,
-      `has "${username}", a number that Excel has shortened. Format its column as text`,
-    );
-  }
+  requireUnshortened(row, username);
   const displayName =
     cell(columns.displayName) || `${cell(columns.firstName)} ${cell(columns.lastName)}`.trim();
   if (displayName.length > MAX_NAME_LENGTH) {

@@ -51,8 +51,6 @@ export function needsSeat({
   return !office || kinds.length > 0;
 }
 
-export { canonicalName };
-
 export function requireLicense(user: User): void {
   if (!user.licensed) throw new Refusal('unlicensed', 'This user has no license.');
 }

@@ -1,14 +1,15 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { startOfDay } from 'date-fns/startOfDay';
+import { canonicalName } from '../../src/common/api/protocol';
 import { isDay, noonOf } from '../../src/common/utils/days';
-import { canonicalName } from '../accounts/users';
 import type { DataFolder } from '../dataFolder';
 import { plainRecord } from '../delivery/indexFile';
 import { PendingDeliveries, type DocumentFilter } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
 import { documentDay, netCents } from '../office/catalog/facts';
-import { keyFieldsOf, momentOf } from '../office/documentView';
+import { keyFieldsOf } from '../office/documentView';
 import type { Database } from '../store/database';
+import { momentOf } from '../utils/time';
 import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
 import { docTypesIn, printCsv, searchDocuments, type ListEntry } from './documentSearch';

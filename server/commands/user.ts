@@ -6,6 +6,7 @@ import { PASSWORD_COST } from '../accounts/passwords';
 import { hasPassword, needsSeat, Users, type NewUser, type User } from '../accounts/users';
 import { readConfig } from '../config/configFile';
 import { AdminError } from '../errors';
+import { momentOf } from '../utils/time';
 import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
 import { addUserSetupCommands } from './userSetup';
 
@@ -60,12 +61,7 @@ async function askWhichPerson(
 }
 
 function describeContact(user: User): string {
-  // Swedish writes local time as 2027-01-05 07:30.
-  if (user.lastContactAt !== null)
-    return new Date(user.lastContactAt).toLocaleString('sv', {
-      dateStyle: 'short',
-      timeStyle: 'short',
-    });
+  if (user.lastContactAt !== null) return momentOf(user.lastContactAt);
   return hasPassword(user) ? '-' : 'no password yet';
 }
 

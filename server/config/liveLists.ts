@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { coalesce } from '../utils/coalesce';
+import { withTimeout } from '../utils/withTimeout';
 import type { DataFolder } from '../dataFolder';
 import { messageOf } from '../errors';
 import type { ConfigFile } from './configFile';
@@ -9,7 +10,7 @@ import { stampOf } from './reloading';
 import type { ListSource } from './schema';
 
 /** How long a file may take to answer before everything else goes on without it. */
-const PATIENCE_SECONDS = 2;
+const FILE_TIMEOUT_SECONDS = 2;
 
 /** A list's last good entries, and why its file gives no newer ones. */
 export interface ListState extends PickList {
@@ -17,14 +18,11 @@ export interface ListState extends PickList {
 }
 
 function settlesInTime(work: Promise<unknown>): Promise<boolean> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_SECONDS * 1000, false);
-    const settled = (): void => {
-      clearTimeout(timer);
-      resolve(true);
-    };
-    work.then(settled, settled);
-  });
+  return withTimeout(
+    FILE_TIMEOUT_SECONDS * 1000,
+    Promise.allSettled([work]).then(() => true),
+    () => false,
+  );
 }
 
 /** Follows one list's file, and reads it only when it has changed. */
@@ -52,7 +50,7 @@ class ListWatch {
 
     this.overdue = true;
     this.stamp = undefined;
-    this.onProblem(`no answer in ${PATIENCE_SECONDS} seconds. If it is on a share, check that`);
+    this.onProblem(`no answer in ${FILE_TIMEOUT_SECONDS} seconds. If it is on a share, check that`);
     void done.then(() => (this.overdue = false));
   });
 

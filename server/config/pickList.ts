@@ -2,7 +2,15 @@ import type { ListEntry } from '../../src/common/model/docTypes';
 import { findColumns, type Columns } from './listColumns';
 import { isReportLine } from './reportLines';
 import type { ListSource } from './schema';
-import { cellOf, readTable, requireFit, rowMistake, type Row, type TableShape } from './table';
+import {
+  cellOf,
+  readTable,
+  requireFit,
+  requireUnshortened,
+  rowMistake,
+  type Row,
+  type TableShape,
+} from './table';
 
 const MAX_ENTRIES = 100_000;
 const MAX_TEXT_LENGTH = 200;
@@ -29,9 +37,7 @@ function entryOf(row: Row, columns: Columns): ListEntry | undefined {
   };
   requireFit(row, columns);
   if (!value) fail(`has the label "${label}" but no value. Fill it in or delete the row`);
-  if (/^\d[.,]\d+E\+\d+$/i.test(value)) {
-    fail(`has "${value}", a number that Excel has shortened. Format its column as text`);
-  }
+  requireUnshortened(row, value);
   if (Math.max(value.length, label.length) > MAX_TEXT_LENGTH) {
     fail(`has a cell of more than ${MAX_TEXT_LENGTH} characters`);
   }

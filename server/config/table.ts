@@ -111,6 +111,15 @@ export function cellOf(row: Row, column: number | undefined): string {
   );
 }
 
+/** Throws if Excel has turned a long number into one such as 1.23E+11. */
+export function requireUnshortened(row: Row, cell: string): void {
+  if (!/^\d[.,]\d+E\+\d+$/i.test(cell)) return;
+  throw rowMistake(
+    row,
+    `has "${cell}", a number that Excel has shortened. Format its column as text`,
+  );
+}
+
 /** Throws if a row has spilled over its headings, since its cells may then be in the wrong columns. */
 export function requireFit(row: Row, { headings }: Headed): void {
   if (!headings || row.cells.findLastIndex(Boolean) < headings.cells.length) return;

@@ -12,7 +12,15 @@ import { deliveryNameOf } from './fileNames';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
 import { PendingDeliveries, type PendingDelivery } from './pendingDeliveries';
-import { findStaging, moveStaged, openQueue, queueOf, removeStaging, stage } from './queueFolder';
+import {
+  allQueues,
+  findStaging,
+  moveStaged,
+  openQueue,
+  queueOf,
+  removeStaging,
+  stage,
+} from './queueFolder';
 import type { Queue } from './queueFolder';
 
 const FIRST_WAIT_MS = 2000;
@@ -47,12 +55,11 @@ export class DeliveryWorker {
 
   /** Creates the default folders, for importers to watch, and warns of any that cannot be used. */
   async openQueues(): Promise<void> {
-    const opened = Object.keys(this.parts.settings.current.config.queues).map(async (queueId) => {
-      const queue = this.queue(queueId);
+    const opened = allQueues(this.data, this.parts.settings.current.config).map(async (queue) => {
       const warn = (why: string): void =>
-        this.parts.log('warn', `The queue "${queueId}" cannot deliver: ${why}`);
+        this.parts.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
       try {
-        if (queue) await this.inFolder(queue, () => openQueue(queue), warn);
+        await this.inFolder(queue, () => openQueue(queue), warn);
       } catch (error) {
         if (!(error instanceof CallAbandoned)) warn(messageOf(error));
       }

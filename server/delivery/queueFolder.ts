@@ -65,6 +65,10 @@ export function queueOf(data: DataFolder, config: Config, id: string): Queue | u
   };
 }
 
+export function allQueues(data: DataFolder, config: Config): Queue[] {
+  return Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? []);
+}
+
 /** A folder that the administrator named is never created: it may be a share that is not mounted. */
 export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
   if (isOwn) await makeFolder(folder, OWN_QUEUE_FOLDER);

@@ -4,13 +4,10 @@ import path from 'node:path';
 import { dataFolderAt, type DataFolder } from '../dataFolder';
 import type { Database } from '../store/database';
 import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from '../store/durable';
+import { serverIdOf } from '../store/serverId';
 
 /** Holds the server's id. It is written last, so its time is the backup's. */
 const MARK_FILE = 'backup-of.txt';
-
-function serverIdOf(db: Database): string {
-  return db.get<{ id: string }>('SELECT id FROM server')?.id ?? '';
-}
 
 export function markAsBackup(root: string, db: Database): Promise<void> {
   return replaceFile(path.join(root, MARK_FILE), serverIdOf(db));

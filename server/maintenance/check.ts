@@ -6,7 +6,7 @@ import type { Config } from '../config/schema';
 import type { DataFolder } from '../dataFolder';
 import { SILENCE_MS, silenceOf } from '../delivery/folderCalls';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
-import { openQueue, queueOf } from '../delivery/queueFolder';
+import { allQueues, openQueue } from '../delivery/queueFolder';
 import { AdminError, messageOf } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
 import { documentPages } from '../recovery/documentPages';
@@ -52,7 +52,7 @@ async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): 
 }
 
 async function checkQueues(data: DataFolder, config: Config, found: Findings): Promise<void> {
-  for (const queue of Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? [])) {
+  for (const queue of allQueues(data, config)) {
     const { id, folder, format, fileName } = queue;
     await part(found, `Queue ${id}: `, async () => {
       await withTimeout(

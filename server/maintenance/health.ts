@@ -1,13 +1,13 @@
 import { access, constants } from 'node:fs/promises';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
-import { openQueue, queueOf } from '../delivery/queueFolder';
+import { allQueues, openQueue } from '../delivery/queueFolder';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
 
 /** Anyone may ask, so an answer is reused for this long. */
 const FRESH_MS = 2000;
-const PATIENCE_MS = 3000;
+const TIMEOUT_MS = 3000;
 
 export interface Health {
   canStore: boolean;
@@ -23,7 +23,7 @@ function oneAtATime({ clock }: CoreParts, test: () => Promise<boolean>): () => P
       void run.passes.then(() => (run.staleAt = clock.now() + FRESH_MS));
       last = run;
     }
-    return withTimeout(PATIENCE_MS, last.passes, () => false);
+    return withTimeout(TIMEOUT_MS, last.passes, () => false);
   };
 }
 
@@ -38,7 +38,7 @@ async function canStore({ db }: CoreParts, data: DataFolder): Promise<boolean> {
 
 async function canDeliver({ db, settings }: CoreParts, data: DataFolder): Promise<boolean> {
   const { config } = settings.current;
-  for (const queue of Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? [])) {
+  for (const queue of allQueues(data, config)) {
     await openQueue(queue);
     await requireFreeSpace(queue.folder);
   }

@@ -1,10 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { KINDS } from '../../src/common/model/kinds';
 import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
 import type { DocumentRecord } from '../intake/record';
 import { pdfPageCountOf } from '../store/pageFiles';
+import { momentOf } from '../utils/time';
 import type { ListedDocument } from './catalog/catalog';
 import { documentDay, fieldsOf, netCents } from './catalog/facts';
 
@@ -27,11 +27,6 @@ export interface DocumentView {
 
 export function amountOf(cents: number | undefined): string {
   return cents === undefined ? '' : AMOUNT.format(cents / 100).replace('-', '−');
-}
-
-/** In the server's time zone. */
-export function momentOf(instant: string | number): string {
-  return lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm');
 }
 
 /** What people know a document by, such as its merchant and then its job. */

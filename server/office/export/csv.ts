@@ -2,9 +2,9 @@ import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
 import { english } from '../../../src/common/strings/english';
 import type { DocumentRecord } from '../../intake/record';
 import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
+import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';
 import { documentDay, fieldsOf, netCents, signedCents } from '../catalog/facts';
-import { momentOf } from '../documentView';
 
 /** These fields have a column for every kind. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
