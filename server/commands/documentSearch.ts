@@ -2,11 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { readConfig } from '../config/configFile';
 import { settingsOf } from '../config/settings';
 import type { DataFolder } from '../dataFolder';
-import {
-  PendingDeliveries,
-  type DocumentFilter,
-  type PendingDelivery,
-} from '../delivery/pendingDeliveries';
+import { deliveryBatches, type Delivery, type DocumentFilter } from '../delivery/deliveries';
 import { AdminError, codeOf } from '../errors';
 import { Catalog } from '../office/catalog/catalog';
 import type { Filters } from '../office/catalog/search';
@@ -16,7 +12,7 @@ import type { DocTypeDef } from '../../src/common/model/docTypes';
 
 const BATCH = 1000;
 
-export type ListEntry = Pick<PendingDelivery, 'record' | 'state' | 'problem'>;
+export type DocumentStatus = Pick<Delivery, 'record' | 'state' | 'problem'>;
 
 export async function docTypesIn(data: DataFolder): Promise<DocTypeDef[]> {
   return settingsOf((await readConfig(data.config)).config).docTypes;
@@ -33,7 +29,7 @@ export async function searchDocuments(
   db: Database,
   docTypes: DocTypeDef[],
   { search: text, since = 0, username, undelivered, limit = Infinity }: DocumentFilter & Filters,
-): Promise<Iterable<ListEntry[]>> {
+): Promise<Iterable<DocumentStatus[]>> {
   const catalog = await caughtUpCatalog(db, docTypes);
   const user = db.get<{ id: string }>('SELECT id FROM users WHERE username = ?', username ?? null);
   if (username && !user) return [];
@@ -49,10 +45,10 @@ export async function searchDocuments(
   const sequences = found.slice(0, limit).reverse();
 
   const problems = new Map<number, string | null>();
-  for (const entries of new PendingDeliveries(db).batches({ undelivered: true })) {
+  for (const entries of deliveryBatches(db, { undelivered: true })) {
     for (const { sequence, problem } of entries) problems.set(sequence, problem);
   }
-  return (function* (): Iterable<ListEntry[]> {
+  return (function* (): Iterable<DocumentStatus[]> {
     for (let at = 0; at < sequences.length; at += BATCH) {
       yield catalog.at(sequences.slice(at, at + BATCH)).map(({ sequence, record }) => ({
         record,

@@ -3,8 +3,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import type { DataFolder } from '../dataFolder';
+import { deliveryBatches, type DocumentFilter } from '../delivery/deliveries';
 import { plainRecord } from '../delivery/indexFile';
-import { PendingDeliveries, type DocumentFilter } from '../delivery/pendingDeliveries';
+import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
 import { documentDay, netCents } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
@@ -12,7 +13,7 @@ import type { Database } from '../store/database';
 import { momentOf } from '../utils/time';
 import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
 import type { DataOption } from './common';
-import { docTypesIn, printCsv, searchDocuments, type ListEntry } from './documentSearch';
+import { docTypesIn, printCsv, searchDocuments, type DocumentStatus } from './documentSearch';
 
 type ListOptions = DataOption &
   DocumentFilter & { limit: number; user?: string; search?: string; json?: boolean };
@@ -26,26 +27,26 @@ function startOf(day: string): number {
   return startOfDay(noonOf(checkedDay(day))).getTime();
 }
 
-function deliveryOf({ state, problem }: ListEntry): string {
+function describeDelivery({ state, problem }: DocumentStatus): string {
   if (state === 'delivered') return state;
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function detailsOf({ record }: ListEntry): string {
+function detailsOf({ record }: DocumentStatus): string {
   const cents = netCents(record, []);
   const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
   return [...keyFieldsOf(record), ...amount, documentDay(record, [])].join(', ');
 }
 
-function rowOf(entry: ListEntry): string[] {
+function rowOf(entry: DocumentStatus): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
   const received = momentOf(receivedAt);
   const pages = String(pageCount);
   const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
-  return [...facts, deliveryOf(entry), detailsOf(entry)];
+  return [...facts, describeDelivery(entry), detailsOf(entry)];
 }
 
-function* asTable(batches: Iterable<ListEntry[]>): Iterable<string> {
+function* asTable(batches: Iterable<DocumentStatus[]>): Iterable<string> {
   const layOut = tableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
   for (const entries of batches) {
@@ -56,8 +57,8 @@ function* asTable(batches: Iterable<ListEntry[]>): Iterable<string> {
 }
 
 /** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function jsonOf(entry: ListEntry): string {
-  const document = { ...plainRecord(entry.record), delivery: deliveryOf(entry) };
+function jsonOf(entry: DocumentStatus): string {
+  const document = { ...plainRecord(entry.record), delivery: describeDelivery(entry) };
   return JSON.stringify(document, null, 2)
     .replace(
       /[\p{Zl}\p{Zp}\p{Bidi_Control}]/gu,
@@ -66,7 +67,7 @@ function jsonOf(entry: ListEntry): string {
     .replace(/^/gm, '  ');
 }
 
-function* asJson(batches: Iterable<ListEntry[]>): Iterable<string> {
+function* asJson(batches: Iterable<DocumentStatus[]>): Iterable<string> {
   yield '[';
   let held: string | undefined;
   for (const entries of batches) {
@@ -81,10 +82,10 @@ async function list(db: Database, data: DataFolder, options: ListOptions): Promi
   const filter = { ...options, username };
   const batches =
     options.search === undefined
-      ? new PendingDeliveries(db).batches(filter)
+      ? deliveryBatches(db, filter)
       : await searchDocuments(db, await docTypesIn(data), filter);
   let count = 0;
-  function* counted(): Iterable<ListEntry[]> {
+  function* counted(): Iterable<DocumentStatus[]> {
     for (const entries of batches) {
       count += entries.length;
       yield entries;

@@ -7,11 +7,12 @@ import { AdminError, codeOf, messageOf, stackOf } from '../errors';
 import { DamagedPage } from '../intake/pageChecks';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
+import type { Delivery } from './deliveries';
 import { documentPdf } from './documentPdf';
 import { deliveryNameOf } from './fileNames';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
-import { PendingDeliveries, type PendingDelivery } from './pendingDeliveries';
+import { PendingDeliveries } from './pendingDeliveries';
 import {
   allQueues,
   findStaging,
@@ -126,7 +127,7 @@ export class DeliveryWorker {
   }
 
   /** A queue that has left the settings hands each document to the queue that its type has now. */
-  private async reroute(entry: PendingDelivery, from: string): Promise<void> {
+  private async reroute(entry: Delivery, from: string): Promise<void> {
     const { kind, serverDocId } = entry.record;
     const to = docTypeOf(this.parts.settings.current, kind)?.routeQueueId;
     if (!to) {
@@ -139,7 +140,7 @@ export class DeliveryWorker {
   }
 
   /** Says whether the queue's next document is worth trying. */
-  private async attempt(entry: PendingDelivery, queue: Queue): Promise<boolean> {
+  private async attempt(entry: Delivery, queue: Queue): Promise<boolean> {
     let opened = false;
     try {
       await this.inFolder(queue, () => openQueue(queue));
@@ -170,7 +171,7 @@ export class DeliveryWorker {
   }
 
   /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
-  private async carry(entry: PendingDelivery, queue: Queue): Promise<void> {
+  private async carry(entry: Delivery, queue: Queue): Promise<void> {
     const { sequence, record, state, stagedIn } = entry;
     const staging = await this.inFolder(queue, () =>
       stagedIn ? findStaging(queue, stagedIn) : this.stageFiles(entry, queue),
@@ -188,7 +189,7 @@ export class DeliveryWorker {
     this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
   }
 
-  private stageFiles(entry: PendingDelivery, queue: Queue): Promise<string> {
+  private stageFiles(entry: Delivery, queue: Queue): Promise<string> {
     const { record, redelivery } = entry;
     const fields = docTypeOf(this.parts.settings.current, record.kind)?.fields ?? [];
     const name = deliveryNameOf(record, queue.fileName);
@@ -214,7 +215,7 @@ export class DeliveryWorker {
   }
 
   private async delay(
-    { sequence, record, failures, problem }: PendingDelivery,
+    { sequence, record, failures, problem }: Delivery,
     why: string,
     details?: { stack: string },
   ): Promise<void> {

@@ -1,99 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AdminError } from '../errors';
-import type { DocumentRecord } from '../intake/record';
 import type { Database } from '../store/database';
-
-export interface PendingDelivery {
-  sequence: number;
-  record: DocumentRecord;
-  pageFiles: string[];
-  /**
-   * `waiting`: nothing has been written that counts. `staged`: both files are whole in `stagedIn`,
-   * or have left it. `moved`: both have left it, and only the empty folder remains.
-   */
-  state: 'waiting' | 'staged' | 'moved' | 'delivered';
-  /** The staging folder: its path or, where release 1.0 made it, its name in the queue's folder. */
-  stagedIn: string | null;
-  /** Why its queue waits or, failing that, why it does itself. */
-  problem: string | null;
-  /** How many times in a row its delivery has failed. */
-  failures: number;
-  /** The administrator asked for it to be written again. */
-  redelivery: boolean;
-}
-
-type Row = Omit<PendingDelivery, 'record' | 'pageFiles' | 'redelivery'> & {
-  record: string;
-  pageFiles: string;
-  redelivery: number | null;
-};
-
-export interface DocumentFilter {
-  /** Milliseconds since 1970. */
-  since?: number;
-  username?: string;
-  undelivered?: boolean;
-  /** Keeps the newest so many. */
-  limit?: number;
-}
+import {
+  deliveryOf,
+  lastSequence,
+  SELECT_DELIVERY,
+  type Delivery,
+  type DeliveryRow,
+} from './deliveries';
 
 const BATCH = 1000;
 /** New documents are due at 0, so with this a million redeliveries do not hold them up. */
 const DUE_AFTER_NEW_DOCUMENTS = 1;
 
-const ENTRY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') AS state, stagedIn,
-  coalesce((SELECT problem FROM queueProblems WHERE queue = queueId), problem) AS problem,
-  coalesce(failures, 0) AS failures, redelivery`;
-
 const REDELIVER = `INSERT OR REPLACE INTO deliveries (sequence, queueId, dueAt, redelivery)
   SELECT sequence, record ->> 'routeQueueId', ${DUE_AFTER_NEW_DOCUMENTS}, 1 FROM documents`;
 const HAS_PAGES = 'sequence NOT IN (SELECT sequence FROM removedPages)';
 
-function entryOf(row: Row): PendingDelivery {
-  const { sequence, state, stagedIn, problem, failures } = row;
-  return {
-    sequence,
-    record: JSON.parse(row.record) as DocumentRecord,
-    pageFiles: JSON.parse(row.pageFiles) as string[],
-    state,
-    stagedIn,
-    problem,
-    failures,
-    redelivery: row.redelivery === 1,
-  };
-}
-
-/** The stored documents, and how far the delivery of each has come. */
+/** The documents that have yet to reach their queue's folder. */
 export class PendingDeliveries {
   constructor(private readonly db: Database) {}
-
-  /** Oldest first, all in memory. */
-  list(filter: DocumentFilter = {}): PendingDelivery[] {
-    return [...this.batches(filter)].flat();
-  }
-
-  /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
-  *batches(filter: DocumentFilter = {}): Iterable<PendingDelivery[]> {
-    const tables = filter.undelivered
-      ? 'deliveries CROSS JOIN documents'
-      : 'documents LEFT JOIN deliveries';
-    const matching = `FROM ${tables} USING (sequence) WHERE receivedAt >= ?1 AND sequence <= ?3
-      AND (?2 IS NULL OR userId = (SELECT id FROM users WHERE username = ?2))`;
-    const values = [filter.since ?? 0, filter.username ?? null, this.lastSequence()];
-    const newestLeftOut =
-      filter.limit === undefined
-        ? undefined
-        : this.db.get<{ sequence: number }>(
-            `SELECT sequence ${matching} ORDER BY sequence DESC LIMIT 1 OFFSET ?4`,
-            ...values,
-            filter.limit,
-          );
-    const sql = `${ENTRY} ${matching} AND sequence > ?4 ORDER BY sequence LIMIT ${BATCH}`;
-    let rows = this.db.all<Row>(sql, ...values, newestLeftOut?.sequence ?? 0);
-    for (let last; (last = rows.at(-1)); rows = this.db.all<Row>(sql, ...values, last.sequence)) {
-      yield rows.map(entryOf);
-    }
-  }
 
   /** Steps through the index from queue to queue, so the number of waiting documents costs nothing. */
   busyQueues(): string[] {
@@ -105,14 +31,14 @@ export class PendingDeliveries {
     return queues;
   }
 
-  nextDue(queueId: string, now: number): PendingDelivery | undefined {
-    const row = this.db.get<Row>(
-      `${ENTRY} FROM deliveries CROSS JOIN documents USING (sequence)
+  nextDue(queueId: string, now: number): Delivery | undefined {
+    const row = this.db.get<DeliveryRow>(
+      `${SELECT_DELIVERY} FROM deliveries CROSS JOIN documents USING (sequence)
        WHERE queueId = ? AND dueAt <= ? ORDER BY dueAt, sequence LIMIT 1`,
       queueId,
       now,
     );
-    return row && entryOf(row);
+    return row && deliveryOf(row);
   }
 
   async advance(sequence: number, state: 'staged' | 'moved', stagedIn: string): Promise<void> {
@@ -175,7 +101,7 @@ export class PendingDeliveries {
 
   /** Returns how many. A running server's writes wait for ours, so ours are short and far apart. */
   async redeliverSince(since: number): Promise<number> {
-    const last = this.lastSequence();
+    const last = lastSequence(this.db);
     const window = `WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3 AND ${HAS_PAGES}`;
     let count = 0;
     for (let after = 0; after < last; after += BATCH) {
@@ -186,10 +112,5 @@ export class PendingDeliveries {
       await sleep(3 * (performance.now() - began));
     }
     return count;
-  }
-
-  private lastSequence(): number {
-    const sql = 'SELECT max(sequence) AS last FROM documents';
-    return this.db.get<{ last: number | null }>(sql)?.last ?? 0;
   }
 }

@@ -5,7 +5,7 @@ import { readLists } from '../config/liveLists';
 import type { Config } from '../config/schema';
 import type { DataFolder } from '../dataFolder';
 import { SILENCE_MS, silenceOf } from '../delivery/folderCalls';
-import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { deliveryBatches } from '../delivery/deliveries';
 import { allQueues, openQueue } from '../delivery/queueFolder';
 import { AdminError, messageOf } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
@@ -125,7 +125,7 @@ async function checkStrays(db: Database, data: DataFolder, found: Findings): Pro
 
 function checkDeliveries(db: Database, config: Config, found: Findings): void {
   const waiting = new Map<string, { count: number; isFault: boolean }>();
-  for (const entries of new PendingDeliveries(db).batches({ undelivered: true })) {
+  for (const entries of deliveryBatches(db, { undelivered: true })) {
     for (const { record, problem } of entries) {
       const { kind, routeQueueId } = record;
       const present = config.documentTypes[kind]?.queue;

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
+import { lastSequence } from '../delivery/deliveries';
 import type { DocumentRecord } from '../intake/record';
 import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
@@ -58,7 +59,7 @@ export class Retention {
     const days = settings.current.config.keepPagesDays;
     if (days === undefined || this.stopped) return 0;
     const cutoff = clock.now() - days * DAY_MS;
-    const last = db.get<{ n: number | null }>('SELECT max(sequence) AS n FROM documents')?.n ?? 0;
+    const last = lastSequence(db);
 
     const due = new Map<number, string[]>();
     for await (const held of this.heldDocuments(last)) {

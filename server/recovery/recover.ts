@@ -3,7 +3,7 @@ import { mkdtemp, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { makeDataFolders, type DataFolder } from '../dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
-import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { deliveryBatches } from '../delivery/deliveries';
 import { storeDocument } from '../intake/documentRows';
 import type { DocumentRecord } from '../intake/record';
 import { Database } from '../store/database';
@@ -84,7 +84,7 @@ async function putDocumentsBack(
 /** The importer must not get again what it got while the lost database was in use. */
 async function dropFinishedDeliveries(db: Database, data: DataFolder): Promise<void> {
   const log = new DeliveredLog(data);
-  for (const entries of new PendingDeliveries(db).batches({ undelivered: true })) {
+  for (const entries of deliveryBatches(db, { undelivered: true })) {
     const finished: number[] = [];
     for (const { sequence, record, redelivery } of entries) {
       if (!redelivery && (await log.has(record))) finished.push(sequence);
@@ -97,7 +97,7 @@ async function dropFinishedDeliveries(db: Database, data: DataFolder): Promise<v
 /** Pages that the retention setting removed while the lost database was in use are not missing. */
 async function markRemovedPages(db: Database, data: DataFolder): Promise<void> {
   const log = new DeliveredLog(data);
-  for (const entries of new PendingDeliveries(db).batches()) {
+  for (const entries of deliveryBatches(db)) {
     const removed: typeof entries = [];
     for (const entry of entries) if (await log.hasPagesRemoved(entry.record)) removed.push(entry);
     db.transaction(() => {

@@ -2,7 +2,7 @@ import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/users';
 import type { Core } from '../core';
 import type { CoreParts } from '../coreParts';
-import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { deliveryBatches } from '../delivery/deliveries';
 import type { DocumentRecord } from '../intake/record';
 
 /** What `addUser` gives a user unless told otherwise. */
@@ -53,7 +53,7 @@ export function testAdmin(server: () => { core: Core; parts: CoreParts }): TestA
     removeExpired: () => server().core.removeExpired(),
     documents() {
       const { db, pageFiles } = server().parts;
-      const stored = new PendingDeliveries(db).list().map(async ({ record, pageFiles: files }) => {
+      const stored = [...deliveryBatches(db)].flat().map(async ({ record, pageFiles: files }) => {
         return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };
       });
       return Promise.all(stored);
