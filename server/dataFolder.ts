@@ -52,7 +52,7 @@ export async function makeDataFolders(data: DataFolder): Promise<void> {
   await makeFolder(data.pages);
 }
 
-/** SQLite would take an empty file for a new database, and delete the journal beside it. */
+/** SQLite would take an empty file for a new database, and delete the write-ahead log beside it. */
 export function hasDatabase(data: DataFolder): boolean {
   return existsSync(data.database) && statSync(data.database).size > 0;
 }

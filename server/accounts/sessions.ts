@@ -10,7 +10,7 @@ import { requireLicense, userOf, type User, type UserRow, type Users } from './u
 const OFFICE_SESSION_MS = DAY_MS / 2;
 /** Last contact is stored no more often than this, so that it adds no write to each upload. */
 const CONTACT_INTERVAL_MS = 60_000;
-const stays = (): boolean => false;
+const neverAbandoned = (): boolean => false;
 
 type SessionTable = 'sessions' | 'officeSessions';
 
@@ -33,7 +33,11 @@ export class Sessions {
    * With an invitation, the password becomes the user's first. A used one leaves an ordinary
    * sign-in, so the same request can be repeated after a lost reply.
    */
-  async signIn(credentials: Credentials, address: string, isAbandoned = stays): Promise<Grant> {
+  async signIn(
+    credentials: Credentials,
+    address: string,
+    isAbandoned = neverAbandoned,
+  ): Promise<Grant> {
     const { db, settings, log } = this.parts;
     const caller = { address, isAbandoned };
     await this.checks.acceptInvitation(credentials, caller);
@@ -60,7 +64,7 @@ export class Sessions {
   async signInToOffice(
     credentials: Credentials,
     address: string,
-    isAbandoned = stays,
+    isAbandoned = neverAbandoned,
   ): Promise<StartedSession> {
     const checked = await this.checks.identify(credentials, { address, isAbandoned });
     return this.parts.db.write(() => {
@@ -74,7 +78,7 @@ export class Sessions {
   /** The user as they are now, licensed or not. */
   authenticate(token: string): User {
     const { db, clock, log } = this.parts;
-    const row = this.holderOf('sessions', token);
+    const row = this.userRowOf('sessions', token);
     if (!row) throw new Refusal('session_expired', 'Sign in again.');
     if (!row.passwordHash) throw new Refusal('invalid_credentials', 'This user was removed.');
     const user = userOf(row);
@@ -87,7 +91,7 @@ export class Sessions {
   }
 
   officeUser(token: string): User | undefined {
-    const row = this.holderOf('officeSessions', token);
+    const row = this.userRowOf('officeSessions', token);
     return row?.office && row.passwordHash ? userOf(row) : undefined;
   }
 
@@ -145,7 +149,7 @@ export class Sessions {
     return { token, expiresAt };
   }
 
-  private holderOf(table: SessionTable, token: string): UserRow | undefined {
+  private userRowOf(table: SessionTable, token: string): UserRow | undefined {
     return this.parts.db.get<UserRow>(
       `SELECT users.* FROM ${table} JOIN users ON users.id = userId
        WHERE tokenHash = ? AND expiresAt > ?`,

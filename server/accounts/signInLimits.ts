@@ -37,7 +37,7 @@ export class SignInLimits {
   private readonly byAddress = new RateLimiterMemory({ points: 100, duration: 5 * 60 });
   private readonly byName = new RateLimiterMemory({ points: 100, duration: 60 * 60 });
   /** Who has signed in from where. Others' failures do not lock them out there. */
-  private readonly familiarPairs = new Set<string>();
+  private readonly signedInFrom = new Set<string>();
   /** The password hash that each user had when they were last locked out. */
   private readonly hashesAtLockout = new Map<string, string>();
 
@@ -47,7 +47,7 @@ export class SignInLimits {
     check: () => Promise<boolean>,
   ): Promise<boolean> {
     const network = networkOf(address);
-    const place = JSON.stringify([network, name]);
+    const nameAtAddress = JSON.stringify([network, name]);
     const account = JSON.stringify([name, passwordHash]);
     const pair = network + account;
     const own = await secondsBlocked(this.byPair, pair);
@@ -57,7 +57,7 @@ export class SignInLimits {
     );
     const hashAtLockout = this.hashesAtLockout.get(name);
     const hasNewPassword = passwordHash && hashAtLockout && hashAtLockout !== passwordHash;
-    const exempt = hasNewPassword || this.familiarPairs.has(place);
+    const exempt = hasNewPassword || this.signedInFrom.has(nameAtAddress);
     const wait = exempt ? own : Math.max(own, shared);
     if (wait > 0) {
       if (passwordHash) this.hashesAtLockout.set(name, passwordHash);
@@ -65,7 +65,7 @@ export class SignInLimits {
     }
 
     if (await check()) {
-      this.familiarPairs.add(place);
+      this.signedInFrom.add(nameAtAddress);
       this.hashesAtLockout.delete(name);
       await this.byPair.delete(pair);
       return true;

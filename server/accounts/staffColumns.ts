@@ -31,12 +31,12 @@ const HEADINGS = {
 };
 
 /** `User Name`, `user_name` and `Username (required)` are the same heading. */
-function plain(heading: string): string {
+function lettersOf(heading: string): string {
   return fold(heading).replace(/\(.*\)|[^a-z]/g, '');
 }
 
 function columnsIn(headings: Row): StaffColumns | undefined {
-  const cells = headings.cells.map(plain);
+  const cells = headings.cells.map(lettersOf);
   const find = (column: keyof typeof HEADINGS): number | undefined => {
     const pattern = HEADINGS[column].find((one) => cells.some((cell) => one.test(cell)));
     if (!pattern) return undefined;

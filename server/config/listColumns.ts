@@ -23,7 +23,7 @@ const NAME_HEADING = new RegExp(
 );
 
 /** `Job No.`, `job_no` and `JobNo` are the same heading. */
-function plain(text: string): string {
+function plainHeading(text: string): string {
   return text
     .normalize()
     .toLowerCase()
@@ -32,20 +32,22 @@ function plain(text: string): string {
 
 function firstOf(cells: string[], patterns: RegExp[], skip = -1): number | undefined {
   return patterns
-    .map((pattern) => cells.findIndex((cell, at) => at !== skip && pattern.test(plain(cell))))
+    .map((pattern) =>
+      cells.findIndex((cell, at) => at !== skip && pattern.test(plainHeading(cell))),
+    )
     .find((at) => at >= 0);
 }
 
 function chosen(cells: string[], column: string | number): number | undefined {
   if (typeof column === 'number') return column - 1;
-  const at = cells.findIndex((cell) => plain(cell) === plain(column));
+  const at = cells.findIndex((cell) => plainHeading(cell) === plainHeading(column));
   return at < 0 ? undefined : at;
 }
 
 /** A name is the value only if it comes first: a column before it may well hold the numbers. */
 function valueColumn(cells: string[]): number | undefined {
   const first = cells.findIndex(Boolean);
-  const startsWithName = NAME_HEADING.test(plain(cells[first] ?? ''));
+  const startsWithName = NAME_HEADING.test(plainHeading(cells[first] ?? ''));
   return firstOf(cells, VALUE_HEADINGS) ?? (startsWithName ? first : undefined);
 }
 

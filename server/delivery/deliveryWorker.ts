@@ -60,7 +60,7 @@ export class DeliveryWorker {
       const warn = (why: string): void =>
         this.parts.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
       try {
-        await this.inFolder(queue, () => openQueue(queue), warn);
+        await this.callFolder(queue, () => openQueue(queue), warn);
       } catch (error) {
         if (!(error instanceof CallAbandoned)) warn(messageOf(error));
       }
@@ -143,9 +143,9 @@ export class DeliveryWorker {
   private async attempt(entry: Delivery, queue: Queue): Promise<boolean> {
     let opened = false;
     try {
-      await this.inFolder(queue, () => openQueue(queue));
+      await this.callFolder(queue, () => openQueue(queue));
       opened = true;
-      await this.carry(entry, queue);
+      await this.deliverDocument(entry, queue);
       this.fullFolders.delete(queue.id);
     } catch (error) {
       if (error instanceof CallAbandoned) return false;
@@ -171,18 +171,18 @@ export class DeliveryWorker {
   }
 
   /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
-  private async carry(entry: Delivery, queue: Queue): Promise<void> {
+  private async deliverDocument(entry: Delivery, queue: Queue): Promise<void> {
     const { sequence, record, state, stagedIn } = entry;
-    const staging = await this.inFolder(queue, () =>
+    const staging = await this.callFolder(queue, () =>
       stagedIn ? findStaging(queue, stagedIn) : this.stageFiles(entry, queue),
     );
     if (state === 'waiting') await this.pendingDeliveries.advance(sequence, 'staged', staging);
     if (state !== 'moved') {
-      await this.inFolder(queue, () => moveStaged(staging));
+      await this.callFolder(queue, () => moveStaged(staging));
       await this.pendingDeliveries.advance(sequence, 'moved', staging);
     }
     await Promise.all([
-      this.inFolder(queue, () => removeStaging(staging)),
+      this.callFolder(queue, () => removeStaging(staging)),
       this.deliveredLog.add(record),
     ]);
     await this.pendingDeliveries.finish(sequence);
@@ -203,7 +203,7 @@ export class DeliveryWorker {
   }
 
   /** Waits for a call to the queue's folder, until the server stops or the queue has another. */
-  private inFolder<Result>(
+  private callFolder<Result>(
     { id, folder }: Queue,
     call: () => Promise<Result>,
     onSilence = (why: string): void => this.tasks.once(() => this.delayQueue(id, why)),

@@ -10,7 +10,7 @@ export interface UploadProgress {
   uploadedRef?: string;
 }
 
-interface Terms {
+interface UploadOptions {
   length: number;
   clock: Clock;
   /** Returns the page's ref. */
@@ -27,9 +27,9 @@ export class ResumableUpload {
 
   constructor(
     private readonly upload: Upload,
-    private readonly terms: Terms,
+    private readonly options: UploadOptions,
   ) {
-    this.activeAt = terms.clock.now();
+    this.activeAt = options.clock.now();
   }
 
   get isIdle(): boolean {
@@ -37,7 +37,7 @@ export class ResumableUpload {
   }
 
   async append(offset: number, chunks: Chunks): Promise<UploadProgress> {
-    const { upload, terms } = this;
+    const { upload, options } = this;
     if (offset !== upload.offset) {
       throw new Refusal('offset_mismatch', `The server has ${upload.offset} bytes of this page.`);
     }
@@ -52,8 +52,8 @@ export class ResumableUpload {
       await upload
         .receive(chunks, (chunk) => {
           requireNewest();
-          this.activeAt = terms.clock.now();
-          if (upload.offset + chunk.length <= terms.length) return;
+          this.activeAt = options.clock.now();
+          if (upload.offset + chunk.length <= options.length) return;
           throw new Refusal('bad_request', 'The page is longer than its Upload-Length.');
         })
         // The bytes of a request that was cut count.
@@ -61,8 +61,8 @@ export class ResumableUpload {
           if (!(error instanceof UploadInterrupted)) throw error;
         });
       requireNewest();
-      if (upload.offset === terms.length) return await this.store();
-      const progress = { offset: upload.offset, length: terms.length };
+      if (upload.offset === options.length) return await this.store();
+      const progress = { offset: upload.offset, length: options.length };
       await upload.suspend();
       if (this.writer === writer) this.writer = undefined;
       return progress;
@@ -75,7 +75,7 @@ export class ResumableUpload {
   /** Never says that all bytes have come before the page is stored. Nothing if that failed. */
   async progress(): Promise<UploadProgress | undefined> {
     const { offset } = this.upload;
-    const { length } = this.terms;
+    const { length } = this.options;
     return offset < length ? { offset, length } : this.store().catch(() => undefined);
   }
 
@@ -83,21 +83,21 @@ export class ResumableUpload {
   async drop(): Promise<void> {
     if (this.stored) return void (await this.stored.catch(() => undefined));
     this.writer = undefined;
-    this.terms.onEnd();
+    this.options.onEnd();
     await this.upload.discard();
   }
 
   private store(): Promise<UploadProgress> {
-    const { upload, terms } = this;
+    const { upload, options } = this;
     return (this.stored ??= (async () => {
       try {
-        const uploadedRef = await terms.store(await upload.finish());
-        return { offset: terms.length, length: terms.length, uploadedRef };
+        const uploadedRef = await options.store(await upload.finish());
+        return { offset: options.length, length: options.length, uploadedRef };
       } catch (error) {
         await upload.discard();
         throw error;
       } finally {
-        terms.onEnd();
+        options.onEnd();
       }
     })());
   }

@@ -77,7 +77,7 @@ class Backup {
         );
         for (const result of saved) if (result.status === 'rejected') throw result.reason;
       }
-      // Folds the journal in, so that the database is one file.
+      // Folds the write-ahead log in, so that the database is one file.
       snapshot.get('PRAGMA journal_mode = DELETE');
       this.outcome.documents = snapshot.count('documents');
     } finally {
@@ -95,9 +95,9 @@ class Backup {
         `${name} is missing or damaged. The backup has a good copy, from an earlier one.`,
       );
     }
-    let jpeg: Buffer;
+    let contents: Buffer;
     try {
-      jpeg = await this.checks.read(file);
+      contents = await this.checks.read(file);
     } catch (error) {
       // The retention setting has removed it since the database was copied.
       if (this.db.count('pages WHERE ref = ?', refOfFile(file)) === 0) return;
@@ -106,7 +106,7 @@ class Backup {
         error instanceof DamagedPage ? `it is ${error.fault}` : messageOf(error),
       );
     }
-    await this.files.write(source, jpeg);
+    await this.files.write(source, contents);
     this.outcome.copied += 1;
   }
 

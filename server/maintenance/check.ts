@@ -30,7 +30,7 @@ export interface Findings {
 const ROW_WAIT_MS = 1000;
 
 /** A part that fails is one fault, and the other parts are still checked. */
-async function part<Result>(
+async function checkPart<Result>(
   found: Findings,
   subject: string,
   check: () => Result | Promise<Result>,
@@ -54,7 +54,7 @@ async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): 
 async function checkQueues(data: DataFolder, config: Config, found: Findings): Promise<void> {
   for (const queue of allQueues(data, config)) {
     const { id, folder, format, fileName } = queue;
-    await part(found, `Queue ${id}: `, async () => {
+    await checkPart(found, `Queue ${id}: `, async () => {
       await withTimeout(
         SILENCE_MS,
         openQueue(queue).then(() => requireFreeSpace(folder)),
@@ -89,7 +89,7 @@ async function checkPages(
   for (const pages of documentPages(db)) {
     for (const { file, name } of pages) {
       count += 1;
-      await part(found, `${name}: `, async () => {
+      await checkPart(found, `${name}: `, async () => {
         const fault =
           !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.faultOf(file);
         if (!fault) return;
@@ -151,13 +151,13 @@ export async function checkServer(
   readAllPages: boolean,
   found: Findings,
 ): Promise<void> {
-  const file = await part(found, '', () => readConfig(data.config));
+  const file = await checkPart(found, '', () => readConfig(data.config));
   if (file) {
     await checkLists(data, file, found);
     await checkQueues(data, file.config, found);
-    await part(found, '', () => checkCertificate(data, file.config, found));
+    await checkPart(found, '', () => checkCertificate(data, file.config, found));
   }
-  await part(found, 'Disk: ', async () => {
+  await checkPart(found, 'Disk: ', async () => {
     // The pages may be on a volume of their own.
     const free = await Promise.all(
       [data.root, data.pages].filter(existsSync).map(requireFreeSpace),
@@ -165,11 +165,11 @@ export async function checkServer(
     found.fact(`Disk: ${Math.min(...free)} MB free`);
   });
 
-  const db = await part(found, '', () => openSoundDatabase(data));
+  const db = await checkPart(found, '', () => openSoundDatabase(data));
   if (!db) return;
   try {
     const pageFiles = pageFilesIn(data.pages, systemClock);
-    const isCurrent = await part(found, '', () =>
+    const isCurrent = await checkPart(found, '', () =>
       refuseIfAnyLost({ db, pageFiles }, data).then(() => true),
     );
     if (isCurrent) await checkStrays(db, data, found);

@@ -12,19 +12,19 @@ const READ_AT_ONCE = 1000;
 const WRITE_AT_ONCE = 100;
 const MOST_IN_A_PASS = 50_000;
 
-interface Held {
+interface DocumentWithPages {
   sequence: number;
   receivedAt: number;
   pageFiles: string;
   isDelivered: number;
 }
 
-const HELD = `SELECT sequence, receivedAt, pageFiles,
+const WITH_PAGES = `SELECT sequence, receivedAt, pageFiles,
     sequence NOT IN (SELECT sequence FROM deliveries) AS isDelivered
   FROM documents WHERE sequence > ? AND sequence <= ?
     AND sequence NOT IN (SELECT sequence FROM removedPages)`;
 
-function filesOf({ pageFiles }: Held): string[] {
+function filesOf({ pageFiles }: DocumentWithPages): string[] {
   return JSON.parse(pageFiles) as string[];
 }
 
@@ -62,35 +62,40 @@ export class Retention {
     const last = lastSequence(db);
 
     const due = new Map<number, string[]>();
-    for await (const held of this.heldDocuments(last)) {
-      if (held.isDelivered && held.receivedAt <= cutoff) due.set(held.sequence, filesOf(held));
+    for await (const document of this.documentsWithPages(last)) {
+      if (document.isDelivered && document.receivedAt <= cutoff)
+        due.set(document.sequence, filesOf(document));
       if (due.size === MOST_IN_A_PASS) break;
     }
     if (due.size === 0) return 0;
 
-    // A correction may use the pages of an older document, so each file's users are counted.
-    const users = new Map([...due.values()].flat().map((file) => [file, 0]));
-    const countUser = (files: string[], change: number): void => {
+    // A correction may use the pages of an older document, so the documents that use each file are counted.
+    const useCounts = new Map([...due.values()].flat().map((file) => [file, 0]));
+    const countUses = (files: string[], change: number): void => {
       for (const file of new Set(files)) {
-        const count = users.get(file);
-        if (count !== undefined) users.set(file, count + change);
+        const count = useCounts.get(file);
+        if (count !== undefined) useCounts.set(file, count + change);
       }
     };
-    for await (const held of this.heldDocuments(last)) countUser(filesOf(held), 1);
+    for await (const document of this.documentsWithPages(last)) countUses(filesOf(document), 1);
 
     let [counted, removed] = [last, 0];
-    for (const waiting = [...due]; waiting.length > 0 && !this.stopped;) {
+    for (const left = [...due]; left.length > 0 && !this.stopped;) {
       await db.write(() => {
-        for (const arrived of db.all<Held>(HELD, counted, Number.MAX_SAFE_INTEGER)) {
-          countUser(filesOf(arrived), 1);
+        for (const arrived of db.all<DocumentWithPages>(
+          WITH_PAGES,
+          counted,
+          Number.MAX_SAFE_INTEGER,
+        )) {
+          countUses(filesOf(arrived), 1);
           counted = Math.max(counted, arrived.sequence);
         }
-        for (const [sequence, files] of waiting.splice(0, WRITE_AT_ONCE)) {
+        for (const [sequence, files] of left.splice(0, WRITE_AT_ONCE)) {
           if (db.count('deliveries WHERE sequence = ?', sequence) > 0) continue;
-          countUser(files, -1);
+          countUses(files, -1);
           this.markRemoved(
             sequence,
-            files.filter((file) => users.get(file) === 0),
+            files.filter((file) => useCounts.get(file) === 0),
           );
           removed += 1;
         }
@@ -99,9 +104,13 @@ export class Retention {
     return removed;
   }
 
-  private async *heldDocuments(last: number): AsyncIterable<Held> {
+  private async *documentsWithPages(last: number): AsyncIterable<DocumentWithPages> {
     for (let after = 0; after < last && !this.stopped; after += READ_AT_ONCE) {
-      yield* this.parts.db.all<Held>(HELD, after, Math.min(after + READ_AT_ONCE, last));
+      yield* this.parts.db.all<DocumentWithPages>(
+        WITH_PAGES,
+        after,
+        Math.min(after + READ_AT_ONCE, last),
+      );
       await nextTurn();
     }
   }

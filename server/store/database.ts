@@ -26,7 +26,7 @@ export class Database {
   private group: Write[] = [];
 
   constructor(file: string, migrations = MIGRATIONS) {
-    // SQLite gives its journal files the mode of the database.
+    // SQLite gives its -wal and -shm files the mode of the database.
     if (file !== IN_MEMORY) createPrivateFile(file);
     this.sqlite = new Sqlite(file);
     this.sqlite.exec(`

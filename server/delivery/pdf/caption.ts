@@ -26,7 +26,7 @@ export interface Caption {
   pageNotes: string[];
 }
 
-function oneLine(text: string, longest = LONGEST_VALUE): string {
+function shortened(text: string, longest = LONGEST_VALUE): string {
   const letters = [...plainText(text).normalize().replace(/\s+/g, ' ').trim()];
   return letters.slice(0, longest).join('') + (letters.length > longest ? '…' : '');
 }
@@ -46,13 +46,15 @@ function pageNoteOf(record: DocumentRecord, number: number): string {
 export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Caption {
   const { serverDocId, corrects } = record;
   const kind = english.kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
-  const author = oneLine(record.displayName);
+  const author = shortened(record.displayName);
   const fields = Object.entries(record.fieldValues).map(([key, value]) => ({
-    label: oneLine(definitions.find((field) => field.key === key)?.label ?? key, 60),
-    value: oneLine(`${value} ${record.listLabels?.[key] ?? ''}`),
+    label: shortened(definitions.find((field) => field.key === key)?.label ?? key, 60),
+    value: shortened(`${value} ${record.listLabels?.[key] ?? ''}`),
   }));
   const values = fields.map(({ value }) => value);
-  const named = values.slice(0, VALUES_IN_TITLE).map((text) => oneLine(text, LONGEST_TITLE_VALUE));
+  const named = values
+    .slice(0, VALUES_IN_TITLE)
+    .map((text) => shortened(text, LONGEST_TITLE_VALUE));
   const time = format(record.capturedAt ?? record.receivedAt, "yyyy-MM-dd HH:mm 'UTC'xxx");
   return {
     title: [kind, ...named, serverDocId].join(', '),

@@ -1,7 +1,7 @@
 import { graphemesOf } from './textLine';
 
 /** Keeps a value's own direction from reordering the text around it. */
-export function isolated(text: string): string {
+function isolated(text: string): string {
   return `\u2068${text.replace(/\p{Bidi_Control}/gu, '')}\u2069`;
 }
 
