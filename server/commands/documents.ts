@@ -11,8 +11,8 @@ import { documentDay, netCents } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
 import type { Database } from '../store/database';
 import { momentOf } from '../utils/time';
-import { dataCommand, print, printAndWait, tableLayout, wholeNumber, withDatabase } from './common';
-import type { DataOption } from './common';
+import { dataCommand, wholeNumber, withDatabase, type DataOption } from './options';
+import { print, printAndWait, tableLayout } from './output';
 import { docTypesIn, printCsv, searchDocuments, type DocumentStatus } from './documentSearch';
 
 type ListOptions = DataOption &

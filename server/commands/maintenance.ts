@@ -9,7 +9,8 @@ import { AdminError } from '../errors';
 import { initialize } from '../maintenance/initialize';
 import { recover } from '../recovery/recover';
 import { renewCertificate } from '../tls/renew';
-import { dataCommand, print, printable, withDatabase, type DataOption } from './common';
+import { dataCommand, withDatabase, type DataOption } from './options';
+import { print, printable } from './output';
 
 async function init(options: DataOption): Promise<void> {
   const data = dataFolderAt(options.data);

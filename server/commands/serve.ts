@@ -5,7 +5,9 @@ import type { Command } from 'commander';
 import { dataFolderAt, existingDataFolder } from '../dataFolder';
 import { initialize } from '../maintenance/initialize';
 import type { RunningServer, ServerOptions } from '../server';
-import { dataCommand, endEvenIfHung, print, wholeNumber, type DataOption } from './common';
+import { endEvenIfHung } from './endEvenIfHung';
+import { dataCommand, wholeNumber, type DataOption } from './options';
+import { print } from './output';
 
 type ServeOptions = DataOption & Pick<ServerOptions, 'host' | 'port'>;
 

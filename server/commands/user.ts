@@ -7,7 +7,8 @@ import { hasPassword, needsSeat, Users, type NewUser, type User } from '../accou
 import { readConfig } from '../config/configFile';
 import { AdminError } from '../errors';
 import { momentOf } from '../utils/time';
-import { dataCommand, print, printTable, withDatabase, type DataOption } from './common';
+import { dataCommand, withDatabase, type DataOption } from './options';
+import { print, printTable } from './output';
 import { addUserSetupCommands } from './userSetup';
 
 interface PasswordOptions extends DataOption {

@@ -13,14 +13,8 @@ import { readListFile } from '../config/listFile';
 import { decodeText } from '../config/text';
 import { AdminError, messageOf } from '../errors';
 import { DAY_MS } from '../utils/time';
-import {
-  dataCommand,
-  print,
-  printTable,
-  wholeNumber,
-  withDatabase,
-  type DataOption,
-} from './common';
+import { dataCommand, wholeNumber, withDatabase, type DataOption } from './options';
+import { print, printTable } from './output';
 
 interface ImportOptions extends DataOption {
   encoding?: string;
