@@ -17,6 +17,7 @@ import sharp from 'sharp';
 import { Database } from '../store/database';
 import { invoice, jpegsIn, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
+import { deliveryBatches } from './deliveries';
 import { PendingDeliveries } from './pendingDeliveries';
 
 // The clock stands still, so that no wait ends unless a test moves it.
@@ -33,15 +34,14 @@ const modeOf = async (...parts) => (await stat(path.join(...parts))).mode & 0o77
 async function withPendingDeliveries(work) {
   const db = new Database(t.server.data.database);
   try {
-    return await work(new PendingDeliveries(db));
+    return await work(new PendingDeliveries(db), db);
   } finally {
     db.close();
   }
 }
-const problems = () =>
-  withPendingDeliveries((pendingDeliveries) =>
-    pendingDeliveries.list({ undelivered: true }).map(({ problem }) => problem),
-  );
+const listed = (filter?) =>
+  withPendingDeliveries((_, db) => [...deliveryBatches(db, filter)].flat());
+const problems = async () => (await listed({ undelivered: true })).map(({ problem }) => problem);
 
 /** Leaves things as a crash would, once these files have been recorded as staged. */
 async function crashWhileMoving(stillStaged) {
@@ -104,9 +104,7 @@ test('a page that is cut short is never delivered, is tried less and less often,
   await useShare();
   const [pageId, jpeg] = [randomUUID(), testJpeg('x', 30_000)];
   const id = await t.phone.create(invoice([await t.phone.upload(jpeg, pageId)]));
-  const [{ pageFiles }] = await withPendingDeliveries((pendingDeliveries) =>
-    pendingDeliveries.list(),
-  );
+  const [{ pageFiles }] = await listed();
   await truncate(path.join(t.server.data.pages, pageFiles[0]), 15_000);
   await mkdir(share());
   expect(await inShare()).toEqual([]);
@@ -123,7 +121,7 @@ test('a page that is cut short is never delivered, is tried less and less often,
         (pendingDeliveries) => pendingDeliveries.nextDue('invoices', now) === undefined,
       );
     while (!(await tried())) await sleep(10);
-    return withPendingDeliveries((pendingDeliveries) => pendingDeliveries.list()[0].failures);
+    return (await listed())[0].failures;
   };
   const counts = [];
   for (let step = 0; step < 7; step++) counts.push(await failuresAfter(2000));
