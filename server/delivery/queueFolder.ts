@@ -10,7 +10,7 @@ import {
   stat,
 } from 'node:fs/promises';
 import path from 'node:path';
-import type { Config, IndexFormat } from '../config/schema';
+import { INDEX_FORMATS, type Config, type IndexFormat } from '../config/schema';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, codeOf } from '../errors';
 import {
@@ -78,25 +78,38 @@ export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
   });
 }
 
+function deliveredPath(queue: Queue, name: DeliveryName, extension: string): string {
+  return path.join(queue.folder, ...name.subfolders, `${name.stem}.${extension}`);
+}
+
 /**
- * A document that is sent again after a restore differs from the first only in its times. Throws if
- * the files are another document's, whose lost id of release 1.0 this one has named.
+ * The index that the folder already holds under this name. Throws if one is another document's,
+ * whose lost id of release 1.0 this one has named. That may be in a format that the queue has left.
  */
-async function isPresent(
+async function ownIndexIn(
   queue: Queue,
-  { name, index, requestId }: DocumentFiles,
-  stagedPdf: string,
-): Promise<boolean> {
-  const present = (extension: string): string =>
-    path.join(queue.folder, ...name.subfolders, `${name.stem}.${extension}`);
-  const presentIndex = await unlessMissing(readFile(present(queue.format), 'utf8'));
-  if (presentIndex && !presentIndex.toLowerCase().includes(requestId)) {
-    throw new AdminError(
-      `${present(queue.format)} belongs to another document with this id. Move it and its PDF out of the folder`,
-    );
+  { name, requestId }: DocumentFiles,
+): Promise<string | undefined> {
+  let own: string | undefined;
+  for (const format of INDEX_FORMATS) {
+    const file = deliveredPath(queue, name, format);
+    const index = await unlessMissing(readFile(file, 'utf8'));
+    if (index?.includes('clientRequestId') && !index.toLowerCase().includes(requestId)) {
+      throw new AdminError(
+        `${file} belongs to another document with this id. Move it and its PDF out of the folder`,
+      );
+    }
+    if (format === queue.format) own = index;
   }
-  if (presentIndex?.replace(TIMES, '') !== index?.replace(TIMES, '')) return false;
-  return (await unlessMissing(stat(present('pdf'))))?.size === (await stat(stagedPdf)).size;
+  return own;
+}
+
+/** A document that is sent again after a restore differs from the first only in its times. */
+async function isPresent(queue: Queue, files: DocumentFiles, stagedPdf: string): Promise<boolean> {
+  const presentIndex = await ownIndexIn(queue, files);
+  if (presentIndex?.replace(TIMES, '') !== files.index?.replace(TIMES, '')) return false;
+  const presentPdf = await unlessMissing(stat(deliveredPath(queue, files.name, 'pdf')));
+  return presentPdf?.size === (await stat(stagedPdf)).size;
 }
 
 /**
@@ -111,7 +124,7 @@ export async function stage(queue: Queue, id: string, files: DocumentFiles): Pro
   await mkdir(staging, { mode: PRIVATE_FOLDER });
   try {
     await writeSynced(staged('pdf'), files.pdf, DELIVERED_FILE);
-    if (!files.evenIfPresent && (await isPresent(queue, files, staged('pdf')))) {
+    if ((await isPresent(queue, files, staged('pdf'))) && !files.evenIfPresent) {
       await rm(staged('pdf'));
     } else if (files.index !== undefined) {
       await writeSynced(staged(queue.format), files.index, DELIVERED_FILE);
