@@ -197,3 +197,17 @@ test('documents that release 1.0 stored are found by their fields', async () => 
   await server.stop();
   await rm(folder, { recursive: true });
 });
+
+test('a removed sender is not said to see a request for a retake, and gets no new one', async () => {
+  const [asked, other] = [await send(ana), await send(ana, { total: '1' })];
+  await clerk.post(`documents/${asked}/retake`, { note: 'Blurred' });
+  server.removeUser('ana');
+  await clerk.post(`documents/${other}/retake`, { note: 'Blurred' });
+  expect((await clerk.list({ look: 'retake' })).ids).toEqual([asked]);
+  for (const id of [asked, other]) {
+    const page = (await clerk.get(`documents/${id}`)).bytes.toString();
+    expect(page).toContain('was removed');
+    expect(page).not.toMatch(/sees this on Home|Ask for a retake/);
+    expect(page.includes('Withdraw the request')).toBe(id === asked);
+  }
+});

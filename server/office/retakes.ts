@@ -22,8 +22,17 @@ export class Retakes {
     private readonly catalog: Catalog,
   ) {}
 
-  /** Asking again changes the note. A document that has been replaced gets no request. */
-  async ask({ sequence, record }: ListedDocument, note: string, asker: User): Promise<void> {
+  /** A removed user's phone can no longer fetch requests. */
+  canReachSender({ record }: ListedDocument): boolean {
+    return (
+      this.parts.db.count('users WHERE id = ? AND passwordHash IS NOT NULL', record.userId) > 0
+    );
+  }
+
+  /** Asking again changes the note. A replaced document, or a removed user's, gets no request. */
+  async ask(document: ListedDocument, note: string, asker: User): Promise<void> {
+    if (!this.canReachSender(document)) return;
+    const { sequence, record } = document;
     const { db, clock } = this.parts;
     const sql = `INSERT OR REPLACE INTO retakes
       SELECT sequence, ?, ?, ?, ? FROM catalog WHERE sequence = ? AND replaced = 0`;

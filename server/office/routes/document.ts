@@ -56,6 +56,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
         document.replaced && versions.find(({ replaced }) => !replaced)?.record.serverDocId,
       duplicates: catalog.duplicatesOf(document).map(view),
       retake: retake && { ...retake, askedAt: momentOf(retake.askedAt) },
+      senderRemoved: !retakes.canReachSender(document),
       maxNoteLength: MAX_NOTE_LENGTH,
       ...more,
     });
