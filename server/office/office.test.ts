@@ -211,3 +211,15 @@ test('a removed sender is not said to see a request for a retake, and gets no ne
     expect(page.includes('Withdraw the request')).toBe(id === asked);
   }
 });
+
+test('an export keeps a field that is named like the Amount or Date column but does not fill it', async () => {
+  await server.configure((yaml) => {
+    const fields = ['documentTypes', 'cc_receipt', 'fields'];
+    yaml.addIn(fields, { key: 'amount', label: 'Litres', type: 'number' });
+    yaml.setIn([...fields, 0, 'type'], 'text');
+  });
+  await send(ana, { amount: '30', date: 'last Monday' });
+  expect(parse((await clerk.get('export.csv')).bytes, { bom: true, columns: true })).toMatchObject([
+    { Amount: '42.50', 'Other fields': 'date: last Monday, amount: 30' },
+  ]);
+});

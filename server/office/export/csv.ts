@@ -6,7 +6,7 @@ import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';
 import { documentDay, fieldsOf, netCents, signedCents } from '../catalog/facts';
 
-/** These fields have a column for every kind. */
+/** These fields get no columns of their own, since they usually fill Date and Amount. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
 
 /** Text that a person typed, as opposed to a date or an amount. */
@@ -32,14 +32,19 @@ function columnsOf(docTypes: DocTypeDef[]): FieldDef[] {
 
 function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef[]): Cell[] {
   const fields = fieldsOf(record, docTypes);
+  const [day, cents] = [documentDay(record, fields), netCents(record, fields)];
+  const hasColumn = (key: string, value: string): boolean =>
+    COMMON_KEYS.includes(key)
+      ? value === day || (cents !== undefined && signedCents(record, value) === cents)
+      : columns.some((column) => column.key === key);
   const others = Object.entries(record.fieldValues).filter(
-    ([key, value]) => value && !COMMON_KEYS.includes(key) && !columns.some((f) => f.key === key),
+    ([key, value]) => value && !hasColumn(key, value),
   );
   return [
     record.serverDocId,
-    documentDay(record, fields),
+    day,
     english.kinds[record.kind],
-    amountCell(netCents(record, fields)),
+    amountCell(cents),
     record.refund && 'yes',
     ...columns.map((field) => fieldCell(record, field)),
     { typed: Object.values(record.listLabels ?? {}).join(', ') },
