@@ -20,6 +20,7 @@ import { documentIdFor, isDocumentId } from './documentIds';
 import { storeDocument } from './documentRows';
 import { listLabelsOf } from './listLabels';
 import type { Pages } from './pages';
+import { pageTextsOf } from './recognizedWords';
 import type { DocumentRecord } from './record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
@@ -28,6 +29,7 @@ import type { Uploads } from './uploads';
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
 interface Found {
+  sequence: number;
   record: DocumentRecord;
   reply: DocumentReply;
   contentHash: string;
@@ -97,11 +99,13 @@ export class Documents {
       });
 
     if (!outcome.first) return this.acknowledge(outcome.entry);
-    const { record, reply, contentHash } = outcome.first;
+    const { sequence, record, reply, contentHash } = outcome.first;
     // A crash that kept the reply from the phone may have kept the line from the journal too.
     if (Date.parse(record.receivedAt) < this.startedAt) {
       const pages = reply.uploadedRefs.flatMap((ref) => this.intake.pages.find(user, ref) ?? []);
-      await this.addToJournal({ record, contentHash, pages });
+      const texts = pageTextsOf(this.parts.db, sequence);
+      const pageTexts = texts.length > 0 ? texts : undefined;
+      await this.addToJournal({ record, contentHash, pages, pageTexts });
     }
     const same = parsed.success && contentHashOf(parsed.data) === contentHash;
     return same ? reply : { ...reply, contentDiffers: true };
@@ -149,15 +153,16 @@ export class Documents {
   }
 
   private find(user: User, requestId: string): Found | undefined {
-    const row = this.parts.db.get<{ record: string; pageFiles: string; contentHash: string }>(
-      'SELECT record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
+    type Row = { sequence: number; record: string; pageFiles: string; contentHash: string };
+    const row = this.parts.db.get<Row>(
+      'SELECT sequence, record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
       user.id,
       requestId.toLowerCase(),
     );
     if (!row) return undefined;
     const record = JSON.parse(row.record) as DocumentRecord;
     const reply = replyOf(record, JSON.parse(row.pageFiles) as string[]);
-    return { record, reply, contentHash: row.contentHash };
+    return { sequence: row.sequence, record, reply, contentHash: row.contentHash };
   }
 
   private isCancelled(user: User, requestId: string): boolean {

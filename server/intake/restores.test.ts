@@ -90,11 +90,12 @@ test('a database that is behind lets no page of a document that it has lost expi
 test('a repeat writes the line of the journal that a crash left out', async () => {
   const { server, clock, owner, send } = await freshServer();
   const clientRequestId = randomUUID();
-  await send(owner, { clientRequestId });
+  const pageTexts = [{ lines: [{ text: 'Depot', box: [0, 0, 1, 0.1] }] }];
+  await send(owner, { clientRequestId, pageTexts });
   const lines = server.pagesFolder.journal.splice(0);
   clock.days = 1;
   server.restart();
-  await send(owner, { clientRequestId });
+  await send(owner, { clientRequestId, pageTexts });
   expect(lines).toHaveLength(1);
   expect(server.pagesFolder.journal).toEqual(lines);
 });
