@@ -95,3 +95,8 @@ test.each([
 ])('a file with %s is refused, and the message says why', (_what, csv, message) => {
   expect(() => read(csv)).toThrow(message);
 });
+
+test('a list whose encoding is named still reads once it is saved as CSV UTF-8', () => {
+  const source = { encoding: 'windows-1250' };
+  expect(read('\uFEFFStatus,Vendor\nOpen,Łódź', source)).toEqual([{ value: 'Łódź' }]);
+});
