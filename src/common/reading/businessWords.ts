@@ -1,4 +1,4 @@
-import { oneSlipApart, wordsOf } from './text';
+import { oneEditApart, wordsOf } from './text';
 
 // Kinds of business, never the names of any.
 const TRADES =
@@ -55,7 +55,7 @@ export function respelled(word: string): string {
       known.length >= 7 &&
       known.length === upper.length &&
       known.slice(-1) === upper.slice(-1) &&
-      oneSlipApart(known, upper),
+      oneEditApart(known, upper),
   );
   if (!meant || COMMON_WORDS.includes(upper)) return letters;
   return isLower ? meant.slice(0, 1) + meant.slice(1).toLowerCase() : meant;

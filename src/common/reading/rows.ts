@@ -23,7 +23,10 @@ interface Pair {
   offset: number;
 }
 
+const MOST_IN_ROW = 12;
+/** In line heights. */
 const MOST_OFFSET = 0.7;
+/** How many rows two pieces of one long paper may share. */
 const MOST_REPEATED = 6;
 
 function overlap(a: Piece, b: Piece): boolean {
@@ -54,7 +57,7 @@ function group(pieces: readonly Piece[]): Piece[][] {
   const rowOf = new Map(pieces.map((piece) => [piece, [piece]]));
   for (const { a, b } of levelPairsOf(pieces)) {
     const [one = [], other = []] = [rowOf.get(a), rowOf.get(b)];
-    if (one === other || one.length + other.length > NEIGHBOURS) continue;
+    if (one === other || one.length + other.length > MOST_IN_ROW) continue;
     if (one.some((mine) => other.some((theirs) => overlap(mine, theirs)))) continue;
     one.push(...other);
     for (const piece of other) rowOf.set(piece, one);
@@ -63,7 +66,7 @@ function group(pieces: readonly Piece[]): Piece[][] {
 }
 
 /** Engines split a phrase at a wide space. Pieces that close, in one size of print, are one cell. */
-function cellsOf(row: readonly Piece[]): string[] {
+function phrasesOf(row: readonly Piece[]): string[] {
   const cells: string[] = [];
   row.forEach((piece, at, pieces) => {
     const left = pieces[at - 1];
@@ -82,7 +85,7 @@ export function rowsOf(page: RecognizedPage): Row[] {
     .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
     .sort((a, b) => a.y - b.y)
     .map(({ row }) => {
-      const cells = cellsOf(row.sort((a, b) => a.x - b.x));
+      const cells = phrasesOf(row.sort((a, b) => a.x - b.x));
       const height = best(row, (piece) => piece.width)?.height ?? 0;
       return {
         cells,

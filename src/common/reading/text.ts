@@ -68,7 +68,7 @@ export function loosely(...patterns: RegExp[]): RegExp {
 }
 
 /** Whether one character changed, added or dropped turns one text into the other. */
-export function oneSlipApart(a: string, b: string): boolean {
+export function oneEditApart(a: string, b: string): boolean {
   if (a === b) return false;
   let same = 0;
   while (a[same] === b[same]) same++;

@@ -58,7 +58,7 @@ function straightenByCorners(lines: readonly RecognizedLine[]): Piece[] {
   });
 }
 
-interface Sighting {
+interface Alignment {
   /** The slope at which two pieces line up, and how far from it they still nearly do. */
   slope: number;
   spread: number;
@@ -69,7 +69,7 @@ function isInColumn(a: Piece, b: Piece): boolean {
   return Math.abs(b.x - a.x) <= (a.width + b.width) / 2;
 }
 
-function sightings(a: Piece, b: Piece, lineHeight: number): Sighting[] {
+function alignmentsOf(a: Piece, b: Piece, lineHeight: number): Alignment[] {
   const [across, down] = [b.x - a.x, b.y - a.y];
   if (!isInColumn(a, b)) {
     return [{ slope: down / across, spread: (0.35 * lineHeight) / Math.abs(across), weight: 1 }];
@@ -92,7 +92,7 @@ function straightenByAlignment(lines: readonly RecognizedLine[]): Piece[] {
     const near = pieces.slice(at + 1, at + 1 + NEIGHBOURS);
     const far = pieces.slice(at + FAR, at + FAR + NEIGHBOURS / 2);
     for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
-      for (const { slope, spread, weight } of sightings(a, b, lineHeight)) {
+      for (const { slope, spread, weight } of alignmentsOf(a, b, lineHeight)) {
         const last = Math.min(most, (slope + spread) / SLOPE_STEP);
         for (
           let step = Math.max(-most, Math.ceil((slope - spread) / SLOPE_STEP));

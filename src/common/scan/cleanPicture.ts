@@ -1,5 +1,4 @@
-import type { Plane } from './planes';
-import { countValues, percentile } from './planes';
+import { countValues, percentile, type Plane } from './planes';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
 const { abs, max, min } = Math;

@@ -1,5 +1,5 @@
 import { clustered, findWriting, hasBlankNear } from './findWriting';
-import { newPlane, percentile, type Plane } from './planes';
+import { flood, newPlane, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
@@ -42,7 +42,7 @@ export interface Paper {
   /** By cell, 1 where the paper holds anything that may be writing, however faint. */
   writing: Plane;
   /** By cell, 1 on wide ground that may be paper in shadow. */
-  plain: Uint8Array;
+  shaded: Uint8Array;
   /** The strength of typical print, in 255ths of the paper's light. */
   inkStrength: number;
   /** How bright the ground is under most of the print. */
@@ -77,23 +77,6 @@ function findEdges({ ground }: Survey): Uint8Array {
     }
   }
   return edges;
-}
-
-/** Visits the cells beside those in `cells`, and beside each that `enter` accepts and adds. */
-export function flood(
-  { width, height }: Plane,
-  cells: number[],
-  enter: (cell: number, from: number) => boolean,
-): void {
-  const lastRow = width * (height - 1);
-  for (let next = 0; next < cells.length; next++) {
-    const at = cells[next]!;
-    const column = at % width;
-    if (column > 0 && enter(at - 1, at)) cells.push(at - 1);
-    if (column < width - 1 && enter(at + 1, at)) cells.push(at + 1);
-    if (at >= width && enter(at - width, at)) cells.push(at - width);
-    if (at < lastRow && enter(at + width, at)) cells.push(at + width);
-  }
 }
 
 function findRegions({ marks }: Survey, edges: Uint8Array): Region[] {
@@ -172,7 +155,7 @@ export function findPaper(found: Survey): Paper | null {
   );
 
   const mask = newPlane(ink.width, ink.height);
-  const plain = new Uint8Array(mask.data.length);
+  const shaded = new Uint8Array(mask.data.length);
   const kept: number[] = [];
   const stray: number[] = [];
   for (const region of regions) {
@@ -182,7 +165,7 @@ export function findPaper(found: Survey): Paper | null {
     const isWide = region.cells.length > WIDE_REGION * mask.data.length;
     const middle = region.cells[region.cells.length >> 1]!;
     if (isWide && levels[middle]! > USUAL_SHADOW * level && couldBePaper(middle)) {
-      for (const at of region.cells) plain[at] = 1;
+      for (const at of region.cells) shaded[at] = 1;
     }
     // A few words alone in a shadow are kept, though the rest of their region is in doubt.
     const words = printed.length >= LEAST_LONE_PRINT ? printed : [];
@@ -213,5 +196,5 @@ export function findPaper(found: Survey): Paper | null {
     return true;
   });
   const writing = findWriting(found, mask, { print, inkStrength, markStrength });
-  return { mask, writing, plain, inkStrength, level };
+  return { mask, writing, shaded, inkStrength, level };
 }

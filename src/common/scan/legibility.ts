@@ -6,9 +6,9 @@ export type Flaw = 'blurred' | 'shaken' | 'dark';
 
 /** A picture whose brightest parts are below this, of 255, holds little but noise. */
 const DARKEST = 32;
-/** It lies between what readable photos and blurred or shaken copies of them measure. */
+/** Midway between the crispness of readable photos and that of blurred or shaken copies of them. */
 const LEAST_CRISPNESS = 0.19;
-/** Against its own contrast alone, print needs edges steeper by the inverse of this. */
+/** Faded print is judged against its own contrast alone, and that measure counts for this much. */
 const FADED_WEIGHT = 0.66;
 /** Of 255, what a sensor adds to any contrast. */
 const NOISE = 4;
@@ -75,9 +75,10 @@ export function isOneTone(brightness: Plane): boolean {
 
 /** Goes by the second best patch that is not blank, since one may show a sharp edge and no print. */
 export function flawOfPrint(patches: Plane[]): Flaw | null {
-  const marked = patches.filter(
-    (patch) => tonesOf(patch).light - tonesOf(patch).darkest > 2 * NOISE,
-  );
+  const marked = patches.filter((patch) => {
+    const { light, darkest } = tonesOf(patch);
+    return light - darkest > 2 * NOISE;
+  });
   const judged = (marked.length > 0 ? marked : patches).map(judgePatch);
   const [best, second = best] = judged.sort((a, b) => b.crispness - a.crispness);
   if (!second || second.crispness >= LEAST_CRISPNESS) return null;

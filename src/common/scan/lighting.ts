@@ -1,7 +1,7 @@
 import type { Lighting } from '../interfaces/pixels';
-import { flood, type Paper } from './findPaper';
+import type { Paper } from './findPaper';
 import { tonesOf } from './patches';
-import type { Plane } from './planes';
+import { flood, type Plane } from './planes';
 import type { Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
@@ -20,14 +20,14 @@ const LEAST_LIGHT = 24;
 /** Divides each place by the colour that blank paper has there. */
 export function evenLighting(
   { ground }: Survey,
-  { mask, plain }: Paper,
+  { mask, shaded }: Paper,
   patches: Plane[],
 ): Lighting {
   const { width, height } = mask;
   const nearest = new Int32Array(width * height).fill(-1);
   const cells: number[] = [];
   for (let at = 0; at < nearest.length; at++)
-    if (mask.data[at] || plain[at]) cells.push((nearest[at] = at));
+    if (mask.data[at] || shaded[at]) cells.push((nearest[at] = at));
   flood(mask, cells, (at, from) => nearest[at]! < 0 && (nearest[at] = nearest[from]!) >= 0);
 
   const [{ data: red }, { data: green }, { data: blue }] = ground;

@@ -1,7 +1,7 @@
 import type { Paper } from './findPaper';
 import { bend, isConvex, scaled, WHOLE, type Corners, type Point } from './geometry';
 import type { Plane } from './planes';
-import type { Rows } from './printRows';
+import type { RowDirection } from './printRows';
 import { CELL } from './survey';
 
 /** In pixels of the sample, kept beyond the paper on every side. */
@@ -61,7 +61,7 @@ function crossing(a: Line, b: Line): Point {
 }
 
 /** Rows on wavy paper run several ways. Two long, parallel sides are then the better guide. */
-function squaredToSides(rows: Rows, hull: Point[]): Rows {
+function squaredToSides(rows: RowDirection, hull: Point[]): RowDirection {
   const heights = hull.map(([, y]) => y);
   const length = Math.max(...heights) - Math.min(...heights);
   const leanOf = (way: number): number => {
@@ -83,7 +83,7 @@ function squaredToSides(rows: Rows, hull: Point[]): Rows {
  * Four corners round all of the paper, as fractions of the photo. The top and bottom follow the
  * rows of print, which a torn edge does not. A side follows the paper unless it runs off the frame.
  */
-export function outlineOf({ mask, writing }: Paper, print: Rows): Corners {
+export function outlineOf({ mask, writing }: Paper, print: RowDirection): Corners {
   const [width, height] = [mask.width * CELL, mask.height * CELL];
   const hull = convexHull(rowEnds(mask));
   const rows = squaredToSides(print, hull);

@@ -10,7 +10,7 @@ import { outlineOf } from './outline';
 import { takePatches } from './patches';
 import { brightnessOf } from './planes';
 import { printHeight } from './printHeight';
-import { findRows } from './printRows';
+import { rowDirectionOf } from './printRows';
 import { survey, takeSample, type Survey } from './survey';
 
 export type { Flaw };
@@ -89,7 +89,7 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   const flaw = flawOfPrint(patches);
   // Where print cannot be made out, neither can the place where it ends.
   if (!paper || flaw || isClean || (crop && !dragged)) return plan(flaw, asTaken);
-  const corners = dragged ?? outlineOf(paper, findRows(found, paper));
+  const corners = dragged ?? outlineOf(paper, rowDirectionOf(found, paper));
   return plan(null, corners, {
     usefulScale: usefulScale(photo, found, paper, corners, size),
     lighting: evenLighting(found, paper, patches),

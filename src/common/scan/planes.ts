@@ -22,7 +22,7 @@ export function brightnessOf({ width, height, data }: Bitmap): Plane {
   return plane;
 }
 
-/** The brightest value within `reach` along each row, inverted and transposed for the next pass. */
+/** The brightest value within `reach` along each row, transposed. `invert` is 255 to invert it, or 0. */
 function spreadRows({ width, height, data }: Plane, reach: number, invert: number): Plane {
   const plane = newPlane(height, width);
   const out = plane.data;
@@ -66,4 +66,21 @@ export function countValues(values: Uint8Array, step = 1): Uint32Array {
   const counts = new Uint32Array(256);
   for (let at = 0, end = values.length; at < end; at += step) counts[values[at]!]!++;
   return counts;
+}
+
+/** Visits the cells beside those in `cells`, and beside each that `enter` accepts and adds. */
+export function flood(
+  { width, height }: Plane,
+  cells: number[],
+  enter: (cell: number, from: number) => boolean,
+): void {
+  const lastRow = width * (height - 1);
+  for (let next = 0; next < cells.length; next++) {
+    const at = cells[next]!;
+    const column = at % width;
+    if (column > 0 && enter(at - 1, at)) cells.push(at - 1);
+    if (column < width - 1 && enter(at + 1, at)) cells.push(at + 1);
+    if (at >= width && enter(at - width, at)) cells.push(at - width);
+    if (at < lastRow && enter(at + width, at)) cells.push(at + width);
+  }
 }

@@ -12,7 +12,7 @@ const SLOPE_STEP = 0.02;
 const LEAST_CLARITY = 1.5;
 
 /** How the rows of print run, in pixels of the sample. */
-export interface Rows {
+export interface RowDirection {
   /** The fall to the right of the row through `centre`. */
   slope: number;
   /** How the slope grows for each pixel further down, as perspective makes it. */
@@ -76,7 +76,7 @@ function best(candidates: number[], scores: number[]): number {
 }
 
 /** Level rows are assumed where the print shows no clear direction. */
-export function findRows(found: Survey, paper: Paper): Rows {
+export function rowDirectionOf(found: Survey, paper: Paper): RowDirection {
   const { xs, ys } = lowerEdges(found, paper);
   const centre = [median(xs) ?? 0, median(ys) ?? 0] as const;
   const points = { xs: xs.map((x) => x - centre[0]), ys: ys.map((y) => y - centre[1] + 0.5) };

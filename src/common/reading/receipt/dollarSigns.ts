@@ -36,7 +36,7 @@ function provenByTheBill(entries: readonly Entry[]): number[] {
   return [...(best(proven, ([base, part]) => -Math.abs(part / base - USUAL_RATE)) ?? [])];
 }
 
-/** With no subtotal, a total and its payment that differ by a first digit alone show the same. */
+/** With no subtotal, the payment, if the total is that amount behind a first digit. */
 function provenByThePayment(entries: readonly Entry[]): number[] {
   const [total, payment, more] = ofKind(entries, ...TOTALS, 'payment', 'cash', 'subtotal');
   if (!total || payment?.kind !== 'payment' || !TOTALS.includes(total.kind) || more) return [];

@@ -53,7 +53,7 @@ function wasDeclined(rows: readonly Row[], at: number): boolean {
   return rows.slice(at, at + 3).some((row) => /DECLINED/i.test(row.text));
 }
 
-/** Then any masked number is a loyalty or trade account's. */
+/** On a sale paid in cash or on account, a masked number is a loyalty or trade account's. */
 function isPaidWithoutCard(rows: readonly Row[]): boolean {
   const words = rows.map((row) => wordsOf(row.text));
   return (

@@ -3,7 +3,7 @@ import { type Candidate, HEADER_ROWS, headerCandidates } from './merchantHeader'
 import { isGreeting, isSlogan, keyOf, nameIn, nameInRow } from '../businessNames';
 import { sitesIn } from '../marks';
 import type { Row } from '../rows';
-import { oneSlipApart } from '../text';
+import { oneEditApart } from '../text';
 import type { Piece } from '../tilt';
 
 const LEAST_SCORE = 1;
@@ -43,20 +43,20 @@ function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): C
   ];
 }
 
-/** A logo is misread more often than plain print, so another spelling corrects one slip in it. */
+/** A logo is misread more often than plain print, so another spelling corrects one letter of it. */
 function mendedBy(spelling: string, name: string): string | undefined {
   const letters = Array.from(name.matchAll(/[a-z0-9]/gi));
   const key = letters.join('').toUpperCase();
   const meant = spelling.slice(0, key.length);
-  if (key.length < SHORTEST_MENDED || meant.length < key.length || !oneSlipApart(key, meant))
+  if (key.length < SHORTEST_MENDED || meant.length < key.length || !oneEditApart(key, meant))
     return undefined;
   const at = Array.from(key).findIndex((letter, place) => letter !== meant[place]);
-  const [slip, letter = ''] = [letters[at], meant[at]];
-  if (!slip || at === key.length - 1 || /\d/.test(letter)) return undefined;
+  const [misread, letter = ''] = [letters[at], meant[at]];
+  if (!misread || at === key.length - 1 || /\d/.test(letter)) return undefined;
   return (
-    name.slice(0, slip.index) +
-    (/[a-z]/.test(slip[0]) ? letter.toLowerCase() : letter) +
-    name.slice(slip.index + 1)
+    name.slice(0, misread.index) +
+    (/[a-z]/.test(misread[0]) ? letter.toLowerCase() : letter) +
+    name.slice(misread.index + 1)
   );
 }
 
@@ -77,17 +77,17 @@ function confidenceIn(name: string, rows: readonly Row[]): number {
 export function findMerchant(rows: readonly Row[]): string | undefined {
   const sites = sitesIn(rows);
   const keys = rows.map((row) => keyOf(row.text));
-  const withEchoes = ({ name, score }: Candidate): Candidate & { isEchoed: boolean } => {
+  const withRepeats = ({ name, score }: Candidate): Candidate & { isRepeated: boolean } => {
     const key = keyOf(name);
-    const echoes = weigh([
+    const repeats = weigh([
       [key.length > 3 && keys.filter((row) => row.includes(key)).length > 1, 0.7],
       [sites.some((site) => key.startsWith(site)), 1.5],
     ]);
-    return { name, score: score + echoes, isEchoed: echoes > 0 };
+    return { name, score: score + repeats, isRepeated: repeats > 0 };
   };
-  const likeliest = (candidates: Candidate[]): ReturnType<typeof withEchoes> | undefined =>
+  const likeliest = (candidates: Candidate[]): ReturnType<typeof withRepeats> | undefined =>
     best(
-      candidates.map(withEchoes).filter(({ score }) => score >= LEAST_SCORE),
+      candidates.map(withRepeats).filter(({ score }) => score >= LEAST_SCORE),
       ({ score }) => score,
     );
 
@@ -97,12 +97,12 @@ export function findMerchant(rows: readonly Row[]): string | undefined {
   const confidence = confidenceIn(winner.name, rows);
   const surer = keys.filter(
     (_, at) =>
-      !winner.isEchoed &&
+      !winner.isRepeated &&
       rows[at]?.pieces.every(({ line }) => (line.leastConfidence ?? 0) > confidence),
   );
   const mended = [...sites, ...surer]
     .map((spelling) => mendedBy(spelling, winner.name))
     .find(Boolean);
-  if (mended || winner.isEchoed || confidence >= LEAST_CONFIDENCE) return mended ?? winner.name;
+  if (mended || winner.isRepeated || confidence >= LEAST_CONFIDENCE) return mended ?? winner.name;
   return likeliest(smallPrint.filter(({ name }) => name !== winner.name))?.name;
 }

@@ -10,7 +10,7 @@ export interface Candidate {
 }
 
 /** A name and the header rows that it covers. */
-interface Span {
+interface HeaderName {
   name: string;
   first: number;
   last: number;
@@ -24,7 +24,7 @@ const STREET_TYPE = /^(?:PKWY|BLVD|AVE|HWY|ST|RD)\.?$/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
-/** The items start here. An offer above the name may have a price, too. */
+/** Whether the row is an item or a subtotal. An offer above the name may have a price, too. */
 function isPriced({ text }: Row): boolean {
   if (/sub ?total/i.test(text)) return true;
   return amountsIn(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
@@ -40,20 +40,20 @@ function continues(name: string, size: number, next: string, row: Row): boolean 
   return isOnlyTrade(next) || (isSamePrint && areSingleWords);
 }
 
-function spansIn(header: readonly Row[]): Span[] {
-  const spans: Span[] = [];
+function namesIn(header: readonly Row[]): HeaderName[] {
+  const names: HeaderName[] = [];
   header.forEach((row, at) => {
     const name = nameInRow(row);
     if (!name) return;
-    const open = spans[spans.length - 1];
+    const open = names[names.length - 1];
     const canGrow = open?.last === at - 1 && at - open.first < MOST_NAME_ROWS;
     if (canGrow && continues(open.name, header[open.first]?.size ?? 1, name, row)) {
       Object.assign(open, { name: `${open.name} ${name}`, last: at });
     } else {
-      spans.push({ name, first: at, last: at });
+      names.push({ name, first: at, last: at });
     }
   });
-  return spans;
+  return names;
 }
 
 function wordingClues(name: string): Clue[] {
@@ -73,7 +73,7 @@ function wordingClues(name: string): Clue[] {
   ];
 }
 
-function placeClues({ name, first, last }: Span, header: readonly Row[]): Clue[] {
+function placeClues({ name, first, last }: HeaderName, header: readonly Row[]): Clue[] {
   const [above, row, below] = [header[first - 1], header[first], header[last + 1]];
   const address = header.findIndex(({ cells }) => cells.some(isAddress));
   const isGreeted =
@@ -97,11 +97,11 @@ export function headerCandidates(rows: readonly Row[]): Candidate[] {
   const top = rows.slice(0, HEADER_ROWS);
   const firstPrice = top.findIndex(isPriced);
   const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
-  const candidates = spansIn(header).map((span, order) => {
-    const size = Math.min(header[span.first]?.size ?? 1, 2);
-    const prominence = (order === 0 ? 2.4 : 1.3) - 0.1 * span.first + 0.7 * size;
-    const clues = [...wordingClues(span.name), ...placeClues(span, header)];
-    return { name: span.name, score: prominence + weigh(clues) };
+  const candidates = namesIn(header).map((found, order) => {
+    const size = Math.min(header[found.first]?.size ?? 1, 2);
+    const prominence = (order === 0 ? 2.4 : 1.3) - 0.1 * found.first + 0.7 * size;
+    const clues = [...wordingClues(found.name), ...placeClues(found, header)];
+    return { name: found.name, score: prominence + weigh(clues) };
   });
   // A logo gives a piece of the name, and the plain line below it the whole.
   return candidates.map(({ name, score }, at) => {

@@ -4,7 +4,7 @@ import type { Row } from '../rows';
 import { ofKind } from '../sums';
 import { type Bill, billOf } from './bill';
 
-/** The last item of a bill can pass for its tax, but seldom for one as small as this. */
+/** A "tax" that is a larger share of the total is more likely the last item, a row off. */
 const USUAL_TAX_SHARE = 0.18;
 const SHIFTS = [-1, 1];
 const BARE_AMOUNT = /^[^a-z]*(?:[a-z][^a-z]*){0,2}$/i;
@@ -57,12 +57,13 @@ function isSumOfItems({ sums, labels }: Bill): boolean {
   );
 }
 
+/** 2 if the bill adds up, 1 if only a payment or the items agree with its total, or else 0. */
 function proofOf(bill: Bill): number {
   return addsUp(bill) ? 2 : Number(isPaid(bill) || isSumOfItems(bill));
 }
 
 /** Counts what a column that is a row off leaves: labels with no amount, and amounts with no label. */
-function looseEnds({ labels, entries }: Bill): number {
+function unpairedCount({ labels, entries }: Bill): number {
   const paired = new Set(entries.flatMap(({ kind, row }) => (kind === 'other' ? [] : row)));
   // A street's `St` reads as a subtotal, but no bill starts above its first amount.
   const named = labels.filter(
@@ -78,17 +79,17 @@ function looseEnds({ labels, entries }: Bill): number {
 
 /**
  * On tilted or curled paper the amounts can sit a whole row off their labels. This gives the bill
- * that adds up or, if none does, the bill as it lies and every rival that leaves fewer loose ends.
+ * that adds up or, if none does, the bill as it lies and every rival that leaves less unpaired.
  */
 export function likelyBills(rows: readonly Row[]): [Bill, ...Bill[]] {
   const bill = billOf(rows);
-  const [proof, loose] = [proofOf(bill), looseEnds(bill)];
-  if (proof > 0 && loose === 0) return [bill];
+  const [proof, unpaired] = [proofOf(bill), unpairedCount(bill)];
+  if (proof > 0 && unpaired === 0) return [bill];
   const rivals = SHIFTS.map((count) => billOf(shifted(rows, count)));
-  const neater = rivals.filter((rival) => looseEnds(rival) < loose);
+  const neater = rivals.filter((rival) => unpairedCount(rival) < unpaired);
   const proven =
-    neater.find((rival) => addsUp(rival) && (proof === 0 || looseEnds(rival) === 0)) ??
-    rivals.find((rival) => proof === 0 && addsUp(rival) && looseEnds(rival) === loose);
+    neater.find((rival) => addsUp(rival) && (proof === 0 || unpairedCount(rival) === 0)) ??
+    rivals.find((rival) => proof === 0 && addsUp(rival) && unpairedCount(rival) === unpaired);
   if (proven) return [proven];
   return [bill, ...neater.filter((rival) => proof === 0 || addsUp(rival))];
 }

@@ -4,7 +4,7 @@ import { sum } from '../../utils/statistics';
 import { Tally } from '../evidence';
 import { TAX_WORD, TOTALS } from '../amountLabels';
 import { HIGHEST_TAX_SHARE, ofKind, signed } from '../sums';
-import { oneSlipApart, wordsOf } from '../text';
+import { oneEditApart, wordsOf } from '../text';
 
 const LEAST_SCORE = 2;
 const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
@@ -30,11 +30,11 @@ function weighLines(tally: Tally<number>, { entries, labels }: Bill): void {
     tally.add(taxIn(line), 'tax lines', 1);
     if (entries[at + 1]?.kind === 'tax') return;
     tally.add(sum(block), 'tax lines', 3);
-    // An amount with no label just below shows that the column has slipped.
-    const isSlipped = entries
+    // An amount with no label just below shows that the column is a row off.
+    const isRowOff = entries
       .slice(at + 1, at + 3)
       .some(({ kind, row }) => kind === 'other' && row <= line.row + 2 && !labelled.has(row));
-    if (isSlipped) tally.add(sum(block), 'may be another row', -1.5);
+    if (isRowOff) tally.add(sum(block), 'may be another row', -1.5);
     block = [];
   });
 }
@@ -51,7 +51,7 @@ function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: numbe
       headings.slice(Math.max(0, row - TABLE_ROWS), row).includes(true),
   );
   const rates = lines.filter((line) => !/TOTAL/i.test(rows[line.row]?.text ?? ''));
-  // A row of the table that lacks a column has slipped, and its tax with it.
+  // If a row of the table lacks a column, its tax may lie in another row.
   const isEven =
     rates.every(({ columns }) => columns.length === rates[0]?.columns.length) &&
     !entries.some(
@@ -76,7 +76,7 @@ function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
   }
 }
 
-/** A tax line between subtotal and total that is unreadable, or one slip off their difference. */
+/** A tax line between subtotal and total that is unreadable, or one digit off their difference. */
 function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?: number): void {
   const at = labels.findIndex(
     ({ kind }, i) =>
@@ -100,7 +100,7 @@ function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?:
   const isSubtotalSure = sum(items.map(signed)) === subtotal.cents;
   const isTotalSure = entries.filter((entry) => entry.cents === total).length > 1;
   const isTaxMisread = tax.cents > total * HIGHEST_TAX_SHARE || (isSubtotalSure && isTotalSure);
-  if (isTaxMisread && oneSlipApart(String(gap), String(tax.cents))) tally.add(gap, 'repaired', 4);
+  if (isTaxMisread && oneEditApart(String(gap), String(tax.cents))) tally.add(gap, 'repaired', 4);
 }
 
 /** A hotel bill taxes each night where it stands, so all the lines count if the bill then adds up. */

@@ -46,7 +46,7 @@ function weighPosition(tally: Tally<number>, { entries }: Bill): void {
   const last = ofKind(entries, ...TOTALS)
     .filter(({ cents, columns }) => cents > 0 && columns.length === 1)
     .pop();
-  if (last) tally.add(last.cents, 'the last word', 0.25);
+  if (last) tally.add(last.cents, 'printed last', 0.25);
 }
 
 /** A total far below what was just rung up, with no discount between, is on the wrong row. */

@@ -3,7 +3,7 @@ import { sum } from '../../utils/statistics';
 import { type Tally } from '../evidence';
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
 import { HIGHEST_TAX_SHARE, ofKind } from '../sums';
-import { oneSlipApart } from '../text';
+import { oneEditApart } from '../text';
 
 const THREE_DECIMALS = /\b\d{1,3}[.,]\d{3}(?![\d%]|[.,]\d)/g;
 const MOST_FUEL_FIGURES = 6;
@@ -43,7 +43,7 @@ function weighTaxAdded(tally: Tally<number>, { entries }: Bill): void {
 }
 
 /**
- * A total that lost a digit, or whose `$` was read as one. With any other slip, the subtotal or
+ * A total that lost a digit, or whose `$` was read as one. With any other error, the subtotal or
  * the tax is as likely to be the misread amount.
  */
 function weighMisreadTotal(tally: Tally<number>, { entries }: Bill): void {
@@ -53,7 +53,7 @@ function weighMisreadTotal(tally: Tally<number>, { entries }: Bill): void {
     if (!TOTALS.includes(total.kind) || tax.cents > subtotal.cents * HIGHEST_TAX_SHARE) return;
     const [expected, read] = [String(subtotal.cents + tax.cents), String(total.cents)];
     const items = sum(entries.slice(0, at - 2).map((item) => item.cents));
-    if (expected.length === read.length || !oneSlipApart(expected, read)) return;
+    if (expected.length === read.length || !oneEditApart(expected, read)) return;
     // It is the subtotal that is misread if the items bear the total out.
     if (items + tax.cents !== total.cents) tally.add(Number(expected), 'repaired', 4.5);
   });
@@ -97,7 +97,7 @@ function weighPartPayment(tally: Tally<number>, { entries }: Bill): void {
     });
 }
 
-/** Nor is it when the total itself is unreadable. */
+/** What is due after a payment is not the total, even where the total itself is unreadable. */
 function weighRestAfterPayment(tally: Tally<number>, { entries, labels }: Bill): void {
   const at = labels.findIndex(
     ({ kind, hasAmount }, i) => kind === 'total' && !hasAmount && labels[i + 1]?.kind === 'payment',

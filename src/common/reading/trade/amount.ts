@@ -1,7 +1,7 @@
 import { type LabelKind, TOTALS } from '../amountLabels';
 import { Tally } from '../evidence';
 import { ofKind, signed, type Sum, sumsIn } from '../sums';
-import { oneSlipApart } from '../text';
+import { oneEditApart } from '../text';
 import { sum } from '../../utils/statistics';
 import type { Charge, Role } from './charges';
 
@@ -25,7 +25,7 @@ function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
     tally.add(cents, role ?? kind, role === 'ownTotal' ? 6 : (LABEL_WEIGHTS[kind] ?? 0));
   }
   const last = totals[totals.length - 1];
-  if (last) tally.add(last.cents, 'the last word', 0.5);
+  if (last) tally.add(last.cents, 'printed last', 0.5);
 }
 
 function weighSums(tally: Tally<number>, sums: readonly Sum<Charge>[]): void {
@@ -109,7 +109,7 @@ function isMisread(
   return (
     run[0]?.kind === 'subtotal' &&
     run.length > 1 &&
-    oneSlipApart(String(sum(run.map(signed))), String(total))
+    oneEditApart(String(sum(run.map(signed))), String(total))
   );
 }
 

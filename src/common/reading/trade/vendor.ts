@@ -4,7 +4,7 @@ import { isAddress, isGreeting, PHONE } from '../businessNames';
 import { endsInTrade, isOnlyTrade } from '../businessWords';
 import { best, weigh } from '../evidence';
 import { marksIn, sitesIn } from '../marks';
-import { oneSlipApart, wordsOf } from '../text';
+import { oneEditApart, wordsOf } from '../text';
 import { type Cell, leftOf, linesBelow, rightOf } from './cells';
 import { hasLegalEnding, type Mention, mentionsIn } from './parties';
 import { labelWordAt } from './labels';
@@ -32,7 +32,7 @@ function isSameCompany(a: string, b: string): boolean {
   return (
     a === b ||
     (shorter >= 5 && (a.startsWith(b) || b.startsWith(a))) ||
-    (shorter >= 8 && oneSlipApart(a, b))
+    (shorter >= 8 && oneEditApart(a, b))
   );
 }
 
@@ -127,13 +127,13 @@ export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry
     .map((mention) => {
       const { key, cell } = mention;
       const same = possible.filter((other) => isSameCompany(key, other.key));
-      const echoes = weigh([
+      const repeats = weigh([
         [same.some((other) => other !== mention && other.cell.page === cell.page), 1],
         [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
         [sites.some((site) => isSameCompany(site, key)), 2],
       ]);
       const isFirst = mention === possible[0] && cell.index < 12;
-      return { mention, same, score: ownScore(mention, usualHeight, isFirst) + echoes };
+      return { mention, same, score: ownScore(mention, usualHeight, isFirst) + repeats };
     })
     .sort((a, b) => b.score - a.score)
     .slice(0, MOST_FINALISTS)

@@ -1,11 +1,11 @@
 import type { ListEntry } from '../../model/docTypes';
 import { fold } from '../../utils/fold';
 import { isOnlyTrade } from '../businessWords';
-import { oneSlipApart } from '../text';
+import { oneEditApart } from '../text';
 import { companyKey } from './parties';
 
 const SHORTEST_PART = 5;
-const SHORTEST_WITH_SLIP = 9;
+const SHORTEST_MISREAD = 9;
 
 interface Listed {
   value: string;
@@ -34,7 +34,7 @@ export function listedValue(name: string, vendors: readonly ListEntry[]): string
   const fits: ((listed: string) => boolean)[] = [
     (listed) => listed === key,
     (listed) =>
-      key.length >= SHORTEST_WITH_SLIP && listed.length === key.length && oneSlipApart(listed, key),
+      key.length >= SHORTEST_MISREAD && listed.length === key.length && oneEditApart(listed, key),
     (listed) => shortForms.includes(listed),
     (listed) =>
       key.length >= SHORTEST_PART &&
