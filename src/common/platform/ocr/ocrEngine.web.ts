@@ -18,20 +18,19 @@ export interface Models {
   characters: string;
 }
 
-export interface Pixels {
+export interface DecodedPicture {
   width: number;
   height: number;
   /** RGB or RGBA. */
   data: Uint8Array;
 }
 
-export type Engine = (pixels: Pixels, turns: QuarterTurns) => Promise<RecognizedPage>;
+export type Engine = (pixels: DecodedPicture, turns: QuarterTurns) => Promise<RecognizedPage>;
 
 // Looser than the defaults, which lose faint thermal print and clip the ends of lines.
 const DETECTION = {
   channelOrder: 'bgr',
   limitType: 'resize_long',
-
   boxScoreThreshold: 0.45,
   unclipRatio: 1.8,
 } as const;

@@ -2,7 +2,7 @@ import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
 import { engineFilesIn } from './ocrCache.web';
-import { createEngine, type Engine, type Pixels } from './ocrEngine.web';
+import { createEngine, type Engine, type DecodedPicture } from './ocrEngine.web';
 import { OCR_FILES, ocrFolder } from './ocrFiles.web';
 import type { QuarterTurns } from '../../interfaces/platform';
 
@@ -26,7 +26,7 @@ async function loadEngine(): Promise<Engine> {
   }
 }
 
-async function decode(picture: Blob): Promise<Pixels> {
+async function decode(picture: Blob): Promise<DecodedPicture> {
   const bitmap = await createImageBitmap(picture);
   const { width, height } = bitmap;
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });

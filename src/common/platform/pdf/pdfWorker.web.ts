@@ -10,14 +10,9 @@ import {
 import type { PdfPageContent } from '../../interfaces/pdfs';
 import type { JpegSize } from '../../interfaces/platform';
 import { MAX_PDF_PAGES, type PdfCount } from '../../utils/pdfFile';
+import type { Encoded } from '../pictures/pictures.web';
 import { contentOf } from './pdfContent.web';
 import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
-
-interface Drawn {
-  blob: Blob;
-  widthPx: number;
-  heightPx: number;
-}
 
 let pdf: PDFDocumentProxy;
 
@@ -56,7 +51,7 @@ const viewer = {
 
   content: (number: number): Promise<PdfPageContent> => withPage(number, contentOf),
 
-  draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<Drawn> =>
+  draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<Encoded> =>
     withPage(number, async (page) => {
       const { width, height } = page.getViewport({ scale: 1 });
       const viewport = page.getViewport({ scale: longEdgePx / Math.max(width, height) });

@@ -12,7 +12,7 @@ export function createPdfs(): Pdfs {
       if (!picked) return null;
       // The picker's own copy. Its size is measured, since an Android provider may state none.
       const path = pathOf(picked.uri);
-      const bytes = Number((await fs.stat(path)).size);
+      const { size: bytes } = await fs.stat(path);
       return { ...temporaryPicture(path), name: picked.name, bytes };
     },
 

@@ -1,7 +1,7 @@
 import { type Remote, wrap } from 'comlink';
 import { faultAtEnds, type PdfCount, type PdfFault } from '../../utils/pdfFile';
 import { chooseFiles } from '../pictures/chooseFiles.web';
-import { blobOf, lendBlob } from '../pictures/pictures.web';
+import { blobOf, lendBlob, lendJpeg } from '../pictures/pictures.web';
 import type { PdfWorker } from './pdfWorker.web';
 import type { OpenPdf, Pdfs } from '../../interfaces/pdfs';
 
@@ -60,10 +60,7 @@ async function openIn(
     pageCount: opened.pageCount,
     close,
     content: (page) => within(JOB_MS, viewer.content(page)),
-    async draw(page, size) {
-      const { blob, ...drawn } = await within(JOB_MS, viewer.draw(page, size));
-      return { ...lendBlob(blob), ...drawn, bytes: blob.size };
-    },
+    draw: (page, size) => within(JOB_MS, viewer.draw(page, size)).then(lendJpeg),
   };
 }
 

@@ -1,14 +1,9 @@
 import { expose, transfer } from 'comlink';
 import { blankCanvas, drawPage, drawPart, smoothingFor } from './canvas.web';
 import { decoded, type Source } from './decoded.web';
+import type { Encoded } from './pictures.web';
 import type { Bitmap, Box, Render } from '../../interfaces/pixels';
 import type { Images, JpegSize, QuarterTurns } from '../../interfaces/platform';
-
-export interface Encoded {
-  blob: Blob;
-  widthPx: number;
-  heightPx: number;
-}
 
 /** A camera frame is encoded again as a page, so this pass should lose next to nothing. */
 const FRAME_QUALITY = 0.95;

@@ -2,20 +2,26 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
 import type { Images, Jpeg, JpegSize, QuarterTurns } from '../../interfaces/platform';
 
+type Edits = ReturnType<typeof ImageManipulator.manipulate>;
+
+export async function renderAndRelease(edits: Edits): Promise<ImageRef> {
+  try {
+    return await edits.renderAsync();
+  } finally {
+    edits.release();
+  }
+}
+
 /** Bounds given here shrink while decoding and apply EXIF rotation; `resize()` would enlarge. */
-async function decode(
+function decode(
   source: string | ImageRef,
   { longEdgePx }: JpegSize,
   turns: QuarterTurns,
 ): Promise<ImageRef> {
   const bounds = { maxWidth: longEdgePx, maxHeight: longEdgePx };
-  const context = ImageManipulator.manipulate(source, bounds);
-  try {
-    if (turns > 0) context.rotate(turns * 90);
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
+  const edits = ImageManipulator.manipulate(source, bounds);
+  if (turns > 0) edits.rotate(turns * 90);
+  return renderAndRelease(edits);
 }
 
 /** Only pixels are written, so the source's EXIF and GPS stay behind. */

@@ -1,13 +1,9 @@
 import type { Source } from './decoded.web';
 import { onImageThread, startImageThread } from './imageThread.web';
-import type { Encoded, EncodedPage } from './imageWorker.web';
-import { blobOf, lendBlob } from './pictures.web';
+import type { EncodedPage } from './imageWorker.web';
+import { blobOf, lendJpeg } from './pictures.web';
 import type { RenderedPage } from '../../interfaces/pixels';
-import type { Images, Jpeg, Picture } from '../../interfaces/platform';
-
-function lendJpeg({ blob, widthPx, heightPx }: Encoded): Jpeg {
-  return { ...lendBlob(blob), widthPx, heightPx, bytes: blob.size };
-}
+import type { Images, Picture } from '../../interfaces/platform';
 
 export function lendPage({ page, thumbnail }: EncodedPage): RenderedPage {
   return { page: lendJpeg(page), thumbnail: lendJpeg(thumbnail) };

@@ -1,4 +1,11 @@
-import type { Picture } from '../../interfaces/platform';
+import type { Jpeg, Picture } from '../../interfaces/platform';
+
+/** A JPEG as a worker hands it over. */
+export interface Encoded {
+  blob: Blob;
+  widthPx: number;
+  heightPx: number;
+}
 
 // The blob behind each object URL. The browser gives it back only through a slow `fetch`.
 const lent = new Map<string, Blob>();
@@ -14,6 +21,10 @@ export function lendBlob(blob: Blob): Picture {
       URL.revokeObjectURL?.(uri);
     },
   };
+}
+
+export function lendJpeg({ blob, widthPx, heightPx }: Encoded): Jpeg {
+  return { ...lendBlob(blob), widthPx, heightPx, bytes: blob.size };
 }
 
 export async function blobOf({ uri }: Picture): Promise<Blob> {

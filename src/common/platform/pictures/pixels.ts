@@ -3,7 +3,7 @@ import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
 import { AppState, Platform } from 'react-native';
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
-import { save, toJpeg } from './images';
+import { renderAndRelease, save, toJpeg } from './images';
 import { createPageShader, type Drawing } from './pageShader';
 import { partShown } from './partShown';
 import type { Box, Photo, Pixels } from '../../interfaces/pixels';
@@ -17,19 +17,9 @@ const LONG_BOUNDS = { maxWidth: 1440, maxHeight: 32_000 };
 const TEXTURE_QUALITY = 0.95;
 const UNCHANGED = { toPhoto: [1, 0, 0, 0, 1, 0, 0, 0, 1], lighting: null, blackBoxes: [] };
 
-type Steps = ReturnType<typeof ImageManipulator.manipulate>;
-
-async function finish(steps: Steps): Promise<ImageRef> {
-  try {
-    return await steps.renderAsync();
-  } finally {
-    steps.release();
-  }
-}
-
 async function decodeUpright(uri: string): Promise<ImageRef> {
   const within = (bounds: ImageLoadOptions): Promise<ImageRef> =>
-    finish(ImageManipulator.manipulate(uri, bounds));
+    renderAndRelease(ImageManipulator.manipulate(uri, bounds));
   const image = await within(PHOTO_BOUNDS);
   const wasNarrowed = image.height >= PHOTO_BOUNDS.maxHeight - 1;
   if (!wasNarrowed || image.width >= LONG_BOUNDS.maxWidth) return image;
@@ -46,7 +36,7 @@ async function cutOut(image: ImageRef, part: Box, width: number, height: number)
   for (let times = 2 ** Math.ceil(Math.log2(partWidth / width) - 1); times > 1; times /= 2) {
     steps.resize({ width: width * times, height: height * times });
   }
-  const cut = await finish(steps.resize({ width, height }));
+  const cut = await renderAndRelease(steps.resize({ width, height }));
   return save(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
 }
 
