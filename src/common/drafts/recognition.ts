@@ -1,28 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
 import type { Cancel, Platform } from '../interfaces/platform';
-import type { PaperPage } from '../reading/types';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { removePageText, writePageText } from '../storage/pageTexts';
-import { dayOf } from '../utils/days';
-import { docTypeOf } from '../model/docTypes';
+import { removePageText, type StoredText, writePageText } from '../storage/pageTexts';
+import { runAtOnce } from '../utils/steps';
 import { KINDS } from '../model/kinds';
-import { belongsTo, withPage, type Capture } from '../model/capture';
+import { withPage, type Capture } from '../model/capture';
 import {
-  continuedPages,
   isUnchecked,
   MOST_FAILED_READINGS,
   pagesAwaitingCheck,
   type Page,
+  type PageBox,
 } from '../model/page';
-import type { Lists } from '../model/validation';
-import { learnedNames } from './learning';
-import { loadReaders } from './loadReaders';
+import { checkSheets } from './checkSheets';
 import { createPageReader, type SendingPause } from './pageReader';
-import { cardBoxesOn, wordsOn } from './pageWords';
-import { withSuggestions } from './suggestions';
+import { runWithPauses } from './runWithPauses';
+import { suggestFields, type Texts, wantsSuggestions } from './suggestFields';
 
 export interface Recognition {
   /** The ids of the captures that are being read. */
@@ -36,14 +32,6 @@ export interface Recognition {
   run(id: string): Promise<void>;
 }
 
-/** By page id. A photo is one sheet, and a PDF has one for each of its pages. */
-type Texts = Map<string, RecognizedPage[]>;
-
-function wantsSuggestions({ kind, state, pages }: Capture): boolean {
-  const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
-  return KINDS[kind].reads !== null && state === 'draft' && pages.some(isNew);
-}
-
 function pagesToRead(capture: Capture | undefined): Page[] {
   if (capture?.state === 'queued') return pagesAwaitingCheck(capture);
   if (capture?.state !== 'draft') return [];
@@ -51,16 +39,6 @@ function pagesToRead(capture: Capture | undefined): Page[] {
   // An unfinished page is about to get other files under the same id.
   return capture.pages.filter(
     (page) => !page.unfinished && (all || isUnchecked(capture.kind, page)),
-  );
-}
-
-function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
-  const continued = continuedPages(pages);
-  return pages.flatMap((page, at) =>
-    (texts.get(page.id) ?? []).map((sheet) => ({
-      ...sheet,
-      continues: continued.includes(at + 1),
-    })),
   );
 }
 
@@ -78,21 +56,21 @@ export function createRecognition(
   /** One draft's text, so that one new page does not cost reading them all. It has no card number. */
   let cache: { id: string; texts: Texts } | undefined;
   let stopped = false;
+  const isStopped = (): boolean => stopped;
 
   /** A page goes without its words rather than not at all. */
-  async function storeWords(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
+  async function storeWords(id: string, page: Page, words: StoredText): Promise<void> {
     const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
-    if (sheets.every(({ lines }) => lines.length === 0) || !isKept()) return;
+    if (words.lines.length === 0 || !isKept()) return;
     try {
-      await writePageText(platform.records, page, wordsOn(page, sheets));
+      await writePageText(platform.records, page, words);
       if (!isKept()) await removePageText(platform.records, page);
     } catch (error) {
       platform.log.error('page text not stored', error, { pageId: page.id });
     }
   }
 
-  async function storeFinding(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
-    const cardBoxes = cardBoxesOn(page, sheets);
+  async function storeFinding(id: string, page: Page, cardBoxes: PageBox[]): Promise<void> {
     const showsCard = cardBoxes.length > 0;
     await captures.update(id, (capture) => {
       const stored = capture.pages.find((other) => other.id === page.id);
@@ -107,41 +85,14 @@ export function createRecognition(
     });
   }
 
-  /** The readers run outside the write, so that keystrokes are stored meanwhile. */
-  async function suggest(id: string, texts: Texts): Promise<void> {
-    const owner = captures.get(id);
-    if (!owner || !wantsSuggestions(owner) || texts.size === 0) return;
-    const [{ readPaper }, lists, learned] = await Promise.all([
-      loadReaders(),
-      session.lists().catch((): Lists => ({})),
-      learnedNames(platform, owner),
-    ]);
-    const { kind, pages } = captures.get(id) ?? owner;
-    const read = paperPages(pages, texts);
-    const { account } = session.state.getState();
-    // After Switch user the form and lists are another's, so the draft waits for its owner.
-    if (stopped || read.length === 0 || !belongsTo(owner, account)) return;
-    const today = dayOf(platform.clock.now());
-    const fields = docTypeOf(account, kind)?.fields ?? [];
-    const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
-    const vendors = list === undefined ? undefined : lists[list];
-    const reading = readPaper(kind, read, { locale: platform.device.locale(), today, vendors });
-    const lacksPage = (draft: Capture): boolean =>
-      pages.some((page) => !draft.pages.some((other) => other.id === page.id));
-    const stored = await captures.update(id, (draft) => {
-      if (!wantsSuggestions(draft) || lacksPage(draft)) return undefined;
-      const taken = draft.pages.map((page) =>
-        texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
-      );
-      return withSuggestions({ ...draft, pages: taken }, reading, {
-        fields,
-        lists,
-        learned,
-        today,
-      });
-    });
-    const latest = captures.get(id);
-    if (!stored && latest && lacksPage(latest)) await suggest(id, texts);
+  async function check(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
+    const steps = checkSheets(page, sheets);
+    // Android fires no timer once the app is left, so a pause could keep a saved photo from going.
+    const isUrgent = captures.get(id)?.state === 'queued' && !page.pdf;
+    const found = isUrgent ? runAtOnce(steps) : await runWithPauses(platform.clock, steps);
+    if (stopped) return;
+    await storeWords(id, page, found.words);
+    await storeFinding(id, page, found.cardBoxes);
   }
 
   /** Tells a failure of the engine from a dead zone, where the document could not be sent anyway. */
@@ -189,11 +140,12 @@ export function createRecognition(
       } else {
         tried.add(page.id);
         const sheets = [reading].flat();
-        if (!texts.has(page.id)) await storeWords(id, page, sheets);
+        // A cached text is that of a page that was checked and found clear.
+        if (!texts.has(page.id)) await check(id, page, sheets);
         texts.set(page.id, sheets);
-        await storeFinding(id, page, sheets);
       }
-      if (untried().length === 0) await suggest(id, texts);
+      if (untried().length === 0)
+        await suggestFields({ platform, captures, session, isStopped }, id, texts);
     }
     cacheTexts(id, texts);
     if (failures.size > 0) await countFailures(id, failures);

@@ -1,3 +1,5 @@
+import { hasCardNumber } from '../model/cardNumbers';
+import { flatMapInSteps, type Steps } from '../utils/steps';
 import { wordsOf } from './text';
 
 type Texts = readonly { text: string }[];
@@ -11,12 +13,13 @@ const TAX_ID =
   /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
 const MOST_OF_A_KIND = 3;
 
-function distinct(rows: Texts, found: (text: string) => string[]): string[] {
-  return Array.from(new Set(rows.flatMap((row) => found(row.text)))).slice(0, MOST_OF_A_KIND);
+function* distinct(rows: Texts, found: (text: string) => string[]): Steps<string[]> {
+  const all = yield* flatMapInSteps(rows, (row) => found(row.text));
+  return Array.from(new Set(all)).slice(0, MOST_OF_A_KIND);
 }
 
 /** The names in the business's own web and mail addresses, in capitals. */
-export function sitesIn(rows: Texts): string[] {
+export function sitesIn(rows: Texts): Steps<string[]> {
   return distinct(rows, (text) =>
     Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
       wordsOf(site).replace(/^WWW| /g, ''),
@@ -25,16 +28,17 @@ export function sitesIn(rows: Texts): string[] {
 }
 
 /** What tells the business whose rows these are from any other. */
-export function marksIn(rows: Texts): string[] {
-  const taxIds = distinct(rows, (text) =>
+export function* marksIn(rows: Texts): Steps<string[]> {
+  const taxIds = yield* distinct(rows, (text) =>
     Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
   );
-  const phones = distinct(rows, (text) =>
+  const phones = yield* distinct(rows, (text) =>
     Array.from(text.matchAll(PHONE), (parts) => parts.slice(1).join('')),
   );
+  const sites = yield* sitesIn(rows);
   return [
-    ...taxIds.map((id) => `tax:${id}`),
+    ...taxIds.filter((id) => !hasCardNumber(id)).map((id) => `tax:${id}`),
     ...phones.map((phone) => `phone:${phone}`),
-    ...sitesIn(rows).map((site) => `site:${site.toLowerCase()}`),
+    ...sites.map((site) => `site:${site.toLowerCase()}`),
   ];
 }

@@ -1,11 +1,12 @@
 import { maskCardNumbers } from '../model/cardNumbers';
 import type { DocKind, FieldDef } from '../model/docTypes';
 import { validate } from '../model/validation';
+import { runAtOnce, type Steps } from '../utils/steps';
 import { readTillReceipt } from './receipt';
 import { readInvoice, readTicket } from './trade';
 import type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 
-type Reader = (pages: readonly PaperPage[], context: ReadingContext) => PaperReading;
+type Reader = (pages: readonly PaperPage[], context: ReadingContext) => Steps<PaperReading>;
 
 const READERS: Partial<Record<DocKind, Reader>> = {
   cc_receipt: readTillReceipt,
@@ -37,11 +38,18 @@ function accepted(found: Suggestions, today: string): Suggestions {
 }
 
 /** Suggests what the pages of one document say. A field in doubt is left out. */
-export function readPaper(
+export function* readPaperInSteps(
   kind: DocKind,
   pages: readonly PaperPage[],
   context: ReadingContext,
-): PaperReading {
-  const reading = READERS[kind]?.(pages, context) ?? { suggestions: {}, credit: false, marks: [] };
+): Steps<PaperReading> {
+  const read = READERS[kind];
+  if (!read) return { suggestions: {}, credit: false, marks: [] };
+  const reading = yield* read(pages, context);
   return { ...reading, suggestions: accepted(reading.suggestions, context.today) };
+}
+
+/** For scripts and tests, where no screen waits. */
+export function readPaper(...wanted: Parameters<typeof readPaperInSteps>): PaperReading {
+  return runAtOnce(readPaperInSteps(...wanted));
 }

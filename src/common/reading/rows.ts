@@ -1,4 +1,5 @@
 import { median, sum } from '../utils/statistics';
+import { mapBySteps, runAtOnce, type Steps } from '../utils/steps';
 import { best } from './evidence';
 import { LONGEST_ROW } from './text';
 import { NEIGHBOURS, type Piece, straighten } from './tilt';
@@ -77,9 +78,7 @@ function phrasesOf(row: readonly Piece[]): string[] {
   return cells;
 }
 
-/** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
-export function rowsOf(page: RecognizedPage): Row[] {
-  const pieces = straighten(page.lines);
+function rowsFrom(pieces: readonly Piece[]): Row[] {
   const usualHeight = median(pieces.map((piece) => piece.height)) || 1;
   return group(pieces)
     .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
@@ -96,10 +95,29 @@ export function rowsOf(page: RecognizedPage): Row[] {
     });
 }
 
+/** The card check and every later reading of a document share each page's rows. */
+const knownRows = new WeakMap<RecognizedPage['lines'], readonly Row[]>();
+
+export function* rowsInSteps({ lines }: RecognizedPage): Steps<readonly Row[]> {
+  const known = knownRows.get(lines);
+  if (known) return known;
+  const pieces = yield* straighten(lines);
+  yield;
+  const rows = rowsFrom(pieces);
+  knownRows.set(lines, rows);
+  yield;
+  return rows;
+}
+
+/** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
+export function rowsOf(page: RecognizedPage): readonly Row[] {
+  return runAtOnce(rowsInSteps(page));
+}
+
 /** The rows of all pages in turn. Pieces of one long paper overlap, and a row counts once. */
-export function rowsOfAll(pages: readonly PaperPage[]): Row[] {
+export function* rowsOfAll(pages: readonly PaperPage[]): Steps<Row[]> {
   const keyOf = (row: Row): string => row.text.replace(/\W/g, '');
-  return pages.map(rowsOf).flatMap((rows, at, all) => {
+  return (yield* mapBySteps(pages, rowsInSteps)).flatMap((rows, at, all) => {
     if (!pages[at]?.continues) return rows;
     const seen = new Set(all[at - 1]?.slice(-MOST_REPEATED).map(keyOf));
     return rows.filter((row, place) => place >= MOST_REPEATED || !seen.has(keyOf(row)));

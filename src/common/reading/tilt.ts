@@ -1,4 +1,5 @@
 import { median, sum } from '../utils/statistics';
+import { flatMapInSteps, forEachInSteps, type Steps } from '../utils/steps';
 import { best } from './evidence';
 import { tidy } from './text';
 import type { Point, RecognizedLine } from '../interfaces/recognizedText';
@@ -40,11 +41,11 @@ function boxed(line: RecognizedLine): Piece {
   return { line, text: tidy(line.text), x: left + width / 2, y: top + height / 2, width, height };
 }
 
-function straightenByCorners(lines: readonly RecognizedLine[]): Piece[] {
-  const measured = lines.map((line) => {
-    const corners = line.corners ?? [];
+function straightenByCorners(boxes: readonly Piece[]): Piece[] {
+  const measured = boxes.map((piece) => {
+    const corners = piece.line.corners ?? [];
     const [width, height] = [distance(corners[0], corners[1]), distance(corners[1], corners[2])];
-    return { piece: { ...boxed(line), width, height }, angle: angleOf(corners) };
+    return { piece: { ...piece, width, height }, angle: angleOf(corners) };
   });
   // Averaged as directions, since an upside-down page has angles near both 180° and -180°.
   const pageAngle = Math.atan2(
@@ -83,12 +84,12 @@ function alignmentsOf(a: Piece, b: Piece, lineHeight: number): Alignment[] {
   }));
 }
 
-function straightenByAlignment(lines: readonly RecognizedLine[]): Piece[] {
-  const pieces = lines.map(boxed).sort((a, b) => a.y - b.y || a.x - b.x);
+function* straightenByAlignment(boxes: readonly Piece[]): Steps<Piece[]> {
+  const pieces = [...boxes].sort((a, b) => a.y - b.y || a.x - b.x);
   const lineHeight = median(pieces.map((piece) => piece.height)) ?? 0;
   const most = Math.round(STEEPEST / SLOPE_STEP);
   const votes = new Array<number>(2 * most + 1).fill(0);
-  pieces.forEach((a, at) => {
+  yield* forEachInSteps(pieces, (a, at) => {
     const near = pieces.slice(at + 1, at + 1 + NEIGHBOURS);
     const far = pieces.slice(at + FAR, at + FAR + NEIGHBOURS / 2);
     for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
@@ -117,10 +118,11 @@ function straightenByAlignment(lines: readonly RecognizedLine[]): Piece[] {
 }
 
 /** Undoes the photo's tilt, and returns the pieces from top to bottom. */
-export function straighten(lines: readonly RecognizedLine[]): Piece[] {
+export function* straighten(lines: readonly RecognizedLine[]): Steps<Piece[]> {
   const usable = lines.filter(({ text, box }) => text.trim() && box.every(Number.isFinite));
+  const boxes = yield* flatMapInSteps(usable, boxed);
   const pieces = usable.every((line) => line.corners?.length === 4)
-    ? straightenByCorners(usable)
-    : straightenByAlignment(usable);
+    ? straightenByCorners(boxes)
+    : yield* straightenByAlignment(boxes);
   return pieces.sort((a, b) => a.y - b.y || a.x - b.x);
 }

@@ -33,8 +33,7 @@ async function fileToSend({ name, range }: FileBody, files: Files): Promise<Pict
     await makeFolder(folder);
     await fs.slice(pathOf(file.uri), path, range.start, range.end);
     // On a full disk iOS writes a short file and reports success. Only an empty one is an error.
-    if ((await fs.stat(path)).size === 0)
-      throw new Error('A part of a page could not be copied');
+    if ((await fs.stat(path)).size === 0) throw new Error('A part of a page could not be copied');
     return slice;
   } catch (error) {
     slice.release();

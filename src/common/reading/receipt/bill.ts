@@ -1,14 +1,18 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { type Entry, type LabelledAmounts, labelledAmountsOf } from './entries';
 import { best } from '../evidence';
 import { TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
 import { HIGHEST_TAX_SHARE, ofKind, type Sum, sumsIn } from '../sums';
+import { wordsOf } from '../text';
 import { withDollarSignsDropped } from './dollarSigns';
 import { realigned } from './realigned';
 
 /** What the money fields are read from. */
 export interface Bill extends LabelledAmounts {
   rows: readonly Row[];
+  /** `wordsOf` each row. */
+  words: readonly string[];
   sums: Sum<Entry>[];
 }
 
@@ -38,12 +42,13 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
   });
 }
 
-export function billOf(rows: readonly Row[]): Bill {
-  const labelled = labelledAmountsOf(rows);
-  const entries = withDollarSignsDropped(
-    withLeviesNamed(withTotalOrTaxSettled(realigned(labelled)), rows),
-  );
-  return { rows, labels: labelled.labels, entries, sums: sumsIn(entries) };
+export function* billOf(rows: readonly Row[]): Steps<Bill> {
+  const labelled = yield* labelledAmountsOf(rows);
+  const aligned = realigned(labelled);
+  yield;
+  const entries = withDollarSignsDropped(withLeviesNamed(withTotalOrTaxSettled(aligned), rows));
+  const words = yield* flatMapInSteps(rows, (row) => wordsOf(row.text));
+  return { rows, words, labels: labelled.labels, entries, sums: sumsIn(entries) };
 }
 
 /** A refund prints every amount with a minus. Without them it adds up as a sale does. */

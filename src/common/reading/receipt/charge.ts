@@ -16,8 +16,7 @@ const CARD_REFUND = loosely(
 );
 const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
 
-export function isRefund({ entries, rows }: Bill, total: number | undefined): boolean {
-  const words = rows.map((row) => wordsOf(row.text));
+export function isRefund({ entries, rows, words }: Bill, total: number | undefined): boolean {
   const [printed] = ofKind(entries, ...TOTALS).filter(({ cents }) => cents === total);
   if ((printed ?? ofKind(entries, 'subtotal')[0])?.negative) return true;
   // What a prepaid pump gives back is only change.
@@ -40,8 +39,7 @@ export function isRefund({ entries, rows }: Bill, total: number | undefined): bo
 
 /** False for a voided or declined sale, and a slip that only holds a round amount. */
 export function movesMoney(bill: Bill, total: number | undefined): boolean {
-  const words = bill.rows.map((row) => wordsOf(row.text));
-  const says = (pattern: RegExp): boolean => words.some((row) => pattern.test(row));
+  const says = (pattern: RegExp): boolean => bill.words.some((row) => pattern.test(row));
   const isDeclined = says(/^(?:TRANSACTION )?DECLINED$/) && !says(/APPROVED|CASH/);
   const isHold =
     says(HOLD) && bill.entries.every(({ cents }) => cents === total && cents % 100 === 0);

@@ -1,3 +1,4 @@
+import { forEachInSteps, type Steps } from '../../utils/steps';
 import { earliestDay } from '../../utils/days';
 import { chooseReading, isRecent } from '../dateChoice';
 import { Tally } from '../evidence';
@@ -48,9 +49,12 @@ function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
 }
 
 /** The day of the purchase. If that is out of the allowed window, no other date stands in for it. */
-export function findDate(rows: readonly Row[], context: ReadingContext): string | undefined {
+export function* findDate(
+  rows: readonly Row[],
+  context: ReadingContext,
+): Steps<string | undefined> {
   const tally = new Tally<string>();
-  rows.forEach((row, at) => {
+  yield* forEachInSteps(rows, (row, at) => {
     for (const date of datesIn(row.text)) {
       const reading = chooseReading(date, context);
       const weight = reading ? weightOf(date, rows, at) : 0;

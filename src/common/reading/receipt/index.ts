@@ -1,3 +1,4 @@
+import type { Steps } from '../../utils/steps';
 import { marksIn } from '../marks';
 import { rowsOfAll } from '../rows';
 import type { PaperPage, PaperReading, ReadingContext } from '../types';
@@ -6,20 +7,20 @@ import { findLast4 } from './last4';
 import { findMerchant } from './merchant';
 import { findMoney } from './money';
 
-export function readTillReceipt(
+export function* readTillReceipt(
   pages: readonly PaperPage[],
   context: ReadingContext,
-): PaperReading {
-  const rows = rowsOfAll(pages);
-  const { suggestions, credit } = findMoney(rows);
+): Steps<PaperReading> {
+  const rows = yield* rowsOfAll(pages);
+  const { suggestions, credit } = yield* findMoney(rows);
   return {
     suggestions: {
-      date: findDate(rows, context),
-      merchant: findMerchant(rows),
+      date: yield* findDate(rows, context),
+      merchant: yield* findMerchant(rows),
       ...suggestions,
-      last4: findLast4(rows),
+      last4: yield* findLast4(rows),
     },
     credit,
-    marks: marksIn(rows),
+    marks: yield* marksIn(rows),
   };
 }

@@ -1,3 +1,4 @@
+import { flatMapInSteps, forEachInSteps, type Steps } from '../../utils/steps';
 import { Tally } from '../evidence';
 import { CARD_NAME, CARD_WORD } from '../cardWords';
 import type { Row } from '../rows';
@@ -54,8 +55,8 @@ function wasDeclined(rows: readonly Row[], at: number): boolean {
 }
 
 /** On a sale paid in cash or on account, a masked number is a loyalty or trade account's. */
-function isPaidWithoutCard(rows: readonly Row[]): boolean {
-  const words = rows.map((row) => wordsOf(row.text));
+function* isPaidWithoutCard(rows: readonly Row[]): Steps<boolean> {
+  const words = yield* flatMapInSteps(rows, (row) => wordsOf(row.text));
   return (
     words.some((row) => OTHER_TENDER.test(row)) &&
     !words.some((row) => CARD_NAME.test(row) || CARD_SLIP.test(row))
@@ -69,10 +70,10 @@ function formatWeight(pattern: RegExp, printed: string): number {
 }
 
 /** The last four digits of the card that paid. */
-export function findLast4(rows: readonly Row[]): string | undefined {
-  if (isPaidWithoutCard(rows)) return undefined;
+export function* findLast4(rows: readonly Row[]): Steps<string | undefined> {
+  if (yield* isPaidWithoutCard(rows)) return undefined;
   const tally = new Tally<string>();
-  rows.forEach((row, at) => {
+  yield* forEachInSteps(rows, (row, at) => {
     for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME, BEFORE_NAME]) {
       for (const [printed, digits = ''] of row.text.toUpperCase().matchAll(pattern)) {
         const last4 = digits.replace(/ /g, '');

@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { best, weigh } from '../evidence';
 import { type Candidate, HEADER_ROWS, headerCandidates } from './merchantHeader';
 import { isGreeting, isSlogan, keyOf, nameIn, nameInRow } from '../businessNames';
@@ -24,18 +25,18 @@ function spelledOut(site: string, rows: readonly Row[]): string | undefined {
 }
 
 /** A logo is often unreadable, but the small print thanks the buyer or gives a web address. */
-function smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): Candidate[] {
-  const greeted = rows
-    .flatMap((row, at) => (isGreeting(row.text) ? [at] : []))
-    .slice(0, MOST_MENTIONS);
+function* smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): Steps<Candidate[]> {
+  const greeted = yield* flatMapInSteps(rows, (row, at) => (isGreeting(row.text) ? at : []));
+  const policies = yield* flatMapInSteps(rows, ({ text }) => {
+    const owner = POLICY_OF.exec(text)?.[1];
+    return (owner && nameIn(owner)) || [];
+  });
   return [
     ...greeted
+      .slice(0, MOST_MENTIONS)
       .map((at) => nameInRow(rows[at]) ?? nameInRow(rows[at + 1]))
       .flatMap((name) => (name && !isSlogan(name) ? { name, score: 1.2 } : [])),
-    ...rows
-      .flatMap(({ text }) => nameIn(POLICY_OF.exec(text)?.[1] ?? '') ?? [])
-      .slice(0, MOST_MENTIONS)
-      .map((name) => ({ name, score: LEAST_SCORE })),
+    ...policies.slice(0, MOST_MENTIONS).map((name) => ({ name, score: LEAST_SCORE })),
     ...sites.map((site) => {
       const name = spelledOut(site, rows);
       return name ? { name, score: 0 } : { name: site, score: -0.5 };
@@ -74,9 +75,9 @@ function confidenceIn(name: string, rows: readonly Row[]): number {
   return source?.line.leastConfidence ?? 1;
 }
 
-export function findMerchant(rows: readonly Row[]): string | undefined {
-  const sites = sitesIn(rows);
-  const keys = rows.map((row) => keyOf(row.text));
+export function* findMerchant(rows: readonly Row[]): Steps<string | undefined> {
+  const sites = yield* sitesIn(rows);
+  const keys = yield* flatMapInSteps(rows, (row) => keyOf(row.text));
   const withRepeats = ({ name, score }: Candidate): Candidate & { isRepeated: boolean } => {
     const key = keyOf(name);
     const repeats = weigh([
@@ -91,7 +92,7 @@ export function findMerchant(rows: readonly Row[]): string | undefined {
       ({ score }) => score,
     );
 
-  const smallPrint = smallPrintCandidates(rows, sites);
+  const smallPrint = yield* smallPrintCandidates(rows, sites);
   const winner = likeliest([...headerCandidates(rows), ...smallPrint]);
   if (!winner) return undefined;
   const confidence = confidenceIn(winner.name, rows);

@@ -1,3 +1,4 @@
+import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
 import { formatCents } from '../../model/money';
 import { withThousandsJoined } from '../amounts';
 import type { Row } from '../rows';
@@ -15,23 +16,25 @@ interface Money {
   credit: boolean;
 }
 
-function moneyOn(bill: Bill): Money {
-  const total = findTotal(bill);
+function* moneyOn(bill: Bill): Steps<Money> {
+  const total = yield* findTotal(bill);
   if (!movesMoney(bill, total)) return { credit: false };
+  yield;
   const credit = isRefund(bill, total);
+  yield;
   const sale = credit ? unsigned(bill) : bill;
   return {
     total: total && isSupported(total, sale) ? total : undefined,
-    tax: findTax(sale, total),
+    tax: yield* findTax(sale, total),
     credit,
   };
 }
 
 /** What all the likely pairings of labels and amounts agree on. */
-function moneyIn(rows: readonly Row[]): Money {
-  const [bill, ...rivals] = likelyBills(rows);
-  const money = moneyOn(bill);
-  const others = rivals.map(moneyOn);
+function* moneyIn(rows: readonly Row[]): Steps<Money> {
+  const [bill, ...rivals] = yield* likelyBills(rows);
+  const money = yield* moneyOn(bill);
+  const others = yield* mapBySteps(rivals, moneyOn);
   const isAgreed = others.every(({ total = money.total }) => total === money.total);
   return {
     total: isAgreed ? money.total : undefined,
@@ -42,15 +45,16 @@ function moneyIn(rows: readonly Row[]): Money {
 }
 
 /** In `1 380.00` the space may part thousands, or a count from its price. Thousands are tried first. */
-export function findMoney(rows: readonly Row[]): Findings {
-  const joined = rows.map((row) => ({
+export function* findMoney(rows: readonly Row[]): Steps<Findings> {
+  const joined = yield* flatMapInSteps(rows, (row) => ({
     ...row,
     text: withThousandsJoined(row.text),
     cells: row.cells.map(withThousandsJoined),
   }));
   const isAmbiguous = joined.some(({ text }, at) => text !== rows[at]?.text);
-  const first = moneyIn(joined);
-  const { total, tax, credit } = isAmbiguous && first.total === undefined ? moneyIn(rows) : first;
+  const first = yield* moneyIn(joined);
+  const { total, tax, credit } =
+    isAmbiguous && first.total === undefined ? yield* moneyIn(rows) : first;
   const shown = (cents: number | undefined): string | undefined =>
     cents === undefined ? undefined : formatCents(cents);
   return { suggestions: { total: shown(total), tax: shown(tax) }, credit };

@@ -1,3 +1,4 @@
+import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
 import { amountsIn } from '../amounts';
 import type { Row } from '../rows';
@@ -10,22 +11,22 @@ const SHIFTS = [-1, 1];
 const BARE_AMOUNT = /^[^a-z]*(?:[a-z][^a-z]*){0,2}$/i;
 
 /** A row's cells without its last line, and that line, if it is an amount on its own. */
-function split({ cells, pieces }: Row): [string[], string[]] {
+function split({ cells, pieces }: Row): { label: string[]; amount: string[] } {
   const last = pieces[pieces.length - 1]?.text ?? '';
   const text = cells.join('  ');
   const amount = [cells[cells.length - 1] ?? '', last].find(
     (end) => text.endsWith(end) && BARE_AMOUNT.test(end) && amountsIn(end).length > 0,
   );
   return amount
-    ? [text.slice(0, -amount.length).trim().split('  ').filter(Boolean), [amount]]
-    : [cells, []];
+    ? { label: text.slice(0, -amount.length).trim().split('  ').filter(Boolean), amount: [amount] }
+    : { label: cells, amount: [] };
 }
 
 /** The rows with the column of amounts moved down, or up for a negative count. */
-function shifted(rows: readonly Row[], count: number): Row[] {
-  const parts = rows.map(split);
-  return rows.flatMap((row, at) => {
-    const cells = [...(parts[at]?.[0] ?? []), ...(parts[at - count]?.[1] ?? [])];
+function* shifted(rows: readonly Row[], count: number): Steps<Row[]> {
+  const parts = yield* flatMapInSteps(rows, split);
+  return yield* flatMapInSteps(rows, (row, at) => {
+    const cells = [...(parts[at]?.label ?? []), ...(parts[at - count]?.amount ?? [])];
     return cells.length > 0 ? { ...row, cells, text: cells.join('  ') } : [];
   });
 }
@@ -81,11 +82,12 @@ function unpairedCount({ labels, entries }: Bill): number {
  * On tilted or curled paper the amounts can sit a whole row off their labels. This gives the bill
  * that adds up or, if none does, the bill as it lies and every rival that leaves less unpaired.
  */
-export function likelyBills(rows: readonly Row[]): [Bill, ...Bill[]] {
-  const bill = billOf(rows);
+export function* likelyBills(rows: readonly Row[]): Steps<[Bill, ...Bill[]]> {
+  const bill = yield* billOf(rows);
   const [proof, unpaired] = [proofOf(bill), unpairedCount(bill)];
   if (proof > 0 && unpaired === 0) return [bill];
-  const rivals = SHIFTS.map((count) => billOf(shifted(rows, count)));
+  const moved = yield* mapBySteps(SHIFTS, (count) => shifted(rows, count));
+  const rivals = yield* mapBySteps(moved, billOf);
   const neater = rivals.filter((rival) => unpairedCount(rival) < unpaired);
   const proven =
     neater.find((rival) => addsUp(rival) && (proof === 0 || unpairedCount(rival) === 0)) ??

@@ -1,10 +1,11 @@
+import type { Steps } from '../../utils/steps';
 import type { Bill } from './bill';
 import type { Entry } from './entries';
 import { sum } from '../../utils/statistics';
 import { Tally } from '../evidence';
 import { TAX_WORD, TOTALS } from '../amountLabels';
 import { HIGHEST_TAX_SHARE, ofKind, signed } from '../sums';
-import { oneEditApart, wordsOf } from '../text';
+import { oneEditApart } from '../text';
 
 const LEAST_SCORE = 2;
 const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
@@ -40,9 +41,8 @@ function weighLines(tally: Tally<number>, { entries, labels }: Bill): void {
 }
 
 /** Where prices include the tax, only a table of rates at the foot gives it. */
-function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: number): void {
-  const isHeading = (words: string): boolean => TAX_WORD.test(words) && TABLE_HEADING.test(words);
-  const headings = rows.map((row) => isHeading(wordsOf(row.text)));
+function weighTable(tally: Tally<number>, { rows, words, entries }: Bill, total?: number): void {
+  const headings = words.map((row) => TABLE_HEADING.test(row) && TAX_WORD.test(row));
   const totalRow = entries.find((entry) => entry.cents === total)?.row ?? Infinity;
   const lines = entries.filter(
     ({ row, columns }) =>
@@ -51,6 +51,7 @@ function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: numbe
       headings.slice(Math.max(0, row - TABLE_ROWS), row).includes(true),
   );
   const rates = lines.filter((line) => !/TOTAL/i.test(rows[line.row]?.text ?? ''));
+  const rateRows = new Set(rates.map(({ row }) => row));
   // If a row of the table lacks a column, its tax may lie in another row.
   const isEven =
     rates.every(({ columns }) => columns.length === rates[0]?.columns.length) &&
@@ -58,7 +59,7 @@ function weighTable(tally: Tally<number>, { rows, entries }: Bill, total?: numbe
       ({ row, columns }) =>
         columns.length === 1 &&
         row > totalRow &&
-        rates.some((rate) => Math.abs(rate.row - row) === 1) &&
+        (rateRows.has(row - 1) || rateRows.has(row + 1)) &&
         !/[a-z]{3}/i.test(rows[row]?.text.replace(/RATE|NET|VAT|TAX|GST/gi, '') ?? ''),
     );
   if (rates.length > 0 && isEven) tally.add(sum(rates.map(taxIn)), 'table', 3);
@@ -131,7 +132,7 @@ function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: numb
 }
 
 /** The sum of the tax lines, in cents. A receipt with no tax line has none, not zero. */
-export function findTax(bill: Bill, total: number | undefined): number | undefined {
+export function* findTax(bill: Bill, total: number | undefined): Steps<number | undefined> {
   const tally = new Tally<number>();
   for (const weigh of [
     weighLines,
@@ -140,7 +141,9 @@ export function findTax(bill: Bill, total: number | undefined): number | undefin
     weighGap,
     weighScattered,
     weighAgainstTotal,
-  ])
+  ]) {
     weigh(tally, bill, total);
+    yield;
+  }
   return tally.winner(LEAST_SCORE);
 }

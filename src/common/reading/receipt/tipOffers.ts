@@ -1,3 +1,4 @@
+import { forEachInSteps, type Steps } from '../../utils/steps';
 import { amountsIn } from '../amounts';
 import type { Row } from '../rows';
 import { loosely, wordsOf } from '../text';
@@ -10,7 +11,7 @@ const ADVICE = loosely(
 );
 
 /** Marks the rows of a suggested-tip table, whose totals nobody has paid. */
-export function tipOffersIn(rows: readonly Row[]): boolean[] {
+export function* tipOffersIn(rows: readonly Row[]): Steps<boolean[]> {
   const textAt = (at: number): string => rows[at]?.text ?? '';
   const tipRateAt = (at: number): string | undefined =>
     TIP.test(textAt(at)) ? RATE.exec(textAt(at))?.[1] : undefined;
@@ -22,7 +23,7 @@ export function tipOffersIn(rows: readonly Row[]): boolean[] {
   };
 
   const offers: boolean[] = [];
-  rows.forEach(({ text }, at) => {
+  yield* forEachInSteps(rows, ({ text }, at) => {
     const isListed =
       RATE.test(text) &&
       (offers[at - 1] ||

@@ -1,8 +1,9 @@
+import type { Steps } from '../../utils/steps';
 import type { Bill } from './bill';
 import { ofKind } from '../sums';
 import { Tally } from '../evidence';
 import { type LabelKind, TOTALS } from '../amountLabels';
-import { weighArithmetic } from './totalArithmetic';
+import { ARITHMETIC } from './totalArithmetic';
 
 const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = {
   finalTotal: 5,
@@ -68,10 +69,11 @@ function weighUnsignedSlip(tally: Tally<number>, { entries, labels }: Bill): voi
 }
 
 /** The final amount in cents, with any printed tip. */
-export function findTotal(bill: Bill): number | undefined {
+export function* findTotal(bill: Bill): Steps<number | undefined> {
   const tally = new Tally<number>();
-  for (const weigh of [weighLabels, weighPosition, weighUnsignedSlip, weighArithmetic, weighSize]) {
+  for (const weigh of [weighLabels, weighPosition, weighUnsignedSlip, ...ARITHMETIC, weighSize]) {
     weigh(tally, bill);
+    yield;
   }
   return tally.winner(LEAST_SCORE);
 }

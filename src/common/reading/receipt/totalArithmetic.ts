@@ -123,17 +123,14 @@ function weighChange(tally: Tally<number>, { entries }: Bill): void {
   });
 }
 
-/** Adds what the receipt's own figures prove. Each step builds on the scores before it. */
-export function weighArithmetic(tally: Tally<number>, bill: Bill): void {
-  const steps = [
-    weighFuel,
-    weighTaxAdded,
-    weighMisreadTotal,
-    weighSums,
-    weighTip,
-    weighPartPayment,
-    weighRestAfterPayment,
-    weighChange,
-  ];
-  for (const weigh of steps) weigh(tally, bill);
-}
+/** These add what the receipt's own figures prove. Each builds on the scores before it. */
+export const ARITHMETIC = [
+  weighFuel,
+  weighTaxAdded,
+  weighMisreadTotal,
+  weighSums,
+  weighTip,
+  weighPartPayment,
+  weighRestAfterPayment,
+  weighChange,
+];

@@ -1,3 +1,4 @@
+import type { Steps } from '../../utils/steps';
 import { type LabelKind, TOTALS } from '../amountLabels';
 import { Tally } from '../evidence';
 import { ofKind, signed, type Sum, sumsIn } from '../sums';
@@ -114,12 +115,15 @@ function isMisread(
 }
 
 /** The invoice's own total payable: after retainage, without an earlier balance or early discount. */
-export function findAmount(charges: readonly Charge[]): number | undefined {
+export function* findAmount(charges: readonly Charge[]): Steps<number | undefined> {
   const tally = new Tally<number>();
   const sums = sumsIn(charges);
+  yield;
   weighLabels(tally, charges);
   weighSums(tally, sums);
+  yield;
   weighDifferences(tally, charges);
+  yield;
   weighUnexplainedBalance(tally, charges, sums);
   const total = tally.winner(LEAST_SCORE, LEAST_LEAD);
   return total === undefined || isMisread(total, charges, sums) ? undefined : total;

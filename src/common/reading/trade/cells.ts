@@ -1,6 +1,7 @@
+import type { Steps } from '../../utils/steps';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
 import { best } from '../evidence';
-import { rowsOf } from '../rows';
+import { rowsInSteps } from '../rows';
 import { LONGEST_ROW } from '../text';
 import type { Piece } from '../tilt';
 
@@ -32,9 +33,9 @@ function continuesPhrase(cell: Cell, { text, x, y, width, height }: Piece): bool
   return isClose && high < 1.5 * low && Math.abs(y - cell.y) < 0.4 * low;
 }
 
-export function cellsOf(recognized: RecognizedPage): Cell[] {
+export function* cellsOf(recognized: RecognizedPage): Steps<Cell[]> {
   const page: Cell[] = [];
-  for (const { pieces } of rowsOf(recognized)) {
+  for (const { pieces } of yield* rowsInSteps(recognized)) {
     let cell: Cell | undefined;
     for (const piece of pieces) {
       const { text, x, y, width, height } = piece;
@@ -48,6 +49,7 @@ export function cellsOf(recognized: RecognizedPage): Cell[] {
     }
   }
   page.forEach((cell, index) => (cell.index = index));
+  yield;
   return page;
 }
 

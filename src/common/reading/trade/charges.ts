@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { kindOf, type LabelKind } from '../amountLabels';
 import { amountsIn } from '../amounts';
 import type { Term } from '../sums';
@@ -143,8 +144,8 @@ function meaningAt(cell: Cell, before: string): Meaning {
   return meaningOf(isSecondLine ? `${first.text} ${heading.text}` : heading.text);
 }
 
-export function chargesIn(cells: readonly Cell[]): Charge[] {
-  return cells.flatMap((cell) =>
+export function chargesIn(cells: readonly Cell[]): Steps<Charge[]> {
+  return flatMapInSteps(cells, (cell) =>
     amountsIn(cell.text).map(({ cents, negative, start, end }, at, amounts) => {
       const meaning = meaningAt(cell, cell.text.slice(amounts[at - 1]?.end ?? 0, start));
       const isConditional = /^\W*if (?:paid|received)/i.test(cell.text.slice(end));

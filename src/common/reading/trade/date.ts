@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { chooseReading } from '../dateChoice';
 import { Tally } from '../evidence';
 import { datesIn, type Order, type PrintedDate } from '../printedDates';
@@ -37,10 +38,12 @@ function dateAtStart(text: string): PrintedDate | undefined {
 }
 
 /** A date that can be read in one order only shows the order of the paper's other dates. */
-function provenOrder(cells: readonly Cell[]): Order | undefined {
+function* provenOrder(cells: readonly Cell[]): Steps<Order | undefined> {
+  const dates = yield* flatMapInSteps(cells, ({ text }) =>
+    /\d[/.]\d\d?[/.]\d\d/.test(text) ? datesIn(text) : [],
+  );
   const orders = new Set(
-    cells
-      .flatMap(({ text }) => (/\d[/.]\d\d?[/.]\d\d/.test(text) ? datesIn(text) : []))
+    dates
       .map(({ readings }) =>
         readings.filter(({ order, repaired }) => !repaired && order !== 'yearFirst'),
       )
@@ -67,18 +70,18 @@ function standsAlone(cell: Cell): boolean {
 }
 
 /** The day on which the invoice was issued. */
-export function findInvoiceDate(
+export function* findInvoiceDate(
   cells: readonly Cell[],
   context: ReadingContext,
   credit: boolean,
-): string | undefined {
-  const order = provenOrder(cells);
+): Steps<string | undefined> {
+  const order = yield* provenOrder(cells);
   const tally = new Tally<string>();
   const add = (date: PrintedDate, reason: string, weight: number): void => {
     const { day, repaired } = chooseReading(date, context, order) ?? {};
     if (day && weight > 0 && !repaired) tally.add(day, reason, weight);
   };
-  for (const { value, weight, label: cell, place } of labelledIn(cells, {
+  for (const { value, weight, label: cell, place } of yield* labelledIn(cells, {
     labels: LABELS,
     notAfter: OTHER_EVENT,
     parse: dateAtStart,

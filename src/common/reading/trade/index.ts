@@ -1,3 +1,4 @@
+import { mapBySteps, type Steps } from '../../utils/steps';
 import { formatCents } from '../../model/money';
 import { median } from '../../utils/statistics';
 import { TOTALS } from '../amountLabels';
@@ -11,39 +12,39 @@ import { findInvoiceNumber, findPoNumber } from './numbers';
 import { isTitledCredit, ownPart } from './title';
 import { findVendor } from './vendor';
 
-export function readInvoice(
+export function* readInvoice(
   recognized: readonly PaperPage[],
   context: ReadingContext,
-): PaperReading {
-  const pages = recognized.map(cellsOf);
+): Steps<PaperReading> {
+  const pages = yield* mapBySteps(recognized, cellsOf);
   const [cells, first = []] = [pages.flatMap(ownPart), pages[0]];
-  const charges = chargesIn(cells);
-  const amount = findAmount(charges);
+  const charges = yield* chargesIn(cells);
+  const amount = yield* findAmount(charges);
   const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
   const credit =
     isTitledCredit(first, median(first.map(({ height }) => height)) ?? 0) ||
     (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
-  const { name, marks } = findVendor(pages, context.vendors);
+  const { name, marks } = yield* findVendor(pages, context.vendors);
   const suggestions = {
     vendor: name,
-    invoiceNumber: findInvoiceNumber(cells, credit),
-    date: findInvoiceDate(cells, context, credit),
+    invoiceNumber: yield* findInvoiceNumber(cells, credit),
+    date: yield* findInvoiceDate(cells, context, credit),
     amount: amount === undefined ? undefined : formatCents(amount),
-    poNumber: findPoNumber(cells),
+    poNumber: yield* findPoNumber(cells),
   };
   return { suggestions, credit, marks };
 }
 
 /** A ticket is photographed when the goods arrive, so it counts as received today. */
-export function readTicket(
+export function* readTicket(
   recognized: readonly PaperPage[],
   context: ReadingContext,
-): PaperReading {
-  const pages = recognized.map(cellsOf);
-  const { name, marks } = findVendor(pages, context.vendors);
+): Steps<PaperReading> {
+  const pages = yield* mapBySteps(recognized, cellsOf);
+  const { name, marks } = yield* findVendor(pages, context.vendors);
   const suggestions = {
     vendor: name,
-    poNumber: findPoNumber(pages.flat()),
+    poNumber: yield* findPoNumber(pages.flat()),
     receivedDate: context.today,
   };
   return { suggestions, credit: false, marks };

@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { best } from '../evidence';
 import { loosely, wordsOf } from '../text';
 import { above, around, below, type Cell, isLevel, partOf, rightOf, sharedWidth } from './cells';
@@ -144,10 +145,11 @@ function valueOf<T>(
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */
-export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Labelled<T>[] {
-  return cells.flatMap((cell) => {
+export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Steps<Labelled<T>[]> {
+  return flatMapInSteps(cells, (cell) => {
+    const letters = cell.text.replace(/[^a-z0-9#]/gi, '').toUpperCase();
+    if (rules.labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
     const kept = Array.from(cell.text.matchAll(/[a-z0-9#]/gi));
-    const letters = kept.join('').toUpperCase();
     const taken = new Set<number>();
     return rules.labels.flatMap(({ pattern, weight }) =>
       Array.from(letters.matchAll(pattern)).flatMap(({ 0: match, index }) => {

@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { isAddress, PHONE } from '../businessNames';
 import { Tally } from '../evidence';
 import { datesIn } from '../printedDates';
@@ -133,38 +134,39 @@ function prefixed(
   cells: readonly Cell[],
   prefix: RegExp,
   weight: number,
-): { value: string; weight: number }[] {
-  return cells.flatMap((cell) => {
+): Steps<{ value: string; weight: number }[]> {
+  return flatMapInSteps(cells, (cell) => {
     const value = prefix.test(cell.text) && numberIn(cell.text);
-    const heading = above(cell);
-    return value && !(heading && /item|part|sku|code|orig/i.test(heading.text))
+    return value && !/item|part|sku|code|orig/i.test(above(cell)?.text ?? '')
       ? [{ value, weight }]
       : [];
   });
 }
 
-export function findInvoiceNumber(cells: readonly Cell[], credit: boolean): string | undefined {
+export function* findInvoiceNumber(
+  cells: readonly Cell[],
+  credit: boolean,
+): Steps<string | undefined> {
   const labels = [...(credit ? CREDIT_LABELS : []), ...INVOICE_LABELS, ...BARE_LABELS];
-  const found = labelledIn(cells, { labels, notAfter: OTHER_INVOICE, parse: numberIn }).filter(
-    ({ value, weight, label: cell, place }) => {
-      if (place === 'below' && headsItems(cell)) return false;
-      if (weight < 5 && (value.length < 3 || /^\d{3,5} /.test(value))) return false;
-      return weight !== BARE_LABELS[0]?.weight || isNearTitle(cell);
-    },
-  );
+  const labelled = yield* labelledIn(cells, { labels, notAfter: OTHER_INVOICE, parse: numberIn });
+  const found = labelled.filter(({ value, weight, label: cell, place }) => {
+    if (place === 'below' && headsItems(cell)) return false;
+    if (weight < 5 && (value.length < 3 || /^\d{3,5} /.test(value))) return false;
+    return weight !== BARE_LABELS[0]?.weight || isNearTitle(cell);
+  });
   return likeliest([
     ...found,
-    ...prefixed(cells, credit ? /^C[MN]-?\d+$/ : /^INV-?\d[\d-]+$/, credit ? 3.5 : 2),
+    ...(yield* prefixed(cells, credit ? /^C[MN]-?\d+$/ : /^INV-?\d[\d-]+$/, credit ? 3.5 : 2)),
   ]);
 }
 
-export function findPoNumber(cells: readonly Cell[]): string | undefined {
-  const found = labelledIn(cells, {
+export function* findPoNumber(cells: readonly Cell[]): Steps<string | undefined> {
+  const labelled = yield* labelledIn(cells, {
     labels: PO_LABELS,
     notAfter: /\bOUR$|VENDOR$/,
     parse: orderIn,
-  }).flatMap((one) => {
-    const { value, weight, label: cell, place } = one;
+  });
+  const found = labelled.flatMap(({ value, weight, label: cell, place }) => {
     const hasDigit = /\d/.test(value);
     // Without a mark after it, `PO` may be the start of a word or of a part number.
     const isSetOff =
@@ -184,5 +186,5 @@ export function findPoNumber(cells: readonly Cell[]): string | undefined {
     if (weight < 3 && !/^\S*\d{3}\S*$/.test(value)) return [];
     return [{ value, weight: hasDigit ? weight : weight - 1.5 }];
   });
-  return likeliest([...found, ...prefixed(cells, /^P[O0]-\d[\w-]+$|^PO\d{4,}$/, 3)]);
+  return likeliest([...found, ...(yield* prefixed(cells, /^P[O0]-\d[\w-]+$|^PO\d{4,}$/, 3))]);
 }

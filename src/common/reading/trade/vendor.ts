@@ -1,3 +1,4 @@
+import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
 import type { ListEntry } from '../../model/docTypes';
 import { median } from '../../utils/statistics';
 import { isAddress, isGreeting, PHONE } from '../businessNames';
@@ -15,6 +16,14 @@ export interface Vendor {
   /** The list entry's value, or else the name as printed. */
   name?: string;
   marks: string[];
+}
+
+interface Finalist {
+  mention: Mention;
+  /** Every mention of the same company. */
+  same: Mention[];
+  name: string;
+  score: number;
 }
 
 const LEAST_SCORE = 2.2;
@@ -108,11 +117,14 @@ function fullestName(top: Mention, same: readonly Mention[]): string {
 }
 
 /** The seller. It is named on the first page, or in the small print that ends the last. */
-export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry[] = []): Vendor {
+export function* findVendor(
+  pages: readonly Cell[][],
+  vendors: readonly ListEntry[] = [],
+): Steps<Vendor> {
   const [first = [], ...later] = pages;
   const ends = [first, ...later.slice(-1)];
   const usualHeight = median(first.map(({ height }) => height)) || 1;
-  const all = ends.flatMap(mentionsIn);
+  const all = (yield* mapBySteps(ends, mentionsIn)).flat();
   const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
   const others = mentions.filter(({ party }) => party === 'other');
   const possible = mentions.filter(
@@ -122,26 +134,26 @@ export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry
         (other) => isSameCompany(key, other.key) && other.key.length >= 0.7 * key.length,
       ),
   );
-  const sites = sitesIn(ends.flat());
-  const finalists = possible
-    .map((mention) => {
-      const { key, cell } = mention;
-      const same = possible.filter((other) => isSameCompany(key, other.key));
-      const repeats = weigh([
-        [same.some((other) => other !== mention && other.cell.page === cell.page), 1],
-        [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
-        [sites.some((site) => isSameCompany(site, key)), 2],
-      ]);
-      const isFirst = mention === possible[0] && cell.index < 12;
-      return { mention, same, score: ownScore(mention, usualHeight, isFirst) + repeats };
-    })
+  const sites = yield* sitesIn(ends.flat());
+  const scored = yield* flatMapInSteps(possible, (mention) => {
+    const { key, cell } = mention;
+    const same = possible.filter((other) => isSameCompany(key, other.key));
+    const repeats = weigh([
+      [same.some((other) => other !== mention && other.cell.page === cell.page), 1],
+      [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
+      [sites.some((site) => isSameCompany(site, key)), 2],
+    ]);
+    const isFirst = mention === possible[0] && cell.index < 12;
+    return { mention, same, score: ownScore(mention, usualHeight, isFirst) + repeats };
+  });
+  const finalists: Finalist[] = [];
+  for (const { mention, same, score } of scored
     .sort((a, b) => b.score - a.score)
-    .slice(0, MOST_FINALISTS)
-    .map(({ mention, same, score }) => {
-      const name = fullestName(mention, same);
-      const listed = listedValue(name, vendors);
-      return { mention, same, name: listed ?? name, score: score + (listed ? 2 : 0) };
-    });
+    .slice(0, MOST_FINALISTS)) {
+    const name = fullestName(mention, same);
+    const listed = yield* listedValue(name, vendors);
+    finalists.push({ mention, same, name: listed ?? name, score: score + (listed ? 2 : 0) });
+  }
   const top = best(finalists, ({ score }) => score);
   const rival = finalists.find(({ mention }) => !top?.same.includes(mention));
   // A name with little to show for it must be far ahead of any other.
@@ -149,5 +161,5 @@ export function findVendor(pages: readonly Cell[][], vendors: readonly ListEntry
   const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= lead;
   // A payee may be a lender that collects for many sellers.
   const blocks = isSure ? top.same.filter(({ party }) => party !== 'payee').flatMap(blockOf) : [];
-  return { name: isSure ? top.name : undefined, marks: marksIn(blocks) };
+  return { name: isSure ? top.name : undefined, marks: yield* marksIn(blocks) };
 }

@@ -1,3 +1,4 @@
+import { flatMapInSteps, forEachInSteps, type Steps } from '../../utils/steps';
 import type { ListEntry } from '../../model/docTypes';
 import { fold } from '../../utils/fold';
 import { isOnlyTrade } from '../businessWords';
@@ -14,16 +15,22 @@ interface Listed {
 
 const keyed = new WeakMap<readonly ListEntry[], Listed[]>();
 
-function listedIn(vendors: readonly ListEntry[]): Listed[] {
+function* listedIn(vendors: readonly ListEntry[]): Steps<Listed[]> {
   const listed =
     keyed.get(vendors) ??
-    vendors.map(({ value, label }) => ({ value, key: companyKey(fold(label ?? value)) }));
+    (yield* flatMapInSteps(vendors, ({ value, label }) => ({
+      value,
+      key: companyKey(fold(label ?? value)),
+    })));
   keyed.set(vendors, listed);
   return listed;
 }
 
 /** The value of the one entry that is this name, or the name less the words for its trade. */
-export function listedValue(name: string, vendors: readonly ListEntry[]): string | undefined {
+export function* listedValue(
+  name: string,
+  vendors: readonly ListEntry[],
+): Steps<string | undefined> {
   const key = companyKey(fold(name));
   const words = fold(name).split(' ');
   const shortForms = words.flatMap((_, at) =>
@@ -41,9 +48,10 @@ export function listedValue(name: string, vendors: readonly ListEntry[]): string
       listed.startsWith(key) &&
       isOnlyTrade(listed.slice(key.length)),
   ];
-  for (const fit of fits) {
-    const [first, second] = listedIn(vendors).filter((entry) => entry.key && fit(entry.key));
-    if (first) return second ? undefined : first.value;
-  }
-  return undefined;
+  const byFit = fits.map((): string[] => []);
+  yield* forEachInSteps(yield* listedIn(vendors), (entry) => {
+    if (entry.key) byFit[fits.findIndex((fit) => fit(entry.key))]?.push(entry.value);
+  });
+  const closest = byFit.find((values) => values.length > 0);
+  return closest?.length === 1 ? closest[0] : undefined;
 }

@@ -1,0 +1,26 @@
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import type { Page, PageBox } from '../model/page';
+import { rowsInSteps } from '../reading/rows';
+import type { StoredText } from '../storage/pageTexts';
+import type { Steps } from '../utils/steps';
+import { cardBoxesOn, wordsOn } from './pageWords';
+
+export interface CheckedPage {
+  words: StoredText;
+  cardBoxes: PageBox[];
+}
+
+/** Finds a page's card numbers and masks them in its words, a sheet at a time. */
+export function* checkSheets(page: Page, sheets: readonly RecognizedPage[]): Steps<CheckedPage> {
+  const words: StoredText[] = [];
+  const cardBoxes: PageBox[] = [];
+  for (const sheet of sheets) {
+    // The two calls below then find the rows already built.
+    yield* rowsInSteps(sheet);
+    words.push(wordsOn(page, [sheet]));
+    yield;
+    cardBoxes.push(...cardBoxesOn(page, [sheet]));
+    yield;
+  }
+  return { words: { lines: words.flatMap(({ lines }) => lines) }, cardBoxes };
+}

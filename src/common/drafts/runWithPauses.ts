@@ -1,0 +1,18 @@
+import type { Clock } from '../interfaces/platform';
+import type { Steps } from '../utils/steps';
+
+/** Under a frame's time, so that a key pressed meanwhile shows in the next frame. */
+const LONGEST_RUN_MS = 10;
+
+/** Runs steps on the screen's thread, and lets taps, keys and drawing go between them. */
+export async function runWithPauses<Result>(clock: Clock, steps: Steps<Result>): Promise<Result> {
+  let started = clock.now();
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    // The wall clock may be set back meanwhile.
+    if (Math.abs(clock.now() - started) < LONGEST_RUN_MS) continue;
+    await new Promise<void>((resume) => clock.after(0, resume));
+    started = clock.now();
+  }
+}

@@ -1,0 +1,76 @@
+import type { Platform } from '../interfaces/platform';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import { belongsTo, type Capture } from '../model/capture';
+import { docTypeOf } from '../model/docTypes';
+import { KINDS } from '../model/kinds';
+import { continuedPages, type Page } from '../model/page';
+import type { Lists } from '../model/validation';
+import type { PaperPage } from '../reading/types';
+import type { Session } from '../session/session';
+import type { CaptureStore } from '../storage/captureStore';
+import { dayOf } from '../utils/days';
+import { learnedNames } from './learning';
+import { loadReaders } from './loadReaders';
+import { runWithPauses } from './runWithPauses';
+import { withSuggestions } from './suggestions';
+
+/** By page id. A photo is one sheet, and a PDF has one for each of its pages. */
+export type Texts = Map<string, RecognizedPage[]>;
+
+interface Parts {
+  platform: Platform;
+  captures: CaptureStore;
+  session: Session;
+  isStopped(): boolean;
+}
+
+export function wantsSuggestions({ kind, state, pages }: Capture): boolean {
+  const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
+  return KINDS[kind].reads !== null && state === 'draft' && pages.some(isNew);
+}
+
+function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
+  const continued = continuedPages(pages);
+  return pages.flatMap((page, at) =>
+    (texts.get(page.id) ?? []).map((sheet) => ({
+      ...sheet,
+      continues: continued.includes(at + 1),
+    })),
+  );
+}
+
+/** Fills in a draft from its pages' text. It reads outside the write, so keystrokes are stored meanwhile. */
+export async function suggestFields(parts: Parts, id: string, texts: Texts): Promise<void> {
+  const { platform, captures, session, isStopped } = parts;
+  const owner = captures.get(id);
+  if (!owner || !wantsSuggestions(owner) || texts.size === 0) return;
+  const [{ readPaperInSteps }, lists, learned] = await Promise.all([
+    loadReaders(),
+    session.lists().catch((): Lists => ({})),
+    learnedNames(platform, owner),
+  ]);
+  const { kind, pages } = captures.get(id) ?? owner;
+  const read = paperPages(pages, texts);
+  const { account } = session.state.getState();
+  // After Switch user the form and lists are another's, so the draft waits for its owner.
+  if (isStopped() || read.length === 0 || !belongsTo(owner, account)) return;
+  const today = dayOf(platform.clock.now());
+  const fields = docTypeOf(account, kind)?.fields ?? [];
+  const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
+  const vendors = list === undefined ? undefined : lists[list];
+  const context = { locale: platform.device.locale(), today, vendors };
+  const reading = await runWithPauses(platform.clock, readPaperInSteps(kind, read, context));
+  if (isStopped()) return;
+  const lacksPage = (draft: Capture): boolean =>
+    pages.some((page) => !draft.pages.some((other) => other.id === page.id));
+  const stored = await captures.update(id, (draft) => {
+    if (!wantsSuggestions(draft) || lacksPage(draft)) return undefined;
+    const taken = draft.pages.map((page) =>
+      texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
+    );
+    const form = { fields, lists, learned, today };
+    return withSuggestions({ ...draft, pages: taken }, reading, form);
+  });
+  const latest = captures.get(id);
+  if (!stored && latest && lacksPage(latest)) await suggestFields(parts, id, texts);
+}
