@@ -34,8 +34,9 @@ const FOREIGN_MONTHS = Object.entries({
   DEC: /DÉC|DEZ|\bDIC/g,
 });
 const GAP = '[ .,\'"*/-]{0,3}';
-// Two digits are a year only if they end there or run into a time: `MAR12'2609:15AM`.
-const YEAR = '(20\\d\\d(?!:)|\\d\\d(?=$|[^:\\d]|\\d\\d?:))';
+// Two digits are a year only if they end there or run into a time: `MAR12'2609:15AM`. In
+// `12 DECKING 26.50` they start a price.
+const YEAR = '(20\\d\\d(?!:)|\\d\\d(?![.,]\\d\\d(?![\\d:]))(?=$|[^:\\d]|\\d\\d?:))';
 const MONTH_THEN_DAY = new RegExp(
   `${MONTH}${GAP}(?:THE )?(\\d\\d?)(?: ?(?:ST|ND|RD|TH)|(?!\\d)|(?=20\\d\\d))${GAP}(?:DEL? |OF )?${YEAR}`,
   'g',

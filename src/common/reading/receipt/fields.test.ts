@@ -77,6 +77,7 @@ describe('date', () => {
     '11/20/2025 10:00|02/18/2026',
     'Tel 12-28-2655',
     'SKU 4412-12-26-01',
+    '12 DECKING  26.50',
   ])('is left out of %s', (rows) => {
     expect(read(rows).date).toBeUndefined();
   });
@@ -151,6 +152,8 @@ describe('total', () => {
     'PRE-AUTH AMOUNT  100.00',
     'Pre-authorization|Total  100.00',
     'Cash  50.00',
+    'Acme Parking|12/28/26|$42.50',
+    'Bolts  3.00|Total  42.50',
     'Total  42.50|DECLINED',
     'VOID SALE|Total  42.50',
     'Total  42.50|*** TRANSACTION VOIDED ***',

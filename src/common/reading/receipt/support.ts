@@ -27,8 +27,8 @@ function isConfirmed(total: number, { entries, sums }: Bill): boolean {
 }
 
 /**
- * Whether the rest of the page bears the total out. A slip that prints no other sum has nothing to
- * confuse it with. Any other needs its arithmetic to agree, or at least a tax or subtotal that fits.
+ * Whether the rest of the page bears the total out. Where no other sum is printed, as on a card slip,
+ * its label does. Otherwise the arithmetic must agree, or at least a tax, subtotal or the items fit.
  */
 export function isSupported(total: number, bill: Bill): boolean {
   if (isConfirmed(total, bill) || isFuelCost(total, fuelCosts(bill))) return true;
@@ -50,5 +50,5 @@ export function isSupported(total: number, bill: Bill): boolean {
   const taxes = sum(ofKind(others, 'tax').map(signed));
   return taxes > 0
     ? fits(total, total - taxes)
-    : ofKind(others, 'other').length < 2 || fits(total, items);
+    : ofKind(others, 'other').every((item) => item.negative) || fits(total, items);
 }
