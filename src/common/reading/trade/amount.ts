@@ -10,12 +10,18 @@ const LEAST_SCORE = 3;
 const LEAST_LEAD = 0.2;
 const LABEL_WEIGHTS: Partial<Record<LabelKind, number>> = { finalTotal: 5, due: 5, total: 4 };
 const MOST_OF_A_ROLE = 6;
+/** Freight and fees may stand between a total and the tax on it. */
+const MOST_BEFORE_TAX = 2;
 
 function withRole(charges: readonly Charge[], role: Role): number[] {
   const amounts = charges.flatMap((charge) =>
     charge.role === role && charge.cents > 0 ? charge.cents : [],
   );
   return Array.from(new Set(amounts)).slice(0, MOST_OF_A_ROLE);
+}
+
+function hasTax(charges: readonly Charge[]): boolean {
+  return ofKind(charges, 'tax', 'taxTotal').some(({ cents }) => cents > 0);
 }
 
 function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
@@ -32,8 +38,10 @@ function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
 function weighSums(tally: Tally<number>, sums: readonly Sum<Charge>[]): void {
   for (const { base, parts, result } of sums) {
     const counted = parts.filter(({ cents }) => cents > 0);
-    if (result.cents === 0 || !TOTALS.includes(result.kind) || result.role === 'accountTotal')
-      continue;
+    // Nothing but the invoice's total is the sum of a total and its tax, whatever stands beside it.
+    const isTaxed = ofKind([base], 'subtotal', 'total').length > 0 && hasTax(counted);
+    const isTotal = TOTALS.includes(result.kind) || (result.kind === 'other' && isTaxed);
+    if (result.cents === 0 || !isTotal || result.role === 'accountTotal') continue;
     if (
       [base, ...counted].some(({ role }) => role === 'earlierBalance' || role === 'earlyDiscount')
     )
@@ -114,6 +122,25 @@ function isMisread(
   );
 }
 
+/** A bare `Total` above the paper's first tax is that of the goods, even if the real one was not read. */
+function isBeforeTax(total: number, charges: readonly Charge[]): boolean {
+  const at = charges.map(({ cents }) => cents).lastIndexOf(total);
+  return (
+    charges[at]?.kind === 'total' &&
+    !hasTax(charges.slice(0, at)) &&
+    hasTax(charges.slice(at + 1, at + 2 + MOST_BEFORE_TAX))
+  );
+}
+
+/** A total below the subtotal, where nothing is taken off, has lost a digit or is another row's. */
+function isBelowSubtotal(total: number, charges: readonly Charge[]): boolean {
+  const subtotal = ofKind(charges, 'subtotal').pop()?.cents ?? 0;
+  const printed = new Set(charges.map(({ cents }) => cents));
+  return (
+    total < subtotal && !printed.has(subtotal - total) && !charges.some(({ negative }) => negative)
+  );
+}
+
 /** The invoice's own total payable: after retainage, without an earlier balance or early discount. */
 export function* findAmount(charges: readonly Charge[]): Steps<number | undefined> {
   const tally = new Tally<number>();
@@ -126,5 +153,9 @@ export function* findAmount(charges: readonly Charge[]): Steps<number | undefine
   yield;
   weighUnexplainedBalance(tally, charges, sums);
   const total = tally.winner(LEAST_SCORE, LEAST_LEAD);
-  return total === undefined || isMisread(total, charges, sums) ? undefined : total;
+  if (total === undefined || isMisread(total, charges, sums)) return undefined;
+  const addsUp = sums.some(({ result }) => result.cents === total);
+  return isBeforeTax(total, charges) || (!addsUp && isBelowSubtotal(total, charges))
+    ? undefined
+    : total;
 }

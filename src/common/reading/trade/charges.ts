@@ -1,6 +1,6 @@
 import { flatMapInSteps, type Steps } from '../../utils/steps';
 import { kindOf, type LabelKind } from '../amountLabels';
-import { amountsIn } from '../amounts';
+import { amountsIn, withThousandsJoined } from '../amounts';
 import type { Term } from '../sums';
 import { loosely, wordsOf } from '../text';
 import { above, type Cell, leftOf, rightOf } from './cells';
@@ -49,6 +49,7 @@ const RULES = [
     'aside',
     undefined,
     /TO DATE|TO FINISH|CONTRACT (?:SUM|AMOUNT|TOTAL|VALUE|PRICE)|TOTAL CONTRACT|CHANGE ORDER|TOTAL EARNED|TOTAL COMPLETED|CREDIT LIMIT|\d+ DAYS|^CURRENT$|ESTIMATE|QUOTE|ORIG[A-Z]* INVOICE|WEIGHT|TONS|HOURS$/,
+    /TOTAL (?:YARDS|YDS|GALLONS|PIECES|PCS|UNITS|LOADS|MILES|FEET|LBS)\b/,
   ),
   rule('discount', 'retainage', /RETAINAGE|RETENTION|RETAINED|HOLDBACK/),
   rule(
@@ -102,6 +103,7 @@ function meaningOf(text: string): Meaning {
   if (known) return { kind: known.kind, role: known.role };
   // `Amount` alone heads a column, and a sentence or a product may contain any word.
   const kind = /^(?:AMOUNT|AMT)$/.test(words) || words.length > 32 ? 'other' : kindOf(text);
+  if (kind === 'tax' && /INCL/.test(words)) return { kind: 'aside' };
   return { kind: kind === 'totalOrTax' ? 'finalTotal' : kind };
 }
 
@@ -144,18 +146,21 @@ function meaningAt(cell: Cell, before: string): Meaning {
   return meaningOf(isSecondLine ? `${first.text} ${heading.text}` : heading.text);
 }
 
+function chargesOn(cell: Cell): Charge[] {
+  const text = withThousandsJoined(cell.text);
+  return amountsIn(text).map(({ cents, negative, start, end }, at, amounts) => {
+    const meaning = meaningAt(cell, text.slice(amounts[at - 1]?.end ?? 0, start));
+    const isConditional = /^\W*if (?:paid|received)/i.test(text.slice(end));
+    const isTakenOff = TAKEN_OFF.includes(meaning.kind) || (negative && meaning.kind === 'other');
+    return {
+      ...(isConditional ? { kind: 'aside' as const } : meaning),
+      cents,
+      negative: isTakenOff,
+      hasMinus: negative,
+    };
+  });
+}
+
 export function chargesIn(cells: readonly Cell[]): Steps<Charge[]> {
-  return flatMapInSteps(cells, (cell) =>
-    amountsIn(cell.text).map(({ cents, negative, start, end }, at, amounts) => {
-      const meaning = meaningAt(cell, cell.text.slice(amounts[at - 1]?.end ?? 0, start));
-      const isConditional = /^\W*if (?:paid|received)/i.test(cell.text.slice(end));
-      const isTakenOff = TAKEN_OFF.includes(meaning.kind) || (negative && meaning.kind === 'other');
-      return {
-        ...(isConditional ? { kind: 'aside' as const } : meaning),
-        cents,
-        negative: isTakenOff,
-        hasMinus: negative,
-      };
-    }),
-  );
+  return flatMapInSteps(cells, chargesOn);
 }

@@ -63,13 +63,13 @@ export function headsItems(cell: Cell): boolean {
   );
 }
 
-/** The value under a heading. It need not touch the heading's column if it is in no other's. */
+/** The value under a heading. A number need not touch the heading's column if it is in no other's. */
 function cellUnder(heading: Cell): Cell | undefined {
   const next = below(heading);
   if (next && SECOND_LINE.test(next.text)) return below(next);
   const slack = 3 * heading.height;
   const wider = below({ ...heading, left: heading.left - slack, right: heading.right + 2 * slack });
-  if (!wider || (next && next.y < wider.y + wider.height)) return next;
+  if (!wider || !/\d/.test(wider.text) || (next && next.y < wider.y + wider.height)) return next;
   const rivals = around(heading).filter((other) => isLevel(heading, other));
   const distance = (cell: Cell): number => -sharedWidth(cell, wider);
   return rivals.every((other) => distance(other) > distance(heading)) ? wider : next;

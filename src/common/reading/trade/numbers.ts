@@ -160,6 +160,18 @@ export function* findInvoiceNumber(
   ]);
 }
 
+/** Any words may happen to stand by a label whose value is blank, so words need a clearer place. */
+function canBeWords(cell: Cell, place: Place): boolean {
+  if (place === 'inline') return /[:#]/.test(cell.text);
+  const row = around(cell).filter((other) => isLevel(cell, other));
+  const headings = row.filter(({ text }) => labelWordAt(text) >= 0 && !/[\d:]/.test(text));
+  if (place === 'below') return row.some(({ text }) => labelWordAt(text) >= 0);
+  // In a row of headings, the words beside one are the next.
+  return (
+    cell.text.endsWith(':') || headings.length === 0 || row.some(({ text }) => /\d/.test(text))
+  );
+}
+
 export function* findPoNumber(cells: readonly Cell[]): Steps<string | undefined> {
   const labelled = yield* labelledIn(cells, {
     labels: PO_LABELS,
@@ -173,16 +185,8 @@ export function* findPoNumber(cells: readonly Cell[]): Steps<string | undefined>
       /\bP[. /]{0,2}[O0]\.?(?:[ :#)/]|$|N[Oou]|(?=\d{2,}-))|purchase|order|ref|subcontract|(?:cust|your)/i.test(
         cell.text,
       );
-    const isAlone =
-      place === 'below' &&
-      !around(cell).some((other) => isLevel(cell, other) && labelWordAt(other.text) >= 0);
-    if (
-      /^P[O0]-/.test(cell.text) ||
-      !isSetOff ||
-      (!hasDigit && isAlone) ||
-      (!hasDigit && (weight < 3.5 || (place === 'inline' && !/[:#]/.test(cell.text))))
-    )
-      return [];
+    if (/^P[O0]-/.test(cell.text) || !isSetOff) return [];
+    if (!hasDigit && (weight < 3.5 || !canBeWords(cell, place))) return [];
     if (weight < 3 && !/^\S*\d{3}\S*$/.test(value)) return [];
     return [{ value, weight: hasDigit ? weight : weight - 1.5 }];
   });

@@ -81,3 +81,36 @@ it.each(['1 ', '1-', 'PO ', 'INVOICE NO ', 'A ', 'Aa, ', 'TOTAL 1.11 ', 'a.com '
     expect(readPaper('ap_invoice', [{ lines }], context).credit).toBe(false);
   },
 );
+
+describe('a value in doubt', () => {
+  const read = (rows: string) =>
+    readPaper('ap_invoice', pagesOf(rows.replaceAll('|', '\n')), context).suggestions;
+
+  it.each([
+    ['Total      1 380.00', '1380.00'],
+    ['Total      150.00|Tax         12.00|           162.00', '162.00'],
+    ['Total      162.00|Tax included   12.00', '162.00'],
+    ['Total      150.00|Freight     20.00|Tax         12.00', undefined],
+    ['Subtotal   1,150.00|Tax           92.00|Total        742.10', undefined],
+    ['Total yards   27.50', undefined],
+  ])('gives the amount of %s as %s', (rows, amount) => {
+    expect(read(rows).amount).toBe(amount);
+  });
+
+  it.each([
+    'PO Number     Taken     Terms|              LUIS      NET',
+    'Account     PO Number|40218                     UPS GROUND',
+  ])('takes no words from the next column for the blank PO in %s', (rows) => {
+    expect(read(rows).poNumber).toBeUndefined();
+  });
+
+  it('does not take the buyer for the vendor where the letterhead has only a logo', () => {
+    const rows = '61 Flange Ave|Toledo, OH 43604||||Northgate Contracting LLC|15 Mason St';
+    expect(read(rows).vendor).toBeUndefined();
+  });
+
+  it("takes the name and not its plant's, beside which the phone stands", () => {
+    const rows = 'GANNET AGGREGATES|Eastfield Quarry  419-555-0101';
+    expect(read(rows).vendor).toBe('GANNET AGGREGATES');
+  });
+});

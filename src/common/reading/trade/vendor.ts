@@ -31,6 +31,8 @@ const SURE_SCORE = 3.5;
 const LEAST_LEAD = 0.5;
 const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
+/** How many cells from the top of the page a letterhead may start in. */
+const HEAD_CELLS = 12;
 const BLOCK_LINES = 5;
 const MOST_PHRASES = 4;
 const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax)\b/i;
@@ -71,13 +73,31 @@ function isLabel(cell: Cell | undefined): boolean {
   return cell.text.endsWith(':') || labelWordAt(cell.text) === 0;
 }
 
-function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): number {
+function isContact(text: string): boolean {
+  return PHONE.test(text) || CONTACT.test(text);
+}
+
+/** The top of an address or phone that stands under no name, as it does under a logo. */
+function namelessLetterheadY(page: readonly Cell[], mentions: readonly Mention[]): number {
+  const head = page.slice(0, HEAD_CELLS);
+  const named = new Set(mentions.filter(({ cell }) => head.includes(cell)).flatMap(blockOf));
+  return head.find((cell) => !named.has(cell) && isAddress(cell.text))?.y ?? Infinity;
+}
+
+function ownScore(
+  mention: Mention,
+  usualHeight: number,
+  isFirst: boolean,
+  letterheadY: number,
+): number {
   const { name, cell, party } = mention;
-  const [, ...lines] = blockOf(mention).map(({ text }) => text);
+  const [, ...lines] = blockOf(mention).map((line) => runOn(line, MOST_PHRASES));
   const own = runOn(cell, MOST_PHRASES);
   const depth = (cell.y - (cell.page[0]?.y ?? 0)) / usualHeight;
   const isPostal = (text: string): boolean =>
     isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
+  const beside = rightOf(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '';
+  const hasContact = [own, ...lines, beside].some(isContact);
   return weigh([
     [party === 'seller', 6],
     [party === 'payee', 2.5],
@@ -86,15 +106,9 @@ function ownScore(mention: Mention, usualHeight: number, isFirst: boolean): numb
     [depth < 6 && !party, 1.5],
     [!party, 1.5 * Math.min(1, Math.max(-0.3, cell.height / usualHeight - 1))],
     [party !== 'payee' && [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal), 1.2],
-    [
-      party !== 'payee' &&
-        [
-          own,
-          ...lines,
-          rightOf(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '',
-        ].some((text) => PHONE.test(text) || CONTACT.test(text)),
-      1.5,
-    ],
+    [party !== 'payee' && hasContact, 1.5],
+    // Below the seller's address, a name with no label and no phone is most often the buyer's.
+    [!party && !hasContact && cell.y > letterheadY + 2 * cell.height, -3.5],
     [endsInTrade(name) || hasLegalEnding(name), 1.3],
     [isOnlyTrade(name), -1.5],
     [
@@ -134,6 +148,7 @@ export function* findVendor(
         (other) => isSameCompany(key, other.key) && other.key.length >= 0.7 * key.length,
       ),
   );
+  const letterheadY = namelessLetterheadY(first, mentions);
   const sites = yield* sitesIn(ends.flat());
   const scored = yield* flatMapInSteps(possible, (mention) => {
     const { key, cell } = mention;
@@ -143,8 +158,8 @@ export function* findVendor(
       [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
       [sites.some((site) => isSameCompany(site, key)), 2],
     ]);
-    const isFirst = mention === possible[0] && cell.index < 12;
-    return { mention, same, score: ownScore(mention, usualHeight, isFirst) + repeats };
+    const isFirst = mention === possible[0] && cell.index < HEAD_CELLS;
+    return { mention, same, score: ownScore(mention, usualHeight, isFirst, letterheadY) + repeats };
   });
   const finalists: Finalist[] = [];
   for (const { mention, same, score } of scored
