@@ -2,6 +2,7 @@ import { findCards, maskCardNumbers, type Span } from '../model/cardNumbers';
 import { CARD_NAME, CARD_WORD } from './cardWords';
 import { type Row, rowsOf } from './rows';
 import { loosely, wordsOf } from './text';
+import { wrappedCardNumbers } from './wrappedCardNumbers';
 import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 
 const OTHER_NAME = loosely(
@@ -19,21 +20,71 @@ const CARD_SHAPE =
 /** Engines drop the space between a card number and its expiry date. */
 const JOINED_EXPIRY = /(\d{4})(?:0[1-9]|1[0-2])\/\d\d(?![\d/])/;
 
-function isCard(row: string, { start, end }: Span, above: string): boolean {
+/** A number that passes the check digit, or one row's part of it. */
+interface Found extends Span {
+  /** Its digits before this place are masked. */
+  maskedEnd: number;
+  isCard: boolean;
+}
+
+/**
+ * One long number in ten passes the check digit. So it must also be labelled as a card, or look like
+ * one and be labelled as nothing else.
+ */
+function isCard(row: string, { start }: Span, above: string, looksLikeCard: boolean): boolean {
   if (CARD_NAME.test(wordsOf(row))) return true;
   const before = row.slice(0, start);
   const labelAbove = ENDS_AS_LABEL.test(above) ? above : '';
   const label = wordsOf(/[a-z]{2}/i.test(before) ? before : labelAbove);
   if (OTHER_LABEL.test(label)) return false;
-  return CARD_WORD.test(label) || CARD_SHAPE.test(row.slice(start, end));
+  return CARD_WORD.test(label) || looksLikeCard;
 }
 
-function numbersIn({ text }: Row): Span[] {
-  return [text, text.replace(JOINED_EXPIRY, '$1     ')].flatMap((row) => findCards(row));
+function foundWithin(row: string, above: string): Found[] {
+  return [row, row.replace(JOINED_EXPIRY, '$1     ')]
+    .flatMap((text) => findCards(text))
+    .map((span) => ({
+      ...span,
+      maskedEnd: span.end - 4,
+      isCard: isCard(row, span, above, CARD_SHAPE.test(row.slice(span.start, span.end))),
+    }));
+}
+
+function foundAcross(upper: string, lower: string, above: string): [Found, Found][] {
+  return wrappedCardNumbers(upper, lower).flatMap(([first, rest]): [Found, Found][] => {
+    const printed = upper.slice(first.start, first.end) + lower.slice(rest.start, rest.end);
+    if (!CARD_SHAPE.test(printed)) return [];
+    // Numbers in a table can have that shape too, but are not in groups and have print beside them.
+    const looksLikeCard =
+      /\d[ -]\d/.test(printed) ||
+      printed === upper + lower ||
+      [CARD_NAME, CARD_WORD].some((words) => words.test(wordsOf(above)));
+    const verdict = { isCard: isCard(upper, first, above, looksLikeCard) };
+    return [
+      [
+        { ...first, ...verdict, maskedEnd: first.end },
+        { ...rest, ...verdict, maskedEnd: rest.end - 4 },
+      ],
+    ];
+  });
+}
+
+function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
+  const rows = rowsOf(page);
+  const textAt = (at: number): string => rows[at]?.text ?? '';
+  const wrapped = rows.map(({ text }, at) => foundAcross(text, textAt(at + 1), textAt(at - 1)));
+  return rows.map((row, at) => ({
+    row,
+    numbers: [
+      ...foundWithin(row.text, textAt(at - 1)),
+      ...(wrapped[at] ?? []).map(([first]) => first),
+      ...(wrapped[at - 1] ?? []).map(([, rest]) => rest),
+    ],
+  }));
 }
 
 /** The lines that hold a part of any of the numbers, with all but its last four digits starred. */
-function starredLines(row: Row, numbers: readonly Span[]): [RecognizedLine, string][] {
+function starredLines(row: Row, numbers: readonly Found[]): [RecognizedLine, string][] {
   let cursor = 0;
   return row.pieces.flatMap(({ line, text }): [RecognizedLine, string][] => {
     const from = row.text.indexOf(text, cursor);
@@ -41,7 +92,7 @@ function starredLines(row: Row, numbers: readonly Span[]): [RecognizedLine, stri
     cursor = start + text.length;
     const held = numbers.filter((number) => number.start < cursor && start < number.end);
     const starred = text.replace(/\d/g, (digit, at: number) =>
-      held.some((number) => number.start <= start + at && start + at < number.end - 4)
+      held.some((number) => number.start <= start + at && start + at < number.maskedEnd)
         ? '*'
         : digit,
     );
@@ -49,14 +100,10 @@ function starredLines(row: Row, numbers: readonly Span[]): [RecognizedLine, stri
   });
 }
 
-/**
- * The boxes of the lines that show a full card number. One long number in ten passes the check
- * digit, so it must also be labelled as a card, or be shaped like one and labelled as nothing else.
- */
+/** The boxes of the lines that show a full card number, on one row or wrapped over two. */
 export function cardNumberBoxes(page: RecognizedPage): RecognizedLine['box'][] {
-  return rowsOf(page).flatMap((row, at, rows) => {
-    const above = rows[at - 1]?.text ?? '';
-    const cards = numbersIn(row).filter((number) => isCard(row.text, number, above));
+  return numbersByRow(page).flatMap(({ row, numbers }) => {
+    const cards = numbers.filter((number) => number.isCard);
     return starredLines(row, cards).map(([line]) => line.box);
   });
 }
@@ -67,7 +114,9 @@ export function showsCardNumber(page: RecognizedPage): boolean {
 
 /** The page's lines, with every number that could be a card's masked, even if lines split it. */
 export function maskedLines(page: RecognizedPage): RecognizedLine[] {
-  const starred = new Map(rowsOf(page).flatMap((row) => starredLines(row, numbersIn(row))));
+  const starred = new Map(
+    numbersByRow(page).flatMap(({ row, numbers }) => starredLines(row, numbers)),
+  );
   return page.lines.map((line) => ({
     ...line,
     text: maskCardNumbers(starred.get(line) ?? line.text),
