@@ -25,7 +25,7 @@ export function ChangePassword({ onClose }: { onClose(): void }): ReactNode {
   const [busy, during] = useBusy();
   const scroller = useRef<ScrollViewInstance>(null);
   const currentInput = useRef<TextInputInstance>(null);
-  const chosen = useNewPassword(() => void submit());
+  const chosen = useNewPassword(scroller, () => void submit());
   useOverlayExit(true, onClose);
 
   function refuseCurrent(error: string): void {

@@ -35,7 +35,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
   const [problem, setProblem] = useState<ConnectProblem | null>(null);
   const [dialog, ask] = useDialog();
   const scroller = useRef<ScrollViewInstance>(null);
-  const newPassword = useNewPassword(() => void submit());
+  const newPassword = useNewPassword(scroller, () => void submit());
 
   // Back leaves the link behind, unless it only closes the question.
   useEffect(

@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
-import type { TextInputInstance } from 'react-native';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { MIN_PASSWORD_LENGTH, newPasswordProblem } from '../../common/api/protocol';
 import { strings } from '../../common/strings';
 import { PasswordField } from '../../components/PasswordField';
@@ -11,8 +11,11 @@ interface NewPassword {
   validate(): string | undefined;
 }
 
-/** The two fields in which a password is chosen. */
-export function useNewPassword(onSubmit: () => void): NewPassword {
+/** The two fields in which a password is chosen. They are the last in `scroller`. */
+export function useNewPassword(
+  scroller: RefObject<ScrollViewInstance | null>,
+  onSubmit: () => void,
+): NewPassword {
   const words = strings().newPassword;
   const [password, setPassword] = useState('');
   const [repeated, setRepeated] = useState('');
@@ -37,14 +40,17 @@ export function useNewPassword(onSubmit: () => void): NewPassword {
         onChangeText={setPassword}
         onSubmitEditing={() => second.current?.focus()}
       />
-      <PasswordField
-        ref={second}
-        field={{ label: words.repeat, error: submitted && differs ? words.differs : undefined }}
-        value={repeated}
-        autoComplete="new-password"
-        onChangeText={setRepeated}
-        onSubmitEditing={onSubmit}
-      />
+      {/* The focus brings only the input into view, and not the error under it. */}
+      <View onLayout={() => submitted && differs && scroller.current?.scrollToEnd()}>
+        <PasswordField
+          ref={second}
+          field={{ label: words.repeat, error: submitted && differs ? words.differs : undefined }}
+          value={repeated}
+          autoComplete="new-password"
+          onChangeText={setRepeated}
+          onSubmitEditing={onSubmit}
+        />
+      </View>
     </>
   );
 
