@@ -61,6 +61,6 @@ export function CaptureSummary({ capture, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, gap: 2 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  title: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexGrow: 1 },
   amount: { fontVariant: ['tabular-nums'] },
 });

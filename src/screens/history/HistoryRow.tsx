@@ -7,7 +7,7 @@ import { summarize } from '../../common/format/summary';
 import { formatTime } from '../../common/format/time';
 import { arrivalOf } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
-import { space } from '../../common/theme';
+import { size, space } from '../../common/theme';
 import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import { IconButton } from '../../components/IconButton';
 import { CircleCheck, Pencil, TriangleAlert } from '../../components/icons';
@@ -36,8 +36,9 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   // The summary says that it is a correction, and a second id would only crowd the row.
   const remarks = remarksOn({ ...capture, corrects: undefined });
   const { history, correction, status } = strings();
+  const correctable = serverDocId !== undefined && !replaced;
   return (
-    <View role="group" aria-label={summarize(capture).title} style={styles.row}>
+    <View role="group" aria-label={summarize(capture).title}>
       <Tappable
         testID="history-item"
         onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(history.pagesGone))}
@@ -45,52 +46,56 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
       >
         <CaptureThumbnail capture={capture} open={files.open} />
         <CaptureSummary capture={capture}>
-          <StatusLine
-            glyph={lost ? TriangleAlert : CircleCheck}
-            tone={lost ? 'waiting' : 'sent'}
-            label={history.sentAt(formatTime(arrivalOf(capture)))}
-          />
-          <Text variant="caption" color="secondary" style={styles.id}>
-            {serverDocId}
-          </Text>
-          {[...remarks, ...(replaced ? [correction.replaced] : [])].map((remark) => (
-            <Text
-              key={remark}
-              variant="caption"
-              color={lost ? 'text' : 'secondary'}
-              style={styles.id}
-            >
-              {remark}
+          <View style={correctable && styles.besidePencil}>
+            <StatusLine
+              glyph={lost ? TriangleAlert : CircleCheck}
+              tone={lost ? 'waiting' : 'sent'}
+              label={history.sentAt(formatTime(arrivalOf(capture)))}
+            />
+            <Text variant="caption" color="secondary" style={styles.id}>
+              {serverDocId}
             </Text>
-          ))}
-          {unsentVersion && (
-            <Text variant="label" color="waiting">
-              {status.differs}
-            </Text>
-          )}
+            {[...remarks, ...(replaced ? [correction.replaced] : [])].map((remark) => (
+              <Text
+                key={remark}
+                variant="caption"
+                color={lost ? 'text' : 'secondary'}
+                style={styles.id}
+              >
+                {remark}
+              </Text>
+            ))}
+            {unsentVersion && (
+              <Text variant="label" color="waiting">
+                {status.differs}
+              </Text>
+            )}
+          </View>
         </CaptureSummary>
       </Tappable>
-      {serverDocId && !replaced && (
-        <IconButton
-          glyph={Pencil}
-          label={correction.send}
-          caption={largeText ? undefined : correction.caption}
-          onPress={() => onCorrect({ serverDocId, kind })}
-        />
+      {correctable && (
+        <View style={styles.pencil}>
+          <IconButton
+            glyph={Pencil}
+            label={correction.send}
+            caption={largeText ? undefined : correction.caption}
+            onPress={() => onCorrect({ serverDocId, kind })}
+          />
+        </View>
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
   document: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.m,
     padding: space.m,
-    paddingRight: space.xs,
   },
+  // The pencil lies over the last lines, so that the name has the row's whole width.
+  pencil: { position: 'absolute', right: space.s, bottom: space.xs },
+  besidePencil: { minHeight: size.target, justifyContent: 'center', paddingRight: size.row },
   id: { fontWeight: '400', fontVariant: ['tabular-nums'] },
 });
