@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
@@ -50,6 +50,12 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
   const lastTyped = fields.filter(isTyped).pop();
   const { refundable } = KINDS[draft.kind];
+  const acceptRefund = refundable && form.acceptRefund;
+  // On a small phone the offer would cover the amount that is being typed.
+  const offersRefund = acceptRefund !== undefined;
+  useEffect(() => {
+    if (offersRefund) focus.showFocused();
+  }, [focus, offersRefund]);
 
   const discard = (
     <Button
@@ -64,8 +70,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
     <>
       {problem ? (
         <Banner tone="failed" title={problem} />
-      ) : refundable && form.acceptRefund ? (
-        <RefundOffer onAccept={form.acceptRefund} />
+      ) : acceptRefund ? (
+        <RefundOffer onAccept={acceptRefund} />
       ) : (
         stored && (
           <>

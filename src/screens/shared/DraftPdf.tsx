@@ -77,7 +77,7 @@ export function DraftPdf({ draft, page, onPreview }: Props): ReactNode {
             </Text>
           ) : (
             pageCount !== undefined && (
-              <Text variant="secondary" color="secondary">
+              <Text variant="secondary" color="secondary" numberOfLines={1}>
                 {strings().pages.count(pageCount)}
               </Text>
             )

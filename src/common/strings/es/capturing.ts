@@ -30,7 +30,7 @@ export const capture: Strings['capture'] = {
   shutter: 'Tomar foto',
   flashOn: 'Con flash',
   flashOff: 'Sin flash',
-  importFromGallery: 'Importar de la galería',
+  importFromGallery: 'Abrir galería',
   done: 'Listo',
   firstHint: 'Encuadre la hoja y tome la foto.',
   tapHint: '· tóquela para verla',

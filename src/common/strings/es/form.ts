@@ -11,7 +11,7 @@ export const details: Strings['details'] = {
   addPage: 'Agregar página',
   reading: 'Leyendo…',
   checkRead: 'Revise lo leído',
-  confirmAll: 'Confirmar todo',
+  confirmAll: 'Confirmar',
   save: 'Guardar',
   saved: 'Guardado en la bandeja',
   discard: 'Descartar',
