@@ -34,7 +34,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const ready = useOpenDraft(draft);
   const docType = docTypeOf(useAccount(), draft.kind);
   const fields = useMemo(() => docType?.fields.map(withTranslatedLabel) ?? NO_FIELDS, [docType]);
-  const { largeText } = useBreakpoints();
+  const { largeText, cramped } = useBreakpoints();
   const { today } = useLocalTime();
   const scroller = useRef<ScrollViewInstance>(null);
   // A problem shows in the footer and not in the snackbar, which the keyboard hides on iOS.
@@ -52,10 +52,10 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const { refundable } = KINDS[draft.kind];
   const acceptRefund = refundable && form.acceptRefund;
   // On a small phone the offer would cover the amount that is being typed.
-  const offersRefund = acceptRefund !== undefined;
+  const offerMayCover = cramped && acceptRefund !== undefined;
   useEffect(() => {
-    if (offersRefund) focus.showFocused();
-  }, [focus, offersRefund]);
+    if (offerMayCover) focus.showFocused();
+  }, [focus, offerMayCover]);
 
   const discard = (
     <Button
