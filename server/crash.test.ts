@@ -6,8 +6,10 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dataFolderAt } from './dataFolder';
 import { Database } from './store/database';
-import { invoice, jpegsIn, TEST_PASSWORD, TestClient, testJpeg } from './testing';
+import { TEST_PASSWORD } from './testing/admin';
+import { invoice, TestClient } from './testing/client';
 import { buildCommandLine, spawnServer } from './testing/commandLine';
+import { jpegsIn, testJpeg } from './testing/jpegs';
 import { MockImporter } from './testing/mockImporter';
 
 const KILLS = Number(process.env.KILLS ?? 4);

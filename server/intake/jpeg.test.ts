@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { barePdfOf } from '../testing/barePdf';
-import { jpegsIn, testJpeg } from '../testing';
+import { jpegsIn, testJpeg } from '../testing/jpegs';
 import { JpegCheck, withoutFillBytes } from './jpeg';
 
 function accepts(bytes, chunkSize = bytes.length) {

@@ -1,4 +1,4 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -13,10 +13,18 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+interface CommandResult {
+  status: number | null;
+  stdout: string;
+  stderr: string;
+}
+
 export interface CommandLine {
   /** The built `field-capture` script. */
   file: string;
-  run(args: string[], stdin?: string): { status: number | null; stdout: string; stderr: string };
+  run(args: string[], stdin?: string): CommandResult;
+  /** As `run`, while other tests go on. */
+  runAsync(args: string[], stdin?: string): Promise<CommandResult>;
   remove(): Promise<void>;
 }
 
@@ -60,6 +68,17 @@ export async function buildCommandLine(): Promise<CommandLine> {
   return {
     file,
     run: (args, input) => spawnSync(process.execPath, [file, ...args], { input, encoding: 'utf8' }),
+    runAsync: (args, input) =>
+      new Promise((resolve) => {
+        const child = execFile(
+          process.execPath,
+          [file, ...args],
+          { maxBuffer: Infinity },
+          (_, stdout, stderr) => resolve({ status: child.exitCode, stdout, stderr }),
+        );
+        // A command may end without reading its input.
+        child.stdin?.on('error', () => undefined).end(input);
+      }),
     remove: () => rm(folder, { recursive: true }),
   };
 }
