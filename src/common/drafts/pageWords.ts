@@ -1,8 +1,7 @@
 import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
-import type { Page, PageBox } from '../model/page';
+import type { Page, PageBox, PageText } from '../model/page';
 import { cardNumberBoxes, maskedLines } from '../reading/fullCardNumber';
 import { onPage } from '../reading/upright';
-import type { StoredText } from '../storage/pageTexts';
 
 const rounded = (fraction: number): number => Math.round(fraction * 1000) / 1000;
 
@@ -18,7 +17,7 @@ function boxOn(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): P
 }
 
 /** What was read on a page, as it may be stored and sent. A photo is one sheet, a PDF several. */
-export function wordsOn(page: Page, sheets: readonly RecognizedPage[]): StoredText {
+export function wordsOn(page: Page, sheets: readonly RecognizedPage[]): PageText {
   const lines = sheets.flatMap((sheet) =>
     maskedLines(sheet).map(({ text, box }) => ({ text, box: boxOn(page, sheet, box) })),
   );

@@ -53,9 +53,9 @@ export const captureSchema = z.object({
   routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
-  /** As it was read. Save learns a corrected name by it. */
+  /** The business's name and marks as they were read, under which Save learns a corrected name. */
   letterhead: z.optional(letterheadSchema),
-  /** That of its first page at Save. It outlasts the page. */
+  /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
   fingerprint: z.optional(z.string()),
 
   /** Failed attempts since it was last saved, and how many retries the timer has started. */
@@ -73,7 +73,7 @@ export const captureSchema = z.object({
   /** The pages that the server is to release. */
   deletedPageIds: z.optional(z.array(z.string())),
 
-  /** It stays while a document that the server has lost goes again. */
+  /** Also on an unsent capture, while it is sent again to a server that has lost it. */
   serverDocId: z.optional(z.string()),
   /** When the phone learned of the arrival, by its own clock. Retention runs from it. */
   sentAt: z.optional(instant),

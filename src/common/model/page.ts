@@ -6,6 +6,12 @@ import { KINDS } from './kinds';
 const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 export type PageBox = z.infer<typeof boxSchema>;
 
+export const pageTextSchema = z.object({
+  lines: z.array(z.object({ text: z.string(), box: boxSchema })),
+});
+/** The words that the phone read on a page, with card numbers masked. */
+export type PageText = z.infer<typeof pageTextSchema>;
+
 const point = z.readonly(z.tuple([z.number(), z.number()]));
 
 /** The whole photo that a page was cut from. The parts of split paper share one. */

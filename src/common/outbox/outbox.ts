@@ -47,7 +47,7 @@ export interface Outbox {
   keepDraftOpen(id: string): Cancel;
   /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
-  /** For the same: moves the unsent version to a new draft that corrects the first, and resolves with its id. */
+  /** Moves a sent item's `unsentVersion` to a new draft that corrects it, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
   /**
    * Starts a draft that corrects a sent document, with its values and the pages still kept, or with

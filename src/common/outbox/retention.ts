@@ -1,6 +1,5 @@
 import { HISTORY_KEPT_MS } from '../model/limits';
-import type { Capture } from '../model/capture';
-import type { Captures } from '../model/capture';
+import type { Capture, Captures } from '../model/capture';
 import type { CaptureStore } from '../storage/captureStore';
 
 const DAY_MS = 24 * 60 * 60_000;

@@ -20,7 +20,7 @@ export interface PageLink {
   /** An earlier attempt may have left part of a page on the server. */
   mayResume: boolean;
   onConfirmed(pageId: string, offset: number): void;
-  /** The next failure costs no attempt, as bytes may have arrived. The window narrows, so this ends. */
+  /** Makes the coming failure free, since bytes may have arrived unseen. Smaller pieces follow. */
   onUnprovenFailure(): void;
 }
 

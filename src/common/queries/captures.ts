@@ -1,6 +1,11 @@
 import { dayOf } from '../utils/days';
-import { belongsTo, type Capture, type CaptureState, type Owner } from '../model/capture';
-import type { Captures } from '../model/capture';
+import {
+  belongsTo,
+  type Capture,
+  type Captures,
+  type CaptureState,
+  type Owner,
+} from '../model/capture';
 import { HISTORY_KEPT_MS } from '../model/limits';
 
 export interface Counts extends Record<Exclude<CaptureState, 'sent' | 'deleted'>, number> {

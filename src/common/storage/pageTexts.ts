@@ -1,17 +1,11 @@
-import * as z from 'zod/mini';
 import type { Records } from '../interfaces/platform';
-import type { Page } from '../model/page';
+import { pageTextSchema, type Page, type PageText } from '../model/page';
 import { decode, encode, reading, writing } from './format';
 
 // A page's words have a record of their own, so that launch does not load them. It is named after
 // the page's file, and removed with it.
 
-const storedTextSchema = z.object({
-  lines: z.array(
-    z.object({ text: z.string(), box: z.tuple([z.number(), z.number(), z.number(), z.number()]) }),
-  ),
-});
-export type StoredText = z.infer<typeof storedTextSchema>;
+export type StoredText = PageText;
 
 const KEY_PREFIX = 'text/';
 
@@ -27,7 +21,7 @@ export async function namesWithText(records: Records): Promise<string[]> {
     .map((key) => key.slice(KEY_PREFIX.length));
 }
 
-export function writePageText(records: Records, page: Page, text: StoredText): Promise<void> {
+export function writePageText(records: Records, page: Page, text: PageText): Promise<void> {
   return writing(records.setMany({ [pageTextKey(page.localUri)]: encode(text) }));
 }
 
@@ -36,13 +30,10 @@ export function removePageText(records: Records, page: Page): Promise<void> {
 }
 
 /** One for each page. Words that cannot be loaded are left out: they must not hold a document back. */
-export async function readPageTexts(
-  records: Records,
-  pages: readonly Page[],
-): Promise<StoredText[]> {
+export async function readPageTexts(records: Records, pages: readonly Page[]): Promise<PageText[]> {
   const keys = pages.flatMap(({ cardCheck, localUri }) => (cardCheck ? pageTextKey(localUri) : []));
   const stored = keys.length > 0 ? await records.getMany(keys).catch(() => undefined) : undefined;
   return pages.map(
-    ({ localUri }) => decode(storedTextSchema, stored?.[pageTextKey(localUri)]) ?? { lines: [] },
+    ({ localUri }) => decode(pageTextSchema, stored?.[pageTextKey(localUri)]) ?? { lines: [] },
   );
 }

@@ -1,22 +1,13 @@
 import * as z from 'zod/mini';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../model/limits';
+import { pageTextSchema } from '../../model/page';
 import { instant, name } from './primitives';
+
+export type { PageText } from '../../model/page';
 
 const pageNumbers = z
   .array(z.int().check(z.gte(1), z.lte(MAX_PAGES)))
   .check(z.maxLength(MAX_PAGES));
-
-const pageTextSchema = z.object({
-  lines: z.array(
-    z.object({
-      text: z.string(),
-      /** Left, top, width and height, as fractions of the page. */
-      box: z.tuple([z.number(), z.number(), z.number(), z.number()]),
-    }),
-  ),
-});
-/** The words that the phone read on a page, with card numbers masked. */
-export type PageText = z.infer<typeof pageTextSchema>;
 
 export const submissionSchema = z.object({
   serverTypeId: name,
