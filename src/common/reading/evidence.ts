@@ -1,5 +1,8 @@
 import { sum } from '../utils/statistics';
 
+/** The engine only guessed at a character of which it is less sure than this. */
+export const LEAST_CONFIDENCE = 0.45;
+
 export type Clue = readonly [holds: boolean, weight: number];
 
 export function weigh(clues: readonly Clue[]): number {

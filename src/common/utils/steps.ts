@@ -18,9 +18,13 @@ export function* flatMapInSteps<Item, Result>(
   items: readonly Item[],
   map: (item: Item, at: number) => Result | Result[],
 ): Steps<Result[]> {
-  const results: (Result | Result[])[] = [];
-  yield* forEachInSteps(items, (item, at) => results.push(map(item, at)));
-  return results.flatMap((result) => result);
+  const results: Result[] = [];
+  yield* forEachInSteps(items, (item, at) => {
+    const mapped = map(item, at);
+    if (Array.isArray(mapped)) results.push(...mapped);
+    else results.push(mapped);
+  });
+  return results;
 }
 
 /** Maps each item by work that has steps of its own. */

@@ -1,5 +1,5 @@
 import { flatMapInSteps, type Steps } from '../../utils/steps';
-import { best, weigh } from '../evidence';
+import { best, LEAST_CONFIDENCE, weigh } from '../evidence';
 import { type Candidate, HEADER_ROWS, headerCandidates } from './merchantHeader';
 import { isGreeting, isSlogan, keyOf, nameIn, nameInRow } from '../businessNames';
 import { sitesIn } from '../marks';
@@ -8,7 +8,6 @@ import { oneEditApart } from '../text';
 import type { Piece } from '../tilt';
 
 const LEAST_SCORE = 1;
-const LEAST_CONFIDENCE = 0.45;
 const SHORTEST_MENDED = 6;
 const MOST_MENTIONS = 3;
 const POLICY_OF =

@@ -1,6 +1,6 @@
 import type { Steps } from '../../utils/steps';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
-import { best } from '../evidence';
+import { best, LEAST_CONFIDENCE } from '../evidence';
 import { rowsInSteps } from '../rows';
 import { LONGEST_ROW } from '../text';
 import type { Piece } from '../tilt';
@@ -13,6 +13,8 @@ export interface Cell {
   /** The middle of the print, from the top. */
   y: number;
   height: number;
+  /** Whether the engine only guessed at one of its characters. */
+  isGuessed: boolean;
   /** All cells of the page from top to bottom, and this one's place among them. */
   page: readonly Cell[];
   index: number;
@@ -39,11 +41,22 @@ export function* cellsOf(recognized: RecognizedPage): Steps<Cell[]> {
     let cell: Cell | undefined;
     for (const piece of pieces) {
       const { text, x, y, width, height } = piece;
+      const isGuessed = (piece.line.leastConfidence ?? 1) < LEAST_CONFIDENCE;
       if (cell && continuesPhrase(cell, piece)) {
         cell.text = `${cell.text} ${text}`.slice(0, LONGEST_ROW);
         cell.right = x + width / 2;
+        cell.isGuessed ||= isGuessed;
       } else {
-        cell = { text, left: x - width / 2, right: x + width / 2, y, height, page, index: 0 };
+        cell = {
+          text,
+          left: x - width / 2,
+          right: x + width / 2,
+          y,
+          height,
+          isGuessed,
+          page,
+          index: 0,
+        };
         page.push(cell);
       }
     }

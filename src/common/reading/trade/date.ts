@@ -13,18 +13,19 @@ const LEAST_LEAD = 0.4;
 /** How far down the first page, in cells, a date with no label can be the paper's own. */
 const HEADER_CELLS = 30;
 
+// With its spaces gone, `Date Dec 3` starts as `Dated` does.
 const LABELS = [
   label(
     6,
-    /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:(NO))?(?:DATED?|DT)|DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/,
+    /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:(NO))?(?:DATE(?:D(?!EC))?|DT)|DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/,
   ),
   label(
     5,
     /(?:ISSUED?|BILL(?:ING)?|DOCUMENT|DOC)DATE|DATE(?:OFISSUE|ISSUED|BILLED)|ISSUED(?:ON)?|BILLEDON/,
   ),
   label(4, /(?:STATEMENT|APPLICATION|TRANSACTION|SALE|TAX|POSTING)DATE|SOLDON|DATE(?:OFSALE|SOLD)/),
-  label(0, /DATE(?:DUE|SHIP|ORD|REQ|OUT|IN$|OF|PAID|DELIV|REC|PROM|PRINT|COMPL|RET|RANGE)/),
-  label(3.5, /DATE(?:TIME|D)?/),
+  label(0, /DATE(?:DUE|SHIP|ORD|REQ|OUT|IN:?$|OF|PAID|DELIV|REC|PROM|PRINT|COMPL|RET|RANGE)/),
+  label(3.5, /DATE(?:TIME|D(?!EC))?/),
 ];
 const OTHER_EVENT = loosely(
   /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT)(?: NO| NUMBER)?$/,

@@ -3,7 +3,10 @@ import { best } from '../evidence';
 import { loosely, wordsOf } from '../text';
 import { above, around, below, type Cell, isLevel, partOf, rightOf, sharedWidth } from './cells';
 
-/** A label is matched on capitals, digits and `#` alone, so lost spaces and dots do not matter. */
+/**
+ * A label is matched on capitals, digits, `#` and `:` alone, so lost spaces and dots do not matter.
+ * The colon keeps it from running on into its value, as `PO NO` would in `PO: NORTH-12`.
+ */
 export interface LabelRule {
   pattern: RegExp;
   weight: number;
@@ -97,6 +100,11 @@ function isHeadingOfItsOwn(before: string): boolean {
   return /(?:no\.?|number|#) +$/i.test(before);
 }
 
+/** In `PO NORTH-12`, the `NO` is part of the value. */
+function endsInsideValue(text: string, end: number): boolean {
+  return / (?:NO|NR|ID)$/.test(text.slice(0, end)) && /^[A-Z]{2}/.test(text.slice(end));
+}
+
 function isLabelOfList(cell: Cell | undefined): boolean {
   return !!cell && /^:/.test(rightOf(cell)?.text ?? '');
 }
@@ -147,9 +155,9 @@ function valueOf<T>(
 /** Every value that stands after, beside or below one of a field's labels. */
 export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Steps<Labelled<T>[]> {
   return flatMapInSteps(cells, (cell) => {
-    const letters = cell.text.replace(/[^a-z0-9#]/gi, '').toUpperCase();
+    const letters = cell.text.replace(/[^a-z0-9#:]/gi, '').toUpperCase();
     if (rules.labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
-    const kept = Array.from(cell.text.matchAll(/[a-z0-9#]/gi));
+    const kept = Array.from(cell.text.matchAll(/[a-z0-9#:]/gi));
     const taken = new Set<number>();
     return rules.labels.flatMap(({ pattern, weight }) =>
       Array.from(letters.matchAll(pattern)).flatMap(({ 0: match, index }) => {
@@ -160,6 +168,7 @@ export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Ste
           (kept[index + match.length - 1]?.index ?? 0) + 1,
         ];
         const before = cell.text.slice(0, start);
+        if (endsInsideValue(cell.text, end)) return [];
         if (
           rules.notAfter.test(wordsOf(before.replace(/^.*[\d·•|]/, ''))) &&
           !isHeadingOfItsOwn(before)

@@ -105,9 +105,13 @@ function orderIn(text: string, place: Place): string | undefined {
     : number;
 }
 
-/** A number that is printed again, as on each page or on the stub, outweighs a misread one. */
+/**
+ * A number that is printed again, as on each page or on the stub, outweighs a misread one. One that
+ * stands only in lines that the engine guessed at is left out.
+ */
 function likeliest(
   found: readonly Pick<Labelled<string>, 'value' | 'weight'>[],
+  cells: readonly Cell[],
 ): string | undefined {
   const tally = new Tally<string>();
   const counts = new Map<string, number>();
@@ -117,7 +121,9 @@ function likeliest(
     tally.add(value, 'label', weight);
     tally.add(value, 'repeated', 1.2 - 1.2 / count);
   }
-  return tally.winner(LEAST_SCORE, LEAST_LEAD);
+  const number = tally.winner(LEAST_SCORE, LEAST_LEAD);
+  const printings = cells.filter(({ text }) => number !== undefined && text.includes(number));
+  return printings.length > 0 && printings.every((cell) => cell.isGuessed) ? undefined : number;
 }
 
 function isNearTitle(cell: Cell): boolean {
@@ -154,10 +160,13 @@ export function* findInvoiceNumber(
     if (weight < 5 && (value.length < 3 || /^\d{3,5} /.test(value))) return false;
     return weight !== BARE_LABELS[0]?.weight || isNearTitle(cell);
   });
-  return likeliest([
-    ...found,
-    ...(yield* prefixed(cells, credit ? /^C[MN]-?\d+$/ : /^INV-?\d[\d-]+$/, credit ? 3.5 : 2)),
-  ]);
+  return likeliest(
+    [
+      ...found,
+      ...(yield* prefixed(cells, credit ? /^C[MN]-?\d+$/ : /^INV-?\d[\d-]+$/, credit ? 3.5 : 2)),
+    ],
+    cells,
+  );
 }
 
 /** Any words may happen to stand by a label whose value is blank, so words need a clearer place. */
@@ -190,5 +199,8 @@ export function* findPoNumber(cells: readonly Cell[]): Steps<string | undefined>
     if (weight < 3 && !/^\S*\d{3}\S*$/.test(value)) return [];
     return [{ value, weight: hasDigit ? weight : weight - 1.5 }];
   });
-  return likeliest([...found, ...(yield* prefixed(cells, /^P[O0]-\d[\w-]+$|^PO\d{4,}$/, 3))]);
+  return likeliest(
+    [...found, ...(yield* prefixed(cells, /^P[O0]-\d[\w-]+$|^PO\d{4,}$/, 3))],
+    cells,
+  );
 }

@@ -26,7 +26,7 @@ const PARTY_LABELS: readonly (readonly [Party, RegExp])[] = [
   ],
   [
     'seller',
-    /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice|received|purchased)?[ -]?from(?: ?\(?(?:sub)?contractor\)?)?|(?:sold|issued|supplied) ?by|vendor|supplier|seller|shipper|subcontractor|producer)(?: ?name)?(?= ?:|$)/i,
+    /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice|received|purchased)?[ -]?from(?: ?\(?(?:sub)?contractor\)?)?|(?:sold|issued|supplied) ?by|(?:correspondence|inquiries) ?to|vendor|supplier|seller|shipper|subcontractor|producer)(?: ?name)?(?= ?:|$)/i,
   ],
   [
     'other',

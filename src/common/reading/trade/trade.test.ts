@@ -82,7 +82,7 @@ it.each(['1 ', '1-', 'PO ', 'INVOICE NO ', 'A ', 'Aa, ', 'TOTAL 1.11 ', 'a.com '
   },
 );
 
-describe('a value in doubt', () => {
+describe('a few rows', () => {
   const read = (rows: string) =>
     readPaper('ap_invoice', pagesOf(rows.replaceAll('|', '\n')), context).suggestions;
 
@@ -93,23 +93,42 @@ describe('a value in doubt', () => {
     ['Total      150.00|Freight     20.00|Tax         12.00', undefined],
     ['Subtotal   1,150.00|Tax           92.00|Total        742.10', undefined],
     ['Total yards   27.50', undefined],
-  ])('gives the amount of %s as %s', (rows, amount) => {
+  ])('give the amount of %s as %s', (rows, amount) => {
     expect(read(rows).amount).toBe(amount);
   });
 
   it.each([
     'PO Number     Taken     Terms|              LUIS      NET',
     'Account     PO Number|40218                     UPS GROUND',
-  ])('takes no words from the next column for the blank PO in %s', (rows) => {
+  ])('give no words from the next column for the blank PO in %s', (rows) => {
     expect(read(rows).poNumber).toBeUndefined();
   });
 
-  it('does not take the buyer for the vendor where the letterhead has only a logo', () => {
+  it.each([
+    ['Date: Dec 26, 2026', { date: '2026-12-26' }],
+    ['Invoice Date Dec 26, 2026', { date: '2026-12-26' }],
+    ['PO: NORTH-12', { poNumber: 'NORTH-12' }],
+    ['PO NORTH-12', {}],
+    ['Invoice: NR-4410', { invoiceNumber: 'NR-4410' }],
+  ])('keep the label of %s out of its value', (rows, values) => {
+    expect(read(rows)).toEqual(values);
+  });
+
+  it('give no number that the engine guessed at, unless it is printed again', () => {
+    const { lines } = printedPage('Invoice No: PS1-4410\n\nInvoice No: PS1-4410');
+    const guessed = { ...lines[0], leastConfidence: 0.3 };
+    const numberIn = (lines) =>
+      readPaper('ap_invoice', [{ lines }], context).suggestions.invoiceNumber;
+    expect(numberIn([guessed])).toBeUndefined();
+    expect(numberIn([guessed, lines[1]])).toBe('PS1-4410');
+  });
+
+  it('do not give the buyer as the vendor where the letterhead has only a logo', () => {
     const rows = '61 Flange Ave|Toledo, OH 43604||||Northgate Contracting LLC|15 Mason St';
     expect(read(rows).vendor).toBeUndefined();
   });
 
-  it("takes the name and not its plant's, beside which the phone stands", () => {
+  it("give the name and not its plant's, beside which the phone stands", () => {
     const rows = 'GANNET AGGREGATES|Eastfield Quarry  419-555-0101';
     expect(read(rows).vendor).toBe('GANNET AGGREGATES');
   });
