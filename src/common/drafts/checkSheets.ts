@@ -1,18 +1,17 @@
 import type { RecognizedPage } from '../interfaces/recognizedText';
-import type { Page, PageBox } from '../model/page';
+import type { Page, PageBox, PageText } from '../model/page';
 import { rowsInSteps } from '../reading/rows';
-import type { StoredText } from '../storage/pageTexts';
 import type { Steps } from '../utils/steps';
 import { cardBoxesOn, wordsOn } from './pageWords';
 
 export interface CheckedPage {
-  words: StoredText;
+  words: PageText;
   cardBoxes: PageBox[];
 }
 
 /** Finds a page's card numbers and masks them in its words, a sheet at a time. */
 export function* checkSheets(page: Page, sheets: readonly RecognizedPage[]): Steps<CheckedPage> {
-  const words: StoredText[] = [];
+  const words: PageText[] = [];
   const cardBoxes: PageBox[] = [];
   for (const sheet of sheets) {
     // The two calls below then find the rows already built.

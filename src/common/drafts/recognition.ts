@@ -4,7 +4,7 @@ import type { Cancel, Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { removePageText, type StoredText, writePageText } from '../storage/pageTexts';
+import { removePageText, writePageText } from '../storage/pageTexts';
 import { runAtOnce } from '../utils/steps';
 import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
@@ -14,6 +14,7 @@ import {
   pagesAwaitingCheck,
   type Page,
   type PageBox,
+  type PageText,
 } from '../model/page';
 import { checkSheets } from './checkSheets';
 import { createPageReader, type SendingPause } from './pageReader';
@@ -59,7 +60,7 @@ export function createRecognition(
   const isStopped = (): boolean => stopped;
 
   /** A page goes without its words rather than not at all. */
-  async function storeWords(id: string, page: Page, words: StoredText): Promise<void> {
+  async function storeWords(id: string, page: Page, words: PageText): Promise<void> {
     const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
     if (words.lines.length === 0 || !isKept()) return;
     try {
