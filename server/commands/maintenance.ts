@@ -6,9 +6,7 @@ import { checkServer } from '../maintenance/check';
 import { readConfig } from '../config/configFile';
 import { dataFolderAt, existingDataFolder, hasDatabase } from '../dataFolder';
 import { AdminError } from '../errors';
-import { initialize } from '../maintenance/initialize';
 import { recover } from '../recovery/recover';
-import { renewCertificate } from '../tls/renew';
 import { dataCommand, withDatabase, type DataOption } from './options';
 import { print, printable } from './output';
 
@@ -17,6 +15,8 @@ async function init(options: DataOption): Promise<void> {
   if (hasDatabase(data) && existsSync(data.config)) {
     throw new AdminError(`${data.root} is already a data folder. Nothing was changed.`);
   }
+  // Loaded only now, since the certificate library would slow every other command.
+  const { initialize } = await import('../maintenance/initialize');
   await initialize(data);
   print(
     `Created ${data.root}`,
@@ -80,6 +80,7 @@ async function cert(options: DataOption & { host?: string[] }): Promise<void> {
   if ((await readConfig(data.config)).config.tls) {
     throw new AdminError('config.yaml names your own certificate under "tls". Renew that one.');
   }
+  const { renewCertificate } = await import('../tls/renew');
   const { hosts, newAuthority } = await renewCertificate(data, options.host ?? [], Date.now());
   print(
     `Wrote a certificate for ${hosts.join(', ')}. A running server takes it up within seconds.`,

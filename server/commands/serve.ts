@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import type { Command } from 'commander';
 import { dataFolderAt, existingDataFolder } from '../dataFolder';
-import { initialize } from '../maintenance/initialize';
 import type { RunningServer, ServerOptions } from '../server';
 import { endEvenIfHung } from './endEvenIfHung';
 import { dataCommand, wholeNumber, type DataOption } from './options';
@@ -67,6 +66,7 @@ async function serve({ data, host, port }: ServeOptions, webRoot?: string): Prom
 
 async function demo(options: ServeOptions, webRoot?: string): Promise<void> {
   const data = dataFolderAt(options.data);
+  const { initialize } = await import('../maintenance/initialize');
   await initialize(data, DEMO_LISTS);
   const server = await runUntilSignalled({ data, host: LOOPBACK, port: options.port, webRoot });
 

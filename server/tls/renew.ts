@@ -6,6 +6,7 @@ import * as z from 'zod';
 import type { DataFolder } from '../dataFolder';
 import { AdminError } from '../errors';
 import { makeFolder, replaceFile } from '../store/durable';
+import { canVouchFor, createAuthority, hostsOf, issueCertificate } from './certificates';
 import type { KeyPairPem } from './certificates';
 
 /** Always included, for a proxy or a browser on the same machine. */
@@ -37,9 +38,6 @@ export async function renewCertificate(
   wanted: string[],
   now: number,
 ): Promise<{ hosts: string[]; newAuthority: boolean }> {
-  // Loaded only now, since it would add a third to the time of every other command.
-  const { canVouchFor, createAuthority, hostsOf, issueCertificate } =
-    await import('./certificates');
   const keepHosts = wanted.length === 0 && existsSync(data.certificate);
   const named = keepHosts
     ? hostsOf(await readFile(data.certificate, 'utf8'))
