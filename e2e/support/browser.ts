@@ -13,6 +13,15 @@ export class Camera {
   }
 }
 
+const DISABLED_FEATURES = [
+  // Every window would load these pages for its address bar, at a fifth of a short test's time.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // Chromium keeps only the last list, so this repeats what is needed of Playwright's own.
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ...['AimEnabled', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...['DialMediaRouteProvider', 'GlobalMediaControls', 'OptimizationHints', 'Translate'],
+];
+
 /** Trusts the one certificate with this `spki` hash, so that service workers run under it. */
 export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
   const executablePath = findChromium();
@@ -20,6 +29,7 @@ export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
   return {
     executablePath,
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       `--ignore-certificate-errors-spki-list=${spki}`,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${camera.file}`,

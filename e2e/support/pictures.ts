@@ -13,7 +13,8 @@ export type Colour = keyof typeof COLOURS;
 
 /**
  * A white sheet with its top left quarter coloured, which tells both which it is and which way up.
- * The grid at its bottom right is sharp in every direction, as print is, but holds no text.
+ * The grid at its bottom right is sharp in every direction, as print is. Its one line of text
+ * suggests no value, and spares the reader from trying the page in three more directions.
  */
 export function sheet(colour: Colour, { width = 600, height = 800 } = {}) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
@@ -22,7 +23,10 @@ export function sheet(colour: Colour, { width = 600, height = 800 } = {}) {
     <pattern id="grid" width="24" height="24" patternUnits="userSpaceOnUse">
       <path d="M0 0H24V3H3V24H0Z"/>
     </pattern>
-    <rect x="50%" y="50%" width="45%" height="45%" fill="url(#grid)"/>
+    <rect x="50%" y="50%" width="45%" height="35%" fill="url(#grid)"/>
+    <text x="5%" y="94%" font-family="sans-serif" font-size="${width / 18}">
+      Description Qty Price Amount
+    </text>
   </svg>`;
   return sharp(Buffer.from(svg));
 }
