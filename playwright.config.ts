@@ -1,12 +1,12 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
-  testMatch: ['e2e/**/*.spec.ts', 'test/**/*.spec.ts'],
+  testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  workers: Math.min(3, Math.max(2, availableParallelism() - 1)),
+  // Tests often wait for a frame or a timer, so three keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -7,11 +7,11 @@ import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { browserOptions } from '../scripts/build/browserOptions';
-import { findChromium } from '../scripts/chromium';
 import { ocrAssets, ocrWorkerEntry } from '../scripts/ocrAssets';
 import { clauses } from '../test/contract/clauses';
 import { createPeer } from '../test/contract/peer';
 import { inspectBytes, sampleBytes, type SampleName } from '../test/contract/samples';
+import { plainChromium } from './support/browser';
 
 declare const observe: (index: number) => Promise<unknown>;
 
@@ -27,7 +27,7 @@ const server = createServer(async (request, response) => {
   response.writeHead(body ? 200 : 404, { 'Content-Type': TYPES[extension] ?? '' }).end(body);
 });
 
-test.use({ launchOptions: { executablePath: findChromium() } });
+test.use({ launchOptions: plainChromium() });
 
 test.beforeAll(async () => {
   site = await mkdtemp(path.join(tmpdir(), 'contract-'));

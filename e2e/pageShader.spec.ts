@@ -1,18 +1,18 @@
 import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 import sharp from 'sharp';
-import { findChromium } from '../scripts/chromium';
 import type { Render } from '../src/common/interfaces/pixels';
 import type * as Shader from '../src/common/platform/pictures/pageShader';
 import { renderPixels } from '../src/common/platform/pictures/renderPixels';
 import { planScan } from '../src/common/scan/planScan';
 import { paperOnTable } from '../test/contract/paperDrawings';
 import { createNodePixels } from '../test/node/nodePixels';
+import { plainChromium } from './support/browser';
 
 declare const shader: typeof Shader;
 
 test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  launchOptions: plainChromium('--enable-unsafe-swiftshader'),
 });
 
 // No phone runs here, so this is the one place where the phone's shader is compiled.

@@ -22,19 +22,19 @@ const DISABLED_FEATURES = [
   ...['DialMediaRouteProvider', 'GlobalMediaControls', 'OptimizationHints', 'Translate'],
 ];
 
-/** Trusts the one certificate with this `spki` hash, so that service workers run under it. */
-export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
+export function plainChromium(...args: string[]): LaunchOptions {
   const executablePath = findChromium();
   if (!executablePath) throw new Error(HOW_TO_GET_CHROMIUM);
-  return {
-    executablePath,
-    args: [
-      `--disable-features=${DISABLED_FEATURES.join()}`,
-      `--ignore-certificate-errors-spki-list=${spki}`,
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${camera.file}`,
-    ],
-  };
+  return { executablePath, args: [`--disable-features=${DISABLED_FEATURES.join()}`, ...args] };
+}
+
+/** Trusts the one certificate with this `spki` hash, so that service workers run under it. */
+export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
+  return plainChromium(
+    `--ignore-certificate-errors-spki-list=${spki}`,
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${camera.file}`,
+  );
 }
 
 /** A person looks before each tap. The page's clock jumps by that pause, so that no script waits. */
