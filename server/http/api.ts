@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Core } from '../core';
+import { namedPlugin } from './namedPlugin';
 import { documentRoutes } from './routes/documents';
 import { pageRoutes } from './routes/pages';
 import { profileRoutes } from './routes/profile';
@@ -22,7 +23,7 @@ function signedInRoutes(scope: FastifyInstance, core: Core): void {
     documentRoutes,
     retakeRoutes,
   ]) {
-    scope.register(async (own) => routes(own, core));
+    scope.register(namedPlugin(routes.name, async (own: FastifyInstance) => routes(own, core)));
   }
 }
 
@@ -31,5 +32,7 @@ export async function apiRoutes(scope: FastifyInstance, { core }: { core: Core }
     reply.header('cache-control', 'no-store');
   });
   signInRoutes(scope, core);
-  scope.register(async (signedIn) => signedInRoutes(signedIn, core));
+  scope.register(
+    namedPlugin('signedIn', async (own: FastifyInstance) => signedInRoutes(own, core)),
+  );
 }

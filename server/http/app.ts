@@ -11,6 +11,7 @@ import { officeRoutes } from '../office/routes';
 import { isDiskFull } from '../store/durable';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
+import { namedPlugin } from './namedPlugin';
 import { notFoundRefusal, refusalFor, sendProblem } from './problems';
 import { securityHeaders, webApp } from './webApp';
 
@@ -66,8 +67,8 @@ export function buildApp({
   });
 
   app.register(helmet, securityHeaders(certificate?.generated === false));
-  app.register(apiRoutes, { prefix: API_PATH, core });
-  app.register(officeRoutes, { prefix: OFFICE_PATH, core });
-  if (webRoot) app.register(webApp, { root: webRoot });
+  app.register(namedPlugin('apiRoutes', apiRoutes), { prefix: API_PATH, core });
+  app.register(namedPlugin('officeRoutes', officeRoutes), { prefix: OFFICE_PATH, core });
+  if (webRoot) app.register(namedPlugin('webApp', webApp), { root: webRoot });
   return app;
 }

@@ -3,6 +3,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import type { Core } from '../../core';
 import { stackOf } from '../../errors';
+import { namedPlugin } from '../../http/namedPlugin';
 import { notFoundRefusal, refusalFor } from '../../http/problems';
 import { colorVariables, readAsset, sendView } from '../render';
 import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
@@ -19,6 +20,14 @@ const HEADERS = {
   // Under "no-referrer", a browser hides the origin of our own forms.
   'referrer-policy': 'same-origin',
 };
+
+function signedInRoutes(scope: FastifyInstance, core: Core): void {
+  requireClerk(scope, core);
+  for (const routes of [signOutRoutes, listRoutes, documentRoutes, pictureRoutes, exportRoutes]) {
+    routes(scope, core);
+  }
+  scope.get('/*', () => Promise.reject(notFoundRefusal()));
+}
 
 /** The office pages. Register it with OFFICE_PATH as its prefix. */
 export async function officeRoutes(
@@ -54,11 +63,7 @@ export async function officeRoutes(
   );
   signInRoutes(scope, core);
 
-  scope.register(async (signedIn) => {
-    requireClerk(signedIn, core);
-    for (const routes of [signOutRoutes, listRoutes, documentRoutes, pictureRoutes, exportRoutes]) {
-      routes(signedIn, core);
-    }
-    signedIn.get('/*', () => Promise.reject(notFoundRefusal()));
-  });
+  scope.register(
+    namedPlugin('signedIn', async (own: FastifyInstance) => signedInRoutes(own, core)),
+  );
 }
