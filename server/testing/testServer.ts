@@ -11,6 +11,7 @@ import { startServer, type RunningServer, type ServerOptions } from '../server';
 import { systemClock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
 import { jpegsIn } from './jpegs';
+import { initializeWithSpareCertificate } from './spareCertificates';
 
 export interface TestServerOptions extends Pick<ServerOptions, 'clock' | 'port' | 'webRoot'> {
   /**
@@ -86,7 +87,9 @@ async function readDelivered(queues: string): Promise<DeliveredDocument[]> {
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const data = dataFolderAt(options.dataDir ?? (await mkdtemp(path.join(tmpdir(), 'capture-'))));
-  await initialize(data);
+  const freeCertificate = await (options.dataDir ? initialize : initializeWithSpareCertificate)(
+    data,
+  );
   const logged: string[] = [];
   let ahead = 0;
   const start = (port: number): Promise<RunningServer> =>
@@ -157,6 +160,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
     async stop() {
       await server.stop();
+      freeCertificate?.();
       for (const folder of backups) await rm(folder, { recursive: true, force: true });
       // A stop does not wait long for a delivery, which on a busy machine may still be writing.
       if (!options.dataDir) await rm(data.root, { recursive: true, force: true, maxRetries: 8 });
