@@ -5,8 +5,6 @@ import { decode, encode, reading, writing } from './format';
 // A page's words have a record of their own, so that launch does not load them. It is named after
 // the page's file, and removed with it.
 
-export type StoredText = PageText;
-
 const KEY_PREFIX = 'text/';
 
 export function pageTextKey(fileName: string): string {
