@@ -6,6 +6,7 @@ import { inspectBytes, phoneRig, sampleBytes } from '../../../test/contract/phon
 import { encode, until } from '../../../test/contract/rig';
 import { temporaryFolder, writeShot, writeToCache } from '../../../test/phone/fakes/cache';
 import { folders, phone, setAppState, setNetwork } from '../../../test/phone/phone';
+import { pathOf, uriOf } from './storage/disk';
 import { removeLeftoverPictures } from './storage/leftovers';
 import { logUncaughtErrors } from './system/uncaught';
 
@@ -23,6 +24,12 @@ test('a page that meets a full disk leaves nothing behind, and can be kept later
   phone.diskFull = false;
   await rig.platform.files.keep(page, 'a.jpg');
   expect(await rig.platform.files.list()).toEqual(['a.jpg']);
+});
+
+test("a picked file's path comes back from its URI, whatever its name held", () => {
+  const path = '/cache/7. #12, A&B 5%';
+  expect(pathOf('file:///cache/7.%20%2312%2C%20A%26B%205%25')).toBe(path);
+  expect(pathOf(`file://${new URL(uriOf(path)).pathname}`)).toBe(path);
 });
 
 test('iOS marks the pages and the database as not for backup', async () => {

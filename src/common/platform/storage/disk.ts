@@ -6,11 +6,12 @@ import type { Picture } from '../../interfaces/platform';
 export const { fs } = BlobUtil;
 
 export function uriOf(path: string): string {
-  return `file://${encodeURI(path)}`;
+  return `file://${encodeURI(path).replace(/[#?]/g, encodeURIComponent)}`;
 }
 
+/** A picked PDF's copy keeps whatever follows the last dot of its name, such as `#12, Acme`. */
 export function pathOf(uri: string): string {
-  return decodeURI(uri.replace(/^file:\/\//, ''));
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
 /** A picture in a cache folder, which releasing deletes. */
