@@ -91,6 +91,7 @@ const RULES = [
     /S ?[UL] [BO68].?(?:TOTA|T[O0]T|TT)|SUBTOTAL|\bSUB$|\bSBTL|^NET$|\bST$|SOUS TOTAL|ZWISCHENSUMME|\bNETTO\b|TOTAL HT\b/,
   ),
   rule('taxTotal', /TOTAL (?:SALES )?(TAX)|(TAX) TOTAL/),
+  // The brackets keep `loosely` from matching `TAX 1`.
   rule('other', /TAX[I]\b/),
   rule('tax', /(TAX)/),
   rule('payment', /LESS DEPOSIT|DEPOSIT (?:PAID|APPLIED|RECEIVED)/),

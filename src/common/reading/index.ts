@@ -1,3 +1,3 @@
 export { showsCardNumber } from './fullCardNumber';
 export type { PaperPage, ReadingContext, Suggestions } from './types';
-export { onPage, recognizeUpright } from './upright';
+export { recognizeUpright } from './upright';

@@ -1,6 +1,6 @@
 import { printedPage } from '../../../test/receipts/printedPage';
 import { SAMPLES } from '../../../test/receipts/samples';
-import { onPage, recognizeUpright } from '.';
+import { onPage, recognizeUpright } from './upright';
 
 const receipt = printedPage(SAMPLES['a tablet register'].print);
 const junk = printedPage("00'11$  7V1O1\nXV1 S3TVS  46.00\nNOA XNVHL\n2202/80/10");

@@ -55,10 +55,7 @@ function firstPhrase(text: string): string {
     .replace(/(\d)([A-Z][a-z]{2}|DATE)/, '$1 $2')
     .split(/[·•|,;(]| \/ | - (?=[a-z]{3})| \d\d?\/\d\d?\/\d\d/i);
   const next = labelWordAt(phrase);
-  // An engine that splits a line may read the digit at the split twice.
-  return (next > 0 ? phrase.slice(0, next) : phrase)
-    .replace(/^(\d) (?=\1)/, '')
-    .replace(/[\s.:*_)/-]+$/, '');
+  return (next > 0 ? phrase.slice(0, next) : phrase).replace(/[\s.:*_)/-]+$/, '');
 }
 
 function numberIn(text: string): string | undefined {
