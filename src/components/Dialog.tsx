@@ -7,6 +7,7 @@ import { themed } from '../common/theme/themed';
 import { Button, type Action } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useBreakpoints } from './useBreakpoints';
 
 export interface Question {
   title: string;
@@ -24,16 +25,17 @@ interface Props extends Question {
 export function Dialog({ title, body, actions = [], cancelLabel, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { largeText } = useBreakpoints();
   // An open keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.scrim, { paddingTop: top + space.m, paddingBottom: bottom + space.m }]}>
         <ScrollView style={styles.card} contentContainerStyle={styles.content}>
-          <Text heading={2} variant="title">
+          <Text heading={2} variant={largeText ? 'strong' : 'title'}>
             {title}
           </Text>
-          <Text color="secondary" style={styles.body}>
+          <Text variant={largeText ? 'secondary' : 'body'} color="secondary" style={styles.body}>
             {body}
           </Text>
           {actions.map((action) => (

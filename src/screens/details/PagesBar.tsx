@@ -15,6 +15,7 @@ import { THUMBNAIL } from '../../components/PagePicture';
 import { Spinner } from '../../components/Spinner';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useTextScale } from '../../components/useTextScale';
 import type { DraftParams, Navigation } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
@@ -22,6 +23,9 @@ import { useServices } from '../shared/services';
 import { useStorageAlert } from '../shared/useStorageAlert';
 
 const words = (): Strings['details'] => strings().details;
+
+/** That of "Confirm all" with its caption, in text of the normal size. */
+const STATUS_HEIGHT = 56;
 
 interface Props {
   draft: DraftParams;
@@ -35,22 +39,23 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const { drafts, recognition } = useServices();
   const alertIfFails = useStorageAlert();
   const textScale = useTextScale();
+  const { largeText } = useBreakpoints();
+  const isRead = KINDS[draft.kind].reads !== null;
   const stored = useStoredPages(draft.id);
   const unreadableIndex = pageToAskAbout(stored);
   const flaw = stored[unreadableIndex]?.unreadable;
   // A page's file changes when the scanner finishes it, and only then can it be read.
   const pageFiles = stored.map(({ localUri, unfinished }) => (unfinished ? '' : localUri)).join();
-  // Other paper is only checked for card numbers, for which nobody need wait here.
-  const reading = useStore(
-    recognition.running,
-    (ids) => KINDS[draft.kind].reads !== null && ids.includes(draft.id),
-  );
+  const reading = useStore(recognition.running, (ids) => isRead && ids.includes(draft.id));
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });
 
   useEffect(() => {
     void recognition.run(draft.id);
   }, [draft.id, pageFiles, recognition]);
+
+  // Under large text the status has a line of its own, which is kept free for it.
+  const ownLine = largeText && isRead && [styles.line, { minHeight: STATUS_HEIGHT * textScale }];
 
   return (
     <View style={styles.bar}>
@@ -61,7 +66,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
           </Tappable>
         </DraftPages>
       </View>
-      <View aria-live="polite" style={styles.status}>
+      <View aria-live="polite" style={[styles.status, ownLine]}>
         {flaw && !hasSuggestions ? (
           <Text
             variant="caption"
@@ -102,6 +107,7 @@ const useStyles = themed((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   pages: { flexGrow: 1, flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
+  line: { width: '100%' },
   confirm: { flexShrink: 1, gap: space.xs },
   add: {
     ...THUMBNAIL,
