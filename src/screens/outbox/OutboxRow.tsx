@@ -133,7 +133,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useBreakpoints();
-  // A queued or sending item needs no action, so Delete sits beside the text, not on its own line.
+  // A queued or sending item needs no action, so Delete sits beside its state, not on its own line.
   const onlyAction = actions.length === 1 ? actions[0] : undefined;
   const name = `${strings().kinds[capture.kind]}, ${summarize(capture).title}`;
   const shown = asInOutbox(capture);
@@ -150,21 +150,25 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           <CaptureThumbnail capture={shown} open={files.open} />
         </Tappable>
         <CaptureSummary capture={shown}>
-          <Text variant="secondary" color="secondary">
-            {startedText(props)}
-          </Text>
-          <StatusLine tone={tone} glyph={glyph} label={label} />
-          {detail && <Text variant="secondary">{detail}</Text>}
+          <View style={styles.last}>
+            <View style={styles.state}>
+              <Text variant="secondary" color="secondary">
+                {startedText(props)}
+              </Text>
+              <StatusLine tone={tone} glyph={glyph} label={label} />
+              {detail && <Text variant="secondary">{detail}</Text>}
+            </View>{' '}
+            {onlyAction && !busy && (
+              <IconButton
+                glyph={Trash}
+                label={onlyAction.label}
+                caption={largeText ? undefined : onlyAction.label}
+                color="failed"
+                onPress={onlyAction.onPress}
+              />
+            )}
+          </View>
         </CaptureSummary>
-        {onlyAction && !busy && (
-          <IconButton
-            glyph={Trash}
-            label={onlyAction.label}
-            caption={largeText ? undefined : onlyAction.label}
-            color="failed"
-            onPress={onlyAction.onPress}
-          />
-        )}
       </View>
       {capture.state === 'sending' && (
         <ProgressBar label={label} done={pagesUploaded(capture)} total={capture.pages.length} />
@@ -180,5 +184,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: space.m, padding: space.m },
+  last: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  state: { flex: 1, alignSelf: 'flex-start', gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.m },
 });
