@@ -1,13 +1,11 @@
 import * as z from 'zod/mini';
-import { DOC_KINDS, FIELD_TYPES } from '../model/docTypes';
+import { FIELD_TYPES, isKnownKind } from '../model/docTypes';
 
 const openSetupSchema = z.looseObject({
   enabledKinds: z.array(z.string()),
   docTypes: z.array(z.looseObject({ kind: z.string() })),
 });
 const openFieldsSchema = z.array(z.looseObject({ type: z.string() }));
-
-const isKnownKind = (kind: string): boolean => DOC_KINDS.some((known) => known === kind);
 
 function withKnownTypes(fields: unknown): unknown {
   return openFieldsSchema.safeParse(fields).data?.map((field) => ({

@@ -6,6 +6,8 @@ export const FIELD_TYPES = ['text', 'date', 'money', 'number', 'last4'] as const
 export const docKindSchema = z.enum(DOC_KINDS);
 export type DocKind = z.infer<typeof docKindSchema>;
 
+export const isKnownKind = (kind: string): boolean => DOC_KINDS.some((known) => known === kind);
+
 export const fieldDefSchema = z.object({
   key: z.string(),
   label: z.string(),

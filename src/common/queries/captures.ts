@@ -17,7 +17,21 @@ export interface Counts extends Record<Exclude<CaptureState, 'sent' | 'deleted'>
   othersUnsent: number;
 }
 
-export function countCaptures(all: Captures, owner: Owner | null): Counts {
+type View<Result> = (all: Captures, owner: Owner | null) => Result;
+
+/** For a view that walks every capture: it is asked for several times after each write. */
+export function oncePerWrite<Result>(view: View<Result>): View<Result> {
+  const known = new WeakMap<Captures, { owner: Owner | null; result: Result }>();
+  return (all, owner) => {
+    const kept = known.get(all);
+    if (kept?.owner === owner) return kept.result;
+    const result = view(all, owner);
+    known.set(all, { owner, result });
+    return result;
+  };
+}
+
+export const countCaptures = oncePerWrite((all, owner): Counts => {
   const counts = { draft: 0, queued: 0, sending: 0, failed: 0 };
   const totals = { unsent: 0, differing: 0, othersUnsent: 0 };
   all.forEach((capture) => {
@@ -31,27 +45,13 @@ export function countCaptures(all: Captures, owner: Owner | null): Counts {
     } else totals.othersUnsent++;
   });
   return { ...counts, ...totals };
-}
+});
 
 /** Without the stored deletes, which no screen shows. */
 export function ownCaptures(all: Captures, owner: Owner | null): Capture[] {
   return Array.from(all.values()).filter(
     (capture) => capture.state !== 'deleted' && belongsTo(capture, owner),
   );
-}
-
-type View<Result> = (all: Captures, owner: Owner | null) => Result;
-
-/** For a view that walks every capture: the screens ask for it several times after each write. */
-export function oncePerWrite<Result>(view: View<Result>): View<Result> {
-  const known = new WeakMap<Captures, { owner: Owner | null; result: Result }>();
-  return (all, owner) => {
-    const kept = known.get(all);
-    if (kept?.owner === owner) return kept.result;
-    const result = view(all, owner);
-    known.set(all, { owner, result });
-    return result;
-  };
 }
 
 export function compareInstants(a = '', b = ''): number {
