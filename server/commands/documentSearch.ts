@@ -5,7 +5,7 @@ import type { DataFolder } from '../dataFolder';
 import { deliveryBatches, type Delivery, type DocumentFilter } from '../delivery/deliveries';
 import { AdminError, codeOf } from '../errors';
 import { Catalog } from '../office/catalog/catalog';
-import type { Filters } from '../office/catalog/search';
+import type { Filters } from '../office/catalog/conditions';
 import { csvOf } from '../office/export/csv';
 import type { Database } from '../store/database';
 import type { DocTypeDef } from '../../src/common/model/docTypes';

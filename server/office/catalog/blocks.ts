@@ -8,32 +8,27 @@ export const BLOCK_SIZE = 16_384;
 /** A term on fewer of a block's documents gets no bitmap, since FTS5 finds so few quickly. */
 const COMMON_FROM = 128;
 /** These get a bitmap however rare they are, so a block without one has no such document. */
-const ALWAYS_MAPPED = /^_(all|kind|month|day)_/;
-const WORDS = BLOCK_SIZE / 32;
-
-export interface Totals {
-  count: number;
-  cents: number;
-}
-
-/** A document needs one of these terms, and never has two. One that ends in * is a word's start. */
-export type Condition = string[];
-
-/** Sequences, both included. */
-export type Range = [first: number, last: number];
+export const ALWAYS_MAPPED = /^_(all|kind|month|day)_/;
+/** How many 32-bit numbers a block's bitmap has. */
+export const BLOCK_INTS = BLOCK_SIZE / 32;
 
 const encode = ({ buffer }: Int32Array | Float64Array): string =>
   Buffer.from(buffer).toString('base64');
 /** Copied, since a small Buffer shares its memory with others. */
-const decode = (text: string): ArrayBuffer => new Uint8Array(Buffer.from(text, 'base64')).buffer;
+export const decode = (text: string): ArrayBuffer =>
+  new Uint8Array(Buffer.from(text, 'base64')).buffer;
+
+export function setBit(bits: Int32Array, at: number): void {
+  bits[at >> 5] = (bits[at >> 5] ?? 0) | (1 << (at & 31));
+}
 
 function bitmapOf(offsets: number[]): Int32Array {
-  const bits = new Int32Array(WORDS);
-  for (const at of offsets) bits[at >> 5] = (bits[at >> 5] ?? 0) | (1 << (at & 31));
+  const bits = new Int32Array(BLOCK_INTS);
+  for (const at of offsets) setBit(bits, at);
   return bits;
 }
 
-function fullBlocks(db: Database): number {
+export function fullBlocks(db: Database): number {
   const sql = 'SELECT max(block) + 1 AS count FROM catalogBlocks';
   return db.get<{ count: number | null }>(sql)?.count ?? 0;
 }
@@ -71,80 +66,6 @@ export function removeFromBlock(db: Database, sequence: number): void {
   const row = db.get<{ bits: string }>(`SELECT bits FROM catalogBitmaps ${where}`, ...key);
   if (!row) return;
   const gone = bitmapOf([sequence % BLOCK_SIZE]);
-  const bits = new Int32Array(decode(row.bits)).map((word, at) => word & ~(gone[at] ?? 0));
+  const bits = new Int32Array(decode(row.bits)).map((int, at) => int & ~(gone[at] ?? 0));
   db.run(`UPDATE catalogBitmaps SET bits = ? ${where}`, encode(bits), ...key);
-}
-
-/** The documents that have a term of each list of bitmaps. */
-function intersect(conditions: string[][]): Int32Array {
-  const matches = new Int32Array(WORDS).fill(-1);
-  for (const bitmaps of conditions) {
-    const any = new Int32Array(WORDS);
-    for (const bitmap of bitmaps) {
-      const bits = new Int32Array(decode(bitmap));
-      for (let at = 0; at < WORDS; at++) any[at] = (any[at] ?? 0) | (bits[at] ?? 0);
-    }
-    for (let at = 0; at < WORDS; at++) matches[at] = (matches[at] ?? 0) & (any[at] ?? 0);
-  }
-  return matches;
-}
-
-function addUp(totals: Totals, matches: Int32Array, amounts: Float64Array): void {
-  for (let at = 0; at < WORDS; at++) {
-    for (let word = matches[at] ?? 0; word !== 0; word &= word - 1) {
-      totals.count += 1;
-      totals.cents += amounts[at * 32 + 31 - Math.clz32(word & -word)] ?? 0;
-    }
-  }
-}
-
-export class Blocks {
-  /** A block's amounts never change. A million documents take 8 MB. */
-  private readonly amounts: Float64Array[] = [];
-
-  constructor(private readonly db: Database) {}
-
-  /** The totals of the blocks whose bitmaps settle these conditions, and the ranges that are left. */
-  addUp(wanted: Condition[]): { totals: Totals; left: Range[] } {
-    const conditions = [...wanted, [filterTerm('all')]];
-    const totals = { count: 0, cents: 0 };
-    const left: Range[] = [];
-    const leave = (first: number, last: number): void => {
-      const previous = left.at(-1);
-      if (previous?.[1] === first - 1) previous[1] = last;
-      else left.push([first, last]);
-    };
-    const count = fullBlocks(this.db);
-    const bitmaps = new Map<string, Map<number, string>>();
-    const bitmapAt = (term: string, block: number): string | undefined => {
-      if (!bitmaps.has(term)) bitmaps.set(term, this.bitmapsOf(term));
-      return bitmaps.get(term)?.get(block);
-    };
-    const mayBeRare = wanted.flat().filter((term) => !ALWAYS_MAPPED.test(term));
-    for (let block = 0; block < count; block++) {
-      if (mayBeRare.some((term) => !bitmapAt(term, block))) {
-        leave(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE - 1);
-        continue;
-      }
-      const found = conditions.map((terms) => terms.flatMap((term) => bitmapAt(term, block) ?? []));
-      if (found.every(({ length }) => length > 0)) {
-        addUp(totals, intersect(found), this.amountsOf(block));
-      }
-    }
-    leave(count * BLOCK_SIZE, Number.MAX_SAFE_INTEGER);
-    return { totals, left };
-  }
-
-  private bitmapsOf(term: string): Map<number, string> {
-    const sql = 'SELECT block, bits FROM catalogBitmaps WHERE term = ?';
-    const rows = this.db.all<{ block: number; bits: string }>(sql, term);
-    return new Map(rows.map(({ block, bits }) => [block, bits]));
-  }
-
-  private amountsOf(block: number): Float64Array {
-    const sql = 'SELECT cents FROM catalogBlocks WHERE block = ?';
-    return (this.amounts[block] ??= new Float64Array(
-      decode(this.db.get<{ cents: string }>(sql, block)?.cents ?? ''),
-    ));
-  }
 }

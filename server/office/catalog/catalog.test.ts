@@ -55,13 +55,17 @@ test('an export has one version of each document that is corrected while it runs
   expect(exported).toEqual(Array.from({ length: 60 }, (_, at) => at + 1));
 });
 
-test('totals are exact across full blocks, with refunds and later corrections', async () => {
+const lettersOf = (number) => String(number).replace(/\d/g, (digit) => 'bcdfghjklm'[digit]);
+
+test('totals and pages are exact across full blocks, with refunds and later corrections', async () => {
   const listed = new Map();
   // Every 32nd sequence but for a few, so that four blocks fill and their edges are used.
   const sequences = Array.from({ length: 2100 }, (_, at) => (at + 1) * 32 - (at % 3 ? 0 : at % 32));
   for (const [at, sequence] of [...sequences, 16_383, 16_385].sort((a, b) => a - b).entries()) {
     if (listed.has(sequence)) continue;
     const words = [at % 2 ? 'odd' : 'even', at % 3 ? 'most' : 'third', at % 50 ? '' : 'rare'];
+    // Two words with one start, and one of very many with another.
+    words.push(at % 4 ? 'hardware' : 'hardwood', at % 9 ? '' : 'hardly', `item${lettersOf(at)}`);
     // Common in some blocks, and rare in the one between them.
     if (at < 600 || at > 1100) words.push('patchy');
     const [date, refund] = [`2026-0${1 + Math.floor(at / 300)}-1${at % 10}`, at % 7 === 0];
@@ -86,7 +90,17 @@ test('totals are exact across full blocks, with refunds and later corrections', 
   await catalog.catchUp();
   expect(db.count('catalogBlocks')).toBe(4);
 
-  for (const search of ['odd most', 'even rare', 'patchy odd', 'even thi', 'odd even', 'most']) {
+  const whole = ['odd most', 'even rare', 'patchy odd', 'odd even', 'most'];
+  for (const search of [
+    ...whole,
+    'even thi',
+    'patc',
+    'hard',
+    'hardw odd',
+    'ite',
+    'ite rare',
+    'zz',
+  ]) {
     for (const more of [{}, { kind: 'ap_invoice' }, { from: '2026-02-15', to: '2026-06-12' }]) {
       const { kind, from = '', to = '9' } = more;
       const matches = [...listed.values()].filter(
@@ -99,6 +113,34 @@ test('totals are exact across full blocks, with refunds and later corrections', 
       const cents = matches.reduce((sum, one) => sum + one.cents, 0);
       const totals = await catalog.search({ search, ...more }).totals();
       expect([search, more, totals]).toEqual([search, more, { count: matches.length, cents }]);
+
+      const found = catalog.search({ search, ...more });
+      const all = found.before(undefined, 9999);
+      expect(all).toHaveLength(matches.length);
+      for (const before of [undefined, 70_001, 65_536, 16_385, 16_384]) {
+        const expected = all.filter((sequence) => sequence < (before ?? Infinity)).slice(0, 51);
+        expect((await found.page(before, 51)).sequences).toEqual(expected);
+      }
     }
+  }
+});
+
+test("the number of queries for a word's start does not grow with its matches", async () => {
+  for (let sequence = 1; sequence <= 2001; sequence++) {
+    store(sequence, { merchant: `supply item${lettersOf(sequence)}` });
+    db.run(`INSERT INTO deliveries (sequence, queueId) VALUES (?, 'q')`, sequence);
+  }
+  await catalog.catchUp();
+  const get = jest.spyOn(db, 'get');
+  for (const filters of [
+    { search: 'suppl' },
+    { search: 'ite' },
+    { search: 'ite', look: 'undelivered' },
+  ]) {
+    get.mockClear();
+    expect((await catalog.search(filters).totals()).count).toBe(2001);
+    // FTS5 reads all matches of a wildcard for each query that has it.
+    const wildcards = get.mock.calls.filter(([, value]) => String(value).includes('*'));
+    expect(wildcards.length).toBeLessThanOrEqual(1);
   }
 });

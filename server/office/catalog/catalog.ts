@@ -4,9 +4,10 @@ import type { StoredDocument } from '../../delivery/documentPdf';
 import { plainRecord } from '../../delivery/indexFile';
 import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
-import { Blocks } from './blocks';
+import { BlockSearch } from './blockSearch';
+import type { Filters } from './conditions';
 import { indexNext, UNINDEXED } from './indexing';
-import { Search, type Filters } from './search';
+import { Search } from './search';
 
 /** Small enough that uploads wait only milliseconds for a batch. */
 const INDEXED_AT_ONCE = 50;
@@ -47,13 +48,13 @@ function listedOf(row: Row): ListedDocument {
  * costs a phone no time, and takes in alike what a migration or a recovery brings.
  */
 export class Catalog {
-  private readonly blocks: Blocks;
+  private readonly blockSearch: BlockSearch;
 
   constructor(
     private readonly db: Database,
     private readonly docTypes: () => DocTypeDef[],
   ) {
-    this.blocks = new Blocks(db);
+    this.blockSearch = new BlockSearch(db);
   }
 
   /** Takes in new documents until there are none or the time is up. */
@@ -73,7 +74,7 @@ export class Catalog {
   }
 
   search(filters: Filters): Search {
-    return new Search(this.db, this.blocks, filters);
+    return new Search(this.db, this.blockSearch, filters);
   }
 
   /** Oldest first, a batch at a time. */

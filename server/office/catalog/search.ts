@@ -1,88 +1,20 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
-import type { DocKind } from '../../../src/common/model/docTypes';
-import { noonOf } from '../../../src/common/utils/days';
 import type { Database } from '../../store/database';
-import type { Blocks, Condition, Range, Totals } from './blocks';
-import { filterTerm, idTerm, typedTerms } from './terms';
+import { lastSetBits, type BlockMatches, type BlockSearch, type Totals } from './blockSearch';
+import { conditionsOf, TABLE_OF_LOOK, type Filters } from './conditions';
+import { filterTerm, quoted, type Condition } from './terms';
 
-export const LOOKS = ['suggested', 'unreadable', 'duplicate', 'undelivered', 'retake'] as const;
-export type Look = (typeof LOOKS)[number];
-
-export interface Filters {
-  search?: string;
-  kind?: DocKind;
-  /** A user's id. */
-  person?: string;
-  job?: string;
-  card?: string;
-  /** Days, both included, as `documentDay` gives them. */
-  from?: string;
-  to?: string;
-  look?: Look;
-}
-
-/** The looks that come and go, and so are rows of a table and not terms. */
-const TABLE_OF_LOOK: Partial<Record<Look, string>> = {
-  duplicate: '(SELECT sequence FROM catalog WHERE duplicate = 1)',
-  undelivered: 'deliveries',
-  retake: 'retakes',
-};
 const ROWS_PER_TURN = 2000;
 const BATCH = 25;
 /** An upload takes many turns of the event loop, so one turn between batches is too little. */
 const PAUSE_MS = 2;
 
-function isKnown(db: Database, term: string): boolean {
-  return db.count('catalogTotals WHERE term = ? AND count > 0', term) > 0;
+interface Matches extends BlockMatches {
+  /** The sequences beyond those that `bits` covers. */
+  later: number[];
 }
 
-function wordConditions(db: Database, search: string): Condition[] {
-  return search.split(/\s+/).flatMap((typed) => {
-    if (isKnown(db, idTerm(typed))) return [[idTerm(typed)]];
-    // A number is never taken for a start: 216 must not find 2160.00.
-    return typedTerms(typed).map((term) => [
-      /^\p{L}./u.test(term) && !isKnown(db, term) ? `${term}*` : term,
-    ]);
-  });
-}
-
-/** Whole months where it can, and single days at the edges. */
-function dayCondition(db: Database, from = '0000-01-01', to = '9999-12-31'): Condition {
-  const known = (unit: 'day' | 'month', least: string, most: string): string[] =>
-    db
-      .all<{ term: string }>(
-        'SELECT DISTINCT term FROM catalogTotals WHERE term BETWEEN ? AND ?',
-        filterTerm(unit, least),
-        filterTerm(unit, most),
-      )
-      .map(({ term }) => term);
-  const first = from.replaceAll('-', '');
-  const last = to
-    .replaceAll('-', '')
-    .replace(/\d\d$/, (day) => (isLastDayOfMonth(noonOf(to)) ? '31' : day));
-  return known('month', first.slice(0, 6), last.slice(0, 6)).flatMap((term) => {
-    const [start, end] = [`${term.slice(-6)}01`, `${term.slice(-6)}31`];
-    if (first <= start && end <= last) return term;
-    return known('day', first > start ? first : start, last < end ? last : end);
-  });
-}
-
-/** Every condition but the kind, which the totals are kept by. */
-function conditionsOf(db: Database, filters: Filters): Condition[] {
-  const { search, from, to, look } = filters;
-  const conditions = search ? wordConditions(db, search) : [];
-  for (const filter of ['person', 'job', 'card'] as const) {
-    if (filters[filter]) conditions.push([filterTerm(filter, filters[filter])]);
-  }
-  if (from || to) conditions.push(dayCondition(db, from, to));
-  if (look && !TABLE_OF_LOOK[look]) conditions.push([filterTerm('look', look)]);
-  return conditions.length > 0 ? conditions : [[filterTerm('all')]];
-}
-
-/** Terms hold no quotes, so nothing typed can become FTS5's syntax. */
 function expressionOf(conditions: Condition[]): string {
-  const quoted = (term: string): string => term.replace(/[^*]+/, '"$&"');
   return conditions.map((terms) => `(${terms.map(quoted).join(' OR ') || '"_"'})`).join(' AND ');
 }
 
@@ -92,10 +24,13 @@ export class Search {
   private readonly withKind: Condition[];
   private readonly expression: string;
   private readonly table: string | undefined;
+  /** FTS5 then reads all matches anew for each query, so they must be taken in one. */
+  private readonly hasWildcard: boolean;
+  private readonly rowsPerTurn: number;
 
   constructor(
     private readonly db: Database,
-    private readonly blocks: Blocks,
+    private readonly blockSearch: BlockSearch,
     private readonly filters: Filters,
   ) {
     const { kind, look } = filters;
@@ -103,6 +38,8 @@ export class Search {
     this.withKind = [...this.conditions, ...(kind ? [[filterTerm('kind', kind)]] : [])];
     this.expression = expressionOf(this.withKind);
     this.table = look && TABLE_OF_LOOK[look];
+    this.hasWildcard = this.expression.includes('*');
+    this.rowsPerTurn = this.hasWildcard ? Number.MAX_SAFE_INTEGER : ROWS_PER_TURN;
   }
 
   /** Newest first. */
@@ -125,12 +62,32 @@ export class Search {
     }
   }
 
-  /** With one condition, the totals are kept ready. With more, the matches are added up. */
   async totals(): Promise<Totals> {
+    return (await this.page(undefined, 0)).totals;
+  }
+
+  /** What `before` gives, and the totals of all matches. */
+  async page(
+    before: number | undefined,
+    limit: number,
+  ): Promise<{ sequences: number[]; totals: Totals }> {
+    const ready = this.readyTotals();
+    if (ready) return { sequences: this.before(before, limit), totals: ready };
+    const { totals, bits, later } = await this.unlessReplacedMeanwhile(() => this.addUpMatches());
+    const end = before ?? Infinity;
+    const newest = later
+      .filter((sequence) => sequence < end)
+      .sort((a, b) => b - a)
+      .slice(0, limit);
+    return { sequences: [...newest, ...lastSetBits(bits, end, limit - newest.length)], totals };
+  }
+
+  /** The catalog keeps the totals of each term, which answer a search with one condition. */
+  private readyTotals(): Totals | undefined {
     const [terms = [], another] = this.conditions;
-    if (another || this.table || terms[0]?.endsWith('*')) {
-      return this.unlessReplacedMeanwhile(() => this.addUpMatches());
-    }
+    // A document has only one of several days or months, but may have two words with one start.
+    const mayOverlap = terms.length > 1 && !this.filters.from && !this.filters.to;
+    if (another || mayOverlap || this.table || this.hasWildcard) return undefined;
     const [{ count, cents }] = this.db.all<Totals>(
       `SELECT total(count) AS count, total(cents) AS cents FROM catalogTotals
        WHERE term IN (SELECT value FROM json_each(?1)) AND (?2 IS NULL OR kind = ?2)`,
@@ -158,44 +115,43 @@ export class Search {
     const sql = `SELECT json_group_array(sequence) AS sequences FROM (${this.select('>')})`;
     const parts: Uint32Array[] = [];
     for (let last = 0; ; await nextTurn()) {
-      const row = this.db.get<{ sequences: string }>(sql, this.expression, last, ROWS_PER_TURN);
+      const row = this.db.get<{ sequences: string }>(sql, this.expression, last, this.rowsPerTurn);
       const part = Uint32Array.from(JSON.parse(row?.sequences ?? '[]') as number[]).sort();
       parts.push(part);
-      if (part.length < ROWS_PER_TURN) return parts;
+      if (part.length < this.rowsPerTurn) return parts;
       last = part.at(-1) ?? last;
     }
   }
 
-  private async addUpMatches(): Promise<Totals> {
-    const everything: Range = [1, Number.MAX_SAFE_INTEGER];
-    const { totals, left } = this.table
-      ? { totals: { count: 0, cents: 0 }, left: [everything] }
-      : this.blocks.addUp(this.withKind);
-    const sql = `SELECT count(*) AS count, total(cents) AS cents, max(sequence) AS reached
-      FROM (${this.select('>', '?4')}) CROSS JOIN catalog USING (sequence)`;
-    for (const [first, last] of left) {
-      for (let after = first - 1; ; await nextTurn()) {
-        const values = [this.expression, after, ROWS_PER_TURN, last];
-        const part = this.db.get<Totals & { reached: number }>(sql, ...values);
-        totals.count += part?.count ?? 0;
-        totals.cents += part?.cents ?? 0;
-        if (part?.count !== ROWS_PER_TURN) break;
-        after = part.reached;
-      }
+  private async addUpMatches(): Promise<Matches> {
+    const { totals, bits } =
+      this.table || this.hasWildcard
+        ? { totals: { count: 0, cents: 0 }, bits: new Int32Array() }
+        : await this.blockSearch.find(this.withKind);
+    const sql = `SELECT json_group_array(sequence) AS sequences, total(cents) AS cents,
+      max(sequence) AS reached FROM (${this.select('>')}) CROSS JOIN catalog USING (sequence)`;
+    const later: number[] = [];
+    for (let after = bits.length * 32 - 1; ; await nextTurn()) {
+      type Part = { sequences: string; cents: number; reached: number };
+      const part = this.db.get<Part>(sql, this.expression, after, this.rowsPerTurn) as Part;
+      const sequences = JSON.parse(part.sequences) as number[];
+      for (const sequence of sequences) later.push(sequence);
+      totals.count += sequences.length;
+      totals.cents += part.cents;
+      if (sequences.length < this.rowsPerTurn) return { totals, bits, later };
+      after = part.reached;
     }
-    return totals;
   }
 
   /** FTS5 seeks to a bound only if it is an integer, and libsql binds every number as a real. */
-  private select(side: '<' | '>', upTo?: string): string {
+  private select(side: '<' | '>'): string {
     const matching = 'FROM catalogTerms WHERE catalogTerms MATCH ?1';
-    const column = this.table ? 'sequence' : 'rowid';
-    const rest = `${upTo ? `AND ${column} <= CAST(${upTo} AS INTEGER)` : ''}
-      AND ${column} ${side} CAST(?2 AS INTEGER) ORDER BY 1 ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?3`;
-    return this.table
-      ? `SELECT sequence FROM ${this.table} AS marked
-         WHERE EXISTS (SELECT 1 ${matching} AND rowid = marked.sequence) ${rest}`
-      : `SELECT rowid AS sequence ${matching} ${rest}`;
+    const rest = `${side} CAST(?2 AS INTEGER) ORDER BY 1 ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?3`;
+    if (!this.table) return `SELECT rowid AS sequence ${matching} AND rowid ${rest}`;
+    const matches = this.hasWildcard
+      ? `+sequence IN (SELECT rowid ${matching})`
+      : `EXISTS (SELECT 1 ${matching} AND rowid = marked.sequence)`;
+    return `SELECT sequence FROM ${this.table} AS marked WHERE ${matches} AND sequence ${rest}`;
   }
 
   private sequences(sql: string, from: number, limit: number): number[] {

@@ -11,12 +11,20 @@ const WORD = new RegExp(
 );
 const MAX_WORD_LENGTH = 40;
 
+/** A document needs one of these terms. One that ends in * is the start of any word. */
+export type Condition = string[];
+
 type Filter = 'all' | 'id' | 'kind' | 'person' | 'job' | 'card' | 'day' | 'month' | 'look';
 
 /** No word has an underscore, so nothing that is typed or printed can pass for one of these. */
 export function filterTerm(filter: Filter, value = ''): string {
   const spelled = (mark: string): string => `.${mark.charCodeAt(0).toString(16)}.`;
   return `_${filter}_${fold(value).replace(/[^a-z0-9]/g, spelled)}`;
+}
+
+/** For FTS5. Terms hold no quotes, so nothing typed can become its syntax. */
+export function quoted(term: string): string {
+  return term.replace(/[^*]+/, '"$&"');
 }
 
 /** People quote an id with or without its day. */

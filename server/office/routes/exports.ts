@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
 import type { Routes } from '../../http/routes/route';
-import type { Filters } from '../catalog/search';
+import type { Filters } from '../catalog/conditions';
 import { csvOf } from '../export/csv';
 import { MAX_ZIPPED, zipOf } from '../export/zip';
 import { filtersIn } from '../filters';

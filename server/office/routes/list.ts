@@ -1,7 +1,7 @@
 import { english } from '../../../src/common/strings/english';
 import type { Routes } from '../../http/routes/route';
 import { isDiskFull } from '../../store/durable';
-import type { Look } from '../catalog/search';
+import type { Look } from '../catalog/conditions';
 import { amountOf, viewOf } from '../documentView';
 import { MAX_ZIPPED } from '../export/zip';
 import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from '../filters';
@@ -44,10 +44,9 @@ export const listRoutes: Routes = (scope, { office }) => {
     await catchUpBriefly(office);
     const search = catalog.search(filters);
     const before = Number(request.query.before) || undefined;
-    const found = search.before(before, PAGE_SIZE + 1);
+    const { sequences: found, totals } = await search.page(before, PAGE_SIZE + 1);
     const shown = found.slice(0, PAGE_SIZE);
     const newer = before ? search.after(before - 1, PAGE_SIZE + 1) : [];
-    const { count, cents } = await search.totals();
     const { docTypes } = parts.settings.current;
     const pageBefore = (sequence?: number): string =>
       `./${queryOf(sequence ? { ...filters, before: sequence } : filters)}`;
@@ -59,8 +58,8 @@ export const listRoutes: Routes = (scope, { office }) => {
         .at(shown)
         .reverse()
         .map((document) => viewOf(document, docTypes)),
-      count,
-      sum: amountOf(cents),
+      count: totals.count,
+      sum: amountOf(totals.cents),
       newer: newer.length > 0 && pageBefore(newer[PAGE_SIZE]),
       older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
       behindBy: catalog.behindBy(),
