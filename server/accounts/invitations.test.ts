@@ -77,7 +77,7 @@ test('a change of password keeps this session, ends the others, and can be repea
     (await t.phone.call('PUT', '/password', { currentPassword, newPassword: 'my password' }))
       .status;
   expect([await change('wrong'), await otherStatus()]).toEqual([422, 200]);
-  expect([await change(TEST_PASSWORD), await change(TEST_PASSWORD)]).toEqual([204, 204]);
+  expect([await change(TEST_PASSWORD), await change(TEST_PASSWORD)]).toEqual([200, 200]);
   expect([await profileStatus(t.phone), await otherStatus()]).toEqual([200, 401]);
   expect([await signIn('driver1', TEST_PASSWORD), await signIn('driver1', 'my password')]).toEqual([
     401, 200,

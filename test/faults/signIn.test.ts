@@ -1,6 +1,7 @@
 import { startTestServer, TEST_PASSWORD } from '../../server/testing';
 import { connectProblemText } from '../../src/common/format/connectProblem';
 import { countCaptures } from '../../src/common/queries/captures';
+import { changePassword } from '../../src/common/session/passwordChange';
 import { startFaultProxy } from '../node/faultProxy';
 import { ANY, DAY, INFO, newRig, PAGE, PROFILE, SECOND, SIGN_IN } from './rig';
 
@@ -210,6 +211,15 @@ test('a lockout names its wait', async () => {
   const rig = await newRig();
   for (let guess = 0; guess < 10; guess++) await rig.app.session.signIn('driver1', 'wrong');
   expect(connectProblemText(await rig.signIn()).advice).toMatch(/^Try again in 15 minutes/);
+});
+
+test("a portal's empty success is not taken for a changed password", async () => {
+  const rig = await newRig();
+  const change = { currentPassword: TEST_PASSWORD, newPassword: 'my new password' };
+  const lift = rig.proxy.inject(/password/, { status: 204 });
+  expect(await changePassword(rig.app.session.api(), change)).toEqual({ code: 'changeUnconfirmed' });
+  lift();
+  expect(await changePassword(rig.app.session.api(), change)).toBe('changed');
 });
 
 test("a proxy's 401 or 403 signs nobody out and blames no password", async () => {

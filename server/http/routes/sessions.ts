@@ -6,6 +6,7 @@ import {
   infoSchema,
   outboxReportSchema,
   passwordChangeSchema,
+  passwordReplySchema,
 } from '../../../src/common/api/protocol';
 import { problems, security, tokenOf, type Routes } from './route';
 
@@ -47,7 +48,7 @@ const changePassword = {
   security,
   body: passwordChangeSchema,
   response: {
-    204: z.undefined(),
+    200: passwordReplySchema,
     ...problems('bad_request', 'session_expired', 'invalid_fields', 'rate_limited', 'busy'),
   },
 };
@@ -74,10 +75,10 @@ export const sessionRoutes: Routes = (scope, core) => {
     await core.sessions.signOut(tokenOf(request));
     return reply.code(204).send();
   });
-  routes.put('/password', { schema: changePassword }, async (request, reply) => {
+  routes.put('/password', { schema: changePassword }, async (request) => {
     const caller = { address: request.ip, isAbandoned: () => request.socket.destroyed };
     await core.sessions.changePassword(tokenOf(request), request.body, caller);
-    return reply.code(204).send();
+    return { passwordChanged: true as const };
   });
   routes.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {
     await core.sessions.reportUnsent(request.user, request.body.unsent);

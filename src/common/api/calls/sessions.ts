@@ -2,12 +2,14 @@ import { withKnownSetup } from '../knownSetup';
 import {
   grantSchema,
   infoSchema,
+  passwordReplySchema,
   profileSchema,
   type Credentials,
   type Grant,
   type Info,
   type OutboxReport,
   type PasswordChange,
+  type PasswordReply,
   type Profile,
 } from '../protocol';
 import { bodyOf, type Request } from '../request';
@@ -21,7 +23,7 @@ export interface SessionCalls {
   info(signal?: AbortSignal): Promise<Info>;
   signIn(credentials: Credentials, signal?: AbortSignal): Promise<Grant>;
   signOut(signal?: AbortSignal): Promise<true>;
-  changePassword(change: PasswordChange, signal?: AbortSignal): Promise<true>;
+  changePassword(change: PasswordChange, signal?: AbortSignal): Promise<PasswordReply>;
   reportOutbox(report: OutboxReport, signal?: AbortSignal): Promise<true>;
   profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
 }
@@ -41,7 +43,7 @@ export function sessionCalls(request: Request): SessionCalls {
         read: noContent,
       }),
     changePassword: (json, signal) =>
-      request({ method: 'put', path: '/password', json, signal, read: noContent }),
+      request({ method: 'put', path: '/password', json, signal, read: bodyOf(passwordReplySchema) }),
     reportOutbox: (json, signal) =>
       request({ method: 'put', path: '/outbox-report', json, signal, read: noContent }),
     profile: (ifNoneMatch, signal) =>

@@ -30,6 +30,10 @@ export function newPasswordProblem(chosen: string): PasswordProblem | undefined 
 export const passwordChangeSchema = z.object({ currentPassword: password, newPassword: password });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
+/** It has a body, since a Wi-Fi portal may answer anything with an empty success. */
+export const passwordReplySchema = z.object({ passwordChanged: z.literal(true) });
+export type PasswordReply = z.infer<typeof passwordReplySchema>;
+
 export const outboxReportSchema = z.object({ unsent: z.int().check(z.gte(0)) });
 export type OutboxReport = z.infer<typeof outboxReportSchema>;
 
