@@ -97,7 +97,7 @@ export function nameIn(text: string): string | undefined {
     TOWN.test(wordsOf(text)) ||
     STATE_AND_ZIP.test(text) ||
     isBoilerplate(name) ||
-    /: |:\d|:$/.test(unwrapped);
+    /: |:\d|:\W*$/.test(unwrapped);
   return isOther || amountsIn(text).length > 0 || datesIn(unwrapped).length > 0 ? undefined : name;
 }
 

@@ -1,7 +1,7 @@
 import { sum } from '../utils/statistics';
 
-/** The engine only guessed at a character of which it is less sure than this. */
-export const LEAST_CONFIDENCE = 0.45;
+/** Below this, the engine itself holds a character more likely wrong than right. */
+export const LEAST_CONFIDENCE = 0.5;
 
 export type Clue = readonly [holds: boolean, weight: number];
 

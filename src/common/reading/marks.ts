@@ -7,8 +7,9 @@ type Texts = readonly { text: string }[];
 const PHONE =
   /(?:^|[^\d-])(?:1[ .-])?\(?([2-9]\d\d)(?:\) ?-?|[ ./-]{1,2})(\d{3})[ .-]{1,2}(\d{4})(?![\d-])/g;
 const WEB_ADDRESS = /([A-Za-z][A-Za-z0-9-]{2,30}) ?\. ?(?:[Cc][Oo][Mm]|net|NET|ca|co)\b/g;
+/** Social networks, mail and payment services, and survey sites, whose names are not the business's. */
 const OTHERS_SITE =
-  /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|OUTLOOK|ICLOUD|^AOL$|COMCAST|TOASTTAB|SQUAREUP|CLOVER|INTUIT|PAYPAL|STRIPE|BILLTRUST|^BILL$|REWARDS|SURVEY|FEEDBACK/;
+  /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|OUTLOOK|ICLOUD|^AOL$|COMCAST|TOASTTAB|SQUAREUP|CLOVER|INTUIT|PAYPAL|STRIPE|BILLTRUST|^BILL$|REWARDS|SURVEY|FEEDBACK|^TELL|^TALKTO|LISTENS/;
 const TAX_ID =
   /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
 const MOST_OF_A_KIND = 3;

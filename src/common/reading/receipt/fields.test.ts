@@ -355,6 +355,7 @@ describe('merchant', () => {
   it.each([
     'SALES RECEIPT|12 Oak St|Dayton, OH 45402',
     'Total  5.00|facebook.com/acme',
+    'Open daily:*|12 Oak St',
     'Hammer  12.99|Nails  4.50',
   ])('is left out of %s', (rows) => {
     expect(read(rows).merchant).toBeUndefined();
@@ -459,6 +460,8 @@ describe('a merchant that the engine is unsure of', () => {
 
   it.each([
     ['Pel1arn Hxrdware|12 Mill Rd|Total  5.00', undefined],
+    ['Pxlarn|12 Mill Rd|Total  5.00|www.talktopellam.com', undefined],
+    ['Pellan|12 Mill Rd|Total  5.00|****0441  PELLAM CLUB', 'Pellam'],
     ['Pellam Hardware|12 Mill Rd|Total  5.00|www.pellamhardware.com', 'Pellam Hardware'],
     ['Pellan Hardware|12 Mill Rd|Total  5.00|PELLAM HARDWARE CLUB', 'Pellam Hardware'],
     [

@@ -95,14 +95,15 @@ export function* findMerchant(rows: readonly Row[]): Steps<string | undefined> {
   const winner = likeliest([...headerCandidates(rows), ...smallPrint]);
   if (!winner) return undefined;
   const confidence = confidenceIn(winner.name, rows);
-  const surer = keys.filter(
-    (_, at) =>
-      !winner.isRepeated &&
-      rows[at]?.pieces.every(({ line }) => (line.leastConfidence ?? 0) > confidence),
+  const surer = yield* flatMapInSteps(winner.isRepeated ? [] : rows, ({ pieces }) =>
+    pieces.flatMap(({ line, text }) =>
+      (line.leastConfidence ?? 0) > confidence ? keyOf(text) : [],
+    ),
   );
-  const mended = [...sites, ...surer]
-    .map((spelling) => mendedBy(spelling, winner.name))
-    .find(Boolean);
+  const [mended] = yield* flatMapInSteps(
+    [...sites, ...surer],
+    (spelling) => mendedBy(spelling, winner.name) ?? [],
+  );
   if (mended || winner.isRepeated || confidence >= LEAST_CONFIDENCE) return mended ?? winner.name;
   return likeliest(smallPrint.filter(({ name }) => name !== winner.name))?.name;
 }
