@@ -461,7 +461,7 @@ describe('a merchant that the engine is unsure of', () => {
   it.each([
     ['Pel1arn Hxrdware|12 Mill Rd|Total  5.00', undefined],
     ['Pxlarn|12 Mill Rd|Total  5.00|www.talktopellam.com', undefined],
-    ['Pellan|12 Mill Rd|Total  5.00|****0441  PELLAM CLUB', 'Pellam'],
+    ['Pelham|12 Mill Rd|Total  5.00|****0441  PELLAM CLUB', 'Pellam'],
     ['Pellam Hardware|12 Mill Rd|Total  5.00|www.pellamhardware.com', 'Pellam Hardware'],
     ['Pellan Hardware|12 Mill Rd|Total  5.00|PELLAM HARDWARE CLUB', 'Pellam Hardware'],
     [
