@@ -22,7 +22,13 @@ export interface DocumentView {
   badges: { tone: Tone; label: string }[];
   /** What stands where the pages would, if they are not photos. */
   shows: 'photos' | 'pdf' | 'removed';
-  fields: { label: string; value: string; listLabel?: string; suggested: boolean }[];
+}
+
+interface FieldView {
+  label: string;
+  value: string;
+  listLabel?: string;
+  suggested: boolean;
 }
 
 export function amountOf(cents: number | undefined): string {
@@ -60,11 +66,10 @@ function badgesOf(document: ListedDocument): DocumentView['badges'] {
 
 export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): DocumentView {
   const { record, pageFiles, pagesRemoved } = document;
-  const { fieldValues, pageCount } = record;
+  const { pageCount } = record;
   const fields = fieldsOf(record, docTypes);
   const kind = english.kinds[record.kind];
   const [title = kind, reference] = keyFieldsOf(record);
-  const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   return {
     id: record.serverDocId,
     title,
@@ -75,13 +80,20 @@ export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): Docume
     received: momentOf(record.receivedAt),
     badges: badgesOf(document),
     shows: pagesRemoved ? 'removed' : pageFiles.some(pdfPageCountOf) ? 'pdf' : 'photos',
-    fields: [...keys]
-      .filter((key) => fieldValues[key])
-      .map((key) => ({
-        label: fields.find((field) => field.key === key)?.label ?? key,
-        value: fieldValues[key] ?? '',
-        listLabel: record.listLabels?.[key],
-        suggested: record.suggestedKeys.includes(key),
-      })),
   };
+}
+
+/** The filled fields, in the order of the form. */
+export function fieldViewsOf(record: DocumentRecord, docTypes: DocTypeDef[]): FieldView[] {
+  const { fieldValues } = record;
+  const fields = fieldsOf(record, docTypes);
+  const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
+  return [...keys]
+    .filter((key) => fieldValues[key])
+    .map((key) => ({
+      label: fields.find((field) => field.key === key)?.label ?? key,
+      value: fieldValues[key] ?? '',
+      listLabel: record.listLabels?.[key],
+      suggested: record.suggestedKeys.includes(key),
+    }));
 }

@@ -25,6 +25,12 @@ function rangeWithBits(bits: Int32Array, [first, last]: BlockRange): BlockRange 
   return start > end ? undefined : [Math.floor(start / BLOCK_INTS), Math.floor(end / BLOCK_INTS)];
 }
 
+function keepCommonBits(bits: Int32Array, other: Int32Array, [first, last]: BlockRange): void {
+  for (let at = first * BLOCK_INTS; at < (last + 1) * BLOCK_INTS; at++) {
+    bits[at] = (bits[at] ?? 0) & (other[at] ?? 0);
+  }
+}
+
 /** The highest sequences below `before` whose bits are set, highest first. */
 export function lastSetBits(bits: Int32Array, before: number, limit: number): number[] {
   const sequences: number[] = [];
@@ -49,21 +55,20 @@ export class BlockSearch {
   /** Each condition is read only in the blocks that the earlier ones have left, so give dates first. */
   async find(conditions: Condition[]): Promise<BlockMatches> {
     const count = fullBlocks(this.db);
-    const matches = new Int32Array(count * BLOCK_INTS).fill(-1);
-    const holders = new Int32Array(matches.length);
-    let range = rangeWithBits(matches, [0, count - 1]);
+    let matches: Int32Array | undefined;
+    let range: BlockRange | undefined = [0, count - 1];
     for (const terms of [...conditions, [filterTerm('all')]]) {
       if (!range) break;
+      const holders = new Int32Array(count * BLOCK_INTS);
       for (const [at, term] of terms.entries()) {
         if (at > 0) await nextTurn();
         this.markHolders(term, range, holders);
       }
-      for (let at = range[0] * BLOCK_INTS, end = (range[1] + 1) * BLOCK_INTS; at < end; at++) {
-        matches[at] = (matches[at] ?? 0) & (holders[at] ?? 0);
-      }
-      holders.fill(0);
+      if (matches) keepCommonBits(holders, matches, range);
+      matches = holders;
       range = rangeWithBits(matches, range);
     }
+    matches ??= new Int32Array();
     const totals = { count: 0, cents: 0 };
     for (let block = range?.[0] ?? 0; range && block <= range[1]; block++) {
       this.addBlock(totals, block, matches);

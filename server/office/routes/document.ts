@@ -7,7 +7,7 @@ import { PageChecks } from '../../intake/pageChecks';
 import { plainText } from '../../intake/plainText';
 import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';
-import { viewOf, type DocumentView } from '../documentView';
+import { fieldViewsOf, viewOf, type DocumentView } from '../documentView';
 import { whyNoPdf } from '../export/zip';
 import { filtersIn, queryOf } from '../filters';
 import type { Office } from '../office';
@@ -45,7 +45,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
     const retake = retakes.of(document);
     return sendView(reply, 'document', {
       document: view(document),
-      record,
+      fields: fieldViewsOf(record, parts.settings.current.docTypes),
       pages: await Promise.all(pages),
       captured: record.capturedAt && momentOf(record.capturedAt),
       query: queryOf(filters),
