@@ -57,6 +57,8 @@ function uprightSize({ width, height, orientation }: OpenedImage): [number, numb
 /** One captioned sheet for each photo, with its JPEG bytes unchanged. Each call returns the next bytes. */
 export class PdfWriter {
   private readonly pdf: PDFKit.PDFDocument;
+  /** The lines that every page's caption has, by the width that they were wrapped to. */
+  private readonly wrapped = new Map<number, string[]>();
   private pageNumber = 0;
   private lastWidth = Infinity;
 
@@ -106,17 +108,23 @@ export class PdfWriter {
     return buffer(this.pdf);
   }
 
+  private wrappedCaption(width: number): string[] {
+    const { heading, fields } = this.contents.caption;
+    const measure = (text: string): number => widthOfLine(this.pdf, text, CAPTION_SIZE);
+    const lines = this.wrapped.get(width) ?? [
+      ...wrapItems(heading, { width, measure, mostLines: MOST_HEADING_LINES }),
+      ...wrapItems(fields, { width, measure, mostLines: MOST_FIELD_LINES }),
+    ];
+    this.wrapped.set(width, lines);
+    return lines;
+  }
+
   /** Returns where the picture may start. */
   private drawCaption(): number {
     const { pdf } = this;
-    const { heading, fields, pageNotes } = this.contents.caption;
     const width = pdf.page.width - 2 * MARGIN;
-    const measure = (text: string): number => widthOfLine(pdf, text, CAPTION_SIZE);
-    const lines = [
-      ...wrapItems(heading, { width, measure, mostLines: MOST_HEADING_LINES }),
-      ...wrapItems(fields, { width, measure, mostLines: MOST_FIELD_LINES }),
-      pageNotes[this.pageNumber - 1] ?? '',
-    ];
+    const pageNote = this.contents.caption.pageNotes[this.pageNumber - 1] ?? '';
+    const lines = [...this.wrappedCaption(width), pageNote];
     lines.forEach((line, at) => {
       const baseline = MARGIN + CAPTION_SIZE + at * CAPTION_LEADING;
       drawLine(pdf, line, { x: MARGIN, baseline, size: CAPTION_SIZE });

@@ -11,6 +11,8 @@ const NOT_DRAWN = /[\p{Bidi_Control}\p{Variation_Selector}]/gu;
 /** fontkit reverses any text that has one of these scripts, its digits included. */
 const REVERSED_BY_FONTKIT =
   /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}\p{Script=Nko}]/u;
+/** Most lines are this, which is one run and need not be taken apart. */
+const PRINTABLE_ASCII = /^[ -~]+$/;
 const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
 
 /** Text in one font and one direction. */
@@ -29,6 +31,7 @@ export function graphemesOf(text: string): string[] {
 
 function inShapingOrder({ text, level }: Run): string {
   const isRightToLeft = level % 2 === 1;
+  if (!isRightToLeft && !REVERSED_BY_FONTKIT.test(text)) return text;
   const letters = graphemesOf(text).map(
     (letter) => (isRightToLeft && bidi.getMirroredCharacter(letter)) || letter,
   );
@@ -37,6 +40,8 @@ function inShapingOrder({ text, level }: Run): string {
 
 /** From left to right. */
 function runsOf(line: string): Run[] {
+  if (PRINTABLE_ASCII.test(line))
+    return [{ font: fontFor(' ') as Font, text: line, level: 0, index: 0 }];
   const embedding = bidi.getEmbeddingLevels(line, 'ltr');
   const runs: Run[] = [];
   for (const { segment, index } of segmenter.segment(line)) {
