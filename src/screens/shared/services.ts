@@ -7,7 +7,6 @@ import {
   arrivalOf,
   countCaptures,
   lastSent,
-  oncePerWrite,
   ownCaptures,
   type Counts,
 } from '../../common/queries/captures';
@@ -40,13 +39,11 @@ export function useOwnCaptures(): Capture[] {
   return useMemo(() => ownCaptures(all, account), [all, account]);
 }
 
-const countsOf = oncePerWrite(countCaptures);
-
 export function useCounts(): Counts {
   const account = useAccount();
   return useStore(
     useServices().captures.state,
-    useShallow(({ all }) => countsOf(all, account)),
+    useShallow(({ all }) => countCaptures(all, account)),
   );
 }
 
