@@ -157,7 +157,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
               </Text>
               <StatusLine tone={tone} glyph={glyph} label={label} />
               {detail && <Text variant="secondary">{detail}</Text>}
-            </View>{' '}
+            </View>
             {onlyAction && !busy && (
               <IconButton
                 glyph={Trash}
