@@ -192,13 +192,13 @@ test.concurrent(
     await initWithUser('driver1');
     expect(JSON.parse(await succeeds('documents list --json'))).toEqual([]);
     const record = {
-      kind: 'ap_invoice',
+      kind: 'ap_receiver',
       username: 'driver1',
       displayName: 'D\u009b',
       serverTypeId: 'invoice',
       routeQueueId: 'invoices',
       receivedAt: '2027-01-05T12:00:00.000Z',
-      fieldValues: { note: 'a\u001b[2J\ud83d\u202e\u2028b\nc' },
+      fieldValues: { note: 'a\u001b[2J\ud83d\u202e\u2028b\nc', receivedDate: '2026-12-24' },
     };
     const db = new Database(path.join(data, 'server.db'));
     db.run(
@@ -219,9 +219,9 @@ test.concurrent(
     );
     expect(listed.filter(({ delivery }) => delivery === 'waiting')).toHaveLength(2100);
     expect(listed[0].fieldValues.note).toBe('a [2J\ufffd\u202e\u2028b\nc');
-    expect(
-      (await succeeds('documents list --undelivered --limit 9999')).trim().split('\n'),
-    ).toHaveLength(2101);
+    const table = await succeeds('documents list --undelivered --limit 9999');
+    expect(table.trim().split('\n')).toHaveLength(2101);
+    expect(table.split('\n')[1]).toMatch(/, 2026-12-24$/);
 
     await writeFile(path.join(data, 'server.db'), '');
     expect(await fails('user list')).toContain('is empty');

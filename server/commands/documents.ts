@@ -1,13 +1,14 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
+import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import type { DataFolder } from '../dataFolder';
 import { deliveryBatches, type DocumentFilter } from '../delivery/deliveries';
 import { plainRecord } from '../delivery/indexFile';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
-import { documentDay, netCents } from '../office/catalog/facts';
+import { documentDay, fieldsOf, netCents } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
 import type { Database } from '../store/database';
 import { momentOf } from '../utils/time';
@@ -32,25 +33,26 @@ function describeDelivery({ state, problem }: DocumentStatus): string {
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function detailsOf({ record }: DocumentStatus): string {
-  const cents = netCents(record, []);
+function detailsOf({ record }: DocumentStatus, docTypes: DocTypeDef[]): string {
+  const fields = fieldsOf(record, docTypes);
+  const cents = netCents(record, fields);
   const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
-  return [...keyFieldsOf(record), ...amount, documentDay(record, [])].join(', ');
+  return [...keyFieldsOf(record), ...amount, documentDay(record, fields)].join(', ');
 }
 
-function rowOf(entry: DocumentStatus): string[] {
+function rowOf(entry: DocumentStatus, docTypes: DocTypeDef[]): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
   const received = momentOf(receivedAt);
   const pages = String(pageCount);
   const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
-  return [...facts, describeDelivery(entry), detailsOf(entry)];
+  return [...facts, describeDelivery(entry), detailsOf(entry, docTypes)];
 }
 
-function* asTable(batches: Iterable<DocumentStatus[]>): Iterable<string> {
+function* asTable(batches: Iterable<DocumentStatus[]>, docTypes: DocTypeDef[]): Iterable<string> {
   const layOut = tableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
   for (const entries of batches) {
-    yield layOut([...headings, ...entries.map(rowOf)]);
+    yield layOut([...headings, ...entries.map((entry) => rowOf(entry, docTypes))]);
     headings = [];
   }
   if (headings.length > 0) yield layOut(headings);
@@ -91,7 +93,9 @@ async function list(db: Database, data: DataFolder, options: ListOptions): Promi
       yield entries;
     }
   }
-  for (const text of (options.json ? asJson : asTable)(counted())) {
+  // A mistake in the settings must not hide why documents wait.
+  const docTypes = await docTypesIn(data).catch(() => []);
+  for (const text of options.json ? asJson(counted()) : asTable(counted(), docTypes)) {
     if (!(await printAndWait(text))) return;
   }
   if (count === options.limit) {
