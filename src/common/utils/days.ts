@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
@@ -16,7 +15,8 @@ export function noonOf(day: string): Date {
 }
 
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(noonOf(text));
+  // `Date` refuses a day that does not exist, or moves it into the next month.
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function dayBefore(day: string): string {
