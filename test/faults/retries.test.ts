@@ -1,6 +1,6 @@
 import { sendProblemText } from '../../src/common/format/sendProblem';
 import { problem } from '../node/faultProxy';
-import { ANY, CREATE, DAY, INFO, MINUTE, newRig, PAGE, SECOND } from './rig';
+import { ANY, CREATE, DAY, eventually, INFO, MINUTE, newRig, PAGE, SECOND } from './rig';
 
 const waitOf = ({ retryAt, updatedAt }) => Date.parse(retryAt) - Date.parse(updatedAt);
 
@@ -57,6 +57,18 @@ test('one dead zone costs one attempt, and the rest wait for the probe', async (
   rig.clock.advance(30 * SECOND);
   for (const id of ids) await rig.reaches(id, 'sent');
   expect(attempts()).toBe(1);
+});
+
+test('documents whose replies keep being cut do not excuse each other from the backoff', async () => {
+  const rig = await newRig();
+  const ids = [await rig.saveOffline(), await rig.save(), await rig.save()];
+  rig.proxy.inject(CREATE, 'dropReply');
+  rig.device.setConnection('other');
+  await eventually(
+    () => expect(ids.map((id) => rig.item(id).attemptCount)).toEqual([1, 1, 1]),
+    () => rig.clock.advance(SECOND / 20),
+  );
+  expect(ids.map((id) => waitOf(rig.item(id)))).toEqual([MINUTE, MINUTE, MINUTE]);
 });
 
 test('when the server stops reading, our timer cancels and the queue moves on', async () => {

@@ -21,6 +21,8 @@ export interface Attempt {
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
   markInterrupted(): void;
+  /** Another attempt lost the link. That excuses this one, unless it had lost the link already. */
+  markLinkLost(): void;
   /** Whether the server has confirmed nothing for long enough that a user would call it stuck. */
   isStalled(): boolean;
 }
@@ -159,6 +161,7 @@ export function startAttempt(
       controller.abort();
     },
     markInterrupted: () => (interrupted = true),
+    markLinkLost: () => (interrupted ||= !reported),
     isStalled: () => Math.abs(clock.now() - lastProgressAt) >= STALLED_MS,
   };
 }

@@ -78,7 +78,7 @@ export function createSender(context: OutboxContext): Sender {
     };
     // One dead zone costs one attempt, not one for each document in flight.
     const onLostLink = (): void =>
-      attempts.forEach((other, key) => key !== id && other.markInterrupted());
+      attempts.forEach((other, key) => key !== id && other.markLinkLost());
     waitingForWindowId = id;
     const attempt = startAttempt(
       context,
