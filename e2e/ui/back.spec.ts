@@ -66,3 +66,21 @@ test('a session that ends waits for the document to be saved', async ({
   await app.signIn();
   await app.waitUntilAllSent();
 });
+
+test('after a screen has failed, Continue leads Home and not back to it', async ({ app, page }) => {
+  await app.save();
+  await app.waitUntilAllSent();
+  // History cannot be drawn without this.
+  await page.evaluate(() => {
+    const { from } = Array;
+    Array.from = (items, ...rest) => {
+      const isByDay = items instanceof Map && /^\d{4}-\d\d-\d\d$/.test(items.keys().next().value);
+      if (isByDay) throw new Error('planted');
+      return from(items, ...rest);
+    };
+  });
+  await app.tap(/^History/);
+  await app.tap('Continue');
+
+  await expect(app.home).toBeVisible();
+});

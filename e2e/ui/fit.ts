@@ -10,18 +10,22 @@ export async function useLargestText(page: Page) {
   });
 }
 
-/** Controls that are too small for a glove, and whatever sticks out at the side. */
+/** Controls that are too small for a glove, whatever sticks out at the side, and clipped text. */
 export function misfits(page: Page) {
   return page.evaluate(() => {
     const scrollsSideways = (element: Element | null): boolean =>
       !!element &&
       (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const isClipped = (text: Element): boolean =>
+      getComputedStyle(text).overflowX !== 'visible' &&
+      (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 3);
     const controls = 'button, input, textarea, [role=switch], [role=radio]';
     return [...document.querySelectorAll(`${controls}, [dir=auto]`)].flatMap((element) => {
       const { left, right, width, height } = element.getBoundingClientRect();
       if (width === 0) return [];
       const name = element.ariaLabel ?? element.textContent;
       if (element.matches(controls) && Math.min(width, height) < 47.5) return `small: ${name}`;
+      if (!element.matches(controls) && isClipped(element)) return `clipped: ${name}`;
       const outside = left < -0.5 || right > innerWidth + 0.5;
       return outside && !scrollsSideways(element) ? `cut off: ${name}` : [];
     });
