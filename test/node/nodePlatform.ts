@@ -43,7 +43,6 @@ function createRecords(file: string): Records & { close(): void } {
 function createFiles(folder: string): Files {
   const exists = async (name: string) => existsSync(join(folder, name));
   return {
-    exists,
     async keep(jpeg, name) {
       await copyFile(jpeg.uri, `${jpeg.uri}.kept`);
       await rename(`${jpeg.uri}.kept`, join(folder, name));

@@ -1,5 +1,9 @@
+const { setMaxListeners } = require('node:events');
 const PhoneEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 const tsx = require('tsx/cjs/api');
+
+// Each of a document's 20 pages listens to its attempt's signal, which Node takes for a leak.
+setMaxListeners(50);
 
 /** The server and sharp need plain Node, not the globals and module resolution of a phone. */
 module.exports = class extends PhoneEnvironment {

@@ -49,7 +49,6 @@ export class Disk {
       },
       files: {
         keep: ({ uri }, name) => grow(() => this.files.set(name, uri)),
-        exists: (name) => read(() => this.files.has(name)),
         size: (name) =>
           read(() => {
             const mark = this.files.get(name);

@@ -39,7 +39,6 @@ export interface Files {
   keep(file: Picture, name: string): Promise<void>;
   /** Null if there is no such file. Releasing the picture leaves the file in place. */
   open(name: string): Promise<Picture | null>;
-  exists(name: string): Promise<boolean>;
   /** In bytes, as stored now. Null if there is no such file. */
   size(name: string): Promise<number | null>;
   list(): Promise<string[]>;

@@ -52,7 +52,6 @@ export function createFiles(): Files {
     async open(name) {
       return (await exists(name)) ? { uri: uriOf(`${pages}/${name}`), release() {} } : null;
     },
-    exists,
     size: async (name) => ((await exists(name)) ? (await fs.stat(`${pages}/${name}`)).size : null),
     async list() {
       await ready();

@@ -37,7 +37,6 @@ export function createFiles(): Files {
       const type = isPdfFile(name) ? 'application/pdf' : 'image/jpeg';
       return bytes ? lendBlob(new Blob([bytes], { type })) : null;
     },
-    exists: async (name) => (await (await database()).count('files', name)) > 0,
     size: async (name) => (await (await database()).get('files', name))?.byteLength ?? null,
     list: async () => (await database()).getAllKeys('files'),
     remove(name) {
