@@ -217,7 +217,9 @@ test("a portal's empty success is not taken for a changed password", async () =>
   const rig = await newRig();
   const change = { currentPassword: TEST_PASSWORD, newPassword: 'my new password' };
   const lift = rig.proxy.inject(/password/, { status: 204 });
-  expect(await changePassword(rig.app.session.api(), change)).toEqual({ code: 'changeUnconfirmed' });
+  expect(await changePassword(rig.app.session.api(), change)).toEqual({
+    code: 'changeUnconfirmed',
+  });
   lift();
   expect(await changePassword(rig.app.session.api(), change)).toBe('changed');
 });

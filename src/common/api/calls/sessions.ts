@@ -43,7 +43,13 @@ export function sessionCalls(request: Request): SessionCalls {
         read: noContent,
       }),
     changePassword: (json, signal) =>
-      request({ method: 'put', path: '/password', json, signal, read: bodyOf(passwordReplySchema) }),
+      request({
+        method: 'put',
+        path: '/password',
+        json,
+        signal,
+        read: bodyOf(passwordReplySchema),
+      }),
     reportOutbox: (json, signal) =>
       request({ method: 'put', path: '/outbox-report', json, signal, read: noContent }),
     profile: (ifNoneMatch, signal) =>
