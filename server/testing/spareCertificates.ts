@@ -1,10 +1,10 @@
-import { chmod, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
 import { initialize } from '../maintenance/initialize';
-import { PRIVATE_FILE, PRIVATE_FOLDER } from '../store/durable';
+import { PRIVATE_FOLDER } from '../store/durable';
 
-type TlsFiles = Map<string, Buffer>;
+type TlsFiles = Map<string, { bytes: Buffer; mode: number }>;
 
 /** The certificates of stopped test servers. Two servers that run at once never share one. */
 const spare: TlsFiles[] = [];
@@ -13,8 +13,9 @@ async function writeTlsFiles(data: DataFolder, files: TlsFiles): Promise<void> {
   // `initialize` leaves the mode of a folder that is not empty.
   await chmod(data.root, PASS_THROUGH_FOLDER);
   await mkdir(data.tls, { mode: PRIVATE_FOLDER });
-  for (const [name, bytes] of files) {
-    await writeFile(path.join(data.tls, name), bytes, { mode: PRIVATE_FILE });
+  for (const [name, { bytes, mode }] of files) {
+    await writeFile(path.join(data.tls, name), bytes);
+    await chmod(path.join(data.tls, name), mode);
   }
 }
 
@@ -27,7 +28,8 @@ export async function initializeWithSpareCertificate(data: DataFolder): Promise<
   if (files.size > 0) await writeTlsFiles(data, files);
   await initialize(data);
   for (const name of await readdir(data.tls)) {
-    files.set(name, await readFile(path.join(data.tls, name)));
+    const file = path.join(data.tls, name);
+    files.set(name, { bytes: await readFile(file), mode: (await stat(file)).mode });
   }
   let isSpare = false;
   return () => {
