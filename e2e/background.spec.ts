@@ -3,7 +3,7 @@ import { type App, expect, test } from './support';
 const CREATE = /^POST .*\/documents$/;
 
 // Browsers allow this unasked, but Playwright refuses whatever is not listed.
-test.use({ permissions: ['camera', 'background-sync'] });
+test.use({ paper: false, permissions: ['camera', 'background-sync'] });
 
 test('with its tab closed, the browser sends on reconnecting, and yields to a new tab', async ({
   app,

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { expect, test } from './support';
 
+test.use({ paper: false });
+
 test('a large page crosses a link that is cut every 300 kB', async ({
   app,
   server,

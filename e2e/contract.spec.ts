@@ -4,14 +4,14 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { browserOptions } from '../scripts/build/browserOptions';
 import { ocrAssets, ocrWorkerEntry } from '../scripts/ocrAssets';
 import { clauses } from '../test/contract/clauses';
 import { createPeer } from '../test/contract/peer';
 import { inspectBytes, sampleBytes, type SampleName } from '../test/contract/samples';
-import { plainChromium } from './support/browser';
+import { expect, test } from './support';
 
 declare const observe: (index: number) => Promise<unknown>;
 
@@ -26,8 +26,6 @@ const server = createServer(async (request, response) => {
   const body = await readFile(path.join(site, request.url!)).catch(() => null);
   response.writeHead(body ? 200 : 404, { 'Content-Type': TYPES[extension] ?? '' }).end(body);
 });
-
-test.use({ launchOptions: plainChromium() });
 
 test.beforeAll(async () => {
   site = await mkdtemp(path.join(tmpdir(), 'contract-'));

@@ -3,6 +3,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { coloursOf, expect, sheet, sheetJpeg, test } from './support';
 
+test.use({ paper: false });
+
 /** How a camera lays out the pixels of an upright sheet, for each EXIF orientation from 1 to 8. */
 const LAYOUTS = [
   { mirrored: false, degrees: 0 },

@@ -4,13 +4,13 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 import { browserOptions, projectRoot } from '../scripts/build/browserOptions';
 import { ocrAssets, ocrWorkerEntry } from '../scripts/ocrAssets';
 import { drawReceipt } from '../test/receipts/drawReceipt';
-import { plainChromium } from './support/browser';
+import { expect, test } from './support';
 
 const BASE = '/a/b/';
 const DAY = '2027-01-05';
@@ -59,7 +59,6 @@ const server = createServer(async (request, response) => {
 const read = (page: Page, picture = receipt) =>
   page.evaluate((base64) => suggest(base64), picture.toString('base64'));
 
-test.use({ launchOptions: plainChromium() });
 test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {

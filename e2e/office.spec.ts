@@ -9,7 +9,7 @@ import { expect, test, USERNAME } from './support';
 
 const MERCHANTS = ['Harbor Hardware', 'Café Olé', 'Northside Fuel', 'Quarry Road Lumber'];
 
-test.use({ subPath: '/company/capture' });
+test.use({ paper: false, subPath: '/company/capture' });
 
 /** Receipt n is for n.00, in November if n is even, and every fiftieth is a refund. */
 async function sendReceipts(server: TestServer) {

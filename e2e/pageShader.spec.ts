@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 import type { Render } from '../src/common/interfaces/pixels';
@@ -7,13 +6,9 @@ import { renderPixels } from '../src/common/platform/pictures/renderPixels';
 import { planScan } from '../src/common/scan/planScan';
 import { paperOnTable } from '../test/contract/paperDrawings';
 import { createNodePixels } from '../test/node/nodePixels';
-import { plainChromium } from './support/browser';
+import { expect, test } from './support';
 
 declare const shader: typeof Shader;
-
-test.use({
-  launchOptions: plainChromium('--enable-unsafe-swiftshader'),
-});
 
 // No phone runs here, so this is the one place where the phone's shader is compiled.
 test("the phone's shader draws the page that the browser's loop draws", async ({ page }, info) => {

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { colourOf, expect, test } from './support';
 
+test.use({ paper: false });
+
 const MEGABYTE = 1024 * 1024;
 
 test('a full disk gives a clear message and damages nothing', async ({

@@ -1,5 +1,7 @@
 import { App, expect, test } from './support';
 
+test.use({ paper: false });
+
 const UPLOAD = /^(POST|PATCH) .*\/uploads/;
 
 test('a second tab takes the draft over, and the first can take it back', async ({

@@ -5,7 +5,8 @@ import { test as base, expect } from '@playwright/test';
 import { startTestServer, type TestServer } from '../../server/testing';
 import { type FaultProxy, startFaultProxy } from '../../test/node/faultProxy';
 import { App, USERNAME } from './app';
-import { Camera, chromiumOptions, skipPausesBetweenTaps } from './browser';
+import { chromiumOptions, skipPausesBetweenTaps } from './browser';
+import { Camera } from './camera';
 import { sheetJpeg } from './pictures';
 
 export const WEB_ROOT = process.env.E2E_WEB_ROOT ?? path.join(__dirname, '../../dist/web');
@@ -21,6 +22,8 @@ interface Fixtures {
   webRoot: string;
   /** Leaves the tap guard's clock alone, for tests of how quickly taps may follow each other. */
   realTapTiming: boolean;
+  /** Whether the user may capture paper. If not, the app does not fetch its 30 MB text engine. */
+  paper: boolean;
   /** The real server, new for each test, with one licensed user. */
   server: TestServer;
   /** The browser reaches the server through this, and so can be given faults. */
@@ -32,6 +35,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   subPath: ['', { option: true }],
+  paper: [true, { option: true }],
   realTapTiming: [false, { option: true }],
   webRoot: [WEB_ROOT, { option: true }],
 
@@ -40,7 +44,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const folder = await mkdtemp(path.join(tmpdir(), 'capture-e2e-'));
       const first = await startTestServer({ dataDir: path.join(folder, 'first') });
       await first.stop();
-      const camera = new Camera(path.join(folder, 'camera.mjpeg'));
+      const camera = new Camera(path.join(folder, 'camera.y4m'));
       await camera.show(await sheetJpeg('red'));
       await use({ folder, tlsFolder: path.join(first.data.root, 'tls'), spki: first.spki, camera });
       await rm(folder, { recursive: true, force: true });
@@ -58,11 +62,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await workspace.camera.show(await sheetJpeg('red'));
   },
 
-  async server({ workspace, webRoot }, use) {
+  async server({ workspace, webRoot, paper }, use) {
     const dataDir = await mkdtemp(path.join(workspace.folder, 'data-'));
     await cp(workspace.tlsFolder, path.join(dataDir, 'tls'), { recursive: true });
     const server = await startTestServer({ dataDir, webRoot });
-    await server.addUser(USERNAME);
+    await server.addUser(USERNAME, paper ? {} : { kinds: ['job_photo'] });
     await use(server);
     await server.stop();
   },

@@ -2,7 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
-import { Camera, chromiumOptions, skipPausesBetweenTaps } from './browser';
+import { chromiumOptions, skipPausesBetweenTaps } from './browser';
+import { Camera } from './camera';
 import { sheetJpeg } from './pictures';
 import { buildWeb } from '../../scripts/build/web';
 import { ensureChromium } from '../../scripts/chromium';
@@ -31,7 +32,7 @@ export async function inLab<Result>(
     const webRoot = path.join(folder, 'web');
     await buildWeb(webRoot);
     server = await startTestServer({ webRoot });
-    const camera = new Camera(path.join(folder, 'camera.mjpeg'));
+    const camera = new Camera(path.join(folder, 'camera.y4m'));
     await camera.show(await sheetJpeg('red'));
     // With a profile, storage is on disk. An ordinary context would keep it in memory.
     context = await chromium.launchPersistentContext(path.join(folder, 'profile'), {

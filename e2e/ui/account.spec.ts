@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { rebuild } from '../../test/server/rebuild';
 import { expect, test } from '../support';
 
+test.use({ paper: false });
+
 test.beforeEach(({ app }) => app.start());
 
 test('a new address asks for the password, and keeps the draft', async ({

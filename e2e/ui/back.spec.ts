@@ -1,6 +1,6 @@
 import { expect, test } from '../support';
 
-test.use({ subPath: '/a/b' });
+test.use({ paper: false, subPath: '/a/b' });
 
 test.beforeEach(async ({ app }) => {
   await app.start();

@@ -1,13 +1,32 @@
 import type { Page } from '@playwright/test';
 
+const SMALLEST_PHONE = { width: 320, height: 568 };
+
 /** The smallest phone, under 200% text. */
 export async function useLargestText(page: Page) {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALLEST_PHONE);
   await page.addInitScript(() => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync('html { font-size: 200% }');
     document.adoptedStyleSheets = [sheet];
   });
+}
+
+export const nextFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+async function resize(page: Page, size: typeof SMALLEST_PHONE, fontSize: string) {
+  await page.evaluate((size) => void (document.documentElement.style.fontSize = size), fontSize);
+  await page.setViewportSize(size);
+  // The app hears of it in one frame, and is laid out in the next.
+  await nextFrame(page);
+  await nextFrame(page);
+}
+
+/** Lifts `useLargestText` for the time of `work`. */
+export async function atUsualSize(page: Page, work: () => Promise<void>) {
+  await resize(page, { width: 390, height: 844 }, '100%');
+  await work();
+  await resize(page, SMALLEST_PHONE, '');
 }
 
 /** Controls that are too small for a glove, whatever sticks out at the side, and clipped text. */

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/testing';
 import { coloursOf, expect, sheetJpeg, test, type App } from '../support';
 
+test.use({ paper: false });
+
 async function importSheets(app: App, colours: Parameters<typeof sheetJpeg>[0][]) {
   const files = colours.map(async (colour, at) => [`${at}.jpg`, await sheetJpeg(colour)]);
   await app.import(Object.fromEntries(await Promise.all(files)));

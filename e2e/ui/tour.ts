@@ -4,7 +4,7 @@ import type { Strings } from '../../src/common/strings';
 import type { FaultProxy } from '../../test/node/faultProxy';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { today, USERNAME, type App } from '../support/app';
-import type { Camera } from '../support/browser';
+import type { Camera } from '../support/camera';
 
 export interface Tour {
   app: App;
@@ -98,8 +98,10 @@ async function tourOfCapture(tour: Tour) {
   await app.tap(words.pages.page(2));
   await stopAt(tour, words.pages.pageOf(2, 3), 'preview');
   await app.tap('Delete');
-  await stopAt(tour, words.pages.deleteTitle(2), 'delete page');
   await app.tap('Delete page');
+  await expect(app.text(words.pages.pageOf(2, 2))).toBeVisible();
+  await app.tap('Delete');
+  await stopAt(tour, words.pages.deleteTitle(2), 'delete page');
   await app.tap('Close');
   await app.tap('Done');
   await stopAt(tour, 'Reading…', 'details reading');
@@ -119,8 +121,7 @@ async function tourOfCapture(tour: Tour) {
 
 /** A bad day: documents sent, failed, waiting and left unfinished. */
 async function tourOfSending(tour: Tour) {
-  const { app, words, server, faultProxy, camera } = tour;
-  await camera.show(await drawReceipt({ day: today() }));
+  const { app, words, server, faultProxy } = tour;
   await app.start();
   await app.captureJobPhoto('2401');
   await app.waitUntilAllSent();
