@@ -5,6 +5,7 @@ module.exports = {
   testTimeout: 30_000,
   // Jest's default leaves a two-core machine with one worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  testSequencer: '<rootDir>/test/jestSequencer.js',
   projects: [
     {
       displayName: 'node',
@@ -18,5 +19,5 @@ module.exports = {
     },
     phone('ios'),
     phone('android'),
-  ],
+  ].map((project) => ({ ...project, testRunner: '<rootDir>/test/jestRunner.js' })),
 };
