@@ -17,7 +17,11 @@ test.beforeEach(({ page }) => useLargestText(page));
 const stopOn = (page: Page) => async (state: string) => {
   expect.soft(await misfits(page), state).toEqual([]);
   const folder = process.env.TOUR_PICTURES;
-  if (folder) await page.screenshot({ path: `${folder}/${state}.png` });
+  if (!folder) return;
+  // Pictures load and scrolling ends. A script taps too soon to take the snackbar away.
+  await page.waitForTimeout(500);
+  await page.evaluate(() => document.getElementById('snackbar')?.replaceChildren());
+  await page.screenshot({ path: `${folder}/${state}.png` });
 };
 
 for (const [name, tour] of Object.entries(TOURS)) {

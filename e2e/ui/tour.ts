@@ -26,6 +26,11 @@ export async function stopAt({ app, stop }: Tour, text: string | RegExp, name: s
   await stop(name);
 }
 
+async function stopAtError({ app, stop }: Tour, text: string, name: string) {
+  await expect(app.text(text)).toBeInViewport({ ratio: 0.9 });
+  await stop(name);
+}
+
 /** Everything before the first document. */
 async function tourOfSetup(tour: Tour) {
   const { app, words, server } = tour;
@@ -33,12 +38,12 @@ async function tourOfSetup(tour: Tour) {
   await stopAt(tour, 'Server setup', 'setup');
   await app.fill({ 'Server address': 'http://docs.example.com' });
   await app.tap('Connect');
-  await stopAt(tour, 'The address must start with https://', 'setup refused');
+  await stopAtError(tour, 'The address must start with https://', 'setup refused');
   await app.fill({ 'Server address': app.url });
   await app.tap('Connect');
   await stopAt(tour, 'Username', 'sign-in');
   await app.signIn(USERNAME, 'wrong');
-  await stopAt(tour, 'Invalid credentials', 'sign-in refused');
+  await stopAtError(tour, 'Invalid credentials', 'sign-in refused');
   await app.signIn();
   await stopAt(tour, 'Nothing waiting to be sent', 'home');
   for (const place of ['Outbox', 'History', 'Settings'] as const) {

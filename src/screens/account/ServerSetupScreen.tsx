@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { connectProblemText } from '../../common/format/connectProblem';
 import type { ConnectProblem } from '../../common/session/connectProblem';
 import { strings, type Strings } from '../../common/strings';
@@ -23,6 +24,12 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
   const problemText = connectProblem && connectProblemText(connectProblem);
   const [busy, during] = useBusy();
   const field = { label: words().address, error: problemText?.title };
+  const scroller = useRef<ScrollViewInstance>(null);
+
+  // Under large text or an open keyboard, the error would appear out of view.
+  function showError({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (connectProblem) scroller.current?.scrollTo({ y: layout.y });
+  }
 
   async function connect(): Promise<void> {
     if (busy) return;
@@ -40,24 +47,26 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
       {...(saved && { title: words().title, onBack: navigation.goBack })}
       footer={<Button label={words().connect} busy={busy} onPress={() => void connect()} />}
     >
-      <Content>
+      <Content ref={scroller}>
         {saved ? (
           <Text color="secondary">{words().changeIntro}</Text>
         ) : (
           <Intro glyph={Server} title={words().title} body={words().intro} />
         )}
-        <Field {...field} note={problemText?.advice}>
-          <Input
-            field={field}
-            value={address}
-            placeholder={words().example}
-            inputMode="url"
-            autoCapitalize="none"
-            enterKeyHint="go"
-            onChangeText={setAddress}
-            onSubmitEditing={() => void connect()}
-          />
-        </Field>
+        <View onLayout={showError}>
+          <Field {...field} note={problemText?.advice}>
+            <Input
+              field={field}
+              value={address}
+              placeholder={words().example}
+              inputMode="url"
+              autoCapitalize="none"
+              enterKeyHint="go"
+              onChangeText={setAddress}
+              onSubmitEditing={() => void connect()}
+            />
+          </Field>
+        </View>
       </Content>
     </Screen>
   );

@@ -1,6 +1,8 @@
 import type { Snackbar } from '../../interfaces/platform';
 
 const SHOWN_MS = 4000;
+/** A touch after this long takes the message away, since it may cover what the user goes on to. */
+const LEAST_SHOWN_MS = 1000;
 
 /** Styled in web/styles.css. */
 export function createSnackbar(): Snackbar {
@@ -11,7 +13,12 @@ export function createSnackbar(): Snackbar {
     show(text) {
       const message = Object.assign(document.createElement('p'), { textContent: text });
       region.replaceChildren(message);
-      setTimeout(() => message.remove(), SHOWN_MS);
+      const remove = (): void => message.remove();
+      setTimeout(
+        () => addEventListener('pointerdown', remove, { once: true, capture: true }),
+        LEAST_SHOWN_MS,
+      );
+      setTimeout(remove, SHOWN_MS);
     },
   };
 }
