@@ -142,3 +142,14 @@ test('rapid taps stop at 20 pages', async ({ app }) => {
   await expect(app.button('Page 20')).toBeVisible();
   await expect(app.text('20 pages')).toBeVisible();
 });
+
+test('a user who takes only job photos is not sent the text engine', async ({
+  app,
+  faultProxy,
+}) => {
+  await app.shoot();
+  await app.finish({ 'Job number': '1040' });
+  await app.waitUntilAllSent();
+
+  expect(faultProxy.count(/\/ocr\//)).toBe(0);
+});

@@ -178,9 +178,9 @@ export function createRecognition(
   }
 
   async function prepare(): Promise<void> {
-    const kinds = session.state.getState().account?.docTypes.map(({ kind }) => kind) ?? [];
-    const hasPaper = kinds.some((kind) => KINDS[kind].paper);
-    if (sending.state.getState().pause || !hasPaper || (await reader.prepare())) return;
+    const kinds = session.state.getState().account?.enabledKinds ?? [];
+    const isNeeded = postponed.size > 0 || kinds.some((kind) => KINDS[kind].paper);
+    if (sending.state.getState().pause || !isNeeded || (await reader.prepare())) return;
     for (const id of Array.from(postponed)) void run(id);
   }
 
