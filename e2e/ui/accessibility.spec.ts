@@ -2,7 +2,15 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { english } from '../../src/common/strings/english';
 import { expect, test } from '../support';
-import { atUsualSize, misfits, nextFrame, useLargestText } from './fit';
+import {
+  misfits,
+  nextFrame,
+  resize,
+  restoreLargestText,
+  TABLET,
+  useLargestText,
+  USUAL_PHONE,
+} from './fit';
 import { TOURS } from './tour';
 
 /** A theme changes nothing but colours, so the dark one is held to the rules that read them. */
@@ -22,7 +30,7 @@ async function violations(page: Page, colorScheme: 'dark' | 'light') {
 }
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  test(`everything fits 320 points under 200% text, and axe passes both themes: ${name}`, async ({
+  test(`everything fits 200% text and a tablet, and axe passes both themes: ${name}`, async ({
     app,
     server,
     faultProxy,
@@ -33,19 +41,15 @@ for (const [name, tour] of Object.entries(TOURS)) {
     await useLargestText(page);
     async function stop(state: string) {
       expect.soft(await misfits(page), state).toEqual([]);
+      await resize(page, TABLET);
+      expect.soft(await misfits(page), `${state}, tablet`).toEqual([]);
       // Large text would be allowed a lower contrast.
-      await atUsualSize(page, async () => {
-        for (const colorScheme of ['dark', 'light'] as const) {
-          expect.soft(await violations(page, colorScheme), `${state}, ${colorScheme}`).toEqual([]);
-        }
-      });
+      await resize(page, USUAL_PHONE);
+      for (const colorScheme of ['dark', 'light'] as const) {
+        expect.soft(await violations(page, colorScheme), `${state}, ${colorScheme}`).toEqual([]);
+      }
+      await restoreLargestText(page);
     }
     await tour({ app, words: english, server, faultProxy, camera, stop });
   });
 }
-
-test('everything fits a tablet', async ({ app, server, faultProxy, camera, page }) => {
-  await page.setViewportSize({ width: 1180, height: 820 });
-  const stop = async (state: string) => expect.soft(await misfits(page), state).toEqual([]);
-  await TOURS.sending({ app, words: english, server, faultProxy, camera, stop });
-});

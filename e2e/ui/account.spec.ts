@@ -54,9 +54,9 @@ test('another user who answers the prompt sees only that unsent work exists', as
   server,
 }) => {
   await server.addUser('driver2');
-  server.endSessions();
   await app.tap('Job photo');
   await app.shoot();
+  server.endSessions();
   await app.tap('Done');
   await app.fill({ 'Job number': '2401' });
   await app.tap('Save to outbox');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
+export const USUAL_PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
 
 /** The smallest phone, under 200% text. */
 export async function useLargestText(page: Page) {
@@ -14,7 +16,8 @@ export async function useLargestText(page: Page) {
 
 export const nextFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
 
-async function resize(page: Page, size: typeof SMALLEST_PHONE, fontSize: string) {
+/** Lifts `useLargestText` until `restoreLargestText`. */
+export async function resize(page: Page, size: typeof TABLET, fontSize = '100%') {
   await page.evaluate((size) => void (document.documentElement.style.fontSize = size), fontSize);
   await page.setViewportSize(size);
   // The app hears of it in one frame, and is laid out in the next.
@@ -22,12 +25,7 @@ async function resize(page: Page, size: typeof SMALLEST_PHONE, fontSize: string)
   await nextFrame(page);
 }
 
-/** Lifts `useLargestText` for the time of `work`. */
-export async function atUsualSize(page: Page, work: () => Promise<void>) {
-  await resize(page, { width: 390, height: 844 }, '100%');
-  await work();
-  await resize(page, SMALLEST_PHONE, '');
-}
+export const restoreLargestText = (page: Page) => resize(page, SMALLEST_PHONE, '');
 
 /** Controls that are too small for a glove, whatever sticks out at the side, and clipped text. */
 export function misfits(page: Page) {
