@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -17,18 +18,22 @@ interface JestReport {
 }
 
 /** Runs a tool that writes a JSON report. One that crashes or exits badly counts as a failure. */
-function runTool<Report>(
+async function runTool<Report>(
   cli: string,
   options: (reportFile: string) => { args: string[]; env?: Record<string, string> },
   count: (report: Report) => Tally,
-): Tally {
+): Promise<Tally> {
   const folder = mkdtempSync(path.join(tmpdir(), 'field-capture-report-'));
   const reportFile = path.join(folder, 'report.json');
   const { args, env } = options(reportFile);
-  const { status } = spawnSync(process.execPath, [require.resolve(cli), ...args], {
+  const tool = spawn(process.execPath, [require.resolve(cli), ...args], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    stdio: 'inherit',
+    // Given the terminal, the two tools would redraw each other's lines.
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  tool.stdout.pipe(process.stdout);
+  tool.stderr.pipe(process.stderr);
+  const [status] = await once(tool, 'close');
   const { passed, failed } = existsSync(reportFile)
     ? count(JSON.parse(readFileSync(reportFile, 'utf8')) as Report)
     : { passed: 0, failed: 1 };
@@ -36,7 +41,7 @@ function runTool<Report>(
   return { passed, failed: status === 0 ? failed : Math.max(failed, 1) };
 }
 
-function runJest(): Tally {
+function runJest(): Promise<Tally> {
   return runTool<JestReport>(
     'jest/bin/jest',
     (reportFile) => ({
@@ -51,7 +56,11 @@ function runJest(): Tally {
   );
 }
 
-function runPlaywright(files: string[]): Tally {
+async function runPlaywright(files: string[]): Promise<Tally> {
+  if (!ensureChromium()) {
+    console.error(HOW_TO_GET_CHROMIUM);
+    return { passed: 0, failed: 1 };
+  }
   return runTool<JSONReport>(
     '@playwright/test/cli',
     (reportFile) => ({
@@ -62,16 +71,14 @@ function runPlaywright(files: string[]): Tally {
   );
 }
 
-const acceptanceOnly = process.argv[2] === 'acceptance';
-const hasChromium = ensureChromium() !== undefined;
-const tallies = acceptanceOnly ? [] : [runJest()];
-if (hasChromium) {
-  tallies.push(runPlaywright(acceptanceOnly ? ['acceptance.spec.ts'] : []));
-} else {
-  console.error(HOW_TO_GET_CHROMIUM);
-  tallies.push({ passed: 0, failed: 1 });
+/** Jest and Chromium run side by side, so that one works while the other waits for a timer or the disk. */
+async function runTests(acceptanceOnly: boolean): Promise<void> {
+  const tallies = await Promise.all(
+    acceptanceOnly ? [runPlaywright(['acceptance.spec.ts'])] : [runPlaywright([]), runJest()],
+  );
+  const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
+  console.log(`${total('passed')} passed, ${total('failed')} failed`);
+  process.exitCode = total('failed') === 0 ? 0 : 1;
 }
 
-const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
-console.log(`${total('passed')} passed, ${total('failed')} failed`);
-process.exitCode = total('failed') === 0 ? 0 : 1;
+void runTests(process.argv[2] === 'acceptance');
