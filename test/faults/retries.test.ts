@@ -20,6 +20,8 @@ test('retries come after 1, 5 and 15 minutes, across restarts, and then only by 
   expect(rig.item(id).retryAt).toBeUndefined();
 
   lift();
+  // While the server counts as unreachable, a day holds thousands of probes.
+  await rig.pauses(null);
   rig.clock.advance(DAY);
   expect(rig.proxy.count(PAGE)).toBe(4);
   await rig.app.outbox.retry(id);

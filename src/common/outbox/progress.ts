@@ -1,6 +1,9 @@
-/** What the server has confirmed of the pages on their way. Bytes that go twice count once. */
+/** How often a page's bytes count anew. A server that always drops them must end in a failure. */
+const MOST_RECOUNTS = 2;
+
+/** What the server has confirmed of the pages on their way. */
 export interface Progress {
-  /** Returns whether the offset is further than any before. */
+  /** Returns whether the offset is an advance. */
   record(pageId: string, offset: number): boolean;
   forget(pageId: string): void;
   /** Grows with each advance of any page. */
@@ -8,16 +11,21 @@ export interface Progress {
 }
 
 export function createProgress(): Progress {
-  const furthest = new Map<string, number>();
+  const pages = new Map<string, { furthest: number; recounts: number }>();
   let advances = 0;
   return {
     record(pageId, offset) {
-      if (offset <= (furthest.get(pageId) ?? 0)) return false;
-      furthest.set(pageId, offset);
+      const { furthest, recounts } = pages.get(pageId) ?? { furthest: 0, recounts: 0 };
+      // A server that has restarted holds less than it confirmed.
+      if (offset < furthest && recounts < MOST_RECOUNTS) {
+        pages.set(pageId, { furthest: offset, recounts: recounts + 1 });
+      }
+      if (offset <= furthest) return false;
+      pages.set(pageId, { furthest: offset, recounts });
       advances++;
       return true;
     },
-    forget: (pageId) => void furthest.delete(pageId),
+    forget: (pageId) => void pages.delete(pageId),
     advances: () => advances,
   };
 }
