@@ -1,10 +1,14 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-const isLongest = ({ path }) => path.endsWith('simulation.test.ts');
+// Left to Jest, the simulation would run last and alone, and both phone presets would start at once
+// and compile the same files.
+const START_WITH = [/node .*simulation\.test/, /ios .*acceptance\.test/];
 
-/** With no earlier timings Jest goes by file size, and would run the simulation last and alone. */
+const goesFirst = ({ context, path }) =>
+  START_WITH.some((pattern) => pattern.test(`${context.config.displayName.name} ${path}`));
+
 module.exports = class extends Sequencer {
   sort(tests) {
-    return super.sort(tests).sort((a, b) => isLongest(b) - isLongest(a));
+    return super.sort(tests).sort((a, b) => goesFirst(b) - goesFirst(a));
   }
 };

@@ -1,5 +1,7 @@
 module.exports = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  const babel = ['<rootDir>/test/phone/sharedBabel.js', { transformer, options }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -11,7 +13,7 @@ module.exports = (platform) => {
       '@shopify/flash-list/jestSetup',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|zustand)',
       '/node_modules/@react-native/babel-preset/',
