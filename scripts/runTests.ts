@@ -1,5 +1,4 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -18,22 +17,18 @@ interface JestReport {
 }
 
 /** Runs a tool that writes a JSON report. One that crashes or exits badly counts as a failure. */
-async function runTool<Report>(
+function runTool<Report>(
   cli: string,
   options: (reportFile: string) => { args: string[]; env?: Record<string, string> },
   count: (report: Report) => Tally,
-): Promise<Tally> {
+): Tally {
   const folder = mkdtempSync(path.join(tmpdir(), 'field-capture-report-'));
   const reportFile = path.join(folder, 'report.json');
   const { args, env } = options(reportFile);
-  const tool = spawn(process.execPath, [require.resolve(cli), ...args], {
+  const { status } = spawnSync(process.execPath, [require.resolve(cli), ...args], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    // Given the terminal, the two tools would redraw each other's lines.
-    stdio: ['ignore', 'pipe', 'pipe'],
+    stdio: 'inherit',
   });
-  tool.stdout.pipe(process.stdout);
-  tool.stderr.pipe(process.stderr);
-  const [status] = await once(tool, 'close');
   const { passed, failed } = existsSync(reportFile)
     ? count(JSON.parse(readFileSync(reportFile, 'utf8')) as Report)
     : { passed: 0, failed: 1 };
@@ -41,7 +36,7 @@ async function runTool<Report>(
   return { passed, failed: status === 0 ? failed : Math.max(failed, 1) };
 }
 
-function runJest(): Promise<Tally> {
+function runJest(): Tally {
   return runTool<JestReport>(
     'jest/bin/jest',
     (reportFile) => ({
@@ -56,11 +51,7 @@ function runJest(): Promise<Tally> {
   );
 }
 
-async function runPlaywright(files: string[]): Promise<Tally> {
-  if (!ensureChromium()) {
-    console.error(HOW_TO_GET_CHROMIUM);
-    return { passed: 0, failed: 1 };
-  }
+function runPlaywright(files: string[]): Tally {
   return runTool<JSONReport>(
     '@playwright/test/cli',
     (reportFile) => ({
@@ -71,14 +62,16 @@ async function runPlaywright(files: string[]): Promise<Tally> {
   );
 }
 
-/** Jest and Chromium run side by side, so that one works while the other waits for a timer or the disk. */
-async function runTests(acceptanceOnly: boolean): Promise<void> {
-  const tallies = await Promise.all(
-    acceptanceOnly ? [runPlaywright(['acceptance.spec.ts'])] : [runPlaywright([]), runJest()],
-  );
-  const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
-  console.log(`${total('passed')} passed, ${total('failed')} failed`);
-  process.exitCode = total('failed') === 0 ? 0 : 1;
+const acceptanceOnly = process.argv[2] === 'acceptance';
+const hasChromium = ensureChromium() !== undefined;
+const tallies = acceptanceOnly ? [] : [runJest()];
+if (hasChromium) {
+  tallies.push(runPlaywright(acceptanceOnly ? ['acceptance.spec.ts'] : []));
+} else {
+  console.error(HOW_TO_GET_CHROMIUM);
+  tallies.push({ passed: 0, failed: 1 });
 }
 
-void runTests(process.argv[2] === 'acceptance');
+const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
+console.log(`${total('passed')} passed, ${total('failed')} failed`);
+process.exitCode = total('failed') === 0 ? 0 : 1;
