@@ -3,8 +3,8 @@ const phone = require('./test/phone/jestProject');
 
 module.exports = {
   testTimeout: 30_000,
-  // Jest's default leaves a two-core machine with one worker.
-  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // Tests often wait for the disk or a timer, so three workers keep two cores busy.
+  maxWorkers: Math.max(3, availableParallelism() - 1),
   testSequencer: '<rootDir>/test/jestSequencer.js',
   projects: [
     {

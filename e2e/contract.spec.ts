@@ -27,6 +27,9 @@ const server = createServer(async (request, response) => {
   response.writeHead(body ? 200 : 404, { 'Content-Type': TYPES[extension] ?? '' }).end(body);
 });
 
+// In one worker, so that the site is built once.
+test.describe.configure({ mode: 'default' });
+
 test.beforeAll(async () => {
   site = await mkdtemp(path.join(tmpdir(), 'contract-'));
   const entryPoints = [{ in: 'test/contract/browserRig.ts', out: 'rig' }, ocrWorkerEntry];
