@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { config as configureZod, locales } from 'zod';
 import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
@@ -66,7 +66,11 @@ export function buildApp({
     return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));
   });
 
-  app.register(helmet, securityHeaders(certificate?.generated === false));
+  // Not @fastify/helmet, which builds the headers anew for every request.
+  const setHeaders = helmet(securityHeaders(certificate?.generated === false));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
   app.register(namedPlugin('apiRoutes', apiRoutes), { prefix: API_PATH, core });
   app.register(namedPlugin('officeRoutes', officeRoutes), { prefix: OFFICE_PATH, core });
   if (webRoot) app.register(namedPlugin('webApp', webApp), { root: webRoot });

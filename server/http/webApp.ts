@@ -1,7 +1,7 @@
 import path from 'node:path';
-import type { FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import type { HelmetOptions } from 'helmet';
 
 const SELF = "'self'";
 /** The hash of the empty style element that react-native-web fills through the CSSOM. */
@@ -9,7 +9,7 @@ const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 /** Files in these folders have their version in their path. */
 const IMMUTABLE_FOLDERS = ['assets', 'ocr'];
 
-export function securityHeaders(publiclyTrusted: boolean): FastifyHelmetOptions {
+export function securityHeaders(publiclyTrusted: boolean): HelmetOptions {
   return {
     contentSecurityPolicy: {
       useDefaults: false,

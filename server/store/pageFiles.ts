@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { dayOf } from '../../src/common/utils/days';
@@ -85,7 +85,7 @@ export function pageFilesIn(root: string, clock: Clock): PageFiles {
 
     begin(ref) {
       // A repeat gets a file of its own, so that it cannot damage the one already acknowledged.
-      const name = `${ref}.${randomBytes(6).toString('hex')}`;
+      const name = `${ref}.${randomUUID().slice(-12)}`;
       const partialName = `${PARTIAL_FOLDER}/${name}.part`;
       const partial = new PartialFile(locate(partialName));
       return {
