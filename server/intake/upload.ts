@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { MAX_PAGE_BYTES, MAX_PDF_BYTES } from '../../src/common/model/limits';
 import { hasPdfHeader, PDF_MARGIN_BYTES } from '../../src/common/utils/pdfFile';
 import { Refusal } from '../errors';
@@ -39,7 +38,6 @@ export class Upload {
   /** The first bytes, for as long as they leave the format open. */
   private head = Buffer.alloc(0);
   private readonly jpeg = new JpegCheck();
-  private readonly hash = createHash('sha256');
 
   constructor(
     private readonly partial: PartialPage,
@@ -51,7 +49,6 @@ export class Upload {
     for await (const chunk of chunks) {
       admit?.(chunk);
       this.check(chunk);
-      this.hash.update(chunk);
       this.offset += chunk.length;
       await this.partial.add(chunk);
     }
@@ -66,8 +63,7 @@ export class Upload {
     const pdfPageCount =
       this.format === 'pdf' ? await checkPdf(() => this.partial.read()) : undefined;
     if (!pdfPageCount) this.jpeg.finish();
-    const file = await this.partial.keep(pdfPageCount);
-    return { file, sha256: this.hash.digest('hex'), bytes: this.offset };
+    return { ...(await this.partial.keep(pdfPageCount)), bytes: this.offset };
   }
 
   discard(): Promise<void> {

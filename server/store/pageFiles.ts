@@ -20,8 +20,8 @@ export interface PartialPage {
   suspend(): Promise<void>;
   /** All that was added. */
   read(): Promise<Buffer>;
-  /** Returns the new file's name once it is on disk. Only a PDF has a page count. */
-  keep(pdfPageCount?: number): Promise<string>;
+  /** Returns the new file's name and hash once it is on disk. Only a PDF has a page count. */
+  keep(pdfPageCount?: number): Promise<{ file: string; sha256: string }>;
   discard(): Promise<void>;
 }
 
@@ -97,7 +97,7 @@ export function pageFilesIn(root: string, clock: Clock): PageFiles {
           await partial.close({ sync: true });
           const file = `${dayOf(clock.now())}/${name}.${fileEndingOf(pdfPageCount)}`;
           await move(partialName, file);
-          return file;
+          return { file, sha256: partial.sha256() };
         },
       };
     },

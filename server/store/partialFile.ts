@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { open, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { inFolder, PRIVATE_FILE } from './durable';
@@ -7,6 +8,7 @@ const WRITE_BUFFER_BYTES = 256 * 1024;
 
 /** A file that grows over several requests. Its steps run in order, and none after one has failed. */
 export class PartialFile {
+  private readonly hash = createHash('sha256');
   private handle: FileHandle | undefined;
   private held: Buffer[] = [];
   private heldBytes = 0;
@@ -29,6 +31,11 @@ export class PartialFile {
     });
   }
 
+  /** Of the whole file. Call it once, after the last `close`. */
+  sha256(): string {
+    return this.hash.digest('hex');
+  }
+
   async discard(): Promise<void> {
     this.held = [];
     await this.steps.catch(() => undefined);
@@ -40,16 +47,23 @@ export class PartialFile {
     const chunks = this.held;
     this.held = [];
     this.heldBytes = 0;
-    return (this.steps = this.steps.then(() => this.write(chunks)).then(afterwards));
+    return (this.steps = this.steps.then(() => this.writeAndHash(chunks)).then(afterwards));
   }
 
-  private async write(chunks: Buffer[]): Promise<void> {
+  /** Hashing is the largest part of a page's work on this thread, so it runs while the disk writes. */
+  private async writeAndHash(chunks: Buffer[]): Promise<void> {
     if (chunks.length === 0) return;
-    const { bytesWritten } = await (await this.opened()).writev(chunks, this.written);
+    const writing = this.write(await this.opened(), chunks);
+    for (const chunk of chunks) this.hash.update(chunk);
+    await writing;
+  }
+
+  private async write(handle: FileHandle, chunks: Buffer[]): Promise<void> {
+    const { bytesWritten } = await handle.writev(chunks, this.written);
     this.written += bytesWritten;
     // A disk that fills takes part of a write, and names the cause only at the next.
     if (bytesWritten < chunks.reduce((sum, { length }) => sum + length, 0)) {
-      await this.write([Buffer.concat(chunks).subarray(bytesWritten)]);
+      await this.write(handle, [Buffer.concat(chunks).subarray(bytesWritten)]);
     }
   }
 

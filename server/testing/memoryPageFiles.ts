@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { JournalEntry } from '../store/journal';
 import { fileEndingOf, type PageFiles } from '../store/pageFiles';
 
@@ -33,8 +34,9 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
         read: async () => Buffer.concat(chunks),
         async keep(pdfPageCount) {
           const file = `${ref}.${++written}.${fileEndingOf(pdfPageCount)}`;
-          folder.files.set(file, Buffer.concat(chunks));
-          return file;
+          const bytes = Buffer.concat(chunks);
+          folder.files.set(file, bytes);
+          return { file, sha256: hash('sha256', bytes) };
         },
       };
     },
