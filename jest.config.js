@@ -11,6 +11,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.ts$'],
+      moduleNameMapper: { '^\\.[./]*/(server/)?testing$': '<rootDir>/test/node/hostedTesting.ts' },
       transform: { '\\.m?[jt]s$': '@swc/jest' },
       // These are published as ES modules only, which Jest cannot require.
       transformIgnorePatterns: [
@@ -19,5 +20,10 @@ module.exports = {
     },
     phone('ios'),
     phone('android'),
-  ].map((project) => ({ ...project, testRunner: '<rootDir>/test/jestRunner.js' })),
+  ].map((project) => ({
+    ...project,
+    testRunner: '<rootDir>/test/jestRunner.js',
+    // The sandbox looks up a global slowly, and inner loops use these.
+    sandboxInjectedGlobals: ['Math', 'Object', 'Array'],
+  })),
 };

@@ -16,6 +16,13 @@ interface JestReport {
   numRuntimeErrorTestSuites: number;
 }
 
+/** A test worker soon needs a large heap, and growing into one by steps costs it many collections. */
+const HEAP_OPTIONS = [
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--initial-old-space-size=1024',
+];
+
 /** Runs a tool that writes a JSON report. One that crashes or exits badly counts as a failure. */
 function runTool<Report>(
   cli: string,
@@ -25,7 +32,7 @@ function runTool<Report>(
   const folder = mkdtempSync(path.join(tmpdir(), 'field-capture-report-'));
   const reportFile = path.join(folder, 'report.json');
   const { args, env } = options(reportFile);
-  const { status } = spawnSync(process.execPath, [require.resolve(cli), ...args], {
+  const { status } = spawnSync(process.execPath, [...HEAP_OPTIONS, require.resolve(cli), ...args], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     stdio: 'inherit',
   });

@@ -1,6 +1,7 @@
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
+import { startTestServer } from '../testing/testServer';
 import { renewCertificate } from '../tls/renew';
 import { parsePickList } from './pickList';
 
@@ -14,7 +15,8 @@ jest.mock('./pickList', () => ({
 const { stat } = jest.requireActual('node:fs/promises');
 afterEach(() => jest.mocked(fs.stat).mockImplementation(stat));
 
-const t = serverForEachTest();
+// The mocks reach only a server that is loaded inside Jest's sandbox.
+const t = serverForEachTest({}, startTestServer);
 const jobsFile = () => path.join(t.server.data.lists, 'jobs.csv');
 const lists = async () => (await t.phone.call('GET', '/profile')).json.lists;
 const logged = (pattern) => t.server.logged.filter((line) => pattern.test(line));

@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createPlatform } from '../../src/common/platform';
 import { pathOf, temporaryPicture } from '../../src/common/platform/storage/disk';
 import { writeToCache } from '../phone/fakes/cache';
-import { onHost } from '../phone/host';
+import { onHost } from '../host';
 import { phone, setAppState, setNetwork } from '../phone/phone';
 import type { Rig } from './rig';
 
 export const { sampleBytes, inspectBytes } =
-  onHost<typeof import('./samples')>('../contract/samples.ts');
+  onHost<typeof import('./samples')>('./contract/samples.ts');
 
 export function phoneRig(peer = ''): Rig {
   return {

@@ -1,16 +1,16 @@
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { appLinkOf } from '../../src/common/session/invitationLink';
-import { onHost } from '../phone/host';
+import { onHost } from '../host';
 import * as user from './user';
 import { launch, quit, world } from './world';
 
 const { Database } = onHost<typeof import('../../server/store/database')>(
-  '../../server/store/database.ts',
+  '../server/store/database.ts',
 );
 const { Invitations, newInvitationCode } = onHost<
   typeof import('../../server/accounts/invitations')
->('../../server/accounts/invitations.ts');
+>('../server/accounts/invitations.ts');
 
 function linkTo(invitee, baseUrl) {
   const db = new Database(world.server.data.database);

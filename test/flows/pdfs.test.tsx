@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { HISTORY_KEPT_MS } from '../../src/common/model/limits';
 import { documentPicker } from '../phone/fakes/documentPicker';
-import { onHost } from '../phone/host';
+import { onHost } from '../host';
 import { arrived, captures, eventually, fill, pickToday, save, see, signIn, tap } from './user';
 import { launch, quit, world } from './world';
 
 const { numberedPages, testPdf } = onHost<typeof import('../../server/testing/pdfs')>(
-  '../../server/testing/pdfs.ts',
+  '../server/testing/pdfs.ts',
 );
 
 test('a phone refuses a locked PDF by name, sends and corrects another, and later drops it', async () => {

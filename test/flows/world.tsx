@@ -5,10 +5,10 @@ import { createServices, type Services } from '../../src/common/services';
 import type { TestServer } from '../../server/testing';
 import { startFaultProxy, type FaultProxy } from '../node/faultProxy';
 import { createManualClock, type ManualClock } from '../node/manualClock';
-import { onHost } from '../phone/host';
+import { onHost } from '../host';
 import { phone } from '../phone/phone';
 
-const testing = onHost<typeof import('../../server/testing')>('../../server/testing/index.ts');
+const testing = onHost<typeof import('../../server/testing')>('../server/testing/index.ts');
 
 export const { TEST_PASSWORD } = testing;
 

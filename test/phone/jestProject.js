@@ -5,7 +5,6 @@ module.exports = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testEnvironment: '<rootDir>/test/phone/environment.js',
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/{src,test}/**/*.phone.test.ts'],
     setupFiles: [
       '<rootDir>/test/phone/withoutNodeExtras.js',

@@ -1,4 +1,4 @@
-import { sharp } from './host';
+import { sharp } from '../host';
 
 /** A JPEG of one colour, which still tells it from others after any resizing. */
 export function photo(colour: string, width = 300, height = 400): Promise<Buffer> {

@@ -25,6 +25,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React takes a stack trace for each element until this count is high, at a tenth of a test's time.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);
+
 beforeEach(() => {
   resetPhone();
   const { Linking, Share } = require('react-native');

@@ -1,9 +1,9 @@
-import { onHost } from './host';
+import { onHost } from '../host';
 import { phone } from './phone';
 
 const { createAuthority, issueCertificate } = onHost<
   typeof import('../../server/tls/certificates')
->('../../server/tls/certificates.ts');
+>('../server/tls/certificates.ts');
 
 /** A server certificate from a new company authority, which the phone has installed. */
 export async function trustedCertificate(hosts = ['localhost'], issuedAt = Date.now()) {

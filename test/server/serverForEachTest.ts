@@ -1,9 +1,5 @@
-import { TestClient } from '../../server/testing/client';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../../server/testing/testServer';
+import { startTestServer, TestClient } from '../../server/testing';
+import type { TestServer, TestServerOptions } from '../../server/testing/testServer';
 
 export interface ServerInUse {
   server: TestServer;
@@ -16,7 +12,10 @@ export interface ServerInUse {
 }
 
 /** Gives each Jest test in the file a fresh server. */
-export function serverForEachTest(options: TestServerOptions = {}): ServerInUse {
+export function serverForEachTest(
+  options: TestServerOptions = {},
+  start = startTestServer,
+): ServerInUse {
   const clients: TestClient[] = [];
   const inUse = {
     stranger() {
@@ -33,7 +32,7 @@ export function serverForEachTest(options: TestServerOptions = {}): ServerInUse 
   } as ServerInUse;
 
   beforeEach(async () => {
-    inUse.server = await startTestServer(options);
+    inUse.server = await start(options);
     inUse.phone = await inUse.phoneOf('driver1');
   });
   afterEach(async () => {

@@ -1,8 +1,11 @@
-import fc from 'fast-check';
-import { explore } from './explore';
-import { Office } from './office';
-import { simulate } from './run';
-import { scenarios } from './scenario';
+import { onHost } from '../host';
+
+// The simulation is much slower inside Jest's sandbox.
+const fc = onHost<typeof import('fast-check')>('fast-check');
+const { explore } = onHost<typeof import('./explore')>('./simulation/explore.ts');
+const { Office } = onHost<typeof import('./office')>('./simulation/office.ts');
+const { simulate } = onHost<typeof import('./run')>('./simulation/run.ts');
+const { scenarios } = onHost<typeof import('./scenario')>('./simulation/scenario.ts');
 
 const DELICATE_STATES = [
   'a background run ran out of time',

@@ -14,7 +14,7 @@ import {
   tap,
 } from '../../../test/flows/user';
 import { world } from '../../../test/flows/world';
-import { sharp } from '../../../test/phone/host';
+import { sharp } from '../../../test/host';
 import { phone } from '../../../test/phone/phone';
 
 const page = () => captures()[0].pages[0];

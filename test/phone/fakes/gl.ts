@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { renderPixels } from '../../../src/common/platform/pictures/renderPixels';
-import { sharp } from '../host';
+import { sharp } from '../../host';
 import { phone } from '../phone';
 import { pathOfFileUri, writeToCache } from './cache';
 import { pixelsSaved } from './imageManipulator';

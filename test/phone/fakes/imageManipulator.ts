@@ -8,7 +8,7 @@ import type {
   SaveOptions,
 } from 'expo-image-manipulator';
 import type { OutputInfo, Sharp } from 'sharp';
-import { sharp } from '../host';
+import { sharp } from '../../host';
 import { phone } from '../phone';
 import { pathOfFileUri, writeToCache } from './cache';
 
