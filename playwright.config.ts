@@ -10,6 +10,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', testIgnore: 'ui/**' },
+    // Installing the offline copy is a tenth of a short test, and the other project covers it.
+    { name: 'screens', testDir: 'e2e/ui', use: { serviceWorkers: 'block' } },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -14,7 +14,8 @@ function filter(requests: unknown[], script = 'receipts.ts') {
   const input = requests
     .map((line) => (typeof line === 'string' ? line : JSON.stringify(line)))
     .join('\r\n');
-  const args = ['--import', 'tsx', join(__dirname, script)];
+  // For two pictures, only the engine's hottest code repays optimizing.
+  const args = ['--wasm-tiering-budget=200000000', '--import', 'tsx', join(__dirname, script)];
   const { stdout, stderr, status } = spawnSync(process.execPath, args, { input, encoding: 'utf8' });
   return {
     answers: stdout

@@ -11,6 +11,9 @@ import { sheetJpeg } from './pictures';
 
 export const WEB_ROOT = process.env.E2E_WEB_ROOT ?? path.join(__dirname, '../../dist/web');
 
+/** It is narrow, since finding text costs by the pixel. */
+const usualSheet = () => sheetJpeg('red', { width: 440, height: 800 });
+
 interface WorkerFixtures {
   /** A scratch folder, with the certificate that this worker's browser trusts. */
   workspace: { folder: string; tlsFolder: string; spki: string; camera: Camera };
@@ -45,7 +48,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const first = await startTestServer({ dataDir: path.join(folder, 'first') });
       await first.stop();
       const camera = new Camera(path.join(folder, 'camera.y4m'));
-      await camera.show(await sheetJpeg('red'));
+      await camera.show(await usualSheet());
       await use({ folder, tlsFolder: path.join(first.data.root, 'tls'), spki: first.spki, camera });
       await rm(folder, { recursive: true, force: true });
     },
@@ -59,7 +62,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   async camera({ workspace }, use) {
     await use(workspace.camera);
-    await workspace.camera.show(await sheetJpeg('red'));
+    await workspace.camera.show(await usualSheet());
   },
 
   async server({ workspace, webRoot, paper }, use) {

@@ -5,6 +5,8 @@ import { invoiceFields } from '../support/app';
 
 const paper = () => sharp(Buffer.from(paperOnTable(1200)));
 
+test.use({ serviceWorkers: 'allow' });
+
 test('paper is scanned offline on a first visit, warned of, and cropped by hand', async ({
   app,
   context,
