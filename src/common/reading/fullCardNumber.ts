@@ -19,6 +19,8 @@ const CARD_SHAPE =
   /^\d{4}(?:(?:[ ./-]{0,3}\d{4}){3}(?: ?\d{3})?|[ ./-]{0,3}\d{6}[ ./-]{0,3}\d{4,5})$/;
 /** Engines drop the space between a card number and its expiry date. */
 const JOINED_EXPIRY = /(\d{4})(?:0[1-9]|1[0-2])\/\d\d(?![\d/])/;
+/** The narrowest cell has one group of four to a row. */
+const MOST_ROWS = 4;
 
 /** A number that passes the check digit, or one row's part of it. */
 interface Found extends Span {
@@ -50,37 +52,43 @@ function foundWithin(row: string, above: string): Found[] {
     }));
 }
 
-function foundAcross(upper: string, lower: string, above: string): [Found, Found][] {
-  return wrappedCardNumbers(upper, lower).flatMap(([first, rest]): [Found, Found][] => {
-    const printed = upper.slice(first.start, first.end) + lower.slice(rest.start, rest.end);
-    if (!CARD_SHAPE.test(printed)) return [];
+/** The numbers that begin in the first of these rows, each as one part for a row. */
+function foundAcross([first = '', ...following]: string[], above: string): Found[][] {
+  return wrappedCardNumbers(first, following).flatMap((parts) => {
+    const rows = [first, ...following];
+    const printed = parts.map(({ start, end }, at) => rows[at]?.slice(start, end)).join('');
+    if (!parts[0] || !CARD_SHAPE.test(printed)) return [];
     // Numbers in a table can have that shape too, but are not in groups and have print beside them.
     const looksLikeCard =
       /\d[ -]\d/.test(printed) ||
-      printed === upper + lower ||
+      printed === first + following[0] ||
       [CARD_NAME, CARD_WORD].some((words) => words.test(wordsOf(above)));
-    const verdict = { isCard: isCard(upper, first, above, looksLikeCard) };
+    const verdict = { isCard: isCard(first, parts[0], above, looksLikeCard) };
+    // Short numbers in a column pass the check digit too often to be masked on that alone.
+    if (parts.length > 2 && !verdict.isCard) return [];
     return [
-      [
-        { ...first, ...verdict, maskedEnd: first.end },
-        { ...rest, ...verdict, maskedEnd: rest.end - 4 },
-      ],
+      parts.map((part) => ({
+        ...part,
+        ...verdict,
+        maskedEnd: part.end - (part === parts.at(-1) ? 4 : 0),
+      })),
     ];
   });
 }
 
 function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
   const rows = rowsOf(page);
-  const textAt = (at: number): string => rows[at]?.text ?? '';
-  const wrapped = rows.map(({ text }, at) => foundAcross(text, textAt(at + 1), textAt(at - 1)));
-  return rows.map((row, at) => ({
+  const texts = rows.map(({ text }) => text);
+  const byRow = rows.map((row, at) => ({
     row,
-    numbers: [
-      ...foundWithin(row.text, textAt(at - 1)),
-      ...(wrapped[at] ?? []).map(([first]) => first),
-      ...(wrapped[at - 1] ?? []).map(([, rest]) => rest),
-    ],
+    numbers: foundWithin(row.text, texts[at - 1] ?? ''),
   }));
+  for (const at of rows.keys()) {
+    for (const parts of foundAcross(texts.slice(at, at + MOST_ROWS), texts[at - 1] ?? '')) {
+      parts.forEach((part, below) => byRow[at + below]?.numbers.push(part));
+    }
+  }
+  return byRow;
 }
 
 /** The lines that hold a part of any of the numbers, with all but its last four digits starred. */
@@ -100,7 +108,7 @@ function starredLines(row: Row, numbers: readonly Found[]): [RecognizedLine, str
   });
 }
 
-/** The boxes of the lines that show a full card number, on one row or wrapped over two. */
+/** The boxes of the lines that show a full card number, on one row or wrapped over several. */
 export function cardNumberBoxes(page: RecognizedPage): RecognizedLine['box'][] {
   return numbersByRow(page).flatMap(({ row, numbers }) => {
     const cards = numbers.filter((number) => number.isCard);

@@ -17,9 +17,17 @@ test.each([
   'Please charge my card 6011 1111|1111 1117, expiring 12/28',
   'Card number    Amount|55555555    42.50|55554444',
   'Paid 12/28/26    4111 1111|Thank you    1111 1111',
+  'Card number|555555|555555|4444',
+  'VISA 4111|1111|1111|1111',
+  '4111 1111|1111|1111',
+  'Card no.    Amount|411111    42.50|111111    tip 5.00|1111',
 ])('a card number that is wrapped as %s is found and masked', (rows) => {
   expect(showsCardNumber(page(rows))).toBe(true);
   expect(masked(rows).join().match(/\*/g).length).toBeGreaterThanOrEqual(11);
+});
+
+test('a column of short numbers keeps its digits, though they pass the check digit', () => {
+  expect(masked('Item|4111|1111|1111|1111')).toEqual(['Item', '4111', '1111', '1111', '1111']);
 });
 
 test('both of its lines are to be blacked out, and its last four digits stay', () => {
@@ -39,6 +47,8 @@ test.each([
   'Tel 411-111-1111|111111 Main Street',
   'CARD 411111111111|1111.50',
   'CARD 4111 1111|TOTAL|1111 1111',
+  'Item    Qty|4111    Hammer|1111    Nails|1111    Tape|1111    Glue',
+  'Order 4111 1111|1111|1111',
 ])('%s is no card number', (rows) => {
   expect(showsCardNumber(page(rows))).toBe(false);
 });
