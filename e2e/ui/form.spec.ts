@@ -8,35 +8,63 @@ async function openForm(app: App, kind: string) {
   await app.tap('Done');
 }
 
-test('a list of 20,000 jobs is searched offline, by number or name', async ({
-  app,
-  server,
-  context,
-}) => {
-  const jobs = Array.from({ length: 20_000 }, (_, at) => `${10_000 + at},Site ${at}`);
-  await server.setList('jobs', ['Job Number,Job Name', ...jobs, '77-204,Café Müller'].join('\n'));
-  await app.start();
-  await context.setOffline(true);
-  await openForm(app, 'Job photo');
+test.describe('on a job photo', () => {
+  test.use({ paper: false });
 
-  await app.tap('Search Job number list');
-  await app.fill({ Search: '29999' });
-  await app.tap('29999 Site 19999');
-  await expect(app.field('Job number')).toHaveValue('29999');
-  await expect(app.text('Site 19999')).toBeVisible();
+  test('a list of 20,000 jobs is searched offline, by number or name', async ({
+    app,
+    server,
+    context,
+  }) => {
+    const jobs = Array.from({ length: 20_000 }, (_, at) => `${10_000 + at},Site ${at}`);
+    await server.setList('jobs', ['Job Number,Job Name', ...jobs, '77-204,Café Müller'].join('\n'));
+    await app.start();
+    await context.setOffline(true);
+    await openForm(app, 'Job photo');
 
-  await app.fill({ 'Job number': 'cafe mul' });
-  await app.tap('77-204 Café Müller');
-  await expect(app.field('Job number')).toHaveValue('77-204');
+    await app.tap('Search Job number list');
+    await app.fill({ Search: '29999' });
+    await app.tap('29999 Site 19999');
+    await expect(app.field('Job number')).toHaveValue('29999');
+    await expect(app.text('Site 19999')).toBeVisible();
 
-  await app.tap('Search Job number list');
-  await app.fill({ Search: 'NEW-1' });
-  await app.tap('Use “NEW-1”');
-  await expect(app.text('Not in the list. It is sent as typed.')).toBeVisible();
-  await app.save();
-  await context.setOffline(false);
-  await app.waitUntilAllSent();
-  expect((await server.documents())[0]?.fieldValues).toEqual({ jobNumber: 'NEW-1' });
+    await app.fill({ 'Job number': 'cafe mul' });
+    await app.tap('77-204 Café Müller');
+    await expect(app.field('Job number')).toHaveValue('77-204');
+
+    await app.tap('Search Job number list');
+    await app.fill({ Search: 'NEW-1' });
+    await app.tap('Use “NEW-1”');
+    await expect(app.text('Not in the list. It is sent as typed.')).toBeVisible();
+    await app.save();
+    await context.setOffline(false);
+    await app.waitUntilAllSent();
+    expect((await server.documents())[0]?.fieldValues).toEqual({ jobNumber: 'NEW-1' });
+  });
+
+  test('a card number is asked about in any field, and masked only on request', async ({
+    app,
+    server,
+  }) => {
+    const rooms = 'rooms 4102 4103 4104 4105';
+    await app.start();
+    await openForm(app, 'Job photo');
+    await app.fill({ Note: rooms, 'Job number': '4111/1111/1111/1111' });
+    await expect(app.field('Note')).toHaveValue(rooms);
+    await expect(app.text(/^Looks like a card number/).first()).toBeVisible();
+    await app.tap('Save to outbox');
+    await app.tap('Change it');
+    await app.tap('Save to outbox');
+    await app.tap('Keep only its last 4 digits');
+    await expect(app.field('Job number')).toHaveValue('****1111');
+    await app.tap('Save to outbox');
+    await app.tap('It is not a card number');
+    await expect.poll(() => server.documents()).toHaveLength(1);
+    expect((await server.documents())[0]?.fieldValues).toEqual({
+      jobNumber: '****1111',
+      note: rooms,
+    });
+  });
 });
 
 test('a repeated invoice is warned about, and can still be saved', async ({
@@ -81,31 +109,9 @@ test('Save jumps to the first error, and Enter moves on', async ({ app, page, se
   });
 });
 
-test('a card number is asked about in any field, and masked only on request', async ({
-  app,
-  server,
-}) => {
-  const rooms = 'rooms 4102 4103 4104 4105';
-  await app.start();
-  await openForm(app, 'Job photo');
-  await app.fill({ Note: rooms, 'Job number': '4111/1111/1111/1111' });
-  await expect(app.field('Note')).toHaveValue(rooms);
-  await expect(app.text(/^Looks like a card number/).first()).toBeVisible();
-  await app.tap('Save to outbox');
-  await app.tap('Change it');
-  await app.tap('Save to outbox');
-  await app.tap('Keep only its last 4 digits');
-  await expect(app.field('Job number')).toHaveValue('****1111');
-  await app.tap('Save to outbox');
-  await app.tap('It is not a card number');
-  await expect.poll(() => server.documents()).toHaveLength(1);
-  expect((await server.documents())[0]?.fieldValues).toEqual({
-    jobNumber: '****1111',
-    note: rooms,
-  });
-});
-
-test('what is typed outlasts the only page and a reload', async ({ app, page }) => {
+test('what is typed outlasts the only page and a reload', async ({ app, page, faultProxy }) => {
+  // Nothing is sent, so the page need not be read.
+  faultProxy.inject(/\/ocr\//, 'stall');
   const typed = { Vendor: 'Valley Steel', 'Invoice number': '2027-0105-0042' };
   await app.start();
   await openForm(app, 'Invoice');
