@@ -5,6 +5,8 @@ module.exports = {
   testTimeout: 30_000,
   // Tests often wait for the disk or a timer, so three workers keep two cores busy.
   maxWorkers: Math.max(3, availableParallelism() - 1),
+  // On two busy cores a worker needs more than the usual half second to end.
+  workerGracefulExitTimeout: 5000,
   testSequencer: '<rootDir>/test/jestSequencer.js',
   projects: [
     {
