@@ -16,6 +16,9 @@ test('with its tab closed, the browser sends on reconnecting, and yields to a ne
   async function saveOfflineAndClose(tab: App, jobNumber: string) {
     await context.setOffline(true);
     await tab.captureJobPhoto(jobNumber);
+    // Chromium fires no sync whose tab closed in the instant before its registration was answered.
+    const syncTags = async () => (await navigator.serviceWorker.ready).sync.getTags();
+    await expect.poll(() => tab.page.evaluate(syncTags)).toHaveLength(1);
     await tab.page.close();
     await context.setOffline(false);
   }
