@@ -11,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   projects: [
-    { name: 'app', testIgnore: 'ui/**' },
+    { name: 'app', testIgnore: 'e2e/ui/**' },
     // Installing the offline copy is a tenth of a short test, and the other project covers it.
     { name: 'screens', testDir: 'e2e/ui', use: { serviceWorkers: 'block' } },
   ],

@@ -1,6 +1,6 @@
 import { onHost } from '../host';
 
-// The simulation is much slower inside Jest's sandbox.
+// The simulation is slower inside Jest's sandbox.
 const fc = onHost<typeof import('fast-check')>('fast-check');
 const { explore } = onHost<typeof import('./explore')>('./simulation/explore.ts');
 const { Office } = onHost<typeof import('./office')>('./simulation/office.ts');
