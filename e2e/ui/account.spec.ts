@@ -153,12 +153,14 @@ test('handing the phone over keeps the work, and never lends the account', async
   ]);
 });
 
-test('work for a rebuilt server goes once the user agrees', async ({ app, server, faultProxy }) => {
-  const reconnect = faultProxy.inject(/api/, 'dropRequest');
+test('work for a rebuilt server goes once the user agrees', async ({ app, server, context }) => {
+  // Offline, since a dropped request would make the document wait a minute for its retry.
+  await context.setOffline(true);
   await app.captureJobPhoto();
+  await app.page.goto('about:blank');
   await rebuild(server);
   await server.addUser('driver1');
-  reconnect();
+  await context.setOffline(false);
   await app.open();
   await app.signIn();
   await expect(app.text('You have 1 unsent item for the earlier one.')).toBeVisible();
