@@ -51,3 +51,13 @@ test('a statement that failed takes new values the next time', () => {
   expect(() => insert('a')).toThrow('UNIQUE');
   expect(insert('b')).toMatchObject({ text: 'b' });
 });
+
+test('half of a surrogate pair never reaches SQLite, as text or inside JSON', () => {
+  const db = new Database(file, [FIRST]);
+  const texts = ['a\ud83a', '\udd22b', '\u{1e922}', '\\ud83a', '\\\ud83a'];
+  const mended = ['a\uFFFD', '\uFFFDb', '\u{1e922}', '\\ud83a', '\\\uFFFD'];
+  db.run('INSERT INTO notes SELECT value FROM json_each(?)', JSON.stringify(texts));
+  expect(db.all('SELECT text FROM notes ORDER BY rowid').map(({ text }) => text)).toEqual(mended);
+  expect(texts.map((text) => db.get('SELECT ? AS text', text).text)).toEqual(mended);
+  expect(db.get(`SELECT ? ->> 0 AS text`, '["\\ud83a\\udd22"]').text).toBe('\u{1e922}');
+});

@@ -20,6 +20,18 @@ interface Write {
   fail(error: unknown): void;
 }
 
+/** A whole pair, half of one, or any other escape, which must be passed over as one. */
+const JSON_ESCAPE = /\\ud[89ab]..\\ud[c-f]..|(\\ud[89a-f]..)|\\./gi;
+
+/**
+ * SQLite turns half of a surrogate pair in JSON into invalid UTF-8, and libsql aborts the process
+ * on reading that. Outside JSON, libsql makes it U+FFFD by itself.
+ */
+function mendJson(value: Value): Value {
+  if (typeof value !== 'string' || !/^[[{"]/.test(value) || !/\\ud/i.test(value)) return value;
+  return value.replace(JSON_ESCAPE, (escape, half?: string) => (half ? '\uFFFD' : escape));
+}
+
 export class Database {
   private readonly sqlite: Sqlite.Database;
   private readonly statements = new Map<string, Statement>();
@@ -40,11 +52,11 @@ export class Database {
   }
 
   get<Row>(sql: string, ...values: Value[]): Row | undefined {
-    return this.use(sql, (statement) => statement.get(values)) as Row | undefined;
+    return this.use(sql, (statement) => statement.get(values.map(mendJson))) as Row | undefined;
   }
 
   all<Row>(sql: string, ...values: Value[]): Row[] {
-    return this.use(sql, (statement) => statement.all(values)) as Row[];
+    return this.use(sql, (statement) => statement.all(values.map(mendJson))) as Row[];
   }
 
   /** Counts the rows of `source`, which is what follows FROM. */
@@ -54,7 +66,7 @@ export class Database {
 
   /** Returns how many rows changed. */
   run(sql: string, ...values: Value[]): number {
-    return this.use(sql, (statement) => statement.run(values)).changes;
+    return this.use(sql, (statement) => statement.run(values.map(mendJson))).changes;
   }
 
   transaction<Result>(work: () => Result): Result {
