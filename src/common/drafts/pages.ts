@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
+import type { PickedPdf } from '../interfaces/pdfs';
 import type { Picture, Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
@@ -16,6 +17,7 @@ import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
 import { createPageScanner } from './pageScanner';
 import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
 import { pausingPixels } from './pausingPixels';
+import { storePdf, type PdfOutcome } from './pdfImport';
 import { afterPageLeft } from './suggestions';
 import { updateDraft } from './updateDraft';
 import { newDraft } from '../model/transitions';
@@ -35,8 +37,8 @@ export type PageProblem =
   | { code: 'leftOut'; count: number };
 
 /**
- * A draft's pages. Pictures are stored one at a time, in the order given, and always released.
- * Each is stored as a plain page first and scanned afterwards, so a kill or a failure loses nothing.
+ * A draft's pages. Pictures and PDFs are stored one at a time, in the order given, and always released.
+ * A picture is stored as a plain page first and scanned afterwards, so a kill or a failure loses nothing.
  * The calls that take pictures resolve with each thing that went wrong.
  */
 export interface Pages {
@@ -49,6 +51,8 @@ export interface Pages {
   shoot(draft: DraftRef, take: () => Promise<Picture>): Promise<PageProblem[]>;
   add(draft: DraftRef, pictures: Picture[]): Promise<PageProblem[]>;
   retake(draft: DraftRef, pageId: string, take: () => Promise<Picture>): Promise<PageProblem[]>;
+  /** Makes the file the draft's only page, in place of any earlier PDF. */
+  importPdf(draft: DraftRef, file: PickedPdf): Promise<PdfOutcome>;
   /** A quarter turn clockwise. Like a retake, it puts a new page in the old one's place. */
   rotate(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
   /** Makes paper's page anew from its original, as taken or within these corners. */
@@ -65,7 +69,7 @@ export interface Pages {
   keepAnyway(id: string, pageId: string): Promise<void>;
   /** For a draft that is being deleted, so that a pending page does not store it again. */
   abandon(id: string): void;
-  /** Resolves once every picture given so far is refused, or stored and scanned. */
+  /** Resolves once every picture and PDF given so far is refused, or stored and scanned. */
   settled(): Promise<void>;
 }
 
@@ -180,18 +184,34 @@ export function createPages(
     return (await write(parts, incoming)) ?? { plain, scanned: true };
   }
 
+  /** A page that adds to the draft is pending until its turn has ended. */
+  function storeInTurn<T>(
+    id: string,
+    isAdded: boolean,
+    work: (pageId: string) => Promise<T>,
+  ): Promise<T> {
+    const pageId = platform.newId();
+    if (isAdded) changePending(id, (ids) => [...ids, pageId]);
+    return storeQueue.runExclusive(() =>
+      work(pageId).finally(() => changePending(id, (ids) => ids.filter((it) => it !== pageId))),
+    );
+  }
+
+  function importPdf(draft: DraftRef, file: PickedPdf): Promise<PdfOutcome> {
+    const { id, kind } = draft;
+    const storing = storeInTurn(id, !holdsPdf(captures.get(id)?.pages), (pageId) =>
+      storePdf(platform, captures, { draft, pageId, file, startDraft: () => startDraft(id, kind) }),
+    ).finally(file.release);
+    // Queued now, so that `settled` and the user's edits come after it.
+    void inTurn('scan', () => Promise.allSettled([storing]));
+    return storing;
+  }
+
   async function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
     const { draft, source } = incoming;
-    const pageId = platform.newId();
-    if (!incoming.replaces) changePending(draft.id, (ids) => [...ids, pageId]);
-    const storing = storeQueue.runExclusive(async (): Promise<Stored> => {
-      try {
-        const picture = await source;
-        if ('code' in picture) return [picture];
-        return await store(pageId, picture, incoming).catch(storageProblem);
-      } finally {
-        changePending(draft.id, (ids) => ids.filter((id) => id !== pageId));
-      }
+    const storing = storeInTurn(draft.id, !incoming.replaces, async (pageId): Promise<Stored> => {
+      const picture = await source;
+      return 'code' in picture ? [picture] : store(pageId, picture, incoming).catch(storageProblem);
     });
     // Both are queued now, so that `settled` and the user's edits come after them.
     const afterStoring = (
@@ -282,6 +302,7 @@ export function createPages(
     blackOut: ({ id }, pageId) => edit(id, pageId, edits.blackOut),
     crop: ({ id }, pageId, crop) =>
       edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
+    importPdf,
     resume,
 
     keepAnyway: (id, pageId) =>

@@ -220,7 +220,7 @@ test('a card number in the name of a PDF is not stored', async () => {
     platform.pdfs = { inspect: async () => ({ pageCount: 1 }) };
   });
   const file = { ...(await rig.picture()), name: 'Visa 4111111111111111.pdf', bytes: 100 };
-  expect(await rig.app.pdfImport.add({ id: 'pdf', kind: 'ap_invoice' }, file)).toBe('added');
+  expect(await rig.app.pages.importPdf({ id: 'pdf', kind: 'ap_invoice' }, file)).toBe('added');
   expect(rig.item('pdf').pages[0].pdf.name).toBe('Visa ****1111.pdf');
 });
 

@@ -1,6 +1,5 @@
 import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPages, type Pages } from '../drafts/pages';
-import { createPdfImport, type PdfImport } from '../drafts/pdfImport';
 import { createRecognition, type Recognition } from '../drafts/recognition';
 import { diagnosticsReport } from './diagnosticsReport';
 import { createPauseMonitor } from '../outbox/pauseMonitor';
@@ -23,7 +22,6 @@ export interface Services {
   /** For reading. Captures change through `pages`, `drafts` and `outbox`. */
   captures: Pick<CaptureStore, 'state' | 'get' | 'whenLoaded'>;
   pages: Pages;
-  pdfImport: PdfImport;
   drafts: Drafts;
   recognition: Recognition;
   outbox: Outbox;
@@ -95,7 +93,6 @@ export function createServices(platform: Platform): Services {
     space,
     captures,
     pages,
-    pdfImport: createPdfImport(platform, captures, session),
     drafts,
     recognition,
     outbox,

@@ -21,12 +21,12 @@ interface Props {
 
 /** A PDF is a whole document, so the form opens as soon as it is stored. */
 export function ImportPdfButton({ draft, ask }: Props): ReactNode {
-  const { pdfImport, platform } = useServices();
+  const { pages, platform } = useServices();
   const navigation = useNavigation<Navigation>();
   const count = usePageCount(draft.id);
   const hasPdf = Boolean(useStoredPages(draft.id)[0]?.pdf);
   const [busy, during] = useBusy();
-  if (!KINDS[draft.kind].paper || (count > 0 && !hasPdf)) return null;
+  if (!KINDS[draft.kind].paper || (count > 0 && !hasPdf && !busy)) return null;
 
   function refuse(body: string): void {
     // A phone shows no dialog for a screen that the user has left.
@@ -37,7 +37,7 @@ export function ImportPdfButton({ draft, ask }: Props): ReactNode {
   async function importPdf(): Promise<void> {
     const file = await platform.pdfs?.pick();
     if (!file) return;
-    const outcome = await during(pdfImport.add(draft, file));
+    const outcome = await during(pages.importPdf(draft, file));
     if (outcome === 'added') {
       if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
     } else if (outcome === 'writeFailed') refuse(strings().storageProblems.writeFailed);

@@ -1,0 +1,65 @@
+import { newRig } from '../../../test/faults/rig';
+
+const draft = { id: 'invoice', kind: 'ap_invoice' };
+
+/** `importSlowly` starts an import, whose file is not opened until `finish`. */
+async function rigWithPdfs() {
+  const rig = await newRig();
+  let opened = Promise.resolve();
+  await rig.relaunch(({ platform }) => {
+    platform.pdfs = { inspect: () => opened.then(() => ({ pageCount: 1 })) };
+  });
+  rig.device.setConnection('offline');
+  const fileNamed = async (name) => ({ ...(await rig.picture()), name, bytes: 100 });
+  const importFile = (file) => rig.app.pages.importPdf(draft, file);
+  async function importSlowly(name) {
+    const file = await fileNamed(name);
+    let finish;
+    opened = new Promise((resolve) => (finish = resolve));
+    return { file, finish, outcome: importFile(file) };
+  }
+  return { rig, importSlowly, importPdf: async (name) => importFile(await fileNamed(name)) };
+}
+
+const aWhile = () => new Promise((resolve) => setTimeout(resolve, 100));
+
+test('Save during Replace PDF queues the new PDF', async () => {
+  const { rig, importPdf, importSlowly } = await rigWithPdfs();
+  await importPdf('old.pdf');
+  const { finish, outcome } = await importSlowly('new.pdf');
+  const typed = { vendor: 'Depot', invoiceNumber: '7', date: rig.today(), amount: '1.00' };
+  const saving = rig.app.drafts.save(draft.id, typed);
+  await aWhile();
+  finish();
+  expect([await outcome, await saving]).toEqual(['added', { outcome: 'saved' }]);
+  expect(rig.item(draft.id).pages).toMatchObject([{ pdf: { name: 'new.pdf' } }]);
+});
+
+test('a draft that is deleted during an import stays deleted, and leaves no file', async () => {
+  const { rig, importPdf, importSlowly } = await rigWithPdfs();
+  await importPdf('old.pdf');
+  const { file, finish, outcome } = await importSlowly('new.pdf');
+  await rig.app.outbox.delete(draft.id);
+  finish();
+  expect(await outcome).toBe('draftGone');
+  expect([rig.item(draft.id), await rig.files()]).toEqual([undefined, []]);
+  expect(file.release).toHaveBeenCalledTimes(1);
+});
+
+test('a PDF holds its place while it comes in, ahead of a shot that is taken meanwhile', async () => {
+  const { rig, importSlowly } = await rigWithPdfs();
+  const { finish, outcome } = await importSlowly('first.pdf');
+  expect(rig.app.pages.count(draft.id)).toBe(1);
+  const shot = rig.app.pages.shoot(draft, rig.picture);
+  finish();
+  expect([await outcome, await shot]).toEqual(['added', [{ code: 'holdsPdf' }]]);
+  expect(rig.app.pages.pending.getState()).toEqual({});
+});
+
+test('a PDF that cannot be opened holds nothing up', async () => {
+  const { rig, importPdf } = await rigWithPdfs();
+  rig.device.platform.pdfs.inspect = () => Promise.reject(new Error('unreadable'));
+  await expect(importPdf('gone.pdf')).rejects.toThrow('unreadable');
+  await rig.app.pages.settled();
+  expect(rig.app.pages.count(draft.id)).toBe(0);
+});
