@@ -52,6 +52,7 @@ test('from a staff list and a printed slip to a sent document', async ({
       await expect(app.text("josé.o'neil")).toBeVisible();
       await expect(app.button('Open in the installed app')).toBeVisible();
       expect(page.url()).toBe(`${app.url}/`);
+      await page.reload();
       const mend = faultProxy.inject(/^POST .*sessions$/, 'dropReply');
       await choose('first password');
       await expect(app.text('Server not reachable')).toBeVisible();
@@ -64,11 +65,16 @@ test('from a staff list and a printed slip to a sent document', async ({
       expect(server.logged.join()).not.toContain(link.split('invite=')[1]);
     });
 
-    await test.step('a used link sets no password, and leaves the user signed in', async () => {
+    await test.step('a used link leads its owner Home, and a new one can be put away', async () => {
+      await page.goto('about:blank');
       await page.goto(link);
-      await choose('second password');
-      await expect(app.text('This link no longer works')).toBeVisible();
+      await expect(app.text('You are signed in already')).toBeVisible();
+      await expect(app.home).toBeVisible();
+      await page.goto(linkFor("josé.o'neil"));
       await app.tap('Cancel');
+      await page.reload();
+      await app.goTo('Settings');
+      await app.tap('Back');
       await expect(app.home).toBeVisible();
     });
 

@@ -78,6 +78,8 @@ test('a change of password keeps this session, ends the others, and can be repea
       .status;
   expect([await change('wrong'), await otherStatus()]).toEqual([422, 200]);
   expect([await change(TEST_PASSWORD), await change(TEST_PASSWORD)]).toEqual([200, 200]);
+  // The new password is now the real one, and only the same request counts as a repeat.
+  expect(await change('wrong')).toBe(422);
   expect([await profileStatus(t.phone), await otherStatus()]).toEqual([200, 401]);
   expect([await signIn('driver1', TEST_PASSWORD), await signIn('driver1', 'my password')]).toEqual([
     401, 200,

@@ -3,7 +3,14 @@ import { fold } from '../../src/common/utils/fold';
 import type { CoreParts } from '../coreParts';
 import { Refusal } from '../errors';
 import { Invitations } from './invitations';
-import { decoyHash, hashPassword, newPasswordProblemText, verifyPassword } from './passwords';
+import {
+  decoyHash,
+  deriveSalt,
+  hashPassword,
+  hasSalt,
+  newPasswordProblemText,
+  verifyPassword,
+} from './passwords';
 import { SignInLimits } from './signInLimits';
 import { SignInQueue } from './signInQueue';
 import { hasPassword, type User, type Users } from './users';
@@ -40,14 +47,18 @@ export class PasswordChecks {
     }, caller.isAbandoned);
   }
 
+  isInvited(user: User, code: string): boolean {
+    return this.invitations.isValid(code, user, this.parts.clock.now());
+  }
+
   /** Makes the password the user's if the invitation is valid, and otherwise changes nothing. */
   async acceptInvitation(credentials: Credentials, caller: Caller): Promise<void> {
-    const { db, clock, log } = this.parts;
+    const { db, log } = this.parts;
     const { username, password, invitation: code } = credentials;
     if (code === undefined) return;
     const invitee = (): User | undefined => {
       const user = this.users.find(username);
-      return user && this.invitations.isValid(code, user, clock.now()) ? user : undefined;
+      return user && this.isInvited(user, code) ? user : undefined;
     };
     // Counted apart from passwords, since who has forgotten theirs is often locked out already.
     const attempt = { name: `${fold(username)}\ninvitation`, passwordHash: undefined, ...caller };
@@ -62,17 +73,26 @@ export class PasswordChecks {
     });
   }
 
-  /** The new password's hash. A repeat after a lost reply passes, since the new one is then right. */
-  async hashChanged(user: User, change: PasswordChange, caller: Caller): Promise<string> {
+  /**
+   * The new password's hash. Its salt is derived from the session and both passwords, so the same
+   * request is known again after a lost reply, when its current password no longer is.
+   */
+  async hashChanged(
+    user: User,
+    token: string,
+    change: PasswordChange,
+    caller: Caller,
+  ): Promise<string> {
     const { currentPassword, newPassword } = change;
+    const salt = deriveSalt(token, [currentPassword, newPassword]);
     const attempt = { name: fold(user.username), passwordHash: user.passwordHash, ...caller };
     const check = async (): Promise<boolean> =>
-      (await this.matches(currentPassword, user)) || this.matches(newPassword, user);
+      hasSalt(user.passwordHash, salt) || this.matches(currentPassword, user);
     if (!(await this.queue.run(() => this.limits.attempt(attempt, check), caller.isAbandoned))) {
       // A 401 would tell the app that the session has ended.
       throw fieldRefusal('currentPassword', 'The current password is wrong.');
     }
-    return this.hashNew('newPassword', newPassword, caller);
+    return this.hashNew('newPassword', newPassword, caller, salt);
   }
 
   private matches(password: string, user: User | undefined): Promise<boolean> {
@@ -80,11 +100,11 @@ export class PasswordChecks {
     return verifyPassword(password, hash);
   }
 
-  private hashNew(field: string, password: string, caller: Caller): Promise<string> {
+  private hashNew(field: string, password: string, caller: Caller, salt?: string): Promise<string> {
     const problem = newPasswordProblemText(password);
     if (problem) throw fieldRefusal(field, problem);
     return this.queue.run(
-      () => hashPassword(password, this.parts.passwordCost),
+      () => hashPassword(password, this.parts.passwordCost, salt),
       caller.isAbandoned,
     );
   }

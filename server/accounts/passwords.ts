@@ -1,4 +1,4 @@
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { createHmac, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import {
   MIN_PASSWORD_LENGTH,
   newPasswordProblem,
@@ -35,8 +35,20 @@ function derive(password: string, salt: string, cost: number): Promise<Buffer> {
   });
 }
 
-export async function hashPassword(password: string, cost: number): Promise<string> {
-  const salt = randomBytes(16).toString('hex');
+/** It is as good as a random salt, and tells nothing of `values`, while `key` is a random secret. */
+export function deriveSalt(key: string, values: string[]): string {
+  return createHmac('sha256', key).update(JSON.stringify(values)).digest('hex');
+}
+
+export function hasSalt(hash: string, salt: string): boolean {
+  return hash.split('$')[2] === salt;
+}
+
+export async function hashPassword(
+  password: string,
+  cost: number,
+  salt = randomBytes(16).toString('hex'),
+): Promise<string> {
   return ['scrypt', cost, salt, (await derive(password, salt, cost)).toString('hex')].join('$');
 }
 

@@ -1,10 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import type { Credentials, Grant, PasswordChange } from '../../src/common/api/protocol';
+import type {
+  Credentials,
+  Grant,
+  OutboxReply,
+  OutboxReport,
+  PasswordChange,
+} from '../../src/common/api/protocol';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
 import { messageOf, Refusal } from '../errors';
 import { DAY_MS } from '../utils/time';
 import { PasswordChecks, type Caller } from './passwordChecks';
+import { storeUnsentCounts } from './unsentCounts';
 import { requireLicense, userOf, type User, type UserRow, type Users } from './users';
 
 const OFFICE_SESSION_MS = DAY_MS / 2;
@@ -98,7 +105,12 @@ export class Sessions {
   /** Ends the user's other sessions. */
   async changePassword(token: string, change: PasswordChange, caller: Caller): Promise<void> {
     const { db, log } = this.parts;
-    const passwordHash = await this.checks.hashChanged(this.authenticate(token), change, caller);
+    const passwordHash = await this.checks.hashChanged(
+      this.authenticate(token),
+      token,
+      change,
+      caller,
+    );
     await db.write(() => {
       // The session may have been ended while the password was being checked.
       const { id, username } = this.authenticate(token);
@@ -107,10 +119,12 @@ export class Sessions {
     });
   }
 
-  async reportUnsent(user: User, unsent: number): Promise<void> {
-    const { db } = this.parts;
-    if (unsent === user.unsent) return;
-    await db.write(() => db.run('UPDATE users SET unsent = ? WHERE id = ?', unsent, user.id));
+  reportUnsent(user: User, report: OutboxReport): Promise<OutboxReply> {
+    return storeUnsentCounts(this.parts, user, report);
+  }
+
+  isInvited(user: User, code: string): boolean {
+    return this.checks.isInvited(user, code);
   }
 
   signOut(token: string): Promise<void> {

@@ -91,8 +91,9 @@ test('after signing out offline, the deleted request is cancelled and then the t
     rig.clock.advance(MINUTE / 10);
     expect(await secretOf(rig)).toBeNull();
   });
-  expect(rig.proxy.seen.filter(({ status }) => status).slice(-3, -1)).toMatchObject([
+  expect(rig.proxy.seen.filter(({ status }) => status).slice(-4, -1)).toMatchObject([
     { line: expect.stringContaining(clientRequestId) },
+    { line: expect.stringContaining('outbox-report') },
     { line: expect.stringMatching(SIGN_OUT), status: 204 },
   ]);
 });

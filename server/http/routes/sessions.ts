@@ -4,6 +4,9 @@ import {
   credentialsSchema,
   grantSchema,
   infoSchema,
+  invitationCheckSchema,
+  invitationStateSchema,
+  outboxReplySchema,
   outboxReportSchema,
   passwordChangeSchema,
   passwordReplySchema,
@@ -55,10 +58,22 @@ const changePassword = {
 
 const reportOutbox = {
   operationId: 'reportOutbox',
-  summary: "Say how many of the user's documents are unsent on this device",
+  summary: 'Say how many documents are unsent on this device',
   security,
   body: outboxReportSchema,
-  response: { 204: z.undefined(), ...problems('bad_request', 'session_expired') },
+  response: {
+    200: outboxReplySchema,
+    204: z.undefined(),
+    ...problems('bad_request', 'session_expired'),
+  },
+};
+
+const checkInvitation = {
+  operationId: 'checkInvitation',
+  summary: "Ask whether an invitation can still set this user's password",
+  security,
+  body: invitationCheckSchema,
+  response: { 200: invitationStateSchema, ...problems('bad_request', 'session_expired') },
 };
 
 export const signInRoutes: Routes = (scope, core) => {
@@ -81,7 +96,10 @@ export const sessionRoutes: Routes = (scope, core) => {
     return { passwordChanged: true as const };
   });
   routes.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {
-    await core.sessions.reportUnsent(request.user, request.body.unsent);
-    return reply.code(204).send();
+    const answer = await core.sessions.reportUnsent(request.user, request.body);
+    return request.body.others ? answer : reply.code(204).send();
   });
+  routes.post('/invitations/check', { schema: checkInvitation }, ({ user, body }) => ({
+    valid: core.sessions.isInvited(user, body.invitation),
+  }));
 };

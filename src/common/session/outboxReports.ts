@@ -1,66 +1,96 @@
+import { Mutex } from 'async-mutex';
 import { failedWith, isConnectionFailure } from '../api/failure';
 import type { Api } from '../api/client';
+import { MAX_REPORTED_USERS, type OutboxReport } from '../api/protocol';
 import type { Cancel, Platform } from '../interfaces/platform';
+import { belongsTo, type Owner } from '../model/capture';
 import { countCaptures } from '../queries/captures';
 import type { CaptureStore } from '../storage/captureStore';
+import { loadDeviceId } from '../storage/deviceId';
 import type { Session } from './session';
 
 /** Long enough for most documents to have gone, so that an ordinary send needs no report. */
 const WAIT_MS = 15_000;
 const RETRY_MS = 60_000;
 
-/** Tells the server how many of the user's documents are unsent, beside the uploads and rarely. */
+/**
+ * Tells the server how many documents are unsent here, for everyone who has signed in: beside the
+ * uploads and rarely, and once more as a user leaves.
+ */
 export function startOutboxReports(
-  { clock, log }: Pick<Platform, 'clock' | 'log'>,
+  platform: Pick<Platform, 'clock' | 'log' | 'records' | 'newId'>,
   session: Session,
-  captures: Pick<CaptureStore, 'state'>,
+  captures: Pick<CaptureStore, 'state' | 'whenLoaded'>,
 ): Cancel {
+  const { clock, log } = platform;
   const stopping = new AbortController();
-  /** Without `unsent` after a failure, when the server may hold either number. */
-  let told: { api: Api; unsent?: number } | undefined;
+  /** One at a time, so that older counts do not overtake newer ones. */
+  const sending = new Mutex();
+  /** Without `counts` after a failure, when the server may hold either. */
+  let told: { api: Api; counts?: OutboxReport } | undefined;
   let cancelTimer: Cancel | undefined;
-  let reporting = false;
 
-  function countUnsent(): number {
-    return countCaptures(captures.state.getState().all, session.state.getState().account).unsent;
+  function countUnsent(owner: Owner | null): number {
+    return countCaptures(captures.state.getState().all, owner).unsent;
+  }
+
+  function countFor(reporter: Owner): OutboxReport {
+    const others = session.state
+      .getState()
+      .people.filter((one) => one.serverId === reporter.serverId && !belongsTo(one, reporter))
+      .slice(-MAX_REPORTED_USERS)
+      .map((one) => ({ userId: one.userId, unsent: countUnsent(one) }));
+    return { others, unsent: countUnsent(reporter) };
+  }
+
+  function send(reporter: Owner, api: Api): Promise<void> {
+    return sending.runExclusive(async () => {
+      await captures.whenLoaded();
+      const counts = countFor(reporter);
+      if (told?.api === api && JSON.stringify(told.counts) === JSON.stringify(counts)) return;
+      told = { api };
+      const deviceId = await loadDeviceId(platform);
+      await api.reportOutbox({ ...counts, deviceId }, stopping.signal);
+      told = { api, counts };
+    });
+  }
+
+  function logUnlessExpected(error: unknown): void {
+    if (isConnectionFailure(error) || failedWith(error, 'cancelled', 'unauthorized')) return;
+    log.error('reporting the outbox failed', error);
   }
 
   function schedule(ms: number): void {
     if (stopping.signal.aborted) return;
-    cancelTimer ??= clock.after(ms, () => void report());
+    cancelTimer ??= clock.after(ms, report);
   }
 
-  async function report(): Promise<void> {
+  function report(): void {
     cancelTimer?.();
     cancelTimer = undefined;
-    const [api, { access, serverOutdated }] = [session.api(), session.state.getState()];
-    if (!api || access === 'signInNeeded' || serverOutdated) return;
-    if (reporting || !captures.state.getState().loaded) return schedule(WAIT_MS);
-    const unsent = countUnsent();
-    if (told?.api === api && told.unsent === unsent) return;
-    reporting = true;
-    try {
-      await api.reportOutbox({ unsent }, stopping.signal);
-      told = { api, unsent };
-    } catch (error) {
-      told = { api };
-      const isExpected =
-        isConnectionFailure(error) || failedWith(error, 'cancelled', 'unauthorized');
-      if (!isExpected) log.error('reporting the outbox failed', error);
+    const [api, { account, access, serverOutdated }] = [session.api(), session.state.getState()];
+    if (!api || !account || access === 'signInNeeded' || serverOutdated) return;
+    if (sending.isLocked()) return schedule(WAIT_MS);
+    send(account, api).catch((error: unknown) => {
+      logUnlessExpected(error);
       schedule(RETRY_MS);
-    } finally {
-      reporting = false;
-    }
+    });
   }
+
+  session.beforeRevoking((owner, api) =>
+    send(owner, api).catch((error: unknown) => {
+      // Only a lost link may put the revoking off, since that would fail too.
+      if (isConnectionFailure(error)) throw error;
+      logUnlessExpected(error);
+    }),
+  );
 
   const watchers = [
     session.state.subscribe(() => schedule(WAIT_MS)),
-    captures.state.subscribe(({ changed }) => {
+    captures.state.subscribe(({ changed, all }) => {
       // A background run ends with its last document, and would leave the phone looking stuck.
-      const mayBeDone =
-        told?.unsent &&
-        changed.some((id) => captures.state.getState().all.get(id)?.state === 'sent');
-      if (mayBeDone && countUnsent() === 0) void report();
+      const mayBeDone = told?.counts?.unsent && changed.some((id) => all.get(id)?.state === 'sent');
+      if (mayBeDone && countUnsent(session.state.getState().account) === 0) report();
       else schedule(WAIT_MS);
     }),
   ];

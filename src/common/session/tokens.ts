@@ -27,7 +27,7 @@ export function createTokens(platform: Platform, stored: SessionRecords): Tokens
   const writes = new Mutex();
   const closing = new AbortController();
   let held: HeldTokens = { retired: [] };
-  let prepare: BeforeRevoking | undefined;
+  const hooks: BeforeRevoking[] = [];
   let revoking = false;
   let cancelRetry: Cancel | undefined;
 
@@ -42,10 +42,12 @@ export function createTokens(platform: Platform, stored: SessionRecords): Tokens
   async function revoke({ baseUrl, token, serverId, userId }: Credential): Promise<void> {
     const api = createApi(platform, { baseUrl, token });
     try {
-      await prepare?.({ serverId, userId }, api).catch((error: unknown) => {
-        // Without a license, signing out is all that the token can still do.
-        if (!failedWith(error, 'unlicensed')) throw error;
-      });
+      for (const prepare of hooks) {
+        await prepare({ serverId, userId }, api).catch((error: unknown) => {
+          // Without a license, signing out is all that the token can still do.
+          if (!failedWith(error, 'unlicensed')) throw error;
+        });
+      }
       await api.signOut(closing.signal);
       // A Wi-Fi login page can answer 204 too. Only our server's 401 to a repeat proves the end.
       await api.signOut(closing.signal);
@@ -84,7 +86,7 @@ export function createTokens(platform: Platform, stored: SessionRecords): Tokens
   return {
     revokeRetired,
     open: (credentials) => void (held = credentials),
-    beforeRevoking: (hook) => void (prepare = hook),
+    beforeRevoking: (hook) => void hooks.push(hook),
     forget: () => save(() => ({ retired: [] })),
 
     async replace(current) {

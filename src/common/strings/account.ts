@@ -112,6 +112,7 @@ export const invitation = {
   title: 'Choose a password',
   intro: 'Go on only if this is your username and your company’s server.',
   submit: 'Save password and sign in',
+  signedIn: 'You are signed in already',
   openApp: 'Open in the installed app',
   otherUser: (unsent: number, present: string, invited: string): SwitchQuestion => ({
     title: `Switch to ${invited}?`,

@@ -1,10 +1,13 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import { invitationIn } from '../../common/session/invitationLink';
+import { appLinkOf, invitationIn } from '../../common/session/invitationLink';
+import { isSpentForOwner } from '../../common/session/spentInvitation';
+import { strings } from '../../common/strings';
 import { watchLinks } from '../linking';
 import type { Routes } from '../routes';
 import { useServices } from '../shared/services';
+import { keptLink } from './keptLink';
 
 /** Brings up Sign-in, over whatever is open, when the app is given an invitation. */
 export function useInvitationLinks(navigator: NavigationContainerRefWithCurrent<Routes>): void {
@@ -12,14 +15,27 @@ export function useInvitationLinks(navigator: NavigationContainerRefWithCurrent<
   const shown = useStore(session.state, (state) => state.invitation);
 
   // Before the navigator's own effects, which rewrite a browser's address.
-  useLayoutEffect(
-    () =>
-      watchLinks((link) => {
-        const invitation = invitationIn(link, platform.device.homeServer);
-        if (invitation) session.showInvitation(invitation);
-      }),
-    [platform, session],
-  );
+  useLayoutEffect(() => {
+    function take(link: string): void {
+      const invitation = invitationIn(link, platform.device.homeServer);
+      if (!invitation) return;
+      // With nobody signed in there is nothing to ask, and no other screen should show first.
+      if (!session.api()) return session.showInvitation(invitation);
+      void isSpentForOwner(session, invitation).then((spent) =>
+        spent
+          ? platform.snackbar.show(strings().invitation.signedIn)
+          : session.showInvitation(invitation),
+      );
+    }
+    const kept = keptLink.get();
+    keptLink.set(null);
+    const unwatchShown = session.state.subscribe(({ invitation }, before) => {
+      if (invitation !== before.invitation) keptLink.set(invitation && appLinkOf(invitation));
+    });
+    if (kept) take(kept);
+    const unwatchLinks = watchLinks(take);
+    return () => [unwatchShown, unwatchLinks].forEach((unwatch) => unwatch());
+  }, [platform, session]);
 
   useEffect(() => {
     if (!shown) return undefined;

@@ -2,11 +2,15 @@ import { withKnownSetup } from '../knownSetup';
 import {
   grantSchema,
   infoSchema,
+  invitationStateSchema,
+  outboxReplySchema,
   passwordReplySchema,
   profileSchema,
   type Credentials,
   type Grant,
   type Info,
+  type InvitationState,
+  type OutboxReply,
   type OutboxReport,
   type PasswordChange,
   type PasswordReply,
@@ -24,7 +28,8 @@ export interface SessionCalls {
   signIn(credentials: Credentials, signal?: AbortSignal): Promise<Grant>;
   signOut(signal?: AbortSignal): Promise<true>;
   changePassword(change: PasswordChange, signal?: AbortSignal): Promise<PasswordReply>;
-  reportOutbox(report: OutboxReport, signal?: AbortSignal): Promise<true>;
+  reportOutbox(report: OutboxReport, signal?: AbortSignal): Promise<OutboxReply>;
+  checkInvitation(code: string): Promise<InvitationState>;
   profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
 }
 
@@ -51,7 +56,21 @@ export function sessionCalls(request: Request): SessionCalls {
         read: bodyOf(passwordReplySchema),
       }),
     reportOutbox: (json, signal) =>
-      request({ method: 'put', path: '/outbox-report', json, signal, read: noContent }),
+      request({
+        method: 'put',
+        path: '/outbox-report',
+        json,
+        signal,
+        read: (reply) =>
+          noContent(reply) ? { removedUserIds: [] } : bodyOf(outboxReplySchema)(reply),
+      }),
+    checkInvitation: (invitation) =>
+      request({
+        method: 'post',
+        path: '/invitations/check',
+        json: { invitation },
+        read: bodyOf(invitationStateSchema),
+      }),
     profile: (ifNoneMatch, signal) =>
       request<TaggedProfile | 'unchanged'>({
         method: 'get',

@@ -34,8 +34,27 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export const passwordReplySchema = z.object({ passwordChanged: z.literal(true) });
 export type PasswordReply = z.infer<typeof passwordReplySchema>;
 
-export const outboxReportSchema = z.object({ unsent: z.int().check(z.gte(0)) });
+export const MAX_REPORTED_USERS = 500;
+const unsent = z.int().check(z.gte(0), z.lte(1_000_000));
+
+export const outboxReportSchema = z.object({
+  unsent,
+  /** Any lasting id of the device, so that a person's devices are counted apart. */
+  deviceId: z.optional(name),
+  /** Everyone else who has signed in on the device. */
+  others: z.optional(
+    z.array(z.object({ userId: name, unsent })).check(z.maxLength(MAX_REPORTED_USERS)),
+  ),
+});
 export type OutboxReport = z.infer<typeof outboxReportSchema>;
+
+/** Those of `others` who have been removed. */
+export const outboxReplySchema = z.object({ removedUserIds: z.array(name) });
+export type OutboxReply = z.infer<typeof outboxReplySchema>;
+
+export const invitationCheckSchema = z.object({ invitation: name });
+export const invitationStateSchema = z.object({ valid: z.boolean() });
+export type InvitationState = z.infer<typeof invitationStateSchema>;
 
 export const credentialsSchema = z.object({
   username: name,

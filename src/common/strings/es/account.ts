@@ -107,6 +107,7 @@ export const invitation: Strings['invitation'] = {
   title: 'Elija una contraseña',
   intro: 'Siga solo si este es su usuario y el servidor de su empresa.',
   submit: 'Entrar',
+  signedIn: 'Su sesión ya está abierta',
   openApp: 'Abrir en la app instalada',
   otherUser: (unsent, present, invited) => ({
     title: `¿Cambiar a ${invited}?`,

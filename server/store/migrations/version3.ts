@@ -1,0 +1,3 @@
+import { UNSENT_COUNTS } from './unsentCounts';
+
+export const VERSION_3 = [UNSENT_COUNTS].join('');
