@@ -1,5 +1,8 @@
+import { realpathSync, statSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
 import Sqlite from 'libsql';
 import { AdminError } from '../errors';
+import { checkpoint } from './checkpoint';
 import { createPrivateFile } from './durable';
 import { MIGRATIONS } from './migrations';
 
@@ -9,10 +12,16 @@ export const IN_MEMORY = ':memory:';
 const BUSY_TIMEOUT_MS = 10_000;
 const CACHE_KB = 32_000;
 /** In a large database a checkpoint writes all over its indexes, so it pays to have few of them. */
-const CHECKPOINT_PAGES = 10_000;
+const CHECKPOINT_BYTES = 40 * 1024 * 1024;
 
 type Value = string | number | null;
 type Statement = Sqlite.Statement<[Value[]]>;
+
+interface DatabaseOptions {
+  /** Only temporary tables can be written. The database must be of this version already. */
+  readOnly?: boolean;
+  migrations?: readonly string[];
+}
 
 interface Write {
   /** Does the work, and returns what tells the caller of its outcome once that is on disk. */
@@ -36,19 +45,30 @@ export class Database {
   private readonly sqlite: Sqlite.Database;
   private readonly statements = new Map<string, Statement>();
   private group: Write[] = [];
+  /** The write-ahead log, if this connection writes one. */
+  private readonly logFile: string | undefined;
+  private hasWritten = false;
 
-  constructor(file: string, migrations = MIGRATIONS) {
-    // SQLite gives its -wal and -shm files the mode of the database.
-    if (file !== IN_MEMORY) createPrivateFile(file);
-    this.sqlite = new Sqlite(file);
+  constructor(
+    readonly file: string,
+    { readOnly = false, migrations = MIGRATIONS }: DatabaseOptions = {},
+  ) {
+    if (!readOnly && file !== IN_MEMORY) {
+      // SQLite gives its -wal and -shm files the mode of the database.
+      createPrivateFile(file);
+      this.logFile = `${realpathSync(file)}-wal`;
+    }
+    this.sqlite = new Sqlite(readOnly ? `${pathToFileURL(file).href}?mode=ro` : file);
+    this.sqlite.exec(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}; PRAGMA cache_size = -${CACHE_KB}`);
+    if (readOnly) return;
+    // The log is cut back to its limit when it starts again, so a larger file means a longer log.
     this.sqlite.exec(`
-      PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS};
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
-      PRAGMA cache_size = -${CACHE_KB};
-      PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES};
+      PRAGMA wal_autocheckpoint = 0;
+      PRAGMA journal_size_limit = ${CHECKPOINT_BYTES};
       PRAGMA foreign_keys = ON;`);
-    this.transaction(() => this.migrate(migrations));
+    if (this.readVersion() !== migrations.length) this.transaction(() => this.migrate(migrations));
   }
 
   get<Row>(sql: string, ...values: Value[]): Row | undefined {
@@ -66,7 +86,9 @@ export class Database {
 
   /** Returns how many rows changed. */
   run(sql: string, ...values: Value[]): number {
-    return this.use(sql, (statement) => statement.run(values.map(mendJson))).changes;
+    const { changes } = this.use(sql, (statement) => statement.run(values.map(mendJson)));
+    if (!this.sqlite.inTransaction) this.noteCommit();
+    return changes;
   }
 
   transaction<Result>(work: () => Result): Result {
@@ -74,6 +96,7 @@ export class Database {
     try {
       const result = work();
       this.sqlite.exec('COMMIT');
+      this.noteCommit();
       return result;
     } catch (error) {
       // After some errors, a full disk among them, SQLite has rolled back already.
@@ -108,9 +131,16 @@ export class Database {
     this.commitGroup();
     // libsql keeps the connection until its statements are garbage-collected, and only then would
     // checkpoint. So the -wal and -shm files outlast this call, and vanish at some later moment.
-    this.sqlite.exec('PRAGMA wal_checkpoint(PASSIVE)');
+    if (this.hasWritten) checkpoint(this.sqlite, this.file);
     this.statements.clear();
     this.sqlite.close();
+  }
+
+  private noteCommit(): void {
+    if (!this.logFile) return;
+    this.hasWritten = true;
+    const logBytes = statSync(this.logFile, { throwIfNoEntry: false })?.size ?? 0;
+    if (logBytes > CHECKPOINT_BYTES) checkpoint(this.sqlite, this.file);
   }
 
   private commitGroup(): void {
@@ -134,8 +164,12 @@ export class Database {
     return result;
   }
 
+  private readVersion(): number {
+    return this.get<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
+  }
+
   private migrate(migrations: readonly string[]): void {
-    const version = this.get<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
+    const version = this.readVersion();
     if (version > migrations.length) {
       throw new AdminError('This data folder was written by a newer version. Upgrade the server.');
     }
