@@ -6,6 +6,7 @@ import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedTex
 // Sideways first: a phone held flat over paper often guesses a quarter turn wrong.
 const OTHER_TURNS: readonly QuarterTurns[] = [1, 3, 2];
 const ENOUGH_LEGIBILITY = 7;
+const LEAST_LEGIBILITY = 4;
 // What nearly every paper prints. Junk from a page the wrong way up has stray figures, but no words.
 const WORDS =
   /total|tax|cash|change|card|visa|debit|credit|thank|receipt|date|amount|sale|store|order|price|invoice|ticket|ship|deliver|customer|description|quantity|qty|terms|page|payment/gi;
@@ -17,6 +18,11 @@ function legibility({ lines }: RecognizedPage): number {
   const figures = text.match(FIGURES)?.length ?? 0;
   // A card number must reach the check for one, however little else the page says.
   return 2 * words + figures + (hasCardNumber(text) ? 3 : 0);
+}
+
+/** Whether it has enough of a paper's words to be no junk. */
+export function readsLikePaper(page: RecognizedPage): boolean {
+  return legibility(page) >= LEAST_LEGIBILITY;
 }
 
 /**

@@ -33,6 +33,8 @@ export interface ScanRequest {
   crop?: 'original' | Corners;
   /** Clockwise, after the crop. */
   turns?: QuarterTurns;
+  /** The corners are cut out in the photo's own colours, and large print is not shrunk. */
+  keepsLight?: boolean;
 }
 
 export interface ScanPlan {
@@ -60,7 +62,7 @@ function usefulScale(
 
 /** Decides what becomes of a photo, from a small copy and a few patches of it. */
 export async function planScan(photo: Photo, request: ScanRequest): Promise<ScanPlan> {
-  const { crop, turns = 0, size, maxPages } = request;
+  const { crop, keepsLight, turns = 0, size, maxPages } = request;
   const sample = await takeSample(photo);
   const brightness = brightnessOf(sample);
   // Corners that cross or enclose nothing cannot be straightened.
@@ -88,7 +90,7 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   const patches = await takePatches(photo, found, paper);
   const flaw = flawOfPrint(patches);
   // Where print cannot be made out, neither can the place where it ends.
-  if (!paper || flaw || isClean || (crop && !dragged)) return plan(flaw, asTaken);
+  if (!paper || flaw || isClean || keepsLight || (crop && !dragged)) return plan(flaw, asTaken);
   const corners = dragged ?? outlineOf(paper, rowDirectionOf(found, paper));
   return plan(null, corners, {
     usefulScale: usefulScale(photo, found, paper, corners, size),

@@ -1,11 +1,17 @@
 import type { Box, Photo, Pixels, Render, RenderedPage } from '../interfaces/pixels';
 import type { JpegSize, Picture, QuarterTurns } from '../interfaces/platform';
-import { homographyOnto, turned, WHOLE } from './geometry';
+import { homographyOnto, mapCorners, project, turned, WHOLE, type Corners } from './geometry';
 import { planScan, type ScanPlan, type ScanRequest } from './planScan';
 
 export interface Scan extends Omit<ScanPlan, 'renders'> {
   /** More than one if long paper was split. The caller releases them. */
   pages: RenderedPage[];
+  /** What each page shows, as fractions of the photo, starting at the page's top left. */
+  shown: Corners[];
+}
+
+export function releaseScan({ pages }: Pick<Scan, 'pages'>): void {
+  for (const made of pages) [made.page, made.thumbnail].forEach((jpeg) => jpeg.release());
 }
 
 /** A stored page has been compressed once, and a second pass should add little damage. */
@@ -34,7 +40,7 @@ async function renderAll(
     for (const render of renders) pages.push(await photo.render(render, thumbnail));
     return pages;
   } catch (error) {
-    for (const made of pages) [made.page, made.thumbnail].forEach((jpeg) => jpeg.release());
+    releaseScan({ pages });
     throw error;
   }
 }
@@ -47,7 +53,8 @@ export function scanPage(
 ): Promise<Scan> {
   return withPhoto(pixels, source, async (photo) => {
     const { renders, ...found } = await planScan(photo, request);
-    return { ...found, pages: await renderAll(photo, renders, request.thumbnail) };
+    const shown = renders.map(({ toPhoto }) => mapCorners(WHOLE, (at) => project(toPhoto, at)));
+    return { ...found, shown, pages: await renderAll(photo, renders, request.thumbnail) };
   });
 }
 
