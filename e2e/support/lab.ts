@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
@@ -19,9 +19,12 @@ export interface Lab {
   context: BrowserContext;
 }
 
-/** Builds the app, serves it from the real server, and opens a phone-sized Chromium for `work`. */
+/**
+ * Builds the app, serves it from the real server, and opens a phone-sized Chromium for `work`.
+ * `builtWeb` names a folder with a finished build, to serve a copy of in its place.
+ */
 export async function inLab<Result>(
-  options: BrowserContextOptions,
+  { builtWeb, ...options }: BrowserContextOptions & { builtWeb?: string },
   work: (lab: Lab) => Promise<Result>,
 ): Promise<Result> {
   ensureChromium();
@@ -30,7 +33,7 @@ export async function inLab<Result>(
   let context: BrowserContext | undefined;
   try {
     const webRoot = path.join(folder, 'web');
-    await buildWeb(webRoot);
+    await (builtWeb ? cp(builtWeb, webRoot, { recursive: true }) : buildWeb(webRoot));
     server = await startTestServer({ webRoot });
     const camera = new Camera(path.join(folder, 'camera.y4m'));
     await camera.show(await sheetJpeg('red'));

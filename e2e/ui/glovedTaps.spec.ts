@@ -56,6 +56,17 @@ test('a second tap does nothing to what the first brought up, but the shutter ta
   await doubleTap(app, shoot, shoot);
   await expect(app.thumbnails).toHaveCount(2);
 
+  await tap(app.button('Page 1'));
+  await tap(app.button('Retake'));
+  await lookAt(app.button('Take photo'));
+  const retake = async () => {
+    await shoot();
+    await expect(app.heading('Invoice')).toBeVisible();
+  };
+  await doubleTap(app, retake, shoot);
+  await lookAt(app.button('Done'));
+  await expect(app.thumbnails).toHaveCount(2);
+
   const tapNow = (name: string) => () => app.button(name).tap();
   await doubleTap(app, tapNow('Done'), tapNow('Save to outbox'));
 

@@ -128,6 +128,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
             </View>
             <Controls
               canShoot={status.state === 'ready'}
+              retaking={Boolean(retakeId)}
               finish={
                 retakeId
                   ? { label: strings().cancel, ready: false, onPress: () => setRetake() }

@@ -6,6 +6,7 @@ import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Images } from '../../components/icons';
+import { Placed } from '../../components/TapGuard';
 import { Tappable } from '../../components/Tappable';
 import { useBreakpoints } from '../../components/useBreakpoints';
 
@@ -13,12 +14,13 @@ const words = (): Strings['capture'] => strings().capture;
 
 interface Props {
   canShoot: boolean;
+  retaking: boolean;
   finish: { label: string; ready: boolean; onPress(): void };
   onShoot(): void;
   onImport(): void;
 }
 
-export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactNode {
+export function Controls({ canShoot, retaking, finish, onShoot, onImport }: Props): ReactNode {
   const styles = useStyles();
   const { sideways, largeText } = useBreakpoints();
   return (
@@ -33,15 +35,18 @@ export function Controls({ canShoot, finish, onShoot, onImport }: Props): ReactN
           onPress={onImport}
         />
       </View>
-      <Tappable
-        aria-label={words().shutter}
-        disabled={!canShoot}
-        repeatable
-        onPress={onShoot}
-        style={styles.ring}
-      >
-        <View style={styles.shutter} />
-      </Tappable>
+      {/* A retake takes one picture, and the tap that follows it must not add a page. */}
+      <Placed place={retaking ? 'retake' : 'add'}>
+        <Tappable
+          aria-label={words().shutter}
+          disabled={!canShoot}
+          repeatable={!retaking}
+          onPress={onShoot}
+          style={styles.ring}
+        >
+          <View style={styles.shutter} />
+        </Tappable>
+      </Placed>
       <View style={styles.side}>
         <Button
           label={finish.label}
