@@ -17,7 +17,7 @@ module.exports = {
       transform: { '\\.m?[jt]s$': '@swc/jest' },
       // These are published as ES modules only, which Jest cannot require.
       transformIgnorePatterns: [
-        '/node_modules/(?!fastify-type-provider-zod|@inquirer|@peculiar|asn1js|fontkit|restructure|linebreak|unicode-|brotli|dfa|@noble|png-js|fast-xml-builder|content-disposition|cookie|@fastify/cookie)',
+        '/node_modules/(?!fastify-type-provider-zod|@inquirer|@peculiar|asn1js|fontkit|restructure|linebreak|unicode-|brotli|dfa|@libpdf|@scure|@noble|png-js|fast-xml-builder|content-disposition|cookie|@fastify/cookie)',
       ],
     },
     phone('ios'),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { dependencies } from '../package.json';
 import { buildCommandLine } from './testing/commandLine';
 
-const LOADED_PACKAGE = /\b(?:require|import)\("((?:@[^/"]+\/)?[^./"][^/"]*)/g;
+const LOADED_PACKAGE = /\b(?:require|import)\("((?:@[\w.-]+\/)?\w[\w.:-]*)/g;
 
 // A checkout also has the development packages, so no other test would miss one.
 test('the built server loads only packages that the tarball installs', async () => {

@@ -8,7 +8,8 @@ export async function buildServer(outdir: string): Promise<void> {
     entryPoints: {
       cli: path.join(projectRoot, 'server/cli.ts'),
       listWorker: path.join(projectRoot, 'server/config/listWorker.ts'),
-      pdfWorker: path.join(projectRoot, 'server/intake/pdfWorker.ts'),
+      pdfProcess: path.join(projectRoot, 'server/intake/pdfProcess.ts'),
+      thumbnailProcess: path.join(projectRoot, 'server/office/thumbnailProcess.ts'),
       pdfWriterWorker: path.join(projectRoot, 'server/delivery/pdfWriterWorker.ts'),
     },
     outdir,
@@ -17,6 +18,8 @@ export async function buildServer(outdir: string): Promise<void> {
     target: 'node20',
     format: 'cjs',
     packages: 'external',
+    // Bundled, since its package brings 70 MB of viewers and drawing code.
+    alias: { 'pdfjs-dist': path.join(projectRoot, 'node_modules/pdfjs-dist') },
     logLevel: 'error',
   });
   for (const folder of ['views', 'assets']) {

@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-import { Mutex } from 'async-mutex';
 import { MAX_PDF_BYTES } from '../../src/common/model/limits';
 import { MAX_PDF_PAGES, type PdfCount, type PdfFault } from '../../src/common/utils/pdfFile';
-import { codeOf, Refusal } from '../errors';
-import { workerIn } from '../utils/workerIn';
+import { Refusal } from '../errors';
+import { LimitedProcess, MOST_CPU_SECONDS, MOST_MEMORY_MB } from '../utils/limitedProcess';
 
-const LONGEST_CHECK_MS = 20_000;
-const MOST_HEAP_MB = 192;
+const TOO_COMPLEX = `The PDF takes more than ${MOST_MEMORY_MB} MB or ${MOST_CPU_SECONDS} seconds to open. Print it to a new PDF, and send that.`;
 
 const DETAILS: Record<PdfFault, string> = {
   notPdf: 'The file is not a PDF.',
@@ -22,29 +19,15 @@ export function pdfRefusal(fault: PdfFault): Refusal {
   return new Refusal(fault === 'locked' ? 'pdf_locked' : 'pdf_damaged', DETAILS[fault]);
 }
 
-/** PDFs take turns, so that memory has to hold only one of them. */
-const workerMutex = new Mutex();
-
-async function countInWorker(bytes: Buffer): Promise<PdfCount> {
-  const worker = workerIn(__dirname, 'pdfWorker', {
-    workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
-  });
-  try {
-    const signal = AbortSignal.timeout(LONGEST_CHECK_MS);
-    return ((await once(worker, 'message', { signal })) as [PdfCount])[0];
-  } catch (error) {
-    const isTooHeavy = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'].includes(codeOf(error) ?? '');
-    if (isTooHeavy) return { fault: 'damaged' };
-    throw error;
-  } finally {
-    await worker.terminate();
-  }
-}
+const counter = new LimitedProcess<PdfCount>(__dirname, 'pdfProcess');
 
 /** Gives the page count or throws a Refusal, without holding up requests. */
 export async function checkPdf(read: () => Promise<Buffer>): Promise<number> {
-  const count = await workerMutex.runExclusive(async () => countInWorker(await read()));
-  if ('fault' in count) throw pdfRefusal(count.fault);
-  return count.pageCount;
+  const outcome = await counter.run(read);
+  if ('failure' in outcome) {
+    if (outcome.failure === 'overLimit') throw new Refusal('pdf_too_complex', TOO_COMPLEX);
+    throw new Refusal('busy', 'The PDF could not be checked just now.', { retryAfterSeconds: 30 });
+  }
+  if ('fault' in outcome.result) throw pdfRefusal(outcome.result.fault);
+  return outcome.result.pageCount;
 }

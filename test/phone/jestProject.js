@@ -14,7 +14,7 @@ module.exports = (platform) => {
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|zustand)',
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@libpdf|@noble|@scure|lucide|zustand)',
       '/node_modules/@react-native/babel-preset/',
     ],
   };

@@ -1,27 +1,13 @@
-import { Semaphore } from 'async-mutex';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { notFoundRefusal } from '../../http/problems';
 import type { Routes } from '../../http/routes/route';
 import { unlessMissing } from '../../store/durable';
 import { pdfPageCountOf } from '../../store/pageFiles';
 import { digest } from '../../utils/digest';
+import { drawThumbnail } from '../thumbnails';
 import { documentIn } from './document';
 
-/** Twice the size at which the list shows it. */
-const THUMBNAIL = { width: 96, height: 128, position: 'top' };
-/** A list asks for fifty at once, and they must leave threads and memory for uploads. */
-const THUMBNAILS_AT_ONCE = 2;
-
-async function thumbnailOf(jpeg: Buffer): Promise<Buffer> {
-  // Loaded on first use, since a server whose office pages nobody opens need not hold it.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  return sharp(jpeg, { failOn: 'none' }).autoOrient().resize(THUMBNAIL).jpeg().toBuffer();
-}
-
 export const pictureRoutes: Routes = (scope, { office }) => {
-  const turns = new Semaphore(THUMBNAILS_AT_ONCE);
-
   async function read(file: string): Promise<Buffer> {
     const bytes = await unlessMissing(office.parts.pageFiles.read(file));
     if (!bytes) throw notFoundRefusal();
@@ -57,6 +43,6 @@ export const pictureRoutes: Routes = (scope, { office }) => {
   });
   scope.get('/documents/:id/pages/:number', (request, reply) => sendPage(request, reply, read));
   scope.get('/documents/:id/thumbnail', (request, reply) =>
-    sendPage(request, reply, (file) => turns.runExclusive(() => read(file).then(thumbnailOf))),
+    sendPage(request, reply, (file) => drawThumbnail(() => read(file))),
   );
 };

@@ -8,7 +8,7 @@ export type ApiFailure =
   | { kind: 'quota'; detail?: string; retryAfterMs: number }
   | { kind: 'serverFull' | 'wrongOffset' }
   | { kind: 'unlicensed' | 'kindDisabled' | 'notFound' | 'tooLarge' | 'notJpeg' }
-  | { kind: 'pdfRefused'; fault: 'damaged' | 'locked' | 'tooManyPages' }
+  | { kind: 'pdfRefused'; fault: 'damaged' | 'locked' | 'tooManyPages' | 'tooComplex' }
   | { kind: 'invalidFields'; fields: Record<string, string> }
   | { kind: 'unknownRefs'; refs: string[] }
   | { kind: 'refused'; status: number; detail?: string };
@@ -65,6 +65,8 @@ function refusalOf(problem: Problem, wait: Wait): ApiFailure {
       return { kind: 'pdfRefused', fault: 'locked' };
     case 'pdf_too_long':
       return { kind: 'pdfRefused', fault: 'tooManyPages' };
+    case 'pdf_too_complex':
+      return { kind: 'pdfRefused', fault: 'tooComplex' };
     case 'invalid_fields':
       return { kind: 'invalidFields', fields: problem.fields ?? {} };
     case 'unknown_refs':

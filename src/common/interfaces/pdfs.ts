@@ -1,4 +1,4 @@
-import type { PdfFault } from '../utils/pdfFile';
+import type { PdfFinding } from '../utils/pdfFile';
 import type { Jpeg, JpegSize, Picture } from './platform';
 import type { RecognizedPage } from './recognizedText';
 
@@ -6,9 +6,6 @@ export interface PickedPdf extends Picture {
   name: string;
   bytes: number;
 }
-
-/** The count is absent where the file could not be opened, and only its two ends were checked. */
-export type PdfFinding = { fault: PdfFault } | { pageCount?: number };
 
 export interface PdfPageContent extends RecognizedPage {
   /** Much of the page is a picture, whose text only recognition can read. */

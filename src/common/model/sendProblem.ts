@@ -22,7 +22,14 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['damagedPage', 'cardNumber']), page: z.number() }),
   z.object({
     code: z.literal('pdfRefused'),
-    fault: z.enum(['damaged', 'locked', 'tooManyPages', 'overServerLimit', 'unsupported']),
+    fault: z.enum([
+      'damaged',
+      'locked',
+      'tooManyPages',
+      'tooComplex',
+      'overServerLimit',
+      'unsupported',
+    ]),
     name: z.string(),
   }),
   // `detail`, `label` and `fault` are the server's own words.

@@ -11,6 +11,8 @@ export const pdfs = {
     tooLarge: (name: string): string => `${name} is over 20 MB. Import a smaller copy.`,
     tooManyPages: (name: string): string =>
       `${name} has more than 20 pages. Split it, and import each part as its own document.`,
+    tooComplex: (name: string): string =>
+      `${name} is too complex for the server to open. Open it, print it to a new PDF, and import that.`,
     overServerLimit: (name: string): string =>
       `${name} is over the size limit of the server or its proxy. Ask your administrator to allow uploads of 20 MB, then retry.`,
     unsupported: (name: string): string =>

@@ -2,9 +2,12 @@ export type PdfFault = 'notPdf' | 'damaged' | 'locked' | 'tooLarge' | 'tooManyPa
 
 export type PdfCount = { fault: PdfFault } | { pageCount: number };
 
+/** The count is absent where the file could not be opened, and only its two ends were checked. */
+export type PdfFinding = { fault: PdfFault } | { pageCount?: number };
+
 export const MAX_PDF_PAGES = 20;
 
-/** Readers allow this much before a PDF's header, and about as much after its end marker. */
+/** Viewers allow this much before a PDF's header. */
 export const PDF_MARGIN_BYTES = 1024;
 
 const textOf = (bytes: Uint8Array): string => String.fromCharCode(...Array.from(bytes));
@@ -13,13 +16,42 @@ export function hasPdfHeader(bytes: Uint8Array): boolean {
   return textOf(bytes.subarray(0, PDF_MARGIN_BYTES)).includes('%PDF-');
 }
 
+const END_MARKER = '%%EOF';
+const LAST_LETTER = END_MARKER.charCodeAt(END_MARKER.length - 1);
+
+/** Where the last end marker ends. A web server may have added a whole page of HTML after it. */
+export function findPdfEnd(bytes: Uint8Array): number | undefined {
+  for (let at = bytes.length; (at = bytes.lastIndexOf(LAST_LETTER, at - 1)) > 0;) {
+    if (textOf(bytes.subarray(at + 1 - END_MARKER.length, at + 1)) === END_MARKER) return at + 1;
+  }
+  return undefined;
+}
+
 /** What a file's two ends show. Parsers accept a download that was cut off, without its last pages. */
 export function faultAtEnds(bytes: Uint8Array): PdfFault | undefined {
   if (!hasPdfHeader(bytes)) return 'notPdf';
-  let end = bytes.length;
-  while (bytes[end - 1] === 0) end--;
-  const tail = bytes.subarray(Math.max(0, end - PDF_MARGIN_BYTES), end);
-  return textOf(tail).includes('%%EOF') ? undefined : 'damaged';
+  // Some writers leave out only the marker.
+  if (/startxref\s+\d+[\s%EO]*$/.test(textOf(bytes.subarray(-PDF_MARGIN_BYTES)))) return undefined;
+  const end = findPdfEnd(bytes);
+  if (end === undefined) return 'damaged';
+  // A file may have several markers, so one with more of the PDF after it is not the last.
+  const after = textOf(bytes.subarray(end, end + PDF_MARGIN_BYTES));
+  return /\d\s+\d+\s+obj|endstream/.test(after) ? 'damaged' : undefined;
+}
+
+/** The verdict of PDF.js, which the server and the browser both go by. */
+export async function countViewerPages(
+  opening: Promise<{ numPages: number; getPage(number: number): Promise<unknown> }>,
+): Promise<PdfCount> {
+  try {
+    const pdf = await opening;
+    if (pdf.numPages > MAX_PDF_PAGES) return { fault: 'tooManyPages' };
+    await pdf.getPage(1);
+    for (let number = 2; number <= pdf.numPages; number++) await pdf.getPage(number);
+    return { pageCount: pdf.numPages };
+  } catch (error) {
+    return { fault: (error as Error).name === 'PasswordException' ? 'locked' : 'damaged' };
+  }
 }
 
 export function isPdfFile(name: string): boolean {

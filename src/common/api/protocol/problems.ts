@@ -16,6 +16,7 @@ export const STATUS_OF_REASON = {
   pdf_damaged: 415,
   pdf_locked: 415,
   pdf_too_long: 415,
+  pdf_too_complex: 415,
   invalid_fields: 422,
   unknown_refs: 422,
   rate_limited: 429,

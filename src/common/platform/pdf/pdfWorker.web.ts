@@ -9,7 +9,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfPageContent } from '../../interfaces/pdfs';
 import type { JpegSize } from '../../interfaces/platform';
-import { MAX_PDF_PAGES, type PdfCount } from '../../utils/pdfFile';
+import { countViewerPages, type PdfCount } from '../../utils/pdfFile';
 import type { Encoded } from '../pictures/pictures.web';
 import { contentOf } from './pdfContent.web';
 import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
@@ -29,24 +29,17 @@ const viewer = {
   isLoaded: (): boolean => true,
 
   async open(file: Blob): Promise<PdfCount> {
-    try {
-      pdf = await getDocument({
-        data: await file.arrayBuffer(),
-        isEvalSupported: false,
-        disableFontFace: true,
-        useWorkerFetch: false,
-        verbosity: VerbosityLevel.ERRORS,
-        BinaryDataFactory,
-        CanvasFactory,
-        FilterFactory,
-      }).promise;
-      if (pdf.numPages > MAX_PDF_PAGES) return { fault: 'tooManyPages' };
-      await pdf.getPage(1);
-      for (let number = 2; number <= pdf.numPages; number++) await pdf.getPage(number);
-      return { pageCount: pdf.numPages };
-    } catch (error) {
-      return { fault: (error as Error).name === 'PasswordException' ? 'locked' : 'damaged' };
-    }
+    const { promise } = getDocument({
+      data: await file.arrayBuffer(),
+      isEvalSupported: false,
+      disableFontFace: true,
+      useWorkerFetch: false,
+      verbosity: VerbosityLevel.ERRORS,
+      BinaryDataFactory,
+      CanvasFactory,
+      FilterFactory,
+    });
+    return countViewerPages(promise.then((opened) => (pdf = opened)));
   },
 
   content: (number: number): Promise<PdfPageContent> => withPage(number, contentOf),

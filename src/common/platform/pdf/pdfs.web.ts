@@ -45,13 +45,15 @@ async function startWorker(waitMs: number): Promise<Running | null> {
   );
 }
 
+/** Rejects if the viewer gives no verdict in time. */
 async function openIn(
   { viewer, close }: Running,
   file: Blob,
 ): Promise<OpenPdf | { fault: PdfFault }> {
-  const opened = await within<PdfCount>(JOB_MS, viewer.open(file)).catch(
-    () => ({ fault: 'damaged' }) as const,
-  );
+  const opened = await within<PdfCount>(JOB_MS, viewer.open(file)).catch((error: unknown) => {
+    close();
+    throw error;
+  });
   if ('fault' in opened) {
     close();
     return opened;
@@ -76,8 +78,9 @@ export function createPdfs(): Pdfs {
       const fault = faultAtEnds(new Uint8Array(await blob.arrayBuffer()));
       if (fault) return { fault };
       const worker = await startWorker(IMPORT_WAITS_MS);
-      if (!worker) return {};
-      const pdf = await openIn(worker, blob);
+      const pdf = worker && (await openIn(worker, blob).catch(() => null));
+      // The server judges a file that could not be checked here.
+      if (!pdf) return {};
       if ('fault' in pdf) return pdf;
       const thumbnail = await within(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
         .catch(() => undefined)

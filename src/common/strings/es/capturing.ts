@@ -124,6 +124,8 @@ export const pdfs: Strings['pdfs'] = {
     tooLarge: (name) => `${name} pesa más de 20 MB. Importe una copia más chica.`,
     tooManyPages: (name) =>
       `${name} tiene más de 20 páginas. Divídalo e importe cada parte como un documento.`,
+    tooComplex: (name) =>
+      `${name} es demasiado complejo para el servidor. Ábralo, imprímalo como un PDF nuevo e importe ese.`,
     overServerLimit: (name) =>
       `${name} pasa el límite de tamaño del servidor o su proxy. Pida a su administrador que permita archivos de 20 MB y reintente.`,
     unsupported: (name) =>
