@@ -16,10 +16,15 @@ async function autolinking<T>(command: string, platform: string): Promise<T> {
 
 /** Expo ships Android modules already compiled, and would link those in place of patched source. */
 async function ignoredPatches({ modules, configuration }: ExpoModules): Promise<string[]> {
-  const patches = await filesIn(path.join(projectRoot, 'patches'));
+  const folder = path.join(projectRoot, 'patches');
+  const patches = await Promise.all(
+    (await filesIn(folder)).map((file) => readFile(path.join(folder, file), 'utf8')),
+  );
+  const changedFiles = patches.flatMap((patch) => patch.match(/(?<=^\+\+\+ b\/).*/gm) ?? []);
+  const usedOnAndroid = changedFiles.filter((file) => !file.includes('/ios/'));
   return modules
     .map(({ packageName }) => packageName)
-    .filter((name) => patches.some((patch) => patch.startsWith(`${name}+`)))
+    .filter((name) => usedOnAndroid.some((file) => file.startsWith(`node_modules/${name}/`)))
     .filter((name) => !configuration?.buildFromSource?.includes(name))
     .map((name) => `${name} is patched: list it in expo.autolinking.android.buildFromSource.`);
 }

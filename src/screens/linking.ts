@@ -15,7 +15,12 @@ export function forgetOpenScreen(): void {}
 
 let firstLinkTaken = false;
 
-/** Gives the link that started the app, once, and every later one. */
+/** Call for each new window. Android opens several in one process, each with a link of its own. */
+export function expectFirstLink(): void {
+  firstLinkTaken = false;
+}
+
+/** Gives the link that opened the window, once, and every later one. */
 export function watchLinks(onLink: (link: string) => void): Cancel {
   async function takeFirstLink(): Promise<void> {
     firstLinkTaken = true;

@@ -48,6 +48,9 @@ export function forgetOpenScreen(): void {
   history.replaceState(null, '', location.pathname);
 }
 
+/** A page has one window, and its link is in the address. */
+export function expectFirstLink(): void {}
+
 /** Gives each address that has a fragment, and takes the fragment out of the address bar. */
 export function watchLinks(onLink: (link: string) => void): Cancel {
   function take(link: string): void {

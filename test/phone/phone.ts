@@ -18,6 +18,16 @@ export interface Phone {
   authorities: string[];
   /** Resolves when that many bytes have crossed the link; rejects if `timeoutMs` passes first. */
   cross(bytes: number, timeoutMs: number): Promise<void>;
+  /** How long the server's first address takes to fail, given the connect timeout. */
+  waitForDeadAddress(timeoutMs: number): Promise<void>;
+  /** Of the system's own messages. */
+  language: 'en' | 'es';
+  /** What stopped the screen or JavaScript for as long as the user stayed away or a download took. */
+  freezes: string[];
+  /** The name of the drawing call at which the user next leaves the app. */
+  leavesAtGlCall: string | null;
+  /** What Android's document providers hold, by `content://` URI. */
+  providedFiles: Map<string, Buffer>;
   camera: 'present' | 'noFlash' | 'missing' | 'inUse';
   /** The rear camera's devices, and the one that is running. */
   lenses: DeviceType[];
@@ -71,6 +81,11 @@ function newPhone(): Phone {
     backgroundTask: null,
     authorities: [],
     cross: async () => {},
+    waitForDeadAddress: async () => {},
+    language: 'en',
+    freezes: [],
+    leavesAtGlCall: null,
+    providedFiles: new Map(),
     camera: 'present',
     lenses: ['wide-angle'],
     lensInUse: null,

@@ -37,7 +37,8 @@ export async function readFile(path: string, encoding: 'base64' | 'utf8'): Promi
 export function cp(from: string, to: string, callback: Callback): void {
   answer(callback, () => {
     refuseToReplaceOnIos(to);
-    fs.writeFileSync(to, fs.readFileSync(from).subarray(0, phone.diskFull ? 10 : undefined));
+    const bytes = phone.providedFiles.get(from) ?? fs.readFileSync(from);
+    fs.writeFileSync(to, bytes.subarray(0, phone.diskFull ? 10 : undefined));
     failIfDiskFull();
   });
 }

@@ -3,9 +3,11 @@ import { existsSync, readFileSync } from 'node:fs';
 import type { ClientRequest, IncomingMessage } from 'node:http';
 import { request } from 'node:https';
 import { buffer } from 'node:stream/consumers';
+import { Semaphore } from 'async-mutex';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import type { ReactNativeBlobUtilConfig } from 'react-native-blob-util';
 import { changes, phone } from '../phone';
+import { nativeSource } from './nativeSource';
 
 // blob-util's native requests, made over real TLS.
 
@@ -24,6 +26,12 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 const CHUNK_BYTES = 32 * 1024;
 const isIos = Platform.OS === 'ios';
 const tasks = new Map<string, Task>();
+/** OkHttp queues further calls. On iOS each request has a session of its own. */
+const calls = new Semaphore(isIos ? 1000 : nativeSource.callsPerHost);
+const IOS_CERTIFICATE_MESSAGE = {
+  en: 'The certificate for this server is invalid.',
+  es: 'El certificado de este servidor no es válido.',
+};
 
 changes.on('network', () => {
   if (phone.network !== 'none') return;
@@ -44,10 +52,14 @@ function bytesOf(body = ''): Buffer {
   return existsSync(path) ? readFileSync(path) : Buffer.alloc(0);
 }
 
-/** The systems' wording, which is all that the library passes on. */
+/** The systems' wording. Android's is never translated. */
 function messageOf({ code = '', message }: NodeJS.ErrnoException): string {
   if (!/CERT|SIGNATURE/.test(code)) return message;
-  if (isIos) return 'The certificate for this server is invalid.';
+  if (isIos) {
+    const number = code === 'CERT_HAS_EXPIRED' ? -1201 : -1202;
+    const suffix = nativeSource.givesIosErrorCodes ? ` (NSURLErrorDomain ${number})` : '';
+    return IOS_CERTIFICATE_MESSAGE[phone.language] + suffix;
+  }
   if (code === 'ERR_TLS_CERT_ALTNAME_INVALID') return 'Hostname localhost not verified:';
   if (code === 'CERT_HAS_EXPIRED') return 'Chain validation failed';
   return 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.';
@@ -63,6 +75,9 @@ async function cross(task: Task, bytes: number): Promise<void> {
 
 async function send(task: Task, url: string): Promise<IncomingMessage> {
   const { method, body, options } = task;
+  // OkHttp tries one address at a time, and iOS races them.
+  const connectMs = Math.min(options.timeout || DEFAULT_TIMEOUT_MS, nativeSource.longestConnectMs);
+  if (!isIos) await phone.waitForDeadAddress(connectMs);
   await cross(task, 0);
   if (task.cancelled) throw new Error('Canceled');
   if (phone.network === 'none') throw new Error('The Internet connection appears to be offline.');
@@ -95,9 +110,12 @@ export function fetchBlob(
   callback: (error: string | null, encoding?: string, data?: string, info?: object) => void,
 ): void {
   const task: Task = { options, method, headers, body: bytesOf(body), cancelled: false };
+  // A queued call waits for the link too.
+  task.crossing = calls.isLocked();
   tasks.set(taskId, task);
-  send(task, url)
-    .then(async (response) => {
+  calls
+    .runExclusive(async () => {
+      const response = await send(task, url);
       const status = response.statusCode;
       // Header names keep the server's own spelling.
       const raw = response.rawHeaders;

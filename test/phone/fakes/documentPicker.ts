@@ -1,16 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import type { DocumentPickerResult } from 'expo-document-picker';
-import { folders } from '../phone';
+import type { DocumentPickerOptions, DocumentPickerResult } from 'expo-document-picker';
+import { Platform } from 'react-native';
+import { folders, iosTemporaryFolder, phone } from '../phone';
 import { writeFile } from './cache';
+import { getBundleId } from './deviceInfo';
 
-/** What the user picks next. With nothing here, they back out. */
-export const documentPicker: { file?: { name: string; bytes: Buffer } } = {};
+/** What the user picks next. With nothing here, they back out. An Android provider may hide a size. */
+export const documentPicker: { file?: { name: string; bytes: Buffer; hidesSize?: boolean } } = {};
 
-export async function getDocumentAsync(): Promise<DocumentPickerResult> {
+const toUri = (path: string): string => `file://${encodeURI(path)}`;
+
+export async function getDocumentAsync({
+  copyToCacheDirectory = true,
+}: DocumentPickerOptions): Promise<DocumentPickerResult> {
   const { file } = documentPicker;
   if (!file) return { canceled: true, assets: null };
-  const path = `${folders.CacheDir}/DocumentPicker/${randomUUID()}.pdf`;
-  writeFile(path, file.bytes);
-  const asset = { uri: `file://${encodeURI(path)}`, name: file.name, lastModified: 0 };
-  return { canceled: false, assets: [asset] };
+  const { name, bytes, hidesSize } = file;
+  let uri = `content://drive/${randomUUID()}`;
+  if (Platform.OS === 'ios') {
+    uri = toUri(writeFile(`${iosTemporaryFolder}/${getBundleId()}-Inbox/${name}`, bytes));
+  } else phone.providedFiles.set(uri, bytes);
+
+  if (copyToCacheDirectory) {
+    if (Platform.OS === 'android') phone.freezes.push('a download on the UI thread');
+    uri = toUri(writeFile(`${folders.CacheDir}/DocumentPicker/${randomUUID()}.pdf`, bytes));
+  }
+  const size = hidesSize ? undefined : bytes.length;
+  return { canceled: false, assets: [{ uri, name, size, lastModified: 0 }] };
 }

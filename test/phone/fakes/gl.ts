@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { renderPixels } from '../../../src/common/platform/pictures/renderPixels';
 import { sharp } from '../../host';
-import { phone } from '../phone';
+import { phone, setAppState } from '../phone';
 import { pathOfFileUri, writeToCache } from './cache';
 import { pixelsSaved } from './imageManipulator';
+import { nativeSource } from './nativeSource';
 
 // expo-gl's headless context, with the faults read in its source. It cannot compile a shader, so
 // `drawArrays` does what the page shader does; e2e/pageShader.spec.ts runs the real one.
@@ -17,6 +18,9 @@ const IGNORED = `shaderSource compileShader attachShader bindAttribLocation link
   texParameteri bindBuffer bufferData enableVertexAttribArray vertexAttribPointer bindFramebuffer
   viewport enable disable clearColor uniform1i`.split(/\s+/);
 const CREATED = 'createProgram createShader createBuffer createFramebuffer'.split(' ');
+/** These wait for the GL thread. */
+const BLOCKING =
+  'getProgramParameter getUniformLocation checkFramebufferStatus getError readPixels'.split(' ');
 
 interface Texture {
   width: number;
@@ -138,11 +142,38 @@ function createContext() {
 
 type Context = ReturnType<typeof createContext>;
 
+/**
+ * iOS runs no call while the app is inactive, and JavaScript hears of that only in its next turn. As
+ * published, a blocking call then waits for the user. Patched, it and all later calls do nothing.
+ */
+function stopWhileInactive(context: Context): Context {
+  let hasLeft = false;
+  let isLost = false;
+  function call(name: string, run: () => unknown): unknown {
+    if (name === phone.leavesAtGlCall) {
+      [phone.leavesAtGlCall, hasLeft] = [null, true];
+      setTimeout(() => setAppState('background'));
+    }
+    if (BLOCKING.includes(name) && (hasLeft || phone.appState !== 'active')) {
+      if (nativeSource.losesInactiveGlContext) isLost = true;
+      else phone.freezes.push(`${name} while inactive`);
+    }
+    return isLost ? 0 : run();
+  }
+  const members = Object.entries(context).map(([name, member]: [string, unknown]) => [
+    name,
+    typeof member === 'function'
+      ? (...given: unknown[]) => call(name, () => member(...given))
+      : member,
+  ]);
+  return Object.fromEntries(members);
+}
+
 export const GLView = {
   async createContextAsync(): Promise<Context> {
     if (phone.graphicsFail) throw new Error('GL is currently not available.');
     phone.imagesInMemory++;
-    return createContext();
+    return Platform.OS === 'ios' ? stopWhileInactive(createContext()) : createContext();
   },
 
   async destroyContextAsync(): Promise<boolean> {

@@ -14,9 +14,9 @@ import type { Files, Picture } from '../../interfaces/platform';
 /** Deadlines are the caller's. The library's own is 60 s of silence, and iOS reads 0 as that. */
 const NO_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
-/** The library passes on the system's message and drops its code. */
+/** Android's messages, which are never translated, or the codes that the patch adds on iOS. */
 const CERTIFICATE_MESSAGE =
-  /certificate|CertPath|Chain validation failed|Hostname .+ not verified|(SSL|TLS) error/;
+  /certificate|CertPath|Chain validation failed|Hostname .+ not verified|NSURLErrorDomain -120[0-6]/;
 
 let slices = 0;
 

@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
-import { AppState, Platform } from 'react-native';
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
 import { renderAndRelease, save, toJpeg } from './images';
-import { createPageShader, type Drawing } from './pageShader';
+import type { Drawing, PageShader } from './pageShader';
 import { partShown } from './partShown';
+import { openSurface, type Surface } from './surface';
 import type { Box, Photo, Pixels } from '../../interfaces/pixels';
 import type { Jpeg } from '../../interfaces/platform';
 
@@ -40,36 +39,29 @@ async function cutOut(image: ImageRef, part: Box, width: number, height: number)
   return save(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
 }
 
-/** iOS ends an app that draws in the background, and expo-gl blocks JavaScript while it is inactive. */
-function whenAllowedToDraw(): Promise<void> {
-  return new Promise((resolve) => {
-    if (Platform.OS !== 'ios' || AppState.currentState === 'active') return resolve();
-    const watch = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      watch.remove();
-      resolve();
-    });
-  });
-}
-
-function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
-  const shader = createPageShader(gl);
-
-  async function draw(cut: Jpeg, part: Box, drawing: Drawing): Promise<WebGLFramebuffer> {
-    try {
-      await whenAllowedToDraw();
+function photoOf(image: ImageRef, surface: Surface): Photo {
+  /** `take` runs in the same turn as the drawing. */
+  const draw = <Result>(
+    cut: Jpeg,
+    part: Box,
+    drawing: Drawing,
+    take: (shader: PageShader, framebuffer: WebGLFramebuffer) => Result,
+  ): Promise<Result> =>
+    surface
       // expo-gl takes a file where a browser takes an element.
-      return shader.draw({ localUri: cut.uri } as unknown as TexImageSource, part, drawing);
-    } finally {
-      cut.release();
-    }
-  }
+      .run((shader) =>
+        take(
+          shader,
+          shader.draw({ localUri: cut.uri } as unknown as TexImageSource, part, drawing),
+        ),
+      )
+      .finally(cut.release);
 
   const steps: Pick<Photo, 'sample' | 'render'> = {
     async sample(part, widthPx, heightPx) {
       const cut = await cutOut(image, part, widthPx, heightPx);
-      await draw(cut, [0, 0, 1, 1], { ...UNCHANGED, widthPx, heightPx });
-      return shader.read(widthPx, heightPx);
+      const drawing = { ...UNCHANGED, widthPx, heightPx };
+      return draw(cut, [0, 0, 1, 1], drawing, (shader) => shader.read(widthPx, heightPx));
     },
 
     async render(render, thumbnailSize) {
@@ -81,9 +73,10 @@ function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
         await cutOut(image, part, shrunk(width), shrunk(height)),
         [left / image.width, top / image.height, width / image.width, height / image.height],
         render,
+        (_shader, drawn) => drawn,
       );
       // iOS picks the wrong framebuffer unless it is named. `flip` means that the top row is first.
-      const { localUri } = await GLView.takeSnapshotAsync(gl, {
+      const { localUri } = await surface.takeSnapshot({
         framebuffer,
         rect: { x: 0, y: 0, width: widthPx, height: heightPx },
         flip: true,
@@ -111,30 +104,22 @@ function photoOf(image: ImageRef, gl: ExpoWebGLRenderingContext): Photo {
     heightPx: image.height,
     sample: (...wanted) => oneAtATime.runExclusive(() => steps.sample(...wanted)),
     render: (...wanted) => oneAtATime.runExclusive(() => steps.render(...wanted)),
-    close: () => void oneAtATime.runExclusive(() => release(image, gl)),
+    close: () =>
+      void oneAtATime.runExclusive(() => {
+        image.release();
+        surface.close();
+      }),
   };
-}
-
-function release(image: ImageRef, gl: ExpoWebGLRenderingContext | undefined): void {
-  image.release();
-  // A context that will not go is freed with the app.
-  if (gl)
-    void whenAllowedToDraw()
-      .then(() => GLView.destroyContextAsync(gl))
-      .catch(() => undefined);
 }
 
 export function createPixels(): Pixels {
   return {
     async open({ uri }) {
       const image = await decodeUpright(uri);
-      let gl: ExpoWebGLRenderingContext | undefined;
       try {
-        await whenAllowedToDraw();
-        gl = await GLView.createContextAsync();
-        return photoOf(image, gl);
+        return photoOf(image, await openSurface());
       } catch (error) {
-        release(image, gl);
+        image.release();
         throw error;
       }
     },

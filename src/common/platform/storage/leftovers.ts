@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { getBundleId } from 'react-native-device-info';
 import { fs, remove } from './disk';
 
 const PICKER_FOLDER = 'react-native-image-crop-picker';
@@ -13,6 +14,7 @@ function places(): [folder: string, names: RegExp][] {
   return [
     [temporary, isIos ? /^[\dA-F-]{36}\.jpe?g$/ : /^VisionCamera_/],
     [`${temporary}/${PICKER_FOLDER}`, ANY],
+    [`${temporary}/${getBundleId()}-Inbox`, ANY],
     [`${CacheDir}/ImageManipulator`, ANY],
     [`${CacheDir}/DocumentPicker`, ANY],
     [`${CacheDir}/GLView`, ANY],
