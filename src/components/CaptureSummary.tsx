@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../common/model/capture';
+import type { FieldDef } from '../common/model/docTypes';
 import { summarize } from '../common/format/summary';
 import { space } from '../common/theme';
 import { Icon } from './Icon';
@@ -31,13 +32,15 @@ export function CaptureThumbnail({
 
 interface Props {
   capture: Capture;
+  /** Those of its kind. */
+  fields?: FieldDef[];
   /** Further lines, such as its state. */
   children: ReactNode;
 }
 
-export function CaptureSummary({ capture, children }: Props): ReactNode {
+export function CaptureSummary({ capture, fields, children }: Props): ReactNode {
   const textScale = useTextScale();
-  const { title, amount, facts } = summarize(capture);
+  const { title, amount, facts } = summarize(capture, fields);
   return (
     <View style={[styles.summary, { flexBasis: LEAST_WIDTH * textScale }]}>
       <View style={styles.headline}>

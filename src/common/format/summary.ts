@@ -1,6 +1,8 @@
 import type { Capture } from '../model/capture';
+import type { FieldDef } from '../model/docTypes';
+import { findNetCents, findPaperDay } from '../model/documentFacts';
 import { KINDS } from '../model/kinds';
-import { formatCents, parseMoney } from '../model/money';
+import { formatCents } from '../model/money';
 import { strings } from '../strings';
 import { isDay } from '../utils/days';
 import { formatShortDay } from './time';
@@ -31,11 +33,11 @@ function keyFields(capture: Capture): string[] {
 }
 
 /** A draft's amount may be half typed, and is then left out. */
-function amountOf({ fieldValues, refund }: Capture): string | undefined {
-  const money = parseMoney(fieldValues.total ?? fieldValues.amount ?? '');
-  if (!('cents' in money)) return undefined;
-  const amount = formatCents(money.cents).replace(/\B(?=(\d{3})+\.)/g, ',');
-  return refund ? strings().refund.amount(amount) : amount;
+function amountOf(capture: Capture, fields: FieldDef[]): string | undefined {
+  const cents = findNetCents(capture, fields);
+  if (cents === undefined) return undefined;
+  const amount = formatCents(Math.abs(cents)).replace(/\B(?=(\d{3})+\.)/g, ',');
+  return capture.refund ? strings().refund.amount(amount) : amount;
 }
 
 function startOf(note: string): string {
@@ -43,26 +45,27 @@ function startOf(note: string): string {
   return letters.slice(0, LONGEST_NOTE).join('') + (letters.length > LONGEST_NOTE ? '…' : '');
 }
 
-export function summarize(capture: Capture): Summary {
+/** Without its kind's `fields`, only an amount or a day under a default key is found. */
+export function summarize(capture: Capture, fields: FieldDef[] = []): Summary {
   const { kind, fieldValues, pages, corrects, refund } = capture;
   const [key, reference] = keyFields(capture).filter((text) => text.trim());
   const pdf = pages[0]?.pdf;
   // An administrator may have replaced every default field.
   const other = Object.values(fieldValues).find((text) => text.trim() && !isDay(text));
   const pageCount = pdf?.pageCount ?? pages.length;
-  const day = fieldValues.date ?? fieldValues.receivedDate ?? '';
+  const day = findPaperDay(capture, fields);
   const facts = [
     corrects && strings().status.correction,
     refund && strings().refund.label,
     strings().kinds[kind],
     reference,
-    isDay(day) && formatShortDay(day).replace(' ', NO_BREAK),
+    day && formatShortDay(day).replace(' ', NO_BREAK),
     pageCount > 1 && strings().pages.count(pageCount).replace(' ', NO_BREAK),
     key && startOf(textToShow(fieldValues.note ?? '')),
   ];
   return {
     title: key ?? (other ? startOf(textToShow(other)) : (pdf?.name ?? strings().summary.untitled)),
-    amount: amountOf(capture),
+    amount: amountOf(capture, fields),
     facts: facts.filter(Boolean).join(' · '),
   };
 }

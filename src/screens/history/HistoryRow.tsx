@@ -15,7 +15,7 @@ import { StatusLine } from '../../components/StatusLine';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import { useServices } from '../shared/services';
+import { useFields, useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 
 interface Props {
@@ -31,6 +31,7 @@ interface Props {
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { capture, replaced, onView, onCorrect } = props;
   const { files, snackbar } = useServices().platform;
+  const fields = useFields(capture.kind);
   const { largeText } = useBreakpoints();
   const { id, kind, pages, serverDocId, unsentVersion, lost } = capture;
   // The summary says that it is a correction, and a second id would only crowd the row.
@@ -45,7 +46,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
         style={styles.document}
       >
         <CaptureThumbnail capture={capture} open={files.open} />
-        <CaptureSummary capture={capture}>
+        <CaptureSummary capture={capture} fields={fields}>
           <View style={correctable && styles.besidePencil}>
             <StatusLine
               glyph={lost ? TriangleAlert : CircleCheck}

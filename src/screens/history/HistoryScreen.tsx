@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../common/utils/days';
 import type { Capture } from '../../common/model/capture';
-import { matchesSearch, searchTextOf } from '../../common/format/historySearch';
+import { makeSearchTexts, matchesSearch } from '../../common/format/historySearch';
 import { formatDay } from '../../common/format/time';
 import { arrivalOf, history } from '../../common/queries/captures';
 import { strings, type Strings } from '../../common/strings';
@@ -37,7 +37,7 @@ function byDay(sent: Capture[], today: string): Section[] {
 /** The texts to search are made at the first key, and not again for the next. */
 function useMatches(sent: Capture[], query: string): Capture[] {
   const searching = query !== '';
-  const texts = useMemo(() => (searching ? sent.map(searchTextOf) : undefined), [searching, sent]);
+  const texts = useMemo(() => (searching ? makeSearchTexts(sent) : undefined), [searching, sent]);
   return useMemo(() => {
     const matches = matchesSearch(query);
     return texts ? sent.filter((_, at) => matches(texts[at] ?? '')) : sent;

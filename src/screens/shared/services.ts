@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Capture } from '../../common/model/capture';
+import { docTypeOf, type DocKind, type FieldDef } from '../../common/model/docTypes';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import {
   arrivalOf,
@@ -23,6 +24,10 @@ export function useServices(): Services {
 
 export function useAccount(): Account | null {
   return useStore(useServices().session.state, (state) => state.account);
+}
+
+export function useFields(kind: DocKind): FieldDef[] | undefined {
+  return docTypeOf(useAccount(), kind)?.fields;
 }
 
 export function usePause(): Pause | null {
