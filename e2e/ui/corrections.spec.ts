@@ -48,7 +48,7 @@ test('a refund with a listed job and a fixed choice is sent, found in History an
     /Depot−42\.50Refund · Receipt · Job 2401 Café Müller/,
   ]);
 
-  await app.tap('Send a correction');
+  await app.tap('Fix this document');
   await expect(app.thumbnails).toHaveCount(1);
   await expect(app.text('Possible duplicate')).toBeHidden();
   await app.fill({ Total: '24.50' });
@@ -64,5 +64,5 @@ test('a refund with a listed job and a fixed choice is sent, found in History an
 
   await app.goTo('History');
   await expect(app.historyItems.nth(1)).toContainText('Replaced by a correction.');
-  await expect(app.button('Send a correction')).toHaveCount(2);
+  await expect(app.button('Fix this document')).toHaveCount(2);
 });

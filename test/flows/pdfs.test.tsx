@@ -34,7 +34,7 @@ test('a phone refuses a locked PDF by name, sends and corrects another, and late
   expect(readFileSync(pdfPath).equals(bytes)).toBe(true);
 
   await tap(/^History/);
-  await tap(/^Send a correction/);
+  await tap('Fix this document');
   await see('June 5%.pdf');
   await fill({ Amount: '2.00' });
   await tap('Save to outbox');

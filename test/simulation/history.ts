@@ -52,11 +52,22 @@ export class History {
       (version) => version && sameContent(own, phone.disk.contentOf(version)),
     );
     time.require(isKept, "the user's version is the office's, or is kept beside it");
-    time.require(after.unsentVersion || !before.unsentVersion, 'a flag outlasts a second sending');
-    if (!after.unsentVersion || before.unsentVersion) return;
+    if (before.unsentVersion) return this.checkLateEdits(intention, after);
+    if (!after.unsentVersion) return;
     time.reach('flagged as differing', true);
     time.require(intention.reopened, 'only an edited item is flagged');
     intention.unsent = own;
+    intention.unsentBeside = phone.disk.contentOf(after);
+  }
+
+  /** A flagged item has arrived again after a restore, perhaps in a newer version. */
+  private checkLateEdits(intention: Intention, after: Capture): void {
+    const { time, phone } = this;
+    const office = phone.disk.contentOf(after);
+    if (sameContent(office, intention.unsentBeside))
+      return time.require(after.unsentVersion, 'a flag outlasts a second sending');
+    intention.unsentBeside = office;
+    intention.unsent = after.unsentVersion && phone.disk.contentOf(after.unsentVersion);
   }
 
   private checkStaysSent(intention: Intention, before: Capture, after: Capture): void {

@@ -23,6 +23,8 @@ export interface Intention {
   sent?: boolean;
   /** The version that the user had made when an earlier one turned out to have arrived. */
   unsent?: Content;
+  /** What the office had at that time. */
+  unsentBeside?: Content;
   corrects?: string;
 }
 

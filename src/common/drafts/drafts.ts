@@ -5,6 +5,7 @@ import { lastFourOf } from '../model/cardNumbers';
 import { dayOf } from '../utils/days';
 import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
+import { changesNothing } from '../model/correction';
 import { pageToAskAbout, withoutOriginals } from '../model/page';
 import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
@@ -24,6 +25,8 @@ export type SaveResult =
   /** The user retakes the page, or keeps it anyway. */
   | { outcome: 'unreadablePage'; pageIndex: number }
   | { outcome: 'noPages' }
+  /** A correction that says what the office has. It goes away once its form is left. */
+  | { outcome: 'unchanged' }
   /** The server no longer offers this kind to this user. The draft is kept. */
   | { outcome: 'kindUnavailable' };
 
@@ -103,6 +106,7 @@ export function createDrafts(
     }
 
     if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
+    if (changesNothing(draft)) return [{ outcome: 'unchanged' }, draft];
     const pageIndex = pageWithCardNumber(draft);
     if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
     const unreadable = pageToAskAbout(draft.pages);
@@ -114,6 +118,8 @@ export function createDrafts(
       lists,
     );
     if (Object.keys(errors).length > 0) return [{ outcome: 'invalid', errors }, draft];
+    const checked = { ...draft, fieldValues: values };
+    if (changesNothing(checked)) return [{ outcome: 'unchanged' }, checked];
 
     const { serverTypeId, routeQueueId } = docType;
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { contentSchema } from './content';
 import { docKindSchema, listEntrySchema } from './docTypes';
 import { letterheadSchema } from './learnedNames';
 import { fileNamesOfPage, pageSchema, type Page } from './page';
@@ -53,6 +54,8 @@ export const captureSchema = z.object({
   routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
+  /** On a correction until it is saved: what the office has. */
+  correctionBasis: z.optional(contentSchema),
   /** The business's name and marks as they were read, under which Save learns a corrected name. */
   letterhead: z.optional(letterheadSchema),
   /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
@@ -81,6 +84,8 @@ export const captureSchema = z.object({
   receivedAt: z.optional(instant),
   /** Edits that came too late. A sent capture's own values and pages are the office's. */
   unsentVersion: z.optional(versionSchema),
+  /** What the office had beside `unsentVersion`, while the capture is sent again and may be edited. */
+  unsentBasis: z.optional(contentSchema),
   deletedTooLate: z.optional(z.boolean()),
   /** The server lacks all or part of it, and the phone has no pages to send again. */
   lost: z.optional(z.boolean()),

@@ -1,4 +1,5 @@
 import { versionOf, type Capture, type Owner, type Page, type Version } from './capture';
+import { addsNothingTo, describeContent } from './content';
 import type { DocKind, FieldValues } from './docTypes';
 import { newDraft } from './transitions';
 
@@ -25,10 +26,10 @@ export function versionToCorrect(original: SentDocument, sent: Capture | undefin
   return { ...version, pages: version.pages.filter(isLate) };
 }
 
-/** A new draft that starts as `version`. Reading a new page replaces only unconfirmed values. */
+/** A new draft that starts as `version`, where the office has `sent`. Reading a new page replaces only unconfirmed values. */
 export function correctionOf(
   original: Owner & Pick<Capture, 'kind' | 'serverDocId' | 'letterhead'>,
-  version: Version,
+  { version, sent }: Record<'version' | 'sent', Version>,
   newId: () => string,
   now: number,
 ): Capture {
@@ -39,6 +40,7 @@ export function correctionOf(
     ...versionOf(version),
     touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
     corrects: original.serverDocId,
+    correctionBasis: describeContent(sent),
     letterhead: original.letterhead,
     // The first document has claimed the old page ids.
     pages: pages.map((page) => ({
@@ -48,6 +50,11 @@ export function correctionOf(
       awaitsSuggestions: false,
     })),
   };
+}
+
+/** Whether this is an unsaved correction that would tell the office nothing new. */
+export function changesNothing(draft: Capture): boolean {
+  return draft.correctionBasis !== undefined && addsNothingTo(draft.correctionBasis, draft);
 }
 
 /** The document with this id, or the last of the corrections that followed it, sent or not. */

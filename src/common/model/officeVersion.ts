@@ -1,4 +1,6 @@
 import type { Capture } from './capture';
+import { describeContent } from './content';
+import { updateLateEdits } from './lateEdits';
 
 /** What the server says that it holds for a request id. */
 export interface OfficeVersion {
@@ -39,7 +41,7 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
   const pages = office.uploadedRefs.flatMap(
     (ref) => onPhone.find((page) => page.uploadedRef === ref) ?? [],
   );
-  return {
+  const known = {
     ...capture,
     serverDocId: office.serverDocId,
     receivedAt: new Date(office.receivedAt).toISOString(),
@@ -47,5 +49,9 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
     // The office does not know whether the user turned Refund off, or never touched it.
     ...(!sameSign(capture, office) && { refund: office.refund, refundSuggested: undefined }),
     pages: pages.length === office.uploadedRefs.length ? pages : [],
+    unsentBasis: undefined,
   };
+  const { state, unsentVersion: edits } = capture;
+  const basis = state === 'sent' ? describeContent(capture) : capture.unsentBasis;
+  return edits && basis ? { ...known, unsentVersion: updateLateEdits(edits, basis, known) } : known;
 }

@@ -8,6 +8,7 @@ import {
   type Owner,
   type Routing,
 } from './capture';
+import { describeContent } from './content';
 import { KINDS } from './kinds';
 import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
 import { withoutOriginals } from './page';
@@ -80,6 +81,7 @@ export function queue(
     fieldValues,
     suggestedKeys: capture.suggestedKeys.filter((key) => key in fieldValues),
     routing,
+    correctionBasis: undefined,
     attemptCount: 0,
     automaticRetries: 0,
   });
@@ -144,7 +146,9 @@ export function markDeleted(capture: Capture): Capture | undefined {
     listEntries: undefined,
     readValues: undefined,
     letterhead: undefined,
+    correctionBasis: undefined,
     unsentVersion: undefined,
+    unsentBasis: undefined,
   });
 }
 
@@ -164,10 +168,15 @@ export function markSent(
     ...NO_FAILURE,
     doubt: undefined,
     sentAt: instantOf(now),
-    unsentVersion: differs ? lateEdits : capture.unsentVersion,
+    ...(differs && { unsentVersion: lateEdits }),
     deletedPageIds: undefined,
     deletedTooLate: deleted || undefined,
   });
+}
+
+/** Accepts the office's version in place of the edits that came too late. */
+export function dismissLateEdits(capture: Capture): Capture | undefined {
+  return move(capture, ['sent', ...UNSENT], { unsentVersion: undefined, unsentBasis: undefined });
 }
 
 /** Queues a document that the server has lost, or only the pages with `damagedRefs`. */
@@ -177,6 +186,7 @@ export function sendAgain(capture: Capture, damagedRefs?: string[]): Capture | u
   return move(capture, ['sent'], {
     state: 'queued',
     sentAt: undefined,
+    unsentBasis: capture.unsentVersion && describeContent(capture),
     attemptCount: 0,
     automaticRetries: 0,
     pages: capture.pages.map((page) =>

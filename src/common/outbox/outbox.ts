@@ -3,9 +3,10 @@ import {
   correctionOf,
   latestVersion,
   versionToCorrect,
+  versionWithoutPages,
   type SentDocument,
 } from '../model/correction';
-import { markDeleted, reopen, retry } from '../model/transitions';
+import { dismissLateEdits, markDeleted, reopen, retry } from '../model/transitions';
 import type { Observable } from '../utils/observable';
 import type { Cancel } from '../interfaces/platform';
 import type { SessionState } from '../session/sessionState';
@@ -16,6 +17,7 @@ import type { PauseState } from './pauseMonitor';
 import { createSender } from './sender';
 import { createServerChecks, type ServerChecks } from './serverChecks';
 import { settleDeletes } from './settleDeletes';
+import { dropUnchangedCorrections } from './unchangedCorrections';
 import { ownCaptures } from '../queries/captures';
 
 export type ActionResult =
@@ -43,8 +45,10 @@ export interface Outbox {
   /** Settles deletes and doubts, and queues again what the server has lost. It never rejects. */
   checkWithServer(): Promise<void>;
   onLateArrival: ServerChecks['onLateArrival'];
-  /** While its form is open, a draft in doubt stays a draft. */
+  /** While its form is open, a draft in doubt stays a draft, and an unchanged correction stays. */
   keepDraftOpen(id: string): Cancel;
+  /** Removes the unchanged corrections that were open when the app was killed. It never rejects. */
+  dropUnchangedCorrections(): Promise<void>;
   /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
   /** Moves a sent item's `unsentVersion` to a new draft that corrects it, and resolves with its id. */
@@ -103,9 +107,10 @@ export function createOutbox(context: OutboxContext): Outbox {
       if (latest && !latest.serverDocId) unsent = latest;
       if (!account || unsent) return [];
       const version = versionToCorrect(original, latest);
+      const sent = latest ?? versionWithoutPages(original);
       return [
-        correctionOf(latest ?? { ...account, ...original }, version, newId, clock.now()),
-        latest?.unsentVersion && { ...latest, unsentVersion: undefined },
+        correctionOf(latest ?? { ...account, ...original }, { version, sent }, newId, clock.now()),
+        latest?.unsentVersion && dismissLateEdits(latest),
       ];
     });
     return correction ?? unsent;
@@ -129,8 +134,22 @@ export function createOutbox(context: OutboxContext): Outbox {
     state: pauseMonitor.state,
     checkWithServer: () => checks.check('all'),
     onLateArrival: checks.onLateArrival,
-    keepDraftOpen: checks.keepDraftOpen,
     startCorrection,
+
+    keepDraftOpen(id) {
+      const close = checks.keepDraftOpen(id);
+      return () => {
+        close();
+        if (captures.get(id)?.corrects)
+          void dropUnchangedCorrections(context, [id], checks.isClosed);
+      };
+    },
+
+    async dropUnchangedCorrections() {
+      await captures.whenLoaded();
+      const ids = ownUnsent().flatMap(({ id, corrects }) => (corrects ? id : []));
+      if (ids.length > 0) await dropUnchangedCorrections(context, ids, checks.isClosed);
+    },
 
     start() {
       const stopping = new AbortController();
@@ -193,7 +212,7 @@ export function createOutbox(context: OutboxContext): Outbox {
     },
 
     async dismissDifference(id) {
-      await updateOwn(id, (capture) => ({ ...capture, unsentVersion: undefined }));
+      await updateOwn(id, dismissLateEdits);
     },
 
     async draftCorrection(id) {

@@ -37,6 +37,8 @@ export interface ServerChecks {
   checkBeforeEdit(capture: Capture): Promise<void>;
   /** Until this is cancelled, checks leave the draft alone, even if the server has it. */
   keepDraftOpen(id: string): Cancel;
+  /** Whether no screen keeps the draft open. */
+  isClosed(id: string): boolean;
   /** Reports the signed-in user's late arrivals, while the app is in view. */
   onLateArrival(listener: (arrival: LateArrival) => void): Cancel;
 }
@@ -130,6 +132,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
 
   return {
     check,
+    isClosed,
 
     onLateArrival(listener) {
       listeners.add(listener);

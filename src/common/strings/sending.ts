@@ -31,7 +31,11 @@ export const outbox = {
     'It was sent once, but the server needs it again. Deleting it from this device cannot be undone.',
   deleteDocument: 'Delete document',
   sendCorrection: 'Send as correction',
+  sentMeanwhile: 'It has been sent',
   dismiss: 'Dismiss',
+  dismissTitle: 'Delete your changes?',
+  dismissBody: 'The office keeps its earlier version. Deleting your changes cannot be undone.',
+  deleteChanges: 'Delete my changes',
   deletedTooLate: 'A document that you deleted had already reached the office. It is in History.',
   arrivedAfterAll: 'A document that was not confirmed did reach the office. It is in History.',
   editedTooLate: 'The office already has an earlier version. Your changes are in the Outbox.',
@@ -89,10 +93,11 @@ export const historySearch = {
 } as const;
 
 export const correction = {
-  send: 'Send a correction',
+  send: 'Fix this document',
   underWay: 'A correction of this document is already in the Outbox.',
   replaced: 'Replaced by a correction.',
-  caption: 'Correct',
+  caption: 'Fix',
+  unchanged: 'Nothing changed, so nothing was sent.',
   needsPages: 'It has no pages yet. Add them with the plus below.',
 } as const;
 

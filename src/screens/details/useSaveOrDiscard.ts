@@ -67,6 +67,9 @@ export function useSaveOrDiscard({
       case 'saved':
         // `useOpenDraft` has already gone Home, since the capture is no longer a draft.
         return platform.snackbar.show(words().saved);
+      case 'unchanged':
+        platform.snackbar.show(strings().correction.unchanged);
+        return navigation.goBack();
       case 'invalid':
         return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
       case 'cardInField':

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/model/docTypes';
@@ -63,6 +63,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const [dialog, ask] = useDialog();
   const { largeText } = useBreakpoints();
   useFreshProfile();
+  // Not at launch: only once the screens are up is it known which draft a reload has opened.
+  useEffect(() => void services.outbox.dropUnchangedCorrections(), [services]);
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
 
   async function begin(kind: DocKind): Promise<void> {

@@ -3,7 +3,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture, CaptureState } from '../../common/model/capture';
 import { statusOf } from '../../common/format/status';
-import { summarize, summaryText } from '../../common/format/summary';
+import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import type { ActionResult } from '../../common/outbox/outbox';
@@ -12,7 +12,6 @@ import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';
 import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
-import type { Question } from '../../components/Dialog';
 import type { Glyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import {
@@ -35,6 +34,7 @@ import type { Navigation } from '../routes';
 import { useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
+import type { Asked } from './RowQuestion';
 
 const words = (): Strings['outbox'] => strings().outbox;
 const GLYPHS: Record<CaptureState, Glyph> = {
@@ -50,17 +50,9 @@ interface Props {
   capture: Capture;
   pause: Pause | null;
   time: LocalTime;
-  ask(question: Question): void;
+  ask(asked: Asked): void;
   onView(id: string): void;
 }
-
-function deleteWarning({ doubt, serverDocId }: Capture): string {
-  if (serverDocId) return words().deleteSentBefore;
-  return doubt ? words().deleteInDoubt : words().deleteBody;
-}
-
-const startedText = ({ capture, time }: Props): string =>
-  words().started(formatMoment(capture.createdAt, time.today));
 
 function useActions(props: Props): { actions: Action[]; busy: boolean } {
   const { capture, ask } = props;
@@ -96,25 +88,14 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
     label: strings().delete,
     glyph: Trash,
     look: 'destructive',
-    onPress: () =>
-      ask({
-        title: words().deleteTitle(strings().kinds[kind]),
-        body: `${summaryText(capture)}\n${startedText(props)}\n\n${deleteWarning(capture)}`,
-        actions: [
-          {
-            label: words().deleteDocument,
-            look: 'destructive',
-            onPress: () => void perform(outbox.delete(id)),
-          },
-        ],
-      }),
+    onPress: () => ask({ id, about: 'delete' }),
   };
   const review: Action[] = [
     {
       label: words().sendCorrection,
       onPress: () => void alertIfFails(outbox.draftCorrection(id)).then(openDraft),
     },
-    { label: words().dismiss, onPress: () => void alertIfFails(outbox.dismissDifference(id)) },
+    { label: words().dismiss, onPress: () => ask({ id, about: 'dismiss' }) },
   ];
   const byState: Record<CaptureState, Action[]> = {
     draft: [edit, remove],
@@ -153,7 +134,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           <View style={styles.last}>
             <View style={styles.state}>
               <Text variant="secondary" color="secondary">
-                {startedText(props)}
+                {words().started(formatMoment(capture.createdAt, time.today))}
               </Text>
               <StatusLine tone={tone} glyph={glyph} label={label} />
               {detail && <Text variant="secondary">{detail}</Text>}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Capture } from '../../common/model/capture';
@@ -24,9 +24,9 @@ import {
 } from '../shared/services';
 import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
-import { useDialog } from '../shared/useDialog';
 import { usePageViewer } from '../shared/usePageViewer';
 import { OutboxRow } from './OutboxRow';
+import { RowQuestion, type Asked } from './RowQuestion';
 
 const words = (): Strings['outbox'] => strings().outbox;
 
@@ -40,7 +40,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const pause = usePause();
   const time = useLocalTime();
   const alertIfFails = useStorageAlert();
-  const [dialog, ask] = useDialog();
+  const [asked, ask] = useState<Asked>();
   const [viewer, view] = usePageViewer(asInOutbox);
   const anySaved = unsent > draft;
 
@@ -117,7 +117,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
           <EmptyState glyph={Inbox} title={words().emptyTitle} body={words().emptyBody} />
         </Content>
       )}
-      {dialog}
+      {asked && <RowQuestion {...asked} today={time.today} onClose={() => ask(undefined)} />}
       {viewer}
     </Screen>
   );

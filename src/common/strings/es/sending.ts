@@ -32,7 +32,12 @@ export const outbox: Strings['outbox'] = {
     'Ya se envió una vez, pero el servidor lo necesita de nuevo. Si lo borra de este dispositivo, no podrá recuperarlo.',
   deleteDocument: 'Borrar documento',
   sendCorrection: 'Enviar como corrección',
+  sentMeanwhile: 'Ya se envió',
   dismiss: 'Ignorar',
+  dismissTitle: '¿Borrar sus cambios?',
+  dismissBody:
+    'La oficina conserva su versión anterior. Si borra sus cambios, no podrá recuperarlos.',
+  deleteChanges: 'Borrar mis cambios',
   deletedTooLate: 'Un documento que borró ya había llegado a la oficina. Está en el Historial.',
   arrivedAfterAll: 'Un documento sin confirmar sí llegó a la oficina. Está en el Historial.',
   editedTooLate: 'La oficina ya tiene una versión anterior. Sus cambios están en la Bandeja.',
@@ -93,6 +98,7 @@ export const correction: Strings['correction'] = {
   underWay: 'Ya hay una corrección de este documento en la Bandeja.',
   replaced: 'Sustituido por una corrección.',
   caption: 'Corregir',
+  unchanged: 'No hubo cambios, así que no se envió nada.',
   needsPages: 'Aún no tiene páginas. Agréguelas con el signo + de abajo.',
 };
 
