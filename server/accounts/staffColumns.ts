@@ -9,6 +9,8 @@ export interface StaffColumns {
   lastName?: number;
   kinds?: number;
   office?: number;
+  /** The columns that tell whether someone has left. A file may have several of each. */
+  presence: Record<keyof typeof PRESENCE_HEADINGS, number[]>;
 }
 
 /** For each column, its headings without spaces and punctuation, the most certain first. */
@@ -18,52 +20,77 @@ const HEADINGS = {
     /^((user)?log[io]n(name|id)?|(sam)?accountname|usuario)$/,
     /^userid$/,
     /^user$/,
+    /^(userprincipalname|upn)$/,
+    /^(work|business|company|primary)email(address)?$/,
+    /^(e?mail(address)?|correo(electronico)?)$/,
   ],
-  displayName: [
-    /^displayname$/,
-    /^((full|employee|staff)name|nombrecompleto)$/,
-    /^(name|employee)$/,
-  ],
-  firstName: [/^((first|given|fore)name|nombres?)$/],
-  lastName: [/^((last|family|sur)name|apellidos?)$/],
+  displayName: [/^displayname$/, /^((full|employee|staff)name|nombrecompleto)$/, /^name$/],
+  /** Such a column may hold a number, or the name backwards, so first and last names go before it. */
+  otherName: [/^(legal|payroll|worker|lastnamefirst)name$/, /^(employee|worker|cn)$/],
+  firstName: [/^((first|given|fore)name|nombres?)$/, /^(legal|employee)firstname$/, /^first$/],
+  lastName: [/^((last|family|sur)name|apellidos?)$/, /^(legal|employee)lastname$/, /^(last|sn)$/],
   kinds: [/^((doc(ument)?)?kinds?|doc(ument)?types?|maysend)$/],
   office: [/^office(access|pages|user)$/, /^office$/],
 };
 
-/** `User Name`, `user_name` and `Username (required)` are the same heading. */
+const PRESENCE_HEADINGS = {
+  status:
+    /^((employee|employment|position|worker|user|account|active|payroll)?status|(is|account)?(active|enabled)|activo|estatus)$/,
+  // A plain "Disabled" in an HR export means a disability.
+  disabled: /^(accountdisabled|(is)?(suspended|terminated|inactive)|blockcredential|blocksignin)$/,
+  accountControl: /^useraccountcontrol$/,
+  leavingDate:
+    /^((term(ination|inated)?|separation|leaving|dismissal|exit|(employment)?end)date|dateof(termination|leaving)|dateterminated|lastday(worked|ofwork)?|fechadebaja)$/,
+};
+
+/** `User Name`, `user_name` and `Username [Required]` are the same heading. `Employee #` is not `Employee`. */
 function lettersOf(heading: string): string {
-  return fold(heading).replace(/\(.*\)|[^a-z]/g, '');
+  return fold(heading)
+    .replace(/(?!^)#/, 'number')
+    .replace(/\(.*\)|\[.*\]|[^a-z]/g, '');
 }
 
 function columnsIn(headings: Row): StaffColumns | undefined {
   const cells = headings.cells.map(lettersOf);
+  const findAll = (pattern: RegExp): number[] =>
+    cells.flatMap((cell, at) => (pattern.test(cell) ? at : []));
   const find = (column: keyof typeof HEADINGS): number | undefined => {
     const pattern = HEADINGS[column].find((one) => cells.some((cell) => one.test(cell)));
     if (!pattern) return undefined;
-    const [at = 0, again] = cells.flatMap((cell, index) => (pattern.test(cell) ? index : []));
+    const [at = 0, again] = findAll(pattern);
     if (again === undefined) return at;
     throw rowMistake(headings, `has the heading "${headings.cells[at]}" twice. Rename one`);
   };
   const username = find('username');
   if (username === undefined) return undefined;
+  const [firstName, lastName] = [find('firstName'), find('lastName')];
+  const hasBothNames = firstName !== undefined && lastName !== undefined;
   return {
     headings,
     username,
-    displayName: find('displayName'),
-    firstName: find('firstName'),
-    lastName: find('lastName'),
+    displayName: find('displayName') ?? (hasBothNames ? undefined : find('otherName')),
+    firstName,
+    lastName,
     kinds: find('kinds'),
     office: find('office'),
+    presence: {
+      status: findAll(PRESENCE_HEADINGS.status),
+      disabled: findAll(PRESENCE_HEADINGS.disabled),
+      accountControl: findAll(PRESENCE_HEADINGS.accountControl),
+      leavingDate: findAll(PRESENCE_HEADINGS.leavingDate),
+    },
   };
 }
 
-function knownCount(columns: StaffColumns): number {
-  return Object.values(columns).filter((column) => column !== undefined).length;
+export function listUsedColumns({ headings: _, presence, ...single }: StaffColumns): number[] {
+  return [...Object.values(single), ...Object.values(presence).flat()].filter(
+    (column) => column !== undefined,
+  );
 }
 
 /** A report's title may hold "User:" too, so the row with the most known headings wins. */
 export function findStaffColumns(rows: Row[]): StaffColumns | undefined {
   return rows
     .flatMap((row) => columnsIn(row) ?? [])
-    .sort((a, b) => knownCount(b) - knownCount(a))[0];
+    .sort((a, b) => listUsedColumns(b).length - listUsedColumns(a).length)[0];
 }

@@ -79,3 +79,35 @@ test('every bad row is named by its line, and nothing is changed', () => {
   );
   expect(users.list()).toEqual(before);
 });
+
+test.each([
+  'Employee #,Username,First Name,Last Name,Status,Termination Date\n1,cnew,Cara,New,Active,1/2/2019\n2,dleft,Dan,Left,Terminated,03/31/2025',
+  '#TYPE ADUser\nSamAccountName,GivenName,Surname,Enabled\ncnew,Cara,New,True\ndleft,Dan,Left,False',
+  'DN,sAMAccountName,cn,userAccountControl\nx,cnew,Cara New,66048\ny,dleft,Dan Left,514',
+  'userPrincipalName,displayName,accountEnabled\ncnew,Cara New,TRUE\ndleft,Dan Left,FALSE',
+  'Block credential,Display name,User principal name\nFalse,Cara New,cnew\nTrue,Dan Left,dleft',
+  'First Name [Required],Last Name [Required],Email Address [Required],Status [READ ONLY]\nCara,New,cnew,Active\nDan,Left,dleft,Suspended',
+  'login,firstName,lastName,status\ncnew,Cara,New,LOCKED_OUT\ndleft,Dan,Left,DEPROVISIONED',
+  'Payroll Name,Legal First Name,Legal Last Name,Work Email,Position Status\n"New, Cara",Cara,New,cnew,T\n"New, Cara",Cara,New,cnew,Leave\n"Left, Dan",Dan,Left,dleft,Retired\nx,No,Login,,Deceased',
+  'Employee,User,First,Last,Employment Status,Term Date\n7,cnew,Cara,New,Full-Time,12/31/9999\n8,dleft,Dan,Left,Part-Time,31-Mar-25',
+  'Username;Name;Last day worked\ncnew;Cara New;00/00/0000\ndleft;Dan Left;2025-03-31T00:00:00',
+])('an export adds only those who still work there: %s', (csv) => {
+  expect(parseStaffList(csv).gone).toEqual(['dleft']);
+  expect(run(csv).added).toMatchObject([{ username: 'cnew', displayName: 'Cara New' }]);
+});
+
+test('a user who is marked as gone is named and kept, and a removed one stays removed', () => {
+  run(CLEAN);
+  users.remove('007');
+  const outcome = run('Username,Status\njpena,Inactive\n007,Terminated');
+  expect(outcome).toMatchObject({ added: [], absent: [], leavers: ['jpena'] });
+  expect(users.list()).toMatchObject([{ username: 'jpena' }]);
+});
+
+test('a status or a leaving date that could mean either is named', () => {
+  const csv = 'Username,Status,End date\na,Married,\nb,,02/09/2027\nc,,02/03/2027';
+  expect(parseStaffList(csv, new Date(2027, 5, 1).getTime())).toMatchObject({
+    gone: ['c'],
+    mistakes: [expect.stringMatching(/line 2 .*Married/), expect.stringMatching(/line 3 .*02\/09/)],
+  });
+});

@@ -15,6 +15,8 @@ export interface ImportOutcome {
   unlicensed: string[];
   /** Users whom the list leaves out. They are left as they are. */
   absent: string[];
+  /** Users whom the list marks as gone. They too are left as they are. */
+  leavers: string[];
 }
 
 /** Returns what it changed, in words. */
@@ -81,6 +83,7 @@ export function importStaff(
     if (mistakes.length > 0) throw refusalOf(mistakes);
 
     const listed = new Set(list.members.map(({ username }) => username));
+    const gone = new Set(list.gone);
     const everyone = users.list();
     const namesOf = (isWanted: (user: User) => boolean): string[] =>
       everyone.filter(isWanted).map(({ username }) => username);
@@ -89,7 +92,8 @@ export function importStaff(
       changed,
       unchanged: listed.size - added.length - changed.length,
       unlicensed: namesOf((user) => listed.has(user.username) && !user.licensed && needsSeat(user)),
-      absent: namesOf((user) => !listed.has(user.username)),
+      absent: namesOf(({ username }) => !listed.has(username) && !gone.has(username)),
+      leavers: namesOf(({ username }) => gone.has(username)),
     };
   });
 }

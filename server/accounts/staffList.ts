@@ -1,6 +1,5 @@
 import { canonicalName } from '../../src/common/api/protocol';
 import type { DocKind } from '../../src/common/model/docTypes';
-import { fold } from '../../src/common/utils/fold';
 import { isReportLine } from '../config/reportLines';
 import {
   cellOf,
@@ -13,11 +12,10 @@ import {
 } from '../config/table';
 import { AdminError } from '../errors';
 import { parseKinds } from './kinds';
-import { findStaffColumns, type StaffColumns } from './staffColumns';
+import { findStaffColumns, listUsedColumns, type StaffColumns } from './staffColumns';
+import { isMarkedGone, readYesOrNo } from './staffStatus';
 
 const MAX_NAME_LENGTH = 200;
-const YES = /^(y|yes|true|1|x|si|verdadero|wahr|vrai|✓|✔)$/;
-const NO = /^(n|no|false|0|-|falso|falsch|faux)$/;
 const HEAD_COUNT =
   /^(totals?:? )?\d+ (employees|users|people|staff)$|^total (employees|users|people|staff)\b/i;
 
@@ -32,6 +30,8 @@ export interface StaffMember {
 
 export interface StaffList {
   members: StaffMember[];
+  /** The usernames of those whom the list marks as having left. */
+  gone: string[];
   /** One for each bad row, each beginning with its line. */
   mistakes: string[];
   unusedHeadings: string[];
@@ -43,16 +43,6 @@ const SHAPE: TableShape<StaffColumns> = {
   noColumns: (firstLine) =>
     `found no heading "Username"; the file begins "${firstLine}". Give that heading to the column of usernames`,
 };
-
-function officeOf(row: Row, cell: string): boolean | undefined {
-  if (!cell) return undefined;
-  if (YES.test(fold(cell))) return true;
-  if (NO.test(fold(cell))) return false;
-  throw rowMistake(
-    row,
-    `has "${cell}" for office access. Write yes or no, or rename that column if it means something else`,
-  );
-}
 
 function kindsOf(row: Row, cell: string): DocKind[] | undefined {
   try {
@@ -70,7 +60,6 @@ function belongsToReport({ cells }: Row, columns: StaffColumns): boolean {
 }
 
 function memberOf(row: Row, columns: StaffColumns): StaffMember {
-  requireFit(row, columns);
   const cell = (column: number | undefined): string => cellOf(row, column);
   const username = canonicalName(cell(columns.username));
   if (!username) throw rowMistake(row, 'has no username. Fill it in or delete the row');
@@ -85,7 +74,7 @@ function memberOf(row: Row, columns: StaffColumns): StaffMember {
     username,
     displayName: displayName || undefined,
     kinds: kindsOf(row, cell(columns.kinds)),
-    office: officeOf(row, cell(columns.office)),
+    office: readYesOrNo(row, cell(columns.office), 'office access'),
   };
 }
 
@@ -94,7 +83,8 @@ function isSameRow(a: StaffMember, b: StaffMember): boolean {
 }
 
 /** Reads a CSV export of staff. A row that is repeated exactly counts once. */
-export function parseStaffList(text: string): StaffList {
+export function parseStaffList(text: string, now = Date.now()): StaffList {
+  const gone = new Set<string>();
   const members = new Map<string, StaffMember>();
   const mistakes: string[] = [];
   let found: StaffColumns | undefined;
@@ -102,6 +92,11 @@ export function parseStaffList(text: string): StaffList {
     found = columns;
     if (belongsToReport(row, columns)) return;
     try {
+      requireFit(row, columns);
+      if (isMarkedGone(row, columns, now)) {
+        gone.add(canonicalName(cellOf(row, columns.username)));
+        return;
+      }
       const member = memberOf(row, columns);
       const earlier = members.get(member.username);
       if (!earlier) members.set(member.username, member);
@@ -117,7 +112,9 @@ export function parseStaffList(text: string): StaffList {
     }
   });
   if (!found) throw new AdminError('it has nobody below its headings');
-  const used: unknown[] = Object.values(found);
+  const used = listUsedColumns(found);
   const unusedHeadings = found.headings.cells.filter((cell, at) => cell && !used.includes(at));
-  return { members: [...members.values()], mistakes, unusedHeadings };
+  // Someone who was hired again may have a row for each time.
+  const stillGone = [...gone].filter((username) => username && !members.has(username));
+  return { members: [...members.values()], gone: stillGone, mistakes, unusedHeadings };
 }

@@ -44,7 +44,12 @@ function importFile(file: string, options: ImportOptions): Promise<void> {
     const list = await readStaffList(file, options.encoding);
     const { seats } = (await readConfig(data.config)).config;
     const users = new Users(db, PASSWORD_COST);
-    const { added, changed, unchanged, unlicensed, absent } = importStaff(db, users, list, seats);
+    const { added, changed, unchanged, unlicensed, absent, leavers } = importStaff(
+      db,
+      users,
+      list,
+      seats,
+    );
     for (const { username, displayName, kinds, office } of added) {
       const access = `may send ${describeKinds(kinds)}${office ? '; has office access' : ''}`;
       print(`Added ${username} (${displayName}): ${access}`);
@@ -54,6 +59,9 @@ function importFile(file: string, options: ImportOptions): Promise<void> {
       `${added.length} added, ${changed.length} changed, ${unchanged} unchanged. ${users.seatsTaken()} of ${seats} seats taken.`,
     );
     printNames('Columns not used', list.unusedHeadings, ', ');
+    const neverAdded = list.gone.filter((username) => !leavers.includes(username));
+    printNames('Marked as gone, and not added', neverAdded);
+    printNames('Marked as gone, but still users (give each to "user remove")', leavers);
     printNames('Not in the file, and left as they are', absent);
     printNames(
       'Without a seat (raise "seats" in config.yaml, then give these to "user license")',
