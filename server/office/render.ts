@@ -40,8 +40,10 @@ export function sendDownload(
   file: { name: string; type: string; content: NodeJS.ReadableStream },
 ): FastifyReply {
   // An imported PDF is a stranger's file, so no download is ever opened as a page of this origin.
+  // Having buffered 1 GB, nginx would stop reading for so long that the connection timed out.
   return reply
     .type(file.type)
+    .header('x-accel-buffering', 'no')
     .header('content-disposition', `attachment; filename="${file.name}"`)
     .header('content-security-policy', "default-src 'none'; sandbox")
     .send(file.content);
