@@ -25,8 +25,8 @@ const RELOAD_EVERY_MS = 500;
 /** New documents are delivered at once. This timer picks up delayed ones, and those that a command has put back. */
 const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
-const CATALOG_EVERY_MS = 2000;
-const CATALOG_AT_MOST_MS = 1000;
+const CATALOG_EVERY_MS = 1000;
+const CATALOG_AT_MOST_MS = 900;
 const REMOVE_OLD_PAGES_EVERY_MS = DAY_MS / 4;
 
 export interface ServerOptions {
@@ -76,6 +76,7 @@ async function assemble(
     pageFiles: pageFilesIn(data.pages, clock),
   };
   const core = createCore(parts);
+  onStop(() => core.office.stop());
   await refuseIfDatabaseBehind(parts, data);
   await reconcilePagesAtStart(parts, data);
   await parts.pageFiles.clearPartial();

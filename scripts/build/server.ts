@@ -11,6 +11,7 @@ export async function buildServer(outdir: string): Promise<void> {
       pdfProcess: path.join(projectRoot, 'server/intake/pdfProcess.ts'),
       thumbnailProcess: path.join(projectRoot, 'server/office/thumbnailProcess.ts'),
       pdfWriterWorker: path.join(projectRoot, 'server/delivery/pdfWriterWorker.ts'),
+      searchWorker: path.join(projectRoot, 'server/office/catalog/searchWorker.ts'),
     },
     outdir,
     bundle: true,

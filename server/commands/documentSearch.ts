@@ -5,7 +5,8 @@ import type { DataFolder } from '../dataFolder';
 import { deliveryBatches, type Delivery, type DocumentFilter } from '../delivery/deliveries';
 import { AdminError, codeOf } from '../errors';
 import { Catalog } from '../office/catalog/catalog';
-import type { Filters } from '../office/catalog/conditions';
+import type { Filters } from '../office/catalog/search';
+import { searchWithoutWriting } from '../office/catalog/searchWithoutWriting';
 import { csvOf } from '../office/export/csv';
 import type { Database } from '../store/database';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
@@ -18,31 +19,18 @@ export async function docTypesIn(data: DataFolder): Promise<DocTypeDef[]> {
   return settingsOf((await readConfig(data.config)).config).docTypes;
 }
 
-async function caughtUpCatalog(db: Database, docTypes: DocTypeDef[]): Promise<Catalog> {
-  const catalog = new Catalog(db, () => docTypes);
-  await catalog.catchUp();
-  return catalog;
-}
-
 /** The documents that the office's search finds, oldest first, a batch at a time. */
 export async function searchDocuments(
   db: Database,
   docTypes: DocTypeDef[],
-  { search: text, since = 0, username, undelivered, limit = Infinity }: DocumentFilter & Filters,
+  { search: text, since, username, undelivered, limit = Infinity }: DocumentFilter & Filters,
 ): Promise<Iterable<DocumentStatus[]>> {
-  const catalog = await caughtUpCatalog(db, docTypes);
   const user = db.get<{ id: string }>('SELECT id FROM users WHERE username = ?', username ?? null);
   if (username && !user) return [];
   const look = undelivered ? 'undelivered' : undefined;
-  const search = catalog.search({ search: text, person: user?.id, look });
-  const found: number[] = [];
-  for (let batch: number[] = []; found.length < limit;) {
-    batch = search.before(batch.at(-1), BATCH);
-    if (batch.length === 0) break;
-    const recent = catalog.at(batch).filter(({ record }) => Date.parse(record.receivedAt) >= since);
-    found.push(...recent.map(({ sequence }) => sequence).reverse());
-  }
-  const sequences = found.slice(0, limit).reverse();
+  const filters = { search: text, person: user?.id, since, look } as const;
+  const sequences = (await searchWithoutWriting(db.file, docTypes, filters)).slice(-limit);
+  const catalog = new Catalog(db, () => docTypes);
 
   const problems = new Map<number, string | null>();
   for (const entries of deliveryBatches(db, { undelivered: true })) {
@@ -65,8 +53,8 @@ export async function printCsv(
   { from, to }: Pick<Filters, 'from' | 'to'>,
 ): Promise<void> {
   if (from && to && from > to) throw new AdminError('--from is later than --to.');
-  const catalog = await caughtUpCatalog(db, docTypes);
-  const csv = csvOf(catalog.matching({ from, to }), docTypes);
+  const sequences = await searchWithoutWriting(db.file, docTypes, { from, to });
+  const csv = csvOf(new Catalog(db, () => docTypes).readInBatches(sequences, BATCH), docTypes);
   await pipeline(csv, process.stdout, { end: false }).catch((error: unknown) => {
     // The reader of a pipe may leave early, as `head` does.
     if (codeOf(error) !== 'EPIPE') throw error;

@@ -2,13 +2,14 @@ import { InvalidArgumentError, type Command } from 'commander';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
+import { findNetCents } from '../../src/common/model/documentFacts';
 import { isDay, noonOf } from '../../src/common/utils/days';
 import type { DataFolder } from '../dataFolder';
 import { deliveryBatches, type DocumentFilter } from '../delivery/deliveries';
 import { plainRecord } from '../delivery/indexFile';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError } from '../errors';
-import { documentDay, fieldsOf, netCents } from '../office/catalog/facts';
+import { documentDay, fieldsOf } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
 import type { Database } from '../store/database';
 import { momentOf } from '../utils/time';
@@ -35,7 +36,7 @@ function describeDelivery({ state, problem }: DocumentStatus): string {
 
 function detailsOf({ record }: DocumentStatus, docTypes: DocTypeDef[]): string {
   const fields = fieldsOf(record, docTypes);
-  const cents = netCents(record, fields);
+  const cents = findNetCents(record, fields);
   const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
   return [...keyFieldsOf(record), ...amount, documentDay(record, fields)].join(', ');
 }

@@ -1,4 +1,5 @@
 import type { DocTypeDef } from '../../src/common/model/docTypes';
+import { findNetCents } from '../../src/common/model/documentFacts';
 import { KINDS } from '../../src/common/model/kinds';
 import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
@@ -6,7 +7,7 @@ import type { DocumentRecord } from '../intake/record';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { momentOf } from '../utils/time';
 import type { ListedDocument } from './catalog/catalog';
-import { documentDay, fieldsOf, netCents } from './catalog/facts';
+import { documentDay, fieldsOf } from './catalog/facts';
 
 const AMOUNT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 
@@ -75,7 +76,7 @@ export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): Docume
     title,
     facts: [kind, reference, pageCount > 1 && `${pageCount} pages`].filter(Boolean).join(' · '),
     day: documentDay(record, fields),
-    amount: amountOf(netCents(record, fields)),
+    amount: amountOf(findNetCents(record, fields)),
     sender: record.displayName,
     received: momentOf(record.receivedAt),
     badges: badgesOf(document),

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { docKindSchema } from '../../src/common/model/docTypes';
 import { isDay } from '../../src/common/utils/days';
 import { Refusal } from '../errors';
-import { LOOKS, type Filters } from './catalog/conditions';
+import { LOOKS, type Filters } from './catalog/search';
 
 export const MAX_SEARCH_LENGTH = 200;
 

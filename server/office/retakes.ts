@@ -35,7 +35,8 @@ export class Retakes {
     const { sequence, record } = document;
     const { db, clock } = this.parts;
     const sql = `INSERT OR REPLACE INTO retakes
-      SELECT sequence, ?, ?, ?, ? FROM catalog WHERE sequence = ? AND replaced = 0`;
+      SELECT sequence, ?, ?, ?, ? FROM documents LEFT JOIN catalog USING (sequence)
+      WHERE sequence = ? AND replaced IS NOT 1`;
     const values = [record.userId, note, asker.displayName, Math.round(clock.now()), sequence];
     await db.write(() => db.run(sql, ...values));
   }

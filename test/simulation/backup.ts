@@ -17,7 +17,7 @@ export function backUp({ parts: { db }, pagesFolder }: MemoryServer): () => void
     db.transaction(() => {
       db.run('PRAGMA defer_foreign_keys = ON');
       // No phone reads the office's search index, so it is only emptied.
-      db.run('DELETE FROM catalogTerms');
+      db.run(`INSERT INTO catalogTerms (catalogTerms) VALUES ('delete-all')`);
       for (const { name } of tables) db.run(`DELETE FROM ${name}`);
       for (const { name, rows } of tables) {
         for (const values of rows.map(Object.values)) {

@@ -1,16 +1,15 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import type { StoredDocument } from '../../delivery/documentPdf';
 import { plainRecord } from '../../delivery/indexFile';
 import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
-import { BlockSearch } from './blockSearch';
-import type { Filters } from './conditions';
-import { indexNext, UNINDEXED } from './indexing';
-import { Search } from './search';
+import { isDiskFull } from '../../store/durable';
+import { countUnindexed, indexNext } from './indexing';
+import { Search, type Filters, type Reader } from './search';
+import { searchWithoutWriting } from './searchWithoutWriting';
 
-/** Small enough that uploads wait only milliseconds for a batch. */
-const INDEXED_AT_ONCE = 50;
+/** So many rows of an export take a millisecond or two. */
+const READ_AT_ONCE = 25;
 const MAX_DUPLICATES_SHOWN = 10;
 
 export interface ListedDocument extends StoredDocument {
@@ -28,7 +27,7 @@ const LISTED = `SELECT sequence, record, pageFiles, replaced, duplicate,
     sequence IN (SELECT sequence FROM deliveries) AS undelivered,
     sequence IN (SELECT sequence FROM retakes) AS retakeAsked,
     sequence IN (SELECT sequence FROM removedPages) AS pagesRemoved
-  FROM catalog JOIN documents USING (sequence)`;
+  FROM documents LEFT JOIN catalog USING (sequence)`;
 
 function listedOf(row: Row): ListedDocument {
   return {
@@ -45,41 +44,51 @@ function listedOf(row: Row): ListedDocument {
 
 /**
  * Finds documents. It follows the stored documents in order and is no part of storing them, so it
- * costs a phone no time, and takes in alike what a migration or a recovery brings.
+ * takes in alike what a phone, a migration or a recovery brings. Searches run on `reader`, and
+ * long jobs wait for `pause` between their steps.
  */
 export class Catalog {
-  private readonly blockSearch: BlockSearch;
-
   constructor(
     private readonly db: Database,
     private readonly docTypes: () => DocTypeDef[],
-  ) {
-    this.blockSearch = new BlockSearch(db);
-  }
+    private readonly reader: Reader = db,
+    private readonly pause: () => Promise<void> = () => Promise.resolve(),
+  ) {}
 
-  /** Takes in new documents until there are none or the time is up. */
+  /** Takes in new documents until there are none, the time is up or the disk is full. */
   async catchUp(withinMs = Infinity): Promise<void> {
     const deadline = performance.now() + withinMs;
-    while (this.behindBy() > 0 && performance.now() < deadline) {
-      this.db.transaction(() => indexNext(this.db, this.docTypes(), INDEXED_AT_ONCE));
-      if (this.behindBy() > 0) await nextTurn();
+    try {
+      while (this.behindBy() > 0 && performance.now() < deadline) {
+        this.db.transaction(() => indexNext(this.db, this.docTypes()));
+        if (this.behindBy() > 0) await this.pause();
+      }
+    } catch (error) {
+      if (!isDiskFull(error)) throw error;
     }
   }
 
-  /** How many documents cannot be found yet. */
   behindBy(): number {
-    const sql = `SELECT (SELECT max(sequence) FROM documents) - sequence + 1 AS count
-      FROM ${UNINDEXED} ORDER BY sequence LIMIT 1`;
-    return this.db.get<{ count: number }>(sql)?.count ?? 0;
+    return countUnindexed(this.db, this.docTypes());
   }
 
+  /** Among the documents that have been taken in. */
   search(filters: Filters): Search {
-    return new Search(this.db, this.blockSearch, filters);
+    return new Search(this.reader, filters);
   }
 
-  /** Oldest first, a batch at a time. */
-  async *matching(filters: Filters): AsyncIterable<ListedDocument[]> {
-    for await (const batch of this.search(filters).batches()) yield this.at(batch);
+  /** Every match, oldest first, since a file cannot say that it lacks documents. */
+  async findForExport(filters: Filters): Promise<number[]> {
+    await this.catchUp();
+    if (this.behindBy() === 0) return this.search(filters).all();
+    return searchWithoutWriting(this.db.file, this.docTypes(), filters);
+  }
+
+  async *readInBatches(sequences: number[], size = READ_AT_ONCE): AsyncIterable<ListedDocument[]> {
+    for (let at = 0; at < sequences.length; at += size) {
+      if (at > 0) await this.pause();
+      yield this.at(sequences.slice(at, at + size));
+    }
   }
 
   /** Oldest first. */

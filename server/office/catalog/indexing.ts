@@ -1,17 +1,21 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
+import { findNetCents } from '../../../src/common/model/documentFacts';
+import { fold } from '../../../src/common/utils/fold';
 import { pageTextsOf } from '../../intake/recognizedWords';
 import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
-import { addFullBlocks, removeFromBlock } from './blocks';
-import { duplicateKeyOf, fieldsOf, netCents, termsOf } from './facts';
-import { TermChanges, type CatalogRow } from './termChanges';
+import { digestSettings, documentDay, duplicateKeyOf, fieldsOf, listTerms } from './facts';
 
-/** Follows FROM: the documents that the catalog has yet to take in. */
-export const UNINDEXED = `documents WHERE sequence > (SELECT coalesce(max(sequence), 0) FROM catalog)`;
+const READ_AT_ONCE = 100;
+/** An upload may wait about twice this long, since the terms are written afterwards. */
+const BATCH_MS = 4;
+/** Under other settings than those given, every document is taken in again. */
+const INDEXED_THROUGH = '(SELECT iif(settings = ?, sequence, 0) FROM catalogProgress)';
 
-interface Version extends CatalogRow {
+interface Version {
+  sequence: number;
   id: string;
-  corrects: string | null;
+  record: string;
   replaced: number;
   duplicateKey: string | null;
 }
@@ -32,7 +36,7 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
   const own = `${userId} ${serverDocId}`;
   if (!corrects && db.count('catalog WHERE family = ?', own) === 0) return undefined;
   const original = db.get<{ sequence: number; family: string | null }>(
-    'SELECT sequence, family FROM documents JOIN catalog USING (sequence) WHERE id = ? AND userId = ?',
+    'SELECT sequence, family FROM documents JOIN catalog USING (sequence) WHERE id = ? AND catalog.userId = ?',
     corrects,
     userId,
   );
@@ -46,14 +50,16 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
  * Only one version counts: the newest that nothing corrects. That goes by when they were captured,
  * since after a restore an older correction may arrive again after a newer one.
  */
-function replaceOlderVersions(db: Database, changes: TermChanges, family: string): void {
+function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
-    `SELECT sequence, kind, cents, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
+    `SELECT sequence, replaced, duplicateKey, id, record
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
      ORDER BY coalesce(record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );
-  const corrected = new Set(versions.map(({ corrects }) => corrects));
+  const corrected = new Set(
+    versions.map(({ record }) => (JSON.parse(record) as DocumentRecord).corrects),
+  );
   const listed = versions.filter(({ replaced }) => !replaced);
   const latest = listed.find(({ id }) => !corrected.has(id)) ?? listed[0];
   for (const version of listed.filter((other) => other !== latest)) {
@@ -61,36 +67,62 @@ function replaceOlderVersions(db: Database, changes: TermChanges, family: string
       'UPDATE catalog SET replaced = 1, duplicateKey = NULL, duplicate = 0 WHERE sequence = ?',
       version.sequence,
     );
-    db.run('DELETE FROM retakes WHERE sequence = ?', version.sequence);
-    changes.remove(version);
-    removeFromBlock(db, version.sequence);
     markDuplicates(db, version.duplicateKey);
   }
 }
 
-/** Takes up to `limit` more documents into the catalog. Call it within a write. */
-export function indexNext(db: Database, docTypes: DocTypeDef[], limit: number): void {
-  const changes = new TermChanges(db);
-  const sql = `SELECT sequence, record FROM ${UNINDEXED} ORDER BY sequence LIMIT ?`;
-  for (const { sequence, record: json } of db.all<{ sequence: number; record: string }>(
-    sql,
-    limit,
-  )) {
+function addRow(
+  db: Database,
+  sequence: number,
+  record: DocumentRecord,
+  day: string,
+  cents: number,
+): void {
+  const { jobNumber, last4 } = record.fieldValues;
+  const duplicateKey = duplicateKeyOf(record);
+  db.run(
+    `INSERT INTO catalog (sequence, day, cents, kind, userId, receivedAt, job, card, suggested,
+       unreadable, duplicateKey) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ?)`,
+    ...[sequence, day, cents, record.kind, record.userId, Date.parse(record.receivedAt)],
+    ...[jobNumber, last4].map((value) => (value ? fold(value) : null)),
+    ...[record.suggestedKeys.length, record.unreadablePages?.length ?? 0, duplicateKey],
+  );
+  markDuplicates(db, duplicateKey, sequence);
+  const family = joinFamily(db, sequence, record);
+  if (family) replaceOlderVersions(db, family);
+}
+
+/** How many documents the catalog has yet to take in. */
+export function countUnindexed(db: Database, docTypes: DocTypeDef[]): number {
+  const sql = `SELECT max(sequence) - ${INDEXED_THROUGH} AS count FROM documents`;
+  return db.get<{ count: number | null }>(sql, digestSettings(docTypes))?.count ?? 0;
+}
+
+/** Takes in the next documents, for a few milliseconds. Call it within a write. */
+export function indexNext(db: Database, docTypes: DocTypeDef[]): void {
+  const deadline = performance.now() + BATCH_MS;
+  const settings = digestSettings(docTypes);
+  const documents = db.all<{ sequence: number; json: string }>(
+    `SELECT sequence, record AS json FROM documents WHERE sequence > ${INDEXED_THROUGH}
+     ORDER BY sequence LIMIT ${READ_AT_ONCE}`,
+    settings,
+  );
+  const terms: [sequence: number, terms: string][] = [];
+  for (const { sequence, json } of documents) {
     const record = JSON.parse(json) as DocumentRecord;
-    const { kind } = record;
     const fields = fieldsOf(record, docTypes);
-    const cents = netCents(record, fields) ?? 0;
-    const duplicateKey = duplicateKeyOf(record);
-    const insert = 'INSERT INTO catalog (sequence, kind, cents, duplicateKey) VALUES (?, ?, ?, ?)';
-    db.run(insert, sequence, kind, cents, duplicateKey);
-    const printed = pageTextsOf(db, sequence).map(({ lines }) =>
-      lines.map(({ text }) => text).join(' '),
-    );
-    changes.add({ sequence, kind, cents }, termsOf(record, fields, printed));
-    markDuplicates(db, duplicateKey, sequence);
-    const family = joinFamily(db, sequence, record);
-    if (family) replaceOlderVersions(db, changes, family);
+    const [day, cents] = [documentDay(record, fields), findNetCents(record, fields) ?? 0];
+    if (!db.run('UPDATE catalog SET day = ?, cents = ? WHERE sequence = ?', day, cents, sequence)) {
+      addRow(db, sequence, record, day, cents);
+      const lines = pageTextsOf(db, sequence).flatMap((page) => page.lines.map(({ text }) => text));
+      terms.push([sequence, listTerms(record, fields, lines.join(' ')).join(' ')]);
+    }
+    db.run('UPDATE catalogProgress SET sequence = ?, settings = ?', sequence, settings);
+    if (performance.now() > deadline) break;
   }
-  changes.save();
-  addFullBlocks(db);
+  // In one statement, since FTS5 may write a segment for each.
+  db.run(
+    'INSERT INTO catalogTerms (rowid, terms) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    JSON.stringify(terms),
+  );
 }

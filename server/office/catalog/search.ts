@@ -1,161 +1,139 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import type { Database } from '../../store/database';
-import { lastSetBits, type BlockMatches, type BlockSearch, type Totals } from './blockSearch';
-import { conditionsOf, TABLE_OF_LOOK, type Filters } from './conditions';
-import { filterTerm, quoted, type Condition } from './terms';
+import type { DocKind } from '../../../src/common/model/docTypes';
+import {
+  isIdTerm,
+  makeIdTerm,
+  parseSearch,
+  type Condition,
+} from '../../../src/common/model/searchTerms';
+import { fold } from '../../../src/common/utils/fold';
 
-const ROWS_PER_TURN = 2000;
-const BATCH = 25;
-/** An upload takes many turns of the event loop, so one turn between batches is too little. */
-const PAUSE_MS = 2;
+export const LOOKS = ['suggested', 'unreadable', 'duplicate', 'undelivered', 'retake'] as const;
+export type Look = (typeof LOOKS)[number];
 
-interface Matches extends BlockMatches {
-  /** The sequences beyond those that `bits` covers. */
-  later: number[];
+export interface Filters {
+  search?: string;
+  kind?: DocKind;
+  /** A user's id. */
+  person?: string;
+  job?: string;
+  card?: string;
+  /** Days, both included, as `documentDay` gives them. */
+  from?: string;
+  to?: string;
+  /** The earliest arrival, in milliseconds since 1970. */
+  since?: number;
+  look?: Look;
 }
 
-function expressionOf(conditions: Condition[]): string {
-  return conditions.map((terms) => `(${terms.map(quoted).join(' OR ') || '"_"'})`).join(' AND ');
+export interface Totals {
+  count: number;
+  cents: number;
+}
+
+export type Query = [sql: string, ...values: (string | number)[]];
+
+/** A connection to the database, on this thread or another. */
+export interface Reader {
+  all<Row>(...query: Query): Row[] | Promise<Row[]>;
+}
+
+const LOOK_TABLES: Partial<Record<Look, string>> = { undelivered: 'deliveries', retake: 'retakes' };
+
+/** No term is a lone full stop, so that is what an empty condition asks for. */
+function writeMatch(conditions: Condition[]): string {
+  const writeOne = (starts: Condition): string => starts.map((start) => `"${start}"*`).join(' OR ');
+  return conditions.map((starts) => `(${writeOne(starts) || '"."'})`).join(' AND ');
 }
 
 /** The documents that pass some filters, by their sequence. Replaced ones are left out. */
 export class Search {
-  private readonly conditions: Condition[];
-  private readonly withKind: Condition[];
-  private readonly expression: string;
-  private readonly table: string | undefined;
-  /** FTS5 then reads all matches anew for each query, so they must be taken in one. */
-  private readonly hasWildcard: boolean;
-  private readonly rowsPerTurn: number;
+  private source: Promise<Query> | undefined;
 
   constructor(
-    private readonly db: Database,
-    private readonly blockSearch: BlockSearch,
+    private readonly reader: Reader,
     private readonly filters: Filters,
-  ) {
-    const { kind, look } = filters;
-    this.conditions = conditionsOf(db, filters);
-    this.withKind = [...this.conditions, ...(kind ? [[filterTerm('kind', kind)]] : [])];
-    this.expression = expressionOf(this.withKind);
-    this.table = look && TABLE_OF_LOOK[look];
-    this.hasWildcard = this.expression.includes('*');
-    this.rowsPerTurn = this.hasWildcard ? Number.MAX_SAFE_INTEGER : ROWS_PER_TURN;
+    private readonly termTables = ['catalogTerms'],
+  ) {}
+
+  async totals(): Promise<Totals> {
+    const [source, ...values] = await this.prepareSource();
+    const sql = `SELECT count(*) AS count, total(cents) AS cents FROM ${source}`;
+    return (await this.reader.all<Totals>(sql, ...values))[0] as Totals;
   }
 
   /** Newest first. */
-  before(sequence: number | undefined, limit: number): number[] {
-    return this.sequences(this.select('<'), sequence ?? Number.MAX_SAFE_INTEGER, limit);
+  before(sequence: number | undefined, limit: number): Promise<number[]> {
+    return this.list('<', sequence ?? Number.MAX_SAFE_INTEGER, limit);
   }
 
   /** Oldest first. */
-  after(sequence: number, limit: number): number[] {
-    return this.sequences(this.select('>'), sequence, limit);
+  after(sequence: number, limit: number): Promise<number[]> {
+    return this.list('>', sequence, limit);
   }
 
-  /** Oldest first, pausing between batches. They are the matches of one moment, whatever arrives. */
-  async *batches(): AsyncIterable<number[]> {
-    for (const part of await this.unlessReplacedMeanwhile(() => this.allMatches())) {
-      for (let at = 0; at < part.length; at += BATCH) {
-        yield [...part.subarray(at, at + BATCH)];
-        await sleep(PAUSE_MS);
-      }
-    }
-  }
-
-  async totals(): Promise<Totals> {
-    return (await this.page(undefined, 0)).totals;
-  }
-
-  /** What `before` gives, and the totals of all matches. */
-  async page(
-    before: number | undefined,
-    limit: number,
-  ): Promise<{ sequences: number[]; totals: Totals }> {
-    const ready = this.readyTotals();
-    if (ready) return { sequences: this.before(before, limit), totals: ready };
-    const { totals, bits, later } = await this.unlessReplacedMeanwhile(() => this.addUpMatches());
-    const end = before ?? Infinity;
-    const newest = later
-      .filter((sequence) => sequence < end)
-      .sort((a, b) => b - a)
-      .slice(0, limit);
-    return { sequences: [...newest, ...lastSetBits(bits, end, limit - newest.length)], totals };
-  }
-
-  /** The catalog keeps the totals of each term, which answer a search with one condition. */
-  private readyTotals(): Totals | undefined {
-    const [terms = [], another] = this.conditions;
-    // A document has only one of several days or months, but may have two words with one start.
-    const mayOverlap = terms.length > 1 && !this.filters.from && !this.filters.to;
-    if (another || mayOverlap || this.table || this.hasWildcard) return undefined;
-    const [{ count, cents }] = this.db.all<Totals>(
-      `SELECT total(count) AS count, total(cents) AS cents FROM catalogTotals
-       WHERE term IN (SELECT value FROM json_each(?1)) AND (?2 IS NULL OR kind = ?2)`,
-      JSON.stringify(terms),
-      this.filters.kind ?? null,
-    ) as [Totals];
-    return { count, cents };
-  }
-
-  /** Reads again after a correction, since the first reading may have both versions or neither. */
-  private async unlessReplacedMeanwhile<Result>(read: () => Promise<Result>): Promise<Result> {
-    const sql = `SELECT (SELECT max(sequence) FROM catalog) - total(count) AS unlisted
-      FROM catalogTotals WHERE term = ?`;
-    const unlisted = (): unknown =>
-      this.db.get<{ unlisted: number }>(sql, filterTerm('all'))?.unlisted;
-    for (;;) {
-      const before = unlisted();
-      const result = await read();
-      if (unlisted() === before) return result;
-    }
-  }
-
-  /** Four bytes for each. */
-  private async allMatches(): Promise<Uint32Array[]> {
-    const sql = `SELECT json_group_array(sequence) AS sequences FROM (${this.select('>')})`;
-    const parts: Uint32Array[] = [];
-    for (let last = 0; ; await nextTurn()) {
-      const row = this.db.get<{ sequences: string }>(sql, this.expression, last, this.rowsPerTurn);
-      const part = Uint32Array.from(JSON.parse(row?.sequences ?? '[]') as number[]).sort();
-      parts.push(part);
-      if (part.length < this.rowsPerTurn) return parts;
-      last = part.at(-1) ?? last;
-    }
-  }
-
-  private async addUpMatches(): Promise<Matches> {
-    const { totals, bits } =
-      this.table || this.hasWildcard
-        ? { totals: { count: 0, cents: 0 }, bits: new Int32Array() }
-        : await this.blockSearch.find(this.withKind);
-    const sql = `SELECT json_group_array(sequence) AS sequences, total(cents) AS cents,
-      max(sequence) AS reached FROM (${this.select('>')}) CROSS JOIN catalog USING (sequence)`;
-    const later: number[] = [];
-    for (let after = bits.length * 32 - 1; ; await nextTurn()) {
-      type Part = { sequences: string; cents: number; reached: number };
-      const part = this.db.get<Part>(sql, this.expression, after, this.rowsPerTurn) as Part;
-      const sequences = JSON.parse(part.sequences) as number[];
-      for (const sequence of sequences) later.push(sequence);
-      totals.count += sequences.length;
-      totals.cents += part.cents;
-      if (sequences.length < this.rowsPerTurn) return { totals, bits, later };
-      after = part.reached;
-    }
+  /** Oldest first. They are the matches of one moment, whatever arrives. */
+  all(): Promise<number[]> {
+    return this.after(0, Number.MAX_SAFE_INTEGER);
   }
 
   /** FTS5 seeks to a bound only if it is an integer, and libsql binds every number as a real. */
-  private select(side: '<' | '>'): string {
-    const matching = 'FROM catalogTerms WHERE catalogTerms MATCH ?1';
-    const rest = `${side} CAST(?2 AS INTEGER) ORDER BY 1 ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?3`;
-    if (!this.table) return `SELECT rowid AS sequence ${matching} AND rowid ${rest}`;
-    const matches = this.hasWildcard
-      ? `+sequence IN (SELECT rowid ${matching})`
-      : `EXISTS (SELECT 1 ${matching} AND rowid = marked.sequence)`;
-    return `SELECT sequence FROM ${this.table} AS marked WHERE ${matches} AND sequence ${rest}`;
+  private async list(side: '<' | '>', bound: number, limit: number): Promise<number[]> {
+    const [source, ...values] = await this.prepareSource();
+    const [row] = await this.reader.all<{ sequences: string }>(
+      `SELECT json_group_array(sequence) AS sequences FROM (
+         SELECT sequence FROM ${source} AND sequence ${side} CAST(? AS INTEGER)
+         ORDER BY sequence ${side === '<' ? 'DESC' : 'ASC'} LIMIT ?)`,
+      ...[...values, bound, limit],
+    );
+    return JSON.parse(row?.sequences ?? '[]') as number[];
   }
 
-  private sequences(sql: string, from: number, limit: number): number[] {
-    const rows = this.db.all<{ sequence: number }>(sql, this.expression, from, limit);
-    return rows.map(({ sequence }) => sequence);
+  /** What follows FROM, up to the end of its WHERE. */
+  private prepareSource(): Promise<Query> {
+    return (this.source ??= this.writeSource());
+  }
+
+  private async writeSource(): Promise<Query> {
+    const { search = '', kind, person, job, card, from, to, since, look } = this.filters;
+    const conditions = await Promise.all(parseSearch(search).map((one) => this.addLatestIds(one)));
+    const hasWords = conditions.length > 0;
+    const [tables, ...values]: Query = hasWords ? this.joinTerms(conditions) : ['catalog'];
+    const tests = ['replaced = 0'];
+    for (const [test, value] of Object.entries({
+      'kind = ?': kind,
+      'userId = ?': person,
+      'job = ?': job && fold(job),
+      'card = ?': card && fold(card),
+      'day >= ?': from,
+      'day <= ?': to,
+      'receivedAt >= ?': since,
+    })) {
+      if (value === undefined) continue;
+      tests.push(test);
+      values.push(value);
+    }
+    const table = look && LOOK_TABLES[look];
+    // The plus keeps SQLite from running the word search again for each row of the table.
+    if (table) tests.push(`${hasWords ? '+' : ''}sequence IN (SELECT sequence FROM ${table})`);
+    else if (look) tests.push(`${look} = 1`);
+    return [`${tables} WHERE ${tests.join(' AND ')}`, ...values];
+  }
+
+  private joinTerms(conditions: Condition[]): Query {
+    const selects = this.termTables.map((table) => `SELECT rowid AS sequence FROM ${table}(?)`);
+    const sql = `(${selects.join(' UNION ')}) CROSS JOIN catalog USING (sequence)`;
+    return [sql, ...selects.map(() => writeMatch(conditions))];
+  }
+
+  /** The id of any version stands for the latest as well. */
+  private async addLatestIds(starts: Condition): Promise<Condition> {
+    if (!starts.some(isIdTerm)) return starts;
+    const [named, ...values] = this.joinTerms([starts.filter(isIdTerm)]);
+    const latest = await this.reader.all<{ id: string }>(
+      `SELECT id FROM catalog CROSS JOIN documents USING (sequence)
+       WHERE replaced = 0 AND family IN (SELECT family FROM ${named})`,
+      ...values,
+    );
+    return [...starts, ...latest.map(({ id }) => makeIdTerm(id))];
   }
 }

@@ -1,10 +1,11 @@
 import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
+import { findNetCents, parseSignedCents } from '../../../src/common/model/documentFacts';
 import { english } from '../../../src/common/strings/english';
 import type { DocumentRecord } from '../../intake/record';
 import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
 import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';
-import { documentDay, fieldsOf, netCents, signedCents } from '../catalog/facts';
+import { documentDay, fieldsOf } from '../catalog/facts';
 
 /** These fields get no columns of their own, since they usually fill Date and Amount. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
@@ -19,7 +20,7 @@ function amountCell(cents: number | undefined): Cell {
 function fieldCell(record: DocumentRecord, { key, type }: FieldDef): Cell {
   const value = record.fieldValues[key];
   if (!value || type === 'date' || type === 'number') return value;
-  return (type === 'money' && amountCell(signedCents(record, value))) || { typed: value };
+  return (type === 'money' && amountCell(parseSignedCents(record, value))) || { typed: value };
 }
 
 /** One column for each key, however many kinds have it. */
@@ -32,10 +33,10 @@ function columnsOf(docTypes: DocTypeDef[]): FieldDef[] {
 
 function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef[]): Cell[] {
   const fields = fieldsOf(record, docTypes);
-  const [day, cents] = [documentDay(record, fields), netCents(record, fields)];
+  const [day, cents] = [documentDay(record, fields), findNetCents(record, fields)];
   const hasColumn = (key: string, value: string): boolean =>
     COMMON_KEYS.includes(key)
-      ? value === day || (cents !== undefined && signedCents(record, value) === cents)
+      ? value === day || (cents !== undefined && parseSignedCents(record, value) === cents)
       : columns.some((column) => column.key === key);
   const others = Object.entries(record.fieldValues).filter(
     ([key, value]) => value && !hasColumn(key, value),

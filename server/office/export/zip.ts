@@ -26,7 +26,7 @@ export async function whyNoPdf(
 }
 
 /** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
-export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable {
+export function zipOf({ parts, catalog }: Office, sequences: number[]): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   let current: Readable | undefined;
@@ -39,17 +39,14 @@ export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable
   ): Promise<void> {
     if (output.destroyed) throw new Error('The download was given up');
     current = Readable.from(content, { objectMode: false });
-    zip.addReadStream(current, name, { compress: false });
+    // A reader such as Java's finds the end of a streamed entry only if it is deflated.
+    zip.addReadStream(current, name, { compressionLevel: 1 });
     await finished(current);
-  }
-
-  async function* documents(): AsyncIterable<ListedDocument[]> {
-    for (const batch of batches) yield catalog.at(batch);
   }
 
   async function fill(): Promise<void> {
     const leftOut: string[] = [];
-    for await (const batch of documents()) {
+    for await (const batch of catalog.readInBatches(sequences, 1)) {
       for (const document of batch) {
         const id = document.record.serverDocId;
         const problem = await whyNoPdf(parts, document);
@@ -57,7 +54,10 @@ export function zipOf({ parts, catalog }: Office, batches: number[][]): Readable
         else await add(`${id}.pdf`, documentPdf(parts, document));
       }
     }
-    await add('documents.csv', csvOf(documents(), parts.settings.current.docTypes));
+    await add(
+      'documents.csv',
+      csvOf(catalog.readInBatches(sequences), parts.settings.current.docTypes),
+    );
     if (leftOut.length > 0) await add('missing PDFs.txt', leftOut);
     zip.end();
   }

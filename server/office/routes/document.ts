@@ -49,8 +49,8 @@ export const documentRoutes: Routes = (scope, { office }) => {
       pages: await Promise.all(pages),
       captured: record.capturedAt && momentOf(record.capturedAt),
       query: queryOf(filters),
-      previous: idAt(search.after(sequence, 1)),
-      next: idAt(search.before(sequence, 1)),
+      previous: idAt(await search.after(sequence, 1)),
+      next: idAt(await search.before(sequence, 1)),
       versions: versions.length > 1 ? versions.map(view) : [],
       replacedBy:
         document.replaced && versions.find(({ replaced }) => !replaced)?.record.serverDocId,

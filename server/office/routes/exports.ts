@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
 import type { Routes } from '../../http/routes/route';
-import type { Filters } from '../catalog/conditions';
+import type { Filters } from '../catalog/search';
 import { csvOf } from '../export/csv';
 import { MAX_ZIPPED, zipOf } from '../export/zip';
 import { filtersIn } from '../filters';
@@ -17,39 +17,33 @@ export const exportRoutes: Routes = (scope, { office }) => {
   // Fastify would answer HEAD by making the whole export and dropping it.
   const options = { exposeHeadRoute: false };
 
-  /** An export waits for the whole catalog, since a file cannot say that it lacks documents. */
-  async function begin(request: FastifyRequest): Promise<Filters> {
+  /** The documents are fixed now, so that a zip's PDFs and CSV agree whatever arrives meanwhile. */
+  async function begin(request: FastifyRequest): Promise<[name: string, sequences: number[]]> {
     const filters = filtersIn(request.query);
-    await catalog.catchUp();
     parts.log('info', 'Exporting documents', { user: request.clerk.user.username });
-    return filters;
+    return [nameOf(filters), await catalog.findForExport(filters)];
   }
 
   scope.get('/export.csv', options, async (request, reply) => {
-    const filters = await begin(request);
-    const csv = csvOf(catalog.matching(filters), parts.settings.current.docTypes);
+    const [name, sequences] = await begin(request);
+    const csv = csvOf(catalog.readInBatches(sequences), parts.settings.current.docTypes);
     return sendDownload(reply, {
-      name: `${nameOf(filters)}.csv`,
+      name: `${name}.csv`,
       type: 'text/csv; charset=utf-8',
       content: Readable.from(csv, { objectMode: false }),
     });
   });
 
   scope.get('/export.zip', options, async (request, reply) => {
-    const filters = await begin(request);
-    const search = catalog.search(filters);
-    if ((await search.totals()).count > MAX_ZIPPED) {
+    const [name, sequences] = await begin(request);
+    if (sequences.length > MAX_ZIPPED) {
       const most = MAX_ZIPPED.toLocaleString('en-US');
       throw new Refusal('too_large', `A zip holds at most ${most} documents. Choose fewer days.`);
     }
-    // Fixed now, so that the PDFs and the CSV agree whatever arrives meanwhile.
-    const batches: number[][] = [];
-    for await (const batch of search.batches()) batches.push(batch);
-    const content = zipOf(office, batches);
     return sendDownload(reply, {
-      name: `${nameOf(filters)}.zip`,
+      name: `${name}.zip`,
       type: 'application/zip',
-      content,
+      content: zipOf(office, sequences),
     });
   });
 };

@@ -1,7 +1,6 @@
 import { english } from '../../../src/common/strings/english';
 import type { Routes } from '../../http/routes/route';
-import { isDiskFull } from '../../store/durable';
-import type { Look } from '../catalog/conditions';
+import type { Look } from '../catalog/search';
 import { amountOf, viewOf } from '../documentView';
 import { MAX_ZIPPED } from '../export/zip';
 import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from '../filters';
@@ -10,6 +9,7 @@ import { sendView } from '../render';
 
 const PAGE_SIZE = 50;
 const CATCH_UP_MS = 1000;
+const MOST_WAITED_FOR = 1000;
 const LOOK_LABELS: Record<Look, string> = {
   suggested: 'Unconfirmed suggestions',
   unreadable: 'Unreadable pages',
@@ -18,11 +18,9 @@ const LOOK_LABELS: Record<Look, string> = {
   retake: 'Retake asked',
 };
 
-/** Takes in what has just arrived. On a full disk, what is in the catalog can still be read. */
-export function catchUpBriefly({ catalog }: Office): Promise<void> {
-  return catalog.catchUp(CATCH_UP_MS).catch((error: unknown) => {
-    if (!isDiskFull(error)) throw error;
-  });
+/** Takes in what has just arrived. A long backlog is left to the background. */
+export async function catchUpBriefly({ catalog }: Office): Promise<void> {
+  if (catalog.behindBy() <= MOST_WAITED_FOR) await catalog.catchUp(CATCH_UP_MS);
 }
 
 /** Removed users too, since their documents stay. */
@@ -44,9 +42,13 @@ export const listRoutes: Routes = (scope, { office }) => {
     await catchUpBriefly(office);
     const search = catalog.search(filters);
     const before = Number(request.query.before) || undefined;
-    const { sequences: found, totals } = await search.page(before, PAGE_SIZE + 1);
+    const behindBy = catalog.behindBy();
+    const [totals, found, newer] = await Promise.all([
+      search.totals(),
+      search.before(before, PAGE_SIZE + 1),
+      before ? search.after(before - 1, PAGE_SIZE + 1) : [],
+    ]);
     const shown = found.slice(0, PAGE_SIZE);
-    const newer = before ? search.after(before - 1, PAGE_SIZE + 1) : [];
     const { docTypes } = parts.settings.current;
     const pageBefore = (sequence?: number): string =>
       `./${queryOf(sequence ? { ...filters, before: sequence } : filters)}`;
@@ -62,7 +64,7 @@ export const listRoutes: Routes = (scope, { office }) => {
       sum: amountOf(totals.cents),
       newer: newer.length > 0 && pageBefore(newer[PAGE_SIZE]),
       older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
-      behindBy: catalog.behindBy(),
+      behindBy,
       openRetakes: retakes.count(),
       kinds: Object.entries(english.kinds),
       people: peopleIn(office),

@@ -1,3 +1,4 @@
+import { CATALOG } from './catalog';
 import { UNSENT_COUNTS } from './unsentCounts';
 
-export const VERSION_3 = [UNSENT_COUNTS].join('');
+export const VERSION_3 = [UNSENT_COUNTS, CATALOG].join('');

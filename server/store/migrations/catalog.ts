@@ -1,0 +1,45 @@
+/** All of it is derived from "documents", and fills itself again once it is made anew. */
+export const CATALOG = `
+  DROP TABLE catalog;
+  DROP TABLE catalogTerms;
+  DROP TABLE catalogTotals;
+  DROP TABLE catalogBlocks;
+  DROP TABLE catalogBitmaps;
+
+  -- The last document taken in, and a digest of the settings that "day" and "cents" depend on.
+  CREATE TABLE catalogProgress (sequence INTEGER NOT NULL, settings TEXT NOT NULL) STRICT;
+  INSERT INTO catalogProgress VALUES (0, '');
+
+  -- What the office filters and adds up.
+  CREATE TABLE catalog (
+    sequence INTEGER PRIMARY KEY,
+    day TEXT NOT NULL,
+    -- Negative for a refund, and 0 without an amount.
+    cents INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    userId TEXT NOT NULL,
+    receivedAt INTEGER NOT NULL,
+    job TEXT,
+    card TEXT,
+    suggested INTEGER NOT NULL,
+    unreadable INTEGER NOT NULL,
+    -- Equal for documents that seem to be the same paper. Null once replaced.
+    duplicateKey TEXT,
+    duplicate INTEGER NOT NULL DEFAULT 0,
+    -- Shared by a document and its corrections. Null for one that is no correction and has none.
+    family TEXT,
+    replaced INTEGER NOT NULL DEFAULT 0
+  ) STRICT;
+  CREATE INDEX catalogFamilies ON catalog (family) WHERE family IS NOT NULL;
+  CREATE INDEX catalogByDuplicateKey ON catalog (duplicateKey) WHERE duplicateKey IS NOT NULL;
+  CREATE INDEX catalogDuplicates ON catalog (sequence) WHERE duplicate = 1;
+
+  -- The search terms of each document, which never change. The rowid is its sequence.
+  CREATE VIRTUAL TABLE catalogTerms USING fts5 (
+    terms, content = '', tokenize = "ascii tokenchars '$@_.'", detail = none, columnsize = 0
+  );
+
+  CREATE TRIGGER closeRetake AFTER UPDATE OF replaced ON catalog WHEN new.replaced BEGIN
+    DELETE FROM retakes WHERE sequence = new.sequence;
+  END;
+`;
