@@ -5,6 +5,8 @@ export interface RecognizedLine {
   box: readonly [left: number, top: number, width: number, height: number];
   /** Clockwise from the text's top left, where the engine gives them. They show a photo's tilt. */
   corners?: readonly Point[];
+  /** For each character of `text`, how far along the line its centre is, from 0 to 1, if known. */
+  centres?: readonly number[];
   /** How sure the engine is of the most doubtful character, from 0 to 1, where it says. */
   leastConfidence?: number;
 }

@@ -5,11 +5,32 @@ import type { JpegSize, Ocr } from '../../interfaces/platform';
 
 const READING_SIZE: JpegSize = { longEdgePx: 3000, quality: 0.9 };
 
+/** Spreads each word's characters evenly over its place on the line. Undefined if one has none. */
+function placeCharacters({ text, elements, cornerPoints }: TextLine): number[] | undefined {
+  if (!cornerPoints || elements.map((word) => word.text).join(' ') !== text) return undefined;
+  const [from, to] = cornerPoints;
+  const [across, down] = [to.x - from.x, to.y - from.y];
+  const centres = elements.flatMap((word) => {
+    const [left = NaN, right = NaN] = (word.cornerPoints ?? []).map(
+      ({ x, y }) => ((x - from.x) * across + (y - from.y) * down) / (across ** 2 + down ** 2),
+    );
+    const { length } = word.text;
+    // One more for the space that follows.
+    return Array.from(
+      { length: length + 1 },
+      (_, at) => left + ((right - left) * (at + 0.5)) / length,
+    );
+  });
+  return centres.every(Number.isFinite) ? centres.slice(0, text.length) : undefined;
+}
+
 /** A line with no position cannot be placed in a row, so it is left out. */
-function placedLine({ text, frame, cornerPoints }: TextLine): RecognizedLine[] {
+function placedLine(line: TextLine): RecognizedLine[] {
+  const { text, frame, cornerPoints } = line;
   if (!frame) return [];
   const corners = cornerPoints?.map(({ x, y }) => [x, y] as const);
-  return [{ text, box: [frame.left, frame.top, frame.width, frame.height], corners }];
+  const box = [frame.left, frame.top, frame.width, frame.height] as const;
+  return [{ text, box, corners, centres: placeCharacters(line) }];
 }
 
 export function createOcr(): Ocr {

@@ -8,6 +8,7 @@ import {
 } from 'paddleocr';
 import { median } from '../../utils/statistics';
 import type { RecognizedLine, RecognizedPage } from '../../interfaces/recognizedText';
+import { joinTouchingBoxes } from './joinTouchingBoxes.web';
 import { createLineReader } from './ocrLines.web';
 import type { QuarterTurns } from '../../interfaces/platform';
 
@@ -81,13 +82,13 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
   return async (pixels, turns) => {
     const image = turned(normalizeInputToRgb(pixels), turns);
     const lines: RecognizedLine[] = [];
-    const boxes = (await detect(detector, image)).sort((a, b) => a.y - b.y);
+    const boxes = joinTouchingBoxes(await detect(detector, image)).sort((a, b) => a.y - b.y);
     for (const [at, box] of boxes.entries()) {
-      const { text, confidence, leastConfidence } = await readLine(
+      const { text, confidence, ...details } = await readLine(
         box.points ? image.cropRotated(box.points) : image.crop(box),
         at < HEADING_LINES,
       );
-      if (confidence >= LEAST_CONFIDENCE) lines.push({ ...toLine(text, box), leastConfidence });
+      if (confidence >= LEAST_CONFIDENCE) lines.push({ ...toLine(text, box), ...details });
     }
     return { lines, width: image.width, height: image.height };
   };

@@ -5,6 +5,8 @@ import type { Image } from 'paddleocr';
 
 export interface LineReading {
   text: string;
+  /** For each character, its place along the line from 0 to 1. */
+  centres: number[];
   /** 0 to 1, on average and for the most doubtful character. */
   confidence: number;
   leastConfidence: number;
@@ -26,11 +28,15 @@ function decode(chances: Float32Array, alphabet: string[], allowed: number[]): L
   const space = alphabet.length - 1;
   let [text, sure, letters, previous] = ['', 0, 0, BLANK];
   let leastConfidence = 1;
+  const centres: number[] = [];
   for (let step = 0; step < chances.length; step += alphabet.length) {
     const chance = (index: number): number => chances[step + index] ?? 0;
     let pick = allowed.reduce((top, index) => (chance(index) > chance(top) ? index : top), BLANK);
     if (pick === BLANK && chance(space) > LEAST_SPACE_CHANCE) pick = space;
-    if (pick !== previous) text += alphabet[pick];
+    const isSpareSpace = pick === space && (text === '' || text.endsWith(' '));
+    if (pick !== previous && !isSpareSpace) text += alphabet[pick];
+    while (centres.length < text.length)
+      centres.push((step + alphabet.length / 2) / chances.length);
     if (pick !== previous && pick !== BLANK && pick !== space) {
       sure += chance(pick);
       leastConfidence = Math.min(leastConfidence, chance(pick));
@@ -38,8 +44,10 @@ function decode(chances: Float32Array, alphabet: string[], allowed: number[]): L
     }
     previous = pick;
   }
+  text = text.trimEnd();
   return {
-    text: text.replace(/ +/g, ' ').trim(),
+    text,
+    centres: centres.slice(0, text.length),
     confidence: letters && sure / letters,
     leastConfidence,
   };
