@@ -11,7 +11,19 @@ test('what a phone stored in format 2 opens whole', async () => {
   const { rig, records, opened } = sample;
   expect(rig.app.settings.state.getState()).toEqual({ ...records.settings.value, language: 'es' });
   expect(opened).toHaveLength(6);
-  for (const capture of opened) expect(capture).toEqual(records[`capture/${capture.id}`].value);
+  // A card number's box opens as its corners.
+  const corners = [
+    [0, 0.08],
+    [0.5, 0.08],
+    [0.5, 0.11],
+    [0, 0.11],
+  ];
+  for (const capture of opened) {
+    const stored = JSON.stringify(records[`capture/${capture.id}`].value);
+    expect(capture).toEqual(
+      JSON.parse(stored.replaceAll('[0,0.08,0.5,0.03]', JSON.stringify(corners))),
+    );
+  }
 
   const find = (state, kind) => opened.find((item) => item.state === state && item.kind === kind);
   const [refund, draft] = [find('sent', 'cc_receipt'), find('draft', 'cc_receipt')];

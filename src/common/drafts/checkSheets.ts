@@ -1,18 +1,18 @@
 import type { RecognizedPage } from '../interfaces/recognizedText';
-import type { Page, PageBox, PageText } from '../model/page';
+import type { Page, PageCorners, PageText } from '../model/page';
 import { rowsInSteps } from '../reading/rows';
 import type { Steps } from '../utils/steps';
 import { cardBoxesOn, wordsOn } from './pageWords';
 
 export interface CheckedPage {
   words: PageText;
-  cardBoxes: PageBox[];
+  cardBoxes: PageCorners[];
 }
 
 /** Finds a page's card numbers and masks them in its words, a sheet at a time. */
 export function* checkSheets(page: Page, sheets: readonly RecognizedPage[]): Steps<CheckedPage> {
   const words: PageText[] = [];
-  const cardBoxes: PageBox[] = [];
+  const cardBoxes: PageCorners[] = [];
   for (const sheet of sheets) {
     // The two calls below then find the rows already built.
     yield* rowsInSteps(sheet);

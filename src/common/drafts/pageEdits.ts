@@ -1,11 +1,19 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
 import type { Capture, Page } from '../model/capture';
-import { partsOf, unread, type PageBox } from '../model/page';
-import type { Corners } from '../scan/geometry';
+import { partsOf, unread } from '../model/page';
+import { sliceBar } from '../scan/bars';
+import { turned, type Corners } from '../scan/geometry';
 import { THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { editPage } from '../scan/scanPage';
 import type { CaptureStore } from '../storage/captureStore';
+import {
+  carryFindings,
+  keepFindings,
+  listFindings,
+  listUncoveredFindings,
+  turnFinding,
+} from './cardFindings';
 import { originalFrom, type PageScanner } from './pageScanner';
 import { newPages, replacing, writeDraft } from './pageWriter';
 
@@ -16,22 +24,11 @@ type Outcome = 'done' | 'missing' | 'editFailed';
 export interface PageEdits {
   rotate(draft: Capture, page: Page): Promise<Outcome>;
   crop(draft: Capture, page: Page, crop: Crop, pagesLeft: number): Promise<Outcome>;
-  blackOut(draft: Capture, page: Page): Promise<Outcome>;
+  /** With no bar, it covers the card numbers that were found. */
+  blackOut(draft: Capture, page: Page, bar?: Corners): Promise<Outcome>;
 }
 
 const PLAIN_TURN_QUALITY = 0.7;
-/** A recognized box can end inside its first or last digit. As a share of the line's thickness. */
-const BLACK_MARGIN = 0.3;
-
-function turnedBox([left, top, width, height]: PageBox): PageBox {
-  return [1 - top - height, left, height, width];
-}
-
-function withMargin([left, top, width, height]: PageBox, { widthPx, heightPx }: Page): PageBox {
-  const marginPx = BLACK_MARGIN * Math.min(width * widthPx, height * heightPx);
-  const [across, down] = [marginPx / widthPx, marginPx / heightPx];
-  return [left - across, top - down, width + 2 * across, height + 2 * down];
-}
 
 /** What stays true of a page however it is changed. */
 function lastingMarks({ kind }: Capture, page: Page): Partial<Page> {
@@ -40,12 +37,18 @@ function lastingMarks({ kind }: Capture, page: Page): Partial<Page> {
 }
 
 /** A turned page is the same picture, so what was found on it or vouched for still holds. */
-function turnedMarks({ cardCheck, cardBoxes, original, part }: Page): Partial<Page> {
+function turnedMarks(page: Page): Partial<Page> {
+  const { cardCheck, original, part } = page;
   const turns = (((original?.turns ?? 0) + 1) % 4) as QuarterTurns;
-  const marks = { part, original: original && { ...original, turns } };
+  const shown = original?.shown && turned(original.shown, 1);
+  const marks = { part, original: original && { ...original, turns, shown } };
   if (cardCheck !== 'found' && cardCheck !== 'vouched') return marks;
-  // Its words are stored under its file's name, so the new file is read for them again.
-  return { ...marks, awaitsSuggestions: true, cardCheck, cardBoxes: cardBoxes?.map(turnedBox) };
+  return {
+    ...marks,
+    awaitsSuggestions: true,
+    cardCheck,
+    cardBoxes: page.cardBoxes?.map(turnFinding),
+  };
 }
 
 export function createPageEdits(
@@ -70,13 +73,14 @@ export function createPageEdits(
     { id }: Capture,
     old: Page[],
     rendered: RenderedPage[] | null | undefined,
-    marks: Partial<Page>,
+    markPage: (index: number) => Partial<Page>,
     change = (draft: Capture): Capture => draft,
   ): Promise<Outcome> {
     if (!rendered) return 'editFailed';
-    const made = newPages(rendered, newId, marks);
+    const made = newPages(rendered, newId, {});
+    const pages = made.pages.map((page, index) => ({ ...markPage(index), ...page }));
     const stored = await writeDraft(captures, id, made, (draft) =>
-      replacing(change(draft), old, made.pages),
+      replacing(change(draft), old, pages),
     );
     return stored ? 'done' : 'editFailed';
   }
@@ -86,13 +90,13 @@ export function createPageEdits(
       withFile(page.localUri, async (picture) => {
         const turn = { thumbnail: THUMBNAIL_SIZE, turns: 1 } as const;
         const longEdgePx = Math.max(page.widthPx, page.heightPx);
-        const turned = await editPage(pixels, picture, turn)
+        const rotated = await editPage(pixels, picture, turn)
           .catch(() =>
             images.encode(picture, { ...turn, page: { longEdgePx, quality: PLAIN_TURN_QUALITY } }),
           )
           .catch(failed);
         const marks = { ...lastingMarks(draft, page), ...turnedMarks(page) };
-        return put(draft, [page], turned && [turned], marks);
+        return put(draft, [page], rotated && [rotated], () => marks);
       }),
 
     crop: (draft, page, crop, pagesLeft) =>
@@ -113,12 +117,17 @@ export function createPageEdits(
           asTaken: crop === 'original',
           turns,
         };
-        return put(draft, old, scan.pages, { ...lastingMarks(draft, page), original });
+        return put(draft, old, scan.pages, (index) => {
+          const shown = scan.shown[index]!;
+          const findings = keepFindings(carryFindings(old, shown));
+          return { ...lastingMarks(draft, page), ...findings, original: { ...original, shown } };
+        });
       }),
 
-    blackOut: (draft, page) =>
+    blackOut: (draft, page, bar) =>
       withFile(page.localUri, async (picture) => {
-        const blackBoxes = page.cardBoxes?.map((box) => withMargin(box, page)) ?? [];
+        const bars = bar ? [bar] : listFindings(page);
+        const blackBoxes = bars.flatMap((it) => sliceBar(it, page.widthPx, page.heightPx));
         if (blackBoxes.length === 0) return 'editFailed';
         const edit = { thumbnail: THUMBNAIL_SIZE, blackBoxes };
         const covered = await editPage(pixels, picture, edit).catch(failed);
@@ -131,8 +140,9 @@ export function createPageEdits(
           return { ...latest, pages };
         };
         // The new page is read again, so a number that is still to be seen is found again.
-        const marks = { ...lastingMarks(draft, page), part: page.part };
-        return put(draft, [page], covered && [covered], marks, withoutOriginal);
+        const uncovered = keepFindings(listUncoveredFindings(page, bars));
+        const marks = { ...lastingMarks(draft, page), ...uncovered, part: page.part };
+        return put(draft, [page], covered && [covered], () => marks, withoutOriginal);
       }),
   };
 }

@@ -4,6 +4,7 @@ import { longScreenshot, paperOnTable } from '../../../test/contract/paperDrawin
 import { newRig } from '../../../test/faults/rig';
 import { withPage } from '../model/capture';
 import { continuedPages, fileNamesOfPage } from '../model/page';
+import { drawBar } from '../scan/bars';
 import { dayOf } from '../utils/days';
 
 const draft = { id: 'draft-1', kind: 'ap_receiver' };
@@ -149,7 +150,7 @@ test('Save asks about a blurred page until it is kept', async () => {
 
 test('blacking out follows a turn, and leaves no earlier file', async () => {
   const rig = await withPaper();
-  const found = { cardCheck: 'found', cardBoxes: [[0.1, 0.1, 0.8, 0.1]] };
+  const found = { cardCheck: 'found', cardBoxes: [drawBar([0.07, 0.15], [0.93, 0.15], 0.16)] };
   await rig.app.captures.update(draft.id, (it) => withPage(it, it.pages[0].id, found));
   await rig.app.pages.rotate(draft, pagesOf(rig)[0].id);
   const before = await rig.files();

@@ -11,7 +11,7 @@ import type { DocKind } from '../model/docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
 import { pageIdsOf, type Capture, type Page } from '../model/capture';
 import { KINDS } from '../model/kinds';
-import { holdsPdf, partsOf, unread } from '../model/page';
+import { holdsPdf, partsOf, unread, type PageCorners } from '../model/page';
 import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
 import { createPageScanner } from './pageScanner';
@@ -57,8 +57,8 @@ export interface Pages {
   rotate(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
   /** Makes paper's page anew from its original, as taken or within these corners. */
   crop(draft: DraftRef, pageId: string, crop: Crop): Promise<PageProblem[]>;
-  /** Covers the card numbers that were recognized, and removes every earlier copy of the page. */
-  blackOut(draft: DraftRef, pageId: string): Promise<PageProblem[]>;
+  /** Covers `bar`, or else the card numbers found, and removes every earlier copy of the page. */
+  blackOut(draft: DraftRef, pageId: string, bar?: PageCorners): Promise<PageProblem[]>;
   /** Scans the pages that a kill left unfinished. */
   resume(draft: DraftRef): Promise<void>;
   /** Stores a draft for a form that is filled in while it has no page, unless one is stored. */
@@ -299,7 +299,8 @@ export function createPages(
 
     retake: (draft, replaces, take) => addIncoming({ draft, replaces, source: fromCamera(take) }),
     rotate: ({ id }, pageId) => edit(id, pageId, edits.rotate),
-    blackOut: ({ id }, pageId) => edit(id, pageId, edits.blackOut),
+    blackOut: ({ id }, pageId, bar) =>
+      edit(id, pageId, (draft, page) => edits.blackOut(draft, page, bar)),
     crop: ({ id }, pageId, crop) =>
       edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
     importPdf,

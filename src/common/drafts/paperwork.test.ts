@@ -73,7 +73,10 @@ test.each([
 test('a page’s words reach the office with no card number, and leave the phone with the page', async () => {
   const rig = await newRig();
   const id = await readDraft(rig, [...HILLTOP, 'VISA ACCOUNT 4111 1111 1111 1111']);
-  expect(rig.item(id).pages[0].cardBoxes).toEqual([[0, 0.28, 0.5, 0.03]]);
+  const [[topLeft, , bottomRight]] = rig.item(id).pages[0].cardBoxes;
+  expect([...topLeft, ...bottomRight]).toEqual(
+    [0, 0.275, 0.51, 0.315].map((it) => expect.closeTo(it)),
+  );
   await rig.app.drafts.acceptPage(id, rig.item(id).pages[0].id);
   expect(await rig.storedText()).not.toContain('4111');
   const created = jest.spyOn(rig.app.session.api(), 'createDocument');

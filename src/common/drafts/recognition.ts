@@ -13,7 +13,7 @@ import {
   MOST_FAILED_READINGS,
   pagesAwaitingCheck,
   type Page,
-  type PageBox,
+  type PageCorners,
   type PageText,
 } from '../model/page';
 import { checkSheets } from './checkSheets';
@@ -71,7 +71,7 @@ export function createRecognition(
     }
   }
 
-  async function storeFinding(id: string, page: Page, cardBoxes: PageBox[]): Promise<void> {
+  async function storeFinding(id: string, page: Page, cardBoxes: PageCorners[]): Promise<void> {
     const showsCard = cardBoxes.length > 0;
     await captures.update(id, (capture) => {
       const stored = capture.pages.find((other) => other.id === page.id);

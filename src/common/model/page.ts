@@ -13,14 +13,30 @@ export const pageTextSchema = z.object({
 export type PageText = z.infer<typeof pageTextSchema>;
 
 const point = z.readonly(z.tuple([z.number(), z.number()]));
+/** Clockwise from the top left, as fractions of a picture. */
+const cornersSchema = z.readonly(z.tuple([point, point, point, point]));
+export type PageCorners = z.infer<typeof cornersSchema>;
+
+/** Storage format 2 held a card number's place as a level box. */
+const boxAsCornersSchema = z.pipe(
+  boxSchema,
+  z.transform(([left, top, width, height]): PageCorners => [
+    [left, top],
+    [left + width, top],
+    [left + width, top + height],
+    [left, top + height],
+  ]),
+);
 
 /** The whole photo that a page was cut from. The parts of split paper share one. */
 const originalSchema = z.object({
   localUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
-  /** Where it was last cropped, clockwise from the top left, as fractions of the photo. */
-  corners: z.readonly(z.tuple([point, point, point, point])),
+  /** Where it was last cropped. */
+  corners: cornersSchema,
+  /** What this page shows of it, starting at the page's top left. */
+  shown: z.optional(cornersSchema),
   /** The page is the whole photo, in the light that it was taken in. */
   asTaken: z.optional(z.boolean()),
   /** How often the user has turned the page since. */
@@ -47,7 +63,7 @@ export const pageSchema = z.object({
   /** On a kind that is read for suggestions: its text is not yet in the draft's suggestions. */
   awaitsSuggestions: z.optional(z.boolean()),
   /** Where a card number was recognized, so that it can be blacked out. */
-  cardBoxes: z.optional(z.array(boxSchema)),
+  cardBoxes: z.optional(z.array(z.union([cornersSchema, boxAsCornersSchema]))),
   /** Why nobody could read it. */
   unreadable: z.optional(z.enum(['blurred', 'shaken', 'dark'])),
   /** The user was told that it is unreadable, and chose to keep it. */

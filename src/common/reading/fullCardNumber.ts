@@ -1,8 +1,10 @@
 import { findCards, maskCardNumbers, type Span } from '../model/cardNumbers';
 import { CARD_NAME, CARD_WORD } from './cardWords';
+import { findMisreadCardNumbers } from './misreadCardNumbers';
+import { outlinePrint, type Outline } from './outlinePrint';
 import { type Row, rowsOf } from './rows';
 import { loosely, wordsOf } from './text';
-import { wrappedCardNumbers } from './wrappedCardNumbers';
+import { CARD_SHAPE, findWrappedCardNumbers, type WrappedNumber } from './wrappedCardNumbers';
 import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 
 const OTHER_NAME = loosely(
@@ -12,68 +14,77 @@ const OTHER_NAME = loosely(
 const NUMBER_WORD = loosely(/NUMBER|NUM|NBR|NO|NR|ID|CODE|CARD/);
 /** A label counts only if the number follows it at once: `MERCHANT ID`, but not `MERCHANT COPY`. */
 const OTHER_LABEL = new RegExp(`(?:${OTHER_NAME.source})(?: ?(?:${NUMBER_WORD.source}))*$`);
+const CARD_LABEL = new RegExp(
+  `(?:${CARD_NAME.source}|CARD|\\bPAN)(?: ?(?:${NUMBER_WORD.source}))*$`,
+);
 /** The row above may be a mere heading, such as `CUSTOMER RECEIPT`, unless it ends as a label does. */
 const ENDS_AS_LABEL = /(?:[#:]|(?:number|no|id|code)\.?)$/i;
-// In fours or as 4-6-5, with any of the gaps lost. A product's barcode has 13 digits at most.
-const CARD_SHAPE =
-  /^\d{4}(?:(?:[ ./-]{0,3}\d{4}){3}(?: ?\d{3})?|[ ./-]{0,3}\d{6}[ ./-]{0,3}\d{4,5})$/;
 /** Engines drop the space between a card number and its expiry date. */
 const JOINED_EXPIRY = /(\d{4})(?:0[1-9]|1[0-2])\/\d\d(?![\d/])/;
-/** The narrowest cell has one group of four to a row. */
-const MOST_ROWS = 4;
 
-/** A number that passes the check digit, or one row's part of it. */
+/** A number that may be a card's, or one row's part of it. */
 interface Found extends Span {
   /** Its digits before this place are masked. */
   maskedEnd: number;
   isCard: boolean;
 }
 
+/** The words before a number, or else a label on the row above. */
+function readLabel(row: string, { start }: Span, above: string): string {
+  const before = row.slice(0, start);
+  const labelAbove = ENDS_AS_LABEL.test(above) ? above : '';
+  return wordsOf(/[a-z]{2}/i.test(before) ? before : labelAbove);
+}
+
 /**
  * One long number in ten passes the check digit. So it must also be labelled as a card, or look like
  * one and be labelled as nothing else.
  */
-function isCard(row: string, { start }: Span, above: string, looksLikeCard: boolean): boolean {
+function isCard(row: string, number: Span, above: string, looksLikeCard: boolean): boolean {
   if (CARD_NAME.test(wordsOf(row))) return true;
-  const before = row.slice(0, start);
-  const labelAbove = ENDS_AS_LABEL.test(above) ? above : '';
-  const label = wordsOf(/[a-z]{2}/i.test(before) ? before : labelAbove);
+  const label = readLabel(row, number, above);
   if (OTHER_LABEL.test(label)) return false;
   return CARD_WORD.test(label) || looksLikeCard;
 }
 
+/** With no check digit to go by, a number needs a card's groups, or a card's label right before it. */
+function findMisread(row: string, above: string, known: readonly Span[]): Found[] {
+  return findMisreadCardNumbers(row.replace(JOINED_EXPIRY, '$1     '))
+    .filter((number) => {
+      if (known.some(({ start, end }) => start < number.end && number.start < end)) return false;
+      const label = readLabel(row, number, above);
+      return !OTHER_LABEL.test(label) && (number.isGrouped || CARD_LABEL.test(label));
+    })
+    .map((number) => ({ ...number, maskedEnd: number.end - 4, isCard: true }));
+}
+
 function foundWithin(row: string, above: string): Found[] {
-  return [row, row.replace(JOINED_EXPIRY, '$1     ')]
+  const exact = [row, row.replace(JOINED_EXPIRY, '$1     ')]
     .flatMap((text) => findCards(text))
     .map((span) => ({
       ...span,
       maskedEnd: span.end - 4,
       isCard: isCard(row, span, above, CARD_SHAPE.test(row.slice(span.start, span.end))),
     }));
+  return [
+    ...exact,
+    ...findMisread(
+      row,
+      above,
+      exact.filter((number) => number.isCard),
+    ),
+  ];
 }
 
-/** The numbers that begin in the first of these rows, each as one part for a row. */
-function foundAcross([first = '', ...following]: string[], above: string): Found[][] {
-  return wrappedCardNumbers(first, following).flatMap((parts) => {
-    const rows = [first, ...following];
-    const printed = parts.map(({ start, end }, at) => rows[at]?.slice(start, end)).join('');
-    if (!parts[0] || !CARD_SHAPE.test(printed)) return [];
-    // Numbers in a table can have that shape too, but are not in groups and have print beside them.
-    const looksLikeCard =
-      /\d[ -]\d/.test(printed) ||
-      printed === first + following[0] ||
-      [CARD_NAME, CARD_WORD].some((words) => words.test(wordsOf(above)));
-    const verdict = { isCard: isCard(first, parts[0], above, looksLikeCard) };
-    // Short numbers in a column pass the check digit too often to be masked on that alone.
-    if (parts.length > 2 && !verdict.isCard) return [];
-    return [
-      parts.map((part) => ({
-        ...part,
-        ...verdict,
-        maskedEnd: part.end - (part === parts.at(-1) ? 4 : 0),
-      })),
-    ];
-  });
+function isWrappedCard({ parts: [first], printed }: WrappedNumber, rows: string[]): boolean {
+  if (!first) return false;
+  const [above = '', row = '', below = ''] = [-1, 0, 1].map((by) => rows[first.row + by]);
+  // Numbers in a table can have a card's shape too, but are not in groups and have print beside them.
+  const looksLikeCard =
+    /\d[ -]\d/.test(printed) ||
+    printed === row + below ||
+    [CARD_NAME, CARD_WORD].some((words) => words.test(wordsOf(above)));
+  return isCard(row, first, above, looksLikeCard);
 }
 
 function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
@@ -83,47 +94,69 @@ function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
     row,
     numbers: foundWithin(row.text, texts[at - 1] ?? ''),
   }));
-  for (const at of rows.keys()) {
-    for (const parts of foundAcross(texts.slice(at, at + MOST_ROWS), texts[at - 1] ?? '')) {
-      parts.forEach((part, below) => byRow[at + below]?.numbers.push(part));
+  for (const number of findWrappedCardNumbers(texts)) {
+    const isCard = isWrappedCard(number, texts);
+    // Short numbers in a column pass the check digit too often to be masked on that alone.
+    if (number.parts.length > 2 && !isCard) continue;
+    for (const part of number.parts) {
+      const maskedEnd = part.end - (part === number.parts.at(-1) ? 4 : 0);
+      byRow[part.row]?.numbers.push({ ...part, isCard, maskedEnd });
     }
   }
   return byRow;
 }
 
-/** The lines that hold a part of any of the numbers, with all but its last four digits starred. */
-function starredLines(row: Row, numbers: readonly Found[]): [RecognizedLine, string][] {
-  let cursor = 0;
-  return row.pieces.flatMap(({ line, text }): [RecognizedLine, string][] => {
-    const from = row.text.indexOf(text, cursor);
-    const start = from < 0 ? cursor : from;
-    cursor = start + text.length;
-    const held = numbers.filter((number) => number.start < cursor && start < number.end);
-    const starred = text.replace(/\d/g, (digit, at: number) =>
-      held.some((number) => number.start <= start + at && start + at < number.maskedEnd)
-        ? '*'
-        : digit,
-    );
-    return held.length > 0 ? [[line, starred]] : [];
+interface LineWithNumbers {
+  line: RecognizedLine;
+  /** Tidied, as the row holds it. */
+  text: string;
+  /** With their places counted from the start of `text`, so they may reach beyond either end. */
+  numbers: Found[];
+}
+
+function findLinesWithNumbers(page: RecognizedPage): LineWithNumbers[] {
+  return numbersByRow(page).flatMap(({ row, numbers }) => {
+    let cursor = 0;
+    return row.pieces.flatMap(({ line, text }) => {
+      const from = Math.max(cursor, row.text.indexOf(text, cursor));
+      cursor = from + text.length;
+      const held = numbers
+        .filter(({ start, end }) => start < cursor && from < end)
+        .map((number) => ({
+          ...number,
+          start: number.start - from,
+          end: number.end - from,
+          maskedEnd: number.maskedEnd - from,
+        }));
+      return held.length > 0 ? { line, text, numbers: held } : [];
+    });
   });
 }
 
-/** The boxes of the lines that show a full card number, on one row or wrapped over several. */
-export function cardNumberBoxes(page: RecognizedPage): RecognizedLine['box'][] {
-  return numbersByRow(page).flatMap(({ row, numbers }) => {
+/** Where the page shows a full card number: an outline for each line that holds a part of one. */
+export function outlineCardNumbers(page: RecognizedPage): Outline[] {
+  return findLinesWithNumbers(page).flatMap(({ line, numbers }) => {
     const cards = numbers.filter((number) => number.isCard);
-    return starredLines(row, cards).map(([line]) => line.box);
+    if (cards.length === 0) return [];
+    const start = Math.min(...cards.map((card) => card.start));
+    const end = Math.max(...cards.map((card) => card.end));
+    return [outlinePrint(line, { start, end }, page.lines)];
   });
 }
 
 export function showsCardNumber(page: RecognizedPage): boolean {
-  return cardNumberBoxes(page).length > 0;
+  return outlineCardNumbers(page).length > 0;
 }
 
 /** The page's lines, with every number that could be a card's masked, even if lines split it. */
 export function maskedLines(page: RecognizedPage): RecognizedLine[] {
   const starred = new Map(
-    numbersByRow(page).flatMap(({ row, numbers }) => starredLines(row, numbers)),
+    findLinesWithNumbers(page).map(({ line, text, numbers }) => [
+      line,
+      text.replace(/\d/g, (digit, at: number) =>
+        numbers.some(({ start, maskedEnd }) => start <= at && at < maskedEnd) ? '*' : digit,
+      ),
+    ]),
   );
   return page.lines.map((line) => ({
     ...line,

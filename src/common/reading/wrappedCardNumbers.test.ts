@@ -1,5 +1,5 @@
 import { printedPage } from '../../../test/receipts/printedPage';
-import { cardNumberBoxes, maskedLines, showsCardNumber } from './fullCardNumber';
+import { maskedLines, outlineCardNumbers, showsCardNumber } from './fullCardNumber';
 
 /** Rows are parted by `|`. */
 const page = (rows) => printedPage(rows.replaceAll('|', '\n'));
@@ -20,6 +20,9 @@ test.each([
   'Card number|555555|555555|4444',
   'VISA 4111|1111|1111|1111',
   '4111 1111|1111|1111',
+  'CARD 6205 5000|0000 0000|004',
+  'CARD 6205|5000|0000|0000|004',
+  '6205 5000 0000 0000|004',
   'Card no.    Amount|411111    42.50|111111    tip 5.00|1111',
 ])('a card number that is wrapped as %s is found and masked', (rows) => {
   expect(showsCardNumber(page(rows))).toBe(true);
@@ -32,8 +35,7 @@ test('a column of short numbers keeps its digits, though they pass the check dig
 
 test('both of its lines are to be blacked out, and its last four digits stay', () => {
   const rows = 'TOTAL 42.50|VISA 5555 5555|5555 4444|THANK YOU';
-  const { lines } = page(rows);
-  expect(cardNumberBoxes(page(rows))).toEqual([lines[1].box, lines[2].box]);
+  expect(outlineCardNumbers(page(rows)).map(([[, top]]) => top)).toEqual([2023, 2049]);
   expect(masked(rows)).toEqual(['TOTAL 42.50', 'VISA **** ****', '**** 4444', 'THANK YOU']);
 });
 

@@ -385,7 +385,7 @@ describe('showsCardNumber', () => {
   // The long numbers here pass the check digit, as one in ten does.
   it.each([
     'VISA ************1111',
-    '4111 1111 1111 1112',
+    '4111111111111112',
     'Trans ID 4111111111111111',
     'Ref #|378282246310005',
     '4222222222222  HAMMER  12.99',
