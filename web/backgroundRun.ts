@@ -25,6 +25,7 @@ function createWorkerPlatform(): Platform {
     records,
     files,
     secrets: createSecrets(),
+    passwordHasher: { rounds: 0, derive: needsTab },
     network: createNetwork(),
     http: createHttp(files),
     device: { ...createDevice(), keepData: () => navigator.storage.persisted() },

@@ -2,6 +2,13 @@ import { until, type Clause } from './rig';
 
 export const deviceClauses: Clause[] = [
   {
+    title: 'passwordHasher: gives PBKDF2 with HMAC-SHA-256 of the text as UTF-8',
+    observe: async ({ platform }) =>
+      (await platform.passwordHasher.derive('contraseña', 'salt', 100)).join(),
+    expected:
+      '117,32,165,178,2,133,148,203,3,144,3,227,138,152,253,58,234,48,37,181,148,166,19,92,233,245,84,187,16,208,13,188',
+  },
+  {
     title: 'network: reports the present connection, then each change, until cancelled',
     async observe({ platform, setOnline }) {
       const heard: boolean[] = [];

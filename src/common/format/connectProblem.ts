@@ -9,6 +9,8 @@ export function connectProblemText(problem: ConnectProblem): TitleAndAdvice {
       return words.otherOrigin(problem.homeServer);
     case 'tooManyTries':
       return words.tooManyTries(problem.waitMs);
+    case 'wrongOffline':
+      return words.wrongOffline(problem.triesLeft);
     default:
       return words[problem.code];
   }

@@ -81,6 +81,13 @@ export interface Secrets {
   clear(): Promise<void>;
 }
 
+export interface PasswordHasher {
+  /** For a new hash: as many as this device can do while its user waits. */
+  rounds: number;
+  /** The 32 bytes of PBKDF2 with HMAC-SHA-256. The screen stays responsive meanwhile. */
+  derive(password: string, salt: string, rounds: number): Promise<Uint8Array>;
+}
+
 /** `other` is any link that is not known to be Wi-Fi or wired: cellular, VPN or unknown. */
 export type Connection = 'offline' | 'wifi' | 'wired' | 'other';
 
@@ -159,6 +166,7 @@ export interface Platform {
   pdfs?: Pdfs;
   ocr: Ocr;
   secrets: Secrets;
+  passwordHasher: PasswordHasher;
   network: Network;
   lifecycle: Lifecycle;
   background: Background;

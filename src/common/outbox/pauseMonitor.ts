@@ -68,10 +68,10 @@ export function createPauseMonitor(
   let cancelRecheck: Cancel | undefined;
 
   function pauseOn({ connection, writeFailed }: PauseState): Pause | null {
-    const { access, serverOutdated } = session.state.getState();
+    const { access, serverOutdated, signInPending } = session.state.getState();
     if (access === 'unlicensed') return 'unlicensed';
     if (connection === 'offline') return 'offline';
-    if (access === 'signInNeeded') return 'signIn';
+    if (access === 'signInNeeded') return signInPending ? 'unreachable' : 'signIn';
     if (serverOutdated) return 'upgradeNeeded';
     if (connection === 'other' && settings.state.getState().wifiOnly) return 'wifiOnly';
     if (writeFailed) return 'storage';
@@ -108,17 +108,22 @@ export function createPauseMonitor(
     void session.refresh();
   }
 
+  /** Whether only a refresh of the session can end the pause, so that each check makes one. */
+  function awaitsSession(): boolean {
+    const { access, serverOutdated, signInPending } = session.state.getState();
+    return access === 'unlicensed' || serverOutdated || signInPending;
+  }
+
   /** Looks for the end of the pause. Nobody awaits the timer's checks, which may go on for ever. */
   function check({ awaited = true, evenOffline = false } = {}): void {
     cancelRecheck?.();
     cancelRecheck = undefined;
     serverFull = false;
-    const { access, serverOutdated } = session.state.getState();
     const offline = state.getState().connection === 'offline';
     const requests: Promise<void>[] = [];
     if (running && (evenOffline || !offline)) {
       if (linkLost || offline) requests.push(probe());
-      if (!offline && (access === 'unlicensed' || serverOutdated)) requests.push(session.refresh());
+      if (!offline && awaitsSession()) requests.push(session.refresh());
     }
     const thisCheck = requests.length > 0 ? Promise.all(requests) : undefined;
     if (awaited) latestCheck = thisCheck;
@@ -134,10 +139,8 @@ export function createPauseMonitor(
   }
 
   function refreshSession(): void {
-    const { access, serverOutdated } = session.state.getState();
     const { connection, foreground } = state.getState();
-    // In these two states each check refreshes it.
-    if (access === 'unlicensed' || serverOutdated) return;
+    if (awaitsSession()) return;
     if (connection !== 'offline' && foreground) void session.refresh();
   }
 

@@ -10,6 +10,7 @@ import { createImages } from './pictures/images';
 import { createLifecycle } from './system/lifecycle';
 import { createNetwork } from './network/network';
 import { createOcr } from './ocr/ocr';
+import { passwordHasher } from './system/passwordHasher';
 import { createPdfs } from './pdf/pdfs';
 import { createPixels } from './pictures/pixels';
 import { createRecords } from './storage/records';
@@ -33,6 +34,7 @@ export function createPlatform(): Platform {
     pdfs: createPdfs(),
     ocr: createOcr(),
     secrets: createSecrets(),
+    passwordHasher,
     network: createNetwork(),
     lifecycle: createLifecycle(),
     background: createBackground(),

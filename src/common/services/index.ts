@@ -128,7 +128,7 @@ export function createServices(platform: Platform): Services {
     async signOut() {
       await pages.settled();
       await outbox.deleteAllUnsent();
-      await session.end();
+      await session.switchUser();
     },
   };
 }

@@ -10,6 +10,8 @@ export type ConnectProblem =
   | { code: 'invalidCredentials' | 'unlicensed' }
   | { code: 'invitationInvalid' | 'invitedUnlicensed' | 'sessionEnded' | 'changeUnconfirmed' }
   | { code: 'tooManyTries'; waitMs: number }
+  | { code: 'wrongOffline'; triesLeft: number }
+  | { code: 'noTriesLeft' }
   | { code: 'busy' | 'serverError' | 'stopped' | 'storage' };
 
 /** An error that is not the server's, the link's or storage's is thrown again. */

@@ -4,7 +4,13 @@ import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
 import { belongsTo, instantOf } from '../model/capture';
 import type { Clock, Platform } from '../interfaces/platform';
-import type { Account, Credential, Lists, ServerConfig } from '../storage/sessionRecords';
+import {
+  removeMarks,
+  type Account,
+  type Lists,
+  type ServerConfig,
+} from '../storage/sessionRecords';
+import type { Credential } from '../storage/sessionSecrets';
 
 /** How long a sign-in goes on asking a busy server. */
 const LONGEST_TURN_WAIT_MS = 10 * 60_000;
@@ -116,6 +122,5 @@ export async function logIn(link: Link, request: SignInRequest): Promise<SignInR
   const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
   if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(user, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
-  const { refused, setAside, ...setup } = cached;
-  return { ...signedIn, account: { ...setup, ...user } };
+  return { ...signedIn, account: { ...removeMarks(cached), ...user } };
 }

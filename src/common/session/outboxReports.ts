@@ -50,7 +50,9 @@ export function startOutboxReports(
       if (told?.api === api && JSON.stringify(told.counts) === JSON.stringify(counts)) return;
       told = { api };
       const deviceId = await loadDeviceId(platform);
-      await api.reportOutbox({ ...counts, deviceId }, stopping.signal);
+      const { removedUserIds } = await api.reportOutbox({ ...counts, deviceId }, stopping.signal);
+      // Or a removed person could still sign in here with no connection.
+      for (const userId of removedUserIds) await session.hashes.forget({ ...reporter, userId });
       told = { api, counts };
     });
   }

@@ -1,5 +1,6 @@
 import { canonicalName, sameDisplayName } from '../api/protocol';
 import { belongsTo } from '../model/capture';
+import { fold } from '../utils/fold';
 import type { Account, Person } from '../storage/sessionRecords';
 
 export function personOf(account: Account, baseUrl: string): Person {
@@ -50,4 +51,13 @@ export function withPerson(people: Person[], account: Account, baseUrl: string):
     .filter((person) => !(isKnownAsAnother(person, account) && isEarlierAccount(person, account)))
     .map((person) => (person.serverId === account.serverId ? { ...person, baseUrl } : person));
   return [...others, personOf(account, baseUrl)];
+}
+
+/** The latest holder of a typed name. As on the server, an exact match goes before one without accents. */
+export function findPerson(people: Person[], serverId: string, typed: string): Person | undefined {
+  const here = people.filter((person) => person.serverId === serverId).reverse();
+  return (
+    here.find(({ username }) => canonicalName(username) === canonicalName(typed)) ??
+    here.find(({ username }) => fold(username) === fold(typed))
+  );
 }

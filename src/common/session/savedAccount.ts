@@ -4,6 +4,7 @@ import type { Log } from '../interfaces/platform';
 import type {
   Account,
   Lists,
+  Marks,
   Person,
   ServerConfig,
   SessionRecords,
@@ -12,7 +13,7 @@ import type { Setup } from './handshake';
 import { personOf, withPerson } from './people';
 import type { SessionState } from './sessionState';
 
-/** The one account on the device, with its pick lists. The caller runs one write at a time. */
+/** The last user's account, and the pick lists. The caller runs one write at a time. */
 export interface SavedAccount {
   /** It may be set aside, or belong to another server. */
   get(): Account | null;
@@ -22,8 +23,7 @@ export interface SavedAccount {
   /** The new account shows with the next `publish`. */
   save(setup: Setup, baseUrl: string): Promise<void>;
   /** A mark holds for this launch even if it cannot be stored: a full disk must not undo it. */
-  mark(marks: Pick<Account, 'refused' | 'setAside'>): Promise<void>;
-  remove(): Promise<void>;
+  mark(marks: Marks): Promise<void>;
   lists(): Promise<Lists>;
 }
 
@@ -43,8 +43,23 @@ export function createSavedAccount(
     state.setState({ ...change, account, lastAccount, people });
   }
 
+  function loadLists(): Promise<Lists> {
+    lists ??= stored.loadLists().catch((error: unknown) => {
+      lists = undefined;
+      throw error;
+    });
+    return lists;
+  }
+
+  /** A profile has only the lists of its user's kinds. Others who come back offline need theirs. */
+  async function mergeLists(setup: Setup): Promise<Lists | undefined> {
+    if (saved && saved.serverId !== setup.account.serverId) return setup.lists ?? {};
+    return setup.lists && { ...(await loadLists().catch(() => undefined)), ...setup.lists };
+  }
+
   return {
     publish,
+    lists: loadLists,
     get: () => saved,
 
     open(server, account, known) {
@@ -59,8 +74,9 @@ export function createSavedAccount(
 
     async save(setup, baseUrl) {
       const renewed = withPerson(people, setup.account, baseUrl);
-      await stored.saveAccount(setup.account, renewed, setup.lists);
-      if (setup.lists) lists = Promise.resolve(setup.lists);
+      const merged = await mergeLists(setup);
+      await stored.saveAccount(setup.account, renewed, merged);
+      if (merged) lists = Promise.resolve(merged);
       saved = setup.account;
       people = renewed;
     },
@@ -70,24 +86,13 @@ export function createSavedAccount(
       const account = { ...saved, ...marks };
       await stored
         .saveAccount(account, people)
+        // Removing needs no space, and also keeps the next launch from opening as this user.
+        .catch((error: unknown) =>
+          account.needsPassword ? stored.forgetLastUser() : Promise.reject(error),
+        )
         .catch((error: unknown) => log.error('marking the account failed', error));
       saved = account;
       publish();
-    },
-
-    async remove() {
-      await stored.removeAccount();
-      lists = undefined;
-      saved = null;
-      publish();
-    },
-
-    lists() {
-      lists ??= stored.loadLists().catch((error: unknown) => {
-        lists = undefined;
-        throw error;
-      });
-      return lists;
     },
   };
 }

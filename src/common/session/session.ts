@@ -1,66 +1,43 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { createApi, type Api } from '../api/client';
-import { ApiError, failedWith, isConnectionFailure, type ApiFailure } from '../api/failure';
-import type { Credentials, Invitation } from '../api/protocol';
+import type { Api } from '../api/client';
+import type { Invitation, PasswordChange } from '../api/protocol';
 import { belongsTo } from '../model/capture';
 import type { Observable } from '../utils/observable';
 import type { Platform } from '../interfaces/platform';
-import { StorageError } from '../storage/format';
-import {
-  createSessionRecords,
-  type Account,
-  type Credential,
-  type Lists,
-  type ServerConfig,
-} from '../storage/sessionRecords';
+import { createSessionRecords, type Lists } from '../storage/sessionRecords';
+import { createSessionSecrets } from '../storage/sessionSecrets';
+import { createAccess } from './access';
 import { readAddress } from './address';
-import {
-  isOutdated,
-  logIn,
-  OutdatedServerError,
-  probeServer,
-  setupOf,
-  type SignInResult,
-} from './handshake';
-import { isSamePerson, personOf } from './people';
-import { createSavedAccount } from './savedAccount';
-import { isAnotherName, offlineAccount, type SessionState } from './sessionState';
-import { createTokens, type BeforeRevoking } from './tokens';
 import { connectProblemOf, type ConnectProblem } from './connectProblem';
+import { isOutdated, OutdatedServerError, probeServer } from './handshake';
+import { changePassword, type PasswordOutcome } from './passwordChange';
+import { createPasswordHashes, type PasswordHashes } from './passwordHashes';
+import { createSavedAccount } from './savedAccount';
+import { createServerLink } from './serverLink';
+import { INITIAL_STATE, offlineAccount, type SessionState } from './sessionState';
+import { createSignIn, type SignIn } from './signIn';
+import { createTokens, type BeforeRevoking } from './tokens';
 
-/** The link was for another person. Their password is set, and nothing on the device changed. */
-export interface OtherPerson {
-  code: 'otherPerson';
-  displayName: string;
-}
-
-export interface Session {
+export interface Session extends Pick<SignIn, 'signIn' | 'acceptInvitation'> {
   state: Observable<SessionState>;
+  /** Whoever has a hash here can sign in with no connection. */
+  hashes: Pick<PasswordHashes, 'has' | 'forget'>;
   open(): Promise<void>;
   /** Saves the address if a document server answers there. A new address needs a new sign-in. */
   connect(typedAddress: string): Promise<ConnectProblem | null>;
-  /** Waits its turn at a busy server. A second call stops the first. */
-  signIn(username: string, password: string): Promise<ConnectProblem | null>;
   /** Leads to Sign-in, and changes nothing else. Null puts the invitation away. */
   showInvitation(invitation: Invitation | null): void;
-  /**
-   * Sets the password and signs in. The server and the user change only if that succeeds, and with
-   * `onlyAs` only if the link is for that person. It can be repeated with the same password.
-   */
-  acceptInvitation(
-    invitation: Invitation,
-    password: string,
-    onlyAs?: Account,
-  ): Promise<ConnectProblem | OtherPerson | null>;
-  /** Leads to Sign-in and retires the token. The user's captures stay. */
+  /** Leads to Sign-in and retires the token. The captures stay, behind the user's password. */
   switchUser(): Promise<void>;
   /** Returns to `lastAccount` without a token, if `offlineAccount` allows it. */
   continueOffline(): Promise<void>;
-  /** Forgets the account and retires its token. `Services.signOut` deals with its captures first. */
-  end(): Promise<void>;
+  changePassword(change: PasswordChange): Promise<PasswordOutcome>;
   beforeRevoking(hook: BeforeRevoking): void;
-  /** Fetches the profile if it changed, and revokes retired tokens. A failure changes nothing. */
+  /**
+   * Finishes a pending sign-in or fetches the profile if it changed, and revokes retired tokens.
+   * A failure changes nothing.
+   */
   refresh(): Promise<void>;
   /** Asks the server for its version, and updates `serverOutdated`. */
   checkVersion(): Promise<void>;
@@ -72,170 +49,52 @@ export interface Session {
 }
 
 export function createSession(platform: Platform): Session {
-  const { log } = platform;
-  const stored = createSessionRecords(platform);
-  const tokens = createTokens(platform, stored);
-  const state = createStore<SessionState>(() => ({
-    server: null,
-    account: null,
-    lastAccount: null,
-    access: 'signInNeeded',
-    serverOutdated: false,
-    serverUnreachable: false,
-    signingIn: null,
-    people: [],
-    invitation: null,
-  }));
+  const stored = createSessionRecords(platform.records);
+  const secrets = createSessionSecrets(platform);
+  const state = createStore<SessionState>(() => INITIAL_STATE);
+  const saved = createSavedAccount(stored, state, platform.log);
+  const tokens = createTokens(platform, secrets);
+  const hashes = createPasswordHashes(platform, secrets);
   const writes = new Mutex();
   const closing = new AbortController();
-  const saved = createSavedAccount(stored, state, log);
-  let api: Api | null = null;
-  let signingIn: AbortController | undefined;
-
-  /** For work that nobody waits for, and that is tried again. What the screens show is not logged. */
-  function logUnlessShown(event: string, error: unknown): void {
-    if (!(error instanceof ApiError || error instanceof StorageError)) throw error;
-    const isShown = isConnectionFailure(error) || failedWith(error, 'unauthorized', 'unlicensed');
-    if (!isShown && !failedWith(error, 'cancelled')) log.error(event, error);
-  }
-
-  function noteFailure(failure: ApiFailure): void {
-    if (failure.kind === 'unlicensed') state.setState({ access: 'unlicensed' });
-    if (failure.kind !== 'unauthorized') return;
-    state.setState({ access: 'signInNeeded' });
-    if (failure.reason !== 'invalid_credentials') return;
-    // The user was removed, which is more than a session running out.
-    const refusedApi = api;
-    void writes.runExclusive(() =>
-      api === refusedApi ? saved.mark({ refused: true }) : undefined,
-    );
-  }
-
-  function startUsingToken({ baseUrl, token }: Credential): void {
-    // A late answer to an older token says nothing about this one.
-    const onFailure = (failure: ApiFailure): void => void (api === own && noteFailure(failure));
-    const own = createApi(platform, { baseUrl, token, onFailure });
-    api = own;
-  }
-
-  function stopUsingToken(): void {
-    api = null;
-    state.setState({ access: 'signInNeeded' });
-  }
-
-  function retireToken(): Promise<void> {
-    return tokens
-      .replace()
-      .catch((error: unknown) => logUnlessShown('retiring a token failed', error));
-  }
-
-  /** Resolves with whether the server or its address differs from the one saved before. */
-  async function storeServer(server: ServerConfig): Promise<boolean> {
-    const before = state.getState().server;
-    await stored.saveServer(server);
-    const moved = server.baseUrl !== before?.baseUrl || server.serverId !== before.serverId;
-    if (moved) stopUsingToken();
-    saved.publish({ server, serverOutdated: isOutdated(server) });
-    if (moved) await tokens.forget();
-    return moved;
-  }
-
-  async function storeSignIn(result: SignInResult, signal: AbortSignal): Promise<void> {
-    if (signal.aborted) throw new ApiError({ kind: 'cancelled' });
-    await storeServer(result.server);
-    await tokens.replace(result.credential);
-    await saved.save(result, result.server.baseUrl);
-    startUsingToken(result.credential);
-    saved.publish({ access: 'granted', serverUnreachable: false, invitation: null });
-  }
-
-  async function noteRefusal(typedName: string): Promise<void> {
-    const last = saved.get();
-    const isLastUser = last && !isAnotherName(typedName, last);
-    if (isLastUser && state.getState().access !== 'granted') await saved.mark({ refused: true });
-  }
-
-  async function signInAt(
-    baseUrl: string,
-    credentials: Credentials,
-    mayStore = (_account: Account): boolean => true,
-  ): Promise<ConnectProblem | null> {
-    signingIn?.abort();
-    const attempt = (signingIn = new AbortController());
-    state.setState({ signingIn: 'running' });
-    try {
-      const result = await logIn(platform, {
-        baseUrl,
-        credentials,
-        last: saved.get(),
-        signal: attempt.signal,
-        onBusy: () => state.setState({ signingIn: 'waitingTurn' }),
-      });
-      if (mayStore(result.account))
-        await writes.runExclusive(() => storeSignIn(result, attempt.signal));
-      return null;
-    } catch (error) {
-      log.error('sign-in failed', error);
-      // A stale link, or one for another server, says nothing about the user of this device.
-      if (!credentials.invitation && failedWith(error, 'unauthorized', 'unlicensed')) {
-        await writes.runExclusive(() => noteRefusal(credentials.username));
-      }
-      return connectProblemOf(error);
-    } finally {
-      if (signingIn === attempt) state.setState({ signingIn: null });
-    }
-  }
-
-  async function checkVersion(): Promise<void> {
-    const known = state.getState().server;
-    if (!known) return;
-    try {
-      const server = await probeServer(platform, known.baseUrl, closing.signal);
-      await writes.runExclusive(async () => {
-        if (state.getState().server !== known) return;
-        // Another server at this address is taken up at the next sign-in.
-        const isSame = server.serverId === known.serverId;
-        if (isSame && server.apiVersion !== known.apiVersion) await storeServer(server);
-        else state.setState({ serverOutdated: isOutdated(server) });
-      });
-    } catch (error) {
-      logUnlessShown('version check failed', error);
-    }
-  }
-
-  async function refreshProfile(): Promise<void> {
-    const asked = api;
-    const { account, server } = state.getState();
-    if (!asked || !account || !server) return;
-    const fetched = await asked.profile(account.profileEtag, closing.signal);
-    await writes.runExclusive(async () => {
-      const latest = saved.get();
-      if (api !== asked || !latest) return;
-      state.setState({ access: 'granted', serverUnreachable: false });
-      if (fetched === 'unchanged') return;
-      await saved.save(setupOf(latest, fetched), server.baseUrl);
-      saved.publish();
-    });
-  }
+  const context = {
+    platform,
+    state,
+    stored,
+    saved,
+    tokens,
+    hashes,
+    writes,
+    closing: closing.signal,
+  };
+  const access = createAccess(context);
+  const link = createServerLink(context, access);
+  const signIn = createSignIn(context, access, link);
 
   return {
     state,
-    checkVersion,
-    api: () => api,
-    beforeRevoking: tokens.beforeRevoking,
+    hashes,
+    api: access.api,
     lists: saved.lists,
+    checkVersion: link.checkVersion,
+    signIn: signIn.signIn,
+    acceptInvitation: signIn.acceptInvitation,
+    beforeRevoking: tokens.beforeRevoking,
+    changePassword: (change) => changePassword(context, access.api(), change),
 
     async open() {
-      const { server, account, people, held } = await stored.load();
-      if (!server) return;
+      const { server, account, people } = await stored.load();
+      // The iOS keychain outlives a reinstall.
+      if (!server) return secrets.clear();
+      const held = await secrets.loadTokens(server);
       tokens.open(held);
       saved.open(server, account, people);
       const { current } = held;
       if (current && !saved.get()?.setAside && belongsTo(current, saved.get()))
-        startUsingToken(current);
+        access.start(current);
       // A kill came between leaving the account and retiring its token.
-      else if (current) await retireToken();
-      saved.publish({ server, access: api ? 'granted' : 'signInNeeded' });
+      else if (current) await access.retireToken();
+      saved.publish({ server, access: access.api() ? 'granted' : 'signInNeeded' });
     },
 
     async connect(typedAddress) {
@@ -244,47 +103,24 @@ export function createSession(platform: Platform): Session {
       try {
         const server = await probeServer(platform, address.baseUrl, closing.signal);
         if (isOutdated(server)) throw new OutdatedServerError();
-        await writes.runExclusive(async () => (await storeServer(server)) && signingIn?.abort());
+        await writes.runExclusive(async () => (await link.store(server)) && signIn.stop());
         return null;
       } catch (error) {
-        log.error('connecting failed', error);
+        platform.log.error('connecting failed', error);
         return connectProblemOf(error);
       }
     },
 
-    async signIn(typedName, password) {
-      const { server } = state.getState();
-      if (!server) return { code: 'emptyAddress' };
-      return signInAt(server.baseUrl, { username: typedName.trim(), password });
-    },
-
     showInvitation(invitation) {
-      if (state.getState().invitation) signingIn?.abort();
+      if (state.getState().invitation) signIn.stop();
       state.setState({ invitation });
     },
 
-    async acceptInvitation({ baseUrl, username, code }, password, onlyAs) {
-      let other: OtherPerson | undefined;
-      const problem = await signInAt(
-        baseUrl,
-        { username, password, invitation: code },
-        (account) => {
-          if (!onlyAs || isSamePerson(personOf(onlyAs, baseUrl), account)) return true;
-          other = { code: 'otherPerson', displayName: account.displayName };
-          return false;
-        },
-      );
-      if (other) return other;
-      if (problem?.code === 'invalidCredentials') return { code: 'invitationInvalid' };
-      return problem?.code === 'unlicensed' ? { code: 'invitedUnlicensed' } : problem;
-    },
-
     switchUser: () =>
-      writes.runExclusive(async () => {
-        if (!state.getState().account) return;
-        stopUsingToken();
-        await saved.mark({ setAside: true });
-        await retireToken();
+      writes.runExclusive(() => {
+        // A pending sign-in must not bring the user back.
+        if (state.getState().signInPending) signIn.stop();
+        return access.leave();
       }),
 
     continueOffline: () =>
@@ -292,27 +128,17 @@ export function createSession(platform: Platform): Session {
         if (offlineAccount(state.getState())?.setAside) await saved.mark({ setAside: undefined });
       }),
 
-    end: () =>
-      writes.runExclusive(async () => {
-        await tokens.replace();
-        stopUsingToken();
-        await saved.remove();
-      }),
-
     async refresh() {
       tokens.revokeRetired();
-      const { server, serverOutdated } = state.getState();
-      if (server && (serverOutdated || isOutdated(server))) await checkVersion();
-      if (state.getState().serverOutdated) return;
-      await refreshProfile().catch((error: unknown) => {
-        state.setState({ serverUnreachable: isConnectionFailure(error) });
-        logUnlessShown('profile refresh failed', error);
-      });
+      const { server, serverOutdated, signInPending } = state.getState();
+      if (signInPending) return signIn.finishPending();
+      if (server && (serverOutdated || isOutdated(server))) await link.checkVersion();
+      if (!state.getState().serverOutdated) await link.refreshProfile();
     },
 
     async close() {
       closing.abort();
-      signingIn?.abort();
+      signIn.stop();
       await writes.waitForUnlock();
       await tokens.close();
     },

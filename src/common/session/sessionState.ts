@@ -7,21 +7,36 @@ export interface SessionState {
   server: ServerConfig | null;
   /** Null leads to Sign-in. With an account the user can capture, whatever `access` says. */
   account: Account | null;
-  /** While `account` is null: the last user, if they left without signing out. */
+  /** While `account` is null: the user who left last. */
   lastAccount: Account | null;
   /** The server judges expiry, since the phone's clock may be wrong. */
   access: 'granted' | 'signInNeeded' | 'unlicensed';
+  /** The device has accepted the user's password, which goes to the server once that answers. */
+  signInPending: boolean;
   /** The server has answered with an older protocol than the app needs. */
   serverOutdated: boolean;
-  /** The last request for the profile did not get through. */
+  /** The last request for the profile, or to sign in, did not get through. */
   serverUnreachable: boolean;
   /** `waitingTurn` once the server has said that it is busy with other sign-ins. */
   signingIn: 'running' | 'waitingTurn' | null;
   /** Everyone who has signed in on this device. */
   people: Person[];
-  /** The link that Sign-in is showing. It is never stored. */
+  /** The link that Sign-in is showing. */
   invitation: Invitation | null;
 }
+
+export const INITIAL_STATE: SessionState = {
+  server: null,
+  account: null,
+  lastAccount: null,
+  access: 'signInNeeded',
+  signInPending: false,
+  serverOutdated: false,
+  serverUnreachable: false,
+  signingIn: null,
+  people: [],
+  invitation: null,
+};
 
 /** What accepting the invitation would replace on this device. */
 export function changeMadeBy(
@@ -38,9 +53,12 @@ export function isAnotherName(typedName: string, account: Account): boolean {
   return name !== '' && name !== fold(account.username);
 }
 
-/** The user as whom Sign-in may offer to go on without a password, if any. */
+/**
+ * Who may go on from Sign-in without a password: a user who has not left. So may one who left under
+ * release 1.1, while the server does not answer, since the device has no hash to judge them by.
+ */
 export function offlineAccount(state: SessionState, typedName = ''): Account | null {
-  const account = state.account ?? state.lastAccount;
-  if (!account || account.refused || state.signingIn) return null;
+  const account = state.account ?? (state.serverUnreachable ? state.lastAccount : null);
+  if (!account || account.needsPassword || account.refused || state.signingIn) return null;
   return isAnotherName(typedName, account) ? null : account;
 }

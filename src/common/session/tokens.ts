@@ -3,7 +3,7 @@ import { createApi, type Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
 import type { Owner } from '../model/capture';
 import type { Cancel, Platform } from '../interfaces/platform';
-import type { Credential, HeldTokens, SessionRecords } from '../storage/sessionRecords';
+import type { Credential, HeldTokens, SessionSecrets } from '../storage/sessionSecrets';
 
 const RETRY_MS = 60_000;
 
@@ -23,7 +23,7 @@ export interface Tokens {
   close(): Promise<void>;
 }
 
-export function createTokens(platform: Platform, stored: SessionRecords): Tokens {
+export function createTokens(platform: Platform, stored: SessionSecrets): Tokens {
   const writes = new Mutex();
   const closing = new AbortController();
   let held: HeldTokens = { retired: [] };

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { docKindSchema, docTypeDefSchema, listEntrySchema } from '../model/docTypes';
-import type { Platform } from '../interfaces/platform';
+import type { Owner } from '../model/capture';
+import type { Records } from '../interfaces/platform';
 import { decode, encode, reading, writing } from './format';
 
 const SERVER = 'server';
@@ -19,7 +20,7 @@ const serverConfigSchema = z.object({
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
-/** The last user who has not signed out, with the setup that the server gave them. */
+/** A user, with the setup that the server gave them. */
 const accountSchema = z.object({
   serverId: z.string(),
   userId: z.string(),
@@ -34,6 +35,8 @@ const accountSchema = z.object({
   otherUserIds: z.optional(z.array(z.string())),
   /** The user has left for Sign-in, so the app no longer opens as them. */
   setAside: z.optional(z.boolean()),
+  /** With `setAside`. Release 1.1 stored no hash, and set a user aside without it. */
+  needsPassword: z.optional(z.boolean()),
   /** The server has turned the user away since they last signed in. */
   refused: z.optional(z.boolean()),
 });
@@ -46,43 +49,28 @@ const personSchema = z.extend(
 );
 export type Person = z.infer<typeof personSchema>;
 
-/** A token names whose it is, so that a crash between two writes cannot give it to another user. */
-const credentialSchema = z.object({ token: z.string(), baseUrl: z.string(), userId: z.string() });
-export type Credential = z.infer<typeof credentialSchema> & Pick<Account, 'serverId'>;
+export type Marks = Pick<Account, 'setAside' | 'needsPassword' | 'refused'>;
 
-const secretSchema = z.extend(z.partial(credentialSchema), {
-  retired: z.optional(z.array(credentialSchema)),
-});
-
-export interface HeldTokens {
-  current?: Credential;
-  /** No longer in use, and not yet revoked. */
-  retired: Credential[];
+export function removeMarks({ setAside, needsPassword, refused, ...account }: Account): Account {
+  return account;
 }
 
 const listPartSchema = z.object({ name: z.string(), entries: z.array(listEntrySchema) });
 export type Lists = Record<string, z.infer<typeof listEntrySchema>[]>;
 
 export interface SessionRecords {
-  load(): Promise<{ server?: ServerConfig; account?: Account; people: Person[]; held: HeldTokens }>;
+  /** `account` is the last user's. */
+  load(): Promise<{ server?: ServerConfig; account?: Account; people: Person[] }>;
+  /** What was stored when this person was last the user. */
+  loadAccount(owner: Owner): Promise<Account | undefined>;
   loadLists(): Promise<Lists>;
   saveServer(server: ServerConfig): Promise<void>;
   /** Without `lists`, the stored ones stay. */
   saveAccount(account: Account, people: Person[], lists?: Lists): Promise<void>;
-  removeAccount(): Promise<void>;
-  saveTokens(held: HeldTokens): Promise<void>;
+  forgetLastUser(): Promise<void>;
 }
 
-/** Only tokens from the saved address count, so that none goes anywhere else. */
-function tokensIn(secret: string | null, server: ServerConfig): HeldTokens {
-  const { retired = [], ...rest } = decode(secretSchema, secret) ?? {};
-  const ofServer = (credentials: z.infer<typeof credentialSchema>[]): Credential[] =>
-    credentials
-      .filter(({ baseUrl }) => baseUrl === server.baseUrl)
-      .map((credential) => ({ ...credential, serverId: server.serverId }));
-  const current = credentialSchema.safeParse(rest).data;
-  return { current: current && ofServer([current])[0], retired: ofServer(retired) };
-}
+const accountKey = ({ serverId, userId }: Owner): string => `${ACCOUNT}/${serverId}/${userId}`;
 
 function partsOf(lists: Lists): [key: string, text: string][] {
   const parts: [string, string][] = [];
@@ -95,11 +83,7 @@ function partsOf(lists: Lists): [key: string, text: string][] {
   return parts;
 }
 
-export function createSessionRecords({
-  records,
-  secrets,
-  log,
-}: Pick<Platform, 'records' | 'secrets' | 'log'>): SessionRecords {
+export function createSessionRecords(records: Records): SessionRecords {
   async function listKeys(): Promise<string[]> {
     const keys = await reading(records.getAllKeys());
     return keys.filter((key) => key.startsWith(LIST_PREFIX)).sort();
@@ -107,23 +91,17 @@ export function createSessionRecords({
 
   return {
     async load() {
-      const [texts, secret] = await Promise.all([
-        reading(records.getMany([SERVER, ACCOUNT, PEOPLE])),
-        // A locked or reset keychain costs a sign-in, not the launch.
-        secrets.get().catch((error: unknown) => {
-          log.error('reading the keychain failed', error);
-          return null;
-        }),
-      ]);
-      const server = decode(serverConfigSchema, texts[SERVER]);
-      // The iOS keychain outlives a reinstall.
-      if (!server && secret) await writing(secrets.clear());
+      const texts = await reading(records.getMany([SERVER, ACCOUNT, PEOPLE]));
       return {
-        server,
+        server: decode(serverConfigSchema, texts[SERVER]),
         account: decode(accountSchema, texts[ACCOUNT]),
         people: decode(z.array(personSchema), texts[PEOPLE]) ?? [],
-        held: server ? tokensIn(secret, server) : { retired: [] },
       };
+    },
+
+    async loadAccount(owner) {
+      const key = accountKey(owner);
+      return decode(accountSchema, (await reading(records.getMany([key])))[key]);
     },
 
     async loadLists() {
@@ -142,17 +120,18 @@ export function createSessionRecords({
       // Old parts are emptied in the same transaction, in case the new lists are shorter.
       const emptied = lists ? (await listKeys()).map((key) => [key, ''] as const) : [];
       const parts = Object.fromEntries([...emptied, ...partsOf(lists ?? {})]);
+      // The lists are shared, and may have changed by the time that this person comes back.
+      const forLater = { ...removeMarks(account), profileEtag: undefined };
       await writing(
-        records.setMany({ ...parts, [ACCOUNT]: encode(account), [PEOPLE]: encode(people) }),
+        records.setMany({
+          ...parts,
+          [ACCOUNT]: encode(account),
+          [accountKey(account)]: encode(forLater),
+          [PEOPLE]: encode(people),
+        }),
       );
     },
 
-    removeAccount: async () => writing(records.removeMany([ACCOUNT, ...(await listKeys())])),
-    saveTokens: ({ current, retired }) =>
-      writing(
-        current || retired.length > 0
-          ? secrets.set(encode({ ...current, retired }))
-          : secrets.clear(),
-      ),
+    forgetLastUser: () => writing(records.removeMany([ACCOUNT])),
   };
 }

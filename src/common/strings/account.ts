@@ -24,6 +24,7 @@ export const signIn = {
   waitingTurn: 'The server is busy',
   waitingTurnBody: 'Many people are signing in. Your turn comes by itself.',
   continueOffline: (name: string): string => `Continue offline as ${name}`,
+  signedInOffline: 'Signed in without a connection',
   changeServer: 'Change server',
   forgot: 'Forgot password?',
   forgotTitle: 'Ask for a new invitation',
@@ -56,10 +57,10 @@ export const settings = {
   unsentBody:
     'Drafts and documents that the office does not have are deleted from this device for good. To keep them, switch user instead.',
   deleteAndSignOut: 'Delete and sign out',
-  offlineTitle: 'Sign out without a connection?',
-  offlineBody:
-    'Nobody can sign in or capture on this device until it reaches the server again. Your session there ends then.',
-  signOutOffline: 'Sign out anyway',
+  needsConnectionTitle: 'Coming back will need a connection',
+  needsConnectionBody:
+    'This device can check your password by itself only after your next sign-in with a connection.',
+  signOutAnyway: 'Sign out anyway',
 } as const;
 
 export const otherDisplayName = {

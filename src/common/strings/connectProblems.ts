@@ -36,6 +36,14 @@ export const connectProblems = {
     title: 'Invalid credentials',
     advice: 'Check your username and password.',
   },
+  wrongOffline: (triesLeft: number): TitleAndAdvice => ({
+    title: 'Invalid credentials',
+    advice: `The server is not answering, so use the password that you last used on this device. You have ${count(triesLeft, 'try', 'tries')} left.`,
+  }),
+  noTriesLeft: {
+    title: 'Too many tries',
+    advice: 'Sign in once this device reaches the server. Your unsent items are safe.',
+  },
   unlicensed: {
     title: 'User not licensed for mobile capture',
     advice: 'Ask your administrator for a license.',

@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import type { ConnectProblem } from '../../common/session/connectProblem';
-import { changePassword } from '../../common/session/passwordChange';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Button } from '../../components/Button';
@@ -40,7 +39,7 @@ export function ChangePassword({ onClose }: { onClose(): void }): ReactNode {
     const newPassword = chosen.validate();
     if (!currentPassword) return refuseCurrent(strings().fieldErrors.required(words.current));
     if (newPassword === undefined) return;
-    const outcome = await during(changePassword(session.api(), { currentPassword, newPassword }));
+    const outcome = await during(session.changePassword({ currentPassword, newPassword }));
     if (outcome === 'wrongPassword') return refuseCurrent(words.wrong);
     if (outcome !== 'changed') return setProblem(outcome);
     onClose();

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { LANGUAGE_CHOICES } from '../../common/model/language';
-import { countCaptures } from '../../common/queries/captures';
 import { languageInUse, strings, type Strings } from '../../common/strings';
 import { Group } from '../../components/Group';
 import { FileText, LogOut, Server, UserRound } from '../../components/icons';
 import { ChoiceRow, Row } from '../../components/Row';
 import { Content, Screen } from '../../components/Screen';
-import { useBusy } from '../../components/useBusy';
 import { ChangePassword } from './ChangePassword';
+import { useLeaving } from './useLeaving';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../shared/services';
 import { useStorageAlert } from '../shared/useStorageAlert';
@@ -18,43 +17,14 @@ const words = (): Strings['settings'] => strings().settings;
 const QUALITIES = ['standard', 'high'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { session, settings, captures, pages, outbox, platform, signOut, shareDiagnostics } =
-    useServices();
-  const { server, account, serverUnreachable } = useStore(session.state);
+  const { session, settings, platform, shareDiagnostics } = useServices();
+  const { server, account } = useStore(session.state);
   const { wifiOnly, imageQuality, language } = useStore(settings.state);
   useStore(languageInUse);
   const alertIfFails = useStorageAlert();
   const [dialog, ask] = useDialog();
-  const [leaving, during] = useBusy();
+  const { signingOut, switchUser, signOut } = useLeaving(ask);
   const [changingPassword, setChangingPassword] = useState(false);
-
-  const switchUser = (): void => void pages.settled().then(session.switchUser);
-
-  async function askToSignOut(): Promise<void> {
-    // The count must take in everything that signing out would delete.
-    await Promise.all([captures.whenLoaded(), pages.settled()]);
-    const { unsent } = countCaptures(captures.state.getState().all, account);
-    const leave = (): void => void alertIfFails(during(signOut()));
-    const { connection, pause } = outbox.state.getState();
-    const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
-    if (unsent === 0 && !offline) return leave();
-    const consequences = [
-      ...(unsent > 0 ? [words().unsentBody] : []),
-      ...(offline ? [words().offlineBody] : []),
-    ];
-    ask({
-      title: unsent > 0 ? words().unsentTitle(unsent) : words().offlineTitle,
-      body: consequences.join('\n\n'),
-      actions: [
-        {
-          label: unsent > 0 ? words().deleteAndSignOut : words().signOutOffline,
-          look: 'destructive',
-          onPress: leave,
-        },
-        { label: words().switchUser, look: 'secondary', onPress: switchUser },
-      ],
-    });
-  }
 
   return (
     <Screen title={words().title} onBack={navigation.goBack}>
@@ -77,7 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             title={words().switchUser}
             detail={words().switchUserDetail}
             color="accent"
-            onPress={switchUser}
+            onPress={() => void switchUser()}
           />
           {server && <Row glyph={Server} title={server.serverName} detail={server.baseUrl} />}
           <Row
@@ -132,8 +102,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             glyph={LogOut}
             color="failed"
-            title={leaving ? words().signingOut : words().signOut}
-            onPress={leaving ? undefined : () => void askToSignOut()}
+            title={signingOut ? words().signingOut : words().signOut}
+            onPress={signingOut ? undefined : () => void signOut()}
           />
         </Group>
       </Content>

@@ -15,6 +15,7 @@ import { Input } from '../../components/Input';
 import { Intro } from '../../components/Intro';
 import { PasswordField } from '../../components/PasswordField';
 import { Content, Screen } from '../../components/Screen';
+import { useBusy } from '../../components/useBusy';
 import { InvitationForm } from './InvitationForm';
 import { SignInOutcome } from './SignInOutcome';
 import type { ScreenProps } from '../routes';
@@ -55,16 +56,16 @@ function LastUserBanner(): ReactNode {
 
 /** With an account on the device, this is the prompt after a session has ended. */
 function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>): ReactNode {
-  const { session } = useServices();
+  const { session, platform } = useServices();
   const state = useStore(session.state);
-  const { server, account, lastAccount, signingIn } = state;
+  const { server, account, lastAccount } = state;
   const expected = lastAccount?.refused ? lastAccount : account;
   const [username, setUsername] = useState(expected?.username ?? '');
   const [password, setPassword] = useState('');
   const [dialog, ask] = useDialog();
   const [submitted, setSubmitted] = useState(false);
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
-  const busy = signingIn !== null;
+  const [busy, during] = useBusy();
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
   const passwordInput = useRef<TextInputInstance>(null);
@@ -77,22 +78,26 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
   const passwordField = required(words().password, password);
 
   async function submit(): Promise<void> {
-    if (session.state.getState().signingIn) return;
+    if (busy || session.state.getState().signingIn) return;
     setSubmitted(true);
     setConnectProblem(null);
     if (!username.trim()) return usernameInput.current?.focus();
     if (!password) return passwordInput.current?.focus();
+    await during(signIn());
+  }
+
+  async function signIn(): Promise<void> {
+    // Someone else has the phone, so neither Back nor a restart may lead into this account. Its
+    // owner is not shut out, though, while the device could not let them back in.
+    const isHandedOver = account && isAnotherName(username, account);
+    if (isHandedOver && (await session.hashes.has(account))) await session.switchUser();
     const failure = await session.signIn(username, password);
     setConnectProblem(failure);
+    if (!failure && session.state.getState().signInPending)
+      platform.snackbar.show(words().signedInOffline);
     // For a first or a different user, the navigator starts afresh by itself.
     const sameUser = account && belongsTo(account, session.state.getState().account);
     if (!failure && sameUser && navigation.isFocused()) navigation.goBack();
-  }
-
-  function typeUsername(typed: string): void {
-    setUsername(typed);
-    // Someone else has the phone, so neither Back nor a restart may lead into this account.
-    if (account && isAnotherName(typed, account)) void session.switchUser();
   }
 
   const offered = offlineAccount(state, username);
@@ -135,7 +140,7 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
               autoCapitalize="none"
               enterKeyHint="next"
               submitBehavior="submit"
-              onChangeText={typeUsername}
+              onChangeText={setUsername}
               onSubmitEditing={() => passwordInput.current?.focus()}
             />
           </Field>

@@ -26,6 +26,7 @@ export const signIn: Strings['signIn'] = {
   waitingTurn: 'El servidor está ocupado',
   waitingTurnBody: 'Muchas personas están entrando. Espere su turno aquí.',
   continueOffline: (name) => `Seguir sin conexión como ${name}`,
+  signedInOffline: 'Inició sesión sin conexión',
   changeServer: 'Cambiar de servidor',
   forgot: '¿Olvidó su contraseña?',
   forgotTitle: 'Pida otra invitación',
@@ -57,10 +58,10 @@ export const settings: Strings['settings'] = {
   unsentBody:
     'Los borradores y documentos que la oficina no tiene se borran de este dispositivo para siempre. Para conservarlos, mejor cambie de usuario.',
   deleteAndSignOut: 'Borrar y cerrar sesión',
-  offlineTitle: '¿Cerrar sesión sin conexión?',
-  offlineBody:
-    'Nadie podrá iniciar sesión ni capturar en este dispositivo hasta que se conecte al servidor. Su sesión allí termina entonces.',
-  signOutOffline: 'Sí, cerrar sesión',
+  needsConnectionTitle: 'Necesitará conexión para volver',
+  needsConnectionBody:
+    'Este dispositivo solo podrá comprobar su contraseña después de que vuelva a iniciar sesión con conexión.',
+  signOutAnyway: 'Sí, cerrar sesión',
 };
 
 export const otherDisplayName: Strings['otherDisplayName'] = {

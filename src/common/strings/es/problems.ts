@@ -39,6 +39,15 @@ export const connectProblems: Strings['connectProblems'] = {
     title: 'Usuario sin licencia para captura móvil',
     advice: 'Pida una licencia a su administrador.',
   },
+  wrongOffline: (triesLeft) => ({
+    title: 'Credenciales incorrectas',
+    advice: `El servidor no responde: use la última contraseña que usó en este dispositivo. Le ${triesLeft === 1 ? 'queda' : 'quedan'} ${count(triesLeft, 'intento')}.`,
+  }),
+  noTriesLeft: {
+    title: 'Demasiados intentos',
+    advice:
+      'Inicie sesión cuando este dispositivo se conecte al servidor. Sus pendientes están a salvo.',
+  },
   invitationInvalid: {
     title: 'Este enlace ya no sirve',
     advice:

@@ -1,0 +1,63 @@
+import { countCaptures } from '../../common/queries/captures';
+import { strings } from '../../common/strings';
+import { useBusy } from '../../components/useBusy';
+import { useServices } from '../shared/services';
+import type { useDialog } from '../shared/useDialog';
+import { useStorageAlert } from '../shared/useStorageAlert';
+
+interface Leaving {
+  signingOut: boolean;
+  switchUser(): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+/** The two ways out of an account. Each asks first if it would delete work or shut the user out. */
+export function useLeaving(ask: ReturnType<typeof useDialog>[1]): Leaving {
+  const { session, captures, pages, outbox, signOut } = useServices();
+  const words = strings().settings;
+  const alertIfFails = useStorageAlert();
+  const [signingOut, during] = useBusy();
+  const switchAction = { label: words.switchUser, onPress: () => void session.switchUser() };
+
+  async function weighLeaving(): Promise<{ unsent: number; isShutOut: boolean }> {
+    // The count must take in everything that signing out would delete.
+    await Promise.all([captures.whenLoaded(), pages.settled()]);
+    const { account, serverUnreachable } = session.state.getState();
+    const { unsent } = countCaptures(captures.state.getState().all, account);
+    const { connection, pause } = outbox.state.getState();
+    const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
+    const hasHash = !account || (await session.hashes.has(account));
+    return { unsent, isShutOut: !hasHash && (offline || unsent > 0) };
+  }
+
+  return {
+    signingOut,
+
+    async switchUser() {
+      if (!(await weighLeaving()).isShutOut) return session.switchUser();
+      ask({
+        title: words.needsConnectionTitle,
+        body: words.needsConnectionBody,
+        actions: [switchAction],
+      });
+    },
+
+    async signOut() {
+      const { unsent, isShutOut } = await weighLeaving();
+      const onPress = (): void => void alertIfFails(during(signOut()));
+      if (unsent === 0 && !isShutOut) return onPress();
+      if (unsent === 0) {
+        const actions = [{ label: words.signOutAnyway, onPress }];
+        return ask({ title: words.needsConnectionTitle, body: words.needsConnectionBody, actions });
+      }
+      ask({
+        title: words.unsentTitle(unsent),
+        body: isShutOut ? `${words.unsentBody}\n\n${words.needsConnectionBody}` : words.unsentBody,
+        actions: [
+          { label: words.deleteAndSignOut, look: 'destructive', onPress },
+          { ...switchAction, look: 'secondary' },
+        ],
+      });
+    },
+  };
+}
