@@ -44,7 +44,16 @@ export class Monitor {
     const { time, phone } = this;
     // A sign-in that could not be stored whole leaves the token before it in use.
     let tokens: string[] = [];
-    session.state.subscribe(({ access, signingIn }, before) => {
+    session.state.subscribe(({ account, access, signingIn }, before) => {
+      const hasEntered = before.server && account && account.username !== before.account?.username;
+      time.require(
+        !hasEntered || account.username === phone.enteringAs,
+        'coming back takes the password',
+      );
+      time.reach(
+        'the server confirmed an offline sign-in',
+        before.signInPending && !signingIn && access === 'granted',
+      );
       const isNewGrant = before.access === 'signInNeeded' || (before.signingIn && !signingIn);
       if (access === 'granted' && isNewGrant)
         tokens = [...tokens.slice(-1), phone.disk.tokens[0] ?? ''];

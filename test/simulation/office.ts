@@ -1,5 +1,5 @@
 import type { InternalAxiosRequestConfig } from 'axios';
-import { createMemoryServer } from '../../server/testing';
+import { createMemoryServer, TEST_PASSWORD } from '../../server/testing';
 import { DOC_KINDS } from '../../src/common/model/docTypes';
 import { backUp } from './backup';
 import type { Content } from './disk';
@@ -33,6 +33,8 @@ export class Office {
   /** Goes up at each restart, which ends the requests on their way. */
   restarts = 0;
   restores = 0;
+  /** Users whom the server has turned away, whatever their password. */
+  turnedAway = new Set<string>();
   private time?: Timeline;
   private ahead = 0;
   readonly server = createMemoryServer({
@@ -59,6 +61,7 @@ export class Office {
     this.received = [];
     this.everReceived = [];
     this.toRevoke = [];
+    this.turnedAway = new Set();
     this.time = time;
     this.ahead = this.restarts = this.restores = 0;
   }
@@ -108,6 +111,10 @@ export class Office {
       payload: bytes ?? request.data,
     });
     if (request.url?.endsWith('/documents') && statusCode < 300) await this.readDocuments();
+    if (request.url?.endsWith('/sessions') && (statusCode === 401 || statusCode === 403)) {
+      const { username, password } = JSON.parse(request.data);
+      if (password === TEST_PASSWORD) this.turnedAway.add(username);
+    }
     return { status: statusCode, data: body, headers };
   }
 

@@ -20,6 +20,8 @@ export class Phone {
   diskFull = false;
   /** The user is signing in or out, or switching. */
   changingUser = false;
+  /** Whose right password the app has just been given. */
+  enteringAs?: string;
   /** Goes up whenever the app leaves the foreground. */
   suspensions = 0;
   onLaunch = (_app: Services): void => undefined;

@@ -4,6 +4,7 @@ import { Monitor } from './monitor';
 import { Network } from './network';
 import { USERS, type Office } from './office';
 import { checkNothingHeldIsLost, checkOutcome } from './outcome';
+import { Passwords } from './passwords';
 import { Phone } from './phone';
 import type { Scenario, Wait } from './scenario';
 import { MINUTE, SECOND, Timeline } from './timeline';
@@ -50,7 +51,7 @@ export async function simulate({ steps, jitter }: Scenario, office: Office): Pro
   const phone: Phone = new Phone(time, (launch) => network.adapterFor(launch));
   const monitor = new Monitor(time, phone, office, intentions);
   const network = new Network(time, phone, office, (request) => monitor.onRequest(request));
-  const user = new User(time, phone, intentions);
+  const user = new User(time, phone, intentions, new Passwords(time, office));
   const play = { ...userSteps(user, office), ...faultSteps(time, phone, network, office) };
   phone.disk.onChange = (before, after) => monitor.onWrite(before, after);
   phone.onLaunch = (app) => monitor.onLaunch(app);

@@ -39,6 +39,12 @@ const userStep = fc.oneof(
   step(3, 'retry', { pick, withSendAll: fc.boolean() }),
   step(2, 'signIn', { user: fc.nat(1) }),
   step(2, 'switchUser', { nextUser: fc.nat(2) }),
+  step(2, 'comeBackOffline', {
+    user: fc.nat(1),
+    typos: one(0, 0, 1, 3, 10),
+    restarts: fc.boolean(),
+    lasting,
+  }),
   step(1, 'signOut', { nextUser: fc.nat(1) }),
   step(1, 'wifiOnly', { on: fc.boolean() }),
 );

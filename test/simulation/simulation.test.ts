@@ -36,9 +36,12 @@ const DELICATE_STATES = [
   'resumed a half-sent document',
   'resumed inside a page',
   'sent again after a restore',
+  'signed in offline',
   'signed out with work unsent',
   'switched user with work unsent',
   'taken over by a user who was added again',
+  'the server confirmed an offline sign-in',
+  'used up the offline tries',
   'waited at no cost',
 ];
 

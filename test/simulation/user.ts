@@ -3,6 +3,7 @@ import type { Capture } from '../../src/common/model/capture';
 import type { Services } from '../../src/common/services';
 import { StorageError } from '../../src/common/storage/format';
 import { sameContent, type Intention, type Look } from './intentions';
+import type { Passwords } from './passwords';
 import type { Phone } from './phone';
 import { MINUTE, type Timeline } from './timeline';
 
@@ -14,6 +15,7 @@ export class User {
     readonly time: Timeline,
     readonly phone: Phone,
     readonly intentions: Map<string, Intention>,
+    private readonly passwords: Passwords,
   ) {}
 
   async app(): Promise<Services> {
@@ -103,11 +105,25 @@ export class User {
     return outcome;
   }
 
+  /** Checks what comes of it. */
+  async givePassword(username: string, password: string): Promise<void> {
+    const isRight = password === TEST_PASSWORD;
+    const wasIn = (await this.username()) === username;
+    this.phone.enteringAs = isRight ? username : undefined;
+    const outcome = await this.changeUser(
+      `sign in as ${username}${isRight ? '' : ', wrongly'}`,
+      async ({ session }) =>
+        (await session.signIn(username, password))?.code ??
+        (session.state.getState().signInPending ? 'inOffline' : 'in'),
+    );
+    this.phone.enteringAs = undefined;
+    const code = typeof outcome === 'object' ? outcome.result : outcome;
+    this.passwords.note(username, isRight, code, wasIn);
+  }
+
   async signIn(username: string): Promise<void> {
     const before = await this.username();
-    await this.changeUser(`sign in as ${username}`, (app) =>
-      app.session.signIn(username, TEST_PASSWORD),
-    );
+    await this.givePassword(username, TEST_PASSWORD);
     const leftBehind = [...this.intentions.values()].some(
       (it) => it.username === before && it.look?.saved && !it.sent,
     );

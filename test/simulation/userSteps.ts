@@ -114,7 +114,7 @@ export function userSteps(user: User, office: Office): Steps {
 
     signIn: (step) => user.signIn(USERS[step.user] ?? USERS[0]),
 
-    /** With no next user, the one who left comes back by Continue offline. */
+    /** With no next user, the phone stays at Sign-in. */
     async switchUser({ nextUser }) {
       const username = await user.username();
       const own = [...intentions.values()].filter((it) => it.username === username);
@@ -125,11 +125,20 @@ export function userSteps(user: User, office: Office): Steps {
       );
       own.forEach((intention) => user.checkKept(intention));
       const next = USERS[nextUser];
-      if (next) return user.signIn(next);
-      await user.changeUser('continue offline', async (app) => app.session.continueOffline());
-      const continuedAs = await user.username();
-      const isSame = !username || !continuedAs || continuedAs === username;
-      time.require(isSame, 'Continue offline goes on as the last user');
+      if (next) await user.signIn(next);
+    },
+
+    async comeBackOffline(step) {
+      const username = USERS[step.user] ?? USERS[0];
+      await leave('switch user', (app) => app.session.switchUser());
+      phone.setConnection('offline');
+      time.after(step.lasting, () => phone.setConnection('wifi'));
+      for (let tries = 0; tries < step.typos; tries++) {
+        await user.givePassword(username, 'a guess');
+        await user.act('continue offline', (app) => app.session.continueOffline());
+        if (step.restarts) phone.kill();
+      }
+      await user.signIn(username);
     },
 
     async signOut({ nextUser }) {
