@@ -67,7 +67,10 @@ test('a link sets up a new phone, and one to another address asks while there is
 
 test('a link for the same username asks about unsent work only if it is for a new person', async () => {
   const open = await launchForLinks();
-  const signedIn = () => world.services.session.state.getState().account.displayName;
+  const lastUser = () => {
+    const { account, lastAccount } = world.services.session.state.getState();
+    return (account ?? lastAccount).displayName;
+  };
   const ann = await world.server.addUser('lee', { displayName: 'Ann Lee' });
   await open(linkTo(ann, world.proxy.url));
   await choosePassword();
@@ -83,8 +86,8 @@ test('a link for the same username asks about unsent work only if it is for a ne
   await open(linkTo(bo, world.proxy.url));
   await choosePassword();
   await user.see('Switch to Bo Lee?');
-  expect(signedIn()).toBe('Ann Lee');
+  expect(lastUser()).toBe('Ann Lee');
   await user.tap('Switch user');
   await user.see('New document');
-  expect(signedIn()).toBe('Bo Lee');
+  expect(lastUser()).toBe('Bo Lee');
 });
