@@ -12,7 +12,7 @@ import { format, resolveConfig } from 'prettier';
 import * as z from 'zod';
 import { apiRoutes } from '../server/http/api';
 import { putPage } from '../server/http/routes/pages';
-import { beginUpload, continueUpload } from '../server/http/routes/uploads';
+import { beginUpload, continueUpload, TUS_BODY_TYPE } from '../server/http/routes/uploads';
 import { createMemoryServer } from '../server/testing';
 import { API_PATH, API_VERSION, problemSchema } from '../src/common/api/protocol';
 
@@ -25,8 +25,6 @@ const jsonSchemaTransform = createJsonSchemaTransform({ schemaRegistry });
 function leaveOpen(key: string, value: unknown): unknown {
   return key === 'additionalProperties' && value === false ? undefined : value;
 }
-
-const TUS_BODY_TYPE = 'application/offset+octet-stream';
 
 /** Media types by operation. A streamed body has no schema in its route to describe it by. */
 const STREAMED_BODIES: Record<string, string | undefined> = {

@@ -9,6 +9,7 @@ import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
 import { createOffice, type Office } from './office/office';
+import { JournalWriter } from './recovery/journalWriter';
 import { serverIdOf } from './store/serverId';
 
 /** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
@@ -21,8 +22,9 @@ export interface Core {
   pageChecks: PageChecks;
   uploads: Uploads;
   documents: Documents;
+  journalWriter: JournalWriter;
   office: Office;
-  /** Deletes the sessions and the partial and unclaimed pages whose time is up. */
+  /** Deletes the sessions, cancellations and partial and unclaimed pages whose time is up. */
   removeExpired(): Promise<void>;
 }
 
@@ -35,6 +37,8 @@ export function createCore(parts: CoreParts): Core {
   const pages = new Pages(parts, pageChecks);
   const unclaimed = new UnclaimedPages(parts);
   const uploads = new Uploads(parts, pages, unclaimed);
+  const journalWriter = new JournalWriter(parts);
+  const documents = new Documents(parts, { setups, pages, unclaimed, uploads, journalWriter });
 
   return {
     users,
@@ -43,7 +47,8 @@ export function createCore(parts: CoreParts): Core {
     pages,
     pageChecks,
     uploads,
-    documents: new Documents(parts, { setups, pages, unclaimed, uploads }),
+    documents,
+    journalWriter,
     office: createOffice(parts),
     info: () => ({
       serverName: parts.settings.current.config.serverName,
@@ -55,6 +60,7 @@ export function createCore(parts: CoreParts): Core {
         sessions.removeExpired(),
         uploads.removeExpired(),
         unclaimed.removeExpired(),
+        documents.removeOldCancellations(),
       ]);
     },
   };

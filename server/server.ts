@@ -6,13 +6,15 @@ import { createCore, type Core } from './core';
 import type { CoreParts } from './coreParts';
 import { makeDataFolders, type DataFolder } from './dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
+import { messageOf } from './errors';
 import { buildApp } from './http/app';
 import { Listener } from './http/listener';
 import { addHealthRoute } from './http/routes/health';
 import { consoleLog, type Log } from './log';
 import { healthCheck } from './maintenance/health';
 import { Retention } from './maintenance/retention';
-import { refuseIfDatabaseBehind } from './recovery/lostDocuments';
+import { FinishedWork } from './recovery/finishedWork';
+import { refuseIfDatabaseBehind } from './recovery/journalComparison';
 import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
@@ -27,7 +29,7 @@ const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
 const CATALOG_EVERY_MS = 1000;
 const CATALOG_AT_MOST_MS = 900;
-const REMOVE_OLD_PAGES_EVERY_MS = DAY_MS / 4;
+const NOTE_JOURNAL_EVERY_MS = 60_000;
 
 export interface ServerOptions {
   data: DataFolder;
@@ -80,9 +82,17 @@ async function assemble(
   await refuseIfDatabaseBehind(parts, data);
   await reconcilePagesAtStart(parts, data);
   await parts.pageFiles.clearPartial();
+  new FinishedWork(db, data).applyToAll({ undelivered: true });
+  const saveJournalProgress = (): Promise<void> =>
+    core.journalWriter
+      .saveProgress()
+      .catch((error: unknown) =>
+        log('warn', `The journal may be behind for now: ${messageOf(error)}`),
+      );
+  await saveJournalProgress();
   const tasks = new BackgroundTasks(log);
   onStop(() => tasks.stop());
-  const deliveryWorker = new DeliveryWorker(parts, data, tasks);
+  const deliveryWorker = new DeliveryWorker(parts, data, tasks, core.journalWriter);
   onStop(() => deliveryWorker.stop());
   const retention = new Retention(parts, data);
   onStop(() => retention.stop());
@@ -122,7 +132,8 @@ async function assemble(
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
   tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
   tasks.every(CATALOG_EVERY_MS, () => core.office.catalog.catchUp(CATALOG_AT_MOST_MS));
-  tasks.every(REMOVE_OLD_PAGES_EVERY_MS, removeOldPages);
+  tasks.every(NOTE_JOURNAL_EVERY_MS, saveJournalProgress);
+  tasks.every(RELOAD_EVERY_MS, () => (retention.isDue() ? removeOldPages() : undefined));
   tasks.every(DAY_MS, async () => {
     const warning = expiryWarning(certificate.current, clock.now());
     if (warning) log('warn', warning);

@@ -69,8 +69,15 @@ async function recoverFolder(options: DataOption): Promise<void> {
     `Documents put back: ${found.documents}, of which to be delivered: ${found.undelivered}.`,
     `Page files set aside: ${found.setAside}. Taken back from there: ${found.takenBack}.`,
   );
-  for (const { username, displayName } of found.users) {
+  for (const { username, displayName, isSuccessor } of found.users) {
     print(`Add this user again: ${username} (display name: ${displayName})`);
+    if (isSuccessor)
+      print('  Whoever had that username earlier is removed, and keeps their own documents.');
+  }
+  if (found.users.length > 0) {
+    print(
+      'If a username has passed to someone who has sent nothing yet, add them with --new-person.',
+    );
   }
   print('Next: repeat any changes to users that the database lacks, then "check" and "serve".');
 }

@@ -1,8 +1,9 @@
-import { appendFile, readFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { DataFolder } from '../dataFolder';
 import type { DocumentRecord } from '../intake/record';
-import { inFolder, PRIVATE_FILE, unlessMissing } from '../store/durable';
+import { inFolder, PRIVATE_FILE } from '../store/durable';
 
 const PAGES_REMOVED = ' pages removed';
 
@@ -25,26 +26,27 @@ export class DeliveredLog {
   }
 
   /** For use while nothing is added. It is quick when asked in order of receipt. */
-  has(record: DocumentRecord): Promise<boolean> {
+  has(record: DocumentRecord): boolean {
     return this.hasLine(record, record.serverDocId);
   }
 
   /** As `has`, for the documents whose pages the retention setting has removed. */
-  hasPagesRemoved(record: DocumentRecord): Promise<boolean> {
+  hasPagesRemoved(record: DocumentRecord): boolean {
     return this.hasLine(record, record.serverDocId + PAGES_REMOVED);
   }
 
   private async append(record: DocumentRecord, line: string): Promise<void> {
+    // The line break comes first, so that a line that was cut short does not spoil the next.
     await inFolder(this.data.delivered, () =>
-      appendFile(this.fileOf(record), `${line}\n`, { mode: PRIVATE_FILE }),
+      appendFile(this.fileOf(record), `\n${line}`, { mode: PRIVATE_FILE }),
     );
   }
 
-  private async hasLine(record: DocumentRecord, line: string): Promise<boolean> {
+  private hasLine(record: DocumentRecord, line: string): boolean {
     const file = this.fileOf(record);
     if (this.lastRead?.file !== file) {
-      const text = await unlessMissing(readFile(file, 'utf8'));
-      this.lastRead = { file, lines: new Set(text?.split('\n')) };
+      const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
+      this.lastRead = { file, lines: new Set(text.split('\n')) };
     }
     return this.lastRead.lines.has(line);
   }

@@ -5,6 +5,7 @@ import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import { AdminError, codeOf, messageOf, stackOf } from '../errors';
 import { DamagedPage } from '../intake/pageChecks';
+import type { JournalWriter } from '../recovery/journalWriter';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import type { Delivery } from './deliveries';
@@ -49,6 +50,7 @@ export class DeliveryWorker {
     private readonly parts: CoreParts,
     private readonly data: DataFolder,
     private readonly tasks: BackgroundTasks,
+    private readonly journalWriter: JournalWriter,
   ) {
     this.pendingDeliveries = new PendingDeliveries(parts.db);
     this.deliveredLog = new DeliveredLog(data);
@@ -173,6 +175,7 @@ export class DeliveryWorker {
   /** Each step is recorded before the next, so it can go on from wherever a crash left it. */
   private async deliverDocument(entry: Delivery, queue: Queue): Promise<void> {
     const { sequence, record, state, stagedIn } = entry;
+    await this.journalWriter.catchUpTo(sequence);
     const staging = await this.callFolder(queue, () =>
       stagedIn ? findStaging(queue, stagedIn) : this.stageFiles(entry, queue),
     );

@@ -13,6 +13,7 @@ import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
 import { namedPlugin } from './namedPlugin';
 import { notFoundRefusal, refusalFor, sendProblem } from './problems';
+import { overrideMethod } from './routes/uploads';
 import { securityHeaders, webApp } from './webApp';
 
 /** Enough for 50 full fields in any script. */
@@ -44,6 +45,11 @@ export function buildApp({
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SILENCE_TIMEOUT_MS,
     forceCloseConnections: 'idle',
+    // The only hook that runs before routing.
+    rewriteUrl(request) {
+      overrideMethod(request);
+      return request.url ?? '';
+    },
     trustProxy: (address) =>
       settings.current.config.trustedProxies.includes(address.replace(/^::ffff:/, '')),
     frameworkErrors: (_error, _request, reply) =>

@@ -1,15 +1,19 @@
 import type { Database } from '../store/database';
-import type { JournalEntry } from '../store/journal';
+import type { JournalEntry, StoredPage } from '../store/journal';
+import { refOfFile } from '../store/pageFiles';
+import { pageTextsOf } from './recognizedWords';
+import type { DocumentRecord } from './record';
 
-/** Stores a document, claims its pages for good and has it delivered. Call it within a write. */
-export function storeDocument(db: Database, entry: JournalEntry): void {
-  const { record, contentHash, pages, pageTexts } = entry;
+/** Stores a document, claims its pages and has it delivered. Call it within a write. Returns its sequence. */
+export function storeDocument(db: Database, entry: JournalEntry): number {
+  const { record, contentHash, pages, pageTexts, delivered } = entry;
   const receivedAt = Date.parse(record.receivedAt);
   for (const { ref, file, sha256, bytes } of pages) {
     db.run(
       `INSERT INTO pages (ref, userId, file, uploadedAt, sha256, bytes, claimed)
        VALUES (?1, ?2, ?3, ?4, ?5, ?6, 1)
-       ON CONFLICT (ref) DO UPDATE SET claimed = 1, file = ?3, sha256 = ?5, bytes = ?6`,
+       ON CONFLICT (ref) DO UPDATE
+       SET claimed = 1, file = ?3, sha256 = ?5, bytes = ?6, uploadMetadata = NULL`,
       ref,
       record.userId,
       file,
@@ -29,6 +33,29 @@ export function storeDocument(db: Database, entry: JournalEntry): void {
     JSON.stringify(record),
     JSON.stringify(pages.map(({ file }) => file)),
   ) as [{ sequence: number }];
-  db.run('INSERT INTO deliveries (sequence, queueId) VALUES (?, ?)', sequence, record.routeQueueId);
+  const deliver = 'INSERT INTO deliveries (sequence, queueId) VALUES (?, ?)';
+  if (!delivered) db.run(deliver, sequence, record.routeQueueId);
   if (pageTexts) db.run('INSERT INTO pageTexts VALUES (?, ?)', sequence, JSON.stringify(pageTexts));
+  return sequence;
+}
+
+/** The reverse of `storeDocument`. */
+export function loadJournalEntry(db: Database, sequence: number): JournalEntry {
+  type Row = { record: string; contentHash: string; pageFiles: string };
+  const sql = 'SELECT record, contentHash, pageFiles FROM documents WHERE sequence = ?';
+  const { record, contentHash, pageFiles } = db.get<Row>(sql, sequence) as Row;
+  const pages = (JSON.parse(pageFiles) as string[]).map((file) => {
+    const ref = refOfFile(file);
+    const row = db.get<StoredPage>('SELECT sha256, bytes FROM pages WHERE ref = ?', ref);
+    return { ref, file, sha256: row?.sha256 ?? null, bytes: row?.bytes ?? null };
+  });
+  const pageTexts = pageTextsOf(db, sequence);
+  const waits = db.count('deliveries WHERE sequence = ? AND NOT redelivery', sequence) > 0;
+  return {
+    record: JSON.parse(record) as DocumentRecord,
+    contentHash,
+    pages,
+    ...(pageTexts.length > 0 && { pageTexts }),
+    ...(!waits && { delivered: true }),
+  };
 }

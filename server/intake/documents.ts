@@ -11,20 +11,24 @@ import { refusals } from '../../src/common/strings/refusals';
 import { requireLicense, type User } from '../accounts/users';
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
-import { messageOf, Refusal } from '../errors';
-import type { JournalEntry, StoredPage } from '../store/journal';
+import { Refusal } from '../errors';
+import type { JournalWriter } from '../recovery/journalWriter';
+import type { StoredPage } from '../store/journal';
 import { refOfFile } from '../store/pageFiles';
+import { DAY_MS } from '../utils/time';
 import { admit, invalidFields } from './admission';
 import { describePages } from './describePages';
 import { documentIdFor, isDocumentId } from './documentIds';
 import { storeDocument } from './documentRows';
 import { listLabelsOf } from './listLabels';
 import type { Pages } from './pages';
-import { pageTextsOf } from './recognizedWords';
 import type { DocumentRecord } from './record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
 import type { Uploads } from './uploads';
+
+/** A cancellation stops a call that is still on its way, which takes half an hour at most. */
+const CANCELLATION_MS = 90 * DAY_MS;
 
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
@@ -61,7 +65,6 @@ function needsUser(error: unknown): boolean {
 
 export class Documents {
   private readonly listeners: ((record: DocumentRecord) => void)[] = [];
-  private readonly startedAt: number;
 
   constructor(
     private readonly parts: CoreParts,
@@ -70,10 +73,9 @@ export class Documents {
       pages: Pages;
       unclaimed: UnclaimedPages;
       uploads: Uploads;
+      journalWriter: JournalWriter;
     },
-  ) {
-    this.startedAt = parts.clock.now();
-  }
+  ) {}
 
   /** Takes the body unchecked, because a repeat is answered whatever else it holds. */
   async create(user: User, body: unknown): Promise<DocumentReply> {
@@ -82,52 +84,52 @@ export class Documents {
     const refs = parsed.data?.uploadedRefs ?? [];
     const damagedRefs = await this.intake.pages.damagedAmong(user, refs);
 
-    const outcome = await this.parts.db
+    const { found, isNew } = await this.parts.db
       .write(() => {
         const first = requestId && this.find(user, requestId);
-        if (first) return { first };
+        if (first) return { found: first, isNew: false };
         if (requestId && this.isCancelled(user, requestId)) {
           throw new Refusal('request_cancelled', refusals.cancelled);
         }
         requireLicense(user);
         if (!parsed.success) throw malformed(parsed.error);
-        return { entry: this.insert(user, parsed.data, damagedRefs) };
+        return { found: this.insert(user, parsed.data, damagedRefs), isNew: true };
       })
       .catch(async (error: unknown) => {
         if (needsUser(error)) await this.intake.unclaimed.release(user, refs);
         throw error;
       });
 
-    if (!outcome.first) return this.acknowledge(outcome.entry);
-    const { sequence, record, reply, contentHash } = outcome.first;
-    // A crash that kept the reply from the phone may have kept the line from the journal too.
-    if (Date.parse(record.receivedAt) < this.startedAt) {
-      const pages = reply.uploadedRefs.flatMap((ref) => this.intake.pages.find(user, ref) ?? []);
-      const texts = pageTextsOf(this.parts.db, sequence);
-      const pageTexts = texts.length > 0 ? texts : undefined;
-      await this.addToJournal({ record, contentHash, pages, pageTexts });
-    }
-    const same = parsed.success && contentHashOf(parsed.data) === contentHash;
+    if (isNew) this.announce(found.record);
+    const reply = await this.acknowledge(found);
+    const same = parsed.success && contentHashOf(parsed.data) === found.contentHash;
     return same ? reply : { ...reply, contentDiffers: true };
   }
 
   /** Either the request has made its document already, or it never will. */
   async cancel(user: User, requestId: string, pageIds: string[] = []): Promise<CancelReply> {
-    const { db } = this.parts;
-    const document = await db.write(() => {
-      const found = this.find(user, requestId);
-      const sql = 'INSERT OR IGNORE INTO cancellations VALUES (?, ?)';
-      if (!found) db.run(sql, user.id, requestId.toLowerCase());
-      return found?.reply;
+    const { db, clock } = this.parts;
+    const found = await db.write(() => {
+      const arrived = this.find(user, requestId);
+      const sql = 'INSERT OR REPLACE INTO cancellations VALUES (?, ?, ?)';
+      if (!arrived) db.run(sql, user.id, requestId.toLowerCase(), Math.round(clock.now()));
+      return arrived;
     });
     await this.intake.uploads.remove(user, pageIds);
+    const document = found && (await this.acknowledge(found));
     return { clientRequestId: requestId, ...(document && { document }) };
   }
 
-  byRequest(user: User, requestId: string): DocumentReply {
+  async removeOldCancellations(): Promise<void> {
+    const { db, clock } = this.parts;
+    const sql = 'DELETE FROM cancellations WHERE cancelledAt <= ?';
+    await db.write(() => db.run(sql, clock.now() - CANCELLATION_MS));
+  }
+
+  async byRequest(user: User, requestId: string): Promise<DocumentReply> {
     const found = this.find(user, requestId);
     if (!found) throw new Refusal('not_found', 'No document of yours has that request id.');
-    return found.reply;
+    return this.acknowledge(found);
   }
 
   async statusOf(user: User, requestIds: string[]): Promise<StatusReply> {
@@ -141,11 +143,12 @@ export class Documents {
   }
 
   private async statusOfOne(user: User, clientRequestId: string): Promise<RequestStatus> {
-    const document = this.find(user, clientRequestId)?.reply;
-    if (!document) {
+    const found = this.find(user, clientRequestId);
+    if (!found) {
       const state = this.isCancelled(user, clientRequestId) ? 'cancelled' : 'missing';
       return { clientRequestId, state };
     }
+    const document = await this.acknowledge(found);
     const damagedRefs = await this.intake.pages.damagedAmong(user, document.uploadedRefs);
     return damagedRefs.length > 0
       ? { clientRequestId, state: 'damaged', document, damagedRefs }
@@ -185,7 +188,7 @@ export class Documents {
     return pages.filter((page) => page !== undefined);
   }
 
-  private insert(user: User, submission: Submission, damagedRefs: string[]): JournalEntry {
+  private insert(user: User, submission: Submission, damagedRefs: string[]): Found {
     const { db, clock, settings } = this.parts;
     const { capturedAt, corrects, suggestedKeys } = submission;
     const { type, values } = admit(user, submission, {
@@ -221,29 +224,20 @@ export class Documents {
       ...(submission.refund && { refund: true }),
       ...(listLabels && { listLabels }),
     };
-    const entry = { record, contentHash: contentHashOf(submission), pages, pageTexts };
-    storeDocument(db, entry);
-    return entry;
+    const contentHash = contentHashOf(submission);
+    const sequence = storeDocument(db, { record, contentHash, pages, pageTexts });
+    return { sequence, record, contentHash, reply: replyOf(record, files) };
   }
 
-  /** The database has the document, so a failure here must not refuse it. */
-  private async addToJournal(entry: JournalEntry): Promise<void> {
-    const { pageFiles, log } = this.parts;
-    const { serverDocId } = entry.record;
-    await pageFiles.journal.append(entry).catch((error: unknown) => {
-      log('warn', `The journal lacks a document for now: ${messageOf(error)}`, { serverDocId });
-    });
-  }
-
-  private async acknowledge(entry: JournalEntry): Promise<DocumentReply> {
-    const { record, pages } = entry;
+  private announce(record: DocumentRecord): void {
     const { serverDocId, kind, pageCount, username: user } = record;
-    await this.addToJournal(entry);
     this.parts.log('info', 'Received', { serverDocId, kind, pageCount, user });
     this.listeners.forEach((listener) => listener(record));
-    return replyOf(
-      record,
-      pages.map(({ file }) => file),
-    );
+  }
+
+  /** A phone hears of a document only once that would survive the loss of the database. */
+  private async acknowledge({ sequence, reply }: Found): Promise<DocumentReply> {
+    await this.intake.journalWriter.catchUpTo(sequence);
+    return reply;
   }
 }

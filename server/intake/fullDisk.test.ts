@@ -11,9 +11,9 @@ beforeEach(async () => {
   await server.addUser('driver1');
   const credentials = { username: 'driver1', password: TEST_PASSWORD };
   const { token } = await server.core.sessions.signIn(credentials, '127.0.0.1');
-  call = (url, payload, headers = {}) =>
+  call = (url, payload, headers = {}, method = 'POST') =>
     server.app().inject({
-      method: 'POST',
+      method,
       url: API_PATH + url,
       payload,
       headers: { ...headers, authorization: `Bearer ${token}` },
@@ -44,4 +44,24 @@ test('a database that cannot grow says so, and the same request works once there
 
   db.get('PRAGMA max_page_count = 100000');
   expect((await call('/documents', submission)).statusCode).toBe(200);
+});
+
+test('no reply names a document until the journal has it', async () => {
+  const submission = invoice([(await upload(testJpeg('x'))).headers['uploaded-ref']]);
+  const byRequest = `/documents/by-request/${submission.clientRequestId}`;
+  const askEveryWay = async () => [
+    (await call('/documents', submission)).statusCode,
+    (await call('/documents', submission)).statusCode,
+    (await call(byRequest, undefined, {}, 'GET')).statusCode,
+    (await call(`${byRequest}/cancel`, {})).statusCode,
+    (await call('/documents/status', { clientRequestIds: [submission.clientRequestId] }))
+      .statusCode,
+  ];
+  const append = jest.spyOn(server.parts.pageFiles.journal, 'append');
+  append.mockRejectedValue(Object.assign(new Error('no space'), { code: 'ENOSPC' }));
+  expect(await askEveryWay()).toEqual([507, 507, 507, 507, 507]);
+  append.mockRestore();
+  expect(await askEveryWay()).toEqual([200, 200, 200, 200, 200]);
+  expect(server.pagesFolder.journal).toHaveLength(1);
+  expect(await server.documents()).toHaveLength(1);
 });

@@ -30,16 +30,24 @@ export class Pages {
     return row && { ref, file: row.file, sha256: row.sha256, bytes: row.bytes };
   }
 
+  findMetadata(ref: string): string | undefined {
+    const sql = 'SELECT uploadMetadata FROM pages WHERE ref = ?';
+    return (
+      this.parts.db.get<{ uploadMetadata: string | null }>(sql, ref)?.uploadMetadata ?? undefined
+    );
+  }
+
   /** Takes over the arrived file. A repeat keeps the first bytes, unless those are damaged. */
-  async store(user: User, ref: string, arrived: ArrivedPage): Promise<void> {
+  async store(user: User, ref: string, arrived: ArrivedPage, metadata?: string): Promise<void> {
     const { db, pageFiles, clock } = this.parts;
     let kept: PageRow | undefined;
     try {
       kept = await db.write(() =>
         db.get<PageRow>(
-          `INSERT INTO pages (ref, userId, file, uploadedAt, sha256, bytes)
-           VALUES (?1, ?2, ?3, ?4, ?5, ?6)
-           ON CONFLICT (ref) DO UPDATE SET uploadedAt = ?4, released = 0
+          `INSERT INTO pages (ref, userId, file, uploadedAt, sha256, bytes, uploadMetadata)
+           VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7)
+           ON CONFLICT (ref) DO UPDATE
+           SET uploadedAt = ?4, released = 0, uploadMetadata = iif(claimed, NULL, ?7)
            RETURNING ref, file, sha256, bytes, claimed`,
           ref,
           user.id,
@@ -47,6 +55,7 @@ export class Pages {
           clock.now(),
           arrived.sha256,
           arrived.bytes,
+          metadata ?? null,
         ),
       );
       const isRepeat = kept?.file !== arrived.file;

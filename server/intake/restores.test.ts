@@ -87,15 +87,29 @@ test('a database that is behind lets no page of a document that it has lost expi
   expect([...server.pagesFolder.files.keys()]).toEqual(kept);
 });
 
-test('a repeat writes the line of the journal that a crash left out', async () => {
+test('a start writes the lines of the journal that a crash left out, and no others', async () => {
+  const { server, owner, send } = await freshServer();
+  const pageTexts = [{ lines: [{ text: 'Depot', box: [0, 0, 1, 0.1] }] }];
+  for (let at = 0; at < 3; at++) await send(owner, { pageTexts });
+  const { journal } = server.pagesFolder;
+  const [first, leftOut, last] = journal;
+  expect(leftOut).toMatchObject({ pageTexts });
+  journal.splice(1, 1);
+  server.restart();
+  await server.core.journalWriter.saveProgress();
+  expect(journal).toEqual([first, last, leftOut]);
+});
+
+test('a cancellation outlasts any call on its way, and is then forgotten', async () => {
   const { server, clock, owner, send } = await freshServer();
   const clientRequestId = randomUUID();
-  const pageTexts = [{ lines: [{ text: 'Depot', box: [0, 0, 1, 0.1] }] }];
-  await send(owner, { clientRequestId, pageTexts });
-  const lines = server.pagesFolder.journal.splice(0);
-  clock.days = 1;
-  server.restart();
-  await send(owner, { clientRequestId, pageTexts });
-  expect(lines).toHaveLength(1);
-  expect(server.pagesFolder.journal).toEqual(lines);
+  await server.core.documents.cancel(owner, clientRequestId);
+  clock.days = 89;
+  await server.removeExpired();
+  await expect(send(owner, { clientRequestId })).rejects.toMatchObject({
+    reason: 'request_cancelled',
+  });
+  clock.days = 91;
+  await server.removeExpired();
+  expect(server.parts.db.count('cancellations')).toBe(0);
 });

@@ -12,6 +12,8 @@ export interface UploadProgress {
 
 interface UploadOptions {
   length: number;
+  /** The client's Upload-Metadata. */
+  metadata?: string;
   clock: Clock;
   /** Returns the page's ref. */
   store(arrived: ArrivedPage): Promise<string>;
@@ -27,7 +29,7 @@ export class ResumableUpload {
 
   constructor(
     private readonly upload: Upload,
-    private readonly options: UploadOptions,
+    readonly options: UploadOptions,
   ) {
     this.activeAt = options.clock.now();
   }

@@ -111,3 +111,53 @@ test("partial pages are one user's, are limited, expire, and end with a restart"
   expect(await partialFiles()).toEqual([]);
   expect((await t.phone.progressOf(ids[0])).status).toBe(404);
 });
+
+test('of many uploads that are cut at once, no more are kept than the limit', async () => {
+  const running = await Promise.all(
+    Array.from({ length: MAX_PARTIAL_PAGES + 10 }, () => stallAfter(randomUUID(), 300_000)),
+  );
+  while ((await partialFiles()).length < running.length) await sleep(5);
+  await Promise.all(running.map((outgoing) => once(outgoing.destroy(), 'error')));
+  const isOver = async () => (await partialFiles()).length > MAX_PARTIAL_PAGES;
+  for (let tries = 0; tries < 300 && (await isOver()); tries++) await sleep(10);
+  expect(await partialFiles()).toHaveLength(MAX_PARTIAL_PAGES);
+});
+
+test('HEAD gives the Upload-Metadata back as it came, also once the page is whole', async () => {
+  const id = randomUUID();
+  const metadata = { 'upload-metadata': `filename ${btoa('a.jpg')},pageId ${btoa(id)},secret` };
+  const headers = { ...beginHeaders(id, PAGE.length), ...metadata };
+  await t.phone.call('POST', '/uploads', PAGE.subarray(0, 100), headers);
+  expect((await t.phone.progressOf(id)).headers).toMatchObject(metadata);
+  const whole = await t.phone.append(id, 100, PAGE.subarray(100));
+  expect((await t.phone.progressOf(id)).headers).toMatchObject(metadata);
+  await expectDeliveredWhole(whole);
+  expect((await t.phone.progressOf(id)).headers['upload-metadata']).toBe(`pageId ${btoa(id)}`);
+});
+
+test('a PATCH of another type gets 415, and adds nothing', async () => {
+  const id = randomUUID();
+  await t.phone.begin(id, PAGE.subarray(0, 100), PAGE.length);
+  const headers = { 'tus-resumable': '1.0.0', 'upload-offset': 100 };
+  for (const body of [PAGE.subarray(100), undefined]) {
+    const { json } = await t.phone.call('PATCH', `/uploads/${id}`, body, headers);
+    expect(json).toMatchObject({ status: 415, reason: 'unsupported_type' });
+  }
+  expect(await offsetOf(id)).toBe(100);
+});
+
+test('X-HTTP-Method-Override takes the place of the method, for uploads only', async () => {
+  const id = randomUUID();
+  const post = (method, body, url = `/uploads/${id}`) =>
+    t.phone.call('POST', url, body, {
+      ...beginHeaders(id, PAGE.length),
+      'upload-offset': 100,
+      'x-http-method-override': method,
+    });
+  expect((await post('HEAD')).status).toBe(404);
+  await t.phone.begin(id, PAGE.subarray(0, 100), PAGE.length);
+  expect(await post('HEAD')).toMatchObject({ status: 200, headers: { 'upload-offset': '100' } });
+  expect((await post('NONSENSE')).status).toBe(404);
+  expect((await post('GET', undefined, '/info')).status).toBe(404);
+  await expectDeliveredWhole(await post('PATCH', PAGE.subarray(100)));
+});

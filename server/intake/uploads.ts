@@ -10,7 +10,7 @@ import { ResumableUpload, type UploadProgress } from './resumableUpload';
 import type { UnclaimedPages } from './unclaimedPages';
 import { checkFileSize, Upload } from './upload';
 
-/** Beyond this many for one user, the one that has waited longest is dropped. */
+/** Beyond this many idle ones for one user, the one that has waited longest is dropped. */
 export const MAX_PARTIAL_PAGES = 2 * MAX_PAGES;
 export const PARTIAL_PAGE_MS = DAY_MS;
 
@@ -56,7 +56,13 @@ export class Uploads {
   }
 
   /** Begins a page of `length` bytes afresh, with as many of them as `chunks` holds. */
-  async begin(user: User, pageId: string, length: number, chunks: Chunks): Promise<UploadProgress> {
+  async begin(
+    user: User,
+    pageId: string,
+    length: number,
+    chunks: Chunks,
+    metadata?: string,
+  ): Promise<UploadProgress> {
     const { pageFiles, clock } = this.parts;
     const ref = refOf(user, pageId);
     const { resumable } = this.of(user);
@@ -64,16 +70,17 @@ export class Uploads {
     checkFileSize(length);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'quota_exceeded');
 
-    const crowded = resumable.size >= MAX_PARTIAL_PAGES;
-    const replaced = resumable.get(ref) ?? (crowded ? this.longestIdle(user) : undefined);
+    const replaced = resumable.get(ref);
     const upload: ResumableUpload = new ResumableUpload(new Upload(pageFiles.begin(ref), length), {
       length,
+      metadata,
       clock,
-      store: (arrived) => this.pages.store(user, ref, arrived).then(() => ref),
+      store: (arrived) => this.pages.store(user, ref, arrived, metadata).then(() => ref),
       onEnd: () => resumable.get(ref) === upload && resumable.delete(ref),
     });
     resumable.set(ref, upload);
     const [progress] = await Promise.all([upload.append(0, chunks), replaced?.drop()]);
+    await this.dropSurplus(user);
     return progress;
   }
 
@@ -85,7 +92,7 @@ export class Uploads {
   ): Promise<UploadProgress> {
     requireLicense(user);
     const upload = this.of(user).resumable.get(refOf(user, pageId));
-    if (upload) return upload.append(offset, chunks);
+    if (upload) return upload.append(offset, chunks).finally(() => this.dropSurplus(user));
     const stored = await this.progressOf(user, pageId);
     if (stored.offset === offset) return stored;
     throw new Refusal('offset_mismatch', 'The server has all of this page.');
@@ -100,6 +107,12 @@ export class Uploads {
     const length = this.pages.find(user, ref)?.bytes;
     if (isDamaged || !length) throw noSuchUpload();
     return { offset: length, length, uploadedRef: ref };
+  }
+
+  /** The Upload-Metadata with which a page was begun, until a document claims it. */
+  findMetadata(user: User, pageId: string): string | undefined {
+    const ref = refOf(user, pageId);
+    return this.of(user).resumable.get(ref)?.options.metadata ?? this.pages.findMetadata(ref);
   }
 
   /** Deletes these pages, partial or whole, unless a document has claimed them. */
@@ -122,9 +135,19 @@ export class Uploads {
     return own;
   }
 
-  private longestIdle(user: User): ResumableUpload | undefined {
+  /** The one that has waited longest comes last. */
+  private listIdle(user: User): ResumableUpload[] {
     const idle = [...this.of(user).resumable.values()].filter(({ isIdle }) => isIdle);
-    return idle.sort((a, b) => a.activeAt - b.activeAt)[0];
+    return idle.sort((a, b) => a.activeAt - b.activeAt).reverse();
+  }
+
+  /** Runs as each request ends, since that is when a page becomes idle. */
+  private async dropSurplus(user: User): Promise<void> {
+    await Promise.all(
+      this.listIdle(user)
+        .slice(MAX_PARTIAL_PAGES)
+        .map((upload) => upload.drop()),
+    );
   }
 
   private get quota(): number {
@@ -143,7 +166,7 @@ export class Uploads {
     reason: 'quota_exceeded' | 'rate_limited',
   ): Promise<void> {
     if (await this.unclaimed.evictOldestPage(user)) return;
-    const idle = this.longestIdle(user);
+    const idle = this.listIdle(user).at(-1);
     if (idle) return idle.drop();
     throw new Refusal(
       reason,

@@ -5,12 +5,22 @@ import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
 import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
 import { AdminError, messageOf } from '../errors';
 import { DamagedPage, PageChecks } from '../intake/pageChecks';
-import { journalDays, refuseIfDatabaseBehind } from '../recovery/lostDocuments';
-import { documentPages, type DocumentPage } from '../recovery/documentPages';
+import {
+  readJournaledThrough,
+  refuseIfDatabaseBehind,
+  storeJournaledThrough,
+} from '../recovery/journalComparison';
+import {
+  documentPages,
+  hasPagesRemoved,
+  markPagesRemoved,
+  type DocumentPage,
+} from '../recovery/documentPages';
 import { Database } from '../store/database';
+import { dayFoldersIn } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
 import { JOURNAL_FILE } from '../store/journal';
-import { pageFilesIn, refOfFile } from '../store/pageFiles';
+import { pageFilesIn } from '../store/pageFiles';
 import { systemClock } from '../utils/time';
 
 export interface BackupOutcome {
@@ -44,26 +54,28 @@ class Backup {
 
   async write(copy: DataFolder): Promise<void> {
     await makeFolder(copy.pages);
+    const journaledThrough = readJournaledThrough(this.db);
     // Before the database, which must not look older than the journals beside it.
     await this.saveJournals();
-    await this.saveDocuments(copy);
+    await this.saveDocuments(copy, journaledThrough);
     await this.saveTree(this.data.root);
   }
 
   private async saveJournals(): Promise<void> {
-    const days = await journalDays(this.data);
-    for (const day of days) {
-      // A restored server appends to the newest journal, so that file is never hard-linked.
-      await this.save(path.join(this.data.pages, day, JOURNAL_FILE), day !== days.at(-1));
-    }
+    const { pages } = this.data;
+    const days = await dayFoldersIn(pages);
+    const journals = days.map((day) => path.join(pages, day, JOURNAL_FILE)).filter(existsSync);
+    // A restored server appends to the newest journal, so that file is never hard-linked.
+    for (const journal of journals) await this.save(journal, journal !== journals.at(-1));
   }
 
-  private async saveDocuments(copy: DataFolder): Promise<void> {
+  private async saveDocuments(copy: DataFolder, journaledThrough: number): Promise<void> {
     createPrivateFile(copy.database);
     this.db.run('VACUUM INTO ?', copy.database);
     await syncFile(copy.database);
     const snapshot = new Database(copy.database);
     try {
+      storeJournaledThrough(snapshot, journaledThrough);
       // Unclaimed pages may expire while we copy, and a phone sends them again when asked.
       snapshot.run('DELETE FROM pages WHERE claimed = 0');
       // Staged files are not copied, so a restored server stages them again.
@@ -76,6 +88,13 @@ class Backup {
           [...distinct.values()].map((page) => this.savePage(page)),
         );
         for (const result of saved) if (result.status === 'rejected') throw result.reason;
+        const removed = pages.filter(
+          ({ sequence, file }) =>
+            hasPagesRemoved(this.db, sequence) && !existsSync(path.join(copy.pages, file)),
+        );
+        snapshot.transaction(() => {
+          for (const { sequence, file } of removed) markPagesRemoved(snapshot, sequence, file);
+        });
       }
       // Folds the write-ahead log in, so that the database is one file.
       snapshot.get('PRAGMA journal_mode = DELETE');
@@ -85,12 +104,13 @@ class Backup {
     }
   }
 
-  private async savePage({ file, bytes, name }: DocumentPage): Promise<void> {
+  private async savePage({ sequence, file, bytes, name }: DocumentPage): Promise<void> {
     const source = path.join(this.data.pages, file);
     if (this.files.has(source)) return;
     if (await this.files.share(source, bytes)) {
       this.outcome.shared += 1;
-      if (await this.checks.seemsWhole(file).catch(() => false)) return;
+      const isWhole = await this.checks.seemsWhole(file).catch(() => false);
+      if (isWhole || hasPagesRemoved(this.db, sequence)) return;
       return this.report(
         `${name} is missing or damaged. The backup has a good copy, from an earlier one.`,
       );
@@ -99,8 +119,7 @@ class Backup {
     try {
       contents = await this.checks.read(file);
     } catch (error) {
-      // The retention setting has removed it since the database was copied.
-      if (this.db.count('pages WHERE ref = ?', refOfFile(file)) === 0) return;
+      if (hasPagesRemoved(this.db, sequence)) return;
       return this.leaveOut(
         name,
         error instanceof DamagedPage ? `it is ${error.fault}` : messageOf(error),

@@ -9,8 +9,8 @@ import { deliveryBatches } from '../delivery/deliveries';
 import { allQueues, openQueue } from '../delivery/queueFolder';
 import { AdminError, messageOf } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
-import { documentPages } from '../recovery/documentPages';
-import { refuseIfAnyLost } from '../recovery/lostDocuments';
+import { documentPages, hasPagesRemoved } from '../recovery/documentPages';
+import { readJournaledThrough, refuseIfDatabaseBehind } from '../recovery/journalComparison';
 import { openSoundDatabase } from '../recovery/openDatabase';
 import { strayPages } from '../recovery/strayPages';
 import type { Database } from '../store/database';
@@ -87,12 +87,12 @@ async function checkPages(
   const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages, systemClock) });
   let [count, bad] = [0, 0];
   for (const pages of documentPages(db)) {
-    for (const { file, name } of pages) {
+    for (const { sequence, file, name } of pages) {
       count += 1;
       await checkPart(found, `${name}: `, async () => {
         const fault =
           !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.faultOf(file);
-        if (!fault) return;
+        if (!fault || hasPagesRemoved(db, sequence)) return;
         bad += 1;
         found.fault(`${name} is ${fault}.`);
       });
@@ -103,6 +103,19 @@ async function checkPages(
     found.fact(
       'Copy those files from a backup. A phone that still has one sends it again by itself.',
     );
+}
+
+/** Throws if the database is behind. */
+async function checkJournal(db: Database, data: DataFolder, found: Findings): Promise<void> {
+  const through = readJournaledThrough(db);
+  const store = { db, pageFiles: pageFilesIn(data.pages, systemClock) };
+  const { journaled } = await refuseIfDatabaseBehind(store, data, 0);
+  const present = [...journaled].filter((sequence) => sequence <= through).length;
+  const lacking = db.count('documents WHERE sequence <= ?', through) - present;
+  if (lacking === 0) return;
+  found.fault(
+    `The documents.jsonl files beside the pages lack documents (${lacking}), which would be lost with server.db. Stop the server, run the recover command, and start it again.`,
+  );
 }
 
 async function checkStrays(db: Database, data: DataFolder, found: Findings): Promise<void> {
@@ -168,11 +181,9 @@ export async function checkServer(
   const db = await checkPart(found, '', () => openSoundDatabase(data));
   if (!db) return;
   try {
-    const pageFiles = pageFilesIn(data.pages, systemClock);
-    const isCurrent = await checkPart(found, '', () =>
-      refuseIfAnyLost({ db, pageFiles }, data).then(() => true),
+    await checkPart(found, '', () =>
+      checkJournal(db, data, found).then(() => checkStrays(db, data, found)),
     );
-    if (isCurrent) await checkStrays(db, data, found);
     await checkPages(db, data, readAllPages, found);
     if (file) checkDeliveries(db, file.config, found);
   } finally {

@@ -1,12 +1,16 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
+import { dataFolderAt } from '../dataFolder';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
+import { PageChecks } from '../intake/pageChecks';
 import { recover } from '../recovery/recover';
 import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
+import { findFaults } from '../testing/faults';
 import { DAY_MS } from '../utils/time';
-import { checkServer } from './check';
+import { backUp } from './backup';
 
 const t = serverForEachTest();
 const share = () => path.join(t.server.data.root, 'share');
@@ -22,11 +26,7 @@ async function send(refs) {
   await t.server.delivered();
   return { id, submission };
 }
-async function faults() {
-  const found = [];
-  await checkServer(t.server.data, true, { fact() {}, fault: (text) => found.push(text) });
-  return found;
-}
+const faults = () => findFaults(t.server.data);
 
 test('pages stay unless asked, and while any document that uses them is young or undelivered', async () => {
   const { submission } = await send();
@@ -77,5 +77,38 @@ test('removed pages are no fault to phones, check, redeliver, backup or recover'
       await rm(t.server.data.database + suffix, { force: true });
     expect(await recover(t.server.data)).toMatchObject({ documents: 1, undelivered: 0 });
     expect(await faults()).toEqual([]);
+  });
+});
+
+describe('pages that are removed while a command goes through them', () => {
+  /** Has retention run just before the command first reads a page in this way. */
+  async function removePagesBefore(method) {
+    for (let at = 0; at < 6; at++) await send();
+    await keepFor(5);
+    const original = PageChecks.prototype[method];
+    let removal;
+    jest.spyOn(PageChecks.prototype, method).mockImplementation(async function (file) {
+      await (removal ??= t.server.advanceClock(6 * DAY_MS));
+      return original.call(this, file);
+    });
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test('are no fault to check', async () => {
+    await removePagesBefore('faultOf');
+    expect(await faults()).toEqual([]);
+    expect(await pageCount()).toBe(0);
+  });
+
+  test('are known as removed in the backup', async () => {
+    await removePagesBefore('read');
+    const copy = dataFolderAt(await mkdtemp(path.join(tmpdir(), 'capture-')));
+    const db = new Database(t.server.data.database);
+    const outcome = await backUp(db, t.server.data, copy.root, () => undefined);
+    db.close();
+    const found = await findFaults(copy);
+    await rm(copy.root, { recursive: true });
+    expect(outcome).toMatchObject({ documents: 6, copied: 0, leftOut: 0 });
+    expect(found).toEqual([]);
   });
 });

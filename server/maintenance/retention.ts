@@ -4,6 +4,7 @@ import type { DataFolder } from '../dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
 import { lastSequence } from '../delivery/deliveries';
 import type { DocumentRecord } from '../intake/record';
+import { isDiskFull } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
 
@@ -11,12 +12,20 @@ import { DAY_MS } from '../utils/time';
 const READ_AT_ONCE = 1000;
 const WRITE_AT_ONCE = 100;
 const MOST_IN_A_PASS = 50_000;
+const RUN_EVERY_MS = DAY_MS / 4;
+const RETRY_MS = 60_000;
 
 interface DocumentWithPages {
   sequence: number;
   receivedAt: number;
   pageFiles: string;
   isDelivered: number;
+}
+
+interface Removal {
+  sequence: number;
+  /** Those of its files that no other document needs. */
+  files: string[];
 }
 
 const WITH_PAGES = `SELECT sequence, receivedAt, pageFiles,
@@ -32,6 +41,7 @@ function filesOf({ pageFiles }: DocumentWithPages): string[] {
 export class Retention {
   private readonly deliveredLog: DeliveredLog;
   private stopped = false;
+  private nextRun: { at: number; days?: number } = { at: 0 };
 
   constructor(
     private readonly parts: CoreParts,
@@ -40,13 +50,22 @@ export class Retention {
     this.deliveredLog = new DeliveredLog(data);
   }
 
+  /** A run is due when its time has come, or the setting has changed. */
+  isDue(): boolean {
+    const { clock, settings } = this.parts;
+    const { at, days } = this.nextRun;
+    return clock.now() >= at || days !== settings.current.config.keepPagesDays;
+  }
+
   /** Runs must not overlap. */
   async run(): Promise<void> {
-    await this.deleteFilesLeft();
-    for (let count; (count = await this.makePass()) > 0;) {
-      await this.deleteFilesLeft();
-      this.parts.log('info', 'Removed the pages of old delivered documents', { documents: count });
+    const { clock, settings, log } = this.parts;
+    const days = settings.current.config.keepPagesDays;
+    this.nextRun = { at: clock.now() + RETRY_MS, days };
+    for (let count; (count = await this.makePass().finally(() => this.deleteFilesLeft())) > 0;) {
+      log('info', 'Removed the pages of old delivered documents', { documents: count });
     }
+    this.nextRun = { at: clock.now() + RUN_EVERY_MS, days };
   }
 
   stop(): void {
@@ -69,37 +88,42 @@ export class Retention {
     }
     if (due.size === 0) return 0;
 
-    // A correction may use the pages of an older document, so the documents that use each file are counted.
-    const useCounts = new Map([...due.values()].flat().map((file) => [file, 0]));
-    const countUses = (files: string[], change: number): void => {
-      for (const file of new Set(files)) {
-        const count = useCounts.get(file);
-        if (count !== undefined) useCounts.set(file, count + change);
-      }
-    };
-    for await (const document of this.documentsWithPages(last)) countUses(filesOf(document), 1);
+    // A correction may use the pages of an older document, so a file goes with the last that uses it.
+    const goesWith = new Map(
+      [...due].flatMap(([sequence, files]) => files.map((file) => [file, sequence] as const)),
+    );
+    const spare = (files: string[]): void => files.forEach((file) => goesWith.delete(file));
+    for await (const document of this.documentsWithPages(last)) {
+      if (!due.has(document.sequence)) spare(filesOf(document));
+    }
 
-    let [counted, removed] = [last, 0];
-    for (const left = [...due]; left.length > 0 && !this.stopped;) {
-      await db.write(() => {
-        for (const arrived of db.all<DocumentWithPages>(
-          WITH_PAGES,
-          counted,
-          Number.MAX_SAFE_INTEGER,
-        )) {
-          countUses(filesOf(arrived), 1);
-          counted = Math.max(counted, arrived.sequence);
+    const sequences = [...due.keys()];
+    /** Allows for the documents that have arrived, or are to be delivered again, since they were read. */
+    const listRemovals = (from: number): Removal[] => {
+      const arrived = db.all<DocumentWithPages>(WITH_PAGES, last, Number.MAX_SAFE_INTEGER);
+      spare(arrived.flatMap(filesOf));
+      return sequences.slice(from, from + WRITE_AT_ONCE).flatMap((sequence) => {
+        const files = due.get(sequence) ?? [];
+        if (db.count('deliveries WHERE sequence = ?', sequence) === 0) {
+          return { sequence, files: files.filter((file) => goesWith.get(file) === sequence) };
         }
-        for (const [sequence, files] of left.splice(0, WRITE_AT_ONCE)) {
-          if (db.count('deliveries WHERE sequence = ?', sequence) > 0) continue;
-          countUses(files, -1);
-          this.markRemoved(
-            sequence,
-            files.filter((file) => useCounts.get(file) === 0),
-          );
-          removed += 1;
-        }
+        spare(files);
+        return [];
       });
+    };
+
+    let removed = 0;
+    for (let marked = 0, deleted = 0; marked < due.size && !this.stopped;) {
+      try {
+        removed += await db.write(() => this.markRemoved(listRemovals(marked)));
+        marked += WRITE_AT_ONCE;
+      } catch (error) {
+        // On a full disk, files go ahead of their marks until there is room for those.
+        deleted = Math.max(deleted, marked);
+        if (!isDiskFull(error) || deleted >= due.size) throw error;
+        await this.deleteFiles(listRemovals(deleted).flatMap(({ files }) => files));
+        deleted += WRITE_AT_ONCE;
+      }
     }
     return removed;
   }
@@ -115,30 +139,39 @@ export class Retention {
     }
   }
 
-  /** A page without a row is never reported as damaged, so no phone sends it again. */
-  private markRemoved(sequence: number, files: string[]): void {
+  /** Returns how many. A page without a row is never reported as damaged, so no phone sends it again. */
+  private markRemoved(removals: Removal[]): number {
     const { db } = this.parts;
-    db.run('INSERT INTO removedPages VALUES (?, ?)', sequence, JSON.stringify(files));
-    for (const file of files) {
-      db.run('DELETE FROM pages WHERE ref = ? AND file = ?', refOfFile(file), file);
+    for (const { sequence, files } of removals) {
+      db.run('INSERT INTO removedPages VALUES (?, ?)', sequence, JSON.stringify(files));
+      for (const file of files) {
+        db.run('DELETE FROM pages WHERE ref = ? AND file = ?', refOfFile(file), file);
+      }
     }
+    return removals.length;
   }
 
-  /** Also finishes what a crash interrupted. */
+  private async deleteFiles(files: string[]): Promise<void> {
+    for (const file of files) if (!this.stopped) await this.parts.pageFiles.remove(file);
+  }
+
+  /** Also finishes what a crash interrupted. All files go first, since what follows needs room. */
   private async deleteFilesLeft(): Promise<void> {
-    const { db, pageFiles } = this.parts;
-    type Row = { sequence: number; record: string; filesLeft: string };
-    const sql = `SELECT sequence, record, filesLeft FROM removedPages CROSS JOIN documents
-      USING (sequence) WHERE filesLeft IS NOT NULL LIMIT ${WRITE_AT_ONCE}`;
+    const { db } = this.parts;
+    const unfinished = 'WHERE filesLeft IS NOT NULL';
+    if (this.stopped) return;
+    const left = db.all<{ filesLeft: string }>(`SELECT filesLeft FROM removedPages ${unfinished}`);
+    await this.deleteFiles(left.flatMap(({ filesLeft }) => JSON.parse(filesLeft) as string[]));
+
+    type Row = { sequence: number; record: string };
+    const sql = `SELECT sequence, record FROM removedPages CROSS JOIN documents USING (sequence)
+      ${unfinished} LIMIT ${WRITE_AT_ONCE}`;
+    const finish = 'UPDATE removedPages SET filesLeft = NULL WHERE sequence = ?';
     for (let rows: Row[]; !this.stopped && (rows = db.all<Row>(sql)).length > 0;) {
-      for (const { record, filesLeft } of rows) {
+      for (const { record } of rows) {
         await this.deliveredLog.addPagesRemoved(JSON.parse(record) as DocumentRecord);
-        for (const file of JSON.parse(filesLeft) as string[]) await pageFiles.remove(file);
       }
-      const finished = JSON.stringify(rows.map(({ sequence }) => sequence));
-      const finish = `UPDATE removedPages SET filesLeft = NULL
-        WHERE sequence IN (SELECT value FROM json_each(?))`;
-      await db.write(() => db.run(finish, finished));
+      await db.write(() => rows.forEach(({ sequence }) => db.run(finish, sequence)));
     }
   }
 }

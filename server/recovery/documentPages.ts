@@ -2,6 +2,8 @@ import type { Database } from '../store/database';
 import { refOfFile } from '../store/pageFiles';
 
 export interface DocumentPage {
+  /** Of its document. */
+  sequence: number;
   file: string;
   /** Null for a page that release 1.0 stored, until it is first checked. */
   bytes: number | null;
@@ -23,12 +25,25 @@ export function* documentPages(db: Database): Iterable<DocumentPage[]> {
       ?.bytes ?? null;
   let rows = db.all<Row>(sql, 0);
   for (let last; (last = rows.at(-1)); rows = db.all<Row>(sql, last.sequence)) {
-    yield rows.flatMap(({ id, pageFiles }) =>
+    yield rows.flatMap(({ sequence, id, pageFiles }) =>
       (JSON.parse(pageFiles) as string[]).map((file, at) => ({
+        sequence,
         file,
         bytes: bytesOf(file),
         name: `Page ${at + 1} of ${id} (pages/${file})`,
       })),
     );
   }
+}
+
+/** The retention setting may remove a document's pages while a command goes through them. */
+export function hasPagesRemoved(db: Database, sequence: number): boolean {
+  return db.count('removedPages WHERE sequence = ?', sequence) > 0;
+}
+
+/** Tells a copy of the database that the retention setting has removed this file of a document. */
+export function markPagesRemoved(db: Database, sequence: number, file: string): void {
+  db.run('INSERT OR IGNORE INTO removedPages (sequence) VALUES (?)', sequence);
+  db.run('DELETE FROM deliveries WHERE sequence = ?', sequence);
+  db.run('DELETE FROM pages WHERE ref = ? AND file = ?', refOfFile(file), file);
 }

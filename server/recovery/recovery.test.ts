@@ -1,10 +1,19 @@
-import { copyFile, mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import {
+  appendFile,
+  copyFile,
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  truncate,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { checkServer } from '../maintenance/check';
 import { initialize } from '../maintenance/initialize';
 import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
+import { findFaults } from '../testing/faults';
 import { recover } from './recover';
 
 const t = serverForEachTest();
@@ -28,11 +37,7 @@ async function removeDatabase() {
     await rm(t.server.data.database + suffix, { force: true });
 }
 const putInPlace = (file) => removeDatabase().then(() => copyFile(file, t.server.data.database));
-async function faults(readAllPages = true) {
-  const found = [];
-  await checkServer(t.server.data, readAllPages, { fact() {}, fault: (text) => found.push(text) });
-  return found;
-}
+const faults = (readAllPages) => findFaults(t.server.data, readAllPages);
 
 test.each([
   ['is missing', async () => undefined],
@@ -98,6 +103,75 @@ test('an older database is refused, and recover adds what it lacks without deliv
   expect(await readdir(share())).toEqual([]);
   expect((await t.server.documents()).map(({ serverDocId }) => serverDocId)).toEqual(ids);
   expect(await faults()).toEqual([]);
+});
+
+test('an older database that lacks only a delivery does not repeat it', async () => {
+  await useShare();
+  await send('waiting at the copy');
+  const older = snapshot('older.db');
+  await mkdir(share());
+  await t.server.delivered();
+  for (const name of await readdir(share())) await rm(path.join(share(), name));
+  await t.server.restart(() => putInPlace(older));
+  await t.server.delivered();
+  expect(await readdir(share())).toEqual([]);
+});
+
+test('a line of delivered/ that a full disk cut short does not hide the next', async () => {
+  await send('first');
+  await t.server.delivered();
+  const [day] = await readdir(t.server.data.delivered);
+  await appendFile(path.join(t.server.data.delivered, day), '\n2027');
+  await send('second');
+  await t.server.delivered();
+  await t.server.restart(async () => {
+    await removeDatabase();
+    expect(await recover(t.server.data)).toMatchObject({ documents: 2, undelivered: 0 });
+  });
+});
+
+test.each(['lost', 'older'])(
+  'over a database that is %s, a username stays with who had it last, and each keeps their own',
+  async (state) => {
+    const { userId: leaver } = await t.phone.signIn('driver1');
+    await send('of the leaver');
+    const older = snapshot('older.db');
+    t.server.removeUser('driver1');
+    const { id: newcomer } = await t.server.addUser('driver1', {
+      displayName: 'Ana',
+      person: 'new',
+    });
+    const phone = t.stranger();
+    await phone.signIn('driver1');
+    await send('of the newcomer', phone);
+
+    await t.server.restart(async () => {
+      await (state === 'lost' ? removeDatabase() : putInPlace(older));
+      expect((await recover(t.server.data)).users).toEqual([
+        { username: 'driver1', displayName: 'Ana', isSuccessor: true },
+      ]);
+    });
+    expect((await t.phone.call('GET', '/profile')).status).toBe(401);
+    expect((await t.server.addUser('driver1', { displayName: 'Ana' })).id).toBe(newcomer);
+    expect((await t.server.documents()).map(({ userId }) => userId)).toEqual([leaver, newcomer]);
+  },
+);
+
+test('check notices a journal that has lost documents, and recover has it written again', async () => {
+  const { data } = t.server;
+  await send('a');
+  await t.server.delivered();
+  await t.server.restart();
+  await t.server.restart(async () => {
+    const [day] = await jpegsUnder(data.pages);
+    await rm(path.join(data.pages, path.dirname(day), 'documents.jsonl'));
+    expect(await faults()).toEqual([expect.stringMatching(/lack documents \(1\).*recover/)]);
+    await recover(data);
+  });
+  await t.server.restart(async () => {
+    await removeDatabase();
+    expect(await recover(data)).toMatchObject({ documents: 1, undelivered: 0 });
+  });
 });
 
 test('with no journal, as after release 1.0, unknown pages are set aside until their database is back', async () => {

@@ -1,12 +1,11 @@
-import { appendFile, open } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
 import type { PageText } from '../../src/common/api/protocol';
 import { dayOf } from '../../src/common/utils/days';
-import { coalesce } from '../utils/coalesce';
 import type { DocumentRecord } from '../intake/record';
 import type { Clock } from '../utils/time';
 import { dayFoldersIn } from './dayFolders';
-import { inFolder, PRIVATE_FILE, unlessMissing } from './durable';
+import { inFolder, PRIVATE_FILE, syncFolder, unlessMissing } from './durable';
 
 export const JOURNAL_FILE = 'documents.jsonl';
 
@@ -24,11 +23,14 @@ export interface JournalEntry {
   contentHash: string;
   pages: StoredPage[];
   pageTexts?: PageText[];
+  /** It was delivered before this entry was written, so `delivered/` may not say so. */
+  delivered?: true;
 }
 
 /** A second record of every document, kept beside the pages. */
 export interface Journal {
-  append(entry: JournalEntry): Promise<void>;
+  /** Settles once they are on disk. Calls must not overlap. After a failure, some may be there. */
+  append(entries: JournalEntry[]): Promise<void>;
   /** Oldest first. `fromDay` leaves out what was written before that local day. */
   entries(fromDay?: string): AsyncIterable<JournalEntry>;
 }
@@ -44,23 +46,22 @@ function entryOf(line: string): JournalEntry | undefined {
 }
 
 export function journalIn(root: string, clock: Clock): Journal {
-  const waiting: string[] = [];
-  const flush = coalesce(async () => {
-    const lines = waiting.length;
-    const text = waiting.join('');
-    const folder = path.join(root, dayOf(clock.now()));
-    await inFolder(folder, () =>
-      appendFile(path.join(folder, JOURNAL_FILE), text, { mode: PRIVATE_FILE }),
-    );
-    // After a failure the lines stay, and go with the next.
-    waiting.splice(0, lines);
-  });
+  let syncedFolder: string | undefined;
 
   return {
-    append(entry) {
-      // The line break comes first, so that a line that was cut short does not spoil the next.
-      waiting.push(`\n${JSON.stringify(entry)}`);
-      return flush();
+    async append(entries) {
+      const folder = path.join(root, dayOf(clock.now()));
+      const file = path.join(folder, JOURNAL_FILE);
+      const handle = await inFolder(folder, () => open(file, 'a', PRIVATE_FILE));
+      try {
+        // The line break comes first, so that a line that was cut short does not spoil the next.
+        await handle.appendFile(entries.map((entry) => `\n${JSON.stringify(entry)}`).join(''));
+        await handle.datasync();
+      } finally {
+        await handle.close();
+      }
+      if (syncedFolder !== folder) await syncFolder(folder);
+      syncedFolder = folder;
     },
 
     async *entries(fromDay = '') {

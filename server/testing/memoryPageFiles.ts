@@ -20,7 +20,7 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
   return {
     read,
     journal: {
-      append: async (entry) => void folder.journal.push(entry),
+      append: async (entries) => void folder.journal.push(...entries),
       async *entries() {
         yield* folder.journal;
       },

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { checkServer } from '../../server/maintenance/check';
 import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
+import { recover } from '../../server/recovery/recover';
 import { Database } from '../../server/store/database';
 import { invoice, jpegsIn, startTestServer, TestClient, testJpeg } from '../../server/testing';
 
@@ -46,6 +47,15 @@ test('it passes check, and its pages are in a backup', async () => {
   expect(faults).toEqual([]);
   const restore = await server.backUp();
   await restore();
+  expect(await server.documents()).toMatchObject([{ serverDocId: id, pages: PAGES }]);
+});
+
+test('once served, its document outlives the database, and is not delivered again', async () => {
+  await server.restart(async () => {
+    for (const suffix of ['', '-wal', '-shm'])
+      await rm(server.data.database + suffix, { force: true });
+    expect(await recover(server.data)).toMatchObject({ documents: 1, undelivered: 0 });
+  });
   expect(await server.documents()).toMatchObject([{ serverDocId: id, pages: PAGES }]);
 });
 

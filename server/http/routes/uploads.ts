@@ -1,6 +1,8 @@
+import type { IncomingMessage } from 'node:http';
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+import { API_PATH } from '../../../src/common/api/protocol';
 import { MAX_PDF_BYTES } from '../../../src/common/model/limits';
 import { Refusal } from '../../errors';
 import type { UploadProgress } from '../../intake/resumableUpload';
@@ -8,11 +10,12 @@ import { bodyOf, streamBodies } from '../streamedBody';
 import { problems, security, type Routes } from './route';
 
 const TUS_VERSION = '1.0.0';
+export const TUS_BODY_TYPE = 'application/offset+octet-stream';
 
 const byteCount = z.string().check(z.regex(/^\d{1,15}$/));
 const params = z.object({ pageId: z.guid() });
 const commonProblems = problems('bad_request', 'session_expired', 'unsupported_version');
-const bodyProblems = problems(
+const bodyReasons = [
   'unlicensed',
   'offset_mismatch',
   'page_differs',
@@ -22,7 +25,7 @@ const bodyProblems = problems(
   'pdf_locked',
   'pdf_too_long',
   'storage_full',
-);
+] as const;
 
 const describeUploads = {
   operationId: 'describeUploads',
@@ -39,8 +42,7 @@ export const beginUpload = {
   response: {
     201: z.undefined(),
     ...commonProblems,
-    ...bodyProblems,
-    ...problems('quota_exceeded'),
+    ...problems(...bodyReasons, 'quota_exceeded'),
   },
 };
 
@@ -50,7 +52,11 @@ export const continueUpload = {
   security,
   params,
   headers: z.looseObject({ 'upload-offset': byteCount }),
-  response: { 204: z.undefined(), ...commonProblems, ...bodyProblems, ...problems('not_found') },
+  response: {
+    204: z.undefined(),
+    ...commonProblems,
+    ...problems(...bodyReasons, 'not_found', 'unsupported_type'),
+  },
 };
 
 const findUpload = {
@@ -72,6 +78,13 @@ function sendProgress(reply: FastifyReply, status: number, progress: UploadProgr
   reply.header('upload-offset', progress.offset).header('upload-length', progress.length);
   if (progress.uploadedRef) reply.header('uploaded-ref', progress.uploadedRef);
   return reply.code(status).send();
+}
+
+/** A tus client that cannot send PATCH names it in a header. Call this before the request is routed. */
+export function overrideMethod(request: IncomingMessage): void {
+  const method = request.headers['x-http-method-override'];
+  if (typeof method !== 'string' || !request.url?.startsWith(`${API_PATH}/uploads`)) return;
+  request.method = method.toUpperCase();
 }
 
 /**
@@ -98,21 +111,28 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
   );
 
   routes.post('/uploads', { schema: beginUpload }, async ({ user, headers, raw }, reply) => {
-    const pageId = pageIdIn(headers['upload-metadata']);
+    const metadata = headers['upload-metadata'];
+    const pageId = pageIdIn(metadata);
     const length = Number(headers['upload-length']);
-    const progress = await uploads.begin(user, pageId, length, bodyOf(raw));
+    const progress = await uploads.begin(user, pageId, length, bodyOf(raw), metadata);
     // Relative, since a proxy may serve this under a sub-path.
     return sendProgress(reply.header('location', `uploads/${pageId}`), 201, progress);
   });
 
   routes.patch('/uploads/:pageId', { schema: continueUpload }, async (request, reply) => {
     const { user, headers, raw } = request;
+    if (headers['content-type']?.split(';')[0]?.trim().toLowerCase() !== TUS_BODY_TYPE) {
+      throw new Refusal('unsupported_type', `Send the header Content-Type: ${TUS_BODY_TYPE}.`);
+    }
     const offset = Number(headers['upload-offset']);
     const progress = await uploads.append(user, request.params.pageId, offset, bodyOf(raw));
     return sendProgress(reply, 204, progress);
   });
 
-  routes.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) =>
-    sendProgress(reply, 200, await uploads.progressOf(request.user, request.params.pageId)),
-  );
+  routes.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) => {
+    const { pageId } = request.params;
+    const progress = await uploads.progressOf(request.user, pageId);
+    const metadata = uploads.findMetadata(request.user, pageId) ?? `pageId ${btoa(pageId)}`;
+    return sendProgress(reply.header('upload-metadata', metadata), 200, progress);
+  });
 };

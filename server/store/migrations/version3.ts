@@ -1,4 +1,5 @@
 import { CATALOG } from './catalog';
+import { RECOVERY } from './recovery';
 import { UNSENT_COUNTS } from './unsentCounts';
 
-export const VERSION_3 = [UNSENT_COUNTS, CATALOG].join('');
+export const VERSION_3 = [UNSENT_COUNTS, CATALOG, RECOVERY].join('');

@@ -12,6 +12,7 @@ export const STATUS_OF_REASON = {
   request_cancelled: 409,
   unsupported_version: 412,
   too_large: 413,
+  unsupported_type: 415,
   not_jpeg: 415,
   pdf_damaged: 415,
   pdf_locked: 415,

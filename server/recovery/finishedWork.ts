@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { DataFolder } from '../dataFolder';
+import { DeliveredLog } from '../delivery/deliveredLog';
+import { deliveryBatches, type Delivery } from '../delivery/deliveries';
+import type { Database } from '../store/database';
+import { markPagesRemoved } from './documentPages';
+
+/** Tells a database that is behind what `delivered/` says has been done since. */
+export class FinishedWork {
+  private readonly log: DeliveredLog;
+
+  constructor(
+    private readonly db: Database,
+    private readonly data: DataFolder,
+  ) {
+    this.log = new DeliveredLog(data);
+  }
+
+  /** For every document, or for those that wait for delivery. */
+  applyToAll(filter?: { undelivered: true }): void {
+    for (const batch of deliveryBatches(this.db, filter)) {
+      this.db.transaction(() => batch.forEach((document) => this.applyTo(document)));
+    }
+  }
+
+  /** Call it within a write. */
+  applyTo(document: Pick<Delivery, 'sequence' | 'record' | 'pageFiles'>): void {
+    const { sequence, record, pageFiles } = document;
+    // A delivery that has moved its files only has its staging folder to clear.
+    const drop = `DELETE FROM deliveries WHERE sequence = ? AND NOT redelivery AND state <> 'moved'`;
+    if (this.log.has(record)) this.db.run(drop, sequence);
+    if (!this.log.hasPagesRemoved(record)) return;
+    // Pages that are still there are left for the retention setting to remove.
+    for (const file of pageFiles) {
+      if (!existsSync(path.join(this.data.pages, file))) markPagesRemoved(this.db, sequence, file);
+    }
+  }
+}

@@ -1,0 +1,61 @@
+import { dayOf } from '../../src/common/utils/days';
+import type { CoreParts } from '../coreParts';
+import type { DataFolder } from '../dataFolder';
+import { AdminError } from '../errors';
+import type { Database } from '../store/database';
+import type { JournalEntry } from '../store/journal';
+import { DAY_MS } from '../utils/time';
+
+export type Store = Pick<CoreParts, 'db' | 'pageFiles'>;
+
+interface Comparison {
+  /** How many documents are in the journal and not in the database. */
+  lost: number;
+  /** The sequences of those that are in both. */
+  journaled: Set<number>;
+}
+
+export function findSequence(db: Database, { record }: JournalEntry): number | undefined {
+  const { serverDocId, userId, clientRequestId } = record;
+  const sql = 'SELECT sequence FROM documents WHERE id = ? OR (userId = ? AND requestId = ?)';
+  return db.get<{ sequence: number }>(sql, serverDocId, userId, clientRequestId)?.sequence;
+}
+
+export function readJournaledThrough(db: Database): number {
+  return db.get<{ last: number }>('SELECT journaledThrough AS last FROM server')?.last ?? 0;
+}
+
+export function storeJournaledThrough(db: Database, sequence: number): void {
+  db.run('UPDATE server SET journaledThrough = ?1 WHERE journaledThrough <> ?1', sequence);
+}
+
+/** Reads the journal from the arrival of the document `fromSequence`, or all of it for 0. */
+export async function compareJournal(
+  { db, pageFiles }: Store,
+  fromSequence: number,
+): Promise<Comparison> {
+  const sql = 'SELECT min(receivedAt) AS at FROM documents WHERE sequence >= ?';
+  const since = fromSequence && db.get<{ at: number | null }>(sql, fromSequence)?.at;
+  const lost = new Set<string>();
+  const journaled = new Set<number>();
+  // A day more, since the journal's days are local and the time zone may have changed.
+  for await (const entry of pageFiles.journal.entries(since ? dayOf(since - DAY_MS) : '')) {
+    const sequence = findSequence(db, entry);
+    if (sequence) journaled.add(sequence);
+    else lost.add(entry.record.serverDocId);
+  }
+  return { lost: lost.size, journaled };
+}
+
+/** Throws if the journal beside the pages has documents that the database lacks. */
+export async function refuseIfDatabaseBehind(
+  store: Store,
+  data: DataFolder,
+  fromSequence = readJournaledThrough(store.db),
+): Promise<Comparison> {
+  const comparison = await compareJournal(store, fromSequence);
+  if (comparison.lost === 0) return comparison;
+  throw new AdminError(
+    `The database ${data.database} is older than the pages beside it: it lacks acknowledged documents (${comparison.lost}). No page was deleted. Put the newer server.db back, or run the recover command, which adds them to this one.`,
+  );
+}

@@ -1,0 +1,54 @@
+import { lastSequence } from '../delivery/deliveries';
+import { loadJournalEntry } from '../intake/documentRows';
+import { coalesce } from '../utils/coalesce';
+import {
+  compareJournal,
+  readJournaledThrough,
+  storeJournaledThrough,
+  type Store,
+} from './journalComparison';
+
+const DOCUMENTS_AT_ONCE = 200;
+
+/**
+ * Copies documents from the database to the journal, in order. Whatever a crash, a full disk or an
+ * earlier release has left out goes with the next. No document is acknowledged or delivered before.
+ */
+export class JournalWriter {
+  private journaledThrough: number;
+  /** Those of the later documents that an earlier run has written. */
+  private writtenEarlier: Set<number> | undefined;
+  private readonly catchUp = coalesce(() => this.appendNewDocuments());
+
+  constructor(private readonly store: Store) {
+    this.journaledThrough = readJournaledThrough(store.db);
+    if (this.journaledThrough === lastSequence(store.db)) this.writtenEarlier = new Set();
+  }
+
+  /** Settles once the journal on disk has this document. */
+  async catchUpTo(sequence: number): Promise<void> {
+    if (sequence > this.journaledThrough) await this.catchUp();
+  }
+
+  /** Catches up and notes how far, which spares the next start from reading the journal up to there. */
+  async saveProgress(): Promise<void> {
+    const { db } = this.store;
+    await this.catchUpTo(lastSequence(db));
+    await db.write(() => storeJournaledThrough(db, this.journaledThrough));
+  }
+
+  private async appendNewDocuments(): Promise<void> {
+    const { db, pageFiles } = this.store;
+    this.writtenEarlier ??= (await compareJournal(this.store, this.journaledThrough)).journaled;
+    const written = this.writtenEarlier;
+    const sql = `SELECT sequence FROM documents WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
+    for (const last = lastSequence(db); this.journaledThrough < last;) {
+      const batch = db.all<{ sequence: number }>(sql, this.journaledThrough);
+      const lacking = batch.filter(({ sequence }) => !written.has(sequence));
+      const entries = lacking.map(({ sequence }) => loadJournalEntry(db, sequence));
+      if (entries.length > 0) await pageFiles.journal.append(entries);
+      this.journaledThrough = batch.at(-1)?.sequence ?? last;
+    }
+    written.clear();
+  }
+}
