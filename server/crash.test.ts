@@ -9,6 +9,7 @@ import { Database } from './store/database';
 import { TEST_PASSWORD } from './testing/admin';
 import { invoice, TestClient } from './testing/client';
 import { buildCommandLine, spawnServer } from './testing/commandLine';
+import { findFaults } from './testing/faults';
 import { jpegsIn, testJpeg } from './testing/jpegs';
 import { MockImporter } from './testing/mockImporter';
 
@@ -54,11 +55,26 @@ test(
       }
     }
 
+    // As the app does: it asks how much has arrived, and begins again if a restart has lost that.
+    async function uploadByTus(pageId) {
+      const page = photo(pageId);
+      let reply = await phone.progressOf(pageId);
+      while (!reply.headers['uploaded-ref']) {
+        expect([200, 201, 204, 404]).toContain(reply.status);
+        const offset = Number(reply.headers['upload-offset']);
+        reply =
+          reply.status === 404
+            ? await phone.begin(pageId, page.subarray(0, randomInt(2 * page.length)), page.length)
+            : await phone.append(pageId, offset, page.subarray(offset));
+      }
+      return reply.headers['uploaded-ref'];
+    }
+
     async function keepSending() {
       while (sending) {
         const pageIds = Array.from({ length: randomInt(1, 4) }, () => randomUUID());
         const refs = [];
-        for (const id of pageIds) refs.push(await persist(() => phone.upload(photo(id), id)));
+        for (const id of pageIds) refs.push(await persist(() => uploadByTus(id)));
         const submission = invoice(refs);
         acknowledged.set(await persist(() => phone.create(submission)), pageIds);
       }
@@ -104,6 +120,7 @@ test(
       expect(files.filter((file) => file.endsWith('.jpg'))).toHaveLength(
         [...acknowledged.values()].flat().length,
       );
+      expect(await findFaults(data)).toEqual([]);
       if (process.env.KILLS)
         console.log({ kills: KILLS, documents: acknowledged.size, stagesAtKill });
     } finally {

@@ -36,9 +36,10 @@ async function stop(child: ChildProcess, signal: NodeJS.Signals): Promise<number
   return child.exitCode;
 }
 
-/** Runs Node with these arguments, until it has printed the address of a server. */
-export function spawnServer(args: string[]): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { stdio: ['ignore', 'pipe', 'pipe'] });
+/** Runs Node with these arguments, through `wrapper` if given, until it has printed a server's address. */
+export function spawnServer(args: string[], wrapper: string[] = []): Promise<ServerProcess> {
+  const [program = '', ...rest] = [...wrapper, process.execPath, ...args];
+  const child = spawn(program, rest, { stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   let port: string | undefined;
   return new Promise((resolve, reject) => {
