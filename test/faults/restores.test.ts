@@ -84,7 +84,7 @@ test('a page that is cut short on the server is replaced by the phone’s copy',
   await holdsAgain(rig, before);
 });
 
-test('a lost document whose pages have left the phone is shown as lost', async () => {
+test('a lost document whose pages have left the phone is kept as lost until the user has seen that', async () => {
   const rig = await newRig();
   const restore = await rig.server.backUp();
   const id = await rig.save();
@@ -93,6 +93,28 @@ test('a lost document whose pages have left the phone is shown as lost', async (
   await rig.relaunch();
   await rig.until(() => expect(rig.item(id).pages).toEqual([]));
   await restore();
+  rig.clock.jump(40 * DAY);
   await rig.relaunch();
-  await rig.until(() => expect(rig.item(id)).toMatchObject({ state: 'sent', lost: true }));
+  await rig.app.outbox.checkWithServer();
+  expect(rig.item(id)).toMatchObject({ state: 'sent', lost: true });
+
+  await rig.app.outbox.dismissLoss([id]);
+  await rig.app.outbox.checkWithServer();
+  expect(rig.item(id)).toBeUndefined();
 });
+
+test.each([8, 40])(
+  'a phone first opened %i days after a restore still sends what was lost',
+  async (days) => {
+    const rig = await newRig();
+    const restore = await rig.server.backUp();
+    const id = await rig.save(2);
+    await rig.reaches(id, 'sent');
+    const before = await held(rig);
+    await restore();
+    rig.clock.jump(days * DAY);
+    await rig.relaunch((device) => device.setConnection('offline'));
+    await rig.relaunch();
+    await holdsAgain(rig, before);
+  },
+);

@@ -6,7 +6,6 @@ import { strings } from '../../src/common/strings';
 import { history, outboxGroups } from '../../src/common/queries/captures';
 import { DAY, newRig, SECOND } from './rig';
 
-const offline = (device) => device.setConnection('offline');
 const allOf = (rig) => [...rig.app.captures.state.getState().all.values()];
 
 /** From the nth write or request on, the device does nothing more, as if the app had been killed. */
@@ -78,12 +77,14 @@ test('pages go 7 days after sending and history after 30; nothing unsent ever go
   const rig = await newRig();
   const sent = await rig.save();
   await rig.reaches(sent, 'sent');
+  await rig.app.settings.update({ wifiOnly: true });
   const unsent = [await rig.saveOffline(), await rig.draft()].map(rig.item);
   const groups = () => outboxGroups(allOf(rig), rig.today()).map(({ name }) => name);
   const after = async (days, files) => {
     rig.clock.jump(days * DAY);
-    await rig.relaunch(offline);
-    await rig.relaunch(offline);
+    await rig.relaunch((device) => device.setConnection('other'));
+    await rig.pauses('wifiOnly');
+    await rig.app.outbox.checkWithServer();
     expect(await rig.files()).toHaveLength(files);
     return history(allOf(rig), rig.clock.now()).map(({ pages }) => pages.length);
   };

@@ -4,7 +4,7 @@ import { USERS, type Office } from './office';
 import type { Phone } from './phone';
 import { putAway } from './pocket';
 import type { FaultStep } from './scenario';
-import type { Timeline } from './timeline';
+import { DAY, type Timeline } from './timeline';
 
 type Steps = { [Step in FaultStep as Step['name']]: (step: Step) => unknown };
 
@@ -27,6 +27,10 @@ export function faultSteps(time: Timeline, phone: Phone, network: Network, offic
     jumpClock({ by }) {
       phone.clockOffset += by;
       phone.clockJumpedBack ||= by < 0;
+    },
+    lieClosed({ days }) {
+      phone.kill();
+      phone.clockOffset += days * DAY;
     },
     fillDisk({ lasting }) {
       phone.diskFull = true;

@@ -6,11 +6,16 @@ import { DAY, type Timeline } from './timeline';
 
 /** Checks what the phone shows as sent against what the office has. */
 export class History {
+  /** By request id, the phone's time when the server last said that it has the document. */
+  private readonly confirmedAt = new Map<string, number>();
+
   constructor(
     private readonly time: Timeline,
     private readonly phone: Phone,
     private readonly office: Office,
-  ) {}
+  ) {
+    office.onConfirmed = (requestId) => this.confirmedAt.set(requestId, phone.now());
+  }
 
   onWrite(intention: Intention, before?: Capture, after?: Capture): void {
     if (before?.state === 'sent') {
@@ -23,6 +28,13 @@ export class History {
   /** The clock may have been set back while the write was on its way to the disk. */
   private isOlderThan(days: number, { sentAt = '' }: Capture): boolean {
     return this.phone.clockJumpedBack || this.phone.now() - Date.parse(sentAt) >= days * DAY;
+  }
+
+  private wasConfirmedAfter(days: number, { clientRequestId, sentAt = '' }: Capture): boolean {
+    const at = this.confirmedAt.get(clientRequestId);
+    return (
+      at !== undefined && (this.phone.clockJumpedBack || at - Date.parse(sentAt) >= days * DAY)
+    );
   }
 
   /** A restore can fall between the server's answer and the write, so any earlier arrival counts. */
@@ -73,8 +85,9 @@ export class History {
   private checkStaysSent(intention: Intention, before: Capture, after: Capture): void {
     this.checkShown(intention, after);
     this.time.reach('lost, with no pages left to send', after.lost);
-    const keepsPages = after.pages.length >= before.pages.length || this.isOlderThan(7, before);
-    this.time.require(keepsPages, 'a sent item keeps its pages for 7 days');
+    const keepsPages =
+      after.pages.length >= before.pages.length || this.wasConfirmedAfter(7, before);
+    this.time.require(keepsPages, 'pages stay until the server confirms them after 7 days');
   }
 
   private checkSentAgain(intention: Intention, before: Capture, after: Capture): void {
@@ -84,6 +97,10 @@ export class History {
     const isSame = sameContent(content, phone.disk.contentOf(before));
     time.require(isSame && after.state === 'queued', 'a lost document goes again as it was');
     time.reach('sent again after a restore', true);
+    time.reach(
+      'sent again after more than 7 days',
+      !phone.clockJumpedBack && this.isOlderThan(7, before),
+    );
     intention.sent = false;
     intention.look = { ...content, saved: true };
   }
@@ -92,5 +109,10 @@ export class History {
     this.time.reach('history cleaned up', true);
     const isDue = this.isOlderThan(30, before) && !before.unsentVersion;
     this.time.require(isDue, 'only old, settled history is removed');
+    const isAccountedFor = before.lostSeen || this.wasConfirmedAfter(30, before);
+    this.time.require(
+      isAccountedFor,
+      'history stays until the server confirms it, or its loss is seen',
+    );
   }
 }

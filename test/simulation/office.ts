@@ -35,6 +35,8 @@ export class Office {
   restores = 0;
   /** Users whom the server has turned away, whatever their password. */
   turnedAway = new Set<string>();
+  /** Hears of each request id that the server says it has. */
+  onConfirmed = (_clientRequestId: string): void => undefined;
   private time?: Timeline;
   private ahead = 0;
   readonly server = createMemoryServer({
@@ -114,6 +116,11 @@ export class Office {
     if (request.url?.endsWith('/sessions') && (statusCode === 401 || statusCode === 403)) {
       const { username, password } = JSON.parse(request.data);
       if (password === TEST_PASSWORD) this.turnedAway.add(username);
+    }
+    if (request.url?.endsWith('/status') && statusCode === 200) {
+      for (const { clientRequestId, state } of JSON.parse(body).documents) {
+        if (state === 'stored') this.onConfirmed(clientRequestId);
+      }
     }
     return { status: statusCode, data: body, headers };
   }

@@ -31,7 +31,10 @@ const edit = step(8, 'edit', { pick, ...revision });
 const remove = step(4, 'delete', { pick });
 const settle = step(3, 'settleDifference', { pick, correct: one(true, true, false), ...revision });
 
+const dismissLoss = step(1, 'dismissLoss', {});
+
 const userStep = fc.oneof(
+  dismissLoss,
   capture,
   edit,
   remove,
@@ -87,7 +90,10 @@ const pocket = step(3, 'pocket', {
   runBudget: one(2 * SECOND, 30 * SECOND, 10 * MINUTE),
 });
 
+const lieClosed = step(1, 'lieClosed', { days: one(8, 8, 40) });
+
 const faultStep = fc.oneof(
+  lieClosed,
   pocket,
   cutPages,
   portal,
@@ -155,10 +161,21 @@ const badMoment = fc.tuple(
   }),
 );
 
+/** Nor this: a restore, before or after the phone has lain closed until its pages are due to go. */
+const lateRestore = fc.tuple(
+  atOnce(step(1, 'backUp', {}).arbitrary),
+  atOnce(capture.arbitrary, 70 * SECOND),
+  fc.oneof(atOnce(lieClosed.arbitrary, 70 * SECOND), anyStep),
+  atOnce(restore.arbitrary),
+  atOnce(lieClosed.arbitrary, 25 * MINUTE),
+  fc.oneof(atOnce(dismissLoss.arbitrary), anyStep),
+);
+
 const episode = fc.oneof(
   { weight: 20, arbitrary: fc.tuple(anyStep) },
   { weight: 2, arbitrary: secondThoughts },
   { weight: 1, arbitrary: badMoment },
+  { weight: 1, arbitrary: lateRestore },
 );
 
 export const scenarios = fc.record({

@@ -36,6 +36,7 @@ const DELICATE_STATES = [
   'resumed a half-sent document',
   'resumed inside a page',
   'sent again after a restore',
+  'sent again after more than 7 days',
   'signed in offline',
   'signed out with work unsent',
   'switched user with work unsent',

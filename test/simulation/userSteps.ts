@@ -152,6 +152,9 @@ export function userSteps(user: User, office: Office): Steps {
       await user.signIn(USERS[nextUser] ?? USERS[0]);
     },
 
+    dismissLoss: () =>
+      user.act('dismiss the losses', (app) => app.outbox.dismissLoss([...intentions.keys()])),
+
     wifiOnly: ({ on }) =>
       user.act(`Wi-Fi only ${on}`, (app) => app.settings.update({ wifiOnly: on })),
   };

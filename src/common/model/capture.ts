@@ -89,6 +89,8 @@ export const captureSchema = z.object({
   deletedTooLate: z.optional(z.boolean()),
   /** The server lacks all or part of it, and the phone has no pages to send again. */
   lost: z.optional(z.boolean()),
+  /** The user has dismissed Home's notice of that. */
+  lostSeen: z.optional(z.boolean()),
 });
 export type Capture = z.infer<typeof captureSchema>;
 export type CaptureState = Capture['state'];

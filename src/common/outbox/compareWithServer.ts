@@ -4,6 +4,7 @@ import type { Capture } from '../model/capture';
 import { withOfficeVersion } from '../model/officeVersion';
 import { markSent, sendAgain } from '../model/transitions';
 import type { OutboxContext } from './context';
+import { applyRetention } from './retention';
 
 /** Whether the server may have it, while the sender is not about to find out. */
 export function awaitsAnswer({ state, doubt }: Capture): boolean {
@@ -13,7 +14,7 @@ export function awaitsAnswer({ state, doubt }: Capture): boolean {
 /** What the server's answer changes about a capture that shows as sent. */
 function sentAfter(sent: Capture, { state, document, damagedRefs }: RequestStatus): Capture {
   const known = document ? withOfficeVersion(sent, document) : sent;
-  if (state === 'stored') return { ...known, lost: undefined };
+  if (state === 'stored') return { ...known, lost: undefined, lostSeen: undefined };
   return (
     sendAgain(known, state === 'damaged' ? damagedRefs : undefined) ?? { ...known, lost: true }
   );
@@ -27,7 +28,8 @@ interface Options {
 
 /**
  * Asks the server about these captures and stores what it says: one in doubt that arrived becomes
- * sent, and a sent one that the server lacks is queued again. Resolves with those that arrived.
+ * sent, a sent one that the server lacks is queued again, and an old one that it has is cleaned up.
+ * Resolves with those that arrived.
  */
 export async function compareWithServer(
   { captures, platform }: OutboxContext,
@@ -52,12 +54,22 @@ export async function compareWithServer(
   for (let start = 0; start < asked.length; start += MAX_STATUS_IDS) {
     const batch = asked.slice(start, start + MAX_STATUS_IDS);
     const requestIds = batch.map(({ clientRequestId }) => clientRequestId);
+    const askedAt = platform.clock.now();
     const { documents } = await api.documentStatus(requestIds, signal);
     const statuses = new Map(documents.map((status) => [status.clientRequestId, status]));
     const stored = await captures.write(() =>
       batch.map((capture) => changed(capture, statuses.get(capture.clientRequestId))),
     );
     arrived.push(...stored.filter(({ id }) => inDoubt.has(id)));
+    const answered = batch.filter(
+      ({ id, clientRequestId, sentAt }) =>
+        statuses.has(clientRequestId) && mayChange(id) && captures.get(id)?.sentAt === sentAt,
+    );
+    await applyRetention(
+      captures,
+      answered.map(({ id }) => id),
+      askedAt,
+    );
   }
   return arrived;
 }

@@ -51,6 +51,8 @@ export interface Outbox {
   dropUnchangedCorrections(): Promise<void>;
   /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
+  /** Takes these lost documents off Home. */
+  dismissLoss(ids: string[]): Promise<void>;
   /** Moves a sent item's `unsentVersion` to a new draft that corrects it, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
   /**
@@ -213,6 +215,16 @@ export function createOutbox(context: OutboxContext): Outbox {
 
     async dismissDifference(id) {
       await updateOwn(id, dismissLateEdits);
+    },
+
+    async dismissLoss(ids) {
+      await captures.write((all) =>
+        ids
+          .map((id) => all.get(id))
+          .filter(isOwn)
+          .filter(({ lost }) => lost)
+          .map((item) => ({ ...item, lostSeen: true })),
+      );
     },
 
     async draftCorrection(id) {

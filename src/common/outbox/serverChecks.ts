@@ -6,6 +6,7 @@ import type { CapturesState } from '../storage/captureStore';
 import { awaitsAnswer, compareWithServer } from './compareWithServer';
 import type { OutboxContext } from './context';
 import type { PauseState } from './pauseMonitor';
+import { isDueToLeaveHistory } from './retention';
 import { settleDeletes } from './settleDeletes';
 import { compareInstants, ownCaptures } from '../queries/captures';
 
@@ -18,8 +19,9 @@ const EDIT_WAIT_MS = 3000;
 const SCOPES = {
   /** In doubt, with no scheduled retry that would find out. */
   inDoubt: (capture: Capture) => awaitsAnswer(capture) && !capture.retryAt,
-  /** Sent, with its pages still on the phone. */
-  resendable: ({ state, pages }: Capture) => state === 'sent' && pages.length > 0,
+  /** Sent, with its pages still on the phone, or about to be forgotten. */
+  resendable: (capture: Capture, now: number) =>
+    capture.state === 'sent' && (capture.pages.length > 0 || isDueToLeaveHistory(capture, now)),
   all: (capture: Capture) => capture.state === 'sent' || awaitsAnswer(capture),
 };
 type Scope = keyof typeof SCOPES;
@@ -85,7 +87,9 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
     try {
       announce(await settleDeletes(context, account, api, signal), 'deletedTooLate');
       const asked = ownCaptures(captures.state.getState().all, account)
-        .filter((item) => isClosed(item.id) && scopes.some((scope) => SCOPES[scope](item)))
+        .filter(
+          (item) => isClosed(item.id) && scopes.some((scope) => SCOPES[scope](item, clock.now())),
+        )
         // Oldest first, so that a lost original is queued no later than its correction.
         .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
       const arrived = await compareWithServer(context, api, asked, { signal, mayChange: isClosed });

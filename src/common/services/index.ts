@@ -4,7 +4,6 @@ import { createRecognition, type Recognition } from '../drafts/recognition';
 import { diagnosticsReport } from './diagnosticsReport';
 import { createPauseMonitor } from '../outbox/pauseMonitor';
 import { createOutbox, type Outbox } from '../outbox/outbox';
-import { applyRetention } from '../outbox/retention';
 import type { Cancel, Platform } from '../interfaces/platform';
 import { createEarlierWork, type EarlierWork } from '../session/earlierWork';
 import { startOutboxReports } from '../session/outboxReports';
@@ -58,7 +57,6 @@ export function createServices(platform: Platform): Services {
   function cleanUp(): void {
     void space.check();
     cleaningUp = cleaningUp
-      .then(() => applyRetention(captures, clock.now()))
       .then(captures.sweep)
       .catch((error: unknown) => log.error('clean-up failed', error));
   }

@@ -84,6 +84,13 @@ export const earlierServer = {
   discard: 'Delete for good',
 } as const;
 
+export const losses = {
+  title: (lost: number): string => `The server has lost ${count(lost, 'document')}`,
+  body: 'This device has no copy either. Tell your administrator, and take new photos if you still can.',
+  next: 'Dismiss these, show more',
+  dismiss: 'Dismiss',
+} as const;
+
 export const newPassword = {
   label: 'New password',
   repeat: 'Repeat new password',

@@ -19,6 +19,7 @@ import { useAccount, useCounts, usePause, useServices } from '../shared/services
 import { useDialog } from '../shared/useDialog';
 import { EarlierServerOffer } from './EarlierServerOffer';
 import { KindTiles } from './KindTiles';
+import { LossNotice } from './LossNotice';
 import { Overview } from './Overview';
 import { RetakeNotice } from './RetakeNotice';
 import { useFreshProfile } from './useFreshProfile';
@@ -100,6 +101,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           />
         </View>
         <Notices />
+        <LossNotice />
         <RetakeNotice />
         <EarlierServerOffer ask={ask} />
         {largeText && tiles}

@@ -85,6 +85,13 @@ export const earlierServer: Strings['earlierServer'] = {
   discard: 'Borrar para siempre',
 };
 
+export const losses: Strings['losses'] = {
+  title: (lost) => `El servidor perdió ${count(lost, 'documento')}`,
+  body: 'Este dispositivo tampoco tiene copia. Avise a su administrador y, si aún puede, tome fotos nuevas.',
+  next: 'Entendido, ver más',
+  dismiss: 'Entendido',
+};
+
 export const newPassword: Strings['newPassword'] = {
   label: 'Contraseña nueva',
   repeat: 'Repita la contraseña',
