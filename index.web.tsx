@@ -16,6 +16,8 @@ async function launch(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
   // Over plain HTTP a browser withholds the camera, locks and ids.
   if (!isSecureContext) return root.render(<p>{strings().connectProblems.notHttps.title}</p>);
+  // WebKit takes the lock from a page that it keeps for Back, which ends the app in it.
+  addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
   await switchToDownloadedVersion();
   await runAsActiveTab(async (replaced) => {
     const services = createServices(createPlatform());

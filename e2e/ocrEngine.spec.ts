@@ -67,12 +67,27 @@ test('no failed load spoils the next', async ({ page }) => {
       answer: (response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end('<p>'),
     },
     { file: /rec_infer/, answer: (response) => response.end('not a model') },
-    { file: /det_infer/, answer: (response) => response.destroy() },
+    { file: /rec_infer/, answer: (response) => response.destroy() },
   ];
   for (fault of faults) await expect(read(page)).rejects.toThrow();
   fault = undefined;
   await expect(read(page, Buffer.from('not a picture'))).rejects.toThrow();
   expect(await read(page)).toEqual(DRAWN);
+});
+
+test('an engine that gets no memory keeps its files', async ({ page }) => {
+  const started = page.waitForEvent('worker');
+  let resume = () => {};
+  const held = new Promise<void>((resolve) => (resume = resolve));
+  await page.route(/det_infer/, (route) => held.then(() => route.continue()));
+  const reading = expect(read(page)).rejects.toThrow(/Out of memory/);
+  await (
+    await started
+  ).evaluate(`WebAssembly.Memory = function () { throw new RangeError('Out of memory'); }; 0`);
+  resume();
+  await reading;
+  expect(await read(page)).toEqual(DRAWN);
+  expect(requested.filter((file) => file.includes('rec_infer'))).toHaveLength(1);
 });
 
 test('a worker that crashes is replaced', async ({ page }) => {

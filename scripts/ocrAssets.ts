@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { OCR_FILES, OCR_WORKER, ocrFolder } from '../src/common/platform/ocr/ocrFiles.web';
@@ -19,6 +20,17 @@ export const ocrAssets = Object.values(OCR_FILES).map((name) => ({
   from: installedOcrFile(name),
   to: ocrFolder(version) + name,
 }));
+
+/** For the worker's `OCR_DIGESTS`, by which it tells a damaged file from another failure. */
+export function computeOcrDigests(): string {
+  const digests = Object.values(OCR_FILES).map((name) => [
+    name,
+    createHash('sha256')
+      .update(readFileSync(installedOcrFile(name)))
+      .digest('base64'),
+  ]);
+  return JSON.stringify(Object.fromEntries(digests));
+}
 
 /** An esbuild entry point, to be bundled whole as an ES module beside the page. */
 export const ocrWorkerEntry = {

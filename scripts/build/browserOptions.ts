@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
+import { computeOcrDigests } from '../ocrAssets';
 
 export const projectRoot = path.resolve(__dirname, '../..');
 
+const OCR_DIGESTS = computeOcrDigests();
 const WORKER_URL = /(?<=new Worker\(\s*new URL\(')[^']+\.ts(?=',\s*import\.meta\.url)/;
 
 /** How app code is bundled for a browser, into `outdir`. Callers add their entry points. */
@@ -35,6 +37,7 @@ export function browserOptions(
     define: {
       __DEV__: 'false',
       global: 'globalThis',
+      OCR_DIGESTS,
       'process.env.NODE_ENV': '"production"',
       'process.env': '{}',
     },

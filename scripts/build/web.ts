@@ -13,7 +13,7 @@ const ICON_SIZES = [180, 192, 512];
 const ON_DEMAND = ['assets/heic-to-*.js', 'assets/pdfWorker*.js'];
 
 /** The app runs without these, so the first visit does not fetch them. */
-const NEVER_CACHED = ['licenses.txt', 'icon-180.png', 'icon-512.png'];
+const NEVER_CACHED = ['licenses.txt', 'icon-180.png', 'icon-512.png', '**/officePdf*.js'];
 
 /** A service worker only sends. What the app loads on demand, such as the readers, stays out of it. */
 const withoutDynamicImports: Plugin = {
@@ -41,6 +41,17 @@ async function writePage(outdir: string, plugins: Plugin[]): Promise<void> {
     .replace('{script}', outputName(metafile, script))
     .replace('{styles}', outputName(metafile, styles));
   await writeFile(path.join(outdir, 'index.html'), page);
+}
+
+/** The office's pages name this script, and it names the hashed one, which is beside its worker. */
+async function writeOfficePdfViewer(outdir: string, plugins: Plugin[]): Promise<void> {
+  const script = source('web/officePdf.ts');
+  const { metafile } = await build({
+    ...browserOptions(path.join(outdir, 'assets'), plugins),
+    entryPoints: [script],
+  });
+  const loader = `import './assets/${outputName(metafile, script)}';\n`;
+  await writeFile(path.join(outdir, 'officePdf.js'), loader);
 }
 
 async function writeOcrWorker(outdir: string, plugins: Plugin[]): Promise<void> {
@@ -95,6 +106,7 @@ export async function buildWeb(outdir: string): Promise<void> {
   const licenses = collectLicenses();
   const plugins = [licenses.plugin];
   await Promise.all([writePage(outdir, plugins), writeOcrWorker(outdir, plugins)]);
+  await writeOfficePdfViewer(outdir, plugins);
   await writeStaticFiles(outdir);
   await writeServiceWorker(outdir, plugins);
   await licenses.write(path.join(outdir, 'licenses.txt'));

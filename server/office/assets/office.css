@@ -357,14 +357,6 @@ figure img {
   margin: auto;
 }
 
-iframe {
-  width: 100%;
-  height: 80vh;
-  border: 0;
-  border-radius: 12px;
-  background: var(--fill);
-}
-
 /* The fields stay beside whichever page is in view. */
 @media (min-width: 901px) {
   .details {

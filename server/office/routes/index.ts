@@ -16,7 +16,7 @@ const MAX_FORM_BYTES = 16 * 1024;
 const HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy':
-    "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self' data:; frame-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+    "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self' data: blob:; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
   // Under "no-referrer", a browser hides the origin of our own forms.
   'referrer-policy': 'same-origin',
 };

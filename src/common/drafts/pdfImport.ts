@@ -40,19 +40,24 @@ function describePdf(
   };
 }
 
+async function fetchUnlessTooLarge(file: PickedPdf): Promise<PickedPdf> {
+  return file.fetch && file.bytes <= MAX_PDF_BYTES ? { ...file, bytes: await file.fetch() } : file;
+}
+
 /** Makes the file the draft's only page, in place of any earlier PDF. `Pages` gives it its turn. */
 export async function storePdf(
   { pdfs }: Pick<Platform, 'pdfs'>,
   captures: CaptureStore,
   incoming: IncomingPdf,
 ): Promise<PdfOutcome> {
-  const { draft, file, startDraft } = incoming;
+  const { draft, startDraft } = incoming;
   if (!pdfs) return 'draftGone';
+  const file = await fetchUnlessTooLarge(incoming.file);
   if (file.bytes > MAX_PDF_BYTES) return 'tooLarge';
   const { thumbnail, ...found } = await pdfs.inspect(file, THUMBNAIL_SIZE);
   if ('fault' in found) return found.fault;
   const page = {
-    ...describePdf(incoming, found.pageCount, thumbnail),
+    ...describePdf({ ...incoming, file }, found.pageCount, thumbnail),
     // A phone cannot read a PDF, so sending does not wait for a reading.
     ...(!pdfs.open && { failedReadings: MOST_FAILED_READINGS }),
   };

@@ -4,7 +4,10 @@ import type { RecognizedPage } from './recognizedText';
 
 export interface PickedPdf extends Picture {
   name: string;
+  /** Before `fetch`, what the file's provider claims, or 0. */
   bytes: number;
+  /** Where there is one, `uri` holds the file only after this. Resolves with its true size. */
+  fetch?(): Promise<number>;
 }
 
 export interface PdfPageContent extends RecognizedPage {

@@ -5,6 +5,7 @@ import * as capturing from './capturing';
 import { fieldErrors } from './fields';
 import * as form from './form';
 import { connectProblems } from './connectProblems';
+import { homeScreen } from './homeScreen';
 import { pageProblems } from './pageProblems';
 import { scanning } from './scanning';
 import { pdfs } from './pdfs';
@@ -80,6 +81,7 @@ export const english = {
   ...form,
   ...sending,
   connectProblems,
+  homeScreen,
   pageProblems,
   sendProblems,
   refusals,

@@ -18,6 +18,7 @@ import { Content, Screen } from '../../components/Screen';
 import { openInInstalledApp } from '../linking';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../shared/services';
+import { InstallBanner } from '../shared/StorageBanners';
 import { useDialog } from '../shared/useDialog';
 import { SignInOutcome } from './SignInOutcome';
 import { useNewPassword } from './useNewPassword';
@@ -96,6 +97,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     >
       <Content ref={scroller}>
         <Intro glyph={Lock} title={words.title} body={words.intro} />
+        <InstallBanner next={strings().homeScreen.invited} />
         <Group>
           <Row glyph={UserRound} title={username} />
           <Row

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useBusy } from '../../components/useBusy';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../shared/services';
+import { InstallBanner } from '../shared/StorageBanners';
 
 const words = (): Strings['serverSetup'] => strings().serverSetup;
 
@@ -53,6 +54,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
         ) : (
           <Intro glyph={Server} title={words().title} body={words().intro} />
         )}
+        {!saved && <InstallBanner next={strings().homeScreen.beforeSetup} />}
         <View onLayout={showError}>
           <Field {...field} note={problemText?.advice}>
             <Input

@@ -11,7 +11,6 @@ import { oncePerWrite, ownCaptures, type Counts } from '../../common/queries/cap
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { Group } from '../../components/Group';
 import {
   CircleAlert,
@@ -32,6 +31,7 @@ import {
   usePause,
   useServices,
 } from '../shared/services';
+import { InstallBanner, UnsentRiskBanner } from '../shared/StorageBanners';
 import { useLocalTime } from '../shared/useLocalTime';
 import { LastSent } from './LastSent';
 import { useWorkForEarlierServer } from './useWorkForEarlierServer';
@@ -75,9 +75,8 @@ function ContinueDraft(): ReactNode {
 /** Where the user's documents stand, at a glance. */
 export function Overview(): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const services = useServices();
+  const account = useAccount();
   const lastSyncAt = useLastSync();
-  const evictable = useStore(services.space.state, (state) => state.evictable);
   const loaded = useCapturesLoaded();
   const counts = useCounts();
   const earlier = useWorkForEarlierServer();
@@ -92,6 +91,9 @@ export function Overview(): ReactNode {
 
   return (
     <View aria-live="polite" style={styles.overview}>
+      {loaded && unsent === 0 && account && (
+        <InstallBanner next={strings().homeScreen.signedIn(account.username)} />
+      )}
       <Group>
         <Row
           glyph={Inbox}
@@ -124,7 +126,7 @@ export function Overview(): ReactNode {
         />
         {counts.draft > 0 && <ContinueDraft />}
       </Group>
-      {evictable && unsent > 0 && <Banner tone="neutral" {...strings().notices.evictable} />}
+      <UnsentRiskBanner />
       {loaded && unsent === 0 && <LastSent />}
     </View>
   );

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Capture } from '../../common/model/capture';
 import { asInOutbox, outboxGroups } from '../../common/queries/captures';
 import { strings, type Strings } from '../../common/strings';
@@ -22,6 +21,7 @@ import {
   usePause,
   useServices,
 } from '../shared/services';
+import { UnsentRiskBanner } from '../shared/StorageBanners';
 import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { usePageViewer } from '../shared/usePageViewer';
@@ -31,9 +31,7 @@ import { RowQuestion, type Asked } from './RowQuestion';
 const words = (): Strings['outbox'] => strings().outbox;
 
 export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
-  const services = useServices();
-  const { outbox, platform } = services;
-  const evictable = useStore(services.space.state, (state) => state.evictable);
+  const { outbox, platform } = useServices();
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
   const { unsent, draft, differing, othersUnsent } = useCounts();
@@ -69,7 +67,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
 
   const notices = (
     <View style={styles.notices}>
-      {evictable && unsent > 0 && <Banner tone="neutral" {...strings().notices.evictable} />}
+      <UnsentRiskBanner />
       {othersUnsent > 0 && (
         <Banner tone="neutral" glyph={UserRound} {...strings().notices.others(othersUnsent)} />
       )}

@@ -1,5 +1,8 @@
 import { OCR_FILES, OCR_ROOT } from './ocrFiles.web';
 
+/** The SHA-256 of each file, by name. The build fills it in. */
+declare const OCR_DIGESTS: Record<string, string>;
+
 /** A slow link may take as long as it needs, but not stand still for longer than this. */
 const STALL_MS = 30_000;
 
@@ -7,7 +10,8 @@ export interface EngineFiles {
   areKept(): Promise<boolean>;
   /** From the cache, or else from the server. */
   get(name: string): Promise<Response>;
-  forget(): Promise<unknown>;
+  /** Keeps the whole ones, since the engine also fails for lack of memory. */
+  forgetDamaged(): Promise<void>;
   forgetOtherVersions(): Promise<unknown>;
 }
 
@@ -35,6 +39,11 @@ async function download(url: URL): Promise<Blob> {
   }
 }
 
+async function computeDigest(file: Response): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
+  return btoa(String.fromCharCode(...new Uint8Array(digest)));
+}
+
 /** In the Cache API, because a browser keeps no HTTP cache under a certificate clicked through. */
 export function engineFilesIn(folder: string): EngineFiles {
   const urlOf = (name: string): URL => new URL(folder + name, location.href);
@@ -54,7 +63,14 @@ export function engineFilesIn(folder: string): EngineFiles {
       return new Response(file);
     },
 
-    forget: () => caches.delete(folder),
+    async forgetDamaged() {
+      const cache = await caches.open(folder);
+      for (const name of Object.values(OCR_FILES)) {
+        const file = await kept(name);
+        const isDamaged = file && (await computeDigest(file)) !== OCR_DIGESTS[name];
+        if (isDamaged) await cache.delete(urlOf(name));
+      }
+    },
 
     async forgetOtherVersions() {
       const others = (await caches.keys()).filter(

@@ -4,6 +4,7 @@ import type { RecognizedPage } from '../../interfaces/recognizedText';
 import { engineFilesIn } from './ocrCache.web';
 import { createEngine, type Engine, type DecodedPicture } from './ocrEngine.web';
 import { OCR_FILES, ocrFolder } from './ocrFiles.web';
+import { settleForLessMemory } from './ocrMemory.web';
 import type { QuarterTurns } from '../../interfaces/platform';
 
 const files = engineFilesIn(ocrFolder(ort.env.versions.web));
@@ -17,11 +18,12 @@ async function loadEngine(): Promise<Engine> {
     files.get(OCR_FILES.characters).then((file) => file.text()),
   ]);
   ort.env.wasm.wasmBinary = runtime;
+  settleForLessMemory();
   try {
     return await createEngine(ort, { detection, recognition, characters });
   } catch (error) {
     // A damaged file would otherwise fail every later load.
-    await files.forget();
+    await files.forgetDamaged();
     throw error;
   }
 }

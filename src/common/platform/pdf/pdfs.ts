@@ -1,19 +1,37 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { fs, pathOf, temporaryPicture } from '../storage/disk';
-import type { Pdfs } from '../../interfaces/pdfs';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { Platform } from 'react-native';
+import { newId } from '../system/ids';
+import { fs, makeFolder, pathOf, temporaryPicture } from '../storage/disk';
+import type { Pdfs, PickedPdf } from '../../interfaces/pdfs';
 
 type Parser = typeof import('../../utils/countPdfPages');
+
+/** iOS hands over a copy in its Inbox folder, and Android a provider's URI, perhaps in the cloud. */
+function describePicked({ uri, name, size }: DocumentPickerAsset): PickedPdf {
+  const folder = `${fs.dirs.CacheDir}/DocumentPicker`;
+  const path = `${folder}/${newId()}.pdf`;
+  const copy = temporaryPicture(path);
+  const inInbox = Platform.OS === 'ios' ? temporaryPicture(pathOf(uri)) : undefined;
+  return {
+    uri: copy.uri,
+    name,
+    bytes: size ?? 0,
+    async fetch() {
+      await makeFolder(folder);
+      await (inInbox ? fs.mv(pathOf(uri), path) : fs.cp(uri, path));
+      return (await fs.stat(path)).size;
+    },
+    release: () => [copy, inInbox].forEach((file) => file?.release()),
+  };
+}
 
 export function createPdfs(): Pdfs {
   return {
     async pick() {
-      const { assets } = await getDocumentAsync({ type: 'application/pdf' });
-      const [picked] = assets ?? [];
-      if (!picked) return null;
-      // The picker's own copy. Its size is measured, since an Android provider may state none.
-      const path = pathOf(picked.uri);
-      const { size: bytes } = await fs.stat(path);
-      return { ...temporaryPicture(path), name: picked.name, bytes };
+      // The picker would copy on Android's UI thread, and on iOS leave the first copy behind.
+      const options = { type: 'application/pdf', copyToCacheDirectory: false };
+      const [picked] = (await getDocumentAsync(options)).assets ?? [];
+      return picked ? describePicked(picked) : null;
     },
 
     async inspect(file) {

@@ -19,12 +19,11 @@ export function createDevice(): Device {
     homeServer: appFolder().href.slice(0, -1),
     locale: () => navigator.language,
     async freeBytes() {
-      const { quota, usage } = await navigator.storage
-        .estimate()
-        .catch((): StorageEstimate => ({}));
+      // Safari before 17 has no estimate, and some builds of WebKit no `navigator.storage`.
+      const { quota, usage } = (await navigator.storage?.estimate?.().catch(() => null)) ?? {};
       return quota === undefined || usage === undefined ? null : Math.max(0, quota - usage);
     },
-    keepData: () => navigator.storage.persist().catch(() => false),
+    keepData: async () => (await navigator.storage?.persist().catch(() => false)) ?? false,
     openSettings: () => Promise.resolve(false),
     shareText,
   };
