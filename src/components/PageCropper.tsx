@@ -42,6 +42,7 @@ export function PageCropper({ page, open, onCrop, onClose }: Props): ReactNode {
         <CornerEditor
           uri={uri}
           picture={{ width: widthPx, height: heightPx }}
+          turns={page.original?.turns ?? 0}
           corners={corners}
           onChange={setCorners}
         />

@@ -5,6 +5,7 @@ import { EmptyState } from './EmptyState';
 import { ImageOff } from './icons';
 import { Loading } from './Loading';
 import { Overlay } from './Overlay';
+import { PageBlackOut } from './PageBlackOut';
 import { PageCropper } from './PageCropper';
 import { usePictureUri, type OpenPicture } from './PagePicture';
 import { PageTools, type PageEdits } from './PageTools';
@@ -24,13 +25,13 @@ interface Props {
 export function PagePreview({ pages, firstShown, open, edits, onClose }: Props): ReactNode {
   const words = strings().pages;
   const [wanted, setWanted] = useState(firstShown);
-  const [cropping, setCropping] = useState(false);
+  const [editor, setEditor] = useState<'corners' | 'bar'>();
   const index = Math.max(0, Math.min(wanted, pages.length - 1));
   const page = pages[index];
   const uri = usePictureUri(page?.localUri ?? '', open);
   if (!page) return null;
 
-  const close = cropping ? (): void => setCropping(false) : onClose;
+  const close = editor ? (): void => setEditor(undefined) : onClose;
   const missing = (
     <EmptyState
       glyph={ImageOff}
@@ -41,13 +42,21 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   return (
     <Overlay label={words.preview} onClose={close}>
       <Themed scheme="dark">
-        {cropping && edits ? (
+        {editor === 'corners' && edits ? (
           <PageCropper
             // The scanner may finish the page while it is open.
             key={page.localUri}
             page={page}
             open={open}
             onCrop={(corners) => edits.crop(page.id, corners)}
+            onClose={close}
+          />
+        ) : editor === 'bar' && edits && uri ? (
+          <PageBlackOut
+            key={page.localUri}
+            page={page}
+            uri={uri}
+            onBlackOut={(bar) => edits.blackOut(page.id, bar)}
             onClose={close}
           />
         ) : (
@@ -66,7 +75,8 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
                 index={index}
                 count={pages.length}
                 onMoved={setWanted}
-                onCrop={() => setCropping(true)}
+                onCrop={() => setEditor('corners')}
+                onPlaceBar={() => setEditor(uri ? 'bar' : undefined)}
               />
             )}
           </PreviewScreen>

@@ -68,6 +68,7 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
             id={id}
             thumbnail={pages[index]?.thumbnailUri}
             unreadable={Boolean(pages[index]?.unreadable)}
+            showsCardNumber={pages[index]?.cardCheck === 'found'}
             unfinished={Boolean(pages[index]?.unfinished)}
             open={open}
             edgeScroll={edgeScroll}

@@ -4,18 +4,20 @@ import type { Crop } from '../common/drafts/pageEdits';
 import type { Page } from '../common/model/capture';
 import type { DocKind } from '../common/model/docTypes';
 import { KINDS } from '../common/model/kinds';
+import type { PageCorners } from '../common/model/page';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Banner } from './Banner';
 import { ActionRow } from './Button';
+import { CardNumberBanner } from './CardNumberBanner';
 import { IconButton } from './IconButton';
 import {
   ArrowLeft,
   ArrowRight,
   Camera,
-  CreditCard,
   Crop as CropGlyph,
   RotateCw,
+  Strikethrough,
   Trash,
   Undo2,
 } from './icons';
@@ -28,7 +30,8 @@ const words = (): Strings['pages'] => strings().pages;
 export interface PageEdits {
   kind: DocKind;
   crop(pageId: string, crop: Crop): Promise<void>;
-  blackOut(pageId: string): Promise<void>;
+  /** With no bar, it covers the card numbers that were found. */
+  blackOut(pageId: string, bar?: PageCorners): Promise<void>;
   keepAnyway(pageId: string): Promise<void>;
   rotate(pageId: string): Promise<void>;
   move(pageId: string, index: number): Promise<void>;
@@ -43,10 +46,12 @@ interface Props {
   count: number;
   onMoved(index: number): void;
   onCrop(): void;
+  onPlaceBar(): void;
 }
 
 /** What can be done to a draft's page. Delete asks in place, with the page still in view. */
-export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props): ReactNode {
+export function PageTools(props: Props): ReactNode {
+  const { edits, page, index, count, onMoved, onCrop, onPlaceBar } = props;
   const pageId = page.id;
   const { sideways } = useBreakpoints();
   const [busy, during] = useBusy();
@@ -73,7 +78,7 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
     );
   }
 
-  const { scanning, details } = strings();
+  const { scanning } = strings();
   const once = (edit: () => Promise<void>) => (): void => void (busy || during(edit()));
   const original = {
     label: scanning.useOriginal,
@@ -85,18 +90,7 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
   const cropping = KINDS[edits.kind].paper ? (wasChanged ? [original, crop] : [crop]) : [];
   const warning =
     page.cardCheck === 'found' && page.cardBoxes?.length ? (
-      <Banner
-        tone="failed"
-        glyph={CreditCard}
-        title={details.cardOnPageTitle(index + 1)}
-        actions={[
-          {
-            label: scanning.blackOut,
-            look: 'primary',
-            onPress: once(() => edits.blackOut(pageId)),
-          },
-        ]}
-      />
+      <CardNumberBanner pageNumber={index + 1} onBlackOut={once(() => edits.blackOut(pageId))} />
     ) : (
       page.unreadable &&
       !page.keptAnyway && (
@@ -128,6 +122,15 @@ export function PageTools({ edits, page, index, count, onMoved, onCrop }: Props)
         disabled={busy}
         onPress={() => edits.retake(pageId)}
       />
+      {KINDS[edits.kind].paper && (
+        <IconButton
+          glyph={Strikethrough}
+          label={scanning.placeBar}
+          caption={scanning.placeBarCaption}
+          disabled={busy}
+          onPress={onPlaceBar}
+        />
+      )}
       {count > 1 && (
         <>
           <IconButton

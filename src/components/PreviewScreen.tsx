@@ -26,7 +26,7 @@ export function PreviewScreen(props: Props): ReactNode {
   const words = strings().pages;
   const [zoomedUri, setZoomedUri] = useState<string>();
   const zoom = useRef<ZoomHandle>(null);
-  const { sideways, largeText } = useBreakpoints();
+  const { sideways, cramped } = useBreakpoints();
   const title = count > 0 ? words.pageOf(index + 1, count) : words.preview;
   const zoomed = picture !== undefined && zoomedUri === picture.uri;
 
@@ -40,7 +40,7 @@ export function PreviewScreen(props: Props): ReactNode {
     { label: words.previous, glyph: ChevronLeft, onPress: () => turn(-1), repeatable: true },
     { label: words.next, glyph: ChevronRight, onPress: () => turn(1), repeatable: true },
   ];
-  const pagingAbove = count > 1 && (sideways || largeText);
+  const pagingAbove = count > 1 && (sideways || cramped);
   const pagingBelow = count > 1 && !pagingAbove;
   const tools = count > 0 && (
     <>

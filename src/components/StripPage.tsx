@@ -5,7 +5,7 @@ import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { Icon } from './Icon';
-import { TriangleAlert } from './icons';
+import { CreditCard, TriangleAlert } from './icons';
 import { THUMBNAIL, Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
@@ -22,6 +22,7 @@ interface Props {
   /** Absent while the page is being stored. */
   thumbnail: string | undefined;
   unreadable: boolean;
+  showsCardNumber: boolean;
   unfinished: boolean;
   open: OpenPicture;
   edgeScroll: EdgeScroll;
@@ -49,8 +50,14 @@ function PendingThumbnail(): ReactNode {
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
   const { id, thumbnail, unreadable, open, index, slot, holdToDrag, draggable } = props;
-  const { unfinished, edgeScroll, onPress, onDrag, onDrop } = props;
+  const { showsCardNumber, unfinished, edgeScroll, onPress, onDrag, onDrop } = props;
   const styles = useStyles();
+  const { scanning, pages } = strings();
+  const describe = showsCardNumber
+    ? scanning.pageWithCard
+    : unreadable
+      ? scanning.unreadablePage
+      : pages.page;
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
   const [dragging, setDragging] = useState(false);
   // A browser ends a drag by mouse with a click, which must not open the page.
@@ -105,9 +112,7 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
     >
       <GestureDetector gesture={drag}>
         <Tappable
-          aria-label={(unreadable ? strings().scanning.unreadablePage : strings().pages.page)(
-            index + 1,
-          )}
+          aria-label={describe(index + 1)}
           aria-hidden={!thumbnail}
           aria-busy={unfinished}
           disabled={!thumbnail}
@@ -116,10 +121,14 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
           }}
         >
           {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <PendingThumbnail />}
-          {unreadable && (
-            <View style={styles.warning}>
-              <View style={styles.sign}>
-                <Icon glyph={TriangleAlert} color="ground" size={18} />
+          {(showsCardNumber || unreadable) && (
+            <View style={[styles.warning, showsCardNumber && styles.cardWarning]}>
+              <View style={[styles.sign, showsCardNumber && styles.cardSign]}>
+                <Icon
+                  glyph={showsCardNumber ? CreditCard : TriangleAlert}
+                  color="ground"
+                  size={18}
+                />
               </View>
             </View>
           )}
@@ -146,6 +155,8 @@ const useStyles = themed((colors) => ({
     borderColor: colors.waiting,
   },
   sign: { padding: 2, borderBottomLeftRadius: radius.small, backgroundColor: colors.waiting },
+  cardWarning: { borderColor: colors.failed },
+  cardSign: { backgroundColor: colors.failed },
   number: {
     position: 'absolute',
     bottom: 0,

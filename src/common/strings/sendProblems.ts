@@ -24,6 +24,6 @@ export const sendProblems = {
   refused: (status: number): string =>
     `The server refused this document (error ${status}). Ask your administrator.`,
   cardNumber: (page: number): string =>
-    `Page ${page} seems to show a full card number. Edit this document to retake or remove it.`,
+    `Page ${page} seems to show a full card number. Edit this document to black it out, or to retake or remove the page.`,
   unexpected: 'Something went wrong while sending.',
 } as const;

@@ -12,11 +12,13 @@ import { Content, Screen } from '../../components/Screen';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { usePageCount } from '../shared/DraftPages';
+import { DraftPreview } from '../shared/DraftPreview';
 import { useAccount } from '../shared/services';
 import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
 import { useOpenDraft } from '../shared/useOpenDraft';
+import { CardNumberNotice } from './CardNumberNotice';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FormField } from './FormField';
 import { PagesBar } from './PagesBar';
@@ -41,10 +43,19 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const [problem, setProblem] = useState<string>();
   const alertIfFails = useStorageAlert(setProblem);
   const [dialog, ask] = useDialog();
+  const [shownPage, showPage] = useState<number>();
   const formFields = useFormFields(fields);
   const focus = useFieldFocus(fields, scroller);
   const form = useDraftForm({ draft, formFields, today, alertIfFails });
-  const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, alertIfFails, ask, setProblem });
+  const saveOrDiscard = useSaveOrDiscard({
+    draft,
+    form,
+    focus,
+    alertIfFails,
+    ask,
+    setProblem,
+    showPage,
+  });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
@@ -75,6 +86,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
       ) : (
         stored && (
           <>
+            <CardNumberNotice draft={stored} />
             {stored.refundSuggested && !largeText && <RefundNotice />}
             <DuplicateWarning draft={stored} values={values} today={today} />
           </>
@@ -149,6 +161,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
         <Loading />
       )}
       {dialog}
+      {stored && shownPage !== undefined && (
+        <DraftPreview
+          draft={draft}
+          stored={stored.pages}
+          firstShown={shownPage}
+          onRetake={(retake) => navigation.navigate('Capture', { ...draft, retake }, { pop: true })}
+          onClose={() => showPage(undefined)}
+        />
+      )}
     </Screen>
   );
 }

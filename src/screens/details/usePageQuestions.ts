@@ -14,6 +14,8 @@ interface Options {
   ask(question: Question): void;
   /** Tries again, once the user has answered. */
   save(): unknown;
+  /** Opens the preview at a page. */
+  showPage(index: number): void;
 }
 
 /** What Save asks about a page, which is given by its index. */
@@ -21,6 +23,7 @@ export function usePageQuestions({
   draft,
   ask,
   save,
+  showPage,
 }: Options): Record<'cardNumber' | 'unreadable', (index: number) => void> {
   const navigation = useNavigation<Navigation>();
   const { captures, drafts, pages, platform } = useServices();
@@ -32,10 +35,11 @@ export function usePageQuestions({
     onPress: () => navigation.navigate('Capture', { ...draft, retake: page.id }, { pop: true }),
   });
 
-  async function blackOut(page: Page): Promise<void> {
+  /** It does not go on to save, so that the user sees what the bar covers. */
+  async function blackOut(page: Page, index: number): Promise<void> {
     const [problem] = await pages.blackOut(draft, page.id);
     if (problem) platform.snackbar.show(pageProblemText(problem));
-    else save();
+    else showPage(index);
   }
 
   return {
@@ -46,7 +50,7 @@ export function usePageQuestions({
       const located = !page.pdf && Boolean(page.cardBoxes?.length);
       const remedies: Action[] = located
         ? [
-            { label: scanning.blackOut, onPress: () => void blackOut(page) },
+            { label: scanning.blackOut, onPress: () => void blackOut(page, index) },
             { ...retake(page), look: 'secondary' },
           ]
         : page.pdf

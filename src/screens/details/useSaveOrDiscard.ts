@@ -20,6 +20,7 @@ interface Options {
   alertIfFails: StorageAlert;
   ask(question: Question): void;
   setProblem(message: string | undefined): void;
+  showPage(index: number): void;
 }
 
 interface SaveOrDiscard {
@@ -37,12 +38,13 @@ export function useSaveOrDiscard({
   alertIfFails,
   ask,
   setProblem,
+  showPage,
 }: Options): SaveOrDiscard {
   const navigation = useNavigation<Navigation>();
   const { outbox, pages, platform } = useServices();
   const [saving, whileSaving] = useBusy();
   const [discarding, whileDiscarding] = useBusy();
-  const askAbout = usePageQuestions({ draft, ask, save });
+  const askAbout = usePageQuestions({ draft, ask, save, showPage });
   const { id } = draft;
 
   function askAboutField(field: FieldDef): void {

@@ -1,15 +1,12 @@
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Page } from '../../common/model/capture';
-import type { DraftRef, PageProblem, Pages } from '../../common/drafts/pages';
-import { pageProblemText } from '../../common/format/pageProblem';
-import { PagePreview } from '../../components/PagePreview';
+import type { DraftRef, Pages } from '../../common/drafts/pages';
 import { PageStrip } from '../../components/PageStrip';
-import type { PageEdits } from '../../components/PageTools';
 import { DraftPdf } from './DraftPdf';
+import { DraftPreview } from './DraftPreview';
 import { useServices } from './services';
 import { useStorageAlert } from './useStorageAlert';
-import { useOverlayExit } from './useOverlayExit';
 
 const NONE: readonly never[] = [];
 
@@ -64,7 +61,6 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
   const [previewed, setPreviewed] = useState<number>();
   const close = (): void => setPreviewed(undefined);
   const previewing = previewed !== undefined;
-  useOverlayExit(previewing, close);
   useEffect(() => {
     if (!previewing) return undefined;
     onPreview?.(true);
@@ -90,27 +86,6 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
 
   if (stored[0]?.pdf) return <DraftPdf draft={draft} page={stored[0]} onPreview={onPreview} />;
 
-  function report([problem]: PageProblem[]): void {
-    if (problem) platform.snackbar.show(pageProblemText(problem));
-  }
-
-  const edits: PageEdits = {
-    kind,
-    move,
-    rotate: (pageId) => pages.rotate(draft, pageId).then(report),
-    crop: (pageId, crop) => pages.crop(draft, pageId, crop).then(report),
-    blackOut: (pageId) => pages.blackOut(draft, pageId).then(report),
-    keepAnyway: (pageId) => alertIfFails(pages.keepAnyway(id, pageId)),
-    remove(pageId) {
-      if (stored.length === 1) close();
-      return alertIfFails(pages.remove(draft.id, pageId));
-    },
-    retake(pageId) {
-      close();
-      onRetake(pageId);
-    },
-  };
-
   return (
     <>
       <PageStrip
@@ -123,11 +98,11 @@ export function DraftPages({ draft, children, onRetake, onPreview }: Props): Rea
         {children}
       </PageStrip>
       {previewing && (
-        <PagePreview
-          pages={stored}
+        <DraftPreview
+          draft={draft}
+          stored={stored}
           firstShown={previewed}
-          open={platform.files.open}
-          edits={edits}
+          onRetake={onRetake}
           onClose={close}
         />
       )}

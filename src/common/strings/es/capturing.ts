@@ -110,6 +110,17 @@ export const scanning: Strings['scanning'] = {
   },
   blackOut: 'Tachar el número',
   blackOutBody: 'Táchelo, o tápelo y repita la foto.',
+  pageWithCard: (page) => `Página ${page}, muestra un número de tarjeta`,
+  cardOnPage: (page) => `Número de tarjeta en la página ${page}`,
+  cardInPdf: 'Número de tarjeta en el PDF',
+  tapToBlackOut: 'Toque la página para tacharlo.',
+  placeBar: 'Tachar a mano',
+  placeBarCaption: 'Tachar',
+  barTitle: 'Arrastre sobre el número',
+  barEnds: ['Inicio de la barra', 'Final de la barra'],
+  thinner: 'Más fina',
+  thicker: 'Más gruesa',
+  applyBar: 'Tachar esta barra',
 };
 
 export const pdfs: Strings['pdfs'] = {

@@ -121,7 +121,7 @@ export const sendProblems: Strings['sendProblems'] = {
   refused: (status) =>
     `El servidor rechazó este documento (error ${status}). Consulte a su administrador.`,
   cardNumber: (page) =>
-    `La página ${page} parece mostrar un número de tarjeta completo. Edite este documento para repetirla o quitarla.`,
+    `La página ${page} parece mostrar un número de tarjeta completo. Edite este documento para tacharlo, o para repetir o quitar la página.`,
   unexpected: 'Algo salió mal al enviar.',
 };
 

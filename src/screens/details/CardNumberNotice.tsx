@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { pageWithCardNumber, type Capture } from '../../common/model/capture';
+import { strings } from '../../common/strings';
+import { Banner } from '../../components/Banner';
+import { CreditCard } from '../../components/icons';
+import { useBreakpoints } from '../../components/useBreakpoints';
+
+/** Tells of a card number as soon as it is found. Save then asks what to do about it. */
+export function CardNumberNotice({ draft }: { draft: Capture }): ReactNode {
+  const { cramped } = useBreakpoints();
+  const { scanning } = strings();
+  const index = pageWithCardNumber(draft);
+  const page = draft.pages[index];
+  if (!page) return null;
+  return (
+    <Banner
+      tone="failed"
+      glyph={CreditCard}
+      title={page.pdf ? scanning.cardInPdf : scanning.cardOnPage(index + 1)}
+      body={page.pdf || cramped ? undefined : scanning.tapToBlackOut}
+    />
+  );
+}
