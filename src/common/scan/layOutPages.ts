@@ -28,6 +28,8 @@ export interface Layout {
   usefulScale: number;
   lighting: Lighting | null;
   quality: number;
+  /** Light print on a colour gains no contrast from the lighting, and needs the whole quality. */
+  hasLightPrint?: boolean;
 }
 
 /** Turning a very small picture smears its thin strokes, unless it is drawn on a finer grid. */
@@ -59,7 +61,8 @@ export function layOutPages(
   const inPixels = (side: number): number =>
     Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale * growth)));
   const fullness = Math.min(1, (width * length * photoScale ** 2) / FULL_PAGE_PIXELS);
-  const saved = lighting ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
+  const saved =
+    lighting && !layout.hasLightPrint ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
   const renders = bands.map(([top, bottom]) => ({
     widthPx: inPixels(width),
     heightPx: inPixels(length * (bottom - top)),

@@ -1,4 +1,5 @@
 import type { Lighting } from '../interfaces/pixels';
+import type { Panels } from './findPanels';
 import type { Paper } from './findPaper';
 import { tonesOf } from './patches';
 import { flood, type Plane } from './planes';
@@ -17,23 +18,33 @@ const OBJECT_SHARE = 0.55;
 /** The least light that is divided by, so that noise is not raised without bound. */
 const LEAST_LIGHT = 24;
 
-/** Divides each place by the colour that blank paper has there. */
+/**
+ * Divides each place by the colour that blank paper has there. The ground of light print is divided
+ * by one grey instead, since whitening it would take the print with it.
+ */
 export function evenLighting(
   { ground }: Survey,
-  { mask, shaded }: Paper,
+  { mask, shaded, level }: Paper,
+  panels: Panels,
   patches: Plane[],
 ): Lighting {
   const { width, height } = mask;
   const nearest = new Int32Array(width * height).fill(-1);
   const cells: number[] = [];
   for (let at = 0; at < nearest.length; at++)
-    if (mask.data[at] || shaded[at]) cells.push((nearest[at] = at));
+    if ((mask.data[at] || shaded[at] || panels.tinted[at]) && !panels.reversed[at])
+      cells.push((nearest[at] = at));
   flood(mask, cells, (at, from) => nearest[at]! < 0 && (nearest[at] = nearest[from]!) >= 0);
 
   const [{ data: red }, { data: green }, { data: blue }] = ground;
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
+  const grey = max(level, panels.lightest);
   for (let at = 0; at < nearest.length; at++) {
     const paper = nearest[at]!;
+    if (panels.reversed[at] || paper < 0) {
+      data.fill(grey, at * 4, at * 4 + 3);
+      continue;
+    }
     let pull = 0;
     if (paper !== at) {
       const share = min(
@@ -50,7 +61,7 @@ export function evenLighting(
   const ink = min(...patches.map(tonesOf).map(({ darkest, light }) => darkest / light));
   return {
     paper: { width, height, data },
-    black: max(0, 1.4 * (min(ink, 0.85) - PALE)),
+    black: min(max(0, 1.4 * (min(ink, 0.85) - PALE)), panels.darkest / grey),
     white: WHITE,
   };
 }

@@ -1,3 +1,4 @@
+import type { Panels } from './findPanels';
 import type { Paper } from './findPaper';
 import { bend, isConvex, scaled, WHOLE, type Corners, type Point } from './geometry';
 import type { Plane } from './planes';
@@ -83,15 +84,17 @@ function squaredToSides(rows: RowDirection, hull: Point[]): RowDirection {
  * Four corners round all of the paper, as fractions of the photo. The top and bottom follow the
  * rows of print, which a torn edge does not. A side follows the paper unless it runs off the frame.
  */
-export function outlineOf({ mask, writing }: Paper, print: RowDirection): Corners {
+export function outlineOf({ mask, writing }: Paper, panels: Panels, print: RowDirection): Corners {
   const [width, height] = [mask.width * CELL, mask.height * CELL];
-  const hull = convexHull(rowEnds(mask));
-  const rows = squaredToSides(print, hull);
+  // A note that overhangs the paper is kept, but is no guide to the way its sides run.
+  const sheet = convexHull(rowEnds(mask));
+  const hull = convexHull([...sheet, ...rowEnds(panels.kept)]);
+  const rows = squaredToSides(print, sheet);
   const [centreX, centreY] = rows.centre;
   const levels = hull.map(([x, y]) => y - centreY - rows.slope * (x - centreX));
   const [highest, lowest] = [Math.min(...levels), Math.max(...levels)];
   const isOnFrame = ([x, y]: Point): boolean => x <= 0 || y <= 0 || x >= width || y >= height;
-  const written = convexHull(rowEnds(writing));
+  const written = convexHull([...rowEnds(writing), ...rowEnds(panels.writing)]);
   const isWhole = hull.filter(isOnFrame).length < 3 || written.length === 0;
   const blank = BLANK_MARGIN * Math.sqrt(width * height);
   const marginFor = (line: Line): Line => {
@@ -108,15 +111,16 @@ export function outlineOf({ mask, writing }: Paper, print: RowDirection): Corner
   const side = (way: number): Line => {
     const square = -evened(rows.slope);
     const middleY = centreY + (highest + lowest) / 2;
-    const leans = hull.flatMap((from, at) => {
-      const to = hull[(at + 1) % hull.length]!;
+    const leans = sheet.flatMap((from, at) => {
+      const to = sheet[(at + 1) % sheet.length]!;
       const lean = (to[0] - from[0]) / (to[1] - from[1]);
       const isSide = way * (to[1] - from[1]) > 0 && !(isOnFrame(from) && lean === 0);
       return isSide && Math.abs(lean - square) < MOST_LEAN ? [lean] : [];
     });
-    const lines = [square, ...leans].map((lean) => touching(hull, way, -way * lean, 0));
+    const lines = [square, ...leans].map((lean) => touching(sheet, way, -way * lean, 0));
     const reach = (line: Line): number => line.offset - line.down * middleY;
-    return marginFor(lines.reduce((a, b) => (reach(b) < reach(a) - 1 ? b : a)));
+    const closest = lines.reduce((a, b) => (reach(b) < reach(a) - 1 ? b : a));
+    return marginFor(touching(hull, closest.across, closest.down, 0));
   };
 
   const [top, right, bottom, left] = [end(highest, -1), side(1), end(lowest, 1), side(-1)];

@@ -1,6 +1,8 @@
 import type { Photo, Render } from '../interfaces/pixels';
 import type { JpegSize, QuarterTurns } from '../interfaces/platform';
 import { isCleanPicture } from './cleanPicture';
+import { findLettering, isMostlyLight } from './findLettering';
+import { findPanels } from './findPanels';
 import { findPaper, type Paper } from './findPaper';
 import { isConvex, scaled, sizeOf, turned, WHOLE, type Corners } from './geometry';
 import { layOutPages, type Layout } from './layOutPages';
@@ -8,7 +10,7 @@ import { flawOfPrint, flawOfScene, isDark, isOneTone, type Flaw } from './legibi
 import { evenLighting } from './lighting';
 import { outlineOf } from './outline';
 import { takePatches } from './patches';
-import { brightnessOf } from './planes';
+import { brightnessOf, makeNegative } from './planes';
 import { printHeight } from './printHeight';
 import { rowDirectionOf } from './printRows';
 import { survey, takeSample, type Survey } from './survey';
@@ -85,15 +87,25 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   const isClean = isCleanPicture(brightness);
   if (!request.paper) return plan(isClean ? null : flawOfScene(brightness), asTaken);
 
-  const found = survey(sample, brightness);
+  let found = survey(sample, brightness);
+  let lettering = findLettering(found);
+  // A screen in dark mode is found in its negative, where it is dark print on paper.
+  const isNegative = isMostlyLight(lettering);
+  if (isNegative) {
+    const negative = makeNegative(sample);
+    found = survey(negative, brightnessOf(negative));
+    lettering = lettering.map((word) => ({ ...word, isLight: !word.isLight }));
+  }
   const paper = findPaper(found);
   const patches = await takePatches(photo, found, paper);
   const flaw = flawOfPrint(patches);
   // Where print cannot be made out, neither can the place where it ends.
   if (!paper || flaw || isClean || keepsLight || (crop && !dragged)) return plan(flaw, asTaken);
-  const corners = dragged ?? outlineOf(paper, rowDirectionOf(found, paper));
+  const panels = findPanels(found, paper, lettering);
+  const corners = dragged ?? outlineOf(paper, panels, rowDirectionOf(found, paper));
   return plan(null, corners, {
     usefulScale: usefulScale(photo, found, paper, corners, size),
-    lighting: evenLighting(found, paper, patches),
+    hasLightPrint: panels.hasLightPrint,
+    lighting: isNegative ? null : evenLighting(found, paper, panels, patches),
   });
 }

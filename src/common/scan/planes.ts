@@ -84,3 +84,10 @@ export function flood(
     if (at < lastRow && enter(at + width, at)) cells.push(at + width);
   }
 }
+
+export function makeNegative({ width, height, data }: Bitmap): Bitmap {
+  const negative = new Uint8Array(data);
+  const words = new Int32Array(negative.buffer);
+  for (let at = 0, end = words.length; at < end; at++) words[at] = ~words[at]!;
+  return { width, height, data: negative };
+}

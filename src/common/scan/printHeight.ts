@@ -1,5 +1,5 @@
 import type { Paper } from './findPaper';
-import { percentile } from './planes';
+import { countValues, percentile, type Plane } from './planes';
 import { CELL, type Survey } from './survey';
 
 /** In cells. A strip is wide enough to span a letter, and too narrow for a slope to matter. */
@@ -7,9 +7,13 @@ const STRIP = 3;
 /** The smaller print decides, so that a heading does not shrink the items. */
 const SMALL_SHARE = 0.25;
 const TALLEST = 40;
+/** With less of it written on, a paper's heading outweighs its few small words. */
+const LEAST_WRITTEN = 0.1;
 
-/** The height of the paper's smaller letters in pixels of the sample, or 0 if it has none. */
+/** The height of the paper's smaller letters in pixels of the sample, or 0 if it has too few. */
 export function printHeight({ brightness, groundBrightness }: Survey, paper: Paper): number {
+  const count = ({ data }: Plane): number => countValues(data, 3)[1]!;
+  if (count(paper.writing) < LEAST_WRITTEN * count(paper.mask)) return 0;
   const { width: stride, data } = brightness;
   const { width, height, data: writing } = paper.writing;
   const kept = 1 - (0.45 * paper.inkStrength) / 255;

@@ -19,7 +19,11 @@ const NOISE = 1;
 export interface Survey {
   sample: Bitmap;
   brightness: Plane;
-  /** By cell, the colour with the print taken away. */
+  /** By cell, its colour, and the brightness of its darkest and lightest pixels. */
+  colour: Channels;
+  darkest: Plane;
+  lightest: Plane;
+  /** By cell, the colour with dark print taken away. */
   ground: Channels;
   groundBrightness: Plane;
   /** By cell, how much of the ground's light its darkest pixel lacks, in 255ths. */
@@ -40,7 +44,11 @@ export function takeSample(photo: Photo): Promise<Bitmap> {
  * The lesser axis of the gradients in a cell. Letters vary in every direction, while the paper's
  * edge, a crease or the grain of wood is constant along one.
  */
-function leastVariation({ width, height, data }: Plane, column: number, row: number): number {
+export function leastVariation(
+  { width, height, data }: Plane,
+  column: number,
+  row: number,
+): number {
   const left = min(max(column * CELL, 1), width - CELL - 1);
   const top = min(max(row * CELL, 1), height - CELL - 1);
   let xx = 0;
@@ -65,16 +73,23 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
   const height = floor(sample.height / CELL);
   const blank = (): Plane => newPlane(width, height);
   const [red, green, blue, ink, groundBrightness] = [blank(), blank(), blank(), blank(), blank()];
+  const [darkest, lightest] = [blank(), blank()];
   const { data: colours, width: stride } = sample;
   const { data: levels } = brightness;
   for (let row = 0, cell = 0; row < height; row++) {
     for (let column = 0; column < width; column++, cell++) {
       const first = (row * stride + column) * CELL;
-      let darkest = 255;
+      let low = 255;
+      let high = 0;
       for (let at = first, end = first + CELL * stride; at < end; at += stride) {
-        darkest = min(darkest, levels[at]!, levels[at + 1]!, levels[at + 2]!);
+        for (let near = at; near < at + CELL; near++) {
+          const level = levels[near]!;
+          if (level < low) low = level;
+          if (level > high) high = level;
+        }
       }
-      ink.data[cell] = darkest;
+      darkest.data[cell] = low;
+      lightest.data[cell] = high;
       // The cell's diagonal stands for its colour, at a third of the work.
       const a = first * 4;
       const b = a + (stride + 1) * 4;
@@ -92,10 +107,11 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
     const level = (reds[cell]! * 5 + greens[cell]! * 9 + blues[cell]! * 2) >> 4;
     groundBrightness.data[cell] = level;
     // The added 8 keeps the noise of a black background from counting as ink.
-    ink.data[cell] = max(0, (255 * (level - ink.data[cell]!)) / (level + 8));
+    ink.data[cell] = max(0, (255 * (level - darkest.data[cell]!)) / (level + 8));
     if (ink.data[cell]! < FAINTEST_INK) continue;
     const variation = leastVariation(brightness, cell % width, floor(cell / width));
     marks.data[cell] = min(255, (255 * max(0, variation - NOISE)) / (level + 8));
   }
-  return { sample, brightness, ground, groundBrightness, ink, marks };
+  const colour: Channels = [red, green, blue];
+  return { sample, brightness, colour, darkest, lightest, ground, groundBrightness, ink, marks };
 }

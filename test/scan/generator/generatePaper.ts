@@ -9,6 +9,8 @@ import { drawLight, drawTable } from './surroundings';
 const PHOTO: Point = [1500, 2000];
 /** In the paper's units, how far a note reaches beyond it. */
 const NOTE_REACH = 185;
+/** How far the frame reaches into a paper that is taken from near. */
+const CLOSE_REACH = -90;
 
 /** Whatever is left out is chosen by the seed. */
 export interface PaperOptions {
@@ -18,13 +20,15 @@ export interface PaperOptions {
   /** Prints a full card number, as the words whose `part` is "card". It implies a receipt. */
   hasCardNumber?: boolean;
   table?: Colour;
+  /** Taken from so near that the paper runs off the frame. The seed never chooses this. */
+  isClose?: boolean;
 }
 
 export interface GeneratedPaper extends Required<Pick<PaperOptions, 'form' | 'features'>> {
   jpeg: Buffer;
   widthPx: number;
   heightPx: number;
-  /** Every word, each wholly in the photo and uncovered. */
+  /** Every word that is wholly in the photo. None is covered. */
   words: Word[];
   /** As printed. */
   cardNumber?: string;
@@ -91,12 +95,16 @@ export async function generatePaper(
       : designReceipt(chance, { features, cardNumber }, form === 'screen');
 
   const drawing: Drawing = { shapes: [drawTable(chance, PHOTO, options.table)], words: [] };
-  const reach = features.includes('note') && form !== 'screen' ? NOTE_REACH : 0;
+  const margin = features.includes('note') && form !== 'screen' ? NOTE_REACH : 0;
+  const reach = options.isClose ? CLOSE_REACH : margin;
   design.draw(createSheet(drawing, placePaper(chance, design.size, reach)));
   const [widthPx, heightPx] = PHOTO;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPx}" height="${heightPx}">
     ${drawing.shapes.join('')}${drawLight(chance)}</svg>`;
   const picture = sharp(Buffer.from(svg)).removeAlpha().blur(chance.between(0.5, 0.9));
   const jpeg = await photograph(picture, seed);
-  return { jpeg, widthPx, heightPx, words: drawing.words, form, features, cardNumber };
+  const words = drawing.words.filter(({ corners }) =>
+    corners.every(([x, y]) => x > 1 && y > 1 && x < widthPx - 1 && y < heightPx - 1),
+  );
+  return { jpeg, widthPx, heightPx, words, form, features, cardNumber };
 }

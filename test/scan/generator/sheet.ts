@@ -1,4 +1,5 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { mapCorners, WHOLE, type Corners, type Point } from '../../../src/common/scan/geometry';
 import type { Colour } from './chance';
 
@@ -43,7 +44,10 @@ const fonts = new Map<Face, Font>();
 /** Letters are drawn as outlines, so that no font has to be installed. */
 function loadFont(face: Face): Font {
   if (!fonts.has(face)) {
-    fonts.set(face, openSync(require.resolve(`dejavu-fonts-ttf/ttf/DejaVu${face}.ttf`)) as Font);
+    fonts.set(
+      face,
+      create(readFileSync(require.resolve(`dejavu-fonts-ttf/ttf/DejaVu${face}.ttf`))) as Font,
+    );
   }
   return fonts.get(face)!;
 }

@@ -1,0 +1,140 @@
+import type { Lettering } from './findLettering';
+import type { Paper } from './findPaper';
+import { closed, flood, newPlane, type Plane } from './planes';
+import type { Survey } from './survey';
+
+// Looked up once, since a global is slow to reach from a loop over pixels.
+const { abs, max, min } = Math;
+
+/** How much an even ground varies from cell to cell: levels of 255, and a share of its light. */
+const EVEN_LEVELS = 5;
+const EVEN_SHARE = 0.06;
+/** In cells, the ground kept round print, and half the widest gap that print leaves in a ground. */
+const MARGIN = 3;
+/** Of the paper's light, the contrast of print that widens the crop. */
+const LEAST_CONTRAST = 0.08;
+/** Shares of the photo. A smaller ground is a gap in a pattern, and a larger one takes in the table. */
+const SMALLEST_PANEL = 0.004;
+const LARGEST_PANEL = 0.25;
+
+/** What holds print besides the plain paper: bands, side panels, notes, and paper in deep shade. */
+export interface Panels {
+  /** By cell, 1 on what the crop must hold. */
+  kept: Plane;
+  /** By cell, 1 on the print itself. */
+  writing: Plane;
+  /** By cell, 1 on a ground of dark print, which may be whitened as paper is. */
+  tinted: Uint8Array;
+  /** By cell, 1 on a ground of light print, which must not be. */
+  reversed: Uint8Array;
+  hasLightPrint: boolean;
+  /** The brightness of the lightest such print, and of the darkest ground under it. */
+  lightest: number;
+  darkest: number;
+}
+
+/** A stretch of one even colour, and the print on it. */
+interface Ground {
+  cells: number[];
+  lettering: Lettering[];
+}
+
+function findGrounds({ colour, darkest, lightest }: Survey, lettering: Lettering[]): Ground[] {
+  const [{ data: red }, { data: green }, { data: blue }] = colour;
+  const [{ data: lows }, { data: highs }] = [darkest, lightest];
+  const grounds: Ground[] = [];
+  const owners = new Int32Array(lows.length);
+  for (const word of lettering) {
+    const ordered = [...word.grounds].sort((a, b) => lows[a]! - lows[b]!);
+    const first = ordered[ordered.length >> 1]!;
+    if (!owners[first]) {
+      const cells = [first];
+      const owner = (owners[first] = grounds.push({ cells, lettering: [] }));
+      flood(darkest, cells, (at, from) => {
+        if (owners[at]) return false;
+        const limit = EVEN_LEVELS + EVEN_SHARE * lows[from]!;
+        const change = max(
+          abs(red[at]! - red[from]!),
+          abs(green[at]! - green[from]!),
+          abs(blue[at]! - blue[from]!),
+        );
+        if (change > limit || highs[at]! - lows[at]! > limit) return false;
+        owners[at] = owner;
+        return true;
+      });
+    }
+    grounds[owners[first]! - 1]!.lettering.push(word);
+  }
+  return grounds;
+}
+
+/** These cells, and those within `reach` steps of them. */
+function widen(plane: Plane, cells: number[], reach: number): number[] {
+  const steps = new Uint8Array(plane.data.length);
+  for (const at of cells) steps[at] = 1;
+  const widened = [...cells];
+  flood(
+    plane,
+    widened,
+    (at, from) => !steps[at] && steps[from]! <= reach && Boolean((steps[at] = steps[from]! + 1)),
+  );
+  return widened;
+}
+
+function mark({ data }: Plane, cells: number[]): void {
+  for (const at of cells) data[at] = 1;
+}
+
+function gatherCells(lettering: Lettering[]): number[] {
+  return lettering.flatMap(({ cells }) => cells);
+}
+
+/** A ground that the frame does not cut needs only a trace of print. Any other needs a plain word. */
+function isPrinted({ cells, lettering }: Ground, { mask, level }: Paper): boolean {
+  const { width, data } = mask;
+  const isOnFrame = (at: number): boolean =>
+    at < width || at >= data.length - width || (at + 1) % width < 2;
+  const clear = lettering.filter(({ contrast }) => contrast >= LEAST_CONTRAST * level);
+  if (clear.some(({ isWordLike }) => isWordLike)) return true;
+  return clear.length > 0 && cells.length >= SMALLEST_PANEL * data.length && !cells.some(isOnFrame);
+}
+
+/** Follows each ground that holds print out to its edge. */
+export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]): Panels {
+  const { width, height, data: onPaper } = paper.mask;
+  const blank = (): Plane => newPlane(width, height);
+  const [kept, writing, tinted, reversed] = [blank(), blank(), blank(), blank()];
+  const isPlain = ({ isLight, grounds }: Lettering): boolean =>
+    !isLight && grounds.every((at) => onPaper[at]);
+  const plain = lettering.filter(isPlain);
+  const printed: Lettering[] = [];
+  for (const ground of findGrounds(
+    found,
+    lettering.filter((word) => !isPlain(word)),
+  )) {
+    const own = new Set(ground.cells);
+    const words = [...ground.lettering, ...plain.filter(({ grounds }) => own.has(grounds[0]!))];
+    const isReversed =
+      2 * gatherCells(words.filter(({ isLight }) => isLight)).length > gatherCells(words).length;
+    if (isReversed) mark(reversed, ground.cells);
+    if (!isPrinted(ground, paper)) continue;
+    printed.push(...ground.lettering);
+    if (!isReversed) mark(tinted, ground.cells);
+    if (ground.cells.length <= LARGEST_PANEL * onPaper.length) mark(kept, ground.cells);
+  }
+  mark(writing, gatherCells([...printed, ...plain.filter(({ isWordLike }) => isWordLike)]));
+  mark(kept, widen(kept, gatherCells(printed), MARGIN));
+
+  const light = gatherCells(lettering.filter(({ isLight }) => isLight));
+  mark(reversed, widen(reversed, light, 1));
+  const under = printed.filter(({ isLight }) => isLight).flatMap(({ grounds }) => grounds);
+  return {
+    kept,
+    writing,
+    tinted: tinted.data,
+    reversed: (light.length > 0 ? closed(reversed, MARGIN) : reversed).data,
+    hasLightPrint: under.length > 0,
+    lightest: light.reduce((most, at) => max(most, found.lightest.data[at]!), 0),
+    darkest: under.reduce((least, at) => min(least, found.darkest.data[at]!), 255),
+  };
+}
