@@ -19,6 +19,7 @@ import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
 import { pageFilesIn } from './store/pageFiles';
+import { fillReserve } from './store/reserve';
 import { coalesce } from './utils/coalesce';
 import { DAY_MS, systemClock, type Clock } from './utils/time';
 import { expiryWarning, liveCertificate } from './tls/serverCertificate';
@@ -90,6 +91,7 @@ async function assemble(
         log('warn', `The journal may be behind for now: ${messageOf(error)}`),
       );
   await saveJournalProgress();
+  fillReserve(data.database);
   const tasks = new BackgroundTasks(log);
   onStop(() => tasks.stop());
   const deliveryWorker = new DeliveryWorker(parts, data, tasks, core.journalWriter);

@@ -9,6 +9,7 @@ import type {
 import type { CoreParts } from '../coreParts';
 import { digest } from '../utils/digest';
 import { messageOf, Refusal } from '../errors';
+import { drawOnReserve } from '../store/reserve';
 import { DAY_MS } from '../utils/time';
 import { PasswordChecks, type Caller } from './passwordChecks';
 import { storeUnsentCounts } from './unsentCounts';
@@ -74,11 +75,16 @@ export class Sessions {
     isAbandoned = neverAbandoned,
   ): Promise<StartedSession> {
     const checked = await this.checks.identify(credentials, { address, isAbandoned });
-    return this.parts.db.write(() => {
+    const { db, log } = this.parts;
+    const start = (): StartedSession => {
       const user = this.stillCurrent(checked);
       if (!user?.office) return this.refuse(address);
-      this.parts.log('info', 'Signed in to the office pages', { user: user.username, address });
+      log('info', 'Signed in to the office pages', { user: user.username, address });
       return this.start('officeSessions', user, OFFICE_SESSION_MS);
+    };
+    return db.write(start).catch((error: unknown) => {
+      if (!drawOnReserve(db.file, error)) throw error;
+      return db.transaction(start);
     });
   }
 

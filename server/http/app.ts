@@ -8,7 +8,6 @@ import type { CoreParts } from '../coreParts';
 import { Refusal, stackOf } from '../errors';
 import { OFFICE_PATH } from '../office/render';
 import { officeRoutes } from '../office/routes';
-import { isDiskFull } from '../store/durable';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
 import { namedPlugin } from './namedPlugin';
@@ -61,12 +60,10 @@ export function buildApp({
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, notFoundRefusal()));
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = refusalFor(error);
-    if (refusal) return sendProblem(reply, refusal);
-    if (isDiskFull(error) || error.code === 'EROFS') {
+    if (refusal?.reason === 'storage_full') {
       log('error', 'The data folder is full or read-only, so phones wait', { code: error.code });
-      const detail = 'The server has no room to store this.';
-      return sendProblem(reply, new Refusal('storage_full', detail, { retryAfterSeconds: 60 }));
     }
+    if (refusal) return sendProblem(reply, refusal);
     const route = `${request.method} ${request.routeOptions.url}`;
     log('error', 'A request failed', { route, stack: stackOf(error) });
     return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));

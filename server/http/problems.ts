@@ -2,12 +2,17 @@ import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { Problem } from '../../src/common/api/protocol';
 import { Refusal } from '../errors';
+import { isDiskFull } from '../store/durable';
 
 export const PROBLEM_TYPE = 'application/problem+json';
 
-/** The refusal for an error that is the client's doing, or nothing if it is the server's. */
+/** The refusal for an error that is the client's doing or a full disk's, or nothing for any other. */
 export function refusalFor(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (isDiskFull(error) || error.code === 'EROFS') {
+    const detail = 'The server has no room to store this.';
+    return new Refusal('storage_full', detail, { retryAfterSeconds: 60 });
+  }
   const status = error.statusCode ?? 500;
   if (status >= 500) return undefined;
   if (status === 413) return new Refusal('too_large', 'The request is too large.');

@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import { hasDatabase, type DataFolder } from '../dataFolder';
 import { AdminError, codeOf, messageOf } from '../errors';
 import { Database } from '../store/database';
+import { isDiskFull } from '../store/durable';
+import { drawOnReserve } from '../store/reserve';
 
 export const WAYS_TO_RECOVER =
   'No page was deleted. Put the newest good server.db in its place, from a backup if need be, then run the recover command. With no such file, recover makes a new one.';
@@ -21,6 +23,9 @@ function damagedDatabase(data: DataFolder, why: string): UnusableDatabase {
 }
 
 function explained(data: DataFolder, error: unknown): unknown {
+  if (isDiskFull(error)) {
+    return new AdminError(`The disk of ${data.database} is full. Free some room, and try again.`);
+  }
   const isDamage = /^SQLITE_(CORRUPT|NOTADB)/.test(codeOf(error) ?? '');
   return isDamage ? damagedDatabase(data, messageOf(error)) : error;
 }
@@ -31,6 +36,7 @@ export function openDatabase(data: DataFolder): Database {
   try {
     return new Database(data.database);
   } catch (error) {
+    if (drawOnReserve(data.database, error)) return openDatabase(data);
     throw explained(data, error);
   }
 }

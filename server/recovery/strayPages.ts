@@ -5,7 +5,7 @@ import type { CoreParts } from '../coreParts';
 import type { DataFolder } from '../dataFolder';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
-import { makeFolder } from '../store/durable';
+import { isDiskFull, makeFolder } from '../store/durable';
 import { isPageFileName, refOfFile } from '../store/pageFiles';
 
 /** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
@@ -72,7 +72,11 @@ export async function reconcilePagesAtStart(
 ): Promise<void> {
   const takenBack = await takeKnownPagesBack(db, data);
   if (takenBack > 0) log('info', `Page files were taken back from ${data.setAside}`, { takenBack });
-  const files = await setStraysAside(db, data, DAYS_AT_START);
+  // A new folder needs room, and the server must start in order to make some.
+  const files = await setStraysAside(db, data, DAYS_AT_START).catch((error: unknown) => {
+    if (!isDiskFull(error)) throw error;
+    return 0;
+  });
   if (files === 0) return;
   log(
     'warn',
