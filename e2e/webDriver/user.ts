@@ -11,7 +11,10 @@ export class User {
   async waitFor<Found>(what: string, look: () => Promise<Found | undefined>): Promise<Found> {
     // An element can go between being found and being asked about.
     const lookAgain = () => look().catch(() => undefined);
-    return (await this.driver.wait(lookAgain, PATIENCE_MS, `Never saw ${what}`)) as Found;
+    const found = await this.driver.wait(lookAgain, PATIENCE_MS).catch(() => undefined);
+    // Thrown here, so that its stack names the step.
+    if (!found) throw new Error(`Never saw ${what}`);
+    return found;
   }
 
   find(xpath: string): Promise<WebElement> {
