@@ -6,9 +6,9 @@ import type { DocumentRecord } from '../../intake/record';
 import type { Database } from '../../store/database';
 import { digestSettings, documentDay, duplicateKeyOf, fieldsOf, listTerms } from './facts';
 
-const READ_AT_ONCE = 100;
-/** An upload may wait about twice this long, since the terms are written afterwards. */
-const BATCH_MS = 4;
+const READ_AT_ONCE = 20;
+/** An upload may wait this long for a batch, and then for its commit. */
+const BATCH_MS = 2;
 /** Under other settings than those given, every document is taken in again. */
 const INDEXED_THROUGH = '(SELECT iif(settings = ?, sequence, 0) FROM catalogProgress)';
 

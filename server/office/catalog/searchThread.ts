@@ -4,33 +4,48 @@ import { Mutex } from 'async-mutex';
 import { workerIn } from '../../utils/workerIn';
 import type { Query, Reader } from './search';
 
+/** An unused thread gives its memory back. */
+const IDLE_MS = 15_000;
+
 /** Runs queries in turn on a read-only connection in another thread, so that uploads go on. */
 export class SearchThread implements Reader {
   private worker: Worker | undefined;
+  private idleTimer: NodeJS.Timeout | undefined;
   private readonly turns = new Mutex();
 
   constructor(private readonly file: string) {}
 
   all<Row>(...query: Query): Promise<Row[]> {
     return this.turns.runExclusive(async () => {
+      clearTimeout(this.idleTimer);
       const worker = (this.worker ??= this.startWorker());
       worker.postMessage(query);
-      return ((await once(worker, 'message')) as [Row[]])[0];
+      const [rows] = (await once(worker, 'message')) as [Row[]];
+      this.idleTimer = setTimeout(() => void this.endWorker(), IDLE_MS);
+      return rows;
     });
   }
 
-  /** Drops the queries that wait, and lets the one that runs finish: libsql cannot be interrupted. */
+  /** Drops the queries that wait, and lets the one that runs finish. */
   async stop(): Promise<void> {
     this.turns.cancel();
     // The turn is never given back, so no later query starts a worker.
     await this.turns.acquire();
-    if (!this.worker) return;
-    this.worker.postMessage(null);
-    await once(this.worker, 'exit');
+    clearTimeout(this.idleTimer);
+    await this.endWorker();
   }
 
   private startWorker(): Worker {
     const worker = workerIn(__dirname, 'searchWorker', { workerData: this.file });
-    return worker.on('error', () => (this.worker = undefined));
+    return worker.on('error', () => {
+      if (this.worker === worker) this.worker = undefined;
+    });
+  }
+
+  private async endWorker(): Promise<void> {
+    const { worker } = this;
+    this.worker = undefined;
+    worker?.postMessage(null);
+    if (worker) await new Promise((resolve) => worker.once('exit', resolve));
   }
 }
