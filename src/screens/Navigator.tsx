@@ -23,6 +23,7 @@ import { SignInScreen } from './account/SignInScreen';
 import { useSignInPrompt } from './account/useSignInPrompt';
 
 const Stack = createNativeStackNavigator<Routes>();
+const OFFER_LANGUAGE: (keyof Routes)[] = ['Settings', 'SignIn', 'ServerSetup'];
 
 /** Counts the times that an account was entered. Leaving one does not count. */
 function useEntryCount(userId: string | undefined): number {
@@ -69,9 +70,11 @@ export function Navigator(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={screenOptions}
-        // A change of language mounts the screens anew. Settings only redraws, to keep its scroll position.
+        // A change of language mounts the screens anew. Those that offer it only redraw, to keep their state.
         screenLayout={({ route, children }) => (
-          <Fragment key={route.name === 'Settings' ? undefined : language}>{children}</Fragment>
+          <Fragment key={OFFER_LANGUAGE.includes(route.name) ? undefined : language}>
+            {children}
+          </Fragment>
         )}
       >
         <Stack.Group navigationKey={stage}>

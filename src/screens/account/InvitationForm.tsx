@@ -22,6 +22,7 @@ import { InstallBanner } from '../shared/StorageBanners';
 import { useDialog } from '../shared/useDialog';
 import { SignInOutcome } from './SignInOutcome';
 import { useNewPassword } from './useNewPassword';
+import { useOtherLanguage } from './useOtherLanguage';
 
 interface Props extends Pick<ScreenProps<'SignIn'>, 'navigation'> {
   invitation: Invitation;
@@ -30,6 +31,7 @@ interface Props extends Pick<ScreenProps<'SignIn'>, 'navigation'> {
 /** Sign-in for someone who came by a link. Nothing changes, and nothing is sent, until they submit. */
 export function InvitationForm({ invitation, navigation }: Props): ReactNode {
   const { session, captures, pages } = useServices();
+  const otherLanguage = useOtherLanguage();
   const words = strings().invitation;
   const { baseUrl, username } = invitation;
   const { server, signingIn } = useStore(session.state);
@@ -96,7 +98,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
       }
     >
       <Content ref={scroller}>
-        <Intro glyph={Lock} title={words.title} body={words.intro} />
+        <Intro glyph={Lock} title={words.title} body={words.intro} action={otherLanguage} />
         <InstallBanner next={strings().homeScreen.invited} />
         <Group>
           <Row glyph={UserRound} title={username} />

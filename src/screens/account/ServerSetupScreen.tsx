@@ -14,6 +14,7 @@ import { useBusy } from '../../components/useBusy';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../shared/services';
 import { InstallBanner } from '../shared/StorageBanners';
+import { useOtherLanguage } from './useOtherLanguage';
 
 const words = (): Strings['serverSetup'] => strings().serverSetup;
 
@@ -23,6 +24,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
   const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const problemText = connectProblem && connectProblemText(connectProblem);
+  const otherLanguage = useOtherLanguage();
   const [busy, during] = useBusy();
   const field = { label: words().address, error: problemText?.title };
   const scroller = useRef<ScrollViewInstance>(null);
@@ -52,7 +54,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
         {saved ? (
           <Text color="secondary">{words().changeIntro}</Text>
         ) : (
-          <Intro glyph={Server} title={words().title} body={words().intro} />
+          <Intro glyph={Server} title={words().title} body={words().intro} action={otherLanguage} />
         )}
         {!saved && <InstallBanner next={strings().homeScreen.beforeSetup} />}
         <View onLayout={showError}>

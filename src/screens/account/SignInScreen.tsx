@@ -18,6 +18,7 @@ import { Content, Screen } from '../../components/Screen';
 import { useBusy } from '../../components/useBusy';
 import { InvitationForm } from './InvitationForm';
 import { SignInOutcome } from './SignInOutcome';
+import { useOtherLanguage } from './useOtherLanguage';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
@@ -66,6 +67,7 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
   const [submitted, setSubmitted] = useState(false);
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const [busy, during] = useBusy();
+  const otherLanguage = useOtherLanguage();
   const scroller = useRef<ScrollViewInstance>(null);
   const usernameInput = useRef<TextInputInstance>(null);
   const passwordInput = useRef<TextInputInstance>(null);
@@ -125,6 +127,7 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
       <Content ref={scroller}>
         <Intro
           glyph={UserRound}
+          action={otherLanguage}
           title={words().title}
           body={`${server?.serverName}\n${server?.baseUrl}`}
         />
