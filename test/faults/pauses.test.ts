@@ -88,3 +88,18 @@ test('an item that waited past the date window is still accepted', async () => {
   await rig.reaches(id, 'sent');
   expect(await rig.server.documents()).toMatchObject([{ fieldValues: typed }]);
 });
+
+test('Wi-Fi only stays with the person who chose it', async () => {
+  const rig = await newRig();
+  await rig.server.addUser('buyer1');
+  await rig.app.settings.update({ wifiOnly: true });
+  rig.device.setConnection('other');
+  await rig.app.session.switchUser();
+  await rig.signIn('buyer1');
+  expect(rig.pause()).toBeNull();
+  await rig.reaches(await rig.save(), 'sent');
+  await rig.app.settings.update({ imageQuality: 'high' });
+  await rig.relaunch((device) => device.setConnection('other'));
+  await rig.signIn();
+  await rig.pauses('wifiOnly');
+});

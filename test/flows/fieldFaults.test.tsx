@@ -20,6 +20,10 @@ async function toggleWifiOnly() {
   await tap('Back');
 }
 
+/** The banner and the row name the same wait. */
+const seeWaitForWifi = () =>
+  eventually(() => expect(screen.getAllByText('Waiting for Wi-Fi')).toHaveLength(2));
+
 describe('network types', () => {
   test.each([
     [['cellular', 'vpn', 'unknown'], 'wifi'],
@@ -33,7 +37,7 @@ describe('network types', () => {
     for (const network of waitsOn) {
       await see('You are offline');
       setNetwork(network);
-      await see('Waiting for Wi-Fi');
+      await seeWaitForWifi();
       setNetwork('none');
     }
     expect(world.proxy.count(UPLOAD)).toBe(0);
@@ -58,7 +62,7 @@ describe('network types', () => {
     const refs = () => user.captures()[0].pages.filter((page) => page.uploadedRef);
     await eventually(() => expect([refs().length, world.proxy.count(UPLOAD)]).toEqual([1, 2]));
     setNetwork('cellular');
-    await see('Waiting for Wi-Fi');
+    await seeWaitForWifi();
     await eventually(() => expect(openRequests()).toBe(0));
     lift();
     setNetwork('wifi');

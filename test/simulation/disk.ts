@@ -1,6 +1,6 @@
 import type { Capture } from '../../src/common/model/capture';
 import type { Platform } from '../../src/common/interfaces/platform';
-import type { Settings } from '../../src/common/storage/settingsStore';
+import type { Account } from '../../src/common/storage/sessionRecords';
 import { sizeOf } from './pictures';
 
 /** Runs an operation when the device gets round to it, which may be never. */
@@ -23,8 +23,13 @@ export class Disk {
   private readonly records = new Map<string, string>();
   private secret: string | null = null;
 
+  /** The last user's choice. */
   get wifiOnly(): boolean {
-    return this.valueAt<Settings>('settings')?.wifiOnly ?? false;
+    const { username = '' } = this.valueAt<Account>('account') ?? {};
+    return (
+      this.valueAt<{ wifiOnlyUsers: string[] }>('settings')?.wifiOnlyUsers.includes(username) ??
+      false
+    );
   }
 
   /** The token in use, and then those that wait to be revoked. */

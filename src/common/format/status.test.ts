@@ -6,7 +6,7 @@ test.each([
   [null, 'Queued'],
   ['offline', 'Waiting for connection'],
   ['unreachable', 'Waiting for connection'],
-  ['wifiOnly', 'Waiting for connection'],
+  ['wifiOnly', 'Waiting for Wi-Fi'],
   ['signIn', 'Waiting for sign-in'],
 ])('under the pause %s a queued item reads %j', (pause, label) => {
   expect(statusOf({ state: 'queued', pages: [] }, pause, TODAY).label).toBe(label);

@@ -12,7 +12,7 @@ const words = (): Strings['status'] => strings().status;
 const WAITING_LABELS = {
   offline: 'waitingForConnection',
   unreachable: 'waitingForConnection',
-  wifiOnly: 'waitingForConnection',
+  wifiOnly: 'waitingForWifi',
   signIn: 'waitingForSignIn',
   unlicensed: 'waitingForLicense',
   serverFull: 'waitingForServer',

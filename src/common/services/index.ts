@@ -38,11 +38,11 @@ export interface Services {
 }
 
 export function createServices(platform: Platform): Services {
-  const { clock, device, lifecycle, log, records } = platform;
-  const settings = createSettingsStore(records);
+  const { clock, device, lifecycle, log } = platform;
   const captures = createCaptureStore(platform);
   const space = createSpace(device);
   const session = createSession(platform);
+  const settings = createSettingsStore(platform, session.state);
   const earlierWork = createEarlierWork(platform, session, captures);
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages, platform);
@@ -72,7 +72,8 @@ export function createServices(platform: Platform): Services {
   }
 
   async function start(): Promise<void> {
-    await Promise.all([session.open(), settings.open()]);
+    await session.open();
+    await settings.open();
     watchers.push(askToKeepDataWhenNeeded());
     await captures.open();
     watchers.push(earlierWork.start());

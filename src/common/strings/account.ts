@@ -37,7 +37,8 @@ export const settings = {
   account: 'Account',
   uploads: 'Uploads',
   wifiOnly: 'Wi-Fi only upload',
-  wifiOnlyDetail: 'On cellular, documents wait in the outbox.',
+  wifiOnlyDetail:
+    'On cellular, your documents wait in the outbox. Each user has their own setting.',
   wifiUnknown:
     'This browser cannot tell Wi-Fi from cellular, so nothing is sent while this is turned on.',
   imageQuality: 'Image quality',

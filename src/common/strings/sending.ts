@@ -56,6 +56,7 @@ export const status = {
   queued: 'Queued',
   checkingForCards: 'Checking for card numbers',
   waitingForConnection: 'Waiting for connection',
+  waitingForWifi: 'Waiting for Wi-Fi',
   waitingForSignIn: 'Waiting for sign-in',
   waitingForLicense: 'Waiting for a license',
   waitingForServer: 'Waiting for the server',

@@ -39,7 +39,8 @@ export const settings: Strings['settings'] = {
   account: 'Cuenta',
   uploads: 'Envíos',
   wifiOnly: 'Enviar solo con Wi-Fi',
-  wifiOnlyDetail: 'Con datos móviles, los documentos esperan en la bandeja.',
+  wifiOnlyDetail:
+    'Con datos móviles, sus documentos esperan en la bandeja. Cada usuario tiene su propio ajuste.',
   wifiUnknown:
     'Este navegador no distingue Wi-Fi de datos móviles, así que no envía nada mientras esto esté activado.',
   imageQuality: 'Calidad de imagen',

@@ -58,6 +58,7 @@ export const status: Strings['status'] = {
   queued: 'En espera',
   checkingForCards: 'Buscando números de tarjeta',
   waitingForConnection: 'Esperando conexión',
+  waitingForWifi: 'Esperando Wi-Fi',
   waitingForSignIn: 'Falta iniciar sesión',
   waitingForLicense: 'Esperando licencia',
   waitingForServer: 'Esperando al servidor',
