@@ -19,10 +19,10 @@ body {
   flex-direction: column;
 }
 
-/* Below the title bar, so that it hides neither Back nor the main action. Taps go through it. */
+/* Over the title, so that it hides neither Back, a list's first row nor the main action. Taps go through it. */
 #snackbar {
   position: fixed;
-  inset: calc(env(safe-area-inset-top) + 4.25rem) 8px auto;
+  inset: calc(env(safe-area-inset-top) + 4px) 8px auto 48px;
   z-index: 10000;
   pointer-events: none;
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../common/model/capture';
 import { radius, space } from '../common/theme';
@@ -34,14 +34,18 @@ const LET_ITEMS_MOVE = { disabled: true };
 
 interface Props {
   sections: readonly Section[];
+  /** The search that the sections answer. Each new one is shown from its top. */
+  query?: string;
   header?: ReactNode;
   footer?: ReactNode;
   renderRow(capture: Capture): ReactNode;
 }
 
 /** Captures in inset groups. Only the rows in view exist, however long the list is. */
-export function CaptureList({ sections, header, footer, renderRow }: Props): ReactNode {
+export function CaptureList({ sections, query, header, footer, renderRow }: Props): ReactNode {
   const styles = useStyles();
+  const list = useRef<FlashListRef<Line>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
   const renderLine = useCallback(
     ({ item: line, index }: { item: Line; index: number }) => (
@@ -61,6 +65,7 @@ export function CaptureList({ sections, header, footer, renderRow }: Props): Rea
   );
   return (
     <FlashList
+      ref={list}
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}

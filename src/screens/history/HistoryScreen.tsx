@@ -53,7 +53,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const startCorrection = useStartCorrection();
   const [typed, setTyped] = useState('');
   const sent = useMemo(() => history(own, clock.now()), [own, clock]);
-  const found = useMatches(sent, useDeferredValue(typed.trim()));
+  const query = useDeferredValue(typed.trim());
+  const found = useMatches(sent, query);
   const sections = useMemo(() => byDay(found, time.today), [found, time]);
   const replacedIds = useMemo(
     () => new Set(sent.flatMap(({ corrects }) => corrects ?? [])),
@@ -98,7 +99,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
       {!loaded ? (
         <Loading />
       ) : sections.length > 0 ? (
-        <CaptureList sections={sections} renderRow={renderRow} />
+        <CaptureList sections={sections} query={query} renderRow={renderRow} />
       ) : (
         <Content>
           {sent.length > 0 ? (

@@ -31,7 +31,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Navigation } from '../routes';
-import { useServices } from '../shared/services';
+import { useFields, useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import type { Asked } from './RowQuestion';
@@ -111,6 +111,7 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
 export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { capture, pause, time, onView } = props;
   const { files } = useServices().platform;
+  const fields = useFields(capture.kind);
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useBreakpoints();
@@ -130,7 +131,7 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
         >
           <CaptureThumbnail capture={shown} open={files.open} />
         </Tappable>
-        <CaptureSummary capture={shown}>
+        <CaptureSummary capture={shown} fields={fields}>
           <View style={styles.last}>
             <View style={styles.state}>
               <Text variant="secondary" color="secondary">
