@@ -31,7 +31,7 @@ async function aReceipt({ camera }: Lab, app: App, snap: Snap): Promise<void> {
   await snap('capture', app);
   await app.tap('Done');
   await app.button('Confirm all').waitFor();
-  await app.tap(/^2417/);
+  await app.tap(/2417$/);
   await snap('details', app);
   await app.save();
   await app.waitUntilAllSent();

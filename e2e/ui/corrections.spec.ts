@@ -45,7 +45,7 @@ test('a refund with a listed job and a fixed choice is sent, found in History an
   await expect(app.text('Nothing matches')).toBeVisible();
   await app.fill({ 'Search History': 'muller 42.5 refund' });
   await expect(app.historyItems).toHaveText([
-    /Depot−42\.50Refund · Receipt · Job 2401 Café Müller/,
+    /Depot−42\.50Refund · Receipt · Café Müller \(Job 2401\)/,
   ]);
 
   await app.tap('Fix this document');

@@ -42,9 +42,15 @@ test('a legible receipt takes five taps, with no typing or scrolling', async ({
   await app.button('Done').tap();
   await expect(app.field('Total')).toHaveValue('42.50', { timeout: 90_000 });
   await expect(app.field('Job number')).toHaveValue('');
-  await app.button('2401 Riverside Clinic').tap();
+  await app.button('Riverside Clinic 2401').tap();
+  await expect(app.text('Riverside Clinic')).toHaveCount(1);
+  await expect(page.getByRole('switch', { name: 'Refund' })).toBeInViewport({ ratio: 1 });
   await app.button('Save to outbox').tap();
 
+  const toast = (await app.text('Saved to outbox').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThanOrEqual(
+    (await app.button(/^Outbox/).boundingBox())!.y,
+  );
   await expect(app.text('Harbor Hardware')).toBeVisible();
   await expect(app.text(/^Reached the office/)).toBeVisible();
   expect(await effort()).toEqual({ taps: 5, keystrokes: 0, scrolls: 0 });
@@ -65,7 +71,7 @@ test('so does a job photo', async ({ app, page, server }) => {
     'Job photo',
     'Take photo',
     'Done',
-    '2401 Riverside Clinic',
+    'Riverside Clinic 2401',
     'Save to outbox',
   ]) {
     await app.button(name).tap();
@@ -91,7 +97,7 @@ test('a clear ticket and a clear invoice take four', async ({ app, page, server,
   }
 
   await expect.poll(() => server.documents()).toHaveLength(3);
-  await expect(app.text('VAL01 Valley Pipe Supply Inc')).toBeVisible();
+  await expect(app.text('Valley Pipe Supply Inc (VAL01)')).toBeVisible();
   expect(await effort()).toEqual({ taps: 8, keystrokes: 0, scrolls: 0 });
   const both = { vendor: 'VAL01', poNumber: '26-0417' };
   expect((await server.documents()).slice(1).map(({ fieldValues }) => fieldValues)).toEqual([

@@ -24,12 +24,12 @@ test.describe('on a job photo', () => {
 
     await app.tap('Search Job number list');
     await app.fill({ Search: '29999' });
-    await app.tap('29999 Site 19999');
+    await app.tap('Site 19999 29999');
     await expect(app.field('Job number')).toHaveValue('29999');
     await expect(app.text('Site 19999')).toBeVisible();
 
     await app.fill({ 'Job number': 'cafe mul' });
-    await app.tap('77-204 Café Müller');
+    await app.tap('Café Müller 77-204');
     await expect(app.field('Job number')).toHaveValue('77-204');
 
     await app.tap('Search Job number list');
@@ -64,6 +64,35 @@ test.describe('on a job photo', () => {
       jobNumber: '****1111',
       note: rooms,
     });
+  });
+});
+
+test.describe('with no text engine', () => {
+  test.use({ paper: false });
+
+  test('the browser’s Back asks about a number that looks like a card', async ({ app, page }) => {
+    const rooms = 'rooms 4102 4103 4104 4105';
+    await app.start();
+    await openForm(app, 'Job photo');
+    await app.fill({ Note: rooms });
+    await page.goBack();
+    await app.tap('Change it');
+    await app.tap('Back');
+    await app.tap('It is not a card number');
+    await app.tap('Done');
+    await expect(app.field('Note')).toHaveValue(rooms);
+  });
+
+  test('a search of History starts at its top', async ({ app, page }) => {
+    await app.start();
+    for (const job of ['1', '2', '3', '4', '5']) await app.captureJobPhoto(`J${job}`);
+    await app.waitUntilAllSent();
+    await page.setViewportSize({ width: 390, height: 400 });
+    await app.goTo('History');
+    await app.text('Job J1').scrollIntoViewIfNeeded();
+    await expect(app.text('Job J5')).not.toBeInViewport();
+    await app.fill({ 'Search History': 'photo' });
+    await expect(app.text('Job J5')).toBeInViewport();
   });
 });
 
@@ -163,7 +192,7 @@ test('typed text takes the one entry that it can mean, and no message moves a fi
   await app.tap('Today');
   await app.fill({ Total: '1,18,000.00', Tax: '٤٢٫٥٠', 'Card last 4 digits': '٤٢٤٢' });
   await app.fill({ 'Job number': '1041' });
-  await expect(app.text('Sent as 01041')).toBeVisible();
+  await expect(app.text('Sent as Gutters (01041)')).toBeVisible();
   await app.save();
   await app.waitUntilAllSent();
   expect((await server.documents())[0]?.fieldValues).toEqual({

@@ -86,7 +86,7 @@ test('a receipt is sent in Spanish from an invitation link', async ({
   await app.fill({ Comercio: '4111 1111 1111 1111' });
   await app.waitUntilStored('[number not kept]');
   await page.reload();
-  await expect(app.field('Comercio')).toHaveValue('[número no guardado]');
+  await expect(app.field('Comercio')).toHaveValue('4111 1111[número no guardado]');
   await app.fill({
     Fecha: today(),
     Comercio: 'Ferretería Muñoz',

@@ -11,13 +11,15 @@ export interface InputProps extends Omit<TextInputProps, 'onChangeText' | 'style
   mask?: Mask;
   /** A button inside the box, at its end. */
   accessory?: ReactNode;
+  /** Lies over the box's text. */
+  cover?: ReactNode;
   onChangeText(text: string): void;
 }
 
 // The library's types predate React Native's, which tell a component from its instance.
 const Masked = MaskInput as ComponentType<MaskInputProps & Pick<InputProps, 'ref'>>;
 
-export function Input({ field, accessory, onChangeText, ...rest }: InputProps): ReactNode {
+export function Input({ field, accessory, cover, onChangeText, ...rest }: InputProps): ReactNode {
   const colors = useColors();
   const box = useInputStyle(field);
   return (
@@ -35,6 +37,7 @@ export function Input({ field, accessory, onChangeText, ...rest }: InputProps): 
         onChangeText={(masked) => onChangeText(masked)}
         style={[box, rest.multiline && styles.tall, accessory ? styles.beforeAccessory : null]}
       />
+      {cover}
       {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );

@@ -37,7 +37,7 @@ export function PickList({ label, list, recent, listOnly, onPick, onClose }: Pro
   }, [list]);
   const rows = (shown: readonly ListEntry[]): ReactNode =>
     shown.map(({ value, label: name }, index) => (
-      <Row key={index} title={value} detail={name} onPress={() => onPick(value)} />
+      <Row key={index} title={name || value} detail={name && value} onPress={() => onPick(value)} />
     ));
 
   return (
@@ -67,7 +67,7 @@ export function PickList({ label, list, recent, listOnly, onPick, onClose }: Pro
             </Group>
           )}
           {listOnly && total === 0 && <GroupHeading title={words.noMatch} />}
-          {!listOnly && query !== '' && !list.resolve(query) && (
+          {!listOnly && query !== '' && !list.find(query) && (
             <Group title={total === 0 ? words.noMatch : undefined}>
               <Row
                 glyph={Plus}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { radius, size, space, type ColorName } from '../common/theme';
-import { themed } from '../common/theme/themed';
+import { StyleSheet, View } from 'react-native';
+import { size, space, type ColorName } from '../common/theme';
 import { Icon, type Glyph } from './Icon';
 import { Check, ChevronRight } from './icons';
+import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useBreakpoints } from './useBreakpoints';
@@ -25,7 +25,6 @@ function RowContent({
   children,
   wide,
 }: ContentProps & { wide?: boolean }): ReactNode {
-  const styles = useStyles();
   return (
     <>
       {glyph && <Icon glyph={glyph} color={color ?? 'secondary'} />}
@@ -49,7 +48,6 @@ interface RowProps extends ContentProps {
 }
 
 export function Row({ opensScreen, onPress, ...content }: RowProps): ReactNode {
-  const styles = useStyles();
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -73,7 +71,6 @@ interface ChoiceProps extends ContentProps {
 
 /** The whole row is the control, since a glove misses a switch of the system's size. */
 export function ChoiceRow({ role, checked, onPress, ...content }: ChoiceProps): ReactNode {
-  const styles = useStyles();
   // Beside a switch, large text has no room for one long word.
   const stacked = useBreakpoints().largeText && role === 'switch';
   return (
@@ -85,9 +82,7 @@ export function ChoiceRow({ role, checked, onPress, ...content }: ChoiceProps): 
     >
       <RowContent {...content} wide={stacked} />
       {role === 'switch' ? (
-        <View style={[styles.track, checked && styles.trackOn]}>
-          <View style={[styles.knob, checked && styles.knobOn]} />
-        </View>
+        <SwitchMark checked={checked} />
       ) : (
         <View style={styles.mark}>{checked && <Icon glyph={Check} color="accent" />}</View>
       )}
@@ -95,7 +90,7 @@ export function ChoiceRow({ role, checked, onPress, ...content }: ChoiceProps): 
   );
 }
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,8 +103,4 @@ const useStyles = themed((colors) => ({
   stacked: { flexWrap: 'wrap' },
   wide: { minWidth: '100%' },
   mark: { width: 24 },
-  track: { width: 56, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  knob: { width: 28, height: 28, borderRadius: radius.round, backgroundColor: colors.group },
-  knobOn: { backgroundColor: colors.onAccent },
-}));
+});

@@ -2,10 +2,13 @@ import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'r
 import { Platform, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { lastFourOf } from '../common/model/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/model/docTypes';
+import { findMeantEntry, nameEntry } from '../common/model/listValues';
 import type { ListSearch } from '../common/model/pickListSearch';
 import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { ChipRow } from './ChipRow';
+import type { Shortcut } from './Chips';
+import { EntryCover } from './EntryCover';
 import { Field, type FieldState } from './Field';
 import { IconButton } from './IconButton';
 import { Search } from './icons';
@@ -36,10 +39,30 @@ function typingFor({ type, key }: FieldDef): Partial<InputProps> {
   }
 }
 
-/** What the office will get for this text. */
-function listNote(def: FieldDef, text: string, entry: ListEntry | undefined): string | undefined {
+/** What the office will get for this text. An entry's name is left to the box, once that shows it. */
+function listNote(
+  def: FieldDef,
+  text: string,
+  entry: ListEntry | undefined,
+  isNamed: boolean,
+): string | undefined {
   if (!entry) return def.listOnly ? strings().field.mustBeListed : strings().field.unlisted;
-  return entry.value === text ? entry.label : strings().field.sentAs(entry.value);
+  if (entry.value !== text) return strings().field.sentAs(nameEntry(entry));
+  return isNamed ? undefined : entry.label;
+}
+
+/** The entries, without the one whose code was entered, and a way to keep text that means an entry. */
+function listShortcuts(
+  offered: readonly ListEntry[],
+  entered: string,
+  ownText?: string,
+): Shortcut[] {
+  const entries = offered
+    .filter(({ value, label }) => !label || value !== entered)
+    .map(({ value, label }) => ({ value, title: label || value, detail: label && value }));
+  return ownText
+    ? [...entries, { value: ownText, title: strings().pickList.use(ownText) }]
+    : entries;
 }
 
 interface Props {
@@ -47,6 +70,8 @@ interface Props {
   def: FieldDef;
   field: FieldState;
   value: string;
+  /** What the user last typed here, unless they have picked a value since. */
+  typed?: string;
   list?: ListSearch;
   recent: readonly ListEntry[];
   /** The keyboard offers Done on the last field, and Next on the others. */
@@ -61,33 +86,34 @@ interface Props {
 
 /** A typed field. Under it are recent values or, while the user types, matches from its list. */
 export function TextField(props: Props): ReactNode {
-  const { ref, def, field, value, list, recent, last, onChange, onSearch } = props;
+  const { ref, def, field, value, typed, list, recent, last, onChange, onSearch } = props;
   // Matches stay after a blur: a tap on one blurs the input first, and must still find its target.
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed === value ? typed.trim() : '');
+  const query = useDeferredValue(typed?.trim() ?? '');
   const matches = useMemo(
     () => (query && list?.search(query, MOST_MATCHES).entries) || [],
     [list, query],
   );
+  const meant = useMemo(() => list && findMeantEntry(def, list, query, true), [def, list, query]);
   const shown = useDeferredValue(value).trim();
-  const entry = useMemo(
-    () => (field.suggested ? list?.find(shown) : list?.resolve(shown)),
-    [field.suggested, list, shown],
-  );
+  const entry = useMemo(() => {
+    if (!list || field.suggested) return list?.find(shown);
+    return shown === query ? meant : findMeantEntry(def, list, shown, false);
+  }, [def, field.suggested, list, meant, query, shown]);
   // A suggestion that arrives under the caret shows as a placeholder, which typing replaces.
   const [valueAtFocus, setValueAtFocus] = useState<string>();
   const arrivedLate = field.suggested && valueAtFocus !== undefined && valueAtFocus !== value;
 
-  const offered = matches.length > 0 ? matches : recent;
-  const shortcuts = offered.map(({ value: text, label }) => ({
-    value: text,
-    title: text,
-    detail: label,
-  }));
+  const named =
+    valueAtFocus === undefined && entry?.label && entry.value === value ? entry : undefined;
+  const ownText = meant && meant.value !== query && !def.listOnly ? query : undefined;
+  const shortcuts = listShortcuts(matches.length > 0 ? matches : recent, query || shown, ownText);
   const beside = def.type === 'last4';
 
   return (
-    <Field {...field} note={list && shown ? listNote(def, shown, entry) : undefined}>
+    <Field
+      {...field}
+      note={list && shown ? listNote(def, shown, entry, Boolean(named)) : undefined}
+    >
       <View style={beside ? styles.beside : styles.stacked}>
         <View style={beside && styles.half}>
           <Input
@@ -99,6 +125,7 @@ export function TextField(props: Props): ReactNode {
             enterKeyHint={last ? 'done' : 'next'}
             submitBehavior={last ? 'blurAndSubmit' : 'submit'}
             {...typingFor(def)}
+            cover={named && <EntryCover entry={named} suggested={field.suggested} />}
             accessory={
               list && (
                 <IconButton
@@ -108,10 +135,7 @@ export function TextField(props: Props): ReactNode {
                 />
               )
             }
-            onChangeText={(text) => {
-              setTyped(text);
-              onChange(text);
-            }}
+            onChangeText={onChange}
             onFocus={() => {
               setValueAtFocus(value);
               props.onFocus();

@@ -42,10 +42,22 @@ test('a card number never reaches storage as it is typed, and its gap cannot be 
   await type(rig, id, note, `job 77 ${CARD}`, ' paid');
   await rig.app.drafts.settleField(id, note, `job 77 ${CARD} paid`);
   expect(JSON.stringify(writes.mock.calls)).not.toMatch(/4111.1111.1111/);
-  expect(rig.item(id).fieldValues.note).toBe('job 77 [number not kept] paid');
+  expect(rig.item(id).fieldValues.note).toBe('job 77 4111 1111[number not kept] paid');
   const result = await rig.app.drafts.save(id, { jobNumber: '7' });
   expect(result).toEqual({ outcome: 'invalid', errors: { note: { code: 'numberNotKept' } } });
-  expect(fieldErrorText(result.errors.note)).toBe('Type the number again: it was not kept');
+  expect(fieldErrorText(result.errors.note)).toBe('Type the digits that were not kept');
+});
+
+test.each([
+  ['4500012345678', '45000123456[number not kept]'],
+  ['PO ٤٥٠٠٠١٢٣٤٥٦٧٨', 'PO ٤٥٠٠٠١٢٣٤٥٦[number not kept]'],
+  ['rooms 4102 4103 4104 4105 done', 'rooms 4102 4103[number not kept] done'],
+])('a kill while %j is typed costs only its last digits', async (text, kept) => {
+  const rig = await newRig();
+  const id = await rig.draft();
+  await type(rig, id, rig.field('job_photo', 'note'), text);
+  await rig.relaunch();
+  expect(rig.item(id).fieldValues.note).toBe(kept);
 });
 
 test('a note is asked about once, and never masked unasked', async () => {

@@ -5,8 +5,18 @@ import { lastFourOf } from '../model/cardNumbers';
 import { dayOf } from '../utils/days';
 import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
+import { findChangedKeys } from '../model/content';
+import { REFUND_KEY } from '../model/earlierReading';
 import { changesNothing } from '../model/correction';
 import { pageToAskAbout, withoutOriginals } from '../model/page';
+import {
+  findLetterheadToTeach,
+  hasDifferences,
+  isNewPaperUnread,
+  keepOwnValues,
+  settleDifferences,
+  takeNewReading,
+} from './differences';
 import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
 import { updateDraft } from './updateDraft';
@@ -24,6 +34,8 @@ export type SaveResult =
   | { outcome: 'cardOnPage'; pageIndex: number }
   /** The user retakes the page, or keeps it anyway. */
   | { outcome: 'unreadablePage'; pageIndex: number }
+  /** The pages changed after the fields were settled. `takeNewReading` or `keepOwnValues` answers. */
+  | { outcome: 'readsDifferently' | 'newPaperUnread' }
   | { outcome: 'noPages' }
   /** A correction that says what the office has. It goes away once its form is left. */
   | { outcome: 'unchanged' }
@@ -43,15 +55,18 @@ export interface Drafts {
   ): Promise<void>;
   setRefund(id: string, refund: boolean): Promise<void>;
   confirmSuggestions(id: string): Promise<void>;
+  takeNewReading(id: string): Promise<void>;
+  keepOwnValues(id: string): Promise<void>;
   acceptPage(id: string, pageId: string): Promise<void>;
   /** `typed` holds only the fields that the user changed on screen; the rest come from the draft. */
   save(id: string, typed: FieldValues): Promise<SaveResult>;
 }
 
 function markTouched(draft: Capture, keys: string[], values: FieldValues = {}): Capture {
+  const fieldValues = { ...draft.fieldValues, ...values };
   return {
-    ...draft,
-    fieldValues: { ...draft.fieldValues, ...values },
+    ...settleDifferences(draft, findChangedKeys(draft.fieldValues, fieldValues)),
+    fieldValues,
     suggestedKeys: draft.suggestedKeys.filter((key) => !keys.includes(key)),
     touchedKeys: Array.from(new Set([...draft.touchedKeys, ...keys])),
   };
@@ -111,6 +126,8 @@ export function createDrafts(
     if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
     const unreadable = pageToAskAbout(draft.pages);
     if (unreadable >= 0) return [{ outcome: 'unreadablePage', pageIndex: unreadable }, draft];
+    if (hasDifferences(draft)) return [{ outcome: 'readsDifferently' }, draft];
+    if (isNewPaperUnread(draft)) return [{ outcome: 'newPaperUnread' }, draft];
     const { values, errors } = validate(
       docType.fields,
       draft.fieldValues,
@@ -126,6 +143,7 @@ export function createDrafts(
     const finished = {
       ...draft,
       pages: withoutOriginals(draft.pages),
+      letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
       listEntries: labelledEntries(docType.fields, values, lists),
     };
@@ -146,12 +164,18 @@ export function createDrafts(
       }),
 
     setRefund: (id, refund) =>
-      edit(id, (draft) => ({ ...draft, refund, refundSuggested: undefined })),
+      edit(id, (draft) => ({
+        ...settleDifferences(draft, [REFUND_KEY]),
+        refund,
+        refundSuggested: undefined,
+      })),
     confirmSuggestions: (id) =>
       edit(id, (draft) => ({
         ...markTouched(draft, draft.suggestedKeys),
         refundSuggested: undefined,
       })),
+    takeNewReading: (id) => edit(id, takeNewReading),
+    keepOwnValues: (id) => edit(id, keepOwnValues),
     acceptPage: (id, pageId) =>
       edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
 

@@ -4,6 +4,7 @@ import type { Capture } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { learnedValue, type LearnedName } from '../model/learnedNames';
 import { validate, type Lists } from '../model/validation';
+import { findDifferences, rememberReading, writeRefund } from './differences';
 
 export interface FormSetup {
   fields: readonly FieldDef[];
@@ -35,17 +36,22 @@ export function withSuggestions(
 ): Capture {
   const draft = withoutSuggestions(before);
   const { business, refundable, startsAsToday } = KINDS[draft.kind];
-  const readValues: FieldValues = { ...suggestions };
+  const readValues: FieldValues = { ...suggestions, ...writeRefund(refundable && credit) };
   const letterhead = { name: (business && readValues[business]) ?? '', marks };
   const name = business && learnedValue(learned, business, letterhead);
   const found = business && name ? { ...readValues, [business]: name } : readValues;
-  const free = fields.filter(
-    ({ key }) => key !== startsAsToday && !draft.touchedKeys.includes(key),
-  );
+  const readable = fields.filter(({ key }) => key !== startsAsToday);
+  const free = readable.filter(({ key }) => !draft.touchedKeys.includes(key));
   const { values } = validate(free, found, today, lists);
   const suggestsRefund = refundable && credit && draft.refund === undefined;
+  const earlier = before.readValues ? rememberReading(before) : before.earlierReading;
+  const compared = { read: readValues, found, fields: readable };
   return {
     ...draft,
+    earlierReading: earlier && {
+      ...earlier,
+      differences: findDifferences(draft, earlier, compared),
+    },
     fieldValues: { ...draft.fieldValues, ...values },
     suggestedKeys: Object.keys(values),
     ...(suggestsRefund && { refund: true, refundSuggested: true }),
@@ -55,7 +61,13 @@ export function withSuggestions(
 }
 
 /** Drops every suggestion, since any may stem from the removed page. The other pages are read again. */
-export function afterPageLeft(draft: Capture): Capture {
+export function afterPageLeft(before: Capture): Capture {
+  const earlier = rememberReading(before);
+  const isAllNew = before.pages.every((page) => page.cardCheck === 'pending');
+  const draft = {
+    ...before,
+    earlierReading: earlier && isAllNew ? { ...earlier, differences: undefined } : earlier,
+  };
   if (draft.suggestedKeys.length === 0 && !draft.readValues) return draft;
   const pages = draft.pages.map((page) => ({ ...page, awaitsSuggestions: true }));
   return { ...withoutSuggestions(draft), pages };

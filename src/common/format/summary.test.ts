@@ -30,7 +30,7 @@ test('a refund, a list label, a date and a note tell documents apart', () => {
   expect(summarize({ ...common, kind: 'cc_receipt', fieldValues, refund: true })).toEqual({
     title: 'Depot',
     amount: '−5.00',
-    facts: 'Refund · Receipt · Job 2401 Riverside · Jan\u00a04',
+    facts: 'Refund · Receipt · Riverside (Job 2401) · Jan\u00a04',
   });
   const changed = { jobNumber: '2402', note: 'East wall' };
   expect(summarize({ ...common, kind: 'job_photo', fieldValues: changed })).toEqual({

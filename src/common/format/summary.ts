@@ -2,6 +2,7 @@ import type { Capture } from '../model/capture';
 import type { FieldDef } from '../model/docTypes';
 import { findNetCents, findPaperDay } from '../model/documentFacts';
 import { KINDS } from '../model/kinds';
+import { nameEntry } from '../model/listValues';
 import { formatCents } from '../model/money';
 import { strings } from '../strings';
 import { isDay } from '../utils/days';
@@ -20,16 +21,19 @@ export interface Summary {
 }
 
 /** A field's value, with its label if it is an entry of a list. */
-export function labelledValue({ fieldValues, listEntries }: Capture, key: string): string {
+export function labelledValue(
+  { fieldValues, listEntries }: Capture,
+  key: string,
+  word: (value: string) => string = String,
+): string {
   const [value = '', entry] = [fieldValues[key], listEntries?.[key]];
-  return entry?.label && entry.value === value ? `${value} ${entry.label}` : value;
+  return value && nameEntry(entry?.value === value ? entry : { value }, word(value));
 }
 
 function keyFields(capture: Capture): string[] {
-  return KINDS[capture.kind].summary.map(({ key, wording }) => {
-    const value = textToShow(labelledValue(capture, key));
-    return value && wording ? strings().summary[wording](value) : value;
-  });
+  return KINDS[capture.kind].summary.map(({ key, wording }) =>
+    textToShow(labelledValue(capture, key, wording && strings().summary[wording])),
+  );
 }
 
 /** A draft's amount may be half typed, and is then left out. */

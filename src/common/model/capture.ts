@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { contentSchema } from './content';
 import { docKindSchema, listEntrySchema } from './docTypes';
+import { earlierReadingSchema } from './earlierReading';
 import { letterheadSchema } from './learnedNames';
 import { fileNamesOfPage, pageSchema, type Page } from './page';
 import { sendProblemSchema } from './sendProblem';
@@ -58,6 +59,7 @@ export const captureSchema = z.object({
   correctionBasis: z.optional(contentSchema),
   /** The business's name and marks as they were read, under which Save learns a corrected name. */
   letterhead: z.optional(letterheadSchema),
+  earlierReading: z.optional(earlierReadingSchema),
   /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
   fingerprint: z.optional(z.string()),
 

@@ -10,7 +10,7 @@ export interface Matches {
 export interface ListSearch {
   find(value: string): ListEntry | undefined;
   /** The entry that typed text means, if it can mean only one. */
-  resolve(typed: string): ListEntry | undefined;
+  resolve(typed: string, options?: { wholeNameOnly: boolean }): ListEntry | undefined;
   /** Builds the index now, which the first search would otherwise wait for. */
   prepare(): void;
   search(query: string, most: number): Matches;
@@ -76,7 +76,7 @@ export function createListSearch(list: readonly ListEntry[]): ListSearch {
   }
 
   /** The closest kind of match decides. Part of a value is none: it may be a new job or vendor. */
-  function meanings(typed: string, wanted: string): ListEntry[] {
+  function meanings(typed: string, wanted: string, wholeNameOnly = false): ListEntry[] {
     const { keys, compactValues } = index();
     const whole = compact(wanted);
     const byValue = list.filter(
@@ -88,7 +88,7 @@ export function createListSearch(list: readonly ListEntry[]): ListSearch {
 
     const [wholeName, words] = [`\n ${wanted} `, ` ${wanted} `];
     const byName = list.filter((_, at) => keys[at]?.endsWith(wholeName));
-    if (byName.length > 0) return byName;
+    if (byName.length > 0 || wholeNameOnly) return byName;
     // Words of a name mean its entry only if the search finds nothing else for them.
     const { entries } = search(wanted, 2);
     const isInName = ({ label = '' }: ListEntry): boolean =>
@@ -100,11 +100,11 @@ export function createListSearch(list: readonly ListEntry[]): ListSearch {
     prepare: index,
     search,
     find,
-    resolve(typed) {
+    resolve(typed, options) {
       const wanted = searchForm(typed);
       const listed = typed.trim() ? find(typed.trim()) : undefined;
       if (listed || !wanted) return listed;
-      const [first, ...others] = meanings(typed, wanted);
+      const [first, ...others] = meanings(typed, wanted, options?.wholeNameOnly);
       return others.every(({ value }) => value === first?.value) ? first : undefined;
     },
   };

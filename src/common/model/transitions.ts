@@ -82,6 +82,7 @@ export function queue(
     suggestedKeys: capture.suggestedKeys.filter((key) => key in fieldValues),
     routing,
     correctionBasis: undefined,
+    earlierReading: undefined,
     attemptCount: 0,
     automaticRetries: 0,
   });
@@ -146,6 +147,7 @@ export function markDeleted(capture: Capture): Capture | undefined {
     listEntries: undefined,
     readValues: undefined,
     letterhead: undefined,
+    earlierReading: undefined,
     correctionBasis: undefined,
     unsentVersion: undefined,
     unsentBasis: undefined,
@@ -167,6 +169,7 @@ export function markSent(
     state: 'sent',
     ...NO_FAILURE,
     doubt: undefined,
+    earlierReading: undefined,
     sentAt: instantOf(now),
     ...(differs && { unsentVersion: lateEdits }),
     deletedPageIds: undefined,

@@ -22,5 +22,5 @@ export const fieldErrors = {
   notLast4: 'Enter exactly 4 digits',
   moreThanLast4: (typed: number): string => `That is ${typed} digits. Enter the last 4 digits`,
   taxAboveTotal: 'Tax must not exceed the total',
-  numberNotKept: 'Type the number again: it was not kept',
+  numberNotKept: 'Type the digits that were not kept',
 };

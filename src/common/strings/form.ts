@@ -20,7 +20,7 @@ export const details = {
   inDoubtBody: 'If it does, the Outbox tells you, and you can send this one as a correction.',
   kindOffTitle: 'This kind of document is turned off',
   kindOffBody: 'Your draft is kept. Ask your administrator to turn it on for your account.',
-  cardWithheld: 'Looks like a card number. Save will ask.',
+  cardWithheld: 'Looks like a card number. Is it one?',
   cardInFieldTitle: 'Is that a card number?',
   cardInFieldBody: (label: string): string =>
     `${label} looks like a full card number, and those are never stored.`,
@@ -30,6 +30,17 @@ export const details = {
   cardOnPageTitle: (page: number): string => `Page ${page} seems to show a full card number`,
   cardOnPageBody: 'Cover the number and retake the page, or delete the page.',
   retakePage: 'Retake page',
+  differences: {
+    title: 'The paper now reads differently',
+    blank: 'blank',
+    noRefund: 'Not a refund',
+    take: 'Use these',
+    keep: 'Keep mine',
+    unreadTitle: 'The new paper has not been read',
+    unreadBody: 'These details were entered for the paper that you replaced.',
+    stillRight: 'They are still right',
+    check: 'Check them',
+  },
 } as const;
 
 export const field = {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
@@ -18,11 +18,11 @@ import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
 import { useOpenDraft } from '../shared/useOpenDraft';
-import { CardNumberNotice } from './CardNumberNotice';
-import { DuplicateWarning } from './DuplicateWarning';
 import { FormField } from './FormField';
+import { FormNotice } from './FormNotice';
 import { PagesBar } from './PagesBar';
-import { RefundNotice, RefundOffer, RefundSwitch } from './Refund';
+import { RefundSwitch, RefundTool } from './Refund';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useFormFields } from './useFormFields';
 import { useDraftForm } from './useDraftForm';
 import { useSaveOrDiscard } from './useSaveOrDiscard';
@@ -36,7 +36,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const ready = useOpenDraft(draft);
   const docType = docTypeOf(useAccount(), draft.kind);
   const fields = useMemo(() => docType?.fields.map(withTranslatedLabel) ?? NO_FIELDS, [docType]);
-  const { largeText, cramped } = useBreakpoints();
+  const { largeText } = useBreakpoints();
   const { today } = useLocalTime();
   const scroller = useRef<ScrollViewInstance>(null);
   // A problem shows in the footer and not in the snackbar, which the keyboard hides on iOS.
@@ -61,12 +61,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
   const lastTyped = fields.filter(isTyped).pop();
   const { refundable } = KINDS[draft.kind];
-  const acceptRefund = refundable && form.acceptRefund;
-  // On a small phone the offer would cover the amount that is being typed.
-  const offerMayCover = cramped && acceptRefund !== undefined;
-  useEffect(() => {
-    if (offerMayCover) focus.showFocused();
-  }, [focus, offerMayCover]);
+  useAskBeforeLeaving(form, ask);
+  const refund = { draft: stored, onChange: form.setRefund };
 
   const discard = (
     <Button
@@ -81,16 +77,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
     <>
       {problem ? (
         <Banner tone="failed" title={problem} />
-      ) : acceptRefund ? (
-        <RefundOffer onAccept={acceptRefund} />
       ) : (
-        stored && (
-          <>
-            <CardNumberNotice draft={stored} />
-            {stored.refundSuggested && !largeText && <RefundNotice />}
-            <DuplicateWarning draft={stored} values={values} today={today} />
-          </>
-        )
+        <FormNotice form={form} focus={focus} today={today} isAsking={Boolean(dialog)} />
       )}
       <View style={styles.buttons}>
         {!largeText && discard}
@@ -108,6 +96,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
     <Screen
       title={stored?.refund ? strings().refund.title : words().title(strings().kinds[draft.kind])}
       onBack={navigation.goBack}
+      tools={ready && refundable && !largeText && <RefundTool {...refund} />}
       footer={ready && footer}
     >
       {ready ? (
@@ -139,19 +128,21 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
                   key={key}
                   formField={formField}
                   value={values[key] ?? ''}
+                  typed={form.unpicked[key]}
                   suggested={suggestedKeys.includes(key)}
                   error={form.errorOf(key)}
                   today={today}
                   last={formField.def === lastTyped}
                   focus={focus}
                   onChange={form.change}
+                  onPick={form.pick}
                   onLeave={form.leave}
                 />
               );
             })}
-            {refundable && (
+            {refundable && largeText && (
               <View style={[styles.whole, styles.refund]}>
-                <RefundSwitch draft={stored} onChange={form.setRefund} />
+                <RefundSwitch {...refund} />
               </View>
             )}
           </View>

@@ -17,17 +17,20 @@ const AMOUNT_WIDTH = 132;
 interface Props {
   formField: FieldWithLists;
   value: string;
+  typed: string | undefined;
   suggested: boolean;
   error: string | undefined;
   today: string;
   last: boolean;
   focus: FieldFocus;
   onChange(field: FieldDef, text: string): void;
+  onPick(field: FieldDef, value: string): void;
   onLeave(field: FieldDef): void;
 }
 
 export const FormField = memo(function FormField(props: Props): ReactNode {
-  const { formField, value, suggested, error, today, last, focus, onChange, onLeave } = props;
+  const { formField, value, typed, suggested, error, today, last, focus } = props;
+  const { onChange, onPick, onLeave } = props;
   const { def, list, recent } = formField;
   // An amount is half as wide as the others, so its message takes two lines.
   const messageLines = def.type === 'money' ? 2 : 1;
@@ -50,8 +53,7 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
     onLeave(def);
   }
   function pick(text: string): void {
-    change(text);
-    onLeave(def);
+    onPick(def, text);
     endSearch();
   }
 
@@ -68,6 +70,7 @@ export const FormField = memo(function FormField(props: Props): ReactNode {
           def={def}
           field={field}
           value={textToShow(value)}
+          typed={typed}
           list={list}
           recent={recent}
           last={last}

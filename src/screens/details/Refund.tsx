@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Capture } from '../../common/model/capture';
 import { strings, type Strings } from '../../common/strings';
+import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { SuggestedMark } from '../../components/Field';
 import { Group } from '../../components/Group';
 import { ChoiceRow } from '../../components/Row';
+import { SwitchMark } from '../../components/SwitchMark';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 
 const words = (): Strings['refund'] => strings().refund;
@@ -14,6 +19,25 @@ interface SwitchProps {
   onChange(refund: boolean): void;
 }
 
+/** For the title bar, where it stays in view however long the form is. */
+export function RefundTool({ draft, onChange }: SwitchProps): ReactNode {
+  const checked = draft?.refund ?? false;
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={styles.tool}
+    >
+      <Text variant="label" color={draft?.refundSuggested ? 'waiting' : 'text'}>
+        {words().label}
+      </Text>
+      <SwitchMark checked={checked} />
+    </Tappable>
+  );
+}
+
+/** For a window whose title bar has no room for `RefundTool`. */
 export function RefundSwitch({ draft, onChange }: SwitchProps): ReactNode {
   const checked = draft?.refund ?? false;
   return (
@@ -44,7 +68,11 @@ export function RefundOffer({ onAccept }: { onAccept(): void }): ReactNode {
   );
 }
 
-/** Beside Save, since the switch may be out of view. */
+/** Beside Save, where the user looks last. */
 export function RefundNotice(): ReactNode {
   return <Banner tone="waiting" title={words().suggested} />;
 }
+
+const styles = StyleSheet.create({
+  tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.s },
+});

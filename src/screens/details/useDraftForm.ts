@@ -7,6 +7,7 @@ import type { SaveResult } from '../../common/drafts/drafts';
 import type { Capture } from '../../common/model/capture';
 import type { DraftRef } from '../../common/drafts/pages';
 import { cardsToAskAbout, caretAfter, NUMBER_NOT_KEPT } from '../../common/model/typedText';
+import { findMeantEntry } from '../../common/model/listValues';
 import { parseMoney, withoutMinus } from '../../common/model/money';
 import { validate } from '../../common/model/validation';
 import { fieldErrorText } from '../../common/format/fieldError';
@@ -25,15 +26,28 @@ interface Options {
 export interface DraftForm {
   /** Absent until the first page, or the first keystroke, is stored. */
   stored: Capture | undefined;
+  formFields: readonly FieldWithLists[];
   values: FieldValues;
+  /** By field, the text that was last typed, unless a value has been picked since. */
+  unpicked: Partial<FieldValues>;
   suggestedKeys: string[];
   /** A field's error shows once the user has left it or tried to save, and not while they type. */
   errorOf(key: string): string | undefined;
   change(field: FieldDef, text: string): void;
+  /** Takes the value as it is, whatever entry of a list it resembles. */
+  pick(field: FieldDef, value: string): void;
   leave(field: FieldDef): void;
-  /** The two answers about a card-like number: store it as typed, or keep its last four digits. */
-  vouchFor(field: FieldDef): Promise<void>;
-  maskCards(field: FieldDef): void;
+  /** The fields with a card-like number that is stored only once the user has answered for it. */
+  findCardFields(): FieldDef[];
+  /** The first of those that the user has left. */
+  cardFieldLeft: FieldDef | undefined;
+  /** The two answers: store it as typed, or keep its last four digits. False if the write failed. */
+  vouchFor(field: FieldDef): Promise<boolean>;
+  maskCards(field: FieldDef): Promise<boolean>;
+  /** What a changed paper says against the fields, and the two answers to that. */
+  getDifferences(): FieldValues;
+  takeNewReading(): void;
+  keepOwnValues(): Promise<boolean>;
   setRefund(refund: boolean): void;
   /** Set while an amount has a minus. It takes the minus away, and marks the draft as a refund. */
   acceptRefund?(): void;
@@ -49,6 +63,8 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
   // Typed text is in a store, not in state, so that the memoized callbacks read its latest value.
   const [typedStore] = useState(() => createStore<FieldValues>(() => ({})));
   const typed = useStore(typedStore);
+  const [unpickedStore] = useState(() => createStore<Partial<FieldValues>>(() => ({})));
+  const unpicked = useStore(unpickedStore);
   const [showsError, setShowsError] = useState<Record<string, boolean>>({});
 
   const values = useMemo(
@@ -69,23 +85,27 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     (field: FieldDef, text: string) => {
       const caret = caretAfter(textOf(field.key), text);
       typedStore.setState({ [field.key]: text });
+      unpickedStore.setState({ [field.key]: text });
       setShowsError((before) => ({ ...before, [field.key]: false }));
       // Even if the draft is stored now: deleting its last page may be about to remove it.
       void alertIfFails(pages.startEmptyDraft(draft));
       void alertIfFails(drafts.typeField(id, field, text, caret));
     },
-    [draft, drafts, alertIfFails, id, pages, textOf, typedStore],
+    [draft, drafts, alertIfFails, id, pages, textOf, typedStore, unpickedStore],
   );
 
   /** Text that can mean only one entry of the field's list becomes that entry's value. */
   const takeListValue = useCallback(
-    ({ key }: FieldDef) => {
+    (field: FieldDef) => {
+      const { key } = field;
       const isSuggestion = captures.get(id)?.suggestedKeys.includes(key);
       if (isSuggestion && !(key in typedStore.getState())) return;
-      const entry = formFields.find(({ def }) => def.key === key)?.list?.resolve(textOf(key));
+      const list = formFields.find(({ def }) => def.key === key)?.list;
+      const isJustTyped = unpickedStore.getState()[key] === textOf(key);
+      const entry = list && findMeantEntry(field, list, textOf(key), isJustTyped);
       if (entry && entry.value !== textOf(key)) typedStore.setState({ [key]: entry.value });
     },
-    [captures, formFields, id, textOf, typedStore],
+    [captures, formFields, id, textOf, typedStore, unpickedStore],
   );
 
   const settle = useCallback(
@@ -106,19 +126,44 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     [settle, takeListValue, typedStore],
   );
 
+  const pick = useCallback(
+    (field: FieldDef, value: string) => {
+      change(field, value);
+      unpickedStore.setState({ [field.key]: undefined });
+      leave(field);
+    },
+    [change, leave, unpickedStore],
+  );
+
   // Back and a switch to another app fire no blur. Every field is settled then, to store a long
   // number that autosave withheld as a possible card number.
   const settleAll = useEffectEvent(() => fields.forEach(settle));
+  const leaveAll = useEffectEvent(() => fields.forEach(leave));
   useEffect(() => {
     const unwatch = platform.lifecycle.watch((foreground) => foreground || settleAll());
     return () => {
       unwatch();
-      settleAll();
+      leaveAll();
     };
   }, [platform]);
 
   const cardsIn = (key: string): ReturnType<typeof cardsToAskAbout> =>
     cardsToAskAbout(textOf(key), captures.get(id)?.fieldValues[key]);
+
+  const findCardFields = (): FieldDef[] =>
+    captures.get(id)?.state === 'draft' ? fields.filter(({ key }) => cardsIn(key).length > 0) : [];
+  const isStored = async (write: Promise<void>): Promise<boolean> =>
+    (await alertIfFails(write.then(() => true))) ?? false;
+
+  const getDifferences = (): FieldValues => captures.get(id)?.earlierReading?.differences ?? {};
+  function takeNewReading(): void {
+    const differences = getDifferences();
+    for (const store of [typedStore, unpickedStore]) {
+      const others = Object.entries(store.getState()).filter(([key]) => !(key in differences));
+      store.setState(Object.fromEntries(others) as FieldValues, true);
+    }
+    void alertIfFails(drafts.takeNewReading(id));
+  }
 
   function setRefund(refund: boolean): void {
     void alertIfFails(pages.startEmptyDraft(draft));
@@ -136,20 +181,30 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
 
   return {
     stored,
+    formFields,
     values,
+    unpicked,
     suggestedKeys: stored?.suggestedKeys.filter((key) => !(key in typed)) ?? [],
     errorOf(key) {
       const lacksWithheldNumber = !(key in typed) && values[key]?.includes(NUMBER_NOT_KEPT);
       if (!showsError[key] && !lacksWithheldNumber) return undefined;
-      // A card number is reported under its field and not in a dialog: a blur often opens a picker,
-      // over which iOS shows no dialog.
       if (cardsIn(key).length > 0) return strings().details.cardWithheld;
       return errors[key] && fieldErrorText(errors[key]);
     },
     change,
+    pick,
     leave,
-    vouchFor: (field) => drafts.settleField(id, field, textOf(field.key), { notACard: true }),
-    maskCards: (field) => change(field, maskCardNumbers(textOf(field.key), cardsIn(field.key))),
+    findCardFields,
+    cardFieldLeft: findCardFields().find(({ key }) => showsError[key]),
+    vouchFor: (field) =>
+      isStored(drafts.settleField(id, field, textOf(field.key), { notACard: true })),
+    maskCards(field) {
+      change(field, maskCardNumbers(textOf(field.key), cardsIn(field.key)));
+      return isStored(drafts.settleField(id, field, textOf(field.key)));
+    },
+    getDifferences,
+    takeNewReading,
+    keepOwnValues: () => isStored(drafts.keepOwnValues(id)),
     setRefund,
     acceptRefund: negative.length > 0 ? acceptRefund : undefined,
     async save() {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FieldDef } from '../../common/model/docTypes';
-import { fieldLabel } from '../../common/format/translate';
+import { withTranslatedLabel } from '../../common/format/translate';
 import { strings, type Strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
 import { useServices } from '../shared/services';
 import type { StorageAlert } from '../shared/useStorageAlert';
+import { askAboutCard, askAboutDifferences, askAboutUnreadPaper } from './formQuestions';
 import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
@@ -47,20 +47,7 @@ export function useSaveOrDiscard({
   const askAbout = usePageQuestions({ draft, ask, save, showPage });
   const { id } = draft;
 
-  function askAboutField(field: FieldDef): void {
-    ask({
-      title: words().cardInFieldTitle,
-      body: words().cardInFieldBody(fieldLabel(field)),
-      actions: [
-        {
-          label: words().notACard,
-          onPress: () => void alertIfFails(form.vouchFor(field).then(save)),
-        },
-        { label: words().keepLastFour, look: 'secondary', onPress: () => form.maskCards(field) },
-      ],
-      cancelLabel: words().changeIt,
-    });
-  }
+  const saveAgain = (): void => void save();
 
   async function save(): Promise<void> {
     setProblem(undefined);
@@ -75,7 +62,13 @@ export function useSaveOrDiscard({
       case 'invalid':
         return focus.jumpTo(Object.keys(result.errors)[0] ?? '');
       case 'cardInField':
-        return askAboutField(result.field);
+        return ask(
+          askAboutCard(form, withTranslatedLabel(result.field), { afterVouching: saveAgain }),
+        );
+      case 'readsDifferently':
+        return ask(askAboutDifferences(form, '\n', saveAgain));
+      case 'newPaperUnread':
+        return ask(askAboutUnreadPaper(form, saveAgain));
       case 'cardOnPage':
         return askAbout.cardNumber(result.pageIndex);
       case 'unreadablePage':
@@ -101,7 +94,7 @@ export function useSaveOrDiscard({
   return {
     saving,
     discarding,
-    save: () => void save(),
+    save: saveAgain,
     discard: () =>
       ask({
         title: words().discardTitle,

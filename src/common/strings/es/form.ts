@@ -26,7 +26,7 @@ export const details: Strings['details'] = {
   inDoubtBody: 'Si llega, la Bandeja se lo dice y puede enviar esta como corrección.',
   kindOffTitle: 'Este tipo de documento está desactivado',
   kindOffBody: 'Su borrador se conserva. Pida a su administrador que lo active en su cuenta.',
-  cardWithheld: 'Parece una tarjeta. Se revisa al guardar.',
+  cardWithheld: 'Parece una tarjeta. ¿Lo es?',
   cardInFieldTitle: '¿Es un número de tarjeta?',
   cardInFieldBody: (label) =>
     `Lo escrito en “${label}” parece un número de tarjeta completo, y esos nunca se guardan.`,
@@ -36,6 +36,17 @@ export const details: Strings['details'] = {
   cardOnPageTitle: (page) => `La página ${page} parece mostrar un número de tarjeta completo`,
   cardOnPageBody: 'Tape el número y repita la foto, o borre la página.',
   retakePage: 'Repetir página',
+  differences: {
+    title: 'Ahora el papel dice otra cosa',
+    blank: 'en blanco',
+    noRefund: 'No es un reembolso',
+    take: 'Usar esto',
+    keep: 'Dejar lo mío',
+    unreadTitle: 'El papel nuevo no se ha leído',
+    unreadBody: 'Estos datos se escribieron para el papel anterior.',
+    stillRight: 'Siguen bien',
+    check: 'Revisarlos',
+  },
 };
 
 export const field: Strings['field'] = {
@@ -69,7 +80,7 @@ export const fieldErrors: Strings['fieldErrors'] = {
   notLast4: 'Escriba exactamente 4 dígitos',
   moreThanLast4: (typed) => `Son ${typed} dígitos. Escriba los últimos 4`,
   taxAboveTotal: 'El impuesto no puede superar el total',
-  numberNotKept: 'Repita el número: no se guardó',
+  numberNotKept: 'Escriba los dígitos que no se guardaron',
 };
 
 export const pickList: Strings['pickList'] = {
