@@ -1,8 +1,14 @@
-import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
+import {
+  outlineLine,
+  type RecognizedLine,
+  type RecognizedPage,
+} from '../interfaces/recognizedText';
 import type { Page, PageBox, PageCorners, PageText } from '../model/page';
 import { maskedLines, outlineCardNumbers } from '../reading/fullCardNumber';
 import { onPage } from '../reading/upright';
-import { mapCorners } from '../scan/geometry';
+import { measureShareWithin } from '../scan/bars';
+import { mapCorners, type Corners } from '../scan/geometry';
+import { listFindings } from './cardFindings';
 
 const rounded = (fraction: number): number => Math.round(fraction * 1000) / 1000;
 
@@ -17,21 +23,34 @@ function boxOn(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): P
   return [rounded(left), rounded(top), rounded(width), rounded(height)];
 }
 
+function placeOutline(page: Page, sheet: RecognizedPage, outline: Corners): PageCorners {
+  return mapCorners(outline, ([x, y]) => {
+    const [left, top] = placeBox(page, sheet, [x, y, 0, 0]);
+    return [left, top];
+  });
+}
+
+/** An edited page keeps its findings, though its own reading may not show them as card numbers. */
+function maskFindings(page: Page, sheet: RecognizedPage, line: RecognizedLine): string {
+  const findings = listFindings(page);
+  if (findings.length === 0 || line.text.includes('*')) return line.text;
+  const isFound = measureShareWithin(placeOutline(page, sheet, outlineLine(line)), findings) > 0;
+  return isFound ? line.text.replace(/\d/g, '*') : line.text;
+}
+
 /** What was read on a page, as it may be stored and sent. A photo is one sheet, a PDF several. */
 export function wordsOn(page: Page, sheets: readonly RecognizedPage[]): PageText {
   const lines = sheets.flatMap((sheet) =>
-    maskedLines(sheet).map(({ text, box }) => ({ text, box: boxOn(page, sheet, box) })),
+    maskedLines(sheet).map((line) => ({
+      text: maskFindings(page, sheet, line),
+      box: boxOn(page, sheet, line.box),
+    })),
   );
   return { lines };
 }
 
 export function cardBoxesOn(page: Page, sheets: readonly RecognizedPage[]): PageCorners[] {
   return sheets.flatMap((sheet) =>
-    outlineCardNumbers(sheet).map((outline) =>
-      mapCorners(outline, ([x, y]) => {
-        const [left, top] = placeBox(page, sheet, [x, y, 0, 0]);
-        return [left, top];
-      }),
-    ),
+    outlineCardNumbers(sheet).map((outline) => placeOutline(page, sheet, outline)),
   );
 }

@@ -1,4 +1,6 @@
 export type Point = readonly [x: number, y: number];
+/** Clockwise from the text's top left. */
+export type Outline = readonly [Point, Point, Point, Point];
 
 export interface RecognizedLine {
   text: string;
@@ -18,4 +20,14 @@ export interface RecognizedPage {
   height?: number;
   /** How many quarter turns clockwise the picture was given before it was read. */
   turns?: 0 | 1 | 2 | 3;
+}
+
+/** A line's corners, or its level box's where the engine gives none. */
+export function outlineLine({
+  box: [left, top, width, height],
+  corners = [],
+}: RecognizedLine): Outline {
+  const [right, bottom] = [left + width, top + height];
+  const [a = [left, top], b = [right, top], c = [right, bottom], d = [left, bottom]] = corners;
+  return [a, b, c, d];
 }

@@ -71,6 +71,24 @@ test('ML Kit gets the picture turned, and its lines keep their corners', async (
   expect(await inspectBytes(phone.picturesRead[0])).toMatchObject({ corners: 'BRYG' });
 });
 
+test('ML Kit’s words place the characters of their line', async () => {
+  const rig = phoneRig();
+  const word = (text, left, right) => ({
+    text,
+    cornerPoints: [
+      { x: left, y: 0 },
+      { x: right, y: 0 },
+      { x: right, y: 9 },
+      { x: left, y: 9 },
+    ],
+  });
+  const frame = { left: 100, top: 0, width: 100, height: 9 };
+  const elements = [word('No', 100, 120), word('41', 160, 200)];
+  phone.textLines = [{ ...word('No 41', 100, 200), frame, elements }];
+  const { lines } = await rig.platform.ocr.read(await rig.sample('gps.jpg'), 0);
+  expect(lines[0].centres).toEqual([0.05, 0.15, 0.25, 0.7, 0.9].map((it) => expect.closeTo(it)));
+});
+
 test('the gallery allows as many pictures as were asked for, and its copies go when released', async () => {
   const bytes = await sampleBytes('gps.jpg');
   phone.gallery = Array.from({ length: 9 }, (_, at) => ({ name: `${at}.jpg`, bytes }));

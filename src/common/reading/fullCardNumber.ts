@@ -1,11 +1,11 @@
 import { findCards, maskCardNumbers, type Span } from '../model/cardNumbers';
 import { CARD_NAME, CARD_WORD } from './cardWords';
 import { findMisreadCardNumbers } from './misreadCardNumbers';
-import { outlinePrint, type Outline } from './outlinePrint';
+import { outlinePrint } from './outlinePrint';
 import { type Row, rowsOf } from './rows';
 import { loosely, wordsOf } from './text';
 import { CARD_SHAPE, findWrappedCardNumbers, type WrappedNumber } from './wrappedCardNumbers';
-import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
+import type { Outline, RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 
 const OTHER_NAME = loosely(
   /TRANSACTION|TRANS|\b(?:REF|TRN|TXN|SEQ|RRN|ID|TC|UPC|SKU|MID|TID|SN|S N|IMEI)|REFERENCE|INVOICE|RECEIPT|ORDER/,

@@ -1,9 +1,11 @@
-import type { Point, RecognizedLine } from '../interfaces/recognizedText';
+import {
+  outlineLine,
+  type Outline,
+  type Point,
+  type RecognizedLine,
+} from '../interfaces/recognizedText';
 import { median } from '../utils/statistics';
 import { tidy } from './text';
-
-/** Clockwise from the text's top left. */
-export type Outline = readonly [Point, Point, Point, Point];
 
 /** A recognized box can end inside its characters. As a share of the line's thickness. */
 const MARGIN = 0.25;
@@ -11,12 +13,6 @@ const MARGIN = 0.25;
 const REACH = 1;
 /** `tidy` neither adds nor drops these, so they are counted to find a place in the text as read. */
 const LETTER_OR_DIGIT = /[\da-z０-９ａ-ｚ]/gi;
-
-function outlineLine({ box: [left, top, width, height], corners = [] }: RecognizedLine): Outline {
-  const [right, bottom] = [left + width, top + height];
-  const [a = [left, top], b = [right, top], c = [right, bottom], d = [left, bottom]] = corners;
-  return [a, b, c, d];
-}
 
 /** Where a part of the tidied text begins and ends, as shares of the line. Beyond it if unknown. */
 function findShares(line: RecognizedLine, start: number, end: number): [number, number] {

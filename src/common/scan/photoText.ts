@@ -1,4 +1,8 @@
-import type { RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
+import {
+  outlineLine,
+  type RecognizedLine,
+  type RecognizedPage,
+} from '../interfaces/recognizedText';
 import { median } from '../utils/statistics';
 import {
   distance,
@@ -25,13 +29,6 @@ export function measureText(
 ): PhotoText {
   const [width, height] = (text.turns ?? 0) % 2 ? [heightPx, widthPx] : [widthPx, heightPx];
   return { width, height, ...text };
-}
-
-/** Clockwise from the text's top left, in the pixels that were read. */
-export function outlineLine({ box: [left, top, width, height], corners }: RecognizedLine): Corners {
-  const [a, b, c, d] = corners ?? [];
-  if (a && b && c && d) return [a, b, c, d];
-  return mapCorners(WHOLE, ([u, v]) => [left + u * width, top + v * height]);
 }
 
 /** Takes an outline in the pixels that were read to fractions of the unturned photo. */

@@ -1,3 +1,4 @@
+import { outlineLine } from '../interfaces/recognizedText';
 import {
   distance,
   homographyOnto,
@@ -10,7 +11,7 @@ import {
   type Point,
 } from './geometry';
 import { invertHomography } from './invertHomography';
-import { outlineLine, placeOnPhoto, type PhotoText } from './photoText';
+import { placeOnPhoto, type PhotoText } from './photoText';
 
 /** Of a line's thickness: an engine's outline stands this far off the letters. */
 const PADDING = 0.2;

@@ -11,7 +11,7 @@ export default {
     const blocks = phone.textLines.map((line) => ({
       ...line,
       recognizedLanguages: [],
-      lines: [{ ...line, elements: [], recognizedLanguages: [] }],
+      lines: [{ elements: [], ...line, recognizedLanguages: [] }],
     }));
     return { text: blocks.map(({ text }) => text).join('\n'), blocks };
   },
