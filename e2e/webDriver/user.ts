@@ -26,8 +26,9 @@ export class User {
     });
   }
 
+  /** A thumbnail is hidden from assistive technology until its page is stored. */
   see(text: string) {
-    return this.find(`//*[text()="${text}" or @aria-label="${text}"]`);
+    return this.find(`//*[text()="${text}" or @aria-label="${text}"][not(@aria-hidden="true")]`);
   }
 
   async tap(name: string) {
