@@ -24,3 +24,10 @@ export function longScreenshot(): string {
   const ground = '<rect width="100%" height="100%" fill="#fff"/>';
   return svg(500, 5000, ground + printedRows(109, 24, 60, 28));
 }
+
+/** A till roll down the middle of a 12-megapixel photo. */
+export function longPaperOnTable(): string {
+  const paper = '<rect x="1170" y="40" width="660" height="3920" fill="#ddd8cc"/>';
+  const table = '<rect width="100%" height="100%" fill="#43352a"/>';
+  return svg(3000, 4000, table + paper + printedRows(64, 1220, 130, 37));
+}

@@ -8,7 +8,7 @@ import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
 import { changesNothing } from '../model/correction';
-import { pageToAskAbout, withoutOriginals } from '../model/page';
+import { dropSpentOriginals, pageToAskAbout } from '../model/page';
 import {
   findLetterheadToTeach,
   hasDifferences,
@@ -142,7 +142,7 @@ export function createDrafts(
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
     const finished = {
       ...draft,
-      pages: withoutOriginals(draft.pages),
+      pages: dropSpentOriginals(draft),
       letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
       listEntries: labelledEntries(docType.fields, values, lists),

@@ -1,7 +1,7 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
 import type { Capture, Page } from '../model/capture';
-import { partsOf, unread } from '../model/page';
+import { unread } from '../model/page';
 import { sliceBar } from '../scan/bars';
 import { turned, type Corners } from '../scan/geometry';
 import { THUMBNAIL_SIZE } from '../scan/pageSizes';
@@ -14,6 +14,7 @@ import {
   listUncoveredFindings,
   turnFinding,
 } from './cardFindings';
+import { forgetOriginal, listSameOriginal } from './originals';
 import { originalFrom, type PageScanner } from './pageScanner';
 import { newPages, replacing, writeDraft } from './pageWriter';
 
@@ -38,10 +39,10 @@ function lastingMarks({ kind }: Capture, page: Page): Partial<Page> {
 
 /** A turned page is the same picture, so what was found on it or vouched for still holds. */
 function turnedMarks(page: Page): Partial<Page> {
-  const { cardCheck, original, part } = page;
+  const { cardCheck, original, part, unfinished } = page;
   const turns = (((original?.turns ?? 0) + 1) % 4) as QuarterTurns;
   const shown = original?.shown && turned(original.shown, 1);
-  const marks = { part, original: original && { ...original, turns, shown } };
+  const marks = { part, unfinished, original: original && { ...original, turns, shown } };
   if (cardCheck !== 'found' && cardCheck !== 'vouched') return marks;
   return {
     ...marks,
@@ -101,8 +102,9 @@ export function createPageEdits(
 
     crop: (draft, page, crop, pagesLeft) =>
       withFile((page.original ?? page).localUri, async (picture) => {
-        const old = page.original ? partsOf(page, draft.pages) : [page];
-        const turns = old.length === 1 ? page.original?.turns : 0;
+        const old = listSameOriginal(page, draft.pages);
+        const areTurnedAlike = old.every((it) => it.original?.turns === page.original?.turns);
+        const turns = areTurnedAlike ? page.original?.turns : 0;
         const scan = await scanner.scan(picture, {
           paper: true,
           crop,
@@ -117,10 +119,16 @@ export function createPageEdits(
           asTaken: crop === 'original',
           turns,
         };
+        const part = old.length === 1 ? page.part : undefined;
         return put(draft, old, scan.pages, (index) => {
           const shown = scan.shown[index]!;
           const findings = keepFindings(carryFindings(old, shown));
-          return { ...lastingMarks(draft, page), ...findings, original: { ...original, shown } };
+          return {
+            ...lastingMarks(draft, page),
+            ...findings,
+            part,
+            original: { ...original, shown },
+          };
         });
       }),
 
@@ -131,18 +139,16 @@ export function createPageEdits(
         if (blackBoxes.length === 0) return 'editFailed';
         const edit = { thumbnail: THUMBNAIL_SIZE, blackBoxes };
         const covered = await editPage(pixels, picture, edit).catch(failed);
-        // The other parts of split paper hold the same original, and it shows the number.
-        const withoutOriginal = (latest: Capture): Capture => {
-          const parts = partsOf(page, latest.pages);
-          const pages = latest.pages.map((other) =>
-            parts.includes(other) ? { ...other, original: undefined } : other,
-          );
-          return { ...latest, pages };
-        };
         // The new page is read again, so a number that is still to be seen is found again.
         const uncovered = keepFindings(listUncoveredFindings(page, bars));
         const marks = { ...lastingMarks(draft, page), ...uncovered, part: page.part };
-        return put(draft, [page], covered && [covered], () => marks, withoutOriginal);
+        return put(
+          draft,
+          [page],
+          covered && [covered],
+          () => marks,
+          (latest) => forgetOriginal(latest, page),
+        );
       }),
   };
 }

@@ -12,8 +12,16 @@ import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
 import { pageIdsOf, type Capture, type Page } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { holdsPdf, partsOf, unread, type PageCorners } from '../model/page';
-import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
+import { WHOLE } from '../scan/geometry';
+import { isLongPicture, PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
+import {
+  describeIncomingFile,
+  encodeOriginal,
+  forgetOriginal,
+  nameIncomingFile,
+} from './originals';
 import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
+import { createPageFinisher, type PageFinisher } from './pageFinisher';
 import { createPageScanner } from './pageScanner';
 import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
 import { pausingPixels } from './pausingPixels';
@@ -24,8 +32,6 @@ import { newDraft } from '../model/transitions';
 
 /** The higher goes first, so that no finished page waits behind the originals of earlier ones. */
 const PRIORITY = { scan: 1, original: 0 };
-/** A picture this much taller than wide is illegible as one plain page, so it is scanned at once. */
-const LONG_PICTURE = 3;
 
 /** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
 export type DraftRef = Pick<Capture, 'id' | 'kind'>;
@@ -39,6 +45,7 @@ export type PageProblem =
 /**
  * A draft's pages. Pictures and PDFs are stored one at a time, in the order given, and always released.
  * A picture is stored as a plain page first and scanned afterwards, so a kill or a failure loses nothing.
+ * Paper stays that page until `finish` is given its text.
  * The calls that take pictures resolve with each thing that went wrong.
  */
 export interface Pages {
@@ -61,6 +68,7 @@ export interface Pages {
   blackOut(draft: DraftRef, pageId: string, bar?: PageCorners): Promise<PageProblem[]>;
   /** Scans the pages that a kill left unfinished. */
   resume(draft: DraftRef): Promise<void>;
+  finish: PageFinisher['finish'];
   /** Stores a draft for a form that is filled in while it has no page, unless one is stored. */
   startEmptyDraft(draft: DraftRef): Promise<void>;
   /** These three reject with a `StorageError`. A draft with nothing left in it goes away. */
@@ -81,8 +89,10 @@ interface IncomingPage {
 }
 
 interface StoredPicture {
+  picture: Picture;
   plain: Page;
-  scanned: boolean;
+  /** Its parts were stored in the plain page's place. */
+  isSplit?: boolean;
 }
 type Stored = StoredPicture | PageProblem[];
 
@@ -107,6 +117,7 @@ export function createPages(
   // A scan pauses for each new picture, whose thumbnail the user is waiting for.
   const pixels = pausingPixels(platform.pixels, () => storeQueue.waitForUnlock());
   const pausingScanner = createPageScanner({ ...platform, pixels }, captures, settings);
+  const finisher = createPageFinisher(platform, captures, pausingScanner, (id) => pagesLeft(id));
   const edits = createPageEdits(platform, captures, scanner);
 
   function changePending(id: string, change: (pageIds: readonly string[]) => string[]): void {
@@ -142,7 +153,8 @@ export function createPages(
     const old = capture.pages.find(({ id }) => id === replaces);
     if (!old) return undefined;
     // The parts of one unreadable photo are retaken together.
-    const retaken = replacing(capture, old.unreadable ? partsOf(old, capture.pages) : [old], pages);
+    const gone = old.unreadable ? partsOf(old, capture.pages) : [old];
+    const retaken = replacing(forgetOriginal(capture, old), gone, pages);
     return retaken && afterPageLeft(retaken);
   }
 
@@ -158,7 +170,12 @@ export function createPages(
     return isFull && !incoming.replaces ? [{ code: 'pageLimit' }] : [];
   }
 
-  async function store(id: string, picture: Picture, incoming: IncomingPage): Promise<Stored> {
+  async function store(
+    id: string,
+    picture: Picture,
+    incoming: IncomingPage,
+    hasOriginal?: Promise<boolean>,
+  ): Promise<Stored> {
     const { draft } = incoming;
     const size = PAGE_SIZE[settings.state.getState().imageQuality];
     const encoded = await platform.images
@@ -166,22 +183,25 @@ export function createPages(
       .catch(() => null);
     if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
     const { paper } = KINDS[draft.kind];
-    const isLong = encoded.page.heightPx > LONG_PICTURE * encoded.page.widthPx;
-    const unfinished = paper && !isLong && { unfinished: true };
-    const made = newPages([encoded], () => id, { ...unread(draft.kind), ...unfinished });
-    const plain = made.pages[0]!;
-    if (plain.bytes > MAX_PAGE_BYTES) {
+    const made = newPages([encoded], () => id, {
+      ...unread(draft.kind),
+      unfinished: paper || undefined,
+    });
+    const page = made.pages[0]!;
+    if (page.bytes > MAX_PAGE_BYTES) {
       releaseFiles(made);
       return [{ code: 'tooLarge', fileName: picture.name }];
     }
-    const scan =
-      isLong && (await scanner.scan(picture, { paper, maxPages: pagesLeft(draft.id) + 1 }));
-    if (!scan) return (await write(made, incoming)) ?? { plain, scanned: isLong };
+    const plain = (await hasOriginal) ? { ...page, original: describeIncomingFile(page) } : page;
+    // The plain page of a long picture is too narrow to check a crop by, so it is split uncut.
+    const request = { paper, crop: WHOLE, maxPages: pagesLeft(draft.id) + 1 };
+    const scan = isLongPicture(plain) && (await scanner.scan(picture, request));
+    if (!scan) return (await write({ ...made, pages: [plain] }, incoming)) ?? { picture, plain };
     const parts = scanner.pagesOf(draft, scan, plain);
     encoded.thumbnail.release();
-    if (scan.changed) parts.files[plain.localUri] = encoded.page;
+    if (scan.changed && !plain.original) parts.files[plain.localUri] = encoded.page;
     else encoded.page.release();
-    return (await write(parts, incoming)) ?? { plain, scanned: true };
+    return (await write(parts, incoming)) ?? { picture, plain, isSplit: true };
   }
 
   /** A page that adds to the draft is pending until its turn has ended. */
@@ -207,31 +227,41 @@ export function createPages(
     return storing;
   }
 
+  /** Both steps are queued at once, so that `settled` and the user's edits come after them. */
+  function followUp(draft: DraftRef, stored: Promise<StoredPicture | undefined>): Promise<unknown> {
+    const { id, kind } = draft;
+    const queue = (
+      step: keyof typeof PRIORITY,
+      work: (it: StoredPicture) => unknown,
+    ): Promise<unknown> => inTurn(step, () => stored.then((it) => it && work(it)));
+    return Promise.allSettled([
+      queue('scan', ({ plain, picture, isSplit }) => {
+        if (isSplit) return undefined;
+        if (KINDS[kind].paper) return finisher.propose(id, plain, picture);
+        return pausingScanner.judgePhoto(draft, plain, picture);
+      }),
+      queue(
+        'original',
+        ({ plain: { original }, picture }) =>
+          original && encodeOriginal(platform, captures, { id, original, picture }),
+      ),
+    ]);
+  }
+
   async function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
     const { draft, source } = incoming;
     const storing = storeInTurn(draft.id, !incoming.replaces, async (pageId): Promise<Stored> => {
       const picture = await source;
-      return 'code' in picture ? [picture] : store(pageId, picture, incoming).catch(storageProblem);
+      if ('code' in picture) return [picture];
+      const storeWith = (hasOriginal?: Promise<boolean>): Promise<Stored> =>
+        store(pageId, picture, incoming, hasOriginal).catch(storageProblem);
+      if (!KINDS[draft.kind].paper) return storeWith();
+      return captures.withEarlyFile(nameIncomingFile(pageId), picture, storeWith);
     });
-    // Both are queued now, so that `settled` and the user's edits come after them.
-    const afterStoring = (
-      step: keyof typeof PRIORITY,
-      work: (stored: StoredPicture, picture: Picture) => Promise<void> | false,
-    ): Promise<unknown> =>
-      inTurn(step, async () => {
-        const [stored, picture] = await Promise.all([storing, source]);
-        if ('plain' in stored && !('code' in picture)) await work(stored, picture);
-      });
-    await Promise.allSettled([
-      afterStoring(
-        'scan',
-        ({ plain, scanned }, picture) =>
-          !scanned && pausingScanner.finish(draft, plain, picture, pagesLeft(draft.id) + 1),
-      ),
-      afterStoring('original', ({ plain }, picture) =>
-        scanner.sharpenOriginal(draft, plain, picture),
-      ),
-    ]);
+    await followUp(
+      draft,
+      storing.then((stored) => ('plain' in stored ? stored : undefined)),
+    );
     const picture = await source;
     if (!('code' in picture)) picture.release();
     const stored = await storing;
@@ -252,20 +282,20 @@ export function createPages(
     }).catch(storageProblem);
   }
 
+  /** A missing file is left for the reading to report. */
   async function resume(draft: DraftRef): Promise<void> {
-    const unfinished = (): Page[] =>
-      captures.get(draft.id)?.pages.filter((page) => page.unfinished) ?? [];
-    // Listed at once: a page that is stored later has its own scan, from the sharper photo.
-    const left = new Set(unfinished().map(({ id }) => id));
-    await inTurn('scan', async () => {
-      for (const page of unfinished().filter(({ id }) => left.has(id))) {
-        const picture = await platform.files.open(page.localUri).catch(() => null);
-        // A missing file fails like any other scan, which ends the page's wait.
-        const source = picture ?? { uri: page.localUri, release: (): void => undefined };
-        await pausingScanner.finish(draft, page, source, pagesLeft(draft.id) + 1);
-        source.release();
-      }
-    });
+    // Listed at once: a page that is stored later has its own scan.
+    const left = captures.get(draft.id)?.pages.filter((page) => page.unfinished) ?? [];
+    await Promise.all(
+      left.map(async (plain) => {
+        const opening = platform.files.open((plain.original ?? plain).localUri).catch(() => null);
+        await followUp(
+          draft,
+          opening.then((picture) => (picture ? { picture, plain } : undefined)),
+        );
+        (await opening)?.release();
+      }),
+    );
   }
 
   return {
@@ -305,6 +335,7 @@ export function createPages(
       edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
     importPdf,
     resume,
+    finish: (...given) => inTurn('scan', () => finisher.finish(...given)),
 
     keepAnyway: (id, pageId) =>
       updateDraft(captures, id, (draft) => {
@@ -321,9 +352,13 @@ export function createPages(
     },
 
     async remove(id, pageId) {
-      await updateDraft(captures, id, (draft) =>
-        afterPageLeft({ ...draft, pages: draft.pages.filter((page) => page.id !== pageId) }),
-      );
+      await updateDraft(captures, id, (draft) => {
+        const { pages } = forgetOriginal(
+          draft,
+          draft.pages.find((page) => page.id === pageId),
+        );
+        return afterPageLeft({ ...draft, pages: pages.filter((page) => page.id !== pageId) });
+      });
       await captures.remove((all) => {
         const draft = all.get(id);
         const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;

@@ -9,6 +9,7 @@ import { runAtOnce } from '../utils/steps';
 import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
 import {
+  dropSpentOriginals,
   isUnchecked,
   MOST_FAILED_READINGS,
   pagesAwaitingCheck,
@@ -18,6 +19,7 @@ import {
 } from '../model/page';
 import { checkSheets } from './checkSheets';
 import { createPageReader, type SendingPause } from './pageReader';
+import type { Pages } from './pages';
 import { runWithPauses } from './runWithPauses';
 import { suggestFields, type Texts, wantsSuggestions } from './suggestFields';
 
@@ -27,20 +29,21 @@ export interface Recognition {
   /** Fetches the engine whenever a user of paper kinds has a link that allows it. */
   start(): Cancel;
   /**
-   * Checks a paper document's new pages for a card number and stores their words. On a draft it
-   * also fills in suggestions. A page that cannot be read stays unchecked. It never rejects.
+   * Finishes a paper document's new pages, checks them for a card number and stores their words. On a
+   * draft it also fills in suggestions. A page that cannot be read stays unchecked. It never rejects.
    */
   run(id: string): Promise<void>;
+  /** The same from the shutter on, without suggestions. A later `run` uses its text. */
+  findText(id: string): Promise<void>;
 }
+
+type Task = 'findText' | 'suggest';
 
 function pagesToRead(capture: Capture | undefined): Page[] {
   if (capture?.state === 'queued') return pagesAwaitingCheck(capture);
   if (capture?.state !== 'draft') return [];
   const all = wantsSuggestions(capture);
-  // An unfinished page is about to get other files under the same id.
-  return capture.pages.filter(
-    (page) => !page.unfinished && (all || isUnchecked(capture.kind, page)),
-  );
+  return capture.pages.filter((page) => all || isUnchecked(capture.kind, page));
 }
 
 export function createRecognition(
@@ -48,13 +51,14 @@ export function createRecognition(
   captures: CaptureStore,
   session: Session,
   sending: SendingPause,
+  pages: Pick<Pages, 'finish'>,
 ): Recognition {
   const reader = createPageReader(platform, sending);
   const running = createStore<readonly string[]>(() => []);
-  const runs = new Map<string, Promise<void>>();
+  const runs = new Map<string, { task: Task; ended: Promise<void> }>();
   /** Drafts with a page that could not be read. They are read again once the engine is there. */
-  const postponed = new Set<string>();
-  /** One draft's text, so that one new page does not cost reading them all. It has no card number. */
+  const postponed = new Map<string, Task>();
+  /** One draft's text, so that one new page does not cost reading them all. */
   let cache: { id: string; texts: Texts } | undefined;
   let stopped = false;
   const isStopped = (): boolean => stopped;
@@ -112,10 +116,26 @@ export function createRecognition(
       const more = failures.get(page.id);
       return more ? { ...page, failedReadings: (page.failedReadings ?? 0) + more } : page;
     };
-    await captures.update(id, (capture) => ({ ...capture, pages: capture.pages.map(counted) }));
+    await captures.update(id, (capture) => {
+      const after = { ...capture, pages: capture.pages.map(counted) };
+      // Paper that goes unread goes uncut.
+      return after.state === 'draft' ? after : { ...after, pages: dropSpentOriginals(after) };
+    });
   }
 
-  async function readAll(id: string): Promise<void> {
+  /** Undefined if the pages that took an unfinished one's place are to be read for themselves. */
+  async function finishAndCheck(
+    id: string,
+    read: Page,
+    sheets: RecognizedPage[],
+  ): Promise<RecognizedPage[] | undefined> {
+    if (!read.unfinished) return check(id, read, sheets).then(() => sheets);
+    const finished = await pages.finish(id, read, sheets[0]!);
+    if (!finished || stopped) return undefined;
+    return check(id, finished.page, [finished.text]).then(() => [finished.text]);
+  }
+
+  async function readAll(id: string, task: Task): Promise<void> {
     const texts: Texts = new Map(cache?.id === id ? cache.texts : []);
     const failures = new Map<string, number>();
     const tried = new Set<string>();
@@ -137,15 +157,16 @@ export function createRecognition(
         unreadPages.forEach(({ id: pageId }) => tried.add(pageId));
         if (failuresAdded[reading])
           unreadPages.forEach(({ id: pageId }) => failures.set(pageId, failuresAdded[reading]));
-        if (userWaits) postponed.add(id);
+        if (userWaits) postponed.set(id, task);
       } else {
-        tried.add(page.id);
-        const sheets = [reading].flat();
-        // A cached text is that of a page that was checked and found clear.
-        if (!texts.has(page.id)) await check(id, page, sheets);
-        texts.set(page.id, sheets);
+        // A cached text is that of a page that has been checked.
+        const sheets = texts.get(page.id) ?? (await finishAndCheck(id, page, [reading].flat()));
+        if (sheets) {
+          tried.add(page.id);
+          texts.set(page.id, sheets);
+        }
       }
-      if (untried().length === 0)
+      if (task === 'suggest' && untried().length === 0)
         await suggestFields({ platform, captures, session, isStopped }, id, texts);
     }
     cacheTexts(id, texts);
@@ -156,37 +177,41 @@ export function createRecognition(
   function cacheTexts(id: string, texts: Texts): void {
     const draft = captures.get(id);
     if (draft?.state === 'draft' && KINDS[draft.kind].reads) {
-      const hasNoCardNumber = ([pageId]: [string, unknown]): boolean =>
-        draft.pages.some((page) => page.id === pageId && page.cardCheck === 'clear');
-      cache = { id, texts: new Map(Array.from(texts).filter(hasNoCardNumber)) };
+      // Text with a card number is held only until its suggestions are made.
+      const isKept = (page: Page): boolean =>
+        page.cardCheck === 'clear' || (!isUnchecked(draft.kind, page) && !!page.awaitsSuggestions);
+      const keptIds = draft.pages.filter(isKept).map((page) => page.id);
+      cache = { id, texts: new Map(Array.from(texts).filter(([it]) => keptIds.includes(it))) };
     } else if (cache?.id === id) cache = undefined;
   }
 
-  async function run(id: string): Promise<void> {
+  async function perform(id: string, task: Task): Promise<void> {
+    while (task === 'suggest' && runs.get(id)?.task === 'findText') await runs.get(id)?.ended;
     if (!runs.has(id) && pagesToRead(captures.get(id)).length > 0) {
       postponed.delete(id);
-      const reading = readAll(id)
+      const ended = readAll(id, task)
         .catch((error: unknown) => platform.log.error('recognition', error, { captureId: id }))
         .finally(() => {
           runs.delete(id);
           running.setState(Array.from(runs.keys()), true);
         });
-      runs.set(id, reading);
+      runs.set(id, { task, ended });
       running.setState(Array.from(runs.keys()), true);
     }
-    await runs.get(id);
+    await runs.get(id)?.ended;
   }
 
   async function prepare(): Promise<void> {
     const kinds = session.state.getState().account?.enabledKinds ?? [];
     const isNeeded = postponed.size > 0 || kinds.some((kind) => KINDS[kind].paper);
     if (sending.state.getState().pause || !isNeeded || (await reader.prepare())) return;
-    for (const id of Array.from(postponed)) void run(id);
+    for (const [id, task] of Array.from(postponed)) void perform(id, task);
   }
 
   return {
     running,
-    run,
+    run: (id) => perform(id, 'suggest'),
+    findText: (id) => perform(id, 'findText'),
     start() {
       const watchers = [
         sending.state.subscribe(({ pause }, before) => {

@@ -39,7 +39,7 @@ const originalSchema = z.object({
   shown: z.optional(cornersSchema),
   /** The page is the whole photo, in the light that it was taken in. */
   asTaken: z.optional(z.boolean()),
-  /** How often the user has turned the page since. */
+  /** How often the page has been turned since. */
   turns: z.optional(z.literal([0, 1, 2, 3])),
 });
 export type Original = z.infer<typeof originalSchema>;
@@ -70,11 +70,11 @@ export const pageSchema = z.object({
   keptAnyway: z.optional(z.boolean()),
   /** On the parts of split long paper: an id that they share, and the place from the top. */
   part: z.optional(z.object({ of: z.string(), index: z.number() })),
-  /** Paper that is stored as taken while the scanner works on it. Its files are about to change. */
+  /** Paper that stays uncut until its text has checked the crop. Its files change then. */
   unfinished: z.optional(z.boolean()),
   /** On scanned paper: a difference hash in hex, by which a repeated picture is noticed. */
   fingerprint: z.optional(z.string()),
-  /** Kept only until Save. */
+  /** Kept until Save, or on an unfinished page until it is finished. */
   original: z.optional(originalSchema),
   /** `localUri` is an imported PDF, which is its capture's only page. It has no count if locked. */
   pdf: z.optional(z.object({ name: z.string(), pageCount: z.optional(z.number()) })),
@@ -146,7 +146,19 @@ export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): str
   return original ? [localUri, thumbnailUri, original.localUri] : [localUri, thumbnailUri];
 }
 
-/** For pages that leave their draft. Storing these pages removes the originals' files. */
-export function withoutOriginals(pages: readonly Page[]): Page[] {
-  return pages.map(({ original: _original, unfinished: _unfinished, ...page }) => page);
+/** Settles a page as it is. Storing it removes the original's file. */
+export function dropOriginal({
+  original: _original,
+  unfinished: _unfinished,
+  ...page
+}: Page): Page {
+  return page;
+}
+
+/** For saved pages. Paper that the upload waits for can still be finished. */
+export function dropSpentOriginals(document: Document): Page[] {
+  const awaited = pagesAwaitingCheck(document);
+  return document.pages.map((it) =>
+    it.unfinished && awaited.includes(it) ? it : dropOriginal(it),
+  );
 }

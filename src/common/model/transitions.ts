@@ -11,7 +11,7 @@ import {
 import { describeContent } from './content';
 import { KINDS } from './kinds';
 import { isOfficeVersion, withOfficeVersion, type OfficeVersion } from './officeVersion';
-import { withoutOriginals } from './page';
+import { dropOriginal } from './page';
 import type { SendProblem } from './sendProblem';
 
 // Every change of state is made here. Each gives undefined if the capture's state forbids it, and
@@ -164,7 +164,7 @@ export function markSent(
   const mayDiffer = !deleted && (office.contentDiffers || capture.doubt === 'edited');
   const differs = mayDiffer && !isOfficeVersion(capture, office);
   // An original is kept only while its page is in a draft.
-  const lateEdits = { ...versionOf(capture), pages: withoutOriginals(capture.pages) };
+  const lateEdits = { ...versionOf(capture), pages: capture.pages.map(dropOriginal) };
   return move(withOfficeVersion(capture, office), [...UNSENT, 'deleted'], {
     state: 'sent',
     ...NO_FAILURE,

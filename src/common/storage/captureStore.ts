@@ -46,6 +46,15 @@ export interface CaptureStore {
     contents: Record<string, Picture>,
     plan: (all: Captures) => Capture | undefined,
   ): Promise<Capture | undefined>;
+  /**
+   * Stores a file while `work` prepares the capture that will name it. `isStored` tells when and
+   * whether it is on disk. It is removed again unless a capture names it by the end.
+   */
+  withEarlyFile<Result>(
+    name: string,
+    file: Picture,
+    work: (isStored: Promise<boolean>) => Promise<Result>,
+  ): Promise<Result>;
   /** Removes the files and page texts that a crash left behind. */
   sweep(): Promise<void>;
   idle(): Promise<void>;
@@ -200,6 +209,23 @@ export function createCaptureStore({
       } finally {
         if (!stored) await removeFiles(names);
         names.forEach((name) => filesBeingWritten.delete(name));
+      }
+    },
+
+    async withEarlyFile(name, file, work) {
+      filesBeingWritten.add(name);
+      const isStored = files.keep(file, name).then(
+        () => true,
+        (error: unknown) => {
+          log.error('file not stored', error, { name });
+          return false;
+        },
+      );
+      try {
+        return await work(isStored);
+      } finally {
+        if ((await isStored) && !fileUses.has(name)) await removeFiles([name]);
+        filesBeingWritten.delete(name);
       }
     },
 

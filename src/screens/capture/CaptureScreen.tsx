@@ -20,6 +20,7 @@ import { DraftPages, usePageCount } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { useOpenDraft } from '../shared/useOpenDraft';
+import { useReading } from '../shared/useReading';
 import { Controls } from './Controls';
 import { ImportPdfButton } from './ImportPdfButton';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -45,7 +46,7 @@ function PageCount({ count }: { count: number }): ReactNode {
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
-  const { captures, pages, platform } = useServices();
+  const { captures, pages, platform, recognition } = useServices();
   const ready = useOpenDraft(draft);
   const focused = useIsFocused();
   const { sideways } = useBreakpoints();
@@ -60,6 +61,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [flash, setFlash] = useState(false);
   const [previewing, setPreviewing] = useState(false);
   const [dialog, ask] = useDialog();
+
+  useReading(draft.id, recognition.findText);
 
   const noCamera = status.state === 'denied' || status.state === 'unavailable';
   const retakeId = retakeNumber > 0 ? retake : undefined;

@@ -19,7 +19,10 @@ import { phone } from '../../../test/phone/phone';
 
 const page = () => captures()[0].pages[0];
 const paper = () => sharp(Buffer.from(paperOnTable()));
-const scanned = () => act(() => world.services.pages.settled());
+const scanned = () =>
+  act(() =>
+    world.services.recognition.findText(captures()[0].id).then(world.services.pages.settled),
+  );
 
 async function send() {
   await tap('Done');

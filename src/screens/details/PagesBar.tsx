@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { unreadableWarning } from '../../common/format/unreadable';
@@ -20,6 +20,7 @@ import { useTextScale } from '../../components/useTextScale';
 import type { DraftParams, Navigation } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
+import { useReading } from '../shared/useReading';
 import { useStorageAlert } from '../shared/useStorageAlert';
 
 const words = (): Strings['details'] => strings().details;
@@ -44,15 +45,11 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const stored = useStoredPages(draft.id);
   const unreadableIndex = pageToAskAbout(stored);
   const flaw = stored[unreadableIndex]?.unreadable;
-  // A page's file changes when the scanner finishes it, and only then can it be read.
-  const pageFiles = stored.map(({ localUri, unfinished }) => (unfinished ? '' : localUri)).join();
   const reading = useStore(recognition.running, (ids) => isRead && ids.includes(draft.id));
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });
 
-  useEffect(() => {
-    void recognition.run(draft.id);
-  }, [draft.id, pageFiles, recognition]);
+  useReading(draft.id, recognition.run);
 
   // Under large text the status has a line of its own, which is kept free for it.
   const ownLine = largeText && isRead && [styles.line, { minHeight: STATUS_HEIGHT * textScale }];

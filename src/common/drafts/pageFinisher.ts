@@ -1,0 +1,161 @@
+import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import { withPage, type Capture, type Page } from '../model/capture';
+import { dropOriginal } from '../model/page';
+import { measureText, type PhotoText } from '../scan/photoText';
+import { releaseScan } from '../scan/scanPage';
+import type { CaptureStore, Change } from '../storage/captureStore';
+import { checkScan, reuseText, type Revision } from './checkScan';
+import type { PageScanner, Scan } from './pageScanner';
+import { releaseFiles, replacing } from './pageWriter';
+
+/** iOS draws nothing once the app is left, and a saved document must not wait for its return. */
+const LONGEST_SCAN_WHEN_SAVED_MS = 10_000;
+
+/** A finished page and what it says, so that it need not be read again. */
+export interface FinishedPage {
+  page: Page;
+  text: RecognizedPage;
+}
+
+/** Paper stays the plain, uncut picture until its text has checked what the scanner proposes. */
+export interface PageFinisher {
+  /** Scans a plain page's photo and holds the result. The page is marked if it is unreadable. */
+  propose(id: string, plain: Page, picture: Picture): Promise<void>;
+  /**
+   * Puts the checked, upright scan in the plain page's place, or keeps that page if scanning
+   * fails. It rejects with a `StorageError` only if neither can be stored.
+   */
+  finish(id: string, plain: Page, reading: RecognizedPage): Promise<FinishedPage | undefined>;
+}
+
+function findUnfinished(capture: Capture | undefined, plain: Page): Page | undefined {
+  if (capture?.state !== 'draft' && capture?.state !== 'queued') return undefined;
+  return capture.pages.find((page) => page.unfinished && page.localUri === plain.localUri);
+}
+
+/** The plain page is the photo as the user has turned it. */
+function relateToPhoto(reading: RecognizedPage, plain: Page): PhotoText {
+  const turns = ((reading.turns ?? 0) + (plain.original?.turns ?? 0)) % 4;
+  return { ...measureText(reading, plain), turns: turns as QuarterTurns };
+}
+
+export function createPageFinisher(
+  { clock, files, log }: Platform,
+  captures: CaptureStore,
+  scanner: PageScanner,
+  countPagesLeft: (id: string) => number,
+): PageFinisher {
+  /** By the name of the plain page's file. */
+  const proposals = new Map<string, { id: string; scan: Scan }>();
+
+  function releaseUnneeded(): void {
+    proposals.forEach(({ id, scan }, name) => {
+      if (captures.get(id)?.pages.some((page) => page.unfinished && page.localUri === name)) return;
+      proposals.delete(name);
+      releaseScan(scan);
+    });
+  }
+  captures.state.subscribe(releaseUnneeded);
+
+  const countRoom = (id: string): number => countPagesLeft(id) + 1;
+
+  async function scanStored(id: string, plain: Page, revision?: Revision): Promise<Scan | null> {
+    // A page of storage format 2 has no original yet.
+    const picture = await files.open((plain.original ?? plain).localUri).catch(() => null);
+    if (!picture) return null;
+    const scanning = scanner
+      .scan(picture, { ...revision, paper: true, maxPages: countRoom(id) })
+      .finally(() => picture.release());
+    if (captures.get(id)?.state === 'draft') return scanning;
+    return new Promise((resolve) => {
+      const cancel = clock.after(LONGEST_SCAN_WHEN_SAVED_MS, () => {
+        resolve(null);
+        void scanning.then((late) => late && releaseScan(late));
+      });
+      void scanning.then(resolve).finally(cancel);
+    });
+  }
+
+  async function scanChecked(id: string, plain: Page, text: PhotoText): Promise<Scan | null> {
+    const held = proposals.get(plain.localUri)?.scan;
+    proposals.delete(plain.localUri);
+    const proposed = held ?? (await scanStored(id, plain));
+    if (!proposed) return null;
+    const revision = checkScan(proposed, text, plain.original?.turns);
+    if (!revision && proposed.pages.length <= countRoom(id)) return proposed;
+    releaseScan(proposed);
+    return scanStored(id, plain, revision);
+  }
+
+  const changeIfUnfinished =
+    (plain: Page, change: (capture: Capture, page: Page) => Capture | undefined): Change =>
+    (capture) => {
+      const page = findUnfinished(capture, plain);
+      return page && change(capture, page);
+    };
+
+  /** Gives the first of the new pages, once they are stored. */
+  async function storeScan(capture: Capture, plain: Page, scan: Scan): Promise<Page | undefined> {
+    const made = scanner.pagesOf(capture, scan, plain);
+    const replace = changeIfUnfinished(plain, (latest, page) => {
+      const { keptAnyway, fingerprint = scan.fingerprint } = page;
+      const pages = made.pages.map((part) => ({ ...part, keptAnyway, fingerprint }));
+      return replacing(latest, [page], latest.state === 'draft' ? pages : pages.map(dropOriginal));
+    });
+    const stored = await captures
+      .writeWithFiles(made.files, (all) => {
+        const latest = all.get(capture.id);
+        return latest && replace(latest);
+      })
+      .catch((error: unknown) => log.error('scan not stored', error))
+      .finally(() => releaseFiles(made));
+    return stored?.pages.find(({ id }) => id === plain.id);
+  }
+
+  async function keepPlain(id: string, plain: Page): Promise<Page | undefined> {
+    const stored = await captures.update(
+      id,
+      changeIfUnfinished(plain, (latest, page) => replacing(latest, [page], [dropOriginal(page)])),
+    );
+    return stored?.pages.find((page) => page.id === plain.id);
+  }
+
+  return {
+    async propose(id, plain, picture) {
+      const name = plain.localUri;
+      if (proposals.has(name) || !findUnfinished(captures.get(id), plain)) return;
+      const scan = await scanner.scan(picture, { paper: true, maxPages: countRoom(id) });
+      if (!scan) return;
+      proposals.set(name, { id, scan });
+      const { corners, fingerprint, flaw } = scan;
+      const mark = changeIfUnfinished(plain, (latest, { original }) =>
+        withPage(latest, plain.id, {
+          fingerprint,
+          unreadable: flaw ?? undefined,
+          // Where the corner editor starts.
+          original: original && { ...original, corners },
+        }),
+      );
+      await captures.update(id, mark).catch((error) => log.error('scan not stored', error));
+      releaseUnneeded();
+    },
+
+    async finish(id, read, reading) {
+      const capture = captures.get(id);
+      const plain = findUnfinished(capture, read);
+      if (!capture || !plain) return undefined;
+      const text = relateToPhoto(reading, plain);
+      const scan = await scanChecked(id, plain, text);
+      const isPlain = scan?.pages.length === 1 && !scan.changed && !scan.turns;
+      if (isPlain) releaseScan(scan);
+      const scanned = scan && !isPlain && (await storeScan(capture, plain, scan));
+      if (scanned) {
+        const reused = reuseText(scan, text);
+        return reused && { page: scanned, text: reused };
+      }
+      const page = await keepPlain(id, plain);
+      return page && { page, text: reading };
+    },
+  };
+}
