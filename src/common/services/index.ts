@@ -47,7 +47,7 @@ export function createServices(platform: Platform): Services {
   const pages = createPages(platform, captures, session, settings);
   const drafts = createDrafts(clock, captures, session, pages, platform);
   const pauseMonitor = createPauseMonitor(platform, session, settings);
-  const recognition = createRecognition(platform, captures, session, pauseMonitor);
+  const recognition = createRecognition(platform, captures, session, pauseMonitor, pages);
   const outbox = createOutbox({ platform, captures, pages, session, recognition, pauseMonitor });
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
