@@ -16,6 +16,7 @@ const USUAL_THICKNESS = 0.025;
 const THICKENING = 1.25;
 /** How much wider than the bar a close-up is. */
 const CLOSE_UP_ROOM = 1.2;
+const MOST_ZOOM = 3;
 
 const findMiddle = (from: Point, to: Point): Point => [
   (from[0] + to[0]) / 2,
@@ -23,11 +24,17 @@ const findMiddle = (from: Point, to: Point): Point => [
 ];
 
 /** Over a number that was found, or else across the middle of the page. */
-function placeFirstBar({ widthPx, heightPx, cardBoxes }: Page): Bar {
-  if (cardBoxes?.[0]) {
-    const [a, b, c, d] = scaled(cardBoxes[0], widthPx, heightPx);
+function placeFirstBar({ widthPx, heightPx, cardBoxes = [] }: Page): Bar {
+  const bars = cardBoxes.map((finding): Bar => {
+    const [a, b, c, d] = scaled(finding, widthPx, heightPx);
     return { ends: [findMiddle(a, d), findMiddle(b, c)], thickness: distance(a, d) };
-  }
+  });
+  // A number can be found in several pieces, each of which begins where the one before ends.
+  const lengthen = (bar: Bar, { ends }: Bar): Bar =>
+    distance(bar.ends[1], ends[0]) < 2 * bar.thickness
+      ? { ...bar, ends: [bar.ends[0], ends[1]] }
+      : bar;
+  if (bars.length > 0) return bars.reduce(lengthen);
   const placeEnd = (share: number): Point => [share * widthPx, heightPx / 2];
   const thickness = USUAL_THICKNESS * Math.max(widthPx, heightPx);
   return { ends: [placeEnd(0.25), placeEnd(0.75)], thickness };
@@ -56,7 +63,7 @@ export function PageBlackOut({ page, uri, onBlackOut, onClose }: Props): ReactNo
   }
 
   function toggleCloseUp(): void {
-    const width = CLOSE_UP_ROOM * distance(...bar.ends);
+    const width = Math.max(CLOSE_UP_ROOM * distance(...bar.ends), widthPx / MOST_ZOOM);
     setCloseUp(closeUp ? undefined : { middle: findMiddle(...bar.ends), width });
   }
 

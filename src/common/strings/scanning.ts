@@ -30,7 +30,7 @@ export const scanning = {
   tapToBlackOut: 'Tap the page to black it out.',
   placeBar: 'Black out by hand',
   placeBarCaption: 'Black out',
-  barTitle: 'Drag over the number',
+  barTitle: 'Drag the bar',
   barEnds: ['Start of the bar', 'End of the bar'],
   thinner: 'Thinner',
   thicker: 'Thicker',

@@ -3,6 +3,7 @@ import { pageWithCardNumber, type Capture } from '../../common/model/capture';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { CreditCard } from '../../components/icons';
+import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 
 /** Tells of a card number as soon as it is found. Save then asks what to do about it. */
@@ -12,12 +13,14 @@ export function CardNumberNotice({ draft }: { draft: Capture }): ReactNode {
   const index = pageWithCardNumber(draft);
   const page = draft.pages[index];
   if (!page) return null;
-  return (
-    <Banner
-      tone="failed"
-      glyph={CreditCard}
-      title={page.pdf ? scanning.cardInPdf : scanning.cardOnPage(index + 1)}
-      body={page.pdf || cramped ? undefined : scanning.tapToBlackOut}
-    />
-  );
+  const title = page.pdf ? scanning.cardInPdf : scanning.cardOnPage(index + 1);
+  // On a small phone a banner and the keyboard would leave no room for a field.
+  if (cramped)
+    return (
+      <Text role="alert" variant="label" color="failed" centered>
+        {title}
+      </Text>
+    );
+  const body = page.pdf ? undefined : scanning.tapToBlackOut;
+  return <Banner tone="failed" glyph={CreditCard} title={title} body={body} />;
 }

@@ -116,7 +116,7 @@ export const scanning: Strings['scanning'] = {
   tapToBlackOut: 'Toque la página para tacharlo.',
   placeBar: 'Tachar a mano',
   placeBarCaption: 'Tachar',
-  barTitle: 'Arrastre sobre el número',
+  barTitle: 'Ajuste la barra',
   barEnds: ['Inicio de la barra', 'Final de la barra'],
   thinner: 'Más fina',
   thicker: 'Más gruesa',
