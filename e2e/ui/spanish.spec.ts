@@ -82,7 +82,7 @@ test('a receipt is sent in Spanish from an invitation link', async ({
   await expect(app.heading(/^Página 1 muy/)).toBeVisible();
   await stop('unreadable question');
   await app.tap('Dejarla así');
-  await expect(app.text('Falta Comercio')).toBeVisible();
+  await expect(app.text('Este campo es obligatorio').first()).toBeVisible();
   await app.fill({ Comercio: '4111 1111 1111 1111' });
   await app.waitUntilStored('[number not kept]');
   await page.reload();

@@ -6,6 +6,8 @@ test('the language is chosen before sign-in, and what was typed stays', async ()
   await user.tap('Español');
   await user.tap('Conectar');
   await user.fill({ Usuario: 'driver1' });
+  await user.tap('Iniciar sesión');
+  await user.see('Este campo es obligatorio');
   await user.tap('English');
   expect(await user.field('Username')).toHaveDisplayValue('driver1');
   await user.tap('Español');

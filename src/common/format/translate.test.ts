@@ -52,7 +52,7 @@ test('a stored failure reads in Spanish', () => {
     { label: 'Tax', fault: 'Tax must not exceed the total' },
   ];
   expect(sendProblemText({ code: 'invalidFields', faults })).toContain(
-    'Comercio: Use 100 caracteres o menos. Partida: Falta Partida. Impuesto: El impuesto no puede superar el total.',
+    'Comercio: Use 100 caracteres o menos. Partida: Este campo es obligatorio. Impuesto: El impuesto no puede superar el total.',
   );
   expect(sendProblemText({ code: 'storedText', text: 'The server is busy.' })).toBe(
     'El servidor está ocupado.',

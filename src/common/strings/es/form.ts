@@ -62,7 +62,8 @@ export const field: Strings['field'] = {
 };
 
 export const fieldErrors: Strings['fieldErrors'] = {
-  required: (label) => `Falta ${label}`,
+  // A label would need its article, whose gender the app cannot know.
+  required: () => 'Este campo es obligatorio',
   tooLong: (most) => `Use ${most} caracteres o menos`,
   notMoney: 'Escriba un monto, como 42.50',
   negative: 'El monto no puede ser negativo',
