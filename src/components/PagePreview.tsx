@@ -56,7 +56,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
             key={page.localUri}
             page={page}
             uri={uri}
-            onBlackOut={(bar) => edits.blackOut(page.id, bar)}
+            onBlackOut={(corners) => edits.blackOut(page.id, { corners, localUri: page.localUri })}
             onClose={close}
           />
         ) : (

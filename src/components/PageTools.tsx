@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Crop } from '../common/drafts/pageEdits';
+import type { Crop, PlacedBar } from '../common/drafts/pageEdits';
 import type { Page } from '../common/model/capture';
 import type { DocKind } from '../common/model/docTypes';
 import { KINDS } from '../common/model/kinds';
-import type { PageCorners } from '../common/model/page';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
 import { Banner } from './Banner';
@@ -31,7 +30,7 @@ export interface PageEdits {
   kind: DocKind;
   crop(pageId: string, crop: Crop): Promise<void>;
   /** With no bar, it covers the card numbers that were found. */
-  blackOut(pageId: string, bar?: PageCorners): Promise<void>;
+  blackOut(pageId: string, bar?: PlacedBar): Promise<void>;
   keepAnyway(pageId: string): Promise<void>;
   rotate(pageId: string): Promise<void>;
   move(pageId: string, index: number): Promise<void>;

@@ -36,7 +36,11 @@ async function findNumberOnce() {
     return page().cardCheck;
   }
   const ink = (place) => measureInk(join(rig.device.pagesFolder, page().localUri), place);
-  return { rig, edit, ink };
+  const placeBar = (...bar: Parameters<typeof drawBar>) => ({
+    corners: drawBar(...bar),
+    localUri: page().localUri,
+  });
+  return { rig, page, edit, ink, placeBar };
 }
 
 test('a finding follows its number through crops and turns, though no later reading sees it', async () => {
@@ -64,8 +68,8 @@ test('a finding goes with a crop that leaves it out, and stays while a part show
 });
 
 test('a bar by hand follows its tilt, and ends a finding only if it covers the number', async () => {
-  const { edit, ink } = await findNumberOnce();
-  expect(await edit('blackOut', drawBar([0.1, 0.7], [0.9, 0.9], 0.04))).toBe('found');
+  const { edit, ink, placeBar } = await findNumberOnce();
+  expect(await edit('blackOut', placeBar([0.1, 0.7], [0.9, 0.9], 0.04))).toBe('found');
   const inkAt = (x, y) => ink([x, y, 0.01, 0.01]);
   expect([await inkAt(0.2, 0.72), await inkAt(0.8, 0.87), await inkAt(0.8, 0.72)]).toEqual([
     1, 1, 0,
@@ -73,5 +77,13 @@ test('a bar by hand follows its tilt, and ends a finding only if it covers the n
 
   const [left, top, width, height] = PLACES.number;
   const y = top + height / 2;
-  expect(await edit('blackOut', drawBar([left, y], [left + 0.8 * width, y], 0.05))).toBe('clear');
+  expect(await edit('blackOut', placeBar([left, y], [left + 0.8 * width, y], 0.05))).toBe('clear');
+});
+
+test('a bar that was placed before the page was finished covers nothing', async () => {
+  const { rig, page, placeBar } = await findNumberOnce();
+  const before = page();
+  const bar = { ...placeBar([0.1, 0.5], [0.9, 0.5], 0.05), localUri: 'plain.jpg' };
+  expect(await rig.app.pages.blackOut(draft, before.id, bar)).toEqual([{ code: 'editFailed' }]);
+  expect(page()).toEqual(before);
 });

@@ -19,6 +19,11 @@ import { originalFrom, type PageScanner } from './pageScanner';
 import { newPages, replacing, writeDraft } from './pageWriter';
 
 export type Crop = 'original' | Corners;
+/** A bar, and the file that it was placed on. A page that is finished meanwhile has another. */
+export interface PlacedBar {
+  corners: Corners;
+  localUri: string;
+}
 type Outcome = 'done' | 'missing' | 'editFailed';
 
 /** Each puts new pages, with new ids, in the old one's place, or rejects with a `StorageError`. */
@@ -26,7 +31,7 @@ export interface PageEdits {
   rotate(draft: Capture, page: Page): Promise<Outcome>;
   crop(draft: Capture, page: Page, crop: Crop, pagesLeft: number): Promise<Outcome>;
   /** With no bar, it covers the card numbers that were found. */
-  blackOut(draft: Capture, page: Page, bar?: Corners): Promise<Outcome>;
+  blackOut(draft: Capture, page: Page, bar?: PlacedBar): Promise<Outcome>;
 }
 
 const PLAIN_TURN_QUALITY = 0.7;
@@ -134,7 +139,8 @@ export function createPageEdits(
 
     blackOut: (draft, page, bar) =>
       withFile(page.localUri, async (picture) => {
-        const bars = bar ? [bar] : listFindings(page);
+        if (bar && bar.localUri !== page.localUri) return 'editFailed';
+        const bars = bar ? [bar.corners] : listFindings(page);
         const blackBoxes = bars.flatMap((it) => sliceBar(it, page.widthPx, page.heightPx));
         if (blackBoxes.length === 0) return 'editFailed';
         const edit = { thumbnail: THUMBNAIL_SIZE, blackBoxes };

@@ -11,7 +11,7 @@ import type { DocKind } from '../model/docTypes';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
 import { pageIdsOf, type Capture, type Page } from '../model/capture';
 import { KINDS } from '../model/kinds';
-import { holdsPdf, partsOf, unread, type PageCorners } from '../model/page';
+import { holdsPdf, partsOf, unread } from '../model/page';
 import { WHOLE } from '../scan/geometry';
 import { isLongPicture, PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import {
@@ -20,7 +20,7 @@ import {
   forgetOriginal,
   nameIncomingFile,
 } from './originals';
-import { createPageEdits, type Crop, type PageEdits } from './pageEdits';
+import { createPageEdits, type Crop, type PageEdits, type PlacedBar } from './pageEdits';
 import { createPageFinisher, type PageFinisher } from './pageFinisher';
 import { createPageScanner } from './pageScanner';
 import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
@@ -65,7 +65,7 @@ export interface Pages {
   /** Makes paper's page anew from its original, as taken or within these corners. */
   crop(draft: DraftRef, pageId: string, crop: Crop): Promise<PageProblem[]>;
   /** Covers `bar`, or else the card numbers found, and removes every earlier copy of the page. */
-  blackOut(draft: DraftRef, pageId: string, bar?: PageCorners): Promise<PageProblem[]>;
+  blackOut(draft: DraftRef, pageId: string, bar?: PlacedBar): Promise<PageProblem[]>;
   /** Scans the pages that a kill left unfinished. */
   resume(draft: DraftRef): Promise<void>;
   finish: PageFinisher['finish'];
