@@ -14,7 +14,6 @@ import { consoleLog, type Log } from './log';
 import { healthCheck } from './maintenance/health';
 import { Retention } from './maintenance/retention';
 import { FinishedWork } from './recovery/finishedWork';
-import { refuseIfDatabaseBehind } from './recovery/journalComparison';
 import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
@@ -80,7 +79,7 @@ async function assemble(
   };
   const core = createCore(parts);
   onStop(() => core.office.stop());
-  await refuseIfDatabaseBehind(parts, data);
+  await core.journalWriter.open(data);
   await reconcilePagesAtStart(parts, data);
   await parts.pageFiles.clearPartial();
   new FinishedWork(db, data).applyToAll({ undelivered: true });

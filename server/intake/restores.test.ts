@@ -96,6 +96,7 @@ test('a start writes the lines of the journal that a crash left out, and no othe
   expect(leftOut).toMatchObject({ pageTexts });
   journal.splice(1, 1);
   server.restart();
+  await server.core.journalWriter.open();
   await server.core.journalWriter.saveProgress();
   expect(journal).toEqual([first, last, leftOut]);
 });

@@ -109,7 +109,7 @@ async function checkPages(
 async function checkJournal(db: Database, data: DataFolder, found: Findings): Promise<void> {
   const through = readJournaledThrough(db);
   const store = { db, pageFiles: pageFilesIn(data.pages, systemClock) };
-  const { journaled } = await refuseIfDatabaseBehind(store, data, 0);
+  const journaled = await refuseIfDatabaseBehind(store, data, 0);
   const present = [...journaled].filter((sequence) => sequence <= through).length;
   const lacking = db.count('documents WHERE sequence <= ?', through) - present;
   if (lacking === 0) return;

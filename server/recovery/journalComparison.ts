@@ -8,13 +8,6 @@ import { DAY_MS } from '../utils/time';
 
 export type Store = Pick<CoreParts, 'db' | 'pageFiles'>;
 
-interface Comparison {
-  /** How many documents are in the journal and not in the database. */
-  lost: number;
-  /** The sequences of those that are in both. */
-  journaled: Set<number>;
-}
-
 export function findSequence(db: Database, { record }: JournalEntry): number | undefined {
   const { serverDocId, userId, clientRequestId } = record;
   const sql = 'SELECT sequence FROM documents WHERE id = ? OR (userId = ? AND requestId = ?)';
@@ -29,11 +22,15 @@ export function storeJournaledThrough(db: Database, sequence: number): void {
   db.run('UPDATE server SET journaledThrough = ?1 WHERE journaledThrough <> ?1', sequence);
 }
 
-/** Reads the journal from the arrival of the document `fromSequence`, or all of it for 0. */
-export async function compareJournal(
+/**
+ * Throws if the journal has documents that the database lacks. Reads it from the arrival of the
+ * document `fromSequence`, or all of it for 0, and returns the sequences of the documents in it.
+ */
+export async function refuseIfDatabaseBehind(
   { db, pageFiles }: Store,
-  fromSequence: number,
-): Promise<Comparison> {
+  data: DataFolder,
+  fromSequence = readJournaledThrough(db),
+): Promise<Set<number>> {
   const sql = 'SELECT min(receivedAt) AS at FROM documents WHERE sequence >= ?';
   const since = fromSequence && db.get<{ at: number | null }>(sql, fromSequence)?.at;
   const lost = new Set<string>();
@@ -44,18 +41,8 @@ export async function compareJournal(
     if (sequence) journaled.add(sequence);
     else lost.add(entry.record.serverDocId);
   }
-  return { lost: lost.size, journaled };
-}
-
-/** Throws if the journal beside the pages has documents that the database lacks. */
-export async function refuseIfDatabaseBehind(
-  store: Store,
-  data: DataFolder,
-  fromSequence = readJournaledThrough(store.db),
-): Promise<Comparison> {
-  const comparison = await compareJournal(store, fromSequence);
-  if (comparison.lost === 0) return comparison;
+  if (lost.size === 0) return journaled;
   throw new AdminError(
-    `The database ${data.database} is older than the pages beside it: it lacks acknowledged documents (${comparison.lost}). No page was deleted. Put the newer server.db back, or run the recover command, which adds them to this one.`,
+    `The database ${data.database} is older than the pages beside it: it lacks acknowledged documents (${lost.size}). No page was deleted. Put the newer server.db back, or run the recover command, which adds them to this one.`,
   );
 }

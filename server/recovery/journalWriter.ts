@@ -1,9 +1,10 @@
+import type { DataFolder } from '../dataFolder';
 import { lastSequence } from '../delivery/deliveries';
 import { loadJournalEntry } from '../intake/documentRows';
 import { coalesce } from '../utils/coalesce';
 import {
-  compareJournal,
   readJournaledThrough,
+  refuseIfDatabaseBehind,
   storeJournaledThrough,
   type Store,
 } from './journalComparison';
@@ -17,12 +18,16 @@ const DOCUMENTS_AT_ONCE = 200;
 export class JournalWriter {
   private journaledThrough: number;
   /** Those of the later documents that an earlier run has written. */
-  private writtenEarlier: Set<number> | undefined;
+  private writtenEarlier = new Set<number>();
   private readonly catchUp = coalesce(() => this.appendNewDocuments());
 
   constructor(private readonly store: Store) {
     this.journaledThrough = readJournaledThrough(store.db);
-    if (this.journaledThrough === lastSequence(store.db)) this.writtenEarlier = new Set();
+  }
+
+  /** Call it before serving. Throws if the journal has documents that the database lacks. */
+  async open(data: DataFolder): Promise<void> {
+    this.writtenEarlier = await refuseIfDatabaseBehind(this.store, data);
   }
 
   /** Settles once the journal on disk has this document. */
@@ -39,16 +44,14 @@ export class JournalWriter {
 
   private async appendNewDocuments(): Promise<void> {
     const { db, pageFiles } = this.store;
-    this.writtenEarlier ??= (await compareJournal(this.store, this.journaledThrough)).journaled;
-    const written = this.writtenEarlier;
     const sql = `SELECT sequence FROM documents WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
     for (const last = lastSequence(db); this.journaledThrough < last;) {
       const batch = db.all<{ sequence: number }>(sql, this.journaledThrough);
-      const lacking = batch.filter(({ sequence }) => !written.has(sequence));
+      const lacking = batch.filter(({ sequence }) => !this.writtenEarlier.has(sequence));
       const entries = lacking.map(({ sequence }) => loadJournalEntry(db, sequence));
       if (entries.length > 0) await pageFiles.journal.append(entries);
       this.journaledThrough = batch.at(-1)?.sequence ?? last;
     }
-    written.clear();
+    this.writtenEarlier.clear();
   }
 }

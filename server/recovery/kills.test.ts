@@ -137,16 +137,17 @@ async function killAtSeededSteps({ prepare, args, verify }) {
 /** Serves the folder: it must have every document and needed page, and deliver only what waited. */
 async function expectServedOnce(data) {
   const server = await startTestServer({ dataDir: data.root });
+  const db = new Database(data.database);
   try {
+    expect(db.count('documents')).toBe(1 + OLD + YOUNG);
+    expect(db.count('deliveries')).toBeLessThanOrEqual(WAITING.length);
     const delivered = (await server.delivered()).map(({ index }) => index.serverDocId);
     expect(delivered.sort()).toEqual(WAITING.map(idAt));
     await server.advanceClock(0);
   } finally {
+    db.close();
     await server.stop();
   }
-  const db = new Database(data.database);
-  expect(db.count('documents')).toBe(1 + OLD + YOUNG);
-  db.close();
   expect(await findFaults(data, false)).toEqual([]);
 }
 
