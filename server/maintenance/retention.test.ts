@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,10 +8,11 @@ import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { PageChecks } from '../intake/pageChecks';
 import { recover } from '../recovery/recover';
 import { Database } from '../store/database';
-import { invoice, testJpeg } from '../testing';
+import { createMemoryServer, invoice, testJpeg } from '../testing';
 import { findFaults } from '../testing/faults';
 import { DAY_MS } from '../utils/time';
 import { backUp } from './backup';
+import { Retention } from './retention';
 
 const t = serverForEachTest();
 const share = () => path.join(t.server.data.root, 'share');
@@ -78,6 +80,33 @@ test('removed pages are no fault to phones, check, redeliver, backup or recover'
     expect(await recover(t.server.data)).toMatchObject({ documents: 1, undelivered: 0 });
     expect(await faults()).toEqual([]);
   });
+});
+
+test('on a full disk, due pages go until there is room to say so, and a failed run is soon repeated', async () => {
+  const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+  const { addUser, close, configure, core, pagesFolder, parts } = createMemoryServer({ clock });
+  const user = await addUser('driver1');
+  for (let at = 0; at < 250; at++) {
+    const { uploadedRef } = await core.uploads.put(user, randomUUID(), [testJpeg('x')]);
+    await core.documents.create(user, invoice([uploadedRef]));
+  }
+  parts.db.run('DELETE FROM deliveries WHERE sequence > 1');
+  configure((config) => (config.keepPagesDays = 5));
+  clock.ahead = 6 * DAY_MS;
+  const retention = new Retention(parts, t.server.data);
+  const full = Object.assign(new Error('full'), { code: 'SQLITE_FULL' });
+  const write = jest.spyOn(parts.db, 'write').mockRejectedValue(full);
+
+  await expect(retention.run()).rejects.toBe(full);
+  expect(pagesFolder.files.size).toBe(1);
+  expect(retention.isDue()).toBe(false);
+  clock.ahead += 60_000;
+  expect(retention.isDue()).toBe(true);
+  write.mockRestore();
+  await retention.run();
+  expect(parts.db.count('removedPages')).toBe(249);
+  expect(parts.db.count('pages')).toBe(1);
+  close();
 });
 
 describe('pages that are removed while a command goes through them', () => {
