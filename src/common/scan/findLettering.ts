@@ -14,7 +14,7 @@ const LEAST_CONTRAST = 0.1;
 const BLANK_SHARE = 0.25;
 /** Of its contrast, how much a letter varies in its plainest direction. A line varies less. */
 const LEAST_VARIATION = 0.09;
-/** In cells, the size of the smallest word. */
+/** In cells, the size of the smallest word. A lone digit has less, and counts if it is crisp. */
 const LEAST_CELLS = 4;
 /** What most words reach, and few glints or knots on a table: size, variation, and a smooth ground. */
 const WORD = { cells: 8, variation: 0.17, grain: 0.13 };
@@ -89,7 +89,7 @@ export function findLettering({ brightness, darkest, lightest }: Survey): Letter
     const cells = [first];
     tones[first] = 0;
     flood(darkest, cells, (at) => tones[at] === tone && !(tones[at] = 0));
-    if (cells.length < LEAST_CELLS) continue;
+    if (cells.length < 2) continue;
     const blanks = cells.map((at) => grounds[at]!);
     // A long line of print is judged by part of its cells, which saves time.
     const judged = cells.slice(0, MOST_JUDGED);
@@ -97,6 +97,8 @@ export function findLettering({ brightness, darkest, lightest }: Survey): Letter
     const variation = average(judged, measureVariation) / contrast;
     if (variation < LEAST_VARIATION) continue;
     const grain = average(blanks, measureRange) / contrast;
+    const isCrisp = variation >= WORD.variation && grain <= HEADING.grain;
+    if (cells.length < LEAST_CELLS && !isCrisp) continue;
     const isWordLike =
       cells.length >= WORD.cells &&
       grain <= WORD.grain &&

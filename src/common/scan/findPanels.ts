@@ -16,6 +16,10 @@ const LEAST_CONTRAST = 0.08;
 /** Shares of the photo. A smaller ground is a gap in a pattern, and a larger one takes in the table. */
 const SMALLEST_PANEL = 0.004;
 const LARGEST_PANEL = 0.25;
+/** Of a ground's print, the share that is light if the ground is to keep its colour. */
+const LIGHT_SHARE = 0.2;
+/** A thin bar has at most this share of the light that the survey gives its ground. */
+const BAR_SHARE = 0.8;
 
 /** What holds print besides the plain paper: bands, side panels, notes, and paper in deep shade. */
 export interface Panels {
@@ -27,10 +31,11 @@ export interface Panels {
   tinted: Uint8Array;
   /** By cell, 1 on a ground of light print, which must not be. */
   reversed: Uint8Array;
-  hasLightPrint: boolean;
   /** The brightness of the lightest such print, and of the darkest ground under it. */
   lightest: number;
   darkest: number;
+  /** Whether the paper has light words beyond doubt. */
+  hasLightPrint: boolean;
 }
 
 /** A stretch of one even colour, and the print on it. */
@@ -89,14 +94,27 @@ function gatherCells(lettering: Lettering[]): number[] {
   return lettering.flatMap(({ cells }) => cells);
 }
 
+function reachesFrame({ cells }: Ground, { width, data }: Plane): boolean {
+  return cells.some((at) => at < width || at >= data.length - width || (at + 1) % width < 2);
+}
+
 /** A ground that the frame does not cut needs only a trace of print. Any other needs a plain word. */
-function isPrinted({ cells, lettering }: Ground, { mask, level }: Paper): boolean {
-  const { width, data } = mask;
-  const isOnFrame = (at: number): boolean =>
-    at < width || at >= data.length - width || (at + 1) % width < 2;
-  const clear = lettering.filter(({ contrast }) => contrast >= LEAST_CONTRAST * level);
+function isPrinted(ground: Ground, { mask, level }: Paper): boolean {
+  const clear = ground.lettering.filter(({ contrast }) => contrast >= LEAST_CONTRAST * level);
   if (clear.some(({ isWordLike }) => isWordLike)) return true;
-  return clear.length > 0 && cells.length >= SMALLEST_PANEL * data.length && !cells.some(isOnFrame);
+  const isWide = ground.cells.length >= SMALLEST_PANEL * mask.data.length;
+  return clear.length > 0 && isWide && !reachesFrame(ground, mask);
+}
+
+/** The survey takes a thin bar for ink, so it is lit by the paper round it, as it should be. */
+function isOnBar(
+  { grounds }: Lettering,
+  { lightest, groundBrightness }: Survey,
+  { mask }: Paper,
+): boolean {
+  return grounds.every(
+    (at) => mask.data[at] && lightest.data[at]! < BAR_SHARE * groundBrightness.data[at]!,
+  );
 }
 
 /** Follows each ground that holds print out to its edge. */
@@ -106,26 +124,30 @@ export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]):
   const [kept, writing, tinted, reversed] = [blank(), blank(), blank(), blank()];
   const isPlain = ({ isLight, grounds }: Lettering): boolean =>
     !isLight && grounds.every((at) => onPaper[at]);
+  const gatherLight = (words: Lettering[]): number[] =>
+    gatherCells(words.filter((word) => word.isLight && !isOnBar(word, found, paper)));
   const plain = lettering.filter(isPlain);
   const printed: Lettering[] = [];
+  let hasLightPrint = false;
   for (const ground of findGrounds(
     found,
     lettering.filter((word) => !isPlain(word)),
   )) {
     const own = new Set(ground.cells);
     const words = [...ground.lettering, ...plain.filter(({ grounds }) => own.has(grounds[0]!))];
-    const isReversed =
-      2 * gatherCells(words.filter(({ isLight }) => isLight)).length > gatherCells(words).length;
+    const isReversed = gatherLight(words).length > LIGHT_SHARE * gatherCells(words).length;
     if (isReversed) mark(reversed, ground.cells);
     if (!isPrinted(ground, paper)) continue;
     printed.push(...ground.lettering);
     if (!isReversed) mark(tinted, ground.cells);
     if (ground.cells.length <= LARGEST_PANEL * onPaper.length) mark(kept, ground.cells);
+    hasLightPrint ||=
+      words.some((word) => word.isLight && word.isWordLike) && !reachesFrame(ground, kept);
   }
   mark(writing, gatherCells([...printed, ...plain.filter(({ isWordLike }) => isWordLike)]));
   mark(kept, widen(kept, gatherCells(printed), MARGIN));
 
-  const light = gatherCells(lettering.filter(({ isLight }) => isLight));
+  const light = gatherLight(lettering);
   mark(reversed, widen(reversed, light, 1));
   const under = printed.filter(({ isLight }) => isLight).flatMap(({ grounds }) => grounds);
   return {
@@ -133,8 +155,8 @@ export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]):
     writing,
     tinted: tinted.data,
     reversed: (light.length > 0 ? closed(reversed, MARGIN) : reversed).data,
-    hasLightPrint: under.length > 0,
     lightest: light.reduce((most, at) => max(most, found.lightest.data[at]!), 0),
     darkest: under.reduce((least, at) => min(least, found.darkest.data[at]!), 255),
+    hasLightPrint,
   };
 }

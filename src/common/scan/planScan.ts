@@ -104,7 +104,9 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   const panels = findPanels(found, paper, lettering);
   const corners = dragged ?? outlineOf(paper, panels, rowDirectionOf(found, paper));
   return plan(null, corners, {
-    usefulScale: usefulScale(photo, found, paper, corners, size),
+    // Only the height of dark, upright print is measured.
+    usefulScale:
+      panels.hasLightPrint || turns % 2 ? 1 : usefulScale(photo, found, paper, corners, size),
     hasLightPrint: panels.hasLightPrint,
     lighting: isNegative ? null : evenLighting(found, paper, panels, patches),
   });
