@@ -2,7 +2,7 @@ import { flood } from './planes';
 import { leastVariation, type Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
-const { abs, floor, max, min } = Math;
+const { abs, ceil, floor, max, min } = Math;
 
 /** In cells, how far from a letter its blank ground is looked for. */
 const REACH = 6;
@@ -92,7 +92,7 @@ export function findLettering({ brightness, darkest, lightest }: Survey): Letter
     if (cells.length < 2) continue;
     const blanks = cells.map((at) => grounds[at]!);
     // A long line of print is judged by part of its cells, which saves time.
-    const judged = cells.slice(0, MOST_JUDGED);
+    const judged = cells.filter((_, at) => at % ceil(cells.length / MOST_JUDGED) === 0);
     const contrast = average(judged, measureRange);
     const variation = average(judged, measureVariation) / contrast;
     if (variation < LEAST_VARIATION) continue;

@@ -1,5 +1,6 @@
 import type { Lettering } from './findLettering';
 import type { Paper } from './findPaper';
+import { clustered } from './findWriting';
 import { closed, flood, newPlane, type Plane } from './planes';
 import type { Survey } from './survey';
 
@@ -20,6 +21,9 @@ const LARGEST_PANEL = 0.25;
 const LIGHT_SHARE = 0.2;
 /** A thin bar has at most this share of the light that the survey gives its ground. */
 const BAR_SHARE = 0.8;
+/** Light print is at least this much brighter than its ground, and marked this much, in 255ths. */
+const LEAST_GLOW = 1.2;
+const LEAST_MARK = 8;
 
 /** What holds print besides the plain paper: bands, side panels, notes, and paper in deep shade. */
 export interface Panels {
@@ -117,6 +121,23 @@ function isOnBar(
   );
 }
 
+/** The cells of light print that is too crowded to have blank ground round it, and would be whitened. */
+function findCrowdedLight(
+  { marks, lightest, groundBrightness }: Survey,
+  { mask, shaded }: Paper,
+): number[] {
+  const isLight = clustered(
+    mask,
+    (at) =>
+      marks.data[at]! >= LEAST_MARK &&
+      lightest.data[at]! > LEAST_GLOW * groundBrightness.data[at]! &&
+      mask.data[at]! + shaded[at]! > 0,
+  );
+  const cells: number[] = [];
+  for (let at = isLight.indexOf(1); at >= 0; at = isLight.indexOf(1, at + 1)) cells.push(at);
+  return cells;
+}
+
 /** Follows each ground that holds print out to its edge. */
 export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]): Panels {
   const { width, height, data: onPaper } = paper.mask;
@@ -147,7 +168,7 @@ export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]):
   mark(writing, gatherCells([...printed, ...plain.filter(({ isWordLike }) => isWordLike)]));
   mark(kept, widen(kept, gatherCells(printed), MARGIN));
 
-  const light = gatherLight(lettering);
+  const light = [...gatherLight(lettering), ...findCrowdedLight(found, paper)];
   mark(reversed, widen(reversed, light, 1));
   const under = printed.filter(({ isLight }) => isLight).flatMap(({ grounds }) => grounds);
   return {
