@@ -22,9 +22,13 @@ body {
 /* Over the title, so that it hides neither Back, a list's first row nor the main action. Taps go through it. */
 #snackbar {
   position: fixed;
-  inset: calc(env(safe-area-inset-top) + 4px) 8px auto 48px;
+  inset: calc(env(safe-area-inset-top) + 4px) 8px auto;
   z-index: 10000;
   pointer-events: none;
+}
+
+body:has([data-testid='bar-with-exit']) #snackbar {
+  left: 48px;
 }
 
 #snackbar p {

@@ -5,6 +5,9 @@ import { radius, size, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { Text } from './Text';
 
+/** A longer name is set smaller, on two lines. */
+const LETTERS_ON_A_LINE = 22;
+
 interface Props {
   entry: ListEntry;
   suggested?: boolean;
@@ -13,9 +16,12 @@ interface Props {
 /** Lies inside an input that holds a list's code, and names the entry. A tap goes through to the input. */
 export function EntryCover({ entry, suggested }: Props): ReactNode {
   const styles = useStyles();
+  const isLong = (entry.label ?? '').length > LETTERS_ON_A_LINE;
   return (
     <View style={[styles.cover, suggested && styles.suggested]}>
-      <Text numberOfLines={2}>{entry.label}</Text>
+      <Text variant={isLong ? 'secondary' : 'body'} numberOfLines={2}>
+        {entry.label}
+      </Text>
       <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.code}>
         {entry.value}
       </Text>

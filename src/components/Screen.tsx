@@ -45,7 +45,11 @@ export function Screen({ title, onBack, onClose, tools, footer, children }: Prop
     <View style={[styles.screen, safe]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <View style={[styles.column, styles.bar, (onBack ?? onClose) && styles.barWithExit]}>
+          <View
+            // A browser's snackbar keeps clear of the exit by this id.
+            testID={(onBack ?? onClose) && 'bar-with-exit'}
+            style={[styles.column, styles.bar, (onBack ?? onClose) && styles.barWithExit]}
+          >
             {onBack && <IconButton glyph={ChevronLeft} label={strings().back} onPress={onBack} />}
             {onClose && <IconButton glyph={X} label={strings().close} onPress={onClose} />}
             <Text

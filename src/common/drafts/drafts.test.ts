@@ -1,5 +1,6 @@
 import { newRig } from '../../../test/faults/rig';
 import { fieldErrorText } from '../format/fieldError';
+import { summarize } from '../format/summary';
 
 const CARD = '4111 1111 1111 1111';
 
@@ -14,6 +15,15 @@ test('a draft saves itself as the user types, and stays a draft while it is inva
     ['date', 'merchant', 'tax', 'jobNumber'],
   ]);
   expect(rig.item(id)).toMatchObject({ state: 'draft', fieldValues: { total: '5', tax: '10' } });
+});
+
+test('a draft is listed under the name of its job', async () => {
+  const rig = await newRig();
+  await rig.server.setList('jobs', 'Job Number,Job Name\n2401,North Yard');
+  await rig.signIn();
+  const id = await rig.draft();
+  await rig.app.drafts.settleField(id, rig.field('job_photo', 'jobNumber'), '2401');
+  expect(summarize(rig.item(id)).title).toBe('North Yard (Job 2401)');
 });
 
 /** Types key by key, as the form does. `after` is the text beyond the caret. */

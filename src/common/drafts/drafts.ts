@@ -7,6 +7,7 @@ import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
 import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
+import { findLabelledEntries } from '../model/listValues';
 import { changesNothing } from '../model/correction';
 import { dropSpentOriginals, pageToAskAbout } from '../model/page';
 import {
@@ -83,19 +84,6 @@ function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number
   return markTouched(draft, [key], { [key]: storable });
 }
 
-/** So that lists can name a value without loading its pick list. */
-function labelledEntries(
-  fields: FieldDef[],
-  values: FieldValues,
-  lists: Lists,
-): Capture['listEntries'] {
-  const entries = fields.flatMap(({ key, list = '' }) => {
-    const entry = lists[list]?.find(({ value }) => value === values[key]);
-    return entry?.label ? [[key, entry] as const] : [];
-  });
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
-}
-
 export function createDrafts(
   clock: Clock,
   captures: CaptureStore,
@@ -104,6 +92,16 @@ export function createDrafts(
   storage: LearningStorage,
 ): Drafts {
   const edit = (id: string, change: Change): Promise<void> => updateDraft(captures, id, change);
+
+  /** So that the Outbox names a draft's job or vendor. It is a write of its own, since lists load slowly. */
+  async function nameListValue(id: string, field: FieldDef): Promise<void> {
+    const lists = await session.lists().catch(() => ({}));
+    await edit(id, (draft) => {
+      const found = findLabelledEntries([field], draft.fieldValues, lists);
+      const isNew = found && found[field.key]?.value !== draft.listEntries?.[field.key]?.value;
+      return isNew ? { ...draft, listEntries: { ...draft.listEntries, ...found } } : undefined;
+    });
+  }
 
   function trySave(stored: Capture, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
     const { account } = session.state.getState();
@@ -145,7 +143,7 @@ export function createDrafts(
       pages: dropSpentOriginals(draft),
       letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
-      listEntries: labelledEntries(docType.fields, values, lists),
+      listEntries: findLabelledEntries(docType.fields, values, lists),
     };
     return [{ outcome: 'saved' }, queue(finished, values, routing)];
   }
@@ -154,14 +152,16 @@ export function createDrafts(
     typeField: (id, field, text, caret = text.length) =>
       edit(id, (draft) => withTyped(draft, field, text, caret)),
 
-    settleField: (id, field, text, answer) =>
-      edit(id, (draft) => {
+    async settleField(id, field, text, answer) {
+      await edit(id, (draft) => {
         const { key } = field;
         if (text === (draft.fieldValues[key] ?? '')) return undefined;
         return answer?.notACard
           ? markTouched(draft, [key], { [key]: text })
           : withTyped(draft, field, text);
-      }),
+      });
+      if (field.list !== undefined) await nameListValue(id, field);
+    },
 
     setRefund: (id, refund) =>
       edit(id, (draft) => ({

@@ -3,6 +3,7 @@ import type { FieldDef, FieldValues } from '../model/docTypes';
 import type { Capture } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { learnedValue, type LearnedName } from '../model/learnedNames';
+import { findLabelledEntries } from '../model/listValues';
 import { validate, type Lists } from '../model/validation';
 import { findDifferences, rememberReading, writeRefund } from './differences';
 
@@ -54,6 +55,7 @@ export function withSuggestions(
     },
     fieldValues: { ...draft.fieldValues, ...values },
     suggestedKeys: Object.keys(values),
+    listEntries: findLabelledEntries(fields, { ...draft.fieldValues, ...values }, lists),
     ...(suggestsRefund && { refund: true, refundSuggested: true }),
     readValues,
     letterhead,

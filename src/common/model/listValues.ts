@@ -1,6 +1,7 @@
-import type { FieldDef, ListEntry } from './docTypes';
+import type { FieldDef, FieldValues, ListEntry } from './docTypes';
 import { KINDS } from './kinds';
 import type { ListSearch } from './pickListSearch';
+import type { Lists } from './validation';
 
 const BUSINESS_FIELDS = Object.values(KINDS).map(({ business }) => business);
 
@@ -23,4 +24,17 @@ export function findMeantEntry(
 /** Its name first, which is what people know it by. `code` may be the value with its wording. */
 export function nameEntry({ value, label }: ListEntry, code = value): string {
   return label ? `${label} (${code})` : code;
+}
+
+/** So that lists can name a value without loading its pick list. */
+export function findLabelledEntries(
+  fields: readonly FieldDef[],
+  values: FieldValues,
+  lists: Lists,
+): Record<string, ListEntry> | undefined {
+  const entries = fields.flatMap(({ key, list = '' }) => {
+    const entry = lists[list]?.find(({ value }) => value === values[key]);
+    return entry?.label ? [[key, entry] as const] : [];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }

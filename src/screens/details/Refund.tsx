@@ -29,10 +29,10 @@ export function RefundTool({ draft, onChange }: SwitchProps): ReactNode {
       onPress={() => onChange(!checked)}
       style={styles.tool}
     >
-      <Text variant="label" color={draft?.refundSuggested ? 'waiting' : 'text'}>
+      <SwitchMark checked={checked} />
+      <Text variant="caption" color={draft?.refundSuggested ? 'waiting' : 'text'}>
         {words().label}
       </Text>
-      <SwitchMark checked={checked} />
     </Tappable>
   );
 }
@@ -74,5 +74,5 @@ export function RefundNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.s },
+  tool: { alignItems: 'center', paddingTop: space.xs, paddingHorizontal: space.s },
 });
