@@ -29,7 +29,7 @@ export const pictureRoutes: Routes = (scope, { office }) => {
     return reply.type('image/jpeg').send(await pictureOf(file));
   }
 
-  // The browser's own viewer shows it. The sandbox keeps a stranger's file out of our origin.
+  // For web/officePdf.ts. The sandbox keeps a stranger's file out of our origin, if it is opened.
   scope.get('/documents/:id/imported', async (request, reply) => {
     const { pageFiles, pagesRemoved } = await documentIn(office, request);
     const file = pageFiles.find(pdfPageCountOf);
@@ -37,8 +37,7 @@ export const pictureRoutes: Routes = (scope, { office }) => {
     const pdf = await read(file);
     return reply
       .type('application/pdf')
-      .header('content-security-policy', "default-src 'none'; sandbox; frame-ancestors 'self'")
-      .header('x-frame-options', 'SAMEORIGIN')
+      .header('content-security-policy', "default-src 'none'; sandbox")
       .send(pdf);
   });
   scope.get('/documents/:id/pages/:number', (request, reply) => sendPage(request, reply, read));

@@ -99,7 +99,6 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     >
       <Content ref={scroller}>
         <Intro glyph={Lock} title={words.title} body={words.intro} action={otherLanguage} />
-        <InstallBanner next={strings().homeScreen.invited} />
         <Group>
           <Row glyph={UserRound} title={username} />
           <Row
@@ -121,6 +120,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
           {newPassword.fields}
         </View>
         <SignInOutcome problem={problem} scroller={scroller} />
+        <InstallBanner next={strings().homeScreen.invited} />
         <Button compact look="plain" label={strings().cancel} onPress={close} />
       </Content>
       {dialog}

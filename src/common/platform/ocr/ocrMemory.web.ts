@@ -1,4 +1,4 @@
-/** 256 MB, in WebAssembly's pages. With less, the engine would fail on an ordinary photo. */
+/** 256 MB, in WebAssembly's pages. An ordinary receipt takes about 150 MB, and small print 370. */
 const FEWEST_PAGES = 4096;
 
 function createLargestMemory(
