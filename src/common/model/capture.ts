@@ -33,7 +33,7 @@ const versionSchema = z.object({
   refund: z.optional(z.boolean()),
   /** `refund` comes from the paper, and the user has neither changed nor confirmed it. */
   refundSuggested: z.optional(z.boolean()),
-  /** By field, the labelled list entry that its value was at Save. */
+  /** By field, the labelled list entry that its value last was. */
   listEntries: z.optional(z.record(z.string(), listEntrySchema)),
   /** What was read from the pages, whatever the user made of it. Duplicates are found by it. */
   readValues: z.optional(z.record(z.string(), z.string())),
