@@ -23,6 +23,8 @@ export type ReadResult = PictureResult | RecognizedPage[];
 export interface PageReader {
   /** Resolves with the reason why no page can be read, if there is one. */
   prepare(): Promise<'notNow' | 'engineFailed' | undefined>;
+  /** It never rejects: the next reading meets the same fault, and reports it. */
+  warmUp(): Promise<void>;
   /** A page that the user waits for goes before those that only an upload waits for. */
   read(page: Page, options: { userWaits: boolean }): Promise<ReadResult>;
   cancelDownload: Cancel;
@@ -84,6 +86,10 @@ export function createPageReader(
 
   return {
     prepare,
+    async warmUp() {
+      if (!ocr.warmUp || (await prepare())) return;
+      await ocr.warmUp().catch((error: unknown) => log.error('ocr.warmUp', error));
+    },
     cancelDownload: () => download?.abort(),
     async read(page, { userWaits }) {
       const readPicture: ReadPicture = async (open) =>

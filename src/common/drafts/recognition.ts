@@ -35,6 +35,8 @@ export interface Recognition {
   run(id: string): Promise<void>;
   /** The same from the shutter on, without suggestions. A later `run` uses its text. */
   findText(id: string): Promise<void>;
+  /** Starts the engine while the user aims at paper. */
+  warmUp(): Promise<void>;
 }
 
 type Task = 'findText' | 'suggest';
@@ -211,6 +213,7 @@ export function createRecognition(
   return {
     running,
     run: (id) => perform(id, 'suggest'),
+    warmUp: reader.warmUp,
     findText: (id) => perform(id, 'findText'),
     start() {
       const watchers = [

@@ -70,6 +70,8 @@ export interface Ocr {
   read(picture: Picture, turns: QuarterTurns): Promise<RecognizedPage>;
   /** Whether `read` can work now, with no download. Absent where it always can. */
   isReady?(): Promise<boolean>;
+  /** Starts a ready engine ahead of a reading, where that takes time. */
+  warmUp?(): Promise<void>;
   /** Fetches the engine, where it is not part of the app. */
   download?(signal: AbortSignal): Promise<void>;
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { KINDS } from '../../common/model/kinds';
 import { holdsPdf } from '../../common/model/page';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
@@ -63,6 +64,10 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [dialog, ask] = useDialog();
 
   useReading(draft.id, recognition.findText);
+  const aimsAtPaper = KINDS[draft.kind].paper && status.state === 'ready';
+  useEffect(() => {
+    if (aimsAtPaper) void recognition.warmUp();
+  }, [aimsAtPaper, recognition]);
 
   const noCamera = status.state === 'denied' || status.state === 'unavailable';
   const retakeId = retakeNumber > 0 ? retake : undefined;

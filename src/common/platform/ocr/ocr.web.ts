@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { type Remote, wrap } from 'comlink';
-import type { RecognizedPage } from '../../interfaces/recognizedText';
 import { OCR_WORKER } from './ocrFiles.web';
 import type { OcrWorker } from './ocrWorker.web';
-import type { Ocr, Picture, QuarterTurns } from '../../interfaces/platform';
+import type { Ocr } from '../../interfaces/platform';
 
 /** A deadline is needed, since a worker that the browser kills sends no error. */
 const GIVE_UP_MS = 2 * 60_000;
@@ -14,6 +13,8 @@ interface Running {
   worker: Worker;
   reader: Remote<OcrWorker>;
 }
+
+type Job<Result> = (reader: Remote<OcrWorker>) => Promise<Result>;
 
 function start(): Running {
   const worker = new Worker(new URL(`${OCR_WORKER}.js`, document.baseURI), { type: 'module' });
@@ -26,10 +27,7 @@ function failureOf(event: ErrorEvent): Error {
 }
 
 /** Runs a job in a worker that ends with it, and so never holds the engine's memory. */
-async function inOwnWorker<Result>(
-  job: (reader: Remote<OcrWorker>) => Promise<Result>,
-  signal: AbortSignal,
-): Promise<Result> {
+async function inOwnWorker<Result>(job: Job<Result>, signal: AbortSignal): Promise<Result> {
   signal.throwIfAborted();
   const { worker, reader } = start();
   return new Promise<Result>((resolve, reject) => {
@@ -51,7 +49,7 @@ export function createOcr(): Ocr {
     running = undefined;
   }
 
-  function ask(picture: Blob, turns: QuarterTurns): Promise<RecognizedPage> {
+  function ask<Result>(job: Job<Result>): Promise<Result> {
     const { worker, reader } = (running ??= start());
     return new Promise((resolve, reject) => {
       clearTimeout(timer);
@@ -60,18 +58,17 @@ export function createOcr(): Ocr {
         stop();
         reject(failureOf(event));
       };
-      reader.read(picture, turns).then(resolve, reject);
+      job(reader).then(resolve, reject);
     });
   }
 
-  async function read(picture: Picture, turns: QuarterTurns): Promise<RecognizedPage> {
-    const blob = await (await fetch(picture.uri)).blob();
+  function inEngineWorker<Result>(job: Job<Result>): Promise<Result> {
     return oneAtATime.runExclusive(async () => {
       try {
-        const page = await ask(blob, turns);
+        const result = await ask(job);
         clearTimeout(timer);
         timer = setTimeout(stop, IDLE_MS);
-        return page;
+        return result;
       } catch (error) {
         // The runtime cannot start twice in one worker, so the next page gets a new one.
         stop();
@@ -82,7 +79,11 @@ export function createOcr(): Ocr {
   }
 
   return {
-    read,
+    async read(picture, turns) {
+      const blob = await (await fetch(picture.uri)).blob();
+      return inEngineWorker((reader) => reader.read(blob, turns));
+    },
+    warmUp: () => inEngineWorker((reader) => reader.warmUp()),
     isReady: async () =>
       (ready ||= await inOwnWorker((reader) => reader.isReady(), AbortSignal.timeout(GIVE_UP_MS))),
     async download(signal) {

@@ -50,6 +50,10 @@ const reader = {
     for (const name of Object.values(OCR_FILES)) await files.get(name);
   },
 
+  async warmUp(): Promise<void> {
+    await (engine ??= loadEngine());
+  },
+
   async read(picture: Blob, turns: QuarterTurns): Promise<RecognizedPage> {
     const pixels = await decode(picture);
     engine ??= loadEngine();
