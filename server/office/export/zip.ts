@@ -10,6 +10,11 @@ import { csvOf } from './csv';
 
 /** A zip's table of contents is in memory until its end, so this is what bounds the memory. */
 export const MAX_ZIPPED = 10_000;
+/**
+ * A reader such as Java's finds the end of a streamed entry only if it is deflated, but photos do
+ * not shrink. yazl deflates at any level but 0, and zlib rounds this one down to no compression.
+ */
+const DEFLATED_AS_IT_IS = 0.5;
 
 /** Why no PDF can be made, if so. Once a download has begun, it is too late to say. */
 export async function whyNoPdf(
@@ -39,8 +44,7 @@ export function zipOf({ parts, catalog }: Office, sequences: number[]): Readable
   ): Promise<void> {
     if (output.destroyed) throw new Error('The download was given up');
     current = Readable.from(content, { objectMode: false });
-    // A reader such as Java's finds the end of a streamed entry only if it is deflated.
-    zip.addReadStream(current, name, { compressionLevel: 1 });
+    zip.addReadStream(current, name, { compressionLevel: DEFLATED_AS_IT_IS });
     await finished(current);
   }
 
