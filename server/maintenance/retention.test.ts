@@ -82,6 +82,20 @@ test('removed pages are no fault to phones, check, redeliver, backup or recover'
   });
 });
 
+test('files that an interrupted run left are no strays, and the next start deletes them', async () => {
+  await send();
+  await t.server.restart(async () => {
+    const db = new Database(t.server.data.database);
+    db.run('INSERT INTO removedPages SELECT sequence, pageFiles FROM documents');
+    db.run('DELETE FROM pages');
+    db.close();
+    expect(await faults()).toEqual([]);
+  });
+  await t.server.advanceClock(0);
+  expect(await pageCount()).toBe(0);
+  expect(await readdir(t.server.data.root)).not.toContain('set-aside');
+});
+
 test('on a full disk, due pages go until there is room to say so, and a failed run is soon repeated', async () => {
   const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
   const { addUser, close, configure, core, pagesFolder, parts } = createMemoryServer({ clock });

@@ -4,6 +4,7 @@ import type { DataFolder } from '../dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
 import { lastSequence } from '../delivery/deliveries';
 import type { DocumentRecord } from '../intake/record';
+import { listFilesLeft } from '../recovery/documentPages';
 import { isDiskFull } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
@@ -158,14 +159,11 @@ export class Retention {
   /** Also finishes what a crash interrupted. All files go first, since what follows needs room. */
   private async deleteFilesLeft(): Promise<void> {
     const { db } = this.parts;
-    const unfinished = 'WHERE filesLeft IS NOT NULL';
-    if (this.stopped) return;
-    const left = db.all<{ filesLeft: string }>(`SELECT filesLeft FROM removedPages ${unfinished}`);
-    await this.deleteFiles(left.flatMap(({ filesLeft }) => JSON.parse(filesLeft) as string[]));
+    if (!this.stopped) await this.deleteFiles(listFilesLeft(db));
 
     type Row = { sequence: number; record: string };
     const sql = `SELECT sequence, record FROM removedPages CROSS JOIN documents USING (sequence)
-      ${unfinished} LIMIT ${WRITE_AT_ONCE}`;
+      WHERE filesLeft IS NOT NULL LIMIT ${WRITE_AT_ONCE}`;
     const finish = 'UPDATE removedPages SET filesLeft = NULL WHERE sequence = ?';
     for (let rows: Row[]; !this.stopped && (rows = db.all<Row>(sql)).length > 0;) {
       for (const { record } of rows) {

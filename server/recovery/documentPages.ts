@@ -41,6 +41,12 @@ export function hasPagesRemoved(db: Database, sequence: number): boolean {
   return db.count('removedPages WHERE sequence = ?', sequence) > 0;
 }
 
+/** The files that the retention setting has given up, and may not have deleted yet. */
+export function listFilesLeft(db: Database): string[] {
+  const sql = 'SELECT filesLeft FROM removedPages WHERE filesLeft IS NOT NULL';
+  return db.all<{ filesLeft: string }>(sql).flatMap((row) => JSON.parse(row.filesLeft) as string[]);
+}
+
 /** Tells a copy of the database that the retention setting has removed this file of a document. */
 export function markPagesRemoved(db: Database, sequence: number, file: string): void {
   db.run('INSERT OR IGNORE INTO removedPages (sequence) VALUES (?)', sequence);

@@ -7,6 +7,7 @@ import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { isDiskFull, makeFolder } from '../store/durable';
 import { isPageFileName, refOfFile } from '../store/pageFiles';
+import { listFilesLeft } from './documentPages';
 
 /** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
 const DAYS_AT_START = 3;
@@ -36,8 +37,9 @@ export async function* strayPages(
   data: DataFolder,
   lastDays?: number,
 ): AsyncIterable<string> {
+  const givenUp = new Set(listFilesLeft(db));
   for await (const file of pageFilesUnder(data.pages, lastDays)) {
-    if (!isKnown(db, file)) yield file;
+    if (!isKnown(db, file) && !givenUp.has(file)) yield file;
   }
 }
 
