@@ -19,8 +19,8 @@ import { invertHomography } from './invertHomography';
 /** The reading of a whole photo, whose size must be known to place its lines. */
 export type PhotoText = RecognizedPage & { width: number; height: number };
 
-/** Of the photo's long edge. Thinner lines are read better from the page, where they are larger. */
-const THINNEST_LINE = 0.011;
+/** Of the long edge. On the whole photo, the outlines of thinner lines run into each other. */
+const THINNEST_LINE = 0.017;
 
 /** An engine that names no size has read the picture at its own. */
 export function measureText(
