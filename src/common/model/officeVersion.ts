@@ -51,7 +51,8 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
     pages: pages.length === office.uploadedRefs.length ? pages : [],
     unsentBasis: undefined,
   };
-  const { state, unsentVersion: edits } = capture;
-  const basis = state === 'sent' ? describeContent(capture) : capture.unsentBasis;
+  const { state, receivedAt, unsentVersion: edits } = capture;
+  // Storage format 1 kept no time of arrival, and the user's values in place of the office's.
+  const basis = state === 'sent' && receivedAt ? describeContent(capture) : capture.unsentBasis;
   return edits && basis ? { ...known, unsentVersion: updateLateEdits(edits, basis, known) } : known;
 }
