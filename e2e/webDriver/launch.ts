@@ -53,7 +53,7 @@ const firefox: Browser = {
     const profile = path.join(folder, 'firefox');
     mkdirSync(profile);
     const trust = ['-A', '-a', '-n', 'ca', '-t', 'C,,', '-d', `sql:${profile}`];
-    execFileSync('certutil', trust, { input: ca });
+    execFileSync(find('certutil')!, trust, { input: ca });
     const options = new Options()
       .setBinary(findFirefox()!)
       .setPreference('media.navigator.streams.fake', true)
