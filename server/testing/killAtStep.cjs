@@ -27,4 +27,7 @@ for (const name of ['appendFile', 'copyFile', 'link', 'mkdir', 'rename', 'rm', '
   };
 }
 
-process.on('exit', () => process.stdout.write(`\nsteps ${JSON.stringify(steps)}\n`));
+// A server that is slow to stop ends by the signal, with no exit event.
+for (const end of ['exit', 'SIGTERM']) {
+  process.once(end, () => process.stdout.write(`\nsteps ${JSON.stringify(steps)}\n`));
+}
