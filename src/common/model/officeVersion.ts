@@ -54,5 +54,8 @@ export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capt
   const { state, receivedAt, unsentVersion: edits } = capture;
   // Storage format 1 kept no time of arrival, and the user's values in place of the office's.
   const basis = state === 'sent' && receivedAt ? describeContent(capture) : capture.unsentBasis;
-  return edits && basis ? { ...known, unsentVersion: updateLateEdits(edits, basis, known) } : known;
+  // A record of format 1 holds the user's values, not the office's, until it learns `receivedAt`.
+  return edits && basis && capture.receivedAt
+    ? { ...known, unsentVersion: updateLateEdits(edits, basis, known) }
+    : known;
 }
