@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { IncomingHttpHeaders } from 'node:http';
+import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { Agent, request } from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import { API_PATH, type Grant, type Submission } from '../../src/common/api/protocol';
@@ -57,13 +57,19 @@ export class TestClient {
     });
   }
 
-  fetch(method: string, path: string, body?: Buffer | string, sent = {}): Promise<Reply> {
+  fetch(
+    method: string,
+    path: string,
+    body?: Buffer | string,
+    sent = {},
+    read: (body: IncomingMessage) => Promise<Buffer> = buffer,
+  ): Promise<Reply> {
     return new Promise((resolve, reject) => {
       const options = { method, path, headers: sent, agent: this.agent };
       const outgoing = request(this.server.url, options, (incoming) => {
         const { headers, statusCode: status = 0 } = incoming;
         const isJson = headers['content-type']?.includes('json') && !headers['content-encoding'];
-        buffer(incoming)
+        read(incoming)
           .then((bytes) => {
             const json = isJson && bytes.length > 0 ? JSON.parse(bytes.toString()) : {};
             resolve({ status, headers, bytes, json });

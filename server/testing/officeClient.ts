@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { Submission } from '../../src/common/api/protocol';
 import { TEST_PASSWORD } from './admin';
 import { invoice, TestClient, type Reply } from './client';
@@ -24,6 +25,13 @@ export class OfficeClient extends TestClient {
 
   get(address: string, headers = {}): Promise<Reply> {
     return this.fetch('GET', `/office/${address}`, undefined, { cookie: this.cookie, ...headers });
+  }
+
+  /** Drops the body, since gathering a large one would stall whatever this process is timing. */
+  drain(address: string): Promise<Reply> {
+    return this.fetch('GET', `/office/${address}`, undefined, { cookie: this.cookie }, (body) =>
+      finished(body.resume()).then(() => Buffer.alloc(0)),
+    );
   }
 
   post(address: string, fields: Record<string, string>, headers = {}): Promise<Reply> {
