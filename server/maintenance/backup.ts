@@ -81,6 +81,8 @@ class Backup {
       // Staged files are not copied, so a restored server stages them again.
       snapshot.run(`DELETE FROM deliveries WHERE state = 'moved'`);
       snapshot.run(`UPDATE deliveries SET state = 'waiting', stagedIn = NULL`);
+      // A full disk or a missing share is no fault of the backup.
+      snapshot.run('DELETE FROM queueProblems');
       for (const pages of documentPages(snapshot)) {
         const distinct = new Map(pages.map((page) => [page.file, page]));
         // All must have ended before a failure removes the folder that they write to.
