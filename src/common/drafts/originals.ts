@@ -53,8 +53,8 @@ export function listSameOriginal(page: Page, pages: readonly Page[]): Page[] {
 }
 
 /** For a part that leaves or is covered: a crop of the other parts must not bring it back. */
-export function forgetOriginal(draft: Capture, page: Page | undefined): Capture {
-  const parts = page ? listSameOriginal(page, draft.pages) : [];
+export function forgetOriginal(draft: Capture, page: Page): Capture {
+  const parts = listSameOriginal(page, draft.pages);
   const pages = draft.pages.map((it) => (parts.includes(it) ? { ...it, original: undefined } : it));
   return { ...draft, pages };
 }

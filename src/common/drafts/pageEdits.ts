@@ -15,8 +15,9 @@ import {
   turnFinding,
 } from './cardFindings';
 import { forgetOriginal, listSameOriginal } from './originals';
+import { replacePages } from './pageList';
 import { originalFrom, type PageScanner } from './pageScanner';
-import { newPages, replacing, writeDraft } from './pageWriter';
+import { newPages, writeDraft } from './pageWriter';
 
 export type Crop = 'original' | Corners;
 /** A bar, and the file that it was placed on. A page that is finished meanwhile has another. */
@@ -86,7 +87,7 @@ export function createPageEdits(
     const made = newPages(rendered, newId, {});
     const pages = made.pages.map((page, index) => ({ ...markPage(index), ...page }));
     const stored = await writeDraft(captures, id, made, (draft) =>
-      replacing(change(draft), old, pages),
+      replacePages(change(draft), old, pages),
     );
     return stored ? 'done' : 'editFailed';
   }

@@ -6,8 +6,9 @@ import { measureText, type PhotoText } from '../scan/photoText';
 import { releaseScan } from '../scan/scanPage';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { checkScan, reuseText, type Revision } from './checkScan';
+import { replacePages } from './pageList';
 import type { PageScanner, Scan } from './pageScanner';
-import { releaseFiles, replacing } from './pageWriter';
+import { releaseFiles } from './pageWriter';
 
 /** iOS draws nothing once the app is left, and a saved document must not wait for its return. */
 const LONGEST_SCAN_WHEN_SAVED_MS = 10_000;
@@ -101,7 +102,11 @@ export function createPageFinisher(
     const replace = changeIfUnfinished(plain, (latest, page) => {
       const { keptAnyway, fingerprint = scan.fingerprint } = page;
       const pages = made.pages.map((part) => ({ ...part, keptAnyway, fingerprint }));
-      return replacing(latest, [page], latest.state === 'draft' ? pages : pages.map(dropOriginal));
+      return replacePages(
+        latest,
+        [page],
+        latest.state === 'draft' ? pages : pages.map(dropOriginal),
+      );
     });
     const stored = await captures
       .writeWithFiles(made.files, (all) => {
@@ -116,7 +121,9 @@ export function createPageFinisher(
   async function keepPlain(id: string, plain: Page): Promise<Page | undefined> {
     const stored = await captures.update(
       id,
-      changeIfUnfinished(plain, (latest, page) => replacing(latest, [page], [dropOriginal(page)])),
+      changeIfUnfinished(plain, (latest, page) =>
+        replacePages(latest, [page], [dropOriginal(page)]),
+      ),
     );
     return stored?.pages.find((page) => page.id === plain.id);
   }

@@ -1,7 +1,6 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Jpeg } from '../interfaces/platform';
 import type { Capture, Page } from '../model/capture';
-import { MAX_PAGES } from '../model/limits';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { ifDraft } from './updateDraft';
 
@@ -37,18 +36,6 @@ export function withFirstId({ pages, files }: NewPages, id: string): NewPages {
 
 export function releaseFiles({ files }: Pick<NewPages, 'files'>): void {
   Object.values(files).forEach((jpeg) => jpeg.release());
-}
-
-/** Puts `pages` where the first of `old` is. Undefined if those are gone, or there is no room. */
-export function replacing(
-  draft: Capture,
-  old: readonly Page[],
-  pages: Page[],
-): Capture | undefined {
-  const isOld = ({ id }: Page): boolean => old.some((page) => page.id === id);
-  const first = draft.pages.find(isOld);
-  const all = draft.pages.flatMap((page) => (page === first ? pages : isOld(page) ? [] : page));
-  return first && all.length <= MAX_PAGES ? { ...draft, pages: all } : undefined;
 }
 
 /** Stores the files with the changed draft, and releases them. Rejects with a `StorageError`. */

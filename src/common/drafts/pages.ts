@@ -7,26 +7,18 @@ import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
-import type { DocKind } from '../model/docTypes';
-import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
-import { pageIdsOf, type Capture, type Page } from '../model/capture';
+import { MAX_PAGES } from '../model/limits';
+import { pageIdsOf, type Capture } from '../model/capture';
 import { KINDS } from '../model/kinds';
-import { holdsPdf, partsOf, unread } from '../model/page';
-import { WHOLE } from '../scan/geometry';
-import { isLongPicture, PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
-import {
-  describeIncomingFile,
-  encodeOriginal,
-  forgetOriginal,
-  nameIncomingFile,
-} from './originals';
+import { holdsPdf } from '../model/page';
+import { encodeOriginal } from './originals';
 import { createPageEdits, type Crop, type PageEdits, type PlacedBar } from './pageEdits';
 import { createPageFinisher, type PageFinisher } from './pageFinisher';
 import { createPageScanner } from './pageScanner';
-import { newPages, releaseFiles, replacing, type NewPages } from './pageWriter';
+import { keepUnreadablePage, movePage, removePage } from './pageList';
 import { pausingPixels } from './pausingPixels';
 import { storePdf, type PdfOutcome } from './pdfImport';
-import { afterPageLeft } from './suggestions';
+import { storePicture, type PageProblem, type StoredPicture } from './pictureImport';
 import { updateDraft } from './updateDraft';
 import { newDraft } from '../model/transitions';
 
@@ -36,11 +28,7 @@ const PRIORITY = { scan: 1, original: 0 };
 /** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
 export type DraftRef = Pick<Capture, 'id' | 'kind'>;
 
-/** Why a picture did not become a page. `pageProblemText` puts it into words. */
-export type PageProblem =
-  | { code: 'pageLimit' | 'cameraFailed' | 'missing' | 'writeFailed' | 'editFailed' | 'holdsPdf' }
-  | { code: 'tooLarge' | 'notPicture'; fileName: string | undefined }
-  | { code: 'leftOut'; count: number };
+export type { PageProblem };
 
 /**
  * A draft's pages. Pictures and PDFs are stored one at a time, in the order given, and always released.
@@ -81,20 +69,8 @@ export interface Pages {
   settled(): Promise<void>;
 }
 
-interface IncomingPage {
-  draft: DraftRef;
-  /** The picture, or why there is none. */
-  source: Promise<Picture | PageProblem>;
-  replaces?: string;
-}
-
-interface StoredPicture {
-  picture: Picture;
-  plain: Page;
-  /** Its parts were stored in the plain page's place. */
-  isSplit?: boolean;
-}
-type Stored = StoredPicture | PageProblem[];
+/** The picture, or why there is none. */
+type Source = Promise<Picture | PageProblem>;
 
 function storageProblem(error: unknown): PageProblem[] {
   if (error instanceof StorageError) return [{ code: 'writeFailed' }];
@@ -132,76 +108,10 @@ export function createPages(
 
   const pagesLeft = (id: string): number => MAX_PAGES - count(id);
 
-  function startDraft(id: string, kind: DocKind): Capture | undefined {
+  function startDraft({ id, kind }: DraftRef): Capture | undefined {
     const { account } = session.state.getState();
     if (!account || abandonedIds.has(id)) return undefined;
     return newDraft({ id, clientRequestId: platform.newId() }, kind, account, platform.clock.now());
-  }
-
-  function place(
-    pages: Page[],
-    { draft, replaces }: IncomingPage,
-    stored?: Capture,
-  ): Capture | undefined {
-    const capture = stored ?? startDraft(draft.id, draft.kind);
-    if (capture?.state !== 'draft' || holdsPdf(capture.pages)) return undefined;
-    if (!replaces) {
-      // `pagesLeft` cannot count the pages of a draft that is still being loaded.
-      const all = [...capture.pages, ...pages];
-      return all.length <= MAX_PAGES ? { ...capture, pages: all } : undefined;
-    }
-    const old = capture.pages.find(({ id }) => id === replaces);
-    if (!old) return undefined;
-    // The parts of one unreadable photo are retaken together.
-    const gone = old.unreadable ? partsOf(old, capture.pages) : [old];
-    const retaken = replacing(forgetOriginal(capture, old), gone, pages);
-    return retaken && afterPageLeft(retaken);
-  }
-
-  async function write(made: NewPages, incoming: IncomingPage): Promise<PageProblem[] | undefined> {
-    const { id } = incoming.draft;
-    const stored = await captures
-      .writeWithFiles(made.files, (all) => place(made.pages, incoming, all.get(id)))
-      .finally(() => releaseFiles(made));
-    if (stored) return undefined;
-    const pages = captures.get(id)?.pages;
-    if (holdsPdf(pages)) return [{ code: 'holdsPdf' }];
-    const isFull = (pages?.length ?? 0) + made.pages.length > MAX_PAGES;
-    return isFull && !incoming.replaces ? [{ code: 'pageLimit' }] : [];
-  }
-
-  async function store(
-    id: string,
-    picture: Picture,
-    incoming: IncomingPage,
-    hasOriginal?: Promise<boolean>,
-  ): Promise<Stored> {
-    const { draft } = incoming;
-    const size = PAGE_SIZE[settings.state.getState().imageQuality];
-    const encoded = await platform.images
-      .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: 0 })
-      .catch(() => null);
-    if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
-    const { paper } = KINDS[draft.kind];
-    const made = newPages([encoded], () => id, {
-      ...unread(draft.kind),
-      unfinished: paper || undefined,
-    });
-    const page = made.pages[0]!;
-    if (page.bytes > MAX_PAGE_BYTES) {
-      releaseFiles(made);
-      return [{ code: 'tooLarge', fileName: picture.name }];
-    }
-    const plain = (await hasOriginal) ? { ...page, original: describeIncomingFile(page) } : page;
-    // The plain page of a long picture is too narrow to check a crop by, so it is split uncut.
-    const request = { paper, crop: WHOLE, maxPages: pagesLeft(draft.id) + 1 };
-    const scan = isLongPicture(plain) && (await scanner.scan(picture, request));
-    if (!scan) return (await write({ ...made, pages: [plain] }, incoming)) ?? { picture, plain };
-    const parts = scanner.pagesOf(draft, scan, plain);
-    encoded.thumbnail.release();
-    if (scan.changed && !plain.original) parts.files[plain.localUri] = encoded.page;
-    else encoded.page.release();
-    return (await write(parts, incoming)) ?? { picture, plain, isSplit: true };
   }
 
   /** A page that adds to the draft is pending until its turn has ended. */
@@ -218,9 +128,9 @@ export function createPages(
   }
 
   function importPdf(draft: DraftRef, file: PickedPdf): Promise<PdfOutcome> {
-    const { id, kind } = draft;
+    const { id } = draft;
     const storing = storeInTurn(id, !holdsPdf(captures.get(id)?.pages), (pageId) =>
-      storePdf(platform, captures, { draft, pageId, file, startDraft: () => startDraft(id, kind) }),
+      storePdf(platform, captures, { draft, pageId, file, startDraft: () => startDraft(draft) }),
     ).finally(file.release);
     // Queued now, so that `settled` and the user's edits come after it.
     void inTurn('scan', () => Promise.allSettled([storing]));
@@ -248,15 +158,22 @@ export function createPages(
     ]);
   }
 
-  async function addIncoming(incoming: IncomingPage): Promise<PageProblem[]> {
-    const { draft, source } = incoming;
-    const storing = storeInTurn(draft.id, !incoming.replaces, async (pageId): Promise<Stored> => {
+  async function addPicture(
+    draft: DraftRef,
+    source: Source,
+    replaces?: string,
+  ): Promise<PageProblem[]> {
+    const storing = storeInTurn(draft.id, !replaces, async (pageId) => {
       const picture = await source;
       if ('code' in picture) return [picture];
-      const storeWith = (hasOriginal?: Promise<boolean>): Promise<Stored> =>
-        store(pageId, picture, incoming, hasOriginal).catch(storageProblem);
-      if (!KINDS[draft.kind].paper) return storeWith();
-      return captures.withEarlyFile(nameIncomingFile(pageId), picture, storeWith);
+      return storePicture(platform, captures, settings, scanner, {
+        draft,
+        pageId,
+        picture,
+        replaces,
+        startDraft: () => startDraft(draft),
+        countPagesLeft: () => pagesLeft(draft.id),
+      }).catch(storageProblem);
     });
     await followUp(
       draft,
@@ -268,7 +185,7 @@ export function createPages(
     return 'plain' in stored ? [] : stored;
   }
 
-  function fromCamera(take: () => Promise<Picture>): IncomingPage['source'] {
+  function fromCamera(take: () => Promise<Picture>): Source {
     return take().catch(() => ({ code: 'cameraFailed' }));
   }
 
@@ -306,9 +223,7 @@ export function createPages(
     settled: () => inTurn('original', () => undefined),
 
     shoot: async (draft, take) =>
-      pagesLeft(draft.id) > 0
-        ? addIncoming({ draft, source: fromCamera(take) })
-        : [{ code: 'pageLimit' }],
+      pagesLeft(draft.id) > 0 ? addPicture(draft, fromCamera(take)) : [{ code: 'pageLimit' }],
 
     async add(draft, pictures) {
       const problems: PageProblem[] = [];
@@ -316,9 +231,7 @@ export function createPages(
       // A refused picture frees its place for one that did not fit at first.
       while (waiting.length > 0 && pagesLeft(draft.id) > 0) {
         const batch = waiting.splice(0, pagesLeft(draft.id));
-        const taken = batch.map((picture) =>
-          addIncoming({ draft, source: Promise.resolve(picture) }),
-        );
+        const taken = batch.map((picture) => addPicture(draft, Promise.resolve(picture)));
         problems.push(...(await Promise.all(taken)).flat());
       }
       waiting.forEach((picture) => picture.release());
@@ -327,7 +240,7 @@ export function createPages(
       return Array.from(distinct.values());
     },
 
-    retake: (draft, replaces, take) => addIncoming({ draft, replaces, source: fromCamera(take) }),
+    retake: (draft, replaces, take) => addPicture(draft, fromCamera(take), replaces),
     rotate: ({ id }, pageId) => edit(id, pageId, edits.rotate),
     blackOut: ({ id }, pageId, bar) =>
       edit(id, pageId, (draft, page) => edits.blackOut(draft, page, bar)),
@@ -337,42 +250,20 @@ export function createPages(
     resume,
     finish: (...given) => inTurn('scan', () => finisher.finish(...given)),
 
-    keepAnyway: (id, pageId) =>
-      updateDraft(captures, id, (draft) => {
-        const page = draft.pages.find((candidate) => candidate.id === pageId);
-        const kept = page ? partsOf(page, draft.pages) : [];
-        const pages = draft.pages.map((it) =>
-          kept.includes(it) ? { ...it, keptAnyway: true } : it,
-        );
-        return { ...draft, pages };
-      }),
+    keepAnyway: (id, pageId) => updateDraft(captures, id, (it) => keepUnreadablePage(it, pageId)),
+    move: (id, pageId, toIndex) => updateDraft(captures, id, (it) => movePage(it, pageId, toIndex)),
 
-    async startEmptyDraft({ id, kind }) {
-      await captures.write((all) => [all.has(id) ? undefined : startDraft(id, kind)]);
+    async startEmptyDraft(draft) {
+      await captures.write((all) => [all.has(draft.id) ? undefined : startDraft(draft)]);
     },
 
     async remove(id, pageId) {
-      await updateDraft(captures, id, (draft) => {
-        const { pages } = forgetOriginal(
-          draft,
-          draft.pages.find((page) => page.id === pageId),
-        );
-        return afterPageLeft({ ...draft, pages: pages.filter((page) => page.id !== pageId) });
-      });
+      await updateDraft(captures, id, (draft) => removePage(draft, pageId));
       await captures.remove((all) => {
         const draft = all.get(id);
         const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;
         return isBlank && draft.state === 'draft' && !draft.routing ? [draft] : [];
       });
     },
-
-    move: (id, pageId, toIndex) =>
-      updateDraft(captures, id, (draft) => {
-        const { pages } = draft;
-        const others = pages.filter((page) => page.id !== pageId);
-        const moved = pages.filter((page) => page.id === pageId);
-        const at = Math.max(0, toIndex);
-        return { ...draft, pages: [...others.slice(0, at), ...moved, ...others.slice(at)] };
-      }),
   };
 }

@@ -134,7 +134,7 @@ export function continuedPages(pages: readonly Page[]): number[] {
 }
 
 /** The page, with the other parts if it was split from long paper. */
-export function partsOf(page: Page, pages: readonly Page[]): Page[] {
+export function listSplitParts(page: Page, pages: readonly Page[]): Page[] {
   return page.part ? pages.filter(({ part }) => part?.of === page.part?.of) : [page];
 }
 
