@@ -73,7 +73,7 @@ export default defineConfig(
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['server/office/assets/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['server/http/office/assets/*.js'], languageOptions: { globals: globals.browser } },
   {
     // Tools load these as CommonJS, and Jest's mock factories cannot import.
     files: ['**/*.js', ...TESTS],
@@ -82,8 +82,8 @@ export default defineConfig(
 
   hermesRules,
   {
-    files: ['{src,scripts,e2e,bench}/**/*.{ts,tsx,mjs}'],
-    ignores: ['src/**/*.test.{ts,tsx}'],
+    files: ['{src,server,scripts,e2e,bench}/**/*.{ts,tsx,mjs}'],
+    ignores: ['{src,server}/**/*.test.{ts,tsx}', 'server/testing/**'],
     plugins: { project: { rules: { 'import-order': importOrder } } },
     rules: { 'project/import-order': 'error' },
   },

@@ -13,13 +13,36 @@ const LAYERS = [
 ];
 const LOGIC = LAYERS.flat();
 
-/** @type {Record<string, string[]>} What each part may import, besides itself. */
-const ALLOWED = {
-  ...Object.fromEntries(
-    LAYERS.flatMap((layer, at) =>
-      layer.map((name) => [`common/${name}`, LAYERS.slice(0, at).flat()]),
+/** The folders and files of server, in the same way. */
+const SERVER_LAYERS = [
+  ['utils', 'errors', 'log', 'threadPool'],
+  ['store', 'backgroundTasks'],
+  ['config'],
+  ['context', 'tls'],
+  ['accounts'],
+  ['intake'],
+  ['delivery'],
+  ['office', 'recovery'],
+  ['core', 'maintenance'],
+  ['http'],
+  ['server'],
+  ['commands'],
+  ['cli'],
+];
+
+/** @type {(root: string, layers: string[][]) => Record<string, string[]>} */
+function allowLowerLayers(root, layers) {
+  return Object.fromEntries(
+    layers.flatMap((layer, at) =>
+      layer.map((name) => [`${root}/${name}`, layers.slice(0, at).flat()]),
     ),
-  ),
+  );
+}
+
+/** @type {Record<string, string[]>} What each part may import from its root, besides itself. */
+const ALLOWED = {
+  ...allowLowerLayers('server', SERVER_LAYERS),
+  ...allowLowerLayers('common', LAYERS),
   // No logic imports these four.
   'common/platform': ['utils', 'interfaces'],
   'common/theme': [],
@@ -32,7 +55,8 @@ const TOOLS = ['scripts', 'e2e', 'bench'];
 
 /** @type {(file: string) => string} */
 function partOf(file) {
-  const [top = '', second, third] = file.split(path.sep);
+  const [top = '', second = '', third] = file.split(path.sep);
+  if (top === 'server') return `server/${path.parse(second).name}`;
   return top === 'src' && second === 'common' ? `common/${third}` : top;
 }
 
@@ -40,8 +64,9 @@ function partOf(file) {
 function mayImport(from, to) {
   if (from === to) return true;
   if (TOOLS.includes(from)) return TOOLS.indexOf(to) < TOOLS.indexOf(from);
-  if (!from.startsWith('common/') || !to.startsWith('common/')) return true;
-  return ALLOWED[from]?.includes(to.replace('common/', '')) ?? false;
+  const [root, name] = to.split('/');
+  if (!name || !from.startsWith(`${root}/`)) return true;
+  return ALLOWED[from]?.includes(name) ?? false;
 }
 
 /** @type {import('eslint').Rule.RuleModule} Type imports and re-exports count too. */

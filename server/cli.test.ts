@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseDocument } from 'yaml';
 import { scripts } from '../package.json';
 import { Users } from './accounts/users';
-import { dataFolderAt } from './dataFolder';
+import { dataFolderAt } from './store/dataFolder';
 import { initialize } from './maintenance/initialize';
 import { Database } from './store/database';
 import { CHEAP_PASSWORD_COST, TEST_PASSWORD } from './testing/admin';

@@ -1,7 +1,7 @@
 import { API_VERSION, type Info } from '../src/common/api/protocol';
 import { Sessions } from './accounts/sessions';
 import { Users } from './accounts/users';
-import type { CoreParts } from './coreParts';
+import type { ServerContext } from './context';
 import { Documents } from './intake/documents';
 import { PageChecks } from './intake/pageChecks';
 import { Pages } from './intake/pages';
@@ -9,7 +9,7 @@ import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
 import { createOffice, type Office } from './office/office';
-import { JournalWriter } from './recovery/journalWriter';
+import { JournalWriter } from './store/journalWriter';
 import { serverIdOf } from './store/serverId';
 
 /** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
@@ -28,17 +28,17 @@ export interface Core {
   removeExpired(): Promise<void>;
 }
 
-export function createCore(parts: CoreParts): Core {
-  const serverId = serverIdOf(parts.db);
-  const users = new Users(parts.db, parts.passwordCost);
-  const sessions = new Sessions(parts, users);
-  const setups = new Setups(parts);
-  const pageChecks = new PageChecks(parts);
-  const pages = new Pages(parts, pageChecks);
-  const unclaimed = new UnclaimedPages(parts);
-  const uploads = new Uploads(parts, pages, unclaimed);
-  const journalWriter = new JournalWriter(parts);
-  const documents = new Documents(parts, { setups, pages, unclaimed, uploads, journalWriter });
+export function createCore(context: ServerContext): Core {
+  const serverId = serverIdOf(context.db);
+  const users = new Users(context.db, context.passwordCost);
+  const sessions = new Sessions(context, users);
+  const setups = new Setups(context);
+  const pageChecks = new PageChecks(context);
+  const pages = new Pages(context, pageChecks);
+  const unclaimed = new UnclaimedPages(context);
+  const uploads = new Uploads(context, pages, unclaimed);
+  const journalWriter = new JournalWriter(context);
+  const documents = new Documents(context, { setups, pages, unclaimed, uploads, journalWriter });
 
   return {
     users,
@@ -49,9 +49,9 @@ export function createCore(parts: CoreParts): Core {
     uploads,
     documents,
     journalWriter,
-    office: createOffice(parts),
+    office: createOffice(context),
     info: () => ({
-      serverName: parts.settings.current.config.serverName,
+      serverName: context.settings.current.config.serverName,
       apiVersion: API_VERSION,
       serverId,
     }),

@@ -4,7 +4,7 @@ import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dataFolderAt } from './dataFolder';
+import { dataFolderAt } from './store/dataFolder';
 import { Database } from './store/database';
 import { TEST_PASSWORD } from './testing/admin';
 import { invoice, TestClient } from './testing/client';

@@ -3,8 +3,8 @@ import { PASSWORD_COST } from './accounts/passwords';
 import { BackgroundTasks } from './backgroundTasks';
 import { liveSettings } from './config/liveSettings';
 import { createCore, type Core } from './core';
-import type { CoreParts } from './coreParts';
-import { makeDataFolders, type DataFolder } from './dataFolder';
+import type { ServerContext } from './context';
+import { makeDataFolders, type DataFolder } from './store/dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
 import { messageOf } from './errors';
 import { buildApp } from './http/app';
@@ -47,7 +47,7 @@ export interface RunningServer {
   host: string;
   port: number;
   core: Core;
-  parts: CoreParts;
+  context: ServerContext;
   /** `reload`, `deliver` and `removeOldPages` do at once what timers otherwise do. */
   reload(): Promise<void>;
   deliver(): Promise<void>;
@@ -69,7 +69,7 @@ async function assemble(
   const db = openDatabase(data);
   onStop(() => db.close());
 
-  const parts = {
+  const context = {
     db,
     settings,
     clock,
@@ -77,11 +77,11 @@ async function assemble(
     passwordCost,
     pageFiles: pageFilesIn(data.pages, clock),
   };
-  const core = createCore(parts);
+  const core = createCore(context);
   onStop(() => core.office.stop());
   await core.journalWriter.open(data);
-  await reconcilePagesAtStart(parts, data);
-  await parts.pageFiles.clearPartial();
+  await reconcilePagesAtStart(context, data);
+  await context.pageFiles.clearPartial();
   new FinishedWork(db, data).applyToAll({ undelivered: true });
   const saveJournalProgress = (): Promise<void> =>
     core.journalWriter
@@ -93,9 +93,9 @@ async function assemble(
   fillReserve(data.database);
   const tasks = new BackgroundTasks(log);
   onStop(() => tasks.stop());
-  const deliveryWorker = new DeliveryWorker(parts, data, tasks, core.journalWriter);
+  const deliveryWorker = new DeliveryWorker(context, data, tasks, core.journalWriter);
   onStop(() => deliveryWorker.stop());
-  const retention = new Retention(parts, data);
+  const retention = new Retention(context, data);
   onStop(() => retention.stop());
   const removeOldPages = coalesce(() => retention.run());
 
@@ -109,7 +109,7 @@ async function assemble(
     certificate: certificate.current,
     webRoot: options.webRoot,
   });
-  addHealthRoute(app, healthCheck(parts, data));
+  addHealthRoute(app, healthCheck(context, data));
   const listener = new Listener(app);
   onStop(() => listener.close());
   const host = options.host ?? config.host;
@@ -144,7 +144,7 @@ async function assemble(
     host,
     port,
     core,
-    parts,
+    context,
     removeOldPages,
     reload: () => reloadSettings().then(certificate.refresh),
     deliver: () => deliveryWorker.clearRetryDelays().then(() => deliveryWorker.deliver()),

@@ -24,7 +24,7 @@ export async function buildServer(outdir: string): Promise<void> {
     logLevel: 'error',
   });
   for (const folder of ['views', 'assets']) {
-    const source = path.join(projectRoot, 'server/office', folder);
+    const source = path.join(projectRoot, 'server/http/office', folder);
     await cp(source, path.join(outdir, folder), { recursive: true });
   }
 }

@@ -1,6 +1,6 @@
 import type { Credentials, PasswordChange } from '../../src/common/api/protocol';
 import { fold } from '../../src/common/utils/fold';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import { Invitations } from './invitations';
 import {
@@ -31,10 +31,10 @@ export class PasswordChecks {
   private readonly invitations: Invitations;
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly users: Users,
   ) {
-    this.invitations = new Invitations(parts.db);
+    this.invitations = new Invitations(context.db);
   }
 
   /** The user, if the password is theirs. */
@@ -48,12 +48,12 @@ export class PasswordChecks {
   }
 
   isInvited(user: User, code: string): boolean {
-    return this.invitations.isValid(code, user, this.parts.clock.now());
+    return this.invitations.isValid(code, user, this.context.clock.now());
   }
 
   /** Makes the password the user's if the invitation is valid, and otherwise changes nothing. */
   async acceptInvitation(credentials: Credentials, caller: Caller): Promise<void> {
-    const { db, log } = this.parts;
+    const { db, log } = this.context;
     const { username, password, invitation: code } = credentials;
     if (code === undefined) return;
     const invitee = (): User | undefined => {
@@ -96,7 +96,8 @@ export class PasswordChecks {
   }
 
   private matches(password: string, user: User | undefined): Promise<boolean> {
-    const hash = user && hasPassword(user) ? user.passwordHash : decoyHash(this.parts.passwordCost);
+    const hash =
+      user && hasPassword(user) ? user.passwordHash : decoyHash(this.context.passwordCost);
     return verifyPassword(password, hash);
   }
 
@@ -104,7 +105,7 @@ export class PasswordChecks {
     const problem = newPasswordProblemText(password);
     if (problem) throw fieldRefusal(field, problem);
     return this.queue.run(
-      () => hashPassword(password, this.parts.passwordCost, salt),
+      () => hashPassword(password, this.context.passwordCost, salt),
       caller.isAbandoned,
     );
   }

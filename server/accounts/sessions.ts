@@ -6,7 +6,7 @@ import type {
   OutboxReport,
   PasswordChange,
 } from '../../src/common/api/protocol';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { messageOf, Refusal } from '../errors';
 import { drawOnReserve } from '../store/reserve';
@@ -31,10 +31,10 @@ export class Sessions {
   private readonly checks: PasswordChecks;
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly users: Users,
   ) {
-    this.checks = new PasswordChecks(parts, users);
+    this.checks = new PasswordChecks(context, users);
   }
 
   /**
@@ -46,7 +46,7 @@ export class Sessions {
     address: string,
     isAbandoned = neverAbandoned,
   ): Promise<Grant> {
-    const { db, settings, log } = this.parts;
+    const { db, settings, log } = this.context;
     const caller = { address, isAbandoned };
     await this.checks.acceptInvitation(credentials, caller);
     const checked = await this.checks.identify(credentials, caller);
@@ -75,7 +75,7 @@ export class Sessions {
     isAbandoned = neverAbandoned,
   ): Promise<StartedSession> {
     const checked = await this.checks.identify(credentials, { address, isAbandoned });
-    const { db, log } = this.parts;
+    const { db, log } = this.context;
     const start = (): StartedSession => {
       const user = this.stillCurrent(checked);
       if (!user?.office) return this.refuse(address);
@@ -90,7 +90,7 @@ export class Sessions {
 
   /** The user as they are now, licensed or not. */
   authenticate(token: string): User {
-    const { db, clock, log } = this.parts;
+    const { db, clock, log } = this.context;
     const row = this.userRowOf('sessions', token);
     if (!row) throw new Refusal('session_expired', 'Sign in again.');
     if (!row.passwordHash) throw new Refusal('invalid_credentials', 'This user was removed.');
@@ -110,7 +110,7 @@ export class Sessions {
 
   /** Ends the user's other sessions. */
   async changePassword(token: string, change: PasswordChange, caller: Caller): Promise<void> {
-    const { db, log } = this.parts;
+    const { db, log } = this.context;
     const passwordHash = await this.checks.hashChanged(
       this.authenticate(token),
       token,
@@ -126,7 +126,7 @@ export class Sessions {
   }
 
   reportUnsent(user: User, report: OutboxReport): Promise<OutboxReply> {
-    return storeUnsentCounts(this.parts, user, report);
+    return storeUnsentCounts(this.context, user, report);
   }
 
   isInvited(user: User, code: string): boolean {
@@ -142,7 +142,7 @@ export class Sessions {
   }
 
   async removeExpired(): Promise<void> {
-    const { db, clock } = this.parts;
+    const { db, clock } = this.context;
     await db.write(() => {
       for (const table of ['sessions', 'officeSessions', 'invitations']) {
         db.run(`DELETE FROM ${table} WHERE expiresAt <= ?`, clock.now());
@@ -158,33 +158,33 @@ export class Sessions {
 
   private refuse(address: string): never {
     // Not the name: people type their password into that field.
-    this.parts.log('warn', 'A sign-in failed', { address });
+    this.context.log('warn', 'A sign-in failed', { address });
     throw new Refusal('invalid_credentials', 'The username or password is wrong.');
   }
 
   private start(table: SessionTable, user: User, lastsMs: number): StartedSession {
     const token = randomBytes(32).toString('base64url');
-    const expiresAt = Math.round(this.parts.clock.now() + lastsMs);
-    this.parts.db.run(`INSERT INTO ${table} VALUES (?, ?, ?)`, digest(token), user.id, expiresAt);
+    const expiresAt = Math.round(this.context.clock.now() + lastsMs);
+    this.context.db.run(`INSERT INTO ${table} VALUES (?, ?, ?)`, digest(token), user.id, expiresAt);
     return { token, expiresAt };
   }
 
   private userRowOf(table: SessionTable, token: string): UserRow | undefined {
-    return this.parts.db.get<UserRow>(
+    return this.context.db.get<UserRow>(
       `SELECT users.* FROM ${table} JOIN users ON users.id = userId
        WHERE tokenHash = ? AND expiresAt > ?`,
       digest(token),
-      this.parts.clock.now(),
+      this.context.clock.now(),
     );
   }
 
   private async end(table: SessionTable, token: string): Promise<void> {
-    const { db } = this.parts;
+    const { db } = this.context;
     await db.write(() => db.run(`DELETE FROM ${table} WHERE tokenHash = ?`, digest(token)));
   }
 
   private storeContact({ id }: User): void {
-    const { db, clock } = this.parts;
+    const { db, clock } = this.context;
     db.run('UPDATE users SET lastContactAt = ? WHERE id = ?', Math.round(clock.now()), id);
   }
 }

@@ -1,5 +1,5 @@
 import type { OutboxReply, OutboxReport } from '../../src/common/api/protocol';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { DAY_MS } from '../utils/time';
 import type { User } from './users';
 
@@ -8,7 +8,7 @@ const FORGOTTEN_AFTER_MS = 30 * DAY_MS;
 
 /** Stores a device's count for each of its people, and names those of them who have been removed. */
 export function storeUnsentCounts(
-  { db, clock }: CoreParts,
+  { db, clock }: ServerContext,
   reporter: User,
   { unsent, deviceId = '', others = [] }: OutboxReport,
 ): Promise<OutboxReply> {

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { readConfig } from '../config/configFile';
 import { settingsOf } from '../config/settings';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { deliveryBatches, type Delivery, type DocumentFilter } from '../delivery/deliveries';
 import { AdminError, codeOf } from '../errors';
 import { Catalog } from '../office/catalog/catalog';

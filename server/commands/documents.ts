@@ -4,7 +4,7 @@ import { canonicalName } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { findNetCents } from '../../src/common/model/documentFacts';
 import { isDay, noonOf } from '../../src/common/utils/days';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { deliveryBatches, type DocumentFilter } from '../delivery/deliveries';
 import { plainRecord } from '../delivery/indexFile';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';

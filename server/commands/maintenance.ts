@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import { backUp } from '../maintenance/backup';
 import { checkServer } from '../maintenance/check';
 import { readConfig } from '../config/configFile';
-import { dataFolderAt, existingDataFolder, hasDatabase } from '../dataFolder';
+import { dataFolderAt, existingDataFolder, hasDatabase } from '../store/dataFolder';
 import { AdminError } from '../errors';
 import { recover } from '../recovery/recover';
 import { dataCommand, withDatabase, type DataOption } from './options';

@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { existingDataFolder, type DataFolder } from '../dataFolder';
+import { existingDataFolder, type DataFolder } from '../store/dataFolder';
 import { openDatabase } from '../recovery/openDatabase';
 import type { Database } from '../store/database';
 

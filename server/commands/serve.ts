@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import type { Command } from 'commander';
-import { dataFolderAt, existingDataFolder } from '../dataFolder';
+import { dataFolderAt, existingDataFolder } from '../store/dataFolder';
 import type { RunningServer, ServerOptions } from '../server';
 import { endEvenIfHung } from './endEvenIfHung';
 import { dataCommand, wholeNumber, type DataOption } from './options';
@@ -74,7 +74,7 @@ async function demo(options: ServeOptions, webRoot?: string): Promise<void> {
   const password = generatePassword();
   const { users } = server.core;
   if (users.find(DEMO_USER)) await users.setPassword(DEMO_USER, password);
-  else await users.add(DEMO_USER, { password }, server.parts.settings.current.config.seats);
+  else await users.add(DEMO_USER, { password }, server.context.settings.current.config.seats);
   users.setOffice(DEMO_USER, true);
 
   print(

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { coalesce } from '../utils/coalesce';
 import { withTimeout } from '../utils/withTimeout';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { messageOf } from '../errors';
 import type { ConfigFile } from './configFile';
 import { pickListInBackground, readListFile, type PickList } from './listFile';

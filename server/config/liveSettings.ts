@@ -1,4 +1,4 @@
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import type { Log } from '../log';
 import { readConfig, type ConfigFile } from './configFile';
 import { LiveLists, type ListState } from './liveLists';

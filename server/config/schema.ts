@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import * as z from 'zod';
 import { DOC_KINDS, FIELD_TYPES } from '../../src/common/model/docTypes';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/model/limits';
-import { fileNameMistake } from '../delivery/fileNames';
+import { findPatternMistake } from './fileNamePattern';
 
 export const INDEX_FORMATS = ['json', 'xml', 'csv'] as const;
 export type IndexFormat = (typeof INDEX_FORMATS)[number];
@@ -139,7 +139,7 @@ function checkFileNames(config: Config, context: z.RefinementCtx): void {
     fields.map(({ key }) => key),
   );
   for (const [queue, { fileName }] of Object.entries(config.queues)) {
-    const message = fileName && fileNameMistake(fileName, keys);
+    const message = fileName && findPatternMistake(fileName, keys);
     if (message) context.addIssue({ code: 'custom', path: ['queues', queue, 'fileName'], message });
   }
 }

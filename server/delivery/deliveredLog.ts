@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { DataFolder } from '../dataFolder';
-import type { DocumentRecord } from '../intake/record';
+import type { DataFolder } from '../store/dataFolder';
+import type { DocumentRecord } from '../store/record';
 import { inFolder, PRIVATE_FILE } from '../store/durable';
 
 const PAGES_REMOVED = ' pages removed';

@@ -1,4 +1,5 @@
-import type { DocumentRecord } from '../intake/record';
+import { lastSequence } from '../store/documentRows';
+import type { DocumentRecord } from '../store/record';
 import type { Database } from '../store/database';
 
 /** A stored document, and how far its delivery has come. */
@@ -54,10 +55,6 @@ export function deliveryOf(row: DeliveryRow): Delivery {
     failures,
     redelivery: row.redelivery === 1,
   };
-}
-
-export function lastSequence(db: Database): number {
-  return db.get<{ last: number | null }>('SELECT max(sequence) AS last FROM documents')?.last ?? 0;
 }
 
 /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */

@@ -1,11 +1,11 @@
 import { docTypeOf } from '../../src/common/model/docTypes';
 import type { BackgroundTasks } from '../backgroundTasks';
 import { coalesce } from '../utils/coalesce';
-import type { CoreParts } from '../coreParts';
-import type { DataFolder } from '../dataFolder';
+import type { ServerContext } from '../context';
+import type { DataFolder } from '../store/dataFolder';
 import { AdminError, codeOf, messageOf, stackOf } from '../errors';
 import { DamagedPage } from '../intake/pageChecks';
-import type { JournalWriter } from '../recovery/journalWriter';
+import type { JournalWriter } from '../store/journalWriter';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import type { Delivery } from './deliveries';
@@ -22,8 +22,8 @@ import {
   queueOf,
   removeStaging,
   stage,
+  type Queue,
 } from './queueFolder';
-import type { Queue } from './queueFolder';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_DOCUMENT_WAIT_MS = 15 * 60_000;
@@ -47,20 +47,20 @@ export class DeliveryWorker {
   private stopped = false;
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly data: DataFolder,
     private readonly tasks: BackgroundTasks,
     private readonly journalWriter: JournalWriter,
   ) {
-    this.pendingDeliveries = new PendingDeliveries(parts.db);
+    this.pendingDeliveries = new PendingDeliveries(context.db);
     this.deliveredLog = new DeliveredLog(data);
   }
 
   /** Creates the default folders, for importers to watch, and warns of any that cannot be used. */
   async openQueues(): Promise<void> {
-    const opened = allQueues(this.data, this.parts.settings.current.config).map(async (queue) => {
+    const opened = allQueues(this.data, this.context.settings.current.config).map(async (queue) => {
       const warn = (why: string): void =>
-        this.parts.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
+        this.context.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
       try {
         await this.callFolder(queue, () => openQueue(queue), warn);
       } catch (error) {
@@ -72,7 +72,7 @@ export class DeliveryWorker {
 
   /** Settles once every document that is due has been tried. */
   async deliver(): Promise<void> {
-    const { queues } = this.parts.settings.current.config;
+    const { queues } = this.context.settings.current.config;
     // The queues that have left the settings go first, since they hand documents to the others.
     const left = this.pendingDeliveries.busyQueues().filter((queueId) => !queues[queueId]);
     await Promise.all(left.map((queueId) => this.deliverQueue(queueId)));
@@ -112,11 +112,11 @@ export class DeliveryWorker {
   }
 
   private queue(queueId: string): Queue | undefined {
-    return queueOf(this.data, this.parts.settings.current.config, queueId);
+    return queueOf(this.data, this.context.settings.current.config, queueId);
   }
 
   private async makeRound(queueId: string): Promise<void> {
-    const { clock } = this.parts;
+    const { clock } = this.context;
     if ((this.fullFolders.get(queueId)?.dueAt ?? 0) > clock.now()) return;
     for (
       let entry;
@@ -131,14 +131,14 @@ export class DeliveryWorker {
   /** A queue that has left the settings hands each document to the queue that its type has now. */
   private async reroute(entry: Delivery, from: string): Promise<void> {
     const { kind, serverDocId } = entry.record;
-    const to = docTypeOf(this.parts.settings.current, kind)?.routeQueueId;
+    const to = docTypeOf(this.context.settings.current, kind)?.routeQueueId;
     if (!to) {
       await this.pendingDeliveries.noteQueue(from, null);
       return this.delay(entry, `config.yaml has neither its queue "${from}" nor its type ${kind}`);
     }
     await this.pendingDeliveries.reroute(entry.sequence, to);
     this.startRound(to);
-    this.parts.log('info', 'Moved to the present queue of its type', { serverDocId, from, to });
+    this.context.log('info', 'Moved to the present queue of its type', { serverDocId, from, to });
   }
 
   /** Says whether the queue's next document is worth trying. */
@@ -153,7 +153,7 @@ export class DeliveryWorker {
       if (error instanceof CallAbandoned) return false;
       if (isDiskFull(error)) {
         const failures = this.fullFolders.get(queue.id)?.failures ?? 0;
-        const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_FULL_FOLDER_WAIT_MS);
+        const dueAt = this.context.clock.now() + backOff(failures, LONGEST_FULL_FOLDER_WAIT_MS);
         this.fullFolders.set(queue.id, { failures: failures + 1, dueAt });
       }
       if (!opened || isDiskFull(error)) {
@@ -189,17 +189,20 @@ export class DeliveryWorker {
       this.deliveredLog.add(record),
     ]);
     await this.pendingDeliveries.finish(sequence);
-    this.parts.log('info', 'Delivered', { serverDocId: record.serverDocId, folder: queue.folder });
+    this.context.log('info', 'Delivered', {
+      serverDocId: record.serverDocId,
+      folder: queue.folder,
+    });
   }
 
   private stageFiles(entry: Delivery, queue: Queue): Promise<string> {
     const { record, redelivery } = entry;
-    const fields = docTypeOf(this.parts.settings.current, record.kind)?.fields ?? [];
+    const fields = docTypeOf(this.context.settings.current, record.kind)?.fields ?? [];
     const name = deliveryNameOf(record, queue.fileName);
     return stage(queue, record.serverDocId, {
       name,
       requestId: record.clientRequestId,
-      pdf: documentPdf(this.parts, entry),
+      pdf: documentPdf(this.context, entry),
       index: queue.format === 'none' ? undefined : indexOf(record, queue.format, fields, name.stem),
       evenIfPresent: redelivery,
     });
@@ -222,15 +225,15 @@ export class DeliveryWorker {
     why: string,
     details?: { stack: string },
   ): Promise<void> {
-    const dueAt = this.parts.clock.now() + backOff(failures, LONGEST_DOCUMENT_WAIT_MS);
+    const dueAt = this.context.clock.now() + backOff(failures, LONGEST_DOCUMENT_WAIT_MS);
     await this.pendingDeliveries.delay(sequence, why, dueAt);
     if (why !== problem)
-      this.parts.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`, details);
+      this.context.log('warn', `Delivery of ${record.serverDocId} is delayed: ${why}`, details);
   }
 
   private async delayQueue(queueId: string, why: string): Promise<void> {
     if (!(await this.pendingDeliveries.noteQueue(queueId, why))) return;
-    this.parts.log(
+    this.context.log(
       'warn',
       `Delivery to the queue "${queueId}" is delayed, and nothing is lost: ${why}`,
     );

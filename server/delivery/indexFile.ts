@@ -1,8 +1,8 @@
 import XMLBuilder from 'fast-xml-builder';
 import type { FieldDef } from '../../src/common/model/docTypes';
 import type { IndexFormat } from '../config/schema';
-import { plainText } from '../intake/plainText';
-import type { DocumentRecord } from '../intake/record';
+import { plainText } from '../utils/plainText';
+import type { DocumentRecord } from '../store/record';
 import { spreadsheetCsv } from '../utils/spreadsheetCsv';
 
 const INDEX_VERSION = 1;

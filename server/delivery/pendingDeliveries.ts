@@ -1,13 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AdminError } from '../errors';
 import type { Database } from '../store/database';
-import {
-  deliveryOf,
-  lastSequence,
-  SELECT_DELIVERY,
-  type Delivery,
-  type DeliveryRow,
-} from './deliveries';
+import { lastSequence } from '../store/documentRows';
+import { deliveryOf, SELECT_DELIVERY, type Delivery, type DeliveryRow } from './deliveries';
 
 const BATCH = 1000;
 /** New documents are due at 0, so with this a million redeliveries do not hold them up. */

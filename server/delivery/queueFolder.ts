@@ -11,7 +11,7 @@ import {
 } from 'node:fs/promises';
 import path from 'node:path';
 import { INDEX_FORMATS, type Config, type IndexFormat } from '../config/schema';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { AdminError, codeOf } from '../errors';
 import {
   makeFolder,

@@ -4,10 +4,10 @@ import helmet from 'helmet';
 import { config as configureZod, locales } from 'zod';
 import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { Refusal, stackOf } from '../errors';
-import { OFFICE_PATH } from '../office/render';
-import { officeRoutes } from '../office/routes';
+import { OFFICE_PATH } from './office/render';
+import { officeRoutes } from './office';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
 import { namedPlugin } from './namedPlugin';
@@ -21,7 +21,7 @@ const MAX_JSON_BYTES = 512 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
 const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
 
-export interface AppOptions extends Pick<CoreParts, 'settings' | 'log'> {
+export interface AppOptions extends Pick<ServerContext, 'settings' | 'log'> {
   core: Core;
   /** Without a certificate the app cannot listen, and takes only injected requests. */
   certificate?: ServerCertificate;

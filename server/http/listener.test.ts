@@ -5,7 +5,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { connect } from 'node:tls';
-import { dataFolderAt } from '../dataFolder';
+import { dataFolderAt } from '../store/dataFolder';
 import { initialize } from '../maintenance/initialize';
 import { startServer } from '../server';
 import { renewCertificate } from '../tls/renew';

@@ -6,7 +6,7 @@ import { fieldErrors as english } from '../../src/common/strings/fields';
 import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
-import { plainText } from './plainText';
+import { plainText } from '../utils/plainText';
 
 export function invalidFields(fields: Record<string, string>): Refusal {
   return new Refusal('invalid_fields', 'Some values are not valid.', { fields });

@@ -4,7 +4,7 @@ import { KINDS } from '../../src/common/model/kinds';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { invalidFields } from './admission';
 import { storablePageTexts } from './recognizedWords';
-import type { DocumentRecord } from './record';
+import type { DocumentRecord } from '../store/record';
 
 const MARKS = ['uncheckedPages', 'unreadablePages', 'continuedPages'] as const;
 type PageMarks = Pick<DocumentRecord, (typeof MARKS)[number]>;

@@ -9,20 +9,20 @@ import {
 } from '../../src/common/api/protocol';
 import { refusals } from '../../src/common/strings/refusals';
 import { requireLicense, type User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
-import type { JournalWriter } from '../recovery/journalWriter';
+import type { JournalWriter } from '../store/journalWriter';
 import type { StoredPage } from '../store/journal';
 import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
 import { admit, invalidFields } from './admission';
 import { describePages } from './describePages';
 import { documentIdFor, isDocumentId } from './documentIds';
-import { storeDocument } from './documentRows';
+import { storeDocument } from '../store/documentRows';
 import { listLabelsOf } from './listLabels';
 import type { Pages } from './pages';
-import type { DocumentRecord } from './record';
+import type { DocumentRecord } from '../store/record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
 import type { Uploads } from './uploads';
@@ -67,7 +67,7 @@ export class Documents {
   private readonly listeners: ((record: DocumentRecord) => void)[] = [];
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly intake: {
       setups: Setups;
       pages: Pages;
@@ -84,7 +84,7 @@ export class Documents {
     const refs = parsed.data?.uploadedRefs ?? [];
     const damagedRefs = await this.intake.pages.damagedAmong(user, refs);
 
-    const { found, isNew } = await this.parts.db
+    const { found, isNew } = await this.context.db
       .write(() => {
         const first = requestId && this.find(user, requestId);
         if (first) return { found: first, isNew: false };
@@ -108,7 +108,7 @@ export class Documents {
 
   /** Either the request has made its document already, or it never will. */
   async cancel(user: User, requestId: string, pageIds: string[] = []): Promise<CancelReply> {
-    const { db, clock } = this.parts;
+    const { db, clock } = this.context;
     const found = await db.write(() => {
       const arrived = this.find(user, requestId);
       const sql = 'INSERT OR REPLACE INTO cancellations VALUES (?, ?, ?)';
@@ -121,7 +121,7 @@ export class Documents {
   }
 
   async removeOldCancellations(): Promise<void> {
-    const { db, clock } = this.parts;
+    const { db, clock } = this.context;
     const sql = 'DELETE FROM cancellations WHERE cancelledAt <= ?';
     await db.write(() => db.run(sql, clock.now() - CANCELLATION_MS));
   }
@@ -157,7 +157,7 @@ export class Documents {
 
   private find(user: User, requestId: string): Found | undefined {
     type Row = { sequence: number; record: string; pageFiles: string; contentHash: string };
-    const row = this.parts.db.get<Row>(
+    const row = this.context.db.get<Row>(
       'SELECT sequence, record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
       user.id,
       requestId.toLowerCase(),
@@ -170,13 +170,13 @@ export class Documents {
 
   private isCancelled(user: User, requestId: string): boolean {
     const source = 'cancellations WHERE userId = ? AND requestId = ?';
-    return this.parts.db.count(source, user.id, requestId.toLowerCase()) > 0;
+    return this.context.db.count(source, user.id, requestId.toLowerCase()) > 0;
   }
 
   /** An id that the server does not know may be that of a document that a restore has lost. */
   private mayCorrect(user: User, id: string): boolean {
     const source = 'documents WHERE id = ? AND userId <> ?';
-    return isDocumentId(id) && this.parts.db.count(source, id, user.id) === 0;
+    return isDocumentId(id) && this.context.db.count(source, id, user.id) === 0;
   }
 
   private pagesOf(user: User, refs: string[], damagedRefs: string[]): StoredPage[] {
@@ -189,7 +189,7 @@ export class Documents {
   }
 
   private insert(user: User, submission: Submission, damagedRefs: string[]): Found {
-    const { db, clock, settings } = this.parts;
+    const { db, clock, settings } = this.context;
     const { capturedAt, corrects, suggestedKeys } = submission;
     const { type, values } = admit(user, submission, {
       captured: this.intake.setups.docTypesAt(submission.setupVersion),
@@ -231,7 +231,7 @@ export class Documents {
 
   private announce(record: DocumentRecord): void {
     const { serverDocId, kind, pageCount, username: user } = record;
-    this.parts.log('info', 'Received', { serverDocId, kind, pageCount, user });
+    this.context.log('info', 'Received', { serverDocId, kind, pageCount, user });
     this.listeners.forEach((listener) => listener(record));
   }
 

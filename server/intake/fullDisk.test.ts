@@ -24,7 +24,7 @@ afterEach(() => server.close());
 const upload = (jpeg) => call('/uploads', jpeg, beginHeaders(randomUUID(), jpeg.length));
 
 test('a page is refused with the reason when the disk is full', async () => {
-  const { pageFiles } = server.parts;
+  const { pageFiles } = server.context;
   const { begin } = pageFiles;
   const diskFull = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
   pageFiles.begin = (ref) => ({ ...begin(ref), add: () => Promise.reject(diskFull) });
@@ -34,7 +34,7 @@ test('a page is refused with the reason when the disk is full', async () => {
 });
 
 test('a database that cannot grow says so, and the same request works once there is space', async () => {
-  const { db } = server.parts;
+  const { db } = server.context;
   const ref = (await upload(testJpeg('x'))).headers['uploaded-ref'];
   db.get('PRAGMA max_page_count = 1');
   let submission, reply;
@@ -57,7 +57,7 @@ test('no reply names a document until the journal has it', async () => {
     (await call('/documents/status', { clientRequestIds: [submission.clientRequestId] }))
       .statusCode,
   ];
-  const append = jest.spyOn(server.parts.pageFiles.journal, 'append');
+  const append = jest.spyOn(server.context.pageFiles.journal, 'append');
   append.mockRejectedValue(Object.assign(new Error('no space'), { code: 'ENOSPC' }));
   expect(await askEveryWay()).toEqual([507, 507, 507, 507, 507]);
   append.mockRestore();

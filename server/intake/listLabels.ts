@@ -1,5 +1,5 @@
 import type { FieldDef, FieldValues, ListEntry } from '../../src/common/model/docTypes';
-import { plainText } from './plainText';
+import { plainText } from '../utils/plainText';
 
 /** A list may have 100,000 entries, so each version of it is indexed once. */
 const indexes = new WeakMap<ListEntry[], Map<string, ListEntry>>();

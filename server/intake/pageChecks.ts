@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import type { CoreParts } from '../coreParts';
 import { codeOf } from '../errors';
 import { isDiskFull } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
+import type { Store } from '../store/store';
 import { isWholeJpeg } from './jpeg';
 
 export type PageFault = 'missing' | 'damaged';
@@ -26,7 +26,7 @@ interface Known {
 
 /** Compares page files with what arrived, and notes the damaged ones for phones to send again. */
 export class PageChecks {
-  constructor(private readonly parts: Pick<CoreParts, 'db' | 'pageFiles'>) {}
+  constructor(private readonly store: Store) {}
 
   /** Throws a DamagedPage unless the bytes are those that arrived. */
   async read(file: string): Promise<Buffer> {
@@ -43,14 +43,14 @@ export class PageChecks {
   /** Goes by the file's size and by what earlier reads found, so it is cheap enough for a request. */
   async seemsWhole(file: string): Promise<boolean> {
     const { bytes, damaged } = this.knownOf(file);
-    if (bytes !== null && !damaged && (await this.parts.pageFiles.sizeOf(file)) === bytes) {
+    if (bytes !== null && !damaged && (await this.store.pageFiles.sizeOf(file)) === bytes) {
       return true;
     }
     return (await this.faultOf(file)) === undefined;
   }
 
   private async examine(file: string): Promise<Buffer | PageFault> {
-    const contents = await this.parts.pageFiles.read(file).catch((error: unknown) => {
+    const contents = await this.store.pageFiles.read(file).catch((error: unknown) => {
       const fault = FAULT_OF_CODE[codeOf(error) ?? ''];
       if (!fault) throw error;
       return fault;
@@ -72,12 +72,12 @@ export class PageChecks {
 
   private knownOf(file: string): Known {
     const sql = 'SELECT sha256, bytes, damaged FROM pages WHERE ref = ?';
-    const known = this.parts.db.get<Known>(sql, refOfFile(file));
+    const known = this.store.db.get<Known>(sql, refOfFile(file));
     return known ?? { sha256: null, bytes: null, damaged: 0 };
   }
 
   private async note(file: string, { sha256, bytes, damaged }: Known): Promise<void> {
-    const { db } = this.parts;
+    const { db } = this.store;
     const sql = `UPDATE pages SET sha256 = coalesce(sha256, ?), bytes = coalesce(bytes, ?), damaged = ?
       WHERE ref = ?`;
     await db

@@ -1,6 +1,6 @@
 import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
 import type { StoredPage } from '../store/journal';
@@ -20,26 +20,26 @@ export class Pages {
   private readonly repairListeners: (() => void)[] = [];
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly checks: PageChecks,
   ) {}
 
   find(user: User, ref: string): StoredPage | undefined {
     const sql = 'SELECT ref, file, sha256, bytes FROM pages WHERE ref = ? AND userId = ?';
-    const row = this.parts.db.get<StoredPage>(sql, ref, user.id);
+    const row = this.context.db.get<StoredPage>(sql, ref, user.id);
     return row && { ref, file: row.file, sha256: row.sha256, bytes: row.bytes };
   }
 
   findMetadata(ref: string): string | undefined {
     const sql = 'SELECT uploadMetadata FROM pages WHERE ref = ?';
     return (
-      this.parts.db.get<{ uploadMetadata: string | null }>(sql, ref)?.uploadMetadata ?? undefined
+      this.context.db.get<{ uploadMetadata: string | null }>(sql, ref)?.uploadMetadata ?? undefined
     );
   }
 
   /** Takes over the arrived file. A repeat keeps the first bytes, unless those are damaged. */
   async store(user: User, ref: string, arrived: ArrivedPage, metadata?: string): Promise<void> {
-    const { db, pageFiles, clock } = this.parts;
+    const { db, pageFiles, clock } = this.context;
     let kept: PageRow | undefined;
     try {
       kept = await db.write(() =>
@@ -83,7 +83,7 @@ export class Pages {
 
   /** The file keeps its name, which documents and the journal hold. */
   private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
-    const { db, pageFiles, log } = this.parts;
+    const { db, pageFiles, log } = this.context;
     const differs = damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256;
     if (differs || pdfPageCountOf(damaged.file) !== pdfPageCountOf(arrived.file)) {
       throw new Refusal('page_differs', refusals.pageDiffers);

@@ -1,6 +1,5 @@
 import type { PageText } from '../../src/common/api/protocol';
-import type { Database } from '../store/database';
-import { plainText } from './plainText';
+import { plainText } from '../utils/plainText';
 
 /** More than fits across any paper. Setting a line takes more than linear time. */
 const LONGEST_LINE = 500;
@@ -19,10 +18,4 @@ export function storablePageTexts(
       .filter(({ text }) => text !== ''),
   }));
   return texts?.some(({ lines }) => lines.length > 0) ? texts : undefined;
-}
-
-/** The words that the phone read on each page of a document. Empty if it sent none. */
-export function pageTextsOf(db: Database, sequence: number): PageText[] {
-  const row = db.get<{ texts: string }>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
-  return row ? (JSON.parse(row.texts) as PageText[]) : [];
 }

@@ -75,7 +75,7 @@ test('a database that is behind lets no page of a document that it has lost expi
   const ofVersion1 = await upload(owner);
   const kept = [...server.pagesFolder.files.keys()];
   await upload(owner);
-  const { db } = server.parts;
+  const { db } = server.context;
   db.run('DELETE FROM deliveries');
   db.run('DELETE FROM documents');
   db.run('UPDATE pages SET claimed = 0');
@@ -112,5 +112,5 @@ test('a cancellation outlasts any call on its way, and is then forgotten', async
   });
   clock.days = 91;
   await server.removeExpired();
-  expect(server.parts.db.count('cancellations')).toBe(0);
+  expect(server.context.db.count('cancellations')).toBe(0);
 });

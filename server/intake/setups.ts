@@ -1,19 +1,19 @@
 import type { Profile } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { requireLicense, type User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 
 /** Hands out the document types, and remembers each version that a phone may still be using. */
 export class Setups {
   private remembered: string | undefined;
 
-  constructor(private readonly parts: CoreParts) {}
+  constructor(private readonly context: ServerContext) {}
 
   /** `tag` changes whenever the profile does. */
   profileFor(user: User): { profile: Profile; tag: string } {
     requireLicense(user);
-    const { docTypes, lists, setupVersion, listsVersion } = this.parts.settings.current;
+    const { docTypes, lists, setupVersion, listsVersion } = this.context.settings.current;
     this.remember(setupVersion, docTypes);
 
     const enabled = docTypes.filter(({ kind }) => user.kinds.includes(kind));
@@ -30,17 +30,17 @@ export class Setups {
 
   /** The types as they were at that version. One that was never served gets today's. */
   docTypesAt(version: string | undefined): DocTypeDef[] {
-    const { docTypes, setupVersion } = this.parts.settings.current;
+    const { docTypes, setupVersion } = this.context.settings.current;
     if (version === undefined || version === setupVersion) return docTypes;
     const sql = 'SELECT docTypes FROM setups WHERE version = ?';
-    const row = this.parts.db.get<{ docTypes: string }>(sql, version);
+    const row = this.context.db.get<{ docTypes: string }>(sql, version);
     return row ? (JSON.parse(row.docTypes) as DocTypeDef[]) : docTypes;
   }
 
   private remember(version: string, docTypes: DocTypeDef[]): void {
     if (version === this.remembered) return;
     const sql = 'INSERT OR IGNORE INTO setups VALUES (?, ?)';
-    this.parts.db.run(sql, version, JSON.stringify(docTypes));
+    this.context.db.run(sql, version, JSON.stringify(docTypes));
     this.remembered = version;
   }
 }

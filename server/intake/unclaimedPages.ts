@@ -1,6 +1,6 @@
 import { dayOf } from '../../src/common/utils/days';
 import type { User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { DAY_MS } from '../utils/time';
 
 const UNCLAIMED = 'pages INDEXED BY unclaimedPages WHERE claimed = 0';
@@ -11,15 +11,15 @@ const ABANDONED_AFTER_MS = DAY_MS;
 export class UnclaimedPages {
   private filesToSpare: Promise<Set<string>> | undefined;
 
-  constructor(private readonly parts: CoreParts) {}
+  constructor(private readonly context: ServerContext) {}
 
   countFor(user: User): number {
-    return this.parts.db.count(`${UNCLAIMED} AND userId = ?`, user.id);
+    return this.context.db.count(`${UNCLAIMED} AND userId = ?`, user.id);
   }
 
   /** The pages stay usable, but are deleted first when the user's quota is full. */
   async release(user: User, refs: string[]): Promise<void> {
-    const { db } = this.parts;
+    const { db } = this.context;
     const sql = 'UPDATE pages SET released = 1 WHERE ref = ? AND userId = ? AND claimed = 0';
     await db.write(() => refs.forEach((ref) => db.run(sql, ref, user.id)));
   }
@@ -33,18 +33,18 @@ export class UnclaimedPages {
   async evictOldestPage(user: User): Promise<boolean> {
     const oldest = `rowid = (SELECT rowid FROM ${UNCLAIMED} AND userId = ?
       AND (released OR uploadedAt <= ?) ORDER BY released DESC, uploadedAt LIMIT 1)`;
-    const abandonedBefore = this.parts.clock.now() - ABANDONED_AFTER_MS;
+    const abandonedBefore = this.context.clock.now() - ABANDONED_AFTER_MS;
     return (await this.removeWhere(oldest, user.id, abandonedBefore)) > 0;
   }
 
   async removeExpired(): Promise<void> {
-    const { clock, settings } = this.parts;
+    const { clock, settings } = this.context;
     const cutoff = clock.now() - settings.current.config.unclaimedPageDays * DAY_MS;
     await this.removeWhere('uploadedAt <= ?', cutoff);
   }
 
   private async removeWhere(condition: string, ...values: (string | number)[]): Promise<number> {
-    const { db, pageFiles } = this.parts;
+    const { db, pageFiles } = this.context;
     const spared = await (this.filesToSpare ??= this.filesOfLostDocuments());
     const removed = await db.write(() =>
       db.all<{ file: string }>(
@@ -58,7 +58,7 @@ export class UnclaimedPages {
 
   /** A database that is behind takes the pages of the documents that it has lost for unclaimed. */
   private async filesOfLostDocuments(): Promise<Set<string>> {
-    const { db, pageFiles } = this.parts;
+    const { db, pageFiles } = this.context;
     const rows = db.all<{ file: string; uploadedAt: number; sha256: string | null }>(
       `SELECT file, uploadedAt, sha256 FROM ${UNCLAIMED} ORDER BY uploadedAt`,
     );

@@ -1,7 +1,7 @@
 import type { PageReply } from '../../src/common/api/protocol';
 import { MAX_PAGES } from '../../src/common/model/limits';
 import { requireLicense, type User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
@@ -29,7 +29,7 @@ export class Uploads {
   private readonly byUser = new Map<string, UsersUploads>();
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     private readonly pages: Pages,
     private readonly unclaimed: UnclaimedPages,
   ) {}
@@ -41,7 +41,7 @@ export class Uploads {
     requireLicense(user);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'rate_limited');
 
-    const upload = new Upload(this.parts.pageFiles.begin(ref), length);
+    const upload = new Upload(this.context.pageFiles.begin(ref), length);
     own.whole++;
     try {
       await upload.receive(chunks);
@@ -63,7 +63,7 @@ export class Uploads {
     chunks: Chunks,
     metadata?: string,
   ): Promise<UploadProgress> {
-    const { pageFiles, clock } = this.parts;
+    const { pageFiles, clock } = this.context;
     const ref = refOf(user, pageId);
     const { resumable } = this.of(user);
     requireLicense(user);
@@ -123,7 +123,7 @@ export class Uploads {
   }
 
   async removeExpired(): Promise<void> {
-    const cutoff = this.parts.clock.now() - PARTIAL_PAGE_MS;
+    const cutoff = this.context.clock.now() - PARTIAL_PAGE_MS;
     for (const { resumable } of this.byUser.values()) {
       for (const upload of resumable.values()) if (upload.activeAt <= cutoff) await upload.drop();
     }
@@ -151,7 +151,7 @@ export class Uploads {
   }
 
   private get quota(): number {
-    return this.parts.settings.current.config.unclaimedPagesPerUser;
+    return this.context.settings.current.config.unclaimedPagesPerUser;
   }
 
   private isFull(user: User, ref: string): boolean {

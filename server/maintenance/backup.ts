@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 import { access, chmod, constants, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
-import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
+import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../store/dataFolder';
 import { AdminError, messageOf } from '../errors';
 import { DamagedPage, PageChecks } from '../intake/pageChecks';
 import {
   readJournaledThrough,
   refuseIfDatabaseBehind,
   storeJournaledThrough,
-} from '../recovery/journalComparison';
+} from '../store/journalComparison';
 import {
   documentPages,
   hasPagesRemoved,

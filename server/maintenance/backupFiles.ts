@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { copyFile, link, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { dataFolderAt, type DataFolder } from '../dataFolder';
+import { dataFolderAt, type DataFolder } from '../store/dataFolder';
 import type { Database } from '../store/database';
 import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from '../store/durable';
 import { serverIdOf } from '../store/serverId';

@@ -6,7 +6,7 @@ import { appendFile, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'no
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dataFolderAt } from '../dataFolder';
+import { dataFolderAt } from '../store/dataFolder';
 import { Database } from '../store/database';
 import { invoice, startTestServer, testJpeg } from '../testing';
 import { buildCommandLine, spawnServer } from '../testing/commandLine';

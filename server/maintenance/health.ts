@@ -1,6 +1,6 @@
 import { access, constants } from 'node:fs/promises';
-import type { CoreParts } from '../coreParts';
-import type { DataFolder } from '../dataFolder';
+import type { ServerContext } from '../context';
+import type { DataFolder } from '../store/dataFolder';
 import { allQueues, openQueue } from '../delivery/queueFolder';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
@@ -15,7 +15,10 @@ export interface Health {
 }
 
 /** A call to a hung share holds a thread, so a test is never begun while the last is unfinished. */
-function oneAtATime({ clock }: CoreParts, test: () => Promise<boolean>): () => Promise<boolean> {
+function oneAtATime(
+  { clock }: ServerContext,
+  test: () => Promise<boolean>,
+): () => Promise<boolean> {
   let last: { passes: Promise<boolean>; staleAt: number } | undefined;
   return async () => {
     if (!last || clock.now() >= last.staleAt) {
@@ -27,7 +30,7 @@ function oneAtATime({ clock }: CoreParts, test: () => Promise<boolean>): () => P
   };
 }
 
-async function canStore({ db }: CoreParts, data: DataFolder): Promise<boolean> {
+async function canStore({ db }: ServerContext, data: DataFolder): Promise<boolean> {
   for (const folder of [data.root, data.pages]) {
     await access(folder, constants.W_OK);
     await requireFreeSpace(folder);
@@ -36,7 +39,7 @@ async function canStore({ db }: CoreParts, data: DataFolder): Promise<boolean> {
   return true;
 }
 
-async function canDeliver({ db, settings }: CoreParts, data: DataFolder): Promise<boolean> {
+async function canDeliver({ db, settings }: ServerContext, data: DataFolder): Promise<boolean> {
   const { config } = settings.current;
   for (const queue of allQueues(data, config)) {
     await openQueue(queue);
@@ -46,9 +49,9 @@ async function canDeliver({ db, settings }: CoreParts, data: DataFolder): Promis
     WHERE EXISTS (SELECT 1 FROM deliveries WHERE queueId = queue) LIMIT 1`);
 }
 
-export function healthCheck(parts: CoreParts, data: DataFolder): () => Promise<Health> {
-  const storing = oneAtATime(parts, () => canStore(parts, data));
-  const delivering = oneAtATime(parts, () => canDeliver(parts, data));
+export function healthCheck(context: ServerContext, data: DataFolder): () => Promise<Health> {
+  const storing = oneAtATime(context, () => canStore(context, data));
+  const delivering = oneAtATime(context, () => canDeliver(context, data));
   return async () => {
     const [stores, delivers] = await Promise.all([storing(), delivering()]);
     return { canStore: stores, canDeliver: delivers };

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dataFolderAt } from '../dataFolder';
+import { dataFolderAt } from '../store/dataFolder';
 import { initialize } from './initialize';
 
 test("an empty folder becomes one that the server's group can only pass through", async () => {

@@ -2,7 +2,12 @@ import { existsSync } from 'node:fs';
 import { chmod, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { DEFAULT_CONFIG, EMPTY_LISTS } from '../config/template';
-import { hasDatabase, makeDataFolders, PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
+import {
+  hasDatabase,
+  makeDataFolders,
+  PASS_THROUGH_FOLDER,
+  type DataFolder,
+} from '../store/dataFolder';
 import { lostDatabase } from '../recovery/openDatabase';
 import { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';

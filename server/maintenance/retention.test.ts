@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { dataFolderAt } from '../dataFolder';
+import { dataFolderAt } from '../store/dataFolder';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { PageChecks } from '../intake/pageChecks';
 import { recover } from '../recovery/recover';
@@ -98,18 +98,18 @@ test('files that an interrupted run left are no strays, and the next start delet
 
 test('on a full disk, due pages go until there is room to say so, and a failed run is soon repeated', async () => {
   const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
-  const { addUser, close, configure, core, pagesFolder, parts } = createMemoryServer({ clock });
+  const { addUser, close, configure, core, pagesFolder, context } = createMemoryServer({ clock });
   const user = await addUser('driver1');
   for (let at = 0; at < 250; at++) {
     const { uploadedRef } = await core.uploads.put(user, randomUUID(), [testJpeg('x')]);
     await core.documents.create(user, invoice([uploadedRef]));
   }
-  parts.db.run('DELETE FROM deliveries WHERE sequence > 1');
+  context.db.run('DELETE FROM deliveries WHERE sequence > 1');
   configure((config) => (config.keepPagesDays = 5));
   clock.ahead = 6 * DAY_MS;
-  const retention = new Retention(parts, t.server.data);
+  const retention = new Retention(context, t.server.data);
   const full = Object.assign(new Error('full'), { code: 'SQLITE_FULL' });
-  const write = jest.spyOn(parts.db, 'write').mockRejectedValue(full);
+  const write = jest.spyOn(context.db, 'write').mockRejectedValue(full);
 
   await expect(retention.run()).rejects.toBe(full);
   expect(pagesFolder.files.size).toBe(1);
@@ -118,8 +118,8 @@ test('on a full disk, due pages go until there is room to say so, and a failed r
   expect(retention.isDue()).toBe(true);
   write.mockRestore();
   await retention.run();
-  expect(parts.db.count('removedPages')).toBe(249);
-  expect(parts.db.count('pages')).toBe(1);
+  expect(context.db.count('removedPages')).toBe(249);
+  expect(context.db.count('pages')).toBe(1);
   close();
 });
 

@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { CoreParts } from '../coreParts';
-import type { DataFolder } from '../dataFolder';
+import type { ServerContext } from '../context';
+import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
-import { lastSequence } from '../delivery/deliveries';
-import type { DocumentRecord } from '../intake/record';
+import { lastSequence } from '../store/documentRows';
+import type { DocumentRecord } from '../store/record';
 import { listFilesLeft } from '../recovery/documentPages';
 import { isDiskFull } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
@@ -45,7 +45,7 @@ export class Retention {
   private nextRun: { at: number; days?: number } = { at: 0 };
 
   constructor(
-    private readonly parts: CoreParts,
+    private readonly context: ServerContext,
     data: DataFolder,
   ) {
     this.deliveredLog = new DeliveredLog(data);
@@ -53,14 +53,14 @@ export class Retention {
 
   /** A run is due when its time has come, or the setting has changed. */
   isDue(): boolean {
-    const { clock, settings } = this.parts;
+    const { clock, settings } = this.context;
     const { at, days } = this.nextRun;
     return clock.now() >= at || days !== settings.current.config.keepPagesDays;
   }
 
   /** Runs must not overlap. */
   async run(): Promise<void> {
-    const { clock, settings, log } = this.parts;
+    const { clock, settings, log } = this.context;
     const days = settings.current.config.keepPagesDays;
     this.nextRun = { at: clock.now() + RETRY_MS, days };
     for (let count; (count = await this.makePass().finally(() => this.deleteFilesLeft())) > 0;) {
@@ -75,7 +75,7 @@ export class Retention {
 
   /** Returns how many documents lost their pages. */
   private async makePass(): Promise<number> {
-    const { db, clock, settings } = this.parts;
+    const { db, clock, settings } = this.context;
     const days = settings.current.config.keepPagesDays;
     if (days === undefined || this.stopped) return 0;
     const cutoff = clock.now() - days * DAY_MS;
@@ -131,7 +131,7 @@ export class Retention {
 
   private async *documentsWithPages(last: number): AsyncIterable<DocumentWithPages> {
     for (let after = 0; after < last && !this.stopped; after += READ_AT_ONCE) {
-      yield* this.parts.db.all<DocumentWithPages>(
+      yield* this.context.db.all<DocumentWithPages>(
         WITH_PAGES,
         after,
         Math.min(after + READ_AT_ONCE, last),
@@ -142,7 +142,7 @@ export class Retention {
 
   /** Returns how many. A page without a row is never reported as damaged, so no phone sends it again. */
   private markRemoved(removals: Removal[]): number {
-    const { db } = this.parts;
+    const { db } = this.context;
     for (const { sequence, files } of removals) {
       db.run('INSERT INTO removedPages VALUES (?, ?)', sequence, JSON.stringify(files));
       for (const file of files) {
@@ -153,12 +153,12 @@ export class Retention {
   }
 
   private async deleteFiles(files: string[]): Promise<void> {
-    for (const file of files) if (!this.stopped) await this.parts.pageFiles.remove(file);
+    for (const file of files) if (!this.stopped) await this.context.pageFiles.remove(file);
   }
 
   /** Also finishes what a crash interrupted. All files go first, since what follows needs room. */
   private async deleteFilesLeft(): Promise<void> {
-    const { db } = this.parts;
+    const { db } = this.context;
     if (!this.stopped) await this.deleteFiles(listFilesLeft(db));
 
     type Row = { sequence: number; record: string };

@@ -3,7 +3,7 @@ import { findNetCents } from '../../src/common/model/documentFacts';
 import { KINDS } from '../../src/common/model/kinds';
 import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
-import type { DocumentRecord } from '../intake/record';
+import type { DocumentRecord } from '../store/record';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { momentOf } from '../utils/time';
 import type { ListedDocument } from './catalog/catalog';

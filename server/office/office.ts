@@ -1,4 +1,4 @@
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { createSharedPause } from '../utils/sharedPause';
 import { Catalog } from './catalog/catalog';
 import { SearchThread } from './catalog/searchThread';
@@ -6,15 +6,15 @@ import { Retakes } from './retakes';
 
 /** The logic behind the office pages. */
 export interface Office {
-  parts: CoreParts;
+  context: ServerContext;
   catalog: Catalog;
   retakes: Retakes;
   stop(): Promise<void>;
 }
 
-export function createOffice(parts: CoreParts): Office {
-  const { db, settings } = parts;
+export function createOffice(context: ServerContext): Office {
+  const { db, settings } = context;
   const thread = new SearchThread(db.file);
   const catalog = new Catalog(db, () => settings.current.docTypes, thread, createSharedPause());
-  return { parts, catalog, retakes: new Retakes(parts, catalog), stop: () => thread.stop() };
+  return { context, catalog, retakes: new Retakes(context, catalog), stop: () => thread.stop() };
 }

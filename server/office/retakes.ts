@@ -1,6 +1,6 @@
 import type { Retake } from '../../src/common/api/protocol';
 import type { User } from '../accounts/users';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import type { Catalog, ListedDocument } from './catalog/catalog';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -18,14 +18,14 @@ export interface RetakeRequest {
 /** The office's open requests for a document to be sent again. A correction closes one. */
 export class Retakes {
   constructor(
-    private readonly parts: Pick<CoreParts, 'db' | 'clock'>,
+    private readonly context: Pick<ServerContext, 'db' | 'clock'>,
     private readonly catalog: Catalog,
   ) {}
 
   /** A removed user's phone can no longer fetch requests. */
   canReachSender({ record }: ListedDocument): boolean {
     return (
-      this.parts.db.count('users WHERE id = ? AND passwordHash IS NOT NULL', record.userId) > 0
+      this.context.db.count('users WHERE id = ? AND passwordHash IS NOT NULL', record.userId) > 0
     );
   }
 
@@ -33,7 +33,7 @@ export class Retakes {
   async ask(document: ListedDocument, note: string, asker: User): Promise<void> {
     if (!this.canReachSender(document)) return;
     const { sequence, record } = document;
-    const { db, clock } = this.parts;
+    const { db, clock } = this.context;
     const sql = `INSERT OR REPLACE INTO retakes
       SELECT sequence, ?, ?, ?, ? FROM documents LEFT JOIN catalog USING (sequence)
       WHERE sequence = ? AND replaced IS NOT 1`;
@@ -42,22 +42,22 @@ export class Retakes {
   }
 
   async withdraw({ sequence }: ListedDocument): Promise<void> {
-    const { db } = this.parts;
+    const { db } = this.context;
     await db.write(() => db.run('DELETE FROM retakes WHERE sequence = ?', sequence));
   }
 
   of({ sequence }: Pick<ListedDocument, 'sequence'>): RetakeRequest | undefined {
     const sql = 'SELECT note, askedBy, askedAt FROM retakes WHERE sequence = ?';
-    return this.parts.db.get<RetakeRequest>(sql, sequence);
+    return this.context.db.get<RetakeRequest>(sql, sequence);
   }
 
   count(): number {
-    return this.parts.db.count('retakes');
+    return this.context.db.count('retakes');
   }
 
   /** Those for the user's own documents, oldest first. */
   async openFor(user: User): Promise<Retake[]> {
-    const { db } = this.parts;
+    const { db } = this.context;
     if (db.count('retakes WHERE userId = ?', user.id) === 0) return [];
     await this.catalog.catchUp(CATCH_UP_MS);
     const sql = `SELECT * FROM retakes WHERE userId = ? ORDER BY askedAt LIMIT ${MAX_SENT_AT_ONCE}`;

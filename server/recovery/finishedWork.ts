@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
 import { deliveryBatches, type Delivery } from '../delivery/deliveries';
 import type { Database } from '../store/database';

@@ -1,4 +1,4 @@
-import type { DocumentRecord } from '../intake/record';
+import type { DocumentRecord } from '../store/record';
 import type { Database } from '../store/database';
 
 export interface LostSender {

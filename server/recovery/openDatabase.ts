@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { hasDatabase, type DataFolder } from '../dataFolder';
+import { hasDatabase, type DataFolder } from '../store/dataFolder';
 import { AdminError, codeOf, messageOf } from '../errors';
 import { Database } from '../store/database';
 import { isDiskFull } from '../store/durable';

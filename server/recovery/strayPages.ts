@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
-import type { CoreParts } from '../coreParts';
-import type { DataFolder } from '../dataFolder';
+import type { ServerContext } from '../context';
+import type { DataFolder } from '../store/dataFolder';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { isDiskFull, makeFolder } from '../store/durable';
@@ -69,7 +69,7 @@ export async function takeKnownPagesBack(db: Database, data: DataFolder): Promis
 }
 
 export async function reconcilePagesAtStart(
-  { db, log }: CoreParts,
+  { db, log }: ServerContext,
   data: DataFolder,
 ): Promise<void> {
   const takenBack = await takeKnownPagesBack(db, data);

@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import path from 'node:path';
 import type { PageText } from '../../src/common/api/protocol';
 import { dayOf } from '../../src/common/utils/days';
-import type { DocumentRecord } from '../intake/record';
+import type { DocumentRecord } from './record';
 import type { Clock } from '../utils/time';
 import { dayFoldersIn } from './dayFolders';
 import { inFolder, PRIVATE_FILE, syncFolder, unlessMissing } from './durable';

@@ -1,5 +1,5 @@
 import Sqlite from 'libsql';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from './dataFolder';
 import { AdminError, codeOf } from '../errors';
 import { createPrivateFile } from './durable';
 

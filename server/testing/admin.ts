@@ -1,9 +1,9 @@
 import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/users';
 import type { Core } from '../core';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { deliveryBatches } from '../delivery/deliveries';
-import type { DocumentRecord } from '../intake/record';
+import type { DocumentRecord } from '../store/record';
 
 /** What `addUser` gives a user unless told otherwise. */
 export const TEST_PASSWORD = 'a test password';
@@ -39,8 +39,8 @@ export interface TestAdmin {
 }
 
 /** Takes a function, so that it keeps working when the server is restarted. */
-export function testAdmin(server: () => { core: Core; parts: CoreParts }): TestAdmin {
-  const seats = (): number => server().parts.settings.current.config.seats;
+export function testAdmin(server: () => { core: Core; context: ServerContext }): TestAdmin {
+  const seats = (): number => server().context.settings.current.config.seats;
   return {
     addUser: (username, { password = TEST_PASSWORD, licensed = true, ...rest } = {}) =>
       server().core.users.add(username, { password, ...rest }, licensed ? seats() : 0),
@@ -49,10 +49,10 @@ export function testAdmin(server: () => { core: Core; parts: CoreParts }): TestA
     setKinds: (username, kinds) => server().core.users.setKinds(username, kinds),
     setPassword: (username, password) => server().core.users.setPassword(username, password),
     removeUser: (username) => server().core.users.remove(username),
-    endSessions: () => void server().parts.db.run('DELETE FROM sessions'),
+    endSessions: () => void server().context.db.run('DELETE FROM sessions'),
     removeExpired: () => server().core.removeExpired(),
     documents() {
-      const { db, pageFiles } = server().parts;
+      const { db, pageFiles } = server().context;
       const stored = [...deliveryBatches(db)].flat().map(async ({ record, pageFiles: files }) => {
         return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };
       });

@@ -1,4 +1,4 @@
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { checkServer } from '../maintenance/check';
 
 /** The faults that the `check` command would report. */

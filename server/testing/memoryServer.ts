@@ -4,7 +4,7 @@ import type { Config } from '../config/schema';
 import { settingsOf } from '../config/settings';
 import { DEFAULT_CONFIG } from '../config/template';
 import { createCore, type Core } from '../core';
-import type { CoreParts } from '../coreParts';
+import type { ServerContext } from '../context';
 import { buildApp } from '../http/app';
 import { Database, IN_MEMORY } from '../store/database';
 import { systemClock, type Clock } from '../utils/time';
@@ -16,7 +16,7 @@ const defaults = settingsOf(parseConfig(DEFAULT_CONFIG, 'config.yaml').config);
 export interface MemoryServer extends TestAdmin {
   /** One method for each call of the protocol. A `Refusal` has `status`, `reason` and `extra`. */
   core: Core;
-  parts: CoreParts;
+  context: ServerContext;
   pagesFolder: PagesFolder;
   /** Starts the logic afresh on what is stored, so partial pages and sign-in limits are lost. */
   restart(): void;
@@ -34,7 +34,7 @@ export interface MemoryServer extends TestAdmin {
 export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = {}): MemoryServer {
   const settings = { current: defaults };
   const pagesFolder: PagesFolder = { files: new Map(), journal: [] };
-  const parts: CoreParts = {
+  const context: ServerContext = {
     db: new Database(IN_MEMORY),
     pageFiles: pageFilesInMemory(pagesFolder),
     settings,
@@ -42,26 +42,26 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     log: () => undefined,
     passwordCost: CHEAP_PASSWORD_COST,
   };
-  let core = createCore(parts);
+  let core = createCore(context);
   let app: FastifyInstance | undefined;
 
   return {
-    ...testAdmin(() => ({ core, parts })),
+    ...testAdmin(() => ({ core, context })),
     get core() {
       return core;
     },
-    parts,
+    context,
     pagesFolder,
     restart() {
-      core = createCore(parts);
+      core = createCore(context);
       app = undefined;
     },
-    app: () => (app ??= buildApp({ ...parts, core })),
+    app: () => (app ??= buildApp({ ...context, core })),
     configure(edit) {
       const config = JSON.parse(JSON.stringify(settings.current.config)) as Config;
       edit(config);
       settings.current = settingsOf(config);
     },
-    close: () => parts.db.close(),
+    close: () => context.db.close(),
   };
 }

@@ -1,6 +1,6 @@
 import { chmod, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { PASS_THROUGH_FOLDER, type DataFolder } from '../dataFolder';
+import { PASS_THROUGH_FOLDER, type DataFolder } from '../store/dataFolder';
 import { initialize } from '../maintenance/initialize';
 import { PRIVATE_FOLDER } from '../store/durable';
 

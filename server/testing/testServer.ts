@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseDocument, type Document } from 'yaml';
 import { backUp } from '../maintenance/backup';
-import { dataFolderAt, type DataFolder } from '../dataFolder';
+import { dataFolderAt, type DataFolder } from '../store/dataFolder';
 import { initialize } from '../maintenance/initialize';
-import type { DocumentRecord } from '../intake/record';
+import type { DocumentRecord } from '../store/record';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
 import { systemClock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
@@ -147,7 +147,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       const folder = await mkdtemp(path.join(tmpdir(), 'capture-backup-'));
       backups.push(folder);
       const copy = path.join(folder, 'copy');
-      await backUp(server.parts.db, data, copy, (problem) => logged.push(problem));
+      await backUp(server.context.db, data, copy, (problem) => logged.push(problem));
       return () =>
         restart(async () => {
           for (const name of await readdir(data.root)) {

@@ -3,11 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { domainToASCII } from 'node:url';
 import * as z from 'zod';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { AdminError } from '../errors';
 import { makeFolder, replaceFile } from '../store/durable';
-import { canVouchFor, createAuthority, hostsOf, issueCertificate } from './certificates';
-import type { KeyPairPem } from './certificates';
+import {
+  canVouchFor,
+  createAuthority,
+  hostsOf,
+  issueCertificate,
+  type KeyPairPem,
+} from './certificates';
 
 /** Always included, for a proxy or a browser on the same machine. */
 const LOCAL_HOSTS = ['localhost', '127.0.0.1'];

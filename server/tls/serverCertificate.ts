@@ -6,7 +6,7 @@ import { dayOf } from '../../src/common/utils/days';
 import { reloading, type Reloading } from '../config/reloading';
 import type { Config } from '../config/schema';
 import type { Settings } from '../config/settings';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from '../store/dataFolder';
 import { AdminError, messageOf } from '../errors';
 import type { Log } from '../log';
 import { DAY_MS } from '../utils/time';

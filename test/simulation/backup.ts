@@ -6,7 +6,7 @@ const ORDINARY_TABLES = `SELECT name FROM pragma_table_list
   WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`;
 
 /** Copies all that the server has stored. The function that it returns puts the copy back. */
-export function backUp({ parts: { db }, pagesFolder }: MemoryServer): () => void {
+export function backUp({ context: { db }, pagesFolder }: MemoryServer): () => void {
   const tables = db
     .all<{ name: string }>(ORDINARY_TABLES)
     .map(({ name }) => ({ name, rows: db.all<Row>(`SELECT * FROM ${name}`) }));

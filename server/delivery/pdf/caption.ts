@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import type { FieldDef } from '../../../src/common/model/docTypes';
 import { english } from '../../../src/common/strings/english';
-import { plainText } from '../../intake/plainText';
-import type { DocumentRecord } from '../../intake/record';
+import { plainText } from '../../utils/plainText';
+import type { DocumentRecord } from '../../store/record';
 
 /** Leaves room for the other fields beside a long note. The index has every value whole. */
 const LONGEST_VALUE = 400;

@@ -19,17 +19,17 @@ function piecesOf(label: string, value: string, space: LineSpace): string[] {
   const pieces: string[] = [];
   let [start, text] = [label, ''];
   let used = space.measure(label);
-  const parts = value
+  const unbreakables = value
     .split(/(?<= )/)
     .flatMap((word) => (space.measure(word) > space.width / 2 ? graphemesOf(word) : [word]));
-  for (const part of parts) {
-    const width = space.measure(part);
+  for (const unbreakable of unbreakables) {
+    const width = space.measure(unbreakable);
     if (used + width > space.width) {
       pieces.push(start + isolated(text));
       [start, text, used] = ['', '', 0];
       if (pieces.length > space.mostLines) return pieces;
     }
-    text += part;
+    text += unbreakable;
     used += width;
   }
   return [...pieces, start + isolated(text)];

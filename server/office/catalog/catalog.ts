@@ -1,7 +1,7 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import type { StoredDocument } from '../../delivery/documentPdf';
 import { plainRecord } from '../../delivery/indexFile';
-import type { DocumentRecord } from '../../intake/record';
+import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
 import { isDiskFull } from '../../store/durable';
 import { countUnindexed, indexNext } from './indexing';

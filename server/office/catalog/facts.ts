@@ -5,7 +5,7 @@ import { nameForm } from '../../../src/common/model/pickListSearch';
 import { makeIdTerm, makeTextTerms, makeValueTerms } from '../../../src/common/model/searchTerms';
 import { english } from '../../../src/common/strings/english';
 import { dayOf } from '../../../src/common/utils/days';
-import type { DocumentRecord } from '../../intake/record';
+import type { DocumentRecord } from '../../store/record';
 import { digest } from '../../utils/digest';
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();

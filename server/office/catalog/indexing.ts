@@ -1,8 +1,8 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import { findNetCents } from '../../../src/common/model/documentFacts';
 import { fold } from '../../../src/common/utils/fold';
-import { pageTextsOf } from '../../intake/recognizedWords';
-import type { DocumentRecord } from '../../intake/record';
+import { pageTextsOf } from '../../store/documentRows';
+import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
 import { digestSettings, documentDay, duplicateKeyOf, fieldsOf, listTerms } from './facts';
 

@@ -1,7 +1,7 @@
 import type { DocTypeDef, FieldDef } from '../../../src/common/model/docTypes';
 import { findNetCents, parseSignedCents } from '../../../src/common/model/documentFacts';
 import { english } from '../../../src/common/strings/english';
-import type { DocumentRecord } from '../../intake/record';
+import type { DocumentRecord } from '../../store/record';
 import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
 import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';

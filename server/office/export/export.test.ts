@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { plainText } from '../../intake/plainText';
+import { plainText } from '../../utils/plainText';
 import { invoice, startTestServer, testJpeg } from '../../testing';
 import { OfficeClient, receipt } from '../../testing/officeClient';
 import { readZip } from '../../testing/readZip';

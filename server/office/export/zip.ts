@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
-import type { CoreParts } from '../../coreParts';
+import type { ServerContext } from '../../context';
 import { documentPdf } from '../../delivery/documentPdf';
 import { PageChecks } from '../../intake/pageChecks';
 import type { ListedDocument } from '../catalog/catalog';
@@ -18,11 +18,11 @@ const DEFLATED_AS_IT_IS = 0.5;
 
 /** Why no PDF can be made, if so. Once a download has begun, it is too late to say. */
 export async function whyNoPdf(
-  parts: CoreParts,
+  context: ServerContext,
   { pagesRemoved, pageFiles }: ListedDocument,
 ): Promise<string | undefined> {
   if (pagesRemoved) return 'Its pages were removed after delivery, by the retention setting.';
-  const checks = new PageChecks(parts);
+  const checks = new PageChecks(context);
   for (const [at, file] of pageFiles.entries()) {
     const fault = await checks.faultOf(file);
     if (fault) return `Page ${at + 1} is ${fault} on the server.`;
@@ -31,7 +31,7 @@ export async function whyNoPdf(
 }
 
 /** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
-export function zipOf({ parts, catalog }: Office, sequences: number[]): Readable {
+export function zipOf({ context, catalog }: Office, sequences: number[]): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   let current: Readable | undefined;
@@ -53,14 +53,14 @@ export function zipOf({ parts, catalog }: Office, sequences: number[]): Readable
     for await (const batch of catalog.readInBatches(sequences, 1)) {
       for (const document of batch) {
         const id = document.record.serverDocId;
-        const problem = await whyNoPdf(parts, document);
+        const problem = await whyNoPdf(context, document);
         if (problem) leftOut.push(`${id}: ${problem}\r\n`);
-        else await add(`${id}.pdf`, documentPdf(parts, document));
+        else await add(`${id}.pdf`, documentPdf(context, document));
       }
     }
     await add(
       'documents.csv',
-      csvOf(catalog.readInBatches(sequences), parts.settings.current.docTypes),
+      csvOf(catalog.readInBatches(sequences), context.settings.current.docTypes),
     );
     if (leftOut.length > 0) await add('missing PDFs.txt', leftOut);
     zip.end();

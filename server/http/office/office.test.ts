@@ -3,12 +3,12 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
-import type { Submission } from '../../src/common/api/protocol';
-import { recover } from '../recovery/recover';
-import { invoice, startTestServer, TestClient, testJpeg, type TestServer } from '../testing';
-import { OfficeClient, receipt } from '../testing/officeClient';
-import { numberedPages, testPdf } from '../testing/pdfs';
-import { readZip } from '../testing/readZip';
+import type { Submission } from '../../../src/common/api/protocol';
+import { recover } from '../../recovery/recover';
+import { invoice, startTestServer, TestClient, testJpeg, type TestServer } from '../../testing';
+import { OfficeClient, receipt } from '../../testing/officeClient';
+import { numberedPages, testPdf } from '../../testing/pdfs';
+import { readZip } from '../../testing/readZip';
 
 let server: TestServer;
 let ana: TestClient, bo: TestClient, clerk: OfficeClient;
@@ -183,7 +183,9 @@ test('documents are found after a recovery', async () => {
 test('documents that release 1.0 stored are found by their fields', async () => {
   await stop();
   const folder = await mkdtemp(path.join(tmpdir(), 'capture-office-'));
-  await cp(path.join(__dirname, '../../test/formats/server-1/data'), folder, { recursive: true });
+  await cp(path.join(__dirname, '../../../test/formats/server-1/data'), folder, {
+    recursive: true,
+  });
   await start(folder);
   const stored = await server.documents();
   expect((await clerk.list()).count).toBe(stored.length);

@@ -1,7 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { AdminError } from './errors';
-import { makeFolder } from './store/durable';
+import { AdminError } from '../errors';
+import { makeFolder } from './durable';
 
 /** The server's group may pass through, to reach a queue's folder, and see nothing else. */
 export const PASS_THROUGH_FOLDER = 0o710;

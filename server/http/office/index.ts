@@ -3,9 +3,9 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import type { Core } from '../../core';
 import { stackOf } from '../../errors';
-import { namedPlugin } from '../../http/namedPlugin';
-import { notFoundRefusal, refusalFor } from '../../http/problems';
-import { colorVariables, readAsset, sendView } from '../render';
+import { namedPlugin } from '../namedPlugin';
+import { notFoundRefusal, refusalFor } from '../problems';
+import { colorVariables, readAsset, sendView } from './render';
 import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
 import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
@@ -34,7 +34,7 @@ export async function officeRoutes(
   scope: FastifyInstance,
   { core }: { core: Core },
 ): Promise<void> {
-  const { settings, log } = core.office.parts;
+  const { settings, log } = core.office.context;
   scope.removeAllContentTypeParsers();
   await scope.register(formBody, { bodyLimit: MAX_FORM_BYTES });
   await scope.register(cookie);

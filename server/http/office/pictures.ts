@@ -1,15 +1,15 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { notFoundRefusal } from '../../http/problems';
-import type { Routes } from '../../http/routes/route';
+import { notFoundRefusal } from '../problems';
+import type { Routes } from '../routes/route';
 import { unlessMissing } from '../../store/durable';
 import { pdfPageCountOf } from '../../store/pageFiles';
 import { digest } from '../../utils/digest';
-import { drawThumbnail } from '../thumbnails';
+import { drawThumbnail } from '../../office/thumbnails';
 import { documentIn } from './document';
 
 export const pictureRoutes: Routes = (scope, { office }) => {
   async function read(file: string): Promise<Buffer> {
-    const bytes = await unlessMissing(office.parts.pageFiles.read(file));
+    const bytes = await unlessMissing(office.context.pageFiles.read(file));
     if (!bytes) throw notFoundRefusal();
     return bytes;
   }
@@ -23,7 +23,7 @@ export const pictureRoutes: Routes = (scope, { office }) => {
     const { pageFiles, pagesRemoved } = await documentIn(office, request);
     const file = pageFiles[Number((request.params as { number?: string }).number ?? 1) - 1];
     if (!file || pagesRemoved || pdfPageCountOf(file)) throw notFoundRefusal();
-    const tag = digest(file, await office.parts.pageFiles.sizeOf(file));
+    const tag = digest(file, await office.context.pageFiles.sizeOf(file));
     reply.header('cache-control', 'private, no-cache').header('etag', `"${tag}"`);
     if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
     return reply.type('image/jpeg').send(await pictureOf(file));

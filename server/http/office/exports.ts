@@ -1,32 +1,32 @@
 import { Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
-import type { Routes } from '../../http/routes/route';
-import type { Filters } from '../catalog/search';
-import { csvOf } from '../export/csv';
-import { MAX_ZIPPED, zipOf } from '../export/zip';
-import { filtersIn } from '../filters';
-import { sendDownload } from '../render';
+import type { Routes } from '../routes/route';
+import type { Filters } from '../../office/catalog/search';
+import { csvOf } from '../../office/export/csv';
+import { MAX_ZIPPED, zipOf } from '../../office/export/zip';
+import { filtersIn } from './filters';
+import { sendDownload } from './render';
 
 function nameOf({ from, to }: Filters): string {
   return ['documents', from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-');
 }
 
 export const exportRoutes: Routes = (scope, { office }) => {
-  const { catalog, parts } = office;
+  const { catalog, context } = office;
   // Fastify would answer HEAD by making the whole export and dropping it.
   const options = { exposeHeadRoute: false };
 
   /** The documents are fixed now, so that a zip's PDFs and CSV agree whatever arrives meanwhile. */
   async function begin(request: FastifyRequest): Promise<[name: string, sequences: number[]]> {
     const filters = filtersIn(request.query);
-    parts.log('info', 'Exporting documents', { user: request.clerk.user.username });
+    context.log('info', 'Exporting documents', { user: request.clerk.user.username });
     return [nameOf(filters), await catalog.findForExport(filters)];
   }
 
   scope.get('/export.csv', options, async (request, reply) => {
     const [name, sequences] = await begin(request);
-    const csv = csvOf(catalog.readInBatches(sequences), parts.settings.current.docTypes);
+    const csv = csvOf(catalog.readInBatches(sequences), context.settings.current.docTypes);
     return sendDownload(reply, {
       name: `${name}.csv`,
       type: 'text/csv; charset=utf-8',

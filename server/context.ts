@@ -1,13 +1,10 @@
 import type { SettingsSource } from './config/settings';
 import type { Log } from './log';
-import type { Database } from './store/database';
-import type { PageFiles } from './store/pageFiles';
+import { Store } from './store/store';
 import type { Clock } from './utils/time';
 
 /** All that the server's logic needs from outside. */
-export interface CoreParts {
-  db: Database;
-  pageFiles: PageFiles;
+export interface ServerContext extends Store {
   settings: SettingsSource;
   clock: Clock;
   log: Log;

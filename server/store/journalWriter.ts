@@ -1,13 +1,12 @@
-import type { DataFolder } from '../dataFolder';
-import { lastSequence } from '../delivery/deliveries';
-import { loadJournalEntry } from '../intake/documentRows';
+import type { DataFolder } from './dataFolder';
+import { lastSequence, loadJournalEntry } from './documentRows';
 import { coalesce } from '../utils/coalesce';
 import {
   readJournaledThrough,
   refuseIfDatabaseBehind,
   storeJournaledThrough,
-  type Store,
 } from './journalComparison';
+import type { Store } from './store';
 
 const DOCUMENTS_AT_ONCE = 200;
 

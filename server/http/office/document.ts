@@ -2,17 +2,17 @@ import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { documentPdf } from '../../delivery/documentPdf';
 import { Refusal } from '../../errors';
-import type { Routes } from '../../http/routes/route';
+import type { Routes } from '../routes/route';
 import { PageChecks } from '../../intake/pageChecks';
-import { plainText } from '../../intake/plainText';
+import { plainText } from '../../utils/plainText';
 import { momentOf } from '../../utils/time';
-import type { ListedDocument } from '../catalog/catalog';
-import { fieldViewsOf, viewOf, type DocumentView } from '../documentView';
-import { whyNoPdf } from '../export/zip';
-import { filtersIn, queryOf } from '../filters';
-import type { Office } from '../office';
-import { sendDownload, sendView } from '../render';
-import { MAX_NOTE_LENGTH } from '../retakes';
+import type { ListedDocument } from '../../office/catalog/catalog';
+import { fieldViewsOf, viewOf, type DocumentView } from '../../office/documentView';
+import { whyNoPdf } from '../../office/export/zip';
+import { filtersIn, queryOf } from './filters';
+import type { Office } from '../../office/office';
+import { sendDownload, sendView } from './render';
+import { MAX_NOTE_LENGTH } from '../../office/retakes';
 import { formField } from './access';
 import { catchUpBriefly } from './list';
 
@@ -25,10 +25,10 @@ export async function documentIn(office: Office, request: FastifyRequest): Promi
 }
 
 export const documentRoutes: Routes = (scope, { office }) => {
-  const { catalog, retakes, parts } = office;
-  const checks = new PageChecks(parts);
+  const { catalog, retakes, context } = office;
+  const checks = new PageChecks(context);
   const view = (document: ListedDocument): DocumentView =>
-    viewOf(document, parts.settings.current.docTypes);
+    viewOf(document, context.settings.current.docTypes);
 
   async function show(reply: FastifyReply, document: ListedDocument, more = {}): Promise<unknown> {
     const { sequence, record, pageFiles, pagesRemoved } = document;
@@ -45,7 +45,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
     const retake = retakes.of(document);
     return sendView(reply, 'document', {
       document: view(document),
-      fields: fieldViewsOf(record, parts.settings.current.docTypes),
+      fields: fieldViewsOf(record, context.settings.current.docTypes),
       pages: await Promise.all(pages),
       captured: record.capturedAt && momentOf(record.capturedAt),
       query: queryOf(filters),
@@ -73,12 +73,12 @@ export const documentRoutes: Routes = (scope, { office }) => {
 
   scope.get('/documents/:id/pdf', async (request, reply) => {
     const document = await documentIn(office, request);
-    const problem = await whyNoPdf(parts, document);
+    const problem = await whyNoPdf(context, document);
     if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
     return sendDownload(reply, {
       name: `${document.record.serverDocId}.pdf`,
       type: 'application/pdf',
-      content: Readable.from(documentPdf(parts, document), { objectMode: false }),
+      content: Readable.from(documentPdf(context, document), { objectMode: false }),
     });
   });
 

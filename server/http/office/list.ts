@@ -1,11 +1,11 @@
 import { english } from '../../../src/common/strings/english';
-import type { Routes } from '../../http/routes/route';
-import type { Look } from '../catalog/search';
-import { amountOf, viewOf } from '../documentView';
-import { MAX_ZIPPED } from '../export/zip';
-import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from '../filters';
-import type { Office } from '../office';
-import { sendView } from '../render';
+import type { Routes } from '../routes/route';
+import type { Look } from '../../office/catalog/search';
+import { amountOf, viewOf } from '../../office/documentView';
+import { MAX_ZIPPED } from '../../office/export/zip';
+import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from './filters';
+import type { Office } from '../../office/office';
+import { sendView } from './render';
 
 const PAGE_SIZE = 50;
 const CATCH_UP_MS = 1000;
@@ -24,9 +24,9 @@ export async function catchUpBriefly({ catalog }: Office): Promise<void> {
 }
 
 /** Removed users too, since their documents stay. */
-function peopleIn({ parts }: Office): [id: string, name: string][] {
+function peopleIn({ context }: Office): [id: string, name: string][] {
   const sql = 'SELECT id, displayName, username FROM users ORDER BY displayName COLLATE NOCASE';
-  const users = parts.db.all<{ id: string; displayName: string; username: string }>(sql);
+  const users = context.db.all<{ id: string; displayName: string; username: string }>(sql);
   return users.map(({ id, displayName, username }, at) => {
     const hasNamesake = [users[at - 1], users[at + 1]].some((u) => u?.displayName === displayName);
     return [id, hasNamesake ? `${displayName} (${username.split(' ')[0]})` : displayName];
@@ -34,7 +34,7 @@ function peopleIn({ parts }: Office): [id: string, name: string][] {
 }
 
 export const listRoutes: Routes = (scope, { office }) => {
-  const { catalog, retakes, parts } = office;
+  const { catalog, retakes, context } = office;
   const options = { prefixTrailingSlash: 'slash' } as const;
 
   scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
@@ -49,7 +49,7 @@ export const listRoutes: Routes = (scope, { office }) => {
       before ? search.after(before - 1, PAGE_SIZE + 1) : [],
     ]);
     const shown = found.slice(0, PAGE_SIZE);
-    const { docTypes } = parts.settings.current;
+    const { docTypes } = context.settings.current;
     const pageBefore = (sequence?: number): string =>
       `./${queryOf(sequence ? { ...filters, before: sequence } : filters)}`;
 

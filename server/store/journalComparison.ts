@@ -1,12 +1,10 @@
 import { dayOf } from '../../src/common/utils/days';
-import type { CoreParts } from '../coreParts';
-import type { DataFolder } from '../dataFolder';
+import type { DataFolder } from './dataFolder';
 import { AdminError } from '../errors';
-import type { Database } from '../store/database';
-import type { JournalEntry } from '../store/journal';
+import type { Database } from './database';
+import type { JournalEntry } from './journal';
 import { DAY_MS } from '../utils/time';
-
-export type Store = Pick<CoreParts, 'db' | 'pageFiles'>;
+import type { Store } from './store';
 
 export function findSequence(db: Database, { record }: JournalEntry): number | undefined {
   const { serverDocId, userId, clientRequestId } = record;

@@ -1,7 +1,7 @@
-import type { Database } from '../store/database';
-import type { JournalEntry, StoredPage } from '../store/journal';
-import { refOfFile } from '../store/pageFiles';
-import { pageTextsOf } from './recognizedWords';
+import type { PageText } from '../../src/common/api/protocol';
+import type { Database } from './database';
+import type { JournalEntry, StoredPage } from './journal';
+import { refOfFile } from './pageFiles';
 import type { DocumentRecord } from './record';
 
 /** Stores a document, claims its pages and has it delivered. Call it within a write. Returns its sequence. */
@@ -58,4 +58,14 @@ export function loadJournalEntry(db: Database, sequence: number): JournalEntry {
     ...(pageTexts.length > 0 && { pageTexts }),
     ...(!waits && { delivered: true }),
   };
+}
+
+/** The words that the phone read on each page of a document. Empty if it sent none. */
+export function pageTextsOf(db: Database, sequence: number): PageText[] {
+  const row = db.get<{ texts: string }>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
+  return row ? (JSON.parse(row.texts) as PageText[]) : [];
+}
+
+export function lastSequence(db: Database): number {
+  return db.get<{ last: number | null }>('SELECT max(sequence) AS last FROM documents')?.last ?? 0;
 }

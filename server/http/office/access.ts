@@ -2,9 +2,9 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { credentialsSchema } from '../../../src/common/api/protocol';
 import type { User } from '../../accounts/users';
 import { Refusal } from '../../errors';
-import type { Routes } from '../../http/routes/route';
+import type { Routes } from '../routes/route';
 import { digest } from '../../utils/digest';
-import { OFFICE_PATH, rootFrom, sendView } from '../render';
+import { OFFICE_PATH, rootFrom, sendView } from './render';
 
 declare module 'fastify' {
   interface FastifyRequest {

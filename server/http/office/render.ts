@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Eta } from 'eta';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { palettes, type Colors } from '../../src/common/theme';
+import { palettes, type Colors } from '../../../src/common/theme';
 
 export const OFFICE_PATH = '/office';
 

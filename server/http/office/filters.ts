@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { docKindSchema } from '../../src/common/model/docTypes';
-import { isDay } from '../../src/common/utils/days';
-import { Refusal } from '../errors';
-import { LOOKS, type Filters } from './catalog/search';
+import { docKindSchema } from '../../../src/common/model/docTypes';
+import { isDay } from '../../../src/common/utils/days';
+import { Refusal } from '../../errors';
+import { LOOKS, type Filters } from '../../office/catalog/search';
 
 export const MAX_SEARCH_LENGTH = 200;
 
