@@ -236,27 +236,35 @@ test("a proxy's 401 or 403 signs nobody out and blames no password", async () =>
   }
 });
 
-test('with a 1.0 server the app asks for an upgrade, and goes on by itself after it', async () => {
+test('with an older server the app asks for an upgrade, and goes on by itself after it', async () => {
   const rig = await newRig();
   const { serverId, serverName } = stateOf(rig).server;
-  const upgrade = rig.proxy.inject(INFO, {
-    status: 200,
-    body: { serverId, serverName, apiVersion: '1.0' },
-  });
+  const olderInfo = { status: 200, body: { serverId, serverName, apiVersion: '1.0' } };
+  let upgrade = rig.proxy.inject(INFO, olderInfo);
   expect(connectProblemText(await rig.app.session.connect(rig.proxy.url)).title).toBe(
     'The server needs upgrading',
   );
   expect(connectProblemText(await rig.signIn()).title).toBe('The server needs upgrading');
-  // This leaves the stored version as release 1.0 of the app did.
-  await rig.app.session.checkVersion();
-  await rig.relaunch();
+  // The app is upgraded in a dead zone, where it cannot know whether the server was too.
+  const value = { ...stateOf(rig).server, apiVersion: '1.0' };
+  const endDeadZone = rig.proxy.inject(INFO, { status: 502 });
+  upgrade();
+  await rig.relaunch(({ platform }) =>
+    platform.records.setMany({ server: JSON.stringify({ format: 2, value }) }),
+  );
+  await rig.app.outbox.whenIdle();
+  expect(rig.pause()).toBe('unreachable');
+
+  endDeadZone();
+  upgrade = rig.proxy.inject(INFO, olderInfo);
+  rig.clock.advance(30 * SECOND);
   await rig.pauses('upgradeNeeded');
   const id = await rig.save();
   expect(rig.item(id).state).toBe('queued');
 
   upgrade();
   rig.clock.advance(30 * SECOND);
-  await rig.reaches(id, 'sent');
+  expect((await rig.reaches(id, 'sent')).attemptCount).toBe(0);
 });
 
 test("a later server's new kind is skipped, and its new field type is text", async () => {

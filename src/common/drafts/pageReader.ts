@@ -11,7 +11,7 @@ const LONGEST_READING_MS = 2 * 60_000;
 /** The outbox's pause monitor. While sending is paused, the engine is not downloaded either. */
 export interface SendingPause {
   state: Observable<{ pause: string | null }>;
-  reportLostLink(): void;
+  isServerReachable(): Promise<boolean>;
 }
 
 type PictureResult = RecognizedPage | ReadFailure;

@@ -102,18 +102,10 @@ export function createRecognition(
     await storeFinding(id, page, found.cardBoxes);
   }
 
-  /** Tells a failure of the engine from a dead zone, where the document could not be sent anyway. */
-  async function serverAnswers(): Promise<boolean> {
-    const api = session.api();
-    if (!api || sending.state.getState().pause) return false;
-    const answers = await api.info().then(Boolean, () => false);
-    if (!answers) sending.reportLostLink();
-    return answers;
-  }
-
   /** A failed reading counts only if the document could otherwise have been sent. */
   async function countFailures(id: string, failures: Map<string, number>): Promise<void> {
-    if (captures.get(id)?.state !== 'queued' || !(await serverAnswers()) || stopped) return;
+    if (captures.get(id)?.state !== 'queued' || sending.state.getState().pause) return;
+    if (!(await sending.isServerReachable()) || stopped) return;
     const counted = (page: Page): Page => {
       const more = failures.get(page.id);
       return more ? { ...page, failedReadings: (page.failedReadings ?? 0) + more } : page;

@@ -1,4 +1,5 @@
 import type { Clock } from '../interfaces/platform';
+import { sleep } from '../interfaces/sleep';
 import type { Steps } from '../utils/steps';
 
 /** Under a frame's time, so that a key pressed meanwhile shows in the next frame. */
@@ -12,7 +13,7 @@ export async function runWithPauses<Result>(clock: Clock, steps: Steps<Result>):
     if (step.done) return step.value;
     // The wall clock may be set back meanwhile.
     if (Math.abs(clock.now() - started) < LONGEST_RUN_MS) continue;
-    await new Promise<void>((resume) => clock.after(0, resume));
+    await sleep(clock, 0);
     started = clock.now();
   }
 }

@@ -1,14 +1,16 @@
 import type { Api } from '../api/client';
-import { ApiError, failedWith, isConnectionFailure } from '../api/failure';
+import { failedWith, isConnectionFailure } from '../api/failure';
+import { sleep } from '../interfaces/sleep';
 import { docTypeOf } from '../model/docTypes';
 import type { Capture } from '../model/capture';
 import { fail, markSent, putBack, startSending } from '../model/transitions';
 import { StorageError } from '../storage/format';
+import { costsAttempt, type Circumstances } from './attemptCost';
 import type { ByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
 import { sendCapture } from './sendCapture';
 import type { Progress } from './progress';
-import { sendFailureOf } from './sendFailure';
+import { describeFailure } from './sendFailure';
 
 /** A request often fails just before the system reports the lost network or the suspension. */
 const REPORT_LAG_MS = 1000;
@@ -20,9 +22,10 @@ export interface Attempt {
   /** Aborts its requests. A connection lost meanwhile does not count as a failed attempt. */
   cancel(): void;
   /** The network changed or the app was suspended, so a lost connection is not this item's fault. */
-  markInterrupted(): void;
-  /** Another attempt lost the link. That excuses this one, unless it had lost the link already. */
-  markLinkLost(): void;
+  excuse(): void;
+  /** One dead zone costs one attempt, so this excuses the attempt unless it lost the link first. */
+  noteOtherLostLink(): void;
+  noteOtherProgress(): void;
   /** Whether the server has confirmed nothing for long enough that a user would call it stuck. */
   isStalled(): boolean;
 }
@@ -37,8 +40,8 @@ export interface AttemptLink {
 
 export interface AttemptHooks {
   onUnderWay(): void;
-  /** This attempt met a lost connection first, so no other is charged for it. */
-  onLostLink(): void;
+  /** The attempts that are running beside this one. */
+  others(): Attempt[];
 }
 
 /** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
@@ -50,49 +53,32 @@ export function startAttempt(
 ): Attempt {
   const { clock, files, log, records } = platform;
   const controller = new AbortController();
-  const advancesAtStart = progress.advances();
+  const circumstances: Circumstances = { progress: 'nobody', excused: false };
   let lastProgressAt = clock.now();
-  let advanced = false;
-  let interrupted = false;
-  let reported = false;
+  let hasLostLink = false;
+
+  const excuse = (): void => void (circumstances.excused = true);
+  const excuseOthers = (): void => hooks.others().forEach((other) => other.noteOtherLostLink());
 
   function reportToPauseMonitor(error: unknown): void {
     if (failedWith(error, 'serverFull')) pauseMonitor.reportServerFull();
-    if (reported || !isConnectionFailure(error)) return;
-    reported = true;
-    if (!interrupted) hooks.onLostLink();
+    if (hasLostLink || !isConnectionFailure(error)) return;
+    hasLostLink = true;
+    // Two attempts that excused each other in turn would never fail.
+    if (!circumstances.excused) excuseOthers();
     pauseMonitor.reportLostLink();
   }
 
   function onConfirmed(pageId: string, offset: number): void {
     if (!progress.record(pageId, offset)) return;
-    advanced = true;
     lastProgressAt = clock.now();
+    circumstances.progress = 'own';
+    hooks.others().forEach((other) => other.noteOtherProgress());
   }
 
-  /** A lost connection is not counted while uploads advance, since they will finish in the end. */
-  function costsNoAttempt(error: unknown): boolean {
-    if (!isConnectionFailure(error)) return false;
-    if (interrupted) return true;
-    if (failedWith(error, 'unreachable', 'timeout')) return progress.advances() > advancesAtStart;
-    const isAskedToWait =
-      error instanceof ApiError &&
-      'retryAfterMs' in error.failure &&
-      error.failure.retryAfterMs > 0;
-    return advanced && !isAskedToWait;
-  }
-
-  async function waitForInterruptionReport(error: unknown): Promise<void> {
+  function mayBeInterruption(error: unknown): boolean {
     const mayHaveSlept = failedWith(error, 'timeout') && !pauseMonitor.state.getState().foreground;
-    const mayBeInterrupted = mayHaveSlept || failedWith(error, 'unreachable');
-    if (!mayBeInterrupted || costsNoAttempt(error)) return;
-    await new Promise<void>((resolve) => {
-      const cancelTimer = clock.after(REPORT_LAG_MS, resolve);
-      controller.signal.addEventListener('abort', () => {
-        cancelTimer();
-        resolve();
-      });
-    });
+    return mayHaveSlept || failedWith(error, 'unreachable');
   }
 
   function forgetProgress(): void {
@@ -102,21 +88,16 @@ export function startAttempt(
   async function recordFailure(error: unknown): Promise<void> {
     reportToPauseMonitor(error);
     if (failedWith(error, 'kindDisabled', 'invalidFields', 'refused')) void session.refresh();
-    // A 1.0 server knows no resumable uploads.
-    if (failedWith(error, 'notFound')) await session.checkVersion();
-    await waitForInterruptionReport(error);
-    const docType = docTypeOf(session.state.getState().account, kind);
-    const waits = costsNoAttempt(error) || session.state.getState().serverOutdated;
-    const outcome = waits
-      ? 'wait'
-      : sendFailureOf(error, docType?.fields ?? [], pages[0]?.pdf?.name);
-    if (outcome !== 'wait') forgetProgress();
-    if (!failedWith(error, 'cancelled')) {
-      log.error('sending failed', error, { id, charged: outcome !== 'wait' });
+    if (mayBeInterruption(error) && costsAttempt(error, circumstances)) {
+      await sleep(clock, REPORT_LAG_MS, controller.signal);
     }
-    await captures.update(id, (capture) =>
-      outcome === 'wait' ? putBack(capture) : fail(capture, outcome, clock.now()),
-    );
+    const charged = costsAttempt(error, circumstances);
+    if (!failedWith(error, 'cancelled')) log.error('sending failed', error, { id, charged });
+    if (!charged) return void (await captures.update(id, putBack));
+    forgetProgress();
+    const fields = docTypeOf(session.state.getState().account, kind)?.fields ?? [];
+    const failure = describeFailure(error, fields, pages[0]?.pdf?.name);
+    await captures.update(id, (capture) => fail(capture, failure, clock.now()));
   }
 
   async function run(): Promise<void> {
@@ -133,9 +114,9 @@ export function startAttempt(
         mayResume: uploadBegun,
         onConfirmed,
         forgetProgress,
-        onUnprovenFailure() {
-          hooks.onLostLink();
-          interrupted = true;
+        excuseFailure() {
+          excuse();
+          excuseOthers();
         },
         captures,
         files,
@@ -156,12 +137,17 @@ export function startAttempt(
   return {
     // An item left in `sending` by a failed write is put back once writes work again.
     done: run().catch(pauseMonitor.reportFailedWrite),
+    excuse,
     cancel() {
-      interrupted = true;
+      excuse();
       controller.abort();
     },
-    markInterrupted: () => (interrupted = true),
-    markLinkLost: () => (interrupted ||= !reported),
+    noteOtherLostLink() {
+      if (!hasLostLink) excuse();
+    },
+    noteOtherProgress() {
+      if (circumstances.progress === 'nobody') circumstances.progress = 'others';
+    },
     isStalled: () => Math.abs(clock.now() - lastProgressAt) >= STALLED_MS,
   };
 }

@@ -13,7 +13,7 @@ import type { SessionState } from '../session/sessionState';
 import type { Change } from '../storage/captureStore';
 import type { OutboxContext } from './context';
 import { markDamagedPages } from './damagedPages';
-import type { PauseState } from './pauseMonitor';
+import type { PauseMonitor, PauseState } from './pauseMonitor';
 import { createSender } from './sender';
 import { createServerChecks, type ServerChecks } from './serverChecks';
 import { settleDeletes } from './settleDeletes';
@@ -30,6 +30,7 @@ export type ActionResult =
 /** What the user can do with their captures. A failed write rejects with a `StorageError`. */
 export interface Outbox {
   state: Observable<PauseState>;
+  isServerReachable: PauseMonitor['isServerReachable'];
   start(): void;
   stop(): Promise<void>;
   /** Looks for the server, and resolves once nothing more can be sent now. */
@@ -134,6 +135,7 @@ export function createOutbox(context: OutboxContext): Outbox {
 
   return {
     state: pauseMonitor.state,
+    isServerReachable: pauseMonitor.isServerReachable,
     checkWithServer: () => checks.check('all'),
     onLateArrival: checks.onLateArrival,
     startCorrection,

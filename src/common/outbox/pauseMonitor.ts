@@ -36,6 +36,8 @@ export interface PauseState {
 export interface PauseMonitor {
   state: Observable<PauseState>;
   start(): Cancel;
+  /** Asks the server, unless the link is known to be down. No answer counts as a lost link. */
+  isServerReachable(): Promise<boolean>;
   /** Pauses until the server answers a probe. */
   reportLostLink(): void;
   /** Pauses until the next recheck. */
@@ -68,15 +70,15 @@ export function createPauseMonitor(
   let cancelRecheck: Cancel | undefined;
 
   function pauseOn({ connection, writeFailed }: PauseState): Pause | null {
-    const { access, serverOutdated, signInPending } = session.state.getState();
+    const { access, serverVersion, signInPending } = session.state.getState();
     if (access === 'unlicensed') return 'unlicensed';
     if (connection === 'offline') return 'offline';
     if (access === 'signInNeeded') return signInPending ? 'unreachable' : 'signIn';
-    if (serverOutdated) return 'upgradeNeeded';
+    if (serverVersion === 'outdated') return 'upgradeNeeded';
     if (connection === 'other' && settings.state.getState().wifiOnly) return 'wifiOnly';
     if (writeFailed) return 'storage';
     if (serverFull) return 'serverFull';
-    return linkLost ? 'unreachable' : null;
+    return linkLost || serverVersion === 'unchecked' ? 'unreachable' : null;
   }
 
   function update(change: Partial<PauseState> = {}): void {
@@ -94,24 +96,40 @@ export function createPauseMonitor(
   }
 
   /** Probes overlap, since a slow link may answer one only after the next is due. */
-  async function probe(): Promise<void> {
-    // The pause is in the log already, and the next recheck is scheduled.
+  async function probe(): Promise<boolean> {
+    // A failure shows in the log as a pause.
     const answer = await session
       .api()
       ?.info(probes.signal)
       .catch(() => undefined);
-    if (!answer) return;
+    if (!answer) return false;
     linkLost = false;
-    if (state.getState().connection !== 'offline') return update();
-    // The system's report of the new link was missed, so its kind is unknown.
-    update({ connection: 'other' });
-    void session.refresh();
+    // If the system still says offline, its report of the new link was missed: its kind is unknown.
+    const wasOffline = state.getState().connection === 'offline';
+    update(wasOffline ? { connection: 'other' } : {});
+    if (wasOffline) void session.refresh();
+    return true;
+  }
+
+  async function isServerReachable(): Promise<boolean> {
+    if (linkLost || state.getState().connection === 'offline' || !session.api()) return false;
+    if (await probe()) return true;
+    reportLostLink();
+    return false;
+  }
+
+  function reportLostLink(): void {
+    if (linkLost) return;
+    linkLost = true;
+    probeWaitMs = FIRST_PROBE_WAIT_MS;
+    // A check would end a full server's pause early. The one on its timer will probe.
+    if (!serverFull) check();
   }
 
   /** Whether only a refresh of the session can end the pause, so that each check makes one. */
   function awaitsSession(): boolean {
-    const { access, serverOutdated, signInPending } = session.state.getState();
-    return access === 'unlicensed' || serverOutdated || signInPending;
+    const { access, serverVersion, signInPending } = session.state.getState();
+    return access === 'unlicensed' || serverVersion !== 'current' || signInPending;
   }
 
   /** Looks for the end of the pause. Nobody awaits the timer's checks, which may go on for ever. */
@@ -120,7 +138,7 @@ export function createPauseMonitor(
     cancelRecheck = undefined;
     serverFull = false;
     const offline = state.getState().connection === 'offline';
-    const requests: Promise<void>[] = [];
+    const requests: Promise<unknown>[] = [];
     if (running && (evenOffline || !offline)) {
       if (linkLost || offline) requests.push(probe());
       if (!offline && awaitsSession()) requests.push(session.refresh());
@@ -165,6 +183,8 @@ export function createPauseMonitor(
   return {
     state,
     recheck,
+    isServerReachable,
+    reportLostLink,
 
     start() {
       running = true;
@@ -182,14 +202,6 @@ export function createPauseMonitor(
         cancelRecheck?.();
         probes.abort();
       };
-    },
-
-    reportLostLink() {
-      if (linkLost) return;
-      linkLost = true;
-      probeWaitMs = FIRST_PROBE_WAIT_MS;
-      // A check would end a full server's pause early. The one on its timer will probe.
-      if (!serverFull) check();
     },
 
     reportServerFull() {

@@ -6,13 +6,10 @@ export interface Progress {
   /** Returns whether the offset is an advance. */
   record(pageId: string, offset: number): boolean;
   forget(pageId: string): void;
-  /** Grows with each advance of any page. */
-  advances(): number;
 }
 
 export function createProgress(): Progress {
   const pages = new Map<string, { furthest: number; recounts: number }>();
-  let advances = 0;
   return {
     record(pageId, offset) {
       const { furthest, recounts } = pages.get(pageId) ?? { furthest: 0, recounts: 0 };
@@ -22,10 +19,8 @@ export function createProgress(): Progress {
       }
       if (offset <= furthest) return false;
       pages.set(pageId, { furthest: offset, recounts });
-      advances++;
       return true;
     },
     forget: (pageId) => void pages.delete(pageId),
-    advances: () => advances,
   };
 }

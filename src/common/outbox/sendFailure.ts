@@ -18,21 +18,12 @@ function needingUser(problem: SendProblem): Failure {
   return { problem, needsUser: true };
 }
 
-/** The failure to store for an attempt's error, or `wait` if the capture just stays queued. */
-export function sendFailureOf(
-  error: unknown,
-  fields: FieldDef[],
-  pdfName?: string,
-): Failure | 'wait' {
+/** The failure to store for an error that costs an attempt. */
+export function describeFailure(error: unknown, fields: FieldDef[], pdfName?: string): Failure {
   if (error instanceof UnsendableError) return needingUser(error.problem);
   if (!(error instanceof ApiError)) return retryable({ code: 'unexpected' });
   const { failure } = error;
   switch (failure.kind) {
-    case 'cancelled':
-    case 'unauthorized':
-    case 'unlicensed':
-    case 'serverFull':
-      return 'wait';
     case 'unreachable':
     case 'timeout':
     case 'certificate':
@@ -49,8 +40,12 @@ export function sendFailureOf(
     case 'unknownRefs':
     case 'wrongOffset':
       return retryable({ code: 'pagesDropped' });
+    // The first four cost no attempt. After a missing file, the next attempt names the page.
+    case 'cancelled':
+    case 'unauthorized':
+    case 'unlicensed':
+    case 'serverFull':
     case 'missingFile':
-      // The next attempt looks for the files first, and names the page.
       return retryable({ code: 'unexpected' });
     case 'pdfRefused':
       return needingUser({ code: 'pdfRefused', fault: failure.fault, name: pdfName ?? 'PDF' });

@@ -76,15 +76,13 @@ export function createSender(context: OutboxContext): Sender {
       if (waitingForWindowId === id) waitingForWindowId = undefined;
       sendNext();
     };
-    // One dead zone costs one attempt, not one for each document in flight.
-    const onLostLink = (): void =>
-      attempts.forEach((other, key) => key !== id && other.markLinkLost());
+    const others = (): Attempt[] => Array.from(attempts.values()).filter((one) => one !== attempt);
     waitingForWindowId = id;
     const attempt = startAttempt(
       context,
       capture,
       { api, window, progress, isFirst: attempts.size === 0 },
-      { onUnderWay, onLostLink },
+      { onUnderWay, others },
     );
     attempts.set(id, attempt);
     void attempt.done.then(() => {
@@ -131,7 +129,7 @@ export function createSender(context: OutboxContext): Sender {
 
   function onPauseChange(now: PauseState, before: PauseState): void {
     if (now.connection !== before.connection || now.foreground !== before.foreground) {
-      attempts.forEach((attempt) => attempt.markInterrupted());
+      attempts.forEach((attempt) => attempt.excuse());
     }
     if (now.pause && !PAUSES_WITHOUT_CANCEL.includes(now.pause)) {
       attempts.forEach((attempt) => attempt.cancel());
@@ -170,7 +168,7 @@ export function createSender(context: OutboxContext): Sender {
 
     whenIdle() {
       // A background run wakes an app that the system may have frozen in mid-request.
-      attempts.forEach((attempt) => attempt.markInterrupted());
+      attempts.forEach((attempt) => attempt.excuse());
       pauseMonitor.recheck();
       return new Promise((resolve) => {
         idleWaiters.push(resolve);

@@ -21,7 +21,7 @@ export interface PageLink {
   mayResume: boolean;
   onConfirmed(pageId: string, offset: number): void;
   /** Makes the coming failure free, since bytes may have arrived unseen. Smaller pieces follow. */
-  onUnprovenFailure(): void;
+  excuseFailure(): void;
 }
 
 /** Asks how far a page has got while a piece is on its way, and says when that is further. */
@@ -81,7 +81,7 @@ async function sendPiece(
   } catch (error) {
     // A proxy that buffers requests hides their progress, and then only small pieces show any.
     const mayBeHidden = failedWith(error, 'timeout') && !hasMoved;
-    if (mayBeHidden && piece.mayOutlastTimeout()) link.onUnprovenFailure();
+    if (mayBeHidden && piece.mayOutlastTimeout()) link.excuseFailure();
     // While the server is full, each new try then wastes only one small piece.
     if (mayBeHidden || failedWith(error, 'serverFull')) piece.wasStuck();
     else if (failedWith(error, 'unreachable', 'timeout')) piece.wasCut();
@@ -102,7 +102,7 @@ export async function uploadPage(
     const isOutOfStep = start > 0 && failedWith(error, 'wrongOffset', 'notFound');
     if (!isOutOfStep && !failedWith(error, 'unreachable')) throw error;
     const status = await askStatus().catch((unanswered: unknown) => {
-      if (!isOutOfStep && piece.canShrink) link.onUnprovenFailure();
+      if (!isOutOfStep && piece.canShrink) link.excuseFailure();
       throw unanswered;
     });
     if (status.offset > start || (isOutOfStep && ++setbacks <= MOST_SETBACKS)) return status;

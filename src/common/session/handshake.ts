@@ -4,6 +4,7 @@ import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
 import { belongsTo, instantOf } from '../model/capture';
 import type { Clock, Platform } from '../interfaces/platform';
+import { sleep } from '../interfaces/sleep';
 import {
   removeMarks,
   type Account,
@@ -44,13 +45,13 @@ export interface SignInResult extends Setup {
 
 export class OutdatedServerError extends Error {}
 
-function partsOf(version: string): { major: number; minor: number } {
+function parseVersion(version: string): { major: number; minor: number } {
   const [major = 0, minor = 0] = version.split('.').map(Number);
   return { major, minor };
 }
 
-export function isOutdated({ apiVersion }: ServerConfig): boolean {
-  return partsOf(apiVersion).minor < partsOf(API_VERSION).minor;
+export function judgeVersion({ apiVersion }: ServerConfig): 'current' | 'outdated' {
+  return parseVersion(apiVersion).minor < parseVersion(API_VERSION).minor ? 'outdated' : 'current';
 }
 
 /** Asks who answers at the address, be it an outdated server. */
@@ -66,26 +67,13 @@ export async function probeServer(
       // The probe needs no sign-in, so a refusal comes from some other kind of server.
       throw failedWith(error, 'unauthorized', 'unlicensed') ? incompatible : error;
     });
-  if (partsOf(info.apiVersion).major !== partsOf(API_VERSION).major) throw incompatible;
+  if (parseVersion(info.apiVersion).major !== parseVersion(API_VERSION).major) throw incompatible;
   return { ...info, baseUrl, verifiedAt: instantOf(link.clock.now()) };
 }
 
 export function setupOf(user: SignedInUser, { profile, etag }: TaggedProfile): Setup {
   const { lists, ...setup } = profile;
   return { account: { ...user, ...setup, profileEtag: etag }, lists };
-}
-
-/** Ends early if `signal` aborts. */
-function pause(clock: Clock, ms: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const cancel = clock.after(ms, end);
-    function end(): void {
-      cancel();
-      signal.removeEventListener('abort', end);
-      resolve();
-    }
-    signal.addEventListener('abort', end);
-  });
 }
 
 async function signInWhenFree(clock: Clock, api: Api, request: SignInRequest): Promise<Grant> {
@@ -99,7 +87,7 @@ async function signInWhenFree(clock: Clock, api: Api, request: SignInRequest): P
       const wait = Math.max(error.failure.retryAfterMs, LEAST_PAUSE_MS);
       if (error.failure.status === 429 || clock.now() + wait > giveUpAt) throw error;
       request.onBusy();
-      await pause(clock, wait, request.signal);
+      await sleep(clock, wait, request.signal);
     }
   }
 }
@@ -112,7 +100,7 @@ export async function logIn(link: Link, request: SignInRequest): Promise<SignInR
   }
   // The password goes only to something that has just answered as a document server.
   const server = await probeServer(link, baseUrl, signal);
-  if (isOutdated(server)) throw new OutdatedServerError();
+  if (judgeVersion(server) === 'outdated') throw new OutdatedServerError();
   const grant = await signInWhenFree(link.clock, createApi(link, { baseUrl }), request);
   const { token, userId, username, expiresAt, otherUserIds } = grant;
   const { serverId } = server;

@@ -70,8 +70,8 @@ export function startOutboxReports(
   function report(): void {
     cancelTimer?.();
     cancelTimer = undefined;
-    const [api, { account, access, serverOutdated }] = [session.api(), session.state.getState()];
-    if (!api || !account || access === 'signInNeeded' || serverOutdated) return;
+    const [api, { account, access, serverVersion }] = [session.api(), session.state.getState()];
+    if (!api || !account || access === 'signInNeeded' || serverVersion !== 'current') return;
     if (sending.isLocked()) return schedule(WAIT_MS);
     send(account, api).catch((error: unknown) => {
       logUnlessExpected(error);

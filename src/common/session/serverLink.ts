@@ -1,8 +1,7 @@
-import { isConnectionFailure } from '../api/failure';
 import type { ServerConfig } from '../storage/sessionRecords';
 import type { Access } from './access';
 import { logUnlessShown, type SessionContext } from './context';
-import { isOutdated, probeServer, setupOf } from './handshake';
+import { judgeVersion, probeServer, setupOf } from './handshake';
 
 /** Keeps what is stored of the server, and of the user's profile there, up to date. */
 export interface ServerLink {
@@ -24,7 +23,7 @@ export function createServerLink(context: SessionContext, access: Access): Serve
     // Or typing the old address again would lead back in.
     if (isAnother && state.getState().account)
       await saved.mark({ setAside: true, needsPassword: true });
-    saved.publish({ server, serverOutdated: isOutdated(server) });
+    saved.publish({ server, serverVersion: judgeVersion(server) });
     if (moved) await tokens.forget();
     return moved;
   }
@@ -37,7 +36,7 @@ export function createServerLink(context: SessionContext, access: Access): Serve
     await writes.runExclusive(async () => {
       const latest = saved.get();
       if (access.api() !== asked || !latest) return;
-      state.setState({ access: 'granted', serverUnreachable: false });
+      state.setState({ access: 'granted' });
       if (fetched === 'unchanged') return;
       await saved.save(setupOf(latest, fetched), server.baseUrl);
       saved.publish();
@@ -57,7 +56,7 @@ export function createServerLink(context: SessionContext, access: Access): Serve
           // Another server at this address is taken up at the next sign-in.
           const isSame = server.serverId === known.serverId;
           if (isSame && server.apiVersion !== known.apiVersion) await store(server);
-          else state.setState({ serverOutdated: isOutdated(server) });
+          else state.setState({ serverVersion: judgeVersion(server) });
         });
       } catch (error) {
         logUnlessShown(platform.log, 'version check failed', error);
@@ -65,9 +64,8 @@ export function createServerLink(context: SessionContext, access: Access): Serve
     },
 
     refreshProfile: () =>
-      fetchProfile().catch((error: unknown) => {
-        state.setState({ serverUnreachable: isConnectionFailure(error) });
-        logUnlessShown(platform.log, 'profile refresh failed', error);
-      }),
+      fetchProfile().catch((error: unknown) =>
+        logUnlessShown(platform.log, 'profile refresh failed', error),
+      ),
   };
 }

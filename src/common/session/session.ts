@@ -10,7 +10,7 @@ import { createSessionSecrets } from '../storage/sessionSecrets';
 import { createAccess } from './access';
 import { readAddress } from './address';
 import { connectProblemOf, type ConnectProblem } from './connectProblem';
-import { isOutdated, OutdatedServerError, probeServer } from './handshake';
+import { judgeVersion, OutdatedServerError, probeServer } from './handshake';
 import { changePassword, type PasswordOutcome } from './passwordChange';
 import { createPasswordHashes, type PasswordHashes } from './passwordHashes';
 import { createSavedAccount } from './savedAccount';
@@ -39,8 +39,6 @@ export interface Session extends Pick<SignIn, 'signIn' | 'acceptInvitation'> {
    * A failure changes nothing.
    */
   refresh(): Promise<void>;
-  /** Asks the server for its version, and updates `serverOutdated`. */
-  checkVersion(): Promise<void>;
   /** Read from storage on first use. The promise stays the same until the lists change. */
   lists(): Promise<Lists>;
   /** Calls as the signed-in user; null without a token. A 401 or a lost license updates `access`. */
@@ -76,7 +74,6 @@ export function createSession(platform: Platform): Session {
     hashes,
     api: access.api,
     lists: saved.lists,
-    checkVersion: link.checkVersion,
     signIn: signIn.signIn,
     acceptInvitation: signIn.acceptInvitation,
     beforeRevoking: tokens.beforeRevoking,
@@ -94,7 +91,11 @@ export function createSession(platform: Platform): Session {
         access.start(current);
       // A kill came between leaving the account and retiring its token.
       else if (current) await access.retireToken();
-      saved.publish({ server, access: access.api() ? 'granted' : 'signInNeeded' });
+      saved.publish({
+        server,
+        access: access.api() ? 'granted' : 'signInNeeded',
+        serverVersion: judgeVersion(server) === 'current' ? 'current' : 'unchecked',
+      });
     },
 
     async connect(typedAddress) {
@@ -102,7 +103,7 @@ export function createSession(platform: Platform): Session {
       if (!('baseUrl' in address)) return address;
       try {
         const server = await probeServer(platform, address.baseUrl, closing.signal);
-        if (isOutdated(server)) throw new OutdatedServerError();
+        if (judgeVersion(server) === 'outdated') throw new OutdatedServerError();
         await writes.runExclusive(async () => (await link.store(server)) && signIn.stop());
         return null;
       } catch (error) {
@@ -130,10 +131,10 @@ export function createSession(platform: Platform): Session {
 
     async refresh() {
       tokens.revokeRetired();
-      const { server, serverOutdated, signInPending } = state.getState();
+      const { serverVersion, signInPending } = state.getState();
       if (signInPending) return signIn.finishPending();
-      if (server && (serverOutdated || isOutdated(server))) await link.checkVersion();
-      if (!state.getState().serverOutdated) await link.refreshProfile();
+      if (serverVersion !== 'current') await link.checkVersion();
+      if (state.getState().serverVersion === 'current') await link.refreshProfile();
     },
 
     async close() {

@@ -13,10 +13,10 @@ export interface SessionState {
   access: 'granted' | 'signInNeeded' | 'unlicensed';
   /** The device has accepted the user's password, which goes to the server once that answers. */
   signInPending: boolean;
-  /** The server has answered with an older protocol than the app needs. */
-  serverOutdated: boolean;
-  /** The last request for the profile, or to sign in, did not get through. */
-  serverUnreachable: boolean;
+  /** `unchecked` after an upgrade of the app, until the server says whether it has kept up. */
+  serverVersion: 'current' | 'unchecked' | 'outdated';
+  /** The server gave no verdict on the last password that was typed. */
+  signInUnanswered: boolean;
   /** `waitingTurn` once the server has said that it is busy with other sign-ins. */
   signingIn: 'running' | 'waitingTurn' | null;
   /** Everyone who has signed in on this device. */
@@ -31,8 +31,8 @@ export const INITIAL_STATE: SessionState = {
   lastAccount: null,
   access: 'signInNeeded',
   signInPending: false,
-  serverOutdated: false,
-  serverUnreachable: false,
+  serverVersion: 'current',
+  signInUnanswered: false,
   signingIn: null,
   people: [],
   invitation: null,
@@ -58,7 +58,7 @@ export function isAnotherName(typedName: string, account: Account): boolean {
  * release 1.1, while the server does not answer, since the device has no hash to judge them by.
  */
 export function offlineAccount(state: SessionState, typedName = ''): Account | null {
-  const account = state.account ?? (state.serverUnreachable ? state.lastAccount : null);
+  const account = state.account ?? (state.signInUnanswered ? state.lastAccount : null);
   if (!account || account.needsPassword || account.refused || state.signingIn) return null;
   return isAnotherName(typedName, account) ? null : account;
 }

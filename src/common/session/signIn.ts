@@ -72,7 +72,7 @@ export function createSignIn(context: SessionContext, access: Access, link: Serv
     saved.publish({
       access: 'granted',
       signInPending: false,
-      serverUnreachable: false,
+      signInUnanswered: false,
       invitation: null,
     });
   }
@@ -169,7 +169,7 @@ export function createSignIn(context: SessionContext, access: Access, link: Serv
         const problem = await askServer(server.baseUrl, credentials, signal);
         const person = findPerson(state.getState().people, server.serverId, typedName);
         if (!problem || !person) return problem;
-        state.setState({ serverUnreachable: !FINAL.includes(problem.code) });
+        state.setState({ signInUnanswered: !FINAL.includes(problem.code) });
         if (REFUSALS.includes(problem.code)) await hashes.forgetIfSame(person, password);
         // Someone who has not left goes on capturing anyway, and needs to hear why they cannot send.
         if (FINAL.includes(problem.code) || isSignedIn(person)) return problem;

@@ -1,9 +1,13 @@
+import { sleep } from '../../common/interfaces/sleep';
 import { countCaptures } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { useBusy } from '../../components/useBusy';
 import { useServices } from '../shared/services';
 import type { useDialog } from '../shared/useDialog';
 import { useStorageAlert } from '../shared/useStorageAlert';
+
+/** A server that takes longer to answer counts as out of reach. */
+const ANSWER_WAIT_MS = 2000;
 
 interface Leaving {
   signingOut: boolean;
@@ -13,7 +17,7 @@ interface Leaving {
 
 /** The two ways out of an account. Each asks first if it would delete work or shut the user out. */
 export function useLeaving(ask: ReturnType<typeof useDialog>[1]): Leaving {
-  const { session, captures, pages, outbox, signOut } = useServices();
+  const { platform, session, captures, pages, outbox, signOut } = useServices();
   const words = strings().settings;
   const alertIfFails = useStorageAlert();
   const [signingOut, during] = useBusy();
@@ -22,12 +26,13 @@ export function useLeaving(ask: ReturnType<typeof useDialog>[1]): Leaving {
   async function weighLeaving(): Promise<{ unsent: number; isShutOut: boolean }> {
     // The count must take in everything that signing out would delete.
     await Promise.all([captures.whenLoaded(), pages.settled()]);
-    const { account, serverUnreachable } = session.state.getState();
+    const { account } = session.state.getState();
     const { unsent } = countCaptures(captures.state.getState().all, account);
-    const { connection, pause } = outbox.state.getState();
-    const offline = connection === 'offline' || pause === 'unreachable' || serverUnreachable;
-    const hasHash = !account || (await session.hashes.has(account));
-    return { unsent, isShutOut: !hasHash && (offline || unsent > 0) };
+    if (!account || (await session.hashes.has(account))) return { unsent, isShutOut: false };
+    if (unsent > 0) return { unsent, isShutOut: true };
+    const answer = outbox.isServerReachable();
+    const isReachable = await Promise.race([answer, sleep(platform.clock, ANSWER_WAIT_MS)]);
+    return { unsent, isShutOut: !isReachable };
   }
 
   return {
