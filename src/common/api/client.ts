@@ -1,19 +1,78 @@
+import type * as z from 'zod/mini';
 import type { Platform } from '../interfaces/platform';
-import { documentCalls, type DocumentCalls } from './calls/documents';
-import { pageCalls, type PageCalls } from './calls/pages';
-import { retakeCalls, type RetakeCalls } from './calls/retakes';
-import { sessionCalls, type SessionCalls } from './calls/sessions';
-import { createRequest, type Endpoint } from './request';
+import { withKnownRetakes, withKnownSetup } from './laterServers';
+import { pageCalls, type PageCalls } from './pageCalls';
+import * as protocol from './protocol';
+import { createRequest, type Call, type Endpoint } from './request';
+
+export interface TaggedProfile {
+  profile: protocol.Profile;
+  etag: string | undefined;
+}
+
+type JsonCall<Body, Reply> = (body: Body, signal?: AbortSignal) => Promise<Reply>;
 
 /** The protocol's calls. Each rejects with an `ApiError`. */
-export type Api = SessionCalls & PageCalls & DocumentCalls & RetakeCalls;
+export interface Api extends PageCalls {
+  info(signal?: AbortSignal): Promise<protocol.Info>;
+  signIn: JsonCall<protocol.Credentials, protocol.Grant>;
+  signOut(signal?: AbortSignal): Promise<true>;
+  changePassword: JsonCall<protocol.PasswordChange, protocol.PasswordReply>;
+  /** The server answers with a body only if `others` is given. */
+  reportOutbox: JsonCall<Required<protocol.OutboxReport>, protocol.OutboxReply>;
+  checkInvitation: JsonCall<{ invitation: string }, protocol.InvitationState>;
+  profile(etag?: string, signal?: AbortSignal): Promise<TaggedProfile | 'unchanged'>;
+  createDocument: JsonCall<protocol.Submission, protocol.DocumentReply>;
+  /** No document is made under this id afterwards. The reply has the document, if one was made. */
+  cancelRequest(id: string, pageIds: string[], signal?: AbortSignal): Promise<protocol.CancelReply>;
+  documentStatus: JsonCall<{ clientRequestIds: string[] }, protocol.StatusReply>;
+  /** The office's open requests for the user's own documents. */
+  retakes(signal?: AbortSignal): Promise<protocol.RetakesReply>;
+}
+
+const readInfo: Call<protocol.Info>['read'] = ({ body }) =>
+  protocol.infoSchema.safeParse(body).data;
+
+const readNoContent: Call<true>['read'] = ({ status }) => status === 204 || undefined;
+
+const readProfile: Call<TaggedProfile | 'unchanged'>['read'] = ({ status, body, etag }) => {
+  if (status === 304) return 'unchanged';
+  const profile = protocol.profileSchema.safeParse(withKnownSetup(body)).data;
+  return profile && { profile, etag };
+};
+
+const readRetakes: Call<protocol.RetakesReply>['read'] = ({ body }) =>
+  protocol.retakesReplySchema.safeParse(withKnownRetakes(body)).data;
 
 export function createApi(platform: Pick<Platform, 'clock' | 'http'>, endpoint: Endpoint): Api {
   const request = createRequest(platform, endpoint);
+
+  function defineCall<Reply>(
+    method: 'post' | 'put',
+    path: string,
+    replySchema: z.ZodMiniType<Reply>,
+  ): JsonCall<object, Reply> {
+    return (json, signal) =>
+      request({ method, path, json, signal, read: ({ body }) => replySchema.safeParse(body).data });
+  }
+
   return {
-    ...sessionCalls(request),
     ...pageCalls(request),
-    ...documentCalls(request),
-    ...retakeCalls(request),
+    info: (signal) => request({ method: 'get', path: '/info', signal, read: readInfo }),
+    signIn: defineCall('post', '/sessions', protocol.grantSchema),
+    signOut: (signal) =>
+      request({ method: 'delete', path: '/sessions/current', signal, read: readNoContent }),
+    changePassword: defineCall('put', '/password', protocol.passwordReplySchema),
+    reportOutbox: defineCall('put', '/outbox-report', protocol.outboxReplySchema),
+    checkInvitation: defineCall('post', '/invitations/check', protocol.invitationStateSchema),
+    profile: (ifNoneMatch, signal) =>
+      request({ method: 'get', path: '/profile', ifNoneMatch, signal, read: readProfile }),
+    createDocument: defineCall('post', '/documents', protocol.documentReplySchema),
+    cancelRequest(id, pageIds, signal) {
+      const path = `/documents/by-request/${id}/cancel`;
+      return defineCall('post', path, protocol.cancelReplySchema)({ pageIds }, signal);
+    },
+    documentStatus: defineCall('post', '/documents/status', protocol.statusReplySchema),
+    retakes: (signal) => request({ method: 'get', path: '/retakes', signal, read: readRetakes }),
   };
 }

@@ -1,5 +1,4 @@
 import { Axios, type AxiosResponse } from 'axios';
-import type * as z from 'zod/mini';
 import type { Cancel, Platform } from '../interfaces/platform';
 import { createDeadlines } from './deadlines';
 import { ApiError, failureOfReply, type ApiFailure } from './failure';
@@ -36,10 +35,6 @@ export interface Call<T> {
 }
 
 export type Request = <T>(call: Call<T>) => Promise<T>;
-
-export function bodyOf<T>(schema: z.ZodMiniType<T>): Call<T>['read'] {
-  return ({ body }) => schema.safeParse(body).data;
-}
 
 function parseJson(text: string): unknown {
   try {

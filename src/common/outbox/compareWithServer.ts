@@ -53,9 +53,9 @@ export async function compareWithServer(
   const arrived: Capture[] = [];
   for (let start = 0; start < asked.length; start += MAX_STATUS_IDS) {
     const batch = asked.slice(start, start + MAX_STATUS_IDS);
-    const requestIds = batch.map(({ clientRequestId }) => clientRequestId);
+    const clientRequestIds = batch.map(({ clientRequestId }) => clientRequestId);
     const askedAt = platform.clock.now();
-    const { documents } = await api.documentStatus(requestIds, signal);
+    const { documents } = await api.documentStatus({ clientRequestIds }, signal);
     const statuses = new Map(documents.map((status) => [status.clientRequestId, status]));
     const stored = await captures.write(() =>
       batch.map((capture) => changed(capture, statuses.get(capture.clientRequestId))),

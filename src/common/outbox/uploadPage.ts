@@ -1,4 +1,4 @@
-import type { PageCalls, UploadStatus } from '../api/calls/pages';
+import type { PageCalls, UploadStatus } from '../api/pageCalls';
 import { failedWith } from '../api/failure';
 import type { Page } from '../model/capture';
 import type { Cancel, Clock } from '../interfaces/platform';

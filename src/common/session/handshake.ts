@@ -1,5 +1,4 @@
-import type { TaggedProfile } from '../api/calls/sessions';
-import { createApi, type Api } from '../api/client';
+import { createApi, type Api, type TaggedProfile } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
 import { belongsTo, instantOf } from '../model/capture';

@@ -13,6 +13,8 @@ import type { Session } from './session';
 const WAIT_MS = 15_000;
 const RETRY_MS = 60_000;
 
+type Counts = Required<Omit<OutboxReport, 'deviceId'>>;
+
 /**
  * Tells the server how many documents are unsent here, for everyone who has signed in: beside the
  * uploads and rarely, and once more as a user leaves.
@@ -27,14 +29,14 @@ export function startOutboxReports(
   /** One at a time, so that older counts do not overtake newer ones. */
   const sending = new Mutex();
   /** Without `counts` after a failure, when the server may hold either. */
-  let told: { api: Api; counts?: OutboxReport } | undefined;
+  let told: { api: Api; counts?: Counts } | undefined;
   let cancelTimer: Cancel | undefined;
 
   function countUnsent(owner: Owner | null): number {
     return countCaptures(captures.state.getState().all, owner).unsent;
   }
 
-  function countFor(reporter: Owner): OutboxReport {
+  function countFor(reporter: Owner): Counts {
     const others = session.state
       .getState()
       .people.filter((one) => one.serverId === reporter.serverId && !belongsTo(one, reporter))

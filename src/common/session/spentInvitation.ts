@@ -10,5 +10,6 @@ import { changeMadeBy } from './sessionState';
 export async function isSpentForOwner(session: Session, invitation: Invitation): Promise<boolean> {
   const [state, api] = [session.state.getState(), session.api()];
   if (!api || changeMadeBy(invitation, state)) return false;
-  return api.checkInvitation(invitation.code).then(({ valid }) => !valid, isConnectionFailure);
+  const answer = api.checkInvitation({ invitation: invitation.code });
+  return answer.then(({ valid }) => !valid, isConnectionFailure);
 }

@@ -5,6 +5,7 @@ const openSetupSchema = z.looseObject({
   enabledKinds: z.array(z.string()),
   docTypes: z.array(z.looseObject({ kind: z.string() })),
 });
+const openRetakesSchema = z.object({ retakes: z.array(z.looseObject({ kind: z.string() })) });
 const openFieldsSchema = z.array(z.looseObject({ type: z.string() }));
 
 function withKnownTypes(fields: unknown): unknown {
@@ -26,4 +27,10 @@ export function withKnownSetup(body: unknown): unknown {
         .map((type) => ({ ...type, fields: withKnownTypes(type.fields) })),
     }
   );
+}
+
+/** A later server may ask for a kind that this app lacks, which must not hide the other requests. */
+export function withKnownRetakes(body: unknown): unknown {
+  const retakes = openRetakesSchema.safeParse(body).data?.retakes;
+  return { retakes: retakes?.filter(({ kind }) => isKnownKind(kind)) };
 }

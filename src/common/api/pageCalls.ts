@@ -1,5 +1,5 @@
-import type { Call, Request } from '../request';
-import { FileBody, type ByteRange } from '../../interfaces/transport';
+import type { Call, Request } from './request';
+import { FileBody, type ByteRange } from '../interfaces/transport';
 
 const TUS = { 'Tus-Resumable': '1.0.0' };
 
