@@ -1,15 +1,18 @@
 import type { Submission } from '../../src/common/api/protocol';
 import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/docTypes';
+import type { FieldError } from '../../src/common/model/fieldError';
 import { validate } from '../../src/common/model/validation';
 import { fieldErrorIn } from '../../src/common/strings/fieldErrorIn';
 import { fieldErrors as english } from '../../src/common/strings/fields';
-import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
 import { Refusal } from '../errors';
 import { plainText } from '../utils/plainText';
 
-export function invalidFields(fields: Record<string, string>): Refusal {
-  return new Refusal('invalid_fields', 'Some values are not valid.', { fields });
+export function invalidFields(fieldErrors: Record<string, FieldError>): Refusal {
+  const fields = Object.fromEntries(
+    Object.entries(fieldErrors).map(([key, error]) => [key, fieldErrorIn(english, error)]),
+  );
+  return new Refusal('invalid_fields', 'Some values are not valid.', { fields, fieldErrors });
 }
 
 /** The form that the user filled in, which is never made stricter by a later change. */
@@ -39,13 +42,13 @@ export function admit(
   const captured = [...setups.captured, ...setups.current].find(
     ({ serverTypeId }) => serverTypeId === submission.serverTypeId,
   );
-  if (!captured) throw invalidFields({ serverTypeId: refusals.unknownType });
+  if (!captured) throw invalidFields({ serverTypeId: { code: 'unknownType' } });
   const type = setups.current.find(({ kind }) => kind === captured.kind);
   if (!type || !user.kinds.includes(type.kind)) {
     throw new Refusal('kind_disabled', 'This kind of document is not enabled for this user.');
   }
   if (![captured.routeQueueId, type.routeQueueId].includes(submission.routeQueueId)) {
-    throw invalidFields({ routeQueueId: refusals.wrongQueue });
+    throw invalidFields({ routeQueueId: { code: 'wrongQueue' } });
   }
 
   const fields = fieldsToCheck(captured, type);
@@ -54,12 +57,9 @@ export function admit(
     plainText(value),
   ]);
   const { values, errors } = validate(fields, Object.fromEntries(typed));
-  const messages = Object.fromEntries(
-    Object.entries(errors).map(([key, error]) => [key, fieldErrorIn(english, error)]),
-  );
   for (const [key, value] of Object.entries(submission.fieldValues)) {
-    if (value && !fields.some((field) => field.key === key)) messages[key] = refusals.unknownField;
+    if (value && !fields.some((field) => field.key === key)) errors[key] = { code: 'unknownField' };
   }
-  if (Object.keys(messages).length > 0) throw invalidFields(messages);
+  if (Object.keys(errors).length > 0) throw invalidFields(errors);
   return { type, values };
 }

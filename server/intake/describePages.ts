@@ -41,10 +41,10 @@ export function describePages(
   const pageCount = files.map(pdfPageCountOf).find(Boolean);
   if (pageCount === undefined) return describePhotos(submission, files.length);
   if (files.length > 1) {
-    throw invalidFields({ uploadedRefs: 'A PDF must be the only file of its document' });
+    throw invalidFields({ uploadedRefs: { code: 'pdfNotAlone' } });
   }
   if (!KINDS[kind].paper) {
-    throw invalidFields({ uploadedRefs: 'This kind of document takes only photos' });
+    throw invalidFields({ uploadedRefs: { code: 'photosOnly' } });
   }
   return {
     pageCount,

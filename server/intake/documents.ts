@@ -89,7 +89,7 @@ export class Documents {
         const first = requestId && this.find(user, requestId);
         if (first) return { found: first, isNew: false };
         if (requestId && this.isCancelled(user, requestId)) {
-          throw new Refusal('request_cancelled', refusals.cancelled);
+          throw new Refusal('request_cancelled', refusals.request_cancelled);
         }
         requireLicense(user);
         if (!parsed.success) throw malformed(parsed.error);
@@ -196,7 +196,7 @@ export class Documents {
       current: settings.current.docTypes,
     });
     if (corrects && !this.mayCorrect(user, corrects)) {
-      throw invalidFields({ corrects: refusals.unknownOriginal });
+      throw invalidFields({ corrects: { code: 'unknownOriginal' } });
     }
     const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
     const files = pages.map(({ file }) => file);

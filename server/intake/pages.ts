@@ -86,7 +86,7 @@ export class Pages {
     const { db, pageFiles, log } = this.context;
     const differs = damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256;
     if (differs || pdfPageCountOf(damaged.file) !== pdfPageCountOf(arrived.file)) {
-      throw new Refusal('page_differs', refusals.pageDiffers);
+      throw new Refusal('page_differs', refusals.page_differs);
     }
     await pageFiles.move(arrived.file, damaged.file);
     const sql = 'UPDATE pages SET sha256 = ?, bytes = ?, damaged = 0 WHERE ref = ?';

@@ -158,8 +158,11 @@ test('each kind of error has its own text, which survives a restart', async () =
     [CREATE, problem(403, 'kind_disabled'), /turned off/, true],
     [
       CREATE,
-      problem(422, 'invalid_fields', { fields: { note: 'Too long' } }),
-      /Note: Too long/,
+      problem(422, 'invalid_fields', {
+        fields: { note: 'Too long', jobNumber: 'Reworded' },
+        fieldErrors: { note: { code: 'aLaterCode' }, jobNumber: { code: 'tooLong', maxLength: 9 } },
+      }),
+      /Note: Too long\. Job number: Use 9 characters or fewer/,
       true,
     ],
   ];

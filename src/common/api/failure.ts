@@ -9,9 +9,9 @@ export type ApiFailure =
   | { kind: 'serverFull' | 'wrongOffset' }
   | { kind: 'unlicensed' | 'kindDisabled' | 'notFound' | 'tooLarge' | 'notJpeg' }
   | { kind: 'pdfRefused'; fault: 'damaged' | 'locked' | 'tooManyPages' | 'tooComplex' }
-  | { kind: 'invalidFields'; fields: Record<string, string> }
+  | ({ kind: 'invalidFields' } & Pick<Problem, 'fields' | 'fieldErrors'>)
   | { kind: 'unknownRefs'; refs: string[] }
-  | { kind: 'refused'; status: number; detail?: string };
+  | { kind: 'refused'; status: number; reason: string; detail?: string };
 
 export class ApiError extends Error {
   constructor(
@@ -49,8 +49,9 @@ type Wait = { status: number; retryAfterMs: number };
 
 function refusalOf(problem: Problem, wait: Wait): ApiFailure {
   const { status } = wait;
+  const { reason } = problem;
   const detail = problem.detail?.slice(0, 300);
-  switch (problem.reason) {
+  switch (reason) {
     case 'unlicensed':
       return { kind: 'unlicensed' };
     case 'kind_disabled':
@@ -68,7 +69,7 @@ function refusalOf(problem: Problem, wait: Wait): ApiFailure {
     case 'pdf_too_complex':
       return { kind: 'pdfRefused', fault: 'tooComplex' };
     case 'invalid_fields':
-      return { kind: 'invalidFields', fields: problem.fields ?? {} };
+      return { kind: 'invalidFields', fields: problem.fields, fieldErrors: problem.fieldErrors };
     case 'unknown_refs':
       return { kind: 'unknownRefs', refs: problem.refs ?? [] };
     case 'offset_mismatch':
@@ -78,9 +79,10 @@ function refusalOf(problem: Problem, wait: Wait): ApiFailure {
     case 'quota_exceeded':
       return { kind: 'quota', detail, retryAfterMs: wait.retryAfterMs };
   }
-  if (status === 401) return { kind: 'unauthorized', reason: problem.reason };
+  if (status === 401) return { kind: 'unauthorized', reason };
   if (status === 408 || status === 429 || status === 503) return { kind: 'busy', ...wait };
-  return status >= 500 ? { kind: 'serverError', ...wait } : { kind: 'refused', status, detail };
+  if (status >= 500) return { kind: 'serverError', ...wait };
+  return { kind: 'refused', status, reason, detail };
 }
 
 /** A portal's or proxy's status says nothing about the user or the document. */

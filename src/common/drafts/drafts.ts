@@ -23,7 +23,8 @@ import type { Pages } from './pages';
 import { updateDraft } from './updateDraft';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
-import { validate, type FieldError, type Lists } from '../model/validation';
+import type { FieldError } from '../model/fieldError';
+import { validate, type Lists } from '../model/validation';
 
 export type SaveResult =
   /** Also the answer to a second tap on Save. */

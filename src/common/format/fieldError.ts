@@ -1,4 +1,4 @@
-import type { FieldError } from '../model/validation';
+import type { FieldError } from '../model/fieldError';
 import { strings } from '../strings';
 import { fieldErrorIn } from '../strings/fieldErrorIn';
 

@@ -1,6 +1,17 @@
 import type { SendProblem } from '../model/sendProblem';
 import { strings } from '../strings';
-import { translatedFailure, translatedFault, translatedRefusal } from './translate';
+import { fieldErrorText } from './fieldError';
+import { fieldLabel, findEntry } from './translate';
+
+type Fault = Extract<SendProblem, { code: 'invalidFields' }>['faults'][number];
+
+/** Faults of these come under a name of the protocol, which means nothing to the user. */
+const NOT_FIELDS = ['serverTypeId', 'routeQueueId', 'corrects', 'uploadedRefs'];
+
+function describeFault({ error, fault, ...field }: Fault): string {
+  const text = error ? fieldErrorText(error) : strings().serverDetail(fault);
+  return NOT_FIELDS.includes(field.label) ? `${text}.` : `${fieldLabel(field)}: ${text}.`;
+}
 
 /** `pdfName` is given for a document that is an imported PDF, which has no page to retake. */
 export function sendProblemText(problem: SendProblem, pdfName?: string): string {
@@ -20,13 +31,15 @@ export function sendProblemText(problem: SendProblem, pdfName?: string): string 
     case 'quota':
       return words.quota(problem.detail);
     case 'refused': {
-      const refused = words.refused(problem.status);
-      return problem.detail ? `${refused} ${translatedRefusal(problem.detail)}` : refused;
+      const { status, reason, detail } = problem;
+      const why =
+        findEntry(strings().refusals, reason) ?? (detail && strings().serverDetail(detail));
+      return why ? `${words.refused(status)} ${why}` : words.refused(status);
     }
     case 'invalidFields':
-      return words.invalidFields(problem.faults.map(translatedFault).join(' '));
+      return words.invalidFields(problem.faults.map(describeFault).join(' '));
     case 'storedText':
-      return translatedFailure(problem.text);
+      return strings().storedFailure(problem.text);
     default:
       return words[problem.code];
   }

@@ -4,7 +4,6 @@ import { parse } from 'yaml';
 import { languageFor } from '../model/language';
 import { NUMBER_NOT_KEPT } from '../model/typedText';
 import { setLanguage, strings } from '../strings';
-import { refusals } from '../strings/refusals';
 import { sendProblemText } from './sendProblem';
 import { formatDay, formatMoment } from './time';
 import { fieldLabel, textToShow, textToStore } from './translate';
@@ -47,15 +46,27 @@ test('the mark of a withheld number is shown in Spanish and stored in English', 
 
 test('a stored failure reads in Spanish', () => {
   const faults = [
-    { label: 'Merchant', fault: 'Use 100 characters or fewer' },
-    { label: 'Code', labels: { es: 'Partida' }, fault: 'Code is required' },
-    { label: 'Tax', fault: 'Tax must not exceed the total' },
+    { label: 'Merchant', fault: '', error: { code: 'tooLong', maxLength: 100 } },
+    {
+      label: 'Code',
+      labels: { es: 'Partida' },
+      fault: '',
+      error: { code: 'required', label: 'Code' },
+    },
+    { label: 'Tax', fault: '', error: { code: 'taxAboveTotal' } },
   ];
   expect(sendProblemText({ code: 'invalidFields', faults })).toContain(
     'Comercio: Use 100 caracteres o menos. Partida: Este campo es obligatorio. Impuesto: El impuesto no puede superar el total.',
   );
+});
+
+test('a failure with no code, as 1.0 and 1.1 stored it, shows in the server’s words', () => {
+  const faults = [{ label: 'Tax', fault: 'Tax must not exceed the total' }];
+  expect(sendProblemText({ code: 'invalidFields', faults })).toContain(
+    'Impuesto: Mensaje del servidor, en inglés: “Tax must not exceed the total”',
+  );
   expect(sendProblemText({ code: 'storedText', text: 'The server is busy.' })).toBe(
-    'El servidor está ocupado.',
+    'No se pudo enviar. Mensaje en inglés: “The server is busy.”',
   );
   expect(sendProblemText({ code: 'refused', status: 400, detail: 'Bad id' })).toMatch(
     /Consulte a su administrador.*Bad id/,
@@ -64,13 +75,13 @@ test('a stored failure reads in Spanish', () => {
 
 test('the refusals of our own server leave no English', () => {
   const faults = [
-    { label: 'routeQueueId', fault: refusals.wrongQueue },
-    { label: 'truck', fault: refusals.unknownField },
+    { label: 'routeQueueId', fault: '', error: { code: 'wrongQueue' } },
+    { label: 'truck', fault: '', error: { code: 'unknownField' } },
   ];
   expect(sendProblemText({ code: 'invalidFields', faults })).toContain(
     'datos. Este tipo de documento ya no va a ese destino. truck: Ese campo ya no existe. Edite',
   );
-  expect(sendProblemText({ code: 'refused', status: 409, detail: refusals.cancelled })).toMatch(
+  expect(sendProblemText({ code: 'refused', status: 409, reason: 'request_cancelled' })).toMatch(
     /administrador\. Este envío se canceló\.$/,
   );
   expect(sendProblemText({ code: 'quota', detail: 'Of 500.' })).not.toContain('Of 500');

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { fieldErrorSchema } from './fieldError';
 
 /** Why sending a capture failed. It is stored with the capture, and worded when it is shown. */
 export const sendProblemSchema = z.discriminatedUnion('code', [
@@ -32,9 +33,14 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
     ]),
     name: z.string(),
   }),
-  // `detail`, `label` and `fault` are the server's own words.
+  // `detail` and `fault` are the server's English, shown where there is no known `reason` or `error`.
   z.object({ code: z.literal('quota'), detail: z.optional(z.string()) }),
-  z.object({ code: z.literal('refused'), status: z.number(), detail: z.optional(z.string()) }),
+  z.object({
+    code: z.literal('refused'),
+    status: z.number(),
+    reason: z.optional(z.string()),
+    detail: z.optional(z.string()),
+  }),
   z.object({
     code: z.literal('invalidFields'),
     faults: z.array(
@@ -42,6 +48,7 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
         label: z.string(),
         labels: z.optional(z.record(z.string(), z.string())),
         fault: z.string(),
+        error: z.optional(fieldErrorSchema),
       }),
     ),
   }),

@@ -1,20 +1,10 @@
 import { earliestDay, isDay } from '../utils/days';
 import { asAsciiNumber } from '../utils/digits';
 import type { FieldDef, FieldValues, ListEntry } from './docTypes';
+import type { FieldError } from './fieldError';
 import { MAX_VALUE_LENGTH } from './limits';
-import { formatCents, meaningsOf, parseMoney, type MoneyFault } from './money';
+import { formatCents, meaningsOf, parseMoney } from './money';
 import { NUMBER_NOT_KEPT } from './typedText';
-
-/** What is wrong with a typed value. `fieldErrorText` puts it into words. */
-export type FieldError =
-  | { code: 'required'; label: string }
-  | { code: 'tooLong'; maxLength: number }
-  | { code: 'ambiguousMoney'; asCents: string; asThousands: string }
-  | { code: 'moreThanLast4'; digitCount: number }
-  | { code: Exclude<MoneyFault, 'ambiguousMoney'> | 'taxAboveTotal' }
-  | { code: 'notNumber' | 'ambiguousNumber' | 'notLast4' | 'numberNotKept' }
-  | { code: 'notChoice' | 'notListed' }
-  | { code: 'notDate' | 'futureDate' | 'oldDate' };
 
 export interface Validated {
   /** The valid, non-empty values of the given fields, in the form in which they travel. */
@@ -111,7 +101,7 @@ function taxExceedsTotal(fields: readonly FieldDef[], typed: FieldValues): boole
 /**
  * The field rules, for the form and the server alike. Only the phone passes `today` and
  * `lists`, and so judges the date window, lists and choices. A document that waited for a signal
- * must not fall out of them on its way, and release 1.0's form does not know of choices.
+ * must not fall out of them on its way.
  */
 export function validate(
   fields: readonly FieldDef[],

@@ -1,5 +1,6 @@
 import { ApiError } from '../api/failure';
 import type { FieldDef } from '../model/docTypes';
+import { fieldErrorSchema } from '../model/fieldError';
 import type { SendProblem } from '../model/sendProblem';
 import type { Failure } from '../model/transitions';
 
@@ -58,15 +59,18 @@ export function describeFailure(error: unknown, fields: FieldDef[], pdfName?: st
     case 'kindDisabled':
       return needingUser({ code: failure.kind });
     case 'invalidFields': {
-      const faults = Object.entries(failure.fields).map(([key, fault]) => {
+      const faults = Object.entries(failure.fields ?? {}).map(([key, fault]) => {
         const field = fields.find((other) => other.key === key);
-        return { label: field?.label ?? key, labels: field?.labels, fault };
+        const known = fieldErrorSchema.safeParse(failure.fieldErrors?.[key]).data;
+        return { label: field?.label ?? key, labels: field?.labels, fault, error: known };
       });
       return needingUser({ code: 'invalidFields', faults });
     }
     case 'notFound':
       return needingUser({ code: 'refused', status: 404 });
-    case 'refused':
-      return needingUser({ code: 'refused', status: failure.status, detail: failure.detail });
+    case 'refused': {
+      const { status, reason, detail } = failure;
+      return needingUser({ code: 'refused', status, reason, detail });
+    }
   }
 }

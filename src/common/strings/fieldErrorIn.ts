@@ -1,4 +1,4 @@
-import type { FieldError } from '../model/validation';
+import type { FieldError } from '../model/fieldError';
 import type { fieldErrors } from './fields';
 
 /** The error in the given words: the user's language in the app, and English on the server. */

@@ -23,4 +23,10 @@ export const fieldErrors = {
   moreThanLast4: (typed: number): string => `That is ${typed} digits. Enter the last 4 digits`,
   taxAboveTotal: 'Tax must not exceed the total',
   numberNotKept: 'Type the digits that were not kept',
+  unknownType: 'The server has no such document type',
+  wrongQueue: 'This type of document does not go to that queue',
+  unknownField: 'There is no such field',
+  unknownOriginal: 'No document of yours has that id',
+  pdfNotAlone: 'A PDF must be the only file of its document',
+  photosOnly: 'This kind of document takes only photos',
 };

@@ -36,6 +36,8 @@ export const problemSchema = z.object({
   reason: z.string(),
   /** With `invalid_fields`: what is wrong with each field, by key. */
   fields: z.optional(z.record(z.string(), z.string())),
+  /** With a document's `invalid_fields`: the same, each as a code with its parameters. */
+  fieldErrors: z.optional(z.record(z.string(), z.looseObject({ code: z.string() }))),
   /** With `unknown_refs`: the refs to upload again. */
   refs: z.optional(z.array(z.string())),
 });

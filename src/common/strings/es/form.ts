@@ -82,6 +82,12 @@ export const fieldErrors: Strings['fieldErrors'] = {
   moreThanLast4: (typed) => `Son ${typed} dígitos. Escriba los últimos 4`,
   taxAboveTotal: 'El impuesto no puede superar el total',
   numberNotKept: 'Escriba los dígitos que no se guardaron',
+  unknownType: 'El servidor no tiene ese tipo de documento',
+  wrongQueue: 'Este tipo de documento ya no va a ese destino',
+  unknownField: 'Ese campo ya no existe',
+  unknownOriginal: 'El documento que corrige no es suyo',
+  pdfNotAlone: 'Un PDF debe ser el único archivo de su documento',
+  photosOnly: 'Este tipo de documento solo admite fotos',
 };
 
 export const pickList: Strings['pickList'] = {

@@ -126,12 +126,8 @@ export const sendProblems: Strings['sendProblems'] = {
 };
 
 export const refusals: Strings['refusals'] = {
-  unknownType: 'El servidor no tiene ese tipo de documento',
-  wrongQueue: 'Este tipo de documento ya no va a ese destino',
-  unknownField: 'Ese campo ya no existe',
-  unknownOriginal: 'El documento que corrige no es suyo',
-  cancelled: 'Este envío se canceló.',
-  pageDiffers: 'Una página ya no es la que se envió con el documento.',
+  request_cancelled: 'Este envío se canceló.',
+  page_differs: 'Una página ya no es la que se envió con el documento.',
 };
 
 export const storageProblems: Strings['storageProblems'] = {
