@@ -21,7 +21,7 @@ test('the server names itself to anyone, with an id that outlives a restart', as
   const { json } = await t.stranger().call('GET', '/info');
   expect(json).toEqual({
     serverName: 'Field Capture',
-    apiVersion: '1.1',
+    apiVersion: '1.2',
     serverId: expect.any(String),
   });
   await t.server.restart();

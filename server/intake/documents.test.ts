@@ -109,6 +109,10 @@ test('the field rules hold, except for the date window', async () => {
   const bad = withValues(submission, { vendor: ' ', amount: '-1', date: '2027-02-30', extra: 'x' });
   expect(await post(bad)).toMatchObject({ status: 422, reason: 'invalid_fields' });
   expect(Object.keys((await post(bad)).fields)).toEqual(['vendor', 'date', 'amount', 'extra']);
+  expect(await post(bad)).toMatchObject({
+    fields: { vendor: 'Vendor is required', extra: 'There is no such field' },
+    fieldErrors: { vendor: { code: 'required', label: 'Vendor' }, extra: { code: 'unknownField' } },
+  });
 
   await t.phone.create(withValues(submission, { date: '2019-01-01', amount: '7,5' }));
   expect((await t.server.documents())[0].fieldValues).toMatchObject({

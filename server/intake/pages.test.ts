@@ -90,7 +90,7 @@ test("a user's unclaimed pages are bounded, even when sent at once", async () =>
   const ref = await t.phone.upload(testJpeg('x'), id);
   await Promise.all(Array.from({ length: 40 }, () => put(testJpeg('x'))));
   expect(await storedFiles()).toHaveLength(20);
-  expect((await put(testJpeg('x'))).json.reason).toBe('rate_limited');
+  expect((await put(testJpeg('x'))).json.reason).toBe('quota_exceeded');
 
   expect(await t.phone.upload(testJpeg('x'), id)).toBe(ref);
   await (await t.phoneOf('driver2')).upload(testJpeg('x'));

@@ -39,7 +39,7 @@ export class Uploads {
     const ref = refOf(user, pageId);
     const own = this.of(user);
     requireLicense(user);
-    while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'rate_limited');
+    while (this.isFull(user, ref)) await this.evictOrRefuse(user);
 
     const upload = new Upload(this.context.pageFiles.begin(ref), length);
     own.whole++;
@@ -68,7 +68,7 @@ export class Uploads {
     const { resumable } = this.of(user);
     requireLicense(user);
     checkFileSize(length);
-    while (this.isFull(user, ref)) await this.evictOrRefuse(user, 'quota_exceeded');
+    while (this.isFull(user, ref)) await this.evictOrRefuse(user);
 
     const replaced = resumable.get(ref);
     const upload: ResumableUpload = new ResumableUpload(new Upload(pageFiles.begin(ref), length), {
@@ -160,16 +160,12 @@ export class Uploads {
     return taken >= this.quota && !resumable.has(ref) && !this.pages.find(user, ref);
   }
 
-  /** A client of protocol 1.0, which uploads by PUT, knows the quota as `rate_limited`. */
-  private async evictOrRefuse(
-    user: User,
-    reason: 'quota_exceeded' | 'rate_limited',
-  ): Promise<void> {
+  private async evictOrRefuse(user: User): Promise<void> {
     if (await this.unclaimed.evictOldestPage(user)) return;
     const idle = this.listIdle(user).at(-1);
     if (idle) return idle.drop();
     throw new Refusal(
-      reason,
+      'quota_exceeded',
       `The server already holds ${this.quota} of your pages that belong to no finished document, which is its limit.`,
       { retryAfterSeconds: 60 },
     );

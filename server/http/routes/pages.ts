@@ -13,7 +13,7 @@ export const putPage = {
   response: {
     200: pageReplySchema,
     ...problems('bad_request', 'session_expired', 'unlicensed'),
-    ...problems('page_differs', 'too_large', 'not_jpeg', 'rate_limited', 'storage_full'),
+    ...problems('page_differs', 'too_large', 'not_jpeg', 'quota_exceeded', 'storage_full'),
     ...problems('pdf_damaged', 'pdf_locked', 'pdf_too_long'),
   },
 };

@@ -19,7 +19,6 @@ export async function changePassword(
   } catch (error) {
     if (failedWith(error, 'invalidFields')) return 'wrongPassword';
     if (failedWith(error, 'unauthorized')) return { code: 'sessionEnded' };
-    if (failedWith(error, 'notFound')) return { code: 'outdated' };
     return isConnectionFailure(error) ? { code: 'changeUnconfirmed' } : connectProblemOf(error);
   }
   await hashes

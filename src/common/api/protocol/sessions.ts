@@ -5,7 +5,7 @@ import { instant, name } from './primitives';
 
 export const API_PATH = '/api/v1';
 /** A client needs a server with the same major version, and at least its own minor version. */
-export const API_VERSION = '1.1';
+export const API_VERSION = '1.2';
 
 export const infoSchema = z.object({
   serverName: z.string(),
