@@ -5,7 +5,7 @@ import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { removePageText, writePageText } from '../storage/pageTexts';
-import { runAtOnce } from '../utils/steps';
+import { runAtOnce } from '../utils/pausable';
 import { KINDS } from '../model/kinds';
 import { withPage, type Capture } from '../model/capture';
 import {

@@ -1,7 +1,7 @@
 import { createManualClock } from '../../../test/node/manualClock';
 import { printedPage } from '../../../test/receipts/printedPage';
 import { TODAY } from '../../../test/receipts/samples';
-import { readPaper, readPaperInSteps } from '../reading/readPaper';
+import { readPaper, readPaperWithPauses } from '../reading/readPaper';
 import { runWithPauses } from './runWithPauses';
 
 const context = { locale: 'en-US', today: TODAY };
@@ -41,7 +41,7 @@ test.each(['cc_receipt', 'ap_invoice'] as const)(
     const totals = ['32.10', '33.00'];
     const readings = await Promise.all(
       totals.map((total) =>
-        runWithPauses(slowClock, readPaperInSteps(kind, pagesOf(total), context)),
+        runWithPauses(slowClock, readPaperWithPauses(kind, pagesOf(total), context)),
       ),
     );
     expect(readings.map(({ suggestions }) => suggestions.total ?? suggestions.amount)).toEqual(

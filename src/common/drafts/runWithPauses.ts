@@ -1,12 +1,15 @@
 import type { Clock } from '../interfaces/platform';
 import { sleep } from '../interfaces/sleep';
-import type { Steps } from '../utils/steps';
+import type { Pausable } from '../utils/pausable';
 
 /** Under a frame's time, so that a key pressed meanwhile shows in the next frame. */
 const LONGEST_RUN_MS = 10;
 
 /** Runs steps on the screen's thread, and lets taps, keys and drawing go between them. */
-export async function runWithPauses<Result>(clock: Clock, steps: Steps<Result>): Promise<Result> {
+export async function runWithPauses<Result>(
+  clock: Clock,
+  steps: Pausable<Result>,
+): Promise<Result> {
   let started = clock.now();
   for (;;) {
     const step = steps.next();

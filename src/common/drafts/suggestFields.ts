@@ -44,7 +44,7 @@ export async function suggestFields(parts: Parts, id: string, texts: Texts): Pro
   const { platform, captures, session, isStopped } = parts;
   const owner = captures.get(id);
   if (!owner || !wantsSuggestions(owner) || texts.size === 0) return;
-  const [{ readPaperInSteps }, lists, learned] = await Promise.all([
+  const [{ readPaperWithPauses }, lists, learned] = await Promise.all([
     loadReaders(),
     session.lists().catch((): Lists => ({})),
     learnedNames(platform, owner),
@@ -59,7 +59,7 @@ export async function suggestFields(parts: Parts, id: string, texts: Texts): Pro
   const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
   const vendors = list === undefined ? undefined : lists[list];
   const context = { locale: platform.device.locale(), today, vendors };
-  const reading = await runWithPauses(platform.clock, readPaperInSteps(kind, read, context));
+  const reading = await runWithPauses(platform.clock, readPaperWithPauses(kind, read, context));
   if (isStopped()) return;
   const lacksPage = (draft: Capture): boolean =>
     pages.some((page) => !draft.pages.some((other) => other.id === page.id));

@@ -1,5 +1,5 @@
 import { hasCardNumber } from '../model/cardNumbers';
-import { flatMapInSteps, type Steps } from '../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../utils/pausable';
 import { wordsOf } from './text';
 
 type Texts = readonly { text: string }[];
@@ -14,13 +14,13 @@ const TAX_ID =
   /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
 const MOST_OF_A_KIND = 3;
 
-function* distinct(rows: Texts, found: (text: string) => string[]): Steps<string[]> {
-  const all = yield* flatMapInSteps(rows, (row) => found(row.text));
+function* distinct(rows: Texts, found: (text: string) => string[]): Pausable<string[]> {
+  const all = yield* flatMapWithPauses(rows, (row) => found(row.text));
   return Array.from(new Set(all)).slice(0, MOST_OF_A_KIND);
 }
 
 /** The names in the business's own web and mail addresses, in capitals. */
-export function sitesIn(rows: Texts): Steps<string[]> {
+export function sitesIn(rows: Texts): Pausable<string[]> {
   return distinct(rows, (text) =>
     Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
       wordsOf(site).replace(/^WWW| /g, ''),
@@ -29,7 +29,7 @@ export function sitesIn(rows: Texts): Steps<string[]> {
 }
 
 /** What tells the business whose rows these are from any other. */
-export function* marksIn(rows: Texts): Steps<string[]> {
+export function* marksIn(rows: Texts): Pausable<string[]> {
   const taxIds = yield* distinct(rows, (text) =>
     Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
   );

@@ -1,12 +1,12 @@
 import { maskCardNumbers } from '../model/cardNumbers';
 import type { DocKind, FieldDef } from '../model/docTypes';
 import { validate } from '../model/validation';
-import { runAtOnce, type Steps } from '../utils/steps';
+import { runAtOnce, type Pausable } from '../utils/pausable';
 import { readTillReceipt } from './receipt';
 import { readInvoice, readTicket } from './trade';
 import type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 
-type Reader = (pages: readonly PaperPage[], context: ReadingContext) => Steps<PaperReading>;
+type Reader = (pages: readonly PaperPage[], context: ReadingContext) => Pausable<PaperReading>;
 
 const READERS: Partial<Record<DocKind, Reader>> = {
   cc_receipt: readTillReceipt,
@@ -38,11 +38,11 @@ function accepted(found: Suggestions, today: string): Suggestions {
 }
 
 /** Suggests what the pages of one document say. A field in doubt is left out. */
-export function* readPaperInSteps(
+export function* readPaperWithPauses(
   kind: DocKind,
   pages: readonly PaperPage[],
   context: ReadingContext,
-): Steps<PaperReading> {
+): Pausable<PaperReading> {
   const read = READERS[kind];
   if (!read) return { suggestions: {}, credit: false, marks: [] };
   const reading = yield* read(pages, context);
@@ -50,6 +50,6 @@ export function* readPaperInSteps(
 }
 
 /** For scripts and tests, where no screen waits. */
-export function readPaper(...wanted: Parameters<typeof readPaperInSteps>): PaperReading {
-  return runAtOnce(readPaperInSteps(...wanted));
+export function readPaper(...wanted: Parameters<typeof readPaperWithPauses>): PaperReading {
+  return runAtOnce(readPaperWithPauses(...wanted));
 }

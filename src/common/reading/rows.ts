@@ -1,5 +1,5 @@
 import { median, sum } from '../utils/statistics';
-import { mapBySteps, runAtOnce, type Steps } from '../utils/steps';
+import { runForEach, runAtOnce, type Pausable } from '../utils/pausable';
 import { best } from './evidence';
 import { LONGEST_ROW } from './text';
 import { NEIGHBOURS, type Piece, straighten } from './tilt';
@@ -98,7 +98,7 @@ function rowsFrom(pieces: readonly Piece[]): Row[] {
 /** The card check and every later reading of a document share each page's rows. */
 const knownRows = new WeakMap<RecognizedPage['lines'], readonly Row[]>();
 
-export function* rowsInSteps({ lines }: RecognizedPage): Steps<readonly Row[]> {
+export function* findRowsWithPauses({ lines }: RecognizedPage): Pausable<readonly Row[]> {
   const known = knownRows.get(lines);
   if (known) return known;
   const pieces = yield* straighten(lines);
@@ -111,13 +111,13 @@ export function* rowsInSteps({ lines }: RecognizedPage): Steps<readonly Row[]> {
 
 /** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
 export function rowsOf(page: RecognizedPage): readonly Row[] {
-  return runAtOnce(rowsInSteps(page));
+  return runAtOnce(findRowsWithPauses(page));
 }
 
 /** The rows of all pages in turn. Pieces of one long paper overlap, and a row counts once. */
-export function* rowsOfAll(pages: readonly PaperPage[]): Steps<Row[]> {
+export function* rowsOfAll(pages: readonly PaperPage[]): Pausable<Row[]> {
   const keyOf = (row: Row): string => row.text.replace(/\W/g, '');
-  return (yield* mapBySteps(pages, rowsInSteps)).flatMap((rows, at, all) => {
+  return (yield* runForEach(pages, findRowsWithPauses)).flatMap((rows, at, all) => {
     if (!pages[at]?.continues) return rows;
     const seen = new Set(all[at - 1]?.slice(-MOST_REPEATED).map(keyOf));
     return rows.filter((row, place) => place >= MOST_REPEATED || !seen.has(keyOf(row)));

@@ -1,5 +1,5 @@
 import { median, sum } from '../utils/statistics';
-import { flatMapInSteps, forEachInSteps, type Steps } from '../utils/steps';
+import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../utils/pausable';
 import { best } from './evidence';
 import { tidy } from './text';
 import type { Point, RecognizedLine } from '../interfaces/recognizedText';
@@ -84,12 +84,12 @@ function alignmentsOf(a: Piece, b: Piece, lineHeight: number): Alignment[] {
   }));
 }
 
-function* straightenByAlignment(boxes: readonly Piece[]): Steps<Piece[]> {
+function* straightenByAlignment(boxes: readonly Piece[]): Pausable<Piece[]> {
   const pieces = [...boxes].sort((a, b) => a.y - b.y || a.x - b.x);
   const lineHeight = median(pieces.map((piece) => piece.height)) ?? 0;
   const most = Math.round(STEEPEST / SLOPE_STEP);
   const votes = new Array<number>(2 * most + 1).fill(0);
-  yield* forEachInSteps(pieces, (a, at) => {
+  yield* forEachWithPauses(pieces, (a, at) => {
     const near = pieces.slice(at + 1, at + 1 + NEIGHBOURS);
     const far = pieces.slice(at + FAR, at + FAR + NEIGHBOURS / 2);
     for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
@@ -118,9 +118,9 @@ function* straightenByAlignment(boxes: readonly Piece[]): Steps<Piece[]> {
 }
 
 /** Undoes the photo's tilt, and returns the pieces from top to bottom. */
-export function* straighten(lines: readonly RecognizedLine[]): Steps<Piece[]> {
+export function* straighten(lines: readonly RecognizedLine[]): Pausable<Piece[]> {
   const usable = lines.filter(({ text, box }) => text.trim() && box.every(Number.isFinite));
-  const boxes = yield* flatMapInSteps(usable, boxed);
+  const boxes = yield* flatMapWithPauses(usable, boxed);
   const pieces = usable.every((line) => line.corners?.length === 4)
     ? straightenByCorners(boxes)
     : yield* straightenByAlignment(boxes);

@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { type Entry, type LabelledAmounts, labelledAmountsOf } from './entries';
 import { best } from '../evidence';
 import { TOTALS } from '../amountLabels';
@@ -42,12 +42,12 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
   });
 }
 
-export function* billOf(rows: readonly Row[]): Steps<Bill> {
+export function* billOf(rows: readonly Row[]): Pausable<Bill> {
   const labelled = yield* labelledAmountsOf(rows);
   const aligned = realigned(labelled);
   yield;
   const entries = withDollarSignsDropped(withLeviesNamed(withTotalOrTaxSettled(aligned), rows));
-  const words = yield* flatMapInSteps(rows, (row) => wordsOf(row.text));
+  const words = yield* flatMapWithPauses(rows, (row) => wordsOf(row.text));
   return { rows, words, labels: labelled.labels, entries, sums: sumsIn(entries) };
 }
 

@@ -1,4 +1,4 @@
-import { forEachInSteps, type Steps } from '../../utils/steps';
+import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { earliestDay } from '../../utils/days';
 import { chooseReading, isRecent } from '../dateChoice';
 import { Tally } from '../evidence';
@@ -52,9 +52,9 @@ function weightOf(date: PrintedDate, rows: readonly Row[], at: number): number {
 export function* findDate(
   rows: readonly Row[],
   context: ReadingContext,
-): Steps<string | undefined> {
+): Pausable<string | undefined> {
   const tally = new Tally<string>();
-  yield* forEachInSteps(rows, (row, at) => {
+  yield* forEachWithPauses(rows, (row, at) => {
     for (const date of datesIn(row.text)) {
       const reading = chooseReading(date, context);
       const weight = reading ? weightOf(date, rows, at) : 0;

@@ -1,4 +1,4 @@
-import { forEachInSteps, type Steps } from '../../utils/steps';
+import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { amountsIn } from '../amounts';
 import { type LabelKind, kindOf, TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
@@ -81,10 +81,10 @@ function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | unde
 }
 
 /** Every amount and label on the receipt, in reading order. */
-export function* labelledAmountsOf(rows: readonly Row[]): Steps<LabelledAmounts> {
+export function* labelledAmountsOf(rows: readonly Row[]): Pausable<LabelledAmounts> {
   const labelled: LabelledAmounts = { entries: [], labels: [] };
   const tipOffers = yield* tipOffersIn(rows);
-  yield* forEachInSteps(rows, ({ text }, row) => {
+  yield* forEachWithPauses(rows, ({ text }, row) => {
     const entries = entriesUnderHeadings(rows, row) ?? entriesInRow(text, row);
     const [first] = entries;
     if (tipOffers[row]) for (const offer of entries) offer.kind = 'aside';

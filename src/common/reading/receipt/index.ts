@@ -1,4 +1,4 @@
-import type { Steps } from '../../utils/steps';
+import type { Pausable } from '../../utils/pausable';
 import { marksIn } from '../marks';
 import { rowsOfAll } from '../rows';
 import type { PaperPage, PaperReading, ReadingContext } from '../types';
@@ -10,7 +10,7 @@ import { findMoney } from './money';
 export function* readTillReceipt(
   pages: readonly PaperPage[],
   context: ReadingContext,
-): Steps<PaperReading> {
+): Pausable<PaperReading> {
   const rows = yield* rowsOfAll(pages);
   const { suggestions, credit } = yield* findMoney(rows);
   return {

@@ -1,4 +1,4 @@
-import { flatMapInSteps, forEachInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { Tally } from '../evidence';
 import { CARD_NAME, CARD_WORD } from '../cardWords';
 import type { Row } from '../rows';
@@ -55,8 +55,8 @@ function wasDeclined(rows: readonly Row[], at: number): boolean {
 }
 
 /** On a sale paid in cash or on account, a masked number is a loyalty or trade account's. */
-function* isPaidWithoutCard(rows: readonly Row[]): Steps<boolean> {
-  const words = yield* flatMapInSteps(rows, (row) => wordsOf(row.text));
+function* isPaidWithoutCard(rows: readonly Row[]): Pausable<boolean> {
+  const words = yield* flatMapWithPauses(rows, (row) => wordsOf(row.text));
   return (
     words.some((row) => OTHER_TENDER.test(row)) &&
     !words.some((row) => CARD_NAME.test(row) || CARD_SLIP.test(row))
@@ -70,10 +70,10 @@ function formatWeight(pattern: RegExp, printed: string): number {
 }
 
 /** The last four digits of the card that paid. */
-export function* findLast4(rows: readonly Row[]): Steps<string | undefined> {
+export function* findLast4(rows: readonly Row[]): Pausable<string | undefined> {
   if (yield* isPaidWithoutCard(rows)) return undefined;
   const tally = new Tally<string>();
-  yield* forEachInSteps(rows, (row, at) => {
+  yield* forEachWithPauses(rows, (row, at) => {
     for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME, BEFORE_NAME]) {
       for (const [printed, digits = ''] of row.text.toUpperCase().matchAll(pattern)) {
         const last4 = digits.replace(/ /g, '');

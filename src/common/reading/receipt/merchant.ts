@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { best, LEAST_CONFIDENCE, weigh } from '../evidence';
 import { type Candidate, HEADER_ROWS, headerCandidates } from './merchantHeader';
 import { isGreeting, isSlogan, keyOf, nameIn, nameInRow } from '../businessNames';
@@ -24,9 +24,12 @@ function spelledOut(site: string, rows: readonly Row[]): string | undefined {
 }
 
 /** A logo is often unreadable, but the small print thanks the buyer or gives a web address. */
-function* smallPrintCandidates(rows: readonly Row[], sites: readonly string[]): Steps<Candidate[]> {
-  const greeted = yield* flatMapInSteps(rows, (row, at) => (isGreeting(row.text) ? at : []));
-  const policies = yield* flatMapInSteps(rows, ({ text }) => {
+function* smallPrintCandidates(
+  rows: readonly Row[],
+  sites: readonly string[],
+): Pausable<Candidate[]> {
+  const greeted = yield* flatMapWithPauses(rows, (row, at) => (isGreeting(row.text) ? at : []));
+  const policies = yield* flatMapWithPauses(rows, ({ text }) => {
     const owner = POLICY_OF.exec(text)?.[1];
     return (owner && nameIn(owner)) || [];
   });
@@ -74,9 +77,9 @@ function confidenceIn(name: string, rows: readonly Row[]): number {
   return source?.line.leastConfidence ?? 1;
 }
 
-export function* findMerchant(rows: readonly Row[]): Steps<string | undefined> {
+export function* findMerchant(rows: readonly Row[]): Pausable<string | undefined> {
   const sites = yield* sitesIn(rows);
-  const keys = yield* flatMapInSteps(rows, (row) => keyOf(row.text));
+  const keys = yield* flatMapWithPauses(rows, (row) => keyOf(row.text));
   const withRepeats = ({ name, score }: Candidate): Candidate & { isRepeated: boolean } => {
     const key = keyOf(name);
     const repeats = weigh([
@@ -95,12 +98,12 @@ export function* findMerchant(rows: readonly Row[]): Steps<string | undefined> {
   const winner = likeliest([...headerCandidates(rows), ...smallPrint]);
   if (!winner) return undefined;
   const confidence = confidenceIn(winner.name, rows);
-  const surer = yield* flatMapInSteps(winner.isRepeated ? [] : rows, ({ pieces }) =>
+  const surer = yield* flatMapWithPauses(winner.isRepeated ? [] : rows, ({ pieces }) =>
     pieces.flatMap(({ line, text }) =>
       (line.leastConfidence ?? 0) > confidence ? keyOf(text) : [],
     ),
   );
-  const [mended] = yield* flatMapInSteps(
+  const [mended] = yield* flatMapWithPauses(
     [...sites, ...surer],
     (spelling) => mendedBy(spelling, winner.name) ?? [],
   );

@@ -1,4 +1,4 @@
-import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
 import { withThousandsJoined } from '../amounts';
 import type { Row } from '../rows';
@@ -16,7 +16,7 @@ interface Money {
   credit: boolean;
 }
 
-function* moneyOn(bill: Bill): Steps<Money> {
+function* moneyOn(bill: Bill): Pausable<Money> {
   const total = yield* findTotal(bill);
   if (!movesMoney(bill, total)) return { credit: false };
   yield;
@@ -31,10 +31,10 @@ function* moneyOn(bill: Bill): Steps<Money> {
 }
 
 /** What all the likely pairings of labels and amounts agree on. */
-function* moneyIn(rows: readonly Row[]): Steps<Money> {
+function* moneyIn(rows: readonly Row[]): Pausable<Money> {
   const [bill, ...rivals] = yield* likelyBills(rows);
   const money = yield* moneyOn(bill);
-  const others = yield* mapBySteps(rivals, moneyOn);
+  const others = yield* runForEach(rivals, moneyOn);
   const isAgreed = others.every(({ total = money.total }) => total === money.total);
   return {
     total: isAgreed ? money.total : undefined,
@@ -45,8 +45,8 @@ function* moneyIn(rows: readonly Row[]): Steps<Money> {
 }
 
 /** In `1 380.00` the space may part thousands, or a count from its price. Thousands are tried first. */
-export function* findMoney(rows: readonly Row[]): Steps<Findings> {
-  const joined = yield* flatMapInSteps(rows, (row) => ({
+export function* findMoney(rows: readonly Row[]): Pausable<Findings> {
+  const joined = yield* flatMapWithPauses(rows, (row) => ({
     ...row,
     text: withThousandsJoined(row.text),
     cells: row.cells.map(withThousandsJoined),

@@ -1,4 +1,4 @@
-import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
 import { amountsIn } from '../amounts';
 import type { Row } from '../rows';
@@ -23,9 +23,9 @@ function split({ cells, pieces }: Row): { label: string[]; amount: string[] } {
 }
 
 /** The rows with the column of amounts moved down, or up for a negative count. */
-function* shifted(rows: readonly Row[], count: number): Steps<Row[]> {
-  const parts = yield* flatMapInSteps(rows, split);
-  return yield* flatMapInSteps(rows, (row, at) => {
+function* shifted(rows: readonly Row[], count: number): Pausable<Row[]> {
+  const parts = yield* flatMapWithPauses(rows, split);
+  return yield* flatMapWithPauses(rows, (row, at) => {
     const cells = [...(parts[at]?.label ?? []), ...(parts[at - count]?.amount ?? [])];
     return cells.length > 0 ? { ...row, cells, text: cells.join('  ') } : [];
   });
@@ -82,12 +82,12 @@ function unpairedCount({ labels, entries }: Bill): number {
  * On tilted or curled paper the amounts can sit a whole row off their labels. This gives the bill
  * that adds up or, if none does, the bill as it lies and every rival that leaves less unpaired.
  */
-export function* likelyBills(rows: readonly Row[]): Steps<[Bill, ...Bill[]]> {
+export function* likelyBills(rows: readonly Row[]): Pausable<[Bill, ...Bill[]]> {
   const bill = yield* billOf(rows);
   const [proof, unpaired] = [proofOf(bill), unpairedCount(bill)];
   if (proof > 0 && unpaired === 0) return [bill];
-  const moved = yield* mapBySteps(SHIFTS, (count) => shifted(rows, count));
-  const rivals = yield* mapBySteps(moved, billOf);
+  const moved = yield* runForEach(SHIFTS, (count) => shifted(rows, count));
+  const rivals = yield* runForEach(moved, billOf);
   const neater = rivals.filter((rival) => unpairedCount(rival) < unpaired);
   const proven =
     neater.find((rival) => addsUp(rival) && (proof === 0 || unpairedCount(rival) === 0)) ??

@@ -1,4 +1,4 @@
-import type { Steps } from '../../utils/steps';
+import type { Pausable } from '../../utils/pausable';
 import type { Bill } from './bill';
 import type { Entry } from './entries';
 import { sum } from '../../utils/statistics';
@@ -132,7 +132,7 @@ function weighAgainstTotal(tally: Tally<number>, { entries }: Bill, total?: numb
 }
 
 /** The sum of the tax lines, in cents. A receipt with no tax line has none, not zero. */
-export function* findTax(bill: Bill, total: number | undefined): Steps<number | undefined> {
+export function* findTax(bill: Bill, total: number | undefined): Pausable<number | undefined> {
   const tally = new Tally<number>();
   for (const weigh of [
     weighLines,

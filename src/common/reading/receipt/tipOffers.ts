@@ -1,4 +1,4 @@
-import { forEachInSteps, type Steps } from '../../utils/steps';
+import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { amountsIn } from '../amounts';
 import type { Row } from '../rows';
 import { loosely, wordsOf } from '../text';
@@ -11,7 +11,7 @@ const ADVICE = loosely(
 );
 
 /** Marks the rows of a suggested-tip table, whose totals nobody has paid. */
-export function* tipOffersIn(rows: readonly Row[]): Steps<boolean[]> {
+export function* tipOffersIn(rows: readonly Row[]): Pausable<boolean[]> {
   const textAt = (at: number): string => rows[at]?.text ?? '';
   const tipRateAt = (at: number): string | undefined =>
     TIP.test(textAt(at)) ? RATE.exec(textAt(at))?.[1] : undefined;
@@ -23,7 +23,7 @@ export function* tipOffersIn(rows: readonly Row[]): Steps<boolean[]> {
   };
 
   const offers: boolean[] = [];
-  yield* forEachInSteps(rows, ({ text }, at) => {
+  yield* forEachWithPauses(rows, ({ text }, at) => {
     const isListed =
       RATE.test(text) &&
       (offers[at - 1] ||

@@ -1,4 +1,4 @@
-import type { Steps } from '../../utils/steps';
+import type { Pausable } from '../../utils/pausable';
 import type { Bill } from './bill';
 import { ofKind } from '../sums';
 import { Tally } from '../evidence';
@@ -69,7 +69,7 @@ function weighUnsignedSlip(tally: Tally<number>, { entries, labels }: Bill): voi
 }
 
 /** The final amount in cents, with any printed tip. */
-export function* findTotal(bill: Bill): Steps<number | undefined> {
+export function* findTotal(bill: Bill): Pausable<number | undefined> {
   const tally = new Tally<number>();
   for (const weigh of [weighLabels, weighPosition, weighUnsignedSlip, ...ARITHMETIC, weighSize]) {
     weigh(tally, bill);

@@ -1,4 +1,4 @@
-import type { Steps } from '../../utils/steps';
+import type { Pausable } from '../../utils/pausable';
 import { type LabelKind, TOTALS } from '../amountLabels';
 import { Tally } from '../evidence';
 import { ofKind, signed, type Sum, sumsIn } from '../sums';
@@ -142,7 +142,7 @@ function isBelowSubtotal(total: number, charges: readonly Charge[]): boolean {
 }
 
 /** The invoice's own total payable: after retainage, without an earlier balance or early discount. */
-export function* findAmount(charges: readonly Charge[]): Steps<number | undefined> {
+export function* findAmount(charges: readonly Charge[]): Pausable<number | undefined> {
   const tally = new Tally<number>();
   const sums = sumsIn(charges);
   yield;

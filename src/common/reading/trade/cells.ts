@@ -1,7 +1,7 @@
-import type { Steps } from '../../utils/steps';
+import type { Pausable } from '../../utils/pausable';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
 import { best, LEAST_CONFIDENCE } from '../evidence';
-import { rowsInSteps } from '../rows';
+import { findRowsWithPauses } from '../rows';
 import { LONGEST_ROW } from '../text';
 import type { Piece } from '../tilt';
 
@@ -35,9 +35,9 @@ function continuesPhrase(cell: Cell, { text, x, y, width, height }: Piece): bool
   return isClose && high < 1.5 * low && Math.abs(y - cell.y) < 0.4 * low;
 }
 
-export function* cellsOf(recognized: RecognizedPage): Steps<Cell[]> {
+export function* cellsOf(recognized: RecognizedPage): Pausable<Cell[]> {
   const page: Cell[] = [];
-  for (const { pieces } of yield* rowsInSteps(recognized)) {
+  for (const { pieces } of yield* findRowsWithPauses(recognized)) {
     let cell: Cell | undefined;
     for (const piece of pieces) {
       const { text, x, y, width, height } = piece;

@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { kindOf, type LabelKind } from '../amountLabels';
 import { amountsIn, withThousandsJoined } from '../amounts';
 import type { Term } from '../sums';
@@ -161,6 +161,6 @@ function chargesOn(cell: Cell): Charge[] {
   });
 }
 
-export function chargesIn(cells: readonly Cell[]): Steps<Charge[]> {
-  return flatMapInSteps(cells, chargesOn);
+export function chargesIn(cells: readonly Cell[]): Pausable<Charge[]> {
+  return flatMapWithPauses(cells, chargesOn);
 }

@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { chooseReading } from '../dateChoice';
 import { Tally } from '../evidence';
 import { datesIn, type Order, type PrintedDate } from '../printedDates';
@@ -39,8 +39,8 @@ function dateAtStart(text: string): PrintedDate | undefined {
 }
 
 /** A date that can be read in one order only shows the order of the paper's other dates. */
-function* provenOrder(cells: readonly Cell[]): Steps<Order | undefined> {
-  const dates = yield* flatMapInSteps(cells, ({ text }) =>
+function* provenOrder(cells: readonly Cell[]): Pausable<Order | undefined> {
+  const dates = yield* flatMapWithPauses(cells, ({ text }) =>
     /\d[/.]\d\d?[/.]\d\d/.test(text) ? datesIn(text) : [],
   );
   const orders = new Set(
@@ -75,7 +75,7 @@ export function* findInvoiceDate(
   cells: readonly Cell[],
   context: ReadingContext,
   credit: boolean,
-): Steps<string | undefined> {
+): Pausable<string | undefined> {
   const order = yield* provenOrder(cells);
   const tally = new Tally<string>();
   const add = (date: PrintedDate, reason: string, weight: number): void => {

@@ -1,4 +1,4 @@
-import { mapBySteps, type Steps } from '../../utils/steps';
+import { runForEach, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
 import { median } from '../../utils/statistics';
 import { TOTALS } from '../amountLabels';
@@ -15,8 +15,8 @@ import { findVendor } from './vendor';
 export function* readInvoice(
   recognized: readonly PaperPage[],
   context: ReadingContext,
-): Steps<PaperReading> {
-  const pages = yield* mapBySteps(recognized, cellsOf);
+): Pausable<PaperReading> {
+  const pages = yield* runForEach(recognized, cellsOf);
   const [cells, first = []] = [pages.flatMap(ownPart), pages[0]];
   const charges = yield* chargesIn(cells);
   const amount = yield* findAmount(charges);
@@ -39,8 +39,8 @@ export function* readInvoice(
 export function* readTicket(
   recognized: readonly PaperPage[],
   context: ReadingContext,
-): Steps<PaperReading> {
-  const pages = yield* mapBySteps(recognized, cellsOf);
+): Pausable<PaperReading> {
+  const pages = yield* runForEach(recognized, cellsOf);
   const { name, marks } = yield* findVendor(pages, context.vendors);
   const suggestions = {
     vendor: name,

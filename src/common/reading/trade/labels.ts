@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { best } from '../evidence';
 import { loosely, wordsOf } from '../text';
 import { above, around, below, type Cell, isLevel, partOf, rightOf, sharedWidth } from './cells';
@@ -153,8 +153,11 @@ function valueOf<T>(
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */
-export function labelledIn<T>(cells: readonly Cell[], rules: FieldRules<T>): Steps<Labelled<T>[]> {
-  return flatMapInSteps(cells, (cell) => {
+export function labelledIn<T>(
+  cells: readonly Cell[],
+  rules: FieldRules<T>,
+): Pausable<Labelled<T>[]> {
+  return flatMapWithPauses(cells, (cell) => {
     const letters = cell.text.replace(/[^a-z0-9#:]/gi, '').toUpperCase();
     if (rules.labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
     const kept = Array.from(cell.text.matchAll(/[a-z0-9#:]/gi));

@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { isAddress, PHONE } from '../businessNames';
 import { Tally } from '../evidence';
 import { datesIn } from '../printedDates';
@@ -137,8 +137,8 @@ function prefixed(
   cells: readonly Cell[],
   prefix: RegExp,
   weight: number,
-): Steps<{ value: string; weight: number }[]> {
-  return flatMapInSteps(cells, (cell) => {
+): Pausable<{ value: string; weight: number }[]> {
+  return flatMapWithPauses(cells, (cell) => {
     const value = prefix.test(cell.text) && numberIn(cell.text);
     return value && !/item|part|sku|code|orig/i.test(above(cell)?.text ?? '')
       ? [{ value, weight }]
@@ -149,7 +149,7 @@ function prefixed(
 export function* findInvoiceNumber(
   cells: readonly Cell[],
   credit: boolean,
-): Steps<string | undefined> {
+): Pausable<string | undefined> {
   const labels = [...(credit ? CREDIT_LABELS : []), ...INVOICE_LABELS, ...BARE_LABELS];
   const labelled = yield* labelledIn(cells, { labels, notAfter: OTHER_INVOICE, parse: numberIn });
   const found = labelled.filter(({ value, weight, label: cell, place }) => {
@@ -178,7 +178,7 @@ function canBeWords(cell: Cell, place: Place): boolean {
   );
 }
 
-export function* findPoNumber(cells: readonly Cell[]): Steps<string | undefined> {
+export function* findPoNumber(cells: readonly Cell[]): Pausable<string | undefined> {
   const labelled = yield* labelledIn(cells, {
     labels: PO_LABELS,
     notAfter: /\bOUR$|VENDOR$/,

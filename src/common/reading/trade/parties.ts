@@ -1,4 +1,4 @@
-import { flatMapInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { isAddress, isSlogan, keyOf, nameIn } from '../businessNames';
 import { endsInTrade, isOnlyTrade, withTradeApart } from '../businessWords';
 import { loosely, wordsOf } from '../text';
@@ -131,9 +131,9 @@ function secondLine({ cell, name }: Mention): Cell | undefined {
 }
 
 /** Every name on the page, with the party that a label gives it. */
-export function* mentionsIn(page: readonly Cell[]): Steps<Mention[]> {
+export function* mentionsIn(page: readonly Cell[]): Pausable<Mention[]> {
   const labels = new Map(
-    yield* flatMapInSteps(page, (cell) => {
+    yield* flatMapWithPauses(page, (cell) => {
       const [party, pattern] = PARTY_LABELS.find(([, label]) => label.test(cell.text)) ?? [];
       return party && pattern
         ? [[cell, { party, rest: cell.text.replace(pattern, '').replace(/^[\s:.]+/, '') }] as const]
@@ -155,7 +155,7 @@ export function* mentionsIn(page: readonly Cell[]): Steps<Mention[]> {
     if (isInBlock && !labels.has(next) && !parties.has(next)) parties.set(next, 'other');
   }
   const joined = new Set<Cell>();
-  return yield* flatMapInSteps(page, (cell): Mention[] => {
+  return yield* flatMapWithPauses(page, (cell): Mention[] => {
     const name = joined.has(cell) ? undefined : companyIn(labels.get(cell)?.rest ?? cell.text);
     if (!name) return [];
     const mention = {

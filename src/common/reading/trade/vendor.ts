@@ -1,4 +1,4 @@
-import { flatMapInSteps, mapBySteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
 import type { ListEntry } from '../../model/docTypes';
 import { median } from '../../utils/statistics';
 import { isAddress, isGreeting, PHONE } from '../businessNames';
@@ -134,11 +134,11 @@ function fullestName(top: Mention, same: readonly Mention[]): string {
 export function* findVendor(
   pages: readonly Cell[][],
   vendors: readonly ListEntry[] = [],
-): Steps<Vendor> {
+): Pausable<Vendor> {
   const [first = [], ...later] = pages;
   const ends = [first, ...later.slice(-1)];
   const usualHeight = median(first.map(({ height }) => height)) || 1;
-  const all = (yield* mapBySteps(ends, mentionsIn)).flat();
+  const all = (yield* runForEach(ends, mentionsIn)).flat();
   const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
   const others = mentions.filter(({ party }) => party === 'other');
   const possible = mentions.filter(
@@ -150,7 +150,7 @@ export function* findVendor(
   );
   const letterheadY = namelessLetterheadY(first, mentions);
   const sites = yield* sitesIn(ends.flat());
-  const scored = yield* flatMapInSteps(possible, (mention) => {
+  const scored = yield* flatMapWithPauses(possible, (mention) => {
     const { key, cell } = mention;
     const same = possible.filter((other) => isSameCompany(key, other.key));
     const repeats = weigh([

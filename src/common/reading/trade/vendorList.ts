@@ -1,4 +1,4 @@
-import { flatMapInSteps, forEachInSteps, type Steps } from '../../utils/steps';
+import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils/pausable';
 import type { ListEntry } from '../../model/docTypes';
 import { fold } from '../../utils/fold';
 import { isOnlyTrade } from '../businessWords';
@@ -15,10 +15,10 @@ interface Listed {
 
 const keyed = new WeakMap<readonly ListEntry[], Listed[]>();
 
-function* listedIn(vendors: readonly ListEntry[]): Steps<Listed[]> {
+function* listedIn(vendors: readonly ListEntry[]): Pausable<Listed[]> {
   const listed =
     keyed.get(vendors) ??
-    (yield* flatMapInSteps(vendors, ({ value, label }) => ({
+    (yield* flatMapWithPauses(vendors, ({ value, label }) => ({
       value,
       key: companyKey(fold(label ?? value)),
     })));
@@ -30,7 +30,7 @@ function* listedIn(vendors: readonly ListEntry[]): Steps<Listed[]> {
 export function* listedValue(
   name: string,
   vendors: readonly ListEntry[],
-): Steps<string | undefined> {
+): Pausable<string | undefined> {
   const key = companyKey(fold(name));
   const words = fold(name).split(' ');
   const shortForms = words.flatMap((_, at) =>
@@ -49,7 +49,7 @@ export function* listedValue(
       isOnlyTrade(listed.slice(key.length)),
   ];
   const byFit = fits.map((): string[] => []);
-  yield* forEachInSteps(yield* listedIn(vendors), (entry) => {
+  yield* forEachWithPauses(yield* listedIn(vendors), (entry) => {
     if (entry.key) byFit[fits.findIndex((fit) => fit(entry.key))]?.push(entry.value);
   });
   const closest = byFit.find((values) => values.length > 0);
