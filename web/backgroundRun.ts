@@ -1,13 +1,13 @@
 import { createLog } from '../src/common/platform/system/log';
 import { startBackgroundSending } from '../src/common/services/backgroundSending';
 import { systemClock } from '../src/common/platform/system/clock';
-import { createDevice } from '../src/common/platform/system/device.web';
+import { device } from '../src/common/platform/system/device.web';
 import { createFiles } from '../src/common/platform/storage/files.web';
 import { createHttp } from '../src/common/platform/network/http.web';
 import { newId } from '../src/common/platform/system/ids.web';
 import { createNetwork } from '../src/common/platform/network/network.web';
 import { createRecords } from '../src/common/platform/storage/records.web';
-import { createSecrets } from '../src/common/platform/storage/secrets.web';
+import { secrets } from '../src/common/platform/storage/secrets.web';
 import type { Platform } from '../src/common/interfaces/platform';
 import { createServices } from '../src/common/services';
 import { runUnlessTabRuns } from './workerLock';
@@ -24,11 +24,11 @@ function createWorkerPlatform(): Platform {
     log: createLog(systemClock, records),
     records,
     files,
-    secrets: createSecrets(),
+    secrets,
     passwordHasher: { rounds: 0, derive: needsTab },
     network: createNetwork(),
     http: createHttp(files),
-    device: { ...createDevice(), keepData: () => navigator.storage.persisted() },
+    device: { ...device, keepData: () => navigator.storage.persisted() },
     lifecycle: { watch: () => () => undefined },
     background: { requestRuns: () => Promise.resolve() },
     ocr: { read: needsTab, isReady: () => Promise.resolve(false) },

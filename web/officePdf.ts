@@ -1,13 +1,13 @@
 // Draws an imported PDF on the office's document page. A browser's own viewer would have to run in
 // a sandboxed frame, where WebKit shows nothing.
-import { createPdfs } from '../src/common/platform/pdf/pdfs.web';
+import { pdfs } from '../src/common/platform/pdf/pdfs.web';
 import { lendBlob } from '../src/common/platform/pictures/pictures.web';
 
 const PAGE_SIZE = { longEdgePx: 2200, quality: 0.9 };
 
 async function drawPages(holder: HTMLElement, template: HTMLTemplateElement): Promise<void> {
   const file = await fetch(holder.dataset.pdf ?? '');
-  const pdf = await createPdfs().open?.(lendBlob(await file.blob()));
+  const pdf = await pdfs.open?.(lendBlob(await file.blob()));
   if (!pdf) throw new Error('The PDF viewer did not load');
   try {
     for (let page = 1; page <= pdf.pageCount; page++) {

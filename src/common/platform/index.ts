@@ -1,20 +1,20 @@
 import { createLog } from './system/log';
-import { createBackground } from './system/background';
+import { background } from './system/background';
 import { systemClock } from './system/clock';
-import { createDevice } from './system/device';
+import { device } from './system/device';
 import { createFiles } from './storage/files';
 import { createGallery } from './pictures/gallery';
 import { createHttp } from './network/http';
 import { newId } from './system/ids';
 import { createImages } from './pictures/images';
-import { createLifecycle } from './system/lifecycle';
+import { lifecycle } from './system/lifecycle';
 import { createNetwork } from './network/network';
 import { createOcr } from './ocr/ocr';
 import { passwordHasher } from './system/passwordHasher';
-import { createPdfs } from './pdf/pdfs';
-import { createPixels } from './pictures/pixels';
+import { pdfs } from './pdf/pdfs';
+import { pixels } from './pictures/pixels';
 import { createRecords } from './storage/records';
-import { createSecrets } from './storage/secrets';
+import { secrets } from './storage/secrets';
 import { createSnackbar } from './system/snackbar';
 import type { Platform } from '../interfaces/platform';
 
@@ -30,16 +30,16 @@ export function createPlatform(): Platform {
     records,
     files,
     images: createImages(),
-    pixels: createPixels(),
-    pdfs: createPdfs(),
+    pixels,
+    pdfs,
     ocr: createOcr(),
-    secrets: createSecrets(),
+    secrets,
     passwordHasher,
     network: createNetwork(),
-    lifecycle: createLifecycle(),
-    background: createBackground(),
+    lifecycle,
+    background,
     gallery: createGallery(log),
-    device: createDevice(),
+    device,
     snackbar: createSnackbar(),
     http: createHttp(files),
   };

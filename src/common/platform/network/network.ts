@@ -1,5 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { createLifecycle } from '../system/lifecycle';
+import { lifecycle } from '../system/lifecycle';
 import type { Connection, Network } from '../../interfaces/platform';
 
 /** `isConnected` is no guide: it is false on a working link of unknown type. */
@@ -24,7 +24,7 @@ export function createNetwork(): Network {
         listener(connection);
       });
       // A change that came while the app was suspended may never be reported.
-      const unwatchApp = createLifecycle().watch((foreground) => {
+      const unwatchApp = lifecycle.watch((foreground) => {
         if (foreground) void NetInfo.refresh();
       });
       return () => {

@@ -1,4 +1,4 @@
-import { PDF_RESOURCES } from './pdfResources.web';
+import * as resources from './pdfResources.web';
 
 // What pdf.js would take from a page's document, which a worker lacks.
 
@@ -35,7 +35,7 @@ export class FilterFactory {
 
 export class BinaryDataFactory {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    const bytes = PDF_RESOURCES[filename];
+    const bytes = (resources as Record<string, Uint8Array | undefined>)[filename];
     if (!bytes) throw new Error(`The PDF viewer has no ${filename}`);
     return bytes.slice();
   }

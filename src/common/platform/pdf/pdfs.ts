@@ -25,20 +25,18 @@ function describePicked({ uri, name, size }: DocumentPickerAsset): PickedPdf {
   };
 }
 
-export function createPdfs(): Pdfs {
-  return {
-    async pick() {
-      // The picker would copy on Android's UI thread, and on iOS leave the first copy behind.
-      const options = { type: 'application/pdf', copyToCacheDirectory: false };
-      const [picked] = (await getDocumentAsync(options)).assets ?? [];
-      return picked ? describePicked(picked) : null;
-    },
+export const pdfs: Pdfs = {
+  async pick() {
+    // The picker would copy on Android's UI thread, and on iOS leave the first copy behind.
+    const options = { type: 'application/pdf', copyToCacheDirectory: false };
+    const [picked] = (await getDocumentAsync(options)).assets ?? [];
+    return picked ? describePicked(picked) : null;
+  },
 
-    async inspect(file) {
-      // Loaded here, so that the parser adds nothing to the time that a launch takes.
-      // eslint-disable-next-line @typescript-eslint/no-require-imports, no-restricted-globals
-      const parser = require('../../utils/countPdfPages') as Parser;
-      return parser.countPdfPages((await fs.readFile(pathOf(file.uri), 'base64')) as string);
-    },
-  };
-}
+  async inspect(file) {
+    // Loaded here, so that the parser adds nothing to the time that a launch takes.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports, no-restricted-globals
+    const parser = require('../../utils/countPdfPages') as Parser;
+    return parser.countPdfPages((await fs.readFile(pathOf(file.uri), 'base64')) as string);
+  },
+};

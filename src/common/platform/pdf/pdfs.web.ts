@@ -66,35 +66,33 @@ async function openIn(
   };
 }
 
-export function createPdfs(): Pdfs {
-  return {
-    async pick() {
-      const [file] = await chooseFiles({ accept: 'application/pdf,.pdf', multiple: false });
-      return file ? { ...lendBlob(file), name: file.name, bytes: file.size } : null;
-    },
+export const pdfs: Pdfs = {
+  async pick() {
+    const [file] = await chooseFiles({ accept: 'application/pdf,.pdf', multiple: false });
+    return file ? { ...lendBlob(file), name: file.name, bytes: file.size } : null;
+  },
 
-    async inspect(file, thumbnailSize) {
-      const blob = await blobOf(file);
-      const fault = faultAtEnds(new Uint8Array(await blob.arrayBuffer()));
-      if (fault) return { fault };
-      const worker = await startWorker(IMPORT_WAITS_MS);
-      const pdf = worker && (await openIn(worker, blob).catch(() => null));
-      // The server judges a file that could not be checked here.
-      if (!pdf) return {};
-      if ('fault' in pdf) return pdf;
-      const thumbnail = await within(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
-        .catch(() => undefined)
-        .finally(pdf.close);
-      return { pageCount: pdf.pageCount, thumbnail };
-    },
+  async inspect(file, thumbnailSize) {
+    const blob = await blobOf(file);
+    const fault = faultAtEnds(new Uint8Array(await blob.arrayBuffer()));
+    if (fault) return { fault };
+    const worker = await startWorker(IMPORT_WAITS_MS);
+    const pdf = worker && (await openIn(worker, blob).catch(() => null));
+    // The server judges a file that could not be checked here.
+    if (!pdf) return {};
+    if ('fault' in pdf) return pdf;
+    const thumbnail = await within(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
+      .catch(() => undefined)
+      .finally(pdf.close);
+    return { pageCount: pdf.pageCount, thumbnail };
+  },
 
-    async open(file) {
-      const blob = await blobOf(file);
-      const worker = await startWorker(DOWNLOAD_MS);
-      if (!worker) return null;
-      const pdf = await openIn(worker, blob);
-      if ('fault' in pdf) throw new Error(`The PDF does not open: ${pdf.fault}`);
-      return pdf;
-    },
-  };
-}
+  async open(file) {
+    const blob = await blobOf(file);
+    const worker = await startWorker(DOWNLOAD_MS);
+    if (!worker) return null;
+    const pdf = await openIn(worker, blob);
+    if ('fault' in pdf) throw new Error(`The PDF does not open: ${pdf.fault}`);
+    return pdf;
+  },
+};

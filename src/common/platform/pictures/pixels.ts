@@ -112,16 +112,14 @@ function photoOf(image: ImageRef, surface: Surface): Photo {
   };
 }
 
-export function createPixels(): Pixels {
-  return {
-    async open({ uri }) {
-      const image = await decodeUpright(uri);
-      try {
-        return photoOf(image, await openSurface());
-      } catch (error) {
-        image.release();
-        throw error;
-      }
-    },
-  };
-}
+export const pixels: Pixels = {
+  async open({ uri }) {
+    const image = await decodeUpright(uri);
+    try {
+      return photoOf(image, await openSurface());
+    } catch (error) {
+      image.release();
+      throw error;
+    }
+  },
+};

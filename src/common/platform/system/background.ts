@@ -18,13 +18,11 @@ export function onBackgroundRun(run: () => Promise<unknown>): void {
   });
 }
 
-export function createBackground(): Background {
-  return {
-    async requestRuns(wanted) {
-      if (wanted) return registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
-      // iOS never hears the end of a run whose task was removed meanwhile.
-      if (Platform.OS === 'ios' && AppState.currentState === 'background') return;
-      await unregisterTaskAsync(TASK);
-    },
-  };
-}
+export const background: Background = {
+  async requestRuns(wanted) {
+    if (wanted) return registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+    // iOS never hears the end of a run whose task was removed meanwhile.
+    if (Platform.OS === 'ios' && AppState.currentState === 'background') return;
+    await unregisterTaskAsync(TASK);
+  },
+};

@@ -14,17 +14,15 @@ async function shareText(text: string, fileName: string): Promise<void> {
   });
 }
 
-export function createDevice(): Device {
-  return {
-    homeServer: appFolder().href.slice(0, -1),
-    locale: () => navigator.language,
-    async freeBytes() {
-      // Safari before 17 has no estimate, and some builds of WebKit no `navigator.storage`.
-      const { quota, usage } = (await navigator.storage?.estimate?.().catch(() => null)) ?? {};
-      return quota === undefined || usage === undefined ? null : Math.max(0, quota - usage);
-    },
-    keepData: async () => (await navigator.storage?.persist().catch(() => false)) ?? false,
-    openSettings: () => Promise.resolve(false),
-    shareText,
-  };
-}
+export const device: Device = {
+  homeServer: appFolder().href.slice(0, -1),
+  locale: () => navigator.language,
+  async freeBytes() {
+    // Safari before 17 has no estimate, and some builds of WebKit no `navigator.storage`.
+    const { quota, usage } = (await navigator.storage?.estimate?.().catch(() => null)) ?? {};
+    return quota === undefined || usage === undefined ? null : Math.max(0, quota - usage);
+  },
+  keepData: async () => (await navigator.storage?.persist().catch(() => false)) ?? false,
+  openSettings: () => Promise.resolve(false),
+  shareText,
+};

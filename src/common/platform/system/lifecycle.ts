@@ -1,14 +1,12 @@
 import { AppState } from 'react-native';
 import type { Lifecycle } from '../../interfaces/platform';
 
-export function createLifecycle(): Lifecycle {
-  return {
-    watch(listener) {
-      const subscription = AppState.addEventListener('change', (state) => {
-        // iOS is `inactive` under a system prompt, while the app and its uploads keep running.
-        if (state === 'active' || state === 'background') listener(state === 'active');
-      });
-      return () => subscription.remove();
-    },
-  };
-}
+export const lifecycle: Lifecycle = {
+  watch(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS is `inactive` under a system prompt, while the app and its uploads keep running.
+      if (state === 'active' || state === 'background') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};
