@@ -42,20 +42,16 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     log: () => undefined,
     passwordCost: CHEAP_PASSWORD_COST,
   };
-  let core = createCore(context);
+  const core = createCore(context);
   let app: FastifyInstance | undefined;
 
   return {
     ...testAdmin(() => ({ core, context })),
-    get core() {
-      return core;
-    },
+    core,
     context,
     pagesFolder,
-    restart() {
-      core = createCore(context);
-      app = undefined;
-    },
+    // In place, so that the routes, which are slow to build, go on serving it.
+    restart: () => void Object.assign(core, createCore(context)),
     app: () => (app ??= buildApp({ ...context, core })),
     configure(edit) {
       const config = JSON.parse(JSON.stringify(settings.current.config)) as Config;

@@ -171,11 +171,18 @@ const lateRestore = fc.tuple(
   fc.oneof(atOnce(dismissLoss.arbitrary), anyStep),
 );
 
+const disabling = (user: number) =>
+  atOnce(step(1, 'disableKinds', { user: one(user), lasting }).arbitrary);
+
+/** Nor this: a kind that is turned off between Save and the create call, whoever is signed in. */
+const withdrawnKind = fc.tuple(atOnce(capture.arbitrary), disabling(0), disabling(1));
+
 const episode = fc.oneof(
-  { weight: 20, arbitrary: fc.tuple(anyStep) },
-  { weight: 2, arbitrary: secondThoughts },
-  { weight: 1, arbitrary: badMoment },
-  { weight: 1, arbitrary: lateRestore },
+  { weight: 40, arbitrary: fc.tuple(anyStep) },
+  { weight: 4, arbitrary: secondThoughts },
+  { weight: 2, arbitrary: badMoment },
+  { weight: 2, arbitrary: lateRestore },
+  { weight: 1, arbitrary: withdrawnKind },
 );
 
 export const scenarios = fc.record({
