@@ -108,6 +108,8 @@ test.describe(() => {
     await actAsIphone(app, false);
     await page.goto(`${app.url}/#user=lee&invite=code`);
     await expect(app.text(/Choose your password here first/)).toBeVisible();
+    await expect(app.button('Open in the App Store version')).toBeVisible();
+    await expect(app.text(/installed app/)).toBeHidden();
     await app.tap('Cancel');
     await expect(app.text(INSTALL)).toBeVisible();
     await app.start();

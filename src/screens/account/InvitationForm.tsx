@@ -17,6 +17,7 @@ import { Row } from '../../components/Row';
 import { Content, Screen } from '../../components/Screen';
 import { openInInstalledApp } from '../linking';
 import type { ScreenProps } from '../routes';
+import { needsHomeScreen } from '../shared/homeScreen';
 import { useServices } from '../shared/services';
 import { InstallBanner } from '../shared/StorageBanners';
 import { useDialog } from '../shared/useDialog';
@@ -32,7 +33,7 @@ interface Props extends Pick<ScreenProps<'SignIn'>, 'navigation'> {
 export function InvitationForm({ invitation, navigation }: Props): ReactNode {
   const { session, captures, pages } = useServices();
   const otherLanguage = useOtherLanguage();
-  const words = strings().invitation;
+  const { invitation: words, homeScreen } = strings();
   const { baseUrl, username } = invitation;
   const { server, signingIn } = useStore(session.state);
   const [problem, setProblem] = useState<ConnectProblem | null>(null);
@@ -86,6 +87,8 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     });
   }
 
+  const openApp = (): void => openInInstalledApp?.(invitation);
+
   function close(): void {
     if (session.state.getState().account) navigation.goBack();
     else session.showInvitation(null);
@@ -108,19 +111,18 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
               : { title: baseUrl })}
           />
         </Group>
-        {openInInstalledApp && (
-          <Button
-            compact
-            look="secondary"
-            label={words.openApp}
-            onPress={() => openInInstalledApp?.(invitation)}
-          />
+        {openInInstalledApp && !needsHomeScreen && (
+          <Button compact look="secondary" label={words.openApp} onPress={openApp} />
         )}
         <View role="form" style={styles.form}>
           {newPassword.fields}
         </View>
         <SignInOutcome problem={problem} scroller={scroller} />
-        <InstallBanner next={strings().homeScreen.invited} />
+        <InstallBanner next={homeScreen.invited} />
+        {/* Here "the installed app" would read as the one on the Home Screen. */}
+        {needsHomeScreen && (
+          <Button compact look="plain" label={homeScreen.openStoreApp} onPress={openApp} />
+        )}
         <Button compact look="plain" label={strings().cancel} onPress={close} />
       </Content>
       {dialog}

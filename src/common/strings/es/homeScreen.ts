@@ -7,6 +7,7 @@ export const homeScreen: Strings['homeScreen'] = {
   why: 'Si no, el navegador borra su trabajo tras 7 días sin abrirla.',
   beforeSetup: `${STEPS} y continúe allí.`,
   invited: 'Primero elija su contraseña aquí. La siguiente pantalla le dice cómo seguir.',
+  openStoreApp: 'Abrir en la versión del App Store',
   signedIn: (username) => `${STEPS} e inicie sesión allí como ${username}.`,
   unsent: {
     title: 'Envíelos primero desde aquí',
