@@ -204,3 +204,19 @@ test('typed text takes the one entry that it can mean, and no message moves a fi
     jobNumber: '01041',
   });
 });
+
+test('a job that typed text resolved to is named once, and a tap beside its chip still lands', async ({
+  app,
+  server,
+}) => {
+  await server.setList('jobs', 'Job Number,Job Name\n01040,Roof repair\n01041,Gutters');
+  await app.start();
+  await openForm(app, 'Job photo');
+  await app.fill({ 'Job number': 'roof', Note: 'North side' });
+  await expect(app.field('Job number')).toHaveValue('01040');
+  await expect(app.page.getByText('Roof repair')).toHaveCount(1);
+
+  await app.field('Job number').fill('gutters');
+  await app.tap('Use “gutters”');
+  await expect(app.field('Job number')).toHaveValue('gutters');
+});

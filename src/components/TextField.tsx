@@ -13,8 +13,11 @@ import { Field, type FieldState } from './Field';
 import { IconButton } from './IconButton';
 import { Search } from './icons';
 import { Input, type InputProps } from './Input';
+import { useHasLasted } from './useHasLasted';
 
 const MOST_MATCHES = 4;
+/** The tap that leaves the box may be on a chip, which must not move until the tap has ended. */
+const TAP_MS = 600;
 
 function typingFor({ type, key }: FieldDef): Partial<InputProps> {
   switch (type) {
@@ -106,7 +109,8 @@ export function TextField(props: Props): ReactNode {
   const named =
     valueAtFocus === undefined && entry?.label && entry.value === value ? entry : undefined;
   const ownText = meant && meant.value !== query && !def.listOnly ? query : undefined;
-  const shortcuts = listShortcuts(matches.length > 0 ? matches : recent, query || shown, ownText);
+  const entered = useHasLasted(Boolean(named), TAP_MS) ? value : query || shown;
+  const shortcuts = listShortcuts(matches.length > 0 ? matches : recent, entered, ownText);
   const beside = def.type === 'last4';
 
   return (
