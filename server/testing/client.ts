@@ -42,7 +42,9 @@ export class TestClient {
   private readonly agent: Agent;
 
   constructor(private readonly server: { url: string; ca: string }) {
-    this.agent = new Agent({ ca: server.ca, keepAlive: true });
+    // The server closes a connection that is idle for 72 s, and a request that crosses that close
+    // fails. Without a timeout, Node keeps such a connection whatever the server has announced.
+    this.agent = new Agent({ ca: server.ca, keepAlive: true, timeout: 50_000 });
   }
 
   /** A Buffer goes as a JPEG, a string as it is, and anything else as JSON. */
