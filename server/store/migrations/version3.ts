@@ -1,5 +1,65 @@
-import { CATALOG } from './catalog';
-import { RECOVERY } from './recovery';
-import { UNSENT_COUNTS } from './unsentCounts';
+export const VERSION_3 = `
+  -- What each device last said was unsent there. users.unsent is the sum.
+  CREATE TABLE unsentCounts (
+    userId TEXT NOT NULL,
+    -- Empty for an app that does not name its device.
+    deviceId TEXT NOT NULL,
+    unsent INTEGER NOT NULL,
+    reportedAt INTEGER NOT NULL,
+    PRIMARY KEY (userId, deviceId)
+  ) STRICT;
 
-export const VERSION_3 = [UNSENT_COUNTS, CATALOG, RECOVERY].join('');
+  -- The catalog is derived from "documents", and fills itself again once it is made anew.
+  DROP TABLE catalog;
+  DROP TABLE catalogTerms;
+  DROP TABLE catalogTotals;
+  DROP TABLE catalogBlocks;
+  DROP TABLE catalogBitmaps;
+
+  -- The last document taken in, and a digest of the settings that "day" and "cents" depend on.
+  CREATE TABLE catalogProgress (sequence INTEGER NOT NULL, settings TEXT NOT NULL) STRICT;
+  INSERT INTO catalogProgress VALUES (0, '');
+
+  -- What the office filters and adds up.
+  CREATE TABLE catalog (
+    sequence INTEGER PRIMARY KEY,
+    day TEXT NOT NULL,
+    -- Negative for a refund, and 0 without an amount.
+    cents INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    userId TEXT NOT NULL,
+    receivedAt INTEGER NOT NULL,
+    job TEXT,
+    card TEXT,
+    suggested INTEGER NOT NULL,
+    unreadable INTEGER NOT NULL,
+    -- Equal for documents that seem to be the same paper. Null once replaced.
+    duplicateKey TEXT,
+    duplicate INTEGER NOT NULL DEFAULT 0,
+    -- Shared by a document and its corrections. Null for one that is no correction and has none.
+    family TEXT,
+    replaced INTEGER NOT NULL DEFAULT 0
+  ) STRICT;
+  CREATE INDEX catalogFamilies ON catalog (family) WHERE family IS NOT NULL;
+  CREATE INDEX catalogByDuplicateKey ON catalog (duplicateKey) WHERE duplicateKey IS NOT NULL;
+  CREATE INDEX catalogDuplicates ON catalog (sequence) WHERE duplicate = 1;
+
+  -- The search terms of each document, which never change. The rowid is its sequence.
+  CREATE VIRTUAL TABLE catalogTerms USING fts5 (
+    terms, content = '', tokenize = "ascii tokenchars '$@_.'", detail = none, columnsize = 0
+  );
+
+  CREATE TRIGGER closeRetake AFTER UPDATE OF replaced ON catalog WHEN new.replaced BEGIN
+    DELETE FROM retakes WHERE sequence = new.sequence;
+  END;
+
+  -- The journal is known to have every document up to this sequence. It may well have later ones.
+  ALTER TABLE server ADD COLUMN journaledThrough INTEGER NOT NULL DEFAULT 0;
+
+  ALTER TABLE cancellations ADD COLUMN cancelledAt INTEGER NOT NULL DEFAULT 0;
+  UPDATE cancellations SET cancelledAt = unixepoch() * 1000;
+  CREATE INDEX cancellationsByAge ON cancellations (cancelledAt);
+
+  -- What tus asks to be given back as it came. Null once a document has claimed the page.
+  ALTER TABLE pages ADD COLUMN uploadMetadata TEXT;
+`;
