@@ -4,7 +4,7 @@ import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { endEvenIfHung } from './commands/endEvenIfHung';
-import { printable } from './commands/output';
+import { printError } from './commands/output';
 import { addDocumentCommands } from './commands/documents';
 import { addServeCommands } from './commands/serve';
 import { addMaintenanceCommands } from './commands/maintenance';
@@ -29,7 +29,7 @@ process.stderr.on('error', () => undefined);
 program.parseAsync().catch((error: unknown) => {
   // Errors from the system and from SQLite name their own cause. Anything else is a bug.
   const understood = error instanceof AdminError || codeOf(error) !== undefined;
-  process.stderr.write(printable(understood ? `error: ${messageOf(error)}` : stackOf(error)));
+  printError(understood ? `error: ${messageOf(error)}` : stackOf(error));
   process.exitCode = 1;
   endEvenIfHung();
 });

@@ -126,8 +126,10 @@ async function assemble(
   };
 
   tasks.once(retryAllQueues);
-  core.documents.onCreated(({ routeQueueId }) => deliveryWorker.startRound(routeQueueId));
-  core.pages.onRepaired(() => tasks.once(() => deliveryWorker.clearRetryDelays()));
+  core.documents.events.on('created', ({ routeQueueId }) =>
+    deliveryWorker.startRound(routeQueueId),
+  );
+  core.pages.events.on('repaired', () => tasks.once(() => deliveryWorker.clearRetryDelays()));
   tasks.every(RELOAD_EVERY_MS, reloadSettings);
   tasks.every(RELOAD_EVERY_MS, certificate.refresh);
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());

@@ -179,8 +179,7 @@ export class Sessions {
   }
 
   private async end(table: SessionTable, token: string): Promise<void> {
-    const { db } = this.context;
-    await db.write(() => db.run(`DELETE FROM ${table} WHERE tokenHash = ?`, digest(token)));
+    await this.context.db.commit(`DELETE FROM ${table} WHERE tokenHash = ?`, digest(token));
   }
 
   private storeContact({ id }: User): void {

@@ -5,7 +5,7 @@ import { fold } from '../../src/common/utils/fold';
 import { AdminError, Refusal } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
-import { hashPassword, newPasswordProblemText, NO_PASSWORD } from './passwords';
+import { hashPassword, newPasswordProblemText, NO_PASSWORD, PASSWORD_COST } from './passwords';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@+'-]{0,99}$/u;
 
@@ -15,7 +15,7 @@ export interface User {
   displayName: string;
   passwordHash: string;
   licensed: boolean;
-  kinds: DocKind[];
+  kinds: readonly DocKind[];
   /** May use the office pages, with or without a seat. */
   office: boolean;
   lastContactAt: number | null;
@@ -41,13 +41,7 @@ export function hasPassword(user: User): boolean {
 }
 
 /** Someone who only looks documents up leaves the seats to those who send them. */
-export function needsSeat({
-  kinds,
-  office,
-}: {
-  kinds: readonly DocKind[];
-  office: boolean;
-}): boolean {
+export function needsSeat({ kinds, office }: Pick<User, 'kinds' | 'office'>): boolean {
   return !office || kinds.length > 0;
 }
 
@@ -77,7 +71,7 @@ function displayNameOf(name: string, typed = ''): string {
 export class Users {
   constructor(
     private readonly db: Database,
-    private readonly passwordCost: number,
+    private readonly passwordCost = PASSWORD_COST,
   ) {}
 
   find(name: string): User | undefined {
@@ -95,9 +89,9 @@ export class Users {
     const folded = fold(typed);
     // Removed users count, so that a removed "jose" is not taken for "josé".
     const [only, another] = this.db
-      .all<{ username: string }>('SELECT username FROM users')
-      .filter(({ username }) => fold(username) === folded);
-    return only && !another ? this.find(only.username) : undefined;
+      .column<string>('SELECT username FROM users')
+      .filter((username) => fold(username) === folded);
+    return only && !another ? this.find(only) : undefined;
   }
 
   /** The removed people who have had this username, the latest first. */

@@ -1,24 +1,29 @@
+import { pipeline } from 'node:stream/promises';
 import { InvalidArgumentError, type Command } from 'commander';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
-import { findNetCents } from '../../src/common/model/documentFacts';
 import { isDay, noonOf } from '../../src/common/utils/days';
-import type { DataFolder } from '../store/dataFolder';
-import { deliveryBatches, type DocumentFilter } from '../delivery/deliveries';
-import { plainRecord } from '../delivery/indexFile';
+import { settingsOf } from '../config/settings';
+import { Catalog } from '../office/catalog/catalog';
+import type { Filters } from '../office/catalog/search';
+import { searchWithoutWriting } from '../office/catalog/searchWithoutWriting';
+import { csvOf } from '../office/export/csv';
+import { listSequences, readDeliveries, type DocumentFilter } from '../delivery/deliveries';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
-import { AdminError } from '../errors';
-import { documentDay, fieldsOf } from '../office/catalog/facts';
-import { keyFieldsOf } from '../office/documentView';
-import type { Database } from '../store/database';
-import { momentOf } from '../utils/time';
-import { dataCommand, wholeNumber, withDatabase, type DataOption } from './options';
-import { print, printAndWait, tableLayout } from './output';
-import { docTypesIn, printCsv, searchDocuments, type DocumentStatus } from './documentSearch';
+import { AdminError, codeOf } from '../errors';
+import { formatJson, formatTable } from './documentListing';
+import { dataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
+import { print, printAndWait, printError } from './output';
 
-type ListOptions = DataOption &
-  DocumentFilter & { limit: number; user?: string; search?: string; json?: boolean };
+const EXPORTED_AT_ONCE = 1000;
+
+type ListOptions = DocumentFilter & {
+  limit: number;
+  user?: string;
+  search?: string;
+  json?: boolean;
+};
 
 function checkedDay(day: string): string {
   if (!isDay(day)) throw new InvalidArgumentError('Give a day such as 2027-01-31.');
@@ -29,79 +34,63 @@ function startOf(day: string): number {
   return startOfDay(noonOf(checkedDay(day))).getTime();
 }
 
-function describeDelivery({ state, problem }: DocumentStatus): string {
-  if (state === 'delivered') return state;
-  return problem ? `delayed: ${problem}` : 'waiting';
+async function loadDocTypes({ loadConfig }: OpenFolder): Promise<DocTypeDef[]> {
+  return settingsOf(await loadConfig()).docTypes;
 }
 
-function detailsOf({ record }: DocumentStatus, docTypes: DocTypeDef[]): string {
-  const fields = fieldsOf(record, docTypes);
-  const cents = findNetCents(record, fields);
-  const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
-  return [...keyFieldsOf(record), ...amount, documentDay(record, fields)].join(', ');
-}
-
-function rowOf(entry: DocumentStatus, docTypes: DocTypeDef[]): string[] {
-  const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
-  const received = momentOf(receivedAt);
-  const pages = String(pageCount);
-  const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
-  return [...facts, describeDelivery(entry), detailsOf(entry, docTypes)];
-}
-
-function* asTable(batches: Iterable<DocumentStatus[]>, docTypes: DocTypeDef[]): Iterable<string> {
-  const layOut = tableLayout();
-  let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
-  for (const entries of batches) {
-    yield layOut([...headings, ...entries.map((entry) => rowOf(entry, docTypes))]);
-    headings = [];
-  }
-  if (headings.length > 0) yield layOut(headings);
-}
-
-/** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function jsonOf(entry: DocumentStatus): string {
-  const document = { ...plainRecord(entry.record), delivery: describeDelivery(entry) };
-  return JSON.stringify(document, null, 2)
-    .replace(
-      /[\p{Zl}\p{Zp}\p{Bidi_Control}]/gu,
-      (mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
-    )
-    .replace(/^/gm, '  ');
-}
-
-function* asJson(batches: Iterable<DocumentStatus[]>): Iterable<string> {
-  yield '[';
-  let held: string | undefined;
-  for (const entries of batches) {
-    if (held) yield `${held},`;
-    held = entries.map(jsonOf).join(',\n');
-  }
-  yield held ? `${held}\n]` : ']';
-}
-
-async function list(db: Database, data: DataFolder, options: ListOptions): Promise<void> {
+/** Oldest first. Words are looked for by the office's search, which leaves out corrected documents. */
+async function findSequences(folder: OpenFolder, options: ListOptions): Promise<number[]> {
+  const { db } = folder;
+  const { search, since, undelivered, limit } = options;
   const username = options.user && canonicalName(options.user);
-  const filter = { ...options, username };
-  const batches =
-    options.search === undefined
-      ? deliveryBatches(db, filter)
-      : await searchDocuments(db, await docTypesIn(data), filter);
-  let count = 0;
-  function* counted(): Iterable<DocumentStatus[]> {
-    for (const entries of batches) {
-      count += entries.length;
-      yield entries;
-    }
-  }
+  if (search === undefined) return listSequences(db, { ...options, username });
+  const docTypes = await loadDocTypes(folder);
+  const person = db.value<string>('SELECT id FROM users WHERE username = ?', username ?? null);
+  if (username && !person) return [];
+  const filters: Filters = { search, person, since, look: undelivered ? 'undelivered' : undefined };
+  return (await searchWithoutWriting(db.file, docTypes, filters)).slice(-limit);
+}
+
+async function list(folder: OpenFolder, options: ListOptions): Promise<void> {
+  const sequences = await findSequences(folder, options);
+  const batches = readDeliveries(folder.db, sequences);
   // A mistake in the settings must not hide why documents wait.
-  const docTypes = await docTypesIn(data).catch(() => []);
-  for (const text of options.json ? asJson(counted()) : asTable(counted(), docTypes)) {
+  const docTypes = await loadDocTypes(folder).catch(() => []);
+  for (const text of options.json ? formatJson(batches) : formatTable(batches, docTypes)) {
     if (!(await printAndWait(text))) return;
   }
-  if (count === options.limit) {
-    process.stderr.write(`These are the newest ${options.limit}. Raise --limit for more.\n`);
+  if (sequences.length === options.limit) {
+    printError(`These are the newest ${options.limit}. Raise --limit for more.`);
   }
+}
+
+async function printCsv(folder: OpenFolder, { from, to }: Filters): Promise<void> {
+  const { db } = folder;
+  const docTypes = await loadDocTypes(folder);
+  if (from && to && from > to) throw new AdminError('--from is later than --to.');
+  const sequences = await searchWithoutWriting(db.file, docTypes, { from, to });
+  const batches = new Catalog(db, () => docTypes).readInBatches(sequences, EXPORTED_AT_ONCE);
+  await pipeline(csvOf(batches, docTypes), process.stdout, { end: false }).catch(
+    (error: unknown) => {
+      // The reader of a pipe may leave early, as `head` does.
+      if (codeOf(error) !== 'EPIPE') throw error;
+    },
+  );
+}
+
+async function redeliver(
+  { db }: OpenFolder,
+  ids: string[],
+  { since }: DocumentFilter,
+): Promise<void> {
+  if (ids.length > 0 === (since !== undefined)) {
+    throw new AdminError('Give either document ids or --since.');
+  }
+  const pendingDeliveries = new PendingDeliveries(db);
+  let count = ids.length;
+  if (since === undefined) pendingDeliveries.redeliver(ids);
+  else count = await pendingDeliveries.redeliverSince(since);
+  print(`${count} to deliver again. A running server begins within seconds.`);
 }
 
 export function addDocumentCommands(program: Command): void {
@@ -117,27 +106,14 @@ export function addDocumentCommands(program: Command): void {
     .option('--undelivered', 'those not yet in their folder')
     .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000_000), 1000)
     .option('--json', 'print JSON, with the fields')
-    .action((options: ListOptions) => withDatabase(options, (db, data) => list(db, data, options)));
+    .action(withDatabase(list));
 
   dataCommand(documents, 'export', 'print a CSV of documents, corrected ones left out')
     .option('--from <day>', 'those dated this day or later', checkedDay)
     .option('--to <day>', 'those dated this day or earlier', checkedDay)
-    .action((options: DataOption & { from?: string; to?: string }) =>
-      withDatabase(options, async (db, data) => printCsv(db, await docTypesIn(data), options)),
-    );
+    .action(withDatabase(printCsv));
 
   dataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
     .option(...since)
-    .action((named: string[], options: DataOption & { since?: number }) =>
-      withDatabase(options, async (db) => {
-        if (named.length > 0 === (options.since !== undefined)) {
-          throw new AdminError('Give either document ids or --since.');
-        }
-        const pendingDeliveries = new PendingDeliveries(db);
-        let count = named.length;
-        if (options.since === undefined) pendingDeliveries.redeliver(named);
-        else count = await pendingDeliveries.redeliverSince(options.since);
-        print(`${count} to deliver again. A running server begins within seconds.`);
-      }),
-    );
+    .action(withDatabase(redeliver));
 }

@@ -7,8 +7,8 @@ import { readConfig } from '../config/configFile';
 import { dataFolderAt, existingDataFolder, hasDatabase } from '../store/dataFolder';
 import { AdminError } from '../errors';
 import { recover } from '../recovery/recover';
-import { dataCommand, withDatabase, type DataOption } from './options';
-import { print, printable } from './output';
+import { dataCommand, withDatabase, type DataOption, type OpenFolder } from './options';
+import { print, printError } from './output';
 
 async function init(options: DataOption): Promise<void> {
   const data = dataFolderAt(options.data);
@@ -36,26 +36,22 @@ async function check(options: DataOption & { quick?: boolean }): Promise<void> {
     fact: print,
     fault(text) {
       faults += 1;
-      process.stderr.write(printable(text));
+      printError(text);
     },
   });
   if (faults > 0) throw new AdminError(`The check failed (faults: ${faults}).`);
   print('The settings are good, and so is what is stored.');
 }
 
-async function backup(folder: string, options: DataOption): Promise<void> {
-  await withDatabase(options, async (db, data) => {
-    const { documents, copied, shared, leftOut } = await backUp(db, data, folder, (text) =>
-      process.stderr.write(printable(text)),
-    );
-    print(
-      `Backed up to ${path.resolve(folder)} (documents: ${documents}).`,
-      `Pages copied: ${copied}. Pages shared with an earlier backup: ${shared}.`,
-    );
-    if (leftOut > 0) {
-      throw new AdminError(`The backup holds all but the files named above (${leftOut}).`);
-    }
-  });
+async function backup({ db, data }: OpenFolder, folder: string): Promise<void> {
+  const { documents, copied, shared, leftOut } = await backUp(db, data, folder, printError);
+  print(
+    `Backed up to ${path.resolve(folder)} (documents: ${documents}).`,
+    `Pages copied: ${copied}. Pages shared with an earlier backup: ${shared}.`,
+  );
+  if (leftOut > 0) {
+    throw new AdminError(`The backup holds all but the files named above (${leftOut}).`);
+  }
 }
 
 async function recoverFolder(options: DataOption): Promise<void> {
@@ -113,7 +109,7 @@ export function addMaintenanceCommands(program: Command): void {
     program,
     'backup <folder>',
     'copy everything to a new folder, even while serving',
-  ).action(backup);
+  ).action(withDatabase(backup));
   dataCommand(
     program,
     'recover',

@@ -1,4 +1,7 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { Users } from '../accounts/users';
+import { readConfig } from '../config/configFile';
+import type { Config } from '../config/schema';
 import { existingDataFolder, type DataFolder } from '../store/dataFolder';
 import { openDatabase } from '../recovery/openDatabase';
 import type { Database } from '../store/database';
@@ -13,17 +16,28 @@ export function dataCommand(parent: Command, usage: string, description: string)
   return parent.command(usage).description(description).addOption(data.default('.data'));
 }
 
-export async function withDatabase(
-  options: DataOption,
-  work: (db: Database, data: DataFolder) => void | Promise<void>,
-): Promise<void> {
-  const data = existingDataFolder(options.data);
-  const db = openDatabase(data);
-  try {
-    await work(db, data);
-  } finally {
-    db.close();
-  }
+export interface OpenFolder {
+  data: DataFolder;
+  db: Database;
+  users: Users;
+  /** Read only on demand, so that a mistake in it cannot delay a user's removal. */
+  loadConfig(): Promise<Config>;
+}
+
+/** Makes a command's action of `work`, which gets the open folder before the command's arguments. */
+export function withDatabase<Args extends unknown[]>(
+  work: (folder: OpenFolder, ...args: Args) => void | Promise<void>,
+): (this: Command, ...args: Args) => Promise<void> {
+  return async function (...args) {
+    const data = existingDataFolder(this.opts<DataOption>().data);
+    const db = openDatabase(data);
+    const loadConfig = async (): Promise<Config> => (await readConfig(data.config)).config;
+    try {
+      await work({ data, db, users: new Users(db), loadConfig }, ...args);
+    } finally {
+      db.close();
+    }
+  };
 }
 
 export function wholeNumber(least: number, most: number): (text: string) => number {

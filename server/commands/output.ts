@@ -1,12 +1,16 @@
 import { oneLine } from '../log';
 
 /** Keeps the lines, and drops whatever else would drive a terminal. */
-export function printable(text: string): string {
+function printable(text: string): string {
   return `${text.split('\n').map(oneLine).join('\n')}\n`;
 }
 
 export function print(...lines: string[]): void {
   process.stdout.write(printable(lines.join('\n')));
+}
+
+export function printError(text: string): void {
+  process.stderr.write(printable(text));
 }
 
 /** Waits for a slow reader, so that output does not pile up. Says whether it is still reading. */
@@ -31,4 +35,8 @@ export function tableLayout(): (rows: string[][]) => string {
 
 export function printTable(headings: string[], rows: string[][]): void {
   print(tableLayout()([headings, ...rows]));
+}
+
+export function printNames(heading: string, names: string[], separator = ' '): void {
+  if (names.length > 0) print(`${heading}: ${names.join(separator)}`);
 }

@@ -2,16 +2,15 @@ import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
 import { Option, type Command } from 'commander';
 import { describeKinds, KINDS_HELP, parseKinds } from '../accounts/kinds';
-import { PASSWORD_COST } from '../accounts/passwords';
-import { hasPassword, needsSeat, Users, type NewUser, type User } from '../accounts/users';
-import { readConfig } from '../config/configFile';
+import { hasPassword, needsSeat, type NewUser, type User, type Users } from '../accounts/users';
 import { AdminError } from '../errors';
 import { momentOf } from '../utils/time';
-import { dataCommand, withDatabase, type DataOption } from './options';
+import { dataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printTable } from './output';
-import { addUserSetupCommands } from './userSetup';
+import { addImportCommand } from './userImport';
+import { addInviteCommand } from './userInvite';
 
-interface PasswordOptions extends DataOption {
+interface PasswordOptions {
   passwordStdin?: boolean;
 }
 
@@ -78,13 +77,24 @@ function listRow(user: User): string[] {
   ];
 }
 
-/** The configuration is read only on demand, so that a mistake in it cannot delay a removal. */
-function withUsers(
-  options: DataOption,
-  work: (users: Users, seats: () => Promise<number>) => void | Promise<void>,
+async function addUser(
+  { users, loadConfig }: OpenFolder,
+  name: string,
+  options: AddOptions,
 ): Promise<void> {
-  return withDatabase(options, (db, data) =>
-    work(new Users(db, PASSWORD_COST), async () => (await readConfig(data.config)).config.seats),
+  const { displayName, office } = options;
+  users.checkNewName(name);
+  const kinds = parseKinds([options.kinds]);
+  const { seats } = await loadConfig();
+  const person = await askWhichPerson(users, name, options);
+  const password = options.password ? await askPassword(options) : undefined;
+  const added = await users.add(name, { password, displayName, kinds, person, office }, seats);
+  const { username, licensed } = added;
+  if (!needsSeat(added)) return print(`Added ${username}, for the office pages only.`);
+  print(
+    licensed
+      ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`
+      : `Added ${username}, unlicensed: no seat is free. Free one or raise "seats", then run "user license ${username}".`,
   );
 }
 
@@ -105,42 +115,23 @@ export function addUserCommands(program: Command): void {
         'samePerson',
       ),
     )
-    .action((name: string, options: AddOptions) =>
-      withUsers(options, async (users, readSeats) => {
-        users.checkNewName(name);
-        const [kinds, seats] = [parseKinds([options.kinds]), await readSeats()];
-        const person = await askWhichPerson(users, name, options);
-        const password = options.password ? await askPassword(options) : undefined;
-        const details = { password, displayName: options.displayName };
-        const added = await users.add(
-          name,
-          { ...details, kinds, person, office: options.office },
-          seats,
-        );
-        const { username, licensed } = added;
-        if (!needsSeat(added)) return print(`Added ${username}, for the office pages only.`);
-        print(
-          licensed
-            ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`
-            : `Added ${username}, unlicensed: no seat is free. Free one or raise "seats", then run "user license ${username}".`,
-        );
-      }),
-    );
+    .action(withDatabase(addUser));
 
-  addUserSetupCommands(user);
+  addImportCommand(user);
+  addInviteCommand(user);
 
-  dataCommand(user, 'list', 'show the users and the seats').action((options: DataOption) =>
-    withUsers(options, async (users, readSeats) => {
+  dataCommand(user, 'list', 'show the users and the seats').action(
+    withDatabase(async ({ users, loadConfig }) => {
       const headings = ['USER', 'NAME', 'LICENSE', 'KINDS', 'OFFICE', 'LAST CONTACT', 'UNSENT'];
       printTable(headings, users.list().map(listRow));
-      print(`${users.seatsTaken()} of ${await readSeats()} seats taken.`);
+      print(`${users.seatsTaken()} of ${(await loadConfig()).seats} seats taken.`);
     }),
   );
 
   dataCommand(user, 'password <name>', "set a new password, and end the user's sessions")
     .option(...PASSWORD_STDIN)
-    .action((name: string, options: PasswordOptions) =>
-      withUsers(options, async (users) => {
+    .action(
+      withDatabase(async ({ users }, name: string, options: PasswordOptions) => {
         const { username } = users.named(name);
         await users.setPassword(name, await askPassword(options));
         print(`${username} has a new password, and must sign in again.`);
@@ -148,29 +139,27 @@ export function addUserCommands(program: Command): void {
     );
 
   dataCommand(user, 'license <names...>', 'give each user a seat').action(
-    (names: string[], options: DataOption) =>
-      withUsers(options, async (users, readSeats) => {
-        const seats = await readSeats();
-        for (const name of names) {
-          users.license(name, seats);
-          print(`${name} is licensed.`);
-        }
-      }),
+    withDatabase(async ({ users, loadConfig }, names: string[]) => {
+      const { seats } = await loadConfig();
+      for (const name of names) {
+        users.license(name, seats);
+        print(`${name} is licensed.`);
+      }
+    }),
   );
 
   dataCommand(user, 'unlicense <name>', "free the user's seat; their phone stops sending").action(
-    (name: string, options: DataOption) =>
-      withUsers(options, (users) => {
-        users.unlicense(name);
-        print(`${name} is unlicensed. Unsent documents stay on their phone.`);
-      }),
+    withDatabase(({ users }, name: string) => {
+      users.unlicense(name);
+      print(`${name} is unlicensed. Unsent documents stay on their phone.`);
+    }),
   );
 
   dataCommand(user, 'kinds', 'show or set the kinds of document that the user may send')
     .argument('<name>')
     .argument('[kinds...]', KINDS_HELP)
-    .action((name: string, kinds: string[], options: DataOption) =>
-      withUsers(options, (users) => {
+    .action(
+      withDatabase(({ users }, name: string, kinds: string[]) => {
         if (kinds.length > 0) users.setKinds(name, parseKinds(kinds));
         print(`${name} may send: ${describeKinds(users.named(name).kinds)}`);
       }),
@@ -178,8 +167,8 @@ export function addUserCommands(program: Command): void {
 
   dataCommand(user, 'office <name>', 'let the user use the office pages, which takes no seat')
     .option('--remove', 'take that access back')
-    .action((name: string, options: DataOption & { remove?: boolean }) =>
-      withUsers(options, (users) => {
+    .action(
+      withDatabase(({ users }, name: string, options: { remove?: boolean }) => {
         users.setOffice(name, !options.remove);
         print(`${name} ${options.remove ? 'may not' : 'may'} use the office pages.`);
       }),
@@ -189,21 +178,19 @@ export function addUserCommands(program: Command): void {
     user,
     'sign-out <name>',
     "end the user's sessions and invitations, as for a lost phone",
-  ).action((name: string, options: DataOption) =>
-    withUsers(options, (users) => {
+  ).action(
+    withDatabase(({ users }, name: string) => {
       users.signOut(name);
       print(`${name} is signed out everywhere. Their password is unchanged.`);
     }),
   );
 
   dataCommand(user, 'remove <name>', 'remove the user and end their sessions').action(
-    (name: string, options: DataOption) =>
-      withUsers(options, (users) => {
-        const { unsent } = users.named(name);
-        users.remove(name);
-        print(`Removed ${name}. Their documents are kept.`);
-        if (unsent)
-          print(`Their phone last reported ${unsent} unsent, which it can no longer send.`);
-      }),
+    withDatabase(({ users }, name: string) => {
+      const { unsent } = users.named(name);
+      users.remove(name);
+      print(`Removed ${name}. Their documents are kept.`);
+      if (unsent) print(`Their phone last reported ${unsent} unsent, which it can no longer send.`);
+    }),
   );
 }

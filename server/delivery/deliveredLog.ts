@@ -5,7 +5,8 @@ import type { DataFolder } from '../store/dataFolder';
 import type { DocumentRecord } from '../store/record';
 import { inFolder, PRIVATE_FILE } from '../store/durable';
 
-const PAGES_REMOVED = ' pages removed';
+/** A line with this after its id says that the retention setting has removed the pages. */
+export const PAGES_REMOVED = ' pages removed';
 
 /**
  * The ids of delivered documents, in a file for each day of receipt. It is outside the database so
@@ -17,38 +18,21 @@ export class DeliveredLog {
 
   constructor(private readonly data: DataFolder) {}
 
-  add(record: DocumentRecord): Promise<void> {
-    return this.append(record, record.serverDocId);
-  }
-
-  addPagesRemoved(record: DocumentRecord): Promise<void> {
-    return this.append(record, record.serverDocId + PAGES_REMOVED);
-  }
-
-  /** For use while nothing is added. It is quick when asked in order of receipt. */
-  has(record: DocumentRecord): boolean {
-    return this.hasLine(record, record.serverDocId);
-  }
-
-  /** As `has`, for the documents whose pages the retention setting has removed. */
-  hasPagesRemoved(record: DocumentRecord): boolean {
-    return this.hasLine(record, record.serverDocId + PAGES_REMOVED);
-  }
-
-  private async append(record: DocumentRecord, line: string): Promise<void> {
+  async add(record: DocumentRecord, suffix = ''): Promise<void> {
     // The line break comes first, so that a line that was cut short does not spoil the next.
     await inFolder(this.data.delivered, () =>
-      appendFile(this.fileOf(record), `\n${line}`, { mode: PRIVATE_FILE }),
+      appendFile(this.fileOf(record), `\n${record.serverDocId}${suffix}`, { mode: PRIVATE_FILE }),
     );
   }
 
-  private hasLine(record: DocumentRecord, line: string): boolean {
+  /** For use while nothing is added. It is quick when asked in order of receipt. */
+  has(record: DocumentRecord, suffix = ''): boolean {
     const file = this.fileOf(record);
     if (this.lastRead?.file !== file) {
       const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
       this.lastRead = { file, lines: new Set(text.split('\n')) };
     }
-    return this.lastRead.lines.has(line);
+    return this.lastRead.lines.has(record.serverDocId + suffix);
   }
 
   private fileOf({ receivedAt }: DocumentRecord): string {

@@ -1,12 +1,8 @@
-import { lastSequence } from '../store/documentRows';
-import type { DocumentRecord } from '../store/record';
+import { parseDocumentRow, StoredDocument, type DocumentRow } from '../store/record';
 import type { Database } from '../store/database';
 
 /** A stored document, and how far its delivery has come. */
-export interface Delivery {
-  sequence: number;
-  record: DocumentRecord;
-  pageFiles: string[];
+export interface Delivery extends StoredDocument {
   /**
    * `waiting`: nothing has been written that counts. `staged`: both files are whole in `stagedIn`,
    * or have left it. `moved`: both have left it, and only the empty folder remains.
@@ -22,12 +18,6 @@ export interface Delivery {
   redelivery: boolean;
 }
 
-export type DeliveryRow = Omit<Delivery, 'record' | 'pageFiles' | 'redelivery'> & {
-  record: string;
-  pageFiles: string;
-  redelivery: number | null;
-};
-
 export interface DocumentFilter {
   /** Milliseconds since 1970. */
   since?: number;
@@ -39,43 +29,38 @@ export interface DocumentFilter {
 
 const BATCH = 1000;
 
-export const SELECT_DELIVERY = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') AS state, stagedIn,
-  coalesce((SELECT problem FROM queueProblems WHERE queue = queueId), problem) AS problem,
-  coalesce(failures, 0) AS failures, redelivery`;
+/** `source` is what follows FROM, and must join `documents` and `deliveries`. */
+export function selectDeliveries(
+  db: Database,
+  source: string,
+  ...values: (string | number)[]
+): Delivery[] {
+  const sql = `SELECT sequence, record, pageFiles, coalesce(state, 'delivered') AS state, stagedIn,
+    coalesce((SELECT problem FROM queueProblems WHERE queue = queueId), problem) AS problem,
+    coalesce(failures, 0) AS failures, redelivery FROM ${source}`;
+  const rows = db.all<DocumentRow<Delivery>>(sql, ...values);
+  return rows.map((row) => ({ ...parseDocumentRow(row), redelivery: row.redelivery === 1 }));
+}
 
-export function deliveryOf(row: DeliveryRow): Delivery {
-  const { sequence, state, stagedIn, problem, failures } = row;
-  return {
-    sequence,
-    record: JSON.parse(row.record) as DocumentRecord,
-    pageFiles: JSON.parse(row.pageFiles) as string[],
-    state,
-    stagedIn,
-    problem,
-    failures,
-    redelivery: row.redelivery === 1,
-  };
+/** Oldest first. They come as one JSON array, since a million rows would fill the memory. */
+export function listSequences(db: Database, filter: DocumentFilter = {}): number[] {
+  const { since = 0, username = null, undelivered, limit = -1 } = filter;
+  const tables = undelivered ? 'deliveries CROSS JOIN documents USING (sequence)' : 'documents';
+  const sql = `SELECT json_group_array(sequence) FROM (SELECT sequence FROM ${tables}
+    WHERE receivedAt >= ?1 AND (?2 IS NULL OR userId = (SELECT id FROM users WHERE username = ?2))
+    ORDER BY sequence DESC LIMIT ?3)`;
+  return (JSON.parse(db.value(sql, since, username, limit) ?? '[]') as number[]).reverse();
+}
+
+export function* readDeliveries(db: Database, sequences: number[]): Iterable<Delivery[]> {
+  const source = `documents LEFT JOIN deliveries USING (sequence)
+    WHERE sequence IN (SELECT value FROM json_each(?)) ORDER BY sequence`;
+  for (let at = 0; at < sequences.length; at += BATCH) {
+    yield selectDeliveries(db, source, JSON.stringify(sequences.slice(at, at + BATCH)));
+  }
 }
 
 /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
-export function* deliveryBatches(db: Database, filter: DocumentFilter = {}): Iterable<Delivery[]> {
-  const tables = filter.undelivered
-    ? 'deliveries CROSS JOIN documents'
-    : 'documents LEFT JOIN deliveries';
-  const matching = `FROM ${tables} USING (sequence) WHERE receivedAt >= ?1 AND sequence <= ?3
-    AND (?2 IS NULL OR userId = (SELECT id FROM users WHERE username = ?2))`;
-  const values = [filter.since ?? 0, filter.username ?? null, lastSequence(db)];
-  const newestLeftOut =
-    filter.limit === undefined
-      ? undefined
-      : db.get<{ sequence: number }>(
-          `SELECT sequence ${matching} ORDER BY sequence DESC LIMIT 1 OFFSET ?4`,
-          ...values,
-          filter.limit,
-        );
-  const sql = `${SELECT_DELIVERY} ${matching} AND sequence > ?4 ORDER BY sequence LIMIT ${BATCH}`;
-  let rows = db.all<DeliveryRow>(sql, ...values, newestLeftOut?.sequence ?? 0);
-  for (let last; (last = rows.at(-1)); rows = db.all<DeliveryRow>(sql, ...values, last.sequence)) {
-    yield rows.map(deliveryOf);
-  }
+export function deliveryBatches(db: Database, filter?: DocumentFilter): Iterable<Delivery[]> {
+  return readDeliveries(db, listSequences(db, filter));
 }

@@ -2,16 +2,10 @@ import { docTypeOf } from '../../src/common/model/docTypes';
 import type { ServerContext } from '../context';
 import { PageChecks } from '../intake/pageChecks';
 import { pageTextsOf } from '../store/documentRows';
-import type { DocumentRecord } from '../store/record';
+import type { StoredDocument } from '../store/record';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { captionOf } from './pdf/caption';
 import { pdfInBackground } from './pdfInBackground';
-
-export interface StoredDocument {
-  sequence: number;
-  record: DocumentRecord;
-  pageFiles: string[];
-}
 
 /**
  * The document's PDF, a page at a time. An imported one comes back byte for byte, which keeps its

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { AdminError } from '../errors';
 import type { Database } from '../store/database';
 import { lastSequence } from '../store/documentRows';
-import { deliveryOf, SELECT_DELIVERY, type Delivery, type DeliveryRow } from './deliveries';
+import { selectDeliveries, type Delivery } from './deliveries';
 
 const BATCH = 1000;
 /** New documents are due at 0, so with this a million redeliveries do not hold them up. */
@@ -20,54 +20,47 @@ export class PendingDeliveries {
   busyQueues(): string[] {
     const sql = 'SELECT queueId FROM deliveries WHERE queueId > ? ORDER BY queueId LIMIT 1';
     const queues: string[] = [];
-    for (let row; (row = this.db.get<{ queueId: string }>(sql, queues.at(-1) ?? ''));) {
-      queues.push(row.queueId);
-    }
+    for (let next; (next = this.db.value<string>(sql, queues.at(-1) ?? ''));) queues.push(next);
     return queues;
   }
 
   nextDue(queueId: string, now: number): Delivery | undefined {
-    const row = this.db.get<DeliveryRow>(
-      `${SELECT_DELIVERY} FROM deliveries CROSS JOIN documents USING (sequence)
-       WHERE queueId = ? AND dueAt <= ? ORDER BY dueAt, sequence LIMIT 1`,
-      queueId,
-      now,
-    );
-    return row && deliveryOf(row);
+    const source = `deliveries CROSS JOIN documents USING (sequence)
+      WHERE queueId = ? AND dueAt <= ? ORDER BY dueAt, sequence LIMIT 1`;
+    return selectDeliveries(this.db, source, queueId, now)[0];
   }
 
   async advance(sequence: number, state: 'staged' | 'moved', stagedIn: string): Promise<void> {
     const sql = 'UPDATE deliveries SET state = ?, stagedIn = ?, problem = NULL WHERE sequence = ?';
-    await this.db.write(() => this.db.run(sql, state, stagedIn, sequence));
+    await this.db.commit(sql, state, stagedIn, sequence);
   }
 
   async finish(sequence: number): Promise<void> {
     const sql = `DELETE FROM deliveries WHERE sequence = ? AND state = 'moved'`;
-    await this.db.write(() => this.db.run(sql, sequence));
+    await this.db.commit(sql, sequence);
   }
 
   /** Notes why a document waits, and when to try it again. */
   async delay(sequence: number, problem: string, dueAt: number): Promise<void> {
     const sql = `UPDATE deliveries SET problem = ?, dueAt = ?, failures = failures + 1 WHERE sequence = ?`;
-    await this.db.write(() => this.db.run(sql, problem, dueAt, sequence));
+    await this.db.commit(sql, problem, dueAt, sequence);
   }
 
   /** Notes why a whole queue waits or, with null, that it no longer does. Says whether that is news. */
   async noteQueue(queueId: string, problem: string | null): Promise<boolean> {
     const sql = 'SELECT problem FROM queueProblems WHERE queue = ?';
-    if ((this.db.get<{ problem: string }>(sql, queueId)?.problem ?? null) === problem) return false;
-    await this.db.write(() =>
-      problem === null
-        ? this.db.run('DELETE FROM queueProblems WHERE queue = ?', queueId)
-        : this.db.run('INSERT OR REPLACE INTO queueProblems VALUES (?, ?)', queueId, problem),
-    );
+    if ((this.db.value(sql, queueId) ?? null) === problem) return false;
+    if (problem === null)
+      await this.db.commit('DELETE FROM queueProblems WHERE queue = ?', queueId);
+    else
+      await this.db.commit('INSERT OR REPLACE INTO queueProblems VALUES (?, ?)', queueId, problem);
     return true;
   }
 
   /** Ends the wait of every document whose delivery has failed. */
   async makeAllDue(): Promise<void> {
     const sql = `UPDATE deliveries SET dueAt = ${DUE_AFTER_NEW_DOCUMENTS}, failures = 0 WHERE failures > 0`;
-    await this.db.write(() => this.db.run(sql));
+    await this.db.commit(sql);
   }
 
   /** Moves a document to another queue, which its index will then name. */

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import * as z from 'zod/mini';
 import {
   submissionSchema,
@@ -22,7 +23,12 @@ import { documentIdFor, isDocumentId } from './documentIds';
 import { storeDocument } from '../store/documentRows';
 import { listLabelsOf } from './listLabels';
 import type { Pages } from './pages';
-import type { DocumentRecord } from '../store/record';
+import {
+  parseDocumentRow,
+  type DocumentRecord,
+  type DocumentRow,
+  type StoredDocument,
+} from '../store/record';
 import type { Setups } from './setups';
 import type { UnclaimedPages } from './unclaimedPages';
 import type { Uploads } from './uploads';
@@ -32,12 +38,7 @@ const CANCELLATION_MS = 90 * DAY_MS;
 
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
-interface Found {
-  sequence: number;
-  record: DocumentRecord;
-  reply: DocumentReply;
-  contentHash: string;
-}
+type HashedDocument = StoredDocument & { contentHash: string };
 
 function contentHashOf({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
   const filled = Object.entries(fieldValues).filter(([, value]) => value !== '');
@@ -52,19 +53,13 @@ function malformed(error: z.core.$ZodError): Refusal {
   return new Refusal('bad_request', faults.join('; '));
 }
 
-function replyOf(record: DocumentRecord, files: string[]): DocumentReply {
-  const { serverDocId, receivedAt, fieldValues, pageCount, corrects, refund } = record;
-  const reply = { serverDocId, receivedAt, fieldValues, pageCount, ...(refund && { refund }) };
-  return { ...reply, uploadedRefs: files.map(refOfFile), ...(corrects && { corrects }) };
-}
-
 /** Whether the document will wait for its user, who may never send it again. */
 function needsUser(error: unknown): boolean {
   return error instanceof Refusal && ['invalid_fields', 'kind_disabled'].includes(error.reason);
 }
 
 export class Documents {
-  private readonly listeners: ((record: DocumentRecord) => void)[] = [];
+  readonly events = new EventEmitter<{ created: [DocumentRecord] }>();
 
   constructor(
     private readonly context: ServerContext,
@@ -123,7 +118,7 @@ export class Documents {
   async removeOldCancellations(): Promise<void> {
     const { db, clock } = this.context;
     const sql = 'DELETE FROM cancellations WHERE cancelledAt <= ?';
-    await db.write(() => db.run(sql, clock.now() - CANCELLATION_MS));
+    await db.commit(sql, clock.now() - CANCELLATION_MS);
   }
 
   async byRequest(user: User, requestId: string): Promise<DocumentReply> {
@@ -136,10 +131,6 @@ export class Documents {
     const documents: RequestStatus[] = [];
     for (const requestId of requestIds) documents.push(await this.statusOfOne(user, requestId));
     return { documents };
-  }
-
-  onCreated(listener: (record: DocumentRecord) => void): void {
-    this.listeners.push(listener);
   }
 
   private async statusOfOne(user: User, clientRequestId: string): Promise<RequestStatus> {
@@ -155,17 +146,13 @@ export class Documents {
       : { clientRequestId, state: 'stored', document };
   }
 
-  private find(user: User, requestId: string): Found | undefined {
-    type Row = { sequence: number; record: string; pageFiles: string; contentHash: string };
-    const row = this.context.db.get<Row>(
+  private find(user: User, requestId: string): HashedDocument | undefined {
+    const row = this.context.db.get<DocumentRow<HashedDocument>>(
       'SELECT sequence, record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
       user.id,
       requestId.toLowerCase(),
     );
-    if (!row) return undefined;
-    const record = JSON.parse(row.record) as DocumentRecord;
-    const reply = replyOf(record, JSON.parse(row.pageFiles) as string[]);
-    return { sequence: row.sequence, record, reply, contentHash: row.contentHash };
+    return row && parseDocumentRow(row);
   }
 
   private isCancelled(user: User, requestId: string): boolean {
@@ -188,7 +175,7 @@ export class Documents {
     return pages.filter((page) => page !== undefined);
   }
 
-  private insert(user: User, submission: Submission, damagedRefs: string[]): Found {
+  private insert(user: User, submission: Submission, damagedRefs: string[]): HashedDocument {
     const { db, clock, settings } = this.context;
     const { capturedAt, corrects, suggestedKeys } = submission;
     const { type, values } = admit(user, submission, {
@@ -226,18 +213,24 @@ export class Documents {
     };
     const contentHash = contentHashOf(submission);
     const sequence = storeDocument(db, { record, contentHash, pages, pageTexts });
-    return { sequence, record, contentHash, reply: replyOf(record, files) };
+    return { sequence, record, contentHash, pageFiles: files };
   }
 
   private announce(record: DocumentRecord): void {
     const { serverDocId, kind, pageCount, username: user } = record;
     this.context.log('info', 'Received', { serverDocId, kind, pageCount, user });
-    this.listeners.forEach((listener) => listener(record));
+    this.events.emit('created', record);
   }
 
   /** A phone hears of a document only once that would survive the loss of the database. */
-  private async acknowledge({ sequence, reply }: Found): Promise<DocumentReply> {
+  private async acknowledge({
+    sequence,
+    record,
+    pageFiles,
+  }: HashedDocument): Promise<DocumentReply> {
     await this.intake.journalWriter.catchUpTo(sequence);
-    return reply;
+    const { serverDocId, receivedAt, fieldValues, pageCount, corrects, refund } = record;
+    const reply = { serverDocId, receivedAt, fieldValues, pageCount, ...(refund && { refund }) };
+    return { ...reply, uploadedRefs: pageFiles.map(refOfFile), ...(corrects && { corrects }) };
   }
 }

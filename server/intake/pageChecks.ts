@@ -77,11 +77,10 @@ export class PageChecks {
   }
 
   private async note(file: string, { sha256, bytes, damaged }: Known): Promise<void> {
-    const { db } = this.store;
     const sql = `UPDATE pages SET sha256 = coalesce(sha256, ?), bytes = coalesce(bytes, ?), damaged = ?
       WHERE ref = ?`;
-    await db
-      .write(() => db.run(sql, sha256, bytes, damaged, refOfFile(file)))
+    await this.store.db
+      .commit(sql, sha256, bytes, damaged, refOfFile(file))
       .catch((error: unknown) => {
         // `check` and `backup` must work on a full disk. The next read notes it again.
         if (!isDiskFull(error)) throw error;

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { refusals } from '../../src/common/strings/refusals';
 import type { User } from '../accounts/users';
 import type { ServerContext } from '../context';
@@ -17,7 +18,7 @@ export function refOf(user: User, pageId: string): string {
 
 /** The pages that have arrived whole. */
 export class Pages {
-  private readonly repairListeners: (() => void)[] = [];
+  readonly events = new EventEmitter<{ repaired: [] }>();
 
   constructor(
     private readonly context: ServerContext,
@@ -26,15 +27,12 @@ export class Pages {
 
   find(user: User, ref: string): StoredPage | undefined {
     const sql = 'SELECT ref, file, sha256, bytes FROM pages WHERE ref = ? AND userId = ?';
-    const row = this.context.db.get<StoredPage>(sql, ref, user.id);
-    return row && { ref, file: row.file, sha256: row.sha256, bytes: row.bytes };
+    return this.context.db.get<StoredPage>(sql, ref, user.id);
   }
 
   findMetadata(ref: string): string | undefined {
     const sql = 'SELECT uploadMetadata FROM pages WHERE ref = ?';
-    return (
-      this.context.db.get<{ uploadMetadata: string | null }>(sql, ref)?.uploadMetadata ?? undefined
-    );
+    return this.context.db.value<string | null>(sql, ref) ?? undefined;
   }
 
   /** Takes over the arrived file. A repeat keeps the first bytes, unless those are damaged. */
@@ -77,10 +75,6 @@ export class Pages {
     return refs.filter((_, at) => !whole[at]);
   }
 
-  onRepaired(listener: () => void): void {
-    this.repairListeners.push(listener);
-  }
-
   /** The file keeps its name, which documents and the journal hold. */
   private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
     const { db, pageFiles, log } = this.context;
@@ -90,8 +84,8 @@ export class Pages {
     }
     await pageFiles.move(arrived.file, damaged.file);
     const sql = 'UPDATE pages SET sha256 = ?, bytes = ?, damaged = 0 WHERE ref = ?';
-    await db.write(() => db.run(sql, arrived.sha256, arrived.bytes, damaged.ref));
+    await db.commit(sql, arrived.sha256, arrived.bytes, damaged.ref);
     log('info', 'Repaired a page', { file: damaged.file });
-    this.repairListeners.forEach((listener) => listener());
+    this.events.emit('repaired');
   }
 }

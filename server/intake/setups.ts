@@ -33,8 +33,8 @@ export class Setups {
     const { docTypes, setupVersion } = this.context.settings.current;
     if (version === undefined || version === setupVersion) return docTypes;
     const sql = 'SELECT docTypes FROM setups WHERE version = ?';
-    const row = this.context.db.get<{ docTypes: string }>(sql, version);
-    return row ? (JSON.parse(row.docTypes) as DocTypeDef[]) : docTypes;
+    const json = this.context.db.value<string>(sql, version);
+    return json ? (JSON.parse(json) as DocTypeDef[]) : docTypes;
   }
 
   private remember(version: string, docTypes: DocTypeDef[]): void {

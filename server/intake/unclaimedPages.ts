@@ -46,13 +46,9 @@ export class UnclaimedPages {
   private async removeWhere(condition: string, ...values: (string | number)[]): Promise<number> {
     const { db, pageFiles } = this.context;
     const spared = await (this.filesToSpare ??= this.filesOfLostDocuments());
-    const removed = await db.write(() =>
-      db.all<{ file: string }>(
-        `DELETE FROM ${UNCLAIMED} AND ${condition} RETURNING file`,
-        ...values,
-      ),
-    );
-    for (const { file } of removed) if (!spared.has(file)) await pageFiles.remove(file);
+    const sql = `DELETE FROM ${UNCLAIMED} AND ${condition} RETURNING file`;
+    const removed = await db.write(() => db.column<string>(sql, ...values));
+    for (const file of removed) if (!spared.has(file)) await pageFiles.remove(file);
     return removed.length;
   }
 

@@ -21,7 +21,6 @@ import { dayFoldersIn } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
 import { JOURNAL_FILE } from '../store/journal';
 import { pageFilesIn } from '../store/pageFiles';
-import { systemClock } from '../utils/time';
 
 export interface BackupOutcome {
   documents: number;
@@ -49,7 +48,7 @@ class Backup {
     private readonly files: BackupFiles,
     private readonly report: (problem: string) => void,
   ) {
-    this.checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages, systemClock) });
+    this.checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages) });
   }
 
   async write(copy: DataFolder): Promise<void> {
@@ -182,7 +181,7 @@ export async function backUp(
   if (!existsSync(path.dirname(destination))) {
     throw new AdminError(`The folder ${path.dirname(destination)} does not exist.`);
   }
-  await refuseIfDatabaseBehind({ db, pageFiles: pageFilesIn(data.pages, systemClock) }, data);
+  await refuseIfDatabaseBehind({ db, pageFiles: pageFilesIn(data.pages) }, data);
 
   const earlier = await newestBackupIn(path.dirname(destination), db, data);
   const copy = dataFolderAt(await mkdtemp(`${destination}.unfinished-`));

@@ -16,7 +16,6 @@ import { strayPages } from '../recovery/strayPages';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { pageFilesIn } from '../store/pageFiles';
-import { systemClock } from '../utils/time';
 import { expiryWarning, loadCertificate } from '../tls/serverCertificate';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
@@ -84,7 +83,7 @@ async function checkPages(
   readAll: boolean,
   found: Findings,
 ): Promise<void> {
-  const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages, systemClock) });
+  const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages) });
   let [count, bad] = [0, 0];
   for (const pages of documentPages(db)) {
     for (const { sequence, file, name } of pages) {
@@ -108,7 +107,7 @@ async function checkPages(
 /** Throws if the database is behind. */
 async function checkJournal(db: Database, data: DataFolder, found: Findings): Promise<void> {
   const through = readJournaledThrough(db);
-  const store = { db, pageFiles: pageFilesIn(data.pages, systemClock) };
+  const store = { db, pageFiles: pageFilesIn(data.pages) };
   const journaled = await refuseIfDatabaseBehind(store, data, 0);
   const present = [...journaled].filter((sequence) => sequence <= through).length;
   const lacking = db.count('documents WHERE sequence <= ?', through) - present;

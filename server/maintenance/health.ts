@@ -35,7 +35,7 @@ async function canStore({ db }: ServerContext, data: DataFolder): Promise<boolea
     await access(folder, constants.W_OK);
     await requireFreeSpace(folder);
   }
-  await db.write(() => db.run('UPDATE server SET id = id'));
+  await db.commit('UPDATE server SET id = id');
   return true;
 }
 

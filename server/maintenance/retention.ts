@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import type { DataFolder } from '../store/dataFolder';
-import { DeliveredLog } from '../delivery/deliveredLog';
+import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
 import { lastSequence } from '../store/documentRows';
 import type { DocumentRecord } from '../store/record';
 import { listFilesLeft } from '../recovery/documentPages';
@@ -167,7 +167,7 @@ export class Retention {
     const finish = 'UPDATE removedPages SET filesLeft = NULL WHERE sequence = ?';
     for (let rows: Row[]; !this.stopped && (rows = db.all<Row>(sql)).length > 0;) {
       for (const { record } of rows) {
-        await this.deliveredLog.addPagesRemoved(JSON.parse(record) as DocumentRecord);
+        await this.deliveredLog.add(JSON.parse(record) as DocumentRecord, PAGES_REMOVED);
       }
       await db.write(() => rows.forEach(({ sequence }) => db.run(finish, sequence)));
     }

@@ -38,12 +38,11 @@ export class Retakes {
       SELECT sequence, ?, ?, ?, ? FROM documents LEFT JOIN catalog USING (sequence)
       WHERE sequence = ? AND replaced IS NOT 1`;
     const values = [record.userId, note, asker.displayName, Math.round(clock.now()), sequence];
-    await db.write(() => db.run(sql, ...values));
+    await db.commit(sql, ...values);
   }
 
   async withdraw({ sequence }: ListedDocument): Promise<void> {
-    const { db } = this.context;
-    await db.write(() => db.run('DELETE FROM retakes WHERE sequence = ?', sequence));
+    await this.context.db.commit('DELETE FROM retakes WHERE sequence = ?', sequence);
   }
 
   of({ sequence }: Pick<ListedDocument, 'sequence'>): RetakeRequest | undefined {

@@ -21,8 +21,7 @@ export function* documentPages(db: Database): Iterable<DocumentPage[]> {
     WHERE sequence > ? AND sequence NOT IN (SELECT sequence FROM removedPages)
     ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
   const bytesOf = (file: string): number | null =>
-    db.get<Pick<DocumentPage, 'bytes'>>('SELECT bytes FROM pages WHERE ref = ?', refOfFile(file))
-      ?.bytes ?? null;
+    db.value<number | null>('SELECT bytes FROM pages WHERE ref = ?', refOfFile(file)) ?? null;
   let rows = db.all<Row>(sql, 0);
   for (let last; (last = rows.at(-1)); rows = db.all<Row>(sql, last.sequence)) {
     yield rows.flatMap(({ sequence, id, pageFiles }) =>
@@ -44,7 +43,7 @@ export function hasPagesRemoved(db: Database, sequence: number): boolean {
 /** The files that the retention setting has given up, and may not have deleted yet. */
 export function listFilesLeft(db: Database): string[] {
   const sql = 'SELECT filesLeft FROM removedPages WHERE filesLeft IS NOT NULL';
-  return db.all<{ filesLeft: string }>(sql).flatMap((row) => JSON.parse(row.filesLeft) as string[]);
+  return db.column<string>(sql).flatMap((files) => JSON.parse(files) as string[]);
 }
 
 /** Tells a copy of the database that the retention setting has removed this file of a document. */

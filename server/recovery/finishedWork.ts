@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { DataFolder } from '../store/dataFolder';
-import { DeliveredLog } from '../delivery/deliveredLog';
-import { deliveryBatches, type Delivery } from '../delivery/deliveries';
+import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
+import { deliveryBatches } from '../delivery/deliveries';
 import type { Database } from '../store/database';
+import type { StoredDocument } from '../store/record';
 import { markPagesRemoved } from './documentPages';
 
 /** Tells a database that is behind what `delivered/` says has been done since. */
@@ -25,12 +26,11 @@ export class FinishedWork {
   }
 
   /** Call it within a write. */
-  applyTo(document: Pick<Delivery, 'sequence' | 'record' | 'pageFiles'>): void {
-    const { sequence, record, pageFiles } = document;
+  applyTo({ sequence, record, pageFiles }: StoredDocument): void {
     // A delivery that has moved its files only has its staging folder to clear.
     const drop = `DELETE FROM deliveries WHERE sequence = ? AND NOT redelivery AND state <> 'moved'`;
     if (this.log.has(record)) this.db.run(drop, sequence);
-    if (!this.log.hasPagesRemoved(record)) return;
+    if (!this.log.has(record, PAGES_REMOVED)) return;
     // Pages that are still there are left for the retention setting to remove.
     for (const file of pageFiles) {
       if (!existsSync(path.join(this.data.pages, file))) markPagesRemoved(this.db, sequence, file);

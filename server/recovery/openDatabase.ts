@@ -45,7 +45,7 @@ export function openDatabase(data: DataFolder): Database {
 export function openSoundDatabase(data: DataFolder): Database {
   const db = openDatabase(data);
   try {
-    const outcome = db.get<{ quick_check: string }>('PRAGMA quick_check(1)')?.quick_check;
+    const outcome = db.value('PRAGMA quick_check(1)');
     if (outcome !== 'ok') throw damagedDatabase(data, String(outcome).replaceAll('\n', ' '));
     return db;
   } catch (error) {

@@ -8,7 +8,6 @@ import { makeFolder } from '../store/durable';
 import type { JournalEntry } from '../store/journal';
 import { lockForServing } from '../store/lock';
 import { pageFilesIn } from '../store/pageFiles';
-import { systemClock } from '../utils/time';
 import { FinishedWork } from './finishedWork';
 import { findSequence, storeJournaledThrough } from '../store/journalComparison';
 import { listLostSenders, restoreSender, type LostSender } from './lostSenders';
@@ -56,7 +55,7 @@ async function putDocumentsBack(db: Database, data: DataFolder): Promise<number>
       }
     });
   const batch: JournalEntry[] = [];
-  for await (const entry of pageFilesIn(data.pages, systemClock).journal.entries()) {
+  for await (const entry of pageFilesIn(data.pages).journal.entries()) {
     if (batch.push(entry) === DOCUMENTS_AT_ONCE) putBack(batch.splice(0));
   }
   putBack(batch);

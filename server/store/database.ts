@@ -79,9 +79,19 @@ export class Database {
     return this.use(sql, (statement) => statement.all(values.map(mendJson))) as Row[];
   }
 
+  /** The first column of the first row. */
+  value<Cell>(sql: string, ...values: Value[]): Cell | undefined {
+    return Object.values(this.get<Record<string, Cell>>(sql, ...values) ?? {})[0];
+  }
+
+  /** The first column of every row. */
+  column<Cell>(sql: string, ...values: Value[]): Cell[] {
+    return this.all<Record<string, Cell>>(sql, ...values).map((row) => Object.values(row)[0]!);
+  }
+
   /** Counts the rows of `source`, which is what follows FROM. */
   count(source: string, ...values: Value[]): number {
-    return this.get<{ n: number }>(`SELECT count(*) AS n FROM ${source}`, ...values)?.n ?? 0;
+    return this.value<number>(`SELECT count(*) FROM ${source}`, ...values) ?? 0;
   }
 
   /** Returns how many rows changed. */
@@ -127,6 +137,11 @@ export class Database {
     });
   }
 
+  /** A `write` of one statement. */
+  async commit(sql: string, ...values: Value[]): Promise<void> {
+    await this.write(() => this.run(sql, ...values));
+  }
+
   close(): void {
     this.commitGroup();
     // libsql keeps the connection until its statements are garbage-collected, and only then would
@@ -165,7 +180,7 @@ export class Database {
   }
 
   private readVersion(): number {
-    return this.get<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
+    return this.value<number>('PRAGMA user_version') ?? 0;
   }
 
   private migrate(migrations: readonly string[]): void {

@@ -22,7 +22,7 @@ export function storeDocument(db: Database, entry: JournalEntry): number {
       bytes,
     );
   }
-  const [{ sequence }] = db.all<{ sequence: number }>(
+  const [sequence] = db.column<number>(
     `INSERT INTO documents (id, userId, requestId, contentHash, receivedAt, record, pageFiles)
      VALUES (?, ?, ?, ?, ?, ?, ?) RETURNING sequence`,
     record.serverDocId,
@@ -32,7 +32,7 @@ export function storeDocument(db: Database, entry: JournalEntry): number {
     receivedAt,
     JSON.stringify(record),
     JSON.stringify(pages.map(({ file }) => file)),
-  ) as [{ sequence: number }];
+  ) as [number];
   const deliver = 'INSERT INTO deliveries (sequence, queueId) VALUES (?, ?)';
   if (!delivered) db.run(deliver, sequence, record.routeQueueId);
   if (pageTexts) db.run('INSERT INTO pageTexts VALUES (?, ?)', sequence, JSON.stringify(pageTexts));
@@ -62,10 +62,10 @@ export function loadJournalEntry(db: Database, sequence: number): JournalEntry {
 
 /** The words that the phone read on each page of a document. Empty if it sent none. */
 export function pageTextsOf(db: Database, sequence: number): PageText[] {
-  const row = db.get<{ texts: string }>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
-  return row ? (JSON.parse(row.texts) as PageText[]) : [];
+  const texts = db.value<string>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
+  return JSON.parse(texts ?? '[]') as PageText[];
 }
 
 export function lastSequence(db: Database): number {
-  return db.get<{ last: number | null }>('SELECT max(sequence) AS last FROM documents')?.last ?? 0;
+  return db.value<number | null>('SELECT max(sequence) FROM documents') ?? 0;
 }

@@ -9,11 +9,11 @@ import type { Store } from './store';
 export function findSequence(db: Database, { record }: JournalEntry): number | undefined {
   const { serverDocId, userId, clientRequestId } = record;
   const sql = 'SELECT sequence FROM documents WHERE id = ? OR (userId = ? AND requestId = ?)';
-  return db.get<{ sequence: number }>(sql, serverDocId, userId, clientRequestId)?.sequence;
+  return db.value<number>(sql, serverDocId, userId, clientRequestId);
 }
 
 export function readJournaledThrough(db: Database): number {
-  return db.get<{ last: number }>('SELECT journaledThrough AS last FROM server')?.last ?? 0;
+  return db.value<number>('SELECT journaledThrough FROM server') ?? 0;
 }
 
 export function storeJournaledThrough(db: Database, sequence: number): void {
@@ -29,8 +29,8 @@ export async function refuseIfDatabaseBehind(
   data: DataFolder,
   fromSequence = readJournaledThrough(db),
 ): Promise<Set<number>> {
-  const sql = 'SELECT min(receivedAt) AS at FROM documents WHERE sequence >= ?';
-  const since = fromSequence && db.get<{ at: number | null }>(sql, fromSequence)?.at;
+  const sql = 'SELECT min(receivedAt) FROM documents WHERE sequence >= ?';
+  const since = fromSequence && db.value<number | null>(sql, fromSequence);
   const lost = new Set<string>();
   const journaled = new Set<number>();
   // A day more, since the journal's days are local and the time zone may have changed.

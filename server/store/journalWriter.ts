@@ -45,11 +45,11 @@ export class JournalWriter {
     const { db, pageFiles } = this.store;
     const sql = `SELECT sequence FROM documents WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
     for (const last = lastSequence(db); this.journaledThrough < last;) {
-      const batch = db.all<{ sequence: number }>(sql, this.journaledThrough);
-      const lacking = batch.filter(({ sequence }) => !this.writtenEarlier.has(sequence));
-      const entries = lacking.map(({ sequence }) => loadJournalEntry(db, sequence));
+      const batch = db.column<number>(sql, this.journaledThrough);
+      const lacking = batch.filter((sequence) => !this.writtenEarlier.has(sequence));
+      const entries = lacking.map((sequence) => loadJournalEntry(db, sequence));
       if (entries.length > 0) await pageFiles.journal.append(entries);
-      this.journaledThrough = batch.at(-1)?.sequence ?? last;
+      this.journaledThrough = batch.at(-1) ?? last;
     }
     this.writtenEarlier.clear();
   }

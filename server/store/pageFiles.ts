@@ -3,7 +3,7 @@ import { readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { dayOf } from '../../src/common/utils/days';
 import { coalesce } from '../utils/coalesce';
-import type { Clock } from '../utils/time';
+import { systemClock } from '../utils/time';
 import { inFolder, syncFolder, unlessMissing } from './durable';
 import { journalIn, type Journal } from './journal';
 import { PartialFile } from './partialFile';
@@ -58,7 +58,7 @@ export function isPageFileName(name: string): boolean {
 }
 
 /** Keeps a folder for each day. */
-export function pageFilesIn(root: string, clock: Clock): PageFiles {
+export function pageFilesIn(root: string, clock = systemClock): PageFiles {
   const locate = (...names: string[]): string => path.join(root, ...names);
   const folderSyncs = new Map<string, () => Promise<void>>();
 

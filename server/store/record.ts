@@ -29,3 +29,25 @@ export interface DocumentRecord {
   /** By field key, the label that the value had in its pick list when the document arrived. */
   listLabels?: Record<string, string>;
 }
+
+/** `sequence` is the document's place in the order of arrival. */
+export interface StoredDocument {
+  sequence: number;
+  record: DocumentRecord;
+  pageFiles: string[];
+}
+
+/** How SQLite gives a `Document`: with two members as JSON, and its booleans as numbers. */
+export type DocumentRow<Document extends StoredDocument> = {
+  [Key in keyof Document]: Key extends 'record' | 'pageFiles'
+    ? string
+    : Document[Key] extends boolean
+      ? number
+      : Document[Key];
+};
+
+export function parseDocumentRow<Row extends DocumentRow<StoredDocument>>(
+  row: Row,
+): Omit<Row, keyof StoredDocument> & StoredDocument {
+  return { ...row, record: JSON.parse(row.record), pageFiles: JSON.parse(row.pageFiles) };
+}

@@ -1,7 +1,6 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
-import type { StoredDocument } from '../../delivery/documentPdf';
 import { plainRecord } from '../../delivery/indexFile';
-import type { DocumentRecord } from '../../store/record';
+import { parseDocumentRow, type DocumentRow, type StoredDocument } from '../../store/record';
 import type { Database } from '../../store/database';
 import { isDiskFull } from '../../store/durable';
 import { countUnindexed, indexNext } from './indexing';
@@ -20,20 +19,17 @@ export interface ListedDocument extends StoredDocument {
   pagesRemoved: boolean;
 }
 
-type Mark = Exclude<keyof ListedDocument, keyof StoredDocument>;
-type Row = { sequence: number; record: string; pageFiles: string } & Record<Mark, number>;
-
 const LISTED = `SELECT sequence, record, pageFiles, replaced, duplicate,
     sequence IN (SELECT sequence FROM deliveries) AS undelivered,
     sequence IN (SELECT sequence FROM retakes) AS retakeAsked,
     sequence IN (SELECT sequence FROM removedPages) AS pagesRemoved
   FROM documents LEFT JOIN catalog USING (sequence)`;
 
-function listedOf(row: Row): ListedDocument {
+function parseListedRow(row: DocumentRow<ListedDocument>): ListedDocument {
+  const stored = parseDocumentRow(row);
   return {
-    sequence: row.sequence,
-    record: plainRecord(JSON.parse(row.record) as DocumentRecord),
-    pageFiles: JSON.parse(row.pageFiles) as string[],
+    ...stored,
+    record: plainRecord(stored.record),
     replaced: !!row.replaced,
     duplicate: !!row.duplicate,
     undelivered: !!row.undelivered,
@@ -112,6 +108,7 @@ export class Catalog {
   }
 
   private listed(where: string, value: string | number): ListedDocument[] {
-    return this.db.all<Row>(`${LISTED} WHERE ${where} ORDER BY sequence`, value).map(listedOf);
+    const sql = `${LISTED} WHERE ${where} ORDER BY sequence`;
+    return this.db.all<DocumentRow<ListedDocument>>(sql, value).map(parseListedRow);
   }
 }

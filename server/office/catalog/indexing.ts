@@ -15,7 +15,7 @@ const INDEXED_THROUGH = '(SELECT iif(settings = ?, sequence, 0) FROM catalogProg
 interface Version {
   sequence: number;
   id: string;
-  record: string;
+  corrects: string | null;
   replaced: number;
   duplicateKey: string | null;
 }
@@ -24,7 +24,7 @@ interface Version {
 function markDuplicates(db: Database, key: string | null, newest: number | null = null): void {
   if (key === null) return;
   const sql = 'SELECT sequence FROM catalog WHERE duplicateKey = ? LIMIT 2';
-  const [first, second] = db.all<{ sequence: number }>(sql, key).map(({ sequence }) => sequence);
+  const [first, second] = db.column<number>(sql, key);
   if (!first || (!second && newest)) return;
   const marked = [first, second ?? null, newest];
   db.run('UPDATE catalog SET duplicate = ? WHERE sequence IN (?, ?, ?)', second ? 1 : 0, ...marked);
@@ -52,14 +52,12 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
  */
 function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
-    `SELECT sequence, replaced, duplicateKey, id, record
+    `SELECT sequence, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
      ORDER BY coalesce(record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );
-  const corrected = new Set(
-    versions.map(({ record }) => (JSON.parse(record) as DocumentRecord).corrects),
-  );
+  const corrected = new Set(versions.map(({ corrects }) => corrects));
   const listed = versions.filter(({ replaced }) => !replaced);
   const latest = listed.find(({ id }) => !corrected.has(id)) ?? listed[0];
   for (const version of listed.filter((other) => other !== latest)) {
@@ -94,8 +92,8 @@ function addRow(
 
 /** How many documents the catalog has yet to take in. */
 export function countUnindexed(db: Database, docTypes: DocTypeDef[]): number {
-  const sql = `SELECT max(sequence) - ${INDEXED_THROUGH} AS count FROM documents`;
-  return db.get<{ count: number | null }>(sql, digestSettings(docTypes))?.count ?? 0;
+  const sql = `SELECT max(sequence) - ${INDEXED_THROUGH} FROM documents`;
+  return db.value<number | null>(sql, digestSettings(docTypes)) ?? 0;
 }
 
 /** Takes in the next documents, for a few milliseconds. Call it within a write. */
