@@ -12,6 +12,7 @@ import { format, resolveConfig } from 'prettier';
 import * as z from 'zod';
 import { apiRoutes } from '../server/http/api';
 import { putPage } from '../server/http/routes/pages';
+import { addScope } from '../server/http/routes/route';
 import { beginUpload, continueUpload, TUS_BODY_TYPE } from '../server/http/routes/uploads';
 import { createMemoryServer } from '../server/testing';
 import { API_PATH, API_VERSION, problemSchema } from '../src/common/api/protocol';
@@ -34,7 +35,9 @@ const STREAMED_BODIES: Record<string, string | undefined> = {
 };
 
 const transform: SwaggerTransform = (route) => {
-  const { schema, url } = jsonSchemaTransform(route);
+  const { schema: declared, url } = jsonSchemaTransform(route);
+  // The routes that need no token say so themselves.
+  const schema = { security: [{ bearer: [] }], ...declared };
   const mediaType = STREAMED_BODIES[route.schema.operationId ?? ''];
   if (!mediaType) return { schema, url };
   const body = { content: { [mediaType]: { schema: { type: 'string', format: 'binary' } } } };
@@ -57,7 +60,7 @@ async function generate(): Promise<string> {
       },
     },
   });
-  await app.register(apiRoutes, { prefix: API_PATH, core: createMemoryServer().core });
+  addScope(app, apiRoutes, createMemoryServer().core, API_PATH);
   await app.ready();
   const document = app.swagger();
   // The generator marks every body as required, but an upload may begin with no bytes.

@@ -1,4 +1,5 @@
-import { API_VERSION, type Info } from '../src/common/api/protocol';
+import type { DocTypeDef } from '../src/common/model/docTypes';
+import { PasswordChecks } from './accounts/passwordChecks';
 import { Sessions } from './accounts/sessions';
 import { Users } from './accounts/users';
 import type { ServerContext } from './context';
@@ -8,60 +9,52 @@ import { Pages } from './intake/pages';
 import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
-import { createOffice, type Office } from './office/office';
+import { Catalog } from './office/catalog/catalog';
+import { SearchThread } from './office/catalog/searchThread';
+import { Retakes } from './office/retakes';
 import { JournalWriter } from './store/journalWriter';
 import { serverIdOf } from './store/serverId';
+import { createSharedPause } from './utils/sharedPause';
 
-/** The protocol's logic, with no HTTP in it. It turns a request down by throwing a Refusal. */
-export interface Core {
-  info(): Info;
-  users: Users;
-  sessions: Sessions;
-  setups: Setups;
-  pages: Pages;
-  pageChecks: PageChecks;
-  uploads: Uploads;
-  documents: Documents;
-  journalWriter: JournalWriter;
-  office: Office;
+/** The logic of the protocol and the office, with no HTTP in it. It refuses by throwing a Refusal. */
+export class Core {
+  readonly users: Users;
+  readonly passwordChecks: PasswordChecks;
+  readonly sessions: Sessions;
+  readonly setups: Setups;
+  readonly pageChecks: PageChecks;
+  readonly pages: Pages;
+  readonly unclaimed: UnclaimedPages;
+  readonly uploads: Uploads;
+  readonly journalWriter: JournalWriter;
+  readonly documents: Documents;
+  readonly searchThread: SearchThread;
+  readonly catalog: Catalog;
+  readonly retakes: Retakes;
+  readonly serverId: string;
+
+  constructor(readonly context: ServerContext) {
+    const { db, settings } = context;
+    const docTypes = (): DocTypeDef[] => settings.current.docTypes;
+    this.users = new Users(db, context.passwordCost);
+    this.passwordChecks = new PasswordChecks(context, this.users);
+    this.sessions = new Sessions(context, this.users, this.passwordChecks);
+    this.setups = new Setups(context);
+    this.pageChecks = new PageChecks(context);
+    this.pages = new Pages(context, this.pageChecks);
+    this.unclaimed = new UnclaimedPages(context);
+    this.uploads = new Uploads(context, this.pages, this.unclaimed);
+    this.journalWriter = new JournalWriter(context);
+    this.documents = new Documents(context, this);
+    this.searchThread = new SearchThread(db.file);
+    this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
+    this.retakes = new Retakes(context, this.catalog);
+    this.serverId = serverIdOf(db);
+  }
+
   /** Deletes the sessions, cancellations and partial and unclaimed pages whose time is up. */
-  removeExpired(): Promise<void>;
-}
-
-export function createCore(context: ServerContext): Core {
-  const serverId = serverIdOf(context.db);
-  const users = new Users(context.db, context.passwordCost);
-  const sessions = new Sessions(context, users);
-  const setups = new Setups(context);
-  const pageChecks = new PageChecks(context);
-  const pages = new Pages(context, pageChecks);
-  const unclaimed = new UnclaimedPages(context);
-  const uploads = new Uploads(context, pages, unclaimed);
-  const journalWriter = new JournalWriter(context);
-  const documents = new Documents(context, { setups, pages, unclaimed, uploads, journalWriter });
-
-  return {
-    users,
-    sessions,
-    setups,
-    pages,
-    pageChecks,
-    uploads,
-    documents,
-    journalWriter,
-    office: createOffice(context),
-    info: () => ({
-      serverName: context.settings.current.config.serverName,
-      apiVersion: API_VERSION,
-      serverId,
-    }),
-    async removeExpired() {
-      await Promise.all([
-        sessions.removeExpired(),
-        uploads.removeExpired(),
-        unclaimed.removeExpired(),
-        documents.removeOldCancellations(),
-      ]);
-    },
-  };
+  async removeExpired(): Promise<void> {
+    const { sessions, uploads, unclaimed, documents } = this;
+    await Promise.all([sessions, uploads, unclaimed, documents].map((one) => one.removeExpired()));
+  }
 }

@@ -2,7 +2,7 @@ import type { Server as HttpsServer } from 'node:https';
 import { PASSWORD_COST } from './accounts/passwords';
 import { BackgroundTasks } from './backgroundTasks';
 import { liveSettings } from './config/liveSettings';
-import { createCore, type Core } from './core';
+import { Core } from './core';
 import type { ServerContext } from './context';
 import { makeDataFolders, type DataFolder } from './store/dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
@@ -69,19 +69,13 @@ async function assemble(
   const db = openDatabase(data);
   onStop(() => db.close());
 
-  const context = {
-    db,
-    settings,
-    clock,
-    log,
-    passwordCost,
-    pageFiles: pageFilesIn(data.pages, clock),
-  };
-  const core = createCore(context);
-  onStop(() => core.office.stop());
+  const pageFiles = pageFilesIn(data.pages, clock);
+  const context = { db, pageFiles, settings, clock, log, passwordCost };
+  const core = new Core(context);
+  onStop(() => core.searchThread.stop());
   await core.journalWriter.open(data);
   await reconcilePagesAtStart(context, data);
-  await context.pageFiles.clearPartial();
+  await pageFiles.clearPartial();
   new FinishedWork(db, data).applyToAll({ undelivered: true });
   const saveJournalProgress = (): Promise<void> =>
     core.journalWriter
@@ -102,13 +96,7 @@ async function assemble(
   const certificate = await liveCertificate(data, settings, log, ({ cert, key }) =>
     (app.server as HttpsServer).setSecureContext({ cert, key }),
   );
-  const app = buildApp({
-    core,
-    settings,
-    log,
-    certificate: certificate.current,
-    webRoot: options.webRoot,
-  });
+  const app = buildApp(core, certificate.current, options.webRoot);
   addHealthRoute(app, healthCheck(context, data));
   const listener = new Listener(app);
   onStop(() => listener.close());
@@ -134,7 +122,7 @@ async function assemble(
   tasks.every(RELOAD_EVERY_MS, certificate.refresh);
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
   tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
-  tasks.every(CATALOG_EVERY_MS, () => core.office.catalog.catchUp(CATALOG_AT_MOST_MS));
+  tasks.every(CATALOG_EVERY_MS, () => core.catalog.catchUp(CATALOG_AT_MOST_MS));
   tasks.every(NOTE_JOURNAL_EVERY_MS, saveJournalProgress);
   tasks.every(RELOAD_EVERY_MS, () => (retention.isDue() ? removeOldPages() : undefined));
   tasks.every(DAY_MS, async () => {

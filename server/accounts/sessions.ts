@@ -1,24 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import type {
-  Credentials,
-  Grant,
-  OutboxReply,
-  OutboxReport,
-  PasswordChange,
-} from '../../src/common/api/protocol';
+import type { Credentials, Grant, PasswordChange } from '../../src/common/api/protocol';
 import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { messageOf, Refusal } from '../errors';
 import { drawOnReserve } from '../store/reserve';
 import { DAY_MS } from '../utils/time';
-import { PasswordChecks, type Caller } from './passwordChecks';
-import { storeUnsentCounts } from './unsentCounts';
+import type { Caller, PasswordChecks } from './passwordChecks';
 import { requireLicense, userOf, type User, type UserRow, type Users } from './users';
 
 const OFFICE_SESSION_MS = DAY_MS / 2;
 /** Last contact is stored no more often than this, so that it adds no write to each upload. */
 const CONTACT_INTERVAL_MS = 60_000;
-const neverAbandoned = (): boolean => false;
 
 type SessionTable = 'sessions' | 'officeSessions';
 
@@ -28,26 +20,19 @@ export interface StartedSession {
 }
 
 export class Sessions {
-  private readonly checks: PasswordChecks;
-
   constructor(
     private readonly context: ServerContext,
     private readonly users: Users,
-  ) {
-    this.checks = new PasswordChecks(context, users);
-  }
+    private readonly checks: PasswordChecks,
+  ) {}
 
   /**
    * With an invitation, the password becomes the user's first. A used one leaves an ordinary
    * sign-in, so the same request can be repeated after a lost reply.
    */
-  async signIn(
-    credentials: Credentials,
-    address: string,
-    isAbandoned = neverAbandoned,
-  ): Promise<Grant> {
+  async signIn(credentials: Credentials, caller: Caller): Promise<Grant> {
     const { db, settings, log } = this.context;
-    const caller = { address, isAbandoned };
+    const { address } = caller;
     await this.checks.acceptInvitation(credentials, caller);
     const checked = await this.checks.identify(credentials, caller);
 
@@ -69,12 +54,9 @@ export class Sessions {
   }
 
   /** Needs office access, and no seat. */
-  async signInToOffice(
-    credentials: Credentials,
-    address: string,
-    isAbandoned = neverAbandoned,
-  ): Promise<StartedSession> {
-    const checked = await this.checks.identify(credentials, { address, isAbandoned });
+  async signInToOffice(credentials: Credentials, caller: Caller): Promise<StartedSession> {
+    const checked = await this.checks.identify(credentials, caller);
+    const { address } = caller;
     const { db, log } = this.context;
     const start = (): StartedSession => {
       const user = this.stillCurrent(checked);
@@ -111,26 +93,14 @@ export class Sessions {
   /** Ends the user's other sessions. */
   async changePassword(token: string, change: PasswordChange, caller: Caller): Promise<void> {
     const { db, log } = this.context;
-    const passwordHash = await this.checks.hashChanged(
-      this.authenticate(token),
-      token,
-      change,
-      caller,
-    );
+    const user = this.authenticate(token);
+    const passwordHash = await this.checks.hashChanged(user, token, change, caller);
     await db.write(() => {
       // The session may have been ended while the password was being checked.
       const { id, username } = this.authenticate(token);
       this.users.storePassword(id, passwordHash, digest(token));
       log('info', 'Changed their password', { user: username, address: caller.address });
     });
-  }
-
-  reportUnsent(user: User, report: OutboxReport): Promise<OutboxReply> {
-    return storeUnsentCounts(this.context, user, report);
-  }
-
-  isInvited(user: User, code: string): boolean {
-    return this.checks.isInvited(user, code);
   }
 
   signOut(token: string): Promise<void> {

@@ -4,16 +4,16 @@ import helmet from 'helmet';
 import { config as configureZod, locales } from 'zod';
 import { API_PATH } from '../../src/common/api/protocol';
 import type { Core } from '../core';
-import type { ServerContext } from '../context';
-import { Refusal, stackOf } from '../errors';
+import { Refusal } from '../errors';
 import { OFFICE_PATH } from './office/render';
 import { officeRoutes } from './office';
 import type { ServerCertificate } from '../tls/serverCertificate';
 import { apiRoutes } from './api';
-import { namedPlugin } from './namedPlugin';
-import { notFoundRefusal, refusalFor, sendProblem } from './problems';
+import { explainFailure, notFoundRefusal, sendProblem } from './problems';
+import { addScope } from './routes/route';
 import { overrideMethod } from './routes/uploads';
-import { securityHeaders, webApp } from './webApp';
+import { securityHeaders } from './securityHeaders';
+import { serveWebApp } from './webApp';
 
 /** Enough for 50 full fields in any script. */
 const MAX_JSON_BYTES = 512 * 1024;
@@ -21,21 +21,16 @@ const MAX_JSON_BYTES = 512 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
 const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
 
-export interface AppOptions extends Pick<ServerContext, 'settings' | 'log'> {
-  core: Core;
-  /** Without a certificate the app cannot listen, and takes only injected requests. */
-  certificate?: ServerCertificate;
-  /** The folder of the browser build. */
-  webRoot?: string;
-}
-
-export function buildApp({
-  core,
-  settings,
-  log,
-  certificate,
-  webRoot,
-}: AppOptions): FastifyInstance {
+/**
+ * Without a certificate the app cannot listen, and takes only injected requests. `webRoot` is the
+ * folder of the browser build.
+ */
+export function buildApp(
+  core: Core,
+  certificate?: ServerCertificate,
+  webRoot?: string,
+): FastifyInstance {
+  const { settings, log } = core.context;
   // The shared schemas use zod/mini, which has no messages of its own.
   configureZod(locales.en());
   const app = Fastify({
@@ -58,24 +53,17 @@ export function buildApp({
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, notFoundRefusal()));
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = refusalFor(error);
-    if (refusal?.reason === 'storage_full') {
-      log('error', 'The data folder is full or read-only, so phones wait', { code: error.code });
-    }
-    if (refusal) return sendProblem(reply, refusal);
-    const route = `${request.method} ${request.routeOptions.url}`;
-    log('error', 'A request failed', { route, stack: stackOf(error) });
-    return sendProblem(reply, new Refusal('server_error', 'The server failed. Its log says why.'));
-  });
+  app.setErrorHandler((error: FastifyError, request, reply) =>
+    sendProblem(reply, explainFailure(error, request, log)),
+  );
 
   // Not @fastify/helmet, which builds the headers anew for every request.
   const setHeaders = helmet(securityHeaders(certificate?.generated === false));
   app.addHook('onRequest', (request, reply, done) =>
     setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
   );
-  app.register(namedPlugin('apiRoutes', apiRoutes), { prefix: API_PATH, core });
-  app.register(namedPlugin('officeRoutes', officeRoutes), { prefix: OFFICE_PATH, core });
-  if (webRoot) app.register(namedPlugin('webApp', webApp), { root: webRoot });
+  addScope(app, apiRoutes, core, API_PATH);
+  addScope(app, officeRoutes, core, OFFICE_PATH);
+  if (webRoot) serveWebApp(app, webRoot);
   return app;
 }

@@ -1,42 +1,13 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { HelmetOptions } from 'helmet';
 
-const SELF = "'self'";
-/** The hash of the empty style element that react-native-web fills through the CSSOM. */
-const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 /** Files in these folders have their version in their path. */
 const IMMUTABLE_FOLDERS = ['assets', 'ocr'];
 
-export function securityHeaders(publiclyTrusted: boolean): HelmetOptions {
-  return {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
-        workerSrc: [SELF, 'blob:'],
-        styleSrc: [SELF, EMPTY_STYLE],
-        imgSrc: [SELF, 'blob:', 'data:'],
-        connectSrc: [SELF, 'blob:'],
-        manifestSrc: [SELF],
-        baseUri: ["'none'"],
-        formAction: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    // With the opener policy, which is on by default, this lets text recognition use threads.
-    crossOriginEmbedderPolicy: true,
-    xFrameOptions: { action: 'deny' },
-    // HSTS would take away the browser's way past its notice about a generated certificate.
-    strictTransportSecurity: publiclyTrusted && { includeSubDomains: false },
-  };
-}
-
 /** Serves the browser build. */
-export async function webApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
-  await scope.register(fastifyStatic, {
+export function serveWebApp(app: FastifyInstance, root: string): void {
+  app.register(fastifyStatic, {
     root,
     preCompressed: true,
     cacheControl: false,

@@ -115,7 +115,8 @@ export class Documents {
     return { clientRequestId: requestId, ...(document && { document }) };
   }
 
-  async removeOldCancellations(): Promise<void> {
+  /** Deletes old cancellations. Documents are kept for good. */
+  async removeExpired(): Promise<void> {
     const { db, clock } = this.context;
     const sql = 'DELETE FROM cancellations WHERE cancelledAt <= ?';
     await db.commit(sql, clock.now() - CANCELLATION_MS);

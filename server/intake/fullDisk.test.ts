@@ -10,7 +10,10 @@ beforeEach(async () => {
   server = createMemoryServer();
   await server.addUser('driver1');
   const credentials = { username: 'driver1', password: TEST_PASSWORD };
-  const { token } = await server.core.sessions.signIn(credentials, '127.0.0.1');
+  const { token } = await server.core.sessions.signIn(credentials, {
+    address: '127.0.0.1',
+    isAbandoned: () => false,
+  });
   call = (url, payload, headers = {}, method = 'POST') =>
     server.app().inject({
       method,

@@ -3,7 +3,7 @@ import { parseConfig } from '../config/configFile';
 import type { Config } from '../config/schema';
 import { settingsOf } from '../config/settings';
 import { DEFAULT_CONFIG } from '../config/template';
-import { createCore, type Core } from '../core';
+import { Core } from '../core';
 import type { ServerContext } from '../context';
 import { buildApp } from '../http/app';
 import { Database, IN_MEMORY } from '../store/database';
@@ -42,7 +42,7 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     log: () => undefined,
     passwordCost: CHEAP_PASSWORD_COST,
   };
-  const core = createCore(context);
+  const core = new Core(context);
   let app: FastifyInstance | undefined;
 
   return {
@@ -51,8 +51,8 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     context,
     pagesFolder,
     // In place, so that the routes, which are slow to build, go on serving it.
-    restart: () => void Object.assign(core, createCore(context)),
-    app: () => (app ??= buildApp({ ...context, core })),
+    restart: () => void Object.assign(core, new Core(context)),
+    app: () => (app ??= buildApp(core)),
     configure(edit) {
       const config = JSON.parse(JSON.stringify(settings.current.config)) as Config;
       edit(config);

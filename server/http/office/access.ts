@@ -2,7 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { credentialsSchema } from '../../../src/common/api/protocol';
 import type { User } from '../../accounts/users';
 import { Refusal } from '../../errors';
-import type { Routes } from '../routes/route';
+import { describeCaller, type Routes } from '../routes/route';
 import { digest } from '../../utils/digest';
 import { OFFICE_PATH, rootFrom, sendView } from './render';
 
@@ -69,8 +69,7 @@ export const signInRoutes: Routes = (scope, core) => {
     });
     try {
       if (!typed.success) throw new Refusal('bad_request', 'Enter your username and password.');
-      const isAbandoned = (): boolean => request.socket.destroyed;
-      const { token } = await core.sessions.signInToOffice(typed.data, request.ip, isAbandoned);
+      const { token } = await core.sessions.signInToOffice(typed.data, describeCaller(request));
       const next = String(request.query.next ?? '');
       reply.setCookie(COOKIE, token, COOKIE_OPTIONS);
       return await reply.redirect(`./${NEXT_PAGE.test(next) ? next : ''}`, 303);

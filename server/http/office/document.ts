@@ -1,32 +1,30 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Core } from '../../core';
 import { documentPdf } from '../../delivery/documentPdf';
 import { Refusal } from '../../errors';
 import type { Routes } from '../routes/route';
-import { PageChecks } from '../../intake/pageChecks';
 import { plainText } from '../../utils/plainText';
 import { momentOf } from '../../utils/time';
 import type { ListedDocument } from '../../office/catalog/catalog';
 import { fieldViewsOf, viewOf, type DocumentView } from '../../office/documentView';
 import { whyNoPdf } from '../../office/export/zip';
 import { filtersIn, queryOf } from './filters';
-import type { Office } from '../../office/office';
 import { sendDownload, sendView } from './render';
 import { MAX_NOTE_LENGTH } from '../../office/retakes';
 import { formField } from './access';
 import { catchUpBriefly } from './list';
 
 /** The document that a route's `:id` names. */
-export async function documentIn(office: Office, request: FastifyRequest): Promise<ListedDocument> {
-  await catchUpBriefly(office);
-  const document = office.catalog.withId((request.params as { id: string }).id);
+export async function documentIn(core: Core, request: FastifyRequest): Promise<ListedDocument> {
+  await catchUpBriefly(core);
+  const document = core.catalog.withId((request.params as { id: string }).id);
   if (!document) throw new Refusal('not_found', 'There is no document with that id.');
   return document;
 }
 
-export const documentRoutes: Routes = (scope, { office }) => {
-  const { catalog, retakes, context } = office;
-  const checks = new PageChecks(context);
+export const documentRoutes: Routes = (scope, core) => {
+  const { catalog, retakes, pageChecks, context } = core;
   const view = (document: ListedDocument): DocumentView =>
     viewOf(document, context.settings.current.docTypes);
 
@@ -38,7 +36,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
       catalog.at(sequences)[0]?.record.serverDocId;
     const pages = (pagesRemoved ? [] : pageFiles).map(async (file, at) => ({
       number: at + 1,
-      whole: await checks.seemsWhole(file),
+      whole: await pageChecks.seemsWhole(file),
       unreadable: record.unreadablePages?.includes(at + 1),
     }));
     const versions = catalog.versionsOf(document);
@@ -68,12 +66,12 @@ export const documentRoutes: Routes = (scope, { office }) => {
   }
 
   scope.get('/documents/:id', async (request, reply) =>
-    show(reply, await documentIn(office, request)),
+    show(reply, await documentIn(core, request)),
   );
 
   scope.get('/documents/:id/pdf', async (request, reply) => {
-    const document = await documentIn(office, request);
-    const problem = await whyNoPdf(context, document);
+    const document = await documentIn(core, request);
+    const problem = await whyNoPdf(pageChecks, document);
     if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
     return sendDownload(reply, {
       name: `${document.record.serverDocId}.pdf`,
@@ -83,7 +81,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
   });
 
   scope.post('/documents/:id/retake', async (request, reply) => {
-    const document = await documentIn(office, request);
+    const document = await documentIn(core, request);
     const note = plainText(formField(request, 'note')).replace(/\s+/g, ' ').trim();
     if (!note || note.length > MAX_NOTE_LENGTH) {
       const noteProblem = `Say what is wrong, in at most ${MAX_NOTE_LENGTH} characters.`;
@@ -94,7 +92,7 @@ export const documentRoutes: Routes = (scope, { office }) => {
   });
 
   scope.post('/documents/:id/withdraw', async (request, reply) => {
-    const document = await documentIn(office, request);
+    const document = await documentIn(core, request);
     await retakes.withdraw(document);
     return backTo(reply, document);
   });

@@ -12,8 +12,8 @@ function nameOf({ from, to }: Filters): string {
   return ['documents', from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-');
 }
 
-export const exportRoutes: Routes = (scope, { office }) => {
-  const { catalog, context } = office;
+export const exportRoutes: Routes = (scope, core) => {
+  const { catalog, context } = core;
   // Fastify would answer HEAD by making the whole export and dropping it.
   const options = { exposeHeadRoute: false };
 
@@ -43,7 +43,7 @@ export const exportRoutes: Routes = (scope, { office }) => {
     return sendDownload(reply, {
       name: `${name}.zip`,
       type: 'application/zip',
-      content: zipOf(office, sequences),
+      content: zipOf(context, catalog, sequences),
     });
   });
 };

@@ -1,10 +1,8 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
-import type { FastifyError, FastifyInstance } from 'fastify';
-import type { Core } from '../../core';
-import { stackOf } from '../../errors';
-import { namedPlugin } from '../namedPlugin';
-import { notFoundRefusal, refusalFor } from '../problems';
+import type { FastifyError } from 'fastify';
+import { explainFailure, notFoundRefusal } from '../problems';
+import { addScope, type Routes } from '../routes/route';
 import { colorVariables, readAsset, sendView } from './render';
 import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
 import { documentRoutes } from './document';
@@ -21,35 +19,29 @@ const HEADERS = {
   'referrer-policy': 'same-origin',
 };
 
-function signedInRoutes(scope: FastifyInstance, core: Core): void {
+const signedInRoutes: Routes = (scope, core) => {
   requireClerk(scope, core);
   for (const routes of [signOutRoutes, listRoutes, documentRoutes, pictureRoutes, exportRoutes]) {
     routes(scope, core);
   }
   scope.get('/*', () => Promise.reject(notFoundRefusal()));
-}
+};
 
 /** The office pages. Register it with OFFICE_PATH as its prefix. */
-export async function officeRoutes(
-  scope: FastifyInstance,
-  { core }: { core: Core },
-): Promise<void> {
-  const { settings, log } = core.office.context;
+export const officeRoutes: Routes = (scope, core) => {
+  const { settings, log } = core.context;
   scope.removeAllContentTypeParsers();
-  await scope.register(formBody, { bodyLimit: MAX_FORM_BYTES });
-  await scope.register(cookie);
+  scope.register(formBody, { bodyLimit: MAX_FORM_BYTES });
+  scope.register(cookie);
   scope.decorateRequest('clerk');
   scope.decorateRequest('serverName', { getter: () => settings.current.config.serverName });
   scope.addHook('onRequest', async (_request, reply) => void reply.headers(HEADERS));
   scope.addHook('onRequest', refuseOtherSites);
 
   scope.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = refusalFor(error);
-    const route = `${request.method} ${request.routeOptions.url}`;
-    if (!refusal) log('error', 'A request failed', { route, stack: stackOf(error) });
+    const { status, message } = explainFailure(error, request, log);
     reply.removeHeader('content-disposition').headers(HEADERS);
-    const message = refusal?.message ?? 'The server failed. Its log says why.';
-    return sendView(reply.code(refusal?.status ?? 500), 'problem', { message });
+    return sendView(reply.code(status), 'problem', { message });
   });
 
   scope.get('/', { prefixTrailingSlash: 'no-slash' }, (_request, reply) =>
@@ -62,8 +54,5 @@ export async function officeRoutes(
     reply.type('text/javascript').send(await readAsset('office.js')),
   );
   signInRoutes(scope, core);
-
-  scope.register(
-    namedPlugin('signedIn', async (own: FastifyInstance) => signedInRoutes(own, core)),
-  );
-}
+  addScope(scope, signedInRoutes, core);
+};

@@ -1,10 +1,10 @@
 import { english } from '../../../src/common/strings/english';
+import type { Core } from '../../core';
 import type { Routes } from '../routes/route';
 import type { Look } from '../../office/catalog/search';
 import { amountOf, viewOf } from '../../office/documentView';
 import { MAX_ZIPPED } from '../../office/export/zip';
 import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from './filters';
-import type { Office } from '../../office/office';
 import { sendView } from './render';
 
 const PAGE_SIZE = 50;
@@ -19,12 +19,12 @@ const LOOK_LABELS: Record<Look, string> = {
 };
 
 /** Takes in what has just arrived. A long backlog is left to the background. */
-export async function catchUpBriefly({ catalog }: Office): Promise<void> {
+export async function catchUpBriefly({ catalog }: Core): Promise<void> {
   if (catalog.behindBy() <= MOST_WAITED_FOR) await catalog.catchUp(CATCH_UP_MS);
 }
 
 /** Removed users too, since their documents stay. */
-function peopleIn({ context }: Office): [id: string, name: string][] {
+function peopleIn({ context }: Core): [id: string, name: string][] {
   const sql = 'SELECT id, displayName, username FROM users ORDER BY displayName COLLATE NOCASE';
   const users = context.db.all<{ id: string; displayName: string; username: string }>(sql);
   return users.map(({ id, displayName, username }, at) => {
@@ -33,13 +33,13 @@ function peopleIn({ context }: Office): [id: string, name: string][] {
   });
 }
 
-export const listRoutes: Routes = (scope, { office }) => {
-  const { catalog, retakes, context } = office;
+export const listRoutes: Routes = (scope, core) => {
+  const { catalog, retakes, context } = core;
   const options = { prefixTrailingSlash: 'slash' } as const;
 
   scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
     const filters = filtersIn(request.query);
-    await catchUpBriefly(office);
+    await catchUpBriefly(core);
     const search = catalog.search(filters);
     const before = Number(request.query.before) || undefined;
     const behindBy = catalog.behindBy();
@@ -67,7 +67,7 @@ export const listRoutes: Routes = (scope, { office }) => {
       behindBy,
       openRetakes: retakes.count(),
       kinds: Object.entries(english.kinds),
-      people: peopleIn(office),
+      people: peopleIn(core),
       looks: Object.entries(LOOK_LABELS),
       maxZipped: MAX_ZIPPED,
       maxLength: MAX_SEARCH_LENGTH,

@@ -1,4 +1,3 @@
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import {
   cancellationSchema,
@@ -8,14 +7,13 @@ import {
   statusRequestSchema,
   submissionSchema,
 } from '../../../src/common/api/protocol';
-import { problems, security, type Routes } from './route';
+import { problems, type Routes } from './route';
 
 const params = z.object({ clientRequestId: z.guid() });
 
 const createDocument = {
   operationId: 'createDocument',
   summary: 'Make a document of uploaded pages; a repeat gives the same id',
-  security,
   body: submissionSchema,
   response: {
     200: documentReplySchema,
@@ -27,7 +25,6 @@ const createDocument = {
 const findDocument = {
   operationId: 'findDocument',
   summary: 'Find out whether a request made a document',
-  security,
   params,
   response: {
     200: documentReplySchema,
@@ -38,7 +35,6 @@ const findDocument = {
 const cancelRequest = {
   operationId: 'cancelRequest',
   summary: 'Make sure that a request makes no document, or get the one that it made',
-  security,
   params,
   body: cancellationSchema,
   response: {
@@ -50,32 +46,30 @@ const cancelRequest = {
 const getStatus = {
   operationId: 'getStatus',
   summary: 'Find out which documents the server has, lacks, or holds with damaged pages',
-  security,
   body: statusRequestSchema,
   response: { 200: statusReplySchema, ...problems('bad_request', 'session_expired') },
 };
 
 export const documentRoutes: Routes = (scope, core) => {
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
-  routes.post(
+  scope.post(
     '/documents',
     // The body is checked only after looking for a repeat.
     { schema: createDocument, validatorCompiler: () => () => true },
     (request) => core.documents.create(request.user, request.body),
   );
 
-  routes.get('/documents/by-request/:clientRequestId', { schema: findDocument }, (request) =>
+  scope.get('/documents/by-request/:clientRequestId', { schema: findDocument }, (request) =>
     core.documents.byRequest(request.user, request.params.clientRequestId),
   );
 
-  routes.post(
+  scope.post(
     '/documents/by-request/:clientRequestId/cancel',
     { schema: cancelRequest },
     (request) =>
       core.documents.cancel(request.user, request.params.clientRequestId, request.body.pageIds),
   );
 
-  routes.post('/documents/status', { schema: getStatus }, (request) =>
+  scope.post('/documents/status', { schema: getStatus }, (request) =>
     core.documents.statusOf(request.user, request.body.clientRequestIds),
   );
 };

@@ -1,14 +1,12 @@
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { pageReplySchema } from '../../../src/common/api/protocol';
 import { checkFileSize } from '../../intake/upload';
 import { bodyOf, streamBodies } from '../streamedBody';
-import { problems, security, type Routes } from './route';
+import { problems, type Routes } from './route';
 
 export const putPage = {
   operationId: 'putPage',
   summary: 'Upload one page as a JPEG, or a whole document as a PDF; a repeat gives the same ref',
-  security,
   params: z.object({ pageId: z.guid() }),
   response: {
     200: pageReplySchema,
@@ -20,11 +18,9 @@ export const putPage = {
 
 export const pageRoutes: Routes = (scope, core) => {
   streamBodies(scope);
-  scope
-    .withTypeProvider<ZodTypeProvider>()
-    .put('/pages/:pageId', { schema: putPage }, (request) => {
-      const length = Number(request.headers['content-length'] ?? 0);
-      checkFileSize(length);
-      return core.uploads.put(request.user, request.params.pageId, bodyOf(request.raw), length);
-    });
+  scope.put('/pages/:pageId', { schema: putPage }, (request) => {
+    const length = Number(request.headers['content-length'] ?? 0);
+    checkFileSize(length);
+    return core.uploads.put(request.user, request.params.pageId, bodyOf(request.raw), length);
+  });
 };

@@ -1,13 +1,11 @@
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { profileSchema } from '../../../src/common/api/protocol';
 import { compressedJsonSender } from '../compressedJson';
-import { problems, security, type Routes } from './route';
+import { problems, type Routes } from './route';
 
 const getProfile = {
   operationId: 'getProfile',
   summary: "Get the user's kinds, the document types and the pick lists",
-  security,
   headers: z.looseObject({ 'if-none-match': z.optional(z.string()) }),
   response: {
     200: profileSchema,
@@ -17,9 +15,8 @@ const getProfile = {
 };
 
 export const profileRoutes: Routes = (scope, core) => {
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
   const sendCompressed = compressedJsonSender();
-  routes.get('/profile', { schema: getProfile }, async (request, reply) => {
+  scope.get('/profile', { schema: getProfile }, async (request, reply) => {
     const { profile, tag } = core.setups.profileFor(request.user);
     reply.header('etag', `W/"${tag}"`);
     // Proxies that compress add to the tag or weaken it, so it is looked for within the header.

@@ -1,6 +1,6 @@
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import {
+  API_VERSION,
   credentialsSchema,
   grantSchema,
   infoSchema,
@@ -11,7 +11,8 @@ import {
   passwordChangeSchema,
   passwordReplySchema,
 } from '../../../src/common/api/protocol';
-import { problems, security, tokenOf, type Routes } from './route';
+import { storeUnsentCounts } from '../../accounts/unsentCounts';
+import { describeCaller, problems, tokenOf, type Routes } from './route';
 
 const getInfo = {
   operationId: 'getInfo',
@@ -41,14 +42,12 @@ const signIn = {
 const signOut = {
   operationId: 'signOut',
   summary: 'End this session',
-  security,
   response: { 204: z.undefined(), ...problems('session_expired') },
 };
 
 const changePassword = {
   operationId: 'changePassword',
   summary: "Change the user's password, and end their other sessions",
-  security,
   body: passwordChangeSchema,
   response: {
     200: passwordReplySchema,
@@ -59,7 +58,6 @@ const changePassword = {
 const reportOutbox = {
   operationId: 'reportOutbox',
   summary: 'Say how many documents are unsent on this device',
-  security,
   body: outboxReportSchema,
   response: {
     200: outboxReplySchema,
@@ -71,35 +69,35 @@ const reportOutbox = {
 const checkInvitation = {
   operationId: 'checkInvitation',
   summary: "Ask whether an invitation can still set this user's password",
-  security,
   body: invitationCheckSchema,
   response: { 200: invitationStateSchema, ...problems('bad_request', 'session_expired') },
 };
 
 export const signInRoutes: Routes = (scope, core) => {
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
-  routes.get('/info', { schema: getInfo }, () => core.info());
-  routes.post('/sessions', { schema: signIn }, (request) =>
-    core.sessions.signIn(request.body, request.ip, () => request.socket.destroyed),
+  scope.get('/info', { schema: getInfo }, () => ({
+    serverName: core.context.settings.current.config.serverName,
+    apiVersion: API_VERSION,
+    serverId: core.serverId,
+  }));
+  scope.post('/sessions', { schema: signIn }, (request) =>
+    core.sessions.signIn(request.body, describeCaller(request)),
   );
 };
 
 export const sessionRoutes: Routes = (scope, core) => {
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
-  routes.delete('/sessions/current', { schema: signOut }, async (request, reply) => {
+  scope.delete('/sessions/current', { schema: signOut }, async (request, reply) => {
     await core.sessions.signOut(tokenOf(request));
     return reply.code(204).send();
   });
-  routes.put('/password', { schema: changePassword }, async (request) => {
-    const caller = { address: request.ip, isAbandoned: () => request.socket.destroyed };
-    await core.sessions.changePassword(tokenOf(request), request.body, caller);
+  scope.put('/password', { schema: changePassword }, async (request) => {
+    await core.sessions.changePassword(tokenOf(request), request.body, describeCaller(request));
     return { passwordChanged: true as const };
   });
-  routes.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {
-    const answer = await core.sessions.reportUnsent(request.user, request.body);
+  scope.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {
+    const answer = await storeUnsentCounts(core.context, request.user, request.body);
     return request.body.others ? answer : reply.code(204).send();
   });
-  routes.post('/invitations/check', { schema: checkInvitation }, ({ user, body }) => ({
-    valid: core.sessions.isInvited(user, body.invitation),
+  scope.post('/invitations/check', { schema: checkInvitation }, ({ user, body }) => ({
+    valid: core.passwordChecks.isInvited(user, body.invitation),
   }));
 };

@@ -1,13 +1,12 @@
 import type { IncomingMessage } from 'node:http';
 import type { FastifyReply } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { API_PATH } from '../../../src/common/api/protocol';
 import { MAX_PDF_BYTES } from '../../../src/common/model/limits';
 import { Refusal } from '../../errors';
 import type { UploadProgress } from '../../intake/resumableUpload';
 import { bodyOf, streamBodies } from '../streamedBody';
-import { problems, security, type Routes } from './route';
+import { problems, type Routes } from './route';
 
 const TUS_VERSION = '1.0.0';
 export const TUS_BODY_TYPE = 'application/offset+octet-stream';
@@ -30,14 +29,12 @@ const bodyReasons = [
 const describeUploads = {
   operationId: 'describeUploads',
   summary: 'Get the version, extensions and size limit of tus',
-  security,
   response: { 204: z.undefined(), ...problems('session_expired') },
 };
 
 export const beginUpload = {
   operationId: 'beginUpload',
   summary: 'Begin a page by tus, with none, some or all of its bytes',
-  security,
   headers: z.looseObject({ 'upload-length': byteCount, 'upload-metadata': z.string() }),
   response: {
     201: z.undefined(),
@@ -49,7 +46,6 @@ export const beginUpload = {
 export const continueUpload = {
   operationId: 'continueUpload',
   summary: 'Add bytes to a page by tus',
-  security,
   params,
   headers: z.looseObject({ 'upload-offset': byteCount }),
   response: {
@@ -62,7 +58,6 @@ export const continueUpload = {
 const findUpload = {
   operationId: 'findUpload',
   summary: 'Find out by tus how much of a page has arrived',
-  security,
   params,
   response: { 200: z.undefined(), ...commonProblems, ...problems('not_found') },
 };
@@ -92,7 +87,6 @@ export function overrideMethod(request: IncomingMessage): void {
  * cannot tell an upload's offset without ending the request that is running.
  */
 export const uploadRoutes: Routes = (scope, { uploads }) => {
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
   streamBodies(scope);
   scope.addHook('onSend', async (_request, reply) => {
     reply.header('tus-resumable', TUS_VERSION).header('tus-version', TUS_VERSION);
@@ -102,7 +96,7 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
     throw new Refusal('unsupported_version', `Send the header Tus-Resumable: ${TUS_VERSION}.`);
   });
 
-  routes.options('/uploads', { schema: describeUploads }, (_request, reply) =>
+  scope.options('/uploads', { schema: describeUploads }, (_request, reply) =>
     reply
       .header('tus-extension', 'creation,creation-with-upload')
       .header('tus-max-size', MAX_PDF_BYTES)
@@ -110,7 +104,7 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
       .send(),
   );
 
-  routes.post('/uploads', { schema: beginUpload }, async ({ user, headers, raw }, reply) => {
+  scope.post('/uploads', { schema: beginUpload }, async ({ user, headers, raw }, reply) => {
     const metadata = headers['upload-metadata'];
     const pageId = pageIdIn(metadata);
     const length = Number(headers['upload-length']);
@@ -119,7 +113,7 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
     return sendProgress(reply.header('location', `uploads/${pageId}`), 201, progress);
   });
 
-  routes.patch('/uploads/:pageId', { schema: continueUpload }, async (request, reply) => {
+  scope.patch('/uploads/:pageId', { schema: continueUpload }, async (request, reply) => {
     const { user, headers, raw } = request;
     if (headers['content-type']?.split(';')[0]?.trim().toLowerCase() !== TUS_BODY_TYPE) {
       throw new Refusal('unsupported_type', `Send the header Content-Type: ${TUS_BODY_TYPE}.`);
@@ -129,7 +123,7 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
     return sendProgress(reply, 204, progress);
   });
 
-  routes.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) => {
+  scope.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) => {
     const { pageId } = request.params;
     const progress = await uploads.progressOf(request.user, pageId);
     const metadata = uploads.findMetadata(request.user, pageId) ?? `pageId ${btoa(pageId)}`;

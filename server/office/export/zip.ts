@@ -4,8 +4,7 @@ import { ZipFile } from 'yazl';
 import type { ServerContext } from '../../context';
 import { documentPdf } from '../../delivery/documentPdf';
 import { PageChecks } from '../../intake/pageChecks';
-import type { ListedDocument } from '../catalog/catalog';
-import type { Office } from '../office';
+import type { Catalog, ListedDocument } from '../catalog/catalog';
 import { csvOf } from './csv';
 
 /** A zip's table of contents is in memory until its end, so this is what bounds the memory. */
@@ -18,11 +17,10 @@ const DEFLATED_AS_IT_IS = 0.5;
 
 /** Why no PDF can be made, if so. Once a download has begun, it is too late to say. */
 export async function whyNoPdf(
-  context: ServerContext,
+  checks: PageChecks,
   { pagesRemoved, pageFiles }: ListedDocument,
 ): Promise<string | undefined> {
   if (pagesRemoved) return 'Its pages were removed after delivery, by the retention setting.';
-  const checks = new PageChecks(context);
   for (const [at, file] of pageFiles.entries()) {
     const fault = await checks.faultOf(file);
     if (fault) return `Page ${at + 1} is ${fault} on the server.`;
@@ -31,7 +29,8 @@ export async function whyNoPdf(
 }
 
 /** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
-export function zipOf({ context, catalog }: Office, sequences: number[]): Readable {
+export function zipOf(context: ServerContext, catalog: Catalog, sequences: number[]): Readable {
+  const checks = new PageChecks(context);
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   let current: Readable | undefined;
@@ -53,7 +52,7 @@ export function zipOf({ context, catalog }: Office, sequences: number[]): Readab
     for await (const batch of catalog.readInBatches(sequences, 1)) {
       for (const document of batch) {
         const id = document.record.serverDocId;
-        const problem = await whyNoPdf(context, document);
+        const problem = await whyNoPdf(checks, document);
         if (problem) leftOut.push(`${id}: ${problem}\r\n`);
         else await add(`${id}.pdf`, documentPdf(context, document));
       }
