@@ -42,16 +42,20 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     log: () => undefined,
     passwordCost: CHEAP_PASSWORD_COST,
   };
-  const core = new Core(context);
+  let core = new Core(context);
   let app: FastifyInstance | undefined;
 
   return {
     ...testAdmin(() => ({ core, context })),
-    core,
+    get core() {
+      return core;
+    },
     context,
     pagesFolder,
-    // In place, so that the routes, which are slow to build, go on serving it.
-    restart: () => void Object.assign(core, new Core(context)),
+    restart() {
+      core = new Core(context);
+      app = undefined;
+    },
     app: () => (app ??= buildApp(core)),
     configure(edit) {
       const config = JSON.parse(JSON.stringify(settings.current.config)) as Config;
