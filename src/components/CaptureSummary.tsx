@@ -22,7 +22,7 @@ export function CaptureThumbnail({
   open: OpenPicture;
 }): ReactNode {
   const [first] = capture.pages;
-  if (first) return <Thumbnail name={first.thumbnailUri} open={open} />;
+  if (first) return <Thumbnail name={first.thumbnailName} open={open} />;
   return (
     <ThumbnailFrame>
       <Icon glyph={KIND_GLYPHS[capture.kind]} color="secondary" />

@@ -24,8 +24,8 @@ const findMiddle = (from: Point, to: Point): Point => [
 ];
 
 /** Over a number that was found, or else across the middle of the page. */
-function placeFirstBar({ widthPx, heightPx, cardBoxes = [] }: Page): Bar {
-  const bars = cardBoxes.map((finding): Bar => {
+function placeFirstBar({ widthPx, heightPx, cardCheck }: Page): Bar {
+  const bars = (cardCheck?.boxes ?? []).map((finding): Bar => {
     const [a, b, c, d] = scaled(finding, widthPx, heightPx);
     return { ends: [findMiddle(a, d), findMiddle(b, c)], thickness: distance(a, d) };
   });

@@ -21,8 +21,8 @@ interface Props {
 
 /** The preview while a page's corners are moved. A page with no original is its own. */
 export function PageCropper({ page, open, onCrop, onClose }: Props): ReactNode {
-  const { localUri, widthPx, heightPx } = page.original ?? page;
-  const uri = usePictureUri(localUri, open);
+  const { fileName, widthPx, heightPx } = page.original ?? page;
+  const uri = usePictureUri(fileName, open);
   const [corners, setCorners] = useState(() => reachable(page.original?.corners));
   const [busy, during] = useBusy();
   const { scanning, pages } = strings();

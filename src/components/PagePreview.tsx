@@ -28,7 +28,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const [editor, setEditor] = useState<'corners' | 'bar'>();
   const index = Math.max(0, Math.min(wanted, pages.length - 1));
   const page = pages[index];
-  const uri = usePictureUri(page?.localUri ?? '', open);
+  const uri = usePictureUri(page?.fileName ?? '', open);
   if (!page) return null;
 
   const close = editor ? (): void => setEditor(undefined) : onClose;
@@ -45,7 +45,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
         {editor === 'corners' && edits ? (
           <PageCropper
             // The scanner may finish the page while it is open.
-            key={page.localUri}
+            key={page.fileName}
             page={page}
             open={open}
             onCrop={(corners) => edits.crop(page.id, corners)}
@@ -53,10 +53,10 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
           />
         ) : editor === 'bar' && edits && uri ? (
           <PageBlackOut
-            key={page.localUri}
+            key={page.fileName}
             page={page}
             uri={uri}
-            onBlackOut={(corners) => edits.blackOut(page.id, { corners, localUri: page.localUri })}
+            onBlackOut={(corners) => edits.blackOut(page.id, { corners, fileName: page.fileName })}
             onClose={close}
           />
         ) : (

@@ -66,9 +66,9 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
           <StripPage
             key={id}
             id={id}
-            thumbnail={pages[index]?.thumbnailUri}
+            thumbnail={pages[index]?.thumbnailName}
             unreadable={Boolean(pages[index]?.unreadable)}
-            showsCardNumber={pages[index]?.cardCheck === 'found'}
+            showsCardNumber={pages[index]?.cardCheck?.result === 'found'}
             unfinished={Boolean(pages[index]?.unfinished)}
             open={open}
             edgeScroll={edgeScroll}

@@ -88,14 +88,14 @@ export function PageTools(props: Props): ReactNode {
   const wasChanged = page.original && !page.original.asTaken;
   const cropping = KINDS[edits.kind].paper ? (wasChanged ? [original, crop] : [crop]) : [];
   const warning =
-    page.cardCheck === 'found' && page.cardBoxes?.length ? (
+    page.cardCheck?.result === 'found' && page.cardCheck.boxes.length > 0 ? (
       <CardNumberBanner pageNumber={index + 1} onBlackOut={once(() => edits.blackOut(pageId))} />
     ) : (
       page.unreadable &&
-      !page.keptAnyway && (
+      !page.unreadable.keptAnyway && (
         <UnreadableBanner
           kind={edits.kind}
-          flaw={page.unreadable}
+          flaw={page.unreadable.flaw}
           pageNumber={index + 1}
           onRetake={() => edits.retake(pageId)}
           onKeep={once(() => edits.keepAnyway(pageId))}

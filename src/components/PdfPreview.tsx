@@ -23,7 +23,7 @@ interface Props {
 /** An imported PDF, one page at a time, full screen. */
 export function PdfPreview({ page, platform, children, onClose }: Props): ReactNode {
   const [index, setIndex] = useState(0);
-  const { pageCount, shown } = usePdfPage(platform, page.localUri, index + 1);
+  const { pageCount, shown } = usePdfPage(platform, page.fileName, index + 1);
   const name = page.pdf?.name ?? '';
   const whyNotShown = typeof shown === 'string' && (
     <Content>

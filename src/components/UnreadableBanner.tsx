@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { unreadableWarning } from '../common/format/unreadable';
 import type { DocKind } from '../common/model/docTypes';
-import type { Page } from '../common/model/page';
+import type { Flaw } from '../common/model/page';
 import { strings } from '../common/strings';
 import { Banner } from './Banner';
 import { useBreakpoints } from './useBreakpoints';
 
 interface Props {
   kind: DocKind;
-  flaw: NonNullable<Page['unreadable']>;
+  flaw: Flaw;
   pageNumber: number;
   onRetake(): void;
   onKeep(): void;

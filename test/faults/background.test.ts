@@ -58,5 +58,5 @@ test('a run that cannot read pages leaves an unchecked document, and sends the r
 
   expect(rig.item(photo).state).toBe('sent');
   expect(rig.item(invoice)).toMatchObject({ state: 'queued', attemptCount: 0 });
-  expect(rig.item(invoice).pages[0].failedReadings).toBeUndefined();
+  expect(rig.item(invoice).pages[0].cardCheck.failedReadings).toBe(0);
 });

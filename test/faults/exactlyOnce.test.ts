@@ -83,7 +83,7 @@ test('Edit finds out that an unanswered item arrived', async () => {
   const rig = await newRig();
   const id = await unanswered(rig);
   expect(await rig.app.outbox.edit(id)).toBe('alreadySent');
-  expect([rig.item(id).state, rig.item(id).unsentVersion]).toEqual(['sent', undefined]);
+  expect([rig.item(id).state, rig.item(id).lateEdits]).toEqual(['sent', undefined]);
 });
 
 test('Delete cancels an upload', async () => {

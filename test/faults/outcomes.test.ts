@@ -100,7 +100,7 @@ describe('a draft that was reopened in doubt', () => {
     await rig.app.outbox.checkWithServer();
     expect(rig.item(id).state).toBe('draft');
     close();
-    expect((await rig.reaches(id, 'sent')).unsentVersion).toBeUndefined();
+    expect((await rig.reaches(id, 'sent')).lateEdits).toBeUndefined();
   });
 
   test('keeps a page that was added, and shows the pages that the office has', async () => {
@@ -108,8 +108,8 @@ describe('a draft that was reopened in doubt', () => {
     const id = await reopened(rig);
     await rig.app.pages.add({ id, kind: 'job_photo' }, [await rig.picture()]);
     rig.device.setConnection('wifi');
-    const { pages, unsentVersion } = await rig.reaches(id, 'sent');
-    expect([pages.length, unsentVersion.pages.length]).toEqual([2, 3]);
+    const { pages, lateEdits } = await rig.reaches(id, 'sent');
+    expect([pages.length, lateEdits.pages.length]).toEqual([2, 3]);
     await rig.app.outbox.dismissDifference(id);
     expect(await rig.files()).toHaveLength(4);
   });
@@ -174,7 +174,7 @@ test('a page cut short by a power loss is reported at launch, with no signal, an
   const cut = [rig.item(saved).pages[1], rig.item(draft).pages[0]];
   await rig.relaunch(async ({ pagesFolder, setConnection }) => {
     setConnection('offline');
-    for (const page of cut) await truncate(join(pagesFolder, page.localUri), 100);
+    for (const page of cut) await truncate(join(pagesFolder, page.fileName), 100);
   });
   expect(sendProblemText((await rig.reaches(saved, 'failed')).lastError)).toMatch(
     /^Page 2 is missing or damaged/,

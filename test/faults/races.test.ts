@@ -14,7 +14,7 @@ test('a draft that changes while the server is being asked is flagged, not lost'
   await rig.until(() => expect(rig.proxy.count(STATUS)).toBe(1));
   await rig.app.drafts.typeField(id, rig.field('job_photo', 'note'), 'second thoughts');
   answer();
-  expect((await rig.reaches(id, 'sent')).unsentVersion.fieldValues.note).toBe('second thoughts');
+  expect((await rig.reaches(id, 'sent')).lateEdits.fieldValues.note).toBe('second thoughts');
 });
 
 test.each([

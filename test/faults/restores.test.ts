@@ -63,7 +63,7 @@ test('edits that await review outlast the second sending', async () => {
   await restore();
   await rig.relaunch();
   await holdsAgain(rig, before);
-  expect((await rig.reaches(id, 'sent')).unsentVersion.fieldValues).toEqual({ jobNumber: '2000' });
+  expect((await rig.reaches(id, 'sent')).lateEdits.fieldValues).toEqual({ jobNumber: '2000' });
 });
 
 test('a page that is cut short on the server is replaced by the phone’s copy', async () => {
@@ -96,7 +96,7 @@ test('a lost document whose pages have left the phone is kept as lost until the 
   rig.clock.jump(40 * DAY);
   await rig.relaunch();
   await rig.app.outbox.checkWithServer();
-  expect(rig.item(id)).toMatchObject({ state: 'sent', lost: true });
+  expect(rig.item(id)).toMatchObject({ state: 'sent', lost: 'unseen' });
 
   await rig.app.outbox.dismissLoss([id]);
   await rig.app.outbox.checkWithServer();

@@ -106,7 +106,7 @@ async function startRig({ prefix = '', signedIn = true }) {
     files: () => readdir(rig.device.pagesFolder),
     pageBytes: (id) =>
       Promise.all(
-        rig.item(id).pages.map((page) => readFile(join(rig.device.pagesFolder, page.localUri))),
+        rig.item(id).pages.map((page) => readFile(join(rig.device.pagesFolder, page.fileName))),
       ),
     async storedText() {
       const { records } = rig.device.platform;

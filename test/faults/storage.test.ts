@@ -58,14 +58,14 @@ test('with the cache wiped and the data folder moved, everything still shows and
   const {
     pages: [first],
   } = await rig.reaches(id, 'sent');
-  expect(await rig.device.platform.files.open(first.thumbnailUri)).not.toBeNull();
+  expect(await rig.device.platform.files.open(first.thumbnailName)).not.toBeNull();
   expect(await rig.server.documents()).toMatchObject([{ pages }]);
 });
 
 test('a page file that is gone is a visible failure, and no document', async () => {
   const rig = await newRig();
   const id = await rig.saveOffline(2);
-  await rm(join(rig.device.pagesFolder, rig.item(id).pages[1].localUri));
+  await rm(join(rig.device.pagesFolder, rig.item(id).pages[1].fileName));
   rig.device.setConnection('wifi');
   expect(sendProblemText((await rig.reaches(id, 'failed')).lastError)).toMatch(
     /^Page 2 is missing/,
@@ -131,7 +131,7 @@ test('a file that a crash left behind is swept at launch', async () => {
 
 test('words that a crash left without their page are swept at launch', async () => {
   const rig = await newRig();
-  const kept = `text/${rig.item(await rig.draft()).pages[0].localUri}`;
+  const kept = `text/${rig.item(await rig.draft()).pages[0].fileName}`;
   await rig.device.platform.records.setMany({ [kept]: 'kept', 'text/removed.jpg': 'orphan' });
   await rig.relaunch();
   await rig.until(async () => expect(await rig.storedText()).not.toContain('orphan'));

@@ -183,7 +183,7 @@ describe('pictures', () => {
     await user.signIn();
     setNetwork('none');
     await user.saveJobPhoto('J-100', 2);
-    await world.services.platform.files.remove(user.captures()[0].pages[1].localUri);
+    await world.services.platform.files.remove(user.captures()[0].pages[1].fileName);
     setNetwork('wifi');
     await user.openOutbox();
     await see(/Page 2 is /);

@@ -1,6 +1,11 @@
-// phone-2 is what release 1.1 stored on a phone. Never regenerate it; add a phone-3.
+// phone-2 is what release 1.1 stored on a phone. Never regenerate it.
 import { readPageTexts } from '../../src/common/storage/pageTexts';
-import { expectSessionAndFilesKept, openPhoneSample } from './phoneSample';
+import {
+  dropLeftovers,
+  expectSessionAndFilesKept,
+  openPhoneSample,
+  toOlderNames,
+} from './phoneSample';
 
 const open = () => openPhoneSample('phone-2', ({ server }) => server.value.verifiedAt);
 
@@ -19,10 +24,7 @@ test('what a phone stored in format 2 opens whole', async () => {
     [0, 0.11],
   ];
   for (const capture of opened) {
-    const stored = JSON.stringify(records[`capture/${capture.id}`].value);
-    expect(capture).toEqual(
-      JSON.parse(stored.replaceAll('[0,0.08,0.5,0.03]', JSON.stringify(corners))),
-    );
+    expect(toOlderNames(capture)).toEqual(dropLeftovers(records[`capture/${capture.id}`].value));
   }
 
   const find = (state, kind) => opened.find((item) => item.state === state && item.kind === kind);
@@ -34,11 +36,14 @@ test('what a phone stored in format 2 opens whole', async () => {
     corrects: refund.serverDocId,
   });
   expect(find('queued', 'ap_invoice').pages).toMatchObject([{ pdf: { pageCount: 2 } }]);
-  expect(draft.pages).toMatchObject([{ unreadable: 'blurred' }, { original: {} }]);
+  expect(draft.pages).toMatchObject([
+    { unreadable: { flaw: 'blurred' }, cardCheck: { boxes: [corners] } },
+    { original: {} },
+  ]);
 
   const pages = [...refund.pages, ...draft.pages];
   expect(await readPageTexts(rig.device.platform.records, pages)).toEqual(
-    pages.map(({ localUri }) => records[`text/${localUri}`].value),
+    pages.map(({ fileName }) => records[`text/${fileName}`].value),
   );
 });
 

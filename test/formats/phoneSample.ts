@@ -32,3 +32,37 @@ export async function expectSessionAndFilesKept({ rig, records, opened }) {
   expect(await rig.app.session.lists()).toEqual({ jobs: [{ value: '0042', label: 'Depot roof' }] });
   expect(new Set(await rig.files())).toEqual(new Set(opened.flatMap(fileNamesOf)));
 }
+
+/** A capture under the names of formats 1 and 2, to compare with what they stored. */
+export function toOlderNames({ pages, mayHaveArrived, ...capture }) {
+  const toBox = ([[left, top], , [right, bottom]]) =>
+    [left, top, right - left, bottom - top].map((share) => Number(share.toFixed(9)));
+  const toOlderPage = ({ fileName, thumbnailName, cardCheck, unreadable, original, ...page }) => ({
+    ...page,
+    localUri: fileName,
+    thumbnailUri: thumbnailName,
+    cardCheck: cardCheck?.result,
+    failedReadings: cardCheck?.failedReadings || undefined,
+    cardBoxes: cardCheck?.boxes?.map(toBox),
+    // It went without saying on a page that was yet to be read.
+    awaitsSuggestions: cardCheck?.result === 'pending' ? undefined : page.awaitsSuggestions,
+    unreadable: unreadable?.flaw,
+    original: original && { ...original, fileName: undefined, localUri: original.fileName },
+  });
+  const doubt = { thisVersion: 'unanswered', earlierVersion: 'edited' }[mayHaveArrived];
+  return { ...capture, doubt, pages: pages.map(toOlderPage) };
+}
+
+/** Without the fields that older formats kept in states where they meant nothing. */
+export function dropLeftovers(stored) {
+  const isSettled = stored.state === 'sent' || stored.state === 'deleted';
+  return {
+    ...stored,
+    ...((isSettled || stored.state === 'draft') && { automaticRetries: undefined }),
+    ...(isSettled && { uploadBegun: undefined }),
+    pages: stored.pages.map((it) => ({
+      ...it,
+      awaitsSuggestions: it.awaitsSuggestions || undefined,
+    })),
+  };
+}

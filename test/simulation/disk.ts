@@ -38,7 +38,7 @@ export class Disk {
   }
 
   contentOf({ fieldValues, pages }: Pick<Capture, 'fieldValues' | 'pages'>): Content {
-    const marks = pages.map(({ localUri }) => this.files.get(localUri) ?? 'missing');
+    const marks = pages.map(({ fileName }) => this.files.get(fileName) ?? 'missing');
     return { values: fieldValues, pages: marks };
   }
 

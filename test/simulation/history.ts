@@ -60,12 +60,12 @@ export class History {
       return time.require(after.deletedTooLate, 'a delete that came too late says so');
     }
     const own = phone.disk.contentOf(before);
-    const isKept = [after, after.unsentVersion].some(
+    const isKept = [after, after.lateEdits].some(
       (version) => version && sameContent(own, phone.disk.contentOf(version)),
     );
     time.require(isKept, "the user's version is the office's, or is kept beside it");
-    if (before.unsentVersion) return this.checkLateEdits(intention, after);
-    if (!after.unsentVersion) return;
+    if (before.lateEdits) return this.checkLateEdits(intention, after);
+    if (!after.lateEdits) return;
     time.reach('flagged as differing', true);
     time.require(intention.reopened, 'only an edited item is flagged');
     intention.unsent = own;
@@ -77,9 +77,9 @@ export class History {
     const { time, phone } = this;
     const office = phone.disk.contentOf(after);
     if (sameContent(office, intention.unsentBeside))
-      return time.require(after.unsentVersion, 'a flag outlasts a second sending');
+      return time.require(after.lateEdits, 'a flag outlasts a second sending');
     intention.unsentBeside = office;
-    intention.unsent = after.unsentVersion && phone.disk.contentOf(after.unsentVersion);
+    intention.unsent = after.lateEdits && phone.disk.contentOf(after.lateEdits);
   }
 
   private checkStaysSent(intention: Intention, before: Capture, after: Capture): void {
@@ -107,9 +107,9 @@ export class History {
 
   private checkCleanUp(before: Capture): void {
     this.time.reach('history cleaned up', true);
-    const isDue = this.isOlderThan(30, before) && !before.unsentVersion;
+    const isDue = this.isOlderThan(30, before) && !before.lateEdits;
     this.time.require(isDue, 'only old, settled history is removed');
-    const isAccountedFor = before.lostSeen || this.wasConfirmedAfter(30, before);
+    const isAccountedFor = before.lost === 'seen' || this.wasConfirmedAfter(30, before);
     this.time.require(
       isAccountedFor,
       'history stays until the server confirms it, or its loss is seen',

@@ -106,7 +106,7 @@ export class Monitor {
       const label = JSON.parse(config.data).fieldValues.jobNumber;
       const { id = '' } = [...this.intentions.values()].find((it) => it.label === label) ?? {};
       const capture = phone.disk.captures.get(id);
-      time.require(capture?.doubt, 'a create call is on record before it is made');
+      time.require(capture?.mayHaveArrived, 'a create call is on record before it is made');
       time.require(capture?.state === 'sending', 'no create call is made for a deleted item');
       time.reach('created in the background', phone.inBackground);
       return capture;

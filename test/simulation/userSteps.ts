@@ -49,7 +49,11 @@ export function userSteps(user: User, office: Office): Steps {
     },
 
     async edit({ pick, ...revision }) {
-      const intention = await user.choose(pick, (it) => isEditable(it) && it.doubt, isEditable);
+      const intention = await user.choose(
+        pick,
+        (it) => isEditable(it) && it.mayHaveArrived,
+        isEditable,
+      );
       if (!intention?.look) return;
       const wanted = { ...intention.look, saved: false };
       const { id } = intention;
@@ -63,12 +67,16 @@ export function userSteps(user: User, office: Office): Steps {
       );
       heed('edit', intention, result);
       if (intention.look.saved) return;
-      time.reach('edited with the outcome unknown', phone.disk.captures.get(id)?.doubt);
+      time.reach('edited with the outcome unknown', phone.disk.captures.get(id)?.mayHaveArrived);
       await revise(user, intention, revision);
     },
 
     async delete({ pick }) {
-      const intention = await user.choose(pick, (it) => isUnsent(it) && it.doubt, isUnsent);
+      const intention = await user.choose(
+        pick,
+        (it) => isUnsent(it) && it.mayHaveArrived,
+        isUnsent,
+      );
       if (!intention) return;
       const { id } = intention;
       time.reach('deleted while sending', phone.disk.captures.get(id)?.state === 'sending');
@@ -93,16 +101,16 @@ export function userSteps(user: User, office: Office): Steps {
     },
 
     async settleDifference({ pick, correct, ...revision }) {
-      const isFlagged = (it: Capture) => it.state === 'sent' && it.unsentVersion;
+      const isFlagged = (it: Capture) => it.state === 'sent' && it.lateEdits;
       const first = await user.choose(pick, isFlagged);
       const flagged = phone.disk.captures.get(first?.id ?? '');
-      if (!first || !flagged?.unsentVersion) return;
-      const unsent = phone.disk.contentOf(flagged.unsentVersion);
+      if (!first || !flagged?.lateEdits) return;
+      const unsent = phone.disk.contentOf(flagged.lateEdits);
       time.require(sameContent(unsent, first.unsent), "a flagged item keeps the user's version");
       if (!correct) return user.act('dismiss', (app) => app.outbox.dismissDifference(first.id));
       await user.act(`correct ${first.label}`, (app) => app.outbox.draftCorrection(first.id));
       const draft = [...phone.disk.captures.values()].find(({ id }) => !intentions.has(id));
-      const stillFlagged = phone.disk.captures.get(first.id)?.unsentVersion;
+      const stillFlagged = phone.disk.captures.get(first.id)?.lateEdits;
       time.require(!draft !== !stillFlagged, 'a correction takes the place of the flag');
       if (!draft) return;
       const correction = intend(draft.id, first.username);

@@ -5,7 +5,7 @@ const TUS = { 'Tus-Resumable': '1.0.0' };
 
 interface PageFile {
   id: string;
-  localUri: string;
+  fileName: string;
   bytes: number;
 }
 
@@ -49,7 +49,7 @@ export function pageCalls(request: Request): PageCalls {
             ? { 'Upload-Length': `${page.bytes}`, 'Upload-Metadata': `pageId ${btoa(page.id)}` }
             : { 'Upload-Offset': `${range.start}` }),
         },
-        file: new FileBody(page.localUri, isWhole ? undefined : range),
+        file: new FileBody(page.fileName, isWhole ? undefined : range),
         read(reply) {
           const status = readStatus(reply);
           const hasMoved = status && status.offset > range.start && status.offset < page.bytes;

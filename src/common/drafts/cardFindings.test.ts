@@ -33,12 +33,12 @@ async function findNumberOnce() {
   async function edit(name, ...given) {
     expect(await rig.app.pages[name](draft, page().id, ...given)).toEqual([]);
     await rig.app.recognition.run(draft.id);
-    return page().cardCheck;
+    return page().cardCheck.result;
   }
-  const ink = (place) => measureInk(join(rig.device.pagesFolder, page().localUri), place);
+  const ink = (place) => measureInk(join(rig.device.pagesFolder, page().fileName), place);
   const placeBar = (...bar: Parameters<typeof drawBar>) => ({
     corners: drawBar(...bar),
-    localUri: page().localUri,
+    fileName: page().fileName,
   });
   return { rig, page, edit, ink, placeBar };
 }
@@ -83,7 +83,7 @@ test('a bar by hand follows its tilt, and ends a finding only if it covers the n
 test('a bar that was placed before the page was finished covers nothing', async () => {
   const { rig, page, placeBar } = await findNumberOnce();
   const before = page();
-  const bar = { ...placeBar([0.1, 0.5], [0.9, 0.5], 0.05), localUri: 'plain.jpg' };
+  const bar = { ...placeBar([0.1, 0.5], [0.9, 0.5], 0.05), fileName: 'plain.jpg' };
   expect(await rig.app.pages.blackOut(draft, before.id, bar)).toEqual([{ code: 'editFailed' }]);
   expect(page()).toEqual(before);
 });

@@ -1,4 +1,4 @@
-import type { Page } from '../model/page';
+import type { Page, PicturePage } from '../model/page';
 import { measureShareWithin } from '../scan/bars';
 import { homographyOnto, mapCorners, project, turned, WHOLE, type Corners } from '../scan/geometry';
 import { invertHomography } from '../scan/invertHomography';
@@ -7,14 +7,14 @@ import { invertHomography } from '../scan/invertHomography';
 const ENOUGH_COVERED = 0.7;
 
 /** The marks of a new page that still shows these numbers. With none it is checked afresh. */
-export function keepFindings(cardBoxes: Corners[]): Partial<Page> {
+export function keepFindings(boxes: Corners[]): Partial<PicturePage> {
   // Its words are stored under its file's name, so the new file is read for them again.
-  return cardBoxes.length > 0 ? { cardCheck: 'found', cardBoxes, awaitsSuggestions: true } : {};
+  return boxes.length > 0 ? { cardCheck: { result: 'found', boxes }, awaitsSuggestions: true } : {};
 }
 
 /** Where the page shows a card number that nobody has vouched for. */
-export function listFindings({ cardCheck, cardBoxes = [] }: Page): Corners[] {
-  return cardCheck === 'found' ? cardBoxes : [];
+export function listFindings({ cardCheck }: Page): Corners[] {
+  return cardCheck?.result === 'found' ? cardCheck.boxes : [];
 }
 
 export function turnFinding(finding: Corners): Corners {

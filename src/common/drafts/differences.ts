@@ -1,4 +1,4 @@
-import type { Capture } from '../model/capture';
+import type { Draft } from '../model/capture';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import { REFUND_KEY, type EarlierReading } from '../model/earlierReading';
 import { KINDS } from '../model/kinds';
@@ -15,17 +15,17 @@ export const writeRefund = (refund: boolean | undefined): FieldValues =>
 const omitKeys = (values: FieldValues, keys: readonly string[]): FieldValues =>
   Object.fromEntries(Object.entries(values).filter(([key]) => !keys.includes(key)));
 
-export function hasDifferences({ earlierReading }: Capture): boolean {
+export function hasDifferences({ earlierReading }: Draft): boolean {
   return Object.keys(earlierReading?.differences ?? {}).length > 0;
 }
 
 /** Whether fields that were read from one paper are about to go with another, which is unread. */
-export function isNewPaperUnread({ earlierReading: earlier }: Capture): boolean {
+export function isNewPaperUnread({ earlierReading: earlier }: Draft): boolean {
   return !!earlier && !earlier.differences && earlier.keys.some((key) => key in earlier.values);
 }
 
 /** What the next reading is to be compared with. Undefined if the user has settled nothing. */
-export function rememberReading(draft: Capture): EarlierReading | undefined {
+export function rememberReading(draft: Draft): EarlierReading | undefined {
   const { earlierReading: earlier, readValues, refund, refundSuggested, touchedKeys } = draft;
   const { reads, business = '' } = KINDS[draft.kind];
   const keys = refund === undefined || refundSuggested ? touchedKeys : [...touchedKeys, REFUND_KEY];
@@ -48,7 +48,7 @@ interface NewReading {
 
 /** A field differs if the paper now says neither what it said before nor what the user entered. */
 export function findDifferences(
-  draft: Capture,
+  draft: Draft,
   earlier: EarlierReading,
   { read, found, fields }: NewReading,
 ): FieldValues {
@@ -67,7 +67,7 @@ export function findDifferences(
 }
 
 /** For fields that the user has changed, having seen the present paper. */
-export function settleDifferences(draft: Capture, keys: readonly string[]): Capture {
+export function settleDifferences(draft: Draft, keys: readonly string[]): Draft {
   const { earlierReading: earlier } = draft;
   if (!earlier) return draft;
   const differences = earlier.differences && omitKeys(earlier.differences, keys);
@@ -75,13 +75,13 @@ export function settleDifferences(draft: Capture, keys: readonly string[]): Capt
   return { ...draft, earlierReading: { ...earlier, keys: left, differences } };
 }
 
-export function keepOwnValues(draft: Capture): Capture {
+export function keepOwnValues(draft: Draft): Draft {
   const { earlierReading: earlier } = draft;
   return { ...draft, earlierReading: earlier && { ...earlier, differences: {} } };
 }
 
 /** The differing fields become suggestions again, or blank where the paper has nothing. */
-export function takeNewReading(draft: Capture): Capture {
+export function takeNewReading(draft: Draft): Draft {
   const differences = draft.earlierReading?.differences ?? {};
   const keys = Object.keys(differences);
   const taken = omitKeys(differences, [REFUND_KEY, ...keys.filter((key) => !differences[key])]);
@@ -96,7 +96,7 @@ export function takeNewReading(draft: Capture): Capture {
 }
 
 /** The letterhead under which Save may learn the name, unless that was entered for another business's paper. */
-export function findLetterheadToTeach(draft: Capture): Letterhead | undefined {
+export function findLetterheadToTeach(draft: Draft): Letterhead | undefined {
   const { earlierReading: earlier, letterhead: now, kind } = draft;
   if (!now || !earlier?.keys.includes(KINDS[kind].business ?? '')) return now;
   const { name = '', marks = [] } = earlier.letterhead ?? {};

@@ -1,15 +1,15 @@
 import type { Clock } from '../interfaces/platform';
 import type { Session } from '../session/session';
-import type { CaptureStore, Change } from '../storage/captureStore';
+import type { CaptureStore } from '../storage/captureStore';
 import { lastFourOf } from '../model/cardNumbers';
 import { dayOf } from '../utils/days';
 import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
-import { belongsTo, pageWithCardNumber, withPage, type Capture } from '../model/capture';
+import { belongsTo, type Capture, type Draft, type Page } from '../model/capture';
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
 import { findLabelledEntries } from '../model/listValues';
 import { changesNothing } from '../model/correction';
-import { dropSpentOriginals, pageToAskAbout } from '../model/page';
+import { dropSpentOriginal, mapPages, pageToAskAbout, pageWithCardNumber } from '../model/page';
 import {
   findLetterheadToTeach,
   hasDifferences,
@@ -20,7 +20,7 @@ import {
 } from './differences';
 import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
-import { updateDraft } from './updateDraft';
+import { updateDraft, type DraftChange } from './updateDraft';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
 import type { FieldError } from '../model/fieldError';
@@ -64,7 +64,7 @@ export interface Drafts {
   save(id: string, typed: FieldValues): Promise<SaveResult>;
 }
 
-function markTouched(draft: Capture, keys: string[], values: FieldValues = {}): Capture {
+function markTouched(draft: Draft, keys: string[], values: FieldValues = {}): Draft {
   const fieldValues = { ...draft.fieldValues, ...values };
   return {
     ...settleDifferences(draft, findChangedKeys(draft.fieldValues, fieldValues)),
@@ -79,10 +79,14 @@ function cutToLast4(field: FieldDef, text: string): string {
   return field.type === 'last4' ? lastFourOf(text) : text;
 }
 
-function withTyped(draft: Capture, field: FieldDef, text: string, caret?: number): Capture {
+function withTyped(draft: Draft, field: FieldDef, text: string, caret?: number): Draft {
   const { key } = field;
   const storable = storableText(cutToLast4(field, text), draft.fieldValues[key], caret);
   return markTouched(draft, [key], { [key]: storable });
+}
+
+function vouchFor(page: Page): Page {
+  return { ...page, cardCheck: { result: 'vouched', boxes: page.cardCheck?.boxes ?? [] } };
 }
 
 export function createDrafts(
@@ -92,7 +96,8 @@ export function createDrafts(
   pages: Pages,
   storage: LearningStorage,
 ): Drafts {
-  const edit = (id: string, change: Change): Promise<void> => updateDraft(captures, id, change);
+  const edit = (id: string, change: DraftChange): Promise<void> =>
+    updateDraft(captures, id, change);
 
   /** So that the Outbox names a draft's job or vendor. It is a write of its own, since lists load slowly. */
   async function nameListValue(id: string, field: FieldDef): Promise<void> {
@@ -104,7 +109,7 @@ export function createDrafts(
     });
   }
 
-  function trySave(stored: Capture, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
+  function trySave(stored: Draft, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
     const { account } = session.state.getState();
     const docType = docTypeOf(account, stored.kind);
     if (!account || !docType || !belongsTo(stored, account))
@@ -140,8 +145,7 @@ export function createDrafts(
     const { serverTypeId, routeQueueId } = docType;
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
     const finished = {
-      ...draft,
-      pages: dropSpentOriginals(draft),
+      ...mapPages(draft, dropSpentOriginal),
       letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
       listEntries: findLabelledEntries(docType.fields, values, lists),
@@ -178,7 +182,7 @@ export function createDrafts(
     takeNewReading: (id) => edit(id, takeNewReading),
     keepOwnValues: (id) => edit(id, keepOwnValues),
     acceptPage: (id, pageId) =>
-      edit(id, (draft) => withPage(draft, pageId, { cardCheck: 'vouched' })),
+      edit(id, (draft) => mapPages(draft, (page) => (page.id === pageId ? vouchFor(page) : page))),
 
     async save(id, typed) {
       await pages.settled();

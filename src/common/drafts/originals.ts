@@ -1,6 +1,6 @@
 import type { Picture, Platform } from '../interfaces/platform';
-import type { Capture, Page } from '../model/capture';
-import type { Original } from '../model/page';
+import type { Draft, Page } from '../model/capture';
+import { mapPages, type Original } from '../model/page';
 import { WHOLE } from '../scan/geometry';
 import { isLongPicture, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import type { CaptureStore } from '../storage/captureStore';
@@ -17,7 +17,7 @@ export const nameIncomingFile = (pageId: string): string => `${pageId}.incoming.
 
 /** Its size is the plain page's, which has the same shape. */
 export function describeIncomingFile({ id, widthPx, heightPx }: Page): Original {
-  return { localUri: nameIncomingFile(id), widthPx, heightPx, corners: WHOLE, asTaken: true };
+  return { fileName: nameIncomingFile(id), widthPx, heightPx, corners: WHOLE, asTaken: true };
 }
 
 /** Replaces the incoming file by a JPEG with no metadata. If that fails, the file stays. */
@@ -26,8 +26,8 @@ export async function encodeOriginal(
   captures: CaptureStore,
   { id, original, picture }: { id: string; original: Original; picture: Picture },
 ): Promise<void> {
-  const isUser = (page: Page): boolean => page.original?.localUri === original.localUri;
-  const isNeeded = original.localUri.endsWith(nameIncomingFile(''));
+  const isUser = (page: Page): boolean => page.original?.fileName === original.fileName;
+  const isNeeded = original.fileName.endsWith(nameIncomingFile(''));
   if (!isNeeded || !captures.get(id)?.pages.some(isUser)) return;
   try {
     const longEdgePx = LONG_EDGE_PX[isLongPicture(original) ? 'longPicture' : 'photo'];
@@ -35,11 +35,11 @@ export async function encodeOriginal(
     const encoded = await images.encode(picture, { page, thumbnail: THUMBNAIL_SIZE, turns: 0 });
     encoded.thumbnail.release();
     const { widthPx, heightPx } = encoded.page;
-    const file = { localUri: `${newId()}.jpg`, widthPx, heightPx };
+    const file = { fileName: `${newId()}.jpg`, widthPx, heightPx };
     const renamed = (it: Page): Page =>
       it.original && isUser(it) ? { ...it, original: { ...it.original, ...file } } : it;
-    await writeDraft(captures, id, { files: { [file.localUri]: encoded.page } }, (draft) =>
-      draft.pages.some(isUser) ? { ...draft, pages: draft.pages.map(renamed) } : undefined,
+    await writeDraft(captures, id, { files: { [file.fileName]: encoded.page } }, (draft) =>
+      draft.pages.some(isUser) ? mapPages(draft, renamed) : undefined,
     );
   } catch (error) {
     log.error('original not encoded', error);
@@ -48,13 +48,12 @@ export async function encodeOriginal(
 
 /** The page, and the other parts that were cut from its original. */
 export function listSameOriginal(page: Page, pages: readonly Page[]): Page[] {
-  const name = page.original?.localUri;
-  return pages.filter((it) => it.id === page.id || (name && it.original?.localUri === name));
+  const name = page.original?.fileName;
+  return pages.filter((it) => it.id === page.id || (name && it.original?.fileName === name));
 }
 
 /** For a part that leaves or is covered: a crop of the other parts must not bring it back. */
-export function forgetOriginal(draft: Capture, page: Page): Capture {
+export function forgetOriginal(draft: Draft, page: Page): Draft {
   const parts = listSameOriginal(page, draft.pages);
-  const pages = draft.pages.map((it) => (parts.includes(it) ? { ...it, original: undefined } : it));
-  return { ...draft, pages };
+  return mapPages(draft, (it) => (parts.includes(it) ? { ...it, original: undefined } : it));
 }

@@ -1,7 +1,7 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
-import type { Capture, Page } from '../model/capture';
-import { unread } from '../model/page';
+import type { Draft, Page } from '../model/capture';
+import { unread, type PicturePage } from '../model/page';
 import { sliceBar } from '../scan/bars';
 import { turned, type Corners } from '../scan/geometry';
 import { THUMBNAIL_SIZE } from '../scan/pageSizes';
@@ -23,39 +23,33 @@ export type Crop = 'original' | Corners;
 /** A bar, and the file that it was placed on. A page that is finished meanwhile has another. */
 export interface PlacedBar {
   corners: Corners;
-  localUri: string;
+  fileName: string;
 }
 type Outcome = 'done' | 'missing' | 'editFailed';
 
 /** Each puts new pages, with new ids, in the old one's place, or rejects with a `StorageError`. */
 export interface PageEdits {
-  rotate(draft: Capture, page: Page): Promise<Outcome>;
-  crop(draft: Capture, page: Page, crop: Crop, pagesLeft: number): Promise<Outcome>;
+  rotate(draft: Draft, page: PicturePage): Promise<Outcome>;
+  crop(draft: Draft, page: PicturePage, crop: Crop, pagesLeft: number): Promise<Outcome>;
   /** With no bar, it covers the card numbers that were found. */
-  blackOut(draft: Capture, page: Page, bar?: PlacedBar): Promise<Outcome>;
+  blackOut(draft: Draft, page: PicturePage, bar?: PlacedBar): Promise<Outcome>;
 }
 
 const PLAIN_TURN_QUALITY = 0.7;
 
 /** What stays true of a page however it is changed. */
-function lastingMarks({ kind }: Capture, page: Page): Partial<Page> {
-  const { unreadable, keptAnyway, fingerprint } = page;
-  return { ...unread(kind), unreadable, keptAnyway, fingerprint };
+function lastingMarks({ kind }: Draft, { unreadable, fingerprint }: Page): Partial<PicturePage> {
+  return { ...unread(kind), unreadable, fingerprint };
 }
 
 /** A turned page is the same picture, so what was found on it or vouched for still holds. */
-function turnedMarks(page: Page): Partial<Page> {
+function turnedMarks(page: Page): Partial<PicturePage> {
   const { cardCheck, original, part, unfinished } = page;
   const turns = (((original?.turns ?? 0) + 1) % 4) as QuarterTurns;
   const shown = original?.shown && turned(original.shown, 1);
   const marks = { part, unfinished, original: original && { ...original, turns, shown } };
-  if (cardCheck !== 'found' && cardCheck !== 'vouched') return marks;
-  return {
-    ...marks,
-    awaitsSuggestions: true,
-    cardCheck,
-    cardBoxes: page.cardBoxes?.map(turnFinding),
-  };
+  if (!cardCheck?.boxes) return marks;
+  return { ...marks, cardCheck: { ...cardCheck, boxes: cardCheck.boxes.map(turnFinding) } };
 }
 
 export function createPageEdits(
@@ -77,11 +71,11 @@ export function createPageEdits(
   }
 
   async function put(
-    { id }: Capture,
+    { id }: Draft,
     old: Page[],
     rendered: RenderedPage[] | null | undefined,
-    markPage: (index: number) => Partial<Page>,
-    change = (draft: Capture): Capture => draft,
+    markPage: (index: number) => Partial<PicturePage>,
+    change = (draft: Draft): Draft => draft,
   ): Promise<Outcome> {
     if (!rendered) return 'editFailed';
     const made = newPages(rendered, newId, {});
@@ -94,7 +88,7 @@ export function createPageEdits(
 
   return {
     rotate: (draft, page) =>
-      withFile(page.localUri, async (picture) => {
+      withFile(page.fileName, async (picture) => {
         const turn = { thumbnail: THUMBNAIL_SIZE, turns: 1 } as const;
         const longEdgePx = Math.max(page.widthPx, page.heightPx);
         const rotated = await editPage(pixels, picture, turn)
@@ -107,7 +101,7 @@ export function createPageEdits(
       }),
 
     crop: (draft, page, crop, pagesLeft) =>
-      withFile((page.original ?? page).localUri, async (picture) => {
+      withFile((page.original ?? page).fileName, async (picture) => {
         const old = listSameOriginal(page, draft.pages);
         const areTurnedAlike = old.every((it) => it.original?.turns === page.original?.turns);
         const turns = areTurnedAlike ? page.original?.turns : 0;
@@ -139,8 +133,8 @@ export function createPageEdits(
       }),
 
     blackOut: (draft, page, bar) =>
-      withFile(page.localUri, async (picture) => {
-        if (bar && bar.localUri !== page.localUri) return 'editFailed';
+      withFile(page.fileName, async (picture) => {
+        if (bar && bar.fileName !== page.fileName) return 'editFailed';
         const bars = bar ? [bar.corners] : listFindings(page);
         const blackBoxes = bars.flatMap((it) => sliceBar(it, page.widthPx, page.heightPx));
         if (blackBoxes.length === 0) return 'editFailed';

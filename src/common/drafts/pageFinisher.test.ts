@@ -61,7 +61,7 @@ test('a page is read once, from the shutter, and suggests nothing until it is as
   await rig.app.recognition.findText(draft.id);
   const [page] = pagesOf(rig);
   expect(page.widthPx / page.heightPx).toBeLessThan(0.68);
-  expect([page.cardCheck, rig.item(draft.id).fieldValues]).toEqual(['clear', {}]);
+  expect([page.cardCheck.result, rig.item(draft.id).fieldValues]).toEqual(['clear', {}]);
   await rig.read();
   expect(rig.item(draft.id).fieldValues).toMatchObject({ total: '42.50', tax: '3.15' });
   expect(rig.engine).toHaveBeenCalledTimes(1);
@@ -149,7 +149,9 @@ test('a page is kept when there is no room for its original', async () => {
     },
   );
   await rig.read();
-  expect(pagesOf(rig)).toMatchObject([{ cardCheck: 'clear', original: { widthPx: 600 } }]);
+  expect(pagesOf(rig)).toMatchObject([
+    { cardCheck: { result: 'clear' }, original: { widthPx: 600 } },
+  ]);
   await expectOnlyNamedFiles(rig);
 });
 

@@ -1,7 +1,7 @@
 import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
-import { withPage, type Capture, type Page } from '../model/capture';
-import { dropOriginal } from '../model/page';
+import type { Capture, Page } from '../model/capture';
+import { dropOriginal, type PicturePage } from '../model/page';
 import { measureText, type PhotoText } from '../scan/photoText';
 import { releaseScan } from '../scan/scanPage';
 import type { CaptureStore, Change } from '../storage/captureStore';
@@ -30,9 +30,15 @@ export interface PageFinisher {
   finish(id: string, plain: Page, reading: RecognizedPage): Promise<FinishedPage | undefined>;
 }
 
-function findUnfinished(capture: Capture | undefined, plain: Page): Page | undefined {
+function findUnfinished(capture: Capture | undefined, plain: Page): PicturePage | undefined {
   if (capture?.state !== 'draft' && capture?.state !== 'queued') return undefined;
-  return capture.pages.find((page) => page.unfinished && page.localUri === plain.localUri);
+  const page = capture.pages.find(({ fileName }) => fileName === plain.fileName);
+  return page?.unfinished ? page : undefined;
+}
+
+/** The user's choice to keep an unreadable page outlasts a new judgement of it. */
+function rejudge({ unreadable }: Page, { flaw }: Scan): Page['unreadable'] {
+  return flaw ? { ...unreadable, flaw } : undefined;
 }
 
 /** The plain page is the photo as the user has turned it. */
@@ -52,7 +58,7 @@ export function createPageFinisher(
 
   function releaseUnneeded(): void {
     proposals.forEach(({ id, scan }, name) => {
-      if (captures.get(id)?.pages.some((page) => page.unfinished && page.localUri === name)) return;
+      if (captures.get(id)?.pages.some((page) => page.unfinished && page.fileName === name)) return;
       proposals.delete(name);
       releaseScan(scan);
     });
@@ -63,7 +69,7 @@ export function createPageFinisher(
 
   async function scanStored(id: string, plain: Page, revision?: Revision): Promise<Scan | null> {
     // A page of storage format 2 has no original yet.
-    const picture = await files.open((plain.original ?? plain).localUri).catch(() => null);
+    const picture = await files.open((plain.original ?? plain).fileName).catch(() => null);
     if (!picture) return null;
     const scanning = scanner
       .scan(picture, { ...revision, paper: true, maxPages: countRoom(id) })
@@ -79,8 +85,8 @@ export function createPageFinisher(
   }
 
   async function scanChecked(id: string, plain: Page, text: PhotoText): Promise<Scan | null> {
-    const held = proposals.get(plain.localUri)?.scan;
-    proposals.delete(plain.localUri);
+    const held = proposals.get(plain.fileName)?.scan;
+    proposals.delete(plain.fileName);
     const proposed = held ?? (await scanStored(id, plain));
     if (!proposed) return null;
     const revision = checkScan(proposed, text, plain.original?.turns);
@@ -90,7 +96,7 @@ export function createPageFinisher(
   }
 
   const changeIfUnfinished =
-    (plain: Page, change: (capture: Capture, page: Page) => Capture | undefined): Change =>
+    (plain: Page, change: (capture: Capture, page: PicturePage) => Capture | undefined): Change =>
     (capture) => {
       const page = findUnfinished(capture, plain);
       return page && change(capture, page);
@@ -100,8 +106,9 @@ export function createPageFinisher(
   async function storeScan(capture: Capture, plain: Page, scan: Scan): Promise<Page | undefined> {
     const made = scanner.pagesOf(capture, scan, plain);
     const replace = changeIfUnfinished(plain, (latest, page) => {
-      const { keptAnyway, fingerprint = scan.fingerprint } = page;
-      const pages = made.pages.map((part) => ({ ...part, keptAnyway, fingerprint }));
+      const { fingerprint = scan.fingerprint } = page;
+      const unreadable = rejudge(page, scan);
+      const pages = made.pages.map((part) => ({ ...part, unreadable, fingerprint }));
       return replacePages(
         latest,
         [page],
@@ -130,20 +137,18 @@ export function createPageFinisher(
 
   return {
     async propose(id, plain, picture) {
-      const name = plain.localUri;
+      const name = plain.fileName;
       if (proposals.has(name) || !findUnfinished(captures.get(id), plain)) return;
       const scan = await scanner.scan(picture, { paper: true, maxPages: countRoom(id) });
       if (!scan) return;
       proposals.set(name, { id, scan });
-      const { corners, fingerprint, flaw } = scan;
-      const mark = changeIfUnfinished(plain, (latest, { original }) =>
-        withPage(latest, plain.id, {
-          fingerprint,
-          unreadable: flaw ?? undefined,
-          // Where the corner editor starts.
-          original: original && { ...original, corners },
-        }),
-      );
+      const { corners, fingerprint } = scan;
+      const mark = changeIfUnfinished(plain, (latest, page) => {
+        // Where the corner editor starts.
+        const original = page.original && { ...page.original, corners };
+        const marked = { ...page, fingerprint, original, unreadable: rejudge(page, scan) };
+        return replacePages(latest, [page], [marked]);
+      });
       await captures.update(id, mark).catch((error) => log.error('scan not stored', error));
       releaseUnneeded();
     },

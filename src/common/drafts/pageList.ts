@@ -1,6 +1,6 @@
-import type { Capture, Page } from '../model/capture';
+import type { Capture, Draft, Page } from '../model/capture';
 import { MAX_PAGES } from '../model/limits';
-import { holdsPdf, listSplitParts } from '../model/page';
+import { holdsPdf, listSplitParts, mapPages } from '../model/page';
 import { forgetOriginal } from './originals';
 import { afterPageLeft } from './suggestions';
 
@@ -9,7 +9,7 @@ import { afterPageLeft } from './suggestions';
 const findPage = ({ pages }: Capture, pageId: string): Page | undefined =>
   pages.find(({ id }) => id === pageId);
 
-export function appendPages(draft: Capture, pages: Page[]): Capture | undefined {
+export function appendPages(draft: Draft, pages: Page[]): Draft | undefined {
   const all = [...draft.pages, ...pages];
   return all.length <= MAX_PAGES && !holdsPdf(draft.pages) ? { ...draft, pages: all } : undefined;
 }
@@ -26,7 +26,7 @@ export function replacePages<T extends Capture>(
   return first && all.length <= MAX_PAGES ? { ...draft, pages: all } : undefined;
 }
 
-export function retakePage(draft: Capture, pageId: string, pages: Page[]): Capture | undefined {
+export function retakePage(draft: Draft, pageId: string, pages: Page[]): Draft | undefined {
   const old = findPage(draft, pageId);
   if (!old || old.pdf) return undefined;
   // The parts of one unreadable photo are retaken together.
@@ -35,23 +35,26 @@ export function retakePage(draft: Capture, pageId: string, pages: Page[]): Captu
   return retaken && afterPageLeft(retaken);
 }
 
-export function removePage(draft: Capture, pageId: string): Capture | undefined {
+export function removePage(draft: Draft, pageId: string): Draft | undefined {
   const page = findPage(draft, pageId);
   const left = page && replacePages(forgetOriginal(draft, page), [page], []);
   return left && afterPageLeft(left);
 }
 
-export function movePage(draft: Capture, pageId: string, toIndex: number): Capture | undefined {
+export function movePage(draft: Draft, pageId: string, toIndex: number): Draft | undefined {
   const page = findPage(draft, pageId);
   const others = draft.pages.filter((other) => other !== page);
   const at = Math.max(0, toIndex);
   return page && { ...draft, pages: [...others.slice(0, at), page, ...others.slice(at)] };
 }
 
-export function keepUnreadablePage(draft: Capture, pageId: string): Capture | undefined {
+export function keepUnreadablePage(draft: Draft, pageId: string): Draft | undefined {
   const page = findPage(draft, pageId);
   if (!page) return undefined;
   const parts = listSplitParts(page, draft.pages);
-  const pages = draft.pages.map((it) => (parts.includes(it) ? { ...it, keptAnyway: true } : it));
-  return { ...draft, pages };
+  return mapPages(draft, (it) =>
+    it.unreadable && parts.includes(it)
+      ? { ...it, unreadable: { ...it.unreadable, keptAnyway: true } }
+      : it,
+  );
 }

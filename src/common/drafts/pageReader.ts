@@ -95,7 +95,7 @@ export function createPageReader(
       const readPicture: ReadPicture = async (open) =>
         (await prepare()) ??
         engineLock.runExclusive(() => recognizeInTime(page, open), userWaits ? 1 : 0);
-      if (!page.pdf) return readPicture(() => files.open(page.localUri));
+      if (!page.pdf) return readPicture(() => files.open(page.fileName));
       return readPdf({ files, pdfs }, page, readPicture).catch((error: unknown): ReadResult => {
         log.error('pdf.read', error, { pageId: page.id });
         return 'pageFailed';

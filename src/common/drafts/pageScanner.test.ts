@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { longScreenshot, paperOnTable } from '../../../test/contract/paperDrawings';
 import { newRig } from '../../../test/faults/rig';
-import { withPage } from '../model/capture';
+import { withPage } from '../model/page';
 import { continuedPages, fileNamesOfPage } from '../model/page';
 import { drawBar } from '../scan/bars';
 import { dayOf } from '../utils/days';
@@ -35,7 +35,7 @@ test('paper is cropped, and its original is sharper than a page, has no metadata
   const rig = await withPaper(paperOnTable(1800), (it) => it.withExif({ IFD0: { Artist: 'me' } }));
   const [page] = pagesOf(rig);
   expect(page.widthPx / page.heightPx).toBeLessThan(0.68);
-  const { width, exif } = await sharp(pathOf(rig, page.original.localUri)).metadata();
+  const { width, exif } = await sharp(pathOf(rig, page.original.fileName)).metadata();
   expect([width, exif, page.unfinished]).toEqual([1800, undefined, undefined]);
   await expectOnlyNamedFiles(rig);
 
@@ -153,7 +153,9 @@ test('Save asks about a blurred page until it is kept', async () => {
 
 test('blacking out follows a turn, and leaves no earlier file', async () => {
   const rig = await withPaper();
-  const found = { cardCheck: 'found', cardBoxes: [drawBar([0.07, 0.15], [0.93, 0.15], 0.16)] };
+  const found = {
+    cardCheck: { result: 'found', boxes: [drawBar([0.07, 0.15], [0.93, 0.15], 0.16)] },
+  };
   await rig.app.captures.update(draft.id, (it) => withPage(it, it.pages[0].id, found));
   await rig.app.pages.rotate(draft, pagesOf(rig)[0].id);
   const before = await rig.files();
@@ -168,5 +170,5 @@ test('blacking out follows a turn, and leaves no earlier file', async () => {
     const column = [1, 2, 3, 4, 5, 6, 7, 8].map((row) => levels[row * 10 + 8]);
     expect(Math.max(...column)).toBeLessThan(25);
   }
-  expect(pagesOf(rig)[0].cardCheck).toBe('pending');
+  expect(pagesOf(rig)[0].cardCheck.result).toBe('pending');
 });

@@ -1,7 +1,7 @@
 import type { Picture, Platform } from '../interfaces/platform';
-import { withPage, type Capture, type Page } from '../model/capture';
+import type { DraftRef, Page } from '../model/capture';
 import { MAX_PAGE_BYTES } from '../model/limits';
-import { unread, type Original } from '../model/page';
+import { mapPages, unread, type Original, type PicturePage } from '../model/page';
 import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { planScan, type ScanRequest } from '../scan/planScan';
 import { releaseScan, scanPage, type Scan as RenderedScan } from '../scan/scanPage';
@@ -12,20 +12,19 @@ import { newPages, withFirstId, type NewPages } from './pageWriter';
 import { updateDraft } from './updateDraft';
 
 export type Scan = RenderedScan & Pick<Page, 'fingerprint'> & Pick<ScanRequest, 'turns'>;
-type Draft = Pick<Capture, 'id' | 'kind'>;
 
 /** None of these rejects: where scanning fails, the plain page stays. */
 export interface PageScanner {
   /** Null if the pixel work failed. */
   scan(picture: Picture, request: Omit<ScanRequest, 'size'>): Promise<Scan | null>;
   /** A scan's pages. If it changed the picture, they take over the plain page's original. */
-  pagesOf(draft: Draft, scan: Scan, plain: Page): NewPages;
+  pagesOf(draft: DraftRef, scan: Scan, plain: Page): NewPages;
   /** Marks a hopeless job photo. */
-  judgePhoto(draft: Draft, plain: Page, picture: Picture): Promise<void>;
+  judgePhoto(draft: DraftRef, plain: Page, picture: Picture): Promise<void>;
 }
 
-export function originalFrom({ localUri, widthPx, heightPx }: Page, scan: Scan): Original {
-  return { localUri, widthPx, heightPx, corners: scan.corners };
+export function originalFrom({ fileName, widthPx, heightPx }: Page, scan: Scan): Original {
+  return { fileName, widthPx, heightPx, corners: scan.corners };
 }
 
 export function createPageScanner(
@@ -54,22 +53,25 @@ export function createPageScanner(
 
   const pagesOf: PageScanner['pagesOf'] = ({ kind }, made, plain) => {
     const { changed, corners, fingerprint, flaw, shown, turns } = made;
-    const marks = { ...unread(kind), unreadable: flaw ?? undefined, fingerprint };
+    const marks = { ...unread(kind), unreadable: flaw ? { flaw } : undefined, fingerprint };
     const { pages, files } = withFirstId(newPages(made.pages, newId, marks), plain.id);
     if (!changed) return { pages, files };
     const photo = { ...(plain.original ?? originalFrom(plain, made)), asTaken: undefined };
-    const withOriginal = (page: Page, at: number): Page => ({
+    const withOriginal = (page: PicturePage, at: number): PicturePage => ({
       ...page,
       original: { ...photo, corners, turns, shown: shown[at] },
     });
     return { pages: pages.map(withOriginal), files };
   };
 
-  async function judgePhoto({ id }: Draft, plain: Page, picture: Picture): Promise<void> {
+  async function judgePhoto({ id }: DraftRef, plain: Page, picture: Picture): Promise<void> {
     const photo = await pixels.open(picture);
     const request = { paper: false, size: size(), maxPages: 1 };
     const { flaw } = await planScan(photo, request).finally(() => photo.close());
-    if (flaw) await updateDraft(captures, id, (it) => withPage(it, plain.id, { unreadable: flaw }));
+    if (!flaw) return;
+    const mark = (page: Page): Page =>
+      page.id === plain.id && !page.pdf ? { ...page, unreadable: { flaw } } : page;
+    await updateDraft(captures, id, (draft) => mapPages(draft, mark));
   }
 
   return {

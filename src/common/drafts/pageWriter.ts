@@ -1,12 +1,13 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Jpeg } from '../interfaces/platform';
-import type { Capture, Page } from '../model/capture';
-import type { CaptureStore, Change } from '../storage/captureStore';
-import { ifDraft } from './updateDraft';
+import type { Capture } from '../model/capture';
+import type { PicturePage } from '../model/page';
+import type { CaptureStore } from '../storage/captureStore';
+import { ifDraft, type DraftChange } from './updateDraft';
 
 /** Pages that are yet to be stored, and their files by name. */
 export interface NewPages {
-  pages: Page[];
+  pages: PicturePage[];
   files: Record<string, Jpeg>;
 }
 
@@ -14,17 +15,17 @@ export interface NewPages {
 export function newPages(
   rendered: readonly RenderedPage[],
   newId: () => string,
-  marks: Partial<Page>,
+  marks: Partial<PicturePage>,
 ): NewPages {
   const files: NewPages['files'] = {};
   const of = rendered.length > 1 ? newId() : undefined;
-  const pages = rendered.map(({ page, thumbnail }, index): Page => {
+  const pages = rendered.map(({ page, thumbnail }, index): PicturePage => {
     const id = newId();
-    const [localUri, thumbnailUri] = [`${id}.jpg`, `${id}.thumb.jpg`];
-    Object.assign(files, { [localUri]: page, [thumbnailUri]: thumbnail });
+    const [fileName, thumbnailName] = [`${id}.jpg`, `${id}.thumb.jpg`];
+    Object.assign(files, { [fileName]: page, [thumbnailName]: thumbnail });
     const { widthPx, heightPx, bytes } = page;
     const part = of && { part: { of, index } };
-    return { ...marks, ...part, id, localUri, thumbnailUri, widthPx, heightPx, bytes };
+    return { ...marks, ...part, id, fileName, thumbnailName, widthPx, heightPx, bytes };
   });
   return { pages, files };
 }
@@ -43,7 +44,7 @@ export function writeDraft(
   captures: CaptureStore,
   id: string,
   { files }: Pick<NewPages, 'files'>,
-  change: Change,
+  change: DraftChange,
 ): Promise<Capture | undefined> {
   return captures
     .writeWithFiles(files, (all) => ifDraft(all.get(id), change))

@@ -8,7 +8,7 @@ import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
 import { MAX_PAGES } from '../model/limits';
-import { pageIdsOf, type Capture } from '../model/capture';
+import { pageIdsOf, type Capture, type DraftRef } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { holdsPdf } from '../model/page';
 import { encodeOriginal } from './originals';
@@ -25,10 +25,7 @@ import { newDraft } from '../model/transitions';
 /** The higher goes first, so that no finished page waits behind the originals of earlier ones. */
 const PRIORITY = { scan: 1, original: 0 };
 
-/** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
-export type DraftRef = Pick<Capture, 'id' | 'kind'>;
-
-export type { PageProblem };
+export type { DraftRef, PageProblem };
 
 /**
  * A draft's pages. Pictures and PDFs are stored one at a time, in the order given, and always released.
@@ -194,7 +191,7 @@ export function createPages(
       const draft = captures.get(id);
       const page = draft?.pages.find((candidate) => candidate.id === pageId);
       if (page?.pdf) return [{ code: 'holdsPdf' }];
-      const outcome = draft && page ? await change(draft, page) : 'missing';
+      const outcome = draft?.state === 'draft' && page ? await change(draft, page) : 'missing';
       return outcome === 'done' ? [] : [{ code: outcome }];
     }).catch(storageProblem);
   }
@@ -202,10 +199,11 @@ export function createPages(
   /** A missing file is left for the reading to report. */
   async function resume(draft: DraftRef): Promise<void> {
     // Listed at once: a page that is stored later has its own scan.
-    const left = captures.get(draft.id)?.pages.filter((page) => page.unfinished) ?? [];
+    const left =
+      captures.get(draft.id)?.pages.flatMap((page) => (page.unfinished ? page : [])) ?? [];
     await Promise.all(
       left.map(async (plain) => {
-        const opening = platform.files.open((plain.original ?? plain).localUri).catch(() => null);
+        const opening = platform.files.open((plain.original ?? plain).fileName).catch(() => null);
         await followUp(
           draft,
           opening.then((picture) => (picture ? { picture, plain } : undefined)),

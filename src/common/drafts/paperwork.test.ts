@@ -73,7 +73,7 @@ test.each([
 test('a page’s words reach the office with no card number, and leave the phone with the page', async () => {
   const rig = await newRig();
   const id = await readDraft(rig, [...HILLTOP, 'VISA ACCOUNT 4111 1111 1111 1111']);
-  const [[topLeft, , bottomRight]] = rig.item(id).pages[0].cardBoxes;
+  const [[topLeft, , bottomRight]] = rig.item(id).pages[0].cardCheck.boxes;
   expect([...topLeft, ...bottomRight]).toEqual(
     [0, 0.275, 0.51, 0.315].map((it) => expect.closeTo(it)),
   );
@@ -181,7 +181,7 @@ test('late edits make one correction, whether it starts in History or in the Out
   const all = Array.from(rig.app.captures.state.getState().all.values());
   expect(all.filter(({ corrects }) => corrects)).toEqual([correction]);
   expect(correction).toMatchObject({ fieldValues: { jobNumber: '2000' }, pages: [{}, {}] });
-  expect(rig.item(id).unsentVersion).toBeUndefined();
+  expect(rig.item(id).lateEdits).toBeUndefined();
 });
 
 test('a retake keeps the pages that were added too late', async () => {
@@ -190,12 +190,12 @@ test('a retake keeps the pages that were added too late', async () => {
   rig.device.setConnection('offline');
   await rig.app.outbox.edit(id);
   await rig.app.pages.add(rig.item(id), [await rig.picture()]);
-  const { localUri } = rig.item(id).pages[2];
+  const { fileName } = rig.item(id).pages[2];
   await rig.app.drafts.save(id, {});
   rig.device.setConnection('wifi');
   const { serverDocId, kind } = await rig.reaches(id, 'sent');
   const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
-  expect(retake.pages).toMatchObject([{ localUri }]);
+  expect(retake.pages).toMatchObject([{ fileName }]);
 });
 
 test('a page that was added too late does not keep the whole photo that it was cut from', async () => {
@@ -209,12 +209,12 @@ test('a page that was added too late does not keep the whole photo that it was c
   await rig.app.outbox.edit(id);
   await rig.app.pages.add(rig.item(id), [await rig.picture()]);
   await rig.app.pages.crop(rig.item(id), rig.item(id).pages[1].id, 'original');
-  const { localUri, original } = rig.item(id).pages[1];
+  const { fileName, original } = rig.item(id).pages[1];
 
   rig.device.setConnection('wifi');
-  expect((await rig.reaches(id, 'sent')).unsentVersion.pages).toMatchObject([{}, { localUri }]);
-  await rig.until(async () => expect(await rig.files()).not.toContain(original.localUri));
-  expect(await rig.files()).toContain(localUri);
+  expect((await rig.reaches(id, 'sent')).lateEdits.pages).toMatchObject([{}, { fileName }]);
+  await rig.until(async () => expect(await rig.files()).not.toContain(original.fileName));
+  expect(await rig.files()).toContain(fileName);
 });
 
 test('a card number in the name of a PDF is not stored', async () => {

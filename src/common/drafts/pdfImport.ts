@@ -2,7 +2,7 @@ import type { PickedPdf } from '../interfaces/pdfs';
 import type { Jpeg, Platform } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
-import type { Capture } from '../model/capture';
+import type { Capture, DraftRef } from '../model/capture';
 import { maskCardNumbers } from '../model/cardNumbers';
 import { MAX_PDF_BYTES } from '../model/limits';
 import { MOST_FAILED_READINGS, unread, type Page } from '../model/page';
@@ -13,7 +13,7 @@ import { afterPageLeft } from './suggestions';
 export type PdfOutcome = 'added' | 'draftGone' | 'hasPhotos' | 'writeFailed' | PdfFault;
 
 interface IncomingPdf {
-  draft: Pick<Capture, 'id' | 'kind'>;
+  draft: DraftRef;
   pageId: string;
   file: PickedPdf;
   /** Gives the draft if it is not stored yet, or undefined if it has been deleted. */
@@ -23,20 +23,15 @@ interface IncomingPdf {
 const hasPhotos = (capture: Capture | undefined): boolean =>
   capture?.pages.some((page) => !page.pdf) ?? false;
 
-function describePdf(
-  { draft, pageId, file }: IncomingPdf,
-  pageCount?: number,
-  thumbnail?: Jpeg,
-): Page {
+function describePdf({ pageId, file }: IncomingPdf, pageCount?: number, thumbnail?: Jpeg): Page {
   return {
     id: pageId,
-    localUri: `${pageId}.pdf`,
-    thumbnailUri: thumbnail ? `${pageId}.thumb.jpg` : `${pageId}.pdf`,
+    fileName: `${pageId}.pdf`,
+    thumbnailName: thumbnail ? `${pageId}.thumb.jpg` : `${pageId}.pdf`,
     widthPx: thumbnail?.widthPx ?? 0,
     heightPx: thumbnail?.heightPx ?? 0,
     bytes: file.bytes,
     pdf: { name: maskCardNumbers(file.name), pageCount },
-    ...unread(draft.kind),
   };
 }
 
@@ -59,9 +54,9 @@ export async function storePdf(
   const page = {
     ...describePdf({ ...incoming, file }, found.pageCount, thumbnail),
     // A phone cannot read a PDF, so sending does not wait for a reading.
-    ...(!pdfs.open && { failedReadings: MOST_FAILED_READINGS }),
+    ...unread(draft.kind, pdfs.open ? 0 : MOST_FAILED_READINGS),
   };
-  const contents = { [page.thumbnailUri]: thumbnail ?? file, [page.localUri]: file };
+  const contents = { [page.thumbnailName]: thumbnail ?? file, [page.fileName]: file };
   try {
     const stored = await captures.writeWithFiles(contents, (all) => {
       const capture = all.get(draft.id) ?? startDraft();

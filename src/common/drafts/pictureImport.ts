@@ -1,8 +1,8 @@
 import type { Picture, Platform } from '../interfaces/platform';
-import type { Capture, Page } from '../model/capture';
+import type { Capture, Draft, DraftRef } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
-import { holdsPdf, unread } from '../model/page';
+import { holdsPdf, unread, type PicturePage } from '../model/page';
 import { WHOLE } from '../scan/geometry';
 import { isLongPicture, PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import type { CaptureStore } from '../storage/captureStore';
@@ -20,7 +20,7 @@ export type PageProblem =
   | { code: 'leftOut'; count: number };
 
 interface IncomingPicture {
-  draft: Pick<Capture, 'id' | 'kind'>;
+  draft: DraftRef;
   pageId: string;
   picture: Picture;
   /** The id of the page that it is a retake of. */
@@ -32,7 +32,7 @@ interface IncomingPicture {
 
 export interface StoredPicture {
   picture: Picture;
-  plain: Page;
+  plain: PicturePage;
   /** Its parts were stored in the plain page's place. */
   isSplit?: boolean;
 }
@@ -50,7 +50,7 @@ export function storePicture(
 
   async function write(made: NewPages): Promise<PageProblem[] | undefined> {
     // The limit is checked again here, since the pages of a draft being loaded were not counted.
-    const place = (it: Capture): Capture | undefined =>
+    const place = (it: Draft): Draft | undefined =>
       replaces ? retakePage(it, replaces, made.pages) : appendPages(it, made.pages);
     const stored = await captures
       .writeWithFiles(made.files, (all) => ifDraft(all.get(draft.id) ?? startDraft(), place))
@@ -82,7 +82,7 @@ export function storePicture(
     if (!scan) return (await write({ ...made, pages: [plain] })) ?? { picture, plain };
     const parts = scanner.pagesOf(draft, scan, plain);
     encoded.thumbnail.release();
-    if (scan.changed && !plain.original) parts.files[plain.localUri] = encoded.page;
+    if (scan.changed && !plain.original) parts.files[plain.fileName] = encoded.page;
     else encoded.page.release();
     return (await write(parts)) ?? { picture, plain, isSplit: true };
   }

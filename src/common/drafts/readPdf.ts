@@ -41,7 +41,7 @@ export async function readPdf(
 ): Promise<RecognizedPage[] | ReadFailure> {
   if (!pdfs) return 'notNow';
   if (!pdfs.open) return 'pageFailed';
-  const file = await files.open(page.localUri);
+  const file = await files.open(page.fileName);
   if (!file) return 'pageMissing';
   const pdf = await pdfs.open(file).finally(file.release);
   if (!pdf) return 'engineFailed';

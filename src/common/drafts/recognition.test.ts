@@ -106,7 +106,7 @@ test('a page that cannot be read goes after three tries, flagged for the office'
   await finish(null);
   await drafts.save(id, filled);
   for (const tries of [1, 2]) {
-    await rig.until(() => expect(rig.item(id).pages[0].failedReadings).toBe(tries));
+    await rig.until(() => expect(rig.item(id).pages[0].cardCheck.failedReadings).toBe(tries));
     await rig.until(() => expect(rig.app.recognition.running.getState()).toEqual([]));
     expect(rig.proxy.count(PAGE)).toBe(0);
     rig.clock.advance(10 * SECOND);
@@ -201,7 +201,7 @@ describe('an engine that must be downloaded', () => {
     rig.device.setConnection('wifi');
     await rig.pauses('unreachable');
     await waitLong(rig);
-    expect(rig.item(id).pages[0].failedReadings).toBeUndefined();
+    expect(rig.item(id).pages[0].cardCheck.failedReadings).toBe(0);
 
     download.mockResolvedValue(undefined);
     mend();
@@ -218,6 +218,6 @@ describe('an engine that must be downloaded', () => {
     await rig.reaches(await rig.save(), 'sent');
     await waitLong(rig);
     expect(rig.item(id)).toMatchObject({ state: 'queued', attemptCount: 0 });
-    expect(rig.item(id).pages[0].failedReadings).toBeUndefined();
+    expect(rig.item(id).pages[0].cardCheck.failedReadings).toBe(0);
   });
 });

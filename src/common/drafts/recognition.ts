@@ -4,23 +4,19 @@ import type { Cancel, Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { removePageText, writePageText } from '../storage/pageTexts';
-import { runAtOnce } from '../utils/pausable';
 import { KINDS } from '../model/kinds';
-import { withPage, type Capture } from '../model/capture';
+import type { Capture } from '../model/capture';
 import {
-  dropSpentOriginals,
+  dropSpentOriginal,
+  holdsUpSending,
   isUnchecked,
+  mapPages,
   MOST_FAILED_READINGS,
-  pagesAwaitingCheck,
   type Page,
-  type PageCorners,
-  type PageText,
 } from '../model/page';
-import { checkSheets } from './checkSheets';
+import { checkPage } from './checkPage';
 import { createPageReader, type SendingPause } from './pageReader';
 import type { Pages } from './pages';
-import { runWithPauses } from './runWithPauses';
 import { suggestFields, type Texts, wantsSuggestions } from './suggestFields';
 
 export interface Recognition {
@@ -42,10 +38,9 @@ export interface Recognition {
 type Task = 'findText' | 'suggest';
 
 function pagesToRead(capture: Capture | undefined): Page[] {
-  if (capture?.state === 'queued') return pagesAwaitingCheck(capture);
+  if (capture?.state === 'queued') return capture.pages.filter(holdsUpSending);
   if (capture?.state !== 'draft') return [];
-  const all = wantsSuggestions(capture);
-  return capture.pages.filter((page) => all || isUnchecked(capture.kind, page));
+  return wantsSuggestions(capture) ? capture.pages : capture.pages.filter(isUnchecked);
 }
 
 export function createRecognition(
@@ -63,57 +58,21 @@ export function createRecognition(
   /** One draft's text, so that one new page does not cost reading them all. */
   let cache: { id: string; texts: Texts } | undefined;
   let stopped = false;
-  const isStopped = (): boolean => stopped;
-
-  /** A page goes without its words rather than not at all. */
-  async function storeWords(id: string, page: Page, words: PageText): Promise<void> {
-    const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
-    if (words.lines.length === 0 || !isKept()) return;
-    try {
-      await writePageText(platform.records, page, words);
-      if (!isKept()) await removePageText(platform.records, page);
-    } catch (error) {
-      platform.log.error('page text not stored', error, { pageId: page.id });
-    }
-  }
-
-  async function storeFinding(id: string, page: Page, cardBoxes: PageCorners[]): Promise<void> {
-    const showsCard = cardBoxes.length > 0;
-    await captures.update(id, (capture) => {
-      const stored = capture.pages.find((other) => other.id === page.id);
-      if (!stored || !isUnchecked(capture.kind, stored) || capture.state === 'sent')
-        return undefined;
-      return withPage(capture, page.id, {
-        cardCheck: showsCard ? 'found' : 'clear',
-        cardBoxes: showsCard && !page.pdf ? cardBoxes : undefined,
-        awaitsSuggestions: wantsSuggestions(capture) || undefined,
-        failedReadings: undefined,
-      });
-    });
-  }
-
-  async function check(id: string, page: Page, sheets: RecognizedPage[]): Promise<void> {
-    const steps = checkSheets(page, sheets);
-    // Android fires no timer once the app is left, so a pause could keep a saved photo from going.
-    const isUrgent = captures.get(id)?.state === 'queued' && !page.pdf;
-    const found = isUrgent ? runAtOnce(steps) : await runWithPauses(platform.clock, steps);
-    if (stopped) return;
-    await storeWords(id, page, found.words);
-    await storeFinding(id, page, found.cardBoxes);
-  }
+  const context = { platform, captures, session, isStopped: () => stopped };
 
   /** A failed reading counts only if the document could otherwise have been sent. */
   async function countFailures(id: string, failures: Map<string, number>): Promise<void> {
     if (captures.get(id)?.state !== 'queued' || sending.state.getState().pause) return;
     if (!(await sending.isServerReachable()) || stopped) return;
-    const counted = (page: Page): Page => {
-      const more = failures.get(page.id);
-      return more ? { ...page, failedReadings: (page.failedReadings ?? 0) + more } : page;
+    const count = (page: Page): Page => {
+      if (page.cardCheck?.result !== 'pending') return page;
+      const failedReadings = page.cardCheck.failedReadings + (failures.get(page.id) ?? 0);
+      return { ...page, cardCheck: { result: 'pending', failedReadings } };
     };
     await captures.update(id, (capture) => {
-      const after = { ...capture, pages: capture.pages.map(counted) };
+      const after = mapPages(capture, count);
       // Paper that goes unread goes uncut.
-      return after.state === 'draft' ? after : { ...after, pages: dropSpentOriginals(after) };
+      return after.state === 'draft' ? after : mapPages(after, dropSpentOriginal);
     });
   }
 
@@ -123,10 +82,10 @@ export function createRecognition(
     read: Page,
     sheets: RecognizedPage[],
   ): Promise<RecognizedPage[] | undefined> {
-    if (!read.unfinished) return check(id, read, sheets).then(() => sheets);
+    if (!read.unfinished) return checkPage(context, id, read, sheets).then(() => sheets);
     const finished = await pages.finish(id, read, sheets[0]!);
     if (!finished || stopped) return undefined;
-    return check(id, finished.page, [finished.text]).then(() => [finished.text]);
+    return checkPage(context, id, finished.page, [finished.text]).then(() => [finished.text]);
   }
 
   async function readAll(id: string, task: Task): Promise<void> {
@@ -160,8 +119,7 @@ export function createRecognition(
           texts.set(page.id, sheets);
         }
       }
-      if (task === 'suggest' && untried().length === 0)
-        await suggestFields({ platform, captures, session, isStopped }, id, texts);
+      if (task === 'suggest' && untried().length === 0) await suggestFields(context, id, texts);
     }
     cacheTexts(id, texts);
     if (failures.size > 0) await countFailures(id, failures);
@@ -173,7 +131,7 @@ export function createRecognition(
     if (draft?.state === 'draft' && KINDS[draft.kind].reads) {
       // Text with a card number is held only until its suggestions are made.
       const isKept = (page: Page): boolean =>
-        page.cardCheck === 'clear' || (!isUnchecked(draft.kind, page) && !!page.awaitsSuggestions);
+        page.cardCheck?.result === 'clear' || (!isUnchecked(page) && !!page.awaitsSuggestions);
       const keptIds = draft.pages.filter(isKept).map((page) => page.id);
       cache = { id, texts: new Map(Array.from(texts).filter(([it]) => keptIds.includes(it))) };
     } else if (cache?.id === id) cache = undefined;

@@ -3,7 +3,7 @@ import type { RecognizedPage } from '../interfaces/recognizedText';
 import { belongsTo, type Capture } from '../model/capture';
 import { docTypeOf } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
-import { continuedPages, type Page } from '../model/page';
+import { continuedPages, mapPages, type Page } from '../model/page';
 import type { Lists } from '../model/validation';
 import type { PaperPage } from '../reading/types';
 import type { Session } from '../session/session';
@@ -17,7 +17,7 @@ import { withSuggestions } from './suggestions';
 /** By page id. A photo is one sheet, and a PDF has one for each of its pages. */
 export type Texts = Map<string, RecognizedPage[]>;
 
-interface Parts {
+export interface ReadingContext {
   platform: Platform;
   captures: CaptureStore;
   session: Session;
@@ -25,8 +25,9 @@ interface Parts {
 }
 
 export function wantsSuggestions({ kind, state, pages }: Capture): boolean {
-  const isNew = (page: Page): boolean => page.awaitsSuggestions ?? page.cardCheck === 'pending';
-  return KINDS[kind].reads !== null && state === 'draft' && pages.some(isNew);
+  return (
+    KINDS[kind].reads !== null && state === 'draft' && pages.some((it) => it.awaitsSuggestions)
+  );
 }
 
 function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
@@ -40,8 +41,12 @@ function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
 }
 
 /** Fills in a draft from its pages' text. It reads outside the write, so keystrokes are stored meanwhile. */
-export async function suggestFields(parts: Parts, id: string, texts: Texts): Promise<void> {
-  const { platform, captures, session, isStopped } = parts;
+export async function suggestFields(
+  context: ReadingContext,
+  id: string,
+  texts: Texts,
+): Promise<void> {
+  const { platform, captures, session, isStopped } = context;
   const owner = captures.get(id);
   if (!owner || !wantsSuggestions(owner) || texts.size === 0) return;
   const [{ readPaperWithPauses }, lists, learned] = await Promise.all([
@@ -58,19 +63,19 @@ export async function suggestFields(parts: Parts, id: string, texts: Texts): Pro
   const fields = docTypeOf(account, kind)?.fields ?? [];
   const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
   const vendors = list === undefined ? undefined : lists[list];
-  const context = { locale: platform.device.locale(), today, vendors };
-  const reading = await runWithPauses(platform.clock, readPaperWithPauses(kind, read, context));
+  const hints = { locale: platform.device.locale(), today, vendors };
+  const reading = await runWithPauses(platform.clock, readPaperWithPauses(kind, read, hints));
   if (isStopped()) return;
   const lacksPage = (draft: Capture): boolean =>
     pages.some((page) => !draft.pages.some((other) => other.id === page.id));
   const stored = await captures.update(id, (draft) => {
-    if (!wantsSuggestions(draft) || lacksPage(draft)) return undefined;
-    const taken = draft.pages.map((page) =>
+    if (draft.state !== 'draft' || !wantsSuggestions(draft) || lacksPage(draft)) return undefined;
+    const taken = mapPages(draft, (page) =>
       texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
     );
     const form = { fields, lists, learned, today };
-    return withSuggestions({ ...draft, pages: taken }, reading, form);
+    return withSuggestions(taken, reading, form);
   });
   const latest = captures.get(id);
-  if (!stored && latest && lacksPage(latest)) await suggestFields(parts, id, texts);
+  if (!stored && latest && lacksPage(latest)) await suggestFields(context, id, texts);
 }

@@ -1,9 +1,10 @@
 import type { PaperReading } from '../reading/types';
 import type { FieldDef, FieldValues } from '../model/docTypes';
-import type { Capture } from '../model/capture';
+import type { Draft } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { learnedValue, type LearnedName } from '../model/learnedNames';
 import { findLabelledEntries } from '../model/listValues';
+import { isUnchecked, mapPages } from '../model/page';
 import { validate, type Lists } from '../model/validation';
 import { findDifferences, rememberReading, writeRefund } from './differences';
 
@@ -14,7 +15,7 @@ export interface FormSetup {
   today: string;
 }
 
-function withoutSuggestions(draft: Capture): Capture {
+function withoutSuggestions(draft: Draft): Draft {
   const own = Object.entries(draft.fieldValues).filter(
     ([key]) => !draft.suggestedKeys.includes(key),
   );
@@ -31,10 +32,10 @@ function withoutSuggestions(draft: Capture): Capture {
 
 /** Replaces earlier suggestions, and nothing that the user typed, cleared or confirmed. */
 export function withSuggestions(
-  before: Capture,
+  before: Draft,
   { suggestions, credit, marks }: PaperReading,
   { fields, lists, learned, today }: FormSetup,
-): Capture {
+): Draft {
   const draft = withoutSuggestions(before);
   const { business, refundable, startsAsToday } = KINDS[draft.kind];
   const readValues: FieldValues = { ...suggestions, ...writeRefund(refundable && credit) };
@@ -63,14 +64,13 @@ export function withSuggestions(
 }
 
 /** Drops every suggestion, since any may stem from the removed page. The other pages are read again. */
-export function afterPageLeft(before: Capture): Capture {
+export function afterPageLeft(before: Draft): Draft {
   const earlier = rememberReading(before);
-  const isAllNew = before.pages.every((page) => page.cardCheck === 'pending');
+  const isAllNew = before.pages.every(isUnchecked);
   const draft = {
     ...before,
     earlierReading: earlier && isAllNew ? { ...earlier, differences: undefined } : earlier,
   };
   if (draft.suggestedKeys.length === 0 && !draft.readValues) return draft;
-  const pages = draft.pages.map((page) => ({ ...page, awaitsSuggestions: true }));
-  return { ...withoutSuggestions(draft), pages };
+  return mapPages(withoutSuggestions(draft), (page) => ({ ...page, awaitsSuggestions: true }));
 }

@@ -13,7 +13,10 @@ test.each([
 });
 
 test('a queued item says when it waits to be read', () => {
-  const capture = { state: 'queued', pages: [{ cardCheck: 'pending' }] };
+  const capture = {
+    state: 'queued',
+    pages: [{ cardCheck: { result: 'pending', failedReadings: 0 } }],
+  };
   expect(statusOf(capture, null, TODAY).label).toBe('Checking for card numbers');
 });
 
@@ -38,6 +41,6 @@ test('a failure says why, and what comes next', () => {
 });
 
 test('an item that the office has in an earlier version does not read as plainly sent', () => {
-  const status = statusOf({ state: 'sent', serverDocId: 'DOC-1', unsentVersion: {} }, null, TODAY);
+  const status = statusOf({ state: 'sent', serverDocId: 'DOC-1', lateEdits: {} }, null, TODAY);
   expect(status).toMatchObject({ tone: 'waiting', detail: expect.stringContaining('DOC-1') });
 });

@@ -41,12 +41,12 @@ function queuedLabel(capture: Capture, pause: Pause | null): string {
   return awaitsCardCheck(capture) ? words().checkingForCards : words().queued;
 }
 
-function draftDetail({ pages, doubt }: Capture): string {
+function draftDetail({ pages, mayHaveArrived }: Capture): string {
   const damaged = pages.findIndex((page) => page.damaged);
   const pdfName = pages[0]?.pdf?.name;
   if (damaged >= 0 && pdfName) return sendProblemText({ code: 'damagedPage', page: 1 }, pdfName);
   if (damaged >= 0) return words().damagedPage(damaged + 1);
-  return doubt ? words().draftInDoubt : words().draftDetail;
+  return mayHaveArrived ? words().draftInDoubt : words().draftDetail;
 }
 
 /** What sets a sent document apart from the usual, a sentence each. */
@@ -77,14 +77,13 @@ export function statusOf(capture: Capture, pause: Pause | null, today: string): 
       };
     }
     case 'failed': {
-      const why =
-        capture.lastError && sendProblemText(capture.lastError, capture.pages[0]?.pdf?.name);
+      const why = sendProblemText(capture.lastError, capture.pages[0]?.pdf?.name);
       const detail = [again, why, nextStep(capture, today)].filter(Boolean).join(' ');
       return { tone: 'failed', label: words().failed, detail };
     }
     case 'sent': {
-      const id = capture.serverDocId ?? '';
-      if (capture.unsentVersion) {
+      const id = capture.serverDocId;
+      if (capture.lateEdits) {
         return { tone: 'waiting', label: words().differs, detail: words().differsDetail(id) };
       }
       const detail = [id, ...remarksOn(capture)].join('\n');

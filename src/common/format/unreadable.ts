@@ -1,11 +1,11 @@
 import type { DocKind } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
-import type { Page } from '../model/page';
+import type { Flaw } from '../model/page';
 import { strings } from '../strings';
 
 export function unreadableWarning(
   kind: DocKind,
-  flaw: NonNullable<Page['unreadable']>,
+  flaw: Flaw,
   pageNumber: number,
 ): { title: string; body: string } {
   const { unreadable, unclearPhoto, advice } = strings().scanning;

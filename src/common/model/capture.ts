@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { contentSchema } from './content';
 import { docKindSchema, listEntrySchema } from './docTypes';
 import { earlierReadingSchema } from './earlierReading';
+import type { Exclusive } from './exclusive';
 import { letterheadSchema } from './learnedNames';
 import { fileNamesOfPage, pageSchema, type Page } from './page';
 import { sendProblemSchema } from './sendProblem';
@@ -40,63 +41,105 @@ const versionSchema = z.object({
 });
 export type Version = z.infer<typeof versionSchema>;
 
-export const captureSchema = z.object({
+/** Edits that came too late. A sent capture's own values and pages are the office's. */
+const lateEditsSchema = z.extend(versionSchema, {
+  /** What the office had when it was last asked. Release 1.0 did not keep that. */
+  basis: z.optional(contentSchema),
+});
+export type LateEdits = z.infer<typeof lateEditsSchema>;
+
+const inAnyState = {
   id: z.string(),
   serverId: z.string(),
   userId: z.string(),
   kind: docKindSchema,
-  /** `deleted` lasts until the server has cancelled the request id. */
-  state: z.enum(['draft', 'queued', 'sending', 'sent', 'failed', 'deleted']),
   clientRequestId: z.string(),
   createdAt: instant,
   updatedAt: instant,
   ...versionSchema.shape,
-  /** The setup under which it was last saved. */
-  routing: z.optional(routingSchema),
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
-  /** On a correction until it is saved: what the office has. */
-  correctionBasis: z.optional(contentSchema),
   /** The business's name and marks as they were read, under which Save learns a corrected name. */
   letterhead: z.optional(letterheadSchema),
-  earlierReading: z.optional(earlierReadingSchema),
   /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
   fingerprint: z.optional(z.string()),
-
-  /** Failed attempts since it was last saved, and how many retries the timer has started. */
+  /** The setup under which it was last saved, and the attempts that have failed since. */
+  routing: routingSchema,
   attemptCount: z.number(),
-  automaticRetries: z.number(),
-  lastError: z.optional(sendProblemSchema),
-  /** It failed for a reason that trying again will not mend. */
-  needsUser: z.optional(z.boolean()),
-  retryAt: z.optional(instant),
+  /** Once it has been sent, these two stay while it goes again to a server that has lost it. */
+  serverDocId: z.optional(z.string()),
+  lateEdits: z.optional(lateEditsSchema),
+};
+
+const whileUnsent = {
+  ...inAnyState,
   /** An attempt has begun, so the server may hold part of a page. */
   uploadBegun: z.optional(z.boolean()),
-  /** A create call began and its outcome is unknown; `edited` if it was reopened since. */
-  doubt: z.optional(z.enum(['unanswered', 'edited'])),
+  /** A create call began and its outcome is unknown. After an Edit, that was an earlier version. */
+  mayHaveArrived: z.optional(z.enum(['thisVersion', 'earlierVersion'])),
+};
 
-  /** The pages that the server is to release. */
-  deletedPageIds: z.optional(z.array(z.string())),
+/** `automaticRetries` counts those that the timer has started since Save. */
+const onItsWay = { ...whileUnsent, automaticRetries: z.number() };
 
-  /** Also on an unsent capture, while it is sent again to a server that has lost it. */
-  serverDocId: z.optional(z.string()),
-  /** When the phone learned of the arrival, by its own clock. Retention runs from it. */
-  sentAt: z.optional(instant),
-  /** When it arrived, by the server's clock. */
-  receivedAt: z.optional(instant),
-  /** Edits that came too late. A sent capture's own values and pages are the office's. */
-  unsentVersion: z.optional(versionSchema),
-  /** What the office had beside `unsentVersion`, while the capture is sent again and may be edited. */
-  unsentBasis: z.optional(contentSchema),
-  deletedTooLate: z.optional(z.boolean()),
-  /** The server lacks all or part of it, and the phone has no pages to send again. */
-  lost: z.optional(z.boolean()),
-  /** The user has dismissed Home's notice of that. */
-  lostSeen: z.optional(z.boolean()),
-});
-export type Capture = z.infer<typeof captureSchema>;
+/** The fields of each state. Only `transitions.ts` changes the state, or what qualifies it. */
+export const STATE_SCHEMAS = {
+  draft: z.object({
+    ...whileUnsent,
+    state: z.literal('draft'),
+    /** Absent if it has never been saved, so that the server cannot have heard of it. */
+    routing: z.optional(routingSchema),
+    /** On a correction: what the office has. */
+    correctionBasis: z.optional(contentSchema),
+    earlierReading: z.optional(earlierReadingSchema),
+  }),
+  queued: z.object({ ...onItsWay, state: z.literal('queued') }),
+  sending: z.object({ ...onItsWay, state: z.literal('sending') }),
+  failed: z.object({
+    ...onItsWay,
+    state: z.literal('failed'),
+    lastError: sendProblemSchema,
+    /** Trying again will not mend it. */
+    needsUser: z.boolean(),
+    retryAt: z.optional(instant),
+  }),
+  sent: z.object({
+    ...inAnyState,
+    state: z.literal('sent'),
+    serverDocId: z.string(),
+    /** When the phone learned of the arrival, by its own clock. Retention runs from it. */
+    sentAt: instant,
+    /** When it arrived, by the server's clock. Release 1.0 did not keep that. */
+    receivedAt: z.optional(instant),
+    deletedTooLate: z.optional(z.boolean()),
+    /** The server lacks some of it and the phone has no pages. Home says so until it is `seen`. */
+    lost: z.optional(z.enum(['unseen', 'seen'])),
+  }),
+  /** It lasts until the server has cancelled the request id and released these pages. */
+  deleted: z.object({
+    ...inAnyState,
+    state: z.literal('deleted'),
+    deletedPageIds: z.array(z.string()),
+  }),
+};
+
+const { draft, queued, sending, failed, sent, deleted } = STATE_SCHEMAS;
+export const captureSchema = z.discriminatedUnion('state', [
+  draft,
+  queued,
+  sending,
+  failed,
+  sent,
+  deleted,
+]);
+export type CaptureFields = z.infer<typeof captureSchema>;
+export type Capture = Exclusive<CaptureFields>;
 export type CaptureState = Capture['state'];
+export type Draft = Extract<Capture, { state: 'draft' }>;
+export type SentCapture = Extract<Capture, { state: 'sent' }>;
 
+/** A new draft's id comes from `platform.newId()`. It is stored with its first page. */
+export type DraftRef = Pick<Capture, 'id' | 'kind'>;
 export type Owner = Pick<Capture, 'serverId' | 'userId'>;
 
 export function belongsTo(item: Owner, owner: Owner | null): boolean {
@@ -110,23 +153,13 @@ export function versionOf(version: Version): Version {
   return { pages, fieldValues, suggestedKeys, touchedKeys, ...further };
 }
 
-export function fileNamesOf({ pages, unsentVersion }: Capture): string[] {
-  return [...pages, ...(unsentVersion?.pages ?? [])].flatMap(fileNamesOfPage);
+export function fileNamesOf({ pages, lateEdits }: Capture): string[] {
+  return [...pages, ...(lateEdits?.pages ?? [])].flatMap(fileNamesOfPage);
 }
 
 /** The stored pages' ids, then those of pages that are yet to be stored. */
 export function pageIdsOf(stored: readonly Page[] = [], pending: readonly string[] = []): string[] {
   return Array.from(new Set([...stored.map((page) => page.id), ...pending]));
-}
-
-export function withPage(capture: Capture, pageId: string, change: Partial<Page>): Capture {
-  const pages = capture.pages.map((page) => (page.id === pageId ? { ...page, ...change } : page));
-  return { ...capture, pages };
-}
-
-/** The index of the first page that shows a full card number, or -1. */
-export function pageWithCardNumber(capture: Capture): number {
-  return capture.pages.findIndex((page) => page.cardCheck === 'found');
 }
 
 /** A view of the store, not a copy: a new object after each write, to be read and not kept. */

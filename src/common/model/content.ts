@@ -16,7 +16,7 @@ interface Document extends Omit<Content, 'pageFiles'> {
 }
 
 export function describeContent({ fieldValues, refund, pages }: Document): Content {
-  return { fieldValues, refund, pageFiles: pages.map((page) => page.localUri) };
+  return { fieldValues, refund, pageFiles: pages.map((page) => page.fileName) };
 }
 
 export function findChangedKeys(before: FieldValues, after: FieldValues): string[] {

@@ -1,4 +1,11 @@
-import { versionOf, type Capture, type Owner, type Page, type Version } from './capture';
+import {
+  versionOf,
+  type Capture,
+  type Draft,
+  type Owner,
+  type Page,
+  type Version,
+} from './capture';
 import { addsNothingTo, describeContent } from './content';
 import type { DocKind, FieldValues } from './docTypes';
 import { newDraft } from './transitions';
@@ -20,7 +27,7 @@ export function versionWithoutPages({ fieldValues = {}, refund }: SentDocument):
 /** What a correction starts as: any edits that came too late, or else what the office has. */
 export function versionToCorrect(original: SentDocument, sent: Capture | undefined): Version {
   if (!sent) return versionWithoutPages(original);
-  const version = sent.unsentVersion ?? sent;
+  const version = sent.lateEdits ?? sent;
   if (!original.withoutPages) return version;
   const isLate = ({ id }: Page): boolean => !sent.pages.some((page) => page.id === id);
   return { ...version, pages: version.pages.filter(isLate) };
@@ -32,7 +39,7 @@ export function correctionOf(
   { version, sent }: Record<'version' | 'sent', Version>,
   newId: () => string,
   now: number,
-): Capture {
+): Draft {
   const { fieldValues, suggestedKeys, touchedKeys, pages } = version;
   const own = Object.keys(fieldValues).filter((key) => !suggestedKeys.includes(key));
   return {
@@ -47,7 +54,7 @@ export function correctionOf(
       ...page,
       id: newId(),
       uploadedRef: undefined,
-      awaitsSuggestions: false,
+      awaitsSuggestions: undefined,
     })),
   };
 }

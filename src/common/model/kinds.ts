@@ -31,8 +31,6 @@ export interface KindRules {
   } | null;
   /** Fields whose values come up again. A field listed for one kind offers them in every kind. */
   recentFields: readonly string[];
-  /** Storage format 1 checked these pages for card numbers, and left no mark on a clear one. */
-  checkedInFormat1?: true;
 }
 
 const JOB: SummaryField = { key: 'jobNumber', wording: 'job' };
@@ -57,7 +55,6 @@ export const KINDS: Readonly<Record<DocKind, KindRules>> = {
       warning: 'sameReceipt',
     },
     recentFields: ['jobNumber'],
-    checkedInFormat1: true,
   },
   ap_receiver: {
     paper: true,

@@ -1,5 +1,4 @@
-import type { Capture } from './capture';
-import { describeContent } from './content';
+import { versionOf, type Capture, type Version } from './capture';
 import { updateLateEdits } from './lateEdits';
 
 /** What the server says that it holds for a request id. */
@@ -11,6 +10,10 @@ export interface OfficeVersion {
   uploadedRefs: string[];
   contentDiffers?: boolean;
 }
+
+type KnownVersion = Version &
+  Pick<OfficeVersion, 'serverDocId' | 'receivedAt'> &
+  Pick<Capture, 'lateEdits'>;
 
 function filled(values: Capture['fieldValues']): [string, string][] {
   return Object.entries(values)
@@ -35,27 +38,20 @@ export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolea
   );
 }
 
-/** The capture with the office's values, time and pages. It has no pages unless it holds them all. */
-export function withOfficeVersion(capture: Capture, office: OfficeVersion): Capture {
-  const onPhone = [...capture.pages, ...(capture.unsentVersion?.pages ?? [])];
+/** The office's values, time and pages, to lay over a capture. It has no pages unless the phone holds them all. */
+export function adoptOfficeVersion(capture: Capture, office: OfficeVersion): KnownVersion {
+  const onPhone = [...capture.pages, ...(capture.lateEdits?.pages ?? [])];
   const pages = office.uploadedRefs.flatMap(
     (ref) => onPhone.find((page) => page.uploadedRef === ref) ?? [],
   );
   const known = {
-    ...capture,
+    ...versionOf(capture),
     serverDocId: office.serverDocId,
     receivedAt: new Date(office.receivedAt).toISOString(),
     fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,
     // The office does not know whether the user turned Refund off, or never touched it.
     ...(!sameSign(capture, office) && { refund: office.refund, refundSuggested: undefined }),
     pages: pages.length === office.uploadedRefs.length ? pages : [],
-    unsentBasis: undefined,
   };
-  const { state, receivedAt, unsentVersion: edits } = capture;
-  // Storage format 1 kept no time of arrival, and the user's values in place of the office's.
-  const basis = state === 'sent' && receivedAt ? describeContent(capture) : capture.unsentBasis;
-  // A record of format 1 holds the user's values, not the office's, until it learns `receivedAt`.
-  return edits && basis && capture.receivedAt
-    ? { ...known, unsentVersion: updateLateEdits(edits, basis, known) }
-    : known;
+  return { ...known, lateEdits: capture.lateEdits && updateLateEdits(capture.lateEdits, known) };
 }

@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import type { DocKind } from './docTypes';
+import type { Exclusive } from './exclusive';
 import { KINDS } from './kinds';
 
 /** Left, top, width and height, as fractions of the stored page. */
-const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+export const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 export type PageBox = z.infer<typeof boxSchema>;
 
 export const pageTextSchema = z.object({
@@ -17,20 +18,9 @@ const point = z.readonly(z.tuple([z.number(), z.number()]));
 const cornersSchema = z.readonly(z.tuple([point, point, point, point]));
 export type PageCorners = z.infer<typeof cornersSchema>;
 
-/** Storage format 2 held a card number's place as a level box. */
-const boxAsCornersSchema = z.pipe(
-  boxSchema,
-  z.transform(([left, top, width, height]): PageCorners => [
-    [left, top],
-    [left + width, top],
-    [left + width, top + height],
-    [left, top + height],
-  ]),
-);
-
 /** The whole photo that a page was cut from. The parts of split paper share one. */
 const originalSchema = z.object({
-  localUri: z.string(),
+  fileName: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
   /** Where it was last cropped. */
@@ -44,30 +34,40 @@ const originalSchema = z.object({
 });
 export type Original = z.infer<typeof originalSchema>;
 
-/** A page's capture and order are its place in `Capture.pages`. Once finished, its files never change. */
-export const pageSchema = z.object({
+const cardCheckSchema = z.discriminatedUnion('result', [
+  // A failed reading counts only while nothing else keeps the document from being sent.
+  z.object({ result: z.literal('pending'), failedReadings: z.number() }),
+  z.object({ result: z.literal('clear') }),
+  // `vouched`: the user says that it is no card. `boxes` are what to black out, and a PDF has none.
+  z.object({ result: z.enum(['found', 'vouched']), boxes: z.array(cornersSchema) }),
+]);
+export type CardCheck = Exclusive<z.infer<typeof cardCheckSchema>>;
+
+const flawSchema = z.enum(['blurred', 'shaken', 'dark']);
+export type Flaw = z.infer<typeof flawSchema>;
+
+const anyPageSchema = z.object({
   id: z.string(),
-  /** Names in the page files, never paths. */
-  localUri: z.string(),
-  thumbnailUri: z.string(),
+  /** Names among the page files. Once a page is finished, its files never change. */
+  fileName: z.string(),
+  thumbnailName: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
   bytes: z.number(),
   uploadedRef: z.optional(z.string()),
   /** Its file is missing or cut short, as after a power loss. */
   damaged: z.optional(z.boolean()),
-  /** On paper: yet to be read, showing no card number, showing one, or vouched for by the user. */
-  cardCheck: z.optional(z.enum(['pending', 'clear', 'found', 'vouched'])),
-  /** How often it could not be read while nothing else kept its document from being sent. */
-  failedReadings: z.optional(z.number()),
-  /** On a kind that is read for suggestions: its text is not yet in the draft's suggestions. */
+  /** On paper: whether it shows a card number. */
+  cardCheck: z.optional<z.ZodMiniType<CardCheck>>(cardCheckSchema),
+  /** Its text is not yet in the draft's suggestions. */
   awaitsSuggestions: z.optional(z.boolean()),
-  /** Where a card number was recognized, so that it can be blacked out. */
-  cardBoxes: z.optional(z.array(z.union([cornersSchema, boxAsCornersSchema]))),
-  /** Why nobody could read it. */
-  unreadable: z.optional(z.enum(['blurred', 'shaken', 'dark'])),
-  /** The user was told that it is unreadable, and chose to keep it. */
-  keptAnyway: z.optional(z.boolean()),
+});
+type AnyPage = z.infer<typeof anyPageSchema>;
+
+const picturePageSchema = z.extend(anyPageSchema, {
+  pdf: z.optional(z.never()),
+  /** Why nobody could read it, and whether the user was told so and chose to keep it. */
+  unreadable: z.optional(z.object({ flaw: flawSchema, keptAnyway: z.optional(z.boolean()) })),
   /** On the parts of split long paper: an id that they share, and the place from the top. */
   part: z.optional(z.object({ of: z.string(), index: z.number() })),
   /** Paper that stays uncut until its text has checked the crop. Its files change then. */
@@ -76,43 +76,60 @@ export const pageSchema = z.object({
   fingerprint: z.optional(z.string()),
   /** Kept until Save, or on an unfinished page until it is finished. */
   original: z.optional(originalSchema),
-  /** `localUri` is an imported PDF, which is its capture's only page. It has no count if locked. */
-  pdf: z.optional(z.object({ name: z.string(), pageCount: z.optional(z.number()) })),
 });
-export type Page = z.infer<typeof pageSchema>;
+export type PicturePage = z.infer<typeof picturePageSchema>;
+
+/** An imported PDF is its capture's only page. It has no count if it is locked. */
+const pdfPageSchema = z.extend(anyPageSchema, {
+  pdf: z.object({ name: z.string(), pageCount: z.optional(z.number()) }),
+});
+
+/** A page's capture and order are its place in `Capture.pages`. */
+export const pageSchema: z.ZodMiniType<Page> = z.union([picturePageSchema, pdfPageSchema]);
+export type Page = Exclusive<PicturePage | z.infer<typeof pdfPageSchema>>;
 
 /** After this many, the page is sent unchecked, and the office is told so. */
 export const MOST_FAILED_READINGS = 3;
 
 interface Document {
-  kind: DocKind;
   pages: readonly Page[];
 }
 
+export function mapPages<T extends Document>(document: T, change: (page: Page) => Page): T {
+  return { ...document, pages: document.pages.map(change) };
+}
+
+export function withPage<T extends Document>(document: T, id: string, marks: Partial<AnyPage>): T {
+  return mapPages(document, (page) => (page.id === id ? { ...page, ...marks } : page));
+}
+
 /** What a new page of this kind starts with. */
-export function unread(kind: DocKind): Pick<Page, 'cardCheck'> {
-  return KINDS[kind].paper ? { cardCheck: 'pending' } : {};
+export function unread(kind: DocKind, failedReadings = 0): Partial<AnyPage> {
+  if (!KINDS[kind].paper) return {};
+  return { cardCheck: { result: 'pending', failedReadings }, awaitsSuggestions: true };
 }
 
-export function isUnchecked(kind: DocKind, { cardCheck }: Page): boolean {
-  // Storage format 1 left no mark on a receipt that was read, and never read other paper.
-  return cardCheck ? cardCheck === 'pending' : KINDS[kind].paper && !KINDS[kind].checkedInFormat1;
+export function isUnchecked({ cardCheck }: Page): boolean {
+  return cardCheck?.result === 'pending';
 }
 
-/** The pages for whose reading the upload waits. */
-export function pagesAwaitingCheck({ kind, pages }: Document): Page[] {
-  return pages.filter(
-    (page) => isUnchecked(kind, page) && (page.failedReadings ?? 0) < MOST_FAILED_READINGS,
-  );
+/** Whether the upload waits for this page to be read. */
+export function holdsUpSending({ cardCheck }: Page): boolean {
+  return cardCheck?.result === 'pending' && cardCheck.failedReadings < MOST_FAILED_READINGS;
 }
 
-export function awaitsCardCheck(document: Document): boolean {
-  return pagesAwaitingCheck(document).length > 0;
+export function awaitsCardCheck({ pages }: Document): boolean {
+  return pages.some(holdsUpSending);
+}
+
+/** The index of the first page that shows a full card number, or -1. */
+export function pageWithCardNumber({ pages }: Document): number {
+  return pages.findIndex((page) => page.cardCheck?.result === 'found');
 }
 
 /** The numbers, from 1, of the pages that nobody has checked for a card number. */
-export function uncheckedPages({ kind, pages }: Document): number[] {
-  return pages.flatMap((page, at) => (isUnchecked(kind, page) ? at + 1 : []));
+export function uncheckedPages(pages: readonly Page[]): number[] {
+  return pages.flatMap((page, at) => (isUnchecked(page) ? at + 1 : []));
 }
 
 /** The numbers, from 1, of the pages that could not be read when they were taken. */
@@ -122,7 +139,7 @@ export function unreadablePages(pages: readonly Page[]): number[] {
 
 /** The index of the first unreadable page that the user has not chosen to keep, or -1. */
 export function pageToAskAbout(pages: readonly Page[]): number {
-  return pages.findIndex((page) => page.unreadable && !page.keptAnyway);
+  return pages.findIndex(({ unreadable }) => unreadable && !unreadable.keptAnyway);
 }
 
 /** The numbers, from 1, of the parts of split paper that still follow the part above them. */
@@ -142,23 +159,16 @@ export function holdsPdf(pages: readonly Page[] = []): boolean {
   return pages.some((page) => page.pdf);
 }
 
-export function fileNamesOfPage({ localUri, thumbnailUri, original }: Page): string[] {
-  return original ? [localUri, thumbnailUri, original.localUri] : [localUri, thumbnailUri];
+export function fileNamesOfPage({ fileName, thumbnailName, original }: Page): string[] {
+  return original ? [fileName, thumbnailName, original.fileName] : [fileName, thumbnailName];
 }
 
 /** Settles a page as it is. Storing it removes the original's file. */
-export function dropOriginal({
-  original: _original,
-  unfinished: _unfinished,
-  ...page
-}: Page): Page {
+export function dropOriginal({ original, unfinished, ...page }: Page): Page {
   return page;
 }
 
-/** For saved pages. Paper that the upload waits for can still be finished. */
-export function dropSpentOriginals(document: Document): Page[] {
-  const awaited = pagesAwaitingCheck(document);
-  return document.pages.map((it) =>
-    it.unfinished && awaited.includes(it) ? it : dropOriginal(it),
-  );
+/** For a saved page. Paper that the upload waits for can still be finished. */
+export function dropSpentOriginal(page: Page): Page {
+  return page.unfinished && holdsUpSending(page) ? page : dropOriginal(page);
 }

@@ -1,6 +1,10 @@
+import { captureSchema } from './capture';
 import {
+  applyServerStatus,
+  beginCreate,
   fail,
   markDeleted,
+  markLossSeen,
   markSent,
   newDraft,
   putBack,
@@ -45,9 +49,33 @@ test.each([
   ['deleted', { markSent: 'sent' }],
 ])('the ways out of %s keep the request id', (state, expected) => {
   const results = Object.entries(moves).flatMap(([name, move]) => {
-    const after = move({ ...draft, state, pages: [{ id: 'p' }] });
+    const after = move({ ...draft, routing, state, pages: [{ id: 'p' }] });
     return after ? [[name, after]] : [];
   });
   expect(Object.fromEntries(results.map(([name, after]) => [name, after.state]))).toEqual(expected);
   expect(results.filter(([, after]) => after.clientRequestId !== 'r')).toEqual([]);
+});
+
+test('whatever path leads to a state, a capture has that state’s fields and no others', () => {
+  const changes = [
+    ...Object.values(moves),
+    beginCreate,
+    markLossSeen,
+    (it) => markSent(it, { ...office, fieldValues: { a: '1' }, contentDiffers: true }, 0),
+    (it) => markSent(it, { ...office, uploadedRefs: ['ref'] }, 0),
+    (it) => it.state === 'sent' && applyServerStatus(it, { state: 'unknown' }),
+  ];
+  const sizes = { widthPx: 1, heightPx: 1, bytes: 1 };
+  const pages = [{ id: 'p', fileName: 'p', thumbnailName: 't', uploadedRef: 'ref', ...sizes }];
+  const correctionBasis = { fieldValues: {}, pageFiles: [] };
+  const reached = new Set([JSON.stringify({ ...draft, pages, correctionBasis })]);
+  for (const text of reached) {
+    const capture = JSON.parse(text);
+    if (capture.attemptCount > 1) continue;
+    for (const after of changes.map((change) => change(capture)).filter(Boolean)) {
+      expect(captureSchema.parse(after)).toEqual(after);
+      reached.add(JSON.stringify(captureSchema.parse(after)));
+    }
+  }
+  expect(new Set([...reached].map((text) => JSON.parse(text).state)).size).toBe(6);
 });

@@ -101,9 +101,7 @@ export function startAttempt(
   }
 
   async function run(): Promise<void> {
-    const begin = (capture: Capture): Capture | undefined =>
-      startSending({ ...capture, uploadBegun: true });
-    if (!(await captures.update(id, begin))) return;
+    if (!(await captures.update(id, startSending))) return;
     try {
       const reply = await sendCapture({
         id,

@@ -1,23 +1,13 @@
 import type { Api } from '../api/client';
 import { MAX_STATUS_IDS, type RequestStatus } from '../api/protocol';
 import type { Capture } from '../model/capture';
-import { withOfficeVersion } from '../model/officeVersion';
-import { markSent, sendAgain } from '../model/transitions';
+import { applyServerStatus, markSent } from '../model/transitions';
 import type { OutboxContext } from './context';
 import { applyRetention } from './retention';
 
 /** Whether the server may have it, while the sender is not about to find out. */
-export function awaitsAnswer({ state, doubt }: Capture): boolean {
-  return doubt !== undefined && (state === 'draft' || state === 'failed');
-}
-
-/** What the server's answer changes about a capture that shows as sent. */
-function sentAfter(sent: Capture, { state, document, damagedRefs }: RequestStatus): Capture {
-  const known = document ? withOfficeVersion(sent, document) : sent;
-  if (state === 'stored') return { ...known, lost: undefined, lostSeen: undefined };
-  return (
-    sendAgain(known, state === 'damaged' ? damagedRefs : undefined) ?? { ...known, lost: true }
-  );
+export function awaitsAnswer({ state, mayHaveArrived }: Capture): boolean {
+  return mayHaveArrived !== undefined && (state === 'draft' || state === 'failed');
 }
 
 interface Options {
@@ -45,7 +35,7 @@ export async function compareWithServer(
     }
     // The answer is out of date if the capture was sent again after the request left.
     if (latest.state !== 'sent' || latest.sentAt !== before.sentAt) return undefined;
-    const after = sentAfter(latest, status);
+    const after = applyServerStatus(latest, status);
     return JSON.stringify(after) === JSON.stringify(latest) ? undefined : after;
   }
 

@@ -69,11 +69,11 @@ describe('edits that came too late, once a later version has reached the office'
 
   test('are not offered against it', async () => {
     const sent = await savedAgainWith({ jobNumber: '3000' });
-    expect([sent.fieldValues, sent.unsentVersion]).toEqual([{ jobNumber: '3000' }, undefined]);
+    expect([sent.fieldValues, sent.lateEdits]).toEqual([{ jobNumber: '3000' }, undefined]);
   });
 
   test('stay where it left the field alone, and undo none of it', async () => {
     const sent = await savedAgainWith({ note: 'north wall' });
-    expect(sent.unsentVersion.fieldValues).toEqual({ jobNumber: '2000', note: 'north wall' });
+    expect(sent.lateEdits.fieldValues).toEqual({ jobNumber: '2000', note: 'north wall' });
   });
 });

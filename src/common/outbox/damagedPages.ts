@@ -6,7 +6,7 @@ import type { CaptureStore } from '../storage/captureStore';
 /** The pages yet to go whose files are missing or cut short, as a power loss can leave them. */
 export async function damagedPageIds(files: Files, { pages }: Capture): Promise<string[]> {
   const toGo = pages.filter((page) => !page.uploadedRef);
-  const sizes = await Promise.all(toGo.map((page) => files.size(page.localUri)));
+  const sizes = await Promise.all(toGo.map((page) => files.size(page.fileName)));
   return toGo.filter((page, at) => (sizes[at] ?? 0) < page.bytes).map(({ id }) => id);
 }
 

@@ -6,7 +6,14 @@ import {
   versionWithoutPages,
   type SentDocument,
 } from '../model/correction';
-import { dismissLateEdits, markDeleted, reopen, retry } from '../model/transitions';
+import {
+  dismissLateEdits,
+  isUnsent,
+  markDeleted,
+  markLossSeen,
+  reopen,
+  retry,
+} from '../model/transitions';
 import type { Observable } from '../utils/observable';
 import type { Cancel } from '../interfaces/platform';
 import type { SessionState } from '../session/sessionState';
@@ -50,15 +57,15 @@ export interface Outbox {
   keepDraftOpen(id: string): Cancel;
   /** Removes the unchanged corrections that were open when the app was killed. It never rejects. */
   dropUnchangedCorrections(): Promise<void>;
-  /** For a sent item with an `unsentVersion`: accepts the version that the office has. */
+  /** For a sent item with `lateEdits`: accepts the version that the office has. */
   dismissDifference(id: string): Promise<void>;
   /** Takes these lost documents off Home. */
   dismissLoss(ids: string[]): Promise<void>;
-  /** Moves a sent item's `unsentVersion` to a new draft that corrects it, and resolves with its id. */
+  /** Moves a sent item's `lateEdits` to a new draft that corrects it, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
   /**
    * Starts a draft that corrects a sent document, with its values and the pages still kept, or with
-   * its `unsentVersion`. If a correction is unsent already it resolves with that one, which may no
+   * its `lateEdits`. If a correction is unsent already it resolves with that one, which may no
    * longer be a draft.
    */
   startCorrection(original: SentDocument): Promise<Capture | undefined>;
@@ -81,7 +88,7 @@ export function createOutbox(context: OutboxContext): Outbox {
 
   function ownUnsent(): Capture[] {
     const own = ownCaptures(captures.state.getState().all, session.state.getState().account);
-    return own.filter(({ state }) => state !== 'sent');
+    return own.filter(isUnsent);
   }
 
   function updateOwn(id: string, change: Change): Promise<Capture | undefined> {
@@ -113,7 +120,7 @@ export function createOutbox(context: OutboxContext): Outbox {
       const sent = latest ?? versionWithoutPages(original);
       return [
         correctionOf(latest ?? { ...account, ...original }, { version, sent }, newId, clock.now()),
-        latest?.unsentVersion && dismissLateEdits(latest),
+        latest && dismissLateEdits(latest),
       ];
     });
     return correction ?? unsent;
@@ -198,7 +205,7 @@ export function createOutbox(context: OutboxContext): Outbox {
         return 'unavailable';
       }
       return sender.withSendingStopped([id], async () => {
-        if (capture.doubt) await checks.checkBeforeEdit(capture);
+        if (capture.mayHaveArrived) await checks.checkBeforeEdit(capture);
         if (await updateOwn(id, reopen)) return 'done';
         return captures.get(id)?.state === 'sent' ? 'alreadySent' : 'unavailable';
       });
@@ -224,14 +231,13 @@ export function createOutbox(context: OutboxContext): Outbox {
         ids
           .map((id) => all.get(id))
           .filter(isOwn)
-          .filter(({ lost }) => lost)
-          .map((item) => ({ ...item, lostSeen: true })),
+          .map(markLossSeen),
       );
     },
 
     async draftCorrection(id) {
       const sent = captures.get(id);
-      if (!isOwn(sent) || !sent.unsentVersion || !sent.serverDocId) return undefined;
+      if (!isOwn(sent) || !sent.lateEdits || !sent.serverDocId) return undefined;
       return (await startCorrection({ serverDocId: sent.serverDocId, kind: sent.kind }))?.id;
     },
   };

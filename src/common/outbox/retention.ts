@@ -6,8 +6,8 @@ const DAY_MS = 24 * 60 * 60_000;
 const PAGES_KEPT_MS = 7 * DAY_MS;
 
 /** Edits that await review, and a loss that the user has not seen, stay for as long as it takes. */
-function isDue({ sentAt, unsentVersion, lost, lostSeen }: Capture, sentBy: number): boolean {
-  if (!sentAt || unsentVersion || (lost && !lostSeen)) return false;
+function isDue({ sentAt, lateEdits, lost }: Capture, sentBy: number): boolean {
+  if (!sentAt || lateEdits || lost === 'unseen') return false;
   return Date.parse(sentAt) <= sentBy;
 }
 

@@ -1,6 +1,6 @@
 import { ApiError, failedWith } from '../api/failure';
 import type { DocumentReply } from '../api/protocol';
-import type { Page } from '../model/capture';
+import { beginCreate, undoCreate } from '../model/transitions';
 import { damagedPageIds } from './damagedPages';
 import { readPageTexts } from '../storage/pageTexts';
 import { submissionOf } from './submission';
@@ -40,24 +40,15 @@ async function createDocument(sending: Sending): Promise<DocumentReply> {
   const before = requireStillSending(sending);
   const submission = submissionOf(before, await readPageTexts(records, before.pages));
   if (!submission) throw new UnsendableError({ code: 'unexpected' });
-  const begun = await captures.update(id, (capture) =>
-    capture.state === 'sending' ? { ...capture, doubt: before.doubt ?? 'unanswered' } : undefined,
-  );
   // It was deleted while the write waited its turn.
-  if (!begun) throw new ApiError({ kind: 'cancelled' });
+  if (!(await captures.update(id, beginCreate))) throw new ApiError({ kind: 'cancelled' });
   try {
     return await api.createDocument(submission, signal);
   } catch (error) {
     if (failedWith(error, 'unknownRefs', 'invalidFields', 'kindDisabled', 'unlicensed')) {
       // The server answers a repeat before these checks, so this call made nothing.
-      const lost = error.failure.kind === 'unknownRefs' ? error.failure.refs : [];
-      const forget = (page: Page): Page =>
-        lost.includes(page.uploadedRef ?? '') ? { ...page, uploadedRef: undefined } : page;
-      await captures.update(id, (capture) => ({
-        ...capture,
-        doubt: before.doubt,
-        pages: capture.pages.map(forget),
-      }));
+      const dropped = error.failure.kind === 'unknownRefs' ? error.failure.refs : [];
+      await captures.update(id, (capture) => undoCreate(capture, before, dropped));
     }
     throw error;
   }

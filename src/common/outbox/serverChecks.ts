@@ -93,7 +93,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
         // Oldest first, so that a lost original is queued no later than its correction.
         .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
       const arrived = await compareWithServer(context, api, asked, { signal, mayChange: isClosed });
-      const edited = arrived.some(({ unsentVersion }) => unsentVersion);
+      const edited = arrived.some(({ lateEdits }) => lateEdits);
       announce(arrived, edited ? 'editedTooLate' : 'arrivedAfterAll');
     } catch (error) {
       scopes.forEach((scope) => due.add(scope));
@@ -180,7 +180,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
       openDrafts.add(open);
       return () => {
         openDrafts.delete(open);
-        if (captures.get(id)?.doubt) void check('inDoubt');
+        if (captures.get(id)?.mayHaveArrived) void check('inDoubt');
       };
     },
   };

@@ -46,7 +46,7 @@ export function submissionOf(
     capturedAt: capture.createdAt,
     suggestedKeys: [...capture.suggestedKeys, ...(capture.refundSuggested ? ['refund'] : [])],
     refund: capture.refund || undefined,
-    uncheckedPages: uncheckedPages(capture),
+    uncheckedPages: uncheckedPages(capture.pages),
     unreadablePages: unlessEmpty(unreadablePages(capture.pages)),
     continuedPages: unlessEmpty(continuedPages(capture.pages)),
     pageTexts: pageTexts.some(({ lines }) => lines.length > 0) ? withinLimit(pageTexts) : undefined,

@@ -1,6 +1,7 @@
 import type { Api } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
-import { pageWithCardNumber, withPage, type Capture, type Page } from '../model/capture';
+import type { Capture } from '../model/capture';
+import { pageWithCardNumber, withPage, type Page } from '../model/page';
 import type { Files, Records } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { FULL_BYTES, type Leave } from './byteWindow';

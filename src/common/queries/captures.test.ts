@@ -12,7 +12,7 @@ const ITEMS = [
   sent('today', 0),
   sent('old', 29),
   sent('expired', 31),
-  sent('differs', 3, { unsentVersion: {} }),
+  sent('differs', 3, { lateEdits: {} }),
   item('draft', 'draft'),
   item('second', 'queued'),
   item('first', 'queued', { createdAt: daysAgo(2) }),

@@ -38,7 +38,7 @@ export const countCaptures = oncePerWrite((all, owner): Counts => {
     if (capture.state === 'deleted') return;
     const own = belongsTo(capture, owner);
     if (capture.state === 'sent') {
-      if (own && capture.unsentVersion) totals.differing++;
+      if (own && capture.lateEdits) totals.differing++;
     } else if (own) {
       counts[capture.state]++;
       totals.unsent++;
@@ -87,13 +87,13 @@ export function arrivedToday(capture: Capture, today: string): boolean {
   );
 }
 
-export function awaitsReview({ state, unsentVersion }: Capture): boolean {
-  return state === 'sent' && unsentVersion !== undefined;
+export function awaitsReview({ state, lateEdits }: Capture): boolean {
+  return state === 'sent' && lateEdits !== undefined;
 }
 
 /** The user reviews their own version, so the Outbox shows that one. */
 export function asInOutbox(capture: Capture): Capture {
-  return awaitsReview(capture) ? { ...capture, ...capture.unsentVersion } : capture;
+  return awaitsReview(capture) ? { ...capture, ...capture.lateEdits } : capture;
 }
 
 const GROUP_ORDER = ['differing', 'failed', 'sending', 'queued', 'draft', 'sent'] as const;

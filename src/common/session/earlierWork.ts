@@ -1,4 +1,5 @@
-import { belongsTo, type Capture, type Captures, type Owner } from '../model/capture';
+import { belongsTo, type Capture, type Captures } from '../model/capture';
+import { changeOwner, isUnsent } from '../model/transitions';
 import type { Cancel, Platform } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { moveLearnedNames } from '../storage/learnedNames';
@@ -42,12 +43,8 @@ function capturesOf(all: Captures, state: SessionState, test: OwnerTest): Captur
 }
 
 function countOf(captures: Capture[]): { unsent: number; sent: number } {
-  const inState = (...states: Capture['state'][]): Capture[] =>
-    captures.filter(({ state }) => states.includes(state));
-  return {
-    unsent: inState('draft', 'queued', 'sending', 'failed').length,
-    sent: inState('sent').filter(({ pages }) => pages.length > 0).length,
-  };
+  const sent = captures.filter(({ state, pages }) => state === 'sent' && pages.length > 0);
+  return { unsent: captures.filter(isUnsent).length, sent: sent.length };
 }
 
 /** What could still go to this server: unsent captures, and sent ones that have their pages. */
@@ -61,13 +58,6 @@ export function countForEarlierServer(
 /** Unsent captures that would be the user's, had they been added again under the same name. */
 export function countUnderOtherName(all: Captures, state: SessionState): number {
   return countOf(capturesOf(all, state, differsOnlyInDisplayName)).unsent;
-}
-
-function movedTo({ serverId, userId }: Owner, capture: Capture): Capture {
-  if (capture.state === 'sent') return { ...capture, serverId, userId };
-  // An uploaded page belongs to the id that sent it.
-  const pages = capture.pages.map((page) => ({ ...page, uploadedRef: undefined }));
-  return { ...capture, serverId, userId, pages };
 }
 
 export function createEarlierWork(
@@ -94,7 +84,7 @@ export function createEarlierWork(
       const state = session.state.getState();
       const { account } = state;
       return account
-        ? capturesOf(all, state, test).map((capture) => movedTo(account, capture))
+        ? capturesOf(all, state, test).map((capture) => changeOwner(capture, account))
         : [];
     });
     if (moved.length > 0) log.info('earlier work taken over', { captures: moved.length });

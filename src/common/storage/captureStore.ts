@@ -9,7 +9,7 @@ import {
 } from '../model/capture';
 import type { Observable } from '../utils/observable';
 import type { Picture, Platform } from '../interfaces/platform';
-import { captureFormat1 } from './captureFormat1';
+import { CAPTURE_UPGRADES } from './captureUpgrades';
 import { decode, encode, reading, writing } from './format';
 import { namesWithText, pageTextKey } from './pageTexts';
 
@@ -125,7 +125,7 @@ export function createCaptureStore({
   async function read(keys: string[]): Promise<Capture[]> {
     try {
       const texts = await records.getMany(keys);
-      return keys.flatMap((key) => decode(captureSchema, texts[key], captureFormat1) ?? []);
+      return keys.flatMap((key) => decode(captureSchema, texts[key], CAPTURE_UPGRADES) ?? []);
     } catch (error) {
       if (keys.length === 1) log.error('capture not read', error, { key: keys[0] });
       // One bad row can fail its whole batch.

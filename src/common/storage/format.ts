@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
-/** Raise this with any change to a stored shape, and give `decode` a migration from the older ones. */
-const FORMAT_VERSION = 2;
+/** Raise this with any change to a stored shape, and give `decode` an upgrade from the one before. */
+const FORMAT_VERSION = 3;
 
-const envelopeSchema = z.object({ format: z.literal([1, FORMAT_VERSION]), value: z.unknown() });
+const envelopeSchema = z.object({ format: z.literal([1, 2, FORMAT_VERSION]), value: z.unknown() });
 
 export class StorageError extends Error {
   constructor(
@@ -19,17 +19,19 @@ export function encode(value: unknown): string {
 }
 
 /**
- * Undefined for a record that is absent, damaged or from a later release. `format1` reads a record
- * whose shape has changed since, which is stored in the present format at its next write.
+ * Undefined for a record that is absent, damaged or from a later release. The first of `upgrades`
+ * turns format 1 into 2, and so on. A record is stored in the present format at its next write.
  */
 export function decode<T>(
   schema: z.ZodMiniType<T>,
   text: string | null | undefined,
-  format1 = schema,
+  upgrades: readonly ((value: unknown) => unknown)[] = [],
 ): T | undefined {
   try {
     const { format, value } = envelopeSchema.parse(JSON.parse(text ?? ''));
-    return (format === 1 ? format1 : schema).parse(value);
+    return schema.parse(
+      upgrades.slice(format - 1).reduce((older, upgrade) => upgrade(older), value),
+    );
   } catch {
     return undefined;
   }

@@ -20,18 +20,18 @@ export async function namesWithText(records: Records): Promise<string[]> {
 }
 
 export function writePageText(records: Records, page: Page, text: PageText): Promise<void> {
-  return writing(records.setMany({ [pageTextKey(page.localUri)]: encode(text) }));
+  return writing(records.setMany({ [pageTextKey(page.fileName)]: encode(text) }));
 }
 
 export function removePageText(records: Records, page: Page): Promise<void> {
-  return writing(records.removeMany([pageTextKey(page.localUri)]));
+  return writing(records.removeMany([pageTextKey(page.fileName)]));
 }
 
 /** One for each page. Words that cannot be loaded are left out: they must not hold a document back. */
 export async function readPageTexts(records: Records, pages: readonly Page[]): Promise<PageText[]> {
-  const keys = pages.flatMap(({ cardCheck, localUri }) => (cardCheck ? pageTextKey(localUri) : []));
+  const keys = pages.flatMap(({ cardCheck, fileName }) => (cardCheck ? pageTextKey(fileName) : []));
   const stored = keys.length > 0 ? await records.getMany(keys).catch(() => undefined) : undefined;
   return pages.map(
-    ({ localUri }) => decode(pageTextSchema, stored?.[pageTextKey(localUri)]) ?? { lines: [] },
+    ({ fileName }) => decode(pageTextSchema, stored?.[pageTextKey(fileName)]) ?? { lines: [] },
   );
 }

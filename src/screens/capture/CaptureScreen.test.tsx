@@ -110,7 +110,7 @@ test('what an import left out waits for the preview to close, or follows the use
 test('a page whose file is gone says so, and can be retaken', async () => {
   await shoot(1);
   const [lost] = captures()[0].pages;
-  await world.services.platform.files.remove(lost.localUri);
+  await world.services.platform.files.remove(lost.fileName);
   await tap('Page 1');
   await see('This page is missing');
   await tap('Retake');

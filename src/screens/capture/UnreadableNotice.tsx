@@ -28,7 +28,7 @@ export function UnreadableNotice({ draft, onRetake }: Props): ReactNode {
         <UnreadableBanner
           key={page.id}
           kind={draft.kind}
-          flaw={page.unreadable}
+          flaw={page.unreadable.flaw}
           pageNumber={index + 1}
           onRetake={() => onRetake(page.id)}
           onKeep={() => void alertIfFails(pages.keepAnyway(draft.id, page.id))}

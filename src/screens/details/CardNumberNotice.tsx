@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { pageWithCardNumber, type Capture } from '../../common/model/capture';
+import type { Capture } from '../../common/model/capture';
+import { pageWithCardNumber } from '../../common/model/page';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { CreditCard } from '../../components/icons';

@@ -86,7 +86,7 @@ test('a page that shows a card number is sent only once the user says that it is
   const frame = { left: 20, top: 40, width: 400, height: 24 };
   phone.textLines = [{ text: 'VISA 4111 1111 1111 1111', frame }];
   await capture('Receipt');
-  await eventually(() => expect(captures()[0].pages[0].cardCheck).toBe('found'));
+  await eventually(() => expect(captures()[0].pages[0].cardCheck.result).toBe('found'));
   await fill({ Merchant: 'Harbor Hardware', Total: '5', 'Job number': '2401' });
   await tap('Today');
   await tap('Save to outbox');

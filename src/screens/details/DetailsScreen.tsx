@@ -111,7 +111,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
               body={hasPages ? undefined : strings().correction.needsPages}
             />
           )}
-          {stored?.doubt && (
+          {stored?.mayHaveArrived && (
             <Banner tone="waiting" title={words().inDoubtTitle} body={words().inDoubtBody} />
           )}
           <View style={styles.fields}>

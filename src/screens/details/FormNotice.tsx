@@ -35,7 +35,7 @@ function QuestionBanner({
 export function FormNotice({ form, focus, today, isAsking }: Props): ReactNode {
   const { largeText, cramped } = useBreakpoints();
   const { stored, cardFieldLeft } = form;
-  const differs = stored !== undefined && hasDifferences(stored);
+  const differs = stored?.state === 'draft' && hasDifferences(stored);
   const acceptRefund = stored && KINDS[stored.kind].refundable && form.acceptRefund;
   // A question would cover the field that is being typed in.
   const mayCover = Boolean(cardFieldLeft ?? (differs || (cramped && acceptRefund)));

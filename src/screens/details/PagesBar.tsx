@@ -44,7 +44,7 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const isRead = KINDS[draft.kind].reads !== null;
   const stored = useStoredPages(draft.id);
   const unreadableIndex = pageToAskAbout(stored);
-  const flaw = stored[unreadableIndex]?.unreadable;
+  const flaw = stored[unreadableIndex]?.unreadable?.flaw;
   const reading = useStore(recognition.running, (ids) => isRead && ids.includes(draft.id));
   const toCamera = (retake?: string): void =>
     navigation.navigate('Capture', { ...draft, retake }, { pop: true });

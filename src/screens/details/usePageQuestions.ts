@@ -47,7 +47,7 @@ export function usePageQuestions({
       const page = captures.get(id)?.pages[index];
       if (!page) return;
       const { details, pdfs, scanning } = strings();
-      const located = !page.pdf && Boolean(page.cardBoxes?.length);
+      const located = Boolean(page.cardCheck?.boxes?.length);
       const remedies: Action[] = located
         ? [
             { label: scanning.blackOut, onPress: () => void blackOut(page, index) },
@@ -79,7 +79,7 @@ export function usePageQuestions({
       const page = captures.get(id)?.pages[index];
       if (!page?.unreadable) return;
       ask({
-        ...unreadableWarning(draft.kind, page.unreadable, index + 1),
+        ...unreadableWarning(draft.kind, page.unreadable.flaw, index + 1),
         actions: [
           retake(page),
           {

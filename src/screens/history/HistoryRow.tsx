@@ -33,7 +33,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { files, snackbar } = useServices().platform;
   const fields = useFields(capture.kind);
   const { largeText } = useBreakpoints();
-  const { id, kind, pages, serverDocId, unsentVersion, lost } = capture;
+  const { id, kind, pages, serverDocId, lateEdits, lost } = capture;
   // The summary says that it is a correction, and a second id would only crowd the row.
   const remarks = remarksOn({ ...capture, corrects: undefined });
   const { history, correction, status } = strings();
@@ -66,7 +66,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
                 {remark}
               </Text>
             ))}
-            {unsentVersion && (
+            {lateEdits && (
               <Text variant="label" color="waiting">
                 {status.differs}
               </Text>

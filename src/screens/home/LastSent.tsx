@@ -18,7 +18,7 @@ export function LastSent(): ReactNode {
   const { today } = useLocalTime();
   const account = useAccount();
   const last = useLastSent();
-  if (!last || last.unsentVersion || !arrivedToday(last, today)) return null;
+  if (!last || last.lateEdits || !arrivedToday(last, today)) return null;
   return (
     <Group>
       <View accessible style={styles.row}>

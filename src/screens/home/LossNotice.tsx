@@ -11,9 +11,7 @@ import { useStorageAlert } from '../shared/useStorageAlert';
 const SHOWN_AT_ONCE = 3;
 
 const findUnseenLosses = oncePerWrite((all, owner) =>
-  ownCaptures(all, owner).filter(
-    ({ state, lost, lostSeen }) => state === 'sent' && lost && !lostSeen,
-  ),
+  ownCaptures(all, owner).filter(({ lost }) => lost === 'unseen'),
 );
 
 /** Documents that neither the server nor this device has. Only those that it names are dismissed. */

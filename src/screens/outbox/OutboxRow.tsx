@@ -59,7 +59,7 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
   const alertIfFails = useStorageAlert();
-  const { id, kind, state, doubt, unsentVersion } = capture;
+  const { id, kind, state, mayHaveArrived, lateEdits } = capture;
   // An id and not a flag, because the list hands this row to another capture as it scrolls.
   const [busyWith, setBusyWith] = useState<string>();
 
@@ -102,10 +102,10 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
     queued: [remove],
     sending: [remove],
     failed: [retry, edit, remove],
-    sent: unsentVersion ? review : [],
+    sent: lateEdits ? review : [],
     deleted: [],
   };
-  return { actions: byState[state], busy: busyWith === id && doubt !== undefined };
+  return { actions: byState[state], busy: busyWith === id && mayHaveArrived !== undefined };
 }
 
 export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {

@@ -36,10 +36,10 @@ test('Dismiss asks before it deletes the edits', async () => {
 
   await tap('Dismiss');
   await tap('Cancel');
-  expect(captures()[0].unsentVersion.fieldValues).toEqual({ jobNumber: '2000' });
+  expect(captures()[0].lateEdits.fieldValues).toEqual({ jobNumber: '2000' });
   await tap('Dismiss');
   await tap('Delete my changes');
-  await eventually(() => expect(captures()[0].unsentVersion).toBeUndefined());
+  await eventually(() => expect(captures()[0].lateEdits).toBeUndefined());
 });
 
 test.each(['Back', 'Save to outbox'])('Fix, then %s, leaves and sends nothing', async (button) => {

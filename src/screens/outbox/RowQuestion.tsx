@@ -22,9 +22,9 @@ interface Props extends Asked {
   onClose(): void;
 }
 
-function chooseDeleteWarning({ doubt, serverDocId }: Capture): string {
+function chooseDeleteWarning({ mayHaveArrived, serverDocId }: Capture): string {
   if (serverDocId) return words().deleteSentBefore;
-  return doubt ? words().deleteInDoubt : words().deleteBody;
+  return mayHaveArrived ? words().deleteInDoubt : words().deleteBody;
 }
 
 /** Sending goes on under the question, so it is worded from the capture as that is now. */

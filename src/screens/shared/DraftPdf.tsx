@@ -66,7 +66,7 @@ export function DraftPdf({ draft, page, onPreview }: Props): ReactNode {
   return (
     <>
       <Tappable onPress={() => setPreviewing(true)} style={styles.file}>
-        <Thumbnail name={page.thumbnailUri} open={platform.files.open} />
+        <Thumbnail name={page.thumbnailName} open={platform.files.open} />
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2}>
             {page.pdf?.name}

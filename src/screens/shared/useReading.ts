@@ -7,7 +7,7 @@ export function useReading(id: string, read: (id: string) => Promise<void>): voi
   const pageFiles = useStore(useServices().captures.state, ({ all }) =>
     all
       .get(id)
-      ?.pages.map(({ localUri }) => localUri)
+      ?.pages.map(({ fileName }) => fileName)
       .join(),
   );
   useEffect(() => void read(id), [id, pageFiles, read]);
