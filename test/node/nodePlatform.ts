@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { existsSync, mkdirSync, statSync } from 'node:fs';
-import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { copyFile, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { Agent } from 'node:https';
 import { join } from 'node:path';
 import axios, { type AxiosAdapter } from 'axios';
@@ -111,9 +111,10 @@ export function createNodeDevice(options: { folder: string; ca: string; clock: C
     http: createHttp(pagesFolder, agent, () => connection !== 'offline'),
     ocr: { read: async () => ({ lines: [] }) },
     secrets: {
-      get: async () => (existsSync(secretFile) ? readFile(secretFile, 'utf8') : null),
-      set: (secret) => writeFile(secretFile, secret),
-      clear: () => rm(secretFile, { force: true }),
+      // Each call is whole at once, as a keychain's is, so that no read meets a half-written file.
+      get: async () => (existsSync(secretFile) ? readFileSync(secretFile, 'utf8') : null),
+      set: async (secret) => writeFileSync(secretFile, secret),
+      clear: async () => rmSync(secretFile, { force: true }),
     },
     network: {
       tellsLinksApart: true,
