@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type { BrowserContext, LaunchOptions } from '@playwright/test';
 import { findChromium, HOW_TO_GET_CHROMIUM } from '../../scripts/chromium';
 import type { Camera } from './camera';
@@ -17,6 +18,7 @@ export function chromiumOptions(camera: Camera, spki: string): LaunchOptions {
   if (!executablePath) throw new Error(HOW_TO_GET_CHROMIUM);
   return {
     executablePath,
+    env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
     args: [
       `--disable-features=${DISABLED_FEATURES.join()}`,
       // Each test compiles the text engine anew, so only its hottest code repays optimizing.
