@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Database } from '../store/database';
 import { digest } from '../utils/digest';
-import type { User } from './users';
+import type { User } from './user';
 
 /** Hexadecimal, since messaging apps leave a final "-" or "_" out of a link. */
 export function newInvitationCode(): string {

@@ -13,7 +13,8 @@ import {
 } from './passwords';
 import { SignInLimits } from './signInLimits';
 import { SignInQueue } from './signInQueue';
-import { hasPassword, type User, type Users } from './users';
+import { hasPassword, type User } from './user';
+import type { Users } from './users';
 
 export interface Caller {
   address: string;

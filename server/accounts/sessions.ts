@@ -6,7 +6,8 @@ import { messageOf, Refusal } from '../errors';
 import { drawOnReserve } from '../store/reserve';
 import { DAY_MS } from '../utils/time';
 import type { Caller, PasswordChecks } from './passwordChecks';
-import { requireLicense, userOf, type User, type UserRow, type Users } from './users';
+import { requireLicense, userOf, type User, type UserRow } from './user';
+import type { Users } from './users';
 
 const OFFICE_SESSION_MS = DAY_MS / 2;
 /** Last contact is stored no more often than this, so that it adds no write to each upload. */

@@ -3,7 +3,8 @@ import { Database, IN_MEMORY } from '../store/database';
 import { CHEAP_PASSWORD_COST } from '../testing/admin';
 import { importStaff } from './staffImport';
 import { parseStaffList } from './staffList';
-import { hasPassword, Users } from './users';
+import { hasPassword } from './user';
+import { Users } from './users';
 
 const CLEAN =
   'Username,Display name,Kinds,Office\njpena,José Peña,"cc_receipt,job_photo",no\n007,Ann Lee,none,yes\n';

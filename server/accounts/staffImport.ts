@@ -2,7 +2,8 @@ import { AdminError } from '../errors';
 import type { Database } from '../store/database';
 import { describeKinds } from './kinds';
 import type { StaffList, StaffMember } from './staffList';
-import { needsSeat, type User, type Users } from './users';
+import { needsSeat, type User } from './user';
+import type { Users } from './users';
 
 const MISTAKES_SHOWN = 50;
 

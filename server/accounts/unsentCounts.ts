@@ -1,7 +1,7 @@
 import type { OutboxReply, OutboxReport } from '../../src/common/api/protocol';
 import type { ServerContext } from '../context';
 import { DAY_MS } from '../utils/time';
-import type { User } from './users';
+import type { User } from './user';
 
 /** A device that is silent for this long, while another reports, was probably lost or wiped. */
 const FORGOTTEN_AFTER_MS = 30 * DAY_MS;

@@ -2,52 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { canonicalName, sameDisplayName } from '../../src/common/api/protocol';
 import { DOC_KINDS, type DocKind } from '../../src/common/model/docTypes';
 import { fold } from '../../src/common/utils/fold';
-import { AdminError, Refusal } from '../errors';
+import { AdminError } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
 import { hashPassword, newPasswordProblemText, NO_PASSWORD, PASSWORD_COST } from './passwords';
+import { needsSeat, userOf, type User, type UserRow } from './user';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@+'-]{0,99}$/u;
-
-export interface User {
-  id: string;
-  username: string;
-  displayName: string;
-  passwordHash: string;
-  licensed: boolean;
-  kinds: readonly DocKind[];
-  /** May use the office pages, with or without a seat. */
-  office: boolean;
-  lastContactAt: number | null;
-  /** What the user's phone last reported. */
-  unsent: number | null;
-}
-
-export type UserRow = Omit<User, 'licensed' | 'kinds' | 'office'> & {
-  licensed: number;
-  kinds: string;
-  office: number;
-};
-
-export function userOf(row: UserRow): User {
-  const { id, username, displayName, passwordHash, lastContactAt, unsent } = row;
-  const kinds = JSON.parse(row.kinds) as DocKind[];
-  const access = { licensed: row.licensed === 1, office: row.office === 1, kinds };
-  return { id, username, displayName, passwordHash, lastContactAt, unsent, ...access };
-}
-
-export function hasPassword(user: User): boolean {
-  return user.passwordHash !== NO_PASSWORD;
-}
-
-/** Someone who only looks documents up leaves the seats to those who send them. */
-export function needsSeat({ kinds, office }: Pick<User, 'kinds' | 'office'>): boolean {
-  return !office || kinds.length > 0;
-}
-
-export function requireLicense(user: User): void {
-  if (!user.licensed) throw new Refusal('unlicensed', 'This user has no license.');
-}
 
 export interface UserDetails {
   office?: boolean;

@@ -1,9 +1,9 @@
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { findNetCents } from '../../src/common/model/documentFacts';
 import type { Delivery } from '../delivery/deliveries';
-import { plainRecord } from '../delivery/indexFile';
 import { documentDay, fieldsOf } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
+import { plainRecord } from '../store/record';
 import { momentOf } from '../utils/time';
 import { tableLayout } from './output';
 

@@ -14,16 +14,8 @@ import { deliveryNameOf } from './fileNames';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
 import { PendingDeliveries } from './pendingDeliveries';
-import {
-  allQueues,
-  findStaging,
-  moveStaged,
-  openQueue,
-  queueOf,
-  removeStaging,
-  stage,
-  type Queue,
-} from './queueFolder';
+import { allQueues, openQueue, queueOf, type Queue } from './queues';
+import { findStaging, moveStaged, removeStaging, stage } from './staging';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_DOCUMENT_WAIT_MS = 15 * 60_000;

@@ -8,7 +8,7 @@ import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
 import { deliveryNameOf } from './fileNames';
 import { PendingDeliveries } from './pendingDeliveries';
-import { stage } from './queueFolder';
+import { stage } from './staging';
 
 const ID = '20270105-0000000000';
 const pathOf = (pattern, fieldValues, more = {}) => {

@@ -1,8 +1,7 @@
 import XMLBuilder from 'fast-xml-builder';
 import type { FieldDef } from '../../src/common/model/docTypes';
 import type { IndexFormat } from '../config/schema';
-import { plainText } from '../utils/plainText';
-import type { DocumentRecord } from '../store/record';
+import { plainRecord, type DocumentRecord } from '../store/record';
 import { spreadsheetCsv } from '../utils/spreadsheetCsv';
 
 const INDEX_VERSION = 1;
@@ -15,13 +14,6 @@ const xmlBuilder = new XMLBuilder({
   ignoreAttributes: false,
   suppressBooleanAttributes: false,
 });
-
-/** Release 1.0 stored text as it came, with control characters and halves of characters. */
-export function plainRecord(record: DocumentRecord): DocumentRecord {
-  const values = Object.entries(record.fieldValues).map(([key, text]) => [key, plainText(text)]);
-  const fieldValues = Object.fromEntries(values) as DocumentRecord['fieldValues'];
-  return { ...record, displayName: plainText(record.displayName), fieldValues };
-}
 
 function asXml(index: Index): string {
   const { suggestedKeys, fieldValues, listLabels, refund, ...others } = index;

@@ -4,7 +4,7 @@ import type { FieldError } from '../../src/common/model/fieldError';
 import { validate } from '../../src/common/model/validation';
 import { fieldErrorIn } from '../../src/common/strings/fieldErrorIn';
 import { fieldErrors as english } from '../../src/common/strings/fields';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import { Refusal } from '../errors';
 import { plainText } from '../utils/plainText';
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Submission } from '../../src/common/api/protocol';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import type { Database } from '../store/database';
 
 /** Crockford's base 32, which has no letters that are misheard or misread as digits. */

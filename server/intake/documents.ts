@@ -9,7 +9,7 @@ import {
   type Submission,
 } from '../../src/common/api/protocol';
 import { refusals } from '../../src/common/strings/refusals';
-import { requireLicense, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { refusals } from '../../src/common/strings/refusals';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';

@@ -1,6 +1,6 @@
 import type { Profile } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
-import { requireLicense, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 

@@ -1,5 +1,5 @@
 import { dayOf } from '../../src/common/utils/days';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { DAY_MS } from '../utils/time';
 

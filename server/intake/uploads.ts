@@ -1,6 +1,6 @@
 import type { PageReply } from '../../src/common/api/protocol';
 import { MAX_PAGES } from '../../src/common/model/limits';
-import { requireLicense, type User } from '../accounts/users';
+import { requireLicense, type User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';

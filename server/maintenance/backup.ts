@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { access, chmod, constants, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { hasPagesRemoved, markPagesRemoved } from '../store/removedPages';
 import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
 import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../store/dataFolder';
 import { AdminError, messageOf } from '../errors';
@@ -10,12 +11,7 @@ import {
   refuseIfDatabaseBehind,
   storeJournaledThrough,
 } from '../store/journalComparison';
-import {
-  documentPages,
-  hasPagesRemoved,
-  markPagesRemoved,
-  type DocumentPage,
-} from '../recovery/documentPages';
+import { documentPages, type DocumentPage } from './documentPages';
 import { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';

@@ -1,7 +1,7 @@
 import { access, constants } from 'node:fs/promises';
 import type { ServerContext } from '../context';
+import { allQueues, openQueue } from '../delivery/queues';
 import type { DataFolder } from '../store/dataFolder';
-import { allQueues, openQueue } from '../delivery/queueFolder';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
 

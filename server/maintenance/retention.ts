@@ -4,9 +4,8 @@ import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
 import { lastSequence } from '../store/documentRows';
 import type { DocumentRecord } from '../store/record';
-import { listFilesLeft } from '../recovery/documentPages';
+import { forgetPage, listFilesLeft } from '../store/removedPages';
 import { isDiskFull } from '../store/durable';
-import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
 
 /** Requests are served between reads, and between writes, of so many documents. */
@@ -140,14 +139,12 @@ export class Retention {
     }
   }
 
-  /** Returns how many. A page without a row is never reported as damaged, so no phone sends it again. */
+  /** Returns how many. */
   private markRemoved(removals: Removal[]): number {
     const { db } = this.context;
     for (const { sequence, files } of removals) {
       db.run('INSERT INTO removedPages VALUES (?, ?)', sequence, JSON.stringify(files));
-      for (const file of files) {
-        db.run('DELETE FROM pages WHERE ref = ? AND file = ?', refOfFile(file), file);
-      }
+      for (const file of files) forgetPage(db, file);
     }
     return removals.length;
   }

@@ -1,5 +1,5 @@
 import type { Retake } from '../../src/common/api/protocol';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import type { Catalog, ListedDocument } from './catalog/catalog';
 

@@ -5,7 +5,7 @@ import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
 import { deliveryBatches } from '../delivery/deliveries';
 import type { Database } from '../store/database';
 import type { StoredDocument } from '../store/record';
-import { markPagesRemoved } from './documentPages';
+import { markPagesRemoved } from '../store/removedPages';
 
 /** Tells a database that is behind what `delivered/` says has been done since. */
 export class FinishedWork {

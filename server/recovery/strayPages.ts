@@ -7,7 +7,7 @@ import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { isDiskFull, makeFolder } from '../store/durable';
 import { isPageFileName, refOfFile } from '../store/pageFiles';
-import { listFilesLeft } from './documentPages';
+import { listFilesLeft } from '../store/removedPages';
 
 /** A start looks this far back, so that it stays quick. `check` and `recover` look at every day. */
 const DAYS_AT_START = 3;

@@ -1,4 +1,5 @@
 import type { DocKind, FieldValues } from '../../src/common/model/docTypes';
+import { plainText } from '../utils/plainText';
 
 /** What is kept about a document, and what its index file says. Times are ISO 8601 in UTC. */
 export interface DocumentRecord {
@@ -50,4 +51,11 @@ export function parseDocumentRow<Row extends DocumentRow<StoredDocument>>(
   row: Row,
 ): Omit<Row, keyof StoredDocument> & StoredDocument {
   return { ...row, record: JSON.parse(row.record), pageFiles: JSON.parse(row.pageFiles) };
+}
+
+/** Release 1.0 stored text as it came, with control characters and halves of characters. */
+export function plainRecord(record: DocumentRecord): DocumentRecord {
+  const values = Object.entries(record.fieldValues).map(([key, text]) => [key, plainText(text)]);
+  const fieldValues = Object.fromEntries(values) as DocumentRecord['fieldValues'];
+  return { ...record, displayName: plainText(record.displayName), fieldValues };
 }

@@ -1,5 +1,5 @@
 import type { DocKind } from '../../src/common/model/docTypes';
-import type { User } from '../accounts/users';
+import type { User } from '../accounts/user';
 import type { Core } from '../core';
 import type { ServerContext } from '../context';
 import { deliveryBatches } from '../delivery/deliveries';

@@ -1,6 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { credentialsSchema } from '../../../src/common/api/protocol';
-import type { User } from '../../accounts/users';
+import type { User } from '../../accounts/user';
 import { Refusal } from '../../errors';
 import { describeCaller, type Routes } from '../routes/route';
 import { digest } from '../../utils/digest';

@@ -1,24 +1,25 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Core } from '../../core';
 import { documentPdf } from '../../delivery/documentPdf';
 import { Refusal } from '../../errors';
 import type { Routes } from '../routes/route';
 import { plainText } from '../../utils/plainText';
 import { momentOf } from '../../utils/time';
-import type { ListedDocument } from '../../office/catalog/catalog';
+import type { Catalog, ListedDocument } from '../../office/catalog/catalog';
 import { fieldViewsOf, viewOf, type DocumentView } from '../../office/documentView';
 import { whyNoPdf } from '../../office/export/zip';
 import { filtersIn, queryOf } from './filters';
 import { sendDownload, sendView } from './render';
 import { MAX_NOTE_LENGTH } from '../../office/retakes';
 import { formField } from './access';
-import { catchUpBriefly } from './list';
 
 /** The document that a route's `:id` names. */
-export async function documentIn(core: Core, request: FastifyRequest): Promise<ListedDocument> {
-  await catchUpBriefly(core);
-  const document = core.catalog.withId((request.params as { id: string }).id);
+export async function documentIn(
+  catalog: Catalog,
+  request: FastifyRequest,
+): Promise<ListedDocument> {
+  await catalog.takeInRecent();
+  const document = catalog.withId((request.params as { id: string }).id);
   if (!document) throw new Refusal('not_found', 'There is no document with that id.');
   return document;
 }
@@ -66,11 +67,11 @@ export const documentRoutes: Routes = (scope, core) => {
   }
 
   scope.get('/documents/:id', async (request, reply) =>
-    show(reply, await documentIn(core, request)),
+    show(reply, await documentIn(catalog, request)),
   );
 
   scope.get('/documents/:id/pdf', async (request, reply) => {
-    const document = await documentIn(core, request);
+    const document = await documentIn(catalog, request);
     const problem = await whyNoPdf(pageChecks, document);
     if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
     return sendDownload(reply, {
@@ -81,7 +82,7 @@ export const documentRoutes: Routes = (scope, core) => {
   });
 
   scope.post('/documents/:id/retake', async (request, reply) => {
-    const document = await documentIn(core, request);
+    const document = await documentIn(catalog, request);
     const note = plainText(formField(request, 'note')).replace(/\s+/g, ' ').trim();
     if (!note || note.length > MAX_NOTE_LENGTH) {
       const noteProblem = `Say what is wrong, in at most ${MAX_NOTE_LENGTH} characters.`;
@@ -92,7 +93,7 @@ export const documentRoutes: Routes = (scope, core) => {
   });
 
   scope.post('/documents/:id/withdraw', async (request, reply) => {
-    const document = await documentIn(core, request);
+    const document = await documentIn(catalog, request);
     await retakes.withdraw(document);
     return backTo(reply, document);
   });

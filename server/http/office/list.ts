@@ -8,8 +8,6 @@ import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from './filters';
 import { sendView } from './render';
 
 const PAGE_SIZE = 50;
-const CATCH_UP_MS = 1000;
-const MOST_WAITED_FOR = 1000;
 const LOOK_LABELS: Record<Look, string> = {
   suggested: 'Unconfirmed suggestions',
   unreadable: 'Unreadable pages',
@@ -17,11 +15,6 @@ const LOOK_LABELS: Record<Look, string> = {
   undelivered: 'Not yet delivered',
   retake: 'Retake asked',
 };
-
-/** Takes in what has just arrived. A long backlog is left to the background. */
-export async function catchUpBriefly({ catalog }: Core): Promise<void> {
-  if (catalog.behindBy() <= MOST_WAITED_FOR) await catalog.catchUp(CATCH_UP_MS);
-}
 
 /** Removed users too, since their documents stay. */
 function peopleIn({ context }: Core): [id: string, name: string][] {
@@ -39,7 +32,7 @@ export const listRoutes: Routes = (scope, core) => {
 
   scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
     const filters = filtersIn(request.query);
-    await catchUpBriefly(core);
+    await catalog.takeInRecent();
     const search = catalog.search(filters);
     const before = Number(request.query.before) || undefined;
     const behindBy = catalog.behindBy();

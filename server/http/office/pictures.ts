@@ -7,9 +7,9 @@ import { digest } from '../../utils/digest';
 import { drawThumbnail } from '../../office/thumbnails';
 import { documentIn } from './document';
 
-export const pictureRoutes: Routes = (scope, core) => {
+export const pictureRoutes: Routes = (scope, { catalog, context }) => {
   async function read(file: string): Promise<Buffer> {
-    const bytes = await unlessMissing(core.context.pageFiles.read(file));
+    const bytes = await unlessMissing(context.pageFiles.read(file));
     if (!bytes) throw notFoundRefusal();
     return bytes;
   }
@@ -20,10 +20,10 @@ export const pictureRoutes: Routes = (scope, core) => {
     reply: FastifyReply,
     pictureOf: (file: string) => Promise<Buffer>,
   ): Promise<FastifyReply> {
-    const { pageFiles, pagesRemoved } = await documentIn(core, request);
+    const { pageFiles, pagesRemoved } = await documentIn(catalog, request);
     const file = pageFiles[Number((request.params as { number?: string }).number ?? 1) - 1];
     if (!file || pagesRemoved || pdfPageCountOf(file)) throw notFoundRefusal();
-    const tag = digest(file, await core.context.pageFiles.sizeOf(file));
+    const tag = digest(file, await context.pageFiles.sizeOf(file));
     reply.header('cache-control', 'private, no-cache').header('etag', `"${tag}"`);
     if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
     return reply.type('image/jpeg').send(await pictureOf(file));
@@ -31,7 +31,7 @@ export const pictureRoutes: Routes = (scope, core) => {
 
   // For web/officePdf.ts. The sandbox keeps a stranger's file out of our origin, if it is opened.
   scope.get('/documents/:id/imported', async (request, reply) => {
-    const { pageFiles, pagesRemoved } = await documentIn(core, request);
+    const { pageFiles, pagesRemoved } = await documentIn(catalog, request);
     const file = pageFiles.find(pdfPageCountOf);
     if (!file || pagesRemoved) throw notFoundRefusal();
     const pdf = await read(file);

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { problemSchema, STATUS_OF_REASON, type Reason } from '../../../src/common/api/protocol';
 import type { Caller } from '../../accounts/passwordChecks';
-import type { User } from '../../accounts/users';
+import type { User } from '../../accounts/user';
 import type { Core } from '../../core';
 import { PROBLEM_TYPE } from '../problems';
 

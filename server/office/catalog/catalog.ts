@@ -1,6 +1,10 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
-import { plainRecord } from '../../delivery/indexFile';
-import { parseDocumentRow, type DocumentRow, type StoredDocument } from '../../store/record';
+import {
+  parseDocumentRow,
+  plainRecord,
+  type DocumentRow,
+  type StoredDocument,
+} from '../../store/record';
 import type { Database } from '../../store/database';
 import { isDiskFull } from '../../store/durable';
 import { countUnindexed, indexNext } from './indexing';
@@ -9,6 +13,8 @@ import { searchWithoutWriting } from './searchWithoutWriting';
 
 /** So many rows of an export take a millisecond or two. */
 const READ_AT_ONCE = 25;
+const RECENT_WITHIN_MS = 1000;
+const MOST_RECENT = 1000;
 const MAX_DUPLICATES_SHOWN = 10;
 
 export interface ListedDocument extends StoredDocument {
@@ -62,6 +68,11 @@ export class Catalog {
     } catch (error) {
       if (!isDiskFull(error)) throw error;
     }
+  }
+
+  /** Takes in what has just arrived. A long backlog is left to the background. */
+  async takeInRecent(): Promise<void> {
+    if (this.behindBy() <= MOST_RECENT) await this.catchUp(RECENT_WITHIN_MS);
   }
 
   behindBy(): number {

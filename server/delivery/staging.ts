@@ -1,45 +1,17 @@
-import {
-  access,
-  chmod,
-  constants,
-  mkdir,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  stat,
-} from 'node:fs/promises';
+import { chmod, mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { INDEX_FORMATS, type Config, type IndexFormat } from '../config/schema';
-import type { DataFolder } from '../store/dataFolder';
-import { AdminError, codeOf } from '../errors';
-import {
-  makeFolder,
-  PRIVATE_FOLDER,
-  syncFolder,
-  unlessMissing,
-  writeSynced,
-} from '../store/durable';
+import { INDEX_FORMATS } from '../config/schema';
+import { AdminError } from '../errors';
+import { PRIVATE_FOLDER, syncFolder, unlessMissing, writeSynced } from '../store/durable';
 import type { DeliveryName } from './fileNames';
+import type { Queue } from './queues';
 
 /** Delivered files are readable by all, so the queue folder's permissions control access. */
 const DELIVERED_FILE = 0o644;
-/** The importer joins the server's group, to read files and to take them away. */
-const OWN_QUEUE_FOLDER = 0o770;
 const STAGED_SUFFIX = '.part';
 /** Staged beside the files, so that they go where they were meant to if the settings change. */
 const SUBFOLDERS_FILE = 'subfolders';
 const TIMES = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
-
-export interface Queue {
-  id: string;
-  folder: string;
-  /** The folder is the default one, in the data folder. */
-  isOwn: boolean;
-  format: IndexFormat | 'none';
-  /** The pattern for names and subfolders. Without one, a file is named by its document's id. */
-  fileName?: string;
-}
 
 interface DocumentFiles {
   name: DeliveryName;
@@ -50,32 +22,6 @@ interface DocumentFiles {
   index: string | undefined;
   /** Delivers them even to a folder that still holds them. */
   evenIfPresent: boolean;
-}
-
-export function queueOf(data: DataFolder, config: Config, id: string): Queue | undefined {
-  const queue = config.queues[id];
-  if (!queue) return undefined;
-  const folder = path.resolve(data.root, queue.folder ?? path.join(data.queues, id));
-  return {
-    id,
-    folder,
-    isOwn: queue.folder === undefined,
-    format: queue.index,
-    fileName: queue.fileName,
-  };
-}
-
-export function allQueues(data: DataFolder, config: Config): Queue[] {
-  return Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? []);
-}
-
-/** A folder that the administrator named is never created: it may be a share that is not mounted. */
-export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
-  if (isOwn) await makeFolder(folder, OWN_QUEUE_FOLDER);
-  await access(`${folder}${path.sep}.`, constants.W_OK).catch((error: unknown) => {
-    const state = codeOf(error) === 'ENOENT' ? 'is missing' : 'cannot be written to';
-    throw new Error(`the folder ${folder} ${state} (${codeOf(error)})`);
-  });
 }
 
 function deliveredPath(queue: Queue, name: DeliveryName, extension: string): string {
