@@ -1,7 +1,7 @@
 import type { Server as HttpsServer } from 'node:https';
 import { PASSWORD_COST } from './accounts/passwords';
 import { BackgroundTasks } from './backgroundTasks';
-import { liveSettings } from './config/liveSettings';
+import { watchSettings } from './config/liveSettings';
 import { Core } from './core';
 import type { ServerContext } from './context';
 import { makeDataFolders, type DataFolder } from './store/dataFolder';
@@ -11,7 +11,7 @@ import { buildApp } from './http/app';
 import { Listener } from './http/listener';
 import { addHealthRoute } from './http/routes/health';
 import { consoleLog, type Log } from './log';
-import { healthCheck } from './maintenance/health';
+import { createHealthCheck } from './maintenance/health';
 import { Retention } from './maintenance/retention';
 import { FinishedWork } from './recovery/finishedWork';
 import { openDatabase } from './recovery/openDatabase';
@@ -21,7 +21,7 @@ import { pageFilesIn } from './store/pageFiles';
 import { fillReserve } from './store/reserve';
 import { coalesce } from './utils/coalesce';
 import { DAY_MS, systemClock, type Clock } from './utils/time';
-import { expiryWarning, liveCertificate } from './tls/serverCertificate';
+import { describeNearExpiry, watchCertificate } from './tls/serverCertificate';
 
 const RELOAD_EVERY_MS = 500;
 /** New documents are delivered at once. This timer picks up delayed ones, and those that a command has put back. */
@@ -57,14 +57,14 @@ export interface RunningServer {
 
 type CleanUp = () => unknown;
 
-async function assemble(
+async function openAndListen(
   options: ServerOptions,
   onStop: (cleanUp: CleanUp) => void,
 ): Promise<Omit<RunningServer, 'stop'>> {
   const { data, clock = systemClock, log = consoleLog, passwordCost = PASSWORD_COST } = options;
   onStop(lockForServing(data));
   await makeDataFolders(data);
-  const settings = await liveSettings(data, log);
+  const settings = await watchSettings(data, log);
   const { config } = settings.current;
   const db = openDatabase(data);
   onStop(() => db.close());
@@ -93,11 +93,11 @@ async function assemble(
   onStop(() => retention.stop());
   const removeOldPages = coalesce(() => retention.run());
 
-  const certificate = await liveCertificate(data, settings, log, ({ cert, key }) =>
+  const certificate = await watchCertificate(data, settings, log, ({ cert, key }) =>
     (app.server as HttpsServer).setSecureContext({ cert, key }),
   );
   const app = buildApp(core, certificate.current, options.webRoot);
-  addHealthRoute(app, healthCheck(context, data));
+  addHealthRoute(app, createHealthCheck(context, data));
   const listener = new Listener(app);
   onStop(() => listener.close());
   const host = options.host ?? config.host;
@@ -126,7 +126,7 @@ async function assemble(
   tasks.every(NOTE_JOURNAL_EVERY_MS, saveJournalProgress);
   tasks.every(RELOAD_EVERY_MS, () => (retention.isDue() ? removeOldPages() : undefined));
   tasks.every(DAY_MS, async () => {
-    const warning = expiryWarning(certificate.current, clock.now());
+    const warning = describeNearExpiry(certificate.current, clock.now());
     if (warning) log('warn', warning);
   });
 
@@ -147,7 +147,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
   };
   try {
-    return { ...(await assemble(options, (cleanUp) => cleanUps.push(cleanUp))), stop };
+    return { ...(await openAndListen(options, (cleanUp) => cleanUps.push(cleanUp))), stop };
   } catch (error) {
     await stop();
     throw error;

@@ -4,11 +4,11 @@ import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import { Invitations } from './invitations';
 import {
-  decoyHash,
+  makeDecoyHash,
   deriveSalt,
   hashPassword,
   hasSalt,
-  newPasswordProblemText,
+  describePasswordProblem,
   verifyPassword,
 } from './passwords';
 import { SignInLimits } from './signInLimits';
@@ -98,12 +98,12 @@ export class PasswordChecks {
 
   private matches(password: string, user: User | undefined): Promise<boolean> {
     const hash =
-      user && hasPassword(user) ? user.passwordHash : decoyHash(this.context.passwordCost);
+      user && hasPassword(user) ? user.passwordHash : makeDecoyHash(this.context.passwordCost);
     return verifyPassword(password, hash);
   }
 
   private hashNew(field: string, password: string, caller: Caller, salt?: string): Promise<string> {
-    const problem = newPasswordProblemText(password);
+    const problem = describePasswordProblem(password);
     if (problem) throw fieldRefusal(field, problem);
     return this.queue.run(
       () => hashPassword(password, this.context.passwordCost, salt),

@@ -14,7 +14,7 @@ const PROBLEM_TEXTS: Record<PasswordProblem, string> = {
   notOneLine: 'A password is one line of text.',
 };
 
-export function newPasswordProblemText(password: string): string | undefined {
+export function describePasswordProblem(password: string): string | undefined {
   const problem = newPasswordProblem(password);
   return problem && PROBLEM_TEXTS[problem];
 }
@@ -25,7 +25,7 @@ const BLOCK_SIZE = 8;
 const PARALLELISM = 3;
 const KEY_BYTES = 32;
 
-function derive(password: string, salt: string, cost: number): Promise<Buffer> {
+function deriveKey(password: string, salt: string, cost: number): Promise<Buffer> {
   const options = { N: 2 ** cost, r: BLOCK_SIZE, p: PARALLELISM, maxmem: 2 ** 27 };
   return new Promise((resolve, reject) => {
     // Keyboards differ in how they compose accented letters.
@@ -49,15 +49,15 @@ export async function hashPassword(
   cost: number,
   salt = randomBytes(16).toString('hex'),
 ): Promise<string> {
-  return ['scrypt', cost, salt, (await derive(password, salt, cost)).toString('hex')].join('$');
+  return ['scrypt', cost, salt, (await deriveKey(password, salt, cost)).toString('hex')].join('$');
 }
 
 export async function verifyPassword(password: string, hash: string): Promise<boolean> {
   const [, cost, salt = '', key = ''] = hash.split('$');
-  return timingSafeEqual(await derive(password, salt, Number(cost)), Buffer.from(key, 'hex'));
+  return timingSafeEqual(await deriveKey(password, salt, Number(cost)), Buffer.from(key, 'hex'));
 }
 
 /** A hash that no password matches, so that an unknown name takes as long to refuse as a known one. */
-export function decoyHash(cost: number): string {
+export function makeDecoyHash(cost: number): string {
   return ['scrypt', cost, 'decoy', '00'.repeat(KEY_BYTES)].join('$');
 }

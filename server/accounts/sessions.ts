@@ -38,7 +38,7 @@ export class Sessions {
     const checked = await this.checks.identify(credentials, caller);
 
     return db.write(() => {
-      const user = this.stillCurrent(checked) ?? this.refuse(address);
+      const user = this.confirmUnchanged(checked) ?? this.refuse(address);
       requireLicense(user);
       const lasts = settings.current.config.sessionDays * DAY_MS;
       const { token, expiresAt } = this.start('sessions', user, lasts);
@@ -49,7 +49,7 @@ export class Sessions {
         expiresAt: new Date(expiresAt).toISOString(),
         userId: user.id,
         username: user.username,
-        otherUserIds: this.users.removedNamed(user.username).map(({ id }) => id),
+        otherUserIds: this.users.listRemovedNamed(user.username).map(({ id }) => id),
       };
     });
   }
@@ -60,7 +60,7 @@ export class Sessions {
     const { address } = caller;
     const { db, log } = this.context;
     const start = (): StartedSession => {
-      const user = this.stillCurrent(checked);
+      const user = this.confirmUnchanged(checked);
       if (!user?.office) return this.refuse(address);
       log('info', 'Signed in to the office pages', { user: user.username, address });
       return this.start('officeSessions', user, OFFICE_SESSION_MS);
@@ -86,7 +86,7 @@ export class Sessions {
     return user;
   }
 
-  officeUser(token: string): User | undefined {
+  findOfficeUser(token: string): User | undefined {
     const row = this.userRowOf('officeSessions', token);
     return row?.office && row.passwordHash ? userOf(row) : undefined;
   }
@@ -122,7 +122,7 @@ export class Sessions {
   }
 
   /** The password may have been changed while it was being checked. */
-  private stillCurrent(checked: User | undefined): User | undefined {
+  private confirmUnchanged(checked: User | undefined): User | undefined {
     const user = checked && this.users.find(checked.username);
     return user?.passwordHash === checked?.passwordHash ? user : undefined;
   }

@@ -9,12 +9,12 @@ function networkOf(address: string): string {
   return 'parts' in parsed ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 }
 
-async function secondsBlocked(limiter: RateLimiterMemory, key: string): Promise<number> {
+async function countSecondsBlocked(limiter: RateLimiterMemory, key: string): Promise<number> {
   const state = await limiter.get(key);
   return state?.remainingPoints === 0 ? Math.ceil(state.msBeforeNext / 1000) : 0;
 }
 
-function lockout(retryAfterSeconds: number): Refusal {
+function makeLockoutRefusal(retryAfterSeconds: number): Refusal {
   const minutes = Math.ceil(retryAfterSeconds / 60);
   const detail = `Too many failed sign-ins. Try again in ${minutes} min.`;
   return new Refusal('rate_limited', detail, { retryAfterSeconds });
@@ -50,10 +50,10 @@ export class SignInLimits {
     const nameAtAddress = JSON.stringify([network, name]);
     const account = JSON.stringify([name, passwordHash]);
     const pair = network + account;
-    const own = await secondsBlocked(this.byPair, pair);
+    const own = await countSecondsBlocked(this.byPair, pair);
     const shared = Math.max(
-      await secondsBlocked(this.byAddress, network),
-      await secondsBlocked(this.byName, account),
+      await countSecondsBlocked(this.byAddress, network),
+      await countSecondsBlocked(this.byName, account),
     );
     const hashAtLockout = this.hashesAtLockout.get(name);
     const hasNewPassword = passwordHash && hashAtLockout && hashAtLockout !== passwordHash;
@@ -61,7 +61,7 @@ export class SignInLimits {
     const wait = exempt ? own : Math.max(own, shared);
     if (wait > 0) {
       if (passwordHash) this.hashesAtLockout.set(name, passwordHash);
-      throw lockout(wait);
+      throw makeLockoutRefusal(wait);
     }
 
     if (await check()) {
@@ -74,7 +74,7 @@ export class SignInLimits {
     await this.byAddress.penalty(network);
     await this.byName.penalty(account);
     // Any other answer would tell a guesser that this name exists.
-    if (shared > 0) throw lockout(shared);
+    if (shared > 0) throw makeLockoutRefusal(shared);
     return false;
   }
 }

@@ -57,7 +57,7 @@ const TEMPLATE = `<!doctype html>
 `;
 
 /** A page to print and cut up, which needs no other file. */
-export async function slipSheetHtml(sheet: Sheet): Promise<string> {
+export async function renderSlipSheet(sheet: Sheet): Promise<string> {
   const slips = await Promise.all(
     sheet.slips.map(async (slip) => ({
       ...slip,

@@ -21,7 +21,11 @@ export interface ImportOutcome {
 }
 
 /** Returns what it changed, in words. */
-function update(users: Users, user: User, { displayName, kinds, office }: StaffMember): string[] {
+function updateUser(
+  users: Users,
+  user: User,
+  { displayName, kinds, office }: StaffMember,
+): string[] {
   const changes: string[] = [];
   if (displayName !== undefined && displayName !== user.displayName) {
     users.setDisplayName(user.username, displayName);
@@ -40,7 +44,7 @@ function update(users: Users, user: User, { displayName, kinds, office }: StaffM
 
 /** An old list must not bring a leaver back, nor a new one give their work to someone else. */
 function requireNeverUsed(users: Users, username: string): void {
-  const [removed] = users.removedNamed(username);
+  const [removed] = users.listRemovedNamed(username);
   if (!removed) return;
   throw new AdminError(
     `It belonged to ${removed.displayName}, who was removed. Delete the row, or first run "user add ${username} --no-password" with --same-person or --new-person.`,
@@ -70,7 +74,7 @@ export function importStaff(
       const user = users.find(username);
       try {
         if (user) {
-          const changes = update(users, user, member);
+          const changes = updateUser(users, user, member);
           if (changes.length > 0) changed.push(`${username}: ${changes.join('; ')}`);
         } else {
           requireNeverUsed(users, username);

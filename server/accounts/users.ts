@@ -5,7 +5,7 @@ import { fold } from '../../src/common/utils/fold';
 import { AdminError } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
-import { hashPassword, newPasswordProblemText, NO_PASSWORD, PASSWORD_COST } from './passwords';
+import { hashPassword, describePasswordProblem, NO_PASSWORD, PASSWORD_COST } from './passwords';
 import { needsSeat, userOf, type User, type UserRow } from './user';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@+'-]{0,99}$/u;
@@ -56,7 +56,7 @@ export class Users {
   }
 
   /** The removed people who have had this username, the latest first. */
-  removedNamed(name: string): RemovedUser[] {
+  listRemovedNamed(name: string): RemovedUser[] {
     return this.db.all<RemovedUser>(
       `SELECT id, displayName FROM users
        WHERE username IN (?1, ?1 || ' ' || id) AND passwordHash IS NULL
@@ -66,8 +66,8 @@ export class Users {
   }
 
   /** Who last had this username, if the display name leaves it open whether they are coming back. */
-  predecessorInDoubt(name: string, displayName?: string): RemovedUser | undefined {
-    return this.removedNamesake(name, displayName) ? undefined : this.removedNamed(name)[0];
+  findPossiblePredecessor(name: string, displayName?: string): RemovedUser | undefined {
+    return this.findRemovedNamesake(name, displayName) ? undefined : this.listRemovedNamed(name)[0];
   }
 
   named(name: string): User {
@@ -103,7 +103,7 @@ export class Users {
   /** As `add`, within the caller's transaction. */
   insert(name: string, user: UserDetails, seats: number, passwordHash = NO_PASSWORD): User {
     this.checkNewName(name);
-    const returning = this.returningUser(name, user);
+    const returning = this.findReturningUser(name, user);
     const id = returning?.id ?? randomUUID();
     const { kinds = DOC_KINDS, office = false } = user;
     // The last holder's row gives up the name. No username has a space, so this one is free.
@@ -120,7 +120,7 @@ export class Users {
       canonicalName(name),
       displayNameOf(name, user.displayName ?? returning?.displayName),
       passwordHash,
-      Number(needsSeat({ kinds, office }) && this.seatsTaken() < seats),
+      Number(needsSeat({ kinds, office }) && this.countSeatsTaken() < seats),
       JSON.stringify(kinds),
       Number(office),
     );
@@ -159,7 +159,7 @@ export class Users {
   license(name: string, seats: number): void {
     this.db.transaction(() => {
       const { id, licensed } = this.named(name);
-      if (!licensed && this.seatsTaken() >= seats) {
+      if (!licensed && this.countSeatsTaken() >= seats) {
         throw new AdminError(
           `No seat is free (seats: ${seats}). Unlicense someone, or raise "seats" in config.yaml.`,
         );
@@ -183,23 +183,25 @@ export class Users {
     this.db.run('UPDATE users SET passwordHash = NULL, licensed = 0, office = 0 WHERE id = ?', id);
   }
 
-  seatsTaken(): number {
+  countSeatsTaken(): number {
     return this.db.count('users WHERE licensed = 1');
   }
 
-  private removedNamesake(name: string, typedDisplayName?: string): RemovedUser | undefined {
+  private findRemovedNamesake(name: string, typedDisplayName?: string): RemovedUser | undefined {
     const displayName = displayNameOf(name, typedDisplayName);
-    return this.removedNamed(name).find((user) => sameDisplayName(user.displayName, displayName));
+    return this.listRemovedNamed(name).find((user) =>
+      sameDisplayName(user.displayName, displayName),
+    );
   }
 
-  private returningUser(
+  private findReturningUser(
     name: string,
     { displayName, person }: UserDetails,
   ): RemovedUser | undefined {
     if (person === 'new') return undefined;
-    const predecessor = this.predecessorInDoubt(name, displayName);
+    const predecessor = this.findPossiblePredecessor(name, displayName);
     if (!predecessor || person === 'same') {
-      return predecessor ?? this.removedNamesake(name, displayName);
+      return predecessor ?? this.findRemovedNamesake(name, displayName);
     }
     throw new AdminError(
       `The username "${canonicalName(name)}" belonged to ${predecessor.displayName}. Add --same-person to give them their History and unsent documents back, or --new-person.`,
@@ -213,7 +215,7 @@ export class Users {
   }
 
   private hash(password: string): Promise<string> {
-    const problem = newPasswordProblemText(password);
+    const problem = describePasswordProblem(password);
     if (problem) throw new AdminError(problem);
     return hashPassword(password, this.passwordCost);
   }

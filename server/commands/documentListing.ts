@@ -3,9 +3,9 @@ import { findNetCents } from '../../src/common/model/documentFacts';
 import type { Delivery } from '../delivery/deliveries';
 import { documentDay, fieldsOf } from '../office/catalog/facts';
 import { keyFieldsOf } from '../office/documentView';
-import { plainRecord } from '../store/record';
+import { cleanRecord } from '../store/record';
 import { momentOf } from '../utils/time';
-import { tableLayout } from './output';
+import { createTableLayout } from './output';
 
 function describeDelivery({ state, problem }: Delivery): string {
   if (state === 'delivered') return state;
@@ -31,7 +31,7 @@ export function* formatTable(
   batches: Iterable<Delivery[]>,
   docTypes: DocTypeDef[],
 ): Iterable<string> {
-  const layOut = tableLayout();
+  const layOut = createTableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
   for (const entries of batches) {
     yield layOut([...headings, ...entries.map((entry) => rowOf(entry, docTypes))]);
@@ -42,7 +42,7 @@ export function* formatTable(
 
 /** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
 function jsonOf(entry: Delivery): string {
-  const document = { ...plainRecord(entry.record), delivery: describeDelivery(entry) };
+  const document = { ...cleanRecord(entry.record), delivery: describeDelivery(entry) };
   return JSON.stringify(document, null, 2)
     .replace(
       /[\p{Zl}\p{Zp}\p{Bidi_Control}]/gu,

@@ -13,7 +13,7 @@ import { listSequences, readDeliveries, type DocumentFilter } from '../delivery/
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError, codeOf } from '../errors';
 import { formatJson, formatTable } from './documentListing';
-import { dataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
+import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printAndWait, printError } from './output';
 
 const EXPORTED_AT_ONCE = 1000;
@@ -99,7 +99,7 @@ export function addDocumentCommands(program: Command): void {
     .description('find, export and redeliver what has arrived');
   const since = ['--since <day>', 'those received on this day or later', startOf] as const;
 
-  dataCommand(documents, 'list', 'show documents and their delivery, newest last')
+  addDataCommand(documents, 'list', 'show documents and their delivery, newest last')
     .option(...since)
     .option('--search <text>', 'those with all of these words in their fields, sender or pages')
     .option('--user <name>', 'those from this user')
@@ -108,12 +108,12 @@ export function addDocumentCommands(program: Command): void {
     .option('--json', 'print JSON, with the fields')
     .action(withDatabase(list));
 
-  dataCommand(documents, 'export', 'print a CSV of documents, corrected ones left out')
+  addDataCommand(documents, 'export', 'print a CSV of documents, corrected ones left out')
     .option('--from <day>', 'those dated this day or later', checkedDay)
     .option('--to <day>', 'those dated this day or earlier', checkedDay)
     .action(withDatabase(printCsv));
 
-  dataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
+  addDataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
     .option(...since)
     .action(withDatabase(redeliver));
 }

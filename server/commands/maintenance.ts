@@ -4,10 +4,10 @@ import type { Command } from 'commander';
 import { backUp } from '../maintenance/backup';
 import { checkServer } from '../maintenance/check';
 import { readConfig } from '../config/configFile';
-import { dataFolderAt, existingDataFolder, hasDatabase } from '../store/dataFolder';
+import { dataFolderAt, requireDataFolder, hasDatabase } from '../store/dataFolder';
 import { AdminError } from '../errors';
 import { recover } from '../recovery/recover';
-import { dataCommand, withDatabase, type DataOption, type OpenFolder } from './options';
+import { addDataCommand, withDatabase, type DataOption, type OpenFolder } from './options';
 import { print, printError } from './output';
 
 async function init(options: DataOption): Promise<void> {
@@ -32,7 +32,7 @@ async function init(options: DataOption): Promise<void> {
 
 async function check(options: DataOption & { quick?: boolean }): Promise<void> {
   let faults = 0;
-  await checkServer(existingDataFolder(options.data), !options.quick, {
+  await checkServer(requireDataFolder(options.data), !options.quick, {
     fact: print,
     fault(text) {
       faults += 1;
@@ -55,7 +55,7 @@ async function backup({ db, data }: OpenFolder, folder: string): Promise<void> {
 }
 
 async function recoverFolder(options: DataOption): Promise<void> {
-  const found = await recover(existingDataFolder(options.data));
+  const found = await recover(requireDataFolder(options.data));
   if (found.oldDatabaseIn)
     print(`The database that could not be used is kept in ${found.oldDatabaseIn}.`);
   if (found.newDatabase) {
@@ -79,7 +79,7 @@ async function recoverFolder(options: DataOption): Promise<void> {
 }
 
 async function cert(options: DataOption & { host?: string[] }): Promise<void> {
-  const data = existingDataFolder(options.data);
+  const data = requireDataFolder(options.data);
   if ((await readConfig(data.config)).config.tls) {
     throw new AdminError('config.yaml names your own certificate under "tls". Renew that one.');
   }
@@ -94,23 +94,23 @@ async function cert(options: DataOption & { host?: string[] }): Promise<void> {
 }
 
 export function addMaintenanceCommands(program: Command): void {
-  dataCommand(program, 'init', 'create a data folder with default settings').action(init);
-  dataCommand(
+  addDataCommand(program, 'init', 'create a data folder with default settings').action(init);
+  addDataCommand(
     program,
     'check',
     'try the settings, lists, queues, certificate, disk and stored data',
   )
     .option('--quick', 'see that each page file is there, without reading it')
     .action(check);
-  dataCommand(program, 'cert', 'renew the generated certificate, or make one for other names')
+  addDataCommand(program, 'cert', 'renew the generated certificate, or make one for other names')
     .option('--host <names...>', 'every name or IP address by which phones reach the server')
     .action(cert);
-  dataCommand(
+  addDataCommand(
     program,
     'backup <folder>',
     'copy everything to a new folder, even while serving',
   ).action(withDatabase(backup));
-  dataCommand(
+  addDataCommand(
     program,
     'recover',
     'put back the documents that a lost, damaged or older server.db lacks',

@@ -2,7 +2,7 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { Users } from '../accounts/users';
 import { readConfig } from '../config/configFile';
 import type { Config } from '../config/schema';
-import { existingDataFolder, type DataFolder } from '../store/dataFolder';
+import { requireDataFolder, type DataFolder } from '../store/dataFolder';
 import { openDatabase } from '../recovery/openDatabase';
 import type { Database } from '../store/database';
 
@@ -11,7 +11,7 @@ export interface DataOption {
 }
 
 /** Adds a command that works on a data folder. */
-export function dataCommand(parent: Command, usage: string, description: string): Command {
+export function addDataCommand(parent: Command, usage: string, description: string): Command {
   const data = new Option('--data <dir>', 'the data folder').env('FIELD_CAPTURE_DATA');
   return parent.command(usage).description(description).addOption(data.default('.data'));
 }
@@ -29,7 +29,7 @@ export function withDatabase<Args extends unknown[]>(
   work: (folder: OpenFolder, ...args: Args) => void | Promise<void>,
 ): (this: Command, ...args: Args) => Promise<void> {
   return async function (...args) {
-    const data = existingDataFolder(this.opts<DataOption>().data);
+    const data = requireDataFolder(this.opts<DataOption>().data);
     const db = openDatabase(data);
     const loadConfig = async (): Promise<Config> => (await readConfig(data.config)).config;
     try {

@@ -21,7 +21,7 @@ export function printAndWait(text: string): Promise<boolean> {
 }
 
 /** Lays out rows in columns, a batch at a time. A later batch may widen a column. */
-export function tableLayout(): (rows: string[][]) => string {
+export function createTableLayout(): (rows: string[][]) => string {
   const widths: number[] = [];
   return (rows) => {
     const table = rows.map((row) => row.map(oneLine));
@@ -34,7 +34,7 @@ export function tableLayout(): (rows: string[][]) => string {
 }
 
 export function printTable(headings: string[], rows: string[][]): void {
-  print(tableLayout()([headings, ...rows]));
+  print(createTableLayout()([headings, ...rows]));
 }
 
 export function printNames(heading: string, names: string[], separator = ' '): void {

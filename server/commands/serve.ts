@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import type { Command } from 'commander';
-import { dataFolderAt, existingDataFolder } from '../store/dataFolder';
+import { dataFolderAt, requireDataFolder } from '../store/dataFolder';
 import type { RunningServer, ServerOptions } from '../server';
 import { endEvenIfHung } from './endEvenIfHung';
-import { dataCommand, wholeNumber, type DataOption } from './options';
+import { addDataCommand, wholeNumber, type DataOption } from './options';
 import { print } from './output';
 
 type ServeOptions = DataOption & Pick<ServerOptions, 'host' | 'port'>;
@@ -56,7 +56,7 @@ async function runUntilSignalled(options: ServerOptions): Promise<RunningServer>
 }
 
 async function serve({ data, host, port }: ServeOptions, webRoot?: string): Promise<void> {
-  const server = await runUntilSignalled({ data: existingDataFolder(data), host, port, webRoot });
+  const server = await runUntilSignalled({ data: requireDataFolder(data), host, port, webRoot });
   const reach = server.host === LOOPBACK ? 'this machine only' : `listening on ${server.host}`;
   print(`Serving at ${addressOf(server)} (${reach})`);
   print(`The office pages are at ${addressOf(server)}/office/`);
@@ -102,11 +102,15 @@ export function addServeCommands(program: Command, webFolder: string): void {
     wholeNumber(0, 65535),
   ] as const;
 
-  dataCommand(program, 'serve', 'run the server')
+  addDataCommand(program, 'serve', 'run the server')
     .option(...port)
     .option('--host <address>', 'the address to listen on, in place of the one in config.yaml')
     .action((options: ServeOptions) => serve(options, webRoot));
-  dataCommand(program, 'demo', 'try it on this machine, with a user and example lists made for you')
+  addDataCommand(
+    program,
+    'demo',
+    'try it on this machine, with a user and example lists made for you',
+  )
     .option(...port)
     .action((options: ServeOptions) => demo(options, webRoot));
 }

@@ -6,7 +6,7 @@ import { hasPassword, needsSeat, type User } from '../accounts/user';
 import type { NewUser, Users } from '../accounts/users';
 import { AdminError } from '../errors';
 import { momentOf } from '../utils/time';
-import { dataCommand, withDatabase, type OpenFolder } from './options';
+import { addDataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printTable } from './output';
 import { addImportCommand } from './userImport';
 import { addInviteCommand } from './userInvite';
@@ -50,7 +50,7 @@ async function askWhichPerson(
 ): Promise<NewUser['person']> {
   if (options.samePerson) return 'same';
   if (options.newPerson) return 'new';
-  const predecessor = users.predecessorInDoubt(name, options.displayName);
+  const predecessor = users.findPossiblePredecessor(name, options.displayName);
   if (!predecessor || !process.stdin.isTTY) return undefined;
   const terminal = createInterface({ input: process.stdin, output: process.stdout });
   const question = `"${name}" belonged to ${predecessor.displayName}. Is this the same person, who gets their History and unsent documents back? (yes/no) `;
@@ -94,7 +94,7 @@ async function addUser(
   if (!needsSeat(added)) return print(`Added ${username}, for the office pages only.`);
   print(
     licensed
-      ? `Added ${username}, licensed (${users.seatsTaken()} of ${seats} seats taken).`
+      ? `Added ${username}, licensed (${users.countSeatsTaken()} of ${seats} seats taken).`
       : `Added ${username}, unlicensed: no seat is free. Free one or raise "seats", then run "user license ${username}".`,
   );
 }
@@ -102,7 +102,7 @@ async function addUser(
 export function addUserCommands(program: Command): void {
   const user = program.command('user').description('manage who can sign in');
 
-  dataCommand(user, 'add <name>', 'add a user, with a license if a seat is free')
+  addDataCommand(user, 'add <name>', 'add a user, with a license if a seat is free')
     .option(...PASSWORD_STDIN)
     .addOption(
       new Option('--no-password', 'leave the password to "user invite"').conflicts('passwordStdin'),
@@ -121,15 +121,15 @@ export function addUserCommands(program: Command): void {
   addImportCommand(user);
   addInviteCommand(user);
 
-  dataCommand(user, 'list', 'show the users and the seats').action(
+  addDataCommand(user, 'list', 'show the users and the seats').action(
     withDatabase(async ({ users, loadConfig }) => {
       const headings = ['USER', 'NAME', 'LICENSE', 'KINDS', 'OFFICE', 'LAST CONTACT', 'UNSENT'];
       printTable(headings, users.list().map(listRow));
-      print(`${users.seatsTaken()} of ${(await loadConfig()).seats} seats taken.`);
+      print(`${users.countSeatsTaken()} of ${(await loadConfig()).seats} seats taken.`);
     }),
   );
 
-  dataCommand(user, 'password <name>', "set a new password, and end the user's sessions")
+  addDataCommand(user, 'password <name>', "set a new password, and end the user's sessions")
     .option(...PASSWORD_STDIN)
     .action(
       withDatabase(async ({ users }, name: string, options: PasswordOptions) => {
@@ -139,7 +139,7 @@ export function addUserCommands(program: Command): void {
       }),
     );
 
-  dataCommand(user, 'license <names...>', 'give each user a seat').action(
+  addDataCommand(user, 'license <names...>', 'give each user a seat').action(
     withDatabase(async ({ users, loadConfig }, names: string[]) => {
       const { seats } = await loadConfig();
       for (const name of names) {
@@ -149,14 +149,18 @@ export function addUserCommands(program: Command): void {
     }),
   );
 
-  dataCommand(user, 'unlicense <name>', "free the user's seat; their phone stops sending").action(
+  addDataCommand(
+    user,
+    'unlicense <name>',
+    "free the user's seat; their phone stops sending",
+  ).action(
     withDatabase(({ users }, name: string) => {
       users.unlicense(name);
       print(`${name} is unlicensed. Unsent documents stay on their phone.`);
     }),
   );
 
-  dataCommand(user, 'kinds', 'show or set the kinds of document that the user may send')
+  addDataCommand(user, 'kinds', 'show or set the kinds of document that the user may send')
     .argument('<name>')
     .argument('[kinds...]', KINDS_HELP)
     .action(
@@ -166,7 +170,7 @@ export function addUserCommands(program: Command): void {
       }),
     );
 
-  dataCommand(user, 'office <name>', 'let the user use the office pages, which takes no seat')
+  addDataCommand(user, 'office <name>', 'let the user use the office pages, which takes no seat')
     .option('--remove', 'take that access back')
     .action(
       withDatabase(({ users }, name: string, options: { remove?: boolean }) => {
@@ -175,7 +179,7 @@ export function addUserCommands(program: Command): void {
       }),
     );
 
-  dataCommand(
+  addDataCommand(
     user,
     'sign-out <name>',
     "end the user's sessions and invitations, as for a lost phone",
@@ -186,7 +190,7 @@ export function addUserCommands(program: Command): void {
     }),
   );
 
-  dataCommand(user, 'remove <name>', 'remove the user and end their sessions').action(
+  addDataCommand(user, 'remove <name>', 'remove the user and end their sessions').action(
     withDatabase(({ users }, name: string) => {
       const { unsent } = users.named(name);
       users.remove(name);

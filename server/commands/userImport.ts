@@ -5,7 +5,7 @@ import { parseStaffList, type StaffList } from '../accounts/staffList';
 import { readListFile } from '../config/listFile';
 import { decodeText } from '../config/text';
 import { AdminError, messageOf } from '../errors';
-import { dataCommand, withDatabase, type OpenFolder } from './options';
+import { addDataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printNames } from './output';
 
 async function readStaffList(file: string, encoding?: string): Promise<StaffList> {
@@ -31,7 +31,7 @@ async function importFile(
   }
   for (const change of changed) print(`Changed ${change}`);
   print(
-    `${added.length} added, ${changed.length} changed, ${unchanged} unchanged. ${users.seatsTaken()} of ${seats} seats taken.`,
+    `${added.length} added, ${changed.length} changed, ${unchanged} unchanged. ${users.countSeatsTaken()} of ${seats} seats taken.`,
   );
   printNames('Columns not used', list.unusedHeadings, ', ');
   const neverAdded = list.gone.filter((username) => !leavers.includes(username));
@@ -46,7 +46,7 @@ async function importFile(
 }
 
 export function addImportCommand(user: Command): void {
-  dataCommand(user, 'import <file>', 'add and update users from a staff list, saved as CSV')
+  addDataCommand(user, 'import <file>', 'add and update users from a staff list, saved as CSV')
     .option('--encoding <name>', 'for a file that is neither Unicode nor windows-1252')
     .action(withDatabase(importFile));
 }

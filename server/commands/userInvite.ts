@@ -7,7 +7,7 @@ import { hasPassword, needsSeat, type User } from '../accounts/user';
 import type { Users } from '../accounts/users';
 import { AdminError, messageOf } from '../errors';
 import { DAY_MS } from '../utils/time';
-import { dataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
+import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printNames, printTable } from './output';
 
 interface InviteOptions {
@@ -38,8 +38,8 @@ async function writeSheet(file: string, sheet: Sheet): Promise<void> {
   if (!/\.html?$/i.test(file))
     throw new AdminError('The sheet is a web page: end its name with .html.');
   // Loaded only now, since it would slow every other command.
-  const { slipSheetHtml } = await import('../accounts/slipSheet');
-  await writeFile(file, await slipSheetHtml(sheet), { mode: 0o600 }).catch((error: unknown) => {
+  const { renderSlipSheet } = await import('../accounts/slipSheet');
+  await writeFile(file, await renderSlipSheet(sheet), { mode: 0o600 }).catch((error: unknown) => {
     throw new AdminError(
       `The sheet could not be written (${messageOf(error)}). Nobody was invited.`,
     );
@@ -86,7 +86,7 @@ async function invite(
 
 export function addInviteCommand(user: Command): void {
   const address = new Option('--address <url>', 'where phones reach the server');
-  dataCommand(user, 'invite [names...]', 'print links with which people choose a password')
+  addDataCommand(user, 'invite [names...]', 'print links with which people choose a password')
     .option('--all', 'invite everyone who has no password')
     .addOption(address.env('FIELD_CAPTURE_ADDRESS').makeOptionMandatory())
     .option('--sheet <file>', 'also write slips with QR codes, as an HTML page to print')

@@ -52,7 +52,7 @@ function keepNamesAsTyped(document: Document): void {
 }
 
 /** YAML reads `*Tax` as a reference, and reports a broken one without its place. */
-function danglingAlias(document: Document): { pos: number[]; message: string } | undefined {
+function findDanglingAlias(document: Document): { pos: number[]; message: string } | undefined {
   let found;
   visit(document, {
     Alias(_, alias) {
@@ -64,7 +64,7 @@ function danglingAlias(document: Document): { pos: number[]; message: string } |
   return found;
 }
 
-function explain(issue: z.core.$ZodIssue): [PropertyKey[], string][] {
+function listMistakes(issue: z.core.$ZodIssue): [PropertyKey[], string][] {
   if (issue.code === 'unrecognized_keys') {
     return issue.keys.map((key) => [[...issue.path, key], issue.message]);
   }
@@ -84,7 +84,7 @@ export function parseConfig(text: string, file: string): ConfigFile {
   const mistake: ConfigFile['mistake'] = (path, message) =>
     [place(offsetOf(document, path)), path.join('.'), message].filter(Boolean).join(': ');
 
-  const syntaxError = document.errors[0] ?? danglingAlias(document);
+  const syntaxError = document.errors[0] ?? findDanglingAlias(document);
   if (syntaxError) {
     const [offset = 0] = syntaxError.pos;
     const line = text.split('\n')[lineCounter.linePos(offset).line - 1]?.trim();
@@ -98,7 +98,7 @@ export function parseConfig(text: string, file: string): ConfigFile {
   keepNamesAsTyped(document);
   const parsed = configSchema.safeParse(document.toJS(), { error: wordIssue });
   if (parsed.success) return { config: parsed.data, mistake };
-  const mistakes = parsed.error.issues.flatMap(explain).map((fault) => mistake(...fault));
+  const mistakes = parsed.error.issues.flatMap(listMistakes).map((fault) => mistake(...fault));
   throw new AdminError(mistakes.join('\n'));
 }
 

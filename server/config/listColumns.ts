@@ -23,7 +23,7 @@ const NAME_HEADING = new RegExp(
 );
 
 /** `Job No.`, `job_no` and `JobNo` are the same heading. */
-function plainHeading(text: string): string {
+function foldHeading(text: string): string {
   return text
     .normalize()
     .toLowerCase()
@@ -32,43 +32,42 @@ function plainHeading(text: string): string {
 
 function firstOf(cells: string[], patterns: RegExp[], skip = -1): number | undefined {
   return patterns
-    .map((pattern) =>
-      cells.findIndex((cell, at) => at !== skip && pattern.test(plainHeading(cell))),
-    )
+    .map((pattern) => cells.findIndex((cell, at) => at !== skip && pattern.test(foldHeading(cell))))
     .find((at) => at >= 0);
 }
 
-function chosen(cells: string[], column: string | number): number | undefined {
+function findNamedColumn(cells: string[], column: string | number): number | undefined {
   if (typeof column === 'number') return column - 1;
-  const at = cells.findIndex((cell) => plainHeading(cell) === plainHeading(column));
+  const at = cells.findIndex((cell) => foldHeading(cell) === foldHeading(column));
   return at < 0 ? undefined : at;
 }
 
 /** A name is the value only if it comes first: a column before it may well hold the numbers. */
-function valueColumn(cells: string[]): number | undefined {
+function findValueColumn(cells: string[]): number | undefined {
   const first = cells.findIndex(Boolean);
-  const startsWithName = NAME_HEADING.test(plainHeading(cells[first] ?? ''));
+  const startsWithName = NAME_HEADING.test(foldHeading(cells[first] ?? ''));
   return firstOf(cells, VALUE_HEADINGS) ?? (startsWithName ? first : undefined);
 }
 
-function headedBy(row: Row, source: ListSource): Columns | undefined {
+function readHeadings(row: Row, source: ListSource): Columns | undefined {
   const { cells } = row;
-  const value = source.value === undefined ? valueColumn(cells) : chosen(cells, source.value);
+  const value =
+    source.value === undefined ? findValueColumn(cells) : findNamedColumn(cells, source.value);
   if (value === undefined) return undefined;
   if (source.label === undefined) {
     return { headings: row, value, label: firstOf(cells, [NAME_HEADING, SUBJECT_HEADING], value) };
   }
-  const label = chosen(cells, source.label);
+  const label = findNamedColumn(cells, source.label);
   return label === undefined ? undefined : { headings: row, value, label };
 }
 
 /** Finds the columns among a file's first rows, below any title. */
 export function findColumns(rows: Row[], source: ListSource): Columns | undefined {
   if (typeof source.value === 'number') {
-    const label = source.label === undefined ? undefined : chosen([], source.label);
+    const label = source.label === undefined ? undefined : findNamedColumn([], source.label);
     return { value: source.value - 1, label };
   }
-  const candidates = rows.flatMap((row) => headedBy(row, source) ?? []);
+  const candidates = rows.flatMap((row) => readHeadings(row, source) ?? []);
   // A title such as "Jobs" reads as a heading too, but has no second column.
   return candidates.find(({ label }) => label !== undefined) ?? candidates[0];
 }

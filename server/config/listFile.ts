@@ -42,7 +42,7 @@ export function pickListOf({ bytes, source }: ListContents): PickList {
 const workerMutex = new Mutex();
 
 /** As `pickListOf`, without holding up requests. */
-export async function pickListInBackground(contents: ListContents): Promise<PickList> {
+export async function parseListInBackground(contents: ListContents): Promise<PickList> {
   if (contents.bytes.length < WORKER_FROM_BYTES) return pickListOf(contents);
   return workerMutex.runExclusive(async () => {
     const worker = workerIn(__dirname, 'listWorker', { workerData: contents });

@@ -5,7 +5,7 @@ import { withTimeout } from '../utils/withTimeout';
 import type { DataFolder } from '../store/dataFolder';
 import { messageOf } from '../errors';
 import type { ConfigFile } from './configFile';
-import { pickListInBackground, readListFile, type PickList } from './listFile';
+import { parseListInBackground, readListFile, type PickList } from './listFile';
 import { stampOf } from './reloading';
 import type { ListSource } from './schema';
 
@@ -43,7 +43,7 @@ class ListWatch {
     const reading = this.readIfChanged();
     const done = reading
       .then(async (bytes) => {
-        if (bytes) this.onList(await pickListInBackground({ bytes, source: this.source }));
+        if (bytes) this.onList(await parseListInBackground({ bytes, source: this.source }));
       })
       .catch((error: unknown) => this.onProblem(messageOf(error)));
     if (await settlesInTime(reading)) return done;

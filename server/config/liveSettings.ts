@@ -2,7 +2,7 @@ import type { DataFolder } from '../store/dataFolder';
 import type { Log } from '../log';
 import { readConfig, type ConfigFile } from './configFile';
 import { LiveLists, type ListState } from './liveLists';
-import { reloading, type Reloading } from './reloading';
+import { watchFiles, type Reloading } from './reloading';
 import { settingsOf, type Settings } from './settings';
 
 function logList(log: Log, name: string, { entries, problem }: ListState): void {
@@ -13,10 +13,10 @@ function logList(log: Log, name: string, { entries, problem }: ListState): void 
 }
 
 /** The configuration and each pick list are taken up apart, so that none waits for another. */
-export async function liveSettings(data: DataFolder, log: Log): Promise<Reloading<Settings>> {
+export async function watchSettings(data: DataFolder, log: Log): Promise<Reloading<Settings>> {
   let settings: Settings | undefined;
   let started = false;
-  const file = await reloading<ConfigFile>({
+  const file = await watchFiles<ConfigFile>({
     async load(uses) {
       await uses(data.config);
       return readConfig(data.config);

@@ -25,7 +25,7 @@ export function stampOf(file: string): Promise<string> {
 }
 
 /** Throws if the first reading fails, since there is nothing good to fall back on. */
-export async function reloading<Value>(source: Source<Value>): Promise<Reloading<Value>> {
+export async function watchFiles<Value>(source: Source<Value>): Promise<Reloading<Value>> {
   const stamps = new Map<string, string>();
   const load = (): Promise<Value> => {
     stamps.clear();

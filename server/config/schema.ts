@@ -90,7 +90,7 @@ const shape = z.strictObject({
 });
 export type Config = z.infer<typeof shape>;
 
-function pickingMistake(
+function findPickingMistake(
   { type, list, listOnly, choices, maxLength = Infinity }: z.infer<typeof fieldSchema>,
   config: Config,
 ): { setting: string; message: string } | undefined {
@@ -128,7 +128,7 @@ function checkReferences(config: Config, context: z.RefinementCtx): void {
       if (type.fields.findIndex(({ key }) => key === field.key) < at) {
         fault(['fields', at, 'key'], `Another field has the key "${field.key}"`);
       }
-      const mistake = pickingMistake(field, config);
+      const mistake = findPickingMistake(field, config);
       if (mistake) fault(['fields', at, mistake.setting], mistake.message);
     });
   }

@@ -40,7 +40,7 @@ function cleanCell(cell: string): string {
 }
 
 /** Hands over the rows one by one, so that a wide file is never in memory as cells. */
-function eachRow(
+function forEachRow(
   text: string,
   delimiter: string,
   take: (row: Row, raw: string[]) => void,
@@ -75,7 +75,7 @@ function findLayout<Columns extends Headed>(
 ): { columns: Columns; delimiter: string; width: number } {
   const layouts = DELIMITERS.flatMap((delimiter) => {
     const rows: Row[] = [];
-    eachRow(text, delimiter, (row) => rows.length < TOP_ROWS && rows.push(row), TOP_LINES);
+    forEachRow(text, delimiter, (row) => rows.length < TOP_ROWS && rows.push(row), TOP_LINES);
     const columns = shape.findColumns(rows);
     const width = (columns?.headings ?? rows[0])?.cells.length ?? 0;
     const rowsThatFit = rows.filter(({ cells }) => cells.length === width).length;
@@ -145,7 +145,7 @@ export function readTable<Columns extends Headed>(
   const text = csv.replace(/\r\n?/g, '\n');
   const { columns, delimiter, width } = findLayout(text, shape);
   let count = 0;
-  eachRow(text, delimiter, (row, raw) => {
+  forEachRow(text, delimiter, (row, raw) => {
     if (row.line <= (columns.headings?.line ?? 0)) return;
     if (++count > shape.mostRows) throw new AdminError(`it has more than ${shape.mostRows} rows`);
     if (joinsRows(raw, delimiter, width)) {

@@ -61,6 +61,6 @@ export function* readDeliveries(db: Database, sequences: number[]): Iterable<Del
 }
 
 /** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
-export function deliveryBatches(db: Database, filter?: DocumentFilter): Iterable<Delivery[]> {
+export function readDeliveryBatches(db: Database, filter?: DocumentFilter): Iterable<Delivery[]> {
   return readDeliveries(db, listSequences(db, filter));
 }

@@ -9,12 +9,12 @@ import type { JournalWriter } from '../store/journalWriter';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import type { Delivery } from './deliveries';
-import { documentPdf } from './documentPdf';
+import { makeDocumentPdf } from './documentPdf';
 import { deliveryNameOf } from './fileNames';
 import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
 import { indexOf } from './indexFile';
 import { PendingDeliveries } from './pendingDeliveries';
-import { allQueues, openQueue, queueOf, type Queue } from './queues';
+import { listQueues, openQueue, queueOf, type Queue } from './queues';
 import { findStaging, moveStaged, removeStaging, stage } from './staging';
 
 const FIRST_WAIT_MS = 2000;
@@ -50,15 +50,17 @@ export class DeliveryWorker {
 
   /** Creates the default folders, for importers to watch, and warns of any that cannot be used. */
   async openQueues(): Promise<void> {
-    const opened = allQueues(this.data, this.context.settings.current.config).map(async (queue) => {
-      const warn = (why: string): void =>
-        this.context.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
-      try {
-        await this.callFolder(queue, () => openQueue(queue), warn);
-      } catch (error) {
-        if (!(error instanceof CallAbandoned)) warn(messageOf(error));
-      }
-    });
+    const opened = listQueues(this.data, this.context.settings.current.config).map(
+      async (queue) => {
+        const warn = (why: string): void =>
+          this.context.log('warn', `The queue "${queue.id}" cannot deliver: ${why}`);
+        try {
+          await this.callFolder(queue, () => openQueue(queue), warn);
+        } catch (error) {
+          if (!(error instanceof CallAbandoned)) warn(messageOf(error));
+        }
+      },
+    );
     await Promise.all(opened);
   }
 
@@ -66,10 +68,10 @@ export class DeliveryWorker {
   async deliver(): Promise<void> {
     const { queues } = this.context.settings.current.config;
     // The queues that have left the settings go first, since they hand documents to the others.
-    const left = this.pendingDeliveries.busyQueues().filter((queueId) => !queues[queueId]);
+    const left = this.pendingDeliveries.listBusyQueues().filter((queueId) => !queues[queueId]);
     await Promise.all(left.map((queueId) => this.deliverQueue(queueId)));
     await Promise.all(
-      this.pendingDeliveries.busyQueues().map((queueId) => this.deliverQueue(queueId)),
+      this.pendingDeliveries.listBusyQueues().map((queueId) => this.deliverQueue(queueId)),
     );
   }
 
@@ -81,7 +83,7 @@ export class DeliveryWorker {
 
   /** Starts a round for each queue that has documents, and waits for none. */
   startRounds(): void {
-    this.pendingDeliveries.busyQueues().forEach((queueId) => this.startRound(queueId));
+    this.pendingDeliveries.listBusyQueues().forEach((queueId) => this.startRound(queueId));
   }
 
   /** Calls made during a queue's round add only one more round, however many they are. */
@@ -125,7 +127,7 @@ export class DeliveryWorker {
     const { kind, serverDocId } = entry.record;
     const to = docTypeOf(this.context.settings.current, kind)?.routeQueueId;
     if (!to) {
-      await this.pendingDeliveries.noteQueue(from, null);
+      await this.pendingDeliveries.noteQueueProblem(from, null);
       return this.delay(entry, `config.yaml has neither its queue "${from}" nor its type ${kind}`);
     }
     await this.pendingDeliveries.reroute(entry.sequence, to);
@@ -160,7 +162,7 @@ export class DeliveryWorker {
         namesItsCause ? undefined : { stack: stackOf(error) },
       );
     }
-    await this.pendingDeliveries.noteQueue(queue.id, null);
+    await this.pendingDeliveries.noteQueueProblem(queue.id, null);
     return true;
   }
 
@@ -194,7 +196,7 @@ export class DeliveryWorker {
     return stage(queue, record.serverDocId, {
       name,
       requestId: record.clientRequestId,
-      pdf: documentPdf(this.context, entry),
+      pdf: makeDocumentPdf(this.context, entry),
       index: queue.format === 'none' ? undefined : indexOf(record, queue.format, fields, name.stem),
       evenIfPresent: redelivery,
     });
@@ -224,7 +226,7 @@ export class DeliveryWorker {
   }
 
   private async delayQueue(queueId: string, why: string): Promise<void> {
-    if (!(await this.pendingDeliveries.noteQueue(queueId, why))) return;
+    if (!(await this.pendingDeliveries.noteQueueProblem(queueId, why))) return;
     this.context.log(
       'warn',
       `Delivery to the queue "${queueId}" is delayed, and nothing is lost: ${why}`,

@@ -5,13 +5,13 @@ import { pageTextsOf } from '../store/documentRows';
 import type { StoredDocument } from '../store/record';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { captionOf } from './pdf/caption';
-import { pdfInBackground } from './pdfInBackground';
+import { makePdfInBackground } from './pdfInBackground';
 
 /**
  * The document's PDF, a page at a time. An imported one comes back byte for byte, which keeps its
  * signatures valid. Throws DamagedPage if a page is missing or damaged.
  */
-export function documentPdf(
+export function makeDocumentPdf(
   context: ServerContext,
   document: StoredDocument,
 ): AsyncIterable<Buffer> {
@@ -29,5 +29,5 @@ export function documentPdf(
     pageTexts: pageTextsOf(context.db, sequence),
     continuedPages: record.continuedPages ?? [],
   };
-  return pdfInBackground(contents, storedFiles());
+  return makePdfInBackground(contents, storedFiles());
 }

@@ -1,7 +1,7 @@
 import XMLBuilder from 'fast-xml-builder';
 import type { FieldDef } from '../../src/common/model/docTypes';
 import type { IndexFormat } from '../config/schema';
-import { plainRecord, type DocumentRecord } from '../store/record';
+import { cleanRecord, type DocumentRecord } from '../store/record';
 import { spreadsheetCsv } from '../utils/spreadsheetCsv';
 
 const INDEX_VERSION = 1;
@@ -69,7 +69,7 @@ export function indexOf(
   const index = {
     indexVersion: INDEX_VERSION,
     file: `${fileStem}.pdf`,
-    ...plainRecord(record),
+    ...cleanRecord(record),
   };
   switch (format) {
     case 'json':

@@ -27,7 +27,7 @@ function startWorker(): Worker {
 }
 
 /** Makes a PDF on another thread, so that uploads go on. Only one photo is in memory at a time. */
-export async function* pdfInBackground(
+export async function* makePdfInBackground(
   contents: PdfContents,
   photos: AsyncIterable<Buffer>,
 ): AsyncIterable<Buffer> {

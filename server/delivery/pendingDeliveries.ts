@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AdminError } from '../errors';
 import type { Database } from '../store/database';
-import { lastSequence } from '../store/documentRows';
+import { readLastSequence } from '../store/documentRows';
 import { selectDeliveries, type Delivery } from './deliveries';
 
 const BATCH = 1000;
@@ -17,7 +17,7 @@ export class PendingDeliveries {
   constructor(private readonly db: Database) {}
 
   /** Steps through the index from queue to queue, so the number of waiting documents costs nothing. */
-  busyQueues(): string[] {
+  listBusyQueues(): string[] {
     const sql = 'SELECT queueId FROM deliveries WHERE queueId > ? ORDER BY queueId LIMIT 1';
     const queues: string[] = [];
     for (let next; (next = this.db.value<string>(sql, queues.at(-1) ?? ''));) queues.push(next);
@@ -47,7 +47,7 @@ export class PendingDeliveries {
   }
 
   /** Notes why a whole queue waits or, with null, that it no longer does. Says whether that is news. */
-  async noteQueue(queueId: string, problem: string | null): Promise<boolean> {
+  async noteQueueProblem(queueId: string, problem: string | null): Promise<boolean> {
     const sql = 'SELECT problem FROM queueProblems WHERE queue = ?';
     if ((this.db.value(sql, queueId) ?? null) === problem) return false;
     if (problem === null)
@@ -89,7 +89,7 @@ export class PendingDeliveries {
 
   /** Returns how many. A running server's writes wait for ours, so ours are short and far apart. */
   async redeliverSince(since: number): Promise<number> {
-    const last = lastSequence(this.db);
+    const last = readLastSequence(this.db);
     const window = `WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3 AND ${HAS_PAGES}`;
     let count = 0;
     for (let after = 0; after < last; after += BATCH) {

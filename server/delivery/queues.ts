@@ -31,7 +31,7 @@ export function queueOf(data: DataFolder, config: Config, id: string): Queue | u
   };
 }
 
-export function allQueues(data: DataFolder, config: Config): Queue[] {
+export function listQueues(data: DataFolder, config: Config): Queue[] {
   return Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? []);
 }
 

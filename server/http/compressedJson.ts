@@ -12,7 +12,10 @@ const AT_ONCE = 2;
  * Makes a sender for large replies. They take turns to be written out, so that a crew fetching new
  * pick lists together holds only compressed copies in memory.
  */
-export function compressedJsonSender(): (reply: FastifyReply, value: unknown) => Promise<void> {
+export function createCompressedJsonSender(): (
+  reply: FastifyReply,
+  value: unknown,
+) => Promise<void> {
   const turns = new Semaphore(AT_ONCE);
   return async (reply, value) => {
     const accepted = ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '');

@@ -3,7 +3,7 @@ import type { DocKind } from '../../src/common/model/docTypes';
 import { KINDS } from '../../src/common/model/kinds';
 import { pdfPageCountOf } from '../store/pageFiles';
 import { invalidFields } from './admission';
-import { storablePageTexts } from './recognizedWords';
+import { cleanPageTexts } from './recognizedWords';
 import type { DocumentRecord } from '../store/record';
 
 const MARKS = ['uncheckedPages', 'unreadablePages', 'continuedPages'] as const;
@@ -29,7 +29,7 @@ function describePhotos(submission: Submission, pageCount: number): PagesDescrip
     );
     if (marked.length > 0) marks[mark] = marked;
   }
-  return { pageCount, marks, pageTexts: storablePageTexts(submission.pageTexts, pageCount) };
+  return { pageCount, marks, pageTexts: cleanPageTexts(submission.pageTexts, pageCount) };
 }
 
 /** What the record says of a document's files, which are photos or one imported PDF. */
@@ -51,6 +51,6 @@ export function describePages(
     // The phone takes a PDF for one page, so what it says of that one holds for all.
     marks: submission.uncheckedPages?.length ? { uncheckedPages: numbersUpTo(pageCount) } : {},
     // The words are not drawn into an imported PDF, but the office's search finds them.
-    pageTexts: storablePageTexts(submission.pageTexts, pageCount),
+    pageTexts: cleanPageTexts(submission.pageTexts, pageCount),
   };
 }

@@ -39,7 +39,7 @@ function mayHaveHad(id: string, ownLetters: string): boolean {
  * The id for a new document. It follows from the request, so a document that is sent again to a
  * restored server gets the id that it had. Call it within a write.
  */
-export function documentIdFor(
+export function chooseDocumentId(
   db: Database,
   user: User,
   { clientRequestId, capturedAt, serverDocId: formerId }: Submission,

@@ -19,7 +19,7 @@ import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
 import { admit, invalidFields } from './admission';
 import { describePages } from './describePages';
-import { documentIdFor, isDocumentId } from './documentIds';
+import { chooseDocumentId, isDocumentId } from './documentIds';
 import { storeDocument } from '../store/documentRows';
 import { listLabelsOf } from './listLabels';
 import type { Pages } from './pages';
@@ -38,7 +38,7 @@ const CANCELLATION_MS = 90 * DAY_MS;
 
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
-type HashedDocument = StoredDocument & { contentHash: string };
+type DocumentWithHash = StoredDocument & { contentHash: string };
 
 function contentHashOf({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
   const filled = Object.entries(fieldValues).filter(([, value]) => value !== '');
@@ -46,7 +46,7 @@ function contentHashOf({ serverTypeId, fieldValues, uploadedRefs, refund }: Subm
   return digest(serverTypeId, filled, uploadedRefs, ...(refund ? ['refund'] : []));
 }
 
-function malformed(error: z.core.$ZodError): Refusal {
+function describeMalformedBody(error: z.core.$ZodError): Refusal {
   const faults = error.issues
     .slice(0, 5)
     .map(({ path, message }) => `${path.join('.').slice(0, 100) || 'body'}: ${message}`);
@@ -77,7 +77,7 @@ export class Documents {
     const requestId = requestIdSchema.safeParse(body).data?.clientRequestId;
     const parsed = submissionSchema.safeParse(body);
     const refs = parsed.data?.uploadedRefs ?? [];
-    const damagedRefs = await this.intake.pages.damagedAmong(user, refs);
+    const damagedRefs = await this.intake.pages.findDamagedRefs(user, refs);
 
     const { found, isNew } = await this.context.db
       .write(() => {
@@ -87,7 +87,7 @@ export class Documents {
           throw new Refusal('request_cancelled', refusals.request_cancelled);
         }
         requireLicense(user);
-        if (!parsed.success) throw malformed(parsed.error);
+        if (!parsed.success) throw describeMalformedBody(parsed.error);
         return { found: this.insert(user, parsed.data, damagedRefs), isNew: true };
       })
       .catch(async (error: unknown) => {
@@ -141,14 +141,14 @@ export class Documents {
       return { clientRequestId, state };
     }
     const document = await this.acknowledge(found);
-    const damagedRefs = await this.intake.pages.damagedAmong(user, document.uploadedRefs);
+    const damagedRefs = await this.intake.pages.findDamagedRefs(user, document.uploadedRefs);
     return damagedRefs.length > 0
       ? { clientRequestId, state: 'damaged', document, damagedRefs }
       : { clientRequestId, state: 'stored', document };
   }
 
-  private find(user: User, requestId: string): HashedDocument | undefined {
-    const row = this.context.db.get<DocumentRow<HashedDocument>>(
+  private find(user: User, requestId: string): DocumentWithHash | undefined {
+    const row = this.context.db.get<DocumentRow<DocumentWithHash>>(
       'SELECT sequence, record, pageFiles, contentHash FROM documents WHERE userId = ? AND requestId = ?',
       user.id,
       requestId.toLowerCase(),
@@ -176,7 +176,7 @@ export class Documents {
     return pages.filter((page) => page !== undefined);
   }
 
-  private insert(user: User, submission: Submission, damagedRefs: string[]): HashedDocument {
+  private insert(user: User, submission: Submission, damagedRefs: string[]): DocumentWithHash {
     const { db, clock, settings } = this.context;
     const { capturedAt, corrects, suggestedKeys } = submission;
     const { type, values } = admit(user, submission, {
@@ -194,7 +194,7 @@ export class Documents {
 
     const receivedAt = new Date(clock.now()).toISOString();
     const record: DocumentRecord = {
-      serverDocId: documentIdFor(db, user, submission, receivedAt),
+      serverDocId: chooseDocumentId(db, user, submission, receivedAt),
       clientRequestId: submission.clientRequestId.toLowerCase(),
       kind: type.kind,
       serverTypeId: type.serverTypeId,
@@ -228,7 +228,7 @@ export class Documents {
     sequence,
     record,
     pageFiles,
-  }: HashedDocument): Promise<DocumentReply> {
+  }: DocumentWithHash): Promise<DocumentReply> {
     await this.intake.journalWriter.catchUpTo(sequence);
     const { serverDocId, receivedAt, fieldValues, pageCount, corrects, refund } = record;
     const reply = { serverDocId, receivedAt, fieldValues, pageCount, ...(refund && { refund }) };

@@ -18,7 +18,7 @@ export class DamagedPage extends Error {
   }
 }
 
-interface Known {
+interface PageRow {
   sha256: string | null;
   bytes: number | null;
   damaged: number;
@@ -70,13 +70,13 @@ export class PageChecks {
     return typeof contents === 'string' ? contents : 'damaged';
   }
 
-  private knownOf(file: string): Known {
+  private knownOf(file: string): PageRow {
     const sql = 'SELECT sha256, bytes, damaged FROM pages WHERE ref = ?';
-    const known = this.store.db.get<Known>(sql, refOfFile(file));
+    const known = this.store.db.get<PageRow>(sql, refOfFile(file));
     return known ?? { sha256: null, bytes: null, damaged: 0 };
   }
 
-  private async note(file: string, { sha256, bytes, damaged }: Known): Promise<void> {
+  private async note(file: string, { sha256, bytes, damaged }: PageRow): Promise<void> {
     const sql = `UPDATE pages SET sha256 = coalesce(sha256, ?), bytes = coalesce(bytes, ?), damaged = ?
       WHERE ref = ?`;
     await this.store.db

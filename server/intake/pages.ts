@@ -65,7 +65,7 @@ export class Pages {
   }
 
   /** Those of the user's stored pages whose files are lost or damaged. */
-  async damagedAmong(user: User, refs: string[]): Promise<string[]> {
+  async findDamagedRefs(user: User, refs: string[]): Promise<string[]> {
     const whole = await Promise.all(
       refs.map(async (ref) => {
         const page = this.find(user, ref);

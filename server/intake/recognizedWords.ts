@@ -5,7 +5,7 @@ import { plainText } from '../utils/plainText';
 const LONGEST_LINE = 500;
 
 /** Undefined if no page has a word. */
-export function storablePageTexts(
+export function cleanPageTexts(
   sent: PageText[] | undefined,
   pageCount: number,
 ): PageText[] | undefined {

@@ -37,7 +37,7 @@ export class Uploads {
   /** Takes a page in one request. If that is cut, nothing is kept. */
   async put(user: User, pageId: string, chunks: Chunks, length = 0): Promise<PageReply> {
     const ref = refOf(user, pageId);
-    const own = this.of(user);
+    const own = this.findOwn(user);
     requireLicense(user);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user);
 
@@ -65,7 +65,7 @@ export class Uploads {
   ): Promise<UploadProgress> {
     const { pageFiles, clock } = this.context;
     const ref = refOf(user, pageId);
-    const { resumable } = this.of(user);
+    const { resumable } = this.findOwn(user);
     requireLicense(user);
     checkFileSize(length);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user);
@@ -91,7 +91,7 @@ export class Uploads {
     chunks: Chunks,
   ): Promise<UploadProgress> {
     requireLicense(user);
-    const upload = this.of(user).resumable.get(refOf(user, pageId));
+    const upload = this.findOwn(user).resumable.get(refOf(user, pageId));
     if (upload) return upload.append(offset, chunks).finally(() => this.dropSurplus(user));
     const stored = await this.progressOf(user, pageId);
     if (stored.offset === offset) return stored;
@@ -101,9 +101,9 @@ export class Uploads {
   /** Leaves a running request alone, so a phone may ask while it sends. */
   async progressOf(user: User, pageId: string): Promise<UploadProgress> {
     const ref = refOf(user, pageId);
-    const progress = await this.of(user).resumable.get(ref)?.progress();
+    const progress = await this.findOwn(user).resumable.get(ref)?.progress();
     if (progress) return progress;
-    const isDamaged = (await this.pages.damagedAmong(user, [ref])).length > 0;
+    const isDamaged = (await this.pages.findDamagedRefs(user, [ref])).length > 0;
     const length = this.pages.find(user, ref)?.bytes;
     if (isDamaged || !length) throw noSuchUpload();
     return { offset: length, length, uploadedRef: ref };
@@ -112,13 +112,13 @@ export class Uploads {
   /** The Upload-Metadata with which a page was begun, until a document claims it. */
   findMetadata(user: User, pageId: string): string | undefined {
     const ref = refOf(user, pageId);
-    return this.of(user).resumable.get(ref)?.options.metadata ?? this.pages.findMetadata(ref);
+    return this.findOwn(user).resumable.get(ref)?.options.metadata ?? this.pages.findMetadata(ref);
   }
 
   /** Deletes these pages, partial or whole, unless a document has claimed them. */
   async remove(user: User, pageIds: string[]): Promise<void> {
     const refs = pageIds.map((pageId) => refOf(user, pageId));
-    for (const ref of refs) await this.of(user).resumable.get(ref)?.drop();
+    for (const ref of refs) await this.findOwn(user).resumable.get(ref)?.drop();
     await this.unclaimed.remove(user, refs);
   }
 
@@ -129,7 +129,7 @@ export class Uploads {
     }
   }
 
-  private of(user: User): UsersUploads {
+  private findOwn(user: User): UsersUploads {
     const own = this.byUser.get(user.id) ?? { resumable: new Map(), whole: 0 };
     this.byUser.set(user.id, own);
     return own;
@@ -137,7 +137,7 @@ export class Uploads {
 
   /** The one that has waited longest comes last. */
   private listIdle(user: User): ResumableUpload[] {
-    const idle = [...this.of(user).resumable.values()].filter(({ isIdle }) => isIdle);
+    const idle = [...this.findOwn(user).resumable.values()].filter(({ isIdle }) => isIdle);
     return idle.sort((a, b) => a.activeAt - b.activeAt).reverse();
   }
 
@@ -155,7 +155,7 @@ export class Uploads {
   }
 
   private isFull(user: User, ref: string): boolean {
-    const { resumable, whole } = this.of(user);
+    const { resumable, whole } = this.findOwn(user);
     const taken = this.unclaimed.countFor(user) + resumable.size + whole;
     return taken >= this.quota && !resumable.has(ref) && !this.pages.find(user, ref);
   }

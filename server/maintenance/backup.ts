@@ -11,7 +11,7 @@ import {
   refuseIfDatabaseBehind,
   storeJournaledThrough,
 } from '../store/journalComparison';
-import { documentPages, type DocumentPage } from './documentPages';
+import { readDocumentPages, type DocumentPage } from './documentPages';
 import { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
@@ -78,7 +78,7 @@ class Backup {
       snapshot.run(`UPDATE deliveries SET state = 'waiting', stagedIn = NULL`);
       // A full disk or a missing share is no fault of the backup.
       snapshot.run('DELETE FROM queueProblems');
-      for (const pages of documentPages(snapshot)) {
+      for (const pages of readDocumentPages(snapshot)) {
         const distinct = new Map(pages.map((page) => [page.file, page]));
         // All must have ended before a failure removes the folder that they write to.
         const saved = await Promise.allSettled(

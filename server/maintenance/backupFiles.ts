@@ -34,9 +34,9 @@ export async function newestBackupIn(
 /** Puts files of the data folder at the same place in a backup. Each is named by its own path. */
 export class BackupFiles {
   constructor(
-    private readonly from: string,
-    private readonly to: string,
-    private readonly earlier: string | undefined,
+    private readonly dataRoot: string,
+    private readonly backupRoot: string,
+    private readonly earlierRoot: string | undefined,
   ) {}
 
   /**
@@ -44,8 +44,11 @@ export class BackupFiles {
    * Says whether it did: the file may be new, and some file systems have no hard links.
    */
   async share(source: string, bytes: number | null): Promise<boolean> {
-    if (!this.earlier) return false;
-    const [kept, target] = [this.placeIn(this.earlier, source), this.placeIn(this.to, source)];
+    if (!this.earlierRoot) return false;
+    const [kept, target] = [
+      this.placeIn(this.earlierRoot, source),
+      this.placeIn(this.backupRoot, source),
+    ];
     try {
       if ((await stat(kept)).size !== (bytes ?? (await stat(source)).size)) return false;
       await inFolder(path.dirname(target), () => link(kept, target));
@@ -56,7 +59,7 @@ export class BackupFiles {
   }
 
   has(source: string): boolean {
-    return existsSync(this.placeIn(this.to, source));
+    return existsSync(this.placeIn(this.backupRoot, source));
   }
 
   copy(source: string): Promise<void> {
@@ -68,13 +71,13 @@ export class BackupFiles {
   }
 
   private async create(source: string, fill: (target: string) => Promise<void>): Promise<void> {
-    const target = this.placeIn(this.to, source);
+    const target = this.placeIn(this.backupRoot, source);
     await makeFolder(path.dirname(target));
     await fill(target);
     await syncFile(target);
   }
 
   private placeIn(root: string, source: string): string {
-    return path.join(root, path.relative(this.from, source));
+    return path.join(root, path.relative(this.dataRoot, source));
   }
 }

@@ -3,21 +3,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { readConfig, type ConfigFile } from '../config/configFile';
 import { readLists } from '../config/liveLists';
 import type { Config } from '../config/schema';
-import { allQueues, openQueue } from '../delivery/queues';
+import { listQueues, openQueue } from '../delivery/queues';
 import type { DataFolder } from '../store/dataFolder';
 import { SILENCE_MS, silenceOf } from '../delivery/folderCalls';
-import { deliveryBatches } from '../delivery/deliveries';
+import { readDeliveryBatches } from '../delivery/deliveries';
 import { AdminError, messageOf } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
 import { hasPagesRemoved } from '../store/removedPages';
-import { documentPages } from './documentPages';
+import { readDocumentPages } from './documentPages';
 import { readJournaledThrough, refuseIfDatabaseBehind } from '../store/journalComparison';
 import { openSoundDatabase } from '../recovery/openDatabase';
-import { strayPages } from '../recovery/strayPages';
+import { findStrayPages } from '../recovery/strayPages';
 import type { Database } from '../store/database';
 import { dayFoldersIn } from '../store/dayFolders';
 import { pageFilesIn } from '../store/pageFiles';
-import { expiryWarning, loadCertificate } from '../tls/serverCertificate';
+import { describeNearExpiry, loadCertificate } from '../tls/serverCertificate';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
 
@@ -29,8 +29,8 @@ export interface Findings {
 /** On a running server, a page's file is there a moment before its row. */
 const ROW_WAIT_MS = 1000;
 
-/** A part that fails is one fault, and the other parts are still checked. */
-async function checkPart<Result>(
+/** A check that throws is one fault, and the other checks still run. */
+async function catchFault<Result>(
   found: Findings,
   subject: string,
   check: () => Result | Promise<Result>,
@@ -52,9 +52,9 @@ async function checkLists(data: DataFolder, file: ConfigFile, found: Findings): 
 }
 
 async function checkQueues(data: DataFolder, config: Config, found: Findings): Promise<void> {
-  for (const queue of allQueues(data, config)) {
+  for (const queue of listQueues(data, config)) {
     const { id, folder, format, fileName } = queue;
-    await checkPart(found, `Queue ${id}: `, async () => {
+    await catchFault(found, `Queue ${id}: `, async () => {
       await withTimeout(
         SILENCE_MS,
         openQueue(queue).then(() => requireFreeSpace(folder)),
@@ -74,7 +74,7 @@ async function checkCertificate(data: DataFolder, config: Config, found: Finding
       'The files of the certificate do not answer. If they are on a share, check that.',
     );
   });
-  const warning = expiryWarning(certificate, Date.now());
+  const warning = describeNearExpiry(certificate, Date.now());
   if (warning) found[certificate.expiresAt < Date.now() ? 'fault' : 'fact'](warning);
 }
 
@@ -86,10 +86,10 @@ async function checkPages(
 ): Promise<void> {
   const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages) });
   let [count, bad] = [0, 0];
-  for (const pages of documentPages(db)) {
+  for (const pages of readDocumentPages(db)) {
     for (const { sequence, file, name } of pages) {
       count += 1;
-      await checkPart(found, `${name}: `, async () => {
+      await catchFault(found, `${name}: `, async () => {
         const fault =
           !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.faultOf(file);
         if (!fault || hasPagesRemoved(db, sequence)) return;
@@ -120,11 +120,11 @@ async function checkJournal(db: Database, data: DataFolder, found: Findings): Pr
 
 async function checkStrays(db: Database, data: DataFolder, found: Findings): Promise<void> {
   const unknown = new Set<string>();
-  for await (const file of strayPages(db, data)) unknown.add(file);
+  for await (const file of findStrayPages(db, data)) unknown.add(file);
   let strays = 0;
   if (unknown.size > 0) {
     await sleep(ROW_WAIT_MS);
-    for await (const file of strayPages(db, data)) strays += Number(unknown.has(file));
+    for await (const file of findStrayPages(db, data)) strays += Number(unknown.has(file));
   }
   if (strays > 0) {
     found.fault(
@@ -138,7 +138,7 @@ async function checkStrays(db: Database, data: DataFolder, found: Findings): Pro
 
 function checkDeliveries(db: Database, config: Config, found: Findings): void {
   const waiting = new Map<string, { count: number; isFault: boolean }>();
-  for (const entries of deliveryBatches(db, { undelivered: true })) {
+  for (const entries of readDeliveryBatches(db, { undelivered: true })) {
     for (const { record, problem } of entries) {
       const { kind, routeQueueId } = record;
       const present = config.documentTypes[kind]?.queue;
@@ -164,13 +164,13 @@ export async function checkServer(
   readAllPages: boolean,
   found: Findings,
 ): Promise<void> {
-  const file = await checkPart(found, '', () => readConfig(data.config));
+  const file = await catchFault(found, '', () => readConfig(data.config));
   if (file) {
     await checkLists(data, file, found);
     await checkQueues(data, file.config, found);
-    await checkPart(found, '', () => checkCertificate(data, file.config, found));
+    await catchFault(found, '', () => checkCertificate(data, file.config, found));
   }
-  await checkPart(found, 'Disk: ', async () => {
+  await catchFault(found, 'Disk: ', async () => {
     // The pages may be on a volume of their own.
     const free = await Promise.all(
       [data.root, data.pages].filter(existsSync).map(requireFreeSpace),
@@ -178,10 +178,10 @@ export async function checkServer(
     found.fact(`Disk: ${Math.min(...free)} MB free`);
   });
 
-  const db = await checkPart(found, '', () => openSoundDatabase(data));
+  const db = await catchFault(found, '', () => openSoundDatabase(data));
   if (!db) return;
   try {
-    await checkPart(found, '', () =>
+    await catchFault(found, '', () =>
       checkJournal(db, data, found).then(() => checkStrays(db, data, found)),
     );
     await checkPages(db, data, readAllPages, found);

@@ -15,7 +15,7 @@ export interface DocumentPage {
 const DOCUMENTS_AT_ONCE = 4;
 
 /** The pages of every document that still has them, a few documents at a time. Two may have a page in common. */
-export function* documentPages(db: Database): Iterable<DocumentPage[]> {
+export function* readDocumentPages(db: Database): Iterable<DocumentPage[]> {
   type Row = { sequence: number; id: string; pageFiles: string };
   const sql = `SELECT sequence, id, pageFiles FROM documents
     WHERE sequence > ? AND sequence NOT IN (SELECT sequence FROM removedPages)

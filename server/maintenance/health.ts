@@ -1,6 +1,6 @@
 import { access, constants } from 'node:fs/promises';
 import type { ServerContext } from '../context';
-import { allQueues, openQueue } from '../delivery/queues';
+import { listQueues, openQueue } from '../delivery/queues';
 import type { DataFolder } from '../store/dataFolder';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
@@ -15,10 +15,7 @@ export interface Health {
 }
 
 /** A call to a hung share holds a thread, so a test is never begun while the last is unfinished. */
-function oneAtATime(
-  { clock }: ServerContext,
-  test: () => Promise<boolean>,
-): () => Promise<boolean> {
+function shareRuns({ clock }: ServerContext, test: () => Promise<boolean>): () => Promise<boolean> {
   let last: { passes: Promise<boolean>; staleAt: number } | undefined;
   return async () => {
     if (!last || clock.now() >= last.staleAt) {
@@ -41,7 +38,7 @@ async function canStore({ db }: ServerContext, data: DataFolder): Promise<boolea
 
 async function canDeliver({ db, settings }: ServerContext, data: DataFolder): Promise<boolean> {
   const { config } = settings.current;
-  for (const queue of allQueues(data, config)) {
+  for (const queue of listQueues(data, config)) {
     await openQueue(queue);
     await requireFreeSpace(queue.folder);
   }
@@ -49,9 +46,9 @@ async function canDeliver({ db, settings }: ServerContext, data: DataFolder): Pr
     WHERE EXISTS (SELECT 1 FROM deliveries WHERE queueId = queue) LIMIT 1`);
 }
 
-export function healthCheck(context: ServerContext, data: DataFolder): () => Promise<Health> {
-  const storing = oneAtATime(context, () => canStore(context, data));
-  const delivering = oneAtATime(context, () => canDeliver(context, data));
+export function createHealthCheck(context: ServerContext, data: DataFolder): () => Promise<Health> {
+  const storing = shareRuns(context, () => canStore(context, data));
+  const delivering = shareRuns(context, () => canDeliver(context, data));
   return async () => {
     const [stores, delivers] = await Promise.all([storing(), delivering()]);
     return { canStore: stores, canDeliver: delivers };

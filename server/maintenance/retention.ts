@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
-import { lastSequence } from '../store/documentRows';
+import { readLastSequence } from '../store/documentRows';
 import type { DocumentRecord } from '../store/record';
 import { forgetPage, listFilesLeft } from '../store/removedPages';
 import { isDiskFull } from '../store/durable';
@@ -78,7 +78,7 @@ export class Retention {
     const days = settings.current.config.keepPagesDays;
     if (days === undefined || this.stopped) return 0;
     const cutoff = clock.now() - days * DAY_MS;
-    const last = lastSequence(db);
+    const last = readLastSequence(db);
 
     const due = new Map<number, string[]>();
     for await (const document of this.documentsWithPages(last)) {

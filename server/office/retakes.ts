@@ -45,7 +45,7 @@ export class Retakes {
     await this.context.db.commit('DELETE FROM retakes WHERE sequence = ?', sequence);
   }
 
-  of({ sequence }: Pick<ListedDocument, 'sequence'>): RetakeRequest | undefined {
+  find({ sequence }: Pick<ListedDocument, 'sequence'>): RetakeRequest | undefined {
     const sql = 'SELECT note, askedBy, askedAt FROM retakes WHERE sequence = ?';
     return this.context.db.get<RetakeRequest>(sql, sequence);
   }
@@ -55,22 +55,24 @@ export class Retakes {
   }
 
   /** Those for the user's own documents, oldest first. */
-  async openFor(user: User): Promise<Retake[]> {
+  async listOpen(user: User): Promise<Retake[]> {
     const { db } = this.context;
     if (db.count('retakes WHERE userId = ?', user.id) === 0) return [];
     await this.catalog.catchUp(CATCH_UP_MS);
     const sql = `SELECT * FROM retakes WHERE userId = ? ORDER BY askedAt LIMIT ${MAX_SENT_AT_ONCE}`;
     const requests = db.all<RetakeRequest & { sequence: number }>(sql, user.id);
     return requests.flatMap(({ sequence, note, askedBy, askedAt }) =>
-      this.catalog.at([sequence]).map(({ record: { serverDocId, kind, fieldValues, refund } }) => ({
-        serverDocId,
-        kind,
-        fieldValues,
-        refund,
-        note,
-        askedBy,
-        askedAt: new Date(askedAt).toISOString(),
-      })),
+      this.catalog
+        .read([sequence])
+        .map(({ record: { serverDocId, kind, fieldValues, refund } }) => ({
+          serverDocId,
+          kind,
+          fieldValues,
+          refund,
+          note,
+          askedBy,
+          askedAt: new Date(askedAt).toISOString(),
+        })),
     );
   }
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
-import { deliveryBatches } from '../delivery/deliveries';
+import { readDeliveryBatches } from '../delivery/deliveries';
 import type { Database } from '../store/database';
 import type { StoredDocument } from '../store/record';
 import { markPagesRemoved } from '../store/removedPages';
@@ -20,7 +20,7 @@ export class FinishedWork {
 
   /** For every document, or for those that wait for delivery. */
   applyToAll(filter?: { undelivered: true }): void {
-    for (const batch of deliveryBatches(this.db, filter)) {
+    for (const batch of readDeliveryBatches(this.db, filter)) {
       this.db.transaction(() => batch.forEach((document) => this.applyTo(document)));
     }
   }

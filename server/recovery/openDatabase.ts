@@ -22,7 +22,7 @@ function damagedDatabase(data: DataFolder, why: string): UnusableDatabase {
   );
 }
 
-function explained(data: DataFolder, error: unknown): unknown {
+function explainOpenFailure(data: DataFolder, error: unknown): unknown {
   if (isDiskFull(error)) {
     return new AdminError(`The disk of ${data.database} is full. Free some room, and try again.`);
   }
@@ -37,7 +37,7 @@ export function openDatabase(data: DataFolder): Database {
     return new Database(data.database);
   } catch (error) {
     if (drawOnReserve(data.database, error)) return openDatabase(data);
-    throw explained(data, error);
+    throw explainOpenFailure(data, error);
   }
 }
 
@@ -50,6 +50,6 @@ export function openSoundDatabase(data: DataFolder): Database {
     return db;
   } catch (error) {
     db.close();
-    throw explained(data, error);
+    throw explainOpenFailure(data, error);
   }
 }

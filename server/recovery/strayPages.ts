@@ -32,7 +32,7 @@ async function move(file: string, from: string, to: string): Promise<void> {
 }
 
 /** The page files that the database does not know. A crash leaves some, and an older database many. */
-export async function* strayPages(
+export async function* findStrayPages(
   db: Database,
   data: DataFolder,
   lastDays?: number,
@@ -50,7 +50,7 @@ export async function setStraysAside(
   lastDays?: number,
 ): Promise<number> {
   let count = 0;
-  for await (const file of strayPages(db, data, lastDays)) {
+  for await (const file of findStrayPages(db, data, lastDays)) {
     await move(file, data.pages, data.setAside);
     count += 1;
   }

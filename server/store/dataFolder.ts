@@ -58,7 +58,7 @@ export function hasDatabase(data: DataFolder): boolean {
 }
 
 /** A mistyped path must not quietly become a new, empty server. */
-export function existingDataFolder(folder: string): DataFolder {
+export function requireDataFolder(folder: string): DataFolder {
   const data = dataFolderAt(folder);
   if (existsSync(data.database) || existsSync(data.pages)) return data;
   throw new AdminError(

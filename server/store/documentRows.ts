@@ -66,6 +66,6 @@ export function pageTextsOf(db: Database, sequence: number): PageText[] {
   return JSON.parse(texts ?? '[]') as PageText[];
 }
 
-export function lastSequence(db: Database): number {
+export function readLastSequence(db: Database): number {
   return db.value<number | null>('SELECT max(sequence) FROM documents') ?? 0;
 }

@@ -1,5 +1,5 @@
 import type { DataFolder } from './dataFolder';
-import { lastSequence, loadJournalEntry } from './documentRows';
+import { readLastSequence, loadJournalEntry } from './documentRows';
 import { coalesce } from '../utils/coalesce';
 import {
   readJournaledThrough,
@@ -37,14 +37,14 @@ export class JournalWriter {
   /** Catches up and notes how far, which spares the next start from reading the journal up to there. */
   async saveProgress(): Promise<void> {
     const { db } = this.store;
-    await this.catchUpTo(lastSequence(db));
+    await this.catchUpTo(readLastSequence(db));
     await db.write(() => storeJournaledThrough(db, this.journaledThrough));
   }
 
   private async appendNewDocuments(): Promise<void> {
     const { db, pageFiles } = this.store;
     const sql = `SELECT sequence FROM documents WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
-    for (const last = lastSequence(db); this.journaledThrough < last;) {
+    for (const last = readLastSequence(db); this.journaledThrough < last;) {
       const batch = db.column<number>(sql, this.journaledThrough);
       const lacking = batch.filter((sequence) => !this.writtenEarlier.has(sequence));
       const entries = lacking.map((sequence) => loadJournalEntry(db, sequence));

@@ -54,7 +54,7 @@ export function parseDocumentRow<Row extends DocumentRow<StoredDocument>>(
 }
 
 /** Release 1.0 stored text as it came, with control characters and halves of characters. */
-export function plainRecord(record: DocumentRecord): DocumentRecord {
+export function cleanRecord(record: DocumentRecord): DocumentRecord {
   const values = Object.entries(record.fieldValues).map(([key, text]) => [key, plainText(text)]);
   const fieldValues = Object.fromEntries(values) as DocumentRecord['fieldValues'];
   return { ...record, displayName: plainText(record.displayName), fieldValues };

@@ -2,7 +2,7 @@ import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/user';
 import type { Core } from '../core';
 import type { ServerContext } from '../context';
-import { deliveryBatches } from '../delivery/deliveries';
+import { readDeliveryBatches } from '../delivery/deliveries';
 import type { DocumentRecord } from '../store/record';
 
 /** What `addUser` gives a user unless told otherwise. */
@@ -53,9 +53,11 @@ export function testAdmin(server: () => { core: Core; context: ServerContext }):
     removeExpired: () => server().core.removeExpired(),
     documents() {
       const { db, pageFiles } = server().context;
-      const stored = [...deliveryBatches(db)].flat().map(async ({ record, pageFiles: files }) => {
-        return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };
-      });
+      const stored = [...readDeliveryBatches(db)]
+        .flat()
+        .map(async ({ record, pageFiles: files }) => {
+          return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };
+        });
       return Promise.all(stored);
     },
   };

@@ -18,7 +18,7 @@ import {
 const LOCAL_HOSTS = ['localhost', '127.0.0.1'];
 const PUBLIC_FILE = 0o644;
 
-function hostName(typed: string): string {
+function parseHostName(typed: string): string {
   const text = typed.trim();
   if (isIP(text)) return text;
   const name = /[/:?#]/.test(text) ? '' : domainToASCII(text).replace(/\.$/, '');
@@ -28,7 +28,7 @@ function hostName(typed: string): string {
   );
 }
 
-async function storedAuthority(data: DataFolder): Promise<KeyPairPem | undefined> {
+async function readAuthority(data: DataFolder): Promise<KeyPairPem | undefined> {
   if (!existsSync(data.authority) || !existsSync(data.authorityKey)) return undefined;
   const cert = await readFile(data.authority, 'utf8');
   return { cert, key: await readFile(data.authorityKey, 'utf8') };
@@ -46,10 +46,10 @@ export async function renewCertificate(
   const keepHosts = wanted.length === 0 && existsSync(data.certificate);
   const named = keepHosts
     ? hostsOf(await readFile(data.certificate, 'utf8'))
-    : wanted.map(hostName);
+    : wanted.map(parseHostName);
   const hosts = [...new Set([...named, ...LOCAL_HOSTS])];
 
-  const stored = await storedAuthority(data);
+  const stored = await readAuthority(data);
   const authority =
     stored && canVouchFor(stored.cert, hosts, now) ? stored : await createAuthority(hosts, now);
   const server = await issueCertificate(authority, hosts, now);

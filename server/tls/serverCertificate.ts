@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { dayOf } from '../../src/common/utils/days';
-import { reloading, type Reloading } from '../config/reloading';
+import { watchFiles, type Reloading } from '../config/reloading';
 import type { Config } from '../config/schema';
 import type { Settings } from '../config/settings';
 import type { DataFolder } from '../store/dataFolder';
@@ -48,13 +48,13 @@ export async function loadCertificate(
 }
 
 /** Calls `present` whenever the certificate's files, or the settings that name them, give a new one. */
-export function liveCertificate(
+export function watchCertificate(
   data: DataFolder,
   settings: Reloading<Settings>,
   log: Log,
   present: (certificate: ServerCertificate) => void,
 ): Promise<Reloading<ServerCertificate>> {
-  return reloading({
+  return watchFiles({
     async load(uses) {
       await uses(data.config);
       await settings.refresh();
@@ -71,7 +71,7 @@ export function liveCertificate(
   });
 }
 
-export function expiryWarning(
+export function describeNearExpiry(
   { expiresAt, generated }: ServerCertificate,
   now: number,
 ): string | undefined {

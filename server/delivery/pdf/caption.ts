@@ -26,7 +26,7 @@ export interface Caption {
   pageNotes: string[];
 }
 
-function shortened(text: string, longest = LONGEST_VALUE): string {
+function shorten(text: string, longest = LONGEST_VALUE): string {
   const letters = [...plainText(text).normalize().replace(/\s+/g, ' ').trim()];
   return letters.slice(0, longest).join('') + (letters.length > longest ? '…' : '');
 }
@@ -46,15 +46,13 @@ function pageNoteOf(record: DocumentRecord, number: number): string {
 export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Caption {
   const { serverDocId, corrects } = record;
   const kind = english.kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
-  const author = shortened(record.displayName);
+  const author = shorten(record.displayName);
   const fields = Object.entries(record.fieldValues).map(([key, value]) => ({
-    label: shortened(definitions.find((field) => field.key === key)?.label ?? key, 60),
-    value: shortened(`${value} ${record.listLabels?.[key] ?? ''}`),
+    label: shorten(definitions.find((field) => field.key === key)?.label ?? key, 60),
+    value: shorten(`${value} ${record.listLabels?.[key] ?? ''}`),
   }));
   const values = fields.map(({ value }) => value);
-  const named = values
-    .slice(0, VALUES_IN_TITLE)
-    .map((text) => shortened(text, LONGEST_TITLE_VALUE));
+  const named = values.slice(0, VALUES_IN_TITLE).map((text) => shorten(text, LONGEST_TITLE_VALUE));
   const time = format(record.capturedAt ?? record.receivedAt, "yyyy-MM-dd HH:mm 'UTC'xxx");
   return {
     title: [kind, ...named, serverDocId].join(', '),

@@ -1,7 +1,7 @@
 import { graphemesOf } from './textLine';
 
 /** Keeps a value's own direction from reordering the text around it. */
-function isolated(text: string): string {
+function isolateDirection(text: string): string {
   return `\u2068${text.replace(/\p{Bidi_Control}/gu, '')}\u2069`;
 }
 
@@ -25,21 +25,25 @@ function piecesOf(label: string, value: string, space: LineSpace): string[] {
   for (const unbreakable of unbreakables) {
     const width = space.measure(unbreakable);
     if (used + width > space.width) {
-      pieces.push(start + isolated(text));
+      pieces.push(start + isolateDirection(text));
       [start, text, used] = ['', '', 0];
       if (pieces.length > space.mostLines) return pieces;
     }
     text += unbreakable;
     used += width;
   }
-  return [...pieces, start + isolated(text)];
+  return [...pieces, start + isolateDirection(text)];
 }
 
 /** Sets labelled values side by side. What does not fit in `mostLines` becomes an ellipsis. */
 export function wrapItems(items: { label?: string; value: string }[], space: LineSpace): string[] {
   const lines: string[] = [];
   for (const { label, value } of items) {
-    const [first = '', ...rest] = piecesOf(label ? `${isolated(label)}: ` : '', value, space);
+    const [first = '', ...rest] = piecesOf(
+      label ? `${isolateDirection(label)}: ` : '',
+      value,
+      space,
+    );
     const joined = `${lines.at(-1)}${SEPARATOR}${first}`;
     if (lines.length > 0 && space.measure(joined) <= space.width) lines.splice(-1, 1, joined);
     else lines.push(first);

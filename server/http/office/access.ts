@@ -4,7 +4,7 @@ import type { User } from '../../accounts/user';
 import { Refusal } from '../../errors';
 import { describeCaller, type Routes } from '../routes/route';
 import { digest } from '../../utils/digest';
-import { OFFICE_PATH, rootFrom, sendView } from './render';
+import { OFFICE_PATH, findRelativeRoot, sendView } from './render';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,11 +44,11 @@ export async function refuseOtherSites(
 export const requireClerk: Routes = (scope, core) => {
   scope.addHook('onRequest', async (request, reply) => {
     const token = request.cookies[COOKIE] ?? '';
-    const user = core.sessions.officeUser(token);
+    const user = core.sessions.findOfficeUser(token);
     if (user) return void (request.clerk = { user, formToken: digest('form', token) });
     const next = request.url.slice(OFFICE_PATH.length + 1).replace(/\/(retake|withdraw)\b/, '');
     const query = next && NEXT_PAGE.test(next) ? `?next=${encodeURIComponent(next)}` : '';
-    await reply.redirect(`${rootFrom(request)}sign-in${query}`, 303);
+    await reply.redirect(`${findRelativeRoot(request)}sign-in${query}`, 303);
   });
   scope.addHook('preHandler', async (request, reply) => {
     if (request.method !== 'POST') return;

@@ -1,13 +1,13 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { documentPdf } from '../../delivery/documentPdf';
+import { makeDocumentPdf } from '../../delivery/documentPdf';
 import { Refusal } from '../../errors';
 import type { Routes } from '../routes/route';
 import { plainText } from '../../utils/plainText';
 import { momentOf } from '../../utils/time';
 import type { Catalog, ListedDocument } from '../../office/catalog/catalog';
 import { fieldViewsOf, viewOf, type DocumentView } from '../../office/documentView';
-import { whyNoPdf } from '../../office/export/zip';
+import { findPdfProblem } from '../../office/export/zip';
 import { filtersIn, queryOf } from './filters';
 import { sendDownload, sendView } from './render';
 import { MAX_NOTE_LENGTH } from '../../office/retakes';
@@ -19,7 +19,7 @@ export async function documentIn(
   request: FastifyRequest,
 ): Promise<ListedDocument> {
   await catalog.takeInRecent();
-  const document = catalog.withId((request.params as { id: string }).id);
+  const document = catalog.findById((request.params as { id: string }).id);
   if (!document) throw new Refusal('not_found', 'There is no document with that id.');
   return document;
 }
@@ -34,14 +34,14 @@ export const documentRoutes: Routes = (scope, core) => {
     const filters = filtersIn(reply.request.query);
     const search = catalog.search(filters);
     const idAt = (sequences: number[]): string | undefined =>
-      catalog.at(sequences)[0]?.record.serverDocId;
+      catalog.read(sequences)[0]?.record.serverDocId;
     const pages = (pagesRemoved ? [] : pageFiles).map(async (file, at) => ({
       number: at + 1,
       whole: await pageChecks.seemsWhole(file),
       unreadable: record.unreadablePages?.includes(at + 1),
     }));
     const versions = catalog.versionsOf(document);
-    const retake = retakes.of(document);
+    const retake = retakes.find(document);
     return sendView(reply, 'document', {
       document: view(document),
       fields: fieldViewsOf(record, context.settings.current.docTypes),
@@ -72,12 +72,12 @@ export const documentRoutes: Routes = (scope, core) => {
 
   scope.get('/documents/:id/pdf', async (request, reply) => {
     const document = await documentIn(catalog, request);
-    const problem = await whyNoPdf(pageChecks, document);
+    const problem = await findPdfProblem(pageChecks, document);
     if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
     return sendDownload(reply, {
       name: `${document.record.serverDocId}.pdf`,
       type: 'application/pdf',
-      content: Readable.from(documentPdf(context, document), { objectMode: false }),
+      content: Readable.from(makeDocumentPdf(context, document), { objectMode: false }),
     });
   });
 

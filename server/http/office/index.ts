@@ -3,7 +3,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyError } from 'fastify';
 import { explainFailure, notFoundRefusal } from '../problems';
 import { addScope, type Routes } from '../routes/route';
-import { colorVariables, readAsset, sendView } from './render';
+import { writeColorVariables, readAsset, sendView } from './render';
 import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
 import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
@@ -48,7 +48,7 @@ export const officeRoutes: Routes = (scope, core) => {
     reply.redirect('office/'),
   );
   scope.get('/office.css', async (_request, reply) =>
-    reply.type('text/css').send(colorVariables() + (await readAsset('office.css'))),
+    reply.type('text/css').send(writeColorVariables() + (await readAsset('office.css'))),
   );
   scope.get('/office.js', async (_request, reply) =>
     reply.type('text/javascript').send(await readAsset('office.js')),

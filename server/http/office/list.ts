@@ -50,7 +50,7 @@ export const listRoutes: Routes = (scope, core) => {
       filters,
       query: queryOf(filters),
       documents: catalog
-        .at(shown)
+        .read(shown)
         .reverse()
         .map((document) => viewOf(document, docTypes)),
       count: totals.count,

@@ -14,7 +14,7 @@ export function readAsset(name: string): Promise<string> {
 }
 
 /** The app's colours, as CSS variables. */
-export function colorVariables(): string {
+export function writeColorVariables(): string {
   const block = (colors: Colors): string =>
     `:root { ${Object.entries(colors)
       .map(([name, color]) => `--${name}: ${color};`)
@@ -23,7 +23,7 @@ export function colorVariables(): string {
 }
 
 /** The way back to the list. Addresses are relative, since a proxy may add a sub-path unseen. */
-export function rootFrom({ url }: FastifyRequest): string {
+export function findRelativeRoot({ url }: FastifyRequest): string {
   const depth = url.replace(/\?.*/s, '').split('/').length - 3;
   return depth > 0 ? '../'.repeat(depth) : './';
 }
@@ -31,7 +31,11 @@ export function rootFrom({ url }: FastifyRequest): string {
 /** Every template also gets `root`, `serverName` and, when signed in, `clerk`. */
 export function sendView(reply: FastifyReply, view: string, data: object): FastifyReply {
   const { request } = reply;
-  const common = { root: rootFrom(request), serverName: request.serverName, clerk: request.clerk };
+  const common = {
+    root: findRelativeRoot(request),
+    serverName: request.serverName,
+    clerk: request.clerk,
+  };
   return reply.type('text/html; charset=utf-8').send(eta.render(view, { ...common, ...data }));
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { profileSchema } from '../../../src/common/api/protocol';
-import { compressedJsonSender } from '../compressedJson';
+import { createCompressedJsonSender } from '../compressedJson';
 import { problems, type Routes } from './route';
 
 const getProfile = {
@@ -15,7 +15,7 @@ const getProfile = {
 };
 
 export const profileRoutes: Routes = (scope, core) => {
-  const sendCompressed = compressedJsonSender();
+  const sendCompressed = createCompressedJsonSender();
   scope.get('/profile', { schema: getProfile }, async (request, reply) => {
     const { profile, tag } = core.setups.profileFor(request.user);
     reply.header('etag', `W/"${tag}"`);

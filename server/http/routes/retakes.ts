@@ -9,6 +9,6 @@ const getRetakes = {
 
 export const retakeRoutes: Routes = (scope, { retakes }) => {
   scope.get('/retakes', { schema: getRetakes }, async (request) => ({
-    retakes: await retakes.openFor(request.user),
+    retakes: await retakes.listOpen(request.user),
   }));
 };

@@ -1,7 +1,7 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import {
   parseDocumentRow,
-  plainRecord,
+  cleanRecord,
   type DocumentRow,
   type StoredDocument,
 } from '../../store/record';
@@ -35,7 +35,7 @@ function parseListedRow(row: DocumentRow<ListedDocument>): ListedDocument {
   const stored = parseDocumentRow(row);
   return {
     ...stored,
-    record: plainRecord(stored.record),
+    record: cleanRecord(stored.record),
     replaced: !!row.replaced,
     duplicate: !!row.duplicate,
     undelivered: !!row.undelivered,
@@ -94,31 +94,31 @@ export class Catalog {
   async *readInBatches(sequences: number[], size = READ_AT_ONCE): AsyncIterable<ListedDocument[]> {
     for (let at = 0; at < sequences.length; at += size) {
       if (at > 0) await this.pause();
-      yield this.at(sequences.slice(at, at + size));
+      yield this.read(sequences.slice(at, at + size));
     }
   }
 
   /** Oldest first. */
-  at(sequences: number[]): ListedDocument[] {
-    return this.listed('sequence IN (SELECT value FROM json_each(?))', JSON.stringify(sequences));
+  read(sequences: number[]): ListedDocument[] {
+    return this.select('sequence IN (SELECT value FROM json_each(?))', JSON.stringify(sequences));
   }
 
-  withId(id: string): ListedDocument | undefined {
-    return this.listed('id = ?', id)[0];
+  findById(id: string): ListedDocument | undefined {
+    return this.select('id = ?', id)[0];
   }
 
   /** The original and all of its corrections, oldest first. Empty if there is no correction. */
   versionsOf({ sequence }: ListedDocument): ListedDocument[] {
-    return this.listed('family = (SELECT family FROM catalog WHERE sequence = ?)', sequence);
+    return this.select('family = (SELECT family FROM catalog WHERE sequence = ?)', sequence);
   }
 
   duplicatesOf({ sequence }: ListedDocument): ListedDocument[] {
     const same = `SELECT sequence FROM catalog WHERE sequence <> ?1
       AND duplicateKey = (SELECT duplicateKey FROM catalog WHERE sequence = ?1)`;
-    return this.listed(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
+    return this.select(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
   }
 
-  private listed(where: string, value: string | number): ListedDocument[] {
+  private select(where: string, value: string | number): ListedDocument[] {
     const sql = `${LISTED} WHERE ${where} ORDER BY sequence`;
     return this.db.all<DocumentRow<ListedDocument>>(sql, value).map(parseListedRow);
   }

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { ServerContext } from '../../context';
-import { documentPdf } from '../../delivery/documentPdf';
+import { makeDocumentPdf } from '../../delivery/documentPdf';
 import { PageChecks } from '../../intake/pageChecks';
 import type { Catalog, ListedDocument } from '../catalog/catalog';
 import { csvOf } from './csv';
@@ -16,7 +16,7 @@ export const MAX_ZIPPED = 10_000;
 const DEFLATED_AS_IT_IS = 0.5;
 
 /** Why no PDF can be made, if so. Once a download has begun, it is too late to say. */
-export async function whyNoPdf(
+export async function findPdfProblem(
   checks: PageChecks,
   { pagesRemoved, pageFiles }: ListedDocument,
 ): Promise<string | undefined> {
@@ -52,9 +52,9 @@ export function zipOf(context: ServerContext, catalog: Catalog, sequences: numbe
     for await (const batch of catalog.readInBatches(sequences, 1)) {
       for (const document of batch) {
         const id = document.record.serverDocId;
-        const problem = await whyNoPdf(checks, document);
+        const problem = await findPdfProblem(checks, document);
         if (problem) leftOut.push(`${id}: ${problem}\r\n`);
-        else await add(`${id}.pdf`, documentPdf(context, document));
+        else await add(`${id}.pdf`, makeDocumentPdf(context, document));
       }
     }
     await add(
