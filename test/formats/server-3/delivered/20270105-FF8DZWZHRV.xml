@@ -1,0 +1,36 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<document>
+  <indexVersion>1</indexVersion>
+  <file>20270105-FF8DZWZHRV.pdf</file>
+  <serverDocId>20270105-FF8DZWZHRV</serverDocId>
+  <clientRequestId>00000000-0000-4000-8000-00000000000b</clientRequestId>
+  <kind>cc_receipt</kind>
+  <serverTypeId>card-receipt</serverTypeId>
+  <routeQueueId>receipts</routeQueueId>
+  <userId>8c6b2ab8-6ad2-46b3-891a-9c77b52a4c18</userId>
+  <username>driver1</username>
+  <displayName>driver1</displayName>
+  <capturedAt/>
+  <receivedAt>2027-01-05T18:24:47.566Z</receivedAt>
+  <pageCount>2</pageCount>
+  <corrects>20270105-A8ACPX6NQP</corrects>
+  <suggestedKeys>
+    <key>total</key>
+  </suggestedKeys>
+  <fieldValues>
+    <date>2027-01-05</date>
+    <merchant>Depot</merchant>
+    <total>40.00</total>
+    <jobNumber>01040</jobNumber>
+  </fieldValues>
+  <listLabels>
+    <jobNumber>Depot roof repair</jobNumber>
+  </listLabels>
+  <refund>true</refund>
+  <unreadablePages>
+    <page>1</page>
+  </unreadablePages>
+  <continuedPages>
+    <page>2</page>
+  </continuedPages>
+</document>

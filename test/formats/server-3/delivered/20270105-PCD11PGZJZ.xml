@@ -1,0 +1,24 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<document>
+  <indexVersion>1</indexVersion>
+  <file>20270105-PCD11PGZJZ.pdf</file>
+  <serverDocId>20270105-PCD11PGZJZ</serverDocId>
+  <clientRequestId>00000000-0000-4000-8000-00000000000c</clientRequestId>
+  <kind>ap_invoice</kind>
+  <serverTypeId>invoice</serverTypeId>
+  <routeQueueId>invoices</routeQueueId>
+  <userId>8c6b2ab8-6ad2-46b3-891a-9c77b52a4c18</userId>
+  <username>driver1</username>
+  <displayName>driver1</displayName>
+  <capturedAt/>
+  <receivedAt>2027-01-05T18:24:50.413Z</receivedAt>
+  <pageCount>2</pageCount>
+  <corrects/>
+  <suggestedKeys></suggestedKeys>
+  <fieldValues>
+    <vendor>Depot</vendor>
+    <invoiceNumber>007</invoiceNumber>
+    <date>2027-01-05</date>
+    <amount>42.50</amount>
+  </fieldValues>
+</document>
