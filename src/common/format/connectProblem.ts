@@ -1,6 +1,6 @@
 import type { ConnectProblem } from '../session/connectProblem';
 import { strings } from '../strings';
-import type { TitleAndAdvice } from '../strings/connectProblems';
+import type { TitleAndAdvice } from '../strings/problems';
 
 export function connectProblemText(problem: ConnectProblem): TitleAndAdvice {
   const words = strings().connectProblems;

@@ -1,5 +1,5 @@
 import { connectProblemText } from '../format/connectProblem';
-import { connectProblems } from '../strings/connectProblems';
+import { connectProblems } from '../strings/problems';
 import { readAddress } from './address';
 
 test.each([

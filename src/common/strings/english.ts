@@ -4,15 +4,8 @@ import * as account from './account';
 import * as capturing from './capturing';
 import { fieldErrors } from './fields';
 import * as form from './form';
-import { connectProblems } from './connectProblems';
-import { homeScreen } from './homeScreen';
-import { pageProblems } from './pageProblems';
-import { scanning } from './scanning';
-import { pdfs } from './pdfs';
+import * as problems from './problems';
 import { refusals } from './refusals';
-import { retakes } from './retakes';
-import { sendProblems } from './sendProblems';
-import { storageProblems } from './storageProblems';
 import * as sending from './sending';
 
 export const english = {
@@ -79,16 +72,9 @@ export const english = {
   ...account,
   ...capturing,
   ...form,
+  ...problems,
   ...sending,
-  connectProblems,
-  homeScreen,
-  pageProblems,
-  sendProblems,
   refusals,
-  storageProblems,
-  scanning,
-  pdfs,
-  retakes,
   fieldErrors,
 } as const;
 

@@ -3,7 +3,6 @@ import * as account from './account';
 import * as capturing from './capturing';
 import * as form from './form';
 import { at } from './grammar';
-import { homeScreen } from './homeScreen';
 import * as problems from './problems';
 import * as sending from './sending';
 
@@ -71,5 +70,4 @@ export const spanish: Strings = {
   ...form,
   ...problems,
   ...sending,
-  homeScreen,
 };
