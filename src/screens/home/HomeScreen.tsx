@@ -22,7 +22,7 @@ import { KindTiles } from './KindTiles';
 import { LossNotice } from './LossNotice';
 import { Overview } from './Overview';
 import { RetakeNotice } from './RetakeNotice';
-import { useFreshProfile } from './useFreshProfile';
+import { useFreshProfile } from './polling';
 
 const words = (): Strings['home'] => strings().home;
 const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];

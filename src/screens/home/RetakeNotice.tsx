@@ -9,7 +9,7 @@ import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { useAccount, useCapturesLoaded, useServices } from '../shared/services';
 import { useStartCorrection } from '../shared/useStartCorrection';
-import { useRetakes } from './useRetakes';
+import { useRetakes } from './polling';
 
 /** The state of each correction, by the id of the document that it corrects. */
 const correctionStates = oncePerWrite(
