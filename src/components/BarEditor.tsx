@@ -6,6 +6,7 @@ import { drawBar } from '../common/scan/bars';
 import { distance, type Point } from '../common/scan/geometry';
 import { strings } from '../common/strings';
 import { useColors } from '../common/theme/themed';
+import { clamp } from '../common/utils/statistics';
 import { DragHandle, HANDLE } from './DragHandle';
 import type { Size } from './zoomGeometry';
 
@@ -39,27 +40,28 @@ export function BarEditor({ uri, picture, bar, closeUp, onChange }: Props): Reac
   const [left, top] = [frame.width / 2 - middle[0] * scale, frame.height / 2 - middle[1] * scale];
   const toFrame = ([x, y]: Point): Point => [left + x * scale, top + y * scale];
   const toPicture = ([x, y]: Point): Point => [
-    Math.max(0, Math.min(picture.width, (x - left) / scale)),
-    Math.max(0, Math.min(picture.height, (y - top) / scale)),
+    clamp((x - left) / scale, 0, picture.width),
+    clamp((y - top) / scale, 0, picture.height),
   ];
+
+  function setEnds(...ends: [Point, Point]): void {
+    if (distance(...ends) * scale >= LEAST_DRAG) onChange({ ...bar, ends });
+  }
 
   const start = useRef<Point>([0, 0]);
   const draw = usePanGesture({
     testID: 'draw bar',
     minDistance: 0,
     onBegin: ({ x, y }) => void (start.current = [x, y]),
-    onUpdate: ({ x, y }) => {
-      const ends = [toPicture(start.current), toPicture([x, y])] as const;
-      if (distance(...ends) * scale >= LEAST_DRAG) onChange({ ...bar, ends });
-    },
+    onUpdate: ({ x, y }) => setEnds(toPicture(start.current), toPicture([x, y])),
   });
 
   function moveEnd(at: number, [x, y]: Point): void {
     const to = toPicture([x + HANDLE / 2, y + HANDLE / 2]);
-    const ends = at === 0 ? ([to, bar.ends[1]] as const) : ([bar.ends[0], to] as const);
-    if (distance(...ends) * scale >= LEAST_DRAG) onChange({ ...bar, ends });
+    setEnds(at === 0 ? to : bar.ends[0], at === 0 ? bar.ends[1] : to);
   }
 
+  const outline = drawBar(...bar.ends, bar.thickness).map(toFrame);
   const size = { width: picture.width * scale, height: picture.height * scale };
   return (
     <View
@@ -76,13 +78,7 @@ export function BarEditor({ uri, picture, bar, closeUp, onChange }: Props): Reac
               </View>
               <Svg width={frame.width} height={frame.height} style={styles.untouched}>
                 {/* The print shows through, so that the user sees what will be lost. */}
-                <Path
-                  d={`M${drawBar(...bar.ends, bar.thickness)
-                    .map(toFrame)
-                    .join('L')}Z`}
-                  fillOpacity={0.6}
-                  stroke={colors.accent}
-                />
+                <Path d={`M${outline.join('L')}Z`} fillOpacity={0.6} stroke={colors.accent} />
               </Svg>
             </View>
           </GestureDetector>

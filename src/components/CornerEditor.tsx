@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { QuarterTurns } from '../common/interfaces/platform';
 import {
+  distance,
   homographyOnto,
   isConvex,
   mapCorners,
@@ -14,20 +15,18 @@ import {
 } from '../common/scan/geometry';
 import { strings } from '../common/strings';
 import { useColors } from '../common/theme/themed';
+import { clamp } from '../common/utils/statistics';
 import { DragHandle, HANDLE } from './DragHandle';
 import type { Size } from './zoomGeometry';
 
 /** The shortest side of a crop, as a share of the photo. */
 const LEAST_SIDE = 0.05;
 
-const inside = (place: number): number => Math.max(0, Math.min(1, place));
-const onPhoto = ([x, y]: Point): Point => [inside(x), inside(y)];
+const onPhoto = ([x, y]: Point): Point => [clamp(x, 0, 1), clamp(y, 0, 1)];
 
 function isUsable(corners: Corners): boolean {
-  const isApart = ([x, y]: Point, at: number): boolean => {
-    const [nextX, nextY] = corners[(at + 1) % 4]!;
-    return Math.hypot(nextX - x, nextY - y) >= LEAST_SIDE;
-  };
+  const isApart = (from: Point, at: number): boolean =>
+    distance(from, corners[(at + 1) % 4]!) >= LEAST_SIDE;
   return isConvex(corners) && corners.every(isApart);
 }
 

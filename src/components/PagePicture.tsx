@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Picture } from '../common/interfaces/platform';
 import { radius } from '../common/theme';
@@ -7,26 +7,19 @@ import { isPdfFile } from '../common/utils/pdfFile';
 import { CoverImage } from './CoverImage';
 import { Icon } from './Icon';
 import { FileText, ImageOff } from './icons';
+import { useOpened } from './useOpened';
 
 export type OpenPicture = (name: string) => Promise<Picture | null>;
 
+const release = (picture: Picture | null): void => picture?.release();
+
 /** The address of a stored picture: undefined while it opens, and null if it is gone. */
 export function usePictureUri(name: string, open: OpenPicture): string | null | undefined {
-  const [opened, setOpened] = useState<{ name: string; uri: string | null }>();
-  useEffect(() => {
-    let wanted = true;
-    const opening = open(name).catch(() => null);
-    void opening.then((picture) => {
-      if (wanted) setOpened({ name, uri: picture?.uri ?? null });
-    });
-    return () => {
-      wanted = false;
-      setOpened(undefined);
-      void opening.then((picture) => picture?.release());
-    };
-  }, [name, open]);
-  // A recycled list row must not show the picture of the item that it held before.
-  return opened?.name === name ? opened.uri : undefined;
+  const picture = useOpened(
+    useCallback(() => open(name).catch(() => null), [name, open]),
+    release,
+  );
+  return picture && picture.uri;
 }
 
 export const THUMBNAIL = { width: 56, height: 72 } as const;

@@ -95,6 +95,15 @@ export function Column({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.column, styles.inset]}>{children}</View>;
 }
 
+/** Holds the fields of a sign-in. Password managers look for a form. */
+export function Form({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View role="form" style={useStyles().form}>
+      {children}
+    </View>
+  );
+}
+
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
@@ -109,6 +118,7 @@ const useStyles = themed((colors) => ({
   },
   barWithExit: { paddingLeft: 0 },
   content: { flexGrow: 1, gap: space.l, padding: space.l, paddingTop: space.xs },
+  form: { gap: space.l },
   footer: { borderTopWidth: 1, borderColor: colors.fill },
   limited: { flexGrow: 0, maxHeight: '70%' },
   buttons: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },

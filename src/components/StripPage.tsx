@@ -11,6 +11,7 @@ import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import type { EdgeScroll } from './useEdgeScroll';
+import { useHasLasted } from './useHasLasted';
 
 export const SLOT_WIDTH = THUMBNAIL.width + space.s;
 const HOLD_MS = 250;
@@ -40,11 +41,7 @@ interface Props {
 
 /** Most pages are stored in a blink, and a spinner for those would only flash. */
 function PendingThumbnail(): ReactNode {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useHasLasted(true, SPINNER_AFTER_MS);
   return <ThumbnailFrame>{slow && <Spinner />}</ThumbnailFrame>;
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { clamp } from '../common/utils/statistics';
 
 /** A dragged item scrolls its row from this near to either end. */
 const EDGE = 24;
@@ -47,7 +48,7 @@ function createEdgeScroll(): EdgeScroll {
         const backwards = finger < 0 && shownAt < EDGE;
         if (!backwards && !(finger > 0 && shownAt + width > row.width - EDGE)) return;
         const wanted = from + scrolled + (backwards ? -STEP : STEP);
-        const offset = Math.max(0, Math.min(row.contentWidth - row.width, wanted));
+        const offset = clamp(wanted, 0, row.contentWidth - row.width);
         scrolled = offset - from;
         row.scrollTo(offset);
         place(finger + scrolled);

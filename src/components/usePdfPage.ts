@@ -1,13 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import type { OpenPdf } from '../common/interfaces/pdfs';
 import type { Jpeg, Platform } from '../common/interfaces/platform';
+import { useOpened } from './useOpened';
 
 const SIZE = { longEdgePx: 2400, quality: 0.9 };
 
-type Parts = Pick<Platform, 'files' | 'pdfs'>;
+type PdfPlatform = Pick<Platform, 'files' | 'pdfs'>;
 type WhyNotShown = 'missing' | 'onPhone' | 'noViewerYet' | 'unreadable';
 
-async function openStored({ files, pdfs }: Parts, name: string): Promise<OpenPdf | WhyNotShown> {
+async function openStored(
+  { files, pdfs }: PdfPlatform,
+  name: string,
+): Promise<OpenPdf | WhyNotShown> {
   const file = await files.open(name);
   if (!file) return 'missing';
   try {
@@ -17,39 +21,28 @@ async function openStored({ files, pdfs }: Parts, name: string): Promise<OpenPdf
   }
 }
 
+const close = (pdf: OpenPdf | WhyNotShown): unknown => typeof pdf === 'object' && pdf.close();
+const release = (page?: Jpeg | WhyNotShown): unknown => typeof page === 'object' && page.release();
+
 /** One page of a stored PDF as a picture. The count is 0 unless the file is open. */
 export function usePdfPage(
-  { files, pdfs }: Parts,
+  { files, pdfs }: PdfPlatform,
   name: string,
   number: number,
 ): { pageCount: number; shown: Jpeg | WhyNotShown | undefined } {
-  const [pdf, setPdf] = useState<OpenPdf | WhyNotShown>();
-  const [drawn, setDrawn] = useState<Jpeg | WhyNotShown>();
+  const open = useCallback(
+    () => openStored({ files, pdfs }, name).catch(() => 'unreadable' as const),
+    [files, name, pdfs],
+  );
+  const pdf = useOpened(open, close);
+  const draw = useCallback(
+    async () =>
+      typeof pdf === 'object' ? pdf.draw(number, SIZE).catch(() => 'unreadable' as const) : pdf,
+    [number, pdf],
+  );
 
-  useEffect(() => {
-    let wanted = true;
-    const opening = openStored({ files, pdfs }, name).catch(() => 'unreadable' as const);
-    void opening.then((opened) => wanted && setPdf(opened));
-    return () => {
-      wanted = false;
-      setPdf(undefined);
-      void opening.then((opened) => typeof opened === 'object' && opened.close());
-    };
-  }, [files, name, pdfs]);
-
-  useEffect(() => {
-    if (typeof pdf !== 'object') return undefined;
-    let wanted = true;
-    const drawing = pdf.draw(number, SIZE).catch(() => 'unreadable' as const);
-    void drawing.then((picture) => wanted && setDrawn(picture));
-    return () => {
-      wanted = false;
-      setDrawn(undefined);
-      void drawing.then((picture) => typeof picture === 'object' && picture.release());
-    };
-  }, [number, pdf]);
-
-  return typeof pdf === 'object'
-    ? { pageCount: pdf.pageCount, shown: drawn }
-    : { pageCount: 0, shown: pdf };
+  return {
+    pageCount: typeof pdf === 'object' ? pdf.pageCount : 0,
+    shown: useOpened(draw, release),
+  };
 }

@@ -1,3 +1,5 @@
+import { clamp } from '../common/utils/statistics';
+
 export interface Size {
   width: number;
   height: number;
@@ -12,10 +14,6 @@ export interface Zoom {
 
 export const FITTED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(most, value));
-}
 
 /** Keeps the point under the fingers, given from the frame's centre, where it is. */
 export function zoomAbout(zoom: Zoom, factor: number, focusX: number, focusY: number): Zoom {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { strings, type Strings } from '../common/strings';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
+import type { Action } from '../components/Button';
 import { TriangleAlert } from '../components/icons';
-import { Content, Screen } from '../components/Screen';
+import { NoticeScreen } from '../components/NoticeScreen';
 import { forgetOpenScreen } from './linking';
 import { useServices } from './shared/services';
 
@@ -17,21 +16,20 @@ export function CrashNotice({ onRestart }: { onRestart(): void }): ReactNode {
     forgetOpenScreen();
     onRestart();
   }
-  const footer = (
-    <>
-      <Button label={words().restart} onPress={restart} />
-      <Button
-        label={strings().shareDiagnostics}
-        look="secondary"
-        onPress={() => void shareDiagnostics()}
-      />
-    </>
-  );
+  const actions: Action[] = [
+    { label: words().restart, onPress: restart },
+    {
+      label: strings().shareDiagnostics,
+      look: 'secondary',
+      onPress: () => void shareDiagnostics(),
+    },
+  ];
   return (
-    <Screen title={strings().appName} footer={footer}>
-      <Content>
-        <EmptyState glyph={TriangleAlert} title={words().title} body={words().body} />
-      </Content>
-    </Screen>
+    <NoticeScreen
+      glyph={TriangleAlert}
+      title={words().title}
+      body={words().body}
+      actions={actions}
+    />
   );
 }

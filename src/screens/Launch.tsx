@@ -1,10 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { strings } from '../common/strings';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
 import { HardDrive } from '../components/icons';
 import { Loading } from '../components/Loading';
-import { Content, Screen } from '../components/Screen';
+import { NoticeScreen } from '../components/NoticeScreen';
 import { useServices } from './shared/services';
 import { useLanguageSetting } from './shared/useLanguageSetting';
 
@@ -34,17 +32,11 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
   if (phase === 'started') return children;
   if (phase === 'starting') return <Loading />;
   return (
-    <Screen
-      title={strings().appName}
-      footer={<Button label={strings().tryAgain} onPress={() => setPhase('starting')} />}
-    >
-      <Content>
-        <EmptyState
-          glyph={HardDrive}
-          title={strings().cannotStart}
-          body={strings().storageProblems.readFailed}
-        />
-      </Content>
-    </Screen>
+    <NoticeScreen
+      glyph={HardDrive}
+      title={strings().cannotStart}
+      body={strings().storageProblems.readFailed}
+      actions={[{ label: strings().tryAgain, onPress: () => setPhase('starting') }]}
+    />
   );
 }

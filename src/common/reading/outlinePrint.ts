@@ -4,7 +4,7 @@ import {
   type Point,
   type RecognizedLine,
 } from '../interfaces/recognizedText';
-import { median } from '../utils/statistics';
+import { clamp, median } from '../utils/statistics';
 import { tidy } from './text';
 
 /** A recognized box can end inside its characters. As a share of the line's thickness. */
@@ -49,10 +49,7 @@ export function outlinePrint(
   const box = measure(own);
   const margin = MARGIN * (box.bottom - box.top);
   const [left = 0, right = 0] = findShares(line, start, end).map((share) =>
-    Math.min(
-      box.right + margin,
-      Math.max(box.left - margin, box.left + share * (box.right - box.left)),
-    ),
+    clamp(box.left + share * (box.right - box.left), box.left - margin, box.right + margin),
   );
   let [above, below] = [margin, margin];
   for (const other of lines.map(outlineLine).map(measure)) {

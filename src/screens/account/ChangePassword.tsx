@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
+import { type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import type { ConnectProblem } from '../../common/session/connectProblem';
 import { strings } from '../../common/strings';
-import { space } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { Overlay } from '../../components/Overlay';
 import { PasswordField } from '../../components/PasswordField';
-import { Content, Screen } from '../../components/Screen';
+import { Content, Form, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useBusy } from '../../components/useBusy';
 import { useServices } from '../shared/services';
@@ -55,7 +54,7 @@ export function ChangePassword({ onClose }: { onClose(): void }): ReactNode {
       >
         <Content ref={scroller}>
           <Text color="secondary">{words.intro}</Text>
-          <View role="form" style={styles.form}>
+          <Form>
             <PasswordField
               ref={currentInput}
               field={{ label: words.current, error: currentError }}
@@ -66,12 +65,10 @@ export function ChangePassword({ onClose }: { onClose(): void }): ReactNode {
               onSubmitEditing={chosen.focus}
             />
             {chosen.fields}
-          </View>
+          </Form>
           <SignInOutcome problem={problem} scroller={scroller} />
         </Content>
       </Screen>
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: space.l } });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { type ScrollViewInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { belongsTo } from '../../common/model/capture';
 import { countCaptures } from '../../common/queries/captures';
@@ -8,13 +8,12 @@ import type { Invitation } from '../../common/api/protocol';
 import { changeMadeBy } from '../../common/session/sessionState';
 import type { Account } from '../../common/storage/sessionRecords';
 import { strings } from '../../common/strings';
-import { space } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Lock, Server, UserRound } from '../../components/icons';
 import { Intro } from '../../components/Intro';
 import { Row } from '../../components/Row';
-import { Content, Screen } from '../../components/Screen';
+import { Content, Form, Screen } from '../../components/Screen';
 import { openInInstalledApp } from '../linking';
 import type { ScreenProps } from '../routes';
 import { needsHomeScreen } from '../shared/homeScreen';
@@ -114,9 +113,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
         {openInInstalledApp && !needsHomeScreen && (
           <Button compact look="secondary" label={words.openApp} onPress={openApp} />
         )}
-        <View role="form" style={styles.form}>
-          {newPassword.fields}
-        </View>
+        <Form>{newPassword.fields}</Form>
         <SignInOutcome problem={problem} scroller={scroller} />
         <InstallBanner next={homeScreen.invited} />
         {/* Here "the installed app" would read as the one on the Home Screen. */}
@@ -129,5 +126,3 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: space.l } });

@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewInstance, type TextInputInstance } from 'react-native';
+import { type ScrollViewInstance, type TextInputInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { belongsTo } from '../../common/model/capture';
 import { countCaptures } from '../../common/queries/captures';
 import { isAnotherName, offlineAccount } from '../../common/session/sessionState';
 import type { ConnectProblem } from '../../common/session/connectProblem';
 import { strings, type Strings } from '../../common/strings';
-import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { ActionRow, Button, type Action } from '../../components/Button';
 import { Field, type FieldState } from '../../components/Field';
@@ -14,7 +13,7 @@ import { Lock, UserRound } from '../../components/icons';
 import { Input } from '../../components/Input';
 import { Intro } from '../../components/Intro';
 import { PasswordField } from '../../components/PasswordField';
-import { Content, Screen } from '../../components/Screen';
+import { Content, Form, Screen } from '../../components/Screen';
 import { useBusy } from '../../components/useBusy';
 import { InvitationForm } from './InvitationForm';
 import { SignInOutcome } from './SignInOutcome';
@@ -33,26 +32,13 @@ function LastUserBanner(): ReactNode {
     captures.state,
     ({ all }) => countCaptures(all, lastAccount).unsent > 0,
   );
-  if (account)
-    return <Banner tone="waiting" glyph={Lock} title={words().again} body={words().queueKept} />;
-  if (lastAccount?.refused) {
-    return (
-      <Banner
-        tone="waiting"
-        glyph={Lock}
-        title={words().refused(lastAccount.displayName)}
-        body={words().queueKept}
-      />
-    );
-  }
+  const again = account
+    ? words().again
+    : lastAccount?.refused && words().refused(lastAccount.displayName);
+  if (again) return <Banner tone="waiting" glyph={Lock} title={again} body={words().queueKept} />;
   if (!lastAccount || !hasUnsent) return null;
-  return (
-    <Banner
-      tone="neutral"
-      title={words().workKept(lastAccount.displayName)}
-      body={words().workKeptBody}
-    />
-  );
+  const title = words().workKept(lastAccount.displayName);
+  return <Banner tone="neutral" title={title} body={words().workKeptBody} />;
 }
 
 /** With an account on the device, this is the prompt after a session has ended. */
@@ -132,8 +118,7 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
           body={`${server?.serverName}\n${server?.baseUrl}`}
         />
         <LastUserBanner />
-        {/* Password managers look for a form. */}
-        <View role="form" style={styles.form}>
+        <Form>
           <Field {...usernameField}>
             <Input
               ref={usernameInput}
@@ -154,7 +139,7 @@ function PasswordForm({ navigation }: Pick<ScreenProps<'SignIn'>, 'navigation'>)
             onChangeText={setPassword}
             onSubmitEditing={() => void submit()}
           />
-        </View>
+        </Form>
         <SignInOutcome problem={connectProblem} scroller={scroller} />
         <ActionRow actions={otherActions} />
       </Content>
@@ -168,5 +153,3 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   if (!invitation) return <PasswordForm navigation={navigation} />;
   return <InvitationForm key={invitation.code} invitation={invitation} navigation={navigation} />;
 }
-
-const styles = StyleSheet.create({ form: { gap: space.l } });

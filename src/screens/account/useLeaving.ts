@@ -21,6 +21,7 @@ export function useLeaving(ask: ReturnType<typeof useDialog>[1]): Leaving {
   const words = strings().settings;
   const alertIfFails = useStorageAlert();
   const [signingOut, during] = useBusy();
+  const needsConnection = { title: words.needsConnectionTitle, body: words.needsConnectionBody };
   const switchAction = { label: words.switchUser, onPress: () => void session.switchUser() };
 
   async function weighLeaving(): Promise<{ unsent: number; isShutOut: boolean }> {
@@ -40,21 +41,15 @@ export function useLeaving(ask: ReturnType<typeof useDialog>[1]): Leaving {
 
     async switchUser() {
       if (!(await weighLeaving()).isShutOut) return session.switchUser();
-      ask({
-        title: words.needsConnectionTitle,
-        body: words.needsConnectionBody,
-        actions: [switchAction],
-      });
+      ask({ ...needsConnection, actions: [switchAction] });
     },
 
     async signOut() {
       const { unsent, isShutOut } = await weighLeaving();
       const onPress = (): void => void alertIfFails(during(signOut()));
       if (unsent === 0 && !isShutOut) return onPress();
-      if (unsent === 0) {
-        const actions = [{ label: words.signOutAnyway, onPress }];
-        return ask({ title: words.needsConnectionTitle, body: words.needsConnectionBody, actions });
-      }
+      if (unsent === 0)
+        return ask({ ...needsConnection, actions: [{ label: words.signOutAnyway, onPress }] });
       ask({
         title: words.unsentTitle(unsent),
         body: isShutOut ? `${words.unsentBody}\n\n${words.needsConnectionBody}` : words.unsentBody,

@@ -27,12 +27,13 @@ export function useNewPassword(
   const error =
     problem === 'tooShort' ? words.tooShort(MIN_PASSWORD_LENGTH) : problem && words[problem];
 
+  const rule = words.rule(MIN_PASSWORD_LENGTH);
+
   const fields = (
     <>
       <PasswordField
         ref={first}
-        field={{ label: words.label, error: submitted ? error : undefined }}
-        note={submitted && error ? undefined : words.rule(MIN_PASSWORD_LENGTH)}
+        field={{ label: words.label, ...(submitted && error ? { error } : { note: rule }) }}
         value={password}
         autoComplete="new-password"
         enterKeyHint="next"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings, type Strings } from '../../common/strings';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
@@ -25,7 +25,7 @@ export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Pro
     <View style={styles.frame}>
       <CameraView key={attempt} {...camera} label={words().camera} />
       {state !== 'ready' && (
-        <View style={styles.cover}>
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
           {state === 'starting' ? (
             <Loading label={words().starting} />
           ) : (
@@ -53,12 +53,5 @@ export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Pro
 
 const useStyles = themed((colors) => ({
   frame: { flex: 1, overflow: 'hidden' },
-  cover: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: colors.group,
-  },
+  cover: { backgroundColor: colors.group },
 }));
