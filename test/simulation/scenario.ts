@@ -171,18 +171,36 @@ const lateRestore = fc.tuple(
   fc.oneof(atOnce(dismissLoss.arbitrary), anyStep),
 );
 
-const disabling = (user: number) =>
-  atOnce(step(1, 'disableKinds', { user: one(user), lasting }).arbitrary);
+/** Nor this: a right that goes between Save and the create call, whoever is signed in. */
+const withdrawal = one('disableKinds', 'unlicense').chain((name) => {
+  const withdraw = (user: number) => atOnce(step(1, name, { user: one(user), lasting }).arbitrary);
+  return fc.tuple(atOnce(capture.arbitrary), withdraw(0), withdraw(1));
+});
 
-/** Nor this: a kind that is turned off between Save and the create call, whoever is signed in. */
-const withdrawnKind = fc.tuple(atOnce(capture.arbitrary), disabling(0), disabling(1));
+/** Nor this: the app is put away at Save, and is opened again as a background run sends. */
+const briefPocket = fc.tuple(
+  atOnce(capture.arbitrary),
+  atOnce(
+    pocket.arbitrary.map((habits) => ({ ...habits, lasting: 4 * SECOND, runsEvery: 2 * SECOND })),
+    5 * SECOND,
+  ),
+);
+
+/** Nor this: a Delete that cannot be stored. */
+const fullDisk = fc.tuple(
+  atOnce(capture.arbitrary),
+  atOnce(step(1, 'fillDisk', { lasting: one(5 * SECOND) }).arbitrary),
+  atOnce(remove.arbitrary, 5 * SECOND),
+);
 
 const episode = fc.oneof(
   { weight: 40, arbitrary: fc.tuple(anyStep) },
-  { weight: 4, arbitrary: secondThoughts },
+  { weight: 5, arbitrary: secondThoughts },
   { weight: 2, arbitrary: badMoment },
   { weight: 2, arbitrary: lateRestore },
-  { weight: 1, arbitrary: withdrawnKind },
+  { weight: 2, arbitrary: withdrawal },
+  { weight: 1, arbitrary: briefPocket },
+  { weight: 1, arbitrary: fullDisk },
 );
 
 export const scenarios = fc.record({
