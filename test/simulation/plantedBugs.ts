@@ -17,14 +17,14 @@ export const PLANTED_BUGS: PlantedBug[] = [
   {
     name: 'The create call goes before its write',
     file: 'outbox/sendCapture.ts',
-    right: 'const begun = await ',
-    wrong: 'const begun = ',
+    right: 'await captures.update(id, beginCreate)',
+    wrong: 'captures.update(id, beginCreate).catch(() => undefined)',
   },
   {
     name: 'The store reports a write before it is on disk',
     file: 'storage/captureStore.ts',
-    right: 'await writing(records.setMany(',
-    wrong: 'void (records.setMany(',
+    right: 'await writing(records.setMany(Object.fromEntries(entries)));',
+    wrong: 'records.setMany(Object.fromEntries(entries)).catch(() => undefined);',
   },
   {
     name: 'No recovery from sending',
@@ -53,8 +53,8 @@ export const PLANTED_BUGS: PlantedBug[] = [
   {
     name: 'Late edits are dropped',
     file: 'model/transitions.ts',
-    right: 'const differs = ',
-    wrong: 'const differs = false && ',
+    right: 'const mayDiffer = ',
+    wrong: 'const mayDiffer = false && ',
   },
   {
     name: "Another user's queue is sent",

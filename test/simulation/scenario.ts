@@ -44,7 +44,7 @@ const userStep = fc.oneof(
   step(2, 'switchUser', { nextUser: fc.nat(2) }),
   step(2, 'comeBackOffline', {
     user: fc.nat(1),
-    typos: one(0, 0, 1, 3, 10),
+    typos: one(0, 0, 1, 3, 10, 10),
     restarts: fc.boolean(),
     lasting,
   }),
@@ -181,7 +181,7 @@ const withdrawal = one('disableKinds', 'unlicense').chain((name) => {
 const briefPocket = fc.tuple(
   atOnce(capture.arbitrary),
   atOnce(
-    pocket.arbitrary.map((habits) => ({ ...habits, lasting: 4 * SECOND, runsEvery: 2 * SECOND })),
+    pocket.arbitrary.map((habits) => ({ ...habits, lasting: 4500, runsEvery: 2 * SECOND })),
     5 * SECOND,
   ),
 );
