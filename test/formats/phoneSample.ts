@@ -14,6 +14,8 @@ export async function openPhoneSample(name, writtenAt) {
   rig.clock.jump(Date.parse(writtenAt(records)) + 10_000 - rig.clock.now());
   await rig.relaunch(async ({ platform, pagesFolder, setConnection }) => {
     setConnection('offline');
+    // The sample's address may be anyone's by now.
+    platform.http = () => Promise.reject(new Error('No signal'));
     const texts = Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)]);
     await platform.records.setMany(Object.fromEntries(texts));
     await platform.secrets.set(JSON.stringify(secret));
