@@ -1,31 +1,10 @@
 import type { RecognizedPage } from '../interfaces/recognizedText';
-import { isUnchecked, withPage, type Page, type PageCorners, type PageText } from '../model/page';
-import { findRowsWithPauses } from '../reading/rows';
+import { isUnchecked, withPage, type Page } from '../model/page';
 import { removePageText, writePageText } from '../storage/pageTexts';
-import { runAtOnce, type Pausable } from '../utils/pausable';
-import { cardBoxesOn, wordsOn } from './pageWords';
+import { runAtOnce } from '../utils/pausable';
+import { checkSheets } from './pageWords';
 import { runWithPauses } from './runWithPauses';
 import { wantsSuggestions, type ReadingContext } from './suggestFields';
-
-interface CheckedPage {
-  words: PageText;
-  cardBoxes: PageCorners[];
-}
-
-/** Finds a page's card numbers and masks them in its words, a sheet at a time. */
-function* checkSheets(page: Page, sheets: readonly RecognizedPage[]): Pausable<CheckedPage> {
-  const words: PageText[] = [];
-  const cardBoxes: PageCorners[] = [];
-  for (const sheet of sheets) {
-    // The two calls below then find the rows already built.
-    yield* findRowsWithPauses(sheet);
-    words.push(wordsOn(page, [sheet]));
-    yield;
-    cardBoxes.push(...cardBoxesOn(page, [sheet]));
-    yield;
-  }
-  return { words: { lines: words.flatMap(({ lines }) => lines) }, cardBoxes };
-}
 
 /** Stores a page's words, and whether they hold a card number. */
 export async function checkPage(

@@ -1,7 +1,7 @@
 import type { RenderedPage } from '../interfaces/pixels';
 import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
 import type { Draft, Page } from '../model/capture';
-import { unread, type PicturePage } from '../model/page';
+import { markUnread, type PicturePage } from '../model/page';
 import { sliceBar } from '../scan/bars';
 import { turned, type Corners } from '../scan/geometry';
 import { THUMBNAIL_SIZE } from '../scan/pageSizes';
@@ -39,7 +39,7 @@ const PLAIN_TURN_QUALITY = 0.7;
 
 /** What stays true of a page however it is changed. */
 function lastingMarks({ kind }: Draft, { unreadable, fingerprint }: Page): Partial<PicturePage> {
-  return { ...unread(kind), unreadable, fingerprint };
+  return { ...markUnread(kind), unreadable, fingerprint };
 }
 
 /** A turned page is the same picture, so what was found on it or vouched for still holds. */

@@ -1,7 +1,7 @@
 import type { Picture, Platform } from '../interfaces/platform';
 import type { DraftRef, Page } from '../model/capture';
 import { MAX_PAGE_BYTES } from '../model/limits';
-import { mapPages, unread, type Original, type PicturePage } from '../model/page';
+import { mapPages, markUnread, type Original, type PicturePage } from '../model/page';
 import { PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { planScan, type ScanRequest } from '../scan/planScan';
 import { releaseScan, scanPage, type Scan as RenderedScan } from '../scan/scanPage';
@@ -53,7 +53,7 @@ export function createPageScanner(
 
   const pagesOf: PageScanner['pagesOf'] = ({ kind }, made, plain) => {
     const { changed, corners, fingerprint, flaw, shown, turns } = made;
-    const marks = { ...unread(kind), unreadable: flaw ? { flaw } : undefined, fingerprint };
+    const marks = { ...markUnread(kind), unreadable: flaw ? { flaw } : undefined, fingerprint };
     const { pages, files } = withFirstId(newPages(made.pages, newId, marks), plain.id);
     if (!changed) return { pages, files };
     const photo = { ...(plain.original ?? originalFrom(plain, made)), asTaken: undefined };

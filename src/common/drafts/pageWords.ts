@@ -5,9 +5,11 @@ import {
 } from '../interfaces/recognizedText';
 import type { Page, PageBox, PageCorners, PageText } from '../model/page';
 import { maskedLines, outlineCardNumbers } from '../reading/fullCardNumber';
+import { findRowsWithPauses } from '../reading/rows';
 import { onPage } from '../reading/upright';
 import { measureShareWithin } from '../scan/bars';
 import { mapCorners, type Corners } from '../scan/geometry';
+import type { Pausable } from '../utils/pausable';
 import { listFindings } from './cardFindings';
 
 const rounded = (fraction: number): number => Math.round(fraction * 1000) / 1000;
@@ -16,7 +18,7 @@ function placeBox(page: Page, sheet: RecognizedPage, box: RecognizedLine['box'])
   return onPage(box, { width: page.widthPx, height: page.heightPx, ...sheet });
 }
 
-function boxOn(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): PageBox {
+function roundBox(page: Page, sheet: RecognizedPage, box: RecognizedLine['box']): PageBox {
   // A PDF reaches the office unchanged, so its words serve only to find it.
   if (page.pdf) return [0, 0, 0, 0];
   const [left, top, width, height] = placeBox(page, sheet, box);
@@ -38,19 +40,25 @@ function maskFindings(page: Page, sheet: RecognizedPage, line: RecognizedLine): 
   return isFound ? line.text.replace(/\d/g, '*') : line.text;
 }
 
-/** What was read on a page, as it may be stored and sent. A photo is one sheet, a PDF several. */
-export function wordsOn(page: Page, sheets: readonly RecognizedPage[]): PageText {
-  const lines = sheets.flatMap((sheet) =>
-    maskedLines(sheet).map((line) => ({
-      text: maskFindings(page, sheet, line),
-      box: boxOn(page, sheet, line.box),
-    })),
-  );
-  return { lines };
+interface CheckedPage {
+  /** What was read, as it may be stored and sent. */
+  words: PageText;
+  cardBoxes: PageCorners[];
 }
 
-export function cardBoxesOn(page: Page, sheets: readonly RecognizedPage[]): PageCorners[] {
-  return sheets.flatMap((sheet) =>
-    outlineCardNumbers(sheet).map((outline) => placeOutline(page, sheet, outline)),
-  );
+/** Finds a page's card numbers and masks them in its words. A photo is one sheet, a PDF several. */
+export function* checkSheets(page: Page, sheets: readonly RecognizedPage[]): Pausable<CheckedPage> {
+  const lines: PageText['lines'] = [];
+  const cardBoxes: PageCorners[] = [];
+  for (const sheet of sheets) {
+    // The two calls below then find the rows already built.
+    yield* findRowsWithPauses(sheet);
+    for (const line of maskedLines(sheet)) {
+      lines.push({ text: maskFindings(page, sheet, line), box: roundBox(page, sheet, line.box) });
+    }
+    yield;
+    cardBoxes.push(...outlineCardNumbers(sheet).map((it) => placeOutline(page, sheet, it)));
+    yield;
+  }
+  return { words: { lines }, cardBoxes };
 }

@@ -5,7 +5,7 @@ import { StorageError } from '../storage/format';
 import type { Capture, DraftRef } from '../model/capture';
 import { maskCardNumbers } from '../model/cardNumbers';
 import { MAX_PDF_BYTES } from '../model/limits';
-import { MOST_FAILED_READINGS, unread, type Page } from '../model/page';
+import { MOST_FAILED_READINGS, markUnread, type Page } from '../model/page';
 import type { PdfFault } from '../utils/pdfFile';
 import { THUMBNAIL_SIZE } from '../scan/pageSizes';
 import { afterPageLeft } from './suggestions';
@@ -54,7 +54,7 @@ export async function storePdf(
   const page = {
     ...describePdf({ ...incoming, file }, found.pageCount, thumbnail),
     // A phone cannot read a PDF, so sending does not wait for a reading.
-    ...unread(draft.kind, pdfs.open ? 0 : MOST_FAILED_READINGS),
+    ...markUnread(draft.kind, pdfs.open ? 0 : MOST_FAILED_READINGS),
   };
   const contents = { [page.thumbnailName]: thumbnail ?? file, [page.fileName]: file };
   try {

@@ -2,7 +2,7 @@ import type { Picture, Platform } from '../interfaces/platform';
 import type { Capture, Draft, DraftRef } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
-import { holdsPdf, unread, type PicturePage } from '../model/page';
+import { holdsPdf, markUnread, type PicturePage } from '../model/page';
 import { WHOLE } from '../scan/geometry';
 import { isLongPicture, PAGE_SIZE, THUMBNAIL_SIZE } from '../scan/pageSizes';
 import type { CaptureStore } from '../storage/captureStore';
@@ -68,7 +68,7 @@ export function storePicture(
       .encode(picture, { page: size, thumbnail: THUMBNAIL_SIZE, turns: 0 })
       .catch(() => null);
     if (!encoded) return [{ code: 'notPicture', fileName: picture.name }];
-    const marks = { ...unread(draft.kind), unfinished: paper || undefined };
+    const marks = { ...markUnread(draft.kind), unfinished: paper || undefined };
     const made = newPages([encoded], () => pageId, marks);
     const page = made.pages[0]!;
     if (page.bytes > MAX_PAGE_BYTES) {

@@ -104,7 +104,7 @@ export function withPage<T extends Document>(document: T, id: string, marks: Par
 }
 
 /** What a new page of this kind starts with. */
-export function unread(kind: DocKind, failedReadings = 0): Partial<AnyPage> {
+export function markUnread(kind: DocKind, failedReadings = 0): Partial<AnyPage> {
   if (!KINDS[kind].paper) return {};
   return { cardCheck: { result: 'pending', failedReadings }, awaitsSuggestions: true };
 }
@@ -125,16 +125,6 @@ export function awaitsCardCheck({ pages }: Document): boolean {
 /** The index of the first page that shows a full card number, or -1. */
 export function pageWithCardNumber({ pages }: Document): number {
   return pages.findIndex((page) => page.cardCheck?.result === 'found');
-}
-
-/** The numbers, from 1, of the pages that nobody has checked for a card number. */
-export function uncheckedPages(pages: readonly Page[]): number[] {
-  return pages.flatMap((page, at) => (isUnchecked(page) ? at + 1 : []));
-}
-
-/** The numbers, from 1, of the pages that could not be read when they were taken. */
-export function unreadablePages(pages: readonly Page[]): number[] {
-  return pages.flatMap((page, at) => (page.unreadable ? at + 1 : []));
 }
 
 /** The index of the first unreadable page that the user has not chosen to keep, or -1. */

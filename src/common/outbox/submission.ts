@@ -1,6 +1,6 @@
 import type { PageText, Submission } from '../api/protocol';
 import type { Capture } from '../model/capture';
-import { continuedPages, uncheckedPages, unreadablePages } from '../model/page';
+import { continuedPages, isUnchecked, type Page } from '../model/page';
 
 /** The create call cannot resume, and must get through a 64 kbit/s link well within its timeout. */
 const MOST_TEXT_BYTES = 80_000;
@@ -38,6 +38,8 @@ export function submissionOf(
   const uploadedRefs = capture.pages.flatMap((page) => page.uploadedRef ?? []);
   const complete = uploadedRefs.length > 0 && uploadedRefs.length === capture.pages.length;
   if (!capture.routing || !complete) return undefined;
+  const numberPages = (test: (page: Page) => unknown): number[] =>
+    capture.pages.flatMap((page, at) => (test(page) ? at + 1 : []));
   return {
     ...capture.routing,
     fieldValues: capture.fieldValues,
@@ -46,8 +48,8 @@ export function submissionOf(
     capturedAt: capture.createdAt,
     suggestedKeys: [...capture.suggestedKeys, ...(capture.refundSuggested ? ['refund'] : [])],
     refund: capture.refund || undefined,
-    uncheckedPages: uncheckedPages(capture.pages),
-    unreadablePages: unlessEmpty(unreadablePages(capture.pages)),
+    uncheckedPages: numberPages(isUnchecked),
+    unreadablePages: unlessEmpty(numberPages((page) => page.unreadable)),
     continuedPages: unlessEmpty(continuedPages(capture.pages)),
     pageTexts: pageTexts.some(({ lines }) => lines.length > 0) ? withinLimit(pageTexts) : undefined,
     corrects: capture.corrects,

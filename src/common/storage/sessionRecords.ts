@@ -72,7 +72,7 @@ export interface SessionRecords {
 
 const accountKey = ({ serverId, userId }: Owner): string => `${ACCOUNT}/${serverId}/${userId}`;
 
-function partsOf(lists: Lists): [key: string, text: string][] {
+function encodeListParts(lists: Lists): [key: string, text: string][] {
   const parts: [string, string][] = [];
   for (const [name, all] of Object.entries(lists)) {
     for (let start = 0; start < all.length; start += ENTRIES_PER_PART) {
@@ -119,7 +119,7 @@ export function createSessionRecords(records: Records): SessionRecords {
     async saveAccount(account, people, lists) {
       // Old parts are emptied in the same transaction, in case the new lists are shorter.
       const emptied = lists ? (await listKeys()).map((key) => [key, ''] as const) : [];
-      const parts = Object.fromEntries([...emptied, ...partsOf(lists ?? {})]);
+      const parts = Object.fromEntries([...emptied, ...encodeListParts(lists ?? {})]);
       // The lists are shared, and may have changed by the time that this person comes back.
       const forLater = { ...removeMarks(account), profileEtag: undefined };
       await writing(
