@@ -1,6 +1,6 @@
 import type { SettingsSource } from './config/settings';
 import type { Log } from './log';
-import { Store } from './store/store';
+import type { Store } from './store/store';
 import type { Clock } from './utils/time';
 
 /** All that the server's logic needs from outside. */

@@ -1,4 +1,4 @@
-import { parseDocumentRow, StoredDocument, type DocumentRow } from '../store/record';
+import { parseDocumentRow, type StoredDocument, type DocumentRow } from '../store/record';
 import type { Database } from '../store/database';
 
 /** A stored document, and how far its delivery has come. */
