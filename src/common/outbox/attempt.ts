@@ -30,15 +30,12 @@ export interface Attempt {
   isStalled(): boolean;
 }
 
-export interface AttemptLink {
+export interface AttemptOptions {
   api: Api;
   window: ByteWindow;
   progress: Progress;
   /** No other attempt is running. */
   isFirst: boolean;
-}
-
-export interface AttemptHooks {
   onUnderWay(): void;
   /** The attempts that are running beside this one. */
   others(): Attempt[];
@@ -48,8 +45,7 @@ export interface AttemptHooks {
 export function startAttempt(
   { platform, captures, session, pauseMonitor }: OutboxContext,
   { id, kind, pages, uploadBegun = false }: Capture,
-  { api, window, progress, isFirst }: AttemptLink,
-  hooks: AttemptHooks,
+  { api, window, progress, isFirst, onUnderWay, others }: AttemptOptions,
 ): Attempt {
   const { clock, files, log, records } = platform;
   const controller = new AbortController();
@@ -58,7 +54,7 @@ export function startAttempt(
   let hasLostLink = false;
 
   const excuse = (): void => void (circumstances.excused = true);
-  const excuseOthers = (): void => hooks.others().forEach((other) => other.noteOtherLostLink());
+  const excuseOthers = (): void => others().forEach((other) => other.noteOtherLostLink());
 
   function reportToPauseMonitor(error: unknown): void {
     if (failedWith(error, 'serverFull')) pauseMonitor.reportServerFull();
@@ -73,7 +69,7 @@ export function startAttempt(
     if (!progress.record(pageId, offset)) return;
     lastProgressAt = clock.now();
     circumstances.progress = 'own';
-    hooks.others().forEach((other) => other.noteOtherProgress());
+    others().forEach((other) => other.noteOtherProgress());
   }
 
   function mayBeInterruption(error: unknown): boolean {
@@ -121,7 +117,7 @@ export function startAttempt(
         records,
         signal: controller.signal,
         isPaused: () => pauseMonitor.state.getState().pause !== null,
-        onUnderWay: hooks.onUnderWay,
+        onUnderWay,
         onPageError: reportToPauseMonitor,
       });
       forgetProgress();

@@ -69,7 +69,7 @@ export function createPauseMonitor(
   let latestCheck: Promise<unknown> | undefined;
   let cancelRecheck: Cancel | undefined;
 
-  function pauseOn({ connection, writeFailed }: PauseState): Pause | null {
+  function findPause({ connection, writeFailed }: PauseState): Pause | null {
     const { access, serverVersion, signInPending } = session.state.getState();
     if (access === 'unlicensed') return 'unlicensed';
     if (connection === 'offline') return 'offline';
@@ -83,7 +83,7 @@ export function createPauseMonitor(
 
   function update(change: Partial<PauseState> = {}): void {
     const next = { ...state.getState(), ...change };
-    const pause = pauseOn(next);
+    const pause = findPause(next);
     if (running && (next.writeFailed || RECHECKED.includes(pause))) {
       cancelRecheck ??= clock.after(pause === 'unreachable' ? probeWaitMs : RECHECK_MS, () => {
         probeWaitMs = Math.min(2 * probeWaitMs, RECHECK_MS);

@@ -78,12 +78,8 @@ export function createSender(context: OutboxContext): Sender {
     };
     const others = (): Attempt[] => Array.from(attempts.values()).filter((one) => one !== attempt);
     waitingForWindowId = id;
-    const attempt = startAttempt(
-      context,
-      capture,
-      { api, window, progress, isFirst: attempts.size === 0 },
-      { onUnderWay, others },
-    );
+    const options = { api, window, progress, isFirst: attempts.size === 0, onUnderWay, others };
+    const attempt: Attempt = startAttempt(context, capture, options);
     attempts.set(id, attempt);
     void attempt.done.then(() => {
       attempts.delete(id);

@@ -12,7 +12,7 @@ const UNTIL_FIRST_ANSWER_MS = 1500;
 /** How often the server may turn out to hold less than it had confirmed. */
 const MOST_SETBACKS = 2;
 
-export interface PageLink {
+export interface PageSending {
   api: PageCalls;
   clock: Clock;
   window: ByteWindow;
@@ -26,7 +26,7 @@ export interface PageLink {
 
 /** Asks how far a page has got while a piece is on its way, and says when that is further. */
 function watchProgress(
-  { api, clock, signal, onConfirmed }: PageLink,
+  { api, clock, signal, onConfirmed }: PageSending,
   pageId: string,
   from: number,
   onProgress: () => void,
@@ -57,20 +57,20 @@ function watchProgress(
 }
 
 async function sendPiece(
-  link: PageLink,
+  sending: PageSending,
   page: Page,
   start: number,
   piece: Piece,
 ): Promise<UploadStatus> {
   let hasMoved = false;
   try {
-    const status = await link.api.sendPiece(
+    const status = await sending.api.sendPiece(
       page,
       { start, end: start + piece.bytes },
       {
-        signal: link.signal,
+        signal: sending.signal,
         watchProgress: (onProgress) =>
-          watchProgress(link, page.id, start, () => {
+          watchProgress(sending, page.id, start, () => {
             hasMoved = true;
             onProgress();
           }),
@@ -81,7 +81,7 @@ async function sendPiece(
   } catch (error) {
     // A proxy that buffers requests hides their progress, and then only small pieces show any.
     const mayBeHidden = failedWith(error, 'timeout') && !hasMoved;
-    if (mayBeHidden && piece.mayOutlastTimeout()) link.excuseFailure();
+    if (mayBeHidden && piece.mayOutlastTimeout()) sending.excuseFailure();
     // While the server is full, each new try then wastes only one small piece.
     if (mayBeHidden || failedWith(error, 'serverFull')) piece.wasStuck();
     else if (failedWith(error, 'unreachable', 'timeout')) piece.wasCut();
@@ -91,18 +91,18 @@ async function sendPiece(
 
 /** Sends what the server lacks of a page, and resolves with its ref. `checkMayGoOn` may throw. */
 export async function uploadPage(
-  link: PageLink,
+  sending: PageSending,
   page: Page,
   checkMayGoOn: () => void,
 ): Promise<string> {
-  const askStatus = (): Promise<UploadStatus> => link.api.uploadStatus(page.id, link.signal);
+  const askStatus = (): Promise<UploadStatus> => sending.api.uploadStatus(page.id, sending.signal);
   let setbacks = 0;
 
   async function recover(error: unknown, start: number, piece: Piece): Promise<UploadStatus> {
     const isOutOfStep = start > 0 && failedWith(error, 'wrongOffset', 'notFound');
     if (!isOutOfStep && !failedWith(error, 'unreachable')) throw error;
     const status = await askStatus().catch((unanswered: unknown) => {
-      if (!isOutOfStep && piece.canShrink) link.excuseFailure();
+      if (!isOutOfStep && piece.canShrink) sending.excuseFailure();
       throw unanswered;
     });
     if (status.offset > start || (isOutOfStep && ++setbacks <= MOST_SETBACKS)) return status;
@@ -110,14 +110,14 @@ export async function uploadPage(
   }
 
   checkMayGoOn();
-  let status: UploadStatus = link.mayResume ? await askStatus() : { offset: 0 };
+  let status: UploadStatus = sending.mayResume ? await askStatus() : { offset: 0 };
   for (;;) {
     const { offset, uploadedRef } = status;
-    link.onConfirmed(page.id, offset);
+    sending.onConfirmed(page.id, offset);
     if (uploadedRef) return uploadedRef;
     checkMayGoOn();
-    const piece = link.window.startPiece(page.bytes - offset);
-    status = await sendPiece(link, page, offset, piece).catch((error: unknown) =>
+    const piece = sending.window.startPiece(page.bytes - offset);
+    status = await sendPiece(sending, page, offset, piece).catch((error: unknown) =>
       recover(error, offset, piece),
     );
   }

@@ -5,10 +5,10 @@ import { pageWithCardNumber, withPage, type Page } from '../model/page';
 import type { Files, Records } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { FULL_BYTES, type Leave } from './byteWindow';
-import { uploadPage, type PageLink } from './uploadPage';
+import { uploadPage, type PageSending } from './uploadPage';
 import { UnsendableError } from './sendFailure';
 
-export interface Sending extends PageLink {
+export interface Sending extends PageSending {
   id: string;
   api: Api;
   captures: CaptureStore;

@@ -1,7 +1,8 @@
 import { createApi, type Api } from '../api/client';
 import type { ApiFailure } from '../api/failure';
 import type { Credential } from '../storage/sessionSecrets';
-import { logUnlessShown, type SessionContext } from './context';
+import type { SessionContext } from './context';
+import { logUnlessShown } from './logUnlessShown';
 
 /** The signed-in user's way to the server, and its end. The caller holds `writes`. */
 export interface Access {
@@ -17,15 +18,15 @@ export interface Access {
 }
 
 export function createAccess(context: SessionContext): Access {
-  const { platform, state, saved, tokens, hashes, writes } = context;
+  const { platform, state, savedAccount, tokens, hashes, writes } = context;
   const { log } = platform;
   let api: Api | null = null;
 
   async function refuse(): Promise<void> {
-    const account = saved.get();
+    const account = savedAccount.get();
     if (!account) return;
     await hashes.forget(account).catch((error: unknown) => log.error('hash not removed', error));
-    await saved.mark({ refused: true });
+    await savedAccount.mark({ refused: true });
   }
 
   function noteFailure(failure: ApiFailure): void {
@@ -64,7 +65,7 @@ export function createAccess(context: SessionContext): Access {
     async leave() {
       if (!state.getState().account) return;
       stop();
-      await saved.mark({ setAside: true, needsPassword: true });
+      await savedAccount.mark({ setAside: true, needsPassword: true });
       await retireToken();
     },
   };

@@ -16,7 +16,7 @@ import type { Credential } from '../storage/sessionSecrets';
 const LONGEST_TURN_WAIT_MS = 10 * 60_000;
 const LEAST_PAUSE_MS = 1000;
 
-type Link = Pick<Platform, 'clock' | 'http'>;
+type HttpPlatform = Pick<Platform, 'clock' | 'http'>;
 type SignedInUser = Pick<
   Account,
   'serverId' | 'userId' | 'username' | 'expiresAt' | 'otherUserIds'
@@ -53,21 +53,26 @@ export function judgeVersion({ apiVersion }: ServerConfig): 'current' | 'outdate
   return parseVersion(apiVersion).minor < parseVersion(API_VERSION).minor ? 'outdated' : 'current';
 }
 
+export function requireCurrent(server: ServerConfig): ServerConfig {
+  if (judgeVersion(server) === 'outdated') throw new OutdatedServerError();
+  return server;
+}
+
 /** Asks who answers at the address, be it an outdated server. */
 export async function probeServer(
-  link: Link,
+  platform: HttpPlatform,
   baseUrl: string,
   signal: AbortSignal,
 ): Promise<ServerConfig> {
   const incompatible = new ApiError({ kind: 'notProtocol' });
-  const info = await createApi(link, { baseUrl })
+  const info = await createApi(platform, { baseUrl })
     .info(signal)
     .catch((error: unknown) => {
       // The probe needs no sign-in, so a refusal comes from some other kind of server.
       throw failedWith(error, 'unauthorized', 'unlicensed') ? incompatible : error;
     });
   if (parseVersion(info.apiVersion).major !== parseVersion(API_VERSION).major) throw incompatible;
-  return { ...info, baseUrl, verifiedAt: instantOf(link.clock.now()) };
+  return { ...info, baseUrl, verifiedAt: instantOf(platform.clock.now()) };
 }
 
 export function setupOf(user: SignedInUser, { profile, etag }: TaggedProfile): Setup {
@@ -92,20 +97,25 @@ async function signInWhenFree(clock: Clock, api: Api, request: SignInRequest): P
 }
 
 /** Signs in and fetches the user's setup, storing nothing. */
-export async function logIn(link: Link, request: SignInRequest): Promise<SignInResult> {
+export async function requestSignIn(
+  platform: HttpPlatform,
+  request: SignInRequest,
+): Promise<SignInResult> {
   const { baseUrl, credentials, last, signal } = request;
   if (!credentialsSchema.safeParse(credentials).success) {
     throw new ApiError({ kind: 'unauthorized' });
   }
   // The password goes only to something that has just answered as a document server.
-  const server = await probeServer(link, baseUrl, signal);
-  if (judgeVersion(server) === 'outdated') throw new OutdatedServerError();
-  const grant = await signInWhenFree(link.clock, createApi(link, { baseUrl }), request);
+  const server = requireCurrent(await probeServer(platform, baseUrl, signal));
+  const grant = await signInWhenFree(platform.clock, createApi(platform, { baseUrl }), request);
   const { token, userId, username, expiresAt, otherUserIds } = grant;
   const { serverId } = server;
   const user = { serverId, userId, username, expiresAt, otherUserIds };
   const cached = last && belongsTo(user, last) ? last : undefined;
-  const fetched = await createApi(link, { baseUrl, token }).profile(cached?.profileEtag, signal);
+  const fetched = await createApi(platform, { baseUrl, token }).profile(
+    cached?.profileEtag,
+    signal,
+  );
   const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
   if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(user, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { failedWith, isConnectionFailure } from '../api/failure';
+import { isConnectionFailure } from '../api/failure';
 import type { Api } from '../api/client';
 import { MAX_REPORTED_USERS, type OutboxReport } from '../api/protocol';
 import type { Cancel, Platform } from '../interfaces/platform';
@@ -7,6 +7,7 @@ import { belongsTo, type Owner } from '../model/capture';
 import { countCaptures } from '../queries/captures';
 import type { CaptureStore } from '../storage/captureStore';
 import { loadDeviceId } from '../storage/deviceId';
+import { logUnlessShown } from './logUnlessShown';
 import type { Session } from './session';
 
 /** Long enough for most documents to have gone, so that an ordinary send needs no report. */
@@ -36,7 +37,7 @@ export function startOutboxReports(
     return countCaptures(captures.state.getState().all, owner).unsent;
   }
 
-  function countFor(reporter: Owner): Counts {
+  function countAllUsers(reporter: Owner): Counts {
     const others = session.state
       .getState()
       .people.filter((one) => one.serverId === reporter.serverId && !belongsTo(one, reporter))
@@ -48,7 +49,7 @@ export function startOutboxReports(
   function send(reporter: Owner, api: Api): Promise<void> {
     return sending.runExclusive(async () => {
       await captures.whenLoaded();
-      const counts = countFor(reporter);
+      const counts = countAllUsers(reporter);
       if (told?.api === api && JSON.stringify(told.counts) === JSON.stringify(counts)) return;
       told = { api };
       const deviceId = await loadDeviceId(platform);
@@ -57,11 +58,6 @@ export function startOutboxReports(
       for (const userId of removedUserIds) await session.hashes.forget({ ...reporter, userId });
       told = { api, counts };
     });
-  }
-
-  function logUnlessExpected(error: unknown): void {
-    if (isConnectionFailure(error) || failedWith(error, 'cancelled', 'unauthorized')) return;
-    log.error('reporting the outbox failed', error);
   }
 
   function schedule(ms: number): void {
@@ -76,7 +72,7 @@ export function startOutboxReports(
     if (!api || !account || access === 'signInNeeded' || serverVersion !== 'current') return;
     if (sending.isLocked()) return schedule(WAIT_MS);
     send(account, api).catch((error: unknown) => {
-      logUnlessExpected(error);
+      logUnlessShown(log, 'reporting the outbox failed', error);
       schedule(RETRY_MS);
     });
   }
@@ -85,7 +81,7 @@ export function startOutboxReports(
     send(owner, api).catch((error: unknown) => {
       // Only a lost link may put the revoking off, since that would fail too.
       if (isConnectionFailure(error)) throw error;
-      logUnlessExpected(error);
+      logUnlessShown(log, 'reporting the outbox failed', error);
     }),
   );
 

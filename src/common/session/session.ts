@@ -10,11 +10,11 @@ import { createSessionSecrets } from '../storage/sessionSecrets';
 import { createAccess } from './access';
 import { readAddress } from './address';
 import { connectProblemOf, type ConnectProblem } from './connectProblem';
-import { judgeVersion, OutdatedServerError, probeServer } from './handshake';
+import { judgeVersion, probeServer, requireCurrent } from './handshake';
 import { changePassword, type PasswordOutcome } from './passwordChange';
 import { createPasswordHashes, type PasswordHashes } from './passwordHashes';
 import { createSavedAccount } from './savedAccount';
-import { createServerLink } from './serverLink';
+import { createKnownServer } from './knownServer';
 import { INITIAL_STATE, offlineAccount, type SessionState } from './sessionState';
 import { createSignIn, type SignIn } from './signIn';
 import { createTokens, type BeforeRevoking } from './tokens';
@@ -47,10 +47,10 @@ export interface Session extends Pick<SignIn, 'signIn' | 'acceptInvitation'> {
 }
 
 export function createSession(platform: Platform): Session {
-  const stored = createSessionRecords(platform.records);
+  const records = createSessionRecords(platform.records);
   const secrets = createSessionSecrets(platform);
   const state = createStore<SessionState>(() => INITIAL_STATE);
-  const saved = createSavedAccount(stored, state, platform.log);
+  const savedAccount = createSavedAccount(records, state, platform.log);
   const tokens = createTokens(platform, secrets);
   const hashes = createPasswordHashes(platform, secrets);
   const writes = new Mutex();
@@ -58,40 +58,40 @@ export function createSession(platform: Platform): Session {
   const context = {
     platform,
     state,
-    stored,
-    saved,
+    records,
+    savedAccount,
     tokens,
     hashes,
     writes,
     closing: closing.signal,
   };
   const access = createAccess(context);
-  const link = createServerLink(context, access);
-  const signIn = createSignIn(context, access, link);
+  const knownServer = createKnownServer(context, access);
+  const signIn = createSignIn(context, access, knownServer);
 
   return {
     state,
     hashes,
     api: access.api,
-    lists: saved.lists,
+    lists: savedAccount.lists,
     signIn: signIn.signIn,
     acceptInvitation: signIn.acceptInvitation,
     beforeRevoking: tokens.beforeRevoking,
     changePassword: (change) => changePassword(context, access.api(), change),
 
     async open() {
-      const { server, account, people } = await stored.load();
+      const { server, account, people } = await records.load();
       // The iOS keychain outlives a reinstall.
       if (!server) return secrets.clear();
       const held = await secrets.loadTokens(server);
       tokens.open(held);
-      saved.open(server, account, people);
+      savedAccount.open(server, account, people);
       const { current } = held;
-      if (current && !saved.get()?.setAside && belongsTo(current, saved.get()))
+      if (current && !savedAccount.get()?.setAside && belongsTo(current, savedAccount.get()))
         access.start(current);
       // A kill came between leaving the account and retiring its token.
       else if (current) await access.retireToken();
-      saved.publish({
+      savedAccount.publish({
         server,
         access: access.api() ? 'granted' : 'signInNeeded',
         serverVersion: judgeVersion(server) === 'current' ? 'current' : 'unchecked',
@@ -102,9 +102,8 @@ export function createSession(platform: Platform): Session {
       const address = readAddress(typedAddress, platform.device.homeServer);
       if (!('baseUrl' in address)) return address;
       try {
-        const server = await probeServer(platform, address.baseUrl, closing.signal);
-        if (judgeVersion(server) === 'outdated') throw new OutdatedServerError();
-        await writes.runExclusive(async () => (await link.store(server)) && signIn.stop());
+        const server = requireCurrent(await probeServer(platform, address.baseUrl, closing.signal));
+        await writes.runExclusive(async () => (await knownServer.store(server)) && signIn.stop());
         return null;
       } catch (error) {
         platform.log.error('connecting failed', error);
@@ -126,15 +125,16 @@ export function createSession(platform: Platform): Session {
 
     continueOffline: () =>
       writes.runExclusive(async () => {
-        if (offlineAccount(state.getState())?.setAside) await saved.mark({ setAside: undefined });
+        if (offlineAccount(state.getState())?.setAside)
+          await savedAccount.mark({ setAside: undefined });
       }),
 
     async refresh() {
       tokens.revokeRetired();
       const { serverVersion, signInPending } = state.getState();
       if (signInPending) return signIn.finishPending();
-      if (serverVersion !== 'current') await link.checkVersion();
-      if (state.getState().serverVersion === 'current') await link.refreshProfile();
+      if (serverVersion !== 'current') await knownServer.checkVersion();
+      if (state.getState().serverVersion === 'current') await knownServer.refreshProfile();
     },
 
     async close() {

@@ -1,4 +1,4 @@
-import { canonicalName, type Invitation } from '../api/protocol';
+import type { Invitation } from '../api/protocol';
 import { fold } from '../utils/fold';
 import type { Account, Person, ServerConfig } from '../storage/sessionRecords';
 
@@ -37,16 +37,6 @@ export const INITIAL_STATE: SessionState = {
   people: [],
   invitation: null,
 };
-
-/** What accepting the invitation would replace on this device. */
-export function changeMadeBy(
-  invitation: Invitation,
-  state: SessionState,
-): 'server' | 'user' | null {
-  if (state.server && state.server.baseUrl !== invitation.baseUrl) return 'server';
-  const last = state.account ?? state.lastAccount;
-  return last && last.username !== canonicalName(invitation.username) ? 'user' : null;
-}
 
 export function isAnotherName(typedName: string, account: Account): boolean {
   const name = fold(typedName);

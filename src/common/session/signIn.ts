@@ -4,9 +4,9 @@ import { belongsTo, type Owner } from '../model/capture';
 import type { Access } from './access';
 import { connectProblemOf, type ConnectProblem } from './connectProblem';
 import type { SessionContext } from './context';
-import { logIn, type SignInResult } from './handshake';
+import { requestSignIn, type SignInResult } from './handshake';
 import { findPerson, isSamePerson } from './people';
-import type { ServerLink } from './serverLink';
+import type { KnownServer } from './knownServer';
 import type { Account, Person } from '../storage/sessionRecords';
 
 /** The link was for another person. Their password is set, and nothing on the device changed. */
@@ -40,8 +40,12 @@ const FINAL: Code[] = [...REFUSALS, 'tooManyTries', 'stopped', 'storage'];
 /** Asking again would only repeat these, so the user is asked to sign in, and sees them there. */
 const NEED_USER: Code[] = [...REFUSALS, 'tooManyTries', 'outdated'];
 
-export function createSignIn(context: SessionContext, access: Access, link: ServerLink): SignIn {
-  const { platform, state, saved, tokens, hashes, writes } = context;
+export function createSignIn(
+  context: SessionContext,
+  access: Access,
+  knownServer: KnownServer,
+): SignIn {
+  const { platform, state, savedAccount, tokens, hashes, writes } = context;
   let latest: AbortController | undefined;
   /** In memory only, and only while `signInPending`. */
   let pending: Credentials | undefined;
@@ -65,11 +69,11 @@ export function createSignIn(context: SessionContext, access: Access, link: Serv
   }
 
   async function enter(result: SignInResult): Promise<void> {
-    await link.store(result.server);
+    await knownServer.store(result.server);
     await tokens.replace(result.credential);
-    await saved.save(result, result.server.baseUrl);
+    await savedAccount.save(result, result.server.baseUrl);
     access.start(result.credential);
-    saved.publish({
+    savedAccount.publish({
       access: 'granted',
       signInPending: false,
       signInUnanswered: false,
@@ -87,10 +91,10 @@ export function createSignIn(context: SessionContext, access: Access, link: Serv
       if (state.getState().signingIn) state.setState({ signingIn: 'waitingTurn' });
     };
     try {
-      const result = await logIn(platform, {
+      const result = await requestSignIn(platform, {
         baseUrl,
         credentials,
-        last: saved.get(),
+        last: savedAccount.get(),
         signal,
         onBusy,
       });
@@ -116,14 +120,14 @@ export function createSignIn(context: SessionContext, access: Access, link: Serv
     const verdict = await hashes.judge(person, credentials.password);
     if (verdict.code === 'noHash') return serverProblem;
     if (verdict.code !== 'right') return verdict;
-    const account = await context.stored.loadAccount(person);
+    const account = await context.records.loadAccount(person);
     if (!account) return serverProblem;
     await writeUnlessStopped(signal, async () => {
       access.stop();
       await tokens.replace();
-      await saved.save({ account }, person.baseUrl);
+      await savedAccount.save({ account }, person.baseUrl);
       pending = credentials;
-      saved.publish({ signInPending: true });
+      savedAccount.publish({ signInPending: true });
     });
     return null;
   }

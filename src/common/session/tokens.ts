@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createApi, type Api } from '../api/client';
-import { failedWith, isConnectionFailure } from '../api/failure';
+import { failedWith } from '../api/failure';
 import type { Owner } from '../model/capture';
 import type { Cancel, Platform } from '../interfaces/platform';
 import type { Credential, HeldTokens, SessionSecrets } from '../storage/sessionSecrets';
+import { logUnlessShown } from './logUnlessShown';
 
 const RETRY_MS = 60_000;
 
@@ -65,10 +66,9 @@ export function createTokens(platform: Platform, stored: SessionSecrets): Tokens
       const next = held.retired.find((credential) => !tried.has(credential));
       if (!next || closing.signal.aborted) return;
       tried.add(next);
-      await revoke(next).catch((error: unknown) => {
-        if (isConnectionFailure(error) || failedWith(error, 'cancelled')) return;
-        platform.log.error('revoking a token failed', error);
-      });
+      await revoke(next).catch((error: unknown) =>
+        logUnlessShown(platform.log, 'revoking a token failed', error),
+      );
     }
   }
 

@@ -5,7 +5,7 @@ import { belongsTo } from '../../common/model/capture';
 import { countCaptures } from '../../common/queries/captures';
 import type { ConnectProblem } from '../../common/session/connectProblem';
 import type { Invitation } from '../../common/api/protocol';
-import { changeMadeBy } from '../../common/session/sessionState';
+import { findReplaced } from '../../common/session/invitations';
 import type { Account } from '../../common/storage/sessionRecords';
 import { strings } from '../../common/strings';
 import { Button } from '../../components/Button';
@@ -68,7 +68,7 @@ export function InvitationForm({ invitation, navigation }: Props): ReactNode {
     if (password === undefined) return;
     await Promise.all([captures.whenLoaded(), pages.settled()]);
     const state = session.state.getState();
-    const change = changeMadeBy(invitation, state);
+    const change = findReplaced(invitation, state);
     const last = state.account ?? state.lastAccount;
     const counts = countCaptures(captures.state.getState().all, last);
     const unsent = counts.unsent + (change === 'server' ? counts.othersUnsent : 0);

@@ -2,7 +2,7 @@ import type { NavigationContainerRefWithCurrent } from '@react-navigation/native
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { appLinkOf, invitationIn } from '../../common/session/invitationLink';
-import { isSpentForOwner } from '../../common/session/spentInvitation';
+import { isSpentForOwner } from '../../common/session/invitations';
 import { strings } from '../../common/strings';
 import { watchLinks } from '../linking';
 import type { Routes } from '../routes';

@@ -1,29 +1,30 @@
 import type { ServerConfig } from '../storage/sessionRecords';
 import type { Access } from './access';
-import { logUnlessShown, type SessionContext } from './context';
+import type { SessionContext } from './context';
+import { logUnlessShown } from './logUnlessShown';
 import { judgeVersion, probeServer, setupOf } from './handshake';
 
 /** Keeps what is stored of the server, and of the user's profile there, up to date. */
-export interface ServerLink {
+export interface KnownServer {
   /** Resolves with whether the server or its address has changed. The caller holds `writes`. */
   store(server: ServerConfig): Promise<boolean>;
   checkVersion(): Promise<void>;
   refreshProfile(): Promise<void>;
 }
 
-export function createServerLink(context: SessionContext, access: Access): ServerLink {
-  const { platform, state, stored, saved, tokens, writes, closing } = context;
+export function createKnownServer(context: SessionContext, access: Access): KnownServer {
+  const { platform, state, records, savedAccount, tokens, writes, closing } = context;
 
   async function store(server: ServerConfig): Promise<boolean> {
     const before = state.getState().server;
     const isAnother = server.serverId !== before?.serverId;
     const moved = isAnother || server.baseUrl !== before.baseUrl;
-    await stored.saveServer(server);
+    await records.saveServer(server);
     if (moved) access.stop();
     // Or typing the old address again would lead back in.
     if (isAnother && state.getState().account)
-      await saved.mark({ setAside: true, needsPassword: true });
-    saved.publish({ server, serverVersion: judgeVersion(server) });
+      await savedAccount.mark({ setAside: true, needsPassword: true });
+    savedAccount.publish({ server, serverVersion: judgeVersion(server) });
     if (moved) await tokens.forget();
     return moved;
   }
@@ -34,12 +35,12 @@ export function createServerLink(context: SessionContext, access: Access): Serve
     if (!asked || !account || !server) return;
     const fetched = await asked.profile(account.profileEtag, closing);
     await writes.runExclusive(async () => {
-      const latest = saved.get();
+      const latest = savedAccount.get();
       if (access.api() !== asked || !latest) return;
       state.setState({ access: 'granted' });
       if (fetched === 'unchanged') return;
-      await saved.save(setupOf(latest, fetched), server.baseUrl);
-      saved.publish();
+      await savedAccount.save(setupOf(latest, fetched), server.baseUrl);
+      savedAccount.publish();
     });
   }
 
