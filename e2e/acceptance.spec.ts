@@ -58,7 +58,7 @@ test('check 4: submit a multi-page invoice as one document', async ({
   expect(await coloursOf(documents[0]!.pages)).toEqual(['red', 'green', 'blue']);
 });
 
-test('check 5: pre-fill receipt fields as suggestions', async ({ app, camera, server }) => {
+test('check 5: pre-fill receipt fields as suggestions @engine', async ({ app, camera, server }) => {
   await camera.show(await drawReceipt({ day: today(), total: '42.50' }));
   await app.start();
   await app.tap('Receipt');

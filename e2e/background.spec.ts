@@ -44,7 +44,7 @@ test('with its tab closed, the browser sends on reconnecting, and yields to a ne
   expect(await jobNumbers()).toEqual(['1040', '1042']);
 });
 
-test('the browser sends for a frozen tab, which goes on when it wakes', async ({
+test('the browser sends for a frozen tab, which goes on when it wakes @long', async ({
   app,
   context,
   page,

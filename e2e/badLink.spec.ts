@@ -3,7 +3,7 @@ import { expect, test } from './support';
 
 test.use({ paper: false });
 
-test('a large page crosses a link that is cut every 300 kB', async ({
+test('a large page crosses a link that is cut every 300 kB @long', async ({
   app,
   server,
   faultProxy,

@@ -64,7 +64,7 @@ test('pictures of every kind arrive upright, on white and without metadata', asy
   }
 });
 
-test('a file that is no picture is refused by name, and only a HEIC loads its decoder', async ({
+test('a file that is no picture is refused by name, and only a HEIC loads its decoder @long', async ({
   app,
   faultProxy,
   server,

@@ -8,7 +8,7 @@ import { expect, test } from './support';
 
 test.use({ subPath: '/capture' });
 
-test('from a staff list and a printed slip to a sent document', async ({
+test('from a staff list and a printed slip to a sent document @long', async ({
   app,
   page,
   context,

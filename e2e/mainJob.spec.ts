@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { coloursOf, expect, invoiceFields, sheetJpeg, test, today } from './support';
 
 for (const subPath of ['', '/a/b']) {
-  test.describe(`served at ${subPath}/`, () => {
+  test.describe(`served at ${subPath}/`, { tag: subPath ? [] : '@engine' }, () => {
     test.use({ subPath });
 
     test('a reordered three-page invoice arrives as one PDF', async ({ app, server }) => {
@@ -57,7 +57,7 @@ test('the other three kinds arrive in their own queues', async ({ app, server })
   });
 });
 
-test('a 12-megapixel camera is stored at 2000 px, or 3000 px on high', async ({
+test('a 12-megapixel camera is stored at 2000 px, or 3000 px on high @long', async ({
   app,
   camera,
   page,

@@ -48,7 +48,7 @@ test.beforeEach(async ({ page }) => {
   await page.goto(`${site.origin}${BASE}index.html`);
 });
 
-test('the engine loads on first use, from a sub-path, and only once', async ({ page }) => {
+test('the engine loads on first use, from a sub-path, and only once @long', async ({ page }) => {
   await page.evaluate(() => caches.open('ocr/an-older-version/'));
   expect(requested.filter((file) => file.startsWith('ocr'))).toEqual([]);
   expect(await read(page)).toEqual(DRAWN);
@@ -59,7 +59,7 @@ test('the engine loads on first use, from a sub-path, and only once', async ({ p
   expect(await read(page, await sharp(receipt).rotate(90).toBuffer())).toEqual(DRAWN);
 });
 
-test('no failed load spoils the next', async ({ page }) => {
+test('no failed load spoils the next @long', async ({ page }) => {
   const faults: (typeof fault)[] = [
     { file: /worker/, answer: (response) => response.writeHead(503).end() },
     {
@@ -75,7 +75,7 @@ test('no failed load spoils the next', async ({ page }) => {
   expect(await read(page)).toEqual(DRAWN);
 });
 
-test('an engine that gets no memory keeps its files', async ({ page }) => {
+test('an engine that gets no memory keeps its files @long', async ({ page }) => {
   const started = page.waitForEvent('worker');
   let resume = () => {};
   const held = new Promise<void>((resolve) => (resume = resolve));
@@ -90,7 +90,7 @@ test('an engine that gets no memory keeps its files', async ({ page }) => {
   expect(requested.filter((file) => file.includes('rec_infer'))).toHaveLength(1);
 });
 
-test('a worker that crashes is replaced', async ({ page }) => {
+test('a worker that crashes is replaced @long', async ({ page }) => {
   const started = page.waitForEvent('worker');
   fault = { file: /det_infer/, answer: () => undefined };
   const reading = expect(read(page)).rejects.toThrow(/out of memory/);

@@ -70,7 +70,7 @@ async function follow(page: Page, name: string | RegExp) {
   await page.keyboard.press('Enter');
 }
 
-test('by keyboard, a clerk finds a receipt, exports a month and gets a retake', async ({
+test('by keyboard, a clerk finds a receipt, exports a month and gets a retake @long', async ({
   app,
   server,
   context,

@@ -7,7 +7,7 @@ import { App, expect, test, today, WEB_ROOT } from './support';
 test.describe('under a sub-path', () => {
   test.use({ subPath: '/a/b' });
 
-  test('after one visit it works offline, recognition included', async ({
+  test('after one visit it works offline, recognition included @engine @long', async ({
     app,
     camera,
     context,

@@ -27,7 +27,7 @@ async function importPdf(app: App, name: string, buffer: Buffer) {
   await chooser.setFiles({ name, buffer, mimeType: 'application/pdf' });
 }
 
-test('a PDF invoice takes at most four taps, and PDFs then work offline', async ({
+test('a PDF invoice takes at most four taps, and PDFs then work offline @engine @long', async ({
   app,
   page,
   context,
@@ -81,7 +81,7 @@ test('a PDF invoice takes at most four taps, and PDFs then work offline', async 
   await expect(app.text('This PDF seems to show a full card number')).toBeVisible();
 });
 
-test('with no viewer a PDF is still imported, and a scan is read once there is one', async ({
+test('with no viewer a PDF is still imported, and a scan is read once there is one @engine @long', async ({
   app,
   context,
   faultProxy,

@@ -25,7 +25,7 @@ async function importReceipt(app: App) {
 test.describe('with only the APIs of Safari 16.4', () => {
   runBeforeEveryScript(writeOldSafariScript);
 
-  test('a photo, a receipt and a PDF are captured, read and sent', async ({
+  test('a photo, a receipt and a PDF are captured, read and sent @engine @long', async ({
     app,
     page,
     server,
@@ -71,7 +71,10 @@ test.describe('with only the APIs of Safari 16.4', () => {
 test.describe(`with ${MEMORY_MB} MB of shared memory`, () => {
   runBeforeEveryScript(() => LIMIT_MEMORY);
 
-  test('a receipt is read, and the engine is fetched once', async ({ app, faultProxy }) => {
+  test('a receipt is read, and the engine is fetched once @engine @long', async ({
+    app,
+    faultProxy,
+  }) => {
     await app.start();
     await importReceipt(app);
     await expect(app.field('Total')).toHaveValue('42.50', { timeout: 60_000 });
@@ -100,7 +103,7 @@ test.describe(() => {
     app.page.addInitScript(`navigator.standalone = ${standalone}`);
   const INSTALL = 'Add this app to your Home Screen';
 
-  test('an iPhone is led to install first, and is told the risk to unsent work', async ({
+  test('an iPhone is led to install first, and is told the risk to unsent work @long', async ({
     app,
     faultProxy,
     page,
@@ -123,7 +126,7 @@ test.describe(() => {
     await expect(app.text(/deletes unsent documents after 7 days/)).toBeVisible();
   });
 
-  test('the app on the Home Screen does not ask to be installed', async ({ app }) => {
+  test('the app on the Home Screen does not ask to be installed @long', async ({ app }) => {
     await actAsIphone(app, true);
     await app.start();
     await expect(app.text(INSTALL)).toBeHidden();

@@ -37,7 +37,7 @@ test('a full disk gives a clear message and damages nothing', async ({
   expect(await colourOf(pages[0]!)).toBe('red');
 });
 
-test('low storage is pointed out before a capture', async ({ app, page }) => {
+test('low storage is pointed out before a capture @long', async ({ app, page }) => {
   // Chromium always reports 10 GB to spare, so this stands in for a browser that tells.
   await page.addInitScript((quota) => {
     navigator.storage.estimate = async () => ({ quota, usage: quota / 2 });
@@ -50,7 +50,7 @@ test('low storage is pointed out before a capture', async ({ app, page }) => {
   await app.shoot();
 });
 
-test('where the browser will not promise to keep data, unsent work gets a warning', async ({
+test('where the browser will not promise to keep data, unsent work gets a warning @long', async ({
   app,
   page,
 }) => {

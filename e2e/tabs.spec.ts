@@ -47,7 +47,7 @@ test('two open tabs send a queued document once', async ({ app, context, faultPr
   expect(faultProxy.count(/^POST .*\/documents$/)).toBe(1);
 });
 
-test('a tab that was frozen cannot write when it wakes', async ({
+test('a tab that was frozen cannot write when it wakes @long', async ({
   app,
   context,
   faultProxy,
@@ -87,7 +87,7 @@ test('a tab that was frozen cannot write when it wakes', async ({
   expect(faultProxy.count(UPLOAD)).toBe(0);
 });
 
-test('two installations under one origin share nothing', async ({ app, context }) => {
+test('two installations under one origin share nothing @long', async ({ app, context }) => {
   await app.start();
   await app.tap('Job photo');
   await app.shoot();

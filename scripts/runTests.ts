@@ -16,6 +16,13 @@ interface JestReport {
   numRuntimeErrorTestSuites: number;
 }
 
+/** Each suite's Jest projects and Playwright arguments. `quick` and `long` together run every test. */
+const SUITES = {
+  quick: { projects: ['node', 'ios', 'android'], browserArgs: ['--grep-invert', '@long'] },
+  long: { projects: ['long-node', 'long-android'], browserArgs: ['--grep', '@long'] },
+  acceptance: { projects: [], browserArgs: ['acceptance.spec.ts'] },
+};
+
 /** A test worker soon needs a large heap, and growing into one by steps costs it many collections. */
 const HEAP_OPTIONS = [
   '--min-semi-space-size=64',
@@ -43,13 +50,13 @@ function runTool<Report>(
   return { passed, failed: status === 0 ? failed : Math.max(failed, 1) };
 }
 
-function runJest(): Tally {
+function runJest(projects: string[]): Tally {
   return runTool<JestReport>(
     'jest/bin/jest',
     (reportFile) => ({
       // The phone tests take their language from the machine, and expect English.
       env: { LC_ALL: 'en_US.UTF-8' },
-      args: ['--json', '--outputFile', reportFile],
+      args: ['--json', '--outputFile', reportFile, '--selectProjects', ...projects],
     }),
     (report) => ({
       passed: report.numPassedTests,
@@ -58,22 +65,22 @@ function runJest(): Tally {
   );
 }
 
-function runPlaywright(files: string[]): Tally {
+function runPlaywright(browserArgs: string[]): Tally {
   return runTool<JSONReport>(
     '@playwright/test/cli',
     (reportFile) => ({
-      args: ['test', '--reporter=list,json', ...files],
+      args: ['test', '--reporter=list,json', ...browserArgs],
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
     }),
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
   );
 }
 
-const acceptanceOnly = process.argv[2] === 'acceptance';
+const { projects, browserArgs } = SUITES[(process.argv[2] ?? 'quick') as keyof typeof SUITES];
 const hasChromium = ensureChromium() !== undefined;
-const tallies = acceptanceOnly ? [] : [runJest()];
+const tallies = projects.length > 0 ? [runJest(projects)] : [];
 if (hasChromium) {
-  tallies.push(runPlaywright(acceptanceOnly ? ['acceptance.spec.ts'] : []));
+  tallies.push(runPlaywright(browserArgs));
 } else {
   console.error(HOW_TO_GET_CHROMIUM);
   tallies.push({ passed: 0, failed: 1 });

@@ -14,6 +14,17 @@ export const WEB_ROOT = process.env.E2E_WEB_ROOT ?? path.join(__dirname, '../../
 /** It is narrow, since finding text costs by the pixel. */
 const usualSheet = () => sheetJpeg('red', { width: 440, height: 800 });
 
+/**
+ * The text engine costs seconds, so only a test with `@engine` in its title gets it. The others get
+ * this worker in its place, which is ready at once and finds every page blank.
+ */
+const BLANK_READER = {
+  status: 200,
+  headers: { 'content-type': 'text/javascript', 'cross-origin-embedder-policy': 'require-corp' },
+  body: `const answers = { isReady: true, read: { lines: [] } };
+    onmessage = ({ data: { id, path } }) => postMessage({ id, type: 'RAW', value: answers[path] });`,
+};
+
 interface WorkerFixtures {
   /** A scratch folder, with the certificate that this worker's browser trusts. */
   workspace: { folder: string; tlsFolder: string; spki: string; camera: Camera };
@@ -74,9 +85,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await server.stop();
   },
 
-  async faultProxy({ server, subPath }, use) {
+  async faultProxy({ server, subPath, paper }, use, { tags }) {
     const { url: target, ca, tls } = server;
     const faultProxy = await startFaultProxy({ target, ca, ...tls, prefix: subPath });
+    if (paper && !tags.includes('@engine')) faultProxy.inject(/\/ocr-worker\.js/, BLANK_READER);
     await use(faultProxy);
     await faultProxy.stop();
   },

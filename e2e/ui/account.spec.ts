@@ -6,7 +6,7 @@ test.use({ paper: false });
 
 test.beforeEach(({ app }) => app.start());
 
-test('a new address asks for the password, and keeps the draft', async ({
+test('a new address asks for the password, and keeps the draft @long', async ({
   app,
   page,
   faultProxy,
@@ -49,7 +49,7 @@ test('after signing out, neither history nor a link leads back in', async ({ app
   await expect(app.home).toBeVisible();
 });
 
-test('another user who answers the prompt sees only that unsent work exists', async ({
+test('another user who answers the prompt sees only that unsent work exists @long', async ({
   app,
   server,
 }) => {
@@ -73,7 +73,7 @@ test('another user who answers the prompt sees only that unsent work exists', as
   await expect(app.button('2401')).toHaveCount(0);
 });
 
-test('handing the phone over keeps the work, and never lends the account', async ({
+test('handing the phone over keeps the work, and never lends the account @long', async ({
   app,
   page,
   server,
@@ -153,7 +153,11 @@ test('handing the phone over keeps the work, and never lends the account', async
   ]);
 });
 
-test('work for a rebuilt server goes once the user agrees', async ({ app, server, context }) => {
+test('work for a rebuilt server goes once the user agrees @long', async ({
+  app,
+  server,
+  context,
+}) => {
   // Offline, since a dropped request would make the document wait a minute for its retry.
   await context.setOffline(true);
   await app.captureJobPhoto();

@@ -47,7 +47,7 @@ test('a reload returns to the form, and history cannot reopen what was saved', a
   expect(await server.documents()).toHaveLength(1);
 });
 
-test('a session that ends waits for the document to be saved', async ({
+test('a session that ends waits for the document to be saved @long', async ({
   app,
   page,
   server,
@@ -67,7 +67,10 @@ test('a session that ends waits for the document to be saved', async ({
   await app.waitUntilAllSent();
 });
 
-test('after a screen has failed, Continue leads Home and not back to it', async ({ app, page }) => {
+test('after a screen has failed, Continue leads Home and not back to it @long', async ({
+  app,
+  page,
+}) => {
   await app.save();
   await app.waitUntilAllSent();
   // History cannot be drawn without this.

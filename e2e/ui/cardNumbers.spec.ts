@@ -7,7 +7,7 @@ const READ = { timeout: 90_000 };
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('a card number shows at once, lasts through edits, and its bar is seen before it goes', async ({
+test('a card number shows at once, lasts through edits, and its bar is seen before it goes @engine @long', async ({
   app,
   page,
   server,
@@ -52,7 +52,7 @@ test('a card number shows at once, lasts through edits, and its bar is seen befo
   expect(await measureInk(sent, PLACES.label)).toBeLessThan(0.4);
 });
 
-test('the corner editor shows a turned page turned', async ({ app, page }) => {
+test('the corner editor shows a turned page turned @engine @long', async ({ app, page }) => {
   await app.start();
   await app.tap('Invoice');
   const table = { top: 200, bottom: 200, left: 100, right: 100, background: '#6b5a48' };

@@ -2,7 +2,7 @@ import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { expect, test } from '../support';
 import { today } from '../support/app';
 
-test('a refund with a listed job and a fixed choice is sent, found in History and corrected', async ({
+test('a refund with a listed job and a fixed choice is sent, found in History and corrected @engine @long', async ({
   app,
   page,
   server,

@@ -28,7 +28,7 @@ test.beforeEach(async ({ app, server }) => {
   await app.waitUntilAllSent();
 });
 
-test('a legible receipt takes five taps, with no typing or scrolling', async ({
+test('a legible receipt takes five taps, with no typing or scrolling @engine', async ({
   app,
   page,
   server,
@@ -64,7 +64,7 @@ test('a legible receipt takes five taps, with no typing or scrolling', async ({
   });
 });
 
-test('so does a job photo', async ({ app, page, server }) => {
+test('so does a job photo @long', async ({ app, page, server }) => {
   const effort = await countEffort(page);
 
   for (const name of [
@@ -82,7 +82,12 @@ test('so does a job photo', async ({ app, page, server }) => {
   expect((await server.documents())[1]?.fieldValues).toEqual({ jobNumber: '2401' });
 });
 
-test('a clear ticket and a clear invoice take four', async ({ app, page, server, camera }) => {
+test('a clear ticket and a clear invoice take four @engine @long', async ({
+  app,
+  page,
+  server,
+  camera,
+}) => {
   const effort = await countEffort(page);
   for (const [tile, kind] of [
     ['Receiver ticket', 'ticket'],

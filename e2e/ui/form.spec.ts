@@ -11,7 +11,7 @@ async function openForm(app: App, kind: string) {
 test.describe('on a job photo', () => {
   test.use({ paper: false });
 
-  test('a list of 20,000 jobs is searched offline, by number or name', async ({
+  test('a list of 20,000 jobs is searched offline, by number or name @long', async ({
     app,
     server,
     context,
@@ -42,7 +42,7 @@ test.describe('on a job photo', () => {
     expect((await server.documents())[0]?.fieldValues).toEqual({ jobNumber: 'NEW-1' });
   });
 
-  test('a card number is asked about in any field, and masked only on request', async ({
+  test('a card number is asked about in any field, and masked only on request @long', async ({
     app,
     server,
   }) => {
@@ -70,7 +70,10 @@ test.describe('on a job photo', () => {
 test.describe('with no text engine', () => {
   test.use({ paper: false });
 
-  test('the browser’s Back asks about a number that looks like a card', async ({ app, page }) => {
+  test('the browser’s Back asks about a number that looks like a card @long', async ({
+    app,
+    page,
+  }) => {
     const rooms = 'rooms 4102 4103 4104 4105';
     await app.start();
     await openForm(app, 'Job photo');
@@ -83,7 +86,7 @@ test.describe('with no text engine', () => {
     await expect(app.field('Note')).toHaveValue(rooms);
   });
 
-  test('a search of History starts at its top', async ({ app, page }) => {
+  test('a search of History starts at its top @long', async ({ app, page }) => {
     await app.start();
     for (const job of ['1', '2', '3', '4', '5']) await app.captureJobPhoto(`J${job}`);
     await app.waitUntilAllSent();
@@ -96,7 +99,7 @@ test.describe('with no text engine', () => {
   });
 });
 
-test('a repeated invoice is warned about, and can still be saved', async ({
+test('a repeated invoice is warned about, and can still be saved @long', async ({
   app,
   server,
   camera,
@@ -138,7 +141,11 @@ test('Save jumps to the first error, and Enter moves on', async ({ app, page, se
   });
 });
 
-test('what is typed outlasts the only page and a reload', async ({ app, page, faultProxy }) => {
+test('what is typed outlasts the only page and a reload @engine @long', async ({
+  app,
+  page,
+  faultProxy,
+}) => {
   // Nothing is sent, so the page need not be read.
   faultProxy.inject(/\/ocr\//, 'stall');
   const typed = { Vendor: 'Valley Steel', 'Invoice number': '2027-0105-0042' };

@@ -5,7 +5,7 @@ const CANCEL = /\/cancel$/;
 
 test.use({ timezoneId: 'UTC', locale: 'en-US' });
 
-test('after lost replies, the Outbox and History say what the office has', async ({
+test('after lost replies, the Outbox and History say what the office has @long', async ({
   app,
   context,
   faultProxy,
@@ -60,7 +60,7 @@ test('after lost replies, the Outbox and History say what the office has', async
   await expect(sentAs('Corrected').last()).toContainText(timeIn('UTC'));
 });
 
-test('Delete does not wait for a server that hangs, and holds after the app is closed', async ({
+test('Delete does not wait for a server that hangs, and holds after the app is closed @long', async ({
   app,
   faultProxy,
   server,
@@ -87,7 +87,7 @@ test('Delete does not wait for a server that hangs, and holds after the app is c
 test.describe('in a new time zone', () => {
   test.use({ timezoneId: undefined });
 
-  test('History follows with the app open, and Send all says what it did', async ({
+  test('History follows with the app open, and Send all says what it did @long', async ({
     app,
     context,
     faultProxy,

@@ -48,7 +48,7 @@ test('a finger drags a page to its place', async ({ app, server }) => {
   expect(await sentColours(app, server)).toEqual(['green', 'blue', 'red']);
 });
 
-test('in a long strip a swipe scrolls, and a hold drags', async ({ app, server }) => {
+test('in a long strip a swipe scrolls, and a hold drags @long', async ({ app, server }) => {
   await importSheets(app, ['white', 'white', 'white', 'white', 'white', 'red', 'green', 'blue']);
   await expect(app.button('Page 8')).toBeInViewport({ ratio: 1 });
   await slide(app, 8, -128, 600);
@@ -63,7 +63,7 @@ test('in a long strip a swipe scrolls, and a hold drags', async ({ app, server }
   ]);
 });
 
-test('a page held at the end of a long strip scrolls it', async ({ app, page, server }) => {
+test('a page held at the end of a long strip scrolls it @long', async ({ app, page, server }) => {
   await importSheets(app, [...Array(9).fill('white'), 'blue']);
   await expect(app.button('Page 10')).toBeInViewport({ ratio: 1 });
   await app.button('Page 10').hover();
@@ -77,7 +77,10 @@ test('a page held at the end of a long strip scrolls it', async ({ app, page, se
   expect((await sentColours(app, server))[0]).toBe('blue');
 });
 
-test('the preview reorders without dragging, and deletes after asking', async ({ app, server }) => {
+test('the preview reorders without dragging, and deletes after asking @long', async ({
+  app,
+  server,
+}) => {
   await importSheets(app, ['red', 'green', 'blue', 'yellow']);
   await app.tap('Page 4');
   await expect(app.button('Move later')).toBeDisabled();
@@ -94,7 +97,7 @@ test('the preview reorders without dragging, and deletes after asking', async ({
   expect(await sentColours(app, server)).toEqual(['green', 'yellow', 'blue']);
 });
 
-test('rotating and retaking keep a page in its place', async ({ app, server }) => {
+test('rotating and retaking keep a page in its place @long', async ({ app, server }) => {
   await importSheets(app, ['green', 'blue', 'yellow']);
   await app.tap('Page 1');
   await app.tap('Rotate');
@@ -107,7 +110,7 @@ test('rotating and retaking keep a page in its place', async ({ app, server }) =
   expect(await sentColours(app, server)).toEqual(['white', 'red', 'yellow']);
 });
 
-test('the preview zooms by pinch and by button, and is read-only once sent', async ({
+test('the preview zooms by pinch and by button, and is read-only once sent @long', async ({
   app,
   page,
 }) => {
@@ -133,7 +136,7 @@ test('the preview zooms by pinch and by button, and is read-only once sent', asy
   await expect(app.heading('Page 2 of 2')).toBeVisible();
 });
 
-test('rapid taps stop at 20 pages', async ({ app }) => {
+test('rapid taps stop at 20 pages @long', async ({ app }) => {
   await expect(app.button('Take photo')).toBeEnabled();
   await app.button('Take photo').evaluate((shutter: HTMLElement) => {
     for (let tap = 0; tap < 24; tap++) shutter.click();

@@ -5,7 +5,7 @@ import { invoiceFields, today } from '../support/app';
 const ENGINE = /\/ocr\//;
 const READ = { timeout: 90_000 };
 
-test('an invoice waits for a late engine, which finds its card number', async ({
+test('an invoice waits for a late engine, which finds its card number @engine @long', async ({
   app,
   faultProxy,
   server,
@@ -30,7 +30,11 @@ test('an invoice waits for a late engine, which finds its card number', async ({
   expect((await server.documents())[0]?.uncheckedPages ?? []).toEqual([]);
 });
 
-test('a suggestion is never joined to what is typed', async ({ app, faultProxy, page }) => {
+test('a suggestion is never joined to what is typed @engine @long', async ({
+  app,
+  faultProxy,
+  page,
+}) => {
   const letEngineThrough = faultProxy.inject(ENGINE, 'holdReply');
   await app.start();
   await app.tap('Receipt');

@@ -8,7 +8,7 @@ const paper = () => sharp(Buffer.from(paperOnTable(1200)));
 
 test.use({ serviceWorkers: 'allow' });
 
-test('with no engine yet, paper stays uncut, is warned of, and cropped by hand', async ({
+test('with no engine yet, paper stays uncut, is warned of, and cropped by hand @engine @long', async ({
   app,
   context,
   faultProxy,
@@ -58,7 +58,10 @@ test('with no engine yet, paper stays uncut, is warned of, and cropped by hand',
   await expect(app.home).toBeVisible();
 });
 
-test('a receipt is read before Done, and arrives upright', async ({ app, server }) => {
+test('a receipt is read before Done, and arrives upright @engine @long', async ({
+  app,
+  server,
+}) => {
   await app.start();
   await app.tap('Receipt');
   const sideways = sharp(await drawReceipt({ day: today() })).rotate(270);

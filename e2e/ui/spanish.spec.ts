@@ -25,7 +25,7 @@ const stopOn = (page: Page) => async (state: string) => {
 };
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  test(`Spanish fits 320 points under 200% text: ${name}`, async ({
+  test(`Spanish fits 320 points under 200% text: ${name} @engine @long`, async ({
     app: { page, url },
     server,
     faultProxy,
@@ -36,7 +36,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
   });
 }
 
-test('a receipt is sent in Spanish from an invitation link', async ({
+test('a receipt is sent in Spanish from an invitation link @engine @long', async ({
   app: englishApp,
   page,
   server,

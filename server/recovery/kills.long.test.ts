@@ -1,4 +1,4 @@
-// For the long run: KILLS=100 SEED=2 npx jest --selectProjects node --testPathPatterns recovery/kills
+// For more kills: KILLS=100 SEED=2 npx jest recovery/kills
 import { spawn } from 'node:child_process';
 import { hash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
