@@ -101,15 +101,11 @@ export function createRecognition(
       if (stopped) return;
       if (typeof reading === 'string') {
         const unreadPages = reading === 'notNow' || reading === 'engineFailed' ? untried() : [page];
-        const failuresAdded = {
-          notNow: 0,
-          engineFailed: 1,
-          pageFailed: 1,
-          pageMissing: MOST_FAILED_READINGS,
-        };
-        unreadPages.forEach(({ id: pageId }) => tried.add(pageId));
-        if (failuresAdded[reading])
-          unreadPages.forEach(({ id: pageId }) => failures.set(pageId, failuresAdded[reading]));
+        for (const unread of unreadPages) {
+          tried.add(unread.id);
+          if (reading === 'notNow') continue;
+          failures.set(unread.id, reading === 'pageMissing' ? MOST_FAILED_READINGS : 1);
+        }
         if (userWaits) postponed.set(id, task);
       } else {
         // A cached text is that of a page that has been checked.

@@ -15,14 +15,13 @@ type KnownVersion = Version &
   Pick<OfficeVersion, 'serverDocId' | 'receivedAt'> &
   Pick<Capture, 'lateEdits'>;
 
-function filled(values: Capture['fieldValues']): [string, string][] {
-  return Object.entries(values)
-    .filter(([, value]) => value !== '')
-    .sort(([a], [b]) => (a < b ? -1 : 1));
-}
-
-function sameValues(capture: Capture, office: OfficeVersion): boolean {
-  return JSON.stringify(filled(capture.fieldValues)) === JSON.stringify(filled(office.fieldValues));
+function sameValues(
+  { fieldValues: own }: Capture,
+  { fieldValues: theirs }: OfficeVersion,
+): boolean {
+  return Object.keys({ ...own, ...theirs }).every(
+    (key) => (own[key] ?? '') === (theirs[key] ?? ''),
+  );
 }
 
 function sameSign(capture: Capture, office: OfficeVersion): boolean {
@@ -38,7 +37,7 @@ export function isOfficeVersion(capture: Capture, office: OfficeVersion): boolea
   );
 }
 
-/** The office's values, time and pages, to lay over a capture. It has no pages unless the phone holds them all. */
+/** What to lay over a capture to show the office's version. It has all of the pages, or none. */
 export function adoptOfficeVersion(capture: Capture, office: OfficeVersion): KnownVersion {
   const onPhone = [...capture.pages, ...(capture.lateEdits?.pages ?? [])];
   const pages = office.uploadedRefs.flatMap(
