@@ -7,6 +7,7 @@ import { Icon, type Glyph } from './Icon';
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from './icons';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useBreakpoints } from './useBreakpoints';
 
 const GLYPHS = { neutral: Info, sent: CircleCheck, waiting: TriangleAlert, failed: CircleAlert };
 
@@ -15,11 +16,15 @@ export interface BannerProps {
   glyph?: Glyph;
   title: string;
   body?: string;
+  /** A body that is left out where height is short. */
+  hint?: string;
   actions?: readonly Action[];
 }
 
 /** Says what happened and what to do, in place, and is read aloud when it appears. */
-export function Banner({ tone, glyph, title, body, actions = [] }: BannerProps): ReactNode {
+export function Banner(props: BannerProps): ReactNode {
+  const { cramped } = useBreakpoints();
+  const { tone, glyph, title, hint, body = cramped ? undefined : hint, actions = [] } = props;
   const colors = useColors();
   const { ink, tint } = tones[tone];
   useAnnouncement(title);

@@ -3,6 +3,7 @@ import type { Page } from '../common/model/capture';
 import { drawBar } from '../common/scan/bars';
 import { distance, scaled, type Corners, type Point } from '../common/scan/geometry';
 import { strings } from '../common/strings';
+import { clamp } from '../common/utils/statistics';
 import { BarEditor, type Bar } from './BarEditor';
 import { ActionRow, Button } from './Button';
 import { IconButton } from './IconButton';
@@ -68,10 +69,7 @@ export function PageBlackOut({ page, uri, onBlackOut, onClose }: Props): ReactNo
   }
 
   const thicken = (by: number) => (): void =>
-    setBar((last) => ({
-      ...last,
-      thickness: Math.min(heightPx, Math.max(4, last.thickness * by)),
-    }));
+    setBar((last) => ({ ...last, thickness: clamp(last.thickness * by, 4, heightPx) }));
   const sizing = [
     { label: scanning.thinner, glyph: Minus, repeatable: true, onPress: thicken(1 / THICKENING) },
     { label: scanning.thicker, glyph: Plus, repeatable: true, onPress: thicken(THICKENING) },

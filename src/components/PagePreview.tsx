@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Page } from '../common/model/capture';
 import { strings } from '../common/strings';
+import { clamp } from '../common/utils/statistics';
 import { EmptyState } from './EmptyState';
 import { ImageOff } from './icons';
 import { Loading } from './Loading';
@@ -26,7 +27,7 @@ export function PagePreview({ pages, firstShown, open, edits, onClose }: Props):
   const words = strings().pages;
   const [wanted, setWanted] = useState(firstShown);
   const [editor, setEditor] = useState<'corners' | 'bar'>();
-  const index = Math.max(0, Math.min(wanted, pages.length - 1));
+  const index = clamp(wanted, 0, pages.length - 1);
   const page = pages[index];
   const uri = usePictureUri(page?.fileName ?? '', open);
   if (!page) return null;

@@ -66,10 +66,7 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
           <StripPage
             key={id}
             id={id}
-            thumbnail={pages[index]?.thumbnailName}
-            unreadable={Boolean(pages[index]?.unreadable)}
-            showsCardNumber={pages[index]?.cardCheck?.result === 'found'}
-            unfinished={Boolean(pages[index]?.unfinished)}
+            page={pages[index]}
             open={open}
             edgeScroll={edgeScroll}
             index={index}

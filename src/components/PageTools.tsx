@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Crop, PlacedBar } from '../common/drafts/pageEdits';
 import type { Page } from '../common/model/capture';
@@ -6,9 +6,9 @@ import type { DocKind } from '../common/model/docTypes';
 import { KINDS } from '../common/model/kinds';
 import { strings, type Strings } from '../common/strings';
 import { space } from '../common/theme';
-import { Banner } from './Banner';
 import { ActionRow } from './Button';
 import { CardNumberBanner } from './CardNumberBanner';
+import { DeleteQuestion } from './DeleteQuestion';
 import { IconButton } from './IconButton';
 import {
   ArrowLeft,
@@ -25,6 +25,8 @@ import { useBreakpoints } from './useBreakpoints';
 import { useBusy } from './useBusy';
 
 const words = (): Strings['pages'] => strings().pages;
+
+type Tool = ComponentProps<typeof IconButton>;
 
 export interface PageEdits {
   kind: DocKind;
@@ -48,31 +50,25 @@ interface Props {
   onPlaceBar(): void;
 }
 
-/** What can be done to a draft's page. Delete asks in place, with the page still in view. */
+/** What can be done to a draft's page. */
 export function PageTools(props: Props): ReactNode {
   const { edits, page, index, count, onMoved, onCrop, onPlaceBar } = props;
   const pageId = page.id;
   const { sideways } = useBreakpoints();
   const [busy, during] = useBusy();
   const [idToDelete, setIdToDelete] = useState<string>();
-  const moveTo = (to: number): void => void during(edits.move(pageId, to).then(() => onMoved(to)));
+  const moveTo = (to: number): Pick<Tool, 'disabled' | 'onPress'> => ({
+    disabled: busy || to < 0 || to >= count,
+    onPress: () => void during(edits.move(pageId, to).then(() => onMoved(to))),
+  });
 
   if (idToDelete === pageId) {
     return (
-      <Banner
-        tone="failed"
-        glyph={Trash}
+      <DeleteQuestion
         title={words().deleteTitle(index + 1)}
         body={words().deleteBody}
-        // Cancel takes the place of Delete, where a hasty second tap lands.
-        actions={[
-          {
-            label: words().deletePage,
-            look: 'alarming',
-            onPress: () => void during(edits.remove(pageId)),
-          },
-          { label: strings().cancel, onPress: () => setIdToDelete(undefined) },
-        ]}
+        confirm={{ label: words().deletePage, onPress: () => void during(edits.remove(pageId)) }}
+        onCancel={() => setIdToDelete(undefined)}
       />
     );
   }
@@ -103,66 +99,35 @@ export function PageTools(props: Props): ReactNode {
       )
     );
 
-  const tools = (
-    <View style={styles.tools}>
-      {sideways &&
-        cropping.map((tool) => <IconButton key={tool.label} {...tool} caption={tool.label} />)}
-      <IconButton
-        glyph={RotateCw}
-        label={words().rotate}
-        caption={words().rotate}
-        disabled={busy}
-        onPress={() => void during(edits.rotate(pageId))}
-      />
-      <IconButton
-        glyph={Camera}
-        label={words().retake}
-        caption={words().retake}
-        disabled={busy}
-        onPress={() => edits.retake(pageId)}
-      />
-      {KINDS[edits.kind].paper && (
-        <IconButton
-          glyph={Strikethrough}
-          label={scanning.placeBar}
-          caption={scanning.placeBarCaption}
-          disabled={busy}
-          onPress={onPlaceBar}
-        />
-      )}
-      {count > 1 && (
-        <>
-          <IconButton
-            glyph={ArrowLeft}
-            label={words().moveEarlier}
-            caption={words().earlier}
-            disabled={busy || index === 0}
-            onPress={() => moveTo(index - 1)}
-          />
-          <IconButton
-            glyph={ArrowRight}
-            label={words().moveLater}
-            caption={words().later}
-            disabled={busy || index === count - 1}
-            onPress={() => moveTo(index + 1)}
-          />
-        </>
-      )}
-      <IconButton
-        glyph={Trash}
-        label={strings().delete}
-        caption={strings().delete}
-        color="failed"
-        disabled={busy}
-        onPress={() => setIdToDelete(pageId)}
-      />
-    </View>
-  );
+  const { rotate, retake, moveEarlier, earlier, moveLater, later } = words();
+  const barTool = { glyph: Strikethrough, label: scanning.placeBar, onPress: onPlaceBar };
+  const moves: Tool[] = [
+    { glyph: ArrowLeft, label: moveEarlier, caption: earlier, ...moveTo(index - 1) },
+    { glyph: ArrowRight, label: moveLater, caption: later, ...moveTo(index + 1) },
+  ];
+  const tools: Tool[] = [
+    { glyph: RotateCw, label: rotate, onPress: () => void during(edits.rotate(pageId)) },
+    { glyph: Camera, label: retake, onPress: () => edits.retake(pageId) },
+    ...(KINDS[edits.kind].paper ? [{ ...barTool, caption: scanning.placeBarCaption }] : []),
+    ...(count > 1 ? moves : []),
+    {
+      glyph: Trash,
+      label: strings().delete,
+      color: 'failed',
+      onPress: () => setIdToDelete(pageId),
+    },
+  ];
   return (
     <>
       {warning}
       {!sideways && <ActionRow actions={cropping} />}
-      {tools}
+      <View style={styles.tools}>
+        {sideways &&
+          cropping.map((tool) => <IconButton key={tool.label} {...tool} caption={tool.label} />)}
+        {tools.map((tool) => (
+          <IconButton key={tool.label} caption={tool.label} disabled={busy} {...tool} />
+        ))}
+      </View>
     </>
   );
 }

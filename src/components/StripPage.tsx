@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { strings } from '../common/strings';
 import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
+import type { Page } from '../common/model/page';
 import { Icon } from './Icon';
 import { CreditCard, TriangleAlert } from './icons';
 import { THUMBNAIL, Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
@@ -21,10 +22,7 @@ const SPINNER_AFTER_MS = 400;
 interface Props {
   id: string;
   /** Absent while the page is being stored. */
-  thumbnail: string | undefined;
-  unreadable: boolean;
-  showsCardNumber: boolean;
-  unfinished: boolean;
+  page: Page | undefined;
   open: OpenPicture;
   edgeScroll: EdgeScroll;
   /** The page's stored place. */
@@ -46,13 +44,14 @@ function PendingThumbnail(): ReactNode {
 }
 
 export const StripPage = memo(function StripPage(props: Props): ReactNode {
-  const { id, thumbnail, unreadable, open, index, slot, holdToDrag, draggable } = props;
-  const { showsCardNumber, unfinished, edgeScroll, onPress, onDrag, onDrop } = props;
+  const { id, page, open, index, slot, holdToDrag, draggable } = props;
+  const { edgeScroll, onPress, onDrag, onDrop } = props;
+  const showsCardNumber = page?.cardCheck?.result === 'found';
   const styles = useStyles();
   const { scanning, pages } = strings();
   const describe = showsCardNumber
     ? scanning.pageWithCard
-    : unreadable
+    : page?.unreadable
       ? scanning.unreadablePage
       : pages.page;
   const [x] = useState(() => new Animated.Value(slot * SLOT_WIDTH));
@@ -110,15 +109,15 @@ export const StripPage = memo(function StripPage(props: Props): ReactNode {
       <GestureDetector gesture={drag}>
         <Tappable
           aria-label={describe(index + 1)}
-          aria-hidden={!thumbnail}
-          aria-busy={unfinished}
-          disabled={!thumbnail}
+          aria-hidden={!page}
+          aria-busy={Boolean(page?.unfinished)}
+          disabled={!page}
           onPress={() => {
             if (!dragged.current) onPress(id);
           }}
         >
-          {thumbnail ? <Thumbnail name={thumbnail} open={open} /> : <PendingThumbnail />}
-          {(showsCardNumber || unreadable) && (
+          {page ? <Thumbnail name={page.thumbnailName} open={open} /> : <PendingThumbnail />}
+          {(showsCardNumber || page?.unreadable) && (
             <View style={[styles.warning, showsCardNumber && styles.cardWarning]}>
               <View style={[styles.sign, showsCardNumber && styles.cardSign]}>
                 <Icon

@@ -4,7 +4,6 @@ import type { DocKind } from '../common/model/docTypes';
 import type { Flaw } from '../common/model/page';
 import { strings } from '../common/strings';
 import { Banner } from './Banner';
-import { useBreakpoints } from './useBreakpoints';
 
 interface Props {
   kind: DocKind;
@@ -16,12 +15,11 @@ interface Props {
 
 export function UnreadableBanner({ kind, flaw, pageNumber, onRetake, onKeep }: Props): ReactNode {
   const { title, body } = unreadableWarning(kind, flaw, pageNumber);
-  const { cramped } = useBreakpoints();
   return (
     <Banner
       tone="waiting"
       title={title}
-      body={cramped ? undefined : body}
+      hint={body}
       actions={[
         { label: strings().pages.retake, look: 'primary', onPress: onRetake },
         { label: strings().scanning.keepAnyway, onPress: onKeep },

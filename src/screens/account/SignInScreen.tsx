@@ -19,19 +19,15 @@ import { InvitationForm } from './InvitationForm';
 import { SignInOutcome } from './SignInOutcome';
 import { useOtherLanguage } from './useOtherLanguage';
 import type { ScreenProps } from '../routes';
-import { useServices } from '../shared/services';
+import { useCaptures, useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 
 const words = (): Strings['signIn'] => strings().signIn;
 
 /** Tells why the last user must sign in. The account is read once, so that the form does not move later. */
 function LastUserBanner(): ReactNode {
-  const { session, captures } = useServices();
-  const [{ account, lastAccount }] = useState(session.state.getState);
-  const hasUnsent = useStore(
-    captures.state,
-    ({ all }) => countCaptures(all, lastAccount).unsent > 0,
-  );
+  const [{ account, lastAccount }] = useState(useServices().session.state.getState);
+  const hasUnsent = useCaptures((all) => countCaptures(all, lastAccount).unsent > 0);
   const again = account
     ? words().again
     : lastAccount?.refused && words().refused(lastAccount.displayName);

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { KINDS } from '../../common/model/kinds';
 import { holdsPdf } from '../../common/model/page';
 import { strings, type Strings } from '../../common/strings';
@@ -18,8 +17,9 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { DraftPages, usePageCount } from '../shared/DraftPages';
-import { useServices } from '../shared/services';
+import { useCaptures, useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
+import { useDraftPreview } from '../shared/useDraftPreview';
 import { useOpenDraft } from '../shared/useOpenDraft';
 import { useReading } from '../shared/useReading';
 import { Controls } from './Controls';
@@ -47,20 +47,18 @@ function PageCount({ count }: { count: number }): ReactNode {
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
-  const { captures, pages, platform, recognition } = useServices();
+  const { pages, platform, recognition } = useServices();
   const ready = useOpenDraft(draft);
   const focused = useIsFocused();
   const { sideways } = useBreakpoints();
   const count = usePageCount(draft.id);
-  const retakeNumber = useStore(
-    captures.state,
-    ({ all }) => (all.get(draft.id)?.pages.findIndex(({ id }) => id === retake) ?? -1) + 1,
+  const retakeNumber = useCaptures(
+    (all) => (all.get(draft.id)?.pages.findIndex(({ id }) => id === retake) ?? -1) + 1,
   );
-  const hasPdf = useStore(captures.state, ({ all }) => holdsPdf(all.get(draft.id)?.pages));
+  const hasPdf = useCaptures((all) => holdsPdf(all.get(draft.id)?.pages));
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [flash, setFlash] = useState(false);
-  const [previewing, setPreviewing] = useState(false);
   const [dialog, ask] = useDialog();
 
   useReading(draft.id, recognition.findText);
@@ -72,6 +70,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const noCamera = status.state === 'denied' || status.state === 'unavailable';
   const retakeId = retakeNumber > 0 ? retake : undefined;
   const setRetake = (pageId?: string): void => navigation.setParams({ retake: pageId });
+  const [preview, showPage] = useDraftPreview(draft, setRetake);
   const addPages = useAddPages({ draft, camera, retakeId, ask });
 
   async function done(): Promise<void> {
@@ -112,9 +111,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   onError={(error) => platform.log.error('The camera failed', error)}
                   onOpenSettings={() => void addPages.openSettings()}
                 />
-                {!retakeId && !previewing && (
-                  <UnreadableNotice draft={draft} onRetake={setRetake} />
-                )}
+                {!retakeId && !preview && <UnreadableNotice draft={draft} onRetake={setRetake} />}
               </View>
               <Column>
                 <View style={!noCamera && [styles.tray, !sideways && styles.trayWithCount]}>
@@ -127,10 +124,10 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   ) : (
                     <>
                       {!sideways && !hasPdf && <PageCount count={count} />}
-                      <DraftPages draft={draft} onRetake={setRetake} onPreview={setPreviewing} />
+                      <DraftPages draft={draft} onShow={showPage} />
                     </>
                   )}
-                  <ImportPdfButton draft={draft} ask={ask} />
+                  <ImportPdfButton draft={draft} hasPdf={hasPdf} tell={addPages.showMessage} />
                 </View>
               </Column>
             </View>
@@ -150,7 +147,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
           <Loading />
         )}
         {/* iOS shows one modal at a time, so the news of an import waits for the preview to close. */}
-        {!previewing && dialog}
+        {preview ?? dialog}
       </Screen>
     </Themed>
   );

@@ -5,34 +5,29 @@ import type { DraftRef } from '../../common/drafts/pages';
 import { KINDS } from '../../common/model/kinds';
 import { strings, type Strings } from '../../common/strings';
 import { Button } from '../../components/Button';
-import type { Question } from '../../components/Dialog';
 import { FileUp } from '../../components/icons';
 import { useBusy } from '../../components/useBusy';
 import type { Navigation } from '../routes';
-import { usePageCount, useStoredPages } from '../shared/DraftPages';
+import { usePageCount } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
 
 const words = (): Strings['pdfs'] => strings().pdfs;
 
 interface Props {
   draft: DraftRef;
-  ask(question: Question): void;
+  hasPdf: boolean;
+  tell(title: string, body: string): void;
 }
 
 /** A PDF is a whole document, so the form opens as soon as it is stored. */
-export function ImportPdfButton({ draft, ask }: Props): ReactNode {
+export function ImportPdfButton({ draft, hasPdf, tell }: Props): ReactNode {
   const { pages, platform } = useServices();
   const navigation = useNavigation<Navigation>();
   const count = usePageCount(draft.id);
-  const hasPdf = Boolean(useStoredPages(draft.id)[0]?.pdf);
   const [busy, during] = useBusy();
   if (!KINDS[draft.kind].paper || (count > 0 && !hasPdf && !busy)) return null;
 
-  function refuse(body: string): void {
-    // A phone shows no dialog for a screen that the user has left.
-    if (!navigation.isFocused()) return platform.snackbar.show(body);
-    ask({ title: words().refusedTitle, body, cancelLabel: strings().ok });
-  }
+  const refuse = (body: string): void => tell(words().refusedTitle, body);
 
   async function importPdf(): Promise<void> {
     const file = await platform.pdfs?.pick();

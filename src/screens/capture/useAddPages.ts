@@ -24,6 +24,7 @@ interface AddPages {
   shotsTaken(): Promise<unknown>;
   importPictures(): Promise<void>;
   openSettings(): Promise<void>;
+  showMessage(title: string, body: string): void;
 }
 
 /** Brings pictures from the camera and the gallery into a draft, and tells what went wrong. */
@@ -63,6 +64,7 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
 
   return {
     openSettings,
+    showMessage,
     shotsTaken: () => lastShot.current,
 
     async shoot() {

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
@@ -12,11 +12,11 @@ import { Content, Screen } from '../../components/Screen';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { usePageCount } from '../shared/DraftPages';
-import { DraftPreview } from '../shared/DraftPreview';
 import { useAccount } from '../shared/services';
 import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
+import { useDraftPreview } from '../shared/useDraftPreview';
 import { useOpenDraft } from '../shared/useOpenDraft';
 import { FormField } from './FormField';
 import { FormNotice } from './FormNotice';
@@ -43,19 +43,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const [problem, setProblem] = useState<string>();
   const alertIfFails = useStorageAlert(setProblem);
   const [dialog, ask] = useDialog();
-  const [shownPage, showPage] = useState<number>();
+  const toCamera = useCallback(
+    (retake?: string) => navigation.navigate('Capture', { ...draft, retake }, { pop: true }),
+    [draft, navigation],
+  );
+  const [preview, showPage] = useDraftPreview(draft, toCamera);
   const formFields = useFormFields(fields);
   const focus = useFieldFocus(fields, scroller);
   const form = useDraftForm({ draft, formFields, today, alertIfFails });
-  const saveOrDiscard = useSaveOrDiscard({
-    draft,
-    form,
-    focus,
-    alertIfFails,
-    ask,
-    setProblem,
-    showPage,
-  });
+  const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, ask, setProblem, showPage });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
@@ -119,6 +115,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
               <PagesBar
                 draft={draft}
                 hasSuggestions={suggestedKeys.length > 0 || stored?.refundSuggested === true}
+                onShow={showPage}
+                onAdd={toCamera}
               />
             </View>
             {formFields.map((formField) => {
@@ -152,15 +150,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
         <Loading />
       )}
       {dialog}
-      {stored && shownPage !== undefined && (
-        <DraftPreview
-          draft={draft}
-          stored={stored.pages}
-          firstShown={shownPage}
-          onRetake={(retake) => navigation.navigate('Capture', { ...draft, retake }, { pop: true })}
-          onClose={() => showPage(undefined)}
-        />
-      )}
+      {preview}
     </Screen>
   );
 }

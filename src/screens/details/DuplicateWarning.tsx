@@ -7,7 +7,6 @@ import { findDuplicate } from '../../common/queries/duplicates';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 import { Copy } from '../../components/icons';
-import { useBreakpoints } from '../../components/useBreakpoints';
 import { useOwnCaptures } from '../shared/services';
 
 interface Props {
@@ -19,7 +18,6 @@ interface Props {
 /** A likely duplicate never blocks Save: two equal fill-ups in a day do happen. */
 export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
   const duplicate = findDuplicate(useOwnCaptures(), draft, values);
-  const { cramped } = useBreakpoints();
   if (!duplicate) return null;
   const { details, duplicates } = strings();
   const rule = KINDS[draft.kind].duplicate;
@@ -29,12 +27,6 @@ export function DuplicateWarning({ draft, values, today }: Props): ReactNode {
     file: duplicates.sameFile,
     picture: duplicates.samePicture,
   }[duplicate.by];
-  return (
-    <Banner
-      tone="waiting"
-      glyph={Copy}
-      title={details.duplicate}
-      body={cramped ? undefined : same?.(formatMoment(duplicate.of.createdAt, today))}
-    />
-  );
+  const hint = same?.(formatMoment(duplicate.of.createdAt, today));
+  return <Banner tone="waiting" glyph={Copy} title={details.duplicate} hint={hint} />;
 }

@@ -2,12 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 import { hasDifferences } from '../../common/drafts/differences';
 import { KINDS } from '../../common/model/kinds';
 import { Banner } from '../../components/Banner';
+import type { Action } from '../../components/Button';
 import type { Question } from '../../components/Dialog';
 import { useBreakpoints } from '../../components/useBreakpoints';
+import { strings } from '../../common/strings';
 import { CardNumberNotice } from './CardNumberNotice';
 import { DuplicateWarning } from './DuplicateWarning';
 import { askAboutCard, askAboutDifferences } from './formQuestions';
-import { RefundNotice, RefundOffer } from './Refund';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
 
@@ -19,14 +20,9 @@ interface Props {
   isAsking: boolean;
 }
 
-function QuestionBanner({
-  title,
-  body,
-  actions = [],
-}: Omit<Question, 'body'> & { body?: string }): ReactNode {
-  const raised = actions.map(({ label, onPress }) => ({ label, onPress }));
-  return <Banner tone="waiting" title={title} body={body} actions={raised} />;
-}
+/** A dialog's answers, in the looks of a banner's buttons. */
+const listAnswers = ({ actions = [] }: Question): Action[] =>
+  actions.map(({ label, onPress }) => ({ label, onPress }));
 
 /**
  * What the form has to ask or tell, above Save, where it moves no field. A field that is left gets
@@ -46,14 +42,24 @@ export function FormNotice({ form, focus, today, isAsking }: Props): ReactNode {
   if (!stored) return null;
   if (cardFieldLeft && !isAsking) {
     const question = askAboutCard(form, cardFieldLeft);
-    return <QuestionBanner {...question} body={cramped ? undefined : question.body} />;
+    const { title, body } = question;
+    return <Banner tone="waiting" title={title} hint={body} actions={listAnswers(question)} />;
   }
-  if (acceptRefund) return <RefundOffer onAccept={acceptRefund} />;
-  if (differs && !isAsking) return <QuestionBanner {...askAboutDifferences(form, ' · ')} />;
+  const { refund } = strings();
+  if (acceptRefund) {
+    const actions = [{ label: refund.accept, onPress: acceptRefund }];
+    return (
+      <Banner tone="waiting" title={refund.offerTitle} hint={refund.offerBody} actions={actions} />
+    );
+  }
+  if (differs && !isAsking) {
+    const question = askAboutDifferences(form, ' · ');
+    return <Banner tone="waiting" {...question} actions={listAnswers(question)} />;
+  }
   return (
     <>
       <CardNumberNotice draft={stored} />
-      {stored.refundSuggested && !largeText && <RefundNotice />}
+      {stored.refundSuggested && !largeText && <Banner tone="waiting" title={refund.suggested} />}
       <DuplicateWarning draft={stored} values={form.values} today={today} />
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,7 +16,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { useTextScale } from '../../components/useTextScale';
-import type { DraftParams, Navigation } from '../routes';
+import type { DraftParams } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
 import { useReading } from '../shared/useReading';
@@ -31,12 +30,14 @@ const STATUS_HEIGHT = 56;
 interface Props {
   draft: DraftParams;
   hasSuggestions: boolean;
+  onShow(index: number): void;
+  onAdd(): void;
 }
 
 /** The page strip, with recognition's status beside it, where a change of status moves no field. */
-export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props): ReactNode {
+export const PagesBar = memo(function PagesBar(props: Props): ReactNode {
+  const { draft, hasSuggestions, onShow, onAdd } = props;
   const styles = useStyles();
-  const navigation = useNavigation<Navigation>();
   const { drafts, recognition } = useServices();
   const alertIfFails = useStorageAlert();
   const textScale = useTextScale();
@@ -46,8 +47,6 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   const unreadableIndex = pageToAskAbout(stored);
   const flaw = stored[unreadableIndex]?.unreadable?.flaw;
   const reading = useStore(recognition.running, (ids) => isRead && ids.includes(draft.id));
-  const toCamera = (retake?: string): void =>
-    navigation.navigate('Capture', { ...draft, retake }, { pop: true });
 
   useReading(draft.id, recognition.run);
 
@@ -57,8 +56,8 @@ export const PagesBar = memo(function PagesBar({ draft, hasSuggestions }: Props)
   return (
     <View style={styles.bar}>
       <View style={[styles.pages, { flexBasis: 2 * THUMBNAIL.width * textScale }]}>
-        <DraftPages draft={draft} onRetake={toCamera}>
-          <Tappable aria-label={words().addPage} onPress={() => toCamera()} style={styles.add}>
+        <DraftPages draft={draft} onShow={onShow}>
+          <Tappable aria-label={words().addPage} onPress={() => onAdd()} style={styles.add}>
             <Icon glyph={Plus} color="accent" />
           </Tappable>
         </DraftPages>

@@ -3,14 +3,12 @@ import { StyleSheet } from 'react-native';
 import type { Capture } from '../../common/model/capture';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
-import { Banner } from '../../components/Banner';
 import { SuggestedMark } from '../../components/Field';
 import { Group } from '../../components/Group';
 import { ChoiceRow } from '../../components/Row';
 import { SwitchMark } from '../../components/SwitchMark';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { useBreakpoints } from '../../components/useBreakpoints';
 
 const words = (): Strings['refund'] => strings().refund;
 
@@ -53,24 +51,6 @@ export function RefundSwitch({ draft, onChange }: SwitchProps): ReactNode {
       </ChoiceRow>
     </Group>
   );
-}
-
-/** For an amount that was typed with a minus. */
-export function RefundOffer({ onAccept }: { onAccept(): void }): ReactNode {
-  const { cramped } = useBreakpoints();
-  return (
-    <Banner
-      tone="waiting"
-      title={words().offerTitle}
-      body={cramped ? undefined : words().offerBody}
-      actions={[{ label: words().accept, onPress: onAccept }]}
-    />
-  );
-}
-
-/** Beside Save, where the user looks last. */
-export function RefundNotice(): ReactNode {
-  return <Banner tone="waiting" title={words().suggested} />;
 }
 
 const styles = StyleSheet.create({

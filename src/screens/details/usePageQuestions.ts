@@ -18,13 +18,10 @@ interface Options {
   showPage(index: number): void;
 }
 
+type PageQuestions = Record<'cardNumber' | 'unreadable', (index: number) => void>;
+
 /** What Save asks about a page, which is given by its index. */
-export function usePageQuestions({
-  draft,
-  ask,
-  save,
-  showPage,
-}: Options): Record<'cardNumber' | 'unreadable', (index: number) => void> {
+export function usePageQuestions({ draft, ask, save, showPage }: Options): PageQuestions {
   const navigation = useNavigation<Navigation>();
   const { captures, drafts, pages, platform } = useServices();
   const alertIfFails = useStorageAlert();

@@ -5,7 +5,7 @@ import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
 import { useServices } from '../shared/services';
-import type { StorageAlert } from '../shared/useStorageAlert';
+import { useStorageAlert } from '../shared/useStorageAlert';
 import { askAboutCard, askAboutDifferences, askAboutUnreadPaper } from './formQuestions';
 import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
@@ -17,7 +17,6 @@ interface Options {
   draft: DraftParams;
   form: DraftForm;
   focus: FieldFocus;
-  alertIfFails: StorageAlert;
   ask(question: Question): void;
   setProblem(message: string | undefined): void;
   showPage(index: number): void;
@@ -31,15 +30,9 @@ interface SaveOrDiscard {
 }
 
 /** Save and Discard, with the dialogs that ask about card numbers and confirm a discard. */
-export function useSaveOrDiscard({
-  draft,
-  form,
-  focus,
-  alertIfFails,
-  ask,
-  setProblem,
-  showPage,
-}: Options): SaveOrDiscard {
+export function useSaveOrDiscard(options: Options): SaveOrDiscard {
+  const { draft, form, focus, ask, setProblem, showPage } = options;
+  const alertIfFails = useStorageAlert(setProblem);
   const navigation = useNavigation<Navigation>();
   const { outbox, pages, platform } = useServices();
   const [saving, whileSaving] = useBusy();
@@ -91,21 +84,11 @@ export function useSaveOrDiscard({
     navigation.popTo('Home');
   }
 
-  return {
-    saving,
-    discarding,
-    save: saveAgain,
-    discard: () =>
-      ask({
-        title: words().discardTitle,
-        body: words().discardBody,
-        actions: [
-          {
-            label: words().discardDraft,
-            look: 'destructive',
-            onPress: () => void whileDiscarding(discard()),
-          },
-        ],
-      }),
-  };
+  function askToDiscard(): void {
+    const { discardTitle: title, discardBody: body, discardDraft: label } = words();
+    const onPress = (): void => void whileDiscarding(discard());
+    ask({ title, body, actions: [{ label, look: 'destructive', onPress }] });
+  }
+
+  return { saving, discarding, save: saveAgain, discard: askToDiscard };
 }

@@ -8,14 +8,14 @@ import { formatTime } from '../../common/format/time';
 import { arrivalOf } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { size, space } from '../../common/theme';
-import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import { IconButton } from '../../components/IconButton';
 import { CircleCheck, Pencil, TriangleAlert } from '../../components/icons';
 import { StatusLine } from '../../components/StatusLine';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import { useFields, useServices } from '../shared/services';
+import { CaptureSummary, CaptureThumbnail } from '../shared/CaptureSummary';
+import { useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 
 interface Props {
@@ -30,8 +30,7 @@ interface Props {
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { capture, replaced, onView, onCorrect } = props;
-  const { files, snackbar } = useServices().platform;
-  const fields = useFields(capture.kind);
+  const { snackbar } = useServices().platform;
   const { largeText } = useBreakpoints();
   const { id, kind, pages, serverDocId, lateEdits, lost } = capture;
   // The summary says that it is a correction, and a second id would only crowd the row.
@@ -45,8 +44,8 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
         onPress={() => (pages.length > 0 ? onView(id) : snackbar.show(history.pagesGone))}
         style={styles.document}
       >
-        <CaptureThumbnail capture={capture} open={files.open} />
-        <CaptureSummary capture={capture} fields={fields}>
+        <CaptureThumbnail capture={capture} />
+        <CaptureSummary capture={capture}>
           <View style={correctable && styles.besidePencil}>
             <StatusLine
               glyph={lost ? TriangleAlert : CircleCheck}
@@ -89,12 +88,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  document: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.m,
-    padding: space.m,
-  },
+  document: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, padding: space.m },
   // The pencil lies over the last lines, so that the name has the row's whole width.
   pencil: { position: 'absolute', right: space.s, bottom: space.xs },
   besidePencil: { minHeight: size.target, justifyContent: 'center', paddingRight: size.row },

@@ -15,7 +15,7 @@ import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
-import { useAccount, useCounts, usePause, useServices } from '../shared/services';
+import { useAccount, useCaptures, useCounts, usePause, useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { EarlierServerOffer } from './EarlierServerOffer';
 import { KindTiles } from './KindTiles';
@@ -33,9 +33,7 @@ function Notices(): ReactNode {
   const low = useStore(services.space.state, (state) => state.low);
   const unreadable = useStore(services.captures.state, (state) => state.unreadable);
   const session = useStore(services.session.state);
-  const underOtherName = useStore(services.captures.state, ({ all }) =>
-    countUnderOtherName(all, session),
-  );
+  const underOtherName = useCaptures((all) => countUnderOtherName(all, session));
   const { queued } = useCounts();
   const pause = usePause();
   const needsUser = pause && !ORDINARY_PAUSES.includes(pause);

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { summaryText } from '../../common/format/summary';
 import { oncePerWrite, ownCaptures } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
-import { useAccount, useServices } from '../shared/services';
+import { useCaptures, useServices } from '../shared/services';
 import { useStorageAlert } from '../shared/useStorageAlert';
 
 const SHOWN_AT_ONCE = 3;
@@ -16,13 +14,10 @@ const findUnseenLosses = oncePerWrite((all, owner) =>
 
 /** Documents that neither the server nor this device has. Only those that it names are dismissed. */
 export function LossNotice(): ReactNode {
-  const { captures, outbox } = useServices();
-  const account = useAccount();
+  const { outbox } = useServices();
+
   const alertIfFails = useStorageAlert();
-  const lost = useStore(
-    captures.state,
-    useShallow(({ all }) => findUnseenLosses(all, account)),
-  );
+  const lost = useCaptures(findUnseenLosses);
   if (lost.length === 0) return null;
   const words = strings().losses;
   const shown = lost.slice(0, SHOWN_AT_ONCE);

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { waitingLabel } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/queries/recent';
 import type { Pause } from '../../common/outbox/pauseMonitor';
-import { oncePerWrite, ownCaptures, type Counts } from '../../common/queries/captures';
+import {
+  arrivalOf,
+  lastSent,
+  oncePerWrite,
+  ownCaptures,
+  type Counts,
+} from '../../common/queries/captures';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Badge } from '../../components/Badge';
@@ -25,11 +30,10 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Navigation } from '../routes';
 import {
   useAccount,
+  useCaptures,
   useCapturesLoaded,
   useCounts,
-  useLastSync,
   usePause,
-  useServices,
 } from '../shared/services';
 import { InstallBanner, UnsentRiskBanner } from '../shared/StorageBanners';
 import { useLocalTime } from '../shared/useLocalTime';
@@ -58,8 +62,7 @@ const newestDraft = oncePerWrite((all, owner) =>
 /** A component of its own, so that a shot or keystroke in a draft redraws only this row of Home. */
 function ContinueDraft(): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const account = useAccount();
-  const draft = useStore(useServices().captures.state, ({ all }) => newestDraft(all, account));
+  const draft = useCaptures(newestDraft);
   if (!draft) return null;
   return (
     <Row
@@ -76,7 +79,7 @@ function ContinueDraft(): ReactNode {
 export function Overview(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const account = useAccount();
-  const lastSyncAt = useLastSync();
+  const last = useCaptures(lastSent);
   const loaded = useCapturesLoaded();
   const counts = useCounts();
   const earlier = useWorkForEarlierServer();
@@ -84,8 +87,8 @@ export function Overview(): ReactNode {
   const { today } = useLocalTime();
   const { unsent, failed, differing } = counts;
   const status = loaded ? outboxStatus(counts, pause, earlier.unsent) : strings().loading;
-  const lastSync = lastSyncAt
-    ? words().lastSync(formatMoment(lastSyncAt, today))
+  const lastSync = last
+    ? words().lastSync(formatMoment(arrivalOf(last), today))
     : strings().history.noRecentSync;
   useAnnouncement(failed > 0 ? words().failed(failed) : status);
 
@@ -127,7 +130,7 @@ export function Overview(): ReactNode {
         {counts.draft > 0 && <ContinueDraft />}
       </Group>
       <UnsentRiskBanner />
-      {loaded && unsent === 0 && <LastSent />}
+      {loaded && unsent === 0 && last && <LastSent last={last} today={today} />}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import type { Retake } from '../../common/api/protocol';
 import { summarize } from '../../common/format/summary';
 import { versionWithoutPages } from '../../common/model/correction';
@@ -7,7 +6,7 @@ import { newDraft } from '../../common/model/transitions';
 import { oncePerWrite, ownCaptures } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
-import { useAccount, useCapturesLoaded, useServices } from '../shared/services';
+import { useAccount, useCaptures, useCapturesLoaded } from '../shared/services';
 import { useStartCorrection } from '../shared/useStartCorrection';
 import { useRetakes } from './polling';
 
@@ -24,9 +23,7 @@ const correctionStates = oncePerWrite(
 function OldestRequest({ retakes }: { retakes: Retake[] }): ReactNode {
   const account = useAccount();
   const correct = useStartCorrection();
-  const states = useStore(useServices().captures.state, ({ all }) =>
-    correctionStates(all, account),
-  );
+  const states = useCaptures(correctionStates);
   const [retake, ...others] = retakes.filter(
     ({ serverDocId }) => (states.get(serverDocId) ?? 'draft') === 'draft',
   );

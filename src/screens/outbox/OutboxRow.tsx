@@ -6,12 +6,10 @@ import { statusOf } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import type { Pause } from '../../common/outbox/pauseMonitor';
-import type { ActionResult } from '../../common/outbox/outbox';
 import { asInOutbox, awaitsReview, pagesUploaded } from '../../common/queries/captures';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { ActionRow, Button, type Action } from '../../components/Button';
-import { CaptureSummary, CaptureThumbnail } from '../../components/CaptureSummary';
 import type { Glyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import {
@@ -31,7 +29,8 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Navigation } from '../routes';
-import { useFields, useServices } from '../shared/services';
+import { CaptureSummary, CaptureThumbnail } from '../shared/CaptureSummary';
+import { useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import type { Asked } from './RowQuestion';
@@ -54,8 +53,7 @@ interface Props {
   onView(id: string): void;
 }
 
-function useActions(props: Props): { actions: Action[]; busy: boolean } {
-  const { capture, ask } = props;
+function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean } {
   const navigation = useNavigation<Navigation>();
   const { outbox, platform } = useServices();
   const alertIfFails = useStorageAlert();
@@ -63,11 +61,11 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
   // An id and not a flag, because the list hands this row to another capture as it scrolls.
   const [busyWith, setBusyWith] = useState<string>();
 
-  async function perform(action: Promise<ActionResult>): Promise<boolean> {
+  async function reopen(): Promise<void> {
     setBusyWith(id);
-    const result = await alertIfFails(action).finally(() => setBusyWith(undefined));
-    if (result && result !== 'done') platform.snackbar.show(words().results[result]);
-    return result === 'done';
+    const result = await alertIfFails(outbox.edit(id)).finally(() => setBusyWith(undefined));
+    if (result === 'done') openDraft(id);
+    else if (result) platform.snackbar.show(words().results[result]);
   }
 
   function openDraft(draftId: string | undefined): void {
@@ -79,11 +77,7 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
     glyph: RefreshCw,
     onPress: () => void alertIfFails(outbox.retry(id)),
   };
-  const edit: Action = {
-    label: words().edit,
-    glyph: Pencil,
-    onPress: () => void perform(outbox.edit(id)).then((reopened) => reopened && openDraft(id)),
-  };
+  const edit: Action = { label: words().edit, glyph: Pencil, onPress: () => void reopen() };
   const remove: Action = {
     label: strings().delete,
     glyph: Trash,
@@ -110,8 +104,6 @@ function useActions(props: Props): { actions: Action[]; busy: boolean } {
 
 export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { capture, pause, time, onView } = props;
-  const { files } = useServices().platform;
-  const fields = useFields(capture.kind);
   const { actions, busy } = useActions(props);
   const { tone, label, detail } = statusOf(capture, pause, time.today);
   const { largeText } = useBreakpoints();
@@ -129,9 +121,9 @@ export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
           disabled={shown.pages.length === 0}
           onPress={() => onView(capture.id)}
         >
-          <CaptureThumbnail capture={shown} open={files.open} />
+          <CaptureThumbnail capture={shown} />
         </Tappable>
-        <CaptureSummary capture={shown} fields={fields}>
+        <CaptureSummary capture={shown}>
           <View style={styles.last}>
             <View style={styles.state}>
               <Text variant="secondary" color="secondary">

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { summaryText } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import type { Capture } from '../../common/model/capture';
 import { asInOutbox } from '../../common/queries/captures';
 import { strings, type Strings } from '../../common/strings';
 import { Dialog, type Question } from '../../components/Dialog';
-import { useServices } from '../shared/services';
+import { useCaptures, useServices } from '../shared/services';
 import { useOverlayExit } from '../shared/useOverlayExit';
 import { useStorageAlert } from '../shared/useStorageAlert';
 
@@ -29,9 +28,9 @@ function chooseDeleteWarning({ mayHaveArrived, serverDocId }: Capture): string {
 
 /** Sending goes on under the question, so it is worded from the capture as that is now. */
 export function RowQuestion({ id, about, today, onClose }: Props): ReactNode {
-  const { captures, outbox, platform } = useServices();
+  const { outbox, platform } = useServices();
   const alertIfFails = useStorageAlert();
-  const capture = useStore(captures.state, ({ all }) => all.get(id));
+  const capture = useCaptures((all) => all.get(id));
   useOverlayExit(true, onClose);
   if (!capture) return null;
 

@@ -4,8 +4,7 @@ import type { Page } from '../../common/model/capture';
 import type { DraftRef, Pages } from '../../common/drafts/pages';
 import { PageStrip } from '../../components/PageStrip';
 import { DraftPdf } from './DraftPdf';
-import { DraftPreview } from './DraftPreview';
-import { useServices } from './services';
+import { useCapturesLoaded, useServices } from './services';
 import { useStorageAlert } from './useStorageAlert';
 
 const NONE: readonly never[] = [];
@@ -48,64 +47,37 @@ interface Props {
   draft: DraftRef;
   /** Shown in the strip after the last page. */
   children?: ReactNode;
-  onRetake(pageId: string): void;
-  onPreview?(open: boolean): void;
+  onShow(index: number): void;
 }
 
-/** A draft's page strip, with the preview in which its pages are changed. */
-export function DraftPages({ draft, children, onRetake, onPreview }: Props): ReactNode {
+/** A draft's page strip, or its PDF. */
+export function DraftPages({ draft, children, onShow }: Props): ReactNode {
   const { captures, pages, platform } = useServices();
   const stored = useStoredPages(draft.id);
   const pending = useDeferredPages(draft.id, pendingIds);
   const alertIfFails = useStorageAlert();
-  const [previewed, setPreviewed] = useState<number>();
-  const close = (): void => setPreviewed(undefined);
-  const previewing = previewed !== undefined;
-  useEffect(() => {
-    if (!previewing) return undefined;
-    onPreview?.(true);
-    return () => onPreview?.(false);
-  }, [onPreview, previewing]);
 
   const { id, kind } = draft;
-  const loaded = useStore(captures.state, (state) => state.loaded);
+  const loaded = useCapturesLoaded();
   useEffect(() => {
     if (loaded) void pages.resume({ id, kind });
   }, [id, kind, loaded, pages]);
 
-  // `preview` and `move` are memoized, so that a new page does not redraw the strip's other pages.
-  const preview = useCallback(
-    (pageId: string) =>
-      setPreviewed(captures.get(draft.id)?.pages.findIndex(({ id }) => id === pageId)),
-    [captures, draft.id],
+  // `show` and `move` are memoized, so that a new page does not redraw the strip's other pages.
+  const show = useCallback(
+    (pageId: string) => onShow(captures.get(id)?.pages.findIndex((it) => it.id === pageId) ?? 0),
+    [captures, id, onShow],
   );
   const move = useCallback(
-    (pageId: string, index: number) => alertIfFails(pages.move(draft.id, pageId, index)),
-    [draft.id, alertIfFails, pages],
+    (pageId: string, index: number) => alertIfFails(pages.move(id, pageId, index)),
+    [id, alertIfFails, pages],
   );
 
-  if (stored[0]?.pdf) return <DraftPdf draft={draft} page={stored[0]} onPreview={onPreview} />;
-
+  if (stored[0]?.pdf) return <DraftPdf page={stored[0]} onPress={() => onShow(0)} />;
+  const { open } = platform.files;
   return (
-    <>
-      <PageStrip
-        pages={stored}
-        pending={pending}
-        open={platform.files.open}
-        onPress={preview}
-        onMove={move}
-      >
-        {children}
-      </PageStrip>
-      {previewing && (
-        <DraftPreview
-          draft={draft}
-          stored={stored}
-          firstShown={previewed}
-          onRetake={onRetake}
-          onClose={close}
-        />
-      )}
-    </>
+    <PageStrip pages={stored} pending={pending} open={open} onPress={show} onMove={move}>
+      {children}
+    </PageStrip>
   );
 }

@@ -1,16 +1,9 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Capture } from '../../common/model/capture';
-import { docTypeOf, type DocKind, type FieldDef } from '../../common/model/docTypes';
+import type { Capture, Captures } from '../../common/model/capture';
 import type { Pause } from '../../common/outbox/pauseMonitor';
-import {
-  arrivalOf,
-  countCaptures,
-  lastSent,
-  ownCaptures,
-  type Counts,
-} from '../../common/queries/captures';
+import { countCaptures, ownCaptures, type Counts } from '../../common/queries/captures';
 import type { Services } from '../../common/services';
 import type { Account } from '../../common/storage/sessionRecords';
 
@@ -24,10 +17,6 @@ export function useServices(): Services {
 
 export function useAccount(): Account | null {
   return useStore(useServices().session.state, (state) => state.account);
-}
-
-export function useFields(kind: DocKind): FieldDef[] | undefined {
-  return docTypeOf(useAccount(), kind)?.fields;
 }
 
 export function usePause(): Pause | null {
@@ -44,21 +33,15 @@ export function useOwnCaptures(): Capture[] {
   return useMemo(() => ownCaptures(all, account), [all, account]);
 }
 
-export function useCounts(): Counts {
+/** A view of the stored captures. It redraws its user only when a member of the view changes. */
+export function useCaptures<View>(select: (all: Captures, account: Account | null) => View): View {
   const account = useAccount();
   return useStore(
     useServices().captures.state,
-    useShallow(({ all }) => countCaptures(all, account)),
+    useShallow(({ all }) => select(all, account)),
   );
 }
 
-export function useLastSent(): Capture | undefined {
-  const account = useAccount();
-  return useStore(useServices().captures.state, ({ all }) => lastSent(all, account));
-}
-
-/** When a document of this account last reached the server. */
-export function useLastSync(): string | undefined {
-  const last = useLastSent();
-  return last && arrivalOf(last);
+export function useCounts(): Counts {
+  return useCaptures(countCaptures);
 }

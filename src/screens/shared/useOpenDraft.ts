@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { belongsTo } from '../../common/model/capture';
 import type { DraftParams, Navigation } from '../routes';
-import { useAccount, useCapturesLoaded, useServices } from './services';
+import { useCaptures, useCapturesLoaded, useServices } from './services';
 
 /**
  * Whether the draft can be shown yet. It leads Home from a capture that is no longer the user's
@@ -12,18 +11,17 @@ import { useAccount, useCapturesLoaded, useServices } from './services';
 export function useOpenDraft({ id, isNew }: DraftParams): boolean {
   const navigation = useNavigation<Navigation>();
   const focused = useIsFocused();
-  const account = useAccount();
+
   const loaded = useCapturesLoaded();
-  const { captures, outbox } = useServices();
+  const { outbox } = useServices();
   useEffect(() => outbox.keepDraftOpen(id), [id, outbox]);
-  const isOwn = useStore(captures.state, ({ all }) => {
+  const [isOwn, isDraft] = useCaptures((all, account) => {
     const capture = all.get(id);
-    return !capture || belongsTo(capture, account);
+    return [
+      !capture || belongsTo(capture, account),
+      !capture || capture.state === 'draft',
+    ] as const;
   });
-  const isDraft = useStore(
-    captures.state,
-    ({ all }) => (all.get(id)?.state ?? 'draft') === 'draft',
-  );
   const closed = !isOwn || !isDraft;
   useEffect(() => {
     if (closed && focused) navigation.popTo('Home');

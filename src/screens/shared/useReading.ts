@@ -1,14 +1,8 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
-import { useServices } from './services';
+import { useCaptures } from './services';
 
 /** Calls `read` when the screen opens, and whenever the draft's pages have other files. */
 export function useReading(id: string, read: (id: string) => Promise<void>): void {
-  const pageFiles = useStore(useServices().captures.state, ({ all }) =>
-    all
-      .get(id)
-      ?.pages.map(({ fileName }) => fileName)
-      .join(),
-  );
+  const pageFiles = useCaptures((all) => all.get(id)?.pages.map(({ fileName }) => fileName));
   useEffect(() => void read(id), [id, pageFiles, read]);
 }

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Capture } from '../common/model/capture';
-import type { FieldDef } from '../common/model/docTypes';
-import { summarize } from '../common/format/summary';
-import { space } from '../common/theme';
-import { Icon } from './Icon';
-import { KIND_GLYPHS } from './kindGlyphs';
-import { Thumbnail, ThumbnailFrame, type OpenPicture } from './PagePicture';
-import { Text } from './Text';
-import { useTextScale } from './useTextScale';
+import type { Capture } from '../../common/model/capture';
+import { docTypeOf } from '../../common/model/docTypes';
+import { summarize } from '../../common/format/summary';
+import { space } from '../../common/theme';
+import { Icon } from '../../components/Icon';
+import { KIND_GLYPHS } from '../../components/kindGlyphs';
+import { Thumbnail, ThumbnailFrame } from '../../components/PagePicture';
+import { Text } from '../../components/Text';
+import { useTextScale } from '../../components/useTextScale';
+import { useAccount, useServices } from './services';
 
 /** With less width than this, the text wraps to below the picture. */
 const LEAST_WIDTH = 112;
 
 /** The first page, or the kind's icon once the pages are gone. */
-export function CaptureThumbnail({
-  capture,
-  open,
-}: {
-  capture: Capture;
-  open: OpenPicture;
-}): ReactNode {
+export function CaptureThumbnail({ capture }: { capture: Capture }): ReactNode {
+  const { open } = useServices().platform.files;
   const [first] = capture.pages;
   if (first) return <Thumbnail name={first.thumbnailName} open={open} />;
   return (
@@ -32,14 +28,13 @@ export function CaptureThumbnail({
 
 interface Props {
   capture: Capture;
-  /** Those of its kind. */
-  fields?: FieldDef[];
   /** Further lines, such as its state. */
   children: ReactNode;
 }
 
-export function CaptureSummary({ capture, fields, children }: Props): ReactNode {
+export function CaptureSummary({ capture, children }: Props): ReactNode {
   const textScale = useTextScale();
+  const fields = docTypeOf(useAccount(), capture.kind)?.fields;
   const { title, amount, facts } = summarize(capture, fields);
   return (
     <View style={[styles.summary, { flexBasis: LEAST_WIDTH * textScale }]}>
