@@ -92,7 +92,7 @@ describe('paper that was photographed upside down', () => {
 
   test('is not turned again if the user was quicker', async () => {
     const rig = await addPaper(svg);
-    for (const _ of [1, 2]) await rig.app.pages.rotate(draft, pagesOf(rig)[0].id);
+    for (let turn = 0; turn < 2; turn++) await rig.app.pages.rotate(draft, pagesOf(rig)[0].id);
     await rig.read();
     const [page] = pagesOf(rig);
     expect(page.widthPx / page.heightPx).toBeLessThan(0.68);
