@@ -6,7 +6,7 @@ import { radius, space } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { GroupHeading } from './Group';
 import { Column } from './Screen';
-import { Placed } from './TapGuard';
+import { GuardMoves } from './TapGuard';
 
 export interface Section {
   title: string;
@@ -52,7 +52,7 @@ export function CaptureList({ sections, query, header, footer, renderRow }: Prop
       <Column>
         {'item' in line ? (
           <View style={[styles.row, line.first && styles.first, line.last && styles.last]}>
-            <Placed place={`${index} ${line.key}`}>{renderRow(line.item)}</Placed>
+            <GuardMoves place={`${index} ${line.key}`}>{renderRow(line.item)}</GuardMoves>
           </View>
         ) : (
           <View style={styles.heading}>

@@ -31,7 +31,7 @@ function isUsable(corners: Corners): boolean {
 }
 
 /** The scanner's corners can lie outside the photo, where no finger could reach them. */
-export function reachable(corners: Corners = WHOLE): Corners {
+export function makeReachable(corners: Corners = WHOLE): Corners {
   const moved = mapCorners(corners, onPhoto);
   return isUsable(moved) ? moved : WHOLE;
 }

@@ -3,7 +3,7 @@ import type { Page } from '../common/model/capture';
 import type { Corners } from '../common/scan/geometry';
 import { strings } from '../common/strings';
 import { Button } from './Button';
-import { CornerEditor, reachable } from './CornerEditor';
+import { CornerEditor, makeReachable } from './CornerEditor';
 import { EmptyState } from './EmptyState';
 import { ImageOff } from './icons';
 import { Loading } from './Loading';
@@ -23,7 +23,7 @@ interface Props {
 export function PageCropper({ page, open, onCrop, onClose }: Props): ReactNode {
   const { fileName, widthPx, heightPx } = page.original ?? page;
   const uri = usePictureUri(fileName, open);
-  const [corners, setCorners] = useState(() => reachable(page.original?.corners));
+  const [corners, setCorners] = useState(() => makeReachable(page.original?.corners));
   const [busy, during] = useBusy();
   const { scanning, pages } = strings();
   const apply = (): void => void during(onCrop(corners)).then(onClose);

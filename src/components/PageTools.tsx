@@ -4,7 +4,7 @@ import type { Crop, PlacedBar } from '../common/drafts/pageEdits';
 import type { Page } from '../common/model/capture';
 import type { DocKind } from '../common/model/docTypes';
 import { KINDS } from '../common/model/kinds';
-import { strings, type Strings } from '../common/strings';
+import { strings } from '../common/strings';
 import { space } from '../common/theme';
 import { ActionRow } from './Button';
 import { CardNumberBanner } from './CardNumberBanner';
@@ -23,8 +23,6 @@ import {
 import { UnreadableBanner } from './UnreadableBanner';
 import { useBreakpoints } from './useBreakpoints';
 import { useBusy } from './useBusy';
-
-const words = (): Strings['pages'] => strings().pages;
 
 type Tool = ComponentProps<typeof IconButton>;
 
@@ -52,6 +50,7 @@ interface Props {
 
 /** What can be done to a draft's page. */
 export function PageTools(props: Props): ReactNode {
+  const words = strings().pages;
   const { edits, page, index, count, onMoved, onCrop, onPlaceBar } = props;
   const pageId = page.id;
   const { sideways } = useBreakpoints();
@@ -65,9 +64,9 @@ export function PageTools(props: Props): ReactNode {
   if (idToDelete === pageId) {
     return (
       <DeleteQuestion
-        title={words().deleteTitle(index + 1)}
-        body={words().deleteBody}
-        confirm={{ label: words().deletePage, onPress: () => void during(edits.remove(pageId)) }}
+        title={words.deleteTitle(index + 1)}
+        body={words.deleteBody}
+        confirm={{ label: words.deletePage, onPress: () => void during(edits.remove(pageId)) }}
         onCancel={() => setIdToDelete(undefined)}
       />
     );
@@ -99,7 +98,7 @@ export function PageTools(props: Props): ReactNode {
       )
     );
 
-  const { rotate, retake, moveEarlier, earlier, moveLater, later } = words();
+  const { rotate, retake, moveEarlier, earlier, moveLater, later } = words;
   const barTool = { glyph: Strikethrough, label: scanning.placeBar, onPress: onPlaceBar };
   const moves: Tool[] = [
     { glyph: ArrowLeft, label: moveEarlier, caption: earlier, ...moveTo(index - 1) },

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Button } from './Button';
-import { Placed, TapGuard } from './TapGuard';
+import { GuardMoves, TapGuard } from './TapGuard';
 
 let now = 0;
 beforeEach(() => jest.spyOn(performance, 'now').mockImplementation(() => now));
@@ -17,9 +17,9 @@ test('a row that has just taken another’s place ignores a finger, but not a sc
   const dismissed = [];
   const row = (id) => (
     <TapGuard>
-      <Placed place={id}>
+      <GuardMoves place={id}>
         <Button label="Dismiss" onPress={() => dismissed.push(id)} />
-      </Placed>
+      </GuardMoves>
     </TapGuard>
   );
   await render(row('first'));

@@ -29,7 +29,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** For a list's row: when `place` changes, the controls inside count as having just moved. */
-export function Placed({ place, children }: { place: string; children: ReactNode }): ReactNode {
+export function GuardMoves({ place, children }: { place: string; children: ReactNode }): ReactNode {
   return <PlaceContext value={place}>{children}</PlaceContext>;
 }
 

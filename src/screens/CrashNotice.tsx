@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
-import { strings, type Strings } from '../common/strings';
+import { strings } from '../common/strings';
 import type { Action } from '../components/Button';
 import { TriangleAlert } from '../components/icons';
 import { NoticeScreen } from '../components/NoticeScreen';
 import { forgetOpenScreen } from './linking';
 import { useServices } from './shared/services';
 
-const words = (): Strings['crashed'] => strings().crashed;
-
 /** Stands in for screens that threw an error. The services, and so the outbox, run on behind it. */
 export function CrashNotice({ onRestart }: { onRestart(): void }): ReactNode {
   const { shareDiagnostics } = useServices();
+  const words = strings().crashed;
   function restart(): void {
     // The screen that failed may well fail again.
     forgetOpenScreen();
     onRestart();
   }
   const actions: Action[] = [
-    { label: words().restart, onPress: restart },
+    { label: words.restart, onPress: restart },
     {
       label: strings().shareDiagnostics,
       look: 'secondary',
@@ -25,11 +24,6 @@ export function CrashNotice({ onRestart }: { onRestart(): void }): ReactNode {
     },
   ];
   return (
-    <NoticeScreen
-      glyph={TriangleAlert}
-      title={words().title}
-      body={words().body}
-      actions={actions}
-    />
+    <NoticeScreen glyph={TriangleAlert} title={words.title} body={words.body} actions={actions} />
   );
 }

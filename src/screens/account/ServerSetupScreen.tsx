@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { connectProblemText } from '../../common/format/connectProblem';
 import type { ConnectProblem } from '../../common/session/connectProblem';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Server } from '../../components/icons';
@@ -16,17 +16,16 @@ import { useServices } from '../shared/services';
 import { InstallBanner } from '../shared/StorageBanners';
 import { useOtherLanguage } from './useOtherLanguage';
 
-const words = (): Strings['serverSetup'] => strings().serverSetup;
-
 export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): ReactNode {
   const { session, platform } = useServices();
+  const words = strings().serverSetup;
   const [saved] = useState(() => session.state.getState().server);
   const [address, setAddress] = useState(saved?.baseUrl ?? platform.device.homeServer ?? '');
   const [connectProblem, setConnectProblem] = useState<ConnectProblem | null>(null);
   const problemText = connectProblem && connectProblemText(connectProblem);
   const otherLanguage = useOtherLanguage();
   const [busy, during] = useBusy();
-  const field = { label: words().address, error: problemText?.title };
+  const field = { label: words.address, error: problemText?.title };
   const scroller = useRef<ScrollViewInstance>(null);
 
   // Under large text or an open keyboard, the error would appear out of view.
@@ -47,14 +46,14 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
 
   return (
     <Screen
-      {...(saved && { title: words().title, onBack: navigation.goBack })}
-      footer={<Button label={words().connect} busy={busy} onPress={() => void connect()} />}
+      {...(saved && { title: words.title, onBack: navigation.goBack })}
+      footer={<Button label={words.connect} busy={busy} onPress={() => void connect()} />}
     >
       <Content ref={scroller}>
         {saved ? (
-          <Text color="secondary">{words().changeIntro}</Text>
+          <Text color="secondary">{words.changeIntro}</Text>
         ) : (
-          <Intro glyph={Server} title={words().title} body={words().intro} action={otherLanguage} />
+          <Intro glyph={Server} title={words.title} body={words.intro} action={otherLanguage} />
         )}
         {!saved && <InstallBanner next={strings().homeScreen.beforeSetup} />}
         <View onLayout={showError}>
@@ -62,7 +61,7 @@ export function ServerSetupScreen({ navigation }: ScreenProps<'ServerSetup'>): R
             <Input
               field={field}
               value={address}
-              placeholder={words().example}
+              placeholder={words.example}
               inputMode="url"
               autoCapitalize="none"
               enterKeyHint="go"

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { LANGUAGE_CHOICES } from '../../common/model/language';
-import { languageInUse, strings, type Strings } from '../../common/strings';
+import { languageInUse, strings } from '../../common/strings';
 import { Group } from '../../components/Group';
 import { FileText, LogOut, Server, UserRound } from '../../components/icons';
 import { ChoiceRow, Row } from '../../components/Row';
@@ -13,11 +13,11 @@ import { useServices } from '../shared/services';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { useDialog } from '../shared/useDialog';
 
-const words = (): Strings['settings'] => strings().settings;
 const QUALITIES = ['standard', 'high'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { session, settings, platform, shareDiagnostics } = useServices();
+  const words = strings().settings;
   const { server, account } = useStore(session.state);
   const { wifiOnly, imageQuality, language } = useStore(settings.state);
   useStore(languageInUse);
@@ -27,9 +27,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const [changingPassword, setChangingPassword] = useState(false);
 
   return (
-    <Screen title={words().title} onBack={navigation.goBack}>
+    <Screen title={words.title} onBack={navigation.goBack}>
       <Content>
-        <Group title={words().account}>
+        <Group title={words.account}>
           {account && (
             <Row
               glyph={UserRound}
@@ -44,8 +44,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => setChangingPassword(true)}
           />
           <Row
-            title={words().switchUser}
-            detail={words().switchUserDetail}
+            title={words.switchUser}
+            detail={words.switchUserDetail}
             color="accent"
             onPress={() => void switchUser()}
           />
@@ -57,40 +57,40 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('ServerSetup')}
           />
         </Group>
-        <Group title={words().language} role="radiogroup">
+        <Group title={words.language} role="radiogroup">
           {LANGUAGE_CHOICES.map((choice) => (
             <ChoiceRow
               key={choice}
               role="radio"
-              title={words().languages[choice]}
+              title={words.languages[choice]}
               checked={choice === language}
               onPress={() => void alertIfFails(settings.update({ language: choice }))}
             />
           ))}
         </Group>
         <Group
-          title={words().uploads}
-          footnote={platform.network.tellsLinksApart ? words().wifiOnlyDetail : words().wifiUnknown}
+          title={words.uploads}
+          footnote={platform.network.tellsLinksApart ? words.wifiOnlyDetail : words.wifiUnknown}
         >
           <ChoiceRow
             role="switch"
-            title={words().wifiOnly}
+            title={words.wifiOnly}
             checked={wifiOnly}
             onPress={() => void alertIfFails(settings.update({ wifiOnly: !wifiOnly }))}
           />
         </Group>
-        <Group title={words().imageQuality} role="radiogroup">
+        <Group title={words.imageQuality} role="radiogroup">
           {QUALITIES.map((quality) => (
             <ChoiceRow
               key={quality}
               role="radio"
-              {...words().qualities[quality]}
+              {...words.qualities[quality]}
               checked={quality === imageQuality}
               onPress={() => void alertIfFails(settings.update({ imageQuality: quality }))}
             />
           ))}
         </Group>
-        <Group footnote={words().diagnosticsDetail}>
+        <Group footnote={words.diagnosticsDetail}>
           <Row
             glyph={FileText}
             color="accent"
@@ -102,7 +102,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <Row
             glyph={LogOut}
             color="failed"
-            title={signingOut ? words().signingOut : words().signOut}
+            title={signingOut ? words.signingOut : words.signOut}
             onPress={signingOut ? undefined : () => void signOut()}
           />
         </Group>

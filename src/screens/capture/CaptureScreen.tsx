@@ -21,7 +21,7 @@ import { useCaptures, useServices } from '../shared/services';
 import { useDialog } from '../shared/useDialog';
 import { useDraftPreview } from '../shared/useDraftPreview';
 import { useOpenDraft } from '../shared/useOpenDraft';
-import { useReading } from '../shared/useReading';
+import { useReadOnChange } from '../shared/useReadOnChange';
 import { Controls } from './Controls';
 import { ImportPdfButton } from './ImportPdfButton';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -61,7 +61,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [flash, setFlash] = useState(false);
   const [dialog, ask] = useDialog();
 
-  useReading(draft.id, recognition.findText);
+  useReadOnChange(draft.id, recognition.findText);
   const aimsAtPaper = KINDS[draft.kind].paper && status.state === 'ready';
   useEffect(() => {
     if (aimsAtPaper) void recognition.warmUp();

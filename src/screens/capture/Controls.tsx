@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { radius, size, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Images } from '../../components/icons';
-import { Placed } from '../../components/TapGuard';
+import { GuardMoves } from '../../components/TapGuard';
 import { Tappable } from '../../components/Tappable';
 import { useBreakpoints } from '../../components/useBreakpoints';
-
-const words = (): Strings['capture'] => strings().capture;
 
 interface Props {
   canShoot: boolean;
@@ -21,6 +19,7 @@ interface Props {
 }
 
 export function Controls({ canShoot, retaking, finish, onShoot, onImport }: Props): ReactNode {
+  const words = strings().capture;
   const styles = useStyles();
   const { sideways, largeText } = useBreakpoints();
   return (
@@ -30,15 +29,15 @@ export function Controls({ canShoot, retaking, finish, onShoot, onImport }: Prop
       <View style={styles.side}>
         <IconButton
           glyph={Images}
-          label={words().importFromGallery}
-          caption={largeText ? undefined : words().importFromGallery}
+          label={words.importFromGallery}
+          caption={largeText ? undefined : words.importFromGallery}
           onPress={onImport}
         />
       </View>
       {/* A retake takes one picture, and the tap that follows it must not add a page. */}
-      <Placed place={retaking ? 'retake' : 'add'}>
+      <GuardMoves place={retaking ? 'retake' : 'add'}>
         <Tappable
-          aria-label={words().shutter}
+          aria-label={words.shutter}
           disabled={!canShoot}
           repeatable={!retaking}
           onPress={onShoot}
@@ -46,7 +45,7 @@ export function Controls({ canShoot, retaking, finish, onShoot, onImport }: Prop
         >
           <View style={styles.shutter} />
         </Tappable>
-      </Placed>
+      </GuardMoves>
       <View style={styles.side}>
         <Button
           label={finish.label}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
 import { CameraView } from '../../components/CameraView';
@@ -10,8 +10,6 @@ import { CameraOff } from '../../components/icons';
 import { Loading } from '../../components/Loading';
 import { Content } from '../../components/Screen';
 
-const words = (): Strings['capture'] => strings().capture;
-
 interface Props extends Omit<CameraViewProps, 'label'> {
   status: CameraStatus;
   onOpenSettings(): void;
@@ -19,30 +17,27 @@ interface Props extends Omit<CameraViewProps, 'label'> {
 
 /** The live picture, or why there is none. The camera stays mounted, to notice a later grant. */
 export function Viewfinder({ status: { state }, onOpenSettings, ...camera }: Props): ReactNode {
+  const words = strings().capture;
   const styles = useStyles();
   const [attempt, setAttempt] = useState(0);
+  const retry = { label: strings().tryAgain, onPress: () => setAttempt(attempt + 1) };
+  const allow = { label: words.openSettings, onPress: onOpenSettings };
+  const [title, body, remedy] =
+    state === 'denied'
+      ? [words.deniedTitle, words.deniedBody, allow]
+      : [words.unavailableTitle, words.unavailableBody, retry];
   return (
     <View style={styles.frame}>
-      <CameraView key={attempt} {...camera} label={words().camera} />
+      <CameraView key={attempt} {...camera} label={words.camera} />
       {state !== 'ready' && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           {state === 'starting' ? (
-            <Loading label={words().starting} />
+            <Loading label={words.starting} />
           ) : (
             <Content>
-              {state === 'denied' ? (
-                <EmptyState glyph={CameraOff} title={words().deniedTitle} body={words().deniedBody}>
-                  <Button label={words().openSettings} onPress={onOpenSettings} />
-                </EmptyState>
-              ) : (
-                <EmptyState
-                  glyph={CameraOff}
-                  title={words().unavailableTitle}
-                  body={words().unavailableBody}
-                >
-                  <Button label={strings().tryAgain} onPress={() => setAttempt(attempt + 1)} />
-                </EmptyState>
-              )}
+              <EmptyState glyph={CameraOff} title={title} body={body}>
+                <Button {...remedy} />
+              </EmptyState>
             </Content>
           )}
         </View>

@@ -3,12 +3,10 @@ import { useRef, type RefObject } from 'react';
 import type { DraftRef } from '../../common/drafts/pages';
 import { pageProblemText } from '../../common/format/pageProblem';
 import type { Picture } from '../../common/interfaces/platform';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import type { CameraHandle } from '../../components/CameraView.types';
 import type { Question } from '../../components/Dialog';
 import { useServices } from '../shared/services';
-
-const words = (): Strings['capture'] => strings().capture;
 
 interface Options {
   draft: DraftRef;
@@ -30,6 +28,7 @@ interface AddPages {
 /** Brings pictures from the camera and the gallery into a draft, and tells what went wrong. */
 export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages {
   const { pages, platform } = useServices();
+  const words = strings().capture;
   const { gallery, device, snackbar } = platform;
   const navigation = useNavigation();
   const lastShot = useRef<Promise<unknown>>(Promise.resolve());
@@ -55,11 +54,11 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
     }
     const problems = await pages.add(draft, pictures);
     if (problems.length > 0)
-      showMessage(words().leftOutTitle, problems.map(pageProblemText).join('\n\n'));
+      showMessage(words.leftOutTitle, problems.map(pageProblemText).join('\n\n'));
   }
 
   async function openSettings(): Promise<void> {
-    if (!(await device.openSettings())) showMessage(words().allowTitle, words().allowSteps);
+    if (!(await device.openSettings())) showMessage(words.allowTitle, words.allowSteps);
   }
 
   return {
@@ -82,13 +81,12 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
       if (pagesLeft < 1) return snackbar.show(strings().pageProblems.pageLimit);
       const result = await gallery.pick(pagesLeft);
       if (result.outcome === 'picked') await add(result.pictures);
-      if (result.outcome === 'unreadable')
-        showMessage(words().leftOutTitle, words().galleryUnreadable);
+      if (result.outcome === 'unreadable') showMessage(words.leftOutTitle, words.galleryUnreadable);
       if (result.outcome === 'denied') {
         ask({
-          title: words().galleryDeniedTitle,
-          body: words().galleryDeniedBody,
-          actions: [{ label: words().openSettings, onPress: () => void openSettings() }],
+          title: words.galleryDeniedTitle,
+          body: words.galleryDeniedBody,
+          actions: [{ label: words.openSettings, onPress: () => void openSettings() }],
         });
       }
     },

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
 import { withTranslatedLabel } from '../../common/format/translate';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -28,10 +28,10 @@ import { useDraftForm } from './useDraftForm';
 import { useSaveOrDiscard } from './useSaveOrDiscard';
 import { useFieldFocus } from './useFieldFocus';
 
-const words = (): Strings['details'] => strings().details;
 const NO_FIELDS: readonly FieldDef[] = [];
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
+  const words = strings().details;
   const draft = route.params;
   const ready = useOpenDraft(draft);
   const docType = docTypeOf(useAccount(), draft.kind);
@@ -62,7 +62,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 
   const discard = (
     <Button
-      label={words().discard}
+      label={words.discard}
       look="destructive"
       busy={saveOrDiscard.discarding}
       onPress={saveOrDiscard.discard}
@@ -79,7 +79,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
       <View style={styles.buttons}>
         {!largeText && discard}
         <Button
-          label={words().save}
+          label={words.save}
           busy={saveOrDiscard.saving}
           onPress={saveOrDiscard.save}
           style={styles.save}
@@ -90,25 +90,23 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 
   return (
     <Screen
-      title={stored?.refund ? strings().refund.title : words().title(strings().kinds[draft.kind])}
+      title={stored?.refund ? strings().refund.title : words.title(strings().kinds[draft.kind])}
       onBack={navigation.goBack}
       tools={ready && refundable && !largeText && <RefundTool {...refund} />}
       footer={ready && footer}
     >
       {ready ? (
         <Content ref={scroller}>
-          {!docType && (
-            <Banner tone="failed" title={words().kindOffTitle} body={words().kindOffBody} />
-          )}
+          {!docType && <Banner tone="failed" title={words.kindOffTitle} body={words.kindOffBody} />}
           {stored?.corrects && (
             <Banner
               tone="neutral"
-              title={words().corrects(stored.corrects)}
+              title={words.corrects(stored.corrects)}
               body={hasPages ? undefined : strings().correction.needsPages}
             />
           )}
           {stored?.mayHaveArrived && (
-            <Banner tone="waiting" title={words().inDoubtTitle} body={words().inDoubtBody} />
+            <Banner tone="waiting" title={words.inDoubtTitle} body={words.inDoubtBody} />
           )}
           <View style={styles.fields}>
             <View style={styles.whole}>

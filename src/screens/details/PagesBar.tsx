@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { unreadableWarning } from '../../common/format/unreadable';
 import { pageToAskAbout } from '../../common/model/page';
 import { KINDS } from '../../common/model/kinds';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { radius, space } from '../../common/theme';
 import { themed } from '../../common/theme/themed';
 import { Button } from '../../components/Button';
@@ -19,10 +19,8 @@ import { useTextScale } from '../../components/useTextScale';
 import type { DraftParams } from '../routes';
 import { DraftPages, useStoredPages } from '../shared/DraftPages';
 import { useServices } from '../shared/services';
-import { useReading } from '../shared/useReading';
+import { useReadOnChange } from '../shared/useReadOnChange';
 import { useStorageAlert } from '../shared/useStorageAlert';
-
-const words = (): Strings['details'] => strings().details;
 
 /** That of "Confirm all" with its caption, in text of the normal size. */
 const STATUS_HEIGHT = 56;
@@ -39,6 +37,7 @@ export const PagesBar = memo(function PagesBar(props: Props): ReactNode {
   const { draft, hasSuggestions, onShow, onAdd } = props;
   const styles = useStyles();
   const { drafts, recognition } = useServices();
+  const words = strings().details;
   const alertIfFails = useStorageAlert();
   const textScale = useTextScale();
   const { largeText } = useBreakpoints();
@@ -48,7 +47,7 @@ export const PagesBar = memo(function PagesBar(props: Props): ReactNode {
   const flaw = stored[unreadableIndex]?.unreadable?.flaw;
   const reading = useStore(recognition.running, (ids) => isRead && ids.includes(draft.id));
 
-  useReading(draft.id, recognition.run);
+  useReadOnChange(draft.id, recognition.run);
 
   // Under large text the status has a line of its own, which is kept free for it.
   const ownLine = largeText && isRead && [styles.line, { minHeight: STATUS_HEIGHT * textScale }];
@@ -57,7 +56,7 @@ export const PagesBar = memo(function PagesBar(props: Props): ReactNode {
     <View style={styles.bar}>
       <View style={[styles.pages, { flexBasis: 2 * THUMBNAIL.width * textScale }]}>
         <DraftPages draft={draft} onShow={onShow}>
-          <Tappable aria-label={words().addPage} onPress={() => onAdd()} style={styles.add}>
+          <Tappable aria-label={words.addPage} onPress={() => onAdd()} style={styles.add}>
             <Icon glyph={Plus} color="accent" />
           </Tappable>
         </DraftPages>
@@ -75,17 +74,17 @@ export const PagesBar = memo(function PagesBar(props: Props): ReactNode {
           <>
             <Spinner />
             <Text variant="secondary" color="secondary">
-              {words().reading}
+              {words.reading}
             </Text>
           </>
         ) : (
           hasSuggestions && (
             <View style={styles.confirm}>
               <Text variant="caption" color="waiting" centered>
-                {words().checkRead}
+                {words.checkRead}
               </Text>
               <Button
-                label={words().confirmAll}
+                label={words.confirmAll}
                 glyph={Check}
                 look="secondary"
                 compact

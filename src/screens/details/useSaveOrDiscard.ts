@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { withTranslatedLabel } from '../../common/format/translate';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
@@ -10,8 +10,6 @@ import { askAboutCard, askAboutDifferences, askAboutUnreadPaper } from './formQu
 import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
-
-const words = (): Strings['details'] => strings().details;
 
 interface Options {
   draft: DraftParams;
@@ -35,6 +33,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
   const alertIfFails = useStorageAlert(setProblem);
   const navigation = useNavigation<Navigation>();
   const { outbox, pages, platform } = useServices();
+  const words = strings().details;
   const [saving, whileSaving] = useBusy();
   const [discarding, whileDiscarding] = useBusy();
   const askAbout = usePageQuestions({ draft, ask, save, showPage });
@@ -48,7 +47,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
     switch (result?.outcome) {
       case 'saved':
         // `useOpenDraft` has already gone Home, since the capture is no longer a draft.
-        return platform.snackbar.show(words().saved);
+        return platform.snackbar.show(words.saved);
       case 'unchanged':
         platform.snackbar.show(strings().correction.unchanged);
         return navigation.goBack();
@@ -69,7 +68,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
       case 'noPages':
         return setProblem(strings().pageProblems.noPages);
       case 'kindUnavailable':
-        return setProblem(words().kindOffTitle);
+        return setProblem(words.kindOffTitle);
       case undefined:
         return undefined;
     }
@@ -85,7 +84,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
   }
 
   function askToDiscard(): void {
-    const { discardTitle: title, discardBody: body, discardDraft: label } = words();
+    const { discardTitle: title, discardBody: body, discardDraft: label } = words;
     const onPress = (): void => void whileDiscarding(discard());
     ask({ title, body, actions: [{ label, look: 'destructive', onPress }] });
   }

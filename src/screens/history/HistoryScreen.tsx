@@ -5,7 +5,7 @@ import type { Capture } from '../../common/model/capture';
 import { makeSearchTexts, matchesSearch } from '../../common/format/historySearch';
 import { formatDay } from '../../common/format/time';
 import { arrivalOf, history } from '../../common/queries/captures';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureList, type Section } from '../../components/CaptureList';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,8 +20,6 @@ import { useCapturesLoaded, useOwnCaptures, useServices } from '../shared/servic
 import { useLocalTime } from '../shared/useLocalTime';
 import { usePageViewer } from '../shared/usePageViewer';
 import { useStartCorrection } from '../shared/useStartCorrection';
-
-const words = (): Strings['history'] => strings().history;
 
 function byDay(sent: Capture[], today: string): Section[] {
   const days = new Map<string, Capture[]>();
@@ -46,6 +44,7 @@ function useMatches(sent: Capture[], query: string): Capture[] {
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
   const { clock } = useServices().platform;
+  const words = strings().history;
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
   const time = useLocalTime();
@@ -76,7 +75,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
 
   const search = strings().historySearch;
   return (
-    <Screen title={words().title} onBack={navigation.goBack}>
+    <Screen title={words.title} onBack={navigation.goBack}>
       {sent.length > 0 && (
         <Column>
           <View style={styles.search}>
@@ -105,7 +104,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
           {sent.length > 0 ? (
             <EmptyState glyph={Search} title={search.noMatchTitle} body={search.noMatchBody} />
           ) : (
-            <EmptyState glyph={CircleCheck} title={words().emptyTitle} body={words().emptyBody} />
+            <EmptyState glyph={CircleCheck} title={words.emptyTitle} body={words.emptyBody} />
           )}
         </Content>
       )}

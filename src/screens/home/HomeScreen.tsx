@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { DOC_KINDS, type DocKind } from '../../common/model/docTypes';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import { countUnderOtherName } from '../../common/session/earlierWork';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,7 +24,6 @@ import { Overview } from './Overview';
 import { RetakeNotice } from './RetakeNotice';
 import { useFreshProfile } from './polling';
 
-const words = (): Strings['home'] => strings().home;
 const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];
 
 /** Banners for what the user must act on. Being offline is normal, and shows in the Outbox row. */
@@ -57,6 +56,7 @@ function Notices(): ReactNode {
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const services = useServices();
+  const words = strings().home;
   const serverName = useStore(services.session.state, (state) => state.server?.serverName);
   const account = useAccount();
   const [dialog, ask] = useDialog();
@@ -72,7 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     if (!(await services.space.check())) return open();
     ask({
       ...strings().notices.lowSpace,
-      actions: [{ label: words().captureAnyway, onPress: open }],
+      actions: [{ label: words.captureAnyway, onPress: open }],
     });
   }
 
@@ -105,7 +105,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         {largeText && tiles}
         <Overview />
         {!tiles && (
-          <EmptyState glyph={CameraOff} title={words().noKindsTitle} body={words().noKindsBody} />
+          <EmptyState glyph={CameraOff} title={words.noKindsTitle} body={words.noKindsBody} />
         )}
       </Content>
       {dialog}

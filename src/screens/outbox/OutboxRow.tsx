@@ -33,7 +33,7 @@ import { CaptureSummary, CaptureThumbnail } from '../shared/CaptureSummary';
 import { useServices } from '../shared/services';
 import type { LocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
-import type { Asked } from './RowQuestion';
+import type { AskedAboutRow } from './RowQuestion';
 
 const words = (): Strings['outbox'] => strings().outbox;
 const GLYPHS: Record<CaptureState, Glyph> = {
@@ -49,7 +49,7 @@ interface Props {
   capture: Capture;
   pause: Pause | null;
   time: LocalTime;
-  ask(asked: Asked): void;
+  ask(asked: AskedAboutRow): void;
   onView(id: string): void;
 }
 

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../../common/model/capture';
 import { asInOutbox, outboxGroups } from '../../common/queries/captures';
-import { strings, type Strings } from '../../common/strings';
+import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -26,26 +26,25 @@ import { useLocalTime } from '../shared/useLocalTime';
 import { useStorageAlert } from '../shared/useStorageAlert';
 import { usePageViewer } from '../shared/usePageViewer';
 import { OutboxRow } from './OutboxRow';
-import { RowQuestion, type Asked } from './RowQuestion';
-
-const words = (): Strings['outbox'] => strings().outbox;
+import { RowQuestion, type AskedAboutRow } from './RowQuestion';
 
 export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
   const { outbox, platform } = useServices();
+  const words = strings().outbox;
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
   const { unsent, draft, differing, othersUnsent } = useCounts();
   const pause = usePause();
   const time = useLocalTime();
   const alertIfFails = useStorageAlert();
-  const [asked, ask] = useState<Asked>();
+  const [asked, ask] = useState<AskedAboutRow>();
   const [viewer, view] = usePageViewer(asInOutbox);
   const anySaved = unsent > draft;
 
   const sections = useMemo(
     () =>
       outboxGroups(own, time.today).map(({ name, items }) => ({
-        title: words().group(words().groups[name], items.length),
+        title: words.group(words.groups[name], items.length),
         items,
       })),
     [own, time],
@@ -61,8 +60,8 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
     const needingUser = await alertIfFails(outbox.sendAll());
     if (needingUser === undefined) return;
     if (pause === 'signIn') navigation.navigate('SignIn');
-    else if (needingUser > 0) platform.snackbar.show(words().needYou(needingUser));
-    else if (pause) platform.snackbar.show(words().sendsLater);
+    else if (needingUser > 0) platform.snackbar.show(words.needYou(needingUser));
+    else if (pause) platform.snackbar.show(words.sendsLater);
   }
 
   const notices = (
@@ -76,20 +75,20 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
 
   return (
     <Screen
-      title={words().title}
+      title={words.title}
       onBack={navigation.goBack}
       tools={
         sections.length > 0 && (
           <View aria-live="polite" style={styles.left}>
             <Text variant="label" color="secondary">
-              {words().left(unsent + differing)}
+              {words.left(unsent + differing)}
             </Text>
           </View>
         )
       }
       footer={
         anySaved && (
-          <Button label={words().sendAll} glyph={CloudUpload} onPress={() => void sendAll()} />
+          <Button label={words.sendAll} glyph={CloudUpload} onPress={() => void sendAll()} />
         )
       }
     >
@@ -112,7 +111,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
       ) : (
         <Content>
           {notices}
-          <EmptyState glyph={Inbox} title={words().emptyTitle} body={words().emptyBody} />
+          <EmptyState glyph={Inbox} title={words.emptyTitle} body={words.emptyBody} />
         </Content>
       )}
       {asked && <RowQuestion {...asked} today={time.today} onClose={() => ask(undefined)} />}

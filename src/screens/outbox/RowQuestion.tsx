@@ -11,12 +11,12 @@ import { useStorageAlert } from '../shared/useStorageAlert';
 
 const words = (): Strings['outbox'] => strings().outbox;
 
-export interface Asked {
+export interface AskedAboutRow {
   id: string;
   about: 'delete' | 'dismiss';
 }
 
-interface Props extends Asked {
+interface Props extends AskedAboutRow {
   today: string;
   onClose(): void;
 }

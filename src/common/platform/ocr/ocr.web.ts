@@ -9,14 +9,14 @@ const GIVE_UP_MS = 2 * 60_000;
 /** The engine holds a few hundred megabytes, which a phone's browser needs for the camera. */
 const IDLE_MS = 2 * 60_000;
 
-interface Running {
+interface RunningWorker {
   worker: Worker;
   reader: Remote<OcrWorker>;
 }
 
 type Job<Result> = (reader: Remote<OcrWorker>) => Promise<Result>;
 
-function start(): Running {
+function start(): RunningWorker {
   const worker = new Worker(new URL(`${OCR_WORKER}.js`, document.baseURI), { type: 'module' });
   return { worker, reader: wrap<OcrWorker>(worker) };
 }
@@ -40,7 +40,7 @@ async function inOwnWorker<Result>(job: Job<Result>, signal: AbortSignal): Promi
 export function createOcr(): Ocr {
   let ready = false;
   const oneAtATime = new Mutex();
-  let running: Running | undefined;
+  let running: RunningWorker | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function stop(): void {

@@ -31,7 +31,7 @@ async function textItemsOf(page: PDFPageProxy): Promise<TextItem[]> {
 }
 
 /** A file may place each word or letter by itself. */
-function joined(pieces: RecognizedLine[]): RecognizedLine[] {
+function joinPieces(pieces: RecognizedLine[]): RecognizedLine[] {
   const lines: RecognizedLine[] = [];
   for (const piece of pieces) {
     const last = lines.at(-1);
@@ -71,7 +71,7 @@ async function linesOf(page: PDFPageProxy): Promise<RecognizedLine[]> {
     const [left = 0, top = 0, right = 0, bottom = 0] = Util.normalizeRect(corners) as number[];
     return [{ text: fieldValue, box: [left, top, right - left, bottom - top] }];
   });
-  return [...joined(printed), ...filledIn];
+  return [...joinPieces(printed), ...filledIn];
 }
 
 /** A picture fills the unit square, so its area is the scale in force when it is drawn. */

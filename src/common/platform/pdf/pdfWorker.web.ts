@@ -10,7 +10,7 @@ import {
 import type { PdfPageContent } from '../../interfaces/pdfs';
 import type { JpegSize } from '../../interfaces/platform';
 import { countViewerPages, type PdfCount } from '../../utils/pdfFile';
-import type { Encoded } from '../pictures/pictures.web';
+import type { EncodedJpeg } from '../pictures/pictures.web';
 import { contentOf } from './pdfContent.web';
 import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
 
@@ -44,7 +44,7 @@ const viewer = {
 
   content: (number: number): Promise<PdfPageContent> => withPage(number, contentOf),
 
-  draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<Encoded> =>
+  draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<EncodedJpeg> =>
     withPage(number, async (page) => {
       const { width, height } = page.getViewport({ scale: 1 });
       const viewport = page.getViewport({ scale: longEdgePx / Math.max(width, height) });

@@ -11,13 +11,13 @@ const DOWNLOAD_MS = 3 * 60_000;
 /** A deadline is needed, since a file can keep the worker busy for good. */
 const JOB_MS = 60_000;
 
-interface Running {
+interface RunningWorker {
   /** Wrapped once: the worker stops answering when its last wrapper is garbage collected. */
   viewer: Remote<PdfWorker>;
   close(): void;
 }
 
-function within<Result>(limitMs: number, job: Promise<Result>): Promise<Result> {
+function withDeadline<Result>(limitMs: number, job: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The PDF viewer did not answer')), limitMs);
     void job.then(resolve, reject).finally(() => clearTimeout(timer));
@@ -25,7 +25,7 @@ function within<Result>(limitMs: number, job: Promise<Result>): Promise<Result> 
 }
 
 /** Null if its script could not be fetched in time. Each file gets its own, which ends with it. */
-async function startWorker(waitMs: number): Promise<Running | null> {
+async function startWorker(waitMs: number): Promise<RunningWorker | null> {
   const worker = new Worker(new URL('./pdfWorker.web.ts', import.meta.url), { type: 'module' });
   const viewer = wrap<PdfWorker>(worker);
   const close = (): void => worker.terminate();
@@ -36,10 +36,10 @@ async function startWorker(waitMs: number): Promise<Running | null> {
     };
     void viewer.isLoaded().then(resolve);
   });
-  return within(waitMs, loading).then(
+  return withDeadline(waitMs, loading).then(
     () => ({ viewer, close }),
     () => {
-      void within(DOWNLOAD_MS, loading).then(close, close);
+      void withDeadline(DOWNLOAD_MS, loading).then(close, close);
       return null;
     },
   );
@@ -47,10 +47,10 @@ async function startWorker(waitMs: number): Promise<Running | null> {
 
 /** Rejects if the viewer gives no verdict in time. */
 async function openIn(
-  { viewer, close }: Running,
+  { viewer, close }: RunningWorker,
   file: Blob,
 ): Promise<OpenPdf | { fault: PdfFault }> {
-  const opened = await within<PdfCount>(JOB_MS, viewer.open(file)).catch((error: unknown) => {
+  const opened = await withDeadline<PdfCount>(JOB_MS, viewer.open(file)).catch((error: unknown) => {
     close();
     throw error;
   });
@@ -61,8 +61,8 @@ async function openIn(
   return {
     pageCount: opened.pageCount,
     close,
-    content: (page) => within(JOB_MS, viewer.content(page)),
-    draw: (page, size) => within(JOB_MS, viewer.draw(page, size)).then(lendJpeg),
+    content: (page) => withDeadline(JOB_MS, viewer.content(page)),
+    draw: (page, size) => withDeadline(JOB_MS, viewer.draw(page, size)).then(lendJpeg),
   };
 }
 
@@ -81,7 +81,7 @@ export const pdfs: Pdfs = {
     // The server judges a file that could not be checked here.
     if (!pdf) return {};
     if ('fault' in pdf) return pdf;
-    const thumbnail = await within(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
+    const thumbnail = await withDeadline(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
       .catch(() => undefined)
       .finally(pdf.close);
     return { pageCount: pdf.pageCount, thumbnail };

@@ -1,5 +1,5 @@
 /** A picture as the image worker is given it. Calls with the same key share one decoding. */
-export interface Source {
+export interface KeyedPicture {
   key: string;
   blob: Blob;
 }
@@ -41,7 +41,7 @@ function forget(kept: Kept, { spareLatest = false } = {}): void {
 }
 
 /** Draw the bitmap before awaiting anything else: it is closed soon after. */
-export async function decoded({ key, blob }: Source): Promise<ImageBitmap> {
+export async function decodeCached({ key, blob }: KeyedPicture): Promise<ImageBitmap> {
   clearTimeout(expiry);
   const kept = blob.size <= SMALL_BYTES ? thumbnails : photos;
   try {

@@ -1,7 +1,7 @@
 import { expose, transfer } from 'comlink';
 import { blankCanvas, drawPage, drawPart, smoothingFor } from './canvas.web';
-import { decoded, type Source } from './decoded.web';
-import type { Encoded } from './pictures.web';
+import { decodeCached, type KeyedPicture } from './decoded.web';
+import type { EncodedJpeg } from './pictures.web';
 import type { Bitmap, Box, Render } from '../../interfaces/pixels';
 import type { Images, JpegSize, QuarterTurns } from '../../interfaces/platform';
 
@@ -25,14 +25,14 @@ function draw(
   return canvas;
 }
 
-async function toJpeg(canvas: OffscreenCanvas, quality: JpegSize['quality']): Promise<Encoded> {
+async function toJpeg(canvas: OffscreenCanvas, quality: JpegSize['quality']): Promise<EncodedJpeg> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
   return { blob, widthPx: canvas.width, heightPx: canvas.height };
 }
 
 export interface EncodedPage {
-  page: Encoded;
-  thumbnail: Encoded;
+  page: EncodedJpeg;
+  thumbnail: EncodedJpeg;
 }
 
 async function withThumbnail(
@@ -48,25 +48,25 @@ async function withThumbnail(
 
 const imageWorker = {
   async encodePage(
-    source: Source,
+    source: KeyedPicture,
     { page, thumbnail, turns }: Parameters<Images['encode']>[1],
   ): Promise<EncodedPage> {
-    const canvas = draw(await decoded(source), page.longEdgePx, turns);
+    const canvas = draw(await decodeCached(source), page.longEdgePx, turns);
     return withThumbnail(canvas, page.quality, thumbnail);
   },
 
-  async measure(source: Source): Promise<{ widthPx: number; heightPx: number }> {
-    const { width, height } = await decoded(source);
+  async measure(source: KeyedPicture): Promise<{ widthPx: number; heightPx: number }> {
+    const { width, height } = await decodeCached(source);
     return { widthPx: width, heightPx: height };
   },
 
-  async sample(source: Source, part: Box, width: number, height: number): Promise<Bitmap> {
-    const { data } = drawPart(await decoded(source), part, width, height);
+  async sample(source: KeyedPicture, part: Box, width: number, height: number): Promise<Bitmap> {
+    const { data } = drawPart(await decodeCached(source), part, width, height);
     return transfer({ data, width, height }, [data.buffer]);
   },
 
-  async render(source: Source, render: Render, thumbnail: JpegSize): Promise<EncodedPage> {
-    return withThumbnail(drawPage(await decoded(source), render), render.quality, thumbnail);
+  async render(source: KeyedPicture, render: Render, thumbnail: JpegSize): Promise<EncodedPage> {
+    return withThumbnail(drawPage(await decodeCached(source), render), render.quality, thumbnail);
   },
 
   async encodeFrame(frame: ImageBitmap): Promise<Blob> {

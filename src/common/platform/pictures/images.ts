@@ -25,7 +25,10 @@ function decode(
 }
 
 /** Only pixels are written, so the source's EXIF and GPS stay behind. */
-export async function save(image: ImageRef, { quality }: Pick<JpegSize, 'quality'>): Promise<Jpeg> {
+export async function saveJpeg(
+  image: ImageRef,
+  { quality }: Pick<JpegSize, 'quality'>,
+): Promise<Jpeg> {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   const path = pathOf(saved.uri);
   const { size } = await fs.stat(path);
@@ -39,7 +42,7 @@ export async function toJpeg(
 ): Promise<Jpeg> {
   const image = await decode(source, size, turns);
   try {
-    return await save(image, size);
+    return await saveJpeg(image, size);
   } finally {
     image.release();
   }
@@ -51,7 +54,7 @@ export function createImages(): Images {
       const image = await decode(source.uri, options.page, options.turns);
       let page: Jpeg | undefined;
       try {
-        page = await save(image, options.page);
+        page = await saveJpeg(image, options.page);
         return { page, thumbnail: await toJpeg(image, options.thumbnail, 0) };
       } catch (error) {
         page?.release();

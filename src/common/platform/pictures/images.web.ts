@@ -1,4 +1,4 @@
-import type { Source } from './decoded.web';
+import type { KeyedPicture } from './decoded.web';
 import { onImageThread, startImageThread } from './imageThread.web';
 import type { EncodedPage } from './imageWorker.web';
 import { blobOf, lendJpeg } from './pictures.web';
@@ -9,7 +9,7 @@ export function lendPage({ page, thumbnail }: EncodedPage): RenderedPage {
   return { page: lendJpeg(page), thumbnail: lendJpeg(thumbnail) };
 }
 
-export async function sourceOf(picture: Picture): Promise<Source> {
+export async function sourceOf(picture: Picture): Promise<KeyedPicture> {
   return { key: picture.uri, blob: await blobOf(picture) };
 }
 

@@ -1,7 +1,7 @@
 import type { Jpeg, Picture } from '../../interfaces/platform';
 
 /** A JPEG as a worker hands it over. */
-export interface Encoded {
+export interface EncodedJpeg {
   blob: Blob;
   widthPx: number;
   heightPx: number;
@@ -23,7 +23,7 @@ export function lendBlob(blob: Blob): Picture {
   };
 }
 
-export function lendJpeg({ blob, widthPx, heightPx }: Encoded): Jpeg {
+export function lendJpeg({ blob, widthPx, heightPx }: EncodedJpeg): Jpeg {
   return { ...lendBlob(blob), widthPx, heightPx, bytes: blob.size };
 }
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
 import { fs, pathOf, temporaryPicture } from '../storage/disk';
-import { renderAndRelease, save, toJpeg } from './images';
+import { renderAndRelease, saveJpeg, toJpeg } from './images';
 import type { Drawing, PageShader } from './pageShader';
 import { partShown } from './partShown';
 import { openSurface, type Surface } from './surface';
@@ -36,7 +36,7 @@ async function cutOut(image: ImageRef, part: Box, width: number, height: number)
     steps.resize({ width: width * times, height: height * times });
   }
   const cut = await renderAndRelease(steps.resize({ width, height }));
-  return save(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
+  return saveJpeg(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
 }
 
 function photoOf(image: ImageRef, surface: Surface): Photo {

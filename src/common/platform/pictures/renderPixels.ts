@@ -10,7 +10,7 @@ const PARTS = 1 << 14;
 const OPAQUE = 0xff000000 | 0;
 
 /** The size of the whole photo, and the place in it of the part that is given. */
-interface Whole {
+interface WholePhoto {
   width: number;
   height: number;
   left: number;
@@ -53,8 +53,8 @@ function readBilinear(
 }
 
 /** Returns a function that writes x, y and three gains for a place on the page into `into`. */
-function placeFinder(
-  whole: Whole,
+function createPlaceFinder(
+  whole: WholePhoto,
   { toPhoto, lighting }: Render,
 ): (u: number, v: number, into: Int32Array) => void {
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1] = toPhoto;
@@ -132,12 +132,12 @@ function paintBoxes(page: Int32Array, { widthPx, heightPx, blackBoxes }: Render)
 export function renderPixels(
   photo: Bitmap,
   render: Render,
-  whole: Whole = { width: photo.width, height: photo.height, left: 0, top: 0 },
+  whole: WholePhoto = { width: photo.width, height: photo.height, left: 0, top: 0 },
 ): Uint8ClampedArray<ArrayBuffer> {
   const { widthPx, heightPx, lighting } = render;
   const page = new Int32Array(widthPx * heightPx).fill(-1);
   const offset = lighting ? round((255 * lighting.black) / (lighting.white - lighting.black)) : 0;
-  const find = placeFinder(whole, render);
+  const find = createPlaceFinder(whole, render);
   const words = wordsOf(photo);
   const [from, to] = [new Int32Array(5), new Int32Array(5)];
   for (let row = 0; row < heightPx; row++) {

@@ -6,7 +6,7 @@ const PICKER_FOLDER = 'react-native-image-crop-picker';
 const ANY = /./;
 
 /** Each folder in which temporary pictures are written, and which of its names are theirs. */
-function places(): [folder: string, names: RegExp][] {
+function listTemporaryFolders(): [folder: string, names: RegExp][] {
   const { CacheDir, DocumentDir } = fs.dirs;
   const isIos = Platform.OS === 'ios';
   // blob-util has no name for iOS's temporary folder, which is beside Documents.
@@ -32,6 +32,6 @@ async function pathsIn([folder, names]: [string, RegExp]): Promise<string[]> {
  * Call at launch, before any screen can make a new one.
  */
 export async function removeLeftoverPictures(): Promise<void> {
-  const paths = await Promise.all(places().map(pathsIn));
+  const paths = await Promise.all(listTemporaryFolders().map(pathsIn));
   await Promise.all(paths.flat().map(remove));
 }
