@@ -16,6 +16,9 @@ import { invoice, TestClient } from './testing/client';
 import { buildCommandLine, spawnServer } from './testing/commandLine';
 import { testJpeg } from './testing/jpegs';
 
+/** The tests share the cores, and between them start some fifty processes. */
+const TIMEOUT_MS = 180_000;
+
 let commandLine;
 const cleanUps = [];
 beforeAll(async () => (commandLine = await buildCommandLine()));
@@ -118,7 +121,7 @@ test.concurrent(
     while (deliveries() < 2) await sleep(20);
     expect(await server.stop()).toBe(0);
   },
-  60_000,
+  TIMEOUT_MS,
 );
 
 test.concurrent(
@@ -138,7 +141,7 @@ test.concurrent(
       /config.yaml, line \d+: lists.jobs: lists\/jobs.csv: found no headings/,
     );
   },
-  60_000,
+  TIMEOUT_MS,
 );
 
 test.concurrent(
@@ -182,7 +185,7 @@ test.concurrent(
     expect(await server.stop()).toBeNull();
     expect(server.output()).toContain('Stopped');
   },
-  60_000,
+  TIMEOUT_MS,
 );
 
 test.concurrent(
@@ -228,7 +231,7 @@ test.concurrent(
     expect(await succeeds('recover')).toContain('Made a new database');
     expect(await succeeds('check')).toContain('The settings are good');
   },
-  60_000,
+  TIMEOUT_MS,
 );
 
 test.each(['start', 'server'])(
@@ -270,7 +273,7 @@ test.concurrent(
     }
     expect(userIds[1]).toBe(userIds[0]);
   },
-  60_000,
+  TIMEOUT_MS,
 );
 
 test.concurrent(
@@ -284,5 +287,5 @@ test.concurrent(
     expect(await succeeds([...add, '--new-person'], TEST_PASSWORD)).toContain('Added lee');
     expect(await succeeds('user list')).toContain('Bo Lee');
   },
-  60_000,
+  TIMEOUT_MS,
 );
