@@ -6,6 +6,10 @@ import { CELL, type Survey } from './survey';
 const MOST_POINTS = 1800;
 /** Dimmer ground may be a table that was kept in doubt, whose pattern is no guide. */
 const DIMMEST_SHARE = 0.7;
+/** In 255ths. Small print blurs to about this on the sample, however strong a stamp is. */
+const SMALL_PRINT_INK = 40;
+/** Of its ink, how much a letter is marked. The long lines of a stamp would outvote the rows. */
+const LEAST_MARK_SHARE = 0.08;
 const STEEPEST_SLOPE = 0.7;
 const SLOPE_STEP = 0.02;
 /** How far the best slope must stand out from the others to be believed. */
@@ -26,16 +30,17 @@ interface Points {
 }
 
 /** The lower edges of marks, which line up along each row's baseline. */
-function lowerEdges({ brightness, groundBrightness, ink }: Survey, paper: Paper): Points {
+function lowerEdges({ brightness, groundBrightness, ink, marks }: Survey, paper: Paper): Points {
   const { width: stride, data } = brightness;
-  const least = 0.5 * paper.inkStrength;
+  const least = Math.min(SMALL_PRINT_INK, 0.5 * paper.inkStrength);
   const mask = paper.mask.data;
   const xs: number[] = [];
   const ys: number[] = [];
   for (let cell = 0, end = ink.data.length - ink.width; cell < end; cell++) {
     if (ink.data[cell]! < least || !mask[cell] || !mask[cell + ink.width]) continue;
     if (groundBrightness.data[cell]! < DIMMEST_SHARE * paper.level) continue;
-    const limit = groundBrightness.data[cell]! * (1 - least / 255);
+    if (marks.data[cell]! < LEAST_MARK_SHARE * ink.data[cell]!) continue;
+    const limit = groundBrightness.data[cell]! * (1 - Math.max(least, 0.5 * ink.data[cell]!) / 255);
     const left = (cell % ink.width) * CELL;
     const top = Math.floor(cell / ink.width) * CELL;
     for (let y = top; y < top + CELL; y++) {

@@ -1,4 +1,4 @@
-import { outlineLine } from '../interfaces/recognizedText';
+import { outlineLine, type RecognizedLine } from '../interfaces/recognizedText';
 import {
   distance,
   homographyOnto,
@@ -13,12 +13,17 @@ import {
 import { invertHomography } from './invertHomography';
 import { placeOnPhoto, type PhotoText } from './photoText';
 
-/** Of a line's thickness: an engine's outline stands this far off the letters. */
-const PADDING = 0.2;
+/** Of a line's thickness: an engine's outline stands at least this far off the letters. */
+const PADDING = 0.05;
 /** Of a line's thickness, so that what is printed beside a rescued line comes with it. */
 const MARGIN = 1;
-/** Wood grain and gravel are read as single letters. */
-const WRITING = /[a-z\d].*[a-z\d]/i;
+/** Wood grain and gravel are read as single letters, but with less confidence than this. */
+const SURE = 0.9;
+
+function isWriting({ text, leastConfidence = 0 }: RecognizedLine): boolean {
+  const count = text.match(/[a-z\d]/gi)?.length ?? 0;
+  return count >= (leastConfidence >= SURE ? 1 : 2);
+}
 
 /** Moves each side outwards by this share of the outline's thickness. */
 function grow(outline: Corners, share: number): Corners {
@@ -50,7 +55,7 @@ export function widenCrop(crop: Corners, text: PhotoText): Corners | undefined {
     !isOnPage(point) || project(toCrop, point).some((share) => share < -1e-6 || share > 1 + 1e-6);
 
   const wanted = text.lines
-    .filter((line) => WRITING.test(line.text))
+    .filter(isWriting)
     .map(outlineLine)
     .filter((outline) => place(outline, -PADDING).some(isCut))
     .flatMap((outline) => place(outline, MARGIN));
