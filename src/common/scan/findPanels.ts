@@ -1,7 +1,6 @@
 import type { Lettering } from './findLettering';
 import type { Paper } from './findPaper';
-import { clustered } from './findWriting';
-import { closed, flood, newPlane, type Plane } from './planes';
+import { closed, flood, newPlane, widen, type Plane } from './planes';
 import type { Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
@@ -12,6 +11,9 @@ const EVEN_LEVELS = 5;
 const EVEN_SHARE = 0.06;
 /** In cells, the ground kept round print, and half the widest gap that print leaves in a ground. */
 const MARGIN = 3;
+/** In cells, the size of a large letter, and of the paper's print, the least strength of its ink. */
+const LETTER_REACH = 10;
+const INK_SHARE = 0.3;
 /** Of the paper's light, the contrast of print that widens the crop. */
 const LEAST_CONTRAST = 0.08;
 /** Shares of the photo. A smaller ground is a gap in a pattern, and a larger one takes in the table. */
@@ -21,9 +23,6 @@ const LARGEST_PANEL = 0.25;
 const LIGHT_SHARE = 0.2;
 /** A thin bar has at most this share of the light that the survey gives its ground. */
 const BAR_SHARE = 0.8;
-/** Light print is at least this much brighter than its ground, and marked this much, in 255ths. */
-const LEAST_GLOW = 1.2;
-const LEAST_MARK = 8;
 
 /** What holds print besides the plain paper: bands, side panels, notes, and paper in deep shade. */
 export interface Panels {
@@ -77,19 +76,6 @@ function findGrounds({ colour, darkest, lightest }: Survey, lettering: Lettering
   return grounds;
 }
 
-/** These cells, and those within `reach` steps of them. */
-function widen(plane: Plane, cells: number[], reach: number): number[] {
-  const steps = new Uint8Array(plane.data.length);
-  for (const at of cells) steps[at] = 1;
-  const widened = [...cells];
-  flood(
-    plane,
-    widened,
-    (at, from) => !steps[at] && steps[from]! <= reach && Boolean((steps[at] = steps[from]! + 1)),
-  );
-  return widened;
-}
-
 function mark({ data }: Plane, cells: number[]): void {
   for (const at of cells) data[at] = 1;
 }
@@ -121,23 +107,6 @@ function isOnBar(
   );
 }
 
-/** The cells of light print that is too crowded to have blank ground round it, and would be whitened. */
-function findCrowdedLight(
-  { marks, lightest, groundBrightness }: Survey,
-  { mask, shaded }: Paper,
-): number[] {
-  const isLight = clustered(
-    mask,
-    (at) =>
-      marks.data[at]! >= LEAST_MARK &&
-      lightest.data[at]! > LEAST_GLOW * groundBrightness.data[at]! &&
-      mask.data[at]! + shaded[at]! > 0,
-  );
-  const cells: number[] = [];
-  for (let at = isLight.indexOf(1); at >= 0; at = isLight.indexOf(1, at + 1)) cells.push(at);
-  return cells;
-}
-
 /** Follows each ground that holds print out to its edge. */
 export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]): Panels {
   const { width, height, data: onPaper } = paper.mask;
@@ -165,10 +134,14 @@ export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]):
     hasLightPrint ||=
       words.some((word) => word.isLight && word.isWordLike) && !reachesFrame(ground, kept);
   }
-  mark(writing, gatherCells([...printed, ...plain.filter(({ isWordLike }) => isWordLike)]));
-  mark(kept, widen(kept, gatherCells(printed), MARGIN));
+  // Only parts of large letters are found, so their ink is followed.
+  const isInked = (at: number): boolean => found.ink.data[at]! >= INK_SHARE * paper.inkStrength;
+  const dark = gatherCells(printed.filter(({ isLight }) => !isLight));
+  const letters = [...gatherCells(printed), ...widen(kept, dark, LETTER_REACH, isInked)];
+  mark(writing, [...letters, ...gatherCells(plain.filter(({ isWordLike }) => isWordLike))]);
+  mark(kept, widen(kept, letters, MARGIN));
 
-  const light = [...gatherLight(lettering), ...findCrowdedLight(found, paper)];
+  const light = gatherLight(lettering);
   mark(reversed, widen(reversed, light, 1));
   const under = printed.filter(({ isLight }) => isLight).flatMap(({ grounds }) => grounds);
   return {

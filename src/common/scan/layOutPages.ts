@@ -12,11 +12,13 @@ const WIDEST_SHAPE = 0.75;
 /** Long paper that has too few pages left becomes narrower than this, and cannot be read. */
 const NARROWEST_PX = 280;
 /** Evenly lit print has the whole range of tones, and reads as well at this much less quality. */
-const QUALITY_SAVED = 0.19;
+const QUALITY_SAVED = 0.22;
 /** A small page has few pixels to a letter and few bytes to save, so a full one gives up more. */
 const MORE_SAVED_WHEN_FULL = 0.14;
 const FULL_PAGE_PIXELS = 2_000_000;
 const SMALL_PAGE_PX = 900;
+/** A few words cost few bytes at any size, and may be very small. */
+const SPARSE_PAGE_PX = 1500;
 const MOST_GROWTH = 2;
 
 export interface Layout {
@@ -30,11 +32,14 @@ export interface Layout {
   quality: number;
   /** Light print on a colour gains no contrast from the lighting, and needs the whole quality. */
   hasLightPrint?: boolean;
+  /** Whether there is too little print to measure. */
+  isSparse?: boolean;
 }
 
 /** Turning a very small picture smears its thin strokes, unless it is drawn on a finer grid. */
-function growthOf(longEdgePx: number, photoScale: number): number {
-  return photoScale < 1 ? 1 : Math.min(MOST_GROWTH, Math.max(1, SMALL_PAGE_PX / longEdgePx));
+function chooseGrowth(lengthPx: number, { isSparse, longEdgePx }: Layout): number {
+  const wanted = Math.min(longEdgePx, isSparse ? SPARSE_PAGE_PX : SMALL_PAGE_PX);
+  return Math.min(MOST_GROWTH, Math.max(1, wanted / lengthPx));
 }
 
 /** Sizes the pages that show an outline: one, or several for long paper. */
@@ -57,10 +62,11 @@ export function layOutPages(
   const bands: Band[] = isSplit
     ? splitBetweenRows(brightness, outline, { count, shape: width / length })
     : [[0, 1]];
-  const growth = lighting && !isSplit ? growthOf(Math.max(width, length), photoScale) : 1;
+  const growth =
+    lighting && !isSplit && photoScale === 1 ? chooseGrowth(Math.max(width, length), layout) : 1;
   const inPixels = (side: number): number =>
     Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale * growth)));
-  const fullness = Math.min(1, (width * length * photoScale ** 2) / FULL_PAGE_PIXELS);
+  const fullness = Math.min(1, (width * length * (photoScale * growth) ** 2) / FULL_PAGE_PIXELS);
   const saved =
     lighting && !layout.hasLightPrint ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
   const renders = bands.map(([top, bottom]) => ({

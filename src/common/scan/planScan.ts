@@ -3,7 +3,7 @@ import type { JpegSize, QuarterTurns } from '../interfaces/platform';
 import { isCleanPicture } from './cleanPicture';
 import { findLettering, isMostlyLight } from './findLettering';
 import { findPanels } from './findPanels';
-import { findPaper, type Paper } from './findPaper';
+import { findPaper } from './findPaper';
 import { isConvex, scaled, sizeOf, turned, WHOLE, type Corners } from './geometry';
 import { layOutPages, type Layout } from './layOutPages';
 import { flawOfPrint, flawOfScene, isDark, isOneTone, type Flaw } from './legibility';
@@ -13,7 +13,7 @@ import { takePatches } from './patches';
 import { brightnessOf, makeNegative } from './planes';
 import { printHeight } from './printHeight';
 import { rowDirectionOf } from './printRows';
-import { survey, takeSample, type Survey } from './survey';
+import { survey, takeSample } from './survey';
 
 export type { Flaw };
 
@@ -49,14 +49,7 @@ export interface ScanPlan {
   renders: Render[];
 }
 
-function usefulScale(
-  photo: Photo,
-  found: Survey,
-  paper: Paper,
-  corners: Corners,
-  size: JpegSize,
-): number {
-  const letterPx = (printHeight(found, paper) * photo.heightPx) / found.sample.height;
+function usefulScale(photo: Photo, letterPx: number, corners: Corners, size: JpegSize): number {
   const widthPx = Math.min(...sizeOf(scaled(corners, photo.widthPx, photo.heightPx)));
   const share = Math.max(LETTER_SHARE / letterPx, LEAST_WIDTH_SHARE / widthPx);
   return Math.min(1, share * size.longEdgePx);
@@ -103,11 +96,13 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   if (!paper || flaw || isClean || keepsLight || (crop && !dragged)) return plan(flaw, asTaken);
   const panels = findPanels(found, paper, lettering);
   const corners = dragged ?? outlineOf(paper, panels, rowDirectionOf(found, paper));
+  const letterPx = (printHeight(found, paper) * photo.heightPx) / sample.height;
   return plan(null, corners, {
     // Only the height of dark, upright print is measured.
     usefulScale:
-      panels.hasLightPrint || turns % 2 ? 1 : usefulScale(photo, found, paper, corners, size),
+      panels.hasLightPrint || turns % 2 ? 1 : usefulScale(photo, letterPx, corners, size),
     hasLightPrint: panels.hasLightPrint,
+    isSparse: letterPx === 0,
     lighting: isNegative ? null : evenLighting(found, paper, panels, patches),
   });
 }

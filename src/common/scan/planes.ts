@@ -85,6 +85,25 @@ export function flood(
   }
 }
 
+/** These cells, and those within `reach` steps of them over cells that are `isOpen`. */
+export function widen(
+  plane: Plane,
+  cells: number[],
+  reach: number,
+  isOpen: (at: number) => boolean = () => true,
+): number[] {
+  const steps = new Uint8Array(plane.data.length);
+  for (const at of cells) steps[at] = 1;
+  const widened = [...cells];
+  flood(
+    plane,
+    widened,
+    (at, from) =>
+      !steps[at] && steps[from]! <= reach && isOpen(at) && Boolean((steps[at] = steps[from]! + 1)),
+  );
+  return widened;
+}
+
 export function makeNegative({ width, height, data }: Bitmap): Bitmap {
   const negative = new Uint8Array(data);
   const words = new Int32Array(negative.buffer);
