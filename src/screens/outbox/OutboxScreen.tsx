@@ -47,7 +47,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>): ReactNode {
         title: words.group(words.groups[name], items.length),
         items,
       })),
-    [own, time],
+    [own, time, words],
   );
   const renderRow = useCallback(
     (capture: Capture) => (
