@@ -255,7 +255,6 @@ test.each(['start', 'server'])(
       'answered',
     );
   },
-  20_000,
 );
 
 test.concurrent(

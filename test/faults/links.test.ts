@@ -72,7 +72,6 @@ test.each([[[200_000, 200_000, 200_000]], [[5_000_000]]])(
     const largest = Math.max(...pieces.map(({ headers }) => Number(headers['content-length'])));
     expect(largest).toBeLessThan(400_000);
   },
-  20_000,
 );
 
 test('a cut is free even if the link stays down before the server can confirm anything', async () => {
