@@ -39,7 +39,8 @@ describe('a delete', () => {
     await rig.launch();
     await settled(rig, id);
     expect(await rig.server.documents()).toEqual([]);
-    expect(await serverPageFiles(rig)).toEqual([]);
+    // A repeat of the cancel can be answered while the first is still removing the files.
+    await rig.until(async () => expect(await serverPageFiles(rig)).toEqual([]));
   });
 
   test('makes the server refuse the create call that arrives after it', async () => {

@@ -193,6 +193,25 @@ const fullDisk = fc.tuple(
   atOnce(remove.arbitrary, 5 * SECOND),
 );
 
+/** Nor this: a retry with no page left to send, and so no progress, as the network changes. */
+const interruptedRetry = fc.tuple(
+  breaking('create', one('serverError')),
+  atOnce(capture.arbitrary, 'failure'),
+  atOnce(fc.constant({ name: 'retry', pick: 0, withSendAll: true } as const), 'create'),
+  atOnce(step(1, 'changeNetwork', { to: one('other'), lasting }).arbitrary, 5 * SECOND),
+);
+
+/** Nor this: two documents that set off together, into a dead zone. */
+const queueInDeadZone = fc.tuple(
+  atOnce(
+    step(1, 'changeNetwork', { to: one('offline'), lasting: one(45 * SECOND) }).arbitrary,
+    700,
+  ),
+  atOnce(step(1, 'deadZone', { silent: fc.boolean(), lasting: one(3 * MINUTE) }).arbitrary),
+  atOnce(capture.arbitrary),
+  atOnce(capture.arbitrary, 'failure'),
+);
+
 const episode = fc.oneof(
   { weight: 40, arbitrary: fc.tuple(anyStep) },
   { weight: 5, arbitrary: secondThoughts },
@@ -201,6 +220,8 @@ const episode = fc.oneof(
   { weight: 2, arbitrary: withdrawal },
   { weight: 1, arbitrary: briefPocket },
   { weight: 1, arbitrary: fullDisk },
+  { weight: 1, arbitrary: interruptedRetry },
+  { weight: 1, arbitrary: queueInDeadZone },
 );
 
 export const scenarios = fc.record({
