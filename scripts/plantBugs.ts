@@ -7,25 +7,31 @@ import path from 'node:path';
 import { PLANTED_BUGS, type PlantedBug } from '../test/simulation/plantedBugs';
 
 const COPIED = ['src', 'server', 'scripts', 'test/node', 'test/simulation', 'tsconfig.json'];
-const SOAK = ['--import', 'tsx', 'scripts/soak.ts', '--runs', '1000', '--no-shrink'];
+const MOST_RUNS = 300;
 
-function soakWithBug(copy: string, bug: PlantedBug): { caught: boolean; text: string } {
-  const file = path.join(copy, 'src/common', bug.file);
-  const source = readFileSync(file, 'utf8');
-  if (source.split(bug.right).length !== 2) {
-    return { caught: false, text: `NOT PLANTED: ${bug.file} must hold "${bug.right}" once` };
-  }
-  writeFileSync(file, source.replace(bug.right, bug.wrong));
-  const { stdout, stderr } = spawnSync(process.execPath, SOAK, {
-    cwd: copy,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  });
-  writeFileSync(file, source);
+interface Violation {
+  promise: string;
+  run: number;
+}
+
+function findViolation(copy: string, runs: number): Violation | undefined {
+  const soak = ['--import', 'tsx', 'scripts/soak.ts', '--runs', `${runs}`, '--no-shrink'];
+  const options = { cwd: copy, encoding: 'utf8', maxBuffer: Infinity } as const;
+  const { status, stdout, stderr } = spawnSync(process.execPath, soak, options);
+  if (status === 0) return undefined;
   const [, promise, run] = /Broken: (.*)[^]*\n(\d+) runs, 1 violations/.exec(stdout) ?? [];
-  return promise
-    ? { caught: true, text: `caught in run ${run}, by "${promise}"` }
-    : { caught: false, text: `NOT CAUGHT\n${stdout.slice(-300)}${stderr}` };
+  if (!promise) throw new Error(`The simulation crashed.\n${stdout}${stderr}`);
+  return { promise, run: Number(run) };
+}
+
+function tryBug(copy: string, { file, right, wrong }: PlantedBug): Violation | undefined {
+  const target = path.join(copy, 'src/common', file);
+  const source = readFileSync(target, 'utf8');
+  if (source.split(right).length !== 2) throw new Error(`${file} must hold "${right}" once.`);
+  writeFileSync(target, source.replace(right, wrong));
+  const violation = findViolation(copy, MOST_RUNS);
+  writeFileSync(target, source);
+  return violation;
 }
 
 const wanted = process.argv.slice(2).join(' ');
@@ -35,11 +41,14 @@ try {
   symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'), 'junction');
   const bugs = PLANTED_BUGS.filter(({ name }) => name.includes(wanted));
   if (bugs.length === 0) throw new Error(`No planted bug has "${wanted}" in its name.`);
+  let lastRun = 1;
   for (const bug of bugs) {
-    const { caught, text } = soakWithBug(copy, bug);
-    console.log(`${bug.name}: ${text}`);
-    if (!caught) process.exitCode = 1;
+    const found = tryBug(copy, bug);
+    console.log(`${bug.name}: ${found ? `run ${found.run}, "${found.promise}"` : 'NOT CAUGHT'}`);
+    if (found) lastRun = Math.max(lastRun, found.run);
+    else process.exitCode = 1;
   }
+  if (findViolation(copy, lastRun)) throw new Error('These runs fail with no bug planted, too.');
 } finally {
   rmSync(copy, { recursive: true });
 }

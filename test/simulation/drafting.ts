@@ -20,6 +20,8 @@ function fresh({ time }: User, { label }: Intention): string {
 }
 
 export async function addPage(user: User, intention: Intention, kind: DocKind, kb: number) {
+  // After a kill, a user whom the server has turned away finds Sign-in, and no camera.
+  if ((await user.username()) !== intention.username) return;
   const { id, look = BLANK } = intention;
   const picture = pictureOf(fresh(user, intention), kb);
   const wanted = { ...look, pages: [...look.pages, picture.uri] };
