@@ -212,16 +212,25 @@ const queueInDeadZone = fc.tuple(
   atOnce(capture.arbitrary, 'failure'),
 );
 
+/** Nor this: a document that is saved on cellular under "Wi-Fi only". */
+const savedOnCellular = fc.tuple(
+  atOnce(step(1, 'wifiOnly', { on: one(true) }).arbitrary),
+  atOnce(step(1, 'changeNetwork', { to: one('other'), lasting }).arbitrary, 700),
+  atOnce(capture.arbitrary, 5 * SECOND),
+  atOnce(step(1, 'wifiOnly', { on: fc.boolean() }).arbitrary),
+);
+
 const episode = fc.oneof(
-  { weight: 40, arbitrary: fc.tuple(anyStep) },
-  { weight: 5, arbitrary: secondThoughts },
-  { weight: 2, arbitrary: badMoment },
-  { weight: 2, arbitrary: lateRestore },
+  { weight: 60, arbitrary: fc.tuple(anyStep) },
+  { weight: 7, arbitrary: secondThoughts },
+  { weight: 3, arbitrary: badMoment },
+  { weight: 3, arbitrary: lateRestore },
   { weight: 2, arbitrary: withdrawal },
-  { weight: 1, arbitrary: briefPocket },
+  { weight: 2, arbitrary: briefPocket },
   { weight: 1, arbitrary: fullDisk },
   { weight: 1, arbitrary: interruptedRetry },
   { weight: 1, arbitrary: queueInDeadZone },
+  { weight: 1, arbitrary: savedOnCellular },
 );
 
 export const scenarios = fc.record({
