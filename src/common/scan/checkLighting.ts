@@ -1,7 +1,7 @@
 import type { Lighting } from '../interfaces/pixels';
 import type { Paper } from './findPaper';
-import { clustered } from './findWriting';
-import { closed, flood, widen, type Plane } from './planes';
+import { findClusters } from './findWriting';
+import { closeDarkGaps, flood, widen, type Plane } from './planes';
 import { CELL, leastVariation, type Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
@@ -43,7 +43,7 @@ function findFaded(found: Survey, { paper, black, white }: Lighting): Uint8Array
     9 * min(white, max(black, colours[pixel + 1]! / divisors[cell + 1]!)) +
     2 * min(white, max(black, colours[pixel + 2]! / divisors[cell + 2]!));
 
-  return clustered(found.darkest, (cell) => {
+  return findClusters(found.darkest, (cell) => {
     const contrast = highs[cell]! - lows[cell]!;
     if (contrast < LEAST_LEVELS + LEAST_CONTRAST * highs[cell]!) return false;
     const row = floor(cell / width);
@@ -93,5 +93,5 @@ export function checkLighting(
     return Boolean((unlit.data[at] = 1));
   });
   for (const at of widen(unlit, faded, 2)) unlit.data[at] = 1;
-  return closed(unlit, PAPER_REACH).data;
+  return closeDarkGaps(unlit, PAPER_REACH).data;
 }

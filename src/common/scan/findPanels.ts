@@ -1,6 +1,6 @@
 import type { Lettering } from './findLettering';
 import type { Paper } from './findPaper';
-import { closed, flood, newPlane, widen, type Plane } from './planes';
+import { closeDarkGaps, flood, newPlane, widen, type Plane } from './planes';
 import type { Survey } from './survey';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
@@ -148,7 +148,7 @@ export function findPanels(found: Survey, paper: Paper, lettering: Lettering[]):
     kept,
     writing,
     tinted: tinted.data,
-    reversed: (light.length > 0 ? closed(reversed, MARGIN) : reversed).data,
+    reversed: (light.length > 0 ? closeDarkGaps(reversed, MARGIN) : reversed).data,
     lightest: light.reduce((most, at) => max(most, found.lightest.data[at]!), 0),
     darkest: under.reduce((least, at) => min(least, found.darkest.data[at]!), 255),
     hasLightPrint,

@@ -1,4 +1,4 @@
-import { clustered, findWriting, hasBlankNear } from './findWriting';
+import { findClusters, findWriting, hasBlankNear } from './findWriting';
 import { flood, newPlane, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
 
@@ -96,7 +96,7 @@ function findRegions({ marks }: Survey, edges: Uint8Array): Region[] {
 }
 
 /** Strong marks on a bright ground count for most. */
-function printWeight({ inked }: Region, { marks, groundBrightness }: Survey): number {
+function weighPrint({ inked }: Region, { marks, groundBrightness }: Survey): number {
   return inked.reduce(
     (total, at) => total + (marks.data[at]! * groundBrightness.data[at]!) ** 2,
     0,
@@ -104,7 +104,10 @@ function printWeight({ inked }: Region, { marks, groundBrightness }: Survey): nu
 }
 
 /** Tells whether a cell's ground could be the main region's paper under other light. */
-function paperTest(main: Region, { ground, groundBrightness }: Survey): (at: number) => boolean {
+function createPaperTest(
+  main: Region,
+  { ground, groundBrightness }: Survey,
+): (at: number) => boolean {
   const [{ data: red }, { data: green }, { data: blue }] = ground;
   const mean = (data: Uint8Array): number =>
     round(main.inked.reduce((total, at) => total + data[at]!, 0) / main.inked.length);
@@ -131,7 +134,7 @@ export function findPaper(found: Survey): Paper | null {
   const { ink, marks } = found;
   const edges = findEdges(found);
   const regions = findRegions(found, edges).filter(({ inked }) => inked.length > 0);
-  const weights = regions.map((region) => printWeight(region, found));
+  const weights = regions.map((region) => weighPrint(region, found));
   const main = regions[weights.indexOf(max(...weights))];
   if (!main) return null;
 
@@ -144,8 +147,8 @@ export function findPaper(found: Survey): Paper | null {
   const markStrength = typical(marks);
   const levels = found.groundBrightness.data;
   const level = typical(found.groundBrightness);
-  const couldBePaper = paperTest(main, found);
-  const print = clustered(
+  const couldBePaper = createPaperTest(main, found);
+  const print = findClusters(
     ink,
     (at) =>
       marks.data[at]! >= PRINT_SHARE * markStrength &&

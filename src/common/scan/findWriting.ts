@@ -17,7 +17,7 @@ const LEAST_BLANKS = 2;
 const BLANK_REACH = 4;
 
 /** The cells that pass the test and are not alone in it, as a speck of dirt is. */
-export function clustered({ width, height }: Plane, test: (at: number) => boolean): Uint8Array {
+export function findClusters({ width, height }: Plane, test: (at: number) => boolean): Uint8Array {
   const passed = new Uint8Array(width * height);
   const cells: number[] = [];
   for (let at = 0, end = passed.length; at < end; at++) {
@@ -74,13 +74,13 @@ export function findWriting(
       onPaper[at + EDGE * width]! ===
       4;
   const isFaint = (at: number): boolean => onPaper[at] === 1 && ink.data[at]! >= leastInk;
-  const data = clustered(mask, (at) => {
+  const data = findClusters(mask, (at) => {
     if (!isFaint(at)) return false;
     const isMarked = marks.data[at]! >= leastMark || ink.data[at]! >= STROKE_SHARE * inkStrength;
     return print[at] === 1 || (isMarked && isInside(at));
   });
   // Handwriting is mostly plain strokes. It differs from a crease in turning sharply now and then.
-  const strokes = clustered(mask, (at) => isFaint(at) && isInside(at));
+  const strokes = findClusters(mask, (at) => isFaint(at) && isInside(at));
   for (let at = strokes.indexOf(1); at >= 0; at = strokes.indexOf(1, at + 1)) {
     if (marks.data[at]! >= PENCIL_MARK) data[at] = 1;
   }

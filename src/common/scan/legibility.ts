@@ -25,7 +25,12 @@ const LEAST_RISE = 24;
  * For each of four directions, the change between the pixels `reach` before and after a place that
  * `share` of places stay within. Every `step`th row is looked at.
  */
-function steepness({ width, data }: Plane, share: number, step: number, reach: number): number[] {
+function measureSteepness(
+  { width, data }: Plane,
+  share: number,
+  step: number,
+  reach: number,
+): number[] {
   return [1, width, width + 1, width - 1].map((neighbour, direction) => {
     const counts = new Uint32Array(256);
     const offset = neighbour * reach;
@@ -46,7 +51,7 @@ function steepness({ width, data }: Plane, share: number, step: number, reach: n
  */
 function judgePatch(patch: Plane): { crispness: number; evenness: number } {
   const { darkest, light } = tonesOf(patch);
-  const edges = steepness(patch, 0.98, 1, 1);
+  const edges = measureSteepness(patch, 0.98, 1, 1);
   const weakest = Math.min(...edges);
   const contrast = light - darkest + NOISE;
   return {
@@ -87,7 +92,7 @@ export function flawOfPrint(patches: Plane[]): Flaw | null {
 
 /** A job photo is questioned only if nothing in it is even roughly in focus. */
 export function flawOfScene(brightness: Plane): Flaw | null {
-  const sharpest = Math.max(...steepness(brightness, 0.999, 3, 1));
-  const rise = Math.max(...steepness(brightness, 0.999, 3, EDGE_REACH));
+  const sharpest = Math.max(...measureSteepness(brightness, 0.999, 3, 1));
+  const rise = Math.max(...measureSteepness(brightness, 0.999, 3, EDGE_REACH));
   return rise >= LEAST_RISE && sharpest < HOPELESS_SHARE * rise ? 'blurred' : null;
 }

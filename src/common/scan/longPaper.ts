@@ -15,7 +15,7 @@ const OVERLAP_SHARE = 0.1;
 export type Band = readonly [number, number];
 
 /** For each height, how many changes of brightness a straight cut across the paper would meet. */
-function printCrossed(brightness: Plane, outline: Corners, heights: number[]): number[] {
+function countPrintCrossed(brightness: Plane, outline: Corners, heights: number[]): number[] {
   const { width, height, data } = brightness;
   const homography = homographyOnto(outline);
   return heights.map((v) => {
@@ -60,7 +60,7 @@ export function splitBetweenRows(
   for (let page = 1; page < count; page++) {
     const first = page / count - reach;
     const heights = Array.from({ length: steps + 1 }, (_, at) => first + (2 * reach * at) / steps);
-    const crossed = printCrossed(brightness, outline, heights);
+    const crossed = countPrintCrossed(brightness, outline, heights);
     const nearby = crossed.map((_, at) =>
       [-2, -1, 0, 1, 2].reduce(
         (total, away) => total + (crossed[at + away] ?? POINTS_ACROSS) / 8 ** Math.abs(away),

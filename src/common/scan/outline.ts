@@ -35,7 +35,7 @@ function convexHull(points: Point[]): Point[] {
 }
 
 /** The outer ends of the mask's rows, in pixels of the sample. */
-function rowEnds({ width, height, data }: Plane): Point[] {
+function findRowEnds({ width, height, data }: Plane): Point[] {
   const ends: Point[] = [];
   for (let row = 0; row < height; row++) {
     const cells = data.subarray(row * width, (row + 1) * width);
@@ -48,12 +48,12 @@ function rowEnds({ width, height, data }: Plane): Point[] {
 }
 
 /** The line that faces this way and has the whole hull behind it. */
-function touching(hull: Point[], across: number, down: number, margin: number): Line {
+function findTouchingLine(hull: Point[], across: number, down: number, margin: number): Line {
   const offset = Math.max(...hull.map(([x, y]) => across * x + down * y)) + margin;
   return { across, down, offset };
 }
 
-function crossing(a: Line, b: Line): Point {
+function intersect(a: Line, b: Line): Point {
   const determinant = a.across * b.down - b.across * a.down;
   return [
     (a.offset * b.down - b.offset * a.down) / determinant,
@@ -87,26 +87,28 @@ function squaredToSides(rows: RowDirection, hull: Point[]): RowDirection {
 export function outlineOf({ mask, writing }: Paper, panels: Panels, print: RowDirection): Corners {
   const [width, height] = [mask.width * CELL, mask.height * CELL];
   // A note that overhangs the paper is kept, but is no guide to the way its sides run.
-  const sheet = convexHull(rowEnds(mask));
-  const hull = convexHull([...sheet, ...rowEnds(panels.kept)]);
+  const sheet = convexHull(findRowEnds(mask));
+  const hull = convexHull([...sheet, ...findRowEnds(panels.kept)]);
   const rows = squaredToSides(print, sheet);
   const [centreX, centreY] = rows.centre;
   const levels = hull.map(([x, y]) => y - centreY - rows.slope * (x - centreX));
   const [highest, lowest] = [Math.min(...levels), Math.max(...levels)];
   const isOnFrame = ([x, y]: Point): boolean => x <= 0 || y <= 0 || x >= width || y >= height;
-  const written = convexHull([...rowEnds(writing), ...rowEnds(panels.writing)]);
+  const written = convexHull([...findRowEnds(writing), ...findRowEnds(panels.writing)]);
   const isWhole = hull.filter(isOnFrame).length < 3 || written.length === 0;
   const blank = BLANK_MARGIN * Math.sqrt(width * height);
   const marginFor = (line: Line): Line => {
     const reached = hull.filter(([x, y]) => line.across * x + line.down * y > line.offset - 0.01);
     const offset = line.offset + (reached.every(isOnFrame) ? 0 : MARGIN);
-    const furthest = isWhole ? offset : touching(written, line.across, line.down, blank).offset;
+    const furthest = isWhole
+      ? offset
+      : findTouchingLine(written, line.across, line.down, blank).offset;
     return { ...line, offset: Math.min(offset, furthest) };
   };
   const evened = (slope: number): number => (Math.abs(slope) < LEVEL ? 0 : slope);
 
   const end = (level: number, way: number): Line =>
-    marginFor(touching(hull, -way * evened(rows.slope + rows.fan * level), way, 0));
+    marginFor(findTouchingLine(hull, -way * evened(rows.slope + rows.fan * level), way, 0));
 
   const side = (way: number): Line => {
     const square = -evened(rows.slope);
@@ -117,18 +119,18 @@ export function outlineOf({ mask, writing }: Paper, panels: Panels, print: RowDi
       const isSide = way * (to[1] - from[1]) > 0 && !(isOnFrame(from) && lean === 0);
       return isSide && Math.abs(lean - square) < MOST_LEAN ? [lean] : [];
     });
-    const lines = [square, ...leans].map((lean) => touching(sheet, way, -way * lean, 0));
+    const lines = [square, ...leans].map((lean) => findTouchingLine(sheet, way, -way * lean, 0));
     const reach = (line: Line): number => line.offset - line.down * middleY;
     const closest = lines.reduce((a, b) => (reach(b) < reach(a) - 1 ? b : a));
-    return marginFor(touching(hull, closest.across, closest.down, 0));
+    return marginFor(findTouchingLine(hull, closest.across, closest.down, 0));
   };
 
   const [top, right, bottom, left] = [end(highest, -1), side(1), end(lowest, 1), side(-1)];
   const corners: Corners = [
-    crossing(top, left),
-    crossing(top, right),
-    crossing(bottom, right),
-    crossing(bottom, left),
+    intersect(top, left),
+    intersect(top, right),
+    intersect(bottom, right),
+    intersect(bottom, left),
   ];
   return isConvex(corners) ? scaled(corners, 1 / width, 1 / height) : WHOLE;
 }

@@ -48,7 +48,7 @@ function spreadRows({ width, height, data }: Plane, reach: number, invert: numbe
 }
 
 /** A morphological closing: it removes whatever is dark and at most twice `reach` across. */
-export function closed(plane: Plane, reach: number): Plane {
+export function closeDarkGaps(plane: Plane, reach: number): Plane {
   const spread = (from: Plane): Plane => spreadRows(spreadRows(from, reach, 0), reach, 255);
   return spread(spread(plane));
 }

@@ -30,7 +30,10 @@ interface Points {
 }
 
 /** The lower edges of marks, which line up along each row's baseline. */
-function lowerEdges({ brightness, groundBrightness, ink, marks }: Survey, paper: Paper): Points {
+function findLowerEdges(
+  { brightness, groundBrightness, ink, marks }: Survey,
+  paper: Paper,
+): Points {
   const { width: stride, data } = brightness;
   const least = Math.min(SMALL_PRINT_INK, 0.5 * paper.inkStrength);
   const mask = paper.mask.data;
@@ -59,7 +62,7 @@ function lowerEdges({ brightness, groundBrightness, ink, marks }: Survey, paper:
 }
 
 /** How sharply the points, taken about their centre, fall into rows. */
-function alignment({ xs, ys }: Points, slope: number, fan: number, reach: number): number {
+function measureAlignment({ xs, ys }: Points, slope: number, fan: number, reach: number): number {
   const bins = new Int16Array(2 * reach + 4);
   let total = 0;
   for (let at = 0, end = xs.length; at < end; at++) {
@@ -72,37 +75,37 @@ function alignment({ xs, ys }: Points, slope: number, fan: number, reach: number
   return total;
 }
 
-function around(middle: number, step: number, count: number): number[] {
+function listAround(middle: number, step: number, count: number): number[] {
   return Array.from({ length: 2 * count + 1 }, (_, at) => middle + (at - count) * step);
 }
 
-function best(candidates: number[], scores: number[]): number {
+function pickBest(candidates: number[], scores: number[]): number {
   return candidates[scores.indexOf(Math.max(...scores))]!;
 }
 
 /** Level rows are assumed where the print shows no clear direction. */
 export function rowDirectionOf(found: Survey, paper: Paper): RowDirection {
-  const { xs, ys } = lowerEdges(found, paper);
+  const { xs, ys } = findLowerEdges(found, paper);
   const centre = [median(xs) ?? 0, median(ys) ?? 0] as const;
   const points = { xs: xs.map((x) => x - centre[0]), ys: ys.map((y) => y - centre[1] + 0.5) };
   const { width, height } = found.sample;
   const score = (slope: number, fan: number): number =>
-    alignment(points, slope, fan, width + height);
+    measureAlignment(points, slope, fan, width + height);
 
-  const slopes = around(0, SLOPE_STEP, STEEPEST_SLOPE / SLOPE_STEP);
+  const slopes = listAround(0, SLOPE_STEP, STEEPEST_SLOPE / SLOPE_STEP);
   const scores = slopes.map((slope) => score(slope, 0));
   if (Math.max(...scores) <= LEAST_CLARITY * median(scores)!) return { slope: 0, fan: 0, centre };
 
-  let slope = best(slopes, scores);
+  let slope = pickBest(slopes, scores);
   let fan = 0;
   for (const step of [SLOPE_STEP / 2, SLOPE_STEP / 6]) {
-    const fans = around(fan, (2 * step) / height, 5);
-    fan = best(
+    const fans = listAround(fan, (2 * step) / height, 5);
+    fan = pickBest(
       fans,
       fans.map((other) => score(slope, other) * (1 - 0.5 * Math.abs(other) * height)),
     );
-    const near = around(slope, step, 3);
-    slope = best(
+    const near = listAround(slope, step, 3);
+    slope = pickBest(
       near,
       near.map((other) => score(other, fan)),
     );

@@ -1,5 +1,5 @@
 import type { Bitmap, Photo } from '../interfaces/pixels';
-import { closed, newPlane, type Channels, type Plane } from './planes';
+import { closeDarkGaps, newPlane, type Channels, type Plane } from './planes';
 
 // Looked up once, since a global is slow to reach from a loop over pixels.
 const { floor, max, min, sqrt } = Math;
@@ -99,7 +99,7 @@ export function survey(sample: Bitmap, brightness: Plane): Survey {
       blue.data[cell] = (colours[a + 2]! + colours[b + 2]! + colours[c + 2]!) / 3;
     }
   }
-  const withoutPrint = (plane: Plane): Plane => closed(plane, STROKE_REACH);
+  const withoutPrint = (plane: Plane): Plane => closeDarkGaps(plane, STROKE_REACH);
   const ground: Channels = [withoutPrint(red), withoutPrint(green), withoutPrint(blue)];
   const [{ data: reds }, { data: greens }, { data: blues }] = ground;
   const marks = blank();
