@@ -41,15 +41,13 @@ test.each<[string, number]>([
 });
 
 test.each<[string, number, boolean]>([
-  ['white on a bright colour', 100439, false],
-  ['large letters', 100190, true],
-])(
-  'no word is lost beyond a shadow that covers most of the paper: %s',
-  async (_, seed, isClose) => {
-    const paper = await generatePaper(seed, { isClose });
-    expect(await findLostWords(paper, await scan(paper))).toEqual([]);
-  },
-);
+  ['white on a bright colour, mostly in shadow', 100439, false],
+  ['large letters beyond a hard shadow', 100190, true],
+  ['very small words, and a speckled table that is kept', 200266, false],
+])('no word is lost where the page fills the photo: %s', async (_, seed, isClose) => {
+  const paper = await generatePaper(seed, { isClose });
+  expect(await findLostWords(paper, await scan(paper))).toEqual([]);
+});
 
 test('the page follows the rows of print, and not a slanted stamp', async () => {
   const paper = await generatePaper(33);

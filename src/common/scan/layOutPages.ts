@@ -67,8 +67,10 @@ export function layOutPages(
   const inPixels = (side: number): number =>
     Math.min(longEdgePx, Math.max(1, Math.round(side * photoScale * growth)));
   const fullness = Math.min(1, (width * length * (photoScale * growth) ** 2) / FULL_PAGE_PIXELS);
-  const saved =
-    lighting && !layout.hasLightPrint ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
+  // An outline larger than the photo shrinks the print, which may then not bear less quality too.
+  const isOversize = width * length > photo.widthPx * photo.heightPx;
+  const isFragile = layout.hasLightPrint || (layout.isSparse && isOversize);
+  const saved = lighting && !isFragile ? QUALITY_SAVED + MORE_SAVED_WHEN_FULL * fullness : 0;
   const renders = bands.map(([top, bottom]) => ({
     widthPx: inPixels(width),
     heightPx: inPixels(length * (bottom - top)),
