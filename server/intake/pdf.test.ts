@@ -4,8 +4,9 @@ import path from 'node:path';
 import { MAX_PDF_BYTES } from '../../src/common/model/limits';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { invoice, testJpeg } from '../testing';
-import { endlessTreePdf, oddButGoodPdfs } from '../testing/oddPdfs';
+import { endlessTreePdf, oddButGoodPdfs, twiceBrokenPdf } from '../testing/oddPdfs';
 import { numberedPages, testPdf } from '../testing/pdfs';
+import { checkPdf } from './pdf';
 
 const t = serverForEachTest();
 const storedPdfs = async () =>
@@ -62,4 +63,10 @@ test('a PDF that viewers open is taken, however its index is numbered or its end
 
 test('a PDF whose page tree has no end is damaged', async () => {
   expect((await t.phone.begin(randomUUID(), endlessTreePdf())).json.reason).toBe('pdf_damaged');
+});
+
+test('a damaged PDF does not cost the next in line its check', async () => {
+  const pdfs = [twiceBrokenPdf(), await testPdf(numberedPages(20))];
+  const checks = pdfs.map((pdf) => checkPdf(async () => pdf).catch(({ reason }) => reason));
+  expect(await Promise.all(checks)).toEqual(['pdf_damaged', 20]);
 });

@@ -38,6 +38,13 @@ export function endlessTreePdf(): Buffer {
   return writePdf({ 1: CATALOG, ...Object.fromEntries(branches) });
 }
 
+/** Its first page is a string, and the index misses its second, which PDF.js reads ahead. */
+export function twiceBrokenPdf(): Buffer {
+  const pages = '<</Type/Pages/Count 2/Kids[3 0 R 4 0 R]>>';
+  const pdf = writePdf({ 1: CATALOG, 2: pages, 3: '(no page)', 4: '<</Type/Page>>' });
+  return Buffer.from(pdf.toString().replace('4 0 obj', '5 0 obj'));
+}
+
 /** A few kilobytes, whose index unpacks to a gigabyte. */
 export function inflatingPdf(): Buffer {
   const block = deflateSync(Buffer.alloc(10_000_000), { finishFlush: 3 }).subarray(2);

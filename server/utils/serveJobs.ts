@@ -31,7 +31,15 @@ function watchJobs(script: string): void {
 export function serveJobs(script: string, job: (bytes: Uint8Array) => Promise<unknown>): void {
   const port = parentPort;
   if (!port) return watchJobs(script);
+  // PDF.js reads ahead and leaves failures there unhandled. Only a job's own may end the process.
+  process.on('unhandledRejection', () => undefined);
   port.on('message', (bytes: Uint8Array) => {
-    void job(bytes).then((result) => port.postMessage(result));
+    job(bytes).then(
+      (result) => port.postMessage(result),
+      (error: unknown) =>
+        process.nextTick(() => {
+          throw error;
+        }),
+    );
   });
 }
