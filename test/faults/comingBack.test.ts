@@ -83,6 +83,13 @@ test('a try that cannot be counted is not judged', async () => {
   ]);
 });
 
+test('a keychain that fails to answer as someone leaves does not shut them out', async () => {
+  const rig = await newRig();
+  rig.device.platform.secrets.get = () => Promise.reject(new Error('Keystore is busy'));
+  await leaveWithoutSignal(rig);
+  expect(await rig.signIn()).toBeNull();
+});
+
 test('leaving holds though nothing can be written', async () => {
   const rig = await newRig();
   const { secrets, records } = rig.device.platform;

@@ -46,21 +46,28 @@ export function createSessionSecrets({
   log,
 }: Pick<Platform, 'secrets' | 'log'>): SessionSecrets {
   const writes = new Mutex();
+  let lastKnown: string | null = null;
 
-  /** A locked or reset keychain costs a sign-in, not the launch. */
+  /**
+   * A locked or reset keychain costs a sign-in, not the launch. One that fails later must not pass
+   * for empty, or the next write would drop everyone's hash.
+   */
   async function load(): Promise<Secret | undefined> {
-    const text = await secrets.get().catch((error: unknown) => {
+    try {
+      lastKnown = await secrets.get();
+    } catch (error) {
       log.error('reading the keychain failed', error);
-      return null;
-    });
-    return text ? (decode(secretSchema, text) ?? {}) : undefined;
+    }
+    return lastKnown ? (decode(secretSchema, lastKnown) ?? {}) : undefined;
   }
 
   function update(change: (secret: Secret) => Secret): Promise<void> {
     return writes.runExclusive(async () => {
       const next = change((await load()) ?? {});
       const isEmpty = !next.token && !next.retired?.length && !next.hashes?.length;
-      await writing(isEmpty ? secrets.clear() : secrets.set(encode(next)));
+      const text = isEmpty ? null : encode(next);
+      await writing(text ? secrets.set(text) : secrets.clear());
+      lastKnown = text;
     });
   }
 
@@ -73,7 +80,7 @@ export function createSessionSecrets({
       return { current: current && keepOwn([current])[0], retired: keepOwn(retired) };
     },
     saveTokens: ({ current, retired }) => update(({ hashes }) => ({ ...current, retired, hashes })),
-    loadHashes: async () => (await load())?.hashes ?? [],
+    loadHashes: async () => (await writes.runExclusive(load))?.hashes ?? [],
     updateHashes: (change) =>
       update((secret) => ({ ...secret, hashes: change(secret.hashes ?? []) })),
     async clear() {
