@@ -185,7 +185,7 @@ export function createDrafts(
       edit(id, (draft) => mapPages(draft, (page) => (page.id === pageId ? vouchFor(page) : page))),
 
     async save(id, typed) {
-      await pages.settled();
+      await pages.settled(id);
       // Lists that cannot be loaded must not keep a document from the office.
       const lists = await session.lists().catch(() => ({}));
       let result: SaveResult = { outcome: captures.get(id) ? 'saved' : 'noPages' };

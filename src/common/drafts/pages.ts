@@ -17,8 +17,13 @@ import { createPageFinisher, type PageFinisher } from './pageFinisher';
 import { createPageScanner } from './pageScanner';
 import { keepUnreadablePage, movePage, removePage } from './pageList';
 import { pausingPixels } from './pausingPixels';
-import { storePdf, type PdfOutcome } from './pdfImport';
-import { storePicture, type PageProblem, type StoredPicture } from './pictureImport';
+import { fetchUnlessTooLarge, storePdf, type PdfOutcome } from './pdfImport';
+import {
+  storePicture,
+  type PageProblem,
+  type PictureOutcome,
+  type StoredPicture,
+} from './pictureImport';
 import { updateDraft } from './updateDraft';
 import { newDraft } from '../model/transitions';
 
@@ -62,8 +67,11 @@ export interface Pages {
   keepAnyway(id: string, pageId: string): Promise<void>;
   /** For a draft that is being deleted, so that a pending page does not store it again. */
   abandon(id: string): void;
-  /** Resolves once every picture and PDF given so far is refused, or stored and scanned. */
-  settled(): Promise<void>;
+  /**
+   * Resolves once every picture and PDF given so far is refused, or stored and scanned. With a
+   * draft's id it waits for no other draft's PDF.
+   */
+  settled(id?: string): Promise<void>;
 }
 
 /** The picture, or why there is none. */
@@ -82,6 +90,8 @@ export function createPages(
 ): Pages {
   const pending = createStore<Record<string, readonly string[]>>(() => ({}));
   const abandonedIds = new Set<string>();
+  /** By draft id, the end of its PDF imports. */
+  const pdfImports = new Map<string, Promise<unknown>>();
   const storeQueue = new Mutex();
   const finishQueue = new Mutex();
   const inTurn = <T>(step: keyof typeof PRIORITY, work: () => Promise<T> | T): Promise<T> =>
@@ -111,27 +121,34 @@ export function createPages(
     return newDraft({ id, clientRequestId: platform.newId() }, kind, account, platform.clock.now());
   }
 
-  /** A page that adds to the draft is pending until its turn has ended. */
-  function storeInTurn<T>(
+  /** A page that adds to the draft is pending until `work` has ended. */
+  function holdPlace<T>(
     id: string,
     isAdded: boolean,
     work: (pageId: string) => Promise<T>,
   ): Promise<T> {
     const pageId = platform.newId();
     if (isAdded) changePending(id, (ids) => [...ids, pageId]);
-    return storeQueue.runExclusive(() =>
-      work(pageId).finally(() => changePending(id, (ids) => ids.filter((it) => it !== pageId))),
+    return work(pageId).finally(() =>
+      changePending(id, (ids) => ids.filter((it) => it !== pageId)),
     );
   }
 
-  function importPdf(draft: DraftRef, file: PickedPdf): Promise<PdfOutcome> {
+  function importPdf(draft: DraftRef, picked: PickedPdf): Promise<PdfOutcome> {
     const { id } = draft;
-    const storing = storeInTurn(id, !holdsPdf(captures.get(id)?.pages), (pageId) =>
-      storePdf(platform, captures, { draft, pageId, file, startDraft: () => startDraft(draft) }),
-    ).finally(file.release);
-    // Queued now, so that `settled` and the user's edits come after it.
-    void inTurn('scan', () => Promise.allSettled([storing]));
+    const storing = holdPlace(id, !holdsPdf(captures.get(id)?.pages), async (pageId) => {
+      // Before its turn, since a file in the cloud may take minutes.
+      const file = await fetchUnlessTooLarge(picked);
+      const incoming = { draft, pageId, file, startDraft: () => startDraft(draft) };
+      return storeQueue.runExclusive(() => storePdf(platform, captures, incoming));
+    }).finally(picked.release);
+    pdfImports.set(id, Promise.allSettled([pdfImports.get(id), storing]));
     return storing;
+  }
+
+  async function settled(id?: string): Promise<void> {
+    const imports = id ? [pdfImports.get(id)] : Array.from(pdfImports.values());
+    await Promise.all([inTurn('original', () => undefined), ...imports]);
   }
 
   /** Both steps are queued at once, so that `settled` and the user's edits come after them. */
@@ -160,7 +177,7 @@ export function createPages(
     source: Source,
     replaces?: string,
   ): Promise<PageProblem[]> {
-    const storing = storeInTurn(draft.id, !replaces, async (pageId) => {
+    const store = async (pageId: string): Promise<PictureOutcome> => {
       const picture = await source;
       if ('code' in picture) return [picture];
       return storePicture(platform, captures, settings, scanner, {
@@ -171,7 +188,10 @@ export function createPages(
         startDraft: () => startDraft(draft),
         countPagesLeft: () => pagesLeft(draft.id),
       }).catch(storageProblem);
-    });
+    };
+    const storing = holdPlace(draft.id, !replaces, (pageId) =>
+      storeQueue.runExclusive(() => store(pageId)),
+    );
     await followUp(
       draft,
       storing.then((stored) => ('plain' in stored ? stored : undefined)),
@@ -218,7 +238,7 @@ export function createPages(
     count,
     pagesLeft,
     abandon: (id) => void abandonedIds.add(id),
-    settled: () => inTurn('original', () => undefined),
+    settled,
 
     shoot: async (draft, take) =>
       pagesLeft(draft.id) > 0 ? addPicture(draft, fromCamera(take)) : [{ code: 'pageLimit' }],
@@ -246,7 +266,12 @@ export function createPages(
       edit(id, pageId, (draft, page) => edits.crop(draft, page, crop, pagesLeft(id))),
     importPdf,
     resume,
-    finish: (...given) => inTurn('scan', () => finisher.finish(...given)),
+
+    finish(id, plain, reading) {
+      const finish = (): ReturnType<Pages['finish']> => finisher.finish(id, plain, reading);
+      // Saved paper has no edit to wait for, and another draft's scan must not hold it back.
+      return captures.get(id)?.state === 'draft' ? inTurn('scan', finish) : finish();
+    },
 
     keepAnyway: (id, pageId) => updateDraft(captures, id, (it) => keepUnreadablePage(it, pageId)),
     move: (id, pageId, toIndex) => updateDraft(captures, id, (it) => movePage(it, pageId, toIndex)),

@@ -63,3 +63,19 @@ test('a PDF that cannot be opened holds nothing up', async () => {
   await rig.app.pages.settled();
   expect(rig.app.pages.count(draft.id)).toBe(0);
 });
+
+test('a PDF that is slow to download holds up its own Save, and no other document', async () => {
+  const { rig, importPdf } = await rigWithPdfs();
+  await importPdf('old.pdf');
+  let arrive;
+  const fetch = () => new Promise((resolve) => (arrive = resolve));
+  const file = { ...(await rig.picture()), name: 'cloud.pdf', bytes: 0, fetch };
+  void rig.app.pages.importPdf(draft, file);
+  const typed = { vendor: 'Depot', invoiceNumber: '7', date: rig.today(), amount: '1.00' };
+  const saving = rig.app.drafts.save(draft.id, typed);
+  let other;
+  void rig.save().then((id) => (other = rig.item(id)));
+  await rig.until(() => expect(other?.state).toBe('queued')).finally(() => arrive(100));
+  await saving;
+  expect(rig.item(draft.id)).toMatchObject({ pages: [{ pdf: { name: 'cloud.pdf' } }] });
+});

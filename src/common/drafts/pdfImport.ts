@@ -35,7 +35,7 @@ function describePdf({ pageId, file }: IncomingPdf, pageCount?: number, thumbnai
   };
 }
 
-async function fetchUnlessTooLarge(file: PickedPdf): Promise<PickedPdf> {
+export async function fetchUnlessTooLarge(file: PickedPdf): Promise<PickedPdf> {
   return file.fetch && file.bytes <= MAX_PDF_BYTES ? { ...file, bytes: await file.fetch() } : file;
 }
 
@@ -45,14 +45,13 @@ export async function storePdf(
   captures: CaptureStore,
   incoming: IncomingPdf,
 ): Promise<PdfOutcome> {
-  const { draft, startDraft } = incoming;
+  const { draft, file, startDraft } = incoming;
   if (!pdfs) return 'draftGone';
-  const file = await fetchUnlessTooLarge(incoming.file);
   if (file.bytes > MAX_PDF_BYTES) return 'tooLarge';
   const { thumbnail, ...found } = await pdfs.inspect(file, THUMBNAIL_SIZE);
   if ('fault' in found) return found.fault;
   const page = {
-    ...describePdf({ ...incoming, file }, found.pageCount, thumbnail),
+    ...describePdf(incoming, found.pageCount, thumbnail),
     // A phone cannot read a PDF, so sending does not wait for a reading.
     ...markUnread(draft.kind, pdfs.open ? 0 : MOST_FAILED_READINGS),
   };

@@ -76,7 +76,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
 
   async function discard(): Promise<void> {
     // A pending page would store the draft again after its deletion.
-    await pages.settled();
+    await pages.settled(id);
     const result = await alertIfFails(outbox.delete(id));
     if (!result) return;
     if (result === 'alreadySent') platform.snackbar.show(strings().outbox.results[result]);
