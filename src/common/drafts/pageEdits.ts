@@ -80,8 +80,13 @@ export function createPageEdits(
     if (!rendered) return 'editFailed';
     const made = newPages(rendered, newId, {});
     const pages = made.pages.map((page, index) => ({ ...markPage(index), ...page }));
+    // A part that was deleted or retaken meanwhile has taken the shared original with it.
+    const isAsBefore = ({ pages: latest }: Draft): boolean =>
+      old.every((page) =>
+        latest.some((it) => it.id === page.id && it.original?.fileName === page.original?.fileName),
+      );
     const stored = await writeDraft(captures, id, made, (draft) =>
-      replacePages(change(draft), old, pages),
+      isAsBefore(draft) ? replacePages(change(draft), old, pages) : undefined,
     );
     return stored ? 'done' : 'editFailed';
   }
