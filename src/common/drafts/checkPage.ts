@@ -1,25 +1,31 @@
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import { isUnchecked, withPage, type Page } from '../model/page';
 import { removePageText, writePageText } from '../storage/pageTexts';
-import { runAtOnce } from '../utils/pausable';
+import { runAtOnce, type Pausable } from '../utils/pausable';
 import { checkSheets } from './pageWords';
 import { runWithPauses } from './runWithPauses';
 import { wantsSuggestions, type ReadingContext } from './suggestFields';
 
-/** Stores a page's words, and whether they hold a card number. */
+/**
+ * Stores a page's words, and whether they hold a card number. `photoText` is what was read of the
+ * page before it was cropped, and counts if only that shows a number.
+ */
 export async function checkPage(
   { platform, captures, isStopped }: ReadingContext,
   id: string,
   page: Page,
   sheets: readonly RecognizedPage[],
+  photoText?: RecognizedPage,
 ): Promise<void> {
   const isKept = (): boolean => captures.get(id)?.pages.some(({ id }) => id === page.id) ?? false;
-  const steps = checkSheets(page, sheets);
   // Android fires no timer once the app is left, so a pause could keep a saved photo from going.
   const isUrgent = captures.get(id)?.state === 'queued' && !page.pdf;
-  const { words, cardBoxes } = isUrgent
-    ? runAtOnce(steps)
-    : await runWithPauses(platform.clock, steps);
+  const run = async <Result>(steps: Pausable<Result>): Promise<Result> =>
+    isUrgent ? runAtOnce(steps) : runWithPauses(platform.clock, steps);
+  const own = await run(checkSheets(page, sheets));
+  const onPhoto =
+    photoText && own.cardBoxes.length === 0 ? await run(checkSheets(page, [photoText])) : own;
+  const { words, cardBoxes } = onPhoto.cardBoxes.length > 0 ? onPhoto : own;
   if (isStopped()) return;
   try {
     if (words.lines.length > 0 && isKept()) {

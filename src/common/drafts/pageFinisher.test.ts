@@ -79,6 +79,18 @@ test('text that lies beyond the paper is on the page', async () => {
   expect([await shows(without), await shows(withText)]).toEqual([false, true]);
 });
 
+test('a card number that only the whole photo shows is found on the page', async () => {
+  const small = (text, top) => ({ text, box: [190, top, 220, 10] });
+  const readings = ['5105 1051 0510 5100', '5105 10 0510 51'];
+  const rig = await addPaper(paperOnTable(), async () =>
+    reading([...RECEIPT.map(({ text, box }) => small(text, box[1])), small(readings.shift(), 520)]),
+  );
+  await rig.read();
+  expect(rig.engine).toHaveBeenCalledTimes(2);
+  expect(pagesOf(rig)[0].cardCheck).toMatchObject({ result: 'found', boxes: [expect.anything()] });
+  expect(await rig.storedText()).not.toContain(' 0510 ');
+});
+
 describe('paper that was photographed upside down', () => {
   const svg = withContent(paperOnTable(), RED_SPOT);
 
@@ -135,6 +147,29 @@ test('a saved page that the phone will not draw goes uncut', async () => {
   expect((await rig.reaches(draft.id, 'sent')).pages).toMatchObject([{ widthPx: 600 }]);
 });
 
+test('a saved page does not wait for the scan of a later draft', async () => {
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  const rig = await addPaper(paperOnTable(), () => answered);
+  await save(rig);
+  let refuse;
+  const undrawn = new Promise((_, reject) => (refuse = reject));
+  const open = (rig.device.platform.pixels.open = jest.fn(() => undrawn));
+  void rig.draft();
+  await rig.until(() => expect(open).toHaveBeenCalled());
+  answer(reading(RECEIPT));
+  await rig.reaches(draft.id, 'sent').finally(() => refuse(new Error('Not drawn')));
+});
+
+test('paper whose reading cannot be checked is still sent', async () => {
+  const rig = await addPaper(paperOnTable(), async () => reading([{ text: 'TOTAL 42.50' }]));
+  await save(rig);
+  await rig.until(() => {
+    if (rig.item(draft.id).state === 'queued') rig.clock.advance(SECOND);
+    expect(rig.item(draft.id).state).toBe('sent');
+  });
+});
+
 test('a page is kept when there is no room for its original', async () => {
   const rig = await addPaper(
     paperOnTable(),
@@ -173,6 +208,24 @@ describe('long paper', () => {
     expect(Math.min(...widths(rig))).toBeGreaterThanOrEqual(600);
     await expectOnlyNamedFiles(rig);
   });
+
+  test.each(['rotate', 'crop'])(
+    'a part that is deleted during a %s stays deleted',
+    async (edit) => {
+      const rig = await addLongPaper();
+      await rig.read();
+      const [first, second] = pagesOf(rig);
+      const { files } = rig.device.platform;
+      const { keep } = files;
+      let removing;
+      files.keep = (...given) =>
+        (removing ??= rig.app.pages.remove(draft.id, first.id)).then(() => keep(...given));
+      const left = pagesOf(rig).length - 1;
+      await rig.app.pages[edit](draft, second.id, second.original.corners);
+      expect(pagesOf(rig)).toHaveLength(left);
+      await expectOnlyNamedFiles(rig);
+    },
+  );
 
   test('keeps its width in a crop by hand, and a deleted part stays deleted', async () => {
     const rig = await addLongPaper();

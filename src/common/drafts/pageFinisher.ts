@@ -2,7 +2,7 @@ import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Capture, Page } from '../model/capture';
 import { dropOriginal, type PicturePage } from '../model/page';
-import { measureText, type PhotoText } from '../scan/photoText';
+import { carryText, measureText, type PhotoText } from '../scan/photoText';
 import { releaseScan } from '../scan/scanPage';
 import type { CaptureStore, Change } from '../storage/captureStore';
 import { checkScan, reuseText, type Revision } from './checkScan';
@@ -13,10 +13,12 @@ import { releaseFiles } from './pageWriter';
 /** iOS draws nothing once the app is left, and a saved document must not wait for its return. */
 const LONGEST_SCAN_WHEN_SAVED_MS = 10_000;
 
-/** A finished page and what it says, so that it need not be read again. */
+/** A finished page, and what was read of it on the whole photo. */
 export interface FinishedPage {
   page: Page;
   text: RecognizedPage;
+  /** The text is too rough to spare the page a reading of its own. */
+  isRough?: boolean;
 }
 
 /** Paper stays the plain, uncut picture until its text has checked what the scanner proposes. */
@@ -27,7 +29,7 @@ export interface PageFinisher {
    * Puts the checked, upright scan in the plain page's place, or keeps that page if scanning
    * fails. It rejects with a `StorageError` only if neither can be stored.
    */
-  finish(id: string, plain: Page, reading: RecognizedPage): Promise<FinishedPage | undefined>;
+  finish(id: string, plain: Page, reading: RecognizedPage): Promise<FinishedPage[]>;
 }
 
 function findUnfinished(capture: Capture | undefined, plain: Page): PicturePage | undefined {
@@ -102,8 +104,8 @@ export function createPageFinisher(
       return page && change(capture, page);
     };
 
-  /** Gives the first of the new pages, once they are stored. */
-  async function storeScan(capture: Capture, plain: Page, scan: Scan): Promise<Page | undefined> {
+  /** Gives the new pages, once they are stored. */
+  async function storeScan(capture: Capture, plain: Page, scan: Scan): Promise<Page[] | undefined> {
     const made = scanner.pagesOf(capture, scan, plain);
     const replace = changeIfUnfinished(plain, (latest, page) => {
       const { fingerprint = scan.fingerprint } = page;
@@ -122,7 +124,7 @@ export function createPageFinisher(
       })
       .catch((error: unknown) => log.error('scan not stored', error))
       .finally(() => releaseFiles(made));
-    return stored?.pages.find(({ id }) => id === plain.id);
+    return stored ? made.pages : undefined;
   }
 
   async function keepPlain(id: string, plain: Page): Promise<Page | undefined> {
@@ -156,7 +158,7 @@ export function createPageFinisher(
     async finish(id, read, reading) {
       const capture = captures.get(id);
       const plain = findUnfinished(capture, read);
-      if (!capture || !plain) return undefined;
+      if (!capture || !plain) return [];
       const text = relateToPhoto(reading, plain);
       const scan = await scanChecked(id, plain, text);
       const isPlain = scan?.pages.length === 1 && !scan.changed && !scan.turns;
@@ -164,10 +166,14 @@ export function createPageFinisher(
       const scanned = scan && !isPlain && (await storeScan(capture, plain, scan));
       if (scanned) {
         const reused = reuseText(scan, text);
-        return reused && { page: scanned, text: reused };
+        return scanned.map((page, at) => ({
+          page,
+          text: reused ?? carryText(text, scan.shown[at]!, page),
+          isRough: !reused,
+        }));
       }
       const page = await keepPlain(id, plain);
-      return page && { page, text: reading };
+      return page ? [{ page, text: reading }] : [];
     },
   };
 }

@@ -4,6 +4,7 @@ import type { Cancel, Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
+import { StorageError } from '../storage/format';
 import { KINDS } from '../model/kinds';
 import type { Capture } from '../model/capture';
 import {
@@ -17,6 +18,7 @@ import {
 import { checkPage } from './checkPage';
 import { createPageReader, type SendingPause } from './pageReader';
 import type { Pages } from './pages';
+import type { ReadFailure } from './readPdf';
 import { suggestFields, type Texts, wantsSuggestions } from './suggestFields';
 
 export interface Recognition {
@@ -36,6 +38,8 @@ export interface Recognition {
 }
 
 type Task = 'findText' | 'suggest';
+/** By page id, what was read of a finished page on its whole photo. */
+type PhotoTexts = Map<string, RecognizedPage>;
 
 function pagesToRead(capture: Capture | undefined): Page[] {
   if (capture?.state === 'queued') return capture.pages.filter(holdsUpSending);
@@ -81,15 +85,38 @@ export function createRecognition(
     id: string,
     read: Page,
     sheets: RecognizedPage[],
+    photoTexts: PhotoTexts,
   ): Promise<RecognizedPage[] | undefined> {
-    if (!read.unfinished) return checkPage(context, id, read, sheets).then(() => sheets);
+    if (!read.unfinished)
+      return checkPage(context, id, read, sheets, photoTexts.get(read.id)).then(() => sheets);
     const finished = await pages.finish(id, read, sheets[0]!);
-    if (!finished || stopped) return undefined;
-    return checkPage(context, id, finished.page, [finished.text]).then(() => [finished.text]);
+    finished.forEach(({ page, text }) => photoTexts.set(page.id, text));
+    const [first] = finished;
+    if (!first || first.isRough || stopped) return undefined;
+    return checkPage(context, id, first.page, [first.text]).then(() => [first.text]);
+  }
+
+  /** A reading that cannot be checked counts as failed, or its document would wait for good. */
+  async function readAndCheck(
+    id: string,
+    page: Page,
+    options: { userWaits: boolean; photoTexts: PhotoTexts },
+  ): Promise<RecognizedPage[] | ReadFailure | undefined> {
+    const reading = await reader.read(page, options);
+    if (stopped) return undefined;
+    if (typeof reading === 'string') return reading;
+    return finishAndCheck(id, page, [reading].flat(), options.photoTexts).catch(
+      (error: unknown) => {
+        if (error instanceof StorageError) throw error;
+        platform.log.error('page not checked', error, { pageId: page.id });
+        return 'pageFailed';
+      },
+    );
   }
 
   async function readAll(id: string, task: Task): Promise<void> {
     const texts: Texts = new Map(cache?.id === id ? cache.texts : []);
+    const photoTexts: PhotoTexts = new Map();
     const failures = new Map<string, number>();
     const tried = new Set<string>();
     const untried = (): Page[] =>
@@ -97,7 +124,9 @@ export function createRecognition(
 
     for (let [page] = untried(); page; [page] = untried()) {
       const userWaits = captures.get(id)?.state === 'draft';
-      const reading = texts.get(page.id) ?? (await reader.read(page, { userWaits }));
+      // A cached text is that of a page that has been checked.
+      const reading =
+        texts.get(page.id) ?? (await readAndCheck(id, page, { userWaits, photoTexts }));
       if (stopped) return;
       if (typeof reading === 'string') {
         const unreadPages = reading === 'notNow' || reading === 'engineFailed' ? untried() : [page];
@@ -107,13 +136,9 @@ export function createRecognition(
           failures.set(unread.id, reading === 'pageMissing' ? MOST_FAILED_READINGS : 1);
         }
         if (userWaits) postponed.set(id, task);
-      } else {
-        // A cached text is that of a page that has been checked.
-        const sheets = texts.get(page.id) ?? (await finishAndCheck(id, page, [reading].flat()));
-        if (sheets) {
-          tried.add(page.id);
-          texts.set(page.id, sheets);
-        }
+      } else if (reading) {
+        tried.add(page.id);
+        texts.set(page.id, reading);
       }
       if (task === 'suggest' && untried().length === 0) await suggestFields(context, id, texts);
     }
