@@ -45,6 +45,12 @@ function PageCount({ count }: { count: number }): ReactNode {
   );
 }
 
+/** A component of its own, so that a new page's thumbnail does not wait for the screen to redraw. */
+function TextFinder({ id }: { id: string }): ReactNode {
+  useReadOnChange(id, useServices().recognition.findText);
+  return null;
+}
+
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
   const { pages, platform, recognition } = useServices();
@@ -61,7 +67,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [flash, setFlash] = useState(false);
   const [dialog, ask] = useDialog();
 
-  useReadOnChange(draft.id, recognition.findText);
   const aimsAtPaper = KINDS[draft.kind].paper && status.state === 'ready';
   useEffect(() => {
     if (aimsAtPaper) void recognition.warmUp();
@@ -83,6 +88,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const flashLabel = flash ? words().flashOn : words().flashOff;
   return (
     <Themed scheme="dark" statusBar={focused}>
+      <TextFinder id={draft.id} />
       <Screen
         title={retakeId ? words().retakeTitle(retakeNumber) : strings().kinds[draft.kind]}
         onBack={navigation.goBack}
