@@ -4,7 +4,7 @@ import { phoneRig } from '../../../../test/contract/phoneRig';
 import { until } from '../../../../test/contract/rig';
 import { documentPicker, getDocumentAsync } from '../../../../test/phone/fakes/documentPicker';
 import { folders, iosTemporaryFolder, phone } from '../../../../test/phone/phone';
-import { storePdf } from '../../drafts/pdfImport';
+import { fetchUnlessTooLarge, storePdf } from '../../drafts/pdfImport';
 import { MAX_PDF_BYTES } from '../../model/limits';
 import { pathOf } from '../storage/disk';
 import { removeLeftoverPictures } from '../storage/leftovers';
@@ -18,6 +18,8 @@ const listTemporaryFiles = () =>
 describe('a picked PDF', () => {
   const bytes = Buffer.from('%PDF-1.7');
   const pick = () => phoneRig().platform.pdfs.pick();
+  const store = async (picked) =>
+    storePdf(phoneRig().platform, null, { file: await fetchUnlessTooLarge(picked) });
 
   test.each([false, true])(
     'freezes nothing and leaves no copy (size hidden: %s)',
@@ -39,13 +41,13 @@ describe('a picked PDF', () => {
       bytes: Buffer.alloc(MAX_PDF_BYTES + 1),
       hidesSize: true,
     };
-    expect(await storePdf(phoneRig().platform, null, { file: await pick() })).toBe('tooLarge');
+    expect(await store(await pick())).toBe('tooLarge');
   });
 
   test('is not downloaded if it is over the limit', async () => {
     documentPicker.file = { name: 'plans.pdf', bytes: Buffer.alloc(MAX_PDF_BYTES + 1) };
     const picked = await pick();
-    expect(await storePdf(phoneRig().platform, null, { file: picked })).toBe('tooLarge');
+    expect(await store(picked)).toBe('tooLarge');
     // iOS has made its copy before the app hears of the file.
     expect(listTemporaryFiles()).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
     picked.release();
