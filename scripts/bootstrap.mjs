@@ -33,14 +33,14 @@ function step(title, command) {
 }
 
 /** @type {(file: string) => Record<string, { version?: string, optional?: boolean }>} */
-const packagesIn = (file) =>
+const readPackages = (file) =>
   existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')).packages : {};
 
 /** @returns {boolean} */
 function isInstalled() {
   // npm writes this record last, so an interrupted install has none.
-  const installed = packagesIn(inProject('node_modules', '.package-lock.json'));
-  return Object.entries(packagesIn(inProject('package-lock.json'))).every(
+  const installed = readPackages(inProject('node_modules', '.package-lock.json'));
+  return Object.entries(readPackages(inProject('package-lock.json'))).every(
     ([name, { version, optional }]) => !name || optional || installed[name]?.version === version,
   );
 }

@@ -54,7 +54,7 @@ const ALLOWED = {
 const TOOLS = ['scripts', 'e2e', 'bench'];
 
 /** @type {(file: string) => string} */
-function partOf(file) {
+function findModule(file) {
   const [top = '', second = '', third] = file.split(path.sep);
   if (top === 'server') return `server/${path.parse(second).name}`;
   return top === 'src' && second === 'common' ? `common/${third}` : top;
@@ -75,7 +75,7 @@ export const importOrder = {
     const file = path.relative(context.cwd, context.filename);
     /** @type {(node: import('eslint').Rule.Node & { value: string }) => void} */
     const check = (node) => {
-      const [from, to] = [partOf(file), partOf(path.join(path.dirname(file), node.value))];
+      const [from, to] = [findModule(file), findModule(path.join(path.dirname(file), node.value))];
       if (mayImport(from, to)) return;
       context.report({ node, message: `${from} may not import ${to}: see docs/architecture.md.` });
     };

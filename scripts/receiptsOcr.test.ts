@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
-import { rowsOf } from '../src/common/reading/rows';
+import { buildRows } from '../src/common/reading/rows';
 
 const ROWS = [
   '5105 1051 0510 5100',
@@ -33,6 +33,6 @@ test('large print, which the detector splits at its spaces, has no character rea
   const page = JSON.parse(String(execFileSync(process.execPath, args, { input, cwd: __dirname })));
 
   const withoutSpaces = (text) => text.replaceAll(' ', '');
-  const read = rowsOf(page).map(({ text }) => withoutSpaces(text));
+  const read = buildRows(page).map(({ text }) => withoutSpaces(text));
   expect(read.slice(2)).toEqual(ROWS.map(withoutSpaces));
 }, 90_000);

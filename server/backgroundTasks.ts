@@ -1,4 +1,4 @@
-import { stackOf } from './errors';
+import { getErrorStack } from './errors';
 import type { Log } from './log';
 import { withTimeout } from './utils/withTimeout';
 
@@ -14,7 +14,9 @@ export class BackgroundTasks {
 
   once(task: () => void | Promise<void>): void {
     const run = (async () => task())()
-      .catch((error: unknown) => this.log('error', 'A task failed', { stack: stackOf(error) }))
+      .catch((error: unknown) =>
+        this.log('error', 'A task failed', { stack: getErrorStack(error) }),
+      )
       .finally(() => this.running.delete(run));
     this.running.add(run);
   }

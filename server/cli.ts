@@ -9,7 +9,7 @@ import { addDocumentCommands } from './commands/documents';
 import { addServeCommands } from './commands/serve';
 import { addMaintenanceCommands } from './commands/maintenance';
 import { addUserCommands } from './commands/user';
-import { AdminError, codeOf, messageOf, stackOf } from './errors';
+import { AdminError, getErrorCode, getErrorMessage, getErrorStack } from './errors';
 
 const program = new Command('field-capture')
   .description('The document server for Field Document Capture.')
@@ -28,8 +28,8 @@ process.stderr.on('error', () => undefined);
 
 program.parseAsync().catch((error: unknown) => {
   // Errors from the system and from SQLite name their own cause. Anything else is a bug.
-  const understood = error instanceof AdminError || codeOf(error) !== undefined;
-  printError(understood ? `error: ${messageOf(error)}` : stackOf(error));
+  const understood = error instanceof AdminError || getErrorCode(error) !== undefined;
+  printError(understood ? `error: ${getErrorMessage(error)}` : getErrorStack(error));
   process.exitCode = 1;
   endEvenIfHung();
 });

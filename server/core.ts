@@ -13,7 +13,7 @@ import { Catalog } from './office/catalog/catalog';
 import { SearchThread } from './office/catalog/searchThread';
 import { Retakes } from './office/retakes';
 import { JournalWriter } from './store/journalWriter';
-import { serverIdOf } from './store/serverId';
+import { readServerId } from './store/serverId';
 import { createSharedPause } from './utils/sharedPause';
 
 /** The logic of the protocol and the office, with no HTTP in it. It refuses by throwing a Refusal. */
@@ -49,7 +49,7 @@ export class Core {
     this.searchThread = new SearchThread(db.file);
     this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
     this.retakes = new Retakes(context, this.catalog);
-    this.serverId = serverIdOf(db);
+    this.serverId = readServerId(db);
   }
 
   /** Deletes the sessions, cancellations and partial and unclaimed pages whose time is up. */

@@ -10,7 +10,7 @@ import { TEST_PASSWORD } from './testing/admin';
 import { invoice, TestClient } from './testing/client';
 import { buildCommandLine, spawnServer } from './testing/commandLine';
 import { findFaults } from './testing/faults';
-import { jpegsIn, testJpeg } from './testing/jpegs';
+import { extractJpegs, testJpeg } from './testing/jpegs';
 import { MockImporter } from './testing/mockImporter';
 
 const KILLS = Number(process.env.KILLS ?? 4);
@@ -58,7 +58,7 @@ test(
     // As the app does: it asks how much has arrived, and begins again if a restart has lost that.
     async function uploadByTus(pageId) {
       const page = photo(pageId);
-      let reply = await phone.progressOf(pageId);
+      let reply = await phone.getProgress(pageId);
       while (!reply.headers['uploaded-ref']) {
         expect([200, 201, 204, 404]).toContain(reply.status);
         const offset = Number(reply.headers['upload-offset']);
@@ -109,7 +109,7 @@ test(
         if (ext === '.json') return JSON.parse(bytes.toString()).serverDocId !== id;
         const pages = Buffer.concat(acknowledged.get(id).map(photo));
         return (
-          !Buffer.concat(jpegsIn(bytes)).equals(pages) || !bytes.toString().endsWith('%%EOF\n')
+          !Buffer.concat(extractJpegs(bytes)).equals(pages) || !bytes.toString().endsWith('%%EOF\n')
         );
       });
       expect(damaged.map(({ name }) => name)).toEqual([]);

@@ -20,15 +20,15 @@ export class Refusal extends Error {
 export class AdminError extends Error {}
 
 // Node's own errors come from another realm under Jest, so `instanceof Error` cannot be relied on.
-export function messageOf(error: unknown): string {
+export function getErrorMessage(error: unknown): string {
   return (error as Partial<Error> | undefined)?.message ?? String(error);
 }
 
-export function codeOf(error: unknown): string | undefined {
+export function getErrorCode(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException | undefined)?.code;
 }
 
 /** For the log: where a failure came from, as well as what it says. */
-export function stackOf(error: unknown): string {
+export function getErrorStack(error: unknown): string {
   return (error as Partial<Error> | undefined)?.stack ?? String(error);
 }

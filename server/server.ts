@@ -6,7 +6,7 @@ import { Core } from './core';
 import type { ServerContext } from './context';
 import { makeDataFolders, type DataFolder } from './store/dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
-import { messageOf } from './errors';
+import { getErrorMessage } from './errors';
 import { buildApp } from './http/app';
 import { Listener } from './http/listener';
 import { addHealthRoute } from './http/routes/health';
@@ -17,7 +17,7 @@ import { FinishedWork } from './recovery/finishedWork';
 import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
 import { lockForServing } from './store/lock';
-import { pageFilesIn } from './store/pageFiles';
+import { openPageFiles } from './store/pageFiles';
 import { fillReserve } from './store/reserve';
 import { coalesce } from './utils/coalesce';
 import { DAY_MS, systemClock, type Clock } from './utils/time';
@@ -69,7 +69,7 @@ async function openAndListen(
   const db = openDatabase(data);
   onStop(() => db.close());
 
-  const pageFiles = pageFilesIn(data.pages, clock);
+  const pageFiles = openPageFiles(data.pages, clock);
   const context = { db, pageFiles, settings, clock, log, passwordCost };
   const core = new Core(context);
   onStop(() => core.searchThread.stop());
@@ -81,7 +81,7 @@ async function openAndListen(
     core.journalWriter
       .saveProgress()
       .catch((error: unknown) =>
-        log('warn', `The journal may be behind for now: ${messageOf(error)}`),
+        log('warn', `The journal may be behind for now: ${getErrorMessage(error)}`),
       );
   await saveJournalProgress();
   fillReserve(data.database);

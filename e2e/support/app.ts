@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../server/testing';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 
 export const USERNAME = 'driver1';
 
 export type Kind = 'Job photo' | 'Receipt' | 'Receiver ticket' | 'Invoice';
 type Place = 'Outbox' | 'History' | 'Settings';
 
-export const today = () => dayOf(Date.now());
+export const today = () => toDay(Date.now());
 
 /** What a user does and sees. Screens under the top one stay in the page, hidden. */
 export class App {

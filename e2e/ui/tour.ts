@@ -101,10 +101,10 @@ async function tourOfCapture(tour: Tour) {
   await app.shoot(3);
   await tour.stop('capture with pages');
   await app.tap(words.pages.page(2));
-  await stopAt(tour, words.pages.pageOf(2, 3), 'preview');
+  await stopAt(tour, words.pages.pageNumber(2, 3), 'preview');
   await app.tap('Delete');
   await app.tap('Delete page');
-  await expect(app.text(words.pages.pageOf(2, 2))).toBeVisible();
+  await expect(app.text(words.pages.pageNumber(2, 2))).toBeVisible();
   await app.tap('Delete');
   await stopAt(tour, words.pages.deleteTitle(2), 'delete page');
   await app.tap('Close');
@@ -161,7 +161,7 @@ async function tourOfSending(tour: Tour) {
   await app.goTo('History');
   await tour.stop('history');
   await app.historyItems.first().click();
-  await stopAt(tour, words.pages.pageOf(1, 1), 'read-only preview');
+  await stopAt(tour, words.pages.pageNumber(1, 1), 'read-only preview');
   await app.tap('Close');
   await app.tap('Back');
   await app.goTo('Settings');

@@ -11,7 +11,7 @@ export interface Licenses {
   write(file: string): Promise<void>;
 }
 
-async function noticeOf(folder: string): Promise<string> {
+async function readNotice(folder: string): Promise<string> {
   const read = (name: string): Promise<string> => readFile(path.join(folder, name), 'utf8');
   const { name, version, license } = JSON.parse(await read('package.json')) as Record<
     string,
@@ -36,7 +36,7 @@ export function collectLicenses(): Licenses {
       },
     },
     async write(file) {
-      const notices = await Promise.all([...folders].sort().map(noticeOf));
+      const notices = await Promise.all([...folders].sort().map(readNotice));
       await writeFile(file, notices.join(`\n${'-'.repeat(80)}\n\n`));
     },
   };

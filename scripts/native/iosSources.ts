@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expo } from '../../app.json';
 import { linkedLibraries } from './linking';
-import { filesIn, installed } from './tools';
+import { listFiles, installed } from './tools';
 
 const SOURCE = /\.(h|m|mm|swift)$/;
 const NOT_COMPILED = /(^|\/)(node_modules|android|windows|macos|[eE]xamples?|Tests)\//;
@@ -23,8 +23,8 @@ export interface Source {
   text: string;
 }
 
-async function sourcesOf(library: string): Promise<Source[]> {
-  const files = await filesIn(installed(library));
+async function readSources(library: string): Promise<Source[]> {
+  const files = await listFiles(installed(library));
   const sources = [];
   for (const file of files.filter((name) => SOURCE.test(name) && !NOT_COMPILED.test(name))) {
     const text = await readFile(installed(library, file), 'utf8');
@@ -53,9 +53,9 @@ export function missingPurposeStrings(sources: Source[], infoPlist: object): str
 }
 
 export async function checkIosSources(): Promise<string[]> {
-  const libraries = await Promise.all((await linkedLibraries('ios')).map(sourcesOf));
+  const libraries = await Promise.all((await linkedLibraries('ios')).map(readSources));
   const core = await Promise.all(
-    ['React', 'Libraries'].map((folder) => filesIn(installed('react-native', folder))),
+    ['React', 'Libraries'].map((folder) => listFiles(installed('react-native', folder))),
   );
   const reactHeaders = new Set(core.flat().map((file) => path.basename(file)));
   return [

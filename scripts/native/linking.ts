@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { devDependencies } from '../../package.json';
-import { filesIn, installed, PLATFORMS, projectRoot, runTool, type PhonePlatform } from './tools';
+import { listFiles, installed, PLATFORMS, projectRoot, runTool, type PhonePlatform } from './tools';
 
 interface ExpoModules {
   modules: { packageName: string }[];
@@ -18,7 +18,7 @@ async function autolinking<T>(command: string, platform: string): Promise<T> {
 async function ignoredPatches({ modules, configuration }: ExpoModules): Promise<string[]> {
   const folder = path.join(projectRoot, 'patches');
   const patches = await Promise.all(
-    (await filesIn(folder)).map((file) => readFile(path.join(folder, file), 'utf8')),
+    (await listFiles(folder)).map((file) => readFile(path.join(folder, file), 'utf8')),
   );
   const changedFiles = patches.flatMap((patch) => patch.match(/(?<=^\+\+\+ b\/).*/gm) ?? []);
   const usedOnAndroid = changedFiles.filter((file) => !file.includes('/ios/'));
@@ -58,7 +58,9 @@ export async function checkCodegen(scratch: string): Promise<string[]> {
   for (const platform of PLATFORMS) {
     await runTool(script, ['-p', projectRoot, '-t', platform, '-o', path.join(scratch, platform)]);
   }
-  const providers = (await filesIn(scratch)).find((file) => file.endsWith('RCTModuleProviders.mm'));
+  const providers = (await listFiles(scratch)).find((file) =>
+    file.endsWith('RCTModuleProviders.mm'),
+  );
   if (!providers) return ['Codegen wrote no list of iOS module providers.'];
   // As published, the date picker names a provider that raises an error at every launch.
   return (await readFile(path.join(scratch, providers), 'utf8')).includes('RNDatePickerManager')

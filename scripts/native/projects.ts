@@ -1,6 +1,6 @@
 import { cp, readFile, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
-import { filesIn, PLATFORMS, projectRoot, runTool } from './tools';
+import { listFiles, PLATFORMS, projectRoot, runTool } from './tools';
 
 const INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 
@@ -42,7 +42,7 @@ export async function checkDrift(scratch: string): Promise<string[]> {
   const problems = [];
   for (const platform of PLATFORMS) {
     const folders = [scratch, projectRoot].map((root) => path.join(root, platform));
-    for (const file of new Set((await Promise.all(folders.map(filesIn))).flat())) {
+    for (const file of new Set((await Promise.all(folders.map(listFiles))).flat())) {
       if (BUILD_PRODUCT.test(file)) continue;
       const [generated, committed] = await Promise.all(
         folders.map((folder) => comparable(path.join(folder, file))),

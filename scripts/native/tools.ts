@@ -31,7 +31,7 @@ export async function runTool(script: string, args: string[], cwd = projectRoot)
 }
 
 /** Relative paths, with forward slashes. */
-export async function filesIn(folder: string): Promise<string[]> {
+export async function listFiles(folder: string): Promise<string[]> {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries
     .filter((entry) => entry.isFile())

@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 import type { Credentials, Grant, PasswordChange } from '../../src/common/api/protocol';
 import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
-import { messageOf, Refusal } from '../errors';
+import { getErrorMessage, Refusal } from '../errors';
 import { drawOnReserve } from '../store/reserve';
 import { DAY_MS } from '../utils/time';
 import type { Caller, PasswordChecks } from './passwordChecks';
-import { requireLicense, userOf, type User, type UserRow } from './user';
+import { requireLicense, toUser, type User, type UserRow } from './user';
 import type { Users } from './users';
 
 const OFFICE_SESSION_MS = DAY_MS / 2;
@@ -74,21 +74,21 @@ export class Sessions {
   /** The user as they are now, licensed or not. */
   authenticate(token: string): User {
     const { db, clock, log } = this.context;
-    const row = this.userRowOf('sessions', token);
+    const row = this.findUserRow('sessions', token);
     if (!row) throw new Refusal('session_expired', 'Sign in again.');
     if (!row.passwordHash) throw new Refusal('invalid_credentials', 'This user was removed.');
-    const user = userOf(row);
+    const user = toUser(row);
     if (Math.abs(clock.now() - (user.lastContactAt ?? 0)) >= CONTACT_INTERVAL_MS) {
       db.write(() => this.storeContact(user)).catch((error: unknown) =>
-        log('warn', 'Last contact was not stored', { problem: messageOf(error) }),
+        log('warn', 'Last contact was not stored', { problem: getErrorMessage(error) }),
       );
     }
     return user;
   }
 
   findOfficeUser(token: string): User | undefined {
-    const row = this.userRowOf('officeSessions', token);
-    return row?.office && row.passwordHash ? userOf(row) : undefined;
+    const row = this.findUserRow('officeSessions', token);
+    return row?.office && row.passwordHash ? toUser(row) : undefined;
   }
 
   /** Ends the user's other sessions. */
@@ -140,7 +140,7 @@ export class Sessions {
     return { token, expiresAt };
   }
 
-  private userRowOf(table: SessionTable, token: string): UserRow | undefined {
+  private findUserRow(table: SessionTable, token: string): UserRow | undefined {
     return this.context.db.get<UserRow>(
       `SELECT users.* FROM ${table} JOIN users ON users.id = userId
        WHERE tokenHash = ? AND expiresAt > ?`,

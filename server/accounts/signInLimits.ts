@@ -3,7 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../errors';
 
 /** One IPv6 subscriber has a whole /64 to send from. */
-function networkOf(address: string): string {
+function toNetwork(address: string): string {
   if (!ipaddr.isValid(address)) return address;
   const parsed = ipaddr.process(address);
   return 'parts' in parsed ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
@@ -46,7 +46,7 @@ export class SignInLimits {
     { name, passwordHash, address }: Attempt,
     check: () => Promise<boolean>,
   ): Promise<boolean> {
-    const network = networkOf(address);
+    const network = toNetwork(address);
     const nameAtAddress = JSON.stringify([network, name]);
     const account = JSON.stringify([name, passwordHash]);
     const pair = network + account;

@@ -64,7 +64,12 @@ export async function renderSlipSheet(sheet: Sheet): Promise<string> {
       qrCode: await QRCode.toString(slip.link, { type: 'svg' }),
     })),
   );
-  const dayIn = (language: string): string =>
+  const formatExpiryDay = (language: string): string =>
     new Date(sheet.expiresAt).toLocaleDateString(language, { dateStyle: 'long' });
-  return new Eta().renderString(TEMPLATE, { ...sheet, slips, en: dayIn('en'), es: dayIn('es') });
+  return new Eta().renderString(TEMPLATE, {
+    ...sheet,
+    slips,
+    en: formatExpiryDay('en'),
+    es: formatExpiryDay('es'),
+  });
 }

@@ -44,14 +44,14 @@ const PRESENCE_HEADINGS = {
 };
 
 /** `User Name`, `user_name` and `Username [Required]` are the same heading. `Employee #` is not `Employee`. */
-function lettersOf(heading: string): string {
+function normalizeHeading(heading: string): string {
   return fold(heading)
     .replace(/(?!^)#/, 'number')
     .replace(/\(.*\)|\[.*\]|[^a-z]/g, '');
 }
 
-function columnsIn(headings: Row): StaffColumns | undefined {
-  const cells = headings.cells.map(lettersOf);
+function matchColumns(headings: Row): StaffColumns | undefined {
+  const cells = headings.cells.map(normalizeHeading);
   const findAll = (pattern: RegExp): number[] =>
     cells.flatMap((cell, at) => (pattern.test(cell) ? at : []));
   const find = (column: keyof typeof HEADINGS): number | undefined => {
@@ -91,6 +91,6 @@ export function listUsedColumns({ headings: _, presence, ...single }: StaffColum
 /** A report's title may hold "User:" too, so the row with the most known headings wins. */
 export function findStaffColumns(rows: Row[]): StaffColumns | undefined {
   return rows
-    .flatMap((row) => columnsIn(row) ?? [])
+    .flatMap((row) => matchColumns(row) ?? [])
     .sort((a, b) => listUsedColumns(b).length - listUsedColumns(a).length)[0];
 }

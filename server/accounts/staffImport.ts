@@ -51,7 +51,7 @@ function requireNeverUsed(users: Users, username: string): void {
   );
 }
 
-function refusalOf(mistakes: string[]): AdminError {
+function buildRefusal(mistakes: string[]): AdminError {
   const inOrder = [...mistakes].sort((a, b) => a.localeCompare(b, 'en', { numeric: true }));
   const more = mistakes.length - MISTAKES_SHOWN;
   const lines = [...inOrder.slice(0, MISTAKES_SHOWN), ...(more > 0 ? [`and ${more} more`] : [])];
@@ -85,20 +85,22 @@ export function importStaff(
         mistakes.push(`line ${line} has the username "${username}". ${error.message}`);
       }
     }
-    if (mistakes.length > 0) throw refusalOf(mistakes);
+    if (mistakes.length > 0) throw buildRefusal(mistakes);
 
     const listed = new Set(list.members.map(({ username }) => username));
     const gone = new Set(list.gone);
     const everyone = users.list();
-    const namesOf = (isWanted: (user: User) => boolean): string[] =>
+    const listUsernames = (isWanted: (user: User) => boolean): string[] =>
       everyone.filter(isWanted).map(({ username }) => username);
     return {
       added,
       changed,
       unchanged: listed.size - added.length - changed.length,
-      unlicensed: namesOf((user) => listed.has(user.username) && !user.licensed && needsSeat(user)),
-      absent: namesOf(({ username }) => !listed.has(username) && !gone.has(username)),
-      leavers: namesOf(({ username }) => gone.has(username)),
+      unlicensed: listUsernames(
+        (user) => listed.has(user.username) && !user.licensed && needsSeat(user),
+      ),
+      absent: listUsernames(({ username }) => !listed.has(username) && !gone.has(username)),
+      leavers: listUsernames(({ username }) => gone.has(username)),
     };
   });
 }

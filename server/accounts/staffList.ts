@@ -2,7 +2,7 @@ import { canonicalName } from '../../src/common/api/protocol';
 import type { DocKind } from '../../src/common/model/docTypes';
 import { isReportLine } from '../config/reportLines';
 import {
-  cellOf,
+  readCell,
   readTable,
   requireFit,
   requireUnshortened,
@@ -44,7 +44,7 @@ const SHAPE: TableShape<StaffColumns> = {
     `found no heading "Username"; the file begins "${firstLine}". Give that heading to the column of usernames`,
 };
 
-function kindsOf(row: Row, cell: string): DocKind[] | undefined {
+function readKinds(row: Row, cell: string): DocKind[] | undefined {
   try {
     return cell ? parseKinds([cell]) : undefined;
   } catch (error) {
@@ -59,8 +59,8 @@ function belongsToReport({ cells }: Row, columns: StaffColumns): boolean {
   return HEAD_COUNT.test(first) || isReportLine(first, rest.join(''));
 }
 
-function memberOf(row: Row, columns: StaffColumns): StaffMember {
-  const cell = (column: number | undefined): string => cellOf(row, column);
+function readMember(row: Row, columns: StaffColumns): StaffMember {
+  const cell = (column: number | undefined): string => readCell(row, column);
   const username = canonicalName(cell(columns.username));
   if (!username) throw rowMistake(row, 'has no username. Fill it in or delete the row');
   requireUnshortened(row, username);
@@ -73,7 +73,7 @@ function memberOf(row: Row, columns: StaffColumns): StaffMember {
     line: row.line,
     username,
     displayName: displayName || undefined,
-    kinds: kindsOf(row, cell(columns.kinds)),
+    kinds: readKinds(row, cell(columns.kinds)),
     office: readYesOrNo(row, cell(columns.office), 'office access'),
   };
 }
@@ -94,10 +94,10 @@ export function parseStaffList(text: string, now = Date.now()): StaffList {
     try {
       requireFit(row, columns);
       if (isMarkedGone(row, columns, now)) {
-        gone.add(canonicalName(cellOf(row, columns.username)));
+        gone.add(canonicalName(readCell(row, columns.username)));
         return;
       }
-      const member = memberOf(row, columns);
+      const member = readMember(row, columns);
       const earlier = members.get(member.username);
       if (!earlier) members.set(member.username, member);
       else if (!isSameRow(earlier, member)) {

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { fold } from '../../src/common/utils/fold';
-import { cellOf, rowMistake, type Row } from '../config/table';
+import { readCell, rowMistake, type Row } from '../config/table';
 import type { StaffColumns } from './staffColumns';
 
 const YES = /^(y|yes|true|1|x|si|verdadero|wahr|vrai|✓|✔)$/;
@@ -57,13 +57,13 @@ function isPast(row: Row, cell: string, now: number): boolean {
 export function isMarkedGone(row: Row, columns: StaffColumns, now: number): boolean {
   const { status, disabled, accountControl, leavingDate } = columns.presence;
   const readFlag = (at: number): boolean | undefined =>
-    readYesOrNo(row, cellOf(row, at), `"${columns.headings.cells[at]}"`);
+    readYesOrNo(row, readCell(row, at), `"${columns.headings.cells[at]}"`);
   const verdicts = [
-    ...status.map((at) => statusSaysGone(row, cellOf(row, at))),
+    ...status.map((at) => statusSaysGone(row, readCell(row, at))),
     ...disabled.map(readFlag),
-    ...accountControl.map((at) => (Number(cellOf(row, at)) & ACCOUNT_DISABLED) > 0),
+    ...accountControl.map((at) => (Number(readCell(row, at)) & ACCOUNT_DISABLED) > 0),
   ].filter((verdict) => verdict !== undefined);
   if (verdicts.length > 0) return verdicts.includes(true);
-  const dates = leavingDate.map((at) => cellOf(row, at));
+  const dates = leavingDate.map((at) => readCell(row, at));
   return dates.some((cell) => !NO_DATE.test(fold(cell)) && isPast(row, cell, now));
 }

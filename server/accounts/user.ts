@@ -22,7 +22,7 @@ export type UserRow = Omit<User, 'licensed' | 'kinds' | 'office'> & {
   office: number;
 };
 
-export function userOf(row: UserRow): User {
+export function toUser(row: UserRow): User {
   const { id, username, displayName, passwordHash, lastContactAt, unsent } = row;
   const kinds = JSON.parse(row.kinds) as DocKind[];
   const access = { licensed: row.licensed === 1, office: row.office === 1, kinds };

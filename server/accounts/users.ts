@@ -6,7 +6,7 @@ import { AdminError } from '../errors';
 import { oneLine } from '../log';
 import type { Database } from '../store/database';
 import { hashPassword, describePasswordProblem, NO_PASSWORD, PASSWORD_COST } from './passwords';
-import { needsSeat, userOf, type User, type UserRow } from './user';
+import { needsSeat, toUser, type User, type UserRow } from './user';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@+'-]{0,99}$/u;
 
@@ -25,7 +25,7 @@ export interface NewUser extends UserDetails {
 
 type RemovedUser = Pick<User, 'id' | 'displayName'>;
 
-function displayNameOf(name: string, typed = ''): string {
+function chooseDisplayName(name: string, typed = ''): string {
   return oneLine(typed).trim() || name.trim();
 }
 
@@ -40,7 +40,7 @@ export class Users {
       'SELECT * FROM users WHERE username = ? AND passwordHash IS NOT NULL',
       canonicalName(name),
     );
-    return row && userOf(row);
+    return row && toUser(row);
   }
 
   /** Also finds the one user whose name differs only in accents or a keyboard's punctuation. */
@@ -79,7 +79,7 @@ export class Users {
   list(): User[] {
     return this.db
       .all<UserRow>('SELECT * FROM users WHERE passwordHash IS NOT NULL ORDER BY username')
-      .map(userOf);
+      .map(toUser);
   }
 
   checkNewName(name: string): void {
@@ -118,7 +118,7 @@ export class Users {
          displayName = ?3, passwordHash = ?4, licensed = ?5, kinds = ?6, office = ?7`,
       id,
       canonicalName(name),
-      displayNameOf(name, user.displayName ?? returning?.displayName),
+      chooseDisplayName(name, user.displayName ?? returning?.displayName),
       passwordHash,
       Number(needsSeat({ kinds, office }) && this.countSeatsTaken() < seats),
       JSON.stringify(kinds),
@@ -152,7 +152,7 @@ export class Users {
 
   setDisplayName(name: string, displayName: string): void {
     const { id } = this.named(name);
-    const shown = displayNameOf(name, displayName);
+    const shown = chooseDisplayName(name, displayName);
     this.db.run('UPDATE users SET displayName = ? WHERE id = ?', shown, id);
   }
 
@@ -188,7 +188,7 @@ export class Users {
   }
 
   private findRemovedNamesake(name: string, typedDisplayName?: string): RemovedUser | undefined {
-    const displayName = displayNameOf(name, typedDisplayName);
+    const displayName = chooseDisplayName(name, typedDisplayName);
     return this.listRemovedNamed(name).find((user) =>
       sameDisplayName(user.displayName, displayName),
     );

@@ -1,10 +1,10 @@
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { findNetCents } from '../../src/common/model/documentFacts';
 import type { Delivery } from '../delivery/deliveries';
-import { documentDay, fieldsOf } from '../office/catalog/facts';
-import { keyFieldsOf } from '../office/documentView';
+import { documentDay, findFields } from '../office/catalog/facts';
+import { describeKeyFields } from '../office/documentView';
 import { cleanRecord } from '../store/record';
-import { momentOf } from '../utils/time';
+import { formatMoment } from '../utils/time';
 import { createTableLayout } from './output';
 
 function describeDelivery({ state, problem }: Delivery): string {
@@ -12,19 +12,19 @@ function describeDelivery({ state, problem }: Delivery): string {
   return problem ? `delayed: ${problem}` : 'waiting';
 }
 
-function detailsOf({ record }: Delivery, docTypes: DocTypeDef[]): string {
-  const fields = fieldsOf(record, docTypes);
+function describeDetails({ record }: Delivery, docTypes: DocTypeDef[]): string {
+  const fields = findFields(record, docTypes);
   const cents = findNetCents(record, fields);
   const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
-  return [...keyFieldsOf(record), ...amount, documentDay(record, fields)].join(', ');
+  return [...describeKeyFields(record), ...amount, documentDay(record, fields)].join(', ');
 }
 
-function rowOf(entry: Delivery, docTypes: DocTypeDef[]): string[] {
+function toTableRow(entry: Delivery, docTypes: DocTypeDef[]): string[] {
   const { serverDocId, receivedAt, username, serverTypeId, pageCount, routeQueueId } = entry.record;
-  const received = momentOf(receivedAt);
+  const received = formatMoment(receivedAt);
   const pages = String(pageCount);
   const facts = [serverDocId, received, username, serverTypeId, pages, routeQueueId];
-  return [...facts, describeDelivery(entry), detailsOf(entry, docTypes)];
+  return [...facts, describeDelivery(entry), describeDetails(entry, docTypes)];
 }
 
 export function* formatTable(
@@ -34,14 +34,14 @@ export function* formatTable(
   const layOut = createTableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
   for (const entries of batches) {
-    yield layOut([...headings, ...entries.map((entry) => rowOf(entry, docTypes))]);
+    yield layOut([...headings, ...entries.map((entry) => toTableRow(entry, docTypes))]);
     headings = [];
   }
   if (headings.length > 0) yield layOut(headings);
 }
 
 /** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function jsonOf(entry: Delivery): string {
+function toJson(entry: Delivery): string {
   const document = { ...cleanRecord(entry.record), delivery: describeDelivery(entry) };
   return JSON.stringify(document, null, 2)
     .replace(
@@ -56,7 +56,7 @@ export function* formatJson(batches: Iterable<Delivery[]>): Iterable<string> {
   let held: string | undefined;
   for (const entries of batches) {
     if (held) yield `${held},`;
-    held = entries.map(jsonOf).join(',\n');
+    held = entries.map(toJson).join(',\n');
   }
   yield held ? `${held}\n]` : ']';
 }

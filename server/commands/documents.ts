@@ -3,15 +3,15 @@ import { InvalidArgumentError, type Command } from 'commander';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
 import type { DocTypeDef } from '../../src/common/model/docTypes';
-import { isDay, noonOf } from '../../src/common/utils/days';
-import { settingsOf } from '../config/settings';
+import { isDay, toLocalNoon } from '../../src/common/utils/days';
+import { buildSettings } from '../config/settings';
 import { Catalog } from '../office/catalog/catalog';
 import type { Filters } from '../office/catalog/search';
 import { searchWithoutWriting } from '../office/catalog/searchWithoutWriting';
-import { csvOf } from '../office/export/csv';
+import { streamCsv } from '../office/export/csv';
 import { listSequences, readDeliveries, type DocumentFilter } from '../delivery/deliveries';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
-import { AdminError, codeOf } from '../errors';
+import { AdminError, getErrorCode } from '../errors';
 import { formatJson, formatTable } from './documentListing';
 import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printAndWait, printError } from './output';
@@ -30,12 +30,12 @@ function checkedDay(day: string): string {
   return day;
 }
 
-function startOf(day: string): number {
-  return startOfDay(noonOf(checkedDay(day))).getTime();
+function toDayStart(day: string): number {
+  return startOfDay(toLocalNoon(checkedDay(day))).getTime();
 }
 
 async function loadDocTypes({ loadConfig }: OpenFolder): Promise<DocTypeDef[]> {
-  return settingsOf(await loadConfig()).docTypes;
+  return buildSettings(await loadConfig()).docTypes;
 }
 
 /** Oldest first. Words are looked for by the office's search, which leaves out corrected documents. */
@@ -70,10 +70,10 @@ async function printCsv(folder: OpenFolder, { from, to }: Filters): Promise<void
   if (from && to && from > to) throw new AdminError('--from is later than --to.');
   const sequences = await searchWithoutWriting(db.file, docTypes, { from, to });
   const batches = new Catalog(db, () => docTypes).readInBatches(sequences, EXPORTED_AT_ONCE);
-  await pipeline(csvOf(batches, docTypes), process.stdout, { end: false }).catch(
+  await pipeline(streamCsv(batches, docTypes), process.stdout, { end: false }).catch(
     (error: unknown) => {
       // The reader of a pipe may leave early, as `head` does.
-      if (codeOf(error) !== 'EPIPE') throw error;
+      if (getErrorCode(error) !== 'EPIPE') throw error;
     },
   );
 }
@@ -97,7 +97,7 @@ export function addDocumentCommands(program: Command): void {
   const documents = program
     .command('documents')
     .description('find, export and redeliver what has arrived');
-  const since = ['--since <day>', 'those received on this day or later', startOf] as const;
+  const since = ['--since <day>', 'those received on this day or later', toDayStart] as const;
 
   addDataCommand(documents, 'list', 'show documents and their delivery, newest last')
     .option(...since)

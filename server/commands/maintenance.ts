@@ -56,8 +56,8 @@ async function backup({ db, data }: OpenFolder, folder: string): Promise<void> {
 
 async function recoverFolder(options: DataOption): Promise<void> {
   const found = await recover(requireDataFolder(options.data));
-  if (found.oldDatabaseIn)
-    print(`The database that could not be used is kept in ${found.oldDatabaseIn}.`);
+  if (found.oldDatabaseFolder)
+    print(`The database that could not be used is kept in ${found.oldDatabaseFolder}.`);
   if (found.newDatabase) {
     print('Made a new database. Phones will see a new server, and ask before they send to it.');
   }

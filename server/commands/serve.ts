@@ -33,7 +33,7 @@ function generatePassword(): string {
   return [group(), group(), group()].join('-');
 }
 
-function addressOf({ host, port }: RunningServer): string {
+function formatAddress({ host, port }: RunningServer): string {
   if ([LOOPBACK, '0.0.0.0', '::'].includes(host)) return `https://localhost:${port}`;
   return `https://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }
@@ -58,8 +58,8 @@ async function runUntilSignalled(options: ServerOptions): Promise<RunningServer>
 async function serve({ data, host, port }: ServeOptions, webRoot?: string): Promise<void> {
   const server = await runUntilSignalled({ data: requireDataFolder(data), host, port, webRoot });
   const reach = server.host === LOOPBACK ? 'this machine only' : `listening on ${server.host}`;
-  print(`Serving at ${addressOf(server)} (${reach})`);
-  print(`The office pages are at ${addressOf(server)}/office/`);
+  print(`Serving at ${formatAddress(server)} (${reach})`);
+  print(`The office pages are at ${formatAddress(server)}/office/`);
   if (!webRoot) print('The browser build is missing, so only the phone app can connect.');
   if (server.core.users.list().length === 0) print('Nobody can sign in yet: run "user add NAME".');
 }
@@ -81,8 +81,8 @@ async function demo(options: ServeOptions, webRoot?: string): Promise<void> {
     '',
     'Field Document Capture is running. Press Ctrl+C to stop it.',
     '',
-    `  Address:    ${addressOf(server)}`,
-    `  Office:     ${addressOf(server)}/office/`,
+    `  Address:    ${formatAddress(server)}`,
+    `  Office:     ${formatAddress(server)}/office/`,
     `  Username:   ${DEMO_USER}`,
     `  Password:   ${password}`,
     `  Documents:  ${data.queues}`,

@@ -5,7 +5,7 @@ import { describeKinds, KINDS_HELP, parseKinds } from '../accounts/kinds';
 import { hasPassword, needsSeat, type User } from '../accounts/user';
 import type { NewUser, Users } from '../accounts/users';
 import { AdminError } from '../errors';
-import { momentOf } from '../utils/time';
+import { formatMoment } from '../utils/time';
 import { addDataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printTable } from './output';
 import { addImportCommand } from './userImport';
@@ -62,7 +62,7 @@ async function askWhichPerson(
 }
 
 function describeContact(user: User): string {
-  if (user.lastContactAt !== null) return momentOf(user.lastContactAt);
+  if (user.lastContactAt !== null) return formatMoment(user.lastContactAt);
   return hasPassword(user) ? '-' : 'no password yet';
 }
 

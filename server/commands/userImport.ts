@@ -4,7 +4,7 @@ import { importStaff } from '../accounts/staffImport';
 import { parseStaffList, type StaffList } from '../accounts/staffList';
 import { readListFile } from '../config/listFile';
 import { decodeText } from '../config/text';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import { addDataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printNames } from './output';
 
@@ -12,7 +12,7 @@ async function readStaffList(file: string, encoding?: string): Promise<StaffList
   try {
     return parseStaffList(decodeText(await readListFile(file), encoding));
   } catch (error) {
-    throw new AdminError(`${file}: ${messageOf(error)}. Nothing was changed.`);
+    throw new AdminError(`${file}: ${getErrorMessage(error)}. Nothing was changed.`);
   }
 }
 

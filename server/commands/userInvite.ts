@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import { Option, type Command } from 'commander';
-import { browserLinkOf } from '../../src/common/api/protocol';
+import { buildBrowserLink } from '../../src/common/api/protocol';
 import { Invitations, newInvitationCode } from '../accounts/invitations';
 import type { Sheet } from '../accounts/slipSheet';
 import { hasPassword, needsSeat, type User } from '../accounts/user';
 import type { Users } from '../accounts/users';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import { DAY_MS } from '../utils/time';
 import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printNames, printTable } from './output';
@@ -17,14 +17,14 @@ interface InviteOptions {
   sheet?: string;
 }
 
-function inviteesOf(users: Users, names: string[], all = false): User[] {
+function selectInvitees(users: Users, names: string[], all = false): User[] {
   if (all === names.length > 0) throw new AdminError('Give either usernames or --all.');
   if (all) return users.list().filter((user) => !hasPassword(user));
   const named = names.map((name) => users.named(name));
   return [...new Map(named.map((user) => [user.id, user])).values()];
 }
 
-function baseUrlOf(typed: string): string {
+function parseBaseUrl(typed: string): string {
   const address = typed.includes('//') ? typed : `https://${typed.trim()}`;
   const url = URL.canParse(address) ? new URL(address) : undefined;
   if (url?.protocol === 'https:')
@@ -41,7 +41,7 @@ async function writeSheet(file: string, sheet: Sheet): Promise<void> {
   const { renderSlipSheet } = await import('../accounts/slipSheet');
   await writeFile(file, await renderSlipSheet(sheet), { mode: 0o600 }).catch((error: unknown) => {
     throw new AdminError(
-      `The sheet could not be written (${messageOf(error)}). Nobody was invited.`,
+      `The sheet could not be written (${getErrorMessage(error)}). Nobody was invited.`,
     );
   });
 }
@@ -51,13 +51,13 @@ async function invite(
   names: string[],
   options: InviteOptions,
 ): Promise<void> {
-  const baseUrl = baseUrlOf(options.address);
-  const invitees = inviteesOf(users, names, options.all);
+  const baseUrl = parseBaseUrl(options.address);
+  const invitees = selectInvitees(users, names, options.all);
   if (invitees.length === 0) return print('Everyone has a password already.');
   const expiresAt = Date.now() + options.days * DAY_MS;
   const slips = invitees.map((user) => {
     const code = newInvitationCode();
-    return { ...user, code, link: browserLinkOf({ baseUrl, username: user.username, code }) };
+    return { ...user, code, link: buildBrowserLink({ baseUrl, username: user.username, code }) };
   });
   if (options.sheet) {
     const { serverName } = await loadConfig();

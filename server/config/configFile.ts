@@ -10,7 +10,7 @@ import {
   type Document,
 } from 'yaml';
 import type * as z from 'zod';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import { configSchema, type Config } from './schema';
 import { decodeText } from './text';
 
@@ -23,7 +23,7 @@ export interface ConfigFile {
 const NAMING_KEYS = ['id', 'queue', 'list', 'serverName'];
 
 /** The place of a key, or of the nearest key above it that is there. */
-function offsetOf(document: Document, path: PropertyKey[]): number {
+function findOffset(document: Document, path: PropertyKey[]): number {
   let node: unknown = document.contents;
   let offset = 0;
   for (const step of path) {
@@ -82,7 +82,7 @@ export function parseConfig(text: string, file: string): ConfigFile {
   const document = parseDocument(text, { lineCounter, prettyErrors: false, stringKeys: true });
   const place = (offset: number): string => `${file}, line ${lineCounter.linePos(offset).line}`;
   const mistake: ConfigFile['mistake'] = (path, message) =>
-    [place(offsetOf(document, path)), path.join('.'), message].filter(Boolean).join(': ');
+    [place(findOffset(document, path)), path.join('.'), message].filter(Boolean).join(': ');
 
   const syntaxError = document.errors[0] ?? findDanglingAlias(document);
   if (syntaxError) {
@@ -104,7 +104,7 @@ export function parseConfig(text: string, file: string): ConfigFile {
 
 export async function readConfig(file: string): Promise<ConfigFile> {
   const bytes = await readFile(file).catch((error: unknown) => {
-    throw new AdminError(`Cannot read the configuration: ${messageOf(error)}`);
+    throw new AdminError(`Cannot read the configuration: ${getErrorMessage(error)}`);
   });
   return parseConfig(decodeText(bytes), file);
 }

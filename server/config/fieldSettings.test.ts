@@ -1,10 +1,10 @@
 import { parseConfig } from './configFile';
-import { settingsOf } from './settings';
+import { buildSettings } from './settings';
 import { DEFAULT_CONFIG } from './template';
 
 function fieldWith(settings, lists) {
   const text = DEFAULT_CONFIG.replace('type: text, maxLength: 1000', settings);
-  return settingsOf(parseConfig(text, 'config.yaml').config, lists).docTypes[0].fields[1];
+  return buildSettings(parseConfig(text, 'config.yaml').config, lists).docTypes[0].fields[1];
 }
 
 test('choices are kept as typed, and labels are passed on', () => {

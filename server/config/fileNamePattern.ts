@@ -1,4 +1,4 @@
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import type { DocumentRecord } from '../store/record';
 
 export const PLACEHOLDER = /\{([^{}]*)\}/g;
@@ -13,8 +13,8 @@ const FACTS: Record<string, (record: DocumentRecord) => string> = {
   type: ({ serverTypeId }) => serverTypeId,
   username: ({ username }) => username,
   displayName: ({ displayName }) => displayName,
-  received: ({ receivedAt }) => dayOf(Date.parse(receivedAt)),
-  receivedMonth: ({ receivedAt }) => dayOf(Date.parse(receivedAt)).slice(0, 7),
+  received: ({ receivedAt }) => toDay(Date.parse(receivedAt)),
+  receivedMonth: ({ receivedAt }) => toDay(Date.parse(receivedAt)).slice(0, 7),
   refund: ({ refund }) => (refund ? 'refund' : ''),
 };
 

@@ -30,7 +30,7 @@ function foldHeading(text: string): string {
     .replace(/[^\p{L}\p{N}#]/gu, '');
 }
 
-function firstOf(cells: string[], patterns: RegExp[], skip = -1): number | undefined {
+function findFirstMatch(cells: string[], patterns: RegExp[], skip = -1): number | undefined {
   return patterns
     .map((pattern) => cells.findIndex((cell, at) => at !== skip && pattern.test(foldHeading(cell))))
     .find((at) => at >= 0);
@@ -46,7 +46,7 @@ function findNamedColumn(cells: string[], column: string | number): number | und
 function findValueColumn(cells: string[]): number | undefined {
   const first = cells.findIndex(Boolean);
   const startsWithName = NAME_HEADING.test(foldHeading(cells[first] ?? ''));
-  return firstOf(cells, VALUE_HEADINGS) ?? (startsWithName ? first : undefined);
+  return findFirstMatch(cells, VALUE_HEADINGS) ?? (startsWithName ? first : undefined);
 }
 
 function readHeadings(row: Row, source: ListSource): Columns | undefined {
@@ -55,7 +55,11 @@ function readHeadings(row: Row, source: ListSource): Columns | undefined {
     source.value === undefined ? findValueColumn(cells) : findNamedColumn(cells, source.value);
   if (value === undefined) return undefined;
   if (source.label === undefined) {
-    return { headings: row, value, label: firstOf(cells, [NAME_HEADING, SUBJECT_HEADING], value) };
+    return {
+      headings: row,
+      value,
+      label: findFirstMatch(cells, [NAME_HEADING, SUBJECT_HEADING], value),
+    };
   }
   const label = findNamedColumn(cells, source.label);
   return label === undefined ? undefined : { headings: row, value, label };

@@ -3,7 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { Mutex } from 'async-mutex';
 import type { ListEntry } from '../../src/common/model/docTypes';
 import { digest } from '../utils/digest';
-import { workerIn } from '../utils/workerIn';
+import { startWorkerScript } from '../utils/workerScripts';
 import { AdminError } from '../errors';
 import { parsePickList } from './pickList';
 import type { ListSource } from './schema';
@@ -33,7 +33,7 @@ export async function readListFile(file: string): Promise<Buffer> {
   return readFile(file);
 }
 
-export function pickListOf({ bytes, source }: ListContents): PickList {
+export function buildPickList({ bytes, source }: ListContents): PickList {
   const entries = parsePickList(decodeText(bytes, source.encoding), source);
   return { entries, version: digest(entries) };
 }
@@ -41,11 +41,11 @@ export function pickListOf({ bytes, source }: ListContents): PickList {
 /** Large lists take turns, so that memory has to hold only one of them. */
 const workerMutex = new Mutex();
 
-/** As `pickListOf`, without holding up requests. */
+/** As `buildPickList`, without holding up requests. */
 export async function parseListInBackground(contents: ListContents): Promise<PickList> {
-  if (contents.bytes.length < WORKER_FROM_BYTES) return pickListOf(contents);
+  if (contents.bytes.length < WORKER_FROM_BYTES) return buildPickList(contents);
   return workerMutex.runExclusive(async () => {
-    const worker = workerIn(__dirname, 'listWorker', { workerData: contents });
+    const worker = startWorkerScript(__dirname, 'listWorker', { workerData: contents });
     const [list] = await once(worker, 'message');
     return list as PickList;
   });

@@ -1,4 +1,4 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { pickListOf, type ListContents } from './listFile';
+import { buildPickList, type ListContents } from './listFile';
 
-parentPort?.postMessage(pickListOf(workerData as ListContents));
+parentPort?.postMessage(buildPickList(workerData as ListContents));

@@ -3,10 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { coalesce } from '../utils/coalesce';
 import { withTimeout } from '../utils/withTimeout';
 import type { DataFolder } from '../store/dataFolder';
-import { messageOf } from '../errors';
+import { getErrorMessage } from '../errors';
 import type { ConfigFile } from './configFile';
 import { parseListInBackground, readListFile, type PickList } from './listFile';
-import { stampOf } from './reloading';
+import { readStamp } from './reloading';
 import type { ListSource } from './schema';
 
 /** How long a file may take to answer before everything else goes on without it. */
@@ -45,7 +45,7 @@ class ListWatch {
       .then(async (bytes) => {
         if (bytes) this.onList(await parseListInBackground({ bytes, source: this.source }));
       })
-      .catch((error: unknown) => this.onProblem(messageOf(error)));
+      .catch((error: unknown) => this.onProblem(getErrorMessage(error)));
     if (await settlesInTime(reading)) return done;
 
     this.overdue = true;
@@ -55,7 +55,7 @@ class ListWatch {
   });
 
   private async readIfChanged(): Promise<Buffer | undefined> {
-    const stamp = await stampOf(this.file);
+    const stamp = await readStamp(this.file);
     if (stamp === this.stamp) return undefined;
     this.stamp = undefined;
     const bytes = await readListFile(this.file);
@@ -76,7 +76,7 @@ export class LiveLists {
 
   get current(): Map<string, ListState> {
     const names = Object.keys(this.configFile().config.lists);
-    return new Map(names.map((name) => [name, this.stateOf(name)]));
+    return new Map(names.map((name) => [name, this.getState(name)]));
   }
 
   async refresh(): Promise<void> {
@@ -84,14 +84,14 @@ export class LiveLists {
     for (const name of this.lists.keys()) {
       if (!Object.hasOwn(sources, name)) this.lists.delete(name);
     }
-    await Promise.all(Object.entries(sources).map((list) => this.watchOf(...list).refresh()));
+    await Promise.all(Object.entries(sources).map((list) => this.getWatch(...list).refresh()));
   }
 
-  private stateOf(name: string): ListState {
+  private getState(name: string): ListState {
     return this.lists.get(name)?.state ?? { entries: [], version: '' };
   }
 
-  private watchOf(name: string, source: ListSource): ListWatch {
+  private getWatch(name: string, source: ListSource): ListWatch {
     const known = this.lists.get(name)?.watch;
     if (known && isDeepStrictEqual(known.source, source)) return known;
     const update = (state: ListState): void => {
@@ -107,7 +107,7 @@ export class LiveLists {
         problem: this.configFile().mistake(['lists', name], `${source.file}: ${why}`),
       }),
     );
-    const list: { watch: ListWatch; state: ListState } = { watch, state: this.stateOf(name) };
+    const list: { watch: ListWatch; state: ListState } = { watch, state: this.getState(name) };
     this.lists.set(name, list);
     return watch;
   }

@@ -3,7 +3,7 @@ import type { Log } from '../log';
 import { readConfig, type ConfigFile } from './configFile';
 import { LiveLists, type ListState } from './liveLists';
 import { watchFiles, type Reloading } from './reloading';
-import { settingsOf, type Settings } from './settings';
+import { buildSettings, type Settings } from './settings';
 
 function logList(log: Log, name: string, { entries, problem }: ListState): void {
   if (!problem) return log('info', `The list ${name} is in use.`, { entries: entries.length });
@@ -43,7 +43,7 @@ export async function watchSettings(data: DataFolder, log: Log): Promise<Reloadi
 
   return {
     get current() {
-      return (settings ??= settingsOf(file.current.config, lists.current));
+      return (settings ??= buildSettings(file.current.config, lists.current));
     },
     refresh: () => file.refresh().then(() => lists.refresh()),
   };

@@ -3,7 +3,7 @@ import { findColumns, type Columns } from './listColumns';
 import { isReportLine } from './reportLines';
 import type { ListSource } from './schema';
 import {
-  cellOf,
+  readCell,
   readTable,
   requireFit,
   requireUnshortened,
@@ -15,7 +15,7 @@ import {
 const MAX_ENTRIES = 100_000;
 const MAX_TEXT_LENGTH = 200;
 
-function shapeOf(source: ListSource): TableShape<Columns> {
+function buildTableShape(source: ListSource): TableShape<Columns> {
   const wanted = [source.value, source.label].filter(Boolean).map((name) => `"${name}"`);
   return {
     mostRows: MAX_ENTRIES,
@@ -27,9 +27,9 @@ function shapeOf(source: ListSource): TableShape<Columns> {
 }
 
 /** Undefined for a row that belongs to the report and not to the list. */
-function entryOf(row: Row, columns: Columns): ListEntry | undefined {
-  const value = cellOf(row, columns.value);
-  const label = cellOf(row, columns.label);
+function readListEntry(row: Row, columns: Columns): ListEntry | undefined {
+  const value = readCell(row, columns.value);
+  const label = readCell(row, columns.label);
   if (value === columns.headings?.cells[columns.value]) return undefined;
   if (value ? isReportLine(value, label) : isReportLine(label, '')) return undefined;
   const fail = (problem: string): never => {
@@ -52,8 +52,8 @@ export function parsePickList(text: string, source: ListSource): ListEntry[] {
   let onlyCodes = true;
   let labelled = false;
 
-  readTable(text, shapeOf(source), (row, columns) => {
-    const entry = entryOf(row, columns);
+  readTable(text, buildTableShape(source), (row, columns) => {
+    const entry = readListEntry(row, columns);
     if (!entry || entries.has(entry.value)) return;
     entries.set(entry.value, entry);
     const isWords = entry.value.includes(' ');

@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { coalesce } from '../utils/coalesce';
-import { messageOf } from '../errors';
+import { getErrorMessage } from '../errors';
 
 /** A value that is read from files, and again when they change. */
 export interface Reloading<Value> {
@@ -17,7 +17,7 @@ interface Source<Value> {
 }
 
 /** Polled rather than watched, since file watchers miss changes on network shares. */
-export function stampOf(file: string): Promise<string> {
+export function readStamp(file: string): Promise<string> {
   return stat(file).then(
     ({ ino, size, mtimeMs, ctimeMs }) => [ino, size, mtimeMs, ctimeMs].join(),
     () => 'missing',
@@ -29,7 +29,7 @@ export async function watchFiles<Value>(source: Source<Value>): Promise<Reloadin
   const stamps = new Map<string, string>();
   const load = (): Promise<Value> => {
     stamps.clear();
-    return source.load(async (file) => void stamps.set(file, await stampOf(file)));
+    return source.load(async (file) => void stamps.set(file, await readStamp(file)));
   };
   let current = await load();
 
@@ -38,14 +38,14 @@ export async function watchFiles<Value>(source: Source<Value>): Promise<Reloadin
       return current;
     },
     refresh: coalesce(async () => {
-      const changes = [...stamps].map(async ([file, stamp]) => stamp !== (await stampOf(file)));
+      const changes = [...stamps].map(async ([file, stamp]) => stamp !== (await readStamp(file)));
       if (!(await Promise.all(changes)).includes(true)) return;
       try {
         const previous = current;
         current = await load();
         source.onChange(current, previous);
       } catch (error) {
-        source.onMistake(messageOf(error));
+        source.onMistake(getErrorMessage(error));
       }
     }),
   };

@@ -18,7 +18,7 @@ export interface SettingsSource {
   readonly current: Settings;
 }
 
-export function settingsOf(config: Config, lists = new Map<string, PickList>()): Settings {
+export function buildSettings(config: Config, lists = new Map<string, PickList>()): Settings {
   const docTypes = DOC_KINDS.flatMap((kind): DocTypeDef[] => {
     const type = config.documentTypes[kind];
     if (!type) return [];

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { AdminError, codeOf } from '../errors';
+import { AdminError, getErrorCode } from '../errors';
 
 export interface Row {
   line: number;
@@ -63,7 +63,7 @@ function forEachRow(
       to: most,
     });
   } catch (error) {
-    if (codeOf(error) !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    if (getErrorCode(error) !== 'CSV_QUOTE_NOT_CLOSED') throw error;
     throw rowMistake({ line }, 'opens a quote that is never closed. Close it or delete it');
   }
 }
@@ -102,7 +102,7 @@ function joinsRows(raw: string[], delimiter: string, width: number): boolean {
 }
 
 /** The text of a cell that is going to be used. Damage in the other columns does no harm. */
-export function cellOf(row: Row, column: number | undefined): string {
+export function readCell(row: Row, column: number | undefined): string {
   const cell = column === undefined ? '' : (row.cells[column] ?? '');
   if (!GARBLED.test(cell)) return cell;
   throw rowMistake(

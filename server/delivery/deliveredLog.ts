@@ -21,13 +21,15 @@ export class DeliveredLog {
   async add(record: DocumentRecord, suffix = ''): Promise<void> {
     // The line break comes first, so that a line that was cut short does not spoil the next.
     await inFolder(this.data.delivered, () =>
-      appendFile(this.fileOf(record), `\n${record.serverDocId}${suffix}`, { mode: PRIVATE_FILE }),
+      appendFile(this.locateFile(record), `\n${record.serverDocId}${suffix}`, {
+        mode: PRIVATE_FILE,
+      }),
     );
   }
 
   /** For use while nothing is added. It is quick when asked in order of receipt. */
   has(record: DocumentRecord, suffix = ''): boolean {
-    const file = this.fileOf(record);
+    const file = this.locateFile(record);
     if (this.lastRead?.file !== file) {
       const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
       this.lastRead = { file, lines: new Set(text.split('\n')) };
@@ -35,7 +37,7 @@ export class DeliveredLog {
     return this.lastRead.lines.has(record.serverDocId + suffix);
   }
 
-  private fileOf({ receivedAt }: DocumentRecord): string {
+  private locateFile({ receivedAt }: DocumentRecord): string {
     return path.join(this.data.delivered, `${receivedAt.slice(0, 10)}.txt`);
   }
 }

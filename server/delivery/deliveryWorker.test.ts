@@ -15,7 +15,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { Database } from '../store/database';
-import { invoice, jpegsIn, testJpeg } from '../testing';
+import { invoice, extractJpegs, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { readDeliveryBatches } from './deliveries';
 import { PendingDeliveries } from './pendingDeliveries';
@@ -131,7 +131,7 @@ test('a page that is cut short is never delivered, is tried less and less often,
   await t.phone.upload(jpeg, pageId);
   while ((await problems()).length > 0) await sleep(20);
   await t.server.delivered();
-  expect(jpegsIn(await readFile(path.join(share(), `${id}.pdf`)))[0].equals(jpeg)).toBe(true);
+  expect(extractJpegs(await readFile(path.join(share(), `${id}.pdf`)))[0].equals(jpeg)).toBe(true);
 });
 
 test('a stop does not wait for a folder that hangs, and the document goes after it', async () => {

@@ -1,20 +1,20 @@
-import { docTypeOf } from '../../src/common/model/docTypes';
+import { findDocType } from '../../src/common/model/docTypes';
 import type { BackgroundTasks } from '../backgroundTasks';
 import { coalesce } from '../utils/coalesce';
 import type { ServerContext } from '../context';
 import type { DataFolder } from '../store/dataFolder';
-import { AdminError, codeOf, messageOf, stackOf } from '../errors';
+import { AdminError, getErrorCode, getErrorMessage, getErrorStack } from '../errors';
 import { DamagedPage } from '../intake/pageChecks';
 import type { JournalWriter } from '../store/journalWriter';
 import { isDiskFull } from '../store/durable';
 import { DeliveredLog } from './deliveredLog';
 import type { Delivery } from './deliveries';
 import { makeDocumentPdf } from './documentPdf';
-import { deliveryNameOf } from './fileNames';
-import { CallAbandoned, FolderCalls, silenceOf } from './folderCalls';
+import { buildDeliveryName } from './fileNames';
+import { CallAbandoned, FolderCalls, describeSilence } from './folderCalls';
 import { indexOf } from './indexFile';
 import { PendingDeliveries } from './pendingDeliveries';
-import { listQueues, openQueue, queueOf, type Queue } from './queues';
+import { listQueues, openQueue, findQueue, type Queue } from './queues';
 import { findStaging, moveStaged, removeStaging, stage } from './staging';
 
 const FIRST_WAIT_MS = 2000;
@@ -57,7 +57,7 @@ export class DeliveryWorker {
         try {
           await this.callFolder(queue, () => openQueue(queue), warn);
         } catch (error) {
-          if (!(error instanceof CallAbandoned)) warn(messageOf(error));
+          if (!(error instanceof CallAbandoned)) warn(getErrorMessage(error));
         }
       },
     );
@@ -106,7 +106,7 @@ export class DeliveryWorker {
   }
 
   private queue(queueId: string): Queue | undefined {
-    return queueOf(this.data, this.context.settings.current.config, queueId);
+    return findQueue(this.data, this.context.settings.current.config, queueId);
   }
 
   private async makeRound(queueId: string): Promise<void> {
@@ -125,7 +125,7 @@ export class DeliveryWorker {
   /** A queue that has left the settings hands each document to the queue that its type has now. */
   private async reroute(entry: Delivery, from: string): Promise<void> {
     const { kind, serverDocId } = entry.record;
-    const to = docTypeOf(this.context.settings.current, kind)?.routeQueueId;
+    const to = findDocType(this.context.settings.current, kind)?.routeQueueId;
     if (!to) {
       await this.pendingDeliveries.noteQueueProblem(from, null);
       return this.delay(entry, `config.yaml has neither its queue "${from}" nor its type ${kind}`);
@@ -151,15 +151,15 @@ export class DeliveryWorker {
         this.fullFolders.set(queue.id, { failures: failures + 1, dueAt });
       }
       if (!opened || isDiskFull(error)) {
-        await this.delayQueue(queue.id, messageOf(error));
+        await this.delayQueue(queue.id, getErrorMessage(error));
         return false;
       }
       const namesItsCause =
-        error instanceof DamagedPage || error instanceof AdminError || codeOf(error);
+        error instanceof DamagedPage || error instanceof AdminError || getErrorCode(error);
       await this.delay(
         entry,
-        messageOf(error),
-        namesItsCause ? undefined : { stack: stackOf(error) },
+        getErrorMessage(error),
+        namesItsCause ? undefined : { stack: getErrorStack(error) },
       );
     }
     await this.pendingDeliveries.noteQueueProblem(queue.id, null);
@@ -191,8 +191,8 @@ export class DeliveryWorker {
 
   private stageFiles(entry: Delivery, queue: Queue): Promise<string> {
     const { record, redelivery } = entry;
-    const fields = docTypeOf(this.context.settings.current, record.kind)?.fields ?? [];
-    const name = deliveryNameOf(record, queue.fileName);
+    const fields = findDocType(this.context.settings.current, record.kind)?.fields ?? [];
+    const name = buildDeliveryName(record, queue.fileName);
     return stage(queue, record.serverDocId, {
       name,
       requestId: record.clientRequestId,
@@ -209,7 +209,7 @@ export class DeliveryWorker {
     onSilence = (why: string): void => this.tasks.once(() => this.delayQueue(id, why)),
   ): Promise<Result> {
     return this.calls.run(folder, call, {
-      onSilence: () => onSilence(silenceOf(folder)),
+      onSilence: () => onSilence(describeSilence(folder)),
       shouldAbandon: () => this.stopped || this.queue(id)?.folder !== folder,
     });
   }

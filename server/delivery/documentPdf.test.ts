@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { invoice, testJpeg } from '../testing';
-import { barePdfOf } from '../testing/barePdf';
+import { writeBarePdf } from '../testing/barePdf';
 
 const t = serverForEachTest();
 
@@ -63,7 +63,7 @@ test('a PDF has its caption, the words on each page and its photos, and the inde
 });
 
 test('an imported PDF is delivered byte for byte, and only by itself', async () => {
-  const imported = await barePdfOf(testJpeg('scan'));
+  const imported = await writeBarePdf(testJpeg('scan'));
   const pageId = randomUUID();
   const ref = (await t.phone.begin(pageId, imported)).headers['uploaded-ref'];
   const mixed = invoice([ref, await t.phone.upload(testJpeg('photo'))]);

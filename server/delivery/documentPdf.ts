@@ -1,10 +1,10 @@
-import { docTypeOf } from '../../src/common/model/docTypes';
+import { findDocType } from '../../src/common/model/docTypes';
 import type { ServerContext } from '../context';
 import { PageChecks } from '../intake/pageChecks';
-import { pageTextsOf } from '../store/documentRows';
+import { readPageTexts } from '../store/documentRows';
 import type { StoredDocument } from '../store/record';
-import { pdfPageCountOf } from '../store/pageFiles';
-import { captionOf } from './pdf/caption';
+import { readPdfPageCount } from '../store/pageFiles';
+import { buildCaption } from './pdf/caption';
 import { makePdfInBackground } from './pdfInBackground';
 
 /**
@@ -20,13 +20,13 @@ export function makeDocumentPdf(
   async function* storedFiles(): AsyncIterable<Buffer> {
     for (const file of pageFiles) yield await checks.read(file);
   }
-  if (pageFiles.some(pdfPageCountOf)) return storedFiles();
+  if (pageFiles.some(readPdfPageCount)) return storedFiles();
 
   const settings = context.settings.current;
   const contents = {
-    caption: captionOf(record, docTypeOf(settings, record.kind)?.fields ?? []),
+    caption: buildCaption(record, findDocType(settings, record.kind)?.fields ?? []),
     paperSize: settings.config.paperSize,
-    pageTexts: pageTextsOf(context.db, sequence),
+    pageTexts: readPageTexts(context.db, sequence),
     continuedPages: record.continuedPages ?? [],
   };
   return makePdfInBackground(contents, storedFiles());

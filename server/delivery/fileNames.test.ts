@@ -6,13 +6,16 @@ import { parseConfig } from '../config/configFile';
 import { DEFAULT_CONFIG } from '../config/template';
 import { Database } from '../store/database';
 import { invoice, testJpeg } from '../testing';
-import { deliveryNameOf } from './fileNames';
+import { buildDeliveryName } from './fileNames';
 import { PendingDeliveries } from './pendingDeliveries';
 import { stage } from './staging';
 
 const ID = '20270105-0000000000';
 const pathOf = (pattern, fieldValues, more = {}) => {
-  const { subfolders, stem } = deliveryNameOf({ serverDocId: ID, fieldValues, ...more }, pattern);
+  const { subfolders, stem } = buildDeliveryName(
+    { serverDocId: ID, fieldValues, ...more },
+    pattern,
+  );
   return [...subfolders, stem];
 };
 

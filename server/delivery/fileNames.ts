@@ -33,7 +33,7 @@ function fillPattern(pattern: string, record: DocumentRecord, longestValue: numb
 }
 
 /** The file's name always holds the id, so that two documents never get the same one. */
-export function deliveryNameOf(record: DocumentRecord, fileName = '{id}'): DeliveryName {
+export function buildDeliveryName(record: DocumentRecord, fileName = '{id}'): DeliveryName {
   const pattern = /\{id\}[^/]*$/.test(fileName) ? fileName : `${fileName} {id}`;
   for (let longestValue = LONGEST_VALUE; ; longestValue--) {
     const segments = fillPattern(pattern, record, longestValue);

@@ -1,7 +1,7 @@
 const LOOK_EVERY_MS = 1000;
 export const SILENCE_MS = 5000;
 
-export function silenceOf(folder: string): string {
+export function describeSilence(folder: string): string {
   return `the folder ${folder} does not answer, or is very slow`;
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { MessageChannel, type Worker } from 'node:worker_threads';
 import { asBuffer } from '../utils/asBuffer';
-import { workerIn } from '../utils/workerIn';
+import { startWorkerScript } from '../utils/workerScripts';
 import type { PdfContents } from './pdf/pdfWriter';
 import type { PdfJob, PdfReply } from './pdfWriterWorker';
 
@@ -9,7 +9,7 @@ let worker: Worker | undefined;
 let openJobs = 0;
 
 function startWorker(): Worker {
-  const started = workerIn(__dirname, 'pdfWriterWorker', {
+  const started = startWorkerScript(__dirname, 'pdfWriterWorker', {
     // Photos lie outside the heap, and are freed only as often as this fills.
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });

@@ -1,5 +1,5 @@
 import { parentPort, type MessagePort } from 'node:worker_threads';
-import { stackOf } from '../errors';
+import { getErrorStack } from '../errors';
 import { asBuffer } from '../utils/asBuffer';
 import { PdfWriter, type PdfContents } from './pdf/pdfWriter';
 
@@ -17,7 +17,7 @@ const IDLE_MS = 15_000;
 const idleTimer = setInterval(() => parentPort?.postMessage('idle'), IDLE_MS);
 
 /** Handed over instead of copied, unless it is the pool that small Buffers share. */
-function memoryOf(reply: PdfReply): ArrayBuffer[] {
+function listTransferables(reply: PdfReply): ArrayBuffer[] {
   const isOwn = 'bytes' in reply && reply.bytes.byteLength === reply.bytes.buffer.byteLength;
   return isOwn ? [reply.bytes.buffer as ArrayBuffer] : [];
 }
@@ -30,10 +30,10 @@ parentPort?.on('message', ({ contents, port }: PdfJob) => {
       writer ??= new PdfWriter(contents);
       return { bytes: photo ? writer.addPage(asBuffer(photo)) : await writer.end() };
     } catch (error) {
-      return { failure: stackOf(error) };
+      return { failure: getErrorStack(error) };
     }
   };
   port.on('message', (photo: Uint8Array | null) => {
-    void answer(photo).then((reply) => port.postMessage(reply, memoryOf(reply)));
+    void answer(photo).then((reply) => port.postMessage(reply, listTransferables(reply)));
   });
 });

@@ -1,7 +1,7 @@
 import { access, constants } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config, IndexFormat } from '../config/schema';
-import { codeOf } from '../errors';
+import { getErrorCode } from '../errors';
 import type { DataFolder } from '../store/dataFolder';
 import { makeFolder } from '../store/durable';
 
@@ -18,7 +18,7 @@ export interface Queue {
   fileName?: string;
 }
 
-export function queueOf(data: DataFolder, config: Config, id: string): Queue | undefined {
+export function findQueue(data: DataFolder, config: Config, id: string): Queue | undefined {
   const queue = config.queues[id];
   if (!queue) return undefined;
   const folder = path.resolve(data.root, queue.folder ?? path.join(data.queues, id));
@@ -32,14 +32,14 @@ export function queueOf(data: DataFolder, config: Config, id: string): Queue | u
 }
 
 export function listQueues(data: DataFolder, config: Config): Queue[] {
-  return Object.keys(config.queues).flatMap((id) => queueOf(data, config, id) ?? []);
+  return Object.keys(config.queues).flatMap((id) => findQueue(data, config, id) ?? []);
 }
 
 /** A folder that the administrator named is never created: it may be a share that is not mounted. */
 export async function openQueue({ folder, isOwn }: Queue): Promise<void> {
   if (isOwn) await makeFolder(folder, OWN_QUEUE_FOLDER);
   await access(`${folder}${path.sep}.`, constants.W_OK).catch((error: unknown) => {
-    const state = codeOf(error) === 'ENOENT' ? 'is missing' : 'cannot be written to';
-    throw new Error(`the folder ${folder} ${state} (${codeOf(error)})`);
+    const state = getErrorCode(error) === 'ENOENT' ? 'is missing' : 'cannot be written to';
+    throw new Error(`the folder ${folder} ${state} (${getErrorCode(error)})`);
   });
 }

@@ -32,7 +32,7 @@ function deliveredPath(queue: Queue, name: DeliveryName, extension: string): str
  * The index that the folder already holds under this name. Throws if one is another document's,
  * whose lost id of release 1.0 this one has named. That may be in a format that the queue has left.
  */
-async function ownIndexIn(
+async function findOwnIndex(
   queue: Queue,
   { name, requestId }: DocumentFiles,
 ): Promise<string | undefined> {
@@ -52,7 +52,7 @@ async function ownIndexIn(
 
 /** A document that is sent again after a restore differs from the first only in its times. */
 async function isPresent(queue: Queue, files: DocumentFiles, stagedPdf: string): Promise<boolean> {
-  const presentIndex = await ownIndexIn(queue, files);
+  const presentIndex = await findOwnIndex(queue, files);
   if (presentIndex?.replace(TIMES, '') !== files.index?.replace(TIMES, '')) return false;
   const presentPdf = await unlessMissing(stat(deliveredPath(queue, files.name, 'pdf')));
   return presentPdf?.size === (await stat(stagedPdf)).size;

@@ -2,14 +2,14 @@ import { documentRoutes } from './routes/documents';
 import { pageRoutes } from './routes/pages';
 import { profileRoutes } from './routes/profile';
 import { retakeRoutes } from './routes/retakes';
-import { addScope, tokenOf, type Routes } from './routes/route';
+import { addScope, readToken, type Routes } from './routes/route';
 import { sessionRoutes, signInRoutes } from './routes/sessions';
 import { uploadRoutes } from './routes/uploads';
 
 const signedInRoutes: Routes = (scope, core) => {
   scope.decorateRequest('user');
   scope.addHook('onRequest', async (request) => {
-    request.user = core.sessions.authenticate(tokenOf(request));
+    request.user = core.sessions.authenticate(readToken(request));
   });
   const groups = [
     sessionRoutes,

@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 import { promisify } from 'node:util';
 import type { FastifyInstance } from 'fastify';
-import { AdminError, codeOf, messageOf } from '../errors';
+import { AdminError, getErrorCode, getErrorMessage } from '../errors';
 
 /** How long uploads get to finish at a stop. A phone sends the rest again. */
 const GRACE_MS = 3000;
 
-async function addressesOf(host: string): Promise<string[]> {
+async function resolveAddresses(host: string): Promise<string[]> {
   if (host !== 'localhost') return [host];
   const found = await promisify(dns.lookup)(host, { all: true });
   return [...new Set(found.map(({ address }) => address))];
@@ -30,13 +30,14 @@ export class Listener {
   async listen(host: string, wantedPort: number): Promise<number> {
     await this.app.ready();
     try {
-      const [first = host, ...others] = await addressesOf(host);
+      const [first = host, ...others] = await resolveAddresses(host);
       await this.app.listen({ host: first, port: wantedPort });
       const { port } = this.app.server.address() as AddressInfo;
       for (const address of others) await this.alsoListenOn(address, port);
       return port;
     } catch (error) {
-      const why = codeOf(error) === 'EADDRINUSE' ? 'the port is in use' : messageOf(error);
+      const why =
+        getErrorCode(error) === 'EADDRINUSE' ? 'the port is in use' : getErrorMessage(error);
       throw new AdminError(
         `Cannot listen on ${host}, port ${wantedPort}: ${why}. Try another --port.`,
       );

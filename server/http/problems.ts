@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Problem } from '../../src/common/api/protocol';
-import { Refusal, stackOf } from '../errors';
+import { Refusal, getErrorStack } from '../errors';
 import type { Log } from '../log';
 import { isDiskFull } from '../store/durable';
 
@@ -29,7 +29,7 @@ export function explainFailure(error: FastifyError, request: FastifyRequest, log
   }
   if (refusal) return refusal;
   const route = `${request.method} ${request.routeOptions.url}`;
-  log('error', 'A request failed', { route, stack: stackOf(error) });
+  log('error', 'A request failed', { route, stack: getErrorStack(error) });
   return new Refusal('server_error', 'The server failed. Its log says why.');
 }
 

@@ -13,7 +13,7 @@ export function streamBodies(scope: FastifyInstance): void {
 }
 
 /** Hands on a turn's chunks together, since waking for each 16 kB record slows intake by a tenth. */
-export async function* bodyOf(message: IncomingMessage): AsyncIterable<Buffer> {
+export async function* streamBody(message: IncomingMessage): AsyncIterable<Buffer> {
   const arrived: Buffer[] = [];
   let end: { isWhole: boolean } | undefined;
   let wake: (() => void) | undefined;

@@ -2,7 +2,7 @@ import type { Submission } from '../../src/common/api/protocol';
 import type { DocTypeDef, FieldDef, FieldValues } from '../../src/common/model/docTypes';
 import type { FieldError } from '../../src/common/model/fieldError';
 import { validate } from '../../src/common/model/validation';
-import { fieldErrorIn } from '../../src/common/strings/fieldErrorIn';
+import { wordFieldError } from '../../src/common/strings/wordFieldError';
 import { fieldErrors as english } from '../../src/common/strings/fields';
 import type { User } from '../accounts/user';
 import { Refusal } from '../errors';
@@ -10,22 +10,22 @@ import { plainText } from '../utils/plainText';
 
 export function invalidFields(fieldErrors: Record<string, FieldError>): Refusal {
   const fields = Object.fromEntries(
-    Object.entries(fieldErrors).map(([key, error]) => [key, fieldErrorIn(english, error)]),
+    Object.entries(fieldErrors).map(([key, error]) => [key, wordFieldError(english, error)]),
   );
   return new Refusal('invalid_fields', 'Some values are not valid.', { fields, fieldErrors });
 }
 
 /** The form that the user filled in, which is never made stricter by a later change. */
 function fieldsToCheck(captured: DocTypeDef, current: DocTypeDef): FieldDef[] {
-  const fieldOf = (type: DocTypeDef, key: string): FieldDef | undefined =>
+  const findField = (type: DocTypeDef, key: string): FieldDef | undefined =>
     type.fields.find((field) => field.key === key);
   return [
     ...captured.fields.map((field) => ({
       ...field,
-      required: field.required && (fieldOf(current, field.key)?.required ?? false),
+      required: field.required && (findField(current, field.key)?.required ?? false),
     })),
     ...current.fields
-      .filter(({ key }) => !fieldOf(captured, key))
+      .filter(({ key }) => !findField(captured, key))
       .map((field) => ({ ...field, required: false })),
   ];
 }

@@ -1,7 +1,7 @@
 import type { PageText, Submission } from '../../src/common/api/protocol';
 import type { DocKind } from '../../src/common/model/docTypes';
 import { KINDS } from '../../src/common/model/kinds';
-import { pdfPageCountOf } from '../store/pageFiles';
+import { readPdfPageCount } from '../store/pageFiles';
 import { invalidFields } from './admission';
 import { cleanPageTexts } from './recognizedWords';
 import type { DocumentRecord } from '../store/record';
@@ -38,7 +38,7 @@ export function describePages(
   kind: DocKind,
   files: string[],
 ): PagesDescription {
-  const pageCount = files.map(pdfPageCountOf).find(Boolean);
+  const pageCount = files.map(readPdfPageCount).find(Boolean);
   if (pageCount === undefined) return describePhotos(submission, files.length);
   if (files.length > 1) {
     throw invalidFields({ uploadedRefs: { code: 'pdfNotAlone' } });

@@ -203,8 +203,8 @@ describe('a cancelled request', () => {
       clientRequestId: submission.clientRequestId,
     });
     expect(await cancel(submission)).toEqual({ clientRequestId: submission.clientRequestId });
-    expect((await t.phone.progressOf(whole)).status).toBe(404);
-    expect((await t.phone.progressOf(partial)).status).toBe(404);
+    expect((await t.phone.getProgress(whole)).status).toBe(404);
+    expect((await t.phone.getProgress(partial)).status).toBe(404);
 
     t.server.license('driver1');
     t.phone.close();

@@ -21,7 +21,7 @@ import { admit, invalidFields } from './admission';
 import { describePages } from './describePages';
 import { chooseDocumentId, isDocumentId } from './documentIds';
 import { storeDocument } from '../store/documentRows';
-import { listLabelsOf } from './listLabels';
+import { findListLabels } from './listLabels';
 import type { Pages } from './pages';
 import {
   parseDocumentRow,
@@ -40,7 +40,7 @@ const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
 type DocumentWithHash = StoredDocument & { contentHash: string };
 
-function contentHashOf({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
+function hashContent({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
   const filled = Object.entries(fieldValues).filter(([, value]) => value !== '');
   filled.sort(([a], [b]) => (a < b ? -1 : 1));
   return digest(serverTypeId, filled, uploadedRefs, ...(refund ? ['refund'] : []));
@@ -97,7 +97,7 @@ export class Documents {
 
     if (isNew) this.announce(found.record);
     const reply = await this.acknowledge(found);
-    const same = parsed.success && contentHashOf(parsed.data) === found.contentHash;
+    const same = parsed.success && hashContent(parsed.data) === found.contentHash;
     return same ? reply : { ...reply, contentDiffers: true };
   }
 
@@ -128,7 +128,7 @@ export class Documents {
     return this.acknowledge(found);
   }
 
-  async statusOf(user: User, requestIds: string[]): Promise<StatusReply> {
+  async readStatus(user: User, requestIds: string[]): Promise<StatusReply> {
     const documents: RequestStatus[] = [];
     for (const requestId of requestIds) documents.push(await this.statusOfOne(user, requestId));
     return { documents };
@@ -167,7 +167,7 @@ export class Documents {
     return isDocumentId(id) && this.context.db.count(source, id, user.id) === 0;
   }
 
-  private pagesOf(user: User, refs: string[], damagedRefs: string[]): StoredPage[] {
+  private findPages(user: User, refs: string[], damagedRefs: string[]): StoredPage[] {
     const pages = refs.map((ref) => this.intake.pages.find(user, ref));
     const unknown = refs.filter((ref, at) => !pages[at] || damagedRefs.includes(ref));
     if (unknown.length > 0) {
@@ -186,10 +186,10 @@ export class Documents {
     if (corrects && !this.mayCorrect(user, corrects)) {
       throw invalidFields({ corrects: { code: 'unknownOriginal' } });
     }
-    const pages = this.pagesOf(user, submission.uploadedRefs, damagedRefs);
+    const pages = this.findPages(user, submission.uploadedRefs, damagedRefs);
     const files = pages.map(({ file }) => file);
     const { pageCount, marks, pageTexts } = describePages(submission, type.kind, files);
-    const listLabels = listLabelsOf(type.fields, values, settings.current.lists);
+    const listLabels = findListLabels(type.fields, values, settings.current.lists);
     const suggestible = new Set([...Object.keys(values), ...(submission.refund ? ['refund'] : [])]);
 
     const receivedAt = new Date(clock.now()).toISOString();
@@ -212,7 +212,7 @@ export class Documents {
       ...(submission.refund && { refund: true }),
       ...(listLabels && { listLabels }),
     };
-    const contentHash = contentHashOf(submission);
+    const contentHash = hashContent(submission);
     const sequence = storeDocument(db, { record, contentHash, pages, pageTexts });
     return { sequence, record, contentHash, pageFiles: files };
   }

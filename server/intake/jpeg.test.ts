@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { barePdfOf } from '../testing/barePdf';
-import { jpegsIn, testJpeg } from '../testing/jpegs';
+import { writeBarePdf } from '../testing/barePdf';
+import { extractJpegs, testJpeg } from '../testing/jpegs';
 import { JpegCheck, withoutFillBytes } from './jpeg';
 
 function accepts(bytes, chunkSize = bytes.length) {
@@ -48,7 +48,7 @@ test('fill bytes may stand before any marker, and the PDF gets the same picture'
         sound.subarray(at),
       ]);
       for (const size of [1, 7, jpeg.length]) expect(accepts(jpeg, size)).toBe(true);
-      expect(jpegsIn(await barePdfOf(jpeg))).toEqual([sound]);
+      expect(extractJpegs(await writeBarePdf(jpeg))).toEqual([sound]);
     }
   }
 });
@@ -67,7 +67,7 @@ test('whatever passes can be put in a PDF, so no accepted document is stuck', as
       const jpeg = Buffer.from(sound);
       for (const [at, byte] of changes) jpeg[at] = byte;
       fc.pre(accepts(jpeg));
-      const [embedded] = jpegsIn(await barePdfOf(jpeg));
+      const [embedded] = extractJpegs(await writeBarePdf(jpeg));
       return embedded.equals(withoutFillBytes(jpeg));
     }),
     { seed: 1, numRuns: 300 },

@@ -3,7 +3,7 @@ import { readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
 import { Database } from '../store/database';
-import { pageFilesIn } from '../store/pageFiles';
+import { openPageFiles } from '../store/pageFiles';
 import { invoice, testJpeg } from '../testing';
 import { systemClock } from '../utils/time';
 import { PageChecks } from './pageChecks';
@@ -42,8 +42,8 @@ async function withDatabase(work) {
 
 const faultOf = (file) =>
   withDatabase((db) => {
-    const pageFiles = pageFilesIn(t.server.data.pages, systemClock);
-    return new PageChecks({ db, pageFiles }).faultOf(file);
+    const pageFiles = openPageFiles(t.server.data.pages, systemClock);
+    return new PageChecks({ db, pageFiles }).findFault(file);
   });
 
 test.each([
@@ -55,7 +55,7 @@ test.each([
     const { ref, location, submission } = await acknowledged();
     await harm(location);
     expect(await statusOf(submission)).toMatchObject({ state: 'damaged', damagedRefs: [ref] });
-    expect((await t.phone.progressOf(pageId)).status).toBe(404);
+    expect((await t.phone.getProgress(pageId)).status).toBe(404);
 
     expect((await t.phone.begin(pageId, testJpeg('other'))).json.reason).toBe('page_differs');
     expect((await t.phone.begin(pageId, PAGE)).status).toBe(201);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { codeOf } from '../errors';
+import { getErrorCode } from '../errors';
 import { isDiskFull } from '../store/durable';
 import { refOfFile } from '../store/pageFiles';
 import type { Store } from '../store/store';
@@ -35,27 +35,27 @@ export class PageChecks {
     return found;
   }
 
-  async faultOf(file: string): Promise<PageFault | undefined> {
+  async findFault(file: string): Promise<PageFault | undefined> {
     const found = await this.examine(file);
     return typeof found === 'string' ? found : undefined;
   }
 
   /** Goes by the file's size and by what earlier reads found, so it is cheap enough for a request. */
   async seemsWhole(file: string): Promise<boolean> {
-    const { bytes, damaged } = this.knownOf(file);
-    if (bytes !== null && !damaged && (await this.store.pageFiles.sizeOf(file)) === bytes) {
+    const { bytes, damaged } = this.readKnown(file);
+    if (bytes !== null && !damaged && (await this.store.pageFiles.readSize(file)) === bytes) {
       return true;
     }
-    return (await this.faultOf(file)) === undefined;
+    return (await this.findFault(file)) === undefined;
   }
 
   private async examine(file: string): Promise<Buffer | PageFault> {
     const contents = await this.store.pageFiles.read(file).catch((error: unknown) => {
-      const fault = FAULT_OF_CODE[codeOf(error) ?? ''];
+      const fault = FAULT_OF_CODE[getErrorCode(error) ?? ''];
       if (!fault) throw error;
       return fault;
     });
-    const known = this.knownOf(file);
+    const known = this.readKnown(file);
     if (typeof contents !== 'string') {
       const sha256 = createHash('sha256').update(contents).digest('hex');
       // A page that version 1.0 stored has no hash yet, so only its structure can be checked.
@@ -70,7 +70,7 @@ export class PageChecks {
     return typeof contents === 'string' ? contents : 'damaged';
   }
 
-  private knownOf(file: string): PageRow {
+  private readKnown(file: string): PageRow {
     const sql = 'SELECT sha256, bytes, damaged FROM pages WHERE ref = ?';
     const known = this.store.db.get<PageRow>(sql, refOfFile(file));
     return known ?? { sha256: null, bytes: null, damaged: 0 };

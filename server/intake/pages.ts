@@ -5,14 +5,14 @@ import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
 import type { StoredPage } from '../store/journal';
-import { pdfPageCountOf } from '../store/pageFiles';
+import { readPdfPageCount } from '../store/pageFiles';
 import type { PageChecks } from './pageChecks';
 import type { ArrivedPage } from './upload';
 
 type PageRow = StoredPage & { claimed: number };
 
 /** The ref depends only on the user and the page's id. */
-export function refOf(user: User, pageId: string): string {
+export function deriveRef(user: User, pageId: string): string {
   return digest(user.id, pageId.toLowerCase());
 }
 
@@ -57,7 +57,7 @@ export class Pages {
         ),
       );
       const isRepeat = kept?.file !== arrived.file;
-      if (kept && isRepeat && (await this.checks.faultOf(kept.file)))
+      if (kept && isRepeat && (await this.checks.findFault(kept.file)))
         await this.repair(kept, arrived);
     } finally {
       if (kept?.file !== arrived.file) await pageFiles.remove(arrived.file);
@@ -79,7 +79,7 @@ export class Pages {
   private async repair(damaged: PageRow, arrived: ArrivedPage): Promise<void> {
     const { db, pageFiles, log } = this.context;
     const differs = damaged.claimed && damaged.sha256 !== null && damaged.sha256 !== arrived.sha256;
-    if (differs || pdfPageCountOf(damaged.file) !== pdfPageCountOf(arrived.file)) {
+    if (differs || readPdfPageCount(damaged.file) !== readPdfPageCount(arrived.file)) {
       throw new Refusal('page_differs', refusals.page_differs);
     }
     await pageFiles.move(arrived.file, damaged.file);

@@ -31,7 +31,7 @@ test('a lost document gets its id again, days later, whether or not the phone he
   for (const serverDocId of [undefined, id]) {
     const { server, owner, send } = await freshServer(3);
     const stateOf = async () =>
-      (await server.core.documents.statusOf(owner, [clientRequestId])).documents[0].state;
+      (await server.core.documents.readStatus(owner, [clientRequestId])).documents[0].state;
     expect(await stateOf()).toBe('missing');
     expect(await send(owner, { clientRequestId, serverDocId })).toBe(id);
     expect(await stateOf()).toBe('stored');

@@ -1,4 +1,4 @@
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import type { User } from '../accounts/user';
 import type { ServerContext } from '../context';
 import { DAY_MS } from '../utils/time';
@@ -63,7 +63,7 @@ export class UnclaimedPages {
     const lost = new Set(rows.filter(({ sha256 }) => sha256 === null).map(({ file }) => file));
     if (!rows[0]) return lost;
     try {
-      for await (const { pages } of pageFiles.journal.entries(dayOf(rows[0].uploadedAt))) {
+      for await (const { pages } of pageFiles.journal.entries(toDay(rows[0].uploadedAt))) {
         for (const { file } of pages) if (unclaimed.has(file)) lost.add(file);
       }
       return lost;

@@ -13,7 +13,7 @@ import { MAX_PARTIAL_PAGES, PARTIAL_PAGE_MS } from './uploads';
 
 const t = serverForEachTest();
 const PAGE = testJpeg('resumed', 700_000);
-const offsetOf = async (id) => Number((await t.phone.progressOf(id)).headers['upload-offset']);
+const offsetOf = async (id) => Number((await t.phone.getProgress(id)).headers['upload-offset']);
 const partialFiles = () => readdir(path.join(t.server.data.pages, PARTIAL_FOLDER)).catch(() => []);
 
 /** Begins the page, and leaves the request open once the server reports `bytes` of it. */
@@ -47,7 +47,7 @@ test('a whole page takes one request, and gets the ref that PUT gives', async ()
     'uploaded-ref': await t.phone.upload(PAGE, id),
   };
   expect(reply).toMatchObject({ status: 201, headers: { ...progress, location: `uploads/${id}` } });
-  expect((await t.phone.progressOf(id)).headers).toMatchObject(progress);
+  expect((await t.phone.getProgress(id)).headers).toMatchObject(progress);
   await expectDeliveredWhole(reply);
 });
 
@@ -99,8 +99,8 @@ test("partial pages are one user's, are limited, expire, and end with a restart"
   const beginSome = (id) => t.phone.begin(id, PAGE.subarray(0, 100), PAGE.length);
   for (const id of ids) await beginSome(id);
   expect(await partialFiles()).toHaveLength(MAX_PARTIAL_PAGES);
-  expect((await t.phone.progressOf(ids[0])).status).toBe(404);
-  expect((await (await t.phoneOf('driver2')).progressOf(ids[1])).status).toBe(404);
+  expect((await t.phone.getProgress(ids[0])).status).toBe(404);
+  expect((await (await t.phoneOf('driver2')).getProgress(ids[1])).status).toBe(404);
   expect(await offsetOf(ids[1])).toBe(100);
 
   await t.server.advanceClock(PARTIAL_PAGE_MS);
@@ -109,7 +109,7 @@ test("partial pages are one user's, are limited, expire, and end with a restart"
   t.phone.close();
   await t.server.restart();
   expect(await partialFiles()).toEqual([]);
-  expect((await t.phone.progressOf(ids[0])).status).toBe(404);
+  expect((await t.phone.getProgress(ids[0])).status).toBe(404);
 });
 
 test('of many uploads that are cut at once, no more are kept than the limit', async () => {
@@ -128,11 +128,11 @@ test('HEAD gives the Upload-Metadata back as it came, also once the page is whol
   const metadata = { 'upload-metadata': `filename ${btoa('a.jpg')},pageId ${btoa(id)},secret` };
   const headers = { ...beginHeaders(id, PAGE.length), ...metadata };
   await t.phone.call('POST', '/uploads', PAGE.subarray(0, 100), headers);
-  expect((await t.phone.progressOf(id)).headers).toMatchObject(metadata);
+  expect((await t.phone.getProgress(id)).headers).toMatchObject(metadata);
   const whole = await t.phone.append(id, 100, PAGE.subarray(100));
-  expect((await t.phone.progressOf(id)).headers).toMatchObject(metadata);
+  expect((await t.phone.getProgress(id)).headers).toMatchObject(metadata);
   await expectDeliveredWhole(whole);
-  expect((await t.phone.progressOf(id)).headers['upload-metadata']).toBe(`pageId ${btoa(id)}`);
+  expect((await t.phone.getProgress(id)).headers['upload-metadata']).toBe(`pageId ${btoa(id)}`);
 });
 
 test('a PATCH of another type gets 415, and adds nothing', async () => {

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import type { Chunks } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
-import { refOf, type Pages } from './pages';
+import { deriveRef, type Pages } from './pages';
 import { ResumableUpload, type UploadProgress } from './resumableUpload';
 import type { UnclaimedPages } from './unclaimedPages';
 import { checkFileSize, Upload } from './upload';
@@ -36,7 +36,7 @@ export class Uploads {
 
   /** Takes a page in one request. If that is cut, nothing is kept. */
   async put(user: User, pageId: string, chunks: Chunks, length = 0): Promise<PageReply> {
-    const ref = refOf(user, pageId);
+    const ref = deriveRef(user, pageId);
     const own = this.findOwn(user);
     requireLicense(user);
     while (this.isFull(user, ref)) await this.evictOrRefuse(user);
@@ -64,7 +64,7 @@ export class Uploads {
     metadata?: string,
   ): Promise<UploadProgress> {
     const { pageFiles, clock } = this.context;
-    const ref = refOf(user, pageId);
+    const ref = deriveRef(user, pageId);
     const { resumable } = this.findOwn(user);
     requireLicense(user);
     checkFileSize(length);
@@ -91,16 +91,16 @@ export class Uploads {
     chunks: Chunks,
   ): Promise<UploadProgress> {
     requireLicense(user);
-    const upload = this.findOwn(user).resumable.get(refOf(user, pageId));
+    const upload = this.findOwn(user).resumable.get(deriveRef(user, pageId));
     if (upload) return upload.append(offset, chunks).finally(() => this.dropSurplus(user));
-    const stored = await this.progressOf(user, pageId);
+    const stored = await this.getProgress(user, pageId);
     if (stored.offset === offset) return stored;
     throw new Refusal('offset_mismatch', 'The server has all of this page.');
   }
 
   /** Leaves a running request alone, so a phone may ask while it sends. */
-  async progressOf(user: User, pageId: string): Promise<UploadProgress> {
-    const ref = refOf(user, pageId);
+  async getProgress(user: User, pageId: string): Promise<UploadProgress> {
+    const ref = deriveRef(user, pageId);
     const progress = await this.findOwn(user).resumable.get(ref)?.progress();
     if (progress) return progress;
     const isDamaged = (await this.pages.findDamagedRefs(user, [ref])).length > 0;
@@ -111,13 +111,13 @@ export class Uploads {
 
   /** The Upload-Metadata with which a page was begun, until a document claims it. */
   findMetadata(user: User, pageId: string): string | undefined {
-    const ref = refOf(user, pageId);
+    const ref = deriveRef(user, pageId);
     return this.findOwn(user).resumable.get(ref)?.options.metadata ?? this.pages.findMetadata(ref);
   }
 
   /** Deletes these pages, partial or whole, unless a document has claimed them. */
   async remove(user: User, pageIds: string[]): Promise<void> {
-    const refs = pageIds.map((pageId) => refOf(user, pageId));
+    const refs = pageIds.map((pageId) => deriveRef(user, pageId));
     for (const ref of refs) await this.findOwn(user).resumable.get(ref)?.drop();
     await this.unclaimed.remove(user, refs);
   }

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { access, chmod, constants, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { hasPagesRemoved, markPagesRemoved } from '../store/removedPages';
-import { BackupFiles, markAsBackup, newestBackupIn } from './backupFiles';
+import { BackupFiles, markAsBackup, findNewestBackup } from './backupFiles';
 import { dataFolderAt, PASS_THROUGH_FOLDER, type DataFolder } from '../store/dataFolder';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import { DamagedPage, PageChecks } from '../intake/pageChecks';
 import {
   readJournaledThrough,
@@ -13,10 +13,10 @@ import {
 } from '../store/journalComparison';
 import { readDocumentPages, type DocumentPage } from './documentPages';
 import { Database } from '../store/database';
-import { dayFoldersIn } from '../store/dayFolders';
+import { listDayFolders } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
 import { JOURNAL_FILE } from '../store/journal';
-import { pageFilesIn } from '../store/pageFiles';
+import { openPageFiles } from '../store/pageFiles';
 
 export interface BackupOutcome {
   documents: number;
@@ -44,7 +44,7 @@ class Backup {
     private readonly files: BackupFiles,
     private readonly report: (problem: string) => void,
   ) {
-    this.checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages) });
+    this.checks = new PageChecks({ db, pageFiles: openPageFiles(data.pages) });
   }
 
   async write(copy: DataFolder): Promise<void> {
@@ -58,7 +58,7 @@ class Backup {
 
   private async saveJournals(): Promise<void> {
     const { pages } = this.data;
-    const days = await dayFoldersIn(pages);
+    const days = await listDayFolders(pages);
     const journals = days.map((day) => path.join(pages, day, JOURNAL_FILE)).filter(existsSync);
     // A restored server appends to the newest journal, so that file is never hard-linked.
     for (const journal of journals) await this.save(journal, journal !== journals.at(-1));
@@ -119,7 +119,7 @@ class Backup {
       if (hasPagesRemoved(this.db, sequence)) return;
       return this.leaveOut(
         name,
-        error instanceof DamagedPage ? `it is ${error.fault}` : messageOf(error),
+        error instanceof DamagedPage ? `it is ${error.fault}` : getErrorMessage(error),
       );
     }
     await this.files.write(source, contents);
@@ -144,7 +144,7 @@ class Backup {
     try {
       await access(source, constants.R_OK);
     } catch (error) {
-      return this.leaveOut(source, messageOf(error));
+      return this.leaveOut(source, getErrorMessage(error));
     }
     await this.files.copy(source);
   }
@@ -177,9 +177,9 @@ export async function backUp(
   if (!existsSync(path.dirname(destination))) {
     throw new AdminError(`The folder ${path.dirname(destination)} does not exist.`);
   }
-  await refuseIfDatabaseBehind({ db, pageFiles: pageFilesIn(data.pages) }, data);
+  await refuseIfDatabaseBehind({ db, pageFiles: openPageFiles(data.pages) }, data);
 
-  const earlier = await newestBackupIn(path.dirname(destination), db, data);
+  const earlier = await findNewestBackup(path.dirname(destination), db, data);
   const copy = dataFolderAt(await mkdtemp(`${destination}.unfinished-`));
   try {
     const backup = new Backup(db, data, new BackupFiles(data.root, copy.root, earlier), report);

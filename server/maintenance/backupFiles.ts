@@ -4,17 +4,17 @@ import path from 'node:path';
 import { dataFolderAt, type DataFolder } from '../store/dataFolder';
 import type { Database } from '../store/database';
 import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from '../store/durable';
-import { serverIdOf } from '../store/serverId';
+import { readServerId } from '../store/serverId';
 
 /** Holds the server's id. It is written last, so its time is the backup's. */
 const MARK_FILE = 'backup-of.txt';
 
 export function markAsBackup(root: string, db: Database): Promise<void> {
-  return replaceFile(path.join(root, MARK_FILE), serverIdOf(db));
+  return replaceFile(path.join(root, MARK_FILE), readServerId(db));
 }
 
 /** A backup that has been served from is a live folder, whose pages a backup must not depend on. */
-export async function newestBackupIn(
+export async function findNewestBackup(
   parent: string,
   db: Database,
   data: DataFolder,
@@ -24,7 +24,7 @@ export async function newestBackupIn(
     const { root, lock } = dataFolderAt(path.join(parent, name));
     const mark = path.join(root, MARK_FILE);
     if (root === data.root || existsSync(lock) || !existsSync(mark)) continue;
-    if ((await readFile(mark, 'utf8').catch(() => undefined)) !== serverIdOf(db)) continue;
+    if ((await readFile(mark, 'utf8').catch(() => undefined)) !== readServerId(db)) continue;
     const takenAt = (await stat(mark)).mtimeMs;
     if (takenAt > (newest?.takenAt ?? 0)) newest = { root, takenAt };
   }
@@ -46,8 +46,8 @@ export class BackupFiles {
   async share(source: string, bytes: number | null): Promise<boolean> {
     if (!this.earlierRoot) return false;
     const [kept, target] = [
-      this.placeIn(this.earlierRoot, source),
-      this.placeIn(this.backupRoot, source),
+      this.locateCopy(this.earlierRoot, source),
+      this.locateCopy(this.backupRoot, source),
     ];
     try {
       if ((await stat(kept)).size !== (bytes ?? (await stat(source)).size)) return false;
@@ -59,7 +59,7 @@ export class BackupFiles {
   }
 
   has(source: string): boolean {
-    return existsSync(this.placeIn(this.backupRoot, source));
+    return existsSync(this.locateCopy(this.backupRoot, source));
   }
 
   copy(source: string): Promise<void> {
@@ -71,13 +71,13 @@ export class BackupFiles {
   }
 
   private async create(source: string, fill: (target: string) => Promise<void>): Promise<void> {
-    const target = this.placeIn(this.backupRoot, source);
+    const target = this.locateCopy(this.backupRoot, source);
     await makeFolder(path.dirname(target));
     await fill(target);
     await syncFile(target);
   }
 
-  private placeIn(root: string, source: string): string {
+  private locateCopy(root: string, source: string): string {
     return path.join(root, path.relative(this.dataRoot, source));
   }
 }

@@ -5,9 +5,9 @@ import { readLists } from '../config/liveLists';
 import type { Config } from '../config/schema';
 import { listQueues, openQueue } from '../delivery/queues';
 import type { DataFolder } from '../store/dataFolder';
-import { SILENCE_MS, silenceOf } from '../delivery/folderCalls';
+import { SILENCE_MS, describeSilence } from '../delivery/folderCalls';
 import { readDeliveryBatches } from '../delivery/deliveries';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
 import { hasPagesRemoved } from '../store/removedPages';
 import { readDocumentPages } from './documentPages';
@@ -15,8 +15,8 @@ import { readJournaledThrough, refuseIfDatabaseBehind } from '../store/journalCo
 import { openSoundDatabase } from '../recovery/openDatabase';
 import { findStrayPages } from '../recovery/strayPages';
 import type { Database } from '../store/database';
-import { dayFoldersIn } from '../store/dayFolders';
-import { pageFilesIn } from '../store/pageFiles';
+import { listDayFolders } from '../store/dayFolders';
+import { openPageFiles } from '../store/pageFiles';
 import { describeNearExpiry, loadCertificate } from '../tls/serverCertificate';
 import { withTimeout } from '../utils/withTimeout';
 import { requireFreeSpace } from './freeSpace';
@@ -38,7 +38,7 @@ async function catchFault<Result>(
   try {
     return await check();
   } catch (error) {
-    found.fault(subject + messageOf(error));
+    found.fault(subject + getErrorMessage(error));
     return undefined;
   }
 }
@@ -59,7 +59,7 @@ async function checkQueues(data: DataFolder, config: Config, found: Findings): P
         SILENCE_MS,
         openQueue(queue).then(() => requireFreeSpace(folder)),
         () => {
-          throw new AdminError(silenceOf(folder));
+          throw new AdminError(describeSilence(folder));
         },
       );
       const files = format === 'none' ? 'PDF' : `PDF and ${format.toUpperCase()}`;
@@ -84,14 +84,14 @@ async function checkPages(
   readAll: boolean,
   found: Findings,
 ): Promise<void> {
-  const checks = new PageChecks({ db, pageFiles: pageFilesIn(data.pages) });
+  const checks = new PageChecks({ db, pageFiles: openPageFiles(data.pages) });
   let [count, bad] = [0, 0];
   for (const pages of readDocumentPages(db)) {
     for (const { sequence, file, name } of pages) {
       count += 1;
       await catchFault(found, `${name}: `, async () => {
         const fault =
-          !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.faultOf(file);
+          !readAll && (await checks.seemsWhole(file)) ? undefined : await checks.findFault(file);
         if (!fault || hasPagesRemoved(db, sequence)) return;
         bad += 1;
         found.fault(`${name} is ${fault}.`);
@@ -108,7 +108,7 @@ async function checkPages(
 /** Throws if the database is behind. */
 async function checkJournal(db: Database, data: DataFolder, found: Findings): Promise<void> {
   const through = readJournaledThrough(db);
-  const store = { db, pageFiles: pageFilesIn(data.pages) };
+  const store = { db, pageFiles: openPageFiles(data.pages) };
   const journaled = await refuseIfDatabaseBehind(store, data, 0);
   const present = [...journaled].filter((sequence) => sequence <= through).length;
   const lacking = db.count('documents WHERE sequence <= ?', through) - present;
@@ -131,7 +131,7 @@ async function checkStrays(db: Database, data: DataFolder, found: Findings): Pro
       `server.db does not know some page files (${strays}). It may be older than they are: put the newer one back. Otherwise the recover command sets them aside.`,
     );
   }
-  if ((await dayFoldersIn(data.setAside)).length > 0) {
+  if ((await listDayFolders(data.setAside)).length > 0) {
     found.fact(`Page files that server.db did not know are kept in ${data.setAside}`);
   }
 }

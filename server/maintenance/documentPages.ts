@@ -20,7 +20,7 @@ export function* readDocumentPages(db: Database): Iterable<DocumentPage[]> {
   const sql = `SELECT sequence, id, pageFiles FROM documents
     WHERE sequence > ? AND sequence NOT IN (SELECT sequence FROM removedPages)
     ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
-  const bytesOf = (file: string): number | null =>
+  const findStoredSize = (file: string): number | null =>
     db.value<number | null>('SELECT bytes FROM pages WHERE ref = ?', refOfFile(file)) ?? null;
   let rows = db.all<Row>(sql, 0);
   for (let last; (last = rows.at(-1)); rows = db.all<Row>(sql, last.sequence)) {
@@ -28,7 +28,7 @@ export function* readDocumentPages(db: Database): Iterable<DocumentPage[]> {
       (JSON.parse(pageFiles) as string[]).map((file, at) => ({
         sequence,
         file,
-        bytes: bytesOf(file),
+        bytes: findStoredSize(file),
         name: `Page ${at + 1} of ${id} (pages/${file})`,
       })),
     );

@@ -10,7 +10,7 @@ import {
 } from '../store/dataFolder';
 import { lostDatabase } from '../recovery/openDatabase';
 import { Database } from '../store/database';
-import { dayFoldersIn } from '../store/dayFolders';
+import { listDayFolders } from '../store/dayFolders';
 import { makeFolder, replaceFile } from '../store/durable';
 import { renewCertificate } from '../tls/renew';
 
@@ -20,7 +20,7 @@ export async function initialize(
   lists: Record<string, string> = EMPTY_LISTS,
 ): Promise<void> {
   // A new database would know nothing of the pages that are here.
-  if (!hasDatabase(data) && (await dayFoldersIn(data.pages)).length > 0) throw lostDatabase(data);
+  if (!hasDatabase(data) && (await listDayFolders(data.pages)).length > 0) throw lostDatabase(data);
   const isEmpty = existsSync(data.root) && (await readdir(data.root)).length === 0;
   if (isEmpty) await chmod(data.root, PASS_THROUGH_FOLDER);
   await makeDataFolders(data);

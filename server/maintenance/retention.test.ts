@@ -138,7 +138,7 @@ describe('pages that are removed while a command goes through them', () => {
   afterEach(() => jest.restoreAllMocks());
 
   test('are no fault to check', async () => {
-    await removePagesBefore('faultOf');
+    await removePagesBefore('findFault');
     expect(await faults()).toEqual([]);
     expect(await pageCount()).toBe(0);
   });

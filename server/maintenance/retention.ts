@@ -33,7 +33,7 @@ const WITH_PAGES = `SELECT sequence, receivedAt, pageFiles,
   FROM documents WHERE sequence > ? AND sequence <= ?
     AND sequence NOT IN (SELECT sequence FROM removedPages)`;
 
-function filesOf({ pageFiles }: DocumentWithPages): string[] {
+function parsePageFiles({ pageFiles }: DocumentWithPages): string[] {
   return JSON.parse(pageFiles) as string[];
 }
 
@@ -83,7 +83,7 @@ export class Retention {
     const due = new Map<number, string[]>();
     for await (const document of this.documentsWithPages(last)) {
       if (document.isDelivered && document.receivedAt <= cutoff)
-        due.set(document.sequence, filesOf(document));
+        due.set(document.sequence, parsePageFiles(document));
       if (due.size === MOST_IN_A_PASS) break;
     }
     if (due.size === 0) return 0;
@@ -94,14 +94,14 @@ export class Retention {
     );
     const spare = (files: string[]): void => files.forEach((file) => goesWith.delete(file));
     for await (const document of this.documentsWithPages(last)) {
-      if (!due.has(document.sequence)) spare(filesOf(document));
+      if (!due.has(document.sequence)) spare(parsePageFiles(document));
     }
 
     const sequences = [...due.keys()];
     /** Allows for the documents that have arrived, or are to be delivered again, since they were read. */
     const listRemovals = (from: number): Removal[] => {
       const arrived = db.all<DocumentWithPages>(WITH_PAGES, last, Number.MAX_SAFE_INTEGER);
-      spare(arrived.flatMap(filesOf));
+      spare(arrived.flatMap(parsePageFiles));
       return sequences.slice(from, from + WRITE_AT_ONCE).flatMap((sequence) => {
         const files = due.get(sequence) ?? [];
         if (db.count('deliveries WHERE sequence = ?', sequence) === 0) {

@@ -4,10 +4,10 @@ import { KINDS } from '../../src/common/model/kinds';
 import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
 import type { DocumentRecord } from '../store/record';
-import { pdfPageCountOf } from '../store/pageFiles';
-import { momentOf } from '../utils/time';
+import { readPdfPageCount } from '../store/pageFiles';
+import { formatMoment } from '../utils/time';
 import type { ListedDocument } from './catalog/catalog';
-import { documentDay, fieldsOf } from './catalog/facts';
+import { documentDay, findFields } from './catalog/facts';
 
 const AMOUNT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 
@@ -32,12 +32,12 @@ interface FieldView {
   suggested: boolean;
 }
 
-export function amountOf(cents: number | undefined): string {
+export function formatCents(cents: number | undefined): string {
   return cents === undefined ? '' : AMOUNT.format(cents / 100).replace('-', '−');
 }
 
 /** What people know a document by, such as its merchant and then its job. */
-export function keyFieldsOf({ kind, fieldValues }: DocumentRecord): string[] {
+export function describeKeyFields({ kind, fieldValues }: DocumentRecord): string[] {
   const keyFields = KINDS[kind].summary.flatMap(({ key, wording }) => {
     const value = fieldValues[key];
     return value ? [wording ? english.summary[wording](value) : value] : [];
@@ -46,7 +46,7 @@ export function keyFieldsOf({ kind, fieldValues }: DocumentRecord): string[] {
   return keyFields.length > 0 ? keyFields : Object.values(fieldValues).filter(Boolean).slice(0, 1);
 }
 
-function badgesOf(document: ListedDocument): DocumentView['badges'] {
+function listBadges(document: ListedDocument): DocumentView['badges'] {
   const { record } = document;
   const badges: [applies: unknown, Tone, string][] = [
     [document.replaced, 'neutral', 'Replaced'],
@@ -65,29 +65,29 @@ function badgesOf(document: ListedDocument): DocumentView['badges'] {
   return badges.filter(([applies]) => applies).map(([, tone, label]) => ({ tone, label }));
 }
 
-export function viewOf(document: ListedDocument, docTypes: DocTypeDef[]): DocumentView {
+export function buildDocumentView(document: ListedDocument, docTypes: DocTypeDef[]): DocumentView {
   const { record, pageFiles, pagesRemoved } = document;
   const { pageCount } = record;
-  const fields = fieldsOf(record, docTypes);
+  const fields = findFields(record, docTypes);
   const kind = english.kinds[record.kind];
-  const [title = kind, reference] = keyFieldsOf(record);
+  const [title = kind, reference] = describeKeyFields(record);
   return {
     id: record.serverDocId,
     title,
     facts: [kind, reference, pageCount > 1 && `${pageCount} pages`].filter(Boolean).join(' · '),
     day: documentDay(record, fields),
-    amount: amountOf(findNetCents(record, fields)),
+    amount: formatCents(findNetCents(record, fields)),
     sender: record.displayName,
-    received: momentOf(record.receivedAt),
-    badges: badgesOf(document),
-    shows: pagesRemoved ? 'removed' : pageFiles.some(pdfPageCountOf) ? 'pdf' : 'photos',
+    received: formatMoment(record.receivedAt),
+    badges: listBadges(document),
+    shows: pagesRemoved ? 'removed' : pageFiles.some(readPdfPageCount) ? 'pdf' : 'photos',
   };
 }
 
 /** The filled fields, in the order of the form. */
-export function fieldViewsOf(record: DocumentRecord, docTypes: DocTypeDef[]): FieldView[] {
+export function buildFieldViews(record: DocumentRecord, docTypes: DocTypeDef[]): FieldView[] {
   const { fieldValues } = record;
-  const fields = fieldsOf(record, docTypes);
+  const fields = findFields(record, docTypes);
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   return [...keys]
     .filter((key) => fieldValues[key])

@@ -7,7 +7,7 @@ import { appendFile, cp, mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import fc from 'fast-check';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import { dataFolderAt } from '../store/dataFolder';
 import { DeliveredLog } from '../delivery/deliveredLog';
 import { storeDocument } from '../store/documentRows';
@@ -51,7 +51,7 @@ afterAll(() => Promise.all([commandLine.remove(), rm(scratch, { recursive: true 
 
 /** Also keeps the database as it was when the old documents had arrived and none was delivered. */
 async function addDocuments(model) {
-  const day = dayOf(Date.now());
+  const day = toDay(Date.now());
   const jpeg = testJpeg('x');
   const entries = Array.from({ length: OLD + YOUNG }, (_, at) => {
     const ref = `page${at < OLD ? at : CORRECTED}`;

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { hasDatabase, type DataFolder } from '../store/dataFolder';
-import { AdminError, codeOf, messageOf } from '../errors';
+import { AdminError, getErrorCode, getErrorMessage } from '../errors';
 import { Database } from '../store/database';
 import { isDiskFull } from '../store/durable';
 import { drawOnReserve } from '../store/reserve';
@@ -26,8 +26,8 @@ function explainOpenFailure(data: DataFolder, error: unknown): unknown {
   if (isDiskFull(error)) {
     return new AdminError(`The disk of ${data.database} is full. Free some room, and try again.`);
   }
-  const isDamage = /^SQLITE_(CORRUPT|NOTADB)/.test(codeOf(error) ?? '');
-  return isDamage ? damagedDatabase(data, messageOf(error)) : error;
+  const isDamage = /^SQLITE_(CORRUPT|NOTADB)/.test(getErrorCode(error) ?? '');
+  return isDamage ? damagedDatabase(data, getErrorMessage(error)) : error;
 }
 
 /** Opens the database of a folder that has had one, and never makes a new one in its place. */

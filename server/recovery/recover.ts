@@ -7,7 +7,7 @@ import { Database } from '../store/database';
 import { makeFolder } from '../store/durable';
 import type { JournalEntry } from '../store/journal';
 import { lockForServing } from '../store/lock';
-import { pageFilesIn } from '../store/pageFiles';
+import { openPageFiles } from '../store/pageFiles';
 import { FinishedWork } from './finishedWork';
 import { findSequence, storeJournaledThrough } from '../store/journalComparison';
 import { listLostSenders, restoreSender, type LostSender } from './lostSenders';
@@ -19,7 +19,7 @@ const DOCUMENTS_AT_ONCE = 1000;
 export interface Recovery {
   newDatabase: boolean;
   /** The folder that now holds the files of a database that could not be used. */
-  oldDatabaseIn?: string;
+  oldDatabaseFolder?: string;
   documents: number;
   undelivered: number;
   /** Senders whom the database lacked. They are in it as removed users. */
@@ -55,7 +55,7 @@ async function putDocumentsBack(db: Database, data: DataFolder): Promise<number>
       }
     });
   const batch: JournalEntry[] = [];
-  for await (const entry of pageFilesIn(data.pages).journal.entries()) {
+  for await (const entry of openPageFiles(data.pages).journal.entries()) {
     if (batch.push(entry) === DOCUMENTS_AT_ONCE) putBack(batch.splice(0));
   }
   putBack(batch);
@@ -71,12 +71,12 @@ export async function recover(data: DataFolder): Promise<Recovery> {
   let db: Database | undefined;
   try {
     await makeDataFolders(data);
-    let oldDatabaseIn: string | undefined;
+    let oldDatabaseFolder: string | undefined;
     try {
       db = openSoundDatabase(data);
     } catch (error) {
       if (!(error instanceof UnusableDatabase)) throw error;
-      oldDatabaseIn = await setDatabaseAside(data);
+      oldDatabaseFolder = await setDatabaseAside(data);
     }
     const newDatabase = !db;
     db ??= new Database(data.database);
@@ -86,7 +86,7 @@ export async function recover(data: DataFolder): Promise<Recovery> {
       documents: await putDocumentsBack(db, data),
       users: listLostSenders(db),
       newDatabase,
-      oldDatabaseIn,
+      oldDatabaseFolder,
       undelivered: db.count('deliveries'),
       takenBack: await takeKnownPagesBack(db, data),
       setAside: await setStraysAside(db, data),

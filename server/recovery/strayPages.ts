@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { ServerContext } from '../context';
 import type { DataFolder } from '../store/dataFolder';
 import type { Database } from '../store/database';
-import { dayFoldersIn } from '../store/dayFolders';
+import { listDayFolders } from '../store/dayFolders';
 import { isDiskFull, makeFolder } from '../store/durable';
 import { isPageFileName, refOfFile } from '../store/pageFiles';
 import { listFilesLeft } from '../store/removedPages';
@@ -14,7 +14,7 @@ const DAYS_AT_START = 3;
 
 /** Each is named as the database would name it. */
 async function* pageFilesUnder(root: string, lastDays = Infinity): AsyncIterable<string> {
-  for (const day of (await dayFoldersIn(root)).slice(-lastDays)) {
+  for (const day of (await listDayFolders(root)).slice(-lastDays)) {
     for (const name of await readdir(path.join(root, day))) {
       if (isPageFileName(name)) yield `${day}/${name}`;
     }

@@ -49,7 +49,7 @@ export function loadJournalEntry(db: Database, sequence: number): JournalEntry {
     const row = db.get<StoredPage>('SELECT sha256, bytes FROM pages WHERE ref = ?', ref);
     return { ref, file, sha256: row?.sha256 ?? null, bytes: row?.bytes ?? null };
   });
-  const pageTexts = pageTextsOf(db, sequence);
+  const pageTexts = readPageTexts(db, sequence);
   const waits = db.count('deliveries WHERE sequence = ? AND NOT redelivery', sequence) > 0;
   return {
     record: JSON.parse(record) as DocumentRecord,
@@ -61,7 +61,7 @@ export function loadJournalEntry(db: Database, sequence: number): JournalEntry {
 }
 
 /** The words that the phone read on each page of a document. Empty if it sent none. */
-export function pageTextsOf(db: Database, sequence: number): PageText[] {
+export function readPageTexts(db: Database, sequence: number): PageText[] {
   const texts = db.value<string>('SELECT texts FROM pageTexts WHERE sequence = ?', sequence);
   return JSON.parse(texts ?? '[]') as PageText[];
 }

@@ -1,7 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { chmod, mkdir, open, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { codeOf } from '../errors';
+import { getErrorCode } from '../errors';
 
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
@@ -17,7 +17,7 @@ export async function syncFile(file: string): Promise<void> {
 /** Makes the names in a folder survive a power cut. */
 export async function syncFolder(folder: string): Promise<void> {
   await syncFile(folder).catch((error: unknown) => {
-    if (!CANNOT_SYNC_FOLDERS.includes(codeOf(error) ?? '')) throw error;
+    if (!CANNOT_SYNC_FOLDERS.includes(getErrorCode(error) ?? '')) throw error;
   });
 }
 
@@ -58,13 +58,15 @@ export function createPrivateFile(file: string): void {
 }
 
 export function isDiskFull(error: unknown): boolean {
-  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'].includes(codeOf(error) ?? '');
+  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'].includes(
+    getErrorCode(error) ?? '',
+  );
 }
 
 /** The result of a call on a file, or nothing if the file or its folder is not there. */
 export function unlessMissing<Result>(call: Promise<Result>): Promise<Result | undefined> {
   return call.catch((error: unknown) => {
-    if (codeOf(error) !== 'ENOENT') throw error;
+    if (getErrorCode(error) !== 'ENOENT') throw error;
     return undefined;
   });
 }
@@ -72,7 +74,7 @@ export function unlessMissing<Result>(call: Promise<Result>): Promise<Result | u
 /** Runs a call that needs `folder`. If that is missing, it is made and the call is run again. */
 export function inFolder<Result>(folder: string, call: () => Promise<Result>): Promise<Result> {
   return call().catch(async (error: unknown) => {
-    if (codeOf(error) !== 'ENOENT') throw error;
+    if (getErrorCode(error) !== 'ENOENT') throw error;
     await makeFolder(folder);
     return call();
   });

@@ -1,13 +1,13 @@
 import { appendFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dayOf } from '../../src/common/utils/days';
-import { JOURNAL_FILE, journalIn } from './journal';
+import { toDay } from '../../src/common/utils/days';
+import { JOURNAL_FILE, openJournal } from './journal';
 
 test('a line that was cut short costs no other entry', async () => {
   const root = await mkdtemp(path.join(tmpdir(), 'capture-'));
-  const folder = path.join(root, dayOf(0));
-  const journal = journalIn(root, { now: () => 0 });
+  const folder = path.join(root, toDay(0));
+  const journal = openJournal(root, { now: () => 0 });
   const add = (...ids) =>
     journal.append(ids.map((serverDocId) => ({ record: { serverDocId }, pages: [] })));
 

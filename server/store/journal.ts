@@ -1,10 +1,10 @@
 import { open } from 'node:fs/promises';
 import path from 'node:path';
 import type { PageText } from '../../src/common/api/protocol';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import type { DocumentRecord } from './record';
 import type { Clock } from '../utils/time';
-import { dayFoldersIn } from './dayFolders';
+import { listDayFolders } from './dayFolders';
 import { inFolder, PRIVATE_FILE, syncFolder, unlessMissing } from './durable';
 
 export const JOURNAL_FILE = 'documents.jsonl';
@@ -36,7 +36,7 @@ export interface Journal {
 }
 
 /** A line that a crash or a full disk cut short gives nothing. */
-function entryOf(line: string): JournalEntry | undefined {
+function parseEntry(line: string): JournalEntry | undefined {
   try {
     const entry = JSON.parse(line) as Partial<JournalEntry>;
     return entry.record && entry.pages ? (entry as JournalEntry) : undefined;
@@ -45,12 +45,12 @@ function entryOf(line: string): JournalEntry | undefined {
   }
 }
 
-export function journalIn(root: string, clock: Clock): Journal {
+export function openJournal(root: string, clock: Clock): Journal {
   let syncedFolder: string | undefined;
 
   return {
     async append(entries) {
-      const folder = path.join(root, dayOf(clock.now()));
+      const folder = path.join(root, toDay(clock.now()));
       const file = path.join(folder, JOURNAL_FILE);
       const handle = await inFolder(folder, () => open(file, 'a', PRIVATE_FILE));
       try {
@@ -65,11 +65,11 @@ export function journalIn(root: string, clock: Clock): Journal {
     },
 
     async *entries(fromDay = '') {
-      for (const day of (await dayFoldersIn(root)).filter((name) => name >= fromDay)) {
+      for (const day of (await listDayFolders(root)).filter((name) => name >= fromDay)) {
         const handle = await unlessMissing(open(path.join(root, day, JOURNAL_FILE)));
         try {
           for await (const line of handle?.readLines() ?? []) {
-            const entry = entryOf(line);
+            const entry = parseEntry(line);
             if (entry) yield entry;
           }
         } finally {

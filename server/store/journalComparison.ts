@@ -1,4 +1,4 @@
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import type { DataFolder } from './dataFolder';
 import { AdminError } from '../errors';
 import type { Database } from './database';
@@ -34,7 +34,7 @@ export async function refuseIfDatabaseBehind(
   const lost = new Set<string>();
   const journaled = new Set<number>();
   // A day more, since the journal's days are local and the time zone may have changed.
-  for await (const entry of pageFiles.journal.entries(since ? dayOf(since - DAY_MS) : '')) {
+  for await (const entry of pageFiles.journal.entries(since ? toDay(since - DAY_MS) : '')) {
     const sequence = findSequence(db, entry);
     if (sequence) journaled.add(sequence);
     else lost.add(entry.record.serverDocId);

@@ -1,6 +1,6 @@
 import Sqlite from 'libsql';
 import type { DataFolder } from './dataFolder';
-import { AdminError, codeOf } from '../errors';
+import { AdminError, getErrorCode } from '../errors';
 import { createPrivateFile } from './durable';
 
 /**
@@ -14,7 +14,7 @@ export function lockForServing(data: DataFolder): () => void {
     lock.exec('PRAGMA journal_mode = OFF; BEGIN EXCLUSIVE');
   } catch (error) {
     lock.close();
-    if (codeOf(error) !== 'SQLITE_BUSY') throw error;
+    if (getErrorCode(error) !== 'SQLITE_BUSY') throw error;
     throw new AdminError(`Another server is already running on ${data.root}. Stop it first.`);
   }
   return () => void lock.close();

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import { coalesce } from '../utils/coalesce';
 import { systemClock } from '../utils/time';
 import { inFolder, syncFolder, unlessMissing } from './durable';
-import { journalIn, type Journal } from './journal';
+import { openJournal, type Journal } from './journal';
 import { PartialFile } from './partialFile';
 
 /** Holds the pages that are still arriving. Nothing in it has been acknowledged. */
@@ -33,7 +33,7 @@ export interface PageFiles {
   clearPartial(): Promise<void>;
   read(file: string): Promise<Buffer>;
   /** Nothing if the file is missing. */
-  sizeOf(file: string): Promise<number | undefined>;
+  readSize(file: string): Promise<number | undefined>;
   /** Gives `file` the name `target` in one step, in place of any file of that name. */
   move(file: string, target: string): Promise<void>;
   remove(file: string): Promise<void>;
@@ -44,12 +44,12 @@ export function refOfFile(file: string): string {
 }
 
 /** A PDF's page count is in its name, so that it survives wherever the file does. */
-export function fileEndingOf(pdfPageCount: number | undefined): string {
+export function chooseFileEnding(pdfPageCount: number | undefined): string {
   return pdfPageCount ? `${pdfPageCount}.pdf` : 'jpg';
 }
 
 /** Nothing if the file is a photo. */
-export function pdfPageCountOf(file: string): number | undefined {
+export function readPdfPageCount(file: string): number | undefined {
   return Number(/\.(\d+)\.pdf$/.exec(file)?.[1]) || undefined;
 }
 
@@ -58,7 +58,7 @@ export function isPageFileName(name: string): boolean {
 }
 
 /** Keeps a folder for each day. */
-export function pageFilesIn(root: string, clock = systemClock): PageFiles {
+export function openPageFiles(root: string, clock = systemClock): PageFiles {
   const locate = (...names: string[]): string => path.join(root, ...names);
   const folderSyncs = new Map<string, () => Promise<void>>();
 
@@ -77,9 +77,9 @@ export function pageFilesIn(root: string, clock = systemClock): PageFiles {
 
   return {
     move,
-    journal: journalIn(root, clock),
+    journal: openJournal(root, clock),
     read: (file) => readFile(locate(file)),
-    sizeOf: async (file) => (await unlessMissing(stat(locate(file))))?.size,
+    readSize: async (file) => (await unlessMissing(stat(locate(file))))?.size,
     remove: (file) => rm(locate(file), { force: true }),
     clearPartial: () => rm(locate(PARTIAL_FOLDER), { recursive: true, force: true }),
 
@@ -95,7 +95,7 @@ export function pageFilesIn(root: string, clock = systemClock): PageFiles {
         read: () => partial.close({ sync: false }).then(() => readFile(partial.location)),
         async keep(pdfPageCount) {
           await partial.close({ sync: true });
-          const file = `${dayOf(clock.now())}/${name}.${fileEndingOf(pdfPageCount)}`;
+          const file = `${toDay(clock.now())}/${name}.${chooseFileEnding(pdfPageCount)}`;
           await move(partialName, file);
           return { file, sha256: partial.sha256() };
         },

@@ -1,7 +1,7 @@
 import type { Database } from './database';
 
 /** Made with the database, so it outlives moves and restores. */
-export function serverIdOf(db: Database): string {
+export function readServerId(db: Database): string {
   const id = db.value<string>('SELECT id FROM server');
   if (!id) throw new Error('The database has lost its server id');
   return id;

@@ -103,7 +103,7 @@ export class TestClient {
     return this.call('PATCH', `/uploads/${pageId}`, bytes, headers);
   }
 
-  progressOf(pageId: string): Promise<Reply> {
+  getProgress(pageId: string): Promise<Reply> {
     return this.call('HEAD', `/uploads/${pageId}`, undefined, TUS_HEADERS);
   }
 

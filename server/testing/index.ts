@@ -1,5 +1,5 @@
 export { TEST_PASSWORD } from './admin';
 export { invoice, TestClient } from './client';
-export { jpegsIn, testJpeg } from './jpegs';
+export { extractJpegs, testJpeg } from './jpegs';
 export { createMemoryServer } from './memoryServer';
 export { startTestServer, type TestServer } from './testServer';

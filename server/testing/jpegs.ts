@@ -28,7 +28,7 @@ export function testJpeg(mark: string, bytes = 0): Buffer {
 }
 
 /** The photos in a delivered PDF, in page order, byte for byte. */
-export function jpegsIn(pdf: Buffer): Buffer[] {
+export function extractJpegs(pdf: Buffer): Buffer[] {
   const images = pdf.toString('latin1').matchAll(/\/DCTDecode[^>]*?\/Length (\d+)\n>>\nstream\n/g);
   return Array.from(images, ({ 0: head, 1: length, index }) =>
     pdf.subarray(index + head.length, index + head.length + Number(length)),

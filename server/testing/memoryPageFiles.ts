@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { JournalEntry } from '../store/journal';
-import { fileEndingOf, type PageFiles } from '../store/pageFiles';
+import { chooseFileEnding, type PageFiles } from '../store/pageFiles';
 
 /** What the `pages` folder would hold. A test may change it, to damage or restore the server. */
 export interface PagesFolder {
@@ -33,7 +33,7 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
         discard: async () => void chunks.splice(0),
         read: async () => Buffer.concat(chunks),
         async keep(pdfPageCount) {
-          const file = `${ref}.${++written}.${fileEndingOf(pdfPageCount)}`;
+          const file = `${ref}.${++written}.${chooseFileEnding(pdfPageCount)}`;
           const bytes = Buffer.concat(chunks);
           folder.files.set(file, bytes);
           return { file, sha256: hash('sha256', bytes) };
@@ -41,7 +41,7 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
       };
     },
     clearPartial: async () => undefined,
-    sizeOf: async (file) => folder.files.get(file)?.length,
+    readSize: async (file) => folder.files.get(file)?.length,
     async move(file, target) {
       folder.files.set(target, await read(file));
       folder.files.delete(file);

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { parseConfig } from '../config/configFile';
 import type { Config } from '../config/schema';
-import { settingsOf } from '../config/settings';
+import { buildSettings } from '../config/settings';
 import { DEFAULT_CONFIG } from '../config/template';
 import { Core } from '../core';
 import type { ServerContext } from '../context';
@@ -11,7 +11,7 @@ import { systemClock, type Clock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
 import { pageFilesInMemory, type PagesFolder } from './memoryPageFiles';
 
-const defaults = settingsOf(parseConfig(DEFAULT_CONFIG, 'config.yaml').config);
+const defaults = buildSettings(parseConfig(DEFAULT_CONFIG, 'config.yaml').config);
 
 export interface MemoryServer extends TestAdmin {
   /** One method for each call of the protocol. A `Refusal` has `status`, `reason` and `extra`. */
@@ -60,7 +60,7 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     configure(edit) {
       const config = JSON.parse(JSON.stringify(settings.current.config)) as Config;
       edit(config);
-      settings.current = settingsOf(config);
+      settings.current = buildSettings(config);
     },
     close: () => context.db.close(),
   };

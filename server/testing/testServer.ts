@@ -10,7 +10,7 @@ import type { DocumentRecord } from '../store/record';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
 import { systemClock } from '../utils/time';
 import { CHEAP_PASSWORD_COST, testAdmin, type TestAdmin } from './admin';
-import { jpegsIn } from './jpegs';
+import { extractJpegs } from './jpegs';
 import { initializeWithSpareCertificate } from './spareCertificates';
 
 export interface TestServerOptions extends Pick<ServerOptions, 'clock' | 'port' | 'webRoot'> {
@@ -69,7 +69,7 @@ async function readDelivered(queues: string): Promise<DeliveredDocument[]> {
       const json = await readFile(path.join(queues, queue, name), 'utf8');
       const index = JSON.parse(json) as DeliveredDocument['index'];
       const pdfPath = path.join(queues, queue, index.file);
-      found.push({ index, pdfPath, pages: jpegsIn(await readFile(pdfPath)) });
+      found.push({ index, pdfPath, pages: extractJpegs(await readFile(pdfPath)) });
     }
   }
   return found.sort((a, b) => a.index.receivedAt.localeCompare(b.index.receivedAt));

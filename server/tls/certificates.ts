@@ -114,7 +114,7 @@ export async function issueCertificate(
   return pemPair(certificate, keys);
 }
 
-export function hostsOf(certificatePem: string): string[] {
+export function readHosts(certificatePem: string): string[] {
   const certificate = new x509.X509Certificate(certificatePem);
   const names = certificate.getExtension(x509.SubjectAlternativeNameExtension)?.names.items ?? [];
   return names.map(({ value }) => value);

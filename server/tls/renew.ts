@@ -9,7 +9,7 @@ import { makeFolder, replaceFile } from '../store/durable';
 import {
   canVouchFor,
   createAuthority,
-  hostsOf,
+  readHosts,
   issueCertificate,
   type KeyPairPem,
 } from './certificates';
@@ -45,7 +45,7 @@ export async function renewCertificate(
 ): Promise<{ hosts: string[]; newAuthority: boolean }> {
   const keepHosts = wanted.length === 0 && existsSync(data.certificate);
   const named = keepHosts
-    ? hostsOf(await readFile(data.certificate, 'utf8'))
+    ? readHosts(await readFile(data.certificate, 'utf8'))
     : wanted.map(parseHostName);
   const hosts = [...new Set([...named, ...LOCAL_HOSTS])];
 

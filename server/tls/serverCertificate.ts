@@ -2,12 +2,12 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import { watchFiles, type Reloading } from '../config/reloading';
 import type { Config } from '../config/schema';
 import type { Settings } from '../config/settings';
 import type { DataFolder } from '../store/dataFolder';
-import { AdminError, messageOf } from '../errors';
+import { AdminError, getErrorMessage } from '../errors';
 import type { Log } from '../log';
 import { DAY_MS } from '../utils/time';
 
@@ -42,7 +42,7 @@ export async function loadCertificate(
     return { cert, key, generated: !config.tls, expiresAt: Date.parse(certificate.validTo) };
   } catch (error) {
     throw new AdminError(
-      `Cannot use the certificate ${certFile} with the key ${keyFile}: ${messageOf(error)}. Both must be PEM files, and the key must have no passphrase.`,
+      `Cannot use the certificate ${certFile} with the key ${keyFile}: ${getErrorMessage(error)}. Both must be PEM files, and the key must have no passphrase.`,
     );
   }
 }
@@ -78,5 +78,5 @@ export function describeNearExpiry(
   if (expiresAt - now > WARNING_DAYS * DAY_MS) return undefined;
   const remedy = generated ? 'Renew it with the cert command' : 'Replace its files';
   const verb = expiresAt < now ? 'expired' : 'expires';
-  return `The certificate ${verb} on ${dayOf(expiresAt)}. ${remedy}; no restart is needed.`;
+  return `The certificate ${verb} on ${toDay(expiresAt)}. ${remedy}; no restart is needed.`;
 }

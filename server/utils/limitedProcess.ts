@@ -1,6 +1,6 @@
 import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
 import { Mutex } from 'async-mutex';
-import { locateScript } from './workerIn';
+import { locateScript } from './workerScripts';
 
 /** What one file may cost. Processor time is counted, so a busy machine changes no verdict. */
 export const MOST_MEMORY_MB = 400;

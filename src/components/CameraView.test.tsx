@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { phone, setAppState } from '../../test/phone/phone';
-import { pathOf } from '../common/platform/storage/disk';
+import { toPath } from '../common/platform/storage/disk';
 import { CameraView } from './CameraView';
 
 async function show({ active = true, flash = false } = {}) {
@@ -81,7 +81,7 @@ test.each([
   const camera = await show({ flash: true });
   await camera.reaches({ state: 'ready', hasFlash: kind === 'present' });
   const shots = await Promise.all([1, 2].map(() => camera.ref.current.takePicture()));
-  expect(shots.map(({ uri }) => readFileSync(pathOf(uri), 'utf8'))).toEqual(['first', 'second']);
+  expect(shots.map(({ uri }) => readFileSync(toPath(uri), 'utf8'))).toEqual(['first', 'second']);
   expect(phone.flashModes).toEqual([flashMode, flashMode]);
 });
 

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { Picture } from '../common/interfaces/platform';
+import type { Picture } from '../common/interfaces/pictures';
 
 export type CameraStatus =
   { state: 'starting' | 'denied' | 'unavailable' } | { state: 'ready'; hasFlash: boolean };

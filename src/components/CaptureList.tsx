@@ -17,7 +17,7 @@ type Line = { key: string } & (
   { title: string } | { item: Capture; first: boolean; last: boolean }
 );
 
-function linesOf({ title, items }: Section): Line[] {
+function flattenSection({ title, items }: Section): Line[] {
   const rows = items.map((item, index) => ({
     key: item.id,
     item,
@@ -27,8 +27,8 @@ function linesOf({ title, items }: Section): Line[] {
   return [{ key: title, title }, ...rows];
 }
 
-const keyOf = (line: Line): string => line.key;
-const typeOf = (line: Line): string => ('item' in line ? line.item.state : 'heading');
+const getKey = (line: Line): string => line.key;
+const getLineType = (line: Line): string => ('item' in line ? line.item.state : 'heading');
 // An item that fails moves to the top, where the user must see it.
 const LET_ITEMS_MOVE = { disabled: true };
 
@@ -46,7 +46,7 @@ export function CaptureList({ sections, query, header, footer, renderRow }: Prop
   const styles = useStyles();
   const list = useRef<FlashListRef<Line>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-  const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  const lines = useMemo(() => sections.flatMap(flattenSection), [sections]);
   const renderLine = useCallback(
     ({ item: line, index }: { item: Line; index: number }) => (
       <Column>
@@ -67,8 +67,8 @@ export function CaptureList({ sections, query, header, footer, renderRow }: Prop
     <FlashList
       ref={list}
       data={lines}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
+      keyExtractor={getKey}
+      getItemType={getLineType}
       renderItem={renderLine}
       ListHeaderComponent={<Column>{header}</Column>}
       ListFooterComponent={<Column>{footer}</Column>}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import { dateLocale, strings } from '../common/strings';
-import { dayOf, isDay, noonOf } from '../common/utils/days';
+import { toDay, isDay, toLocalNoon } from '../common/utils/days';
 import type { DayInputProps } from './DayInput.types';
 import { Tappable } from './Tappable';
 
@@ -14,7 +14,7 @@ export function DayInput(props: DayInputProps): ReactElement {
   const { label, placeholder, value, earliest, latest, invalid, style, onChange, onBlur } = props;
   const [open, setOpen] = useState(false);
   const day = isDay(value) ? value : null;
-  const text = day && noonOf(day).toLocaleDateString(dateLocale(), SHOWN);
+  const text = day && toLocalNoon(day).toLocaleDateString(dateLocale(), SHOWN);
 
   function show(): void {
     Keyboard.dismiss();
@@ -46,11 +46,11 @@ export function DayInput(props: DayInputProps): ReactElement {
           locale={dateLocale()}
           confirmText={strings().confirm}
           cancelText={strings().cancel}
-          date={noonOf(day && day >= earliest && day <= latest ? day : latest)}
-          minimumDate={startOfDay(noonOf(earliest))}
-          maximumDate={endOfDay(noonOf(latest))}
+          date={toLocalNoon(day && day >= earliest && day <= latest ? day : latest)}
+          minimumDate={startOfDay(toLocalNoon(earliest))}
+          maximumDate={endOfDay(toLocalNoon(latest))}
           onConfirm={(instant) => {
-            onChange(dayOf(instant));
+            onChange(toDay(instant));
             close();
           }}
           onCancel={close}

@@ -1,6 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Picture } from '../common/interfaces/platform';
+import type { Picture } from '../common/interfaces/pictures';
 import { radius } from '../common/theme';
 import { themed } from '../common/theme/themed';
 import { isPdfFile } from '../common/utils/pdfFile';

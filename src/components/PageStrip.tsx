@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { pageIdsOf, type Page } from '../common/model/capture';
+import { listPageIds, type Page } from '../common/model/capture';
 import { space } from '../common/theme';
 import { THUMBNAIL, type OpenPicture } from './PagePicture';
 import { SLOT_WIDTH, StripPage } from './StripPage';
@@ -32,7 +32,7 @@ export function PageStrip({ pages, pending, open, children, onPress, onMove }: P
     edgeScroll.update({ width, contentWidth, scrollTo });
   }, [contentWidth, edgeScroll, width]);
 
-  const ids = pageIdsOf(pages, pending);
+  const ids = listPageIds(pages, pending);
   const order = ids.filter((id) => id !== drag?.id);
   if (drag) order.splice(Math.max(0, drag.slot), 0, drag.id);
 

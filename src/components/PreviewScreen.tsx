@@ -27,7 +27,7 @@ export function PreviewScreen(props: Props): ReactNode {
   const [zoomedUri, setZoomedUri] = useState<string>();
   const zoom = useRef<ZoomHandle>(null);
   const { sideways, cramped } = useBreakpoints();
-  const title = count > 0 ? words.pageOf(index + 1, count) : words.preview;
+  const title = count > 0 ? words.pageNumber(index + 1, count) : words.preview;
   const zoomed = picture !== undefined && zoomedUri === picture.uri;
 
   function turn(step: number): void {

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View, type TextInputInstance } from 'react-native';
-import { lastFourOf } from '../common/model/cardNumbers';
+import { takeLastFour } from '../common/model/cardNumbers';
 import type { FieldDef, ListEntry } from '../common/model/docTypes';
 import { findMeantEntry, nameEntry } from '../common/model/listValues';
 import type { ListSearch } from '../common/model/pickListSearch';
@@ -26,7 +26,7 @@ function typingFor({ type, key }: FieldDef): Partial<InputProps> {
       // keeps every character, and leaves it to validation to explain a wrong one.
       return { inputMode: 'decimal', mask: (text = '') => text.split('').map(() => /./) };
     case 'last4':
-      return { inputMode: 'numeric', mask: (text = '') => lastFourOf(text).split('') };
+      return { inputMode: 'numeric', mask: (text = '') => takeLastFour(text).split('') };
     case 'number':
       // The decimal pad of iOS has no minus sign, and Android has no pad of this name.
       return { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' };

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { OpenPdf } from '../common/interfaces/pdfs';
-import type { Jpeg, Platform } from '../common/interfaces/platform';
+import type { Jpeg } from '../common/interfaces/pictures';
+import type { Platform } from '../common/interfaces/platform';
 import { useOpened } from './useOpened';
 
 const SIZE = { longEdgePx: 2400, quality: 0.9 };

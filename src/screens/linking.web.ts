@@ -2,13 +2,13 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { Cancel } from '../common/interfaces/platform';
 import { docKindSchema } from '../common/model/docTypes';
 import type { Invitation } from '../common/api/protocol';
-import { appLinkOf } from '../common/session/invitationLink';
+import { buildAppLink } from '../common/session/invitationLink';
 import type { DraftParams, Routes } from './routes';
 
 const PLAIN_SCREENS = ['Outbox', 'History', 'Settings'];
 const DRAFT_SCREENS = ['Capture', 'Details'];
 
-function routeIn(query: URLSearchParams): { name: string; params?: DraftParams } | undefined {
+function parseRoute(query: URLSearchParams): { name: string; params?: DraftParams } | undefined {
   const name = query.get('screen') ?? '';
   if (PLAIN_SCREENS.includes(name)) return { name };
   const id = query.get('id');
@@ -24,7 +24,7 @@ export const linking: LinkingOptions<Routes> | undefined = {
   prefixes: [],
 
   getStateFromPath(path) {
-    const route = routeIn(new URL(path, location.href).searchParams);
+    const route = parseRoute(new URL(path, location.href).searchParams);
     return { routes: route ? [{ name: 'Home' }, route] : [{ name: 'Home' }] };
   },
 
@@ -41,7 +41,7 @@ export const linking: LinkingOptions<Routes> | undefined = {
 };
 
 export const openInInstalledApp: ((invitation: Invitation) => void) | undefined = (invitation) =>
-  location.assign(appLinkOf(invitation));
+  location.assign(buildAppLink(invitation));
 
 /** Makes the next navigator start at Home, and not at the screen that the address names. */
 export function forgetOpenScreen(): void {

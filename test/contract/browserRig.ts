@@ -1,5 +1,5 @@
 import { createPlatform } from '../../src/common/platform';
-import { blobOf, lendBlob } from '../../src/common/platform/pictures/pictures.web';
+import { getBlob, lendBlob } from '../../src/common/platform/pictures/pictures.web';
 import { clauses } from './clauses';
 import type { Rig } from './rig';
 import type { Inspection, SampleName } from './samples';
@@ -17,7 +17,7 @@ const rig: Rig = {
   willPick,
   sample: async (name) => lendBlob(new Blob([new Uint8Array(await sampleBytes(name))])),
   async inspect(picture) {
-    const blob = await blobOf(picture).catch(() => null);
+    const blob = await getBlob(picture).catch(() => null);
     return blob && inspectBytes([...new Uint8Array(await blob.arrayBuffer())]);
   },
   // A headless browser's tabs are always visible.

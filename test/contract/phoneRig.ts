@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createPlatform } from '../../src/common/platform';
-import { pathOf, temporaryPicture } from '../../src/common/platform/storage/disk';
+import { toPath, temporaryPicture } from '../../src/common/platform/storage/disk';
 import { writeToCache } from '../phone/fakes/cache';
 import { onHost } from '../host';
 import { phone, setAppState, setNetwork } from '../phone/phone';
@@ -14,7 +14,7 @@ export function phoneRig(peer = ''): Rig {
     platform: createPlatform(),
     peer,
     sample: async (name) => temporaryPicture(writeToCache('a sample', await sampleBytes(name))),
-    inspect: ({ uri }) => readFile(pathOf(uri)).then(inspectBytes, () => null),
+    inspect: ({ uri }) => readFile(toPath(uri)).then(inspectBytes, () => null),
     setOnline: async (online) => setNetwork(online ? 'wifi' : 'none'),
     async setForeground(foreground) {
       setAppState('inactive');

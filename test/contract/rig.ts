@@ -1,4 +1,5 @@
-import type { Picture, Platform } from '../../src/common/interfaces/platform';
+import type { Picture } from '../../src/common/interfaces/pictures';
+import type { Platform } from '../../src/common/interfaces/platform';
 import type { Inspection, SampleName } from './samples';
 
 /** One set of twins, and the means to act on the world around them. */

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { startTestServer, TEST_PASSWORD } from '../../server/testing';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import { createServices } from '../../src/common/services/index';
 import { startFaultProxy } from '../node/faultProxy';
 import { createManualClock } from '../node/manualClock';
@@ -96,7 +96,7 @@ async function startRig({ prefix = '', signedIn = true }) {
     },
 
     item: (id) => rig.app.captures.get(id),
-    today: () => dayOf(clock.now()),
+    today: () => toDay(clock.now()),
     pause: () => rig.app.outbox.state.getState().pause,
     field: (kind, key) =>
       rig.app.session.state

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { TIMEOUT_MS } from '../../src/common/api/deadlines';
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import { inspectBytes } from '../contract/phoneRig';
 import { phone, setNetwork } from '../phone/phone';
 import { photo } from '../phone/pictures';
@@ -65,7 +65,7 @@ test('check 4: three pages arrive as one invoice, in order', async () => {
     vendor: 'Müller Bau',
     invoiceNumber: 'A-17',
     amount: '1234.50',
-    date: dayOf(world.clock.now()),
+    date: toDay(world.clock.now()),
   });
   await tap(/^History/);
   await see(serverDocId);
@@ -75,7 +75,7 @@ test('check 5: what ML Kit reads is suggested, and an edited total is what is se
   phone.textLines = printedRows([
     ['Harbor Hardware'],
     ['418 Quarry Road'],
-    [dayOf(world.clock.now())],
+    [toDay(world.clock.now())],
     ['Subtotal', '39.35'],
     ['Sales tax', '3.15'],
     ['TOTAL', '$42.50'],

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { appLinkOf } from '../../src/common/session/invitationLink';
+import { buildAppLink } from '../../src/common/session/invitationLink';
 import { onHost } from '../host';
 import * as user from './user';
 import { launch, quit, world } from './world';
@@ -17,7 +17,7 @@ function linkTo(invitee, baseUrl) {
   const code = newInvitationCode();
   new Invitations(db).add(code, invitee, Date.now() + 600_000);
   db.close();
-  return appLinkOf({ baseUrl, username: invitee.username, code });
+  return buildAppLink({ baseUrl, username: invitee.username, code });
 }
 
 const linkFor = async (username, baseUrl) => linkTo(await world.server.addUser(username), baseUrl);

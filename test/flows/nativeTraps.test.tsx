@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { appLinkOf } from '../../src/common/session/invitationLink';
+import { buildAppLink } from '../../src/common/session/invitationLink';
 import { activity, getInitialURL } from '../phone/fakes/activity';
 import { phone, setNetwork } from '../phone/phone';
 import { noisyPhoto } from '../phone/pictures';
@@ -44,7 +44,7 @@ if (Platform.OS === 'android') {
 
   describe('the link that opens a window', () => {
     const createLink = (username: string) =>
-      appLinkOf({ baseUrl: world.proxy.url, username, code: 'code' });
+      buildAppLink({ baseUrl: world.proxy.url, username, code: 'code' });
 
     async function openWindow() {
       await quit();

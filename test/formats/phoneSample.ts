@@ -1,6 +1,6 @@
 import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileNamesOf } from '../../src/common/model/capture';
+import { listFileNames } from '../../src/common/model/capture';
 import { newRig } from '../faults/rig';
 
 export async function readPhoneSample(name) {
@@ -32,7 +32,7 @@ export async function expectSessionAndFilesKept({ rig, records, opened }) {
     access: 'granted',
   });
   expect(await rig.app.session.lists()).toEqual({ jobs: [{ value: '0042', label: 'Depot roof' }] });
-  expect(new Set(await rig.files())).toEqual(new Set(opened.flatMap(fileNamesOf)));
+  expect(new Set(await rig.files())).toEqual(new Set(opened.flatMap(listFileNames)));
 }
 
 /** A capture under the names of formats 1 and 2, to compare with what they stored. */

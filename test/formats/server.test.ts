@@ -8,7 +8,7 @@ import { checkServer } from '../../server/maintenance/check';
 import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
 import { recover } from '../../server/recovery/recover';
 import { Database } from '../../server/store/database';
-import { invoice, jpegsIn, startTestServer, TestClient, testJpeg } from '../../server/testing';
+import { invoice, extractJpegs, startTestServer, TestClient, testJpeg } from '../../server/testing';
 
 const SAMPLE = path.join(__dirname, 'server-1');
 const PAGES = [testJpeg('one'), testJpeg('two')];
@@ -73,7 +73,7 @@ test.each([
 
   const open = async (folder) => ({
     index: read(await readFile(path.join(folder, `${id}.${format}`), 'utf8')),
-    pages: jpegsIn(await readFile(path.join(folder, `${id}.pdf`))),
+    pages: extractJpegs(await readFile(path.join(folder, `${id}.pdf`))),
   });
   const delivered = await open(path.join(server.data.queues, 'invoices'));
   expect(delivered).toEqual(await open(path.join(SAMPLE, 'delivered')));

@@ -8,7 +8,7 @@ import { PendingDeliveries } from '../../server/delivery/pendingDeliveries';
 import { checkServer } from '../../server/maintenance/check';
 import { recover } from '../../server/recovery/recover';
 import { Database } from '../../server/store/database';
-import { jpegsIn, startTestServer, testJpeg } from '../../server/testing';
+import { extractJpegs, startTestServer, testJpeg } from '../../server/testing';
 import { OfficeClient, receipt } from '../../server/testing/officeClient';
 
 const PAGES = [testJpeg('one'), testJpeg('two')];
@@ -84,7 +84,7 @@ describe.each([2, 3])('server-%i', (version) => {
         const name = `${index.serverDocId}.${format}`;
         expect(String(await delivered(index, name))).toBe(String(await sampleFile(name)));
       }
-      expect(jpegsIn(await delivered(correction, correction.file))).toEqual(PAGES);
+      expect(extractJpegs(await delivered(correction, correction.file))).toEqual(PAGES);
       expect(await delivered(pdf, pdf.file)).toEqual(await sampleFile(pdf.file));
     },
   );
@@ -97,7 +97,7 @@ describe.each([2, 3])('server-%i', (version) => {
       clientRequestIds: [guid('d')],
     });
     expect(status.json.documents).toMatchObject([{ state: 'cancelled' }]);
-    const { headers } = await client.progressOf(guid(4));
+    const { headers } = await client.getProgress(guid(4));
     expect(headers['upload-offset']).toBe(String(testJpeg('unclaimed').length));
 
     await client.call('PUT', '/outbox-report', { unsent: 1, deviceId: 'van' });

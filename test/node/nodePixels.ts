@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { renderPixels } from '../../src/common/platform/pictures/renderPixels';
 import type { Bitmap, Photo, Pixels } from '../../src/common/interfaces/pixels';
-import type { Jpeg, JpegSize } from '../../src/common/interfaces/platform';
+import type { Jpeg, JpegSize } from '../../src/common/interfaces/pictures';
 
 async function toBitmap(picture: Sharp): Promise<Bitmap> {
   const { data, info } = await picture.ensureAlpha().raw().toBuffer({ resolveWithObject: true });

@@ -9,12 +9,12 @@ import Database from 'libsql';
 import sharp from 'sharp';
 import { FileBody, TransportError } from '../../src/common/interfaces/transport';
 import { createLog } from '../../src/common/platform/system/log';
+import type { JpegSize } from '../../src/common/interfaces/pictures';
 import type {
   Clock,
   Connection,
   Files,
   Images,
-  JpegSize,
   Platform,
   Records,
 } from '../../src/common/interfaces/platform';

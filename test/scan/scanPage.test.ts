@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-import { bend, sizeOf, scaled, WHOLE, type Corners } from '../../src/common/scan/geometry';
+import { bend, measureSize, scaled, WHOLE, type Corners } from '../../src/common/scan/geometry';
 import { PAGE_SIZE, THUMBNAIL_SIZE } from '../../src/common/scan/pageSizes';
 import type { ScanRequest } from '../../src/common/scan/planScan';
 import { editPage, scanPage } from '../../src/common/scan/scanPage';
@@ -166,7 +166,7 @@ describe('long paper', () => {
       degrees: 3,
     };
     const { pages, corners } = await scan(await drawPhoto(scene));
-    expect(sizeOf(scaled(corners, ...scene.photo))[0]).toBeLessThan(560);
+    expect(measureSize(scaled(corners, ...scene.photo))[0]).toBeLessThan(560);
     expect(pages.map(({ page }) => page.widthPx >= 480)).toEqual([true, true, true]);
   });
 

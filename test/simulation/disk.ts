@@ -37,7 +37,7 @@ export class Disk {
     return Array.from(this.secret?.matchAll(/"token":"([^"]+)"/g) ?? [], ([, token = '']) => token);
   }
 
-  contentOf({ fieldValues, pages }: Pick<Capture, 'fieldValues' | 'pages'>): Content {
+  readPageContent({ fieldValues, pages }: Pick<Capture, 'fieldValues' | 'pages'>): Content {
     const marks = pages.map(({ fileName }) => this.files.get(fileName) ?? 'missing');
     return { values: fieldValues, pages: marks };
   }

@@ -1,4 +1,4 @@
-import { dayOf } from '../../src/common/utils/days';
+import { toDay } from '../../src/common/utils/days';
 import type { PageProblem } from '../../src/common/drafts/pages';
 import type { DocKind } from '../../src/common/model/docTypes';
 import type { Services } from '../../src/common/services';
@@ -87,7 +87,7 @@ async function save(user: User, intention: Intention, taps: number): Promise<voi
   const values = {
     ...(draft.kind === 'cc_receipt' && receipt),
     ...look.values,
-    ...(draft.kind === 'cc_receipt' && { date: dayOf(user.phone.now()) }),
+    ...(draft.kind === 'cc_receipt' && { date: toDay(user.phone.now()) }),
     jobNumber: label,
   };
   const wanted = { ...look, values, saved: true };

@@ -39,7 +39,7 @@ export class History {
 
   /** A restore can fall between the server's answer and the write, so any earlier arrival counts. */
   private checkShown(intention: Intention, capture: Capture): void {
-    const { values, pages } = this.phone.disk.contentOf(capture);
+    const { values, pages } = this.phone.disk.readPageContent(capture);
     const isTrue = documentsOf(intention, this.office.everReceived).some(
       (document) =>
         document.serverDocId === capture.serverDocId &&
@@ -59,9 +59,9 @@ export class History {
       time.reach('deleted too late', true);
       return time.require(after.deletedTooLate, 'a delete that came too late says so');
     }
-    const own = phone.disk.contentOf(before);
+    const own = phone.disk.readPageContent(before);
     const isKept = [after, after.lateEdits].some(
-      (version) => version && sameContent(own, phone.disk.contentOf(version)),
+      (version) => version && sameContent(own, phone.disk.readPageContent(version)),
     );
     time.require(isKept, "the user's version is the office's, or is kept beside it");
     if (before.lateEdits) return this.checkLateEdits(intention, after);
@@ -69,17 +69,17 @@ export class History {
     time.reach('flagged as differing', true);
     time.require(intention.reopened, 'only an edited item is flagged');
     intention.unsent = own;
-    intention.unsentBeside = phone.disk.contentOf(after);
+    intention.unsentBeside = phone.disk.readPageContent(after);
   }
 
   /** A flagged item has arrived again after a restore, perhaps in a newer version. */
   private checkLateEdits(intention: Intention, after: Capture): void {
     const { time, phone } = this;
-    const office = phone.disk.contentOf(after);
+    const office = phone.disk.readPageContent(after);
     if (sameContent(office, intention.unsentBeside))
       return time.require(after.lateEdits, 'a flag outlasts a second sending');
     intention.unsentBeside = office;
-    intention.unsent = after.lateEdits && phone.disk.contentOf(after.lateEdits);
+    intention.unsent = after.lateEdits && phone.disk.readPageContent(after.lateEdits);
   }
 
   private checkStaysSent(intention: Intention, before: Capture, after: Capture): void {
@@ -92,9 +92,9 @@ export class History {
 
   private checkSentAgain(intention: Intention, before: Capture, after: Capture): void {
     const { time, phone, office } = this;
-    const content = phone.disk.contentOf(after);
+    const content = phone.disk.readPageContent(after);
     time.require(office.restores > 0, 'only a restore takes an item out of `sent`');
-    const isSame = sameContent(content, phone.disk.contentOf(before));
+    const isSame = sameContent(content, phone.disk.readPageContent(before));
     time.require(isSame && after.state === 'queued', 'a lost document goes again as it was');
     time.reach('sent again after a restore', true);
     time.reach(

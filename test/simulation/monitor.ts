@@ -1,4 +1,4 @@
-import { fileNamesOf, type Capture } from '../../src/common/model/capture';
+import { listFileNames, type Capture } from '../../src/common/model/capture';
 import type { Services } from '../../src/common/services';
 import { History } from './history';
 import { documentsOf, type Intention } from './intentions';
@@ -72,7 +72,7 @@ export class Monitor {
     if (intention) this.history.onWrite(intention, before, after);
     if (!after) return time.reach('a stored delete was settled', before?.state === 'deleted');
 
-    const hasFiles = fileNamesOf(after).every((name) => phone.disk.files.has(name));
+    const hasFiles = listFileNames(after).every((name) => phone.disk.files.has(name));
     time.require(hasFiles, 'a record names only files that are stored');
     const isSentAgain = before?.state === 'sent' && after.state === 'queued';
     const isTakenOver = before !== undefined && before.userId !== after.userId;

@@ -1,4 +1,4 @@
-import { fileNamesOf } from '../../src/common/model/capture';
+import { listFileNames } from '../../src/common/model/capture';
 import { documentsOf, sameContent, type Intention } from './intentions';
 import type { Office } from './office';
 import type { User } from './user';
@@ -44,7 +44,7 @@ export function checkOutcome(user: User, office: Office): void {
   time.require(accountedFor.length === office.everReceived.length, 'nothing else arrives');
   const isRevoked = office.toRevoke.every((token) => !office.accepts(token));
   time.require(isRevoked, 'a token that was given up is revoked');
-  const named = [...new Set([...phone.disk.captures.values()].flatMap(fileNamesOf))].sort();
+  const named = [...new Set([...phone.disk.captures.values()].flatMap(listFileNames))].sort();
   const stored = [...phone.disk.files.keys()].sort();
   time.require(String(named) === String(stored), 'no file is orphaned or missing');
 }

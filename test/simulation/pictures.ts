@@ -1,5 +1,5 @@
 import { testJpeg } from '../../server/testing';
-import type { Picture } from '../../src/common/interfaces/platform';
+import type { Picture } from '../../src/common/interfaces/pictures';
 
 /** A picture's mark ends in its size in kB, and gains a `>` for each turn. */
 export function pictureOf(name: string, kb: number): Picture {

@@ -81,7 +81,7 @@ export class User {
     const { disk } = this.phone;
     const capture = disk.captures.get(id);
     if (!capture || capture.state === 'deleted') return undefined;
-    return { ...disk.contentOf(capture), saved: capture.state !== 'draft' };
+    return { ...disk.readPageContent(capture), saved: capture.state !== 'draft' };
   }
 
   /** One of the signed-in user's captures, from the first test that any of them meets. */

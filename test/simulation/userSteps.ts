@@ -105,7 +105,7 @@ export function userSteps(user: User, office: Office): Steps {
       const first = await user.choose(pick, isFlagged);
       const flagged = phone.disk.captures.get(first?.id ?? '');
       if (!first || !flagged?.lateEdits) return;
-      const unsent = phone.disk.contentOf(flagged.lateEdits);
+      const unsent = phone.disk.readPageContent(flagged.lateEdits);
       time.require(sameContent(unsent, first.unsent), "a flagged item keeps the user's version");
       if (!correct) return user.act('dismiss', (app) => app.outbox.dismissDifference(first.id));
       await user.act(`correct ${first.label}`, (app) => app.outbox.draftCorrection(first.id));

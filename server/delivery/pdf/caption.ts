@@ -31,7 +31,7 @@ function shorten(text: string, longest = LONGEST_VALUE): string {
   return letters.slice(0, longest).join('') + (letters.length > longest ? '…' : '');
 }
 
-function pageNoteOf(record: DocumentRecord, number: number): string {
+function buildPageNote(record: DocumentRecord, number: number): string {
   return [
     `Page ${number} of ${record.pageCount}`,
     record.continuedPages?.includes(number) && `continued from page ${number - 1}`,
@@ -43,7 +43,7 @@ function pageNoteOf(record: DocumentRecord, number: number): string {
 }
 
 /** `definitions` are the fields that the document's type has today. */
-export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Caption {
+export function buildCaption(record: DocumentRecord, definitions: FieldDef[]): Caption {
   const { serverDocId, corrects } = record;
   const kind = english.kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
   const author = shorten(record.displayName);
@@ -66,6 +66,6 @@ export function captionOf(record: DocumentRecord, definitions: FieldDef[]): Capt
       { label: 'Sent by', value: author },
     ],
     fields,
-    pageNotes: Array.from({ length: record.pageCount }, (_, at) => pageNoteOf(record, at + 1)),
+    pageNotes: Array.from({ length: record.pageCount }, (_, at) => buildPageNote(record, at + 1)),
   };
 }

@@ -13,7 +13,7 @@ const FONT_FILES = [
 
 const opened = new Map<string, Font>();
 
-function fontIn(file: string): Font {
+function loadFont(file: string): Font {
   const font = opened.get(file) ?? (create(readFileSync(require.resolve(file))) as Font);
   opened.set(file, font);
   return font;
@@ -23,7 +23,7 @@ function fontIn(file: string): Font {
 export function fontFor(grapheme: string): Font | undefined {
   const codePoints = Array.from(grapheme, (character) => character.codePointAt(0) ?? 0);
   const file = FONT_FILES.find((name) =>
-    codePoints.every((codePoint) => fontIn(name).hasGlyphForCodePoint(codePoint)),
+    codePoints.every((codePoint) => loadFont(name).hasGlyphForCodePoint(codePoint)),
   );
-  return file === undefined ? undefined : fontIn(file);
+  return file === undefined ? undefined : loadFont(file);
 }

@@ -25,21 +25,21 @@ interface Run {
   index: number;
 }
 
-export function graphemesOf(text: string): string[] {
+export function splitGraphemes(text: string): string[] {
   return Array.from(segmenter.segment(text), ({ segment }) => segment);
 }
 
 function inShapingOrder({ text, level }: Run): string {
   const isRightToLeft = level % 2 === 1;
   if (!isRightToLeft && !REVERSED_BY_FONTKIT.test(text)) return text;
-  const letters = graphemesOf(text).map(
+  const letters = splitGraphemes(text).map(
     (letter) => (isRightToLeft && bidi.getMirroredCharacter(letter)) || letter,
   );
   return (isRightToLeft === REVERSED_BY_FONTKIT.test(text) ? letters : letters.reverse()).join('');
 }
 
 /** From left to right. */
-function runsOf(line: string): Run[] {
+function splitIntoRuns(line: string): Run[] {
   if (PRINTABLE_ASCII.test(line))
     return [{ font: fontFor(' ') as Font, text: line, level: 0, index: 0 }];
   const embedding = bidi.getEmbeddingLevels(line, 'ltr');
@@ -55,10 +55,10 @@ function runsOf(line: string): Run[] {
     else runs.push({ font, text, level, index });
   }
   const places = new Map(bidi.getReorderedIndices(line, embedding).map((index, at) => [index, at]));
-  const placeOf = ({ index }: Run): number => places.get(index) ?? 0;
+  const getPosition = ({ index }: Run): number => places.get(index) ?? 0;
   return runs
     .map((run) => ({ ...run, text: inShapingOrder(run) }))
-    .sort((a, b) => placeOf(a) - placeOf(b));
+    .sort((a, b) => getPosition(a) - getPosition(b));
 }
 
 /** pdfkit shapes word by word, from a cache, unless it is given features. That would misorder words. */
@@ -72,7 +72,7 @@ function widthOfRun(pdf: Pdf, { font, text }: Run, size: number): number {
 }
 
 export function widthOfLine(pdf: Pdf, line: string, size: number): number {
-  return runsOf(line).reduce((sum, run) => sum + widthOfRun(pdf, run, size), 0);
+  return splitIntoRuns(line).reduce((sum, run) => sum + widthOfRun(pdf, run, size), 0);
 }
 
 /** Draws one line in any mix of scripts and directions. `width` stretches it to fit. */
@@ -82,7 +82,7 @@ export function drawLine(
   place: { x: number; baseline: number; size: number; width?: number },
 ): void {
   const { baseline, size } = place;
-  const runs = runsOf(line);
+  const runs = splitIntoRuns(line);
   const natural = runs.reduce((sum, run) => sum + widthOfRun(pdf, run, size), 0);
   if (natural === 0) return;
   pdf.save().transform((place.width ?? natural) / natural, 0, 0, 1, place.x, baseline);

@@ -1,4 +1,4 @@
-import { graphemesOf } from './textLine';
+import { splitGraphemes } from './textLine';
 
 /** Keeps a value's own direction from reordering the text around it. */
 function isolateDirection(text: string): string {
@@ -15,13 +15,13 @@ const SEPARATOR = '  ·  ';
 const ELLIPSIS = '…';
 
 /** An item that is wider than a line goes on in the next, breaking between words where it has any. */
-function piecesOf(label: string, value: string, space: LineSpace): string[] {
+function breakIntoPieces(label: string, value: string, space: LineSpace): string[] {
   const pieces: string[] = [];
   let [start, text] = [label, ''];
   let used = space.measure(label);
   const unbreakables = value
     .split(/(?<= )/)
-    .flatMap((word) => (space.measure(word) > space.width / 2 ? graphemesOf(word) : [word]));
+    .flatMap((word) => (space.measure(word) > space.width / 2 ? splitGraphemes(word) : [word]));
   for (const unbreakable of unbreakables) {
     const width = space.measure(unbreakable);
     if (used + width > space.width) {
@@ -39,7 +39,7 @@ function piecesOf(label: string, value: string, space: LineSpace): string[] {
 export function wrapItems(items: { label?: string; value: string }[], space: LineSpace): string[] {
   const lines: string[] = [];
   for (const { label, value } of items) {
-    const [first = '', ...rest] = piecesOf(
+    const [first = '', ...rest] = breakIntoPieces(
       label ? `${isolateDirection(label)}: ` : '',
       value,
       space,

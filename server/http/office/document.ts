@@ -4,17 +4,17 @@ import { makeDocumentPdf } from '../../delivery/documentPdf';
 import { Refusal } from '../../errors';
 import type { Routes } from '../routes/route';
 import { plainText } from '../../utils/plainText';
-import { momentOf } from '../../utils/time';
+import { formatMoment } from '../../utils/time';
 import type { Catalog, ListedDocument } from '../../office/catalog/catalog';
-import { fieldViewsOf, viewOf, type DocumentView } from '../../office/documentView';
+import { buildFieldViews, buildDocumentView, type DocumentView } from '../../office/documentView';
 import { findPdfProblem } from '../../office/export/zip';
-import { filtersIn, queryOf } from './filters';
+import { parseFilters, buildQuery } from './filters';
 import { sendDownload, sendView } from './render';
 import { MAX_NOTE_LENGTH } from '../../office/retakes';
 import { formField } from './access';
 
 /** The document that a route's `:id` names. */
-export async function documentIn(
+export async function findRequestedDocument(
   catalog: Catalog,
   request: FastifyRequest,
 ): Promise<ListedDocument> {
@@ -27,11 +27,11 @@ export async function documentIn(
 export const documentRoutes: Routes = (scope, core) => {
   const { catalog, retakes, pageChecks, context } = core;
   const view = (document: ListedDocument): DocumentView =>
-    viewOf(document, context.settings.current.docTypes);
+    buildDocumentView(document, context.settings.current.docTypes);
 
   async function show(reply: FastifyReply, document: ListedDocument, more = {}): Promise<unknown> {
     const { sequence, record, pageFiles, pagesRemoved } = document;
-    const filters = filtersIn(reply.request.query);
+    const filters = parseFilters(reply.request.query);
     const search = catalog.search(filters);
     const idAt = (sequences: number[]): string | undefined =>
       catalog.read(sequences)[0]?.record.serverDocId;
@@ -40,21 +40,21 @@ export const documentRoutes: Routes = (scope, core) => {
       whole: await pageChecks.seemsWhole(file),
       unreadable: record.unreadablePages?.includes(at + 1),
     }));
-    const versions = catalog.versionsOf(document);
+    const versions = catalog.findVersions(document);
     const retake = retakes.find(document);
     return sendView(reply, 'document', {
       document: view(document),
-      fields: fieldViewsOf(record, context.settings.current.docTypes),
+      fields: buildFieldViews(record, context.settings.current.docTypes),
       pages: await Promise.all(pages),
-      captured: record.capturedAt && momentOf(record.capturedAt),
-      query: queryOf(filters),
+      captured: record.capturedAt && formatMoment(record.capturedAt),
+      query: buildQuery(filters),
       previous: idAt(await search.after(sequence, 1)),
       next: idAt(await search.before(sequence, 1)),
       versions: versions.length > 1 ? versions.map(view) : [],
       replacedBy:
         document.replaced && versions.find(({ replaced }) => !replaced)?.record.serverDocId,
-      duplicates: catalog.duplicatesOf(document).map(view),
-      retake: retake && { ...retake, askedAt: momentOf(retake.askedAt) },
+      duplicates: catalog.findDuplicates(document).map(view),
+      retake: retake && { ...retake, askedAt: formatMoment(retake.askedAt) },
       senderRemoved: !retakes.canReachSender(document),
       maxNoteLength: MAX_NOTE_LENGTH,
       ...more,
@@ -62,16 +62,16 @@ export const documentRoutes: Routes = (scope, core) => {
   }
 
   function backTo(reply: FastifyReply, { record }: ListedDocument): FastifyReply {
-    const query = queryOf(filtersIn(reply.request.query));
+    const query = buildQuery(parseFilters(reply.request.query));
     return reply.redirect(`../${record.serverDocId}${query}#retake`, 303);
   }
 
   scope.get('/documents/:id', async (request, reply) =>
-    show(reply, await documentIn(catalog, request)),
+    show(reply, await findRequestedDocument(catalog, request)),
   );
 
   scope.get('/documents/:id/pdf', async (request, reply) => {
-    const document = await documentIn(catalog, request);
+    const document = await findRequestedDocument(catalog, request);
     const problem = await findPdfProblem(pageChecks, document);
     if (problem) throw new Refusal('not_found', `This document has no PDF. ${problem}`);
     return sendDownload(reply, {
@@ -82,7 +82,7 @@ export const documentRoutes: Routes = (scope, core) => {
   });
 
   scope.post('/documents/:id/retake', async (request, reply) => {
-    const document = await documentIn(catalog, request);
+    const document = await findRequestedDocument(catalog, request);
     const note = plainText(formField(request, 'note')).replace(/\s+/g, ' ').trim();
     if (!note || note.length > MAX_NOTE_LENGTH) {
       const noteProblem = `Say what is wrong, in at most ${MAX_NOTE_LENGTH} characters.`;
@@ -93,7 +93,7 @@ export const documentRoutes: Routes = (scope, core) => {
   });
 
   scope.post('/documents/:id/withdraw', async (request, reply) => {
-    const document = await documentIn(catalog, request);
+    const document = await findRequestedDocument(catalog, request);
     await retakes.withdraw(document);
     return backTo(reply, document);
   });

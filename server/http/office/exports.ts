@@ -3,12 +3,12 @@ import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
 import type { Routes } from '../routes/route';
 import type { Filters } from '../../office/catalog/search';
-import { csvOf } from '../../office/export/csv';
-import { MAX_ZIPPED, zipOf } from '../../office/export/zip';
-import { filtersIn } from './filters';
+import { streamCsv } from '../../office/export/csv';
+import { MAX_ZIPPED, streamZip } from '../../office/export/zip';
+import { parseFilters } from './filters';
 import { sendDownload } from './render';
 
-function nameOf({ from, to }: Filters): string {
+function buildExportName({ from, to }: Filters): string {
   return ['documents', from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-');
 }
 
@@ -19,14 +19,14 @@ export const exportRoutes: Routes = (scope, core) => {
 
   /** The documents are fixed now, so that a zip's PDFs and CSV agree whatever arrives meanwhile. */
   async function begin(request: FastifyRequest): Promise<[name: string, sequences: number[]]> {
-    const filters = filtersIn(request.query);
+    const filters = parseFilters(request.query);
     context.log('info', 'Exporting documents', { user: request.clerk.user.username });
-    return [nameOf(filters), await catalog.findForExport(filters)];
+    return [buildExportName(filters), await catalog.findForExport(filters)];
   }
 
   scope.get('/export.csv', options, async (request, reply) => {
     const [name, sequences] = await begin(request);
-    const csv = csvOf(catalog.readInBatches(sequences), context.settings.current.docTypes);
+    const csv = streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes);
     return sendDownload(reply, {
       name: `${name}.csv`,
       type: 'text/csv; charset=utf-8',
@@ -43,7 +43,7 @@ export const exportRoutes: Routes = (scope, core) => {
     return sendDownload(reply, {
       name: `${name}.zip`,
       type: 'application/zip',
-      content: zipOf(context, catalog, sequences),
+      content: streamZip(context, catalog, sequences),
     });
   });
 };

@@ -20,7 +20,7 @@ const filtersSchema = z.object({
 });
 
 /** A form sends its empty fields too, and they filter nothing. */
-export function filtersIn(query: unknown): Filters {
+export function parseFilters(query: unknown): Filters {
   const filled = Object.entries(query as object).filter(([, value]) => String(value).trim());
   const { data, error } = filtersSchema.safeParse(Object.fromEntries(filled));
   if (data) return data;
@@ -29,7 +29,7 @@ export function filtersIn(query: unknown): Filters {
 }
 
 /** The part of an address from its question mark on, or nothing. */
-export function queryOf(values: Filters & { before?: number }): string {
+export function buildQuery(values: Filters & { before?: number }): string {
   const pairs = Object.entries(values).map(([name, value]) => [name, String(value)]);
   return pairs.length > 0 ? `?${new URLSearchParams(pairs).toString()}` : '';
 }

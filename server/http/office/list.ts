@@ -2,9 +2,9 @@ import { english } from '../../../src/common/strings/english';
 import type { Core } from '../../core';
 import type { Routes } from '../routes/route';
 import type { Look } from '../../office/catalog/search';
-import { amountOf, viewOf } from '../../office/documentView';
+import { formatCents, buildDocumentView } from '../../office/documentView';
 import { MAX_ZIPPED } from '../../office/export/zip';
-import { filtersIn, MAX_SEARCH_LENGTH, queryOf } from './filters';
+import { parseFilters, MAX_SEARCH_LENGTH, buildQuery } from './filters';
 import { sendView } from './render';
 
 const PAGE_SIZE = 50;
@@ -17,7 +17,7 @@ const LOOK_LABELS: Record<Look, string> = {
 };
 
 /** Removed users too, since their documents stay. */
-function peopleIn({ context }: Core): [id: string, name: string][] {
+function listPeople({ context }: Core): [id: string, name: string][] {
   const sql = 'SELECT id, displayName, username FROM users ORDER BY displayName COLLATE NOCASE';
   const users = context.db.all<{ id: string; displayName: string; username: string }>(sql);
   return users.map(({ id, displayName, username }, at) => {
@@ -31,7 +31,7 @@ export const listRoutes: Routes = (scope, core) => {
   const options = { prefixTrailingSlash: 'slash' } as const;
 
   scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
-    const filters = filtersIn(request.query);
+    const filters = parseFilters(request.query);
     await catalog.takeInRecent();
     const search = catalog.search(filters);
     const before = Number(request.query.before) || undefined;
@@ -44,23 +44,23 @@ export const listRoutes: Routes = (scope, core) => {
     const shown = found.slice(0, PAGE_SIZE);
     const { docTypes } = context.settings.current;
     const pageBefore = (sequence?: number): string =>
-      `./${queryOf(sequence ? { ...filters, before: sequence } : filters)}`;
+      `./${buildQuery(sequence ? { ...filters, before: sequence } : filters)}`;
 
     return sendView(reply, 'list', {
       filters,
-      query: queryOf(filters),
+      query: buildQuery(filters),
       documents: catalog
         .read(shown)
         .reverse()
-        .map((document) => viewOf(document, docTypes)),
+        .map((document) => buildDocumentView(document, docTypes)),
       count: totals.count,
-      sum: amountOf(totals.cents),
+      sum: formatCents(totals.cents),
       newer: newer.length > 0 && pageBefore(newer[PAGE_SIZE]),
       older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
       behindBy,
       openRetakes: retakes.count(),
       kinds: Object.entries(english.kinds),
-      people: peopleIn(core),
+      people: listPeople(core),
       looks: Object.entries(LOOK_LABELS),
       maxZipped: MAX_ZIPPED,
       maxLength: MAX_SEARCH_LENGTH,

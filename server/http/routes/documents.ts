@@ -70,6 +70,6 @@ export const documentRoutes: Routes = (scope, core) => {
   );
 
   scope.post('/documents/status', { schema: getStatus }, (request) =>
-    core.documents.statusOf(request.user, request.body.clientRequestIds),
+    core.documents.readStatus(request.user, request.body.clientRequestIds),
   );
 };

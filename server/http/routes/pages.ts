@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { pageReplySchema } from '../../../src/common/api/protocol';
 import { checkFileSize } from '../../intake/upload';
-import { bodyOf, streamBodies } from '../streamedBody';
+import { streamBody, streamBodies } from '../streamedBody';
 import { problems, type Routes } from './route';
 
 export const putPage = {
@@ -21,6 +21,6 @@ export const pageRoutes: Routes = (scope, core) => {
   scope.put('/pages/:pageId', { schema: putPage }, (request) => {
     const length = Number(request.headers['content-length'] ?? 0);
     checkFileSize(length);
-    return core.uploads.put(request.user, request.params.pageId, bodyOf(request.raw), length);
+    return core.uploads.put(request.user, request.params.pageId, streamBody(request.raw), length);
   });
 };

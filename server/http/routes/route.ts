@@ -31,7 +31,7 @@ export function describeCaller(request: FastifyRequest): Caller {
   return { address: request.ip, isAbandoned: () => request.socket.destroyed };
 }
 
-export function tokenOf(request: FastifyRequest): string {
+export function readToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 

@@ -12,7 +12,7 @@ import {
   passwordReplySchema,
 } from '../../../src/common/api/protocol';
 import { storeUnsentCounts } from '../../accounts/unsentCounts';
-import { describeCaller, problems, tokenOf, type Routes } from './route';
+import { describeCaller, problems, readToken, type Routes } from './route';
 
 const getInfo = {
   operationId: 'getInfo',
@@ -86,11 +86,11 @@ export const signInRoutes: Routes = (scope, core) => {
 
 export const sessionRoutes: Routes = (scope, core) => {
   scope.delete('/sessions/current', { schema: signOut }, async (request, reply) => {
-    await core.sessions.signOut(tokenOf(request));
+    await core.sessions.signOut(readToken(request));
     return reply.code(204).send();
   });
   scope.put('/password', { schema: changePassword }, async (request) => {
-    await core.sessions.changePassword(tokenOf(request), request.body, describeCaller(request));
+    await core.sessions.changePassword(readToken(request), request.body, describeCaller(request));
     return { passwordChanged: true as const };
   });
   scope.put('/outbox-report', { schema: reportOutbox }, async (request, reply) => {

@@ -5,7 +5,7 @@ import { API_PATH } from '../../../src/common/api/protocol';
 import { MAX_PDF_BYTES } from '../../../src/common/model/limits';
 import { Refusal } from '../../errors';
 import type { UploadProgress } from '../../intake/resumableUpload';
-import { bodyOf, streamBodies } from '../streamedBody';
+import { streamBody, streamBodies } from '../streamedBody';
 import { problems, type Routes } from './route';
 
 const TUS_VERSION = '1.0.0';
@@ -62,7 +62,7 @@ const findUpload = {
   response: { 200: z.undefined(), ...commonProblems, ...problems('not_found') },
 };
 
-function pageIdIn(metadata: string): string {
+function readPageId(metadata: string): string {
   const encoded = /(?:^|,) *pageId ([^,]*)/.exec(metadata)?.[1] ?? '';
   const pageId = params.shape.pageId.safeParse(Buffer.from(encoded, 'base64').toString()).data;
   if (!pageId) throw new Refusal('bad_request', 'Upload-Metadata needs a pageId that is a UUID.');
@@ -106,9 +106,9 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
 
   scope.post('/uploads', { schema: beginUpload }, async ({ user, headers, raw }, reply) => {
     const metadata = headers['upload-metadata'];
-    const pageId = pageIdIn(metadata);
+    const pageId = readPageId(metadata);
     const length = Number(headers['upload-length']);
-    const progress = await uploads.begin(user, pageId, length, bodyOf(raw), metadata);
+    const progress = await uploads.begin(user, pageId, length, streamBody(raw), metadata);
     // Relative, since a proxy may serve this under a sub-path.
     return sendProgress(reply.header('location', `uploads/${pageId}`), 201, progress);
   });
@@ -119,13 +119,13 @@ export const uploadRoutes: Routes = (scope, { uploads }) => {
       throw new Refusal('unsupported_type', `Send the header Content-Type: ${TUS_BODY_TYPE}.`);
     }
     const offset = Number(headers['upload-offset']);
-    const progress = await uploads.append(user, request.params.pageId, offset, bodyOf(raw));
+    const progress = await uploads.append(user, request.params.pageId, offset, streamBody(raw));
     return sendProgress(reply, 204, progress);
   });
 
   scope.head('/uploads/:pageId', { schema: findUpload }, async (request, reply) => {
     const { pageId } = request.params;
-    const progress = await uploads.progressOf(request.user, pageId);
+    const progress = await uploads.getProgress(request.user, pageId);
     const metadata = uploads.findMetadata(request.user, pageId) ?? `pageId ${btoa(pageId)}`;
     return sendProgress(reply.header('upload-metadata', metadata), 200, progress);
   });

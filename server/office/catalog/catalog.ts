@@ -108,11 +108,11 @@ export class Catalog {
   }
 
   /** The original and all of its corrections, oldest first. Empty if there is no correction. */
-  versionsOf({ sequence }: ListedDocument): ListedDocument[] {
+  findVersions({ sequence }: ListedDocument): ListedDocument[] {
     return this.select('family = (SELECT family FROM catalog WHERE sequence = ?)', sequence);
   }
 
-  duplicatesOf({ sequence }: ListedDocument): ListedDocument[] {
+  findDuplicates({ sequence }: ListedDocument): ListedDocument[] {
     const same = `SELECT sequence FROM catalog WHERE sequence <> ?1
       AND duplicateKey = (SELECT duplicateKey FROM catalog WHERE sequence = ?1)`;
     return this.select(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);

@@ -4,20 +4,20 @@ import { KINDS } from '../../../src/common/model/kinds';
 import { nameForm } from '../../../src/common/model/pickListSearch';
 import { makeIdTerm, makeTextTerms, makeValueTerms } from '../../../src/common/model/searchTerms';
 import { english } from '../../../src/common/strings/english';
-import { dayOf } from '../../../src/common/utils/days';
+import { toDay } from '../../../src/common/utils/days';
 import type { DocumentRecord } from '../../store/record';
 import { digest } from '../../utils/digest';
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const SUMMARY_FIELDS = Object.values(KINDS).flatMap(({ summary }) => summary);
 
-export function fieldsOf({ kind }: DocumentRecord, docTypes: DocTypeDef[]): FieldDef[] {
+export function findFields({ kind }: DocumentRecord, docTypes: DocTypeDef[]): FieldDef[] {
   return docTypes.find((type) => type.kind === kind)?.fields ?? [];
 }
 
 /** The day on the paper or, without one, the day on which it was photographed. */
 export function documentDay(record: DocumentRecord, fields: FieldDef[]): string {
-  return findPaperDay(record, fields) ?? dayOf(Date.parse(record.capturedAt ?? record.receivedAt));
+  return findPaperDay(record, fields) ?? toDay(Date.parse(record.capturedAt ?? record.receivedAt));
 }
 
 /** Changes with any setting that a document's day or amount depends on. */
@@ -30,7 +30,7 @@ export function digestSettings(docTypes: DocTypeDef[]): string {
 }
 
 /** Equal for two documents that the phone would warn of, had one user sent both. */
-export function duplicateKeyOf({ kind, fieldValues, refund }: DocumentRecord): string | null {
+export function buildDuplicateKey({ kind, fieldValues, refund }: DocumentRecord): string | null {
   const values = Object.entries(KINDS[kind].duplicate?.fields ?? {}).map(([key, comparison]) => {
     const value = fieldValues[key] ?? '';
     return comparison === 'name' ? nameForm(value) : value;

@@ -1,10 +1,10 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import { findNetCents } from '../../../src/common/model/documentFacts';
 import { fold } from '../../../src/common/utils/fold';
-import { pageTextsOf } from '../../store/documentRows';
+import { readPageTexts } from '../../store/documentRows';
 import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
-import { digestSettings, documentDay, duplicateKeyOf, fieldsOf, listTerms } from './facts';
+import { digestSettings, documentDay, buildDuplicateKey, findFields, listTerms } from './facts';
 
 const READ_AT_ONCE = 20;
 /** An upload may wait this long for a batch, and then for its commit. */
@@ -77,7 +77,7 @@ function addRow(
   cents: number,
 ): void {
   const { jobNumber, last4 } = record.fieldValues;
-  const duplicateKey = duplicateKeyOf(record);
+  const duplicateKey = buildDuplicateKey(record);
   db.run(
     `INSERT INTO catalog (sequence, day, cents, kind, userId, receivedAt, job, card, suggested,
        unreadable, duplicateKey) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ?)`,
@@ -108,11 +108,13 @@ export function indexNext(db: Database, docTypes: DocTypeDef[]): void {
   const terms: [sequence: number, terms: string][] = [];
   for (const { sequence, json } of documents) {
     const record = JSON.parse(json) as DocumentRecord;
-    const fields = fieldsOf(record, docTypes);
+    const fields = findFields(record, docTypes);
     const [day, cents] = [documentDay(record, fields), findNetCents(record, fields) ?? 0];
     if (!db.run('UPDATE catalog SET day = ?, cents = ? WHERE sequence = ?', day, cents, sequence)) {
       addRow(db, sequence, record, day, cents);
-      const lines = pageTextsOf(db, sequence).flatMap((page) => page.lines.map(({ text }) => text));
+      const lines = readPageTexts(db, sequence).flatMap((page) =>
+        page.lines.map(({ text }) => text),
+      );
       terms.push([sequence, listTerms(record, fields, lines.join(' ')).join(' ')]);
     }
     db.run('UPDATE catalogProgress SET sequence = ?, settings = ?', sequence, settings);

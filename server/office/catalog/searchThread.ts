@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
-import { workerIn } from '../../utils/workerIn';
+import { startWorkerScript } from '../../utils/workerScripts';
 import type { Query, Reader } from './search';
 
 /** An unused thread gives its memory back. */
@@ -36,7 +36,7 @@ export class SearchThread implements Reader {
   }
 
   private startWorker(): Worker {
-    const worker = workerIn(__dirname, 'searchWorker', { workerData: this.file });
+    const worker = startWorkerScript(__dirname, 'searchWorker', { workerData: this.file });
     return worker.on('error', () => {
       if (this.worker === worker) this.worker = undefined;
     });

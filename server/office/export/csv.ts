@@ -3,9 +3,9 @@ import { findNetCents, parseSignedCents } from '../../../src/common/model/docume
 import { english } from '../../../src/common/strings/english';
 import type { DocumentRecord } from '../../store/record';
 import { spreadsheetCsv } from '../../utils/spreadsheetCsv';
-import { momentOf } from '../../utils/time';
+import { formatMoment } from '../../utils/time';
 import type { ListedDocument } from '../catalog/catalog';
-import { documentDay, fieldsOf } from '../catalog/facts';
+import { documentDay, findFields } from '../catalog/facts';
 
 /** These fields get no columns of their own, since they usually fill Date and Amount. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
@@ -24,15 +24,15 @@ function fieldCell(record: DocumentRecord, { key, type }: FieldDef): Cell {
 }
 
 /** One column for each key, however many kinds have it. */
-function columnsOf(docTypes: DocTypeDef[]): FieldDef[] {
+function listFieldColumns(docTypes: DocTypeDef[]): FieldDef[] {
   const fields = docTypes.flatMap((type) => type.fields);
   return fields.filter(
     ({ key }, at) => !COMMON_KEYS.includes(key) && fields.findIndex((f) => f.key === key) === at,
   );
 }
 
-function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef[]): Cell[] {
-  const fields = fieldsOf(record, docTypes);
+function toCsvRow(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef[]): Cell[] {
+  const fields = findFields(record, docTypes);
   const [day, cents] = [documentDay(record, fields), findNetCents(record, fields)];
   const hasColumn = (key: string, value: string): boolean =>
     COMMON_KEYS.includes(key)
@@ -52,7 +52,7 @@ function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef
     others.map(([key, value]) => `${key}: ${value}`).join(', '),
     { typed: record.displayName },
     { typed: record.username },
-    momentOf(record.receivedAt),
+    formatMoment(record.receivedAt),
     record.pageCount,
     record.suggestedKeys.join(' '),
     record.corrects ?? undefined,
@@ -60,11 +60,11 @@ function rowOf(record: DocumentRecord, docTypes: DocTypeDef[], columns: FieldDef
 }
 
 /** A CSV for Excel, a batch at a time. */
-export async function* csvOf(
+export async function* streamCsv(
   batches: AsyncIterable<ListedDocument[]>,
   docTypes: DocTypeDef[],
 ): AsyncIterable<string> {
-  const columns = columnsOf(docTypes);
+  const columns = listFieldColumns(docTypes);
   // Excel takes a file that begins with "ID" for another format.
   const first = ['Document', 'Date', 'Kind', 'Amount', 'Refund'];
   const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', 'Corrects'];
@@ -73,6 +73,6 @@ export async function* csvOf(
     bom: true,
   });
   for await (const documents of batches) {
-    yield spreadsheetCsv(documents.map(({ record }) => rowOf(record, docTypes, columns)));
+    yield spreadsheetCsv(documents.map(({ record }) => toCsvRow(record, docTypes, columns)));
   }
 }

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { makeDocumentPdf } from '../../delivery/documentPdf';
 import { PageChecks } from '../../intake/pageChecks';
 import type { Catalog, ListedDocument } from '../catalog/catalog';
-import { csvOf } from './csv';
+import { streamCsv } from './csv';
 
 /** A zip's table of contents is in memory until its end, so this is what bounds the memory. */
 export const MAX_ZIPPED = 10_000;
@@ -22,14 +22,14 @@ export async function findPdfProblem(
 ): Promise<string | undefined> {
   if (pagesRemoved) return 'Its pages were removed after delivery, by the retention setting.';
   for (const [at, file] of pageFiles.entries()) {
-    const fault = await checks.faultOf(file);
+    const fault = await checks.findFault(file);
     if (fault) return `Page ${at + 1} is ${fault} on the server.`;
   }
   return undefined;
 }
 
 /** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
-export function zipOf(context: ServerContext, catalog: Catalog, sequences: number[]): Readable {
+export function streamZip(context: ServerContext, catalog: Catalog, sequences: number[]): Readable {
   const checks = new PageChecks(context);
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
@@ -59,7 +59,7 @@ export function zipOf(context: ServerContext, catalog: Catalog, sequences: numbe
     }
     await add(
       'documents.csv',
-      csvOf(catalog.readInBatches(sequences), context.settings.current.docTypes),
+      streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes),
     );
     if (leftOut.length > 0) await add('missing PDFs.txt', leftOut);
     zip.end();

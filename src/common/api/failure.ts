@@ -47,7 +47,7 @@ function retryAfterMs(header: string | undefined, now: number): number {
 
 type Wait = { status: number; retryAfterMs: number };
 
-function refusalOf(problem: Problem, wait: Wait): ApiFailure {
+function classifyProblem(problem: Problem, wait: Wait): ApiFailure {
   const { status } = wait;
   const { reason } = problem;
   const detail = problem.detail?.slice(0, 300);
@@ -104,5 +104,5 @@ export function failureOfReply(
   if (status === 413 && reply.sentBody) return { kind: 'tooLarge' };
   const wait = { status, retryAfterMs: retryAfterMs(reply.retryAfter, now) };
   const problem = problemSchema.safeParse(reply.body).data;
-  return problem?.status === status ? refusalOf(problem, wait) : failureInBetween(wait);
+  return problem?.status === status ? classifyProblem(problem, wait) : failureInBetween(wait);
 }

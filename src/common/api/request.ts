@@ -44,7 +44,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function headerOf(response: AxiosResponse, name: string): string | undefined {
+function readHeader(response: AxiosResponse, name: string): string | undefined {
   const value: unknown = Object.entries(response.headers).find(
     ([key]) => key.toLowerCase() === name,
   )?.[1];
@@ -103,7 +103,7 @@ export function createRequest(
     const response = await exchange(call);
     const { status } = response;
     const body = parseJson(response.data);
-    const header = (name: string): string | undefined => headerOf(response, name);
+    const header = (name: string): string | undefined => readHeader(response, name);
     const mayBeGood =
       status < 300 || (status === 304 && call.ifNoneMatch) || call.method === 'head';
     const value = mayBeGood ? call.read({ status, body, etag: header('etag'), header }) : undefined;

@@ -1,9 +1,9 @@
 import type { Clock } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { lastFourOf } from '../model/cardNumbers';
-import { dayOf } from '../utils/days';
-import { docTypeOf, type FieldDef, type FieldValues } from '../model/docTypes';
+import { takeLastFour } from '../model/cardNumbers';
+import { toDay } from '../utils/days';
+import { findDocType, type FieldDef, type FieldValues } from '../model/docTypes';
 import { belongsTo, type Capture, type Draft, type Page } from '../model/capture';
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
@@ -76,7 +76,7 @@ function markTouched(draft: Draft, keys: string[], values: FieldValues = {}): Dr
 
 /** A card number in a last-4 field needs no question: the field asks for its last four. */
 function cutToLast4(field: FieldDef, text: string): string {
-  return field.type === 'last4' ? lastFourOf(text) : text;
+  return field.type === 'last4' ? takeLastFour(text) : text;
 }
 
 function withTyped(draft: Draft, field: FieldDef, text: string, caret?: number): Draft {
@@ -111,7 +111,7 @@ export function createDrafts(
 
   function trySave(stored: Draft, typed: FieldValues, lists: Lists): [SaveResult, Capture?] {
     const { account } = session.state.getState();
-    const docType = docTypeOf(account, stored.kind);
+    const docType = findDocType(account, stored.kind);
     if (!account || !docType || !belongsTo(stored, account))
       return [{ outcome: 'kindUnavailable' }];
 
@@ -135,7 +135,7 @@ export function createDrafts(
     const { values, errors } = validate(
       docType.fields,
       draft.fieldValues,
-      dayOf(clock.now()),
+      toDay(clock.now()),
       lists,
     );
     if (Object.keys(errors).length > 0) return [{ outcome: 'invalid', errors }, draft];

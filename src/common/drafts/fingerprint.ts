@@ -1,10 +1,13 @@
 import type { Pixels } from '../interfaces/pixels';
-import type { Picture } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
 
 const SIDE = 16;
 
 /** A 256-bit difference hash in hex: whether each cell of a grid is brighter than the next. */
-export async function fingerprintOf(pixels: Pixels, picture: Picture): Promise<string | undefined> {
+export async function computeFingerprint(
+  pixels: Pixels,
+  picture: Picture,
+): Promise<string | undefined> {
   const photo = await pixels.open(picture);
   try {
     const { widthPx, heightPx } = photo;

@@ -1,4 +1,5 @@
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { Draft, Page } from '../model/capture';
 import { mapPages, type Original } from '../model/page';
 import { WHOLE } from '../scan/geometry';

@@ -1,5 +1,6 @@
 import type { RenderedPage } from '../interfaces/pixels';
-import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform, QuarterTurns } from '../interfaces/platform';
 import type { Draft, Page } from '../model/capture';
 import { markUnread, type PicturePage } from '../model/page';
 import { sliceBar } from '../scan/bars';

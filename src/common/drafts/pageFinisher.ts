@@ -1,4 +1,5 @@
-import type { Picture, Platform, QuarterTurns } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform, QuarterTurns } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Capture, Page } from '../model/capture';
 import { dropOriginal, type PicturePage } from '../model/page';
@@ -106,7 +107,7 @@ export function createPageFinisher(
 
   /** Gives the new pages, once they are stored. */
   async function storeScan(capture: Capture, plain: Page, scan: Scan): Promise<Page[] | undefined> {
-    const made = scanner.pagesOf(capture, scan, plain);
+    const made = scanner.toPages(capture, scan, plain);
     const replace = changeIfUnfinished(plain, (latest, page) => {
       const { fingerprint = scan.fingerprint } = page;
       const unreadable = rejudge(page, scan);

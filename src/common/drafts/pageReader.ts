@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Observable } from '../utils/observable';
-import type { Cancel, Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Cancel, Platform } from '../interfaces/platform';
 import { recognizeUpright } from '../reading';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Page } from '../model/page';

@@ -5,10 +5,10 @@ import { newRig } from '../../../test/faults/rig';
 import { withPage } from '../model/page';
 import { continuedPages, fileNamesOfPage } from '../model/page';
 import { drawBar } from '../scan/bars';
-import { dayOf } from '../utils/days';
+import { toDay } from '../utils/days';
 
 const draft = { id: 'draft-1', kind: 'ap_receiver' };
-const fields = { vendor: 'Example Concrete', poNumber: '7', receivedDate: dayOf(Date.now()) };
+const fields = { vendor: 'Example Concrete', poNumber: '7', receivedDate: toDay(Date.now()) };
 const pagesOf = (rig) => rig.item(draft.id).pages;
 const sizeOf = ({ widthPx, heightPx }) => [widthPx, heightPx];
 const pathOf = (rig, name) => join(rig.device.pagesFolder, name);

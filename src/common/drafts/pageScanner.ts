@@ -1,4 +1,5 @@
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { DraftRef, Page } from '../model/capture';
 import { MAX_PAGE_BYTES } from '../model/limits';
 import { mapPages, markUnread, type Original, type PicturePage } from '../model/page';
@@ -7,7 +8,7 @@ import { planScan, type ScanRequest } from '../scan/planScan';
 import { releaseScan, scanPage, type Scan as RenderedScan } from '../scan/scanPage';
 import type { CaptureStore } from '../storage/captureStore';
 import type { SettingsStore } from '../storage/settingsStore';
-import { fingerprintOf } from './fingerprint';
+import { computeFingerprint } from './fingerprint';
 import { newPages, withFirstId, type NewPages } from './pageWriter';
 import { updateDraft } from './updateDraft';
 
@@ -18,7 +19,7 @@ export interface PageScanner {
   /** Null if the pixel work failed. */
   scan(picture: Picture, request: Omit<ScanRequest, 'size'>): Promise<Scan | null>;
   /** A scan's pages. If it changed the picture, they take over the plain page's original. */
-  pagesOf(draft: DraftRef, scan: Scan, plain: Page): NewPages;
+  toPages(draft: DraftRef, scan: Scan, plain: Page): NewPages;
   /** Marks a hopeless job photo. */
   judgePhoto(draft: DraftRef, plain: Page, picture: Picture): Promise<void>;
 }
@@ -44,14 +45,14 @@ export function createPageScanner(
     const made = await scanPage(pixels, picture, whole).catch(failed);
     if (!made?.pages[0]) return null;
     if (made.pages.every(({ page }) => page.bytes <= MAX_PAGE_BYTES)) {
-      const fingerprint = await fingerprintOf(pixels, made.pages[0].thumbnail).catch(failed);
+      const fingerprint = await computeFingerprint(pixels, made.pages[0].thumbnail).catch(failed);
       return { ...made, turns: request.turns, fingerprint: fingerprint ?? undefined };
     }
     releaseScan(made);
     return null;
   };
 
-  const pagesOf: PageScanner['pagesOf'] = ({ kind }, made, plain) => {
+  const toPages: PageScanner['toPages'] = ({ kind }, made, plain) => {
     const { changed, corners, fingerprint, flaw, shown, turns } = made;
     const marks = { ...markUnread(kind), unreadable: flaw ? { flaw } : undefined, fingerprint };
     const { pages, files } = withFirstId(newPages(made.pages, newId, marks), plain.id);
@@ -76,7 +77,7 @@ export function createPageScanner(
 
   return {
     scan,
-    pagesOf,
+    toPages,
     judgePhoto: async (...given) => void (await judgePhoto(...given).catch(failed)),
   };
 }

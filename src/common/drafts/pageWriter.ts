@@ -1,5 +1,5 @@
 import type { RenderedPage } from '../interfaces/pixels';
-import type { Jpeg } from '../interfaces/platform';
+import type { Jpeg } from '../interfaces/pictures';
 import type { Capture } from '../model/capture';
 import type { PicturePage } from '../model/page';
 import type { CaptureStore } from '../storage/captureStore';

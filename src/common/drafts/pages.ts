@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../utils/observable';
 import type { PickedPdf } from '../interfaces/pdfs';
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { SettingsStore } from '../storage/settingsStore';
 import { MAX_PAGES } from '../model/limits';
-import { pageIdsOf, type Capture, type DraftRef } from '../model/capture';
+import { listPageIds, type Capture, type DraftRef } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { holdsPdf } from '../model/page';
 import { encodeOriginal } from './originals';
@@ -110,7 +111,7 @@ export function createPages(
   }
 
   function count(id: string): number {
-    return pageIdsOf(captures.get(id)?.pages, pending.getState()[id]).length;
+    return listPageIds(captures.get(id)?.pages, pending.getState()[id]).length;
   }
 
   const pagesLeft = (id: string): number => MAX_PAGES - count(id);

@@ -1,5 +1,6 @@
 import type { PickedPdf } from '../interfaces/pdfs';
-import type { Jpeg, Platform } from '../interfaces/platform';
+import type { Jpeg } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import type { Capture, DraftRef } from '../model/capture';

@@ -1,4 +1,5 @@
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { Capture, Draft, DraftRef } from '../model/capture';
 import { KINDS } from '../model/kinds';
 import { MAX_PAGE_BYTES, MAX_PAGES } from '../model/limits';
@@ -80,7 +81,7 @@ export function storePicture(
     const request = { paper, crop: WHOLE, maxPages: countPagesLeft() + 1 };
     const scan = isLongPicture(plain) && (await scanner.scan(picture, request));
     if (!scan) return (await write({ ...made, pages: [plain] })) ?? { picture, plain };
-    const parts = scanner.pagesOf(draft, scan, plain);
+    const parts = scanner.toPages(draft, scan, plain);
     encoded.thumbnail.release();
     if (scan.changed && !plain.original) parts.files[plain.fileName] = encoded.page;
     else encoded.page.release();

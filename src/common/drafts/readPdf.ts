@@ -1,5 +1,6 @@
 import type { OpenPdf } from '../interfaces/pdfs';
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import { showsCardNumber } from '../reading';
 import type { Page } from '../model/page';

@@ -1,14 +1,14 @@
 import type { Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import { belongsTo, type Capture } from '../model/capture';
-import { docTypeOf } from '../model/docTypes';
+import { findDocType } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
 import { continuedPages, mapPages, type Page } from '../model/page';
 import type { Lists } from '../model/validation';
 import type { PaperPage } from '../reading/types';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
-import { dayOf } from '../utils/days';
+import { toDay } from '../utils/days';
 import { learnedNames } from './learning';
 import { loadReaders } from './loadReaders';
 import { runWithPauses } from './runWithPauses';
@@ -59,8 +59,8 @@ export async function suggestFields(
   const { account } = session.state.getState();
   // After Switch user the form and lists are another's, so the draft waits for its owner.
   if (isStopped() || read.length === 0 || !belongsTo(owner, account)) return;
-  const today = dayOf(platform.clock.now());
-  const fields = docTypeOf(account, kind)?.fields ?? [];
+  const today = toDay(platform.clock.now());
+  const fields = findDocType(account, kind)?.fields ?? [];
   const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
   const vendors = list === undefined ? undefined : lists[list];
   const hints = { locale: platform.device.locale(), today, vendors };

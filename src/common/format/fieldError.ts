@@ -1,7 +1,7 @@
 import type { FieldError } from '../model/fieldError';
 import { strings } from '../strings';
-import { fieldErrorIn } from '../strings/fieldErrorIn';
+import { wordFieldError } from '../strings/wordFieldError';
 
 export function fieldErrorText(error: FieldError): string {
-  return fieldErrorIn(strings().fieldErrors, error);
+  return wordFieldError(strings().fieldErrors, error);
 }

@@ -1,4 +1,4 @@
-import { statusOf } from './status';
+import { describeStatus } from './status';
 
 const TODAY = '2027-01-05';
 
@@ -9,7 +9,7 @@ test.each([
   ['wifiOnly', 'Waiting for Wi-Fi'],
   ['signIn', 'Waiting for sign-in'],
 ])('under the pause %s a queued item reads %j', (pause, label) => {
-  expect(statusOf({ state: 'queued', pages: [] }, pause, TODAY).label).toBe(label);
+  expect(describeStatus({ state: 'queued', pages: [] }, pause, TODAY).label).toBe(label);
 });
 
 test('a queued item says when it waits to be read', () => {
@@ -17,18 +17,18 @@ test('a queued item says when it waits to be read', () => {
     state: 'queued',
     pages: [{ cardCheck: { result: 'pending', failedReadings: 0 } }],
   };
-  expect(statusOf(capture, null, TODAY).label).toBe('Checking for card numbers');
+  expect(describeStatus(capture, null, TODAY).label).toBe('Checking for card numbers');
 });
 
 test('sending counts pages, and never passes the last', () => {
-  const label = (pages) => statusOf({ state: 'sending', pages }, null, TODAY).label;
+  const label = (pages) => describeStatus({ state: 'sending', pages }, null, TODAY).label;
   expect(label([{ uploadedRef: 'a' }, {}, {}])).toBe('Sending page 2 of 3');
   expect(label([{ uploadedRef: 'a' }])).toBe('Sending the details');
 });
 
 test('a failure says why, and what comes next', () => {
   const detail = (more) =>
-    statusOf(
+    describeStatus(
       { state: 'failed', pages: [], lastError: { code: 'storedText', text: 'Busy.' }, ...more },
       null,
       TODAY,
@@ -41,6 +41,10 @@ test('a failure says why, and what comes next', () => {
 });
 
 test('an item that the office has in an earlier version does not read as plainly sent', () => {
-  const status = statusOf({ state: 'sent', serverDocId: 'DOC-1', lateEdits: {} }, null, TODAY);
+  const status = describeStatus(
+    { state: 'sent', serverDocId: 'DOC-1', lateEdits: {} },
+    null,
+    TODAY,
+  );
   expect(status).toMatchObject({ tone: 'waiting', detail: expect.stringContaining('DOC-1') });
 });

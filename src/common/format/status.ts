@@ -59,7 +59,7 @@ export function remarksOn({ corrects, deletedTooLate, lost }: Capture): string[]
 }
 
 /** Where a capture stands, why it waits or failed, and what happens next. */
-export function statusOf(capture: Capture, pause: Pause | null, today: string): Status {
+export function describeStatus(capture: Capture, pause: Pause | null, today: string): Status {
   const again = capture.serverDocId && words().goesAgain;
   switch (capture.state) {
     case 'draft':

@@ -37,14 +37,14 @@ function keyFields(capture: Capture): string[] {
 }
 
 /** A draft's amount may be half typed, and is then left out. */
-function amountOf(capture: Capture, fields: FieldDef[]): string | undefined {
+function formatNetAmount(capture: Capture, fields: FieldDef[]): string | undefined {
   const cents = findNetCents(capture, fields);
   if (cents === undefined) return undefined;
   const amount = formatCents(Math.abs(cents)).replace(/\B(?=(\d{3})+\.)/g, ',');
   return capture.refund ? strings().refund.amount(amount) : amount;
 }
 
-function startOf(note: string): string {
+function shortenNote(note: string): string {
   const letters = Array.from(note.trim().replace(/\s+/g, ' '));
   return letters.slice(0, LONGEST_NOTE).join('') + (letters.length > LONGEST_NOTE ? '…' : '');
 }
@@ -65,11 +65,12 @@ export function summarize(capture: Capture, fields: FieldDef[] = []): Summary {
     reference,
     day && formatShortDay(day).replace(' ', NO_BREAK),
     pageCount > 1 && strings().pages.count(pageCount).replace(' ', NO_BREAK),
-    key && startOf(textToShow(fieldValues.note ?? '')),
+    key && shortenNote(textToShow(fieldValues.note ?? '')),
   ];
   return {
-    title: key ?? (other ? startOf(textToShow(other)) : (pdf?.name ?? strings().summary.untitled)),
-    amount: amountOf(capture, fields),
+    title:
+      key ?? (other ? shortenNote(textToShow(other)) : (pdf?.name ?? strings().summary.untitled)),
+    amount: formatNetAmount(capture, fields),
     facts: facts.filter(Boolean).join(' · '),
   };
 }

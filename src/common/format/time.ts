@@ -1,4 +1,4 @@
-import { dayBefore, dayOf, noonOf } from '../utils/days';
+import { dayBefore, toDay, toLocalNoon } from '../utils/days';
 import { dateLocale, strings } from '../strings';
 
 // No formatter is kept, because each holds on to the time zone in which it was made.
@@ -19,14 +19,14 @@ const shortDays = new Map<string, string>();
 
 export function formatShortDay(day: string): string {
   const key = `${dateLocale()} ${day}`;
-  const text = shortDays.get(key) ?? format(noonOf(day), DAY);
+  const text = shortDays.get(key) ?? format(toLocalNoon(day), DAY);
   shortDays.set(key, text);
   return text;
 }
 
 /** To stand inside a sentence: "today at 2:41 PM". */
 export function formatMoment(instant: string, today: string): string {
-  const day = dayOf(new Date(instant));
+  const day = toDay(new Date(instant));
   const time = formatTime(instant);
   if (day === today) return strings().time.todayAt(time);
   if (day === dayBefore(today)) return strings().time.yesterdayAt(time);
@@ -36,5 +36,5 @@ export function formatMoment(instant: string, today: string): string {
 /** To stand as a heading: "Yesterday". */
 export function formatDay(day: string, today: string): string {
   if (day === today) return strings().time.today;
-  return day === dayBefore(today) ? strings().time.yesterday : format(noonOf(day), LONG_DAY);
+  return day === dayBefore(today) ? strings().time.yesterday : format(toLocalNoon(day), LONG_DAY);
 }

@@ -1,5 +1,5 @@
 import type { PdfFinding } from '../utils/pdfFile';
-import type { Jpeg, JpegSize, Picture } from './platform';
+import type { Jpeg, JpegSize, Picture } from './pictures';
 import type { RecognizedPage } from './recognizedText';
 
 export interface PickedPdf extends Picture {

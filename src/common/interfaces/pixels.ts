@@ -1,4 +1,4 @@
-import type { Jpeg, JpegSize, Picture } from './platform';
+import type { Jpeg, JpegSize, Picture } from './pictures';
 
 /** Four bytes a pixel (red, green, blue, unused), row by row from the top. */
 export interface Bitmap {

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { Pdfs } from './pdfs';
+import type { Jpeg, JpegSize, Picture } from './pictures';
 import type { Pixels } from './pixels';
 import type { RecognizedPage } from './recognizedText';
 
@@ -19,20 +20,6 @@ export interface Records {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** A temporary handle on a picture. Its holder calls `release`, which never throws, when done with it. */
-export interface Picture {
-  uri: string;
-  /** The name that the user knows it by, if it came from the gallery. */
-  name?: string;
-  release(): void;
-}
-
-export interface Jpeg extends Picture {
-  widthPx: number;
-  heightPx: number;
-  bytes: number;
-}
-
 /** Durable page files, under names that stay valid when the app's folder moves. */
 export interface Files {
   /** Stores the picture under `name`, whole or not at all. The caller still releases it. */
@@ -44,12 +31,6 @@ export interface Files {
   list(): Promise<string[]>;
   /** Removing a file that is not there succeeds. */
   remove(name: string): Promise<void>;
-}
-
-export interface JpegSize {
-  longEdgePx: number;
-  /** 0 to 1. */
-  quality: number;
 }
 
 export type QuarterTurns = 0 | 1 | 2 | 3;

@@ -12,7 +12,7 @@ export type { Page };
 /** UTC, as `toISOString` writes it, so that instants compare correctly as text. */
 const instant = z.iso.datetime();
 
-export function instantOf(epochMs: number): string {
+export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
@@ -146,19 +146,22 @@ export function belongsTo(item: Owner, owner: Owner | null): boolean {
   return item.userId === owner?.userId && item.serverId === owner.serverId;
 }
 
-export function versionOf(version: Version): Version {
+export function pickVersion(version: Version): Version {
   const { pages, fieldValues, suggestedKeys, touchedKeys } = version;
   const { refund, refundSuggested, listEntries, readValues } = version;
   const further = { refund, refundSuggested, listEntries, readValues };
   return { pages, fieldValues, suggestedKeys, touchedKeys, ...further };
 }
 
-export function fileNamesOf({ pages, lateEdits }: Capture): string[] {
+export function listFileNames({ pages, lateEdits }: Capture): string[] {
   return [...pages, ...(lateEdits?.pages ?? [])].flatMap(fileNamesOfPage);
 }
 
 /** The stored pages' ids, then those of pages that are yet to be stored. */
-export function pageIdsOf(stored: readonly Page[] = [], pending: readonly string[] = []): string[] {
+export function listPageIds(
+  stored: readonly Page[] = [],
+  pending: readonly string[] = [],
+): string[] {
   return Array.from(new Set([...stored.map((page) => page.id), ...pending]));
 }
 

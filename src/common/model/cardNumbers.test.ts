@@ -1,4 +1,4 @@
-import { hasCardNumber, lastFourOf, maskCardNumbers } from './cardNumbers';
+import { hasCardNumber, takeLastFour, maskCardNumbers } from './cardNumbers';
 
 test.each([
   ['4111111111111111', '****1111'],
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('a last-4 field keeps the last four of a pasted card, and short entries whole', () => {
-  expect(lastFourOf('5555 5555 5555 4444 12/28')).toBe('4444');
-  expect(lastFourOf('****0005')).toBe('0005');
-  expect(lastFourOf('12345')).toBe('12345');
+  expect(takeLastFour('5555 5555 5555 4444 12/28')).toBe('4444');
+  expect(takeLastFour('****0005')).toBe('0005');
+  expect(takeLastFour('12345')).toBe('12345');
 });

@@ -44,7 +44,7 @@ function canBecomeCard({ digits }: Span): boolean {
 }
 
 /** Each run of digits in the text, as its groups. */
-export function digitRunsIn(text: string): Span[][] {
+export function findDigitRuns(text: string): Span[][] {
   return Array.from(withAsciiDigits(text).matchAll(DIGIT_RUN), (run) =>
     Array.from(run[0].matchAll(/\d+/g), ({ 0: digits, index }) => {
       const start = run.index + index;
@@ -58,7 +58,7 @@ export function joinSpans(first: Span, last: Span): Span {
 }
 
 /** The numbers that a run may mean: all of it, or a part that is grouped as cards are printed. */
-function numbersIn(groups: Span[]): Span[] {
+function listCandidateNumbers(groups: Span[]): Span[] {
   const numbers = [groups.reduce(joinSpans)];
   groups.forEach((_, at) => {
     let number: Span | undefined;
@@ -74,7 +74,7 @@ function numbersIn(groups: Span[]): Span[] {
 /** Plausible full card numbers (issuer prefix, length and check digit), in order. */
 export function findCards(text: string): Span[] {
   const cards: Span[] = [];
-  for (const card of digitRunsIn(text).flatMap(numbersIn).filter(isCard)) {
+  for (const card of findDigitRuns(text).flatMap(listCandidateNumbers).filter(isCard)) {
     if (card.start >= (cards[cards.length - 1]?.end ?? 0)) cards.push(card);
   }
   return cards;
@@ -83,8 +83,8 @@ export function findCards(text: string): Span[] {
 /** The number at the caret, if a few more digits can make a card number of it. */
 export function findUnfinishedCard(text: string, caret: number): Span | undefined {
   const typedUpTo = withAsciiDigits(text.slice(0, caret)).replace(/[^\da-z]{1,3}$/i, '').length;
-  return digitRunsIn(text)
-    .flatMap(numbersIn)
+  return findDigitRuns(text)
+    .flatMap(listCandidateNumbers)
     .find((number) => number.start <= caret && typedUpTo <= number.end && canBecomeCard(number));
 }
 
@@ -105,7 +105,7 @@ export function maskCardNumbers(text: string, cards = findCards(text)): string {
 }
 
 /** What a last-4 field keeps of typed or pasted text. A whole card number leaves its last four. */
-export function lastFourOf(text: string): string {
+export function takeLastFour(text: string): string {
   const card = findCards(text)[0]?.digits;
   const digits = card ?? withAsciiDigits(text).replace(/\D/g, '');
   return card || digits.length >= USUAL_LENGTH ? digits.slice(-4) : digits;

@@ -1,5 +1,5 @@
 import {
-  versionOf,
+  pickVersion,
   type Capture,
   type Draft,
   type Owner,
@@ -34,7 +34,7 @@ export function versionToCorrect(original: SentDocument, sent: Capture | undefin
 }
 
 /** A new draft that starts as `version`, where the office has `sent`. Reading a new page replaces only unconfirmed values. */
-export function correctionOf(
+export function buildCorrection(
   original: Owner & Pick<Capture, 'kind' | 'serverDocId' | 'letterhead'>,
   { version, sent }: Record<'version' | 'sent', Version>,
   newId: () => string,
@@ -44,7 +44,7 @@ export function correctionOf(
   const own = Object.keys(fieldValues).filter((key) => !suggestedKeys.includes(key));
   return {
     ...newDraft({ id: newId(), clientRequestId: newId() }, original.kind, original, now),
-    ...versionOf(version),
+    ...pickVersion(version),
     touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
     corrects: original.serverDocId,
     correctionBasis: describeContent(sent),

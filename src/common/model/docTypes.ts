@@ -38,7 +38,7 @@ export const docTypeDefSchema = z.object({
 });
 export type DocTypeDef = z.infer<typeof docTypeDefSchema>;
 
-export function docTypeOf(
+export function findDocType(
   setup: { docTypes: DocTypeDef[] } | null,
   kind: DocKind,
 ): DocTypeDef | undefined {

@@ -15,13 +15,13 @@ const GROUPED = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))
 const GROUPED_AS_IN_INDIA = /^([1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-function figureOf(typed: string): string {
+function stripCurrency(typed: string): string {
   return asAsciiNumber(typed).replace(CURRENCY_AT_EDGE, '').trim();
 }
 
 /** Reads an amount as people type it, with either decimal separator. It never guesses. */
 export function parseMoney(typed: string): ParsedMoney {
-  const text = figureOf(typed);
+  const text = stripCurrency(typed);
   if (!/\d/.test(text)) return { fault: 'notMoney' };
   if (/^[-–(]|[-–)]$/.test(text)) return { fault: 'negative' };
   if (THOUSANDS_OR_DECIMALS.test(text)) return { fault: 'ambiguousMoney' };
@@ -38,12 +38,12 @@ export function parseMoney(typed: string): ParsedMoney {
 
 /** A negative amount as it was typed, without its minus or brackets. */
 export function withoutMinus(typed: string): string {
-  return figureOf(figureOf(typed).replace(/^[-–(]+|[-–)]+$/g, ''));
+  return stripCurrency(stripCurrency(typed).replace(/^[-–(]+|[-–)]+$/g, ''));
 }
 
 /** What an ambiguous amount may have meant: `42.505` is `42.50` or `42505.00`. */
-export function meaningsOf(ambiguous: string): [asCents: string, asThousands: string] {
-  const text = figureOf(ambiguous);
+export function listInterpretations(ambiguous: string): [asCents: string, asThousands: string] {
+  const text = stripCurrency(ambiguous);
   return [text.slice(0, -1), text.replace(/([.,])(\d+)/, (_, mark, rest) => `${rest}${mark}00`)];
 }
 

@@ -1,4 +1,4 @@
-import { versionOf, type Capture, type Version } from './capture';
+import { pickVersion, type Capture, type Version } from './capture';
 import { updateLateEdits } from './lateEdits';
 
 /** What the server says that it holds for a request id. */
@@ -44,7 +44,7 @@ export function adoptOfficeVersion(capture: Capture, office: OfficeVersion): Kno
     (ref) => onPhone.find((page) => page.uploadedRef === ref) ?? [],
   );
   const known = {
-    ...versionOf(capture),
+    ...pickVersion(capture),
     serverDocId: office.serverDocId,
     receivedAt: new Date(office.receivedAt).toISOString(),
     fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,

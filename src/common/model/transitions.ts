@@ -1,6 +1,6 @@
-import { dayOf } from '../utils/days';
+import { toDay } from '../utils/days';
 import type { DocKind, FieldValues } from './docTypes';
-import { instantOf, STATE_SCHEMAS, versionOf } from './capture';
+import { toInstant, STATE_SCHEMAS, pickVersion } from './capture';
 import type { Capture, CaptureFields, Draft, Owner, Routing, SentCapture } from './capture';
 import { describeContent } from './content';
 import { KINDS } from './kinds';
@@ -47,10 +47,10 @@ export function newDraft(
     userId,
     kind,
     state: 'draft',
-    createdAt: instantOf(now),
-    updatedAt: instantOf(now),
+    createdAt: toInstant(now),
+    updatedAt: toInstant(now),
     pages: [],
-    fieldValues: startsAsToday ? { [startsAsToday]: dayOf(now) } : {},
+    fieldValues: startsAsToday ? { [startsAsToday]: toDay(now) } : {},
     suggestedKeys: [],
     touchedKeys: [],
     attemptCount: 0,
@@ -117,7 +117,7 @@ export function fail(capture: Capture, failure: Failure, now: number): Result {
     attemptCount: capture.attemptCount + 1,
     lastError: failure.problem,
     needsUser: failure.needsUser,
-    retryAt: minutes ? instantOf(now + Math.max(minutes * 60_000, askedMs)) : undefined,
+    retryAt: minutes ? toInstant(now + Math.max(minutes * 60_000, askedMs)) : undefined,
   };
 }
 
@@ -143,7 +143,7 @@ export function markDeleted(capture: Capture): Result {
   if (!isUnsent(capture) || !capture.routing) return undefined;
   return enter({
     ...capture,
-    ...versionOf({ pages: [], fieldValues: {}, suggestedKeys: [], touchedKeys: [] }),
+    ...pickVersion({ pages: [], fieldValues: {}, suggestedKeys: [], touchedKeys: [] }),
     state: 'deleted',
     routing: capture.routing,
     deletedPageIds: capture.pages.map((page) => page.id),
@@ -159,13 +159,13 @@ export function markSent(capture: Capture, office: OfficeVersion, now: number): 
   const known = adoptOfficeVersion(capture, office);
   const deleted = state === 'deleted';
   const mayDiffer = !deleted && (office.contentDiffers || mayHaveArrived === 'earlierVersion');
-  const own = { ...mapPages(versionOf(capture), dropOriginal), basis: describeContent(known) };
+  const own = { ...mapPages(pickVersion(capture), dropOriginal), basis: describeContent(known) };
   return enter({
     ...capture,
     ...known,
     state: 'sent',
     routing,
-    sentAt: instantOf(now),
+    sentAt: toInstant(now),
     lateEdits: mayDiffer && !isOfficeVersion(capture, office) ? own : known.lateEdits,
     deletedTooLate: deleted || undefined,
   });

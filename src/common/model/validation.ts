@@ -3,7 +3,7 @@ import { asAsciiNumber } from '../utils/digits';
 import type { FieldDef, FieldValues, ListEntry } from './docTypes';
 import type { FieldError } from './fieldError';
 import { MAX_VALUE_LENGTH } from './limits';
-import { formatCents, meaningsOf, parseMoney } from './money';
+import { formatCents, listInterpretations, parseMoney } from './money';
 import { NUMBER_NOT_KEPT } from './typedText';
 
 export interface Validated {
@@ -39,7 +39,7 @@ function checkMoney(text: string): Checked {
   const money = parseMoney(text);
   if ('cents' in money) return { value: formatCents(money.cents) };
   if (money.fault !== 'ambiguousMoney') return { error: { code: money.fault } };
-  const [asCents, asThousands] = meaningsOf(text);
+  const [asCents, asThousands] = listInterpretations(text);
   return { error: { code: 'ambiguousMoney', asCents, asThousands } };
 }
 

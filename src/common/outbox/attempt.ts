@@ -1,7 +1,7 @@
 import type { Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
 import { sleep } from '../interfaces/sleep';
-import { docTypeOf } from '../model/docTypes';
+import { findDocType } from '../model/docTypes';
 import type { Capture } from '../model/capture';
 import { fail, markSent, putBack, startSending } from '../model/transitions';
 import { StorageError } from '../storage/format';
@@ -91,7 +91,7 @@ export function startAttempt(
     if (!failedWith(error, 'cancelled')) log.error('sending failed', error, { id, charged });
     if (!charged) return void (await captures.update(id, putBack));
     forgetProgress();
-    const fields = docTypeOf(session.state.getState().account, kind)?.fields ?? [];
+    const fields = findDocType(session.state.getState().account, kind)?.fields ?? [];
     const failure = describeFailure(error, fields, pages[0]?.pdf?.name);
     await captures.update(id, (capture) => fail(capture, failure, clock.now()));
   }

@@ -1,6 +1,6 @@
 import { belongsTo, type Capture } from '../model/capture';
 import {
-  correctionOf,
+  buildCorrection,
   latestVersion,
   versionToCorrect,
   versionWithoutPages,
@@ -119,7 +119,12 @@ export function createOutbox(context: OutboxContext): Outbox {
       const version = versionToCorrect(original, latest);
       const sent = latest ?? versionWithoutPages(original);
       return [
-        correctionOf(latest ?? { ...account, ...original }, { version, sent }, newId, clock.now()),
+        buildCorrection(
+          latest ?? { ...account, ...original },
+          { version, sent },
+          newId,
+          clock.now(),
+        ),
         latest && dismissLateEdits(latest),
       ];
     });

@@ -3,7 +3,7 @@ import type { DocumentReply } from '../api/protocol';
 import { beginCreate, undoCreate } from '../model/transitions';
 import { damagedPageIds } from './damagedPages';
 import { readPageTexts } from '../storage/pageTexts';
-import { submissionOf } from './submission';
+import { buildSubmission } from './submission';
 import { requireStillSending, uploadPages, type Sending } from './uploadPages';
 import { UnsendableError } from './sendFailure';
 
@@ -38,7 +38,7 @@ async function waitForOriginal(sending: Sending): Promise<void> {
 async function createDocument(sending: Sending): Promise<DocumentReply> {
   const { id, api, captures, records, signal } = sending;
   const before = requireStillSending(sending);
-  const submission = submissionOf(before, await readPageTexts(records, before.pages));
+  const submission = buildSubmission(before, await readPageTexts(records, before.pages));
   if (!submission) throw new UnsendableError({ code: 'unexpected' });
   // It was deleted while the write waited its turn.
   if (!(await captures.update(id, beginCreate))) throw new ApiError({ kind: 'cancelled' });

@@ -1,4 +1,4 @@
-import { instantOf, type Capture } from '../model/capture';
+import { toInstant, type Capture } from '../model/capture';
 import { putBack, retryIfDue } from '../model/transitions';
 import type { Cancel } from '../interfaces/platform';
 import type { CapturesState } from '../storage/captureStore';
@@ -50,7 +50,7 @@ export function createSender(context: OutboxContext): Sender {
 
   /** Items that a crash or a failed write left in `sending`, and retries that are due. */
   function dueForQueue(): (Capture | undefined)[] {
-    const now = instantOf(clock.now());
+    const now = toInstant(clock.now());
     return [
       ...backlog.filter('sending', isAvailable).map(putBack),
       ...backlog.filter('failed', isAvailable).map((capture) => retryIfDue(capture, now)),
@@ -107,7 +107,7 @@ export function createSender(context: OutboxContext): Sender {
     }
     const now = clock.now();
     const nextRetry = backlog.first('failed', isAvailable);
-    const retryIsDue = nextRetry && retryIfDue(nextRetry, instantOf(now));
+    const retryIsDue = nextRetry && retryIfDue(nextRetry, toInstant(now));
     if (retryIsDue || backlog.first('sending', isAvailable)) return requeue();
     if (nextRetry?.retryAt) {
       const waitMs = Date.parse(nextRetry.retryAt) - now;

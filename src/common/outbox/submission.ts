@@ -8,7 +8,7 @@ const MOST_TEXT_BYTES = 80_000;
 const BYTES_A_LINE = 44;
 
 /** At least as many as it takes in JSON as UTF-8. */
-function bytesOf(text: string): number {
+function estimateJsonBytes(text: string): number {
   return JSON.stringify(text).replace(/[^ -~]/g, '...').length;
 }
 
@@ -18,7 +18,7 @@ function withinLimit(texts: readonly PageText[]): PageText[] {
   return texts.map(({ lines }, at) => {
     let share = left / (texts.length - at);
     const fits = ({ text }: PageText['lines'][number]): boolean => {
-      const bytes = BYTES_A_LINE + bytesOf(text);
+      const bytes = BYTES_A_LINE + estimateJsonBytes(text);
       share -= bytes;
       if (share >= 0) left -= bytes;
       return share >= 0;
@@ -31,7 +31,7 @@ const unlessEmpty = (numbers: number[]): number[] | undefined =>
   numbers.length > 0 ? numbers : undefined;
 
 /** The body of a capture's create call, once it has been saved and every page has its ref. */
-export function submissionOf(
+export function buildSubmission(
   capture: Capture,
   pageTexts: readonly PageText[] = [],
 ): Submission | undefined {

@@ -6,7 +6,7 @@ import { inspectBytes, phoneRig, sampleBytes } from '../../../test/contract/phon
 import { encode, until } from '../../../test/contract/rig';
 import { temporaryFolder, writeShot, writeToCache } from '../../../test/phone/fakes/cache';
 import { folders, phone, setAppState, setNetwork } from '../../../test/phone/phone';
-import { pathOf, uriOf } from './storage/disk';
+import { toPath, toUri } from './storage/disk';
 import { removeLeftoverPictures } from './storage/leftovers';
 import { logUncaughtErrors } from './system/uncaught';
 
@@ -28,8 +28,8 @@ test('a page that meets a full disk leaves nothing behind, and can be kept later
 
 test("a picked file's path comes back from its URI, whatever its name held", () => {
   const path = '/cache/7. #12, A&B 5%';
-  expect(pathOf('file:///cache/7.%20%2312%2C%20A%26B%205%25')).toBe(path);
-  expect(pathOf(`file://${new URL(uriOf(path)).pathname}`)).toBe(path);
+  expect(toPath('file:///cache/7.%20%2312%2C%20A%26B%205%25')).toBe(path);
+  expect(toPath(`file://${new URL(toUri(path)).pathname}`)).toBe(path);
 });
 
 test('iOS marks the pages and the database as not for backup', async () => {

@@ -1,4 +1,4 @@
-import { dayOf } from '../utils/days';
+import { toDay } from '../utils/days';
 import { countCaptures, history, outboxGroups } from './captures';
 
 const NOW = new Date(2027, 0, 31, 12).getTime();
@@ -20,7 +20,7 @@ const ITEMS = [
 ];
 
 test('the outbox groups by state, oldest first, and ends with what was sent today', () => {
-  expect(outboxGroups(ITEMS, dayOf(NOW)).map(({ name, items }) => [name, idsOf(items)])).toEqual([
+  expect(outboxGroups(ITEMS, toDay(NOW)).map(({ name, items }) => [name, idsOf(items)])).toEqual([
     ['differing', ['differs']],
     ['failed', ['failed']],
     ['queued', ['first', 'second']],
@@ -39,7 +39,7 @@ test('what arrived yesterday is not among today’s, though the phone heard only
     sent('late', 0, { receivedAt: daysAgo(1) }),
     sent('slowClock', 0, { receivedAt: daysAgo(-1) }),
   ];
-  expect(idsOf(outboxGroups(items, dayOf(NOW))[0].items)).toEqual(['slowClock']);
+  expect(idsOf(outboxGroups(items, toDay(NOW))[0].items)).toEqual(['slowClock']);
 });
 
 test('history holds 30 days, latest first', () => {

@@ -1,4 +1,4 @@
-import { dayOf } from '../utils/days';
+import { toDay } from '../utils/days';
 import {
   belongsTo,
   type Capture,
@@ -59,13 +59,13 @@ export function compareInstants(a = '', b = ''): number {
 }
 
 /** By the server's clock. For a record of format 1 that is unknown until the server is next asked. */
-export function arrivalOf({ receivedAt, sentAt, updatedAt }: Capture): string {
+export function getArrivalTime({ receivedAt, sentAt, updatedAt }: Capture): string {
   return receivedAt ?? sentAt ?? updatedAt;
 }
 
 const oldestFirst = (a: Capture, b: Capture): number => compareInstants(a.createdAt, b.createdAt);
 const lastSentFirst = (a: Capture, b: Capture): number =>
-  compareInstants(arrivalOf(b), arrivalOf(a));
+  compareInstants(getArrivalTime(b), getArrivalTime(a));
 
 /** The owner's document that reached the server last. */
 export const lastSent = oncePerWrite((all, owner) =>
@@ -79,8 +79,8 @@ export const lastSent = oncePerWrite((all, owner) =>
 
 /** A phone whose clock is slow can be told of an arrival "tomorrow". */
 export function arrivedToday(capture: Capture, today: string): boolean {
-  const dayOfInstant = (instant: string): string => dayOf(Date.parse(instant));
-  const arrived = dayOfInstant(arrivalOf(capture));
+  const dayOfInstant = (instant: string): string => toDay(Date.parse(instant));
+  const arrived = dayOfInstant(getArrivalTime(capture));
   return (
     arrived === today ||
     (arrived > today && dayOfInstant(capture.sentAt ?? capture.updatedAt) === today)
@@ -105,13 +105,13 @@ export interface OutboxGroup {
 
 /** The groups that have items, most urgent first. The last holds what was sent today. */
 export function outboxGroups(own: Capture[], today: string): OutboxGroup[] {
-  const isIn = (name: OutboxGroup['name'], item: Capture): boolean =>
+  const belongsToGroup = (name: OutboxGroup['name'], item: Capture): boolean =>
     name === (awaitsReview(item) ? 'differing' : item.state) &&
     (name !== 'sent' || arrivedToday(item, today));
   return GROUP_ORDER.map((name) => ({
     name,
     items: own
-      .filter((item) => isIn(name, item))
+      .filter((item) => belongsToGroup(name, item))
       .sort(name === 'sent' ? lastSentFirst : oldestFirst),
   })).filter(({ items }) => items.length > 0);
 }

@@ -23,7 +23,7 @@ const MOST_CHANGED_BITS = { alone: 15, withSameFigure: 45 };
 /** Unlike a PO number or a date, these are seldom the same on two of one vendor's papers. */
 const TELLING_FIELDS = ['total', 'amount', 'invoiceNumber'];
 
-const fingerprintOf = ({ pages, fingerprint }: Capture): string =>
+const getFingerprint = ({ pages, fingerprint }: Capture): string =>
   pages[0]?.fingerprint ?? fingerprint ?? '';
 
 function changedBits(one: string, other: string): number {
@@ -38,7 +38,7 @@ function changedBits(one: string, other: string): number {
 
 /** Two of one vendor's forms look alike when small, so what was read from them decides. */
 function samePicture(draft: Capture, other: Capture): boolean {
-  const changed = changedBits(fingerprintOf(draft), fingerprintOf(other));
+  const changed = changedBits(getFingerprint(draft), getFingerprint(other));
   const [mine, theirs] = [draft.readValues, other.readValues];
   if (!mine || !theirs || changed > MOST_CHANGED_BITS.withSameFigure) return changed === 0;
   const { business, startsAsToday } = KINDS[draft.kind];

@@ -1,5 +1,5 @@
 import { CARD_NAME } from './cardWords';
-import { loosely, wordsOf } from './text';
+import { loosely, toPlainWords } from './text';
 
 export type LabelKind =
   | 'subtotal'
@@ -149,9 +149,9 @@ function isWholeWords(match: RegExpExecArray | null): boolean {
 }
 
 /** What the words beside an amount say that it is. */
-export function kindOf(label: string): LabelKind {
+export function classifyLabel(label: string): LabelKind {
   // `G.S.T.` is one word, and `of whichVAT` has lost a space.
-  const words = wordsOf(
+  const words = toPlainWords(
     label.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1').replace(/([a-z]{2})([A-Z]{3})/g, '$1 $2'),
   );
   return RULES.find(({ pattern }) => isWholeWords(pattern.exec(words)))?.kind ?? 'other';

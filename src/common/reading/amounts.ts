@@ -27,7 +27,7 @@ function isMoney(number: string, before: string, after: string): boolean {
 }
 
 /** The sums of money in a row, left to right. */
-export function amountsIn(text: string): Amount[] {
+export function findAmounts(text: string): Amount[] {
   const amounts: Amount[] = [];
   for (const { 0: number, index: start } of text.matchAll(NUMBER)) {
     const end = start + number.length;

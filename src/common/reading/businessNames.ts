@@ -1,8 +1,8 @@
-import { amountsIn } from './amounts';
+import { findAmounts } from './amounts';
 import { LEGAL_FORM, endsInTrade, isOnlyTrade, respelled } from './businessWords';
-import { datesIn } from './printedDates';
+import { findDates } from './printedDates';
 import type { Row } from './rows';
-import { loosely, wordsOf } from './text';
+import { loosely, toPlainWords } from './text';
 
 const GREETING =
   /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|come back to|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
@@ -43,8 +43,8 @@ const SENTENCE =
   /^[A-Za-z][a-z]* (?:[a-z]+ )+[a-z]{3,}$| (?!Corp|Bros|Intl)(?:[A-Z]?[a-z]{4,}|[a-z]{2,})\.(?: |$)/;
 
 /** What two printings of one name have in common. */
-export function keyOf(text: string): string {
-  return wordsOf(text).replace(/^THE /, '').replace(/ /g, '');
+export function toNameKey(text: string): string {
+  return toPlainWords(text).replace(/^THE /, '').replace(/ /g, '');
 }
 
 export function isSlogan(name: string): boolean {
@@ -52,7 +52,7 @@ export function isSlogan(name: string): boolean {
 }
 
 export function isAddress(text: string): boolean {
-  const words = wordsOf(text);
+  const words = toPlainWords(text);
   if (endsInTrade(text) && !/^\d{3}/.test(words) && !STATE.test(text)) return false;
   return (
     STREET.some((street) => street.test(words)) ||
@@ -64,7 +64,7 @@ export function isAddress(text: string): boolean {
 }
 
 function isBoilerplate(name: string): boolean {
-  const words = wordsOf(name);
+  const words = toPlainWords(name);
   // `Total Tool Supply` is a name, and `Visit our store` is not.
   return ADDRESSES_BUYER.test(words) || (FORM_WORDS.test(words) && !endsInTrade(name));
 }
@@ -75,7 +75,7 @@ export function isGreeting(text: string): boolean {
 }
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
-export function nameIn(text: string): string | undefined {
+export function findBusinessName(text: string): string | undefined {
   const unwrapped = text
     .replace(GREETING, '')
     .replace(CONTACT_OR_TIME, '')
@@ -94,15 +94,17 @@ export function nameIn(text: string): string | undefined {
   if (legal) return name;
   const isOther =
     isAddress(name) ||
-    TOWN.test(wordsOf(text)) ||
+    TOWN.test(toPlainWords(text)) ||
     STATE_AND_ZIP.test(text) ||
     isBoilerplate(name) ||
     /: |:\d|:\W*$/.test(unwrapped);
-  return isOther || amountsIn(text).length > 0 || datesIn(unwrapped).length > 0 ? undefined : name;
+  return isOther || findAmounts(text).length > 0 || findDates(unwrapped).length > 0
+    ? undefined
+    : name;
 }
 
 export function nameInRow(row: Row | undefined): string | undefined {
-  const [first, ...rest] = row?.cells.map(nameIn).flatMap((name) => name ?? []) ?? [];
+  const [first, ...rest] = row?.cells.map(findBusinessName).flatMap((name) => name ?? []) ?? [];
   // Wide print leaves a gap before the name's last word.
   return first && rest[0] && !first.includes(' ') && isOnlyTrade(rest[0])
     ? `${first} ${rest[0]}`

@@ -1,4 +1,4 @@
-import { oneEditApart, wordsOf } from './text';
+import { oneEditApart, toPlainWords } from './text';
 
 // Kinds of business, never the names of any.
 const TRADES =
@@ -28,17 +28,17 @@ export function hasLegalForm(name: string): boolean {
 }
 
 export function endsInTrade(name: string): boolean {
-  const words = wordsOf(name).split(' ');
+  const words = toPlainWords(name).split(' ');
   return words.length > 1 && TRADES.includes(words.pop() ?? '');
 }
 
 export function namesPlace(name: string): boolean {
-  return PLACE.test(wordsOf(name));
+  return PLACE.test(toPlainWords(name));
 }
 
 /** `Roofing Supply`: the second line of a name, not a name. */
 export function isOnlyTrade(name: string): boolean {
-  return wordsOf(name)
+  return toPlainWords(name)
     .split(' ')
     .every((word) => COMMON_WORDS.includes(word));
 }

@@ -1,4 +1,4 @@
-import { noonOf } from '../utils/days';
+import { toLocalNoon } from '../utils/days';
 import { best } from './evidence';
 import type { DateReading, Order, PrintedDate } from './printedDates';
 import type { ReadingContext } from './types';
@@ -7,20 +7,23 @@ const MONTH_FIRST_REGIONS = /^(?:US|PR|GU|VI|AS|MP|PH|CA)$/;
 const RECENT_DAYS = 45;
 const DAY_MS = 86_400_000;
 
-function regionOf(locale: string): string {
+function findRegion(locale: string): string {
   const region = /[-_]([a-z]{2})(?:[-_]|$)/i.exec(locale)?.[1]?.toUpperCase();
   return region ?? (/^en/i.test(locale) ? 'US' : '');
 }
 
 function usualOrder(locale: string): Order {
-  return MONTH_FIRST_REGIONS.test(regionOf(locale)) && !/^fr/i.test(locale)
+  return MONTH_FIRST_REGIONS.test(findRegion(locale)) && !/^fr/i.test(locale)
     ? 'monthFirst'
     : 'dayFirst';
 }
 
 /** People hand in papers soon, so only a recent day can vouch for a guess. */
 export function isRecent(day: string, today: string): boolean {
-  return day <= today && noonOf(today).getTime() - noonOf(day).getTime() <= RECENT_DAYS * DAY_MS;
+  return (
+    day <= today &&
+    toLocalNoon(today).getTime() - toLocalNoon(day).getTime() <= RECENT_DAYS * DAY_MS
+  );
 }
 
 /** The likeliest reading. `order` is given where the paper itself shows its order. */
@@ -35,7 +38,7 @@ export function chooseReading(
     if (reading.repaired) return recent && usual ? 3 : -Infinity;
     if (usual) return recent ? 5 : 2;
     // American tills never print the day first; elsewhere, tills of both kinds are in use.
-    if (recent) return regionOf(context.locale) === 'US' ? 1.5 : 4;
+    if (recent) return findRegion(context.locale) === 'US' ? 1.5 : 4;
     return reading.order === 'yearFirst' ? -Infinity : 1;
   };
   return best(readings, rank);

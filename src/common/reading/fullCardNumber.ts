@@ -2,8 +2,8 @@ import { findCards, maskCardNumbers, type Span } from '../model/cardNumbers';
 import { CARD_NAME, CARD_WORD } from './cardWords';
 import { findMisreadCardNumbers } from './misreadCardNumbers';
 import { outlinePrint } from './outlinePrint';
-import { type Row, rowsOf } from './rows';
-import { loosely, wordsOf } from './text';
+import { type Row, buildRows } from './rows';
+import { loosely, toPlainWords } from './text';
 import { CARD_SHAPE, findWrappedCardNumbers, type WrappedNumber } from './wrappedCardNumbers';
 import type { Outline, RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
 
@@ -33,7 +33,7 @@ interface Found extends Span {
 function readLabel(row: string, { start }: Span, above: string): string {
   const before = row.slice(0, start);
   const labelAbove = ENDS_AS_LABEL.test(above) ? above : '';
-  return wordsOf(/[a-z]{2}/i.test(before) ? before : labelAbove);
+  return toPlainWords(/[a-z]{2}/i.test(before) ? before : labelAbove);
 }
 
 /**
@@ -41,7 +41,7 @@ function readLabel(row: string, { start }: Span, above: string): string {
  * one and be labelled as nothing else.
  */
 function isCard(row: string, number: Span, above: string, looksLikeCard: boolean): boolean {
-  if (CARD_NAME.test(wordsOf(row))) return true;
+  if (CARD_NAME.test(toPlainWords(row))) return true;
   const label = readLabel(row, number, above);
   if (OTHER_LABEL.test(label)) return false;
   return CARD_WORD.test(label) || looksLikeCard;
@@ -83,12 +83,12 @@ function isWrappedCard({ parts: [first], printed }: WrappedNumber, rows: string[
   const looksLikeCard =
     /\d[ -]\d/.test(printed) ||
     printed === row + below ||
-    [CARD_NAME, CARD_WORD].some((words) => words.test(wordsOf(above)));
+    [CARD_NAME, CARD_WORD].some((words) => words.test(toPlainWords(above)));
   return isCard(row, first, above, looksLikeCard);
 }
 
 function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
-  const rows = rowsOf(page);
+  const rows = buildRows(page);
   const texts = rows.map(({ text }) => text);
   const byRow = rows.map((row, at) => ({
     row,

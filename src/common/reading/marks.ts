@@ -1,6 +1,6 @@
 import { hasCardNumber } from '../model/cardNumbers';
 import { flatMapWithPauses, type Pausable } from '../utils/pausable';
-import { wordsOf } from './text';
+import { toPlainWords } from './text';
 
 type Texts = readonly { text: string }[];
 
@@ -20,23 +20,23 @@ function* distinct(rows: Texts, found: (text: string) => string[]): Pausable<str
 }
 
 /** The names in the business's own web and mail addresses, in capitals. */
-export function sitesIn(rows: Texts): Pausable<string[]> {
+export function findWebsites(rows: Texts): Pausable<string[]> {
   return distinct(rows, (text) =>
     Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
-      wordsOf(site).replace(/^WWW| /g, ''),
+      toPlainWords(site).replace(/^WWW| /g, ''),
     ).filter((site) => !OTHERS_SITE.test(site)),
   );
 }
 
 /** What tells the business whose rows these are from any other. */
-export function* marksIn(rows: Texts): Pausable<string[]> {
+export function* findMarks(rows: Texts): Pausable<string[]> {
   const taxIds = yield* distinct(rows, (text) =>
     Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
   );
   const phones = yield* distinct(rows, (text) =>
     Array.from(text.matchAll(PHONE), (parts) => parts.slice(1).join('')),
   );
-  const sites = yield* sitesIn(rows);
+  const sites = yield* findWebsites(rows);
   return [
     ...taxIds.filter((id) => !hasCardNumber(id)).map((id) => `tax:${id}`),
     ...phones.map((phone) => `phone:${phone}`),

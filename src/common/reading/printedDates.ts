@@ -103,7 +103,7 @@ const FORMATS: readonly (readonly [RegExp, (parts: string[]) => DateReading[]])[
 ];
 
 /** Everything in a row that could be a date. */
-export function datesIn(row: string): PrintedDate[] {
+export function findDates(row: string): PrintedDate[] {
   const text = FOREIGN_MONTHS.reduce(
     (all, [month, name]) => all.replace(name, month),
     row.toUpperCase(),

@@ -41,7 +41,7 @@ function slopeAround(pieces: readonly Piece[], at: number): number {
   return sum(near.map((piece, i) => (piece.slope ?? 0) * (weights[i] ?? 0))) / (sum(weights) || 1);
 }
 
-function levelPairsOf(pieces: readonly Piece[]): Pair[] {
+function findLevelPairs(pieces: readonly Piece[]): Pair[] {
   const pairs: Pair[] = [];
   pieces.forEach((a, at) => {
     const slope = slopeAround(pieces, at);
@@ -55,19 +55,19 @@ function levelPairsOf(pieces: readonly Piece[]): Pair[] {
 
 /** Joins the most level pairs first, and never puts one piece above another in a row. */
 function group(pieces: readonly Piece[]): Piece[][] {
-  const rowOf = new Map(pieces.map((piece) => [piece, [piece]]));
-  for (const { a, b } of levelPairsOf(pieces)) {
-    const [one = [], other = []] = [rowOf.get(a), rowOf.get(b)];
+  const rowByPiece = new Map(pieces.map((piece) => [piece, [piece]]));
+  for (const { a, b } of findLevelPairs(pieces)) {
+    const [one = [], other = []] = [rowByPiece.get(a), rowByPiece.get(b)];
     if (one === other || one.length + other.length > MOST_IN_ROW) continue;
     if (one.some((mine) => other.some((theirs) => overlap(mine, theirs)))) continue;
     one.push(...other);
-    for (const piece of other) rowOf.set(piece, one);
+    for (const piece of other) rowByPiece.set(piece, one);
   }
-  return Array.from(new Set(rowOf.values()));
+  return Array.from(new Set(rowByPiece.values()));
 }
 
 /** Engines split a phrase at a wide space. Pieces that close, in one size of print, are one cell. */
-function phrasesOf(row: readonly Piece[]): string[] {
+function splitPhrases(row: readonly Piece[]): string[] {
   const cells: string[] = [];
   row.forEach((piece, at, pieces) => {
     const left = pieces[at - 1];
@@ -84,7 +84,7 @@ function rowsFrom(pieces: readonly Piece[]): Row[] {
     .map((row) => ({ row, y: sum(row.map((piece) => piece.y)) / row.length }))
     .sort((a, b) => a.y - b.y)
     .map(({ row }) => {
-      const cells = phrasesOf(row.sort((a, b) => a.x - b.x));
+      const cells = splitPhrases(row.sort((a, b) => a.x - b.x));
       const height = best(row, (piece) => piece.width)?.height ?? 0;
       return {
         cells,
@@ -110,16 +110,16 @@ export function* findRowsWithPauses({ lines }: RecognizedPage): Pausable<readonl
 }
 
 /** Rebuilds the printed rows from geometry alone, whatever order the lines came in. */
-export function rowsOf(page: RecognizedPage): readonly Row[] {
+export function buildRows(page: RecognizedPage): readonly Row[] {
   return runAtOnce(findRowsWithPauses(page));
 }
 
 /** The rows of all pages in turn. Pieces of one long paper overlap, and a row counts once. */
 export function* rowsOfAll(pages: readonly PaperPage[]): Pausable<Row[]> {
-  const keyOf = (row: Row): string => row.text.replace(/\W/g, '');
+  const toRowKey = (row: Row): string => row.text.replace(/\W/g, '');
   return (yield* runForEach(pages, findRowsWithPauses)).flatMap((rows, at, all) => {
     if (!pages[at]?.continues) return rows;
-    const seen = new Set(all[at - 1]?.slice(-MOST_REPEATED).map(keyOf));
-    return rows.filter((row, place) => place >= MOST_REPEATED || !seen.has(keyOf(row)));
+    const seen = new Set(all[at - 1]?.slice(-MOST_REPEATED).map(toRowKey));
+    return rows.filter((row, place) => place >= MOST_REPEATED || !seen.has(toRowKey(row)));
   });
 }

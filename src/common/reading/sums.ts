@@ -47,7 +47,7 @@ function sumFrom<T extends Term>(
 }
 
 /** Finds the paper's own arithmetic. A `blind` search pays no heed to labels. */
-export function sumsIn<T extends Term>(entries: readonly T[], blind = false): Sum<T>[] {
+export function findSums<T extends Term>(entries: readonly T[], blind = false): Sum<T>[] {
   return entries.flatMap((base, at) => {
     const isBase = base.cents > 0 && (blind || !['aside', 'change', 'cash'].includes(base.kind));
     return (isBase && sumFrom(base, entries.slice(at + 1, at + 2 + MOST_PARTS), blind)) || [];

@@ -29,7 +29,7 @@ export function tidy(text: string): string {
 }
 
 /** Upper-case words one space apart: the form that `loosely` patterns are tried on. */
-export function wordsOf(text: string): string {
+export function toPlainWords(text: string): string {
   return text
     .toUpperCase()
     .replace(/[^A-Z0-9À-Þ]+/g, ' ')

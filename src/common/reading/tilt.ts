@@ -23,7 +23,7 @@ const FAR = 20;
 const STEEPEST = 0.3;
 const SLOPE_STEP = 0.01;
 
-function angleOf([from, to]: readonly Point[]): number {
+function measureAngle([from, to]: readonly Point[]): number {
   return from && to ? Math.atan2(to[1] - from[1], to[0] - from[0]) : 0;
 }
 
@@ -45,7 +45,7 @@ function straightenByCorners(boxes: readonly Piece[]): Piece[] {
   const measured = boxes.map((piece) => {
     const corners = piece.line.corners ?? [];
     const [width, height] = [distance(corners[0], corners[1]), distance(corners[1], corners[2])];
-    return { piece: { ...piece, width, height }, angle: angleOf(corners) };
+    return { piece: { ...piece, width, height }, angle: measureAngle(corners) };
   });
   // Averaged as directions, since an upside-down page has angles near both 180° and -180°.
   const pageAngle = Math.atan2(
@@ -70,7 +70,7 @@ function isInColumn(a: Piece, b: Piece): boolean {
   return Math.abs(b.x - a.x) <= (a.width + b.width) / 2;
 }
 
-function alignmentsOf(a: Piece, b: Piece, lineHeight: number): Alignment[] {
+function measureAlignments(a: Piece, b: Piece, lineHeight: number): Alignment[] {
   const [across, down] = [b.x - a.x, b.y - a.y];
   if (!isInColumn(a, b)) {
     return [{ slope: down / across, spread: (0.35 * lineHeight) / Math.abs(across), weight: 1 }];
@@ -93,7 +93,7 @@ function* straightenByAlignment(boxes: readonly Piece[]): Pausable<Piece[]> {
     const near = pieces.slice(at + 1, at + 1 + NEIGHBOURS);
     const far = pieces.slice(at + FAR, at + FAR + NEIGHBOURS / 2);
     for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
-      for (const { slope, spread, weight } of alignmentsOf(a, b, lineHeight)) {
+      for (const { slope, spread, weight } of measureAlignments(a, b, lineHeight)) {
         const last = Math.min(most, (slope + spread) / SLOPE_STEP);
         for (
           let step = Math.max(-most, Math.ceil((slope - spread) / SLOPE_STEP));

@@ -1,4 +1,4 @@
-import { digitRunsIn, hasCardNumber, joinSpans, type Span } from '../model/cardNumbers';
+import { findDigitRuns, hasCardNumber, joinSpans, type Span } from '../model/cardNumbers';
 
 const MOST_GROUPS = 5;
 const MOST_DIGITS = 19;
@@ -27,7 +27,7 @@ export interface WrappedNumber {
 
 /** Neighbouring groups of digits. A line break can leave a short group only at either end. */
 function findParts(text: string, row: number): Part[] {
-  const spans = digitRunsIn(text).flatMap((groups) =>
+  const spans = findDigitRuns(text).flatMap((groups) =>
     groups.flatMap((first, at) => {
       const parts = [first];
       for (const group of groups.slice(at + 1, at + MOST_GROUPS)) {

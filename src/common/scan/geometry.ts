@@ -62,13 +62,13 @@ export function project(homography: Homography, [u, v]: Point): Point {
 }
 
 /** The band between two heights of the straightened outline, given as fractions. */
-export function bandOf(corners: Corners, top: number, bottom: number): Corners {
+export function cutBand(corners: Corners, top: number, bottom: number): Corners {
   const homography = homographyOnto(corners);
   return mapCorners(WHOLE, ([u, v]) => project(homography, [u, v ? bottom : top]));
 }
 
 /** The width and height of the straightened outline, in its own units. */
-export function sizeOf([topLeft, topRight, bottomRight, bottomLeft]: Corners): Point {
+export function measureSize([topLeft, topRight, bottomRight, bottomLeft]: Corners): Point {
   return [
     (distance(topLeft, topRight) + distance(bottomLeft, bottomRight)) / 2,
     (distance(topLeft, bottomLeft) + distance(topRight, bottomRight)) / 2,

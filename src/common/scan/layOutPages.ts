@@ -1,5 +1,5 @@
 import type { Lighting, Photo, Render } from '../interfaces/pixels';
-import { bandOf, homographyOnto, scaled, sizeOf, type Corners } from './geometry';
+import { cutBand, homographyOnto, scaled, measureSize, type Corners } from './geometry';
 import { longestPaper, pagesNeeded, splitBetweenRows, type Band } from './longPaper';
 import type { Plane } from './planes';
 
@@ -49,7 +49,7 @@ export function layOutPages(
   layout: Layout,
 ): { renders: Render[]; isSqueezed: boolean } {
   const { outline, longEdgePx, maxPages, usefulScale, lighting, quality } = layout;
-  const [width, length] = sizeOf(scaled(outline, photo.widthPx, photo.heightPx));
+  const [width, length] = measureSize(scaled(outline, photo.widthPx, photo.heightPx));
   const onePage = Math.min(usefulScale, longEdgePx / Math.max(width, length));
   const split = Math.min(
     usefulScale,
@@ -74,7 +74,7 @@ export function layOutPages(
   const renders = bands.map(([top, bottom]) => ({
     widthPx: inPixels(width),
     heightPx: inPixels(length * (bottom - top)),
-    toPhoto: homographyOnto(bandOf(outline, top, bottom)),
+    toPhoto: homographyOnto(cutBand(outline, top, bottom)),
     photoScale,
     lighting,
     blackBoxes: [],

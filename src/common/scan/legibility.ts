@@ -1,5 +1,5 @@
 import type { Bitmap } from '../interfaces/pixels';
-import { tonesOf } from './patches';
+import { measureTones } from './patches';
 import { countValues, percentile, type Plane } from './planes';
 
 export type Flaw = 'blurred' | 'shaken' | 'dark';
@@ -50,7 +50,7 @@ function measureSteepness(
  * passes, and so does black print that is a little soft.
  */
 function judgePatch(patch: Plane): { crispness: number; evenness: number } {
-  const { darkest, light } = tonesOf(patch);
+  const { darkest, light } = measureTones(patch);
   const edges = measureSteepness(patch, 0.98, 1, 1);
   const weakest = Math.min(...edges);
   const contrast = light - darkest + NOISE;
@@ -81,7 +81,7 @@ export function isOneTone(brightness: Plane): boolean {
 /** Goes by the second best patch that is not blank, since one may show a sharp edge and no print. */
 export function flawOfPrint(patches: Plane[]): Flaw | null {
   const marked = patches.filter((patch) => {
-    const { light, darkest } = tonesOf(patch);
+    const { light, darkest } = measureTones(patch);
     return light - darkest > 2 * NOISE;
   });
   const judged = (marked.length > 0 ? marked : patches).map(judgePatch);

@@ -2,7 +2,7 @@ import type { Lighting } from '../interfaces/pixels';
 import { checkLighting } from './checkLighting';
 import type { Panels } from './findPanels';
 import type { Paper } from './findPaper';
-import { tonesOf } from './patches';
+import { measureTones } from './patches';
 import { flood, type Plane } from './planes';
 import type { Survey } from './survey';
 
@@ -64,7 +64,7 @@ export function evenLighting(
     data[at * 4 + 1] = max(LEAST_LIGHT, green[at]! + pull * (green[paper]! - green[at]!));
     data[at * 4 + 2] = max(LEAST_LIGHT, blue[at]! + pull * (blue[paper]! - blue[at]!));
   }
-  const ink = min(...patches.map(tonesOf).map(({ darkest, light }) => darkest / light));
+  const ink = min(...patches.map(measureTones).map(({ darkest, light }) => darkest / light));
   const black = min(max(0, 1.4 * (min(ink, 0.85) - PALE)), panels.darkest / grey);
   const lighting = { paper: { width, height, data }, black, white: WHITE };
   const unlit = checkLighting(found, lighting, sheet);

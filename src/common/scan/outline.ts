@@ -65,14 +65,14 @@ function intersect(a: Line, b: Line): Point {
 function squaredToSides(rows: RowDirection, hull: Point[]): RowDirection {
   const heights = hull.map(([, y]) => y);
   const length = Math.max(...heights) - Math.min(...heights);
-  const leanOf = (way: number): number => {
+  const measureLean = (way: number): number => {
     const at = hull.findIndex(
       ([, y], from) => way * (hull[(from + 1) % hull.length]![1] - y) > 0.4 * length,
     );
     const [from, to] = [hull[at], hull[(at + 1) % hull.length]!];
     return from ? (to[0] - from[0]) / (to[1] - from[1]) : NaN;
   };
-  const [left, right] = [leanOf(-1), leanOf(1)];
+  const [left, right] = [measureLean(-1), measureLean(1)];
   const slope = -(left + right) / 2;
   // Sides that are exactly upright may be the frame's own.
   const areGuide = Math.abs(left - right) < MOST_LEAN / 4 && left !== 0 && right !== 0;
@@ -84,7 +84,11 @@ function squaredToSides(rows: RowDirection, hull: Point[]): RowDirection {
  * Four corners round all of the paper, as fractions of the photo. The top and bottom follow the
  * rows of print, which a torn edge does not. A side follows the paper unless it runs off the frame.
  */
-export function outlineOf({ mask, writing }: Paper, panels: Panels, print: RowDirection): Corners {
+export function findOutline(
+  { mask, writing }: Paper,
+  panels: Panels,
+  print: RowDirection,
+): Corners {
   const [width, height] = [mask.width * CELL, mask.height * CELL];
   // A note that overhangs the paper is kept, but is no guide to the way its sides run.
   const sheet = convexHull(findRowEnds(mask));

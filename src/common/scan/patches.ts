@@ -1,6 +1,6 @@
 import type { Photo } from '../interfaces/pixels';
 import type { Paper } from './findPaper';
-import { brightnessOf, countValues, percentile, type Plane } from './planes';
+import { toBrightnessPlane, countValues, percentile, type Plane } from './planes';
 import type { Survey } from './survey';
 
 /** Patches are cut from the photo as if it had this many pixels, whatever the camera. */
@@ -9,7 +9,7 @@ const PATCH_SIDE = 120;
 const PATCH_COUNT = 4;
 
 /** The brightness of a patch's ink and of its paper. */
-export function tonesOf({ data }: Plane): { darkest: number; light: number } {
+export function measureTones({ data }: Plane): { darkest: number; light: number } {
   const counts = countValues(data, 3);
   return { darkest: percentile(counts, 0.02), light: Math.max(percentile(counts, 0.9), 1) };
 }
@@ -36,7 +36,7 @@ export function takePatches(photo: Photo, found: Survey, paper: Paper | null): P
     places.slice(0, PATCH_COUNT).map(async (place) => {
       const left = Math.floor((((place % columns) + 0.5) * widthPx) / columns - side / 2);
       const top = Math.floor(((Math.floor(place / columns) + 0.5) * heightPx) / rows - side / 2);
-      return brightnessOf(await photo.sample([left, top, side, side], size, size));
+      return toBrightnessPlane(await photo.sample([left, top, side, side], size, size));
     }),
   );
 }

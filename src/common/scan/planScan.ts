@@ -1,18 +1,19 @@
 import type { Photo, Render } from '../interfaces/pixels';
-import type { JpegSize, QuarterTurns } from '../interfaces/platform';
+import type { JpegSize } from '../interfaces/pictures';
+import type { QuarterTurns } from '../interfaces/platform';
 import { isCleanPicture } from './cleanPicture';
 import { findLettering, isMostlyLight } from './findLettering';
 import { findPanels } from './findPanels';
 import { findPaper } from './findPaper';
-import { isConvex, scaled, sizeOf, turned, WHOLE, type Corners } from './geometry';
+import { isConvex, scaled, measureSize, turned, WHOLE, type Corners } from './geometry';
 import { layOutPages, type Layout } from './layOutPages';
 import { flawOfPrint, flawOfScene, isDark, isOneTone, type Flaw } from './legibility';
 import { evenLighting } from './lighting';
-import { outlineOf } from './outline';
+import { findOutline } from './outline';
 import { takePatches } from './patches';
-import { brightnessOf, makeNegative } from './planes';
+import { toBrightnessPlane, makeNegative } from './planes';
 import { printHeight } from './printHeight';
-import { rowDirectionOf } from './printRows';
+import { findRowDirection } from './printRows';
 import { survey, takeSample } from './survey';
 
 export type { Flaw };
@@ -50,7 +51,7 @@ export interface ScanPlan {
 }
 
 function usefulScale(photo: Photo, letterPx: number, corners: Corners, size: JpegSize): number {
-  const widthPx = Math.min(...sizeOf(scaled(corners, photo.widthPx, photo.heightPx)));
+  const widthPx = Math.min(...measureSize(scaled(corners, photo.widthPx, photo.heightPx)));
   const share = Math.max(LETTER_SHARE / letterPx, LEAST_WIDTH_SHARE / widthPx);
   return Math.min(1, share * size.longEdgePx);
 }
@@ -59,7 +60,7 @@ function usefulScale(photo: Photo, letterPx: number, corners: Corners, size: Jpe
 export async function planScan(photo: Photo, request: ScanRequest): Promise<ScanPlan> {
   const { crop, keepsLight, turns = 0, size, maxPages } = request;
   const sample = await takeSample(photo);
-  const brightness = brightnessOf(sample);
+  const brightness = toBrightnessPlane(sample);
   // Corners that cross or enclose nothing cannot be straightened.
   const dragged = typeof crop === 'object' && isConvex(crop) ? crop : null;
 
@@ -86,7 +87,7 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   const isNegative = isMostlyLight(lettering);
   if (isNegative) {
     const negative = makeNegative(sample);
-    found = survey(negative, brightnessOf(negative));
+    found = survey(negative, toBrightnessPlane(negative));
     lettering = lettering.map((word) => ({ ...word, isLight: !word.isLight }));
   }
   const paper = findPaper(found);
@@ -95,7 +96,7 @@ export async function planScan(photo: Photo, request: ScanRequest): Promise<Scan
   // Where print cannot be made out, neither can the place where it ends.
   if (!paper || flaw || isClean || keepsLight || (crop && !dragged)) return plan(flaw, asTaken);
   const panels = findPanels(found, paper, lettering);
-  const corners = dragged ?? outlineOf(paper, panels, rowDirectionOf(found, paper));
+  const corners = dragged ?? findOutline(paper, panels, findRowDirection(found, paper));
   const letterPx = (printHeight(found, paper) * photo.heightPx) / sample.height;
   return plan(null, corners, {
     // Only the height of dark, upright print is measured.

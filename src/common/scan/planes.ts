@@ -13,7 +13,7 @@ export function newPlane(width: number, height: number): Plane {
   return { width, height, data: new Uint8Array(width * height) };
 }
 
-export function brightnessOf({ width, height, data }: Bitmap): Plane {
+export function toBrightnessPlane({ width, height, data }: Bitmap): Plane {
   const plane = newPlane(width, height);
   const out = plane.data;
   for (let at = 0, from = 0, end = out.length; at < end; at++, from += 4) {

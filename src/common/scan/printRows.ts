@@ -84,7 +84,7 @@ function pickBest(candidates: number[], scores: number[]): number {
 }
 
 /** Level rows are assumed where the print shows no clear direction. */
-export function rowDirectionOf(found: Survey, paper: Paper): RowDirection {
+export function findRowDirection(found: Survey, paper: Paper): RowDirection {
   const { xs, ys } = findLowerEdges(found, paper);
   const centre = [median(xs) ?? 0, median(ys) ?? 0] as const;
   const points = { xs: xs.map((x) => x - centre[0]), ys: ys.map((y) => y - centre[1] + 0.5) };

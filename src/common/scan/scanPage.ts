@@ -1,5 +1,6 @@
 import type { Box, Photo, Pixels, Render, RenderedPage } from '../interfaces/pixels';
-import type { JpegSize, Picture, QuarterTurns } from '../interfaces/platform';
+import type { JpegSize, Picture } from '../interfaces/pictures';
+import type { QuarterTurns } from '../interfaces/platform';
 import { homographyOnto, mapCorners, project, turned, WHOLE, type Corners } from './geometry';
 import { planScan, type ScanPlan, type ScanRequest } from './planScan';
 

@@ -5,7 +5,7 @@ import {
   isConvex,
   mapCorners,
   project,
-  sizeOf,
+  measureSize,
   WHOLE,
   type Corners,
   type Point,
@@ -66,7 +66,7 @@ export function widenCrop(crop: Corners, text: PhotoText): Corners | undefined {
   const reach = (axis: 0 | 1, end: number): number =>
     (end ? Math.max : Math.min)(...places.map((point) => point[axis]));
   const widened = mapCorners(WHOLE, ([u, v]) => project(toPhoto, [reach(0, u), reach(1, v)]));
-  const [width, height] = sizeOf(widened);
+  const [width, height] = measureSize(widened);
   // An outline larger than the photo would only shrink the print.
   return isConvex(widened) && width * height < 1 ? widened : WHOLE;
 }

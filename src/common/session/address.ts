@@ -12,7 +12,7 @@ const ADDRESS =
 const COPIED_SUFFIX = new RegExp(`(/index\\.html|${API_PATH}(/info)?)?/*$`);
 const MAX_LENGTH = 2000;
 
-function originOf(baseUrl: string): string {
+function toOrigin(baseUrl: string): string {
   return baseUrl.split('/', 3).join('/');
 }
 
@@ -46,6 +46,6 @@ export function readAddress(
   if (port < 1 || port > 65535) return { code: 'notAddress' };
 
   const origin = `https://${host.toLowerCase()}${port === 443 ? '' : `:${port}`}`;
-  if (homeServer && origin !== originOf(homeServer)) return { code: 'otherOrigin', homeServer };
+  if (homeServer && origin !== toOrigin(homeServer)) return { code: 'otherOrigin', homeServer };
   return { baseUrl: origin + path.replace(COPIED_SUFFIX, '') };
 }

@@ -15,7 +15,7 @@ export type ConnectProblem =
   | { code: 'busy' | 'serverError' | 'stopped' | 'storage' };
 
 /** An error that is not the server's, the link's or storage's is thrown again. */
-export function connectProblemOf(error: unknown): ConnectProblem {
+export function toConnectProblem(error: unknown): ConnectProblem {
   if (error instanceof StorageError) return { code: 'storage' };
   if (error instanceof OutdatedServerError) return { code: 'outdated' };
   if (!(error instanceof ApiError)) throw error;

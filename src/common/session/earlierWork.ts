@@ -30,19 +30,19 @@ const isFromBeforeRestore: OwnerTest = (person, account) =>
 const isOfEarlierServer: OwnerTest = (person, account) =>
   person.serverId !== account.serverId && isEarlierAccount(person, account);
 
-function ownersOf({ server, account, people }: SessionState, test: OwnerTest): Person[] {
+function selectOwners({ server, account, people }: SessionState, test: OwnerTest): Person[] {
   return people.filter(
     (person) => account && person.baseUrl === server?.baseUrl && test(person, account),
   );
 }
 
-function capturesOf(all: Captures, state: SessionState, test: OwnerTest): Capture[] {
-  const owners = ownersOf(state, test);
+function selectCaptures(all: Captures, state: SessionState, test: OwnerTest): Capture[] {
+  const owners = selectOwners(state, test);
   if (owners.length === 0) return [];
   return Array.from(all.values()).filter((item) => owners.some((one) => belongsTo(item, one)));
 }
 
-function countOf(captures: Capture[]): { unsent: number; sent: number } {
+function countByOutcome(captures: Capture[]): { unsent: number; sent: number } {
   const sent = captures.filter(({ state, pages }) => state === 'sent' && pages.length > 0);
   return { unsent: captures.filter(isUnsent).length, sent: sent.length };
 }
@@ -52,12 +52,12 @@ export function countForEarlierServer(
   all: Captures,
   state: SessionState,
 ): { unsent: number; sent: number } {
-  return countOf(capturesOf(all, state, isOfEarlierServer));
+  return countByOutcome(selectCaptures(all, state, isOfEarlierServer));
 }
 
 /** Unsent captures that would be the user's, had they been added again under the same name. */
 export function countUnderOtherName(all: Captures, state: SessionState): number {
-  return countOf(capturesOf(all, state, differsOnlyInDisplayName)).unsent;
+  return countByOutcome(selectCaptures(all, state, differsOnlyInDisplayName)).unsent;
 }
 
 export function createEarlierWork(
@@ -69,7 +69,7 @@ export function createEarlierWork(
   async function takeOverNames(test: OwnerTest): Promise<void> {
     const state = session.state.getState();
     if (!state.account) return;
-    for (const earlier of ownersOf(state, test)) {
+    for (const earlier of selectOwners(state, test)) {
       await moveLearnedNames(records, earlier, state.account).catch((error: unknown) =>
         log.error('learned names not taken over', error),
       );
@@ -84,7 +84,7 @@ export function createEarlierWork(
       const state = session.state.getState();
       const { account } = state;
       return account
-        ? capturesOf(all, state, test).map((capture) => changeOwner(capture, account))
+        ? selectCaptures(all, state, test).map((capture) => changeOwner(capture, account))
         : [];
     });
     if (moved.length > 0) log.info('earlier work taken over', { captures: moved.length });
@@ -92,7 +92,7 @@ export function createEarlierWork(
 
   /** After a failed write, the session's next change tries again. */
   function takeOverAfterRestore(): void {
-    if (ownersOf(session.state.getState(), isFromBeforeRestore).length === 0) return;
+    if (selectOwners(session.state.getState(), isFromBeforeRestore).length === 0) return;
     takeOver(isFromBeforeRestore).catch((error: unknown) =>
       log.error('taking over earlier work failed', error),
     );
@@ -105,6 +105,6 @@ export function createEarlierWork(
     },
     accept: () => takeOver(isOfEarlierServer),
     discard: () =>
-      captures.remove((all) => capturesOf(all, session.state.getState(), isOfEarlierServer)),
+      captures.remove((all) => selectCaptures(all, session.state.getState(), isOfEarlierServer)),
   };
 }

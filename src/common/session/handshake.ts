@@ -1,7 +1,7 @@
 import { createApi, type Api, type TaggedProfile } from '../api/client';
 import { ApiError, failedWith } from '../api/failure';
 import { API_VERSION, credentialsSchema, type Credentials, type Grant } from '../api/protocol';
-import { belongsTo, instantOf } from '../model/capture';
+import { belongsTo, toInstant } from '../model/capture';
 import type { Clock, Platform } from '../interfaces/platform';
 import { sleep } from '../interfaces/sleep';
 import {
@@ -72,10 +72,10 @@ export async function probeServer(
       throw failedWith(error, 'unauthorized', 'unlicensed') ? incompatible : error;
     });
   if (parseVersion(info.apiVersion).major !== parseVersion(API_VERSION).major) throw incompatible;
-  return { ...info, baseUrl, verifiedAt: instantOf(platform.clock.now()) };
+  return { ...info, baseUrl, verifiedAt: toInstant(platform.clock.now()) };
 }
 
-export function setupOf(user: SignedInUser, { profile, etag }: TaggedProfile): Setup {
+export function toSetup(user: SignedInUser, { profile, etag }: TaggedProfile): Setup {
   const { lists, ...setup } = profile;
   return { account: { ...user, ...setup, profileEtag: etag }, lists };
 }
@@ -117,7 +117,7 @@ export async function requestSignIn(
     signal,
   );
   const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
-  if (fetched !== 'unchanged') return { ...signedIn, ...setupOf(user, fetched) };
+  if (fetched !== 'unchanged') return { ...signedIn, ...toSetup(user, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
   return { ...signedIn, account: { ...removeMarks(cached), ...user } };
 }

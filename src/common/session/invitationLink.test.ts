@@ -1,5 +1,5 @@
-import { browserLinkOf } from '../api/protocol';
-import { appLinkOf, invitationIn } from './invitationLink';
+import { buildBrowserLink } from '../api/protocol';
+import { buildAppLink, parseInvitation } from './invitationLink';
 
 const invitation = {
   baseUrl: 'https://docs.example.com:8443/a%20b',
@@ -8,13 +8,13 @@ const invitation = {
 };
 
 test('both kinds of link read back', () => {
-  expect(invitationIn(appLinkOf(invitation), null)).toEqual(invitation);
-  expect(invitationIn(browserLinkOf(invitation), invitation.baseUrl)).toEqual(invitation);
+  expect(parseInvitation(buildAppLink(invitation), null)).toEqual(invitation);
+  expect(parseInvitation(buildBrowserLink(invitation), invitation.baseUrl)).toEqual(invitation);
 });
 
 test('in a browser, a link cannot name another server', () => {
-  const link = `${browserLinkOf(invitation)}&server=https://other.example.com`;
-  expect(invitationIn(link, invitation.baseUrl)).toEqual(invitation);
+  const link = `${buildBrowserLink(invitation)}&server=https://other.example.com`;
+  expect(parseInvitation(link, invitation.baseUrl)).toEqual(invitation);
 });
 
 test.each([
@@ -22,5 +22,5 @@ test.each([
   'server=docs.example.com&user=jos%C3',
   '',
 ])('the fragment "%s" is no invitation', (fragment) =>
-  expect(invitationIn(`fieldcapture://invite#${fragment}`, null)).toBeUndefined(),
+  expect(parseInvitation(`fieldcapture://invite#${fragment}`, null)).toBeUndefined(),
 );

@@ -1,15 +1,15 @@
-import { fragmentOf, type Invitation } from '../api/protocol';
+import { buildFragment, type Invitation } from '../api/protocol';
 import { readAddress } from './address';
 
 /** Also in app.json. */
 const APP_SCHEME = 'fieldcapture';
 
-export function appLinkOf(invitation: Invitation): string {
-  return `${APP_SCHEME}://invite#server=${encodeURIComponent(invitation.baseUrl)}&${fragmentOf(invitation)}`;
+export function buildAppLink(invitation: Invitation): string {
+  return `${APP_SCHEME}://invite#server=${encodeURIComponent(invitation.baseUrl)}&${buildFragment(invitation)}`;
 }
 
 /** Reads either kind of link. In a browser, the server is the one that the app came from. */
-export function invitationIn(link: string, homeServer: string | null): Invitation | undefined {
+export function parseInvitation(link: string, homeServer: string | null): Invitation | undefined {
   const member = (name: string): string =>
     decodeURIComponent(new RegExp(`#(?:.*&)?${name}=([^&]*)`).exec(link)?.[1] ?? '');
   try {

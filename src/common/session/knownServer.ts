@@ -2,7 +2,7 @@ import type { ServerConfig } from '../storage/sessionRecords';
 import type { Access } from './access';
 import type { SessionContext } from './context';
 import { logUnlessShown } from './logUnlessShown';
-import { judgeVersion, probeServer, setupOf } from './handshake';
+import { judgeVersion, probeServer, toSetup } from './handshake';
 
 /** Keeps what is stored of the server, and of the user's profile there, up to date. */
 export interface KnownServer {
@@ -39,7 +39,7 @@ export function createKnownServer(context: SessionContext, access: Access): Know
       if (access.api() !== asked || !latest) return;
       state.setState({ access: 'granted' });
       if (fetched === 'unchanged') return;
-      await savedAccount.save(setupOf(latest, fetched), server.baseUrl);
+      await savedAccount.save(toSetup(latest, fetched), server.baseUrl);
       savedAccount.publish();
     });
   }

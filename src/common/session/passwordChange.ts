@@ -1,7 +1,7 @@
 import type { Api } from '../api/client';
 import { failedWith, isConnectionFailure } from '../api/failure';
 import type { PasswordChange } from '../api/protocol';
-import { connectProblemOf, type ConnectProblem } from './connectProblem';
+import { toConnectProblem, type ConnectProblem } from './connectProblem';
 import type { SessionContext } from './context';
 
 export type PasswordOutcome = 'changed' | 'wrongPassword' | ConnectProblem;
@@ -19,7 +19,7 @@ export async function changePassword(
   } catch (error) {
     if (failedWith(error, 'invalidFields')) return 'wrongPassword';
     if (failedWith(error, 'unauthorized')) return { code: 'sessionEnded' };
-    return isConnectionFailure(error) ? { code: 'changeUnconfirmed' } : connectProblemOf(error);
+    return isConnectionFailure(error) ? { code: 'changeUnconfirmed' } : toConnectProblem(error);
   }
   await hashes
     .remember(account, change.newPassword)

@@ -3,7 +3,7 @@ import { belongsTo } from '../model/capture';
 import { fold } from '../utils/fold';
 import type { Account, Person } from '../storage/sessionRecords';
 
-export function personOf(account: Account, baseUrl: string): Person {
+export function toPerson(account: Account, baseUrl: string): Person {
   const { serverId, userId, username, displayName } = account;
   return { serverId, userId, username, displayName, baseUrl };
 }
@@ -50,7 +50,7 @@ export function withPerson(people: Person[], account: Account, baseUrl: string):
     .filter((person) => !belongsTo(person, account))
     .filter((person) => !(isKnownAsAnother(person, account) && isEarlierAccount(person, account)))
     .map((person) => (person.serverId === account.serverId ? { ...person, baseUrl } : person));
-  return [...others, personOf(account, baseUrl)];
+  return [...others, toPerson(account, baseUrl)];
 }
 
 /** The latest holder of a typed name. As on the server, an exact match goes before one without accents. */

@@ -10,7 +10,7 @@ import type {
   SessionRecords,
 } from '../storage/sessionRecords';
 import type { Setup } from './handshake';
-import { personOf, withPerson } from './people';
+import { toPerson, withPerson } from './people';
 import type { SessionState } from './sessionState';
 
 /** The last user's account, and the pick lists. The caller runs one write at a time. */
@@ -68,7 +68,7 @@ export function createSavedAccount(
       saved = account.refused ? { ...account, setAside: true } : account;
       // Release 1.0 kept no list of people.
       if (!people.some((person) => belongsTo(person, account))) {
-        people = [...people, personOf(account, server.baseUrl)];
+        people = [...people, toPerson(account, server.baseUrl)];
       }
     },
 

@@ -9,7 +9,7 @@ import { createSessionRecords, type Lists } from '../storage/sessionRecords';
 import { createSessionSecrets } from '../storage/sessionSecrets';
 import { createAccess } from './access';
 import { readAddress } from './address';
-import { connectProblemOf, type ConnectProblem } from './connectProblem';
+import { toConnectProblem, type ConnectProblem } from './connectProblem';
 import { judgeVersion, probeServer, requireCurrent } from './handshake';
 import { changePassword, type PasswordOutcome } from './passwordChange';
 import { createPasswordHashes, type PasswordHashes } from './passwordHashes';
@@ -107,7 +107,7 @@ export function createSession(platform: Platform): Session {
         return null;
       } catch (error) {
         platform.log.error('connecting failed', error);
-        return connectProblemOf(error);
+        return toConnectProblem(error);
       }
     },
 

@@ -2,7 +2,7 @@ import { ApiError } from '../api/failure';
 import type { Credentials, Invitation } from '../api/protocol';
 import { belongsTo, type Owner } from '../model/capture';
 import type { Access } from './access';
-import { connectProblemOf, type ConnectProblem } from './connectProblem';
+import { toConnectProblem, type ConnectProblem } from './connectProblem';
 import type { SessionContext } from './context';
 import { requestSignIn, type SignInResult } from './handshake';
 import { findPerson, isSamePerson } from './people';
@@ -103,7 +103,7 @@ export function createSignIn(
       await writeUnlessStopped(signal, () => enter(result));
       return null;
     } catch (error) {
-      const problem = connectProblemOf(error);
+      const problem = toConnectProblem(error);
       // A pending sign-in would fill the log.
       if (state.getState().signingIn) platform.log.error('sign-in failed', error);
       return problem;
@@ -143,7 +143,7 @@ export function createSignIn(
     try {
       return await attempt(signal);
     } catch (error) {
-      return connectProblemOf(error);
+      return toConnectProblem(error);
     } finally {
       if (latest?.signal === signal) state.setState({ signingIn: null });
     }

@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import {
   captureSchema,
-  fileNamesOf,
-  instantOf,
+  listFileNames,
+  toInstant,
   type Capture,
   type Captures,
 } from '../model/capture';
 import type { Observable } from '../utils/observable';
-import type { Picture, Platform } from '../interfaces/platform';
+import type { Picture } from '../interfaces/pictures';
+import type { Platform } from '../interfaces/platform';
 import { CAPTURE_UPGRADES } from './captureUpgrades';
 import { decode, encode, reading, writing } from './format';
 import { namesWithText, pageTextKey } from './pageTexts';
@@ -60,7 +61,7 @@ export interface CaptureStore {
   idle(): Promise<void>;
 }
 
-function viewOf(byId: Map<string, Capture>): Captures {
+function createView(byId: Map<string, Capture>): Captures {
   return {
     size: byId.size,
     get: (id) => byId.get(id),
@@ -79,7 +80,7 @@ export function createCaptureStore({
 }: Pick<Platform, 'clock' | 'log' | 'records' | 'files'>): CaptureStore {
   const byId = new Map<string, Capture>();
   const state = createStore<CapturesState>(() => ({
-    all: viewOf(byId),
+    all: createView(byId),
     changed: [],
     loaded: false,
     unreadable: 0,
@@ -103,12 +104,12 @@ export function createCaptureStore({
   function publish(stored: Capture[], removed: Capture[] = []): string[] {
     const before = [...stored, ...removed]
       .flatMap(({ id }) => byId.get(id) ?? [])
-      .flatMap(fileNamesOf);
-    countUses(stored.flatMap(fileNamesOf), 1);
+      .flatMap(listFileNames);
+    countUses(stored.flatMap(listFileNames), 1);
     countUses(before, -1);
     stored.forEach((capture) => byId.set(capture.id, capture));
     removed.forEach((capture) => byId.delete(capture.id));
-    state.setState({ all: viewOf(byId), changed: [...stored, ...removed].map(({ id }) => id) });
+    state.setState({ all: createView(byId), changed: [...stored, ...removed].map(({ id }) => id) });
     return before.filter((name) => !fileUses.has(name));
   }
 
@@ -153,7 +154,7 @@ export function createCaptureStore({
         await loading;
         planned = plan(state.getState().all);
       }
-      const updatedAt = instantOf(clock.now());
+      const updatedAt = toInstant(clock.now());
       const stored = planned.flatMap((capture) => (capture ? { ...capture, updatedAt } : []));
       if (stored.length === 0) return { stored, dropped: [] };
       const entries = stored.map((capture) => [KEY_PREFIX + capture.id, encode(capture)] as const);

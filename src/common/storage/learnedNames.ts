@@ -8,11 +8,11 @@ import { decode, encode, reading, writing } from './format';
 // the captures, so it outlasts History.
 
 const recordSchema = z.array(learnedNameSchema);
-const keyOf = ({ serverId, userId }: Owner): string => `learned/${serverId}/${userId}`;
+const toRecordKey = ({ serverId, userId }: Owner): string => `learned/${serverId}/${userId}`;
 
 export async function readLearnedNames(records: Records, owner: Owner): Promise<LearnedName[]> {
-  const texts = await reading(records.getMany([keyOf(owner)]));
-  return decode(recordSchema, texts[keyOf(owner)]) ?? [];
+  const texts = await reading(records.getMany([toRecordKey(owner)]));
+  return decode(recordSchema, texts[toRecordKey(owner)]) ?? [];
 }
 
 export function writeLearnedNames(
@@ -20,7 +20,7 @@ export function writeLearnedNames(
   owner: Owner,
   names: LearnedName[],
 ): Promise<void> {
-  return writing(records.setMany({ [keyOf(owner)]: encode(names) }));
+  return writing(records.setMany({ [toRecordKey(owner)]: encode(names) }));
 }
 
 /** Names already learned by `to` count as the newer. It can be repeated after a kill. */
@@ -29,5 +29,5 @@ export async function moveLearnedNames(records: Records, from: Owner, to: Owner)
   if (earlier.length === 0) return;
   const own = await readLearnedNames(records, to);
   await writeLearnedNames(records, to, own.reduceRight(withLearned, earlier));
-  await writing(records.removeMany([keyOf(from)]));
+  await writing(records.removeMany([toRecordKey(from)]));
 }

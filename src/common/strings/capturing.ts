@@ -44,7 +44,7 @@ export const capture = {
 
 export const pages = {
   page: (page: number): string => `Page ${page}`,
-  pageOf: (page: number, all: number): string => `Page ${page} of ${all}`,
+  pageNumber: (page: number, all: number): string => `Page ${page} of ${all}`,
   count: (all: number): string => count(all, 'page'),
   preview: 'Page preview',
   previous: 'Previous',

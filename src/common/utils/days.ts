@@ -5,12 +5,12 @@ import { subYears } from 'date-fns/subYears';
 
 // A day is a local calendar day, written `2027-01-05`. Days compare correctly as text.
 
-export function dayOf(instant: Date | number): string {
+export function toDay(instant: Date | number): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
 /** Local noon, which no daylight-saving change can move to another day. */
-export function noonOf(day: string): Date {
+export function toLocalNoon(day: string): Date {
   return parseISO(`${day}T12:00:00`);
 }
 
@@ -20,9 +20,9 @@ export function isDay(text: string): boolean {
 }
 
 export function dayBefore(day: string): string {
-  return dayOf(addDays(noonOf(day), -1));
+  return toDay(addDays(toLocalNoon(day), -1));
 }
 
 export function earliestDay(today: string): string {
-  return dayOf(subYears(noonOf(today), 1));
+  return toDay(subYears(toLocalNoon(today), 1));
 }

@@ -10,10 +10,10 @@ export const MAX_PDF_PAGES = 20;
 /** Viewers allow this much before a PDF's header. */
 export const PDF_MARGIN_BYTES = 1024;
 
-const textOf = (bytes: Uint8Array): string => String.fromCharCode(...Array.from(bytes));
+const toLatin1 = (bytes: Uint8Array): string => String.fromCharCode(...Array.from(bytes));
 
 export function hasPdfHeader(bytes: Uint8Array): boolean {
-  return textOf(bytes.subarray(0, PDF_MARGIN_BYTES)).includes('%PDF-');
+  return toLatin1(bytes.subarray(0, PDF_MARGIN_BYTES)).includes('%PDF-');
 }
 
 const END_MARKER = '%%EOF';
@@ -22,7 +22,7 @@ const LAST_LETTER = END_MARKER.charCodeAt(END_MARKER.length - 1);
 /** Where the last end marker ends. A web server may have added a whole page of HTML after it. */
 export function findPdfEnd(bytes: Uint8Array): number | undefined {
   for (let at = bytes.length; (at = bytes.lastIndexOf(LAST_LETTER, at - 1)) > 0;) {
-    if (textOf(bytes.subarray(at + 1 - END_MARKER.length, at + 1)) === END_MARKER) return at + 1;
+    if (toLatin1(bytes.subarray(at + 1 - END_MARKER.length, at + 1)) === END_MARKER) return at + 1;
   }
   return undefined;
 }
@@ -31,11 +31,12 @@ export function findPdfEnd(bytes: Uint8Array): number | undefined {
 export function faultAtEnds(bytes: Uint8Array): PdfFault | undefined {
   if (!hasPdfHeader(bytes)) return 'notPdf';
   // Some writers leave out only the marker.
-  if (/startxref\s+\d+[\s%EO]*$/.test(textOf(bytes.subarray(-PDF_MARGIN_BYTES)))) return undefined;
+  if (/startxref\s+\d+[\s%EO]*$/.test(toLatin1(bytes.subarray(-PDF_MARGIN_BYTES))))
+    return undefined;
   const end = findPdfEnd(bytes);
   if (end === undefined) return 'damaged';
   // A file may have several markers, so one with more of the PDF after it is not the last.
-  const after = textOf(bytes.subarray(end, end + PDF_MARGIN_BYTES));
+  const after = toLatin1(bytes.subarray(end, end + PDF_MARGIN_BYTES));
   return /\d\s+\d+\s+obj|endstream/.test(after) ? 'damaged' : undefined;
 }
 

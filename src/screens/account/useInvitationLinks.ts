@@ -1,7 +1,7 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import { appLinkOf, invitationIn } from '../../common/session/invitationLink';
+import { buildAppLink, parseInvitation } from '../../common/session/invitationLink';
 import { isSpentForOwner } from '../../common/session/invitations';
 import { strings } from '../../common/strings';
 import { watchLinks } from '../linking';
@@ -17,7 +17,7 @@ export function useInvitationLinks(navigator: NavigationContainerRefWithCurrent<
   // Before the navigator's own effects, which rewrite a browser's address.
   useLayoutEffect(() => {
     function take(link: string): void {
-      const invitation = invitationIn(link, platform.device.homeServer);
+      const invitation = parseInvitation(link, platform.device.homeServer);
       if (!invitation) return;
       // With nobody signed in there is nothing to ask, and no other screen should show first.
       if (!session.api()) return session.showInvitation(invitation);
@@ -30,7 +30,7 @@ export function useInvitationLinks(navigator: NavigationContainerRefWithCurrent<
     const kept = keptLink.get();
     keptLink.set(null);
     const unwatchShown = session.state.subscribe(({ invitation }, before) => {
-      if (invitation !== before.invitation) keptLink.set(invitation && appLinkOf(invitation));
+      if (invitation !== before.invitation) keptLink.set(invitation && buildAppLink(invitation));
     });
     if (kept) take(kept);
     const unwatchLinks = watchLinks(take);

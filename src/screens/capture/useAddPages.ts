@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type RefObject } from 'react';
 import type { DraftRef } from '../../common/drafts/pages';
 import { pageProblemText } from '../../common/format/pageProblem';
-import type { Picture } from '../../common/interfaces/platform';
+import type { Picture } from '../../common/interfaces/pictures';
 import { strings } from '../../common/strings';
 import type { CameraHandle } from '../../components/CameraView.types';
 import type { Question } from '../../components/Dialog';

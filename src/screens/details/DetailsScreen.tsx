@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { docTypeOf, isTyped, type FieldDef } from '../../common/model/docTypes';
+import { findDocType, isTyped, type FieldDef } from '../../common/model/docTypes';
 import { KINDS } from '../../common/model/kinds';
 import { withTranslatedLabel } from '../../common/format/translate';
 import { strings } from '../../common/strings';
@@ -34,7 +34,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const words = strings().details;
   const draft = route.params;
   const ready = useOpenDraft(draft);
-  const docType = docTypeOf(useAccount(), draft.kind);
+  const docType = findDocType(useAccount(), draft.kind);
   const fields = useMemo(() => docType?.fields.map(withTranslatedLabel) ?? NO_FIELDS, [docType]);
   const { largeText } = useBreakpoints();
   const { today } = useLocalTime();
@@ -126,7 +126,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
                   value={values[key] ?? ''}
                   typed={form.unpicked[key]}
                   suggested={suggestedKeys.includes(key)}
-                  error={form.errorOf(key)}
+                  error={form.getError(key)}
                   today={today}
                   last={formField.def === lastTyped}
                   focus={focus}

@@ -32,7 +32,7 @@ export interface DraftForm {
   unpicked: Partial<FieldValues>;
   suggestedKeys: string[];
   /** A field's error shows once the user has left it or tried to save, and not while they type. */
-  errorOf(key: string): string | undefined;
+  getError(key: string): string | undefined;
   change(field: FieldDef, text: string): void;
   /** Takes the value as it is, whatever entry of a list it resembles. */
   pick(field: FieldDef, value: string): void;
@@ -76,14 +76,14 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
   );
   const { errors } = validate(fields, values, today, lists);
 
-  const textOf = useCallback(
+  const getText = useCallback(
     (key: string) => typedStore.getState()[key] ?? captures.get(id)?.fieldValues[key] ?? '',
     [captures, id, typedStore],
   );
 
   const change = useCallback(
     (field: FieldDef, text: string) => {
-      const caret = caretAfter(textOf(field.key), text);
+      const caret = caretAfter(getText(field.key), text);
       typedStore.setState({ [field.key]: text });
       unpickedStore.setState({ [field.key]: text });
       setShowsError((before) => ({ ...before, [field.key]: false }));
@@ -91,7 +91,7 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
       void alertIfFails(pages.startEmptyDraft(draft));
       void alertIfFails(drafts.typeField(id, field, text, caret));
     },
-    [draft, drafts, alertIfFails, id, pages, textOf, typedStore, unpickedStore],
+    [draft, drafts, alertIfFails, id, pages, getText, typedStore, unpickedStore],
   );
 
   /** Text that can mean only one entry of the field's list becomes that entry's value. */
@@ -101,11 +101,11 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
       const isSuggestion = captures.get(id)?.suggestedKeys.includes(key);
       if (isSuggestion && !(key in typedStore.getState())) return;
       const list = formFields.find(({ def }) => def.key === key)?.list;
-      const isJustTyped = unpickedStore.getState()[key] === textOf(key);
-      const entry = list && findMeantEntry(field, list, textOf(key), isJustTyped);
-      if (entry && entry.value !== textOf(key)) typedStore.setState({ [key]: entry.value });
+      const isJustTyped = unpickedStore.getState()[key] === getText(key);
+      const entry = list && findMeantEntry(field, list, getText(key), isJustTyped);
+      if (entry && entry.value !== getText(key)) typedStore.setState({ [key]: entry.value });
     },
-    [captures, formFields, id, textOf, typedStore, unpickedStore],
+    [captures, formFields, id, getText, typedStore, unpickedStore],
   );
 
   const settle = useCallback(
@@ -147,11 +147,13 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     };
   }, [platform]);
 
-  const cardsIn = (key: string): ReturnType<typeof cardsToAskAbout> =>
-    cardsToAskAbout(textOf(key), captures.get(id)?.fieldValues[key]);
+  const findTypedCards = (key: string): ReturnType<typeof cardsToAskAbout> =>
+    cardsToAskAbout(getText(key), captures.get(id)?.fieldValues[key]);
 
   const findCardFields = (): FieldDef[] =>
-    captures.get(id)?.state === 'draft' ? fields.filter(({ key }) => cardsIn(key).length > 0) : [];
+    captures.get(id)?.state === 'draft'
+      ? fields.filter(({ key }) => findTypedCards(key).length > 0)
+      : [];
   const isStored = async (write: Promise<void>): Promise<boolean> =>
     (await alertIfFails(write.then(() => true))) ?? false;
 
@@ -175,7 +177,7 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     return 'fault' in money && money.fault === 'negative';
   });
   function acceptRefund(): void {
-    negative.forEach((field) => change(field, withoutMinus(textOf(field.key))));
+    negative.forEach((field) => change(field, withoutMinus(getText(field.key))));
     setRefund(true);
   }
 
@@ -185,10 +187,10 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     values,
     unpicked,
     suggestedKeys: stored?.suggestedKeys.filter((key) => !(key in typed)) ?? [],
-    errorOf(key) {
+    getError(key) {
       const lacksWithheldNumber = !(key in typed) && values[key]?.includes(NUMBER_NOT_KEPT);
       if (!showsError[key] && !lacksWithheldNumber) return undefined;
-      if (cardsIn(key).length > 0) return strings().details.cardWithheld;
+      if (findTypedCards(key).length > 0) return strings().details.cardWithheld;
       return errors[key] && fieldErrorText(errors[key]);
     },
     change,
@@ -197,10 +199,10 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     findCardFields,
     cardFieldLeft: findCardFields().find(({ key }) => showsError[key]),
     vouchFor: (field) =>
-      isStored(drafts.settleField(id, field, textOf(field.key), { notACard: true })),
+      isStored(drafts.settleField(id, field, getText(field.key), { notACard: true })),
     maskCards(field) {
-      change(field, maskCardNumbers(textOf(field.key), cardsIn(field.key)));
-      return isStored(drafts.settleField(id, field, textOf(field.key)));
+      change(field, maskCardNumbers(getText(field.key), findTypedCards(field.key)));
+      return isStored(drafts.settleField(id, field, getText(field.key)));
     },
     getDifferences,
     takeNewReading,

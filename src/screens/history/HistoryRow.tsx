@@ -5,7 +5,7 @@ import type { SentDocument } from '../../common/model/correction';
 import { remarksOn } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatTime } from '../../common/format/time';
-import { arrivalOf } from '../../common/queries/captures';
+import { getArrivalTime } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { size, space } from '../../common/theme';
 import { IconButton } from '../../components/IconButton';
@@ -50,7 +50,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
             <StatusLine
               glyph={lost ? TriangleAlert : CircleCheck}
               tone={lost ? 'waiting' : 'sent'}
-              label={history.sentAt(formatTime(arrivalOf(capture)))}
+              label={history.sentAt(formatTime(getArrivalTime(capture)))}
             />
             <Text variant="caption" color="secondary" style={styles.id}>
               {serverDocId}

@@ -1,10 +1,10 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf } from '../../common/utils/days';
+import { toDay } from '../../common/utils/days';
 import type { Capture } from '../../common/model/capture';
 import { makeSearchTexts, matchesSearch } from '../../common/format/historySearch';
 import { formatDay } from '../../common/format/time';
-import { arrivalOf, history } from '../../common/queries/captures';
+import { getArrivalTime, history } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureList, type Section } from '../../components/CaptureList';
@@ -24,7 +24,7 @@ import { useStartCorrection } from '../shared/useStartCorrection';
 function byDay(sent: Capture[], today: string): Section[] {
   const days = new Map<string, Capture[]>();
   for (const capture of sent) {
-    const day = dayOf(new Date(arrivalOf(capture)));
+    const day = toDay(new Date(getArrivalTime(capture)));
     const items = days.get(day) ?? [];
     items.push(capture);
     days.set(day, items);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../common/format/time';
 import type { Capture } from '../../common/model/capture';
-import { arrivalOf, arrivedToday } from '../../common/queries/captures';
+import { getArrivalTime, arrivedToday } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Group } from '../../components/Group';
@@ -21,7 +21,7 @@ export function LastSent({ last, today }: { last: Capture; today: string }): Rea
           <StatusLine
             tone="sent"
             glyph={CircleCheck}
-            label={strings().home.arrived(formatTime(arrivalOf(last)))}
+            label={strings().home.arrived(formatTime(getArrivalTime(last)))}
           />
         </CaptureSummary>
       </View>

@@ -7,7 +7,7 @@ import { formatMoment } from '../../common/format/time';
 import { newest } from '../../common/queries/recent';
 import type { Pause } from '../../common/outbox/pauseMonitor';
 import {
-  arrivalOf,
+  getArrivalTime,
   lastSent,
   oncePerWrite,
   ownCaptures,
@@ -88,7 +88,7 @@ export function Overview(): ReactNode {
   const { unsent, failed, differing } = counts;
   const status = loaded ? outboxStatus(counts, pause, earlier.unsent) : strings().loading;
   const lastSync = last
-    ? words().lastSync(formatMoment(arrivalOf(last), today))
+    ? words().lastSync(formatMoment(getArrivalTime(last), today))
     : strings().history.noRecentSync;
   useAnnouncement(failed > 0 ? words().failed(failed) : status);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture, CaptureState } from '../../common/model/capture';
-import { statusOf } from '../../common/format/status';
+import { describeStatus } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatMoment } from '../../common/format/time';
 import type { Pause } from '../../common/outbox/pauseMonitor';
@@ -105,7 +105,7 @@ function useActions({ capture, ask }: Props): { actions: Action[]; busy: boolean
 export const OutboxRow = memo(function OutboxRow(props: Props): ReactNode {
   const { capture, pause, time, onView } = props;
   const { actions, busy } = useActions(props);
-  const { tone, label, detail } = statusOf(capture, pause, time.today);
+  const { tone, label, detail } = describeStatus(capture, pause, time.today);
   const { largeText } = useBreakpoints();
   // A queued or sending item needs no action, so Delete sits beside its state, not on its own line.
   const onlyAction = actions.length === 1 ? actions[0] : undefined;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../../common/model/capture';
-import { docTypeOf } from '../../common/model/docTypes';
+import { findDocType } from '../../common/model/docTypes';
 import { summarize } from '../../common/format/summary';
 import { space } from '../../common/theme';
 import { Icon } from '../../components/Icon';
@@ -34,7 +34,7 @@ interface Props {
 
 export function CaptureSummary({ capture, children }: Props): ReactNode {
   const textScale = useTextScale();
-  const fields = docTypeOf(useAccount(), capture.kind)?.fields;
+  const fields = findDocType(useAccount(), capture.kind)?.fields;
   const { title, amount, facts } = summarize(capture, fields);
   return (
     <View style={[styles.summary, { flexBasis: LEAST_WIDTH * textScale }]}>

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { dayOf } from '../../common/utils/days';
+import { toDay } from '../../common/utils/days';
 import { useServices } from './services';
 
 const MINUTE_MS = 60_000;
@@ -12,13 +12,13 @@ export interface LocalTime {
 /** A new object after midnight and in a new time zone, so that the times on screen follow. */
 export function useLocalTime(): LocalTime {
   const { clock, lifecycle } = useServices().platform;
-  const [today, setToday] = useState(() => dayOf(clock.now()));
+  const [today, setToday] = useState(() => toDay(clock.now()));
   const [zoneOffset, setZoneOffset] = useState(() => new Date(clock.now()).getTimezoneOffset());
   useEffect(() => {
     let cancel = clock.after(MINUTE_MS, readClock);
     function readClock(): void {
       cancel();
-      setToday(dayOf(clock.now()));
+      setToday(toDay(clock.now()));
       setZoneOffset(new Date(clock.now()).getTimezoneOffset());
       cancel = clock.after(MINUTE_MS, readClock);
     }

@@ -7,13 +7,13 @@ import { useOverlayExit } from './useOverlayExit';
 
 /** Returns the read-only preview to render, and the call that opens it on a capture. */
 export function usePageViewer(
-  versionOf: (capture: Capture) => Version = (capture) => capture,
+  pickVersion: (capture: Capture) => Version = (capture) => capture,
 ): [viewer: ReactNode, view: (captureId: string) => void] {
   const { platform } = useServices();
   const [id, setId] = useState<string>();
   const pages = useCaptures((all) => {
     const capture = id ? all.get(id) : undefined;
-    return capture && versionOf(capture).pages;
+    return capture && pickVersion(capture).pages;
   });
   const close = (): void => setId(undefined);
   useOverlayExit(Boolean(pages?.length), close);

@@ -6,8 +6,9 @@ import {
 } from 'axios';
 import BlobUtil from 'react-native-blob-util';
 import { FileBody, TransportError } from '../../interfaces/transport';
-import { fs, makeFolder, pathOf, temporaryPicture } from '../storage/disk';
-import type { Files, Picture } from '../../interfaces/platform';
+import { fs, makeFolder, toPath, temporaryPicture } from '../storage/disk';
+import type { Picture } from '../../interfaces/pictures';
+import type { Files } from '../../interfaces/platform';
 
 // React Native's own XMLHttpRequest follows redirects, so JSON calls come this way too.
 
@@ -31,7 +32,7 @@ async function fileToSend({ name, range }: FileBody, files: Files): Promise<Pict
   const slice = temporaryPicture(path);
   try {
     await makeFolder(folder);
-    await fs.slice(pathOf(file.uri), path, range.start, range.end);
+    await fs.slice(toPath(file.uri), path, range.start, range.end);
     // On a full disk iOS writes a short file and reports success. Only an empty one is an error.
     if ((await fs.stat(path)).size === 0) throw new Error('A part of a page could not be copied');
     return slice;
@@ -49,7 +50,7 @@ export function createHttp(files: Files): AxiosAdapter {
     if (!(data instanceof FileBody))
       return send(config, typeof data === 'string' ? data : undefined);
     const file = await fileToSend(data, files);
-    return send(config, BlobUtil.wrap(pathOf(file.uri))).finally(file.release);
+    return send(config, BlobUtil.wrap(toPath(file.uri))).finally(file.release);
   };
 }
 

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import { FileBody, TransportError } from '../../interfaces/transport';
-import { blobOf } from '../pictures/pictures.web';
+import { getBlob } from '../pictures/pictures.web';
 import type { Files } from '../../interfaces/platform';
 
 /** A browser hides which redirect it met, and where that leads. */
@@ -10,7 +10,7 @@ export function createHttp(files: Files): AxiosAdapter {
   async function read({ name, range }: FileBody): Promise<Blob> {
     const picture = await files.open(name);
     if (!picture) throw new TransportError('missingFile');
-    const blob = await blobOf(picture).finally(picture.release);
+    const blob = await getBlob(picture).finally(picture.release);
     return range ? blob.slice(range.start, range.end) : blob;
   }
 

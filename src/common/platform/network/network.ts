@@ -3,7 +3,7 @@ import { lifecycle } from '../system/lifecycle';
 import type { Connection, Network } from '../../interfaces/platform';
 
 /** `isConnected` is no guide: it is false on a working link of unknown type. */
-function connectionOf({ type }: NetInfoState): Connection {
+function toConnection({ type }: NetInfoState): Connection {
   if (type === 'none') return 'offline';
   if (type === 'wifi') return 'wifi';
   return type === 'ethernet' ? 'wired' : 'other';
@@ -18,7 +18,7 @@ export function createNetwork(): Network {
       let last: Connection | undefined;
       // The library also reports signal strength and the like, which change all the time.
       const unwatchLink = NetInfo.addEventListener((state) => {
-        const connection = connectionOf(state);
+        const connection = toConnection(state);
         if (connection === last) return;
         last = connection;
         listener(connection);

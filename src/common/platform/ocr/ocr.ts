@@ -1,7 +1,8 @@
 import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
 import type { RecognizedLine } from '../../interfaces/recognizedText';
 import { toJpeg } from '../pictures/images';
-import type { JpegSize, Ocr } from '../../interfaces/platform';
+import type { JpegSize } from '../../interfaces/pictures';
+import type { Ocr } from '../../interfaces/platform';
 
 const READING_SIZE: JpegSize = { longEdgePx: 3000, quality: 0.9 };
 

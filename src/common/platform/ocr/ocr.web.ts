@@ -21,7 +21,7 @@ function start(): RunningWorker {
   return { worker, reader: wrap<OcrWorker>(worker) };
 }
 
-function failureOf(event: ErrorEvent): Error {
+function toLoadError(event: ErrorEvent): Error {
   event.preventDefault();
   return new Error(event.message ?? 'The text reader did not load');
 }
@@ -32,7 +32,7 @@ async function inOwnWorker<Result>(job: Job<Result>, signal: AbortSignal): Promi
   const { worker, reader } = start();
   return new Promise<Result>((resolve, reject) => {
     signal.addEventListener('abort', () => reject(signal.reason));
-    worker.onerror = (event) => reject(failureOf(event));
+    worker.onerror = (event) => reject(toLoadError(event));
     job(reader).then(resolve, reject);
   }).finally(() => worker.terminate());
 }
@@ -56,7 +56,7 @@ export function createOcr(): Ocr {
       timer = setTimeout(() => reject(new Error('The text reader did not answer')), GIVE_UP_MS);
       worker.onerror = (event) => {
         stop();
-        reject(failureOf(event));
+        reject(toLoadError(event));
       };
       job(reader).then(resolve, reject);
     });

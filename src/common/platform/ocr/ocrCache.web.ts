@@ -45,10 +45,10 @@ async function computeDigest(file: Response): Promise<string> {
 }
 
 /** In the Cache API, because a browser keeps no HTTP cache under a certificate clicked through. */
-export function engineFilesIn(folder: string): EngineFiles {
-  const urlOf = (name: string): URL => new URL(folder + name, location.href);
+export function openEngineFiles(folder: string): EngineFiles {
+  const toUrl = (name: string): URL => new URL(folder + name, location.href);
   const kept = (name: string): Promise<Response | undefined> =>
-    caches.match(urlOf(name), { cacheName: folder });
+    caches.match(toUrl(name), { cacheName: folder });
 
   return {
     areKept: async () => (await Promise.all(Object.values(OCR_FILES).map(kept))).every(Boolean),
@@ -56,10 +56,10 @@ export function engineFilesIn(folder: string): EngineFiles {
     async get(name) {
       const cached = await kept(name);
       if (cached) return cached;
-      const file = await download(urlOf(name));
+      const file = await download(toUrl(name));
       const cache = await caches.open(folder);
       // A full disk costs another download next time, not this reading.
-      await cache.put(urlOf(name), new Response(file)).catch(() => undefined);
+      await cache.put(toUrl(name), new Response(file)).catch(() => undefined);
       return new Response(file);
     },
 
@@ -68,7 +68,7 @@ export function engineFilesIn(folder: string): EngineFiles {
       for (const name of Object.values(OCR_FILES)) {
         const file = await kept(name);
         const isDamaged = file && (await computeDigest(file)) !== OCR_DIGESTS[name];
-        if (isDamaged) await cache.delete(urlOf(name));
+        if (isDamaged) await cache.delete(toUrl(name));
       }
     },
 

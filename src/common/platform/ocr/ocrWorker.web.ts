@@ -1,13 +1,13 @@
 import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
-import { engineFilesIn } from './ocrCache.web';
+import { openEngineFiles } from './ocrCache.web';
 import { createEngine, type Engine, type DecodedPicture } from './ocrEngine.web';
 import { OCR_FILES, ocrFolder } from './ocrFiles.web';
 import { settleForLessMemory } from './ocrMemory.web';
 import type { QuarterTurns } from '../../interfaces/platform';
 
-const files = engineFilesIn(ocrFolder(ort.env.versions.web));
+const files = openEngineFiles(ocrFolder(ort.env.versions.web));
 
 async function loadEngine(): Promise<Engine> {
   await files.forgetOtherVersions();

@@ -21,7 +21,7 @@ interface FormField {
 }
 
 /** `getTextContent` iterates a stream in a way that Safari lacks. */
-async function textItemsOf(page: PDFPageProxy): Promise<TextItem[]> {
+async function readTextItems(page: PDFPageProxy): Promise<TextItem[]> {
   const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
   const items: TextItem[] = [];
   for (let part = await reader.read(); !part.done; part = await reader.read()) {
@@ -47,8 +47,8 @@ function joinPieces(pieces: RecognizedLine[]): RecognizedLine[] {
   return lines;
 }
 
-async function linesOf(page: PDFPageProxy): Promise<RecognizedLine[]> {
-  const items = await textItemsOf(page);
+async function readLines(page: PDFPageProxy): Promise<RecognizedLine[]> {
+  const items = await readTextItems(page);
   // Boxes are given with the text upright, whichever way the page is turned.
   const characters = [0, 0, 0, 0];
   for (const { str, transform } of items) {
@@ -65,17 +65,17 @@ async function linesOf(page: PDFPageProxy): Promise<RecognizedLine[]> {
     return { text: str, box: [left, baseline - ASCENT * size, width, LINE_HEIGHT * size] };
   });
   const fields = (await page.getAnnotations()) as FormField[];
-  const filledIn = fields.flatMap(({ fieldValue, rect }): RecognizedLine[] => {
+  const filledLines = fields.flatMap(({ fieldValue, rect }): RecognizedLine[] => {
     if (typeof fieldValue !== 'string' || ['', 'Off'].includes(fieldValue.trim())) return [];
     const corners = viewport.convertToViewportRectangle(rect) as number[];
     const [left = 0, top = 0, right = 0, bottom = 0] = Util.normalizeRect(corners) as number[];
     return [{ text: fieldValue, box: [left, top, right - left, bottom - top] }];
   });
-  return [...joinPieces(printed), ...filledIn];
+  return [...joinPieces(printed), ...filledLines];
 }
 
 /** A picture fills the unit square, so its area is the scale in force when it is drawn. */
-async function pictureShareOf(page: PDFPageProxy): Promise<number> {
+async function measurePictureShare(page: PDFPageProxy): Promise<number> {
   const { fnArray, argsArray } = await page.getOperatorList();
   const saved: number[] = [];
   let scale = 1;
@@ -93,7 +93,7 @@ async function pictureShareOf(page: PDFPageProxy): Promise<number> {
   return area / (width * height);
 }
 
-export async function contentOf(page: PDFPageProxy): Promise<PdfPageContent> {
-  const hasLargePicture = (await pictureShareOf(page)) >= LARGE_PICTURE_SHARE;
-  return { lines: await linesOf(page), hasLargePicture };
+export async function readPageContent(page: PDFPageProxy): Promise<PdfPageContent> {
+  const hasLargePicture = (await measurePictureShare(page)) >= LARGE_PICTURE_SHARE;
+  return { lines: await readLines(page), hasLargePicture };
 }

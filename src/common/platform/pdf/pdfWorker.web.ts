@@ -8,10 +8,10 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfPageContent } from '../../interfaces/pdfs';
-import type { JpegSize } from '../../interfaces/platform';
+import type { JpegSize } from '../../interfaces/pictures';
 import { countViewerPages, type PdfCount } from '../../utils/pdfFile';
 import type { EncodedJpeg } from '../pictures/pictures.web';
-import { contentOf } from './pdfContent.web';
+import { readPageContent } from './pdfContent.web';
 import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
 
 let pdf: PDFDocumentProxy;
@@ -42,7 +42,7 @@ const viewer = {
     return countViewerPages(promise.then((opened) => (pdf = opened)));
   },
 
-  content: (number: number): Promise<PdfPageContent> => withPage(number, contentOf),
+  content: (number: number): Promise<PdfPageContent> => withPage(number, readPageContent),
 
   draw: (number: number, { longEdgePx, quality }: JpegSize): Promise<EncodedJpeg> =>
     withPage(number, async (page) => {

@@ -6,7 +6,7 @@ import { documentPicker, getDocumentAsync } from '../../../../test/phone/fakes/d
 import { folders, iosTemporaryFolder, phone } from '../../../../test/phone/phone';
 import { fetchUnlessTooLarge, storePdf } from '../../drafts/pdfImport';
 import { MAX_PDF_BYTES } from '../../model/limits';
-import { pathOf } from '../storage/disk';
+import { toPath } from '../storage/disk';
 import { removeLeftoverPictures } from '../storage/leftovers';
 
 const listTemporaryFiles = () =>
@@ -28,7 +28,7 @@ describe('a picked PDF', () => {
       const picked = await pick();
       expect(phone.freezes).toEqual([]);
       expect([picked.name, await picked.fetch()]).toEqual(['June 5%.pdf', bytes.length]);
-      expect(readFileSync(pathOf(picked.uri))).toEqual(bytes);
+      expect(readFileSync(toPath(picked.uri))).toEqual(bytes);
       expect(listTemporaryFiles()).toHaveLength(1);
       picked.release();
       await until(() => listTemporaryFiles().length === 0);

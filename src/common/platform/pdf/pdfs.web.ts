@@ -1,7 +1,7 @@
 import { type Remote, wrap } from 'comlink';
 import { faultAtEnds, type PdfCount, type PdfFault } from '../../utils/pdfFile';
 import { chooseFiles } from '../pictures/chooseFiles.web';
-import { blobOf, lendBlob, lendJpeg } from '../pictures/pictures.web';
+import { getBlob, lendBlob, lendJpeg } from '../pictures/pictures.web';
 import type { PdfWorker } from './pdfWorker.web';
 import type { OpenPdf, Pdfs } from '../../interfaces/pdfs';
 
@@ -46,7 +46,7 @@ async function startWorker(waitMs: number): Promise<RunningWorker | null> {
 }
 
 /** Rejects if the viewer gives no verdict in time. */
-async function openIn(
+async function openWithViewer(
   { viewer, close }: RunningWorker,
   file: Blob,
 ): Promise<OpenPdf | { fault: PdfFault }> {
@@ -73,11 +73,11 @@ export const pdfs: Pdfs = {
   },
 
   async inspect(file, thumbnailSize) {
-    const blob = await blobOf(file);
+    const blob = await getBlob(file);
     const fault = faultAtEnds(new Uint8Array(await blob.arrayBuffer()));
     if (fault) return { fault };
     const worker = await startWorker(IMPORT_WAITS_MS);
-    const pdf = worker && (await openIn(worker, blob).catch(() => null));
+    const pdf = worker && (await openWithViewer(worker, blob).catch(() => null));
     // The server judges a file that could not be checked here.
     if (!pdf) return {};
     if ('fault' in pdf) return pdf;
@@ -88,10 +88,10 @@ export const pdfs: Pdfs = {
   },
 
   async open(file) {
-    const blob = await blobOf(file);
+    const blob = await getBlob(file);
     const worker = await startWorker(DOWNLOAD_MS);
     if (!worker) return null;
-    const pdf = await openIn(worker, blob);
+    const pdf = await openWithViewer(worker, blob);
     if ('fault' in pdf) throw new Error(`The PDF does not open: ${pdf.fault}`);
     return pdf;
   },

@@ -1,7 +1,7 @@
 import { transfer } from 'comlink';
 import { onImageThread } from './imageThread.web';
 import { lendBlob } from './pictures.web';
-import type { Picture } from '../../interfaces/platform';
+import type { Picture } from '../../interfaces/pictures';
 
 /**
  * Unasked, a browser gives 640 × 480. A square ideal suits a phone held either way, and with no

@@ -1,6 +1,7 @@
 import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
 import { temporaryPicture } from '../storage/disk';
-import type { Gallery, Log, Picture } from '../../interfaces/platform';
+import type { Picture } from '../../interfaces/pictures';
+import type { Gallery, Log } from '../../interfaces/platform';
 
 const COPIES_FOLDER = '/react-native-image-crop-picker/';
 
@@ -9,7 +10,7 @@ const OUTCOMES: Partial<Record<PickerErrorCode, 'cancelled' | 'denied'>> = {
   E_NO_LIBRARY_PERMISSION: 'denied',
 };
 
-function pictureOf({ path, filename }: Image): Picture {
+function toPicture({ path, filename }: Image): Picture {
   // Android puts `file://` before the plain path; iOS does not.
   const { uri, release } = temporaryPicture(path.replace(/^file:\/\//, ''));
   // Without our patch, Android 9 and older hand over the user's own photo instead of a copy.
@@ -29,7 +30,7 @@ export function createGallery(log: Log): Gallery {
           multiple: true,
           maxFiles: maxCount,
         });
-        return { outcome: 'picked', pictures: images.map(pictureOf) };
+        return { outcome: 'picked', pictures: images.map(toPicture) };
       } catch (error) {
         const { code } = error as { code: PickerErrorCode };
         const outcome = OUTCOMES[code];

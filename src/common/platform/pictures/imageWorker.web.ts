@@ -3,7 +3,8 @@ import { blankCanvas, drawPage, drawPart, smoothingFor } from './canvas.web';
 import { decodeCached, type KeyedPicture } from './decoded.web';
 import type { EncodedJpeg } from './pictures.web';
 import type { Bitmap, Box, Render } from '../../interfaces/pixels';
-import type { Images, JpegSize, QuarterTurns } from '../../interfaces/platform';
+import type { JpegSize } from '../../interfaces/pictures';
+import type { Images, QuarterTurns } from '../../interfaces/platform';
 
 /** A camera frame is encoded again as a page, so this pass should lose next to nothing. */
 const FRAME_QUALITY = 0.95;

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { fs, pathOf, temporaryPicture } from '../storage/disk';
-import type { Images, Jpeg, JpegSize, QuarterTurns } from '../../interfaces/platform';
+import { fs, toPath, temporaryPicture } from '../storage/disk';
+import type { Jpeg, JpegSize } from '../../interfaces/pictures';
+import type { Images, QuarterTurns } from '../../interfaces/platform';
 
 type Edits = ReturnType<typeof ImageManipulator.manipulate>;
 
@@ -30,7 +31,7 @@ export async function saveJpeg(
   { quality }: Pick<JpegSize, 'quality'>,
 ): Promise<Jpeg> {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-  const path = pathOf(saved.uri);
+  const path = toPath(saved.uri);
   const { size } = await fs.stat(path);
   return { ...temporaryPicture(path), widthPx: saved.width, heightPx: saved.height, bytes: size };
 }

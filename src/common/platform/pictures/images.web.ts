@@ -1,23 +1,24 @@
 import type { KeyedPicture } from './decoded.web';
 import { onImageThread, startImageThread } from './imageThread.web';
 import type { EncodedPage } from './imageWorker.web';
-import { blobOf, lendJpeg } from './pictures.web';
+import { getBlob, lendJpeg } from './pictures.web';
 import type { RenderedPage } from '../../interfaces/pixels';
-import type { Images, Picture } from '../../interfaces/platform';
+import type { Picture } from '../../interfaces/pictures';
+import type { Images } from '../../interfaces/platform';
 
 export function lendPage({ page, thumbnail }: EncodedPage): RenderedPage {
   return { page: lendJpeg(page), thumbnail: lendJpeg(thumbnail) };
 }
 
-export async function sourceOf(picture: Picture): Promise<KeyedPicture> {
-  return { key: picture.uri, blob: await blobOf(picture) };
+export async function toSource(picture: Picture): Promise<KeyedPicture> {
+  return { key: picture.uri, blob: await getBlob(picture) };
 }
 
 export function createImages(): Images {
   startImageThread();
   return {
     async encode(picture, options) {
-      const source = await sourceOf(picture);
+      const source = await toSource(picture);
       return lendPage(await onImageThread((worker) => worker.encodePage(source, options)));
     },
   };

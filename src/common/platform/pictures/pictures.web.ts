@@ -1,4 +1,4 @@
-import type { Jpeg, Picture } from '../../interfaces/platform';
+import type { Jpeg, Picture } from '../../interfaces/pictures';
 
 /** A JPEG as a worker hands it over. */
 export interface EncodedJpeg {
@@ -11,7 +11,7 @@ export interface EncodedJpeg {
 const lent = new Map<string, Blob>();
 
 export function lendBlob(blob: Blob): Picture {
-  // A service worker has no object URLs, and reads a picture only through `blobOf`.
+  // A service worker has no object URLs, and reads a picture only through `getBlob`.
   const uri = URL.createObjectURL?.(blob) ?? crypto.randomUUID();
   lent.set(uri, blob);
   return {
@@ -27,7 +27,7 @@ export function lendJpeg({ blob, widthPx, heightPx }: EncodedJpeg): Jpeg {
   return { ...lendBlob(blob), widthPx, heightPx, bytes: blob.size };
 }
 
-export async function blobOf({ uri }: Picture): Promise<Blob> {
+export async function getBlob({ uri }: Picture): Promise<Blob> {
   const blob = lent.get(uri);
   if (!blob) throw new Error('The picture was already released.');
   return blob;

@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { ImageManipulator, type ImageLoadOptions, type ImageRef } from 'expo-image-manipulator';
-import { fs, pathOf, temporaryPicture } from '../storage/disk';
+import { fs, toPath, temporaryPicture } from '../storage/disk';
 import { renderAndRelease, saveJpeg, toJpeg } from './images';
 import type { Drawing, PageShader } from './pageShader';
 import { partShown } from './partShown';
 import { openSurface, type Surface } from './surface';
 import type { Box, Photo, Pixels } from '../../interfaces/pixels';
-import type { Jpeg } from '../../interfaces/platform';
+import type { Jpeg } from '../../interfaces/pictures';
 
 /** A 48-megapixel photo would take 190 MB, and no page needs that many. */
 const PHOTO_BOUNDS = { maxWidth: 4096, maxHeight: 4096 };
@@ -39,7 +39,7 @@ async function cutOut(image: ImageRef, part: Box, width: number, height: number)
   return saveJpeg(cut, { quality: TEXTURE_QUALITY }).finally(() => cut.release());
 }
 
-function photoOf(image: ImageRef, surface: Surface): Photo {
+function createPhoto(image: ImageRef, surface: Surface): Photo {
   /** `take` runs in the same turn as the drawing. */
   const draw = <Result>(
     cut: Jpeg,
@@ -83,7 +83,7 @@ function photoOf(image: ImageRef, surface: Surface): Photo {
         format: 'jpeg',
         compress: quality,
       });
-      const path = pathOf(localUri);
+      const path = toPath(localUri);
       const picture = temporaryPicture(path);
       try {
         // iOS reports a snapshot that it could not write as done, so the file itself is read.
@@ -116,7 +116,7 @@ export const pixels: Pixels = {
   async open({ uri }) {
     const image = await decodeUpright(uri);
     try {
-      return photoOf(image, await openSurface());
+      return createPhoto(image, await openSurface());
     } catch (error) {
       image.release();
       throw error;

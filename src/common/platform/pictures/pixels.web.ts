@@ -1,10 +1,10 @@
-import { lendPage, sourceOf } from './images.web';
+import { lendPage, toSource } from './images.web';
 import { onImageThread } from './imageThread.web';
 import type { Pixels } from '../../interfaces/pixels';
 
 export const pixels: Pixels = {
   async open(picture) {
-    const source = await sourceOf(picture);
+    const source = await toSource(picture);
     return {
       ...(await onImageThread((worker) => worker.measure(source))),
       sample: (...wanted) => onImageThread((worker) => worker.sample(source, ...wanted)),

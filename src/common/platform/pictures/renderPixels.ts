@@ -21,7 +21,7 @@ function toByte(level: number): number {
   return level > 255 ? 255 : level < 0 ? 0 : level;
 }
 
-function wordsOf({ data, width, height }: Bitmap): Int32Array {
+function asInt32({ data, width, height }: Bitmap): Int32Array {
   return new Int32Array(data.buffer, data.byteOffset, width * height);
 }
 
@@ -59,7 +59,7 @@ function createPlaceFinder(
 ): (u: number, v: number, into: Int32Array) => void {
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1] = toPhoto;
   const paper = lighting?.paper ?? { width: 1, height: 1, data: new Uint8Array(4).fill(255) };
-  const light = wordsOf(paper);
+  const light = asInt32(paper);
   const gain = (255 * PARTS) / (lighting ? lighting.white - lighting.black : 1);
   const inParts = (share: number, side: number): number => round((share * side - 0.5) * PARTS) | 0;
   return (u, v, into) => {
@@ -138,7 +138,7 @@ export function renderPixels(
   const page = new Int32Array(widthPx * heightPx).fill(-1);
   const offset = lighting ? round((255 * lighting.black) / (lighting.white - lighting.black)) : 0;
   const find = createPlaceFinder(whole, render);
-  const words = wordsOf(photo);
+  const words = asInt32(photo);
   const [from, to] = [new Int32Array(5), new Int32Array(5)];
   for (let row = 0; row < heightPx; row++) {
     const v = (row + 0.5) / heightPx;

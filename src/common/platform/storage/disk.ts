@@ -1,23 +1,23 @@
 import BlobUtil from 'react-native-blob-util';
-import type { Picture } from '../../interfaces/platform';
+import type { Picture } from '../../interfaces/pictures';
 
 // The phone's file system. blob-util takes plain paths; the picture libraries take `file://` URIs.
 
 export const { fs } = BlobUtil;
 
-export function uriOf(path: string): string {
+export function toUri(path: string): string {
   return `file://${encodeURI(path).replace(/[#?]/g, encodeURIComponent)}`;
 }
 
 /** A picked PDF's copy keeps whatever follows the last dot of its name, such as `#12, Acme`. */
-export function pathOf(uri: string): string {
+export function toPath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
 /** A picture in a cache folder, which releasing deletes. */
 export function temporaryPicture(path: string): Picture {
   return {
-    uri: uriOf(path),
+    uri: toUri(path),
     // A file that cannot be deleted is left for the system to clear from the cache.
     release: () => void fs.unlink(path).catch(() => {}),
   };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { fs, makeFolder, pathOf, remove, uriOf } from './disk';
+import { fs, makeFolder, toPath, remove, toUri } from './disk';
 import type { Files } from '../../interfaces/platform';
 
 /** Android's manifest does the same for the whole app. */
@@ -42,7 +42,7 @@ export function createFiles(): Files {
       await ready();
       // A copy can be cut short; a move within one volume cannot.
       try {
-        await fs.cp(pathOf(file.uri), `${partial}/${name}`);
+        await fs.cp(toPath(file.uri), `${partial}/${name}`);
         await fs.mv(`${partial}/${name}`, `${pages}/${name}`);
       } catch (error) {
         await remove(`${partial}/${name}`);
@@ -50,7 +50,7 @@ export function createFiles(): Files {
       }
     },
     async open(name) {
-      return (await exists(name)) ? { uri: uriOf(`${pages}/${name}`), release() {} } : null;
+      return (await exists(name)) ? { uri: toUri(`${pages}/${name}`), release() {} } : null;
     },
     size: async (name) => ((await exists(name)) ? (await fs.stat(`${pages}/${name}`)).size : null),
     async list() {

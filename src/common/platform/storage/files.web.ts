@@ -1,7 +1,8 @@
 import { database, write } from './database.web';
-import { blobOf, lendBlob } from '../pictures/pictures.web';
+import { getBlob, lendBlob } from '../pictures/pictures.web';
 import { isPdfFile } from '../../utils/pdfFile';
-import type { Files, Picture } from '../../interfaces/platform';
+import type { Picture } from '../../interfaces/pictures';
+import type { Files } from '../../interfaces/platform';
 
 const MAX_THUMBNAIL_BYTES = 32_000;
 
@@ -25,7 +26,7 @@ export function createFiles(): Files {
 
   return {
     async keep(file, name) {
-      const blob = await blobOf(file);
+      const blob = await getBlob(file);
       if (blob.size <= MAX_THUMBNAIL_BYTES && !isPdfFile(name)) preload(name, blob);
       const bytes = await blob.arrayBuffer();
       await write('files', (store) => store.put(bytes, name));

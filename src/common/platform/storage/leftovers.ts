@@ -22,7 +22,7 @@ function listTemporaryFolders(): [folder: string, names: RegExp][] {
   ];
 }
 
-async function pathsIn([folder, names]: [string, RegExp]): Promise<string[]> {
+async function listPaths([folder, names]: [string, RegExp]): Promise<string[]> {
   const found = (await fs.isDir(folder)) ? await fs.ls(folder) : [];
   return found.filter((name) => names.test(name)).map((name) => `${folder}/${name}`);
 }
@@ -32,6 +32,6 @@ async function pathsIn([folder, names]: [string, RegExp]): Promise<string[]> {
  * Call at launch, before any screen can make a new one.
  */
 export async function removeLeftoverPictures(): Promise<void> {
-  const paths = await Promise.all(listTemporaryFolders().map(pathsIn));
+  const paths = await Promise.all(listTemporaryFolders().map(listPaths));
   await Promise.all(paths.flat().map(remove));
 }

@@ -1,17 +1,17 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
-import { type Entry, type LabelledAmounts, labelledAmountsOf } from './entries';
+import { type Entry, type LabelledAmounts, findLabelledAmounts } from './entries';
 import { best } from '../evidence';
 import { TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
-import { HIGHEST_TAX_SHARE, ofKind, type Sum, sumsIn } from '../sums';
-import { wordsOf } from '../text';
+import { HIGHEST_TAX_SHARE, ofKind, type Sum, findSums } from '../sums';
+import { toPlainWords } from '../text';
 import { withDollarSignsDropped } from './dollarSigns';
 import { realigned } from './realigned';
 
 /** What the money fields are read from. */
 export interface Bill extends LabelledAmounts {
   rows: readonly Row[];
-  /** `wordsOf` each row. */
+  /** Each row as plain words. */
   words: readonly string[];
   sums: Sum<Entry>[];
 }
@@ -42,17 +42,17 @@ function withLeviesNamed(entries: readonly Entry[], rows: readonly Row[]): Entry
   });
 }
 
-export function* billOf(rows: readonly Row[]): Pausable<Bill> {
-  const labelled = yield* labelledAmountsOf(rows);
+export function* readBill(rows: readonly Row[]): Pausable<Bill> {
+  const labelled = yield* findLabelledAmounts(rows);
   const aligned = realigned(labelled);
   yield;
   const entries = withDollarSignsDropped(withLeviesNamed(withTotalOrTaxSettled(aligned), rows));
-  const words = yield* flatMapWithPauses(rows, (row) => wordsOf(row.text));
-  return { rows, words, labels: labelled.labels, entries, sums: sumsIn(entries) };
+  const words = yield* flatMapWithPauses(rows, (row) => toPlainWords(row.text));
+  return { rows, words, labels: labelled.labels, entries, sums: findSums(entries) };
 }
 
 /** A refund prints every amount with a minus. Without them it adds up as a sale does. */
 export function unsigned(bill: Bill): Bill {
   const entries = bill.entries.map((entry) => ({ ...entry, negative: false }));
-  return { ...bill, entries, sums: sumsIn(entries) };
+  return { ...bill, entries, sums: findSums(entries) };
 }

@@ -1,7 +1,7 @@
 import type { Bill } from './bill';
 import { ofKind } from '../sums';
 import { TOTALS } from '../amountLabels';
-import { loosely, wordsOf } from '../text';
+import { loosely, toPlainWords } from '../text';
 
 const HEADING = loosely(
   /^(?:CUSTOMER |SALES? |MERCHANDISE )?(?:REFUND|RETURN)(?: RECEIPT| TRANSACTION| SLIP| INVOICE| [A-Z]+ COPY)?$/,
@@ -32,7 +32,7 @@ export function isRefund({ entries, rows, words }: Bill, total: number | undefin
     (heading >= 0 && !isExchange) ||
     rows
       .slice(0, above.length)
-      .some(({ cells }) => cells.some((cell) => CREDIT_NOTE.test(wordsOf(cell)))) ||
+      .some(({ cells }) => cells.some((cell) => CREDIT_NOTE.test(toPlainWords(cell)))) ||
     words.some((row) => CARD_REFUND.test(row))
   );
 }

@@ -1,6 +1,6 @@
 import { TOTALS } from '../amountLabels';
 import { best } from '../evidence';
-import { ofKind, sumsIn } from '../sums';
+import { ofKind, findSums } from '../sums';
 import type { Entry } from './entries';
 
 const USUAL_RATE = 0.08;
@@ -11,7 +11,7 @@ export function withoutDollarSign(cents: number): number | undefined {
   return rest === undefined ? undefined : Number(rest);
 }
 
-function readingsOf(entry: Entry | undefined): number[] {
+function listPossibleCents(entry: Entry | undefined): number[] {
   return entry ? [entry.cents, withoutDollarSign(entry.cents) ?? []].flat() : [];
 }
 
@@ -22,10 +22,10 @@ function provenByTheBill(entries: readonly Entry[]): number[] {
   );
   const [subtotal, tax] = [entries[at], entries[at + 1]];
   const totals = new Set(
-    ofKind(entries.slice(at, at + 5), ...TOTALS, 'payment').flatMap(readingsOf),
+    ofKind(entries.slice(at, at + 5), ...TOTALS, 'payment').flatMap(listPossibleCents),
   );
-  const runs = readingsOf(subtotal).flatMap((base) =>
-    readingsOf(tax).map((part) => [base, part, base + part] as const),
+  const runs = listPossibleCents(subtotal).flatMap((base) =>
+    listPossibleCents(tax).map((part) => [base, part, base + part] as const),
   );
   // A subtotal alone may as well be right, beside a total that lost its first digit.
   const isTelling = ([base, part, total]: readonly number[]): boolean =>
@@ -45,7 +45,7 @@ function provenByThePayment(entries: readonly Entry[]): number[] {
 
 /** Engines read `$` as 5, 8 or 3. The digit is dropped only where the arithmetic then agrees. */
 export function withDollarSignsDropped(entries: readonly Entry[]): Entry[] {
-  if (sumsIn(entries).some(({ base }) => base.kind === 'subtotal')) return [...entries];
+  if (findSums(entries).some(({ base }) => base.kind === 'subtotal')) return [...entries];
   const proven = [...provenByTheBill(entries), ...provenByThePayment(entries)];
   return entries.map((entry) => {
     const cents = withoutDollarSign(entry.cents);

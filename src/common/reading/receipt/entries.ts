@@ -1,9 +1,9 @@
 import { forEachWithPauses, type Pausable } from '../../utils/pausable';
-import { amountsIn } from '../amounts';
-import { type LabelKind, kindOf, TOTALS } from '../amountLabels';
+import { findAmounts } from '../amounts';
+import { type LabelKind, classifyLabel, TOTALS } from '../amountLabels';
 import type { Row } from '../rows';
 import { ofKind, type Term } from '../sums';
-import { tipOffersIn } from './tipOffers';
+import { markTipOffers } from './tipOffers';
 
 /** The last amount after a label. */
 export interface Entry extends Term {
@@ -33,7 +33,7 @@ function hasWord(text: string): boolean {
 }
 
 function entriesInRow(text: string, row: number): Entry[] {
-  const amounts = amountsIn(text);
+  const amounts = findAmounts(text);
   const entries: Entry[] = [];
   amounts.forEach(({ cents, negative, start, end }, at) => {
     const before = text.slice(amounts[at - 1]?.end ?? 0, start);
@@ -44,7 +44,7 @@ function entriesInRow(text: string, row: number): Entry[] {
       Object.assign(previous, { cents, negative, columns: [...previous.columns, cents] });
     } else {
       const label = hasWord(before) || amounts.length > 1 ? before : text.slice(end);
-      entries.push({ kind: kindOf(label), cents, negative, columns: [cents], row });
+      entries.push({ kind: classifyLabel(label), cents, negative, columns: [cents], row });
     }
   });
   // `1.07 VAT 20% 6.40` puts the tax before its label, and what it is part of after.
@@ -67,7 +67,7 @@ function entriesInRow(text: string, row: number): Entry[] {
 function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | undefined {
   const [headings = [], cells = []] = [rows[row - 1]?.cells, rows[row]?.cells];
   const count = Math.min(headings.length, cells.length);
-  if (count < 2 || cells.some(hasWord) || amountsIn(headings.join('  ')).length > 0)
+  if (count < 2 || cells.some(hasWord) || findAmounts(headings.join('  ')).length > 0)
     return undefined;
   const entries = headings
     .slice(-count)
@@ -81,9 +81,9 @@ function entriesUnderHeadings(rows: readonly Row[], row: number): Entry[] | unde
 }
 
 /** Every amount and label on the receipt, in reading order. */
-export function* labelledAmountsOf(rows: readonly Row[]): Pausable<LabelledAmounts> {
+export function* findLabelledAmounts(rows: readonly Row[]): Pausable<LabelledAmounts> {
   const labelled: LabelledAmounts = { entries: [], labels: [] };
-  const tipOffers = yield* tipOffersIn(rows);
+  const tipOffers = yield* markTipOffers(rows);
   yield* forEachWithPauses(rows, ({ text }, row) => {
     const entries = entriesUnderHeadings(rows, row) ?? entriesInRow(text, row);
     const [first] = entries;
@@ -91,7 +91,7 @@ export function* labelledAmountsOf(rows: readonly Row[]): Pausable<LabelledAmoun
 
     const above = labelled.labels[labelled.labels.length - 1];
     if (hasWord(text)) {
-      const kind = first?.kind ?? (text.length > LONGEST_LABEL ? 'other' : kindOf(text));
+      const kind = first?.kind ?? (text.length > LONGEST_LABEL ? 'other' : classifyLabel(text));
       labelled.labels.push({ kind, row, hasAmount: first !== undefined });
     } else if (first?.kind === 'other' && above?.row === row - 1 && !above.hasAmount) {
       // Fuel pumps and card slips print a label above its amount.

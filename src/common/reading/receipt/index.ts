@@ -1,5 +1,5 @@
 import type { Pausable } from '../../utils/pausable';
-import { marksIn } from '../marks';
+import { findMarks } from '../marks';
 import { rowsOfAll } from '../rows';
 import type { PaperPage, PaperReading, ReadingContext } from '../types';
 import { findDate } from './date';
@@ -21,6 +21,6 @@ export function* readTillReceipt(
       last4: yield* findLast4(rows),
     },
     credit,
-    marks: yield* marksIn(rows),
+    marks: yield* findMarks(rows),
   };
 }

@@ -2,7 +2,7 @@ import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils
 import { Tally } from '../evidence';
 import { CARD_NAME, CARD_WORD } from '../cardWords';
 import type { Row } from '../rows';
-import { loosely, wordsOf } from '../text';
+import { loosely, toPlainWords } from '../text';
 
 const STORE_VALUE = loosely(/GIFT|\bGC\b|(?:STORE|MERCH[A-Z]*) CREDIT|\bEBT\b/);
 const NOT_PAYMENT = loosely(
@@ -34,7 +34,7 @@ const BEFORE_NAME = /[*X](\d{4}) {0,2}(?:VISA|MASTER|AMEX|DISCOVER|DEBIT)/g;
 
 /** What the nearest words say about the card: on its own row, or else just above or below. */
 function contextWeight(rows: readonly Row[], at: number): number {
-  const words = (offset: number): string => wordsOf(rows[at + offset]?.text ?? '');
+  const words = (offset: number): string => toPlainWords(rows[at + offset]?.text ?? '');
   for (const offset of [0, -1, 1, -2]) {
     const isAbove = offset <= 0;
     if (isAbove && STORE_VALUE.test(words(offset))) return -Infinity;
@@ -47,7 +47,7 @@ function contextWeight(rows: readonly Row[], at: number): number {
 
 /** A card that is shown with what is left on it is no bank card, wherever else it is printed. */
 function holdsStoreValue({ text }: Row): boolean {
-  return LEFT_ON_CARD.test(wordsOf(text)) && !CARD_NAME.test(wordsOf(text));
+  return LEFT_ON_CARD.test(toPlainWords(text)) && !CARD_NAME.test(toPlainWords(text));
 }
 
 function wasDeclined(rows: readonly Row[], at: number): boolean {
@@ -56,7 +56,7 @@ function wasDeclined(rows: readonly Row[], at: number): boolean {
 
 /** On a sale paid in cash or on account, a masked number is a loyalty or trade account's. */
 function* isPaidWithoutCard(rows: readonly Row[]): Pausable<boolean> {
-  const words = yield* flatMapWithPauses(rows, (row) => wordsOf(row.text));
+  const words = yield* flatMapWithPauses(rows, (row) => toPlainWords(row.text));
   return (
     words.some((row) => OTHER_TENDER.test(row)) &&
     !words.some((row) => CARD_NAME.test(row) || CARD_SLIP.test(row))

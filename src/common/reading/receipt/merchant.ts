@@ -1,8 +1,8 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { best, LEAST_CONFIDENCE, weigh } from '../evidence';
 import { type Candidate, HEADER_ROWS, headerCandidates } from './merchantHeader';
-import { isGreeting, isSlogan, keyOf, nameIn, nameInRow } from '../businessNames';
-import { sitesIn } from '../marks';
+import { isGreeting, isSlogan, toNameKey, findBusinessName, nameInRow } from '../businessNames';
+import { findWebsites } from '../marks';
 import type { Row } from '../rows';
 import { oneEditApart } from '../text';
 import type { Piece } from '../tilt';
@@ -31,7 +31,7 @@ function* smallPrintCandidates(
   const greeted = yield* flatMapWithPauses(rows, (row, at) => (isGreeting(row.text) ? at : []));
   const policies = yield* flatMapWithPauses(rows, ({ text }) => {
     const owner = POLICY_OF.exec(text)?.[1];
-    return (owner && nameIn(owner)) || [];
+    return (owner && findBusinessName(owner)) || [];
   });
   return [
     ...greeted
@@ -64,10 +64,10 @@ function mendedBy(spelling: string, name: string): string | undefined {
 }
 
 /** How sure the engine was of the line that the name comes from. */
-function confidenceIn(name: string, rows: readonly Row[]): number {
-  const key = keyOf(name);
+function findNameConfidence(name: string, rows: readonly Row[]): number {
+  const key = toNameKey(name);
   const isSource = ({ text }: Piece): boolean => {
-    const part = keyOf(nameIn(text) ?? '');
+    const part = toNameKey(findBusinessName(text) ?? '');
     return part.length > 2 && key.includes(part);
   };
   const source = rows
@@ -78,10 +78,10 @@ function confidenceIn(name: string, rows: readonly Row[]): number {
 }
 
 export function* findMerchant(rows: readonly Row[]): Pausable<string | undefined> {
-  const sites = yield* sitesIn(rows);
-  const keys = yield* flatMapWithPauses(rows, (row) => keyOf(row.text));
+  const sites = yield* findWebsites(rows);
+  const keys = yield* flatMapWithPauses(rows, (row) => toNameKey(row.text));
   const withRepeats = ({ name, score }: Candidate): Candidate & { isRepeated: boolean } => {
-    const key = keyOf(name);
+    const key = toNameKey(name);
     const repeats = weigh([
       [key.length > 3 && keys.filter((row) => row.includes(key)).length > 1, 0.7],
       [sites.some((site) => key.startsWith(site)), 1.5],
@@ -97,10 +97,10 @@ export function* findMerchant(rows: readonly Row[]): Pausable<string | undefined
   const smallPrint = yield* smallPrintCandidates(rows, sites);
   const winner = likeliest([...headerCandidates(rows), ...smallPrint]);
   if (!winner) return undefined;
-  const confidence = confidenceIn(winner.name, rows);
+  const confidence = findNameConfidence(winner.name, rows);
   const surer = yield* flatMapWithPauses(winner.isRepeated ? [] : rows, ({ pieces }) =>
     pieces.flatMap(({ line, text }) =>
-      (line.leastConfidence ?? 0) > confidence ? keyOf(text) : [],
+      (line.leastConfidence ?? 0) > confidence ? toNameKey(text) : [],
     ),
   );
   const [mended] = yield* flatMapWithPauses(

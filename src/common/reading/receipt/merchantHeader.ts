@@ -1,6 +1,6 @@
-import { amountsIn } from '../amounts';
+import { findAmounts } from '../amounts';
 import { type Clue, weigh } from '../evidence';
-import { isAddress, isGreeting, isSlogan, keyOf, nameInRow } from '../businessNames';
+import { isAddress, isGreeting, isSlogan, toNameKey, nameInRow } from '../businessNames';
 import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from '../businessWords';
 import type { Row } from '../rows';
 
@@ -27,12 +27,12 @@ const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 /** Whether the row is an item or a subtotal. An offer above the name may have a price, too. */
 function isPriced({ text }: Row): boolean {
   if (/sub ?total/i.test(text)) return true;
-  return amountsIn(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
+  return findAmounts(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
 }
 
 /** Whether a name that starts in print of this size runs on into `row`, which reads `next`. */
 function continues(name: string, size: number, next: string, row: Row): boolean {
-  if (hasLegalForm(name) || keyOf(next).includes(keyOf(name))) return false;
+  if (hasLegalForm(name) || toNameKey(next).includes(toNameKey(name))) return false;
   if (OPEN_END.test(name) || OPEN_START.test(next)) return true;
   if (/\d{3}$/.test(row.text)) return false;
   const areSingleWords = !name.includes(' ') && !next.includes(' ');
@@ -40,7 +40,7 @@ function continues(name: string, size: number, next: string, row: Row): boolean 
   return isOnlyTrade(next) || (isSamePrint && areSingleWords);
 }
 
-function namesIn(header: readonly Row[]): HeaderName[] {
+function findHeaderNames(header: readonly Row[]): HeaderName[] {
   const names: HeaderName[] = [];
   header.forEach((row, at) => {
     const name = nameInRow(row);
@@ -64,8 +64,8 @@ function wordingClues(name: string): Clue[] {
     [STREET_TYPE.test(name), -4],
     [endsInTrade(name), 1],
     [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
-    [keyOf(name).length < 4 && !name.includes('&'), -1.5],
-    [keyOf(name).length < 3 && !name.includes('&'), -1],
+    [toNameKey(name).length < 4 && !name.includes('&'), -1.5],
+    [toNameKey(name).length < 3 && !name.includes('&'), -1],
     [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
     [/^[a-z]| [a-z]{4,}$/.test(name), -1],
     [/ (?!and |del |the )[a-z]{3,} [a-z]+ /.test(name) && !endsInTrade(name), -2],
@@ -97,7 +97,7 @@ export function headerCandidates(rows: readonly Row[]): Candidate[] {
   const top = rows.slice(0, HEADER_ROWS);
   const firstPrice = top.findIndex(isPriced);
   const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
-  const candidates = namesIn(header).map((found, order) => {
+  const candidates = findHeaderNames(header).map((found, order) => {
     const size = Math.min(header[found.first]?.size ?? 1, 2);
     const prominence = (order === 0 ? 2.4 : 1.3) - 0.1 * found.first + 0.7 * size;
     const clues = [...wordingClues(found.name), ...placeClues(found, header)];
@@ -107,7 +107,7 @@ export function headerCandidates(rows: readonly Row[]): Candidate[] {
   return candidates.map(({ name, score }, at) => {
     const fuller = candidates
       .slice(at + 1, at + 3)
-      .find((next) => next.score > 2 && keyOf(next.name).includes(keyOf(name)));
+      .find((next) => next.score > 2 && toNameKey(next.name).includes(toNameKey(name)));
     return { name, score: fuller ? Math.min(score, fuller.score - 1.5) : score };
   });
 }

@@ -31,7 +31,7 @@ function* moneyOn(bill: Bill): Pausable<Money> {
 }
 
 /** What all the likely pairings of labels and amounts agree on. */
-function* moneyIn(rows: readonly Row[]): Pausable<Money> {
+function* readMoney(rows: readonly Row[]): Pausable<Money> {
   const [bill, ...rivals] = yield* likelyBills(rows);
   const money = yield* moneyOn(bill);
   const others = yield* runForEach(rivals, moneyOn);
@@ -52,9 +52,9 @@ export function* findMoney(rows: readonly Row[]): Pausable<Findings> {
     cells: row.cells.map(withThousandsJoined),
   }));
   const isAmbiguous = joined.some(({ text }, at) => text !== rows[at]?.text);
-  const first = yield* moneyIn(joined);
+  const first = yield* readMoney(joined);
   const { total, tax, credit } =
-    isAmbiguous && first.total === undefined ? yield* moneyIn(rows) : first;
+    isAmbiguous && first.total === undefined ? yield* readMoney(rows) : first;
   const shown = (cents: number | undefined): string | undefined =>
     cents === undefined ? undefined : formatCents(cents);
   return { suggestions: { total: shown(total), tax: shown(tax) }, credit };

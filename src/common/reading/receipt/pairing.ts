@@ -1,9 +1,9 @@
 import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
-import { amountsIn } from '../amounts';
+import { findAmounts } from '../amounts';
 import type { Row } from '../rows';
 import { ofKind } from '../sums';
-import { type Bill, billOf } from './bill';
+import { type Bill, readBill } from './bill';
 
 /** A "tax" that is a larger share of the total is more likely the last item, a row off. */
 const USUAL_TAX_SHARE = 0.18;
@@ -15,7 +15,7 @@ function split({ cells, pieces }: Row): { label: string[]; amount: string[] } {
   const last = pieces[pieces.length - 1]?.text ?? '';
   const text = cells.join('  ');
   const amount = [cells[cells.length - 1] ?? '', last].find(
-    (end) => text.endsWith(end) && BARE_AMOUNT.test(end) && amountsIn(end).length > 0,
+    (end) => text.endsWith(end) && BARE_AMOUNT.test(end) && findAmounts(end).length > 0,
   );
   return amount
     ? { label: text.slice(0, -amount.length).trim().split('  ').filter(Boolean), amount: [amount] }
@@ -59,7 +59,7 @@ function isSumOfItems({ sums, labels }: Bill): boolean {
 }
 
 /** 2 if the bill adds up, 1 if only a payment or the items agree with its total, or else 0. */
-function proofOf(bill: Bill): number {
+function rateProof(bill: Bill): number {
   return addsUp(bill) ? 2 : Number(isPaid(bill) || isSumOfItems(bill));
 }
 
@@ -83,11 +83,11 @@ function unpairedCount({ labels, entries }: Bill): number {
  * that adds up or, if none does, the bill as it lies and every rival that leaves less unpaired.
  */
 export function* likelyBills(rows: readonly Row[]): Pausable<[Bill, ...Bill[]]> {
-  const bill = yield* billOf(rows);
-  const [proof, unpaired] = [proofOf(bill), unpairedCount(bill)];
+  const bill = yield* readBill(rows);
+  const [proof, unpaired] = [rateProof(bill), unpairedCount(bill)];
   if (proof > 0 && unpaired === 0) return [bill];
   const moved = yield* runForEach(SHIFTS, (count) => shifted(rows, count));
-  const rivals = yield* runForEach(moved, billOf);
+  const rivals = yield* runForEach(moved, readBill);
   const neater = rivals.filter((rival) => unpairedCount(rival) < unpaired);
   const proven =
     neater.find((rival) => addsUp(rival) && (proof === 0 || unpairedCount(rival) === 0)) ??

@@ -1,5 +1,5 @@
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
-import { HIGHEST_TAX_SHARE, ofKind, sumsIn } from '../sums';
+import { HIGHEST_TAX_SHARE, ofKind, findSums } from '../sums';
 import type { Entry, Label, LabelledAmounts } from './entries';
 
 /** Whether labels from top to bottom read as the end of a bill: subtotal, tax or tip, total. */
@@ -28,7 +28,7 @@ function fits(labels: readonly Label[], run: readonly Entry[], total: number): b
  * once they are moved back, this moves them.
  */
 export function realigned({ entries, labels }: LabelledAmounts): Entry[] {
-  const runs = sumsIn(entries, true).map(({ base, parts, result }) => [base, ...parts, result]);
+  const runs = findSums(entries, true).map(({ base, parts, result }) => [base, ...parts, result]);
   if (runs.some(closesBill)) return entries;
   const labelAt = new Map(labels.map((label, at) => [label.row, at]));
   for (const run of runs) {

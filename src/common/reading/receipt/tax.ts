@@ -13,7 +13,7 @@ const TABLE_ROWS = 5;
 const USUAL_HIGHEST_RATE = 0.15;
 
 /** In `TAX ON 12.99 1.07` and `5.00 40.00 2.00 42.00` alike, the tax follows what it is a share of. */
-function taxIn({ columns, cents, negative }: Entry): number {
+function readTaxCents({ columns, cents, negative }: Entry): number {
   if (negative) return -cents;
   const share = columns.find((amount, at) => amount <= (columns[at - 1] ?? -1) * 0.3);
   const [first = 0] = columns;
@@ -23,12 +23,12 @@ function taxIn({ columns, cents, negative }: Entry): number {
 /** Tax lines that follow each other add up. A later block repeats them. */
 function weighLines(tally: Tally<number>, { entries, labels }: Bill): void {
   const labelled = new Set(labels.map(({ row }) => row));
-  for (const line of ofKind(entries, 'taxTotal')) tally.add(taxIn(line), 'total tax', 3.5);
+  for (const line of ofKind(entries, 'taxTotal')) tally.add(readTaxCents(line), 'total tax', 3.5);
   let block: number[] = [];
   entries.forEach((line, at) => {
     if (line.kind !== 'tax') return;
-    block.push(taxIn(line));
-    tally.add(taxIn(line), 'tax lines', 1);
+    block.push(readTaxCents(line));
+    tally.add(readTaxCents(line), 'tax lines', 1);
     if (entries[at + 1]?.kind === 'tax') return;
     tally.add(sum(block), 'tax lines', 3);
     // An amount with no label just below shows that the column is a row off.
@@ -62,7 +62,7 @@ function weighTable(tally: Tally<number>, { rows, words, entries }: Bill, total?
         (rateRows.has(row - 1) || rateRows.has(row + 1)) &&
         !/[a-z]{3}/i.test(rows[row]?.text.replace(/RATE|NET|VAT|TAX|GST/gi, '') ?? ''),
     );
-  if (rates.length > 0 && isEven) tally.add(sum(rates.map(taxIn)), 'table', 3);
+  if (rates.length > 0 && isEven) tally.add(sum(rates.map(readTaxCents)), 'table', 3);
 }
 
 function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
@@ -72,7 +72,7 @@ function weighSums(tally: Tally<number>, { sums }: Bill, total?: number): void {
     const unnamed = ofKind(parts, 'other').filter((part) => !part.negative);
     if (named.length > 0) tally.add(sum(named.map(signed)), 'adds up', 3);
     else if (unnamed.length > 0 && base.kind === 'subtotal' && result.cents === total) {
-      tally.add(sum(unnamed.map(taxIn)), 'adds up', 2.5);
+      tally.add(sum(unnamed.map(readTaxCents)), 'adds up', 2.5);
     }
   }
 }
@@ -108,7 +108,7 @@ function weighGap(tally: Tally<number>, { entries, labels, rows }: Bill, total?:
 function weighScattered(tally: Tally<number>, { entries }: Bill, total?: number): void {
   const lines = ofKind(entries, 'tax');
   if (lines.length < 2) return;
-  const taxes = sum(lines.map(taxIn));
+  const taxes = sum(lines.map(readTaxCents));
   // The heading may quote the nightly rate, so the charges are counted from the bottom up.
   let charged = taxes;
   for (const charge of ofKind(entries, 'other', 'fee').reverse()) {

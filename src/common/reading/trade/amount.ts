@@ -1,7 +1,7 @@
 import type { Pausable } from '../../utils/pausable';
 import { type LabelKind, TOTALS } from '../amountLabels';
 import { Tally } from '../evidence';
-import { ofKind, signed, type Sum, sumsIn } from '../sums';
+import { ofKind, signed, type Sum, findSums } from '../sums';
 import { oneEditApart } from '../text';
 import { sum } from '../../utils/statistics';
 import type { Charge, Role } from './charges';
@@ -144,7 +144,7 @@ function isBelowSubtotal(total: number, charges: readonly Charge[]): boolean {
 /** The invoice's own total payable: after retainage, without an earlier balance or early discount. */
 export function* findAmount(charges: readonly Charge[]): Pausable<number | undefined> {
   const tally = new Tally<number>();
-  const sums = sumsIn(charges);
+  const sums = findSums(charges);
   yield;
   weighLabels(tally, charges);
   weighSums(tally, sums);

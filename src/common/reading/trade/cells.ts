@@ -35,7 +35,7 @@ function continuesPhrase(cell: Cell, { text, x, y, width, height }: Piece): bool
   return isClose && high < 1.5 * low && Math.abs(y - cell.y) < 0.4 * low;
 }
 
-export function* cellsOf(recognized: RecognizedPage): Pausable<Cell[]> {
+export function* splitIntoCells(recognized: RecognizedPage): Pausable<Cell[]> {
   const page: Cell[] = [];
   for (const { pieces } of yield* findRowsWithPauses(recognized)) {
     let cell: Cell | undefined;
@@ -105,13 +105,13 @@ function nextInColumn(cell: Cell, side: 1 | -1): Cell | undefined {
   return best(level, (other) => sharedWidth(cell, other));
 }
 
-export const rightOf = (cell: Cell): Cell | undefined => nextInRow(cell, 1);
-export const leftOf = (cell: Cell): Cell | undefined => nextInRow(cell, -1);
+export const findCellToRight = (cell: Cell): Cell | undefined => nextInRow(cell, 1);
+export const findCellToLeft = (cell: Cell): Cell | undefined => nextInRow(cell, -1);
 export const below = (cell: Cell): Cell | undefined => nextInColumn(cell, 1);
 export const above = (cell: Cell): Cell | undefined => nextInColumn(cell, -1);
 
 /** A stretch of a cell's text, placed as if all characters were equally wide. */
-export function partOf(cell: Cell, start: number, end: number): Cell {
+export function sliceCell(cell: Cell, start: number, end: number): Cell {
   const step = (cell.right - cell.left) / cell.text.length;
   const [left, right] = [cell.left + start * step, cell.left + end * step];
   return { ...cell, text: cell.text.slice(start, end), left, right };

@@ -1,9 +1,9 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
-import { kindOf, type LabelKind } from '../amountLabels';
-import { amountsIn, withThousandsJoined } from '../amounts';
+import { classifyLabel, type LabelKind } from '../amountLabels';
+import { findAmounts, withThousandsJoined } from '../amounts';
 import type { Term } from '../sums';
-import { loosely, wordsOf } from '../text';
-import { above, type Cell, leftOf, rightOf } from './cells';
+import { loosely, toPlainWords } from '../text';
+import { above, type Cell, findCellToLeft, findCellToRight } from './cells';
 import { headsItems } from './labels';
 
 /** What an invoice's labels mean beyond a receipt's. */
@@ -97,12 +97,12 @@ const MOST_COLUMNS = 6;
 const LONGEST_LABEL = 60;
 const TAKEN_OFF: readonly LabelKind[] = ['discount', 'payment'];
 
-function meaningOf(text: string): Meaning {
-  const words = wordsOf(text.slice(-LONGEST_LABEL));
+function classifyCharge(text: string): Meaning {
+  const words = toPlainWords(text.slice(-LONGEST_LABEL));
   const known = RULES.find(({ pattern }) => pattern.test(words));
   if (known) return { kind: known.kind, role: known.role };
   // `Amount` alone heads a column, and a sentence or a product may contain any word.
-  const kind = /^(?:AMOUNT|AMT)$/.test(words) || words.length > 32 ? 'other' : kindOf(text);
+  const kind = /^(?:AMOUNT|AMT)$/.test(words) || words.length > 32 ? 'other' : classifyLabel(text);
   if (kind === 'tax' && /INCL/.test(words)) return { kind: 'aside' };
   return { kind: kind === 'totalOrTax' ? 'finalTotal' : kind };
 }
@@ -113,42 +113,42 @@ function hasWords(text: string): boolean {
 
 /** In a row of column totals, the label belongs to the last figure. */
 function isLastFigure(cell: Cell): boolean {
-  const next = rightOf(cell);
-  return !next || hasWords(next.text) || amountsIn(next.text).length === 0;
+  const next = findCellToRight(cell);
+  return !next || hasWords(next.text) || findAmounts(next.text).length === 0;
 }
 
-function labelLeftOf(cell: Cell, columns: number): string {
-  const left = columns > 0 ? leftOf(cell) : undefined;
+function findLabelToLeft(cell: Cell, columns: number): string {
+  const left = columns > 0 ? findCellToLeft(cell) : undefined;
   if (!left) return '';
   if (hasWords(left.text))
-    return amountsIn(left.text).some(({ end }) => end === left.text.length) &&
+    return findAmounts(left.text).some(({ end }) => end === left.text.length) &&
       columns === MOST_COLUMNS &&
       !/tax/i.test(left.text)
       ? ''
       : left.text;
-  const label = labelLeftOf(left, columns - 1);
+  const label = findLabelToLeft(left, columns - 1);
   // Beside several figures, a bare `Total` is that of one group of items.
-  return amountsIn(left.text).length > 0 && !/invoice|grand|tax|due/i.test(label) ? '' : label;
+  return findAmounts(left.text).length > 0 && !/invoice|grand|tax|due/i.test(label) ? '' : label;
 }
 
 /** By the words before the amount, the cell on its left, or else the heading above it. */
 function meaningAt(cell: Cell, before: string): Meaning {
-  if (hasWords(before)) return meaningOf(before);
-  const beside = meaningOf(isLastFigure(cell) ? labelLeftOf(cell, MOST_COLUMNS) : '');
+  if (hasWords(before)) return classifyCharge(before);
+  const beside = classifyCharge(isLastFigure(cell) ? findLabelToLeft(cell, MOST_COLUMNS) : '');
   const heading = beside.kind === 'other' ? above(cell) : undefined;
-  if (!heading || amountsIn(heading.text).length > 0 || headsItems(heading)) return beside;
+  if (!heading || findAmounts(heading.text).length > 0 || headsItems(heading)) return beside;
   const first = above(heading);
   const isSecondLine =
     first &&
     !heading.text.includes(' ') &&
     !/\d/.test(first.text) &&
     heading.y - first.y < 1.4 * heading.height;
-  return meaningOf(isSecondLine ? `${first.text} ${heading.text}` : heading.text);
+  return classifyCharge(isSecondLine ? `${first.text} ${heading.text}` : heading.text);
 }
 
 function chargesOn(cell: Cell): Charge[] {
   const text = withThousandsJoined(cell.text);
-  return amountsIn(text).map(({ cents, negative, start, end }, at, amounts) => {
+  return findAmounts(text).map(({ cents, negative, start, end }, at, amounts) => {
     const meaning = meaningAt(cell, text.slice(amounts[at - 1]?.end ?? 0, start));
     const isConditional = /^\W*if (?:paid|received)/i.test(text.slice(end));
     const isTakenOff = TAKEN_OFF.includes(meaning.kind) || (negative && meaning.kind === 'other');
@@ -161,6 +161,6 @@ function chargesOn(cell: Cell): Charge[] {
   });
 }
 
-export function chargesIn(cells: readonly Cell[]): Pausable<Charge[]> {
+export function findCharges(cells: readonly Cell[]): Pausable<Charge[]> {
   return flatMapWithPauses(cells, chargesOn);
 }

@@ -1,11 +1,11 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { chooseReading } from '../dateChoice';
 import { Tally } from '../evidence';
-import { datesIn, type Order, type PrintedDate } from '../printedDates';
-import { loosely, wordsOf } from '../text';
+import { findDates, type Order, type PrintedDate } from '../printedDates';
+import { loosely, toPlainWords } from '../text';
 import type { ReadingContext } from '../types';
-import { above, type Cell, leftOf, sharedWidth } from './cells';
-import { headsItems, label, labelledIn, labelWordAt } from './labels';
+import { above, type Cell, findCellToLeft, sharedWidth } from './cells';
+import { headsItems, label, findLabelledValues, labelWordAt } from './labels';
 import { TITLE } from './title';
 
 const LEAST_SCORE = 2;
@@ -33,7 +33,7 @@ const OTHER_EVENT = loosely(
 
 function dateAtStart(text: string): PrintedDate | undefined {
   // A weekday, or the number that shares the label, may come first.
-  return datesIn(text).find(({ start }) =>
+  return findDates(text).find(({ start }) =>
     /^(?:[a-z]{3,6}(?:day)?,? ?|on |\S+ \/ )?$/i.test(text.slice(0, start)),
   );
 }
@@ -41,7 +41,7 @@ function dateAtStart(text: string): PrintedDate | undefined {
 /** A date that can be read in one order only shows the order of the paper's other dates. */
 function* provenOrder(cells: readonly Cell[]): Pausable<Order | undefined> {
   const dates = yield* flatMapWithPauses(cells, ({ text }) =>
-    /\d[/.]\d\d?[/.]\d\d/.test(text) ? datesIn(text) : [],
+    /\d[/.]\d\d?[/.]\d\d/.test(text) ? findDates(text) : [],
   );
   const orders = new Set(
     dates
@@ -54,11 +54,11 @@ function* provenOrder(cells: readonly Cell[]): Pausable<Order | undefined> {
 }
 
 function standsAlone(cell: Cell): boolean {
-  const [left, over] = [leftOf(cell), above(cell)];
+  const [left, over] = [findCellToLeft(cell), above(cell)];
   const isLabel = (other: Cell | undefined): boolean =>
     !!other &&
     !/\d/.test(other.text) &&
-    !TITLE.test(wordsOf(other.text)) &&
+    !TITLE.test(toPlainWords(other.text)) &&
     (labelWordAt(other.text) >= 0 || /:$|period|thr/i.test(other.text));
   return (
     !isLabel(over) &&
@@ -82,21 +82,22 @@ export function* findInvoiceDate(
     const { day, repaired } = chooseReading(date, context, order) ?? {};
     if (day && weight > 0 && !repaired) tally.add(day, reason, weight);
   };
-  for (const { value, weight, label: cell, place } of yield* labelledIn(cells, {
+  for (const { value, weight, label: cell, place } of yield* findLabelledValues(cells, {
     labels: LABELS,
     notAfter: OTHER_EVENT,
     parse: dateAtStart,
   })) {
     const over = place === 'below' && /^date$/i.test(cell.text) ? above(cell) : undefined;
-    const isSecondLine = over && !over.text.includes(' ') && OTHER_EVENT.test(wordsOf(over.text));
+    const isSecondLine =
+      over && !over.text.includes(' ') && OTHER_EVENT.test(toPlainWords(over.text));
     if (isSecondLine || (place === 'below' && weight < 4 && headsItems(cell))) continue;
     // On a credit memo, `Invoice date` may be that of the invoice that is credited.
     add(value, 'label', credit && /inv/i.test(cell.text) ? 2.5 : weight);
     if (cell.index < HEADER_CELLS) add(value, 'in the header', 0.5);
   }
   for (const cell of cells.slice(0, HEADER_CELLS)) {
-    const [date] = datesIn(cell.text);
-    const before = wordsOf(cell.text.slice(0, date?.start));
+    const [date] = findDates(cell.text);
+    const before = toPlainWords(cell.text.slice(0, date?.start));
     const isAfterNumber = /^(?:INVOICE|NO|CREDIT MEMO) .*\d(?: OF| ON| DATED)?$/.test(before);
     const isWhole = date && dateAtStart(cell.text) && cell.text.length - date.end < 10;
     if (date && (isAfterNumber || (isWhole && standsAlone(cell)))) add(date, 'label', 2);

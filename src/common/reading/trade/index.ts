@@ -5,8 +5,8 @@ import { TOTALS } from '../amountLabels';
 import { ofKind } from '../sums';
 import type { PaperPage, PaperReading, ReadingContext } from '../types';
 import { findAmount } from './amount';
-import { cellsOf } from './cells';
-import { chargesIn } from './charges';
+import { splitIntoCells } from './cells';
+import { findCharges } from './charges';
 import { findInvoiceDate } from './date';
 import { findInvoiceNumber, findPoNumber } from './numbers';
 import { isTitledCredit, ownPart } from './title';
@@ -16,9 +16,9 @@ export function* readInvoice(
   recognized: readonly PaperPage[],
   context: ReadingContext,
 ): Pausable<PaperReading> {
-  const pages = yield* runForEach(recognized, cellsOf);
+  const pages = yield* runForEach(recognized, splitIntoCells);
   const [cells, first = []] = [pages.flatMap(ownPart), pages[0]];
-  const charges = yield* chargesIn(cells);
+  const charges = yield* findCharges(cells);
   const amount = yield* findAmount(charges);
   const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
   const credit =
@@ -40,7 +40,7 @@ export function* readTicket(
   recognized: readonly PaperPage[],
   context: ReadingContext,
 ): Pausable<PaperReading> {
-  const pages = yield* runForEach(recognized, cellsOf);
+  const pages = yield* runForEach(recognized, splitIntoCells);
   const { name, marks } = yield* findVendor(pages, context.vendors);
   const suggestions = {
     vendor: name,

@@ -1,7 +1,16 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { best } from '../evidence';
-import { loosely, wordsOf } from '../text';
-import { above, around, below, type Cell, isLevel, partOf, rightOf, sharedWidth } from './cells';
+import { loosely, toPlainWords } from '../text';
+import {
+  above,
+  around,
+  below,
+  type Cell,
+  isLevel,
+  sliceCell,
+  findCellToRight,
+  sharedWidth,
+} from './cells';
 
 /**
  * A label is matched on capitals, digits, `#` and `:` alone, so lost spaces and dots do not matter.
@@ -61,7 +70,7 @@ export function headsItems(cell: Cell): boolean {
     (other) =>
       isLevel(cell, other) &&
       other.text.length < 40 &&
-      ITEM_HEADING.test(wordsOf(other.text)) &&
+      ITEM_HEADING.test(toPlainWords(other.text)) &&
       !/\d/.test(other.text),
   );
 }
@@ -87,7 +96,7 @@ function textUnder(heading: Cell, sharesCell: boolean): string | undefined {
   );
   if (rivals.length === 0 && !sharesCell) return cell.text;
   return Array.from(cell.text.matchAll(/\S+/g), ({ 0: word, index }) =>
-    partOf(cell, index, index + word.length),
+    sliceCell(cell, index, index + word.length),
   )
     .filter((word) => !sharesCell || sharedWidth(word, heading) > (word.right - word.left) / 3)
     .filter((word) => best([heading, ...rivals], (one) => sharedWidth(one, word)) === heading)
@@ -106,10 +115,10 @@ function endsInsideValue(text: string, end: number): boolean {
 }
 
 function isLabelOfList(cell: Cell | undefined): boolean {
-  return !!cell && /^:/.test(rightOf(cell)?.text ?? '');
+  return !!cell && /^:/.test(findCellToRight(cell)?.text ?? '');
 }
 
-function valueOf<T>(
+function findLabelledValue<T>(
   cell: Cell,
   start: number,
   end: number,
@@ -126,10 +135,10 @@ function valueOf<T>(
   };
   const isHeadingRow = labelWordAt(rest) === 0 && !/\d/.test(cell.text);
   if (rest && !isHeadingRow) return read(rest, 'inline');
-  const [next] = rest ? [] : [rightOf(cell)];
-  const beside = next && /^[:#]$/.test(next.text) ? rightOf(next) : next;
-  const sharesCell = isHeadingRow || LABEL_END.test(wordsOf(cell.text.slice(0, start)));
-  const textBelow = textUnder(sharesCell ? partOf(cell, start, end) : cell, sharesCell);
+  const [next] = rest ? [] : [findCellToRight(cell)];
+  const beside = next && /^[:#]$/.test(next.text) ? findCellToRight(next) : next;
+  const sharesCell = isHeadingRow || LABEL_END.test(toPlainWords(cell.text.slice(0, start)));
+  const textBelow = textUnder(sharesCell ? sliceCell(cell, start, end) : cell, sharesCell);
   const under = read(textBelow, 'below');
   const isFar = beside && -sharedWidth(cell, beside) > 12 * cell.height;
   // What has a heading of its own is not this label's value.
@@ -153,7 +162,7 @@ function valueOf<T>(
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */
-export function labelledIn<T>(
+export function findLabelledValues<T>(
   cells: readonly Cell[],
   rules: FieldRules<T>,
 ): Pausable<Labelled<T>[]> {
@@ -173,12 +182,12 @@ export function labelledIn<T>(
         const before = cell.text.slice(0, start);
         if (endsInsideValue(cell.text, end)) return [];
         if (
-          rules.notAfter.test(wordsOf(before.replace(/^.*[\d·•|]/, ''))) &&
+          rules.notAfter.test(toPlainWords(before.replace(/^.*[\d·•|]/, ''))) &&
           !isHeadingOfItsOwn(before)
         )
           return [];
-        const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(wordsOf(before));
-        const [value, place] = valueOf(cell, start, end, rules) ?? [];
+        const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(toPlainWords(before));
+        const [value, place] = findLabelledValue(cell, start, end, rules) ?? [];
         if (
           value === undefined ||
           !place ||

@@ -1,10 +1,17 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { isAddress, PHONE } from '../businessNames';
 import { Tally } from '../evidence';
-import { datesIn } from '../printedDates';
-import { loosely, wordsOf } from '../text';
+import { findDates } from '../printedDates';
+import { loosely, toPlainWords } from '../text';
 import { above, around, type Cell, isLevel } from './cells';
-import { headsItems, label, type Labelled, labelledIn, labelWordAt, type Place } from './labels';
+import {
+  headsItems,
+  label,
+  type Labelled,
+  findLabelledValues,
+  labelWordAt,
+  type Place,
+} from './labels';
 import { TITLE } from './title';
 
 const LEAST_SCORE = 2;
@@ -41,7 +48,7 @@ const PO_LABELS = [
 ];
 
 function isDate(text: string): boolean {
-  const [date] = datesIn(text);
+  const [date] = findDates(text);
   return (
     date?.start === 0 &&
     date.readings.some(({ repaired }) => !repaired) &&
@@ -58,7 +65,7 @@ function firstPhrase(text: string): string {
   return (next > 0 ? phrase.slice(0, next) : phrase).replace(/[\s.:*_)/-]+$/, '');
 }
 
-function numberIn(text: string): string | undefined {
+function findDocumentNumber(text: string): string | undefined {
   const phrase = firstPhrase(text)
     .replace(/^No\. ?/i, '')
     .replace(/^P0(?=-)/, 'PO')
@@ -84,12 +91,12 @@ function numberIn(text: string): string | undefined {
 }
 
 /** Crews give a job's name or their own as the PO, so one that stands alone may have words. */
-function orderIn(text: string, place: Place): string | undefined {
+function findOrderNumber(text: string, place: Place): string | undefined {
   const bare = text.replace(/^P\.? ?O\.?(?: ?#| No\.?|:)? (?=\w*\d)|^P\.?O\.?#/, '');
   const phrase = firstPhrase(bare);
-  const number = numberIn(bare);
+  const number = findDocumentNumber(bare);
   if (
-    NO_ORDER.test(wordsOf(bare)) ||
+    NO_ORDER.test(toPlainWords(bare)) ||
     (!number && labelWordAt(bare) >= 0 && !/^JOB ?\d/i.test(bare))
   )
     return undefined;
@@ -127,7 +134,7 @@ function isNearTitle(cell: Cell): boolean {
   return around(cell).some(
     (other) =>
       other.text.length < 30 &&
-      TITLE.test(wordsOf(other.text)) &&
+      TITLE.test(toPlainWords(other.text)) &&
       Math.abs(other.y - cell.y) < 5 * Math.max(other.height, cell.height),
   );
 }
@@ -139,7 +146,7 @@ function prefixed(
   weight: number,
 ): Pausable<{ value: string; weight: number }[]> {
   return flatMapWithPauses(cells, (cell) => {
-    const value = prefix.test(cell.text) && numberIn(cell.text);
+    const value = prefix.test(cell.text) && findDocumentNumber(cell.text);
     return value && !/item|part|sku|code|orig/i.test(above(cell)?.text ?? '')
       ? [{ value, weight }]
       : [];
@@ -151,7 +158,11 @@ export function* findInvoiceNumber(
   credit: boolean,
 ): Pausable<string | undefined> {
   const labels = [...(credit ? CREDIT_LABELS : []), ...INVOICE_LABELS, ...BARE_LABELS];
-  const labelled = yield* labelledIn(cells, { labels, notAfter: OTHER_INVOICE, parse: numberIn });
+  const labelled = yield* findLabelledValues(cells, {
+    labels,
+    notAfter: OTHER_INVOICE,
+    parse: findDocumentNumber,
+  });
   const found = labelled.filter(({ value, weight, label: cell, place }) => {
     if (place === 'below' && headsItems(cell)) return false;
     if (weight < 5 && (value.length < 3 || /^\d{3,5} /.test(value))) return false;
@@ -179,10 +190,10 @@ function canBeWords(cell: Cell, place: Place): boolean {
 }
 
 export function* findPoNumber(cells: readonly Cell[]): Pausable<string | undefined> {
-  const labelled = yield* labelledIn(cells, {
+  const labelled = yield* findLabelledValues(cells, {
     labels: PO_LABELS,
     notAfter: /\bOUR$|VENDOR$/,
-    parse: orderIn,
+    parse: findOrderNumber,
   });
   const found = labelled.flatMap(({ value, weight, label: cell, place }) => {
     const hasDigit = /\d/.test(value);

@@ -1,8 +1,8 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
-import { isAddress, isSlogan, keyOf, nameIn } from '../businessNames';
+import { isAddress, isSlogan, toNameKey, findBusinessName } from '../businessNames';
 import { endsInTrade, isOnlyTrade, withTradeApart } from '../businessWords';
-import { loosely, wordsOf } from '../text';
-import { below, type Cell, rightOf, sharedWidth } from './cells';
+import { loosely, toPlainWords } from '../text';
+import { below, type Cell, findCellToRight, sharedWidth } from './cells';
 import { labelWordAt } from './labels';
 import { TITLE } from './title';
 
@@ -51,7 +51,7 @@ const TITLE_AT_EDGE =
 
 /** What two printings of a company's name share, with or without its legal form. */
 export function companyKey(name: string): string {
-  return keyOf(
+  return toNameKey(
     name
       .replace(/([a-z]{4})(Inc|LLC)\.?$/i, '$1')
       .replace(LEGAL_ENDING, '')
@@ -70,7 +70,7 @@ function withLegalFormApart(text: string): string {
     .replace(/\b((?:Inc|LLC)\.?)[ ,].*/, '$1');
 }
 
-function companyIn(text: string): string | undefined {
+function findCompanyName(text: string): string | undefined {
   const [first = ''] = text
     .replace(/^[\s:]+|^(?:©|\(c\)) ?(?:\d{4} )?|^.* d\/?b\/?a /i, '')
     .split(/[·•|]|,? (?=\d{2,} ?[A-Za-z]|P\.? ?O\.? ?Box)| (?:and|at) (?=[a-z])/);
@@ -82,11 +82,11 @@ function companyIn(text: string): string | undefined {
   const name =
     !isTown &&
     !isStreet &&
-    nameIn(withLegalFormApart(withTradeApart(first.replace(TITLE_AT_EDGE, ''))));
+    findBusinessName(withLegalFormApart(withTradeApart(first.replace(TITLE_AT_EDGE, ''))));
   // A size, a rate or a part number is no company.
   const isItem = /%|\d[/x-]\d|\d.* .*\d/i.test(name || '') || /^\S*\d{2}\S*$/.test(first);
   if (!name || isItem || /@|www|\.com/i.test(name)) return undefined;
-  const words = wordsOf(name);
+  const words = toPlainWords(name);
   // A label starts or ends with its word, where a name may have one in the middle.
   const isLabel = labelWordAt(name) === 0 || labelWordAt(words.replace(/.* /, '')) === 0;
   const isFormText = TITLE.test(words) || NOT_A_NAME.test(words) || (isLabel && !endsInTrade(name));
@@ -95,12 +95,12 @@ function companyIn(text: string): string | undefined {
 
 /** The cell that a party's label points to: beside it if close, or else under it. */
 function namedBy(label: Cell, isLabel: (cell: Cell) => boolean): Cell | undefined {
-  const [right, under] = [rightOf(label), below(label)];
+  const [right, under] = [findCellToRight(label), below(label)];
   const isBeside =
     right &&
     !isLabel(right) &&
     -sharedWidth(label, right) < 9 * label.height &&
-    companyIn(right.text);
+    findCompanyName(right.text);
   // The label may be set in two lines, or stand left of an indented block.
   const indented = below({ ...label, right: label.right + 4 * label.height });
   const next = under && /^to:?$/i.test(under.text) ? below(under) : (indented ?? under);
@@ -109,7 +109,7 @@ function namedBy(label: Cell, isLabel: (cell: Cell) => boolean): Cell | undefine
 
 function secondLine({ cell, name }: Mention): Cell | undefined {
   const next = below(cell);
-  const rest = next && !isAddress(next.text) && companyIn(next.text);
+  const rest = next && !isAddress(next.text) && findCompanyName(next.text);
   if (
     !next ||
     !rest ||
@@ -118,7 +118,10 @@ function secondLine({ cell, name }: Mention): Cell | undefined {
     /^\d/.test(rest)
   )
     return undefined;
-  if (next.y - cell.y > 0.95 * (cell.height + next.height) || keyOf(rest).includes(keyOf(name)))
+  if (
+    next.y - cell.y > 0.95 * (cell.height + next.height) ||
+    toNameKey(rest).includes(toNameKey(name))
+  )
     return undefined;
   const isSamePrint = Math.abs(Math.log(cell.height / next.height)) < 0.18;
   const isOpen = /(?:&|\band)$/i.test(cell.text) || rest.startsWith('&');
@@ -131,7 +134,7 @@ function secondLine({ cell, name }: Mention): Cell | undefined {
 }
 
 /** Every name on the page, with the party that a label gives it. */
-export function* mentionsIn(page: readonly Cell[]): Pausable<Mention[]> {
+export function* findMentions(page: readonly Cell[]): Pausable<Mention[]> {
   const labels = new Map(
     yield* flatMapWithPauses(page, (cell) => {
       const [party, pattern] = PARTY_LABELS.find(([, label]) => label.test(cell.text)) ?? [];
@@ -156,7 +159,9 @@ export function* mentionsIn(page: readonly Cell[]): Pausable<Mention[]> {
   }
   const joined = new Set<Cell>();
   return yield* flatMapWithPauses(page, (cell): Mention[] => {
-    const name = joined.has(cell) ? undefined : companyIn(labels.get(cell)?.rest ?? cell.text);
+    const name = joined.has(cell)
+      ? undefined
+      : findCompanyName(labels.get(cell)?.rest ?? cell.text);
     if (!name) return [];
     const mention = {
       name,

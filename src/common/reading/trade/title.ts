@@ -1,4 +1,4 @@
-import { loosely, wordsOf } from '../text';
+import { loosely, toPlainWords } from '../text';
 import type { Cell } from './cells';
 
 const CREDIT_TITLE = loosely(
@@ -15,7 +15,7 @@ export const TITLE = loosely(
 /** A lone `Credit` counts only in a title's print: it also heads columns and names a way to pay. */
 export function isTitledCredit(firstPage: readonly Cell[], usualHeight: number): boolean {
   return firstPage.some(({ text, height }) => {
-    const words = wordsOf(text);
+    const words = toPlainWords(text);
     const isListed = /\d\.\d\d\b/.test(text);
     return (
       CREDIT_TITLE.test(words) && !isListed && (words.length > 6 || height > 1.3 * usualHeight)
@@ -28,7 +28,7 @@ const OTHER_INVOICES = loosely(
 );
 
 function headsOtherInvoices({ text }: Cell): boolean {
-  return text.length < 32 && OTHER_INVOICES.test(wordsOf(text));
+  return text.length < 32 && OTHER_INVOICES.test(toPlainWords(text));
 }
 
 /** The page down to any list of the account's other invoices, with their numbers, dates and total. */

@@ -4,10 +4,10 @@ import { median } from '../../utils/statistics';
 import { isAddress, isGreeting, PHONE } from '../businessNames';
 import { endsInTrade, isOnlyTrade } from '../businessWords';
 import { best, weigh } from '../evidence';
-import { marksIn, sitesIn } from '../marks';
-import { oneEditApart, wordsOf } from '../text';
-import { type Cell, leftOf, linesBelow, rightOf } from './cells';
-import { hasLegalEnding, type Mention, mentionsIn } from './parties';
+import { findMarks, findWebsites } from '../marks';
+import { oneEditApart, toPlainWords } from '../text';
+import { type Cell, findCellToLeft, linesBelow, findCellToRight } from './cells';
+import { hasLegalEnding, type Mention, findMentions } from './parties';
 import { labelWordAt } from './labels';
 import { TITLE } from './title';
 import { listedValue } from './vendorList';
@@ -48,7 +48,7 @@ function isSameCompany(a: string, b: string): boolean {
 }
 
 /** The name and the lines that are set close under it. */
-function blockOf({ cell, end }: Mention): Cell[] {
+function findAddressBlock({ cell, end }: Mention): Cell[] {
   const lines = [end, ...linesBelow(end, BLOCK_LINES)];
   const gap = lines.findIndex((line, at) => {
     const previous = lines[at - 1];
@@ -61,7 +61,7 @@ function blockOf({ cell, end }: Mention): Cell[] {
 
 /** A footer gives the name, address and phone in one line. */
 function runOn(cell: Cell, most: number): string {
-  const next = most > 0 ? rightOf(cell) : undefined;
+  const next = most > 0 ? findCellToRight(cell) : undefined;
   return next && next.left - cell.right < 3 * cell.height
     ? `${cell.text} ${runOn(next, most - 1)}`
     : cell.text;
@@ -69,7 +69,7 @@ function runOn(cell: Cell, most: number): string {
 
 /** A name that follows some other label is that label's value. */
 function isLabel(cell: Cell | undefined): boolean {
-  if (!cell || /\d/.test(cell.text) || TITLE.test(wordsOf(cell.text))) return false;
+  if (!cell || /\d/.test(cell.text) || TITLE.test(toPlainWords(cell.text))) return false;
   return cell.text.endsWith(':') || labelWordAt(cell.text) === 0;
 }
 
@@ -80,7 +80,9 @@ function isContact(text: string): boolean {
 /** The top of an address or phone that stands under no name, as it does under a logo. */
 function namelessLetterheadY(page: readonly Cell[], mentions: readonly Mention[]): number {
   const head = page.slice(0, HEAD_CELLS);
-  const named = new Set(mentions.filter(({ cell }) => head.includes(cell)).flatMap(blockOf));
+  const named = new Set(
+    mentions.filter(({ cell }) => head.includes(cell)).flatMap(findAddressBlock),
+  );
   return head.find((cell) => !named.has(cell) && isAddress(cell.text))?.y ?? Infinity;
 }
 
@@ -91,12 +93,12 @@ function ownScore(
   letterheadY: number,
 ): number {
   const { name, cell, party } = mention;
-  const [, ...lines] = blockOf(mention).map((line) => runOn(line, MOST_PHRASES));
+  const [, ...lines] = findAddressBlock(mention).map((line) => runOn(line, MOST_PHRASES));
   const own = runOn(cell, MOST_PHRASES);
   const depth = (cell.y - (cell.page[0]?.y ?? 0)) / usualHeight;
   const isPostal = (text: string): boolean =>
     isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
-  const beside = rightOf(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '';
+  const beside = findCellToRight(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '';
   const hasContact = [own, ...lines, beside].some(isContact);
   return weigh([
     [party === 'seller', 6],
@@ -116,7 +118,7 @@ function ownScore(
       -1,
     ],
     [mention.key.length < 4 || /^[a-z]/.test(name), -2],
-    [!party && !endsInTrade(name) && isLabel(leftOf(cell)), -2],
+    [!party && !endsInTrade(name) && isLabel(findCellToLeft(cell)), -2],
   ]);
 }
 
@@ -138,7 +140,7 @@ export function* findVendor(
   const [first = [], ...later] = pages;
   const ends = [first, ...later.slice(-1)];
   const usualHeight = median(first.map(({ height }) => height)) || 1;
-  const all = (yield* runForEach(ends, mentionsIn)).flat();
+  const all = (yield* runForEach(ends, findMentions)).flat();
   const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
   const others = mentions.filter(({ party }) => party === 'other');
   const possible = mentions.filter(
@@ -149,7 +151,7 @@ export function* findVendor(
       ),
   );
   const letterheadY = namelessLetterheadY(first, mentions);
-  const sites = yield* sitesIn(ends.flat());
+  const sites = yield* findWebsites(ends.flat());
   const scored = yield* flatMapWithPauses(possible, (mention) => {
     const { key, cell } = mention;
     const same = possible.filter((other) => isSameCompany(key, other.key));
@@ -175,6 +177,8 @@ export function* findVendor(
   const lead = LEAST_LEAD + Math.max(0, SURE_SCORE - (top?.score ?? 0));
   const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= lead;
   // A payee may be a lender that collects for many sellers.
-  const blocks = isSure ? top.same.filter(({ party }) => party !== 'payee').flatMap(blockOf) : [];
-  return { name: isSure ? top.name : undefined, marks: yield* marksIn(blocks) };
+  const blocks = isSure
+    ? top.same.filter(({ party }) => party !== 'payee').flatMap(findAddressBlock)
+    : [];
+  return { name: isSure ? top.name : undefined, marks: yield* findMarks(blocks) };
 }

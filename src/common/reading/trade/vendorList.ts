@@ -15,7 +15,7 @@ interface Listed {
 
 const keyed = new WeakMap<readonly ListEntry[], Listed[]>();
 
-function* listedIn(vendors: readonly ListEntry[]): Pausable<Listed[]> {
+function* indexVendors(vendors: readonly ListEntry[]): Pausable<Listed[]> {
   const listed =
     keyed.get(vendors) ??
     (yield* flatMapWithPauses(vendors, ({ value, label }) => ({
@@ -49,7 +49,7 @@ export function* listedValue(
       isOnlyTrade(listed.slice(key.length)),
   ];
   const byFit = fits.map((): string[] => []);
-  yield* forEachWithPauses(yield* listedIn(vendors), (entry) => {
+  yield* forEachWithPauses(yield* indexVendors(vendors), (entry) => {
     if (entry.key) byFit[fits.findIndex((fit) => fit(entry.key))]?.push(entry.value);
   });
   const closest = byFit.find((values) => values.length > 0);

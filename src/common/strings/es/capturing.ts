@@ -53,7 +53,7 @@ export const capture: Strings['capture'] = {
 
 export const pages: Strings['pages'] = {
   page: (page) => `Página ${page}`,
-  pageOf: (page, all) => `Página ${page} de ${all}`,
+  pageNumber: (page, all) => `Página ${page} de ${all}`,
   count: (all) => count(all, 'página'),
   preview: 'Vista de la página',
   previous: 'Anterior',

@@ -8,7 +8,7 @@ export function locateScript(folder: string, name: string): { file: string; exec
   return { file: path.join(folder, name + extension), execArgv };
 }
 
-export function workerIn(folder: string, name: string, options: WorkerOptions): Worker {
+export function startWorkerScript(folder: string, name: string, options: WorkerOptions): Worker {
   const { file, execArgv } = locateScript(folder, name);
   return new Worker(file, { ...options, execArgv });
 }

@@ -2,7 +2,7 @@ import type { FieldError } from '../model/fieldError';
 import type { fieldErrors } from './fields';
 
 /** The error in the given words: the user's language in the app, and English on the server. */
-export function fieldErrorIn(words: typeof fieldErrors, error: FieldError): string {
+export function wordFieldError(words: typeof fieldErrors, error: FieldError): string {
   switch (error.code) {
     case 'required':
       return words.required(error.label);
