@@ -19,9 +19,9 @@ test.each([
   ['America/New_York', '2027-03-15T04:30:00Z', '2027-03-15', '2027-03-14'],
   ['America/Santiago', '2026-09-07T02:59:00Z', '2026-09-06', '2026-09-05'],
 ])('in %s, %s is on %s', (zone, instant, today, yesterday) => {
-  const script = `const { dayOf, noonOf, dayBefore } = require('./days.ts');
-    const day = dayOf(new Date('${instant}'));
-    console.log(day, dayOf(noonOf(day)), dayBefore(day));`;
+  const script = `const { toDay, toLocalNoon, dayBefore } = require('./days.ts');
+    const day = toDay(new Date('${instant}'));
+    console.log(day, toDay(toLocalNoon(day)), dayBefore(day));`;
   const printed = execFileSync(process.execPath, ['--require', 'tsx/cjs', '-e', script], {
     cwd: __dirname,
     env: { ...process.env, TZ: zone },
