@@ -1,5 +1,6 @@
 import { TEST_PASSWORD } from '../../server/testing';
 import { offlineAccount } from '../../src/common/session/sessionState';
+import { problem } from '../node/faultProxy';
 import { ANY, eventually, MINUTE, newRig, SIGN_IN } from './rig';
 
 const stateOf = (rig) => rig.app.session.state.getState();
@@ -86,6 +87,15 @@ test('a try that cannot be counted is not judged', async () => {
 test('a keychain that fails to answer as someone leaves does not shut them out', async () => {
   const rig = await newRig();
   rig.device.platform.secrets.get = () => Promise.reject(new Error('Keystore is busy'));
+  await leaveWithoutSignal(rig);
+  expect(await rig.signIn()).toBeNull();
+});
+
+test('a session that ends in the middle of a sign-in does not cost the device its hash', async () => {
+  const rig = await newRig();
+  const lift = rig.proxy.inject(/profile/, problem(401, 'session_expired'));
+  expect(await rig.signIn()).toEqual({ code: 'serverError' });
+  lift();
   await leaveWithoutSignal(rig);
   expect(await rig.signIn()).toBeNull();
 });

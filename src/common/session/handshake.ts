@@ -112,10 +112,13 @@ export async function requestSignIn(
   const { serverId } = server;
   const user = { serverId, userId, username, expiresAt, otherUserIds };
   const cached = last && belongsTo(user, last) ? last : undefined;
-  const fetched = await createApi(platform, { baseUrl, token }).profile(
-    cached?.profileEtag,
-    signal,
-  );
+  const fetched = await createApi(platform, { baseUrl, token })
+    .profile(cached?.profileEtag, signal)
+    .catch((error: unknown) => {
+      // The password has just been accepted, so this 401 must not pass for a wrong one.
+      if (!failedWith(error, 'unauthorized')) throw error;
+      throw new ApiError({ kind: 'serverError', status: 401, retryAfterMs: 0 });
+    });
   const signedIn = { server, credential: { token, baseUrl, serverId, userId } };
   if (fetched !== 'unchanged') return { ...signedIn, ...toSetup(user, fetched) };
   if (!cached) throw new ApiError({ kind: 'notProtocol' });
