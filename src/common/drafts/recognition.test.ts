@@ -212,6 +212,21 @@ describe('an engine that must be downloaded', () => {
     expect(rig.proxy.count(PAGE)).toBe(0);
   });
 
+  test('fills in the form once it is there, though the Capture screen asked last', async () => {
+    const rig = await newRig();
+    const download = async () => undefined;
+    const engine = { isReady: async () => false, download, read: async () => pageOf(RECEIPT) };
+    await rig.relaunch((device) => {
+      device.setConnection('offline');
+      Object.assign(device.platform.ocr, engine);
+    });
+    const id = await rig.draft('cc_receipt');
+    await rig.app.recognition.run(id);
+    await rig.app.recognition.findText(id);
+    rig.device.setConnection('wifi');
+    await eventually(() => expect(rig.item(id).suggestedKeys).toContain('total'));
+  });
+
   test('keeps its document, and no other, out of a background run', async () => {
     const { rig, id } = await withoutEngine(undefined);
     rig.device.setConnection('wifi');

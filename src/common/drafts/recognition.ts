@@ -158,7 +158,9 @@ export function createRecognition(
     } else if (cache?.id === id) cache = undefined;
   }
 
-  async function perform(id: string, task: Task): Promise<void> {
+  async function perform(id: string, asked: Task): Promise<void> {
+    // The Capture screen stays open under the form, and must not cancel its postponed suggestions.
+    const task = postponed.get(id) === 'suggest' ? 'suggest' : asked;
     while (task === 'suggest' && runs.get(id)?.task === 'findText') await runs.get(id)?.ended;
     if (!runs.has(id) && pagesToRead(captures.get(id)).length > 0) {
       postponed.delete(id);
