@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { testJpeg } from '../../server/testing';
 import { problem } from '../node/faultProxy';
-import { ANY, CREATE, eventually, newRig, OFFSET, PAGE, SECOND } from './rig';
+import { ANY, CREATE, eventually, INFO, newRig, OFFSET, PAGE, SECOND } from './rig';
 
 /** Saves a job photo offline, with pages of these sizes. */
 async function saveSized(rig, sizes) {
@@ -201,4 +201,20 @@ test('a run in the background ends when all that can go has gone', async () => {
   rig.device.setForeground(false);
   await rig.app.outbox.whenIdle();
   expect(ids.map((id) => rig.item(id).state).sort()).toEqual(['failed', 'sent', 'sent']);
+});
+
+test('an answer that the server gave before a portal began does not end the pause', async () => {
+  const rig = await newRig();
+  const asked = rig.proxy.count(INFO);
+  const release = rig.proxy.inject(INFO, 'holdReply', { times: 1 });
+  const asking = rig.app.outbox.isServerReachable();
+  await eventually(() => expect(rig.proxy.count(INFO)).toBe(asked + 1));
+  const lift = rig.proxy.inject(ANY, { status: 403 });
+  await rig.reaches(await rig.save(), 'failed');
+  const waiting = await rig.save();
+  release();
+  expect([await asking, rig.pause()]).toEqual([false, 'unreachable']);
+  lift();
+  rig.clock.advance(30 * SECOND);
+  expect((await rig.reaches(waiting, 'sent')).attemptCount).toBe(0);
 });

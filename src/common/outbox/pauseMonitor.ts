@@ -63,6 +63,7 @@ export function createPauseMonitor(
   let running = false;
   let networkKnown = false;
   let linkLost = false;
+  let lossCount = 0;
   let serverFull = false;
   let probes = new AbortController();
   let probeWaitMs = RECHECK_MS;
@@ -97,12 +98,15 @@ export function createPauseMonitor(
 
   /** Probes overlap, since a slow link may answer one only after the next is due. */
   async function probe(): Promise<boolean> {
+    const lossesBefore = lossCount;
     // A failure shows in the log as a pause.
     const answer = await session
       .api()
       ?.info(probes.signal)
       .catch(() => undefined);
     if (!answer) return false;
+    // The server may have answered before the link was lost.
+    if (lossCount > lossesBefore) return probe();
     linkLost = false;
     // If the system still says offline, its report of the new link was missed: its kind is unknown.
     const wasOffline = state.getState().connection === 'offline';
@@ -119,6 +123,7 @@ export function createPauseMonitor(
   }
 
   function reportLostLink(): void {
+    lossCount++;
     if (linkLost) return;
     linkLost = true;
     probeWaitMs = FIRST_PROBE_WAIT_MS;
