@@ -39,9 +39,8 @@ export class Office {
   onConfirmed = (_clientRequestId: string): void => undefined;
   private time?: Timeline;
   private ahead = 0;
-  readonly server = createMemoryServer({
-    clock: { now: () => EPOCH + (this.time?.now ?? 0) + this.ahead },
-  });
+  private readonly clock = { now: () => EPOCH + (this.time?.now ?? 0) + this.ahead };
+  readonly server = createMemoryServer({ clock: this.clock });
   /** The first is from before the second user was added. */
   private backups!: Record<'first' | 'clean' | 'latest', () => void>;
 
@@ -106,12 +105,16 @@ export class Office {
   }
 
   async handle(request: InternalAxiosRequestConfig, bytes?: Buffer): Promise<Reply> {
-    const { statusCode, body, headers } = await this.server.app().inject({
+    // The library behind the sign-in limits takes no clock, and a lockout must end in virtual time.
+    const realNow = Date.now;
+    if (request.url?.endsWith('/sessions')) Date.now = this.clock.now;
+    const reply = this.server.app().inject({
       method: request.method?.toUpperCase() as 'GET',
       url: request.url,
       headers: request.headers.toJSON() as Record<string, string>,
       payload: bytes ?? request.data,
     });
+    const { statusCode, body, headers } = await reply.finally(() => (Date.now = realNow));
     if (request.url?.endsWith('/documents') && statusCode < 300) await this.readDocuments();
     if (request.url?.endsWith('/sessions') && (statusCode === 401 || statusCode === 403)) {
       const { username, password } = JSON.parse(request.data);
