@@ -5,7 +5,7 @@ const CREATE = /^POST .*\/documents$/;
 // Browsers allow this unasked, but Playwright refuses whatever is not listed.
 test.use({ paper: false, permissions: ['camera', 'background-sync'] });
 
-test('with its tab closed, the browser sends on reconnecting, and yields to a new tab', async ({
+test('with its tab closed, the browser sends on reconnecting, and yields to a new tab @long', async ({
   app,
   context,
   faultProxy,

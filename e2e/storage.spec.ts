@@ -5,7 +5,7 @@ test.use({ paper: false });
 
 const MEGABYTE = 1024 * 1024;
 
-test('a full disk gives a clear message and damages nothing', async ({
+test('a full disk gives a clear message and damages nothing @long', async ({
   app,
   faultProxy,
   page,

@@ -30,8 +30,8 @@ async function violations(page: Page, colorScheme: 'dark' | 'light') {
 }
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  const tags = name === 'setup' ? '' : ' @engine @long';
-  test(`everything fits 200% text and a tablet, and axe passes both themes: ${name}${tags}`, async ({
+  const tags = name === 'setup' ? '' : ' @engine';
+  test(`everything fits 200% text and a tablet, and axe passes both themes: ${name}${tags} @long`, async ({
     app,
     server,
     faultProxy,

@@ -35,7 +35,7 @@ async function doubleTap({ page }: App, first: () => Promise<void>, second: () =
   await page.evaluate(() => delete performance.now);
 }
 
-test('a second tap does nothing to what the first brought up, but the shutter takes bursts', async ({
+test('a second tap does nothing to what the first brought up, but the shutter takes bursts @long', async ({
   app,
   page,
   context,
