@@ -26,6 +26,8 @@ export interface Intention {
   /** What the office had at that time. */
   unsentBeside?: Content;
   corrects?: string;
+  /** What the office has of the document that it corrects. */
+  original?: Content;
 }
 
 export function sameContent(a: Content | undefined, b: Content | undefined): boolean {

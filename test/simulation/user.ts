@@ -68,7 +68,13 @@ export class User {
   }
 
   checkKept(intention: Intention): void {
-    const kept = intention.sent || this.sees(intention, intention.look);
+    const { look, original } = intention;
+    // A correction that is left the same as the office's version is removed.
+    const changesNothing = original && !look?.saved && sameContent(look, original);
+    const kept =
+      intention.sent ||
+      this.sees(intention, look) ||
+      (changesNothing && this.sees(intention, undefined));
     this.time.require(kept, `${intention.label} is on the phone as its user left it`);
   }
 

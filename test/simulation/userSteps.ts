@@ -115,6 +115,7 @@ export function userSteps(user: User, office: Office): Steps {
       if (!draft) return;
       const correction = intend(draft.id, first.username);
       correction.corrects = documentsOf(first, office.everReceived)[0]?.serverDocId;
+      correction.original = documentsOf(first, office.everReceived).at(-1);
       correction.look = { ...unsent, saved: false };
       user.checkKept(correction);
       return revise(user, correction, revision);
