@@ -11,6 +11,11 @@ const BUILD_INPUTS = [
   ...['App.tsx', 'index.web.tsx', 'package.json', 'package-lock.json', 'tsconfig.json'],
   ...['assets', 'scripts', 'server', 'src', 'web'],
 ];
+const BUILD_OUTPUTS = [
+  'dist/server/cli.js',
+  'dist/web/sw.js',
+  'src/common/reading/receipt/chainNames.generated.json',
+];
 // Install scripts are not needed, and ours would start this again. An outer `npm pack --dry-run`
 // or `npm install --global` passes its options down, so those are switched off by name.
 const INSTALL =
@@ -55,7 +60,7 @@ const filesUnder = (file) =>
 function hashOfBuildInputs() {
   const hash = createHash('sha256');
   for (const file of BUILD_INPUTS.flatMap((input) => filesUnder(inProject(input))).sort()) {
-    if (/\.test\.tsx?$/.test(file)) continue;
+    if (/\.(?:test\.tsx?|generated\.json)$/.test(file)) continue;
     hash.update(path.relative(projectRoot, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -76,7 +81,7 @@ export function installIfNeeded() {
 export function buildIfNeeded() {
   const stamp = inProject('dist', '.inputs');
   const inputs = hashOfBuildInputs();
-  const built = [stamp, inProject('dist/server/cli.js'), inProject('dist/web/sw.js')];
+  const built = [stamp, ...BUILD_OUTPUTS.map((file) => inProject(file))];
   if (built.every(existsSync) && readFileSync(stamp, 'utf8') === inputs) return;
   step('Building the server and the browser app', 'node --import tsx scripts/build.ts');
   writeFileSync(stamp, inputs);

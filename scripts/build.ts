@@ -2,12 +2,14 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Command, Option } from 'commander';
 import { projectRoot } from './build/browserOptions';
+import { writeChainNames } from './build/chainNames';
 import { buildServer } from './build/server';
 import { buildWeb } from './build/web';
 
 const parts = { server: buildServer, web: buildWeb };
 
 async function build({ out, only }: { out: string; only?: string }): Promise<void> {
+  await writeChainNames();
   for (const [name, buildPart] of Object.entries(parts)) {
     if (only && only !== name) continue;
     const outdir = path.resolve(out, name);

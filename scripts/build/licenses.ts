@@ -21,9 +21,12 @@ async function readNotice(folder: string): Promise<string> {
   return [`${name} ${version} (${license})`, ...(await Promise.all(files.map(read)))].join('\n\n');
 }
 
-/** Minifying drops the notices that most licenses ask to have passed on, so they get a file. */
-export function collectLicenses(): Licenses {
-  const folders = new Set<string>();
+/**
+ * Minifying drops the notices that most licenses ask to have passed on, so they get a file.
+ * `dataPackages` are the folders of packages whose data is bundled through a generated file.
+ */
+export function collectLicenses(dataPackages: readonly string[] = []): Licenses {
+  const folders = new Set(dataPackages);
   return {
     plugin: {
       name: 'licenses',

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { getManifest } from 'workbox-build';
 import { ocrAssets, ocrWorkerEntry } from '../ocrAssets';
 import { browserOptions, outputName, projectRoot } from './browserOptions';
+import { CHAINS_PACKAGE } from './chainNames';
 import { writeCompressedSibling } from './compress';
 import { collectLicenses } from './licenses';
 
@@ -103,7 +104,7 @@ async function writeServiceWorker(outdir: string, plugins: Plugin[]): Promise<vo
 }
 
 export async function buildWeb(outdir: string): Promise<void> {
-  const licenses = collectLicenses();
+  const licenses = collectLicenses([CHAINS_PACKAGE]);
   const plugins = [licenses.plugin];
   await Promise.all([writePage(outdir, plugins), writeOcrWorker(outdir, plugins)]);
   await writeOfficePdfViewer(outdir, plugins);
