@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { DocKind } from '../src/common/model/docTypes';
 import type { PaperPage } from '../src/common/reading';
 import type { PhotoReader } from './photoReader';
+import type { PictureReader } from './receiptsOcr';
 
 const pointSchema = z.tuple([z.number(), z.number()]);
 export const linesSchema = z.array(
@@ -22,6 +23,16 @@ export async function pagesOfPhotos(paths: string[], kind: DocKind): Promise<Pap
   const pages: PaperPage[] = [];
   for (const path of paths) pages.push(...(await (await photoReader)(path, kind)));
   return pages;
+}
+
+let pictureReader: Promise<PictureReader> | undefined;
+
+export async function readPdfPages(path: string): Promise<PaperPage[]> {
+  const { readPdfFile } = await import('./pdfReader');
+  return readPdfFile(path, async (picture) => {
+    pictureReader ??= import('./receiptsOcr').then((module) => module.createPictureReader());
+    return (await pictureReader)(picture);
+  });
 }
 
 /** Answers each JSON object on stdin with one on stdout. A bad line is named on stderr. */

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { testPdf } from '../server/testing/pdfs';
 import { drawReceipt } from '../test/receipts/drawReceipt';
 import { printedPage } from '../test/receipts/printedPage';
 
@@ -83,3 +84,24 @@ it('answers invoices and tickets, and marks a refund as a credit', () => {
   const refund = { id: 2, ...context, ...printedPage('Total  -5.00') };
   expect(filter([refund]).answers).toEqual([{ id: 2, credit: true }]);
 });
+
+it('reads a PDF, and names one that does not open', async () => {
+  const [pdf, broken] = ['invoice.pdf', 'broken.pdf'].map((name) => join(folder, name));
+  const print = [
+    'Gannet Pipe Supply',
+    '61 Flange Ave, Toledo, OH 43604',
+    'Invoice No: 4410',
+    'Invoice date: 12/28/2026',
+    'Total due $1,204.18',
+  ];
+  writeFileSync(pdf, await testPdf([print]));
+  writeFileSync(broken, 'not a PDF');
+  const { answers, stderr } = filter(
+    [pdf, broken].map((path, id) => ({ id, kind: 'ap_invoice', ...context, pdf: path })),
+    'papers.ts',
+  );
+  expect(answers).toMatchObject([
+    { id: 0, vendor: 'Gannet Pipe Supply', invoiceNumber: '4410', amount: '1204.18' },
+  ]);
+  expect(stderr).toMatch(/Line 2: .*Invalid PDF/);
+}, 90_000);
