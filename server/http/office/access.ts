@@ -18,7 +18,7 @@ const COOKIE = '__Secure-office';
 /** With no path, a browser keeps the cookie for the folder of the sign-in page, sub-path included. */
 const COOKIE_OPTIONS = { httpOnly: true, secure: true, sameSite: 'lax', path: '' } as const;
 /** The pages that a sign-in may lead on to. */
-const NEXT_PAGE = /^(documents\/[\w-]+)?(\?[\w=&%.+*~-]*)?$/;
+const NEXT_PAGE = /^((documents|batches|statements)(\/[\w-]+)?)?(\?[\w=&%.+*~-]*)?$/;
 
 export function formField({ body }: FastifyRequest, name: string): string {
   const value = (body as Record<string, unknown> | undefined)?.[name];
@@ -46,7 +46,8 @@ export const requireClerk: Routes = (scope, core) => {
     const token = request.cookies[COOKIE] ?? '';
     const user = core.sessions.findOfficeUser(token);
     if (user) return void (request.clerk = { user, formToken: digest('form', token) });
-    const next = request.url.slice(OFFICE_PATH.length + 1).replace(/\/(retake|withdraw)\b/, '');
+    // A form's address, such as documents/ID/retake, stands for the page that holds the form.
+    const next = request.url.slice(OFFICE_PATH.length + 1).replace(/^(\w+\/[\w-]+)\/[^?]*/, '$1');
     const query = next && NEXT_PAGE.test(next) ? `?next=${encodeURIComponent(next)}` : '';
     await reply.redirect(`${findRelativeRoot(request)}sign-in${query}`, 303);
   });

@@ -3,8 +3,9 @@ import formBody from '@fastify/formbody';
 import type { FastifyError } from 'fastify';
 import { explainFailure, notFoundRefusal } from '../problems';
 import { addScope, type Routes } from '../routes/route';
-import { writeColorVariables, readAsset, sendView } from './render';
+import { sendView } from './render';
 import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
+import { assetRoutes } from './assets';
 import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
 import { listRoutes } from './list';
@@ -21,9 +22,11 @@ const HEADERS = {
 
 const signedInRoutes: Routes = (scope, core) => {
   requireClerk(scope, core);
-  for (const routes of [signOutRoutes, listRoutes, documentRoutes, pictureRoutes, exportRoutes]) {
-    routes(scope, core);
-  }
+  signOutRoutes(scope, core);
+  listRoutes(scope, core);
+  documentRoutes(scope, core);
+  pictureRoutes(scope, core);
+  exportRoutes(scope, core);
   scope.get('/*', () => Promise.reject(notFoundRefusal()));
 };
 
@@ -47,12 +50,7 @@ export const officeRoutes: Routes = (scope, core) => {
   scope.get('/', { prefixTrailingSlash: 'no-slash' }, (_request, reply) =>
     reply.redirect('office/'),
   );
-  scope.get('/office.css', async (_request, reply) =>
-    reply.type('text/css').send(writeColorVariables() + (await readAsset('office.css'))),
-  );
-  scope.get('/office.js', async (_request, reply) =>
-    reply.type('text/javascript').send(await readAsset('office.js')),
-  );
+  assetRoutes(scope, core);
   signInRoutes(scope, core);
   addScope(scope, signedInRoutes, core);
 };

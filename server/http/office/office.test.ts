@@ -156,6 +156,15 @@ test('a field user, a forged form and an ended session get nothing', async () =>
   expect((await clerk.get('')).status).toBe(303);
 });
 
+test('the sign-in page can load its styles and scripts', async () => {
+  const outsider = new OfficeClient(server);
+  const page = (await outsider.get('sign-in')).bytes.toString();
+  const addresses = page.match(/assets\/[\w.]+/g) ?? [];
+  const replies = await Promise.all(addresses.map((address) => outsider.get(address)));
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+  outsider.close();
+});
+
 test('an imported PDF is shown unchanged, and only in a sandbox', async () => {
   const pdf = await testPdf(numberedPages(2));
   const ref = (await ana.begin(randomUUID(), pdf)).headers['uploaded-ref'];

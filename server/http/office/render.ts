@@ -1,26 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Eta } from 'eta';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { palettes, type Colors } from '../../../src/common/theme';
 
 export const OFFICE_PATH = '/office';
 
 // The build copies `views` and `assets` beside the server's bundle.
 const eta = new Eta({ views: path.join(__dirname, 'views'), cache: true });
-
-export function readAsset(name: string): Promise<string> {
-  return readFile(path.join(__dirname, 'assets', name), 'utf8');
-}
-
-/** The app's colours, as CSS variables. */
-export function writeColorVariables(): string {
-  const block = (colors: Colors): string =>
-    `:root { ${Object.entries(colors)
-      .map(([name, color]) => `--${name}: ${color};`)
-      .join(' ')} }`;
-  return `${block(palettes.light)}\n@media (prefers-color-scheme: dark) { ${block(palettes.dark)} }\n`;
-}
 
 /** The way back to the list. Addresses are relative, since a proxy may add a sub-path unseen. */
 export function findRelativeRoot({ url }: FastifyRequest): string {

@@ -1,4 +1,16 @@
 /* The colour variables come from the app's theme. */
+:root {
+  --bar: 48px;
+  --control: 36px;
+}
+@media (pointer: coarse) {
+  :root {
+    --control: 44px;
+  }
+}
+[hidden] {
+  display: none !important;
+}
 * {
   box-sizing: border-box;
 }
@@ -7,7 +19,7 @@ body {
   background: var(--ground);
   color: var(--text);
   font:
-    1rem/1.35 system-ui,
+    0.9375rem/1.35 system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
@@ -22,11 +34,11 @@ figure {
   margin: 0;
 }
 h1 {
-  font-size: 2.125rem;
+  font-size: 1.375rem;
   line-height: 1.2;
 }
 h2 {
-  font-size: 1.1875rem;
+  font-size: 1.0625rem;
 }
 a {
   color: var(--accent);
@@ -49,6 +61,14 @@ th,
 th {
   white-space: nowrap;
 }
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
 .typed {
   white-space: pre-line;
 }
@@ -68,14 +88,35 @@ th {
   justify-content: space-between;
 }
 .bar {
-  min-height: 56px;
-  padding: 0 max(24px, 50% - 616px);
+  min-height: var(--bar);
+  padding: 0 max(24px, 50% - 776px);
   background: var(--group);
   border-bottom: 1px solid var(--separator);
 }
+.bar nav {
+  display: flex;
+  margin: 0 auto 0 24px;
+}
+.bar nav a {
+  display: grid;
+  align-items: center;
+  height: calc(var(--bar) - 1px);
+  padding: 0 16px;
+  color: var(--secondary);
+  font-weight: 600;
+  text-decoration: none;
+  outline-offset: -3px;
+}
+.bar nav a:hover,
+.bar nav [aria-current] {
+  color: var(--accent);
+}
+.bar nav [aria-current] {
+  box-shadow: inset 0 -3px var(--accent);
+}
 .brand {
   color: var(--text);
-  font-size: 1.1875rem;
+  font-size: 1.0625rem;
   font-weight: 700;
   text-decoration: none;
 }
@@ -89,13 +130,13 @@ main,
 .pages {
   display: flex;
   flex-direction: column;
-  gap: 16px;
+  gap: 12px;
   min-width: 0;
 }
 main {
-  max-width: 1280px;
+  max-width: 1600px;
   margin: auto;
-  padding: 24px 24px 48px;
+  padding: 12px 24px 32px;
 }
 main.narrow {
   max-width: 440px;
@@ -120,10 +161,10 @@ button,
   align-items: center;
   justify-content: center;
   gap: 8px;
-  min-height: 48px;
-  padding: 0 16px;
+  min-height: var(--control);
+  padding: 0 12px;
   border: 0;
-  border-radius: 12px;
+  border-radius: 8px;
   background: var(--accentTint);
   color: var(--accent);
   font: inherit;
@@ -132,7 +173,7 @@ button,
   cursor: pointer;
 }
 .primary {
-  padding: 0 24px;
+  padding: 0 16px;
   background: var(--accent);
   color: var(--onAccent);
 }
@@ -152,7 +193,12 @@ button:disabled {
   cursor: default;
 }
 kbd {
+  padding: 0 5px;
+  border: 1px solid;
+  border-radius: 4px;
   font: inherit;
+  font-size: 0.8125rem;
+  font-weight: 400;
 }
 .field {
   display: grid;
@@ -167,16 +213,24 @@ select,
 textarea {
   width: 100%;
   min-width: 0;
-  min-height: 48px;
-  padding: 8px 12px;
+  min-height: var(--control);
+  padding: 4px 8px;
   border: 1px solid var(--outline);
-  border-radius: 12px;
+  border-radius: 8px;
   background: var(--group);
   color: inherit;
   font: inherit;
 }
 .field :focus-visible {
   outline-offset: -1px;
+}
+[type='checkbox'],
+[type='radio'] {
+  width: 20px;
+  height: 20px;
+  min-height: 0;
+  margin: 0;
+  accent-color: var(--accent);
 }
 textarea {
   resize: vertical;
@@ -210,6 +264,10 @@ textarea {
 .neutral {
   background: var(--fill);
   color: var(--secondary);
+}
+.sent {
+  background: var(--sentTint);
+  color: var(--sent);
 }
 .waiting {
   background: var(--waitingTint);
