@@ -27,9 +27,16 @@ export function parseSignedCents({ refund }: FilledDocument, amount = ''): numbe
   return refund ? 0 - money.cents : money.cents;
 }
 
-/** What the document adds to a sum: its total or amount, or else its first money field but tax. */
-export function findNetCents(document: FilledDocument, fields: FieldDef[]): number | undefined {
-  const { fieldValues: values } = document;
+/** The field that is summed: its total or amount, or else its first money field but tax. */
+export function findNetAmountKey(
+  { fieldValues }: FilledDocument,
+  fields: FieldDef[],
+): string | undefined {
   const other = fields.find(({ key, type }) => type === 'money' && key !== 'tax');
-  return parseSignedCents(document, values.total ?? values.amount ?? (other && values[other.key]));
+  return ['total', 'amount'].find((key) => fieldValues[key] !== undefined) ?? other?.key;
+}
+
+/** What the document adds to a sum. */
+export function findNetCents(document: FilledDocument, fields: FieldDef[]): number | undefined {
+  return parseSignedCents(document, document.fieldValues[findNetAmountKey(document, fields) ?? '']);
 }
