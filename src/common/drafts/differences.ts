@@ -2,7 +2,7 @@ import type { Draft } from '../model/capture';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import { REFUND_KEY, type EarlierReading } from '../model/earlierReading';
 import { KINDS } from '../model/kinds';
-import type { Letterhead } from '../model/learnedNames';
+import { shareOwnMark, type Letterhead } from '../model/learnedNames';
 import { nameForm } from '../model/pickListSearch';
 import { validate } from '../model/validation';
 
@@ -101,5 +101,5 @@ export function findLetterheadToTeach(draft: Draft): Letterhead | undefined {
   if (!now || !earlier?.keys.includes(KINDS[kind].business ?? '')) return now;
   const { name = '', marks = [] } = earlier.letterhead ?? {};
   const isSameName = name !== '' && nameForm(name) === nameForm(now.name);
-  return isSameName || now.marks.some((mark) => marks.includes(mark)) ? now : undefined;
+  return isSameName || shareOwnMark(now.marks, marks) ? now : undefined;
 }

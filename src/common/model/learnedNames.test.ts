@@ -3,10 +3,34 @@ import { learnedValue, withLearned } from './learnedNames';
 const learned = (name, marks, value) => ({ key: 'merchant', name, marks, value });
 const valueFor = (all, name, marks = []) => learnedValue(all, 'merchant', { name, marks });
 
-test('a business is known by its marks, however its name is read', () => {
+test('a business is known by its marks, if its name is unread or misread', () => {
   const all = [learned('WELCOME', ['phone:1'], 'Hilltop Hardware')];
-  expect(valueFor(all, 'H1LL', ['site:hilltop', 'phone:1'])).toBe('Hilltop Hardware');
+  for (const name of ['', 'WELCOME', 'H1LLTOP'])
+    expect(valueFor(all, name, ['phone:1', 'site:hilltop'])).toBe('Hilltop Hardware');
   expect(learnedValue(all, 'vendor', { name: 'WELCOME', marks: ['phone:1'] })).toBeUndefined();
+});
+
+test.each([
+  ['a web address', ['site:tillmaker']],
+  ['a helpline', ['phone:8885550100']],
+  ['both', ['phone:8885550100', 'site:tillmaker']],
+  ['a second phone number', ['phone:2125550100']],
+])('%s in the footer of two stores is no identity', (_, footer) => {
+  const all = [learned('JOES DELI', ['phone:2075550101', ...footer], 'Joseph’s Deli')];
+  for (const name of ['', 'PINE AUTO'])
+    expect(valueFor(all, name, ['phone:2075550999', ...footer])).toBeUndefined();
+  expect(valueFor(all, '', footer)).toBeUndefined();
+});
+
+test('another printed name is never overruled, whatever marks the papers share', () => {
+  const marks = ['tax:123456789', 'phone:1', 'site:acme'];
+  const all = [learned('ACME SUPPLY', marks, 'Acme'), learned('V1001', marks, 'Zenith')];
+  for (const name of ['BOLT SUPPLY', 'V1002']) expect(valueFor(all, name, marks)).toBeUndefined();
+});
+
+test('an unread logo is known by a web address that spells the entered name', () => {
+  const all = [learned('', ['phone:1', 'site:boltdepot'], 'Bolt Depot')];
+  expect(valueFor(all, '', ['phone:2', 'site:boltdepot'])).toBe('Bolt Depot');
 });
 
 test('a respelled name holds for every branch, and a misread line for no other business', () => {

@@ -3,6 +3,8 @@ import { nameForm } from './pickListSearch';
 
 const MOST_LEARNED = 300;
 const SHARED_LETTERS = 4;
+/** Not toll-free. */
+const LOCAL_PHONE = /^phone:(?!8(\d)\1)/;
 
 /** What tells one business's paper from another's. */
 export const letterheadSchema = z.object({
@@ -25,12 +27,43 @@ function resembles({ name, value }: LearnedName): boolean {
   return length > 0 && starts.some((at) => read.includes(entered.slice(at, at + length)));
 }
 
-/** 0 for another business. A misread name, such as a greeting, may head many businesses' papers. */
+/** Whether two names agree as far as the shorter goes, but for one misread letter in five. */
+export function areNamesAlike(one: string, other: string): boolean {
+  const [mine, theirs] = [nameForm(one), nameForm(other)];
+  const length = Math.min(mine.length, theirs.length);
+  const misread = Array.from(mine.slice(0, length)).flatMap((letter, at) =>
+    letter === theirs[at] ? [] : letter + theirs[at],
+  );
+  // Codes of the vendor list differ in one digit.
+  const isOtherCode = misread.some((pair) => /\d\d/.test(pair));
+  return length >= SHARED_LETTERS && misread.length <= length / 5 && !isOtherCode;
+}
+
+/** The topmost tax id and local phone number. Any other mark may be a till maker's or a bank's. */
+export function listOwnMarks(marks: readonly string[]): string[] {
+  return [/^tax:/, LOCAL_PHONE].flatMap((kind) => marks.find((mark) => kind.test(mark)) ?? []);
+}
+
+export function shareOwnMark(one: readonly string[], other: readonly string[]): boolean {
+  return listOwnMarks(one).some((mark) => listOwnMarks(other).includes(mark));
+}
+
+/** A web address counts only if it spells the name that the user entered. */
+function showsNamedSite({ marks, value }: LearnedName, paper: Letterhead): boolean {
+  const sites = marks.filter((mark) => mark.startsWith('site:') && paper.marks.includes(mark));
+  return sites.some((site) => areNamesAlike(site.slice('site:'.length), value));
+}
+
+/** 0 for another business, and for any paper that prints another name. */
 function likeness(learned: LearnedName, paper: Letterhead): number {
-  const shared = paper.marks.filter((mark) => learned.marks.includes(mark)).length;
-  const sameName = nameForm(paper.name) !== '' && nameForm(paper.name) === nameForm(learned.name);
-  const marksDiffer = shared === 0 && paper.marks.length + learned.marks.length > 0;
-  return 2 * shared + Number(sameName && (!marksDiffer || resembles(learned)));
+  const name = nameForm(paper.name);
+  const isSameName = name !== '' && name === nameForm(learned.name);
+  const isNameAlike = [learned.name, learned.value].some((known) => areNamesAlike(known, name));
+  if (name !== '' && !isSameName && !isNameAlike) return 0;
+  if (shareOwnMark(learned.marks, paper.marks) || showsNamedSite(learned, paper))
+    return 2 + Number(isSameName);
+  // A misread name, such as a greeting, may head many businesses' papers.
+  return Number(isSameName && (resembles(learned) || learned.marks.join() === paper.marks.join()));
 }
 
 /** The name that the user gave this business, unless the paper fits two names equally. */
