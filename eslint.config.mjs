@@ -26,8 +26,8 @@ const nativeLibraries = ban(
   '^(expo($|-)|@react-native-|react-native-(blob-util|date-picker|device-info|image-crop-picker|keychain|nitro-|snackbar|vision-camera))',
 );
 const restOfTheApp = ban(
-  'The server shares only the utilities, the model, the protocol and the wording with the app.',
-  '/src/(?!common/(utils/|model/|api/protocol$|strings/|theme$))',
+  'The server shares only the utilities, the model, the protocol, the wording and the parsers of print with the app.',
+  '/src/(?!common/(utils/|model/|api/protocol$|strings/|theme$|reading/(amountLabels|amounts|printedDates|text)$))',
 );
 
 /** @type {(files: string[], ...patterns: object[]) => import('eslint').Linter.Config} */
