@@ -10,6 +10,7 @@ import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
 import { listRoutes } from './list';
 import { pictureRoutes } from './pictures';
+import { suggestionRoutes } from './suggestions';
 
 const MAX_FORM_BYTES = 16 * 1024;
 const HEADERS = {
@@ -26,6 +27,7 @@ const signedInRoutes: Routes = (scope, core) => {
   listRoutes(scope, core);
   documentRoutes(scope, core);
   pictureRoutes(scope, core);
+  suggestionRoutes(scope, core);
   exportRoutes(scope, core);
   scope.get('/*', () => Promise.reject(notFoundRefusal()));
 };
