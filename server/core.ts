@@ -11,6 +11,8 @@ import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
 import { Catalog } from './office/catalog/catalog';
 import { SearchThread } from './office/catalog/searchThread';
+import { History } from './office/history/history';
+import { Reviews } from './office/review/reviews';
 import { Retakes } from './office/retakes';
 import { JournalWriter } from './store/journalWriter';
 import { readServerId } from './store/serverId';
@@ -30,6 +32,8 @@ export class Core {
   readonly documents: Documents;
   readonly searchThread: SearchThread;
   readonly catalog: Catalog;
+  readonly history: History;
+  readonly reviews: Reviews;
   readonly retakes: Retakes;
   readonly serverId: string;
 
@@ -48,6 +52,8 @@ export class Core {
     this.documents = new Documents(context, this);
     this.searchThread = new SearchThread(db.file);
     this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
+    this.history = new History(context);
+    this.reviews = new Reviews(context, this);
     this.retakes = new Retakes(context, this.catalog);
     this.serverId = readServerId(db);
   }

@@ -63,6 +63,7 @@ async function recoverFolder(options: DataOption): Promise<void> {
   }
   print(
     `Documents put back: ${found.documents}, of which to be delivered: ${found.undelivered}.`,
+    `Entries of the office's history put back: ${found.entries}.`,
     `Page files set aside: ${found.setAside}. Taken back from there: ${found.takenBack}.`,
   );
   for (const { username, displayName, isSuccessor } of found.users) {

@@ -16,7 +16,7 @@ const xmlBuilder = new XMLBuilder({
 });
 
 function asXml(index: Index): string {
-  const { suggestedKeys, fieldValues, listLabels, refund, ...others } = index;
+  const { suggestedKeys, fieldValues, listLabels, refund, correctedBy, ...others } = index;
   const { uncheckedPages, unreadablePages, continuedPages, ...facts } = others;
   const xml = xmlBuilder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
@@ -29,6 +29,7 @@ function asXml(index: Index): string {
       uncheckedPages: uncheckedPages && { page: uncheckedPages },
       unreadablePages: unreadablePages && { page: unreadablePages },
       continuedPages: continuedPages && { page: continuedPages },
+      correctedBy,
     },
   });
   return xml.replace(BARRED_FROM_XML, '\uFFFD');
@@ -39,7 +40,7 @@ function asXml(index: Index): string {
  * release 1.0 lacked come after the fields.
  */
 function asCsv(index: Index, fields: FieldDef[]): string {
-  const { suggestedKeys, fieldValues, listLabels, refund, ...others } = index;
+  const { suggestedKeys, fieldValues, listLabels, refund, correctedBy, ...others } = index;
   const { uncheckedPages, unreadablePages, continuedPages, ...facts } = others;
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   const columns = [
@@ -54,6 +55,7 @@ function asCsv(index: Index, fields: FieldDef[]): string {
     ...fields
       .filter(({ type }) => type === 'text')
       .map(({ key }) => [`label.${key}`, listLabels?.[key]]),
+    ['correctedBy', correctedBy?.username],
   ];
   const [headings, cells] = [columns.map(([heading]) => heading), columns.map(([, cell]) => cell)];
   return spreadsheetCsv([headings, cells], { bom: true });

@@ -23,7 +23,7 @@ function withCheckLetters(letters: string): string {
 }
 
 /** The username is used because a user who is added again after a restore has a new user id. */
-function lettersFor(user: User, requestId: string, attempt: number): string {
+function lettersFor(user: Pick<User, 'username'>, requestId: string, attempt: number): string {
   const seed = JSON.stringify([user.username, requestId.toLowerCase(), attempt]);
   return withCheckLetters(hashLetters(seed, REQUEST_LETTERS));
 }
@@ -41,8 +41,12 @@ function mayHaveHad(id: string, ownLetters: string): boolean {
  */
 export function chooseDocumentId(
   db: Database,
-  user: User,
-  { clientRequestId, capturedAt, serverDocId: formerId }: Submission,
+  user: Pick<User, 'username'>,
+  {
+    clientRequestId,
+    capturedAt,
+    serverDocId: formerId,
+  }: Pick<Submission, 'clientRequestId' | 'capturedAt' | 'serverDocId'>,
   receivedAt: string,
 ): string {
   const isFree = (id: string): boolean => db.count('documents WHERE id = ?', id) === 0;

@@ -15,6 +15,7 @@ import { readDocumentPages, type DocumentPage } from './documentPages';
 import { Database } from '../store/database';
 import { listDayFolders } from '../store/dayFolders';
 import { createPrivateFile, makeFolder, syncFile, syncFolder } from '../store/durable';
+import { HISTORY_FILE } from '../store/historyJournal';
 import { JOURNAL_FILE } from '../store/journal';
 import { openPageFiles } from '../store/pageFiles';
 
@@ -62,6 +63,8 @@ class Backup {
     const journals = days.map((day) => path.join(pages, day, JOURNAL_FILE)).filter(existsSync);
     // A restored server appends to the newest journal, so that file is never hard-linked.
     for (const journal of journals) await this.save(journal, journal !== journals.at(-1));
+    const history = path.join(pages, HISTORY_FILE);
+    if (existsSync(history)) await this.save(history, false);
   }
 
   private async saveDocuments(copy: DataFolder, journaledThrough: number): Promise<void> {

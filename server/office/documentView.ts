@@ -59,7 +59,7 @@ function listBadges(document: ListedDocument): DocumentView['badges'] {
     [document.retakeAsked, 'waiting', 'Retake asked'],
     [record.unreadablePages?.length, 'failed', 'Unreadable page'],
     [record.suggestedKeys.length, 'waiting', 'Unconfirmed'],
-    [document.duplicate, 'waiting', 'Likely duplicate'],
+    [document.flags.includes('duplicate'), 'waiting', 'Likely duplicate'],
     [document.undelivered, 'waiting', 'Not yet delivered'],
   ];
   return badges.filter(([applies]) => applies).map(([, tone, label]) => ({ tone, label }));

@@ -12,6 +12,7 @@ import { FinishedWork } from './finishedWork';
 import { findSequence, storeJournaledThrough } from '../store/journalComparison';
 import { listLostSenders, restoreSender, type LostSender } from './lostSenders';
 import { openSoundDatabase, UnusableDatabase } from './openDatabase';
+import { replayHistory } from './replayHistory';
 import { setStraysAside, takeKnownPagesBack } from './strayPages';
 
 const DOCUMENTS_AT_ONCE = 1000;
@@ -21,6 +22,8 @@ export interface Recovery {
   /** The folder that now holds the files of a database that could not be used. */
   oldDatabaseFolder?: string;
   documents: number;
+  /** Entries of the office's history. */
+  entries: number;
   undelivered: number;
   /** Senders whom the database lacked. They are in it as removed users. */
   users: LostSender[];
@@ -84,6 +87,7 @@ export async function recover(data: DataFolder): Promise<Recovery> {
     storeJournaledThrough(db, 0);
     return {
       documents: await putDocumentsBack(db, data),
+      entries: await replayHistory(db, openPageFiles(data.pages).history),
       users: listLostSenders(db),
       newDatabase,
       oldDatabaseFolder,

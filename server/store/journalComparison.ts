@@ -2,6 +2,7 @@ import { toDay } from '../../src/common/utils/days';
 import type { DataFolder } from './dataFolder';
 import { AdminError } from '../errors';
 import type { Database } from './database';
+import { refuseIfHistoryBehind } from './historyJournal';
 import type { JournalEntry } from './journal';
 import { DAY_MS } from '../utils/time';
 import type { Store } from './store';
@@ -21,7 +22,7 @@ export function storeJournaledThrough(db: Database, sequence: number): void {
 }
 
 /**
- * Throws if the journal has documents that the database lacks. Reads it from the arrival of the
+ * Throws if the journals have what the database lacks. Reads that of the documents from the arrival of the
  * document `fromSequence`, or all of it for 0, and returns the sequences of the documents in it.
  */
 export async function refuseIfDatabaseBehind(
@@ -39,8 +40,10 @@ export async function refuseIfDatabaseBehind(
     if (sequence) journaled.add(sequence);
     else lost.add(entry.record.serverDocId);
   }
-  if (lost.size === 0) return journaled;
-  throw new AdminError(
-    `The database ${data.database} is older than the pages beside it: it lacks acknowledged documents (${lost.size}). No page was deleted. Put the newer server.db back, or run the recover command, which adds them to this one.`,
-  );
+  if (lost.size > 0)
+    throw new AdminError(
+      `The database ${data.database} is older than the pages beside it: it lacks acknowledged documents (${lost.size}). No page was deleted. Put the newer server.db back, or run the recover command, which adds them to this one.`,
+    );
+  await refuseIfHistoryBehind(db, pageFiles.history);
+  return journaled;
 }

@@ -6,6 +6,7 @@ import {
   refuseIfDatabaseBehind,
   storeJournaledThrough,
 } from './journalComparison';
+import { copyHistoryToJournal } from './historyJournal';
 import type { Store } from './store';
 
 const DOCUMENTS_AT_ONCE = 200;
@@ -36,8 +37,9 @@ export class JournalWriter {
 
   /** Catches up and notes how far, which spares the next start from reading the journal up to there. */
   async saveProgress(): Promise<void> {
-    const { db } = this.store;
+    const { db, pageFiles } = this.store;
     await this.catchUpTo(readLastSequence(db));
+    copyHistoryToJournal(db, pageFiles.history);
     await db.write(() => storeJournaledThrough(db, this.journaledThrough));
   }
 

@@ -5,6 +5,7 @@ import { toDay } from '../../src/common/utils/days';
 import { coalesce } from '../utils/coalesce';
 import { systemClock } from '../utils/time';
 import { inFolder, syncFolder, unlessMissing } from './durable';
+import { openHistoryJournal, type HistoryJournal } from './historyJournal';
 import { openJournal, type Journal } from './journal';
 import { PartialFile } from './partialFile';
 
@@ -28,6 +29,7 @@ export interface PartialPage {
 /** The bytes of pages, under names that are relative to the data folder's `pages`. */
 export interface PageFiles {
   journal: Journal;
+  history: HistoryJournal;
   begin(ref: string): PartialPage;
   /** Deletes what an earlier run left of its partial pages. */
   clearPartial(): Promise<void>;
@@ -78,6 +80,7 @@ export function openPageFiles(root: string, clock = systemClock): PageFiles {
   return {
     move,
     journal: openJournal(root, clock),
+    history: openHistoryJournal(root),
     read: (file) => readFile(locate(file)),
     readSize: async (file) => (await unlessMissing(stat(locate(file))))?.size,
     remove: (file) => rm(locate(file), { force: true }),

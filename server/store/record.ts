@@ -1,6 +1,11 @@
 import type { DocKind, FieldValues } from '../../src/common/model/docTypes';
 import { plainText } from '../utils/plainText';
 
+export interface Person {
+  username: string;
+  displayName: string;
+}
+
 /** What is kept about a document, and what its index file says. Times are ISO 8601 in UTC. */
 export interface DocumentRecord {
   serverDocId: string;
@@ -29,6 +34,8 @@ export interface DocumentRecord {
   continuedPages?: number[];
   /** By field key, the label that the value had in its pick list when the document arrived. */
   listLabels?: Record<string, string>;
+  /** The clerk who made this correction in the office. It stays its sender's document. */
+  correctedBy?: Person;
 }
 
 /** `sequence` is the document's place in the order of arrival. */

@@ -6,6 +6,7 @@ import { chooseFileEnding, type PageFiles } from '../store/pageFiles';
 export interface PagesFolder {
   files: Map<string, Buffer>;
   journal: JournalEntry[];
+  history: string[];
 }
 
 export function pageFilesInMemory(folder: PagesFolder): PageFiles {
@@ -23,6 +24,13 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
       append: async (entries) => void folder.journal.push(...entries),
       async *entries() {
         yield* folder.journal;
+      },
+    },
+    history: {
+      readLength: () => folder.history.length,
+      append: (entries) => void folder.history.push(...entries),
+      async *read(from) {
+        for (const entry of folder.history.slice(from)) yield JSON.parse(entry);
       },
     },
     begin(ref) {

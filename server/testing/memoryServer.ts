@@ -33,7 +33,7 @@ export interface MemoryServer extends TestAdmin {
  */
 export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = {}): MemoryServer {
   const settings = { current: defaults };
-  const pagesFolder: PagesFolder = { files: new Map(), journal: [] };
+  const pagesFolder: PagesFolder = { files: new Map(), journal: [], history: [] };
   const context: ServerContext = {
     db: new Database(IN_MEMORY),
     pageFiles: pageFilesInMemory(pagesFolder),

@@ -3,6 +3,7 @@ import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseDocument, type Document } from 'yaml';
+import type { Core } from '../core';
 import { backUp } from '../maintenance/backup';
 import { dataFolderAt, type DataFolder } from '../store/dataFolder';
 import { initialize } from '../maintenance/initialize';
@@ -39,6 +40,8 @@ export interface TestServer extends TestAdmin {
   /** For Chromium's `--ignore-certificate-errors-spki-list`. */
   spki: string;
   data: DataFolder;
+  /** The logic of the server that is running now. */
+  readonly core: Core;
   /** The server's log so far, a line each. */
   logged: string[];
   /** Moves the server's clock on, and drops the sessions and pages that have then expired. */
@@ -121,6 +124,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     tls: { cert, key: await readFile(data.certificateKey, 'utf8') },
     spki: createHash('sha256').update(publicKey).digest('base64'),
     data,
+    get core() {
+      return server.core;
+    },
     logged,
     reload: () => server.reload(),
     async advanceClock(ms) {

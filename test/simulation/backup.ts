@@ -12,6 +12,7 @@ export function backUp({ context: { db }, pagesFolder }: MemoryServer): () => vo
     .map(({ name }) => ({ name, rows: db.all<Row>(`SELECT * FROM ${name}`) }));
   const files = [...pagesFolder.files];
   const journal = [...pagesFolder.journal];
+  const history = [...pagesFolder.history];
 
   return () => {
     db.transaction(() => {
@@ -27,5 +28,6 @@ export function backUp({ context: { db }, pagesFolder }: MemoryServer): () => vo
     });
     pagesFolder.files = new Map(files);
     pagesFolder.journal = [...journal];
+    pagesFolder.history = [...history];
   };
 }

@@ -44,7 +44,7 @@ function buildPageNote(record: DocumentRecord, number: number): string {
 
 /** `definitions` are the fields that the document's type has today. */
 export function buildCaption(record: DocumentRecord, definitions: FieldDef[]): Caption {
-  const { serverDocId, corrects } = record;
+  const { serverDocId, corrects, correctedBy } = record;
   const kind = english.kinds[record.kind] + (record.refund ? ' (REFUND)' : '');
   const author = shorten(record.displayName);
   const fields = Object.entries(record.fieldValues).map(([key, value]) => ({
@@ -64,6 +64,7 @@ export function buildCaption(record: DocumentRecord, definitions: FieldDef[]): C
       ...(corrects ? [{ label: 'Corrects', value: corrects }] : []),
       { label: record.capturedAt ? 'Captured' : 'Received', value: time },
       { label: 'Sent by', value: author },
+      ...(correctedBy ? [{ label: 'Fixed by', value: shorten(correctedBy.displayName) }] : []),
     ],
     fields,
     pageNotes: Array.from({ length: record.pageCount }, (_, at) => buildPageNote(record, at + 1)),

@@ -9,6 +9,10 @@ import { sendView } from './render';
 
 const PAGE_SIZE = 50;
 const LOOK_LABELS: Record<Look, string> = {
+  any: 'Anything',
+  doubtful: 'Doubtful values',
+  crossed: 'Crossed changes',
+  void: 'Void',
   suggested: 'Unconfirmed suggestions',
   unreadable: 'Unreadable pages',
   duplicate: 'Likely duplicates',

@@ -7,6 +7,9 @@ import {
 } from '../../store/record';
 import type { Database } from '../../store/database';
 import { isDiskFull } from '../../store/durable';
+import { Refusal } from '../../errors';
+import { IS_TWIN } from './duplicates';
+import { FLAGS, type Flag } from './flags';
 import { countUnindexed, indexNext } from './indexing';
 import { Search, type Filters, type Reader } from './search';
 import { searchWithoutWriting } from './searchWithoutWriting';
@@ -19,25 +22,31 @@ const MAX_DUPLICATES_SHOWN = 10;
 
 export interface ListedDocument extends StoredDocument {
   replaced: boolean;
-  duplicate: boolean;
+  voided: boolean;
+  /** Why it needs a look. */
+  flags: Flag[];
   undelivered: boolean;
   retakeAsked: boolean;
   pagesRemoved: boolean;
 }
 
-const LISTED = `SELECT sequence, record, pageFiles, replaced, duplicate,
+type ListedRow = DocumentRow<Omit<ListedDocument, 'flags'>> & Record<Flag, number>;
+
+const LISTED = `SELECT sequence, record, pageFiles, replaced, voided, ${FLAGS.join()},
     sequence IN (SELECT sequence FROM deliveries) AS undelivered,
     sequence IN (SELECT sequence FROM retakes) AS retakeAsked,
     sequence IN (SELECT sequence FROM removedPages) AS pagesRemoved
   FROM documents LEFT JOIN catalog USING (sequence)`;
 
-function parseListedRow(row: DocumentRow<ListedDocument>): ListedDocument {
-  const stored = parseDocumentRow(row);
+function parseListedRow(row: ListedRow): ListedDocument {
+  const { sequence, record, pageFiles } = parseDocumentRow(row);
   return {
-    ...stored,
-    record: cleanRecord(stored.record),
+    sequence,
+    record: cleanRecord(record),
+    pageFiles,
     replaced: !!row.replaced,
-    duplicate: !!row.duplicate,
+    voided: !!row.voided,
+    flags: FLAGS.filter((flag) => row[flag]),
     undelivered: !!row.undelivered,
     retakeAsked: !!row.retakeAsked,
     pagesRemoved: !!row.pagesRemoved,
@@ -73,6 +82,14 @@ export class Catalog {
   /** Takes in what has just arrived. A long backlog is left to the background. */
   async takeInRecent(): Promise<void> {
     if (this.behindBy() <= MOST_RECENT) await this.catchUp(RECENT_WITHIN_MS);
+  }
+
+  /** For a write that must not miss a correction which has just arrived. */
+  catchUpWithinWrite(): void {
+    if (this.behindBy() > MOST_RECENT) {
+      throw new Refusal('busy', 'The list of documents is being rebuilt. Try again in a minute.');
+    }
+    while (this.behindBy() > 0) indexNext(this.db, this.docTypes());
   }
 
   behindBy(): number {
@@ -113,13 +130,13 @@ export class Catalog {
   }
 
   findDuplicates({ sequence }: ListedDocument): ListedDocument[] {
-    const same = `SELECT sequence FROM catalog WHERE sequence <> ?1
-      AND duplicateKey = (SELECT duplicateKey FROM catalog WHERE sequence = ?1)`;
+    const same = `SELECT twin.sequence FROM catalog AS own, catalog AS twin
+      WHERE own.sequence = ? AND ${IS_TWIN}`;
     return this.select(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
   }
 
   private select(where: string, value: string | number): ListedDocument[] {
     const sql = `${LISTED} WHERE ${where} ORDER BY sequence`;
-    return this.db.all<DocumentRow<ListedDocument>>(sql, value).map(parseListedRow);
+    return this.db.all<ListedRow>(sql, value).map(parseListedRow);
   }
 }

@@ -4,6 +4,9 @@ import { fold } from '../../../src/common/utils/fold';
 import { readPageTexts } from '../../store/documentRows';
 import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
+import { findDoubts } from '../review/doubts';
+import { markDuplicates } from './duplicates';
+import { FLAGS, refreshDocumentFlags } from './flags';
 import { digestSettings, documentDay, buildDuplicateKey, findFields, listTerms } from './facts';
 
 const READ_AT_ONCE = 20;
@@ -12,22 +15,18 @@ const BATCH_MS = 2;
 /** Under other settings than those given, every document is taken in again. */
 const INDEXED_THROUGH = '(SELECT iif(settings = ?, sequence, 0) FROM catalogProgress)';
 
+interface Facts {
+  day: string;
+  cents: number;
+  doubtKeys: string[];
+}
+
 interface Version {
   sequence: number;
   id: string;
   corrects: string | null;
   replaced: number;
   duplicateKey: string | null;
-}
-
-/** Two rows are enough to look at: of three with one key, the first two are marked already. */
-function markDuplicates(db: Database, key: string | null, newest: number | null = null): void {
-  if (key === null) return;
-  const sql = 'SELECT sequence FROM catalog WHERE duplicateKey = ? LIMIT 2';
-  const [first, second] = db.column<number>(sql, key);
-  if (!first || (!second && newest)) return;
-  const marked = [first, second ?? null, newest];
-  db.run('UPDATE catalog SET duplicate = ? WHERE sequence IN (?, ?, ?)', second ? 1 : 0, ...marked);
 }
 
 /** Joins a document to its versions, if it has any. After a restore they arrive in any order. */
@@ -47,14 +46,15 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
 }
 
 /**
- * Only one version counts: the newest that nothing corrects. That goes by when they were captured,
- * since after a restore an older correction may arrive again after a newer one.
+ * Only one version counts: the newest that nothing corrects. That goes by when they were made, on
+ * the phone or in the office, since after a restore an older one may arrive again after a newer one.
  */
 function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
     `SELECT sequence, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
-     ORDER BY coalesce(record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
+     ORDER BY coalesce(iif(record ->> 'correctedBy' IS NULL, record ->> 'capturedAt', NULL),
+       record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );
   const corrected = new Set(versions.map(({ corrects }) => corrects));
@@ -62,32 +62,35 @@ function replaceOlderVersions(db: Database, family: string): void {
   const latest = listed.find(({ id }) => !corrected.has(id)) ?? listed[0];
   for (const version of listed.filter((other) => other !== latest)) {
     db.run(
-      'UPDATE catalog SET replaced = 1, duplicateKey = NULL, duplicate = 0 WHERE sequence = ?',
+      `UPDATE catalog SET replaced = 1, duplicateKey = NULL, ${FLAGS.map((flag) => `${flag} = 0`).join()}
+       WHERE sequence = ?`,
       version.sequence,
     );
-    markDuplicates(db, version.duplicateKey);
+    markDuplicates(db, version.duplicateKey, version.sequence);
   }
 }
 
-function addRow(
-  db: Database,
-  sequence: number,
-  record: DocumentRecord,
-  day: string,
-  cents: number,
-): void {
+function addRow(db: Database, sequence: number, record: DocumentRecord, facts: Facts): void {
+  const { serverDocId, kind, userId, receivedAt, suggestedKeys, unreadablePages } = record;
   const { jobNumber, last4 } = record.fieldValues;
+  const { day, cents, doubtKeys } = facts;
   const duplicateKey = buildDuplicateKey(record);
   db.run(
     `INSERT INTO catalog (sequence, day, cents, kind, userId, receivedAt, job, card, suggested,
-       unreadable, duplicateKey) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ?)`,
-    ...[sequence, day, cents, record.kind, record.userId, Date.parse(record.receivedAt)],
+       doubtful, unreadable, doubtKeys, duplicateKey)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ? > 0, nullif(?, '[]'), ?)`,
+    ...[sequence, day, cents, kind, userId, Date.parse(receivedAt)],
     ...[jobNumber, last4].map((value) => (value ? fold(value) : null)),
-    ...[record.suggestedKeys.length, record.unreadablePages?.length ?? 0, duplicateKey],
+    ...[suggestedKeys.length, doubtKeys.length, unreadablePages?.length ?? 0],
+    ...[JSON.stringify(doubtKeys), duplicateKey],
   );
   markDuplicates(db, duplicateKey, sequence);
   const family = joinFamily(db, sequence, record);
   if (family) replaceOlderVersions(db, family);
+  // After a recovery, a document's history is there before its row.
+  if (family || db.count('history WHERE documentId = ?', serverDocId) > 0) {
+    refreshDocumentFlags(db, serverDocId);
+  }
 }
 
 /** How many documents the catalog has yet to take in. */
@@ -111,10 +114,10 @@ export function indexNext(db: Database, docTypes: DocTypeDef[]): void {
     const fields = findFields(record, docTypes);
     const [day, cents] = [documentDay(record, fields), findNetCents(record, fields) ?? 0];
     if (!db.run('UPDATE catalog SET day = ?, cents = ? WHERE sequence = ?', day, cents, sequence)) {
-      addRow(db, sequence, record, day, cents);
-      const lines = readPageTexts(db, sequence).flatMap((page) =>
-        page.lines.map(({ text }) => text),
-      );
+      const pageTexts = readPageTexts(db, sequence);
+      const doubtKeys = findDoubts(record, fields, pageTexts).map(({ key }) => key);
+      addRow(db, sequence, record, { day, cents, doubtKeys });
+      const lines = pageTexts.flatMap((page) => page.lines.map(({ text }) => text));
       terms.push([sequence, listTerms(record, fields, lines.join(' ')).join(' ')]);
     }
     db.run('UPDATE catalogProgress SET sequence = ?, settings = ?', sequence, settings);

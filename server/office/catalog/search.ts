@@ -6,8 +6,10 @@ import {
   type Condition,
 } from '../../../src/common/model/searchTerms';
 import { fold } from '../../../src/common/utils/fold';
+import { FLAGS, NEEDS_LOOK } from './flags';
 
-export const LOOKS = ['suggested', 'unreadable', 'duplicate', 'undelivered', 'retake'] as const;
+/** `any` is all that has a flag. */
+export const LOOKS = ['any', ...FLAGS, 'undelivered', 'retake', 'void'] as const;
 export type Look = (typeof LOOKS)[number];
 
 export interface Filters {
@@ -39,13 +41,24 @@ export interface Reader {
 
 const LOOK_TABLES: Partial<Record<Look, string>> = { undelivered: 'deliveries', retake: 'retakes' };
 
+/** A void document has no flag, unless a phone has corrected it since. */
+function writeLookTest(look: Look | undefined, hasWords: boolean): string {
+  if (!look) return 'voided = 0';
+  if (look === 'void') return 'voided = 1';
+  if (look === 'any') return NEEDS_LOOK;
+  const table = LOOK_TABLES[look];
+  if (!table) return `${look} = 1 AND ${NEEDS_LOOK}`;
+  // The plus keeps SQLite from running the word search again for each row of the table.
+  return `voided = 0 AND ${hasWords ? '+' : ''}sequence IN (SELECT sequence FROM ${table})`;
+}
+
 /** No term is a lone full stop, so that is what an empty condition asks for. */
 function writeMatch(conditions: Condition[]): string {
   const writeOne = (starts: Condition): string => starts.map((start) => `"${start}"*`).join(' OR ');
   return conditions.map((starts) => `(${writeOne(starts) || '"."'})`).join(' AND ');
 }
 
-/** The documents that pass some filters, by their sequence. Replaced ones are left out. */
+/** The documents that pass some filters, by their sequence. Replaced and void ones are left out. */
 export class Search {
   private source: Promise<Query> | undefined;
 
@@ -57,7 +70,7 @@ export class Search {
 
   async totals(): Promise<Totals> {
     const [source, ...values] = await this.prepareSource();
-    const sql = `SELECT count(*) AS count, total(cents) AS cents FROM ${source}`;
+    const sql = `SELECT count(*) AS count, total(cents * NOT voided) AS cents FROM ${source}`;
     return (await this.reader.all<Totals>(sql, ...values))[0] as Totals;
   }
 
@@ -98,7 +111,7 @@ export class Search {
     const conditions = await Promise.all(parseSearch(search).map((one) => this.addLatestIds(one)));
     const hasWords = conditions.length > 0;
     const [tables, ...values]: Query = hasWords ? this.joinTerms(conditions) : ['catalog'];
-    const tests = ['replaced = 0'];
+    const tests = ['replaced = 0', writeLookTest(look, hasWords)];
     for (const [test, value] of Object.entries({
       'kind = ?': kind,
       'userId = ?': person,
@@ -112,10 +125,6 @@ export class Search {
       tests.push(test);
       values.push(value);
     }
-    const table = look && LOOK_TABLES[look];
-    // The plus keeps SQLite from running the word search again for each row of the table.
-    if (table) tests.push(`${hasWords ? '+' : ''}sequence IN (SELECT sequence FROM ${table})`);
-    else if (look) tests.push(`${look} = 1`);
     return [`${tables} WHERE ${tests.join(' AND ')}`, ...values];
   }
 

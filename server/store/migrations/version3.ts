@@ -31,11 +31,18 @@ export const VERSION_3 = `
     receivedAt INTEGER NOT NULL,
     job TEXT,
     card TEXT,
+    -- Why it needs a look. All are 0 once it is replaced.
     suggested INTEGER NOT NULL,
+    doubtful INTEGER NOT NULL,
     unreadable INTEGER NOT NULL,
-    -- Equal for documents that seem to be the same paper. Null once replaced.
-    duplicateKey TEXT,
     duplicate INTEGER NOT NULL DEFAULT 0,
+    crossed INTEGER NOT NULL DEFAULT 0,
+    -- The fields that were doubtful on arrival, as JSON.
+    doubtKeys TEXT,
+    -- Equal for documents that seem to be the same paper. Null once replaced or void.
+    duplicateKey TEXT,
+    notDuplicateAt INTEGER,
+    voided INTEGER NOT NULL DEFAULT 0,
     -- Shared by a document and its corrections. Null for one that is no correction and has none.
     family TEXT,
     replaced INTEGER NOT NULL DEFAULT 0
@@ -43,6 +50,8 @@ export const VERSION_3 = `
   CREATE INDEX catalogFamilies ON catalog (family) WHERE family IS NOT NULL;
   CREATE INDEX catalogByDuplicateKey ON catalog (duplicateKey) WHERE duplicateKey IS NOT NULL;
   CREATE INDEX catalogDuplicates ON catalog (sequence) WHERE duplicate = 1;
+  CREATE INDEX catalogNeedsLook ON catalog (sequence)
+    WHERE suggested + doubtful + unreadable + duplicate + crossed > 0;
 
   -- The search terms of each document, which never change. The rowid is its sequence.
   CREATE VIRTUAL TABLE catalogTerms USING fts5 (
@@ -52,6 +61,21 @@ export const VERSION_3 = `
   CREATE TRIGGER closeRetake AFTER UPDATE OF replaced ON catalog WHEN new.replaced BEGIN
     DELETE FROM retakes WHERE sequence = new.sequence;
   END;
+
+  -- All that the office has done, in order. An entry is JSON, and never changes.
+  CREATE TABLE history (
+    number INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    documentId TEXT,
+    chargeId TEXT,
+    entry TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX historyByDocument ON history (documentId) WHERE documentId IS NOT NULL;
+  CREATE INDEX historyByCharge ON history (chargeId) WHERE chargeId IS NOT NULL;
+
+  -- The last entry that history.jsonl is known to have, and the file's length then.
+  CREATE TABLE historyProgress (through INTEGER NOT NULL, length INTEGER NOT NULL) STRICT;
+  INSERT INTO historyProgress VALUES (0, 0);
 
   -- The journal is known to have every document up to this sequence. It may well have later ones.
   ALTER TABLE server ADD COLUMN journaledThrough INTEGER NOT NULL DEFAULT 0;

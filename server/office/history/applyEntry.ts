@@ -1,0 +1,17 @@
+import type { Database } from '../../store/database';
+import { refreshDocumentFlags } from '../catalog/flags';
+import type { Entry } from './events';
+
+/**
+ * Stores an entry and changes the tables that follow from it. `recover` does the same, so this reads
+ * no clock and no setting. Call it within a write.
+ */
+export function applyEntry(db: Database, entry: Entry): void {
+  const { documentId = null, chargeId = null } = entry as {
+    documentId?: string;
+    chargeId?: string;
+  };
+  const sql = 'INSERT INTO history (id, documentId, chargeId, entry) VALUES (?, ?, ?, ?)';
+  db.run(sql, entry.id, documentId, chargeId, JSON.stringify(entry));
+  if (documentId) refreshDocumentFlags(db, documentId);
+}

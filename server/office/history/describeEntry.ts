@@ -1,0 +1,15 @@
+import type { Entry } from './events';
+
+/** What was done, in words that follow the name of who did it. */
+export function describeEntry(entry: Entry): string {
+  switch (entry.type) {
+    case 'check':
+      return 'checked it';
+    case 'notDuplicate':
+      return 'marked it as not a duplicate';
+    case 'void':
+      return `voided it: “${entry.reason}”`;
+    case 'unvoid':
+      return 'undid the void';
+  }
+}
