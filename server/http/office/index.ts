@@ -4,7 +4,7 @@ import type { FastifyError } from 'fastify';
 import { explainFailure, notFoundRefusal } from '../problems';
 import { addScope, type Routes } from '../routes/route';
 import { sendView } from './render';
-import { refuseOtherSites, requireClerk, signInRoutes, signOutRoutes } from './access';
+import { refuseOtherSites, requireClerk, signInRoutes, sessionRoutes } from './access';
 import { assetRoutes } from './assets';
 import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
@@ -23,7 +23,7 @@ const HEADERS = {
 
 const signedInRoutes: Routes = (scope, core) => {
   requireClerk(scope, core);
-  signOutRoutes(scope, core);
+  sessionRoutes(scope, core);
   listRoutes(scope, core);
   documentRoutes(scope, core);
   pictureRoutes(scope, core);
