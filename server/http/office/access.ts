@@ -87,7 +87,10 @@ export const signInRoutes: Routes = (scope, core) => {
   });
 };
 
-export const signOutRoutes: Routes = (scope, core) => {
+export const sessionRoutes: Routes = (scope, core) => {
+  // A page with typed text asks for this before it posts, so that an ended sign-in loses nothing.
+  scope.get('/form-token', ({ clerk }) => ({ formToken: clerk.formToken }));
+
   scope.post('/sign-out', async (request, reply) => {
     await core.sessions.signOutOfOffice(request.cookies[COOKIE] ?? '');
     return reply.setCookie(COOKIE, '', { ...COOKIE_OPTIONS, maxAge: 0 }).redirect('sign-in', 303);
