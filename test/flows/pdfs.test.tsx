@@ -12,14 +12,16 @@ const { numberedPages, testPdf } = onHost<typeof import('../../server/testing/pd
 test('a phone refuses a locked PDF by name, sends and corrects another, and later drops it', async () => {
   await signIn();
   await tap('Invoice');
-  documentPicker.file = { name: 'bank.pdf', bytes: await testPdf([['x']], { userPassword: 'x' }) };
+  documentPicker.files = [
+    { name: 'bank.pdf', bytes: await testPdf([['x']], { userPassword: 'x' }) },
+  ];
   await tap('Import PDF');
   await see(/^bank.pdf is locked with a password/);
   await tap('OK');
   expect(captures()).toEqual([]);
 
   const bytes = await testPdf(numberedPages(2), { ownerPassword: 'x' });
-  documentPicker.file = { name: 'June 5%.pdf', bytes };
+  documentPicker.files = [{ name: 'June 5%.pdf', bytes }];
   await tap('Import PDF');
   await see('Invoice details');
   await tap(/June 5%.pdf/);

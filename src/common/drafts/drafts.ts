@@ -21,6 +21,7 @@ import {
 import { learnFrom, type LearningStorage } from './learning';
 import type { Pages } from './pages';
 import { updateDraft, type DraftChange } from './updateDraft';
+import { carryJob, countSeparatePapers, listRestOfStack } from '../model/stack';
 import { queue } from '../model/transitions';
 import { cardsToAskAbout, storableText } from '../model/typedText';
 import type { FieldError } from '../model/fieldError';
@@ -38,6 +39,8 @@ export type SaveResult =
   | { outcome: 'unreadablePage'; pageIndex: number }
   /** The pages changed after the fields were settled. `takeNewReading` or `keepOwnValues` answers. */
   | { outcome: 'readsDifferently' | 'newPaperUnread' }
+  /** `Stacks.split` or `Stacks.keepAsOne` answers. */
+  | { outcome: 'separatePapers' }
   | { outcome: 'noPages' }
   /** A correction that says what the office has. It goes away once its form is left. */
   | { outcome: 'unchanged' }
@@ -126,6 +129,7 @@ export function createDrafts(
 
     if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
     if (changesNothing(draft)) return [{ outcome: 'unchanged' }, draft];
+    if (countSeparatePapers(draft) > 0) return [{ outcome: 'separatePapers' }, draft];
     const pageIndex = pageWithCardNumber(draft);
     if (pageIndex >= 0) return [{ outcome: 'cardOnPage', pageIndex }, draft];
     const unreadable = pageToAskAbout(draft.pages);
@@ -189,11 +193,13 @@ export function createDrafts(
       // Lists that cannot be loaded must not keep a document from the office.
       const lists = await session.lists().catch(() => ({}));
       let result: SaveResult = { outcome: captures.get(id) ? 'saved' : 'noPages' };
-      const stored = await captures.update(id, (draft) => {
-        if (draft.state !== 'draft') return undefined;
+      const [stored] = await captures.write((all) => {
+        const draft = all.get(id);
+        if (draft?.state !== 'draft') return [];
         const [outcome, changed] = trySave(draft, typed, lists);
         result = outcome;
-        return changed;
+        if (!changed || changed.state === 'draft') return [changed];
+        return [changed, ...listRestOfStack(all, draft).map((next) => carryJob(changed, next))];
       });
       if (stored && stored.state !== 'draft') await learnFrom(storage, stored);
       return result;

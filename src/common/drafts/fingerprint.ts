@@ -1,7 +1,10 @@
 import type { Pixels } from '../interfaces/pixels';
 import type { Picture } from '../interfaces/pictures';
+import type { RecognizedPage } from '../interfaces/recognizedText';
+import { sum } from '../utils/statistics';
 
 const SIDE = 16;
+const CHECKSUMS = 997;
 
 /** A 256-bit difference hash in hex: whether each cell of a grid is brighter than the next. */
 export async function computeFingerprint(
@@ -23,4 +26,10 @@ export async function computeFingerprint(
   } finally {
     photo.close();
   }
+}
+
+/** Of a page's times and long numbers, in any order. It is too short to give a card number away. */
+export function computeFiguresChecksum({ lines }: RecognizedPage): number {
+  const figures = lines.flatMap(({ text }) => text.match(/\d\d?:\d\d|\d{5,9}/g) ?? []);
+  return sum(figures.map((figure) => Number(figure.replace(':', '')))) % CHECKSUMS;
 }

@@ -116,8 +116,10 @@ export function createPages(
 
   const pagesLeft = (id: string): number => MAX_PAGES - count(id);
 
-  function startDraft({ id, kind }: DraftRef): Capture | undefined {
-    const { account } = session.state.getState();
+  function startDraft(
+    { id, kind }: DraftRef,
+    { account } = session.state.getState(),
+  ): Capture | undefined {
     if (!account || abandonedIds.has(id)) return undefined;
     return newDraft({ id, clientRequestId: platform.newId() }, kind, account, platform.clock.now());
   }
@@ -137,10 +139,12 @@ export function createPages(
 
   function importPdf(draft: DraftRef, picked: PickedPdf): Promise<PdfOutcome> {
     const { id } = draft;
+    // Someone else may have signed in by the time that the file is there.
+    const importer = session.state.getState();
     const storing = holdPlace(id, !holdsPdf(captures.get(id)?.pages), async (pageId) => {
       // Before its turn, since a file in the cloud may take minutes.
       const file = await fetchUnlessTooLarge(picked);
-      const incoming = { draft, pageId, file, startDraft: () => startDraft(draft) };
+      const incoming = { draft, pageId, file, startDraft: () => startDraft(draft, importer) };
       return storeQueue.runExclusive(() => storePdf(platform, captures, incoming));
     }).finally(picked.release);
     pdfImports.set(id, Promise.allSettled([pdfImports.get(id), storing]));

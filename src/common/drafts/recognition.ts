@@ -6,7 +6,7 @@ import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { StorageError } from '../storage/format';
 import { KINDS } from '../model/kinds';
-import type { Capture } from '../model/capture';
+import type { Capture, Draft } from '../model/capture';
 import {
   dropSpentOriginal,
   holdsUpSending,
@@ -16,10 +16,11 @@ import {
   type Page,
 } from '../model/page';
 import { checkPage } from './checkPage';
+import type { Texts } from './findPapers';
 import { createPageReader, type SendingPause } from './pageReader';
 import type { Pages } from './pages';
 import type { ReadFailure } from './readPdf';
-import { suggestFields, type Texts, wantsSuggestions } from './suggestFields';
+import { suggestFields, wantsSuggestions } from './suggestFields';
 
 export interface Recognition {
   /** The ids of the captures that are being read. */
@@ -47,6 +48,9 @@ function pagesToRead(capture: Capture | undefined): Page[] {
   return wantsSuggestions(capture) ? capture.pages : capture.pages.filter(isUnchecked);
 }
 
+const isCacheable = (capture: Capture | undefined): capture is Draft =>
+  capture?.state === 'draft' && KINDS[capture.kind].reads !== null;
+
 export function createRecognition(
   platform: Platform,
   captures: CaptureStore,
@@ -59,8 +63,8 @@ export function createRecognition(
   const runs = new Map<string, { task: Task; ended: Promise<void> }>();
   /** Drafts with a page that could not be read. They are read again once the engine is there. */
   const postponed = new Map<string, Task>();
-  /** One draft's text, so that one new page does not cost reading them all. */
-  let cache: { id: string; texts: Texts } | undefined;
+  /** The text of one draft or stack, so that a new page or a split does not cost reading it all. */
+  let cache: { ids: string[]; texts: Texts } | undefined;
   let stopped = false;
   const context = { platform, captures, session, isStopped: () => stopped };
 
@@ -115,7 +119,7 @@ export function createRecognition(
   }
 
   async function readAll(id: string, task: Task): Promise<void> {
-    const texts: Texts = new Map(cache?.id === id ? cache.texts : []);
+    const texts: Texts = new Map(cache?.ids.includes(id) ? cache.texts : []);
     const photoTexts: PhotoTexts = new Map();
     const failures = new Map<string, number>();
     const tried = new Set<string>();
@@ -142,20 +146,20 @@ export function createRecognition(
       }
       if (task === 'suggest' && untried().length === 0) await suggestFields(context, id, texts);
     }
-    cacheTexts(id, texts);
+    if (isCacheable(captures.get(id))) cacheTexts([id], texts);
     if (failures.size > 0) await countFailures(id, failures);
   }
 
-  /** Caches a draft's text, and drops that of removed pages and of a draft that is saved or gone. */
-  function cacheTexts(id: string, texts: Texts): void {
-    const draft = captures.get(id);
-    if (draft?.state === 'draft' && KINDS[draft.kind].reads) {
-      // Text with a card number is held only until its suggestions are made.
-      const isKept = (page: Page): boolean =>
-        page.cardCheck?.result === 'clear' || (!isUnchecked(page) && !!page.awaitsSuggestions);
-      const keptIds = draft.pages.filter(isKept).map((page) => page.id);
-      cache = { id, texts: new Map(Array.from(texts).filter(([it]) => keptIds.includes(it))) };
-    } else if (cache?.id === id) cache = undefined;
+  /** Caches the drafts' text, and drops that of removed pages and of a draft that is saved or gone. */
+  function cacheTexts(draftIds: string[], texts: Texts): void {
+    const ids = Array.from(new Set(draftIds.flatMap((id) => captures.get(id)?.stack ?? id)));
+    const drafts = ids.map(captures.get).filter(isCacheable);
+    // Text with a card number is held only until its suggestions are made.
+    const isKept = (page: Page): boolean =>
+      page.cardCheck?.result === 'clear' || (!isUnchecked(page) && !!page.awaitsSuggestions);
+    const keptIds = drafts.flatMap((draft) => draft.pages.filter(isKept)).map((page) => page.id);
+    const kept = new Map(Array.from(texts).filter(([it]) => keptIds.includes(it)));
+    cache = drafts.length > 0 ? { ids, texts: kept } : undefined;
   }
 
   async function perform(id: string, asked: Task): Promise<void> {
@@ -197,7 +201,7 @@ export function createRecognition(
         session.state.subscribe(({ account }, before) => {
           if (account !== before.account) void prepare();
         }),
-        captures.state.subscribe(() => cache && cacheTexts(cache.id, cache.texts)),
+        captures.state.subscribe(() => cache && cacheTexts(cache.ids, cache.texts)),
       ];
       void prepare();
       return () => {

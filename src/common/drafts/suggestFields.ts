@@ -1,21 +1,23 @@
 import type { Platform } from '../interfaces/platform';
-import type { RecognizedPage } from '../interfaces/recognizedText';
 import { belongsTo, type Capture } from '../model/capture';
 import { findDocType } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
-import { continuedPages, mapPages, type Page } from '../model/page';
+import { mapPages } from '../model/page';
+import { maySplit } from '../model/stack';
 import type { Lists } from '../model/validation';
-import type { PaperPage } from '../reading/types';
+import type { PaperReading } from '../reading/types';
 import type { Session } from '../session/session';
 import type { CaptureStore } from '../storage/captureStore';
 import { toDay } from '../utils/days';
+import { findPapers, listPhotoTexts, type Texts } from './findPapers';
+import { computeFiguresChecksum } from './fingerprint';
 import { learnedNames } from './learning';
 import { loadReaders } from './loadReaders';
 import { runWithPauses } from './runWithPauses';
 import { withSuggestions } from './suggestions';
 
-/** By page id. A photo is one sheet, and a PDF has one for each of its pages. */
-export type Texts = Map<string, RecognizedPage[]>;
+/** A stack's values would be a mix of its papers'. */
+const NOTHING_READ: PaperReading = { suggestions: {}, credit: false, marks: [] };
 
 export interface ReadingContext {
   platform: Platform;
@@ -27,16 +29,6 @@ export interface ReadingContext {
 export function wantsSuggestions({ kind, state, pages }: Capture): boolean {
   return (
     KINDS[kind].reads !== null && state === 'draft' && pages.some((it) => it.awaitsSuggestions)
-  );
-}
-
-function paperPages(pages: readonly Page[], texts: Texts): PaperPage[] {
-  const continued = continuedPages(pages);
-  return pages.flatMap((page, at) =>
-    (texts.get(page.id) ?? []).map((sheet) => ({
-      ...sheet,
-      continues: continued.includes(at + 1),
-    })),
   );
 }
 
@@ -54,8 +46,9 @@ export async function suggestFields(
     session.lists().catch((): Lists => ({})),
     learnedNames(platform, owner),
   ]);
-  const { kind, pages } = captures.get(id) ?? owner;
-  const read = paperPages(pages, texts);
+  const capture = captures.get(id) ?? owner;
+  const { kind, pages } = capture;
+  const read = listPhotoTexts(pages, texts).flat();
   const { account } = session.state.getState();
   // After Switch user the form and lists are another's, so the draft waits for its owner.
   if (isStopped() || read.length === 0 || !belongsTo(owner, account)) return;
@@ -64,7 +57,15 @@ export async function suggestFields(
   const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
   const vendors = list === undefined ? undefined : lists[list];
   const hints = { locale: platform.device.locale(), today, vendors };
-  const reading = await runWithPauses(platform.clock, readPaperWithPauses(kind, read, hints));
+  const found = maySplit(capture)
+    ? await findPapers(capture, texts, hints, (steps) => runWithPauses(platform.clock, steps))
+    : [];
+  const isStack = found.length > 1;
+  // A page that is read later may yet show another paper.
+  const papers = isStack || pages.every((page) => texts.has(page.id)) ? found : [];
+  const reading = isStack
+    ? NOTHING_READ
+    : await runWithPauses(platform.clock, readPaperWithPauses(kind, read, hints));
   if (isStopped()) return;
   const lacksPage = (draft: Capture): boolean =>
     pages.some((page) => !draft.pages.some((other) => other.id === page.id));
@@ -74,7 +75,11 @@ export async function suggestFields(
       texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
     );
     const form = { fields, lists, learned, today };
-    return withSuggestions(taken, reading, form);
+    return {
+      ...withSuggestions(taken, reading, form),
+      papers: papers.length > 0 ? papers : undefined,
+      figuresChecksum: computeFiguresChecksum(read[0]!),
+    };
   });
   const latest = captures.get(id);
   if (!stored && latest && lacksPage(latest)) await suggestFields(context, id, texts);

@@ -27,13 +27,14 @@ function withoutSuggestions(draft: Draft): Draft {
     refundSuggested: undefined,
     readValues: undefined,
     letterhead: undefined,
+    showsTwoReceipts: undefined,
   };
 }
 
 /** Replaces earlier suggestions, and nothing that the user typed, cleared or confirmed. */
 export function withSuggestions(
   before: Draft,
-  { suggestions, credit, marks }: PaperReading,
+  { suggestions, credit, marks, showsTwoReceipts }: PaperReading,
   { fields, lists, learned, today }: FormSetup,
 ): Draft {
   const draft = withoutSuggestions(before);
@@ -60,6 +61,7 @@ export function withSuggestions(
     ...(suggestsRefund && { refund: true, refundSuggested: true }),
     readValues,
     letterhead,
+    showsTwoReceipts,
   };
 }
 

@@ -26,6 +26,8 @@ export function sendProblemText(problem: SendProblem, pdfName?: string): string 
       return strings().status.damagedPage(problem.page);
     case 'cardNumber':
       return words.cardNumber(problem.page);
+    case 'separatePapers':
+      return strings().stack.notSent(problem.count);
     case 'pdfRefused':
       return strings().pdfs.problems[problem.fault](problem.name);
     case 'quota':

@@ -24,8 +24,8 @@ export interface OpenPdf {
 }
 
 export interface Pdfs {
-  /** Null if the user backs out. Call from a tap. */
-  pick(): Promise<PickedPdf | null>;
+  /** None if the user backs out. Call from a tap. */
+  pick(options: { multiple: boolean }): Promise<PickedPdf[]>;
   /** The caller releases the thumbnail, which only a viewer can draw. */
   inspect(file: Picture, thumbnail: JpegSize): Promise<PdfFinding & { thumbnail?: Jpeg }>;
   /** Absent on a phone. Resolves null if the viewer could not be fetched. */

@@ -63,6 +63,8 @@ const inAnyState = {
   letterhead: z.optional(letterheadSchema),
   /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
   fingerprint: z.optional(z.string()),
+  /** A checksum of the times and long numbers that were read. It tells two like forms apart. */
+  figuresChecksum: z.optional(z.number()),
   /** The setup under which it was last saved, and the attempts that have failed since. */
   routing: routingSchema,
   attemptCount: z.number(),
@@ -73,6 +75,10 @@ const inAnyState = {
 
 const whileUnsent = {
   ...inAnyState,
+  /** The page ids of each paper that its pages were read as. */
+  papers: z.optional(z.array(z.array(z.string()))),
+  /** The user has said that its pages belong together. */
+  isOneDocument: z.optional(z.boolean()),
   /** An attempt has begun, so the server may hold part of a page. */
   uploadBegun: z.optional(z.boolean()),
   /** A create call began and its outcome is unknown. After an Edit, that was an earlier version. */
@@ -92,6 +98,10 @@ export const STATE_SCHEMAS = {
     /** On a correction: what the office has. */
     correctionBasis: z.optional(contentSchema),
     earlierReading: z.optional(earlierReadingSchema),
+    /** The ids of the drafts that were taken in together, its own among them, in order. */
+    stack: z.optional(z.array(z.string())),
+    /** One of its photos shows two receipts, so nothing is suggested. */
+    showsTwoReceipts: z.optional(z.boolean()),
   }),
   queued: z.object({ ...onItsWay, state: z.literal('queued') }),
   sending: z.object({ ...onItsWay, state: z.literal('sending') }),

@@ -21,6 +21,7 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['gateway', 'serverError']), status: z.number() }),
   // `page` counts from 1.
   z.object({ code: z.enum(['damagedPage', 'cardNumber']), page: z.number() }),
+  z.object({ code: z.literal('separatePapers'), count: z.number() }),
   z.object({
     code: z.literal('pdfRefused'),
     fault: z.enum([

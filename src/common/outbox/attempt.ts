@@ -8,6 +8,7 @@ import { StorageError } from '../storage/format';
 import { costsAttempt, type Circumstances } from './attemptCost';
 import type { ByteWindow } from './byteWindow';
 import type { OutboxContext } from './context';
+import { requireOnePaper } from './requireOnePaper';
 import { sendCapture } from './sendCapture';
 import type { Progress } from './progress';
 import { describeFailure } from './sendFailure';
@@ -99,6 +100,7 @@ export function startAttempt(
   async function run(): Promise<void> {
     if (!(await captures.update(id, startSending))) return;
     try {
+      await requireOnePaper(platform, captures, id);
       const reply = await sendCapture({
         id,
         api,

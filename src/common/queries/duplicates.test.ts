@@ -1,3 +1,4 @@
+import { computeFiguresChecksum } from '../drafts/fingerprint';
 import { findDuplicate } from './duplicates';
 
 const capture = (id, kind, rest = {}) => ({ id, kind, pages: [], fieldValues: {}, ...rest });
@@ -74,4 +75,33 @@ test('a PDF repeats one of the same name and size', () => {
     capture(id, 'ap_receiver', { pages: [{ bytes, pdf: { name: 'a.pdf' } }] });
   expect(findDuplicate([pdf('old', 900)], pdf('new', 900), {}).by).toBe('file');
   expect(findDuplicate([pdf('old', 900)], pdf('new', 901), {})).toBeUndefined();
+});
+
+describe('papers that look alike', () => {
+  const shot = (id, kind, fingerprint, more) =>
+    capture(id, kind, { pages: [{ fingerprint }], ...more });
+  const compare = (kind, earlier, later) =>
+    findDuplicate(
+      [shot('e', kind, '00'.repeat(32), earlier)],
+      shot('new', kind, `${'00'.repeat(31)}0f`, later),
+      {},
+    )?.by;
+
+  test('a return slip is not the picture of its purchase', () => {
+    const returned = { readValues: { ...fill, refund: 'true' }, refund: true };
+    expect(compare('cc_receipt', { readValues: fill }, returned)).toBeUndefined();
+  });
+
+  test.each([
+    ['fills at one pump', 'cc_receipt', { total: '40.00' }],
+    ['loads on one order', 'ap_receiver', { poNumber: '7' }],
+  ])('two %s differ by their times and numbers', (_, kind, readValues) => {
+    const read = (text) => ({
+      readValues,
+      figuresChecksum: computeFiguresChecksum({ lines: [{ text }] }),
+    });
+    expect(compare(kind, read('No 774120 7:42'), read('No774120  7:42'))).toBe('picture');
+    expect(compare(kind, read('No 774120 7:42'), read('No 774121 7:42'))).toBeUndefined();
+    expect(compare(kind, read('7:42'), read('9:15'))).toBeUndefined();
+  });
 });

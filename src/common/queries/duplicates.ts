@@ -1,5 +1,6 @@
 import type { FieldValues } from '../model/docTypes';
 import type { Capture } from '../model/capture';
+import { REFUND_KEY } from '../model/earlierReading';
 import { KINDS, type Comparison } from '../model/kinds';
 import { parseMoney } from '../model/money';
 import { nameForm } from '../model/pickListSearch';
@@ -41,14 +42,19 @@ function samePicture(draft: Capture, other: Capture): boolean {
   const changed = changedBits(getFingerprint(draft), getFingerprint(other));
   const [mine, theirs] = [draft.readValues, other.readValues];
   if (!mine || !theirs || changed > MOST_CHANGED_BITS.withSameFigure) return changed === 0;
+  // A return slip looks like its purchase, and has its amounts.
+  if (mine[REFUND_KEY] !== theirs[REFUND_KEY]) return false;
   const { business, startsAsToday } = KINDS[draft.kind];
   const onBoth = Object.keys(mine).filter(
     (key) => key in theirs && key !== business && key !== startsAsToday,
   );
-  return (
-    onBoth.every((key) => mine[key] === theirs[key]) &&
-    (changed <= MOST_CHANGED_BITS.alone || onBoth.some((key) => TELLING_FIELDS.includes(key)))
-  );
+  if (onBoth.some((key) => mine[key] !== theirs[key])) return false;
+  const hasSameFigure = onBoth.some((key) => TELLING_FIELDS.includes(key));
+  if (hasSameFigure && onBoth.includes('date')) return true;
+  // Release 1.1 kept no checksum.
+  const { figuresChecksum = draft.figuresChecksum } = other;
+  const isAlike = hasSameFigure || changed <= MOST_CHANGED_BITS.alone;
+  return isAlike && figuresChecksum === draft.figuresChecksum;
 }
 
 function samePdf({ pages: [one] }: Capture, { pages: [other] }: Capture): boolean {

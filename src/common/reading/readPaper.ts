@@ -3,7 +3,9 @@ import type { DocKind, FieldDef } from '../model/docTypes';
 import { validate } from '../model/validation';
 import { runAtOnce, type Pausable } from '../utils/pausable';
 import { readTillReceipt } from './receipt';
+import { findPaperStarts } from './stack';
 import { readInvoice, readTicket } from './trade';
+import { showsTwoReceipts } from './twoReceipts';
 import type { PaperPage, PaperReading, ReadingContext, Suggestions } from './types';
 
 type Reader = (pages: readonly PaperPage[], context: ReadingContext) => Pausable<PaperReading>;
@@ -37,8 +39,7 @@ function accepted(found: Suggestions, today: string): Suggestions {
   return validate(FIELDS, Object.fromEntries(masked), today).values;
 }
 
-/** Suggests what the pages of one document say. A field in doubt is left out. */
-export function* readPaperWithPauses(
+function* readFields(
   kind: DocKind,
   pages: readonly PaperPage[],
   context: ReadingContext,
@@ -47,6 +48,28 @@ export function* readPaperWithPauses(
   if (!read) return { suggestions: {}, credit: false, marks: [] };
   const reading = yield* read(pages, context);
   return { ...reading, suggestions: accepted(reading.suggestions, context.today) };
+}
+
+/** Suggests what the pages of one document say. A field in doubt is left out. */
+export function* readPaperWithPauses(
+  kind: DocKind,
+  pages: readonly PaperPage[],
+  context: ReadingContext,
+): Pausable<PaperReading> {
+  for (const page of kind === 'cc_receipt' ? pages : []) {
+    if (yield* showsTwoReceipts(page, (side) => readFields(kind, side, context)))
+      return { suggestions: {}, credit: false, marks: [], showsTwoReceipts: true };
+  }
+  return yield* readFields(kind, pages, context);
+}
+
+/** The indexes of the photos at which a paper starts. */
+export function findStackStarts(
+  kind: DocKind,
+  photos: readonly (readonly PaperPage[])[],
+  context: ReadingContext,
+): Pausable<number[]> {
+  return findPaperStarts(kind, photos, (photo) => readFields(kind, photo, context));
 }
 
 /** For scripts and tests, where no screen waits. */

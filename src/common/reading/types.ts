@@ -29,4 +29,6 @@ export interface Findings {
 export interface PaperReading extends Findings {
   /** What recurs on every paper of the business, such as `phone:6145550141`. Surest first. */
   marks: string[];
+  /** A photo shows two receipts, so nothing is suggested. */
+  showsTwoReceipts?: boolean;
 }

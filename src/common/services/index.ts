@@ -1,6 +1,7 @@
 import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPages, type Pages } from '../drafts/pages';
 import { createRecognition, type Recognition } from '../drafts/recognition';
+import { createStacks, type Stacks } from '../drafts/stacks';
 import { diagnosticsReport } from './diagnosticsReport';
 import { createPauseMonitor } from '../outbox/pauseMonitor';
 import { createOutbox, type Outbox } from '../outbox/outbox';
@@ -18,10 +19,11 @@ export interface Services {
   earlierWork: EarlierWork;
   settings: SettingsStore;
   space: Space;
-  /** For reading. Captures change through `pages`, `drafts` and `outbox`. */
+  /** For reading. Captures change through `pages`, `drafts`, `stacks` and `outbox`. */
   captures: Pick<CaptureStore, 'state' | 'get' | 'whenLoaded'>;
   pages: Pages;
   drafts: Drafts;
+  stacks: Stacks;
   recognition: Recognition;
   outbox: Outbox;
   /**
@@ -48,6 +50,7 @@ export function createServices(platform: Platform): Services {
   const drafts = createDrafts(clock, captures, session, pages, platform);
   const pauseMonitor = createPauseMonitor(platform, session, settings);
   const recognition = createRecognition(platform, captures, session, pauseMonitor, pages);
+  const stacks = createStacks(platform, captures, session, pages, recognition);
   const outbox = createOutbox({ platform, captures, pages, session, recognition, pauseMonitor });
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
@@ -93,6 +96,7 @@ export function createServices(platform: Platform): Services {
     captures,
     pages,
     drafts,
+    stacks,
     recognition,
     outbox,
 

@@ -7,6 +7,7 @@ import * as form from './form';
 import * as problems from './problems';
 import { refusals } from './refusals';
 import * as sending from './sending';
+import { stack } from './stack';
 
 export const english = {
   appName: 'Field Capture',
@@ -74,6 +75,7 @@ export const english = {
   ...form,
   ...problems,
   ...sending,
+  stack,
   refusals,
   fieldErrors,
 } as const;

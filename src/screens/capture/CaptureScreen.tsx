@@ -54,7 +54,7 @@ function TextFinder({ id }: { id: string }): ReactNode {
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { retake, ...draft } = route.params;
   const { pages, platform, recognition } = useServices();
-  const ready = useOpenDraft(draft);
+  const { ready } = useOpenDraft(draft);
   const focused = useIsFocused();
   const { sideways } = useBreakpoints();
   const count = usePageCount(draft.id);

@@ -2,24 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DraftRef } from '../../common/drafts/pages';
+import type { ImportedPdf } from '../../common/drafts/stacks';
+import { describeRefusedPdfs } from '../../common/format/pdfImport';
 import { KINDS } from '../../common/model/kinds';
 import { strings } from '../../common/strings';
-import { Button } from '../../components/Button';
+import { Button, type Action } from '../../components/Button';
 import { FileUp } from '../../components/icons';
 import { useBusy } from '../../components/useBusy';
 import type { Navigation } from '../routes';
 import { usePageCount } from '../shared/DraftPages';
+import { openFromHome } from '../shared/openFromHome';
 import { useServices } from '../shared/services';
 
 interface Props {
   draft: DraftRef;
   hasPdf: boolean;
-  tell(title: string, body: string): void;
+  tell(title: string, body: string, actions?: Action[]): void;
 }
 
-/** A PDF is a whole document, so the form opens as soon as it is stored. */
+/** Each PDF is a whole document, so the first one's form opens as soon as they are stored. */
 export function ImportPdfButton({ draft, hasPdf, tell }: Props): ReactNode {
-  const { pages, platform } = useServices();
+  const { captures, platform, stacks } = useServices();
   const words = strings().pdfs;
   const navigation = useNavigation<Navigation>();
   const count = usePageCount(draft.id);
@@ -28,14 +31,25 @@ export function ImportPdfButton({ draft, hasPdf, tell }: Props): ReactNode {
 
   const refuse = (body: string): void => tell(words.refusedTitle, body);
 
-  async function importPdf(): Promise<void> {
-    const file = await platform.pdfs?.pick();
-    if (!file) return;
-    const outcome = await during(pages.importPdf(draft, file));
-    if (outcome === 'added') {
-      if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
-    } else if (outcome === 'writeFailed') refuse(strings().storageProblems.writeFailed);
-    else if (outcome !== 'draftGone') refuse(words.problems[outcome](file.name));
+  function open({ id }: ImportedPdf): void {
+    if (!navigation.isFocused()) return;
+    if (id === draft.id) navigation.navigate('Details', draft, { pop: true });
+    else openFromHome(navigation, { id, kind: draft.kind });
+  }
+
+  async function importPdfs(): Promise<void> {
+    // A replacement, and a new version of a saved document, are one file.
+    const { routing, corrects } = captures.get(draft.id) ?? {};
+    const files = await platform.pdfs?.pick({ multiple: !hasPdf && !routing && !corrects });
+    if (!files?.length) return;
+    const imported = await during(stacks.importPdfs(draft, files));
+    const added = imported.filter(({ outcome }) => outcome === 'added');
+    const refusals = describeRefusedPdfs(imported).join('\n\n');
+    const [first] = added;
+    if (!first) return refusals ? refuse(refusals) : undefined;
+    if (!refusals) return open(first);
+    const goOn = { label: strings().stack.goOn(added.length), onPress: () => open(first) };
+    tell(strings().capture.leftOutTitle, refusals, [goOn]);
   }
 
   function failed(error: unknown): void {
@@ -50,7 +64,7 @@ export function ImportPdfButton({ draft, hasPdf, tell }: Props): ReactNode {
       look="secondary"
       compact
       busy={busy}
-      onPress={() => void importPdf().catch(failed)}
+      onPress={() => void importPdfs().catch(failed)}
       style={styles.button}
     />
   );

@@ -4,6 +4,7 @@ import type { DraftRef } from '../../common/drafts/pages';
 import { pageProblemText } from '../../common/format/pageProblem';
 import type { Picture } from '../../common/interfaces/pictures';
 import { strings } from '../../common/strings';
+import type { Action } from '../../components/Button';
 import type { CameraHandle } from '../../components/CameraView.types';
 import type { Question } from '../../components/Dialog';
 import { useServices } from '../shared/services';
@@ -22,7 +23,7 @@ interface AddPages {
   shotsTaken(): Promise<unknown>;
   importPictures(): Promise<void>;
   openSettings(): Promise<void>;
-  showMessage(title: string, body: string): void;
+  showMessage(title: string, body: string, actions?: Action[]): void;
 }
 
 /** Brings pictures from the camera and the gallery into a draft, and tells what went wrong. */
@@ -33,9 +34,9 @@ export function useAddPages({ draft, camera, retakeId, ask }: Options): AddPages
   const navigation = useNavigation();
   const lastShot = useRef<Promise<unknown>>(Promise.resolve());
 
-  function showMessage(title: string, body: string): void {
+  function showMessage(title: string, body: string, actions?: Action[]): void {
     // A long import can end after Done, and a phone shows no dialog for a covered screen.
-    if (navigation.isFocused()) ask({ title, body, cancelLabel: strings().ok });
+    if (navigation.isFocused()) ask({ title, body, actions, cancelLabel: strings().ok });
     else snackbar.show(body);
   }
 

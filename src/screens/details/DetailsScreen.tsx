@@ -9,8 +9,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Loading } from '../../components/Loading';
 import { Content, Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import type { ScreenProps } from '../routes';
+import type { DraftParams, ScreenProps } from '../routes';
 import { usePageCount } from '../shared/DraftPages';
 import { useAccount } from '../shared/services';
 import { useLocalTime } from '../shared/useLocalTime';
@@ -30,10 +31,17 @@ import { useFieldFocus } from './useFieldFocus';
 
 const NO_FIELDS: readonly FieldDef[] = [];
 
+function wordTitle({ id, kind }: DraftParams, isRefund?: boolean, stack?: string[]): string {
+  const { details, kinds, refund } = strings();
+  if (!stack) return isRefund ? refund.title : details.title(kinds[kind]);
+  const name = isRefund ? refund.label : kinds[kind];
+  return strings().stack.place(name, stack.indexOf(id) + 1, stack.length);
+}
+
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): ReactNode {
   const words = strings().details;
   const draft = route.params;
-  const ready = useOpenDraft(draft);
+  const { ready, stack, leave } = useOpenDraft(draft);
   const docType = findDocType(useAccount(), draft.kind);
   const fields = useMemo(() => docType?.fields.map(withTranslatedLabel) ?? NO_FIELDS, [docType]);
   const { largeText } = useBreakpoints();
@@ -51,7 +59,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const formFields = useFormFields(fields);
   const focus = useFieldFocus(fields, scroller);
   const form = useDraftForm({ draft, formFields, today, alertIfFails });
-  const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, ask, setProblem, showPage });
+  const saveOrDiscard = useSaveOrDiscard({ draft, form, focus, ask, setProblem, showPage, leave });
   const { stored, values, suggestedKeys } = form;
   const hasPages = usePageCount(draft.id) > 0;
   if (hasPages && problem === strings().pageProblems.noPages) setProblem(undefined);
@@ -59,6 +67,9 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
   const { refundable } = KINDS[draft.kind];
   useAskBeforeLeaving(form, ask);
   const refund = { draft: stored, onChange: form.setRefund };
+
+  const title = wordTitle(draft, stored?.refund, stack);
+  useAnnouncement(stack && title);
 
   const discard = (
     <Button
@@ -90,7 +101,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
 
   return (
     <Screen
-      title={stored?.refund ? strings().refund.title : words.title(strings().kinds[draft.kind])}
+      title={title}
       onBack={navigation.goBack}
       tools={ready && refundable && !largeText && <RefundTool {...refund} />}
       footer={ready && footer}

@@ -8,7 +8,7 @@ import { useBreakpoints } from '../../components/useBreakpoints';
 import { strings } from '../../common/strings';
 import { CardNumberNotice } from './CardNumberNotice';
 import { DuplicateWarning } from './DuplicateWarning';
-import { askAboutCard, askAboutDifferences } from './formQuestions';
+import { askAboutCard, askAboutDifferences, askAboutStack } from './formQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
 
@@ -33,19 +33,22 @@ export function FormNotice({ form, focus, today, isAsking }: Props): ReactNode {
   const { stored, cardFieldLeft } = form;
   const differs = stored?.state === 'draft' && hasDifferences(stored);
   const acceptRefund = stored && KINDS[stored.kind].refundable && form.acceptRefund;
+  const isStack = form.countSeparatePapers() > 0;
   // A question would cover the field that is being typed in.
-  const mayCover = Boolean(cardFieldLeft ?? (differs || (cramped && acceptRefund)));
+  const mayCover = Boolean(cardFieldLeft ?? (isStack || differs || (cramped && acceptRefund)));
   useEffect(() => {
     if (mayCover) focus.showFocused();
   }, [focus, mayCover]);
 
   if (!stored) return null;
-  if (cardFieldLeft && !isAsking) {
-    const question = askAboutCard(form, cardFieldLeft);
-    const { title, body } = question;
-    return <Banner tone="waiting" title={title} hint={body} actions={listAnswers(question)} />;
+  const urgent = cardFieldLeft
+    ? askAboutCard(form, cardFieldLeft)
+    : isStack && askAboutStack(form, stored.kind);
+  if (urgent && !isAsking) {
+    const { title, body } = urgent;
+    return <Banner tone="waiting" title={title} hint={body} actions={listAnswers(urgent)} />;
   }
-  const { refund } = strings();
+  const { refund, stack } = strings();
   if (acceptRefund) {
     const actions = [{ label: refund.accept, onPress: acceptRefund }];
     return (
@@ -59,6 +62,9 @@ export function FormNotice({ form, focus, today, isAsking }: Props): ReactNode {
   return (
     <>
       <CardNumberNotice draft={stored} />
+      {stored.showsTwoReceipts && (
+        <Banner tone="waiting" title={stack.twoReceiptsTitle} hint={stack.twoReceiptsBody} />
+      )}
       {stored.refundSuggested && !largeText && <Banner tone="waiting" title={refund.suggested} />}
       <DuplicateWarning draft={stored} values={form.values} today={today} />
     </>

@@ -1,5 +1,5 @@
 import { describeDifferences } from '../../common/format/differences';
-import type { FieldDef } from '../../common/model/docTypes';
+import type { DocKind, FieldDef } from '../../common/model/docTypes';
 import { strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import type { DraftForm } from './useDraftForm';
@@ -55,5 +55,17 @@ export function askAboutUnreadPaper(form: DraftForm, goOn: () => void): Question
     body: words.unreadBody,
     actions: [{ label: words.stillRight, onPress: () => follow(form.keepOwnValues(), goOn) }],
     cancelLabel: words.check,
+  };
+}
+
+export function askAboutStack(form: DraftForm, kind: DocKind): Question {
+  const words = strings().stack;
+  return {
+    title: words.title(form.countSeparatePapers(), kind),
+    body: words.body,
+    actions: [
+      { label: words.split, onPress: form.split },
+      { label: words.keepAsOne, look: 'secondary', onPress: form.keepAsOne },
+    ],
   };
 }

@@ -9,6 +9,7 @@ import type { DraftRef } from '../../common/drafts/pages';
 import { cardsToAskAbout, caretAfter, NUMBER_NOT_KEPT } from '../../common/model/typedText';
 import { findMeantEntry } from '../../common/model/listValues';
 import { parseMoney, withoutMinus } from '../../common/model/money';
+import { countSeparatePapers } from '../../common/model/stack';
 import { validate } from '../../common/model/validation';
 import { fieldErrorText } from '../../common/format/fieldError';
 import { strings } from '../../common/strings';
@@ -48,6 +49,10 @@ export interface DraftForm {
   getDifferences(): FieldValues;
   takeNewReading(): void;
   keepOwnValues(): Promise<boolean>;
+  /** How many papers the pages read as, or 0 if there is nothing to ask, and the two answers. */
+  countSeparatePapers(): number;
+  split(): void;
+  keepAsOne(): void;
   setRefund(refund: boolean): void;
   /** Set while an amount has a minus. It takes the minus away, and marks the draft as a refund. */
   acceptRefund?(): void;
@@ -56,7 +61,7 @@ export interface DraftForm {
 
 /** The form's values. Typed text overrides the stored draft's, so a late suggestion cannot replace it. */
 export function useDraftForm({ draft, formFields, today, alertIfFails }: Options): DraftForm {
-  const { captures, drafts, pages, platform } = useServices();
+  const { captures, drafts, pages, platform, stacks } = useServices();
   const { id } = draft;
   const fields = formFields.map(({ def }) => def);
   const stored = useStore(captures.state, ({ all }) => all.get(id));
@@ -207,6 +212,12 @@ export function useDraftForm({ draft, formFields, today, alertIfFails }: Options
     getDifferences,
     takeNewReading,
     keepOwnValues: () => isStored(drafts.keepOwnValues(id)),
+    countSeparatePapers() {
+      const latest = captures.get(id);
+      return latest?.state === 'draft' ? countSeparatePapers(latest) : 0;
+    },
+    split: () => void alertIfFails(stacks.split(id)),
+    keepAsOne: () => void alertIfFails(stacks.keepAsOne(id)),
     setRefund,
     acceptRefund: negative.length > 0 ? acceptRefund : undefined,
     async save() {

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { withTranslatedLabel } from '../../common/format/translate';
+import { listRestOfStack } from '../../common/model/stack';
 import { strings } from '../../common/strings';
 import type { Question } from '../../components/Dialog';
 import { useBusy } from '../../components/useBusy';
 import type { DraftParams, Navigation } from '../routes';
 import { useServices } from '../shared/services';
 import { useStorageAlert } from '../shared/useStorageAlert';
-import { askAboutCard, askAboutDifferences, askAboutUnreadPaper } from './formQuestions';
+import {
+  askAboutCard,
+  askAboutDifferences,
+  askAboutStack,
+  askAboutUnreadPaper,
+} from './formQuestions';
 import { usePageQuestions } from './usePageQuestions';
 import type { DraftForm } from './useDraftForm';
 import type { FieldFocus } from './useFieldFocus';
@@ -18,6 +24,7 @@ interface Options {
   ask(question: Question): void;
   setProblem(message: string | undefined): void;
   showPage(index: number): void;
+  leave(): void;
 }
 
 interface SaveOrDiscard {
@@ -29,10 +36,10 @@ interface SaveOrDiscard {
 
 /** Save and Discard, with the dialogs that ask about card numbers and confirm a discard. */
 export function useSaveOrDiscard(options: Options): SaveOrDiscard {
-  const { draft, form, focus, ask, setProblem, showPage } = options;
+  const { draft, form, focus, ask, setProblem, showPage, leave } = options;
   const alertIfFails = useStorageAlert(setProblem);
   const navigation = useNavigation<Navigation>();
-  const { outbox, pages, platform } = useServices();
+  const { captures, outbox, pages, platform } = useServices();
   const words = strings().details;
   const [saving, whileSaving] = useBusy();
   const [discarding, whileDiscarding] = useBusy();
@@ -43,11 +50,15 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
 
   async function save(): Promise<void> {
     setProblem(undefined);
+    const { all } = captures.state.getState();
+    const hasNext = listRestOfStack(all, all.get(id) ?? { id }).length > 0;
     const result = await whileSaving(form.save());
     switch (result?.outcome) {
       case 'saved':
-        // `useOpenDraft` has already gone Home, since the capture is no longer a draft.
-        return platform.snackbar.show(words.saved);
+        // `useOpenDraft` has already left. The snackbar would cover the next form's title or Save.
+        return hasNext ? undefined : platform.snackbar.show(words.saved);
+      case 'separatePapers':
+        return ask(askAboutStack(form, draft.kind));
       case 'unchanged':
         platform.snackbar.show(strings().correction.unchanged);
         return navigation.goBack();
@@ -80,7 +91,7 @@ export function useSaveOrDiscard(options: Options): SaveOrDiscard {
     const result = await alertIfFails(outbox.delete(id));
     if (!result) return;
     if (result === 'alreadySent') platform.snackbar.show(strings().outbox.results[result]);
-    navigation.popTo('Home');
+    leave();
   }
 
   function askToDiscard(): void {

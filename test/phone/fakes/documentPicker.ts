@@ -1,21 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import type { DocumentPickerOptions, DocumentPickerResult } from 'expo-document-picker';
+import type {
+  DocumentPickerAsset,
+  DocumentPickerOptions,
+  DocumentPickerResult,
+} from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { folders, iosTemporaryFolder, phone } from '../phone';
 import { writeFile } from './cache';
 import { getBundleId } from './deviceInfo';
 
-/** What the user picks next. With nothing here, they back out. An Android provider may hide a size. */
-export const documentPicker: { file?: { name: string; bytes: Buffer; hidesSize?: boolean } } = {};
+interface ChosenFile {
+  name: string;
+  bytes: Buffer;
+  /** As an Android provider may. */
+  hidesSize?: boolean;
+}
+
+/** What the user picks next. With nothing here, they back out. */
+export const documentPicker: { files: ChosenFile[] } = { files: [] };
 
 const toUri = (path: string): string => `file://${encodeURI(path)}`;
 
-export async function getDocumentAsync({
-  copyToCacheDirectory = true,
-}: DocumentPickerOptions): Promise<DocumentPickerResult> {
-  const { file } = documentPicker;
-  if (!file) return { canceled: true, assets: null };
-  const { name, bytes, hidesSize } = file;
+function handOver(
+  { name, bytes, hidesSize }: ChosenFile,
+  copyToCacheDirectory: boolean,
+): DocumentPickerAsset {
   let uri = `content://drive/${randomUUID()}`;
   if (Platform.OS === 'ios') {
     uri = toUri(writeFile(`${iosTemporaryFolder}/${getBundleId()}-Inbox/${name}`, bytes));
@@ -26,5 +35,14 @@ export async function getDocumentAsync({
     uri = toUri(writeFile(`${folders.CacheDir}/DocumentPicker/${randomUUID()}.pdf`, bytes));
   }
   const size = hidesSize ? undefined : bytes.length;
-  return { canceled: false, assets: [{ uri, name, size, lastModified: 0 }] };
+  return { uri, name, size, lastModified: 0 };
+}
+
+export async function getDocumentAsync({
+  copyToCacheDirectory = true,
+  multiple = false,
+}: DocumentPickerOptions): Promise<DocumentPickerResult> {
+  const files = documentPicker.files.slice(0, multiple ? undefined : 1);
+  if (files.length === 0) return { canceled: true, assets: null };
+  return { canceled: false, assets: files.map((file) => handOver(file, copyToCacheDirectory)) };
 }

@@ -17,14 +17,14 @@ const listTemporaryFiles = () =>
 
 describe('a picked PDF', () => {
   const bytes = Buffer.from('%PDF-1.7');
-  const pick = () => phoneRig().platform.pdfs.pick();
+  const pick = async () => (await phoneRig().platform.pdfs.pick({ multiple: false }))[0];
   const store = async (picked) =>
     storePdf(phoneRig().platform, null, { file: await fetchUnlessTooLarge(picked) });
 
   test.each([false, true])(
     'freezes nothing and leaves no copy (size hidden: %s)',
     async (hidesSize) => {
-      documentPicker.file = { name: 'June 5%.pdf', bytes, hidesSize };
+      documentPicker.files = [{ name: 'June 5%.pdf', bytes, hidesSize }];
       const picked = await pick();
       expect(phone.freezes).toEqual([]);
       expect([picked.name, await picked.fetch()]).toEqual(['June 5%.pdf', bytes.length]);
@@ -36,16 +36,18 @@ describe('a picked PDF', () => {
   );
 
   test('whose size was hidden is refused by its true size', async () => {
-    documentPicker.file = {
-      name: 'a.pdf',
-      bytes: Buffer.alloc(MAX_PDF_BYTES + 1),
-      hidesSize: true,
-    };
+    documentPicker.files = [
+      {
+        name: 'a.pdf',
+        bytes: Buffer.alloc(MAX_PDF_BYTES + 1),
+        hidesSize: true,
+      },
+    ];
     expect(await store(await pick())).toBe('tooLarge');
   });
 
   test('is not downloaded if it is over the limit', async () => {
-    documentPicker.file = { name: 'plans.pdf', bytes: Buffer.alloc(MAX_PDF_BYTES + 1) };
+    documentPicker.files = [{ name: 'plans.pdf', bytes: Buffer.alloc(MAX_PDF_BYTES + 1) }];
     const picked = await pick();
     expect(await store(picked)).toBe('tooLarge');
     // iOS has made its copy before the app hears of the file.
@@ -55,7 +57,7 @@ describe('a picked PDF', () => {
   });
 
   test('leaves no part of itself on a full disk', async () => {
-    documentPicker.file = { name: 'a.pdf', bytes };
+    documentPicker.files = [{ name: 'a.pdf', bytes }];
     const picked = await pick();
     phone.diskFull = true;
     await Promise.allSettled([picked.fetch()]);
@@ -64,7 +66,7 @@ describe('a picked PDF', () => {
   });
 
   test('that an earlier launch left goes at the next', async () => {
-    documentPicker.file = { name: 'a.pdf', bytes };
+    documentPicker.files = [{ name: 'a.pdf', bytes }];
     await getDocumentAsync({});
     await removeLeftoverPictures();
     expect(listTemporaryFiles()).toEqual([]);

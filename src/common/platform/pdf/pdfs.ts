@@ -26,11 +26,10 @@ function describePicked({ uri, name, size }: DocumentPickerAsset): PickedPdf {
 }
 
 export const pdfs: Pdfs = {
-  async pick() {
+  async pick({ multiple }) {
     // The picker would copy on Android's UI thread, and on iOS leave the first copy behind.
-    const options = { type: 'application/pdf', copyToCacheDirectory: false };
-    const [picked] = (await getDocumentAsync(options)).assets ?? [];
-    return picked ? describePicked(picked) : null;
+    const options = { type: 'application/pdf', copyToCacheDirectory: false, multiple };
+    return (await getDocumentAsync(options)).assets?.map(describePicked) ?? [];
   },
 
   async inspect(file) {

@@ -67,9 +67,9 @@ async function openWithViewer(
 }
 
 export const pdfs: Pdfs = {
-  async pick() {
-    const [file] = await chooseFiles({ accept: 'application/pdf,.pdf', multiple: false });
-    return file ? { ...lendBlob(file), name: file.name, bytes: file.size } : null;
+  async pick({ multiple }) {
+    const files = await chooseFiles({ accept: 'application/pdf,.pdf', multiple });
+    return files.map((file) => ({ ...lendBlob(file), name: file.name, bytes: file.size }));
   },
 
   async inspect(file, thumbnailSize) {

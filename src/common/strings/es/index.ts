@@ -5,6 +5,7 @@ import * as form from './form';
 import { at } from './grammar';
 import * as problems from './problems';
 import * as sending from './sending';
+import { stack } from './stack';
 
 /** Spanish for crews in the US and Latin America, with "usted". Model-written and unreviewed. */
 export const spanish: Strings = {
@@ -70,4 +71,5 @@ export const spanish: Strings = {
   ...form,
   ...problems,
   ...sending,
+  stack,
 };

@@ -1,0 +1,136 @@
+import type { DocKind } from '../model/docTypes';
+import { areNamesAlike, listOwnMarks, shareOwnMark } from '../model/learnedNames';
+import { runForEach, type Pausable } from '../utils/pausable';
+import { findAmounts } from './amounts';
+import { isAddress } from './businessNames';
+import { rowsOfAll } from './rows';
+import type { PaperPage, PaperReading } from './types';
+
+export type Read = (pages: readonly PaperPage[]) => Pausable<PaperReading>;
+
+/** What a photo says when it is read by itself. */
+interface Clues extends PaperReading {
+  text: string;
+  amounts: number[];
+  /** It starts as a paper does, with an address or a phone number above any amount. */
+  hasHeading: boolean;
+  startsWithWords: boolean;
+  /** The long numbers near its top, among which is a ticket's own. */
+  serials: string[];
+  time: string | undefined;
+  isLaterPage: boolean;
+}
+
+/** How surely a photo shows another paper. Only a sure one makes a stack, which likely ones then divide. */
+const [SAME, LIKELY, SURE] = [0, 1, 2];
+const HEADING_ROWS = 14;
+const LEAST_TOP_ROWS = 4;
+/** A photo with fewer characters is blank or unreadable. */
+const LEAST_TEXT = 20;
+const LATER_PAGE = /\b(?:page|pg)\W{0,3}(?:[2-9]|1\d)\b/i;
+
+const compact = (text: string): string => text.toUpperCase().replace(/\W/g, '').replace(/O/g, '0');
+const differ = (one?: string, other?: string): boolean => !!one && !!other && one !== other;
+const getName = ({ suggestions }: Clues): string =>
+  suggestions.merchant ?? suggestions.vendor ?? '';
+const lacks = ({ text }: Clues, value = ''): boolean => !text.includes(compact(value));
+
+function* findClues(pages: readonly PaperPage[], read: Read): Pausable<Clues> {
+  const rows = (yield* rowsOfAll(pages)).map(({ text }) => text);
+  const amounts = rows.map((row) => findAmounts(row).map(({ cents }) => cents));
+  const firstAddress = rows.slice(0, HEADING_ROWS).findIndex(isAddress);
+  const [text, top] = [rows.join('\n'), rows.slice(0, HEADING_ROWS).join('\n')];
+  return {
+    ...(yield* read(pages)),
+    text: compact(text),
+    amounts: amounts.flat(),
+    hasHeading: firstAddress >= 0 && amounts.slice(0, firstAddress + 1).flat().length === 0,
+    startsWithWords: amounts.slice(0, LEAST_TOP_ROWS).flat().length === 0,
+    serials: top.match(/\d{5,}/g) ?? [],
+    time: /\b\d\d?:[0-5]\d/.exec(text)?.[0],
+    isLaterPage: LATER_PAGE.test(text) || /\b[2-9] ?of ?\d\b/i.test(top),
+  };
+}
+
+/** A paper's heading is on its first photo, and its total on its last. */
+function joinClues(paper: Clues, next: Clues): Clues {
+  const total = next.suggestions.total ?? paper.suggestions.total;
+  const suggestions = { ...next.suggestions, ...paper.suggestions, total };
+  const amounts = [...paper.amounts, ...next.amounts];
+  const credit = paper.credit || next.credit;
+  return { ...paper, suggestions, amounts, credit, text: paper.text + next.text };
+}
+
+function areOtherBusinesses(paper: Clues, next: Clues): boolean {
+  const hasOwnMarks = [paper, next].every((it) => it.hasHeading && listOwnMarks(it.marks)[0]);
+  const isSameName = areNamesAlike(getName(paper), getName(next));
+  return hasOwnMarks && !isSameName && !shareOwnMark(paper.marks, next.marks);
+}
+
+function compareReceipts(paper: Clues, next: Clues): number {
+  const [mine, theirs] = [paper.suggestions, next.suggestions];
+  const [haveHeadings, haveTotals] = [
+    paper.hasHeading && next.hasHeading,
+    mine.total && theirs.total,
+  ];
+  const isOtherDay = differ(mine.date, theirs.date);
+  const prints = ({ amounts }: Clues, total = ''): boolean =>
+    total !== '' && amounts.includes(Number(total.replace('.', '')));
+  // A card slip repeats its receipt's total, with or without a tip.
+  if (prints(paper, theirs.total) || prints(next, mine.total)) {
+    const isOtherSale = mine.tax && theirs.tax && differ(paper.time, next.time);
+    const isApart = isOtherDay || isOtherSale || paper.credit !== next.credit;
+    if (haveHeadings && (isApart || areOtherBusinesses(paper, next))) return SURE;
+    return haveTotals && isOtherDay ? LIKELY : SAME;
+  }
+  const hasOwnTop = next.hasHeading || (next.startsWithWords && getName(next) !== '');
+  if (!hasOwnTop) return SAME;
+  if (haveHeadings && (haveTotals || isOtherDay)) return SURE;
+  if (haveTotals && theirs.date && (isOtherDay || differ(paper.time, next.time))) return SURE;
+  const isOtherSale = haveTotals && (theirs.date ?? differ(mine.tax, theirs.tax));
+  const isOtherShop = next.hasHeading && (mine.total ?? getName(next));
+  return isOtherDay || isOtherSale || isOtherShop ? LIKELY : SAME;
+}
+
+function compareTradePapers(paper: Clues, next: Clues): number {
+  if (next.isLaterPage) return SAME;
+  const [mine, theirs] = [paper.suggestions, next.suggestions];
+  const areOthers = (one?: string, other?: string): boolean =>
+    differ(one, other) && (lacks(next, one) || paper.credit !== next.credit);
+  if (mine.invoiceNumber && theirs.invoiceNumber) {
+    if (areOthers(mine.invoiceNumber, theirs.invoiceNumber)) return SURE;
+    return differ(mine.amount, theirs.amount) && lacks(paper, theirs.invoiceNumber) ? LIKELY : SAME;
+  }
+  const isNextInSeries = (one: string): boolean =>
+    lacks(next, one) &&
+    next.serials.some(
+      (it) => it.length === one.length && it.startsWith(one.slice(0, -3)) && lacks(paper, it),
+    );
+  const isOtherName = lacks(paper, getName(next)) && lacks(next, getName(paper));
+  const isOtherTicket =
+    !mine.invoiceNumber &&
+    (paper.serials.some(isNextInSeries) || areOthers(mine.poNumber, theirs.poNumber));
+  if (next.hasHeading && (isOtherTicket || areOtherBusinesses(paper, next))) return SURE;
+  return isOtherName && (next.hasHeading || theirs.amount) ? LIKELY : SAME;
+}
+
+/** The indexes of the photos at which a paper starts. A photo is the pieces that it was cut into. */
+export function* findPaperStarts(
+  kind: DocKind,
+  photos: readonly (readonly PaperPage[])[],
+  read: Read,
+): Pausable<number[]> {
+  const compare = kind === 'cc_receipt' ? compareReceipts : compareTradePapers;
+  const clues = yield* runForEach(photos, (photo) => findClues(photo, read));
+  let paper = clues[0]!;
+  const isUnread = ({ text }: Clues): boolean => text.length < LEAST_TEXT;
+  const ratings = clues.slice(1).map((next, at) => {
+    // In a stack, an unreadable photo is more likely a paper of its own than a part of another.
+    if (isUnread(next)) return LIKELY;
+    const rating = Math.max(compare(paper, next), isUnread(clues[at]!) ? LIKELY : SAME);
+    paper = rating === SAME ? joinClues(paper, next) : next;
+    return rating;
+  });
+  const isStack = ratings.includes(SURE);
+  return [0, ...ratings.flatMap((rating, at) => (isStack && rating > SAME ? at + 1 : []))];
+}
