@@ -50,3 +50,29 @@ test('a phone refuses a locked PDF by name, sends and corrects another, and late
   await launch();
   await eventually(async () => expect(await world.services.platform.files.list()).toEqual([]));
 });
+
+test('several PDFs are a document each, walked through with the job carried over', async () => {
+  await signIn();
+  await tap('Receipt');
+  const bytes = await testPdf(numberedPages(1));
+  documentPicker.files = [
+    { name: 'notes.pdf', bytes: Buffer.from('no PDF') },
+    { name: 'a.pdf', bytes },
+    { name: 'b.pdf', bytes },
+  ];
+  await tap('Import PDF');
+  await see('notes.pdf is not a PDF.');
+  await tap('Go on with 2 PDFs');
+  await see('Receipt 1 of 2');
+  await fill({ Merchant: 'Depot', Total: '1.00', 'Job number': '7' });
+  await pickToday('Date');
+  await tap('Save to outbox');
+  await see('Receipt 2 of 2');
+  await see('b.pdf');
+  await fill({ Merchant: 'Yard', Total: '2.00' });
+  await pickToday('Date');
+  await save();
+  await arrived(2);
+  const sent = await world.server.documents();
+  expect(sent.map(({ fieldValues }) => fieldValues.jobNumber)).toEqual(['7', '7']);
+});

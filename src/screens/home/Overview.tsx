@@ -52,12 +52,12 @@ function outboxStatus(
   return unsent + differing + forEarlierServer === 0 ? words().allSent : undefined;
 }
 
-const newestDraft = oncePerWrite((all, owner) =>
-  newest(
-    ownCaptures(all, owner).filter(({ state }) => state === 'draft'),
-    'updatedAt',
-  ),
-);
+/** The draft that was changed last, or the first that is left of its stack. */
+const newestDraft = oncePerWrite((all, owner) => {
+  const drafts = ownCaptures(all, owner).filter(({ state }) => state === 'draft');
+  const draft = newest(drafts, 'updatedAt');
+  return draft?.stack?.map(all.get).find((it) => it?.state === 'draft') ?? draft;
+});
 
 /** A component of its own, so that a shot or keystroke in a draft redraws only this row of Home. */
 function ContinueDraft(): ReactNode {
