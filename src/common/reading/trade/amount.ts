@@ -35,109 +35,73 @@ function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
   if (last) tally.add(last.cents, 'printed last', 0.5);
 }
 
-function weighSums(tally: Tally<number>, sums: readonly Sum<Charge>[]): void {
-  for (const { base, parts, result } of sums) {
-    const counted = parts.filter(({ cents }) => cents > 0);
-    // Nothing but the invoice's total is the sum of a total and its tax, whatever stands beside it.
-    const isTaxed = ofKind([base], 'subtotal', 'total').length > 0 && hasTax(counted);
-    const isTotal = TOTALS.includes(result.kind) || (result.kind === 'other' && isTaxed);
-    if (result.cents === 0 || !isTotal || result.role === 'accountTotal') continue;
-    if (
-      [base, ...counted].some(({ role }) => role === 'earlierBalance' || role === 'earlyDiscount')
-    )
-      continue;
-    tally.add(result.cents, 'adds up', 3);
-    // A total that tax is added to, or retainage or a deposit taken from, is not the last.
-    const isStep = base.kind !== 'other' && counted.some(({ kind }) => !TOTALS.includes(kind));
-    if (isStep && base.cents !== result.cents) tally.add(base.cents, 'superseded', -Infinity);
-  }
+/** With no label that is known, the total is the last amount, if no other is larger. */
+function weighLastAmount(tally: Tally<number>, charges: readonly Charge[]): void {
+  const [last, ...earlier] = charges.filter(({ cents }) => cents > 0).reverse();
+  if (!last || !['other', 'fee', 'partTotal'].includes(last.kind) || last.role) return;
+  const rest = earlier.map(({ cents }) => cents);
+  const isRepeated = rest.includes(last.cents) && last.hasCurrency;
+  if (rest.every((cents) => cents <= last.cents) && (isRepeated || sum(rest) === last.cents))
+    tally.add(last.cents, 'last and largest', LEAST_SCORE);
+}
+
+function weighSum(
+  tally: Tally<number>,
+  { base, parts, result }: Sum<Charge>,
+  isLast: boolean,
+): void {
+  const counted = parts.filter(({ cents }) => cents > 0);
+  const terms = [base, ...counted];
+  const earlier = terms.filter(({ role }) => role === 'earlierBalance');
+  if (earlier.length > 0 && sum([...earlier, ...ofKind(terms, 'payment')].map(signed)) !== 0)
+    tally.add(result.cents, 'includes an earlier balance', -Infinity);
+  if (earlier.length > 0 || terms.some(({ role }) => role === 'earlyDiscount')) return;
+  // Nothing but the invoice's total is the sum of a total and its tax, whatever stands beside it.
+  const isTaxed = ofKind([base], 'subtotal', 'total').length > 0 && hasTax(counted);
+  const isTotal = TOTALS.includes(result.kind) || (result.kind === 'other' && (isTaxed || isLast));
+  if (result.cents === 0 || !isTotal || result.role === 'accountTotal') return;
+  tally.add(result.cents, 'adds up', 3);
+  // A total that tax is added to, or retainage or a deposit taken from, is not the last.
+  const isStep = base.kind !== 'other' && counted.some(({ kind }) => !TOTALS.includes(kind));
+  if (isStep && base.cents !== result.cents) tally.add(base.cents, 'superseded', -Infinity);
 }
 
 /** Wherever they are printed, two amounts that differ by one of these show which is payable. */
 function weighDifferences(tally: Tally<number>, charges: readonly Charge[]): void {
   const printed = new Set(charges.filter(({ kind }) => kind !== 'aside').map(({ cents }) => cents));
-  const paid = sum(
-    ofKind(charges, 'payment')
-      .slice(0, MOST_OF_A_ROLE)
-      .map(({ cents }) => cents),
-  );
+  const paid = sum(ofKind(charges, 'payment').map(({ cents }) => cents));
   const balances = withRole(charges, 'earlierBalance');
-  const owed = [...balances, ...balances.map((balance) => balance - paid)].filter(
-    (cents) => cents !== 0,
-  );
-  const [retained, discounts] = [
-    withRole(charges, 'retainage'),
-    withRole(charges, 'earlyDiscount'),
-  ];
-  const isSettled = balances.includes(paid);
-  for (const total of new Set(ofKind(charges, ...TOTALS).map(({ cents }) => cents))) {
+  const owed = balances.includes(paid) ? [] : [...balances, ...balances.map((it) => it - paid)];
+  const retained = withRole(charges, 'retainage');
+  const discounts = withRole(charges, 'earlyDiscount');
+  for (const { cents: total, kind } of ofKind(charges, ...TOTALS)) {
     const own = owed
       .map((balance) => total - balance)
       .find((cents) => cents > 0 && printed.has(cents) && cents !== paid);
-    if (own !== undefined && !isSettled) {
-      tally.add(total, 'includes an earlier balance', -Infinity);
-      tally.add(own, 'without the earlier balance', 3);
-    }
-    for (const held of retained) {
-      if (tally.score(total - held) > 0) tally.add(total, 'includes retainage', -Infinity);
-    }
-    for (const discount of discounts) {
-      if (tally.score(total + discount) > 0) tally.add(total, 'only if paid early', -Infinity);
-    }
+    const isBeforeRetainage = retained.some((held) => tally.score(total - held) > 0);
+    const isIfPaidEarly = discounts.some((discount) => tally.score(total + discount) > 0);
+    if (own !== undefined) tally.add(own, 'without the earlier balance', 3);
+    if (own !== undefined || isBeforeRetainage || isIfPaidEarly)
+      tally.add(total, 'superseded', -Infinity);
+    if (kind === 'due' && owed.length > 0) tally.add(total, 'may include an earlier balance', -2);
   }
 }
 
-/** What is due after an earlier balance may include it, even where no printed amount shows that. */
-function weighUnexplainedBalance(
-  tally: Tally<number>,
-  charges: readonly Charge[],
-  sums: readonly Sum<Charge>[],
-): void {
-  for (const { base, parts, result } of sums) {
-    const terms = [base, ...parts];
-    const earlier = terms.filter(({ role }) => role === 'earlierBalance');
-    const owed = sum([...earlier, ...ofKind(terms, 'payment')].map(signed));
-    if (earlier.some(({ cents }) => cents > 0) && owed !== 0)
-      tally.add(result.cents, 'includes an earlier balance', -Infinity);
-  }
-  if (withRole(charges, 'earlierBalance').length === 0) return;
-  for (const { cents } of ofKind(charges, 'due'))
-    tally.add(cents, 'may include an earlier balance', -2);
-}
-
-/** A total that is printed once, and is one digit off what its parts come to, may be misread. */
-function isMisread(
-  total: number,
-  charges: readonly Charge[],
-  sums: readonly Sum<Charge>[],
-): boolean {
-  const [printed, again] = charges.filter(({ cents }) => cents === total);
-  if (!printed || again || sums.some(({ result }) => result === printed)) return false;
-  const before = charges.slice(0, charges.indexOf(printed));
-  const run = before.slice(before.map(({ kind }) => kind).lastIndexOf('subtotal'));
+/** Whether the amounts around a total show that it is misread, or that the real one was not read. */
+function isContradicted(total: number, charges: readonly Charge[], addsUp: boolean): boolean {
+  const amounts = charges.map(({ cents }) => cents);
+  const at = amounts.lastIndexOf(total);
+  const before = charges.slice(0, at);
+  const isTaxedLater = !hasTax(before) && hasTax(charges.slice(at + 1, at + 2 + MOST_BEFORE_TAX));
+  if (charges[at]?.kind === 'total' && isTaxedLater) return true;
+  const [subtotal] = ofKind(before, 'subtotal').slice(-1);
+  if (addsUp || !subtotal) return false;
+  const parts = before.slice(before.indexOf(subtotal));
+  const isOneDigitOff = oneEditApart(String(sum(parts.map(signed))), String(total));
+  const isTakenOff = amounts.includes(subtotal.cents - total) || charges.some((it) => it.negative);
   return (
-    run[0]?.kind === 'subtotal' &&
-    run.length > 1 &&
-    oneEditApart(String(sum(run.map(signed))), String(total))
-  );
-}
-
-/** A bare `Total` above the paper's first tax is that of the goods, even if the real one was not read. */
-function isBeforeTax(total: number, charges: readonly Charge[]): boolean {
-  const at = charges.map(({ cents }) => cents).lastIndexOf(total);
-  return (
-    charges[at]?.kind === 'total' &&
-    !hasTax(charges.slice(0, at)) &&
-    hasTax(charges.slice(at + 1, at + 2 + MOST_BEFORE_TAX))
-  );
-}
-
-/** A total below the subtotal, where nothing is taken off, has lost a digit or is another row's. */
-function isBelowSubtotal(total: number, charges: readonly Charge[]): boolean {
-  const subtotal = ofKind(charges, 'subtotal').pop()?.cents ?? 0;
-  const printed = new Set(charges.map(({ cents }) => cents));
-  return (
-    total < subtotal && !printed.has(subtotal - total) && !charges.some(({ negative }) => negative)
+    (isOneDigitOff && parts.length > 1 && amounts.indexOf(total) === at) ||
+    (total < subtotal.cents && !isTakenOff)
   );
 }
 
@@ -147,15 +111,11 @@ export function* findAmount(charges: readonly Charge[]): Pausable<number | undef
   const sums = findSums(charges);
   yield;
   weighLabels(tally, charges);
-  weighSums(tally, sums);
+  for (const found of sums) weighSum(tally, found, found.result === charges[charges.length - 1]);
+  if (tally.values().length === 0) weighLastAmount(tally, charges);
   yield;
   weighDifferences(tally, charges);
-  yield;
-  weighUnexplainedBalance(tally, charges, sums);
   const total = tally.winner(LEAST_SCORE, LEAST_LEAD);
-  if (total === undefined || isMisread(total, charges, sums)) return undefined;
   const addsUp = sums.some(({ result }) => result.cents === total);
-  return isBeforeTax(total, charges) || (!addsUp && isBelowSubtotal(total, charges))
-    ? undefined
-    : total;
+  return total === undefined || isContradicted(total, charges, addsUp) ? undefined : total;
 }

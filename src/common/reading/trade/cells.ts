@@ -1,6 +1,7 @@
 import type { Pausable } from '../../utils/pausable';
 import type { RecognizedPage } from '../../interfaces/recognizedText';
-import { best, LEAST_CONFIDENCE } from '../evidence';
+import { median } from '../../utils/statistics';
+import { best } from '../evidence';
 import { findRowsWithPauses } from '../rows';
 import { LONGEST_ROW } from '../text';
 import type { Piece } from '../tilt';
@@ -13,8 +14,10 @@ export interface Cell {
   /** The middle of the print, from the top. */
   y: number;
   height: number;
-  /** Whether the engine only guessed at one of its characters. */
-  isGuessed: boolean;
+  /** The height of the print, where 1 is usual for the page. */
+  size: number;
+  /** How sure the engine is of its most doubtful character. */
+  confidence: number;
   /** All cells of the page from top to bottom, and this one's place among them. */
   page: readonly Cell[];
   index: number;
@@ -37,31 +40,24 @@ function continuesPhrase(cell: Cell, { text, x, y, width, height }: Piece): bool
 
 export function* splitIntoCells(recognized: RecognizedPage): Pausable<Cell[]> {
   const page: Cell[] = [];
-  for (const { pieces } of yield* findRowsWithPauses(recognized)) {
+  const rows = yield* findRowsWithPauses(recognized);
+  const usualHeight = median(rows.flatMap(({ pieces }) => pieces.map((it) => it.height))) || 1;
+  for (const { pieces } of rows) {
     let cell: Cell | undefined;
     for (const piece of pieces) {
       const { text, x, y, width, height } = piece;
-      const isGuessed = (piece.line.leastConfidence ?? 1) < LEAST_CONFIDENCE;
+      const [left, right, size] = [x - width / 2, x + width / 2, height / usualHeight];
+      const confidence = piece.line.leastConfidence ?? 1;
       if (cell && continuesPhrase(cell, piece)) {
         cell.text = `${cell.text} ${text}`.slice(0, LONGEST_ROW);
-        cell.right = x + width / 2;
-        cell.isGuessed ||= isGuessed;
+        cell.right = right;
+        cell.confidence = Math.min(cell.confidence, confidence);
       } else {
-        cell = {
-          text,
-          left: x - width / 2,
-          right: x + width / 2,
-          y,
-          height,
-          isGuessed,
-          page,
-          index: 0,
-        };
+        cell = { text, left, right, y, height, size, confidence, page, index: page.length };
         page.push(cell);
       }
     }
   }
-  page.forEach((cell, index) => (cell.index = index));
   yield;
   return page;
 }
@@ -72,8 +68,13 @@ export function around({ page, index }: Cell): Cell[] {
     .filter((cell) => cell.index !== index);
 }
 
-export function isLevel(a: Cell, b: Cell): boolean {
+function isLevel(a: Cell, b: Cell): boolean {
   return Math.abs(a.y - b.y) < (MOST_OFFSET * (a.height + b.height)) / 2;
+}
+
+/** The other cells of its row. */
+export function findRowMates(cell: Cell): Cell[] {
+  return around(cell).filter((other) => isLevel(cell, other));
 }
 
 /** How far two cells share their columns. It is negative for the gap between them. */
@@ -82,11 +83,8 @@ export function sharedWidth(a: Cell, b: Cell): number {
 }
 
 function nextInRow(cell: Cell, side: 1 | -1): Cell | undefined {
-  const level = around(cell).filter(
-    (other) =>
-      isLevel(cell, other) &&
-      side * (other.left - cell.left) > 0 &&
-      sharedWidth(cell, other) < cell.height,
+  const level = findRowMates(cell).filter(
+    (other) => side * (other.left - cell.left) > 0 && sharedWidth(cell, other) < cell.height,
   );
   const nearest = best(level, (other) => sharedWidth(cell, other));
   const stacked = level.filter((other) => nearest && sharedWidth(nearest, other) > 0);
@@ -117,8 +115,9 @@ export function sliceCell(cell: Cell, start: number, end: number): Cell {
   return { ...cell, text: cell.text.slice(start, end), left, right };
 }
 
-/** The cells that follow one another downwards from this one, as the lines of an address do. */
-export function linesBelow(cell: Cell, most: number): Cell[] {
+/** The cells that are set close under this one, as the lines of an address are. */
+export function findLinesBelow(cell: Cell, most: number, widestLeading = 0.9): Cell[] {
   const next = most > 0 ? below(cell) : undefined;
-  return next ? [next, ...linesBelow(next, most - 1)] : [];
+  const isClose = next && next.y - cell.y <= widestLeading * (next.height + cell.height);
+  return isClose ? [next, ...findLinesBelow(next, most - 1)] : [];
 }

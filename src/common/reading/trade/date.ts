@@ -21,15 +21,18 @@ const LABELS = [
   ),
   label(
     5,
-    /(?:ISSUED?|BILL(?:ING)?|DOCUMENT|DOC)DATE|DATE(?:OFISSUE|ISSUED|BILLED)|ISSUED(?:ON)?|BILLEDON/,
+    /(?:ISSUED?|BILL(?:ING)?|DOCUMENT|DOC)DATE|DATE(?:OFISSUE|ISSUED|BILLED)|ISSUED(?:ON)?|(?:BILLED|SUBMITTED)ON/,
   ),
   label(4, /(?:STATEMENT|APPLICATION|TRANSACTION|SALE|TAX|POSTING)DATE|SOLDON|DATE(?:OFSALE|SOLD)/),
-  label(0, /DATE(?:DUE|SHIP|ORD|REQ|OUT|IN:?$|OF|PAID|DELIV|REC|PROM|PRINT|COMPL|RET|RANGE)/),
+  label(2, /DATEPAID/),
+  label(0, /DATE(?:DUE|SHIP|ORD|REQ|OUT|IN:?$|OF|DELIV|REC|PROM|PRINT|COMPL|RET|RANGE)/),
   label(3.5, /DATE(?:TIME|D(?!EC))?/),
 ];
 const OTHER_EVENT = loosely(
-  /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT)(?: NO| NUMBER)?$/,
+  /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT|REFERENCE|NOTE)(?: NO| NUMBER)?$/,
 );
+
+const OTHER_DAYS = /PERIOD|THRO?U|RECEIVED|PAID|\b(?:FROM|ON|BY)$/;
 
 function dateAtStart(text: string): PrintedDate | undefined {
   // A weekday, or the number that shares the label, may come first.
@@ -39,35 +42,34 @@ function dateAtStart(text: string): PrintedDate | undefined {
 }
 
 /** A date that can be read in one order only shows the order of the paper's other dates. */
-function* provenOrder(cells: readonly Cell[]): Pausable<Order | undefined> {
-  const dates = yield* flatMapWithPauses(cells, ({ text }) =>
-    /\d[/.]\d\d?[/.]\d\d/.test(text) ? findDates(text) : [],
+function* findProvenOrder(cells: readonly Cell[]): Pausable<Order | undefined> {
+  const orders = yield* flatMapWithPauses(cells, ({ text }) =>
+    (/\d[/.]\d\d?[/.]\d\d/.test(text) ? findDates(text) : []).flatMap(({ readings }) => {
+      const [one, other] = readings.filter((it) => !it.repaired && it.order !== 'yearFirst');
+      return one?.order && !other ? one.order : [];
+    }),
   );
-  const orders = new Set(
-    dates
-      .map(({ readings }) =>
-        readings.filter(({ order, repaired }) => !repaired && order !== 'yearFirst'),
-      )
-      .flatMap((readings) => (readings.length === 1 ? (readings[0]?.order ?? []) : [])),
-  );
-  return orders.size === 1 ? Array.from(orders)[0] : undefined;
+  return new Set(orders).size === 1 ? orders[0] : undefined;
 }
 
-function standsAlone(cell: Cell): boolean {
-  const [left, over] = [findCellToLeft(cell), above(cell)];
-  const isLabel = (other: Cell | undefined): boolean =>
-    !!other &&
-    !/\d/.test(other.text) &&
-    !TITLE.test(toPlainWords(other.text)) &&
-    (labelWordAt(other.text) >= 0 || /:$|period|thr/i.test(other.text));
-  return (
-    !isLabel(over) &&
-    !(
-      left &&
-      -sharedWidth(left, cell) < 15 * cell.height &&
-      (isLabel(left) || /^[a-z ]{3,16}$/i.test(left.text))
-    )
-  );
+/** A letter's date stands alone, after its town or after the invoice's number. */
+function findUnlabelledDate(cell: Cell): PrintedDate | undefined {
+  const [date, other] = findDates(cell.text);
+  if (!date || other || cell.text.length - date.end >= 10) return undefined;
+  const before = cell.text.slice(0, date.start);
+  if (/^(?:invoice|no|credit memo)\b.*\d\W*(?:of|on|dated)? ?$/i.test(before)) return date;
+  const left = findCellToLeft(cell);
+  const labels = [
+    above(cell),
+    left && -sharedWidth(left, cell) < 15 * cell.height ? left : undefined,
+  ];
+  const isLabelled = labels.some((it) => {
+    const words = toPlainWords(it?.text ?? '');
+    return (
+      !/\d/.test(words) && !TITLE.test(words) && (labelWordAt(words) >= 0 || OTHER_DAYS.test(words))
+    );
+  });
+  return /^(?:[A-Z][a-z]+, ?)?$/.test(before) && !isLabelled ? date : undefined;
 }
 
 /** The day on which the invoice was issued. */
@@ -76,7 +78,7 @@ export function* findInvoiceDate(
   context: ReadingContext,
   credit: boolean,
 ): Pausable<string | undefined> {
-  const order = yield* provenOrder(cells);
+  const order = yield* findProvenOrder(cells);
   const tally = new Tally<string>();
   const add = (date: PrintedDate, reason: string, weight: number): void => {
     const { day, repaired } = chooseReading(date, context, order) ?? {};
@@ -95,12 +97,7 @@ export function* findInvoiceDate(
     add(value, 'label', credit && /inv/i.test(cell.text) ? 2.5 : weight);
     if (cell.index < HEADER_CELLS) add(value, 'in the header', 0.5);
   }
-  for (const cell of cells.slice(0, HEADER_CELLS)) {
-    const [date] = findDates(cell.text);
-    const before = toPlainWords(cell.text.slice(0, date?.start));
-    const isAfterNumber = /^(?:INVOICE|NO|CREDIT MEMO) .*\d(?: OF| ON| DATED)?$/.test(before);
-    const isWhole = date && dateAtStart(cell.text) && cell.text.length - date.end < 10;
-    if (date && (isAfterNumber || (isWhole && standsAlone(cell)))) add(date, 'label', 2);
-  }
+  const unlabelled = cells.slice(0, HEADER_CELLS).flatMap((cell) => findUnlabelledDate(cell) ?? []);
+  unlabelled.forEach((date, at) => add(date, 'label', at === 0 ? 2.5 : 2));
   return tally.winner(LEAST_SCORE, LEAST_LEAD);
 }

@@ -1,6 +1,5 @@
 import { runForEach, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
-import { median } from '../../utils/statistics';
 import { TOTALS } from '../amountLabels';
 import { ofKind } from '../sums';
 import type { PaperPage, PaperReading, ReadingContext } from '../types';
@@ -9,7 +8,7 @@ import { splitIntoCells } from './cells';
 import { findCharges } from './charges';
 import { findInvoiceDate } from './date';
 import { findInvoiceNumber, findPoNumber } from './numbers';
-import { isTitledCredit, ownPart } from './title';
+import { isCreditTitle, ownPart } from './title';
 import { findVendor } from './vendor';
 
 export function* readInvoice(
@@ -22,8 +21,7 @@ export function* readInvoice(
   const amount = yield* findAmount(charges);
   const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
   const credit =
-    isTitledCredit(first, median(first.map(({ height }) => height)) ?? 0) ||
-    (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
+    first.some(isCreditTitle) || (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
   const { name, marks } = yield* findVendor(pages, context.vendors);
   const suggestions = {
     vendor: name,

@@ -1,15 +1,14 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
-import { best } from '../evidence';
+import { best, weigh } from '../evidence';
 import { loosely, toPlainWords } from '../text';
 import {
   above,
-  around,
   below,
   type Cell,
-  isLevel,
-  sliceCell,
   findCellToRight,
+  findRowMates,
   sharedWidth,
+  sliceCell,
 } from './cells';
 
 /**
@@ -64,14 +63,15 @@ export function labelWordAt(text: string): number {
     .search(LABEL_WORDS);
 }
 
+/** Whether the cell starts with a label's word and has no value of its own. */
+export function isHeading(cell: Cell | undefined): boolean {
+  return !!cell && !/\d/.test(cell.text) && labelWordAt(cell.text) === 0;
+}
+
 /** Whether the cell heads a column of the table of items. */
 export function headsItems(cell: Cell): boolean {
-  return around(cell).some(
-    (other) =>
-      isLevel(cell, other) &&
-      other.text.length < 40 &&
-      ITEM_HEADING.test(toPlainWords(other.text)) &&
-      !/\d/.test(other.text),
+  return findRowMates(cell).some(
+    ({ text }) => text.length < 40 && !/\d/.test(text) && ITEM_HEADING.test(toPlainWords(text)),
   );
 }
 
@@ -82,119 +82,84 @@ function cellUnder(heading: Cell): Cell | undefined {
   const slack = 3 * heading.height;
   const wider = below({ ...heading, left: heading.left - slack, right: heading.right + 2 * slack });
   if (!wider || !/\d/.test(wider.text) || (next && next.y < wider.y + wider.height)) return next;
-  const rivals = around(heading).filter((other) => isLevel(heading, other));
-  const distance = (cell: Cell): number => -sharedWidth(cell, wider);
-  return rivals.every((other) => distance(other) > distance(heading)) ? wider : next;
+  const nearest = best([...findRowMates(heading), heading], (one) => sharedWidth(one, wider));
+  return nearest === heading ? wider : next;
 }
 
 /** Engines run the values of narrow columns together. Each word belongs to its nearest heading. */
-function textUnder(heading: Cell, sharesCell: boolean): string | undefined {
+function textUnder(heading: Cell, sharesCell: boolean): string {
   const cell = cellUnder(heading);
-  if (!cell) return undefined;
-  const rivals = around(heading).filter(
-    (other) => isLevel(heading, other) && sharedWidth(other, cell) > 0,
-  );
-  if (rivals.length === 0 && !sharesCell) return cell.text;
-  return Array.from(cell.text.matchAll(/\S+/g), ({ 0: word, index }) =>
-    sliceCell(cell, index, index + word.length),
-  )
+  if (!cell) return '';
+  const rivals = findRowMates(heading).filter((other) => sharedWidth(other, cell) > 0);
+  return Array.from(cell.text.matchAll(/\S+/g))
+    .map(({ 0: word, index }) => sliceCell(cell, index, index + word.length))
     .filter((word) => !sharesCell || sharedWidth(word, heading) > (word.right - word.left) / 3)
     .filter((word) => best([heading, ...rivals], (one) => sharedWidth(one, word)) === heading)
     .map((word) => word.text)
     .join(' ');
 }
 
-/** `ORDER NO. DATE` is two headings, where `Order No./Date` is one. */
-function isHeadingOfItsOwn(before: string): boolean {
-  return /(?:no\.?|number|#) +$/i.test(before);
-}
-
-/** In `PO NORTH-12`, the `NO` is part of the value. */
-function endsInsideValue(text: string, end: number): boolean {
-  return / (?:NO|NR|ID)$/.test(text.slice(0, end)) && /^[A-Z]{2}/.test(text.slice(end));
-}
-
-function isLabelOfList(cell: Cell | undefined): boolean {
-  return !!cell && /^:/.test(findCellToRight(cell)?.text ?? '');
-}
-
-function findLabelledValue<T>(
-  cell: Cell,
-  start: number,
-  end: number,
-  { parse }: FieldRules<T>,
-): [T, Place] | undefined {
+/** The texts that may be the value of the label from `start` to `end`, likeliest first. */
+function findValueTexts(cell: Cell, start: number, end: number): [string, Place][] {
   // A label may name a second thing, as in `PO / Job name`.
   const rest = cell.text
     .slice(end)
     .replace(/^[ .#]*\/ ?[a-z][a-z .]*#?(?=:|$|\d)|^ ?\/$/i, '')
     .replace(/^[\s.:#=)_°º-]+/, '');
-  const read = (text: string | undefined, place: Place): [T, Place] | undefined => {
-    const value = text ? parse(text.replace(/^[\s.:#]+/, ''), place) : undefined;
-    return value === undefined ? undefined : [value, place];
-  };
-  const isHeadingRow = labelWordAt(rest) === 0 && !/\d/.test(cell.text);
-  if (rest && !isHeadingRow) return read(rest, 'inline');
-  const [next] = rest ? [] : [findCellToRight(cell)];
+  if (rest && (labelWordAt(rest) !== 0 || /\d/.test(cell.text))) return [[rest, 'inline']];
+  const sharesCell = !!rest || LABEL_END.test(toPlainWords(cell.text.slice(0, start)));
+  const under = textUnder(sharesCell ? sliceCell(cell, start, end) : cell, sharesCell);
+  const next = rest ? undefined : findCellToRight(cell);
   const beside = next && /^[:#]$/.test(next.text) ? findCellToRight(next) : next;
-  const sharesCell = isHeadingRow || LABEL_END.test(toPlainWords(cell.text.slice(0, start)));
-  const textBelow = textUnder(sharesCell ? sliceCell(cell, start, end) : cell, sharesCell);
-  const under = read(textBelow, 'below');
-  const isFar = beside && -sharedWidth(cell, beside) > 12 * cell.height;
-  // What has a heading of its own is not this label's value.
-  const heading = beside && above(beside);
-  const isTaken =
-    heading &&
-    under &&
-    labelWordAt(heading.text) === 0 &&
-    !/\d/.test(heading.text) &&
-    heading.height < 1.3 * cell.height;
-  const level = read(beside?.text, 'beside');
-  // In a list of labels, the next label stands below, and words beside it are a value.
-  const isWordy = !/\d/.test(beside?.text ?? '') && /\d/.test(textBelow ?? '');
-  if (under && (isWordy || (/\d/.test(textBelow ?? '') && (isFar || isTaken)))) return under;
-  const isListed = beside !== next || /:$/.test(cell.text) || isLabelOfList(cellUnder(cell));
-  return level && !(isFar && under)
-    ? level
-    : isListed && !/\d/.test(textBelow ?? '')
-      ? undefined
-      : under;
+  // In a list of labels, the words below one are the next.
+  const isListed = cell.text.endsWith(':') || /^:/.test(next?.text ?? '');
+  const lower: [string, Place] = [isListed && !/\d/.test(under) ? '' : under, 'below'];
+  if (!beside) return [lower];
+  const heading = above(beside);
+  const lead = weigh([
+    [/\d/.test(beside.text), 2],
+    [/\d/.test(under), -1.5],
+    [-sharedWidth(cell, beside) > 12 * cell.height, -3],
+    // What has a heading of its own is not this label's value.
+    [isHeading(heading) && (heading?.height ?? 0) < 1.3 * cell.height, -1],
+  ]);
+  const level: [string, Place] = [beside.text, 'beside'];
+  return lead >= 0 ? [level, lower] : [lower, level];
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */
 export function findLabelledValues<T>(
   cells: readonly Cell[],
-  rules: FieldRules<T>,
+  { labels, notAfter, parse }: FieldRules<T>,
 ): Pausable<Labelled<T>[]> {
+  function readValue(cell: Cell, start: number, end: number, weight: number): Labelled<T>[] {
+    const before = cell.text.slice(0, start);
+    // `ORDER NO. DATE` is two headings, where `Order No./Date` is one.
+    const qualifier = before.replace(/^.*(?:[\d·•|]|(?:no\.?|number|#) +$)/i, '');
+    // In `PO NORTH-12`, the `NO` is part of the value.
+    const endsInValue =
+      / (?:NO|NR|ID)$/.test(cell.text.slice(0, end)) && /^[A-Z]{2}/.test(cell.text.slice(end));
+    if (endsInValue || notAfter.test(toPlainWords(qualifier))) return [];
+    const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(toPlainWords(before));
+    for (const [text, place] of findValueTexts(cell, start, end)) {
+      const value = text ? parse(text.replace(/^[\s.:#]+/, ''), place) : undefined;
+      if (value === undefined || (isInSentence && start > 24 && place !== 'inline')) continue;
+      return [{ value, place, label: cell, weight: isInSentence ? weight - 2 : weight }];
+    }
+    return [];
+  }
+
   return flatMapWithPauses(cells, (cell) => {
     const letters = cell.text.replace(/[^a-z0-9#:]/gi, '').toUpperCase();
-    if (rules.labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
-    const kept = Array.from(cell.text.matchAll(/[a-z0-9#:]/gi));
-    const taken = new Set<number>();
-    return rules.labels.flatMap(({ pattern, weight }) =>
+    if (labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
+    const places = Array.from(cell.text.matchAll(/[a-z0-9#:]/gi), ({ index }) => index);
+    const taken: boolean[] = places.map(() => false);
+    return labels.flatMap(({ pattern, weight }) =>
       Array.from(letters.matchAll(pattern)).flatMap(({ 0: match, index }) => {
-        if (taken.has(index) || taken.has(index + match.length - 1)) return [];
-        for (let at = 0; at < match.length; at++) taken.add(index + at);
-        const [start, end] = [
-          kept[index]?.index ?? 0,
-          (kept[index + match.length - 1]?.index ?? 0) + 1,
-        ];
-        const before = cell.text.slice(0, start);
-        if (endsInsideValue(cell.text, end)) return [];
-        if (
-          rules.notAfter.test(toPlainWords(before.replace(/^.*[\d·•|]/, ''))) &&
-          !isHeadingOfItsOwn(before)
-        )
-          return [];
-        const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(toPlainWords(before));
-        const [value, place] = findLabelledValue(cell, start, end, rules) ?? [];
-        if (
-          value === undefined ||
-          !place ||
-          (isInSentence && before.length > 24 && place !== 'inline')
-        )
-          return [];
-        return [{ value, place, label: cell, weight: isInSentence ? weight - 2 : weight }];
+        const last = index + match.length - 1;
+        if (taken[index] || taken[last]) return [];
+        taken.fill(true, index, last + 1);
+        return readValue(cell, places[index] ?? 0, (places[last] ?? 0) + 1, weight);
       }),
     );
   });

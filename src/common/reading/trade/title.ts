@@ -1,5 +1,6 @@
+import { findAmounts } from '../amounts';
 import { loosely, toPlainWords } from '../text';
-import type { Cell } from './cells';
+import { type Cell, findRowMates } from './cells';
 
 const CREDIT_TITLE = loosely(
   /^(?:SALES |VENDOR |CUSTOMER |RETURN )?CREDIT (?:MEMO(?:RANDUM)?|NOTE|INVOICE|ADVICE)(?: NO| NUMBER| DATE)?(?: [A-Z]{0,4} ?\d.*| DO NOT PAY)?$/,
@@ -12,28 +13,26 @@ export const TITLE = loosely(
   /BILL OF LADING|PROOF OF DELIVERY|APPLICATION (?:AND|FOR)|SALES ORDER|WORK ORDER|RENTAL (?:AGREEMENT|CONTRACT|OUT)/,
 );
 
-/** A lone `Credit` counts only in a title's print: it also heads columns and names a way to pay. */
-export function isTitledCredit(firstPage: readonly Cell[], usualHeight: number): boolean {
-  return firstPage.some(({ text, height }) => {
-    const words = toPlainWords(text);
-    const isListed = /\d\.\d\d\b/.test(text);
-    return (
-      CREDIT_TITLE.test(words) && !isListed && (words.length > 6 || height > 1.3 * usualHeight)
-    );
-  });
+/** Words that also name a line of the bill, a column or a way to pay count only as a title. */
+export function isCreditTitle(cell: Cell): boolean {
+  const words = toPlainWords(cell.text);
+  const isLarge = cell.size > 1.3;
+  if (!CREDIT_TITLE.test(words)) return isLarge && /^CREDIT ?(?:MEMO|NOTE)/.test(words);
+  const hasAmount = [cell, ...findRowMates(cell)].some(
+    ({ text, left }) => left >= cell.left && findAmounts(text).length > 0,
+  );
+  return isLarge || (words.length > 6 && !hasAmount);
 }
 
 const OTHER_INVOICES = loosely(
   /^(?:OUTSTANDING|OPEN|UNPAID|PREVIOUS|PRIOR|PAST DUE) (?:INVOICES|ITEMS)|^(?:ACCOUNT )?AGING/,
 );
 
-function headsOtherInvoices({ text }: Cell): boolean {
-  return text.length < 32 && OTHER_INVOICES.test(toPlainWords(text));
-}
-
 /** The page down to any list of the account's other invoices, with their numbers, dates and total. */
 export function ownPart(page: readonly Cell[]): readonly Cell[] {
-  const list = page.findIndex(headsOtherInvoices);
+  const list = page.findIndex(
+    ({ text }) => text.length < 32 && OTHER_INVOICES.test(toPlainWords(text)),
+  );
   const isAfterTotal = page.slice(0, Math.max(0, list)).some(({ text }) => /total|due/i.test(text));
   return isAfterTotal ? page.slice(0, list) : page;
 }

@@ -1,184 +1,151 @@
 import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
 import type { ListEntry } from '../../model/docTypes';
-import { median } from '../../utils/statistics';
-import { isAddress, isGreeting, PHONE } from '../businessNames';
-import { endsInTrade, isOnlyTrade } from '../businessWords';
-import { best, weigh } from '../evidence';
-import { findMarks, findWebsites } from '../marks';
-import { oneEditApart, toPlainWords } from '../text';
-import { type Cell, findCellToLeft, linesBelow, findCellToRight } from './cells';
-import { hasLegalEnding, type Mention, findMentions } from './parties';
-import { labelWordAt } from './labels';
-import { TITLE } from './title';
+import { isAddress, isGreeting, PHONE, toNameKey } from '../businessNames';
+import { isOnlyTrade } from '../businessWords';
+import { best, LEAST_CONFIDENCE, weigh } from '../evidence';
+import { findMarks } from '../marks';
+import { findDates } from '../printedDates';
+import { above, type Cell, findCellToLeft, findCellToRight, findLinesBelow } from './cells';
+import { companyKey, endsAsCompany, isSameCompany } from './companyNames';
+import { isHeading } from './labels';
+import { findMentions, LOGO_SIZE, type Mention, type Party } from './parties';
 import { listedValue } from './vendorList';
 
-export interface Vendor {
-  /** The list entry's value, or else the name as printed. */
-  name?: string;
-  marks: string[];
-}
-
-interface Finalist {
-  mention: Mention;
-  /** Every mention of the same company. */
-  same: Mention[];
-  name: string;
-  score: number;
-}
-
-const LEAST_SCORE = 2.2;
-const SURE_SCORE = 3.5;
+const LEAST_SCORE = 3.2;
 const LEAST_LEAD = 0.5;
+/** A logo's letters are misread more often than the engine thinks. */
+const LEAST_LOGO_CONFIDENCE = 0.85;
 const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
 /** How many cells from the top of the page a letterhead may start in. */
 const HEAD_CELLS = 12;
-const BLOCK_LINES = 5;
-const MOST_PHRASES = 4;
-const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax)\b/i;
+const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax|telephone)\b/i;
+const DOMAIN = /(?:www\.|@) ?([a-z\d-]{4,})\.|([a-z\d-]{4,})\.com\b/i;
+const ADDRESSEE = /^(?:att(?:n|ention)?\b(?!.*receivable)|Mrs?\b|Ms\b|A\/P\b)|accounts ?payable/i;
 
-/** Whether two keys are one company's: the same, one the start of the other, or a misread apart. */
-function isSameCompany(a: string, b: string): boolean {
-  const shorter = Math.min(a.length, b.length);
-  return (
-    a === b ||
-    (shorter >= 5 && (a.startsWith(b) || b.startsWith(a))) ||
-    (shorter >= 8 && oneEditApart(a, b))
-  );
-}
-
-/** The name and the lines that are set close under it. */
-function findAddressBlock({ cell, end }: Mention): Cell[] {
-  const lines = [end, ...linesBelow(end, BLOCK_LINES)];
-  const gap = lines.findIndex((line, at) => {
-    const previous = lines[at - 1];
-    return (
-      previous && line.y - previous.y > (at === 1 ? 1.6 : 1.1) * (line.height + previous.height)
-    );
-  });
-  return [cell, ...lines.slice(1, gap < 0 ? undefined : gap)];
+function isPostal(text: string): boolean {
+  return isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
 }
 
 /** A footer gives the name, address and phone in one line. */
-function runOn(cell: Cell, most: number): string {
+function readLine(cell: Cell, most = 4): string {
   const next = most > 0 ? findCellToRight(cell) : undefined;
-  return next && next.left - cell.right < 3 * cell.height
-    ? `${cell.text} ${runOn(next, most - 1)}`
-    : cell.text;
+  const isClose = next && next.left - cell.right < 3 * cell.height;
+  return isClose ? `${cell.text} ${readLine(next, most - 1)}` : cell.text;
 }
 
-/** A name that follows some other label is that label's value. */
-function isLabel(cell: Cell | undefined): boolean {
-  if (!cell || /\d/.test(cell.text) || TITLE.test(toPlainWords(cell.text))) return false;
-  return cell.text.endsWith(':') || labelWordAt(cell.text) === 0;
-}
-
-function isContact(text: string): boolean {
-  return PHONE.test(text) || CONTACT.test(text);
-}
-
-/** The top of an address or phone that stands under no name, as it does under a logo. */
-function namelessLetterheadY(page: readonly Cell[], mentions: readonly Mention[]): number {
-  const head = page.slice(0, HEAD_CELLS);
-  const named = new Set(
-    mentions.filter(({ cell }) => head.includes(cell)).flatMap(findAddressBlock),
-  );
-  return head.find((cell) => !named.has(cell) && isAddress(cell.text))?.y ?? Infinity;
-}
-
-function ownScore(
-  mention: Mention,
-  usualHeight: number,
-  isFirst: boolean,
-  letterheadY: number,
-): number {
-  const { name, cell, party } = mention;
-  const [, ...lines] = findAddressBlock(mention).map((line) => runOn(line, MOST_PHRASES));
-  const own = runOn(cell, MOST_PHRASES);
-  const depth = (cell.y - (cell.page[0]?.y ?? 0)) / usualHeight;
-  const isPostal = (text: string): boolean =>
-    isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
+/** What speaks for a name as the seller's, in the name itself and in the lines around it. */
+function weighMention(mention: Mention, mentions: readonly Mention[]): number {
+  const { name, key, cell, party } = mention;
+  const [own = '', ...lines] = [cell, ...mention.lines].map((line) => readLine(line));
   const beside = findCellToRight(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '';
-  const hasContact = [own, ...lines, beside].some(isContact);
-  return weigh([
-    [party === 'seller', 6],
-    [party === 'payee', 2.5],
-    [isGreeting(own), 3.5],
-    [isFirst, 1.5],
-    [depth < 6 && !party, 1.5],
-    [!party, 1.5 * Math.min(1, Math.max(-0.3, cell.height / usualHeight - 1))],
-    [party !== 'payee' && [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal), 1.2],
-    [party !== 'payee' && hasContact, 1.5],
-    // Below the seller's address, a name with no label and no phone is most often the buyer's.
-    [!party && !hasContact && cell.y > letterheadY + 2 * cell.height, -3.5],
-    [endsInTrade(name) || hasLegalEnding(name), 1.3],
-    [isOnlyTrade(name), -1.5],
-    [
-      [own, ...lines].every((text) => !/\d/.test(text)) && depth >= 6 && !party && !isGreeting(own),
-      -1,
-    ],
-    [mention.key.length < 4 || /^[a-z]/.test(name), -2],
-    [!party && !endsInTrade(name) && isLabel(findCellToLeft(cell)), -2],
+  const hasContact = [own, ...lines, beside].some((text) => PHONE.test(text) || CONTACT.test(text));
+  const hasAddress = [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal);
+  const isCompany = endsAsCompany(name);
+  const wording = weigh([
+    [isCompany, 1.5],
+    [isOnlyTrade(name), -3],
+    [key.length < 4 || /^[a-z]/.test(name), -2.5],
   ]);
+  // `From` also names a memo's author and a courier's first stop.
+  const isSeller = party === 'seller' || (party === 'sender' && (hasAddress || isCompany));
+  if (party) return wording + (isSeller ? 7 : party === 'payee' ? 3.5 : 2);
+
+  const head = cell.page.slice(0, HEAD_CELLS).filter(({ text }) => text.length > 3);
+  const isUnderLetterhead = head.some(
+    ({ y, text }) =>
+      y < cell.y - 2 * cell.height && (isAddress(text) || findDates(text).length > 0),
+  );
+  const knowsBuyer = mentions.some((other) => other.party === 'buyer');
+  const isAddressed = [above(cell), ...findLinesBelow(cell, 4, 0.75)].some((line) =>
+    ADDRESSEE.test(line?.text ?? ''),
+  );
+  const first = mentions.find((other) => !other.party && other.key.length > 3);
+  const [left, over] = [findCellToLeft(cell), mentions.find((it) => it.lines.includes(cell))];
+  return (
+    wording +
+    weigh([
+      [isGreeting(own), 3.5],
+      [mention === first && head.includes(cell), 1.5],
+      [cell.y - (head[0]?.y ?? 0) < (6 * cell.height) / cell.size, 1.5],
+      [true, 1.5 * Math.min(1, Math.max(-0.3, cell.size - 1))],
+      [hasAddress, knowsBuyer ? 2 : 1.2],
+      [hasContact, 1.5],
+      // Under the seller's address or the date, an address with no phone is most often the buyer's.
+      [isUnderLetterhead && !knowsBuyer && !hasContact && lines.length > 0, -3.5],
+      [isAddressed, -5],
+      // A motto, a department or a town.
+      [!!over && (over.lines[0] !== cell || over.cell.size > 1.15 * cell.size), -1.5],
+      [!isCompany && (isHeading(left) || /:$/.test(left?.text ?? '')) && cell.size < 1.2, -2],
+    ])
+  );
 }
 
-/** Of one company's printings, the fullest name that is not a lockbox's or a branch's. */
-function fullestName(top: Mention, same: readonly Mention[]): string {
-  const isFuller = ({ name, key }: Mention): boolean =>
-    key.startsWith(top.key) && key !== top.key && endsInTrade(name);
-  const fuller = endsInTrade(top.name) ? undefined : same.find(isFuller);
-  const spellings = same.filter(({ key }) => key === (fuller ?? top).key);
-  const spaces = ({ name }: Mention): number => name.split(' ').length;
-  return best([fuller ?? top, ...spellings], spaces)?.name ?? top.name;
+/** Of one company's printings, the one that is read most surely and is not cut short. */
+function chooseSpelling(top: Mention, same: readonly Mention[]): Mention {
+  const rate = ({ name, key, confidence }: Mention): number =>
+    weigh([
+      [key === top.key, 0.2],
+      [Math.abs(key.length - top.key.length) > 1, -3],
+      [key.length > top.key.length && endsAsCompany(name) && !endsAsCompany(top.name), 4],
+      [same.filter((other) => other.key === key).length > 1, 0.6],
+      [true, confidence / 2 + name.split(' ').length / 4],
+    ]);
+  return best([top, ...same], rate) ?? top;
 }
 
-/** The seller. It is named on the first page, or in the small print that ends the last. */
+/**
+ * The seller's entry in the list, or else its name as printed. It is named on the first page, or in
+ * the small print that ends the last.
+ */
 export function* findVendor(
   pages: readonly Cell[][],
   vendors: readonly ListEntry[] = [],
-): Pausable<Vendor> {
-  const [first = [], ...later] = pages;
-  const ends = [first, ...later.slice(-1)];
-  const usualHeight = median(first.map(({ height }) => height)) || 1;
+): Pausable<{ name?: string; marks: string[] }> {
+  const ends = [...pages.slice(0, 1), ...pages.slice(1).slice(-1)];
   const all = (yield* runForEach(ends, findMentions)).flat();
   const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
-  const others = mentions.filter(({ party }) => party === 'other');
-  const possible = mentions.filter(
-    ({ key, party }) =>
-      party === 'seller' ||
-      !others.some(
-        (other) => isSameCompany(key, other.key) && other.key.length >= 0.7 * key.length,
-      ),
-  );
-  const letterheadY = namelessLetterheadY(first, mentions);
-  const sites = yield* findWebsites(ends.flat());
-  const scored = yield* flatMapWithPauses(possible, (mention) => {
-    const { key, cell } = mention;
-    const same = possible.filter((other) => isSameCompany(key, other.key));
-    const repeats = weigh([
-      [same.some((other) => other !== mention && other.cell.page === cell.page), 1],
-      [same.some((other) => other !== mention && other.party === 'payee'), 1.5],
-      [sites.some((site) => isSameCompany(site, key)), 2],
-    ]);
-    const isFirst = mention === possible[0] && cell.index < HEAD_CELLS;
-    return { mention, same, score: ownScore(mention, usualHeight, isFirst, letterheadY) + repeats };
+  const print = yield* flatMapWithPauses(ends.flat(), (cell) => {
+    const [, site, other] = DOMAIN.exec(cell.text) ?? [];
+    return { cell, key: companyKey(cell.text), site: toNameKey(site ?? other ?? '') };
   });
-  const finalists: Finalist[] = [];
-  for (const { mention, same, score } of scored
-    .sort((a, b) => b.score - a.score)
-    .slice(0, MOST_FINALISTS)) {
-    const name = fullestName(mention, same);
-    const listed = yield* listedValue(name, vendors);
-    finalists.push({ mention, same, name: listed ?? name, score: score + (listed ? 2 : 0) });
-  }
+  const scored = yield* flatMapWithPauses(mentions, (mention) => {
+    const { name, key, cell, party } = mention;
+    if (party === 'buyer' || party === 'other') return [];
+    const same = mentions.filter((other) => isSameCompany(key, other.key));
+    const isNamed = (as: Party): boolean =>
+      same.some((it) => it !== mention && it.party === as && it.key.length >= 0.7 * key.length);
+    const repeats = print.filter(
+      (it) => it.cell !== cell && key.length > 3 && it.key.includes(key),
+    );
+    const keys = [key, toNameKey(name)];
+    const support = weigh([
+      [repeats.some((it) => it.cell.page === cell.page), 1],
+      [print.some(({ site }) => site && keys.some((one) => isSameCompany(site, one))), 2],
+      [isNamed('payee'), 1.5],
+      [isNamed('buyer') && party !== 'seller', -Infinity],
+      [isNamed('other') && !party, -2],
+    ]);
+    const score = weighMention(mention, mentions) + support;
+    return { mention, same, score, isRepeated: repeats.length > 0 };
+  });
+  const leaders = scored.sort((a, b) => b.score - a.score).slice(0, MOST_FINALISTS);
+  const finalists = yield* runForEach(leaders, function* (leader) {
+    const spelling = chooseSpelling(leader.mention, leader.same);
+    const listed = yield* listedValue(spelling.name, vendors);
+    const least = spelling.cell.size > LOGO_SIZE ? LEAST_LOGO_CONFIDENCE : LEAST_CONFIDENCE;
+    const isLegible = leader.isRepeated || spelling.confidence >= least;
+    const name = listed ?? (isLegible ? spelling.name : undefined);
+    return { ...leader, name, score: leader.score + (listed ? 2 : 0) };
+  });
   const top = best(finalists, ({ score }) => score);
-  const rival = finalists.find(({ mention }) => !top?.same.includes(mention));
-  // A name with little to show for it must be far ahead of any other.
-  const lead = LEAST_LEAD + Math.max(0, SURE_SCORE - (top?.score ?? 0));
-  const isSure = top && top.score >= LEAST_SCORE && top.score - (rival?.score ?? 0) >= lead;
+  if (!top || top.score < LEAST_SCORE) return { marks: [] };
+  // A payee that is not the letterhead is the same seller's parent or lockbox, and never the buyer.
+  const isRival = ({ mention, score }: typeof top): boolean =>
+    !top.same.includes(mention) && score > top.score - LEAST_LEAD && mention.party !== 'payee';
+  if (top.mention.party !== 'payee' && finalists.some(isRival)) return { marks: [] };
   // A payee may be a lender that collects for many sellers.
-  const blocks = isSure
-    ? top.same.filter(({ party }) => party !== 'payee').flatMap(findAddressBlock)
-    : [];
-  return { name: isSure ? top.name : undefined, marks: yield* findMarks(blocks) };
+  const own = top.same.filter(({ party }) => !party || party === 'seller' || party === 'sender');
+  const marks = yield* findMarks(own.flatMap(({ cell, lines }) => [cell, ...lines]));
+  return { name: top.name, marks };
 }

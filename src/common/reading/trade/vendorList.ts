@@ -3,7 +3,7 @@ import type { ListEntry } from '../../model/docTypes';
 import { fold } from '../../utils/fold';
 import { isOnlyTrade } from '../businessWords';
 import { oneEditApart } from '../text';
-import { companyKey } from './parties';
+import { companyKey } from './companyNames';
 
 const SHORTEST_PART = 5;
 const SHORTEST_MISREAD = 9;
