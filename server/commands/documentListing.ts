@@ -1,8 +1,7 @@
 import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { findNetCents } from '../../src/common/model/documentFacts';
 import type { Delivery } from '../delivery/deliveries';
-import { documentDay, findFields } from '../office/catalog/facts';
-import { describeKeyFields } from '../office/documentView';
+import { describeKeyFields, documentDay, findFields } from '../office/catalog/facts';
 import { cleanRecord } from '../store/record';
 import { formatMoment } from '../utils/time';
 import { createTableLayout } from './output';

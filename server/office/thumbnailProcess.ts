@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { serveJobs } from '../utils/serveJobs';
 
-/** Twice the size at which the list shows it. */
-const THUMBNAIL = { width: 96, height: 128, position: 'top' };
+/** Twice the width at which the grid of job photos shows it. */
+const THUMBNAIL = { width: 480, height: 640, fit: 'inside' } as const;
 
 sharp.cache(false);
 

@@ -52,13 +52,14 @@ export class OfficeClient extends TestClient {
     return reply;
   }
 
-  /** What the first page of the list shows. */
+  /** What the first page of the list shows. `sum` has each kind's, with plus signs between. */
   async list(filters = {}): Promise<{ ids: string[]; count: number; sum?: string }> {
     const { status, bytes } = await this.get(`?${new URLSearchParams(filters).toString()}`);
     const page = bytes.toString();
     if (status !== 200) throw new Error(`Got ${status}: ${page}`);
-    const [, count = '0', sum] = /([\d,]+) documents? · Sum ([^<]+)/.exec(page) ?? [];
-    const ids = [...page.matchAll(/href="documents\/([\w-]+)/g)].map(([, id = '']) => id);
+    const [, count = '0'] = /<h2>([\d,]+) documents?</.exec(page) ?? [];
+    const sum = page.match(/(?<=class="sum">)[^<]+/g)?.join(' + ');
+    const ids = [...new Set(page.match(/(?<=href="documents\/)[\w-]+/g))];
     return { ids, count: Number(count.replaceAll(',', '')), sum };
   }
 }

@@ -1,73 +1,105 @@
-import { english } from '../../../src/common/strings/english';
 import type { Core } from '../../core';
 import type { Routes } from '../routes/route';
-import type { Look } from '../../office/catalog/search';
-import { formatCents, buildDocumentView } from '../../office/documentView';
-import { MAX_ZIPPED } from '../../office/export/zip';
-import { parseFilters, MAX_SEARCH_LENGTH, buildQuery } from './filters';
+import type { ListedDocument } from '../../office/catalog/catalog';
+import { isFlag } from '../../office/catalog/flags';
+import type { Filters, Search } from '../../office/catalog/search';
+import { buildDocumentView, type DocumentView } from '../../office/documentView';
+import { parseFilters, buildQuery } from './filters';
+import { buildFilterChoices, buildFlagLinks, buildHeadings, buildKindLinks } from './listControls';
 import { sendView } from './render';
 
 const PAGE_SIZE = 50;
-const LOOK_LABELS: Record<Look, string> = {
-  any: 'Anything',
-  doubtful: 'Doubtful values',
-  crossed: 'Crossed changes',
-  void: 'Void',
-  suggested: 'Unconfirmed suggestions',
-  unreadable: 'Unreadable pages',
-  duplicate: 'Likely duplicates',
-  undelivered: 'Not yet delivered',
-  retake: 'Retake asked',
-};
 
-/** Removed users too, since their documents stay. */
-function listPeople({ context }: Core): [id: string, name: string][] {
-  const sql = 'SELECT id, displayName, username FROM users ORDER BY displayName COLLATE NOCASE';
-  const users = context.db.all<{ id: string; displayName: string; username: string }>(sql);
-  return users.map(({ id, displayName, username }, at) => {
-    const hasNamesake = [users[at - 1], users[at + 1]].some((u) => u?.displayName === displayName);
-    return [id, hasNamesake ? `${displayName} (${username.split(' ')[0]})` : displayName];
-  });
+interface Page {
+  after: number | undefined;
+  /** With the first of the next page, if there is one. */
+  found: number[];
+  /** The row to which the clerk comes back. */
+  returnedTo?: number;
+}
+
+interface Row extends DocumentView {
+  /** For each photo, whether its file is there and whole. */
+  photos: boolean[];
+  isReturnedTo: boolean;
+}
+
+async function findPage(search: Search, after: number | undefined): Promise<Page> {
+  const found = await search.list('next', after, PAGE_SIZE + 1);
+  // The clerk may have emptied the last page.
+  return found.length === 0 && after ? findPage(search, undefined) : { after, found };
+}
+
+/** The page that the clerk left if it has the document `at`, and otherwise one that starts there. */
+async function findReturnPage(search: Search, left: Page, at: number): Promise<Page> {
+  const [previous] = await search.list('previous', at, 1);
+  const [returnedTo = previous] = await search.list('next', previous, 1);
+  const isOnPage = !returnedTo || left.found.slice(0, PAGE_SIZE).includes(returnedTo);
+  return { ...(isOnPage ? left : await findPage(search, previous)), returnedTo };
+}
+
+async function buildRow(core: Core, document: ListedDocument, page: Page): Promise<Row> {
+  const view = buildDocumentView(document, core.context.settings.current);
+  const files = document.pagesRemoved ? [] : document.pageFiles;
+  const whole = await Promise.all(files.map((file) => core.pageChecks.seemsWhole(file)));
+  if (whole.includes(false)) view.badges.unshift({ tone: 'failed', label: 'Page missing' });
+  const photos = view.shows === 'photos' ? whole : [];
+  return { ...view, photos, isReturnedTo: document.sequence === page.returnedTo };
+}
+
+/** Those of the filtered documents that need a look. */
+function narrowToReview(filters: Filters): Filters {
+  return { ...filters, look: isFlag(filters.look) ? filters.look : 'any' };
 }
 
 export const listRoutes: Routes = (scope, core) => {
   const { catalog, retakes, context } = core;
   const options = { prefixTrailingSlash: 'slash' } as const;
 
-  scope.get<{ Querystring: { before?: string } }>('/', options, async (request, reply) => {
-    const filters = parseFilters(request.query);
+  scope.get<{ Querystring: { at?: string } }>('/', options, async (request, reply) => {
+    const { after, ...filters } = parseFilters(request.query);
     await catalog.takeInRecent();
-    const search = catalog.search(filters);
-    const before = Number(request.query.before) || undefined;
     const behindBy = catalog.behindBy();
-    const [totals, found, newer] = await Promise.all([
+    const search = catalog.search(filters);
+    const [totals, toReview, asked] = await Promise.all([
       search.totals(),
-      search.before(before, PAGE_SIZE + 1),
-      before ? search.after(before - 1, PAGE_SIZE + 1) : [],
+      catalog.search({ ...filters, look: 'any' }).countFlags(),
+      findPage(search, after),
     ]);
-    const shown = found.slice(0, PAGE_SIZE);
-    const { docTypes } = context.settings.current;
-    const pageBefore = (sequence?: number): string =>
-      `./${buildQuery(sequence ? { ...filters, before: sequence } : filters)}`;
+    const at = Number(request.query.at);
+    const page = at > 0 ? await findReturnPage(search, asked, at) : asked;
+    const shown = page.found.slice(0, PAGE_SIZE);
+    const earlier = page.after ? await search.list('previous', shown[0], PAGE_SIZE + 1) : [];
+    const documents = catalog
+      .read(shown)
+      .sort((a, b) => shown.indexOf(a.sequence) - shown.indexOf(b.sequence));
+    const buildPageAddress = (last?: number): string =>
+      `./${buildQuery({ ...filters, after: last })}`;
 
     return sendView(reply, 'list', {
       filters,
-      query: buildQuery(filters),
-      documents: catalog
-        .read(shown)
-        .reverse()
-        .map((document) => buildDocumentView(document, docTypes)),
+      query: buildQuery({ ...filters, after: page.after }),
+      choices: buildFilterChoices(context),
+      toReview: toReview.any,
+      flagLinks: buildFlagLinks(filters, toReview),
+      reviewQuery: buildQuery(narrowToReview(filters)),
+      showsReview: filters.look === 'any' || isFlag(filters.look),
       count: totals.count,
-      sum: formatCents(totals.cents),
-      newer: newer.length > 0 && pageBefore(newer[PAGE_SIZE]),
-      older: found.length > PAGE_SIZE && pageBefore(shown.at(-1)),
+      kindLinks: buildKindLinks(filters, totals),
+      headings: buildHeadings(filters),
+      rows: await Promise.all(documents.map((document) => buildRow(core, document, page))),
+      previous: earlier.length > 0 && buildPageAddress(earlier[PAGE_SIZE]),
+      next: page.found.length > PAGE_SIZE && buildPageAddress(shown.at(-1)),
       behindBy,
       openRetakes: retakes.count(),
-      kinds: Object.entries(english.kinds),
-      people: listPeople(core),
-      looks: Object.entries(LOOK_LABELS),
-      maxZipped: MAX_ZIPPED,
-      maxLength: MAX_SEARCH_LENGTH,
     });
+  });
+
+  scope.get('/review', async (request, reply) => {
+    const filters = narrowToReview(parseFilters(request.query));
+    await catalog.takeInRecent();
+    const [first] = catalog.read(await catalog.search(filters).list('next', undefined, 1));
+    const page = first ? `documents/${first.record.serverDocId}` : './';
+    return reply.redirect(page + buildQuery(filters), 303);
   });
 };

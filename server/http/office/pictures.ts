@@ -41,7 +41,7 @@ export const pictureRoutes: Routes = (scope, { catalog, context }) => {
       .send(pdf);
   });
   scope.get('/documents/:id/pages/:number', (request, reply) => sendPage(request, reply, read));
-  scope.get('/documents/:id/thumbnail', (request, reply) =>
+  scope.get('/documents/:id/thumbnail/:number?', (request, reply) =>
     sendPage(request, reply, (file) => drawThumbnail(() => read(file))),
   );
 };

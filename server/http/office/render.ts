@@ -13,13 +13,20 @@ export function findRelativeRoot({ url }: FastifyRequest): string {
   return depth > 0 ? '../'.repeat(depth) : './';
 }
 
-/** Every template also gets `root`, `serverName` and, when signed in, `clerk`. */
+/** Such as "1,200 receipts". */
+export function formatCount(count: number, noun = ''): string {
+  const counted = noun && ` ${noun}${count === 1 ? '' : 's'}`;
+  return count.toLocaleString('en-US') + counted;
+}
+
+/** Every template also gets `root`, `serverName`, `formatCount` and, when signed in, `clerk`. */
 export function sendView(reply: FastifyReply, view: string, data: object): FastifyReply {
   const { request } = reply;
   const common = {
     root: findRelativeRoot(request),
     serverName: request.serverName,
     clerk: request.clerk,
+    formatCount,
   };
   return reply.type('text/html; charset=utf-8').send(eta.render(view, { ...common, ...data }));
 }

@@ -46,7 +46,7 @@ test('of two corrections the later captured counts, even if it arrived first', a
   store(2, { total: '3.00' }, { corrects: 'id1', capturedAt: '2027-01-04T10:00:00.000Z' });
   store(3, { total: '2.00' }, { corrects: 'id1', capturedAt: '2027-01-03T10:00:00.000Z' });
   await catalog.catchUp();
-  expect(await catalog.search({}).totals()).toEqual({ count: 1, cents: 300 });
+  expect(await catalog.search({}).totals()).toMatchObject({ kinds: [{ count: 1, cents: 300 }] });
 });
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
@@ -67,7 +67,7 @@ test('an export has one version of each document that is corrected while it runs
   expect(exported).toEqual(range(1, 60));
 });
 
-test('totals and pages agree with the documents, under words and filters together', async () => {
+test('totals and pages agree with the documents, under words, filters and sorts together', async () => {
   const stored = range(1, 300).map((sequence) => ({
     sequence,
     merchant: `${sequence % 2 ? 'odd' : 'even'} ${['hard', 'hardware', 'soft'][sequence % 3]}`,
@@ -92,14 +92,27 @@ test('totals and pages agree with the documents, under words and filters togethe
       const cents = matches.reduce((sum, one) => sum + one.sequence * (one.refund ? -100 : 100), 0);
       const sequences = matches.map(({ sequence }) => sequence);
       const found = catalog.search({ search, ...more });
-      expect(await found.totals()).toEqual({ count: matches.length, cents });
-      expect(await found.after(100, 5)).toEqual(sequences.filter((n) => n > 100).slice(0, 5));
-      expect(await found.before(100, 5)).toEqual(
-        sequences
-          .filter((n) => n < 100)
-          .slice(-5)
-          .reverse(),
-      );
+      const { count, kinds } = await found.totals();
+      expect([count, kinds[0]?.cents ?? 0]).toEqual([matches.length, cents]);
+      expect(await found.all()).toEqual(sequences);
+
+      // Document 100 is passed over, or is a starting point, whether it matches or not.
+      const keys = { received: 'sequence', name: 'merchant', date: 'date' };
+      for (const [sort, key] of Object.entries(keys)) {
+        const ordered = [...new Set([...matches, stored[99]])]
+          .sort((a, b) => (a[key] > b[key]) - (a[key] < b[key]) || a.sequence - b.sequence)
+          .map(({ sequence }) => sequence);
+        const at = ordered.indexOf(100);
+        const sides = [ordered.slice(at + 1, at + 41), ordered.slice(0, at).reverse().slice(0, 40)];
+        const listSides = (order, names) =>
+          Promise.all(
+            names.map((side) =>
+              catalog.search({ search, ...more, sort: order }).list(side, 100, 40),
+            ),
+          );
+        expect(await listSides(sort, ['next', 'previous'])).toEqual(sides);
+        expect(await listSides(`-${sort}`, ['previous', 'next'])).toEqual(sides);
+      }
     }
   }
 });

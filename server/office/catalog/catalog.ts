@@ -11,14 +11,17 @@ import { Refusal } from '../../errors';
 import { IS_TWIN } from './duplicates';
 import { FLAGS, type Flag } from './flags';
 import { countUnindexed, indexNext } from './indexing';
-import { Search, type Filters, type Reader } from './search';
+import type { Reader } from './reader';
+import { Search, type Filters } from './search';
 import { searchWithoutWriting } from './searchWithoutWriting';
+import { IS_TICKET } from './tickets';
 
 /** So many rows of an export take a millisecond or two. */
 const READ_AT_ONCE = 25;
 const RECENT_WITHIN_MS = 1000;
 const MOST_RECENT = 1000;
 const MAX_DUPLICATES_SHOWN = 10;
+const MAX_TICKETS_SHOWN = 100;
 
 export interface ListedDocument extends StoredDocument {
   replaced: boolean;
@@ -101,6 +104,17 @@ export class Catalog {
     return new Search(this.reader, filters);
   }
 
+  /** The ids on either side of a document in the filters' order, even if it no longer passes them. */
+  async findNeighbours(
+    { sequence }: ListedDocument,
+    filters: Filters,
+  ): Promise<{ previous?: string; next?: string }> {
+    const search = this.search(filters);
+    const findId = async (side: 'previous' | 'next'): Promise<string | undefined> =>
+      this.read(await search.list(side, sequence, 1))[0]?.record.serverDocId;
+    return { previous: await findId('previous'), next: await findId('next') };
+  }
+
   /** Every match, oldest first, since a file cannot say that it lacks documents. */
   async findForExport(filters: Filters): Promise<number[]> {
     await this.catchUp();
@@ -133,6 +147,13 @@ export class Catalog {
     const same = `SELECT twin.sequence FROM catalog AS own, catalog AS twin
       WHERE own.sequence = ? AND ${IS_TWIN}`;
     return this.select(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
+  }
+
+  /** The receiver tickets with an invoice's vendor and PO, oldest first. */
+  findTickets({ sequence }: ListedDocument): ListedDocument[] {
+    const tickets = `SELECT ticket.sequence FROM catalog, catalog AS ticket
+      WHERE catalog.sequence = ? AND catalog.kind = 'ap_invoice' AND ${IS_TICKET}`;
+    return this.select(`sequence IN (${tickets} LIMIT ${MAX_TICKETS_SHOWN})`, sequence);
   }
 
   private select(where: string, value: string | number): ListedDocument[] {

@@ -8,6 +8,8 @@ import { buildDuplicateKey } from './facts';
 export const FLAGS = ['suggested', 'doubtful', 'unreadable', 'duplicate', 'crossed'] as const;
 export type Flag = (typeof FLAGS)[number];
 
+export const isFlag = (name: unknown): name is Flag => FLAGS.includes(name as Flag);
+
 /** Written exactly as the index `catalogNeedsLook` has it. */
 export const NEEDS_LOOK = `${FLAGS.join(' + ')} > 0`;
 

@@ -7,7 +7,16 @@ import type { Database } from '../../store/database';
 import { findDoubts } from '../review/doubts';
 import { markDuplicates } from './duplicates';
 import { FLAGS, refreshDocumentFlags } from './flags';
-import { digestSettings, documentDay, buildDuplicateKey, findFields, listTerms } from './facts';
+import {
+  digestSettings,
+  documentDay,
+  buildDuplicateKey,
+  buildJobKey,
+  findFields,
+  findTitle,
+  listTerms,
+} from './facts';
+import { buildPurchaseKey } from './tickets';
 
 const READ_AT_ONCE = 20;
 /** An upload may wait this long for a batch, and then for its commit. */
@@ -72,15 +81,16 @@ function replaceOlderVersions(db: Database, family: string): void {
 
 function addRow(db: Database, sequence: number, record: DocumentRecord, facts: Facts): void {
   const { serverDocId, kind, userId, receivedAt, suggestedKeys, unreadablePages } = record;
-  const { jobNumber, last4 } = record.fieldValues;
+  const { jobNumber = '', last4 } = record.fieldValues;
   const { day, cents, doubtKeys } = facts;
   const duplicateKey = buildDuplicateKey(record);
   db.run(
-    `INSERT INTO catalog (sequence, day, cents, kind, userId, receivedAt, job, card, suggested,
-       doubtful, unreadable, doubtKeys, duplicateKey)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ? > 0, nullif(?, '[]'), ?)`,
+    `INSERT INTO catalog (sequence, day, cents, kind, userId, receivedAt, title, sender, job, card,
+       purchase, suggested, doubtful, unreadable, doubtKeys, duplicateKey)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ? > 0, ? > 0, ? > 0, nullif(?, '[]'), ?)`,
     ...[sequence, day, cents, kind, userId, Date.parse(receivedAt)],
-    ...[jobNumber, last4].map((value) => (value ? fold(value) : null)),
+    ...[fold(findTitle(record)), fold(record.displayName), buildJobKey(jobNumber)],
+    ...[last4 ? fold(last4) : null, buildPurchaseKey(record)],
     ...[suggestedKeys.length, doubtKeys.length, unreadablePages?.length ?? 0],
     ...[JSON.stringify(doubtKeys), duplicateKey],
   );

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import { startWorkerScript } from '../../utils/workerScripts';
-import type { Query, Reader } from './search';
+import type { Query, Reader } from './reader';
 
 /** An unused thread gives its memory back. */
 const IDLE_MS = 15_000;

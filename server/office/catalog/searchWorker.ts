@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { Database } from '../../store/database';
-import type { Query } from './search';
+import type { Query } from './reader';
 
 const db = new Database(workerData as string, { readOnly: true });
 

@@ -29,8 +29,13 @@ export const VERSION_3 = `
     kind TEXT NOT NULL,
     userId TEXT NOT NULL,
     receivedAt INTEGER NOT NULL,
-    job TEXT,
+    -- Folded, for sorting and comparing. Empty without a job.
+    title TEXT NOT NULL,
+    sender TEXT NOT NULL,
+    job TEXT NOT NULL,
     card TEXT,
+    -- Equal for an invoice and its receiver tickets.
+    purchase TEXT,
     -- Why it needs a look. All are 0 once it is replaced.
     suggested INTEGER NOT NULL,
     doubtful INTEGER NOT NULL,
@@ -47,16 +52,25 @@ export const VERSION_3 = `
     family TEXT,
     replaced INTEGER NOT NULL DEFAULT 0
   ) STRICT;
+  CREATE INDEX catalogByKind ON catalog (kind);
+  CREATE INDEX catalogByUser ON catalog (userId);
+  CREATE INDEX catalogByDay ON catalog (day);
+  CREATE INDEX catalogByCents ON catalog (cents);
+  CREATE INDEX catalogByTitle ON catalog (title);
+  CREATE INDEX catalogBySender ON catalog (sender);
+  CREATE INDEX catalogByJob ON catalog (job);
+  CREATE INDEX catalogByPurchase ON catalog (purchase) WHERE purchase IS NOT NULL;
+  CREATE INDEX catalogVoided ON catalog (sequence) WHERE voided = 1;
   CREATE INDEX catalogFamilies ON catalog (family) WHERE family IS NOT NULL;
   CREATE INDEX catalogByDuplicateKey ON catalog (duplicateKey) WHERE duplicateKey IS NOT NULL;
-  CREATE INDEX catalogDuplicates ON catalog (sequence) WHERE duplicate = 1;
   CREATE INDEX catalogNeedsLook ON catalog (sequence)
     WHERE suggested + doubtful + unreadable + duplicate + crossed > 0;
 
   -- The search terms of each document, which never change. The rowid is its sequence.
   CREATE VIRTUAL TABLE catalogTerms USING fts5 (
-    terms, content = '', tokenize = "ascii tokenchars '$@_.'", detail = none, columnsize = 0
+    terms, content = '', tokenize = "ascii tokenchars '$@_.#'", detail = none, columnsize = 0
   );
+  CREATE VIRTUAL TABLE catalogVocabulary USING fts5vocab (catalogTerms, instance);
 
   CREATE TRIGGER closeRetake AFTER UPDATE OF replaced ON catalog WHEN new.replaced BEGIN
     DELETE FROM retakes WHERE sequence = new.sequence;

@@ -192,6 +192,22 @@ button:disabled {
   color: var(--outline);
   cursor: default;
 }
+.chip {
+  padding: 4px 12px;
+  border: 1px solid var(--separator);
+  border-radius: 999px;
+  background: var(--group);
+  text-decoration: none;
+  white-space: nowrap;
+}
+.chip strong {
+  color: var(--text);
+}
+.chip:hover,
+.chip[aria-current] {
+  border-color: var(--accent);
+  background: var(--accentTint);
+}
 kbd {
   padding: 0 5px;
   border: 1px solid;
@@ -244,7 +260,7 @@ textarea {
   margin: 2px 4px 2px 0;
   padding: 2px 8px;
   border-radius: 999px;
-  font-size: 0.875rem;
+  font-size: 0.8125rem;
   font-weight: 600;
   white-space: nowrap;
 }
@@ -278,75 +294,65 @@ textarea {
   color: var(--failed);
 }
 
-/* The list */
-.filters {
-  display: grid;
-  grid-template-columns: repeat(5, minmax(0, 1fr));
-  align-items: end;
-  gap: 12px;
-  padding-bottom: 8px;
-}
-.search {
-  grid-column: span 2;
-}
-.filters .primary {
-  flex: 1;
-}
-.totals {
-  font-size: 1.375rem;
-}
+/* Tables */
 .list {
   width: 100%;
   border-collapse: collapse;
 }
 .list th,
 .list td {
-  padding: 8px 16px;
+  height: var(--control);
+  padding: 2px 8px;
 }
-.list th {
-  padding-block: 12px;
+.list tr > :first-child {
+  padding-left: 12px;
+}
+.list tr > :last-child {
+  padding-right: 12px;
+}
+.list thead th {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  border-radius: 12px 12px 0 0;
+  background: var(--group);
   font-size: 0.875rem;
 }
 .list th:not(.figure) {
   text-align: left;
 }
-.list tbody tr {
+.list tbody tr,
+.list tfoot tr {
   position: relative;
   border-top: 1px solid var(--separator);
 }
-.list tbody tr:hover,
-.list tbody tr:focus-within {
+.list a {
+  font-weight: 600;
+  text-decoration: none;
+  scroll-margin-block: 80px;
+}
+.list thead a {
+  display: block;
+  padding-block: 6px;
+}
+[aria-sort='ascending'] a::after {
+  content: ' ↑' / '';
+}
+[aria-sort='descending'] a::after {
+  content: ' ↓' / '';
+}
+/* In a linked table or grid, the whole of a row is its link. */
+.linked :is(tbody tr, li):is(:hover, :focus-within) {
   background: var(--accentTint);
 }
-.list a {
-  font-size: 1.0625rem;
+.linked :is(tbody, li) a {
   font-weight: 600;
   text-decoration: none;
 }
-/* The whole row is the link. */
-.list a::after {
+.linked :is(tbody, li) a::after {
   content: '';
   position: absolute;
   inset: 0;
-}
-.named {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-}
-.thumbnail {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 48px;
-  height: 64px;
-  border: 1px solid var(--separator);
-  border-radius: 8px;
-  background: var(--fill);
-  color: var(--secondary);
-  font-size: 0.875rem;
-  text-align: center;
-  object-fit: cover;
 }
 .paging {
   justify-content: center;
@@ -430,9 +436,6 @@ figure img {
 }
 
 @media (max-width: 900px) {
-  .filters {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-  }
   .document {
     grid-template-columns: minmax(0, 1fr);
   }
@@ -441,10 +444,6 @@ figure img {
   }
   .wide {
     display: none;
-  }
-  .list th,
-  .list td {
-    padding-inline: 8px;
   }
   main,
   .bar {
