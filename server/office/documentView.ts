@@ -75,7 +75,13 @@ function addListLabels(record: DocumentRecord, { docTypes, lists }: Settings): D
   return { ...record, listLabels: { ...present, ...record.listLabels } };
 }
 
-export function buildDocumentView(document: ListedDocument, settings: Settings): DocumentView {
+export function buildDocumentView(
+  document: ListedDocument,
+  given: Settings | DocTypeDef[],
+): DocumentView {
+  const settings = (
+    Array.isArray(given) ? { docTypes: given, lists: new Map() } : given
+  ) as Settings;
   const { pageFiles, pagesRemoved } = document;
   const record = addListLabels(document.record, settings);
   const { kind, pageCount, fieldValues, listLabels } = record;

@@ -1,21 +1,23 @@
 // Puts the clerk back where they left the list, whether by its link or by the browser's Back.
 const STORAGE_KEY = 'listPlace';
-const { query } = document.querySelector('main').dataset;
-const links = [...document.querySelectorAll('.linked a[href^="documents/"]')];
-const left = JSON.parse(sessionStorage.getItem(STORAGE_KEY));
-const isSamePage = left?.query === query;
-const cameBack = performance.getEntriesByType('navigation')[0]?.type === 'back_forward';
+const query = document.querySelector('main')?.dataset.query;
+const links = [...document.links].filter((link) => link.matches('.linked :is(tbody, li) a'));
+const left = JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}');
+const isSamePage = left.query === query;
+const [navigation] = performance.getEntriesByType('navigation');
+const cameBack =
+  navigation instanceof PerformanceNavigationTiming && navigation.type === 'back_forward';
 
 const returnedTo =
   cameBack && isSamePage
     ? links.find(({ href }) => href === left.href)
-    : document.querySelector('[data-returned]');
+    : links.find((link) => 'returned' in link.dataset);
 
 if (returnedTo) {
   if (isSamePage) scrollTo(0, left.scrollY);
-  returnedTo.focus({ focusVisible: true });
+  returnedTo.focus();
 } else {
-  document.querySelector('#search').focus({ preventScroll: true });
+  document.getElementById('search')?.focus({ preventScroll: true });
 }
 
 for (const link of links) {

@@ -7,13 +7,13 @@ document.addEventListener('keydown', (event) => {
   const owners = event.key === 'Enter' ? `a, button, summary, ${FIELDS}` : FIELDS;
   if (document.activeElement?.matches(owners) || document.querySelector('dialog[open]')) return;
   const control = [...document.querySelectorAll('[aria-keyshortcuts]')].find(
-    (one) => one.getAttribute('aria-keyshortcuts').toLowerCase() === event.key.toLowerCase(),
+    (one) => one.ariaKeyShortcuts?.toLowerCase() === event.key.toLowerCase(),
   );
-  if (!control) return;
+  if (!(control instanceof HTMLElement)) return;
   event.preventDefault();
   if (control.matches(FIELDS)) {
     control.focus();
-    control.select?.();
+    if (control instanceof HTMLInputElement) control.select();
   } else if (control.matches('a') || !event.repeat) {
     // A key that is held down must not confirm one page after another.
     control.click();

@@ -1,34 +1,42 @@
 // Offers a pick list under each input that names one in `data-list`.
 const ADDRESS = new URL('../suggestions', import.meta.url);
+/** @type {Record<string, number>} */
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
-function createElement(tag, properties, ...children) {
-  const element = Object.assign(document.createElement(tag), properties);
-  element.append(...children);
-  return element;
-}
+/** @typedef {{ value: string, label?: string }} Entry */
 
+/** @type {(tag: string, properties: object) => HTMLElement} */
+const createElement = (tag, properties) => Object.assign(document.createElement(tag), properties);
+
+/** @type {(entry: Entry, id: string) => HTMLElement} */
 function createOption({ value, label = '' }, id) {
-  const parts = [value, label].map((text) => createElement('bdi', {}, text));
-  return createElement('li', { id, role: 'option' }, parts[0], ' ', parts[1]);
+  const option = createElement('li', { id, role: 'option' });
+  for (const textContent of [value, label])
+    option.append(createElement('bdi', { textContent }), ' ');
+  return option;
 }
 
+/** @param {HTMLInputElement} input */
 function offerList(input) {
   const box = createElement('ul', { id: `${input.id}-suggestions`, className: 'suggestions' });
   Object.assign(box, { role: 'listbox', ariaLabel: 'Suggestions' });
   Object.assign(input, { role: 'combobox', ariaAutoComplete: 'list', autocomplete: 'off' });
   input.setAttribute('aria-controls', box.id);
   input.after(box);
+  /** @type {Entry[]} */
   let entries = [];
   let active = -1;
+  /** @type {AbortController | undefined} */
   let request;
 
+  /** @param {number} at */
   function activate(at) {
     active = at;
     [...box.children].forEach((option, place) => (option.ariaSelected = String(place === at)));
     input.setAttribute('aria-activedescendant', box.children[at]?.id ?? '');
   }
 
+  /** @param {Entry[]} offered */
   function show(offered) {
     entries = offered;
     box.replaceChildren(...entries.map((entry, at) => createOption(entry, `${box.id}-${at}`)));
@@ -45,7 +53,7 @@ function offerList(input) {
   async function open() {
     request?.abort();
     request = new AbortController();
-    const query = new URLSearchParams({ list: input.dataset.list, typed: input.value });
+    const query = new URLSearchParams({ list: input.dataset.list ?? '', typed: input.value });
     try {
       const reply = await fetch(`${ADDRESS}?${query}`, { signal: request.signal });
       show((await reply.json()).entries);
@@ -54,6 +62,7 @@ function offerList(input) {
     }
   }
 
+  /** @param {Entry} entry */
   function pick({ value, label = '' }) {
     input.value = value;
     input.dataset.label = label;
@@ -71,9 +80,10 @@ function offerList(input) {
   input.addEventListener('blur', close);
   input.addEventListener('keydown', (event) => {
     const step = STEPS[event.key];
+    const entry = entries[active];
     if (step && box.hidden) void open();
     else if (step) activate(Math.min(Math.max(active + step, -1), entries.length - 1));
-    else if (event.key === 'Enter' && active >= 0) pick(entries[active]);
+    else if (event.key === 'Enter' && entry) pick(entry);
     else if (event.key === 'Escape' && !box.hidden) close();
     else return;
     event.preventDefault();
@@ -82,10 +92,11 @@ function offerList(input) {
   // A click would come after the input's blur had closed the list.
   box.addEventListener('mousedown', (event) => {
     event.preventDefault();
-    const entry = entries[[...box.children].indexOf(event.target.closest('li'))];
+    const entry =
+      entries[[...box.children].findIndex((option) => event.composedPath().includes(option))];
     if (entry) pick(entry);
   });
   close();
 }
 
-document.querySelectorAll('input[data-list]').forEach(offerList);
+[...document.querySelectorAll('input')].filter(({ dataset }) => dataset.list).forEach(offerList);
