@@ -12,6 +12,8 @@ import { Uploads } from './intake/uploads';
 import { Catalog } from './office/catalog/catalog';
 import { SearchThread } from './office/catalog/searchThread';
 import { History } from './office/history/history';
+import { PhoneUpdates } from './office/requests/phoneUpdates';
+import { Requests } from './office/requests/requests';
 import { Reviews } from './office/review/reviews';
 import { Retakes } from './office/retakes';
 import { JournalWriter } from './store/journalWriter';
@@ -34,6 +36,8 @@ export class Core {
   readonly catalog: Catalog;
   readonly history: History;
   readonly reviews: Reviews;
+  readonly requests: Requests;
+  readonly phoneUpdates: PhoneUpdates;
   readonly retakes: Retakes;
   readonly serverId: string;
 
@@ -54,7 +58,9 @@ export class Core {
     this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
     this.history = new History(context);
     this.reviews = new Reviews(context, this);
-    this.retakes = new Retakes(context, this.catalog);
+    this.requests = new Requests(context, this);
+    this.phoneUpdates = new PhoneUpdates(db, this.catalog);
+    this.retakes = new Retakes(this.requests);
     this.serverId = readServerId(db);
   }
 

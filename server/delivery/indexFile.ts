@@ -68,10 +68,11 @@ export function indexOf(
   fields: FieldDef[],
   fileStem = record.serverDocId,
 ): string {
+  const { keptPages, answers, ...indexed } = cleanRecord(record);
   const index = {
     indexVersion: INDEX_VERSION,
     file: `${fileStem}.pdf`,
-    ...cleanRecord(record),
+    ...indexed,
   };
   switch (format) {
     case 'json':

@@ -1,7 +1,7 @@
 import { documentRoutes } from './routes/documents';
 import { pageRoutes } from './routes/pages';
 import { profileRoutes } from './routes/profile';
-import { retakeRoutes } from './routes/retakes';
+import { requestRoutes } from './routes/requests';
 import { addScope, readToken, type Routes } from './routes/route';
 import { sessionRoutes, signInRoutes } from './routes/sessions';
 import { uploadRoutes } from './routes/uploads';
@@ -17,7 +17,7 @@ const signedInRoutes: Routes = (scope, core) => {
     pageRoutes,
     uploadRoutes,
     documentRoutes,
-    retakeRoutes,
+    requestRoutes,
   ];
   for (const routes of groups) addScope(scope, routes, core);
 };

@@ -6,8 +6,11 @@ import { invalidFields } from './admission';
 import { cleanPageTexts } from './recognizedWords';
 import type { DocumentRecord } from '../store/record';
 
-const MARKS = ['uncheckedPages', 'unreadablePages', 'continuedPages'] as const;
+export const MARKS = ['uncheckedPages', 'unreadablePages', 'continuedPages'] as const;
 type PageMarks = Pick<DocumentRecord, (typeof MARKS)[number]>;
+
+/** What a phone says of a document's pages. */
+export type PageFacts = PageMarks & Pick<Submission, 'pageTexts'>;
 
 interface PagesDescription {
   pageCount: number;
@@ -20,26 +23,22 @@ function numbersUpTo(count: number): number[] {
   return Array.from({ length: count }, (_, at) => at + 1);
 }
 
-function describePhotos(submission: Submission, pageCount: number): PagesDescription {
+function describePhotos(facts: PageFacts, pageCount: number): PagesDescription {
   const marks: PageMarks = {};
   for (const mark of MARKS) {
     const first = mark === 'continuedPages' ? 2 : 1;
     const marked = numbersUpTo(pageCount).filter(
-      (number) => number >= first && submission[mark]?.includes(number),
+      (number) => number >= first && facts[mark]?.includes(number),
     );
     if (marked.length > 0) marks[mark] = marked;
   }
-  return { pageCount, marks, pageTexts: cleanPageTexts(submission.pageTexts, pageCount) };
+  return { pageCount, marks, pageTexts: cleanPageTexts(facts.pageTexts, pageCount) };
 }
 
 /** What the record says of a document's files, which are photos or one imported PDF. */
-export function describePages(
-  submission: Submission,
-  kind: DocKind,
-  files: string[],
-): PagesDescription {
+export function describePages(facts: PageFacts, kind: DocKind, files: string[]): PagesDescription {
   const pageCount = files.map(readPdfPageCount).find(Boolean);
-  if (pageCount === undefined) return describePhotos(submission, files.length);
+  if (pageCount === undefined) return describePhotos(facts, files.length);
   if (files.length > 1) {
     throw invalidFields({ uploadedRefs: { code: 'pdfNotAlone' } });
   }
@@ -49,8 +48,8 @@ export function describePages(
   return {
     pageCount,
     // The phone takes a PDF for one page, so what it says of that one holds for all.
-    marks: submission.uncheckedPages?.length ? { uncheckedPages: numbersUpTo(pageCount) } : {},
+    marks: facts.uncheckedPages?.length ? { uncheckedPages: numbersUpTo(pageCount) } : {},
     // The words are not drawn into an imported PDF, but the office's search finds them.
-    pageTexts: cleanPageTexts(submission.pageTexts, pageCount),
+    pageTexts: cleanPageTexts(facts.pageTexts, pageCount),
   };
 }

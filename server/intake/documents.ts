@@ -14,13 +14,14 @@ import type { ServerContext } from '../context';
 import { digest } from '../utils/digest';
 import { Refusal } from '../errors';
 import type { JournalWriter } from '../store/journalWriter';
-import type { StoredPage } from '../store/journal';
+import type { JournalEntry } from '../store/journal';
 import { refOfFile } from '../store/pageFiles';
 import { DAY_MS } from '../utils/time';
 import { admit, invalidFields } from './admission';
 import { describePages } from './describePages';
 import { chooseDocumentId, isDocumentId } from './documentIds';
-import { storeDocument } from '../store/documentRows';
+import { loadJournalEntry, storeDocument } from '../store/documentRows';
+import { addKeptPages, type PageSet } from './keptPages';
 import { findListLabels } from './listLabels';
 import type { Pages } from './pages';
 import {
@@ -38,12 +39,21 @@ const CANCELLATION_MS = 90 * DAY_MS;
 
 const requestIdSchema = z.pick(submissionSchema, { clientRequestId: true });
 
+const wholeSubmissionSchema = submissionSchema.check(
+  z.refine(({ uploadedRefs, keptPages }) => uploadedRefs.length > 0 || keptPages !== undefined, {
+    path: ['uploadedRefs'],
+    message: 'A document needs a page',
+  }),
+);
+
 type DocumentWithHash = StoredDocument & { contentHash: string };
 
-function hashContent({ serverTypeId, fieldValues, uploadedRefs, refund }: Submission): string {
+function hashContent(submission: Submission): string {
+  const { serverTypeId, fieldValues, uploadedRefs, refund, keptPages } = submission;
   const filled = Object.entries(fieldValues).filter(([, value]) => value !== '');
   filled.sort(([a], [b]) => (a < b ? -1 : 1));
-  return digest(serverTypeId, filled, uploadedRefs, ...(refund ? ['refund'] : []));
+  const further = [refund && 'refund', keptPages].filter(Boolean);
+  return digest(serverTypeId, filled, uploadedRefs, ...further);
 }
 
 function describeMalformedBody(error: z.core.$ZodError): Refusal {
@@ -75,9 +85,11 @@ export class Documents {
   /** Takes the body unchecked, because a repeat is answered whatever else it holds. */
   async create(user: User, body: unknown): Promise<DocumentReply> {
     const requestId = requestIdSchema.safeParse(body).data?.clientRequestId;
-    const parsed = submissionSchema.safeParse(body);
+    const parsed = wholeSubmissionSchema.safeParse(body);
     const refs = parsed.data?.uploadedRefs ?? [];
-    const damagedRefs = await this.intake.pages.findDamagedRefs(user, refs);
+    const original = parsed.data?.keptPages && this.loadOriginal(user, parsed.data);
+    const originalRefs = original?.pages.map(({ ref }) => ref) ?? [];
+    const damagedRefs = await this.intake.pages.findDamagedRefs(user, [...refs, ...originalRefs]);
 
     const { found, isNew } = await this.context.db
       .write(() => {
@@ -167,18 +179,37 @@ export class Documents {
     return isDocumentId(id) && this.context.db.count(source, id, user.id) === 0;
   }
 
-  private findPages(user: User, refs: string[], damagedRefs: string[]): StoredPage[] {
+  private chooseOriginalId({ corrects, correctsIfLost }: Submission): string | undefined {
+    const isLost = corrects && this.context.db.count('documents WHERE id = ?', corrects) === 0;
+    return (isLost && correctsIfLost) || corrects;
+  }
+
+  private loadOriginal(user: User, submission: Submission): JournalEntry | undefined {
+    const { db } = this.context;
+    const sql = 'SELECT sequence FROM documents WHERE id = ? AND userId = ?';
+    const sequence = db.value<number>(sql, this.chooseOriginalId(submission) ?? '', user.id);
+    return sequence === undefined ? undefined : loadJournalEntry(db, sequence);
+  }
+
+  private gatherPages(user: User, submission: Submission, damagedRefs: string[]): PageSet {
+    const { uploadedRefs: refs, keptPages, ...facts } = submission;
     const pages = refs.map((ref) => this.intake.pages.find(user, ref));
     const unknown = refs.filter((ref, at) => !pages[at] || damagedRefs.includes(ref));
     if (unknown.length > 0) {
       throw new Refusal('unknown_refs', 'Upload these pages again.', { refs: unknown });
     }
-    return pages.filter((page) => page !== undefined);
+    const uploaded = { ...facts, pages: pages.filter((page) => page !== undefined) };
+    if (!keptPages) return uploaded;
+    const isWhole = (ref: string): boolean =>
+      !damagedRefs.includes(ref) && this.intake.pages.find(user, ref) !== undefined;
+    const original = this.loadOriginal(user, submission);
+    return addKeptPages(this.context.db, uploaded, original, keptPages, isWhole);
   }
 
   private insert(user: User, submission: Submission, damagedRefs: string[]): DocumentWithHash {
     const { db, clock, settings } = this.context;
-    const { capturedAt, corrects, suggestedKeys } = submission;
+    const { capturedAt, suggestedKeys, answers } = submission;
+    const corrects = this.chooseOriginalId(submission);
     const { type, values } = admit(user, submission, {
       captured: this.intake.setups.docTypesAt(submission.setupVersion),
       current: settings.current.docTypes,
@@ -186,9 +217,9 @@ export class Documents {
     if (corrects && !this.mayCorrect(user, corrects)) {
       throw invalidFields({ corrects: { code: 'unknownOriginal' } });
     }
-    const pages = this.findPages(user, submission.uploadedRefs, damagedRefs);
+    const { pages, keptPages, ...facts } = this.gatherPages(user, submission, damagedRefs);
     const files = pages.map(({ file }) => file);
-    const { pageCount, marks, pageTexts } = describePages(submission, type.kind, files);
+    const { pageCount, marks, pageTexts } = describePages(facts, type.kind, files);
     const listLabels = findListLabels(type.fields, values, settings.current.lists);
     const suggestible = new Set([...Object.keys(values), ...(submission.refund ? ['refund'] : [])]);
 
@@ -211,6 +242,8 @@ export class Documents {
       ...marks,
       ...(submission.refund && { refund: true }),
       ...(listLabels && { listLabels }),
+      ...(keptPages && { keptPages }),
+      ...(answers && { answers }),
     };
     const contentHash = hashContent(submission);
     const sequence = storeDocument(db, { record, contentHash, pages, pageTexts });
@@ -232,6 +265,7 @@ export class Documents {
     await this.intake.journalWriter.catchUpTo(sequence);
     const { serverDocId, receivedAt, fieldValues, pageCount, corrects, refund } = record;
     const reply = { serverDocId, receivedAt, fieldValues, pageCount, ...(refund && { refund }) };
-    return { ...reply, uploadedRefs: pageFiles.map(refOfFile), ...(corrects && { corrects }) };
+    const uploaded = pageFiles.filter((_, at) => !record.keptPages?.includes(at + 1));
+    return { ...reply, uploadedRefs: uploaded.map(refOfFile), ...(corrects && { corrects }) };
   }
 }

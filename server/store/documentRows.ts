@@ -66,6 +66,16 @@ export function readPageTexts(db: Database, sequence: number): PageText[] {
   return JSON.parse(texts ?? '[]') as PageText[];
 }
 
+export function readPageRefs(db: Database, sequence: number): string[] {
+  const files = db.value<string>('SELECT pageFiles FROM documents WHERE sequence = ?', sequence);
+  return (JSON.parse(files ?? '[]') as string[]).map(refOfFile);
+}
+
+/** Equal for two pages with the same bytes, as far as those are known. */
+export function identifyPicture(db: Database, ref: string): string {
+  return db.value<string | null>('SELECT sha256 FROM pages WHERE ref = ?', ref) ?? ref;
+}
+
 export function readLastSequence(db: Database): number {
   return db.value<number | null>('SELECT max(sequence) FROM documents') ?? 0;
 }

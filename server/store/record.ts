@@ -36,6 +36,10 @@ export interface DocumentRecord {
   listLabels?: Record<string, string>;
   /** The clerk who made this correction in the office. It stays its sender's document. */
   correctedBy?: Person;
+  /** The files, from 1, that it shares with the document it corrects. No index has this or the next. */
+  keptPages?: number[];
+  /** The request that this receipt was sent for, and the fields whose values only the bank gave. */
+  answers?: { requestId: string; copiedKeys: string[] };
 }
 
 /** `sequence` is the document's place in the order of arrival. */

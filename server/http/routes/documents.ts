@@ -69,7 +69,9 @@ export const documentRoutes: Routes = (scope, core) => {
       core.documents.cancel(request.user, request.params.clientRequestId, request.body.pageIds),
   );
 
-  scope.post('/documents/status', { schema: getStatus }, (request) =>
-    core.documents.readStatus(request.user, request.body.clientRequestIds),
+  scope.post('/documents/status', { schema: getStatus }, async ({ user, body }) =>
+    core.phoneUpdates.addPresentVersions(
+      await core.documents.readStatus(user, body.clientRequestIds),
+    ),
   );
 };

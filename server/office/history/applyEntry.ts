@@ -1,5 +1,6 @@
 import type { Database } from '../../store/database';
 import { refreshDocumentFlags } from '../catalog/flags';
+import { applyRequestEntry } from '../requests/applyRequestEntry';
 import type { Entry } from './events';
 
 /**
@@ -13,5 +14,6 @@ export function applyEntry(db: Database, entry: Entry): void {
   };
   const sql = 'INSERT INTO history (id, documentId, chargeId, entry) VALUES (?, ?, ?, ?)';
   db.run(sql, entry.id, documentId, chargeId, JSON.stringify(entry));
+  applyRequestEntry(db, entry);
   if (documentId) refreshDocumentFlags(db, documentId);
 }

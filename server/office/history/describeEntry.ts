@@ -1,3 +1,4 @@
+import { describeRequestEntry } from '../requests/describeRequestEntry';
 import type { Entry } from './events';
 
 /** What was done, in words that follow the name of who did it. */
@@ -11,5 +12,10 @@ export function describeEntry(entry: Entry): string {
       return `voided it: “${entry.reason}”`;
     case 'unvoid':
       return 'undid the void';
+    case 'askRetake':
+    case 'askReceipt':
+    case 'withdrawRequest':
+    case 'declineRequest':
+      return describeRequestEntry(entry);
   }
 }

@@ -72,10 +72,6 @@ export const VERSION_3 = `
   );
   CREATE VIRTUAL TABLE catalogVocabulary USING fts5vocab (catalogTerms, instance);
 
-  CREATE TRIGGER closeRetake AFTER UPDATE OF replaced ON catalog WHEN new.replaced BEGIN
-    DELETE FROM retakes WHERE sequence = new.sequence;
-  END;
-
   -- All that the office has done, in order. An entry is JSON, and never changes.
   CREATE TABLE history (
     number INTEGER PRIMARY KEY,
@@ -90,6 +86,43 @@ export const VERSION_3 = `
   -- The last entry that history.jsonl is known to have, and the file's length then.
   CREATE TABLE historyProgress (through INTEGER NOT NULL, length INTEGER NOT NULL) STRICT;
   INSERT INTO historyProgress VALUES (0, 0);
+
+  -- The office's requests, each under the id of the entry that made it.
+  CREATE TABLE requests (
+    id TEXT PRIMARY KEY,
+    userId TEXT NOT NULL,
+    documentId TEXT,
+    chargeId TEXT,
+    closedAs TEXT CHECK (closedAs IN ('withdrawn', 'declined')),
+    reason TEXT,
+    job TEXT,
+    jobLabel TEXT,
+    -- The id of the document that was sent for it.
+    answeredBy TEXT,
+    state TEXT AS (coalesce(closedAs, iif(answeredBy IS NULL, 'open', 'answered')))
+  ) STRICT;
+  CREATE INDEX openRequests ON requests (userId) WHERE state = 'open';
+  CREATE INDEX openRetakes ON requests (documentId) WHERE state = 'open';
+  CREATE INDEX requestsByDocument ON requests (documentId) WHERE documentId IS NOT NULL;
+  CREATE INDEX requestsByCharge ON requests (chargeId) WHERE chargeId IS NOT NULL;
+  CREATE INDEX requestsByAnswer ON requests (answeredBy) WHERE answeredBy IS NOT NULL;
+
+  -- Version 2's open requests become entries, under ids that every copy of the database derives alike.
+  INSERT INTO history (id, documentId, entry)
+  SELECT entryId, id, json_object('type', 'askRetake', 'documentId', id, 'userId', userId,
+    'note', note, 'at', strftime('%Y-%m-%dT%H:%M:%fZ', askedAt / 1000.0, 'unixepoch'),
+    'by', json_object('username', '', 'displayName', askedBy), 'id', entryId)
+  FROM (SELECT retakes.*, id, id || '-' || askedAt AS entryId FROM retakes JOIN documents USING (sequence))
+  ORDER BY askedAt;
+  INSERT INTO requests (id, userId, documentId) SELECT id, entry ->> 'userId', documentId FROM history;
+  DROP TABLE retakes;
+
+  -- The present version of each document that waits for a retake.
+  CREATE VIEW retakes AS SELECT present.sequence FROM requests
+    CROSS JOIN documents ON documents.id = documentId
+    CROSS JOIN catalog AS asked ON asked.sequence = documents.sequence
+    CROSS JOIN catalog AS present ON present.sequence = asked.sequence OR present.family = asked.family
+    WHERE state = 'open' AND documentId IS NOT NULL AND NOT present.replaced AND NOT present.voided;
 
   -- The journal is known to have every document up to this sequence. It may well have later ones.
   ALTER TABLE server ADD COLUMN journaledThrough INTEGER NOT NULL DEFAULT 0;

@@ -14,6 +14,6 @@ export const fieldErrorSchema = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['numberNotKept', 'notChoice', 'notListed', 'futureDate', 'oldDate']) }),
   // Only the server finds these.
   z.object({ code: z.enum(['unknownType', 'wrongQueue', 'unknownField', 'unknownOriginal']) }),
-  z.object({ code: z.enum(['pdfNotAlone', 'photosOnly']) }),
+  z.object({ code: z.enum(['pdfNotAlone', 'photosOnly', 'pagesGone', 'keptPdf', 'tooManyPages']) }),
 ]);
 export type FieldError = z.infer<typeof fieldErrorSchema>;

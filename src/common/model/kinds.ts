@@ -33,7 +33,8 @@ export interface KindRules {
   recentFields: readonly string[];
 }
 
-const JOB: SummaryField = { key: 'jobNumber', wording: 'job' };
+export const JOB_KEY = 'jobNumber';
+const JOB: SummaryField = { key: JOB_KEY, wording: 'job' };
 
 /** How each kind behaves. Its name is in the catalogue, and its fields come from the server. */
 export const KINDS: Readonly<Record<DocKind, KindRules>> = {

@@ -29,4 +29,7 @@ export const fieldErrors = {
   unknownOriginal: 'No document of yours has that id',
   pdfNotAlone: 'A PDF must be the only file of its document',
   photosOnly: 'This kind of document takes only photos',
+  pagesGone: 'The office no longer has the other pages, so this needs every page',
+  keptPdf: 'The office has this as a PDF, which takes no more pages, so this needs every page',
+  tooManyPages: 'With the pages that the office has, these are too many, so this needs every page',
 };

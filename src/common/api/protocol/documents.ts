@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../model/limits';
 import { pageTextSchema } from '../../model/page';
+import { presentVersionSchema } from '../../model/presentVersion';
 import { instant, name } from './primitives';
 
 export type { PageText } from '../../model/page';
@@ -9,16 +10,26 @@ const pageNumbers = z
   .array(z.int().check(z.gte(1), z.lte(MAX_PAGES)))
   .check(z.maxLength(MAX_PAGES));
 
+const refs = z.array(name).check(z.maxLength(MAX_PAGES));
+const fieldKeys = z.array(name).check(z.maxLength(MAX_FIELDS));
+
 export const submissionSchema = z.object({
   serverTypeId: name,
   routeQueueId: name,
   fieldValues: z.record(name, z.string().check(z.maxLength(MAX_VALUE_LENGTH))),
-  uploadedRefs: z.array(name).check(z.minLength(1), z.maxLength(MAX_PAGES)),
+  /** At least one, unless there are `keptPages`. */
+  uploadedRefs: refs,
   clientRequestId: z.guid(),
   capturedAt: z.optional(instant),
-  suggestedKeys: z.optional(z.array(name).check(z.maxLength(MAX_FIELDS))),
+  suggestedKeys: z.optional(fieldKeys),
   setupVersion: z.optional(name),
   corrects: z.optional(name),
+  /** An earlier version to correct, if a restore has lost the one in `corrects`. */
+  correctsIfLost: z.optional(name),
+  /** The corrected document's pages stay. The uploaded ones replace those of `except`, or go last. */
+  keptPages: z.optional(z.object({ except: refs })),
+  /** The request for this receipt, and the fields whose values only the bank gave. */
+  answers: z.optional(z.object({ requestId: name, copiedKeys: fieldKeys })),
   /** The pages, from 1, that could not be checked for a card number. */
   uncheckedPages: z.optional(pageNumbers),
   /** The amounts are money coming back: a refund or a credit memo. */
@@ -40,6 +51,7 @@ export const documentReplySchema = z.object({
   receivedAt: instant,
   fieldValues: z.record(z.string(), z.string()),
   pageCount: z.int(),
+  /** Without the pages that it kept of another document. */
   uploadedRefs: z.array(name),
   corrects: z.optional(name),
   refund: z.optional(z.boolean()),
@@ -75,6 +87,8 @@ const requestStatusSchema = z.object({
   document: z.optional(documentReplySchema),
   /** With `damaged`: the pages to upload again, under the ids that they had. */
   damagedRefs: z.optional(z.array(name)),
+  /** Given once the document has been corrected, checked or voided, or its pages removed. */
+  present: z.optional(presentVersionSchema),
 });
 export type RequestStatus = z.infer<typeof requestStatusSchema>;
 

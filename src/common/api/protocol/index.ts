@@ -3,3 +3,4 @@ export * from './pages';
 export * from './problems';
 export * from './sessions';
 export * from './retakes';
+export * from './updates';

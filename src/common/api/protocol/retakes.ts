@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { docKindSchema } from '../../model/docTypes';
 import { instant, name } from './primitives';
 
-/** The office's request for a document again. A document that `corrects` it closes the request. */
+/** A request as an app of 1.1 takes it. A document that `corrects` it, with new photos, answers it. */
 const retakeSchema = z.object({
   serverDocId: name,
   kind: docKindSchema,

@@ -88,6 +88,10 @@ export const fieldErrors: Strings['fieldErrors'] = {
   unknownOriginal: 'El documento que corrige no es suyo',
   pdfNotAlone: 'Un PDF debe ser el único archivo de su documento',
   photosOnly: 'Este tipo de documento solo admite fotos',
+  pagesGone: 'La oficina ya no tiene las demás páginas, así que hacen falta todas',
+  keptPdf: 'La oficina lo tiene en PDF, que no admite más páginas, así que hacen falta todas',
+  tooManyPages:
+    'Con las páginas de la oficina son demasiadas, así que hay que enviarlas todas de nuevo',
 };
 
 export const pickList: Strings['pickList'] = {
