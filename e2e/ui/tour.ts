@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { TEST_PASSWORD, type TestServer } from '../../server/testing';
 import type { Strings } from '../../src/common/strings';
 import type { FaultProxy } from '../../test/node/faultProxy';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
+import { STACK } from '../../test/receipts/stackPapers';
 import { today, USERNAME, type App } from '../support/app';
 import type { Camera } from '../support/camera';
 
@@ -124,6 +126,35 @@ async function tourOfCapture(tour: Tour) {
   await stopAt(tour, 'Discard this draft?', 'discard');
 }
 
+/** Two receipts in one photo, and two photos that become a draft each. */
+async function tourOfStack(tour: Tour) {
+  const { app, words } = tour;
+  const draw = (at: number) => drawReceipt({ day: today(), ...STACK[at] });
+  const [first, second] = await Promise.all([draw(0), draw(1)]);
+  await app.start();
+  await app.tap('Receipt');
+  await app.import({ '1.jpg': first, '2.jpg': second });
+  await app.tap('Done');
+  await expect(app.button('Yes, separate')).toBeVisible({ timeout: 90_000 });
+  await tour.stop('stack offered');
+  await app.tap('Save to outbox');
+  await expect(app.heading(words.stack.title(2, 'cc_receipt'))).toBeVisible();
+  await tour.stop('stack question');
+  await app.tap('Yes, separate');
+  await app.fill({ 'Job number': '2400' });
+  await expect(app.button('Confirm all')).toBeVisible();
+  await app.tap('Save to outbox');
+  await stopAt(tour, words.stack.place(words.kinds.cc_receipt, 2, 2), 'stack walked');
+  await app.save();
+
+  await app.tap('Receipt');
+  const both = sharp([first, second], { join: { across: 2 } });
+  await app.import({ 'both.jpg': await both.jpeg().toBuffer() });
+  await app.tap('Done');
+  await expect(app.text('Two receipts in one photo')).toBeVisible({ timeout: 90_000 });
+  await tour.stop('two receipts');
+}
+
 /** A bad day: documents sent, failed, waiting and left unfinished. */
 async function tourOfSending(tour: Tour) {
   const { app, words, server, faultProxy } = tour;
@@ -203,6 +234,7 @@ async function tourOfCorrection(tour: Tour) {
 export const TOURS = {
   setup: tourOfSetup,
   capture: tourOfCapture,
+  stack: tourOfStack,
   sending: tourOfSending,
   correction: tourOfCorrection,
 };

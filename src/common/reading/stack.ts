@@ -34,6 +34,8 @@ const differ = (one?: string, other?: string): boolean => !!one && !!other && on
 const getName = ({ suggestions }: Clues): string =>
   suggestions.merchant ?? suggestions.vendor ?? '';
 const lacks = ({ text }: Clues, value = ''): boolean => !text.includes(compact(value));
+const prints = ({ amounts }: Clues, total?: string): boolean =>
+  amounts.includes(Number(total?.replace('.', '')));
 
 function* findClues(pages: readonly PaperPage[], read: Read): Pausable<Clues> {
   const rows = (yield* rowsOfAll(pages)).map(({ text }) => text);
@@ -44,7 +46,7 @@ function* findClues(pages: readonly PaperPage[], read: Read): Pausable<Clues> {
     ...(yield* read(pages)),
     text: compact(text),
     amounts: amounts.flat(),
-    hasHeading: firstAddress >= 0 && amounts.slice(0, firstAddress + 1).flat().length === 0,
+    hasHeading: firstAddress >= 0 && amounts.slice(0, firstAddress).flat().length === 0,
     startsWithWords: amounts.slice(0, LEAST_TOP_ROWS).flat().length === 0,
     serials: top.match(/\d{5,}/g) ?? [],
     time: /\b\d\d?:[0-5]\d/.exec(text)?.[0],
@@ -69,27 +71,24 @@ function areOtherBusinesses(paper: Clues, next: Clues): boolean {
 
 function compareReceipts(paper: Clues, next: Clues): number {
   const [mine, theirs] = [paper.suggestions, next.suggestions];
-  const [haveHeadings, haveTotals] = [
-    paper.hasHeading && next.hasHeading,
-    mine.total && theirs.total,
-  ];
+  const haveHeadings = paper.hasHeading && next.hasHeading;
+  const haveTotals = mine.total && theirs.total;
   const isOtherDay = differ(mine.date, theirs.date);
-  const prints = ({ amounts }: Clues, total = ''): boolean =>
-    total !== '' && amounts.includes(Number(total.replace('.', '')));
-  // A card slip repeats its receipt's total, with or without a tip.
+  const isOtherTime = isOtherDay || differ(paper.time, next.time);
+  const isOtherShop = areOtherBusinesses(paper, next) && getName(next) !== '';
+  if (haveHeadings && (isOtherDay || isOtherShop)) return SURE;
+  // A card slip repeats its receipt's total, with or without a tip, but seldom its tax.
   if (prints(paper, theirs.total) || prints(next, mine.total)) {
-    const isOtherSale = mine.tax && theirs.tax && differ(paper.time, next.time);
-    const isApart = isOtherDay || isOtherSale || paper.credit !== next.credit;
-    if (haveHeadings && (isApart || areOtherBusinesses(paper, next))) return SURE;
-    return haveTotals && isOtherDay ? LIKELY : SAME;
+    const isOtherSale = mine.tax && theirs.tax && (isOtherTime || mine.tax !== theirs.tax);
+    return haveHeadings && (isOtherSale || paper.credit !== next.credit) ? SURE : SAME;
   }
-  const hasOwnTop = next.hasHeading || (next.startsWithWords && getName(next) !== '');
-  if (!hasOwnTop) return SAME;
-  if (haveHeadings && (haveTotals || isOtherDay)) return SURE;
-  if (haveTotals && theirs.date && (isOtherDay || differ(paper.time, next.time))) return SURE;
-  const isOtherSale = haveTotals && (theirs.date ?? differ(mine.tax, theirs.tax));
-  const isOtherShop = next.hasHeading && (mine.total ?? getName(next));
-  return isOtherDay || isOtherSale || isOtherShop ? LIKELY : SAME;
+  const hasTop =
+    next.hasHeading || (next.startsWithWords && getName(next) && (theirs.date ?? next.time));
+  if (haveTotals && (haveHeadings || (hasTop && isOtherTime))) return SURE;
+  if (next.hasHeading) return mine.total || getName(next) ? LIKELY : SAME;
+  // The end of a long receipt may have a line that looks like a name, or a total.
+  const startsSale = hasTop || isOtherDay || (next.startsWithWords && differ(mine.tax, theirs.tax));
+  return haveTotals && startsSale ? LIKELY : SAME;
 }
 
 function compareTradePapers(paper: Clues, next: Clues): number {
@@ -114,11 +113,15 @@ function compareTradePapers(paper: Clues, next: Clues): number {
   return isOtherName && (next.hasHeading || theirs.amount) ? LIKELY : SAME;
 }
 
-/** The indexes of the photos at which a paper starts. A photo is the pieces that it was cut into. */
+/**
+ * The indexes of the photos at which a paper starts. A photo is the pieces that it was cut into.
+ * `lieApart` says that they were seen side by side, so that a likely difference is enough.
+ */
 export function* findPaperStarts(
   kind: DocKind,
   photos: readonly (readonly PaperPage[])[],
   read: Read,
+  lieApart = false,
 ): Pausable<number[]> {
   const compare = kind === 'cc_receipt' ? compareReceipts : compareTradePapers;
   const clues = yield* runForEach(photos, (photo) => findClues(photo, read));
@@ -131,6 +134,6 @@ export function* findPaperStarts(
     paper = rating === SAME ? joinClues(paper, next) : next;
     return rating;
   });
-  const isStack = ratings.includes(SURE);
+  const isStack = lieApart || ratings.includes(SURE);
   return [0, ...ratings.flatMap((rating, at) => (isStack && rating > SAME ? at + 1 : []))];
 }

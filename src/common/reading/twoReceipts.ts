@@ -44,7 +44,9 @@ export function* showsTwoReceipts(page: PaperPage, read: Read): Pausable<boolean
   for (const along of AXES) {
     const sides = yield* cutAtGap(pieces, along);
     const photos = sides.map((side) => [{ lines: side.map(({ line }) => line) }]);
-    if (sides[0] && (yield* findPaperStarts('cc_receipt', photos, read)).length > 1) return true;
+    if (photos.length === 0) continue;
+    const starts = yield* findPaperStarts('cc_receipt', photos, read, along.axis === 'x');
+    if (starts.length > 1) return true;
   }
   return false;
 }
