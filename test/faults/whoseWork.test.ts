@@ -41,6 +41,17 @@ test('after signing out offline, the deleted request is cancelled and then the t
   ]);
 });
 
+test('a revocation that fails as the link comes back is tried again within seconds', async () => {
+  const rig = await newRig();
+  rig.proxy.inject(SIGN_OUT, 'dropRequest', { times: 1 });
+  await rig.app.session.switchUser();
+  await rig.until(() => expect(rig.clock.untilNext()).toBeLessThanOrEqual(2000));
+  await rig.until(async () => {
+    rig.clock.advance(100);
+    expect(await secretOf(rig)).not.toContain('token');
+  });
+});
+
 test("a login page's 204 does not count as a revocation", async () => {
   const rig = await newRig();
   rig.proxy.inject(SIGN_OUT, { status: 204 }, { times: 2 });

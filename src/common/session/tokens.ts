@@ -6,7 +6,9 @@ import type { Cancel, Platform } from '../interfaces/platform';
 import type { Credential, HeldTokens, SessionSecrets } from '../storage/sessionSecrets';
 import { logUnlessShown } from './logUnlessShown';
 
-const RETRY_MS = 60_000;
+/** A link that has just come back often fails its first request, so the first retry is soon. */
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 60_000;
 
 /** Does what needs a user's token before it is revoked. If it rejects, both are tried later. */
 export type BeforeRevoking = (owner: Owner, api: Api) => Promise<unknown>;
@@ -18,7 +20,7 @@ export interface Tokens {
   replace(next?: Credential): Promise<void>;
   /** Drops them all unrevoked, since their address may no longer be the company's server. */
   forget(): Promise<void>;
-  /** Tries now, and then every minute while any is left. */
+  /** Tries now, and then at growing intervals while any is left. */
   revokeRetired(): void;
   beforeRevoking(hook: BeforeRevoking): void;
   close(): Promise<void>;
@@ -30,6 +32,7 @@ export function createTokens(platform: Platform, stored: SessionSecrets): Tokens
   let held: HeldTokens = { retired: [] };
   const hooks: BeforeRevoking[] = [];
   let revoking = false;
+  let retryMs = FIRST_RETRY_MS;
   let cancelRetry: Cancel | undefined;
 
   function save(change: () => HeldTokens): Promise<void> {
@@ -72,15 +75,21 @@ export function createTokens(platform: Platform, stored: SessionSecrets): Tokens
     }
   }
 
-  function revokeRetired(): void {
+  function revokeUntilDone(): void {
     if (revoking || held.retired.length === 0 || closing.signal.aborted) return;
     cancelRetry?.();
     revoking = true;
     void revokeAll().then(() => {
       revoking = false;
       if (held.retired.length === 0 || closing.signal.aborted) return;
-      cancelRetry = platform.clock.after(RETRY_MS, revokeRetired);
+      cancelRetry = platform.clock.after(retryMs, revokeUntilDone);
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
     });
+  }
+
+  function revokeRetired(): void {
+    retryMs = FIRST_RETRY_MS;
+    revokeUntilDone();
   }
 
   return {
