@@ -9,6 +9,7 @@ import { Pages } from './intake/pages';
 import { Setups } from './intake/setups';
 import { UnclaimedPages } from './intake/unclaimedPages';
 import { Uploads } from './intake/uploads';
+import { Batches } from './office/batches/batches';
 import { Catalog } from './office/catalog/catalog';
 import { SearchThread } from './office/catalog/searchThread';
 import { History } from './office/history/history';
@@ -36,6 +37,7 @@ export class Core {
   readonly catalog: Catalog;
   readonly history: History;
   readonly reviews: Reviews;
+  readonly batches: Batches;
   readonly requests: Requests;
   readonly phoneUpdates: PhoneUpdates;
   readonly retakes: Retakes;
@@ -58,6 +60,7 @@ export class Core {
     this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
     this.history = new History(context);
     this.reviews = new Reviews(context, this);
+    this.batches = new Batches(context, this);
     this.requests = new Requests(context, this);
     this.phoneUpdates = new PhoneUpdates(db, this.catalog);
     this.retakes = new Retakes(this.requests);

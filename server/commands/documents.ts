@@ -1,8 +1,9 @@
 import { pipeline } from 'node:stream/promises';
-import { InvalidArgumentError, type Command } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
-import type { DocTypeDef } from '../../src/common/model/docTypes';
+import { DOC_KINDS, type DocKind, type DocTypeDef } from '../../src/common/model/docTypes';
 import { isDay, toLocalNoon } from '../../src/common/utils/days';
 import { buildSettings } from '../config/settings';
 import { Catalog } from '../office/catalog/catalog';
@@ -12,17 +13,26 @@ import { streamCsv } from '../office/export/csv';
 import { listSequences, readDeliveries, type DocumentFilter } from '../delivery/deliveries';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError, getErrorCode } from '../errors';
+import { makeBatch, readBatch, resume } from './batches';
 import { formatJson, formatTable } from './documentListing';
 import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printAndWait, printError } from './output';
 
 const EXPORTED_AT_ONCE = 1000;
+const MAX_BATCH_NUMBER = 100_000;
 
 type ListOptions = DocumentFilter & {
   limit: number;
   user?: string;
   search?: string;
   json?: boolean;
+};
+
+type ExportOptions = Pick<Filters, 'from' | 'to'> & {
+  kind?: DocKind;
+  new?: boolean;
+  batch?: number;
+  receivedThrough?: number;
 };
 
 function checkedDay(day: string): string {
@@ -32,6 +42,10 @@ function checkedDay(day: string): string {
 
 function toDayStart(day: string): number {
   return startOfDay(toLocalNoon(checkedDay(day))).getTime();
+}
+
+function toDayEnd(day: string): number {
+  return addDays(toDayStart(day), 1).getTime();
 }
 
 async function loadDocTypes({ loadConfig }: OpenFolder): Promise<DocTypeDef[]> {
@@ -64,13 +78,24 @@ async function list(folder: OpenFolder, options: ListOptions): Promise<void> {
   }
 }
 
-async function printCsv(folder: OpenFolder, { from, to }: Filters): Promise<void> {
+async function chooseCsv(
+  folder: OpenFolder,
+  options: ExportOptions,
+): Promise<AsyncIterable<string> | string[]> {
   const { db } = folder;
+  const { from, to, kind, receivedThrough } = options;
+  if (options.new) return [await makeBatch(folder, { kind, before: receivedThrough })];
+  if (receivedThrough) throw new AdminError('--received-through goes with --new.');
+  if (options.batch) return [await readBatch(folder, options.batch)];
   const docTypes = await loadDocTypes(folder);
   if (from && to && from > to) throw new AdminError('--from is later than --to.');
-  const sequences = await searchWithoutWriting(db.file, docTypes, { from, to });
+  const sequences = await searchWithoutWriting(db.file, docTypes, { from, to, kind });
   const batches = new Catalog(db, () => docTypes).readInBatches(sequences, EXPORTED_AT_ONCE);
-  await pipeline(streamCsv(batches, docTypes), process.stdout, { end: false }).catch(
+  return streamCsv(batches, docTypes);
+}
+
+async function printCsv(folder: OpenFolder, options: ExportOptions): Promise<void> {
+  await pipeline(await chooseCsv(folder, options), process.stdout, { end: false }).catch(
     (error: unknown) => {
       // The reader of a pipe may leave early, as `head` does.
       if (getErrorCode(error) !== 'EPIPE') throw error;
@@ -108,10 +133,41 @@ export function addDocumentCommands(program: Command): void {
     .option('--json', 'print JSON, with the fields')
     .action(withDatabase(list));
 
-  addDataCommand(documents, 'export', 'print a CSV of documents, corrected ones left out')
+  addDataCommand(documents, 'export', 'print a CSV of documents, corrected and void ones left out')
     .option('--from <day>', 'those dated this day or later', checkedDay)
     .option('--to <day>', 'those dated this day or earlier', checkedDay)
+    .addOption(new Option('--kind <kind>', 'those of this kind').choices(DOC_KINDS))
+    .addOption(
+      new Option('--new', 'make the next batch, of all that has not been posted').conflicts([
+        'from',
+        'to',
+        'batch',
+      ]),
+    )
+    .option(
+      '--received-through <day>',
+      'with --new: those received on this day or earlier',
+      toDayEnd,
+    )
+    .addOption(
+      new Option('--batch <n>', 'print this batch again')
+        .argParser(wholeNumber(1, MAX_BATCH_NUMBER))
+        .conflicts(['from', 'to', 'kind']),
+    )
     .action(withDatabase(printCsv));
+
+  addDataCommand(
+    documents,
+    'resume [files...]',
+    'after a restore, give back the files of later batches',
+  )
+    .requiredOption(
+      '--last <n>',
+      'the number of the last batch in the books, or 0',
+      wholeNumber(0, MAX_BATCH_NUMBER),
+    )
+    .option('--taken-out', 'the batches without a file have been taken out of the books')
+    .action(withDatabase(resume));
 
   addDataCommand(documents, 'redeliver [ids...]', "write documents to their queue's folder again")
     .option(...since)

@@ -24,13 +24,24 @@ function stripLabelSuffix(placeholder: string): string {
     : placeholder;
 }
 
-/** What is wrong with a queue's `fileName`, if anything. */
-export function findPatternMistake(pattern: string, fieldKeys: string[]): string | undefined {
-  const known = [...new Set([...fieldKeys, ...Object.keys(FACTS)])];
+/** Says which placeholder is not a field's, a fact's or one of `others`, if any. */
+export function findUnknownPlaceholder(
+  pattern: string,
+  fieldKeys: string[],
+  others: readonly string[] = [],
+): string | undefined {
+  const known = [...new Set([...fieldKeys, ...Object.keys(FACTS), ...others])];
   for (const [, name = ''] of pattern.matchAll(PLACEHOLDER)) {
     if (known.includes(name) || fieldKeys.includes(stripLabelSuffix(name))) continue;
     return `There is no {${name}}. Choose from ${known.map((key) => `{${key}}`).join(', ')}`;
   }
+  return undefined;
+}
+
+/** What is wrong with a queue's `fileName`, if anything. */
+export function findPatternMistake(pattern: string, fieldKeys: string[]): string | undefined {
+  const unknown = findUnknownPlaceholder(pattern, fieldKeys);
+  if (unknown) return unknown;
   if (Buffer.byteLength(pattern) > LONGEST_PATTERN_BYTES) return 'This is too long for a file name';
   if (/\.pdf$/i.test(pattern)) return 'Leave out ".pdf", which is added';
   const segments = pattern.replace(PLACEHOLDER, 'x').split('/');

@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import * as z from 'zod';
 import { DOC_KINDS, FIELD_TYPES } from '../../src/common/model/docTypes';
 import { MAX_FIELDS, MAX_PAGES, MAX_VALUE_LENGTH } from '../../src/common/model/limits';
+import { findColumnMistake, isDateFormat, ISO_DATE_FORMAT } from './batchColumns';
 import { findPatternMistake } from './fileNamePattern';
 
 export const INDEX_FORMATS = ['json', 'xml', 'csv'] as const;
@@ -9,6 +10,7 @@ export type IndexFormat = (typeof INDEX_FORMATS)[number];
 const PAPER_SIZES = ['letter', 'a4'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 const MAX_CHOICES = 20;
+const MAX_BATCH_COLUMNS = 100;
 
 const text = z.string().trim().min(1).max(200);
 const filePath = z.string().min(1);
@@ -56,6 +58,24 @@ const listSchema = z
   });
 export type ListSource = z.infer<typeof listSchema>;
 
+const batchesSchema = z.strictObject({
+  dateFormat: z
+    .string()
+    .toUpperCase()
+    .refine(isDateFormat, 'Give the year, month and day, as in MM/DD/YYYY')
+    .default(ISO_DATE_FORMAT),
+  columns: z
+    .array(
+      z.strictObject({
+        heading: text,
+        value: z.string('Put the value in quotes, as in "{amount}"').max(200),
+      }),
+    )
+    .min(1)
+    .max(MAX_BATCH_COLUMNS)
+    .optional(),
+});
+
 const shape = z.strictObject({
   serverName: text,
   seats: z.int().min(0),
@@ -78,6 +98,7 @@ const shape = z.strictObject({
       }),
     ),
   ),
+  batches: section(batchesSchema),
   lists: section(z.record(id, listSchema)),
   documentTypes: z.partialRecord(
     z.enum(DOC_KINDS),
@@ -134,7 +155,7 @@ function checkReferences(config: Config, context: z.RefinementCtx): void {
   }
 }
 
-function checkFileNames(config: Config, context: z.RefinementCtx): void {
+function checkPlaceholders(config: Config, context: z.RefinementCtx): void {
   const keys = Object.values(config.documentTypes).flatMap(({ fields }) =>
     fields.map(({ key }) => key),
   );
@@ -142,6 +163,11 @@ function checkFileNames(config: Config, context: z.RefinementCtx): void {
     const message = fileName && findPatternMistake(fileName, keys);
     if (message) context.addIssue({ code: 'custom', path: ['queues', queue, 'fileName'], message });
   }
+  config.batches.columns?.forEach(({ value }, at) => {
+    const message = findColumnMistake(value, keys);
+    const path = ['batches', 'columns', at, 'value'];
+    if (message) context.addIssue({ code: 'custom', path, message });
+  });
 }
 
-export const configSchema = shape.superRefine(checkReferences).superRefine(checkFileNames);
+export const configSchema = shape.superRefine(checkReferences).superRefine(checkPlaceholders);

@@ -5,12 +5,16 @@ import type { Database } from '../store/database';
 
 /** Crockford's base 32, which has no letters that are misheard or misread as digits. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const DOCUMENT_ID = new RegExp(`^\\d{8}-[${ALPHABET}]{10}$`);
+const DOCUMENT_ID = new RegExp(`\\d{8}-[${ALPHABET}]{10}`);
 /** Of an id's ten letters, these come from its request. The rest mark it as derived. */
 const REQUEST_LETTERS = 7;
 
+export function findDocumentId(text: string): string | undefined {
+  return DOCUMENT_ID.exec(text)?.[0];
+}
+
 export function isDocumentId(text: string): boolean {
-  return DOCUMENT_ID.test(text);
+  return findDocumentId(text) === text;
 }
 
 function hashLetters(seed: string, count: number): string {

@@ -6,11 +6,9 @@ import type { Database } from '../store/database';
 import { inFolder, makeFolder, PRIVATE_FILE, replaceFile, syncFile } from '../store/durable';
 import { readServerId } from '../store/serverId';
 
-/** Holds the server's id. It is written last, so its time is the backup's. */
-const MARK_FILE = 'backup-of.txt';
-
+/** The mark is written last, so its time is the backup's. */
 export function markAsBackup(root: string, db: Database): Promise<void> {
-  return replaceFile(path.join(root, MARK_FILE), readServerId(db));
+  return replaceFile(dataFolderAt(root).backupMark, readServerId(db));
 }
 
 /** A backup that has been served from is a live folder, whose pages a backup must not depend on. */
@@ -21,8 +19,7 @@ export async function findNewestBackup(
 ): Promise<string | undefined> {
   let newest: { root: string; takenAt: number } | undefined;
   for (const name of await readdir(parent)) {
-    const { root, lock } = dataFolderAt(path.join(parent, name));
-    const mark = path.join(root, MARK_FILE);
+    const { root, lock, backupMark: mark } = dataFolderAt(path.join(parent, name));
     if (root === data.root || existsSync(lock) || !existsSync(mark)) continue;
     if ((await readFile(mark, 'utf8').catch(() => undefined)) !== readServerId(db)) continue;
     const takenAt = (await stat(mark)).mtimeMs;

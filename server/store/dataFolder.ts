@@ -12,6 +12,8 @@ export interface DataFolder {
   config: string;
   database: string;
   lock: string;
+  /** Holds the server's id, in a backup and in a folder that was restored from one. */
+  backupMark: string;
   lists: string;
   pages: string;
   /** Page files that the database does not know. */
@@ -33,6 +35,7 @@ export function dataFolderAt(folder: string): DataFolder {
     config: at('config.yaml'),
     database: at('server.db'),
     lock: at('server.lock'),
+    backupMark: at('backup-of.txt'),
     lists: at('lists'),
     pages: at('pages'),
     setAside: at('set-aside'),

@@ -40,10 +40,11 @@ export const exportRoutes: Routes = (scope, core) => {
       const most = MAX_ZIPPED.toLocaleString('en-US');
       throw new Refusal('too_large', `A zip holds at most ${most} documents. Choose fewer days.`);
     }
+    const content = streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes);
     return sendDownload(reply, {
       name: `${name}.zip`,
       type: 'application/zip',
-      content: streamZip(context, catalog, sequences),
+      content: streamZip(context, catalog, sequences, { name: 'documents.csv', content }),
     });
   });
 };

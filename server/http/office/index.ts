@@ -6,6 +6,7 @@ import { addScope, type Routes } from '../routes/route';
 import { sendView } from './render';
 import { refuseOtherSites, requireClerk, signInRoutes, sessionRoutes } from './access';
 import { assetRoutes } from './assets';
+import { batchRoutes } from './batches';
 import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
 import { listRoutes } from './list';
@@ -29,6 +30,7 @@ const signedInRoutes: Routes = (scope, core) => {
   pictureRoutes(scope, core);
   suggestionRoutes(scope, core);
   exportRoutes(scope, core);
+  batchRoutes(scope, core);
   scope.get('/*', () => Promise.reject(notFoundRefusal()));
 };
 

@@ -28,14 +28,17 @@ export interface ListedDocument extends StoredDocument {
   voided: boolean;
   /** Why it needs a look. */
   flags: Flag[];
+  /** The suggested values that neither the sender, a clerk nor a statement has confirmed. */
+  unconfirmedKeys: string[];
   undelivered: boolean;
   retakeAsked: boolean;
   pagesRemoved: boolean;
 }
 
-type ListedRow = DocumentRow<Omit<ListedDocument, 'flags'>> & Record<Flag, number>;
+type ListedRow = DocumentRow<Omit<ListedDocument, 'flags' | 'unconfirmedKeys'>> &
+  Record<Flag, number> & { unconfirmedKeys: string | null };
 
-const LISTED = `SELECT sequence, record, pageFiles, replaced, voided, ${FLAGS.join()},
+const LISTED = `SELECT sequence, record, pageFiles, replaced, voided, ${FLAGS.join()}, unconfirmedKeys,
     sequence IN (SELECT sequence FROM deliveries) AS undelivered,
     sequence IN (SELECT sequence FROM retakes) AS retakeAsked,
     sequence IN (SELECT sequence FROM removedPages) AS pagesRemoved
@@ -50,6 +53,7 @@ function parseListedRow(row: ListedRow): ListedDocument {
     replaced: !!row.replaced,
     voided: !!row.voided,
     flags: FLAGS.filter((flag) => row[flag]),
+    unconfirmedKeys: row.unconfirmedKeys ? JSON.parse(row.unconfirmedKeys) : record.suggestedKeys,
     undelivered: !!row.undelivered,
     retakeAsked: !!row.retakeAsked,
     pagesRemoved: !!row.pagesRemoved,
@@ -122,10 +126,13 @@ export class Catalog {
     return searchWithoutWriting(this.db.file, this.docTypes(), filters);
   }
 
+  /** In the order given. */
   async *readInBatches(sequences: number[], size = READ_AT_ONCE): AsyncIterable<ListedDocument[]> {
     for (let at = 0; at < sequences.length; at += size) {
       if (at > 0) await this.pause();
-      yield this.read(sequences.slice(at, at + size));
+      const wanted = sequences.slice(at, at + size);
+      const found = new Map(this.read(wanted).map((document) => [document.sequence, document]));
+      yield wanted.flatMap((sequence) => found.get(sequence) ?? []);
     }
   }
 

@@ -25,7 +25,7 @@ export function refreshDocumentFlags(db: Database, documentId: string): void {
   const duplicateKey = buildDuplicateKey(record);
   db.run(
     `UPDATE catalog SET suggested = ?, doubtful = ?, unreadable = ?, crossed = ?, voided = ?,
-       duplicateKey = ?, notDuplicateAt = ? WHERE sequence = ?`,
+       unconfirmedKeys = ?, duplicateKey = ?, notDuplicateAt = ? WHERE sequence = ?`,
     ...[
       record.suggestedKeys.some(isOpen),
       doubtKeys.some(isOpen),
@@ -33,6 +33,7 @@ export function refreshDocumentFlags(db: Database, documentId: string): void {
       crossed.length > 0,
       !!voided,
     ].map(Number),
+    JSON.stringify(record.suggestedKeys.filter((key) => !isConfirmed(key))),
     voided ? null : duplicateKey,
     notDuplicateAt ?? null,
     sequence,

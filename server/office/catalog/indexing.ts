@@ -4,6 +4,7 @@ import { fold } from '../../../src/common/utils/fold';
 import { readPageTexts } from '../../store/documentRows';
 import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
+import { applyEarlierPostings } from '../batches/postings';
 import { findDoubts } from '../review/doubts';
 import { markDuplicates } from './duplicates';
 import { FLAGS, refreshDocumentFlags } from './flags';
@@ -98,6 +99,7 @@ function addRow(db: Database, sequence: number, record: DocumentRecord, facts: F
   const family = joinFamily(db, sequence, record);
   if (family) replaceOlderVersions(db, family);
   // After a recovery, a document's history is there before its row.
+  applyEarlierPostings(db, sequence, serverDocId);
   if (family || db.count('history WHERE documentId = ?', serverDocId) > 0) {
     refreshDocumentFlags(db, serverDocId);
   }

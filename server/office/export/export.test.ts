@@ -34,9 +34,10 @@ test('a zip can be read from its start, as Java reads it', async () => {
   const id = await client.create(receipt(await upload()));
   const [zip, csv] = [await client.get('export.zip'), await client.get('export.csv')];
   const files = readZip(zip.bytes);
-  expect([...files.keys()]).toEqual([`${id}.pdf`, 'documents.csv']);
+  const name = `2027-01-05 Depot 01040 42.50 ${id}.pdf`;
+  expect([...files.keys()]).toEqual([name, 'documents.csv']);
   expect(files.get('documents.csv').equals(csv.bytes)).toBe(true);
-  expect(files.get(`${id}.pdf`).toString('latin1')).toMatch(/^%PDF.*%%EOF\s*$/s);
+  expect(files.get(name).toString('latin1')).toMatch(/^%PDF.*%%EOF\s*$/s);
 });
 
 test('nginx is told not to buffer an export, since it stops reading after 1 GB', async () => {

@@ -1,11 +1,16 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import type { DocTypeDef } from '../../../src/common/model/docTypes';
+import { findNetAmountKey } from '../../../src/common/model/documentFacts';
+import { KINDS } from '../../../src/common/model/kinds';
 import type { ServerContext } from '../../context';
 import { makeDocumentPdf } from '../../delivery/documentPdf';
+import { buildDeliveryName } from '../../delivery/fileNames';
+import type { DocumentRecord } from '../../store/record';
 import { PageChecks } from '../../intake/pageChecks';
 import type { Catalog, ListedDocument } from '../catalog/catalog';
-import { streamCsv } from './csv';
+import { documentDay, findFields } from '../catalog/facts';
 
 /** A zip's table of contents is in memory until its end, so this is what bounds the memory. */
 export const MAX_ZIPPED = 10_000;
@@ -28,8 +33,22 @@ export async function findPdfProblem(
   return undefined;
 }
 
+/** Such as "2027-01-05 Depot 01040 42.50 20270105-7K3M9Q2XAB.pdf". */
+function namePdf(record: DocumentRecord, docTypes: DocTypeDef[]): string {
+  const fields = findFields(record, docTypes);
+  const named = KINDS[record.kind].summary.map(({ key }) => `{${key}.label}`).join(' ');
+  const amountKey = findNetAmountKey(record, fields);
+  const pattern = `${documentDay(record, fields)} ${named} ${amountKey ? `{${amountKey}}` : ''} {refund}`;
+  return `${buildDeliveryName(record, pattern).stem}.pdf`;
+}
+
 /** The documents' PDFs and their CSV. Each PDF is made only as fast as the reader takes it. */
-export function streamZip(context: ServerContext, catalog: Catalog, sequences: number[]): Readable {
+export function streamZip(
+  context: ServerContext,
+  catalog: Catalog,
+  sequences: number[],
+  csv: { name: string; content: AsyncIterable<string> | string[] },
+): Readable {
   const checks = new PageChecks(context);
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
@@ -54,13 +73,14 @@ export function streamZip(context: ServerContext, catalog: Catalog, sequences: n
         const id = document.record.serverDocId;
         const problem = await findPdfProblem(checks, document);
         if (problem) leftOut.push(`${id}: ${problem}\r\n`);
-        else await add(`${id}.pdf`, makeDocumentPdf(context, document));
+        else
+          await add(
+            namePdf(document.record, context.settings.current.docTypes),
+            makeDocumentPdf(context, document),
+          );
       }
     }
-    await add(
-      'documents.csv',
-      streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes),
-    );
+    await add(csv.name, csv.content);
     if (leftOut.length > 0) await add('missing PDFs.txt', leftOut);
     zip.end();
   }

@@ -1,4 +1,5 @@
 import type { Database } from '../../store/database';
+import { applyBatch } from '../batches/postings';
 import { refreshDocumentFlags } from '../catalog/flags';
 import { applyRequestEntry } from '../requests/applyRequestEntry';
 import type { Entry } from './events';
@@ -15,5 +16,6 @@ export function applyEntry(db: Database, entry: Entry): void {
   const sql = 'INSERT INTO history (id, documentId, chargeId, entry) VALUES (?, ?, ?, ?)';
   db.run(sql, entry.id, documentId, chargeId, JSON.stringify(entry));
   applyRequestEntry(db, entry);
+  if (entry.type === 'batch') applyBatch(db, entry);
   if (documentId) refreshDocumentFlags(db, documentId);
 }

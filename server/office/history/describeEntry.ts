@@ -12,6 +12,8 @@ export function describeEntry(entry: Entry): string {
       return `voided it: “${entry.reason}”`;
     case 'unvoid':
       return 'undid the void';
+    case 'batch':
+      return `made batch ${entry.number}`;
     case 'askRetake':
     case 'askReceipt':
     case 'withdrawRequest':

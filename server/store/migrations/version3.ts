@@ -44,10 +44,14 @@ export const VERSION_3 = `
     crossed INTEGER NOT NULL DEFAULT 0,
     -- The fields that were doubtful on arrival, as JSON.
     doubtKeys TEXT,
+    -- The suggestions that are still unconfirmed, as JSON. Null while the document has no history.
+    unconfirmedKeys TEXT,
     -- Equal for documents that seem to be the same paper. Null once replaced or void.
     duplicateKey TEXT,
     notDuplicateAt INTEGER,
     voided INTEGER NOT NULL DEFAULT 0,
+    -- What the batches have posted for it. Null if nothing, or if that has been reversed.
+    postedCents INTEGER,
     -- Shared by a document and its corrections. Null for one that is no correction and has none.
     family TEXT,
     replaced INTEGER NOT NULL DEFAULT 0
@@ -63,6 +67,8 @@ export const VERSION_3 = `
   CREATE INDEX catalogVoided ON catalog (sequence) WHERE voided = 1;
   CREATE INDEX catalogFamilies ON catalog (family) WHERE family IS NOT NULL;
   CREATE INDEX catalogByDuplicateKey ON catalog (duplicateKey) WHERE duplicateKey IS NOT NULL;
+  CREATE INDEX catalogDue ON catalog (sequence)
+    WHERE postedCents IS NOT iif(replaced OR voided, NULL, cents);
   CREATE INDEX catalogNeedsLook ON catalog (sequence)
     WHERE suggested + doubtful + unreadable + duplicate + crossed > 0;
 
@@ -82,6 +88,20 @@ export const VERSION_3 = `
   ) STRICT;
   CREATE INDEX historyByDocument ON history (documentId) WHERE documentId IS NOT NULL;
   CREATE INDEX historyByCharge ON history (chargeId) WHERE chargeId IS NOT NULL;
+
+  -- A batch's file is in its entry of the history. The summary is the rest of that entry.
+  CREATE TABLE batches (number INTEGER PRIMARY KEY, entryId TEXT NOT NULL, summary TEXT NOT NULL) STRICT;
+
+  -- The rows of the batches, in order.
+  CREATE TABLE postings (
+    place INTEGER PRIMARY KEY,
+    batch INTEGER NOT NULL,
+    documentId TEXT NOT NULL,
+    cents INTEGER,
+    reversal INTEGER NOT NULL
+  ) STRICT;
+  CREATE INDEX postingsByBatch ON postings (batch);
+  CREATE INDEX postingsByDocument ON postings (documentId);
 
   -- The last entry that history.jsonl is known to have, and the file's length then.
   CREATE TABLE historyProgress (through INTEGER NOT NULL, length INTEGER NOT NULL) STRICT;
