@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import { invoice, startTestServer, TestClient, testJpeg } from '../../testing';
 import { OfficeClient, receipt } from '../../testing/officeClient';
 
@@ -38,10 +37,11 @@ const sendInvoice = (values) =>
 const readPage = async (address) => (await clerk.get(address)).bytes.toString();
 
 async function writeLists() {
-  const write = (name, text) => writeFile(path.join(server.data.root, 'lists', name), text);
-  await write('vendors.csv', 'Vendor Number,Vendor Name\nV106,Ridge Steel\n');
-  await write('jobs.csv', 'Job Number,Job Name\n01040,Río Clinic\n104,Depot <b>\n10401,Rio Dam\n');
-  await server.configure(() => undefined);
+  await server.setList('vendors', 'Vendor Number,Vendor Name\nV106,Ridge Steel\n');
+  await server.setList(
+    'jobs',
+    'Job Number,Job Name\n01040,Río Clinic\n104,Depot <b>\n10401,Rio Dam',
+  );
 }
 
 test('vendors show by name, also if they had none on arrival, and each kind has its sum', async () => {

@@ -17,14 +17,13 @@ const COMPLETIONS = `WITH RECURSIVE found (term) AS (
   SELECT term FROM found WHERE instr(term, ?1) = 1`;
 
 /** Gives the FTS5 phrases that find the terms with this start. */
-export type PhraseWriter = (start: string) => string[] | Promise<string[]>;
+export type PhraseWriter = (start: string) => Promise<string[]>;
 
 /** Job 104 is not job 1040, so a job's number is matched whole. */
 const isWholeTerm = (start: string): boolean => start.startsWith(JOB_MARK) && /\d$/.test(start);
 
-export const writePrefixPhrase = (start: string): string[] => [
-  `"${start}"${isWholeTerm(start) ? '' : '*'}`,
-];
+export const writePrefixPhrase = (start: string): Promise<string[]> =>
+  Promise.resolve([`"${start}"${isWholeTerm(start) ? '' : '*'}`]);
 
 /** FTS5 seeks among the documents of a whole term, but first reads all those of a prefix. */
 export async function writeWholePhrases(reader: Reader, start: string): Promise<string[]> {

@@ -1,4 +1,4 @@
-.review {
+.toReview {
   min-height: var(--control);
 }
 .filters {
@@ -21,7 +21,8 @@
   flex: 0 0 142px;
 }
 .filters label {
-  font-size: 0.875rem;
+  font-size: 0.8125rem;
+  white-space: nowrap;
 }
 .filters .actions {
   gap: 0;
@@ -34,6 +35,9 @@
 }
 .named a {
   margin-right: 4px;
+}
+.named .secondary {
+  display: inline-block;
 }
 .thumbnail,
 .photo {

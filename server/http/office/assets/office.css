@@ -297,6 +297,7 @@ textarea {
 /* Tables */
 .list {
   width: 100%;
+  font-size: 0.875rem;
   border-collapse: collapse;
 }
 .list th,
@@ -316,7 +317,6 @@ textarea {
   z-index: 1;
   border-radius: 12px 12px 0 0;
   background: var(--group);
-  font-size: 0.875rem;
 }
 .list th:not(.figure) {
   text-align: left;
