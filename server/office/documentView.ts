@@ -1,4 +1,3 @@
-import type { DocTypeDef } from '../../src/common/model/docTypes';
 import { findNetCents } from '../../src/common/model/documentFacts';
 import { english } from '../../src/common/strings/english';
 import type { Tone } from '../../src/common/theme';
@@ -44,13 +43,6 @@ export interface DocumentView {
   shows: 'photos' | 'pdf' | 'removed';
 }
 
-interface FieldView {
-  label: string;
-  value: string;
-  listLabel?: string;
-  suggested: boolean;
-}
-
 export function formatCents(cents: number | undefined): string {
   return cents === undefined ? '' : AMOUNT.format(cents / 100).replace('-', '−');
 }
@@ -75,13 +67,7 @@ function addListLabels(record: DocumentRecord, { docTypes, lists }: Settings): D
   return { ...record, listLabels: { ...present, ...record.listLabels } };
 }
 
-export function buildDocumentView(
-  document: ListedDocument,
-  given: Settings | DocTypeDef[],
-): DocumentView {
-  const settings = (
-    Array.isArray(given) ? { docTypes: given, lists: new Map() } : given
-  ) as Settings;
+export function buildDocumentView(document: ListedDocument, settings: Settings): DocumentView {
   const { pageFiles, pagesRemoved } = document;
   const record = addListLabels(document.record, settings);
   const { kind, pageCount, fieldValues, listLabels } = record;
@@ -106,19 +92,4 @@ export function buildDocumentView(
     badges: listBadges(document),
     shows: pagesRemoved ? 'removed' : pageFiles.some(readPdfPageCount) ? 'pdf' : 'photos',
   };
-}
-
-/** The filled fields, in the order of the form. */
-export function buildFieldViews(record: DocumentRecord, docTypes: DocTypeDef[]): FieldView[] {
-  const { fieldValues } = record;
-  const fields = findFields(record, docTypes);
-  const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
-  return [...keys]
-    .filter((key) => fieldValues[key])
-    .map((key) => ({
-      label: fields.find((field) => field.key === key)?.label ?? key,
-      value: fieldValues[key] ?? '',
-      listLabel: record.listLabels?.[key],
-      suggested: record.suggestedKeys.includes(key),
-    }));
 }

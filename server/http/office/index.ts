@@ -11,6 +11,8 @@ import { documentRoutes } from './document';
 import { exportRoutes } from './exports';
 import { listRoutes } from './list';
 import { pictureRoutes } from './pictures';
+import { decisionRoutes } from './review/decisions';
+import { endOfListRoutes } from './review/endOfList';
 import { suggestionRoutes } from './suggestions';
 
 const MAX_FORM_BYTES = 16 * 1024;
@@ -27,6 +29,8 @@ const signedInRoutes: Routes = (scope, core) => {
   sessionRoutes(scope, core);
   listRoutes(scope, core);
   documentRoutes(scope, core);
+  decisionRoutes(scope, core);
+  endOfListRoutes(scope, core);
   pictureRoutes(scope, core);
   suggestionRoutes(scope, core);
   exportRoutes(scope, core);

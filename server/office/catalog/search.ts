@@ -92,14 +92,6 @@ export class Search {
     ]);
   }
 
-  before(sequence: number, limit: number): Promise<number[]> {
-    return this.list('next', sequence, limit);
-  }
-
-  after(sequence: number, limit: number): Promise<number[]> {
-    return this.list('previous', sequence, limit);
-  }
-
   /** Oldest first. One query finds them, so they are the matches of one moment. */
   async all(): Promise<number[]> {
     const unsorted = { ...this.filters, sort: undefined };
