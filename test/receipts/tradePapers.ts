@@ -8,7 +8,7 @@ export interface TradePaper {
   credit?: true;
 }
 
-const invoice = (
+export const invoice = (
   print: string,
   [vendor, invoiceNumber, day, amount, poNumber]: (string | undefined)[],
   credit?: true,

@@ -14,10 +14,8 @@ const MOST_OF_A_ROLE = 6;
 const MOST_BEFORE_TAX = 2;
 
 function withRole(charges: readonly Charge[], role: Role): number[] {
-  const amounts = charges.flatMap((charge) =>
-    charge.role === role && charge.cents > 0 ? charge.cents : [],
-  );
-  return Array.from(new Set(amounts)).slice(0, MOST_OF_A_ROLE);
+  const found = charges.filter((charge) => charge.role === role && charge.cents > 0);
+  return Array.from(new Set(found.map(({ cents }) => cents))).slice(0, MOST_OF_A_ROLE);
 }
 
 function hasTax(charges: readonly Charge[]): boolean {
@@ -39,9 +37,11 @@ function weighLabels(tally: Tally<number>, charges: readonly Charge[]): void {
 function weighLastAmount(tally: Tally<number>, charges: readonly Charge[]): void {
   const [last, ...earlier] = charges.filter(({ cents }) => cents > 0).reverse();
   if (!last || !['other', 'fee', 'partTotal'].includes(last.kind) || last.role) return;
+  const { text, page, index } = last.cell;
+  if (page.slice(index + 1).some((later) => /^(?:total|continued)/i.test(later.text))) return;
   const rest = earlier.map(({ cents }) => cents);
-  const isRepeated = rest.includes(last.cents) && last.hasCurrency;
-  if (rest.every((cents) => cents <= last.cents) && (isRepeated || sum(rest) === last.cents))
+  const isRestated = /[$€£]/.test(text) && (rest.length === 0 || rest.includes(last.cents));
+  if (rest.every((cents) => cents <= last.cents) && (isRestated || sum(rest) === last.cents))
     tally.add(last.cents, 'last and largest', LEAST_SCORE);
 }
 

@@ -5,6 +5,7 @@ import { best } from '../evidence';
 import { findRowsWithPauses } from '../rows';
 import { LONGEST_ROW } from '../text';
 import type { Piece } from '../tilt';
+import { respellFormWords } from './formWords';
 
 /** A phrase on the straightened page. Forms are read by what stands beside and below what. */
 export interface Cell {
@@ -45,7 +46,8 @@ export function* splitIntoCells(recognized: RecognizedPage): Pausable<Cell[]> {
   for (const { pieces } of rows) {
     let cell: Cell | undefined;
     for (const piece of pieces) {
-      const { text, x, y, width, height } = piece;
+      const { x, y, width, height } = piece;
+      const text = respellFormWords(piece.text);
       const [left, right, size] = [x - width / 2, x + width / 2, height / usualHeight];
       const confidence = piece.line.leastConfidence ?? 1;
       if (cell && continuesPhrase(cell, piece)) {
@@ -68,13 +70,11 @@ export function around({ page, index }: Cell): Cell[] {
     .filter((cell) => cell.index !== index);
 }
 
-function isLevel(a: Cell, b: Cell): boolean {
-  return Math.abs(a.y - b.y) < (MOST_OFFSET * (a.height + b.height)) / 2;
-}
-
 /** The other cells of its row. */
 export function findRowMates(cell: Cell): Cell[] {
-  return around(cell).filter((other) => isLevel(cell, other));
+  return around(cell).filter(
+    ({ y, height }) => Math.abs(y - cell.y) < (MOST_OFFSET * (height + cell.height)) / 2,
+  );
 }
 
 /** How far two cells share their columns. It is negative for the gap between them. */

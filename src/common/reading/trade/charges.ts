@@ -4,7 +4,7 @@ import { findAmounts, withThousandsJoined } from '../amounts';
 import type { Term } from '../sums';
 import { loosely, toPlainWords } from '../text';
 import { above, type Cell, findCellToLeft, findCellToRight } from './cells';
-import { headsItems } from './labels';
+import { findWordAbove, headsItems } from './labels';
 
 /** What an invoice's labels mean beyond a receipt's. */
 export type Role = 'ownTotal' | 'earlierBalance' | 'accountTotal' | 'retainage' | 'earlyDiscount';
@@ -14,7 +14,7 @@ export interface Charge extends Term {
   role?: Role;
   /** As printed. `negative` says instead whether the amount is taken off. */
   hasMinus: boolean;
-  hasCurrency: boolean;
+  cell: Cell;
 }
 
 type Meaning = Pick<Charge, 'kind' | 'role'>;
@@ -41,7 +41,7 @@ const RULES = [
   ),
   rule(
     { kind: 'aside' },
-    /TO DATE|TO FINISH|CONTRACT (?:SUM|AMOUNT|TOTAL|VALUE|PRICE)|CHANGE ORDER|CREDIT LIMIT|\d+ DAYS|^CURRENT$|ESTIMATE|QUOTE|BUDGET|ORIG[A-Z]* INVOICE|WEIGHT|TONS|HOURS$/,
+    /TO DATE|TO FINISH|CONTRACT (?:SUM|AMOUNT|TOTAL|VALUE|PRICE)|CHANGE ORDER|CREDIT LIMIT|^(?!TOTAL|AMOUNT).*\d DAYS|^CURRENT$|ESTIMATE|QUOTE|BUDGET|ORIG[A-Z]* INVOICE|WEIGHT|TONS|HOURS$/,
     /TOTAL (?:CONTRACT|AWARD|EARNED|COMPLETED|(?:YARDS|YDS|GALLONS|PIECES|PCS|UNITS|LOADS|MILES|FEET|LBS)\b)/,
   ),
   rule({ kind: 'discount', role: 'retainage' }, /RETAINAGE|RETENTION|RETAINED|HOLDBACK/),
@@ -74,9 +74,9 @@ const RULES = [
   rule(
     { kind: 'due' },
     /(?:AMOUNT|AMT|BALANCE|TOTAL|NET|PAYMENT|NOW) (?:DUE|OWED|OWING|PAYABLE|REQUESTED|BILLED)|PAY THIS|PLEASE (?:PAY|REMIT)|TO (?:PAY|BE PAID)\b/,
-    /^CHARGE(?:D)?(?: TO ACC[A-Z]*)?$|^ON ACCOUNT$/,
+    /^CHARGE(?:D)?(?: TO ACC[A-Z]*)?$|^ON ACCOUNT$|^TOTAL .*(?:FEES|SERVICES) (?:AND )?(?:EXPENSES|DISB|COSTS)/,
   ),
-  rule({ kind: 'finalTotal' }, /FINAL AMOUNT|NET TOTAL|TOTAL BILL|BILL TOTAL|^TOTAL .* AND /),
+  rule({ kind: 'finalTotal' }, /FINAL AMOUNT|NET TOTAL|TOTAL BILL|BILL TOTAL/),
   rule({ kind: 'fee' }, /HANDLING|FREIGHT|SHIPPING|^S H\b|TRANSPORT|TOTAL (?:FEES|OTHER|MISC)/),
   // `Amount` alone heads a column, and a sentence or a product may contain any word.
   rule({ kind: 'other' }, /^(?:AMOUNT|AMT|NET)$|^(?!TOTAL).{33}/),
@@ -113,16 +113,15 @@ function findLabelToLeft(cell: Cell, columns = 0): string {
 }
 
 /** By the words before the amount, the cell on its left, or else the heading above it. */
-function findMeaning(cell: Cell, before: string): Meaning {
+function findMeaning(cell: Cell, before: string, after: string): Meaning {
+  if (/^\W*if (?:paid|received)/i.test(after)) return { kind: 'aside' };
   if (hasWords(before)) return classifyCharge(before);
   // In a row of column totals, the label belongs to the last figure.
   const next = findCellToRight(cell)?.text ?? '';
   const beside = classifyCharge(hasWords(next) || !hasAmount(next) ? findLabelToLeft(cell) : '');
   const heading = beside.kind === 'other' ? above(cell) : undefined;
   if (!heading || hasAmount(heading.text) || headsItems(heading)) return beside;
-  const first = heading.text.includes(' ') ? undefined : above(heading);
-  const isTwoLines = first && !/\d/.test(first.text) && heading.y - first.y < 1.4 * heading.height;
-  return classifyCharge(isTwoLines ? `${first.text} ${heading.text}` : heading.text);
+  return classifyCharge(`${findWordAbove(heading)} ${heading.text}`);
 }
 
 function readCharges(cell: Cell, printsCents: boolean): Charge[] {
@@ -134,12 +133,9 @@ function readCharges(cell: Cell, printsCents: boolean): Charge[] {
     );
   return findAmounts(text).map(({ cents, negative: hasMinus, start, end }, at, amounts) => {
     const before = text.slice(amounts[at - 1]?.end ?? 0, start);
-    const isConditional = /^\W*if (?:paid|received)/i.test(text.slice(end));
-    const { kind, role } = isConditional
-      ? ({ kind: 'aside' } as Meaning)
-      : findMeaning(cell, before);
+    const { kind, role } = findMeaning(cell, before, text.slice(end));
     const negative = TAKEN_OFF.includes(kind) || (hasMinus && kind === 'other');
-    return { kind, role, cents, negative, hasMinus, hasCurrency: /[$€£]/.test(before) };
+    return { kind, role, cents, negative, hasMinus, cell };
   });
 }
 

@@ -2,11 +2,10 @@ import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { chooseReading } from '../dateChoice';
 import { Tally } from '../evidence';
 import { findDates, type Order, type PrintedDate } from '../printedDates';
-import { loosely, toPlainWords } from '../text';
+import { loosely } from '../text';
 import type { ReadingContext } from '../types';
-import { above, type Cell, findCellToLeft, sharedWidth } from './cells';
-import { headsItems, label, findLabelledValues, labelWordAt } from './labels';
-import { TITLE } from './title';
+import { above, type Cell } from './cells';
+import { findLabelledValues, followsLabel, headsItems, isHeading, label } from './labels';
 
 const LEAST_SCORE = 2;
 const LEAST_LEAD = 0.4;
@@ -32,12 +31,10 @@ const OTHER_EVENT = loosely(
   /(?:DUE|SHIP[A-Z]*|ORDER(?:ED)?|ORD|DELIVERY|SERVICE|ORIG[A-Z]*|PREV[A-Z]*|LAST|PAYMENT|DISC[A-Z]*|START|END|PRINT[A-Z]*|CONTRACT|REQ[A-Z]*|\bP O|\bTO|TICKET|WORK|RETURN|NEXT|REFERENCE|NOTE)(?: NO| NUMBER)?$/,
 );
 
-const OTHER_DAYS = /PERIOD|THRO?U|RECEIVED|PAID|\b(?:FROM|ON|BY)$/;
-
-function dateAtStart(text: string): PrintedDate | undefined {
+function findDateAtStart(text: string): PrintedDate | undefined {
   // A weekday, or the number that shares the label, may come first.
   return findDates(text).find(({ start }) =>
-    /^(?:[a-z]{3,6}(?:day)?,? ?|on |\S+ \/ )?$/i.test(text.slice(0, start)),
+    /^(?:[a-z]{3,6}(?:day)?,? ?|on |\S+ ?\/ ?)?$/i.test(text.slice(0, start)),
   );
 }
 
@@ -58,18 +55,8 @@ function findUnlabelledDate(cell: Cell): PrintedDate | undefined {
   if (!date || other || cell.text.length - date.end >= 10) return undefined;
   const before = cell.text.slice(0, date.start);
   if (/^(?:invoice|no|credit memo)\b.*\d\W*(?:of|on|dated)? ?$/i.test(before)) return date;
-  const left = findCellToLeft(cell);
-  const labels = [
-    above(cell),
-    left && -sharedWidth(left, cell) < 15 * cell.height ? left : undefined,
-  ];
-  const isLabelled = labels.some((it) => {
-    const words = toPlainWords(it?.text ?? '');
-    return (
-      !/\d/.test(words) && !TITLE.test(words) && (labelWordAt(words) >= 0 || OTHER_DAYS.test(words))
-    );
-  });
-  return /^(?:[A-Z][a-z]+, ?)?$/.test(before) && !isLabelled ? date : undefined;
+  const isAlone = /^(?:[A-Z][a-z]+, ?)?$/.test(before);
+  return isAlone && !followsLabel(cell) && !isHeading(above(cell)) ? date : undefined;
 }
 
 /** The day on which the invoice was issued. */
@@ -84,15 +71,9 @@ export function* findInvoiceDate(
     const { day, repaired } = chooseReading(date, context, order) ?? {};
     if (day && weight > 0 && !repaired) tally.add(day, reason, weight);
   };
-  for (const { value, weight, label: cell, place } of yield* findLabelledValues(cells, {
-    labels: LABELS,
-    notAfter: OTHER_EVENT,
-    parse: dateAtStart,
-  })) {
-    const over = place === 'below' && /^date$/i.test(cell.text) ? above(cell) : undefined;
-    const isSecondLine =
-      over && !over.text.includes(' ') && OTHER_EVENT.test(toPlainWords(over.text));
-    if (isSecondLine || (place === 'below' && weight < 4 && headsItems(cell))) continue;
+  const rules = { labels: LABELS, notAfter: OTHER_EVENT, parse: findDateAtStart };
+  for (const { value, weight, label: cell, place } of yield* findLabelledValues(cells, rules)) {
+    if (place === 'below' && weight < 4 && headsItems(cell)) continue;
     // On a credit memo, `Invoice date` may be that of the invoice that is credited.
     add(value, 'label', credit && /inv/i.test(cell.text) ? 2.5 : weight);
     if (cell.index < HEADER_CELLS) add(value, 'in the header', 0.5);

@@ -23,12 +23,13 @@ export function* readInvoice(
   const credit =
     first.some(isCreditTitle) || (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
   const { name, marks } = yield* findVendor(pages, context.vendors);
+  const invoiceNumber = yield* findInvoiceNumber(cells, credit);
   const suggestions = {
     vendor: name,
-    invoiceNumber: yield* findInvoiceNumber(cells, credit),
+    invoiceNumber,
     date: yield* findInvoiceDate(cells, context, credit),
     amount: amount === undefined ? undefined : formatCents(amount),
-    poNumber: yield* findPoNumber(cells),
+    poNumber: yield* findPoNumber(cells, invoiceNumber),
   };
   return { suggestions, credit, marks };
 }
@@ -40,10 +41,7 @@ export function* readTicket(
 ): Pausable<PaperReading> {
   const pages = yield* runForEach(recognized, splitIntoCells);
   const { name, marks } = yield* findVendor(pages, context.vendors);
-  const suggestions = {
-    vendor: name,
-    poNumber: yield* findPoNumber(pages.flat()),
-    receivedDate: context.today,
-  };
+  const poNumber = yield* findPoNumber(pages.flat());
+  const suggestions = { vendor: name, poNumber, receivedDate: context.today };
   return { suggestions, credit: false, marks };
 }

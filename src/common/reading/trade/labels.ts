@@ -5,11 +5,13 @@ import {
   above,
   below,
   type Cell,
+  findCellToLeft,
   findCellToRight,
   findRowMates,
   sharedWidth,
   sliceCell,
 } from './cells';
+import { TITLE } from './title';
 
 /**
  * A label is matched on capitals, digits, `#` and `:` alone, so lost spaces and dots do not matter.
@@ -18,6 +20,8 @@ import {
 export interface LabelRule {
   pattern: RegExp;
   weight: number;
+  /** Where a vague label is this field's. */
+  holdsAt?: (cell: Cell) => boolean;
 }
 
 export interface Labelled<T> {
@@ -41,31 +45,40 @@ const NUMBER_WORDS = '(?:(?:NUMBER|NUM|NBR|N[O0]|NR|ID)#?|#)';
 const LABEL_END = loosely(/(?:NUMBER|\bNO|DATE|TERMS|VIA|\bID|\bBY|PAGE|\bREP|SALESPERSON)$/);
 const LABEL_WORDS = loosely(
   /\b(?:INVOICE|CUSTOMER|ACCOUNT|DATE|TERMS|SALES(?:PERSON|MAN| REP| ORDER)|ORDER(?:ED)?\b|TICKET|SHIP(?:PED|PING|MENT| VIA| TO|\b)|DELIVER|PROJECT|RELEASE|CONTRACT\b)/,
-  /\b(?:DESCRIPTION|QUANTITY|AMOUNT|TOTAL|NUMBER|REFERENCE|WRITER|BUYER|CARRIER|HAULER|BRANCH|STATION|CASHIER|DRIVER|TRUCK|WAREHOUSE|REQUISITION|PAYMENT|LOCATION|TRACKING|PRODUCT|MATERIAL\b)/,
+  /\b(?:DESCRIPTION|QUANTITY|AMOUNT|TOTAL|NUMBER|REFERENCE|WRITER|BUYER|CARRIER|HAULER|BRANCH|STATION|CASHIER|DRIVER|TRUCK|WAREHOUSE|REQUISITION|PAYMENT|PERIOD|RECEIVED|ADVERTISER|LOCATION|TRACKING|PRODUCT|MATERIAL\b)/,
   /\b(?:CUST|ACCT|JOB|DUE|PAGE|QTY|ITEM|REP|REF|VIA|F O B|TIME|UNIT|PRICE|CLERK|PHONE|(?:BILL|SOLD) TO|P O|NO)\b/,
 );
 const ITEM_HEADING = loosely(/DESCRIPTION|QUANTITY|\bQTY|PRICE|\bRATE\b|HOURS/);
 const SECOND_LINE = new RegExp(`^(?:ORDER ?)?${NUMBER_WORDS}?\\.?:?$`, 'i');
 
 /** In `pattern`, `(NO)` stands for any way to write "number". */
-export function label(weight: number, ...patterns: RegExp[]): LabelRule {
-  const withNumber = patterns.map(
-    ({ source }) => new RegExp(source.replace(/\(NO\)/g, NUMBER_WORDS)),
-  );
-  return { weight, pattern: new RegExp(loosely(...withNumber).source, 'g') };
+export function label(weight: number, pattern: RegExp, holdsAt?: LabelRule['holdsAt']): LabelRule {
+  const withNumber = new RegExp(pattern.source.replace(/\(NO\)/g, NUMBER_WORDS));
+  return { weight, pattern: new RegExp(loosely(withNumber).source, 'g'), holdsAt };
 }
 
 /** Where the first word of any form's label stands in the text, or -1. */
 export function labelWordAt(text: string): number {
-  return text
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, ' ')
-    .search(LABEL_WORDS);
+  const words = text.toUpperCase().replace(/[^A-Z0-9]/g, ' ');
+  return words.search(LABEL_WORDS);
 }
 
-/** Whether the cell starts with a label's word and has no value of its own. */
-export function isHeading(cell: Cell | undefined): boolean {
-  return !!cell && !/\d/.test(cell.text) && labelWordAt(cell.text) === 0;
+/** Whether the cell is a label with no value in it. */
+export function isHeading({ text }: Pick<Cell, 'text'> = { text: '' }): boolean {
+  const isLabel = text.endsWith(':') || labelWordAt(text) >= 0;
+  return isLabel && !/\d/.test(text) && !TITLE.test(toPlainWords(text));
+}
+
+/** Whether the cell is the value of a label on its left. */
+export function followsLabel(cell: Cell): boolean {
+  const left = findCellToLeft(cell);
+  return !!left && cell.left - left.right < 12 * left.height && isHeading(left);
+}
+
+/** The word close above a heading that is set in two lines, as `Due` is above `Date`. */
+export function findWordAbove(cell: Cell): string {
+  const { text = '', y = 0 } = above(cell) ?? {};
+  return /^[a-z.]+$/i.test(text) && cell.y - y < 1.4 * cell.height ? text : '';
 }
 
 /** Whether the cell heads a column of the table of items. */
@@ -115,13 +128,12 @@ function findValueTexts(cell: Cell, start: number, end: number): [string, Place]
   const isListed = cell.text.endsWith(':') || /^:/.test(next?.text ?? '');
   const lower: [string, Place] = [isListed && !/\d/.test(under) ? '' : under, 'below'];
   if (!beside) return [lower];
-  const heading = above(beside);
   const lead = weigh([
     [/\d/.test(beside.text), 2],
     [/\d/.test(under), -1.5],
     [-sharedWidth(cell, beside) > 12 * cell.height, -3],
     // What has a heading of its own is not this label's value.
-    [isHeading(heading) && (heading?.height ?? 0) < 1.3 * cell.height, -1],
+    [isHeading(above(beside)), -1],
   ]);
   const level: [string, Place] = [beside.text, 'beside'];
   return lead >= 0 ? [level, lower] : [lower, level];
@@ -142,6 +154,7 @@ export function findLabelledValues<T>(
     if (endsInValue || notAfter.test(toPlainWords(qualifier))) return [];
     const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(toPlainWords(before));
     for (const [text, place] of findValueTexts(cell, start, end)) {
+      if (place === 'below' && !before && notAfter.test(findWordAbove(cell).toUpperCase())) break;
       const value = text ? parse(text.replace(/^[\s.:#]+/, ''), place) : undefined;
       if (value === undefined || (isInSentence && start > 24 && place !== 'inline')) continue;
       return [{ value, place, label: cell, weight: isInSentence ? weight - 2 : weight }];
@@ -154,10 +167,10 @@ export function findLabelledValues<T>(
     if (labels.every(({ pattern }) => letters.search(pattern) < 0)) return [];
     const places = Array.from(cell.text.matchAll(/[a-z0-9#:]/gi), ({ index }) => index);
     const taken: boolean[] = places.map(() => false);
-    return labels.flatMap(({ pattern, weight }) =>
+    return labels.flatMap(({ pattern, weight, holdsAt }) =>
       Array.from(letters.matchAll(pattern)).flatMap(({ 0: match, index }) => {
         const last = index + match.length - 1;
-        if (taken[index] || taken[last]) return [];
+        if (taken[index] || taken[last] || holdsAt?.(cell) === false) return [];
         taken.fill(true, index, last + 1);
         return readValue(cell, places[index] ?? 0, (places[last] ?? 0) + 1, weight);
       }),

@@ -21,8 +21,8 @@ function isDate(text: string): boolean {
 /** The text up to whatever follows a number: a separator, the next label or a date. */
 function findFirstPhrase(text: string): string {
   const [phrase = ''] = text
-    .replace(/(\d)([A-Z][a-z]{2}|DATE)/, '$1 $2')
-    .split(/[·•|,;(]| \/ | - (?=[a-z]{3})| \d\d?\/\d\d?\/\d\d/i);
+    .replace(/(\d)([A-Z][a-z]{2}|DATE|PAGE)/, '$1 $2')
+    .split(/[·•|,;(]| \/|\/ | - (?=[a-z]{3})| \d\d?\/\d\d?\/\d\d/i);
   const next = labelWordAt(phrase.replace(/\/JOB/gi, '/   '));
   return (next > 0 ? phrase.slice(0, next) : phrase).replace(/[\s.:*_)/-]+$/, '');
 }

@@ -2,7 +2,14 @@ import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { LEAST_CONFIDENCE, Tally } from '../evidence';
 import { loosely, toPlainWords } from '../text';
 import { above, around, type Cell, findRowMates } from './cells';
-import { findLabelledValues, headsItems, label, type Labelled, labelWordAt } from './labels';
+import {
+  findLabelledValues,
+  findWordAbove,
+  headsItems,
+  isHeading,
+  label,
+  type Labelled,
+} from './labels';
 import { findDocumentNumber, findOrderNumber } from './numberText';
 import { TITLE } from './title';
 
@@ -22,8 +29,10 @@ const CREDIT_LABELS = [
   label(4, /(?:DOCUMENT|DOC|TRANSACTION|ADJUSTMENT|RETURN)(NO)/),
   ...INVOICE_LABELS.map((rule) => ({ ...rule, weight: LEAST_SCORE })),
 ];
-/** These name the paper's own number only near its title. */
-const BARE_LABELS = [label(2.6, /^(NO)/), label(2.1, /^(?:OUR)?REF(?:ERENCE)?(NO)/)];
+const BARE_LABELS = [
+  label(2.6, /^(NO)/, isNearTitle),
+  label(2.1, /^(?:OUR)?REF(?:ERENCE)?(NO)/, isNearTitle),
+];
 const OTHER_INVOICE = loosely(
   /(?:ORIG[A-Z]*|PREV[A-Z]*|PRIOR|LAST|AGAINST|APPL[A-Z]* TO|\bREF|REFERENCE|RELATED|REPLACES|\bFOR|\bON|FROM|YOUR|CREDITED|OPEN|DUE)$/,
 );
@@ -34,7 +43,8 @@ const PO_LABELS = [
   ),
   label(4, /(?:CUSTOMER|CUST|CLIENT|YOUR|BUYER)S?ORD(?:ER)?(NO)?/),
   label(4, /^P[O0]|P[O0](?![A-Z]{5})/),
-  label(3.5, /SUBCONTRACT(NO)/),
+  label(3, /SUBCONTRACT(NO)/),
+  label(4, /^ORDER(NO)?/, (cell) => /^(?:cust|your|purchase)/i.test(findWordAbove(cell))),
 ];
 /** Without a mark after it, `PO` may be the start of a word or of a part number. */
 const SET_OFF_PO =
@@ -69,10 +79,8 @@ function isNearTitle(cell: Cell): boolean {
 /** Cells that are a number and say by their prefix what it numbers. */
 function findPrefixed(cells: readonly Cell[], prefix: RegExp, weight: number): Pausable<Weighed[]> {
   return flatMapWithPauses(cells, (cell) => {
-    const value = prefix.test(cell.text) && findDocumentNumber(cell.text);
-    return value && !/item|part|sku|code|orig/i.test(above(cell)?.text ?? '')
-      ? { value, weight }
-      : [];
+    const isItem = (): boolean => /item|part|sku|code|orig/i.test(above(cell)?.text ?? '');
+    return prefix.test(cell.text) && !isItem() ? { value: cell.text, weight } : [];
   });
 }
 
@@ -87,8 +95,8 @@ export function* findInvoiceNumber(
   });
   const found = labelled.filter(({ value, weight, label: cell, place }) => {
     if (place === 'below' && headsItems(cell)) return false;
-    if (weight < 5 && (value.length < 3 || /^\d{3,5} /.test(value))) return false;
-    return !BARE_LABELS.some((bare) => bare.weight === weight) || isNearTitle(cell);
+    const isFragment = (value.length < 3 && place !== 'inline') || /^\d{3,5} /.test(value);
+    return weight >= 5 || !isFragment;
   });
   const prefix = credit ? /^C[MN]-?\d+$/ : /^INV-?\d[\d-]+$/;
   const prefixed = yield* findPrefixed(cells, prefix, credit ? 3.5 : LEAST_SCORE);
@@ -96,18 +104,18 @@ export function* findInvoiceNumber(
 }
 
 /** Any words may happen to stand by a label whose value is blank, so words need a clearer place. */
-function canBeWords({ label: cell, place, weight }: Labelled<string>): boolean {
-  if (weight < 4 || place === 'inline') return weight >= 4 && /[:#]/.test(cell.text);
-  const row = findRowMates(cell).map(({ text }) => text);
-  const labels = row.filter((text) => labelWordAt(text) >= 0);
-  if (place === 'below') return labels.length > 0;
+function canBeWords({ label: cell, place }: Labelled<string>): boolean {
+  if (/:/.test(cell.text) || place === 'inline') return /[:#]/.test(cell.text);
+  const row = findRowMates(cell);
   // In a row of headings, the words beside one are the next.
-  return (
-    cell.text.endsWith(':') || labels.every((text) => text.includes(':')) || /\d/.test(row.join())
-  );
+  const isHeadingRow = row.some(isHeading) && !row.some(({ text }) => /\d/.test(text));
+  return place === 'below' ? row.some(isHeading) : !isHeadingRow;
 }
 
-export function* findPoNumber(cells: readonly Cell[]): Pausable<string | undefined> {
+export function* findPoNumber(
+  cells: readonly Cell[],
+  invoiceNumber?: string,
+): Pausable<string | undefined> {
   const labelled = yield* findLabelledValues(cells, {
     labels: PO_LABELS,
     notAfter: /\bOUR$|VENDOR$/,
@@ -115,11 +123,11 @@ export function* findPoNumber(cells: readonly Cell[]): Pausable<string | undefin
   });
   const found = labelled.flatMap((one) => {
     // An engine cannot tell `PO4471` from `P04471`.
-    const isDoubtful = /^P0\d/.test(one.value) && one.label.confidence < 1;
-    if (isDoubtful || !SET_OFF_PO.test(one.label.text)) return [];
+    const isDoubtful = /\bP0\d/.test(`${one.label.text} ${one.value}`) && one.label.confidence < 1;
+    if (isDoubtful || one.value === invoiceNumber || !SET_OFF_PO.test(one.label.text)) return [];
     if (/\d/.test(one.value)) return one;
     return canBeWords(one) ? { ...one, weight: one.weight - 1.5 } : [];
   });
-  const prefixed = yield* findPrefixed(cells, /^P[O0]-\d[\w-]+$|^PO\d{4,}$/, 3);
+  const prefixed = yield* findPrefixed(cells, /^PO(?:-\d[\w-]+|\d{4,})$/, 3);
   return chooseNumber([...found, ...prefixed], cells);
 }

@@ -21,14 +21,14 @@ export interface Mention {
 
 const PARTY_LABELS = Object.entries({
   payee:
-    /^.{0,90}?(?:remit(?:tance| ?payments?)? ?(?:to|address)|remit(?=:|$)|(?:p[ao]yable|made out|pay(?:ments?)?|che(?:ck|que)s?) ?to\b(?: the order of)?|(?:payee|beneficiary)(?: name)?)/i,
+    /^.{0,90}(?:remit(?:tance| ?payments?)? ?(?:to|address)|remit(?=:|$)|(?:p[ao]yable|made out|pay(?:ments?)?|che(?:ck|que)s?) ?to\b(?: the order of)?|(?:payee|beneficiary)(?: name)?)/i,
   sender: /^from(?= ?:|$)/i,
   seller:
     /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice|received|purchased)?[ -]?from(?: ?\(?(?:sub)?contractor\)?)?|(?:sold|issued|supplied) ?by|(?:correspondence|inquiries) ?to|vendor|supplier|seller|shipper|subcontractor|producer)(?: ?name)?(?= ?:|$)/i,
   buyer:
-    /^(?:(?:b[il1]{3}(?:ed)?|s[o0][l1i]d|sh[il1]p(?:ped)?|deliver(?:ed)?|invoiced?|charge|rented|issued|credit|submitted)[ -]?t[o0]|(?:bill|ship|invoice|deliver|site|job|service)[a-z]* ?(?:address|location|for\b)|(?:sold|ship|bill|customer|client|buyer|purchaser|consignee|lessee|renter|advertiser|agency|prepared ?for|in ?account ?with)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)|(?:sold|ship)(?= [A-Z]+ [A-Z]))/i,
+    /^(?:(?:b[il1]{3}(?:ed)?|s[o0][l1i]d|sh[il1]p(?:ped)?|deliver(?:ed)?|invoiced?|charge|rented|issued|credit|submitted)[ -]?t[o0]|(?:bill|ship|invoice|deliver|site|job|service)[a-z]* ?(?:address|location|for\b)|(?:sold|ship|bill|customer|client|buyer|purchaser|consignee|lessee|renter|advertiser|agency|prepared ?for|in ?account ?with)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)|(?:sold|ship)(?= (?!by|from)\w+ \w))/i,
   other:
-    /^(?:(?:mail ?)?to(?: ?\(?(?:owner|contractor)\)?)?|for|re|attn|attention|owner|sponsor|(?:general ?)?contractor|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|account|destination|(?:ordered|delivered|hauled|received|signed) ?by|name|address|department|dept|salesperson|sales ?rep)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)/i,
+    /^(?:(?:mail ?)?to(?: ?\(?(?:owner|contractor)\)?)?|for|re|attn|attention|owner|sponsor|(?:general ?)?contractor|job(?: ?site)?|project|site|carrier|hauler|trucker|(?:ship(?:ped)? ?)?via|(?:via ?)?architect|bank|account|destination|(?:ordered|delivered|hauled|received|signed) ?by|name|address|department|dept|salesperson|sales ?rep)(?: ?(?:name|info[a-z]*|details))?(?= ?:|$)|^to(?= \w+ \w)/i,
 }) as [Party, RegExp][];
 const BLOCK_LINES = 5;
 /** In heights of the page's usual print. */
@@ -51,12 +51,15 @@ function continuesName(name: string, last: Cell, next: Cell): boolean {
   if (rest !== next.text.replace(/,$/, '') || isAddress(rest) || hasLegalEnding(name)) return false;
   if (/(?:&|\band|\bof)$/i.test(last.text) || rest.startsWith('&')) return true;
   if (endsAsCompany(name) || companyKey(rest).includes(companyKey(name))) return false;
-  const isSamePrint = Math.abs(Math.log(last.height / next.height)) < 0.2;
+  const isSamePrint = Math.abs(Math.log(last.height / next.height)) < 0.18;
   const isOneWord = !name.includes(' ');
   if (isOnlyTrade(rest)) return isSamePrint || isOneWord;
   const isLogo = Math.min(last.size, next.size) > LOGO_SIZE && !last.text.includes(' ');
-  const namesTrade = isOneWord && name.length > 4 && endsInTrade(rest) && !hasLegalEnding(rest);
-  return rest.split(/ (?:& )?/).length <= 2 && (isLogo || namesTrade);
+  // Initials in the same print as a company's name are its brand or station.
+  const isBrand = !isOneWord || (isSamePrint && (name.length <= 4 || hasLegalEnding(rest)));
+  const [word, ...more] = rest.split(/[ ,]+(?:& )?/);
+  if (isOneWord && endsInTrade(`${name} ${word}`)) return true;
+  return more.length <= 1 && (isLogo || (!isBrand && endsAsCompany(rest)));
 }
 
 /** Every name on the page, with the party that a label gives it. */
@@ -90,6 +93,10 @@ export function* findMentions(page: readonly Cell[]): Pausable<Mention[]> {
       joined.add(next);
     }
     const lines = findLinesBelow(last, BLOCK_LINES, 1.5);
+    const end = lines.findIndex(
+      (line) => labels.has(line) || (parties.has(line) && !parties.has(cell)),
+    );
+    if (end >= 0) lines.length = end;
     return [{ name, key: companyKey(name), cell, confidence, lines, party: parties.get(cell) }];
   });
 }

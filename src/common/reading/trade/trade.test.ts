@@ -1,4 +1,5 @@
 import { type Photo, printedPage } from '../../../../test/receipts/printedPage';
+import { SERVICE_INVOICES } from '../../../../test/receipts/serviceInvoices';
 import { TODAY } from '../../../../test/receipts/samples';
 import { TRADE_PAPERS, type TradePaper } from '../../../../test/receipts/tradePapers';
 import { readPaper } from '../readPaper';
@@ -8,7 +9,7 @@ const pagesOf = (print: string, photo?: Photo) =>
   print.split('\n=\n').map((page) => printedPage(page, photo));
 const withoutSpaces = (values: object) => JSON.parse(JSON.stringify(values).replace(/ /g, ''));
 
-describe.each(Object.entries<TradePaper>(TRADE_PAPERS))(
+describe.each(Object.entries<TradePaper>({ ...TRADE_PAPERS, ...SERVICE_INVOICES }))(
   '%s',
   (_name, { print, kind, expected, credit = false }) => {
     const read = (pages) => readPaper(kind ?? 'ap_invoice', pages, context);
@@ -93,6 +94,15 @@ describe('a few rows', () => {
     ['Total      150.00|Freight     20.00|Tax         12.00', undefined],
     ['Subtotal   1,150.00|Tax           92.00|Total        742.10', undefined],
     ['Total yards   27.50', undefined],
+    ['Total      $2,150', '2150.00'],
+    ['Total      $2150', '2150.00'],
+    ['Labor      $10.75|Total      $2150', undefined],
+    ['Total      16.657.50', '16657.50'],
+    ['To be paid    USD 640', '640.00'],
+    ['Total by check    $300.00|Total by card     $309.00', '300.00'],
+    ['Fees       450.00|Travel     142.30|           592.30', '592.30'],
+    ['Fees       142.30|Travel     450.00', undefined],
+    ['IOIAL AMOUNI     52.10', '52.10'],
   ])('give the amount of %s as %s', (rows, amount) => {
     expect(read(rows).amount).toBe(amount);
   });
@@ -109,9 +119,52 @@ describe('a few rows', () => {
     ['Invoice Date Dec 26, 2026', { date: '2026-12-26' }],
     ['PO: NORTH-12', { poNumber: 'NORTH-12' }],
     ['PO NORTH-12', {}],
+    ['lnvolce Numbcr: 4410', { invoiceNumber: '4410' }],
     ['Invoice: NR-4410', { invoiceNumber: 'NR-4410' }],
   ])('keep the label of %s out of its value', (rows, values) => {
     expect(read(rows)).toEqual(values);
+  });
+
+  it.each(['26-0431/JOB11', '26-0431/J0B11', '26-0431/TOB11'])(
+    'give the PO %s with its job',
+    (po) => {
+      expect(read(`Customer PO: ${po}`).poNumber).toBe('26-0431/JOB11');
+      expect(read(`Account     PO Number|40218       ${po}`).poNumber).toBe('26-0431/JOB11');
+    },
+  );
+
+  it('give a PO that starts with P0 only from exact text', () => {
+    const { lines } = printedPage('Purchase order: P079579');
+    const readPo = (lines) => readPaper('ap_invoice', [{ lines }], context).suggestions.poNumber;
+    expect(readPo(lines)).toBe('P079579');
+    expect(readPo([{ ...lines[0], leastConfidence: 0.9 }])).toBeUndefined();
+  });
+
+  it.each([
+    ['KXLT|Norland Television Group', ['KXLT', 'Norland Television Group']],
+    ['Tessaly|Structural steel and joists', ['Tessaly']],
+    ['Hazelton|Laboratories America, Inc.', ['Hazelton Laboratories America, Inc.']],
+    ['Pruitt, Oakes &|Halverson', ['Pruitt, Oakes & Halverson']],
+    ['Priya Raman|Raman Design Studio', ['Raman Design Studio']],
+    ['Attorneys at Law', [undefined]],
+  ])('give the letterhead %s one whole name', (head, names) => {
+    expect(names).toContain(read(`${head}|9 Beam St|Akron, OH 44301`).vendor);
+  });
+
+  it('give a stacked logo as one name, if the engine is sure of it', () => {
+    const readLogo = (leastConfidence) => {
+      const logo = ['MARLOW', 'RIDGE', 'OUTFITTERS'].map((text, at) => ({
+        text,
+        box: [2000, 1700 + 60 * at, 400, 50],
+        leastConfidence,
+      }));
+      const { lines } = printedPage(
+        'Invoice No: 4410\nDate: 12/01/2026\nTerms: Net 30\nTotal  5.00',
+      );
+      return readPaper('ap_invoice', [{ lines: [...logo, ...lines] }], context).suggestions.vendor;
+    };
+    expect(readLogo(0.95)).toBe('MARLOW RIDGE OUTFITTERS');
+    expect(readLogo(0.7)).toBeUndefined();
   });
 
   it('give no number that the engine guessed at, unless it is printed again', () => {

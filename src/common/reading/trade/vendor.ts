@@ -5,9 +5,9 @@ import { isOnlyTrade } from '../businessWords';
 import { best, LEAST_CONFIDENCE, weigh } from '../evidence';
 import { findMarks } from '../marks';
 import { findDates } from '../printedDates';
-import { above, type Cell, findCellToLeft, findCellToRight, findLinesBelow } from './cells';
-import { companyKey, endsAsCompany, isSameCompany } from './companyNames';
-import { isHeading } from './labels';
+import { above, type Cell, findCellToRight, findLinesBelow } from './cells';
+import { companyKey, endsAsCompany, hasLegalEnding, isSameCompany } from './companyNames';
+import { followsLabel } from './labels';
 import { findMentions, LOGO_SIZE, type Mention, type Party } from './parties';
 import { listedValue } from './vendorList';
 
@@ -19,13 +19,13 @@ const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
 /** How many cells from the top of the page a letterhead may start in. */
 const HEAD_CELLS = 12;
+const FOOT_CELLS = 5;
+/** In lines of usual print from the top. */
+const [HEAD_DEPTH, FOOT_DEPTH] = [6, 20];
 const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax|telephone)\b/i;
-const DOMAIN = /(?:www\.|@) ?([a-z\d-]{4,})\.|([a-z\d-]{4,})\.com\b/i;
-const ADDRESSEE = /^(?:att(?:n|ention)?\b(?!.*receivable)|Mrs?\b|Ms\b|A\/P\b)|accounts ?payable/i;
-
-function isPostal(text: string): boolean {
-  return isAddress(text) || /\d{2,} ?[A-Z][a-z]|\b[A-Z]{2} ?\d{5}\b/.test(text);
-}
+const DOMAIN = /(?:www\.|@|\b(?=[a-z\d-]+\.com\b))([a-z\d-]{4,})\./i;
+const ADDRESSEE =
+  /^(?:att(?:n|ention)?\b(?!.*receivable)|Mrs?\b|Ms\b|Dr\.|A\/P\b)|accounts ?payable/i;
 
 /** A footer gives the name, address and phone in one line. */
 function readLine(cell: Cell, most = 4): string {
@@ -34,49 +34,59 @@ function readLine(cell: Cell, most = 4): string {
   return isClose ? `${cell.text} ${readLine(next, most - 1)}` : cell.text;
 }
 
+/** The buyer's address comes after the seller's or the date, or is the only one under a title. */
+function standsAsAddressee({ page, y, height }: Cell): boolean {
+  const higher = page.slice(0, HEAD_CELLS).filter((other) => other.y < y - 1.5 * height);
+  if (higher.some(({ text }) => isAddress(text) || findDates(text).length > 0)) return true;
+  const isTitled = higher.some(({ text }) => /^invoice$/i.test(text));
+  return isTitled && page.filter(({ text }) => /[a-z.,] \d{5}\b/i.test(text)).length === 1;
+}
+
+/** Under a name stand its motto, branch and town, but under a brand or a person stands the company. */
+function isSubordinate({ name, cell }: Mention, upper: Mention): boolean {
+  if (!upper.lines.includes(cell)) return false;
+  const isSmaller = upper.cell.size > 1.15 * cell.size && !hasLegalEnding(name);
+  return isSmaller || !endsAsCompany(name) || endsAsCompany(upper.name);
+}
+
 /** What speaks for a name as the seller's, in the name itself and in the lines around it. */
 function weighMention(mention: Mention, mentions: readonly Mention[]): number {
   const { name, key, cell, party } = mention;
   const [own = '', ...lines] = [cell, ...mention.lines].map((line) => readLine(line));
-  const beside = findCellToRight(cell)?.text.match(/^(?:[a-z ]*:|phone|tel|www).*/i)?.[0] ?? '';
-  const hasContact = [own, ...lines, beside].some((text) => PHONE.test(text) || CONTACT.test(text));
-  const hasAddress = [own.slice(name.length), ...lines.slice(0, 3)].some(isPostal);
+  const hasContact = [own, ...lines].some((text) => PHONE.test(text) || CONTACT.test(text));
+  const hasAddress = [own.slice(name.length), ...lines].some(isAddress);
   const isCompany = endsAsCompany(name);
   const wording = weigh([
-    [isCompany, 1.5],
-    [isOnlyTrade(name), -3],
-    [key.length < 4 || /^[a-z]/.test(name), -2.5],
+    [isCompany || /university|college|^city of/i.test(name), 1.6],
+    [isOnlyTrade(name), -4],
+    [key.length < 4 || /(?:^| )[a-z]{4}/.test(name), -2.5],
   ]);
   // `From` also names a memo's author and a courier's first stop.
   const isSeller = party === 'seller' || (party === 'sender' && (hasAddress || isCompany));
-  if (party) return wording + (isSeller ? 7 : party === 'payee' ? 3.5 : 2);
+  if (party) return wording + (isSeller ? 7 : party === 'payee' ? 4 : 2);
 
-  const head = cell.page.slice(0, HEAD_CELLS).filter(({ text }) => text.length > 3);
-  const isUnderLetterhead = head.some(
-    ({ y, text }) =>
-      y < cell.y - 2 * cell.height && (isAddress(text) || findDates(text).length > 0),
-  );
+  const top = cell.page.find(({ text }) => text.length > 3)?.y ?? 0;
+  const depth = ((cell.y - top) / cell.height) * cell.size;
+  const first = mentions.find((other) => !other.party && other.key.length > 3);
+  const isInFooter = depth > FOOT_DEPTH && cell.index >= cell.page.length - FOOT_CELLS;
   const knowsBuyer = mentions.some((other) => other.party === 'buyer');
   const isAddressed = [above(cell), ...findLinesBelow(cell, 4, 0.75)].some((line) =>
     ADDRESSEE.test(line?.text ?? ''),
   );
-  const first = mentions.find((other) => !other.party && other.key.length > 3);
-  const [left, over] = [findCellToLeft(cell), mentions.find((it) => it.lines.includes(cell))];
   return (
     wording +
     weigh([
       [isGreeting(own), 3.5],
-      [mention === first && head.includes(cell), 1.5],
-      [cell.y - (head[0]?.y ?? 0) < (6 * cell.height) / cell.size, 1.5],
+      [mention === first && cell.index < HEAD_CELLS, 1.5],
+      [cell.page === mentions[0]?.cell.page && depth < HEAD_DEPTH, 1.5],
       [true, 1.5 * Math.min(1, Math.max(-0.3, cell.size - 1))],
       [hasAddress, knowsBuyer ? 2 : 1.2],
       [hasContact, 1.5],
-      // Under the seller's address or the date, an address with no phone is most often the buyer's.
-      [isUnderLetterhead && !knowsBuyer && !hasContact && lines.length > 0, -3.5],
+      [isInFooter && hasAddress, 0.8],
+      [hasAddress && !hasContact && !knowsBuyer && !isInFooter && standsAsAddressee(cell), -3.5],
       [isAddressed, -5],
-      // A motto, a department or a town.
-      [!!over && (over.lines[0] !== cell || over.cell.size > 1.15 * cell.size), -1.5],
-      [!isCompany && (isHeading(left) || /:$/.test(left?.text ?? '')) && cell.size < 1.2, -2],
+      [mentions.some((other) => isSubordinate(mention, other)), -1.5],
+      [!isCompany && depth > 0 && cell.size < 1.3 && followsLabel(cell), -2.5],
     ])
   );
 }
@@ -88,6 +98,7 @@ function chooseSpelling(top: Mention, same: readonly Mention[]): Mention {
       [key === top.key, 0.2],
       [Math.abs(key.length - top.key.length) > 1, -3],
       [key.length > top.key.length && endsAsCompany(name) && !endsAsCompany(top.name), 4],
+      [key.length > top.key.length && companyKey(top.cell.text) === key, 4],
       [same.filter((other) => other.key === key).length > 1, 0.6],
       [true, confidence / 2 + name.split(' ').length / 4],
     ]);
@@ -105,10 +116,11 @@ export function* findVendor(
   const ends = [...pages.slice(0, 1), ...pages.slice(1).slice(-1)];
   const all = (yield* runForEach(ends, findMentions)).flat();
   const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
-  const print = yield* flatMapWithPauses(ends.flat(), (cell) => {
-    const [, site, other] = DOMAIN.exec(cell.text) ?? [];
-    return { cell, key: companyKey(cell.text), site: toNameKey(site ?? other ?? '') };
-  });
+  const print = yield* flatMapWithPauses(ends.flat(), (cell) => ({
+    cell,
+    key: companyKey(cell.text),
+    site: toNameKey(DOMAIN.exec(cell.text)?.[1] ?? ''),
+  }));
   const scored = yield* flatMapWithPauses(mentions, (mention) => {
     const { name, key, cell, party } = mention;
     if (party === 'buyer' || party === 'other') return [];
@@ -140,10 +152,13 @@ export function* findVendor(
   });
   const top = best(finalists, ({ score }) => score);
   if (!top || top.score < LEAST_SCORE) return { marks: [] };
-  // A payee that is not the letterhead is the same seller's parent or lockbox, and never the buyer.
+  // A payee, or another line of the same letterhead, is at worst the seller's parent or brand.
   const isRival = ({ mention, score }: typeof top): boolean =>
-    !top.same.includes(mention) && score > top.score - LEAST_LEAD && mention.party !== 'payee';
-  if (top.mention.party !== 'payee' && finalists.some(isRival)) return { marks: [] };
+    score > top.score - LEAST_LEAD &&
+    !top.same.includes(mention) &&
+    !mention.lines.includes(top.mention.cell) &&
+    ![mention, top.mention].some(({ party }) => party === 'payee');
+  if (finalists.some(isRival)) return { marks: [] };
   // A payee may be a lender that collects for many sellers.
   const own = top.same.filter(({ party }) => !party || party === 'seller' || party === 'sender');
   const marks = yield* findMarks(own.flatMap(({ cell, lines }) => [cell, ...lines]));

@@ -8,23 +8,8 @@ import { companyKey } from './companyNames';
 const SHORTEST_PART = 5;
 const SHORTEST_MISREAD = 9;
 
-interface Listed {
-  value: string;
-  key: string;
-}
-
-const keyed = new WeakMap<readonly ListEntry[], Listed[]>();
-
-function* indexVendors(vendors: readonly ListEntry[]): Pausable<Listed[]> {
-  const listed =
-    keyed.get(vendors) ??
-    (yield* flatMapWithPauses(vendors, ({ value, label }) => ({
-      value,
-      key: companyKey(fold(label ?? value)),
-    })));
-  keyed.set(vendors, listed);
-  return listed;
-}
+/** Each list's keys, in its order. */
+const knownKeys = new WeakMap<readonly ListEntry[], string[]>();
 
 /** The value of the one entry that is this name, or the name less the words for its trade. */
 export function* listedValue(
@@ -48,9 +33,13 @@ export function* listedValue(
       listed.startsWith(key) &&
       isOnlyTrade(listed.slice(key.length)),
   ];
+  const keys =
+    knownKeys.get(vendors) ??
+    (yield* flatMapWithPauses(vendors, ({ value, label }) => companyKey(fold(label ?? value))));
+  knownKeys.set(vendors, keys);
   const byFit = fits.map((): string[] => []);
-  yield* forEachWithPauses(yield* indexVendors(vendors), (entry) => {
-    if (entry.key) byFit[fits.findIndex((fit) => fit(entry.key))]?.push(entry.value);
+  yield* forEachWithPauses(keys, (listed, at) => {
+    if (listed) byFit[fits.findIndex((fit) => fit(listed))]?.push(vendors[at]!.value);
   });
   const closest = byFit.find((values) => values.length > 0);
   return closest?.length === 1 ? closest[0] : undefined;
