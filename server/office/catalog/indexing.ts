@@ -5,6 +5,7 @@ import { readPageTexts } from '../../store/documentRows';
 import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
 import { applyEarlierPostings } from '../batches/postings';
+import { markReceiptAnswered, markRetakesAnswered } from '../requests/answers';
 import { findDoubts } from '../review/doubts';
 import { markDuplicates } from './duplicates';
 import { FLAGS, refreshDocumentFlags } from './flags';
@@ -98,6 +99,8 @@ function addRow(db: Database, sequence: number, record: DocumentRecord, facts: F
   markDuplicates(db, duplicateKey, sequence);
   const family = joinFamily(db, sequence, record);
   if (family) replaceOlderVersions(db, family);
+  if (family) markRetakesAnswered(db, serverDocId);
+  markReceiptAnswered(db, record);
   // After a recovery, a document's history is there before its row.
   applyEarlierPostings(db, sequence, serverDocId);
   if (family || db.count('history WHERE documentId = ?', serverDocId) > 0) {
