@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { buildRows } from '../src/common/reading/rows';
+import { drawInvoice } from '../test/receipts/lookAlikePdfs';
 
 const ROWS = [
   '5105 1051 0510 5100',
@@ -20,6 +21,24 @@ const READ_STDIN = `
     .then((read) => read(picture))
     .then((page) => console.log(JSON.stringify(page)))`;
 
+async function read(picture) {
+  const input = await picture.jpeg().toBuffer();
+  const args = ['--wasm-tiering-budget=200000000', '--import', 'tsx', '--eval', READ_STDIN];
+  return JSON.parse(String(execFileSync(process.execPath, args, { input, cwd: __dirname })));
+}
+
+test('an invoice on grey paper keeps its spaces and letters', async () => {
+  const { lines } = await read(drawInvoice('#d2d1cc').blur(0.8));
+  expect(lines.map(({ text }) => text)).toEqual(
+    expect.arrayContaining([
+      '100 Dock Road, Tacoma, WA 98402',
+      'Reinforcing bar, fifty lengths',
+      'Payment is due within thirty days.',
+      '26-0417/JOB11',
+    ]),
+  );
+}, 90_000);
+
 test('large print, which the detector splits at its spaces, has no character read twice', async () => {
   const print = ['TOTAL 19.25', 'SALES TAX 1.25', ...ROWS].map(
     (text, row) => `<text x="50" y="${70 + 50 * row}">${text}</text>`,
@@ -28,11 +47,9 @@ test('large print, which the detector splits at its spaces, has no character rea
     <rect width="100%" height="100%" fill="white"/>
     <g font-family="DejaVu Sans Mono, Liberation Mono, monospace" font-size="31">${print.join('')}</g>
   </svg>`;
-  const input = await sharp(Buffer.from(svg)).jpeg().toBuffer();
-  const args = ['--wasm-tiering-budget=200000000', '--import', 'tsx', '--eval', READ_STDIN];
-  const page = JSON.parse(String(execFileSync(process.execPath, args, { input, cwd: __dirname })));
+  const page = await read(sharp(Buffer.from(svg)));
 
   const withoutSpaces = (text) => text.replaceAll(' ', '');
-  const read = buildRows(page).map(({ text }) => withoutSpaces(text));
-  expect(read.slice(2)).toEqual(ROWS.map(withoutSpaces));
+  const rows = buildRows(page).map(({ text }) => withoutSpaces(text));
+  expect(rows.slice(2)).toEqual(ROWS.map(withoutSpaces));
 }, 90_000);
