@@ -7,7 +7,7 @@ import type { Jpeg, JpegSize, Picture } from '../src/common/interfaces/pictures'
 import type { Platform } from '../src/common/interfaces/platform';
 import type { RecognizedPage } from '../src/common/interfaces/recognizedText';
 import type { Page } from '../src/common/model/page';
-import { readPageContent } from '../src/common/platform/pdf/pdfContent.web';
+import { isPlaceholder, readPageContent } from '../src/common/platform/pdf/pdfContent.web';
 import type { PictureReader } from './receiptsOcr';
 
 const VIEWER = dirname(require.resolve('pdfjs-dist/package.json'));
@@ -42,6 +42,7 @@ async function openPdf({ uri }: Picture): Promise<OpenPdf> {
   }).promise;
   return {
     pageCount: pdf.numPages,
+    isPlaceholder: await isPlaceholder(pdf),
     content: async (number) => readPageContent(await pdf.getPage(number)),
     draw: async (number, size) =>
       drawPage(await pdf.getPage(number), pdf.canvasFactory as CanvasFactory, size),

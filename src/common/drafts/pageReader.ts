@@ -5,7 +5,7 @@ import type { Cancel, Platform } from '../interfaces/platform';
 import { recognizeUpright } from '../reading';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Page } from '../model/page';
-import { readPdf, type ReadFailure, type ReadPicture } from './readPdf';
+import { readPdf, type ReadFailure, type ReadPicture, type TakeLayers } from './readPdf';
 
 const LONGEST_READING_MS = 2 * 60_000;
 
@@ -20,14 +20,19 @@ type PictureResult = RecognizedPage | ReadFailure;
 /** A PDF gives an array, with each of its pages. */
 export type ReadResult = PictureResult | RecognizedPage[];
 
+export interface ReadOptions {
+  /** A page that the user waits for goes before those that only an upload waits for. */
+  userWaits: boolean;
+  takeLayers?: TakeLayers;
+}
+
 /** The text engine: fetched when the link allows, and given one page at a time. */
 export interface PageReader {
   /** Resolves with the reason why no page can be read, if there is one. */
   prepare(): Promise<'notNow' | 'engineFailed' | undefined>;
   /** It never rejects: the next reading meets the same fault, and reports it. */
   warmUp(): Promise<void>;
-  /** A page that the user waits for goes before those that only an upload waits for. */
-  read(page: Page, options: { userWaits: boolean }): Promise<ReadResult>;
+  read(page: Page, options: ReadOptions): Promise<ReadResult>;
   cancelDownload: Cancel;
 }
 
@@ -92,15 +97,17 @@ export function createPageReader(
       await ocr.warmUp().catch((error: unknown) => log.error('ocr.warmUp', error));
     },
     cancelDownload: () => download?.abort(),
-    async read(page, { userWaits }) {
+    async read(page, { userWaits, takeLayers }) {
       const readPicture: ReadPicture = async (open) =>
         (await prepare()) ??
         engineLock.runExclusive(() => recognizeInTime(page, open), userWaits ? 1 : 0);
       if (!page.pdf) return readPicture(() => files.open(page.fileName));
-      return readPdf({ files, pdfs }, page, readPicture).catch((error: unknown): ReadResult => {
-        log.error('pdf.read', error, { pageId: page.id });
-        return 'pageFailed';
-      });
+      return readPdf({ files, pdfs }, page, readPicture, takeLayers).catch(
+        (error: unknown): ReadResult => {
+          log.error('pdf.read', error, { pageId: page.id });
+          return 'pageFailed';
+        },
+      );
     },
   };
 }

@@ -106,7 +106,10 @@ export function createRecognition(
     page: Page,
     options: { userWaits: boolean; photoTexts: PhotoTexts },
   ): Promise<RecognizedPage[] | ReadFailure | undefined> {
-    const reading = await reader.read(page, options);
+    const reading = await reader.read(page, {
+      userWaits: options.userWaits,
+      takeLayers: (sheets) => suggestFields(context, id, new Map([[page.id, sheets]])),
+    });
     if (stopped) return undefined;
     if (typeof reading === 'string') return reading;
     return finishAndCheck(id, page, [reading].flat(), options.photoTexts).catch(

@@ -1,4 +1,4 @@
-import type { PdfFinding } from '../utils/pdfFile';
+import type { PdfFinding, PdfForm } from '../utils/pdfFile';
 import type { Jpeg, JpegSize, Picture } from './pictures';
 import type { RecognizedPage } from './recognizedText';
 
@@ -10,13 +10,19 @@ export interface PickedPdf extends Picture {
   fetch?(): Promise<number>;
 }
 
-export interface PdfPageContent extends RecognizedPage {
+/** In a PDF's text, a character that is drawn but that the file does not name. */
+export const UNNAMED_GLYPH = '\ufffd';
+
+/** A page's text layer. `turns` brings the page as it is drawn to where that text is upright. */
+export interface PdfPageContent extends Required<RecognizedPage> {
+  /** It has a picture or an intricate shape, which may show words that its text lacks. */
+  hasArtwork: boolean;
   /** Much of the page is a picture, whose text only recognition can read. */
   hasLargePicture: boolean;
 }
 
 /** Pages count from 1. Its holder calls `close` when done with it. */
-export interface OpenPdf {
+export interface OpenPdf extends PdfForm {
   pageCount: number;
   draw(page: number, size: JpegSize): Promise<Jpeg>;
   content(page: number): Promise<PdfPageContent>;

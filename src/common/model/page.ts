@@ -81,7 +81,12 @@ export type PicturePage = z.infer<typeof picturePageSchema>;
 
 /** An imported PDF is its capture's only page. It has no count if it is locked. */
 const pdfPageSchema = z.extend(anyPageSchema, {
-  pdf: z.object({ name: z.string(), pageCount: z.optional(z.number()) }),
+  pdf: z.object({
+    name: z.string(),
+    pageCount: z.optional(z.number()),
+    /** A form that shows a notice in place of its content. */
+    isPlaceholder: z.optional(z.boolean()),
+  }),
 });
 
 /** A page's capture and order are its place in `Capture.pages`. */

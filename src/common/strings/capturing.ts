@@ -147,6 +147,8 @@ export const pdfs = {
     missing: 'This PDF is missing from this device. Import it again.',
     unreadable: 'This PDF cannot be shown. It may be locked or damaged.',
   },
+  placeholder:
+    'This form opens only in Adobe Reader, so the office may see just a notice. Print it to a new PDF there and import that, or ask the sender for a plain PDF.',
   damagedHere: 'Damaged on this device. Remove it, and import it again.',
   remove: 'Remove PDF',
   removeTitle: 'Remove this PDF?',

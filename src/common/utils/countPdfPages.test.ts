@@ -1,5 +1,6 @@
 import { endlessTreePdf, inflatingPdf, oddButGoodPdfs } from '../../../server/testing/oddPdfs';
 import { numberedPages, testPdf } from '../../../server/testing/pdfs';
+import { drawDynamicForm } from '../../../test/receipts/lookAlikePdfs';
 import { countPdfPages } from './countPdfPages';
 
 const count = (pdf) => countPdfPages(pdf.toString('base64'));
@@ -8,6 +9,10 @@ test('a PDF that viewers open is counted', async () => {
   for (const pdf of await oddButGoodPdfs(3000)) expect(await count(pdf)).toEqual({ pageCount: 1 });
   const options = { paddingBytes: 600_000, ownerPassword: 'x', pdfVersion: '1.7ext3' };
   expect(await count(await testPdf(numberedPages(3), options))).toEqual({ pageCount: 3 });
+});
+
+test('a dynamic form is known for a placeholder', async () => {
+  expect(await count(await drawDynamicForm())).toEqual({ pageCount: 1, isPlaceholder: true });
 });
 
 test('a locked, long or cut-off PDF is refused with the cause', async () => {

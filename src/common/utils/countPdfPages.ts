@@ -28,5 +28,6 @@ export async function countPdfPages(base64: string): Promise<PdfFinding> {
   if (pdf?.context.info.securityHandler && !pdf.isAuthenticated) return { fault: 'locked' };
   const pageCount = pdf?.getPageCount() ?? 0;
   if (pageCount > MAX_PDF_PAGES) return { fault: 'tooManyPages' };
-  return pageCount > 0 ? { pageCount } : {};
+  const isPlaceholder = pdf?.getCatalog().getBool('NeedsRendering')?.value;
+  return pageCount > 0 ? { pageCount, isPlaceholder } : {};
 }

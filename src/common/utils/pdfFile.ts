@@ -2,8 +2,13 @@ export type PdfFault = 'notPdf' | 'damaged' | 'locked' | 'tooLarge' | 'tooManyPa
 
 export type PdfCount = { fault: PdfFault } | { pageCount: number };
 
+export interface PdfForm {
+  /** A dynamic (XFA) form. Outside Adobe's reader it shows a notice in place of its content. */
+  isPlaceholder?: boolean;
+}
+
 /** The count is absent where the file could not be opened, and only its two ends were checked. */
-export type PdfFinding = { fault: PdfFault } | { pageCount?: number };
+export type PdfFinding = { fault: PdfFault } | ({ pageCount?: number } & PdfForm);
 
 export const MAX_PDF_PAGES = 20;
 

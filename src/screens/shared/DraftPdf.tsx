@@ -24,6 +24,10 @@ export function DraftPdf({ page, onPress }: { page: Page; onPress(): void }): Re
           <Text variant="secondary" color="failed">
             {strings().pdfs.damagedHere}
           </Text>
+        ) : page.pdf?.isPlaceholder ? (
+          <Text variant="secondary" color="waiting">
+            {strings().pdfs.placeholder}
+          </Text>
         ) : (
           pageCount !== undefined && (
             <Text variant="secondary" color="secondary" numberOfLines={1}>

@@ -1,22 +1,45 @@
-import { OPS, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { TextContent, TextItem } from 'pdfjs-dist/types/src/display/api';
-import type { PdfPageContent } from '../../interfaces/pdfs';
-import type { RecognizedLine } from '../../interfaces/recognizedText';
+import {
+  OPS,
+  Util,
+  type PageViewport,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFOperatorList, TextContent, TextItem } from 'pdfjs-dist/types/src/display/api';
+import { UNNAMED_GLYPH, type PdfPageContent } from '../../interfaces/pdfs';
+import type { QuarterTurns } from '../../interfaces/platform';
+import type { RecognizedLine, RecognizedPage } from '../../interfaces/recognizedText';
+import { joinPieces } from './joinPieces.web';
 
 /** A logo covers less of a page than this, and a pasted receipt more. */
 const LARGE_PICTURE_SHARE = 0.1;
-/** Pieces of text that are closer than these, in line heights, are one word and one line. */
-const WORD_GAP = 0.13;
-const LINE_GAP = 0.8;
 /** In font sizes. A box includes descenders, as those from recognition do. */
 const ASCENT = 0.92;
 const LINE_HEIGHT = 1.16;
-const PICTURE_OPS = [OPS.paintImageXObject, OPS.paintInlineImageXObject, OPS.paintImageMaskXObject];
+const PICTURE_OPS = [
+  OPS.paintImageXObject,
+  OPS.paintImageXObjectRepeat,
+  OPS.paintInlineImageXObject,
+  OPS.paintInlineImageXObjectGroup,
+  OPS.paintImageMaskXObject,
+  OPS.paintImageMaskXObjectGroup,
+  OPS.paintImageMaskXObjectRepeat,
+];
+/** A rounded box is drawn with fewer numbers than this, and most letters' outlines with more. */
+const INTRICATE_PATH = 56;
+/** What a font gives for a glyph that has no character: a control code, or a private one. */
+const NO_CHARACTER = /[\p{Cc}\p{Co}]/gu;
 
 type Matrix = [number, number, number, number, number, number];
 
-interface FormField {
-  fieldValue?: unknown;
+interface Annotation {
+  subtype: string;
+  fieldType?: string;
+  fieldValue?: string | string[] | null;
+  /** The lines that it shows, where the viewer finds them in its appearance. */
+  textContent?: string[];
+  contentsObj?: { str: string };
+  hidden?: boolean;
   rect: [number, number, number, number];
 }
 
@@ -30,24 +53,27 @@ async function readTextItems(page: PDFPageProxy): Promise<TextItem[]> {
   return items;
 }
 
-/** A file may place each word or letter by itself. */
-function joinPieces(pieces: RecognizedLine[]): RecognizedLine[] {
-  const lines: RecognizedLine[] = [];
-  for (const piece of pieces) {
-    const last = lines.at(-1);
-    const [left, top, width, height] = piece.box;
-    const gap = last ? (left - last.box[0] - last.box[2]) / height : Infinity;
-    if (last && gap > -0.5 && gap < LINE_GAP && Math.abs(top - last.box[1]) < height / 3) {
-      lines[lines.length - 1] = {
-        text: last.text + (gap > WORD_GAP ? ' ' : '') + piece.text,
-        box: [last.box[0], last.box[1], left + width - last.box[0], last.box[3]],
-      };
-    } else lines.push(piece);
-  }
-  return lines;
+/** What was filled into a form field, or typed on the page. A sticky note's text is not shown. */
+function listTypedLines(annotation: Annotation): string[] {
+  const { subtype, fieldType = '', fieldValue, textContent, contentsObj, hidden } = annotation;
+  const isField = ['Tx', 'Ch'].includes(fieldType);
+  if (hidden || !(isField || subtype === 'FreeText')) return [];
+  const typed = textContent ?? [(isField ? fieldValue : contentsObj?.str) ?? []].flat();
+  return typed.flatMap((text) => text.split(/[\r\n]+/)).filter((text) => text.trim());
 }
 
-async function readLines(page: PDFPageProxy): Promise<RecognizedLine[]> {
+function placeTypedLines(annotation: Annotation, viewport: PageViewport): RecognizedLine[] {
+  const corners = viewport.convertToViewportRectangle(annotation.rect) as number[];
+  const [left = 0, top = 0, right = 0, bottom = 0] = Util.normalizeRect(corners) as number[];
+  const typed = listTypedLines(annotation);
+  const height = (bottom - top) / typed.length;
+  return typed.map((text, row) => ({
+    text,
+    box: [left, top + row * height, right - left, height],
+  }));
+}
+
+async function readTextLayer(page: PDFPageProxy): Promise<Required<RecognizedPage>> {
   const items = await readTextItems(page);
   // Boxes are given with the text upright, whichever way the page is turned.
   const characters = [0, 0, 0, 0];
@@ -62,21 +88,20 @@ async function readLines(page: PDFPageProxy): Promise<RecognizedLine[]> {
   const printed = items.map(({ str, transform, width }): RecognizedLine => {
     const [, , c, d, left, baseline] = Util.transform(viewport.transform, transform) as Matrix;
     const size = Math.hypot(c, d);
-    return { text: str, box: [left, baseline - ASCENT * size, width, LINE_HEIGHT * size] };
+    const text = str.replace(NO_CHARACTER, UNNAMED_GLYPH);
+    return { text, box: [left, baseline - ASCENT * size, width, LINE_HEIGHT * size] };
   });
-  const fields = (await page.getAnnotations()) as FormField[];
-  const filledLines = fields.flatMap(({ fieldValue, rect }): RecognizedLine[] => {
-    if (typeof fieldValue !== 'string' || ['', 'Off'].includes(fieldValue.trim())) return [];
-    const corners = viewport.convertToViewportRectangle(rect) as number[];
-    const [left = 0, top = 0, right = 0, bottom = 0] = Util.normalizeRect(corners) as number[];
-    return [{ text: fieldValue, box: [left, top, right - left, bottom - top] }];
-  });
-  return [...joinPieces(printed), ...filledLines];
+  const annotations = (await page.getAnnotations()) as Annotation[];
+  return {
+    lines: [...joinPieces(printed), ...annotations.flatMap((it) => placeTypedLines(it, viewport))],
+    width: viewport.width,
+    height: viewport.height,
+    turns: (((rotation - page.rotate + 360) / 90) % 4) as QuarterTurns,
+  };
 }
 
 /** A picture fills the unit square, so its area is the scale in force when it is drawn. */
-async function measurePictureShare(page: PDFPageProxy): Promise<number> {
-  const { fnArray, argsArray } = await page.getOperatorList();
+function measurePictureArea({ fnArray, argsArray }: PDFOperatorList): number {
   const saved: number[] = [];
   let scale = 1;
   let area = 0;
@@ -89,11 +114,30 @@ async function measurePictureShare(page: PDFPageProxy): Promise<number> {
     if (op === OPS.paintFormXObjectBegin) scaleBy((args as [Matrix?])[0] ?? [1, 0, 0, 1, 0, 0]);
     if (PICTURE_OPS.includes(op)) area += scale;
   });
-  const { width, height } = page.getViewport({ scale: 1 });
-  return area / (width * height);
+  return area;
+}
+
+function hasArtwork({ fnArray, argsArray }: PDFOperatorList): boolean {
+  return fnArray.some((op, at) => {
+    if (op !== OPS.constructPath) return PICTURE_OPS.includes(op);
+    const [, [path]] = argsArray[at] as [number, [Float32Array | null]];
+    return (path?.length ?? 0) > INTRICATE_PATH;
+  });
 }
 
 export async function readPageContent(page: PDFPageProxy): Promise<PdfPageContent> {
-  const hasLargePicture = (await measurePictureShare(page)) >= LARGE_PICTURE_SHARE;
-  return { lines: await readLines(page), hasLargePicture };
+  const drawing = await page.getOperatorList();
+  const layer = await readTextLayer(page);
+  const pictureShare = measurePictureArea(drawing) / (layer.width * layer.height);
+  return {
+    ...layer,
+    hasArtwork: hasArtwork(drawing),
+    hasLargePicture: pictureShare >= LARGE_PICTURE_SHARE,
+  };
+}
+
+/** A dynamic form keeps its content and fields apart, and has one page that says so. */
+export async function isPlaceholder(pdf: PDFDocumentProxy): Promise<boolean> {
+  const info = (await pdf.getMetadata()).info as Record<string, unknown>;
+  return Boolean(info.IsXFAPresent) && !info.IsAcroFormPresent && pdf.numPages === 1;
 }

@@ -9,9 +9,9 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfPageContent } from '../../interfaces/pdfs';
 import type { JpegSize } from '../../interfaces/pictures';
-import { countViewerPages, type PdfCount } from '../../utils/pdfFile';
+import { countViewerPages, type PdfCount, type PdfForm } from '../../utils/pdfFile';
 import type { EncodedJpeg } from '../pictures/pictures.web';
-import { readPageContent } from './pdfContent.web';
+import { isPlaceholder, readPageContent } from './pdfContent.web';
 import { BinaryDataFactory, CanvasFactory, FilterFactory } from './pdfFactories.web';
 
 let pdf: PDFDocumentProxy;
@@ -28,7 +28,7 @@ async function withPage<Result>(
 const viewer = {
   isLoaded: (): boolean => true,
 
-  async open(file: Blob): Promise<PdfCount> {
+  async open(file: Blob): Promise<PdfCount & PdfForm> {
     const { promise } = getDocument({
       data: await file.arrayBuffer(),
       isEvalSupported: false,
@@ -39,7 +39,8 @@ const viewer = {
       CanvasFactory,
       FilterFactory,
     });
-    return countViewerPages(promise.then((opened) => (pdf = opened)));
+    const count = await countViewerPages(promise.then((opened) => (pdf = opened)));
+    return 'fault' in count ? count : { ...count, isPlaceholder: await isPlaceholder(pdf) };
   },
 
   content: (number: number): Promise<PdfPageContent> => withPage(number, readPageContent),

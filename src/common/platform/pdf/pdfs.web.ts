@@ -1,5 +1,5 @@
 import { type Remote, wrap } from 'comlink';
-import { faultAtEnds, type PdfCount, type PdfFault } from '../../utils/pdfFile';
+import { faultAtEnds, type PdfCount, type PdfFault, type PdfForm } from '../../utils/pdfFile';
 import { chooseFiles } from '../pictures/chooseFiles.web';
 import { getBlob, lendBlob, lendJpeg } from '../pictures/pictures.web';
 import type { PdfWorker } from './pdfWorker.web';
@@ -50,16 +50,18 @@ async function openWithViewer(
   { viewer, close }: RunningWorker,
   file: Blob,
 ): Promise<OpenPdf | { fault: PdfFault }> {
-  const opened = await withDeadline<PdfCount>(JOB_MS, viewer.open(file)).catch((error: unknown) => {
-    close();
-    throw error;
-  });
+  const opened = await withDeadline<PdfCount & PdfForm>(JOB_MS, viewer.open(file)).catch(
+    (error: unknown) => {
+      close();
+      throw error;
+    },
+  );
   if ('fault' in opened) {
     close();
     return opened;
   }
   return {
-    pageCount: opened.pageCount,
+    ...opened,
     close,
     content: (page) => withDeadline(JOB_MS, viewer.content(page)),
     draw: (page, size) => withDeadline(JOB_MS, viewer.draw(page, size)).then(lendJpeg),
@@ -84,7 +86,7 @@ export const pdfs: Pdfs = {
     const thumbnail = await withDeadline(IMPORT_WAITS_MS, pdf.draw(1, thumbnailSize))
       .catch(() => undefined)
       .finally(pdf.close);
-    return { pageCount: pdf.pageCount, thumbnail };
+    return { pageCount: pdf.pageCount, isPlaceholder: pdf.isPlaceholder, thumbnail };
   },
 
   async open(file) {

@@ -155,6 +155,8 @@ export const pdfs: Strings['pdfs'] = {
     missing: 'Este PDF falta en este dispositivo. Impórtelo de nuevo.',
     unreadable: 'No se puede mostrar este PDF. Puede tener contraseña o estar dañado.',
   },
+  placeholder:
+    'Este formulario solo se abre en Adobe Reader, y la oficina quizá vea solo un aviso. Imprímalo allí como PDF nuevo e impórtelo, o pida un PDF normal a quien lo envió.',
   damagedHere: 'Dañado en este dispositivo. Quítelo e impórtelo de nuevo.',
   remove: 'Quitar PDF',
   removeTitle: '¿Quitar este PDF?',
