@@ -19,7 +19,7 @@ const MOST_MENTIONS = 80;
 const MOST_FINALISTS = 5;
 /** How many cells from the top of the page a letterhead may start in. */
 const HEAD_CELLS = 12;
-const FOOT_CELLS = 5;
+const FOOT_CELLS = 10;
 /** In lines of usual print from the top. */
 const [HEAD_DEPTH, FOOT_DEPTH] = [6, 20];
 const CONTACT = /www\.|@|\.com\b|\b(?:phone|tel|fax|telephone)\b/i;
@@ -59,7 +59,7 @@ function weighMention(mention: Mention, mentions: readonly Mention[]): number {
   const wording = weigh([
     [isCompany || /university|college|^city of/i.test(name), 1.6],
     [isOnlyTrade(name), -4],
-    [key.length < 4 || /(?:^| )[a-z]{4}/.test(name), -2.5],
+    [key.length < 4 || /(?:^| )[a-z]{4}|^Department of/.test(name), -2.5],
   ]);
   // `From` also names a memo's author and a courier's first stop.
   const isSeller = party === 'seller' || (party === 'sender' && (hasAddress || isCompany));
@@ -68,7 +68,7 @@ function weighMention(mention: Mention, mentions: readonly Mention[]): number {
   const top = cell.page.find(({ text }) => text.length > 3)?.y ?? 0;
   const depth = ((cell.y - top) / cell.height) * cell.size;
   const first = mentions.find((other) => !other.party && other.key.length > 3);
-  const isInFooter = depth > FOOT_DEPTH && cell.index >= cell.page.length - FOOT_CELLS;
+  const isInFooter = depth > FOOT_DEPTH && cell.page.length - cell.index <= FOOT_CELLS;
   const knowsBuyer = mentions.some((other) => other.party === 'buyer');
   const isAddressed = [above(cell), ...findLinesBelow(cell, 4, 0.75)].some((line) =>
     ADDRESSEE.test(line?.text ?? ''),
@@ -148,7 +148,7 @@ export function* findVendor(
     const least = spelling.cell.size > LOGO_SIZE ? LEAST_LOGO_CONFIDENCE : LEAST_CONFIDENCE;
     const isLegible = leader.isRepeated || spelling.confidence >= least;
     const name = listed ?? (isLegible ? spelling.name : undefined);
-    return { ...leader, name, score: leader.score + (listed ? 2 : 0) };
+    return { ...leader, name, score: leader.score + (listed ? 2 : isLegible ? 0 : -1.5) };
   });
   const top = best(finalists, ({ score }) => score);
   if (!top || top.score < LEAST_SCORE) return { marks: [] };
