@@ -43,7 +43,6 @@ test('CSV has a column for every field of the type, and no cell is a formula', (
       serverDocId: '20270105-0000000000',
       displayName: "'=driver",
       corrects: '',
-      correctedBy: '',
       suggestedKeys: 'a b',
       'field.a': "'=1+1",
       'field.b': "'@x",
@@ -109,6 +108,5 @@ test('refunds, corrections, page marks and labels are in each format, and move n
     'unreadablePages=1',
     'continuedPages=3',
     'label.job=Roof & gutter',
-    'correctedBy=',
   ]);
 });

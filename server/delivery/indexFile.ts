@@ -37,10 +37,10 @@ function asXml(index: Index): string {
 
 /**
  * Importers map columns by position. So each column is there whether filled or not, and those that
- * release 1.0 lacked come after the fields.
+ * release 1.0 lacked come after the fields. Who fixed a document is in its PDF, and gets no column.
  */
 function asCsv(index: Index, fields: FieldDef[]): string {
-  const { suggestedKeys, fieldValues, listLabels, refund, correctedBy, ...others } = index;
+  const { suggestedKeys, fieldValues, listLabels, refund, correctedBy: _, ...others } = index;
   const { uncheckedPages, unreadablePages, continuedPages, ...facts } = others;
   const keys = new Set([...fields.map(({ key }) => key), ...Object.keys(fieldValues)]);
   const columns = [
@@ -55,7 +55,6 @@ function asCsv(index: Index, fields: FieldDef[]): string {
     ...fields
       .filter(({ type }) => type === 'text')
       .map(({ key }) => [`label.${key}`, listLabels?.[key]]),
-    ['correctedBy', correctedBy?.username],
   ];
   const [headings, cells] = [columns.map(([heading]) => heading), columns.map(([, cell]) => cell)];
   return spreadsheetCsv([headings, cells], { bom: true });
