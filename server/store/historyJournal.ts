@@ -3,12 +3,14 @@ import { open } from 'node:fs/promises';
 import path from 'node:path';
 import { AdminError } from '../errors';
 import type { Database } from './database';
-import { PRIVATE_FILE, unlessMissing } from './durable';
+import { createPrivateFile, PRIVATE_FILE, syncFolder, unlessMissing } from './durable';
 
 export const HISTORY_FILE = 'history.jsonl';
 
 /** A second record of the table `history`, kept beside the pages. An entry may be in it twice. */
 export interface HistoryJournal {
+  /** Makes the journal if there is none, so that its name survives a power cut. */
+  create(): Promise<void>;
   readLength(): number;
   /** Returns once they are on disk. After a failure, some may be there. */
   append(entries: string[]): void;
@@ -34,6 +36,11 @@ function parseEntry(line: string): { id: string } | undefined {
 export function openHistoryJournal(root: string): HistoryJournal {
   const file = path.join(root, HISTORY_FILE);
   return {
+    async create() {
+      if (existsSync(file)) return;
+      createPrivateFile(file);
+      await syncFolder(root);
+    },
     readLength: () => (existsSync(file) ? statSync(file).size : 0),
     append(entries) {
       // The line break comes first, so that a line that was cut short does not spoil the next.

@@ -27,6 +27,7 @@ export function pageFilesInMemory(folder: PagesFolder): PageFiles {
       },
     },
     history: {
+      create: async () => undefined,
       readLength: () => folder.history.length,
       append: (entries) => void folder.history.push(...entries),
       async *read(from) {

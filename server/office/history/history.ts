@@ -17,6 +17,7 @@ export class History {
   async record<Result>(by: Person | null, work: (add: AddEvent) => Result): Promise<Result> {
     const { db, pageFiles, clock } = this.context;
     await (this.comparison ??= refuseIfHistoryBehind(db, pageFiles.history));
+    await pageFiles.history.create();
     const stamp = {
       at: new Date(clock.now()).toISOString(),
       by: by && { username: by.username, displayName: by.displayName },
