@@ -1,9 +1,11 @@
 import type { Platform } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { Capture } from '../model/capture';
-import type { Page, PageText } from '../model/page';
-import { groupByPhoto } from '../model/stack';
+import { awaitsCardCheck, type Page, type PageText } from '../model/page';
+import { groupByPaper, groupByPhoto, maySplit } from '../model/stack';
+import { isUnsent } from '../model/transitions';
 import type { PaperPage, ReadingContext } from '../reading/types';
+import type { CaptureStore } from '../storage/captureStore';
 import { readPageTexts } from '../storage/pageTexts';
 import { toDay } from '../utils/days';
 import { runAtOnce, type Pausable } from '../utils/pausable';
@@ -34,6 +36,11 @@ export async function findPapers(
   return starts.map((start, at) => photos.slice(start, starts[at + 1]).flat());
 }
 
+/** Whether its photos are yet to be compared. */
+export function mayHideStack(capture: Capture): boolean {
+  return maySplit(capture) && !groupByPaper(capture);
+}
+
 function scaleToPage({ widthPx, heightPx }: Page, { lines }: PageText): RecognizedPage {
   return {
     lines: lines.map(({ text, box: [left, top, width, height] }) => ({
@@ -43,16 +50,26 @@ function scaleToPage({ widthPx, heightPx }: Page, { lines }: PageText): Recogniz
   };
 }
 
-/** For a document that was saved before it had been read, from the words that were stored since. */
+/**
+ * Stores the papers of a document that was saved before it had been read, from the words that were
+ * stored since. If that fails, the document goes as the user saved it.
+ */
 export async function findSavedPapers(
-  { clock, device, records }: Platform,
-  capture: Capture,
-): Promise<string[][]> {
+  { clock, device, log, records }: Platform,
+  captures: CaptureStore,
+  id: string,
+): Promise<void> {
+  const capture = captures.get(id);
+  if (!capture || capture.state === 'draft' || awaitsCardCheck(capture)) return;
+  if (!mayHideStack(capture)) return;
   const { pages } = capture;
   const stored = await readPageTexts(records, pages);
-  if (stored.every(({ lines }) => lines.length === 0)) return [pages.map(({ id }) => id)];
+  if (stored.every(({ lines }) => lines.length === 0)) return;
   const texts = new Map(pages.map((page, at) => [page.id, [scaleToPage(page, stored[at]!)]]));
   const hints = { locale: device.locale(), today: toDay(clock.now()) };
   // Android fires no timer once the app is left, so a pause could keep the document from going.
-  return findPapers(capture, texts, hints, runAtOnce);
+  const papers = await findPapers(capture, texts, hints, runAtOnce).catch((error: unknown) =>
+    log.error('papers not counted', error, { captureId: id }),
+  );
+  if (papers) await captures.update(id, (it) => (isUnsent(it) ? { ...it, papers } : undefined));
 }

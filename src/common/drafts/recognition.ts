@@ -16,7 +16,7 @@ import {
   type Page,
 } from '../model/page';
 import { checkPage } from './checkPage';
-import type { Texts } from './findPapers';
+import { findSavedPapers, type Texts } from './findPapers';
 import { createPageReader, type SendingPause } from './pageReader';
 import type { Pages } from './pages';
 import type { ReadFailure } from './readPdf';
@@ -151,6 +151,7 @@ export function createRecognition(
     }
     if (isCacheable(captures.get(id))) cacheTexts([id], texts);
     if (failures.size > 0) await countFailures(id, failures);
+    if (!stopped) await findSavedPapers(platform, captures, id);
   }
 
   /** Caches the drafts' text, and drops that of removed pages and of a draft that is saved or gone. */

@@ -87,7 +87,12 @@ test('a stack that is saved before it is read is held back, and Edit offers to s
   showPrints(rig, PRINTS);
   const id = await rig.draft('cc_receipt', 3);
   const typed = { merchant: 'Harbor', total: '43.20', jobNumber: '7' };
+  rig.device.setConnection('offline');
   expect(await save(rig, id, typed)).toEqual({ outcome: 'saved' });
+  // A browser's background sending has no readers, so the count must not wait for a signal.
+  await rig.app.recognition.run(id);
+  expect(countSeparatePapers(rig.item(id))).toBe(3);
+  rig.device.setConnection('wifi');
   const { lastError } = await rig.reaches(id, 'failed');
   expect(sendProblemText(lastError)).toMatch(/3 separate documents/);
   expect(await rig.server.documents()).toEqual([]);

@@ -44,10 +44,11 @@ export interface AttemptOptions {
 
 /** One try at sending one capture, from `queued` to `sent`, `failed` or `queued` again. */
 export function startAttempt(
-  { platform, captures, session, pauseMonitor }: OutboxContext,
+  context: OutboxContext,
   { id, kind, pages, uploadBegun = false }: Capture,
   { api, window, progress, isFirst, onUnderWay, others }: AttemptOptions,
 ): Attempt {
+  const { platform, captures, session, pauseMonitor } = context;
   const { clock, files, log, records } = platform;
   const controller = new AbortController();
   const circumstances: Circumstances = { progress: 'nobody', excused: false };
@@ -100,7 +101,7 @@ export function startAttempt(
   async function run(): Promise<void> {
     if (!(await captures.update(id, startSending))) return;
     try {
-      await requireOnePaper(platform, captures, id);
+      await requireOnePaper(context, id);
       const reply = await sendCapture({
         id,
         api,

@@ -26,6 +26,7 @@ describe.each([
   ['a slip with a tip and its receipt', [withTip, printReceipt(HARBOR)]],
   ['a receipt and a slip with a tip', [printReceipt(HARBOR), withTip]],
   ['a slip with a written tip', [printReceipt(HARBOR), printCardSlip(HARBOR, [['TIP', '____']])]],
+  ['a slip that repeats the tax', [printReceipt(HARBOR), printCardSlip(HARBOR, [['TAX', '3.20']])]],
   ['a receipt taken twice', [printReceipt(HARBOR), printReceipt(HARBOR)]],
 ])('%s', (_, prints) => {
   test('stays one', () => expect(findStarts(prints)).toEqual([0]));
@@ -46,6 +47,11 @@ test.each([
   expect(findStarts([printReceipt(HARBOR), printReceipt({ ...HARBOR, ...change })])).toEqual([
     0, 1,
   ]);
+});
+
+test('two fills for the same sum on one day are two', () => {
+  const fill = printCardSlip({ merchant: 'Ridge Fuel', total: '40.00' });
+  expect(findStarts([fill, fill.replace('10:44', '16:05')])).toEqual([0, 1]);
 });
 
 test('an unreadable photo is a paper of its own in a stack, and makes none', () => {

@@ -17,11 +17,11 @@ interface Clues extends PaperReading {
   startsWithWords: boolean;
   /** The long numbers near its top, among which is a ticket's own. */
   serials: string[];
-  time: string | undefined;
+  times: string[];
   isLaterPage: boolean;
 }
 
-/** How surely a photo shows another paper. Only a sure one makes a stack, which likely ones then divide. */
+/** How surely a photo starts another paper. It takes a sure one to make a stack. */
 const [SAME, LIKELY, SURE] = [0, 1, 2];
 const HEADING_ROWS = 14;
 const LEAST_TOP_ROWS = 4;
@@ -49,7 +49,7 @@ function* findClues(pages: readonly PaperPage[], read: Read): Pausable<Clues> {
     hasHeading: firstAddress >= 0 && amounts.slice(0, firstAddress).flat().length === 0,
     startsWithWords: amounts.slice(0, LEAST_TOP_ROWS).flat().length === 0,
     serials: top.match(/\d{5,}/g) ?? [],
-    time: /\b\d\d?:[0-5]\d/.exec(text)?.[0],
+    times: text.match(/\b\d\d?:[0-5]\d/g) ?? [],
     isLaterPage: LATER_PAGE.test(text) || /\b[2-9] ?of ?\d\b/i.test(top),
   };
 }
@@ -74,16 +74,19 @@ function compareReceipts(paper: Clues, next: Clues): number {
   const haveHeadings = paper.hasHeading && next.hasHeading;
   const haveTotals = mine.total && theirs.total;
   const isOtherDay = differ(mine.date, theirs.date);
-  const isOtherTime = isOtherDay || differ(paper.time, next.time);
+  const [time] = next.times;
+  const isOtherTime = isOtherDay || (differ(paper.times[0], time) && !paper.times.includes(time!));
   const isOtherShop = areOtherBusinesses(paper, next) && getName(next) !== '';
   if (haveHeadings && (isOtherDay || isOtherShop)) return SURE;
-  // A card slip repeats its receipt's total, with or without a tip, but seldom its tax.
+  // A card slip repeats its receipt's total, with or without a tip, and has fewer other amounts.
   if (prints(paper, theirs.total) || prints(next, mine.total)) {
-    const isOtherSale = mine.tax && theirs.tax && (isOtherTime || mine.tax !== theirs.tax);
+    const isAlike = mine.total === theirs.total && paper.amounts.length === next.amounts.length;
+    const isOtherSale =
+      (isAlike && differ(paper.times.join(), next.times.join())) || differ(mine.tax, theirs.tax);
     return haveHeadings && (isOtherSale || paper.credit !== next.credit) ? SURE : SAME;
   }
   const hasTop =
-    next.hasHeading || (next.startsWithWords && getName(next) && (theirs.date ?? next.time));
+    next.hasHeading || (next.startsWithWords && getName(next) && (theirs.date ?? time));
   if (haveTotals && (haveHeadings || (hasTop && isOtherTime))) return SURE;
   if (next.hasHeading) return mine.total || getName(next) ? LIKELY : SAME;
   // The end of a long receipt may have a line that looks like a name, or a total.
