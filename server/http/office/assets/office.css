@@ -27,8 +27,6 @@ body {
 h1,
 h2,
 p,
-dl,
-dd,
 ul,
 figure {
   margin: 0;
@@ -48,7 +46,6 @@ a {
   outline-offset: 2px;
 }
 .secondary,
-dt,
 th,
 ::placeholder {
   color: var(--secondary);
@@ -125,9 +122,7 @@ th {
   font-weight: 400;
 }
 main,
-.stack,
-.details,
-.pages {
+.stack {
   display: flex;
   flex-direction: column;
   gap: 12px;
@@ -358,95 +353,15 @@ textarea {
   justify-content: center;
 }
 
-/* A document */
-.document {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) 420px;
-  align-items: start;
-  gap: 32px;
-}
-.details {
-  order: 2;
-  gap: 12px;
-}
-.details > div:empty {
-  display: none;
-}
-.details h1,
-.amount {
-  font-size: 1.375rem;
-}
-.details h2 {
-  margin-top: 12px;
-}
-dl > div,
-.related li {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 4px 16px;
-  margin-left: 16px;
-  padding: 10px 16px 10px 0;
-}
-dl > div + div,
-.related li + li {
-  border-top: 1px solid var(--separator);
-}
-dt {
-  flex: none;
-  max-width: 50%;
-}
-dd {
-  text-align: right;
-}
-.related {
-  padding: 0;
-}
-.related li {
-  display: grid;
-  grid-template-columns: 1fr auto;
-  align-items: center;
-}
-figure {
-  display: grid;
-  gap: 8px;
-  padding: 16px;
-  border-radius: 12px;
-  background: var(--fill);
-  text-align: center;
-}
-figure img {
-  display: block;
-  max-width: min(100%, 640px);
-  margin: auto;
-}
-
-/* The fields stay beside whichever page is in view. */
-@media (min-width: 901px) {
-  .details {
-    position: sticky;
-    top: 8px;
-    max-height: calc(100vh - 16px);
-    padding: 6px;
-    overflow-y: auto;
-  }
-  .details > * {
-    flex: none;
-  }
-}
-
 @media (max-width: 900px) {
-  .document {
-    grid-template-columns: minmax(0, 1fr);
-  }
-  .details {
-    order: 0;
-  }
   .wide {
     display: none;
   }
   main,
   .bar {
     padding-inline: 12px;
+  }
+  .bar nav {
+    margin-left: 0;
   }
 }
