@@ -1,7 +1,8 @@
+import { numberedPages, testPdf } from '../../server/testing/pdfs';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { STACK } from '../../test/receipts/stackPapers';
 import { expect, test } from '../support';
-import { today } from '../support/app';
+import { invoiceFields, today } from '../support/app';
 
 const READ = { timeout: 240_000 };
 
@@ -71,4 +72,21 @@ test('a walk that is left goes on from Home, and Discard leads to the next @engi
   await expect(app.field('Total')).toHaveValue(sales[2].total, READ);
   await expect(app.field('Job number')).toHaveValue('2400');
   await app.save();
+});
+
+test('PDFs chosen together are a document each @long', async ({ app, page }) => {
+  await app.start();
+  await app.tap('Invoice');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Import PDF')]);
+  const buffer = await testPdf(numberedPages(1));
+  await chooser.setFiles(['a.pdf', 'b.pdf'].map((name) => ({ name, buffer, mimeType: '' })));
+  for (const [at, name] of ['a.pdf', 'b.pdf'].entries()) {
+    await expect(app.heading(`Invoice ${at + 1} of 2`)).toBeVisible();
+    await expect(app.button(new RegExp(name))).toBeVisible();
+    await app.fill({ ...invoiceFields(), 'Invoice number': name });
+    await app.tap('Save to outbox');
+  }
+  await app.waitUntilAllSent();
+  await app.goTo('History');
+  await expect(app.historyItems).toHaveCount(2);
 });
