@@ -30,7 +30,7 @@ export function listLines(pageTexts: readonly PageText[]): Place[] {
   return pageTexts.flatMap(({ lines }, at) => lines.map((line) => ({ ...line, page: at + 1 })));
 }
 
-function listCents(line: string): number[] {
+export function listCents(line: string): number[] {
   const text = tidy(line);
   const amounts = [...new Set([text, withThousandsJoined(text)])].flatMap(findAmounts);
   return amounts.map(({ cents }) => cents);
