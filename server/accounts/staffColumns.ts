@@ -1,5 +1,5 @@
-import { fold } from '../../src/common/utils/fold';
-import { rowMistake, type Row } from '../config/table';
+import { Headings } from '../config/headings';
+import type { Row } from '../config/table';
 
 export interface StaffColumns {
   headings: Row;
@@ -9,6 +9,7 @@ export interface StaffColumns {
   lastName?: number;
   kinds?: number;
   office?: number;
+  cards?: number;
   /** The columns that tell whether someone has left. A file may have several of each. */
   presence: Record<keyof typeof PRESENCE_HEADINGS, number[]>;
 }
@@ -31,6 +32,11 @@ const HEADINGS = {
   lastName: [/^((last|family|sur)name|apellidos?)$/, /^(legal|employee)lastname$/, /^(last|sn)$/],
   kinds: [/^((doc(ument)?)?kinds?|doc(ument)?types?|maysend)$/],
   office: [/^office(access|pages|user)$/, /^office$/],
+  /** A plain "Card number" in an HR export is a badge's. */
+  cards: [
+    /^(cards|tarjetas)$/,
+    /^((credit|company|corporate|purchas(e|ing))cards?(numbers?)?|cards?(last(four)?)?(digits)?|tarjeta)$/,
+  ],
 };
 
 const PRESENCE_HEADINGS = {
@@ -43,24 +49,9 @@ const PRESENCE_HEADINGS = {
     /^((term(ination|inated)?|separation|leaving|dismissal|exit|(employment)?end)date|dateof(termination|leaving)|dateterminated|lastday(worked|ofwork)?|fechadebaja)$/,
 };
 
-/** `User Name`, `user_name` and `Username [Required]` are the same heading. `Employee #` is not `Employee`. */
-function normalizeHeading(heading: string): string {
-  return fold(heading)
-    .replace(/(?!^)#/, 'number')
-    .replace(/\(.*\)|\[.*\]|[^a-z]/g, '');
-}
-
 function matchColumns(headings: Row): StaffColumns | undefined {
-  const cells = headings.cells.map(normalizeHeading);
-  const findAll = (pattern: RegExp): number[] =>
-    cells.flatMap((cell, at) => (pattern.test(cell) ? at : []));
-  const find = (column: keyof typeof HEADINGS): number | undefined => {
-    const pattern = HEADINGS[column].find((one) => cells.some((cell) => one.test(cell)));
-    if (!pattern) return undefined;
-    const [at = 0, again] = findAll(pattern);
-    if (again === undefined) return at;
-    throw rowMistake(headings, `has the heading "${headings.cells[at]}" twice. Rename one`);
-  };
+  const known = new Headings(headings);
+  const find = (column: keyof typeof HEADINGS): number | undefined => known.find(HEADINGS[column]);
   const username = find('username');
   if (username === undefined) return undefined;
   const [firstName, lastName] = [find('firstName'), find('lastName')];
@@ -73,11 +64,12 @@ function matchColumns(headings: Row): StaffColumns | undefined {
     lastName,
     kinds: find('kinds'),
     office: find('office'),
+    cards: find('cards'),
     presence: {
-      status: findAll(PRESENCE_HEADINGS.status),
-      disabled: findAll(PRESENCE_HEADINGS.disabled),
-      accountControl: findAll(PRESENCE_HEADINGS.accountControl),
-      leavingDate: findAll(PRESENCE_HEADINGS.leavingDate),
+      status: known.findAll(PRESENCE_HEADINGS.status),
+      disabled: known.findAll(PRESENCE_HEADINGS.disabled),
+      accountControl: known.findAll(PRESENCE_HEADINGS.accountControl),
+      leavingDate: known.findAll(PRESENCE_HEADINGS.leavingDate),
     },
   };
 }

@@ -11,6 +11,7 @@ import {
   type TableShape,
 } from '../config/table';
 import { AdminError } from '../errors';
+import { readCardList } from './cardDigits';
 import { parseKinds } from './kinds';
 import { findStaffColumns, listUsedColumns, type StaffColumns } from './staffColumns';
 import { isMarkedGone, readYesOrNo } from './staffStatus';
@@ -26,6 +27,8 @@ export interface StaffMember {
   displayName?: string;
   kinds?: DocKind[];
   office?: boolean;
+  /** The last four digits of each company card. */
+  cards?: string[];
 }
 
 export interface StaffList {
@@ -75,6 +78,7 @@ function readMember(row: Row, columns: StaffColumns): StaffMember {
     displayName: displayName || undefined,
     kinds: readKinds(row, cell(columns.kinds)),
     office: readYesOrNo(row, cell(columns.office), 'office access'),
+    cards: readCardList(row, cell(columns.cards)),
   };
 }
 
