@@ -3,6 +3,7 @@ import './threadPool.cjs';
 import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { addChargeCommands } from './commands/charges';
 import { endEvenIfHung } from './commands/endEvenIfHung';
 import { printError } from './commands/output';
 import { addDocumentCommands } from './commands/documents';
@@ -21,6 +22,7 @@ addServeCommands(program, path.join(__dirname, '../web'));
 addMaintenanceCommands(program);
 addUserCommands(program);
 addDocumentCommands(program);
+addChargeCommands(program);
 
 // The reader of a pipe may leave early, as `head` does. That must not take a server down.
 process.stdout.on('error', () => undefined);

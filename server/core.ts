@@ -17,6 +17,7 @@ import { PhoneUpdates } from './office/requests/phoneUpdates';
 import { Requests } from './office/requests/requests';
 import { Reviews } from './office/review/reviews';
 import { Retakes } from './office/retakes';
+import { Statements } from './office/statements/statements';
 import { JournalWriter } from './store/journalWriter';
 import { readServerId } from './store/serverId';
 import { createSharedPause } from './utils/sharedPause';
@@ -41,10 +42,12 @@ export class Core {
   readonly requests: Requests;
   readonly phoneUpdates: PhoneUpdates;
   readonly retakes: Retakes;
+  readonly statements: Statements;
   readonly serverId: string;
 
   constructor(readonly context: ServerContext) {
-    const { db, settings } = context;
+    const { db, settings, clock } = context;
+    const pause = createSharedPause();
     const docTypes = (): DocTypeDef[] => settings.current.docTypes;
     this.users = new Users(db, context.passwordCost);
     this.passwordChecks = new PasswordChecks(context, this.users);
@@ -57,19 +60,21 @@ export class Core {
     this.journalWriter = new JournalWriter(context);
     this.documents = new Documents(context, this);
     this.searchThread = new SearchThread(db.file);
-    this.catalog = new Catalog(db, docTypes, this.searchThread, createSharedPause());
+    this.catalog = new Catalog(db, docTypes, this.searchThread, pause);
     this.history = new History(context);
     this.reviews = new Reviews(context, this);
     this.batches = new Batches(context, this);
     this.requests = new Requests(context, this);
     this.phoneUpdates = new PhoneUpdates(db, this.catalog);
     this.retakes = new Retakes(this.requests);
+    this.statements = new Statements({ ...this, db, clock, pause });
     this.serverId = readServerId(db);
   }
 
-  /** Deletes the sessions, cancellations and partial and unclaimed pages whose time is up. */
+  /** Deletes the sessions, cancellations, held files and partial and unclaimed pages whose time is up. */
   async removeExpired(): Promise<void> {
     const { sessions, uploads, unclaimed, documents } = this;
+    this.statements.imports.removeExpired();
     await Promise.all([sessions, uploads, unclaimed, documents].map((one) => one.removeExpired()));
   }
 }

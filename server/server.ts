@@ -29,6 +29,7 @@ const DELIVER_EVERY_MS = 2000;
 const EXPIRE_EVERY_MS = 60_000;
 const CATALOG_EVERY_MS = 1000;
 const CATALOG_AT_MOST_MS = 900;
+const MATCH_EVERY_MS = 5000;
 const NOTE_JOURNAL_EVERY_MS = 60_000;
 
 export interface ServerOptions {
@@ -87,6 +88,7 @@ async function openAndListen(
   fillReserve(data.database);
   const tasks = new BackgroundTasks(log);
   onStop(() => tasks.stop());
+  onStop(() => core.statements.matcher.stop());
   const deliveryWorker = new DeliveryWorker(context, data, tasks, core.journalWriter);
   onStop(() => deliveryWorker.stop());
   const retention = new Retention(context, data);
@@ -123,6 +125,7 @@ async function openAndListen(
   tasks.every(DELIVER_EVERY_MS, () => deliveryWorker.startRounds());
   tasks.every(EXPIRE_EVERY_MS, () => core.removeExpired());
   tasks.every(CATALOG_EVERY_MS, () => core.catalog.catchUp(CATALOG_AT_MOST_MS));
+  tasks.every(MATCH_EVERY_MS, core.statements.matcher.catchUp);
   tasks.every(NOTE_JOURNAL_EVERY_MS, saveJournalProgress);
   tasks.every(RELOAD_EVERY_MS, () => (retention.isDue() ? removeOldPages() : undefined));
   tasks.every(DAY_MS, async () => {

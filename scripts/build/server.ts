@@ -12,6 +12,7 @@ export async function buildServer(outdir: string): Promise<void> {
       thumbnailProcess: path.join(projectRoot, 'server/office/thumbnailProcess.ts'),
       pdfWriterWorker: path.join(projectRoot, 'server/delivery/pdfWriterWorker.ts'),
       searchWorker: path.join(projectRoot, 'server/office/catalog/searchWorker.ts'),
+      statementWorker: path.join(projectRoot, 'server/office/statements/import/statementWorker.ts'),
     },
     outdir,
     bundle: true,

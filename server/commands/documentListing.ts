@@ -3,7 +3,9 @@ import { findNetCents } from '../../src/common/model/documentFacts';
 import type { Delivery } from '../delivery/deliveries';
 import { describeKeyFields, documentDay, findFields } from '../office/catalog/facts';
 import { cleanRecord } from '../store/record';
+import { formatAmount } from '../utils/formatAmount';
 import { formatMoment } from '../utils/time';
+import { formatJsonArray } from './jsonArray';
 import { createTableLayout } from './output';
 
 function describeDelivery({ state, problem }: Delivery): string {
@@ -14,7 +16,7 @@ function describeDelivery({ state, problem }: Delivery): string {
 function describeDetails({ record }: Delivery, docTypes: DocTypeDef[]): string {
   const fields = findFields(record, docTypes);
   const cents = findNetCents(record, fields);
-  const amount = cents === undefined ? [] : [(cents / 100).toFixed(2)];
+  const amount = cents === undefined ? [] : [formatAmount(cents)];
   return [...describeKeyFields(record), ...amount, documentDay(record, fields)].join(', ');
 }
 
@@ -39,23 +41,9 @@ export function* formatTable(
   if (headings.length > 0) yield layOut(headings);
 }
 
-/** Direction marks and line separators are text that a terminal would obey, so they are escaped. */
-function toJson(entry: Delivery): string {
-  const document = { ...cleanRecord(entry.record), delivery: describeDelivery(entry) };
-  return JSON.stringify(document, null, 2)
-    .replace(
-      /[\p{Zl}\p{Zp}\p{Bidi_Control}]/gu,
-      (mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
-    )
-    .replace(/^/gm, '  ');
-}
-
-export function* formatJson(batches: Iterable<Delivery[]>): Iterable<string> {
-  yield '[';
-  let held: string | undefined;
-  for (const entries of batches) {
-    if (held) yield `${held},`;
-    held = entries.map(toJson).join(',\n');
-  }
-  yield held ? `${held}\n]` : ']';
+export function formatJson(batches: Iterable<Delivery[]>): Iterable<string> {
+  return formatJsonArray(batches, (entry) => ({
+    ...cleanRecord(entry.record),
+    delivery: describeDelivery(entry),
+  }));
 }

@@ -5,6 +5,8 @@ import { parseStaffList, type StaffList } from '../accounts/staffList';
 import { readListFile } from '../config/listFile';
 import { decodeText } from '../config/text';
 import { AdminError, getErrorMessage } from '../errors';
+import { recordStaffCards } from '../office/statements/staffCards';
+import { openCore } from './openCore';
 import { addDataCommand, withDatabase, type OpenFolder } from './options';
 import { print, printNames } from './output';
 
@@ -16,11 +18,23 @@ async function readStaffList(file: string, encoding?: string): Promise<StaffList
   }
 }
 
+async function importCards(folder: OpenFolder, { members }: StaffList): Promise<void> {
+  if (!members.some(({ cards }) => cards)) return;
+  const { history } = await openCore(folder);
+  for (const [card, holders] of await recordStaffCards({ ...folder, history }, members)) {
+    printNames(
+      `Card ${card}`,
+      holders.map(({ username }) => username),
+    );
+  }
+}
+
 async function importFile(
-  { db, users, loadConfig }: OpenFolder,
+  folder: OpenFolder,
   file: string,
   options: { encoding?: string },
 ): Promise<void> {
+  const { db, users, loadConfig } = folder;
   const list = await readStaffList(file, options.encoding);
   const { seats } = await loadConfig();
   const outcome = importStaff(db, users, list, seats);
@@ -30,6 +44,7 @@ async function importFile(
     print(`Added ${username} (${displayName}): ${access}`);
   }
   for (const change of changed) print(`Changed ${change}`);
+  await importCards(folder, list);
   print(
     `${added.length} added, ${changed.length} changed, ${unchanged} unchanged. ${users.countSeatsTaken()} of ${seats} seats taken.`,
   );

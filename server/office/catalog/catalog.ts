@@ -88,15 +88,19 @@ export class Catalog {
 
   /** Takes in what has just arrived. A long backlog is left to the background. */
   async takeInRecent(): Promise<void> {
-    if (this.behindBy() <= MOST_RECENT) await this.catchUp(RECENT_WITHIN_MS);
+    if (!this.isRebuilding()) await this.catchUp(RECENT_WITHIN_MS);
   }
 
   /** For a write that must not miss a correction which has just arrived. */
   catchUpWithinWrite(): void {
-    if (this.behindBy() > MOST_RECENT) {
+    if (this.isRebuilding()) {
       throw new Refusal('busy', 'The list of documents is being rebuilt. Try again in a minute.');
     }
     while (this.behindBy() > 0) indexNext(this.db, this.docTypes());
+  }
+
+  isRebuilding(): boolean {
+    return this.behindBy() > MOST_RECENT;
   }
 
   behindBy(): number {

@@ -3,6 +3,7 @@ import type { FieldDef } from '../../../src/common/model/docTypes';
 import { findNetCents, parseSignedCents } from '../../../src/common/model/documentFacts';
 import { isDay, toLocalNoon } from '../../../src/common/utils/days';
 import type { DocumentRecord } from '../../store/record';
+import { formatAmount } from '../../utils/formatAmount';
 
 /** `typed` is text that a person typed, as opposed to a date or an amount. */
 export type Cell = string | number | undefined | { typed: string };
@@ -28,15 +29,11 @@ export function formatDay(day: string, format: string): string {
   return lightFormat(toLocalNoon(day), format.replaceAll('Y', 'y').replaceAll('D', 'd'));
 }
 
-function formatPlainCents(cents: number): string {
-  return (cents / 100).toFixed(2);
-}
-
 /** What the row adds to the books. Nothing for a document without an amount. */
 export function formatRowAmount({ record, reverses }: Row, fields: FieldDef[]): string | undefined {
   const cents = findNetCents(record, fields);
   if (cents === undefined && !reverses?.cents) return undefined;
-  return formatPlainCents(reverses ? 0 - reverses.cents : (cents ?? 0));
+  return formatAmount(reverses ? 0 - reverses.cents : (cents ?? 0));
 }
 
 /** A money or date field's value. Nothing for any other, or for a value that is no amount. */
@@ -48,5 +45,5 @@ export function formatField(
   const value = record.fieldValues[key];
   if (value && type === 'date') return formatDay(value, dateFormat);
   const cents = type === 'money' ? parseSignedCents(record, value) : undefined;
-  return cents === undefined ? undefined : formatPlainCents(reverses ? 0 - cents : cents);
+  return cents === undefined ? undefined : formatAmount(reverses ? 0 - cents : cents);
 }

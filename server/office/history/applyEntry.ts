@@ -2,6 +2,7 @@ import type { Database } from '../../store/database';
 import { applyBatch } from '../batches/postings';
 import { refreshDocumentFlags } from '../catalog/flags';
 import { applyRequestEntry } from '../requests/applyRequestEntry';
+import { applyStatementEntry } from '../statements/applyStatementEntry';
 import type { Entry } from './events';
 
 /**
@@ -16,6 +17,7 @@ export function applyEntry(db: Database, entry: Entry): void {
   const sql = 'INSERT INTO history (id, documentId, chargeId, entry) VALUES (?, ?, ?, ?)';
   db.run(sql, entry.id, documentId, chargeId, JSON.stringify(entry));
   applyRequestEntry(db, entry);
+  applyStatementEntry(db, entry);
   if (entry.type === 'batch') applyBatch(db, entry);
   if (documentId) refreshDocumentFlags(db, documentId);
 }

@@ -1,4 +1,5 @@
 import { describeRequestEntry } from '../requests/describeRequestEntry';
+import { describeStatementEntry } from '../statements/describeStatementEntry';
 import type { Entry } from './events';
 
 /** What was done, in words that follow the name of who did it. */
@@ -19,5 +20,7 @@ export function describeEntry(entry: Entry): string {
     case 'withdrawRequest':
     case 'declineRequest':
       return describeRequestEntry(entry);
+    default:
+      return describeStatementEntry(entry);
   }
 }

@@ -45,11 +45,13 @@ export function judgeStanding(family: Family): Standing {
     (entry) => 'documentId' in entry && entry.documentId === present.record.serverDocId,
   );
   const checked = own.some(({ type }) => type === 'check');
+  const lastTying = own.findLast(({ type }) => type === 'tie' || type === 'untie');
+  const confirmedKeys = lastTying?.type === 'tie' ? lastTying.confirmedKeys : [];
   const lastVoiding = entries.findLast(({ type }) => type === 'void' || type === 'unvoid');
   const voided = lastVoiding?.type === 'void' ? lastVoiding : undefined;
   return {
     checked,
-    isConfirmed: () => checked,
+    isConfirmed: (key) => checked || confirmedKeys.includes(key),
     voided,
     notDuplicateAt: findNotDuplicateTime(family),
     crossed: findCrossed(family, !!voided),

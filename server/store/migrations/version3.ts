@@ -144,6 +144,71 @@ export const VERSION_3 = `
     CROSS JOIN catalog AS present ON present.sequence = asked.sequence OR present.family = asked.family
     WHERE state = 'open' AND documentId IS NOT NULL AND NOT present.replaced AND NOT present.voided;
 
+  -- Each imported file. It is complete once linesKept has reached lineCount.
+  CREATE TABLE statements (
+    number INTEGER PRIMARY KEY,
+    fileName TEXT NOT NULL,
+    importedAt TEXT NOT NULL,
+    firstDay TEXT NOT NULL,
+    lastDay TEXT NOT NULL,
+    lineCount INTEGER NOT NULL,
+    cents INTEGER NOT NULL,
+    -- The numbers of the earlier downloads whose place it takes, as JSON.
+    replaces TEXT NOT NULL,
+    linesKept INTEGER NOT NULL DEFAULT 0,
+    removed INTEGER NOT NULL DEFAULT 0
+  ) STRICT;
+
+  CREATE TABLE statementLines (
+    statement INTEGER NOT NULL,
+    chargeId TEXT NOT NULL,
+    UNIQUE (chargeId, statement)
+  ) STRICT;
+  CREATE INDEX linesByStatement ON statementLines (statement);
+
+  -- Each charge or refund once, however many statements have it.
+  CREATE TABLE charges (
+    id TEXT PRIMARY KEY,
+    day TEXT NOT NULL,
+    isPostingDay INTEGER NOT NULL,
+    postedDay TEXT NOT NULL,
+    cents INTEGER NOT NULL,
+    description TEXT NOT NULL,
+    last4 TEXT NOT NULL,
+    cardName TEXT NOT NULL,
+    card TEXT NOT NULL,
+    -- The receipt that it is tied to, and whether that has since been corrected or voided.
+    documentId TEXT,
+    tiedByClerk INTEGER NOT NULL DEFAULT 0,
+    outdated INTEGER NOT NULL DEFAULT 0,
+    -- A clerk's explanation.
+    reason TEXT,
+    job TEXT
+  ) STRICT;
+  CREATE INDEX chargesByDay ON charges (day);
+  CREATE INDEX chargesByCard ON charges (card);
+  CREATE INDEX untiedCharges ON charges (day) WHERE documentId IS NULL;
+  CREATE INDEX outdatedTies ON charges (id) WHERE outdated;
+  CREATE UNIQUE INDEX ties ON charges (documentId) WHERE documentId IS NOT NULL;
+  CREATE INDEX receiptsByArrivalDay ON catalog (receivedAt / 86400000) WHERE kind = 'cc_receipt';
+
+  CREATE TRIGGER outdateTie AFTER UPDATE OF replaced, voided ON catalog
+  WHEN new.replaced OR new.voided BEGIN
+    UPDATE charges SET outdated = 1
+    WHERE documentId = (SELECT id FROM documents WHERE sequence = new.sequence);
+  END;
+
+  -- The receipts that a clerk has refused for a charge, or untied from it.
+  CREATE TABLE refusals (
+    chargeId TEXT NOT NULL,
+    documentId TEXT NOT NULL,
+    wasTied INTEGER NOT NULL,
+    PRIMARY KEY (chargeId, documentId)
+  ) STRICT, WITHOUT ROWID;
+
+  -- Whom the staff list or a clerk has named for a card, as JSON.
+  CREATE TABLE cardHolders (card TEXT PRIMARY KEY, holders TEXT NOT NULL) STRICT;
+
   -- The journal is known to have every document up to this sequence. It may well have later ones.
   ALTER TABLE server ADD COLUMN journaledThrough INTEGER NOT NULL DEFAULT 0;
 

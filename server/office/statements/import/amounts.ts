@@ -1,0 +1,29 @@
+import { parseMoney, withoutMinus } from '../../../../src/common/model/money';
+import { withPlainPunctuation } from '../../../../src/common/utils/fold';
+
+export interface SignedAmount {
+  cents: number;
+  /** What a `CR` or `DR` beside the number says. */
+  side?: 'credit' | 'debit';
+}
+
+const SIDE_MARK = / ?(CR|DR)\.?$/i;
+/** A spreadsheet may write 62.16 as 62.159999999999997. */
+const FLOATING_POINT = /^(\d+)[.,](\d\d(?:0{4}|9{4})\d*)$/;
+/** How an accounting format shows zero. */
+const DASH_FOR_ZERO = /^[$€£]? ?-{1,2} ?[$€£]?$/;
+
+/** Reads an amount with a sign of any usual form. Nothing if it is none, or could mean two things. */
+export function parseAmount(cell: string): SignedAmount | undefined {
+  const plain = withPlainPunctuation(cell);
+  if (DASH_FOR_ZERO.test(plain)) return { cents: 0 };
+  const mark = SIDE_MARK.exec(plain)?.[1]?.toUpperCase();
+  const signed = plain.replace(SIDE_MARK, '');
+  const size = withoutMinus(signed.replace(/^\+/, '')).replace(FLOATING_POINT, (_, whole, part) =>
+    Number(`${whole}.${part}`).toFixed(2),
+  );
+  const money = parseMoney(size);
+  if ('fault' in money) return undefined;
+  const cents = /[-(]/.test(signed) ? 0 - money.cents : money.cents;
+  return mark ? { cents, side: mark === 'CR' ? 'credit' : 'debit' } : { cents };
+}
