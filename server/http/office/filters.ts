@@ -4,6 +4,7 @@ import { docKindSchema } from '../../../src/common/model/docTypes';
 import { isDay, toDay, toLocalNoon } from '../../../src/common/utils/days';
 import { Refusal } from '../../errors';
 import { LOOKS, type Filters } from '../../office/catalog/filters';
+import { isFlag } from '../../office/catalog/flags';
 import { SORTS } from '../../office/catalog/order';
 
 export const MAX_SEARCH_LENGTH = 200;
@@ -55,4 +56,9 @@ export function buildQuery(values: object): string {
 /** Leads back to the list where this document is or, if it has left the list, was. */
 export function buildReturnQuery(state: ListState, { sequence }: { sequence: number }): string {
   return buildQuery({ ...state, at: sequence });
+}
+
+/** Those of the filtered documents that need a look. */
+export function narrowToReview(filters: Filters): Filters {
+  return { ...filters, look: isFlag(filters.look) ? filters.look : 'any' };
 }

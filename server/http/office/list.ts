@@ -2,9 +2,9 @@ import type { Core } from '../../core';
 import type { Routes } from '../routes/route';
 import type { ListedDocument } from '../../office/catalog/catalog';
 import { isFlag } from '../../office/catalog/flags';
-import type { Filters, Search } from '../../office/catalog/search';
+import type { Search } from '../../office/catalog/search';
 import { buildDocumentView, type DocumentView } from '../../office/documentView';
-import { parseFilters, buildQuery } from './filters';
+import { parseFilters, buildQuery, narrowToReview } from './filters';
 import { buildFilterChoices, buildFlagLinks, buildHeadings, buildKindLinks } from './listControls';
 import { sendView } from './render';
 
@@ -47,13 +47,8 @@ async function buildRow(core: Core, document: ListedDocument, page: Page): Promi
   return { ...view, photos, isReturnedTo: document.sequence === page.returnedTo };
 }
 
-/** Those of the filtered documents that need a look. */
-function narrowToReview(filters: Filters): Filters {
-  return { ...filters, look: isFlag(filters.look) ? filters.look : 'any' };
-}
-
 export const listRoutes: Routes = (scope, core) => {
-  const { catalog, retakes, context } = core;
+  const { catalog, requests, context } = core;
   const options = { prefixTrailingSlash: 'slash' } as const;
 
   scope.get<{ Querystring: { at?: string } }>('/', options, async (request, reply) => {
@@ -91,7 +86,7 @@ export const listRoutes: Routes = (scope, core) => {
       previous: earlier.length > 0 && buildPageAddress(earlier[PAGE_SIZE]),
       next: page.found.length > PAGE_SIZE && buildPageAddress(shown.at(-1)),
       behindBy,
-      openRetakes: retakes.count(),
+      openRetakes: requests.countOpenRetakes(),
     });
   });
 

@@ -57,7 +57,7 @@ test('a date far from the arrival, and tax above the total, are doubted', () => 
 
 describe('places', () => {
   const lines = listLines([
-    page('THE HOME', 'DEPOT', 'Store 10400', "Dec 12'26 10:42", 'Saw|83.49', 'Fee|4.82'),
+    page('THE HOME', 'DEPOT', 'Store 10400', "Dec 12'26 10:42", 'Saw|83.49', 'Fee|4.82', '48.21'),
     page('SUBTOTAL|83.49', 'TAX|4.82', 'TOTAL|83.49', 'CASH|100.00', 'XXXX4821', 'PO 77-204'),
   ]);
 
@@ -70,10 +70,14 @@ describe('places', () => {
     ['merchant', 'text', 'The Home Depot', undefined, [1, 0]],
     ['vendor', 'text', 'V106', 'Depot Inc.', [1, 0.05]],
     ['jobNumber', 'text', '1040', undefined, undefined],
+    ['jobNumber', 'text', '7', 'Depot Road Clinic', undefined],
     ['merchant', 'text', '(', undefined, undefined],
     ['total', 'money', '88.49', undefined, undefined],
   ] as const)('%s as %s: %s', (key, type, value, name, expected) => {
-    const place = findPlace({ key, type, value, name }, lines);
+    const place = findPlace(
+      { key, type, value, name, isBusiness: /merchant|vendor/.test(key) },
+      lines,
+    );
     expect(place && [place.page, place.box[1]]).toEqual(expected);
   });
 

@@ -18,6 +18,8 @@ export interface Place {
 export interface SoughtValue extends Pick<FieldDef, 'key' | 'type'> {
   value: string;
   name?: string;
+  /** It names the business whose paper this is. */
+  isBusiness?: boolean;
 }
 
 const TAXES: readonly LabelKind[] = ['tax', 'taxTotal', 'totalOrTax'];
@@ -62,17 +64,18 @@ function findAmount({ key, value }: SoughtValue, lines: Place[]): Place | undefi
   return places.find((place) => isLabelledFor(key, place, lines)) ?? places[0];
 }
 
-/** Whole, so that job 104 is not found in 1040. Spaces and punctuation within it may differ. */
+/** Whole, so that job 104 is not found in 1040, nor card 4821 in 48.21. Spaces and dashes may differ. */
 function showsCode(line: string, code: string): boolean {
   const characters = code.toLowerCase().match(/[\p{L}\d]/gu) ?? [];
-  const pattern = new RegExp(`(?<!\\d[.,]?)${characters.join('[ ./-]?')}(?![.,]?\\d)`, 'iu');
+  const gap = code.includes('.') ? '[ ./-]?' : '[ /-]?';
+  const pattern = new RegExp(`(?<!\\d[.,]?)${characters.join(gap)}(?![.,]?\\d)`, 'iu');
   return characters.length > 2 && pattern.test(line);
 }
 
-/** A logo is often read as several lines, so the name's first long word will do. */
-function findName(name: string, lines: Place[]): Place | undefined {
+/** A logo is often read as several lines, so of a business the first long word will do. */
+function findName(name: string, lines: Place[], isBusiness = false): Place | undefined {
   const [whole, words] = [nameForm(name), searchForm(name).split(' ')];
-  const word = words.find(({ length }) => length >= SHORTEST_NAME) ?? whole;
+  const word = (isBusiness && words.find(({ length }) => length >= SHORTEST_NAME)) || whole;
   const showsWhole = ({ text }: Place): boolean =>
     whole.length >= SHORTEST_NAME && nameForm(text).includes(whole);
   return (
@@ -83,7 +86,7 @@ function findName(name: string, lines: Place[]): Place | undefined {
 
 /** The line that shows a value, if any does. */
 export function findPlace(sought: SoughtValue, lines: Place[]): Place | undefined {
-  const { type, value, name } = sought;
+  const { type, value, name, isBusiness } = sought;
   if (type === 'money') return findAmount(sought, lines);
   if (type === 'date') {
     const listDays = (text: string): string[] =>
@@ -91,8 +94,10 @@ export function findPlace(sought: SoughtValue, lines: Place[]): Place | undefine
     return lines.find(({ text }) => listDays(text).includes(value));
   }
   const isCode = /\d/.test(value) && !/\p{L}{4}/u.test(value);
-  const place = isCode ? lines.find(({ text }) => showsCode(text, value)) : findName(value, lines);
-  return (name && findName(name, lines)) || place;
+  const place = isCode
+    ? lines.find(({ text }) => showsCode(text, value))
+    : findName(value, lines, isBusiness);
+  return (name && findName(name, lines, isBusiness)) || place;
 }
 
 /** What the page gives as its total, to set beside a total that it does not show. */
@@ -100,6 +105,6 @@ export function findPrintedTotal(lines: Place[]): (Place & { cents: number }) | 
   const amounts = lines.flatMap((line) =>
     listCents(line.text).map((cents) => ({ ...line, cents })),
   );
-  const totals = amounts.filter((place) => isLabelledFor('total', place, lines));
-  return totals.sort((one, other) => other.cents - one.cents)[0];
+  amounts.sort((one, other) => other.cents - one.cents);
+  return amounts.find((place) => isLabelledFor('total', place, lines));
 }

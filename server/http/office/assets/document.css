@@ -65,11 +65,11 @@
   color: var(--secondary);
   font-size: 0.875rem;
   line-height: 28px;
+  text-align: center;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 .sheets figcaption strong {
-  margin-left: 8px;
   padding: 2px 8px;
   border-radius: 999px;
 }
@@ -173,7 +173,7 @@
 }
 .row {
   display: grid;
-  grid-template-columns: 164px 180px minmax(0, 1fr);
+  grid-template-columns: 168px 190px minmax(0, 1fr);
   align-items: center;
   column-gap: 8px;
 }
@@ -222,10 +222,13 @@
   display: inline-block;
   width: 7px;
   height: 7px;
-  margin-left: 6px;
+  margin: 0 -13px 0 6px;
   border-radius: 50%;
   background: var(--outline);
   vertical-align: 1px;
+}
+.legend .dot {
+  margin-right: 2px;
 }
 .legend,
 .confirmed,
@@ -312,7 +315,7 @@
   gap: 12px;
 }
 dialog {
-  width: 480px;
+  width: 576px;
   padding: 20px;
   border: 1px solid var(--separator);
   border-radius: 12px;
@@ -320,7 +323,11 @@ dialog {
   color: inherit;
 }
 .review dialog {
-  margin: 112px max(24px, 50% - 776px) auto auto;
+  margin: 156px max(24px, 50% - 776px) auto auto;
+}
+
+dialog::backdrop {
+  background: rgb(0 0 0 / 30%);
 }
 
 @media (max-width: 1100px) {

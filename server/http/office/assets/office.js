@@ -11,7 +11,7 @@ document.addEventListener('keydown', (event) => {
   );
   if (!(control instanceof HTMLElement)) return;
   event.preventDefault();
-  if (control.matches(FIELDS)) {
+  if (control.matches(FIELDS) && !control.matches('[type=checkbox]')) {
     control.focus();
     if (control instanceof HTMLInputElement) control.select();
   } else if (control.matches('a') || !event.repeat) {

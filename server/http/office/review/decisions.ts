@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { maskCardNumbers } from '../../../../src/common/model/cardNumbers';
+import { Refusal } from '../../../errors';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { findFields } from '../../../office/catalog/facts';
-import { MAX_NOTE_LENGTH } from '../../../office/retakes';
+import { MAX_NOTE_LENGTH } from '../../../office/requests/requests';
 import { StaleReview, type Seen } from '../../../office/review/reviews';
 import { plainText } from '../../../utils/plainText';
 import { explainFailure } from '../../problems';
@@ -37,7 +38,7 @@ function findRemarkError(text: string, maxLength: number, demand: string): strin
 
 /** The forms of a document's page. */
 export const decisionRoutes: Routes = (scope, core) => {
-  const { catalog, reviews, retakes, context } = core;
+  const { catalog, reviews, requests, context } = core;
 
   function findPresent(shown: ListedDocument): ListedDocument {
     const sequence = reviews.read(shown.record.serverDocId)?.present.sequence ?? shown.sequence;
@@ -70,7 +71,7 @@ export const decisionRoutes: Routes = (scope, core) => {
       const seen = { documentId: shown.record.serverDocId, revision, clerk: request.clerk.user };
       // The page that comes back has the present revision, so it must show what has changed.
       const refuse = (status: number, refused?: Refused): Promise<unknown> => {
-        const isStale = reviews.read(seen.documentId)?.revision !== revision;
+        const isStale = (reviews.read(seen.documentId)?.revision ?? '') !== revision;
         const more = { ...typed, ...refused, stale: isStale ? shown : undefined };
         return sendDocumentPage(core, reply.code(status), findPresent(shown), more);
       };
@@ -122,7 +123,14 @@ export const decisionRoutes: Routes = (scope, core) => {
     return {
       typed: { dialog: { name: 'void', text, error } },
       isIncomplete: !!error,
-      carryOut: (seen) => reviews.void(seen, text).then(() => 'next'),
+      async carryOut(seen) {
+        // Two clerks may each take the other's document for the one that stays.
+        if (reviews.read(formField(request, 'twin'))?.voided) {
+          throw new Refusal('bad_request', 'Its likely duplicate has been voided meanwhile.');
+        }
+        await reviews.void(seen, text);
+        return 'next';
+      },
     };
   });
 
@@ -131,21 +139,20 @@ export const decisionRoutes: Routes = (scope, core) => {
   addRoute('retake', (request, shown) => {
     const text = readRemark(request, 'note');
     const error = findRemarkError(text, MAX_NOTE_LENGTH, 'Say what is wrong');
-    const named = Number(formField(request, 'page'));
-    const page = shown.pageFiles[named - 1] ? named : undefined;
+    const page = Number(formField(request, 'page')) || undefined;
     return {
       typed: { dialog: { name: 'retake', text, page, error } },
       isIncomplete: !!error,
       async carryOut({ clerk }) {
         // The pages that the note is about may have been replaced.
         if (shown.replaced) throw new StaleReview();
-        await retakes.ask(shown, text, clerk as never);
+        await requests.askForRetake(shown, { note: text, page }, clerk);
         return 'stay';
       },
     };
   });
 
   addRoute('withdraw', (_request, shown) => ({
-    carryOut: () => retakes.withdraw(shown).then(() => 'stay'),
+    carryOut: ({ clerk }) => requests.withdrawRetake(shown, clerk).then(() => 'stay'),
   }));
 };

@@ -1,7 +1,6 @@
-import { FLAGS } from '../../../office/catalog/flags';
 import type { Filters } from '../../../office/catalog/filters';
 import type { Routes } from '../../routes/route';
-import { buildQuery, parseFilters } from '../filters';
+import { buildQuery, narrowToReview, parseFilters } from '../filters';
 import { sendView } from '../render';
 import { findOutcome } from './outcome';
 
@@ -25,8 +24,7 @@ export const endOfListRoutes: Routes = (scope, core) => {
   scope.get(`/documents/${END_OF_LIST}`, async (request, reply) => {
     const filters = parseFilters(request.query);
     await catalog.takeInRecent();
-    const look = FLAGS.find((flag) => flag === filters.look) ?? 'any';
-    const here = await findLeft({ ...filters, look });
+    const here = await findLeft(narrowToReview(filters));
     return sendView(reply, 'review/endOfList', {
       outcome: findOutcome(core, request),
       query: buildQuery(filters),

@@ -3,11 +3,12 @@ import type { PastPosting } from '../../../office/batches/postings';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { describeEntry } from '../../../office/history/describeEntry';
 import type { Entry } from '../../../office/history/events';
+import type { DocumentRecord } from '../../../store/record';
 import { formatMoment } from '../../../utils/time';
 import { listDifferences, type Difference } from './changes';
 
 /** A line of a document's history. */
-export interface Step {
+interface Step {
   at: string;
   who: string;
   did: string;
@@ -22,7 +23,7 @@ interface Past {
   postings: PastPosting[];
 }
 
-export function describeVersion({ record }: ListedDocument): Pick<Step, 'who' | 'did'> {
+export function describeVersion(record: DocumentRecord): Pick<Step, 'who' | 'did'> {
   if (record.correctedBy) return { who: record.correctedBy.displayName, did: 'fixed it' };
   return { who: record.displayName, did: record.corrects ? 'sent a correction' : 'sent it' };
 }
@@ -37,7 +38,7 @@ function buildVersionStep(
   fields: FieldDef[],
 ): Step {
   const { record, pageFiles } = version;
-  const { who, did } = describeVersion(version);
+  const { who, did } = describeVersion(record);
   const before = versions.find((other) => other.record.serverDocId === record.corrects);
   const hasNewPages = before && before.pageFiles.join() !== pageFiles.join();
   return {

@@ -1,5 +1,8 @@
 import type { FieldDef } from '../../../../src/common/model/docTypes';
+import { KINDS } from '../../../../src/common/model/kinds';
 import { formatCents } from '../../../../src/common/model/money';
+import type { PageText } from '../../../../src/common/model/page';
+import { english } from '../../../../src/common/strings/english';
 import { fieldErrors } from '../../../../src/common/strings/fields';
 import { isDay } from '../../../../src/common/utils/days';
 import type { Settings } from '../../../config/settings';
@@ -13,7 +16,6 @@ import {
   type Place,
   type SoughtValue,
 } from '../../../office/review/places';
-import type { PageText } from '../../../../src/common/model/page';
 import type { DocumentRecord } from '../../../store/record';
 import type { TypedEdit } from './typedEdit';
 
@@ -24,7 +26,7 @@ const DOUBTS: Record<DoubtCode, string> = {
   taxAboveTotal: 'The tax is more than the total.',
 };
 
-export interface FieldView extends Omit<FieldDef, 'type'> {
+interface FieldView extends Omit<FieldDef, 'type'> {
   control: 'text' | 'note' | 'date' | 'choice';
   value: string;
   /** The value's label in its pick list. */
@@ -39,6 +41,15 @@ export interface FieldView extends Omit<FieldDef, 'type'> {
   /** A PDF's words have no place until the browser has opened it, so it looks for this. */
   sought: SoughtValue;
   place?: Omit<Place, 'text'>;
+}
+
+interface FormView {
+  fields: FieldView[];
+  refund?: { checked: boolean; unconfirmed: boolean };
+  /** Those of fields that the form no longer has. */
+  formerValues: [key: string, value: string][];
+  isEdited: boolean;
+  cardWords: typeof english.details;
 }
 
 interface Sources {
@@ -60,31 +71,37 @@ function explainError(error: string | undefined): string | undefined {
   return error === fieldErrors.negative ? `${error}. For money coming back, tick Refund` : error;
 }
 
-/** The form's fields, holding what the clerk has typed or else the document's values. */
-export function buildFieldViews(record: DocumentRecord, sources: Sources): FieldView[] {
+function buildFieldViews(record: DocumentRecord, sources: Sources): FieldView[] {
   const { settings, pageTexts, isConfirmed, edit, errors } = sources;
   const fields = findFields(record, settings.docTypes);
-  const values = { ...record.fieldValues, ...edit?.values };
-  const listed = findListLabels(fields, values, settings.lists);
+  const storedNames = {
+    ...findListLabels(fields, record.fieldValues, settings.lists),
+    ...record.listLabels,
+  };
+  const typedNames = findListLabels(fields, edit?.values ?? {}, settings.lists);
   const doubts = findDoubts(record, fields, pageTexts);
   const lines = listLines(pageTexts);
 
   return fields.map((field) => {
     const { key, type, choices } = field;
-    const value = values[key] ?? '';
-    const isStored = edit?.values[key] === undefined;
-    const name = listed?.[key] ?? (isStored ? record.listLabels?.[key] : undefined);
-    const isOpen = isStored && !isConfirmed(key);
+    const [stored = '', typed] = [record.fieldValues[key], edit?.values[key]];
+    const isOpen = typed === undefined && !isConfirmed(key);
     const doubt = isOpen ? doubts.find((one) => one.key === key)?.code : undefined;
     const printed = doubt === 'notPrinted' ? findPrintedTotal(lines) : undefined;
-    const sought = { key, type, value: printed ? formatCents(printed.cents) : value, name };
+    const sought = {
+      key,
+      type,
+      value: printed ? formatCents(printed.cents) : stored,
+      name: storedNames[key],
+      isBusiness: key === KINDS[record.kind].business,
+    };
     const place = printed ?? findPlace(sought, lines);
     return {
       ...field,
-      choices: choices && [...new Set(['', ...choices, value])],
-      control: chooseControl(field, value),
-      value,
-      name,
+      choices: choices && [...new Set(['', ...choices, stored])],
+      control: chooseControl(field, typed ?? stored),
+      value: typed ?? stored,
+      name: typed === undefined ? storedNames[key] : typedNames?.[key],
       unconfirmed: isOpen && record.suggestedKeys.includes(key),
       doubt: doubt && DOUBTS[doubt],
       printed: printed && sought.value,
@@ -94,4 +111,22 @@ export function buildFieldViews(record: DocumentRecord, sources: Sources): Field
       place: place?.box[2] ? { page: place.page, box: place.box } : undefined,
     };
   });
+}
+
+/** The form, holding what the clerk has typed or else the document's values. */
+export function buildFormView(record: DocumentRecord, sources: Sources): FormView {
+  const { edit, isConfirmed } = sources;
+  const fields = buildFieldViews(record, sources);
+  return {
+    fields,
+    refund: KINDS[record.kind].refundable && {
+      checked: edit?.refund ?? !!record.refund,
+      unconfirmed: record.suggestedKeys.includes('refund') && !isConfirmed('refund'),
+    },
+    formerValues: Object.entries(record.fieldValues).filter(
+      ([key]) => !fields.some((field) => field.key === key),
+    ),
+    isEdited: Object.keys(edit?.values ?? {}).length > 0 || edit?.refund !== undefined,
+    cardWords: english.details,
+  };
 }
