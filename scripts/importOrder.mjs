@@ -9,6 +9,7 @@ const LAYERS = [
   ['session'],
   ['drafts'],
   ['outbox'],
+  ['requests'],
   ['services'],
 ];
 const LOGIC = LAYERS.flat();

@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 import type { Platform } from '../interfaces/platform';
-import { withKnownRetakes, withKnownSetup } from './laterServers';
+import type { Decline } from '../model/request';
+import { withKnownRequests, withKnownSetup } from './laterServers';
 import { pageCalls, type PageCalls } from './pageCalls';
 import * as protocol from './protocol';
 import { createRequest, type Call, type Endpoint } from './request';
@@ -26,8 +27,13 @@ export interface Api extends PageCalls {
   /** No document is made under this id afterwards. The reply has the document, if one was made. */
   cancelRequest(id: string, pageIds: string[], signal?: AbortSignal): Promise<protocol.CancelReply>;
   documentStatus: JsonCall<{ clientRequestIds: string[] }, protocol.StatusReply>;
-  /** The office's open requests for the user's own documents. */
-  retakes(signal?: AbortSignal): Promise<protocol.RetakesReply>;
+  /** The office's open requests, and the documents that it has worked on since the cursor. */
+  updates(after?: string, signal?: AbortSignal): Promise<protocol.UpdatesReply>;
+  declineRequest(
+    id: string,
+    decline: Decline,
+    signal?: AbortSignal,
+  ): Promise<protocol.DeclineReply>;
 }
 
 const readInfo: Call<protocol.Info>['read'] = ({ body }) =>
@@ -41,8 +47,8 @@ const readProfile: Call<TaggedProfile | 'unchanged'>['read'] = ({ status, body, 
   return profile && { profile, etag };
 };
 
-const readRetakes: Call<protocol.RetakesReply>['read'] = ({ body }) =>
-  protocol.retakesReplySchema.safeParse(withKnownRetakes(body)).data;
+const readUpdates: Call<protocol.UpdatesReply>['read'] = ({ body }) =>
+  protocol.updatesReplySchema.safeParse(withKnownRequests(body)).data;
 
 export function createApi(platform: Pick<Platform, 'clock' | 'http'>, endpoint: Endpoint): Api {
   const request = createRequest(platform, endpoint);
@@ -73,6 +79,13 @@ export function createApi(platform: Pick<Platform, 'clock' | 'http'>, endpoint: 
       return defineCall('post', path, protocol.cancelReplySchema)({ pageIds }, signal);
     },
     documentStatus: defineCall('post', '/documents/status', protocol.statusReplySchema),
-    retakes: (signal) => request({ method: 'get', path: '/retakes', signal, read: readRetakes }),
+    updates(after, signal) {
+      const path = after ? `/updates?after=${encodeURIComponent(after)}` : '/updates';
+      return request({ method: 'get', path, signal, read: readUpdates });
+    },
+    declineRequest(id, decline, signal) {
+      const path = `/requests/${encodeURIComponent(id)}/decline`;
+      return defineCall('put', path, protocol.declineReplySchema)(decline, signal);
+    },
   };
 }

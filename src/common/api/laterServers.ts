@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
 import { FIELD_TYPES, isKnownKind } from '../model/docTypes';
+import { requestSchema } from '../model/request';
 
 const openSetupSchema = z.looseObject({
   enabledKinds: z.array(z.string()),
   docTypes: z.array(z.looseObject({ kind: z.string() })),
 });
-const openRetakesSchema = z.object({ retakes: z.array(z.looseObject({ kind: z.string() })) });
+const openUpdatesSchema = z.looseObject({ requests: z.array(z.unknown()) });
 const openFieldsSchema = z.array(z.looseObject({ type: z.string() }));
 
 function withKnownTypes(fields: unknown): unknown {
@@ -29,8 +30,9 @@ export function withKnownSetup(body: unknown): unknown {
   );
 }
 
-/** A later server may ask for a kind that this app lacks, which must not hide the other requests. */
-export function withKnownRetakes(body: unknown): unknown {
-  const retakes = openRetakesSchema.safeParse(body).data?.retakes;
-  return { retakes: retakes?.filter(({ kind }) => isKnownKind(kind)) };
+/** A later server may ask for something that this app lacks, which must not hide the other requests. */
+export function withKnownRequests(body: unknown): unknown {
+  const updates = openUpdatesSchema.safeParse(body).data;
+  const isKnown = (request: unknown): boolean => requestSchema.safeParse(request).success;
+  return updates && { ...updates, requests: updates.requests.filter(isKnown) };
 }

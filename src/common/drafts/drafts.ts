@@ -8,8 +8,14 @@ import { belongsTo, type Capture, type Draft, type Page } from '../model/capture
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
 import { findLabelledEntries } from '../model/listValues';
-import { changesNothing } from '../model/correction';
-import { dropSpentOriginal, mapPages, pageToAskAbout, pageWithCardNumber } from '../model/page';
+import { changesNothing, lacksPages } from '../model/correction';
+import {
+  dropSpentOriginal,
+  holdsPdf,
+  mapPages,
+  pageToAskAbout,
+  pageWithCardNumber,
+} from '../model/page';
 import {
   findLetterheadToTeach,
   hasDifferences,
@@ -127,7 +133,7 @@ export function createDrafts(
       draft = withTyped(draft, field, text);
     }
 
-    if (draft.pages.length === 0) return [{ outcome: 'noPages' }, draft];
+    if (lacksPages(draft)) return [{ outcome: 'noPages' }, draft];
     if (changesNothing(draft)) return [{ outcome: 'unchanged' }, draft];
     if (countSeparatePapers(draft) > 0) return [{ outcome: 'separatePapers' }, draft];
     const pageIndex = pageWithCardNumber(draft);
@@ -150,6 +156,8 @@ export function createDrafts(
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
     const finished = {
       ...mapPages(draft, dropSpentOriginal),
+      // A PDF is the whole document.
+      keptPages: holdsPdf(draft.pages) ? undefined : draft.keptPages,
       letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
       listEntries: findLabelledEntries(docType.fields, values, lists),

@@ -290,7 +290,8 @@ export function createPages(
       await captures.remove((all) => {
         const draft = all.get(id);
         const isBlank = draft?.pages.length === 0 && draft.touchedKeys.length === 0;
-        return isBlank && draft.state === 'draft' && !draft.routing ? [draft] : [];
+        const isNew = draft?.state === 'draft' && !draft.routing && !draft.correctionBasis;
+        return isBlank && isNew ? [draft] : [];
       });
     },
   };

@@ -1,4 +1,5 @@
 import { editedTooLate, unanswered } from '../../../test/faults/doubt';
+import { startRetake } from '../../../test/faults/office';
 import { CREATE, DAY, newRig } from '../../../test/faults/rig';
 import { rebuild } from '../../../test/server/rebuild';
 
@@ -108,8 +109,7 @@ test('a correction starts once, from the latest version, with whatever the phone
   const id = await readDraft(rig, HILLTOP);
   await rig.app.drafts.setRefund(id, true);
   const { serverDocId, fieldValues } = await send(rig, id);
-  const original = { serverDocId, kind: 'cc_receipt' };
-  const start = (more = {}) => rig.app.outbox.startCorrection({ ...original, ...more });
+  const start = () => rig.app.outbox.startCorrection(serverDocId);
 
   const [draft, secondTap] = await Promise.all([start(), start()]);
   expect(secondTap.id).toBe(draft.id);
@@ -120,7 +120,7 @@ test('a correction starts once, from the latest version, with whatever the phone
     { refund: true, corrects: serverDocId, fieldValues: { total: '40.00' } },
   ]);
 
-  const retake = await start({ withoutPages: true });
+  const retake = await startRetake(rig, serverDocId);
   expect(retake).toMatchObject({
     corrects: corrected.serverDocId,
     fieldValues: { total: '40.00' },
@@ -128,13 +128,6 @@ test('a correction starts once, from the latest version, with whatever the phone
   });
   await rig.app.outbox.delete(retake.id);
   expect(await rig.pageBytes(id)).toHaveLength(1);
-
-  await daysLater(rig, 31, id);
-  expect(await start({ fieldValues })).toMatchObject({
-    corrects: serverDocId,
-    fieldValues,
-    pages: [],
-  });
 });
 
 test('the office is told of a refund that nobody confirmed', async () => {
@@ -151,8 +144,8 @@ test('a refund that the user turned off stays off in a retake', async () => {
   const rig = await newRig();
   const id = await readDraft(rig, RETURNED);
   await rig.app.drafts.setRefund(id, false);
-  const { serverDocId, kind } = await send(rig, id);
-  const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
+  const { serverDocId } = await send(rig, id);
+  const retake = await startRetake(rig, serverDocId);
   await rig.app.pages.add(retake, [await rig.picture()]);
   await rig.app.recognition.run(retake.id);
   expect(rig.item(retake.id)).toMatchObject({ refund: false, fieldValues: { total: '42.50' } });
@@ -175,8 +168,8 @@ test('a draft that is being read at Switch user gets its suggestions when its ow
 test('late edits make one correction, whether it starts in History or in the Outbox', async () => {
   const rig = await newRig();
   const id = await editedTooLate(rig);
-  const { serverDocId, kind } = rig.item(id);
-  const correction = await rig.app.outbox.startCorrection({ serverDocId, kind });
+  const { serverDocId } = rig.item(id);
+  const correction = await rig.app.outbox.startCorrection(serverDocId);
   await rig.app.outbox.draftCorrection(id);
   const all = Array.from(rig.app.captures.state.getState().all.values());
   expect(all.filter(({ corrects }) => corrects)).toEqual([correction]);
@@ -193,8 +186,8 @@ test('a retake keeps the pages that were added too late', async () => {
   const { fileName } = rig.item(id).pages[2];
   await rig.app.drafts.save(id, {});
   rig.device.setConnection('wifi');
-  const { serverDocId, kind } = await rig.reaches(id, 'sent');
-  const retake = await rig.app.outbox.startCorrection({ serverDocId, kind, withoutPages: true });
+  const { serverDocId } = await rig.reaches(id, 'sent');
+  const retake = await startRetake(rig, serverDocId);
   expect(retake.pages).toMatchObject([{ fileName }]);
 });
 

@@ -1,10 +1,12 @@
 import type { PaperReading } from '../reading/types';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import type { Draft } from '../model/capture';
+import { REFUND_KEY } from '../model/earlierReading';
 import { KINDS } from '../model/kinds';
 import { learnedValue, type LearnedName } from '../model/learnedNames';
 import { findLabelledEntries } from '../model/listValues';
 import { isUnchecked, mapPages } from '../model/page';
+import { findAskedPage } from '../model/request';
 import { validate, type Lists } from '../model/validation';
 import { findDifferences, rememberReading, writeRefund } from './differences';
 
@@ -15,20 +17,29 @@ export interface FormSetup {
   today: string;
 }
 
+/** Leaves what the user settled, and what the draft was given at its start. */
 function withoutSuggestions(draft: Draft): Draft {
+  const { [REFUND_KEY]: carriedRefund, ...carriedValues } = draft.carriedValues ?? {};
+  const carried = Object.entries(carriedValues).filter(([key]) => !draft.touchedKeys.includes(key));
+  const refundSuggested = (draft.refundSuggested && !!carriedRefund) || undefined;
   const own = Object.entries(draft.fieldValues).filter(
     ([key]) => !draft.suggestedKeys.includes(key),
   );
   return {
     ...draft,
-    fieldValues: Object.fromEntries(own),
-    suggestedKeys: [],
-    refund: draft.refundSuggested ? undefined : draft.refund,
-    refundSuggested: undefined,
+    fieldValues: Object.fromEntries([...own, ...carried]),
+    suggestedKeys: carried.map(([key]) => key),
+    refund: draft.refundSuggested ? refundSuggested : draft.refund,
+    refundSuggested,
     readValues: undefined,
     letterhead: undefined,
     showsTwoReceipts: undefined,
   };
+}
+
+/** A later page's first lines are no letterhead. */
+function lacksFirstPage({ keptPages, request }: Draft): boolean {
+  return keptPages !== undefined && findAskedPage(request) !== 1;
 }
 
 /** Replaces earlier suggestions, and nothing that the user typed, cleared or confirmed. */
@@ -43,7 +54,8 @@ export function withSuggestions(
   const letterhead = { name: (business && readValues[business]) ?? '', marks };
   const name = business && learnedValue(learned, business, letterhead);
   const found = business && name ? { ...readValues, [business]: name } : readValues;
-  const readable = fields.filter(({ key }) => key !== startsAsToday);
+  const unreadKeys = [startsAsToday, lacksFirstPage(draft) && business];
+  const readable = fields.filter(({ key }) => !unreadKeys.includes(key));
   const free = readable.filter(({ key }) => !draft.touchedKeys.includes(key));
   const { values } = validate(free, found, today, lists);
   const suggestsRefund = refundable && credit && draft.refund === undefined;
@@ -56,11 +68,11 @@ export function withSuggestions(
       differences: findDifferences(draft, earlier, compared),
     },
     fieldValues: { ...draft.fieldValues, ...values },
-    suggestedKeys: Object.keys(values),
+    suggestedKeys: Array.from(new Set([...draft.suggestedKeys, ...Object.keys(values)])),
     listEntries: findLabelledEntries(fields, { ...draft.fieldValues, ...values }, lists),
     ...(suggestsRefund && { refund: true, refundSuggested: true }),
     readValues,
-    letterhead,
+    letterhead: lacksFirstPage(draft) ? undefined : letterhead,
     showsTwoReceipts,
   };
 }

@@ -6,7 +6,7 @@ import { fieldLabel, findEntry } from './translate';
 type Fault = Extract<SendProblem, { code: 'invalidFields' }>['faults'][number];
 
 /** Faults of these come under a name of the protocol, which means nothing to the user. */
-const NOT_FIELDS = ['serverTypeId', 'routeQueueId', 'corrects', 'uploadedRefs'];
+const NOT_FIELDS = ['serverTypeId', 'routeQueueId', 'corrects', 'uploadedRefs', 'keptPages'];
 
 function describeFault({ error, fault, ...field }: Fault): string {
   const text = error ? fieldErrorText(error) : strings().serverDetail(fault);

@@ -58,6 +58,15 @@ export function remarksOn({ corrects, deletedTooLate, lost }: Capture): string[]
   ].flatMap((remark) => remark || []);
 }
 
+/** What the office has done to a document that History shows with its present values. */
+export function describeOfficeChange({ present, serverDocId }: Capture): string | undefined {
+  const { voided, fixed, replaced } = strings().correction;
+  if (!present) return undefined;
+  if (present.voided) return voided;
+  if (present.fixedByOffice) return fixed;
+  return present.serverDocId === serverDocId ? undefined : replaced;
+}
+
 /** Where a capture stands, why it waits or failed, and what happens next. */
 export function describeStatus(capture: Capture, pause: Pause | null, today: string): Status {
   const again = capture.serverDocId && words().goesAgain;

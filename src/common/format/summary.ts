@@ -51,7 +51,7 @@ function shortenNote(note: string): string {
 
 /** Without its kind's `fields`, only an amount or a day under a default key is found. */
 export function summarize(capture: Capture, fields: FieldDef[] = []): Summary {
-  const { kind, fieldValues, pages, corrects, refund } = capture;
+  const { kind, fieldValues, pages, keptPages, corrects, refund } = capture;
   const [key, reference] = keyFields(capture).filter((text) => text.trim());
   const pdf = pages[0]?.pdf;
   // An administrator may have replaced every default field.
@@ -64,7 +64,7 @@ export function summarize(capture: Capture, fields: FieldDef[] = []): Summary {
     strings().kinds[kind],
     reference,
     day && formatShortDay(day).replace(' ', NO_BREAK),
-    pageCount > 1 && strings().pages.count(pageCount).replace(' ', NO_BREAK),
+    pageCount > 1 && !keptPages && strings().pages.count(pageCount).replace(' ', NO_BREAK),
     key && shortenNote(textToShow(fieldValues.note ?? '')),
   ];
   return {

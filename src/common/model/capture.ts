@@ -5,6 +5,8 @@ import { earlierReadingSchema } from './earlierReading';
 import type { Exclusive } from './exclusive';
 import { letterheadSchema } from './learnedNames';
 import { fileNamesOfPage, pageSchema, type Page } from './page';
+import { presentVersionSchema } from './presentVersion';
+import { requestSchema } from './request';
 import { sendProblemSchema } from './sendProblem';
 
 export type { Page };
@@ -26,6 +28,8 @@ export type Routing = z.infer<typeof routingSchema>;
 /** What the user can change about a document. */
 const versionSchema = z.object({
   pages: z.array(pageSchema),
+  /** A correction keeps the office's pages. Its own replace those with the refs in `except`, or go last. */
+  keptPages: z.optional(z.object({ except: z.array(z.string()) })),
   fieldValues: z.record(z.string(), z.string()),
   suggestedKeys: z.array(z.string()),
   /** Fields that the user typed in, cleared or confirmed. Recognition leaves them alone. */
@@ -59,6 +63,12 @@ const inAnyState = {
   ...versionSchema.shape,
   /** The `serverDocId` of the document that this one corrects. */
   corrects: z.optional(z.string()),
+  /** If that was not sent from this phone: an earlier version, in case a restore loses the later one. */
+  correctsIfLost: z.optional(z.string()),
+  /** The office's request that it answers. */
+  request: z.optional(requestSchema),
+  /** Unconfirmed values from the office or the bank. Each stays until a reading gives another. */
+  carriedValues: z.optional(z.record(z.string(), z.string())),
   /** The business's name and marks as they were read, under which Save learns a corrected name. */
   letterhead: z.optional(letterheadSchema),
   /** The first page's fingerprint at Save, kept for finding duplicates after the page is gone. */
@@ -68,9 +78,11 @@ const inAnyState = {
   /** The setup under which it was last saved, and the attempts that have failed since. */
   routing: routingSchema,
   attemptCount: z.number(),
-  /** Once it has been sent, these two stay while it goes again to a server that has lost it. */
+  /** Once it has been sent, these three stay while it goes again to a server that has lost it. */
   serverDocId: z.optional(z.string()),
   lateEdits: z.optional(lateEditsSchema),
+  /** What the office has made of it, if anything. */
+  present: z.optional(presentVersionSchema),
 };
 
 const whileUnsent = {
@@ -95,7 +107,7 @@ export const STATE_SCHEMAS = {
     state: z.literal('draft'),
     /** Absent if it has never been saved, so that the server cannot have heard of it. */
     routing: z.optional(routingSchema),
-    /** On a correction: what the office has. */
+    /** On a correction, or the receipt for a charge: what the office has. */
     correctionBasis: z.optional(contentSchema),
     earlierReading: z.optional(earlierReadingSchema),
     /** The ids of the drafts that were taken in together, its own among them, in order. */
@@ -158,9 +170,14 @@ export function belongsTo(item: Owner, owner: Owner | null): boolean {
 
 export function pickVersion(version: Version): Version {
   const { pages, fieldValues, suggestedKeys, touchedKeys } = version;
-  const { refund, refundSuggested, listEntries, readValues } = version;
-  const further = { refund, refundSuggested, listEntries, readValues };
+  const { keptPages, refund, refundSuggested, listEntries, readValues } = version;
+  const further = { keptPages, refund, refundSuggested, listEntries, readValues };
   return { pages, fieldValues, suggestedKeys, touchedKeys, ...further };
+}
+
+/** Whether the phone has all that it sent, so that it could send it again. */
+export function holdsAllSent({ pages, keptPages }: Version): boolean {
+  return pages.length > 0 || keptPages !== undefined;
 }
 
 export function listFileNames({ pages, lateEdits }: Capture): string[] {

@@ -50,7 +50,9 @@ export function adoptOfficeVersion(capture: Capture, office: OfficeVersion): Kno
     fieldValues: sameValues(capture, office) ? capture.fieldValues : office.fieldValues,
     // The office does not know whether the user turned Refund off, or never touched it.
     ...(!sameSign(capture, office) && { refund: office.refund, refundSuggested: undefined }),
-    pages: pages.length === office.uploadedRefs.length ? pages : [],
+    ...(pages.length === office.uploadedRefs.length
+      ? { pages }
+      : { pages: [], keptPages: undefined }),
   };
   return { ...known, lateEdits: capture.lateEdits && updateLateEdits(capture.lateEdits, known) };
 }

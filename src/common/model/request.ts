@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { docKindSchema } from './docTypes';
+import { docKindSchema, type DocKind } from './docTypes';
 import { MAX_VALUE_LENGTH } from './limits';
 import { presentVersionSchema } from './presentVersion';
 
@@ -36,7 +36,6 @@ const receiptRequestSchema = z.object({
 });
 export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 
-export const REQUEST_TYPES = ['retake', 'receipt'] as const;
 export const requestSchema = z.discriminatedUnion('type', [
   retakeRequestSchema,
   receiptRequestSchema,
@@ -52,3 +51,17 @@ export const declineSchema = z.object({
   job: z.optional(z.string().check(z.maxLength(MAX_VALUE_LENGTH))),
 });
 export type Decline = z.infer<typeof declineSchema>;
+
+/** Only a purchase for the company has a job. */
+export function needsJob(reason: DeclineReason): boolean {
+  return reason === 'lost' || reason === 'noneGiven';
+}
+
+/** The number of the one page that is wanted, if the others are to stay. */
+export function findAskedPage(request: OfficeRequest | undefined): number | undefined {
+  return request?.type === 'retake' ? request.page?.number : undefined;
+}
+
+export function findRequestKind(request: OfficeRequest): DocKind {
+  return request.type === 'retake' ? request.kind : 'cc_receipt';
+}

@@ -12,6 +12,7 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
       'notProtocol',
       'busy',
       'pagesDropped',
+      'originalUnsent',
       'tooLarge',
       'notJpeg',
       'kindDisabled',
@@ -57,3 +58,10 @@ export const sendProblemSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('storedText'), text: z.string() }),
 ]);
 export type SendProblem = z.infer<typeof sendProblemSchema>;
+
+/** The office cannot keep its pages for this correction, which therefore needs them all. */
+export function refusesKeptPages(problem: SendProblem | undefined): boolean {
+  return (
+    problem?.code === 'invalidFields' && problem.faults.some(({ label }) => label === 'keptPages')
+  );
+}

@@ -1,10 +1,8 @@
 import type { Capture, Captures, Draft, Page } from './capture';
-import { KINDS } from './kinds';
+import { JOB_KEY, KINDS } from './kinds';
 import { continuedPages } from './page';
 
 // A stack is several papers that were taken in as one draft. Splitting it makes a draft of each.
-
-const JOB_KEY = 'jobNumber';
 
 /** The pages by photo: the parts of long paper stay together. */
 export function groupByPhoto(pages: readonly Page[]): Page[][] {

@@ -1,12 +1,13 @@
 import { toDay } from '../utils/days';
 import type { DocKind, FieldValues } from './docTypes';
-import { toInstant, STATE_SCHEMAS, pickVersion } from './capture';
+import { toInstant, STATE_SCHEMAS, holdsAllSent, pickVersion } from './capture';
 import type { Capture, CaptureFields, Draft, Owner, Routing, SentCapture } from './capture';
 import { describeContent } from './content';
 import { KINDS } from './kinds';
 import { adoptOfficeVersion, isOfficeVersion, type OfficeVersion } from './officeVersion';
 import { dropOriginal, mapPages } from './page';
-import type { SendProblem } from './sendProblem';
+import type { PresentVersion } from './presentVersion';
+import { refusesKeptPages, type SendProblem } from './sendProblem';
 
 // Every change of state, or of a field that qualifies one, is made here. Each gives undefined if
 // the capture's state forbids it, and only `sendAgain` leads out of `sent`.
@@ -135,7 +136,8 @@ export function retryIfDue(capture: Capture, now: string): Result {
 export function reopen(capture: Capture): Result {
   if (capture.state !== 'draft' && capture.state !== 'failed') return undefined;
   const mayHaveArrived = capture.mayHaveArrived && 'earlierVersion';
-  return enter({ ...capture, state: 'draft', mayHaveArrived });
+  const keptPages = refusesKeptPages(capture.lastError) ? undefined : capture.keptPages;
+  return enter({ ...capture, state: 'draft', mayHaveArrived, keptPages });
 }
 
 /** Keeps only what the server needs. A draft that was never saved is removed instead. */
@@ -149,6 +151,9 @@ export function markDeleted(capture: Capture): Result {
     deletedPageIds: capture.pages.map((page) => page.id),
     letterhead: undefined,
     lateEdits: undefined,
+    request: undefined,
+    carriedValues: undefined,
+    present: undefined,
   });
 }
 
@@ -178,7 +183,7 @@ export function dismissLateEdits(capture: Capture): Result {
 
 /** Queues a document that the server has lost, or only the pages with `damagedRefs`. */
 export function sendAgain(capture: Capture, damagedRefs?: string[]): Result {
-  if (capture.state !== 'sent' || capture.pages.length === 0) return undefined;
+  if (capture.state !== 'sent' || !holdsAllSent(capture)) return undefined;
   const counts = { attemptCount: 0, automaticRetries: 0 };
   return enter({
     ...forgetUploads(capture, damagedRefs),
@@ -192,11 +197,13 @@ interface ServerStatus {
   state: string;
   document?: OfficeVersion;
   damagedRefs?: string[];
+  present?: PresentVersion;
 }
 
 /** What the server's answer changes about a capture that shows as sent. */
 export function applyServerStatus(sent: SentCapture, status: ServerStatus): Capture {
-  const known = { ...sent, ...(status.document && adoptOfficeVersion(sent, status.document)) };
+  const { document, present } = status;
+  const known = { ...sent, ...(document && adoptOfficeVersion(sent, document)), present };
   if (status.state === 'stored') return { ...known, lost: undefined };
   const queued = sendAgain(known, status.state === 'damaged' ? status.damagedRefs : undefined);
   return queued ?? { ...known, lost: known.lost ?? 'unseen' };

@@ -1,19 +1,22 @@
 import { editedTooLate } from '../../../test/faults/doubt';
+import { startRetake } from '../../../test/faults/office';
 import { CREATE, newRig } from '../../../test/faults/rig';
 
-async function fixSent(rig, more = {}) {
-  const { serverDocId, kind } = await rig.reaches(await rig.save(), 'sent');
-  const { id } = await rig.app.outbox.startCorrection({ serverDocId, kind, ...more });
+const startFix = (rig, serverDocId) => rig.app.outbox.startCorrection(serverDocId);
+
+async function fixSent(rig, start = startFix) {
+  const { serverDocId } = await rig.reaches(await rig.save(), 'sent');
+  const { id } = await start(rig, serverDocId);
   return { id, leave: rig.app.outbox.keepDraftOpen(id) };
 }
 
 describe('a correction that changes nothing', () => {
   test.each([
-    ['a fix', {}],
-    ['a retake', { withoutPages: true }],
-  ])('goes with the last screen of %s, and the original keeps its page', async (_, more) => {
+    ['a fix', startFix],
+    ['a retake', startRetake],
+  ])('goes with the last screen of %s, and the original keeps its page', async (_, start) => {
     const rig = await newRig();
-    const { id, leave } = await fixSent(rig, more);
+    const { id, leave } = await fixSent(rig, start);
     rig.app.outbox.keepDraftOpen(id)();
     await rig.app.drafts.typeField(id, rig.field('job_photo', 'note'), 'x');
     await rig.app.drafts.typeField(id, rig.field('job_photo', 'note'), '');

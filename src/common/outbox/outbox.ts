@@ -1,11 +1,5 @@
 import { belongsTo, type Capture } from '../model/capture';
-import {
-  buildCorrection,
-  latestVersion,
-  versionToCorrect,
-  versionWithoutPages,
-  type SentDocument,
-} from '../model/correction';
+import { buildFix, latestVersion } from '../model/correction';
 import {
   dismissLateEdits,
   isUnsent,
@@ -50,8 +44,8 @@ export interface Outbox {
   /** Marks it deleted, and cancels it at the server later. Also a draft's Discard. */
   delete(id: string): Promise<ActionResult>;
   deleteAllUnsent(): Promise<void>;
-  /** Settles deletes and doubts, and queues again what the server has lost. It never rejects. */
-  checkWithServer(): Promise<void>;
+  /** Settles deletes and doubts, and asks about these sent documents, or all. It never rejects. */
+  checkWithServer(serverDocIds?: string[]): Promise<void>;
   onLateArrival: ServerChecks['onLateArrival'];
   /** While its form is open, a draft in doubt stays a draft, and an unchanged correction stays. */
   keepDraftOpen(id: string): Cancel;
@@ -64,11 +58,11 @@ export interface Outbox {
   /** Moves a sent item's `lateEdits` to a new draft that corrects it, and resolves with its id. */
   draftCorrection(id: string): Promise<string | undefined>;
   /**
-   * Starts a draft that corrects a sent document, with its values and the pages still kept, or with
+   * Starts a draft that corrects a sent document, from what the office has now, or from
    * its `lateEdits`. If a correction is unsent already it resolves with that one, which may no
    * longer be a draft.
    */
-  startCorrection(original: SentDocument): Promise<Capture | undefined>;
+  startCorrection(serverDocId: string): Promise<Capture | undefined>;
 }
 
 function failedAsKindDisabled({ lastError }: Capture): boolean {
@@ -108,27 +102,15 @@ export function createOutbox(context: OutboxContext): Outbox {
     void checks.check('inDoubt');
   }
 
-  async function startCorrection(original: SentDocument): Promise<Capture | undefined> {
+  async function startCorrection(serverDocId: string): Promise<Capture | undefined> {
     await captures.whenLoaded();
-    let unsent: Capture | undefined;
+    let latest: Capture | undefined;
     const [correction] = await captures.write((all) => {
-      const { account } = session.state.getState();
-      const latest = latestVersion(ownCaptures(all, account), original.serverDocId);
-      if (latest && !latest.serverDocId) unsent = latest;
-      if (!account || unsent) return [];
-      const version = versionToCorrect(original, latest);
-      const sent = latest ?? versionWithoutPages(original);
-      return [
-        buildCorrection(
-          latest ?? { ...account, ...original },
-          { version, sent },
-          newId,
-          clock.now(),
-        ),
-        latest && dismissLateEdits(latest),
-      ];
+      latest = latestVersion(ownCaptures(all, session.state.getState().account), serverDocId);
+      if (!latest?.serverDocId) return [];
+      return [buildFix(latest, { newId, now: clock.now() }), dismissLateEdits(latest)];
     });
-    return correction ?? unsent;
+    return correction ?? latest;
   }
 
   function retryKindsTurnedOn({ account }: SessionState, before: SessionState): void {
@@ -148,7 +130,7 @@ export function createOutbox(context: OutboxContext): Outbox {
   return {
     state: pauseMonitor.state,
     isServerReachable: pauseMonitor.isServerReachable,
-    checkWithServer: () => checks.check('all'),
+    checkWithServer: (ids) => (ids ? checks.checkSent(ids) : checks.check('all')),
     onLateArrival: checks.onLateArrival,
     startCorrection,
 
@@ -156,14 +138,14 @@ export function createOutbox(context: OutboxContext): Outbox {
       const close = checks.keepDraftOpen(id);
       return () => {
         close();
-        if (captures.get(id)?.corrects)
+        if (captures.get(id)?.correctionBasis)
           void dropUnchangedCorrections(context, [id], checks.isClosed);
       };
     },
 
     async dropUnchangedCorrections() {
       await captures.whenLoaded();
-      const ids = ownUnsent().flatMap(({ id, corrects }) => (corrects ? id : []));
+      const ids = ownUnsent().flatMap(({ id, correctionBasis }) => (correctionBasis ? id : []));
       if (ids.length > 0) await dropUnchangedCorrections(context, ids, checks.isClosed);
     },
 
@@ -243,7 +225,7 @@ export function createOutbox(context: OutboxContext): Outbox {
     async draftCorrection(id) {
       const sent = captures.get(id);
       if (!isOwn(sent) || !sent.lateEdits || !sent.serverDocId) return undefined;
-      return (await startCorrection({ serverDocId: sent.serverDocId, kind: sent.kind }))?.id;
+      return (await startCorrection(sent.serverDocId))?.id;
     },
   };
 }

@@ -31,6 +31,6 @@ export async function applyRetention(
   await captures.write((all) =>
     findAnswered(all)
       .filter((item) => item.pages.length > 0 && isDue(item, askedAt - PAGES_KEPT_MS))
-      .map((item) => ({ ...item, pages: [] })),
+      .map((item) => ({ ...item, pages: [], keptPages: undefined })),
   );
 }

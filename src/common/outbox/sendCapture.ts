@@ -1,5 +1,6 @@
 import { ApiError, failedWith } from '../api/failure';
 import type { DocumentReply } from '../api/protocol';
+import { findOriginalId } from '../model/correction';
 import { beginCreate, undoCreate } from '../model/transitions';
 import { damagedPageIds } from './damagedPages';
 import { readPageTexts } from '../storage/pageTexts';
@@ -17,7 +18,8 @@ async function requireWholePages(sending: Sending): Promise<void> {
 /** After a restore both may be on their way again, and the original must arrive first. */
 async function waitForOriginal(sending: Sending): Promise<void> {
   const { captures, signal } = sending;
-  const { corrects } = requireStillSending(sending);
+  const correction = requireStillSending(sending);
+  const corrects = findOriginalId(correction);
   if (!corrects) return;
   const all = Array.from(captures.state.getState().all.values());
   const originalId = all.find(({ serverDocId }) => serverDocId === corrects)?.id ?? '';
@@ -32,6 +34,9 @@ async function waitForOriginal(sending: Sending): Promise<void> {
       }
     });
     requireStillSending(sending);
+  }
+  if (correction.keptPages && captures.get(originalId)?.state === 'failed') {
+    throw new UnsendableError({ code: 'originalUnsent' }, false);
   }
 }
 

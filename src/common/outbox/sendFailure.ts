@@ -6,7 +6,10 @@ import type { Failure } from '../model/transitions';
 
 /** A fault in the capture itself, found on the phone. */
 export class UnsendableError extends Error {
-  constructor(readonly problem: SendProblem) {
+  constructor(
+    readonly problem: SendProblem,
+    readonly needsUser = true,
+  ) {
     super(problem.code);
   }
 }
@@ -21,7 +24,8 @@ function needingUser(problem: SendProblem): Failure {
 
 /** The failure to store for an error that costs an attempt. */
 export function describeFailure(error: unknown, fields: FieldDef[], pdfName?: string): Failure {
-  if (error instanceof UnsendableError) return needingUser(error.problem);
+  if (error instanceof UnsendableError)
+    return { problem: error.problem, needsUser: error.needsUser };
   if (!(error instanceof ApiError)) return retryable({ code: 'unexpected' });
   const { failure } = error;
   switch (failure.kind) {

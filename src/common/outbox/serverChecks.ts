@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { failedWith } from '../api/failure';
-import { belongsTo, type Capture } from '../model/capture';
+import { belongsTo, holdsAllSent, type Capture } from '../model/capture';
 import type { Cancel } from '../interfaces/platform';
 import type { CapturesState } from '../storage/captureStore';
 import { awaitsAnswer, compareWithServer } from './compareWithServer';
@@ -21,10 +21,11 @@ const SCOPES = {
   inDoubt: (capture: Capture) => awaitsAnswer(capture) && !capture.retryAt,
   /** Sent, with its pages still on the phone, or about to be forgotten. */
   resendable: (capture: Capture, now: number) =>
-    capture.state === 'sent' && (capture.pages.length > 0 || isDueToLeaveHistory(capture, now)),
+    capture.state === 'sent' && (holdsAllSent(capture) || isDueToLeaveHistory(capture, now)),
   all: (capture: Capture) => capture.state === 'sent' || awaitsAnswer(capture),
 };
 type Scope = keyof typeof SCOPES;
+type Selection = (capture: Capture, now: number) => boolean;
 
 /** A document that the user took for unsent had reached the office: as it is, or before a change. */
 export type LateArrival = 'arrivedAfterAll' | 'editedTooLate' | 'deletedTooLate';
@@ -35,6 +36,8 @@ export interface ServerChecks {
   stop(): Promise<void>;
   /** Never rejects: a check that fails, or cannot be made now, stays due. */
   check(scope: Scope): Promise<void>;
+  /** The same for the sent documents with these ids. */
+  checkSent(serverDocIds: string[]): Promise<void>;
   /** Asks about one capture in doubt, and waits only briefly. */
   checkBeforeEdit(capture: Capture): Promise<void>;
   /** Until this is cancelled, checks leave the draft alone, even if the server has it. */
@@ -53,7 +56,7 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
   const { platform, captures, session, pauseMonitor } = context;
   const { clock, log } = platform;
   const mutex = new Mutex();
-  const due = new Set<Scope>();
+  const due = new Set<Selection>();
   const openDrafts = new Set<{ id: string }>();
   const listeners = new Set<(arrival: LateArrival) => void>();
   let stopping = new AbortController();
@@ -81,14 +84,14 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
     const [{ account }, api] = [session.state.getState(), session.api()];
     if (due.size === 0 || watchers.length === 0) return;
     if (!account || !api || !canAsk(pauseMonitor.state.getState())) return;
-    const scopes = Array.from(due);
+    const selections = Array.from(due);
     due.clear();
     const { signal } = stopping;
     try {
       announce(await settleDeletes(context, account, api, signal), 'deletedTooLate');
       const asked = ownCaptures(captures.state.getState().all, account)
         .filter(
-          (item) => isClosed(item.id) && scopes.some((scope) => SCOPES[scope](item, clock.now())),
+          (item) => isClosed(item.id) && selections.some((selects) => selects(item, clock.now())),
         )
         // Oldest first, so that a lost original is queued no later than its correction.
         .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
@@ -96,15 +99,17 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
       const edited = arrived.some(({ lateEdits }) => lateEdits);
       announce(arrived, edited ? 'editedTooLate' : 'arrivedAfterAll');
     } catch (error) {
-      scopes.forEach((scope) => due.add(scope));
+      selections.forEach((selection) => due.add(selection));
       logFailure(error);
     }
   }
 
-  function check(scope: Scope): Promise<void> {
-    due.add('inDoubt').add(scope);
+  function checkSelection(selection: Selection): Promise<void> {
+    due.add(SCOPES.inDoubt).add(selection);
     return mutex.runExclusive(runDue);
   }
+
+  const check = (scope: Scope): Promise<void> => checkSelection(SCOPES[scope]);
 
   function tick(count: number): void {
     cancelTick = clock.after(TICK_MS, () => {
@@ -137,6 +142,8 @@ export function createServerChecks(context: OutboxContext): ServerChecks {
   return {
     check,
     isClosed,
+    checkSent: (ids) =>
+      checkSelection(({ state, serverDocId }) => state === 'sent' && ids.includes(serverDocId)),
 
     onLateArrival(listener) {
       listeners.add(listener);

@@ -1,5 +1,6 @@
 import type { PageText, Submission } from '../api/protocol';
-import type { Capture } from '../model/capture';
+import { holdsAllSent, type Capture } from '../model/capture';
+import { listCopiedKeys } from '../model/chargeReceipt';
 import { continuedPages, isUnchecked, type Page } from '../model/page';
 
 /** The create call cannot resume, and must get through a 64 kbit/s link well within its timeout. */
@@ -36,7 +37,7 @@ export function buildSubmission(
   pageTexts: readonly PageText[] = [],
 ): Submission | undefined {
   const uploadedRefs = capture.pages.flatMap((page) => page.uploadedRef ?? []);
-  const complete = uploadedRefs.length > 0 && uploadedRefs.length === capture.pages.length;
+  const complete = holdsAllSent(capture) && uploadedRefs.length === capture.pages.length;
   if (!capture.routing || !complete) return undefined;
   const numberPages = (test: (page: Page) => unknown): number[] =>
     capture.pages.flatMap((page, at) => (test(page) ? at + 1 : []));
@@ -53,6 +54,12 @@ export function buildSubmission(
     continuedPages: unlessEmpty(continuedPages(capture.pages)),
     pageTexts: pageTexts.some(({ lines }) => lines.length > 0) ? withinLimit(pageTexts) : undefined,
     corrects: capture.corrects,
+    correctsIfLost: capture.correctsIfLost,
+    keptPages: capture.keptPages,
+    answers:
+      capture.request?.type === 'receipt'
+        ? { requestId: capture.request.id, copiedKeys: listCopiedKeys(capture) }
+        : undefined,
     serverDocId: capture.serverDocId,
   };
 }

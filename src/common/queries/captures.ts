@@ -6,6 +6,7 @@ import {
   type CaptureState,
   type Owner,
 } from '../model/capture';
+import { findOriginalId, withPresentValues } from '../model/correction';
 import { HISTORY_KEPT_MS } from '../model/limits';
 
 export interface Counts extends Record<Exclude<CaptureState, 'sent' | 'deleted'>, number> {
@@ -120,6 +121,21 @@ export function history(own: Capture[], now: number): Capture[] {
   return own
     .filter(({ sentAt }) => sentAt && Date.parse(sentAt) > now - HISTORY_KEPT_MS)
     .sort(lastSentFirst);
+}
+
+/** Of these sent documents, the ids of those that another of them corrects. */
+export function findReplacedIds(sent: Capture[]): Set<string> {
+  return new Set(sent.flatMap((capture) => findOriginalId(capture) ?? []));
+}
+
+/** So that a row is not drawn again for each write to another capture. */
+const shownAtOffice = new WeakMap<Capture, Capture>();
+
+/** With the office's present values. */
+export function asAtOffice(capture: Capture): Capture {
+  const shown = shownAtOffice.get(capture) ?? withPresentValues(capture, capture.present);
+  shownAtOffice.set(capture, shown);
+  return shown;
 }
 
 export function pagesUploaded(capture: Capture): number {

@@ -1,6 +1,7 @@
 import type { FieldValues } from '../model/docTypes';
 import type { Capture } from '../model/capture';
 import { REFUND_KEY } from '../model/earlierReading';
+import { findOriginalId } from '../model/correction';
 import { KINDS, type Comparison } from '../model/kinds';
 import { parseMoney } from '../model/money';
 import { nameForm } from '../model/pickListSearch';
@@ -62,10 +63,8 @@ function samePdf({ pages: [one] }: Capture, { pages: [other] }: Capture): boolea
 }
 
 /** A correction repeats its original on purpose, and so every version before that. */
-function withoutEarlierVersions(
-  own: readonly Capture[],
-  { corrects }: Capture,
-): readonly Capture[] {
+function withoutEarlierVersions(own: readonly Capture[], correction: Capture): readonly Capture[] {
+  const corrects = findOriginalId(correction);
   const original = corrects ? own.find(({ serverDocId }) => serverDocId === corrects) : undefined;
   if (!original) return own;
   return withoutEarlierVersions(

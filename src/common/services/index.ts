@@ -6,6 +6,7 @@ import { diagnosticsReport } from './diagnosticsReport';
 import { createPauseMonitor } from '../outbox/pauseMonitor';
 import { createOutbox, type Outbox } from '../outbox/outbox';
 import type { Cancel, Platform } from '../interfaces/platform';
+import { createRequests, type Requests } from '../requests/requests';
 import { createEarlierWork, type EarlierWork } from '../session/earlierWork';
 import { startOutboxReports } from '../session/outboxReports';
 import { createSession, type Session } from '../session/session';
@@ -19,13 +20,14 @@ export interface Services {
   earlierWork: EarlierWork;
   settings: SettingsStore;
   space: Space;
-  /** For reading. Captures change through `pages`, `drafts`, `stacks` and `outbox`. */
+  /** For reading. Captures change through `pages`, `drafts`, `stacks`, `outbox` and `requests`. */
   captures: Pick<CaptureStore, 'state' | 'get' | 'whenLoaded'>;
   pages: Pages;
   drafts: Drafts;
   stacks: Stacks;
   recognition: Recognition;
   outbox: Outbox;
+  requests: Requests;
   /**
    * Resolves when the first screen can show; stored captures go on loading behind it. A second
    * call joins the first. It rejects with a `StorageError`, and may then be tried again.
@@ -52,6 +54,7 @@ export function createServices(platform: Platform): Services {
   const recognition = createRecognition(platform, captures, session, pauseMonitor, pages);
   const stacks = createStacks(platform, captures, session, pages, recognition);
   const outbox = createOutbox({ platform, captures, pages, session, recognition, pauseMonitor });
+  const requests = createRequests(platform, session, captures, outbox);
   const watchers: Cancel[] = [];
   let starting: Promise<void> | undefined;
   let cleaningUp = Promise.resolve();
@@ -82,6 +85,7 @@ export function createServices(platform: Platform): Services {
     watchers.push(earlierWork.start());
     watchers.push(lifecycle.watch((foreground) => foreground && cleanUp()));
     outbox.start();
+    requests.start();
     watchers.push(startOutboxReports(platform, session, captures));
     watchers.push(recognition.start());
     cleanUp();
@@ -99,6 +103,7 @@ export function createServices(platform: Platform): Services {
     stacks,
     recognition,
     outbox,
+    requests,
 
     start() {
       starting ??= start().catch((error: unknown) => {
@@ -112,7 +117,13 @@ export function createServices(platform: Platform): Services {
     async stop() {
       await starting?.catch(() => undefined);
       watchers.forEach((unwatch) => unwatch());
-      await Promise.all([outbox.stop(), session.close(), pages.settled(), cleaningUp]);
+      await Promise.all([
+        outbox.stop(),
+        requests.stop(),
+        session.close(),
+        pages.settled(),
+        cleaningUp,
+      ]);
       await captures.idle();
     },
 

@@ -65,15 +65,6 @@ export const pages = {
   missingElsewhere: 'Its picture is no longer on this device.',
 } as const;
 
-export const retakes = {
-  title: (document: string): string => `The office asks for a retake: ${document}`,
-  note: (askedBy: string, note: string): string => `${askedBy}: “${note}”`,
-  start: 'Retake',
-  resume: 'Continue the retake',
-  more: (count: number): string =>
-    count === 1 ? '1 more request follows this one.' : `${count} more requests follow this one.`,
-};
-
 export const scanning = {
   unreadable: {
     blurred: (page: number): string => `Page ${page} is too blurred to read`,

@@ -6,6 +6,7 @@ import { fieldErrors } from './fields';
 import * as form from './form';
 import * as problems from './problems';
 import { refusals } from './refusals';
+import { requests } from './requests';
 import * as sending from './sending';
 import { stack } from './stack';
 
@@ -76,6 +77,7 @@ export const english = {
   ...problems,
   ...sending,
   stack,
+  requests,
   refusals,
   fieldErrors,
 } as const;

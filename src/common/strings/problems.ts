@@ -109,6 +109,7 @@ export const sendProblems = {
     `Your upload quota on the server is used up. ${detail}`,
   serverError: (status: number): string => `The server had a problem (error ${status}).`,
   pagesDropped: 'The server lost the pages before the document was complete.',
+  originalUnsent: 'The document that this one corrects has to go first.',
   tooLarge:
     'A page is over the size limit of the server or its proxy. Ask your administrator to allow uploads of 5 MB, then retry.',
   notJpeg: 'The server could not read a page as a photo. Edit this document and retake it.',

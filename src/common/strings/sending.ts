@@ -97,9 +97,14 @@ export const correction = {
   send: 'Fix this document',
   underWay: 'A correction of this document is already in the Outbox.',
   replaced: 'Replaced by a correction.',
+  fixed: 'Fixed by the office.',
+  voided: 'Voided by the office.',
   caption: 'Fix',
   unchanged: 'Nothing changed, so nothing was sent.',
-  needsPages: 'It has no pages yet. Add them with the plus below.',
+  needsPages: 'It needs all of its pages. Add them with the plus below.',
+  keepsPages: 'The office keeps its pages. Any that you add go after them.',
+  keepsOtherPages: 'The office keeps the other pages.',
+  replacesPages: 'These pages replace all that the office has.',
 } as const;
 
 export const notices = {

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { remindOfRequest } from '../../common/format/requests';
 import { KINDS } from '../../common/model/kinds';
 import { holdsPdf } from '../../common/model/page';
+import { findAskedPage } from '../../common/model/request';
 import { strings, type Strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import type { CameraHandle, CameraStatus } from '../../components/CameraView.types';
@@ -62,6 +64,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     (all) => (all.get(draft.id)?.pages.findIndex(({ id }) => id === retake) ?? -1) + 1,
   );
   const hasPdf = useCaptures((all) => holdsPdf(all.get(draft.id)?.pages));
+  const request = useCaptures((all) => all.get(draft.id)?.request);
+  const askedPage = findAskedPage(request);
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting' });
   const [flash, setFlash] = useState(false);
@@ -85,12 +89,13 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     if (navigation.isFocused()) navigation.navigate('Details', draft, { pop: true });
   }
 
+  const titlePage = askedPage ?? retakeNumber;
   const flashLabel = flash ? words().flashOn : words().flashOff;
   return (
     <Themed scheme="dark" statusBar={focused}>
       <TextFinder id={draft.id} />
       <Screen
-        title={retakeId ? words().retakeTitle(retakeNumber) : strings().kinds[draft.kind]}
+        title={titlePage ? words().retakeTitle(titlePage) : strings().kinds[draft.kind]}
         onBack={navigation.goBack}
         tools={
           status.state === 'ready' &&
@@ -123,8 +128,13 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 <View style={!noCamera && [styles.tray, !sideways && styles.trayWithCount]}>
                   {count === 0 ? (
                     status.state === 'ready' && (
-                      <Text variant="secondary" color="secondary" centered>
-                        {words().firstHint}
+                      <Text
+                        variant="secondary"
+                        color="secondary"
+                        centered
+                        numberOfLines={request && 3}
+                      >
+                        {request ? remindOfRequest(request) : words().firstHint}
                       </Text>
                     )
                   ) : (
@@ -133,7 +143,9 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                       <DraftPages draft={draft} onShow={showPage} />
                     </>
                   )}
-                  <ImportPdfButton draft={draft} hasPdf={hasPdf} tell={addPages.showMessage} />
+                  {!askedPage && (
+                    <ImportPdfButton draft={draft} hasPdf={hasPdf} tell={addPages.showMessage} />
+                  )}
                 </View>
               </Column>
             </View>

@@ -22,6 +22,7 @@ import { useOpenDraft } from '../shared/useOpenDraft';
 import { FormField } from './FormField';
 import { FormNotice } from './FormNotice';
 import { PagesBar } from './PagesBar';
+import { PurposeNotice } from './PurposeNotice';
 import { RefundSwitch, RefundTool } from './Refund';
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useFormFields } from './useFormFields';
@@ -109,13 +110,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>): Re
       {ready ? (
         <Content ref={scroller}>
           {!docType && <Banner tone="failed" title={words.kindOffTitle} body={words.kindOffBody} />}
-          {stored?.corrects && (
-            <Banner
-              tone="neutral"
-              title={words.corrects(stored.corrects)}
-              body={hasPages ? undefined : strings().correction.needsPages}
-            />
-          )}
+          {stored && <PurposeNotice draft={stored} hasPages={hasPages} />}
           {stored?.mayHaveArrived && (
             <Banner tone="waiting" title={words.inDoubtTitle} body={words.inDoubtBody} />
           )}

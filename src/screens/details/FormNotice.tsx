@@ -7,6 +7,7 @@ import type { Question } from '../../components/Dialog';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { strings } from '../../common/strings';
 import { CardNumberNotice } from './CardNumberNotice';
+import { ChargeNotice } from './ChargeNotice';
 import { DuplicateWarning } from './DuplicateWarning';
 import { askAboutCard, askAboutDifferences, askAboutStack } from './formQuestions';
 import type { DraftForm } from './useDraftForm';
@@ -62,6 +63,7 @@ export function FormNotice({ form, focus, today, isAsking }: Props): ReactNode {
   return (
     <>
       <CardNumberNotice draft={stored} />
+      <ChargeNotice draft={stored} form={form} />
       {stored.showsTwoReceipts && (
         <Banner tone="waiting" title={stack.twoReceiptsTitle} hint={stack.twoReceiptsBody} />
       )}

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Capture } from '../../common/model/capture';
-import type { SentDocument } from '../../common/model/correction';
-import { remarksOn } from '../../common/format/status';
+import { describeOfficeChange, remarksOn } from '../../common/format/status';
 import { summarize } from '../../common/format/summary';
 import { formatTime } from '../../common/format/time';
 import { getArrivalTime } from '../../common/queries/captures';
@@ -25,18 +24,19 @@ interface Props {
   /** Only so that the row is drawn again in a new time zone. */
   time: LocalTime;
   onView(id: string): void;
-  onCorrect(original: SentDocument): void;
+  onCorrect(serverDocId: string): void;
 }
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
   const { capture, replaced, onView, onCorrect } = props;
   const { snackbar } = useServices().platform;
   const { largeText } = useBreakpoints();
-  const { id, kind, pages, serverDocId, lateEdits, lost } = capture;
+  const { id, pages, serverDocId, lateEdits, lost, present } = capture;
   // The summary says that it is a correction, and a second id would only crowd the row.
   const remarks = remarksOn({ ...capture, corrects: undefined });
   const { history, correction, status } = strings();
-  const correctable = serverDocId !== undefined && !replaced;
+  const correctable = serverDocId !== undefined && !replaced && !present?.voided;
+  const officeChange = replaced ? undefined : describeOfficeChange(capture);
   return (
     <View role="group" aria-label={summarize(capture).title}>
       <Tappable
@@ -65,6 +65,11 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
                 {remark}
               </Text>
             ))}
+            {officeChange && (
+              <Text variant="label" color={present?.voided ? 'waiting' : 'text'}>
+                {officeChange}
+              </Text>
+            )}
             {lateEdits && (
               <Text variant="label" color="waiting">
                 {status.differs}
@@ -79,7 +84,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactNode {
             glyph={Pencil}
             label={correction.send}
             caption={largeText ? undefined : correction.caption}
-            onPress={() => onCorrect({ serverDocId, kind })}
+            onPress={() => onCorrect(serverDocId)}
           />
         </View>
       )}

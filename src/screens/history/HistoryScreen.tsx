@@ -4,7 +4,12 @@ import { toDay } from '../../common/utils/days';
 import type { Capture } from '../../common/model/capture';
 import { makeSearchTexts, matchesSearch } from '../../common/format/historySearch';
 import { formatDay } from '../../common/format/time';
-import { getArrivalTime, history } from '../../common/queries/captures';
+import {
+  asAtOffice,
+  findReplacedIds,
+  getArrivalTime,
+  history,
+} from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { CaptureList, type Section } from '../../components/CaptureList';
@@ -16,10 +21,11 @@ import { Loading } from '../../components/Loading';
 import { Column, Content, Screen } from '../../components/Screen';
 import { HistoryRow } from './HistoryRow';
 import type { ScreenProps } from '../routes';
+import { useOfficeUpdates } from '../shared/polling';
 import { useCapturesLoaded, useOwnCaptures, useServices } from '../shared/services';
 import { useLocalTime } from '../shared/useLocalTime';
 import { usePageViewer } from '../shared/usePageViewer';
-import { useStartCorrection } from '../shared/useStartCorrection';
+import { useStartDraft } from '../shared/useStartDraft';
 
 function byDay(sent: Capture[], today: string): Section[] {
   const days = new Map<string, Capture[]>();
@@ -43,22 +49,27 @@ function useMatches(sent: Capture[], query: string): Capture[] {
 }
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
-  const { clock } = useServices().platform;
+  const {
+    outbox,
+    platform: { clock },
+  } = useServices();
   const words = strings().history;
   const loaded = useCapturesLoaded();
   const own = useOwnCaptures();
   const time = useLocalTime();
   const [viewer, view] = usePageViewer();
-  const startCorrection = useStartCorrection();
+  const startCorrection = useStartDraft(outbox.startCorrection, 'Details');
+  useOfficeUpdates();
   const [typed, setTyped] = useState('');
-  const sent = useMemo(() => history(own, clock.now()), [own, clock]);
+  const asSent = useMemo(() => history(own, clock.now()), [own, clock]);
+  const replacedIds = useMemo(() => findReplacedIds(asSent), [asSent]);
+  const sent = useMemo(
+    () => asSent.map((one) => (replacedIds.has(one.serverDocId ?? '') ? one : asAtOffice(one))),
+    [asSent, replacedIds],
+  );
   const query = useDeferredValue(typed.trim());
   const found = useMatches(sent, query);
   const sections = useMemo(() => byDay(found, time.today), [found, time]);
-  const replacedIds = useMemo(
-    () => new Set(sent.flatMap(({ corrects }) => corrects ?? [])),
-    [sent],
-  );
 
   const renderRow = useCallback(
     (capture: Capture) => (

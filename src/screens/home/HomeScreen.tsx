@@ -16,13 +16,14 @@ import { useBreakpoints } from '../../components/useBreakpoints';
 import type { ScreenProps } from '../routes';
 import { PauseBanner } from '../shared/PauseBanner';
 import { useAccount, useCaptures, useCounts, usePause, useServices } from '../shared/services';
+import { useOfficeUpdates } from '../shared/polling';
 import { useDialog } from '../shared/useDialog';
 import { EarlierServerOffer } from './EarlierServerOffer';
 import { KindTiles } from './KindTiles';
 import { LossNotice } from './LossNotice';
 import { Overview } from './Overview';
-import { RetakeNotice } from './RetakeNotice';
-import { useFreshProfile } from './polling';
+import { RequestsNotice } from './requests/RequestsNotice';
+import { useFreshProfile } from './useFreshProfile';
 
 const ORDINARY_PAUSES: readonly Pause[] = ['offline', 'unreachable', 'wifiOnly'];
 
@@ -62,6 +63,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const [dialog, ask] = useDialog();
   const { largeText } = useBreakpoints();
   useFreshProfile();
+  useOfficeUpdates();
   // Not at launch: only once the screens are up is it known which draft a reload has opened.
   useEffect(() => void services.outbox.dropUnchangedCorrections(), [services]);
   const kinds = DOC_KINDS.filter((kind) => account?.enabledKinds.includes(kind));
@@ -100,7 +102,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         </View>
         <Notices />
         <LossNotice />
-        <RetakeNotice />
+        <RequestsNotice />
         <EarlierServerOffer ask={ask} />
         {largeText && tiles}
         <Overview />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../common/format/time';
 import type { Capture } from '../../common/model/capture';
-import { getArrivalTime, arrivedToday } from '../../common/queries/captures';
+import { asAtOffice, getArrivalTime, arrivedToday } from '../../common/queries/captures';
 import { strings } from '../../common/strings';
 import { space } from '../../common/theme';
 import { Group } from '../../components/Group';
@@ -17,7 +17,7 @@ export function LastSent({ last, today }: { last: Capture; today: string }): Rea
     <Group>
       <View accessible style={styles.row}>
         <CaptureThumbnail capture={last} />
-        <CaptureSummary capture={last}>
+        <CaptureSummary capture={asAtOffice(last)}>
           <StatusLine
             tone="sent"
             glyph={CircleCheck}

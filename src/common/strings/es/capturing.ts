@@ -16,14 +16,6 @@ export const home: Strings['home'] = {
   captureAnyway: 'Capturar de todos modos',
 };
 
-export const retakes: Strings['retakes'] = {
-  title: (document) => `La oficina pide otra foto: ${document}`,
-  note: (askedBy, note) => `${askedBy}: “${note}”`,
-  start: 'Repetir',
-  resume: 'Seguir con la foto',
-  more: (more) => `Hay ${count(more, 'solicitud', 'solicitudes')} más.`,
-};
-
 export const capture: Strings['capture'] = {
   camera: 'Vista de la cámara',
   starting: 'Abriendo la cámara',

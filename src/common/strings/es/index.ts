@@ -4,6 +4,7 @@ import * as capturing from './capturing';
 import * as form from './form';
 import { at } from './grammar';
 import * as problems from './problems';
+import { requests } from './requests';
 import * as sending from './sending';
 import { stack } from './stack';
 
@@ -71,5 +72,6 @@ export const spanish: Strings = {
   ...form,
   ...problems,
   ...sending,
+  requests,
   stack,
 };

@@ -111,6 +111,7 @@ export const sendProblems: Strings['sendProblems'] = {
   quota: () => 'El servidor ya tiene demasiadas páginas suyas de documentos sin terminar.',
   serverError: (status) => `El servidor tuvo un problema (error ${status}).`,
   pagesDropped: 'El servidor perdió las páginas antes de completar el documento.',
+  originalUnsent: 'Primero tiene que enviarse el documento que este corrige.',
   tooLarge:
     'Una página pasa el límite de tamaño del servidor o su proxy. Pida a su administrador que permita archivos de 5 MB y reintente.',
   notJpeg: 'El servidor no pudo leer una página como foto. Edite este documento y repita la foto.',

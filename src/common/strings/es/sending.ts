@@ -98,9 +98,14 @@ export const correction: Strings['correction'] = {
   send: 'Corregir este documento',
   underWay: 'Ya hay una corrección de este documento en la Bandeja.',
   replaced: 'Sustituido por una corrección.',
+  fixed: 'Corregido por la oficina.',
+  voided: 'Anulado por la oficina.',
   caption: 'Corregir',
   unchanged: 'No hubo cambios, así que no se envió nada.',
-  needsPages: 'Aún no tiene páginas. Agréguelas con el signo + de abajo.',
+  needsPages: 'Necesita todas sus páginas. Agréguelas con el signo + de abajo.',
+  keepsPages: 'La oficina conserva sus páginas. Las que agregue van después.',
+  keepsOtherPages: 'La oficina conserva las demás páginas.',
+  replacesPages: 'Estas páginas sustituyen todas las que tiene la oficina.',
 };
 
 export const notices: Strings['notices'] = {
