@@ -11,6 +11,7 @@ export const linesSchema = z.array(
     text: z.string(),
     box: z.tuple([z.number(), z.number(), z.number(), z.number()]),
     corners: z.array(pointSchema).optional(),
+    leastConfidence: z.number().optional(),
   }),
 );
 export const contextSchema = z.object({ locale: z.string(), today: z.iso.date() });

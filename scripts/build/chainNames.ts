@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { toLooseKey } from '../../src/common/reading/businessNames';
 import { projectRoot } from './browserOptions';
 
 interface Brand {
   locationSet: { include?: unknown[] };
+  /** Other names, in lower case. */
+  matchNames?: string[];
   tags: Record<string, string | undefined>;
 }
 
@@ -19,6 +22,15 @@ const REGION = /^(?:us|ca|001|q35657)(?:$|-)/i;
 const NAME_TAGS = ['brand', 'name', 'official_name', 'short_name', 'alt_name'];
 const LATIN_NAME = /^[ -~À-ÿ]{2,40}$/;
 
+function listNames({ tags, matchNames = [] }: Brand): string[] {
+  const { name = '' } = tags;
+  // `Whole Foods` for `Whole Foods Market`. The other matches include former owners and rivals.
+  const shortened = matchNames
+    .filter((short) => short.includes(' ') && name.toLowerCase().startsWith(`${short} `))
+    .map((short) => name.slice(0, short.length));
+  return [...NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []), ...shortened];
+}
+
 /** Reduces the index of brands to the names of North American chains, for the receipt reader. */
 export async function writeChainNames(): Promise<void> {
   const index = await readFile(path.join(CHAINS_PACKAGE, 'dist/json/nsi.min.json'), 'utf8');
@@ -26,9 +38,11 @@ export async function writeChainNames(): Promise<void> {
   const names = Object.entries(nsi)
     .flatMap(([category, { items }]) => (TILL_CATEGORY.test(category) ? items : []))
     .filter(({ locationSet }) => locationSet.include?.some((place) => REGION.test(String(place))))
-    .flatMap(({ tags }) => NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []))
+    .flatMap(listNames)
     .filter((name) => LATIN_NAME.test(name));
-  const json = JSON.stringify([...new Set(names)].sort());
+  const json = JSON.stringify(
+    Object.fromEntries(names.sort().map((name) => [toLooseKey(name), name])),
+  );
   // Tests build while others read this file.
   if (!existsSync(OUTPUT) || (await readFile(OUTPUT, 'utf8')) !== json)
     await writeFile(OUTPUT, json);

@@ -14,6 +14,8 @@ export interface Photo {
   /** How many rows the paper's right edge bends down, all along it or in waves. */
   curl?: number;
   wave?: number;
+  /** How many rows the right edge lies below the left while the margins stay upright, as seen from one side. */
+  skew?: number;
 }
 
 const CHARACTER_WIDTH = 12;
@@ -24,13 +26,15 @@ const WAVE_LENGTH = 30 * ROW_PITCH;
 /** What an engine would return for monospaced print. Two spaces end a recognized line. */
 export function printedPage(
   print: string,
-  { degrees = 0, corners, sag = 0, curl = 0, wave = 0 }: Photo = {},
+  { degrees = 0, corners, sag = 0, curl = 0, wave = 0, skew = 0 }: Photo = {},
 ): RecognizedPage {
   const [sin, cos] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
   const width = Math.max(...print.split('\n').map((row) => row.length)) * CHARACTER_WIDTH;
   const bend = ([x, y]: Point): Point => [
     x,
-    y + (x / width) ** 2 * ROW_PITCH * (curl + wave * Math.sin((2 * Math.PI * y) / WAVE_LENGTH)),
+    y +
+      (x / width) * ROW_PITCH * skew +
+      (x / width) ** 2 * ROW_PITCH * (curl + wave * Math.sin((2 * Math.PI * y) / WAVE_LENGTH)),
   ];
   const turn = ([x, y]: Point): Point => [2000 + x * cos - y * sin, 2000 + x * sin + y * cos];
   const lines = print.split('\n').flatMap((row, at) =>
@@ -55,4 +59,14 @@ export function printedPage(
     }),
   );
   return { lines };
+}
+
+/** The same, for rows parted by `|`. */
+export function printedRows(rows: string, photo?: Photo): RecognizedPage {
+  return printedPage(rows.replaceAll('|', '\n'), photo);
+}
+
+/** The page from an engine that is unsure of its first line, and of no other. */
+export function doubtLogo({ lines }: RecognizedPage): RecognizedPage {
+  return { lines: lines.map((line, at) => ({ ...line, leastConfidence: at ? 0.95 : 0.3 })) };
 }

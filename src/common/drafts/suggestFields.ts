@@ -12,6 +12,7 @@ import { toDay } from '../utils/days';
 import { findPapers, listPhotoTexts, type Texts } from './findPapers';
 import { computeFiguresChecksum } from './fingerprint';
 import { learnedNames } from './learning';
+import { listBusinesses } from './listBusinesses';
 import { loadReaders } from './loadReaders';
 import { runWithPauses } from './runWithPauses';
 import { withSuggestions } from './suggestions';
@@ -54,8 +55,7 @@ export async function suggestFields(
   if (isStopped() || read.length === 0 || !belongsTo(owner, account)) return;
   const today = toDay(platform.clock.now());
   const fields = findDocType(account, kind)?.fields ?? [];
-  const list = fields.find(({ key }) => key === KINDS[kind].business)?.list;
-  const vendors = list === undefined ? undefined : lists[list];
+  const vendors = listBusinesses(kind, account?.docTypes ?? [], lists);
   const hints = { locale: platform.device.locale(), today, vendors };
   const found = maySplit(capture)
     ? await findPapers(capture, texts, hints, (steps) => runWithPauses(platform.clock, steps))

@@ -1,5 +1,5 @@
 import { CARD_NAME } from './cardWords';
-import { loosely, toPlainWords } from './text';
+import { loosely, oneEditApart, toPlainWords } from './text';
 
 export type LabelKind =
   | 'subtotal'
@@ -107,10 +107,7 @@ const RULES = [
     /(?:FUEL|GOODS|MDSE|MERCH[A-Z]*|ITEMS?|FOOD|BAR|BEV[A-Z]*|PARTS|LABOU?R|GROSS|LINE|PAGE|SEAT \d*) TOTAL/,
     /TOTAL (?:ITEM|GROSS|MERCH|FUEL|PARTS|LABO)|FUEL SALE/,
   ),
-  rule(
-    'total',
-    /TOTA|\bOTAL\b|TOTL|\bT[AO]T?AL\b|\bTOTEL\b|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/,
-  ),
+  rule('total', /TOTA|TOTL|\bTTL\b|\bTOT$|^TL(?: RM)?$|SUMME|GESAMT|JUMLAH/),
   rule(
     'due',
     /\bDUE\b|AMOUNT DUE|BALANCE|^BAL$|TO PAY|PLEASE PAY/,
@@ -134,6 +131,9 @@ const AFTER_LABEL = loosely(
   ),
 );
 
+/** No other word on a bill is one letter away from these. */
+const MAIN_LABELS = ['TOTAL', 'SUBTOTAL', 'BALANCE'];
+
 /** Whether a label is more than a piece of some other word, as `GST` is of `TUNGSTEN`. */
 function isWholeWords(match: RegExpExecArray | null): boolean {
   if (!match) return false;
@@ -153,6 +153,10 @@ export function classifyLabel(label: string): LabelKind {
   // `G.S.T.` is one word, and `of whichVAT` has lost a space.
   const words = toPlainWords(
     label.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1').replace(/([a-z]{2})([A-Z]{3})/g, '$1 $2'),
+  ).replace(
+    /\w{4,9}/g,
+    (word) =>
+      MAIN_LABELS.find((meant) => !word.includes(meant) && oneEditApart(meant, word)) ?? word,
   );
   return RULES.find(({ pattern }) => isWholeWords(pattern.exec(words)))?.kind ?? 'other';
 }

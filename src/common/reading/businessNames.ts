@@ -1,3 +1,4 @@
+import { fold } from '../utils/fold';
 import { findAmounts } from './amounts';
 import { LEGAL_FORM, endsInTrade, isOnlyTrade, respelled } from './businessWords';
 import { findDates } from './printedDates';
@@ -45,6 +46,11 @@ const SENTENCE =
 /** What two printings of one name have in common. */
 export function toNameKey(text: string): string {
   return toPlainWords(text).replace(/^THE /, '').replace(/ /g, '');
+}
+
+/** The same, without accents or look-alikes: in many a till's print `I`, `l` and `1` are one shape. */
+export function toLooseKey(name: string): string {
+  return toNameKey(fold(name)).replace(/[L1]/g, 'I').replace(/0/g, 'O');
 }
 
 export function isSlogan(name: string): boolean {

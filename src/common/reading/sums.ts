@@ -1,3 +1,4 @@
+import { sum } from '../utils/statistics';
 import type { LabelKind } from './amountLabels';
 
 /** An amount without its sign, and what its label says that it is. */
@@ -9,6 +10,11 @@ export interface Term {
 
 export function signed({ cents, negative }: Term): number {
   return negative ? -cents : cents;
+}
+
+/** A discount counts against the rest, with or without its minus. */
+export function addUp(terms: readonly Term[]): number {
+  return sum(terms.map((term) => (term.kind === 'discount' ? -term.cents : signed(term))));
 }
 
 export function ofKind<T extends { kind: LabelKind }>(
@@ -41,7 +47,7 @@ function sumFrom<T extends Term>(
     const repeatsTaxes = next.kind === 'taxTotal' && ofKind(parts, 'tax').length > 0;
     if (!blind && (next.kind === 'aside' || repeatsTaxes)) continue;
     parts.push(next);
-    running += !blind && next.kind === 'discount' ? -next.cents : signed(next);
+    running += blind ? signed(next) : addUp([next]);
   }
   return undefined;
 }

@@ -1,10 +1,21 @@
-import { printedPage } from '../../../../test/receipts/printedPage';
+import { doubtLogo, printedRows as page } from '../../../../test/receipts/printedPage';
 import { TODAY } from '../../../../test/receipts/samples';
 import { readReceipt } from '../../../../test/receipts/readReceipt';
+import {
+  DOUBTFUL_LOGOS,
+  MERCHANT_WORDINGS,
+  MISREAD_TOTALS,
+  ODD_NAMES,
+  OTHER_MERCHANTS,
+  REFUND_WORDINGS,
+  TAX_WORDINGS,
+  TOTAL_WORDINGS,
+  WITHOUT_MERCHANT,
+  WITHOUT_TAX,
+  WITHOUT_TOTAL,
+} from '../../../../test/receipts/wordings';
 import { showsCardNumber } from '..';
 
-/** Rows are parted by `|`. */
-const page = (rows, photo?) => printedPage(rows.replaceAll('|', '\n'), photo);
 const read = (rows, locale = 'en-US', today = TODAY) =>
   readReceipt([page(rows)], { locale, today });
 
@@ -84,54 +95,7 @@ describe('date', () => {
 });
 
 describe('total', () => {
-  it.each([
-    'TOTAL  42.50',
-    'T0TAL  $ 42 .50',
-    'Tota1  42,50',
-    'T O T A L  42.5O',
-    'TOTAL  ￥42．50',
-    'Total - $42.50',
-    'TOTAL.......42.50',
-    'Amount: USD 42.50',
-    'TOTAL|$42.50',
-    '42.50  TOTAL',
-    'Total  42.50|Total savings  60.00',
-    'TOTAL ITEMS 3|Balance due  42.50',
-    'Total  42.52|Rounding  -0.02|Cash  42.50',
-    'Total  50.00|Discount  7.50|Total  42.50',
-    'Cash  50.00|Change  7.50|Total  42.50',
-    'Total  42.50|Cash back  20.00|Debit  62.50',
-    'Subtotal  40.00|Tax  2.50|Total  842.50',
-    'Subtotal  40.00|Tax  2.50|Total  42.60|Visa  42.50',
-    'Subtotal  40.00|Tax  2.50|#@!  42.50',
-    'Total  42.50|Visa  -42.50',
-    'Total  42.50|Tip 18%  7.65|Total  50.15|Tip 20%  8.50|Total  51.00',
-    'Total  42.50|Tip  3.00  3.60  4.00|Total  45.50  46.10  46.50',
-    'Subtotal  Tax  Total|40.00  2.50  42.50',
-    'Total  42.50|Gift card  10.00|Amount due  32.50|Visa  32.50',
-    'Saw  42.50|MAX REFUND VALUE $42.50|Total  42.50',
-    'Subtotal  42.50|Cash  42.50',
-    'Cash total  41.00|Card total  42.50|Visa  42.50',
-    'Authorized  $125.00|12.883 GAL @ 3.299|Diesel  $42.50',
-    'Net total  40.00|VAT  2.50|Paid  42.50',
-    'Total cereal  4.00|Milk  3.00|Rope  13.00|Tarp  20.00|Tax  2.50|Balance  42.50',
-    'Total  42.50|No exchange or|refund',
-    'Total  42.50|Add a tip|15%  6.38  48.88|20%  8.50  51.00',
-    'Total  42.50|Tip  Total|[ ] 18%  7.65  50.15',
-    'Subtotal  34.00|Tax  2.38|18% Gratuity  6.12|Total  42.50',
-    'Total  42.50|Total purchases this year  910.00',
-    'Core return  -10.00|Total  42.50',
-    'TOTAL DEBIT PURCHASE  42.50',
-    'Total  42.50|Cash  50.00|Change  7.50',
-    'Fare  40.00|GR.TOT.  42.50',
-    'Total  42.50|+ 2%: (Tip 0.85 Total 43.35)|+ 3%: (Tip 1.28 Total 43.78)',
-    'Total  42.50|Less deposit  -30.00|Balance  12.50',
-    'RETURN|Valve  10.00-|SALE|Pump  52.50|Total  42.50',
-    'Rope  42.50|Tarp  9.00|VOID|Tarp  -9.00|Total  42.50',
-    'Room  40.00|Tax  2.50|12/28/26 VS *4821  (42.50)|Balance  0.00',
-    'Room  40.00  40.00|Tax  2.50  42.50|Visa  (42.50)  0.00',
-    'Goods total     VAT total     Invoice total|40.00           2.50          42.50',
-  ])('is found in %s', (rows) => {
+  it.each(TOTAL_WORDINGS)('is found in %s', (rows) => {
     expect(read(rows).total).toBe('42.50');
   });
 
@@ -143,17 +107,8 @@ describe('total', () => {
   );
 
   it.each([
-    'Hammer  12.99|Nails  4.50',
-    'Subtotal  40.00|Tax  2.50',
-    'Total gallons  12.345',
-    'Amount  40.00|Tax  2.50',
-    'Tendered  50.00|Change  7.50',
-    'Subtotal  40.00|Total  2.50',
-    'PRE-AUTH AMOUNT  100.00',
+    ...WITHOUT_TOTAL,
     'Pre-authorization|Total  100.00',
-    'Cash  50.00',
-    'Acme Parking|12/28/26|$42.50',
-    'Bolts  3.00|Total  42.50',
     'Total  42.50|DECLINED',
     'VOID SALE|Total  42.50',
     'Total  42.50|*** TRANSACTION VOIDED ***',
@@ -161,21 +116,7 @@ describe('total', () => {
     expect(read(rows).total).toBeUndefined();
   });
 
-  it.each([
-    'REFUND - CUSTOMER COPY|Total  42.50',
-    'TOTAL  42.50-',
-    'TOTAL  ($42.50)',
-    'TOTAL  42.50 CR',
-    'TOTAL  $-42.50',
-    '*** REFUND ***|Total  42.50',
-    'Total refund  42.50',
-    'Total  42.50|Trans type: Refund',
-    'CREDIT MEMO 5512|Total  42.50',
-    'Total  42.50|Refunded to Visa  42.50',
-    'Subtotal  -40.00|Tax  -2.50|Visa  -42.50',
-    'Acme Lumber       CREDIT MEMO|Total  42.50',
-    'RETURN|SALE|Pump  42.50|Total  42.50',
-  ])('is a refund in %s', (rows) => {
+  it.each(REFUND_WORDINGS)('is a refund in %s', (rows) => {
     expect(read(rows)).toMatchObject({ total: '42.50', credit: true });
   });
 
@@ -197,49 +138,11 @@ describe('total', () => {
 });
 
 describe('tax', () => {
-  it.each([
-    'Tax 6.25%  2.50',
-    'T = OH TAX 6.2500 on $40.00  $2.50',
-    'State tax  2.00|County tax  .50',
-    'Tax 1  1.25|Tax 2  1.25',
-    'State tax  2.00|City tax  0.50|Total tax  2.50',
-    'OH 6.25%  2.50',
-    'Taxable  40.00|Tax  2.50',
-    'Sales tax  52.50',
-    'Tax  2.',
-    'Tax  2.50|Tax ID 12.34',
-    'State tax  2.00|County 1.25%  0.50',
-    'Sales tax  2.00|Excise tax  0.50',
-    'GST  1.00|RST  1.50',
-    'Sales tax 0.60  2.50',
-  ])('is found in %s', (rows) => {
-    expect(read(`Subtotal  40.00|${rows}|Total  42.50`).tax).toBe('2.50');
-  });
-
-  it.each([
-    'Total  42.50|Total includes GST of  2.50',
-    'Total  42.50|Incl. VAT  2.50',
-    'Total  42.50|2.50 VAT 6.25%  42.50',
-    'Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
-    'Tax  2.50|Total  42.50|Tax  2.50|Total  42.50',
-    'Rate  20.00|Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
-    'Total  42.50|V.A.T.  2.50',
-    'Total  42.50|of whichVAT  2.50',
-    'Total  42.50|VAT20%  2.50',
-    'Total  42.50|HSTTOTAL  2.50',
-    'Merchandise Taxable     Tax %     Tax      Total|40.00       40.00       6.25      2.50     42.50',
-  ])('is found in %s', (rows) => {
+  it.each(TAX_WORDINGS)('is found in %s', (rows) => {
     expect(read(rows).tax).toBe('2.50');
   });
 
-  it.each([
-    'Subtotal  42.50|Total  42.50',
-    'Subtotal  40.00|Tip  2.50|Total  42.50',
-    'Subtotal  40.00|Delivery fee  2.50|Total  42.50',
-    'Subtotal  40.00|Bottle deposit  2.50|Total  42.50',
-    'Tax  50.00|Total  42.50',
-    'Taxi fare  5.00|Total  42.50',
-  ])('is left out of %s', (rows) => {
+  it.each(WITHOUT_TAX)('is left out of %s', (rows) => {
     expect(read(rows).tax).toBeUndefined();
   });
 });
@@ -303,61 +206,19 @@ describe('last4', () => {
 });
 
 describe('merchant', () => {
-  it.each([
-    'Acme Lumber|12 Oak St',
-    '*** Acme Lumber ***',
-    'Welcome to Acme Lumber!',
-    'CUSTOMER COPY|Acme Lumber #204',
-    'Acme|Lumber|12 Oak St',
-    'Acme Lumber Store 204',
-    'Acme Lumber 0004412',
-    'Acme Lumber - Northgate',
-    'Acme Lumber|QUALITY TOOLS AT VERY LOW PRICES|12 Oak St',
-    'Lumber|Acme Lumber|12 Oak St',
-    'Acme Lumber|Best Boards. Best Prices.|12 Oak St',
-    'Acme Lumber Phone 555-555-0100',
-    'Acme Lumber|Tell us how we did',
-    '12 Oak St|Total  5.00|Thank you for shopping at Acme Lumber',
-    'Acme Lumber|Northgate Mall|12 Oak St',
-    'Acme Lumber  01/04/27',
-    'Acme Lumber3120',
-    'Acme Lumber|Store #104|12 Oak St',
-    'See back of receipt|(Diganos en Espanol)|Acme Lumber|12 Oak St',
-    'OrderNumber|47|Acme Lumber|12 Oak St',
-  ])('is found in %s', (rows) => {
+  it.each(MERCHANT_WORDINGS)('is found in %s', (rows) => {
     expect(read(rows).merchant).toBe('Acme Lumber');
   });
 
-  it.each([
-    'Check Point Auto Parts',
-    'Total Tool Supply',
-    '84 Timber',
-    '4th Street Market',
-    '7-Twelve',
-    'A1 Rentals',
-    'Time Saver Market',
-    'Hours Glass Co',
-  ])('may be called %s', (name) => {
+  it.each(ODD_NAMES)('may be called %s', (name) => {
     expect(read(`${name}|12 Oak St`).merchant).toBe(name);
   });
 
-  it.each([
-    ['Bay Bridge Toll Plaza|Lane 12|Mon Dec 28 2026 07:14', 'Bay Bridge Toll Plaza'],
-    ['The Bolt Store #4412', 'The Bolt Store'],
-    ['J&K|Mill Causeway 0117 555 0101', 'J&K'],
-    ["General Plumbing Supply|Smith's Corner|12 Oak St", 'General Plumbing Supply'],
-    ['Acme Subs|Restaurant #104412|12 Oak St', 'Acme Subs'],
-    ['ACME BR0S. PAVlNG|12 Oak St', 'ACME BROS. PAVING'],
-  ])('is read from %s as %s', (rows, name) => {
+  it.each(OTHER_MERCHANTS)('is read from %s as %s', (rows, name) => {
     expect(read(rows).merchant).toBe(name);
   });
 
-  it.each([
-    'SALES RECEIPT|12 Oak St|Dayton, OH 45402',
-    'Total  5.00|facebook.com/acme',
-    'Open daily:*|12 Oak St',
-    'Hammer  12.99|Nails  4.50',
-  ])('is left out of %s', (rows) => {
+  it.each(WITHOUT_MERCHANT)('is left out of %s', (rows) => {
     expect(read(rows).merchant).toBeUndefined();
   });
 });
@@ -400,18 +261,7 @@ describe('showsCardNumber', () => {
 });
 
 describe('faults that engines and printers make', () => {
-  it.each([
-    ['Subtotal  1 200.00|VAT 15%  180.00|Total  1 380.00', '1380.00'],
-    ['Total  $12 480.50', '12480.50'],
-    ['Saw  380.00|Total 1 380.00|Cash  400.00|Change  20.00', '380.00'],
-    ['Subtotal  $40.00|Tax  $2.50|Total  542.50|Visa  542.50', '42.50'],
-    ['Subtotal  540.00|Tax  52.50|Total  542.50', '42.50'],
-    ['Total  542.50|Visa  $42.50', '42.50'],
-    ['Subtotal  540.00|Tax  2.50|Total  542.50', '542.50'],
-    ['Saw  $30.00|Blade  $10.00|Total  542.50', undefined],
-    ['Subtotal  40.00|Tax  2.50|Total  47.50', undefined],
-    ['Saw  30.00|Blade  10.00|Subtotal|Total  801.36', undefined],
-  ])('takes the total of %s as %s', (rows, total) => {
+  it.each(MISREAD_TOTALS)('takes the total of %s as %s', (rows, total) => {
     expect(read(rows).total).toBe(total);
   });
 
@@ -450,25 +300,9 @@ describe('faults that engines and printers make', () => {
 });
 
 describe('a merchant that the engine is unsure of', () => {
-  const merchantOf = (rows: string) => {
-    const lines = page(rows).lines.map((line, at) => ({
-      ...line,
-      leastConfidence: at ? 0.95 : 0.3,
-    }));
-    return readReceipt([{ lines }], { locale: 'en-US', today: TODAY }).merchant;
-  };
-
-  it.each([
-    ['Pel1arn Hxrdware|12 Mill Rd|Total  5.00', undefined],
-    ['Pxlarn|12 Mill Rd|Total  5.00|www.talktopellam.com', undefined],
-    ['Pelham|12 Mill Rd|Total  5.00|****0441  PELLAM CLUB', 'Pellam'],
-    ['Pellam Hardware|12 Mill Rd|Total  5.00|www.pellamhardware.com', 'Pellam Hardware'],
-    ['Pellan Hardware|12 Mill Rd|Total  5.00|PELLAM HARDWARE CLUB', 'Pellam Hardware'],
-    [
-      'Pxlarn|12 Mill Rd|Total  5.00|Pellam Hardware reserves the right to limit returns',
-      'Pellam Hardware',
-    ],
-  ])('in %s is %s', (rows, merchant) => {
-    expect(merchantOf(rows)).toBe(merchant);
+  it.each(DOUBTFUL_LOGOS)('in %s is %s', (rows, merchant) => {
+    expect(readReceipt([doubtLogo(page(rows))], { locale: 'en-US', today: TODAY }).merchant).toBe(
+      merchant,
+    );
   });
 });

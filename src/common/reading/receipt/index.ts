@@ -16,7 +16,7 @@ export function* readTillReceipt(
   return {
     suggestions: {
       date: yield* findDate(rows, context),
-      merchant: yield* findMerchant(rows),
+      merchant: yield* findMerchant(rows, context),
       ...suggestions,
       last4: yield* findLast4(rows),
     },

@@ -1,26 +1,21 @@
 import { findAmounts } from '../amounts';
-import { type Clue, weigh } from '../evidence';
 import { isAddress, isGreeting, isSlogan, toNameKey, nameInRow } from '../businessNames';
 import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from '../businessWords';
 import type { Row } from '../rows';
+import type { Clues } from './chances';
 
-export interface Candidate {
+/** A name as it is printed in one place. */
+export interface PrintedName {
   name: string;
-  score: number;
+  /** The rows that it covers. */
+  rows: readonly Row[];
+  clues: Clues;
 }
 
-/** A name and the header rows that it covers. */
-interface HeaderName {
-  name: string;
-  first: number;
-  last: number;
-}
-
-export const HEADER_ROWS = 18;
+const HEADER_ROWS = 18;
 const MOST_NAME_ROWS = 3;
 const QUANTITY =
-  /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\/|[$%]/i;
-const STREET_TYPE = /^(?:PKWY|BLVD|AVE|HWY|ST|RD)\.?$/i;
+  /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\/|[$%]|^(?:PKWY|BLVD|AVE|HWY|ST|RD|THE)\.?$/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
@@ -28,6 +23,12 @@ const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 function isPriced({ text }: Row): boolean {
   if (/sub ?total/i.test(text)) return true;
   return findAmounts(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
+}
+
+/** The rows above the items. */
+export function findHeader(rows: readonly Row[]): readonly Row[] {
+  const firstPrice = rows.slice(0, HEADER_ROWS).findIndex(isPriced);
+  return rows.slice(0, firstPrice < 0 ? HEADER_ROWS : firstPrice);
 }
 
 /** Whether a name that starts in print of this size runs on into `row`, which reads `next`. */
@@ -40,8 +41,21 @@ function continues(name: string, size: number, next: string, row: Row): boolean 
   return isOnlyTrade(next) || (isSamePrint && areSingleWords);
 }
 
-function findHeaderNames(header: readonly Row[]): HeaderName[] {
-  const names: HeaderName[] = [];
+export function describeWording(name: string): Clues {
+  return {
+    legalForm: hasLegalForm(name),
+    endsInTrade: endsInTrade(name),
+    onlyTrade: isOnlyTrade(name),
+    notAName: QUANTITY.test(name) || isSlogan(name) || /^\(.*\)$/.test(name),
+    short: name.includes('&') ? 0 : Math.max(0, 5 - toNameKey(name).length) / 2,
+    lowerCase: /^[a-z]| [a-z]{4,}$/.test(name),
+    oddCharacters: /[a-z]\d|\d[a-z]{3}|[^\w '&.,()À-ÿ-]|[^aeiouy\W\d]{5}/i.test(name),
+  };
+}
+
+/** The names in the header, each with what its place says for it. */
+export function findHeaderNames(header: readonly Row[]): PrintedName[] {
+  const names: { name: string; first: number; last: number }[] = [];
   header.forEach((row, at) => {
     const name = nameInRow(row);
     if (!name) return;
@@ -53,61 +67,21 @@ function findHeaderNames(header: readonly Row[]): HeaderName[] {
       names.push({ name, first: at, last: at });
     }
   });
-  return names;
-}
-
-function wordingClues(name: string): Clue[] {
-  return [
-    // `PLT` is also a unit, so it only tips the balance.
-    [hasLegalForm(name), /\bPLT\b/i.test(name) ? 2 : 7],
-    [QUANTITY.test(name), -4],
-    [STREET_TYPE.test(name), -4],
-    [endsInTrade(name), 1],
-    [isOnlyTrade(name) || name.toUpperCase() === 'THE', -3],
-    [toNameKey(name).length < 4 && !name.includes('&'), -1.5],
-    [toNameKey(name).length < 3 && !name.includes('&'), -1],
-    [name.split(' ').length > 5 && !endsInTrade(name), -1.5],
-    [/^[a-z]| [a-z]{4,}$/.test(name), -1],
-    [/ (?!and |del |the )[a-z]{3,} [a-z]+ /.test(name) && !endsInTrade(name), -2],
-    [isSlogan(name) || /^\(.*\)$/.test(name), -3],
-  ];
-}
-
-function placeClues({ name, first, last }: HeaderName, header: readonly Row[]): Clue[] {
-  const [above, row, below] = [header[first - 1], header[first], header[last + 1]];
   const address = header.findIndex(({ cells }) => cells.some(isAddress));
-  const isGreeted =
-    isGreeting(row?.text ?? '') || (isGreeting(above?.text ?? '') && !nameInRow(above));
-  const startsSentence = / [a-z]+$/.test(name) && /^[a-z]+ /.test(below?.text ?? '');
-  return [
-    [last + 1 === address, 0.9],
-    [address >= 0 && first > address, -3],
-    [isGreeted, 1.5],
-    [first > 0 && namesPlace(name), -1.5],
-    // `General Plumbing Supply` is a whole name when nothing stands above it.
-    [first === 0 && isOnlyTrade(name) && name.includes(' '), 3],
-    // `Acme Restaurant #12`, below an offer or a survey.
-    [/[a-z] ?# ?\d{2,}$/i.test(row?.text ?? '') && endsInTrade(name), 1.5],
-    [startsSentence, -2],
-  ];
-}
-
-/** The names above the items. High and large ones start ahead. */
-export function headerCandidates(rows: readonly Row[]): Candidate[] {
-  const top = rows.slice(0, HEADER_ROWS);
-  const firstPrice = top.findIndex(isPriced);
-  const header = firstPrice >= 0 ? top.slice(0, firstPrice) : top;
-  const candidates = findHeaderNames(header).map((found, order) => {
-    const size = Math.min(header[found.first]?.size ?? 1, 2);
-    const prominence = (order === 0 ? 2.4 : 1.3) - 0.1 * found.first + 0.7 * size;
-    const clues = [...wordingClues(found.name), ...placeClues(found, header)];
-    return { name: found.name, score: prominence + weigh(clues) };
-  });
-  // A logo gives a piece of the name, and the plain line below it the whole.
-  return candidates.map(({ name, score }, at) => {
-    const fuller = candidates
-      .slice(at + 1, at + 3)
-      .find((next) => next.score > 2 && toNameKey(next.name).includes(toNameKey(name)));
-    return { name, score: fuller ? Math.min(score, fuller.score - 1.5) : score };
+  return names.map(({ name, first, last }, order) => {
+    const [above, row] = [header[first - 1], header[first]];
+    const clues = {
+      inHeader: true,
+      firstName: order === 0,
+      depth: Math.log(1 + first),
+      aboveAddress: last + 1 === address,
+      belowAddress: address >= 0 && first > address,
+      greeted: isGreeting(row?.text ?? '') || (isGreeting(above?.text ?? '') && !nameInRow(above)),
+      place: first > 0 && namesPlace(name),
+      // `General Plumbing Supply` is a whole name when nothing stands above it.
+      tradeOnTop: first === 0 && isOnlyTrade(name) && name.includes(' '),
+      repeatsLogo: order > 0 && toNameKey(name).includes(toNameKey(names[0]!.name)),
+    };
+    return { name, rows: header.slice(first, last + 1), clues };
   });
 }

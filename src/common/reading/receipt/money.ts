@@ -1,61 +1,55 @@
-import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
+import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
-import { withThousandsJoined } from '../amounts';
+import { findAmounts } from '../amounts';
 import type { Row } from '../rows';
 import type { Findings } from '../types';
 import { type Bill, unsigned } from './bill';
+import { choose, type Option } from './chances';
 import { isRefund, movesMoney } from './charge';
-import { likelyBills } from './pairing';
-import { isSupported } from './support';
-import { findTax } from './tax';
-import { findTotal } from './total';
+import { listPairings, type Pairing } from './pairing';
+import { findTaxClues } from './taxClues';
+import { findTotalClues } from './totalClues';
 
-interface Money {
-  total?: number;
-  tax?: number;
-  credit: boolean;
+type TotalOption = Option & { bill: Bill; cents: number };
+type Amounts = { total: Option[]; tax: Option[]; credit: boolean };
+
+const USUAL_CONFIDENCE = 0.8;
+
+function* listTotals(rows: readonly Row[], pairings: Pairing[]): Pausable<TotalOption[]> {
+  const doubts = new Map<number, number>();
+  yield* forEachWithPauses(rows, ({ pieces }) => {
+    for (const { text, line } of pieces.filter(({ line }) => line.leastConfidence)) {
+      const doubt = 4 * (USUAL_CONFIDENCE - line.leastConfidence!);
+      for (const { cents } of findAmounts(text)) doubts.set(cents, doubt);
+    }
+  });
+  return yield* flatMapWithPauses(pairings, ({ bill, clues: shared }) =>
+    Array.from(findTotalClues(bill), ([cents, own]) => {
+      const doubt = own.repeated || own.addsUp ? 0 : (doubts.get(cents) ?? 0);
+      return { key: formatCents(cents), cents, bill, clues: { ...own, ...shared, doubt } };
+    }),
+  );
 }
 
-function* moneyOn(bill: Bill): Pausable<Money> {
-  const total = yield* findTotal(bill);
-  if (!movesMoney(bill, total)) return { credit: false };
+/** The options for the total and, by the one that is chosen, for the tax. */
+export function* listAmounts(rows: readonly Row[]): Pausable<Amounts> {
+  const pairings = yield* listPairings(rows);
+  const total = yield* listTotals(rows, pairings);
+  const { bill = pairings[0].bill, cents } = choose('total', total) ?? {};
+  if (!movesMoney(bill, cents)) return { total: [], tax: [], credit: false };
   yield;
-  const credit = isRefund(bill, total);
-  yield;
-  const sale = credit ? unsigned(bill) : bill;
-  return {
-    total: total && isSupported(total, sale) ? total : undefined,
-    tax: yield* findTax(sale, total),
-    credit,
-  };
+  const credit = isRefund(bill, cents);
+  const tax = yield* flatMapWithPauses(pairings, ({ bill: each, clues: { neater = 0 } }) =>
+    Array.from(findTaxClues(credit ? unsigned(each) : each, cents), ([amount, clues]) => ({
+      key: formatCents(amount),
+      clues: { ...clues, neater, rivalPairing: each !== bill },
+    })),
+  );
+  return { total, tax, credit };
 }
 
-/** What all the likely pairings of labels and amounts agree on. */
-function* readMoney(rows: readonly Row[]): Pausable<Money> {
-  const [bill, ...rivals] = yield* likelyBills(rows);
-  const money = yield* moneyOn(bill);
-  const others = yield* runForEach(rivals, moneyOn);
-  const isAgreed = others.every(({ total = money.total }) => total === money.total);
-  return {
-    total: isAgreed ? money.total : undefined,
-    tax:
-      isAgreed && others.every(({ tax = money.tax }) => tax === money.tax) ? money.tax : undefined,
-    credit: money.credit,
-  };
-}
-
-/** In `1 380.00` the space may part thousands, or a count from its price. Thousands are tried first. */
 export function* findMoney(rows: readonly Row[]): Pausable<Findings> {
-  const joined = yield* flatMapWithPauses(rows, (row) => ({
-    ...row,
-    text: withThousandsJoined(row.text),
-    cells: row.cells.map(withThousandsJoined),
-  }));
-  const isAmbiguous = joined.some(({ text }, at) => text !== rows[at]?.text);
-  const first = yield* readMoney(joined);
-  const { total, tax, credit } =
-    isAmbiguous && first.total === undefined ? yield* readMoney(rows) : first;
-  const shown = (cents: number | undefined): string | undefined =>
-    cents === undefined ? undefined : formatCents(cents);
-  return { suggestions: { total: shown(total), tax: shown(tax) }, credit };
+  const { total, tax, credit } = yield* listAmounts(rows);
+  const suggestions = { total: choose('total', total)?.key, tax: choose('tax', tax)?.key };
+  return { suggestions, credit };
 }

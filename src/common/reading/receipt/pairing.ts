@@ -1,14 +1,24 @@
-import { flatMapWithPauses, runForEach, type Pausable } from '../../utils/pausable';
-import { ADJUSTMENTS, TOTALS } from '../amountLabels';
-import { findAmounts } from '../amounts';
+import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
+import { clamp } from '../../utils/statistics';
+import { TOTALS } from '../amountLabels';
+import { findAmounts, withThousandsJoined } from '../amounts';
 import type { Row } from '../rows';
 import { ofKind } from '../sums';
 import { type Bill, readBill } from './bill';
+import type { Clues } from './chances';
 
-/** A "tax" that is a larger share of the total is more likely the last item, a row off. */
-const USUAL_TAX_SHARE = 0.18;
-const SHIFTS = [-1, 1];
+/** One way to take the rows, and what speaks for it. */
+export interface Pairing {
+  bill: Bill;
+  clues: Clues;
+}
+
 const BARE_AMOUNT = /^[^a-z]*(?:[a-z][^a-z]*){0,2}$/i;
+/** Engines read `$` as 5, 8 or 3, and a decimal point as a space or a dash. */
+const REPAIRS = [
+  ['dollarsRestored', /(^|[^$] )[358](?=(?:[1-9]\d*|0(?!\.00))\.\d\d$)/, '$1$$'],
+  ['pointsRestored', /([ $]\d{1,4})[ -](\d\d)$/, '$1.$2'],
+] as const;
 
 /** A row's cells without its last line, and that line, if it is an amount on its own. */
 function split({ cells, pieces }: Row): { label: string[]; amount: string[] } {
@@ -23,7 +33,7 @@ function split({ cells, pieces }: Row): { label: string[]; amount: string[] } {
 }
 
 /** The rows with the column of amounts moved down, or up for a negative count. */
-function* shifted(rows: readonly Row[], count: number): Pausable<Row[]> {
+function* shift(rows: readonly Row[], count: number): Pausable<Row[]> {
   const parts = yield* flatMapWithPauses(rows, split);
   return yield* flatMapWithPauses(rows, (row, at) => {
     const cells = [...(parts[at]?.label ?? []), ...(parts[at - count]?.amount ?? [])];
@@ -31,46 +41,23 @@ function* shifted(rows: readonly Row[], count: number): Pausable<Row[]> {
   });
 }
 
-/** Whether labels and arithmetic agree that amounts lead up to a total. */
-function addsUp({ sums }: Bill): boolean {
-  return sums.some(
-    ({ base, parts, result }) =>
-      TOTALS.includes(result.kind) &&
-      result.cents > base.cents &&
-      ofKind(parts, ...ADJUSTMENTS).length > 0 &&
-      ofKind(parts, 'subtotal', 'cash', 'change').length === 0 &&
-      ofKind(parts, 'tax').every(({ cents }) => cents <= result.cents * USUAL_TAX_SHARE),
-  );
-}
-
-/** Whether what was paid, less any change, is what a total says. */
-function isPaid({ entries }: Bill): boolean {
-  const change = ofKind(entries, 'change')[0]?.cents ?? 0;
-  const paid = new Set(ofKind(entries, 'payment', 'cash').map(({ cents }) => cents - change));
-  return ofKind(entries, ...TOTALS).some(({ cents }) => cents > 0 && paid.has(cents));
-}
-
-function isSumOfItems({ sums, labels }: Bill): boolean {
-  const isUntaxed = ofKind(labels, 'subtotal', ...ADJUSTMENTS).length === 0;
-  return (
-    isUntaxed &&
-    sums.some(({ base, result }) => base.kind === 'other' && TOTALS.includes(result.kind))
-  );
-}
-
-/** 2 if the bill adds up, 1 if only a payment or the items agree with its total, or else 0. */
-function rateProof(bill: Bill): number {
-  return addsUp(bill) ? 2 : Number(isPaid(bill) || isSumOfItems(bill));
+function rewrite(rows: readonly Row[], change: (cell: string) => string): Pausable<Row[]> {
+  return flatMapWithPauses(rows, (row) => ({
+    ...row,
+    text: change(row.text),
+    cells: row.cells.map(change),
+  }));
 }
 
 /** Counts what a column that is a row off leaves: labels with no amount, and amounts with no label. */
-function unpairedCount({ labels, entries }: Bill): number {
+function countUnpaired({ labels, entries }: Bill): number {
   const paired = new Set(entries.flatMap(({ kind, row }) => (kind === 'other' ? [] : row)));
   // A street's `St` reads as a subtotal, but no bill starts above its first amount.
   const named = labels.filter(
     ({ kind, row }) => kind !== 'other' && row >= (entries[0]?.row ?? 0) - 1,
   );
-  const total = ofKind(named, ...TOTALS, 'partTotal', 'subtotal')[0]?.row ?? Infinity;
+  const [first = ofKind(named, 'partTotal')[0]] = ofKind(named, ...TOTALS, 'subtotal');
+  const total = first?.row ?? Infinity;
   const bare = named.filter(({ hasAmount, row }) => !hasAmount && row >= total - 1);
   return (
     bare.length +
@@ -79,19 +66,28 @@ function unpairedCount({ labels, entries }: Bill): number {
 }
 
 /**
- * On tilted or curled paper the amounts can sit a whole row off their labels. This gives the bill
- * that adds up or, if none does, the bill as it lies and every rival that leaves less unpaired.
+ * The bill as it lies and, unless that adds up with nothing left over, its rivals. On tilted or curled
+ * paper the amounts can sit a row off their labels, and in `1 380.00` the 1 may be a count.
  */
-export function* likelyBills(rows: readonly Row[]): Pausable<[Bill, ...Bill[]]> {
+export function* listPairings(printed: readonly Row[]): Pausable<[Pairing, ...Pairing[]]> {
+  const rows = yield* rewrite(printed, withThousandsJoined);
   const bill = yield* readBill(rows);
-  const [proof, unpaired] = [rateProof(bill), unpairedCount(bill)];
-  if (proof > 0 && unpaired === 0) return [bill];
-  const moved = yield* runForEach(SHIFTS, (count) => shifted(rows, count));
-  const rivals = yield* runForEach(moved, readBill);
-  const neater = rivals.filter((rival) => unpairedCount(rival) < unpaired);
-  const proven =
-    neater.find((rival) => addsUp(rival) && (proof === 0 || unpairedCount(rival) === 0)) ??
-    rivals.find((rival) => proof === 0 && addsUp(rival) && unpairedCount(rival) === unpaired);
-  if (proven) return [proven];
-  return [bill, ...neater.filter((rival) => proof === 0 || addsUp(rival))];
+  const unpaired = countUnpaired(bill);
+  const addsUp = bill.sums.some(
+    ({ base, result }) => base.kind === 'subtotal' && TOTALS.includes(result.kind),
+  );
+  if (addsUp && unpaired === 0) return [{ bill, clues: {} }];
+  const variants: [clue: string, rows: readonly Row[]][] = [['countsApart', printed]];
+  for (const count of [-1, 1]) variants.push(['movedOneRow', yield* shift(rows, count)]);
+  for (const [clue, pattern, meant] of addsUp ? [] : REPAIRS) {
+    variants.push([clue, yield* rewrite(rows, (text) => text.replace(pattern, meant))]);
+  }
+  const pairings: [Pairing, ...Pairing[]] = [{ bill, clues: {} }];
+  for (const [clue, other] of variants) {
+    if (other.every(({ text }, at) => text === rows[at]?.text)) continue;
+    const rival = yield* readBill(other);
+    const neater = clamp(unpaired - countUnpaired(rival), -2, 2);
+    pairings.push({ bill: rival, clues: { [clue]: true, neater } });
+  }
+  return pairings;
 }

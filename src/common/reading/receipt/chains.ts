@@ -1,0 +1,55 @@
+import { toLooseKey } from '../businessNames';
+import { best } from '../evidence';
+import { toPlainWords } from '../text';
+import chainNames from './chainNames.generated.json';
+
+/** Each chain's name by its loose key. */
+const CHAINS: Record<string, string | undefined> = chainNames;
+const KEYS = Object.keys(CHAINS);
+const MOST_WORDS = 4;
+const SHORTEST_MISREAD = 5;
+/** Pairs of a letter and what engines take it for, in either case. */
+const CONFUSIONS =
+  /[MW][NH]|N[HM]|HN|[ODQC][ODQC]|[UVY][UV]|[IT][IT]|E[FC]|FE|B[8E]|S5|G[6C]|R[AH]/;
+const CONFUSION_COST = 0.4;
+const SURVEY_SITE = /^(?:WWW)?(?:TELL|TALKTO|MY)?(.{4,}?)(?:LISTENS|FEEDBACK|SURVEY|CARES|VISIT)?$/;
+
+/** The number of edits from one key to the other, where a usual confusion counts for less. */
+function measureMisreading(meant: string, read: string): number {
+  let costs = Array.from({ length: read.length + 1 }, (_, at) => at);
+  for (const letter of meant) {
+    const next = [costs[0]! + 1];
+    Array.from(read).forEach((seen, at) => {
+      const swap = seen === letter ? 0 : CONFUSIONS.test(letter + seen) ? CONFUSION_COST : 1;
+      next.push(Math.min(costs[at]! + swap, costs[at + 1]! + 1, next[at]! + 1));
+    });
+    costs = next;
+  }
+  return costs[read.length]!;
+}
+
+/** The chain that this name is, or is the nearest misreading of with this share of it edited. */
+export function findMisreadChain(name: string, leeway: number): string | undefined {
+  const key = toLooseKey(name);
+  if (CHAINS[key] || key.length < SHORTEST_MISREAD) return CHAINS[key];
+  const [most, start, end] = [leeway * key.length, key.slice(0, 2), key.slice(-2)];
+  const near = KEYS.filter(
+    (meant) =>
+      Math.abs(meant.length - key.length) <= most &&
+      (meant.startsWith(start) || meant.endsWith(end)) &&
+      measureMisreading(meant, key) <= most,
+  );
+  return CHAINS[best(near, (meant) => -measureMisreading(meant, key)) ?? ''];
+}
+
+/** The chains that a line names in whole words, or in a web address such as `tellacme.com`. */
+export function findNamedChains(text: string): string[] {
+  const keys = toPlainWords(text)
+    .split(' ')
+    .map((word, at, words) => (words[at + 1] === 'COM' ? word.replace(SURVEY_SITE, '$1') : word))
+    .map((word) => (/^\d\d/.test(word) ? '#' : toLooseKey(word)));
+  return keys.flatMap((_, at) => {
+    const runs = keys.slice(at, at + MOST_WORDS).map((_, more) => keys.slice(at, at + more + 1));
+    return runs.flatMap((run) => CHAINS[run.join('')] ?? []).slice(-1);
+  });
+}
