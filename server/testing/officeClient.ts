@@ -43,6 +43,19 @@ export class OfficeClient extends TestClient {
     });
   }
 
+  /** Posts a form whose field `file` has these contents. */
+  async postFile(address: string, contents: string, fields = {}): Promise<Reply> {
+    const form = new FormData();
+    const values = { formToken: this.formToken, ...fields };
+    for (const [name, value] of Object.entries(values)) form.append(name, value);
+    form.append('file', new File([contents], 'file.csv'));
+    const encoded = new Response(form);
+    return this.fetch('POST', `/office/${address}`, Buffer.from(await encoded.arrayBuffer()), {
+      cookie: this.cookie,
+      'content-type': encoded.headers.get('content-type'),
+    });
+  }
+
   /** Signs in to the office pages. */
   async enter(username: string, query = ''): Promise<Reply> {
     const reply = await this.post(`sign-in${query}`, { username, password: TEST_PASSWORD });

@@ -13,6 +13,7 @@ import { listRoutes } from './list';
 import { pictureRoutes } from './pictures';
 import { decisionRoutes } from './review/decisions';
 import { endOfListRoutes } from './review/endOfList';
+import { statementRoutes } from './statements';
 import { suggestionRoutes } from './suggestions';
 
 const MAX_FORM_BYTES = 16 * 1024;
@@ -35,6 +36,7 @@ const signedInRoutes: Routes = (scope, core) => {
   suggestionRoutes(scope, core);
   exportRoutes(scope, core);
   batchRoutes(scope, core);
+  statementRoutes(scope, core);
   scope.get('/*', () => Promise.reject(notFoundRefusal()));
 };
 

@@ -1,8 +1,9 @@
 import { subMonths } from 'date-fns/subMonths';
-import { KINDS } from '../../../src/common/model/kinds';
+import { JOB_KEY, KINDS } from '../../../src/common/model/kinds';
 import { english } from '../../../src/common/strings/english';
 import { toDay } from '../../../src/common/utils/days';
 import { listPeople } from '../../accounts/people';
+import type { Settings } from '../../config/settings';
 import type { ServerContext } from '../../context';
 import type { Filters, Look } from '../../office/catalog/filters';
 import { FLAGS, type Flag } from '../../office/catalog/flags';
@@ -45,14 +46,19 @@ interface Heading extends Link {
   sorted?: 'ascending' | 'descending';
 }
 
+/** The name of the pick list of jobs, if there is one. */
+export function findJobList({ docTypes }: Settings): string | undefined {
+  return docTypes.flatMap(({ fields }) => fields).find(({ key, list }) => key === JOB_KEY && list)
+    ?.list;
+}
+
 /** What the form of filters offers. */
 export function buildFilterChoices({ db, settings, clock }: ServerContext): object {
-  const fields = settings.current.docTypes.flatMap((type) => type.fields);
   return {
     kinds: Object.entries(english.kinds),
     people: listPeople(db),
     looks: Object.entries(LOOK_LABELS),
-    jobList: fields.find(({ key, list }) => key === 'jobNumber' && list)?.list,
+    jobList: findJobList(settings.current),
     lastMonth: toDay(subMonths(clock.now(), 1)).slice(0, 7),
     maxLength: MAX_SEARCH_LENGTH,
   };

@@ -1,17 +1,9 @@
 import type { Core } from '../../../core';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { DECLINE_WORDS } from '../../../office/requests/describeRequestEntry';
-import type { Obstacle } from '../../../office/requests/obstacles';
 import { MAX_NOTE_LENGTH } from '../../../office/requests/requests';
 import { formatMoment } from '../../../utils/time';
-
-/** In words that follow the sender's name. */
-const OBSTACLES: Record<Obstacle, string> = {
-  removed: 'was removed, so no request can reach their phone.',
-  unlicensed: 'has no license, so cannot answer until an administrator gives them one.',
-  kindNotAllowed:
-    'may no longer send this kind of document, so cannot answer until an administrator allows it.',
-};
+import { OBSTACLE_WORDS } from '../obstacleWords';
 
 interface RetakeView {
   /** The latest request, while it is open or if the sender has declined it. */
@@ -32,7 +24,7 @@ export function buildRetakeView({ requests }: Core, document: ListedDocument): R
       request && (isOpen || declined)
         ? { ...request, askedAt: formatMoment(request.askedAt), declined }
         : undefined,
-    obstacle: obstacle && OBSTACLES[obstacle],
+    obstacle: obstacle && OBSTACLE_WORDS[obstacle],
     isOpen,
     canAsk: obstacle !== 'removed',
     maxNoteLength: MAX_NOTE_LENGTH,

@@ -8,7 +8,7 @@ import { formatMoment } from '../../../utils/time';
 import { listDifferences, type Difference } from './changes';
 
 /** A line of a document's history. */
-interface Step {
+export interface Step {
   at: string;
   who: string;
   did: string;
