@@ -22,13 +22,15 @@ const READ_STDIN = `
     .then((page) => console.log(JSON.stringify(page)))`;
 
 async function read(picture) {
-  const input = await picture.jpeg().toBuffer();
+  const input = await picture.jpeg({ quality: 60 }).toBuffer();
   const args = ['--wasm-tiering-budget=200000000', '--import', 'tsx', '--eval', READ_STDIN];
   return JSON.parse(String(execFileSync(process.execPath, args, { input, cwd: __dirname })));
 }
 
 test('an invoice on grey paper keeps its spaces and letters', async () => {
-  const { lines } = await read(drawInvoice('#d2d1cc').blur(0.8));
+  const table = { top: 250, bottom: 250, left: 170, right: 170, background: '#543' };
+  const photo = drawInvoice('#d2d1cc').extend(table).rotate(2, table).blur(0.5);
+  const { lines } = await read(photo);
   expect(lines.map(({ text }) => text)).toEqual(
     expect.arrayContaining([
       '100 Dock Road, Tacoma, WA 98402',

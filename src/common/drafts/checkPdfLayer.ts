@@ -17,7 +17,7 @@ interface Mark {
 
 /** From this likeness on, two texts are readings of the same print. */
 const ALIKE = 0.5;
-/** The engine's least confidence in a line that may overrule the file's own text. */
+/** The confidence from which the engine may overrule the file's own text. */
 const SURE = 0.9;
 /** In letters and digits. The engine often overlooks print that is shorter. */
 const SHORTEST_SEEN = 4;
@@ -44,6 +44,13 @@ function measureLikeness(one: string, other: string): number {
   return (2 * shared.length) / (these.size + those.size);
 }
 
+/** The engine may drop a character or misread a letter, but seldom takes one digit for another. */
+function countOtherDigits(one: string, other: string): number {
+  if (one.length !== other.length) return 0;
+  return Array.from(one).filter((own, at) => own !== other[at] && /\d\d/.test(own + other[at]))
+    .length;
+}
+
 function listMarks(source: RecognizedLine, scale: number): Mark[] {
   const [a, b, c, d] = outlineLine(source);
   return source.text.split('').map((text, at) => {
@@ -68,13 +75,12 @@ function isBorneOut({ text }: RecognizedLine, under: readonly Mark[], isScan: bo
   if (own === shown) return true;
   // White or covered text.
   if (shown === '') return own.length < SHORTEST_SEEN;
-  if (under.some(({ source }) => (source.leastConfidence ?? 1) < SURE)) return true;
+  const isSure = (measure: 'confidence' | 'leastConfidence'): boolean =>
+    under.every(({ source }) => (source[measure] ?? 1) >= SURE);
+  const otherDigits = countOtherDigits(own, shown);
+  if (measureLikeness(own, shown) < ALIKE || otherDigits > 1) return !isSure('confidence');
   // A scan's text is another engine's reading, and no more exact than this one's.
-  if (isScan || measureLikeness(own, shown) < ALIKE) return false;
-  // The engine may drop a character or misread a letter, but seldom takes one digit for another.
-  const isOtherDigit = (digit: string, at: number): boolean =>
-    digit !== shown[at] && /\d\d/.test(digit + shown[at]);
-  return own.length !== shown.length || !Array.from(own).some(isOtherDigit);
+  return !((isScan || otherDigits > 0) && isSure('leastConfidence'));
 }
 
 /** The stretches of a line of the picture that no line of the file's text stands for. */
@@ -93,20 +99,21 @@ function listUnmatched(marks: Mark[], matched: Set<Mark>, scale: number): Recogn
     const [right, y] = run.at(-1)!.centre;
     const [left, middle] = [centre[0] - SLACK * height, (centre[1] + y) / 2];
     const box = [left, middle - height / 2, right + SLACK * height - left, height] as const;
-    return [{ text: joinMarks(run).trim(), box, leastConfidence: source.leastConfidence }];
+    const { confidence, leastConfidence } = source;
+    return [{ text: joinMarks(run).trim(), box, confidence, leastConfidence }];
   });
 }
 
-/**
- * A PDF page's own text, which is exact, where its picture bears it out, and the picture's reading
- * elsewhere. Undefined if the picture bears out too little of the text to trust any of it.
- */
-export function checkPdfLayer(
-  layer: PdfPageContent,
-  seen: RecognizedPage,
-): RecognizedPage | undefined {
+interface CheckedLayer {
+  page: RecognizedPage;
+  /** Whether the picture bore out every line of the file's text. */
+  isTrue: boolean;
+}
+
+/** A PDF page's own text where its picture bears it out, and the picture's reading elsewhere. */
+export function checkPdfLayer(layer: PdfPageContent, seen: RecognizedPage): CheckedLayer {
   if ((seen.turns ?? 0) !== layer.turns)
-    return isReadableAlone(layer) ? takeLayerAlone(layer) : undefined;
+    return { page: isReadableAlone(layer) ? takeLayerAlone(layer) : seen, isTrue: false };
   const scale = layer.width / (seen.width ?? layer.width);
   const marksByLine = seen.lines.map((line) => listMarks(line, scale));
   const marks = marksByLine.flat();
@@ -116,10 +123,11 @@ export function checkPdfLayer(
     return { line, under, size: shown.length, likeness: measureLikeness(toKey(line.text), shown) };
   });
   const agreed = sum(compared.map(({ size, likeness }) => (likeness >= ALIKE ? size : 0)));
-  // Under a stamp, a scan's reading is whole and keeps its tilt.
-  if (agreed <= toKey(joinMarks(marks)).length / 2 && !(agreed > 0 && isReadableAlone(layer)))
-    return undefined;
-  if (agreed < sum(compared.map(({ size }) => size)) / 2) return undefined;
+  // Text that is only a stamp must not cut up the reading of the scan under it.
+  const claimed = isReadableAlone(layer)
+    ? sum(compared.map(({ size }) => size))
+    : toKey(joinMarks(marks)).length;
+  if (agreed <= claimed / 2) return { page: seen, isTrue: false };
 
   const matched = new Set<Mark>();
   const kept = new Map<RecognizedLine, string>();
@@ -132,5 +140,6 @@ export function checkPdfLayer(
   }
   const own = layer.lines.map((line) => ({ ...line, text: kept.get(line) ?? '' }));
   const added = marksByLine.flatMap((ofLine) => listUnmatched(ofLine, matched, scale));
-  return { lines: [...own.filter(({ text }) => text), ...added] };
+  const lines = [...own.filter(({ text }) => text), ...added];
+  return { page: { lines }, isTrue: kept.size === layer.lines.length };
 }

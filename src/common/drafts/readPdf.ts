@@ -57,8 +57,8 @@ async function readPages(
       continue;
     }
     const checked = checkPdfLayer(layer, seen);
-    isTrusted = checked !== undefined;
-    pages[at] = keepCardNumber(checked ?? seen, [seen, pages[at]!]);
+    isTrusted = checked.isTrue;
+    pages[at] = keepCardNumber(checked.page, [seen, pages[at]!]);
   }
   return pages;
 }

@@ -9,7 +9,8 @@ export interface RecognizedLine {
   corners?: readonly Point[];
   /** For each character of `text`, how far along the line its centre is, from 0 to 1, if known. */
   centres?: readonly number[];
-  /** How sure the engine is of the most doubtful character, from 0 to 1, where it says. */
+  /** How sure the engine is, from 0 to 1, where it says: on average, and of the most doubtful character. */
+  confidence?: number;
   leastConfidence?: number;
 }
 

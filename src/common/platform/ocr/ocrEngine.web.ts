@@ -67,8 +67,8 @@ async function detect(detector: DetectionService, image: Image): Promise<Box[]> 
   return lineHeight < SMALLEST_LINE && side > USUAL_SIDE ? at(FINE_SIDE) : boxes;
 }
 
-function toLine(text: string, { x, y, width, height, points }: Box): RecognizedLine {
-  return { text, box: [x, y, width, height], corners: points?.map((at) => [at.x, at.y]) };
+function placeLine({ x, y, width, height, points }: Box): Pick<RecognizedLine, 'box' | 'corners'> {
+  return { box: [x, y, width, height], corners: points?.map((at) => [at.x, at.y]) };
 }
 
 /** PP-OCRv4 on ONNX Runtime. It needs no DOM, so the scoring script runs the same code. */
@@ -84,11 +84,11 @@ export async function createEngine(ort: typeof Ort, models: Models): Promise<Eng
     const lines: RecognizedLine[] = [];
     const boxes = joinTouchingBoxes(await detect(detector, image)).sort((a, b) => a.y - b.y);
     for (const [at, box] of boxes.entries()) {
-      const { text, confidence, ...details } = await readLine(
+      const reading = await readLine(
         box.points ? image.cropRotated(box.points) : image.crop(box),
         at < HEADING_LINES,
       );
-      if (confidence >= LEAST_CONFIDENCE) lines.push({ ...toLine(text, box), ...details });
+      if (reading.confidence >= LEAST_CONFIDENCE) lines.push({ ...reading, ...placeLine(box) });
     }
     return { lines, width: image.width, height: image.height };
   };
