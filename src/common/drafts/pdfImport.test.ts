@@ -1,4 +1,5 @@
 import { newRig } from '../../../test/faults/rig';
+import { printedPage } from '../../../test/receipts/printedPage';
 
 const draft = { id: 'invoice', kind: 'ap_invoice' };
 
@@ -62,6 +63,44 @@ test('a PDF that cannot be opened holds nothing up', async () => {
   await expect(importPdf('gone.pdf')).rejects.toThrow('unreadable');
   await rig.app.pages.settled();
   expect(rig.app.pages.count(draft.id)).toBe(0);
+});
+
+test('a PDF that never finishes opening is taken after a while', async () => {
+  const { rig, importPdf } = await rigWithPdfs();
+  const inspect = (rig.device.platform.pdfs.inspect = jest.fn(() => new Promise(() => {})));
+  const outcome = importPdf('endless.pdf');
+  await rig.until(() => expect(inspect).toHaveBeenCalled());
+  rig.clock.advance(20_000);
+  expect(await outcome).toBe('added');
+  expect(rig.item(draft.id).pages[0].pdf).toEqual({ name: 'endless.pdf' });
+});
+
+test("a PDF's own text is suggested at once, and gives way to what its picture shows", async () => {
+  const { rig, importPdf } = await rigWithPdfs();
+  const print = (number) => ({
+    ...printedPage(
+      `Harbor Steel Supply Inc
+Invoice Number: ${number}
+Thank you for your business. Payment is due within thirty days.
+Total Due  $1,234.50`,
+    ),
+    width: 4000,
+    height: 4000,
+    turns: 0,
+  });
+  const { ocr, pdfs } = rig.device.platform;
+  const content = async () => print('HS-20411');
+  pdfs.open = async () => ({ pageCount: 1, content, draw: () => rig.picture(), close() {} });
+  let show;
+  const seen = new Promise((resolve) => (show = resolve));
+  ocr.read = () => seen;
+  await importPdf('harbor.pdf');
+  const reading = rig.app.recognition.run(draft.id);
+  await rig.until(() => expect(rig.item(draft.id).fieldValues.invoiceNumber).toBe('HS-20411'));
+  expect(rig.item(draft.id).pages[0].cardCheck.result).toBe('pending');
+  show(print('HS-20417'));
+  await rig.until(() => expect(rig.item(draft.id).fieldValues.invoiceNumber).toBe('HS-20417'));
+  await reading;
 });
 
 test('a PDF that is slow to download holds up its own Save, and no other document', async () => {

@@ -2,7 +2,7 @@ import type { Platform } from '../interfaces/platform';
 import { belongsTo, type Capture } from '../model/capture';
 import { findDocType } from '../model/docTypes';
 import { KINDS } from '../model/kinds';
-import { mapPages } from '../model/page';
+import { isUnchecked, mapPages } from '../model/page';
 import { maySplit } from '../model/stack';
 import type { Lists } from '../model/validation';
 import type { PaperReading } from '../reading/types';
@@ -71,8 +71,9 @@ export async function suggestFields(
     pages.some((page) => !draft.pages.some((other) => other.id === page.id));
   const stored = await captures.update(id, (draft) => {
     if (draft.state !== 'draft' || !wantsSuggestions(draft) || lacksPage(draft)) return undefined;
+    // An unchecked page is a PDF whose picture is still being read, and may say more.
     const taken = mapPages(draft, (page) =>
-      texts.has(page.id) ? { ...page, awaitsSuggestions: undefined } : page,
+      texts.has(page.id) && !isUnchecked(page) ? { ...page, awaitsSuggestions: undefined } : page,
     );
     const form = { fields, lists, learned, today };
     return {
