@@ -122,7 +122,7 @@ test('by keyboard, a clerk finds a receipt, exports a month and gets a retake @l
 
   await app.page.bringToFront();
   await app.page.reload();
-  await expect(app.text('Pat Lee: “The meter is out of focus”')).toBeVisible();
+  await expect(app.text(/^Pat Lee, .*“The meter is out of focus”/)).toBeVisible();
   await app.tap('Retake');
   await app.shoot();
   await app.finish({});

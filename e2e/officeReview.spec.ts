@@ -3,7 +3,7 @@ import { TEST_PASSWORD, TestClient, type TestServer } from '../server/testing';
 import { receipt } from '../server/testing/officeClient';
 import { toDay } from '../src/common/utils/days';
 import { expect, test, USERNAME } from './support';
-import type { App } from './support/app';
+import { App } from './support/app';
 import { expectAccessible } from './support/office';
 import { printPaper } from './support/printedPaper';
 
@@ -120,7 +120,7 @@ test('Enter checks only what was on screen, and typed text is not lost @long', a
 
   const other = await context.newPage();
   await other.goto(`${app.url}/office/sign-in`);
-  await other.keyboard.type(`clerk\t${TEST_PASSWORD}\n`);
+  await new App(other, app.url).signIn('clerk', TEST_PASSWORD);
   await expect(other.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await page.keyboard.press('Enter');
   await expect(page.getByText('Fixed Store 2: Total 2.49 → 5.00')).toBeVisible();

@@ -16,7 +16,6 @@ import { History } from './office/history/history';
 import { PhoneUpdates } from './office/requests/phoneUpdates';
 import { Requests } from './office/requests/requests';
 import { Reviews } from './office/review/reviews';
-import { Retakes } from './office/retakes';
 import { Statements } from './office/statements/statements';
 import { JournalWriter } from './store/journalWriter';
 import { readServerId } from './store/serverId';
@@ -41,7 +40,6 @@ export class Core {
   readonly batches: Batches;
   readonly requests: Requests;
   readonly phoneUpdates: PhoneUpdates;
-  readonly retakes: Retakes;
   readonly statements: Statements;
   readonly serverId: string;
 
@@ -66,7 +64,6 @@ export class Core {
     this.batches = new Batches(context, this);
     this.requests = new Requests(context, this);
     this.phoneUpdates = new PhoneUpdates(db, this.catalog);
-    this.retakes = new Retakes(this.requests);
     this.statements = new Statements({ ...this, db, clock, pause });
     this.serverId = readServerId(db);
   }

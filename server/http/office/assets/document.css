@@ -36,8 +36,10 @@
 }
 #enlarge {
   position: absolute;
-  right: 16px;
-  bottom: 16px;
+  top: 2px;
+  right: 12px;
+  z-index: 2;
+  min-height: 24px;
 }
 .sheets {
   display: flex;
@@ -48,14 +50,14 @@
   padding: 0 12px;
   overflow: auto;
   border-radius: 12px;
-  outline-offset: -3px;
+  outline-offset: 0;
   scroll-padding: 48px;
 }
 .sheets figure {
   /* As wide as it is at full height, with room for its caption and a scroll bar. */
   --fitted: calc((100cqh - 46px) * var(--ratio, 0.75));
   width: var(--fitted);
-  min-width: min(var(--fitted), 340px);
+  min-width: min(0.75 * var(--fitted), 340px);
 }
 .sheets figure:not(.loaded) img {
   visibility: hidden;
@@ -65,7 +67,6 @@
   color: var(--secondary);
   font-size: 0.875rem;
   line-height: 28px;
-  text-align: center;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

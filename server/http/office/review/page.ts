@@ -3,7 +3,7 @@ import type { Core } from '../../../core';
 import { findPostingBatch, listPostings } from '../../../office/batches/postings';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { findFields } from '../../../office/catalog/facts';
-import { buildDocumentView, type DocumentView } from '../../../office/documentView';
+import { buildDocumentView, formatCents, type DocumentView } from '../../../office/documentView';
 import { readPageTexts } from '../../../store/documentRows';
 import { formatMoment } from '../../../utils/time';
 import { sendView } from '../render';
@@ -36,7 +36,7 @@ export async function sendDocumentPage(
   document: ListedDocument,
   refused: Refused = {},
 ): Promise<FastifyReply> {
-  const { catalog, reviews, pageChecks, context } = core;
+  const { catalog, reviews, statements, pageChecks, context } = core;
   const { db } = context;
   const settings = context.settings.current;
   const { record, sequence } = document;
@@ -56,6 +56,7 @@ export async function sendDocumentPage(
   const ids = versions.map((one) => one.record.serverDocId);
   const past = { versions, entries: review?.entries ?? [], postings: listPostings(db, ids) };
   const timeline = buildTimeline(past, fields);
+  const charge = statements.reports.findTiedCharge(record.serverDocId);
 
   return sendView(reply, 'document', {
     ...steps,
@@ -75,6 +76,7 @@ export async function sendDocumentPage(
     twins: twins.map(view),
     twinSheet,
     tickets: record.kind === 'ap_invoice' && catalog.findTickets(document).map(view),
+    charge: charge && { ...charge, amount: formatCents(charge.cents) },
     retake: buildRetakeView(core, document),
     timeline,
     maxReasonLength: MAX_REASON_LENGTH,

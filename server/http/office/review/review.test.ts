@@ -213,3 +213,17 @@ test('a retake names its page, and is not promised to a sender who cannot answer
   await ana.call('PUT', `/requests/${request.id}/decline`, { reason: 'lost' });
   expect((await open(pat, id)).text).toMatch(/Ana cannot retake it: Lost it.*Ask for a retake/);
 });
+
+test('a tied receipt links to its charge, and has the tie in its history', async () => {
+  const id = await send({ merchant: 'Shell', total: '62.16', last4: '1111' });
+  const file = `Date,Card No.,Description,Debit\n${toDay(Date.now())},1111,SHELL <OIL>,62.16`;
+  await pat.post(String((await pat.postFile('statements', file)).headers.location), {});
+  const { charges } = (await server.core.statements.reports.read(1))!;
+  await server.core.statements.decisions.tie(
+    { chargeId: charges[0]!.id, documentId: id },
+    { username: 'pat', displayName: 'Pat' },
+  );
+  const { text, html } = await open(pat, id);
+  expect(text).toMatch(/Tied to the card charge SHELL <OIL>, 62.16.*History.*tied it to the card/);
+  expect(html).toContain(`href="../statements/1/charges/${charges[0]!.id}"`);
+});
