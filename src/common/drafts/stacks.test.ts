@@ -112,5 +112,6 @@ test('the phone’s next user cannot split a stack, and nobody a correction', as
   expect(listDrafts(rig)).toHaveLength(1);
   expect(countSeparatePapers(rig.item(id))).toBe(3);
   expect(countSeparatePapers({ ...rig.item(id), corrects: 'DOC-1' })).toBe(0);
+  expect(countSeparatePapers({ ...rig.item(id), request: { id: 'charge' } })).toBe(0);
   expect(countSeparatePapers({ ...rig.item(id), mayHaveArrived: 'earlierVersion' })).toBe(0);
 });

@@ -11,10 +11,10 @@ export function groupByPhoto(pages: readonly Page[]): Page[][] {
   return starts.map((start, at) => pages.slice(start, starts[at + 1]));
 }
 
-/** Never a correction, nor anything of which the server may hold a part. */
+/** Never a correction or an answer to the office, nor anything of which the server may hold a part. */
 export function maySplit(capture: Capture): boolean {
-  const { kind, pages, isOneDocument, corrects, serverDocId, mayHaveArrived } = capture;
-  const isKnownToServer = corrects ?? serverDocId ?? mayHaveArrived;
+  const { kind, pages, isOneDocument, corrects, request, serverDocId, mayHaveArrived } = capture;
+  const isKnownToServer = corrects ?? request ?? serverDocId ?? mayHaveArrived;
   return (
     KINDS[kind].reads !== null &&
     !isOneDocument &&

@@ -80,9 +80,12 @@ function compareReceipts(paper: Clues, next: Clues): number {
   if (haveHeadings && (isOtherDay || isOtherShop)) return SURE;
   // A card slip repeats its receipt's total, with or without a tip, and has fewer other amounts.
   if (prints(paper, theirs.total) || prints(next, mine.total)) {
-    const isAlike = mine.total === theirs.total && paper.amounts.length === next.amounts.length;
+    const isAlike =
+      getName(paper) === getName(next) && paper.amounts.length === next.amounts.length;
     const isOtherSale =
-      (isAlike && differ(paper.times.join(), next.times.join())) || differ(mine.tax, theirs.tax);
+      mine.total === theirs.total
+        ? isAlike && differ(paper.times.join(), next.times.join())
+        : differ(mine.tax, theirs.tax);
     return haveHeadings && (isOtherSale || paper.credit !== next.credit) ? SURE : SAME;
   }
   const hasTop =

@@ -38,9 +38,11 @@ export function ImportPdfButton({ draft, hasPdf, tell }: Props): ReactNode {
   }
 
   async function importPdfs(): Promise<void> {
-    // A replacement, and a new version of a saved document, are one file.
-    const { routing, corrects } = captures.get(draft.id) ?? {};
-    const files = await platform.pdfs?.pick({ multiple: !hasPdf && !routing && !corrects });
+    // A replacement, a new version and an answer to the office are one file.
+    const { routing, corrects, request } = captures.get(draft.id) ?? {};
+    const files = await platform.pdfs?.pick({
+      multiple: !hasPdf && !(routing ?? corrects ?? request),
+    });
     if (!files?.length) return;
     const imported = await during(stacks.importPdfs(draft, files));
     const added = imported.filter(({ outcome }) => outcome === 'added');
