@@ -40,25 +40,24 @@ function weighLastAmount(tally: Tally<number>, charges: readonly Charge[]): void
   const { text, page, index } = last.cell;
   if (page.slice(index + 1).some((later) => /^(?:total|continued)/i.test(later.text))) return;
   const rest = earlier.map(({ cents }) => cents);
-  const isRestated = /[$€£]/.test(text) && (rest.length === 0 || rest.includes(last.cents));
+  const isOnlySign = !earlier.some(({ cell }) => /[$€£]/.test(cell.text));
+  const isRestated = /[$€£]/.test(text) && (isOnlySign || rest.includes(last.cents));
   if (rest.every((cents) => cents <= last.cents) && (isRestated || sum(rest) === last.cents))
     tally.add(last.cents, 'last and largest', LEAST_SCORE);
 }
 
-function weighSum(
-  tally: Tally<number>,
-  { base, parts, result }: Sum<Charge>,
-  isLast: boolean,
-): void {
+function weighSum(tally: Tally<number>, found: Sum<Charge>, isLast: boolean): void {
+  const { base, parts, result } = found;
   const counted = parts.filter(({ cents }) => cents > 0);
   const terms = [base, ...counted];
   const earlier = terms.filter(({ role }) => role === 'earlierBalance');
   if (earlier.length > 0 && sum([...earlier, ...ofKind(terms, 'payment')].map(signed)) !== 0)
     tally.add(result.cents, 'includes an earlier balance', -Infinity);
   if (earlier.length > 0 || terms.some(({ role }) => role === 'earlyDiscount')) return;
-  // Nothing but the invoice's total is the sum of a total and its tax, whatever stands beside it.
+  // Whatever stands beside it, a sum is the total if two of these hold.
   const isTaxed = ofKind([base], 'subtotal', 'total').length > 0 && hasTax(counted);
-  const isTotal = TOTALS.includes(result.kind) || (result.kind === 'other' && (isTaxed || isLast));
+  const signs = [result.kind === 'other', isTaxed, isLast].filter(Boolean);
+  const isTotal = TOTALS.includes(result.kind) || signs.length >= 2;
   if (result.cents === 0 || !isTotal || result.role === 'accountTotal') return;
   tally.add(result.cents, 'adds up', 3);
   // A total that tax is added to, or retainage or a deposit taken from, is not the last.

@@ -25,11 +25,11 @@ export function companyKey(name: string): string {
   return toNameKey(name.replace(LEGAL_ENDING, '').replace(/ and /gi, ' '));
 }
 
-/** Whether two keys are one company's: the same, one the start of the other, or a misread apart. */
+/** Whether two keys are one company's: the same, one a part of the other, or a misread apart. */
 export function isSameCompany(a: string, b: string): boolean {
-  const shorter = Math.min(a.length, b.length);
-  const isStart = a.startsWith(b) || b.startsWith(a);
-  return a === b || (shorter >= 4 && isStart) || (shorter >= 8 && oneEditApart(a, b));
+  const [short, long] = a.length < b.length ? [a, b] : [b, a];
+  if (short.length >= 8) return long.includes(short) || oneEditApart(a, b);
+  return a === b || (short.length >= 4 && long.startsWith(short));
 }
 
 export const hasLegalEnding = (name: string): boolean => LEGAL_ENDING.test(name);

@@ -14,14 +14,10 @@ const HEADER_CELLS = 30;
 
 // With its spaces gone, `Date Dec 3` starts as `Dated` does.
 const LABELS = [
-  label(
-    6,
-    /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:(NO))?(?:DATE(?:D(?!EC))?|DT)|DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/,
-  ),
-  label(
-    5,
-    /(?:ISSUED?|BILL(?:ING)?|DOCUMENT|DOC)DATE|DATE(?:OFISSUE|ISSUED|BILLED)|ISSUED(?:ON)?|(?:BILLED|SUBMITTED)ON/,
-  ),
+  label(6, /(?:INVOICE|[I1L]NV|CREDIT(?:MEMO|NOTE)?|MEMO)(?:(NO))?(?:DATE(?:D(?!EC))?|DT)/),
+  label(6, /DATE(?:OF)?INVOICED?|INVOICED(?:ON)?/),
+  label(5, /(?:ISSUED?|BILL(?:ING)?|DOCUMENT|DOC)DATE|DATE(?:OFISSUE|ISSUED|BILLED)/),
+  label(5, /ISSUED(?:ON)?|(?:BILLED|SUBMITTED)ON/),
   label(4, /(?:STATEMENT|APPLICATION|TRANSACTION|SALE|TAX|POSTING)DATE|SOLDON|DATE(?:OFSALE|SOLD)/),
   label(2, /DATEPAID/),
   label(0, /DATE(?:DUE|SHIP|ORD|REQ|OUT|IN:?$|OF|DELIV|REC|PROM|PRINT|COMPL|RET|RANGE)/),

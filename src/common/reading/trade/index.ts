@@ -19,9 +19,9 @@ export function* readInvoice(
   const [cells, first = []] = [pages.flatMap(ownPart), pages[0]];
   const charges = yield* findCharges(cells);
   const amount = yield* findAmount(charges);
-  const totals = ofKind(charges, ...TOTALS).filter(({ cents }) => cents === amount);
-  const credit =
-    first.some(isCreditTitle) || (totals.length > 0 && totals.every(({ hasMinus }) => hasMinus));
+  const printings = charges.filter(({ cents }) => cents === amount);
+  const hasPlus = ofKind(printings, ...TOTALS).some(({ hasMinus }) => !hasMinus);
+  const credit = first.some(isCreditTitle) || (!hasPlus && printings.some((it) => it.hasMinus));
   const { name, marks } = yield* findVendor(pages, context.vendors);
   const invoiceNumber = yield* findInvoiceNumber(cells, credit);
   const suggestions = {

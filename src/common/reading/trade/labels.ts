@@ -148,9 +148,8 @@ export function findLabelledValues<T>(
     const before = cell.text.slice(0, start);
     // `ORDER NO. DATE` is two headings, where `Order No./Date` is one.
     const qualifier = before.replace(/^.*(?:[\d·•|]|(?:no\.?|number|#) +$)/i, '');
-    // In `PO NORTH-12`, the `NO` is part of the value.
-    const endsInValue =
-      / (?:NO|NR|ID)$/.test(cell.text.slice(0, end)) && /^[A-Z]{2}/.test(cell.text.slice(end));
+    // In `PO NORTH-12` and `NOV 30`, the `NO` is part of the value.
+    const endsInValue = /^ (?:(?:NO|NR|ID)[A-Z]{2}|NOV)/.test(` ${cell.text}`.slice(end - 2));
     if (endsInValue || notAfter.test(toPlainWords(qualifier))) return [];
     const isInSentence = /[a-z][ .']*$/i.test(before) && !LABEL_END.test(toPlainWords(before));
     for (const [text, place] of findValueTexts(cell, start, end)) {

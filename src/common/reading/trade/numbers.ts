@@ -37,10 +37,8 @@ const OTHER_INVOICE = loosely(
   /(?:ORIG[A-Z]*|PREV[A-Z]*|PRIOR|LAST|AGAINST|APPL[A-Z]* TO|\bREF|REFERENCE|RELATED|REPLACES|\bFOR|\bON|FROM|YOUR|CREDITED|OPEN|DUE)$/,
 );
 const PO_LABELS = [
-  label(
-    5,
-    /(?:CUSTOMER|CUST|CLIENT|YOUR|BUYER)S?(?:P[O0]|PURCHASEORDER)(NO)?|PURCH(?:ASE)?ORD(?:ER)?(NO)?|P[O0](?:REF(?:ERENCE)?|(NO))/,
-  ),
+  label(5, /(?:CUSTOMER|CUST|CLIENT|YOUR|BUYER)S?(?:P[O0]|PURCHASEORDER)(NO)?/),
+  label(5, /PURCH(?:ASE)?ORD(?:ER)?(NO)?|P[O0](?:REF(?:ERENCE)?|(NO))/),
   label(4, /(?:CUSTOMER|CUST|CLIENT|YOUR|BUYER)S?ORD(?:ER)?(NO)?/),
   label(4, /^P[O0]|P[O0](?![A-Z]{5})/),
   label(3, /SUBCONTRACT(NO)/),
@@ -122,10 +120,11 @@ export function* findPoNumber(
     parse: findOrderNumber,
   });
   const found = labelled.flatMap((one) => {
-    // An engine cannot tell `PO4471` from `P04471`.
-    const isDoubtful = /\bP0\d/.test(`${one.label.text} ${one.value}`) && one.label.confidence < 1;
+    // An engine cannot tell `PO4471` from `P04471`, or `O-12` from `0-12`.
+    const isDoubtful =
+      one.label.confidence < 1 && /\bP0\d| 0-/.test(`${one.label.text} ${one.value}`);
     if (isDoubtful || one.value === invoiceNumber || !SET_OFF_PO.test(one.label.text)) return [];
-    if (/\d/.test(one.value)) return one;
+    if (/^(?![A-Z][a-z]+ ).*\d/.test(one.value)) return one;
     return canBeWords(one) ? { ...one, weight: one.weight - 1.5 } : [];
   });
   const prefixed = yield* findPrefixed(cells, /^PO(?:-\d[\w-]+|\d{4,})$/, 3);

@@ -54,7 +54,8 @@ function continuesName(name: string, last: Cell, next: Cell): boolean {
   const isSamePrint = Math.abs(Math.log(last.height / next.height)) < 0.18;
   const isOneWord = !name.includes(' ');
   if (isOnlyTrade(rest)) return isSamePrint || isOneWord;
-  const isLogo = Math.min(last.size, next.size) > LOGO_SIZE && !last.text.includes(' ');
+  const leastSize = isSamePrint && name.length > 4 ? 1.15 : LOGO_SIZE;
+  const isLogo = Math.min(last.size, next.size) > leastSize && !last.text.includes(' ');
   // Initials in the same print as a company's name are its brand or station.
   const isBrand = !isOneWord || (isSamePrint && (name.length <= 4 || hasLegalEnding(rest)));
   const [word, ...more] = rest.split(/[ ,]+(?:& )?/);

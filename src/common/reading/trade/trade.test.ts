@@ -102,6 +102,7 @@ describe('a few rows', () => {
     ['Total by check    $300.00|Total by card     $309.00', '300.00'],
     ['Fees       450.00|Travel     142.30|           592.30', '592.30'],
     ['Fees       142.30|Travel     450.00', undefined],
+    ['Subtotal   -296.00|Tax         -22.20|Credit     -318.20', '318.20'],
     ['IOIAL AMOUNI     52.10', '52.10'],
   ])('give the amount of %s as %s', (rows, amount) => {
     expect(read(rows).amount).toBe(amount);
@@ -119,6 +120,8 @@ describe('a few rows', () => {
     ['Invoice Date Dec 26, 2026', { date: '2026-12-26' }],
     ['PO: NORTH-12', { poNumber: 'NORTH-12' }],
     ['PO NORTH-12', {}],
+    ['Cust PO#: Lot 9 board', { poNumber: 'Lot 9 board' }],
+    ['INVOICE|NOV 30 2026', { date: '2026-11-30' }],
     ['lnvolce Numbcr: 4410', { invoiceNumber: '4410' }],
     ['Invoice: NR-4410', { invoiceNumber: 'NR-4410' }],
   ])('keep the label of %s out of its value', (rows, values) => {

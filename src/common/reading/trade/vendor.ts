@@ -93,14 +93,17 @@ function weighMention(mention: Mention, mentions: readonly Mention[]): number {
 
 /** Of one company's printings, the one that is read most surely and is not cut short. */
 function chooseSpelling(top: Mention, same: readonly Mention[]): Mention {
-  const rate = ({ name, key, confidence }: Mention): number =>
+  const isWhole = ({ name, key, cell }: Mention): boolean =>
+    (endsAsCompany(name) && !endsAsCompany(top.name)) ||
+    (top.party === 'payee' && cell.index < HEAD_CELLS) ||
+    key === companyKey(top.cell.text);
+  const rate = (one: Mention): number =>
     weigh([
-      [key === top.key, 0.2],
-      [Math.abs(key.length - top.key.length) > 1, -3],
-      [key.length > top.key.length && endsAsCompany(name) && !endsAsCompany(top.name), 4],
-      [key.length > top.key.length && companyKey(top.cell.text) === key, 4],
-      [same.filter((other) => other.key === key).length > 1, 0.6],
-      [true, confidence / 2 + name.split(' ').length / 4],
+      [one.key === top.key, 0.2],
+      [Math.abs(one.key.length - top.key.length) > 1, -3],
+      [one.key.length > top.key.length && isWhole(one), 4],
+      [same.filter((other) => other.key === one.key).length > 1, 0.6],
+      [true, one.confidence / 2 + one.name.split(' ').length / 4],
     ]);
   return best([top, ...same], rate) ?? top;
 }
