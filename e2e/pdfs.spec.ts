@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { numberedPages, testPdf } from '../server/testing/pdfs';
 import { drawReceipt } from '../test/receipts/drawReceipt';
+import { drawDynamicForm, LOOK_ALIKE_PDFS } from '../test/receipts/lookAlikePdfs';
 import { type App, expect, test, today } from './support';
 
 const invoicePages = (...lastLines: string[]) => [
@@ -19,11 +20,8 @@ const invoicePages = (...lastLines: string[]) => [
   ],
 ];
 
-async function importPdf(app: App, name: string, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tap('Import PDF'),
-  ]);
+async function importPdf(app: App, name: string, buffer: Buffer, button = 'Import PDF') {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
   await chooser.setFiles({ name, buffer, mimeType: 'application/pdf' });
 }
 
@@ -79,6 +77,19 @@ test('a PDF invoice takes at most four taps, and PDFs then work offline @engine 
   await expect(app.field('Amount')).toHaveValue(/^1,?234.50$/);
   await app.tap('Save to outbox');
   await expect(app.text('This PDF seems to show a full card number')).toBeVisible();
+});
+
+test('a placeholder form is warned of, and a name in a logo is read @engine @long', async ({
+  app,
+}) => {
+  await app.start();
+  await app.tap('Invoice');
+  await importPdf(app, 'form.pdf', await drawDynamicForm());
+  await expect(app.field('Amount')).toBeVisible();
+  await expect(app.text(/opens only in Adobe Reader/)).toBeVisible();
+  await app.tap('Back');
+  await importPdf(app, 'logo.pdf', await LOOK_ALIKE_PDFS['name in a logo']!(), 'Replace PDF');
+  await expect(app.field('Vendor')).toHaveValue('Harbor Steel Supply Inc', { timeout: 60_000 });
 });
 
 test('with no viewer a PDF is still imported, and a scan is read once there is one @engine @long', async ({

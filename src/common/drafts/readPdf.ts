@@ -71,7 +71,7 @@ export async function readPdf(
   takeLayers?: TakeLayers,
 ): Promise<RecognizedPage[] | ReadFailure> {
   if (!pdfs) return 'notNow';
-  if (!pdfs.open) return 'pageFailed';
+  if (!pdfs.open || page.pdf?.isPlaceholder) return 'pageFailed';
   const file = await files.open(page.fileName);
   if (!file) return 'pageMissing';
   const pdf = await pdfs.open(file).finally(file.release);
