@@ -9,7 +9,7 @@ const LEGAL_ENDING =
 const NOT_A_NAME = loosely(
   /^(?:AN? )?(?:DIVISION|SUBSIDIARY|MEMBER|PART) OF|^AN?\b.* COMPANY$|SINCE \d|SERVING|LICEN[CS]E|ACCOUNTS (?:PAYABLE|RECEIVABLE)|^BRANCH|^PLANT \d|^C [LI]?O\b/,
   /^(?:INV|SALES|TAX|SERVICE|RENTAL|PAGE.?|ORIGINAL|LOGO|PAID|RECEIVED|PAST DUE|REMIT[A-Z ]*|NOTES?|COMMENTS?|CAUTION|WARNING|SIGNATURE|USA|UNITED STATES|DELIVERY|BILL|CREDIT|CHARGE|DISPATCH|DO NOT PAY|MEMO(?:RANDUM)?)$|INSTRUCTIONS|RECEIVED BY|BILLING$/,
-  /AT LAW$|^A (?:PARTNERSHIP|PROFESSIONAL)|LOCKBOX|PERIOD$|^LAW OFFICES?(?: OF)?$|^OFFICE OF|(?:DEPARTMENT|OFFICE|FLOOR)$|SERVICES RENDERED|\bBANK\b|^(?:FAX|TELEX|TELEPHONE|DEAR|CONFIDENTIAL)\b/,
+  /AT LAW$|^A (?:PARTNERSHIP|PROFESSIONAL)|LOCKBOX|PERIOD$|^LAW OFFICES?(?: OF)?$|^OFFICE OF|(?:DEPARTMENT|OFFICE|\d[A-Z]{2} FLOOR)$|SERVICES RENDERED|^(?:FAX|TELEX|TELEPHONE|DEAR|CONFIDENTIAL)\b/,
 );
 const BEFORE_NAME = /^(?:©|\(c\)) ?(?:\d{4} )?|^.* d\/?b\/?a |^(?:invoice|credit memo) (?=\D)/i;
 const AFTER_NAME =
@@ -55,6 +55,7 @@ export function findCompanyName(text: string): string | undefined {
   const words = toPlainWords(name);
   // A label starts or ends with its word, where a name may have one in the middle.
   const isLabel = labelWordAt(name) === 0 || labelWordAt(words.replace(/.* /, '')) === 0;
-  const isFormText = TITLE.test(words) || NOT_A_NAME.test(words) || (isLabel && !endsInTrade(name));
+  if ((isLabel || /\bBANK\b/.test(words)) && !endsInTrade(name)) return undefined;
+  const isFormText = TITLE.test(words) || NOT_A_NAME.test(words);
   return isFormText || (isSlogan(name) && !hasLegalEnding(name)) ? undefined : name;
 }

@@ -20,8 +20,9 @@ export function* readInvoice(
   const charges = yield* findCharges(cells);
   const amount = yield* findAmount(charges);
   const printings = charges.filter(({ cents }) => cents === amount);
-  const hasPlus = ofKind(printings, ...TOTALS).some(({ hasMinus }) => !hasMinus);
-  const credit = first.some(isCreditTitle) || (!hasPlus && printings.some((it) => it.hasMinus));
+  const totals = ofKind(printings, ...TOTALS);
+  const minuses = (totals.length > 0 ? totals : printings).map(({ hasMinus }) => hasMinus);
+  const credit = first.some(isCreditTitle) || (minuses.length > 0 && minuses.every(Boolean));
   const { name, marks } = yield* findVendor(pages, context.vendors);
   const invoiceNumber = yield* findInvoiceNumber(cells, credit);
   const suggestions = {

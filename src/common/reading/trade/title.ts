@@ -21,7 +21,7 @@ export function isCreditTitle(cell: Cell): boolean {
   const hasAmount = [cell, ...findRowMates(cell)].some(
     ({ text, left }) => left >= cell.left && findAmounts(text).length > 0,
   );
-  return isLarge || (words.length > 6 && !hasAmount);
+  return hasAmount ? isLarge && /MEMO|NOTE/.test(words) : isLarge || words.length > 6;
 }
 
 const OTHER_INVOICES = loosely(

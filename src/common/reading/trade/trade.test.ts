@@ -149,6 +149,7 @@ describe('a few rows', () => {
     ['Hazelton|Laboratories America, Inc.', ['Hazelton Laboratories America, Inc.']],
     ['Pruitt, Oakes &|Halverson', ['Pruitt, Oakes & Halverson']],
     ['Priya Raman|Raman Design Studio', ['Raman Design Studio']],
+    ['Bank Street Hardware', ['Bank Street Hardware']],
     ['Attorneys at Law', [undefined]],
   ])('give the letterhead %s one whole name', (head, names) => {
     expect(names).toContain(read(`${head}|9 Beam St|Akron, OH 44301`).vendor);
