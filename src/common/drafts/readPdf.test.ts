@@ -27,7 +27,7 @@ async function read(layers, pictures = []) {
     files: { open: async () => ({ release() {} }) },
     pdfs: { open: async () => pdf },
   };
-  const takeLayers = jest.fn();
+  const takeLayers = jest.fn(() => [...drawn]);
   const readPicture = async (open) => pictures[(await open()) - 1] ?? 'notNow';
   return { pages: await readPdf(platform, {}, readPicture, takeLayers), drawn, takeLayers };
 }
@@ -48,6 +48,12 @@ test.each([
   const { pages, takeLayers } = await read([layer]);
   expect(pages).toBe('notNow');
   expect(takeLayers).not.toHaveBeenCalled();
+});
+
+test('suggestions wait for a scanned page, and not for the pictures of the others', async () => {
+  const { drawn, takeLayers } = await read([letter(), print('')], [letter(), letter()]);
+  expect(takeLayers).toHaveReturnedWith([2]);
+  expect(drawn).toEqual([2, 1]);
 });
 
 test('the picture names brackets and ligatures, and changes no letter of the text', async () => {

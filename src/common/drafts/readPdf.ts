@@ -17,7 +17,7 @@ export type ReadPicture = (
   open: () => Promise<Picture | null>,
 ) => Promise<RecognizedPage | ReadFailure>;
 
-/** Takes the text of a PDF whose pictures are yet to be read. */
+/** Takes the text of a PDF before the pictures of its readable pages have checked it. */
 export type TakeLayers = (pages: RecognizedPage[]) => Promise<void>;
 
 /** The file goes whole, so a card number counts wherever it is: in its text, or in its picture. */
@@ -38,27 +38,33 @@ async function readPages(
 ): Promise<RecognizedPage[] | ReadFailure> {
   const layers = await readLayers(pdf);
   const pages = layers.map(takeLayerAlone);
-  if (layers.every(isReadableAlone)) {
-    // Save is to ask about a card number, without waiting for the engine.
-    if (pages.some(showsCardNumber)) return pages;
-    await takeLayers?.([...pages]);
+
+  /** Resolves with whether the picture bore out all of the page's text. */
+  async function checkLayer(at: number): Promise<boolean | ReadFailure> {
+    const seen = await readPicture(() => pdf.draw(at + 1, SIZE_FOR_OCR));
+    if (typeof seen === 'string') return seen;
+    const { page, isTrue } = checkPdfLayer(layers[at]!, seen);
+    pages[at] = keepCardNumber(page, [seen, pages[at]!]);
+    return isTrue;
   }
-  let isTrusted = false;
-  let failure: ReadFailure | undefined;
-  for (const [at, layer] of layers.entries()) {
-    const mayGoUnseen = isReadableAlone(layer);
-    // After a page that bears the file's text out, only what text cannot hold is looked for.
-    const showsNoMore = isTrusted && !layer.hasArtwork && !hasUnnamedGlyphs(layer);
-    if (mayGoUnseen && showsNoMore) continue;
-    const seen = failure ?? (await readPicture(() => pdf.draw(at + 1, SIZE_FOR_OCR)));
-    if (typeof seen === 'string') {
-      if (!mayGoUnseen) return seen;
-      failure = seen;
-      continue;
-    }
-    const checked = checkPdfLayer(layer, seen);
-    isTrusted = checked.isTrue;
-    pages[at] = keepCardNumber(checked.page, [seen, pages[at]!]);
+
+  const places = Array.from(layers.keys());
+  const readable = places.filter((at) => isReadableAlone(layers[at]!));
+  for (const at of places.filter((it) => !readable.includes(it))) {
+    const outcome = await checkLayer(at);
+    if (typeof outcome === 'string') return outcome;
+  }
+  // Save is to ask about a card number without waiting for the engine.
+  if (readable.length === 0 || pages.some(showsCardNumber)) return pages;
+  await takeLayers?.([...pages]);
+
+  let wasTrue = false;
+  for (const at of readable) {
+    // After a page whose text was borne out, only what text cannot hold is looked for.
+    if (wasTrue && !layers[at]!.hasArtwork && !hasUnnamedGlyphs(layers[at]!)) continue;
+    const outcome = await checkLayer(at);
+    if (typeof outcome === 'string') break;
+    wasTrue = outcome;
   }
   return pages;
 }
