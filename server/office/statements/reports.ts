@@ -16,6 +16,7 @@ import type {
   Charge,
   ChargeReport,
   ChargeRow,
+  ChargeState,
   ComparedReceipt,
   ReceiptRow,
   StatementReport,
@@ -23,8 +24,10 @@ import type {
 } from './report';
 import {
   buildChargeFacts,
+  findPosition,
   findTiedChargeId,
   readCharge,
+  readChargesBeside,
   readDayCharges,
   readStatementCharges,
   readStatementStates,
@@ -94,6 +97,32 @@ export class Reports {
         return stored ? buildChargeRow(stored, holders, this.parts) : [];
       }),
     );
+  }
+
+  hasCharge(statement: number, chargeId: string): boolean {
+    return findPosition(this.parts.db, statement, chargeId) !== undefined;
+  }
+
+  /** The nearest wanted charge on one side of another, without reading the whole statement. */
+  async findNeighbour(
+    { statement, chargeId }: { statement: number; chargeId: string },
+    side: 'previous' | 'next',
+    wanted: { state?: ChargeState; test: (charge: ChargeRow) => boolean },
+  ): Promise<ChargeRow | undefined> {
+    const { db, matcher, pause } = this.parts;
+    await matcher.catchUpBriefly();
+    const holders = new Holders(db);
+    let position = findPosition(db, statement, chargeId);
+    while (position !== undefined) {
+      const beside = readChargesBeside(db, { statement, position }, side, wanted.state);
+      for (const stored of beside) {
+        const row = buildChargeRow(stored, holders, this.parts);
+        if (wanted.test(row)) return row;
+      }
+      position = beside.at(-1)?.position;
+      await pause();
+    }
+    return undefined;
   }
 
   /** The receipts that a clerk might tie to a charge, the likeliest first. */

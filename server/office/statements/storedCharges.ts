@@ -73,15 +73,38 @@ export function readDayCharges(db: Database, day: string): Pausable<StoredCharge
   return readWithPauses(db, sql, day);
 }
 
-function selectStatementLines(columns: string): string {
+function selectStatementLines(columns: string, bound = 'position > ?'): string {
   return `SELECT line.rowid AS position, ${columns}
     FROM statementLines AS line CROSS JOIN charges ON charges.id = line.chargeId ${JOIN_LAST_REQUEST}
-    WHERE line.statement = ? AND position > ?`;
+    WHERE line.statement = ? AND ${bound}`;
 }
 
 /** In the statement's order, which is by day. */
 export function readStatementCharges(db: Database, statement: number): Pausable<StoredCharge[]> {
   return readWithPauses(db, selectStatementLines(COLUMNS), statement);
+}
+
+/** Where a charge stands in a statement, if it is there. */
+export function findPosition(
+  db: Database,
+  statement: number,
+  chargeId: string,
+): number | undefined {
+  const sql = 'SELECT rowid FROM statementLines WHERE statement = ? AND chargeId = ?';
+  return db.value<number>(sql, statement, chargeId);
+}
+
+/** A few of a statement's charges on one side of a position, nearest first. */
+export function readChargesBeside(
+  db: Database,
+  { statement, position }: { statement: number; position: number },
+  side: 'previous' | 'next',
+  state?: ChargeState,
+): (StoredCharge & { position: number })[] {
+  const [beyond, direction] = side === 'next' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const bound = `position ${beyond} ? AND coalesce(${STATE} = ?, 1)`;
+  const sql = `${selectStatementLines(COLUMNS, bound)} ORDER BY position ${direction} LIMIT ${READ_AT_ONCE}`;
+  return db.all(sql, statement, position, state ?? null);
 }
 
 export function readStatementStates(

@@ -257,6 +257,7 @@ textarea {
   border-radius: 999px;
   font-size: 0.8125rem;
   font-weight: 600;
+  vertical-align: middle;
   white-space: nowrap;
 }
 .badge svg {

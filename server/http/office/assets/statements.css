@@ -33,13 +33,14 @@ summary {
 
 /* A statement */
 .totals {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 4px;
   padding: 4px 8px 12px;
 }
 .totals a {
   display: flex;
+  flex: 1 1 220px;
   flex-wrap: wrap;
   align-items: baseline;
   column-gap: 8px;
@@ -78,8 +79,7 @@ summary {
   fill: var(--share);
 }
 .totals .progress {
-  grid-column: 1 / -1;
-  width: calc(100% - 16px);
+  width: 100%;
   margin: 0 8px;
 }
 .tied {
@@ -112,7 +112,7 @@ summary {
 }
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 420px;
+  grid-template-columns: minmax(0, 1fr) 400px;
   align-items: start;
   gap: 16px;
 }

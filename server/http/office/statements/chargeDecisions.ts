@@ -5,7 +5,7 @@ import type { Person } from '../../../store/record';
 import type { Routes } from '../../routes/route';
 import { formField } from '../access';
 import { buildQuery } from '../filters';
-import { findNeighbours, parseChargeFilters, readRequestedReport } from './chargeList';
+import { findNeighbourId, parseChargeAddress, parseChargeFilters } from './chargeList';
 import { sendChargePage } from './chargePage';
 
 /** A posted form. Each decision reads the members that its form has. */
@@ -25,12 +25,11 @@ export const chargeDecisionRoutes: Routes = (scope, core) => {
   const { decisions, reports } = core.statements;
 
   /** The next listed charge or, after the last, the statement. */
-  async function findNextAddress(request: FastifyRequest, chargeId: string): Promise<string> {
-    const filters = parseChargeFilters(request);
-    const report = await readRequestedReport(reports, request);
-    const { next } = findNeighbours(report, chargeId, filters);
-    if (next) return `../${next.id}${buildQuery({ ...filters, done: chargeId })}`;
-    return `../../../${report.number}${buildQuery({ done: chargeId })}`;
+  async function findNextAddress(request: FastifyRequest): Promise<string> {
+    const { statement, chargeId: done } = parseChargeAddress(request);
+    const next = await findNeighbourId(reports, request, 'next');
+    if (!next) return `../../../${statement}${buildQuery({ done })}`;
+    return `../${next}${buildQuery({ ...parseChargeFilters(request), done })}`;
   }
 
   function addRoute(
@@ -49,9 +48,8 @@ export const chargeDecisionRoutes: Routes = (scope, core) => {
         const refused = { failure: error.message, typed: readTyped(field) };
         return sendChargePage(core, reply.code(409), refused);
       }
-      if (destination === 'next')
-        return reply.redirect(await findNextAddress(request, chargeId), 303);
-      return reply.redirect(`../${chargeId}${buildQuery(parseChargeFilters(request))}`, 303);
+      const here = `../${encodeURIComponent(chargeId)}${buildQuery(parseChargeFilters(request))}`;
+      return reply.redirect(destination === 'next' ? await findNextAddress(request) : here, 303);
     });
   }
 

@@ -4,6 +4,7 @@ import type { Core } from '../../../core';
 import { Refusal } from '../../../errors';
 import { buildDocumentView } from '../../../office/documentView';
 import { describeEntry } from '../../../office/history/describeEntry';
+import type { Entry } from '../../../office/history/events';
 import { readChargeEntries } from '../../../office/history/readEntries';
 import { MAX_REASON_LENGTH } from '../../../office/statements/decisions';
 import { formatMoment } from '../../../utils/time';
@@ -13,10 +14,17 @@ import { findJobList } from '../listControls';
 import { sendView } from '../render';
 import { listSheets } from '../review/sheets';
 import { describeAuthor, type Step } from '../review/timeline';
-import { findNeighbours, parseChargeFilters, readRequestedReport } from './chargeList';
+import { findNeighbourId, parseChargeAddress, parseChargeFilters } from './chargeList';
 import { buildChargeView, findOutcome } from './chargeView';
 import { describeObstacle } from './chase';
 import { compareValues } from './comparison';
+
+/** `describeEntry` tells these from the receipt's side. */
+const CHARGE_WORDS: Partial<Record<Entry['type'], string>> = {
+  tie: 'tied it to a receipt',
+  untie: 'undid the tie',
+  refuseTie: 'refused a receipt for it',
+};
 
 /** Why a form changed nothing, and what was typed in it. */
 interface Refused {
@@ -29,7 +37,7 @@ function buildTimeline({ context }: Core, chargeId: string): Step[] {
     .map((entry) => ({
       at: formatMoment(entry.at),
       who: describeAuthor(entry),
-      did: describeEntry(entry),
+      did: CHARGE_WORDS[entry.type] ?? describeEntry(entry),
       changes: [],
     }))
     .reverse();
@@ -41,24 +49,24 @@ export async function sendChargePage(
   reply: FastifyReply,
   refused?: Refused,
 ): Promise<FastifyReply> {
-  const { statements, catalog, pageChecks, context } = core;
+  const { catalog, pageChecks, context } = core;
+  const { reports } = core.statements;
   const { request } = reply;
-  const report = await readRequestedReport(statements.reports, request);
-  const charge = report.charges.find(({ id }) => id === (request.params as { id: string }).id);
+  const { statement, chargeId } = parseChargeAddress(request);
+  const charge = reports.hasCharge(statement, chargeId) && (await reports.readCharge(chargeId));
   if (!charge) throw new Refusal('not_found', 'This statement has no such charge.');
 
   const { tie, proposal, holder } = charge;
-  const ranked = tie ? [] : await statements.reports.listCandidates(charge.id);
+  const ranked = tie ? [] : await reports.listCandidates(charge.id);
   const others = ranked.filter(({ documentId }) => documentId !== proposal?.documentId);
   const candidates = proposal ? [proposal, ...others] : others;
   const chosenId = (request.query as { receipt?: unknown }).receipt;
   const receipt = tie ?? candidates.find(({ documentId }) => documentId === chosenId) ?? proposal;
   const document = receipt && catalog.findById(receipt.documentId);
   const filters = parseChargeFilters(request);
-  const { previous, next } = findNeighbours(report, charge.id, filters);
 
   return sendView(reply, 'statements/charge', {
-    number: report.number,
+    number: statement,
     charge: buildChargeView(charge),
     receipt,
     values: receipt ? compareValues(charge, receipt) : [],
@@ -75,9 +83,9 @@ export async function sendChargePage(
     jobList: findJobList(context.settings.current),
     maxLength: MAX_REASON_LENGTH,
     timeline: buildTimeline(core, charge.id),
-    outcome: findOutcome(report, request),
-    previous: previous?.id,
-    next: next?.id,
+    outcome: await findOutcome(reports, request),
+    previous: await findNeighbourId(reports, request, 'previous'),
+    next: await findNeighbourId(reports, request, 'next'),
     query: buildQuery(filters),
     returnQuery: buildQuery({ ...filters, at: charge.id }),
     ...refused,

@@ -1,13 +1,10 @@
 import type { FastifyRequest } from 'fastify';
 import { formatCents, type Badge } from '../../../office/documentView';
 import { DIFFERENCE_WORDS } from '../../../office/statements/matching/differences';
-import type {
-  ChargeRow,
-  ComparedReceipt,
-  StatementReport,
-} from '../../../office/statements/report';
+import type { ChargeRow, ComparedReceipt } from '../../../office/statements/report';
+import type { Reports } from '../../../office/statements/reports';
 
-export interface ChargeView extends ChargeRow {
+interface ChargeView extends ChargeRow {
   badges: Badge[];
   /** What the badge leaves unsaid, such as a proposal's differences. */
   remark: string;
@@ -41,9 +38,12 @@ export function buildChargeView(charge: ChargeRow): ChargeView {
 }
 
 /** `done` in the address names the charge. The rest is read, so it is true. */
-export function findOutcome(report: StatementReport, request: FastifyRequest): Outcome | undefined {
-  const { done } = request.query as { done?: unknown };
-  const charge = report.charges.find(({ id }) => id === done);
+export async function findOutcome(
+  reports: Reports,
+  { query }: FastifyRequest,
+): Promise<Outcome | undefined> {
+  const { done } = query as { done?: unknown };
+  const charge = typeof done === 'string' && (await reports.readCharge(done));
   if (!charge) return undefined;
   const text = `${describeStanding(charge).label}: ${charge.description} ${formatCents(charge.cents)}`;
   if (charge.tie) return { charge, text, undo: 'untie' };

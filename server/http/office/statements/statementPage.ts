@@ -13,12 +13,10 @@ import { buildQuery, MAX_SEARCH_LENGTH } from '../filters';
 import { sendDownload, sendView } from '../render';
 import {
   createChargeTest,
-  findNeighbours,
+  LIST_NAMES,
   NOBODY,
   parseChargeFilters,
   readRequestedReport,
-  SHOWN_CHARGES,
-  type ChargeFilters,
 } from './chargeList';
 import { buildChargeView, findOutcome } from './chargeView';
 import { planChase } from './chase';
@@ -30,14 +28,22 @@ const MOST_UNKNOWN_CARDS = 5;
 /** `added` and `asked` tell what the clerk's last step did, and `at` is the charge they come back from. */
 type Query = Partial<Record<'page' | 'receiptPage' | 'at' | 'added' | 'asked', string>>;
 
+/** The charge `at` or, if it has left the list, the one that took its place. */
 function findReturnRow(
-  report: StatementReport,
-  filters: ChargeFilters,
+  { charges }: StatementReport,
   listed: ChargeRow[],
   at: string,
 ): ChargeRow | undefined {
-  const { next, previous } = findNeighbours(report, at, filters);
-  return listed.find(({ id }) => id === at) ?? next ?? previous;
+  const later = new Set(charges.slice(charges.findIndex(({ id }) => id === at)));
+  return listed.find((charge) => later.has(charge)) ?? listed.at(-1);
+}
+
+/** Whoever sent most of the receipts that are tied to a card's charges. */
+function guessHolderId({ charges }: StatementReport, card: string): string | undefined {
+  const senders = charges.flatMap((one) => (one.card === card && one.tie ? one.tie.sender.id : []));
+  // A value that is more than half of a sorted list is also its middle one.
+  const middle = senders.sort()[senders.length >> 1];
+  return 2 * senders.filter((id) => id === middle).length > senders.length ? middle : undefined;
 }
 
 async function sendStatementPage(
@@ -52,7 +58,7 @@ async function sendStatementPage(
     parseChargeFilters(request);
   const filters = { show, ...narrowing };
   const listed = report.charges.filter(createChargeTest(filters));
-  const returnedTo = query.at ? findReturnRow(report, filters, listed, query.at) : undefined;
+  const returnedTo = query.at ? findReturnRow(report, listed, query.at) : undefined;
   const wanted = returnedTo ? 1 + listed.indexOf(returnedTo) / PAGE_SIZE : query.page;
   const charges = takePage(
     listed,
@@ -63,9 +69,9 @@ async function sendStatementPage(
   const receipts = report.receiptsWithoutCharge.filter(
     ({ sender }) => !filters.person || sender.id === filters.person,
   );
-  const counts = Object.entries(SHOWN_CHARGES).map(([name, isShown]) => [
+  const counts = LIST_NAMES.map((name) => [
     name,
-    report.charges.filter(isShown).length,
+    report.charges.filter(createChargeTest({ show: name })).length,
   ]);
 
   return sendView(reply, 'statements/statement', {
@@ -74,9 +80,11 @@ async function sendStatementPage(
     buildQuery,
     nobody: NOBODY,
     counts: Object.fromEntries(counts),
-    firstProposed: report.charges.find(SHOWN_CHARGES.proposed)?.id,
+    firstProposed: report.charges.find(createChargeTest({ show: 'proposed' }))?.id,
     chase: planChase(core, report),
-    unknownCards: report.unknownCards.slice(0, MOST_UNKNOWN_CARDS),
+    unknownCards: report.unknownCards
+      .slice(0, MOST_UNKNOWN_CARDS)
+      .map((unknown) => ({ ...unknown, guess: guessHolderId(report, unknown.card) })),
     people: listPeople(core.context.db),
     listedCount: listed.length,
     charges: { ...charges, items: charges.items.map(buildChargeView) },
@@ -88,7 +96,7 @@ async function sendStatementPage(
       query.receiptPage,
       (receiptPage) => `${buildQuery({ ...filters, receiptPage })}#receipts`,
     ),
-    outcome: findOutcome(report, request),
+    outcome: await findOutcome(core.statements.reports, request),
     added: Number.parseInt(query.added ?? ''),
     asked: Number.parseInt(query.asked ?? ''),
     maxLength: MAX_SEARCH_LENGTH,

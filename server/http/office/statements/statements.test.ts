@@ -93,7 +93,9 @@ test('a tip is accepted with its fix once, a stale page changes nothing, and the
     '2027-01-03,1111,SHELL OIL,62.16,',
   ]);
   expect(await readPage(dinner)).toMatch(/A tip of 8.00 \(20%\)[^]*name="total"[^>]* checked/);
-  for (const _tap of [1, 2]) await clerk.post(`${dinner}/tie`, { documentId, total: 'on' });
+  const accept = () => clerk.post(`${dinner}/tie`, { documentId, total: 'on' });
+  await Promise.all([accept(), accept()]);
+  await accept();
   expect(await clerk.list()).toMatchObject({ count: 1, sum: '48.00' });
   expect(await server.documents()).toHaveLength(2);
 
@@ -154,5 +156,12 @@ test('a long statement is paged, and the way back leads to the page with the cha
   expect(await listShown(`?at=${addresses[50].split('/').at(-1)}`)).toEqual(
     addresses.slice(50, 100),
   );
+  expect(
+    (await clerk.post(`${addresses[0]}/explain?search=117.25`, { reason: 'Fee' })).headers.location,
+  ).toContain(addresses[116].split('/').at(-1));
+  expect(await readPage(`${addresses[119]}?show=explained`)).toContain(
+    `${addresses[0]}?show=explained">Previous`,
+  );
+  expect((await clerk.get(addresses[0].replace('/1/', '/2/'))).status).toBe(404);
   expect(await listShown('?search=shop+117.25')).toHaveLength(1);
 });
