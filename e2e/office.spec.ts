@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { TEST_PASSWORD, TestClient, testJpeg, type TestServer } from '../server/testing';
 import { receipt } from '../server/testing/officeClient';
 import { drawReceipt } from '../test/receipts/drawReceipt';
-import { expect, test, USERNAME } from './support';
+import { expect, sheetJpeg, test, USERNAME } from './support';
 import { expectAccessible } from './support/office';
 
 const MERCHANTS = ['Harbor Hardware', 'Café Olé', 'Northside Fuel', 'Quarry Road Lumber'];
@@ -58,6 +58,7 @@ async function follow(page: Page, name: string | RegExp) {
 
 test('by keyboard, a clerk finds a receipt, exports a month and gets a retake @long', async ({
   app,
+  camera,
   server,
   context,
 }) => {
@@ -123,6 +124,7 @@ test('by keyboard, a clerk finds a receipt, exports a month and gets a retake @l
   await app.page.bringToFront();
   await app.page.reload();
   await expect(app.text(/^Pat Lee, .*“The meter is out of focus”/)).toBeVisible();
+  await camera.show(await sheetJpeg('blue'));
   await app.tap('Retake');
   await app.shoot();
   await app.finish({});
@@ -132,7 +134,7 @@ test('by keyboard, a clerk finds a receipt, exports a month and gets a retake @l
   await page.bringToFront();
   await page.reload();
   await follow(page, 'Open the correction');
-  await expect(page.getByText('sent a correction with new pages')).toBeVisible();
+  await expect(page.getByText('sent a correction with a new photo')).toBeVisible();
   await expectAccessible(page);
   await page.goto(`${app.url}/office/?look=retake`);
   await expect(page.getByText('No document matches')).toBeVisible();

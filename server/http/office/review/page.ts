@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import type { Core } from '../../../core';
-import { findPostingBatch, listPostings } from '../../../office/batches/postings';
+import { findPostingBatch } from '../../../office/batches/postings';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { findFields } from '../../../office/catalog/facts';
 import { buildDocumentView, formatCents, type DocumentView } from '../../../office/documentView';
@@ -53,9 +53,6 @@ export async function sendDocumentPage(
   const standing = buildStandingView(document, review, settings);
   const isOpen = !!standing.revision && !standing.voided;
   const versions = review ? catalog.read(review.versions.map((one) => one.sequence)) : [document];
-  const ids = versions.map((one) => one.record.serverDocId);
-  const past = { versions, entries: review?.entries ?? [], postings: listPostings(db, ids) };
-  const timeline = buildTimeline(past, fields);
   const charge = statements.reports.findTiedCharge(record.serverDocId);
 
   return sendView(reply, 'document', {
@@ -78,7 +75,7 @@ export async function sendDocumentPage(
     tickets: record.kind === 'ap_invoice' && catalog.findTickets(document).map(view),
     charge: charge && { ...charge, amount: formatCents(charge.cents) },
     retake: buildRetakeView(core, document),
-    timeline,
+    timeline: buildTimeline(db, versions, review?.entries ?? [], fields),
     maxReasonLength: MAX_REASON_LENGTH,
     dialog: refused.dialog,
     failure: refused.failure,

@@ -1,8 +1,10 @@
 import type { FieldDef } from '../../../../src/common/model/docTypes';
-import type { PastPosting } from '../../../office/batches/postings';
+import { listPostings, type PastPosting } from '../../../office/batches/postings';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { describeEntry } from '../../../office/history/describeEntry';
 import type { Entry } from '../../../office/history/events';
+import { hasNewPhoto } from '../../../office/requests/askedPages';
+import type { Database } from '../../../store/database';
 import type { DocumentRecord } from '../../../store/record';
 import { formatMoment } from '../../../utils/time';
 import { listDifferences, type Difference } from './changes';
@@ -17,12 +19,6 @@ export interface Step {
   changes: Difference[];
 }
 
-interface Past {
-  versions: ListedDocument[];
-  entries: Entry[];
-  postings: PastPosting[];
-}
-
 export function describeVersion(record: DocumentRecord): Pick<Step, 'who' | 'did'> {
   if (record.correctedBy) return { who: record.correctedBy.displayName, did: 'fixed it' };
   return { who: record.displayName, did: record.corrects ? 'sent a correction' : 'sent it' };
@@ -33,18 +29,19 @@ export function describeAuthor({ by }: Pick<Entry, 'by'>): string {
 }
 
 function buildVersionStep(
+  db: Database,
   version: ListedDocument,
   versions: ListedDocument[],
   fields: FieldDef[],
 ): Step {
-  const { record, pageFiles } = version;
+  const { record } = version;
   const { who, did } = describeVersion(record);
   const before = versions.find((other) => other.record.serverDocId === record.corrects);
-  const hasNewPages = before && before.pageFiles.join() !== pageFiles.join();
+  const isRetaken = before && hasNewPhoto(db, before, version);
   return {
     at: record.receivedAt,
     who,
-    did: hasNewPages ? `${did} with new pages` : did,
+    did: isRetaken ? `${did} with a new photo` : did,
     versionId: record.serverDocId,
     changes: before ? listDifferences([before.record, record], fields) : [],
   };
@@ -64,11 +61,17 @@ function buildPostingStep(posting: PastPosting): Step {
 }
 
 /** Who did what to any version, newest first. */
-export function buildTimeline({ versions, entries, postings }: Past, fields: FieldDef[]): Step[] {
+export function buildTimeline(
+  db: Database,
+  versions: ListedDocument[],
+  entries: Entry[],
+  fields: FieldDef[],
+): Step[] {
+  const ids = versions.map(({ record }) => record.serverDocId);
   const steps = [
-    ...versions.map((version) => buildVersionStep(version, versions, fields)),
+    ...versions.map((version) => buildVersionStep(db, version, versions, fields)),
     ...entries.map((entry) => buildEntryStep(entry, versions)),
-    ...postings.map(buildPostingStep),
+    ...listPostings(db, ids).map(buildPostingStep),
   ];
   return steps
     .sort((one, other) => Date.parse(one.at) - Date.parse(other.at))
