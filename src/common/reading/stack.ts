@@ -15,6 +15,8 @@ interface Clues extends PaperReading {
   /** It starts as a paper does, with an address or a phone number above any amount. */
   hasHeading: boolean;
   startsWithWords: boolean;
+  /** Its total stands beside that word, and is not just the likeliest amount of a part. */
+  hasTotalRow: boolean;
   /** The long numbers near its top, among which is a ticket's own. */
   serials: string[];
   times: string[];
@@ -27,6 +29,7 @@ const HEADING_ROWS = 14;
 const LEAST_TOP_ROWS = 4;
 /** A photo with fewer characters is blank or unreadable. */
 const LEAST_TEXT = 20;
+const TOTAL = /^(?!.*(?:sub|sav|tax|gst|disc)).*(?:total|due)/i;
 const LATER_PAGE = /\b(?:page|pg)\W{0,3}(?:[2-9]|1\d)\b/i;
 
 const compact = (text: string): string => text.toUpperCase().replace(/\W/g, '').replace(/O/g, '0');
@@ -34,20 +37,24 @@ const differ = (one?: string, other?: string): boolean => !!one && !!other && on
 const getName = ({ suggestions }: Clues): string =>
   suggestions.merchant ?? suggestions.vendor ?? '';
 const lacks = ({ text }: Clues, value = ''): boolean => !text.includes(compact(value));
-const prints = ({ amounts }: Clues, total?: string): boolean =>
-  amounts.includes(Number(total?.replace('.', '')));
+const toCents = (amount?: string): number => Number(amount?.replace('.', ''));
+const prints = ({ amounts, suggestions }: Clues, total?: string): boolean =>
+  amounts.includes(toCents(total)) && total !== suggestions.tax;
 
 function* findClues(pages: readonly PaperPage[], read: Read): Pausable<Clues> {
   const rows = (yield* rowsOfAll(pages)).map(({ text }) => text);
   const amounts = rows.map((row) => findAmounts(row).map(({ cents }) => cents));
   const firstAddress = rows.slice(0, HEADING_ROWS).findIndex(isAddress);
   const [text, top] = [rows.join('\n'), rows.slice(0, HEADING_ROWS).join('\n')];
+  const reading = yield* read(pages);
+  const total = toCents(reading.suggestions.total);
   return {
-    ...(yield* read(pages)),
+    ...reading,
     text: compact(text),
     amounts: amounts.flat(),
     hasHeading: firstAddress >= 0 && amounts.slice(0, firstAddress).flat().length === 0,
     startsWithWords: amounts.slice(0, LEAST_TOP_ROWS).flat().length === 0,
+    hasTotalRow: rows.some((row, at) => TOTAL.test(row) && amounts[at]!.includes(total)),
     serials: top.match(/\d{5,}/g) ?? [],
     times: text.match(/\b\d\d?:[0-5]\d/g) ?? [],
     isLaterPage: LATER_PAGE.test(text) || /\b[2-9] ?of ?\d\b/i.test(top),
@@ -59,8 +66,11 @@ function joinClues(paper: Clues, next: Clues): Clues {
   const total = next.suggestions.total ?? paper.suggestions.total;
   const suggestions = { ...next.suggestions, ...paper.suggestions, total };
   const amounts = [...paper.amounts, ...next.amounts];
-  const credit = paper.credit || next.credit;
-  return { ...paper, suggestions, amounts, credit, text: paper.text + next.text };
+  const [credit, hasTotalRow] = [
+    paper.credit || next.credit,
+    paper.hasTotalRow || next.hasTotalRow,
+  ];
+  return { ...paper, suggestions, amounts, credit, hasTotalRow, text: paper.text + next.text };
 }
 
 function areOtherBusinesses(paper: Clues, next: Clues): boolean {
@@ -76,7 +86,7 @@ function compareReceipts(paper: Clues, next: Clues): number {
   const isOtherDay = differ(mine.date, theirs.date);
   const [time] = next.times;
   const isOtherTime = isOtherDay || (differ(paper.times[0], time) && !paper.times.includes(time!));
-  const isOtherShop = areOtherBusinesses(paper, next) && getName(next) !== '';
+  const isOtherShop = areOtherBusinesses(paper, next) && getName(next) && next.amounts[0];
   if (haveHeadings && (isOtherDay || isOtherShop)) return SURE;
   // A card slip repeats its receipt's total, with or without a tip, and has fewer other amounts.
   if (prints(paper, theirs.total) || prints(next, mine.total)) {
@@ -92,6 +102,8 @@ function compareReceipts(paper: Clues, next: Clues): number {
     next.hasHeading || (next.startsWithWords && getName(next) && (theirs.date ?? time));
   if (haveTotals && (haveHeadings || (hasTop && isOtherTime))) return SURE;
   if (next.hasHeading) return mine.total || getName(next) ? LIKELY : SAME;
+  if (paper.hasTotalRow && next.hasTotalRow && (next.startsWithWords || getName(next)))
+    return LIKELY;
   // The end of a long receipt may have a line that looks like a name, or a total.
   const startsSale = hasTop || isOtherDay || (next.startsWithWords && differ(mine.tax, theirs.tax));
   return haveTotals && startsSale ? LIKELY : SAME;
