@@ -21,8 +21,11 @@ test('what a phone stored in format 3 opens whole', async () => {
       .map(({ state }) => state)
       .sort()
       .join(),
-  ).toBe('deleted,draft,draft,draft,failed,queued,sent,sent');
+  ).toBe('deleted,draft,draft,draft,draft,draft,failed,queued,queued,sent,sent,sent,sent');
   for (const capture of opened) expect(capture).toEqual(records[`capture/${capture.id}`].value);
+  const { serverId, userId } = records.account.value;
+  const requests = records[`requests/${serverId}/${userId}`].value;
+  await rig.until(() => expect(rig.app.requests.state.getState()).toEqual(requests));
 });
 
 test('the password hash of format 3 lets its user back in with no signal', async () => {
