@@ -7,6 +7,7 @@ import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { STACK } from '../../test/receipts/stackPapers';
 import { today, USERNAME, type App } from '../support/app';
 import type { Camera } from '../support/camera';
+import { tourOfRequests } from './requestsTour';
 
 export interface Tour {
   app: App;
@@ -237,4 +238,5 @@ export const TOURS = {
   stack: tourOfStack,
   sending: tourOfSending,
   correction: tourOfCorrection,
+  requests: tourOfRequests,
 };

@@ -1,7 +1,7 @@
 import type { PageText, Submission } from '../../src/common/api/protocol';
 import { MAX_PAGES } from '../../src/common/model/limits';
 import type { Database } from '../store/database';
-import { identifyPicture } from '../store/documentRows';
+import { findPagePlaces } from '../store/documentRows';
 import type { JournalEntry, StoredPage } from '../store/journal';
 import { readPdfPageCount } from '../store/pageFiles';
 import { invalidFields } from './admission';
@@ -53,8 +53,12 @@ export function addKeptPages(
   if (!original) throw refuse('pagesGone');
   const stored = { ...original.record, pages: original.pages, pageTexts: original.pageTexts };
   const before = splitIntoPages(stored);
-  const unwanted = except.map((ref) => identifyPicture(db, ref));
-  const kept = before.filter(({ page }) => !unwanted.includes(identifyPicture(db, page.ref)));
+  const unwanted = findPagePlaces(
+    db,
+    except,
+    original.pages.map(({ ref }) => ref),
+  );
+  const kept = before.filter((_, at) => !unwanted.includes(at));
   const added = splitIntoPages(uploaded);
   if (kept.length + added.length === 0 || !kept.every(({ page }) => isWhole(page.ref))) {
     throw refuse('pagesGone');

@@ -76,6 +76,16 @@ export function identifyPicture(db: Database, ref: string): string {
   return db.value<string | null>('SELECT sha256 FROM pages WHERE ref = ?', ref) ?? ref;
 }
 
+/** Where these pages are among `refs`. A phone's correction sends the same pictures under new refs. */
+export function findPagePlaces(db: Database, wanted: string[], refs: string[]): number[] {
+  const pictures = refs.map((ref) => identifyPicture(db, ref));
+  return wanted
+    .map((ref) =>
+      refs.includes(ref) ? refs.indexOf(ref) : pictures.indexOf(identifyPicture(db, ref)),
+    )
+    .filter((at) => at >= 0);
+}
+
 export function readLastSequence(db: Database): number {
   return db.value<number | null>('SELECT max(sequence) FROM documents') ?? 0;
 }

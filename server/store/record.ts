@@ -38,7 +38,7 @@ export interface DocumentRecord {
   correctedBy?: Person;
   /** The files, from 1, that it shares with the document it corrects. No index has this or the next. */
   keptPages?: number[];
-  /** The request that this receipt was sent for, and the fields whose values only the bank gave. */
+  /** The request that it was sent for, and the fields whose values only the bank gave. */
   answers?: { requestId: string; copiedKeys: string[] };
 }
 

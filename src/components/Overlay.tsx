@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -9,11 +9,22 @@ interface Props {
   children: ReactNode;
 }
 
+/** Tells the overlay around another that it is covered. */
+const SetCovered = createContext<(covered: boolean) => void>(() => undefined);
+
 /** Covers the screen and takes the focus for as long as it is mounted. */
 export function Overlay({ label, onClose, children }: Props): ReactNode {
+  const [covered, setCovered] = useState(false);
+  const setOuterCovered = useContext(SetCovered);
+  useEffect(() => {
+    setOuterCovered(true);
+    return () => setOuterCovered(false);
+  }, [setOuterCovered]);
   return (
     <Modal
       aria-label={label}
+      // A browser would go on reading it out. A phone ignores this, and needs no telling.
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -21,7 +32,9 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       {/* Android draws a modal in its own window, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView style={styles.fill}>
+        <SetCovered value={setCovered}>{children}</SetCovered>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

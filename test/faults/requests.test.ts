@@ -22,7 +22,6 @@ function listShown() {
 }
 
 async function refresh() {
-  rig.clock.jump(1);
   await rig.app.requests.refresh();
   await rig.app.outbox.checkWithServer([]);
   return listShown();

@@ -9,6 +9,11 @@ import { readFamilyRequests } from './readRequests';
 
 const MARK = 'UPDATE requests SET answeredBy = ? WHERE id = ? AND answeredBy IS NULL';
 
+/** Its photo counts even if the bytes are the same, as when the office has lost the file. */
+function isSentFor({ answers, keptPages = [], pageCount }: DocumentRecord, id: string): boolean {
+  return answers?.requestId === id && keptPages.length < pageCount;
+}
+
 /** Closes the family's open request if a later version has the photo that it asks for. */
 export function markRetakesAnswered(db: Database, documentId: string): void {
   const family = readFamily(db, documentId);
@@ -17,7 +22,9 @@ export function markRetakesAnswered(db: Database, documentId: string): void {
     const at = family.versions.findIndex(({ record }) => record.serverDocId === ask.documentId);
     const [asked, ...later] = family.versions.slice(at);
     if (state !== 'open' || !asked) continue;
-    const answer = later.find((version) => hasNewPhoto(db, asked, version, ask.page));
+    const answer = later.find(
+      (version) => isSentFor(version.record, id) || hasNewPhoto(db, asked, version, ask.page),
+    );
     if (answer) db.run(MARK, answer.record.serverDocId, id);
   }
 }

@@ -2,9 +2,10 @@ import type { Retake, StatusReply, UpdatesReply } from '../../../src/common/api/
 import type { OfficeRequest, RetakeRequest } from '../../../src/common/model/request';
 import type { User } from '../../accounts/user';
 import type { Database } from '../../store/database';
+import { findPagePlaces } from '../../store/documentRows';
 import type { Catalog } from '../catalog/catalog';
 import { readFamily, type Family } from '../review/family';
-import { listAskedPictures, listPictures } from './askedPages';
+import { listAskedRefs } from './askedPages';
 import { findChangedDocuments } from './changedDocuments';
 import { describePresentVersion, isAsSent } from './presentVersion';
 import { readOpenRequests, type RetakeEntry, type StoredRequest } from './readRequests';
@@ -16,17 +17,16 @@ const CATCH_UP_MS = 20;
 /** Where the page is now. Nothing if it is all that there is, so that the whole is wanted. */
 function locatePage(
   db: Database,
-  { versions, present }: Family,
+  { versions }: Family,
   { documentId, page }: RetakeEntry,
   pageRefs: string[],
 ): RetakeRequest['page'] {
   const asked = versions.find(({ record }) => record.serverDocId === documentId);
   if (!asked || !page) return undefined;
-  const unwanted = listAskedPictures(db, asked, page);
-  const isUnwanted = listPictures(db, present).map((picture) => unwanted.includes(picture));
-  const refs = pageRefs.filter((_, at) => isUnwanted[at]);
+  const places = findPagePlaces(db, listAskedRefs(db, asked, page), pageRefs);
+  const refs = pageRefs.filter((_, at) => places.includes(at));
   if (refs.length === pageRefs.length) return undefined;
-  return { number: isUnwanted.indexOf(true) + 1 || page, refs };
+  return { number: (places[0] ?? page - 1) + 1, refs };
 }
 
 function describeRequest(db: Database, request: StoredRequest): OfficeRequest | undefined {

@@ -74,6 +74,25 @@ describe('a retake', () => {
     expect(the.server.core.requests.countOpenRetakes()).toBe(0);
   });
 
+  test('is closed by the same picture only if that is sent as its answer', async () => {
+    const id = await send(['one']);
+    await ask(id);
+    const answers = { requestId: (await listRequests())[0].id, copiedKeys: [] };
+    const kept = await send([], { corrects: id, answers, keptPages: { except: [] } });
+    expect(await listRequests()).toHaveLength(1);
+    await send(['one'], { corrects: kept, answers });
+    expect(await listRequests()).toEqual([]);
+  });
+
+  test('of a page that repeats another replaces that one alone', async () => {
+    const id = await send(['same', 'same']);
+    await ask(id, 2);
+    const [{ page }] = await listRequests();
+    await send(['second'], { corrects: id, keptPages: { except: page.refs } });
+    const { pages } = (await the.server.documents()).at(-1);
+    expect([pages, await listRequests()]).toEqual([[testJpeg('same'), testJpeg('second')], []]);
+  });
+
   test('of a piece of long paper asks for all of that paper', async () => {
     const [whole, among] = [
       ['a', 'b'],

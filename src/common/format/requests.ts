@@ -9,7 +9,7 @@ import { summarize } from './summary';
 import { formatShortDay } from './time';
 
 /** What the user knows the paper by: "Shell, 62.16, Dec 12". */
-function namePaper(request: OfficeRequest): string {
+export function namePaper(request: OfficeRequest): string {
   const nobody = { serverId: '', userId: '' };
   const blank = newDraft({ id: '', clientRequestId: '' }, findRequestKind(request), nobody, 0);
   const paper =

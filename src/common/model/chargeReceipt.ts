@@ -42,7 +42,8 @@ export function findChargeDifferences({ request, readValues, fieldValues }: Capt
 
 /** The fields whose values only the bank has given: nobody has confirmed them, and the paper did not. */
 export function listCopiedKeys(capture: Capture): string[] {
-  const { suggestedKeys, fieldValues, carriedValues, readValues } = capture;
+  const { request, suggestedKeys, fieldValues, carriedValues, readValues } = capture;
+  if (request?.type !== 'receipt') return [];
   return suggestedKeys.filter(
     (key) => fieldValues[key] === carriedValues?.[key] && fieldValues[key] !== readValues?.[key],
   );

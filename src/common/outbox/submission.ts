@@ -56,10 +56,10 @@ export function buildSubmission(
     corrects: capture.corrects,
     correctsIfLost: capture.correctsIfLost,
     keptPages: capture.keptPages,
-    answers:
-      capture.request?.type === 'receipt'
-        ? { requestId: capture.request.id, copiedKeys: listCopiedKeys(capture) }
-        : undefined,
+    answers: capture.request && {
+      requestId: capture.request.id,
+      copiedKeys: listCopiedKeys(capture),
+    },
     serverDocId: capture.serverDocId,
   };
 }

@@ -16,18 +16,16 @@ export function listUnsentDeclines({
   return declines.filter(({ requestId }) => requests.some(({ id }) => id === requestId));
 }
 
-/**
- * What still waits for the user, oldest first. A request comes back if its answer is deleted, or if
- * the server lists it after that answer has arrived, as it does for the same photo sent again.
- */
-export function listOpenRequests(record: RequestRecord, own: readonly Capture[]): OpenRequest[] {
-  const { requests, declines, fetchedAt = '' } = record;
-  const allAnswers = own.filter(({ request }) => request);
+/** What still waits for the user, oldest first. A request comes back if its answer is deleted or lost. */
+export function listOpenRequests(
+  { requests, declines }: RequestRecord,
+  own: readonly Capture[],
+): OpenRequest[] {
   return requests.flatMap((request) => {
-    const answers = allAnswers.filter((capture) => capture.request?.id === request.id);
+    const answers = own.filter((capture) => capture.request?.id === request.id && !capture.lost);
     const isAnswered =
       declines.some(({ requestId }) => requestId === request.id) ||
-      answers.some(({ state, sentAt }) => (sentAt ? sentAt >= fetchedAt : state !== 'draft'));
-    return isAnswered ? [] : { request, isBegun: answers.some(({ state }) => state === 'draft') };
+      answers.some(({ state }) => state !== 'draft');
+    return isAnswered ? [] : { request, isBegun: answers.length > 0 };
   });
 }

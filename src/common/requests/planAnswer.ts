@@ -38,8 +38,9 @@ export function planAnswer(
   account: Account,
   source: DraftSource,
 ): Answer {
-  if (request.type === 'retake') return planRetake(request, own, account, source);
-  const begun = own.find((other) => other.request?.id === request.id && other.state !== 'sent');
+  const usable = own.filter(({ lost }) => !lost);
+  if (request.type === 'retake') return planRetake(request, usable, account, source);
+  const begun = usable.find((other) => other.request?.id === request.id);
   if (begun) return { capture: begun, changed: [] };
   const fields = findDocType(account, 'cc_receipt')?.fields ?? [];
   const capture = buildChargeReceipt(request, fields, account, source);

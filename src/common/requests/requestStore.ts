@@ -22,10 +22,6 @@ export interface RequestStore {
   idle(): Promise<void>;
 }
 
-/** Most polls change nothing else, and an older time on disk only hides an answered request longer. */
-const describeLasting = ({ requests, cursor, declines }: RequestRecord): string =>
-  JSON.stringify([requests, cursor, declines]);
-
 export function createRequestStore(records: Records, session: Session): RequestStore {
   const state = createStore<RequestRecord>(() => NO_REQUESTS);
   const mutex = new Mutex();
@@ -34,7 +30,7 @@ export function createRequestStore(records: Records, session: Session): RequestS
     mutex.runExclusive(async () => {
       const before = await readRequestRecord(records, owner);
       const after = change(before);
-      if (describeLasting(after) !== describeLasting(before)) {
+      if (JSON.stringify(after) !== JSON.stringify(before)) {
         await writeRequestRecord(records, owner, after);
       }
       if (belongsTo(owner, session.state.getState().account)) state.setState(after, true);

@@ -55,7 +55,6 @@ export function createRequests(
   }
 
   async function fetchUpdates(owner: Owner, api: Api): Promise<void> {
-    const fetchedAt = toInstant(clock.now());
     const keptSince = toInstant(clock.now() - HISTORY_KEPT_MS);
     const known = await store.read(owner);
     const { requests, cursor, changedIds } = await api.updates(known.cursor, stopping.signal);
@@ -66,7 +65,7 @@ export function createRequests(
       const declines = record.declines.filter(
         (one) => unsent.includes(one) || one.declinedAt > keptSince,
       );
-      return { requests, cursor, fetchedAt, declines };
+      return { requests, cursor, declines };
     });
     await sendDeclines(owner, api);
   }

@@ -9,8 +9,6 @@ import { decode, encode, reading, writing } from './format';
 const recordSchema = z.object({
   /** Those that the server last gave as open, less any whose decline it has had since. */
   requests: z.array(requestSchema),
-  /** When they were asked for, by the phone's clock. */
-  fetchedAt: z.optional(z.iso.datetime()),
   cursor: z.optional(z.string()),
   /** Kept after sending, since a restore may open a request again. */
   declines: z.array(

@@ -31,6 +31,7 @@ export const requests = {
   declined: 'Answer saved',
   forCharge: (charge: string): string => `For the charge: ${charge}`,
   differs: 'The paper differs from the charge',
-  bankHas: (values: string): string => `The bank has ${values}`,
+  difference: (label: string, read: string, charged: string): string =>
+    `${label}: ${read} on the paper, ${charged} at the bank.`,
   useCharged: (total: string): string => `Use ${total}`,
 } as const;

@@ -103,7 +103,8 @@ export const correction = {
   unchanged: 'Nothing changed, so nothing was sent.',
   needsPages: 'It needs all of its pages. Add them with the plus below.',
   keepsPages: 'The office keeps its pages. Any that you add go after them.',
-  keepsOtherPages: 'The office keeps the other pages.',
+  replacesPage: (page: number): string =>
+    `This replaces page ${page}. The office keeps the others.`,
   replacesPages: 'These pages replace all that the office has.',
 } as const;
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { describeDifferences } from '../../common/format/differences';
+import { useState, type ReactNode } from 'react';
+import { formatShortDay } from '../../common/format/time';
 import type { Capture } from '../../common/model/capture';
 import { findChargeDifferences } from '../../common/model/chargeReceipt';
 import { strings } from '../../common/strings';
@@ -9,21 +9,22 @@ import type { DraftForm } from './useDraftForm';
 /** The user may hold the wrong receipt, or the reading may have missed a tip. Save goes ahead either way. */
 export function ChargeNotice({ draft, form }: { draft: Capture; form: DraftForm }): ReactNode {
   const words = strings().requests;
+  const [dismissed, setDismissed] = useState<string>();
   const charged = findChargeDifferences(draft);
-  const lines = describeDifferences(charged, form.formFields);
-  if (lines.length === 0) return null;
+  const fields = form.formFields.map(({ def }) => def);
+  const lines = fields.flatMap(({ key, label, type }) => {
+    const show = type === 'date' ? formatShortDay : String;
+    const [read, other] = [draft.readValues?.[key], charged[key]];
+    return read && other ? words.difference(label, show(read), show(other)) : [];
+  });
+  const body = lines.join('\n');
+  if (!body || body === dismissed) return null;
   const { total } = charged;
-  const field = form.formFields.find(({ def }) => def.key === 'total')?.def;
-  return (
-    <Banner
-      tone="waiting"
-      title={words.differs}
-      body={words.bankHas(lines.join(' · '))}
-      actions={
-        total && field
-          ? [{ label: words.useCharged(total), onPress: () => form.pick(field, total) }]
-          : []
-      }
-    />
-  );
+  const field = fields.find(({ key }) => key === 'total');
+  const take =
+    total && field
+      ? [{ label: words.useCharged(total), onPress: () => form.pick(field, total) }]
+      : [];
+  const keep = { label: strings().details.differences.keep, onPress: () => setDismissed(body) };
+  return <Banner tone="waiting" title={words.differs} body={body} actions={[...take, keep]} />;
 }

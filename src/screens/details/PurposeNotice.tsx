@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { remindOfRequest } from '../../common/format/requests';
 import type { Capture } from '../../common/model/capture';
 import { holdsPdf } from '../../common/model/page';
+import { findAskedPage } from '../../common/model/request';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
 
@@ -16,7 +17,8 @@ function describePages({ draft, hasPages }: Props): string | undefined {
   const { corrects, keptPages, pages, request } = draft;
   if (!corrects) return undefined;
   if (keptPages && holdsPdf(pages)) return words.replacesPages;
-  if (keptPages) return request ? words.keepsOtherPages : words.keepsPages;
+  const askedPage = findAskedPage(request);
+  if (keptPages) return askedPage ? words.replacesPage(askedPage) : words.keepsPages;
   if (!hasPages) return words.needsPages;
   return request && words.replacesPages;
 }

@@ -28,7 +28,7 @@ export const submissionSchema = z.object({
   correctsIfLost: z.optional(name),
   /** The corrected document's pages stay. The uploaded ones replace those of `except`, or go last. */
   keptPages: z.optional(z.object({ except: refs })),
-  /** The request for this receipt, and the fields whose values only the bank gave. */
+  /** The office's request for it, and the fields whose values only the bank gave. */
   answers: z.optional(z.object({ requestId: name, copiedKeys: fieldKeys })),
   /** The pages, from 1, that could not be checked for a card number. */
   uncheckedPages: z.optional(pageNumbers),

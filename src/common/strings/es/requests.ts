@@ -11,7 +11,7 @@ export const requests: Strings['requests'] = {
   resume: 'Continuar',
   decline: { retake: 'Ya no lo tengo', receipt: 'No lo tengo' },
   title: 'Solicitudes',
-  seeAll: (total) => count(total, 'solicitud de la oficina', 'solicitudes de la oficina'),
+  seeAll: (total) => count(total, 'solicitud', 'solicitudes'),
   unsent: (total) => count(total, 'respuesta espera conexión', 'respuestas esperan conexión'),
   declineRetakeTitle: '¿Avisar a la oficina que ya no lo tiene?',
   why: '¿Por qué no?',
@@ -27,6 +27,6 @@ export const requests: Strings['requests'] = {
   declined: 'Respuesta guardada',
   forCharge: (charge) => `Para el cargo: ${charge}`,
   differs: 'El papel no coincide con el cargo',
-  bankHas: (values) => `El banco tiene ${values}`,
+  difference: (label, read, charged) => `${label}: ${read} en el papel, ${charged} en el banco.`,
   useCharged: (total) => `Usar ${total}`,
 };

@@ -104,7 +104,7 @@ export const correction: Strings['correction'] = {
   unchanged: 'No hubo cambios, así que no se envió nada.',
   needsPages: 'Necesita todas sus páginas. Agréguelas con el signo + de abajo.',
   keepsPages: 'La oficina conserva sus páginas. Las que agregue van después.',
-  keepsOtherPages: 'La oficina conserva las demás páginas.',
+  replacesPage: (page) => `Esto sustituye la página ${page}. La oficina conserva las demás.`,
   replacesPages: 'Estas páginas sustituyen todas las que tiene la oficina.',
 };
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeRequest } from '../../../common/format/requests';
+import { namePaper } from '../../../common/format/requests';
 import type { Decline, OfficeRequest } from '../../../common/model/request';
 import { strings } from '../../../common/strings';
 import { Dialog } from '../../../components/Dialog';
@@ -18,7 +18,7 @@ export function DeclineQuestion({ request, onClose }: Props): ReactNode {
   const words = strings().requests;
   const { requests, platform } = useServices();
   const alertIfFails = useStorageAlert();
-  const { title } = describeRequest(request);
+  const paper = namePaper(request);
   useOverlayExit(true, onClose);
 
   async function decline(answer: Decline): Promise<void> {
@@ -28,13 +28,13 @@ export function DeclineQuestion({ request, onClose }: Props): ReactNode {
   }
 
   if (request.type === 'receipt') {
-    return <DeclineForm charge={title} onDecline={decline} onClose={onClose} />;
+    return <DeclineForm charge={paper} onDecline={decline} onClose={onClose} />;
   }
   const onPress = (): void => void alertIfFails(decline({ reason: 'lost' }));
   return (
     <Dialog
       title={words.declineRetakeTitle}
-      body={title}
+      body={paper}
       actions={[{ label: words.tellOffice, onPress }]}
       onClose={onClose}
     />
