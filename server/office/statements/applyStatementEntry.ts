@@ -40,8 +40,9 @@ function nameHolders(db: Database, card: string, holders: Holder[]): void {
 function tie(db: Database, { chargeId, documentId }: ChargeAndDocument, byClerk: boolean): void {
   db.run('UPDATE charges SET documentId = NULL, outdated = 0 WHERE documentId = ?', documentId);
   db.run(
-    `UPDATE charges SET documentId = ?1, tiedByClerk = ?2, outdated = EXISTS (
-       SELECT 1 FROM documents JOIN catalog USING (sequence) WHERE id = ?1 AND (replaced OR voided)
+    `UPDATE charges SET documentId = ?1, tiedByClerk = ?2, outdated = NOT EXISTS (
+       SELECT 1 FROM documents LEFT JOIN catalog USING (sequence)
+       WHERE id = ?1 AND (replaced OR voided) IS NOT TRUE
      ) WHERE id = ?3`,
     documentId,
     Number(byClerk),

@@ -4,7 +4,7 @@ import type { Matcher } from './matcher';
 import { listDifferences } from './matching/differences';
 import type { ChargeFacts } from './matching/facts';
 import type { Receipt, Receipts } from './receipts';
-import type { ChargeRow, ComparedReceipt, ReceiptRow } from './report';
+import type { ChargeRow, ComparedReceipt, Explanation, ReceiptRow } from './report';
 import { buildChargeFacts, type StoredCharge } from './storedCharges';
 
 export function toReceiptRow(receipt: Receipt): ReceiptRow {
@@ -16,14 +16,25 @@ export function compareReceipt(charge: ChargeFacts, receipt: Receipt): ComparedR
   return { ...toReceiptRow(receipt), differences: listDifferences({ charge, receipt }) };
 }
 
-function describeAnswer(charge: StoredCharge): Pick<ChargeRow, 'explanation' | 'dispute'> {
-  const { state, reason, job, requestState, declineReason, declineJob } = charge;
-  if (state === 'tied') return {};
-  if (reason) return { explanation: { by: 'clerk', reason, job: job ?? '' } };
-  if (requestState !== 'declined' || !declineReason) return {};
-  const words = DECLINE_WORDS[declineReason];
-  if (state === 'open') return { dispute: words };
-  return { explanation: { by: 'holder', reason: words, job: declineJob ?? '' } };
+function findExplanation(charge: StoredCharge): Explanation | undefined {
+  const { state, reason, job, declineReason, declineJob } = charge;
+  if (state !== 'explained') return undefined;
+  if (reason) return { by: 'clerk', reason, job: job ?? '' };
+  return { by: 'holder', reason: DECLINE_WORDS[declineReason!], job: declineJob ?? '' };
+}
+
+/** A request to someone who turns out not to hold the card leaves its holder still to be asked. */
+function describeRequest(
+  charge: StoredCharge,
+  holderIds: string[],
+): Pick<ChargeRow, 'asked' | 'dispute'> {
+  const { state, requestState, askedUserId, declineReason } = charge;
+  if (!askedUserId || !holderIds.includes(askedUserId)) return { asked: false };
+  const isDisputed = state === 'open' && requestState === 'declined' && declineReason;
+  return {
+    asked: requestState === 'open',
+    dispute: isDisputed ? DECLINE_WORDS[declineReason] : undefined,
+  };
 }
 
 export function buildChargeRow(
@@ -32,12 +43,12 @@ export function buildChargeRow(
   { receipts, matcher }: { receipts: Receipts; matcher: Matcher },
 ): ChargeRow {
   const { id, day, cents, description, last4, cardName, card, state, documentId } = stored;
+  const charge = buildChargeFacts(stored, holders);
   const row: ChargeRow = {
     ...{ id, day, cents, description, last4, cardName, card, state },
-    ...describeAnswer(stored),
-    asked: stored.requestState === 'open',
+    explanation: findExplanation(stored),
+    ...describeRequest(stored, charge.holderIds),
   };
-  const charge = buildChargeFacts(stored, holders);
   const proposal = matcher.findProposal(id);
   const receiptId = documentId ?? proposal?.receipt.documentId;
   const receipt = receiptId ? receipts.find(receiptId) : undefined;

@@ -157,7 +157,18 @@ export class Decisions {
         });
     }
     await requests.askForReceipts(wanted, clerk);
+    await this.withdrawSettled();
     return { asked: wanted.length, unreachable };
+  }
+
+  /** A charge may have been tied, or removed, while its holder was being asked. */
+  private withdrawSettled(): Promise<void> {
+    const { db, history, requests } = this.parts;
+    const sql = `SELECT chargeId FROM requests LEFT JOIN charges ON charges.id = chargeId
+      WHERE state = 'open' AND chargeId IS NOT NULL AND (charges.id IS NULL OR charges.documentId IS NOT NULL)`;
+    return history.record(null, (add) => {
+      for (const chargeId of db.column<string>(sql)) requests.withdrawForCharge(add, chargeId);
+    });
   }
 
   /** The tie comes first, so that a receipt is never changed for a charge that it cannot have. */

@@ -5,6 +5,7 @@ const UNTIE_WORDS: Record<UntieCause, string> = {
   clerk: 'undid the tie to the card charge',
   void: 'untied it from the card charge, since it is void',
   correction: 'untied it from the card charge, since its values changed',
+  missing: 'untied it from the card charge, since the server no longer had it',
   removal: 'untied it from the card charge, whose statement was removed',
 };
 

@@ -1,4 +1,5 @@
 import type { Pausable } from '../../../src/common/utils/pausable';
+import { isDiskFull } from '../../store/durable';
 import { coalesce } from '../../utils/coalesce';
 import { runWithPauses } from '../../utils/runWithPauses';
 import { withTimeout } from '../../utils/withTimeout';
@@ -22,11 +23,16 @@ const LONGEST_WAIT_MS = 1000;
 /** Ties what is beyond doubt whenever anything has changed, and knows the proposals for the rest. */
 export class Matcher {
   /** Resolves once all that had arrived or been decided before the call has been matched. */
-  readonly catchUp = coalesce(() => this.matchIfChanged());
+  readonly catchUp = coalesce(() =>
+    this.matchIfChanged().catch((error: unknown) => {
+      // On a full disk the pages still show what has been tied.
+      if (!this.stopping.signal.aborted && !isDiskFull(error)) throw error;
+    }),
+  );
   private proposals = new Map<string, Proposal>();
   private proposedIds = new Set<string>();
   private matchedState = '';
-  private isStopped = false;
+  private readonly stopping = new AbortController();
 
   constructor(private readonly parts: StatementParts & { receipts: Receipts }) {}
 
@@ -48,7 +54,7 @@ export class Matcher {
 
   /** Ends at the next step. What is left is matched after the next start. */
   async stop(): Promise<void> {
-    this.isStopped = true;
+    this.stopping.abort();
     await this.catchUp();
   }
 
@@ -56,13 +62,14 @@ export class Matcher {
   private readState(): string {
     return this.parts.db.value<string>(
       `SELECT json_array((SELECT max(number) FROM history), (SELECT max(rowid) FROM users),
-         (SELECT data_version FROM pragma_data_version), sequence, settings) FROM catalogProgress`,
+         (SELECT data_version FROM pragma_data_version),
+         (SELECT max(sequence) FROM catalog WHERE kind = 'cc_receipt'), settings) FROM catalogProgress`,
     )!;
   }
 
   private async matchIfChanged(): Promise<void> {
-    const { db, catalog, receipts, pause } = this.parts;
-    if (this.isStopped || !db.get('SELECT 1 FROM charges LIMIT 1')) return;
+    const { db, catalog, receipts } = this.parts;
+    if (this.stopping.signal.aborted || !db.get('SELECT 1 FROM charges LIMIT 1')) return;
     await catalog.takeInRecent();
     // Among the receipts that a rebuild has yet to reach there may be rivals.
     if (catalog.isRebuilding() || this.readState() === this.matchedState) return;
@@ -72,7 +79,7 @@ export class Matcher {
 
     const state = this.readState();
     receipts.forgetUnused();
-    const found = await runWithPauses(this.match(), pause);
+    const found = await runWithPauses(this.match(), () => this.pause());
     await this.write(found, (writer, pair) => writer.tieUnlessRefused(pair));
     this.matchedState = state;
   }
@@ -107,18 +114,24 @@ export class Matcher {
     });
   }
 
+  private async pause(): Promise<void> {
+    await this.parts.pause();
+    this.stopping.signal.throwIfAborted();
+  }
+
   private async write<Item>(
     items: Item[],
     writeOne: (writer: TieWriter, item: Item) => void,
   ): Promise<void> {
-    const { db, history, pause } = this.parts;
+    const { db, history } = this.parts;
+    if (items.length === 0) return;
     const holders = new Holders(db);
-    for (let at = 0; at < items.length && !this.isStopped; at += WRITTEN_AT_ONCE) {
+    for (let at = 0; at < items.length; at += WRITTEN_AT_ONCE) {
       await history.record(null, (add) => {
         const writer = new TieWriter(this.parts, holders, add);
         for (const item of items.slice(at, at + WRITTEN_AT_ONCE)) writeOne(writer, item);
       });
-      await pause();
+      await this.pause();
     }
   }
 }

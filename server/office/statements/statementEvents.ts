@@ -20,8 +20,8 @@ export interface ChargeAndDocument {
   documentId: string;
 }
 
-/** `removal` is that of the charge's statement. */
-export type UntieCause = 'clerk' | 'void' | 'correction' | 'removal';
+/** A receipt is `missing` after a restore that lacks it. `removal` is that of the charge's statement. */
+export type UntieCause = 'clerk' | 'void' | 'correction' | 'missing' | 'removal';
 
 /** A statement's lines are added and removed some at a time, so that no write is long. */
 export type StatementEvent =

@@ -18,8 +18,9 @@ export interface StoredCharge extends Charge {
   /** These two are a clerk's explanation. */
   reason: string | null;
   job: string | null;
-  /** These three belong to the last request for its receipt. */
+  /** These four belong to the last request for its receipt. */
   requestState: StoredRequest['state'] | null;
+  askedUserId: string | null;
   declineReason: DeclineReason | null;
   declineJob: string | null;
   /** Of the statements that it is in. Null while the import of each is unfinished. */
@@ -39,7 +40,7 @@ export const STATE = `CASE WHEN charges.documentId IS NOT NULL THEN 'tied'
 const OWN_STATEMENTS = `FROM statementLines AS own JOIN statements ON number = own.statement
   WHERE own.chargeId = charges.id AND linesKept = lineCount`;
 
-const COLUMNS = `charges.*, ${STATE} AS state, requests.state AS requestState,
+const COLUMNS = `charges.*, ${STATE} AS state, requests.state AS requestState, requests.userId AS askedUserId,
   requests.reason AS declineReason, requests.job AS declineJob,
   (SELECT min(firstDay) ${OWN_STATEMENTS}) AS firstDay, (SELECT max(lastDay) ${OWN_STATEMENTS}) AS lastDay`;
 

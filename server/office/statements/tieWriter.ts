@@ -54,7 +54,7 @@ export class TieWriter {
     if (tied && present?.counts && this.stillFits(charge, tied, present)) {
       this.addTie(charge, present, !!charge.tiedByClerk, this.listVersionIds(presentId));
     } else {
-      const cause = present && !present.counts ? 'void' : 'correction';
+      const cause = !present ? 'missing' : present.counts ? 'correction' : 'void';
       this.add({ type: 'untie', chargeId, documentId, cause });
     }
   }

@@ -15,7 +15,7 @@ const DASH_FOR_ZERO = /^[$€£]? ?-{1,2} ?[$€£]?$/;
 
 /** Reads an amount with a sign of any usual form. Nothing if it is none, or could mean two things. */
 export function parseAmount(cell: string): SignedAmount | undefined {
-  const plain = withPlainPunctuation(cell);
+  const plain = withPlainPunctuation(cell.normalize('NFKC'));
   if (DASH_FOR_ZERO.test(plain)) return { cents: 0 };
   const mark = SIDE_MARK.exec(plain)?.[1]?.toUpperCase();
   const signed = plain.replace(SIDE_MARK, '');

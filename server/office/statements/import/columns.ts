@@ -88,7 +88,7 @@ function matchContents(rows: Row[]): StatementColumns | undefined {
   const lines = rows.filter(({ cells }) => cells.some(isDate) && cells.some(parseAmount));
   const [first] = lines;
   const mayBeHeadings = ({ line, cells }: Row): boolean =>
-    line < first!.line && cells.filter(Boolean).length > 2;
+    line < first!.line && cells.filter(Boolean).length > 2 && !cells.some(isDate);
   if (!first || rows.some(mayBeHeadings)) return undefined;
 
   const columns = first.cells.map((_, at) => lines.map(({ cells }) => cells[at] ?? ''));

@@ -60,9 +60,10 @@ export function inferChargeSign(rows: FileRow[]): ChargeSign | undefined {
     return isTypedCredit(row) || CREDIT_CATEGORY.test(row.category) ? -row.cents : [];
   });
   if (typed.length > 0) return findMajoritySign(typed);
-  if (rows.length === 1 && rows[0]!.cents < 0) return undefined;
   const byPayments = findMajoritySign(rows.filter(describesPayment).map(({ cents }) => -cents));
   const others = rows.filter((row) => !describesPayment(row));
+  // A file of one negative line may as well hold a refund.
+  if (rows.length === 1 && others[0] && others[0].cents < 0) return undefined;
   const byOthers = findMajoritySign(others.map(({ cents }) => cents));
   return byPayments && byOthers && byPayments !== byOthers ? undefined : (byPayments ?? byOthers);
 }

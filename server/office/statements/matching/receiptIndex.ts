@@ -3,6 +3,7 @@ import type { ChargeFacts, ReceiptFacts } from './facts';
 /** So many of the nearest in time are looked at. That bounds the work for a charge in any crowd. */
 const MOST_OF_SAME_AMOUNT = 8;
 const MOST_OF_SAME_OWNER = 40;
+const ANYONE = '';
 
 /** The `most` receipts nearest to a day, of a list that is in order of days. */
 function takeNearest(receipts: ReceiptFacts[], dayNumber: number, most: number): ReceiptFacts[] {
@@ -28,8 +29,8 @@ export class ReceiptIndex {
   /** Add them in order of their days. */
   add(receipt: ReceiptFacts): void {
     const { senderId, last4, cents } = receipt;
-    const owners = last4 ? [senderId, last4] : [senderId];
-    for (const key of [...owners, ...['', ...owners].map((owner) => `${owner} ${cents}`)]) {
+    const owners = last4 ? [ANYONE, senderId, last4] : [ANYONE, senderId];
+    for (const key of [...owners, ...owners.map((owner) => `${owner} ${cents}`)]) {
       const list = this.lists.get(key);
       if (list) list.push(receipt);
       else this.lists.set(key, [receipt]);
@@ -41,8 +42,10 @@ export class ReceiptIndex {
       takeNearest(this.lists.get(key) ?? [], dayNumber, most);
     const owners = [...holderIds, ...digits];
     return new Set([
-      ...[...owners, ''].flatMap((owner) => take(`${owner} ${cents}`, MOST_OF_SAME_AMOUNT)),
-      ...owners.flatMap((owner) => take(owner, MOST_OF_SAME_OWNER)),
+      ...[...owners, ANYONE].flatMap((owner) => take(`${owner} ${cents}`, MOST_OF_SAME_AMOUNT)),
+      ...(holderIds.length > 0 ? owners : [...owners, ANYONE]).flatMap((owner) =>
+        take(owner, MOST_OF_SAME_OWNER),
+      ),
     ]);
   }
 }
