@@ -276,7 +276,10 @@
   display: none;
 }
 .leave {
-  margin-left: auto;
+  flex: 1 1 0;
+  overflow: hidden;
+  text-align: right;
+  white-space: nowrap;
   visibility: hidden;
 }
 .rows:focus-within ~ .decide .leave {
@@ -340,7 +343,11 @@ dialog::backdrop {
   }
   .clipping {
     grid-column: 2;
+    max-height: 24px;
     margin-top: 2px;
+  }
+  .leave {
+    display: none;
   }
 }
 
