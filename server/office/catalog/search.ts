@@ -28,6 +28,8 @@ export interface Totals {
 
 /** The documents that pass some filters, by their sequence. Replaced and void ones are left out. */
 export class Search {
+  private listSource: Promise<Query> | undefined;
+
   constructor(
     private readonly reader: Reader,
     private readonly filters: Filters,
@@ -68,7 +70,7 @@ export class Search {
   ): Promise<number[]> {
     const { column, descending } = parseSort(this.filters.sort);
     const [beyond, direction] = descending === (side === 'next') ? ['<', 'DESC'] : ['>', 'ASC'];
-    const [source, ...values] = await this.writeSource(this.filters);
+    const [source, ...values] = await (this.listSource ??= this.writeSource(this.filters));
     // FTS5 seeks to a bound only if it is an integer, and libsql binds every number as a real.
     const bySequence = `sequence ${beyond} CAST(? AS INTEGER)`;
     const key = `(SELECT ${column} FROM catalog WHERE sequence = ?)`;

@@ -76,6 +76,8 @@ export const VERSION_3 = `
   CREATE VIRTUAL TABLE catalogTerms USING fts5 (
     terms, content = '', tokenize = "ascii tokenchars '$@_.#'", detail = none, columnsize = 0
   );
+  -- To seek backwards, FTS5 decodes whole pages. Small ones keep that quick for a common word.
+  INSERT INTO catalogTerms (catalogTerms, rank) VALUES ('pgsz', 1000);
   CREATE VIRTUAL TABLE catalogVocabulary USING fts5vocab (catalogTerms, instance);
 
   -- All that the office has done, in order. An entry is JSON, and never changes.
