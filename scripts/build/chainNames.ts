@@ -22,13 +22,18 @@ const REGION = /^(?:us|ca|001|q35657)(?:$|-)/i;
 const NAME_TAGS = ['brand', 'name', 'official_name', 'short_name', 'alt_name'];
 const LATIN_NAME = /^[ -~À-ÿ]{2,40}$/;
 
+function capitalize(words: string): string {
+  return words.replace(/ [a-z]/g, (start) => start.toUpperCase());
+}
+
 function listNames({ tags, matchNames = [] }: Brand): string[] {
   const { name = '' } = tags;
-  // `Whole Foods` for `Whole Foods Market`. The other matches include former owners and rivals.
-  const shortened = matchNames
-    .filter((short) => short.includes(' ') && name.toLowerCase().startsWith(`${short} `))
-    .map((short) => name.slice(0, short.length));
-  return [...NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []), ...shortened];
+  const lower = name.toLowerCase();
+  // `Whole Foods` and `Costco Wholesale`. The other matches include former owners and rivals.
+  const variants = matchNames
+    .filter((it) => it.startsWith(`${lower} `) || (it.includes(' ') && lower.startsWith(`${it} `)))
+    .map((it) => name.slice(0, it.length) + capitalize(it.slice(name.length)));
+  return [...NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []), ...variants];
 }
 
 /** Reduces the index of brands to the names of North American chains, for the receipt reader. */

@@ -22,6 +22,8 @@ const MISREADINGS: Record<string, string> = {
   },
   ...{ T: 'I1', O: 'DQ', A: 'R', L: 'I', a: 'o', t: 'l', l: 'i', x: 'k' },
 };
+/** A logo is often a picture that the engine does not read. */
+const LOST_LOGOS = 0.15;
 const LOST_LINES = 0.03;
 const MISREAD_LINES = 0.08;
 
@@ -43,6 +45,7 @@ export function distort(page: RecognizedPage, chance: Chance): RecognizedPage {
     Math.min(...lines.map(({ box }) => box[0])),
     Math.max(...lines.map(({ box }) => box[0] + box[2])),
   ];
+  const top = Math.min(...lines.map(({ box }) => box[1]));
   const sag = (median(lines.map(({ box }) => box[3])) ?? 0) * 1.3 * chance.between(-1, 1) ** 3;
   const move = (line: RecognizedLine): RecognizedLine => {
     const [x, y, width, height] = line.box;
@@ -53,7 +56,7 @@ export function distort(page: RecognizedPage, chance: Chance): RecognizedPage {
   return {
     ...page,
     lines: lines
-      .filter(() => !chance.happens(LOST_LINES))
+      .filter(({ box }) => !chance.happens(box[1] === top ? LOST_LOGOS : LOST_LINES))
       .map(move)
       .map((line) => (chance.happens(MISREAD_LINES) ? misread(line, chance) : line)),
   };

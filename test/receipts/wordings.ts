@@ -157,6 +157,7 @@ export const OTHER_MERCHANTS: [string, string | undefined][] = [
   ['FLVE GUYS|12 Oak St', 'Five Guys'],
   ["Nendy's|12 Oak St", "Wendy's"],
   ['OulkTrlp|12 Oak St', 'QuikTrip'],
+  ['12 Oak St|Total  5.00|THANK YOU FOR|CHOOSING CHEVRON', 'Chevron'],
   ["LOWE'S|12 Oak St", "LOWE'S"],
   ['12 Oak St|Total  5.00|Tell us at www.tellsubway.com', 'Subway'],
   ['Save money. Live better.|12 Oak St|Total  5.00|survey.walmart.com', 'Walmart'],
@@ -171,6 +172,8 @@ export const WITHOUT_MERCHANT = [
   'SALES RECEIPT|12 Oak St|Dayton, OH 45402',
   'Total  5.00|facebook.com/acme',
   'Open daily:*|12 Oak St',
+  '12 Oak St|Cashier: Jared|Total  5.00',
+  'Table 4|Guests 2|Caesar Salad|Total  5.00',
   '12 Oak St|Starbucks Mocha  3.00|Total  3.00|Apple Pay|American Express',
   'Hammer  12.99|Nails  4.50',
 ];
@@ -178,6 +181,11 @@ export const WITHOUT_MERCHANT = [
 /** Rows whose first the engine is unsure of, and their merchant. */
 export const DOUBTFUL_LOGOS: [string, string | undefined][] = [
   ['Pel1arn Hxrdware|12 Mill Rd|Total  5.00', undefined],
+  ['Costco EWH0LESALE|Dayton #1043|12 Mill Rd', 'Costco Wholesale'],
+  ['Walmart ixk|Save money. Live better.|12 Mill Rd', 'Walmart'],
+  ['FLVE GUYS BRGRS|12 Mill Rd', 'Five Guys'],
+  ['eHcx|Pellam Hardware|12 Mill Rd', 'Pellam Hardware'],
+  ['Oxrrel|Blue Heron|12 Mill Rd', 'Blue Heron'],
   ['Pxlarn|12 Mill Rd|Total  5.00|www.talktopellam.com', undefined],
   ['Pelham|12 Mill Rd|Total  5.00|****0441  PELLAM CLUB', 'Pellam'],
   ['Pellam Hardware|12 Mill Rd|Total  5.00|www.pellamhardware.com', 'Pellam Hardware'],

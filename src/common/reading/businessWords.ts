@@ -19,7 +19,6 @@ const DESCRIPTIONS =
   ADVERTISING CONSULTING ENGINEERING MARKETING PAINTING PAVING PRINTING MEDIA
   PLUMBING HEATING ELECTRIC ELECTRICAL GENERAL HOME GARDEN CENTER CENTRE SDN BHD`.split(/\s+/);
 const COMMON_WORDS = [...TRADES, ...DESCRIPTIONS];
-const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPING)\b/;
 
 /** Forms that mark the registered seller, which a tax invoice must name. */
 export const LEGAL_FORM = /\b(?:SDN\.? ?BHD|BHD|S\/B|SB\b|PTE\.? ?LTD|PTY\.? ?LTD|PLT|GMBH)\b\.?/i;
@@ -32,10 +31,6 @@ export function hasLegalForm(name: string): boolean {
 export function endsInTrade(name: string): boolean {
   const words = toPlainWords(name).split(' ');
   return words.length > 1 && TRADES.includes(words.pop() ?? '');
-}
-
-export function namesPlace(name: string): boolean {
-  return PLACE.test(toPlainWords(name));
 }
 
 /** `Roofing Supply`: the second line of a name, not a name. */

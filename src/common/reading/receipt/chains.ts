@@ -10,16 +10,17 @@ const MOST_WORDS = 4;
 const SHORTEST_MISREAD = 5;
 /** Pairs of a letter and what engines take it for, in either case. */
 const CONFUSIONS =
-  /[MW][NH]|N[HM]|HN|[ODQC][ODQC]|[UVY][UV]|[IT][IT]|E[FC]|FE|B[8E]|S5|G[6C]|R[AH]/;
+  /[MW][NH]|N[HM]|HN|[ODQC][ODQC]|[UVWY][UV]|[IT][IT]|E[FC]|FE|B[8E]|S5|G[6C]|R[AH]/;
 const CONFUSION_COST = 0.4;
 const SURVEY_SITE = /^(?:WWW)?(?:TELL|TALKTO|MY)?(.{4,}?)(?:LISTENS|FEEDBACK|SURVEY|CARES|VISIT)?$/;
 
 /** The number of edits from one key to the other, where a usual confusion counts for less. */
-function measureMisreading(meant: string, read: string): number {
-  let costs = Array.from({ length: read.length + 1 }, (_, at) => at);
+function measureMisreading(meant: string, read: readonly string[], most: number): number {
+  let costs = [0, ...read.map((_, at) => at + 1)];
   for (const letter of meant) {
+    if (Math.min(...costs) > most) return Infinity;
     const next = [costs[0]! + 1];
-    Array.from(read).forEach((seen, at) => {
+    read.forEach((seen, at) => {
       const swap = seen === letter ? 0 : CONFUSIONS.test(letter + seen) ? CONFUSION_COST : 1;
       next.push(Math.min(costs[at]! + swap, costs[at + 1]! + 1, next[at]! + 1));
     });
@@ -36,10 +37,11 @@ export function findMisreadChain(name: string, leeway: number): string | undefin
   const near = KEYS.filter(
     (meant) =>
       Math.abs(meant.length - key.length) <= most &&
-      (meant.startsWith(start) || meant.endsWith(end)) &&
-      measureMisreading(meant, key) <= most,
+      (meant.startsWith(start) || meant.endsWith(end)),
   );
-  return CHAINS[best(near, (meant) => -measureMisreading(meant, key)) ?? ''];
+  const rate = (meant: string): number => -measureMisreading(meant, Array.from(key), most);
+  const nearest = best(near, rate);
+  return nearest && -rate(nearest) <= most ? CHAINS[nearest] : undefined;
 }
 
 /** The chains that a line names in whole words, or in a web address such as `tellacme.com`. */

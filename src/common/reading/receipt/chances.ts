@@ -13,13 +13,14 @@ export interface Option {
   clues: Clues;
 }
 
-export const LEAST_CHANCE = { total: 0.65, tax: 0.6, merchant: 0.4 };
+export const LEAST_CHANCE = { total: 0.65, tax: 0.65, merchant: 0.3 };
 
 /** `note` adds a clue to an amount in `found`, if the clue holds. */
 export function collectClues(leastCents: number): { found: Map<number, Clues>; note: Note } {
   const found = new Map<number, Clues>();
   const note: Note = (cents, clue, holds = true) => {
-    if (holds && cents >= leastCents) found.set(cents, { ...found.get(cents), [clue]: true });
+    if (holds && cents >= leastCents)
+      found.set(cents, Object.assign(found.get(cents) ?? {}, { [clue]: true }));
   };
   return { found, note };
 }

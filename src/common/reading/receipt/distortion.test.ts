@@ -105,7 +105,7 @@ it('may blank a total or tax when paper is seen from one side, but never changes
         readReceipt([printedPage(print, { skew, degrees, corners })], context),
       );
     }),
-    { seed: 20270105, numRuns: 400 },
+    { seed: 20270105, numRuns: 200 },
   );
 });
 

@@ -1,6 +1,6 @@
 import { findAmounts } from '../amounts';
 import { isAddress, isGreeting, isSlogan, toNameKey, nameInRow } from '../businessNames';
-import { endsInTrade, hasLegalForm, isOnlyTrade, namesPlace } from '../businessWords';
+import { endsInTrade, hasLegalForm, isOnlyTrade } from '../businessWords';
 import type { Row } from '../rows';
 import type { Clues } from './chances';
 
@@ -16,6 +16,8 @@ const HEADER_ROWS = 18;
 const MOST_NAME_ROWS = 3;
 const QUANTITY =
   /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\/|[$%]|^(?:PKWY|BLVD|AVE|HWY|ST|RD|THE)\.?$/i;
+const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPING)\b/i;
+const DETAILS = /\b(?:server|table|tbl|guests|cashier|pump)\b|\d:\d\d/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
@@ -29,6 +31,11 @@ function isPriced({ text }: Row): boolean {
 export function findHeader(rows: readonly Row[]): readonly Row[] {
   const firstPrice = rows.slice(0, HEADER_ROWS).findIndex(isPriced);
   return rows.slice(0, firstPrice < 0 ? HEADER_ROWS : firstPrice);
+}
+
+/** How many rows of the header come up to the sale's details, among which a name is a person's. */
+export function countHeadingRows(header: readonly Row[]): number {
+  return header.findIndex(({ text }) => DETAILS.test(text)) + 1 || header.length;
 }
 
 /** Whether a name that starts in print of this size runs on into `row`, which reads `next`. */
@@ -77,7 +84,8 @@ export function findHeaderNames(header: readonly Row[]): PrintedName[] {
       aboveAddress: last + 1 === address,
       belowAddress: address >= 0 && first > address,
       greeted: isGreeting(row?.text ?? '') || (isGreeting(above?.text ?? '') && !nameInRow(above)),
-      place: first > 0 && namesPlace(name),
+      place: first > 0 && PLACE.test(name),
+      belowDetails: last + 1 !== address && first >= countHeadingRows(header),
       // `General Plumbing Supply` is a whole name when nothing stands above it.
       tradeOnTop: first === 0 && isOnlyTrade(name) && name.includes(' '),
       repeatsLogo: order > 0 && toNameKey(name).includes(toNameKey(names[0]!.name)),

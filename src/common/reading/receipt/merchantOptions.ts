@@ -4,10 +4,16 @@ import { findWebsites } from '../marks';
 import type { Row } from '../rows';
 import { findNamedChains } from './chains';
 import type { Clues, Option } from './chances';
-import { describeWording, findHeader, findHeaderNames, type PrintedName } from './merchantHeader';
+import {
+  countHeadingRows,
+  describeWording,
+  findHeader,
+  findHeaderNames,
+  type PrintedName,
+} from './merchantHeader';
 import { respell } from './merchantSpelling';
 
-const MOST_MENTIONS = 6;
+const MOST_MENTIONS = 10;
 const POLICY_OF =
   /^(?!management|(?:the )?(?:store|company|seller))(.{4,30}?) ?(?:reserves ?the|is not responsible)/i;
 
@@ -32,13 +38,17 @@ function* findSmallPrintNames(rows: readonly Row[], sites: string[]): Pausable<P
 
 /** The chains that are named on rows with no price, which would make them a product's brand. */
 function* findChainMentions(rows: readonly Row[]): Pausable<PrintedName[]> {
-  const header = findHeader(rows).length;
+  const header = countHeadingRows(findHeader(rows));
   const mentions = new Map<string, Clues>();
-  yield* forEachWithPauses(rows, ({ text }, at) => {
+  yield* forEachWithPauses(rows, ({ text, pieces }, at) => {
     for (const name of /\d[.,]\d\d\b/.test(text) ? [] : findNamedChains(text)) {
       const chainLength = Math.log(Math.min(toLooseKey(name).length, 12) / 6);
       const clues: Clues = mentions.get(name) ?? { chainMention: true, chainLength };
-      clues.chainInHeader ||= at < header && !isAddress(text);
+      const isHeading = at < header && !isAddress(text) && !/: ?\w/.test(text);
+      clues.chainInHeader ||= isHeading;
+      // The engine's doubt is likelier to be of what stands beside the chain's name.
+      if (isHeading) clues.doubtBesideChain ||= 1 - (pieces[0]?.line.leastConfidence ?? 1);
+      clues.chainGreeted ||= isGreeting(`${rows[at - 1]?.text} ${text}`);
       clues.chainSite ||= /\. ?com/i.test(text);
       mentions.set(name, clues);
     }
@@ -58,10 +68,7 @@ export function* listMerchants(
     ...(yield* findSmallPrintNames(rows, sites)),
     ...(yield* findChainMentions(rows)).slice(0, MOST_MENTIONS),
   ];
-  const [siteKeys, headerKeys] = [
-    sites.map(toLooseKey),
-    header.map(({ name }) => toLooseKey(name)),
-  ];
+  const headerKeys = header.map(({ name }) => toLooseKey(name));
   const countPrintings = (key: string): number =>
     key.length > 3 ? keys.filter((row) => row.includes(key)).length : 1;
   return yield* flatMapWithPauses(found, (printed) => {
@@ -72,7 +79,7 @@ export function* listMerchants(
       key.startsWith(site) || (key.length > 3 && site.startsWith(key));
     const echoes = {
       repeated: countPrintings(key) > 1,
-      likeSite: !printed.clues.bareSite && siteKeys.some(isLikeSite),
+      likeSite: !printed.clues.bareSite && sites.map(toLooseKey).some(isLikeSite),
       // A logo or a chain's name may be only a piece of the whole.
       piece: headerKeys.some((whole) => whole !== key && whole.includes(key)),
     };

@@ -6,7 +6,7 @@ import { findMisreadChain } from './chains';
 import type { PrintedName } from './merchantHeader';
 
 const SHORTEST_MENDED = 6;
-const USUAL_CONFIDENCE = 0.85;
+const USUAL_CONFIDENCE = 0.8;
 
 /** How sure the engine was of a name's lines, where it says. */
 function findConfidence({ name, rows }: PrintedName): number | undefined {
@@ -49,6 +49,7 @@ export function respell(printed: PrintedName, sites: string[], rows: readonly Ro
     .filter(({ line }) => (line.leastConfidence ?? 0) > (confidence ?? 1))
     .map(({ text }) => toNameKey(text));
   const mended = [...sites, ...surer].map((spelling) => mendLetter(name, spelling)).find(Boolean);
-  const doubt = mended ? 0 : -Math.log(confidence || USUAL_CONFIDENCE);
+  // Most names are right down to a confidence of a half, and few below.
+  const doubt = mended ? 0 : 4 * (1 - (confidence ?? USUAL_CONFIDENCE)) ** 3;
   return { ...printed, name: mended ?? name, clues: { doubt } };
 }

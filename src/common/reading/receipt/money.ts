@@ -1,4 +1,4 @@
-import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils/pausable';
+import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
 import { findAmounts } from '../amounts';
 import type { Row } from '../rows';
@@ -23,12 +23,14 @@ function* listTotals(rows: readonly Row[], pairings: Pairing[]): Pausable<TotalO
       for (const { cents } of findAmounts(text)) doubts.set(cents, doubt);
     }
   });
-  return yield* flatMapWithPauses(pairings, ({ bill, clues: shared }) =>
-    Array.from(findTotalClues(bill), ([cents, own]) => {
+  const options: TotalOption[] = [];
+  for (const { bill, clues: shared } of pairings) {
+    yield* forEachWithPauses(Array.from(findTotalClues(bill)), ([cents, own]) => {
       const doubt = own.repeated || own.addsUp ? 0 : (doubts.get(cents) ?? 0);
-      return { key: formatCents(cents), cents, bill, clues: { ...own, ...shared, doubt } };
-    }),
-  );
+      options.push({ key: formatCents(cents), cents, bill, clues: { ...own, ...shared, doubt } });
+    });
+  }
+  return options;
 }
 
 /** The options for the total and, by the one that is chosen, for the tax. */
@@ -37,14 +39,14 @@ export function* listAmounts(rows: readonly Row[]): Pausable<Amounts> {
   const total = yield* listTotals(rows, pairings);
   const { bill = pairings[0].bill, cents } = choose('total', total) ?? {};
   if (!movesMoney(bill, cents)) return { total: [], tax: [], credit: false };
-  yield;
   const credit = isRefund(bill, cents);
-  const tax = yield* flatMapWithPauses(pairings, ({ bill: each, clues: { neater = 0 } }) =>
-    Array.from(findTaxClues(credit ? unsigned(each) : each, cents), ([amount, clues]) => ({
-      key: formatCents(amount),
-      clues: { ...clues, neater, rivalPairing: each !== bill },
-    })),
-  );
+  const tax: Option[] = [];
+  for (const { bill: each, clues } of pairings) {
+    yield;
+    const shared = { neater: clues.neater ?? 0, rivalPairing: each !== bill };
+    for (const [amount, own] of findTaxClues(credit ? unsigned(each) : each, cents))
+      tax.push({ key: formatCents(amount), clues: { ...own, ...shared } });
+  }
   return { total, tax, credit };
 }
 

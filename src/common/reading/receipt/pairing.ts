@@ -66,16 +66,14 @@ function countUnpaired({ labels, entries }: Bill): number {
 }
 
 /**
- * The bill as it lies and, unless that adds up with nothing left over, its rivals. On tilted or curled
- * paper the amounts can sit a row off their labels, and in `1 380.00` the 1 may be a count.
+ * The bill as it lies, and its rivals if it leaves something over or does not add up. On tilted or
+ * curled paper the amounts can sit a row off their labels, and in `1 380.00` the 1 may be a count.
  */
 export function* listPairings(printed: readonly Row[]): Pausable<[Pairing, ...Pairing[]]> {
   const rows = yield* rewrite(printed, withThousandsJoined);
   const bill = yield* readBill(rows);
   const unpaired = countUnpaired(bill);
-  const addsUp = bill.sums.some(
-    ({ base, result }) => base.kind === 'subtotal' && TOTALS.includes(result.kind),
-  );
+  const addsUp = bill.sums.some(({ result }) => TOTALS.includes(result.kind));
   if (addsUp && unpaired === 0) return [{ bill, clues: {} }];
   const variants: [clue: string, rows: readonly Row[]][] = [['countsApart', printed]];
   for (const count of [-1, 1]) variants.push(['movedOneRow', yield* shift(rows, count)]);

@@ -24,11 +24,8 @@ function noteLabels(note: Note, { entries, labels }: Bill): void {
     // A product may be called Total or Balance, and a tax summary ends in a total of its own.
     const isAmongItems = ofKind(entries.slice(at + 1, at + 4), 'other').length === 3;
     note(cents, at < lastTax && isAmongItems ? 'labelAmongItems' : `${kind}Label`);
-    note(
-      cents,
-      'besideOtherTotal',
-      last > 0 && !isTotal.has(cents) && !oneEditApart(`${last}`, `${cents}`),
-    );
+    const isLikeTotal = isTotal.has(cents) || oneEditApart(String(last), String(cents));
+    note(cents, 'besideOtherTotal', last > 0 && !isLikeTotal);
     note(cents, 'itemsAddUp', cents === rungUp);
     note(cents, 'inColumns', columns.length > 1);
     note(cents, 'taxToCome', next?.kind === 'tax' && ['subtotal', 'due'].includes(kind));
@@ -52,7 +49,7 @@ function noteSums(note: Note, { sums }: Bill): void {
   }
 }
 
-function notePayments(note: Note, { entries, labels }: Bill): void {
+function notePayments(note: Note, { entries }: Bill): void {
   const printed = new Set(entries.flatMap(({ kind, cents }) => (kind === 'change' ? [] : cents)));
   const sale = entries.filter(({ kind }) => kind !== 'aside');
   sale.forEach(({ kind, cents }, at) => {
@@ -73,13 +70,6 @@ function notePayments(note: Note, { entries, labels }: Bill): void {
       for (const part of [cents, next.cents]) note(part, 'partPayment');
     }
   });
-  // What is due after a gift card or a deposit is not the total, even where that is unreadable.
-  const paid = labels.find(
-    ({ kind }, at) => kind === 'payment' && labels[at - 1]?.kind === 'total',
-  );
-  for (const { cents, row } of ofKind(entries, 'due')) {
-    note(cents, 'dueAfterPayment', row > (paid?.row ?? Infinity));
-  }
 }
 
 /** Sets each amount against the items, and against the subtotal with all that is added to it. */
