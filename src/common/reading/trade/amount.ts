@@ -92,7 +92,8 @@ function isContradicted(total: number, charges: readonly Charge[], addsUp: boole
   const at = amounts.lastIndexOf(total);
   const before = charges.slice(0, at);
   const isTaxedLater = !hasTax(before) && hasTax(charges.slice(at + 1, at + 2 + MOST_BEFORE_TAX));
-  if (charges[at]?.kind === 'total' && isTaxedLater) return true;
+  const isPart = ofKind(charges.slice(at), 'subtotal').some(({ cents }) => cents > total);
+  if (charges[at]?.kind === 'total' && (isTaxedLater || isPart)) return true;
   const [subtotal] = ofKind(before, 'subtotal').slice(-1);
   if (addsUp || !subtotal) return false;
   const parts = before.slice(before.indexOf(subtotal));

@@ -30,6 +30,7 @@ const RULES = [
     /DISCOUNTED|(?:WITH|AFTER|NET OF) (?:CASH |EARLY |PROMPT )[A-Z ]*DISC|(?:PAID|RECEIVED|DUE|PAY) AFTER|LATE AMOUNT/,
     /(?:TOTAL|DUE|PAYING) (?:BY|WITH) (?:CREDIT )?CARD|CARD (?:PRICE|TOTAL)|NON CASH (?:PRICE|TOTAL)/,
   ),
+  rule({ kind: 'due' }, /^(?!.*GROSS).*PAYING BY (?:CHECK|CASH|ACH)/),
   rule(
     { kind: 'discount', role: 'earlyDiscount' },
     /IF PAID|DEDUCT\b|(?:CASH|PROMPT|EARLY|TERMS|SETTLEMENT)(?: PAY[A-Z]*)? DISC|DISC[A-Z]* (?:AVAIL|ALLOWED|IF|OF\b)/,
@@ -69,7 +70,7 @@ const RULES = [
   ),
   rule(
     { kind: 'payment' },
-    /PAYMENTS|CREDITS|DEPOSIT|PREPAID|AMOUNT PAID|TOTAL PAID|PAYMENT (?:RECEIVED|APPLIED|MADE)/,
+    /PAYMENTS|CREDITS|DEPOSIT|PREPAID|AMOUNT PAID|TOTAL PAID|PAYMENT (?:RECEIVED|APPLIED|MADE)|^THANK YOU/,
   ),
   rule(
     { kind: 'due' },

@@ -53,13 +53,13 @@ export function findOrderNumber(text: string, place: Place): string | undefined 
   );
   const number = findDocumentNumber(bare);
   const isLabel = !number && labelWordAt(bare) >= 0 && !/^JOB ?\d/i.test(bare);
-  if (isLabel || NO_ORDER.test(toPlainWords(bare))) return undefined;
+  if (isLabel || bare.length < 2 || NO_ORDER.test(toPlainWords(bare))) return undefined;
   const phrase = findFirstPhrase(bare);
   const isWhole = (place !== 'inline' || !number) && phrase === bare && phrase.length <= LONGEST;
   const isOther =
     isDate(bare) ||
     NOT_A_NUMBER.test(bare) ||
     (place === 'below' && isAddress(bare)) ||
-    /:|^[a-z]|^.?$/.test(bare);
+    /:|^[a-z]/.test(bare);
   return !isOther && (isWhole || /^[A-Z][A-Z\d -]{3,20}$/.test(bare)) ? phrase : number;
 }

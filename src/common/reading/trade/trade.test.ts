@@ -103,6 +103,15 @@ describe('a few rows', () => {
     ['Fees       450.00|Travel     142.30|           592.30', '592.30'],
     ['Fees       142.30|Travel     450.00', undefined],
     ['Subtotal   -296.00|Tax         -22.20|Credit     -318.20', '318.20'],
+    [
+      'Total if paying by card    $309.00|Cash discount price if paying by check   $300.00',
+      '300.00',
+    ],
+    ['Total      3150.00|Total      1800.00|Subtotal   4950.00', undefined],
+    [
+      'Amount due    $61.37|Previous balance    $63.57|Payment   Thank you   -63.57|New charges   $61.37',
+      '61.37',
+    ],
     ['IOIAL AMOUNI     52.10', '52.10'],
   ])('give the amount of %s as %s', (rows, amount) => {
     expect(read(rows).amount).toBe(amount);
@@ -122,6 +131,7 @@ describe('a few rows', () => {
     ['PO NORTH-12', {}],
     ['Cust PO#: Lot 9 board', { poNumber: 'Lot 9 board' }],
     ['INVOICE|NOV 30 2026', { date: '2026-11-30' }],
+    ['Remit to:|WKX|PO Box 4410', { vendor: 'WKX' }],
     ['lnvolce Numbcr: 4410', { invoiceNumber: '4410' }],
     ['Invoice: NR-4410', { invoiceNumber: 'NR-4410' }],
   ])('keep the label of %s out of its value', (rows, values) => {

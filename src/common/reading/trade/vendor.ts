@@ -59,7 +59,7 @@ function weighMention(mention: Mention, mentions: readonly Mention[]): number {
   const wording = weigh([
     [isCompany || /university|college|^city of/i.test(name), 1.6],
     [isOnlyTrade(name), -4],
-    [key.length < 4 || /(?:^| )[a-z]{4}|^Department of/.test(name), -2.5],
+    [key.length < (party ? 3 : 4) || /(?:^| )[a-z]{4}|^Department of/.test(name), -2.5],
   ]);
   // `From` also names a memo's author and a courier's first stop.
   const isSeller = party === 'seller' || (party === 'sender' && (hasAddress || isCompany));
@@ -103,7 +103,7 @@ function chooseSpelling(top: Mention, same: readonly Mention[]): Mention {
       [Math.abs(one.key.length - top.key.length) > 1, -3],
       [one.key.length > top.key.length && isWhole(one), 4],
       [same.filter((other) => other.key === one.key).length > 1, 0.6],
-      [true, one.confidence / 2 + one.name.split(' ').length / 4],
+      [true, one.confidence * 1.5 + one.name.split(' ').length / 4],
     ]);
   return best([top, ...same], rate) ?? top;
 }
