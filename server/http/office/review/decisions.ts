@@ -51,13 +51,14 @@ export const decisionRoutes: Routes = (scope, core) => {
     to: Destination,
   ): Promise<unknown> {
     const filters = parseFilters(reply.request.query);
-    if (to === 'stay') {
-      const { serverDocId } = findPresent(shown).record;
-      return reply.redirect(`../${serverDocId}${buildQuery(filters)}`, 303);
-    }
-    const { next = END_OF_LIST } = await catalog.findNeighbours(shown, filters);
+    const present = findPresent(shown);
+    const { serverDocId } = present.record;
+    if (to === 'stay') return reply.redirect(`../${serverDocId}${buildQuery(filters)}`, 303);
+    let { next } = await catalog.findNeighbours(shown, filters);
+    // In a sorted list, a fix may come right after the version that it replaces.
+    if (next === serverDocId) ({ next } = await catalog.findNeighbours(present, filters));
     const query = buildQuery({ done: shown.record.serverDocId, ...filters });
-    return reply.redirect(`../${next}${query}`, 303);
+    return reply.redirect(`../${next ?? END_OF_LIST}${query}`, 303);
   }
 
   function addRoute(
@@ -76,17 +77,14 @@ export const decisionRoutes: Routes = (scope, core) => {
         return sendDocumentPage(core, reply.code(status), findPresent(shown), more);
       };
       if (isIncomplete) return refuse(400);
-      try {
-        return await redirect(reply, shown, await carryOut(seen));
-      } catch (error) {
-        if (error instanceof StaleReview) return refuse(409);
-        const { status, message, extra } = explainFailure(
-          error as FastifyError,
-          request,
-          context.log,
-        );
-        return refuse(status, extra.fields ? { errors: extra.fields } : { failure: message });
-      }
+      return carryOut(seen).then(
+        (destination) => redirect(reply, shown, destination),
+        (error: FastifyError) => {
+          if (error instanceof StaleReview) return refuse(409);
+          const { status, message, extra } = explainFailure(error, request, context.log);
+          return refuse(status, extra.fields ? { errors: extra.fields } : { failure: message });
+        },
+      );
     });
   }
 

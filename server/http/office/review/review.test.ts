@@ -227,3 +227,10 @@ test('a tied receipt links to its charge, and has the tie in its history', async
   expect(text).toMatch(/Tied to the card charge SHELL <OIL>, 62.16.*History.*tied it to the card/);
   expect(html).toContain(`href="../statements/1/charges/${charges[0]!.id}"`);
 });
+
+test('a fix that moves a document just ahead in a sorted list does not lead back to it', async () => {
+  const id = await send({ merchant: 'Sorted', total: '1' });
+  const next = await send({ merchant: 'Sorted', total: '3' });
+  const shown = await open(pat, `${id}?search=sorted&sort=amount`);
+  expect((await shown.post('check', { 'value.total': '2' })).address).toContain(next);
+});
