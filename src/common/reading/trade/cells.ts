@@ -64,17 +64,16 @@ export function* splitIntoCells(recognized: RecognizedPage): Pausable<Cell[]> {
   return page;
 }
 
+/** The cell and those that may be its neighbours. */
 export function around({ page, index }: Cell): Cell[] {
-  return page
-    .slice(Math.max(0, index - REACH), index + REACH)
-    .filter((cell) => cell.index !== index);
+  return page.slice(Math.max(0, index - REACH), index + REACH);
 }
 
 /** The other cells of its row. */
 export function findRowMates(cell: Cell): Cell[] {
-  return around(cell).filter(
-    ({ y, height }) => Math.abs(y - cell.y) < (MOST_OFFSET * (height + cell.height)) / 2,
-  );
+  const isLevel = ({ y, height }: Cell): boolean =>
+    Math.abs(y - cell.y) < (MOST_OFFSET * (height + cell.height)) / 2;
+  return around(cell).filter((other) => other.index !== cell.index && isLevel(other));
 }
 
 /** How far two cells share their columns. It is negative for the gap between them. */

@@ -45,7 +45,7 @@ function mendName(text: string): string {
 
 /** The company's name with which a printed line starts. */
 export function findCompanyName(text: string): string | undefined {
-  if (!/[a-z].*[a-z]/i.test(text)) return undefined;
+  if (!/[a-z].*[a-z]/i.test(text) || /\d\.\d\d$|:$|^\d+[/:]\d/.test(text)) return undefined;
   const [first = ''] = text.replace(BEFORE_NAME, '').split(AFTER_NAME);
   const isTown = /^[^,]*[,.][^,]*\d{5}(?:-\d{4})?$/.test(text) && !endsAsCompany(first);
   if (isTown || STREET.test(first) || /^\S*\d{2}\S*$/.test(first)) return undefined;

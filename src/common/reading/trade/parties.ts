@@ -46,8 +46,7 @@ function findNamedCell(label: Cell, labels: ReadonlyMap<Cell, unknown>): Cell | 
 }
 
 /** Whether the next line is the rest of this name, and not a name or a motto of its own. */
-function continuesName(name: string, last: Cell, next: Cell): boolean {
-  const rest = findCompanyName(next.text);
+function continuesName(name: string, last: Cell, next: Cell, rest?: string): boolean {
   if (rest !== next.text.replace(/,$/, '') || isAddress(rest) || hasLegalEnding(name)) return false;
   if (/(?:&|\band|\bof)$/i.test(last.text) || rest.startsWith('&')) return true;
   if (endsAsCompany(name) || companyKey(rest).includes(companyKey(name))) return false;
@@ -81,14 +80,17 @@ export function* findMentions(page: readonly Cell[]): Pausable<Mention[]> {
     if (next && named && !labels.has(next) && Math.abs(next.left - named.left) < named.height)
       parties.set(next, party);
   }
+  const names = yield* flatMapWithPauses(page, (cell) => [
+    findCompanyName(labels.get(cell)?.rest ?? cell.text),
+  ]);
   const joined = new Set<Cell>();
   return yield* flatMapWithPauses(page, (cell): Mention[] => {
-    let name = !joined.has(cell) && findCompanyName(labels.get(cell)?.rest ?? cell.text);
+    let name = !joined.has(cell) && names[cell.index];
     if (!name) return [];
     let [last, confidence] = [cell, cell.confidence];
     for (const next of findLinesBelow(cell, 2, 0.95)) {
       const isOthers = labels.has(next) || (parties.has(next) && !parties.has(cell));
-      if (isOthers || !continuesName(name, last, next)) break;
+      if (isOthers || !continuesName(name, last, next, names[next.index])) break;
       name = `${name}${last.text.endsWith(',') ? ',' : ''} ${next.text}`;
       [last, confidence] = [next, Math.min(confidence, next.confidence)];
       joined.add(next);
