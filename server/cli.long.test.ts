@@ -189,7 +189,7 @@ test.concurrent(
 );
 
 test.concurrent(
-  'many documents are listed and redelivered in batches, and their text cannot drive a terminal',
+  'many documents are listed and redelivered in groups, and their text cannot drive a terminal',
   async () => {
     const { data, run, succeeds, fails, initWithUser } = await newFolder();
     await initWithUser('driver1');

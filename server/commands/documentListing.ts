@@ -29,20 +29,20 @@ function toTableRow(entry: Delivery, docTypes: DocTypeDef[]): string[] {
 }
 
 export function* formatTable(
-  batches: Iterable<Delivery[]>,
+  groups: Iterable<Delivery[]>,
   docTypes: DocTypeDef[],
 ): Iterable<string> {
   const layOut = createTableLayout();
   let headings = [['ID', 'RECEIVED', 'USER', 'TYPE', 'PAGES', 'QUEUE', 'DELIVERY', 'DETAILS']];
-  for (const entries of batches) {
+  for (const entries of groups) {
     yield layOut([...headings, ...entries.map((entry) => toTableRow(entry, docTypes))]);
     headings = [];
   }
   if (headings.length > 0) yield layOut(headings);
 }
 
-export function formatJson(batches: Iterable<Delivery[]>): Iterable<string> {
-  return formatJsonArray(batches, (entry) => ({
+export function formatJson(groups: Iterable<Delivery[]>): Iterable<string> {
+  return formatJsonArray(groups, (entry) => ({
     ...cleanRecord(entry.record),
     delivery: describeDelivery(entry),
   }));

@@ -67,10 +67,10 @@ async function findSequences(folder: OpenFolder, options: ListOptions): Promise<
 
 async function list(folder: OpenFolder, options: ListOptions): Promise<void> {
   const sequences = await findSequences(folder, options);
-  const batches = readDeliveries(folder.db, sequences);
+  const groups = readDeliveries(folder.db, sequences);
   // A mistake in the settings must not hide why documents wait.
   const docTypes = await loadDocTypes(folder).catch(() => []);
-  for (const text of options.json ? formatJson(batches) : formatTable(batches, docTypes)) {
+  for (const text of options.json ? formatJson(groups) : formatTable(groups, docTypes)) {
     if (!(await printAndWait(text))) return;
   }
   if (sequences.length === options.limit) {
@@ -90,8 +90,8 @@ async function chooseCsv(
   const docTypes = await loadDocTypes(folder);
   if (from && to && from > to) throw new AdminError('--from is later than --to.');
   const sequences = await searchWithoutWriting(db.file, docTypes, { from, to, kind });
-  const batches = new Catalog(db, () => docTypes).readInBatches(sequences, EXPORTED_AT_ONCE);
-  return streamCsv(batches, docTypes);
+  const groups = new Catalog(db, () => docTypes).readInGroups(sequences, EXPORTED_AT_ONCE);
+  return streamCsv(groups, docTypes);
 }
 
 async function printCsv(folder: OpenFolder, options: ExportOptions): Promise<void> {

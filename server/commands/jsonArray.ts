@@ -8,14 +8,14 @@ function toJson(item: object): string {
     .replace(/^/gm, '  ');
 }
 
-/** The lines of one array, a batch at a time. No batch may be empty. */
+/** The lines of one array, a group at a time. No group may be empty. */
 export function* formatJsonArray<Item>(
-  batches: Iterable<Item[]>,
+  groups: Iterable<Item[]>,
   describe: (item: Item) => object,
 ): Iterable<string> {
   yield '[';
   let held: string | undefined;
-  for (const items of batches) {
+  for (const items of groups) {
     if (held) yield `${held},`;
     held = items.map(describe).map(toJson).join(',\n');
   }

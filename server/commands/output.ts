@@ -20,7 +20,7 @@ export function printAndWait(text: string): Promise<boolean> {
   );
 }
 
-/** Lays out rows in columns, a batch at a time. A later batch may widen a column. */
+/** Lays out rows in columns, a group at a time. A later group may widen a column. */
 export function createTableLayout(): (rows: string[][]) => string {
   const widths: number[] = [];
   return (rows) => {

@@ -27,7 +27,7 @@ export interface DocumentFilter {
   limit?: number;
 }
 
-const BATCH = 1000;
+const DOCUMENTS_AT_ONCE = 1000;
 
 /** `source` is what follows FROM, and must join `documents` and `deliveries`. */
 export function selectDeliveries(
@@ -55,12 +55,12 @@ export function listSequences(db: Database, filter: DocumentFilter = {}): number
 export function* readDeliveries(db: Database, sequences: number[]): Iterable<Delivery[]> {
   const source = `documents LEFT JOIN deliveries USING (sequence)
     WHERE sequence IN (SELECT value FROM json_each(?)) ORDER BY sequence`;
-  for (let at = 0; at < sequences.length; at += BATCH) {
-    yield selectDeliveries(db, source, JSON.stringify(sequences.slice(at, at + BATCH)));
+  for (let at = 0; at < sequences.length; at += DOCUMENTS_AT_ONCE) {
+    yield selectDeliveries(db, source, JSON.stringify(sequences.slice(at, at + DOCUMENTS_AT_ONCE)));
   }
 }
 
-/** Oldest first, a batch at a time. Documents that arrive meanwhile are left out. */
-export function readDeliveryBatches(db: Database, filter?: DocumentFilter): Iterable<Delivery[]> {
+/** Oldest first, a group at a time. Documents that arrive meanwhile are left out. */
+export function readDeliveryGroups(db: Database, filter?: DocumentFilter): Iterable<Delivery[]> {
   return readDeliveries(db, listSequences(db, filter));
 }

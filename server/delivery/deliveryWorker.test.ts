@@ -17,7 +17,7 @@ import sharp from 'sharp';
 import { Database } from '../store/database';
 import { invoice, extractJpegs, testJpeg } from '../testing';
 import { serverForEachTest } from '../../test/server/serverForEachTest';
-import { readDeliveryBatches } from './deliveries';
+import { readDeliveryGroups } from './deliveries';
 import { PendingDeliveries } from './pendingDeliveries';
 
 // The clock stands still, so that no wait ends unless a test moves it.
@@ -40,7 +40,7 @@ async function withPendingDeliveries(work) {
   }
 }
 const listed = (filter?) =>
-  withPendingDeliveries((_, db) => [...readDeliveryBatches(db, filter)].flat());
+  withPendingDeliveries((_, db) => [...readDeliveryGroups(db, filter)].flat());
 const problems = async () => (await listed({ undelivered: true })).map(({ problem }) => problem);
 
 /** Leaves things as a crash would, once these files have been recorded as staged. */

@@ -4,7 +4,7 @@ import type { Database } from '../store/database';
 import { readLastSequence } from '../store/documentRows';
 import { selectDeliveries, type Delivery } from './deliveries';
 
-const BATCH = 1000;
+const DOCUMENTS_AT_ONCE = 1000;
 /** New documents are due at 0, so with this a million redeliveries do not hold them up. */
 const DUE_AFTER_NEW_DOCUMENTS = 1;
 
@@ -92,8 +92,8 @@ export class PendingDeliveries {
     const last = readLastSequence(this.db);
     const window = `WHERE sequence > ?1 AND sequence <= ?2 AND receivedAt >= ?3 AND ${HAS_PAGES}`;
     let count = 0;
-    for (let after = 0; after < last; after += BATCH) {
-      const values = [after, Math.min(after + BATCH, last), since];
+    for (let after = 0; after < last; after += DOCUMENTS_AT_ONCE) {
+      const values = [after, Math.min(after + DOCUMENTS_AT_ONCE, last), since];
       if (this.db.count(`documents ${window}`, ...values) === 0) continue;
       const began = performance.now();
       count += this.db.run(`${REDELIVER} ${window}`, ...values);

@@ -6,7 +6,7 @@ import type { Config } from '../config/schema';
 import { listQueues, openQueue } from '../delivery/queues';
 import type { DataFolder } from '../store/dataFolder';
 import { SILENCE_MS, describeSilence } from '../delivery/folderCalls';
-import { readDeliveryBatches } from '../delivery/deliveries';
+import { readDeliveryGroups } from '../delivery/deliveries';
 import { AdminError, getErrorMessage } from '../errors';
 import { PageChecks } from '../intake/pageChecks';
 import { hasPagesRemoved } from '../store/removedPages';
@@ -138,7 +138,7 @@ async function checkStrays(db: Database, data: DataFolder, found: Findings): Pro
 
 function checkDeliveries(db: Database, config: Config, found: Findings): void {
   const waiting = new Map<string, { count: number; isFault: boolean }>();
-  for (const entries of readDeliveryBatches(db, { undelivered: true })) {
+  for (const entries of readDeliveryGroups(db, { undelivered: true })) {
     for (const { record, problem } of entries) {
       const { kind, routeQueueId } = record;
       const present = config.documentTypes[kind]?.queue;

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
-import { readDeliveryBatches } from '../delivery/deliveries';
+import { readDeliveryGroups } from '../delivery/deliveries';
 import type { Database } from '../store/database';
 import type { StoredDocument } from '../store/record';
 import { markPagesRemoved } from '../store/removedPages';
@@ -20,8 +20,8 @@ export class FinishedWork {
 
   /** For every document, or for those that wait for delivery. */
   applyToAll(filter?: { undelivered: true }): void {
-    for (const batch of readDeliveryBatches(this.db, filter)) {
-      this.db.transaction(() => batch.forEach((document) => this.applyTo(document)));
+    for (const group of readDeliveryGroups(this.db, filter)) {
+      this.db.transaction(() => group.forEach((document) => this.applyTo(document)));
     }
   }
 

@@ -57,11 +57,11 @@ async function putDocumentsBack(db: Database, data: DataFolder): Promise<number>
         documents += 1;
       }
     });
-  const batch: JournalEntry[] = [];
+  const group: JournalEntry[] = [];
   for await (const entry of openPageFiles(data.pages).journal.entries()) {
-    if (batch.push(entry) === DOCUMENTS_AT_ONCE) putBack(batch.splice(0));
+    if (group.push(entry) === DOCUMENTS_AT_ONCE) putBack(group.splice(0));
   }
-  putBack(batch);
+  putBack(group);
   return documents;
 }
 

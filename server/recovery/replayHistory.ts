@@ -17,12 +17,12 @@ export async function replayHistory(db: Database, journal: HistoryJournal): Prom
       for (const entry of entries) if (!hasHistoryEntry(db, entry.id)) applyEntry(db, entry);
     });
   const journaled = new Set<string>();
-  const batch: Entry[] = [];
+  const group: Entry[] = [];
   for await (const entry of journal.read(0)) {
     journaled.add(entry.id);
-    if (batch.push(entry as Entry) === ENTRIES_AT_ONCE) putBack(batch.splice(0));
+    if (group.push(entry as Entry) === ENTRIES_AT_ONCE) putBack(group.splice(0));
   }
-  putBack(batch);
+  putBack(group);
   const count = db.count('history');
   // Entries are numbered from 1 and never deleted. If the journal lacks any, it gets them all again.
   const through = journaled.size === count ? count : 0;

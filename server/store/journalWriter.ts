@@ -47,11 +47,11 @@ export class JournalWriter {
     const { db, pageFiles } = this.store;
     const sql = `SELECT sequence FROM documents WHERE sequence > ? ORDER BY sequence LIMIT ${DOCUMENTS_AT_ONCE}`;
     for (const last = readLastSequence(db); this.journaledThrough < last;) {
-      const batch = db.column<number>(sql, this.journaledThrough);
-      const lacking = batch.filter((sequence) => !this.writtenEarlier.has(sequence));
+      const group = db.column<number>(sql, this.journaledThrough);
+      const lacking = group.filter((sequence) => !this.writtenEarlier.has(sequence));
       const entries = lacking.map((sequence) => loadJournalEntry(db, sequence));
       if (entries.length > 0) await pageFiles.journal.append(entries);
-      this.journaledThrough = batch.at(-1) ?? last;
+      this.journaledThrough = group.at(-1) ?? last;
     }
     this.writtenEarlier.clear();
   }

@@ -2,7 +2,7 @@ import type { DocKind } from '../../src/common/model/docTypes';
 import type { User } from '../accounts/user';
 import type { Core } from '../core';
 import type { ServerContext } from '../context';
-import { readDeliveryBatches } from '../delivery/deliveries';
+import { readDeliveryGroups } from '../delivery/deliveries';
 import type { DocumentRecord } from '../store/record';
 
 /** What `addUser` gives a user unless told otherwise. */
@@ -53,7 +53,7 @@ export function testAdmin(server: () => { core: Core; context: ServerContext }):
     removeExpired: () => server().core.removeExpired(),
     documents() {
       const { db, pageFiles } = server().context;
-      const stored = [...readDeliveryBatches(db)]
+      const stored = [...readDeliveryGroups(db)]
         .flat()
         .map(async ({ record, pageFiles: files }) => {
           return { ...record, pages: await Promise.all(files.map(pageFiles.read)) };

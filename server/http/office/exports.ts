@@ -26,7 +26,7 @@ export const exportRoutes: Routes = (scope, core) => {
 
   scope.get('/export.csv', options, async (request, reply) => {
     const [name, sequences] = await begin(request);
-    const csv = streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes);
+    const csv = streamCsv(catalog.readInGroups(sequences), context.settings.current.docTypes);
     return sendDownload(reply, {
       name: `${name}.csv`,
       type: 'text/csv; charset=utf-8',
@@ -40,7 +40,7 @@ export const exportRoutes: Routes = (scope, core) => {
       const most = MAX_ZIPPED.toLocaleString('en-US');
       throw new Refusal('too_large', `A zip holds at most ${most} documents. Choose fewer days.`);
     }
-    const content = streamCsv(catalog.readInBatches(sequences), context.settings.current.docTypes);
+    const content = streamCsv(catalog.readInGroups(sequences), context.settings.current.docTypes);
     return sendDownload(reply, {
       name: `${name}.zip`,
       type: 'application/zip',

@@ -99,7 +99,7 @@ export class Batches {
     const columns = createBatchColumns(settings.current, number);
     const postings: Posting[] = [];
     let csv = columns.headingLine;
-    for await (const group of this.parts.catalog.readInBatches(rows.map((row) => row.sequence))) {
+    for await (const group of this.parts.catalog.readInGroups(rows.map((row) => row.sequence))) {
       const cells = group.map((document) => {
         const { cents, reversal } = rows[postings.length] as DueRow;
         const documentId = document.record.serverDocId;

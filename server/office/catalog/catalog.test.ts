@@ -56,13 +56,13 @@ const storeAll = (sequences, values) =>
 test('an export has one version of each document that is corrected while it runs', async () => {
   storeAll(range(1, 60), { total: '1.00' });
   const exported = [];
-  for await (const batch of catalog.readInBatches(await catalog.findForExport({}))) {
+  for await (const group of catalog.readInGroups(await catalog.findForExport({}))) {
     if (exported.length === 0) {
       store(61, { total: '2.00' }, { corrects: 'id1' });
       store(62, { total: '2.00' }, { corrects: 'id50' });
       await catalog.catchUp();
     }
-    exported.push(...batch.map(({ sequence }) => sequence));
+    exported.push(...group.map(({ sequence }) => sequence));
   }
   expect(exported).toEqual(range(1, 60));
 });

@@ -131,7 +131,7 @@ export class Catalog {
   }
 
   /** In the order given. */
-  async *readInBatches(sequences: number[], size = READ_AT_ONCE): AsyncIterable<ListedDocument[]> {
+  async *readInGroups(sequences: number[], size = READ_AT_ONCE): AsyncIterable<ListedDocument[]> {
     for (let at = 0; at < sequences.length; at += size) {
       if (at > 0) await this.pause();
       const wanted = sequences.slice(at, at + size);

@@ -21,8 +21,8 @@ import {
 import { buildPurchaseKey } from './tickets';
 
 const READ_AT_ONCE = 20;
-/** An upload may wait this long for a batch, and then for its commit. */
-const BATCH_MS = 2;
+/** An upload may wait this long for a step, and then for its commit. */
+const STEP_MS = 2;
 /** Under other settings than those given, every document is taken in again. */
 const INDEXED_THROUGH = '(SELECT iif(settings = ?, sequence, 0) FROM catalogProgress)';
 
@@ -116,7 +116,7 @@ export function countUnindexed(db: Database, docTypes: DocTypeDef[]): number {
 
 /** Takes in the next documents, for a few milliseconds. Call it within a write. */
 export function indexNext(db: Database, docTypes: DocTypeDef[]): void {
-  const deadline = performance.now() + BATCH_MS;
+  const deadline = performance.now() + STEP_MS;
   const settings = digestSettings(docTypes);
   const documents = db.all<{ sequence: number; json: string }>(
     `SELECT sequence, record AS json FROM documents WHERE sequence > ${INDEXED_THROUGH}

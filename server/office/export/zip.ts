@@ -68,8 +68,8 @@ export function streamZip(
 
   async function fill(): Promise<void> {
     const leftOut: string[] = [];
-    for await (const batch of catalog.readInBatches(sequences, 1)) {
-      for (const document of batch) {
+    for await (const group of catalog.readInGroups(sequences, 1)) {
+      for (const document of group) {
         const id = document.record.serverDocId;
         const problem = await findPdfProblem(checks, document);
         if (problem) leftOut.push(`${id}: ${problem}\r\n`);
