@@ -1,11 +1,10 @@
 import { maskCardNumbers } from '../../../src/common/model/cardNumbers';
-import { formatCents } from '../../../src/common/model/money';
 import { AdminError, Refusal } from '../../errors';
 import type { Person } from '../../store/record';
 import { plainText } from '../../utils/plainText';
 import type { WantedReceipt } from '../requests/requests';
 import type { Edit } from '../review/officeCorrection';
-import { StaleReview } from '../review/reviews';
+import { StaleReview, type Seen } from '../review/reviews';
 import { Holders } from './holders';
 import { extractMerchant } from './matching/merchantNames';
 import type { StatementParts } from './parts';
@@ -14,11 +13,10 @@ import type { ChargeRow, Explanation } from './report';
 import type { Reports } from './reports';
 import type { ChargeAndDocument } from './statementEvents';
 import { findTiedChargeId, readCharge, type StoredCharge } from './storedCharges';
+import { buildFix, buildFixReversal, type FixableKey } from './tieFix';
 import { TieWriter, type Hindrance } from './tieWriter';
 
 export const MAX_REASON_LENGTH = 500;
-export const FIXABLE_KEYS = ['total', 'date', 'last4'] as const;
-export type FixableKey = (typeof FIXABLE_KEYS)[number];
 
 const HINDRANCE_WORDS: Record<Hindrance, string> = {
   noCharge: 'There is no such charge. Its statement may have been removed.',
@@ -27,16 +25,6 @@ const HINDRANCE_WORDS: Record<Hindrance, string> = {
   chargeTied: 'That charge is tied to another receipt. Undo that tie first.',
   receiptTied: 'That receipt is tied to another charge. Undo that tie first.',
 };
-
-function buildEdit({ cents, day, last4 }: StoredCharge, keys: readonly FixableKey[]): Edit {
-  const charged = { total: formatCents(Math.abs(cents)), date: day, last4 };
-  return {
-    values: Object.fromEntries(
-      keys.filter((key) => charged[key]).map((key) => [key, charged[key]]),
-    ),
-    refund: keys.includes('total') ? cents < 0 : undefined,
-  };
-}
 
 function cleanTyped(text: string): string {
   const clean = maskCardNumbers(plainText(text).trim());
@@ -76,15 +64,24 @@ export class Decisions {
     });
   }
 
-  /** `documentId` may be any version of the receipt. */
-  untie({ chargeId, documentId }: ChargeAndDocument, clerk: Person): Promise<void> {
+  /** `documentId` may be any version of the receipt. A fix that came with the tie goes with it. */
+  async untie({ chargeId, documentId }: ChargeAndDocument, clerk: Person): Promise<void> {
     const { db, history, reviews } = this.parts;
-    return history.record(clerk, (add) => {
-      const tiedId = this.requireCharge(chargeId).documentId;
-      const ids = reviews.read(documentId)?.versions.map(({ record }) => record.serverDocId);
-      if (!tiedId || findTiedChargeId(db, ids ?? [documentId]) !== chargeId) return;
-      add({ type: 'untie', chargeId, documentId: tiedId, cause: 'clerk' });
+    const reversal = await history.record(clerk, (add) => {
+      const charge = this.requireCharge(chargeId);
+      const review = reviews.read(documentId);
+      const ids = review?.versions.map(({ record }) => record.serverDocId) ?? [documentId];
+      if (!charge.documentId || findTiedChargeId(db, ids) !== chargeId) return undefined;
+      add({ type: 'untie', chargeId, documentId: charge.documentId, cause: 'clerk' });
+      const edit = review && buildFixReversal(review, charge);
+      return edit && { edit, revision: review.revision };
     });
+    if (!reversal) return;
+    await this.editReceipt(
+      { documentId, revision: reversal.revision, clerk },
+      reversal.edit,
+      'The tie is undone',
+    );
   }
 
   async explain(chargeId: string, typed: Omit<Explanation, 'by'>, clerk: Person): Promise<void> {
@@ -180,14 +177,19 @@ export class Decisions {
     const { reviews } = this.parts;
     const { revision, present } = reviews.read(documentId)!;
     if (present.record.serverDocId !== documentId) return;
-    const edit = buildEdit(this.requireCharge(chargeId), keys);
+    const edit = buildFix(this.requireCharge(chargeId), keys);
+    await this.editReceipt({ documentId, revision, clerk }, edit, 'They are tied');
+  }
+
+  /** `done` tells the clerk what holds even if the edit is refused. */
+  private async editReceipt(seen: Seen, edit: Edit, done: string): Promise<void> {
     try {
-      await reviews.edit({ documentId, revision, clerk }, edit, { partial: true });
+      await this.parts.reviews.edit(seen, edit, { partial: true });
     } catch (error) {
       if (error instanceof StaleReview) return;
       if (!(error instanceof Refusal && error.reason === 'invalid_fields')) throw error;
       throw new AdminError(
-        "They are tied, but the form's rules refuse the charge's value. Open the receipt to fix it.",
+        `${done}, but the form's rules refuse the value. Open the receipt to fix it.`,
       );
     }
   }

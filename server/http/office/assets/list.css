@@ -8,11 +8,14 @@
   gap: 8px;
 }
 .filters .field {
-  flex: 1 1 112px;
+  flex: 1 1 104px;
   gap: 2px;
 }
 .filters .search {
-  flex: 3 1 190px;
+  flex: 3 1 170px;
+}
+.filters .field:has(#look) {
+  flex-basis: 150px;
 }
 .filters .card {
   flex: 0 0 84px;

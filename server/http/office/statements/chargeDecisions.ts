@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { AdminError } from '../../../errors';
-import { FIXABLE_KEYS } from '../../../office/statements/decisions';
+import { FIXABLE_KEYS } from '../../../office/statements/tieFix';
 import type { Person } from '../../../store/record';
 import type { Routes } from '../../routes/route';
 import { formField } from '../access';

@@ -1,5 +1,5 @@
 import { formatCents } from '../../../office/documentView';
-import type { FixableKey } from '../../../office/statements/decisions';
+import type { FixableKey } from '../../../office/statements/tieFix';
 import { toDayNumber } from '../../../office/statements/dayNumbers';
 import type { Difference } from '../../../office/statements/matching/differences';
 import type { ChargeRow, ComparedReceipt } from '../../../office/statements/report';
@@ -29,23 +29,27 @@ export function compareValues(charge: ChargeRow, receipt: ComparedReceipt): Comp
   const days = Math.abs(toDayNumber(charge.day) - toDayNumber(receipt.day));
   return [
     {
-      ...{
-        label: 'Total',
-        charged: formatCents(charge.cents),
-        onReceipt: formatCents(receipt.cents),
-      },
+      label: 'Total',
+      charged: formatCents(charge.cents),
+      onReceipt: formatCents(receipt.cents),
       ...(differs('tip', 'total') && { note: describeAmounts(charge, receipt), fix: 'total' }),
     },
     {
-      ...{ label: 'Date', charged: charge.day, onReceipt: receipt.day },
+      label: 'Date',
+      charged: charge.day,
+      onReceipt: receipt.day,
       ...(differs('date') && { note: `${formatCount(days, 'day')} apart`, fix: 'date' }),
     },
     {
-      ...{ label: 'Merchant', charged: charge.description, onReceipt: receipt.merchant },
+      label: 'Merchant',
+      charged: charge.description,
+      onReceipt: receipt.merchant,
       ...(differs('merchant') && { note: 'Another name' }),
     },
     {
-      ...{ label: 'Card', charged: charge.last4, onReceipt: receipt.last4 },
+      label: 'Card',
+      charged: charge.last4,
+      onReceipt: receipt.last4,
       ...(differs('card') && { note: 'Another card', fix: charge.last4 ? 'last4' : undefined }),
     },
     {

@@ -10,7 +10,7 @@ import { createSharedPause } from '../../../utils/sharedPause';
 import type { Routes } from '../../routes/route';
 import { formField } from '../access';
 import { buildQuery, MAX_SEARCH_LENGTH } from '../filters';
-import { sendDownload, sendView } from '../render';
+import { findRelativeRoot, sendDownload, sendView } from '../render';
 import {
   createChargeTest,
   LIST_NAMES,
@@ -60,11 +60,12 @@ async function sendStatementPage(
   const listed = report.charges.filter(createChargeTest(filters));
   const returnedTo = query.at ? findReturnRow(report, listed, query.at) : undefined;
   const wanted = returnedTo ? 1 + listed.indexOf(returnedTo) / PAGE_SIZE : query.page;
+  const here = `${findRelativeRoot(request)}statements/${report.number}`;
   const charges = takePage(
     listed,
     PAGE_SIZE,
     wanted,
-    (page) => `${buildQuery({ ...filters, page })}#charges`,
+    (page) => `${here}${buildQuery({ ...filters, page })}#charges`,
   );
   const receipts = report.receiptsWithoutCharge.filter(
     ({ sender }) => !filters.person || sender.id === filters.person,
@@ -76,6 +77,7 @@ async function sendStatementPage(
 
   return sendView(reply, 'statements/statement', {
     report,
+    here,
     filters,
     buildQuery,
     nobody: NOBODY,
@@ -94,7 +96,7 @@ async function sendStatementPage(
       receipts,
       PAGE_SIZE,
       query.receiptPage,
-      (receiptPage) => `${buildQuery({ ...filters, receiptPage })}#receipts`,
+      (receiptPage) => `${here}${buildQuery({ ...filters, receiptPage })}#receipts`,
     ),
     outcome: await findOutcome(core.statements.reports, request),
     added: Number.parseInt(query.added ?? ''),

@@ -82,7 +82,7 @@ test('a file that is unreadable, too large, forged or no longer held is refused 
   ]);
 });
 
-test('a tip is accepted with its fix once, a stale page changes nothing, and the tie is undone', async () => {
+test('a tip is accepted with its fix once, a stale page changes nothing, and both are undone', async () => {
   const documentId = await sendReceipt({
     merchant: 'Casa Verano',
     total: '40.00',
@@ -105,6 +105,7 @@ test('a tip is accepted with its fix once, a stale page changes nothing, and the
   expect((await readReport()).charges.map(({ state }) => state)).toEqual(['tied', 'open']);
   await clerk.post(`${dinner}/untie`, { documentId });
   expect((await readReport()).totals.tied.count).toBe(0);
+  expect(await clerk.list()).toMatchObject({ count: 1, sum: '40.00' });
 });
 
 test('a refused receipt is no longer proposed, and can still be chosen', async () => {
@@ -120,6 +121,13 @@ test('a refused receipt is no longer proposed, and can still be chosen', async (
   await clerk.post(`${dinner}/tie`, { documentId });
   expect((await readReport()).totals.tied.count).toBe(1);
   expect(await clerk.list()).toMatchObject({ sum: '40.00' });
+
+  // This fix is the clerk's own, so it outlasts the tie.
+  const { reviews } = server.core;
+  const seen = { documentId, revision: reviews.read(documentId).revision, clerk: users.bo };
+  await reviews.edit(seen, { values: { total: '41.00' } });
+  await clerk.post(`${dinner}/untie`, { documentId });
+  expect(await clerk.list()).toMatchObject({ sum: '41.00' });
 });
 
 test('a fee is explained, the rest is chased once, and the page names who cannot be reached', async () => {
