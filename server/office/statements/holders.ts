@@ -10,7 +10,7 @@ export interface Holder extends Person {
 
 export type Card = Pick<Charge, 'card' | 'last4' | 'cardName'>;
 
-export const isLastFour = (card: string): boolean => /^\d{4}$/.test(card);
+const isLastFour = (card: string): boolean => /^\d{4}$/.test(card);
 
 /** Two cards may end alike, so a name is part of it. Empty if the line has neither. */
 export function buildCardKey({ last4, cardName }: Omit<Card, 'card'>): string {

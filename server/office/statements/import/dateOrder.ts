@@ -15,23 +15,6 @@ export function dependsOnOrder({ date }: FileRow): boolean {
   return date['month-first'] !== date['day-first'];
 }
 
-/**
- * A spreadsheet that expects the other order rewrites the dates that it can read, with day and month
- * swapped, and leaves the rest as they were.
- */
-function refuseHalfConverted(rows: FileRow[]): void {
-  const plain = rows.filter(({ date }) => date.isPlain);
-  if (plain.length === rows.length) return;
-  const days = plain.map(({ date }) => date['month-first']!.split('-').map(Number));
-  const swappable = days.findIndex(([, month, day]) => day !== month);
-  if (swappable < 0 || days.some(([, , day = 0]) => day > 12)) return;
-  const row = plain[swappable]!;
-  throw rowMistake(
-    row,
-    `has the date "${row.dateText}", written unlike others, so a spreadsheet may have swapped its day and month. Use the file as the bank gave it`,
-  );
-}
-
 function postsPromptly(rows: FileRow[], order: DateOrder): boolean {
   return rows.every(({ date, posted = date }) => {
     const days = toDayNumber(posted[order]!) - toDayNumber(date[order]!);
@@ -47,7 +30,6 @@ function fillsOneMonth(rows: FileRow[], order: DateOrder): boolean {
 
 /** The orders in which every date of the file is a day. Throws if there is none. */
 export function listPossibleOrders(rows: FileRow[]): DateOrder[] {
-  refuseHalfConverted(rows);
   const [dayFirst, monthFirst] = DATE_ORDERS.map((order) => findImpossible(rows, order));
   if (dayFirst && monthFirst) {
     throw rowMistake(

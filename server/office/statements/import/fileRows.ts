@@ -14,7 +14,7 @@ import { parseAmount, type SignedAmount } from './amounts';
 import { findStatementColumns, type StatementColumns } from './columns';
 import { parseWrittenDate, type WrittenDate } from './writtenDates';
 
-export const MOST_LINES = 100_000;
+const MOST_LINES = 100_000;
 const MAX_TEXT_LENGTH = 200;
 const PENDING = /^(pending|processing|authori[sz]ed|authori[sz]ation|pendiente|declined)\b/i;
 const SUMMARY =
@@ -23,7 +23,6 @@ const SUMMARY =
 /** A row of the file, before the order of its dates and the sign of its charges are known. */
 export interface FileRow extends SignedAmount {
   line: number;
-  dateText: string;
   date: WrittenDate;
   posted?: WrittenDate;
   description: string;
@@ -103,11 +102,10 @@ function requireSameWidth(row: Row, first: Row, { headings }: StatementColumns):
 
 function readRow(row: Row, columns: StatementColumns): FileRow {
   const cell = (column: number | undefined): string => readCell(row, column);
-  const [dateText, postedText] = [cell(columns.date), cell(columns.posted)];
+  const postedText = cell(columns.posted);
   return {
     line: row.line,
-    dateText,
-    date: readDate(row, dateText),
+    date: readDate(row, cell(columns.date)),
     posted: postedText ? readDate(row, postedText) : undefined,
     ...(columns.amount === undefined
       ? readSides(row, cell(columns.debit), cell(columns.credit))

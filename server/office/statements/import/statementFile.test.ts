@@ -114,10 +114,19 @@ describe('as a spreadsheet has saved it', () => {
     );
   });
 
-  test('dates that it has half converted are refused', () => {
-    const text = plain('2026-05-12,A,1.00', '12/25/2026,B,2.00');
-    expect(() => parse(text)).toThrow('line 2 has the date "2026-05-12", written unlike others');
+  test.each([
+    [['2026-05-12', '12/25/2026']],
+    [['11/12/26', '12/25/2026']],
+    [['01/12/2026', '02/12/2026', '03/12/2026', '12/25/2026']],
+  ])('dates of which it has swapped those that it could read are refused: %j', (dates) => {
+    const text = plain(...dates.map((date) => `${date},A,1.00`));
+    expect(() => parse(text)).toThrow(`line 2 has the date "${dates[0]}", whose day and month`);
   });
+
+  test.each([[['12.05.2026', '12/25/2026']], [['10/12/2026', '12/25/2026']]])(
+    'dates that are only respelled, or late, are read: %j',
+    (dates) => expect(read(plain(...dates.map((date) => `${date},A,1.00`)))).toHaveLength(2),
+  );
 });
 
 describe('the order of day and month', () => {

@@ -14,6 +14,7 @@ import {
 } from './credits';
 import { dependsOnOrder, inferDateOrder, listPossibleOrders } from './dateOrder';
 import { readFileRows, type FileRow } from './fileRows';
+import { refuseHalfSwapped } from './swappedDates';
 import type { DateOrder } from './writtenDates';
 
 export const MAX_STATEMENT_BYTES = 20 * 1024 * 1024;
@@ -71,7 +72,7 @@ function requireNearDays(rows: FileRow[], order: DateOrder): void {
   if (!far) return;
   throw rowMistake(
     far,
-    `has the date "${far.dateText}", more than ${MOST_YEARS} years from "${first.dateText}" in line ${first.line}. Write dates as 2027-01-31`,
+    `has the date "${far.date.text}", more than ${MOST_YEARS} years from "${first.date.text}" in line ${first.line}. Write dates as 2027-01-31`,
   );
 }
 
@@ -83,10 +84,11 @@ function readStatement(text: string, answers: FileAnswers): Reading {
   const twoWay = otherOrder && rows.find(dependsOnOrder);
   const dateOrder = twoWay && (answers.dateOrder ?? inferDateOrder(rows));
   if (twoWay && !dateOrder) {
-    return { question: { key: 'dateOrder', line: twoWay.line, example: twoWay.dateText } };
+    return { question: { key: 'dateOrder', line: twoWay.line, example: twoWay.date.text } };
   }
   const order = dateOrder ?? onlyOrder!;
   requireNearDays(rows, order);
+  refuseHalfSwapped(rows, order);
 
   const unmarked = rows.filter(({ side }) => !side);
   const hasSides = columns.amount === undefined || unmarked.length < rows.length;

@@ -7,6 +7,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The day that a cell means in each order in which it means one. */
 export interface WrittenDate extends Partial<Record<DateOrder, string>> {
+  text: string;
   /** The year comes first or the month is named, so that the order plays no part. */
   isPlain: boolean;
 }
@@ -48,10 +49,10 @@ function parsePlainDate(text: string): string | undefined {
 export function parseWrittenDate(cell: string): WrittenDate | undefined {
   const text = fold(cell).replace(WEEKDAY, '').replace(TIME, '');
   const plain = parsePlainDate(text);
-  if (plain) return { isPlain: true, 'month-first': plain, 'day-first': plain };
+  if (plain) return { text: cell, isPlain: true, 'month-first': plain, 'day-first': plain };
   const [, first, second, year] = YEAR_LAST.exec(text) ?? [];
   if (!year) return undefined;
   const [monthFirst, dayFirst] = [buildDay(year, first, second), buildDay(year, second, first)];
   if (!monthFirst && !dayFirst) return undefined;
-  return { isPlain: false, 'month-first': monthFirst, 'day-first': dayFirst };
+  return { text: cell, isPlain: false, 'month-first': monthFirst, 'day-first': dayFirst };
 }

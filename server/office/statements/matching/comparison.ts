@@ -1,4 +1,4 @@
-import { fromDayNumber } from '../dayNumbers';
+import { fromDayNumber, swapDayAndMonth } from '../dayNumbers';
 import type { Pair } from './facts';
 import { listNameWords, showsName } from './merchantNames';
 
@@ -41,8 +41,9 @@ function compareDays({ charge, receipt }: Pair): Comparison['day'] {
   if (later === 0) return 'same';
   if (later >= -1 && later <= MOST_DAYS_LATER) return 'near';
   const [charged, printed] = [fromDayNumber(charge.dayNumber), fromDayNumber(receipt.dayNumber)];
-  const swapped = printed.replace(/(\d\d)-(\d\d)$/, '$2-$1');
-  return charged === swapped || differInOneDigit(charged, printed) ? 'oneDigit' : 'other';
+  return charged === swapDayAndMonth(printed) || differInOneDigit(charged, printed)
+    ? 'oneDigit'
+    : 'other';
 }
 
 function compareCards({ charge: { digits }, receipt: { last4 } }: Pair): Comparison['card'] {

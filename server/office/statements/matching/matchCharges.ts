@@ -13,6 +13,9 @@ import { listNameWords } from './merchantNames';
 import { ReceiptIndex } from './receiptIndex';
 import { TiedPapers } from './tiedPapers';
 
+/** A charge keeps so many candidates, which bounds the memory that a crowd of equals takes. */
+const MOST_KEPT = 8;
+
 export interface MatchInput {
   /** Those that are not tied. The receipts are in order of their days. */
   charges: ChargeFacts[];
@@ -52,21 +55,34 @@ function* findUsualAmounts({
   return (charge) => charge.cents % 100 === 0 || counts.get(buildKey(charge))! > 1;
 }
 
-/** Every pair that is likelier than chance, the likeliest first. */
+/** Those that are likelier than chance, the likeliest first. */
+function weighReceipts(
+  charge: ChargeFacts,
+  receipts: Set<ReceiptFacts>,
+  isUsualAmount: boolean,
+): Candidate[] {
+  const nameWords = listNameWords(charge.description);
+  const candidates: Candidate[] = [];
+  for (const receipt of receipts) {
+    const pair = { charge, receipt };
+    if (receipt.dayNumber !== charge.dayNumber && compareAmounts(pair) === 'other') continue;
+    const evidence = { ...compare(pair, nameWords), isUsualAmount };
+    const weight = weigh(evidence);
+    if (weight >= LEAST_TO_PROPOSE) candidates.push({ charge, receipt, evidence, weight });
+  }
+  return candidates.sort((one, other) => other.weight - one.weight);
+}
+
+/** The candidates of all charges, the likeliest first. */
 function* listCandidates(input: MatchInput): Pausable<Candidate[]> {
   const index = new ReceiptIndex();
   yield* forEachWithPauses(input.receipts, (receipt) => index.add(receipt));
   const isUsual = yield* findUsualAmounts(input);
   const byWeight: Candidate[][] = [];
   yield* forEachWithPauses(input.charges, (charge) => {
-    const [nameWords, isUsualAmount] = [listNameWords(charge.description), isUsual(charge)];
-    for (const receipt of index.findNear(charge)) {
-      const pair = { charge, receipt };
-      if (receipt.dayNumber !== charge.dayNumber && compareAmounts(pair) === 'other') continue;
-      const evidence = { ...compare(pair, nameWords), isUsualAmount };
-      const weight = weigh(evidence);
-      if (weight < LEAST_TO_PROPOSE || input.isRefused(pair)) continue;
-      (byWeight[weight] ??= []).push({ charge, receipt, evidence, weight });
+    const candidates = weighReceipts(charge, index.findNear(charge), isUsual(charge));
+    for (const one of candidates.filter((pair) => !input.isRefused(pair)).slice(0, MOST_KEPT)) {
+      (byWeight[one.weight] ??= []).push(one);
     }
   });
   return ([] as Candidate[]).concat(...byWeight.filter(Boolean).reverse());
