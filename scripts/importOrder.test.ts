@@ -25,7 +25,7 @@ test('an import against the order is rejected, in any form', () => {
     ['server/office/export/a.ts', "import type { A } from '../../http/problems';", 1],
     ['server/intake/a.ts', "import type { Core } from '../core';", 1],
     ['server/context.ts', "import './accounts/users';", 1],
-    ['server/recovery/a.ts', "import '../office/thumbnails';", 1],
+    ['server/office/a.ts', "import '../recovery/recover';", 1],
     ['server/http/a.ts', "import '../testing';", 1],
     ['server/unlisted.ts', "import './errors';", 1],
     ['server/cli.ts', "import './threadPool.cjs';", 0],

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 interface Props {
@@ -23,8 +23,8 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
   return (
     <Modal
       aria-label={label}
-      // A browser would go on reading it out. A phone ignores this, and needs no telling.
-      aria-hidden={covered}
+      // Only a browser draws the inner overlay outside this one, and would go on reading this one out.
+      aria-hidden={covered && Platform.OS === 'web'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

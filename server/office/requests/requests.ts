@@ -37,14 +37,14 @@ function withdrawIfOpen(add: AddEvent, request: StoredRequest | undefined): void
   add({ type: 'withdrawRequest', requestId: request.id, ...findSubject(request) });
 }
 
-/** What the office asks of the field: a document's retake, or a charge's receipt. Each has one open at most. */
+/** What the office asks for: a document's retake, or a charge's receipt. Each has one open at most. */
 export class Requests {
   constructor(
     private readonly context: ServerContext,
     private readonly parts: { catalog: Catalog; history: History },
   ) {}
 
-  /** Replaces an open request. It is for the whole unless it names one of several photos. A removed user is not asked. */
+  /** Replaces an open request. Only one of several photos can be named. A removed user is not asked. */
   async askForRetake(document: StoredDocument, wish: RetakeWish, clerk: Person): Promise<void> {
     const { catalog, history } = this.parts;
     const { record, pageFiles } = document;

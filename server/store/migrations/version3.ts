@@ -140,7 +140,7 @@ export const VERSION_3 = `
   DROP TABLE retakes;
 
   -- The present version of each document that waits for a retake.
-  CREATE VIEW retakes AS SELECT present.sequence FROM requests
+  CREATE VIEW retakes AS SELECT present.sequence FROM requests INDEXED BY openRetakes
     CROSS JOIN documents ON documents.id = documentId
     CROSS JOIN catalog AS asked ON asked.sequence = documents.sequence
     CROSS JOIN catalog AS present ON present.sequence = asked.sequence OR present.family = asked.family

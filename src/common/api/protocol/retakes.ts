@@ -15,4 +15,3 @@ const retakeSchema = z.object({
 export type Retake = z.infer<typeof retakeSchema>;
 
 export const retakesReplySchema = z.object({ retakes: z.array(retakeSchema) });
-export type RetakesReply = z.infer<typeof retakesReplySchema>;
