@@ -144,6 +144,8 @@ export const ODD_NAMES = [
   'Hose Depot',
   'Taco Bella',
   'Subway Tile Outlet',
+  'Super B Foods',
+  'Harbor Shell',
 ];
 
 /** Rows, and their merchant. */
@@ -172,6 +174,7 @@ export const WITHOUT_MERCHANT = [
   'SALES RECEIPT|12 Oak St|Dayton, OH 45402',
   'Total  5.00|facebook.com/acme',
   'Open daily:*|12 Oak St',
+  'REGULAR CA PUMP# 5|Total  5.00',
   '12 Oak St|Cashier: Jared|Total  5.00',
   'Table 4|Guests 2|Caesar Salad|Total  5.00',
   '12 Oak St|Starbucks Mocha  3.00|Total  3.00|Apple Pay|American Express',
@@ -184,6 +187,7 @@ export const DOUBTFUL_LOGOS: [string, string | undefined][] = [
   ['Costco EWH0LESALE|Dayton #1043|12 Mill Rd', 'Costco Wholesale'],
   ['Walmart ixk|Save money. Live better.|12 Mill Rd', 'Walmart'],
   ['FLVE GUYS BRGRS|12 Mill Rd', 'Five Guys'],
+  ['Roger|12 Mill Rd', undefined],
   ['eHcx|Pellam Hardware|12 Mill Rd', 'Pellam Hardware'],
   ['Oxrrel|Blue Heron|12 Mill Rd', 'Blue Heron'],
   ['Pxlarn|12 Mill Rd|Total  5.00|www.talktopellam.com', undefined],

@@ -7,10 +7,9 @@ import chainNames from './chainNames.generated.json';
 const CHAINS: Record<string, string | undefined> = chainNames;
 const KEYS = Object.keys(CHAINS);
 const MOST_WORDS = 4;
-const SHORTEST_MISREAD = 5;
 /** Pairs of a letter and what engines take it for, in either case. */
 const CONFUSIONS =
-  /[MW][NH]|N[HM]|HN|[ODQC][ODQC]|[UVWY][UV]|[IT][IT]|E[FC]|FE|B[8E]|S5|G[6C]|R[AH]/;
+  /[MW][NH]|N[HM]|HN|[ODQC][ODQC]|[UVWY][UV]|[IT][IT]|E[FC]|FE|B[8E]|S5|G[6CQ]|R[AH]/;
 const CONFUSION_COST = 0.4;
 const SURVEY_SITE = /^(?:WWW)?(?:TELL|TALKTO|MY)?(.{4,}?)(?:LISTENS|FEEDBACK|SURVEY|CARES|VISIT)?$/;
 
@@ -29,11 +28,11 @@ function measureMisreading(meant: string, read: readonly string[], most: number)
   return costs[read.length]!;
 }
 
-/** The chain that this name is, or is the nearest misreading of with this share of it edited. */
-export function findMisreadChain(name: string, leeway: number): string | undefined {
+/** The chain that this name is, or is the nearest misreading of within `most` edits. */
+export function findMisreadChain(name: string, most: number): string | undefined {
   const key = toLooseKey(name);
-  if (CHAINS[key] || key.length < SHORTEST_MISREAD) return CHAINS[key];
-  const [most, start, end] = [leeway * key.length, key.slice(0, 2), key.slice(-2)];
+  if (CHAINS[key] || most < CONFUSION_COST) return CHAINS[key];
+  const [start, end] = [key.slice(0, 2), key.slice(-2)];
   const near = KEYS.filter(
     (meant) =>
       Math.abs(meant.length - key.length) <= most &&
@@ -52,6 +51,6 @@ export function findNamedChains(text: string): string[] {
     .map((word) => (/^\d\d/.test(word) ? '#' : toLooseKey(word)));
   return keys.flatMap((_, at) => {
     const runs = keys.slice(at, at + MOST_WORDS).map((_, more) => keys.slice(at, at + more + 1));
-    return runs.flatMap((run) => CHAINS[run.join('')] ?? []).slice(-1);
+    return runs.flatMap((run) => (run.join('').length > 2 && CHAINS[run.join('')]) || []).slice(-1);
   });
 }

@@ -13,7 +13,7 @@ export interface Option {
   clues: Clues;
 }
 
-export const LEAST_CHANCE = { total: 0.65, tax: 0.65, merchant: 0.3 };
+export const LEAST_CHANCE = { total: 0.65, tax: 0.65, merchant: 0.35 };
 
 /** `note` adds a clue to an amount in `found`, if the clue holds. */
 export function collectClues(leastCents: number): { found: Map<number, Clues>; note: Note } {

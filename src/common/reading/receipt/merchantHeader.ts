@@ -17,7 +17,7 @@ const MOST_NAME_ROWS = 3;
 const QUANTITY =
   /\b\d+ ?(?:PLT|EA|PCS?|PK|BX|BAGS?|LBS?|FT|GAL|OZ)\b|\bPUMP\b(?! ?[a-z&])|^W\/|[$%]|^(?:PKWY|BLVD|AVE|HWY|ST|RD|THE)\.?$/i;
 const PLACE = /\b(?:MALL|PLAZA|SQUARE|AIRPORT|TERMINAL|TOWER|FLOOR|LEVEL|SHOPPING)\b/i;
-const DETAILS = /\b(?:server|table|tbl|guests|cashier|pump)\b|\d:\d\d/i;
+const DETAILS = /\b(?:server|table|tbl|guests|cashier|pump)\b/i;
 const OPEN_END = /(?:&|\b(?:and|of|the)|\([^)]*)$/i;
 const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 
@@ -56,7 +56,7 @@ export function describeWording(name: string): Clues {
     notAName: QUANTITY.test(name) || isSlogan(name) || /^\(.*\)$/.test(name),
     short: name.includes('&') ? 0 : Math.max(0, 5 - toNameKey(name).length) / 2,
     lowerCase: /^[a-z]| [a-z]{4,}$/.test(name),
-    oddCharacters: /[a-z]\d|\d[a-z]{3}|[^\w '&.,()À-ÿ-]|[^aeiouy\W\d]{5}/i.test(name),
+    oddCharacters: /[a-z]\d|\d[a-z]{3}|[^\w '&+.,()À-ÿ-]|[^aeiouy\W\d]{5}/i.test(name),
   };
 }
 

@@ -29,8 +29,9 @@ function* findSmallPrintNames(rows: readonly Row[], sites: string[]): Pausable<P
   const spelled = sites.map((site) => {
     // `acmetool.com` may be printed elsewhere as `Acme Tool`.
     const letters = Array.from(site).join("[ '&-]{0,3}");
-    const pattern = `(?:^|[^a-z.@])((?:the )?${letters})(?![a-z]| ?\\. ?(?:net|c[ao]))`;
-    const name = rows.map(({ text }) => text.match(new RegExp(pattern, 'i'))?.[1]).find(Boolean);
+    const source = `(?:^|[^a-z.@])((?:the )?${letters})(?![a-z]| ?\\. ?(?:net|c[ao]))`;
+    const pattern = new RegExp(source, 'i');
+    const name = rows.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean);
     return { name: name ?? site, rows: [], clues: { bareSite: !name } };
   });
   return [...named.slice(0, MOST_MENTIONS), ...spelled];
@@ -47,8 +48,11 @@ function* findChainMentions(rows: readonly Row[]): Pausable<PrintedName[]> {
       const isHeading = at < header && !isAddress(text) && !/: ?\w/.test(text);
       clues.chainInHeader ||= isHeading;
       // The engine's doubt is likelier to be of what stands beside the chain's name.
-      if (isHeading) clues.doubtBesideChain ||= 1 - (pieces[0]?.line.leastConfidence ?? 1);
-      clues.chainGreeted ||= isGreeting(`${rows[at - 1]?.text} ${text}`);
+      if (isHeading && toLooseKey(name).length > 4)
+        clues.doubtBesideChain ||= 1 - (pieces[0]?.line.leastConfidence ?? 1);
+      const run = `${rows[at - 1]?.text} ${text}`;
+      clues.chainGreeted ||=
+        isGreeting(run) && toLooseKey(findBusinessName(run) ?? '') === toLooseKey(name);
       clues.chainSite ||= /\. ?com/i.test(text);
       mentions.set(name, clues);
     }
@@ -73,7 +77,7 @@ export function* listMerchants(
     key.length > 3 ? keys.filter((row) => row.includes(key)).length : 1;
   return yield* flatMapWithPauses(found, (printed) => {
     const isRepeated = countPrintings(toLooseKey(printed.name)) > 1;
-    const { name, clues: spelling } = respell(printed, sites, isRepeated ? [] : rows);
+    const { name, clues: spelling } = respell(printed, sites, rows, isRepeated);
     const key = toLooseKey(name);
     const isLikeSite = (site: string): boolean =>
       key.startsWith(site) || (key.length > 3 && site.startsWith(key));

@@ -7,6 +7,7 @@ import type { PrintedName } from './merchantHeader';
 
 const SHORTEST_MENDED = 6;
 const USUAL_CONFIDENCE = 0.8;
+const CLEAR_PRINT = 0.97;
 
 /** How sure the engine was of a name's lines, where it says. */
 function findConfidence({ name, rows }: PrintedName): number | undefined {
@@ -17,10 +18,16 @@ function findConfidence({ name, rows }: PrintedName): number | undefined {
   return confidences.length > 0 ? Math.min(...confidences) : undefined;
 }
 
-/** The share of a name that may change to make a chain's: none of clear print. */
-function findLeeway(confidence: number | undefined): number {
-  if (confidence === undefined) return 0.1;
-  return confidence > 0.97 ? 0 : confidence > 0.8 ? 0.15 : 0.26;
+/** How many edits may make a name a chain's. Below 1, only the usual confusions do. */
+function countEditsAllowed(
+  name: string,
+  confidence: number | undefined,
+  isRepeated: boolean,
+): number {
+  const spare = toLooseKey(name).length - 3;
+  if (confidence !== undefined && confidence > CLEAR_PRINT) return 0;
+  if (confidence === undefined || isRepeated) return Math.min(0.9, 0.15 * spare);
+  return spare * (confidence > USUAL_CONFIDENCE ? 0.25 : 0.33);
 }
 
 /** A logo is misread more often than plain print, so another spelling corrects one letter of it. */
@@ -35,18 +42,23 @@ function mendLetter(name: string, spelling: string): string | undefined {
   return name.slice(0, index) + cased + name.slice(index + 1);
 }
 
-/** The name as it was meant, by the list of chains, a web address or a surer line of `rows`. */
-export function respell(printed: PrintedName, sites: string[], rows: readonly Row[]): PrintedName {
+/** The name as it was meant, by the list of chains, a web address or a surer line. */
+export function respell(
+  printed: PrintedName,
+  sites: string[],
+  rows: readonly Row[],
+  isRepeated: boolean,
+): PrintedName {
   const { name } = printed;
   const confidence = findConfidence(printed);
-  const chain = findMisreadChain(name, findLeeway(confidence));
+  const chain = findMisreadChain(name, countEditsAllowed(name, confidence, isRepeated));
   if (chain) {
     const isAsPrinted = toNameKey(fold(chain)) === toNameKey(fold(name));
     return { ...printed, name: isAsPrinted ? name : chain, clues: { chain: true } };
   }
   const surer = rows
     .flatMap(({ pieces }) => pieces)
-    .filter(({ line }) => (line.leastConfidence ?? 0) > (confidence ?? 1))
+    .filter(({ line }) => !isRepeated && (line.leastConfidence ?? 0) > (confidence ?? 1))
     .map(({ text }) => toNameKey(text));
   const mended = [...sites, ...surer].map((spelling) => mendLetter(name, spelling)).find(Boolean);
   // Most names are right down to a confidence of a half, and few below.

@@ -58,9 +58,11 @@ function noteTable(note: Note, { rows, words, entries }: Bill, total: number): v
 
 /** What lies between subtotal and total may have no label, or be misread or a row off. */
 function noteGap(note: Note, { entries, labels, rows, sums }: Bill, total: number): void {
-  for (const { parts, result } of sums) {
+  for (const { base, parts } of sums.filter(({ result }) => result.cents === total)) {
     const taxes = ofKind(parts, 'tax', 'taxTotal');
-    note(addUp(taxes), 'addsUp', taxes.length > 0 && result.cents === total);
+    const unnamed = ofKind(parts, 'other').filter(({ negative }) => !negative);
+    if (taxes.length > 0) note(addUp(taxes), 'addsUp');
+    else note(addUp(unnamed), 'addsUpWithoutLabel', unnamed.length > 0 && base.kind === 'subtotal');
   }
   const taxLabels = ofKind(labels, 'tax', 'taxTotal');
   const nearLabel = new Set(taxLabels.flatMap(({ row }) => [row - 1, row, row + 1]));
@@ -75,13 +77,11 @@ function noteGap(note: Note, { entries, labels, rows, sums }: Bill, total: numbe
   const gap =
     total - addUp([entries[start]!, ...ofKind(between, 'tip', 'fee', 'discount', 'rounding')]);
   const [printed] = ofKind(between, 'tax');
-  const unnamed = ofKind(between, 'other').map(readTaxCents);
   // `TAX EXEMPT` is no tax line, but `TAX 00` is one that lost its point.
   const isUnreadable = taxLabels.some(
     ({ row, hasAmount }) => !hasAmount && (gap > 0 || /[\dO]{2}$/.test(rows[row]?.text ?? '')),
   );
   note(gap, 'gapAtBareLabel', !printed && isUnreadable);
-  note(gap, 'gapWithoutLabel', !printed && gap > 0 && sum(unnamed) === gap);
   note(printed?.cents ?? -1, 'missesGap', gap >= 0 && printed?.cents !== gap);
   note(gap, 'gapDigitOff', !!printed && oneEditApart(String(gap), String(printed.cents)));
 }

@@ -28,7 +28,8 @@ function noteLabels(note: Note, { entries, labels }: Bill): void {
     note(cents, 'besideOtherTotal', last > 0 && !isLikeTotal);
     note(cents, 'itemsAddUp', cents === rungUp);
     note(cents, 'inColumns', columns.length > 1);
-    note(cents, 'taxToCome', next?.kind === 'tax' && ['subtotal', 'due'].includes(kind));
+    note(cents, 'moreToCome', next?.kind === 'tax' && ['subtotal', 'due'].includes(kind));
+    note(cents, 'moreToCome', next?.kind === 'other' && kind === 'partTotal' && cents !== last);
     note(cents, 'farBelowItems', TOTALS.includes(kind) && cents < dearest / 2);
     note(cents, 'leftForPen', at === 0 && hasBlankTip);
     if (kind === 'subtotal') dearest = cents;
@@ -127,6 +128,7 @@ export function findTotalClues(bill: Bill): Map<number, Clues> {
     if (clues.superseded) Object.assign(clues, { addsUp: 0, expected: 0, itemsAddUp: 0 });
     note(cents, 'unprinted', !printings.has(cents));
     note(cents, 'repeated', (printings.get(cents) ?? 0) > 1);
+    note(cents, 'dollarAsDigit', printings.has(Number(/^[358](\d{3,})/.exec(`${cents}`)?.[1])));
     note(cents, 'largest', cents >= largest);
   }
   return found;
