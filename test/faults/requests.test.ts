@@ -42,8 +42,9 @@ async function send(id, typed = {}) {
 }
 
 /** Its merchant and total are unconfirmed. */
-async function sendReceipt() {
+async function sendReceipt(...earlierPages) {
   const draft = { id: crypto.randomUUID(), kind: 'cc_receipt' };
+  for (const texts of earlierPages) await photograph(draft, texts);
   await photograph(draft, paper('CORNER DELI', '88.49'));
   return send(draft.id, { date: rig.today(), jobNumber: '7' });
 }
@@ -109,6 +110,47 @@ describe('a retake', () => {
     expect(await rig.app.drafts.save(draft.id, {})).toEqual({ outcome: 'readsDifferently' });
   });
 
+  test('of one page asks before it changes a value that was read from all of them', async () => {
+    const { serverDocId, fieldValues } = await sendReceipt(['CORNER DELI']);
+    await clerk.askForRetake(serverDocId, 'Blurred', 1);
+    const draft = await rig.app.requests.startAnswer((await refresh())[0]);
+    const firstPage = paper('CORNER DELI', '12.00');
+    expect((await photograph(draft, firstPage)).fieldValues).toEqual(fieldValues);
+    expect(await rig.app.drafts.save(draft.id, {})).toEqual({ outcome: 'readsDifferently' });
+
+    await rig.app.drafts.takeNewReading(draft.id);
+    await photograph(draft, []);
+    expect(await send(draft.id)).toMatchObject({
+      fieldValues: { ...fieldValues, total: '12.00' },
+      suggestedKeys: ['merchant', 'total'],
+    });
+  });
+
+  test('does not put a photo that was taken of another page in the place of its own', async () => {
+    const { serverDocId } = await sendPhotos(3);
+    const [first, , third] = (await findLast()).pages;
+    await clerk.askForRetake(serverDocId, 'Dark', 2);
+    await photograph(await rig.app.requests.startAnswer((await refresh())[0]), []);
+    await clerk.askForRetake(serverDocId, 'I meant this one', 3);
+    const { id } = await rig.app.requests.startAnswer((await refresh())[0]);
+    await send(id);
+    expect((await findLast()).pages).toEqual([first, ...(await rig.pageBytes(id)), third]);
+    expect(await refresh()).toMatchObject([{ page: { number: 3 } }]);
+  });
+
+  test('that took over a fix, and was declined, lets the fix go without a photo', async () => {
+    const { serverDocId } = await sendPhotos(2);
+    const { pages } = await findLast();
+    const { id } = await rig.app.outbox.startCorrection(serverDocId);
+    await rig.app.drafts.settleField(id, rig.field('job_photo', 'jobNumber'), '8');
+    await clerk.askForRetake(serverDocId, 'Dark', 2);
+    const [request] = await refresh();
+    await rig.app.requests.startAnswer(request);
+    await rig.app.requests.decline(request.id, { reason: 'lost' });
+    await fix(serverDocId, {});
+    expect(await findLast()).toMatchObject({ pages, fieldValues: { jobNumber: '8' } });
+  });
+
   test('outlasts a fix of its values, and leaves the phone with a void', async () => {
     const { serverDocId } = await sendPhotos(1);
     await clerk.askForRetake(serverDocId, 'Dark');
@@ -163,6 +205,17 @@ describe('a fix from History', () => {
     expect(last).toMatchObject({ corrects: fixed, pages: original.pages, suggestedKeys: [] });
     expect(last.fieldValues).toMatchObject({ total: '83.49', jobNumber: '8' });
     expect([rig.proxy.count(PAGE), (await clerk.read(fixed)).crossed]).toEqual([uploads, []]);
+  });
+
+  test('takes no total from a page that it adds to those of the office', async () => {
+    const { serverDocId, fieldValues } = await sendReceipt();
+    await daysLater(8);
+    const draft = await rig.app.outbox.startCorrection(serverDocId);
+    const read = await photograph(draft, paper('', '5.00'));
+    expect([read.fieldValues, read.earlierReading.differences]).toEqual([
+      fieldValues,
+      { total: '5.00' },
+    ]);
   });
 
   test("that was begun before a clerk's fix is listed as crossed", async () => {

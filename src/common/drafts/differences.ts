@@ -1,4 +1,5 @@
 import type { Draft } from '../model/capture';
+import { holdsOnlyPart } from '../model/correction';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import { REFUND_KEY, type EarlierReading } from '../model/earlierReading';
 import { KINDS } from '../model/kinds';
@@ -24,11 +25,18 @@ export function isNewPaperUnread({ earlierReading: earlier }: Draft): boolean {
   return !!earlier && !earlier.differences && earlier.keys.some((key) => key in earlier.values);
 }
 
+/** The fields that a reading may change only by asking. Part of a paper overrules no value at all. */
+export function listSettledKeys(draft: Draft): string[] {
+  const carried = holdsOnlyPart(draft) ? Object.keys(draft.carriedValues ?? {}) : [];
+  return Array.from(new Set([...draft.touchedKeys, ...carried]));
+}
+
 /** What the next reading is to be compared with. Undefined if the user has settled nothing. */
 export function rememberReading(draft: Draft): EarlierReading | undefined {
-  const { earlierReading: earlier, readValues, refund, refundSuggested, touchedKeys } = draft;
+  const { earlierReading: earlier, readValues, refund, refundSuggested } = draft;
   const { reads, business = '' } = KINDS[draft.kind];
-  const keys = refund === undefined || refundSuggested ? touchedKeys : [...touchedKeys, REFUND_KEY];
+  const settled = listSettledKeys(draft);
+  const keys = refund === undefined || refundSuggested ? settled : [...settled, REFUND_KEY];
   if (!reads || keys.length === 0) return undefined;
   return {
     keys,
@@ -89,7 +97,8 @@ export function takeNewReading(draft: Draft): Draft {
   return {
     ...settleDifferences(draft, keys),
     fieldValues: { ...omitKeys(draft.fieldValues, keys), ...taken },
-    suggestedKeys: [...draft.suggestedKeys, ...Object.keys(taken)],
+    suggestedKeys: Array.from(new Set([...draft.suggestedKeys, ...Object.keys(taken)])),
+    carriedValues: draft.carriedValues && omitKeys(draft.carriedValues, keys),
     touchedKeys: draft.touchedKeys.filter((key) => !keys.includes(key)),
     ...(REFUND_KEY in differences && { refund, refundSuggested: refund }),
   };

@@ -8,14 +8,8 @@ import { belongsTo, type Capture, type Draft, type Page } from '../model/capture
 import { findChangedKeys } from '../model/content';
 import { REFUND_KEY } from '../model/earlierReading';
 import { findLabelledEntries } from '../model/listValues';
-import { changesNothing, lacksPages } from '../model/correction';
-import {
-  dropSpentOriginal,
-  holdsPdf,
-  mapPages,
-  pageToAskAbout,
-  pageWithCardNumber,
-} from '../model/page';
+import { changesNothing, holdsOnlyPart, lacksPages } from '../model/correction';
+import { dropSpentOriginal, mapPages, pageToAskAbout, pageWithCardNumber } from '../model/page';
 import {
   findLetterheadToTeach,
   hasDifferences,
@@ -156,8 +150,7 @@ export function createDrafts(
     const routing = { serverTypeId, routeQueueId, setupVersion: account.setupVersion };
     const finished = {
       ...mapPages(draft, dropSpentOriginal),
-      // A PDF is the whole document.
-      keptPages: holdsPdf(draft.pages) ? undefined : draft.keptPages,
+      keptPages: holdsOnlyPart(draft) ? draft.keptPages : undefined,
       letterhead: findLetterheadToTeach(draft),
       fingerprint: draft.pages[0]?.fingerprint,
       listEntries: findLabelledEntries(docType.fields, values, lists),

@@ -177,18 +177,18 @@ test('late edits make one correction, whether it starts in History or in the Out
   expect(rig.item(id).lateEdits).toBeUndefined();
 });
 
-test('a retake keeps the pages that were added too late', async () => {
+test('a retake keeps the pages that were added too late, with those that they were added to', async () => {
   const rig = await newRig();
   const id = await unanswered(rig);
   rig.device.setConnection('offline');
   await rig.app.outbox.edit(id);
   await rig.app.pages.add(rig.item(id), [await rig.picture()]);
-  const { fileName } = rig.item(id).pages[2];
+  const pages = rig.item(id).pages.map(({ fileName }) => ({ fileName }));
   await rig.app.drafts.save(id, {});
   rig.device.setConnection('wifi');
   const { serverDocId } = await rig.reaches(id, 'sent');
   const retake = await startRetake(rig, serverDocId);
-  expect(retake.pages).toMatchObject([{ fileName }]);
+  expect(retake.pages).toMatchObject(pages);
 });
 
 test('a page that was added too late does not keep the whole photo that it was cut from', async () => {

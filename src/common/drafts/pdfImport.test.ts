@@ -75,25 +75,64 @@ test('a PDF that never finishes opening is taken after a while', async () => {
   expect(rig.item(draft.id).pages[0].pdf).toEqual({ name: 'endless.pdf' });
 });
 
-test("a PDF's own text is suggested at once, and gives way to what its picture shows", async () => {
-  const { rig, importPdf } = await rigWithPdfs();
-  const print = (number) => ({
-    ...printedPage(
-      `Harbor Steel Supply Inc
+const print = (number) => ({
+  ...printedPage(
+    `Harbor Steel Supply Inc
 Invoice Number: ${number}
 Thank you for your business. Payment is due within thirty days.
 Total Due  $1,234.50`,
-    ),
-    width: 4000,
-    height: 4000,
-    turns: 0,
-  });
+  ),
+  width: 4000,
+  height: 4000,
+  turns: 0,
+});
+
+/** Each PDF has invoice HS-20411 as its text, and `read` is what the engine makes of its picture. */
+function readPdfsWith(rig, read) {
   const { ocr, pdfs } = rig.device.platform;
   const content = async () => print('HS-20411');
   pdfs.open = async () => ({ pageCount: 1, content, draw: () => rig.picture(), close() {} });
+  ocr.read = read;
+}
+
+test('a PDF whose picture cannot be read goes with its words, and as unchecked', async () => {
+  const { rig, importPdf } = await rigWithPdfs();
+  readPdfsWith(rig, () => Promise.reject(new Error('out of memory')));
+  await importPdf('harbor.pdf');
+  await rig.app.recognition.run(draft.id);
+  const { fieldValues, pages } = rig.item(draft.id);
+  expect([fieldValues.invoiceNumber, pages[0].cardCheck.result]).toEqual(['HS-20411', 'pending']);
+  expect(await rig.storedText()).toContain('Payment is due');
+});
+
+test('a PDF that is still downloading at Switch user stays with the user who chose it', async () => {
+  const { rig } = await rigWithPdfs();
+  rig.device.setConnection('wifi');
+  const { userId } = rig.app.session.state.getState().account;
+  let arrive;
+  const arrival = new Promise((resolve) => (arrive = resolve));
+  const choose = async (name) => ({
+    ...(await rig.picture()),
+    name,
+    bytes: 0,
+    fetch: () => arrival,
+  });
+  const importing = rig.app.stacks.importPdfs(draft, [
+    await choose('a.pdf'),
+    await choose('b.pdf'),
+  ]);
+  await rig.server.addUser('driver2');
+  await rig.app.session.switchUser();
+  await rig.signIn('driver2');
+  arrive(100);
+  expect((await importing).map(({ id }) => rig.item(id).userId)).toEqual([userId, userId]);
+});
+
+test("a PDF's own text is suggested at once, and gives way to what its picture shows", async () => {
+  const { rig, importPdf } = await rigWithPdfs();
   let show;
   const seen = new Promise((resolve) => (show = resolve));
-  ocr.read = () => seen;
+  readPdfsWith(rig, () => seen);
   await importPdf('harbor.pdf');
   const reading = rig.app.recognition.run(draft.id);
   await rig.until(() => expect(rig.item(draft.id).fieldValues.invoiceNumber).toBe('HS-20411'));

@@ -48,11 +48,15 @@ async function readPages(
     return isTrue;
   }
 
+  /** A page that cannot be read must not hide a card number that another has shown. */
+  const giveUp = (failure: ReadFailure): RecognizedPage[] | ReadFailure =>
+    pages.some(showsCardNumber) ? pages : failure;
+
   const places = Array.from(layers.keys());
   const readable = places.filter((at) => isReadableAlone(layers[at]!));
   for (const at of places.filter((it) => !readable.includes(it))) {
     const outcome = await checkLayer(at);
-    if (typeof outcome === 'string') return outcome;
+    if (typeof outcome === 'string') return giveUp(outcome);
   }
   // Save is to ask about a card number without waiting for the engine.
   if (readable.length === 0 || pages.some(showsCardNumber)) return pages;
@@ -63,7 +67,7 @@ async function readPages(
     // After a page whose text was borne out, only what text cannot hold is looked for.
     if (wasTrue && !layers[at]!.hasArtwork && !hasUnnamedGlyphs(layers[at]!)) continue;
     const outcome = await checkLayer(at);
-    if (typeof outcome === 'string') break;
+    if (typeof outcome === 'string') return giveUp(outcome);
     wasTrue = outcome;
   }
   return pages;

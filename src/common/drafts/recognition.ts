@@ -15,7 +15,7 @@ import {
   MOST_FAILED_READINGS,
   type Page,
 } from '../model/page';
-import { checkPage } from './checkPage';
+import { checkPage, storeWords } from './checkPage';
 import { findSavedPapers, type Texts } from './findPapers';
 import { createPageReader, type SendingPause } from './pageReader';
 import type { Pages } from './pages';
@@ -108,7 +108,11 @@ export function createRecognition(
   ): Promise<RecognizedPage[] | ReadFailure | undefined> {
     const reading = await reader.read(page, {
       userWaits: options.userWaits,
-      takeLayers: (sheets) => suggestFields(context, id, new Map([[page.id, sheets]])),
+      async takeLayers(sheets) {
+        await suggestFields(context, id, new Map([[page.id, sheets]]));
+        // The PDF goes with these if its pictures cannot be read.
+        await storeWords(context, id, page, sheets);
+      },
     });
     if (stopped) return undefined;
     if (typeof reading === 'string') return reading;

@@ -44,11 +44,13 @@ export function createStacks(
 ): Stacks {
   function divide(whole: Draft): Draft[] {
     return (groupByPaper(whole) ?? []).map((paper, at) => {
-      if (at === 0) return afterPageLeft({ ...whole, pages: paper, papers: undefined });
+      // The first is read too, since what was typed may have been meant for another, or for all.
+      const unread = paper.map((page) => ({ ...page, awaitsSuggestions: true }));
+      if (at === 0) return afterPageLeft({ ...whole, pages: unread, papers: undefined });
       const ids = { id: newId(), clientRequestId: newId() };
       // Lists are in order of creation.
       const part = newDraft(ids, whole.kind, whole, Date.parse(whole.createdAt) + at);
-      return { ...part, pages: paper.map((page) => ({ ...page, awaitsSuggestions: true })) };
+      return { ...part, pages: unread };
     });
   }
 

@@ -1,6 +1,7 @@
 import type { PaperReading } from '../reading/types';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import type { Draft } from '../model/capture';
+import { holdsOnlyPart } from '../model/correction';
 import { REFUND_KEY } from '../model/earlierReading';
 import { KINDS } from '../model/kinds';
 import { learnedValue, type LearnedName } from '../model/learnedNames';
@@ -8,7 +9,7 @@ import { findLabelledEntries } from '../model/listValues';
 import { isUnchecked, mapPages } from '../model/page';
 import { findAskedPage } from '../model/request';
 import { validate, type Lists } from '../model/validation';
-import { findDifferences, rememberReading, writeRefund } from './differences';
+import { findDifferences, listSettledKeys, rememberReading, writeRefund } from './differences';
 
 export interface FormSetup {
   fields: readonly FieldDef[];
@@ -38,8 +39,8 @@ function withoutSuggestions(draft: Draft): Draft {
 }
 
 /** A later page's first lines are no letterhead. */
-function lacksFirstPage({ keptPages, request }: Draft): boolean {
-  return keptPages !== undefined && findAskedPage(request) !== 1;
+function lacksFirstPage(draft: Draft): boolean {
+  return holdsOnlyPart(draft) && findAskedPage(draft.request) !== 1;
 }
 
 /** Replaces earlier suggestions, and nothing that the user typed, cleared or confirmed. */
@@ -56,10 +57,12 @@ export function withSuggestions(
   const found = business && name ? { ...readValues, [business]: name } : readValues;
   const unreadKeys = [startsAsToday, lacksFirstPage(draft) && business];
   const readable = fields.filter(({ key }) => !unreadKeys.includes(key));
-  const free = readable.filter(({ key }) => !draft.touchedKeys.includes(key));
+  const settledKeys = listSettledKeys(draft);
+  const free = readable.filter(({ key }) => !settledKeys.includes(key));
   const { values } = validate(free, found, today, lists);
   const suggestsRefund = refundable && credit && draft.refund === undefined;
-  const earlier = before.readValues ? rememberReading(before) : before.earlierReading;
+  const earlier =
+    before.readValues || before.keptPages ? rememberReading(before) : before.earlierReading;
   const compared = { read: readValues, found, fields: readable };
   return {
     ...draft,

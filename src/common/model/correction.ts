@@ -9,6 +9,7 @@ import {
 import { addsNothingTo, describeContent } from './content';
 import type { FieldValues } from './docTypes';
 import { REFUND_KEY } from './earlierReading';
+import { holdsPdf } from './page';
 import type { PresentVersion } from './presentVersion';
 import type { RetakeRequest } from './request';
 import { newDraft } from './transitions';
@@ -74,6 +75,8 @@ export function buildPrefilledDraft(
     ...pickVersion(version),
     touchedKeys: Array.from(new Set([...touchedKeys, ...own])),
     carriedValues: lacksPaper ? pickUnconfirmedValues(version) : undefined,
+    // Part of a paper cannot be compared with what was read from all of it.
+    readValues: keptPages ? undefined : version.readValues,
     correctionBasis: describeContent(basis),
     // The first document has claimed the old page ids.
     pages: pages.map((page) => ({
@@ -118,16 +121,26 @@ export function buildFix(sent: Capture, source: DraftSource): Draft {
   };
 }
 
-/** Has a correction answer the request. It keeps only pages that the office does not have. */
+/** A correction's pages that the office does not have. */
+export function listNewPages({ pages, correctionBasis }: Capture): Page[] {
+  return pages.filter(({ fileName }) => !correctionBasis?.pageFiles.includes(fileName));
+}
+
+/** Whether its pages go among those of the office. A PDF is the whole document. */
+export function holdsOnlyPart({ keptPages, pages }: Version): boolean {
+  return keptPages !== undefined && !holdsPdf(pages);
+}
+
+/** Has a correction answer the request, unless it has new photos: those may be of other pages. */
 export function makeRetake(draft: Draft, request: RetakeRequest): Draft {
-  const { correctionBasis, touchedKeys, readValues } = draft;
+  if (listNewPages(draft).length > 0) return draft;
+  const { touchedKeys, readValues } = draft;
   const { page } = request;
-  // Part of a paper cannot be compared with what was read from all of it.
   const earlierValues = page ? undefined : readValues;
   return {
     ...draft,
     request,
-    pages: draft.pages.filter(({ fileName }) => !correctionBasis?.pageFiles.includes(fileName)),
+    pages: [],
     keptPages: page && { except: page.refs },
     carriedValues: pickUnconfirmedValues(draft),
     readValues: earlierValues,
@@ -135,6 +148,14 @@ export function makeRetake(draft: Draft, request: RetakeRequest): Draft {
       ? draft.earlierReading
       : { keys: touchedKeys, values: {}, differences: {} },
   };
+}
+
+/** Makes a plain fix of a retake that has no photo, as when the paper is gone. */
+export function undoRetake(capture: Capture): Capture | undefined {
+  const { state, request, pages } = capture;
+  if (state !== 'draft' || request?.type !== 'retake' || pages.length > 0) return undefined;
+  const keptPages = request.document.pagesRemoved ? undefined : { except: [] };
+  return { ...capture, request: undefined, keptPages };
 }
 
 /** `sent` is the latest version that this phone has, if any. */

@@ -1,5 +1,5 @@
 import { belongsTo, type Capture } from '../model/capture';
-import { buildFix, latestVersion } from '../model/correction';
+import { buildFix, latestVersion, undoRetake } from '../model/correction';
 import {
   dismissLateEdits,
   isUnsent,
@@ -107,7 +107,7 @@ export function createOutbox(context: OutboxContext): Outbox {
     let latest: Capture | undefined;
     const [correction] = await captures.write((all) => {
       latest = latestVersion(ownCaptures(all, session.state.getState().account), serverDocId);
-      if (!latest?.serverDocId) return [];
+      if (!latest?.serverDocId) return [latest && undoRetake(latest)];
       return [buildFix(latest, { newId, now: clock.now() }), dismissLateEdits(latest)];
     });
     return correction ?? latest;

@@ -37,6 +37,10 @@ test('a document repeats neither itself, its earlier versions, its charge, nor a
   expect(findDuplicate(own, draft, {})).toBeUndefined();
 });
 
+test('a document that the office has voided may be sent anew', () => {
+  expect(findDuplicate([{ ...receipt, present: { voided: true } }], draft, fill)).toBeUndefined();
+});
+
 test('a corrected merchant does not hide that the paper reads the same', () => {
   const readValues = { ...fill, merchant: 'WELCOME' };
   const corrected = { ...receipt, readValues };

@@ -103,7 +103,7 @@ export function findDuplicate(
     );
 
   for (const other of withoutEarlierVersions(own, draft)) {
-    if (other.id === draft.id || other.kind !== draft.kind) continue;
+    if (other.id === draft.id || other.kind !== draft.kind || other.present?.voided) continue;
     // A refund often has the merchant, day and total of its charge.
     if (rules.length > 0 && !other.refund === !draft.refund && sameReading(other)) {
       return { of: other, by: sameValues(other) ? 'values' : 'reading' };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { remindOfRequest } from '../../common/format/requests';
 import type { Capture } from '../../common/model/capture';
-import { holdsPdf } from '../../common/model/page';
+import { holdsOnlyPart, listNewPages } from '../../common/model/correction';
 import { findAskedPage } from '../../common/model/request';
 import { strings } from '../../common/strings';
 import { Banner } from '../../components/Banner';
@@ -14,13 +14,12 @@ interface Props {
 /** What becomes of the office's pages. */
 function describePages({ draft, hasPages }: Props): string | undefined {
   const words = strings().correction;
-  const { corrects, keptPages, pages, request } = draft;
+  const { corrects, pages, request } = draft;
   if (!corrects) return undefined;
-  if (keptPages && holdsPdf(pages)) return words.replacesPages;
   const askedPage = findAskedPage(request);
-  if (keptPages) return askedPage ? words.replacesPage(askedPage) : words.keepsPages;
+  if (holdsOnlyPart(draft)) return askedPage ? words.replacesPage(askedPage) : words.keepsPages;
   if (!hasPages) return words.needsPages;
-  return request && words.replacesPages;
+  return listNewPages(draft).length === pages.length ? words.replacesPages : undefined;
 }
 
 /** Says what the draft answers or corrects. */
