@@ -244,6 +244,7 @@ describe('a fix from History', () => {
     expect(await rig.app.drafts.save(id, {})).toEqual({ outcome: 'noPages' });
 
     await rig.app.outbox.delete(id);
+    await rig.server.core.catalog.catchUp();
     await rig.app.outbox.checkWithServer();
     expect((await rig.app.outbox.startCorrection(serverDocId)).keptPages).toBeUndefined();
   });
