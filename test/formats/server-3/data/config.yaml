@@ -50,6 +50,16 @@ queues:
     index: json
     # folder: /mnt/dms/import/invoices
 
+    # The files of "Export new". Without columns of your own, they have those of any other export.
+    # batches:
+    #   dateFormat: MM/DD/YYYY
+    #   columns:
+    #     - { heading: Date, value: '{date}' }
+    #     - { heading: Payee, value: '{merchant}{vendor.label}' }
+    #     - { heading: Amount, value: '{amount}' }
+    #     - { heading: Job, value: '{jobNumber}' }
+    #     - { heading: Memo, value: '{invoiceNumber} {id}' }
+
     # Pick lists. Save a CSV export from your accounting system or Excel over these files.
     # Columns are found by their headings, such as "Job Number" and "Job Name". To choose them
     # yourself, give each one's heading, or its number if the file has no headings.

@@ -7,11 +7,11 @@
   <kind>cc_receipt</kind>
   <serverTypeId>card-receipt</serverTypeId>
   <routeQueueId>receipts</routeQueueId>
-  <userId>8c6b2ab8-6ad2-46b3-891a-9c77b52a4c18</userId>
+  <userId>1956c74d-8a8b-42ee-bba1-adac82d58847</userId>
   <username>driver1</username>
   <displayName>driver1</displayName>
   <capturedAt/>
-  <receivedAt>2027-01-05T18:24:47.518Z</receivedAt>
+  <receivedAt>2027-01-05T21:15:08.803Z</receivedAt>
   <pageCount>2</pageCount>
   <corrects/>
   <suggestedKeys></suggestedKeys>
