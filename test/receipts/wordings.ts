@@ -43,6 +43,7 @@ export const TOTAL_WORDINGS = [
   'Pipe  20.00|Page total  20.00|Valve  20.00|Tax  2.50|Total  42.50',
   'Subtotal  40.00|Tax  2.50|Total  42 50',
   'Totol  42.50',
+  'Rope|Tape  32.00|Subtotal  8.00|Tax|Total  40.00|2.50|$42.50|42.50',
   'Total  42.50|Tender  50.00',
   'Pipe  20.00|Valve  20.00|Tape  3.00|Total  42.50|VISA 4111 1111 1111 1111',
   'Fare  40.00|GR.TOT.  42.50',

@@ -82,7 +82,6 @@ function noteGap(note: Note, { entries, labels, rows, sums }: Bill, total: numbe
     ({ row, hasAmount }) => !hasAmount && (gap > 0 || /[\dO]{2}$/.test(rows[row]?.text ?? '')),
   );
   note(gap, 'gapAtBareLabel', !printed && isUnreadable);
-  note(printed?.cents ?? -1, 'missesGap', gap >= 0 && printed?.cents !== gap);
   note(gap, 'gapDigitOff', !!printed && oneEditApart(String(gap), String(printed.cents)));
 }
 

@@ -1,5 +1,5 @@
 import { ADJUSTMENTS, TOTALS } from '../amountLabels';
-import { addUp, HIGHEST_TAX_SHARE, ofKind } from '../sums';
+import { addUp, findSums, HIGHEST_TAX_SHARE, ofKind } from '../sums';
 import { oneEditApart } from '../text';
 import type { Bill } from './bill';
 import { type Clues, collectClues, type Note } from './chances';
@@ -37,7 +37,14 @@ function noteLabels(note: Note, { entries, labels }: Bill): void {
   note(last, 'lastTotal');
 }
 
-function noteSums(note: Note, { sums }: Bill): void {
+function noteSums(note: Note, { entries, sums }: Bill): void {
+  // On wavy paper the amounts can lie two rows off their labels, and still add up.
+  for (const { base, result } of findSums(entries, true)) {
+    const added = result.cents - base.cents;
+    if (added <= 0 || added > base.cents * HIGHEST_TAX_SHARE) continue;
+    note(result.cents, 'addsUpWithoutLabels');
+    note(base.cents, 'superseded', TOTALS.includes(base.kind) && result.kind === 'other');
+  }
   for (const { base, parts, result } of sums) {
     const isAdjusted = ofKind(parts, ...ADJUSTMENTS).length > 0;
     const signs = [LABELS.includes(base.kind), isAdjusted, LABELS.includes(result.kind)];
@@ -113,11 +120,11 @@ export function findTotalClues(bill: Bill): Map<number, Clues> {
   const { found, note } = collectClues(1);
   const fuelCosts = listFuelCosts(bill).flatMap((cost) => [Math.floor(cost), Math.ceil(cost)]);
   const printings = new Map<number, number>();
-  let largest = 0;
+  let [largest, isBelowItems] = [0, false];
   for (const { kind, cents } of bill.entries) {
     // An item's price is no earlier printing of a total.
-    const count = printings.get(cents) ?? 0;
-    printings.set(cents, count + Number(count > 0 || kind !== 'other'));
+    isBelowItems ||= kind !== 'other';
+    printings.set(cents, (printings.get(cents) ?? 0) + Number(isBelowItems));
     note(cents, 'fuelCost', fuelCosts.includes(cents));
     if (!['aside', 'cash', 'change'].includes(kind)) largest = Math.max(largest, cents);
   }
@@ -126,6 +133,7 @@ export function findTotalClues(bill: Bill): Map<number, Clues> {
   for (const [cents, clues] of found) {
     // What adds up on the way to a later amount is no likelier to be the total for it.
     if (clues.superseded) Object.assign(clues, { addsUp: 0, expected: 0, itemsAddUp: 0 });
+    if (clues.addsUpWithoutLabels) clues.farAboveSum = false;
     note(cents, 'unprinted', !printings.has(cents));
     note(cents, 'repeated', (printings.get(cents) ?? 0) > 1);
     note(cents, 'dollarAsDigit', printings.has(Number(/^[358](\d{3,})/.exec(`${cents}`)?.[1])));
