@@ -4,7 +4,7 @@ import type { DataFolder } from '../store/dataFolder';
 import { DeliveredLog, PAGES_REMOVED } from '../delivery/deliveredLog';
 import { readDeliveryGroups } from '../delivery/deliveries';
 import type { Database } from '../store/database';
-import type { StoredDocument } from '../store/record';
+import type { DocumentRecord, StoredDocument } from '../store/record';
 import { markPagesRemoved } from '../store/removedPages';
 
 /** Tells a database that is behind what `delivered/` says has been done since. */
@@ -30,10 +30,16 @@ export class FinishedWork {
     // A delivery that has moved its files only has its staging folder to clear.
     const drop = `DELETE FROM deliveries WHERE sequence = ? AND NOT redelivery AND state <> 'moved'`;
     if (this.log.has(record)) this.db.run(drop, sequence);
-    if (!this.log.has(record, PAGES_REMOVED)) return;
+    if (!this.log.has(record, PAGES_REMOVED) && !this.isFixWithoutPages(record)) return;
     // Pages that are still there are left for the retention setting to remove.
     for (const file of pageFiles) {
       if (!existsSync(path.join(this.data.pages, file))) markPagesRemoved(this.db, sequence, file);
     }
+  }
+
+  /** A fix that was made after its pages had gone has no line in `delivered/`. */
+  private isFixWithoutPages({ correctedBy, corrects }: DocumentRecord): boolean {
+    const source = 'documents JOIN removedPages USING (sequence) WHERE id = ?';
+    return !!correctedBy && this.db.count(source, corrects) > 0;
   }
 }

@@ -16,8 +16,11 @@ export interface LostSender {
 export function restoreSender(db: Database, record: DocumentRecord): void {
   const { userId, username, displayName, receivedAt } = record;
   if (db.count('users WHERE id = ? AND passwordHash IS NOT NULL', userId) > 0) return;
+  // A clerk's fix is no sending, and may come long after its sender has left.
+  if (record.correctedBy && db.count('users WHERE id = ?', userId) > 0) return;
   const otherHolder = 'SELECT id FROM users WHERE username = ?1 AND id <> ?2';
-  const later = `SELECT 1 FROM documents WHERE userId = (${otherHolder}) AND receivedAt > ?3`;
+  const later = `SELECT 1 FROM documents WHERE userId = (${otherHolder}) AND receivedAt > ?3
+    AND record ->> 'correctedBy' IS NULL`;
   const isPassedOn = !!db.get(`${later} LIMIT 1`, username, userId, Date.parse(receivedAt));
   if (!isPassedOn) {
     db.run(
