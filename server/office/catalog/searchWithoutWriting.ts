@@ -3,11 +3,14 @@ import { Database } from '../../store/database';
 import { countUnindexed, indexNext } from './indexing';
 import { Search, type Filters } from './search';
 
-/** Temporary tables are in memory, and hide those of the same name. The terms are not copied. */
+/**
+ * Temporary tables are in memory, and hide those of the same name. Indexing writes to all four, but
+ * needs no earlier terms or requests.
+ */
 function copyCatalogToMemory(db: Database): void {
   const definitions = db.all<{ sql: string }>(
-    `SELECT sql FROM sqlite_schema WHERE type <> 'trigger'
-     AND tbl_name IN ('catalog', 'catalogProgress', 'catalogTerms') ORDER BY type DESC`,
+    `SELECT sql FROM sqlite_schema WHERE type <> 'trigger' AND sql IS NOT NULL
+     AND tbl_name IN ('catalog', 'catalogProgress', 'catalogTerms', 'requests') ORDER BY type DESC`,
   );
   for (const { sql } of definitions) db.run(sql.replace(/ (TABLE|INDEX) /, '$&temp.'));
   db.run('INSERT INTO temp.catalog SELECT * FROM main.catalog');
