@@ -6,7 +6,6 @@ import { Core } from './core';
 import type { ServerContext } from './context';
 import { makeDataFolders, type DataFolder } from './store/dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
-import { getErrorMessage } from './errors';
 import { buildApp } from './http/app';
 import { Listener } from './http/listener';
 import { addHealthRoute } from './http/routes/health';
@@ -16,6 +15,7 @@ import { Retention } from './maintenance/retention';
 import { FinishedWork } from './recovery/finishedWork';
 import { openDatabase } from './recovery/openDatabase';
 import { reconcilePagesAtStart } from './recovery/strayPages';
+import { warnOfLateJournal } from './store/journalWriter';
 import { lockForServing } from './store/lock';
 import { openPageFiles } from './store/pageFiles';
 import { fillReserve } from './store/reserve';
@@ -79,11 +79,7 @@ async function openAndListen(
   await pageFiles.clearPartial();
   new FinishedWork(db, data).applyToAll({ undelivered: true });
   const saveJournalProgress = (): Promise<void> =>
-    core.journalWriter
-      .saveProgress()
-      .catch((error: unknown) =>
-        log('warn', `The journal may be behind for now: ${getErrorMessage(error)}`),
-      );
+    core.journalWriter.saveProgress().catch(warnOfLateJournal(log));
   await saveJournalProgress();
   fillReserve(data.database);
   const tasks = new BackgroundTasks(log);

@@ -1,6 +1,5 @@
 import { pipeline } from 'node:stream/promises';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { canonicalName } from '../../src/common/api/protocol';
 import { DOC_KINDS, type DocKind, type DocTypeDef } from '../../src/common/model/docTypes';
@@ -10,11 +9,11 @@ import { Catalog } from '../office/catalog/catalog';
 import type { Filters } from '../office/catalog/search';
 import { searchWithoutWriting } from '../office/catalog/searchWithoutWriting';
 import { streamCsv } from '../office/export/csv';
-import { listSequences, readDeliveries, type DocumentFilter } from '../delivery/deliveries';
+import { listSequences, type DocumentFilter } from '../delivery/deliveries';
 import { PendingDeliveries } from '../delivery/pendingDeliveries';
 import { AdminError, getErrorCode } from '../errors';
 import { makeBatch, readBatch, resume } from './batches';
-import { formatJson, formatTable } from './documentListing';
+import { formatJson, formatTable, mayLackMarks, readListedGroups } from './documentListing';
 import { addDataCommand, wholeNumber, withDatabase, type OpenFolder } from './options';
 import { print, printAndWait, printError } from './output';
 
@@ -32,7 +31,7 @@ type ExportOptions = Pick<Filters, 'from' | 'to'> & {
   kind?: DocKind;
   new?: boolean;
   batch?: number;
-  receivedThrough?: number;
+  receivedThrough?: string;
 };
 
 function checkedDay(day: string): string {
@@ -44,15 +43,11 @@ function toDayStart(day: string): number {
   return startOfDay(toLocalNoon(checkedDay(day))).getTime();
 }
 
-function toDayEnd(day: string): number {
-  return addDays(toDayStart(day), 1).getTime();
-}
-
 async function loadDocTypes({ loadConfig }: OpenFolder): Promise<DocTypeDef[]> {
   return buildSettings(await loadConfig()).docTypes;
 }
 
-/** Oldest first. Words are looked for by the office's search, which leaves out corrected documents. */
+/** Oldest first. Words are looked for by the office's search, which leaves out void and replaced ones. */
 async function findSequences(folder: OpenFolder, options: ListOptions): Promise<number[]> {
   const { db } = folder;
   const { search, since, undelivered, limit } = options;
@@ -67,11 +62,16 @@ async function findSequences(folder: OpenFolder, options: ListOptions): Promise<
 
 async function list(folder: OpenFolder, options: ListOptions): Promise<void> {
   const sequences = await findSequences(folder, options);
-  const groups = readDeliveries(folder.db, sequences);
+  const groups = readListedGroups(folder, sequences);
   // A mistake in the settings must not hide why documents wait.
   const docTypes = await loadDocTypes(folder).catch(() => []);
   for (const text of options.json ? formatJson(groups) : formatTable(groups, docTypes)) {
     if (!(await printAndWait(text))) return;
+  }
+  if (mayLackMarks(folder.db)) {
+    printError(
+      'Void and replaced documents may be unmarked until the server has indexed them all.',
+    );
   }
   if (sequences.length === options.limit) {
     printError(`These are the newest ${options.limit}. Raise --limit for more.`);
@@ -84,7 +84,7 @@ async function chooseCsv(
 ): Promise<AsyncIterable<string> | string[]> {
   const { db } = folder;
   const { from, to, kind, receivedThrough } = options;
-  if (options.new) return [await makeBatch(folder, { kind, before: receivedThrough })];
+  if (options.new) return [await makeBatch(folder, { kind, through: receivedThrough })];
   if (receivedThrough) throw new AdminError('--received-through goes with --new.');
   if (options.batch) return [await readBatch(folder, options.batch)];
   const docTypes = await loadDocTypes(folder);
@@ -126,7 +126,10 @@ export function addDocumentCommands(program: Command): void {
 
   addDataCommand(documents, 'list', 'show documents and their delivery, newest last')
     .option(...since)
-    .option('--search <text>', 'those with all of these words in their fields, sender or pages')
+    .option(
+      '--search <text>',
+      'those that count and have these words in their fields, sender or pages',
+    )
     .option('--user <name>', 'those from this user')
     .option('--undelivered', 'those not yet in their folder')
     .option('--limit <n>', 'at most so many of the newest', wholeNumber(1, 1_000_000_000), 1000)
@@ -147,7 +150,7 @@ export function addDocumentCommands(program: Command): void {
     .option(
       '--received-through <day>',
       'with --new: those received on this day or earlier',
-      toDayEnd,
+      checkedDay,
     )
     .addOption(
       new Option('--batch <n>', 'print this batch again')

@@ -1,20 +1,22 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Submission } from '../../src/common/api/protocol';
 import type { User } from '../accounts/user';
 import type { Database } from '../store/database';
 
 /** Crockford's base 32, which has no letters that are misheard or misread as digits. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const DOCUMENT_ID = new RegExp(`\\d{8}-[${ALPHABET}]{10}`);
+const DOCUMENT_ID = new RegExp(`\\d{8}-[${ALPHABET}]{10}`, 'g');
 /** Of an id's ten letters, these come from its request. The rest mark it as derived. */
 const REQUEST_LETTERS = 7;
+/** Of an id's ten letters, so many are a fix's own. */
+const FIX_LETTERS = 5;
 
-export function findDocumentId(text: string): string | undefined {
-  return DOCUMENT_ID.exec(text)?.[0];
+export function findDocumentIds(text: string): string[] {
+  return text.match(DOCUMENT_ID) ?? [];
 }
 
 export function isDocumentId(text: string): boolean {
-  return findDocumentId(text) === text;
+  return findDocumentIds(text)[0] === text;
 }
 
 function hashLetters(seed: string, count: number): string {
@@ -32,11 +34,28 @@ function lettersFor(user: Pick<User, 'username'>, requestId: string, attempt: nu
   return withCheckLetters(hashLetters(seed, REQUEST_LETTERS));
 }
 
+/** Whether it follows from a phone's request. That of a clerk's fix does not. */
+export function isDerivedId(id: string): boolean {
+  const letters = id.slice(-10);
+  return letters === withCheckLetters(letters.slice(0, REQUEST_LETTERS));
+}
+
 /** A derived id proves whose it is. For a random one, from version 1.0, knowing it has to do. */
 function mayHaveHad(id: string, ownLetters: string): boolean {
-  const letters = id.slice(-10);
-  const isDerived = letters === withCheckLetters(letters.slice(0, REQUEST_LETTERS));
-  return isDocumentId(id) && (!isDerived || letters === ownLetters);
+  return isDocumentId(id) && (!isDerivedId(id) || id.endsWith(ownLetters));
+}
+
+/** The start of an id, which a document shares with a clerk's fixes of it. */
+export function getIdPrefix(id: string): string {
+  return id.slice(0, -FIX_LETTERS);
+}
+
+/** If a restore loses the fix, its id in a batch still says which document it stands for. */
+export function chooseFixId(db: Database, originalId: string): string {
+  for (;;) {
+    const id = getIdPrefix(originalId) + hashLetters(randomUUID(), FIX_LETTERS);
+    if (!isDerivedId(id) && db.count('documents WHERE id = ?', id) === 0) return id;
+  }
 }
 
 /**

@@ -16,6 +16,7 @@ import { openSoundDatabase } from '../recovery/openDatabase';
 import { findStrayPages } from '../recovery/strayPages';
 import type { Database } from '../store/database';
 import { listDayFolders } from '../store/dayFolders';
+import { countLostHistory, HISTORY_FILE } from '../store/historyJournal';
 import { openPageFiles } from '../store/pageFiles';
 import { describeNearExpiry, loadCertificate } from '../tls/serverCertificate';
 import { withTimeout } from '../utils/withTimeout';
@@ -112,10 +113,15 @@ async function checkJournal(db: Database, data: DataFolder, found: Findings): Pr
   const journaled = await refuseIfDatabaseBehind(store, data, 0);
   const present = [...journaled].filter((sequence) => sequence <= through).length;
   const lacking = db.count('documents WHERE sequence <= ?', through) - present;
-  if (lacking === 0) return;
-  found.fault(
-    `The documents.jsonl files beside the pages lack documents (${lacking}), which would be lost with server.db. Stop the server, run the recover command, and start it again.`,
-  );
+  const remedy =
+    'which would be lost with server.db. Stop the server, run the recover command, and start it again.';
+  if (lacking > 0) {
+    found.fault(
+      `The documents.jsonl files beside the pages lack documents (${lacking}), ${remedy}`,
+    );
+  }
+  const lost = await countLostHistory(db, store.pageFiles.history);
+  if (lost > 0) found.fault(`${HISTORY_FILE} lacks some of the office's work (${lost}), ${remedy}`);
 }
 
 async function checkStrays(db: Database, data: DataFolder, found: Findings): Promise<void> {
@@ -186,6 +192,11 @@ export async function checkServer(
     );
     await checkPages(db, data, readAllPages, found);
     if (file) checkDeliveries(db, file.config, found);
+    if (existsSync(data.backupMark)) {
+      found.fact(
+        'This is a backup, or restored from one: it makes no batch before "documents resume"',
+      );
+    }
   } finally {
     db.close();
   }

@@ -39,6 +39,14 @@ async function removeDatabase() {
 const putInPlace = (file) => removeDatabase().then(() => copyFile(file, t.server.data.database));
 const faults = (readAllPages) => findFaults(t.server.data, readAllPages);
 
+async function fixAmount(documentId) {
+  const { catalog, reviews } = t.server.core;
+  await catalog.catchUp();
+  const clerk = { username: 'pat', displayName: 'Pat' };
+  const seen = { documentId, revision: reviews.read(documentId).revision, clerk };
+  await reviews.edit(seen, { values: { amount: '1.00' } });
+}
+
 test.each([
   ['is missing', async () => undefined],
   ['is empty', (file) => writeFile(file, '')],
@@ -134,7 +142,7 @@ test.each(['lost', 'older'])(
   'over a database that is %s, a username stays with who had it last, and each keeps their own',
   async (state) => {
     const { userId: leaver } = await t.phone.signIn('driver1');
-    await send('of the leaver');
+    const documentId = await send('of the leaver');
     const older = snapshot('older.db');
     t.server.removeUser('driver1');
     const { id: newcomer } = await t.server.addUser('driver1', {
@@ -144,6 +152,7 @@ test.each(['lost', 'older'])(
     const phone = t.stranger();
     await phone.signIn('driver1');
     await send('of the newcomer', phone);
+    await fixAmount(documentId);
 
     await t.server.restart(async () => {
       await (state === 'lost' ? removeDatabase() : putInPlace(older));
@@ -153,7 +162,11 @@ test.each(['lost', 'older'])(
     });
     expect((await t.phone.call('GET', '/profile')).status).toBe(401);
     expect((await t.server.addUser('driver1', { displayName: 'Ana' })).id).toBe(newcomer);
-    expect((await t.server.documents()).map(({ userId }) => userId)).toEqual([leaver, newcomer]);
+    expect((await t.server.documents()).map(({ userId }) => userId)).toEqual([
+      leaver,
+      newcomer,
+      leaver,
+    ]);
   },
 );
 
@@ -172,6 +185,16 @@ test('check notices a journal that has lost documents, and recover has it writte
     await removeDatabase();
     expect(await recover(data)).toMatchObject({ documents: 1, undelivered: 0 });
   });
+});
+
+test('check notices a damaged line of the history, and recover has it written again', async () => {
+  const { data } = t.server;
+  await fixAmount(await send('one'));
+  const file = path.join(data.pages, 'history.jsonl');
+  await writeFile(file, (await readFile(file, 'utf8')).replace('{', '#'));
+  expect(await faults()).toEqual([expect.stringContaining("the office's work (1)")]);
+  await t.server.restart(() => recover(data));
+  expect(await faults()).toEqual([]);
 });
 
 test('with no journal, as after release 1.0, unknown pages are set aside until their database is back', async () => {

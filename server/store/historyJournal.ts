@@ -93,6 +93,14 @@ export function hasHistoryEntry(db: Database, id: string): boolean {
   return db.count('history WHERE id = ?', id) > 0;
 }
 
+/** How many entries the journal once had and has lost, as to a damaged line. */
+export async function countLostHistory(db: Database, journal: HistoryJournal): Promise<number> {
+  const sql = 'SELECT id FROM history WHERE number <= (SELECT through FROM historyProgress)';
+  const lost = new Set(db.column<string>(sql));
+  for await (const { id } of journal.read(0)) lost.delete(id);
+  return lost.size;
+}
+
 /** Throws if the journal has entries that the database lacks, such as a batch that was posted. */
 export async function refuseIfHistoryBehind(db: Database, journal: HistoryJournal): Promise<void> {
   for await (const { id } of journal.read(readProgress(db, journal).length)) {

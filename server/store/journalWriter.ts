@@ -1,3 +1,5 @@
+import { getErrorMessage } from '../errors';
+import type { Log } from '../log';
 import type { DataFolder } from './dataFolder';
 import { readLastSequence, loadJournalEntry } from './documentRows';
 import { coalesce } from '../utils/coalesce';
@@ -10,6 +12,11 @@ import { copyHistoryToJournal } from './historyJournal';
 import type { Store } from './store';
 
 const DOCUMENTS_AT_ONCE = 200;
+
+/** For a failure to copy what the database already has. The server tries again every minute. */
+export function warnOfLateJournal(log: Log): (error: unknown) => void {
+  return (error) => log('warn', `The journal may be behind for now: ${getErrorMessage(error)}`);
+}
 
 /**
  * Copies documents from the database to the journal, in order. Whatever a crash, a full disk or an

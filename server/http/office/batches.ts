@@ -1,10 +1,8 @@
 import { Readable } from 'node:stream';
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { FastifyRequest } from 'fastify';
 import { docKindSchema } from '../../../src/common/model/docTypes';
 import { english } from '../../../src/common/strings/english';
-import { isDay, toLocalNoon } from '../../../src/common/utils/days';
+import { isDay } from '../../../src/common/utils/days';
 import { Refusal } from '../../errors';
 import { MAX_NEW_IN_BATCH, type BatchFilters } from '../../office/batches/dueRows';
 import { formatCents } from '../../office/documentView';
@@ -22,16 +20,17 @@ function parseBatchFilters(request: FastifyRequest): BatchFilters {
   if ((kind && !parsedKind) || (day && !isDay(day))) {
     throw new Refusal('bad_request', 'The kind or the day is not valid, so no batch was made.');
   }
-  const before = day ? startOfDay(addDays(toLocalNoon(day), 1)).getTime() : undefined;
-  return { kind: parsedKind, before };
+  return { kind: parsedKind, through: day };
 }
 
 export const batchRoutes: Routes = (scope, { batches, catalog, context }) => {
   type Query = { through?: string; made?: string; taken?: string; empty?: string };
 
-  function findRequestedFile(request: FastifyRequest): [number: number, name: string, csv: string] {
+  async function findRequestedFile(
+    request: FastifyRequest,
+  ): Promise<[number: number, name: string, csv: string]> {
     const number = Number((request.params as { number: string }).number);
-    const csv = batches.readCsv(number);
+    const csv = await batches.readCsv(number);
     if (!csv) throw new Refusal('not_found', 'There is no file of a batch with that number.');
     context.log('info', 'Downloading a batch', { number, user: request.clerk.user.username });
     return [number, `batch-${String(number).padStart(4, '0')}`, csv];
@@ -64,15 +63,15 @@ export const batchRoutes: Routes = (scope, { batches, catalog, context }) => {
     return reply.redirect(`batches?${outcome}=${number}`, 303);
   });
 
-  scope.get('/batches/:number/csv', (request, reply) => {
-    const [, name, csv] = findRequestedFile(request);
+  scope.get('/batches/:number/csv', async (request, reply) => {
+    const [, name, csv] = await findRequestedFile(request);
     const content = Readable.from([csv], { objectMode: false });
     return sendDownload(reply, { name: `${name}.csv`, type: 'text/csv; charset=utf-8', content });
   });
 
   // Fastify would answer HEAD by making the whole zip and dropping it.
-  scope.get('/batches/:number/zip', { exposeHeadRoute: false }, (request, reply) => {
-    const [number, name, csv] = findRequestedFile(request);
+  scope.get('/batches/:number/zip', { exposeHeadRoute: false }, async (request, reply) => {
+    const [number, name, csv] = await findRequestedFile(request);
     const table = { name: `${name}.csv`, content: [csv] };
     const content = streamZip(context, catalog, batches.listSequences(number), table);
     return sendDownload(reply, { name: `${name}.zip`, type: 'application/zip', content });

@@ -112,6 +112,36 @@ test('a batch can be held to a kind, and to what first arrived by a day', async 
   expect((await exportNew()).map((row) => row.Document)).toEqual([bill, late]);
 });
 
+test('a batch of one kind has no row of another, even if a correction changed the kind', async () => {
+  const id = await send();
+  await exportNew();
+  const bill = await client.create(invoice(await upload(), { corrects: id }));
+  expect(listAmounts(await exportNew({ kind: 'cc_receipt' }))).toEqual([[id, '-42.50']]);
+  expect(await exportNew({ kind: 'ap_invoice' })).toMatchObject([{ Document: bill }]);
+});
+
+test('if the journal has no room, what is said is true, and no batch leaves without it', async () => {
+  const id = await send();
+  const { reviews, context } = server.core;
+  const full = Object.assign(new Error('No space'), { code: 'ENOSPC' });
+  const append = jest.spyOn(context.pageFiles.history, 'append').mockImplementation(() => {
+    throw full;
+  });
+  const { headers } = await client.post('batches', { number: '1' });
+  expect(headers.location).toBe('batches?made=1');
+  expect((await client.get('batches/1/csv')).bytes.toString()).toContain('no room');
+  await expect(reviews.void(await see(id), 'Private')).rejects.toBe(full);
+  expect(reviews.read(id).voided).toBeUndefined();
+  append.mockRestore();
+  expect((await download(1)).toString()).toContain(id);
+
+  jest.spyOn(context.pageFiles.journal, 'append').mockRejectedValue(full);
+  const fix = async (total) => reviews.edit(await see(id), { values: { total } });
+  await fix('1.00');
+  await expect(fix('2.00')).rejects.toBe(full);
+  expect(reviews.read(id).present.record.fieldValues.total).toBe('1.00');
+});
+
 test('the administrator’s columns have plain values, and no formula', async () => {
   await server.setList('vendors', 'Vendor Id,Vendor Name\nV106,Cascade Pipe\n');
   const columns = [

@@ -81,7 +81,9 @@ export class Batches {
     return this.context.db.column<string>(sql, through, limit).map((json) => JSON.parse(json));
   }
 
-  readCsv(number: number): string | undefined {
+  /** A file that had left without its entry in the journal could be posted again after a recovery. */
+  async readCsv(number: number): Promise<string | undefined> {
+    await this.parts.history.updateJournal();
     const sql = `SELECT entry ->> 'csv' FROM batches JOIN history ON id = entryId
       WHERE batches.number = ?`;
     return this.context.db.value<string>(sql, number);

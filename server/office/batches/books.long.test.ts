@@ -1,8 +1,10 @@
 // For more: STEPS=1000 SEED=2 npx jest batches/books
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { copyFile, cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { dataFolderAt } from '../../store/dataFolder';
@@ -202,6 +204,21 @@ test(
   },
   120_000 + STEPS * 3000,
 );
+
+test('the list marks what no longer counts, and a batch has the server’s days', async () => {
+  const [fixed, voided] = [await send(1000), await send(2000)];
+  await decide(fixed.id, 'check', { 'value.total': '11.00' });
+  await decide(voided.id, 'void', { reason: 'Private' });
+  expect(await succeed(['documents', 'list'])).toMatch(/, replaced\n.*, void\n.*, fixed by pat\n$/);
+  const usual = await succeed(['documents', 'export']);
+  const elsewhere = { env: { ...process.env, TZ: 'Pacific/Chatham' } };
+  const args = [commandLine.file, 'documents', 'export', '--new', '--data', data.root];
+  expect((await promisify(execFile)(process.execPath, args, elsewhere)).stdout).toBe(usual);
+
+  await removeDatabase();
+  await succeed(['recover']);
+  expect((await run(['documents', 'list'])).stderr).toContain('may be unmarked');
+}, 120_000);
 
 test('after a restore, the later batches are given back, and nothing is posted again', async () => {
   const [kept, fixed] = [await send(1000), await send(2000)];

@@ -1,4 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { DocKind } from '../../../src/common/model/docTypes';
+import { toLocalNoon } from '../../../src/common/utils/days';
 import { NEEDS_LOOK } from '../catalog/flags';
 import type { Reader } from '../catalog/reader';
 
@@ -11,8 +14,8 @@ const COUNTS = 'NOT replaced AND NOT voided';
 
 export interface BatchFilters {
   kind?: DocKind;
-  /** Only documents whose first version arrived before this time, in milliseconds since 1970. */
-  before?: number;
+  /** Only documents whose first version arrived on this day or earlier. */
+  through?: string;
 }
 
 export interface DueRow {
@@ -33,11 +36,14 @@ export interface DueTotal {
 }
 
 /** What the next batch holds, by arrival. A reversal stands just before the row that replaces it. */
-export async function findDueRows(reader: Reader, filters: BatchFilters): Promise<DueRow[]> {
+export async function findDueRows(
+  reader: Reader,
+  { kind, through }: BatchFilters,
+): Promise<DueRow[]> {
   return reader.all<DueRow>(
     `WITH due AS NOT MATERIALIZED (SELECT * FROM catalog WHERE ${IS_DUE} AND ?1 IN ('', kind)),
        reversed AS (SELECT * FROM due WHERE postedCents IS NOT NULL),
-       replacing AS (SELECT sequence FROM catalog WHERE ${IS_DUE} AND ${COUNTS}
+       replacing AS (SELECT sequence FROM due WHERE ${COUNTS}
          AND (sequence IN (SELECT sequence FROM reversed) OR family IN (SELECT family FROM reversed))),
        fresh AS (SELECT sequence FROM due WHERE ${COUNTS} AND (receivedAt < ?2
            OR EXISTS (SELECT 1 FROM catalog WHERE family = due.family AND receivedAt < ?2))
@@ -49,8 +55,8 @@ export async function findDueRows(reader: Reader, filters: BatchFilters): Promis
      SELECT sequence, kind, cents, 0, ${NEEDS_LOOK}, sequence FROM catalog
      WHERE sequence IN (SELECT * FROM replacing UNION SELECT * FROM fresh)
      ORDER BY place, reversal DESC`,
-    filters.kind ?? '',
-    filters.before ?? Number.MAX_SAFE_INTEGER,
+    kind ?? '',
+    through ? startOfDay(addDays(toLocalNoon(through), 1)).getTime() : Number.MAX_SAFE_INTEGER,
   );
 }
 

@@ -68,6 +68,13 @@ export function findPostingBatch(db: Database, documentId: string): number | und
   return last?.reversal ? undefined : last?.batch;
 }
 
+/** 0 if none of these documents was ever posted. */
+export function findLastPostingBatch(db: Database, documentIds: string[]): number {
+  const sql = `SELECT max(+batch) FROM postings
+    WHERE documentId IN (SELECT value FROM json_each(?)) AND NOT reversal`;
+  return db.value<number | null>(sql, JSON.stringify(documentIds)) ?? 0;
+}
+
 export interface PastPosting {
   documentId: string;
   batch: number;

@@ -1,11 +1,13 @@
-import { parse } from 'csv-parse/sync';
 import type { DocKind } from '../../../src/common/model/docTypes';
+import { rowMistake } from '../../config/table';
 import { AdminError } from '../../errors';
-import { findDocumentId } from '../../intake/documentIds';
+import { getIdPrefix, isDerivedId } from '../../intake/documentIds';
 import type { Database } from '../../store/database';
 import type { AddEvent } from '../history/history';
 import { readFamily } from '../review/family';
+import { judgeStanding } from '../review/standing';
 import { sumByKind } from './batches';
+import { readBatchFile } from './batchFile';
 import { findPostingBatch, readLastBatchNumber, type BatchEvent } from './postings';
 
 /** A batch that the books hold and a restored server lacks. Without a file, they no longer hold it. */
@@ -17,35 +19,41 @@ export interface LostBatch {
 export interface Resumption {
   /** The documents that the books hold and the server lacks. If they arrive, they count as posted. */
   lacking: string[];
-  /** The documents that the books have reversed for a fix or a void that is lost. They are now void. */
+  /** The documents of which the books have a fix or a void that is lost. They are now void. */
   voided: string[];
 }
 
-/** The document of each row, however a spreadsheet has saved the file since. */
-function readDocumentIds({ number, csv }: LostBatch): string[] {
-  if (csv === undefined) return [];
-  const options = { delimiter: [',', ';', '\t'], relax_column_count: true, bom: true };
-  const ids = parse(csv, options).flatMap((cells) => findDocumentId(cells.join(' ')) ?? []);
-  if (ids.length > 0) return ids;
-  throw new AdminError(
-    `The file of batch ${number} has no document ids. Take that batch out of the books, and leave its file out.`,
-  );
-}
+const POSTED_AGAIN = 'which is posted already. Check that each file is named after its own batch';
+const NEVER_POSTED =
+  "which no earlier batch has posted. Check the files' names, or take this batch out of the books too";
 
-/** A document's rows take turns: each posts it, or reverses it if it is posted. */
-function rebuildBatch(db: Database, batch: LostBatch): BatchEvent {
+/** A document's rows take turns: each posts it, or reverses it if it is posted. The file must agree. */
+function rebuildBatch(db: Database, { number, csv }: LostBatch): BatchEvent {
+  const fileRows = csv === undefined ? [] : readBatchFile(csv);
   const isPosted = new Map<string, boolean>();
-  const rows = readDocumentIds(batch).map((documentId) => {
+  const rows = fileRows.map((row) => {
+    const { documentId } = row;
     const reversal = isPosted.get(documentId) ?? findPostingBatch(db, documentId) !== undefined;
     isPosted.set(documentId, !reversal);
     const sql = 'SELECT kind, cents FROM documents JOIN catalog USING (sequence) WHERE id = ?';
     const known = db.get<{ kind: DocKind; cents: number }>(sql, documentId);
+    // A change of the settings gives a document two rows, which may have been sorted apart.
+    const isOnlyRow = (): boolean =>
+      !fileRows.some((one) => one !== row && one.documentId === documentId);
+    if (row.showsReversal(known?.cents) === !reversal && isOnlyRow()) {
+      throw rowMistake(
+        row,
+        reversal
+          ? `posts ${documentId}, ${POSTED_AGAIN}`
+          : `reverses ${documentId}, ${NEVER_POSTED}`,
+      );
+    }
     return { documentId, reversal, known };
   });
   return {
     type: 'batch',
-    number: batch.number,
-    csv: batch.csv ?? '',
+    number,
+    csv: csv ?? '',
     postings: rows.map(({ documentId, reversal, known }) => ({
       documentId,
       cents: known?.cents ?? null,
@@ -60,31 +68,50 @@ function rebuildBatch(db: Database, batch: LostBatch): BatchEvent {
   };
 }
 
+/**
+ * Voids the document of a row that is a reversal or a lost fix, or does so once it arrives. Returns
+ * its id if it is here, and was neither void nor posted since.
+ */
+function voidLostChange(db: Database, rowId: string, batch: number, add: AddEvent): string[] {
+  const prefix = getIdPrefix(rowId);
+  const sql = `SELECT id FROM documents WHERE id BETWEEN ?1 AND ?1 || '~' ORDER BY sequence DESC`;
+  const documentId = db.value<string>(sql, prefix) ?? prefix;
+  const family = readFamily(db, documentId);
+  const voided = family && judgeStanding(family).voided;
+  if ((family?.lastBatch ?? 0) >= batch || (voided && (voided.batch ?? Infinity) >= batch))
+    return [];
+  // Later versions are left to need a look.
+  const ids = family?.versions.map(({ record }) => record.serverDocId) ?? [];
+  const otherIds = ids.slice(0, ids.indexOf(documentId));
+  const reason = `A restore has lost a change that batch ${batch} has. Unless a phone sends that again, leave this void, or it may be posted twice.`;
+  add({ type: 'void', documentId, otherIds, reason, batch });
+  return family && !voided ? [documentId] : [];
+}
+
 /** Gives a restored server the batches that followed its backup, oldest first. Call it within a write. */
 export function resumeBatches(db: Database, batches: LostBatch[], add: AddEvent): Resumption {
   const known = readLastBatchNumber(db);
   const lastBatches = new Map<string, number>();
   for (const batch of batches.filter(({ number }) => number > known)) {
-    const event = rebuildBatch(db, batch);
-    add(event);
-    for (const { documentId } of event.postings) lastBatches.set(documentId, batch.number);
+    try {
+      const event = rebuildBatch(db, batch);
+      add(event);
+      for (const { documentId } of event.postings) lastBatches.set(documentId, batch.number);
+    } catch (error) {
+      if (!(error instanceof AdminError)) throw error;
+      throw new AdminError(
+        `The file of batch ${batch.number}: ${error.message}. Nothing was changed.`,
+      );
+    }
   }
 
   const outcome: Resumption = { lacking: [], voided: [] };
-  const counting = 'documents JOIN catalog USING (sequence) WHERE id = ? AND NOT replaced + voided';
-  for (const [documentId, number] of lastBatches) {
-    if (findPostingBatch(db, documentId)) {
-      if (db.count('documents WHERE id = ?', documentId) === 0) outcome.lacking.push(documentId);
-    } else if (db.count(counting, documentId) > 0) {
-      const reason = `Batch ${number} reversed it, for a fix or a void that a restore has lost. The books have that change.`;
-      add({ type: 'void', documentId, otherIds: listOtherVersionIds(db, documentId), reason });
-      outcome.voided.push(documentId);
-    }
+  for (const [id, batch] of [...lastBatches].sort(([, one], [, other]) => one - other)) {
+    const isPosted = findPostingBatch(db, id) !== undefined;
+    const isLacking = db.count('documents WHERE id = ?', id) === 0;
+    if (!isPosted || (isLacking && !isDerivedId(id))) {
+      outcome.voided.push(...voidLostChange(db, id, batch, add));
+    } else if (isLacking) outcome.lacking.push(id);
   }
   return outcome;
-}
-
-function listOtherVersionIds(db: Database, documentId: string): string[] {
-  const versions = readFamily(db, documentId)?.versions ?? [];
-  return versions.map(({ record }) => record.serverDocId).filter((id) => id !== documentId);
 }

@@ -9,8 +9,8 @@ import { fold } from '../../../src/common/utils/fold';
 import type { DocumentRecord } from '../../store/record';
 import { digest } from '../../utils/digest';
 import { JOB_MARK } from './termMatch';
+import { getTimeZone } from './timeZone';
 
-const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const JOB_DIGITS = 12;
 const SUMMARY_FIELDS = Object.values(KINDS).flatMap(({ summary }) => summary);
 
@@ -29,7 +29,7 @@ export function digestSettings(docTypes: DocTypeDef[]): string {
     kind,
     fields.flatMap(({ key, type }) => (type === 'date' || type === 'money' ? [key, type] : [])),
   ]);
-  return digest(timeZone, used);
+  return `${digest(used)} ${getTimeZone()}`;
 }
 
 /** Equal for two documents that the phone would warn of, had one user sent both. */

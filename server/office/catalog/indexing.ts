@@ -1,6 +1,7 @@
 import type { DocTypeDef } from '../../../src/common/model/docTypes';
 import { findNetCents } from '../../../src/common/model/documentFacts';
 import { fold } from '../../../src/common/utils/fold';
+import { getIdPrefix } from '../../intake/documentIds';
 import { readPageTexts } from '../../store/documentRows';
 import type { DocumentRecord } from '../../store/record';
 import type { Database } from '../../store/database';
@@ -59,13 +60,14 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
 /**
  * Only one version counts: the newest that nothing corrects. That goes by when they were made, on
  * the phone or in the office, since after a restore an older one may arrive again after a newer one.
+ * None was made after its arrival, whatever a phone's clock says.
  */
 function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
     `SELECT sequence, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
-     ORDER BY coalesce(iif(record ->> 'correctedBy' IS NULL, record ->> 'capturedAt', NULL),
-       record ->> 'receivedAt') DESC, sequence DESC`,
+     ORDER BY iif(record ->> 'correctedBy' IS NULL AND record ->> 'capturedAt' < record ->> 'receivedAt',
+       record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );
   const corrected = new Set(versions.map(({ corrects }) => corrects));
@@ -73,8 +75,8 @@ function replaceOlderVersions(db: Database, family: string): void {
   const latest = listed.find(({ id }) => !corrected.has(id)) ?? listed[0];
   for (const version of listed.filter((other) => other !== latest)) {
     db.run(
-      `UPDATE catalog SET replaced = 1, duplicateKey = NULL, ${FLAGS.map((flag) => `${flag} = 0`).join()}
-       WHERE sequence = ?`,
+      `UPDATE catalog SET replaced = 1, voided = 0, duplicateKey = NULL, notDuplicateAt = NULL,
+         unconfirmedKeys = NULL, ${FLAGS.map((flag) => `${flag} = 0`).join()} WHERE sequence = ?`,
       version.sequence,
     );
     markDuplicates(db, version.duplicateKey, version.sequence);
@@ -103,7 +105,8 @@ function addRow(db: Database, sequence: number, record: DocumentRecord, facts: F
   markReceiptAnswered(db, record);
   // After a recovery, a document's history is there before its row.
   applyEarlierPostings(db, sequence, serverDocId);
-  if (family || db.count('history WHERE documentId = ?', serverDocId) > 0) {
+  const ids = [serverDocId, getIdPrefix(serverDocId)];
+  if (family || db.count('history WHERE documentId IN (?, ?)', ...ids) > 0) {
     refreshDocumentFlags(db, serverDocId);
   }
 }

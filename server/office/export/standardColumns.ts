@@ -11,6 +11,10 @@ import { formatDay, formatField, formatRowAmount, type Cell, type Columns, type 
 /** These fields get no columns of their own, since they usually fill Date and Amount. */
 const COMMON_KEYS = ['date', 'total', 'amount'];
 
+export const ID_HEADING = 'Document';
+export const OTHER_HEADING = 'Other fields';
+export const REVERSAL_MARK = 'Reverses batch';
+
 function fillFieldCell(row: Row, field: FieldDef, dateFormat: string): Cell {
   const value = row.record.fieldValues[field.key];
   if (!value || field.type === 'number') return value;
@@ -47,15 +51,15 @@ export function createStandardColumns(
 ): Columns {
   const columns = listFieldColumns(docTypes);
   // Excel takes a file that begins with "ID" for another format.
-  const first = ['Document', 'Date', 'Kind', 'Amount', 'Refund'];
+  const first = [ID_HEADING, 'Date', 'Kind', 'Amount', 'Refund'];
   const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', 'Corrects'];
   const labels = columns.map(({ label }) => label);
-  const headings = [...first, ...labels, 'List names', 'Other fields', ...last];
+  const headings = [...first, ...labels, 'List names', OTHER_HEADING, ...last];
 
   function fill(row: Row): Cell[] {
     const { record, reverses } = row;
     const fields = findFields(record, docTypes);
-    const reversal = reverses ? [`Reverses batch ${reverses.batch}`] : [];
+    const reversal = reverses ? [`${REVERSAL_MARK} ${reverses.batch}`] : [];
     return [
       record.serverDocId,
       formatDay(documentDay(record, fields), dateFormat),
@@ -69,7 +73,7 @@ export function createStandardColumns(
       { typed: record.username },
       formatMoment(record.receivedAt),
       record.pageCount,
-      row.unconfirmedKeys.join(' '),
+      reverses ? '' : row.unconfirmedKeys.join(' '),
       record.corrects ?? undefined,
     ];
   }

@@ -1,5 +1,7 @@
+import { getIdPrefix } from '../../intake/documentIds';
 import type { Database } from '../../store/database';
 import type { DocumentRecord } from '../../store/record';
+import { findLastPostingBatch } from '../batches/postings';
 import type { Entry } from '../history/events';
 import { readDocumentEntries } from '../history/readEntries';
 
@@ -14,6 +16,8 @@ export interface Family {
   /** The one version that counts. */
   present: Version;
   entries: Entry[];
+  /** The last batch that posted a version, or 0. */
+  lastBatch: number;
 }
 
 /** The family of any of its versions, or nothing if the catalog has not taken that in. */
@@ -32,5 +36,6 @@ export function readFamily(db: Database, documentId: string): Family | undefined
   const present = versions[rows.findIndex(({ replaced }) => !replaced)];
   if (!present) return undefined;
   const ids = versions.map(({ record }) => record.serverDocId);
-  return { versions, present, entries: readDocumentEntries(db, ids) };
+  const entries = readDocumentEntries(db, [...ids, ...ids.map(getIdPrefix)]);
+  return { versions, present, entries, lastBatch: findLastPostingBatch(db, ids) };
 }

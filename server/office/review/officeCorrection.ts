@@ -4,11 +4,11 @@ import { validate } from '../../../src/common/model/validation';
 import { toDay } from '../../../src/common/utils/days';
 import type { ServerContext } from '../../context';
 import { invalidFields } from '../../intake/admission';
-import { chooseDocumentId } from '../../intake/documentIds';
+import { chooseFixId } from '../../intake/documentIds';
 import { findListLabels } from '../../intake/listLabels';
 import { loadJournalEntry, storeDocument } from '../../store/documentRows';
 import { cleanRecord, type DocumentRecord, type Person } from '../../store/record';
-import { hasPagesRemoved, markPagesRemoved } from '../../store/removedPages';
+import { markPagesRemoved } from '../../store/removedPages';
 import { plainText } from '../../utils/plainText';
 import { findFields } from '../catalog/facts';
 import type { Version } from './family';
@@ -86,15 +86,14 @@ export function storeOfficeCorrection(
   const { db, clock, settings } = context;
   const { pages, pageTexts } = loadJournalEntry(db, originalSequence);
   const type = settings.current.docTypes.find(({ kind }) => kind === original.kind);
-  const [clientRequestId, receivedAt] = [randomUUID(), new Date(clock.now()).toISOString()];
   const record: DocumentRecord = {
     ...original,
-    serverDocId: chooseDocumentId(db, original, { clientRequestId }, receivedAt),
-    clientRequestId,
+    serverDocId: chooseFixId(db, original.serverDocId),
+    clientRequestId: randomUUID(),
     serverTypeId: type?.serverTypeId ?? original.serverTypeId,
     routeQueueId: type?.routeQueueId ?? original.routeQueueId,
     capturedAt: original.capturedAt ?? original.receivedAt,
-    receivedAt,
+    receivedAt: new Date(clock.now()).toISOString(),
     corrects: original.serverDocId,
     suggestedKeys,
     fieldValues: fix.fieldValues,
@@ -102,9 +101,8 @@ export function storeOfficeCorrection(
     listLabels: relabel(context, original, fix),
     correctedBy: { username: clerk.username, displayName: clerk.displayName },
   };
+  const removed = pages.filter(({ ref }) => db.count('pages WHERE ref = ?', ref) === 0);
   const sequence = storeDocument(db, { record, contentHash: '', pages, pageTexts });
-  if (hasPagesRemoved(db, originalSequence)) {
-    for (const { file } of pages) markPagesRemoved(db, sequence, file);
-  }
+  for (const { file } of removed) markPagesRemoved(db, sequence, file);
   return { sequence, record };
 }

@@ -127,6 +127,23 @@ test.each([
   expect(await list('any')).toEqual([]);
 });
 
+test('a partial edit settles no crossed change', async () => {
+  const id = await send();
+  await server.core.reviews.edit(see(id), { values: { total: '40.00' } });
+  await send({ jobNumber: '7' }, { corrects: id, capturedAt: new Date(NOW).toISOString() });
+  const edit = { values: { date: '2027-01-04' } };
+  const fixed = await server.core.reviews.edit(see(id), edit, { partial: true });
+  expect(await list('crossed')).toEqual([fixed]);
+});
+
+test('a correction from a clock that is days ahead does not outlast later ones', async () => {
+  const corrects = await send();
+  await send({ total: '1.00' }, { corrects, capturedAt: new Date(NOW + 3 * DAY_MS).toISOString() });
+  const capturedAt = new Date(NOW + 60_000).toISOString();
+  const later = await send({ total: '2.00' }, { corrects, capturedAt });
+  expect(await list()).toEqual([later]);
+});
+
 test('a void holds for a later correction, which is pointed out, and can be undone', async () => {
   const id = await send({}, { suggestedKeys: ['total'] });
   await server.core.reviews.void(see(id), 'Private');

@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../errors';
 import type { Documents } from '../../intake/documents';
-import type { JournalWriter } from '../../store/journalWriter';
+import { readLastSequence } from '../../store/documentRows';
+import { warnOfLateJournal, type JournalWriter } from '../../store/journalWriter';
 import type { Person } from '../../store/record';
 import { digest } from '../../utils/digest';
 import type { Catalog } from '../catalog/catalog';
@@ -72,6 +73,7 @@ export class Reviews {
    */
   async edit(seen: Seen, edit: Edit, { partial = false } = {}): Promise<string> {
     const { catalog, documents, journalWriter } = this.parts;
+    await journalWriter.catchUpTo(readLastSequence(this.context.db));
     const { version, isNew } = await this.decide(seen, (review, add) => {
       const { present, isConfirmed } = review;
       const fix = validateEdit(this.context, present.record, edit);
@@ -84,11 +86,13 @@ export class Reviews {
       );
       const stored = storeOfficeCorrection(this.context, present, fix, { ...seen, suggestedKeys });
       catalog.catchUpWithinWrite();
-      if (!partial || review.checked) this.addCheck(this.require(seen.documentId), add);
+      const documentId = stored.record.serverDocId;
+      if (!partial) this.addCheck(this.require(documentId), add);
+      else if (review.checked) add({ type: 'check', documentId, otherIds: [] });
       return { version: stored, isNew: true };
     });
     if (isNew) documents.events.emit('created', version.record);
-    await journalWriter.catchUpTo(version.sequence);
+    await journalWriter.catchUpTo(version.sequence).catch(warnOfLateJournal(this.context.log));
     return version.record.serverDocId;
   }
 

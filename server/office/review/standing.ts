@@ -20,8 +20,9 @@ function findCrossed({ versions, present, entries }: Family, isVoid: boolean): V
   const passedOver = new Set(decisions.flatMap(({ otherIds }) => otherIds));
   const unseen = versions.filter(({ record }) => !passedOver.has(record.serverDocId));
   if (isVoid) {
-    const decided = new Set(decisions.map(({ documentId }) => documentId));
-    return unseen.filter(({ record }) => !decided.has(record.serverDocId));
+    const isDecided = (id: string): boolean =>
+      decisions.some(({ documentId }) => id.startsWith(documentId));
+    return unseen.filter(({ record }) => !isDecided(record.serverDocId));
   }
   if (!versions.some(({ record }) => record.correctedBy)) return [];
   const corrected = new Set(versions.map(({ record }) => record.corrects));
@@ -39,6 +40,12 @@ function findNotDuplicateTime({ versions, present, entries }: Family): number | 
   return entry && Date.parse(entry.at);
 }
 
+/** A void for a lost change ends once a phone has sent the correction that the books hold. */
+function findVoid({ entries, lastBatch }: Family): Standing['voided'] {
+  const last = entries.findLast(({ type }) => type === 'void' || type === 'unvoid');
+  return last?.type === 'void' && lastBatch < (last.batch ?? Infinity) ? last : undefined;
+}
+
 export function judgeStanding(family: Family): Standing {
   const { present, entries } = family;
   const own = entries.filter(
@@ -47,8 +54,7 @@ export function judgeStanding(family: Family): Standing {
   const checked = own.some(({ type }) => type === 'check');
   const lastTying = own.findLast(({ type }) => type === 'tie' || type === 'untie');
   const confirmedKeys = lastTying?.type === 'tie' ? lastTying.confirmedKeys : [];
-  const lastVoiding = entries.findLast(({ type }) => type === 'void' || type === 'unvoid');
-  const voided = lastVoiding?.type === 'void' ? lastVoiding : undefined;
+  const voided = findVoid(family);
   return {
     checked,
     isConfirmed: (key) => checked || confirmedKeys.includes(key),
