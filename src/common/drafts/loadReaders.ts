@@ -1,6 +1,7 @@
-import * as readers from '../reading/readPaper';
+import type * as readers from '../reading/readPaper';
 
-/** A phone's bundle is one file, so only the browser's twin has anything to fetch. */
+/** Metro runs a module when it is first required, so the launch does not build the list of chains. */
 export function loadReaders(): Promise<typeof readers> {
-  return Promise.resolve(readers);
+  // eslint-disable-next-line @typescript-eslint/no-require-imports, no-restricted-globals
+  return Promise.resolve(require('../reading/readPaper') as typeof readers);
 }

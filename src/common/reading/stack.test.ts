@@ -49,6 +49,11 @@ test.each([
   ]);
 });
 
+test('two receipts of one day are two, though one prints no address', () => {
+  const bare = first.replace(/\n.*\n.*\n.*/, '\nWelcome\nCashier Dana');
+  expect([findStarts([bare, second]), findStarts([second, bare])].join(' ')).toBe('0,1 0,1');
+});
+
 test('two fills for the same sum on one day are two', () => {
   const fill = printCardSlip({ merchant: 'Ridge Fuel', total: '40.00' });
   expect(findStarts([fill, fill.replace('10:44', '16:05')])).toEqual([0, 1]);

@@ -37,6 +37,8 @@ const differ = (one?: string, other?: string): boolean => !!one && !!other && on
 const getName = ({ suggestions }: Clues): string =>
   suggestions.merchant ?? suggestions.vendor ?? '';
 const lacks = ({ text }: Clues, value = ''): boolean => !text.includes(compact(value));
+const lackEachOthersName = (one: Clues, other: Clues): boolean =>
+  lacks(one, getName(other)) && lacks(other, getName(one));
 const toCents = (amount?: string): number => Number(amount?.replace('.', ''));
 const prints = ({ amounts, suggestions }: Clues, total?: string): boolean =>
   amounts.includes(toCents(total)) && total !== suggestions.tax;
@@ -100,7 +102,8 @@ function compareReceipts(paper: Clues, next: Clues): number {
   }
   const hasTop =
     next.hasHeading || (next.startsWithWords && getName(next) && (theirs.date ?? time));
-  if (haveTotals && (haveHeadings || (hasTop && isOtherTime))) return SURE;
+  const isOtherTop = hasTop && (isOtherTime || lackEachOthersName(paper, next));
+  if (haveTotals && (next.hasHeading || isOtherTop)) return SURE;
   if (next.hasHeading) return mine.total || getName(next) ? LIKELY : SAME;
   if (paper.hasTotalRow && next.hasTotalRow && (next.startsWithWords || getName(next)))
     return LIKELY;
@@ -123,12 +126,11 @@ function compareTradePapers(paper: Clues, next: Clues): number {
     next.serials.some(
       (it) => it.length === one.length && it.startsWith(one.slice(0, -3)) && lacks(paper, it),
     );
-  const isOtherName = lacks(paper, getName(next)) && lacks(next, getName(paper));
   const isOtherTicket =
     !mine.invoiceNumber &&
     (paper.serials.some(isNextInSeries) || areOthers(mine.poNumber, theirs.poNumber));
   if (next.hasHeading && (isOtherTicket || areOtherBusinesses(paper, next))) return SURE;
-  return isOtherName && (next.hasHeading || theirs.amount) ? LIKELY : SAME;
+  return lackEachOthersName(paper, next) && (next.hasHeading || theirs.amount) ? LIKELY : SAME;
 }
 
 /**
