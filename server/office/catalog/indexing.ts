@@ -60,13 +60,15 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
 /**
  * Only one version counts: the newest that nothing corrects. That goes by when they were made, on
  * the phone or in the office, since after a restore an older one may arrive again after a newer one.
- * None was made after its arrival, whatever a phone's clock says.
+ * None was made after its arrival, whatever a phone's clock says. A retake goes by its arrival,
+ * since a clerk can put values back but not a photo.
  */
 function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
     `SELECT sequence, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
-     ORDER BY iif(record ->> 'correctedBy' IS NULL AND record ->> 'capturedAt' < record ->> 'receivedAt',
+     ORDER BY iif(record ->> 'correctedBy' IS NULL AND record ->> 'answers' IS NULL
+       AND record ->> 'capturedAt' < record ->> 'receivedAt',
        record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
     family,
   );

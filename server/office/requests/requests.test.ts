@@ -74,6 +74,19 @@ describe('a retake', () => {
     expect(the.server.core.requests.countOpenRetakes()).toBe(0);
   });
 
+  test('counts, as crossed, though a clerk fixed the document after its photo was taken', async () => {
+    const id = await send(['one']);
+    await ask(id);
+    const answers = { requestId: (await listRequests())[0].id, copiedKeys: [] };
+    const fixed = await the.server.core.reviews.edit(see(id), { values: { amount: '1.00' } });
+    const capturedAt = new Date(Date.now() - 60_000).toISOString();
+    const retaken = await send(['sharp'], { corrects: id, answers, capturedAt });
+    expect(the.server.core.reviews.read(id)).toMatchObject({
+      present: { record: { serverDocId: retaken } },
+      crossed: [{ record: { serverDocId: fixed } }],
+    });
+  });
+
   test('is closed by the same picture only if that is sent as its answer', async () => {
     const id = await send(['one']);
     await ask(id);
