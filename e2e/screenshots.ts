@@ -1,15 +1,12 @@
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import sharp, { type Sharp } from 'sharp';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { inLab } from './support/lab';
-import type { App } from './support/app';
 import { projectRoot } from '../scripts/build/browserOptions';
-import { workday, type Shot } from './screenshots/workday';
+import { workday } from './screenshots/workday';
 
 const FOLDER = path.join(projectRoot, 'docs/pictures');
-const OVERVIEW: Shot[] = ['home', 'capture', 'details', 'outbox'];
 const SCALE = 1.5;
-const GAP = 32;
 /** Long enough for thumbnails to be drawn and for a pressed button to brighten again. */
 const SETTLE_MS = 1000;
 
@@ -29,27 +26,13 @@ async function framed(screen: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-async function save(picture: Sharp, name: string): Promise<void> {
+async function snap(name: string, page: Page): Promise<void> {
+  await page.getByText('Saved to outbox').waitFor({ state: 'hidden' });
+  await page.waitForTimeout(SETTLE_MS);
   const file = path.join(FOLDER, `${name}.png`);
+  const picture = sharp(await framed(await page.screenshot()));
   const { size } = await picture.png({ palette: true, dither: 0 }).toFile(file);
   console.log(`${path.relative(projectRoot, file)}  ${Math.round(size / 1000)} kB`);
 }
 
-async function main(): Promise<void> {
-  await mkdir(FOLDER, { recursive: true });
-  const overview: Buffer[] = [];
-
-  async function snap(name: Shot, app: App): Promise<void> {
-    await app.text('Saved to outbox').waitFor({ state: 'hidden' });
-    await app.page.waitForTimeout(SETTLE_MS);
-    const picture = await framed(await app.page.screenshot());
-    if (OVERVIEW.includes(name)) overview[OVERVIEW.indexOf(name)] = picture;
-    await save(sharp(picture), name);
-  }
-
-  await inLab({ deviceScaleFactor: SCALE }, (lab) => workday(lab, snap));
-  const join = { across: overview.length, shim: GAP, background: 'transparent' };
-  await save(sharp(overview, { join }), 'overview');
-}
-
-void main();
+void inLab({ deviceScaleFactor: SCALE }, (lab) => workday(lab, snap));

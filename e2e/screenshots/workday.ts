@@ -3,9 +3,7 @@ import { App, today } from '../support/app';
 import { problem, startFaultProxy, type FaultProxy } from '../../test/node/faultProxy';
 import { drawReceipt } from '../../test/receipts/drawReceipt';
 import { drawForm, drawWall } from './drawings';
-
-export type Shot = 'home' | 'capture' | 'details' | 'outbox' | 'offline' | 'arrived';
-type Snap = (name: Shot, app: App) => Promise<void>;
+import { monthEnd, type Snap } from './monthEnd';
 
 const FOREMAN = 'foreman1';
 const JOBS = 'value,label\n2417,Fernhollow School\n2398,North Yard\n';
@@ -28,14 +26,14 @@ async function aReceipt({ camera }: Lab, app: App, snap: Snap): Promise<void> {
   await camera.show(await drawReceipt({ day: today(), merchant: 'Tinderwick Hardware' }));
   await app.tap('Receipt');
   await app.shoot();
-  await snap('capture', app);
+  await snap('capture', app.page);
   await app.tap('Done');
   await app.button('Confirm all').waitFor();
   await app.tap(/2417$/);
-  await snap('details', app);
+  await snap('details', app.page);
   await app.save();
   await app.waitUntilAllSent();
-  await snap('arrived', app);
+  await snap('arrived', app.page);
 }
 
 async function badSignal(lab: Lab, link: FaultProxy, app: App, snap: Snap): Promise<void> {
@@ -52,12 +50,11 @@ async function badSignal(lab: Lab, link: FaultProxy, app: App, snap: Snap): Prom
   await lab.camera.show(await drawForm('TICKET', '#fbf0b4'));
   const ticket = { Vendor: 'Dunmarrow Gravel', 'PO number': '7731', 'Received date': today() };
   await app.capture('Receiver ticket', ticket);
-  await snap('offline', app);
   await app.goTo('Outbox');
-  await snap('outbox', app);
+  await snap('outbox', app.page);
 }
 
-/** Takes a foreman through a morning, and calls `snap` at each screen that the docs show. */
+/** Takes a foreman and a clerk through a morning, and calls `snap` at each screen that the docs show. */
 export async function workday(lab: Lab, snap: Snap): Promise<void> {
   const { server, context } = lab;
   await server.configure((yaml) => yaml.set('serverName', 'Example Builders'));
@@ -72,8 +69,10 @@ export async function workday(lab: Lab, snap: Snap): Promise<void> {
     await grantLastingStorage(app);
     await app.start(FOREMAN);
     await earlierWork(lab, app);
-    await snap('home', app);
     await aReceipt(lab, app, snap);
+    await monthEnd(lab, snap);
+    await app.button('Photograph it').waitFor();
+    await snap('home', app.page);
     await badSignal(lab, link, app, snap);
   } finally {
     await link.stop();
