@@ -2,7 +2,7 @@ import type { Draft } from '../model/capture';
 import { holdsOnlyPart } from '../model/correction';
 import type { FieldDef, FieldValues } from '../model/docTypes';
 import { REFUND_KEY, type EarlierReading } from '../model/earlierReading';
-import { KINDS } from '../model/kinds';
+import { JOB_KEY, KINDS } from '../model/kinds';
 import { shareOwnMark, type Letterhead } from '../model/learnedNames';
 import { nameForm } from '../model/pickListSearch';
 import { validate } from '../model/validation';
@@ -20,9 +20,10 @@ export function hasDifferences({ earlierReading }: Draft): boolean {
   return Object.keys(earlierReading?.differences ?? {}).length > 0;
 }
 
-/** Whether fields that were read from one paper are about to go with another, which is unread. */
-export function isNewPaperUnread({ earlierReading: earlier }: Draft): boolean {
-  return !!earlier && !earlier.differences && earlier.keys.some((key) => key in earlier.values);
+/** Whether the fields of one paper, or of a whole stack, are about to go with a paper that is unread. */
+export function isNewPaperUnread({ earlierReading: earlier, stack }: Draft): boolean {
+  if (!earlier || earlier.differences) return false;
+  return earlier.keys.some((key) => key in earlier.values || (stack && key !== JOB_KEY));
 }
 
 /** The fields that a reading may change only by asking. Part of a paper overrules no value at all. */

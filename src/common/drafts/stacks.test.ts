@@ -98,7 +98,13 @@ test('a stack that is saved before it is read is held back, and Edit offers to s
   expect(await rig.server.documents()).toEqual([]);
 
   await rig.app.outbox.edit(id);
+  const { ocr } = rig.device.platform;
+  const { read } = ocr;
+  let resume;
+  const resumed = new Promise((resolve) => (resume = resolve));
+  ocr.read = (picture) => resumed.then(() => read(picture));
   await rig.app.stacks.split(id);
+  expect(await rig.app.drafts.save(id, {}).finally(resume)).toEqual({ outcome: 'newPaperUnread' });
   await rig.until(() =>
     expect(listTotals(listDrafts(rig))).toEqual(['522.63', ...TOTALS.slice(1)]),
   );

@@ -1,6 +1,6 @@
 import type { PickedPdf } from '../interfaces/pdfs';
 import type { Platform } from '../interfaces/platform';
-import { belongsTo, type Captures, type Draft, type DraftRef } from '../model/capture';
+import { belongsTo, type Captures, type Draft, type DraftRef, type Page } from '../model/capture';
 import { MAX_PAGES } from '../model/limits';
 import { carryJob, countSeparatePapers, groupByPaper, listRestOfStack } from '../model/stack';
 import { newDraft } from '../model/transitions';
@@ -35,6 +35,16 @@ function linkDrafts(all: Captures, whole: Draft, parts: Draft[]): Draft[] {
   return linked.map((draft) => ({ ...draft, stack }));
 }
 
+/** What was typed may have been meant for another paper, or for all, so it awaits the reading. */
+function keepFirstPaper(whole: Draft, pages: Page[]): Draft {
+  const { earlierReading: earlier, ...first } = afterPageLeft({
+    ...whole,
+    pages,
+    papers: undefined,
+  });
+  return { ...first, earlierReading: earlier && { ...earlier, differences: undefined } };
+}
+
 export function createStacks(
   { log, newId }: Platform,
   captures: CaptureStore,
@@ -44,9 +54,8 @@ export function createStacks(
 ): Stacks {
   function divide(whole: Draft): Draft[] {
     return (groupByPaper(whole) ?? []).map((paper, at) => {
-      // The first is read too, since what was typed may have been meant for another, or for all.
       const unread = paper.map((page) => ({ ...page, awaitsSuggestions: true }));
-      if (at === 0) return afterPageLeft({ ...whole, pages: unread, papers: undefined });
+      if (at === 0) return keepFirstPaper(whole, unread);
       const ids = { id: newId(), clientRequestId: newId() };
       // Lists are in order of creation.
       const part = newDraft(ids, whole.kind, whole, Date.parse(whole.createdAt) + at);

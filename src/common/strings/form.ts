@@ -37,7 +37,7 @@ export const details = {
     take: 'Use these',
     keep: 'Keep mine',
     unreadTitle: 'The new paper has not been read',
-    unreadBody: 'These details were entered for the paper that you replaced.',
+    unreadBody: 'These details were entered before the pages changed.',
     stillRight: 'They are still right',
     check: 'Check them',
   },

@@ -43,7 +43,7 @@ export const details: Strings['details'] = {
     take: 'Usar esto',
     keep: 'Dejar lo mío',
     unreadTitle: 'El papel nuevo no se ha leído',
-    unreadBody: 'Estos datos se escribieron para el papel anterior.',
+    unreadBody: 'Estos datos se escribieron antes de cambiar las páginas.',
     stillRight: 'Siguen bien',
     check: 'Revisarlos',
   },
