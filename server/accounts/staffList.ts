@@ -44,7 +44,7 @@ const SHAPE: TableShape<StaffColumns> = {
   mostRows: 10_000,
   findColumns: findStaffColumns,
   noColumns: (firstLine) =>
-    `found no heading "Username"; the file begins "${firstLine}". Give that heading to the column of usernames`,
+    `found no heading "Username"; the file begins ${firstLine}. Give that heading to the column of usernames`,
 };
 
 function readKinds(row: Row, cell: string): DocKind[] | undefined {

@@ -21,7 +21,7 @@ function buildTableShape(source: ListSource): TableShape<Columns> {
     mostRows: MAX_ENTRIES,
     findColumns: (rows) => findColumns(rows, source),
     noColumns: (firstLine) =>
-      `found no headings ${wanted.join(' and ') || 'such as "Job Number"'}; the file begins "${firstLine}". ` +
+      `found no headings ${wanted.join(' and ') || 'such as "Job Number"'}; the file begins ${firstLine}. ` +
       'Set this list\'s "value" and "label" to the headings of two columns, or to their numbers if it has no headings',
   };
 }

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { maskCardNumbers } from '../../src/common/model/cardNumbers';
 import { AdminError, getErrorCode } from '../errors';
 
 export interface Row {
@@ -10,7 +11,7 @@ export interface Row {
 export interface TableShape<Columns> {
   /** Finds the columns among a file's first rows, below any title. */
   findColumns(rows: Row[]): Columns | undefined;
-  /** Words the failure to find them. */
+  /** Words the failure to find them. The line comes in quotes. */
   noColumns(firstLine: string): string;
   mostRows: number;
 }
@@ -20,6 +21,7 @@ interface Headed {
   headings?: Row;
 }
 
+const MOST_QUOTED = 80;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down a report's title may push the headings. */
 const TOP_ROWS = 20;
@@ -30,6 +32,11 @@ const GARBLED = /\uFFFD|â€|[ÂÃ][\u00A1-\u00BF€‚ƒ„…†‡ˆ‰Š‹
 
 export function rowMistake({ line }: Pick<Row, 'line'>, problem: string): AdminError {
   return new AdminError(`line ${line} ${problem}`);
+}
+
+/** Quotes a file's text in a message. A card number is masked first, since a cut one would pass. */
+export function quote(text: string): string {
+  return `"${maskCardNumbers(text.slice(0, 2 * MOST_QUOTED)).slice(0, MOST_QUOTED)}"`;
 }
 
 /** Undoes the two ways of making Excel keep leading zeros: `="007"` and `'007`. */
@@ -86,7 +93,7 @@ function findLayout<Columns extends Headed>(
   );
   if (best) return best;
   const [firstLine = ''] = text.trimStart().split('\n', 1);
-  throw new AdminError(shape.noColumns(firstLine.slice(0, 80)));
+  throw new AdminError(shape.noColumns(quote(firstLine)));
 }
 
 /**
@@ -107,7 +114,7 @@ export function readCell(row: Row, column: number | undefined): string {
   if (!GARBLED.test(cell)) return cell;
   throw rowMistake(
     row,
-    `has garbled letters in "${cell.slice(0, 80)}", as when a file mixes encodings. Retype them, and save it as CSV UTF-8`,
+    `has garbled letters in ${quote(cell)}, as when a file mixes encodings. Retype them, and save it as CSV UTF-8`,
   );
 }
 
@@ -138,7 +145,7 @@ export function readTable<Columns extends Headed>(
   shape: TableShape<Columns>,
   take: (row: Row, columns: Columns) => void,
 ): void {
-  if (!csv.trim()) throw new AdminError('the file is empty. A list needs at least its headings');
+  if (!csv.trim()) throw new AdminError('the file is empty, and has not even headings');
   if (csv.includes('\0')) {
     throw new AdminError('it is not text. If it is a workbook, save it as CSV');
   }

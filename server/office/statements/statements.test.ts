@@ -105,6 +105,20 @@ describe('imports', () => {
     expect(await listNumbers()).toEqual([2, 1]);
   });
 
+  test.each([
+    ['chase', 'bankOfAmerica'],
+    ['bankOfAmerica', 'chase'],
+    ['discover', 'citi'],
+  ])('the same month from %s and then %s adds nothing', async (...banks) => {
+    const daily = ['14', '15', '16'].map((day) => ({
+      ...SHELL,
+      day: `2026-12-${day}`,
+      postedDay: `2026-12-${+day + 1}`,
+    }));
+    for (const bank of banks) await keep(daily, bank, { holderId: jose.id });
+    expect(await readAll()).toHaveLength(3);
+  });
+
   test("files that name nobody keep two people's equal charges apart, and one person's together", async () => {
     await keep([SHELL, GRILL, FEE], 'wellsFargo', { holderId: ann.id });
     await keep([{ ...SHELL, cents: 100 }, SHELL, { ...FEE, cents: 200 }], 'wellsFargo');

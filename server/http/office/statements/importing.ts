@@ -29,6 +29,7 @@ const ROLE_WORDS: Record<ColumnRole, string> = {
   type: 'Type',
   status: 'Status',
   category: 'Category',
+  currency: 'Currency',
 };
 
 /** The address of a preview holds the clerk's answers so far. */

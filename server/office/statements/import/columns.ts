@@ -18,8 +18,8 @@ const HEADINGS = {
     /^((transaction)?details|narrative|comercio)$/,
   ],
   amount: [
-    /^(bill(ed|ing)|posted)amount$/,
-    /^(amount(usd|cad)?|importe|monto)$/,
+    /^((bill(ed|ing)|posted|usd)amount|amount(in)?usd)$/,
+    /^(amount(cad)?|importe|monto)$/,
     /^(trans(action)?|charge)amount$/,
   ],
   debit: [/^(debits?(amount)?|charges?|withdrawals?|moneyout|paidout|cargos?)$/],
@@ -36,10 +36,11 @@ const HEADINGS = {
     /^(account(holder|name)|user|name)$/,
   ],
   type: [
-    /^((trans(action)?)?type|debit(or)?credit(indicator|flag)?|credit(or)?debit(indicator|flag)?|drcr|transaction|tipo)$/,
+    /^((trans(action)?)?type|debit(or)?credit(indicator|flag)?|credit(or)?debit(indicator|flag)?|drcr|crdr|dc|indicator|transaction|tipo)$/,
   ],
   status: [/^((transaction)?status|estado)$/],
   category: [/^category$/],
+  currency: [/^((transaction)?currency(code)?|moneda)$/],
 };
 
 export type ColumnRole = keyof typeof HEADINGS;
@@ -51,6 +52,11 @@ export interface StatementColumns extends Partial<Record<ColumnRole, number>> {
   description: number;
   /** The file has only the day of posting, which then stands as `date`. */
   isDatePosting?: boolean;
+}
+
+/** A column with no heading that follows the amounts has their `CR`. */
+function findUnheadedMarks({ cells }: Row, amount: number | undefined): number | undefined {
+  return amount !== undefined && cells[amount + 1] === '' ? amount + 1 : undefined;
 }
 
 function matchHeadings(headings: Row): StatementColumns | undefined {
@@ -77,6 +83,9 @@ function matchHeadings(headings: Row): StatementColumns | undefined {
     isDatePosting: found.date === undefined,
     description,
     name: found.name === description ? undefined : found.name,
+    // Beside two amounts, the currency is that of the foreign one.
+    currency: known.findAll(/amount/).length > 1 && !hasSides ? undefined : found.currency,
+    type: found.type ?? findUnheadedMarks(headings, found.amount),
   };
 }
 
@@ -106,7 +115,10 @@ function matchContents(rows: Row[]): StatementColumns | undefined {
     (cells) => rest.includes(cells) && !holdsAmounts(cells) && countLetters(cells) > cells.length,
   );
   if (date === undefined || amount === undefined || description === undefined) return undefined;
-  return { date, amount, description };
+  // A list of codes and counts is no statement.
+  return columns[amount]!.some((cell) => /\D/.test(cell))
+    ? { date, amount, description }
+    : undefined;
 }
 
 /** A summary above the headings has some of their words, so a row must name every column that is needed. */

@@ -3,7 +3,7 @@ import { toDayNumber } from '../dayNumbers';
 import type { FileRow } from './fileRows';
 import { DATE_ORDERS, type DateOrder } from './writtenDates';
 
-const MOST_DAYS_TO_POST = 14;
+export const MOST_DAYS_TO_POST = 14;
 /** So many days of one month are not the same day of so many months. */
 const TELLING_DAYS = 5;
 

@@ -1,6 +1,7 @@
 import { maskCardNumbers } from '../../../../src/common/model/cardNumbers';
 import { readLastFour } from '../../../accounts/cardDigits';
 import {
+  quote,
   readCell,
   readTable,
   requireFit,
@@ -10,15 +11,16 @@ import {
   type TableShape,
 } from '../../../config/table';
 import { AdminError } from '../../../errors';
-import { parseAmount, type SignedAmount } from './amounts';
+import { findCurrency, parseAmount, type SignedAmount } from './amounts';
 import { findStatementColumns, type StatementColumns } from './columns';
+import { namesSum, removeSums } from './sums';
 import { parseWrittenDate, type WrittenDate } from './writtenDates';
 
 const MOST_LINES = 100_000;
 const MAX_TEXT_LENGTH = 200;
-const PENDING = /^(pending|processing|authori[sz]ed|authori[sz]ation|pendiente|declined)\b/i;
-const SUMMARY =
-  /^((sub|grand )?totals?(:|$| (for|of|debits|credits|charges|activity|amount)\b)|(beginning|opening|previous|ending|closing|new|statement) balance\b)/i;
+const NOT_POSTED =
+  /^(pending|processing|authori[sz]ed|authori[sz]ation|pendiente|declined|cancell?ed|failed)\b/i;
+const MARKED_PENDING = /^\W*pending\s*[-:*)\]]/i;
 
 /** A row of the file, before the order of its dates and the sign of its charges are known. */
 export interface FileRow extends SignedAmount {
@@ -30,6 +32,7 @@ export interface FileRow extends SignedAmount {
   cardName: string;
   type: string;
   category: string;
+  currency: string;
 }
 
 export interface FileRows {
@@ -37,29 +40,28 @@ export interface FileRows {
   rows: FileRow[];
   /** How many rows the bank has yet to post. Their amounts and descriptions may still change. */
   pending: number;
+  /** How many sums and balances were dated like charges. */
+  sums: number;
 }
 
 const SHAPE: TableShape<StatementColumns> = {
   mostRows: MOST_LINES,
   findColumns: findStatementColumns,
   noColumns: (firstLine) =>
-    `found no columns for the date, the description and the amount; the file begins "${firstLine}". Give them the headings Date, Description and Amount`,
+    `found no columns for the date, the description and the amount; the file begins ${firstLine}. Give them the headings Date, Description and Amount`,
 };
 
 function readDate(row: Row, cell: string): WrittenDate {
   const date = parseWrittenDate(cell);
   if (date) return date;
-  throw rowMistake(
-    row,
-    `has "${cell.slice(0, 40)}" for a date. Write it with its year, as 2027-01-31`,
-  );
+  throw rowMistake(row, `has ${quote(cell)} for a date. Write it with its year, as 2027-01-31`);
 }
 
 function readAmount(row: Row, cell: string): SignedAmount {
   requireUnshortened(row, cell);
   const amount = parseAmount(cell);
   if (amount) return amount;
-  throw rowMistake(row, `has "${cell.slice(0, 40)}" for an amount. Write it as 1234.50`);
+  throw rowMistake(row, `has ${quote(cell)} for an amount. Write it as 1234.50`);
 }
 
 /** Banks give credits either sign. A debit keeps its own, since one may be reversed in its column. */
@@ -77,16 +79,32 @@ function readText(row: Row, column: number | undefined): string {
   throw rowMistake(row, `has a name or description of more than ${MAX_TEXT_LENGTH} characters`);
 }
 
+/** The words of a row that has nothing else. Throws if they are a charge whose cells were joined. */
+function readTitle(row: Row): string | undefined {
+  const [only = '', another] = row.cells.filter(Boolean);
+  if (another) return undefined;
+  const pieces = only.split(/[,;|]/).map((piece) => piece.trim());
+  if (pieces.length > 2 && pieces.some(parseWrittenDate) && pieces.some(parseAmount)) {
+    throw rowMistake(row, 'has a whole charge in one cell. Use the file as the bank gave it');
+  }
+  return parseWrittenDate(only) ? undefined : only;
+}
+
 /** A title, a sum or the headings again. Any other row with an amount must be read or refused. */
 function belongsToReport({ cells }: Row, columns: StatementColumns): boolean {
   const { date, amount, debit, credit, description, headings } = columns;
   if (headings && cells[date] === headings.cells[date]) return true;
   const filled = cells.filter(Boolean);
-  const hasAmount = [amount, debit, credit].some((at) => at !== undefined && cells[at]);
-  if (parseWrittenDate(cells[date] ?? ''))
-    return !hasAmount && SUMMARY.test(cells[description] ?? '');
-  if (cells[date]) return SUMMARY.test(cells[date]) || (!hasAmount && filled.length <= 2);
-  return !hasAmount || SUMMARY.test(filled[0] ?? '') || filled.every(parseAmount);
+  const isBare = [amount, debit, credit].every((at = -1) => !cells[at]);
+  if (parseWrittenDate(cells[date] ?? '')) return isBare && namesSum(cells[description] ?? '');
+  if (cells[date]) return namesSum(cells[date]) || (isBare && filled.length <= 2);
+  return isBare || namesSum(filled[0] ?? '') || filled.every(parseAmount);
+}
+
+function isPending({ cells }: Row, columns: StatementColumns): boolean {
+  const { date, posted, status, type, description } = columns;
+  const isMarked = [status, type, posted, date].some((at = -1) => NOT_POSTED.test(cells[at] ?? ''));
+  return isMarked || MARKED_PENDING.test(cells[description] ?? '');
 }
 
 /** Some banks end every row with a separator. But one row that is wider has had its cells shifted. */
@@ -105,7 +123,8 @@ function readRow(row: Row, columns: StatementColumns): FileRow {
   const postedText = cell(columns.posted);
   return {
     line: row.line,
-    date: readDate(row, cell(columns.date)),
+    // Interest and fees may have no day of purchase.
+    date: readDate(row, cell(columns.date) || postedText),
     posted: postedText ? readDate(row, postedText) : undefined,
     ...(columns.amount === undefined
       ? readSides(row, cell(columns.debit), cell(columns.credit))
@@ -115,6 +134,7 @@ function readRow(row: Row, columns: StatementColumns): FileRow {
     cardName: readText(row, columns.name),
     type: row.cells[columns.type ?? -1] ?? '',
     category: row.cells[columns.category ?? -1] ?? '',
+    currency: findCurrency(cell(columns.currency) || cell(columns.amount)),
   };
 }
 
@@ -124,10 +144,12 @@ export function readFileRows(text: string): FileRows {
   let found: StatementColumns | undefined;
   let pending = 0;
   let first: Row | undefined;
+  let isBelowPendingTitle = false;
   readTable(text, SHAPE, (row, columns) => {
     found = columns;
-    const { date, posted, status } = columns;
-    if ([status, posted, date].some((at = -1) => PENDING.test(row.cells[at] ?? ''))) pending++;
+    const title = readTitle(row);
+    if (title) isBelowPendingTitle = /^pending\b/i.test(title);
+    else if (isBelowPendingTitle || isPending(row, columns)) pending++;
     else if (!belongsToReport(row, columns)) {
       requireFit(row, columns);
       requireSameWidth(row, (first ??= row), columns);
@@ -135,6 +157,8 @@ export function readFileRows(text: string): FileRows {
     }
   });
   if (!found) throw new AdminError('it has no lines below its headings');
-  const posted = rows.some((row) => row.posted) ? rows.filter((row) => row.posted) : rows;
-  return { columns: found, rows: posted, pending: pending + rows.length - posted.length };
+  const lines = removeSums(rows);
+  const posted = lines.some((row) => row.posted) ? lines.filter((row) => row.posted) : lines;
+  pending += lines.length - posted.length;
+  return { columns: found, rows: posted, pending, sums: rows.length - lines.length };
 }

@@ -16,7 +16,7 @@ export interface IdentifiedCharge extends ImportedCharge {
 }
 
 export interface Surroundings {
-  /** The stored charges of the file's days. */
+  /** The stored charges of the file's days, and of as many around them as posting may take. */
   stored: StoredCharge[];
   holders: Holders;
   /** Whose card the lines are that name no card or person, if the clerk has said. */
@@ -24,7 +24,8 @@ export interface Surroundings {
 }
 
 type Purchase = Pick<StatementLine, 'day' | 'cents' | 'description'>;
-type CardLine = Card & Pick<StatementLine, 'postedDay'>;
+type CardLine = Card &
+  Pick<StatementLine, 'day' | 'postedDay'> & { isPostingDay: boolean | number };
 
 /** A spreadsheet may change the spaces, and lose the letters that its code page lacks. */
 function buildPurchaseKey({ day, cents, description }: Purchase): string {
@@ -45,7 +46,8 @@ function* chooseUnnamedCard(
   const leads = new Map<string, number>();
   yield* forEachWithPauses(purchases.size > 0 ? stored : [], (charge) => {
     const isOthers = holderId && holders.list(charge).some(({ id }) => id !== holderId);
-    if (buildCardKey(charge) || isOthers) return;
+    const isOutside = charge.day < lines[0]!.day || charge.day > lines.at(-1)!.day;
+    if (buildCardKey(charge) || isOthers || isOutside) return;
     const vote = purchases.has(buildPurchaseKey(charge)) ? 1 : -1;
     leads.set(charge.card, (leads.get(charge.card) ?? 0) + vote);
   });
@@ -53,40 +55,60 @@ function* chooseUnnamedCard(
   return card && lead >= 0 ? card : `file-${digest([...purchases], holderId).slice(0, ID_LENGTH)}`;
 }
 
-/** Whether they are one card's, although one of the files lacks a column that the other has. */
-function isSameCardLine(one: CardLine, other: CardLine, holders: Holders): boolean {
-  const conflict = (key: 'last4' | 'postedDay'): boolean =>
-    !!one[key] && !!other[key] && one[key] !== other[key];
-  if (conflict('last4') || conflict('postedDay')) return false;
-  if (one.card === other.card) return true;
-  const names = [one, other].map(({ cardName }) => buildCardKey({ last4: '', cardName }));
-  if (names.every(Boolean)) return names[0] === names[1];
-  if (one.last4 && other.last4) return true;
-  const [holder, another] = holders.list(one);
-  const isNamed = buildCardKey(one) && buildCardKey(other);
+const findPostedDay = ({ day, postedDay, isPostingDay }: CardLine): string =>
+  isPostingDay ? day : postedDay;
+
+/** A file may have the day of the purchase, the day of posting or both. */
+function isSameDay(one: CardLine, other: CardLine): boolean {
+  const [posted, otherPosted] = [findPostedDay(one), findPostedDay(other)];
+  if (!posted || !otherPosted) return one.day === other.day;
   return (
-    !!isNamed && !!holder && !another && holders.list(other).some(({ id }) => id === holder.id)
+    posted === otherPosted && !!(one.day === other.day || one.isPostingDay || other.isPostingDay)
   );
+}
+
+/** Whether a line and a stored charge are one card's, although one file lacks a column that the other has. */
+function isSameCard(line: Card, stored: Card, { holders, holderId }: Surroundings): boolean {
+  if (line.last4 && stored.last4 && line.last4 !== stored.last4) return false;
+  if (line.card === stored.card) return true;
+  const names = [line, stored].map(({ cardName }) => buildCardKey({ last4: '', cardName }));
+  if (names.every(Boolean)) return names[0] === names[1];
+  if (line.last4 && stored.last4) return true;
+  // Two files that name nobody may be two cards of one holder.
+  if (!buildCardKey(line) && !buildCardKey(stored)) return false;
+  const [id, another] =
+    holderId && !buildCardKey(line) ? [holderId] : holders.list(line).map((holder) => holder.id);
+  return !another && holders.list(stored).some((holder) => holder.id === id);
+}
+
+function listPurchaseKeys(charge: Purchase & CardLine): string[] {
+  const days = new Set([charge.day, charge.postedDay || charge.day]);
+  return [...days].map((day) => buildPurchaseKey({ ...charge, day }));
 }
 
 /** Gives new lines the stored charges that another layout of the same download brought. */
 function* takeFromOtherLayouts(
   charges: IdentifiedCharge[],
   unclaimed: StoredCharge[],
-  holders: Holders,
+  surroundings: Surroundings,
 ): Pausable<void> {
-  const byPurchase = new Map<string, Map<string, StoredCharge[]>>();
+  if (unclaimed.length === 0) return;
+  const equals = new Map<string, StoredCharge[]>();
+  const byPurchase = new Map<string, StoredCharge[][]>();
   yield* forEachWithPauses(unclaimed, (charge) => {
-    const [purchase, kind] = [buildPurchaseKey(charge), `${charge.card} ${charge.postedDay}`];
-    const kinds = byPurchase.get(purchase) ?? new Map<string, StoredCharge[]>();
-    if (!kinds.get(kind)?.push(charge)) kinds.set(kind, [charge]);
-    byPurchase.set(purchase, kinds);
+    const keys = listPurchaseKeys(charge);
+    const name = `${keys.join()} ${charge.card}`;
+    if (equals.get(name)?.push(charge)) return;
+    const group = [charge];
+    equals.set(name, group);
+    for (const key of keys) if (!byPurchase.get(key)?.push(group)) byPurchase.set(key, [group]);
   });
   yield* forEachWithPauses(charges, (charge) => {
-    const kinds = charge.isNew
-      ? [...(byPurchase.get(buildPurchaseKey(charge))?.values() ?? [])]
-      : [];
-    const same = kinds.find(([one]) => one && isSameCardLine(charge, one, holders))?.pop();
+    if (!charge.isNew) return;
+    const same = listPurchaseKeys(charge)
+      .flatMap((key) => byPurchase.get(key) ?? [])
+      .find(([one]) => one && isSameDay(charge, one) && isSameCard(charge, one, surroundings))
+      ?.pop();
     if (same) Object.assign(charge, { id: same.id, isNew: false });
   });
 }
@@ -110,6 +132,6 @@ export function* identifyCharges(
     const id = digest(key, counts.get(key)).slice(0, ID_LENGTH);
     return { ...line, id, card, isNew: !unclaimed.delete(id) };
   });
-  yield* takeFromOtherLayouts(charges, [...unclaimed.values()], surroundings.holders);
+  yield* takeFromOtherLayouts(charges, [...unclaimed.values()], surroundings);
   return charges;
 }

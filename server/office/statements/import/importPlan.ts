@@ -5,6 +5,7 @@ import type { Holders } from '../holders';
 import type { StatementOutline } from '../statementEvents';
 import { readDayCharges, readStatementStates, type StoredCharge } from '../storedCharges';
 import { readStatements, type StoredStatement } from '../storedStatements';
+import { MOST_DAYS_TO_POST } from './dateOrder';
 import { identifyCharges, type IdentifiedCharge } from './identifyCharges';
 import type { StatementLine } from './statementFile';
 
@@ -50,7 +51,7 @@ export function* planImport(
   };
   const [first, last] = [toDayNumber(outline.firstDay), toDayNumber(outline.lastDay)];
   const days: StoredCharge[][] = [];
-  for (let day = first; day <= last; day++)
+  for (let day = first - MOST_DAYS_TO_POST; day <= last + MOST_DAYS_TO_POST; day++)
     days.push(yield* readDayCharges(db, fromDayNumber(day)));
   const charges = yield* identifyCharges(lines, { stored: days.flat(), ...whose });
 

@@ -158,6 +158,13 @@ describe('the order of day and month', () => {
 });
 
 describe('the sign of a charge', () => {
+  test.each(BANKS)('%s: a file of refunds alone is not taken for charges', (bank) => {
+    const refunds = MONTH.slice(0, 2).map((line) => ({ ...line, cents: -line.cents }));
+    const { question, lines } = parse(writeBankFile(bank, refunds));
+    if (question) expect(question.key).toBe('chargeSign');
+    else expect(lines).toMatchObject(refunds);
+  });
+
   test('is asked for where nothing tells it', () => {
     const text = plain('2026-12-01,A,-1.00', '2026-12-02,B,2.00');
     expect(parse(text).question).toMatchObject({ key: 'chargeSign', line: 2 });
@@ -168,6 +175,14 @@ describe('the sign of a charge', () => {
 
   test.each([
     ['a type', 'Date,Payee,Amount,Type\n2026-12-01,A,1.00,D\n2026-12-02,B,2.00,C'],
+    [
+      'a type for credits alone',
+      'Date,Payee,Amount,Type\n2026-12-01,A,1.00,\n2026-12-02,B,2.00,CR',
+    ],
+    ['a fee', 'Date,Payee,Amount,Type\n2026-12-01,A,1.00,Fee\n2026-12-02,B,2.00,Refund'],
+    ['a column of marks', 'Date,Payee,Amount,CR/DR\n2026-12-01,A,1.00,DR\n2026-12-02,B,2.00,CR'],
+    ['a mark with no heading', 'Date,Payee,Amount,\n2026-12-01,A,1.00,\n2026-12-02,B,2.00,CR'],
+    ['a mark in front', plain('2026-12-01,A,1.0000', '2026-12-02,B,CR 2.0000')],
     ['a mark', plain('2026-12-01,A,1.00', '2026-12-02,B,2.00 CR')],
     [
       'negative debits',
@@ -189,6 +204,10 @@ test.each([
   ['AUTOPAY 000000000012345RAUTOPAY AUTO-PMT', 1],
   ['Online payment from CHK 1234', 1],
   ['DIRECTPAY FULL BALANCESEE DETAILS OF YOUR NEXT DIRECTPAY BELOW', 1],
+  ['Online payment from CHK 1234 Confirmation# x7k2m9', 1],
+  ['ONLINE TRANSFER REF #IB0X FROM BUSINESS CHECKING', 1],
+  ['PAYMENT MADE BY ACCOUNT ENDING IN:1234', 1],
+  ['AUTO-PAY THANK YOU', 1],
   ['PAYMENT DEPOT', 0],
   ['TOLL ROAD PAYMENT CENTER', 0],
   ['LATE PAYMENT FEE REVERSAL', 0],
@@ -213,6 +232,30 @@ test('pending lines, lines of nothing, repeated headings and sums are left out',
   });
 });
 
+const TWO = ['2026-12-01,A,1.00', '2026-12-02,B,2.00'];
+
+test.each([
+  plain(...TWO, '2026-12-31,Total,3.00'),
+  plain(...TWO, '2026-12-31,,3.00'),
+  plain(...TWO, '2026-12-31,TOTAL FEES FOR THIS PERIOD,2.00', ',Total Purchases,3.00'),
+  plain('2026-12-01,Previous Balance,50.00', ...TWO, '2026-12-31,NEW BALANCE,53.00'),
+  plain(...TWO, '2026-12-03,PENDING - C,9.00'),
+  plain('Pending Transactions', '2026-12-03,C,9.00', 'Posted Transactions', ...TWO),
+  ['Date,Description,Amount,Type', ...TWO, '2026-12-03,C,9.00,Pending'].join('\n'),
+  ['Date,Description,Amount,Status', ...TWO, '2026-12-03,C,9.00,Canceled'].join('\n'),
+  'Trans Date,Post Date,Payee,Amount\n2026-12-01,2026-12-02,A,1.00\n,2026-12-02,B,2.00',
+  'Date,Payee,Amount,Currency,USD Amount\n2026-12-01,A,19.00,MXN,1.00\n2026-12-02,B,2.00,USD,2.00',
+  'Date,Payee,Foreign Amount,Currency,Amount\n2026-12-01,A,19.00,MXN,1.00\n2026-12-02,B,,,2.00',
+])('%j has two charges', (text) => {
+  expect(read(text)).toEqual(['2026-12-01 100 A', '2026-12-02 200 B']);
+});
+
+test('a business that is named like a sum is a charge', () => {
+  expect(read(plain(...TWO, '2026-12-03,TOTAL,41.00', '2026-12-04,NEW BALANCE,9.00'))).toHaveLength(
+    4,
+  );
+});
+
 test('a full card number is cut to its last four wherever it stands', () => {
   const number = '4111 1111 1111 1111';
   const text = `Date,Description,Amount,Card Number,Cardholder\n2026-12-01,PAID ${number},1.00,${number},ANN ${number}`;
@@ -221,7 +264,12 @@ test('a full card number is cut to its last four wherever it stands', () => {
     last4: '1111',
     cardName: 'ANN ****1111',
   });
-  expect(() => parse(plain(`${number},A,1.00`))).toThrow('"****1111" for a date');
+  for (let length = 10; length < 80; length += 4) {
+    const cell = `${'x'.repeat(length)} ${number}`;
+    for (const file of [cell, plain(`${cell},A,1.00`), plain(`2026-12-01,A,${cell}`)]) {
+      expect(() => parse(file)).toThrow(/^(?!.*4111)/);
+    }
+  }
 });
 
 test.each([
@@ -241,6 +289,11 @@ test.each([
   ['Date,Payee,Amount,Card\n2026-12-01,A,1.00,4.11111E+15', 'Excel has shortened'],
   ['Datum,Text,Betrag\n2026-12-01,Abc,1.00', 'Give them the headings Date, Description and Amount'],
   ['2026-12-01,0412,1.00,SHELL OIL', 'Give them the headings'],
+  ['45001,Ferguson,100\n45002,Grainger,200', 'Give them the headings'],
+  [plain(...TWO, '"2026-12-03,C,3.00",,'), 'line 4 has a whole charge in one cell'],
+  ['%PDF-1.7\n1 0 obj', 'it is a PDF'],
+  [plain(...TWO, '2026-12-03,C,100.00 MXN'), 'line 4 is in another currency than line 2'],
+  ['Date,Payee,Amount,Currency\n2026-12-01,A,1.00,MXN\n2026-12-01,B,1.00,USD', 'another currency'],
   [plain(), 'no lines below its headings'],
   [plain('2026-12-01,PAYMENT THANK YOU,-1.00', '2026-12-01,A,0'), 'no posted charges'],
 ])('%j is refused', (text, message) => {

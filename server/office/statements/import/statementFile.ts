@@ -20,6 +20,7 @@ import type { DateOrder } from './writtenDates';
 export const MAX_STATEMENT_BYTES = 20 * 1024 * 1024;
 /** Dates that lie further apart have been misread, as when a year of two digits comes first. */
 const MOST_YEARS = 3;
+const PDF_MARK = '%PDF-';
 
 /** What the clerk says of a file. It counts only where the file leaves a choice. */
 export interface FileAnswers {
@@ -52,7 +53,7 @@ export interface StatementFile extends Pick<FileAnswers, 'dateOrder' | 'chargeSi
   columns: { role: ColumnRole; heading: string }[];
   /** By day, and there is at least one. */
   lines: StatementLine[];
-  leftOut: { payments: number; pending: number; zero: number };
+  leftOut: { payments: number; pending: number; sums: number; zero: number };
 }
 
 export type Reading = StatementFile | { question: Question };
@@ -61,7 +62,7 @@ function nameColumns(columns: StatementColumns): StatementFile['columns'] {
   return COLUMN_ROLES.flatMap((role) => {
     const at = columns[role];
     if (at === undefined) return [];
-    return { role, heading: maskCardNumbers(columns.headings?.cells[at] ?? `column ${at + 1}`) };
+    return { role, heading: maskCardNumbers(columns.headings?.cells[at] || `column ${at + 1}`) };
   });
 }
 
@@ -76,9 +77,19 @@ function requireNearDays(rows: FileRow[], order: DateOrder): void {
   );
 }
 
+function requireOneCurrency(rows: FileRow[]): void {
+  const other = rows.find(({ currency }) => currency !== rows[0]!.currency);
+  if (!other) return;
+  throw rowMistake(
+    other,
+    `is in another currency than line ${rows[0]!.line}. Give the column of the amounts that the bank billed the heading Billed Amount`,
+  );
+}
+
 function readStatement(text: string, answers: FileAnswers): Reading {
-  const { columns, pending, rows: allRows } = readFileRows(text);
+  const { columns, pending, sums, rows: allRows } = readFileRows(text);
   const rows = markCreditsByType(allRows.filter(({ cents }) => cents !== 0));
+  requireOneCurrency(rows);
 
   const [onlyOrder, otherOrder] = listPossibleOrders(rows);
   const twoWay = otherOrder && rows.find(dependsOnOrder);
@@ -94,7 +105,9 @@ function readStatement(text: string, answers: FileAnswers): Reading {
   const hasSides = columns.amount === undefined || unmarked.length < rows.length;
   const isSignPlain =
     unmarked.length === 0 || (hasSides && unmarked.every(({ cents }) => cents > 0));
-  const chargeSign = isSignPlain ? undefined : (answers.chargeSign ?? inferChargeSign(unmarked));
+  const chargeSign = isSignPlain
+    ? undefined
+    : (answers.chargeSign ?? inferChargeSign(unmarked, columns));
   if (!isSignPlain && !chargeSign) {
     const { line, description, cents } = unmarked[0]!;
     const example = `${description} ${formatAmount(cents)}`;
@@ -120,6 +133,7 @@ function readStatement(text: string, answers: FileAnswers): Reading {
   const leftOut = {
     payments: rows.length - lines.length,
     pending,
+    sums,
     zero: allRows.length - rows.length,
   };
   return { dateOrder, chargeSign, columns: nameColumns(columns), lines, leftOut };
@@ -127,6 +141,9 @@ function readStatement(text: string, answers: FileAnswers): Reading {
 
 /** Reads a bank's CSV by its columns. Throws an `AdminError` that names the first line at fault. */
 export function parseStatementFile(bytes: Uint8Array, answers: FileAnswers = {}): Reading {
+  if (Buffer.from(bytes.subarray(0, PDF_MARK.length)).toString() === PDF_MARK) {
+    throw new AdminError('it is a PDF. Download the charges from the bank as CSV');
+  }
   try {
     return readStatement(decodeText(bytes, answers.encoding), answers);
   } catch (error) {
