@@ -195,6 +195,32 @@ describe('with receipts', () => {
     );
   });
 
+  test("two people's equal receipts are no duplicates if their cards or charges differ", async () => {
+    const own = await send({ last4: '0412' });
+    await phone.signIn('ann');
+    const anns = await send({ last4: '7788' });
+    await server.core.catalog.catchUp();
+    expect([own, anns].map(readFlags)).toEqual([[], []]);
+    const copy = await send({ last4: '0412' });
+    await server.core.catalog.catchUp();
+    expect([own, copy].map(readFlags)).toEqual([['duplicate'], ['duplicate']]);
+
+    await keep([SHELL, SHELL, { ...SHELL, last4: '7788' }]);
+    const proposed = (await readAll()).filter(({ proposal }) => proposal);
+    const pairs = proposed.map(({ id, proposal }) => ({
+      chargeId: id,
+      documentId: proposal.documentId,
+    }));
+    expect(readFlags(own)).toEqual(['duplicate']);
+    for (const pair of pairs) await decisions().tie(pair, PAT);
+    expect([own, anns, copy].flatMap(readFlags)).toEqual([]);
+    await decisions().untie(
+      pairs.find(({ documentId }) => documentId !== anns),
+      PAT,
+    );
+    expect(readFlags(own)).toEqual(['duplicate']);
+  });
+
   test('a tip is accepted with the total fixed, also at a second tap', async () => {
     const documentId = await send(GRILL_RECEIPT, { suggestedKeys: ['merchant', 'total'] });
     await keep([GRILL]);
