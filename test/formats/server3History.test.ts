@@ -43,10 +43,10 @@ describe.each(['its database', 'its journals alone'])('server-3-history, from %s
   test('its batches download, and nothing is left to post', async () => {
     const { batches } = server.core;
     await server.core.catalog.catchUp();
-    const listAmounts = (number) =>
-      parse(batches.readCsv(number), { bom: true, columns: true }).map((row) => row.Amount);
-    expect(listAmounts(1)).toEqual(['62.16', '40.00', '12.00', '12.00', '9.99']);
-    expect(listAmounts(2)).toEqual(['-9.99', '-40.00', '48.00']);
+    const listAmounts = async (number) =>
+      parse(await batches.readCsv(number), { bom: true, columns: true }).map((row) => row.Amount);
+    expect(await listAmounts(1)).toEqual(['62.16', '40.00', '12.00', '12.00', '9.99']);
+    expect(await listAmounts(2)).toEqual(['-9.99', '-40.00', '48.00']);
     expect(await batches.sumDue()).toEqual([]);
   });
 

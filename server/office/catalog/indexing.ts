@@ -58,18 +58,17 @@ function joinFamily(db: Database, sequence: number, record: DocumentRecord): str
 }
 
 /**
- * Only one version counts: the newest that nothing corrects. That goes by when they were made, on
- * the phone or in the office, since after a restore an older one may arrive again after a newer one.
- * None was made after its arrival, whatever a phone's clock says. A retake goes by its arrival,
- * since a clerk can put values back but not a photo.
+ * Only one version counts, of those that nothing corrects. A phone's goes before a clerk's fix that
+ * it missed, since a clerk can put values back but not a photo. Of a phone's, the last made counts,
+ * since after a restore they arrive in any order. None was made after its arrival.
  */
 function replaceOlderVersions(db: Database, family: string): void {
   const versions = db.all<Version>(
     `SELECT sequence, replaced, duplicateKey, id, record ->> 'corrects' AS corrects
      FROM catalog JOIN documents USING (sequence) WHERE family = ?
-     ORDER BY iif(record ->> 'correctedBy' IS NULL AND record ->> 'answers' IS NULL
-       AND record ->> 'capturedAt' < record ->> 'receivedAt',
-       record ->> 'capturedAt', record ->> 'receivedAt') DESC, sequence DESC`,
+     ORDER BY record ->> 'correctedBy' IS NULL DESC,
+       min(coalesce(record ->> 'capturedAt', record ->> 'receivedAt'), record ->> 'receivedAt') DESC,
+       sequence DESC`,
     family,
   );
   const corrected = new Set(versions.map(({ corrects }) => corrects));

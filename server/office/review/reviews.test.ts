@@ -111,25 +111,28 @@ test('a decision on what has since been changed is refused', async () => {
 test.each([
   ['before', NOW - 1000],
   ['after', NOW + 60_000],
-])('a phone’s correction made %s a fix that it missed waits for a look', async (when, time) => {
-  const id = await send({}, { capturedAt: new Date(NOW - DAY_MS).toISOString() });
-  const fixed = await server.core.reviews.edit(see(id), { values: { total: '40.00' } });
-  const capturedAt = new Date(time).toISOString();
-  const late = await send({ jobNumber: '7' }, { corrects: id, capturedAt });
-  const [present, crossed] = when === 'before' ? [fixed, late] : [late, fixed];
-  expect([await list(), await list('crossed')]).toEqual([[present], [present]]);
-  expect(server.core.reviews.read(id).crossed).toMatchObject([
-    { record: { serverDocId: crossed } },
-  ]);
+])(
+  'a phone’s correction made %s a fix that it missed counts, with its pages, and waits for a look',
+  async (_, time) => {
+    const id = await send({}, { capturedAt: new Date(NOW - DAY_MS).toISOString() });
+    const fixed = await server.core.reviews.edit(see(id), { values: { total: '40.00' } });
+    const capturedAt = new Date(time).toISOString();
+    const late = await send({ jobNumber: '7' }, { corrects: id, capturedAt });
+    expect([await list(), await list('crossed')]).toEqual([[late], [late]]);
+    expect(server.core.reviews.read(id).crossed).toMatchObject([
+      { record: { serverDocId: fixed } },
+    ]);
 
-  await server.core.reviews.check(see(id));
-  await send({ jobNumber: '8' }, { corrects: present });
-  expect(await list('any')).toEqual([]);
-});
+    await server.core.reviews.check(see(id));
+    await send({ jobNumber: '8' }, { corrects: late });
+    expect(await list('any')).toEqual([]);
+  },
+);
 
 test('a partial edit settles no crossed change', async () => {
   const id = await send();
   await server.core.reviews.edit(see(id), { values: { total: '40.00' } });
+  await server.core.reviews.check(see(await send({ jobNumber: '6' }, { corrects: id })));
   await send({ jobNumber: '7' }, { corrects: id, capturedAt: new Date(NOW).toISOString() });
   const edit = { values: { date: '2027-01-04' } };
   const fixed = await server.core.reviews.edit(see(id), edit, { partial: true });
