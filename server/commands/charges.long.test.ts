@@ -78,7 +78,9 @@ test('what the file does not tell is asked for as an option', () => {
     status: 1,
     stderr: expect.stringContaining('--dates day-first'),
   });
-  run(data, 'charges', 'import', file, '--dates', 'day-first', '--holder', 'jose');
+  const answered = ['charges', 'import', file, '--dates', 'day-first', '--holder', 'jose'];
+  expect(run(data, ...answered).stderr).toContain('--charges positive');
+  run(data, ...answered, '--charges', 'positive');
   expect(list(data)).toMatchObject([{ date: '2026-02-01', username: 'jose' }]);
 });
 

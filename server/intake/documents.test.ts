@@ -131,10 +131,13 @@ test('the license, the kind, the type, the queue and the limits are enforced', a
   expect((await post({ ...submission, serverTypeId: 'other' })).fields).toHaveProperty(
     'serverTypeId',
   );
-  for (const uploadedRefs of [[], Array(21).fill(ref)]) {
+  for (const [uploadedRefs, detail] of [
+    [[], /^uploadedRefs: A document needs a page/],
+    [Array(21).fill(ref), /^uploadedRefs: Too/],
+  ]) {
     expect(await post({ ...submission, uploadedRefs })).toMatchObject({
       reason: 'bad_request',
-      detail: expect.stringMatching(/^uploadedRefs: Too/),
+      detail: expect.stringMatching(detail),
     });
   }
   for (const body of ['{', 'null', '{"__proto__":{}}', undefined]) {
