@@ -23,6 +23,8 @@ import { createSharedPause } from './utils/sharedPause';
 
 /** The logic of the protocol and the office, with no HTTP in it. It refuses by throwing a Refusal. */
 export class Core {
+  /** What every long job waits for between its steps. */
+  readonly pause = createSharedPause();
   readonly users: Users;
   readonly passwordChecks: PasswordChecks;
   readonly sessions: Sessions;
@@ -45,7 +47,6 @@ export class Core {
 
   constructor(readonly context: ServerContext) {
     const { db, settings, clock } = context;
-    const pause = createSharedPause();
     const docTypes = (): DocTypeDef[] => settings.current.docTypes;
     this.users = new Users(db, context.passwordCost);
     this.passwordChecks = new PasswordChecks(context, this.users);
@@ -58,13 +59,13 @@ export class Core {
     this.journalWriter = new JournalWriter(context);
     this.documents = new Documents(context, this);
     this.searchThread = new SearchThread(db.file);
-    this.catalog = new Catalog(db, docTypes, this.searchThread, pause);
+    this.catalog = new Catalog(db, docTypes, this.searchThread, this.pause);
     this.history = new History(context);
     this.reviews = new Reviews(context, this);
     this.batches = new Batches(context, this);
     this.requests = new Requests(context, this);
     this.phoneUpdates = new PhoneUpdates(db, this.catalog);
-    this.statements = new Statements({ ...this, db, clock, pause });
+    this.statements = new Statements({ ...this, db, clock });
     this.serverId = readServerId(db);
   }
 

@@ -5,7 +5,6 @@ import { english } from '../../../src/common/strings/english';
 import { isDay } from '../../../src/common/utils/days';
 import { Refusal } from '../../errors';
 import { MAX_NEW_IN_BATCH, type BatchFilters } from '../../office/batches/dueRows';
-import { formatCents } from '../../office/documentView';
 import { streamZip } from '../../office/export/zip';
 import { formatMoment } from '../../utils/time';
 import type { Routes } from '../routes/route';
@@ -51,7 +50,6 @@ export const batchRoutes: Routes = (scope, { batches, catalog, context }) => {
       wasEmpty: !!query.empty,
       maxNew: MAX_NEW_IN_BATCH,
       kinds: english.kinds,
-      formatCents,
       formatMoment,
     });
   });

@@ -6,7 +6,7 @@ import type { Filters } from '../../office/catalog/search';
 import { streamCsv } from '../../office/export/csv';
 import { MAX_ZIPPED, streamZip } from '../../office/export/zip';
 import { parseFilters } from './filters';
-import { sendDownload } from './render';
+import { formatCount, sendDownload } from './render';
 
 function buildExportName({ from, to }: Filters): string {
   return ['documents', from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-');
@@ -37,7 +37,7 @@ export const exportRoutes: Routes = (scope, core) => {
   scope.get('/export.zip', options, async (request, reply) => {
     const [name, sequences] = await begin(request);
     if (sequences.length > MAX_ZIPPED) {
-      const most = MAX_ZIPPED.toLocaleString('en-US');
+      const most = formatCount(MAX_ZIPPED);
       throw new Refusal('too_large', `A zip holds at most ${most} documents. Choose fewer days.`);
     }
     const content = streamCsv(catalog.readInGroups(sequences), context.settings.current.docTypes);

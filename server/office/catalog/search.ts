@@ -7,7 +7,7 @@ import {
 } from '../../../src/common/model/searchTerms';
 import { buildJobKey } from './facts';
 import { chooseIndex, writeTests, type Filters } from './filters';
-import { FLAGS, type Flag } from './flags';
+import { FLAGS, NEEDS_LOOK, type Flag } from './flags';
 import { parseSort } from './order';
 import type { Query, Reader } from './reader';
 import {
@@ -19,6 +19,10 @@ import {
 } from './termMatch';
 
 export type { Filters };
+
+/** What needs a look is mostly recent, so a word's older matches need not be read. */
+const FROM_OLDEST_FLAGGED = `sequence >= (
+  SELECT coalesce(min(sequence), ${Number.MAX_SAFE_INTEGER}) FROM catalog INDEXED BY catalogNeedsLook WHERE ${NEEDS_LOOK})`;
 
 export interface Totals {
   count: number;
@@ -54,7 +58,8 @@ export class Search {
 
   /** A document may have several flags, and is counted once under `any`. */
   async countFlags(): Promise<Record<Flag | 'any', number>> {
-    const [any, ...counts] = await this.addUp(['count(*)', ...FLAGS.map((one) => `total(${one})`)]);
+    const sums = ['count(*)', ...FLAGS.map((one) => `total(${one})`)];
+    const [any, ...counts] = await this.addUp(sums, FROM_OLDEST_FLAGGED);
     const entries = [['any', any], ...FLAGS.map((flag, at) => [flag, counts[at]])];
     return Object.fromEntries(entries) as Record<Flag | 'any', number>;
   }
@@ -107,10 +112,10 @@ export class Search {
     return JSON.parse(row?.sequences ?? '[]') as number[];
   }
 
-  private async addUp(sums: string[]): Promise<number[]> {
+  private async addUp(sums: string[], test = '1'): Promise<number[]> {
     const unsorted = { ...this.filters, sort: undefined };
     const [source, ...values] = await this.writeSource(unsorted);
-    const sql = `SELECT json_array(${sums.join()}) AS sums FROM ${source}`;
+    const sql = `SELECT json_array(${sums.join()}) AS sums FROM ${source} AND ${test}`;
     const [row] = await this.reader.all<{ sums: string }>(sql, ...values);
     return JSON.parse(row?.sums ?? '[]') as number[];
   }

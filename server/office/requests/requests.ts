@@ -6,7 +6,6 @@ import type { ServerContext } from '../../context';
 import { findListLabels } from '../../intake/listLabels';
 import type { Person, StoredDocument } from '../../store/record';
 import { plainText } from '../../utils/plainText';
-import { createSharedPause } from '../../utils/sharedPause';
 import type { Catalog } from '../catalog/catalog';
 import type { AddEvent, History } from '../history/history';
 import { readFamily } from '../review/family';
@@ -41,7 +40,7 @@ function withdrawIfOpen(add: AddEvent, request: StoredRequest | undefined): void
 export class Requests {
   constructor(
     private readonly context: ServerContext,
-    private readonly parts: { catalog: Catalog; history: History },
+    private readonly parts: { catalog: Catalog; history: History; pause: () => Promise<void> },
   ) {}
 
   /** Replaces an open request. Only one of several photos can be named. A removed user is not asked. */
@@ -82,9 +81,8 @@ export class Requests {
 
   /** Leaves out a charge whose holder is being asked already. */
   async askForReceipts(wanted: WantedReceipt[], clerk: Person | null): Promise<void> {
-    const pause = createSharedPause();
     for (let at = 0; at < wanted.length; at += ASKED_AT_ONCE) {
-      if (at > 0) await pause();
+      if (at > 0) await this.parts.pause();
       await this.parts.history.record(clerk, (add) =>
         wanted.slice(at, at + ASKED_AT_ONCE).forEach((one) => this.askForReceipt(add, one)),
       );

@@ -55,8 +55,8 @@ export class Decisions {
   refuse({ chargeId, documentId }: ChargeAndDocument, clerk: Person): Promise<void> {
     const { db, history, receipts } = this.parts;
     return history.record(clerk, (add) => {
-      if (this.requireCharge(chargeId).documentId === documentId) {
-        throw new AdminError('They have been tied meanwhile. Undo the tie if it is wrong.');
+      if (this.requireCharge(chargeId).documentId) {
+        throw new AdminError('The charge has been tied meanwhile. Undo the tie if it is wrong.');
       }
       if (!receipts.find(documentId)) throw new AdminError(HINDRANCE_WORDS.noReceipt);
       if (db.count('refusals WHERE chargeId = ? AND documentId = ?', chargeId, documentId)) return;

@@ -90,4 +90,7 @@ export interface ChargeReport {
   receiptsWithoutCharge: ReceiptRow[];
 }
 
-export interface StatementReport extends Statement, ChargeReport {}
+export interface StatementReport extends Statement, ChargeReport {
+  /** Its charges that a statement of other days has too. */
+  shared: Sum;
+}

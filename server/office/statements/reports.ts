@@ -19,8 +19,10 @@ import type {
   ChargeState,
   ComparedReceipt,
   ReceiptRow,
+  Statement,
   StatementReport,
   StatementSummary,
+  Sum,
 } from './report';
 import {
   buildChargeFacts,
@@ -53,6 +55,14 @@ function* sumByPerson(rows: ChargeRow[]): Pausable<Pick<ChargeReport, 'totals' |
   return { totals, people: byName };
 }
 
+/** A charge's `firstDay` and `lastDay` span all the statements that have it. */
+function sumShared({ firstDay, lastDay }: Statement, charges: StoredCharge[]): Sum {
+  const shared = charges.filter(
+    (one) => (one.firstDay ?? firstDay) < firstDay || (one.lastDay ?? lastDay) > lastDay,
+  );
+  return { count: shared.length, cents: shared.reduce((sum, { cents }) => sum + cents, 0) };
+}
+
 /** How statements stand. Whatever has arrived is matched before anything is told. */
 export class Reports {
   constructor(private readonly parts: StatementParts & { receipts: Receipts; matcher: Matcher }) {}
@@ -69,7 +79,8 @@ export class Reports {
     const statement = readStatements(db).find((one) => one.number === number);
     if (!statement) return undefined;
     const charges = await this.run(readStatementCharges(db, number));
-    return { ...statement, ...(await this.run(this.buildReport(charges))), isMatching };
+    const report = await this.run(this.buildReport(charges));
+    return { ...statement, ...report, shared: sumShared(statement, charges), isMatching };
   }
 
   /** Every charge of every statement, once each. */

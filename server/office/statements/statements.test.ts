@@ -222,7 +222,14 @@ describe('with receipts', () => {
   });
 
   test('a tip is accepted with the total fixed, also at a second tap', async () => {
-    const documentId = await send(GRILL_RECEIPT, { suggestedKeys: ['merchant', 'total'] });
+    const lines = ['Subtotal 37.00', 'Tax 3.00', 'Total 40.00'].map((text, at) => ({
+      text,
+      box: [0.1, 0.1 + at / 10, 0.8, 0.05],
+    }));
+    const documentId = await send(
+      { ...GRILL_RECEIPT, tax: '3.00' },
+      { suggestedKeys: ['merchant', 'total', 'tax'], pageTexts: [{ lines }] },
+    );
     await keep([GRILL]);
     const { id: chargeId, proposal } = await readFirst();
     expect(proposal).toMatchObject({ documentId, differences: ['tip'] });

@@ -10,19 +10,6 @@
 .batches .empty {
   padding-block: 24px;
 }
-.batches table {
-  border-collapse: collapse;
-}
-.batches :is(th, td) {
-  padding: 8px 16px;
-  vertical-align: top;
-}
-.batches th:not(.figure) {
-  text-align: left;
-}
-.batches tbody tr {
-  border-top: 1px solid var(--separator);
-}
 .batches form,
 .batches .made {
   display: flex;

@@ -13,18 +13,9 @@
   gap: 8px;
   white-space: nowrap;
 }
-.outcome {
-  display: flex;
+.steps .outcome {
   flex: 1;
-  align-items: center;
   justify-content: center;
-  min-width: 0;
-}
-.outcome > span {
-  padding: 4px 12px;
-  overflow: hidden;
-  border-radius: 999px;
-  text-overflow: ellipsis;
 }
 
 /* The pages */

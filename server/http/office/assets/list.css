@@ -31,6 +31,10 @@
   gap: 0;
 }
 
+/* A long name beside it must not squeeze a job's number on to two lines. */
+.list .job {
+  min-width: 7em;
+}
 .named {
   display: flex;
   align-items: center;

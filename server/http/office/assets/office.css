@@ -260,12 +260,27 @@ textarea {
   vertical-align: middle;
   white-space: nowrap;
 }
+.badge.neutral {
+  font-weight: 400;
+}
 .badge svg {
   width: 16px;
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
   stroke-linecap: round;
+}
+.outcome {
+  display: flex;
+  align-items: center;
+  min-width: 0;
+  white-space: nowrap;
+}
+.outcome > span {
+  padding: 4px 12px;
+  overflow: hidden;
+  border-radius: 999px;
+  text-overflow: ellipsis;
 }
 .banner {
   display: grid;

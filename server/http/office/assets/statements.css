@@ -123,10 +123,6 @@ summary {
   color: var(--waiting);
   font-weight: 600;
 }
-.done {
-  padding: 4px 12px;
-  border-radius: 999px;
-}
 
 /* A charge */
 .compared {

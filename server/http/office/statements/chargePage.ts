@@ -3,7 +3,7 @@ import { listPeople } from '../../../accounts/people';
 import type { Core } from '../../../core';
 import { Refusal } from '../../../errors';
 import { buildDocumentView } from '../../../office/documentView';
-import { describeEntry } from '../../../office/history/describeEntry';
+import { describeEntry, isMovedTie } from '../../../office/history/describeEntry';
 import type { Entry } from '../../../office/history/events';
 import { readChargeEntries } from '../../../office/history/readEntries';
 import { MAX_REASON_LENGTH } from '../../../office/statements/decisions';
@@ -37,7 +37,7 @@ function buildTimeline({ context }: Core, chargeId: string): Step[] {
     .map((entry) => ({
       at: formatMoment(entry.at),
       who: describeAuthor(entry),
-      did: CHARGE_WORDS[entry.type] ?? describeEntry(entry),
+      did: (!isMovedTie(entry) && CHARGE_WORDS[entry.type]) || describeEntry(entry),
       changes: [],
     }))
     .reverse();

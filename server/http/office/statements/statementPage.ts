@@ -6,7 +6,6 @@ import { AdminError } from '../../../errors';
 import { streamChargeCsv } from '../../../office/statements/chargeCsv';
 import { listChaseable } from '../../../office/statements/chase';
 import type { ChargeRow, StatementReport } from '../../../office/statements/report';
-import { createSharedPause } from '../../../utils/sharedPause';
 import type { Routes } from '../../routes/route';
 import { formField } from '../access';
 import { buildQuery, MAX_SEARCH_LENGTH } from '../filters';
@@ -109,12 +108,11 @@ async function sendStatementPage(
 /** The page on which a statement is closed, and its forms. */
 export const statementPageRoutes: Routes = (scope, core) => {
   const { reports, decisions } = core.statements;
-  const pause = createSharedPause();
 
   async function* streamWithPauses(report: StatementReport): AsyncIterable<string> {
     for (const rows of streamChargeCsv(report)) {
       yield rows;
-      await pause();
+      await core.pause();
     }
   }
 

@@ -82,6 +82,16 @@ test('a file that is unreadable, too large, forged or no longer held is refused 
   ]);
 });
 
+test('a statement says what it shares with an overlapping one, since both totals count that', async () => {
+  const [first, shared] = ['2026-12-30,1111,A,1.00,', '2027-01-02,1111,B,2.50,'];
+  await importStatement([first, shared]);
+  expect(await readPage('statements/1')).not.toContain('another statement, and');
+  await clerk.post(await upload([HEADINGS, shared, '2027-01-04,1111,C,4.00,']), {});
+  for (const number of [1, 2]) {
+    expect(await readPage(`statements/${number}`)).toContain('1 charge for 2.50 with another');
+  }
+});
+
 test('a tip is accepted with its fix once, a stale page changes nothing, and both are undone', async () => {
   const documentId = await sendReceipt({
     merchant: 'Casa Verano',
@@ -99,6 +109,8 @@ test('a tip is accepted with its fix once, a stale page changes nothing, and bot
   expect(await clerk.list()).toMatchObject({ count: 1, sum: '48.00' });
   expect(await server.documents()).toHaveLength(2);
 
+  expect(await readPage(dinner)).not.toMatch(/The server[^\n]*tied it/);
+  expect((await clerk.post(`${dinner}/refuse`, { documentId })).status).toBe(409);
   const stale = await clerk.post(`${other}/tie`, { documentId, total: 'on' });
   expect(stale.status).toBe(409);
   expect(await clerk.list()).toMatchObject({ sum: '48.00' });
@@ -116,7 +128,9 @@ test('a refused receipt is no longer proposed, and can still be chosen', async (
   });
   const [dinner] = await importStatement(['2027-01-02,1111,TST* CASA VERANO,48.00,']);
   await clerk.post(`${dinner}/refuse`, { documentId });
-  expect(await readPage(dinner)).toMatch(new RegExp(`No receipt fits[^]*receipt=${documentId}`));
+  expect(await readPage(dinner)).toMatch(
+    new RegExp(`No receipt is proposed[^]*receipt=${documentId}`),
+  );
   expect(await readPage(`${dinner}?receipt=${documentId}`)).toContain(`${documentId}/pages/1`);
   await clerk.post(`${dinner}/tie`, { documentId });
   expect((await readReport()).totals.tied.count).toBe(1);

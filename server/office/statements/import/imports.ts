@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { Mutex } from 'async-mutex';
 import { maskCardNumbers } from '../../../../src/common/model/cardNumbers';
 import { AdminError } from '../../../errors';
@@ -18,6 +19,7 @@ import {
   MAX_STATEMENT_BYTES,
   type FileAnswers,
   type Question,
+  type Reading,
   type StatementFile,
 } from './statementFile';
 
@@ -45,10 +47,23 @@ interface Upload {
   bytes: Uint8Array;
   fileName: string;
   heldAt: number;
+  /** What was read under the last answers. Each page of the preview needs it, and so does keeping. */
+  parsed?: { answers: FileAnswers; reading: Reading };
 }
 
 const isUnnamed = (line: IdentifiedCharge): boolean => !line.last4 && !line.cardName;
 const countNew = ({ charges }: ImportPlan): number => charges.filter(({ isNew }) => isNew).length;
+
+async function parseUpload(upload: Upload, answers: FileAnswers): Promise<Reading> {
+  const { bytes, fileName, parsed } = upload;
+  if (parsed && isDeepStrictEqual(parsed.answers, answers)) return parsed.reading;
+  const reading = await parseInBackground({ bytes, answers }).catch((error: unknown) => {
+    if (!(error instanceof AdminError)) throw error;
+    throw new AdminError(`${fileName}: ${error.message}. Nothing was imported.`);
+  });
+  upload.parsed = { answers, reading };
+  return reading;
+}
 
 /** Takes in a bank's file in two steps, so that the clerk sees what was read before it is kept. */
 export class Imports {
@@ -143,18 +158,14 @@ export class Imports {
     | { file: StatementFile; fileName: string; plan: ImportPlan; holders: Holders }
   > {
     const { db, pause } = this.parts;
-    const { bytes, fileName } = this.uploads.get(uploadId) ?? {};
-    if (!bytes || fileName === undefined)
-      throw new AdminError('The file is no longer held. Choose it again.');
-    const file = await parseInBackground({ bytes, answers }).catch((error: unknown) => {
-      if (!(error instanceof AdminError)) throw error;
-      throw new AdminError(`${fileName}: ${error.message}. Nothing was imported.`);
-    });
+    const upload = this.uploads.get(uploadId);
+    if (!upload) throw new AdminError('The file is no longer held. Choose it again.');
+    const file = await parseUpload(upload, answers);
     if ('question' in file) return file;
     const holders = new Holders(db);
     if (holderId && !holders.findUser(holderId)) throw new AdminError('Choose who holds the card.');
     const plan = await runWithPauses(planImport(db, file.lines, { holders, holderId }), pause);
-    return { file, fileName, plan, holders };
+    return { file, fileName: upload.fileName, plan, holders };
   }
 
   private async addCharges(
