@@ -3,6 +3,7 @@ import type { Row } from '../../../config/table';
 import { parseAmount } from './amounts';
 import { parseWrittenDate } from './writtenDates';
 
+const BILLED = /^((bill(ed|ing)|posted|usd)amount|amount(in)?usd)$/;
 /** For each column, its headings as lower-case letters alone, the most certain first. */
 const HEADINGS = {
   date: [
@@ -17,11 +18,7 @@ const HEADINGS = {
     /^(merchant|payee|vendor|supplier)(name)?$/,
     /^((transaction)?details|narrative|comercio)$/,
   ],
-  amount: [
-    /^((bill(ed|ing)|posted|usd)amount|amount(in)?usd)$/,
-    /^(amount(cad)?|importe|monto)$/,
-    /^(trans(action)?|charge)amount$/,
-  ],
+  amount: [BILLED, /^(amount(cad)?|importe|monto)$/, /^(trans(action)?|charge)amount$/],
   debit: [/^(debits?(amount)?|charges?|withdrawals?|moneyout|paidout|cargos?)$/],
   credit: [
     /^(credits?(amount)?|payments?(and)?credits?|deposits?|moneyin|paidin|abonos?)$/,
@@ -73,6 +70,8 @@ function matchHeadings(headings: Row): StatementColumns | undefined {
   // Where nothing else describes a line, "Name" is the merchant's.
   const description = found.description ?? known.find([/^name$/]);
   if (description === undefined) return undefined;
+  // Beside a billed or second amount, the currency is that of the purchase.
+  const isConverted = known.findAll(BILLED).length > 0 || known.findAll(/amount/).length > 1;
   const usesSides = hasSides || found.amount === undefined;
   return {
     ...found,
@@ -83,8 +82,7 @@ function matchHeadings(headings: Row): StatementColumns | undefined {
     isDatePosting: found.date === undefined,
     description,
     name: found.name === description ? undefined : found.name,
-    // Beside two amounts, the currency is that of the foreign one.
-    currency: known.findAll(/amount/).length > 1 && !hasSides ? undefined : found.currency,
+    currency: isConverted ? undefined : found.currency,
     type: found.type ?? findUnheadedMarks(headings, found.amount),
   };
 }

@@ -24,8 +24,9 @@ const BANK_WORDS = new Set(
 const BANK_PHRASE = /\bpayment\W+(received\W+)?thank|^directpay (full|minimum|statement)\b/;
 /** Charges outnumber refunds by far. A smaller lead than this tells nothing. */
 const TELLING_MAJORITY = 2;
-/** Fewer lines than this may all be refunds. */
+/** Fewer lines of the unusual sign may all be refunds, which are rare in a column of debits. */
 const TELLING_LINES = 5;
+const TELLING_DEBITS = 2;
 
 function describesPayment({ description, type }: FileRow): boolean {
   if (PAYMENT_TYPE.test(type)) return true;
@@ -59,7 +60,7 @@ function findMajoritySign(charges: number[]): ChargeSign | undefined {
   return negative && negative >= positive * TELLING_MAJORITY ? 'negative' : undefined;
 }
 
-/** A file that is written as an account's ledger, with no headings or day of purchase, counts money out as negative. */
+/** A file with no headings or no day of purchase is an account's ledger, where money out is negative. */
 function findUsualSign({ headings, isDatePosting }: StatementColumns): ChargeSign {
   return !headings || isDatePosting ? 'negative' : 'positive';
 }
@@ -78,8 +79,8 @@ export function inferChargeSign(
   const others = rows.filter((row) => !describesPayment(row));
   const byOthers = findMajoritySign(others.map(({ cents }) => cents));
   if (byPayments) return !byOthers || byOthers === byPayments ? byPayments : undefined;
-  const mayBeRefunds = columns.amount !== undefined && byOthers !== findUsualSign(columns);
-  return mayBeRefunds && others.length < TELLING_LINES ? undefined : byOthers;
+  const telling = columns.amount === undefined ? TELLING_DEBITS : TELLING_LINES;
+  return byOthers === findUsualSign(columns) || others.length >= telling ? byOthers : undefined;
 }
 
 /** The row's amount, positive for a charge. */

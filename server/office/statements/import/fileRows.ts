@@ -20,6 +20,8 @@ const MOST_LINES = 100_000;
 const MAX_TEXT_LENGTH = 200;
 const NOT_POSTED =
   /^(pending|processing|authori[sz]ed|authori[sz]ation|pendiente|declined|cancell?ed|failed)\b/i;
+/** These are never pending, and may have only one of the two dates. */
+const BANKS_OWN_CHARGE = /\b(fee|interest)\b/i;
 const MARKED_PENDING = /^\W*pending\s*[-:*)\]]/i;
 
 /** A row of the file, before the order of its dates and the sign of its charges are known. */
@@ -123,7 +125,6 @@ function readRow(row: Row, columns: StatementColumns): FileRow {
   const postedText = cell(columns.posted);
   return {
     line: row.line,
-    // Interest and fees may have no day of purchase.
     date: readDate(row, cell(columns.date) || postedText),
     posted: postedText ? readDate(row, postedText) : undefined,
     ...(columns.amount === undefined
@@ -158,7 +159,10 @@ export function readFileRows(text: string): FileRows {
   });
   if (!found) throw new AdminError('it has no lines below its headings');
   const lines = removeSums(rows);
-  const posted = lines.some((row) => row.posted) ? lines.filter((row) => row.posted) : lines;
+  const hasPostingDays = lines.some((row) => row.posted);
+  const posted = lines.filter(
+    (row) => !hasPostingDays || row.posted || BANKS_OWN_CHARGE.test(row.description),
+  );
   pending += lines.length - posted.length;
   return { columns: found, rows: posted, pending, sums: rows.length - lines.length };
 }

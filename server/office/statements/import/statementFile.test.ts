@@ -245,9 +245,16 @@ test.each([
   ['Date,Description,Amount,Status', ...TWO, '2026-12-03,C,9.00,Canceled'].join('\n'),
   'Trans Date,Post Date,Payee,Amount\n2026-12-01,2026-12-02,A,1.00\n,2026-12-02,B,2.00',
   'Date,Payee,Amount,Currency,USD Amount\n2026-12-01,A,19.00,MXN,1.00\n2026-12-02,B,2.00,USD,2.00',
+  'Date,Payee,Billed Amount,Currency\n2026-12-01,A,1.00,MXN\n2026-12-02,B,2.00,USD',
   'Date,Payee,Foreign Amount,Currency,Amount\n2026-12-01,A,19.00,MXN,1.00\n2026-12-02,B,,,2.00',
 ])('%j has two charges', (text) => {
   expect(read(text)).toEqual(['2026-12-01 100 A', '2026-12-02 200 B']);
+});
+
+test('a fee with no day of posting is not pending', () => {
+  const text =
+    'Trans Date,Post Date,Payee,Amount\n2026-12-01,2026-12-02,A,1.00\n2026-12-02,,LATE FEE,2.00';
+  expect(read(text)).toHaveLength(2);
 });
 
 test('a business that is named like a sum is a charge', () => {

@@ -7,7 +7,7 @@ const LARGEST_TIP = 0.35;
 const SMALLEST_TIP = 0.05;
 /** An order is charged when it ships, and a hotel or a small shop may settle days later. */
 const MOST_DAYS_LATER = 7;
-const MOST_DAYS_TO_POST = 4;
+const USUAL_DAYS_TO_POST = 4;
 
 /** How each of a receipt's values stands to the charge's. */
 export interface Comparison {
@@ -37,7 +37,7 @@ export function compareAmounts({ charge, receipt }: Pair): Comparison['amount'] 
 
 function compareDays({ charge, receipt }: Pair): Comparison['day'] {
   const later = charge.dayNumber - receipt.dayNumber;
-  if (charge.isPostingDay && later >= 0 && later <= MOST_DAYS_TO_POST) return 'posted';
+  if (charge.isPostingDay && later >= 0 && later <= USUAL_DAYS_TO_POST) return 'posted';
   if (later === 0) return 'same';
   if (later >= -1 && later <= MOST_DAYS_LATER) return 'near';
   const [charged, printed] = [fromDayNumber(charge.dayNumber), fromDayNumber(receipt.dayNumber)];
@@ -64,7 +64,7 @@ export function agreesOnDay({ day }: Comparison): boolean {
 /** Whether a charge made on the receipt's day would be on this charge's statement. */
 export function isDatedWithinStatement({ charge, receipt }: Pair): boolean {
   const [first, last] = charge.statementDays;
-  return receipt.dayNumber >= first && receipt.dayNumber <= last - MOST_DAYS_TO_POST;
+  return receipt.dayNumber >= first && receipt.dayNumber <= last - USUAL_DAYS_TO_POST;
 }
 
 /** Give `nameWords` to compare many receipts with one charge. */
