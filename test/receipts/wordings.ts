@@ -58,6 +58,7 @@ export const TOTAL_WORDINGS = [
 
 /** None of these shows a total that can be trusted. */
 export const WITHOUT_TOTAL = [
+  'Rope  12.00|Tape  14.00|Total  16.50|42.50|Pre-auth  75.00',
   'Hammer  12.99|Nails  4.50',
   'Subtotal  40.00|Tax  2.50',
   'Total gallons  12.345',
@@ -225,6 +226,7 @@ export const TAX_WORDINGS = [
   'Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
   'Tax  2.50|Total  42.50|Tax  2.50|Total  42.50',
   'Rate  20.00|Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
+  'Rope|Tape  32.00|Subtotal  8.00|Tax|Total  40.00|2.50|$42.50|42.50',
   'Total  42.50|V.A.T.  2.50',
   'Total  42.50|of whichVAT  2.50',
   'Total  42.50|VAT20%  2.50',
@@ -234,6 +236,8 @@ export const TAX_WORDINGS = [
 
 /** None of these shows a tax. */
 export const WITHOUT_TAX = [
+  'Rope  30.00|Tape  4.00|Tax  6.00|2.50|Total  42.50|Visa  42.50',
+  'Subtotal  38.00|Freight|Tax  2.00|Total  42.50|2.50',
   'Subtotal  42.50|Total  42.50',
   'Subtotal  40.00|Tip  2.50|Total  42.50',
   'Subtotal  40.00|Delivery fee  2.50|Total  42.50',

@@ -1,6 +1,6 @@
 import type { QuarterTurns } from '../interfaces/platform';
 import type { RecognizedPage } from '../interfaces/recognizedText';
-import { findUprightTurns } from '../reading/uprightTurns';
+import { findUprightTurns } from '../reading/upright';
 import { carryText, hasSmallPrint, type PhotoText } from '../scan/photoText';
 import type { ScanRequest } from '../scan/planScan';
 import type { Scan } from '../scan/scanPage';

@@ -4,7 +4,7 @@ export type MoneyFault =
   'notMoney' | 'negative' | 'tooManyDecimals' | 'ambiguousMoney' | 'misgrouped' | 'tooLarge';
 export type ParsedMoney = { cents: number } | { fault: MoneyFault };
 
-const MAX_WHOLE_DIGITS = 9;
+export const MAX_WHOLE_DIGITS = 9;
 // Only real currency marks: dropping any letters would turn "5k" into 5.00.
 const CURRENCY =
   '(?:US|CA|AU|NZ|C|A|R)?\\$|[£¥฿\\u20a0-\\u20c0]|Rs\\.?|USD|CAD|AUD|NZD|EUR|GBP|MXN|CHF|INR';

@@ -38,15 +38,14 @@ export const ADJUSTMENTS: readonly LabelKind[] = [
 const TAX_NAMES =
   /T ?A ?X|\b[FIL17]AX\b(?! ?\d{3})|\b(?:TEX|TAK)\b(?! MEX)|\bTXTL\b|GST|\b(?:HST|PST|RST|QST|SST|VAT|TPS|TVQ|TVH|TVA|IVA|MWST|UST|BTW|TX)(?:\d{0,2}\b|(?=TOT|INC|AM|OF))/;
 
-/** Lets `TAX` in a pattern stand for any of its names. */
-function anyTax(pattern: RegExp): RegExp {
-  return new RegExp(pattern.source.replace(/\(TAX\)/g, `(?:${TAX_NAMES.source})`));
-}
-
 export const TAX_WORD = loosely(TAX_NAMES);
 
+/** In the patterns, `(TAX)` stands for any of its names. */
 function rule(kind: LabelKind, ...patterns: RegExp[]): { kind: LabelKind; pattern: RegExp } {
-  return { kind, pattern: loosely(...patterns.map(anyTax)) };
+  const sources = patterns.map(({ source }) =>
+    source.replace(/\(TAX\)/g, `(?:${TAX_NAMES.source})`),
+  );
+  return { kind, pattern: loosely(new RegExp(sources.join('|'))) };
 }
 
 /** The first match decides, so the narrower meanings come first. */
@@ -137,15 +136,12 @@ const MAIN_LABELS = ['TOTAL', 'SUBTOTAL', 'BALANCE'];
 /** Whether a label is more than a piece of some other word, as `GST` is of `TUNGSTEN`. */
 function isWholeWords(match: RegExpExecArray | null): boolean {
   if (!match) return false;
-  const [label, words] = [match[0], match.input];
-  const before = /^[A-Z]/.test(label) ? /[A-Z]*$/.exec(words.slice(0, match.index))?.[0] : '';
-  const after = /[A-Z]$/.test(label)
-    ? /^[A-Z]*/.exec(words.slice(match.index + label.length))?.[0]
-    : '';
-  const isStray = (letters = ''): boolean => letters.length <= 1;
-  // No word but a label ends in `TOTAL`.
-  const opens = isStray(before) || BEFORE_LABEL.test(before ?? '') || /^TOTA/.test(label);
-  return opens && (isStray(after) || AFTER_LABEL.test(after ?? ''));
+  const [label, words, end] = [match[0], match.input, match.index + match[0].length];
+  const [before = ''] = (/^[A-Z]/.test(label) && /[A-Z]*$/.exec(words.slice(0, match.index))) || [];
+  const [after = ''] = (/[A-Z]$/.test(label) && /^[A-Z]*/.exec(words.slice(end))) || [];
+  // One letter is a stray mark, and no word but a label ends in `TOTAL`.
+  const opens = before.length <= 1 || BEFORE_LABEL.test(before) || /^TOTA/.test(label);
+  return opens && (after.length <= 1 || AFTER_LABEL.test(after));
 }
 
 /** What the words beside an amount say that it is. */

@@ -1,4 +1,5 @@
-import { parseMoney } from '../model/money';
+import { MAX_WHOLE_DIGITS } from '../model/money';
+import { findMatches } from './text';
 
 export interface Amount {
   cents: number;
@@ -29,19 +30,20 @@ function isMoney(number: string, before: string, after: string): boolean {
 /** The sums of money in a row, left to right. */
 export function findAmounts(text: string): Amount[] {
   const amounts: Amount[] = [];
-  for (const { 0: number, index: start } of text.matchAll(NUMBER)) {
+  for (const { 0: number, index: start } of findMatches(text, NUMBER)) {
     const end = start + number.length;
     const [before, after] = [text.slice(Math.max(0, start - 8), start), text.slice(end, end + 8)];
     if (!isMoney(number, before, after)) continue;
-    const digits = number.replace(/[Oo]/g, '0').replace(/\D/g, '');
-    const money = parseMoney(`${digits.slice(0, -2)}.${digits.slice(-2)}`);
-    if ('fault' in money) continue;
+    const cents = Number(number.replace(/[Oo]/g, '0').replace(/\D/g, ''));
+    if (cents >= 100 * 10 ** MAX_WHOLE_DIGITS) continue;
     const bracketed = /\([$€£]? ?$/.test(before) && /^ ?\)/.test(after);
     const negative = bracketed || MINUS_BEFORE.test(before) || MINUS_AFTER.test(after);
-    amounts.push({ cents: money.cents, negative, start, end });
+    amounts.push({ cents, negative, start, end });
   }
   return amounts;
 }
+
+export const hasAmount = (text: string): boolean => findAmounts(text).length > 0;
 
 /** `1 380.00` as `1380.00`. */
 export function withThousandsJoined(text: string): string {

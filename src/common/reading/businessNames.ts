@@ -1,12 +1,13 @@
 import { fold } from '../utils/fold';
-import { findAmounts } from './amounts';
+import { hasAmount } from './amounts';
 import { LEGAL_FORM, endsInTrade, isOnlyTrade, respelled } from './businessWords';
 import { findDates } from './printedDates';
 import type { Row } from './rows';
 import { loosely, toPlainWords } from './text';
 
 const GREETING =
-  /^.*?(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|come back to|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
+  /(?:wel ?come ?to|thank(?:s| ?you)? ?f ?or ?(?:(?:shopp?|din|stopp|eat|fuel) ?i ?ng ?(?:at\b|with\b)?|visiting|choosing)|receipt from|come back to|(?:own(?:ed)?|managed) ?by|dimiliki(?: oleh)?)[ :]*/i;
+const UP_TO_NAME = new RegExp(`^.*?${GREETING.source}`, 'i');
 const BRANCH_NUMBER =
   /\s*(?:\b(?:store|unit|no\.?) ?#? ?\d+.*|#.*| - .*|\([^)]*\d{3}.*|\d{4,}(?:-?[A-Z])?)$/i;
 // In `The Bolt Store #12`, the word is part of the name.
@@ -25,7 +26,7 @@ const STREET = [
 const TOWN =
   /[A-Z] [A-Z][A-Z0] ?\d{5}(?: \d{4})?$|\b[A-Z]\d[A-Z] ?\d[A-Z]\d$|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}$/;
 const STATE_AND_ZIP = /, ?[A-Z][a-z]+(?: [A-Z][a-z]+)?,? \d{5}(?:-\d{4})?$/;
-const STATE = /, ?(?!CO\.)[A-Z]{2}\.?$/;
+const STATE = /(?:, ?|[a-z]{4}\. )(?!CO\.)[A-Z]{2}\.?$/;
 export const PHONE =
   /\d{3}[ ).-]+\d{3}[ .-]+\d{4}|\b0\d{2,4} \d{3,4} ?\d{3,4}\b|^(?:TEL|PHONE|PH|FAX)\b/i;
 const ADDRESSES_BUYER = loosely(
@@ -48,23 +49,26 @@ export function toNameKey(text: string): string {
   return toPlainWords(text).replace(/^THE /, '').replace(/ /g, '');
 }
 
-/** The same, without accents or look-alikes: in many a till's print `I`, `l` and `1` are one shape. */
-export function toLooseKey(name: string): string {
-  return toNameKey(fold(name)).replace(/[L1]/g, 'I').replace(/0/g, 'O');
+/** In many a till's print `I`, `l` and `1` are one shape. */
+export function withoutLookalikes(capitals: string): string {
+  return capitals.replace(/[L1]/g, 'I').replace(/0/g, 'O');
 }
 
-export function isSlogan(name: string): boolean {
-  return SENTENCE.test(name);
-}
+/** A name's key without accents or look-alikes. */
+export const toLooseKey = (name: string): string => withoutLookalikes(toNameKey(fold(name)));
+
+export const isSlogan = (name: string): boolean => SENTENCE.test(name);
+
+const hasPostcode = (text: string): boolean =>
+  TOWN.test(toPlainWords(text)) || STATE_AND_ZIP.test(text);
 
 export function isAddress(text: string): boolean {
   const words = toPlainWords(text);
   if (endsInTrade(text) && !/^\d{3}/.test(words) && !STATE.test(text)) return false;
   return (
     STREET.some((street) => street.test(words)) ||
-    TOWN.test(words) ||
     STATE.test(text) ||
-    STATE_AND_ZIP.test(text) ||
+    hasPostcode(text) ||
     PHONE.test(text)
   );
 }
@@ -76,14 +80,12 @@ function isBoilerplate(name: string): boolean {
 }
 
 /** Whether the words are those that a business puts beside its own name. */
-export function isGreeting(text: string): boolean {
-  return GREETING.test(text);
-}
+export const isGreeting = (text: string): boolean => GREETING.test(text);
 
 /** The business name in a printed line, without greeting, branch number or ornament. */
 export function findBusinessName(text: string): string | undefined {
   const unwrapped = text
-    .replace(GREETING, '')
+    .replace(UP_TO_NAME, '')
     .replace(CONTACT_OR_TIME, '')
     .replace(/ ?' ?s\b/gi, (end) => end.replace(/ /g, ''))
     .replace(/^#\d*/, '');
@@ -98,15 +100,9 @@ export function findBusinessName(text: string): string | undefined {
   if (letters < 2 || letters < name.replace(/ /g, '').length * 0.55 || name.length > LONGEST_NAME)
     return undefined;
   if (legal) return name;
-  const isOther =
-    isAddress(name) ||
-    TOWN.test(toPlainWords(text)) ||
-    STATE_AND_ZIP.test(text) ||
-    isBoilerplate(name) ||
-    /: |:\d|:\W*$/.test(unwrapped);
-  return isOther || findAmounts(text).length > 0 || findDates(unwrapped).length > 0
-    ? undefined
-    : name;
+  const isOther = isAddress(name) || hasPostcode(text) || isBoilerplate(name) || hasAmount(text);
+  const isLabel = /: |:\d|:\W*$/.test(unwrapped);
+  return isOther || isLabel || findDates(unwrapped).length > 0 ? undefined : name;
 }
 
 export function nameInRow(row: Row | undefined): string | undefined {

@@ -12,33 +12,28 @@ function findRegion(locale: string): string {
   return region ?? (/^en/i.test(locale) ? 'US' : '');
 }
 
-function usualOrder(locale: string): Order {
-  return MONTH_FIRST_REGIONS.test(findRegion(locale)) && !/^fr/i.test(locale)
-    ? 'monthFirst'
-    : 'dayFirst';
-}
-
 /** People hand in papers soon, so only a recent day can vouch for a guess. */
 export function isRecent(day: string, today: string): boolean {
-  return (
-    day <= today &&
-    toLocalNoon(today).getTime() - toLocalNoon(day).getTime() <= RECENT_DAYS * DAY_MS
-  );
+  const age = toLocalNoon(today).getTime() - toLocalNoon(day).getTime();
+  return day <= today && age <= RECENT_DAYS * DAY_MS;
 }
 
-/** The likeliest reading. `order` is given where the paper itself shows its order. */
+/** The likeliest reading. `shown` is the order that the paper itself shows, if it does. */
 export function chooseReading(
   { readings }: PrintedDate,
   context: ReadingContext,
-  order = usualOrder(context.locale),
+  shown?: Order,
 ): DateReading | undefined {
+  const region = findRegion(context.locale);
+  const isMonthFirst = MONTH_FIRST_REGIONS.test(region) && !/^fr/i.test(context.locale);
+  const order = shown ?? (isMonthFirst ? 'monthFirst' : 'dayFirst');
   const rank = (reading: DateReading): number => {
     const recent = isRecent(reading.day, context.today);
     const usual = (reading.order ?? order) === order;
     if (reading.repaired) return recent && usual ? 3 : -Infinity;
     if (usual) return recent ? 5 : 2;
     // American tills never print the day first; elsewhere, tills of both kinds are in use.
-    if (recent) return findRegion(context.locale) === 'US' ? 1.5 : 4;
+    if (recent) return region === 'US' ? 1.5 : 4;
     return reading.order === 'yearFirst' ? -Infinity : 1;
   };
   return best(readings, rank);

@@ -2,7 +2,7 @@ import { findCards, maskCardNumbers, type Span } from '../model/cardNumbers';
 import { CARD_NAME, CARD_WORD } from './cardWords';
 import { findMisreadCardNumbers } from './misreadCardNumbers';
 import { outlinePrint } from './outlinePrint';
-import { type Row, buildRows } from './rows';
+import { buildRows } from './rows';
 import { loosely, toPlainWords } from './text';
 import { CARD_SHAPE, findWrappedCardNumbers, type WrappedNumber } from './wrappedCardNumbers';
 import type { Outline, RecognizedLine, RecognizedPage } from '../interfaces/recognizedText';
@@ -66,14 +66,8 @@ function foundWithin(row: string, above: string): Found[] {
       maskedEnd: span.end - 4,
       isCard: isCard(row, span, above, CARD_SHAPE.test(row.slice(span.start, span.end))),
     }));
-  return [
-    ...exact,
-    ...findMisread(
-      row,
-      above,
-      exact.filter((number) => number.isCard),
-    ),
-  ];
+  const cards = exact.filter((number) => number.isCard);
+  return [...exact, ...findMisread(row, above, cards)];
 }
 
 function isWrappedCard({ parts: [first], printed }: WrappedNumber, rows: string[]): boolean {
@@ -87,20 +81,15 @@ function isWrappedCard({ parts: [first], printed }: WrappedNumber, rows: string[
   return isCard(row, first, above, looksLikeCard);
 }
 
-function numbersByRow(page: RecognizedPage): { row: Row; numbers: Found[] }[] {
-  const rows = buildRows(page);
-  const texts = rows.map(({ text }) => text);
-  const byRow = rows.map((row, at) => ({
-    row,
-    numbers: foundWithin(row.text, texts[at - 1] ?? ''),
-  }));
+function findNumbersByRow(texts: string[]): Found[][] {
+  const byRow = texts.map((text, at) => foundWithin(text, texts[at - 1] ?? ''));
   for (const number of findWrappedCardNumbers(texts)) {
     const isCard = isWrappedCard(number, texts);
     // Short numbers in a column pass the check digit too often to be masked on that alone.
     if (number.parts.length > 2 && !isCard) continue;
     for (const part of number.parts) {
       const maskedEnd = part.end - (part === number.parts.at(-1) ? 4 : 0);
-      byRow[part.row]?.numbers.push({ ...part, isCard, maskedEnd });
+      byRow[part.row]?.push({ ...part, isCard, maskedEnd });
     }
   }
   return byRow;
@@ -115,19 +104,21 @@ interface LineWithNumbers {
 }
 
 function findLinesWithNumbers(page: RecognizedPage): LineWithNumbers[] {
-  return numbersByRow(page).flatMap(({ row, numbers }) => {
+  const rows = buildRows(page);
+  const byRow = findNumbersByRow(rows.map(({ text }) => text));
+  return rows.flatMap((row, at) => {
     let cursor = 0;
     return row.pieces.flatMap(({ line, text }) => {
       const from = Math.max(cursor, row.text.indexOf(text, cursor));
       cursor = from + text.length;
-      const held = numbers
-        .filter(({ start, end }) => start < cursor && from < end)
-        .map((number) => ({
+      const held = byRow[at]!.filter(({ start, end }) => start < cursor && from < end).map(
+        (number) => ({
           ...number,
           start: number.start - from,
           end: number.end - from,
           maskedEnd: number.maskedEnd - from,
-        }));
+        }),
+      );
       return held.length > 0 ? { line, text, numbers: held } : [];
     });
   });

@@ -1,6 +1,6 @@
 import { hasCardNumber } from '../model/cardNumbers';
 import { flatMapWithPauses, type Pausable } from '../utils/pausable';
-import { toPlainWords } from './text';
+import { findMatches, toPlainWords } from './text';
 
 type Texts = readonly { text: string }[];
 
@@ -11,31 +11,33 @@ const WEB_ADDRESS = /([A-Za-z][A-Za-z0-9-]{2,30}) ?\. ?(?:[Cc][Oo][Mm]|net|NET|c
 const OTHERS_SITE =
   /FACEBOOK|INSTAGRAM|TWITTER|YELP|GOOGLE|MAIL|YAHOO|OUTLOOK|ICLOUD|^AOL$|COMCAST|TOASTTAB|SQUAREUP|CLOVER|INTUIT|PAYPAL|STRIPE|BILLTRUST|^BILL$|REWARDS|SURVEY|FEEDBACK|^TELL|^TALKTO|LISTENS/;
 const TAX_ID =
-  /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/g;
+  /\b(?:F?EIN|TAX ?ID|FED(?:ERAL)? ?ID|ABN|GST|HST|VAT)(?: ?(?:REG|ID|NO|NUMBER))*[ .:#]*([A-Z]{0,2}\d[\d -]{7,14}\d)/gi;
 const MOST_OF_A_KIND = 3;
 
-function* distinct(rows: Texts, found: (text: string) => string[]): Pausable<string[]> {
-  const all = yield* flatMapWithPauses(rows, (row) => found(row.text));
+/** The first few values that a pattern's matches give. */
+function* listDistinct(
+  rows: Texts,
+  pattern: RegExp,
+  read: (parts: string[]) => string | false,
+): Pausable<string[]> {
+  const all = yield* flatMapWithPauses(rows, ({ text }) =>
+    findMatches(text, pattern).flatMap((parts) => read(parts) || []),
+  );
   return Array.from(new Set(all)).slice(0, MOST_OF_A_KIND);
 }
 
 /** The names in the business's own web and mail addresses, in capitals. */
 export function findWebsites(rows: Texts): Pausable<string[]> {
-  return distinct(rows, (text) =>
-    Array.from(text.matchAll(WEB_ADDRESS), ([, site = '']) =>
-      toPlainWords(site).replace(/^WWW| /g, ''),
-    ).filter((site) => !OTHERS_SITE.test(site)),
-  );
+  return listDistinct(rows, WEB_ADDRESS, ([, printed = '']) => {
+    const site = toPlainWords(printed).replace(/^WWW| /g, '');
+    return !OTHERS_SITE.test(site) && site;
+  });
 }
 
 /** What tells the business whose rows these are from any other. */
 export function* findMarks(rows: Texts): Pausable<string[]> {
-  const taxIds = yield* distinct(rows, (text) =>
-    Array.from(text.toUpperCase().matchAll(TAX_ID), ([, id = '']) => id.replace(/\D/g, '')),
-  );
-  const phones = yield* distinct(rows, (text) =>
-    Array.from(text.matchAll(PHONE), (parts) => parts.slice(1).join('')),
-  );
+  const taxIds = yield* listDistinct(rows, TAX_ID, ([, id = '']) => id.replace(/\D/g, ''));
+  const phones = yield* listDistinct(rows, PHONE, (parts) => parts.slice(1).join(''));
   const sites = yield* findWebsites(rows);
   return [
     ...taxIds.filter((id) => !hasCardNumber(id)).map((id) => `tax:${id}`),

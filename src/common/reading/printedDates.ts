@@ -1,4 +1,5 @@
 import { isDay } from '../utils/days';
+import { findMatches } from './text';
 
 export type Order = 'monthFirst' | 'dayFirst' | 'yearFirst';
 
@@ -59,15 +60,15 @@ const NUMERIC =
 // A slash read as 7 or 1, or lost: `05/1472026`, `05 14/2026`.
 const BROKEN = /(\d\d?)(?:\/(\d\d)[71 .,-]?|[71 .,-]?(\d\d)\/|[7 ](\d\d)[7 ])(20\d\d|\d\d(?!\d))/g;
 const COMPACT = /\b(20\d\d)(\d\d)(\d\d)\b/g;
-
 function reading(year = '', month = '', date = '', order?: Order): DateReading[] {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const day = `${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
   return isDay(day) ? [{ day, order, repaired: false }] : [];
 }
 
-function monthNumber(name = ''): string {
-  return String(MONTHS.indexOf(name.replace('0', 'O').replace('8', 'B').replace(/[1I]$/, 'L')) + 1);
+function withMonthName(year?: string, name = '', date?: string): DateReading[] {
+  const month = MONTHS.indexOf(name.replace('0', 'O').replace('8', 'B').replace(/[1I]$/, 'L')) + 1;
+  return reading(year, String(month), date);
 }
 
 function inAnyOrder(a = '', b = '', c = ''): DateReading[] {
@@ -87,23 +88,23 @@ function asRepaired(readings: DateReading[]): DateReading[] {
 function withZerosRestored(a = '', b = '', c = ''): DateReading[] {
   const [first, second] = [a, b].map((part) => part.replace(/^[689](?=\d)/, '0'));
   const year = c.replace(/^2[689](?=\d\d)/, '20').replace(/^[68](?=\d$)/, '0');
-  return first === a && second === b && year === c
-    ? []
-    : asRepaired(inAnyOrder(first, second, year));
+  const isSame = first === a && second === b && year === c;
+  return isSame ? [] : asRepaired(inAnyOrder(first, second, year));
 }
 
 const FORMATS: readonly (readonly [RegExp, (parts: string[]) => DateReading[]])[] = [
   [NUMERIC, ([, a, , b, c]) => [...inAnyOrder(a, b, c), ...withZerosRestored(a, b, c)]],
-  [MONTH_THEN_DAY, ([, month, date, year]) => reading(year, monthNumber(month), date)],
-  [DAY_THEN_MONTH, ([, date, month, year]) => reading(year, monthNumber(month), date)],
-  [TIME_THEN_YEAR, ([, month, date, year]) => reading(year, monthNumber(month), date)],
-  [RUN_TOGETHER, ([, month, date, year]) => asRepaired(reading(year, monthNumber(month), date))],
+  [MONTH_THEN_DAY, ([, month, date, year]) => withMonthName(year, month, date)],
+  [DAY_THEN_MONTH, ([, date, month, year]) => withMonthName(year, month, date)],
+  [TIME_THEN_YEAR, ([, month, date, year]) => withMonthName(year, month, date)],
+  [RUN_TOGETHER, ([, month, date, year]) => asRepaired(withMonthName(year, month, date))],
   [BROKEN, ([, a, b1, b2, b3, c]) => asRepaired(inAnyOrder(a, b1 ?? b2 ?? b3, c))],
   [COMPACT, ([, year, month, date]) => asRepaired(reading(year, month, date))],
 ];
 
 /** Everything in a row that could be a date. */
 export function findDates(row: string): PrintedDate[] {
+  if (!/\d/.test(row)) return [];
   const text = FOREIGN_MONTHS.reduce(
     (all, [month, name]) => all.replace(name, month),
     row.toUpperCase(),
@@ -113,7 +114,7 @@ export function findDates(row: string): PrintedDate[] {
     .replace(/([\d/])[IL](?=[\d/])/g, '$11');
   const dates: PrintedDate[] = [];
   for (const [pattern, read] of FORMATS) {
-    for (const match of text.matchAll(pattern)) {
+    for (const match of findMatches(text, pattern)) {
       const [start, end] = [match.index, match.index + match[0].length];
       // The broken format would find another date inside a plain one.
       if (pattern === BROKEN && dates.some((date) => date.start < end && start < date.end))

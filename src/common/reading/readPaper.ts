@@ -1,5 +1,5 @@
 import { maskCardNumbers } from '../model/cardNumbers';
-import type { DocKind, FieldDef } from '../model/docTypes';
+import { type DocKind, FIELD_TYPES, type FieldDef } from '../model/docTypes';
 import { validate } from '../model/validation';
 import { runAtOnce, type Pausable } from '../utils/pausable';
 import { readTillReceipt } from './receipt';
@@ -15,29 +15,15 @@ const READERS: Partial<Record<DocKind, Reader>> = {
   ap_invoice: readInvoice,
   ap_receiver: readTicket,
 };
-const TYPES: Record<keyof Suggestions, FieldDef['type']> = {
-  vendor: 'text',
-  invoiceNumber: 'text',
-  date: 'date',
-  merchant: 'text',
-  total: 'money',
-  tax: 'money',
-  last4: 'last4',
-  amount: 'money',
-  poNumber: 'text',
-  receivedDate: 'date',
+const KEYS: Partial<Record<FieldDef['type'], (keyof Suggestions)[]>> = {
+  text: ['vendor', 'merchant', 'invoiceNumber', 'poNumber'],
+  date: ['date', 'receivedDate'],
+  money: ['total', 'tax', 'amount'],
+  last4: ['last4'],
 };
-const FIELDS = Object.entries(TYPES).map(([key, type]) => ({
-  key,
-  label: key,
-  type,
-  required: false,
-}));
-
-function accepted(found: Suggestions, today: string): Suggestions {
-  const masked = Object.entries(found).map(([key, value = '']) => [key, maskCardNumbers(value)]);
-  return validate(FIELDS, Object.fromEntries(masked), today).values;
-}
+const FIELDS = FIELD_TYPES.flatMap((type) =>
+  (KEYS[type] ?? []).map((key) => ({ key, label: key, type, required: false })),
+);
 
 function* readFields(
   kind: DocKind,
@@ -47,7 +33,11 @@ function* readFields(
   const read = READERS[kind];
   if (!read) return { suggestions: {}, credit: false, marks: [] };
   const reading = yield* read(pages, context);
-  return { ...reading, suggestions: accepted(reading.suggestions, context.today) };
+  const found = Object.entries(reading.suggestions);
+  const masked = Object.fromEntries(
+    found.map(([key, value = '']) => [key, maskCardNumbers(value)]),
+  );
+  return { ...reading, suggestions: validate(FIELDS, masked, context.today).values };
 }
 
 /** Suggests what the pages of one document say. A field in doubt is left out. */

@@ -1,7 +1,7 @@
 import { median, sum } from '../utils/statistics';
 import { runForEach, runAtOnce, type Pausable } from '../utils/pausable';
 import { best } from './evidence';
-import { LONGEST_ROW } from './text';
+import { LONGEST_ROW, toPlainWords } from './text';
 import { NEIGHBOURS, type Piece, straighten } from './tilt';
 import type { RecognizedPage } from '../interfaces/recognizedText';
 import type { PaperPage } from './types';
@@ -11,18 +11,15 @@ export interface Row {
   cells: string[];
   /** The cells, two spaces apart. */
   text: string;
+  /** The text as plain words. */
+  words: string;
   /** The height of the print, where 1 is usual for the page. */
   size: number;
   /** The recognized lines that make up the row, left to right. */
   pieces: Piece[];
 }
 
-interface Pair {
-  a: Piece;
-  b: Piece;
-  /** How far the two are from level, in line heights. */
-  offset: number;
-}
+type Pair = { a: Piece; b: Piece; offset: number };
 
 const MOST_IN_ROW = 12;
 /** In line heights. */
@@ -37,10 +34,11 @@ function overlap(a: Piece, b: Piece): boolean {
 
 function slopeAround(pieces: readonly Piece[], at: number): number {
   const near = pieces.slice(Math.max(0, at - NEIGHBOURS / 2), at + NEIGHBOURS / 2);
-  const weights = near.map((piece) => (piece.slope === undefined ? 0 : piece.width ** 2));
-  return sum(near.map((piece, i) => (piece.slope ?? 0) * (weights[i] ?? 0))) / (sum(weights) || 1);
+  const weigh = ({ slope, width }: Piece): number => (slope === undefined ? 0 : width ** 2);
+  return sum(near.map((piece) => (piece.slope ?? 0) * weigh(piece))) / (sum(near.map(weigh)) || 1);
 }
 
+/** Each with how far the two are from level. */
 function findLevelPairs(pieces: readonly Piece[]): Pair[] {
   const pairs: Pair[] = [];
   pieces.forEach((a, at) => {
@@ -86,12 +84,8 @@ function rowsFrom(pieces: readonly Piece[]): Row[] {
     .map(({ row }) => {
       const cells = splitPhrases(row.sort((a, b) => a.x - b.x));
       const height = best(row, (piece) => piece.width)?.height ?? 0;
-      return {
-        cells,
-        text: cells.join('  ').slice(0, LONGEST_ROW),
-        size: height / usualHeight,
-        pieces: row,
-      };
+      const text = cells.join('  ').slice(0, LONGEST_ROW);
+      return { cells, text, words: toPlainWords(text), size: height / usualHeight, pieces: row };
     });
 }
 

@@ -36,21 +36,15 @@ export function toPlainWords(text: string): string {
     .trim();
 }
 
-const LOOKALIKES: Record<string, string> = {
-  B: 'B8',
-  D: 'DO0',
-  E: 'EF',
-  G: 'G6',
-  I: 'IL1',
-  L: 'LI1',
-  M: 'MNH',
-  N: 'NMH',
-  O: 'O0DQ',
-  S: 'S5',
-  T: 'TI1',
-  U: 'UV',
-  V: 'VU',
-};
+/** As `matchAll`, which copies its pattern at each call: on a short row that is most of its cost. */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match; (match = pattern.exec(text));) matches.push(match);
+  return matches;
+}
+
+/** Each group is a letter and what engines take it for. */
+const LOOKALIKES = 'B8 DO0 EF G6 IL1 LI1 MNH NMH O0DQ S5 TI1 UV VU'.split(' ');
 
 /**
  * Makes each word of four or more capitals in a pattern match through stray spaces and look-alike
@@ -62,7 +56,9 @@ export function loosely(...patterns: RegExp[]): RegExp {
     .join('|')
     .replace(/ /g, ' ?')
     .replace(/[A-Z]{4,}/g, (word) =>
-      Array.from(word, (letter) => `[${LOOKALIKES[letter] ?? letter}]`).join(' ?'),
+      Array.from(word, (letter) => `[${LOOKALIKES.find(([it]) => it === letter) ?? letter}]`).join(
+        ' ?',
+      ),
     );
   return new RegExp(source);
 }

@@ -23,7 +23,7 @@ const FAR = 20;
 const STEEPEST = 0.3;
 const SLOPE_STEP = 0.01;
 
-function measureAngle([from, to]: readonly Point[]): number {
+export function measureAngle([from, to]: readonly Point[] = []): number {
   return from && to ? Math.atan2(to[1] - from[1], to[0] - from[0]) : 0;
 }
 
@@ -95,13 +95,10 @@ function* straightenByAlignment(boxes: readonly Piece[]): Pausable<Piece[]> {
     for (const b of [...near, ...far.filter((other) => isInColumn(a, other))]) {
       for (const { slope, spread, weight } of measureAlignments(a, b, lineHeight)) {
         const last = Math.min(most, (slope + spread) / SLOPE_STEP);
-        for (
-          let step = Math.max(-most, Math.ceil((slope - spread) / SLOPE_STEP));
-          step <= last;
-          step++
-        ) {
+        const first = Math.max(-most, Math.ceil((slope - spread) / SLOPE_STEP));
+        for (let step = first; step <= last; step++) {
           const miss = (step * SLOPE_STEP - slope) / spread;
-          votes[step + most] = (votes[step + most] ?? 0) + weight * (1 - miss * miss);
+          votes[step + most]! += weight * (1 - miss * miss);
         }
       }
     }

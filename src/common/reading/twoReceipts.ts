@@ -1,5 +1,5 @@
-import { flatMapWithPauses, type Pausable } from '../utils/pausable';
-import { findAmounts } from './amounts';
+import type { Pausable } from '../utils/pausable';
+import { hasAmount } from './amounts';
 import { findRowsWithPauses } from './rows';
 import { findPaperStarts, type Read } from './stack';
 import type { Piece } from './tilt';
@@ -14,26 +14,29 @@ const AXES = [
 const PARTS: [(text: string) => boolean, number][] = [
   [(text) => /[a-z]{4}/i.test(text), 5],
   [(text) => /t[o0]tal|amount|due|sale/i.test(text), 1],
-  [(text) => findAmounts(text).length > 0, 2],
+  [hasAmount, 2],
 ];
 
+/** How many of the pieces, taken in order, hold all parts of a receipt. */
+function countNeeded(pieces: readonly Piece[]): number {
+  const counts = PARTS.map(
+    ([isPart, least]) => pieces.findIndex(({ text }) => isPart(text) && --least === 0) + 1,
+  );
+  return counts.includes(0) ? Infinity : Math.max(...counts);
+}
+
 /** The pieces on either side of the widest gap that leaves a receipt's parts on both. */
-function* cutAtGap(pieces: Piece[], along: (typeof AXES)[number]): Pausable<Piece[][]> {
+function cutAtGap(pieces: Piece[], along: (typeof AXES)[number]): Piece[][] {
   const { axis, size, crossing, leastGap } = along;
   const getStart = (piece: Piece): number => piece[axis] - piece[size] / 2;
   const sorted = [...pieces].sort((a, b) => getStart(a) - getStart(b));
-  let [first, last] = [0, sorted.length];
-  for (const [isPart, least] of PARTS) {
-    const places = yield* flatMapWithPauses(sorted, ({ text }, at) => (isPart(text) ? at : []));
-    if (places.length < 2 * least) return [];
-    first = Math.max(first, places[least - 1]! + 1);
-    last = Math.min(last, places[places.length - least]!);
-  }
+  const [first, last] = [countNeeded(sorted), sorted.length - countNeeded([...sorted].reverse())];
   let [cut, widest, ends] = [0, 0, [] as number[]];
   sorted.forEach((piece, at) => {
     const gap = getStart(piece) - (ends[crossing] ?? Infinity) - leastGap * piece.height;
     if (at >= first && at <= last && gap > widest) [cut, widest] = [at, gap];
-    ends = [...ends, getStart(piece) + piece[size]].sort((a, b) => b - a).slice(0, crossing + 1);
+    if (at < last)
+      ends = [...ends, getStart(piece) + piece[size]].sort((a, b) => b - a).slice(0, crossing + 1);
   });
   return cut > 0 ? [sorted.slice(0, cut), sorted.slice(cut)] : [];
 }
@@ -42,7 +45,7 @@ function* cutAtGap(pieces: Piece[], along: (typeof AXES)[number]): Pausable<Piec
 export function* showsTwoReceipts(page: PaperPage, read: Read): Pausable<boolean> {
   const pieces = (yield* findRowsWithPauses(page)).flatMap((row) => row.pieces);
   for (const along of AXES) {
-    const sides = yield* cutAtGap(pieces, along);
+    const sides = cutAtGap(pieces, along);
     const photos = sides.map((side) => [{ lines: side.map(({ line }) => line) }]);
     if (photos.length === 0) continue;
     const starts = yield* findPaperStarts('cc_receipt', photos, read, along.axis === 'x');

@@ -20,13 +20,10 @@ type TradeKey = 'vendor' | 'invoiceNumber' | 'date' | 'amount' | 'poNumber' | 'r
 /** Values in the form that validation accepts, under the default field keys. */
 export type Suggestions = Partial<Record<ReceiptKey | TradeKey, string>>;
 
-/** What one kind of paper says. Amounts have no sign: `credit` tells a refund or credit memo. */
-export interface Findings {
+export interface PaperReading {
   suggestions: Suggestions;
+  /** It is a refund or credit memo. Amounts have no sign. */
   credit: boolean;
-}
-
-export interface PaperReading extends Findings {
   /** What recurs on every paper of the business, such as `phone:6145550141`. Surest first. */
   marks: string[];
   /** A photo shows two receipts, so nothing is suggested. */

@@ -16,7 +16,8 @@ const CARD_REFUND = loosely(
 );
 const HOLD = loosely(/^PRE AUTH(?:ORI[SZ]ATION)?$/);
 
-export function isRefund({ entries, rows, words }: Bill, total: number | undefined): boolean {
+export function isRefund({ entries, rows }: Bill, total: number | undefined): boolean {
+  const words = rows.map((row) => row.words);
   const [printed] = ofKind(entries, ...TOTALS).filter(({ cents }) => cents === total);
   if ((printed ?? ofKind(entries, 'subtotal')[0])?.negative) return true;
   // What a prepaid pump gives back is only change.
@@ -39,7 +40,7 @@ export function isRefund({ entries, rows, words }: Bill, total: number | undefin
 
 /** False for a voided or declined sale, and a slip that only holds a round amount. */
 export function movesMoney(bill: Bill, total: number | undefined): boolean {
-  const says = (pattern: RegExp): boolean => bill.words.some((row) => pattern.test(row));
+  const says = (pattern: RegExp): boolean => bill.rows.some(({ words }) => pattern.test(words));
   const isDeclined = says(/^(?:TRANSACTION )?DECLINED$/) && !says(/APPROVED|CASH/);
   const isHold =
     says(HOLD) && bill.entries.every(({ cents }) => cents === total && cents % 100 === 0);

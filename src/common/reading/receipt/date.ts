@@ -44,7 +44,7 @@ function weighDate(date: PrintedDate, rows: readonly Row[], at: number): number 
   if (SIDE_EVENT.test(label)) return 1;
   if (TIME.test(text)) return isDated ? 5 : 4;
   if (isDated) return 3;
-  if (OTHER_EVENT.test(toPlainWords(above)) && findDates(above).length === 0) return 0;
+  if (OTHER_EVENT.test(rows[at - 1]?.words ?? '') && findDates(above).length === 0) return 0;
   return TIME.test(above) || TIME.test(below) ? 3 : 2;
 }
 

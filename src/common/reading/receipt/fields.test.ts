@@ -129,6 +129,13 @@ describe('total', () => {
     });
   });
 
+  it('is not the subtotal that lies beside its label, two rows down', () => {
+    const rows =
+      'Rope|Tape|Subtotal  28.00|Tax  12.00|Total  40.00|Cash  2.50|Change  42.50|50.00|7.50';
+    expect(read(rows).total).not.toBe('40.00');
+    expect(read(rows).tax).not.toBe('12.00');
+  });
+
   it('is the last one where each page carries a running total', () => {
     const pages = ['Pipe  20.00|Page total  20.00', 'Valve  20.00|Tax  2.50|Total  42.50'].map(
       (rows) => page(rows),

@@ -1,8 +1,8 @@
-import { flatMapWithPauses, forEachWithPauses, type Pausable } from '../../utils/pausable';
+import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { Tally } from '../evidence';
 import { CARD_NAME, CARD_WORD } from '../cardWords';
 import type { Row } from '../rows';
-import { loosely, toPlainWords } from '../text';
+import { findMatches, loosely } from '../text';
 
 const STORE_VALUE = loosely(/GIFT|\bGC\b|(?:STORE|MERCH[A-Z]*) CREDIT|\bEBT\b/);
 const NOT_PAYMENT = loosely(
@@ -34,7 +34,7 @@ const BEFORE_NAME = /[*X](\d{4}) {0,2}(?:VISA|MASTER|AMEX|DISCOVER|DEBIT)/g;
 
 /** What the nearest words say about the card: on its own row, or else just above or below. */
 function contextWeight(rows: readonly Row[], at: number): number {
-  const words = (offset: number): string => toPlainWords(rows[at + offset]?.text ?? '');
+  const words = (offset: number): string => rows[at + offset]?.words ?? '';
   for (const offset of [0, -1, 1, -2]) {
     const isAbove = offset <= 0;
     if (isAbove && STORE_VALUE.test(words(offset))) return -Infinity;
@@ -45,22 +45,10 @@ function contextWeight(rows: readonly Row[], at: number): number {
   return CARD_WORD.test(words(0)) || CARD_WORD.test(words(-1)) ? 1 : 0;
 }
 
-/** A card that is shown with what is left on it is no bank card, wherever else it is printed. */
-function holdsStoreValue({ text }: Row): boolean {
-  return LEFT_ON_CARD.test(toPlainWords(text)) && !CARD_NAME.test(toPlainWords(text));
-}
-
-function wasDeclined(rows: readonly Row[], at: number): boolean {
-  return rows.slice(at, at + 3).some((row) => /DECLINED/i.test(row.text));
-}
-
 /** On a sale paid in cash or on account, a masked number is a loyalty or trade account's. */
-function* isPaidWithoutCard(rows: readonly Row[]): Pausable<boolean> {
-  const words = yield* flatMapWithPauses(rows, (row) => toPlainWords(row.text));
-  return (
-    words.some((row) => OTHER_TENDER.test(row)) &&
-    !words.some((row) => CARD_NAME.test(row) || CARD_SLIP.test(row))
-  );
+function isPaidWithoutCard(rows: readonly Row[]): boolean {
+  const says = (pattern: RegExp): boolean => rows.some(({ words }) => pattern.test(words));
+  return says(OTHER_TENDER) && !says(CARD_NAME) && !says(CARD_SLIP);
 }
 
 function formatWeight(pattern: RegExp, printed: string): number {
@@ -71,15 +59,18 @@ function formatWeight(pattern: RegExp, printed: string): number {
 
 /** The last four digits of the card that paid. */
 export function* findLast4(rows: readonly Row[]): Pausable<string | undefined> {
-  if (yield* isPaidWithoutCard(rows)) return undefined;
+  if (isPaidWithoutCard(rows)) return undefined;
   const tally = new Tally<string>();
   yield* forEachWithPauses(rows, (row, at) => {
     for (const pattern of [MASKED, SPELLED_OUT, AFTER_NAME, BEFORE_NAME]) {
-      for (const [printed, digits = ''] of row.text.toUpperCase().matchAll(pattern)) {
+      for (const [printed, digits = ''] of findMatches(row.text.toUpperCase(), pattern)) {
         const last4 = digits.replace(/ /g, '');
         tally.add(last4, 'printed', formatWeight(pattern, printed) + contextWeight(rows, at));
-        if (holdsStoreValue(row)) tally.add(last4, 'store value', -Infinity);
-        if (wasDeclined(rows, at)) tally.add(last4, 'declined', -0.5);
+        // A card that is shown with what is left on it is no bank card, wherever else it is printed.
+        if (LEFT_ON_CARD.test(row.words) && !CARD_NAME.test(row.words))
+          tally.add(last4, 'store value', -Infinity);
+        if (rows.slice(at, at + 3).some(({ words }) => words.includes('DECLINED')))
+          tally.add(last4, 'declined', -0.5);
       }
     }
   });

@@ -26,6 +26,19 @@ describe('a name that is near a chain', () => {
   );
 });
 
+it("takes no chain for a name with which it shares only a trade's words", () => {
+  const name = 'Primo Family Restaurant';
+  expect(readMerchant(`${name}|12 Oak St`, { leastConfidence: 0.75 })).toBe(name);
+});
+
+it("takes no chain from a town's line", () => {
+  expect(readMerchant('Cafe|East Hampton. NY', { leastConfidence: 0.5 })).not.toBe('Hampton');
+});
+
+it("restores a logo's lost initial from the web address", () => {
+  expect(readMerchant('ellam Hardware|12 Oak St|pellamhardware.com')).toBe('Pellam Hardware');
+});
+
 describe("the company's vendor list", () => {
   const vendors = [
     { value: 'V-17', label: 'Pellam Hardware, Inc.' },

@@ -1,16 +1,9 @@
-import { findAmounts } from '../amounts';
+import { hasAmount } from '../amounts';
 import { isAddress, isGreeting, isSlogan, toNameKey, nameInRow } from '../businessNames';
 import { endsInTrade, hasLegalForm, isOnlyTrade } from '../businessWords';
 import type { Row } from '../rows';
 import type { Clues } from './chances';
-
-/** A name as it is printed in one place. */
-export interface PrintedName {
-  name: string;
-  /** The rows that it covers. */
-  rows: readonly Row[];
-  clues: Clues;
-}
+import type { PrintedName } from './merchantSpelling';
 
 const HEADER_ROWS = 18;
 const MOST_NAME_ROWS = 3;
@@ -24,7 +17,7 @@ const OPEN_START = /^(?:&|of |\(|[^(]*\)|.*\([^)]*$)/;
 /** Whether the row is an item or a subtotal. An offer above the name may have a price, too. */
 function isPriced({ text }: Row): boolean {
   if (/sub ?total/i.test(text)) return true;
-  return findAmounts(text).length > 0 && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
+  return hasAmount(text) && /[a-z]/i.test(text) && !/\bwin\b|\boff\b/i.test(text);
 }
 
 /** The rows above the items. */

@@ -4,14 +4,8 @@ import { findWebsites } from '../marks';
 import type { Row } from '../rows';
 import { findNamedChains } from './chains';
 import type { Clues, Option } from './chances';
-import {
-  countHeadingRows,
-  describeWording,
-  findHeader,
-  findHeaderNames,
-  type PrintedName,
-} from './merchantHeader';
-import { respell } from './merchantSpelling';
+import { countHeadingRows, describeWording, findHeader, findHeaderNames } from './merchantHeader';
+import { type PrintedName, respell } from './merchantSpelling';
 
 const MOST_MENTIONS = 10;
 const POLICY_OF =
@@ -38,11 +32,10 @@ function* findSmallPrintNames(rows: readonly Row[], sites: string[]): Pausable<P
 }
 
 /** The chains that are named on rows with no price, which would make them a product's brand. */
-function* findChainMentions(rows: readonly Row[]): Pausable<PrintedName[]> {
-  const header = countHeadingRows(findHeader(rows));
+function* findChainMentions(rows: readonly Row[], header: number): Pausable<PrintedName[]> {
   const mentions = new Map<string, Clues>();
-  yield* forEachWithPauses(rows, ({ text, pieces }, at) => {
-    for (const name of /\d[.,]\d\d\b/.test(text) ? [] : findNamedChains(text)) {
+  yield* forEachWithPauses(rows, ({ text, words, pieces }, at) => {
+    for (const name of /\d[.,]\d\d\b/.test(text) ? [] : findNamedChains(words)) {
       const chainLength = Math.log(Math.min(toLooseKey(name).length, 12) / 6);
       const clues: Clues = mentions.get(name) ?? { chainMention: true, chainLength };
       const isHeading = at < header && !isAddress(text) && !/: ?\w/.test(text);
@@ -66,11 +59,12 @@ export function* listMerchants(
 ): Pausable<(Option & { name: string; printed: string })[]> {
   const sites = yield* findWebsites(rows);
   const keys = yield* flatMapWithPauses(rows, ({ text }) => toLooseKey(text));
-  const header = findHeaderNames(findHeader(rows));
+  const top = findHeader(rows);
+  const header = findHeaderNames(top);
   const found = [
     ...header,
     ...(yield* findSmallPrintNames(rows, sites)),
-    ...(yield* findChainMentions(rows)).slice(0, MOST_MENTIONS),
+    ...(yield* findChainMentions(rows, countHeadingRows(top))).slice(0, MOST_MENTIONS),
   ];
   const headerKeys = header.map(({ name }) => toLooseKey(name));
   const countPrintings = (key: string): number =>

@@ -2,7 +2,6 @@ import { forEachWithPauses, type Pausable } from '../../utils/pausable';
 import { formatCents } from '../../model/money';
 import { findAmounts } from '../amounts';
 import type { Row } from '../rows';
-import type { Findings } from '../types';
 import { type Bill, unsigned } from './bill';
 import { choose, type Option } from './chances';
 import { isRefund, movesMoney } from './charge';
@@ -44,14 +43,9 @@ export function* listAmounts(rows: readonly Row[]): Pausable<Amounts> {
   for (const { bill: each, clues } of pairings) {
     yield;
     const shared = { neater: clues.neater ?? 0, rivalPairing: each !== bill };
-    for (const [amount, own] of findTaxClues(credit ? unsigned(each) : each, cents))
-      tax.push({ key: formatCents(amount), clues: { ...own, ...shared } });
+    // A tax that may be a row off still keeps its weaker rivals out, but is no answer itself.
+    for (const [amount, { astray, ...own }] of findTaxClues(credit ? unsigned(each) : each, cents))
+      tax.push({ key: astray ? '' : formatCents(amount), clues: { ...own, ...shared } });
   }
   return { total, tax, credit };
-}
-
-export function* findMoney(rows: readonly Row[]): Pausable<Findings> {
-  const { total, tax, credit } = yield* listAmounts(rows);
-  const suggestions = { total: choose('total', total)?.key, tax: choose('tax', tax)?.key };
-  return { suggestions, credit };
 }

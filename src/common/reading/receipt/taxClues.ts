@@ -2,9 +2,8 @@ import { sum } from '../../utils/statistics';
 import { TAX_WORD } from '../amountLabels';
 import { addUp, findSums, HIGHEST_TAX_SHARE, ofKind } from '../sums';
 import { oneEditApart } from '../text';
-import type { Bill } from './bill';
+import type { Bill, Entry } from './bill';
 import { type Clues, collectClues, type Note } from './chances';
-import type { Entry } from './entries';
 
 const LEVY = /\b(?:state|county|city|local|district|transit)\b/i;
 const TABLE_HEADING = /SUMMARY|RATE|CODE|ANALYSIS|NET/;
@@ -42,8 +41,8 @@ function noteLines(note: Note, { entries, rows }: Bill, total: number): void {
 }
 
 /** Where prices include the tax, only a table of rates at the foot gives it. */
-function noteTable(note: Note, { rows, words, entries }: Bill, total: number): void {
-  const headings = words.map((row) => TABLE_HEADING.test(row) && TAX_WORD.test(row));
+function noteTable(note: Note, { rows, entries }: Bill, total: number): void {
+  const headings = rows.map(({ words }) => TABLE_HEADING.test(words) && TAX_WORD.test(words));
   const totalRow = entries.find((entry) => entry.cents === total)?.row ?? Infinity;
   const rates = entries.filter(
     ({ row, columns }) =>
@@ -85,17 +84,30 @@ function noteGap(note: Note, { entries, labels, rows, sums }: Bill, total: numbe
   note(gap, 'gapDigitOff', !!printed && oneEditApart(String(gap), String(printed.cents)));
 }
 
+/** The taxes that may be a row off: a fee above has no amount, or a likely tax below no label. */
+function listAstray({ entries, labels }: Bill, highest: number): number[] {
+  const byRow = new Map(labels.map((label) => [label.row, label]));
+  return entries.flatMap(({ kind, cents, row }, at) => {
+    const [above, next] = [byRow.get(row - 1), entries[at + 1]];
+    const isBare = next?.row === row + 1 && !byRow.has(next.row) && next.columns.length === 1;
+    const isOff = (above?.kind === 'fee' && !above.hasAmount) || (isBare && next.cents <= highest);
+    return kind === 'tax' && isOff ? cents : [];
+  });
+}
+
 /** Every amount that may be the sum of the tax lines. A receipt with no tax line has none, not zero. */
 export function findTaxClues(bill: Bill, total: number | undefined): Map<number, Clues> {
   const { found, note } = collectClues(0);
   for (const noteSome of [noteLines, noteTable, noteGap]) noteSome(note, bill, total ?? NaN);
   const printed = new Set(bill.entries.flatMap(({ columns }) => columns));
   const most = total ?? ofKind(bill.entries, 'subtotal')[0]?.cents ?? Infinity;
-  for (const tax of found.keys()) {
+  const astray = listAstray(bill, most * HIGHEST_TAX_SHARE);
+  for (const [tax, clues] of found) {
     note(tax, 'leavesPrintedAmount', tax > 0 && printed.has((total ?? NaN) - tax));
     note(tax, 'noTotal', total === undefined);
     note(tax, 'zero', tax === 0);
     note(tax, 'highRate', tax > most * USUAL_HIGHEST_SHARE);
+    note(tax, 'astray', tax > 0 && astray.includes(tax) && !clues.leavesPrintedAmount);
     if (tax > most * HIGHEST_TAX_SHARE) found.delete(tax);
   }
   return found;

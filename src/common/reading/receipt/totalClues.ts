@@ -30,6 +30,8 @@ function noteLabels(note: Note, { entries, labels }: Bill): void {
     note(cents, 'inColumns', columns.length > 1);
     note(cents, 'moreToCome', next?.kind === 'tax' && ['subtotal', 'due'].includes(kind));
     note(cents, 'moreToCome', next?.kind === 'other' && kind === 'partTotal' && cents !== last);
+    // Amounts that lie a row low leave the last item's beside the label, and the total below it.
+    note(cents, 'moreToCome', at > 0 && next?.kind === 'other' && next.cents === rungUp + cents);
     note(cents, 'farBelowItems', TOTALS.includes(kind) && cents < dearest / 2);
     note(cents, 'leftForPen', at === 0 && hasBlankTip);
     if (kind === 'subtotal') dearest = cents;
@@ -62,10 +64,6 @@ function notePayments(note: Note, { entries }: Bill): void {
   const sale = entries.filter(({ kind }) => kind !== 'aside');
   sale.forEach(({ kind, cents }, at) => {
     const [before, next] = [sale[at - 1], sale[at + 1]];
-    if (kind === 'tip' && cents > 0 && next && printed.has(next.cents - cents)) {
-      note(next.cents, 'withTip');
-      note(next.cents - cents, 'superseded');
-    }
     if (kind === 'change' && cents > 0 && before) {
       note(before.cents - cents, 'tenderedLessChange', printed.has(before.cents - cents));
       note(before.cents, 'tendered', !TOTALS.includes(before.kind));

@@ -1,6 +1,6 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
 import { classifyLabel, type LabelKind } from '../amountLabels';
-import { findAmounts, withThousandsJoined } from '../amounts';
+import { findAmounts, hasAmount, withThousandsJoined } from '../amounts';
 import type { Term } from '../sums';
 import { loosely, toPlainWords } from '../text';
 import { above, type Cell, findCellToLeft, findCellToRight } from './cells';
@@ -99,8 +99,6 @@ function classifyCharge(text: string): Meaning {
 function hasWords(text: string): boolean {
   return /[a-z]{3}|S ?& ?H/i.test(text.replace(/USD|CAD/g, ''));
 }
-
-const hasAmount = (text: string): boolean => findAmounts(text).length > 0;
 
 function findLabelToLeft(cell: Cell, columns = 0): string {
   const left = columns < MOST_COLUMNS ? findCellToLeft(cell) : undefined;

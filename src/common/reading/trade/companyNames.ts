@@ -17,8 +17,6 @@ const AFTER_NAME =
 /** The title or label of the next column, which the engine took for part of the line. */
 const FORM_WORD_AT_END =
   / (?:(?:sales |tax )?invoice|credit memo|packing (?:list|slip)|delivery ticket|advertiser|customer)$/i;
-const STREET =
-  /^P\.? ?[O0]\.? ?B[Oo]|^\d+ ?[A-Za-z].*(?:St|Rd|Dr|Ln|Ave|Way|Ct|Blvd|Pkwy|Hwy)\.?$|^\d{2,} ?[A-Z]{2}.*(?:ST|RD|DR|LN|AVE|WAY|CT)$/;
 
 /** What two printings of a company's name share, with or without its legal form. */
 export function companyKey(name: string): string {
@@ -48,7 +46,7 @@ export function findCompanyName(text: string): string | undefined {
   if (!/[a-z].*[a-z]/i.test(text) || /\d\.\d\d$|:$|^\d+[/:]\d/.test(text)) return undefined;
   const [first = ''] = text.replace(BEFORE_NAME, '').split(AFTER_NAME);
   const isTown = /^[^,]*[,.][^,]*\d{5}(?:-\d{4})?$/.test(text) && !endsAsCompany(first);
-  if (isTown || STREET.test(first) || /^\S*\d{2}\S*$/.test(first)) return undefined;
+  if (isTown || /^\S*\d{2}\S*$/.test(first)) return undefined;
   const name = findBusinessName(mendName(first.replace(FORM_WORD_AT_END, '')));
   // A size, a rate, a part number or a web address is no company.
   if (!name || /%|\d[/x-]\d|\d.* .*\d|@|www|\.com/i.test(name)) return undefined;

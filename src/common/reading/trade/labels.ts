@@ -1,5 +1,5 @@
 import { flatMapWithPauses, type Pausable } from '../../utils/pausable';
-import { best, weigh } from '../evidence';
+import { best } from '../evidence';
 import { loosely, toPlainWords } from '../text';
 import {
   above,
@@ -128,15 +128,9 @@ function findValueTexts(cell: Cell, start: number, end: number): [string, Place]
   const isListed = cell.text.endsWith(':') || /^:/.test(next?.text ?? '');
   const lower: [string, Place] = [isListed && !/\d/.test(under) ? '' : under, 'below'];
   if (!beside) return [lower];
-  const lead = weigh([
-    [/\d/.test(beside.text), 2],
-    [/\d/.test(under), -1.5],
-    [-sharedWidth(cell, beside) > 12 * cell.height, -3],
-    // What has a heading of its own is not this label's value.
-    [isHeading(above(beside)), -1],
-  ]);
   const level: [string, Place] = [beside.text, 'beside'];
-  return lead >= 0 ? [level, lower] : [lower, level];
+  const isBelowLikelier = /\d/.test(under) && !/\d/.test(beside.text);
+  return isBelowLikelier ? [lower, level] : [level, lower];
 }
 
 /** Every value that stands after, beside or below one of a field's labels. */

@@ -41,9 +41,7 @@ export function findDocumentNumber(text: string): string | undefined {
   const isStreet = phrase !== number && /^\d+ ?[a-z]/i.test(phrase) && isAddress(phrase);
   const isOther = isDate(phrase) || NOT_A_NUMBER.test(text) || PHONE.test(text.slice(0, 14));
   const isWord = /^(?:[a-z]{2}|[A-Z][a-z]{3})/.test(phrase);
-  return number && number.length <= LONGEST && !isStreet && !isOther && !isWord
-    ? number
-    : undefined;
+  return !number || number.length > LONGEST || isStreet || isOther || isWord ? undefined : number;
 }
 
 /** Crews give a job's name or their own as the PO, so one that stands alone may have words. */

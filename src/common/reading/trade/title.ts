@@ -1,4 +1,4 @@
-import { findAmounts } from '../amounts';
+import { hasAmount } from '../amounts';
 import { loosely, toPlainWords } from '../text';
 import { type Cell, findRowMates } from './cells';
 
@@ -18,10 +18,10 @@ export function isCreditTitle(cell: Cell): boolean {
   const words = toPlainWords(cell.text);
   const isLarge = cell.size > 1.3;
   if (!CREDIT_TITLE.test(words)) return isLarge && /^CREDIT ?(?:MEMO|NOTE)/.test(words);
-  const hasAmount = [cell, ...findRowMates(cell)].some(
-    ({ text, left }) => left >= cell.left && findAmounts(text).length > 0,
+  const isPriced = [cell, ...findRowMates(cell)].some(
+    (it) => it.left >= cell.left && hasAmount(it.text),
   );
-  return hasAmount ? isLarge && /MEMO|NOTE/.test(words) : isLarge || words.length > 6;
+  return isPriced ? isLarge && /MEMO|NOTE/.test(words) : isLarge || words.length > 6;
 }
 
 const OTHER_INVOICES = loosely(

@@ -91,6 +91,7 @@ describe('a few rows', () => {
     ['Total      1 380.00', '1380.00'],
     ['Total      150.00|Tax         12.00|           162.00', '162.00'],
     ['Total      162.00|Tax included   12.00', '162.00'],
+    ['Previous balance  500.00|Rope  100.00|Tape  50.00|Amount due  650.00', undefined],
     ['Total      150.00|Freight     20.00|Tax         12.00', undefined],
     ['Subtotal   1,150.00|Tax           92.00|Total        742.10', undefined],
     ['Total yards   27.50', undefined],
@@ -179,6 +180,15 @@ describe('a few rows', () => {
     };
     expect(readLogo(0.95)).toBe('MARLOW RIDGE OUTFITTERS');
     expect(readLogo(0.7)).toBeUndefined();
+  });
+
+  it.each(['SOUND&', 'VISION'])("give the file's own name, and not %s of its logo", (text) => {
+    const logo = { text, box: [2000, 1880, 300, 50], leastConfidence: 0.95 };
+    const { lines } = printedPage(
+      'Hallam Sound & Vision\n12 Mill Rd\nDayton, OH 45402\nTotal  5.00',
+    );
+    const { suggestions } = readPaper('ap_invoice', [{ lines: [logo, ...lines] }], context);
+    expect(suggestions.vendor).toBe('Hallam Sound & Vision');
   });
 
   it('give no number that the engine guessed at, unless it is printed again', () => {

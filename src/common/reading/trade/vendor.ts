@@ -7,7 +7,6 @@ import { findMarks } from '../marks';
 import { findDates } from '../printedDates';
 import { above, type Cell, findCellToRight, findLinesBelow } from './cells';
 import { companyKey, endsAsCompany, hasLegalEnding, isSameCompany } from './companyNames';
-import { followsLabel } from './labels';
 import { findMentions, LOGO_SIZE, type Mention, type Party } from './parties';
 import { listedValue } from './vendorList';
 
@@ -49,6 +48,14 @@ function isSubordinate({ name, cell }: Mention, upper: Mention): boolean {
   return isSmaller || !endsAsCompany(name) || endsAsCompany(upper.name);
 }
 
+/** Of a PDF, the engine reads only the logo, and often in part. It has no doubt of the file's text. */
+function isLogoFragment(logo: Mention, { name, key, confidence, lines, party }: Mention): boolean {
+  if (logo.confidence === 1 || confidence < 1 || party === 'buyer' || party === 'other')
+    return false;
+  const isWhole = key.length > logo.key.length && key.includes(logo.key);
+  return isWhole && (endsAsCompany(name) || lines.some(({ text }) => isAddress(text)));
+}
+
 /** What speaks for a name as the seller's, in the name itself and in the lines around it. */
 function weighMention(mention: Mention, mentions: readonly Mention[]): number {
   const { name, key, cell, party } = mention;
@@ -86,7 +93,6 @@ function weighMention(mention: Mention, mentions: readonly Mention[]): number {
       [hasAddress && !hasContact && !knowsBuyer && !isInFooter && standsAsAddressee(cell), -3.5],
       [isAddressed, -5],
       [mentions.some((other) => isSubordinate(mention, other)), -1.5],
-      [!isCompany && depth > 0 && cell.size < 1.3 && followsLabel(cell), -2.5],
     ])
   );
 }
@@ -102,7 +108,6 @@ function chooseSpelling(top: Mention, same: readonly Mention[]): Mention {
       [one.key === top.key, 0.2],
       [Math.abs(one.key.length - top.key.length) > 1, -3],
       [one.key.length > top.key.length && isWhole(one), 4],
-      [same.filter((other) => other.key === one.key).length > 1, 0.6],
       [true, one.confidence * 1.5 + one.name.split(' ').length / 4],
     ]);
   return best([top, ...same], rate) ?? top;
@@ -118,7 +123,9 @@ export function* findVendor(
 ): Pausable<{ name?: string; marks: string[] }> {
   const ends = [...pages.slice(0, 1), ...pages.slice(1).slice(-1)];
   const all = (yield* runForEach(ends, findMentions)).flat();
-  const mentions = all.filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS);
+  const mentions = all
+    .filter((_, at) => at < MOST_MENTIONS || at >= all.length - MOST_MENTIONS)
+    .filter((mention, _, others) => !others.some((other) => isLogoFragment(mention, other)));
   const print = yield* flatMapWithPauses(ends.flat(), (cell) => ({
     cell,
     key: companyKey(cell.text),
@@ -139,7 +146,6 @@ export function* findVendor(
       [print.some(({ site }) => site && keys.some((one) => isSameCompany(site, one))), 2],
       [isNamed('payee'), 1.5],
       [isNamed('buyer') && party !== 'seller', -Infinity],
-      [isNamed('other') && !party, -2],
     ]);
     const score = weighMention(mention, mentions) + support;
     return { mention, same, score, isRepeated: repeats.length > 0 };
