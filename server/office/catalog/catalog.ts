@@ -8,7 +8,7 @@ import {
 import type { Database } from '../../store/database';
 import { isDiskFull } from '../../store/durable';
 import { Refusal } from '../../errors';
-import { IS_TWIN } from './duplicates';
+import { SELECT_TWINS } from './duplicates';
 import { FLAGS, type Flag } from './flags';
 import { countUnindexed, indexNext } from './indexing';
 import type { Reader } from './reader';
@@ -155,9 +155,7 @@ export class Catalog {
   }
 
   findDuplicates({ sequence }: ListedDocument): ListedDocument[] {
-    const same = `SELECT twin.sequence FROM catalog AS own, catalog AS twin
-      WHERE own.sequence = ? AND ${IS_TWIN}`;
-    return this.select(`sequence IN (${same} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
+    return this.select(`sequence IN (${SELECT_TWINS} LIMIT ${MAX_DUPLICATES_SHOWN})`, sequence);
   }
 
   /** The receiver tickets with an invoice's vendor and PO, oldest first. */
