@@ -28,6 +28,7 @@ const ROLE_WORDS: Record<ColumnRole, string> = {
   name: 'Holder',
   type: 'Type',
   status: 'Status',
+  pending: 'Pending',
   category: 'Category',
   currency: 'Currency',
 };

@@ -36,6 +36,7 @@ const HEADINGS = {
     /^((trans(action)?)?type|debit(or)?credit(indicator|flag)?|credit(or)?debit(indicator|flag)?|drcr|crdr|dc|indicator|transaction|tipo)$/,
   ],
   status: [/^((transaction)?status|estado)$/],
+  pending: [/^(is)?pending$/],
   category: [/^category$/],
   currency: [/^((transaction)?currency(code)?|moneda)$/],
 };

@@ -11,7 +11,7 @@ const REFUND_TYPE = /^(return|refund)$/i;
 const PAYMENT_TYPE = /^(payment|pago)$/i;
 const CREDIT_CATEGORY = /^payments?\W+(and )?credits?$/i;
 const PAYMENT_WORD =
-  /\b(payment|pymt|pmt|pymnt|auto\W?pay|directpay|epay(ment)?|online transfer|pago)\b/;
+  /\b(payment|pymt|pmt|pymnt|auto\W?pay|directpay|epay(ment)?|online transfer|pago|thank you)\b/;
 const REFERENCE = /\b(ref|conf|confirmation)\b\W*\w+/;
 /** All that a bank says of a payment to the card. A merchant's name has some other word. */
 const BANK_WORDS = new Set(

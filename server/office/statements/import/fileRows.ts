@@ -22,6 +22,9 @@ const NOT_POSTED =
   /^(pending|processing|authori[sz]ed|authori[sz]ation|pendiente|declined|cancell?ed|failed)\b/i;
 /** These are never pending, and may have only one of the two dates. */
 const BANKS_OWN_CHARGE = /\b(fee|interest)\b/i;
+const YES = /^(true|yes|y|1|x|verdadero|s[ií])$/i;
+/** The line may be the charge that was reversed, or its reversal. */
+const REVERSED = /^reversed$/i;
 const MARKED_PENDING = /^\W*pending\s*[-:*)\]]/i;
 
 /** A row of the file, before the order of its dates and the sign of its charges are known. */
@@ -104,9 +107,11 @@ function belongsToReport({ cells }: Row, columns: StatementColumns): boolean {
 }
 
 function isPending({ cells }: Row, columns: StatementColumns): boolean {
-  const { date, posted, status, type, description } = columns;
+  const { date, posted, status, type, description, pending = -1 } = columns;
   const isMarked = [status, type, posted, date].some((at = -1) => NOT_POSTED.test(cells[at] ?? ''));
-  return isMarked || MARKED_PENDING.test(cells[description] ?? '');
+  return (
+    isMarked || YES.test(cells[pending] ?? '') || MARKED_PENDING.test(cells[description] ?? '')
+  );
 }
 
 /** Some banks end every row with a separator. But one row that is wider has had its cells shifted. */
@@ -123,6 +128,12 @@ function requireSameWidth(row: Row, first: Row, { headings }: StatementColumns):
 function readRow(row: Row, columns: StatementColumns): FileRow {
   const cell = (column: number | undefined): string => readCell(row, column);
   const postedText = cell(columns.posted);
+  if (REVERSED.test(row.cells[columns.status ?? -1] ?? '')) {
+    throw rowMistake(
+      row,
+      'is marked as reversed. Delete it if the bank does not bill it, or else clear its status',
+    );
+  }
   return {
     line: row.line,
     date: readDate(row, cell(columns.date) || postedText),
