@@ -43,7 +43,8 @@ export interface DocumentView {
   shows: 'photos' | 'pdf' | 'removed';
 }
 
-export function formatCents(cents: number | undefined): string {
+/** An amount as a page shows it: -123450 becomes `−1,234.50`. */
+export function formatMoney(cents: number | undefined): string {
   return cents === undefined ? '' : AMOUNT.format(cents / 100).replace('-', '−');
 }
 
@@ -86,7 +87,7 @@ export function buildDocumentView(document: ListedDocument, settings: Settings):
     job: [jobNumber, listLabels?.jobNumber].filter(Boolean).join(' '),
     note,
     day: documentDay(record, fields),
-    amount: formatCents(findNetCents(record, fields)),
+    amount: formatMoney(findNetCents(record, fields)),
     sender: record.displayName,
     received: formatMoment(record.receivedAt),
     badges: listBadges(document),

@@ -9,7 +9,7 @@ import type { Filters, Look } from '../../office/catalog/filters';
 import { FLAGS, type Flag } from '../../office/catalog/flags';
 import { DEFAULT_SORT, parseSort, type Sort, type SortKey } from '../../office/catalog/order';
 import type { Totals } from '../../office/catalog/search';
-import { FLAG_BADGES, formatCents } from '../../office/documentView';
+import { FLAG_BADGES, formatMoney } from '../../office/documentView';
 import { buildQuery, MAX_SEARCH_LENGTH } from './filters';
 import { formatCount } from './render';
 
@@ -80,7 +80,7 @@ export function buildHeadings(filters: Filters): Heading[] {
 export function buildKindLinks(filters: Filters, { kinds }: Totals): (Link & { sum: string })[] {
   return kinds.map(({ kind, count, cents }) => ({
     label: formatCount(count, english.kinds[kind].toLowerCase()),
-    sum: filters.look !== 'void' && (cents || KINDS[kind].refundable) ? formatCents(cents) : '',
+    sum: filters.look !== 'void' && (cents || KINDS[kind].refundable) ? formatMoney(cents) : '',
     query: buildQuery({ ...filters, kind }),
   }));
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Eta } from 'eta';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { formatCents } from '../../office/documentView';
+import { formatMoney } from '../../office/documentView';
 
 export const OFFICE_PATH = '/office';
 
@@ -20,7 +20,7 @@ export function formatCount(count: number, noun = ''): string {
   return count.toLocaleString('en-US') + counted;
 }
 
-/** Every template also gets `root`, `serverName`, `formatCount`, `formatCents` and, when signed in, `clerk`. */
+/** Every template also gets `root`, `serverName`, `formatCount`, `formatMoney` and, when signed in, `clerk`. */
 export function sendView(reply: FastifyReply, view: string, data: object): FastifyReply {
   const { request } = reply;
   const common = {
@@ -28,7 +28,7 @@ export function sendView(reply: FastifyReply, view: string, data: object): Fasti
     serverName: request.serverName,
     clerk: request.clerk,
     formatCount,
-    formatCents,
+    formatMoney,
   };
   return reply.type('text/html; charset=utf-8').send(eta.render(view, { ...common, ...data }));
 }

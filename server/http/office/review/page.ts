@@ -3,7 +3,7 @@ import type { Core } from '../../../core';
 import { findPostingBatch } from '../../../office/batches/postings';
 import type { ListedDocument } from '../../../office/catalog/catalog';
 import { findFields } from '../../../office/catalog/facts';
-import { buildDocumentView, formatCents, type DocumentView } from '../../../office/documentView';
+import { buildDocumentView, formatMoney, type DocumentView } from '../../../office/documentView';
 import { readPageTexts } from '../../../store/documentRows';
 import { formatMoment } from '../../../utils/time';
 import { sendView } from '../render';
@@ -73,7 +73,7 @@ export async function sendDocumentPage(
     twins: twins.map(view),
     twinSheet,
     tickets: record.kind === 'ap_invoice' && catalog.findTickets(document).map(view),
-    charge: charge && { ...charge, amount: formatCents(charge.cents) },
+    charge: charge && { ...charge, amount: formatMoney(charge.cents) },
     retake: buildRetakeView(core, document),
     timeline: buildTimeline(db, versions, review?.entries ?? [], fields),
     maxReasonLength: MAX_REASON_LENGTH,

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { searchForm } from '../../../../src/common/model/pickListSearch';
 import { Refusal } from '../../../errors';
-import { formatCents } from '../../../office/documentView';
+import { formatMoney } from '../../../office/documentView';
 import type { ChargeRow, ChargeState, StatementReport } from '../../../office/statements/report';
 import type { Reports } from '../../../office/statements/reports';
 import { MAX_SEARCH_LENGTH } from '../filters';
@@ -56,7 +56,7 @@ export function createChargeTest(filters: ChargeFilters): (charge: ChargeRow) =>
   const list: ChargeList = LISTS[show];
   const words = searchForm(search).split(' ').filter(Boolean);
   const hasWords = ({ description, cents, day, last4, holder }: ChargeRow): boolean => {
-    const parts = [description, formatCents(cents), day, last4, holder?.displayName];
+    const parts = [description, formatMoney(cents), day, last4, holder?.displayName];
     const searched = searchForm(parts.join(' '));
     return words.every((word) => searched.includes(word));
   };

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { formatCents, type Badge } from '../../../office/documentView';
+import { formatMoney, type Badge } from '../../../office/documentView';
 import { DIFFERENCE_WORDS } from '../../../office/statements/matching/differences';
 import type { ChargeRow, ComparedReceipt } from '../../../office/statements/report';
 import type { Reports } from '../../../office/statements/reports';
@@ -45,7 +45,7 @@ export async function findOutcome(
   const { done } = query as { done?: unknown };
   const charge = typeof done === 'string' && (await reports.readCharge(done));
   if (!charge) return undefined;
-  const text = `${describeStanding(charge).label}: ${charge.description} ${formatCents(charge.cents)}`;
+  const text = `${describeStanding(charge).label}: ${charge.description} ${formatMoney(charge.cents)}`;
   if (charge.tie) return { charge, text, undo: 'untie' };
   return { charge, text, undo: charge.explanation?.by === 'clerk' ? 'reopen' : undefined };
 }

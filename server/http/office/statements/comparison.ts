@@ -1,4 +1,4 @@
-import { formatCents } from '../../../office/documentView';
+import { formatMoney } from '../../../office/documentView';
 import type { FixableKey } from '../../../office/statements/tieFix';
 import { toDayNumber } from '../../../office/statements/dayNumbers';
 import type { Difference } from '../../../office/statements/matching/differences';
@@ -19,8 +19,8 @@ interface ComparedValue {
 function describeAmounts(charge: ChargeRow, { cents, differences }: ComparedReceipt): string {
   const more = charge.cents - cents;
   const percent = Math.round((100 * more) / cents);
-  if (differences.includes('tip')) return `A tip of ${formatCents(more)} (${percent}%)?`;
-  return `Charged ${formatCents(Math.abs(more))} ${more > 0 ? 'more' : 'less'}`;
+  if (differences.includes('tip')) return `A tip of ${formatMoney(more)} (${percent}%)?`;
+  return `Charged ${formatMoney(Math.abs(more))} ${more > 0 ? 'more' : 'less'}`;
 }
 
 export function compareValues(charge: ChargeRow, receipt: ComparedReceipt): ComparedValue[] {
@@ -30,8 +30,8 @@ export function compareValues(charge: ChargeRow, receipt: ComparedReceipt): Comp
   return [
     {
       label: 'Total',
-      charged: formatCents(charge.cents),
-      onReceipt: formatCents(receipt.cents),
+      charged: formatMoney(charge.cents),
+      onReceipt: formatMoney(receipt.cents),
       ...(differs('tip', 'total') && { note: describeAmounts(charge, receipt), fix: 'total' }),
     },
     {
