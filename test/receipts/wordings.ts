@@ -2,6 +2,7 @@
 
 /** The total of each is 42.50. */
 export const TOTAL_WORDINGS = [
+  'Tax  3.15|Total  42.50',
   'TOTAL  42.50',
   'T0TAL  $ 42 .50',
   'Tota1  42,50',
@@ -227,6 +228,7 @@ export const TAX_WORDINGS = [
   'Tax  2.50|Total  42.50|Tax  2.50|Total  42.50',
   'Rate  20.00|Room  20.00|Tax  1.25|Room  20.00|Tax  1.25|Visa  42.50',
   'Rope|Tape  32.00|Subtotal  8.00|Tax|Total  40.00|2.50|$42.50|42.50',
+  `${'Room  8.00|Tax  0.50|'.repeat(5)}Visa  42.50`,
   'Total  42.50|V.A.T.  2.50',
   'Total  42.50|of whichVAT  2.50',
   'Total  42.50|VAT20%  2.50',
@@ -236,8 +238,6 @@ export const TAX_WORDINGS = [
 
 /** None of these shows a tax. */
 export const WITHOUT_TAX = [
-  'Rope  30.00|Tape  4.00|Tax  6.00|2.50|Total  42.50|Visa  42.50',
-  'Subtotal  38.00|Freight|Tax  2.00|Total  42.50|2.50',
   'Subtotal  42.50|Total  42.50',
   'Subtotal  40.00|Tip  2.50|Total  42.50',
   'Subtotal  40.00|Delivery fee  2.50|Total  42.50',

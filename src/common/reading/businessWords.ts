@@ -19,6 +19,7 @@ const DESCRIPTIONS =
   ADVERTISING CONSULTING ENGINEERING MARKETING PAINTING PAVING PRINTING MEDIA
   PLUMBING HEATING ELECTRIC ELECTRICAL GENERAL HOME GARDEN CENTER CENTRE SDN BHD`.split(/\s+/);
 const COMMON_WORDS = [...TRADES, ...DESCRIPTIONS];
+const LONG_WORDS = COMMON_WORDS.filter((word) => word.length >= 7);
 
 /** Forms that mark the registered seller, which a tax invoice must name. */
 export const LEGAL_FORM = /\b(?:SDN\.? ?BHD|BHD|S\/B|SB\b|PTE\.? ?LTD|PTY\.? ?LTD|PLT|GMBH)\b\.?/i;
@@ -47,12 +48,8 @@ export function respelled(word: string): string {
   const isLower = /[a-z]/.test(word) && !/^[A-Z]{2,}l[A-Z]+$/.test(word);
   const letters = word.replace(/0/g, isLower ? 'o' : 'O').replace(/[1l]/g, isLower ? 'l' : 'I');
   const upper = letters.toUpperCase();
-  const meant = COMMON_WORDS.find(
-    (known) =>
-      known.length >= 7 &&
-      known.length === upper.length &&
-      known.slice(-1) === upper.slice(-1) &&
-      oneEditApart(known, upper),
+  const meant = LONG_WORDS.find(
+    (it) => it.length === upper.length && it.endsWith(upper.slice(-1)) && oneEditApart(it, upper),
   );
   if (!meant || COMMON_WORDS.includes(upper)) return letters;
   return isLower ? meant.slice(0, 1) + meant.slice(1).toLowerCase() : meant;

@@ -1,11 +1,7 @@
-import {
-  outlineLine,
-  type Outline,
-  type Point,
-  type RecognizedLine,
-} from '../interfaces/recognizedText';
+import { outlineLine, type Outline, type RecognizedLine } from '../interfaces/recognizedText';
 import { clamp, median } from '../utils/statistics';
 import { tidy } from './text';
+import { measureAngle } from './tilt';
 
 /** A recognized box can end inside its characters. As a share of the line's thickness. */
 const MARGIN = 0.25;
@@ -37,8 +33,7 @@ export function outlinePrint(
   lines: readonly RecognizedLine[],
 ): Outline {
   const own = outlineLine(line);
-  const [[x, y], [toX, toY]] = own;
-  const angle = Math.atan2(toY - y, toX - x);
+  const [[x, y], angle] = [own[0], measureAngle(own)];
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const measure = (outline: Outline): Record<'left' | 'right' | 'top' | 'bottom', number> => {
     const across = outline.map(([atX, atY]) => (atX - x) * cos + (atY - y) * sin);
@@ -58,7 +53,7 @@ export function outlinePrint(
     if (middle < box.top) above = Math.min(above, Math.max(0, box.top - other.bottom) / 2);
     if (middle > box.bottom) below = Math.min(below, Math.max(0, other.top - box.bottom) / 2);
   }
-  const corner = (across: number, down: number): Point => [
+  const corner = (across: number, down: number): Outline[0] => [
     x + across * cos - down * sin,
     y + across * sin + down * cos,
   ];

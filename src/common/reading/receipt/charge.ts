@@ -28,12 +28,11 @@ export function isRefund({ entries, rows }: Bill, total: number | undefined): bo
   // An exchange lists what came back, with a minus, and then the sale.
   const isExchange =
     above.includes('SALE', heading) && ofKind(entries, 'other').some((item) => item.negative);
+  const cells = rows.slice(0, above.length).flatMap((row) => row.cells);
   return (
     ofKind(entries, 'refund').some(({ cents }) => cents > 0 && cents === (total ?? cents)) ||
     (heading >= 0 && !isExchange) ||
-    rows
-      .slice(0, above.length)
-      .some(({ cells }) => cells.some((cell) => CREDIT_NOTE.test(toPlainWords(cell)))) ||
+    cells.some((cell) => CREDIT_NOTE.test(toPlainWords(cell))) ||
     words.some((row) => CARD_REFUND.test(row))
   );
 }

@@ -149,7 +149,11 @@ describe('tax', () => {
     expect(read(rows).tax).toBe('2.50');
   });
 
-  it.each(WITHOUT_TAX)('is left out of %s', (rows) => {
+  it.each([
+    ...WITHOUT_TAX,
+    'Rope  30.00|Tape  4.00|Tax  6.00|2.50|Total  42.50|Visa  42.50',
+    'Subtotal  38.00|Freight|Tax  2.00|Total  42.50|2.50',
+  ])('is left out of %s', (rows) => {
     expect(read(rows).tax).toBeUndefined();
   });
 });

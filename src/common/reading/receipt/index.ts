@@ -14,11 +14,12 @@ export function* readTillReceipt(
 ): Pausable<PaperReading> {
   const rows = yield* rowsOfAll(pages);
   const { total, tax, credit } = yield* listAmounts(rows);
+  const likeliestTax = choose('tax', tax);
   const suggestions = {
     date: yield* findDate(rows, context),
     merchant: yield* findMerchant(rows, context),
     total: choose('total', total)?.key,
-    tax: choose('tax', tax)?.key,
+    tax: likeliestTax?.isAstray ? undefined : likeliestTax?.key,
     last4: yield* findLast4(rows),
   };
   return { suggestions, credit, marks: yield* findMarks(rows) };

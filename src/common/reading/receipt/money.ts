@@ -10,7 +10,9 @@ import { findTaxClues } from './taxClues';
 import { findTotalClues } from './totalClues';
 
 type TotalOption = Option & { bill: Bill; cents: number };
-type Amounts = { total: Option[]; tax: Option[]; credit: boolean };
+/** One that may be a row off keeps its weaker rivals out, but is no answer itself. */
+type TaxOption = Option & { isAstray: boolean };
+type Amounts = { total: Option[]; tax: TaxOption[]; credit: boolean };
 
 const USUAL_CONFIDENCE = 0.8;
 
@@ -39,13 +41,12 @@ export function* listAmounts(rows: readonly Row[]): Pausable<Amounts> {
   const { bill = pairings[0].bill, cents } = choose('total', total) ?? {};
   if (!movesMoney(bill, cents)) return { total: [], tax: [], credit: false };
   const credit = isRefund(bill, cents);
-  const tax: Option[] = [];
+  const tax: TaxOption[] = [];
   for (const { bill: each, clues } of pairings) {
     yield;
     const shared = { neater: clues.neater ?? 0, rivalPairing: each !== bill };
-    // A tax that may be a row off still keeps its weaker rivals out, but is no answer itself.
     for (const [amount, { astray, ...own }] of findTaxClues(credit ? unsigned(each) : each, cents))
-      tax.push({ key: astray ? '' : formatCents(amount), clues: { ...own, ...shared } });
+      tax.push({ key: formatCents(amount), isAstray: !!astray, clues: { ...own, ...shared } });
   }
   return { total, tax, credit };
 }

@@ -36,7 +36,7 @@ function noteLines(note: Note, { entries, rows }: Bill, total: number): void {
   let charged = taxes;
   for (const charge of ofKind(entries, 'other', 'fee').reverse()) {
     charged += addUp([charge]);
-    note(taxes, 'wholeBillAddsUp', taxes > 0 && charged === total);
+    note(taxes, 'addsUp', taxes > 0 && charged === total);
   }
 }
 

@@ -97,9 +97,11 @@ function noteExpected(note: Note, { entries, labels }: Bill, amounts: readonly n
     note(expected, 'totalUnreadable', !printed && ofKind(labels, ...TOTALS, 'payment').length > 0);
     note(expected, 'digitLostOrGained', lengthDiffers && isDigitOff(printed?.cents));
   }
+  // A tax alone says nothing of how large the sale is.
+  const hasGoods = !!subtotal || ofKind(entries.slice(0, findEnd(0)), 'other').length > 0;
   for (const cents of amounts) {
     note(cents, 'digitOff', added.length > 0 && isDigitOff(cents));
-    note(cents, 'farAboveSum', expected > 0 && cents > 4 * expected);
+    note(cents, 'farAboveSum', hasGoods && expected > 0 && cents > 4 * expected);
     note(cents, 'belowSubtotal', cents !== expected && cents < (subtotal?.cents ?? 0));
   }
 }

@@ -191,6 +191,10 @@ describe('a few rows', () => {
     expect(suggestions.vendor).toBe('Hallam Sound & Vision');
   });
 
+  it('give a date in the order that another date proves', () => {
+    expect(read('Invoice date: 03/12/2026|Due date: 31/12/2026').date).toBe('2026-12-03');
+  });
+
   it('give no number that the engine guessed at, unless it is printed again', () => {
     const { lines } = printedPage('Invoice No: PS1-4410\n\nInvoice No: PS1-4410');
     const guessed = { ...lines[0], leastConfidence: 0.3 };
