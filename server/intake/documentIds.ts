@@ -29,7 +29,7 @@ function withCheckLetters(letters: string): string {
 }
 
 /** The username is used because a user who is added again after a restore has a new user id. */
-function lettersFor(user: Pick<User, 'username'>, requestId: string, attempt: number): string {
+function lettersFor(user: User, requestId: string, attempt: number): string {
   const seed = JSON.stringify([user.username, requestId.toLowerCase(), attempt]);
   return withCheckLetters(hashLetters(seed, REQUEST_LETTERS));
 }
@@ -64,12 +64,8 @@ export function chooseFixId(db: Database, originalId: string): string {
  */
 export function chooseDocumentId(
   db: Database,
-  user: Pick<User, 'username'>,
-  {
-    clientRequestId,
-    capturedAt,
-    serverDocId: formerId,
-  }: Pick<Submission, 'clientRequestId' | 'capturedAt' | 'serverDocId'>,
+  user: User,
+  { clientRequestId, capturedAt, serverDocId: formerId }: Submission,
   receivedAt: string,
 ): string {
   const isFree = (id: string): boolean => db.count('documents WHERE id = ?', id) === 0;
