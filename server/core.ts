@@ -24,7 +24,7 @@ import { createSharedPause } from './utils/sharedPause';
 /** The logic of the protocol and the office, with no HTTP in it. It refuses by throwing a Refusal. */
 export class Core {
   /** What every long job waits for between its steps. */
-  readonly pause = createSharedPause();
+  readonly pause: () => Promise<void>;
   readonly users: Users;
   readonly passwordChecks: PasswordChecks;
   readonly sessions: Sessions;
@@ -45,9 +45,14 @@ export class Core {
   readonly statements: Statements;
   readonly serverId: string;
 
-  constructor(readonly context: ServerContext) {
+  /** A command cannot tell whether phones are sending to a server beside it, and so assumes it. */
+  constructor(
+    readonly context: ServerContext,
+    mayPhonesBeSending: () => boolean = () => true,
+  ) {
     const { db, settings, clock } = context;
     const docTypes = (): DocTypeDef[] => settings.current.docTypes;
+    this.pause = createSharedPause(mayPhonesBeSending);
     this.users = new Users(db, context.passwordCost);
     this.passwordChecks = new PasswordChecks(context, this.users);
     this.sessions = new Sessions(context, this.users, this.passwordChecks);

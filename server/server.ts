@@ -8,6 +8,7 @@ import { makeDataFolders, type DataFolder } from './store/dataFolder';
 import { DeliveryWorker } from './delivery/deliveryWorker';
 import { buildApp } from './http/app';
 import { Listener } from './http/listener';
+import { PhoneTraffic } from './http/phoneTraffic';
 import { addHealthRoute } from './http/routes/health';
 import { consoleLog, type Log } from './log';
 import { createHealthCheck } from './maintenance/health';
@@ -72,7 +73,8 @@ async function openAndListen(
 
   const pageFiles = openPageFiles(data.pages, clock);
   const context = { db, pageFiles, settings, clock, log, passwordCost };
-  const core = new Core(context);
+  const phoneTraffic = new PhoneTraffic();
+  const core = new Core(context, phoneTraffic.isRecent);
   onStop(() => core.searchThread.stop());
   await core.journalWriter.open(data);
   await reconcilePagesAtStart(context, data);
@@ -95,6 +97,7 @@ async function openAndListen(
     (app.server as HttpsServer).setSecureContext({ cert, key }),
   );
   const app = buildApp(core, certificate.current, options.webRoot);
+  app.server.on('request', phoneTraffic.note);
   addHealthRoute(app, createHealthCheck(context, data));
   const listener = new Listener(app);
   onStop(() => listener.close());
