@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { startBackgroundSending } from '../../src/common/services/backgroundSending';
+import { clerkAt } from './office';
 import { ANY, newRig, PAGE, SECOND } from './rig';
 
 function start(rig, readsPages = true) {
@@ -60,3 +61,25 @@ test('a run that cannot read pages leaves an unchecked document, and sends the r
   expect(rig.item(invoice)).toMatchObject({ state: 'queued', attemptCount: 0 });
   expect(rig.item(invoice).pages[0].cardCheck.failedReadings).toBe(0);
 });
+
+test.each([true, false])(
+  'an answer of "I don\'t have it" goes in a run (pages can be read: %s)',
+  async (readsPages) => {
+    const rig = await newRig();
+    const clerk = clerkAt(rig.server);
+    await clerk.chase({ merchant: 'Shell', date: rig.today(), cents: 6216 });
+    await rig.app.requests.refresh();
+    const [{ id }] = rig.app.requests.state.getState().requests;
+    const reconnect = rig.proxy.inject(ANY, 'dropRequest');
+    await rig.app.requests.decline(id, { reason: 'notMine' });
+    await rig.relaunch();
+    const { requests, sending } = start(rig, readsPages);
+    expect(await sending.run()).toBe(true);
+    expect(requests.at(-1)).toBe(true);
+
+    reconnect();
+    expect(await sending.run()).toBe(false);
+    expect(await clerk.findRequest('Shell')).toMatchObject({ state: 'declined' });
+    expect(requests.at(-1)).toBe(false);
+  },
+);

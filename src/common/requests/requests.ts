@@ -23,11 +23,14 @@ export interface Requests {
   state: Observable<RequestRecord>;
   start(): void;
   stop(): Promise<void>;
+  whenLoaded(): Promise<void>;
   /** Fetches the requests, and what the office has changed in History. It never rejects. */
   refresh(): Promise<void>;
   /** The draft that answers it. If an answer or a correction is on its way already, it gives that. */
   startAnswer(request: OfficeRequest): Promise<Capture | undefined>;
   decline(requestId: string, decline: Decline): Promise<void>;
+  /** Tries the unsent declines now, which a timer otherwise does. It never rejects. */
+  sendDeclines(): Promise<void>;
 }
 
 export function createRequests(
@@ -109,7 +112,9 @@ export function createRequests(
 
   return {
     state: store.state,
+    whenLoaded: store.idle,
     refresh: () => callIfOnline(fetchUpdates),
+    sendDeclines: () => callIfOnline(sendDeclines),
 
     start() {
       watchers.push(

@@ -1,5 +1,6 @@
 import { belongsTo, type Capture } from '../model/capture';
 import { awaitsCardCheck } from '../model/page';
+import { listUnsentDeclines } from '../requests/openRequests';
 import type { Services } from './index';
 
 /** Keeps the outbox going while the app is not in view, as far as the system allows. */
@@ -25,7 +26,7 @@ export function startBackgroundSending(
   services: Services,
   { readsPages }: { readsPages: boolean },
 ): BackgroundSending {
-  const { platform, captures, session, outbox } = services;
+  const { platform, captures, session, outbox, requests } = services;
   const waitingIds = new Set<string>();
   let wanted: boolean | undefined;
   let onNothingWaiting: (() => void) | undefined;
@@ -49,7 +50,9 @@ export function startBackgroundSending(
       if (canGo(captures.get(id))) waitingIds.add(id);
       else waitingIds.delete(id);
     }
-    const now = waitingIds.size > 0 && session.state.getState().access === 'granted';
+    const declines = listUnsentDeclines(requests.state.getState());
+    const now =
+      waitingIds.size + declines.length > 0 && session.state.getState().access === 'granted';
     if (now === wanted || !captures.state.getState().loaded) return;
     wanted = now;
     if (!wanted) onNothingWaiting?.();
@@ -66,6 +69,7 @@ export function startBackgroundSending(
       loaded === before.loaded ? updateWaiting(changed) : updateAll(),
     ),
     session.state.subscribe(updateAll),
+    requests.state.subscribe(() => updateWaiting([])),
     platform.lifecycle.watch(requestRuns),
   ];
   updateAll();
@@ -73,8 +77,10 @@ export function startBackgroundSending(
   return {
     async run() {
       await services.start();
+      await requests.whenLoaded();
       // The outbox is never idle beside a document that it cannot read.
       await Promise.race([outbox.whenIdle(), ...(readsPages ? [] : [whenNothingWaits()])]);
+      await requests.sendDeclines();
       platform.log.info('Background run ended', {
         waiting: waitingIds.size,
         pause: outbox.state.getState().pause ?? undefined,
