@@ -1,12 +1,19 @@
 import { readTable, rowMistake, type Row } from '../../config/table';
 import { AdminError } from '../../errors';
 import { findDocumentIds } from '../../intake/documentIds';
-import { ID_HEADING, OTHER_HEADING, REVERSAL_MARK } from '../export/standardColumns';
+import {
+  CORRECTS_HEADING,
+  ID_HEADING,
+  OTHER_HEADING,
+  REVERSAL_MARK,
+} from '../export/standardColumns';
 import { parseAmount } from '../statements/import/amounts';
 
 export interface FileRow {
   line: number;
   documentId: string;
+  /** Only the standard columns give it. */
+  correctedId?: string;
   /** Whether it is a reversing row, if it shows that. `cents` is its document's amount. */
   showsReversal(cents: number | undefined): boolean | undefined;
 }
@@ -38,7 +45,8 @@ export function readBatchFile(csv: string): FileRow[] {
     const isMarked = read(OTHER_HEADING)?.startsWith(REVERSAL_MARK);
     const showsReversal = (cents?: number): boolean | undefined =>
       isMarked ?? showsNegated(row, cents);
-    rows.push({ line: row.line, documentId, showsReversal });
+    const [correctedId] = findDocumentIds(read(CORRECTS_HEADING) ?? '');
+    rows.push({ line: row.line, documentId, correctedId, showsReversal });
   });
   if (rows.length > 0) return rows;
   throw new AdminError('it has no document ids. Take it out of the books, and leave its file out');

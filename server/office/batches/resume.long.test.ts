@@ -104,6 +104,24 @@ describe.each([
   });
 });
 
+test('a document whose phone’s correction is in the books, and lost, is not posted', async () => {
+  const originals = [await send({ total: '1.00' }), await send({ total: '2.00' })];
+  const restore = await the.server.backUp();
+  const corrections = [];
+  for (const { id } of originals) corrections.push(await send({ total: '9.00' }, { corrects: id }));
+  const file = await exportNew();
+  await restore();
+  expect(await resume(file)).toEqual({
+    lacking: corrections.map(({ id }) => id),
+    voided: originals.map(({ id }) => id),
+  });
+  await sendAgain(corrections[0]);
+  expect(await exportNew()).toBeUndefined();
+  expect(await core().catalog.findForExport({})).toEqual([
+    core().catalog.findById(corrections[0].id).sequence,
+  ]);
+});
+
 test('a file may have been sorted, rearranged and totalled in a spreadsheet', async () => {
   const original = await send();
   const correction = await send({ merchant: 'Depot; 5" pipe' }, { corrects: original.id });

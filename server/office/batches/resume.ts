@@ -7,7 +7,7 @@ import type { AddEvent } from '../history/history';
 import { readFamily } from '../review/family';
 import { judgeStanding } from '../review/standing';
 import { sumByKind } from './batches';
-import { readBatchFile } from './batchFile';
+import { readBatchFile, type FileRow } from './batchFile';
 import { findPostingBatch, readLastBatchNumber, type BatchEvent } from './postings';
 
 /** A batch that the books hold and a restored server lacks. Without a file, they no longer hold it. */
@@ -28,8 +28,7 @@ const NEVER_POSTED =
   "which no earlier batch has posted. Check the files' names, or take this batch out of the books too";
 
 /** A document's rows take turns: each posts it, or reverses it if it is posted. The file must agree. */
-function rebuildBatch(db: Database, { number, csv }: LostBatch): BatchEvent {
-  const fileRows = csv === undefined ? [] : readBatchFile(csv);
+function rebuildBatch(db: Database, { number, csv }: LostBatch, fileRows: FileRow[]): BatchEvent {
   const isPosted = new Map<string, boolean>();
   const rows = fileRows.map((row) => {
     const { documentId } = row;
@@ -69,8 +68,8 @@ function rebuildBatch(db: Database, { number, csv }: LostBatch): BatchEvent {
 }
 
 /**
- * Voids the document of a row that is a reversal or a lost fix, or does so once it arrives. Returns
- * its id if it is here, and was neither void nor posted since.
+ * Voids a document that the books have reversed or hold a lost change of, or does so once it arrives.
+ * Returns its id if it is here, and was neither void nor posted since.
  */
 function voidLostChange(db: Database, rowId: string, batch: number, add: AddEvent): string[] {
   const prefix = getIdPrefix(rowId);
@@ -91,12 +90,14 @@ function voidLostChange(db: Database, rowId: string, batch: number, add: AddEven
 /** Gives a restored server the batches that followed its backup, oldest first. Call it within a write. */
 export function resumeBatches(db: Database, batches: LostBatch[], add: AddEvent): Resumption {
   const known = readLastBatchNumber(db);
-  const lastBatches = new Map<string, number>();
+  const lastBatches = new Map<string, { batch: number; correctedId?: string }>();
   for (const batch of batches.filter(({ number }) => number > known)) {
     try {
-      const event = rebuildBatch(db, batch);
-      add(event);
-      for (const { documentId } of event.postings) lastBatches.set(documentId, batch.number);
+      const rows = batch.csv === undefined ? [] : readBatchFile(batch.csv);
+      add(rebuildBatch(db, batch, rows));
+      for (const { documentId, correctedId } of rows) {
+        lastBatches.set(documentId, { batch: batch.number, correctedId });
+      }
     } catch (error) {
       if (!(error instanceof AdminError)) throw error;
       throw new AdminError(
@@ -106,12 +107,16 @@ export function resumeBatches(db: Database, batches: LostBatch[], add: AddEvent)
   }
 
   const outcome: Resumption = { lacking: [], voided: [] };
-  for (const [id, batch] of [...lastBatches].sort(([, one], [, other]) => one - other)) {
+  const oldestFirst = [...lastBatches].sort(([, one], [, other]) => one.batch - other.batch);
+  for (const [id, { batch, correctedId }] of oldestFirst) {
     const isPosted = findPostingBatch(db, id) !== undefined;
     const isLacking = db.count('documents WHERE id = ?', id) === 0;
     if (!isPosted || (isLacking && !isDerivedId(id))) {
       outcome.voided.push(...voidLostChange(db, id, batch, add));
-    } else if (isLacking) outcome.lacking.push(id);
+    } else if (isLacking) {
+      outcome.lacking.push(id);
+      if (correctedId) outcome.voided.push(...voidLostChange(db, correctedId, batch, add));
+    }
   }
   return outcome;
 }

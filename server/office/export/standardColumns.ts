@@ -12,6 +12,7 @@ import { formatDay, formatField, formatRowAmount, type Cell, type Columns, type 
 const COMMON_KEYS = ['date', 'total', 'amount'];
 
 export const ID_HEADING = 'Document';
+export const CORRECTS_HEADING = 'Corrects';
 export const OTHER_HEADING = 'Other fields';
 export const REVERSAL_MARK = 'Reverses batch';
 
@@ -52,7 +53,7 @@ export function createStandardColumns(
   const columns = listFieldColumns(docTypes);
   // Excel takes a file that begins with "ID" for another format.
   const first = [ID_HEADING, 'Date', 'Kind', 'Amount', 'Refund'];
-  const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', 'Corrects'];
+  const last = ['Sent by', 'Username', 'Received', 'Pages', 'Unconfirmed', CORRECTS_HEADING];
   const labels = columns.map(({ label }) => label);
   const headings = [...first, ...labels, 'List names', OTHER_HEADING, ...last];
 
