@@ -83,3 +83,24 @@ test.each([true, false])(
     expect(requests.at(-1)).toBe(false);
   },
 );
+
+test('a run sends the documents if Wi-Fi comes while an answer is on its way', async () => {
+  const rig = await newRig();
+  await clerkAt(rig.server).chase({ merchant: 'Shell', date: rig.today(), cents: 6216 });
+  await rig.app.requests.refresh();
+  await rig.app.settings.update({ wifiOnly: true });
+  rig.device.setConnection('other');
+  const id = await rig.save();
+  const decline = /^PUT .*\/decline$/;
+  const answer = rig.proxy.inject(decline, 'holdReply');
+  await rig.app.requests.decline(rig.app.requests.state.getState().requests[0].id, {
+    reason: 'notMine',
+  });
+
+  const running = start(rig).sending.run();
+  await rig.until(() => expect(rig.proxy.count(decline)).toBe(1));
+  rig.device.setConnection('wifi');
+  answer();
+  expect(await running).toBe(false);
+  expect(rig.item(id).state).toBe('sent');
+});

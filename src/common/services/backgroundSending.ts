@@ -45,14 +45,17 @@ export function startBackgroundSending(
     return sendsWithoutUser(capture) && (readsPages || !awaitsCardCheck(capture));
   }
 
+  function hasUnsentDeclines(): boolean {
+    return listUnsentDeclines(requests.state.getState()).length > 0;
+  }
+
   function updateWaiting(ids: readonly string[]): void {
     for (const id of ids) {
       if (canGo(captures.get(id))) waitingIds.add(id);
       else waitingIds.delete(id);
     }
-    const declines = listUnsentDeclines(requests.state.getState());
-    const now =
-      waitingIds.size + declines.length > 0 && session.state.getState().access === 'granted';
+    const hasWork = waitingIds.size > 0 || hasUnsentDeclines();
+    const now = hasWork && session.state.getState().access === 'granted';
     if (now === wanted || !captures.state.getState().loaded) return;
     wanted = now;
     if (!wanted) onNothingWaiting?.();
@@ -61,6 +64,11 @@ export function startBackgroundSending(
 
   function whenNothingWaits(): Promise<void> {
     return new Promise((resolve) => (wanted === false ? resolve() : (onNothingWaiting = resolve)));
+  }
+
+  /** The outbox is never idle beside a document that it cannot read. */
+  function whenNothingCanGo(): Promise<void> {
+    return Promise.race([outbox.whenIdle(), ...(readsPages ? [] : [whenNothingWaits()])]);
   }
 
   const updateAll = (): void => updateWaiting(Array.from(captures.state.getState().all.keys()));
@@ -78,9 +86,12 @@ export function startBackgroundSending(
     async run() {
       await services.start();
       await requests.whenLoaded();
-      // The outbox is never idle beside a document that it cannot read.
-      await Promise.race([outbox.whenIdle(), ...(readsPages ? [] : [whenNothingWaits()])]);
-      await requests.sendDeclines();
+      await whenNothingCanGo();
+      if (hasUnsentDeclines()) {
+        await requests.sendDeclines();
+        // The outbox's pause may have ended meanwhile.
+        await whenNothingCanGo();
+      }
       platform.log.info('Background run ended', {
         waiting: waitingIds.size,
         pause: outbox.state.getState().pause ?? undefined,
