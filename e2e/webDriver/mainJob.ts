@@ -93,7 +93,7 @@ export const STEPS: Record<string, (user: User, server: TestServer) => Promise<u
     await user.see('Sign out');
     const { serverDocId } = (await server.delivered()).at(-1)!.index;
     await user.driver.get(`${server.url}/office/documents/${serverDocId}`);
-    const picture = await user.find('//img[@alt="Page 1 of 1"]');
+    const picture = await user.find('//figure[.//*="Page 1 of 1"]//img[@alt="Page 1"]');
     const hasPrint = await user.driver.executeScript(
       `const [picture] = arguments;
        return picture.decode().then(() => {
